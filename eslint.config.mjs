@@ -1,0 +1,136 @@
+import expo from 'eslint-config-expo/flat.js';
+import { defineConfig, globalIgnores } from 'eslint/config';
+import typescript from 'typescript-eslint';
+
+const TESTS = ['**/*.test.{ts,tsx}', 'test/**'];
+
+const devAndTestCode = {
+  regex: '^@humraah/(dev-|test|bench)|^(\\.\\./)+(dev|test|bench)/',
+  message: 'Production code imports nothing from dev/ or test/. Let a dev entry hand it in.',
+};
+const wholePackages = {
+  regex: '^(lucide-react-native|date-fns|date-fns/locale)$',
+  allowTypeImports: true,
+  message: 'Metro bundles the whole package. Import one piece, such as date-fns/format.',
+};
+const nativeModules = {
+  group: [
+    '@react-native-async-storage/*',
+    '@react-native-community/*',
+    '@sentry/*',
+    'expo-clipboard',
+    'expo-haptics',
+    'expo-image-picker',
+    'expo-keep-awake',
+    'expo-linking',
+    'expo-location',
+    'expo-notifications',
+    'expo-secure-store',
+    'expo-task-manager',
+    'react-native-maps',
+  ],
+  message: 'Native modules belong in frontend/src/device/. Use the Device that the app is given.',
+};
+const axios = { regex: '^axios$', message: 'Server calls belong in frontend/src/api/.' };
+const pg = {
+  regex: '^pg$',
+  allowTypeImports: true,
+  message: 'Only backend/src/dao/ talks to PostgreSQL.',
+};
+const daos = {
+  regex: '/dao/',
+  allowTypeImports: true,
+  message: 'A route calls a service, and the service calls the dao.',
+};
+
+const matchText = (pattern) =>
+  `:matches(Literal[value=${pattern}], TemplateElement[value.raw=${pattern}])`;
+
+const sql = {
+  selector: matchText(String.raw`/^\s*(SELECT\s|INSERT INTO|UPDATE \w+\s+SET|DELETE FROM)/`),
+  message: 'SQL belongs in backend/src/dao/.',
+};
+const queries = { selector: 'CallExpression[callee.property.name="query"]', message: sql.message };
+const colours = {
+  selector: matchText(String.raw`/^(#[0-9a-f]{3,8}$|rgba?\(|hsla?\()/i`),
+  message: 'Colours belong in frontend/src/theme/, which has a light and a dark value for each.',
+};
+const environmentChecks = {
+  selector: 'Identifier[name="__DEV__"], Literal[value="web"], Property[key.name="web"]',
+  message: 'The app is the same everywhere. Let an entry point hand in what differs.',
+};
+
+/** ESLint replaces a rule's options rather than adding to them, so each area lists all its bans. */
+function restrict(folder, { imports, syntax = [] }) {
+  return {
+    files: [`${folder}/**/*.{ts,tsx}`],
+    ignores: TESTS,
+    rules: {
+      '@typescript-eslint/no-restricted-imports': [
+        'error',
+        { patterns: [devAndTestCode, ...imports] },
+      ],
+      'no-restricted-syntax': syntax.length > 0 ? ['error', ...syntax] : 'off',
+    },
+  };
+}
+
+export default defineConfig(
+  globalIgnores(['**/dist/', '**/.expo/', '.maps/', 'screenshots/']),
+  expo,
+  {
+    // TypeScript checks these, and ESLint would parse every dependency to check them again.
+    rules: {
+      'import/export': 'off',
+      'import/named': 'off',
+      'import/namespace': 'off',
+      'import/no-named-as-default': 'off',
+      'import/no-named-as-default-member': 'off',
+      'import/no-unresolved': 'off',
+    },
+  },
+  { files: ['**/*.cjs'], languageOptions: { globals: { __dirname: 'readonly' } } },
+  {
+    files: ['**/*.{ts,tsx}'],
+    extends: [typescript.configs.recommended],
+    rules: {
+      '@typescript-eslint/no-unused-vars': [
+        'error',
+        { argsIgnorePattern: '^_', ignoreRestSiblings: true },
+      ],
+      // A zod schema and its type share a name.
+      '@typescript-eslint/no-redeclare': 'off',
+    },
+  },
+  {
+    files: ['**/*.{ts,tsx}'],
+    ignores: TESTS,
+    rules: {
+      '@typescript-eslint/explicit-function-return-type': ['error', { allowExpressions: true }],
+    },
+  },
+
+  restrict('contract', { imports: [wholePackages, nativeModules, axios, pg] }),
+
+  restrict('backend', { imports: [pg], syntax: [sql, queries] }),
+  restrict('backend/src/{router,realtime}', { imports: [pg, daos], syntax: [sql, queries] }),
+  restrict('backend/src/dao', { imports: [] }),
+
+  restrict('frontend', { imports: [wholePackages, nativeModules], syntax: [environmentChecks] }),
+  restrict('frontend/src', {
+    imports: [wholePackages, nativeModules, axios],
+    syntax: [environmentChecks, colours],
+  }),
+  restrict('frontend/src/api', {
+    imports: [wholePackages, nativeModules],
+    syntax: [environmentChecks, colours],
+  }),
+  restrict('frontend/src/device', {
+    imports: [wholePackages, axios],
+    syntax: [environmentChecks, colours],
+  }),
+  restrict('frontend/src/theme', {
+    imports: [wholePackages, nativeModules, axios],
+    syntax: [environmentChecks],
+  }),
+);
