@@ -1,0 +1,54 @@
+import type { Coordinates, PermissionStatus, Unsubscribe } from './common';
+
+export interface Fix extends Coordinates {
+  heading: number | null;
+  accuracyM: number | null;
+  /** When the position was measured, by the phone's clock. */
+  atMs: number;
+  /** Made up by another app. Only Android can tell. */
+  mocked: boolean;
+}
+
+export interface LocationPermission {
+  status: PermissionStatus;
+  /** False when the user shares only an approximate position, or none. */
+  precise: boolean;
+}
+
+export type PositionResult =
+  { status: 'found'; fix: Fix } | { status: 'no_permission' | 'services_off' | 'no_signal' };
+
+/** What Android shows in the status bar for as long as tracking runs. */
+export interface TrackingNotice {
+  title: string;
+  body: string;
+}
+
+export interface DeviceLocation {
+  getForegroundPermission(): Promise<LocationPermission>;
+  requestForegroundPermission(): Promise<LocationPermission>;
+  getBackgroundPermission(): Promise<PermissionStatus>;
+  /** Ask after the foreground permission and our own explanation: Android goes straight to Settings. */
+  requestBackgroundPermission(): Promise<PermissionStatus>;
+  /** Whether the phone's own location switch is on. */
+  areServicesOn(): Promise<boolean>;
+  /** Never prompts and never rejects. */
+  getPosition(): Promise<PositionResult>;
+  /** A fix about every 5 seconds while the app is open. Rejects without permission. */
+  watchPosition(onFix: (fix: Fix) => void): Promise<Unsubscribe>;
+  /** False in Expo Go, where only `watchPosition` delivers. */
+  canTrackInBackground: boolean;
+  /**
+   * Starts tracking, or restarts it, and resolves whether it now runs. Android refuses unless the
+   * app is on screen. Fixes go to `onBackgroundFixes`, also while the app is open.
+   */
+  startBackgroundTracking(notice: TrackingNotice): Promise<boolean>;
+  stopBackgroundTracking(): Promise<void>;
+  isBackgroundTracking(): Promise<boolean>;
+  /**
+   * Sets the one receiver of tracked fixes: in time order, once each, about 5 seconds apart. The
+   * phone may start the app with no screen to deliver them, so call this outside React as the app
+   * loads. The phone stays awake until the handler settles, for 15 seconds at most.
+   */
+  onBackgroundFixes(handler: (fixes: Fix[]) => Promise<void>): Unsubscribe;
+}

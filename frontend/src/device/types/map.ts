@@ -1,0 +1,60 @@
+import type { StyleProp, ViewStyle } from 'react-native';
+
+import type { Coordinates, Unsubscribe } from './common';
+
+export interface MapStop extends Coordinates {
+  /** Each `stop` is numbered by its order among the stops. */
+  kind: 'pickup' | 'stop' | 'dropoff';
+}
+
+export interface CarPosition extends Coordinates {
+  /** Degrees clockwise from north. With null the car keeps facing the way it was. */
+  heading: number | null;
+}
+
+/** Positions reach the marker through this, so the screen around the map never redraws for one. */
+export interface CarFeed {
+  current(): CarPosition | null;
+  subscribe(onChange: () => void): Unsubscribe;
+}
+
+export interface EdgePadding {
+  top: number;
+  right: number;
+  bottom: number;
+  left: number;
+}
+
+export interface MapProps {
+  stops?: readonly MapStop[];
+  route?: readonly Coordinates[];
+  /** Where the rings of a search for a driver spread from. */
+  pulseAt?: Coordinates | null;
+  userPosition?: Coordinates | null;
+  car?: CarFeed;
+  /** Keeps these in view, moving again only when their values or the padding change. */
+  fitTo?: readonly Coordinates[];
+  /**
+   * Shown at street level while there is nothing to fit. The map moves there for each new object,
+   * so a locate button can set the same place again; keep it in state, not inline.
+   */
+  centre?: Coordinates | null;
+  /** How much of each edge lies under bars and sheets. The camera and the credit keep clear of it. */
+  padding?: Partial<EdgePadding>;
+  /** Called when a drag comes to rest, with the middle of the area that the padding leaves. */
+  onCentreChange?: (centre: Coordinates) => void;
+  /** False makes a still picture for a card, which lets touches through. */
+  interactive?: boolean;
+  accessibilityLabel?: string;
+  /** The map fills its parent unless this says otherwise. */
+  style?: StyleProp<ViewStyle>;
+}
+
+/** What a map provider draws, inside the frame that `createMap` puts around it. */
+export interface MapSurfaceProps extends Omit<
+  MapProps,
+  'padding' | 'interactive' | 'accessibilityLabel' | 'style'
+> {
+  padding: EdgePadding;
+  interactive: boolean;
+}

@@ -1,0 +1,41 @@
+import type { PermissionStatus, Unsubscribe } from './common';
+
+/** Android users can silence each of these by itself. */
+export type NotificationChannel = 'offers' | 'trips' | 'messages' | 'reminders';
+
+export interface LocalNotification {
+  /** Showing or scheduling an id again replaces the earlier one. */
+  id: string;
+  channel: NotificationChannel;
+  title: string;
+  body: string;
+  /** The `humraah://` link that a tap leads to. */
+  url?: string;
+}
+
+export interface NotificationTap {
+  id: string;
+  url: string | null;
+}
+
+export interface DeviceNotifications {
+  /** Call at start, before anything else here, and again when the language changes. */
+  nameChannels(names: Record<NotificationChannel, string>): Promise<void>;
+  getPermission(): Promise<PermissionStatus>;
+  requestPermission(): Promise<PermissionStatus>;
+  show(notification: LocalNotification): Promise<void>;
+  /** Takes a shown notification out of the tray. */
+  dismiss(id: string): Promise<void>;
+  /** `at` is by the phone's clock. It fires with the app closed and with no signal. */
+  schedule(notification: LocalNotification, at: Date): Promise<void>;
+  listScheduledIds(): Promise<string[]>;
+  cancelScheduled(id: string): Promise<void>;
+  /** A tap that started the app goes to the first listener, once. */
+  onTap(listener: (tap: NotificationTap) => void): Unsubscribe;
+}
+
+/** A push vendor's adapter. A message is whatever the server sent, so parse it before use. */
+export interface PushGateway {
+  register(): Promise<string>;
+  onMessage(listener: (message: unknown) => void): Unsubscribe;
+}

@@ -1,0 +1,21 @@
+export type PhotoSource = 'camera' | 'library';
+
+export interface PickedPhoto {
+  previewUri: string;
+  /** Adds the file to an upload. */
+  appendTo(form: FormData, field: string): void;
+}
+
+export type PhotoResult =
+  | { status: 'picked'; photo: PickedPhoto }
+  | { status: 'cancelled' | 'denied' | 'blocked' | 'unavailable' };
+
+export interface DevicePhotos {
+  /** A `portrait` starts on the front camera and is cropped square; a `document` is kept whole. */
+  pick(source: PhotoSource, subject: 'portrait' | 'document'): Promise<PhotoResult>;
+  /**
+   * Android may kill the app while the camera is open. Store what the photo was for before
+   * picking, and ask here after the restart. Each photo is returned once.
+   */
+  takePending(): Promise<PickedPhoto | null>;
+}
