@@ -1,0 +1,51 @@
+import type { ReactElement, ReactNode } from 'react';
+import { View, type StyleProp, type ViewStyle } from 'react-native';
+import { makeStyles } from '../theme';
+import { Touchable } from './touchable';
+
+interface CardProps {
+  children: ReactNode;
+  /** `large` is for rides and trips, `floating` for over a map, `hero` for the green one. */
+  variant?: 'plain' | 'large' | 'floating' | 'hero';
+  /** Off for rows and strips that run from edge to edge. */
+  padded?: boolean;
+  onPress?: () => void;
+  accessibilityLabel?: string;
+  style?: StyleProp<ViewStyle>;
+}
+
+export function Card({
+  children,
+  variant = 'plain',
+  padded = true,
+  onPress,
+  accessibilityLabel,
+  style,
+}: CardProps): ReactElement {
+  const styles = useStyles();
+  const cardStyle = [styles.card, styles[variant], padded && styles.padded, style];
+  return onPress ? (
+    <Touchable aria-label={accessibilityLabel} onPress={onPress} style={cardStyle}>
+      {children}
+    </Touchable>
+  ) : (
+    <View aria-label={accessibilityLabel} style={cardStyle}>
+      {children}
+    </View>
+  );
+}
+
+const useStyles = makeStyles(({ colors, radii, shadows, spacing }) => ({
+  card: {
+    overflow: 'hidden',
+    borderWidth: 1,
+    borderColor: colors.border,
+    backgroundColor: colors.surface,
+    ...shadows.card,
+  },
+  plain: { borderRadius: radii.lg },
+  large: { borderRadius: radii.xl },
+  floating: { borderRadius: radii.xl, ...shadows.floating },
+  hero: { borderRadius: radii.xl, borderWidth: 0, backgroundColor: colors.hero },
+  padded: { padding: spacing.lg, gap: spacing.md },
+}));

@@ -1,0 +1,96 @@
+import type { LucideIcon } from 'lucide-react-native';
+import type { ReactElement } from 'react';
+import { ActivityIndicator, Pressable, View, type StyleProp, type ViewStyle } from 'react-native';
+import { t } from '../i18n';
+import { makeStyles, useTheme, type ColorName } from '../theme';
+import { Badge } from './badge';
+import { Icon } from './icon';
+import { Text } from './text';
+
+const ICON_COLORS = {
+  plain: 'heading',
+  outlined: 'heading',
+  floating: 'heading',
+  tonal: 'primary',
+  primary: 'onPrimary',
+  danger: 'danger',
+  onHero: 'onHero',
+} satisfies Record<string, ColorName>;
+
+interface IconButtonProps {
+  icon: LucideIcon;
+  /** What a screen reader says. */
+  label: string;
+  onPress: () => void;
+  variant?: keyof typeof ICON_COLORS;
+  size?: 'small' | 'large';
+  /** A word under the circle. */
+  caption?: string;
+  /** An unread count, or `true` for a dot. */
+  badge?: number | boolean;
+  loading?: boolean;
+  disabled?: boolean;
+  style?: StyleProp<ViewStyle>;
+}
+
+export function IconButton({
+  icon,
+  label,
+  onPress,
+  variant = 'plain',
+  size = 'small',
+  caption,
+  badge,
+  loading = false,
+  disabled = false,
+  style,
+}: IconButtonProps): ReactElement {
+  const styles = useStyles();
+  const { colors } = useTheme();
+  const color = ICON_COLORS[variant];
+  const hasCount = typeof badge === 'number' && badge > 0;
+  return (
+    <Pressable
+      role="button"
+      aria-label={label}
+      aria-valuetext={hasCount ? t('common.unread', { count: badge }) : undefined}
+      aria-busy={loading}
+      disabled={disabled || loading}
+      onPress={() => onPress()}
+      style={({ pressed }) => [styles.button, (pressed || disabled) && styles.dimmed, style]}
+    >
+      <View style={[styles.circle, styles[size], variant !== 'plain' && styles[variant]]}>
+        {loading ? (
+          <ActivityIndicator aria-hidden color={colors[color]} />
+        ) : (
+          <Icon icon={icon} size={22} color={color} />
+        )}
+        <Badge value={badge} />
+      </View>
+      {caption ? (
+        <Text variant="caption" weight="medium" color="textSecondary" align="center">
+          {caption}
+        </Text>
+      ) : null}
+    </Pressable>
+  );
+}
+
+const useStyles = makeStyles(({ colors, radii, shadows, sizes, spacing, tones }) => ({
+  button: { alignItems: 'center', gap: spacing.xs },
+  dimmed: { opacity: 0.45 },
+  circle: { alignItems: 'center', justifyContent: 'center', borderRadius: radii.full },
+  small: { width: sizes.touch, height: sizes.touch },
+  large: { width: sizes.button, height: sizes.button },
+  outlined: { backgroundColor: colors.surface, borderWidth: 1.5, borderColor: colors.divider },
+  floating: {
+    backgroundColor: colors.surface,
+    borderWidth: 1,
+    borderColor: colors.border,
+    ...shadows.raised,
+  },
+  tonal: { backgroundColor: colors.primaryTint },
+  primary: { backgroundColor: colors.primary },
+  danger: { backgroundColor: tones.danger.tint },
+  onHero: { backgroundColor: colors.heroPanel },
+}));

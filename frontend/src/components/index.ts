@@ -1,0 +1,18 @@
+export { Button } from './button';
+export { Card } from './card';
+export { Column } from './column';
+export { ConfirmDialog } from './confirm-dialog';
+export { Mark } from './drawings/mark';
+export { FieldMessage } from './field-message';
+export { FormTextField } from './form-text-field';
+export { Icon } from './icon';
+export { IconButton } from './icon-button';
+export { IconTile } from './icon-tile';
+export { Row } from './row';
+export { Screen } from './screen';
+export { Sheet } from './sheet';
+export { Text } from './text';
+export { TextField } from './text-field';
+export { showToast, ToastHost } from './toast';
+export { Touchable } from './touchable';
+export { usePullToRefresh } from './use-pull-to-refresh';

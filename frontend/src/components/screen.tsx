@@ -1,0 +1,95 @@
+import { StatusBar } from 'expo-status-bar';
+import type { ReactElement, ReactNode, Ref } from 'react';
+import { ScrollView, View, type StyleProp, type ViewStyle } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { makeStyles } from '../theme';
+import { Footer } from './footer';
+import { Hero } from './hero';
+import { KeyboardSafeView } from './keyboard-safe-view';
+import { TopBar, type HeaderProps } from './top-bar';
+import { useBottomInset } from './use-bottom-inset';
+import { useIsInFront } from './use-is-in-front';
+import { usePullToRefresh } from './use-pull-to-refresh';
+
+interface ScreenProps extends HeaderProps {
+  children?: ReactNode;
+  /** A green header in place of the white bar: `true`, or what to show in it under the title. */
+  hero?: ReactNode;
+  /** Stays under the top bar while the rest scrolls: tabs, filters, a search box. */
+  toolbar?: ReactNode;
+  /** Stays at the bottom, above the keyboard. */
+  footer?: ReactNode;
+  /** Off when the child is a list that scrolls by itself. */
+  scroll?: boolean;
+  /** The gutter, and a gap between children. By default only a scrolling screen has them. */
+  padded?: boolean;
+  /** Pull to refresh. Return a promise to keep the spinner until it settles. */
+  onRefresh?: () => unknown;
+  scrollRef?: Ref<ScrollView>;
+  contentStyle?: StyleProp<ViewStyle>;
+}
+
+export function Screen({
+  children,
+  hero,
+  toolbar,
+  footer,
+  scroll = true,
+  padded = scroll,
+  onRefresh,
+  scrollRef,
+  contentStyle,
+  ...header
+}: ScreenProps): ReactElement {
+  const styles = useStyles();
+  const { top } = useSafeAreaInsets();
+  const bottomInset = useBottomInset();
+  const isInFront = useIsInFront();
+  const refreshControl = usePullToRefresh(onRefresh);
+  const clearOfHomeBar = { paddingBottom: footer ? 0 : bottomInset };
+
+  const body = (
+    <>
+      {hero ? <Hero {...header}>{hero}</Hero> : null}
+      {hero ? toolbar : null}
+      <View style={[scroll ? styles.grow : styles.fill, padded && styles.padded, contentStyle]}>
+        {children}
+      </View>
+    </>
+  );
+
+  return (
+    <View style={styles.page}>
+      {hero && isInFront ? <StatusBar style="light" /> : null}
+      <KeyboardSafeView>
+        {!hero && header.title !== undefined ? (
+          <TopBar {...header} />
+        ) : (
+          <View style={[{ height: top }, hero ? styles.aboveHero : null]} />
+        )}
+        {hero ? null : toolbar}
+        {scroll ? (
+          <ScrollView
+            ref={scrollRef}
+            keyboardShouldPersistTaps="handled"
+            refreshControl={refreshControl}
+            contentContainerStyle={[styles.grow, clearOfHomeBar]}
+          >
+            {body}
+          </ScrollView>
+        ) : (
+          <View style={[styles.fill, clearOfHomeBar]}>{body}</View>
+        )}
+        {footer ? <Footer>{footer}</Footer> : null}
+      </KeyboardSafeView>
+    </View>
+  );
+}
+
+const useStyles = makeStyles(({ colors, spacing }) => ({
+  page: { flex: 1, backgroundColor: colors.page },
+  aboveHero: { backgroundColor: colors.hero },
+  fill: { flex: 1 },
+  grow: { flexGrow: 1 },
+  padded: { padding: spacing.lg, gap: spacing.lg },
+}));

@@ -1,0 +1,113 @@
+import BottomSheet, { BottomSheetScrollView } from '@gorhom/bottom-sheet';
+import X from 'lucide-react-native/icons/x';
+import { useEffect, useEffectEvent, type ReactElement, type ReactNode } from 'react';
+import { BackHandler, Keyboard, Pressable, StyleSheet } from 'react-native';
+import Animated, { FadeIn, FadeOut } from 'react-native-reanimated';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { t } from '../i18n';
+import { makeStyles, useTheme } from '../theme';
+import { Column } from './column';
+import { IconButton } from './icon-button';
+import { KeyboardSafeView } from './keyboard-safe-view';
+import { Overlay } from './overlay';
+import { Row } from './row';
+import { Text } from './text';
+import { useBottomInset } from './use-bottom-inset';
+
+const FADE_MS = 160;
+
+interface OpenSheetProps {
+  title: string;
+  subtitle?: string;
+  /** Called for the cross, a tap outside, a drag down and Android's back button. */
+  onClose: () => void;
+  children: ReactNode;
+}
+
+/** A modal sheet as tall as its content. It scrolls when that is too tall, and clears the keyboard. */
+export function Sheet({
+  visible,
+  ...sheet
+}: OpenSheetProps & { visible: boolean }): ReactElement | null {
+  if (!visible) return null;
+  return (
+    <Overlay>
+      <OpenSheet {...sheet} />
+    </Overlay>
+  );
+}
+
+function OpenSheet({ title, subtitle, onClose, children }: OpenSheetProps): ReactElement {
+  const styles = useStyles();
+  const { spacing } = useTheme();
+  const { top } = useSafeAreaInsets();
+  const paddingBottom = useBottomInset() + spacing.lg;
+
+  const closeOnBack = useEffectEvent(() => {
+    onClose();
+    return true;
+  });
+  useEffect(() => {
+    // A keyboard left open by the screen behind would cover the sheet.
+    if (Keyboard.isVisible()) Keyboard.dismiss();
+    const back = BackHandler.addEventListener('hardwareBackPress', () => closeOnBack());
+    return () => back.remove();
+  }, []);
+
+  return (
+    <Animated.View
+      role="dialog"
+      aria-modal
+      onAccessibilityEscape={onClose}
+      entering={FadeIn.duration(FADE_MS)}
+      exiting={FadeOut.duration(FADE_MS)}
+      style={styles.scrim}
+    >
+      <Pressable aria-hidden onPress={() => onClose()} style={StyleSheet.absoluteFill} />
+      <KeyboardSafeView>
+        <BottomSheet
+          // Left accessible, the sheet reads as one element on iOS and hides its controls.
+          accessible={false}
+          enablePanDownToClose
+          onClose={onClose}
+          topInset={top + spacing.lg}
+          backgroundStyle={styles.background}
+          handleIndicatorStyle={styles.handle}
+        >
+          <BottomSheetScrollView keyboardShouldPersistTaps="handled">
+            <Column gap="md" style={[styles.content, { paddingBottom }]}>
+              <Row>
+                <Column grow>
+                  <Text role="heading" variant="headline">
+                    {title}
+                  </Text>
+                  {subtitle ? <Text color="textSecondary">{subtitle}</Text> : null}
+                </Column>
+                <IconButton
+                  icon={X}
+                  label={t('common.close')}
+                  onPress={onClose}
+                  style={styles.close}
+                />
+              </Row>
+              {children}
+            </Column>
+          </BottomSheetScrollView>
+        </BottomSheet>
+      </KeyboardSafeView>
+    </Animated.View>
+  );
+}
+
+const useStyles = makeStyles(({ colors, radii, spacing }) => ({
+  scrim: { position: 'absolute', inset: 0, backgroundColor: colors.scrim },
+  background: {
+    borderRadius: 0,
+    borderTopLeftRadius: radii.xl,
+    borderTopRightRadius: radii.xl,
+    backgroundColor: colors.surface,
+  },
+  handle: { width: 40, backgroundColor: colors.divider },
+  content: { paddingHorizontal: spacing.lg },
+  close: { alignSelf: 'flex-start', marginRight: -spacing.sm },
+}));

@@ -1,0 +1,114 @@
+import CircleAlert from 'lucide-react-native/icons/circle-alert';
+import CircleCheck from 'lucide-react-native/icons/circle-check';
+import { useEffect, type ReactElement } from 'react';
+import { AccessibilityInfo, View } from 'react-native';
+import { Portal } from 'react-native-paper';
+import Animated, { FadeInUp } from 'react-native-reanimated';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { create } from 'zustand';
+import { makeStyles, useTheme } from '../theme';
+import type { Action } from './button';
+import { Text } from './text';
+import { Touchable } from './touchable';
+
+const SHORT_MS = 3500;
+const LONG_MS = 7000;
+
+interface ToastOptions {
+  kind?: 'info' | 'success' | 'error';
+  action?: Pick<Action, 'label' | 'onPress'>;
+}
+
+interface Toast extends ToastOptions {
+  id: number;
+  message: string;
+}
+
+const useToastStore = create<{ toast: Toast | null }>(() => ({ toast: null }));
+
+/** Says something briefly, from anywhere. A newer toast replaces the one on screen. */
+export function showToast(message: string, options?: ToastOptions): void {
+  useToastStore.setState(({ toast }) => ({
+    toast: { id: (toast?.id ?? 0) + 1, message, ...options },
+  }));
+}
+
+function hideToast(): void {
+  useToastStore.setState({ toast: null });
+}
+
+/** Mounted once. Toasts show at the top, where neither the keyboard nor a main button is. */
+export function ToastHost(): ReactElement | null {
+  const toast = useToastStore((state) => state.toast);
+
+  useEffect(() => hideToast, []);
+  useEffect(() => {
+    if (!toast) return undefined;
+    AccessibilityInfo.announceForAccessibility(toast.message);
+    const timer = setTimeout(
+      hideToast,
+      toast.action || toast.kind === 'error' ? LONG_MS : SHORT_MS,
+    );
+    return () => clearTimeout(timer);
+  }, [toast]);
+
+  // Portals stack in the order they mount, so a new one for each toast lies above any open sheet.
+  return (
+    toast && (
+      <Portal key={toast.id}>
+        <ToastCard {...toast} />
+      </Portal>
+    )
+  );
+}
+
+function ToastCard({ message, kind, action }: Toast): ReactElement {
+  const styles = useStyles();
+  const { colors, paints } = useTheme();
+  const { top } = useSafeAreaInsets();
+  return (
+    <View style={[styles.frame, { top }, !action && styles.untouchable]}>
+      <Animated.View entering={FadeInUp} style={styles.toast}>
+        {kind === 'success' && <CircleCheck size={20} color={colors.bannerAccent} />}
+        {kind === 'error' && <CircleAlert size={20} color={paints.orange} />}
+        <Text role="alert" variant="label" color="onBanner" style={styles.message}>
+          {message}
+        </Text>
+        {action && (
+          <Touchable
+            style={styles.action}
+            onPress={() => {
+              hideToast();
+              action.onPress();
+            }}
+          >
+            <Text variant="label" weight="bold" color="bannerAccent">
+              {action.label}
+            </Text>
+          </Touchable>
+        )}
+      </Animated.View>
+    </View>
+  );
+}
+
+const useStyles = makeStyles(({ colors, radii, shadows, sizes, spacing }) => ({
+  frame: { position: 'absolute', left: spacing.lg, right: spacing.lg, marginTop: spacing.sm },
+  untouchable: { pointerEvents: 'none' },
+  toast: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.md,
+    paddingHorizontal: spacing.lg,
+    borderRadius: radii.lg,
+    backgroundColor: colors.banner,
+    ...shadows.floating,
+  },
+  message: { flex: 1, paddingVertical: spacing.lg },
+  action: {
+    minHeight: sizes.touch,
+    justifyContent: 'center',
+    paddingHorizontal: spacing.sm,
+    borderRadius: radii.sm,
+  },
+}));

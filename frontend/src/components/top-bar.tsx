@@ -1,0 +1,59 @@
+import ArrowLeft from 'lucide-react-native/icons/arrow-left';
+import type { ReactElement, ReactNode } from 'react';
+import { View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { t } from '../i18n';
+import { makeStyles } from '../theme';
+import { IconButton } from './icon-button';
+import { Text } from './text';
+import { useBackAction, type BackAction } from './use-back-action';
+
+export interface HeaderProps {
+  title?: string;
+  subtitle?: string;
+  onBack?: BackAction;
+  /** Buttons at the right end. */
+  actions?: ReactNode;
+}
+
+export function TopBar({ title, subtitle, onBack, actions }: HeaderProps): ReactElement {
+  const styles = useStyles();
+  const { top } = useSafeAreaInsets();
+  const goBack = useBackAction(onBack);
+  return (
+    <View style={[styles.frame, { paddingTop: top }]}>
+      <View style={styles.bar}>
+        <View style={styles.side}>
+          {goBack && <IconButton icon={ArrowLeft} label={t('common.back')} onPress={goBack} />}
+        </View>
+        <View style={styles.titles}>
+          <Text role="heading" variant="title" align="center" numberOfLines={2}>
+            {title}
+          </Text>
+          {subtitle ? (
+            <Text variant="caption" align="center" numberOfLines={1}>
+              {subtitle}
+            </Text>
+          ) : null}
+        </View>
+        <View style={styles.side}>{actions}</View>
+      </View>
+    </View>
+  );
+}
+
+const useStyles = makeStyles(({ colors, sizes, spacing }) => ({
+  frame: {
+    backgroundColor: colors.surface,
+    borderBottomWidth: 1,
+    borderBottomColor: colors.border,
+  },
+  bar: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    minHeight: sizes.topBar,
+    paddingHorizontal: spacing.sm,
+  },
+  side: { flexDirection: 'row', alignItems: 'center', minWidth: sizes.touch },
+  titles: { flex: 1, padding: spacing.xs },
+}));

@@ -1,0 +1,28 @@
+import type { ReactElement, ReactNode } from 'react';
+import type { AccessibilityProps, PressableProps, StyleProp, ViewStyle } from 'react-native';
+import { TouchableRipple } from 'react-native-paper';
+import { useTheme } from '../theme';
+
+interface TouchableProps extends AccessibilityProps, Pick<PressableProps, 'hitSlop' | 'testID'> {
+  onPress: () => void;
+  disabled?: boolean;
+  style?: StyleProp<ViewStyle>;
+  children: ReactNode;
+}
+
+/** Anything that can be tapped: a ripple on Android, a shade on iOS, both clipped to its shape. */
+export function Touchable({ onPress, children, ...rest }: TouchableProps): ReactElement {
+  const { colors } = useTheme();
+  return (
+    <TouchableRipple
+      accessibilityRole="button"
+      borderless
+      rippleColor={colors.pressed}
+      underlayColor={colors.pressed}
+      onPress={() => onPress()}
+      {...rest}
+    >
+      <>{children}</>
+    </TouchableRipple>
+  );
+}

@@ -1,0 +1,7 @@
+import { common } from './common';
+import { format } from './format';
+
+export const en = {
+  common,
+  format,
+};

@@ -1,0 +1,56 @@
+/** Raw shades. Only colors.ts reads these; everything else asks for a colour by its purpose. */
+export const palette = {
+  white: '#FFFFFF',
+  grey50: '#F9FAFB',
+  grey100: '#F1F3F5',
+  grey200: '#E2E8F0',
+  grey300: '#CBD5E1',
+  grey400: '#9AA8BB',
+  grey500: '#5D6C82',
+  grey600: '#475569',
+  grey700: '#334155',
+  grey800: '#1E293B',
+  grey900: '#111827',
+
+  night600: '#2F3B45',
+  night700: '#222C35',
+  night800: '#161E25',
+  night900: '#0C1217',
+
+  green50: '#ECFDF3',
+  green400: '#34D399',
+  green500: '#10B981',
+  green700: '#047857',
+  green800: '#065F46',
+  green900: '#064534',
+  green950: '#0E2F27',
+
+  orange50: '#FFF7ED',
+  orange400: '#FB923C',
+  orange700: '#C2410C',
+  orange950: '#38251A',
+
+  blue50: '#EFF6FF',
+  blue300: '#85B8FC',
+  blue500: '#3B82F6',
+  blue600: '#2563EB',
+  blue950: '#172A45',
+
+  violet50: '#FAF5FF',
+  violet300: '#CDA5FD',
+  violet600: '#9333EA',
+  violet950: '#2C2243',
+
+  red50: '#FEF2F2',
+  red300: '#FB8F8F',
+  red500: '#EF4444',
+  red700: '#B91C1C',
+  red950: '#3B1E22',
+
+  amber50: '#FFFBEB',
+  amber200: '#FDE68A',
+  amber400: '#FBBF24',
+  amber600: '#D97706',
+  amber800: '#92400E',
+  amber950: '#342B16',
+} as const;
