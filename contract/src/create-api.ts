@@ -1,0 +1,64 @@
+import { endpoints, type EndpointName, type InputOf, type ReplyOf } from './endpoints';
+import type { Endpoint } from './endpoints/endpoint';
+
+export interface CallOptions {
+  idempotencyKey?: string;
+  signal?: AbortSignal;
+  /** For a call that takes a photo: whatever this platform's `FormData` accepts as a file. */
+  photo?: Blob;
+  onUploadProgress?: (event: { progress?: number }) => void;
+}
+
+/** Shaped so that it can be handed straight to axios. */
+export interface ApiRequest extends Pick<CallOptions, 'signal' | 'onUploadProgress'> {
+  method: Endpoint['method'];
+  url: string;
+  headers: Record<string, string>;
+  params?: object;
+  data?: object;
+}
+
+type Call<Input, Reply> =
+  Record<string, never> extends Input
+    ? (input?: Input, options?: CallOptions) => Promise<Reply>
+    : (input: Input, options?: CallOptions) => Promise<Reply>;
+
+export type Api = { [Name in EndpointName]: Call<InputOf<Name>, ReplyOf<Name>> };
+
+/** One typed function per endpoint: `api.cancelTaxiTrip({ id, reason })`. */
+export function createApi(send: (request: ApiRequest) => Promise<unknown>): Api {
+  const calls = Object.entries(endpoints).map(([name, endpoint]) => [
+    name,
+    (input: object = {}, options: CallOptions = {}): Promise<unknown> =>
+      send(toRequest(endpoint, input, options)),
+  ]);
+  return Object.fromEntries(calls) as Api;
+}
+
+function toRequest(endpoint: Endpoint, input: object, options: CallOptions): ApiRequest {
+  const { idempotencyKey, photo, ...transfer } = options;
+  const fields: Record<string, unknown> = { ...input };
+  const url = endpoint.path.replace(/:(\w+)/g, (_, name: string) => {
+    const value = encodeURIComponent(String(fields[name]));
+    delete fields[name];
+    return value;
+  });
+
+  const request: ApiRequest = { ...transfer, method: endpoint.method, url, headers: {} };
+  if (idempotencyKey) request.headers['Idempotency-Key'] = idempotencyKey;
+  if (endpoint.method === 'get') return { ...request, params: fields };
+  if (!photo) return { ...request, data: fields };
+
+  // Without this, axios on Android labels the form as URL-encoded and the upload fails.
+  request.headers['Content-Type'] = 'multipart/form-data';
+  return { ...request, data: toForm(fields, photo) };
+}
+
+function toForm(fields: Record<string, unknown>, photo: Blob): FormData {
+  const form = new FormData();
+  for (const [name, value] of Object.entries(fields)) {
+    if (value !== undefined) form.append(name, String(value));
+  }
+  form.append('photo', photo);
+  return form;
+}

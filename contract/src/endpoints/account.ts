@@ -1,0 +1,67 @@
+import { z } from 'zod';
+import {
+  appConfigSchema,
+  phoneSchema,
+  sessionSchema,
+  signInCodeSchema,
+  userChangesSchema,
+  userSchema,
+} from '../schemas/account';
+import { emptySchema, timestampSchema } from '../schemas/common';
+import type { Endpoints } from './endpoint';
+
+export const accountEndpoints = {
+  getHealth: {
+    summary: 'Answers once the database and the map do',
+    method: 'get',
+    path: '/health',
+    input: emptySchema,
+    reply: z.object({ status: z.literal('ok') }),
+    access: 'public',
+  },
+  getConfig: {
+    summary: 'The rates, limits and contacts in force',
+    method: 'get',
+    path: '/config',
+    input: emptySchema,
+    reply: appConfigSchema,
+    access: 'public',
+  },
+  requestCode: {
+    summary: 'Text a sign-in code',
+    method: 'post',
+    path: '/auth/otp/request',
+    input: z.object({ phone: phoneSchema }),
+    reply: z.object({ resendAt: timestampSchema }),
+    access: 'public',
+  },
+  verifyCode: {
+    summary: 'Swap a sign-in code for a session',
+    method: 'post',
+    path: '/auth/otp/verify',
+    input: z.object({ phone: phoneSchema, code: signInCodeSchema }),
+    reply: sessionSchema,
+    access: 'public',
+  },
+  signOut: {
+    summary: 'End this session',
+    method: 'delete',
+    path: '/auth/session',
+    input: emptySchema,
+    reply: emptySchema,
+  },
+  getMe: {
+    summary: 'The signed-in user',
+    method: 'get',
+    path: '/me',
+    input: emptySchema,
+    reply: userSchema,
+  },
+  updateMe: {
+    summary: 'Change the name or the UPI ID',
+    method: 'patch',
+    path: '/me',
+    input: userChangesSchema,
+    reply: userSchema,
+  },
+} satisfies Endpoints;

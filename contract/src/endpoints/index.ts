@@ -1,0 +1,32 @@
+import type { z } from 'zod';
+import { accountEndpoints } from './account';
+import { carpoolEndpoints } from './carpool';
+import { moneyEndpoints } from './money';
+import { notificationEndpoints } from './notifications';
+import { placeEndpoints } from './places';
+import { profileEndpoints } from './profile';
+import { taxiEndpoints } from './taxi';
+import { trackingEndpoints } from './tracking';
+import { tripEndpoints } from './trips';
+import { verificationEndpoints } from './verification';
+
+export const endpoints = {
+  ...accountEndpoints,
+  ...profileEndpoints,
+  ...verificationEndpoints,
+  ...placeEndpoints,
+  ...taxiEndpoints,
+  ...trackingEndpoints,
+  ...carpoolEndpoints,
+  ...moneyEndpoints,
+  ...tripEndpoints,
+  ...notificationEndpoints,
+};
+
+export type EndpointName = keyof typeof endpoints;
+
+/** What a client sends. */
+export type InputOf<Name extends EndpointName> = z.input<(typeof endpoints)[Name]['input']>;
+/** The same, as a service gets it: checked, normalised and with its defaults. */
+export type ParsedInputOf<Name extends EndpointName> = z.output<(typeof endpoints)[Name]['input']>;
+export type ReplyOf<Name extends EndpointName> = z.output<(typeof endpoints)[Name]['reply']>;

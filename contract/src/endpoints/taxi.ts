@@ -1,0 +1,96 @@
+import { z } from 'zod';
+import { byIdSchema, emptySchema, idSchema, timestampSchema } from '../schemas/common';
+import { stopsSchema } from '../schemas/places';
+import {
+  cancelReasonSchema,
+  driverEarningsSchema,
+  driverStateSchema,
+  quoteSchema,
+  taxiOrderSchema,
+  taxiTripSchema,
+} from '../schemas/taxi';
+import type { Endpoints } from './endpoint';
+
+export const taxiEndpoints = {
+  createQuote: {
+    summary: 'Route a trip and price it in each class',
+    method: 'post',
+    path: '/taxi/quotes',
+    input: z.object({ stops: stopsSchema, scheduledAt: timestampSchema.nullish() }),
+    reply: quoteSchema,
+  },
+  bookTaxi: {
+    summary: 'Book a quote',
+    method: 'post',
+    path: '/taxi/trips',
+    input: taxiOrderSchema,
+    reply: taxiTripSchema,
+    idempotent: true,
+    limit: 'booking',
+  },
+  getTaxiTrip: {
+    summary: 'A trip, for its rider or its driver',
+    method: 'get',
+    path: '/taxi/trips/:id',
+    input: byIdSchema,
+    reply: taxiTripSchema,
+  },
+  changeTaxiTrip: {
+    summary: 'Move a scheduled trip to a fresh quote',
+    method: 'put',
+    path: '/taxi/trips/:id',
+    input: taxiOrderSchema.extend({ id: idSchema }),
+    reply: taxiTripSchema,
+    limit: 'booking',
+  },
+  arriveAtPickup: {
+    summary: 'The driver has reached the pickup',
+    method: 'post',
+    path: '/taxi/trips/:id/arrive',
+    input: byIdSchema,
+    reply: taxiTripSchema,
+  },
+  startTaxiTrip: {
+    summary: 'Start with the rider’s PIN',
+    method: 'post',
+    path: '/taxi/trips/:id/start',
+    input: byIdSchema.extend({
+      pin: z
+        .string('invalid_pin')
+        .trim()
+        .regex(/^\d{4}$/, 'invalid_pin'),
+    }),
+    reply: taxiTripSchema,
+  },
+  endTaxiTrip: {
+    summary: 'End a trip in progress and bill it',
+    method: 'post',
+    path: '/taxi/trips/:id/end',
+    input: byIdSchema,
+    reply: taxiTripSchema,
+  },
+  cancelTaxiTrip: {
+    summary: 'Cancel; refused if the fee has risen above `acceptedFeePaise`',
+    method: 'post',
+    path: '/taxi/trips/:id/cancel',
+    input: byIdSchema.extend({
+      reason: cancelReasonSchema.default('other'),
+      acceptedFeePaise: z.int().min(0).optional(),
+    }),
+    reply: taxiTripSchema,
+  },
+  getDriverState: {
+    summary: 'Whether the driver is online, and their offer or trip',
+    method: 'get',
+    path: '/driver',
+    input: emptySchema,
+    reply: driverStateSchema,
+  },
+  getDriverEarnings: {
+    summary: 'Today’s and this week’s takings',
+    method: 'get',
+    path: '/driver/earnings',
+    input: emptySchema,
+    reply: driverEarningsSchema,
+  },
+} satisfies Endpoints;

@@ -1,0 +1,45 @@
+import { z } from 'zod';
+import { emptySchema, idSchema } from '../schemas/common';
+import { inQuery, latLonQuerySchema, MAX_STOPS_BETWEEN } from '../schemas/places';
+import { offerSchema } from '../schemas/taxi';
+import {
+  directionsSchema,
+  MAX_PINGS_PER_BATCH,
+  pingSchema,
+  trackingSchema,
+} from '../schemas/tracking';
+import type { Endpoints } from './endpoint';
+
+export const trackingEndpoints = {
+  sendPings: {
+    summary: 'Deliver queued pings, and learn of any open offer',
+    method: 'post',
+    path: '/pings',
+    input: z.object({ pings: z.array(pingSchema).max(MAX_PINGS_PER_BATCH) }),
+    reply: z.object({ offer: offerSchema.nullable() }),
+  },
+  getTracking: {
+    summary: 'Where the car of a taxi trip or a carpool ride is, and its ETA',
+    method: 'get',
+    path: '/tracking/:tripId',
+    input: z.object({ tripId: idSchema }),
+    reply: trackingSchema,
+  },
+  getDirections: {
+    summary: 'Driving steps to the next stop',
+    method: 'get',
+    path: '/tracking/:tripId/directions',
+    input: latLonQuerySchema.extend({
+      tripId: idSchema,
+      heading: inQuery(z.number().min(0).max(360)).optional(),
+    }),
+    reply: directionsSchema,
+  },
+  reachStop: {
+    summary: 'The driver or host has reached a stop',
+    method: 'post',
+    path: '/tracking/:tripId/reached',
+    input: z.object({ tripId: idSchema, stopIdx: z.int().min(0).max(MAX_STOPS_BETWEEN) }),
+    reply: emptySchema,
+  },
+} satisfies Endpoints;

@@ -1,0 +1,93 @@
+import { z } from 'zod';
+import { emptySchema, pageOf, pageQuerySchema } from '../schemas/common';
+import { byTripRefSchema } from '../schemas/trip-link';
+import {
+  chatSchema,
+  messageSchema,
+  newRatingSchema,
+  newReportSchema,
+  ratingSchema,
+  reportSchema,
+  tripRoleSchema,
+  tripSummarySchema,
+} from '../schemas/trips';
+import type { Endpoints } from './endpoint';
+
+export const tripEndpoints = {
+  listTrips: {
+    summary: 'Taxi and carpool trips together',
+    method: 'get',
+    path: '/trips',
+    input: pageQuerySchema.extend({
+      when: z.enum(['upcoming', 'past']).default('upcoming'),
+      role: tripRoleSchema.optional(),
+    }),
+    reply: pageOf(tripSummarySchema),
+  },
+  getLiveTrips: {
+    summary: 'What the user is riding in or driving right now',
+    method: 'get',
+    path: '/trips/live',
+    input: emptySchema,
+    reply: pageOf(tripSummarySchema),
+  },
+  rateTrip: {
+    summary: 'Rate the other side of a completed trip',
+    method: 'post',
+    path: '/ratings',
+    input: newRatingSchema,
+    reply: ratingSchema,
+  },
+  getRating: {
+    summary: 'The user’s rating of a trip, or whether they can still give one',
+    method: 'get',
+    path: '/ratings/:tripRef',
+    input: byTripRefSchema,
+    reply: z.object({ given: ratingSchema.nullable(), canRate: z.boolean() }),
+  },
+  getChat: {
+    summary: 'Who a chat is with, and what is unread',
+    method: 'get',
+    path: '/chats/:tripRef',
+    input: byTripRefSchema,
+    reply: chatSchema,
+  },
+  listMessages: {
+    summary: 'Messages, newest first',
+    method: 'get',
+    path: '/chats/:tripRef/messages',
+    input: byTripRefSchema.extend(pageQuerySchema.shape),
+    reply: pageOf(messageSchema),
+  },
+  markChatRead: {
+    summary: 'Clear a chat’s unread count',
+    method: 'post',
+    path: '/chats/:tripRef/read',
+    input: byTripRefSchema,
+    reply: emptySchema,
+  },
+  createShareLink: {
+    summary: 'A link that shows a trip live, with no sign-in',
+    method: 'post',
+    path: '/share-links',
+    input: byTripRefSchema,
+    reply: z.object({ url: z.string() }),
+    limit: 'writing',
+  },
+  reportProblem: {
+    summary: 'Tell staff of a problem on a trip',
+    method: 'post',
+    path: '/reports',
+    input: newReportSchema,
+    reply: reportSchema,
+    idempotent: true,
+    limit: 'writing',
+  },
+  listReports: {
+    summary: 'The user’s reports on a trip',
+    method: 'get',
+    path: '/reports',
+    input: byTripRefSchema,
+    reply: pageOf(reportSchema),
+  },
+} satisfies Endpoints;

@@ -1,0 +1,46 @@
+import { z } from 'zod';
+import { idSchema, type RefusalReply } from './schemas/common';
+import type { AppNotification } from './schemas/notifications';
+import { latLonSchema } from './schemas/places';
+import type { Offer } from './schemas/taxi';
+import { pingSchema, type CarLocation, type Eta } from './schemas/tracking';
+import type { TripKind } from './schemas/trip-link';
+import { newMessageSchema, type Message, type TripStatus } from './schemas/trips';
+
+const offerAnswerSchema = z.object({ tripId: idSchema });
+
+/** What a phone may emit. Each is answered with an `Ack`. */
+export const clientEvents = {
+  ping: pingSchema,
+  'driver:online': z.discriminatedUnion('online', [
+    latLonSchema.extend({ online: z.literal(true), vehicleId: idSchema }),
+    z.object({ online: z.literal(false) }),
+  ]),
+  'request:accept': offerAnswerSchema,
+  'request:decline': offerAnswerSchema,
+  'chat:send': newMessageSchema,
+};
+
+export type ClientEventName = keyof typeof clientEvents;
+export type ClientEvent<Name extends ClientEventName> = z.input<(typeof clientEvents)[Name]>;
+export type ParsedClientEvent<Name extends ClientEventName> = z.output<(typeof clientEvents)[Name]>;
+
+export type Ack = { ok: true } | ({ ok: false } & RefusalReply);
+
+/** What the server emits. These are hints: a phone that missed one learns the same over HTTP. */
+export interface ServerEvents {
+  /** Sent on connecting, so that the phone can count by the server's clock. */
+  clock: { now: string };
+  'request:offer': Offer;
+  /** The offer lapsed, or its trip was cancelled. */
+  'request:withdrawn': { tripId: string };
+  /** Something about this trip has changed; not always its status. */
+  'trip:status': { tripId: string; kind: TripKind; status: TripStatus };
+  'payment:status': { paymentId: string };
+  'driver:location': CarLocation;
+  eta: Eta;
+  'chat:message': Message;
+  notification: AppNotification;
+}
+
+export type ServerEventName = keyof ServerEvents;

@@ -1,0 +1,46 @@
+export type Language = 'en' | 'hi';
+export type Wording = Record<Language, string>;
+
+/** What can be wrong with typed input. A form and the server refuse it in the same words. */
+export const inputProblems = {
+  required: { en: 'This cannot be left empty.', hi: 'इसे खाली नहीं छोड़ सकते।' },
+  text_too_long: { en: 'This text is too long.', hi: 'यह टेक्स्ट बहुत लंबा है।' },
+  unreadable_text: {
+    en: 'This text has a character that we cannot store.',
+    hi: 'इस टेक्स्ट में ऐसा अक्षर है जिसे हम सहेज नहीं सकते।',
+  },
+  invalid_phone: {
+    en: 'Enter a 10-digit Indian mobile number.',
+    hi: '10 अंकों का भारतीय मोबाइल नंबर डालें।',
+  },
+  invalid_code: { en: 'Enter the 6-digit code.', hi: '6 अंकों का कोड डालें।' },
+  invalid_pin: { en: 'Enter the 4-digit PIN.', hi: '4 अंकों का पिन डालें।' },
+  invalid_name: { en: 'Enter a name of up to 60 characters.', hi: '60 अक्षरों तक का नाम डालें।' },
+  invalid_upi_id: { en: 'Enter a UPI ID like name@bank.', hi: 'name@bank जैसी UPI आईडी डालें।' },
+  invalid_plate: {
+    en: 'Enter the number as it is on the plate, like KA 01 AB 1234.',
+    hi: 'नंबर वैसे ही डालें जैसे प्लेट पर है, जैसे KA 01 AB 1234।',
+  },
+  invalid_amount: { en: 'Enter an amount in rupees, like 250.', hi: 'रकम रुपयों में डालें, जैसे 250।' },
+  invalid_stops: {
+    en: 'A trip needs a pickup and a drop-off, with up to 3 stops between.',
+    hi: 'यात्रा में पिकअप और ड्रॉप ज़रूरी हैं, बीच में 3 स्टॉप तक हो सकते हैं।',
+  },
+  invalid_seats: { en: 'Choose 1 to 6 seats.', hi: '1 से 6 सीटें चुनें।' },
+  invalid_stars: { en: 'Choose 1 to 5 stars.', hi: '1 से 5 स्टार चुनें।' },
+  comment_too_long: {
+    en: 'Keep the comment within 300 characters.',
+    hi: 'टिप्पणी 300 अक्षरों के भीतर रखें।',
+  },
+  message_too_long: {
+    en: 'Keep the message within 500 characters.',
+    hi: 'संदेश 500 अक्षरों के भीतर रखें।',
+  },
+} satisfies Record<string, Wording>;
+
+export type InputProblem = keyof typeof inputProblems;
+
+/** Schemas give one of these names as their error message. */
+export function isInputProblem(message: string): message is InputProblem {
+  return Object.keys(inputProblems).includes(message);
+}

@@ -1,0 +1,26 @@
+import polyline from '@mapbox/polyline';
+import { bearing } from '@turf/bearing';
+import { distance } from '@turf/distance';
+
+export interface LatLon {
+  lat: number;
+  lon: number;
+}
+
+/** In a straight line. */
+export function distanceM(from: LatLon, to: LatLon): number {
+  return distance([from.lon, from.lat], [to.lon, to.lat], { units: 'meters' });
+}
+
+/** Clockwise from north, 0 to 360. */
+export function headingDeg(from: LatLon, to: LatLon): number {
+  return (bearing([from.lon, from.lat], [to.lon, to.lat]) + 360) % 360;
+}
+
+export function encodePolyline(points: readonly LatLon[]): string {
+  return polyline.encode(points.map(({ lat, lon }) => [lat, lon]));
+}
+
+export function decodePolyline(encoded: string): LatLon[] {
+  return polyline.decode(encoded).map(([lat, lon]) => ({ lat, lon }));
+}

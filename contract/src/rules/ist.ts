@@ -1,0 +1,42 @@
+// A fixed offset, because India has no daylight saving and Hermes may not know the zone's name.
+const IST_OFFSET_MS = 330 * 60_000;
+const DAY_MS = 86_400_000;
+
+export interface IstParts {
+  year: number;
+  /** 1 is January. */
+  month: number;
+  day: number;
+  /** 0 is Sunday. */
+  weekday: number;
+  hour: number;
+  minute: number;
+}
+
+/** What a calendar and a wall clock in India show at this moment. */
+export function istParts(moment: Date): IstParts {
+  const shifted = new Date(moment.getTime() + IST_OFFSET_MS);
+  return {
+    year: shifted.getUTCFullYear(),
+    month: shifted.getUTCMonth() + 1,
+    day: shifted.getUTCDate(),
+    weekday: shifted.getUTCDay(),
+    hour: shifted.getUTCHours(),
+    minute: shifted.getUTCMinutes(),
+  };
+}
+
+/** India's date at this moment, like `2027-03-12`. */
+export function istDate(moment: Date): string {
+  return new Date(moment.getTime() + IST_OFFSET_MS).toISOString().slice(0, 10);
+}
+
+/** The moment that India's clocks show this time on this date; midnight unless told. */
+export function istMoment(date: string, hour = 0, minute = 0): Date {
+  return new Date(Date.parse(date) + (hour * 60 + minute) * 60_000 - IST_OFFSET_MS);
+}
+
+/** The same Indian time of day, some days on. date-fns would follow the machine's own zone. */
+export function addIstDays(moment: Date, days: number): Date {
+  return new Date(moment.getTime() + days * DAY_MS);
+}

@@ -1,0 +1,10 @@
+import type { Rules } from './rules';
+
+export type PickupTimeVerdict = 'ok' | 'too_soon' | 'too_far';
+
+export function judgePickupTime(rules: Rules, pickupAt: Date, now: Date): PickupTimeVerdict {
+  const aheadS = (pickupAt.getTime() - now.getTime()) / 1000;
+  if (aheadS < rules.taxi.scheduleMinAheadS) return 'too_soon';
+  if (aheadS > rules.taxi.scheduleMaxAheadS) return 'too_far';
+  return 'ok';
+}

@@ -1,0 +1,22 @@
+import { toWesternDigits } from './digits';
+
+const STATE_PLATE = /^([A-Z]{2}) ?(\d{1,2}) ?((?:[A-Z] ?){0,3})(\d{1,4})$/;
+const BHARAT_PLATE = /^(\d{2}) ?BH ?(\d{4}) ?([A-Z]{1,2})$/;
+
+/** One spelling per number plate (`DL03CAB1234`), so that duplicates meet; null if it is not one. */
+export function normalisePlate(typed: string): string | null {
+  const spaced = toWesternDigits(typed)
+    .toUpperCase()
+    .replace(/[\s./–-]+/g, ' ')
+    .trim();
+  if (BHARAT_PLATE.test(spaced)) return spaced.replace(/ /g, '');
+
+  const [, state, district = '', series = '', number = ''] = STATE_PLATE.exec(spaced) ?? [];
+  if (!state || Number(number) === 0) return null;
+  return state + district.padStart(2, '0') + series.replace(/ /g, '') + number.padStart(4, '0');
+}
+
+/** `KA 01 AB 1234`, as it is painted. */
+export function formatPlate(plate: string): string {
+  return (plate.match(/[A-Z]+|^\d{2}|\d{2}(?=\d{4}$)|\d+/g) ?? []).join(' ');
+}

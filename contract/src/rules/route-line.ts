@@ -1,0 +1,89 @@
+import { distanceM, type LatLon } from './geo';
+
+/** A point of a route, with how far along the route it lies. */
+export interface LinePoint extends LatLon {
+  alongM: number;
+}
+
+export type RouteLine = readonly LinePoint[];
+
+/** Where a position meets a route. */
+export interface LinePosition extends LinePoint {
+  /** How far the position is from the route. */
+  offM: number;
+  /** The last point of the route before it. */
+  pointIdx: number;
+}
+
+export function measureLine(points: readonly LatLon[]): RouteLine {
+  let alongM = 0;
+  return points.map((point, idx) => {
+    alongM += distanceM(points[idx - 1] ?? point, point);
+    return { lat: point.lat, lon: point.lon, alongM };
+  });
+}
+
+/** The point this far along a route, held within its two ends. */
+export function pointAlong(line: RouteLine, alongM: number): LinePoint {
+  let from = startOf(line);
+  for (const to of line) {
+    if (to.alongM > Math.max(alongM, 0)) {
+      return between(from, to, (alongM - from.alongM) / (to.alongM - from.alongM));
+    }
+    from = to;
+  }
+  return from;
+}
+
+/**
+ * The route's nearest point to a position. A route can pass a place twice, so the caller may
+ * narrow the search to a stretch of it.
+ */
+export function locateOnLine(
+  line: RouteLine,
+  position: LatLon,
+  { fromM = 0, toM = Infinity }: { fromM?: number; toM?: number } = {},
+): LinePosition {
+  // Flat geometry picks the same segment as spherical does at these sizes, at a fraction of the cost.
+  const lonScale = Math.cos((position.lat * Math.PI) / 180);
+  let nearest = { point: pointAlong(line, fromM), pointIdx: 0, gap: Infinity };
+
+  for (let idx = 1; idx < line.length; idx++) {
+    const from = line[idx - 1];
+    const to = line[idx];
+    if (!from || !to || from.alongM > toM) break;
+    if (to.alongM < fromM || to.alongM === from.alongM) continue;
+
+    const east = (to.lon - from.lon) * lonScale;
+    const north = to.lat - from.lat;
+    const positionEast = (position.lon - from.lon) * lonScale;
+    const positionNorth = position.lat - from.lat;
+    const lengthM = to.alongM - from.alongM;
+    const share = clamp(
+      (positionEast * east + positionNorth * north) / (east * east + north * north),
+      Math.max(0, (fromM - from.alongM) / lengthM),
+      Math.min(1, (toM - from.alongM) / lengthM),
+    );
+    const gap = (positionEast - share * east) ** 2 + (positionNorth - share * north) ** 2;
+    if (gap < nearest.gap) nearest = { point: between(from, to, share), pointIdx: idx - 1, gap };
+  }
+  return { ...nearest.point, pointIdx: nearest.pointIdx, offM: distanceM(position, nearest.point) };
+}
+
+function startOf([start]: RouteLine): LinePoint {
+  if (!start) throw new Error('A route has at least one point');
+  return start;
+}
+
+function between(from: LinePoint, to: LinePoint, share: number): LinePoint {
+  const part = clamp(share, 0, 1);
+  return {
+    lat: from.lat + (to.lat - from.lat) * part,
+    lon: from.lon + (to.lon - from.lon) * part,
+    alongM: from.alongM + (to.alongM - from.alongM) * part,
+  };
+}
+
+function clamp(value: number, min: number, max: number): number {
+  return Math.min(max, Math.max(min, value));
+}

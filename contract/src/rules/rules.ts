@@ -1,0 +1,99 @@
+import { z } from 'zod';
+
+const MINUTE_S = 60;
+const HOUR_S = 3600;
+const DAY_S = 86_400;
+
+function setting(standard: number): z.ZodDefault<z.ZodInt> {
+  return z.int().nonnegative().default(standard);
+}
+
+export interface FareRates {
+  basePaise: number;
+  perKmPaise: number;
+  perMinPaise: number;
+}
+
+function fareRates(basePaise: number, perKmPaise: number): z.ZodPrefault<z.ZodType<FareRates>> {
+  return z
+    .strictObject({
+      basePaise: setting(basePaise),
+      perKmPaise: setting(perKmPaise),
+      perMinPaise: setting(100),
+    })
+    .prefault({});
+}
+
+/** Every amount and time limit of the product. An operator may override any of them. */
+export const rulesSchema = z.strictObject({
+  fares: z
+    .strictObject({
+      mini: fareRates(4000, 1000),
+      sedan: fareRates(6000, 1400),
+      suv: fareRates(9000, 2000),
+    })
+    .prefault({}),
+  taxi: z
+    .strictObject({
+      quoteHoldS: setting(10 * MINUTE_S),
+      scheduleMinAheadS: setting(15 * MINUTE_S),
+      scheduleMaxAheadS: setting(7 * DAY_S),
+      dispatchLeadS: setting(15 * MINUTE_S),
+      searchWindowS: setting(5 * MINUTE_S),
+      searchRadiusM: setting(5000),
+      offerWindowS: setting(20),
+      arrivalRadiusM: setting(200),
+      freeCancelS: setting(3 * MINUTE_S),
+      cancelFeePaise: setting(3000),
+      noShowWaitS: setting(5 * MINUTE_S),
+      pinAttempts: setting(5),
+      pinLockS: setting(2 * MINUTE_S),
+      abandonedAfterS: setting(10 * MINUTE_S),
+      fareNotePercent: setting(20),
+    })
+    .prefault({}),
+  tracking: z.strictObject({ pingEveryS: setting(5), silentAfterS: setting(60) }).prefault({}),
+  carpool: z
+    .strictObject({
+      matchRadiusM: setting(2000),
+      minPricePerKmPaise: setting(100),
+      maxPricePerKmPaise: setting(500),
+      commissionPercent: setting(10),
+      requestExpiryS: setting(2 * HOUR_S),
+      seatHoldS: setting(10 * MINUTE_S),
+      startOpensS: setting(30 * MINUTE_S),
+      cancelUnstartedAfterS: setting(2 * HOUR_S),
+      completeOverdueAfterS: setting(6 * HOUR_S),
+      publishMaxAheadS: setting(90 * DAY_S),
+    })
+    .prefault({}),
+  wallet: z
+    .strictObject({
+      minTopUpPaise: setting(5000),
+      maxTopUpPaise: setting(1_000_000),
+      // The database refuses a balance above ₹20,000, so the cap can only be lowered.
+      capPaise: z.int().positive().max(2_000_000).default(2_000_000),
+      minPayoutPaise: setting(10_000),
+      maxDuesPaise: setting(50_000),
+    })
+    .prefault({}),
+  ratings: z
+    .strictObject({
+      windowS: setting(7 * DAY_S),
+      flagBelowAverage: z.number().min(1).max(5).default(3),
+      flagFromCount: setting(10),
+    })
+    .prefault({}),
+  chat: z.strictObject({ openAfterEndS: setting(DAY_S) }).prefault({}),
+  signIn: z
+    .strictObject({
+      codeExpiryS: setting(5 * MINUTE_S),
+      codeAttempts: setting(5),
+      resendAfterS: setting(30),
+    })
+    .prefault({}),
+});
+
+export type Rules = z.infer<typeof rulesSchema>;
+
+export const standardRules: Rules = rulesSchema.parse({});

@@ -1,0 +1,23 @@
+import { toWesternDigits } from './digits';
+
+const indianGrouping = new Intl.NumberFormat('en-IN');
+
+/** `₹1,250`, with paise only when there are some: `₹82.40`. */
+export function formatRupees(amountPaise: number): string {
+  const sign = amountPaise < 0 ? '−' : '';
+  const rupees = indianGrouping.format(Math.trunc(Math.abs(amountPaise) / 100));
+  const paise = Math.abs(amountPaise) % 100;
+  return `${sign}₹${rupees}${paise === 0 ? '' : `.${String(paise).padStart(2, '0')}`}`;
+}
+
+/** The paise in an amount as people type it (`₹1,250`, `Rs. 99.5`, `500/-`), or null. */
+export function parseRupees(typed: string): number | null {
+  const plain = toWesternDigits(typed)
+    .replace(/\s/g, '')
+    .replace(/^(₹|rs\.?|inr)|\/-$/gi, '');
+  // A comma counts only where it groups thousands, so that "50,5" is not read as ₹505.
+  const match = /^(\d{1,9}|\d{1,3}(?:,\d{2,3}){0,2},\d{3})(?:\.(\d{0,2}))?$/.exec(plain);
+  if (!match) return null;
+  const [, rupees = '', paise = ''] = match;
+  return Number(rupees.replace(/,/g, '')) * 100 + Number(paise.padEnd(2, '0'));
+}

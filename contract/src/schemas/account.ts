@@ -1,0 +1,99 @@
+import { z } from 'zod';
+import { toWesternDigits } from '../rules/digits';
+import { normalisePhone } from '../rules/phone';
+import { rulesSchema } from '../rules/rules';
+import { idSchema, normalised, text, timestampSchema } from './common';
+import { paymentMethodSchema } from './money';
+import { placeSchema } from './places';
+
+export const phoneSchema = normalised(normalisePhone, 'invalid_phone');
+
+export const signInCodeSchema = normalised((typed) => {
+  const digits = toWesternDigits(typed).replace(/[\s-]/g, '');
+  return /^\d{6}$/.test(digits) ? digits : null;
+}, 'invalid_code');
+
+export const nameSchema = text(60, 'invalid_name')
+  .min(1, 'invalid_name')
+  .overwrite((name) => name.replace(/\s+/g, ' '));
+
+export const upiIdSchema = normalised((typed) => {
+  const upiId = typed
+    .trim()
+    .replace(/\s*@\s*/, '@')
+    .toLowerCase();
+  return /^[a-z0-9._-]{2,256}@[a-z0-9]{2,63}$/.test(upiId) ? upiId : null;
+}, 'invalid_upi_id');
+
+/** What one user may know of another. It never holds a phone number. */
+export const publicUserSchema = z.object({
+  id: idSchema,
+  name: z.string(),
+  /** A path on the server, fetched with the session's token. */
+  photoUrl: z.string().nullable(),
+  /** 0 until the first rating. */
+  ratingAvg: z.number(),
+  ratingCount: z.int(),
+  idVerified: z.boolean(),
+});
+export type PublicUser = z.infer<typeof publicUserSchema>;
+
+export const verificationStatusSchema = z.enum(['none', 'pending', 'approved', 'rejected']);
+export type VerificationStatus = z.infer<typeof verificationStatusSchema>;
+
+/** The signed-in user. `name` is empty until a new user has entered one. */
+export const userSchema = publicUserSchema.extend({
+  phone: z.string(),
+  roles: z.array(z.enum(['rider', 'passenger', 'driver', 'host', 'verifier'])),
+  verificationStatus: verificationStatusSchema,
+  walletBalancePaise: z.int(),
+  upiId: z.string().nullable(),
+  defaultPaymentMethod: paymentMethodSchema,
+  suspendedReason: z.string().nullable(),
+  deletedAt: timestampSchema.nullable(),
+});
+export type User = z.infer<typeof userSchema>;
+
+export const userChangesSchema = z.object({
+  name: nameSchema.optional(),
+  upiId: upiIdSchema.nullable().optional(),
+});
+export type UserChanges = z.infer<typeof userChangesSchema>;
+
+export const sessionSchema = z.object({ token: z.string(), user: userSchema });
+export type Session = z.infer<typeof sessionSchema>;
+
+export const appConfigSchema = z.object({
+  rules: rulesSchema,
+  support: z.object({ phone: z.string(), email: z.string() }),
+  operatorUpiId: z.string(),
+  acceptsCards: z.boolean(),
+});
+export type AppConfig = z.infer<typeof appConfigSchema>;
+
+export const userStatsSchema = z.object({ tripsTaken: z.int(), savedBySharingPaise: z.int() });
+export type UserStats = z.infer<typeof userStatsSchema>;
+
+export const newSavedPlaceSchema = z.object({
+  kind: z.enum(['home', 'work', 'other']),
+  /** What the user calls an "other" place. */
+  name: text(40).default(''),
+  place: placeSchema,
+});
+export const savedPlaceSchema = newSavedPlaceSchema.extend({ id: idSchema });
+export type SavedPlace = z.infer<typeof savedPlaceSchema>;
+
+export const newContactSchema = z.object({ name: nameSchema, phone: phoneSchema });
+export const contactSchema = z.object({ id: idSchema, name: z.string(), phone: z.string() });
+export type EmergencyContact = z.infer<typeof contactSchema>;
+
+/** What deleting the account would do right now. */
+export const deletionPlanSchema = z.object({
+  hasActiveTrip: z.boolean(),
+  upcomingTrips: z.int(),
+  duesPaidPaise: z.int(),
+  duesWrittenOffPaise: z.int(),
+  payoutPaise: z.int(),
+  upiId: z.string().nullable(),
+});
+export type DeletionPlan = z.infer<typeof deletionPlanSchema>;

@@ -1,0 +1,178 @@
+import { z } from 'zod';
+import { publicUserSchema } from './account';
+import { amountPaiseSchema, dateSchema, idSchema, text, timestampSchema } from './common';
+import { paymentChoiceSchema, paymentMethodSchema, paymentSchema } from './money';
+import { inQuery, latSchema, lonSchema, placeSchema, stopsSchema } from './places';
+import { vehicleSchema } from './verification';
+
+export const MAX_SEATS = 6;
+export const MAX_REPEAT_WEEKS = 4;
+
+export const seatsSchema = z
+  .int('invalid_seats')
+  .min(1, 'invalid_seats')
+  .max(MAX_SEATS, 'invalid_seats');
+
+/** What a host sees of a route before publishing it. */
+export const ridePlanSchema = z.object({
+  distanceM: z.int(),
+  durationS: z.int(),
+  polyline: z.string(),
+  /** Whole rupees, inside the allowed range. */
+  price: z.object({ minPaise: z.int(), maxPaise: z.int(), suggestedPaise: z.int() }),
+  /** `insertAt` is the index in `stops` that keeps the route in order. */
+  suggestedStops: z.array(z.object({ place: placeSchema, insertAt: z.int() })),
+});
+export type RidePlan = z.infer<typeof ridePlanSchema>;
+
+export const rideDetailsSchema = z.object({
+  stops: stopsSchema,
+  departAt: timestampSchema,
+  seatsTotal: seatsSchema,
+  pricePerSeatPaise: amountPaiseSchema,
+  vehicleId: idSchema,
+  instantBook: z.boolean(),
+  note: text(300).default(''),
+  verifiedOnly: z.boolean().default(false),
+});
+export type RideDetails = z.infer<typeof rideDetailsSchema>;
+
+export const rideOfferSchema = rideDetailsSchema.extend({
+  /** Also on these weekdays (0 is Sunday), for this many weeks from the first departure. */
+  repeat: z
+    .object({
+      weekdays: z.array(z.int().min(0).max(6)).min(1).max(7),
+      weeks: z.int().min(1).max(MAX_REPEAT_WEEKS),
+    })
+    .optional(),
+  /** Adds the same stops in reverse. Repeated rides return after the same interval. */
+  returnAt: timestampSchema.optional(),
+});
+export type RideOffer = z.infer<typeof rideOfferSchema>;
+
+/** How one passenger's journey fits a ride. */
+const rideMatchSchema = z.object({
+  pickupIdx: z.int(),
+  dropIdx: z.int(),
+  boardingPoint: placeSchema,
+  boardAt: timestampSchema,
+  dropAt: timestampSchema,
+  /** From the passenger's origin to the boarding point. */
+  toBoardingM: z.int(),
+  /** From the stop where they leave to their destination. */
+  fromDropM: z.int(),
+  /** What a Mini would charge for the stretch that they ride. */
+  taxiFarePaise: z.int(),
+});
+export type RideMatch = z.infer<typeof rideMatchSchema>;
+
+export const rideStatusSchema = z.enum(['open', 'full', 'started', 'completed', 'cancelled']);
+export type RideStatus = z.infer<typeof rideStatusSchema>;
+
+export const rideSchema = rideDetailsSchema.extend({
+  id: idSchema,
+  status: rideStatusSchema,
+  hostId: idSchema,
+  host: publicUserSchema,
+  vehicle: vehicleSchema,
+  seatsLeft: z.int(),
+  distanceM: z.int(),
+  durationS: z.int(),
+  polyline: z.string(),
+  /** When the car is expected at each stop. */
+  stopTimes: z.array(timestampSchema),
+  nextStopIdx: z.int(),
+  startedAt: timestampSchema.nullable(),
+  endedAt: timestampSchema.nullable(),
+  drivenPolyline: z.string().nullable(),
+  cancellation: z
+    .object({ by: z.enum(['host', 'staff', 'not_started']), reason: z.string() })
+    .nullable(),
+  /** Given when the caller named an origin and a destination that fit. */
+  match: rideMatchSchema.nullable(),
+  /** Given to the host alone. */
+  hosting: z
+    .object({
+      openRequests: z.int(),
+      /** Route, time and price are fixed while someone has a live booking. */
+      canEditRoute: z.boolean(),
+      grossPaise: z.int(),
+      commissionPaise: z.int(),
+      earningsPaise: z.int(),
+    })
+    .nullable(),
+});
+export type CarpoolRide = z.infer<typeof rideSchema>;
+
+export const matchedRideSchema = rideSchema.extend({ match: rideMatchSchema });
+export type MatchedRide = z.infer<typeof matchedRideSchema>;
+
+export const journeyQuerySchema = z.object({
+  fromLat: inQuery(latSchema),
+  fromLon: inQuery(lonSchema),
+  toLat: inQuery(latSchema),
+  toLon: inQuery(lonSchema),
+});
+
+export const seatRequestSchema = paymentChoiceSchema.extend({
+  seats: seatsSchema,
+  origin: placeSchema,
+  destination: placeSchema,
+  /** The total that the passenger saw. The booking is refused if the host has changed it since. */
+  expectedAmountPaise: amountPaiseSchema.optional(),
+});
+export type SeatRequest = z.infer<typeof seatRequestSchema>;
+
+export const bookingStatusSchema = z.enum([
+  'requested',
+  'confirmed',
+  'rejected',
+  'cancelled',
+  'completed',
+]);
+export type BookingStatus = z.infer<typeof bookingStatusSchema>;
+
+/** Why a booking was rejected or cancelled. */
+const bookingReasonSchema = z.enum([
+  'host_rejected',
+  'expired',
+  'no_seats',
+  'payment_failed',
+  'ride_started',
+  'passenger_cancelled',
+  'host_cancelled',
+  'ride_not_started',
+  'not_picked_up',
+]);
+export type BookingReason = z.infer<typeof bookingReasonSchema>;
+
+export const bookingSchema = rideMatchSchema.extend({
+  id: idSchema,
+  status: bookingStatusSchema,
+  reason: bookingReasonSchema.nullable(),
+  rideId: idSchema,
+  passengerId: idSchema,
+  passenger: publicUserSchema,
+  seats: z.int(),
+  /** What the passenger searched for. The host is not sent it. */
+  journey: z.object({ origin: placeSchema, destination: placeSchema }).nullable(),
+  amountPaise: z.int(),
+  paymentMethod: paymentMethodSchema,
+  payments: z.array(paymentSchema),
+  /** Still `requested`, with its seats held, while a card charge has no outcome. */
+  isCharging: z.boolean(),
+  /** When an unanswered request, or held seats, lapse. */
+  expiresAt: timestampSchema.nullable(),
+  createdAt: timestampSchema,
+  endedAt: timestampSchema.nullable(),
+});
+export type Booking = z.infer<typeof bookingSchema>;
+
+export const newRideAlertSchema = z.object({
+  origin: placeSchema,
+  destination: placeSchema,
+  date: dateSchema,
+  seats: seatsSchema,
+});
+export const rideAlertSchema = newRideAlertSchema.extend({ id: idSchema });
+export type RideAlert = z.infer<typeof rideAlertSchema>;

@@ -1,0 +1,50 @@
+import { z } from 'zod';
+import type { InputProblem } from '../input-problems';
+
+export const idSchema = z.uuid().toLowerCase();
+export const byIdSchema = z.object({ id: idSchema });
+export const emptySchema = z.object({});
+
+const THIS_CENTURY = /^20/;
+export const timestampSchema = z.iso.datetime({ offset: true }).max(40).regex(THIS_CENTURY);
+/** A day in India, like `2027-03-12`. */
+export const dateSchema = z.iso.date().regex(THIS_CENTURY);
+
+export const amountPaiseSchema = z
+  .int('invalid_amount')
+  .positive('invalid_amount')
+  .max(100_000_000, 'invalid_amount');
+
+// PostgreSQL stores neither NUL nor half of a surrogate pair.
+const UNSTORABLE = /[\0\uD800-\uDFFF]/u;
+
+/** Free text from a user: trimmed, bounded and possibly empty. */
+export function text(maxLength: number, tooLong: InputProblem = 'text_too_long'): z.ZodString {
+  return z
+    .string()
+    .trim()
+    .max(maxLength, tooLong)
+    .refine((value) => !UNSTORABLE.test(value), 'unreadable_text');
+}
+
+/** Input that people spell in many ways and that we keep in one. */
+export function normalised(
+  normalise: (typed: string) => string | null,
+  problem: InputProblem,
+): z.ZodType<string, string> {
+  return z.string(problem).max(320, problem).transform(normalise).pipe(z.string(problem));
+}
+
+export const pageQuerySchema = z.object({ cursor: text(300).optional() });
+
+export interface Page<Item> {
+  items: Item[];
+  nextCursor: string | null;
+}
+
+export function pageOf<Item>(item: z.ZodType<Item>): z.ZodType<Page<Item>> {
+  return z.object({ items: z.array(item), nextCursor: z.string().nullable() });
+}
+
+export const refusalSchema = z.object({ code: z.string(), message: z.string() });
+export type RefusalReply = z.infer<typeof refusalSchema>;

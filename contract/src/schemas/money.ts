@@ -1,0 +1,101 @@
+import { z } from 'zod';
+import { idSchema, timestampSchema } from './common';
+import { tripLinkSchema } from './trip-link';
+
+export const paymentMethodSchema = z.enum(['cash', 'card', 'upi', 'wallet']);
+export type PaymentMethod = z.infer<typeof paymentMethodSchema>;
+
+/** Without a `cardId`, "card" means the user's default card. */
+export const paymentChoiceSchema = z.object({
+  paymentMethod: paymentMethodSchema,
+  cardId: idSchema.nullish(),
+});
+export type PaymentChoice = z.infer<typeof paymentChoiceSchema>;
+
+export const cardSchema = z.object({
+  id: idSchema,
+  brand: z.string(),
+  last4: z.string(),
+  isDefault: z.boolean(),
+});
+export type Card = z.infer<typeof cardSchema>;
+
+/** A bill from a payer to a payee. */
+export const paymentSchema = z.object({
+  id: idSchema,
+  /** `handover` is a due that a driver collected for someone else; `repayment` returns money. */
+  kind: z.enum([
+    'fare',
+    'cancellation_fee',
+    'seat',
+    'commission',
+    'handover',
+    'repayment',
+    'topup',
+  ]),
+  tripRef: idSchema.nullable(),
+  trip: tripLinkSchema.nullable(),
+  payerId: idSchema,
+  payerName: z.string(),
+  /** Null when the operator is paid. */
+  payeeId: idSchema.nullable(),
+  payeeName: z.string(),
+  /** Given only while the payment is pending. */
+  payeeUpiId: z.string().nullable(),
+  amountPaise: z.int(),
+  refundedPaise: z.int(),
+  /** Where the refund went, which is the wallet when a card would not take it back. */
+  refundedTo: paymentMethodSchema.nullable(),
+  method: paymentMethodSchema,
+  status: z.enum(['pending', 'succeeded', 'failed', 'refunded']),
+  processorRef: z.string().nullable(),
+  cardLast4: z.string().nullable(),
+  isDue: z.boolean(),
+  /** The taxi trip that will collect this due with its fare. */
+  lockedByTripId: idSchema.nullable(),
+  /** A card charge has no outcome yet, so the method cannot change. */
+  isCharging: z.boolean(),
+  /** The bank's page, while a card charge waits for the payer there. */
+  bankUrl: z.string().nullable(),
+  shortfall: z.enum(['wallet_short', 'card_declined']).nullable(),
+  /** Who said that cash or UPI had arrived. */
+  markedBy: idSchema.nullable(),
+  createdAt: timestampSchema,
+});
+export type Payment = z.infer<typeof paymentSchema>;
+
+export const walletSchema = z.object({
+  balancePaise: z.int(),
+  withdrawablePaise: z.int(),
+  duesPaise: z.int(),
+  /** Pending payments that the user has to make, dues first. */
+  toPay: z.array(paymentSchema),
+  /** Pending payments that others have to make to the user. */
+  toReceive: z.array(paymentSchema),
+});
+export type Wallet = z.infer<typeof walletSchema>;
+
+export const walletTxnSchema = z.object({
+  id: idSchema,
+  userId: idSchema,
+  type: z.enum(['topup', 'trip_debit', 'earning', 'refund', 'payout']),
+  amountPaise: z.int(),
+  balanceAfterPaise: z.int(),
+  paymentKind: paymentSchema.shape.kind.nullable(),
+  trip: tripLinkSchema.nullable(),
+  createdAt: timestampSchema,
+});
+export type WalletTxn = z.infer<typeof walletTxnSchema>;
+
+export const payoutSchema = z.object({
+  id: idSchema,
+  userId: idSchema,
+  amountPaise: z.int(),
+  cause: z.enum(['withdrawal', 'over_cap', 'account_deleted']),
+  status: z.enum(['needs_upi_id', 'pending', 'sent']),
+  upiId: z.string().nullable(),
+  /** The bank's reference for the transfer. */
+  reference: z.string().nullable(),
+  createdAt: timestampSchema,
+});
+export type Payout = z.infer<typeof payoutSchema>;

@@ -1,0 +1,74 @@
+import { z } from 'zod';
+import { idSchema, timestampSchema } from './common';
+import { tripLinkSchema } from './trip-link';
+import { docTypeSchema } from './verification';
+
+/** The app words each kind. Beside it are the values that it carries. */
+export const notificationKindSchema = z.enum([
+  'driver_assigned', // name, plate
+  'driver_arriving', // name, plate
+  'driver_cancelled', // name
+  'rider_cancelled', // name
+  'rider_no_show', // amountPaise
+  'no_driver', // place
+  'pin_locked',
+  'trip_completed', // place, amountPaise
+  'trip_cancelled_by_staff', // place
+
+  'seat_requested', // name, seats, place
+  'seat_booked', // name, seats, place
+  'booking_confirmed', // name, place, at
+  'booking_rejected', // place
+  'booking_expired', // place
+  'booking_payment_failed', // place
+  'passenger_cancelled', // name, place
+  'not_picked_up', // place
+  'ride_cancelled', // name, place
+  'ride_not_started', // place
+  'ride_started', // name, place
+  'ride_completed', // place
+  'ride_alert', // place, at
+
+  'payment_received', // name, amountPaise
+  'payment_due', // amountPaise
+  'refund_issued', // amountPaise
+  'repayment_owed', // name, amountPaise
+  'topup_succeeded', // amountPaise
+  'topup_failed', // amountPaise
+  'payout_created', // amountPaise
+  'payout_sent', // amountPaise
+
+  'document_approved', // docType
+  'document_rejected', // docType, reason
+  'verification_approved',
+  'report_answered', // reason
+  'account_suspended', // reason
+  'account_restored',
+]);
+export type NotificationKind = z.infer<typeof notificationKindSchema>;
+
+const notificationValuesSchema = z
+  .object({
+    /** The other person's name, looked up on reading so that it goes when their account does. */
+    name: z.string(),
+    /** The trip's destination. */
+    place: z.string(),
+    plate: z.string(),
+    amountPaise: z.int(),
+    seats: z.int(),
+    at: timestampSchema,
+    docType: docTypeSchema,
+    reason: z.string(),
+  })
+  .partial();
+export type NotificationValues = z.infer<typeof notificationValuesSchema>;
+
+export const notificationSchema = z.object({
+  id: idSchema,
+  kind: notificationKindSchema,
+  values: notificationValuesSchema,
+  trip: tripLinkSchema.nullable(),
+  createdAt: timestampSchema,
+  readAt: timestampSchema.nullable(),
+});
+export type AppNotification = z.infer<typeof notificationSchema>;

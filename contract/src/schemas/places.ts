@@ -1,0 +1,28 @@
+import { z } from 'zod';
+import { text } from './common';
+
+export const MAX_STOPS_BETWEEN = 3;
+
+export const latSchema = z.number().min(-90).max(90);
+export const lonSchema = z.number().min(-180).max(180);
+export const latLonSchema = z.object({ lat: latSchema, lon: lonSchema });
+
+/** A number in a query string, where an empty value must not pass for zero. */
+export function inQuery(number: z.ZodNumber): z.ZodType<number, number | string> {
+  return z.union([z.number(), z.string().trim().min(1).transform(Number)]).pipe(number);
+}
+
+export const latLonQuerySchema = z.object({ lat: inQuery(latSchema), lon: inQuery(lonSchema) });
+
+export const placeSchema = latLonSchema.extend({
+  label: text(200).min(1, 'required'),
+  /** The second line, which tells namesakes apart: "Indiranagar, Bengaluru". */
+  area: text(200).optional(),
+});
+export type Place = z.infer<typeof placeSchema>;
+
+/** Pickup first, drop-off last. */
+export const stopsSchema = z
+  .array(placeSchema)
+  .min(2, 'invalid_stops')
+  .max(MAX_STOPS_BETWEEN + 2, 'invalid_stops');

@@ -1,0 +1,166 @@
+import { z } from 'zod';
+import { publicUserSchema } from './account';
+import { idSchema, text, timestampSchema } from './common';
+import { paymentChoiceSchema, paymentMethodSchema, paymentSchema } from './money';
+import { stopsSchema } from './places';
+import { vehicleClassSchema, vehicleSchema } from './verification';
+
+export const quoteSchema = z.object({
+  id: idSchema,
+  stops: stopsSchema,
+  scheduledAt: timestampSchema.nullable(),
+  distanceM: z.int(),
+  durationS: z.int(),
+  polyline: z.string(),
+  fares: z.array(
+    z.object({
+      vehicleClass: vehicleClassSchema,
+      fareEstimatePaise: z.int(),
+      nearestDriver: z.object({ distanceM: z.int(), etaS: z.int() }).nullable(),
+    }),
+  ),
+  /** Earlier dues that this trip will collect on top of its fare. */
+  duesPaise: z.int(),
+  expiresAt: timestampSchema,
+});
+export type Quote = z.infer<typeof quoteSchema>;
+
+export const taxiOrderSchema = paymentChoiceSchema.extend({
+  quoteId: idSchema,
+  vehicleClass: vehicleClassSchema,
+  pickupNote: text(120).optional(),
+});
+export type TaxiOrder = z.infer<typeof taxiOrderSchema>;
+
+export const taxiStatusSchema = z.enum([
+  'requested',
+  'scheduled',
+  'assigned',
+  'arriving',
+  'in_progress',
+  'completed',
+  'cancelled',
+  'no_driver',
+]);
+export type TaxiStatus = z.infer<typeof taxiStatusSchema>;
+
+export const riderCancelReasons = [
+  'plans_changed',
+  'wait_too_long',
+  'wrong_pickup',
+  'driver_asked',
+  'other',
+] as const;
+export const driverCancelReasons = [
+  'rider_no_show',
+  'cannot_reach_pickup',
+  'vehicle_trouble',
+  'rider_asked',
+  'other',
+] as const;
+export const cancelReasonSchema = z.enum([...riderCancelReasons, ...driverCancelReasons]);
+export type CancelReason = z.infer<typeof cancelReasonSchema>;
+
+const billSchema = z.object({
+  basePaise: z.int(),
+  distancePaise: z.int(),
+  timePaise: z.int(),
+  roundingPaise: z.int(),
+  farePaise: z.int(),
+  duesPaise: z.int(),
+  totalPaise: z.int(),
+  /** `quote` when the driver's phone left no usable trace. */
+  distanceSource: z.enum(['meter', 'quote']),
+  /** Why the fare is far from its quote, when it is. Negative means shorter and cheaper. */
+  difference: z
+    .object({ distanceM: z.int(), distancePaise: z.int(), durationS: z.int(), timePaise: z.int() })
+    .nullable(),
+});
+export type Bill = z.infer<typeof billSchema>;
+
+export const taxiTripSchema = z.object({
+  id: idSchema,
+  status: taxiStatusSchema,
+  riderId: idSchema,
+  rider: publicUserSchema,
+  driverId: idSchema.nullable(),
+  driver: publicUserSchema.nullable(),
+  vehicle: vehicleSchema.nullable(),
+  vehicleClass: vehicleClassSchema,
+  stops: stopsSchema,
+  pickupNote: z.string(),
+  /** The stop that the car is heading for; 0 until the trip starts. */
+  nextStopIdx: z.int(),
+  distanceM: z.int(),
+  durationS: z.int(),
+  polyline: z.string(),
+  /** Only the rider is sent it. */
+  pin: z.string().optional(),
+  pinLockedUntil: timestampSchema.nullable(),
+
+  createdAt: timestampSchema,
+  scheduledAt: timestampSchema.nullable(),
+  /** When the search for a scheduled trip begins. */
+  dispatchAt: timestampSchema.nullable(),
+  search: z
+    .object({ endsAt: timestampSchema, driversAsked: z.int(), isAskingDriver: z.boolean() })
+    .nullable(),
+  assignedAt: timestampSchema.nullable(),
+  arrivedAt: timestampSchema.nullable(),
+  startedAt: timestampSchema.nullable(),
+  endedAt: timestampSchema.nullable(),
+
+  freeCancelUntil: timestampSchema.nullable(),
+  /** From when the waiting driver may cancel as a no-show. */
+  noShowFrom: timestampSchema.nullable(),
+  cancellation: z
+    .object({
+      by: z.enum(['rider', 'driver', 'staff']),
+      reason: cancelReasonSchema,
+      feePaise: z.int(),
+    })
+    .nullable(),
+
+  paymentMethod: paymentMethodSchema,
+  cardId: idSchema.nullable(),
+  fareEstimatePaise: z.int(),
+  duesPaise: z.int(),
+  finalFarePaise: z.int().nullable(),
+  trackedDistanceM: z.int().nullable(),
+  trackedDurationS: z.int().nullable(),
+  drivenPolyline: z.string().nullable(),
+  bill: billSchema.nullable(),
+  payments: z.array(paymentSchema),
+});
+export type TaxiTrip = z.infer<typeof taxiTripSchema>;
+
+export const offerSchema = z.object({
+  tripId: idSchema,
+  expiresAt: timestampSchema,
+  rider: publicUserSchema,
+  stops: stopsSchema,
+  scheduledAt: timestampSchema.nullable(),
+  pickupDistanceM: z.int(),
+  distanceM: z.int(),
+  durationS: z.int(),
+  fareEstimatePaise: z.int(),
+  paymentMethod: paymentMethodSchema,
+});
+export type Offer = z.infer<typeof offerSchema>;
+
+export const driverStateSchema = z.object({
+  online: z.boolean(),
+  vehicleId: idSchema.nullable(),
+  offer: offerSchema.nullable(),
+  /** The taxi trip that they are driving. */
+  tripId: idSchema.nullable(),
+});
+export type DriverState = z.infer<typeof driverStateSchema>;
+
+const takingsSchema = z.object({
+  trips: z.int(),
+  totalPaise: z.int(),
+  byMethod: z.record(paymentMethodSchema, z.int()),
+});
+export const driverEarningsSchema = z.object({ today: takingsSchema, week: takingsSchema });
+export type DriverEarnings = z.infer<typeof driverEarningsSchema>;

@@ -1,0 +1,89 @@
+import { z } from 'zod';
+import { publicUserSchema } from './account';
+import { bookingStatusSchema, rideStatusSchema } from './carpool';
+import { idSchema, text, timestampSchema } from './common';
+import { stopsSchema } from './places';
+import { taxiStatusSchema } from './taxi';
+import { byTripRefSchema, tripLinkSchema } from './trip-link';
+import { vehicleClassSchema, vehicleSchema } from './verification';
+
+export const tripRoleSchema = z.enum(['rider', 'passenger', 'driver', 'host']);
+export type TripRole = z.infer<typeof tripRoleSchema>;
+
+const tripStatusSchema = z.union([taxiStatusSchema, bookingStatusSchema, rideStatusSchema]);
+export type TripStatus = z.infer<typeof tripStatusSchema>;
+
+/** One card of the Trips tab. */
+export const tripSummarySchema = tripLinkSchema.extend({
+  status: tripStatusSchema,
+  role: tripRoleSchema,
+  /** The carpool ride that a booking is on. */
+  rideId: idSchema.nullable(),
+  isLive: z.boolean(),
+  startsAt: timestampSchema,
+  stops: stopsSchema,
+  durationS: z.int(),
+  amountPaise: z.int(),
+  seats: z.int().nullable(),
+  otherUser: publicUserSchema.nullable(),
+  vehicleClass: vehicleClassSchema,
+  vehicle: vehicleSchema.nullable(),
+  openRequests: z.int(),
+  nextAction: z.enum(['track', 'pay', 'collect', 'rate', 'answer_requests']).nullable(),
+});
+export type TripSummary = z.infer<typeof tripSummarySchema>;
+
+export const MAX_COMMENT_LENGTH = 300;
+
+export const newRatingSchema = byTripRefSchema.extend({
+  stars: z.int('invalid_stars').min(1, 'invalid_stars').max(5, 'invalid_stars'),
+  comment: text(MAX_COMMENT_LENGTH, 'comment_too_long').nullish(),
+});
+
+export const ratingSchema = byTripRefSchema.extend({
+  id: idSchema,
+  raterId: idSchema,
+  rateeId: idSchema,
+  stars: z.int(),
+  comment: z.string().nullable(),
+});
+export type Rating = z.infer<typeof ratingSchema>;
+
+export const MAX_MESSAGE_LENGTH = 500;
+
+export const newMessageSchema = byTripRefSchema.extend({
+  text: text(MAX_MESSAGE_LENGTH, 'message_too_long').min(1, 'required'),
+  /** Chosen by the phone, so that a message sent again is stored once. */
+  clientId: text(64).min(1).optional(),
+});
+
+export const messageSchema = byTripRefSchema.extend({
+  id: idSchema,
+  clientId: z.string().nullable(),
+  senderId: idSchema,
+  text: z.string(),
+  sentAt: timestampSchema,
+});
+export type Message = z.infer<typeof messageSchema>;
+
+export const chatSchema = z.object({
+  otherUser: publicUserSchema.nullable(),
+  myRole: tripRoleSchema,
+  isOpen: z.boolean(),
+  unreadCount: z.int(),
+});
+export type Chat = z.infer<typeof chatSchema>;
+
+export const newReportSchema = byTripRefSchema.extend({
+  topic: z.enum(['safety', 'fare', 'payment', 'lost_item']),
+  text: text(1000).min(1, 'required'),
+});
+
+export const reportSchema = newReportSchema.extend({
+  id: idSchema,
+  reporterId: idSchema,
+  status: z.enum(['open', 'answered']),
+  answer: z.string().nullable(),
+  createdAt: timestampSchema,
+});
+export type Report = z.infer<typeof reportSchema>;

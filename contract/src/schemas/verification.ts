@@ -1,0 +1,42 @@
+import { z } from 'zod';
+import { normalisePlate } from '../rules/plate';
+import { verificationStatusSchema } from './account';
+import { idSchema, normalised, text, timestampSchema } from './common';
+
+export const vehicleClassSchema = z.enum(['mini', 'sedan', 'suv']);
+export type VehicleClass = z.infer<typeof vehicleClassSchema>;
+
+export const vehicleDetailsSchema = z.object({
+  make: text(40).min(1, 'required'),
+  model: text(40).min(1, 'required'),
+  plate: normalised(normalisePlate, 'invalid_plate'),
+  colour: text(30).min(1, 'required'),
+  /** Including the driver's. */
+  seats: z.int().min(2).max(8),
+  class: vehicleClassSchema,
+});
+export type VehicleDetails = z.infer<typeof vehicleDetailsSchema>;
+
+export const vehicleSchema = vehicleDetailsSchema.extend({
+  id: idSchema,
+  ownerId: idSchema,
+  /** Where its registration certificate stands. Only an approved vehicle carries people. */
+  status: verificationStatusSchema,
+});
+export type Vehicle = z.infer<typeof vehicleSchema>;
+
+export const docTypeSchema = z.enum(['id', 'licence', 'vehicle_rc']);
+export type DocType = z.infer<typeof docTypeSchema>;
+
+export const verificationSchema = z.object({
+  id: idSchema,
+  userId: idSchema,
+  docType: docTypeSchema,
+  vehicleId: idSchema.nullable(),
+  imageUrl: z.string(),
+  status: z.enum(['pending', 'approved', 'rejected']),
+  reason: z.string().nullable(),
+  reviewedBy: idSchema.nullable(),
+  createdAt: timestampSchema,
+});
+export type Verification = z.infer<typeof verificationSchema>;
