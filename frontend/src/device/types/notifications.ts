@@ -23,10 +23,11 @@ export interface DeviceNotifications {
   nameChannels(names: Record<NotificationChannel, string>): Promise<void>;
   getPermission(): Promise<PermissionStatus>;
   requestPermission(): Promise<PermissionStatus>;
+  /** Without permission, this and `schedule` do nothing. */
   show(notification: LocalNotification): Promise<void>;
   /** Takes a shown notification out of the tray. */
   dismiss(id: string): Promise<void>;
-  /** `at` is by the phone's clock. It fires with the app closed and with no signal. */
+  /** Fires at `at` by the phone's clock, even with the app closed. A past time is ignored. */
   schedule(notification: LocalNotification, at: Date): Promise<void>;
   listScheduledIds(): Promise<string[]>;
   cancelScheduled(id: string): Promise<void>;

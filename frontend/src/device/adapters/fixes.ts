@@ -1,0 +1,41 @@
+import { Accuracy, type LocationObject, type LocationOptions } from 'expo-location';
+
+import type { Fix } from '../device';
+
+const FIX_INTERVAL_MS = 5000;
+/** A fix that Android delivers a moment early must not cost a whole interval. */
+const JITTER_MS = 500;
+
+export const UPDATE_OPTIONS: LocationOptions = {
+  accuracy: Accuracy.High,
+  timeInterval: FIX_INTERVAL_MS,
+  // Android otherwise waits for 50 m of movement, and a parked driver would fall silent.
+  distanceInterval: 0,
+  mayShowUserSettingsDialog: false,
+};
+
+/** For a value that it does not know, iOS gives a negative number and Android gives zero. */
+function nullIfUnknown(value: number | null): number | null {
+  return value !== null && value > 0 ? value : null;
+}
+
+export function toFix({ coords, timestamp, mocked }: LocationObject): Fix {
+  return {
+    lat: coords.latitude,
+    lon: coords.longitude,
+    heading: nullIfUnknown(coords.heading),
+    accuracyM: nullIfUnknown(coords.accuracy),
+    atMs: Math.round(timestamp),
+    mocked: mocked ?? false,
+  };
+}
+
+/** iOS ignores `timeInterval` and reports every second, and both systems can repeat a fix. */
+export function createFixThrottle(): (fix: Fix) => boolean {
+  let lastAtMs = -Infinity;
+  return (fix) => {
+    if (fix.atMs - lastAtMs < FIX_INTERVAL_MS - JITTER_MS) return false;
+    lastAtMs = fix.atMs;
+    return true;
+  };
+}

@@ -1,0 +1,26 @@
+import { NotificationFeedbackType, notificationAsync, selectionAsync } from 'expo-haptics';
+import { Vibration } from 'react-native';
+
+import type { Haptics } from '../device';
+
+const FEEDBACK = {
+  success: NotificationFeedbackType.Success,
+  warning: NotificationFeedbackType.Warning,
+  error: NotificationFeedbackType.Error,
+};
+
+// It ends by itself after 20 seconds: in the background, Android pauses the timer that would end it.
+const OFFER_PATTERN_MS = [0, ...Array<number>(25).fill(800)];
+
+export const haptics: Haptics = {
+  play(feel) {
+    const playing = feel === 'selection' ? selectionAsync() : notificationAsync(FEEDBACK[feel]);
+    // A phone without a motor is no reason to fail a tap.
+    playing.catch(() => {});
+  },
+
+  startOfferVibration() {
+    Vibration.vibrate(OFFER_PATTERN_MS);
+    return () => Vibration.cancel();
+  },
+};

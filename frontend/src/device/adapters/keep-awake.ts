@@ -1,0 +1,15 @@
+import { activateKeepAwakeAsync, deactivateKeepAwake } from 'expo-keep-awake';
+
+import type { Unsubscribe } from '../device';
+
+let holds = 0;
+
+export function keepAwake(): Unsubscribe {
+  // A tag each, so that one screen letting go does not end another's hold.
+  const tag = `humraah-${++holds}`;
+  // Android rejects both calls while the app has no window, when there is no screen to keep on.
+  activateKeepAwakeAsync(tag).catch(() => {});
+  return () => {
+    deactivateKeepAwake(tag).catch(() => {});
+  };
+}

@@ -1,0 +1,88 @@
+import { useEffect, useEffectEvent, useMemo, useRef, useState, type RefObject } from 'react';
+import type { LayoutChangeEvent } from 'react-native';
+import type MapView from 'react-native-maps';
+import type { Region } from 'react-native-maps';
+import { useReducedMotion } from 'react-native-reanimated';
+
+import type { EdgePadding, MapSurfaceProps } from '../device';
+import { boundsAround, INDIA } from './bounds';
+import { toCorners, toRegion } from './to-native';
+
+/** Room for the pins at the ends of a route. Even, so that a centre lands in the very middle. */
+const PIN_MARGIN = { top: 36, right: 36, bottom: 36, left: 36 };
+/** Android throws when padding leaves no map to fit into. */
+const SMALLEST_CLEAR_HEIGHT = PIN_MARGIN.top + PIN_MARGIN.bottom + 24;
+
+interface Camera {
+  /** Android ignores a camera move before the map is ready, and throws before it has a size. */
+  isReady: boolean;
+  initialRegion: Region;
+  /** Undefined until ready: Android crashes on padding that comes before the map. */
+  mapPadding: EdgePadding | undefined;
+  onMapReady(): void;
+  onLayout(event: LayoutChangeEvent): void;
+  onTouch(): void;
+  onRest(): void;
+}
+
+function leaveRoom(padding: EdgePadding, height: number): EdgePadding {
+  const spare = Math.max(0, height - SMALLEST_CLEAR_HEIGHT);
+  const top = Math.min(padding.top, spare);
+  return { ...padding, top, bottom: Math.min(padding.bottom, spare - top) };
+}
+
+export function useCamera(
+  map: RefObject<MapView | null>,
+  { fitTo, centre, padding: wantedPadding, interactive, onCentreChange }: MapSurfaceProps,
+): Camera {
+  const prefersStill = useReducedMotion();
+  const [isLoaded, setIsLoaded] = useState(false);
+  const [{ width, height }, setSize] = useState({ width: 0, height: 0 });
+  const hasMoved = useRef(false);
+  // Apple Maps does not say whether the user or the app moved it, so the touch is noted here.
+  const isUsersMove = useRef(false);
+
+  const isReady = isLoaded && width > 0 && height >= SMALLEST_CLEAR_HEIGHT;
+  const padding = leaveRoom(wantedPadding, height);
+  const fitBounds = useMemo(() => boundsAround(fitTo ?? []), [fitTo]);
+  const target = fitBounds ?? boundsAround(centre ? [centre] : []);
+  const [initialRegion] = useState(() => toRegion(target ?? INDIA));
+
+  const moveToTarget = useEffectEvent(() => {
+    if (!target) return;
+    const animated = hasMoved.current && interactive && !prefersStill;
+    hasMoved.current = true;
+    isUsersMove.current = false;
+    map.current?.fitToCoordinates(toCorners(target), { edgePadding: PIN_MARGIN, animated });
+  });
+
+  // A fit follows its values. A centre ignores padding, or a growing sheet would undo a drag.
+  const reasonToMove = fitBounds ? JSON.stringify([fitBounds, padding, width, height]) : centre;
+  useEffect(() => {
+    if (isReady) moveToTarget();
+  }, [isReady, reasonToMove]);
+
+  async function reportCentre(): Promise<void> {
+    const middle = {
+      x: (padding.left + width - padding.right) / 2,
+      y: (padding.top + height - padding.bottom) / 2,
+    };
+    // The lookup fails only when the map has gone, and then nobody needs the answer.
+    const point = await map.current?.coordinateForPoint(middle).catch(() => null);
+    if (point) onCentreChange?.({ lat: point.latitude, lon: point.longitude });
+  }
+
+  return {
+    isReady,
+    initialRegion,
+    mapPadding: isReady ? padding : undefined,
+    onMapReady: () => setIsLoaded(true),
+    onLayout: ({ nativeEvent }) => setSize(nativeEvent.layout),
+    onTouch() {
+      isUsersMove.current = true;
+    },
+    onRest() {
+      if (isUsersMove.current && onCentreChange) void reportCentre();
+    },
+  };
+}

@@ -1,0 +1,84 @@
+import { useEffect, useState } from 'react';
+import { useReducedMotion } from 'react-native-reanimated';
+
+import type { CarFeed, CarPosition, Coordinates } from '../device';
+
+/** As long as the gap between pings, so that a moving car never seems to stop. */
+const GLIDE_MS = 5000;
+const TURN_MS = 600;
+const FRAME_MS = 50;
+/** About 1 km. After a longer jump, such as a lost signal, a glide would cut across the city. */
+const LONGEST_GLIDE_DEG = 0.01;
+
+export interface CarPose extends Coordinates {
+  heading: number;
+}
+
+function toPose(position: CarPosition | null, before: CarPose | null): CarPose | null {
+  return (
+    position && {
+      lat: position.lat,
+      lon: position.lon,
+      heading: position.heading ?? before?.heading ?? 0,
+    }
+  );
+}
+
+function isWorthGliding(from: CarPose, to: CarPose): boolean {
+  const distanceDeg = Math.hypot(to.lat - from.lat, to.lon - from.lon);
+  return distanceDeg > 0 && distanceDeg <= LONGEST_GLIDE_DEG;
+}
+
+function poseAfter(elapsedMs: number, from: CarPose, to: CarPose): CarPose {
+  if (elapsedMs >= GLIDE_MS) return to;
+  const moved = elapsedMs / GLIDE_MS;
+  const turned = Math.min(1, elapsedMs / TURN_MS);
+  const shortestTurn = ((to.heading - from.heading + 540) % 360) - 180;
+  return {
+    lat: from.lat + (to.lat - from.lat) * moved,
+    lon: from.lon + (to.lon - from.lon) * moved,
+    heading: (from.heading + shortestTurn * turned + 360) % 360,
+  };
+}
+
+/**
+ * Where to draw the car now. It changes every frame, so call it in the marker and nowhere above.
+ * The map library's own animation won't do: on iOS it drops a move that comes during another.
+ */
+export function useGlidingCar(feed: CarFeed): CarPose | null {
+  const prefersStill = useReducedMotion();
+  const [pose, setPose] = useState(() => toPose(feed.current(), null));
+
+  useEffect(() => {
+    let shown: CarPose | null = null;
+    let frames: ReturnType<typeof setInterval> | undefined;
+
+    function show(next: CarPose | null): void {
+      shown = next;
+      setPose(next);
+    }
+
+    function moveToLatest(): void {
+      clearInterval(frames);
+      const from = shown;
+      const to = toPose(feed.current(), from);
+      if (!from || !to || prefersStill || !isWorthGliding(from, to)) return show(to);
+
+      const startedAtMs = performance.now();
+      frames = setInterval(() => {
+        const elapsedMs = performance.now() - startedAtMs;
+        show(poseAfter(elapsedMs, from, to));
+        if (elapsedMs >= GLIDE_MS) clearInterval(frames);
+      }, FRAME_MS);
+    }
+
+    moveToLatest();
+    const unsubscribe = feed.subscribe(moveToLatest);
+    return () => {
+      unsubscribe();
+      clearInterval(frames);
+    };
+  }, [feed, prefersStill]);
+
+  return pose;
+}
