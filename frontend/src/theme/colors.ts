@@ -113,6 +113,7 @@ export const paints = {
   silver: palette.grey300,
   steel: palette.grey500,
   glass: palette.grey800,
+  trim: palette.grey600,
   headlamp: palette.amber200,
   tailLamp: palette.red500,
   taxiPlate: palette.amber400,

@@ -1,0 +1,49 @@
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+import Svg, { Circle, Ellipse, Path, Rect } from 'react-native-svg';
+import { useTheme } from '../../theme';
+import type { StopKind } from '../stop-dot';
+import { Text } from '../text';
+
+const WIDTH = 32;
+const HEIGHT = 42;
+
+/** A map pin. The place that it marks is at the middle of its bottom edge. */
+export function StopPin({ kind, number }: { kind: StopKind; number?: number }): ReactElement {
+  const { colors, paints } = useTheme();
+  return (
+    <View style={styles.pin}>
+      <Svg width={WIDTH} height={HEIGHT}>
+        <Ellipse cx={16} cy={40} rx={6} ry={2} fill={paints.ink} opacity={0.25} />
+        <Path
+          d="M16 40.5C12.5 33.5 1.5 26 1.5 16a14.5 14.5 0 0 1 29 0c0 10-11 17.5-14.5 24.5Z"
+          fill={colors[kind]}
+          stroke={colors.surface}
+          strokeWidth={2}
+          strokeLinejoin="round"
+        />
+        {kind === 'pickup' && <Circle cx={16} cy={16} r={5.5} fill={colors.onPrimary} />}
+        {kind === 'dropOff' && (
+          <Rect x={11} y={11} width={10} height={10} rx={2} fill={colors.onPrimary} />
+        )}
+      </Svg>
+      {kind === 'stop' && (
+        <Text
+          variant="row"
+          weight="bold"
+          color="onPrimary"
+          align="center"
+          allowFontScaling={false}
+          style={styles.number}
+        >
+          {number}
+        </Text>
+      )}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  pin: { width: WIDTH, height: HEIGHT },
+  number: { position: 'absolute', top: 5, width: WIDTH },
+});

@@ -1,0 +1,29 @@
+import CloudAlert from 'lucide-react-native/icons/cloud-alert';
+import type { ReactElement } from 'react';
+import { t } from '../i18n';
+import { EmptyState } from './empty-state';
+
+interface ErrorStateProps {
+  title?: string;
+  /** Why, in the user's words. */
+  message: string;
+  onRetry: () => void;
+  retrying?: boolean;
+}
+
+export function ErrorState({
+  title = t('common.loadFailed'),
+  message,
+  onRetry,
+  retrying,
+}: ErrorStateProps): ReactElement {
+  return (
+    <EmptyState
+      icon={CloudAlert}
+      tone="danger"
+      title={title}
+      message={message}
+      action={{ label: t('common.tryAgain'), onPress: onRetry, loading: retrying }}
+    />
+  );
+}

@@ -1,0 +1,126 @@
+import ArrowLeft from 'lucide-react-native/icons/arrow-left';
+import { useMemo, useState, type ReactElement, type ReactNode } from 'react';
+import { ScrollView, StyleSheet, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { t } from '../i18n';
+import { makeStyles, useTheme } from '../theme';
+import { Footer } from './footer';
+import { IconButton } from './icon-button';
+import { KeyboardSafeView } from './keyboard-safe-view';
+import { useBackAction, type BackAction } from './use-back-action';
+import { useBottomInset } from './use-bottom-inset';
+
+/** However tall the panel's content, this much map stays in view. */
+const MIN_MAP_HEIGHT = 120;
+
+interface MapScreenProps {
+  /** Fills the screen. It is told how much the controls and the panel cover, to fit the route between. */
+  renderMap: (covered: { top: number; bottom: number }) => ReactNode;
+  onBack?: BackAction;
+  /** Floats at the top, beside the back arrow. */
+  top?: ReactNode;
+  /** Round buttons at the right, just above the panel. */
+  mapButtons?: ReactNode;
+  /** The panel's content, which scrolls when it is too tall. */
+  children: ReactNode;
+  /** Stays at the bottom of the panel. */
+  footer?: ReactNode;
+  /** Makes the panel a card with the map all around it, as on Home. */
+  floating?: boolean;
+}
+
+export function MapScreen({
+  renderMap,
+  onBack,
+  top,
+  mapButtons,
+  children,
+  footer,
+  floating,
+}: MapScreenProps): ReactElement {
+  const styles = useStyles();
+  const { spacing } = useTheme();
+  const insets = useSafeAreaInsets();
+  const bottomInset = useBottomInset();
+  const goBack = useBackAction(onBack);
+  const [topHeight, setTopHeight] = useState(0);
+  const [panelHeight, setPanelHeight] = useState(0);
+  const covered = useMemo(
+    () => ({ top: topHeight, bottom: panelHeight }),
+    [topHeight, panelHeight],
+  );
+
+  return (
+    <View style={styles.page}>
+      <View style={StyleSheet.absoluteFill}>{renderMap(covered)}</View>
+      <KeyboardSafeView>
+        <View
+          style={[styles.top, { paddingTop: insets.top + spacing.md }]}
+          onLayout={({ nativeEvent }) => setTopHeight(Math.round(nativeEvent.layout.height))}
+        >
+          {goBack && (
+            <IconButton
+              variant="floating"
+              icon={ArrowLeft}
+              label={t('common.back')}
+              onPress={goBack}
+            />
+          )}
+          <View style={styles.topContent}>{top}</View>
+        </View>
+        <View style={styles.window}>{mapButtons}</View>
+        <View
+          style={[styles.dock, floating && styles.floatingDock]}
+          onLayout={({ nativeEvent }) => setPanelHeight(Math.round(nativeEvent.layout.height))}
+        >
+          <View style={[styles.panel, floating && styles.floatingPanel]}>
+            <ScrollView
+              alwaysBounceVertical={false}
+              keyboardShouldPersistTaps="handled"
+              contentContainerStyle={[
+                styles.content,
+                { paddingBottom: footer ? spacing.md : spacing.lg + bottomInset },
+              ]}
+            >
+              {children}
+            </ScrollView>
+            {footer ? <Footer>{footer}</Footer> : null}
+          </View>
+        </View>
+      </KeyboardSafeView>
+    </View>
+  );
+}
+
+const useStyles = makeStyles(({ colors, radii, shadows, spacing }) => ({
+  page: { flex: 1, backgroundColor: colors.surfaceMuted },
+  top: {
+    flexDirection: 'row',
+    alignItems: 'flex-start',
+    gap: spacing.sm,
+    paddingHorizontal: spacing.md,
+    pointerEvents: 'box-none',
+  },
+  topContent: { flex: 1, gap: spacing.sm, pointerEvents: 'box-none' },
+  window: {
+    flexGrow: 1,
+    flexBasis: MIN_MAP_HEIGHT,
+    alignItems: 'flex-end',
+    justifyContent: 'flex-end',
+    gap: spacing.sm,
+    padding: spacing.md,
+    pointerEvents: 'box-none',
+  },
+  dock: { flexShrink: 1 },
+  floatingDock: { paddingHorizontal: spacing.md, paddingBottom: spacing.md },
+  panel: {
+    flexShrink: 1,
+    overflow: 'hidden',
+    borderTopLeftRadius: radii.xl,
+    borderTopRightRadius: radii.xl,
+    backgroundColor: colors.surface,
+    ...shadows.panel,
+  },
+  floatingPanel: { borderRadius: radii.xl, ...shadows.floating },
+  content: { gap: spacing.md, padding: spacing.lg },
+}));
