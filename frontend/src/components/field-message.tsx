@@ -1,7 +1,10 @@
+import { inputProblems, isInputProblem } from '@humraah/contract';
 import type { ReactElement } from 'react';
+import { getLanguage } from '../i18n';
 import { Text } from './text';
 
 interface FieldMessageProps {
+  /** Words to show, or the name that a contract schema gives to a problem. */
   error?: string;
   hint?: string;
 }
@@ -11,7 +14,7 @@ export function FieldMessage({ error, hint }: FieldMessageProps): ReactElement |
   if (error) {
     return (
       <Text role="alert" aria-live="polite" variant="caption" weight="medium" color="danger">
-        {error}
+        {isInputProblem(error) ? inputProblems[error][getLanguage()] : error}
       </Text>
     );
   }

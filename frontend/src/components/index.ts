@@ -25,6 +25,7 @@ export { MapScreen } from './map-screen';
 export { MenuGroup } from './menu-group';
 export { MenuRow } from './menu-row';
 export { Notice } from './notice';
+export { NumberPlate } from './number-plate';
 export { RatingLabel } from './rating-label';
 export { RouteRail } from './route-rail';
 export { Row } from './row';
