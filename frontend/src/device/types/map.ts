@@ -4,7 +4,7 @@ import type { Coordinates, Unsubscribe } from './common';
 
 export interface MapStop extends Coordinates {
   /** Each `stop` is numbered by its order among the stops. */
-  kind: 'pickup' | 'stop' | 'dropoff';
+  kind: 'pickup' | 'stop' | 'dropOff';
 }
 
 export interface CarPosition extends Coordinates {

@@ -1,0 +1,73 @@
+import { memo, useEffect, useState, type ReactElement } from 'react';
+import { Platform, View } from 'react-native';
+import { Marker, type MapMarkerProps } from 'react-native-maps';
+
+import { CarFromAbove } from '../../components/drawings/car-from-above';
+import { StopPin } from '../../components/drawings/stop-pin';
+import type { CarFeed, Coordinates, MapStop } from '../device';
+import { toLatLng } from './to-native';
+import { useGlidingCar } from './use-gliding-car';
+import { UserDot } from './user-dot';
+
+const FIRST_DRAW_MS = 1000;
+const MIDDLE = { x: 0.5, y: 0.5 };
+const PIN_HEIGHT = 42;
+/** Google Maps reads `anchor`, and Apple Maps `centerOffset`. */
+const ON_ITS_TIP = { anchor: { x: 0.5, y: 1 }, centerOffset: { x: 0, y: -PIN_HEIGHT / 2 } };
+
+const StillCar = memo(CarFromAbove);
+
+/** Google Maps keeps copying a marker's view into a bitmap until it is told that the view is done. */
+function DrawnMarker({ children, ...marker }: MapMarkerProps): ReactElement {
+  const [isDrawn, setIsDrawn] = useState(false);
+  useEffect(() => {
+    const timer = setTimeout(() => setIsDrawn(true), FIRST_DRAW_MS);
+    return () => clearTimeout(timer);
+  }, []);
+
+  return (
+    <Marker anchor={MIDDLE} tracksViewChanges={!isDrawn} {...marker}>
+      <View collapsable={false}>{children}</View>
+    </Marker>
+  );
+}
+
+export function StopMarkers({ stops }: { stops: readonly MapStop[] }): ReactElement[] {
+  return stops.map((stop, index) => {
+    const number = stops.slice(0, index + 1).filter(({ kind }) => kind === stop.kind).length;
+    return (
+      // Keyed by what it shows, because a drawn marker's picture never changes.
+      <DrawnMarker
+        key={`${stop.kind} ${number}`}
+        coordinate={toLatLng(stop)}
+        zIndex={2}
+        {...ON_ITS_TIP}
+      >
+        <StopPin kind={stop.kind} number={number} />
+      </DrawnMarker>
+    );
+  });
+}
+
+export function UserMarker({ position }: { position: Coordinates }): ReactElement {
+  return (
+    <DrawnMarker coordinate={toLatLng(position)} zIndex={1}>
+      <UserDot />
+    </DrawnMarker>
+  );
+}
+
+export function CarMarker({ feed }: { feed: CarFeed }): ReactElement | null {
+  const pose = useGlidingCar(feed);
+  if (!pose) return null;
+
+  // Google Maps turns the marker's bitmap. Apple Maps ignores `rotation`, so there the view turns.
+  const viewTurn = Platform.OS === 'ios' ? pose.heading : 0;
+  return (
+    <DrawnMarker flat coordinate={toLatLng(pose)} rotation={pose.heading} zIndex={3}>
+      <View style={{ transform: [{ rotate: `${viewTurn}deg` }] }}>
+        <StillCar />
+      </View>
+    </DrawnMarker>
+  );
+}

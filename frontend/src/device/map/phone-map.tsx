@@ -1,0 +1,66 @@
+import { useMemo, useRef, useState, type ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+import MapView, { Polyline } from 'react-native-maps';
+
+import { useTheme } from '../../theme';
+import type { MapSurfaceProps } from '../device';
+import { createMap } from './create-map';
+import { CarMarker, StopMarkers, UserMarker } from './markers';
+import { PulseOverlay } from './pulse-overlay';
+import { toLatLng } from './to-native';
+import { useCamera } from './use-camera';
+
+/** Google Maps on Android and Apple Maps on iOS. They draw the view and nothing else. */
+function NativeMap(props: MapSurfaceProps): ReactElement {
+  const { stops = [], route, pulseAt, userPosition, car, interactive } = props;
+  const { colors, isDark } = useTheme();
+  const map = useRef<MapView>(null);
+  const camera = useCamera(map, props);
+  const [isMoving, setIsMoving] = useState(false);
+  const line = useMemo(() => route?.map(toLatLng) ?? [], [route]);
+
+  return (
+    <View style={StyleSheet.absoluteFill} onLayout={camera.onLayout} onTouchStart={camera.onTouch}>
+      <MapView
+        ref={map}
+        style={StyleSheet.absoluteFill}
+        userInterfaceStyle={isDark ? 'dark' : 'light'}
+        initialRegion={camera.initialRegion}
+        mapPadding={camera.mapPadding}
+        scrollEnabled={interactive}
+        zoomEnabled={interactive}
+        rotateEnabled={false}
+        pitchEnabled={false}
+        toolbarEnabled={false}
+        moveOnMarkerPress={false}
+        showsIndoors={false}
+        onMapReady={camera.onMapReady}
+        onRegionChangeStart={() => setIsMoving(true)}
+        onRegionChangeComplete={() => {
+          setIsMoving(false);
+          camera.onRest();
+        }}
+      >
+        {line.length > 1 && (
+          <Polyline
+            coordinates={line}
+            strokeColor={colors.route}
+            strokeWidth={5}
+            lineJoin="round"
+          />
+        )}
+        {userPosition && <UserMarker position={userPosition} />}
+        <StopMarkers stops={stops} />
+        {car && <CarMarker feed={car} />}
+      </MapView>
+      {pulseAt && camera.isReady && !isMoving && <PulseOverlay map={map} at={pulseAt} />}
+    </View>
+  );
+}
+
+/** Android reads a map's light or dark style only when the map is created. */
+function NativeMapForTheme(props: MapSurfaceProps): ReactElement {
+  return <NativeMap key={useTheme().isDark ? 'dark' : 'light'} {...props} />;
+}
+
+export const PhoneMap = createMap(NativeMapForTheme);

@@ -1,0 +1,47 @@
+import AsyncStorage from '@react-native-async-storage/async-storage';
+import { randomUUID } from 'expo-crypto';
+import { getLocales } from 'expo-localization';
+import * as SplashScreen from 'expo-splash-screen';
+
+import { startCrashReports } from './adapters/crash-reports';
+import { haptics } from './adapters/haptics';
+import { keepAwake } from './adapters/keep-awake';
+import { links } from './adapters/links';
+import { location } from './adapters/location';
+import { watchNetwork } from './adapters/network';
+import { notifications } from './adapters/notifications';
+import { photos } from './adapters/photos';
+import { secureStorage } from './adapters/secure-storage';
+import { DateTimePicker } from './date-time-picker/date-time-picker';
+import type { Device } from './device';
+import { PhoneMap } from './map/phone-map';
+
+export interface PhoneSettings {
+  apiUrl: string;
+  sentryDsn?: string;
+}
+
+/** Call once, as the entry file loads: the splash screen can be held only before the first draw. */
+export function createPhoneDevice({ apiUrl, sentryDsn }: PhoneSettings): Device {
+  const crashReports = startCrashReports(sentryDsn);
+  void SplashScreen.preventAutoHideAsync();
+
+  return {
+    apiUrl,
+    Map: PhoneMap,
+    DateTimePicker,
+    location,
+    secureStorage,
+    storage: AsyncStorage,
+    photos,
+    links,
+    notifications,
+    crashReports,
+    haptics,
+    network: watchNetwork(apiUrl),
+    keepAwake,
+    getLanguages: () => getLocales().flatMap(({ languageCode }) => languageCode ?? []),
+    randomId: randomUUID,
+    hideSplash: SplashScreen.hide,
+  };
+}
