@@ -26,6 +26,8 @@ export { MenuGroup } from './menu-group';
 export { MenuRow } from './menu-row';
 export { Notice } from './notice';
 export { NumberPlate } from './number-plate';
+export { OfflineReason } from './offline-reason';
+export { QueryView } from './query-view';
 export { RatingLabel } from './rating-label';
 export { RouteRail } from './route-rail';
 export { Row } from './row';

@@ -1,0 +1,28 @@
+import type { RefusalReply } from '@humraah/contract';
+
+/** The server said no, in the user's language. Nothing was done. */
+export class Refusal extends Error {
+  readonly code: string;
+  /** Absent for a refusal that came over the socket. */
+  readonly status?: number;
+
+  constructor({ code, message }: RefusalReply, status?: number) {
+    super(message);
+    this.code = code;
+    this.status = status;
+  }
+}
+
+/** No usable answer came, so what was asked for may or may not have happened. */
+export class NoAnswer extends Error {
+  readonly reason: 'offline' | 'timeout' | 'server';
+
+  constructor(reason: NoAnswer['reason']) {
+    super(`No answer: ${reason}`);
+    this.reason = reason;
+  }
+}
+
+export function isRefusal(error: unknown, code?: string): error is Refusal {
+  return error instanceof Refusal && (code === undefined || error.code === code);
+}

@@ -1,0 +1,43 @@
+import { createApi, type Api, type ApiRequest } from '@humraah/contract';
+
+import type { PickedPhoto } from '../device/device';
+import { NoAnswer } from './api-error';
+import { send, TIMEOUT_MS } from './client';
+
+export const api = createApi(send);
+
+/** The same calls with a photo attached: `withPhoto(photo).setPhoto({}, { onUploadProgress })`. */
+export function withPhoto(photo: PickedPhoto): Api {
+  return createApi((request) => {
+    const form = new FormData();
+    for (const [name, value] of Object.entries(request.data ?? {})) {
+      if (value !== undefined) form.append(name, String(value));
+    }
+    photo.appendTo(form, 'photo');
+    // Without this header, axios on Android labels the form as URL-encoded.
+    const headers = { ...request.headers, 'Content-Type': 'multipart/form-data' };
+    return upload({ ...request, headers, data: form });
+  });
+}
+
+/** A photo can take minutes on a weak signal, so it times out only when it stops moving. */
+async function upload(request: ApiRequest): Promise<unknown> {
+  const stall = new AbortController();
+  let timer = setTimeout(() => stall.abort(), TIMEOUT_MS);
+  try {
+    return await send({
+      ...request,
+      timeout: 0,
+      signal: stall.signal,
+      onUploadProgress: (event) => {
+        clearTimeout(timer);
+        timer = setTimeout(() => stall.abort(), TIMEOUT_MS);
+        request.onUploadProgress?.(event);
+      },
+    });
+  } catch (error) {
+    throw stall.signal.aborted ? new NoAnswer('timeout') : error;
+  } finally {
+    clearTimeout(timer);
+  }
+}

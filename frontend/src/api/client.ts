@@ -1,0 +1,60 @@
+import { refusalSchema, type ApiRequest } from '@humraah/contract';
+import axios, { AxiosError, type AxiosResponse } from 'axios';
+
+import { device } from '../device/current';
+import { getLanguage } from '../i18n';
+import { restoreSession } from '../store/session-store';
+import { NoAnswer, Refusal } from './api-error';
+import { noteReachability } from './connection';
+import { noteServerTime } from './server-clock';
+import { expireSession } from './session-expiry';
+
+export const TIMEOUT_MS = 15_000;
+
+const client = axios.create({
+  timeout: TIMEOUT_MS,
+  transitional: { clarifyTimeoutError: true },
+  // Every reply carries the server's time, so `send` reads the status itself.
+  validateStatus: null,
+});
+
+/** Resolves with the reply's body, or rejects with a `Refusal` or a `NoAnswer`. */
+export async function send(request: ApiRequest & { timeout?: number }): Promise<unknown> {
+  const { status, token } = await restoreSession();
+  // Sent without its token, the call would be refused as if the user had signed out.
+  if (status === 'locked') throw new NoAnswer('offline');
+
+  const askedAtMs = Date.now();
+  const reply = await client
+    .request({
+      ...request,
+      baseURL: device().apiUrl,
+      headers: {
+        'Accept-Language': getLanguage(),
+        ...(token && { Authorization: `Bearer ${token}` }),
+        ...request.headers,
+      },
+    })
+    .catch(explainSilence);
+
+  const serverMs = Number(reply.headers['x-server-time']);
+  if (serverMs) noteServerTime(serverMs, askedAtMs);
+  if (reply.status === 401 && token) expireSession(token);
+  noteReachability(reply.status < 500);
+  return readReply(reply);
+}
+
+function explainSilence(error: unknown): never {
+  if (!axios.isAxiosError(error) || error.code === AxiosError.ERR_CANCELED) throw error;
+  noteReachability(false);
+  throw new NoAnswer(error.code === AxiosError.ETIMEDOUT ? 'timeout' : 'offline');
+}
+
+function readReply({ status, data }: AxiosResponse<unknown>): unknown {
+  // A Wi-Fi sign-in page answers 200 too, but not with JSON.
+  if (status < 300 && typeof data === 'object') return data;
+  const refusal = refusalSchema.safeParse(data);
+  throw status < 500 && refusal.success
+    ? new Refusal(refusal.data, status)
+    : new NoAnswer('server');
+}

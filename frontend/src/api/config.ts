@@ -1,0 +1,19 @@
+import { standardRules, type AppConfig, type Rules } from '@humraah/contract';
+import { useQuery, type UseQueryResult } from '@tanstack/react-query';
+
+import { api } from './api';
+
+const FRESH_FOR_MS = 10 * 60_000;
+
+export function useConfig(): UseQueryResult<AppConfig> {
+  return useQuery({
+    queryKey: ['config'],
+    queryFn: () => api.getConfig(),
+    staleTime: FRESH_FOR_MS,
+  });
+}
+
+/** The operator's amounts and limits. The standard ones stand in until those have loaded. */
+export function useRules(): Rules {
+  return useConfig().data?.rules ?? standardRules;
+}

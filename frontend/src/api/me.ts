@@ -1,0 +1,30 @@
+import type { User } from '@humraah/contract';
+import { queryOptions, useQuery, type UseQueryResult } from '@tanstack/react-query';
+
+import { onSignIn, signOut } from '../store/session-store';
+import { api } from './api';
+import { queryClient } from './query-client';
+
+const meQuery = queryOptions({ queryKey: ['me'], queryFn: () => api.getMe() });
+
+onSignIn(setMe);
+
+export function useMe(): UseQueryResult<User> {
+  return useQuery(meQuery);
+}
+
+/** True for a new user, until they have entered a name. */
+export function useNeedsName(): boolean {
+  return useQuery({ ...meQuery, select: (me) => me.name === '' }).data ?? false;
+}
+
+/** Shows a user that the server has just returned, without waiting for a refetch. */
+export function setMe(user: User): void {
+  queryClient.setQueryData(meQuery.queryKey, user);
+}
+
+/** Signs out at once, signal or not, and asks the server to forget the token. */
+export function endSession(): Promise<void> {
+  api.signOut().catch(() => undefined);
+  return signOut();
+}

@@ -1,0 +1,64 @@
+import { createAsyncStoragePersister } from '@tanstack/query-async-storage-persister';
+import type {
+  PersistedClient,
+  PersistQueryClientProviderProps,
+} from '@tanstack/react-query-persist-client';
+
+import { device } from '../device/current';
+import { onSignOut, useSession } from '../store/session-store';
+import { queryClient } from './query-client';
+
+const CACHE_KEY = 'query-cache';
+/** Raise this when a reply changes shape, so that an updated app never reads the old one. */
+const CACHE_VERSION = 1;
+/** Android cannot read back a stored value of more than 2 MB. */
+const MAX_CACHE_CHARACTERS = 1_000_000;
+
+onSignOut(eraseCache);
+
+export function eraseCache(): Promise<void> {
+  queryClient.clear();
+  return device().storage.removeItem(CACHE_KEY);
+}
+
+export function persistOptionsFor(
+  userId: string,
+): PersistQueryClientProviderProps['persistOptions'] {
+  const { storage } = device();
+  return {
+    buster: `${CACHE_VERSION}:${userId}`,
+    maxAge: Infinity,
+    persister: createAsyncStoragePersister({
+      key: CACHE_KEY,
+      serialize: (client) => JSON.stringify(keepNewestThatFit(client)),
+      storage: {
+        getItem: (key) => storage.getItem(key),
+        removeItem: (key) => storage.removeItem(key),
+        // Writes are throttled, so the last one can fall due after the account has signed out.
+        setItem: async (key, value) => {
+          if (useSession.getState().userId === userId) await storage.setItem(key, value);
+        },
+      },
+    }),
+    dehydrateOptions: {
+      // By default a query is dropped once a refetch fails, which is just when its data is needed.
+      shouldDehydrateQuery: (query) =>
+        query.state.data !== undefined && query.meta?.persisted !== false,
+    },
+  };
+}
+
+function keepNewestThatFit(client: PersistedClient): PersistedClient {
+  const newestFirst = [...client.clientState.queries].sort(
+    (a, b) => b.state.dataUpdatedAt - a.state.dataUpdatedAt,
+  );
+  const queries = [];
+  let room = MAX_CACHE_CHARACTERS;
+  for (const query of newestFirst) {
+    const size = JSON.stringify(query).length;
+    if (size > room) continue;
+    queries.push(query);
+    room -= size;
+  }
+  return { ...client, clientState: { ...client.clientState, queries } };
+}

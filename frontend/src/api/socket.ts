@@ -1,0 +1,119 @@
+import type {
+  Ack,
+  ClientEvent,
+  ClientEventName,
+  ServerEventName,
+  ServerEvents,
+} from '@humraah/contract';
+import { useEffect, useEffectEvent } from 'react';
+import { io, type Socket } from 'socket.io-client';
+
+import { device } from '../device/current';
+import type { Unsubscribe } from '../device/device';
+import { getLanguage, useLanguageStore } from '../i18n';
+import { NoAnswer, Refusal } from './api-error';
+import { TIMEOUT_MS } from './client';
+import { noteReachability, onBackOnline, onForeground } from './connection';
+import { noteServerTime } from './server-clock';
+import { expireSession } from './session-expiry';
+
+const RECONNECT_AFTER_MS = 2000;
+/** How long a `clock` event is assumed to have been on its way, at most. */
+const CLOCK_DELAY_MS = 1000;
+
+type SocketEvents = ServerEvents & { connect: undefined };
+
+/** Kept apart from the socket, so that a subscription outlives reconnections and sessions. */
+const subscriptions = new Set<{ event: keyof SocketEvents; hear(payload: unknown): void }>();
+let current: Socket | undefined;
+
+export function onSocketEvent<Name extends keyof SocketEvents>(
+  event: Name,
+  listener: (payload: SocketEvents[Name]) => void,
+): Unsubscribe {
+  const subscription = { event, hear: listener };
+  subscriptions.add(subscription);
+  return () => void subscriptions.delete(subscription);
+}
+
+export function useSocketEvent<Name extends keyof SocketEvents>(
+  event: Name,
+  listener: (payload: SocketEvents[Name]) => void,
+): void {
+  const hear = useEffectEvent(listener);
+  useEffect(() => onSocketEvent(event, (payload) => hear(payload)), [event]);
+}
+
+export function isSocketConnected(): boolean {
+  return current?.connected ?? false;
+}
+
+/** Resolves once the server has accepted the event; rejects with a `Refusal` or a `NoAnswer`. */
+export async function emit<Name extends ClientEventName>(
+  event: Name,
+  payload: ClientEvent<Name>,
+  timeoutMs = TIMEOUT_MS,
+): Promise<void> {
+  // Socket.IO would hold the event and send it on reconnecting, when it may no longer be meant.
+  if (!current?.connected) throw new NoAnswer('offline');
+  const ack: Ack = await current
+    .timeout(timeoutMs)
+    .emitWithAck(event, payload)
+    .catch(() => {
+      throw new NoAnswer(isSocketConnected() ? 'timeout' : 'offline');
+    });
+  if (!ack.ok) throw new Refusal(ack);
+}
+
+/** Keeps one session's socket connected until the returned function is called. */
+export function openSocket(token: string): Unsubscribe {
+  const socket = io(device().apiUrl, {
+    transports: ['websocket'],
+    forceNew: true,
+    auth: (give) => give({ token, language: getLanguage() }),
+  });
+  current = socket;
+
+  // Socket.IO reconnects after a lost transport, but never after the server turned it away.
+  let reconnectTimer: ReturnType<typeof setTimeout> | undefined;
+  const handleLoss = (): void => {
+    noteReachability(false);
+    clearTimeout(reconnectTimer);
+    if (!socket.active) reconnectTimer = setTimeout(() => socket.connect(), RECONNECT_AFTER_MS);
+  };
+  const reconnectNow = (): void => void socket.disconnect().connect();
+  const skipBackoff = (): void => {
+    if (!socket.connected) reconnectNow();
+  };
+
+  socket.on('disconnect', (reason) => {
+    if (reason !== 'io client disconnect') handleLoss();
+  });
+  socket.on('connect_error', (error: Error & { data?: { code?: string } }) => {
+    if (error.data?.code === 'signed_out') expireSession(token);
+    else handleLoss();
+  });
+  socket.on('connect', () => announce('connect'));
+  socket.onAny(announce);
+
+  const stops = [
+    onSocketEvent('clock', ({ now }) =>
+      noteServerTime(Date.parse(now), Date.now() - CLOCK_DELAY_MS),
+    ),
+    onBackOnline(skipBackoff),
+    onForeground(skipBackoff),
+    // The server words its refusals in the language of the handshake.
+    useLanguageStore.subscribe(reconnectNow),
+  ];
+  return () => {
+    stops.forEach((stop) => stop());
+    clearTimeout(reconnectTimer);
+    socket.disconnect();
+  };
+}
+
+function announce(event: ServerEventName | 'connect', payload?: unknown): void {
+  for (const subscription of [...subscriptions]) {
+    if (subscription.event === event) subscription.hear(payload);
+  }
+}

@@ -1,0 +1,56 @@
+import { formatPhone } from '@humraah/contract';
+import type { StackScreenProps } from '@react-navigation/stack';
+import type { ReactElement } from 'react';
+
+import { Button, Column, FieldMessage, Screen } from '../../components';
+import { t } from '../../i18n';
+import type { SignInParams } from '../../router/routes';
+import { CodeBoxes } from './components/code-boxes';
+import { ResendButton } from './components/resend-button';
+import { StepHeading } from './components/step-heading';
+import { useStyles } from './sign-in.style';
+import { useCode } from './use-code';
+
+export function CodePage({
+  navigation,
+  route,
+}: StackScreenProps<SignInParams, 'Code'>): ReactElement {
+  const styles = useStyles();
+  const step = useCode(route.params);
+  const phone = formatPhone(route.params.phone).replaceAll(' ', '\u00a0');
+  return (
+    <Screen
+      contentStyle={styles.form}
+      hero={
+        <StepHeading
+          title={t('signIn.code.title')}
+          subtitle={t('signIn.code.subtitle', { phone })}
+        />
+      }
+    >
+      <Column gap="sm">
+        <CodeBoxes
+          key={step.attempt}
+          isWrong={step.problem !== undefined}
+          onChange={step.change}
+          onComplete={step.verify}
+        />
+        <FieldMessage error={step.problem} />
+      </Column>
+      <Button
+        label={t('signIn.code.submit')}
+        loading={step.isVerifying}
+        onPress={() => step.verify()}
+      />
+      <Column>
+        <ResendButton resendAt={step.resendAt} loading={step.isResending} onPress={step.resend} />
+        <Button
+          variant="quiet"
+          size="small"
+          label={t('signIn.code.changeNumber')}
+          onPress={navigation.goBack}
+        />
+      </Column>
+    </Screen>
+  );
+}

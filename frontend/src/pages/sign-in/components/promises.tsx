@@ -1,0 +1,31 @@
+import CarTaxiFront from 'lucide-react-native/icons/car-taxi-front';
+import ShieldCheck from 'lucide-react-native/icons/shield-check';
+import UsersRound from 'lucide-react-native/icons/users-round';
+import type { ReactElement } from 'react';
+
+import { Column, IconTile, Row, Text } from '../../../components';
+import { t } from '../../../i18n';
+import { useStyles } from '../sign-in.style';
+
+const PROMISES = [
+  { name: 'taxi', icon: CarTaxiFront, tone: 'brand' },
+  { name: 'carpool', icon: UsersRound, tone: 'dropOff' },
+  { name: 'verified', icon: ShieldCheck, tone: 'info' },
+] as const;
+
+export function Promises(): ReactElement {
+  const styles = useStyles();
+  return (
+    <Column gap="lg" style={styles.promises}>
+      {PROMISES.map(({ name, icon, tone }) => (
+        <Row key={name} gap="md">
+          <IconTile icon={icon} tone={tone} size={44} />
+          <Column grow>
+            <Text variant="row">{t(`signIn.promises.${name}.title`)}</Text>
+            <Text color="textSecondary">{t(`signIn.promises.${name}.body`)}</Text>
+          </Column>
+        </Row>
+      ))}
+    </Column>
+  );
+}

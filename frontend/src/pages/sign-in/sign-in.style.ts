@@ -1,0 +1,34 @@
+import { makeStyles } from '../../theme';
+
+export const useStyles = makeStyles(({ colors, fontFamilies, radii, spacing }) => ({
+  form: { padding: spacing.xl, paddingBottom: spacing.lg },
+  heading: { paddingHorizontal: spacing.sm },
+  language: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.sm,
+    minHeight: 44,
+    paddingHorizontal: spacing.lg,
+    borderRadius: radii.full,
+    backgroundColor: colors.heroPanel,
+  },
+  promises: { flexGrow: 1, justifyContent: 'center', paddingVertical: spacing.md },
+  codeBoxes: { gap: spacing.sm },
+  codeBox: {
+    flex: 1,
+    minWidth: 0,
+    height: 58,
+    margin: 0,
+    padding: 0,
+    borderWidth: 1.5,
+    borderBottomWidth: 1.5,
+    borderRadius: radii.md,
+    outlineStyle: 'solid',
+    outlineWidth: 0,
+    backgroundColor: colors.surface,
+    color: colors.heading,
+    fontFamily: fontFamilies.bold,
+    fontSize: 24,
+    fontWeight: 'normal',
+  },
+}));

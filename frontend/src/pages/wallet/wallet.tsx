@@ -1,0 +1,8 @@
+import type { ReactElement } from 'react';
+
+import { Screen } from '../../components';
+import { t } from '../../i18n';
+
+export function WalletPage(): ReactElement {
+  return <Screen title={t('shell.tabs.Wallet')} />;
+}

@@ -1,0 +1,73 @@
+import type { Place, TripKind } from '@humraah/contract';
+import type { BottomTabScreenProps } from '@react-navigation/bottom-tabs';
+import type { CompositeScreenProps, NavigatorScreenParams } from '@react-navigation/native';
+import type { StackScreenProps } from '@react-navigation/stack';
+
+export type SignInParams = {
+  Phone: undefined;
+  Code: { phone: string; resendAt: string };
+};
+
+export type TabParams = {
+  Taxi: undefined;
+  /** `date` is a day in India, such as `2027-03-12`. */
+  Carpool: { origin?: Place; destination?: Place; date?: string } | undefined;
+  Trips: undefined;
+  Wallet: undefined;
+  Profile: undefined;
+};
+
+export type StackParams = {
+  Tabs: NavigatorScreenParams<TabParams> | undefined;
+
+  PlaceSearch: { focus?: 'pickup' | 'dropoff' } | undefined;
+  Quote: undefined;
+  TaxiTrip: { tripId: string };
+  Receipt: { tripId: string };
+  Chat: { tripRef: string };
+
+  DriverConsole: undefined;
+  DriverTrip: { tripId: string };
+
+  RideDetail: { rideId: string; origin?: Place; destination?: Place; seats?: number };
+  Booking: { bookingId: string };
+  OfferRide: { rideId?: string } | undefined;
+  OfferedRides: undefined;
+  HostedRide: { rideId: string };
+
+  TripDetail: { kind: TripKind; id: string };
+  Notifications: undefined;
+  Safety: { tripRef: string };
+  ReportProblem: { tripRef: string };
+  EmergencyContacts: undefined;
+
+  TopUp: { amountPaise?: number } | undefined;
+  AddCard: undefined;
+  PaymentMethods: undefined;
+  Pay: { paymentId: string };
+  Withdraw: undefined;
+
+  Verification: undefined;
+  VehicleForm: { vehicleId?: string } | undefined;
+  EditProfile: undefined;
+  SavedPlaces: undefined;
+  Help: undefined;
+  DeleteAccount: undefined;
+  StaffDesk: undefined;
+};
+
+export type ScreenProps<Name extends keyof StackParams> = StackScreenProps<StackParams, Name>;
+
+export type TabProps<Name extends keyof TabParams> = CompositeScreenProps<
+  BottomTabScreenProps<TabParams, Name>,
+  StackScreenProps<StackParams>
+>;
+
+// This is how React Navigation learns the routes, so that `useNavigation()` is typed everywhere.
+declare global {
+  // eslint-disable-next-line @typescript-eslint/no-namespace
+  namespace ReactNavigation {
+    // eslint-disable-next-line @typescript-eslint/no-empty-object-type
+    interface RootParamList extends StackParams {}
+  }
+}

@@ -1,0 +1,41 @@
+import type { ComponentType } from 'react';
+
+import { CarpoolSearchPage } from '../pages/carpool-search/carpool-search';
+import { HomePage } from '../pages/home/home';
+import { ProfilePage } from '../pages/profile/profile';
+import { TripsPage } from '../pages/trips/trips';
+import { WalletPage } from '../pages/wallet/wallet';
+import type { ScreenProps, StackParams, TabParams, TabProps } from './routes';
+
+export const tabScreens: { [Name in keyof TabParams]: ComponentType<TabProps<Name>> } = {
+  Taxi: HomePage,
+  Carpool: CarpoolSearchPage,
+  Trips: TripsPage,
+  Wallet: WalletPage,
+  Profile: ProfilePage,
+};
+
+/** The screens that open over the tabs. */
+export const stackScreens: { [Name in keyof StackParams]?: ComponentType<ScreenProps<Name>> } = {
+  // Taxi
+  // Driving
+  // Carpool
+  // Trips
+  // Money
+  // Account
+};
+
+/** Drawn just above the tab bar, on every tab. */
+export const aboveTabs: ComponentType[] = [
+  // Bars
+];
+
+/** Mounted over every screen for as long as someone is signed in. They use `navigationRef`. */
+export const overlays: ComponentType[] = [
+  // Back to front
+];
+
+/** Run once as the app loads, outside React, also when the phone starts it with no screen. */
+export const launchTasks: (() => void)[] = [
+  // In order
+];
