@@ -1,0 +1,146 @@
+import type { LatLon } from '@humraah/contract';
+import type { MapPlace } from '../map/places/map-place';
+import type { PlaceQuery } from '../map/places/place-query';
+import type { SearchIndex } from '../map/places/search-index';
+import type { Db } from './db';
+
+export type StoredPlace = Omit<MapPlace, 'otherAreaNames'>;
+
+export interface Candidate extends StoredPlace {
+  id: number;
+  /** Its importance, less a share for its distance from the person who searches. */
+  appeal: number;
+}
+
+export interface Correction {
+  typed: string;
+  word: string;
+  edits: number;
+}
+
+/** How many places each step of a search hands over for ranking. */
+const CANDIDATE_LIMIT = 40;
+
+const COLUMNS = 'label, other_names AS "otherNames", area, kind, importance, lat, lon';
+
+/** $1 and $2 are the searcher's position, or null. 2 km costs 0.09, 20 km 0.24, 2,000 km 0.6. */
+const APPEAL = 'importance - coalesce(0.08 * ln(1 + 110 * (point(lon, lat) <-> point($2, $1))), 0)';
+
+export async function replaceSearchIndex(db: Db, index: SearchIndex): Promise<void> {
+  // This lock holds back a second import, but no reader. TRUNCATE would hold back both.
+  await db.run('LOCK TABLE places IN EXCLUSIVE MODE');
+  await db.run('DELETE FROM places');
+  await db.run('DELETE FROM place_keys');
+  await db.run('DELETE FROM place_words');
+  await db.run(
+    `INSERT INTO places
+       (id, label, other_names, area, kind, importance, lat, lon, name_words, name_and_area_words)
+     SELECT id, label, "otherNames", area, kind, importance, lat, lon,
+            array_to_tsvector("nameWords"), array_to_tsvector("nameWords" || "areaWords")
+     FROM json_to_recordset($1) AS place (
+       id int, label text, "otherNames" text[], area text, kind text, importance real,
+       lat float8, lon float8, "nameWords" text[], "areaWords" text[])`,
+    [JSON.stringify(index.places)],
+  );
+  await db.run(
+    `INSERT INTO place_keys (key, is_whole_name, place_id, importance, lat, lon)
+     SELECT * FROM json_to_recordset($1) AS entry (
+       key text, "isWholeName" boolean, "placeId" int, importance real, lat float8, lon float8)
+     ORDER BY key COLLATE "C"`,
+    [JSON.stringify(index.keys)],
+  );
+  await db.run(
+    `INSERT INTO place_words (word, importance)
+     SELECT * FROM json_to_recordset($1) AS entry (word text, importance real)`,
+    [JSON.stringify(index.words)],
+  );
+}
+
+/** Until this has run, searches are planned for the old map and cannot use an index alone. */
+export async function vacuumPlaces(db: Db): Promise<void> {
+  await db.run('VACUUM ANALYZE places, place_keys, place_words');
+}
+
+/** Places with a name, or a word of their label, that begins with the key. */
+export function findPlacesByPrefix(
+  db: Db,
+  { text, key }: PlaceQuery,
+  near?: LatLon,
+): Promise<Candidate[]> {
+  return db.rows<Candidate>(
+    `SELECT id, ${COLUMNS}, ${APPEAL} AS appeal FROM places
+     WHERE id IN (
+       (SELECT place_id FROM place_keys
+        WHERE key >= $3 AND key < $3 || chr(1114111)
+        ORDER BY ${APPEAL}
+          + CASE WHEN NOT is_whole_name THEN 0 WHEN key = $3 THEN 0.4 ELSE 0.1::float8 END DESC
+        LIMIT ${CANDIDATE_LIMIT})
+       UNION ALL
+       (SELECT id FROM places WHERE label = $4 ORDER BY ${APPEAL} DESC LIMIT 1))`,
+    [near?.lat, near?.lon, key, text],
+  );
+}
+
+/** Places that have one spelling of every word, with the first or the last in their own name. */
+export function findPlacesByWords(
+  db: Db,
+  spellingsOfEachWord: string[][],
+  near?: LatLon,
+): Promise<Candidate[]> {
+  const terms = spellingsOfEachWord.map((spellings) => `(${spellings.map(toTerm).join(' | ')})`);
+  return db.rows<Candidate>(
+    `SELECT id, ${COLUMNS}, ${APPEAL} AS appeal FROM places
+     WHERE name_and_area_words @@ $3::tsquery AND name_words @@ $4::tsquery
+     ORDER BY appeal DESC
+     LIMIT ${CANDIDATE_LIMIT}`,
+    [near?.lat, near?.lon, terms.join(' & '), `${terms.at(0)} | ${terms.at(-1)}`],
+  );
+}
+
+/** A word may be unfinished, but "5" is not the beginning of "50". */
+function toTerm(word: string): string {
+  return /^\d+$/.test(word) ? `'${word}'` : `'${word}':*`;
+}
+
+/**
+ * Known words that are, or begin with, something a few edits from a typed word. Trigrams miss two
+ * swapped letters in a short word, so each such swap is also looked up directly.
+ */
+export function findCorrections(db: Db, typedWords: string[]): Promise<Correction[]> {
+  return db.rows<Correction>(
+    `SELECT typed, word, edits FROM unnest($1::text[]) AS typed, LATERAL (
+       SELECT word, min(edits) AS edits FROM (
+         SELECT word, importance, least(
+           levenshtein(typed, word), levenshtein(typed, left(word, length(typed)))) AS edits
+         FROM place_words WHERE word % typed
+         UNION ALL
+         SELECT word, importance, 1 FROM place_words WHERE word = ANY (ARRAY(
+           SELECT overlay(typed PLACING reverse(substr(typed, i, 2)) FROM i)
+           FROM generate_series(1, length(typed) - 1) AS i))
+       ) AS similar_words
+       GROUP BY word, importance
+       HAVING min(edits) BETWEEN 1 AND (length(typed) + 2) / 4
+       ORDER BY min(edits) - 2 * importance, word
+       LIMIT 5
+     ) AS corrections`,
+    [typedWords],
+  );
+}
+
+export function findNearestPlaces(db: Db, point: LatLon, limit: number): Promise<StoredPlace[]> {
+  return db.rows<StoredPlace>(
+    `SELECT ${COLUMNS} FROM places ORDER BY point(lon, lat) <-> point($2, $1) LIMIT $3`,
+    [point.lat, point.lon, limit],
+  );
+}
+
+/** Cities, towns and localities within about ten kilometres of any of the points. */
+export function findSettlementsAround(db: Db, points: LatLon[]): Promise<StoredPlace[]> {
+  return db.rows<StoredPlace>(
+    `SELECT DISTINCT ${COLUMNS}
+     FROM unnest($1::float8[], $2::float8[]) AS around (y, x)
+     JOIN places ON point(lon, lat) <@ box(point(x - 0.1, y - 0.1), point(x + 0.1, y + 0.1))
+     WHERE kind IN ('city', 'town', 'locality')`,
+    [points.map(({ lat }) => lat), points.map(({ lon }) => lon)],
+  );
+}

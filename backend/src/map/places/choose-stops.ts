@@ -1,0 +1,43 @@
+import { locateOnLine, type RouteLine } from '@humraah/contract';
+import type { StoredPlace } from '../../dao/place-dao';
+
+type Stop = StoredPlace & { alongM: number; offM: number };
+
+const MAX_STOPS = 8;
+const CITY_ROUTE_M = 60_000;
+const MIN_GAP_M = 1500;
+
+/** How far off a route may be and still pass the place. Highways go round cities and towns. */
+function passingM({ kind }: StoredPlace, routeM: number): number {
+  if (routeM <= CITY_ROUTE_M || kind === 'locality') return 1200;
+  return kind === 'city' ? 6000 : 3000;
+}
+
+/**
+ * The best-known settlements that a route passes, kept apart from each other and from its ends.
+ * Each is placed on the route itself, so that stopping there costs no detour.
+ */
+export function chooseStops(line: RouteLine, settlements: StoredPlace[]): Stop[] {
+  const routeM = line.at(-1)?.alongM ?? 0;
+  const gapM = Math.max(MIN_GAP_M, routeM / (MAX_STOPS * 2));
+
+  const passed = settlements
+    .map((place) => ({ ...place, ...locateOnLine(line, place) }))
+    .filter((stop) => stop.offM <= passingM(stop, routeM))
+    .filter(({ alongM }) => alongM >= gapM && alongM <= routeM - gapM)
+    // On a ride across town, the city's own name says nothing.
+    .filter(({ kind }) => kind !== 'city' || routeM > CITY_ROUTE_M)
+    .sort((a, b) => merit(b, routeM) - merit(a, routeM));
+
+  const stops: Stop[] = [];
+  for (const stop of passed) {
+    if (stops.every(({ alongM }) => Math.abs(alongM - stop.alongM) >= gapM)) stops.push(stop);
+  }
+  return stops.slice(0, MAX_STOPS).sort((a, b) => a.alongM - b.alongM);
+}
+
+/** Between cities, any town comes before a locality. Among equals, the nearer to the route wins. */
+function merit(stop: Stop, routeM: number): number {
+  const isSecondChoice = stop.kind === 'locality' && routeM > CITY_ROUTE_M;
+  return (isSecondChoice ? 0 : stop.importance) - (0.05 * stop.offM) / passingM(stop, routeM);
+}

@@ -1,0 +1,36 @@
+import type { LatLon } from '@humraah/contract';
+
+export type PlaceKind =
+  | 'city'
+  | 'town'
+  /** A part of a city that people give as their address, such as Koramangala. */
+  | 'locality'
+  | 'village'
+  /** A part of a locality, such as Koramangala 5th Block. */
+  | 'neighbourhood'
+  | 'airport'
+  | 'station'
+  | 'bus-stop'
+  | 'street'
+  /** Anything else with a name: a mall, a hospital, a block of flats, a shop. */
+  | 'spot';
+
+/** A place as its source gives it, before duplicates are merged. */
+export interface SourcePlace extends LatLon {
+  label: string;
+  /** Former, short and local-script names. They are searched, never shown. */
+  otherNames: string[];
+  kind: PlaceKind;
+  /** How widely the place is known: near 0 for a kiosk, 1 for the largest cities. */
+  importance: number;
+  population?: number;
+  state?: string;
+}
+
+/** A place as it is stored and searched. */
+export interface MapPlace extends Omit<SourcePlace, 'population' | 'state'> {
+  /** The second line of a result, such as "Koramangala, Bengaluru". Empty if nothing is near. */
+  area: string;
+  /** Other names of that locality and city, so that "MG Road Bangalore" is found too. */
+  otherAreaNames: string[];
+}

@@ -1,0 +1,100 @@
+import { distanceM, type LatLon } from '@humraah/contract';
+import { around } from 'geokdbush';
+import KDBush from 'kdbush';
+import { groupBy } from './group-by';
+import type { MapPlace, PlaceKind, SourcePlace } from './map-place';
+import { toSearchKey } from './search-words';
+import { settlementReachM } from './settlements';
+
+type FindNearby<T> = (point: LatLon) => T[];
+
+const NEARBY_COUNT = 8;
+const CITY_WITHIN_KM = 100;
+const TOWN_WITHIN_KM = 40;
+const LANDMARK_WITHIN_KM = 0.5;
+const LANDMARK_IMPORTANCE = 0.3;
+const MAX_LANDMARK_LENGTH = 32;
+/** A city can have dozens of spellings; sources list the ones in use first. */
+const OTHER_NAMES_PER_AREA = 3;
+
+/** Gives each place the second line that says where it is, and that no namesake shares. */
+export function nameAreas(places: SourcePlace[]): MapPlace[] {
+  const ofKind = (...kinds: PlaceKind[]): SourcePlace[] =>
+    places.filter(({ kind }) => kinds.includes(kind));
+  const citiesNear = indexByPosition(ofKind('city'), CITY_WITHIN_KM);
+  const localitiesNear = indexByPosition(ofKind('town', 'locality', 'village'), TOWN_WITHIN_KM);
+
+  const named = places.map((place): MapPlace => {
+    const { label, otherNames, kind, importance, lat, lon } = place;
+    const city = findHome(place, citiesNear(place));
+    const locality = findHome(place, localitiesNear(place));
+    return { label, otherNames, kind, importance, lat, lon, ...nameArea(place, locality, city) };
+  });
+  return tellNamesakesApart(named);
+}
+
+function indexByPosition<T extends LatLon>(items: T[], withinKm: number): FindNearby<T> {
+  const index = new KDBush(items.length);
+  for (const { lon, lat } of items) index.add(lon, lat);
+  index.finish();
+  return ({ lon, lat }) =>
+    around(index, lon, lat, NEARBY_COUNT, withinKm).flatMap((i) => items[i] ?? []);
+}
+
+/** Below 1 inside the settlement, above 1 outside it. */
+function remoteness(point: LatLon, settlement: SourcePlace): number {
+  return distanceM(point, settlement) / settlementReachM(settlement);
+}
+
+/** Not simply the nearest: the edge of a large city is nearer to the next town's centre. */
+function findHome(point: LatLon, settlements: SourcePlace[]): SourcePlace | undefined {
+  return settlements.toSorted((a, b) => remoteness(point, a) - remoteness(point, b))[0];
+}
+
+function nameArea(
+  place: SourcePlace,
+  locality: SourcePlace | undefined,
+  city: SourcePlace | undefined,
+): Pick<MapPlace, 'area' | 'otherAreaNames'> {
+  if (place.kind === 'city') return { area: place.state ?? '', otherAreaNames: [] };
+
+  const neighbours = [locality, city].flatMap((other) => (other && other !== place ? other : []));
+  const homes = neighbours.filter((settlement) => remoteness(place, settlement) <= 1);
+  const [nearest] = neighbours;
+  const parts =
+    homes.length > 0 ? homes.map(({ label }) => label) : [nearest && `Near ${nearest.label}`];
+  // A town near a border may be in another state than its city, so it gives only its own.
+  const state = place.kind === 'town' ? place.state : nearest?.state;
+  const isInCity = homes.some(({ kind }) => kind === 'city');
+  return {
+    area: [...new Set(parts), !isInCity && state].filter(Boolean).join(', '),
+    otherAreaNames: homes.flatMap((home) =>
+      home.otherNames.slice(0, OTHER_NAMES_PER_AREA).concat(home.state ?? []),
+    ),
+  };
+}
+
+/** Two branches in one locality each get a landmark. Of those still alike, the first is kept. */
+function tellNamesakesApart(places: MapPlace[]): MapPlace[] {
+  const landmarksNear = indexByPosition(places.filter(isLandmark), LANDMARK_WITHIN_KM);
+  const bothLines = ({ label, area }: MapPlace): string => `${toSearchKey(label)} ${area}`;
+
+  function addLandmark(place: MapPlace): MapPlace {
+    const key = toSearchKey(place.label);
+    const landmark = landmarksNear(place).find(({ label }) => toSearchKey(label) !== key);
+    if (!landmark) return place;
+    const area = [`Near ${landmark.label}`, place.area.replace(/^Near /, '')];
+    return { ...place, area: area.filter(Boolean).join(', ') };
+  }
+
+  return groupBy(places, bothLines).flatMap((namesakes) =>
+    namesakes.length === 1
+      ? namesakes
+      : groupBy(namesakes.map(addLandmark), bothLines).map(([first]) => first),
+  );
+}
+
+function isLandmark({ kind, importance, label }: MapPlace): boolean {
+  const isSmall = ['spot', 'station', 'bus-stop', 'neighbourhood'].includes(kind);
+  return isSmall && importance >= LANDMARK_IMPORTANCE && label.length <= MAX_LANDMARK_LENGTH;
+}

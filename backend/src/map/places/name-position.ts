@@ -1,0 +1,41 @@
+import { distanceM, type LatLon, type Place } from '@humraah/contract';
+import type { StoredPlace } from '../../dao/place-dao';
+import type { PlaceKind } from './map-place';
+
+/** Within this distance one is at the place, and beyond it only near. */
+const AT_PLACE_M: Record<PlaceKind, number> = {
+  city: 5000,
+  town: 2000,
+  locality: 1200,
+  airport: 1200,
+  village: 700,
+  neighbourhood: 300,
+  station: 120,
+  street: 50,
+  'bus-stop': 40,
+  spot: 40,
+};
+
+const NEAR_PLACE_M = 40_000;
+
+/** A phone's position is seldom surer than this, so being nearer still counts for little. */
+const GPS_ERROR_M = 15;
+
+/** Names a position after the neighbour that a driver would best know it by. It is never moved. */
+export function namePosition({ lat, lon }: LatLon, neighbours: StoredPlace[]): Place {
+  const [best] = neighbours
+    .map((place) => ({ ...place, awayM: distanceM({ lat, lon }, place) }))
+    .filter(({ awayM }) => awayM <= NEAR_PLACE_M)
+    .sort((a, b) => obscurity(a) - obscurity(b));
+  if (!best) return { label: `${lat.toFixed(4)}, ${lon.toFixed(4)}`, lat, lon };
+
+  const isAtPlace = best.awayM <= AT_PLACE_M[best.kind];
+  const label = isAtPlace ? best.label : `Near ${best.label}`;
+  const area = isAtPlace ? best.area : best.area.replace(/^Near [^,]*(, )?/, '');
+  return area ? { label, area, lat, lon } : { label, lat, lon };
+}
+
+/** A mall wins over a shop that is up to about seven times nearer. */
+function obscurity({ awayM, importance }: { awayM: number; importance: number }): number {
+  return (awayM + GPS_ERROR_M) / Math.min(importance, 0.6) ** 2;
+}

@@ -1,0 +1,26 @@
+import { toSearchWords } from './search-words';
+
+export interface PlaceQuery {
+  /** As it was typed. */
+  text: string;
+  key: string;
+  /** For each word, itself and its joins with a neighbour: "jaya nagar" may mean "jayanagar". */
+  spellings: [word: string, ...joins: string[]][];
+}
+
+/** Words of an address that are not part of any name, and PIN codes. */
+const FILLER = /^(near|opp|opposite|behind|in|at|the|india|\d{6})$/;
+
+/** Further words would narrow nothing, and each one costs time. */
+const MAX_WORDS = 8;
+
+export function parsePlaceQuery(text: string): PlaceQuery {
+  const allWords = toSearchWords(text);
+  const words = allWords.filter((word) => !FILLER.test(word)).slice(0, MAX_WORDS);
+  const joins = words.slice(1).map((word, before) => `${words[before]}${word}`);
+  return {
+    text,
+    key: allWords.join(''),
+    spellings: words.map((word, idx) => [word, ...joins.slice(Math.max(idx - 1, 0), idx + 1)]),
+  };
+}

@@ -1,0 +1,58 @@
+import type { Candidate, Correction } from '../../dao/place-dao';
+import type { PlaceQuery } from './place-query';
+import { toKeysFromEachWord, toSearchWords } from './search-words';
+
+export const MAX_RESULTS = 8;
+
+const OTHER_NAME_PENALTY = 0.05;
+const PENALTY_PER_EDIT = 0.12;
+
+/** The best candidates by how well they match, how well known they are and how near. */
+export function rankPlaces(
+  candidates: Candidate[],
+  query: PlaceQuery,
+  corrections: Correction[] = [],
+): Candidate[] {
+  const ranked = [...new Map(candidates.map((place) => [place.id, place])).values()]
+    .map((place) => ({ place, score: place.appeal + scoreMatch(place, query, corrections) }))
+    .sort((a, b) => b.score - a.score || a.place.id - b.place.id)
+    .map(({ place }) => place);
+
+  // However small or far, the place with exactly this label stays on the list.
+  const best = ranked.slice(0, MAX_RESULTS);
+  const exact = ranked.find(({ label }) => label === query.text);
+  return exact && !best.includes(exact) ? best.with(-1, exact) : best;
+}
+
+function scoreMatch(place: Candidate, query: PlaceQuery, corrections: Correction[]): number {
+  const scoreName = (name: string): number =>
+    Math.max(scorePhrase(name, query.key), scoreWords(name, query, corrections));
+  const otherScores = place.otherNames.map((name) => scoreName(name) - OTHER_NAME_PENALTY);
+  return Math.max(scoreName(place.label), ...otherScores);
+}
+
+/** 1 for the whole name, less for its beginning, and less again for a later word's. */
+function scorePhrase(name: string, typedKey: string): number {
+  const [key = '', ...laterKeys] = toKeysFromEachWord(name);
+  if (key === typedKey) return 1;
+
+  const typedShare = typedKey.length / key.length;
+  if (key.startsWith(typedKey)) return 0.6 + 0.3 * typedShare;
+  return laterKeys.some((later) => later.startsWith(typedKey)) ? 0.5 + 0.3 * typedShare : 0;
+}
+
+/** Up to 0.8, for a name all of whose words were typed, in any order and among other words. */
+function scoreWords(name: string, query: PlaceQuery, corrections: Correction[]): number {
+  const words = toSearchWords(name);
+  const key = words.join('');
+  const spellings = [...query.spellings.flat().map((word) => ({ word, edits: 0 })), ...corrections];
+  const parts = spellings.some(({ word }) => word === key) ? [key] : words;
+  const matches = parts.flatMap(
+    (part) => spellings.find(({ word }) => part.startsWith(word)) ?? [],
+  );
+  if (matches.length === 0) return 0;
+
+  const typedShare = matches.reduce((sum, { word }) => sum + word.length, 0) / key.length;
+  const edits = Math.max(...matches.map((match) => match.edits));
+  return 0.3 + 0.5 * typedShare - PENALTY_PER_EDIT * edits;
+}

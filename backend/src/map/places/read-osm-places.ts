@@ -1,0 +1,92 @@
+import type { LatLon } from '@humraah/contract';
+import type { SourcePlace } from './map-place';
+import { middleOf } from './middle';
+import { forEachElement } from './osm-file';
+import { describePlace, type PlaceDescription } from './osm-tags';
+
+/** A street or an outline, whose position is that of the nodes it is drawn through. */
+interface Shape {
+  description: PlaceDescription;
+  nodeIds: number[];
+}
+
+/** An outline that is pieced together from several ways. */
+interface Multipolygon {
+  description: PlaceDescription;
+  wayIds: number[];
+}
+
+/**
+ * An extract lists nodes before the ways that use them, and ways before relations. Reading it
+ * again for just the ids that are wanted keeps millions of road nodes out of memory.
+ */
+export async function readOsmPlaces(
+  file: string,
+  onProgress: (message: string) => void,
+): Promise<SourcePlace[]> {
+  onProgress('Reading names');
+  const { points, shapes, multipolygons } = await readNamedElements(file);
+
+  onProgress('Locating streets and outlines');
+  const outlines = await joinMultipolygons(file, multipolygons);
+  return points.concat(await locateShapes(file, shapes.concat(outlines)));
+}
+
+async function readNamedElements(
+  file: string,
+): Promise<{ points: SourcePlace[]; shapes: Shape[]; multipolygons: Multipolygon[] }> {
+  const points: SourcePlace[] = [];
+  const shapes: Shape[] = [];
+  const multipolygons: Multipolygon[] = [];
+
+  await forEachElement(file, (element) => {
+    const description = element.tags && describePlace(element.tags);
+    if (!description) return;
+
+    if (element.type === 'node') {
+      points.push({ ...description, lat: element.lat, lon: element.lon });
+    } else if (element.type === 'way') {
+      // The middle of a bent street's corners is off the street; its middle node is on it.
+      const middle = Math.floor(element.refs.length / 2);
+      const isStreet = description.kind === 'street';
+      const nodeIds = isStreet ? element.refs.slice(middle, middle + 1) : element.refs;
+      shapes.push({ description, nodeIds });
+    } else if (element.tags?.type === 'multipolygon') {
+      const ways = element.members.filter(({ type, role }) => type === 'way' && role !== 'inner');
+      multipolygons.push({ description, wayIds: ways.map(({ ref }) => ref) });
+    }
+  });
+  return { points, shapes, multipolygons };
+}
+
+async function joinMultipolygons(file: string, multipolygons: Multipolygon[]): Promise<Shape[]> {
+  if (multipolygons.length === 0) return [];
+
+  const wanted = new Set(multipolygons.flatMap(({ wayIds }) => wayIds));
+  const nodeIdsByWay = new Map<number, number[]>();
+  await forEachElement(file, (element) => {
+    if (element.type === 'way' && wanted.has(element.id))
+      nodeIdsByWay.set(element.id, element.refs);
+  });
+
+  return multipolygons.map(({ description, wayIds }) => ({
+    description,
+    nodeIds: wayIds.flatMap((id) => nodeIdsByWay.get(id) ?? []),
+  }));
+}
+
+async function locateShapes(file: string, shapes: Shape[]): Promise<SourcePlace[]> {
+  const wanted = new Set(shapes.flatMap(({ nodeIds }) => nodeIds));
+  const positions = new Map<number, LatLon>();
+  await forEachElement(file, (element) => {
+    if (element.type === 'node' && wanted.has(element.id)) {
+      positions.set(element.id, { lat: element.lat, lon: element.lon });
+    }
+  });
+
+  return shapes.flatMap(({ description, nodeIds }) => {
+    // Clipping an extract drops the nodes beyond its edge.
+    const corners = nodeIds.flatMap((id) => positions.get(id) ?? []);
+    return corners.length > 0 ? { ...description, ...middleOf(corners) } : [];
+  });
+}

@@ -1,0 +1,20 @@
+import { starterPlaces } from '../../../starter-map/places';
+import { MapError } from '../map-error';
+import type { MapPlace } from './map-place';
+import { mergeDuplicates } from './merge-duplicates';
+import { nameAreas } from './name-areas';
+import { readOsmPlaces } from './read-osm-places';
+
+/** The places of an .osm.pbf extract, or with no file those of the starter map. */
+export async function readPlaces(
+  file?: string,
+  onProgress: (message: string) => void = () => {},
+): Promise<MapPlace[]> {
+  if (file === undefined) return nameAreas(starterPlaces);
+
+  const found = await readOsmPlaces(file, onProgress);
+  if (found.length === 0) throw new MapError(`${file} holds no named places or streets.`);
+
+  onProgress('Merging duplicates');
+  return nameAreas(mergeDuplicates(found));
+}

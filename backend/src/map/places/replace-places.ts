@@ -1,0 +1,11 @@
+import type { Database } from '../../dao/db';
+import { replaceSearchIndex, vacuumPlaces } from '../../dao/place-dao';
+import type { MapPlace } from './map-place';
+import { buildSearchIndex } from './search-index';
+
+/** Searches see the old places until the new ones are all in, and keep them if this fails. */
+export async function replacePlaces(db: Database, places: MapPlace[]): Promise<void> {
+  const index = buildSearchIndex(places);
+  await db.transaction((tx) => replaceSearchIndex(tx, index));
+  await vacuumPlaces(db);
+}

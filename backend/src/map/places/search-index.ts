@@ -1,0 +1,68 @@
+import type { LatLon } from '@humraah/contract';
+import type { MapPlace } from './map-place';
+import { toKeysFromEachWord, toSearchKey, toSearchWords } from './search-words';
+
+interface IndexedPlace extends Omit<MapPlace, 'otherAreaNames'> {
+  id: number;
+  nameWords: string[];
+  areaWords: string[];
+}
+
+interface IndexedKey extends LatLon {
+  key: string;
+  isWholeName: boolean;
+  placeId: number;
+  importance: number;
+}
+
+export interface SearchIndex {
+  places: IndexedPlace[];
+  keys: IndexedKey[];
+  words: { word: string; importance: number }[];
+}
+
+/** From this importance up, people run a name's words together: "electroniccity". */
+const HOUSEHOLD_NAME_IMPORTANCE = 0.6;
+
+/** The rows that the three steps of a search look through. */
+export function buildSearchIndex(mapPlaces: MapPlace[]): SearchIndex {
+  const places = mapPlaces.map(({ otherAreaNames, ...place }, id) => ({
+    ...place,
+    id,
+    nameWords: listNameWords(place),
+    areaWords: [...new Set([place.area, ...otherAreaNames].flatMap(toSearchWords))],
+  }));
+  return { places, keys: places.flatMap(listKeys), words: listVocabulary(places) };
+}
+
+function listNameWords({
+  label,
+  otherNames,
+  importance,
+}: Omit<MapPlace, 'otherAreaNames'>): string[] {
+  const words = new Set([label, ...otherNames].flatMap(toSearchWords));
+  if (importance >= HOUSEHOLD_NAME_IMPORTANCE) words.add(toSearchKey(label));
+  return [...words];
+}
+
+function listKeys({ id, label, otherNames, importance, lat, lon }: IndexedPlace): IndexedKey[] {
+  const wholeNames = [label, ...otherNames].map(toSearchKey);
+  return [...new Set([...wholeNames, ...toKeysFromEachWord(label)])].map((key) => ({
+    key,
+    isWholeName: wholeNames.includes(key),
+    placeId: id,
+    importance,
+    lat,
+    lon,
+  }));
+}
+
+function listVocabulary(places: IndexedPlace[]): SearchIndex['words'] {
+  const importanceByWord = new Map<string, number>();
+  for (const { nameWords, importance } of places) {
+    for (const word of nameWords) {
+      importanceByWord.set(word, Math.max(importance, importanceByWord.get(word) ?? 0));
+    }
+  }
+  return Array.from(importanceByWord, ([word, importance]) => ({ word, importance }));
+}
