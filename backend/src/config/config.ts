@@ -1,0 +1,55 @@
+import { rulesSchema, upiIdSchema, type Rules } from '@humraah/contract';
+import { z } from 'zod';
+import { rateLimitsSchema, type RateLimits } from './rate-limits';
+import { jsonSetting, readSettings, type Environment } from './read-settings';
+
+export interface Config {
+  port: number;
+  databaseUrl: string;
+  mapDir: string;
+  /** Where people's browsers reach this server. Share links start with it. */
+  publicUrl: string;
+  /** Keys the hash of sign-in codes, which are too short to be safe under a plain hash. */
+  codeSecret: string;
+  /** How many proxies stand in front of the server. */
+  proxyHops: number;
+  logLevel: string;
+  support: { phone: string; email: string };
+  operatorUpiId: string;
+  rules: Rules;
+  rateLimits: RateLimits;
+}
+
+export const databaseSettings = z.object({ DATABASE_URL: z.string().regex(/^postgres(ql)?:\/\//) });
+
+export const mapSettings = databaseSettings.extend({ MAP_DIR: z.string().default('.maps/live') });
+
+const serverSettings = mapSettings.extend({
+  PORT: z.coerce.number().int().min(0).max(65_535).default(4000),
+  PUBLIC_URL: z.url({ protocol: /^https?$/ }),
+  CODE_SECRET: z.string().min(32),
+  PROXY_HOPS: z.coerce.number().int().min(0).default(0),
+  LOG_LEVEL: z.enum(['debug', 'info', 'warn', 'error', 'silent']).default('info'),
+  SUPPORT_PHONE: z.string().min(3),
+  SUPPORT_EMAIL: z.email(),
+  OPERATOR_UPI_ID: upiIdSchema,
+  RULES: jsonSetting(rulesSchema),
+  RATE_LIMITS: jsonSetting(rateLimitsSchema),
+});
+
+export function loadConfig(env: Environment): Config {
+  const settings = readSettings(serverSettings, env);
+  return {
+    port: settings.PORT,
+    databaseUrl: settings.DATABASE_URL,
+    mapDir: settings.MAP_DIR,
+    publicUrl: settings.PUBLIC_URL.replace(/\/$/, ''),
+    codeSecret: settings.CODE_SECRET,
+    proxyHops: settings.PROXY_HOPS,
+    logLevel: settings.LOG_LEVEL,
+    support: { phone: settings.SUPPORT_PHONE, email: settings.SUPPORT_EMAIL },
+    operatorUpiId: settings.OPERATOR_UPI_ID,
+    rules: settings.RULES,
+    rateLimits: settings.RATE_LIMITS,
+  };
+}

@@ -1,0 +1,16 @@
+import { z } from 'zod';
+
+const callsPerHour = z.int().positive();
+
+/** Calls allowed in an hour, across all servers. */
+export const rateLimitsSchema = z.strictObject({
+  codesPerPhone: callsPerHour.default(10),
+  // A mobile carrier puts thousands of phones behind one address.
+  signInsPerAddress: callsPerHour.default(2000),
+  booking: callsPerHour.default(300),
+  money: callsPerHour.default(200),
+  upload: callsPerHour.default(60),
+  writing: callsPerHour.default(600),
+});
+
+export type RateLimits = z.infer<typeof rateLimitsSchema>;

@@ -1,0 +1,34 @@
+import type { Rules, ServerEventName, ServerEvents } from '@humraah/contract';
+import type { Logger } from 'pino';
+import type { Config } from './config/config';
+import type { Database } from './dao/db';
+import type { Clock } from './gateway/clock';
+import type { PushSender } from './gateway/push-sender';
+import type { SmsGateway } from './gateway/sms-gateway';
+import type { RoadMap } from './map/road-map';
+import type { RateLimiter } from './service/shared/rate-limiter';
+
+/** The outside world, as an entry point hands it in. */
+export interface Gateways {
+  clock: Clock;
+  sms: SmsGateway;
+  push?: PushSender;
+}
+
+/** Reaches a user's phones, on whichever server they are connected to. */
+export interface Events {
+  emit<Name extends ServerEventName>(userId: string, name: Name, payload: ServerEvents[Name]): void;
+  disconnectSession(sessionId: string): void;
+  disconnectUser(userId: string): void;
+}
+
+/** Everything that a service works with. It is each service's first parameter. */
+export interface Context extends Gateways {
+  config: Config;
+  rules: Rules;
+  db: Database;
+  roads: RoadMap;
+  events: Events;
+  limiter: RateLimiter;
+  log: Logger;
+}

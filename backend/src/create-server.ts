@@ -1,0 +1,94 @@
+import { once } from 'node:events';
+import http from 'node:http';
+import type { AddressInfo } from 'node:net';
+import { createAdapter } from '@socket.io/postgres-adapter';
+import express, { json, type Express, type RequestHandler } from 'express';
+import helmet from 'helmet';
+import { Server as SocketServer } from 'socket.io';
+import type { Config } from './config/config';
+import type { Context, Gateways } from './context';
+import { createLog } from './create-log';
+import { openDatabase } from './dao/db';
+import { openRoadMap } from './map/road-map';
+import { replyToError } from './middleware/reply-to-error';
+import { logRequests } from './middleware/request-log';
+import { acceptSockets } from './realtime/accept-sockets';
+import { createEvents } from './realtime/events';
+import { Refusal } from './refusal/refusal';
+import { createRouter } from './router/create-router';
+import { createRateLimiter } from './service/shared/rate-limiter';
+import { deadlines } from './sweep/deadlines';
+import { createSweeper, type Sweeper } from './sweep/sweeper';
+
+const MAX_BODY_BYTES = 200_000;
+const MAX_EVENT_BYTES = 200_000;
+
+export interface Server {
+  ctx: Context;
+  sweeper: Sweeper;
+  /** Gives the port that it took. */
+  listen(): Promise<number>;
+  close(): Promise<void>;
+}
+
+/** Wires the server together. `extraRoutes` lets an entry point add routes of its own. */
+export async function createServer(
+  config: Config,
+  gateways: Gateways,
+  extraRoutes: RequestHandler[] = [],
+): Promise<Server> {
+  const log = createLog(config.logLevel);
+  const roads = await openRoadMap(config.mapDir);
+  const db = openDatabase(config.databaseUrl, log);
+  const io = new SocketServer({
+    // Without long-polling, several servers need no sticky sessions.
+    transports: ['websocket'],
+    serveClient: false,
+    maxHttpBufferSize: MAX_EVENT_BYTES,
+    adapter: createAdapter(db.pool, {
+      errorHandler: (error) => log.warn({ err: error }, 'events are not reaching other servers'),
+    }),
+  });
+
+  const ctx: Context = {
+    ...gateways,
+    config,
+    rules: config.rules,
+    db,
+    roads,
+    events: createEvents(io),
+    limiter: createRateLimiter(db, config.rateLimits),
+    log,
+  };
+  const sweeper = createSweeper(ctx, deadlines);
+  const httpServer = http.createServer(createApp(ctx, extraRoutes));
+  acceptSockets(ctx, io);
+  io.attach(httpServer);
+
+  return {
+    ctx,
+    sweeper,
+    async listen(): Promise<number> {
+      await once(httpServer.listen(config.port), 'listening');
+      return (httpServer.address() as AddressInfo).port;
+    },
+    async close(): Promise<void> {
+      await sweeper.stop();
+      await io.close();
+      await db.close();
+    },
+  };
+}
+
+function createApp(ctx: Context, extraRoutes: RequestHandler[]): Express {
+  const app = express();
+  app.set('trust proxy', ctx.config.proxyHops);
+  app.set('etag', false);
+  app.use(logRequests(ctx), helmet(), json({ limit: MAX_BODY_BYTES }));
+  app.use(...extraRoutes, createRouter(ctx));
+  app.use(() => {
+    throw new Refusal('not_found');
+  });
+  app.use(replyToError(ctx));
+  return app;
+}

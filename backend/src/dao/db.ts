@@ -1,0 +1,134 @@
+import { userInfo } from 'node:os';
+import pg from 'pg';
+import type { Logger } from 'pino';
+
+/** Runs SQL. Rows come back with camelCase keys. Keep the text constant: it is prepared once. */
+export interface Db {
+  rows<Row>(sql: string, values?: unknown[]): Promise<Row[]>;
+  row<Row>(sql: string, values?: unknown[]): Promise<Row | undefined>;
+  /** For a statement that always gives a row. */
+  one<Row>(sql: string, values?: unknown[]): Promise<Row>;
+  /** Gives the number of rows changed. */
+  run(sql: string, values?: unknown[]): Promise<number>;
+}
+
+export interface Tx extends Db {
+  /** Runs once the transaction has committed, before it returns. A failure is logged, not thrown. */
+  afterCommit(task: () => unknown): void;
+}
+
+export interface Database extends Db {
+  /** `work` runs again after a deadlock, so it must touch nothing but `tx`. */
+  transaction<Result>(work: (tx: Tx) => Promise<Result>): Promise<Result>;
+  /** For the libraries that keep their own tables. */
+  pool: pg.Pool;
+  close(): Promise<void>;
+}
+
+const POOL_SIZE = 16;
+const DEADLOCK = '40P01';
+const DEADLOCK_TRIES = 4;
+
+// Counts and sums of paise stay far below 2^53, so they can be numbers and not strings.
+pg.types.setTypeParser(pg.types.builtins.INT8, Number);
+pg.types.setTypeParser(pg.types.builtins.NUMERIC, Number);
+// A date is an Indian calendar day; pg would read it in the machine's zone.
+pg.types.setTypeParser(pg.types.builtins.DATE, String);
+// pg looks only at $USER, which containers often lack.
+pg.defaults.user ??= userInfo().username;
+
+export function openDatabase(url: string, log: Logger): Database {
+  const pool = new pg.Pool({
+    connectionString: url,
+    max: POOL_SIZE,
+    connectionTimeoutMillis: 10_000,
+  });
+  // An unheard error event would stop the process. The query in flight fails by itself.
+  const noteLoss = (error: Error): void => log.warn({ err: error }, 'database connection lost');
+  pool.on('error', noteLoss);
+  pool.on('connect', (client) => client.on('error', noteLoss));
+
+  async function transaction<Result>(
+    work: (tx: Tx) => Promise<Result>,
+    tries = DEADLOCK_TRIES,
+  ): Promise<Result> {
+    const tasks: (() => unknown)[] = [];
+    let result: Result;
+    try {
+      result = await inTransaction(pool, (db) =>
+        work({ ...db, afterCommit: (task) => tasks.push(task) }),
+      );
+    } catch (error) {
+      const isDeadlock = error instanceof pg.DatabaseError && error.code === DEADLOCK;
+      if (isDeadlock && tries > 1) return transaction(work, tries - 1);
+      throw error;
+    }
+    for (const task of tasks) {
+      try {
+        await task();
+      } catch (error) {
+        log.error({ err: error }, 'a task after a commit failed');
+      }
+    }
+    return result;
+  }
+
+  return { ...queryWith(pool), transaction, pool, close: () => pool.end() };
+}
+
+/** Whether PostgreSQL refused a write because of this constraint or unique index. */
+export function violates(error: unknown, constraint: string): boolean {
+  return error instanceof pg.DatabaseError && error.constraint === constraint;
+}
+
+async function inTransaction<Result>(
+  pool: pg.Pool,
+  work: (db: Db) => Promise<Result>,
+): Promise<Result> {
+  const client = await pool.connect();
+  try {
+    await client.query('BEGIN');
+    const result = await work(queryWith(client));
+    await client.query('COMMIT');
+    client.release();
+    return result;
+  } catch (error) {
+    // A connection that cannot roll back is thrown away, which rolls back too.
+    await client.query('ROLLBACK').then(() => client.release(), client.release);
+    throw error;
+  }
+}
+
+const statementNames = new Map<string, string>();
+
+function queryWith(client: pg.Pool | pg.PoolClient): Db {
+  function query(text: string, values: unknown[] = []): Promise<pg.QueryArrayResult> {
+    if (!statementNames.has(text)) statementNames.set(text, `s${statementNames.size}`);
+    return client.query({ name: statementNames.get(text), text, values, rowMode: 'array' });
+  }
+
+  async function rows<Row>(sql: string, values?: unknown[]): Promise<Row[]> {
+    const result = await query(sql, values);
+    const keys = result.fields.map(({ name }) => toCamelCase(name));
+    return result.rows.map((cells) => {
+      const row: Record<string, unknown> = {};
+      keys.forEach((key, idx) => (row[key] = cells[idx]));
+      return row as Row;
+    });
+  }
+
+  return {
+    rows,
+    row: async <Row>(sql: string, values?: unknown[]) => (await rows<Row>(sql, values))[0],
+    async one<Row>(sql: string, values?: unknown[]): Promise<Row> {
+      const [row] = await rows<Row>(sql, values);
+      if (!row) throw new Error(`No row came from: ${sql}`);
+      return row;
+    },
+    run: async (sql, values) => (await query(sql, values)).rowCount ?? 0,
+  };
+}
+
+function toCamelCase(column: string): string {
+  return column.replace(/_(.)/g, (_, letter: string) => letter.toUpperCase());
+}

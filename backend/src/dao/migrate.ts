@@ -1,0 +1,24 @@
+import { fileURLToPath } from 'node:url';
+import { runner } from 'node-pg-migrate';
+import type { Database } from './db';
+
+const MIGRATIONS_DIR = fileURLToPath(new URL('../../migrations', import.meta.url));
+
+/** Applies the migrations that this database lacks, and gives their names. */
+export async function migrate(db: Database): Promise<string[]> {
+  const dbClient = await db.pool.connect();
+  try {
+    const applied = await runner({
+      dbClient,
+      dir: MIGRATIONS_DIR,
+      direction: 'up',
+      migrationsTable: 'migrations',
+      singleTransaction: true,
+      advisoryLockMode: 'wait',
+      log: () => undefined,
+    });
+    return applied.map(({ name }) => name);
+  } finally {
+    dbClient.release();
+  }
+}

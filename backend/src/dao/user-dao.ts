@@ -1,0 +1,54 @@
+import type { PaymentMethod, VerificationStatus } from '@humraah/contract';
+import type { Db, Tx } from './db';
+
+export interface UserRow {
+  id: string;
+  phone: string | null;
+  name: string;
+  photoId: string | null;
+  upiId: string | null;
+  defaultPaymentMethod: PaymentMethod;
+  walletBalancePaise: number;
+  verificationStatus: VerificationStatus;
+  idVerified: boolean;
+  isVerifier: boolean;
+  ratingSum: number;
+  ratingCount: number;
+  flaggedAt: Date | null;
+  suspendedReason: string | null;
+  createdAt: Date;
+  deletedAt: Date | null;
+}
+
+export function getUser(db: Db, id: string): Promise<UserRow> {
+  return db.one('SELECT * FROM users WHERE id = $1', [id]);
+}
+
+/** Makes this user's other changes wait. Rows that merely refer to the user do not. */
+export function lockUser(tx: Tx, id: string): Promise<UserRow> {
+  return tx.one('SELECT * FROM users WHERE id = $1 FOR NO KEY UPDATE', [id]);
+}
+
+export function listUsers(db: Db, ids: string[]): Promise<UserRow[]> {
+  return db.rows('SELECT * FROM users WHERE id = ANY($1)', [ids]);
+}
+
+export function findOrCreateUser(db: Db, phone: string, now: Date): Promise<UserRow> {
+  return db.one(
+    `INSERT INTO users (phone, created_at) VALUES ($1, $2)
+     ON CONFLICT (phone) DO UPDATE SET name = users.name
+     RETURNING *`,
+    [phone, now],
+  );
+}
+
+export function updateProfile(
+  db: Db,
+  { id, name, upiId }: Pick<UserRow, 'id' | 'name' | 'upiId'>,
+): Promise<UserRow> {
+  return db.one('UPDATE users SET name = $2, upi_id = $3 WHERE id = $1 RETURNING *', [
+    id,
+    name,
+    upiId,
+  ]);
+}

@@ -1,0 +1,25 @@
+import type { Server } from 'socket.io';
+import type { Context } from '../context';
+import { identifyCaller, type Caller } from '../service/account/sessions';
+import { routeEvents } from './event-router';
+import { createListen, explainToSocket } from './listen';
+
+export function acceptSockets(ctx: Context, io: Server): void {
+  io.use(async (socket, next) => {
+    try {
+      socket.data = await identifyCaller(ctx, socket.handshake.auth.token);
+      next();
+    } catch (error) {
+      // The code lets the phone tell a dead token from a passing fault.
+      const data = explainToSocket(ctx, socket, error);
+      next(Object.assign(new Error(data.message), { data }));
+    }
+  });
+
+  io.on('connection', (socket) => {
+    const { userId, sessionId }: Caller = socket.data;
+    void socket.join([userId, sessionId]);
+    routeEvents(ctx, userId, createListen(ctx, socket));
+    socket.emit('clock', { now: ctx.clock.now().toISOString() });
+  });
+}

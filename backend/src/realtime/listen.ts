@@ -1,0 +1,40 @@
+import {
+  clientEvents,
+  type Ack,
+  type ClientEventName,
+  type Language,
+  type ParsedClientEvent,
+  type RefusalReply,
+} from '@humraah/contract';
+import type { Socket } from 'socket.io';
+import type { Context } from '../context';
+import { parseInput } from '../refusal/parse-input';
+import { Refusal } from '../refusal/refusal';
+
+export type Listen = <Name extends ClientEventName>(
+  name: Name,
+  handle: (event: ParsedClientEvent<Name>) => Promise<unknown>,
+) => void;
+
+/** Gives `listen`, which takes one of a socket's events: parse, handle, acknowledge. */
+export function createListen(ctx: Context, socket: Socket): Listen {
+  return (name, handle) => {
+    socket.on<string>(name, async (...sent: unknown[]) => {
+      let ack: Ack = { ok: true };
+      try {
+        await handle(parseInput(clientEvents[name], sent[0]) as ParsedClientEvent<typeof name>);
+      } catch (error) {
+        ack = { ok: false, ...explainToSocket(ctx, socket, error) };
+      }
+      const acknowledge = sent.at(-1);
+      if (typeof acknowledge === 'function') acknowledge(ack);
+    });
+  };
+}
+
+export function explainToSocket(ctx: Context, socket: Socket, error: unknown): RefusalReply {
+  const language: Language = socket.handshake.auth.language === 'hi' ? 'hi' : 'en';
+  if (error instanceof Refusal) return error.toReply(language);
+  ctx.log.error({ err: error }, 'socket event failed');
+  return new Refusal('server_error').toReply(language);
+}

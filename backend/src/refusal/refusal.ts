@@ -1,0 +1,41 @@
+import {
+  inputProblems,
+  isInputProblem,
+  type InputProblem,
+  type Language,
+  type RefusalReply,
+} from '@humraah/contract';
+import { accountRefusals } from './account';
+import { generalRefusals } from './general';
+import type { RefusalTexts } from './refusal-text';
+
+const refusals = {
+  ...generalRefusals,
+  ...accountRefusals,
+};
+
+export type RefusalCode = keyof typeof refusals | InputProblem;
+
+/** A "no" that the user is meant to read. Any other error is our own fault. */
+export class Refusal extends Error {
+  private readonly text: RefusalTexts[string];
+
+  constructor(
+    readonly code: RefusalCode,
+    readonly values: Record<string, string | number> = {},
+  ) {
+    super(code);
+    this.text = isInputProblem(code) ? { status: 400, ...inputProblems[code] } : refusals[code];
+  }
+
+  get status(): number {
+    return this.text.status;
+  }
+
+  toReply(language: Language): RefusalReply {
+    const message = this.text[language].replace(/\{(\w+)\}/g, (_, name: string) =>
+      String(this.values[name]),
+    );
+    return { code: this.code, message };
+  }
+}

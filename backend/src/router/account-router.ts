@@ -1,0 +1,13 @@
+import type { Context } from '../context';
+import { getMe, updateMe } from '../service/account/me';
+import { signOut } from '../service/account/sessions';
+import { requestCode, verifyCode } from '../service/account/sign-in';
+import type { Serve } from './serve';
+
+export function serveAccount(ctx: Context, serve: Serve): void {
+  serve('requestCode', ({ input, address }) => requestCode(ctx, input.phone, address));
+  serve('verifyCode', ({ input, address }) => verifyCode(ctx, input, address));
+  serve('signOut', ({ sessionId }) => signOut(ctx, sessionId));
+  serve('getMe', ({ userId }) => getMe(ctx, userId));
+  serve('updateMe', ({ userId, input }) => updateMe(ctx, userId, input));
+}

@@ -1,0 +1,86 @@
+import { hash } from 'node:crypto';
+import {
+  endpoints,
+  type Endpoint,
+  type EndpointName,
+  type Language,
+  type ParsedInputOf,
+  type ReplyOf,
+} from '@humraah/contract';
+import type { Request, Router } from 'express';
+import type { Context } from '../context';
+import { authenticate } from '../middleware/authenticate';
+import { languageOf } from '../middleware/language';
+import { receivePhoto } from '../middleware/receive-photo';
+import { parseInput } from '../refusal/parse-input';
+import { Refusal } from '../refusal/refusal';
+import type { Caller } from '../service/account/sessions';
+import { requireStaff } from '../service/account/standing';
+import type { IdempotencyKey } from '../service/shared/create-once';
+
+const MAX_KEY_LENGTH = 200;
+
+type Declared<Name extends EndpointName> = (typeof endpoints)[Name];
+
+/** What a handler is given. A public call has an address where the others have a caller. */
+type Call<Name extends EndpointName> = {
+  input: ParsedInputOf<Name>;
+  language: Language;
+  idempotencyKey?: IdempotencyKey;
+  photo: Declared<Name> extends { takesPhoto: true } ? Buffer : undefined;
+} & (Declared<Name> extends { access: 'public' } ? { address: string } : Caller);
+
+/** A handler with nothing to say returns nothing, and the client gets `{}`. */
+type Answer<Name extends EndpointName> =
+  ReplyOf<Name> extends Record<string, never> ? void : ReplyOf<Name>;
+
+export type Serve = <Name extends EndpointName>(
+  name: Name,
+  handle: (call: Call<Name>) => Answer<Name> | Promise<Answer<Name>>,
+) => void;
+
+/** Gives `serve`, which mounts an endpoint of the contract: guard, parse, handle, reply. */
+export function createServe(ctx: Context, router: Router): Serve {
+  return (name, handle) => {
+    const endpoint: Endpoint = endpoints[name];
+
+    router[endpoint.method](endpoint.path, async (request, response) => {
+      const caller = await admit(ctx, endpoint, request);
+      const photo = endpoint.takesPhoto && (await receivePhoto(request, response));
+      const sent = endpoint.method === 'get' ? request.query : request.body;
+      const input = parseInput(endpoint.input, { ...sent, ...request.params });
+
+      const call: object = {
+        ...(caller ?? { address: request.ip }),
+        input,
+        photo,
+        language: languageOf(request),
+        idempotencyKey: caller && endpoint.idempotent && readKey(request, caller, [name, input]),
+      };
+      const reply = await handle(call as Call<typeof name>);
+
+      response.setHeader('X-Server-Time', ctx.clock.now().getTime());
+      response.setHeader('Cache-Control', 'no-store');
+      response.json(reply ?? {});
+    });
+  };
+}
+
+async function admit(
+  ctx: Context,
+  endpoint: Endpoint,
+  request: Request,
+): Promise<Caller | undefined> {
+  if (endpoint.access === 'public') return undefined;
+  const caller = await authenticate(ctx, request);
+  if (endpoint.access === 'staff') await requireStaff(ctx, caller.userId);
+  if (endpoint.limit) await ctx.limiter.spend(endpoint.limit, caller.userId);
+  return caller;
+}
+
+function readKey(request: Request, { userId }: Caller, asked: unknown): IdempotencyKey | undefined {
+  const key = request.get('Idempotency-Key');
+  if (!key) return undefined;
+  if (key.length > MAX_KEY_LENGTH) throw new Refusal('invalid_input', { field: 'Idempotency-Key' });
+  return { userId, key, requestHash: hash('sha256', JSON.stringify(asked), 'buffer') };
+}

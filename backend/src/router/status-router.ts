@@ -1,0 +1,8 @@
+import type { Context } from '../context';
+import { checkHealth, getAppConfig } from '../service/shared/server-status';
+import type { Serve } from './serve';
+
+export function serveStatus(ctx: Context, serve: Serve): void {
+  serve('getHealth', () => checkHealth(ctx));
+  serve('getConfig', () => getAppConfig(ctx));
+}

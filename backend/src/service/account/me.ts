@@ -1,0 +1,16 @@
+import type { User, UserChanges } from '@humraah/contract';
+import type { Context } from '../../context';
+import { getUser, updateProfile } from '../../dao/user-dao';
+import { lockExistingUser } from './standing';
+import { toUser } from './user-view';
+
+export async function getMe(ctx: Context, userId: string): Promise<User> {
+  return toUser(await getUser(ctx.db, userId));
+}
+
+export function updateMe(ctx: Context, userId: string, changes: UserChanges): Promise<User> {
+  return ctx.db.transaction(async (tx) => {
+    const user = await lockExistingUser(tx, userId);
+    return toUser(await updateProfile(tx, { ...user, ...changes }));
+  });
+}

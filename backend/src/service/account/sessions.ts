@@ -1,0 +1,41 @@
+import { hash, randomBytes } from 'node:crypto';
+import { addDays } from 'date-fns/addDays';
+import type { Context } from '../../context';
+import type { Db } from '../../dao/db';
+import { deleteSession, extendSession, findSession, insertSession } from '../../dao/session-dao';
+import { Refusal } from '../../refusal/refusal';
+
+/** A session ends after this long unused. */
+const SESSION_DAYS = 90;
+
+export interface Caller {
+  userId: string;
+  sessionId: string;
+}
+
+export async function openSession(db: Db, userId: string, now: Date): Promise<string> {
+  const token = randomBytes(32).toString('base64url');
+  await insertSession(db, userId, hashToken(token), addDays(now, SESSION_DAYS));
+  return token;
+}
+
+export async function identifyCaller(ctx: Context, token: unknown): Promise<Caller> {
+  const now = ctx.clock.now();
+  const session = typeof token === 'string' && (await findSession(ctx.db, hashToken(token)));
+  if (!session || session.expiresAt <= now) throw new Refusal('signed_out');
+
+  // Extended at most once a day, so that reading seldom writes.
+  if (session.expiresAt < addDays(now, SESSION_DAYS - 1)) {
+    await extendSession(ctx.db, session.id, addDays(now, SESSION_DAYS));
+  }
+  return { userId: session.userId, sessionId: session.id };
+}
+
+export async function signOut(ctx: Context, sessionId: string): Promise<void> {
+  await deleteSession(ctx.db, sessionId);
+  ctx.events.disconnectSession(sessionId);
+}
+
+function hashToken(token: string): Buffer {
+  return hash('sha256', token, 'buffer');
+}

@@ -1,0 +1,72 @@
+import { createHmac, randomInt, timingSafeEqual } from 'node:crypto';
+import type { Session } from '@humraah/contract';
+import { addSeconds } from 'date-fns/addSeconds';
+import type { Context } from '../../context';
+import { deleteCode, lockCode, saveCode, spendAttempt } from '../../dao/sign-in-code-dao';
+import { findOrCreateUser } from '../../dao/user-dao';
+import { Refusal } from '../../refusal/refusal';
+import { openSession } from './sessions';
+import { toUser } from './user-view';
+
+export async function requestCode(
+  ctx: Context,
+  phone: string,
+  address: string,
+): Promise<{ resendAt: string }> {
+  await ctx.limiter.spend('signInsPerAddress', address);
+  await ctx.limiter.spend('codesPerPhone', keyedHash(ctx, phone).toString('hex'));
+
+  const { codeAttempts, codeExpiryS, resendAfterS } = ctx.rules.signIn;
+  const now = ctx.clock.now();
+  const code = String(randomInt(1_000_000)).padStart(6, '0');
+  const stored = {
+    phone,
+    codeHash: keyedHash(ctx, phone + code),
+    attemptsLeft: codeAttempts,
+    resendAt: addSeconds(now, resendAfterS),
+    expiresAt: addSeconds(now, codeExpiryS),
+  };
+  if (!(await saveCode(ctx.db, stored, now)))
+    throw new Refusal('code_just_sent', { seconds: resendAfterS });
+
+  try {
+    await ctx.sms.sendSignInCode(phone, code);
+  } catch (error) {
+    ctx.log.error({ err: error }, 'the SMS gateway did not take a sign-in code');
+    await deleteCode(ctx.db, phone);
+    throw new Refusal('sms_unavailable');
+  }
+  return { resendAt: stored.resendAt.toISOString() };
+}
+
+export async function verifyCode(
+  ctx: Context,
+  { phone, code }: { phone: string; code: string },
+  address: string,
+): Promise<Session> {
+  await ctx.limiter.spend('signInsPerAddress', address);
+  const now = ctx.clock.now();
+
+  // A wrong code's refusal is returned, not thrown, so that the spent attempt commits.
+  const outcome = await ctx.db.transaction(async (tx) => {
+    const stored = await lockCode(tx, phone);
+    if (!stored || stored.expiresAt < now) throw new Refusal('code_expired');
+    if (stored.attemptsLeft === 0) throw new Refusal('too_many_attempts');
+
+    if (!timingSafeEqual(stored.codeHash, keyedHash(ctx, phone + code))) {
+      await spendAttempt(tx, phone);
+      const triesLeft = stored.attemptsLeft - 1;
+      return new Refusal(triesLeft > 0 ? 'wrong_code' : 'too_many_attempts', { triesLeft });
+    }
+
+    await deleteCode(tx, phone);
+    const user = await findOrCreateUser(tx, phone, now);
+    return { token: await openSession(tx, user.id, now), user: toUser(user) };
+  });
+  if (outcome instanceof Refusal) throw outcome;
+  return outcome;
+}
+
+function keyedHash(ctx: Context, text: string): Buffer {
+  return createHmac('sha256', ctx.config.codeSecret).update(text).digest();
+}

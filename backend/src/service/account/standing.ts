@@ -1,0 +1,38 @@
+import type { Vehicle } from '@humraah/contract';
+import type { Context } from '../../context';
+import type { Db, Tx } from '../../dao/db';
+import { getUser, lockUser, type UserRow } from '../../dao/user-dao';
+import { findOwnVehicle } from '../../dao/vehicle-dao';
+import { Refusal } from '../../refusal/refusal';
+
+/** Locks the caller, so that nothing new can slip in beside the deletion of their account. */
+export async function lockExistingUser(tx: Tx, userId: string): Promise<UserRow> {
+  const user = await lockUser(tx, userId);
+  if (user.deletedAt) throw new Refusal('signed_out');
+  return user;
+}
+
+/** The first step of booking, publishing and going online. */
+export async function lockUserInGoodStanding(tx: Tx, userId: string): Promise<UserRow> {
+  const user = await lockExistingUser(tx, userId);
+  if (user.suspendedReason)
+    throw new Refusal('account_suspended', { reason: user.suspendedReason });
+  return user;
+}
+
+/** Driving and hosting need an approved user in an approved vehicle of their own. */
+export async function requireApprovedVehicle(
+  db: Db,
+  user: UserRow,
+  vehicleId: string,
+): Promise<Vehicle> {
+  if (user.verificationStatus !== 'approved') throw new Refusal('not_verified');
+  const vehicle = await findOwnVehicle(db, user.id, vehicleId);
+  if (vehicle?.status !== 'approved') throw new Refusal('vehicle_not_approved');
+  return vehicle;
+}
+
+export async function requireStaff(ctx: Context, userId: string): Promise<void> {
+  const user = await getUser(ctx.db, userId);
+  if (!user.isVerifier || user.suspendedReason) throw new Refusal('staff_only');
+}

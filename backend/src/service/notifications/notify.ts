@@ -1,0 +1,39 @@
+import type { AppNotification, TripLink, TripStatus } from '@humraah/contract';
+import type { Context } from '../../context';
+import type { Tx } from '../../dao/db';
+import { insertNotification, type NewNotification } from '../../dao/notification-dao';
+import { listPushTokens } from '../../dao/session-dao';
+import { toNotification } from './notification-view';
+
+/** Stores a notification with the change that caused it, and delivers it after the commit. */
+export async function notify(ctx: Context, tx: Tx, news: NewNotification): Promise<void> {
+  const notification = toNotification(await insertNotification(tx, news, ctx.clock.now()));
+  tx.afterCommit(() => {
+    ctx.events.emit(news.userId, 'notification', notification);
+    // Not awaited: a slow push service must not hold up the reply.
+    push(ctx, news.userId, notification).catch((error: unknown) =>
+      ctx.log.warn({ err: error }, 'push failed'),
+    );
+  });
+}
+
+/** Tells these people's phones, after the commit, to look at a trip again. */
+export function announceTrip(
+  ctx: Context,
+  tx: Tx,
+  userIds: (string | null)[],
+  { id, kind, status }: TripLink & { status: TripStatus },
+): void {
+  tx.afterCommit(() => {
+    for (const userId of userIds) {
+      if (userId) ctx.events.emit(userId, 'trip:status', { tripId: id, kind, status });
+    }
+  });
+}
+
+async function push(ctx: Context, userId: string, notification: AppNotification): Promise<void> {
+  const sender = ctx.push;
+  if (!sender) return;
+  const tokens = await listPushTokens(ctx.db, userId, ctx.clock.now());
+  await Promise.all(tokens.map((token) => sender.send(token, notification)));
+}

@@ -1,0 +1,16 @@
+import { distanceM, type Place } from '@humraah/contract';
+import type { Context } from '../../context';
+import type { Route } from '../../map/road-map';
+import { Refusal } from '../../refusal/refusal';
+
+const SAME_PLACE_M = 30;
+
+/** The route through a trip's stops, each of which must lead somewhere new. */
+export async function routeTrip(ctx: Context, stops: Place[], departAt: Date): Promise<Route> {
+  const repeated = stops.find((stop, idx) => {
+    const previous = stops[idx - 1];
+    return previous && distanceM(previous, stop) < SAME_PLACE_M;
+  });
+  if (repeated) throw new Refusal('stops_too_close', { stop: repeated.label });
+  return ctx.roads.route(stops, { departAt });
+}

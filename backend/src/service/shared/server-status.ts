@@ -1,0 +1,13 @@
+import type { AppConfig } from '@humraah/contract';
+import type { Context } from '../../context';
+import { checkDatabase } from '../../dao/health-dao';
+
+export async function checkHealth(ctx: Context): Promise<{ status: 'ok' }> {
+  await Promise.all([checkDatabase(ctx.db), ctx.roads.check()]);
+  return { status: 'ok' };
+}
+
+export function getAppConfig(ctx: Context): AppConfig {
+  const { rules, support, operatorUpiId } = ctx.config;
+  return { rules, support, operatorUpiId, acceptsCards: 'cards' in ctx };
+}
