@@ -1,0 +1,42 @@
+import { createApi, type Api, type RefusalReply } from '@humraah/contract';
+import axios, { type AxiosRequestConfig } from 'axios';
+
+/** The server's "no", as a client sees it. A socket's has no status. */
+export class Refused extends Error {
+  readonly code: string;
+  readonly status?: number;
+
+  constructor({ code, message }: RefusalReply, status?: number) {
+    super(message);
+    this.code = code;
+    this.status = status;
+  }
+}
+
+export async function send<Reply>(serverUrl: string, request: AxiosRequestConfig): Promise<Reply> {
+  const { status, data } = await axios({
+    ...request,
+    baseURL: serverUrl,
+    proxy: false,
+    validateStatus: null,
+  });
+  if (status >= 400) throw new Refused(data, status);
+  return data;
+}
+
+export function apiAt(serverUrl: string, token?: string): Api {
+  const signedIn = token ? { Authorization: `Bearer ${token}` } : {};
+  return createApi((request) =>
+    send(serverUrl, { ...request, headers: { ...request.headers, ...signedIn } }),
+  );
+}
+
+/** Moves the dev clock on, and gives the new time once all that fell due has happened. */
+export async function advanceClock(serverUrl: string, advanceS: number): Promise<Date> {
+  const { now } = await send<{ now: string }>(serverUrl, {
+    method: 'post',
+    url: '/dev/clock',
+    data: { advanceS },
+  });
+  return new Date(now);
+}

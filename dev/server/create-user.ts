@@ -1,0 +1,56 @@
+import { randomInt } from 'node:crypto';
+import type { Context } from '@humraah/backend/context';
+import { findOrCreateUser, getUser, updateProfile } from '@humraah/backend/dao/user-dao';
+import { findOwnVehicle, insertVehicle } from '@humraah/backend/dao/vehicle-dao';
+import { openSession } from '@humraah/backend/service/account/sessions';
+import { toUser } from '@humraah/backend/service/account/user-view';
+import type { Vehicle } from '@humraah/contract';
+import type { DevUser, DevUserWish } from './client/dev-user';
+
+const CARS = {
+  mini: { make: 'Renault', model: 'Triber', colour: 'White' },
+  sedan: { make: 'Maruti', model: 'Ertiga', colour: 'Silver' },
+  suv: { make: 'Toyota', model: 'Innova', colour: 'Grey' },
+};
+
+/** A signed-in user who skipped the code and, given a vehicle class, the verifier too. */
+export function createUser(ctx: Context, wish: DevUserWish): Promise<DevUser> {
+  const { vehicleClass, phone = `+91${randomInt(7e9, 9e9)}` } = wish;
+  const name = wish.name ?? (vehicleClass ? 'Ravi Kumar' : 'Asha Rao');
+  const now = ctx.clock.now();
+
+  return ctx.db.transaction(async (tx) => {
+    const { id } = await findOrCreateUser(tx, phone, now);
+    await updateProfile(tx, {
+      id,
+      name,
+      upiId: vehicleClass ? `driver.${id.slice(0, 6)}@example` : null,
+    });
+    await tx.run('UPDATE users SET is_verifier = $2, id_verified = $3 WHERE id = $1', [
+      id,
+      Boolean(wish.isVerifier),
+      Boolean(wish.idVerified ?? vehicleClass),
+    ]);
+
+    let vehicle: Vehicle | undefined;
+    if (vehicleClass) {
+      const details = {
+        ...CARS[vehicleClass],
+        plate: randomPlate(),
+        seats: 7,
+        class: vehicleClass,
+        ...wish.vehicle,
+      };
+      const added = await insertVehicle(tx, id, details, now);
+      await tx.run("UPDATE vehicles SET status = 'approved' WHERE id = $1", [added.id]);
+      await tx.run("UPDATE users SET verification_status = 'approved' WHERE id = $1", [id]);
+      vehicle = await findOwnVehicle(tx, id, added.id);
+    }
+    return { token: await openSession(tx, id, now), user: toUser(await getUser(tx, id)), vehicle };
+  });
+}
+
+function randomPlate(): string {
+  const series = String.fromCharCode(randomInt(65, 91), randomInt(65, 91));
+  return `KA${randomInt(10, 72)}${series}${randomInt(1000, 10_000)}`;
+}

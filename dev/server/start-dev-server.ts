@@ -1,0 +1,78 @@
+import { loadConfig } from '@humraah/backend/config/config';
+import type { Environment } from '@humraah/backend/config/read-settings';
+import { createLog } from '@humraah/backend/create-log';
+import { createServer, type Server } from '@humraah/backend/create-server';
+import { openDatabase } from '@humraah/backend/dao/db';
+import { migrate } from '@humraah/backend/dao/migrate';
+import cors from 'cors';
+import { Router } from 'express';
+import { databaseUrl, ensureDatabase } from './databases';
+import type { DevClock } from './dev-clock';
+import { addDevRoutes } from './dev-routes';
+import { preparePlaces, prepareRoads } from './prepare-map';
+import { createSmsOutbox, type Sms, type SmsOutbox } from './sms-outbox';
+
+const DEV_SETTINGS = {
+  PUBLIC_URL: 'http://localhost',
+  CODE_SECRET: 'only-for-development-and-not-a-secret',
+  LOG_LEVEL: 'warn',
+  SUPPORT_PHONE: '1800 000 0000',
+  SUPPORT_EMAIL: 'help@humraah.example',
+  OPERATOR_UPI_ID: 'humraah@example',
+};
+
+export interface DevServerOptions {
+  env: Environment;
+  clock: DevClock;
+  /** The name that other devices reach this machine by, for share links. */
+  host?: string;
+  onSms?: (sms: Sms) => void;
+  onProgress?: (message: string) => void;
+}
+
+export interface DevServer extends Server {
+  url: string;
+  clock: DevClock;
+  sms: SmsOutbox;
+  /** Holds the `/dev` routes, and takes more. */
+  router: Router;
+}
+
+/** The real server with stand-ins for its gateways. Its sweeper is not yet started. */
+export async function startDevServer({
+  env,
+  clock,
+  host = 'localhost',
+  onSms,
+  onProgress,
+}: DevServerOptions): Promise<DevServer> {
+  const mapFile = env.MAP_FILE || undefined;
+  const config = loadConfig({
+    ...DEV_SETTINGS,
+    ...env,
+    DATABASE_URL: env.DATABASE_URL || databaseUrl(),
+  });
+  await ensureDatabase(config.databaseUrl);
+  config.mapDir = await prepareRoads(mapFile, onProgress);
+  await prepareDatabase(config.databaseUrl, mapFile);
+
+  const gateways = { clock, sms: createSmsOutbox(clock, onSms) };
+  // The browser preview is served from another port.
+  const router = Router().use(cors({ exposedHeaders: ['X-Server-Time'], maxAge: 600 }));
+  const server = await createServer(config, gateways, [router]);
+  addDevRoutes(router, server, gateways);
+
+  const port = await server.listen();
+  config.publicUrl = env.PUBLIC_URL || `http://${host}:${port}`;
+  return { ...server, ...gateways, router, url: `http://127.0.0.1:${port}` };
+}
+
+async function prepareDatabase(url: string, mapFile?: string): Promise<void> {
+  const db = openDatabase(url, createLog('warn'));
+  try {
+    await migrate(db);
+    await preparePlaces(db, mapFile);
+  } finally {
+    await db.close();
+  }
+}

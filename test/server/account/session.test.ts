@@ -1,0 +1,51 @@
+import { actAs } from '@humraah/dev-server/client/person';
+import { beforeEach, expect, it } from 'vitest';
+import { aUser, clock, resetServer, server } from '../harness';
+
+beforeEach(resetServer);
+
+it('refuses a token after signing out', async () => {
+  const user = await aUser();
+
+  await user.signOut();
+
+  await expect(user.getMe()).rejects.toMatchObject({ status: 401, code: 'signed_out' });
+});
+
+it('closes the socket on signing out', async () => {
+  const user = await aUser();
+
+  await user.signOut();
+
+  await expect.poll(() => user.socket.connected).toBe(false);
+});
+
+it('tells a socket with an unknown token that it is signed out', async () => {
+  const stranger = actAs(server.url, { ...(await aUser()), token: 'unknown' });
+
+  await expect(stranger.connect()).rejects.toMatchObject({ data: { code: 'signed_out' } });
+});
+
+it('tells a new socket the time', async () => {
+  const user = await aUser();
+
+  expect(await user.hears('clock')).toEqual({ now: clock.now().toISOString() });
+});
+
+it('ends a session that goes unused for 90 days', async () => {
+  const user = await aUser();
+
+  await clock.advance({ days: 91 });
+
+  await expect(user.getMe()).rejects.toMatchObject({ code: 'signed_out' });
+});
+
+it('keeps a session that is in use', async () => {
+  const user = await aUser();
+  await clock.advance({ days: 60 });
+  await user.getMe();
+
+  await clock.advance({ days: 60 });
+
+  expect(await user.getMe()).toMatchObject({ id: user.id });
+});

@@ -1,0 +1,3 @@
+export * from '../../places';
+export * from './people';
+export * from './server';
