@@ -1,0 +1,94 @@
+import { distanceM, encodePolyline, type DrivingStep, type LatLon } from '@humraah/contract';
+import polyline from '@mapbox/polyline';
+import type { Route, RouteLeg, RouteOptions } from './route';
+import { compactTimeline, type Timeline } from './timeline';
+import { cityDelaySPerKm, paceSPerKm } from './traffic';
+import { toTurn } from './turns';
+import type { ValhallaLeg } from './valhalla';
+
+/** Between a stop and the nearest mapped road there are lanes at best: 25 km/h when empty. */
+const LANE_S_PER_KM = 3600 / 25;
+
+/** A line as it is driven, with the distance and time to each of its points. */
+class Drive {
+  readonly points: LatLon[] = [];
+  readonly marks: Timeline = [];
+  alongM = 0;
+  elapsedS = 0;
+
+  constructor(private readonly delaySPerKm: number) {}
+
+  get lastIdx(): number {
+    return this.points.length - 1;
+  }
+
+  goTo(exact: LatLon, openSPerKm: number): void {
+    // Rounded as the polyline is, so that whoever decodes it measures the same line.
+    const point = {
+      lat: Math.round(exact.lat * 1e5) / 1e5,
+      lon: Math.round(exact.lon * 1e5) / 1e5,
+    };
+    const last = this.points.at(-1);
+    if (last?.lat === point.lat && last.lon === point.lon) return;
+
+    const stretchM = last ? distanceM(last, point) : 0;
+    this.alongM += stretchM;
+    this.elapsedS += (stretchM / 1000) * paceSPerKm(point, openSPerKm, this.delaySPerKm);
+    this.points.push(point);
+    this.marks.push([this.alongM, this.elapsedS]);
+  }
+}
+
+/** Joins Valhalla's legs to the stops themselves, and times them for the hour of departure. */
+export function assembleRoute(
+  stops: LatLon[],
+  roadLegs: ValhallaLeg[],
+  { departAt, stepsIn }: RouteOptions,
+): Route {
+  const drive = new Drive(cityDelaySPerKm(departAt));
+  const legs: RouteLeg[] = [];
+  const steps: DrivingStep[] = [];
+
+  stops.forEach((stop, stopIdx) => {
+    const legIdx = stopIdx - 1;
+    const roadLeg = roadLegs[legIdx];
+    if (!roadLeg) return drive.goTo(stop, LANE_S_PER_KM);
+
+    const [startM, startS] = [Math.round(drive.alongM), Math.round(drive.elapsedS)];
+    steps.push(...driveLeg(drive, roadLeg, stop, legIdx));
+    legs.push({
+      distanceM: Math.round(drive.alongM) - startM,
+      durationS: Math.round(drive.elapsedS) - startS,
+      endIdx: drive.lastIdx,
+    });
+  });
+
+  return {
+    distanceM: Math.round(drive.alongM),
+    durationS: Math.round(drive.elapsedS),
+    polyline: encodePolyline(drive.points),
+    points: drive.points,
+    legs,
+    steps: stepsIn ? steps : [],
+    timeline: compactTimeline(drive.marks),
+  };
+}
+
+/** The first step includes the stretch to the road, and the arrival the stretch from it. */
+function driveLeg(drive: Drive, leg: ValhallaLeg, stop: LatLon, legIdx: number): DrivingStep[] {
+  const shape = polyline.decode(leg.shape, 6).map(([lat, lon]) => ({ lat, lon }));
+
+  return leg.maneuvers.map((maneuver) => {
+    const [startIdx, startM] = [drive.lastIdx, Math.round(drive.alongM)];
+    const turn = toTurn(maneuver.type);
+    const roadSPerKm = maneuver.time / Math.max(0.001, maneuver.length);
+
+    shape
+      .slice(maneuver.begin_shape_index, maneuver.end_shape_index + 1)
+      .forEach((point, idx) => drive.goTo(point, idx === 0 ? LANE_S_PER_KM : roadSPerKm));
+    if (turn === 'arrive') drive.goTo(stop, LANE_S_PER_KM);
+
+    const stepM = Math.round(drive.alongM) - startM;
+    return { instruction: maneuver.instruction, turn, distanceM: stepM, startIdx, legIdx };
+  });
+}

@@ -1,0 +1,48 @@
+import { statSync } from 'node:fs';
+import { rm, symlink, writeFile } from 'node:fs/promises';
+import path from 'node:path';
+import { toOsmXml } from '../../starter-map/osm-xml';
+import { starterRoads } from '../../starter-map/roads';
+import { buildTiles, type OnProgress } from './build-tiles';
+import { replaceTiles } from './map-dir';
+import { MapError } from './map-error';
+
+export interface RoadBuild {
+  /** An .osm.pbf extract. Without one, the starter map is built. */
+  file?: string;
+  mapDir: string;
+  onProgress?: OnProgress;
+  /** Work that must also succeed before the new roads go into service. */
+  beforeSwitch?: () => Promise<void>;
+}
+
+export async function buildRoads({
+  file,
+  mapDir,
+  onProgress,
+  beforeSwitch,
+}: RoadBuild): Promise<void> {
+  await replaceTiles(mapDir, async (tileDir) => {
+    const osmFile =
+      file === undefined ? await writeStarterMap(tileDir) : await linkExtract(file, tileDir);
+    await buildTiles(osmFile, tileDir, onProgress);
+    await rm(osmFile);
+    await beforeSwitch?.();
+  });
+}
+
+async function writeStarterMap(tileDir: string): Promise<string> {
+  const osmFile = path.join(tileDir, 'starter.osm');
+  await writeFile(osmFile, toOsmXml(starterRoads()));
+  return osmFile;
+}
+
+/** The builder goes by a file's ending, and a second download may be called india.osm.pbf.1. */
+async function linkExtract(file: string, tileDir: string): Promise<string> {
+  if (!statSync(file, { throwIfNoEntry: false })?.isFile()) {
+    throw new MapError(`There is no file at ${path.resolve(file)}.`);
+  }
+  const osmFile = path.join(tileDir, 'extract.osm.pbf');
+  await symlink(path.resolve(file), osmFile);
+  return osmFile;
+}

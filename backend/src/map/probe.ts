@@ -1,0 +1,44 @@
+import { readdir, readFile, writeFile } from 'node:fs/promises';
+import path from 'node:path';
+import type { LatLon } from '@humraah/contract';
+import { findLegs, findRoadNear } from './valhalla';
+
+// Valhalla calls itself healthy with no tiles at all. So each map keeps a point on one of its
+// roads, the probe, and is healthy when it can route there.
+const PROBE_FILE = 'probe.json';
+const TILE_DEG_BY_LEVEL = [4, 1, 0.25];
+const M_PER_DEG = 111_200;
+
+/** Resolves to false when the tiles hold no road. */
+export async function saveProbe(tileDir: string): Promise<boolean> {
+  const files = await readdir(tileDir, { recursive: true });
+  const smallestFirst = files
+    .filter((file) => file.endsWith('.gph'))
+    .sort()
+    .reverse();
+  for (const tileFile of smallestFirst) {
+    const probe = await findRoadInTile(tileDir, tileFile);
+    if (!probe) continue;
+    await writeFile(path.join(tileDir, PROBE_FILE), JSON.stringify(probe));
+    return true;
+  }
+  return false;
+}
+
+export async function routeProbe(tileDir: string): Promise<void> {
+  const probe: LatLon = JSON.parse(await readFile(path.join(tileDir, PROBE_FILE), 'utf8'));
+  if (await findLegs(tileDir, [probe, probe])) return;
+  throw new Error(`The map in ${tileDir} cannot route. Import it again.`);
+}
+
+/** A tile's path is its level, then its number in rows from the south-west of the globe. */
+function findRoadInTile(tileDir: string, tileFile: string): Promise<LatLon | null> {
+  const [level, ...digits] = tileFile.split(path.sep);
+  const sizeDeg = TILE_DEG_BY_LEVEL[Number(level)] ?? 0.25;
+  const [tileNumber, perRow] = [parseInt(digits.join(''), 10), 360 / sizeDeg];
+  const centre = {
+    lat: (Math.floor(tileNumber / perRow) + 0.5) * sizeDeg - 90,
+    lon: ((tileNumber % perRow) + 0.5) * sizeDeg - 180,
+  };
+  return findRoadNear(tileDir, centre, sizeDeg * M_PER_DEG);
+}

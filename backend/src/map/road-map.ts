@@ -1,0 +1,46 @@
+import type { LatLon } from '@humraah/contract';
+import { Refusal } from '../refusal/refusal';
+import { assembleRoute } from './assemble-route';
+import { findTilesInService } from './map-dir';
+import { routeProbe } from './probe';
+import type { Route, RouteOptions, RouteStop } from './route';
+import { findLegs, findRoadNear } from './valhalla';
+
+export type { Route, RouteLeg, RouteOptions, RouteStop } from './route';
+
+export interface RoadMap {
+  /** Refuses with `outside_service_area`, naming the stop, or with `no_route`. */
+  route(stops: RouteStop[], options: RouteOptions): Promise<Route>;
+  /** Whether a road lies within 2 km. */
+  isServed(point: LatLon): Promise<boolean>;
+  /** Throws unless the map can route. */
+  check(): Promise<void>;
+}
+
+/** Each call uses the map then in service, so an import takes effect without a restart. */
+export async function openRoadMap(mapDir: string): Promise<RoadMap> {
+  const roadMap: RoadMap = {
+    async route(stops: RouteStop[], options: RouteOptions): Promise<Route> {
+      const legs = await findLegs(findTilesInService(mapDir), stops, options);
+      if (!legs) throw await explainNoRoute(roadMap, stops);
+      return assembleRoute(stops, legs, options);
+    },
+    async isServed(point: LatLon): Promise<boolean> {
+      return (await findRoadNear(findTilesInService(mapDir), point)) !== null;
+    },
+    async check(): Promise<void> {
+      await routeProbe(findTilesInService(mapDir));
+    },
+  };
+  await roadMap.check();
+  return roadMap;
+}
+
+async function explainNoRoute(roadMap: RoadMap, stops: RouteStop[]): Promise<Refusal> {
+  for (const stop of stops) {
+    if (await roadMap.isServed(stop)) continue;
+    const label = stop.label || `${stop.lat.toFixed(4)}, ${stop.lon.toFixed(4)}`;
+    return new Refusal('outside_service_area', { stop: label });
+  }
+  return new Refusal('no_route');
+}

@@ -1,0 +1,89 @@
+import type { LatLon } from '@humraah/contract';
+import { Actor } from '@valhallajs/valhallajs';
+import pLimit from 'p-limit';
+import type { RouteOptions } from './route';
+import settings from './valhalla.json';
+
+const MAX_DISTANCE_TO_ROAD_M = 2000;
+const LANGUAGES = { en: 'en-GB', hi: 'hi-IN' };
+/** Too far apart, unconnected regions, no road near a stop, no path. */
+const NO_ROUTE_CODES = [154, 170, 171, 442];
+
+// Valhalla works in libuv's pool of four threads. One stays free for files, DNS and crypto.
+const inTurn = pLimit(3);
+const actors = new Map<string, Actor>();
+
+export interface Maneuver {
+  type: number;
+  instruction: string;
+  /** In seconds, on an open road. */
+  time: number;
+  /** In kilometres. */
+  length: number;
+  begin_shape_index: number;
+  end_shape_index: number;
+}
+
+export interface ValhallaLeg {
+  /** A polyline of precision 6. */
+  shape: string;
+  maneuvers: Maneuver[];
+}
+
+/** Resolves to null when no road joins the stops. */
+export async function findLegs(
+  tileDir: string,
+  stops: LatLon[],
+  options: Omit<RouteOptions, 'departAt'> = {},
+): Promise<ValhallaLeg[] | null> {
+  if (!stops.every(isOnEarth)) return null;
+  const query = {
+    costing: 'auto',
+    locations: stops.map((stop, idx) => toLocation(stop, idx === 0 ? options.heading : null)),
+    directions_type: options.stepsIn ? 'instructions' : 'maneuvers',
+    language: LANGUAGES[options.stepsIn ?? 'en'],
+  };
+  try {
+    const reply = await inTurn(() => actorFor(tileDir).route(query));
+    return reply.trip.legs;
+  } catch (error) {
+    if (NO_ROUTE_CODES.includes((error as { code: number }).code)) return null;
+    throw error;
+  }
+}
+
+/** The nearest point of a road that a car can use. */
+export async function findRoadNear(
+  tileDir: string,
+  point: LatLon,
+  withinM: number = MAX_DISTANCE_TO_ROAD_M,
+): Promise<LatLon | null> {
+  if (!isOnEarth(point)) return null;
+  const query = { costing: 'auto', locations: [{ ...toLocation(point), search_cutoff: withinM }] };
+  const reply = await inTurn(() => actorFor(tileDir).locate(query));
+  const edge = reply[0].edges?.[0];
+  return edge ? { lat: edge.correlated_lat, lon: edge.correlated_lon } : null;
+}
+
+export function actorFor(tileDir: string): Actor {
+  const actor =
+    actors.get(tileDir) ??
+    new Actor({ ...settings, mjolnir: { ...settings.mjolnir, tile_dir: tileDir } });
+  actors.set(tileDir, actor);
+  return actor;
+}
+
+function toLocation({ lat, lon }: LatLon, heading?: number | null): object {
+  return {
+    lat,
+    lon,
+    // Without a cutoff Valhalla silently moves a point as far as 35 km.
+    search_cutoff: MAX_DISTANCE_TO_ROAD_M,
+    heading: typeof heading === 'number' ? Math.round(heading) : undefined,
+  };
+}
+
+/** Valhalla would wrap a longitude of 437 round to Bengaluru's 77. */
+function isOnEarth({ lat, lon }: LatLon): boolean {
+  return Math.abs(lat) <= 90 && Math.abs(lon) <= 180;
+}

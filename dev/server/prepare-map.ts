@@ -1,0 +1,92 @@
+import { createHash } from 'node:crypto';
+import { createReadStream, existsSync } from 'node:fs';
+import { mkdir, readdir, readFile, rename, writeFile } from 'node:fs/promises';
+import path from 'node:path';
+import { fileURLToPath } from 'node:url';
+import type { Database } from '@humraah/backend/dao/db';
+import { buildRoads } from '@humraah/backend/map/build-roads';
+import { hasMap } from '@humraah/backend/map/map-dir';
+import { OPEN_ROAD_SPEEDS } from '@humraah/backend/map/open-road-speeds';
+import type { MapPlace } from '@humraah/backend/map/places/map-place';
+import { readPlaces } from '@humraah/backend/map/places/read-places';
+import { replacePlaces } from '@humraah/backend/map/places/replace-places';
+import { starterPlaces } from '@humraah/backend/starter-map/places';
+import { starterRoads } from '@humraah/backend/starter-map/roads';
+import lockfile from 'proper-lockfile';
+
+const MAPS_DIR = fileURLToPath(new URL('../../.maps', import.meta.url));
+const PLACES_CODE_DIR = fileURLToPath(new URL('../../backend/src/map/places', import.meta.url));
+
+/** The map folder for an extract, or for the starter map. It is built once, then reused. */
+export async function prepareRoads(
+  file?: string,
+  onProgress?: (message: string) => void,
+): Promise<string> {
+  const source = file ? await hashFiles([file]) : starterRoads();
+  const mapDir = path.join(MAPS_DIR, `roads-${hashValue([source, OPEN_ROAD_SPEEDS])}`);
+  if (hasMap(mapDir)) return mapDir;
+
+  await inTurn(mapDir, async () => {
+    if (!hasMap(mapDir)) await buildRoads({ file: file || undefined, mapDir, onProgress });
+  });
+  return mapDir;
+}
+
+/** Loads a map's places into a database, unless they are the ones that it has. */
+export async function preparePlaces(db: Database, file?: string): Promise<void> {
+  const version = hashValue([
+    file ? await hashFiles([file]) : starterPlaces,
+    await hashPlacesCode(),
+  ]);
+  await db.run('CREATE TABLE IF NOT EXISTS dev_loaded_places (version text, place_count bigint)');
+  const loaded = await db.row(
+    'SELECT 1 FROM dev_loaded_places WHERE version = $1 AND place_count = (SELECT count(*) FROM places)',
+    [version],
+  );
+  if (loaded) return;
+
+  const places = file ? await readPlacesOnce(file, version) : await readPlaces();
+  await db.run('DELETE FROM dev_loaded_places');
+  await replacePlaces(db, places);
+  await db.run('INSERT INTO dev_loaded_places SELECT $1, count(*) FROM places', [version]);
+}
+
+async function readPlacesOnce(file: string, version: string): Promise<MapPlace[]> {
+  const cacheFile = path.join(MAPS_DIR, `places-${version}.json`);
+  await inTurn(cacheFile, async () => {
+    if (existsSync(cacheFile)) return;
+    await writeFile(`${cacheFile}.part`, JSON.stringify(await readPlaces(file)));
+    await rename(`${cacheFile}.part`, cacheFile);
+  });
+  return JSON.parse(await readFile(cacheFile, 'utf8'));
+}
+
+/** So that whoever changes how places are read or indexed sees the change at the next start. */
+async function hashPlacesCode(): Promise<string> {
+  const names = await readdir(PLACES_CODE_DIR);
+  const sources = names.filter((name) => name.endsWith('.ts') && !name.endsWith('.test.ts'));
+  return hashFiles(sources.sort().map((name) => path.join(PLACES_CODE_DIR, name)));
+}
+
+/** Test workers start together: one does the work while the others wait for its result. */
+async function inTurn(target: string, work: () => Promise<void>): Promise<void> {
+  await mkdir(MAPS_DIR, { recursive: true });
+  const unlock = await lockfile.lock(target, {
+    realpath: false,
+    stale: 70_000,
+    retries: { forever: true, minTimeout: 200, maxTimeout: 200 },
+  });
+  await work().finally(unlock);
+}
+
+async function hashFiles(files: string[]): Promise<string> {
+  const hash = createHash('sha256');
+  for (const file of files) {
+    for await (const chunk of createReadStream(file)) hash.update(chunk);
+  }
+  return hash.digest('hex').slice(0, 16);
+}
+
+function hashValue(value: unknown): string {
+  return createHash('sha256').update(JSON.stringify(value)).digest('hex').slice(0, 16);
+}
