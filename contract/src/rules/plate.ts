@@ -16,7 +16,8 @@ export function normalisePlate(typed: string): string | null {
   return state + district.padStart(2, '0') + series.replace(/ /g, '') + number.padStart(4, '0');
 }
 
-/** `KA 01 AB 1234`, as it is painted. */
+/** As it is painted: `KA 01 AB 1234`, or in Delhi `DL 3C AB 1234`. */
 export function formatPlate(plate: string): string {
-  return (plate.match(/[A-Z]+|^\d{2}|\d{2}(?=\d{4}$)|\d+/g) ?? []).join(' ');
+  const delhi = /^(DL)0?(\d{1,2}[A-Z])([A-Z]+)(\d{4})$/.exec(plate)?.slice(1);
+  return (delhi ?? plate.match(/[A-Z]+|\d{2}(?=\d{4}$)|\d+/g) ?? []).join(' ');
 }

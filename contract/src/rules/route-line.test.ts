@@ -1,0 +1,34 @@
+import { expect, it } from 'vitest';
+import { locateOnLine, measureLine, pointAlong } from './route-line';
+
+const METRES_PER_DEGREE = 111_195;
+const at = (eastM: number, northM: number) => ({
+  lat: northM / METRES_PER_DEGREE,
+  lon: eastM / METRES_PER_DEGREE,
+});
+
+/** One kilometre north, 100 m east, and back south. */
+const hairpin = measureLine([at(0, 0), at(0, 1000), at(100, 1000), at(100, 0)]);
+
+it('measures a line from its start', () => {
+  expect(hairpin.map(({ alongM }) => Math.round(alongM))).toEqual([0, 1000, 1100, 2100]);
+});
+
+it('finds the point part of the way along a segment', () => {
+  expect(pointAlong(hairpin, 400).lat).toBeCloseTo(at(0, 400).lat, 6);
+});
+
+it('holds a point past the end at the end', () => {
+  expect(pointAlong(hairpin, 9000)).toMatchObject(at(100, 0));
+});
+
+it('meets the line at its nearest point', () => {
+  expect(locateOnLine(hairpin, at(20, 300))).toMatchObject({
+    alongM: expect.closeTo(300, 0),
+    offM: expect.closeTo(20, 0),
+  });
+});
+
+it('meets the way back when the way out is behind', () => {
+  expect(locateOnLine(hairpin, at(20, 300), { fromM: 900 }).alongM).toBeCloseTo(1800, 0);
+});
