@@ -21,7 +21,7 @@ export interface Correction {
 /** How many places each step of a search hands over for ranking. */
 const CANDIDATE_LIMIT = 40;
 
-const COLUMNS = 'label, other_names AS "otherNames", area, kind, importance, lat, lon';
+const COLUMNS = 'label, other_names, area, kind, importance, lat, lon';
 
 /** $1 and $2 are the searcher's position, or null. 2 km costs 0.09, 20 km 0.24, 2,000 km 0.6. */
 const APPEAL = 'importance - coalesce(0.08 * ln(1 + 110 * (point(lon, lat) <-> point($2, $1))), 0)';
@@ -103,8 +103,8 @@ function toTerm(word: string): string {
 }
 
 /**
- * Known words that are, or begin with, something a few edits from a typed word. Trigrams miss two
- * swapped letters in a short word, so each such swap is also looked up directly.
+ * Known words that are, or begin with, something one or two edits from a typed word. Trigrams miss
+ * two swapped letters in a short word, so each such swap is also looked up directly.
  */
 export function findCorrections(db: Db, typedWords: string[]): Promise<Correction[]> {
   return db.rows<Correction>(
@@ -119,11 +119,24 @@ export function findCorrections(db: Db, typedWords: string[]): Promise<Correctio
            FROM generate_series(1, length(typed) - 1) AS i))
        ) AS similar_words
        GROUP BY word, importance
-       HAVING min(edits) BETWEEN 1 AND (length(typed) + 2) / 4
+       HAVING min(edits) = 1
+           OR min(edits) = 2 AND length(typed) >= 6 AND ascii(word) = ascii(typed)
        ORDER BY min(edits) - 2 * importance, word
        LIMIT 5
      ) AS corrections`,
     [typedWords],
+  );
+}
+
+/** Landmarks and settlements whose whole name is one of the keys. */
+export function findLandmarksByKeys(db: Db, keys: string[], near?: LatLon): Promise<Candidate[]> {
+  return db.rows<Candidate>(
+    `SELECT id, ${COLUMNS}, ${APPEAL} AS appeal FROM places
+     WHERE id IN (
+       SELECT place_id FROM place_keys WHERE key = ANY ($3) AND is_whole_name AND importance > 0.41)
+     ORDER BY appeal DESC
+     LIMIT ${CANDIDATE_LIMIT}`,
+    [near?.lat, near?.lon, keys],
   );
 }
 

@@ -1,5 +1,5 @@
 import { distanceM } from '@humraah/contract';
-import { groupBy } from './group-by';
+import { groupBy, minBy } from './lists';
 import type { PlaceKind, SourcePlace } from './map-place';
 import { middleOf } from './middle';
 import { toSearchKey } from './search-words';
@@ -24,21 +24,26 @@ const LARGE_IMPORTANCE = 0.35;
 
 /** One place for each that is mapped twice, or in many pieces as a street is. Best known first. */
 export function mergeDuplicates(places: SourcePlace[]): SourcePlace[] {
-  return groupBy(places.toSorted(byImportance), toMergeKey)
-    .flatMap(findDuplicates)
-    .map(merge)
-    .sort(byImportance);
+  const stations = places.filter(({ kind }) => kind === 'station');
+  const others = places.filter(({ kind }) => kind !== 'station');
+  return mergeBy(others.concat(mergeBy(stations, toStationKey)), toLabelKey).sort(byImportance);
+}
+
+function mergeBy(places: SourcePlace[], keyOf: (place: SourcePlace) => string): SourcePlace[] {
+  return groupBy(places.toSorted(byImportance), keyOf).flatMap(findDuplicates).map(merge);
 }
 
 function byImportance(a: SourcePlace, b: SourcePlace): number {
   return b.importance - a.importance || b.otherNames.length - a.otherNames.length;
 }
 
-function toMergeKey({ kind, label }: SourcePlace): string {
-  const key = toSearchKey(label);
-  // Not every source says that a station is the metro's.
-  if (kind === 'station') return `station ${key.replace(/(metro|railway)station$/, '')}`;
-  return kind === 'street' ? `street ${key}` : key;
+/** A station can be mapped twice, with only one of the two saying that it is the metro's. */
+function toStationKey({ label }: SourcePlace): string {
+  return toSearchKey(label).replace(/(metro|railway)station$/, '');
+}
+
+function toLabelKey({ kind, label }: SourcePlace): string {
+  return kind === 'street' ? `street ${toSearchKey(label)}` : toSearchKey(label);
 }
 
 function samePlaceM({ kind, importance }: SourcePlace): number {
@@ -69,5 +74,5 @@ function merge(duplicates: Duplicates): SourcePlace {
 
 function findMiddlePiece(pieces: Duplicates): SourcePlace {
   const middle = middleOf(pieces);
-  return pieces.reduce((a, b) => (distanceM(a, middle) <= distanceM(b, middle) ? a : b));
+  return minBy(pieces, (piece) => distanceM(piece, middle)) ?? pieces[0];
 }

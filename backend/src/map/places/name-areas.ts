@@ -1,7 +1,7 @@
 import { distanceM, type LatLon } from '@humraah/contract';
 import { around } from 'geokdbush';
 import KDBush from 'kdbush';
-import { groupBy } from './group-by';
+import { groupBy, minBy } from './lists';
 import type { MapPlace, PlaceKind, SourcePlace } from './map-place';
 import { toSearchKey } from './search-words';
 import { settlementReachM } from './settlements';
@@ -48,7 +48,7 @@ function remoteness(point: LatLon, settlement: SourcePlace): number {
 
 /** Not simply the nearest: the edge of a large city is nearer to the next town's centre. */
 function findHome(point: LatLon, settlements: SourcePlace[]): SourcePlace | undefined {
-  return settlements.toSorted((a, b) => remoteness(point, a) - remoteness(point, b))[0];
+  return minBy(settlements, (settlement) => remoteness(point, settlement));
 }
 
 function nameArea(

@@ -44,8 +44,8 @@ const RULES: Rule[] = [
   ),
 ];
 
-const OTHER_NAME_KEY =
-  /^(name|(alt|old|short|official|loc)_name(:en)?|name:(hi|kn|ta|te|ml|mr|bn|gu|pa|or)|iata)$/;
+const NAME_KEY = /^name(:(hi|kn|ta|te|ml|mr|bn|gu|pa|or))?$/;
+const ALIAS_KEY = /^((alt|old|short|official|loc)_name(:en)?|iata)$/;
 
 /** A longer name is a description that a mapper put in the wrong tag. */
 const MAX_NAME_LENGTH = 90;
@@ -59,10 +59,9 @@ export function describePlace(tags: OsmTags): PlaceDescription | undefined {
   const [, , kind, usualImportance] = rule;
   const isSettlement = kind === 'city' || kind === 'town';
   const population = (isSettlement && Number(tags.population?.replaceAll(',', ''))) || undefined;
-  const label = toLabel(name, kind, tags);
   return {
-    label,
-    otherNames: [...new Set([name, ...readOtherNames(tags, kind)])].filter((n) => n !== label),
+    label: toLabel(name, kind, tags),
+    otherNames: [...new Set(readOtherNames(tags, kind))].filter((other) => other !== name),
     kind,
     importance: population ? settlementImportance(population) : usualImportance,
     population,
@@ -83,9 +82,9 @@ function splitNames(value = ''): string[] {
 }
 
 function readOtherNames(tags: OsmTags, kind: PlaceKind): string[] {
-  // A bus stop's "local name" is the locality that it serves, not a name of the stop.
+  // A bus stop's aliases name what stands around it, and would be mistaken for those places.
   return Object.keys(tags)
-    .filter((key) => OTHER_NAME_KEY.test(key) && !(key === 'loc_name' && kind === 'bus-stop'))
+    .filter((key) => NAME_KEY.test(key) || (ALIAS_KEY.test(key) && kind !== 'bus-stop'))
     .flatMap((key) => splitNames(tags[key]));
 }
 

@@ -24,3 +24,11 @@ export function parsePlaceQuery(text: string): PlaceQuery {
     spellings: words.map((word, idx) => [word, ...joins.slice(Math.max(idx - 1, 0), idx + 1)]),
   };
 }
+
+/** The key of every run of neighbouring words, any of which may be a name within an address. */
+export function listPhraseKeys({ spellings }: PlaceQuery): string[] {
+  const words = spellings.map(([word]) => word);
+  return words.flatMap((_, last) =>
+    words.slice(0, last + 1).map((_word, first, upToLast) => upToLast.slice(first).join('')),
+  );
+}

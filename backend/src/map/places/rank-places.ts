@@ -4,7 +4,6 @@ import { toKeysFromEachWord, toSearchWords } from './search-words';
 
 export const MAX_RESULTS = 8;
 
-const OTHER_NAME_PENALTY = 0.05;
 const PENALTY_PER_EDIT = 0.12;
 
 /** The best candidates by how well they match, how well known they are and how near. */
@@ -27,7 +26,8 @@ export function rankPlaces(
 function scoreMatch(place: Candidate, query: PlaceQuery, corrections: Correction[]): number {
   const scoreName = (name: string): number =>
     Math.max(scorePhrase(name, query.key), scoreWords(name, query, corrections));
-  const otherScores = place.otherNames.map((name) => scoreName(name) - OTHER_NAME_PENALTY);
+  // Other names are not shown, so a part of one makes a puzzling result and counts for much less.
+  const otherScores = place.otherNames.map((name) => 0.95 * scoreName(name) ** 2);
   return Math.max(scoreName(place.label), ...otherScores);
 }
 

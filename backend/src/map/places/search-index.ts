@@ -1,4 +1,5 @@
 import type { LatLon } from '@humraah/contract';
+import { groupBy } from './lists';
 import type { MapPlace } from './map-place';
 import { toKeysFromEachWord, toSearchKey, toSearchWords } from './search-words';
 
@@ -26,13 +27,17 @@ const HOUSEHOLD_NAME_IMPORTANCE = 0.6;
 
 /** The rows that the three steps of a search look through. */
 export function buildSearchIndex(mapPlaces: MapPlace[]): SearchIndex {
-  const places = mapPlaces.map(({ otherAreaNames, ...place }, id) => ({
-    ...place,
-    id,
-    nameWords: listNameWords(place),
-    areaWords: [...new Set([place.area, ...otherAreaNames].flatMap(toSearchWords))],
-  }));
+  const places = groupBy(mapPlaces, toAreaText)
+    .flatMap((neighbours) => {
+      const areaWords = [...new Set(toSearchWords(toAreaText(neighbours[0])))];
+      return neighbours.map(({ otherAreaNames, ...place }) => ({ ...place, areaWords }));
+    })
+    .map((place, id) => ({ ...place, id, nameWords: listNameWords(place) }));
   return { places, keys: places.flatMap(listKeys), words: listVocabulary(places) };
+}
+
+function toAreaText({ area, otherAreaNames }: MapPlace): string {
+  return [area, ...otherAreaNames].join(', ');
 }
 
 function listNameWords({

@@ -1,7 +1,7 @@
 import { measureLine, pointAlong, type LatLon, type Place } from '@humraah/contract';
 import { findSettlementsAround } from '../../dao/place-dao';
 import { chooseStops } from '../../map/places/choose-stops';
-import type { Context } from '../context';
+import type { Context } from '../../context';
 import { toPlace } from './to-place';
 
 const LOOK_AROUND_EVERY_M = 5000;

@@ -1,7 +1,7 @@
 import type { LatLon, Place } from '@humraah/contract';
 import { findNearestPlaces } from '../../dao/place-dao';
 import { namePosition } from '../../map/places/name-position';
-import type { Context } from '../context';
+import type { Context } from '../../context';
 
 /** Enough to reach past a row of shops to the landmark beside them. */
 const NEIGHBOUR_COUNT = 25;

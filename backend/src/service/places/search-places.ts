@@ -2,14 +2,16 @@ import type { LatLon, Place } from '@humraah/contract';
 import type { Db } from '../../dao/db';
 import {
   findCorrections,
+  findLandmarksByKeys,
   findPlacesByPrefix,
   findPlacesByWords,
   type Candidate,
   type Correction,
 } from '../../dao/place-dao';
-import { parsePlaceQuery, type PlaceQuery } from '../../map/places/place-query';
+import { listPhraseKeys, parsePlaceQuery, type PlaceQuery } from '../../map/places/place-query';
 import { MAX_RESULTS, rankPlaces } from '../../map/places/rank-places';
-import type { Context } from '../context';
+import { toSearchKey } from '../../map/places/search-words';
+import type { Context } from '../../context';
 import { toPlace } from './to-place';
 
 const WELL_KNOWN_IMPORTANCE = 0.5;
@@ -27,17 +29,30 @@ export async function searchPlaces(
   if (isTooLittle(found) && query.spellings.length > 0) {
     found.push(...(await findPlacesByWords(db, query.spellings, near)));
   }
-  if (!isTooLittle(found)) return rankPlaces(found, query).map(toPlace);
+  if (!isTooLittle(found) || found.some((place) => isWellKnownAs(place, query))) {
+    return rankPlaces(found, query).map(toPlace);
+  }
 
   const { places, corrections } = await findDespiteTypos(db, query, near);
-  return rankPlaces([...found, ...places], query, corrections).map(toPlace);
+  found.push(...places);
+  if (found.length > 0) return rankPlaces(found, query, corrections).map(toPlace);
+
+  // The map has no house numbers, but "42, Rose Villa, Koramangala" still names a locality.
+  return rankPlaces(await findLandmarksByKeys(db, listPhraseKeys(query), near), query).map(toPlace);
+}
+
+function isWellKnown({ importance }: Candidate): boolean {
+  return importance >= WELL_KNOWN_IMPORTANCE;
+}
+
+function isWellKnownAs(place: Candidate, { key }: PlaceQuery): boolean {
+  return isWellKnown(place) && toSearchKey(place.label) === key;
 }
 
 /** A few shops that spell it "Banglore" on their signs must not hide the city. */
 function isTooLittle(found: Candidate[]): boolean {
   const count = new Set(found.map(({ id }) => id)).size;
-  const hasWellKnown = found.some(({ importance }) => importance >= WELL_KNOWN_IMPORTANCE);
-  return count < (hasWellKnown ? 1 : 3) * MAX_RESULTS;
+  return count < (found.some(isWellKnown) ? 1 : 3) * MAX_RESULTS;
 }
 
 async function findDespiteTypos(

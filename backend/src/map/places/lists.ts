@@ -9,3 +9,9 @@ export function groupBy<T>(items: T[], keyOf: (item: T) => string): [T, ...T[]][
   }
   return [...groups.values()];
 }
+
+/** The first of the items that measure least. */
+export function minBy<T>(items: T[], measure: (item: T) => number): T | undefined {
+  const sizes = items.map(measure);
+  return items[sizes.indexOf(sizes.reduce((a, b) => Math.min(a, b), Infinity))];
+}
