@@ -1,0 +1,44 @@
+import type { LatLon } from '@humraah/contract';
+import { createApp } from '@humraah/frontend/src/app';
+import type { Device } from '@humraah/frontend/src/device/device';
+import { darkTheme, lightTheme } from '@humraah/frontend/src/theme/themes';
+import { ThemeContext } from '@humraah/frontend/src/theme/use-theme';
+import { fakeCardTokenizer } from '@humraah/test/fakes/card-tokenizer';
+import type { ComponentType, ReactElement } from 'react';
+import { useColorScheme } from 'react-native';
+import { SafeAreaProvider } from 'react-native-safe-area-context';
+
+import { DevMenu } from './dev-menu';
+import { fakePush } from './fake-push';
+import { withPretendPosition } from './pretend/location';
+import { resumePretending } from './pretend/position';
+
+interface DevAppOptions {
+  /** Where to pretend to be until the menu says otherwise. */
+  pretendAt?: LatLon | null;
+  hasMenu?: boolean;
+}
+
+/** The app with fake push, the test cards, a position that can be pretended, and the dev menu. */
+export function createDevApp(
+  device: Device,
+  { pretendAt = null, hasMenu = true }: DevAppOptions = {},
+): ComponentType {
+  const App = createApp({
+    ...device,
+    location: withPretendPosition(device.location),
+    push: fakePush,
+    cardTokenizer: fakeCardTokenizer,
+  });
+  void resumePretending(pretendAt);
+
+  return function DevApp(): ReactElement {
+    const theme = useColorScheme() === 'dark' ? darkTheme : lightTheme;
+    return (
+      <SafeAreaProvider>
+        <App />
+        <ThemeContext value={theme}>{hasMenu && <DevMenu />}</ThemeContext>
+      </SafeAreaProvider>
+    );
+  };
+}

@@ -1,0 +1,41 @@
+import type { Session } from '@humraah/contract';
+import { send } from '@humraah/frontend/src/api/client';
+import { signIn } from '@humraah/frontend/src/store/session-store';
+
+export interface SamplePerson {
+  key: string;
+  name: string;
+  description: string;
+}
+
+interface Sms {
+  phone: string;
+  text: string;
+  sentAt: string;
+}
+
+/** The dev server runs on the same computer as the bundler that served this code. */
+export function findDevServer(bundlerHost: string): string {
+  return `http://${bundlerHost}:${process.env.EXPO_PUBLIC_API_PORT ?? 4000}`;
+}
+
+function call<Reply>(method: 'get' | 'post', url: string, data?: object): Promise<Reply> {
+  return send({ method, url, data, headers: {} }) as Promise<Reply>;
+}
+
+export async function listSamplePeople(): Promise<SamplePerson[]> {
+  const { items } = await call<{ items: SamplePerson[] }>('get', '/dev/people');
+  return items;
+}
+
+export async function signInAsSample(key: string): Promise<void> {
+  await signIn(await call('post', `/dev/people/${encodeURIComponent(key)}/session`, {}));
+}
+
+export function readLatestSms(): Promise<Sms> {
+  return call('get', '/dev/sms/latest');
+}
+
+export async function advanceClock(advanceS: number): Promise<void> {
+  await call('post', '/dev/clock', { advanceS });
+}

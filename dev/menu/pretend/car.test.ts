@@ -1,0 +1,79 @@
+import { distanceM, encodePolyline } from '@humraah/contract';
+import { expect, it } from 'vitest';
+
+import { startCar } from './car';
+import { PRETEND_PLACES } from './places';
+
+const {
+  Koramangala: koramangala,
+  Indiranagar: indiranagar,
+  Whitefield: whitefield,
+} = PRETEND_PLACES;
+const minutes = (count) => count * 60_000;
+
+/** Each leg is a straight ten minutes, and a ping at a stop moves the directions on to the next. */
+function aTripThrough(...stops) {
+  const batches = [];
+  const isVisited = (stop) => batches.flat().some((ping) => distanceM(ping, stop) < 1);
+  const server = {
+    async getDirections(from) {
+      const stop = stops.find((each) => !isVisited(each)) ?? stops.at(-1);
+      return { stop, durationS: 600, polyline: encodePolyline([from, stop]) };
+    },
+    sendPings: async ({ pings }) => batches.push(pings),
+  };
+  return { car: startCar(server, 'trip', koramangala, 0), server, batches };
+}
+
+it('is half way after half of the time that the directions give', async () => {
+  const { car } = aTripThrough(indiranagar);
+
+  const pose = await car.driveUntil(minutes(5));
+
+  expect(distanceM(koramangala, pose)).toBeCloseTo(distanceM(pose, indiranagar), -1);
+});
+
+it('leaves pinging to the app while no time is skipped', async () => {
+  const { car, batches } = aTripThrough(indiranagar);
+
+  await car.driveUntil(5200);
+
+  expect(batches).toEqual([]);
+});
+
+it('sends a ping for every five seconds that were skipped', async () => {
+  const { car, batches } = aTripThrough(indiranagar);
+
+  await car.driveUntil(20_000);
+
+  expect(batches.flat().map(({ at }) => Date.parse(at))).toEqual([5000, 10_000, 15_000]);
+});
+
+it('splits a long skip into batches that the server takes', async () => {
+  const { car, batches } = aTripThrough(indiranagar);
+
+  await car.driveUntil(minutes(120));
+
+  expect(Math.max(...batches.map((batch) => batch.length))).toBe(500);
+});
+
+it('carries on past a stop that it reaches during a skip', async () => {
+  const { car } = aTripThrough(indiranagar, whitefield);
+
+  const pose = await car.driveUntil(minutes(15));
+
+  expect(distanceM(indiranagar, pose)).toBeCloseTo(distanceM(pose, whitefield), -1);
+});
+
+it('waits at the last stop', async () => {
+  const { car } = aTripThrough(indiranagar);
+
+  expect(await car.driveUntil(minutes(30))).toMatchObject(indiranagar);
+});
+
+it('drives on when the signal is lost', async () => {
+  const { car, server } = aTripThrough(indiranagar);
+  server.sendPings = () => Promise.reject(new Error('offline'));
+
+  expect(await car.driveUntil(minutes(10))).toMatchObject(indiranagar);
+});

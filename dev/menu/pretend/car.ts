@@ -1,0 +1,94 @@
+import {
+  decodePolyline,
+  distanceM,
+  headingDeg,
+  MAX_PINGS_PER_BATCH,
+  measureLine,
+  pointAlong,
+  type Api,
+  type LatLon,
+  type Ping,
+  type RouteLine,
+} from '@humraah/contract';
+
+export const FIX_EVERY_MS = 5000;
+export const FIX_ACCURACY_M = 5;
+const AT_THE_STOP_M = 30;
+
+export interface Pose extends LatLon {
+  heading: number | null;
+}
+
+/** The way to the next stop, driven at an even speed in the time that the directions give it. */
+interface Leg {
+  line: RouteLine;
+  startMs: number;
+  endMs: number;
+}
+
+export interface Car {
+  /** Moves the car on to this moment of the server's clock, however far ahead that is. */
+  driveUntil(nowMs: number): Promise<Pose>;
+}
+
+type Server = Pick<Api, 'getDirections' | 'sendPings'>;
+
+function poseOnLeg({ line, startMs, endMs }: Leg, atMs: number): Pose {
+  const lengthM = pointAlong(line, Infinity).alongM;
+  const here = pointAlong(line, (lengthM * (atMs - startMs)) / (endMs - startMs));
+  const behind = pointAlong(line, here.alongM - 10);
+  return { lat: here.lat, lon: here.lon, heading: headingDeg(behind, here) };
+}
+
+/** A car that follows a trip's directions from stop to stop, and waits wherever they end. */
+export function startCar(server: Server, tripId: string, from: LatLon, startMs: number): Car {
+  let pose: Pose = { lat: from.lat, lon: from.lon, heading: null };
+  let leg: Leg | null = null;
+  let drivenUntilMs = startMs;
+
+  async function planLeg(atMs: number): Promise<void> {
+    const way = await server.getDirections({ tripId, lat: pose.lat, lon: pose.lon });
+    if (distanceM(pose, way.stop) < AT_THE_STOP_M) return;
+    const line = measureLine([...decodePolyline(way.polyline), way.stop]);
+    leg = { line, startMs: atMs, endMs: atMs + Math.max(way.durationS, 1) * 1000 };
+  }
+
+  function moveOn(atMs: number): 'waiting' | 'driving' | 'arrived' {
+    drivenUntilMs = atMs;
+    if (!leg) return 'waiting';
+    pose = poseOnLeg(leg, atMs);
+    if (atMs < leg.endMs) return 'driving';
+    leg = null;
+    return 'arrived';
+  }
+
+  // The phone's clock did not skip, so it cannot stamp these fixes. They go straight to the server.
+  async function pingSkippedMinutes(nowMs: number): Promise<void> {
+    const pings: Ping[] = [];
+    while (nowMs - drivenUntilMs >= 2 * FIX_EVERY_MS) {
+      const progress = moveOn(drivenUntilMs + FIX_EVERY_MS);
+      const at = new Date(drivenUntilMs).toISOString();
+      pings.push({ ...pose, tripId, at, accuracyM: FIX_ACCURACY_M });
+      // The server gives directions past a stop only once it has seen the car there.
+      if (progress === 'arrived' || pings.length === MAX_PINGS_PER_BATCH) {
+        await server.sendPings({ pings: pings.splice(0) });
+      }
+      if (progress === 'arrived') await planLeg(drivenUntilMs);
+    }
+    if (pings.length > 0) await server.sendPings({ pings });
+  }
+
+  async function catchUp(nowMs: number): Promise<void> {
+    if (!leg) await planLeg(drivenUntilMs);
+    await pingSkippedMinutes(nowMs);
+  }
+
+  return {
+    async driveUntil(nowMs) {
+      // With no signal the car drives on along the leg that it knows.
+      await catchUp(nowMs).catch(() => undefined);
+      moveOn(nowMs);
+      return pose;
+    },
+  };
+}

@@ -1,0 +1,38 @@
+import { showFailure } from '@humraah/frontend/src/api/describe-failure';
+import { refreshQueries } from '@humraah/frontend/src/api/query-client';
+import { Chip, Column, Row, SectionTitle, showToast } from '@humraah/frontend/src/components';
+import type { ReactElement } from 'react';
+
+import { advanceClock } from '../dev-server';
+import { movePretendPosition } from '../pretend/position';
+
+const SKIPS_S = { '1 min': 60, '5 min': 300, '15 min': 900, '1 hour': 3600 };
+
+async function skipAhead(label: string, seconds: number): Promise<void> {
+  // First, so that a trip which began a moment ago is driven through the skip too.
+  await movePretendPosition();
+  await advanceClock(seconds);
+  await movePretendPosition();
+  showToast(`Skipped ${label} ahead`);
+  await refreshQueries();
+}
+
+export function ClockSection({ onDone }: { onDone: () => void }): ReactElement {
+  return (
+    <Column gap="sm">
+      <SectionTitle title="Skip ahead" />
+      <Row wrap>
+        {Object.entries(SKIPS_S).map(([label, seconds]) => (
+          <Chip
+            key={label}
+            label={label}
+            onPress={() => {
+              onDone();
+              skipAhead(label, seconds).catch(showFailure);
+            }}
+          />
+        ))}
+      </Row>
+    </Column>
+  );
+}

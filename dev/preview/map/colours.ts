@@ -1,0 +1,25 @@
+export const dayColours = {
+  ground: '#E6EFE4',
+  builtUp: '#EEEFF1',
+  street: '#FFFFFF',
+  streetEdge: '#D9DDE3',
+  highway: '#FDF0C8',
+  highwayEdge: '#EBD596',
+  city: '#374151',
+  locality: '#66707F',
+  landmark: '#5B7BA6',
+};
+
+export type MapColours = typeof dayColours;
+
+export const nightColours: MapColours = {
+  ground: '#14201F',
+  builtUp: '#1A222E',
+  street: '#303B4B',
+  streetEdge: '#161D27',
+  highway: '#4A5364',
+  highwayEdge: '#161D27',
+  city: '#D1D5DB',
+  locality: '#94A0B2',
+  landmark: '#7F9CC4',
+};
