@@ -1,0 +1,35 @@
+import { mkdir, writeFile } from 'node:fs/promises';
+import path from 'node:path';
+
+import pWaitFor from 'p-wait-for';
+import type { Page, Request } from 'playwright-core';
+
+export const SCREENSHOTS_DIR = path.resolve(import.meta.dirname, '../../../screenshots');
+
+/** A pulse or a countdown never comes to rest, and is taken as it is after this long. */
+const LONGEST_SETTLE_MS = 3000;
+
+/** Returns a function that saves a picture once the page has its answers and has stopped moving. */
+export function aimCamera(page: Page, dir: string) {
+  const unanswered = new Set<Request>();
+  page.on('request', (request) => unanswered.add(request));
+  page.on('requestfinished', (request) => unanswered.delete(request));
+  page.on('requestfailed', (request) => unanswered.delete(request));
+
+  return async function shot(name: string) {
+    const deadlineMs = Date.now() + LONGEST_SETTLE_MS;
+    let picture: Buffer = Buffer.of();
+    await pWaitFor(
+      async () => {
+        const before = picture;
+        picture = await page.screenshot();
+        return (unanswered.size === 0 && picture.equals(before)) || Date.now() > deadlineMs;
+      },
+      { interval: 250 },
+    );
+    const file = path.join(dir, `${name}.png`);
+    await mkdir(dir, { recursive: true });
+    await writeFile(file, picture);
+    return file;
+  };
+}

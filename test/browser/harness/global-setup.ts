@@ -1,0 +1,1 @@
+export { setUpStage as default } from './stage';

@@ -1,0 +1,25 @@
+import type { DevUserWish } from '@humraah/dev-server/client/dev-user';
+import { advanceClock, send } from '@humraah/dev-server/client/http';
+import { actAs, createPerson } from '@humraah/dev-server/client/person';
+
+function serverUrl() {
+  return String(process.env.API_URL);
+}
+
+export function aNewPerson(wish?: DevUserWish) {
+  return createPerson(serverUrl(), wish);
+}
+
+export async function samplePerson(key: string) {
+  const url = `/dev/people/${key}/session`;
+  return actAs(serverUrl(), await send(serverUrl(), { method: 'post', url, data: {} }));
+}
+
+export async function readSignInCode(phone: string) {
+  const sms = await send<{ text: string }>(serverUrl(), { url: '/dev/sms', params: { phone } });
+  return String(/\d{6}/.exec(sms.text));
+}
+
+export function advanceServerClock(seconds: number) {
+  return advanceClock(serverUrl(), seconds);
+}

@@ -1,0 +1,10 @@
+import type { Phone, PhoneOptions } from '../browser/harness/phone';
+
+export { aNewPerson, readSignInCode, samplePerson } from '../browser/harness/server';
+export type { Phone };
+
+/** Opens a phone that has the language, theme and size being photographed. */
+export type OpenPhone = (options?: PhoneOptions) => Promise<Phone>;
+
+/** A file in scenes/ exports these as `scenes`. Each one runs once for every look. */
+export type Scenes = Record<string, (openPhone: OpenPhone) => Promise<void>>;
