@@ -40,7 +40,7 @@ export function ChoiceRow({
       onPress={onPress}
       style={[styles.row, selected && styles.selected, disabled && styles.disabled]}
     >
-      {icon ? <IconTile icon={icon} tone={tone} /> : leading}
+      {icon ? <IconTile icon={icon} tone={tone} solid={selected} /> : leading}
       <RowText label={label} caption={caption} />
       {trailing ?? <View style={[styles.radio, selected && styles.radioOn]} />}
     </Touchable>

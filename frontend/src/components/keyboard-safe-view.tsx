@@ -1,26 +1,19 @@
-import { useRef, useState, type ReactElement, type ReactNode } from 'react';
-import { KeyboardAvoidingView, StyleSheet, View } from 'react-native';
+import type { ReactElement, ReactNode } from 'react';
+import { KeyboardAvoidingView, Platform, StyleSheet, View } from 'react-native';
+import { useKeyboardTop } from './use-keyboard-top';
 
 /**
- * Fills its parent and shrinks to stay above the keyboard. Edge-to-edge Android no longer
- * resizes the window, so both platforms pad. KeyboardAvoidingView must be told how far down
- * the window it starts, which a banner above it can change.
+ * Shrinks to stay above the keyboard. Edge-to-edge Android no longer resizes the window, so both
+ * platforms pad. It must start at the top of the window, with any header inside it.
  */
 export function KeyboardSafeView({ children }: { children: ReactNode }): ReactElement {
-  const frame = useRef<View>(null);
-  const [top, setTop] = useState(0);
+  const keyboardTop = useKeyboardTop();
+  // Android sends no event to a screen that opens while the keyboard is already up.
+  const maxHeight = Platform.OS === 'android' ? keyboardTop : undefined;
   return (
-    <View
-      ref={frame}
-      style={styles.fill}
-      onLayout={() =>
-        frame.current?.measure((_x, _y, _width, _height, _pageX, pageY) => setTop(pageY))
-      }
-    >
-      <KeyboardAvoidingView behavior="padding" keyboardVerticalOffset={top} style={styles.fill}>
-        <View style={styles.fill}>{children}</View>
-      </KeyboardAvoidingView>
-    </View>
+    <KeyboardAvoidingView behavior="padding" style={styles.fill}>
+      <View style={[styles.fill, { maxHeight }]}>{children}</View>
+    </KeyboardAvoidingView>
   );
 }
 

@@ -9,8 +9,9 @@ import { IconButton } from './icon-button';
 import { KeyboardSafeView } from './keyboard-safe-view';
 import { useBackAction, type BackAction } from './use-back-action';
 import { useBottomInset } from './use-bottom-inset';
+import { useKeyboardTop } from './use-keyboard-top';
 
-/** However tall the panel's content, this much map stays in view. */
+/** However tall the panel's content, this much map stays in view, unless the keyboard is up. */
 const MIN_MAP_HEIGHT = 120;
 
 interface MapScreenProps {
@@ -42,6 +43,7 @@ export function MapScreen({
   const { spacing } = useTheme();
   const insets = useSafeAreaInsets();
   const bottomInset = useBottomInset();
+  const isTyping = useKeyboardTop() !== undefined;
   const goBack = useBackAction(onBack);
   const [topHeight, setTopHeight] = useState(0);
   const [panelHeight, setPanelHeight] = useState(0);
@@ -68,7 +70,9 @@ export function MapScreen({
           )}
           <View style={styles.topContent}>{top}</View>
         </View>
-        <View style={styles.window}>{mapButtons}</View>
+        <View style={[styles.window, isTyping && styles.shutWindow]}>
+          {!isTyping && mapButtons}
+        </View>
         <View
           style={[styles.dock, floating && styles.floatingDock]}
           onLayout={({ nativeEvent }) => setPanelHeight(Math.round(nativeEvent.layout.height))}
@@ -111,6 +115,7 @@ const useStyles = makeStyles(({ colors, radii, shadows, spacing }) => ({
     padding: spacing.md,
     pointerEvents: 'box-none',
   },
+  shutWindow: { flexBasis: 0, padding: spacing.xs },
   dock: { flexShrink: 1 },
   floatingDock: { paddingHorizontal: spacing.md, paddingBottom: spacing.md },
   panel: {

@@ -1,7 +1,10 @@
-import BottomSheet, { BottomSheetScrollView } from '@gorhom/bottom-sheet';
+import BottomSheet, {
+  BottomSheetScrollView,
+  type BottomSheetBackgroundProps,
+} from '@gorhom/bottom-sheet';
 import X from 'lucide-react-native/icons/x';
 import { useEffect, useEffectEvent, type ReactElement, type ReactNode } from 'react';
-import { BackHandler, Keyboard, Pressable, StyleSheet } from 'react-native';
+import { BackHandler, Keyboard, Pressable, StyleSheet, View } from 'react-native';
 import Animated, { FadeIn, FadeOut } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { t } from '../i18n';
@@ -71,8 +74,8 @@ function OpenSheet({ title, subtitle, onClose, children }: OpenSheetProps): Reac
           enablePanDownToClose
           onClose={onClose}
           topInset={top + spacing.lg}
-          backgroundStyle={styles.background}
-          handleIndicatorStyle={styles.handle}
+          backgroundComponent={Background}
+          handleComponent={Handle}
         >
           <BottomSheetScrollView keyboardShouldPersistTaps="handled">
             <Column gap="md" style={[styles.content, { paddingBottom }]}>
@@ -99,15 +102,30 @@ function OpenSheet({ title, subtitle, onClose, children }: OpenSheetProps): Reac
   );
 }
 
+// The library's own background and handle are read out by screen readers, in English only.
+function Background({ style }: BottomSheetBackgroundProps): ReactElement {
+  return <View style={[style, useStyles().background]} />;
+}
+
+function Handle(): ReactElement {
+  return <View style={useStyles().handle} />;
+}
+
 const useStyles = makeStyles(({ colors, radii, spacing }) => ({
   scrim: { position: 'absolute', inset: 0, backgroundColor: colors.scrim },
   background: {
-    borderRadius: 0,
     borderTopLeftRadius: radii.xl,
     borderTopRightRadius: radii.xl,
     backgroundColor: colors.surface,
   },
-  handle: { width: 40, backgroundColor: colors.divider },
+  handle: {
+    alignSelf: 'center',
+    width: 40,
+    height: 4,
+    marginVertical: 10,
+    borderRadius: radii.full,
+    backgroundColor: colors.divider,
+  },
   content: { paddingHorizontal: spacing.lg },
   close: { alignSelf: 'flex-start', marginRight: -spacing.sm },
 }));

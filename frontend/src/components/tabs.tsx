@@ -27,7 +27,7 @@ export function Tabs<Value extends string>({
             accessibilityRole="tab"
             aria-selected={isSelected}
             onPress={() => onChange(tab.value)}
-            style={styles.tab}
+            style={[styles.tab, tabs.length === 2 && styles.half]}
           >
             <Text
               variant="row"
@@ -68,6 +68,7 @@ const useStyles = makeStyles(({ colors, radii, spacing }) => ({
     minHeight: 48,
     paddingHorizontal: spacing.sm,
   },
+  half: { flexBasis: 0 },
   label: { flexShrink: 1 },
   count: {
     minWidth: 20,

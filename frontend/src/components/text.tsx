@@ -1,5 +1,10 @@
 import type { ReactElement } from 'react';
-import { Text as NativeText, type TextProps as NativeTextProps } from 'react-native';
+import {
+  Text as NativeText,
+  type TextProps as NativeTextProps,
+  type TextStyle,
+} from 'react-native';
+import { useLanguage } from '../i18n';
 import { useTheme, type ColorName, type FontWeight, type TextVariant } from '../theme';
 
 /** Text follows the phone's size setting up to double. */
@@ -19,6 +24,14 @@ const DEFAULT_COLORS: Record<TextVariant, ColorName> = {
   badge: 'textSecondary',
 };
 
+// Inter has no Devanagari. Asking for the phone's own typeface by weight keeps Hindi headings bold.
+const HINDI_FACES = {
+  Inter_400Regular: { fontFamily: 'System', fontWeight: '400' },
+  Inter_500Medium: { fontFamily: 'System', fontWeight: '500' },
+  Inter_600SemiBold: { fontFamily: 'System', fontWeight: '600' },
+  Inter_700Bold: { fontFamily: 'System', fontWeight: '700' },
+} satisfies Record<string, TextStyle>;
+
 interface TextProps extends NativeTextProps {
   variant?: TextVariant;
   color?: ColorName;
@@ -35,15 +48,12 @@ export function Text({
   ...rest
 }: TextProps): ReactElement {
   const { colors, typography, fontFamilies } = useTheme();
+  const fontFamily = weight ? fontFamilies[weight] : typography[variant].fontFamily;
+  const face = useLanguage() === 'hi' ? HINDI_FACES[fontFamily] : { fontFamily };
   return (
     <NativeText
       maxFontSizeMultiplier={MAX_FONT_SCALE}
-      style={[
-        typography[variant],
-        { color: colors[color], textAlign: align },
-        weight && { fontFamily: fontFamilies[weight] },
-        style,
-      ]}
+      style={[typography[variant], { color: colors[color], textAlign: align }, face, style]}
       {...rest}
     />
   );

@@ -1,21 +1,12 @@
 import { BottomTabBarHeightContext } from '@react-navigation/bottom-tabs';
-import { useContext, useSyncExternalStore } from 'react';
-import { Keyboard } from 'react-native';
+import { useContext } from 'react';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-
-function watchKeyboard(onChange: () => void): () => void {
-  const shown = Keyboard.addListener('keyboardDidShow', onChange);
-  const hidden = Keyboard.addListener('keyboardDidHide', onChange);
-  return () => {
-    shown.remove();
-    hidden.remove();
-  };
-}
+import { useKeyboardTop } from './use-keyboard-top';
 
 /** The room to leave for the home bar: none when the tab bar or the keyboard already covers it. */
 export function useBottomInset(): number {
   const { bottom } = useSafeAreaInsets();
   const isAboveTabs = useContext(BottomTabBarHeightContext) !== undefined;
-  const isKeyboardOpen = useSyncExternalStore(watchKeyboard, () => Keyboard.isVisible());
+  const isKeyboardOpen = useKeyboardTop() !== undefined;
   return isAboveTabs || isKeyboardOpen ? 0 : bottom;
 }
