@@ -1,7 +1,7 @@
 import type { MapSurfaceProps } from '@humraah/frontend/src/device/device';
 import { boundsAround } from '@humraah/frontend/src/device/map/bounds';
 import * as L from 'leaflet';
-import { useEffect, useEffectEvent } from 'react';
+import { useEffect, useEffectEvent, useLayoutEffect } from 'react';
 
 const PIN_MARGIN = 44;
 /** The sketch has few side streets, so it looks empty from any closer. */
@@ -38,7 +38,8 @@ export function Camera(props: MapSurfaceProps & { map: L.Map }): null {
   const reasonToMove = fitBounds ? JSON.stringify([fitBounds, padding]) : centre;
   useEffect(() => moveToTarget(), [map, reasonToMove]);
 
-  useEffect(() => {
+  // A layout effect, so that the observer stops before the removed map's last resize reaches it.
+  useLayoutEffect(() => {
     const resizes = new ResizeObserver(() => moveToTarget());
     const onDragEnd = (): void => reportCentre();
     resizes.observe(map.getContainer());

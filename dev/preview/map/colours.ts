@@ -1,8 +1,10 @@
 export const dayColours = {
   ground: '#E6EFE4',
-  builtUp: '#EEEFF1',
+  builtUp: '#EAECEF',
+  green: '#CFE8CF',
+  water: '#B5DAF0',
   street: '#FFFFFF',
-  streetEdge: '#D9DDE3',
+  streetEdge: '#D2D7DE',
   highway: '#FDF0C8',
   highwayEdge: '#EBD596',
   city: '#374151',
@@ -15,6 +17,8 @@ export type MapColours = typeof dayColours;
 export const nightColours: MapColours = {
   ground: '#14201F',
   builtUp: '#1A222E',
+  green: '#18302A',
+  water: '#132F48',
   street: '#303B4B',
   streetEdge: '#161D27',
   highway: '#4A5364',

@@ -29,11 +29,12 @@ function writeName(name: string, { size, colour }: NameStyle, colours: MapColour
   // Drawn by a style rule, so that a search of the page for a place finds only the app's own text.
   html.dataset.mapName = name;
   Object.assign(html.style, {
-    transform: 'translateY(-50%)',
+    // Under its place, where a pin or the user's dot does not cover it.
+    transform: 'translateY(14px)',
     textAlign: 'center',
     font: `${size}px/1.2 ${fontFamilies.medium}`,
     color: colours[colour],
-    webkitTextStroke: `3px ${colours.builtUp}`,
+    webkitTextStroke: `4px ${colours.builtUp}`,
     paintOrder: 'stroke',
   });
   return L.divIcon({ html, className: '', iconSize: [WIDEST_NAME_PX, 0] });
@@ -55,10 +56,9 @@ export function drawNames({ places }: Sketch, colours: MapColours, map: L.Map): 
       names.push(
         L.marker(toLatLng(place), {
           icon,
-          pane: 'overlayPane',
           interactive: false,
           keyboard: false,
-          zIndexOffset: 10_000,
+          zIndexOffset: -10_000,
         }),
       );
     }

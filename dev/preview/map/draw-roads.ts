@@ -13,21 +13,6 @@ const ROAD_STYLES = [
   { kind: 'motorway', fromZoom: 0, width: 8, isHighway: true },
 ];
 
-const BUILT_UP_RADIUS_M: Record<string, number> = {
-  city: 7000,
-  town: 1800,
-  locality: 2800,
-  airport: 2000,
-};
-
-export function drawBuiltUpAreas({ places }: Sketch, colours: MapColours): L.Layer[] {
-  const style = { stroke: false, fillColor: colours.builtUp, fillOpacity: 1, interactive: false };
-  return places.flatMap((place) => {
-    const radius = BUILT_UP_RADIUS_M[place.kind];
-    return radius ? [L.circle(toLatLng(place), { ...style, radius })] : [];
-  });
-}
-
 export function drawRoads({ roads }: Sketch, colours: MapColours, zoom: number): L.Layer[] {
   const kinds = ROAD_STYLES.filter(({ fromZoom }) => zoom >= fromZoom).map((style) => ({
     lines: roads.filter(({ kind }) => kind === style.kind).map((road) => road.points.map(toLatLng)),

@@ -4,8 +4,9 @@ import * as L from 'leaflet';
 import { useEffect, useState } from 'react';
 
 import type { MapColours } from './colours';
+import { drawLand } from './draw-land';
 import { drawNames } from './draw-names';
-import { drawBuiltUpAreas, drawRoads } from './draw-roads';
+import { drawRoads } from './draw-roads';
 import { loadSketch, toLatLng, type Sketch } from './sketch';
 
 export function SketchLayer({ map, colours }: { map: L.Map; colours: MapColours }): null {
@@ -20,7 +21,7 @@ export function SketchLayer({ map, colours }: { map: L.Map; colours: MapColours 
     const draw = (): void => {
       group.clearLayers();
       [
-        ...drawBuiltUpAreas(sketch, colours),
+        ...drawLand(sketch, colours),
         ...drawRoads(sketch, colours, map.getZoom()),
         ...drawNames(sketch, colours, map),
       ].forEach((layer) => group.addLayer(layer));
