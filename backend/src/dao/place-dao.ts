@@ -21,6 +21,11 @@ export interface Correction {
 /** How many places each step of a search hands over for ranking. */
 const CANDIDATE_LIMIT = 40;
 
+/** A single letter, or a part of an address, is too little to suggest a lesser place by. */
+const LANDMARK_IMPORTANCE = 0.41;
+
+const LAST_CHARACTER = 'chr(1114111)';
+
 const COLUMNS = 'label, other_names, area, kind, importance, lat, lon';
 
 /** $1 and $2 are the searcher's position, or null. 2 km costs 0.09, 20 km 0.24, 2,000 km 0.6. */
@@ -58,7 +63,8 @@ export async function replaceSearchIndex(db: Db, index: SearchIndex): Promise<vo
 
 /** Until this has run, searches are planned for the old map and cannot use an index alone. */
 export async function vacuumPlaces(db: Db): Promise<void> {
-  await db.run('VACUUM ANALYZE places, place_keys, place_words');
+  // Giving space back to the disk would need a lock that holds back searches.
+  await db.run('VACUUM (ANALYZE, TRUNCATE false) places, place_keys, place_words');
 }
 
 /** Places with a name, or a word of their label, that begins with the key. */
@@ -71,29 +77,35 @@ export function findPlacesByPrefix(
     `SELECT id, ${COLUMNS}, ${APPEAL} AS appeal FROM places
      WHERE id IN (
        (SELECT place_id FROM place_keys
-        WHERE key >= $3 AND key < $3 || chr(1114111)
+        WHERE key >= $3 AND key < $3 || ${LAST_CHARACTER} AND importance >= $5
         ORDER BY ${APPEAL}
           + CASE WHEN NOT is_whole_name THEN 0 WHEN key = $3 THEN 0.4 ELSE 0.1::float8 END DESC
         LIMIT ${CANDIDATE_LIMIT})
        UNION ALL
        (SELECT id FROM places WHERE label = $4 ORDER BY ${APPEAL} DESC LIMIT 1))`,
-    [near?.lat, near?.lon, key, text],
+    [near?.lat, near?.lon, key, text, key.length > 1 ? 0 : LANDMARK_IMPORTANCE],
   );
 }
 
-/** Places that have one spelling of every word, with the first or the last in their own name. */
+/** Places that have a spelling of every word, with the first or the last in their own name. */
 export function findPlacesByWords(
   db: Db,
   spellingsOfEachWord: string[][],
   near?: LatLon,
+  { mayLackOne = false } = {},
 ): Promise<Candidate[]> {
   const terms = spellingsOfEachWord.map((spellings) => `(${spellings.map(toTerm).join(' | ')})`);
+  const choices = mayLackOne ? terms.map((_, idx) => terms.toSpliced(idx, 1)) : [terms];
+  const anywhere = choices.map((choice) => choice.join(' & ')).join(' | ');
+  // A last word that is barely begun is in too many names to be worth looking up by itself.
+  const [lastWord = ''] = spellingsOfEachWord.at(-1) ?? [];
+  const inName = lastWord.length > 2 ? `${terms.at(0)} | ${terms.at(-1)}` : terms.at(0);
   return db.rows<Candidate>(
     `SELECT id, ${COLUMNS}, ${APPEAL} AS appeal FROM places
      WHERE name_and_area_words @@ $3::tsquery AND name_words @@ $4::tsquery
      ORDER BY appeal DESC
      LIMIT ${CANDIDATE_LIMIT}`,
-    [near?.lat, near?.lon, terms.join(' & '), `${terms.at(0)} | ${terms.at(-1)}`],
+    [near?.lat, near?.lon, anywhere, inName],
   );
 }
 
@@ -103,8 +115,8 @@ function toTerm(word: string): string {
 }
 
 /**
- * Known words that are, or begin with, something one or two edits from a typed word. Trigrams miss
- * two swapped letters in a short word, so each such swap is also looked up directly.
+ * Known words that are, or begin with, something one or two edits from a typed word. One slip can
+ * spoil most trigrams of a short word, so those and swapped letters are also looked up directly.
  */
 export function findCorrections(db: Db, typedWords: string[]): Promise<Correction[]> {
   return db.rows<Correction>(
@@ -113,6 +125,10 @@ export function findCorrections(db: Db, typedWords: string[]): Promise<Correctio
          SELECT word, importance, least(
            levenshtein(typed, word), levenshtein(typed, left(word, length(typed)))) AS edits
          FROM place_words WHERE word % typed
+         UNION ALL
+         SELECT word, importance, levenshtein(typed, word) FROM place_words
+         WHERE length(typed) <= 5 AND length(word) = length(typed)
+           AND word >= left(typed, 1) AND word < left(typed, 1) || ${LAST_CHARACTER}
          UNION ALL
          SELECT word, importance, 1 FROM place_words WHERE word = ANY (ARRAY(
            SELECT overlay(typed PLACING reverse(substr(typed, i, 2)) FROM i)
@@ -133,7 +149,8 @@ export function findLandmarksByKeys(db: Db, keys: string[], near?: LatLon): Prom
   return db.rows<Candidate>(
     `SELECT id, ${COLUMNS}, ${APPEAL} AS appeal FROM places
      WHERE id IN (
-       SELECT place_id FROM place_keys WHERE key = ANY ($3) AND is_whole_name AND importance > 0.41)
+       SELECT place_id FROM place_keys
+       WHERE key = ANY ($3) AND is_whole_name AND importance >= ${LANDMARK_IMPORTANCE})
      ORDER BY appeal DESC
      LIMIT ${CANDIDATE_LIMIT}`,
     [near?.lat, near?.lon, keys],

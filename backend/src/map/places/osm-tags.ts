@@ -59,9 +59,11 @@ export function describePlace(tags: OsmTags): PlaceDescription | undefined {
   const [, , kind, usualImportance] = rule;
   const isSettlement = kind === 'city' || kind === 'town';
   const population = (isSettlement && Number(tags.population?.replaceAll(',', ''))) || undefined;
+  const label = addKindToName(name, kind, tags);
+  const otherNames = readOtherNames(tags, kind).map((other) => addKindToName(other, kind, tags));
   return {
-    label: toLabel(name, kind, tags),
-    otherNames: [...new Set(readOtherNames(tags, kind))].filter((other) => other !== name),
+    label,
+    otherNames: [...new Set(otherNames)].filter((other) => other !== label),
     kind,
     importance: population ? settlementImportance(population) : usualImportance,
     population,
@@ -88,8 +90,9 @@ function readOtherNames(tags: OsmTags, kind: PlaceKind): string[] {
     .flatMap((key) => splitNames(tags[key]));
 }
 
-/** Stations and stops are mapped under their locality's bare name, so the label adds what they are. */
-function toLabel(name: string, kind: PlaceKind, tags: OsmTags): string {
+/** Stations and stops are mapped under their locality's bare name, which would confuse the two. */
+function addKindToName(name: string, kind: PlaceKind, tags: OsmTags): string {
+  if (!/[a-z]/i.test(name)) return name;
   if (kind === 'bus-stop' && !/\b(bus|stop)\b/i.test(name)) return `${name} Bus Stop`;
   if (kind !== 'station' || /\bstation\b/i.test(name)) return name;
   if (/\bmetro$/i.test(name)) return `${name} Station`;

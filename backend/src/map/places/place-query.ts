@@ -1,3 +1,4 @@
+import type { Correction } from '../../dao/place-dao';
 import { toSearchWords } from './search-words';
 
 export interface PlaceQuery {
@@ -16,7 +17,7 @@ const MAX_WORDS = 8;
 
 export function parsePlaceQuery(text: string): PlaceQuery {
   const allWords = toSearchWords(text);
-  const words = allWords.filter((word) => !FILLER.test(word)).slice(0, MAX_WORDS);
+  const words = [...new Set(allWords)].filter((word) => !FILLER.test(word)).slice(0, MAX_WORDS);
   const joins = words.slice(1).map((word, before) => `${words[before]}${word}`);
   return {
     text,
@@ -31,4 +32,18 @@ export function listPhraseKeys({ spellings }: PlaceQuery): string[] {
   return words.flatMap((_, last) =>
     words.slice(0, last + 1).map((_word, first, upToLast) => upToLast.slice(first).join('')),
   );
+}
+
+/** Numbers are never corrected, nor words so short that one edit would make any other. */
+export function listCorrectableWords({ spellings, key }: PlaceQuery): string[] {
+  const words = new Set([...spellings.map(([word]) => word), key]);
+  return [...words].filter((word) => /^\D{4,30}$/.test(word));
+}
+
+/** A correction of the whole query, as "indra nagr" to "indiranagar", stands for every word. */
+export function addCorrections(query: PlaceQuery, corrections: Correction[]): string[][] {
+  return query.spellings.map((spellings) => {
+    const own = corrections.filter(({ typed }) => typed === spellings[0] || typed === query.key);
+    return [...spellings, ...own.map(({ word }) => word)];
+  });
 }

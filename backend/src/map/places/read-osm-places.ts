@@ -86,7 +86,7 @@ async function locateShapes(file: string, shapes: Shape[]): Promise<SourcePlace[
 
   return shapes.flatMap(({ description, nodeIds }) => {
     // Clipping an extract drops the nodes beyond its edge.
-    const corners = nodeIds.flatMap((id) => positions.get(id) ?? []);
+    const corners = [...new Set(nodeIds)].flatMap((id) => positions.get(id) ?? []);
     return corners.length > 0 ? { ...description, ...middleOf(corners) } : [];
   });
 }
