@@ -45,13 +45,13 @@ export function MenuRow({
   const content = (
     <>
       {icon ? <IconTile icon={icon} tone={destructive ? 'danger' : tone} size={36} /> : leading}
-      <RowText label={label} caption={caption} color={destructive ? 'danger' : undefined} />
-      {value ? (
-        <Text color="textMuted" align="right" style={styles.value}>
-          {value}
-        </Text>
-      ) : null}
-      {trailing}
+      <View style={styles.middle}>
+        <View style={styles.words}>
+          <RowText label={label} caption={caption} color={destructive ? 'danger' : undefined} />
+        </View>
+        {value ? <Text color="textMuted">{value}</Text> : null}
+        {trailing}
+      </View>
       {onPress && !action && !destructive && (
         <Icon icon={ChevronRight} size={18} color="textMuted" />
       )}
@@ -84,6 +84,15 @@ const useStyles = makeStyles(({ spacing }) => ({
   },
   beforeAction: { paddingRight: spacing.xs },
   action: { paddingRight: spacing.sm },
-  value: { maxWidth: '40%' },
+  // A value or tag that would squeeze the words drops under them instead.
+  middle: {
+    flex: 1,
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    columnGap: spacing.sm,
+    rowGap: spacing.xs,
+  },
+  words: { flexDirection: 'row', flexGrow: 1, flexShrink: 1, flexBasis: 120 },
   disabled: { opacity: 0.5 },
 }));
