@@ -2,8 +2,6 @@ import type { RoadsByKind } from './road-source';
 
 export const BENGALURU_ROADS: RoadsByKind = {
   motorway: {
-    'Airport Expressway': `hebbal kodigehalliGate 13.0700,77.5930 13.0830,77.5940 yelahanka kogilu
-      bagalurCross 13.1440,77.6180 13.1600,77.6260 13.1740,77.6340 13.1900,77.6470 trumpet`,
     'NICE Road': `niceHosur 12.8560,77.6450 12.8500,77.6250 12.8470,77.6050 gottigere 12.8490,77.5700
       12.8530,77.5480 niceKanakapura 12.8750,77.5120 12.8800,77.4950 12.8900,77.4780 niceMysuru
       12.9220,77.4660 12.9450,77.4720 12.9680,77.4700 niceMagadi 13.0100,77.4740 13.0350,77.4730
@@ -20,6 +18,8 @@ export const BENGALURU_ROADS: RoadsByKind = {
       12.9300,77.5445 kathriguppe 12.9225,77.5590 kadirenahalli 12.9110,77.5670 sarakki`,
     'Ballari Road':
       'chalukya 12.9890,77.5860 windsor cauvery mekhri 13.0260,77.5850 13.0340,77.5885 hebbal',
+    'Airport Expressway': `hebbal kodigehalliGate 13.0700,77.5930 13.0830,77.5940 yelahanka kogilu
+      bagalurCross 13.1440,77.6180 13.1600,77.6260 13.1740,77.6340 13.1900,77.6470 trumpet`,
     'Airport Road': 'trumpet 13.1985,77.6720 13.1985,77.6900 airport',
     'Hosur Road': `shoolay 12.9600,77.6065 12.9520,77.6055 adugodi forum 12.9290,77.6155 madiwala
       silkBoard bommanahalli kudluGate 12.8800,77.6455 hosaRoad niceHosur electronicCity
@@ -159,6 +159,8 @@ export const BENGALURU_ROADS: RoadsByKind = {
   },
   tertiary: {
     'Bannerghatta Zoo Road': 'bannerghatta 12.8070,77.5770 12.8005,77.5775',
+    'SMVT Approach Road': '13.0050,77.6370 13.0025,77.6420 13.0010,77.6460',
+    'Ecoworld Road': '12.9305,77.6850 12.9255,77.6860 12.9205,77.6850 12.9100,77.6870',
     'Avenue Road': 'krMarket 12.9690,77.5785 mysoreBank',
     'Ejipura Main Road': 'ascCentre 12.9560,77.6210 12.9470,77.6250 12.9388,77.6325',
     'Yemalur Road': '12.9560,77.6780 12.9450,77.6790 12.9350,77.6790 12.9260,77.6762',

@@ -126,7 +126,7 @@ export const JUNCTIONS: Record<string, string> = {
 
   // Where highways meet
   hosur: '12.7360,77.8290',
-  tumakuru: '13.3400,77.1180',
+  tumakuru: '13.3420,77.1080',
   mysuruRing: '12.3480,76.6610',
   poonamallee: '13.0530,80.0950',
   shamshabad: '17.2600,78.3920',

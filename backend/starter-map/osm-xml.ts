@@ -3,6 +3,8 @@ import type { StarterRoad } from './roads';
 
 type Segment = [from: LatLon, to: LatLon];
 
+const SEGMENTS_PER_WAY = 4;
+
 /** Writes roads as OpenStreetMap XML, with a shared node wherever two of them meet or cross. */
 export function toOsmXml(roads: StarterRoad[]): string {
   const allSegments = roads.flatMap((road) => toSegments(road.points));
@@ -14,14 +16,14 @@ export function toOsmXml(roads: StarterRoad[]): string {
     return id;
   };
 
-  const ways = roads.map(({ name, kind, points }, roadIdx) => {
+  const ways = roads.flatMap(cutShort).map(({ name, kind, points }, wayIdx) => {
     const refs = toSegments(points)
       .flatMap((segment) => splitAtCrossings(segment, allSegments))
       .map(idOf)
       .filter((id, idx, ids) => id !== ids[idx - 1])
       .map((id) => `<nd ref="${id}"/>`);
     const tags = `<tag k="highway" v="${kind}"/><tag k="oneway" v="no"/><tag k="name" v="${escapeXml(name)}"/>`;
-    return `<way id="${roadIdx + 1}">${refs.join('')}${tags}</way>`;
+    return `<way id="${wayIdx + 1}">${refs.join('')}${tags}</way>`;
   });
   const nodes = [...nodeIds].map(([position, id]) => `<node id="${id}" ${position}/>`);
 
@@ -32,6 +34,15 @@ export function toOsmXml(roads: StarterRoad[]): string {
     ...ways,
     '</osm>',
   ].join('\n');
+}
+
+/** Valhalla counts a way's whole length around its ends, and would take a long one for a town. */
+function cutShort(road: StarterRoad): StarterRoad[] {
+  const pieces: StarterRoad[] = [];
+  for (let idx = 0; idx < road.points.length - 1; idx += SEGMENTS_PER_WAY) {
+    pieces.push({ ...road, points: road.points.slice(idx, idx + SEGMENTS_PER_WAY + 1) });
+  }
+  return pieces;
 }
 
 function toSegments(points: LatLon[]): Segment[] {

@@ -15,6 +15,9 @@ import { starterRoads } from '@humraah/backend/starter-map/roads';
 import lockfile from 'proper-lockfile';
 
 const MAPS_DIR = fileURLToPath(new URL('../../.maps', import.meta.url));
+const STARTER_CODE = fileURLToPath(
+  new URL('../../backend/starter-map/osm-xml.ts', import.meta.url),
+);
 const PLACES_CODE_DIR = fileURLToPath(new URL('../../backend/src/map/places', import.meta.url));
 
 /** The map folder for an extract, or for the starter map. It is built once, then reused. */
@@ -22,7 +25,7 @@ export async function prepareRoads(
   file?: string,
   onProgress?: (message: string) => void,
 ): Promise<string> {
-  const source = file ? await hashFiles([file]) : starterRoads();
+  const source = file ? await hashFiles([file]) : [starterRoads(), await hashFiles([STARTER_CODE])];
   const mapDir = path.join(MAPS_DIR, `roads-${hashValue([source, OPEN_ROAD_SPEEDS])}`);
   if (hasMap(mapDir)) return mapDir;
 
@@ -38,17 +41,19 @@ export async function preparePlaces(db: Database, file?: string): Promise<void> 
     file ? await hashFiles([file]) : starterPlaces,
     await hashPlacesCode(),
   ]);
-  await db.run('CREATE TABLE IF NOT EXISTS dev_loaded_places (version text, place_count bigint)');
+  await db.run(
+    'CREATE TABLE IF NOT EXISTS places_loaded_by_dev (version text, place_count bigint)',
+  );
   const loaded = await db.row(
-    'SELECT 1 FROM dev_loaded_places WHERE version = $1 AND place_count = (SELECT count(*) FROM places)',
+    'SELECT 1 FROM places_loaded_by_dev WHERE version = $1 AND place_count = (SELECT count(*) FROM places)',
     [version],
   );
   if (loaded) return;
 
   const places = file ? await readPlacesOnce(file, version) : await readPlaces();
-  await db.run('DELETE FROM dev_loaded_places');
+  await db.run('DELETE FROM places_loaded_by_dev');
   await replacePlaces(db, places);
-  await db.run('INSERT INTO dev_loaded_places SELECT $1, count(*) FROM places', [version]);
+  await db.run('INSERT INTO places_loaded_by_dev SELECT $1, count(*) FROM places', [version]);
 }
 
 async function readPlacesOnce(file: string, version: string): Promise<MapPlace[]> {

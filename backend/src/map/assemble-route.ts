@@ -1,13 +1,22 @@
 import { distanceM, encodePolyline, type DrivingStep, type LatLon } from '@humraah/contract';
 import polyline from '@mapbox/polyline';
+import { MOTORWAY_KMH } from './open-road-speeds';
 import type { Route, RouteLeg, RouteOptions } from './route';
 import { compactTimeline, type Timeline } from './timeline';
 import { cityDelaySPerKm, paceSPerKm } from './traffic';
 import { toTurn } from './turns';
-import type { ValhallaLeg } from './valhalla';
+import type { Maneuver, ValhallaLeg } from './valhalla';
+
+interface Road {
+  openSPerKm: number;
+  /** An expressway passes over a city's traffic or round it. */
+  isExpressway: boolean;
+}
 
 /** Between a stop and the nearest mapped road there are lanes at best: 25 km/h when empty. */
-const LANE_S_PER_KM = 3600 / 25;
+const LANE: Road = { openSPerKm: 3600 / 25, isExpressway: false };
+/** Stops that meet the road at one spot are joined directly, not by a trip to the road and back. */
+const SAME_SPOT_KM = 0.02;
 
 /** A line as it is driven, with the distance and time to each of its points. */
 class Drive {
@@ -22,18 +31,16 @@ class Drive {
     return this.points.length - 1;
   }
 
-  goTo(exact: LatLon, openSPerKm: number): void {
+  goTo({ lat, lon }: LatLon, { openSPerKm, isExpressway }: Road): void {
     // Rounded as the polyline is, so that whoever decodes it measures the same line.
-    const point = {
-      lat: Math.round(exact.lat * 1e5) / 1e5,
-      lon: Math.round(exact.lon * 1e5) / 1e5,
-    };
+    const point = { lat: Math.round(lat * 1e5) / 1e5, lon: Math.round(lon * 1e5) / 1e5 };
     const last = this.points.at(-1);
     if (last?.lat === point.lat && last.lon === point.lon) return;
 
     const stretchM = last ? distanceM(last, point) : 0;
+    const sPerKm = isExpressway ? openSPerKm : paceSPerKm(point, openSPerKm, this.delaySPerKm);
     this.alongM += stretchM;
-    this.elapsedS += (stretchM / 1000) * paceSPerKm(point, openSPerKm, this.delaySPerKm);
+    this.elapsedS += (stretchM / 1000) * sPerKm;
     this.points.push(point);
     this.marks.push([this.alongM, this.elapsedS]);
   }
@@ -51,11 +58,11 @@ export function assembleRoute(
 
   stops.forEach((stop, stopIdx) => {
     const legIdx = stopIdx - 1;
-    const roadLeg = roadLegs[legIdx];
-    if (!roadLeg) return drive.goTo(stop, LANE_S_PER_KM);
+    const legToStop = roadLegs[legIdx];
+    if (!legToStop) return drive.goTo(stop, LANE);
 
     const [startM, startS] = [Math.round(drive.alongM), Math.round(drive.elapsedS)];
-    steps.push(...driveLeg(drive, roadLeg, stop, legIdx));
+    steps.push(...driveLeg(drive, legToStop, stop, legIdx));
     legs.push({
       distanceM: Math.round(drive.alongM) - startM,
       durationS: Math.round(drive.elapsedS) - startS,
@@ -76,19 +83,28 @@ export function assembleRoute(
 
 /** The first step includes the stretch to the road, and the arrival the stretch from it. */
 function driveLeg(drive: Drive, leg: ValhallaLeg, stop: LatLon, legIdx: number): DrivingStep[] {
-  const shape = polyline.decode(leg.shape, 6).map(([lat, lon]) => ({ lat, lon }));
+  const shape = leg.summary.length < SAME_SPOT_KM ? [] : polyline.decode(leg.shape, 6);
 
   return leg.maneuvers.map((maneuver) => {
     const [startIdx, startM] = [drive.lastIdx, Math.round(drive.alongM)];
     const turn = toTurn(maneuver.type);
-    const roadSPerKm = maneuver.time / Math.max(0.001, maneuver.length);
+    const road = toRoad(maneuver);
 
     shape
       .slice(maneuver.begin_shape_index, maneuver.end_shape_index + 1)
-      .forEach((point, idx) => drive.goTo(point, idx === 0 ? LANE_S_PER_KM : roadSPerKm));
-    if (turn === 'arrive') drive.goTo(stop, LANE_S_PER_KM);
+      .forEach(([lat, lon], idx) => drive.goTo({ lat, lon }, idx === 0 ? LANE : road));
+    if (turn === 'arrive') drive.goTo(stop, LANE);
 
     const stepM = Math.round(drive.alongM) - startM;
     return { instruction: maneuver.instruction, turn, distanceM: stepM, startIdx, legIdx };
   });
+}
+
+function toRoad({ time, length, highway }: Maneuver): Road {
+  // One maneuver can run from a city street straight onto a motorway. Its time gives that away.
+  const lostS = time - (length / MOTORWAY_KMH) * 3600;
+  return {
+    openSPerKm: time / Math.max(0.001, length),
+    isExpressway: highway === true && lostS < 20,
+  };
 }

@@ -1,7 +1,8 @@
+export const MOTORWAY_KMH = 80;
 /** In km/h: motorway, trunk, primary, secondary, tertiary, unclassified, residential, service. */
-const COUNTRY_KMH = [80, 62, 52, 44, 36, 30, 26, 18];
+const COUNTRY_KMH = [MOTORWAY_KMH, 62, 52, 44, 36, 30, 26, 18];
 /** Closer together, because in town a bigger road is seldom worth a detour. */
-const TOWN_KMH = [80, 46, 44, 41, 36, 30, 26, 18];
+const TOWN_KMH = [MOTORWAY_KMH, 46, 44, 41, 36, 30, 26, 18];
 const YARD_KMH = 12;
 
 function toSpeedTable(kmhByClass: number[]): object {

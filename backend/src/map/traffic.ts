@@ -9,17 +9,16 @@ export type DayKind = 'weekday' | 'weekend';
  */
 const DELAY_S_PER_KM: Record<DayKind, number[]> = {
   weekday: [
-    7, 0, 0, 0, 0, 0, 6, 34, 74, 99, 105, 89, 88, 83, 72, 77, 95, 100, 121, 118, 83, 56, 39, 19,
+    7, 1, 1, 0, 0, 1, 8, 50, 79, 107, 115, 109, 97, 100, 83, 85, 120, 126, 144, 141, 95, 61, 48, 32,
   ],
   weekend: [
-    12, 7, 1, 0, 0, 0, 7, 19, 27, 39, 52, 71, 88, 91, 84, 83, 83, 94, 104, 99, 83, 66, 45, 23,
+    13, 7, 1, 1, 0, 1, 8, 25, 37, 48, 67, 79, 98, 104, 95, 91, 91, 103, 114, 109, 91, 73, 49, 25,
   ],
 };
 
 /** Signals and speed breakers hold a car to 38 km/h in a city even at night. */
 const EMPTY_CITY_S_PER_KM = 3600 / 38;
-/** Only expressways are this fast, and they pass over a city's traffic or round it. */
-const EXPRESSWAY_S_PER_KM = 3600 / 76;
+const FADED_AT_RADII = 3;
 const KM_PER_DEG = 111.2;
 
 /** An hour's figure holds at half past, and slides into the next so that no minute makes a jump. */
@@ -37,7 +36,6 @@ function delayInHourOf(moment: Date): number {
 
 /** The pace past a point, given the road's pace when empty and the hour's delay in cities. */
 export function paceSPerKm(point: LatLon, openSPerKm: number, delaySPerKm: number): number {
-  if (openSPerKm < EXPRESSWAY_S_PER_KM) return openSPerKm;
   const citySPerKm = Math.max(openSPerKm, EMPTY_CITY_S_PER_KM) + delaySPerKm;
   return openSPerKm + (citySPerKm - openSPerKm) * cityShare(point);
 }
@@ -51,11 +49,11 @@ const circles = CITIES.map(([, lat, lon, radiusKm]) => ({
 
 /** 1 in a city, 0 in the country. This runs for every point of a route, hence the flat geometry. */
 function cityShare(point: LatLon): number {
-  let share = 0;
+  let radiiAway = FADED_AT_RADII;
   for (const { lat, lon, radiusDeg, lonScale } of circles) {
-    if (Math.abs(point.lat - lat) > 2 * radiusDeg) continue;
+    if (Math.abs(point.lat - lat) > radiiAway * radiusDeg) continue;
     const awayDeg = Math.hypot(point.lat - lat, (point.lon - lon) * lonScale);
-    share = Math.max(share, 2 - awayDeg / radiusDeg);
+    radiiAway = Math.min(radiiAway, awayDeg / radiusDeg);
   }
-  return Math.min(share, 1);
+  return Math.min(1, (FADED_AT_RADII - radiiAway) / (FADED_AT_RADII - 1)) ** 2;
 }

@@ -20,6 +20,8 @@ export interface Maneuver {
   time: number;
   /** In kilometres. */
   length: number;
+  /** Whether any of it is on a motorway. */
+  highway?: boolean;
   begin_shape_index: number;
   end_shape_index: number;
 }
@@ -27,6 +29,7 @@ export interface Maneuver {
 export interface ValhallaLeg {
   /** A polyline of precision 6. */
   shape: string;
+  summary: { length: number };
   maneuvers: Maneuver[];
 }
 
