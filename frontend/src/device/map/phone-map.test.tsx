@@ -167,6 +167,20 @@ describe('the camera', () => {
     expect(mockNative.fitToCoordinates).toHaveBeenCalledTimes(1);
   });
 
+  it.each([
+    [7999, 0],
+    [8000, 1],
+  ])('%i ms after a touch has followed a new fit %i times', async (ms, moves) => {
+    await show({ fitTo: [koramangala, airport] });
+    mockNative.fitToCoordinates.mockClear();
+    fireEvent(map(), 'touchStart');
+
+    screen.rerender(<Map fitTo={[indiranagar, airport]} />);
+    wait(ms);
+
+    expect(mockNative.fitToCoordinates).toHaveBeenCalledTimes(moves);
+  });
+
   it('goes back to the same centre when asked again', async () => {
     await show({ centre: koramangala });
 

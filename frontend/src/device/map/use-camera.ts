@@ -12,6 +12,8 @@ import { toCorners, toRegion } from './to-native';
 const PIN_MARGIN = { top: 36, right: 36, bottom: 36, left: 36 };
 /** Android throws when padding leaves no map to fit into. */
 const SMALLEST_CLEAR_HEIGHT = PIN_MARGIN.top + PIN_MARGIN.bottom + 24;
+/** How long the user may look around before a changed fit, such as a moving car, takes over. */
+const LOOK_AROUND_MS = 8000;
 
 interface Camera {
   /** Android ignores a camera move before the map is ready, and throws before it has a size. */
@@ -41,6 +43,7 @@ export function useCamera(
   const hasMoved = useRef(false);
   // Apple Maps does not say whether the user or the app moved it, so the touch is noted here.
   const isUsersMove = useRef(false);
+  const touchedAtMs = useRef(-Infinity);
 
   const isReady = isLoaded && width > 0 && height >= SMALLEST_CLEAR_HEIGHT;
   const padding = leaveRoom(wantedPadding, height);
@@ -56,11 +59,24 @@ export function useCamera(
     map.current?.fitToCoordinates(toCorners(target), { edgePadding: PIN_MARGIN, animated });
   });
 
-  // A fit follows its values. A centre ignores padding, or a growing sheet would undo a drag.
-  const reasonToMove = fitBounds ? JSON.stringify([fitBounds, padding, width, height]) : centre;
+  const fit = fitBounds && JSON.stringify([fitBounds, padding, width, height]);
   useEffect(() => {
-    if (isReady) moveToTarget();
-  }, [isReady, reasonToMove]);
+    if (!isReady || !fit) return;
+    let timer: ReturnType<typeof setTimeout> | undefined;
+    function moveOnceLeftAlone(): void {
+      const waitMs = touchedAtMs.current + LOOK_AROUND_MS - performance.now();
+      if (waitMs > 0) timer = setTimeout(moveOnceLeftAlone, waitMs);
+      else moveToTarget();
+    }
+    moveOnceLeftAlone();
+    return () => clearTimeout(timer);
+  }, [isReady, fit]);
+
+  // A centre ignores changes of padding, or a growing sheet would undo a drag.
+  const shownCentre = fit ? null : centre;
+  useEffect(() => {
+    if (isReady && shownCentre) moveToTarget();
+  }, [isReady, shownCentre]);
 
   async function reportCentre(): Promise<void> {
     const middle = {
@@ -80,6 +96,7 @@ export function useCamera(
     onLayout: ({ nativeEvent }) => setSize(nativeEvent.layout),
     onTouch() {
       isUsersMove.current = true;
+      touchedAtMs.current = performance.now();
     },
     onRest() {
       if (isUsersMove.current && onCentreChange) void reportCentre();
