@@ -5,6 +5,7 @@ import { englishPrompts, hindiPrompts } from './permission-prompts';
 
 const BRAND_GREEN = '#047857';
 const BRAND_GREEN_ON_DARK = '#34D399';
+const NIGHT = '#0C1217';
 
 interface AppConfigOptions {
   /** The iOS bundle id and the Android package name. */
@@ -46,7 +47,12 @@ function listPlugins({ assetsDir, androidMapsKey }: AppConfigOptions): ExpoConfi
     ['expo-localization', { supportedLocales: ['en', 'hi'] }],
     [
       'expo-splash-screen',
-      { image: `${assetsDir}/splash.png`, imageWidth: 160, backgroundColor: BRAND_GREEN },
+      {
+        image: `${assetsDir}/splash.png`,
+        imageWidth: 200,
+        backgroundColor: BRAND_GREEN,
+        dark: { backgroundColor: NIGHT },
+      },
     ],
     ['react-native-maps', { androidGoogleMapsApiKey: androidMapsKey }],
   ];
