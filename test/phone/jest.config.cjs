@@ -21,6 +21,7 @@ function projectFor(platform) {
       // The phone build needs a real XMLHttpRequest. Without one, requests resolve with no status.
       '^axios$': require.resolve('axios'),
     },
+    testEnvironment: '<rootDir>/test/phone/environment.cjs',
     setupFiles: [...preset.setupFiles, '<rootDir>/test/phone/harness/native-libraries.ts'],
     setupFilesAfterEnv: ['<rootDir>/test/phone/harness/strict-console.ts'],
   };

@@ -16,10 +16,13 @@ export class Refusal extends Error {
 /** No usable answer came, so what was asked for may or may not have happened. */
 export class NoAnswer extends Error {
   readonly reason: 'offline' | 'timeout' | 'server';
+  /** The server's own words for its fault, if it gave any. */
+  readonly explanation?: string;
 
-  constructor(reason: NoAnswer['reason']) {
+  constructor(reason: NoAnswer['reason'], explanation?: string) {
     super(`No answer: ${reason}`);
     this.reason = reason;
+    this.explanation = explanation;
   }
 }
 

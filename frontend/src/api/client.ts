@@ -53,8 +53,7 @@ function explainSilence(error: unknown): never {
 function readReply({ status, data }: AxiosResponse<unknown>): unknown {
   // A Wi-Fi sign-in page answers 200 too, but not with JSON.
   if (status < 300 && typeof data === 'object') return data;
-  const refusal = refusalSchema.safeParse(data);
-  throw status < 500 && refusal.success
-    ? new Refusal(refusal.data, status)
-    : new NoAnswer('server');
+  const refusal = refusalSchema.safeParse(data).data;
+  if (refusal && status < 500) throw new Refusal(refusal, status);
+  throw new NoAnswer('server', refusal?.message);
 }

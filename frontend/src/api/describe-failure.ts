@@ -6,7 +6,7 @@ import { NoAnswer, Refusal } from './api-error';
 /** Words for the user. The text of an unexpected error is for us, and never shown. */
 export function describeFailure(error: unknown): string {
   if (error instanceof Refusal) return error.message;
-  if (error instanceof NoAnswer) return t(`shell.failure.${error.reason}`);
+  if (error instanceof NoAnswer) return error.explanation ?? t(`shell.failure.${error.reason}`);
   return t('shell.failure.unexpected');
 }
 

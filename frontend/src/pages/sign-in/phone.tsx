@@ -1,10 +1,13 @@
 import { zodResolver } from '@hookform/resolvers/zod';
 import { endpoints } from '@humraah/contract';
 import type { StackScreenProps } from '@react-navigation/stack';
+import { addSeconds } from 'date-fns/addSeconds';
 import type { ReactElement } from 'react';
 import { useForm } from 'react-hook-form';
 
 import { api } from '../../api/api';
+import { isRefusal } from '../../api/api-error';
+import { useRules } from '../../api/config';
 import { describeFailure } from '../../api/describe-failure';
 import { serverNow } from '../../api/server-clock';
 import { useAction } from '../../api/use-action';
@@ -20,24 +23,24 @@ export function PhonePage({ navigation }: StackScreenProps<SignInParams, 'Phone'
   const styles = useStyles();
   // Redrawn in place when the language changes, which keeps the number typed so far.
   useLanguage();
+  const { resendAfterS } = useRules().signIn;
   const { control, handleSubmit, setError } = useForm({
     resolver: zodResolver(endpoints.requestCode.input),
     defaultValues: { phone: '' },
   });
   const request = useAction(api.requestCode, {
     onSuccess: ({ resendAt }, { phone }) => navigation.navigate('Code', { phone, resendAt }),
-    onError: (error) => setError('phone', { type: 'server', message: describeFailure(error) }),
+    onError: (error, { phone }) => {
+      // Someone who came back only to check the number goes on with the code already sent.
+      if (isRefusal(error, 'code_just_sent')) {
+        const resendAt = addSeconds(serverNow(), resendAfterS).toISOString();
+        navigation.navigate('Code', { phone, resendAt });
+      } else {
+        setError('phone', { message: describeFailure(error) });
+      }
+    },
   });
-
-  const submit = handleSubmit(({ phone }) => {
-    // Someone who only came back to check the number goes on with the code already sent.
-    const resendAt = request.variables?.phone === phone && request.data?.resendAt;
-    if (resendAt && new Date(resendAt) > serverNow()) {
-      navigation.navigate('Code', { phone, resendAt });
-    } else if (!request.isPending) {
-      request.mutate({ phone });
-    }
-  });
+  const submit = handleSubmit((input) => request.mutate(input));
 
   return (
     <Screen

@@ -1,0 +1,50 @@
+// Jest gives each test file new modules, but loads this one once for each worker. So it is here
+// that a worker keeps its server, which starts when a test first asks for it.
+const { fork } = require('node:child_process');
+const http = require('node:http');
+const path = require('node:path');
+
+const ReactNativeEnvironment = require(require('@react-native/jest-preset').testEnvironment);
+
+// The server closes an idle connection while a test file loads, and reusing it would fail.
+http.globalAgent = new http.Agent({ keepAlive: false });
+
+let serverUrl;
+
+function startServer() {
+  const server = fork(path.join(__dirname, 'harness/server-process.ts'), {
+    cwd: path.resolve(__dirname, '../..'),
+    execArgv: ['--import', 'tsx'],
+    silent: true,
+  });
+  server.stdout.pipe(process.stderr);
+  server.stderr.pipe(process.stderr);
+  return new Promise((resolve, reject) => {
+    server.once('exit', () => reject(new Error('The server stopped, for the reason above.')));
+    server.once('message', (url) => {
+      // The server stops by itself when the worker does, so it must not keep the worker alive.
+      [server, server.channel, server.stdout, server.stderr].forEach((handle) => handle.unref());
+      resolve(url);
+    });
+  });
+}
+
+module.exports = class PhoneEnvironment extends ReactNativeEnvironment {
+  timers = [];
+
+  async setup() {
+    await super.setup();
+    this.global.ensureServer = () => (serverUrl ??= startServer());
+    this.global.setTimeout = (...details) => {
+      const timer = setTimeout(...details);
+      this.timers.push(new WeakRef(timer));
+      return timer;
+    };
+  }
+
+  /** A killed app's timers die with it, such as the one for its cache's next write. */
+  async teardown() {
+    this.timers.forEach((timer) => clearTimeout(timer.deref()));
+    await super.teardown();
+  }
+};

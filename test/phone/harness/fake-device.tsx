@@ -1,0 +1,182 @@
+import { Blob } from 'node:buffer';
+import { randomUUID } from 'node:crypto';
+import { readFileSync } from 'node:fs';
+import path from 'node:path';
+
+import { createElement, useEffect, useEffectEvent } from 'react';
+
+import type {
+  DateTimePickerProps,
+  Device,
+  KeyValueStorage,
+  MapSurfaceProps,
+  PickedPhoto,
+} from '../../../frontend/src/device/device';
+import { fakeCardTokenizer } from '../../fakes/card-tokenizer';
+import { fixAt, phone, phoneEvents } from './phone';
+
+const PHOTO_FILE = path.join(__dirname, '../../../frontend/assets/icon.png');
+
+const photo: PickedPhoto = {
+  previewUri: `file://${PHOTO_FILE}`,
+  appendTo: (form, field) =>
+    form.append(field, new Blob([readFileSync(PHOTO_FILE)], { type: 'image/png' }), 'photo.png'),
+};
+
+/** `screen.getByTestId('map').props` is what the map on the screen in front was told to show. */
+export function FakeMapSurface(props: MapSurfaceProps) {
+  return createElement('Map', { ...props, testID: 'map' });
+}
+
+function FakeDateTimePicker({ onConfirm, onCancel }: DateTimePickerProps) {
+  const answer = useEffectEvent(() =>
+    phone.pickedTime ? onConfirm(phone.pickedTime) : onCancel(),
+  );
+  useEffect(() => void answer(), []);
+  return null;
+}
+
+function listenTo(event: string) {
+  return (listener: Parameters<typeof phoneEvents.on>[1]) => {
+    phoneEvents.on(event, listener);
+    return () => void phoneEvents.off(event, listener);
+  };
+}
+
+function storageOver(entries: Map<string, string>, isLocked = () => false): KeyValueStorage {
+  const open = () => {
+    if (isLocked()) throw new Error('User interaction is not allowed.');
+    return entries;
+  };
+  return {
+    getItem: async (key) => open().get(key) ?? null,
+    setItem: async (key, value) => void open().set(key, value),
+    removeItem: async (key) => void open().delete(key),
+  };
+}
+
+function askFor(name: keyof typeof phone.permissions) {
+  const canAsk = ['undetermined', 'denied'].includes(phone.permissions[name]);
+  if (canAsk) phone.permissions[name] = phone.answers[name];
+  return phone.permissions[name];
+}
+
+async function openLink(url: string) {
+  if (phone.canOpenLinks) phone.openedLinks.push(url);
+  return phone.canOpenLinks;
+}
+
+function switchOn(flag: 'isVibrating' | 'isKeptAwake') {
+  phone[flag] = true;
+  return () => void (phone[flag] = false);
+}
+
+const location: Device['location'] = {
+  async getForegroundPermission() {
+    const status = phone.permissions.location;
+    return { status, precise: status === 'granted' && phone.isLocationPrecise };
+  },
+  requestForegroundPermission() {
+    askFor('location');
+    return location.getForegroundPermission();
+  },
+  getBackgroundPermission: async () => phone.permissions.backgroundLocation,
+  requestBackgroundPermission: async () => askFor('backgroundLocation'),
+  areServicesOn: async () => phone.isLocationOn,
+  async getPosition() {
+    if (phone.permissions.location !== 'granted') return { status: 'no_permission' };
+    if (!phone.isLocationOn) return { status: 'services_off' };
+    return phone.position
+      ? { status: 'found', fix: fixAt(phone.position) }
+      : { status: 'no_signal' };
+  },
+  async watchPosition(onFix) {
+    const first = await location.getPosition();
+    if (first.status === 'no_permission') throw new Error('Location permission is required.');
+    if (first.status === 'found') onFix(first.fix);
+    return listenTo('fix')(onFix);
+  },
+  canTrackInBackground: true,
+  startBackgroundTracking: async () =>
+    (phone.isTrackingInBackground = phone.permissions.location === 'granted'),
+  stopBackgroundTracking: async () => void (phone.isTrackingInBackground = false),
+  isBackgroundTracking: async () => phone.isTrackingInBackground,
+  onBackgroundFixes: listenTo('backgroundFixes'),
+};
+
+const notifications: Device['notifications'] = {
+  nameChannels: async () => undefined,
+  getPermission: async () => phone.permissions.notifications,
+  requestPermission: async () => askFor('notifications'),
+  show: async (notification) => void phone.shownNotifications.push(notification),
+  async dismiss(id) {
+    phone.shownNotifications = phone.shownNotifications.filter((shown) => shown.id !== id);
+  },
+  async schedule(notification, at) {
+    const others = phone.scheduledNotifications.filter(({ id }) => id !== notification.id);
+    phone.scheduledNotifications = [...others, { ...notification, at }];
+  },
+  listScheduledIds: async () => phone.scheduledNotifications.map(({ id }) => id),
+  async cancelScheduled(id) {
+    phone.scheduledNotifications = phone.scheduledNotifications.filter((due) => due.id !== id);
+  },
+  onTap: listenTo('tap'),
+};
+
+interface Launch extends Pick<Device, 'apiUrl' | 'Map'> {
+  link?: string;
+}
+
+export function createFakeDevice({ apiUrl, Map, link }: Launch): Device {
+  return {
+    apiUrl,
+    Map,
+    DateTimePicker: FakeDateTimePicker,
+    location,
+    notifications,
+    storage: storageOver(phone.storage),
+    secureStorage: storageOver(phone.keychain, () => phone.isKeychainLocked),
+    photos: {
+      pick: async () =>
+        phone.photoOutcome === 'picked'
+          ? { status: 'picked', photo }
+          : { status: phone.photoOutcome },
+      async takePending() {
+        const pending = phone.hasPendingPhoto ? photo : null;
+        phone.hasPendingPhoto = false;
+        return pending;
+      },
+    },
+    links: {
+      open: openLink,
+      openDirections: ({ lat, lon }) => openLink(`geo:${lat},${lon}`),
+      openSettings: async () => void phone.openedLinks.push('app-settings:'),
+      async composeSms(phones, text) {
+        if (phone.canOpenLinks) phone.sentSms.push({ phones, text });
+        return phone.canOpenLinks;
+      },
+      share: async (text) => void phone.shared.push(text),
+      copy: async (text) => void (phone.clipboard = text),
+      getInitialUrl: async () => link ?? null,
+      onUrl: listenTo('url'),
+    },
+    push: { register: async () => `test-push-${randomUUID()}`, onMessage: listenTo('push') },
+    cardTokenizer: phone.hasCardTokenizer ? fakeCardTokenizer : undefined,
+    crashReports: {
+      setUserId: (userId) => void (phone.crashUserId = userId),
+      capture: (error) => void phone.crashes.push(error),
+    },
+    haptics: { play: () => undefined, startOfferVibration: () => switchOn('isVibrating') },
+    network: {
+      onChange(listener) {
+        listener(phone.line.isUp);
+        return listenTo('network')(listener);
+      },
+      refresh: () => undefined,
+    },
+    keepAwake: () => switchOn('isKeptAwake'),
+    getLanguages: () => phone.languages,
+    randomId: () => randomUUID(),
+    hideSplash: () => void (phone.isSplashShown = false),
+  };
+}

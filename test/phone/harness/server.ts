@@ -1,0 +1,43 @@
+import { advanceClock, send } from '@humraah/dev-server/client/http';
+import type { Duration } from 'date-fns';
+import { milliseconds } from 'date-fns/milliseconds';
+
+/** From ../environment.cjs. */
+declare const ensureServer: () => Promise<string>;
+
+let url = '';
+let offsetMs = 0;
+
+export function serverUrl() {
+  return url;
+}
+
+async function command(path: string) {
+  const { now } = await send<{ now: string }>(url, { method: 'post', url: path });
+  offsetMs = Date.parse(now) - Date.now();
+}
+
+/** Leaves nothing on the server but its map, and turns its clock back. */
+export async function resetServer() {
+  url = await ensureServer();
+  await command('/test/reset');
+}
+
+/** The server's clock. It runs, and can be moved on. */
+export const clock = {
+  now: () => new Date(Date.now() + offsetMs),
+  /** Waits for all that falls due. A connected app is told the new time. */
+  async advance(duration: Duration) {
+    await advanceClock(url, milliseconds(duration) / 1000);
+    await command('/test/announce-time');
+  },
+};
+
+export function inMinutes(minutes: number) {
+  return new Date(clock.now().getTime() + minutes * 60_000).toISOString();
+}
+
+export async function codeSentTo(phone: string) {
+  const { text } = await send<{ text: string }>(url, { url: '/dev/sms', params: { phone } });
+  return /\d{6}/.exec(text)?.[0] ?? '';
+}

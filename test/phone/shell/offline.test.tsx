@@ -1,0 +1,84 @@
+import { apiAt } from '@humraah/dev-server/client/http';
+
+import {
+  aUser,
+  codeSentTo,
+  eventually,
+  launchApp,
+  phone,
+  screen,
+  see,
+  seeNo,
+  serverUrl,
+  tap,
+  type,
+} from '../harness';
+
+const BANNER = 'You’re offline. Booking and payment are paused.';
+const NO_ANSWER = /We can’t reach Humraah/;
+
+describe('the banner', () => {
+  beforeEach(async () => {
+    await launchApp({ signedInAs: await aUser() });
+    await phone.goOffline();
+  });
+
+  it('shows when the signal goes', async () => {
+    expect(await see(BANNER)).toBeOnTheScreen();
+  });
+
+  it('goes when the signal returns', async () => {
+    await phone.goOnline();
+
+    expect(screen.queryByText(BANNER)).toBeNull();
+  });
+});
+
+describe('an action', () => {
+  const SAVE = 'PATCH /me';
+  const keysSent = () => phone.callsTo(SAVE).map(({ headers }) => headers['idempotency-key']);
+
+  beforeEach(async () => {
+    const api = apiAt(serverUrl());
+    await api.requestCode({ phone: '9123456789' });
+    const code = await codeSentTo('+919123456789');
+    const { token, user } = await api.verifyCode({ phone: '9123456789', code });
+    await launchApp({ signedInAs: { token, id: user.id } });
+    await type('Your name', 'Asha Rao');
+  });
+
+  it('fails at once with no signal, and is not sent when the signal returns', async () => {
+    await phone.goOffline();
+    await tap('Continue');
+    await see(NO_ANSWER);
+    phone.line.calls.length = 0;
+
+    await phone.goOnline();
+
+    await eventually(() => expect(phone.callsTo('GET /me')).not.toEqual([]));
+    expect(phone.callsTo(SAVE)).toEqual([]);
+  });
+
+  it('goes again under the same key when it got no answer', async () => {
+    phone.failNextCall(SAVE);
+    await tap('Continue');
+    await see(/Something went wrong on our side/);
+
+    await tap('Continue');
+
+    await seeNo('What’s your name?');
+    expect(keysSent()).toEqual([expect.any(String), keysSent()[0]]);
+  });
+
+  it('gets a new key when what it sends has changed', async () => {
+    phone.failNextCall(SAVE);
+    await tap('Continue');
+    await see(/Something went wrong on our side/);
+    await type('Your name', 'Asha R');
+
+    await tap('Continue');
+
+    await seeNo('What’s your name?');
+    expect(new Set(keysSent()).size).toBe(2);
+  });
+});

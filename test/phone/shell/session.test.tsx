@@ -1,0 +1,111 @@
+import {
+  aUser,
+  eventually,
+  launchApp,
+  phone,
+  relaunchApp,
+  screen,
+  see,
+  untilStored,
+} from '../harness';
+
+const WELCOME = 'Welcome to Humraah';
+
+function findTabs() {
+  return screen.findByRole('tab', { name: 'Taxi' });
+}
+
+async function aSignedInUser() {
+  const asha = await aUser();
+  await launchApp({ signedInAs: asha });
+  await findTabs();
+  return asha;
+}
+
+function readStorage() {
+  return [...phone.storage.values()].join();
+}
+
+it('stays signed in across a relaunch', async () => {
+  await aSignedInUser();
+
+  await relaunchApp();
+
+  expect(await findTabs()).toBeOnTheScreen();
+});
+
+it('keeps the token out of ordinary storage', async () => {
+  const asha = await aSignedInUser();
+
+  await untilStored(asha.user.name);
+
+  expect(readStorage()).not.toContain(asha.token);
+});
+
+it('erases a token that an earlier install left in the keychain', async () => {
+  await aSignedInUser();
+  phone.storage = new Map();
+
+  await relaunchApp();
+
+  await see(WELCOME);
+  expect(phone.keychain.size).toBe(0);
+});
+
+it('gives crash reports the user’s id', async () => {
+  const asha = await aSignedInUser();
+
+  expect(phone.crashUserId).toBe(asha.id);
+});
+
+describe('with the keychain locked', () => {
+  beforeEach(async () => {
+    phone.isKeychainLocked = true;
+    await launchApp({ signedInAs: await aUser() });
+  });
+
+  it('asks to unlock the phone, not to sign in', async () => {
+    expect(await see('Unlock your phone')).toBeOnTheScreen();
+  });
+
+  it('opens the account once the phone is unlocked', async () => {
+    await phone.sendAppToBackground();
+    phone.isKeychainLocked = false;
+
+    await phone.bringAppToFront();
+
+    expect(await findTabs()).toBeOnTheScreen();
+  });
+});
+
+describe('a session that the server has ended', () => {
+  it('returns to Sign-in at the next launch, and says why', async () => {
+    const asha = await aUser();
+    await asha.signOut();
+
+    await launchApp({ signedInAs: asha });
+
+    await see(WELCOME);
+    expect(await see(/You’ve been signed out/)).toBeOnTheScreen();
+  });
+
+  it('returns to Sign-in by itself while the app is open', async () => {
+    const asha = await aSignedInUser();
+    await untilStored(asha.user.name);
+
+    await asha.signOut();
+
+    expect(await see(WELCOME)).toBeOnTheScreen();
+  });
+
+  it('leaves nothing of the account on the phone', async () => {
+    const asha = await aSignedInUser();
+    await untilStored(asha.user.name);
+    await asha.signOut();
+
+    await relaunchApp();
+
+    await eventually(() => expect(readStorage()).not.toContain(asha.id));
+    expect([phone.keychain.size, phone.crashUserId]).toEqual([0, null]);
+  });
+});
