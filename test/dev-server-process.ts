@@ -11,9 +11,28 @@ export async function startDevServerProcess({ env = {} }: { env?: Record<string,
   const port = await getPort();
   const url = `http://127.0.0.1:${port}`;
   const database = databaseUrl(`humraah_test_${process.pid}_${port}`);
+  const settings = { PORT: String(port), DATABASE_URL: database, PUBLIC_URL: url, ...env };
+  let kill = await launch(url, settings);
+
+  return {
+    url,
+    /** Gives the process no chance to tidy up, then starts another on its port and database. */
+    async crashAndRestart() {
+      await kill('SIGKILL');
+      kill = await launch(url, settings);
+    },
+    async stop() {
+      await kill('SIGTERM');
+      await dropDatabase(database);
+    },
+  };
+}
+
+/** Waits until the server answers, and gives the function that ends it. */
+async function launch(url: string, settings: Record<string, string>) {
   const server = spawn(process.execPath, ['--import', 'tsx', 'dev/server/main.ts'], {
     cwd: path.resolve(import.meta.dirname, '..'),
-    env: { ...process.env, PORT: String(port), DATABASE_URL: database, PUBLIC_URL: url, ...env },
+    env: { ...process.env, ...settings },
     stdio: ['ignore', 'ignore', 'inherit'],
   });
   const exited = once(server, 'exit');
@@ -28,12 +47,8 @@ export async function startDevServerProcess({ env = {} }: { env?: Record<string,
     { interval: 200, timeout: 300_000 },
   );
 
-  return {
-    url,
-    async stop() {
-      server.kill();
-      await exited;
-      await dropDatabase(database);
-    },
+  return async (signal: NodeJS.Signals) => {
+    server.kill(signal);
+    await exited;
   };
 }

@@ -1,6 +1,10 @@
 import type { Context } from '../context';
+import { acceptOffer, declineOffer } from '../service/taxi/answer-offer';
+import { setPresence } from '../service/taxi/presence';
 import type { Listen } from './listen';
 
 export function routeEvents(ctx: Context, userId: string, listen: Listen): void {
-  // One line per event, each calling one service.
+  listen('driver:online', (wish) => setPresence(ctx, userId, wish));
+  listen('request:accept', ({ tripId }) => acceptOffer(ctx, userId, tripId));
+  listen('request:decline', ({ tripId }) => declineOffer(ctx, userId, tripId));
 }

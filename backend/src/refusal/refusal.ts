@@ -7,11 +7,15 @@ import {
 } from '@humraah/contract';
 import { accountRefusals } from './account';
 import { generalRefusals } from './general';
+import { moneyRefusals } from './money';
 import type { RefusalTexts } from './refusal-text';
+import { taxiRefusals } from './taxi';
 
 const refusals = {
   ...generalRefusals,
   ...accountRefusals,
+  ...moneyRefusals,
+  ...taxiRefusals,
 };
 
 export type RefusalCode = keyof typeof refusals | InputProblem;

@@ -1,10 +1,12 @@
 import { Router } from 'express';
 import type { Context } from '../context';
 import { serveAccount } from './account-router';
+import { serveMoney } from './money-router';
 import { serveNotifications } from './notifications-router';
 import { servePlaces } from './places-router';
 import { createServe } from './serve';
 import { serveStatus } from './status-router';
+import { serveTaxi } from './taxi-router';
 
 export function createRouter(ctx: Context): Router {
   const router = Router();
@@ -12,6 +14,8 @@ export function createRouter(ctx: Context): Router {
   serveStatus(ctx, serve);
   serveAccount(ctx, serve);
   servePlaces(ctx, serve);
+  serveMoney(ctx, serve);
+  serveTaxi(ctx, serve);
   serveNotifications(ctx, serve);
   return router;
 }

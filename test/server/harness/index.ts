@@ -1,3 +1,5 @@
 export * from '../../places';
+export * from './money';
 export * from './people';
 export * from './server';
+export * from './taxi';

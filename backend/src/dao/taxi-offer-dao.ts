@@ -1,0 +1,48 @@
+import type { Db, Tx } from './db';
+
+export type OfferStatus = 'open' | 'accepted' | 'declined' | 'lapsed' | 'given_up' | 'closed';
+
+export interface OfferRow {
+  tripId: string;
+  driverId: string;
+  status: OfferStatus;
+  pickupDistanceM: number;
+  expiresAt: Date;
+}
+
+/** Gives nothing when another search has just taken the driver. */
+export function insertOffer(
+  tx: Tx,
+  { tripId, driverId, pickupDistanceM, expiresAt }: Omit<OfferRow, 'status'>,
+): Promise<OfferRow | undefined> {
+  return tx.row(
+    `INSERT INTO taxi_offers (trip_id, driver_id, pickup_distance_m, expires_at)
+     VALUES ($1, $2, $3, $4) ON CONFLICT DO NOTHING RETURNING *`,
+    [tripId, driverId, pickupDistanceM, expiresAt],
+  );
+}
+
+export function listOffers(db: Db, tripId: string): Promise<OfferRow[]> {
+  return db.rows('SELECT * FROM taxi_offers WHERE trip_id = $1 ORDER BY seq', [tripId]);
+}
+
+/** What occupies a driver: an open offer, or the accepted one whose trip they are driving. */
+export function findDriversOffer(db: Db, driverId: string): Promise<OfferRow | undefined> {
+  return db.row(
+    "SELECT * FROM taxi_offers WHERE driver_id = $1 AND status IN ('open', 'accepted')",
+    [driverId],
+  );
+}
+
+/** Changes the trip's open or accepted offer, if it has one. The trip must be locked. */
+export function settleOffer(
+  tx: Tx,
+  tripId: string,
+  status: Exclude<OfferStatus, 'open'>,
+): Promise<OfferRow | undefined> {
+  return tx.row(
+    `UPDATE taxi_offers SET status = $2
+     WHERE trip_id = $1 AND status IN ('open', 'accepted') RETURNING *`,
+    [tripId, status],
+  );
+}

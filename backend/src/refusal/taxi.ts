@@ -1,0 +1,111 @@
+import type { RefusalTexts } from './refusal-text';
+
+export const taxiRefusals = {
+  pickup_too_soon: {
+    status: 422,
+    en: 'Choose a time at least {minutes} minutes ahead, or ride now.',
+    hi: 'कम से कम {minutes} मिनट बाद का समय चुनें, या अभी चलें।',
+  },
+  pickup_too_far: {
+    status: 422,
+    en: 'You can book up to {days} days ahead.',
+    hi: 'आप {days} दिन आगे तक की बुकिंग कर सकते हैं।',
+  },
+  quote_expired: {
+    status: 409,
+    en: 'This fare has expired. Get a fresh one and try again.',
+    hi: 'इस किराये का समय खत्म हो गया। नया किराया देखकर फिर कोशिश करें।',
+  },
+  already_on_trip: {
+    status: 409,
+    en: 'You already have a taxi trip under way. Finish or cancel it first.',
+    hi: 'आपकी एक टैक्सी यात्रा पहले से चल रही है। पहले उसे पूरा या रद्द करें।',
+  },
+  trips_overlap: {
+    status: 409,
+    en: 'You already have a taxi scheduled at that time.',
+    hi: 'उस समय के लिए आपकी एक टैक्सी पहले से बुक है।',
+  },
+  offer_gone: {
+    status: 409,
+    en: 'This request is no longer available.',
+    hi: 'यह अनुरोध अब उपलब्ध नहीं है।',
+  },
+  vehicle_in_service: {
+    status: 409,
+    en: 'Finish your current request or trip before you change vehicles.',
+    hi: 'गाड़ी बदलने से पहले मौजूदा अनुरोध या यात्रा पूरी करें।',
+  },
+  wrong_pin: {
+    status: 422,
+    en: 'That PIN is not right. Tries left: {triesLeft}.',
+    hi: 'यह पिन सही नहीं है। बची हुई कोशिशें: {triesLeft}।',
+  },
+  pin_locked: {
+    status: 429,
+    en: 'Too many wrong PINs. Try again in {minutes} min.',
+    hi: 'कई बार गलत पिन डाला गया। {minutes} मिनट बाद फिर कोशिश करें।',
+  },
+  cancel_fee_applies: {
+    status: 409,
+    en: 'The free time has run out. Cancelling now costs {fee}.',
+    hi: 'मुफ़्त रद्द करने का समय निकल गया। अब रद्द करने पर {fee} लगेंगे।',
+  },
+  no_show_too_early: {
+    status: 409,
+    en: 'Wait {minutes} minutes at the pickup before you report a no-show.',
+    hi: 'सवारी के न आने की सूचना देने से पहले पिकअप पर {minutes} मिनट रुकें।',
+  },
+  driver_only: {
+    status: 403,
+    en: 'Only the trip’s driver can do this.',
+    hi: 'यह केवल इस यात्रा के ड्राइवर कर सकते हैं।',
+  },
+  driver_still_heard: {
+    status: 409,
+    en: 'The driver ends the trip, unless their phone has been silent for {minutes} minutes.',
+    hi: 'यात्रा ड्राइवर ही खत्म करते हैं, जब तक उनका फ़ोन {minutes} मिनट से संपर्क से बाहर न हो।',
+  },
+
+  // A move that the trip's status does not allow is refused by saying what that status is.
+  taxi_is_scheduled: {
+    status: 409,
+    en: 'This trip is scheduled for later.',
+    hi: 'यह यात्रा बाद के लिए तय है।',
+  },
+  taxi_is_requested: {
+    status: 409,
+    en: 'We are already looking for a driver for this trip.',
+    hi: 'इस यात्रा के लिए ड्राइवर की खोज शुरू हो चुकी है।',
+  },
+  taxi_is_assigned: {
+    status: 409,
+    en: 'The driver is still on the way to the pickup.',
+    hi: 'ड्राइवर अभी पिकअप के रास्ते में हैं।',
+  },
+  taxi_is_arriving: {
+    status: 409,
+    en: 'The driver is at the pickup, and the trip has not started yet.',
+    hi: 'ड्राइवर पिकअप पर हैं और यात्रा अभी शुरू नहीं हुई है।',
+  },
+  taxi_is_in_progress: {
+    status: 409,
+    en: 'This trip has started, so it can only be ended.',
+    hi: 'यह यात्रा शुरू हो चुकी है, अब इसे केवल खत्म किया जा सकता है।',
+  },
+  taxi_is_completed: {
+    status: 409,
+    en: 'This trip has already ended.',
+    hi: 'यह यात्रा पूरी हो चुकी है।',
+  },
+  taxi_is_cancelled: {
+    status: 409,
+    en: 'This trip was cancelled.',
+    hi: 'यह यात्रा रद्द हो चुकी है।',
+  },
+  taxi_is_no_driver: {
+    status: 409,
+    en: 'No driver was found for this trip.',
+    hi: 'इस यात्रा के लिए कोई ड्राइवर नहीं मिला।',
+  },
+} satisfies RefusalTexts;

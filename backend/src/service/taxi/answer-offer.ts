@@ -1,0 +1,54 @@
+import type { Context } from '../../context';
+import type { Tx } from '../../dao/db';
+import { findDriver } from '../../dao/driver-dao';
+import { findDriversOffer, settleOffer } from '../../dao/taxi-offer-dao';
+import { lockTaxiTrip } from '../../dao/taxi-trip-dao';
+import { Refusal } from '../../refusal/refusal';
+import { lockUserInGoodStanding, requireApprovedVehicle } from '../account/standing';
+import { passOn } from './dispatch';
+import { moveTrip } from './moves';
+import { canBeAnswered } from './offer-view';
+import { tellRider } from './tell';
+
+export function acceptOffer(ctx: Context, driverId: string, tripId: string): Promise<void> {
+  return ctx.db.transaction(async (tx) => {
+    const user = await lockUserInGoodStanding(tx, driverId);
+    const trip = await lockTaxiTrip(tx, tripId);
+    // A phone that missed the acknowledgement sends its answer again.
+    if (trip?.driverId === driverId && !trip.endedAt) return;
+
+    const driver = await findDriver(tx, driverId);
+    const isOpen = await isOfferedTo(ctx, tx, driverId, tripId);
+    if (!trip || !driver?.online || !isOpen) throw new Refusal('offer_gone');
+    const vehicle = await requireApprovedVehicle(tx, user, driver.vehicleId);
+    if (vehicle.class !== trip.vehicleClass) throw new Refusal('offer_gone');
+
+    await settleOffer(tx, tripId, 'accepted');
+    const assigned = await moveTrip(ctx, tx, trip, 'accept', {
+      driverId,
+      vehicleId: vehicle.id,
+      assignedAt: ctx.clock.now(),
+      dispatchAt: null,
+    });
+    await tellRider(ctx, tx, assigned, 'driver_assigned', { plate: vehicle.plate });
+  });
+}
+
+export function declineOffer(ctx: Context, driverId: string, tripId: string): Promise<void> {
+  return ctx.db.transaction(async (tx) => {
+    const trip = await lockTaxiTrip(tx, tripId);
+    if (!trip || !(await isOfferedTo(ctx, tx, driverId, tripId))) throw new Refusal('offer_gone');
+    await passOn(ctx, tx, trip, 'declined');
+  });
+}
+
+/** Holds for as long as the trip stays locked. */
+export async function isOfferedTo(
+  ctx: Context,
+  tx: Tx,
+  driverId: string,
+  tripId: string,
+): Promise<boolean> {
+  const offer = await findDriversOffer(tx, driverId);
+  return offer?.tripId === tripId && canBeAnswered(offer, ctx.clock.now());
+}

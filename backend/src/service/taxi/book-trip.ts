@@ -1,0 +1,122 @@
+import { computeFare, type Rules, type TaxiOrder, type TaxiTrip } from '@humraah/contract';
+import type { Interval } from 'date-fns';
+import { addSeconds } from 'date-fns/addSeconds';
+import { areIntervalsOverlapping } from 'date-fns/areIntervalsOverlapping';
+import { subSeconds } from 'date-fns/subSeconds';
+import type { Context } from '../../context';
+import type { Tx } from '../../dao/db';
+import { findHeldQuote } from '../../dao/taxi-quote-dao';
+import {
+  insertTaxiTrip,
+  listOpenTripsOfRider,
+  lockTaxiTrip,
+  saveTripOrder,
+  saveTripProgress,
+  type TaxiTripRow,
+  type TripOrder,
+} from '../../dao/taxi-trip-dao';
+import { Refusal } from '../../refusal/refusal';
+import { lockUserInGoodStanding } from '../account/standing';
+import { lockDues, releaseDues, requireDuesWithinLimit } from '../money/dues';
+import { checkPaymentChoice } from '../money/payment-choice';
+import { createOnce, type IdempotencyKey } from '../shared/create-once';
+import { askNextDriver, searchFrom, type SearchTimes } from './dispatch';
+import { moveTrip, requireMove } from './moves';
+import { announceTaxiTrip } from './tell';
+import { requireOwnTrip } from './trip-access';
+import { drawPin, isLive } from './trip-rules';
+import { getTrip } from './trip-view';
+
+export async function bookTrip(
+  ctx: Context,
+  riderId: string,
+  wish: TaxiOrder,
+  key?: IdempotencyKey,
+): Promise<TaxiTrip> {
+  const id = await createOnce(ctx, key, async (tx) => {
+    await lockUserInGoodStanding(tx, riderId);
+    const order = await checkOrder(ctx, tx, riderId, wish);
+    requireRoomFor(order, await listOpenTripsOfRider(tx, riderId));
+
+    const createdAt = ctx.clock.now();
+    const status = order.scheduledAt ? 'scheduled' : 'requested';
+    const search = planSearch(ctx.rules, order, createdAt);
+    let trip = await insertTaxiTrip(
+      tx,
+      { riderId, status, pin: drawPin(), createdAt, ...search },
+      order,
+    );
+    const duesPaise = await lockDues(tx, riderId, trip.id);
+    if (duesPaise > 0) trip = await saveTripProgress(tx, trip, { duesPaise });
+
+    if (status === 'requested') await askNextDriver(ctx, tx, trip);
+    announceTaxiTrip(ctx, tx, trip);
+    return trip.id;
+  });
+  return getTrip(ctx, riderId, id);
+}
+
+/** Moves a scheduled trip to a fresh quote. One for now starts the search at once. */
+export async function changeTrip(
+  ctx: Context,
+  riderId: string,
+  { id, ...wish }: TaxiOrder & { id: string },
+): Promise<TaxiTrip> {
+  await ctx.db.transaction(async (tx) => {
+    await lockUserInGoodStanding(tx, riderId);
+    requireMove(requireOwnTrip(await lockTaxiTrip(tx, id), riderId), 'change');
+    const order = await checkOrder(ctx, tx, riderId, wish);
+    const openTrips = await listOpenTripsOfRider(tx, riderId);
+    requireRoomFor(
+      order,
+      openTrips.filter((open) => open.id !== id),
+    );
+
+    await releaseDues(tx, id);
+    const duesPaise = await lockDues(tx, riderId, id);
+    const move = order.scheduledAt ? 'change' : 'beginSearch';
+    const changes = { ...planSearch(ctx.rules, order, ctx.clock.now()), duesPaise };
+    const trip = await moveTrip(ctx, tx, await saveTripOrder(tx, id, order), move, changes);
+
+    if (trip.status === 'requested') await askNextDriver(ctx, tx, trip);
+  });
+  return getTrip(ctx, riderId, id);
+}
+
+async function checkOrder(
+  ctx: Context,
+  tx: Tx,
+  riderId: string,
+  { quoteId, vehicleClass, pickupNote = '', ...choice }: TaxiOrder,
+): Promise<TripOrder> {
+  const quote = await findHeldQuote(tx, riderId, quoteId, ctx.clock.now());
+  if (!quote) throw new Refusal('quote_expired');
+  await requireDuesWithinLimit(ctx, tx, riderId);
+
+  const rates = quote.rates[vehicleClass];
+  const amountPaise = computeFare(rates, quote.distanceM, quote.durationS).farePaise;
+  const payment = await checkPaymentChoice(ctx, tx, { payerId: riderId, amountPaise, choice });
+  return { ...quote, ...payment, vehicleClass, pickupNote, rates, fareEstimatePaise: amountPaise };
+}
+
+function requireRoomFor({ scheduledAt, durationS }: TripOrder, openTrips: TaxiTripRow[]): void {
+  if (!scheduledAt) {
+    if (openTrips.some(isLive)) throw new Refusal('already_on_trip');
+    return;
+  }
+  const wanted = spanOf(scheduledAt, durationS);
+  const overlaps = openTrips.some(
+    (trip) =>
+      trip.scheduledAt && areIntervalsOverlapping(wanted, spanOf(trip.scheduledAt, trip.durationS)),
+  );
+  if (overlaps) throw new Refusal('trips_overlap');
+}
+
+function spanOf(start: Date, durationS: number): Interval {
+  return { start, end: addSeconds(start, durationS) };
+}
+
+function planSearch(rules: Rules, { scheduledAt }: TripOrder, now: Date): SearchTimes {
+  if (!scheduledAt) return searchFrom(rules, now);
+  return { dispatchAt: subSeconds(scheduledAt, rules.taxi.dispatchLeadS), searchEndsAt: null };
+}

@@ -1,0 +1,114 @@
+import { formatRupees, type ParsedInputOf, type TaxiTrip } from '@humraah/contract';
+import type { Context } from '../../context';
+import type { Tx } from '../../dao/db';
+import { findDriver } from '../../dao/driver-dao';
+import { settleOffer } from '../../dao/taxi-offer-dao';
+import { lockTaxiTrip, type TaxiTripRow } from '../../dao/taxi-trip-dao';
+import { Refusal } from '../../refusal/refusal';
+import { releaseDues } from '../money/dues';
+import { billCancellationFee } from '../money/taxi-bills';
+import { chargeFor } from './bill';
+import { askNextDriver, searchFrom, withdrawOffer } from './dispatch';
+import { moveTrip, requireMove } from './moves';
+import { tellDriver, tellRider } from './tell';
+import { requireOwnTrip, requireTrip } from './trip-access';
+import { cancelFeePaise, drawPin, driverOf, dropOffOf, isAtPickup, noShowFrom } from './trip-rules';
+import { toTaxiTrip } from './trip-view';
+
+type CancelWish = ParsedInputOf<'cancelTaxiTrip'>;
+
+export async function cancelTrip(
+  ctx: Context,
+  userId: string,
+  wish: CancelWish,
+): Promise<TaxiTrip> {
+  const left = await ctx.db.transaction(async (tx) => {
+    const trip = requireOwnTrip(await lockTaxiTrip(tx, wish.id), userId);
+    if (trip.status === 'cancelled') return trip;
+    if (trip.riderId === userId) return cancelAsRider(ctx, tx, trip, wish);
+    if (wish.reason === 'rider_no_show') return cancelAsNoShow(ctx, tx, trip);
+    return giveUpTrip(ctx, tx, trip);
+  });
+  return toTaxiTrip(ctx, left, userId);
+}
+
+export async function cancelTripAsStaff(ctx: Context, tx: Tx, id: string): Promise<void> {
+  const trip = requireTrip(await lockTaxiTrip(tx, id));
+  await closeAsCancelled(ctx, tx, trip, { by: 'staff', reason: 'other', feePaise: 0 });
+
+  const values = { place: dropOffOf(trip).label };
+  await tellRider(ctx, tx, trip, 'trip_cancelled_by_staff', values);
+  await tellDriver(ctx, tx, trip, 'trip_cancelled_by_staff', values);
+}
+
+/** Cancels a locked trip, frees its driver and its dues, and bills any fee. */
+export async function closeAsCancelled(
+  ctx: Context,
+  tx: Tx,
+  trip: TaxiTripRow,
+  cancellation: NonNullable<TaxiTrip['cancellation']>,
+): Promise<TaxiTripRow> {
+  const changes = { cancellation, dispatchAt: null, endedAt: ctx.clock.now(), duesPaise: 0 };
+  const cancelled = await moveTrip(ctx, tx, trip, 'cancel', changes);
+
+  if (trip.driverId) await settleOffer(tx, trip.id, 'closed');
+  else await withdrawOffer(ctx, tx, trip.id, 'closed');
+
+  await releaseDues(tx, trip.id);
+  const { feePaise } = cancellation;
+  if (feePaise > 0) await billCancellationFee(ctx, tx, chargeFor(trip, feePaise));
+  return cancelled;
+}
+
+async function cancelAsRider(
+  ctx: Context,
+  tx: Tx,
+  trip: TaxiTripRow,
+  { reason, acceptedFeePaise = Infinity }: CancelWish,
+): Promise<TaxiTripRow> {
+  requireMove(trip, 'cancel');
+  if (reason === 'rider_no_show') throw new Refusal('driver_only');
+  const feePaise = cancelFeePaise(ctx.rules, trip, ctx.clock.now());
+  if (feePaise > acceptedFeePaise) {
+    throw new Refusal('cancel_fee_applies', { fee: formatRupees(feePaise) });
+  }
+
+  const cancelled = await closeAsCancelled(ctx, tx, trip, { by: 'rider', reason, feePaise });
+  await tellDriver(ctx, tx, trip, 'rider_cancelled');
+  return cancelled;
+}
+
+async function cancelAsNoShow(ctx: Context, tx: Tx, trip: TaxiTripRow): Promise<TaxiTripRow> {
+  requireMove(trip, 'cancel');
+  const { cancelFeePaise: feePaise, noShowWaitS } = ctx.rules.taxi;
+  const allowedFrom = noShowFrom(ctx.rules, trip);
+  const driver = await findDriver(tx, driverOf(trip));
+  const hasWaited = allowedFrom && ctx.clock.now() >= allowedFrom;
+  if (!hasWaited || !driver || !isAtPickup(ctx.rules, trip, driver)) {
+    throw new Refusal('no_show_too_early', { minutes: Math.ceil(noShowWaitS / 60) });
+  }
+
+  const cancellation = { by: 'driver', reason: 'rider_no_show', feePaise } as const;
+  const cancelled = await closeAsCancelled(ctx, tx, trip, cancellation);
+  await tellRider(ctx, tx, trip, 'rider_no_show', { amountPaise: feePaise });
+  return cancelled;
+}
+
+/** The driver leaves, and the trip starts a new search as if they had never accepted. */
+async function giveUpTrip(ctx: Context, tx: Tx, trip: TaxiTripRow): Promise<TaxiTripRow> {
+  const searching = await moveTrip(ctx, tx, trip, 'giveUp', {
+    ...searchFrom(ctx.rules, ctx.clock.now()),
+    driverId: null,
+    vehicleId: null,
+    assignedAt: null,
+    arrivedAt: null,
+    waitingSince: null,
+    pin: drawPin(trip.pin),
+    pinMisses: 0,
+    pinLockedUntil: null,
+  });
+  await settleOffer(tx, trip.id, 'given_up');
+  await askNextDriver(ctx, tx, searching);
+  await tellRider(ctx, tx, trip, 'driver_cancelled');
+  return searching;
+}

@@ -1,0 +1,62 @@
+import type { DriverState, LatLon, ParsedClientEvent } from '@humraah/contract';
+import type { Context } from '../../context';
+import type { Tx } from '../../dao/db';
+import { findDriver, saveOnlineDriver, setDriverOffline } from '../../dao/driver-dao';
+import { findDriversOffer } from '../../dao/taxi-offer-dao';
+import { lockTaxiTrip } from '../../dao/taxi-trip-dao';
+import { Refusal } from '../../refusal/refusal';
+import { lockUserInGoodStanding, requireApprovedVehicle } from '../account/standing';
+import { requireDuesWithinLimit } from '../money/dues';
+import { isOfferedTo } from './answer-offer';
+import { passOn } from './dispatch';
+import { findOpenOffer } from './offer-view';
+
+export function setPresence(
+  ctx: Context,
+  userId: string,
+  wish: ParsedClientEvent<'driver:online'>,
+): Promise<void> {
+  return ctx.db.transaction((tx) =>
+    wish.online ? bringDriverOnline(ctx, tx, userId, wish) : takeDriverOffline(ctx, tx, userId),
+  );
+}
+
+/** A trip that they are driving carries on. An open offer goes to the next driver. */
+export async function takeDriverOffline(ctx: Context, tx: Tx, userId: string): Promise<void> {
+  const offer = await findDriversOffer(tx, userId);
+  const trip = offer?.status === 'open' && (await lockTaxiTrip(tx, offer.tripId));
+  await setDriverOffline(tx, userId);
+  if (trip && (await isOfferedTo(ctx, tx, userId, trip.id))) await passOn(ctx, tx, trip, 'lapsed');
+}
+
+export async function getDriverState(ctx: Context, userId: string): Promise<DriverState> {
+  const [driver, held] = await Promise.all([
+    findDriver(ctx.db, userId),
+    findDriversOffer(ctx.db, userId),
+  ]);
+  return {
+    online: driver?.online ?? false,
+    vehicleId: driver?.vehicleId ?? null,
+    offer: held?.status === 'open' ? await findOpenOffer(ctx, userId) : null,
+    tripId: held?.status === 'accepted' ? held.tripId : null,
+  };
+}
+
+async function bringDriverOnline(
+  ctx: Context,
+  tx: Tx,
+  userId: string,
+  { vehicleId, lat, lon }: LatLon & { vehicleId: string },
+): Promise<void> {
+  const user = await lockUserInGoodStanding(tx, userId);
+  const vehicle = await requireApprovedVehicle(tx, user, vehicleId);
+  await requireDuesWithinLimit(ctx, tx, userId);
+
+  const isChangingVehicle = (await findDriver(tx, userId))?.vehicleId !== vehicleId;
+  if (isChangingVehicle && (await findDriversOffer(tx, userId))) {
+    throw new Refusal('vehicle_in_service');
+  }
+
+  const heardAt = ctx.clock.now();
+  await saveOnlineDriver(tx, { userId, vehicleId, vehicleClass: vehicle.class, lat, lon, heardAt });
+}

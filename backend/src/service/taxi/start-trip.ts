@@ -1,0 +1,53 @@
+import type { TaxiTrip } from '@humraah/contract';
+import { addSeconds } from 'date-fns/addSeconds';
+import { differenceInMinutes } from 'date-fns/differenceInMinutes';
+import type { Context } from '../../context';
+import type { Tx } from '../../dao/db';
+import { lockTaxiTrip, saveTripProgress, type TaxiTripRow } from '../../dao/taxi-trip-dao';
+import { Refusal } from '../../refusal/refusal';
+import { moveTrip, requireMove } from './moves';
+import { announceTaxiTrip, tellRider } from './tell';
+import { requireDriversTrip } from './trip-access';
+import { getTrip } from './trip-view';
+
+export async function startTrip(
+  ctx: Context,
+  driverId: string,
+  { id, pin }: { id: string; pin: string },
+): Promise<TaxiTrip> {
+  // A miss is thrown only after the commit, or its count would roll back with it.
+  const miss = await ctx.db.transaction(async (tx) => {
+    const trip = requireDriversTrip(await lockTaxiTrip(tx, id), driverId);
+    const now = ctx.clock.now();
+    if (trip.status === 'in_progress' && pin === trip.pin) return null;
+
+    requireMove(trip, 'start');
+    if (trip.pinLockedUntil && now < trip.pinLockedUntil) throw lockedOut(trip.pinLockedUntil, now);
+    if (pin !== trip.pin) return countMiss(ctx, tx, trip);
+
+    await moveTrip(ctx, tx, trip, 'start', { startedAt: now, nextStopIdx: 1 });
+    return null;
+  });
+  if (miss) throw miss;
+  return getTrip(ctx, driverId, id);
+}
+
+async function countMiss(ctx: Context, tx: Tx, trip: TaxiTripRow): Promise<Refusal> {
+  const pinMisses = trip.pinMisses + 1;
+  const triesLeft = ctx.rules.taxi.pinAttempts - pinMisses;
+  if (triesLeft > 0) {
+    await saveTripProgress(tx, trip, { pinMisses });
+    return new Refusal('wrong_pin', { triesLeft });
+  }
+
+  const now = ctx.clock.now();
+  const pinLockedUntil = addSeconds(now, ctx.rules.taxi.pinLockS);
+  announceTaxiTrip(ctx, tx, await saveTripProgress(tx, trip, { pinMisses: 0, pinLockedUntil }));
+  await tellRider(ctx, tx, trip, 'pin_locked');
+  return lockedOut(pinLockedUntil, now);
+}
+
+function lockedOut(until: Date, now: Date): Refusal {
+  const minutes = differenceInMinutes(until, now, { roundingMethod: 'ceil' });
+  return new Refusal('pin_locked', { minutes });
+}

@@ -1,0 +1,37 @@
+import type { NotificationKind } from '@humraah/contract';
+import type { Context } from '../../context';
+import type { Tx } from '../../dao/db';
+import type { NewNotification } from '../../dao/notification-dao';
+import type { TaxiTripRow } from '../../dao/taxi-trip-dao';
+import { announceTrip, notify } from '../notifications/notify';
+
+type Values = NewNotification['values'];
+
+export function announceTaxiTrip(ctx: Context, tx: Tx, trip: TaxiTripRow): void {
+  const { id, status, riderId, driverId } = trip;
+  announceTrip(ctx, tx, [riderId, driverId], { kind: 'taxi', id, status });
+}
+
+export async function tellRider(
+  ctx: Context,
+  tx: Tx,
+  { id, riderId, driverId }: TaxiTripRow,
+  kind: NotificationKind,
+  values?: Values,
+): Promise<void> {
+  const trip = { kind: 'taxi', id } as const;
+  await notify(ctx, tx, { userId: riderId, aboutUserId: driverId, kind, values, trip });
+}
+
+/** Does nothing for a trip that has no driver. */
+export async function tellDriver(
+  ctx: Context,
+  tx: Tx,
+  { id, riderId, driverId }: TaxiTripRow,
+  kind: NotificationKind,
+  values?: Values,
+): Promise<void> {
+  if (!driverId) return;
+  const trip = { kind: 'taxi', id } as const;
+  await notify(ctx, tx, { userId: driverId, aboutUserId: riderId, kind, values, trip });
+}

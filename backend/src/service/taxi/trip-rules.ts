@@ -1,0 +1,58 @@
+import { randomInt } from 'node:crypto';
+import { distanceM, type LatLon, type Place, type Rules } from '@humraah/contract';
+import { addSeconds } from 'date-fns/addSeconds';
+import { max } from 'date-fns/max';
+import type { TaxiTripRow } from '../../dao/taxi-trip-dao';
+
+export function pickupOf({ stops }: { stops: Place[] }): Place {
+  return stopAt(stops, 0);
+}
+
+export function dropOffOf({ stops }: { stops: Place[] }): Place {
+  return stopAt(stops, -1);
+}
+
+export function driverOf({ driverId }: TaxiTripRow): string {
+  if (!driverId) throw new Error('The trip has no driver');
+  return driverId;
+}
+
+export function startOf({ startedAt }: TaxiTripRow): Date {
+  if (!startedAt) throw new Error('The trip has not started');
+  return startedAt;
+}
+
+/** From the start of the search to the end of the ride. */
+export function isLive({ status, endedAt }: TaxiTripRow): boolean {
+  return status !== 'scheduled' && endedAt === null;
+}
+
+export function isAtPickup(rules: Rules, trip: TaxiTripRow, position: LatLon): boolean {
+  return distanceM(position, pickupOf(trip)) <= rules.taxi.arrivalRadiusM;
+}
+
+/** Never the previous PIN, which an earlier driver may have been told. */
+export function drawPin(previous?: string): string {
+  const pin = String(randomInt(10_000)).padStart(4, '0');
+  return pin === previous ? drawPin(previous) : pin;
+}
+
+export function freeCancelUntil(rules: Rules, { assignedAt }: TaxiTripRow): Date | null {
+  return assignedAt && addSeconds(assignedAt, rules.taxi.freeCancelS);
+}
+
+export function cancelFeePaise(rules: Rules, trip: TaxiTripRow, now: Date): number {
+  const freeUntil = freeCancelUntil(rules, trip);
+  return freeUntil && now > freeUntil ? rules.taxi.cancelFeePaise : 0;
+}
+
+/** Waiting before the time that the rider asked for does not count. */
+export function noShowFrom(rules: Rules, { waitingSince, startsAt }: TaxiTripRow): Date | null {
+  return waitingSince && addSeconds(max([waitingSince, startsAt]), rules.taxi.noShowWaitS);
+}
+
+function stopAt(stops: Place[], idx: number): Place {
+  const stop = stops.at(idx);
+  if (!stop) throw new Error('A trip has a pickup and a drop-off');
+  return stop;
+}

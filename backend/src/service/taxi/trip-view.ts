@@ -1,0 +1,95 @@
+import type { TaxiTrip, Vehicle } from '@humraah/contract';
+import type { Context } from '../../context';
+import type { Db } from '../../dao/db';
+import { listOffers } from '../../dao/taxi-offer-dao';
+import { findTaxiTrip, type TaxiTripRow } from '../../dao/taxi-trip-dao';
+import { getUser } from '../../dao/user-dao';
+import { listVehiclesById } from '../../dao/vehicle-dao';
+import { toPublicUser } from '../account/user-view';
+import { listTripPayments } from '../money/payment-view';
+import { toBill } from './bill';
+import { requireOwnTrip } from './trip-access';
+import { freeCancelUntil, noShowFrom } from './trip-rules';
+
+export async function getTrip(ctx: Context, userId: string, id: string): Promise<TaxiTrip> {
+  return toTaxiTrip(ctx, requireOwnTrip(await findTaxiTrip(ctx.db, id), userId), userId);
+}
+
+export async function toTaxiTrip(
+  ctx: Context,
+  trip: TaxiTripRow,
+  viewerId: string,
+): Promise<TaxiTrip> {
+  const [rider, driver, vehicle, search, payments] = await Promise.all([
+    getUser(ctx.db, trip.riderId),
+    trip.driverId ? getUser(ctx.db, trip.driverId) : null,
+    findTripsVehicle(ctx.db, trip),
+    describeSearch(ctx.db, trip),
+    listTripPayments(ctx, ctx.db, trip.id, viewerId),
+  ]);
+  const isRider = viewerId === trip.riderId;
+  const isBeforeRide = trip.status === 'assigned' || trip.status === 'arriving';
+
+  return {
+    id: trip.id,
+    status: trip.status,
+    riderId: trip.riderId,
+    rider: toPublicUser(rider),
+    driverId: trip.driverId,
+    driver: driver && toPublicUser(driver),
+    vehicle,
+    vehicleClass: trip.vehicleClass,
+    stops: trip.stops,
+    pickupNote: trip.pickupNote,
+    nextStopIdx: trip.nextStopIdx,
+    distanceM: trip.distanceM,
+    durationS: trip.durationS,
+    polyline: trip.polyline,
+    pin: isRider ? trip.pin : undefined,
+    pinLockedUntil: toTimestamp(trip.pinLockedUntil),
+
+    createdAt: trip.createdAt.toISOString(),
+    scheduledAt: toTimestamp(trip.scheduledAt),
+    dispatchAt: trip.status === 'scheduled' ? toTimestamp(trip.dispatchAt) : null,
+    search,
+    assignedAt: toTimestamp(trip.assignedAt),
+    arrivedAt: toTimestamp(trip.arrivedAt),
+    startedAt: toTimestamp(trip.startedAt),
+    endedAt: toTimestamp(trip.endedAt),
+
+    freeCancelUntil: isBeforeRide ? toTimestamp(freeCancelUntil(ctx.rules, trip)) : null,
+    noShowFrom: isBeforeRide ? toTimestamp(noShowFrom(ctx.rules, trip)) : null,
+    cancellation: trip.cancellation,
+
+    paymentMethod: trip.paymentMethod,
+    cardId: isRider ? trip.cardId : null,
+    fareEstimatePaise: trip.fareEstimatePaise,
+    duesPaise: trip.duesPaise,
+    finalFarePaise: trip.finalFarePaise,
+    trackedDistanceM: trip.trackedDistanceM,
+    trackedDurationS: trip.trackedDurationS,
+    drivenPolyline: trip.drivenPolyline,
+    bill: toBill(ctx.rules, trip),
+    payments,
+  };
+}
+
+export async function findTripsVehicle(db: Db, trip: TaxiTripRow): Promise<Vehicle | null> {
+  if (!trip.vehicleId) return null;
+  const [vehicle = null] = await listVehiclesById(db, [trip.vehicleId]);
+  return vehicle;
+}
+
+async function describeSearch(db: Db, trip: TaxiTripRow): Promise<TaxiTrip['search']> {
+  if (trip.status !== 'requested' || !trip.searchEndsAt) return null;
+  const offers = await listOffers(db, trip.id);
+  return {
+    endsAt: trip.searchEndsAt.toISOString(),
+    driversAsked: new Set(offers.map(({ driverId }) => driverId)).size,
+    isAskingDriver: offers.some(({ status }) => status === 'open'),
+  };
+}
+
+function toTimestamp(moment: Date | null): string | null {
+  return moment?.toISOString() ?? null;
+}

@@ -1,0 +1,82 @@
+import {
+  decodePolyline,
+  measureLine,
+  pointAlong,
+  type LatLon,
+  type Place,
+  type TaxiOrder,
+  type TaxiTrip,
+} from '@humraah/contract';
+import { advanceClock } from '@humraah/dev-server/client/http';
+import type { Person } from '@humraah/dev-server/client/person';
+import { indiranagar, koramangala, northOf } from '../places';
+
+export interface TaxiWish extends Partial<Omit<TaxiOrder, 'quoteId'>> {
+  stops?: Place[];
+  scheduledAt?: string;
+}
+
+/** Two kilometres from Koramangala unless told. */
+export function goOnline(driver: Person, { lat, lon }: LatLon = northOf(koramangala, 2000)) {
+  return driver.emit('driver:online', {
+    online: true,
+    vehicleId: driver.vehicle?.id ?? '',
+    lat,
+    lon,
+  });
+}
+
+/** A quoted order for a cash Mini from Koramangala to Indiranagar now, unless told. */
+export async function anOrder(rider: Person, wish: TaxiWish = {}): Promise<TaxiOrder> {
+  const { stops = [koramangala, indiranagar], scheduledAt, ...order } = wish;
+  const quote = await rider.createQuote({ stops, scheduledAt });
+  return { quoteId: quote.id, vehicleClass: 'mini', paymentMethod: 'cash', ...order };
+}
+
+export async function bookTaxi(rider: Person, wish: TaxiWish = {}) {
+  return rider.bookTaxi(await anOrder(rider, wish));
+}
+
+/** The driver must hold the offer: the nearest online driver does, as soon as the trip is booked. */
+export function acceptTrip(driver: Person, trip: { id: string }) {
+  return driver.emit('request:accept', { tripId: trip.id });
+}
+
+export function declineTrip(driver: Person, trip: { id: string }) {
+  return driver.emit('request:decline', { tripId: trip.id });
+}
+
+/** Arrives and enters the PIN. `trip` is the rider's copy, which has it. */
+export async function startTrip(driver: Person, { id, pin = '' }: TaxiTrip) {
+  await driver.arriveAtPickup({ id });
+  return driver.startTaxiTrip({ id, pin });
+}
+
+/** Pings along a started trip's route every five seconds, moving the dev clock by the time it takes. */
+export async function driveTrip(
+  serverUrl: string,
+  driver: Person,
+  trip: TaxiTrip,
+  { durationS = trip.durationS, untilM = trip.distanceM } = {},
+) {
+  const line = measureLine(decodePolyline(trip.polyline));
+  const endMs = (await advanceClock(serverUrl, durationS)).getTime();
+  const count = Math.ceil(durationS / 5);
+  const pings = Array.from({ length: count + 1 }, (_, idx) => {
+    const { lat, lon } = pointAlong(line, (untilM * idx) / count);
+    const at = new Date(endMs - durationS * 1000 * (1 - idx / count)).toISOString();
+    return { tripId: trip.id, lat, lon, at };
+  });
+  while (pings.length > 0) await driver.sendPings({ pings: pings.splice(0, 500) });
+}
+
+/** Takes an accepted trip to its end. With the server's address it is driven, in its quoted time. */
+export async function completeTrip(driver: Person, trip: TaxiTrip, serverUrl?: string) {
+  await startTrip(driver, trip);
+  if (serverUrl) await driveTrip(serverUrl, driver, trip);
+  return driver.endTaxiTrip({ id: trip.id });
+}
+
+export function wrongPinFor({ pin }: TaxiTrip) {
+  return pin === '1111' ? '2222' : '1111';
+}
