@@ -1,4 +1,3 @@
-import type { Session } from '@humraah/contract';
 import { send } from '@humraah/frontend/src/api/client';
 import { signIn } from '@humraah/frontend/src/store/session-store';
 

@@ -1,5 +1,3 @@
-import './map.css';
-
 import type { MapSurfaceProps } from '@humraah/frontend/src/device/device';
 import { useTheme } from '@humraah/frontend/src/theme';
 import * as L from 'leaflet';
