@@ -3,7 +3,7 @@ import { expect, onTestFinished } from 'vitest';
 import { launchChromium } from './chromium';
 import { launchPhone, type PhoneOptions } from './phone';
 
-export { aNewPerson, readSignInCode } from './server';
+export { aNewPerson, readServerTime } from './server';
 
 /** A phone for one test. A warning or an error in its console fails that test. */
 export async function openPhone(options: PhoneOptions = {}) {

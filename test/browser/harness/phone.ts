@@ -70,7 +70,7 @@ export async function launchPhone(browser: Browser, options: PhoneOptions) {
     deviceScaleFactor: 2,
     colorScheme: scheme,
     locale: `${language}-IN`,
-    permissions: ['clipboard-read', 'clipboard-write'],
+    permissions: ['clipboard-read', 'clipboard-write', 'local-network-access'],
   });
   context.setDefaultTimeout(ACTION_TIMEOUT_MS);
   // A running bundler would reload the page whenever a file is saved, so its sockets lead nowhere.
@@ -104,7 +104,19 @@ export async function launchPhone(browser: Browser, options: PhoneOptions) {
       page.evaluate((next) => window.phone.setPermission(next.name, next.status), { name, status }),
     goOffline: () => context.setOffline(true),
     goOnline: () => context.setOffline(false),
-    relaunch: () => load(page, preview.href),
+    async relaunch() {
+      // An installed app has its code and fonts with no signal, so these go round the browser's network.
+      await page.route(`${preview.origin}/**`, async (route) => {
+        const reply = await fetch(route.request().url());
+        const contentType = reply.headers.get('content-type') ?? undefined;
+        await route.fulfill({
+          status: reply.status,
+          contentType,
+          body: Buffer.from(await reply.arrayBuffer()),
+        });
+      });
+      await load(page, preview.href);
+    },
     openLink: (url: string) => page.evaluate((link) => window.phone.openLink(link), url),
     /** Among other things, the links that the app opened and the notifications that it showed. */
     readState: () => page.evaluate(() => window.phone.getState()),

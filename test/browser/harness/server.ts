@@ -23,3 +23,7 @@ export async function readSignInCode(phone: string) {
 export function advanceServerClock(seconds: number) {
   return advanceClock(serverUrl(), seconds);
 }
+
+export function readServerTime() {
+  return advanceServerClock(0);
+}

@@ -16,10 +16,14 @@ const PREVIEW_DIR = path.resolve(import.meta.dirname, '../../../dev/preview');
 async function servePreview() {
   const dist = await mkdtemp(path.join(tmpdir(), 'humraah-preview-'));
   // A development build, because only that one prints React's warnings.
-  await promisify(execFile)('npx', ['expo', 'export', '--dev', '--output-dir', dist], {
-    cwd: PREVIEW_DIR,
-    env: { ...process.env, NODE_ENV: 'development', EXPO_OFFLINE: '1' },
-  });
+  await promisify(execFile)(
+    'npx',
+    ['expo', 'export', '--dev', '--no-minify', '--output-dir', dist],
+    {
+      cwd: PREVIEW_DIR,
+      env: { ...process.env, NODE_ENV: 'development', EXPO_OFFLINE: '1' },
+    },
+  );
   const server = express().use(express.static(dist)).listen(0, '127.0.0.1');
   await once(server, 'listening');
   return {
