@@ -3,7 +3,7 @@
 CREATE EXTENSION IF NOT EXISTS pg_trgm;
 CREATE EXTENSION IF NOT EXISTS fuzzystrmatch;
 
--- A map import refills these three tables together, so nothing may refer to a place's id.
+-- A map import refills these tables together, so nothing may refer to a place's id.
 CREATE TABLE places (
   id integer PRIMARY KEY,
   label text NOT NULL,
@@ -42,6 +42,12 @@ CREATE TABLE place_words (
 );
 CREATE INDEX place_words_by_trigrams ON place_words USING gin (word gin_trgm_ops);
 
+-- One row: where the map is busiest. A search that has no position ranks from there.
+CREATE TABLE place_centre (
+  lat double precision NOT NULL,
+  lon double precision NOT NULL
+);
+
 -- Down Migration
 
-DROP TABLE place_words, place_keys, places;
+DROP TABLE place_centre, place_words, place_keys, places;

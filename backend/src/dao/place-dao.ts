@@ -24,12 +24,15 @@ const CANDIDATE_LIMIT = 40;
 /** A single letter, or a part of an address, is too little to suggest a lesser place by. */
 const LANDMARK_IMPORTANCE = 0.41;
 
+/** "5" does not begin "50", and the commonest words are far quicker to look up whole. */
+const FINISHED_WORD = /^(\d+|road|main|cross|nagar|layout|railway|station|stop)$/;
+
 const LAST_CHARACTER = 'chr(1114111)';
 
 const COLUMNS = 'label, other_names, area, kind, importance, lat, lon';
 
-/** $1 and $2 are the searcher's position, or null. 2 km costs 0.09, 20 km 0.24, 2,000 km 0.6. */
-const APPEAL = 'importance - coalesce(0.08 * ln(1 + 110 * (point(lon, lat) <-> point($2, $1))), 0)';
+/** $1 and $2 are the searcher's position. 2 km costs 0.09, 20 km 0.24, 2,000 km 0.6. */
+const APPEAL = 'importance - 0.08 * ln(1 + 110 * (point(lon, lat) <-> point($2, $1)))';
 
 export async function replaceSearchIndex(db: Db, index: SearchIndex): Promise<void> {
   // This lock holds back a second import, but no reader. TRUNCATE would hold back both.
@@ -37,6 +40,8 @@ export async function replaceSearchIndex(db: Db, index: SearchIndex): Promise<vo
   await db.run('DELETE FROM places');
   await db.run('DELETE FROM place_keys');
   await db.run('DELETE FROM place_words');
+  await db.run('DELETE FROM place_centre');
+  await db.run('INSERT INTO place_centre VALUES ($1, $2)', [index.centre.lat, index.centre.lon]);
   await db.run(
     `INSERT INTO places
        (id, label, other_names, area, kind, importance, lat, lon, name_words, name_and_area_words)
@@ -67,11 +72,16 @@ export async function vacuumPlaces(db: Db): Promise<void> {
   await db.run('VACUUM (ANALYZE, TRUNCATE false) places, place_keys, place_words');
 }
 
+/** Undefined until a map has been imported. */
+export function findMapCentre(db: Db): Promise<LatLon | undefined> {
+  return db.row<LatLon>('SELECT lat, lon FROM place_centre');
+}
+
 /** Places with a name, or a word of their label, that begins with the key. */
 export function findPlacesByPrefix(
   db: Db,
   { text, key }: PlaceQuery,
-  near?: LatLon,
+  near: LatLon,
 ): Promise<Candidate[]> {
   return db.rows<Candidate>(
     `SELECT id, ${COLUMNS}, ${APPEAL} AS appeal FROM places
@@ -83,7 +93,7 @@ export function findPlacesByPrefix(
         LIMIT ${CANDIDATE_LIMIT})
        UNION ALL
        (SELECT id FROM places WHERE label = $4 ORDER BY ${APPEAL} DESC LIMIT 1))`,
-    [near?.lat, near?.lon, key, text, key.length > 1 ? 0 : LANDMARK_IMPORTANCE],
+    [near.lat, near.lon, key, text, key.length > 1 ? 0 : LANDMARK_IMPORTANCE],
   );
 }
 
@@ -91,7 +101,7 @@ export function findPlacesByPrefix(
 export function findPlacesByWords(
   db: Db,
   spellingsOfEachWord: string[][],
-  near?: LatLon,
+  near: LatLon,
   { mayLackOne = false } = {},
 ): Promise<Candidate[]> {
   const terms = spellingsOfEachWord.map((spellings) => `(${spellings.map(toTerm).join(' | ')})`);
@@ -105,13 +115,12 @@ export function findPlacesByWords(
      WHERE name_and_area_words @@ $3::tsquery AND name_words @@ $4::tsquery
      ORDER BY appeal DESC
      LIMIT ${CANDIDATE_LIMIT}`,
-    [near?.lat, near?.lon, anywhere, inName],
+    [near.lat, near.lon, anywhere, inName],
   );
 }
 
-/** A word may be unfinished, but "5" is not the beginning of "50". */
 function toTerm(word: string): string {
-  return /^\d+$/.test(word) ? `'${word}'` : `'${word}':*`;
+  return FINISHED_WORD.test(word) ? `'${word}'` : `'${word}':*`;
 }
 
 /**
@@ -145,7 +154,7 @@ export function findCorrections(db: Db, typedWords: string[]): Promise<Correctio
 }
 
 /** Landmarks and settlements whose whole name is one of the keys. */
-export function findLandmarksByKeys(db: Db, keys: string[], near?: LatLon): Promise<Candidate[]> {
+export function findLandmarksByKeys(db: Db, keys: string[], near: LatLon): Promise<Candidate[]> {
   return db.rows<Candidate>(
     `SELECT id, ${COLUMNS}, ${APPEAL} AS appeal FROM places
      WHERE id IN (
@@ -153,7 +162,7 @@ export function findLandmarksByKeys(db: Db, keys: string[], near?: LatLon): Prom
        WHERE key = ANY ($3) AND is_whole_name AND importance >= ${LANDMARK_IMPORTANCE})
      ORDER BY appeal DESC
      LIMIT ${CANDIDATE_LIMIT}`,
-    [near?.lat, near?.lon, keys],
+    [near.lat, near.lon, keys],
   );
 }
 

@@ -54,6 +54,12 @@ it('puts the nearer of two equal matches first', async () => {
   expect((await labelsFor('airport', chennai))[0]).toBe('Chennai International Airport');
 });
 
+it('ranks from the busiest part of the map when the phone has no position', async () => {
+  const { items } = await rider.searchPlaces({ q: 'airport' });
+
+  expect(items[0]?.label).toBe('Kempegowda International Airport');
+});
+
 it('does not take "banglore" for Mangalore, even there', async () => {
   expect((await labelsFor('banglore', mangaluru))[0]).toBe('Bengaluru');
 });

@@ -1,6 +1,7 @@
 import type { LatLon } from '@humraah/contract';
-import { groupBy } from './lists';
+import { groupBy, minBy } from './lists';
 import type { MapPlace } from './map-place';
+import { middleOf } from './middle';
 import { toKeysFromEachWord, toSearchKey, toSearchWords } from './search-words';
 
 interface IndexedPlace extends Omit<MapPlace, 'otherAreaNames'> {
@@ -20,12 +21,13 @@ export interface SearchIndex {
   places: IndexedPlace[];
   keys: IndexedKey[];
   words: { word: string; importance: number }[];
+  centre: LatLon;
 }
 
 /** From this importance up, people run a name's words together: "electroniccity". */
 const HOUSEHOLD_NAME_IMPORTANCE = 0.6;
 
-/** The rows that the three steps of a search look through. */
+/** The rows that the steps of a search look through. */
 export function buildSearchIndex(mapPlaces: MapPlace[]): SearchIndex {
   const places = groupBy(mapPlaces, toAreaText)
     .flatMap((neighbours) => {
@@ -33,7 +35,12 @@ export function buildSearchIndex(mapPlaces: MapPlace[]): SearchIndex {
       return neighbours.map(({ otherAreaNames, ...place }) => ({ ...place, areaWords }));
     })
     .map((place, id) => ({ ...place, id, nameWords: listNameWords(place) }));
-  return { places, keys: places.flatMap(listKeys), words: listVocabulary(places) };
+  return {
+    places,
+    keys: places.flatMap(listKeys),
+    words: listVocabulary(places),
+    centre: findBusiestPoint(places),
+  };
 }
 
 function toAreaText({ area, otherAreaNames }: MapPlace): string {
@@ -70,4 +77,10 @@ function listVocabulary(places: IndexedPlace[]): SearchIndex['words'] {
     }
   }
   return Array.from(importanceByWord, ([word, importance]) => ({ word, importance }));
+}
+
+/** The middle of the square, a tenth of a degree wide, that holds the most places. */
+function findBusiestPoint(places: LatLon[]): LatLon {
+  const squares = groupBy(places, ({ lat, lon }) => `${lat.toFixed(1)} ${lon.toFixed(1)}`);
+  return middleOf(minBy(squares, (square) => -square.length) ?? places);
 }

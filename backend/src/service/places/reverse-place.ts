@@ -1,4 +1,5 @@
 import type { LatLon, Place } from '@humraah/contract';
+import type { Db } from '../../dao/db';
 import { findNearestPlaces } from '../../dao/place-dao';
 import { namePosition } from '../../map/places/name-position';
 import type { Context } from '../../context';
@@ -10,9 +11,13 @@ export async function reversePlace(
   { db, roads }: Context,
   position: LatLon,
 ): Promise<Place & { isServed: boolean }> {
-  const [neighbours, isServed] = await Promise.all([
-    findNearestPlaces(db, position, NEIGHBOUR_COUNT),
+  const [place, isServed] = await Promise.all([
+    findPlaceName(db, position),
     roads.isServed(position),
   ]);
-  return { ...namePosition(position, neighbours), isServed };
+  return { ...place, isServed };
+}
+
+export async function findPlaceName(db: Db, position: LatLon): Promise<Place> {
+  return namePosition(position, await findNearestPlaces(db, position, NEIGHBOUR_COUNT));
 }

@@ -4,6 +4,7 @@ import type { Db } from '../../dao/db';
 import {
   findCorrections,
   findLandmarksByKeys,
+  findMapCentre,
   findPlacesByPrefix,
   findPlacesByWords,
   type Candidate,
@@ -25,13 +26,15 @@ export async function searchPlaces(
   { db }: Context,
   { q, lat, lon }: { q: string } & Partial<LatLon>,
 ): Promise<Place[]> {
-  const near = lat === undefined || lon === undefined ? undefined : { lat, lon };
+  const near = lat === undefined || lon === undefined ? await findMapCentre(db) : { lat, lon };
   const query = parsePlaceQuery(q);
-  return query.key ? (await findBestPlaces(db, query, near)).map(toPlace) : [];
+  if (!near || !query.key) return [];
+
+  return (await findBestPlaces(db, query, near)).map(toPlace);
 }
 
 /** Each step is looser and dearer than the last, and runs only if those before found too little. */
-async function findBestPlaces(db: Db, query: PlaceQuery, near?: LatLon): Promise<Candidate[]> {
+async function findBestPlaces(db: Db, query: PlaceQuery, near: LatLon): Promise<Candidate[]> {
   const found = await findPlacesByPrefix(db, query, near);
   if (isEnough(found) || query.spellings.length === 0) return rankPlaces(found, query);
 
