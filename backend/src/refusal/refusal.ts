@@ -6,6 +6,7 @@ import {
   type RefusalReply,
 } from '@humraah/contract';
 import { accountRefusals } from './account';
+import { carpoolRefusals } from './carpool';
 import { generalRefusals } from './general';
 import { moneyRefusals } from './money';
 import type { RefusalTexts } from './refusal-text';
@@ -14,6 +15,7 @@ import { taxiRefusals } from './taxi';
 const refusals = {
   ...generalRefusals,
   ...accountRefusals,
+  ...carpoolRefusals,
   ...moneyRefusals,
   ...taxiRefusals,
 };
@@ -26,7 +28,7 @@ export class Refusal extends Error {
 
   constructor(
     readonly code: RefusalCode,
-    readonly values: Record<string, string | number> = {},
+    readonly values: Record<string, string | number | Date> = {},
   ) {
     super(code);
     this.text = isInputProblem(code) ? { status: 400, ...inputProblems[code] } : refusals[code];
@@ -38,8 +40,17 @@ export class Refusal extends Error {
 
   toReply(language: Language): RefusalReply {
     const message = this.text[language].replace(/\{(\w+)\}/g, (_, name: string) =>
-      String(this.values[name]),
+      wordValue(this.values[name], language),
     );
     return { code: this.code, message };
   }
+}
+
+function wordValue(value: unknown, language: Language): string {
+  if (!(value instanceof Date)) return String(value);
+  return value.toLocaleDateString(`${language}-IN`, {
+    timeZone: 'Asia/Kolkata',
+    day: 'numeric',
+    month: 'long',
+  });
 }

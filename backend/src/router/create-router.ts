@@ -1,6 +1,7 @@
 import { Router } from 'express';
 import type { Context } from '../context';
 import { serveAccount } from './account-router';
+import { serveCarpool } from './carpool-router';
 import { serveMoney } from './money-router';
 import { serveNotifications } from './notifications-router';
 import { servePlaces } from './places-router';
@@ -17,5 +18,6 @@ export function createRouter(ctx: Context): Router {
   serveMoney(ctx, serve);
   serveTaxi(ctx, serve);
   serveNotifications(ctx, serve);
+  serveCarpool(ctx, serve);
   return router;
 }

@@ -1,10 +1,12 @@
+import { carpoolDeadlines } from '../service/carpool/deadlines';
 import { moneyDeadlines } from '../service/money/deadlines';
 import { taxiDispatch } from '../service/taxi/dispatch';
 import { quoteExpiry } from '../service/taxi/quote-trip';
 import type { Deadline } from './deadline';
 
+/** Every timer in the product. */
 export const deadlines: Deadline[] = [
-  // Every timer in the product.
+  ...carpoolDeadlines,
   ...moneyDeadlines,
   taxiDispatch,
   quoteExpiry,

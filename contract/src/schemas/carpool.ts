@@ -154,6 +154,7 @@ export const bookingSchema = rideMatchSchema.extend({
   passengerId: idSchema,
   passenger: publicUserSchema,
   seats: z.int(),
+  dropStop: placeSchema,
   /** What the passenger searched for. The host is not sent it. */
   journey: z.object({ origin: placeSchema, destination: placeSchema }).nullable(),
   amountPaise: z.int(),

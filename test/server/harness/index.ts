@@ -1,4 +1,5 @@
 export * from '../../places';
+export * from './carpool';
 export * from './money';
 export * from './people';
 export * from './server';

@@ -1,0 +1,70 @@
+import { istDate, type LatLon } from '@humraah/contract';
+import { boxAround } from './boxes';
+import type { Db } from './db';
+import type { RideRow } from './ride-dao';
+
+/** Lets search find the ride, by its present route and time. */
+export async function addToSearch(db: Db, { id, departAt, stops, course }: RideRow): Promise<void> {
+  const exits = stops.slice(1).map(({ lat, lon }) => `(${lon},${lat})`);
+  const approaches = course.stopsAlongM.slice(1).map((stopAlongM) => {
+    const before = course.line.filter(([, , alongM]) => alongM <= stopAlongM);
+    return boxAround(before.map(([lat, lon]) => ({ lat, lon })));
+  });
+  await db.run(
+    `INSERT INTO ride_exits (ride_id, day, depart_at, stop, approach)
+     SELECT $1, $2, $3, stop::point, approach::box
+     FROM unnest($4::text[], $5::text[]) AS exits (stop, approach)`,
+    [id, istDate(departAt), departAt, exits, approaches],
+  );
+}
+
+export async function removeFromSearch(db: Db, rideId: string): Promise<void> {
+  await db.run('DELETE FROM ride_exits WHERE ride_id = $1', [rideId]);
+}
+
+export interface RideSearch {
+  passengerId: string;
+  origin: LatLon;
+  destination: LatLon;
+  seats: number;
+  departsAfter: Date;
+  departsUntil: Date;
+}
+
+/**
+ * Open rides that may fit, by departure; never fewer than do fit. Rides that leave together are
+ * not split by the limit, because their order is only known once they are matched.
+ */
+export function findCandidateRides(
+  db: Db,
+  search: RideSearch,
+  { radiusM, limit }: { radiusM: number; limit: number },
+): Promise<RideRow[]> {
+  const { departsAfter, departsUntil } = search;
+  return db.rows(
+    `SELECT ride.*
+     FROM (
+       SELECT DISTINCT depart_at, ride_id FROM ride_exits
+       WHERE day BETWEEN $1 AND $2 AND depart_at > $3 AND depart_at <= $4
+         AND approach && $5::box AND stop <@ $6::box
+       ORDER BY depart_at
+     ) candidate,
+     -- The LIMIT makes PostgreSQL look rides up one by one, and so stop when it has enough.
+     LATERAL (
+       SELECT * FROM carpool_rides
+       WHERE id = ride_id AND status = 'open' AND seats_left >= $7 AND host_id <> $8 LIMIT 1
+     ) ride
+     ORDER BY candidate.depart_at FETCH FIRST $9 ROWS WITH TIES`,
+    [
+      istDate(new Date(departsAfter.getTime() + 1)),
+      istDate(departsUntil),
+      departsAfter,
+      departsUntil,
+      boxAround([search.origin], radiusM),
+      boxAround([search.destination], radiusM),
+      search.seats,
+      search.passengerId,
+      limit,
+    ],
+  );
+}

@@ -1,0 +1,137 @@
+import type { RefusalTexts } from './refusal-text';
+
+export const carpoolRefusals = {
+  departure_past: {
+    status: 422,
+    en: 'Choose a departure time that is still to come.',
+    hi: 'रवाना होने के लिए आगे का कोई समय चुनें।',
+  },
+  departure_too_far: {
+    status: 422,
+    en: 'A ride can be offered up to {days} days ahead.',
+    hi: 'राइड {days} दिन आगे तक की ही दी जा सकती है।',
+  },
+  price_out_of_range: {
+    status: 422,
+    en: 'For this route, a seat can cost from {min} to {max}.',
+    hi: 'इस रास्ते पर एक सीट की कीमत {min} से {max} तक हो सकती है।',
+  },
+  return_price_out_of_range: {
+    status: 422,
+    en: 'The way back has a different length, so a seat on it can cost from {min} to {max}.',
+    hi: 'वापसी के रास्ते की लंबाई अलग है, इसलिए उस पर सीट की कीमत {min} से {max} तक हो सकती है।',
+  },
+  return_too_early: {
+    status: 422,
+    en: 'The return must leave after you arrive.',
+    hi: 'वापसी का समय आपके पहुँचने के बाद का होना चाहिए।',
+  },
+  too_many_seats: {
+    status: 422,
+    en: 'This vehicle has room for {seats} besides you.',
+    hi: 'इस गाड़ी में आपके अलावा {seats} लोगों की जगह है।',
+  },
+  ride_overlaps: {
+    status: 409,
+    en: 'This overlaps another of your rides on {date}, so nothing was saved.',
+    hi: '{date} को इसी समय आपकी एक और राइड है, इसलिए कुछ भी सहेजा नहीं गया।',
+  },
+  ride_has_bookings: {
+    status: 409,
+    en: 'Route, time and price cannot change while someone has a booking.',
+    hi: 'किसी की बुकिंग रहते रास्ता, समय और कीमत नहीं बदल सकते।',
+  },
+  seats_already_taken: {
+    status: 409,
+    en: 'You cannot offer fewer seats than the {seats} already booked.',
+    hi: '{seats} सीटें बुक हो चुकी हैं, उससे कम नहीं कर सकते।',
+  },
+  too_early_to_start: {
+    status: 409,
+    en: 'A ride can start from {minutes} minutes before its departure.',
+    hi: 'राइड तय समय से {minutes} मिनट पहले ही शुरू हो सकती है।',
+  },
+  already_driving: {
+    status: 409,
+    en: 'Finish the trip that you are driving first.',
+    hi: 'पहले वह यात्रा पूरी करें जो अभी चल रही है।',
+  },
+  ride_gone: { status: 404, en: 'This ride is no longer on offer.', hi: 'यह राइड अब उपलब्ध नहीं है।' },
+  ride_has_left: { status: 409, en: 'This ride has already left.', hi: 'यह राइड रवाना हो चुकी है।' },
+  ride_not_started: {
+    status: 409,
+    en: 'This ride has not started yet.',
+    hi: 'यह राइड अभी शुरू नहीं हुई है।',
+  },
+  ride_completed: {
+    status: 409,
+    en: 'This ride is already complete.',
+    hi: 'यह राइड पूरी हो चुकी है।',
+  },
+  ride_cancelled: { status: 409, en: 'This ride was cancelled.', hi: 'यह राइड रद्द हो चुकी है।' },
+  host_cancelled: {
+    status: 409,
+    en: 'The host has cancelled this ride. Anything that you paid is being returned.',
+    hi: 'होस्ट ने यह राइड रद्द कर दी है। आपका दिया हुआ पैसा लौटाया जा रहा है।',
+  },
+  own_ride: {
+    status: 422,
+    en: 'You cannot book a seat on your own ride.',
+    hi: 'आप अपनी ही राइड में सीट बुक नहीं कर सकते।',
+  },
+  id_needed: {
+    status: 403,
+    en: 'This host takes only passengers with a verified ID.',
+    hi: 'यह होस्ट केवल सत्यापित आईडी वाले यात्रियों को लेते हैं।',
+  },
+  not_on_the_way: {
+    status: 422,
+    en: 'This ride does not pass close enough to your pickup and drop-off.',
+    hi: 'यह राइड आपके पिकअप और ड्रॉप के पास से नहीं जाती।',
+  },
+  not_enough_seats: {
+    status: 409,
+    en: 'This ride no longer has enough seats.',
+    hi: 'इस राइड में अब इतनी सीटें नहीं बची हैं।',
+  },
+  already_booked: {
+    status: 409,
+    en: 'You already have a booking on this ride.',
+    hi: 'इस राइड में आपकी बुकिंग पहले से है।',
+  },
+  price_changed: {
+    status: 409,
+    en: 'The host has changed the price. The total is now {amount}.',
+    hi: 'होस्ट ने कीमत बदल दी है। अब कुल {amount} है।',
+  },
+  seat_payment_failed: {
+    status: 402,
+    en: 'The payment failed, so no seat was booked. Try another method.',
+    hi: 'भुगतान नहीं हो पाया, इसलिए सीट बुक नहीं हुई। कोई और तरीका आज़माएँ।',
+  },
+  booking_closed: {
+    status: 409,
+    en: 'This booking has already been answered or closed.',
+    hi: 'इस बुकिंग का जवाब दिया जा चुका है या यह बंद हो चुकी है।',
+  },
+  host_only: {
+    status: 403,
+    en: 'Only the ride’s host can do this.',
+    hi: 'यह केवल राइड के होस्ट कर सकते हैं।',
+  },
+  passenger_only: {
+    status: 403,
+    en: 'Only the passenger can do this.',
+    hi: 'यह केवल यात्री कर सकते हैं।',
+  },
+  alert_date_past: {
+    status: 422,
+    en: 'Choose today or a later day.',
+    hi: 'आज या आगे का कोई दिन चुनें।',
+  },
+  too_many_alerts: {
+    status: 409,
+    en: 'You can keep {count} alerts. Remove one first.',
+    hi: 'आप {count} अलर्ट रख सकते हैं। पहले कोई एक हटाएँ।',
+  },
+} satisfies RefusalTexts;

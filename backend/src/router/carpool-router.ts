@@ -1,0 +1,45 @@
+import type { Context } from '../context';
+import { acceptBooking, rejectBooking } from '../service/carpool/answer-booking';
+import { bookSeats } from '../service/carpool/book-seats';
+import { cancelBooking, markNotPickedUp } from '../service/carpool/cancel-booking';
+import { cancelRide } from '../service/carpool/cancel-ride';
+import { changeRide } from '../service/carpool/change-ride';
+import { completeRide } from '../service/carpool/complete-ride';
+import { getBooking, listRideBookings } from '../service/carpool/get-bookings';
+import { getRide, listOfferedRides } from '../service/carpool/get-rides';
+import { offerRide } from '../service/carpool/offer-ride';
+import { planRide } from '../service/carpool/plan-ride';
+import { addRideAlert, listRideAlerts, removeRideAlert } from '../service/carpool/ride-alerts';
+import { searchRides, suggestSeats } from '../service/carpool/search-rides';
+import { startRide } from '../service/carpool/start-ride';
+import type { Serve } from './serve';
+
+export function serveCarpool(ctx: Context, serve: Serve): void {
+  serve('searchRides', ({ userId, input }) => searchRides(ctx, userId, input));
+  serve('suggestSeats', ({ userId, input }) => suggestSeats(ctx, userId, input));
+  serve('getRide', ({ userId, input }) => getRide(ctx, userId, input));
+
+  serve('planRide', ({ input }) => planRide(ctx, input));
+  serve('offerRide', ({ userId, input, idempotencyKey }) =>
+    offerRide(ctx, userId, input, idempotencyKey),
+  );
+  serve('listOfferedRides', ({ userId, input }) => listOfferedRides(ctx, userId, input));
+  serve('changeRide', ({ userId, input }) => changeRide(ctx, userId, input));
+  serve('startRide', ({ userId, input }) => startRide(ctx, userId, input.id));
+  serve('completeRide', ({ userId, input }) => completeRide(ctx, userId, input.id));
+  serve('cancelRide', ({ userId, input }) => cancelRide(ctx, userId, input));
+
+  serve('bookSeats', ({ userId, input, idempotencyKey }) =>
+    bookSeats(ctx, userId, input, idempotencyKey),
+  );
+  serve('listRideBookings', ({ userId, input }) => listRideBookings(ctx, userId, input.id));
+  serve('getBooking', ({ userId, input }) => getBooking(ctx, userId, input.id));
+  serve('acceptBooking', ({ userId, input }) => acceptBooking(ctx, userId, input.id));
+  serve('rejectBooking', ({ userId, input }) => rejectBooking(ctx, userId, input.id));
+  serve('cancelBooking', ({ userId, input }) => cancelBooking(ctx, userId, input.id));
+  serve('markNotPickedUp', ({ userId, input }) => markNotPickedUp(ctx, userId, input.id));
+
+  serve('listRideAlerts', ({ userId }) => listRideAlerts(ctx, userId));
+  serve('addRideAlert', ({ userId, input }) => addRideAlert(ctx, userId, input));
+  serve('removeRideAlert', ({ userId, input }) => removeRideAlert(ctx, userId, input.id));
+}

@@ -1,0 +1,101 @@
+import { formatRupees, type Booking, type SeatRequest } from '@humraah/contract';
+import { addSeconds } from 'date-fns/addSeconds';
+import { min } from 'date-fns/min';
+import type { Context } from '../../context';
+import { insertBooking, listLiveBookings, type BookingRow } from '../../dao/booking-dao';
+import type { Tx } from '../../dao/db';
+import { lockRide, type RideRow } from '../../dao/ride-dao';
+import { Refusal } from '../../refusal/refusal';
+import { lockUserInGoodStanding } from '../account/standing';
+import { requireDuesWithinLimit } from '../money/dues';
+import { checkPaymentChoice } from '../money/payment-choice';
+import { awaitSeatCharge } from '../money/seats';
+import { createOnce, type IdempotencyKey } from '../shared/create-once';
+import { tellHost } from './booking-status';
+import { applyCardOutcome, chargeAndConfirm } from './confirm-booking';
+import { getBooking } from './get-bookings';
+import { matchJourney } from './match-journey';
+import { nameBoardingPoints } from './name-boarding-points';
+import { announceRide, isOnOffer, refusalForStatus } from './ride-status';
+
+export async function bookSeats(
+  ctx: Context,
+  passengerId: string,
+  { id: rideId, ...request }: SeatRequest & { id: string },
+  key?: IdempotencyKey,
+): Promise<Booking> {
+  const bookingId = await createOnce(ctx, key, async (tx) => {
+    const ride = await lockRide(tx, rideId);
+    if (!ride) throw new Refusal('not_found');
+    await checkMayBook(ctx, tx, ride, passengerId);
+
+    const booking = await storeRequest(ctx, tx, ride, { ...request, passengerId });
+    if (ride.instantBook) await chargeAndConfirm(ctx, tx, { ride, booking });
+    else await tellHost(ctx, tx, { ride, booking }, 'seat_requested');
+    announceRide(ctx, tx, ride, [passengerId]);
+    return booking.id;
+  });
+
+  if (request.paymentMethod === 'card') await awaitSeatCharge(ctx, bookingId, applyCardOutcome);
+  const booking = await getBooking(ctx, passengerId, bookingId);
+  if (booking.reason === 'payment_failed') throw new Refusal('seat_payment_failed');
+  return booking;
+}
+
+async function checkMayBook(
+  ctx: Context,
+  tx: Tx,
+  ride: RideRow,
+  passengerId: string,
+): Promise<void> {
+  const passenger = await lockUserInGoodStanding(tx, passengerId);
+  if (ride.hostId === passengerId) throw new Refusal('own_ride');
+  if (!isOnOffer(ride)) throw refusalForStatus(ride);
+  if (ride.departAt <= ctx.clock.now()) throw new Refusal('ride_has_left');
+  if (ride.verifiedOnly && !passenger.idVerified) throw new Refusal('id_needed');
+
+  const bookings = await listLiveBookings(tx, ride.id);
+  if (bookings.some((booking) => booking.passengerId === passengerId))
+    throw new Refusal('already_booked');
+  await requireDuesWithinLimit(ctx, tx, passengerId);
+}
+
+async function storeRequest(
+  ctx: Context,
+  tx: Tx,
+  ride: RideRow,
+  request: SeatRequest & { passengerId: string },
+): Promise<BookingRow> {
+  const { passengerId, seats, origin, destination } = request;
+  if (seats > ride.seatsLeft) throw new Refusal('not_enough_seats');
+
+  const match = matchJourney(ctx.rules, ride, request);
+  const dropStop = match && ride.stops[match.dropIdx];
+  if (!match || !dropStop) throw new Refusal('not_on_the_way');
+  await nameBoardingPoints(tx, [match]);
+
+  const amountPaise = seats * ride.pricePerSeatPaise;
+  if (amountPaise !== (request.expectedAmountPaise ?? amountPaise)) {
+    throw new Refusal('price_changed', { amount: formatRupees(amountPaise) });
+  }
+  const choice = await checkPaymentChoice(ctx, tx, {
+    payerId: passengerId,
+    payeeId: ride.hostId,
+    amountPaise,
+    choice: request,
+  });
+
+  const now = ctx.clock.now();
+  return insertBooking(tx, {
+    ...choice,
+    rideId: ride.id,
+    passengerId,
+    seats,
+    journey: { origin, destination },
+    match,
+    dropStop,
+    amountPaise,
+    createdAt: now,
+    expiresAt: min([addSeconds(now, ctx.rules.carpool.requestExpiryS), ride.departAt]),
+  });
+}

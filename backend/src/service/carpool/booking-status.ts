@@ -1,0 +1,108 @@
+import type { BookingStatus, NotificationKind } from '@humraah/contract';
+import type { Context } from '../../context';
+import { findBooking, updateBooking, type BookingRow } from '../../dao/booking-dao';
+import type { Tx } from '../../dao/db';
+import { lockRide, type RideRow } from '../../dao/ride-dao';
+import { Refusal } from '../../refusal/refusal';
+import { announceTrip, notify } from '../notifications/notify';
+import { moveRide, withSeatsLeft } from './ride-status';
+
+const MOVES: Record<BookingStatus, BookingStatus[]> = {
+  // It stays requested while its card is being charged.
+  requested: ['requested', 'confirmed', 'rejected', 'cancelled'],
+  confirmed: ['completed', 'cancelled'],
+  rejected: [],
+  cancelled: [],
+  completed: [],
+};
+
+/** A booking with its ride, under the ride's lock. */
+export interface Seat {
+  ride: RideRow;
+  booking: BookingRow;
+}
+
+export async function lockSeat(tx: Tx, bookingId: string): Promise<Seat> {
+  const rideId = (await findBooking(tx, bookingId))?.rideId;
+  const ride = rideId && (await lockRide(tx, rideId));
+  // Read again, since it may have changed while we waited for the lock.
+  const booking = ride && (await findBooking(tx, bookingId));
+  if (!ride || !booking) throw new Refusal('not_found');
+  return { ride, booking };
+}
+
+export async function lockSeatAs(
+  tx: Tx,
+  side: 'host' | 'passenger',
+  userId: string,
+  bookingId: string,
+): Promise<Seat> {
+  const seat = await lockSeat(tx, bookingId);
+  const sides = { host: seat.ride.hostId, passenger: seat.booking.passengerId };
+  if (!Object.values(sides).includes(userId)) throw new Refusal('not_found');
+  if (sides[side] !== userId) throw new Refusal(`${side}_only`);
+  return seat;
+}
+
+type BookingChanges = Pick<BookingRow, 'status'> &
+  Partial<Pick<BookingRow, 'reason' | 'isCharging' | 'expiresAt'>>;
+
+/** Changes a booking's state, and takes or returns its seats to suit. The rows in hand change too. */
+export async function moveBooking(
+  ctx: Context,
+  tx: Tx,
+  { ride, booking }: Seat,
+  changes: BookingChanges,
+): Promise<void> {
+  const { status } = changes;
+  if (!MOVES[booking.status].includes(status)) throw new Refusal('booking_closed');
+
+  const heldBefore = seatsHeld(booking);
+  const endedAt = MOVES[status].length === 0 ? ctx.clock.now() : null;
+  await updateBooking(
+    tx,
+    Object.assign(booking, { isCharging: false, expiresAt: null, endedAt }, changes),
+  );
+
+  const seatsLeft = ride.seatsLeft + heldBefore - seatsHeld(booking);
+  if (seatsLeft !== ride.seatsLeft) await moveRide(ctx, tx, ride, withSeatsLeft(ride, seatsLeft));
+  announceTrip(ctx, tx, [booking.passengerId, ride.hostId], {
+    kind: 'booking',
+    id: booking.id,
+    status,
+  });
+}
+
+export function tellPassenger(
+  ctx: Context,
+  tx: Tx,
+  { ride, booking }: Seat,
+  kind: NotificationKind,
+): Promise<void> {
+  return notify(ctx, tx, {
+    userId: booking.passengerId,
+    aboutUserId: ride.hostId,
+    kind,
+    values: { place: booking.dropStop.label, at: booking.match.boardAt },
+    trip: { kind: 'booking', id: booking.id },
+  });
+}
+
+export function tellHost(
+  ctx: Context,
+  tx: Tx,
+  { ride, booking }: Seat,
+  kind: NotificationKind,
+): Promise<void> {
+  return notify(ctx, tx, {
+    userId: ride.hostId,
+    aboutUserId: booking.passengerId,
+    kind,
+    values: { place: booking.dropStop.label, seats: booking.seats },
+    trip: { kind: 'ride', id: ride.id },
+  });
+}
+
+function seatsHeld({ status, isCharging, seats }: BookingRow): number {
+  return isCharging || status === 'confirmed' || status === 'completed' ? seats : 0;
+}

@@ -1,0 +1,82 @@
+import type { CarpoolRide, Place, RideDetails } from '@humraah/contract';
+import type { Context } from '../../context';
+import { listLiveBookings } from '../../dao/booking-dao';
+import { updateRideTerms, type RideRow } from '../../dao/ride-dao';
+import { addToSearch, removeFromSearch } from '../../dao/ride-search-dao';
+import { Refusal } from '../../refusal/refusal';
+import { lockUserInGoodStanding } from '../account/standing';
+import { rejectRequestsThatNoLongerFit } from './confirm-booking';
+import { getRide } from './get-rides';
+import { fireAlerts } from './ride-alerts';
+import {
+  announceRide,
+  isOnOffer,
+  lockHostedRide,
+  refusalForStatus,
+  startDeadline,
+  withSeatsLeft,
+} from './ride-status';
+import {
+  checkDeparture,
+  checkPrice,
+  checkVehicle,
+  refuseOverlap,
+  routeRide,
+  type RideRoute,
+} from './ride-terms';
+
+export async function changeRide(
+  ctx: Context,
+  hostId: string,
+  { id, ...details }: RideDetails & { id: string },
+): Promise<CarpoolRide> {
+  const { stops, departAt, ...terms } = details;
+  const route = await routeRide(ctx, stops, new Date(departAt));
+
+  await ctx.db.transaction(async (tx) => {
+    const before = await lockHostedRide(tx, hostId, id);
+    if (!isOnOffer(before)) throw refusalForStatus(before);
+    await checkVehicle(tx, await lockUserInGoodStanding(tx, hostId), details);
+
+    const bookings = await listLiveBookings(tx, id);
+    const isRerouted = !isSameRoute(before, route);
+    if (isRerouted || terms.pricePerSeatPaise !== before.pricePerSeatPaise) {
+      if (bookings.length > 0) throw new Refusal('ride_has_bookings');
+      checkDeparture(ctx.rules, route.departAt, ctx.clock.now());
+      checkPrice(ctx.rules, terms.pricePerSeatPaise, route.distanceM);
+    }
+    const seatsTaken = before.seatsTotal - before.seatsLeft;
+    if (terms.seatsTotal < seatsTaken)
+      throw new Refusal('seats_already_taken', { seats: seatsTaken });
+
+    const ride = {
+      ...before,
+      ...terms,
+      ...(isRerouted && route),
+      ...withSeatsLeft(before, terms.seatsTotal - seatsTaken),
+      dueAt: startDeadline(ctx.rules, route.departAt),
+    };
+    await refuseOverlap(ride.departAt, updateRideTerms(tx, ride));
+    await rejectRequestsThatNoLongerFit(ctx, tx, ride);
+    if (isRerouted) {
+      await removeFromSearch(tx, id);
+      await addToSearch(tx, ride);
+      await fireAlerts(ctx, tx, ride);
+    }
+    announceRide(
+      ctx,
+      tx,
+      ride,
+      bookings.map(({ passengerId }) => passengerId),
+    );
+  });
+  return getRide(ctx, hostId, { id });
+}
+
+function isSameRoute(ride: RideRow, route: RideRoute): boolean {
+  const positions = (stops: Place[]): string => stops.map(({ lat, lon }) => [lat, lon]).join();
+  return (
+    ride.departAt.getTime() === route.departAt.getTime() &&
+    positions(ride.stops) === positions(route.stops)
+  );
+}

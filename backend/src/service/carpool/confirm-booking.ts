@@ -1,0 +1,70 @@
+import { addSeconds } from 'date-fns/addSeconds';
+import type { Context } from '../../context';
+import { listLiveBookings } from '../../dao/booking-dao';
+import type { Tx } from '../../dao/db';
+import type { RideRow } from '../../dao/ride-dao';
+import { Refusal } from '../../refusal/refusal';
+import { chargeSeats, type SeatBill } from '../money/seats';
+import { lockSeat, moveBooking, tellHost, tellPassenger, type Seat } from './booking-status';
+import { closeBooking } from './close-booking';
+
+/** Charges a request and confirms it. A card answers later, and the seats are held until then. */
+export async function chargeAndConfirm(ctx: Context, tx: Tx, seat: Seat): Promise<void> {
+  if (seat.booking.seats > seat.ride.seatsLeft) throw new Refusal('not_enough_seats');
+
+  const outcome = await chargeSeats(ctx, tx, toSeatBill(seat), applyCardOutcome);
+  if (outcome === 'charging') {
+    const expiresAt = addSeconds(ctx.clock.now(), ctx.rules.carpool.seatHoldS);
+    await moveBooking(ctx, tx, seat, { status: 'requested', isCharging: true, expiresAt });
+  } else {
+    await settleBooking(ctx, tx, seat, outcome === 'settled');
+  }
+}
+
+export async function applyCardOutcome(
+  ctx: Context,
+  tx: Tx,
+  bookingId: string,
+  isPaid: boolean,
+): Promise<void> {
+  await settleBooking(ctx, tx, await lockSeat(tx, bookingId), isPaid);
+}
+
+export function toSeatBill({ ride, booking }: Seat): SeatBill {
+  const { id, passengerId, amountPaise, paymentMethod, cardId } = booking;
+  return {
+    bookingId: id,
+    passengerId,
+    hostId: ride.hostId,
+    amountPaise,
+    choice: { paymentMethod, cardId },
+  };
+}
+
+async function settleBooking(ctx: Context, tx: Tx, seat: Seat, isPaid: boolean): Promise<void> {
+  if (!isPaid) return closeBooking(ctx, tx, seat, 'payment_failed');
+
+  await moveBooking(ctx, tx, seat, { status: 'confirmed' });
+  await tellPassenger(ctx, tx, seat, 'booking_confirmed');
+  if (seat.ride.instantBook) await tellHost(ctx, tx, seat, 'seat_booked');
+  await rejectRequestsThatNoLongerFit(ctx, tx, seat.ride);
+}
+
+export async function rejectRequestsThatNoLongerFit(
+  ctx: Context,
+  tx: Tx,
+  ride: RideRow,
+): Promise<void> {
+  const requests = (await listLiveBookings(tx, ride.id)).filter(
+    ({ status }) => status === 'requested',
+  );
+  // Seats that are only held for a card may yet come back.
+  const heldSeats = requests.reduce(
+    (sum, { isCharging, seats }) => sum + (isCharging ? seats : 0),
+    0,
+  );
+  for (const booking of requests) {
+    if (booking.seats > ride.seatsLeft + heldSeats)
+      await closeBooking(ctx, tx, { ride, booking }, 'no_seats');
+  }
+}

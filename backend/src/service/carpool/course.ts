@@ -1,0 +1,44 @@
+import { measureLine, type LinePoint, type RouteLine } from '@humraah/contract';
+import { addSeconds } from 'date-fns/addSeconds';
+import simplify from 'simplify-js';
+import type { Course, RideTerms } from '../../dao/ride-dao';
+import type { Route } from '../../map/road-map';
+import { secondsAt } from '../../map/timeline';
+
+/** About ten metres, which is nothing beside a 2 km reach. */
+const TOLERANCE_DEG = 0.0001;
+
+export function toCourse({
+  points,
+  legs,
+  timeline,
+}: Pick<Route, 'points' | 'legs' | 'timeline'>): Course {
+  const measured = measureLine(points).map((point) => ({ ...point, x: point.lon, y: point.lat }));
+  const stopIdxs = [0, ...legs.map(({ endIdx }) => endIdx)];
+
+  // Leg by leg, so that every stop stays on the line.
+  const kept: LinePoint[] = measured.slice(0, 1);
+  legs.forEach(({ endIdx }, legIdx) => {
+    const leg = measured.slice(stopIdxs[legIdx], endIdx + 1);
+    const corners = new Set(simplify(leg, TOLERANCE_DEG, true).slice(1));
+    kept.push(...leg.filter((point) => corners.has(point)));
+  });
+
+  return {
+    line: kept.map(({ lat, lon, alongM }) => [lat, lon, Math.round(alongM)]),
+    stopsAlongM: stopIdxs.map((idx) => Math.round(measured[idx]?.alongM ?? 0)),
+    timeline,
+  };
+}
+
+export function lineOf(course: Course): RouteLine {
+  return course.line.map(([lat, lon, alongM]) => ({ lat, lon, alongM }));
+}
+
+/** When the car is expected this far along its route. */
+export function timeAt(
+  { departAt, course }: Pick<RideTerms, 'departAt' | 'course'>,
+  alongM: number,
+): string {
+  return addSeconds(departAt, secondsAt(course.timeline, alongM)).toISOString();
+}

@@ -1,0 +1,37 @@
+import type { Context } from '../../context';
+import type { Tx } from '../../dao/db';
+import { claimOverdueRide, lockRide } from '../../dao/ride-dao';
+import type { Deadline } from '../../sweep/deadline';
+import { seatChargeDeadline } from '../money/seats';
+import { notify } from '../notifications/notify';
+import { requestExpiry } from './answer-booking';
+import { callOffRide } from './cancel-ride';
+import { finishRide } from './complete-ride';
+import { applyCardOutcome } from './confirm-booking';
+
+/** A ride that its host forgot to start, or to complete. */
+const forgottenRide: Deadline = {
+  name: 'forgotten ride',
+  claim: claimOverdueRide,
+  async fire(ctx: Context, tx: Tx, id: string): Promise<void> {
+    const ride = await lockRide(tx, id);
+    if (!ride) return;
+
+    const wasStarted = ride.status === 'started';
+    if (wasStarted) await finishRide(ctx, tx, ride);
+    else await callOffRide(ctx, tx, ride, { by: 'not_started', reason: '' });
+
+    await notify(ctx, tx, {
+      userId: ride.hostId,
+      kind: wasStarted ? 'ride_completed' : 'ride_not_started',
+      values: { place: ride.stops.at(-1)?.label },
+      trip: { kind: 'ride', id },
+    });
+  },
+};
+
+export const carpoolDeadlines = [
+  requestExpiry,
+  seatChargeDeadline(applyCardOutcome),
+  forgottenRide,
+];

@@ -1,0 +1,63 @@
+import {
+  idSchema,
+  journeyQuerySchema,
+  timestampSchema,
+  type CarpoolRide,
+  type Page,
+  type ParsedInputOf,
+} from '@humraah/contract';
+import { z } from 'zod';
+import type { Context } from '../../context';
+import { listBookingsOfRides } from '../../dao/booking-dao';
+import { findRide, listRidesOfHost, type RideRow } from '../../dao/ride-dao';
+import { Refusal } from '../../refusal/refusal';
+import { readCursor, ROWS_TO_FETCH, toPage } from '../shared/paging';
+import { matchJourney } from './match-journey';
+import { nameBoardingPoints } from './name-boarding-points';
+import { isOnOffer } from './ride-status';
+import { loadRideView } from './ride-view';
+import { toJourney } from './search-rides';
+
+export async function getRide(
+  ctx: Context,
+  viewerId: string,
+  { id, ...query }: ParsedInputOf<'getRide'>,
+): Promise<CarpoolRide> {
+  const ride = await findVisibleRide(ctx, viewerId, id);
+  const journey = journeyQuerySchema.safeParse(query).data;
+  const match = journey ? matchJourney(ctx.rules, ride, toJourney(journey)) : null;
+  if (match) await nameBoardingPoints(ctx.db, [match]);
+
+  const view = await loadRideView(ctx, [ride], viewerId);
+  return { ...view(ride), match };
+}
+
+export async function listOfferedRides(
+  ctx: Context,
+  hostId: string,
+  { when, cursor }: ParsedInputOf<'listOfferedRides'>,
+): Promise<Page<CarpoolRide>> {
+  const after = readCursor(cursor, z.tuple([timestampSchema, idSchema]));
+  const rides = await listRidesOfHost(ctx.db, hostId, {
+    isUpcoming: when === 'upcoming',
+    after,
+    limit: ROWS_TO_FETCH,
+  });
+  const page = toPage(rides, ({ departAt, id }) => [departAt, id]);
+  return { ...page, items: page.items.map(await loadRideView(ctx, page.items, hostId)) };
+}
+
+/** Anyone sees a ride on offer. After that it is for those who booked, and its trace for those who rode. */
+async function findVisibleRide(ctx: Context, viewerId: string, id: string): Promise<RideRow> {
+  const ride = await findRide(ctx.db, id);
+  if (!ride) throw new Refusal('not_found');
+  if (isOnOffer(ride) || ride.hostId === viewerId) return ride;
+
+  const own = (await listBookingsOfRides(ctx.db, [id])).filter(
+    ({ passengerId }) => passengerId === viewerId,
+  );
+  if (own.length === 0) throw new Refusal('ride_gone');
+  return own.some(({ status }) => status === 'completed')
+    ? ride
+    : { ...ride, drivenPolyline: null };
+}

@@ -1,0 +1,62 @@
+import { standardRules } from '@humraah/contract';
+import { expect, it } from 'vitest';
+import { toCourse } from './course';
+import { matchJourney, type MatchableRide } from './match-journey';
+
+const KM_PER_DEGREE = 111.195;
+const km = (north: number, east = 0) => ({
+  label: `km ${north}`,
+  lat: north / KM_PER_DEGREE,
+  lon: east / KM_PER_DEGREE,
+});
+
+/** Leaves at 08:00 UTC and covers a kilometre a minute. */
+function aRide(points: ReturnType<typeof km>[], stopIdxs = [...points.keys()]): MatchableRide {
+  const legs = stopIdxs.slice(1).map((endIdx) => ({ endIdx, distanceM: 0, durationS: 0 }));
+  return {
+    stops: stopIdxs.map((idx) => points[idx]),
+    departAt: new Date('2027-03-09T08:00:00Z'),
+    course: toCourse({ points, legs, timeline: [[100_000, 6000]] }),
+  };
+}
+
+const straight = aRide([km(0), km(5), km(20)]);
+const match = (origin, destination, ride = straight) =>
+  matchJourney(standardRules, ride, { origin, destination });
+
+it('boards at the stop where the passenger stands', () => {
+  expect(match(km(5), km(20))).toMatchObject({ pickupIdx: 1, dropIdx: 2, boardingPoint: km(5) });
+});
+
+it('counts a boarding point between stops from the stop before it', () => {
+  expect(match(km(12, 1), km(20))).toMatchObject({ pickupIdx: 1, toBoardingM: 1000 });
+});
+
+it('gives the time at the boarding point', () => {
+  expect(match(km(12), km(20))).toMatchObject({ boardAt: '2027-03-09T08:12:00.000Z' });
+});
+
+it('prices a Mini over the stretch ridden', () => {
+  expect(match(km(10), km(20))).toMatchObject({ taxiFarePaise: 15_000 });
+});
+
+it('reaches just under 2 km at both ends', () => {
+  expect(match(km(10, 1.99), km(20, 1.99))).toMatchObject({ toBoardingM: 1990, fromDropM: 1990 });
+});
+
+it.each([
+  ['an origin over 2 km from the line', km(10, 2.01), km(20)],
+  ['a destination over 2 km from a stop', km(0), km(20, 2.01)],
+  ['a destination on the line but far from a stop', km(0), km(12)],
+  ['a journey the other way', km(20), km(0)],
+  ['a short journey backwards past a stop', km(4.5), km(3.5)],
+  ['a ride that leaves as far to walk as the whole trip', km(4, 1.5), km(5, 1.5)],
+])('does not match %s', (_case, origin, destination) => {
+  expect(match(origin, destination)).toBeNull();
+});
+
+it('matches a U-shaped route on its way back', () => {
+  const uShaped = aRide([km(0), km(10), km(10, 1), km(0, 1)], [0, 3]);
+
+  expect(match(km(8, 1), km(0, 1), uShaped)).toMatchObject({ boardAt: '2027-03-09T08:13:00.000Z' });
+});

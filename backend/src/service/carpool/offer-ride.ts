@@ -1,0 +1,85 @@
+import { addIstDays, istParts, type CarpoolRide, type RideOffer } from '@humraah/contract';
+import type { Context } from '../../context';
+import type { Tx } from '../../dao/db';
+import { insertRide, type RideTerms } from '../../dao/ride-dao';
+import { addToSearch } from '../../dao/ride-search-dao';
+import { Refusal } from '../../refusal/refusal';
+import { lockUserInGoodStanding } from '../account/standing';
+import { requireDuesWithinLimit } from '../money/dues';
+import { createOnce, type IdempotencyKey } from '../shared/create-once';
+import { getRide } from './get-rides';
+import { fireAlerts } from './ride-alerts';
+import { announceRide, startDeadline } from './ride-status';
+import {
+  checkDeparture,
+  checkPrice,
+  checkVehicle,
+  refuseOverlap,
+  routeRide,
+  type RideRoute,
+} from './ride-terms';
+
+/** Publishes a ride with all its repeats and returns, or none of them. */
+export async function offerRide(
+  ctx: Context,
+  hostId: string,
+  { repeat, returnAt, ...details }: RideOffer,
+  key?: IdempotencyKey,
+): Promise<CarpoolRide> {
+  const outward = await routeRide(ctx, details.stops, new Date(details.departAt));
+  const back = returnAt && (await routeRide(ctx, details.stops.toReversed(), new Date(returnAt)));
+  const others = await repeatRoute(ctx, outward, repeat);
+  if (back) others.push(back, ...(await repeatRoute(ctx, back, repeat, outward.departAt)));
+
+  const id = await createOnce(ctx, key, async (tx) => {
+    await checkVehicle(tx, await lockUserInGoodStanding(tx, hostId), details);
+    await requireDuesWithinLimit(ctx, tx, hostId);
+    checkDeparture(ctx.rules, outward.departAt, ctx.clock.now());
+    checkPrice(ctx.rules, details.pricePerSeatPaise, outward.distanceM);
+    if (back) {
+      if (back.departAt < outward.arriveAt) throw new Refusal('return_too_early');
+      checkDeparture(ctx.rules, back.departAt, ctx.clock.now());
+      checkPrice(ctx.rules, details.pricePerSeatPaise, back.distanceM, 'return_price_out_of_range');
+    }
+
+    const firstId = await publish(ctx, tx, hostId, { ...details, ...outward });
+    for (const route of others) await publish(ctx, tx, hostId, { ...details, ...route });
+    return firstId;
+  });
+  return getRide(ctx, hostId, { id });
+}
+
+/** A route's later runs. A return follows the weekdays of the outward ride, which sets off at `firstDay`. */
+async function repeatRoute(
+  ctx: Context,
+  { stops, departAt }: RideRoute,
+  repeat: RideOffer['repeat'],
+  firstDay = departAt,
+): Promise<RideRoute[]> {
+  const runs: RideRoute[] = [];
+  for (let day = 0; repeat && day < 7; day++) {
+    if (!repeat.weekdays.includes(istParts(addIstDays(firstDay, day)).weekday)) continue;
+    // Travel time differs by weekday but not by week, so each weekday is routed once.
+    const route = await routeRide(ctx, stops, addIstDays(departAt, day));
+    for (let week = day === 0 ? 1 : 0; week < repeat.weeks; week++) {
+      runs.push({
+        ...route,
+        departAt: addIstDays(route.departAt, week * 7),
+        arriveAt: addIstDays(route.arriveAt, week * 7),
+      });
+    }
+  }
+  return runs.sort((a, b) => a.departAt.getTime() - b.departAt.getTime());
+}
+
+async function publish(ctx: Context, tx: Tx, hostId: string, terms: RideTerms): Promise<string> {
+  const dueAt = startDeadline(ctx.rules, terms.departAt);
+  const ride = await refuseOverlap(
+    terms.departAt,
+    insertRide(tx, { ...terms, hostId, dueAt, createdAt: ctx.clock.now() }),
+  );
+  await addToSearch(tx, ride);
+  await fireAlerts(ctx, tx, ride);
+  announceRide(ctx, tx, ride);
+  return ride.id;
+}

@@ -1,0 +1,62 @@
+import { isDeepStrictEqual } from 'node:util';
+import { istDate, type Page, type RideAlert } from '@humraah/contract';
+import type { Context } from '../../context';
+import type { Tx } from '../../dao/db';
+import { deleteAlert, findAlertsNear, insertAlert, listAlertsFrom } from '../../dao/ride-alert-dao';
+import type { RideRow } from '../../dao/ride-dao';
+import { Refusal } from '../../refusal/refusal';
+import { lockExistingUser } from '../account/standing';
+import { notify } from '../notifications/notify';
+import { onePage } from '../shared/paging';
+import { matchJourney } from './match-journey';
+
+const MAX_ALERTS = 10;
+
+export async function listRideAlerts(ctx: Context, userId: string): Promise<Page<RideAlert>> {
+  return onePage(await listAlertsFrom(ctx.db, userId, istDate(ctx.clock.now())));
+}
+
+export function addRideAlert(
+  ctx: Context,
+  userId: string,
+  wish: Omit<RideAlert, 'id'>,
+): Promise<RideAlert> {
+  return ctx.db.transaction(async (tx) => {
+    const today = istDate(ctx.clock.now());
+    if (wish.date < today) throw new Refusal('alert_date_past');
+
+    await lockExistingUser(tx, userId);
+    const alerts = await listAlertsFrom(tx, userId, today);
+    const same = alerts.find((alert) => isDeepStrictEqual(alert, { ...wish, id: alert.id }));
+    if (same) return same;
+    if (alerts.length >= MAX_ALERTS) throw new Refusal('too_many_alerts', { count: MAX_ALERTS });
+    return insertAlert(tx, userId, wish);
+  });
+}
+
+export async function removeRideAlert(ctx: Context, userId: string, id: string): Promise<void> {
+  if (!(await deleteAlert(ctx.db, userId, id))) throw new Refusal('not_found');
+}
+
+/** Tells each person whose alert this ride fits, once however many of their alerts it fits. */
+export async function fireAlerts(ctx: Context, tx: Tx, ride: RideRow): Promise<void> {
+  const alerts = await findAlertsNear(
+    tx,
+    istDate(ride.departAt),
+    ride.stops.slice(1),
+    ctx.rules.carpool.matchRadiusM,
+  );
+  const told = new Set([ride.hostId]);
+
+  for (const { userId, origin, destination, seats } of alerts) {
+    const match = matchJourney(ctx.rules, ride, { origin, destination });
+    if (!match || seats > ride.seatsLeft || told.has(userId)) continue;
+    told.add(userId);
+    await notify(ctx, tx, {
+      userId,
+      kind: 'ride_alert',
+      values: { place: destination.label, at: match.boardAt },
+      trip: { kind: 'ride', id: ride.id },
+    });
+  }
+}

@@ -1,0 +1,77 @@
+import type { RideStatus, Rules } from '@humraah/contract';
+import { addSeconds } from 'date-fns/addSeconds';
+import type { Context } from '../../context';
+import type { Tx } from '../../dao/db';
+import { lockRide, updateRideState, type RideRow, type RideState } from '../../dao/ride-dao';
+import { removeFromSearch } from '../../dao/ride-search-dao';
+import { Refusal, type RefusalCode } from '../../refusal/refusal';
+import { announceTrip } from '../notifications/notify';
+
+const MOVES: Record<RideStatus, RideStatus[]> = {
+  open: ['full', 'started', 'cancelled'],
+  full: ['open', 'started', 'cancelled'],
+  started: ['completed', 'cancelled'],
+  completed: [],
+  cancelled: [],
+};
+
+/** What to say when a ride's status is in the way. */
+const REFUSALS: Record<RideStatus, RefusalCode> = {
+  open: 'ride_not_started',
+  full: 'ride_not_started',
+  started: 'ride_has_left',
+  completed: 'ride_completed',
+  cancelled: 'ride_cancelled',
+};
+
+export function isOnOffer({ status }: RideRow): boolean {
+  return status === 'open' || status === 'full';
+}
+
+export function refusalForStatus({ status }: RideRow): Refusal {
+  return new Refusal(REFUSALS[status]);
+}
+
+export async function lockHostedRide(tx: Tx, hostId: string, id: string): Promise<RideRow> {
+  const ride = await lockRide(tx, id);
+  if (ride?.hostId !== hostId) throw new Refusal('not_found');
+  return ride;
+}
+
+/** When a ride that nobody has started cancels itself. */
+export function startDeadline({ carpool }: Rules, departAt: Date): Date {
+  return addSeconds(departAt, carpool.cancelUnstartedAfterS);
+}
+
+/** A ride on offer is full exactly while it has no seat left. */
+export function withSeatsLeft(
+  ride: RideRow,
+  seatsLeft: number,
+): Pick<RideState, 'status' | 'seatsLeft'> {
+  if (!isOnOffer(ride)) return { seatsLeft, status: ride.status };
+  return { seatsLeft, status: seatsLeft === 0 ? 'full' : 'open' };
+}
+
+/** Changes a locked ride's state. The row in hand changes too, so later steps see the result. */
+export async function moveRide(
+  ctx: Context,
+  tx: Tx,
+  ride: RideRow,
+  changes: Partial<RideState> & Pick<RideState, 'status'>,
+): Promise<void> {
+  if (changes.status !== ride.status && !MOVES[ride.status].includes(changes.status))
+    throw refusalForStatus(ride);
+
+  await updateRideState(tx, Object.assign(ride, changes));
+  if (!isOnOffer(ride)) await removeFromSearch(tx, ride.id);
+  announceRide(ctx, tx, ride);
+}
+
+export function announceRide(
+  ctx: Context,
+  tx: Tx,
+  { id, hostId, status }: RideRow,
+  passengerIds: string[] = [],
+): void {
+  announceTrip(ctx, tx, [hostId, ...passengerIds], { kind: 'ride', id, status });
+}

@@ -1,0 +1,63 @@
+import type { CarpoolRide } from '@humraah/contract';
+import { addSeconds } from 'date-fns/addSeconds';
+import { differenceInSeconds } from 'date-fns/differenceInSeconds';
+import type { Context } from '../../context';
+import { listLiveBookings } from '../../dao/booking-dao';
+import type { Tx } from '../../dao/db';
+import { findStartedRide, type RideRow } from '../../dao/ride-dao';
+import { findDriversOffer } from '../../dao/taxi-offer-dao';
+import { Refusal } from '../../refusal/refusal';
+import { lockUserInGoodStanding } from '../account/standing';
+import { makeSeatsPayable } from '../money/seats';
+import { tellPassenger } from './booking-status';
+import { closeBooking } from './close-booking';
+import { toSeatBill } from './confirm-booking';
+import { getRide } from './get-rides';
+import { announceRide, isOnOffer, lockHostedRide, moveRide, refusalForStatus } from './ride-status';
+
+export async function startRide(ctx: Context, hostId: string, id: string): Promise<CarpoolRide> {
+  await ctx.db.transaction(async (tx) => {
+    const ride = await lockHostedRide(tx, hostId, id);
+    if (ride.status === 'started') return;
+    await checkMayStart(ctx, tx, ride);
+
+    const startedAt = ctx.clock.now();
+    const lateS = Math.max(0, differenceInSeconds(startedAt, ride.departAt));
+    const dueAt = addSeconds(ride.arriveAt, lateS + ctx.rules.carpool.completeOverdueAfterS);
+    await moveRide(ctx, tx, ride, { status: 'started', startedAt, dueAt });
+    await setOffWithPassengers(ctx, tx, ride);
+  });
+  return getRide(ctx, hostId, { id });
+}
+
+async function checkMayStart(ctx: Context, tx: Tx, ride: RideRow): Promise<void> {
+  const { startOpensS } = ctx.rules.carpool;
+  if (!isOnOffer(ride)) throw refusalForStatus(ride);
+  if (addSeconds(ctx.clock.now(), startOpensS) < ride.departAt) {
+    throw new Refusal('too_early_to_start', { minutes: startOpensS / 60 });
+  }
+
+  await lockUserInGoodStanding(tx, ride.hostId);
+  const isOnTaxiTrip = (await findDriversOffer(tx, ride.hostId))?.status === 'accepted';
+  if (isOnTaxiTrip || (await findStartedRide(tx, ride.hostId)))
+    throw new Refusal('already_driving');
+}
+
+async function setOffWithPassengers(ctx: Context, tx: Tx, ride: RideRow): Promise<void> {
+  const bookings = await listLiveBookings(tx, ride.id);
+  for (const booking of bookings) {
+    const seat = { ride, booking };
+    if (booking.status === 'requested') {
+      await closeBooking(ctx, tx, seat, 'ride_started');
+    } else {
+      await makeSeatsPayable(ctx, tx, toSeatBill(seat));
+      await tellPassenger(ctx, tx, seat, 'ride_started');
+    }
+  }
+  announceRide(
+    ctx,
+    tx,
+    ride,
+    bookings.map(({ passengerId }) => passengerId),
+  );
+}

@@ -1,0 +1,45 @@
+import { bookSeats, offerRide, type RideWish, type SeatWish } from '../../steps/carpool';
+import { aCard, topUp, type CardToken } from './money';
+import { anApprovedUser, aUser } from './people';
+import { clock, inMinutes } from './server';
+
+export * from '../../steps/carpool';
+
+/** Leaves in three hours, at noon, unless told. */
+export async function anOfferedRide(wish: RideWish = {}) {
+  const host = await anApprovedUser();
+  return { host, ride: await offerRide(host, { departAt: inMinutes(180), ...wish }) };
+}
+
+/** Has ₹1,000 in the wallet, and a card. */
+export async function aPassenger(card: CardToken = 'tok_succeeds') {
+  const passenger = await aUser();
+  await topUp(passenger, 100_000);
+  await aCard(passenger, card);
+  return passenger;
+}
+
+type BookingWish = SeatWish & { ride?: RideWish; card?: CardToken };
+
+export async function aBookedSeat({ ride: rideWish, card, ...wish }: BookingWish = {}) {
+  const { host, ride } = await anOfferedRide(rideWish);
+  const passenger = await aPassenger(card);
+  return { host, ride, passenger, booking: await bookSeats(passenger, ride, wish) };
+}
+
+export function aRequestedSeat(wish: BookingWish = {}) {
+  return aBookedSeat({ ...wish, ride: { instantBook: false, ...wish.ride } });
+}
+
+export async function aStartedRide(wish: BookingWish = {}) {
+  const seat = await aBookedSeat(wish);
+  await clock.advanceTo(seat.ride.departAt);
+  return { ...seat, ride: await seat.host.startRide({ id: seat.ride.id }) };
+}
+
+export async function aCompletedRide(wish: BookingWish = {}) {
+  const seat = await aStartedRide(wish);
+  await clock.advance({ seconds: seat.ride.durationS });
+  const ride = await seat.host.completeRide({ id: seat.ride.id });
+  return { ...seat, ride, booking: await seat.passenger.getBooking({ id: seat.booking.id }) };
+}
