@@ -10,6 +10,7 @@ const START = new Date('2027-03-09T09:00:00+05:30');
 export const server = await startDevServer({
   env: {
     PORT: '0',
+    LOG_LEVEL: 'error',
     DATABASE_URL: databaseUrl(`${process.env.TEST_DATABASE_PREFIX}${process.pid}`),
   },
   clock: createDevClock({ now: () => START }),
