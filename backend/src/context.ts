@@ -2,6 +2,7 @@ import type { Rules, ServerEventName, ServerEvents } from '@humraah/contract';
 import type { Logger } from 'pino';
 import type { Config } from './config/config';
 import type { Database } from './dao/db';
+import type { CardProcessor } from './gateway/card-processor';
 import type { Clock } from './gateway/clock';
 import type { PushSender } from './gateway/push-sender';
 import type { SmsGateway } from './gateway/sms-gateway';
@@ -13,6 +14,7 @@ export interface Gateways {
   clock: Clock;
   sms: SmsGateway;
   push?: PushSender;
+  cards?: CardProcessor;
 }
 
 /** Reaches a user's phones, on whichever server they are connected to. */

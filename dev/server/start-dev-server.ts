@@ -7,6 +7,7 @@ import { migrate } from '@humraah/backend/dao/migrate';
 import cors from 'cors';
 import { Router } from 'express';
 import { databaseUrl, ensureDatabase } from './databases';
+import { openDevCards, type DevCards } from './dev-cards';
 import type { DevClock } from './dev-clock';
 import { addDevRoutes } from './dev-routes';
 import { preparePlaces, prepareRoads } from './prepare-map';
@@ -34,6 +35,7 @@ export interface DevServer extends Server {
   url: string;
   clock: DevClock;
   sms: SmsOutbox;
+  cards: DevCards;
   /** Holds the `/dev` routes, and takes more. */
   router: Router;
 }
@@ -56,15 +58,17 @@ export async function startDevServer({
   config.mapDir = await prepareRoads(mapFile, onProgress);
   await prepareDatabase(config.databaseUrl, mapFile);
 
-  const gateways = { clock, sms: createSmsOutbox(clock, onSms) };
+  const cards = await openDevCards(config, clock, env);
+  const gateways = { clock, cards, sms: createSmsOutbox(clock, onSms) };
   // The browser preview is served from another port.
   const router = Router().use(cors({ exposedHeaders: ['X-Server-Time'], maxAge: 600 }));
-  const server = await createServer(config, gateways, [router]);
+  const server = await createServer(config, gateways, [router, cards.bankPage]);
   addDevRoutes(router, server, gateways);
 
   const port = await server.listen();
   config.publicUrl = env.PUBLIC_URL || `http://${host}:${port}`;
-  return { ...server, ...gateways, router, url: `http://127.0.0.1:${port}` };
+  const close = (): Promise<void> => server.close().then(cards.close);
+  return { ...server, ...gateways, router, close, url: `http://127.0.0.1:${port}` };
 }
 
 async function prepareDatabase(url: string, mapFile?: string): Promise<void> {

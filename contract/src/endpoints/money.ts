@@ -11,6 +11,7 @@ import {
 } from '../schemas/common';
 import {
   cardSchema,
+  directMethodSchema,
   paymentChoiceSchema,
   paymentSchema,
   payoutSchema,
@@ -107,7 +108,7 @@ export const moneyEndpoints = {
     summary: 'Record that cash or UPI has arrived',
     method: 'post',
     path: '/payments/:id/received',
-    input: byIdSchema,
+    input: byIdSchema.extend({ method: directMethodSchema.optional() }),
     reply: paymentSchema,
     limit: 'money',
   },

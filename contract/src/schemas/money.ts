@@ -5,6 +5,9 @@ import { tripLinkSchema } from './trip-link';
 export const paymentMethodSchema = z.enum(['cash', 'card', 'upi', 'wallet']);
 export type PaymentMethod = z.infer<typeof paymentMethodSchema>;
 
+export const directMethodSchema = paymentMethodSchema.extract(['cash', 'upi']);
+export type DirectMethod = z.infer<typeof directMethodSchema>;
+
 /** Without a `cardId`, "card" means the user's default card. */
 export const paymentChoiceSchema = z.object({
   paymentMethod: paymentMethodSchema,
@@ -40,7 +43,7 @@ export const paymentSchema = z.object({
   /** Null when the operator is paid. */
   payeeId: idSchema.nullable(),
   payeeName: z.string(),
-  /** Given only while the payment is pending. */
+  /** Where UPI goes, which is to the collector if there is one. Given only while pending. */
   payeeUpiId: z.string().nullable(),
   amountPaise: z.int(),
   refundedPaise: z.int(),
@@ -53,6 +56,11 @@ export const paymentSchema = z.object({
   isDue: z.boolean(),
   /** The taxi trip that will collect this due with its fare. */
   lockedByTripId: idSchema.nullable(),
+  /** That trip's driver, once it has ended. They take this due on the payee's behalf. */
+  collectorId: idSchema.nullable(),
+  collectorName: z.string().nullable(),
+  /** A seat whose ride is not complete. What wallet or card paid has not yet reached the host. */
+  isHeld: z.boolean(),
   /** A card charge has no outcome yet, so the method cannot change. */
   isCharging: z.boolean(),
   /** The bank's page, while a card charge waits for the payer there. */

@@ -9,5 +9,5 @@ export async function checkHealth(ctx: Context): Promise<{ status: 'ok' }> {
 
 export function getAppConfig(ctx: Context): AppConfig {
   const { rules, support, operatorUpiId } = ctx.config;
-  return { rules, support, operatorUpiId, acceptsCards: 'cards' in ctx };
+  return { rules, support, operatorUpiId, acceptsCards: ctx.cards !== undefined };
 }

@@ -1,0 +1,70 @@
+import type { Db } from './db';
+
+export interface BrokenInvariant {
+  name: string;
+  /** Some of the rows that break it. */
+  examples: object[];
+}
+
+/** By what must hold: one statement, so one snapshot, that gives the rows where it does not. */
+const CHECKS: Record<string, string> = {
+  'a balance is the sum of its transactions': `
+    SELECT u.id, u.wallet_balance_paise, t.sum_paise FROM users u
+    LEFT JOIN (
+      SELECT user_id, sum(amount_paise) AS sum_paise, sum(withdrawable_change_paise) AS earned_paise
+      FROM wallet_txns GROUP BY user_id
+    ) AS t ON t.user_id = u.id
+    WHERE u.wallet_balance_paise <> coalesce(t.sum_paise, 0)
+      OR u.withdrawable_paise <> coalesce(t.earned_paise, 0)`,
+
+  'each transaction continues from the one before': `
+    SELECT id FROM (
+      SELECT id, balance_after_paise,
+        sum(amount_paise) OVER (PARTITION BY user_id ORDER BY seq) AS running_paise
+      FROM wallet_txns
+    ) AS t WHERE balance_after_paise <> running_paise`,
+
+  'the money that came in is in wallets, payouts, held seats or commission': `
+    SELECT * FROM (SELECT
+      (SELECT coalesce(sum(amount_paise), 0) FROM card_charges WHERE status = 'succeeded') AS charged,
+      (SELECT coalesce(sum(amount_paise), 0) FROM card_refunds WHERE status <> 'failed') AS refunded,
+      (SELECT coalesce(sum(amount_paise), 0) FROM payments
+       WHERE payee_id IS NULL AND status IN ('succeeded', 'refunded')
+         AND method = 'upi' AND collector_id IS NULL) AS upi_to_operator,
+      (SELECT coalesce(sum(wallet_balance_paise), 0) FROM users) AS wallets,
+      (SELECT coalesce(sum(amount_paise), 0) FROM payouts) AS payouts,
+      (SELECT coalesce(sum(amount_paise), 0) FROM payments
+       WHERE is_held AND status = 'succeeded' AND method IN ('wallet', 'card')) AS held,
+      -- Commission that a driver took by hand is counted when they hand it over.
+      (SELECT coalesce(sum(amount_paise)
+           FILTER (WHERE collector_id IS NULL OR method IN ('wallet', 'card')), 0)
+         - coalesce(sum(refunded_paise), 0)
+       FROM payments WHERE payee_id IS NULL AND status IN ('succeeded', 'refunded')) AS commission
+    ) AS totals
+    WHERE charged - refunded + upi_to_operator <> wallets + payouts + held + commission`,
+
+  'a card charge that has not failed adds up to its payments': `
+    SELECT c.id FROM card_charges c LEFT JOIN payments p ON p.charge_id = c.id
+    WHERE c.status <> 'failed'
+    GROUP BY c.id HAVING c.amount_paise <> coalesce(sum(p.amount_paise), 0)`,
+
+  'a payment is paid by card exactly when its charge succeeded': `
+    SELECT p.id FROM payments p LEFT JOIN card_charges c ON c.id = p.charge_id
+    WHERE (p.method = 'card' AND p.status IN ('succeeded', 'refunded'))
+      <> (c.status IS NOT DISTINCT FROM 'succeeded')`,
+
+  'no refund exceeds its payment': `
+    SELECT p.id FROM payments p
+    LEFT JOIN card_refunds r ON r.payment_id = p.id AND r.status <> 'failed'
+    LEFT JOIN wallet_txns t ON t.payment_id = p.id AND t.user_id = p.payer_id AND t.type = 'refund'
+    WHERE coalesce(r.amount_paise, 0) + coalesce(t.amount_paise, 0) > p.refunded_paise`,
+};
+
+export async function findBrokenMoneyInvariants(db: Db): Promise<BrokenInvariant[]> {
+  const broken: BrokenInvariant[] = [];
+  for (const [name, sql] of Object.entries(CHECKS)) {
+    const examples = await db.rows<object>(`${sql} LIMIT 5`);
+    if (examples.length > 0) broken.push({ name, examples });
+  }
+  return broken;
+}

@@ -1,0 +1,176 @@
+import type { Payment, PaymentMethod } from '@humraah/contract';
+import type { Db, Tx } from './db';
+
+export interface PaymentRow {
+  id: string;
+  seq: number;
+  kind: Payment['kind'];
+  tripKind: 'taxi' | 'booking' | null;
+  tripRef: string | null;
+  payerId: string;
+  payeeId: string | null;
+  amountPaise: number;
+  method: PaymentMethod;
+  status: Payment['status'];
+  /** The card charge that paid it or, while it is pending, that has no outcome yet. */
+  chargeId: string | null;
+  shortfall: Payment['shortfall'];
+  isDue: boolean;
+  lockedByTripId: string | null;
+  collectorId: string | null;
+  isHeld: boolean;
+  markedBy: string | null;
+  refundedPaise: number;
+  refundedTo: PaymentMethod | null;
+  createdAt: Date;
+}
+
+export type NewPayment = Pick<
+  PaymentRow,
+  'kind' | 'tripKind' | 'tripRef' | 'payerId' | 'payeeId' | 'amountPaise' | 'method'
+>;
+
+export function insertPayment(tx: Tx, payment: NewPayment, now: Date): Promise<PaymentRow> {
+  const { kind, tripKind, tripRef, payerId, payeeId, amountPaise, method } = payment;
+  return tx.one(
+    `INSERT INTO payments
+       (kind, trip_kind, trip_ref, payer_id, payee_id, amount_paise, method, is_held, created_at)
+     VALUES ($1, $2, $3, $4, $5, $6, $7, $1 = 'seat', $8) RETURNING *`,
+    [kind, tripKind, tripRef, payerId, payeeId, amountPaise, method, now],
+  );
+}
+
+/** Fails if the payment has left `fromStatus` since it was read, so none is settled twice. */
+export function updatePayment(
+  tx: Tx,
+  payment: PaymentRow,
+  fromStatus: Payment['status'],
+): Promise<PaymentRow> {
+  return tx.one(
+    `UPDATE payments SET amount_paise = $3, method = $4, status = $5, charge_id = $6,
+       shortfall = $7, is_due = $8, locked_by_trip_id = $9, collector_id = $10, is_held = $11,
+       marked_by = $12, refunded_paise = $13, refunded_to = $14
+     WHERE id = $1 AND status = $2 RETURNING *`,
+    [
+      payment.id,
+      fromStatus,
+      payment.amountPaise,
+      payment.method,
+      payment.status,
+      payment.chargeId,
+      payment.shortfall,
+      payment.isDue,
+      payment.lockedByTripId,
+      payment.collectorId,
+      payment.isHeld,
+      payment.markedBy,
+      payment.refundedPaise,
+      payment.refundedTo,
+    ],
+  );
+}
+
+export function getPaymentRow(db: Db, id: string): Promise<PaymentRow> {
+  return db.one('SELECT * FROM payments WHERE id = $1', [id]);
+}
+
+/** A payer's row is the lock on all their payments: take it before changing any of them. */
+export async function lockPayment(tx: Tx, id: string): Promise<PaymentRow | undefined> {
+  await tx.run(
+    'SELECT FROM users WHERE id = (SELECT payer_id FROM payments WHERE id = $1) FOR NO KEY UPDATE',
+    [id],
+  );
+  return tx.row('SELECT * FROM payments WHERE id = $1', [id]);
+}
+
+/** A booking's seat or commission, unless it has failed. */
+export function findBookingPayment(
+  db: Db,
+  bookingId: string,
+  kind: 'seat' | 'commission',
+): Promise<PaymentRow | undefined> {
+  return db.row("SELECT * FROM payments WHERE trip_ref = $1 AND kind = $2 AND status <> 'failed'", [
+    bookingId,
+    kind,
+  ]);
+}
+
+export async function lockBookingPayment(
+  tx: Tx,
+  bookingId: string,
+  kind: 'seat' | 'commission',
+): Promise<PaymentRow | undefined> {
+  const payment = await findBookingPayment(tx, bookingId, kind);
+  return payment && lockPayment(tx, payment.id);
+}
+
+export function listPaymentsOfCharge(db: Db, chargeId: string): Promise<PaymentRow[]> {
+  return db.rows('SELECT * FROM payments WHERE charge_id = $1 ORDER BY seq', [chargeId]);
+}
+
+/** Oldest first. */
+export function listPendingPaymentsBy(db: Db, payerId: string): Promise<PaymentRow[]> {
+  return db.rows("SELECT * FROM payments WHERE payer_id = $1 AND status = 'pending' ORDER BY seq", [
+    payerId,
+  ]);
+}
+
+/** The payer of the dues that this trip has locked, if it has locked any. */
+export async function findPayerOfLockedDues(db: Db, tripId: string): Promise<string | undefined> {
+  const row = await db.row<{ payerId: string }>(
+    "SELECT payer_id FROM payments WHERE locked_by_trip_id = $1 AND status = 'pending' LIMIT 1",
+    [tripId],
+  );
+  return row?.payerId;
+}
+
+export async function setDuesLock(
+  tx: Tx,
+  paymentIds: string[],
+  tripId: string | null,
+): Promise<void> {
+  await tx.run('UPDATE payments SET locked_by_trip_id = $2 WHERE id = ANY($1)', [
+    paymentIds,
+    tripId,
+  ]);
+}
+
+export async function insertBilledDue(tx: Tx, tripId: string, paymentId: string): Promise<void> {
+  await tx.run('INSERT INTO billed_dues (trip_id, payment_id) VALUES ($1, $2)', [
+    tripId,
+    paymentId,
+  ]);
+}
+
+export async function sumSeatsHeldFromWallet(db: Db, payerId: string): Promise<number> {
+  const { heldPaise } = await db.one<{ heldPaise: number }>(
+    `SELECT coalesce(sum(amount_paise), 0) AS held_paise FROM payments
+     WHERE payer_id = $1 AND is_held AND status = 'succeeded' AND method = 'wallet'`,
+    [payerId],
+  );
+  return heldPaise;
+}
+
+export interface TakingsRow extends Record<PaymentMethod, number> {
+  trips: number;
+}
+
+/** A cash or UPI fare counts even while unmarked, since the driver was handed it on the spot. */
+export function sumTaxiPaymentsTo(db: Db, payeeId: string, since: Date): Promise<TakingsRow> {
+  return db.one(
+    `SELECT count(DISTINCT trip_ref) FILTER (WHERE kind = 'fare') AS trips,
+       coalesce(sum(taken_paise) FILTER (WHERE method = 'cash'), 0) AS cash,
+       coalesce(sum(taken_paise) FILTER (WHERE method = 'card'), 0) AS card,
+       coalesce(sum(taken_paise) FILTER (WHERE method = 'upi'), 0) AS upi,
+       coalesce(sum(taken_paise) FILTER (WHERE method = 'wallet'), 0) AS wallet
+     FROM (
+       SELECT kind, trip_ref, method, CASE
+         WHEN status = 'succeeded' THEN amount_paise
+         WHEN status = 'pending' AND NOT is_due AND method IN ('cash', 'upi') THEN amount_paise
+       END AS taken_paise
+       FROM payments
+       WHERE payee_id = $1 AND created_at >= $2 AND kind IN ('fare', 'cancellation_fee')
+     ) AS takings`,
+    [payeeId, since],
+  );
+}

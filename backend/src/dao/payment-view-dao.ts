@@ -1,0 +1,97 @@
+import type { Db } from './db';
+import type { PaymentRow } from './payment-dao';
+
+/** A payment with what people are shown beside it. */
+export interface PaymentViewRow extends PaymentRow {
+  payerName: string;
+  payeeName: string | null;
+  payeeUpiId: string | null;
+  collectorName: string | null;
+  collectorUpiId: string | null;
+  processorRef: string | null;
+  cardLast4: string | null;
+  bankUrl: string | null;
+}
+
+const VIEW = `SELECT p.*, payer.name AS payer_name,
+    payee.name AS payee_name, payee.upi_id AS payee_upi_id,
+    collector.name AS collector_name, collector.upi_id AS collector_upi_id,
+    c.processor_ref, c.last4 AS card_last4, c.bank_url
+  FROM payments p
+  JOIN users payer ON payer.id = p.payer_id
+  LEFT JOIN users payee ON payee.id = p.payee_id
+  LEFT JOIN users collector ON collector.id = p.collector_id
+  LEFT JOIN card_charges c ON c.id = p.charge_id`;
+
+export function findPaymentView(
+  db: Db,
+  id: string,
+  viewerId: string,
+): Promise<PaymentViewRow | undefined> {
+  return db.row(`${VIEW} WHERE p.id = $1 AND $2 IN (p.payer_id, p.payee_id, p.collector_id)`, [
+    id,
+    viewerId,
+  ]);
+}
+
+/** Each trip's own payments, then the dues that it billed. Commission is no part of a bill. */
+export function listPaymentViewsOfTrips(
+  db: Db,
+  tripRefs: string[],
+  viewerId: string,
+): Promise<(PaymentViewRow & { shownWith: string })[]> {
+  return db.rows(
+    `SELECT v.*, line.shown_with
+     FROM (
+       SELECT id, trip_ref AS shown_with, false AS is_billed_due FROM payments
+       WHERE trip_ref = ANY($1) AND kind <> 'commission'
+         AND (kind <> 'repayment' OR status = 'pending')
+       UNION ALL
+       SELECT payment_id, trip_id, true FROM billed_dues WHERE trip_id = ANY($1)
+     ) AS line
+     JOIN (${VIEW}) AS v USING (id)
+     WHERE $2 IN (v.payer_id, v.payee_id, v.collector_id)
+     ORDER BY line.is_billed_due, v.seq`,
+    [tripRefs, viewerId],
+  );
+}
+
+/** Dues first, then the newest. */
+export function listPaymentViewsToPay(
+  db: Db,
+  userId: string,
+  limit: number,
+): Promise<PaymentViewRow[]> {
+  return db.rows(
+    `${VIEW} WHERE p.payer_id = $1 AND p.status = 'pending'
+     ORDER BY p.is_due DESC, p.seq DESC LIMIT $2`,
+    [userId, limit],
+  );
+}
+
+export function listPaymentViewsToReceive(
+  db: Db,
+  userId: string,
+  limit: number,
+): Promise<PaymentViewRow[]> {
+  return db.rows(
+    `${VIEW} WHERE (p.payee_id = $1 OR p.collector_id = $1) AND p.status = 'pending'
+       AND p.kind <> 'topup'
+     ORDER BY p.is_due DESC, p.seq DESC LIMIT $2`,
+    [userId, limit],
+  );
+}
+
+/** What payers have chosen to send to the operator's UPI ID, oldest first. */
+export function listOperatorUpiViewsAfter(
+  db: Db,
+  afterSeq: number,
+  limit: number,
+): Promise<PaymentViewRow[]> {
+  return db.rows(
+    `${VIEW} WHERE p.payee_id IS NULL AND p.status = 'pending' AND p.method = 'upi'
+       AND p.collector_id IS NULL AND p.seq > $1
+     ORDER BY p.seq LIMIT $2`,
+    [afterSeq, limit],
+  );
+}

@@ -1,0 +1,100 @@
+import type { RefusalTexts } from './refusal-text';
+
+export const moneyRefusals = {
+  wallet_short: {
+    status: 402,
+    en: 'Your wallet is {short} short. Top up or choose another payment method.',
+    hi: 'आपके वॉलेट में {short} कम हैं। पैसे जोड़ें या भुगतान का दूसरा तरीका चुनें।',
+  },
+  dues_over_limit: {
+    status: 402,
+    en: 'You owe {dues}. Pay your dues in Wallet to carry on.',
+    hi: 'आप पर {dues} बकाया है। आगे बढ़ने के लिए वॉलेट में बकाया चुकाएँ।',
+  },
+  cards_not_accepted: {
+    status: 422,
+    en: 'Cards are not accepted yet. Choose another payment method.',
+    hi: 'कार्ड अभी स्वीकार नहीं किए जाते। भुगतान का दूसरा तरीका चुनें।',
+  },
+  card_needed: {
+    status: 422,
+    en: 'Choose one of your saved cards, or add one.',
+    hi: 'अपना कोई सेव किया हुआ कार्ड चुनें, या नया जोड़ें।',
+  },
+  card_not_recognised: {
+    status: 422,
+    en: 'We could not save that card. Check its details and try again.',
+    hi: 'हम यह कार्ड सेव नहीं कर पाए। जानकारी जाँचकर फिर कोशिश करें।',
+  },
+  too_many_cards: {
+    status: 422,
+    en: 'You can save {count} cards. Remove one first.',
+    hi: 'आप {count} कार्ड सेव कर सकते हैं। पहले कोई एक हटाएँ।',
+  },
+  top_up_out_of_range: {
+    status: 422,
+    en: 'Add between {min} and {max} at a time.',
+    hi: 'एक बार में {min} से {max} तक जोड़ें।',
+  },
+  wallet_cap_reached: {
+    status: 422,
+    en: 'A wallet holds up to {cap}. There is room for {room} more.',
+    hi: 'वॉलेट में अधिकतम {cap} रह सकते हैं। अभी {room} की जगह बची है।',
+  },
+  payout_too_small: {
+    status: 422,
+    en: 'The smallest withdrawal is {min}.',
+    hi: 'कम से कम {min} निकाले जा सकते हैं।',
+  },
+  over_withdrawable: {
+    status: 422,
+    en: 'You can withdraw up to {max}. Only earnings can be withdrawn.',
+    hi: 'आप {max} तक निकाल सकते हैं। केवल कमाई निकाली जा सकती है।',
+  },
+  upi_id_needed: { status: 422, en: 'Add a UPI ID first.', hi: 'पहले UPI आईडी जोड़ें।' },
+  payee_has_no_upi_id: {
+    status: 422,
+    en: 'They have not added a UPI ID. Choose another payment method.',
+    hi: 'उन्होंने UPI आईडी नहीं जोड़ी है। भुगतान का दूसरा तरीका चुनें।',
+  },
+  cash_not_possible: {
+    status: 422,
+    en: 'This cannot be paid in cash. Choose another payment method.',
+    hi: 'यह भुगतान नकद नहीं हो सकता। दूसरा तरीका चुनें।',
+  },
+  card_charge_unresolved: {
+    status: 409,
+    en: 'We are still waiting for the bank to answer about a card payment for this.',
+    hi: 'इसके कार्ड भुगतान पर बैंक के जवाब का अभी इंतज़ार है।',
+  },
+  due_locked: {
+    status: 409,
+    en: 'This due is being collected with the fare of another taxi trip.',
+    hi: 'यह बकाया दूसरी टैक्सी यात्रा के किराए के साथ लिया जा रहा है।',
+  },
+  only_payee_confirms: {
+    status: 403,
+    en: 'Only the one who receives this money can confirm it.',
+    hi: 'इसकी पुष्टि केवल पैसे पाने वाले कर सकते हैं।',
+  },
+  payment_closed: {
+    status: 409,
+    en: 'There is nothing left to pay on this.',
+    hi: 'इसमें अब कुछ चुकाना बाकी नहीं है।',
+  },
+  not_refundable: {
+    status: 409,
+    en: 'Only a fare, fee or seat can be refunded, and only once.',
+    hi: 'केवल किराया, शुल्क या सीट का रिफ़ंड हो सकता है, वह भी एक बार।',
+  },
+  payee_deleted: {
+    status: 409,
+    en: 'The person who was paid has deleted their account, so this cannot be taken back.',
+    hi: 'पैसे पाने वाले ने अपना खाता हटा दिया है, इसलिए यह रकम वापस नहीं ली जा सकती।',
+  },
+  payout_already_sent: {
+    status: 409,
+    en: 'This payout is already marked as sent.',
+    hi: 'यह रकम पहले ही भेजी जा चुकी है।',
+  },
+} satisfies RefusalTexts;

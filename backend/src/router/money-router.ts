@@ -1,0 +1,28 @@
+import type { Context } from '../context';
+import { addCard, listCards, removeCard, setDefaultPayment } from '../service/money/cards';
+import { markReceived } from '../service/money/mark-received';
+import { payNow } from '../service/money/pay-now';
+import { getPayment } from '../service/money/payment-view';
+import { listPayouts, withdraw } from '../service/money/payouts';
+import { topUp } from '../service/money/top-up';
+import { getWallet, listTransactions } from '../service/money/wallet';
+import type { Serve } from './serve';
+
+export function serveMoney(ctx: Context, serve: Serve): void {
+  serve('listCards', ({ userId }) => listCards(ctx, userId));
+  serve('addCard', ({ userId, input }) => addCard(ctx, userId, input.token));
+  serve('removeCard', ({ userId, input }) => removeCard(ctx, userId, input.id));
+  serve('setDefaultPayment', ({ userId, input }) => setDefaultPayment(ctx, userId, input));
+
+  serve('getWallet', ({ userId }) => getWallet(ctx, userId));
+  serve('listTransactions', ({ userId, input }) => listTransactions(ctx, userId, input.cursor));
+  serve('topUp', ({ userId, input, idempotencyKey }) => topUp(ctx, userId, input, idempotencyKey));
+  serve('listPayouts', ({ userId, input }) => listPayouts(ctx, userId, input.cursor));
+  serve('withdraw', ({ userId, input, idempotencyKey }) =>
+    withdraw(ctx, userId, input.amountPaise, idempotencyKey),
+  );
+
+  serve('getPayment', ({ userId, input }) => getPayment(ctx, userId, input.id));
+  serve('payNow', ({ userId, input: { id, ...choice } }) => payNow(ctx, userId, id, choice));
+  serve('markReceived', ({ userId, input }) => markReceived(ctx, userId, input));
+}

@@ -1,0 +1,10 @@
+import type { Deadline } from '../../sweep/deadline';
+import { billChargeDeadline } from './pay-by-card';
+import { cardRefundDeadline } from './refunds';
+import { topUpChargeDeadline } from './top-up';
+
+export const moneyDeadlines: Deadline[] = [
+  topUpChargeDeadline,
+  billChargeDeadline,
+  cardRefundDeadline,
+];

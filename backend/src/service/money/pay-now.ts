@@ -1,0 +1,65 @@
+import {
+  billKeyOf,
+  isPaidDirectly,
+  sumPaise,
+  type Payment,
+  type PaymentChoice,
+} from '@humraah/contract';
+import type { Context } from '../../context';
+import type { Tx } from '../../dao/db';
+import { listPendingPaymentsBy, lockPayment, type PaymentRow } from '../../dao/payment-dao';
+import { getUser } from '../../dao/user-dao';
+import { Refusal } from '../../refusal/refusal';
+import { payByCard } from './pay-by-card';
+import { checkPaymentChoice } from './payment-choice';
+import { changePayment, isCharging } from './payment-record';
+import { getPayment } from './payment-view';
+import { payFromWallet } from './settle';
+
+/** Pays a pending payment's whole bill by wallet or card, or switches it to cash or UPI. */
+export async function payNow(
+  ctx: Context,
+  userId: string,
+  id: string,
+  choice: PaymentChoice,
+): Promise<Payment> {
+  await ctx.db.transaction(async (tx) => {
+    const payment = await lockPayment(tx, id);
+    if (payment?.payerId !== userId) throw new Refusal('not_found');
+    if (payment.status === 'succeeded') return;
+
+    const bill = await listPayableBill(tx, payment);
+    const payeeId = payment.collectorId ?? payment.payeeId;
+    const { paymentMethod: method, cardId } = await checkPaymentChoice(ctx, tx, {
+      payerId: userId,
+      payeeId,
+      amountPaise: sumPaise(bill),
+      choice,
+    });
+    if (method === 'cash') await requireSomeoneToTakeCash(tx, payeeId);
+
+    if (method === 'card') return payByCard(ctx, tx, bill, { payerId: userId, cardId });
+    for (const line of bill) {
+      if (isPaidDirectly(method)) await changePayment(ctx, tx, line, { method, shortfall: null });
+      else await payFromWallet(ctx, tx, line);
+    }
+  });
+  return getPayment(ctx, userId, id);
+}
+
+/** What is still pending of a locked payment's bill, if it can be settled now. */
+export async function listPayableBill(tx: Tx, payment: PaymentRow): Promise<PaymentRow[]> {
+  if (payment.status === 'failed' || payment.status === 'refunded') {
+    throw new Refusal('payment_closed');
+  }
+  if (payment.lockedByTripId && !payment.collectorId) throw new Refusal('due_locked');
+
+  const pending = await listPendingPaymentsBy(tx, payment.payerId);
+  const bill = pending.filter((other) => billKeyOf(other) === billKeyOf(payment));
+  if (bill.some(isCharging)) throw new Refusal('card_charge_unresolved');
+  return bill;
+}
+
+async function requireSomeoneToTakeCash(tx: Tx, payeeId: string | null): Promise<void> {
+  if (!payeeId || (await getUser(tx, payeeId)).deletedAt) throw new Refusal('cash_not_possible');
+}

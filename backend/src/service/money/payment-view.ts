@@ -1,0 +1,81 @@
+import type { Payment } from '@humraah/contract';
+import type { Context } from '../../context';
+import type { Db } from '../../dao/db';
+import {
+  findPaymentView,
+  listPaymentViewsOfTrips,
+  type PaymentViewRow,
+} from '../../dao/payment-view-dao';
+import { Refusal } from '../../refusal/refusal';
+import { isCharging, tripOf } from './payment-record';
+
+const OPERATOR_NAME = 'Humraah';
+
+export async function getPayment(ctx: Context, viewerId: string, id: string): Promise<Payment> {
+  const row = await findPaymentView(ctx.db, id, viewerId);
+  if (!row) throw new Refusal('not_found');
+  return toPayment(ctx, row, viewerId);
+}
+
+/** A taxi trip's include the dues that it billed. */
+export async function listTripPayments(
+  ctx: Context,
+  db: Db,
+  tripRef: string,
+  viewerId: string,
+): Promise<Payment[]> {
+  return (await listPaymentsByTrip(ctx, db, [tripRef], viewerId)).get(tripRef) ?? [];
+}
+
+export async function listPaymentsByTrip(
+  ctx: Context,
+  db: Db,
+  tripRefs: string[],
+  viewerId: string,
+): Promise<Map<string, Payment[]>> {
+  const byTrip = new Map(tripRefs.map((tripRef): [string, Payment[]] => [tripRef, []]));
+  for (const row of await listPaymentViewsOfTrips(db, tripRefs, viewerId)) {
+    byTrip.get(row.shownWith)?.push(toPayment(ctx, row, viewerId));
+  }
+  return byTrip;
+}
+
+/** Only the payer learns anything of the card, and a collector nothing of the earlier trip. */
+export function toPayment(ctx: Context, row: PaymentViewRow, viewerId: string): Payment {
+  const isPayer = viewerId === row.payerId;
+  const isParty = isPayer || viewerId === row.payeeId;
+  return {
+    id: row.id,
+    kind: row.kind,
+    tripRef: isParty ? row.tripRef : null,
+    trip: isParty ? tripOf(row) : null,
+    payerId: row.payerId,
+    payerName: row.payerName,
+    payeeId: row.payeeId,
+    payeeName: row.payeeName ?? OPERATOR_NAME,
+    payeeUpiId: row.status === 'pending' ? upiIdToPay(ctx, row, viewerId) : null,
+    amountPaise: row.amountPaise,
+    refundedPaise: row.refundedPaise,
+    refundedTo: row.refundedTo,
+    method: row.method,
+    status: row.status,
+    processorRef: isPayer ? row.processorRef : null,
+    cardLast4: isPayer ? row.cardLast4 : null,
+    isDue: row.isDue,
+    lockedByTripId: row.lockedByTripId,
+    collectorId: row.collectorId,
+    collectorName: isPayer ? row.collectorName : null,
+    isHeld: row.isHeld,
+    isCharging: isCharging(row),
+    bankUrl: isPayer && isCharging(row) ? row.bankUrl : null,
+    shortfall: row.shortfall,
+    markedBy: row.markedBy,
+    createdAt: row.createdAt.toISOString(),
+  };
+}
+
+function upiIdToPay(ctx: Context, row: PaymentViewRow, viewerId: string): string | null {
+  const dealsWithCollector = viewerId === row.payerId || viewerId === row.collectorId;
+  if (row.collectorId && dealsWithCollector) return row.collectorUpiId;
+  return row.payeeId ? row.payeeUpiId : ctx.config.operatorUpiId;
+}

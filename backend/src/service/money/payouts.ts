@@ -1,0 +1,117 @@
+import { formatRupees, type Page, type Payout } from '@humraah/contract';
+import { z } from 'zod';
+import type { Context } from '../../context';
+import type { Tx } from '../../dao/db';
+import {
+  getPayout,
+  listPayoutsBefore,
+  listUnsentPayoutsAfter,
+  lockPayout,
+  updatePayout,
+  type PayoutRow,
+} from '../../dao/payout-dao';
+import { getWalletRow } from '../../dao/wallet-dao';
+import { Refusal } from '../../refusal/refusal';
+import { lockExistingUser } from '../account/standing';
+import { notify } from '../notifications/notify';
+import { createOnce, type IdempotencyKey } from '../shared/create-once';
+import { readCursor, readSeqCursor, ROWS_TO_FETCH, toPage } from '../shared/paging';
+import { payOut } from './move-wallet-money';
+
+export async function withdraw(
+  ctx: Context,
+  userId: string,
+  amountPaise: number,
+  key?: IdempotencyKey,
+): Promise<Payout> {
+  const id = await createOnce(ctx, key, async (tx) => {
+    const user = await lockExistingUser(tx, userId);
+    const wallet = await getWalletRow(tx, userId);
+    const { minPayoutPaise } = ctx.rules.wallet;
+    if (amountPaise < minPayoutPaise) {
+      throw new Refusal('payout_too_small', { min: formatRupees(minPayoutPaise) });
+    }
+    if (amountPaise > wallet.withdrawablePaise) {
+      throw new Refusal('over_withdrawable', { max: formatRupees(wallet.withdrawablePaise) });
+    }
+    if (!user.upiId) throw new Refusal('upi_id_needed');
+    return payOut(ctx, tx, wallet, { amountPaise, cause: 'withdrawal' });
+  });
+  return toPayout(await getPayout(ctx.db, id));
+}
+
+export async function listPayouts(
+  ctx: Context,
+  userId: string,
+  cursor?: string,
+): Promise<Page<Payout>> {
+  const rows = await listPayoutsBefore(ctx.db, userId, readSeqCursor(cursor), ROWS_TO_FETCH);
+  const { items, nextCursor } = toPage(rows, ({ seq }) => seq);
+  return { items: items.map(toPayout), nextCursor };
+}
+
+/** The transfers that staff have to make, oldest first. */
+export async function listUnsentPayouts(
+  ctx: Context,
+  cursor?: string,
+): Promise<Page<Payout & { userName: string }>> {
+  const rows = await listUnsentPayoutsAfter(
+    ctx.db,
+    readCursor(cursor, z.int()) ?? 0,
+    ROWS_TO_FETCH,
+  );
+  const { items, nextCursor } = toPage(rows, ({ seq }) => seq);
+  return { items: items.map((row) => ({ ...toPayout(row), userName: row.userName })), nextCursor };
+}
+
+/** A deleted user's UPI ID was kept only for this transfer, and goes with it. */
+export async function markPayoutSent(
+  ctx: Context,
+  tx: Tx,
+  { id, reference }: { id: string; reference: string },
+): Promise<Payout> {
+  const payout = await lockUnsentPayout(tx, id);
+  if (!payout.upiId) throw new Refusal('upi_id_needed');
+
+  const { userId, amountPaise, isUserDeleted } = payout;
+  const upiId = isUserDeleted ? null : payout.upiId;
+  const sent = { ...payout, upiId, reference, sentAt: ctx.clock.now() };
+  await updatePayout(tx, sent);
+  if (!isUserDeleted) {
+    await notify(ctx, tx, { userId, kind: 'payout_sent', values: { amountPaise } });
+  }
+  return toPayout(sent);
+}
+
+/** For a mistyped UPI ID, or a deleted user who gives theirs to support. */
+export async function redirectPayout(
+  tx: Tx,
+  { id, upiId }: { id: string; upiId: string },
+): Promise<Payout> {
+  const redirected = { ...(await lockUnsentPayout(tx, id)), upiId };
+  await updatePayout(tx, redirected);
+  return toPayout(redirected);
+}
+
+async function lockUnsentPayout(tx: Tx, id: string): Promise<PayoutRow> {
+  const payout = await lockPayout(tx, id);
+  if (!payout) throw new Refusal('not_found');
+  if (payout.sentAt) throw new Refusal('payout_already_sent');
+  return payout;
+}
+
+function toPayout(row: PayoutRow): Payout {
+  const { id, userId, amountPaise, cause, upiId, reference } = row;
+  const unsentStatus = upiId ? 'pending' : 'needs_upi_id';
+  const status = row.sentAt ? 'sent' : unsentStatus;
+  return {
+    id,
+    userId,
+    amountPaise,
+    cause,
+    status,
+    upiId,
+    reference,
+    createdAt: row.createdAt.toISOString(),
+  };
+}

@@ -1,0 +1,41 @@
+import { sumPaise, type Page, type Wallet, type WalletTxn } from '@humraah/contract';
+import type { Context } from '../../context';
+import { listPaymentViewsToPay, listPaymentViewsToReceive } from '../../dao/payment-view-dao';
+import { getWalletRow, listWalletTxnsBefore, type WalletTxnRow } from '../../dao/wallet-dao';
+import { readSeqCursor, ROWS_TO_FETCH, toPage } from '../shared/paging';
+import { listDues } from './dues';
+import { tripOf } from './payment-record';
+import { toPayment } from './payment-view';
+
+/** Cash fares that nobody marks stay pending for ever. Older ones are still on their trips. */
+const MAX_PENDING_SHOWN = 50;
+
+export async function getWallet(ctx: Context, userId: string): Promise<Wallet> {
+  const [wallet, dues, toPay, toReceive] = await Promise.all([
+    getWalletRow(ctx.db, userId),
+    listDues(ctx.db, userId),
+    listPaymentViewsToPay(ctx.db, userId, MAX_PENDING_SHOWN),
+    listPaymentViewsToReceive(ctx.db, userId, MAX_PENDING_SHOWN),
+  ]);
+  return {
+    balancePaise: wallet.balancePaise,
+    withdrawablePaise: wallet.withdrawablePaise,
+    duesPaise: sumPaise(dues),
+    toPay: toPay.map((row) => toPayment(ctx, row, userId)),
+    toReceive: toReceive.map((row) => toPayment(ctx, row, userId)),
+  };
+}
+
+export async function listTransactions(
+  ctx: Context,
+  userId: string,
+  cursor?: string,
+): Promise<Page<WalletTxn>> {
+  const rows = await listWalletTxnsBefore(ctx.db, userId, readSeqCursor(cursor), ROWS_TO_FETCH);
+  const { items, nextCursor } = toPage(rows, ({ seq }) => seq);
+  return { items: items.map(toWalletTxn), nextCursor };
+}
+
+function toWalletTxn({ seq, tripKind, tripRef, createdAt, ...txn }: WalletTxnRow): WalletTxn {
+  return { ...txn, trip: tripOf({ tripKind, tripRef }), createdAt: createdAt.toISOString() };
+}
