@@ -74,6 +74,9 @@ export function listNearestFreeDrivers(db: Db, search: DriverSearch): Promise<Fr
              SELECT FROM taxi_offers
              WHERE driver_id = near.user_id AND status IN ('open', 'accepted')
            )
+           AND NOT EXISTS (
+             SELECT FROM carpool_rides WHERE host_id = near.user_id AND status = 'started'
+           )
          FROM vehicles JOIN users ON users.id = vehicles.owner_id
          WHERE vehicles.id = near.vehicle_id
        )

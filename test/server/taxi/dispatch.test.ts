@@ -7,10 +7,12 @@ import {
   anOfferedTrip,
   anOnlineDriver,
   aRequestedTrip,
+  aStartedRide,
   bookTaxi,
   clock,
   db,
   declineTrip,
+  goOnline,
   koramangala,
   northOf,
   pingFrom,
@@ -122,6 +124,15 @@ describe('who is asked', () => {
     ['a trip', anAssignedTrip],
   ])('does not ask a driver who has %s', async (_, occupyDriver) => {
     await occupyDriver();
+
+    const { trip } = await aRequestedTrip();
+
+    expect(trip.search?.driversAsked).toBe(0);
+  });
+
+  it('does not ask a driver who is hosting a carpool that has started', async () => {
+    const { host } = await aStartedRide();
+    await goOnline(host);
 
     const { trip } = await aRequestedTrip();
 

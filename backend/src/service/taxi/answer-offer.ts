@@ -1,6 +1,7 @@
 import type { Context } from '../../context';
 import type { Tx } from '../../dao/db';
 import { findDriver } from '../../dao/driver-dao';
+import { findStartedRide } from '../../dao/ride-dao';
 import { findDriversOffer, settleOffer } from '../../dao/taxi-offer-dao';
 import { lockTaxiTrip } from '../../dao/taxi-trip-dao';
 import { Refusal } from '../../refusal/refusal';
@@ -22,6 +23,7 @@ export function acceptOffer(ctx: Context, driverId: string, tripId: string): Pro
     if (!trip || !driver?.online || !isOpen) throw new Refusal('offer_gone');
     const vehicle = await requireApprovedVehicle(tx, user, driver.vehicleId);
     if (vehicle.class !== trip.vehicleClass) throw new Refusal('offer_gone');
+    if (await findStartedRide(tx, driverId)) throw new Refusal('already_driving');
 
     await settleOffer(tx, tripId, 'accepted');
     const assigned = await moveTrip(ctx, tx, trip, 'accept', {
