@@ -1,13 +1,17 @@
 import { common } from './common';
 import { format } from './format';
 import { money } from './money';
+import { places } from './places';
 import { shell } from './shell';
 import { signIn } from './sign-in';
+import { taxi } from './taxi';
 
 export const en = {
   common,
   format,
   money,
+  places,
   shell,
   signIn,
+  taxi,
 };

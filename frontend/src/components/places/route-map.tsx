@@ -1,0 +1,41 @@
+import { decodePolyline, type LatLon, type Place } from '@humraah/contract';
+import { useMemo, type ReactElement } from 'react';
+
+import { stopKindAt } from '..';
+import { device } from '../../device/current';
+import type { MapProps, MapStop } from '../../device/device';
+import { t } from '../../i18n';
+
+interface RouteMapProps extends Omit<MapProps, 'stops' | 'route'> {
+  stops: readonly Place[];
+  polyline?: string | null;
+  /** Makes a still picture of this height, for a card. */
+  height?: number;
+}
+
+export function toMapStops(stops: readonly LatLon[]): MapStop[] {
+  return stops.map(({ lat, lon }, index) => ({ lat, lon, kind: stopKindAt(index, stops.length) }));
+}
+
+/** The stops and the way between them, all in view. */
+export function RouteMap({ stops, polyline, height, style, ...map }: RouteMapProps): ReactElement {
+  const { Map } = device();
+  const route = useMemo(() => decodePolyline(polyline ?? ''), [polyline]);
+  const pins = useMemo(() => toMapStops(stops), [stops]);
+  const everything = useMemo(() => [...pins, ...route], [pins, route]);
+  const isStill = height !== undefined;
+  return (
+    <Map
+      stops={pins}
+      route={route}
+      fitTo={everything}
+      interactive={!isStill}
+      accessibilityLabel={t('places.routeMap', {
+        from: stops[0]?.label ?? '',
+        to: stops.at(-1)?.label ?? '',
+      })}
+      style={[isStill && { height, flexGrow: 0 }, style]}
+      {...map}
+    />
+  );
+}

@@ -1,0 +1,58 @@
+import type { LatLon, Place } from '@humraah/contract';
+import { useEffect } from 'react';
+
+import { onForeground } from '../../api/connection';
+import { useNamedPosition } from '../../api/places';
+import { device } from '../../device/current';
+import {
+  locate,
+  notePosition,
+  usePosition,
+  type PositionProblem,
+} from '../../store/position-store';
+import { useIsInFront } from '../use-is-in-front';
+
+export interface Here {
+  status: 'locating' | 'found' | 'off_map' | PositionProblem;
+  position?: LatLon;
+  /** Only when the position is exact, named and served, and so good enough for a pickup. */
+  place?: Place;
+  retry: () => void;
+}
+
+/** Where the phone is, kept current while this screen is in front. Never prompts. */
+export function useHere(): Here {
+  const status = usePosition((state) => state.status);
+  const position = usePosition((state) => state.position);
+  const named = useNamedPosition(status === 'found' ? position : undefined);
+  useFollowPhone(status === 'found');
+
+  function retry(): void {
+    void locate();
+    if (named.isError) void named.refetch();
+  }
+
+  if (status !== 'found') return { status, position, retry };
+  if (!named.data) return { status: named.isError ? 'no_signal' : 'locating', position, retry };
+  if (!named.data.isServed) return { status: 'off_map', position, retry };
+  return { status, position, place: named.data.place, retry };
+}
+
+function useFollowPhone(isFound: boolean): void {
+  const isInFront = useIsInFront();
+
+  useEffect(() => {
+    if (!isInFront) return;
+    void locate();
+    // The user may be coming back from Settings.
+    return onForeground(() => void locate());
+  }, [isInFront]);
+
+  useEffect(() => {
+    if (!isInFront || !isFound) return;
+    const watching = device()
+      .location.watchPosition((fix) => notePosition(fix))
+      .catch(() => void locate());
+    return () => void watching.then((stop) => stop?.());
+  }, [isInFront, isFound]);
+}
