@@ -4,6 +4,7 @@ import { readFileSync } from 'node:fs';
 import path from 'node:path';
 
 import { createElement, useEffect, useEffectEvent } from 'react';
+import { AppState } from 'react-native';
 
 import type {
   DateTimePickerProps,
@@ -123,11 +124,21 @@ const notifications: Device['notifications'] = {
   onTap: listenTo('tap'),
 };
 
+function followAppState() {
+  AppState.currentState = 'active';
+  phoneEvents.on('appState', (state) => (AppState.currentState = state));
+  jest.mocked(AppState.addEventListener).mockImplementation((type, listener) => {
+    if (type === 'change') phoneEvents.on('appState', listener);
+    return { remove: () => void phoneEvents.off('appState', listener) };
+  });
+}
+
 interface Launch extends Pick<Device, 'apiUrl' | 'Map'> {
   link?: string;
 }
 
 export function createFakeDevice({ apiUrl, Map, link }: Launch): Device {
+  followAppState();
   return {
     apiUrl,
     Map,

@@ -1,6 +1,5 @@
 import { CommonActions } from '@react-navigation/native';
 import { act, render } from '@testing-library/react-native';
-import { AppState } from 'react-native';
 
 import type { StackParams } from '../../../frontend/src/router/routes';
 import { createFakeDevice, FakeMapSurface } from './fake-device';
@@ -28,7 +27,6 @@ export async function launchApp({ signedInAs, link }: LaunchOptions = {}) {
     phone.storage.set('session.userId', signedInAs.id);
   }
   phone.isSplashShown = true;
-  followAppState();
   // Replies and socket events arrive when they will, as on a phone, and not inside `act`.
   Object.assign(globalThis, { IS_REACT_ACT_ENVIRONMENT: false });
 
@@ -79,13 +77,4 @@ export async function openScreen<Name extends keyof StackParams>(
 /** The app writes its cache once a second. Wait for this before relaunching with no signal. */
 export function untilStored(text: string) {
   return eventually(() => expect([...phone.storage.values()].join().includes(text)).toBe(true));
-}
-
-function followAppState() {
-  AppState.currentState = 'active';
-  phoneEvents.on('appState', (state) => (AppState.currentState = state));
-  jest.mocked(AppState.addEventListener).mockImplementation((type, listener) => {
-    if (type === 'change') phoneEvents.on('appState', listener);
-    return { remove: () => void phoneEvents.off('appState', listener) };
-  });
 }

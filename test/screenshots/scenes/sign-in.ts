@@ -25,6 +25,11 @@ export const scenes: Scenes = {
     await type(t('signIn.code.label'), code);
     await see(t('signIn.name.title'));
     await shot('name');
+
+    await type(t('signIn.name.label'), 'Asha Rao');
+    await tap(t('common.continue'));
+    await see(t('shell.tabs.Wallet'));
+    await shot('first-screen');
   },
 
   async 'with no signal'(openPhone) {

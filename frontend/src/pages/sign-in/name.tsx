@@ -24,7 +24,7 @@ export function NamePage(): ReactElement {
   });
   const save = useAction(api.updateMe, {
     onSuccess: setMe,
-    onError: (error) => setError('name', { type: 'server', message: describeFailure(error) }),
+    onError: (error) => setError('name', { message: describeFailure(error) }),
   });
   const submit = handleSubmit((changes) => save.mutate(changes));
 

@@ -12,7 +12,7 @@ export const useStyles = makeStyles(({ colors, fontFamilies, radii, spacing }) =
     borderRadius: radii.full,
     backgroundColor: colors.heroPanel,
   },
-  promises: { flexGrow: 1, justifyContent: 'center', paddingVertical: spacing.md },
+  promises: { gap: spacing.lg, marginTop: spacing.md },
   codeBoxes: { gap: spacing.sm },
   codeBox: {
     flex: 1,

@@ -3,7 +3,7 @@ import ShieldCheck from 'lucide-react-native/icons/shield-check';
 import UsersRound from 'lucide-react-native/icons/users-round';
 import type { ReactElement } from 'react';
 
-import { Column, IconTile, Row, Text } from '../../../components';
+import { Card, Column, IconTile, Row, Text } from '../../../components';
 import { t } from '../../../i18n';
 import { useStyles } from '../sign-in.style';
 
@@ -16,7 +16,7 @@ const PROMISES = [
 export function Promises(): ReactElement {
   const styles = useStyles();
   return (
-    <Column gap="lg" style={styles.promises}>
+    <Card style={styles.promises}>
       {PROMISES.map(({ name, icon, tone }) => (
         <Row key={name} gap="md">
           <IconTile icon={icon} tone={tone} size={44} />
@@ -26,6 +26,6 @@ export function Promises(): ReactElement {
           </Column>
         </Row>
       ))}
-    </Column>
+    </Card>
   );
 }
