@@ -20,14 +20,15 @@ const BUILDER = path.join(
   'valhalla_build_tiles',
 );
 
+const NO_ROADS = 'The file holds no roads that a car can use.';
+
 /** What the builder logs as it starts a stage, and what the operator is told. */
 const STAGES: [logged: string, told: string][] = [
   ['Parsing ways', 'Reading roads'],
-  ['Parsing nodes', 'Reading their shapes'],
+  ['Parsing nodes', 'Reading the shapes of roads'],
   ['Creating graph edges', 'Joining roads at junctions'],
   ['Enhancing local graph', 'Setting speeds and turns'],
   ['HierarchyBuilder', 'Indexing highways'],
-  ['Validating, signing', 'Checking the roads'],
 ];
 
 /** Builds Valhalla's routing tiles from OpenStreetMap data, and proves that they route. */
@@ -52,8 +53,7 @@ export async function buildTiles(
   ]);
 
   if (exitCode !== 0) throw explainFailure(complaint, signal);
-  if (!(await saveProbe(tileDir)))
-    throw new MapError('The file holds no roads that a car can use.');
+  if (!(await saveProbe(tileDir))) throw new MapError(NO_ROADS);
   await routeProbe(tileDir);
 }
 
@@ -63,6 +63,9 @@ function explainFailure(complaint: string, signal: string | null): MapError {
       'The road builder was killed, most likely for lack of memory. Clip the extract.',
     );
   }
+  // With no roads the builder never writes this file, and then fails to open it.
+  if (complaint.includes('edge_shapes.bin: No such file')) return new MapError(NO_ROADS);
+
   const cause = complaint.trim().split('\n').at(-1)?.replace('what():', '').trim() || signal;
   if (/osmium|protozero|PBF error/.test(complaint)) {
     return new MapError(`The file is cut short, damaged or not an .osm.pbf extract (${cause}).`);

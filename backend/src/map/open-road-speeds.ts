@@ -1,6 +1,7 @@
-export const MOTORWAY_KMH = 80;
+/** An average that allows for toll plazas and lorries. */
+export const MOTORWAY_KMH = 76;
 /** In km/h: motorway, trunk, primary, secondary, tertiary, unclassified, residential, service. */
-const COUNTRY_KMH = [MOTORWAY_KMH, 62, 52, 44, 36, 30, 26, 18];
+const COUNTRY_KMH = [MOTORWAY_KMH, 59, 50, 42, 36, 30, 26, 18];
 /** Closer together, because in town a bigger road is seldom worth a detour. */
 const TOWN_KMH = [MOTORWAY_KMH, 46, 44, 41, 36, 30, 26, 18];
 const YARD_KMH = 12;

@@ -39,7 +39,7 @@ export async function findLegs(
   stops: LatLon[],
   options: Omit<RouteOptions, 'departAt'> = {},
 ): Promise<ValhallaLeg[] | null> {
-  if (!stops.every(isOnEarth)) return null;
+  if (!stops.every(isInRange)) return null;
   const query = {
     costing: 'auto',
     locations: stops.map((stop, idx) => toLocation(stop, idx === 0 ? options.heading : null)),
@@ -61,7 +61,7 @@ export async function findRoadNear(
   point: LatLon,
   withinM: number = MAX_DISTANCE_TO_ROAD_M,
 ): Promise<LatLon | null> {
-  if (!isOnEarth(point)) return null;
+  if (!isInRange(point)) return null;
   const query = { costing: 'auto', locations: [{ ...toLocation(point), search_cutoff: withinM }] };
   const reply = await inTurn(() => actorFor(tileDir).locate(query));
   const edge = reply[0].edges?.[0];
@@ -86,7 +86,7 @@ function toLocation({ lat, lon }: LatLon, heading?: number | null): object {
   };
 }
 
-/** Valhalla would wrap a longitude of 437 round to Bengaluru's 77. */
-function isOnEarth({ lat, lon }: LatLon): boolean {
-  return Math.abs(lat) <= 90 && Math.abs(lon) <= 180;
+/** Valhalla throws at the poles, and would wrap a longitude of 437 round to Bengaluru's 77. */
+function isInRange({ lat, lon }: LatLon): boolean {
+  return Math.abs(lat) < 89 && Math.abs(lon) < 180;
 }

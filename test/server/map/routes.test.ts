@@ -105,6 +105,9 @@ describe('the service area', () => {
   it.each([
     northOf(northEndOfRoad, 2020),
     arabianSea,
+    { label: 'North Pole', lat: 90, lon: 77 },
+    { label: 'Date line', lat: 13, lon: 180 },
+    { label: 'Near the date line', lat: 88.99, lon: -179.9999 },
     { label: 'Lima', lat: -12.05, lon: -77.04 },
     { label: 'Once round the globe', lat: mgRoad.lat, lon: mgRoad.lon + 360 },
   ])('leaves out $label, and the refusal names it', async (stop) => {
