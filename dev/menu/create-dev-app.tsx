@@ -1,11 +1,9 @@
 import type { LatLon } from '@humraah/contract';
 import { createApp } from '@humraah/frontend/src/app';
 import type { Device } from '@humraah/frontend/src/device/device';
-import { darkTheme, lightTheme } from '@humraah/frontend/src/theme/themes';
-import { ThemeContext } from '@humraah/frontend/src/theme/use-theme';
+import { ThemeProvider } from '@humraah/frontend/src/theme';
 import { fakeCardTokenizer } from '@humraah/test/fakes/card-tokenizer';
 import type { ComponentType, ReactElement } from 'react';
-import { useColorScheme } from 'react-native';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
 
 import { DevMenu } from './dev-menu';
@@ -33,11 +31,12 @@ export function createDevApp(
   void resumePretending(pretendAt);
 
   return function DevApp(): ReactElement {
-    const theme = useColorScheme() === 'dark' ? darkTheme : lightTheme;
     return (
       <SafeAreaProvider>
-        <App />
-        <ThemeContext value={theme}>{hasMenu && <DevMenu />}</ThemeContext>
+        <ThemeProvider>
+          <App />
+          {hasMenu && <DevMenu />}
+        </ThemeProvider>
       </SafeAreaProvider>
     );
   };

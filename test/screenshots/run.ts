@@ -50,7 +50,7 @@ async function play(scene: Scenes[string], browser: Browser, look: PhoneOptions,
   try {
     await scene(openPhone);
   } catch (error) {
-    faults.push(error);
+    faults.push(error instanceof Error ? error.stack : error);
     await Promise.allSettled(phones.map((phone, idx) => phone.shot(`FAILED ${title} ${idx + 1}`)));
   }
   faults.push(...phones.flatMap((phone) => [...phone.complaints]));

@@ -1,6 +1,6 @@
 import { showFailure } from '@humraah/frontend/src/api/describe-failure';
 import { refreshQueries } from '@humraah/frontend/src/api/query-client';
-import { Chip, Column, Row, SectionTitle, showToast } from '@humraah/frontend/src/components';
+import { Card, Chip, Column, Row, showToast, Text } from '@humraah/frontend/src/components';
 import type { ReactElement } from 'react';
 
 import { advanceClock } from '../dev-server';
@@ -19,20 +19,24 @@ async function skipAhead(label: string, seconds: number): Promise<void> {
 
 export function ClockSection({ onDone }: { onDone: () => void }): ReactElement {
   return (
-    <Column gap="sm">
-      <SectionTitle title="Skip ahead" />
-      <Row wrap>
-        {Object.entries(SKIPS_S).map(([label, seconds]) => (
-          <Chip
-            key={label}
-            label={label}
-            onPress={() => {
-              onDone();
-              skipAhead(label, seconds).catch(showFailure);
-            }}
-          />
-        ))}
-      </Row>
-    </Column>
+    <Card>
+      <Column gap="sm">
+        <Text role="heading" variant="row">
+          Skip ahead
+        </Text>
+        <Row wrap>
+          {Object.entries(SKIPS_S).map(([label, seconds]) => (
+            <Chip
+              key={label}
+              label={label}
+              onPress={() => {
+                onDone();
+                skipAhead(label, seconds).catch(showFailure);
+              }}
+            />
+          ))}
+        </Row>
+      </Column>
+    </Card>
   );
 }

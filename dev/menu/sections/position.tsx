@@ -1,4 +1,4 @@
-import { Chip, Column, MenuGroup, Row, SwitchRow } from '@humraah/frontend/src/components';
+import { Card, Chip, Column, Row, SwitchRow } from '@humraah/frontend/src/components';
 import MapPin from 'lucide-react-native/icons/map-pin';
 import type { ReactElement } from 'react';
 
@@ -8,28 +8,28 @@ import { pretendToBeAt, usePretendPose } from '../pretend/position';
 export function PositionSection(): ReactElement {
   const pose = usePretendPose();
   return (
-    <Column gap="sm">
-      <MenuGroup>
+    <Card>
+      <Column gap="sm">
         <SwitchRow
           icon={MapPin}
           label="Pretend to be in Bengaluru"
-          caption="As a driver or host, you drive along your trip’s route."
+          caption="A driver or host moves along the route."
           value={pose !== null}
           onChange={(isOn) => pretendToBeAt(isOn ? PRETEND_PLACES.Koramangala : null)}
         />
-      </MenuGroup>
-      {pose && (
-        <Row wrap>
-          {Object.entries(PRETEND_PLACES).map(([name, place]) => (
-            <Chip
-              key={name}
-              label={name}
-              selected={pose.lat === place.lat && pose.lon === place.lon}
-              onPress={() => pretendToBeAt(place)}
-            />
-          ))}
-        </Row>
-      )}
-    </Column>
+        {pose && (
+          <Row wrap>
+            {Object.entries(PRETEND_PLACES).map(([name, place]) => (
+              <Chip
+                key={name}
+                label={name}
+                selected={pose.lat === place.lat && pose.lon === place.lon}
+                onPress={() => pretendToBeAt(place)}
+              />
+            ))}
+          </Row>
+        )}
+      </Column>
+    </Card>
   );
 }
