@@ -7,6 +7,8 @@ type UnboundProps = Omit<TextFieldProps, 'value' | 'onChangeText' | 'onBlur' | '
 interface FormTextFieldProps<Values extends FieldValues, Output> extends UnboundProps {
   control: Control<Values, unknown, Output>;
   name: FieldPath<Values>;
+  /** Tidies the text as it is typed, such as by grouping digits. */
+  format?: (typed: string) => string;
 }
 
 /** A TextField bound to react-hook-form, which focuses it when a submit finds it wrong. */
@@ -14,6 +16,7 @@ export function FormTextField<Values extends FieldValues, Output = Values>({
   control,
   name,
   error,
+  format,
   ...rest
 }: FormTextFieldProps<Values, Output>): ReactElement {
   return (
@@ -25,7 +28,7 @@ export function FormTextField<Values extends FieldValues, Output = Values>({
           {...rest}
           ref={field.ref}
           value={String(field.value ?? '')}
-          onChangeText={field.onChange}
+          onChangeText={(typed) => field.onChange(format ? format(typed) : typed)}
           onBlur={field.onBlur}
           error={fieldState.error?.message ?? error}
         />

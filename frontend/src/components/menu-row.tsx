@@ -22,6 +22,8 @@ interface MenuRowProps {
   trailing?: ReactNode;
   /** A button of its own at the end, in place of the arrow. */
   action?: ReactNode;
+  /** Keeps amounts in one column, in a list where only some rows open. */
+  hideArrow?: boolean;
   destructive?: boolean;
   disabled?: boolean;
   onPress?: () => void;
@@ -36,6 +38,7 @@ export function MenuRow({
   value,
   trailing,
   action,
+  hideArrow,
   destructive,
   disabled,
   onPress,
@@ -52,7 +55,7 @@ export function MenuRow({
         {value ? <Text color="textMuted">{value}</Text> : null}
         {trailing}
       </View>
-      {onPress && !action && !destructive && (
+      {onPress && !action && !destructive && !hideArrow && (
         <Icon icon={ChevronRight} size={18} color="textMuted" />
       )}
     </>

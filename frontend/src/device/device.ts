@@ -34,6 +34,7 @@ export interface CardDetails {
 
 /** The card processor's own client: it swaps a card for a token, so the number never reaches us. */
 export interface CardTokenizer {
+  /** Rejects with an error whose message is meant for the user. */
   tokenize(card: CardDetails): Promise<string>;
 }
 

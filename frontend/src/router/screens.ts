@@ -1,10 +1,15 @@
 import type { ComponentType } from 'react';
 
+import { AddCardPage } from '../pages/add-card/add-card';
 import { CarpoolSearchPage } from '../pages/carpool-search/carpool-search';
 import { HomePage } from '../pages/home/home';
+import { PayPage } from '../pages/pay/pay';
+import { PaymentMethodsPage } from '../pages/payment-methods/payment-methods';
 import { ProfilePage } from '../pages/profile/profile';
+import { TopUpPage } from '../pages/top-up/top-up';
 import { TripsPage } from '../pages/trips/trips';
 import { WalletPage } from '../pages/wallet/wallet';
+import { WithdrawPage } from '../pages/withdraw/withdraw';
 import type { ScreenProps, StackParams, TabParams, TabProps } from './routes';
 
 export const tabScreens: { [Name in keyof TabParams]: ComponentType<TabProps<Name>> } = {
@@ -22,6 +27,11 @@ export const stackScreens: { [Name in keyof StackParams]?: ComponentType<ScreenP
   // Carpool
   // Trips
   // Money
+  TopUp: TopUpPage,
+  AddCard: AddCardPage,
+  PaymentMethods: PaymentMethodsPage,
+  Pay: PayPage,
+  Withdraw: WithdrawPage,
   // Account
 };
 
