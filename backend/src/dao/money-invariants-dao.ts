@@ -53,6 +53,32 @@ const CHECKS: Record<string, string> = {
     WHERE (p.method = 'card' AND p.status IN ('succeeded', 'refunded'))
       <> (c.status IS NOT DISTINCT FROM 'succeeded')`,
 
+  // A fare or seat that staff waived, or that went with a deleted account, is a failed payment.
+  'a completed taxi trip’s fare payments add up to its fare': `
+    SELECT t.id FROM taxi_trips t LEFT JOIN payments p ON p.trip_ref = t.id AND p.kind = 'fare'
+    GROUP BY t.id HAVING coalesce(t.final_fare_paise, 0) <> coalesce(sum(p.amount_paise), 0)`,
+
+  'a completed taxi trip billed the dues that its receipt shows': `
+    SELECT t.id FROM taxi_trips t
+    JOIN users rider ON rider.id = t.rider_id AND rider.deleted_at IS NULL
+    LEFT JOIN billed_dues b ON b.trip_id = t.id LEFT JOIN payments p ON p.id = b.payment_id
+    WHERE t.status = 'completed'
+    GROUP BY t.id HAVING t.dues_paise <> coalesce(sum(p.amount_paise), 0)`,
+
+  'no due is locked by a trip that ended without a fare': `
+    SELECT p.id FROM payments p JOIN taxi_trips t ON t.id = p.locked_by_trip_id
+    WHERE p.status = 'pending' AND t.status IN ('cancelled', 'no_driver')`,
+
+  'a completed booking was billed its amount': `
+    SELECT b.id FROM bookings b LEFT JOIN payments p ON p.trip_ref = b.id AND p.kind = 'seat'
+    WHERE b.status = 'completed'
+    GROUP BY b.id HAVING b.amount_paise <> coalesce(sum(p.amount_paise), 0)`,
+
+  'nothing is held for a booking that has ended': `
+    SELECT p.id FROM payments p JOIN bookings b ON b.id = p.trip_ref
+    WHERE p.is_held AND p.status IN ('pending', 'succeeded')
+      AND b.status NOT IN ('requested', 'confirmed')`,
+
   'no refund exceeds its payment': `
     SELECT p.id FROM payments p
     LEFT JOIN card_refunds r ON r.payment_id = p.id AND r.status <> 'failed'

@@ -1,0 +1,118 @@
+import { randomUUID } from 'node:crypto';
+import type { Context } from '@humraah/backend/context';
+import type { Tx } from '@humraah/backend/dao/db';
+import { lockDues } from '@humraah/backend/service/money/dues';
+import { listTripPayments } from '@humraah/backend/service/money/payment-view';
+import {
+  chargeSeats,
+  makeSeatsPayable,
+  refundSeats,
+  releaseSeats,
+} from '@humraah/backend/service/money/seats';
+import { billCancellationFee, billFare } from '@humraah/backend/service/money/taxi-bills';
+import type { PaymentChoice, PaymentMethod } from '@humraah/contract';
+import { assert, vi } from 'vitest';
+import {
+  aCard,
+  anApprovedUser,
+  aUser,
+  db,
+  server,
+  topUp,
+  type CardToken,
+  type TestPerson,
+} from '../harness';
+
+interface Wish {
+  payer?: TestPerson;
+  payee?: TestPerson;
+  /** A method, or the token of the card to pay with. */
+  by?: Exclude<PaymentMethod, 'card'> | CardToken;
+  /** Added to the payer's wallet first. */
+  balancePaise?: number;
+  amountPaise?: number;
+}
+
+/** Calls a money function as another area would, inside that area's transaction. */
+export function inTx<Args extends unknown[], Result>(
+  step: (ctx: Context, tx: Tx, ...args: Args) => Promise<Result>,
+  ...args: Args
+) {
+  return db.transaction((tx) => step(server.ctx, tx, ...args));
+}
+
+export function first<Item>([item]: Item[]) {
+  assert(item);
+  return item;
+}
+
+async function aBill({ by = 'cash', balancePaise, ...wish }: Wish) {
+  const payer = wish.payer ?? (await aUser());
+  const payee = wish.payee ?? (await anApprovedUser());
+  if (balancePaise) await topUp(payer, balancePaise);
+  const choice: PaymentChoice =
+    by === 'cash' || by === 'upi' || by === 'wallet'
+      ? { paymentMethod: by }
+      : { paymentMethod: 'card', cardId: (await aCard(payer, by)).id };
+
+  const tripRef = randomUUID();
+  const payments = (viewer = payer) => listTripPayments(server.ctx, db, tripRef, viewer.id);
+  const taxi = { tripId: tripRef, riderId: payer.id, driverId: payee.id, choice };
+  return { payer, payee, choice, tripRef, payments, taxi };
+}
+
+/** A taxi trip that has locked its rider's dues. Its fare is ₹150 unless told. */
+export async function aBookedTaxi({ amountPaise = 15_000, ...wish }: Wish = {}) {
+  const bill = await aBill(wish);
+  await db.transaction((tx) => lockDues(tx, bill.payer.id, bill.tripRef));
+  return { ...bill, end: () => inTx(billFare, { ...bill.taxi, amountPaise }) };
+}
+
+export async function aFare(wish: Wish = {}) {
+  const trip = await aBookedTaxi(wish);
+  const { duesPaise } = await trip.end();
+  return { ...trip, duesPaise, payment: first(await trip.payments()) };
+}
+
+/** A cancellation fee of ₹30 unless told. By cash, it is a due. */
+export async function aFee({ amountPaise = 3000, ...wish }: Wish = {}) {
+  const bill = await aBill(wish);
+  await inTx(billCancellationFee, { ...bill.taxi, amountPaise });
+  return { ...bill, payment: first(await bill.payments()) };
+}
+
+/** Seats worth ₹600 unless told, on a ride that has started. */
+export async function aSeat({ amountPaise = 60_000, ...wish }: Wish = {}) {
+  const bill = await aBill(wish);
+  const { tripRef: bookingId, payer, payee, choice } = bill;
+  const seatBill = { bookingId, passengerId: payer.id, hostId: payee.id, amountPaise, choice };
+  const onCardOutcome = vi.fn();
+  const outcome = await inTx(chargeSeats, seatBill, async (_ctx, _tx, ...news) =>
+    onCardOutcome(...news),
+  );
+  await inTx(makeSeatsPayable, seatBill);
+  return {
+    ...bill,
+    outcome,
+    onCardOutcome,
+    payment: async () => first(await bill.payments()),
+    refund: () => inTx(refundSeats, bookingId),
+    complete: () => inTx(releaseSeats, [bookingId]),
+  };
+}
+
+export async function aCompletedSeat(wish: Wish = {}) {
+  const seat = await aSeat(wish);
+  await seat.complete();
+  return seat;
+}
+
+export async function earn(person: TestPerson, amountPaise: number) {
+  await aFare({ payee: person, by: 'tok_succeeds', amountPaise });
+}
+
+export async function anEarner(amountPaise: number) {
+  const driver = await anApprovedUser();
+  await earn(driver, amountPaise);
+  return driver;
+}

@@ -1,0 +1,137 @@
+import { closeWallet, previewWalletClosing } from '@humraah/backend/service/money/close-wallet';
+import {
+  listUnsentPayouts,
+  markPayoutSent,
+  redirectPayout,
+} from '@humraah/backend/service/money/payouts';
+import { refundPayment } from '@humraah/backend/service/money/staff-refund';
+import { afterEach, beforeEach, expect, it } from 'vitest';
+import {
+  aCard,
+  answerBank,
+  aUser,
+  db,
+  expectMoneyToAddUp,
+  resetServer,
+  server,
+  topUp,
+  type TestPerson,
+} from '../harness';
+import { aFare, aFee, anEarner, aSeat, first, inTx } from './builders';
+
+beforeEach(resetServer);
+afterEach(expectMoneyToAddUp);
+
+function deleteAccount({ id }: TestPerson) {
+  return db.transaction(async (tx) => {
+    await closeWallet(server.ctx, tx, id);
+    await tx.run('UPDATE users SET phone = NULL, upi_id = NULL, deleted_at = now() WHERE id = $1', [
+      id,
+    ]);
+  });
+}
+
+async function unsentPayouts() {
+  return (await listUnsentPayouts(server.ctx)).items;
+}
+
+it('says first what deletion would pay and write off', async () => {
+  const { payer } = await aFee({ amountPaise: 8000, balancePaise: 5000 });
+
+  expect(await previewWalletClosing(db, payer.id)).toMatchObject({
+    duesPaidPaise: 5000,
+    duesWrittenOffPaise: 3000,
+    payoutPaise: 0,
+  });
+});
+
+it('counts a seat that will be refunded in the payout it promises', async () => {
+  const { payer } = await aSeat({ by: 'wallet', balancePaise: 100_000 });
+
+  expect(await previewWalletClosing(db, payer.id)).toMatchObject({ payoutPaise: 100_000 });
+});
+
+it('pays dues from the balance and pays out the rest', async () => {
+  const { payer, payee } = await aFee({ balancePaise: 5000 });
+
+  await deleteAccount(payer);
+
+  expect(await payee.balancePaise()).toBe(3000);
+  expect(await unsentPayouts()).toMatchObject([
+    { amountPaise: 2000, cause: 'account_deleted', status: 'needs_upi_id' },
+  ]);
+});
+
+it('writes off what the balance cannot pay', async () => {
+  const { payer, payee } = await aFee({ amountPaise: 8000, balancePaise: 5000 });
+
+  await deleteAccount(payer);
+
+  expect(await payee.getWallet()).toMatchObject({ balancePaise: 5000, toReceive: [] });
+});
+
+it('keeps the UPI ID for the last payout', async () => {
+  const driver = await anEarner(5000);
+
+  await deleteAccount(driver);
+
+  expect(await unsentPayouts()).toMatchObject([{ upiId: driver.user.upiId }]);
+});
+
+it('leaves the UPI ID nowhere once the last payout is sent', async () => {
+  const driver = await anEarner(50_000);
+  const earlier = await driver.withdraw({ amountPaise: 10_000 });
+  await inTx(markPayoutSent, { id: earlier.id, reference: 'UTR1' });
+  await deleteAccount(driver);
+
+  await inTx(markPayoutSent, { id: first(await unsentPayouts()).id, reference: 'UTR2' });
+
+  expect(await db.rows('SELECT upi_id FROM payouts')).toEqual([{ upiId: null }, { upiId: null }]);
+});
+
+it('lets staff give a deleted user’s payout a UPI ID', async () => {
+  const user = await aUser();
+  await topUp(user, 5000);
+  await deleteAccount(user);
+  const { id } = first(await unsentPayouts());
+
+  await db.transaction((tx) => redirectPayout(tx, { id, upiId: 'asha@okaxis' }));
+
+  expect(await unsentPayouts()).toMatchObject([{ status: 'pending', upiId: 'asha@okaxis' }]);
+});
+
+it('turns money that reaches a deleted user into a payout', async () => {
+  const { payer, payee, payment } = await aFee({ balancePaise: 5000 });
+  await deleteAccount(payee);
+
+  await payer.payNow({ id: payment.id, paymentMethod: 'wallet' });
+
+  expect(await unsentPayouts()).toMatchObject([{ userId: payee.id, amountPaise: 3000 }]);
+});
+
+it('returns a top-up that lands after deletion to its card', async () => {
+  const user = await aUser();
+  const card = await aCard(user, 'tok_needs_bank');
+  const waiting = await user.topUp({ amountPaise: 50_000, cardId: card.id });
+  await deleteAccount(user);
+
+  await answerBank(waiting, 'approve');
+
+  expect(await server.cards.sumTakenPaise()).toBe(0);
+});
+
+it('writes off a fare whose card is declined after deletion', async () => {
+  const { payer, payee, payment } = await aFare({ by: 'tok_needs_bank' });
+  await deleteAccount(payer);
+
+  await answerBank(payment, 'decline');
+
+  expect((await payee.getWallet()).toReceive).toEqual([]);
+});
+
+it('refuses a refund that a deleted payee could never fund', async () => {
+  const { payee, payment } = await aFare({ by: 'tok_succeeds' });
+  await deleteAccount(payee);
+
+  await expect(inTx(refundPayment, payment.id)).rejects.toMatchObject({ code: 'payee_deleted' });
+});

@@ -1,0 +1,66 @@
+import type { Api, Payment } from '@humraah/contract';
+import { advanceClock, send } from '@humraah/dev-server/client/http';
+import type { Person } from '@humraah/dev-server/client/person';
+import type { TEST_CARDS } from '../fakes/card-tokenizer';
+import { acceptTrip, bookTaxi, completeTrip, goOnline, type TaxiWish } from './taxi';
+
+export type CardToken = (typeof TEST_CARDS)[number]['token'];
+
+export function aCard(person: Api, token: CardToken = 'tok_succeeds') {
+  return person.addCard({ token });
+}
+
+/** Adds any amount from ₹50, in as many top-ups as it takes. Leaves no card behind. */
+export async function topUp(person: Api, amountPaise: number) {
+  const { items: saved } = await person.listCards();
+  const card = await aCard(person);
+  const halfPaise = Math.floor(amountPaise / 2);
+  const parts = amountPaise > 1_000_000 ? [halfPaise, amountPaise - halfPaise] : [amountPaise];
+  for (const part of parts) await person.topUp({ amountPaise: part, cardId: card.id });
+  if (!saved.some(({ id }) => id === card.id)) await person.removeCard({ id: card.id });
+}
+
+/** Answers on the bank's page, then lets a minute pass, in which the server hears of it. */
+export async function answerAtBank(
+  serverUrl: string,
+  bankUrl: Payment['bankUrl'] | undefined,
+  answer: 'approve' | 'decline',
+) {
+  const { pathname } = new URL(String(bankUrl));
+  await send(serverUrl, { method: 'post', url: `${pathname}/${answer}` });
+  await advanceClock(serverUrl, 60);
+}
+
+async function assignTaxi(rider: Person, driver: Person, wish?: TaxiWish) {
+  await goOnline(driver);
+  const trip = await bookTaxi(rider, wish);
+  await acceptTrip(driver, trip);
+  return trip;
+}
+
+async function finish(rider: Person, driver: Person, { id }: { id: string }) {
+  await driver.emit('driver:online', { online: false });
+  const [payment] = (await rider.getTaxiTrip({ id })).payments;
+  if (!payment) throw new Error('The trip billed nothing');
+  return payment;
+}
+
+/** Takes a taxi trip and gives its fare's payment. Unless the server is named, it is the base ₹40 or ₹41. */
+export async function runUpFare(
+  rider: Person,
+  driver: Person,
+  wish?: TaxiWish,
+  serverUrl?: string,
+) {
+  const trip = await assignTaxi(rider, driver, wish);
+  await completeTrip(driver, trip, serverUrl);
+  return finish(rider, driver, trip);
+}
+
+/** Cancels a cash trip too late, and gives the ₹30 due. */
+export async function runUpFee(serverUrl: string, rider: Person, driver: Person) {
+  const trip = await assignTaxi(rider, driver);
+  await advanceClock(serverUrl, 200);
+  await rider.cancelTaxiTrip({ id: trip.id });
+  return finish(rider, driver, trip);
+}
