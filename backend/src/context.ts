@@ -8,6 +8,7 @@ import type { PushSender } from './gateway/push-sender';
 import type { SmsGateway } from './gateway/sms-gateway';
 import type { RoadMap } from './map/road-map';
 import type { RateLimiter } from './service/shared/rate-limiter';
+import type { PingWriter } from './service/tracking/ping-writer';
 
 /** The outside world, as an entry point hands it in. */
 export interface Gateways {
@@ -20,6 +21,8 @@ export interface Gateways {
 /** Reaches a user's phones, on whichever server they are connected to. */
 export interface Events {
   emit<Name extends ServerEventName>(userId: string, name: Name, payload: ServerEvents[Name]): void;
+  /** The same for events that come by the thousand: other servers are told of many at once. */
+  stream: Events['emit'];
   disconnectSession(sessionId: string): void;
   disconnectUser(userId: string): void;
 }
@@ -32,5 +35,6 @@ export interface Context extends Gateways {
   roads: RoadMap;
   events: Events;
   limiter: RateLimiter;
+  pings: PingWriter;
   log: Logger;
 }

@@ -17,6 +17,7 @@ import { createEvents } from './realtime/events';
 import { Refusal } from './refusal/refusal';
 import { createRouter } from './router/create-router';
 import { createRateLimiter } from './service/shared/rate-limiter';
+import { createPingWriter } from './service/tracking/ping-writer';
 import { deadlines } from './sweep/deadlines';
 import { createSweeper, type Sweeper } from './sweep/sweeper';
 
@@ -58,6 +59,7 @@ export async function createServer(
     roads,
     events: createEvents(io),
     limiter: createRateLimiter(db, config.rateLimits),
+    pings: createPingWriter(db),
     log,
   };
   const sweeper = createSweeper(ctx, deadlines);
@@ -75,6 +77,7 @@ export async function createServer(
     async close(): Promise<void> {
       await sweeper.stop();
       await io.close();
+      await ctx.pings.flush();
       await db.close();
     },
   };

@@ -11,6 +11,7 @@ import { generalRefusals } from './general';
 import { moneyRefusals } from './money';
 import type { RefusalTexts } from './refusal-text';
 import { taxiRefusals } from './taxi';
+import { trackingRefusals } from './tracking';
 
 const refusals = {
   ...generalRefusals,
@@ -18,6 +19,7 @@ const refusals = {
   ...carpoolRefusals,
   ...moneyRefusals,
   ...taxiRefusals,
+  ...trackingRefusals,
 };
 
 export type RefusalCode = keyof typeof refusals | InputProblem;

@@ -8,6 +8,7 @@ import { servePlaces } from './places-router';
 import { createServe } from './serve';
 import { serveStatus } from './status-router';
 import { serveTaxi } from './taxi-router';
+import { serveTracking } from './tracking-router';
 
 export function createRouter(ctx: Context): Router {
   const router = Router();
@@ -17,6 +18,7 @@ export function createRouter(ctx: Context): Router {
   servePlaces(ctx, serve);
   serveMoney(ctx, serve);
   serveTaxi(ctx, serve);
+  serveTracking(ctx, serve);
   serveNotifications(ctx, serve);
   serveCarpool(ctx, serve);
   return router;

@@ -4,6 +4,7 @@ import { inQuery, latLonQuerySchema, MAX_STOPS_BETWEEN } from '../schemas/places
 import { offerSchema } from '../schemas/taxi';
 import {
   directionsSchema,
+  dutySchema,
   MAX_PINGS_PER_BATCH,
   pingSchema,
   trackingSchema,
@@ -17,6 +18,13 @@ export const trackingEndpoints = {
     path: '/pings',
     input: z.object({ pings: z.array(pingSchema).max(MAX_PINGS_PER_BATCH) }),
     reply: z.object({ offer: offerSchema.nullable() }),
+  },
+  getDuty: {
+    summary: 'Whether the user’s phone should be sending pings, and for which trip',
+    method: 'get',
+    path: '/me/duty',
+    input: emptySchema,
+    reply: dutySchema,
   },
   getTracking: {
     summary: 'Where the car of a taxi trip or a carpool ride is, and its ETA',

@@ -70,6 +70,36 @@ export function locateOnLine(
   return { ...nearest.point, pointIdx: nearest.pointIdx, offM: distanceM(position, nearest.point) };
 }
 
+/** A car farther than this from a route has left it. */
+export const OFF_ROUTE_M = 75;
+const LOOK_BEHIND_M = 30;
+const LOOK_AHEAD_M = 200;
+
+/**
+ * Where a car that was last `lastM` along a route is now. It looks just ahead first, so that the
+ * far side of a divided road, which the route takes after a U-turn, is not mistaken for this side.
+ */
+export function followLine(
+  line: RouteLine,
+  position: LatLon,
+  lastM: number,
+  { fromM = 0, toM = Infinity }: { fromM?: number; toM?: number } = {},
+): LinePosition {
+  const horizonM = lastM + LOOK_AHEAD_M;
+  const near = locateOnLine(line, position, {
+    fromM: Math.max(fromM, lastM - LOOK_BEHIND_M),
+    toM: Math.min(toM, horizonM),
+  });
+  const isThere = near.offM <= OFF_ROUTE_M && near.alongM < horizonM - 1;
+  return isThere ? near : locateOnLine(line, position, { fromM, toM });
+}
+
+/** The part of a route between two distances along it. */
+export function sliceLine(line: RouteLine, fromM: number, toM: number): RouteLine {
+  const within = line.filter(({ alongM }) => alongM > fromM && alongM < toM);
+  return [pointAlong(line, fromM), ...within, pointAlong(line, toM)];
+}
+
 function startOf([start]: RouteLine): LinePoint {
   if (!start) throw new Error('A route has at least one point');
   return start;

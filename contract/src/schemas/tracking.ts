@@ -17,6 +17,10 @@ export const pingSchema = latLonSchema.extend({
 });
 export type Ping = z.infer<typeof pingSchema>;
 
+/** A user is on duty while online as a driver, driving a taxi trip or hosting a started ride. */
+export const dutySchema = z.object({ isOnDuty: z.boolean(), tripId: idSchema.nullable() });
+export type Duty = z.infer<typeof dutySchema>;
+
 export const carLocationSchema = latLonSchema.extend({
   tripId: idSchema,
   heading: z.number().nullable(),
@@ -40,7 +44,7 @@ export type Eta = z.infer<typeof etaSchema>;
 export const trackingSchema = z.object({
   location: carLocationSchema.nullable(),
   eta: etaSchema.nullable(),
-  /** The way that the car is expected to take. */
+  /** From the car to where the user boards or, once they have, to where they leave. */
   polyline: z.string().nullable(),
 });
 export type Tracking = z.infer<typeof trackingSchema>;
@@ -68,7 +72,7 @@ const drivingStepSchema = z.object({
 });
 export type DrivingStep = z.infer<typeof drivingStepSchema>;
 
-/** From the driver's position to their next stop. */
+/** From the driver's position to their next stop, or to a boarding point that comes before it. */
 export const directionsSchema = z.object({
   stop: placeSchema,
   stopIdx: z.int(),

@@ -4,6 +4,7 @@ import { listLiveBookings } from '../../dao/booking-dao';
 import type { Tx } from '../../dao/db';
 import type { RideRow } from '../../dao/ride-dao';
 import { releaseSeats } from '../money/seats';
+import { drawDrivenLine } from '../tracking/meter-trip';
 import { moveBooking, tellPassenger } from './booking-status';
 import { getRide } from './get-rides';
 import { lockHostedRide, moveRide } from './ride-status';
@@ -18,7 +19,14 @@ export async function completeRide(ctx: Context, hostId: string, id: string): Pr
 
 /** Completes a locked ride with its bookings, and pays the host. */
 export async function finishRide(ctx: Context, tx: Tx, ride: RideRow): Promise<void> {
-  await moveRide(ctx, tx, ride, { status: 'completed', endedAt: ctx.clock.now(), dueAt: null });
+  const endedAt = ctx.clock.now();
+  const drivenPolyline = await drawDrivenLine(tx, {
+    tripId: ride.id,
+    driverId: ride.hostId,
+    from: ride.startedAt ?? endedAt,
+    to: endedAt,
+  });
+  await moveRide(ctx, tx, ride, { status: 'completed', endedAt, drivenPolyline, dueAt: null });
 
   const bookings = await listLiveBookings(tx, ride.id);
   for (const booking of bookings) {

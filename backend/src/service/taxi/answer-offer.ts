@@ -6,6 +6,7 @@ import { findDriversOffer, settleOffer } from '../../dao/taxi-offer-dao';
 import { lockTaxiTrip } from '../../dao/taxi-trip-dao';
 import { Refusal } from '../../refusal/refusal';
 import { lockUserInGoodStanding, requireApprovedVehicle } from '../account/standing';
+import { beginFollowing } from '../tracking/follow-car';
 import { passOn } from './dispatch';
 import { moveTrip } from './moves';
 import { canBeAnswered } from './offer-view';
@@ -33,6 +34,7 @@ export function acceptOffer(ctx: Context, driverId: string, tripId: string): Pro
       dispatchAt: null,
     });
     await tellRider(ctx, tx, assigned, 'driver_assigned', { plate: vehicle.plate });
+    await beginFollowing(ctx, tx, tripId, driverId);
   });
 }
 

@@ -1,0 +1,73 @@
+import type { Duty } from '@humraah/contract';
+import type { Db } from './db';
+
+/** A taxi trip that has a driver, or a carpool ride that has started. */
+export interface Drive extends Progress {
+  tripId: string;
+  kind: 'taxi' | 'ride';
+  driverId: string;
+  /** Null while a taxi is fetching its rider. */
+  startedAtMs: number | null;
+  isAtPickup: boolean;
+  watcherIds: string[];
+}
+
+export interface Progress {
+  nextStopIdx: number;
+  passedM: number;
+}
+
+export function findDrive(db: Db, tripId: string): Promise<Drive | undefined> {
+  return db.row('SELECT * FROM drives WHERE trip_id = $1', [tripId]);
+}
+
+/** Only ever moves forwards. Gives whether anything changed. */
+export async function saveProgress(
+  db: Db,
+  { kind, tripId }: Drive,
+  { nextStopIdx, passedM }: Progress,
+): Promise<boolean> {
+  const changed =
+    kind === 'taxi'
+      ? await db.run(
+          `UPDATE taxi_trips SET next_stop_idx = $2
+           WHERE id = $1 AND status = 'in_progress' AND next_stop_idx < $2`,
+          [tripId, nextStopIdx],
+        )
+      : await db.run(
+          `UPDATE carpool_rides SET next_stop_idx = $2, passed_m = $3
+           WHERE id = $1 AND status = 'started' AND (next_stop_idx, passed_m) < ($2, $3)`,
+          [tripId, nextStopIdx, passedM],
+        );
+  return changed > 0;
+}
+
+/** The part that a user has or once had in a trip, whatever its status. */
+export async function findPart(
+  db: Db,
+  userId: string,
+  tripId: string,
+): Promise<'drives' | 'rides' | undefined> {
+  const row = await db.row<{ part: 'drives' | 'rides' }>(
+    `SELECT CASE rider_id WHEN $1 THEN 'rides' ELSE 'drives' END AS part
+     FROM taxi_trips WHERE id = $2 AND $1 IN (rider_id, driver_id)
+     UNION ALL
+     SELECT 'drives' FROM carpool_rides WHERE id = $2 AND host_id = $1
+     UNION ALL
+     SELECT 'rides' FROM bookings WHERE ride_id = $2 AND passenger_id = $1
+     UNION ALL
+     SELECT 'drives' FROM taxi_offers WHERE trip_id = $2 AND driver_id = $1 AND status = 'given_up'
+     LIMIT 1`,
+    [userId, tripId],
+  );
+  return row?.part;
+}
+
+export function findDuty(db: Db, userId: string): Promise<Duty> {
+  return db.one(
+    `SELECT trip_id,
+       trip_id IS NOT NULL OR EXISTS (SELECT FROM drivers WHERE user_id = $1 AND online) AS is_on_duty
+     FROM (SELECT (SELECT trip_id FROM drives WHERE driver_id = $1 LIMIT 1)) AS driven`,
+    [userId],
+  );
+}

@@ -1,0 +1,122 @@
+import type { LatLon } from '@humraah/contract';
+import type { Db } from './db';
+import type { Drive } from './drive-dao';
+
+/** A vaguer fix is not worth showing on a map. */
+export const SHOWN_ACCURACY_M = 200;
+
+export interface TimedPoint extends LatLon {
+  atMs: number;
+}
+
+export interface Fix extends TimedPoint {
+  heading: number | null;
+  accuracyM: number;
+  mocked: boolean;
+}
+
+export interface PingRow extends Fix {
+  userId: string;
+  tripId: string | null;
+}
+
+export interface PingedDrive extends Drive {
+  /** The two newest positions that are fit to show, oldest first. */
+  recent: TimedPoint[];
+}
+
+const AT_MS = '(extract(epoch FROM at) * 1000)::bigint';
+const FIX_COLUMNS = `lat, lon, heading, accuracy_m, mocked, ${AT_MS} AS at_ms`;
+const IS_FIT_TO_SHOW = `NOT mocked AND accuracy_m <= ${SHOWN_ACCURACY_M}`;
+
+/**
+ * In one statement: keeps the pings of those who are driving the trip they name, notes where each
+ * driver was last heard, and gives those trips as they stood before these pings.
+ */
+export function savePings(db: Db, pings: PingRow[]): Promise<PingedDrive[]> {
+  return db.rows(
+    `WITH sent AS (
+       SELECT "userId" AS user_id, "tripId" AS trip_id, to_timestamp("atMs" / 1000) AS at,
+         lat, lon, "accuracyM" AS accuracy_m, heading, mocked
+       FROM json_to_recordset($1) AS ping (
+         "userId" uuid, "tripId" uuid, "atMs" float8, lat float8, lon float8,
+         "accuracyM" integer, heading smallint, mocked boolean
+       )
+     ), driven AS (
+       SELECT drive.* FROM (SELECT DISTINCT user_id, trip_id FROM sent) AS named, LATERAL (
+         SELECT * FROM drives WHERE trip_id = named.trip_id AND driver_id = named.user_id LIMIT 1
+       ) AS drive
+     ), stored AS (
+       INSERT INTO pings (user_id, trip_id, at, lat, lon, accuracy_m, heading, mocked)
+       SELECT * FROM sent WHERE (user_id, trip_id) IN (SELECT driver_id, trip_id FROM driven)
+       ON CONFLICT DO NOTHING
+     ), heard AS (
+       UPDATE drivers SET lat = newest.lat, lon = newest.lon, heard_at = newest.at
+       FROM (
+         SELECT DISTINCT ON (user_id) * FROM sent WHERE NOT mocked ORDER BY user_id, at DESC
+       ) AS newest
+       WHERE drivers.user_id = newest.user_id AND heard_at <= newest.at
+     )
+     SELECT driven.*, (
+       SELECT coalesce(json_agg(newest ORDER BY "atMs"), '[]') FROM (
+         SELECT lat, lon, ${AT_MS} AS "atMs" FROM pings
+         WHERE user_id = driven.driver_id AND trip_id = driven.trip_id AND ${IS_FIT_TO_SHOW}
+         ORDER BY at DESC LIMIT 2
+       ) AS newest
+     ) AS recent
+     FROM driven`,
+    [JSON.stringify(pings)],
+  );
+}
+
+/** Begins a trip's pings with where its driver was last heard, dated just before any of its own. */
+export async function saveFirstPing(
+  db: Db,
+  tripId: string,
+  driverId: string,
+  now: Date,
+): Promise<void> {
+  await db.run(
+    `INSERT INTO pings (user_id, trip_id, at, lat, lon, accuracy_m, mocked)
+     SELECT user_id, $2, least(heard_at, $3) - interval '1 ms', lat, lon, 0, false
+     FROM drivers WHERE user_id = $1`,
+    [driverId, tripId, now],
+  );
+}
+
+/** In time order. */
+export function listPings(
+  db: Db,
+  { tripId, driverId, from, to }: { tripId: string; driverId: string; from: Date; to: Date },
+): Promise<Fix[]> {
+  return db.rows(
+    `SELECT ${FIX_COLUMNS} FROM pings
+     WHERE user_id = $1 AND trip_id = $2 AND at BETWEEN $3 AND $4 ORDER BY at`,
+    [driverId, tripId, from, to],
+  );
+}
+
+/** The last few that are fit to show, oldest first. */
+export async function listRecentPings(db: Db, { tripId, driverId }: Drive): Promise<Fix[]> {
+  const newestFirst = await db.rows<Fix>(
+    `SELECT ${FIX_COLUMNS} FROM pings
+     WHERE user_id = $1 AND trip_id = $2 AND ${IS_FIT_TO_SHOW} ORDER BY at DESC LIMIT 6`,
+    [driverId, tripId],
+  );
+  return newestFirst.reverse();
+}
+
+export function findLastPing(
+  db: Db,
+  tripId: string,
+  driverId: string,
+): Promise<(LatLon & { at: Date }) | undefined> {
+  return db.row(
+    'SELECT lat, lon, at FROM pings WHERE user_id = $1 AND trip_id = $2 ORDER BY at DESC LIMIT 1',
+    [driverId, tripId],
+  );
+}
+
+export async function erasePings(db: Db, userId: string): Promise<void> {
+  await db.run('DELETE FROM pings WHERE user_id = $1', [userId]);
+}

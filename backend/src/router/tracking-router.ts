@@ -1,0 +1,20 @@
+import type { Context } from '../context';
+import { findOpenOffer } from '../service/taxi/offer-view';
+import { getDirections } from '../service/tracking/get-directions';
+import { getDuty, getTracking } from '../service/tracking/get-tracking';
+import { reachStop } from '../service/tracking/reach-stop';
+import { receivePings } from '../service/tracking/receive-pings';
+import type { Serve } from './serve';
+
+export function serveTracking(ctx: Context, serve: Serve): void {
+  serve('sendPings', async ({ userId, input }) => {
+    await receivePings(ctx, userId, input.pings);
+    return { offer: await findOpenOffer(ctx, userId) };
+  });
+  serve('getDuty', ({ userId }) => getDuty(ctx, userId));
+  serve('getTracking', ({ userId, input }) => getTracking(ctx, userId, input.tripId));
+  serve('getDirections', ({ userId, input, language }) =>
+    getDirections(ctx, userId, input, language),
+  );
+  serve('reachStop', ({ userId, input }) => reachStop(ctx, userId, input));
+}

@@ -1,0 +1,108 @@
+import { distanceM } from '@humraah/contract';
+import type { Fix, TimedPoint } from '../../dao/ping-dao';
+import { reachM } from './plausible';
+
+const WORST_ACCURACY_M = 50;
+const LONGEST_STEP_MS = 60_000;
+/** What two good fixes may be out by, together. */
+const NOISE_M = 40;
+/** Harder than anyone brakes or corners with a passenger. */
+const TOP_ACCELERATION_M_PER_S2 = 5;
+/** It takes more pings than this on the far side of a jump to believe that the car was there. */
+const JUMP_COST_PINGS = 8;
+const RUNS_LOOKED_BACK = 30;
+
+export type MeterPing = Omit<Fix, 'heading'>;
+
+/** Pings that follow one another with no gap and no jump. */
+interface Run {
+  pings: TimedPoint[];
+  first: TimedPoint;
+  last: TimedPoint;
+}
+
+/** A choice of runs that ends with `run`, scored by its pings less the cost of its jumps. */
+interface Story {
+  run: Run;
+  score: number;
+  before?: Story;
+}
+
+export function isGap(from: TimedPoint, to: TimedPoint): boolean {
+  return to.atMs - from.atMs > LONGEST_STEP_MS;
+}
+
+export function isJump(from: TimedPoint, to: TimedPoint): boolean {
+  return distanceM(from, to) > reachM(from, to) + NOISE_M;
+}
+
+/** The pings that can be believed, in time order and once each. */
+export function cleanTrace(pings: MeterPing[]): TimedPoint[] {
+  const good = pings
+    .filter(({ accuracyM, mocked }) => accuracyM <= WORST_ACCURACY_M && !mocked)
+    .sort((a, b) => a.atMs - b.atMs)
+    .filter((ping, idx, sorted) => ping.atMs !== sorted[idx - 1]?.atMs);
+  return chooseRuns(splitIntoRuns(dropSpikes(good))).flatMap((run) => run.pings);
+}
+
+/** A spike is near enough to drive to, but no car could swerve there and back in the time. */
+function dropSpikes(pings: TimedPoint[]): TimedPoint[] {
+  const swervesM = pings.map((ping, idx) => {
+    const [before, after] = [pings[idx - 1], pings[idx + 1]];
+    return before && after ? impossibleSwerveM(before, ping, after) : 0;
+  });
+  // A spike makes its two neighbours look wrong as well, but less so.
+  return pings.filter((_, idx) => {
+    const swerveM = swervesM[idx] ?? 0;
+    return swerveM === 0 || swerveM < Math.max(swervesM[idx - 1] ?? 0, swervesM[idx + 1] ?? 0);
+  });
+}
+
+/** The distance that a ping adds between its neighbours, or zero if a car could have done that. */
+function impossibleSwerveM(before: TimedPoint, ping: TimedPoint, after: TimedPoint): number {
+  const [inS, outS] = [(ping.atMs - before.atMs) / 1000, (after.atMs - ping.atMs) / 1000];
+  const share = inS / (inS + outS);
+  const atSteadySpeed = {
+    lat: before.lat + (after.lat - before.lat) * share,
+    lon: before.lon + (after.lon - before.lon) * share,
+  };
+  const leewayM = (TOP_ACCELERATION_M_PER_S2 * inS * outS) / 2 + NOISE_M;
+  if (distanceM(ping, atSteadySpeed) <= leewayM) return 0;
+
+  const addedM = distanceM(before, ping) + distanceM(ping, after) - distanceM(before, after);
+  return addedM > NOISE_M ? addedM : 0;
+}
+
+function splitIntoRuns(pings: TimedPoint[]): Run[] {
+  const runs: Run[] = [];
+  for (const ping of pings) {
+    const run = runs.at(-1);
+    if (run && !isGap(run.last, ping) && !isJump(run.last, ping)) {
+      run.pings.push(ping);
+      run.last = ping;
+    } else {
+      runs.push({ pings: [ping], first: ping, last: ping });
+    }
+  }
+  return runs;
+}
+
+/** Keeps the most pings for the fewest jumps. No ping is taken on trust, not even the first. */
+function chooseRuns(runs: Run[]): Run[] {
+  const stories: Story[] = [];
+  let best: Story | undefined;
+  for (const run of runs) {
+    let story: Story = { run, score: run.pings.length };
+    for (const before of stories.slice(-RUNS_LOOKED_BACK).concat(best ?? [])) {
+      const cost = isJump(before.run.last, run.first) ? JUMP_COST_PINGS : 0;
+      const score = before.score + run.pings.length - cost;
+      if (score > story.score) story = { run, score, before };
+    }
+    stories.push(story);
+    if (!best || story.score > best.score) best = story;
+  }
+
+  const chosen: Run[] = [];
+  for (let story = best; story; story = story.before) chosen.push(story.run);
+  return chosen.reverse();
+}

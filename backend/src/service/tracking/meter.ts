@@ -1,0 +1,47 @@
+import { distanceM } from '@humraah/contract';
+import type { TimedPoint } from '../../dao/ping-dao';
+import { cleanTrace, isGap, isJump, type MeterPing } from './clean-trace';
+
+/** A parked car's position wanders, but by less than this. */
+const MOVEMENT_M = 50;
+
+/** A movement that is billed. */
+export interface Hop {
+  from: TimedPoint;
+  to: TimedPoint;
+  /** In a straight line. */
+  distanceM: number;
+  /** No ping came on the way, so the car's path is unknown. */
+  isGap: boolean;
+}
+
+/** The movements in a trip's pings, given in any order. Null when they tell nothing of the trip. */
+export function readMeter(pings: MeterPing[], tripMs: number): Hop[] | null {
+  const trace = cleanTrace(pings);
+  const [first, last] = [trace[0], trace.at(-1)];
+  if (!first || !last || first === last) return null;
+
+  const hops = findHops(first, trace);
+  // A few pings at the kerb, and then silence, do not show that the car stayed there.
+  const isGlimpse = !isGap(first, last) && last.atMs - first.atMs < tripMs / 2;
+  return hops.length === 0 && isGlimpse ? null : hops;
+}
+
+function findHops(first: TimedPoint, trace: TimedPoint[]): Hop[] {
+  const hops: Hop[] = [];
+  let [counted, previous] = [first, first];
+
+  function countUpTo(to: TimedPoint, overGap = false): void {
+    const hopM = distanceM(counted, to);
+    if (hopM > 0) hops.push({ from: counted, to, distanceM: hopM, isGap: overGap });
+    counted = to;
+  }
+
+  for (const ping of trace) {
+    if (isJump(previous, ping)) counted = ping;
+    else if (distanceM(counted, ping) >= MOVEMENT_M) countUpTo(ping, isGap(previous, ping));
+    previous = ping;
+  }
+  if (hops.length > 0) countUpTo(previous);
+  return hops;
+}
