@@ -7,6 +7,7 @@ import {
   newRatingSchema,
   newReportSchema,
   ratingSchema,
+  ratingStateSchema,
   reportSchema,
   tripRoleSchema,
   tripSummarySchema,
@@ -43,7 +44,7 @@ export const tripEndpoints = {
     method: 'get',
     path: '/ratings/:tripRef',
     input: byTripRefSchema,
-    reply: z.object({ given: ratingSchema.nullable(), canRate: z.boolean() }),
+    reply: ratingStateSchema,
   },
   getChat: {
     summary: 'Who a chat is with, and what is unread',
@@ -67,7 +68,7 @@ export const tripEndpoints = {
     reply: emptySchema,
   },
   createShareLink: {
-    summary: 'A link that shows a trip live, with no sign-in',
+    summary: 'A link that shows a trip live, with no sign-in; a host may give their ride’s id',
     method: 'post',
     path: '/share-links',
     input: byTripRefSchema,
@@ -75,7 +76,7 @@ export const tripEndpoints = {
     limit: 'writing',
   },
   reportProblem: {
-    summary: 'Tell staff of a problem on a trip',
+    summary: 'Tell staff of a problem on a trip; a host may give their ride’s id',
     method: 'post',
     path: '/reports',
     input: newReportSchema,

@@ -23,7 +23,9 @@ export const tripSummarySchema = tripLinkSchema.extend({
   startsAt: timestampSchema,
   stops: stopsSchema,
   durationS: z.int(),
+  /** The fare or its estimate, a cancelled trip's fee, the seats' price, or a host's earnings. */
   amountPaise: z.int(),
+  /** The seats that are booked. */
   seats: z.int().nullable(),
   otherUser: publicUserSchema.nullable(),
   vehicleClass: vehicleClassSchema,
@@ -49,12 +51,23 @@ export const ratingSchema = byTripRefSchema.extend({
 });
 export type Rating = z.infer<typeof ratingSchema>;
 
+export const ratingStateSchema = z.object({
+  given: ratingSchema.nullable(),
+  canRate: z.boolean(),
+  /** Null until the trip is completed. */
+  closesAt: timestampSchema.nullable(),
+  ratee: publicUserSchema.nullable(),
+});
+export type RatingState = z.infer<typeof ratingStateSchema>;
+
 export const MAX_MESSAGE_LENGTH = 500;
 
 export const newMessageSchema = byTripRefSchema.extend({
   text: text(MAX_MESSAGE_LENGTH, 'message_too_long').min(1, 'required'),
   /** Chosen by the phone, so that a message sent again is stored once. */
   clientId: text(64).min(1).optional(),
+  /** Who it was written to. A message that waited for a signal must not reach their replacement. */
+  recipientId: idSchema.optional(),
 });
 
 export const messageSchema = byTripRefSchema.extend({
@@ -74,9 +87,13 @@ export const chatSchema = z.object({
 });
 export type Chat = z.infer<typeof chatSchema>;
 
+export const MAX_REPORT_LENGTH = 1000;
+
+export const reportTopics = ['safety', 'fare', 'payment', 'lost_item'] as const;
+
 export const newReportSchema = byTripRefSchema.extend({
-  topic: z.enum(['safety', 'fare', 'payment', 'lost_item']),
-  text: text(1000).min(1, 'required'),
+  topic: z.enum(reportTopics),
+  text: text(MAX_REPORT_LENGTH).min(1, 'required'),
 });
 
 export const reportSchema = newReportSchema.extend({

@@ -1,18 +1,24 @@
 import type { en } from '../en';
 import { common } from './common';
+import { driver } from './driver';
 import { format } from './format';
 import { money } from './money';
 import { places } from './places';
+import { notifications } from './notifications';
 import { shell } from './shell';
 import { signIn } from './sign-in';
+import { trips } from './trips';
 import { taxi } from './taxi';
 
 export const hi: typeof en = {
   common,
+  driver,
   format,
   money,
   places,
+  notifications,
   shell,
   signIn,
+  trips,
   taxi,
 };

@@ -1,0 +1,45 @@
+import type { RatingState, Report, TripRole, TripSummary } from '@humraah/contract';
+import { useInfiniteQuery, useQuery, type UseQueryResult } from '@tanstack/react-query';
+
+import { api } from './api';
+import { pagedQuery, type PagedList } from './paged-query';
+
+export interface TripFilter {
+  when: 'upcoming' | 'past';
+  role?: TripRole;
+}
+
+/** Every loaded page is refetched on each change, so a list that is out of sight should not follow. */
+export function useTrips(filter: TripFilter, { isFollowing = true } = {}): PagedList<TripSummary> {
+  return useInfiniteQuery({
+    ...pagedQuery(['trips', filter], (cursor) => api.listTrips({ ...filter, cursor })),
+    enabled: isFollowing,
+  });
+}
+
+export function useLiveTrips(): TripSummary[] {
+  return (
+    useQuery({ queryKey: ['live-trips'], queryFn: () => api.getLiveTrips() }).data?.items ?? []
+  );
+}
+
+export function useRating(tripRef: string): UseQueryResult<RatingState> {
+  return useQuery({ queryKey: ['rating', tripRef], queryFn: () => api.getRating({ tripRef }) });
+}
+
+export function useReports(tripRef: string): Report[] {
+  const reports = useQuery({
+    queryKey: ['reports', tripRef],
+    queryFn: () => api.listReports({ tripRef }),
+  });
+  return reports.data?.items ?? [];
+}
+
+/** A trip's link never changes, so it is asked for once and then kept on the phone. */
+export function useShareLink(tripRef: string): UseQueryResult<{ url: string }> {
+  return useQuery({
+    queryKey: ['share-link', tripRef],
+    queryFn: () => api.createShareLink({ tripRef }),
+    staleTime: ({ state }) => (state.data ? 'static' : 0),
+  });
+}

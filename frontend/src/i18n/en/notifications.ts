@@ -1,0 +1,130 @@
+import type { NotificationKind } from '@humraah/contract';
+
+const kinds: Record<NotificationKind, { title: string; body: string }> = {
+  driver_assigned: { title: 'Your driver is on the way', body: '%{name} is coming in %{plate}.' },
+  driver_arriving: {
+    title: 'Your taxi is at the pickup',
+    body: 'Look for %{plate}, and have your PIN ready.',
+  },
+  driver_cancelled: {
+    title: 'Finding you another driver',
+    body: '%{name} had to cancel. It costs you nothing.',
+  },
+  rider_cancelled: { title: 'The rider cancelled', body: '%{name} no longer needs this taxi.' },
+  rider_no_show: {
+    title: 'Your driver could not find you',
+    body: 'The trip was cancelled, with a fee of %{amount}.',
+  },
+  no_driver: {
+    title: 'No driver found',
+    body: 'Nobody took your trip to %{place}. Try again, or choose another class.',
+  },
+  pin_locked: {
+    title: 'Too many wrong PINs',
+    body: 'Your driver must wait a moment to try again. Check the plate before you get in.',
+  },
+  trip_completed: { title: 'Trip completed', body: 'The fare to %{place} is %{amount}.' },
+  trip_cancelled_by_staff: {
+    title: 'Trip cancelled',
+    body: 'Humraah cancelled the trip to %{place}. There is no fee.',
+  },
+
+  seat_requested: { title: 'New seat request', body: '%{name} asks for %{seats} to %{place}.' },
+  seat_booked: { title: 'New passenger', body: '%{name} booked %{seats} to %{place}.' },
+  booking_confirmed: {
+    title: 'Your seat is confirmed',
+    body: '%{name} is taking you to %{place}. %{when}.',
+  },
+  booking_rejected: {
+    title: 'Request not accepted',
+    body: 'You did not get a seat to %{place}. You were not charged.',
+  },
+  booking_expired: {
+    title: 'Request expired',
+    body: 'The host did not answer your request to %{place} in time.',
+  },
+  booking_payment_failed: {
+    title: 'Payment failed',
+    body: 'Your seat to %{place} was not booked. Try another way to pay.',
+  },
+  passenger_cancelled: {
+    title: 'A passenger cancelled',
+    body: '%{name} is no longer riding to %{place}.',
+  },
+  not_picked_up: {
+    title: 'Marked as not picked up',
+    body: 'The ride to %{place} left without you. You get back anything you paid.',
+  },
+  ride_cancelled: {
+    title: 'The host cancelled your ride',
+    body: '%{name} is no longer going to %{place}. You get back anything you paid.',
+  },
+  ride_not_started: {
+    title: 'Ride cancelled',
+    body: 'The ride to %{place} was never started. Paid seats are refunded.',
+  },
+  ride_started: {
+    title: 'Your carpool has set off',
+    body: '%{name} has started the ride to %{place}. Follow it live.',
+  },
+  ride_completed: { title: 'Ride completed', body: 'The ride to %{place} is over. How did it go?' },
+  ride_alert: {
+    title: 'A ride matches your alert',
+    body: 'Someone is driving to %{place}. %{when}.',
+  },
+
+  payment_received: { title: 'Payment received', body: '%{name} paid you %{amount}.' },
+  payment_due: { title: 'Payment due', body: 'You have %{amount} left to pay.' },
+  refund_issued: { title: 'Refund issued', body: '%{amount} has been returned to you.' },
+  repayment_owed: {
+    title: 'Money to return',
+    body: '%{name} had already paid for a cancelled seat. Please return %{amount}.',
+  },
+  topup_succeeded: { title: 'Money added', body: '%{amount} was added to your wallet.' },
+  topup_failed: {
+    title: 'Top-up failed',
+    body: '%{amount} could not be added. Your card was not charged.',
+  },
+  payout_created: {
+    title: 'Your wallet is full',
+    body: 'The extra %{amount} will be sent to your UPI ID.',
+  },
+  payout_sent: { title: 'Payout sent', body: '%{amount} was sent to your UPI ID.' },
+
+  document_approved: { title: 'Document approved', body: 'Your %{document} has been approved.' },
+  document_rejected: { title: 'Send your %{document} again', body: '%{reason}' },
+  verification_approved: {
+    title: 'You’re verified',
+    body: 'You can now drive a taxi and offer rides.',
+  },
+  report_answered: { title: 'Your report has an answer', body: '%{reason}' },
+  account_suspended: { title: 'Your account is suspended', body: '%{reason}' },
+  account_restored: { title: 'Your account is restored', body: 'You can use Humraah again.' },
+};
+
+export const notifications = {
+  title: 'Notifications',
+  markAllRead: 'Mark all as read',
+  unread: 'Unread',
+  empty: 'Nothing new',
+  emptyBody: 'News of your trips, payments and documents will be kept here.',
+  someone: 'Someone',
+  document: { id: 'ID', licence: 'driving licence', vehicle_rc: 'vehicle RC' },
+  off: {
+    title: 'Notifications are off',
+    body: 'Turn them on to hear when your driver arrives, and to be reminded before a trip.',
+    turnOn: 'Turn on',
+  },
+  reminder: {
+    rider: { title: 'Your taxi is at %{time}', body: 'Pickup at %{from}, going to %{place}.' },
+    passenger: {
+      title: 'Your carpool is at %{time}',
+      body: 'Be at %{from} for your ride to %{place}.',
+    },
+    host: {
+      title: 'Your ride leaves at %{time}',
+      body: 'Start the ride to %{place} when you set off from %{from}.',
+    },
+  },
+  kinds,
+};

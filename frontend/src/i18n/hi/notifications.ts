@@ -1,0 +1,115 @@
+import type { notifications as english } from '../en/notifications';
+
+const kinds: typeof english.kinds = {
+  driver_assigned: {
+    title: 'आपके ड्राइवर रास्ते में हैं',
+    body: '%{name} ने आपकी यात्रा ली है। गाड़ी: %{plate}।',
+  },
+  driver_arriving: { title: 'आपकी टैक्सी पिकअप पर है', body: '%{plate} देखें और अपना पिन तैयार रखें।' },
+  driver_cancelled: {
+    title: 'दूसरा ड्राइवर खोज रहे हैं',
+    body: '%{name} को यात्रा रद्द करनी पड़ी। आपका कोई पैसा नहीं लगेगा।',
+  },
+  rider_cancelled: { title: 'सवारी ने यात्रा रद्द की', body: '%{name} को अब यह टैक्सी नहीं चाहिए।' },
+  rider_no_show: { title: 'ड्राइवर को आप नहीं मिले', body: 'यात्रा रद्द हो गई और %{amount} शुल्क लगा।' },
+  no_driver: {
+    title: 'ड्राइवर नहीं मिला',
+    body: '%{place} की यात्रा किसी ने नहीं ली। फिर कोशिश करें या दूसरी गाड़ी चुनें।',
+  },
+  pin_locked: {
+    title: 'कई बार गलत पिन डाला गया',
+    body: 'ड्राइवर को थोड़ा रुकना होगा। बैठने से पहले गाड़ी का नंबर मिला लें।',
+  },
+  trip_completed: { title: 'यात्रा पूरी हुई', body: '%{place} तक का किराया %{amount} है।' },
+  trip_cancelled_by_staff: {
+    title: 'यात्रा रद्द हुई',
+    body: 'हमराह ने %{place} की यात्रा रद्द कर दी। कोई शुल्क नहीं लगा।',
+  },
+
+  seat_requested: { title: 'सीट का नया अनुरोध', body: '%{name} को %{place} तक %{seats} चाहिए।' },
+  seat_booked: { title: 'नया सहयात्री', body: '%{name} की बुकिंग: %{place} तक %{seats}।' },
+  booking_confirmed: { title: 'आपकी सीट पक्की है', body: '%{name} के साथ %{place} तक। %{when}।' },
+  booking_rejected: {
+    title: 'अनुरोध मंज़ूर नहीं हुआ',
+    body: '%{place} के लिए सीट नहीं मिली। आपसे कोई पैसा नहीं लिया गया।',
+  },
+  booking_expired: {
+    title: 'अनुरोध का समय खत्म',
+    body: 'होस्ट ने %{place} के आपके अनुरोध का समय पर जवाब नहीं दिया।',
+  },
+  booking_payment_failed: {
+    title: 'भुगतान नहीं हुआ',
+    body: '%{place} की सीट बुक नहीं हुई। किसी और तरीके से भुगतान करें।',
+  },
+  passenger_cancelled: {
+    title: 'सहयात्री ने बुकिंग रद्द की',
+    body: '%{name} को अब %{place} नहीं जाना है।',
+  },
+  not_picked_up: {
+    title: 'आपका पिकअप नहीं हुआ',
+    body: '%{place} की राइड आपके बिना निकल गई। चुकाए हुए पैसे वापस मिलेंगे।',
+  },
+  ride_cancelled: {
+    title: 'होस्ट ने आपकी राइड रद्द की',
+    body: '%{name} ने %{place} की राइड रद्द कर दी। चुकाए हुए पैसे वापस मिलेंगे।',
+  },
+  ride_not_started: {
+    title: 'राइड रद्द हुई',
+    body: '%{place} की राइड शुरू ही नहीं हुई। सीटों के पैसे वापस होंगे।',
+  },
+  ride_started: {
+    title: 'आपकी कारपूल निकल चुकी है',
+    body: '%{name} ने %{place} की राइड शुरू कर दी है। इसे लाइव देखें।',
+  },
+  ride_completed: { title: 'राइड पूरी हुई', body: '%{place} की राइड पूरी हुई। सफ़र कैसा रहा?' },
+  ride_alert: { title: 'आपके अलर्ट की राइड मिली', body: '%{place} के लिए एक राइड है। %{when}।' },
+
+  payment_received: { title: 'भुगतान मिला', body: '%{name} ने आपको %{amount} दिए।' },
+  payment_due: { title: 'भुगतान बाकी है', body: 'आपको %{amount} चुकाने हैं।' },
+  refund_issued: { title: 'रिफ़ंड हो गया', body: '%{amount} आपको लौटा दिए गए हैं।' },
+  repayment_owed: {
+    title: 'पैसे लौटाने हैं',
+    body: '%{name} ने रद्द हुई सीट के पैसे दे दिए थे। कृपया %{amount} लौटाएँ।',
+  },
+  topup_succeeded: { title: 'पैसे जुड़ गए', body: 'आपके वॉलेट में %{amount} जोड़े गए।' },
+  topup_failed: { title: 'पैसे नहीं जुड़े', body: '%{amount} नहीं जुड़ सके। आपके कार्ड से कुछ नहीं कटा।' },
+  payout_created: {
+    title: 'आपका वॉलेट भर गया है',
+    body: 'ऊपर के %{amount} आपकी UPI आईडी पर भेजे जाएँगे।',
+  },
+  payout_sent: { title: 'पैसे भेज दिए गए', body: '%{amount} आपकी UPI आईडी पर भेजे गए।' },
+
+  document_approved: { title: 'दस्तावेज़ मंज़ूर', body: '%{document} को मंज़ूरी मिल गई है।' },
+  document_rejected: { title: '%{document} फिर से भेजें', body: '%{reason}' },
+  verification_approved: {
+    title: 'आपका सत्यापन हो गया',
+    body: 'अब आप टैक्सी चला सकते हैं और राइड ऑफ़र कर सकते हैं।',
+  },
+  report_answered: { title: 'आपकी शिकायत का जवाब आया है', body: '%{reason}' },
+  account_suspended: { title: 'आपका खाता निलंबित है', body: '%{reason}' },
+  account_restored: { title: 'आपका खाता बहाल हो गया', body: 'अब आप फिर से हमराह इस्तेमाल कर सकते हैं।' },
+};
+
+export const notifications: typeof english = {
+  title: 'सूचनाएँ',
+  markAllRead: 'सबको पढ़ा हुआ मानें',
+  unread: 'नई',
+  empty: 'कुछ नया नहीं',
+  emptyBody: 'आपकी यात्राओं, भुगतानों और दस्तावेज़ों की खबरें यहाँ मिलेंगी।',
+  someone: 'किसी',
+  document: { id: 'पहचान पत्र', licence: 'ड्राइविंग लाइसेंस', vehicle_rc: 'गाड़ी की RC' },
+  off: {
+    title: 'सूचनाएँ बंद हैं',
+    body: 'इन्हें चालू करें, ताकि ड्राइवर के पहुँचने पर और यात्रा से पहले आपको पता चले।',
+    turnOn: 'चालू करें',
+  },
+  reminder: {
+    rider: { title: 'आपकी टैक्सी %{time} पर है', body: '%{from} से पिकअप, %{place} तक।' },
+    passenger: { title: 'आपकी कारपूल %{time} पर है', body: '%{place} की राइड के लिए %{from} पहुँचें।' },
+    host: {
+      title: 'आपकी राइड %{time} पर निकलेगी',
+      body: '%{from} से निकलते समय %{place} की राइड शुरू करें।',
+    },
+  },
+  kinds,
+};
