@@ -9,16 +9,12 @@ export interface MapImport extends Omit<RoadBuild, 'beforeSwitch'> {
 
 /** Replaces the roads and the places, or on any failure neither. */
 export async function importMap({ file, mapDir, db, onProgress }: MapImport): Promise<void> {
-  // Read while the roads are built in another process. A failure is thrown where it is awaited.
-  const readingPlaces = readPlaces(file, onProgress);
-  readingPlaces.catch(() => undefined);
-
   await buildRoads({
     file,
     mapDir,
     onProgress,
     async beforeSwitch(): Promise<void> {
-      const places = await readingPlaces;
+      const places = await readPlaces(file, onProgress);
       onProgress?.(`Saving ${places.length.toLocaleString('en-IN')} places`);
       await replacePlaces(db, places);
     },
