@@ -15,6 +15,17 @@ export function findOwnVehicle(db: Db, ownerId: string, id: string): Promise<Veh
   );
 }
 
+/** Approved vehicles, and none unless their owner is approved too. */
+export function listDrivableVehicles(db: Db, ownerId: string): Promise<Vehicle[]> {
+  return db.rows(
+    `SELECT ${COLUMNS} FROM vehicles
+     WHERE owner_id = (SELECT id FROM users WHERE id = $1 AND verification_status = 'approved')
+       AND status = 'approved' AND removed_at IS NULL
+     ORDER BY created_at, plate`,
+    [ownerId],
+  );
+}
+
 export function insertVehicle(
   db: Db,
   ownerId: string,

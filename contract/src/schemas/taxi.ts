@@ -25,10 +25,12 @@ export const quoteSchema = z.object({
 });
 export type Quote = z.infer<typeof quoteSchema>;
 
+export const MAX_PICKUP_NOTE_LENGTH = 120;
+
 export const taxiOrderSchema = paymentChoiceSchema.extend({
   quoteId: idSchema,
   vehicleClass: vehicleClassSchema,
-  pickupNote: text(120).optional(),
+  pickupNote: text(MAX_PICKUP_NOTE_LENGTH).optional(),
 });
 export type TaxiOrder = z.infer<typeof taxiOrderSchema>;
 
@@ -103,7 +105,12 @@ export const taxiTripSchema = z.object({
   /** When the search for a scheduled trip begins. */
   dispatchAt: timestampSchema.nullable(),
   search: z
-    .object({ endsAt: timestampSchema, driversAsked: z.int(), isAskingDriver: z.boolean() })
+    .object({
+      endsAt: timestampSchema,
+      driversAsked: z.int(),
+      isAskingDriver: z.boolean(),
+      hasLostDriver: z.boolean(),
+    })
     .nullable(),
   assignedAt: timestampSchema.nullable(),
   arrivedAt: timestampSchema.nullable(),
@@ -151,6 +158,8 @@ export type Offer = z.infer<typeof offerSchema>;
 export const driverStateSchema = z.object({
   online: z.boolean(),
   vehicleId: idSchema.nullable(),
+  /** What they may go online in. Empty until they are approved. */
+  vehicles: z.array(vehicleSchema),
   offer: offerSchema.nullable(),
   /** The taxi trip that they are driving. */
   tripId: idSchema.nullable(),

@@ -13,6 +13,7 @@ const ID = '[0-9a-f]{8}(?:-[0-9a-f]{4}){3}-[0-9a-f]{12}';
 const LINKS: { path: string; screen: keyof StackParams }[] = [
   { path: `trip/(?<kind>taxi|booking|ride)/(?<id>${ID})`, screen: 'TripDetail' },
   { path: `ride/(?<rideId>${ID})`, screen: 'RideDetail' },
+  { path: 'driver', screen: 'DriverConsole' },
 ];
 
 let waitingUrl: string | null = null;

@@ -2,7 +2,12 @@ import type { ComponentType } from 'react';
 
 import { AddCardPage } from '../pages/add-card/add-card';
 import { CarpoolSearchPage } from '../pages/carpool-search/carpool-search';
+import { DriverConsolePage } from '../pages/driver-console/driver-console';
+import { OnlineBar } from '../pages/driver-console/online-bar';
+import { WhileOnDuty } from '../pages/driver-console/while-on-duty';
+import { DriverTripPage } from '../pages/driver-trip/driver-trip';
 import { HomePage } from '../pages/home/home';
+import { IncomingOffer } from '../pages/incoming-offer/incoming-offer';
 import { PayPage } from '../pages/pay/pay';
 import { PaymentMethodsPage } from '../pages/payment-methods/payment-methods';
 import { ProfilePage } from '../pages/profile/profile';
@@ -24,6 +29,8 @@ export const tabScreens: { [Name in keyof TabParams]: ComponentType<TabProps<Nam
 export const stackScreens: { [Name in keyof StackParams]?: ComponentType<ScreenProps<Name>> } = {
   // Taxi
   // Driving
+  DriverConsole: DriverConsolePage,
+  DriverTrip: DriverTripPage,
   // Carpool
   // Trips
   // Money
@@ -38,11 +45,14 @@ export const stackScreens: { [Name in keyof StackParams]?: ComponentType<ScreenP
 /** Drawn just above the tab bar, on every tab. */
 export const aboveTabs: ComponentType[] = [
   // Bars
+  OnlineBar,
 ];
 
 /** Mounted over every screen for as long as someone is signed in. They use `navigationRef`. */
 export const overlays: ComponentType[] = [
   // Back to front
+  WhileOnDuty,
+  IncomingOffer,
 ];
 
 /** Run once as the app loads, outside React, also when the phone starts it with no screen. */

@@ -19,6 +19,7 @@ describe('going online', () => {
     expect(await driver.getDriverState()).toEqual({
       online: true,
       vehicleId: driver.vehicle.id,
+      vehicles: [driver.vehicle],
       offer: null,
       tripId: null,
     });

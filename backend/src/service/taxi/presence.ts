@@ -4,6 +4,7 @@ import type { Tx } from '../../dao/db';
 import { findDriver, saveOnlineDriver, setDriverOffline } from '../../dao/driver-dao';
 import { findDriversOffer } from '../../dao/taxi-offer-dao';
 import { lockTaxiTrip } from '../../dao/taxi-trip-dao';
+import { listDrivableVehicles } from '../../dao/vehicle-dao';
 import { Refusal } from '../../refusal/refusal';
 import { lockUserInGoodStanding, requireApprovedVehicle } from '../account/standing';
 import { requireDuesWithinLimit } from '../money/dues';
@@ -30,13 +31,15 @@ export async function takeDriverOffline(ctx: Context, tx: Tx, userId: string): P
 }
 
 export async function getDriverState(ctx: Context, userId: string): Promise<DriverState> {
-  const [driver, held] = await Promise.all([
+  const [driver, held, vehicles] = await Promise.all([
     findDriver(ctx.db, userId),
     findDriversOffer(ctx.db, userId),
+    listDrivableVehicles(ctx.db, userId),
   ]);
   return {
     online: driver?.online ?? false,
     vehicleId: driver?.vehicleId ?? null,
+    vehicles,
     offer: held?.status === 'open' ? await findOpenOffer(ctx, userId) : null,
     tripId: held?.status === 'accepted' ? held.tripId : null,
   };

@@ -1,0 +1,31 @@
+import { formatRupees } from '@humraah/contract';
+import { useNavigation } from '@react-navigation/native';
+import Banknote from 'lucide-react-native/icons/banknote';
+import type { ReactElement } from 'react';
+
+import { useFareToCollect } from '../../../api/driver';
+import { Notice } from '../../../components';
+import { t } from '../../../i18n';
+
+/** Leads back to a cash or UPI fare that the driver left without marking. */
+export function FareToCollect(): ReactElement | null {
+  const navigation = useNavigation();
+  const fare = useFareToCollect();
+  const tripId = fare?.tripRef;
+  if (!tripId) return null;
+
+  return (
+    <Notice
+      tone="warning"
+      icon={Banknote}
+      message={t('driver.console.toCollect', {
+        amount: formatRupees(fare.amountPaise),
+        name: fare.payerName,
+      })}
+      action={{
+        label: t('driver.console.collect'),
+        onPress: () => navigation.navigate('DriverTrip', { tripId }),
+      }}
+    />
+  );
+}

@@ -1,0 +1,90 @@
+import type { DriverState } from '@humraah/contract';
+import { useNavigation } from '@react-navigation/native';
+import { useQuery } from '@tanstack/react-query';
+import CarTaxiFront from 'lucide-react-native/icons/car-taxi-front';
+import Power from 'lucide-react-native/icons/power';
+import type { ReactElement } from 'react';
+
+import { useIsOnline } from '../../api/connection';
+import { driverQuery } from '../../api/driver';
+import { Button, EmptyState, MapScreen, QueryView, Screen } from '../../components';
+import { t } from '../../i18n';
+import type { ScreenProps } from '../../router/routes';
+import { ConsoleMap } from './components/console-map';
+import { DutyStatus } from './components/duty-status';
+import { Earnings } from './components/earnings';
+import { FareToCollect } from './components/fare-to-collect';
+import { NotificationsReminder } from './components/notifications-reminder';
+import { VehicleChoice } from './components/vehicle-choice';
+import { useDuty } from './use-duty';
+
+export function DriverConsolePage({ navigation }: ScreenProps<'DriverConsole'>): ReactElement {
+  const query = useQuery(driverQuery);
+  const state = query.data;
+  // Someone whose approval lapsed while they were working must still be able to finish and stop.
+  if (state && (state.vehicles.length > 0 || state.online || state.tripId)) {
+    return <Console state={state} />;
+  }
+
+  return (
+    <Screen title={t('driver.console.title')}>
+      <QueryView query={query}>
+        {() => (
+          <EmptyState
+            icon={CarTaxiFront}
+            tone="brand"
+            title={t('driver.verify.title')}
+            message={t('driver.verify.body')}
+            action={{
+              label: t('driver.verify.action'),
+              onPress: () => navigation.navigate('Verification'),
+            }}
+          />
+        )}
+      </QueryView>
+    </Screen>
+  );
+}
+
+function Console({ state }: { state: DriverState }): ReactElement {
+  const navigation = useNavigation();
+  const hasSignal = useIsOnline();
+  const duty = useDuty(state);
+  const { online, tripId, vehicles } = state;
+
+  return (
+    <MapScreen
+      renderMap={(covered) => <ConsoleMap padding={covered} isWaiting={online && !tripId} />}
+      top={<DutyStatus state={state} />}
+      footer={
+        <>
+          {tripId && (
+            <Button
+              label={t('driver.console.backToTrip')}
+              onPress={() => navigation.navigate('DriverTrip', { tripId }, { pop: true })}
+            />
+          )}
+          <Button
+            label={t(online ? 'driver.console.goOffline' : 'driver.console.goOnline')}
+            icon={Power}
+            variant={online || tripId ? 'secondary' : 'primary'}
+            loading={duty.isSwitching}
+            disabled={!hasSignal}
+            onPress={duty.toggle}
+          />
+        </>
+      }
+    >
+      {online && <NotificationsReminder />}
+      <FareToCollect />
+      <Earnings />
+      {duty.vehicle && (
+        <VehicleChoice
+          vehicle={duty.vehicle}
+          choices={online || tripId ? [] : vehicles}
+          onChoose={duty.chooseVehicle}
+        />
+      )}
+    </MapScreen>
+  );
+}

@@ -1,0 +1,67 @@
+import type { Offer } from '@humraah/contract';
+import type { ReactElement } from 'react';
+import { ScrollView, View } from 'react-native';
+import Animated, { SlideInDown } from 'react-native-reanimated';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { useDriverState } from '../../api/driver';
+import { Button, Row } from '../../components';
+import { Footer } from '../../components/footer';
+import { Overlay } from '../../components/overlay';
+import { useNow } from '../../hooks/use-now';
+import { t } from '../../i18n';
+import { OfferDetails } from './components/offer-details';
+import { useStyles } from './incoming-offer.style';
+import { useIncomingOffer } from './use-incoming-offer';
+
+/** Rises over whatever screen is open, for as long as a request waits for this driver's answer. */
+export function IncomingOffer(): ReactElement | null {
+  const offer = useDriverState().data?.offer;
+  return offer ? <UntilItLapses key={offer.expiresAt} offer={offer} /> : null;
+}
+
+function UntilItLapses({ offer }: { offer: Offer }): ReactElement | null {
+  const secondsLeft = (Date.parse(offer.expiresAt) - useNow(1000).getTime()) / 1000;
+  if (secondsLeft <= 0) return null;
+  return (
+    <Overlay>
+      <OfferCard offer={offer} secondsLeft={secondsLeft} />
+    </Overlay>
+  );
+}
+
+function OfferCard({ offer, secondsLeft }: { offer: Offer; secondsLeft: number }): ReactElement {
+  const styles = useStyles();
+  const { top } = useSafeAreaInsets();
+  const { accept, decline, isAccepting, isDeclining } = useIncomingOffer(offer.tripId);
+
+  return (
+    <View role="dialog" aria-modal style={[styles.scrim, { paddingTop: top }]}>
+      <Animated.View entering={SlideInDown} style={styles.card}>
+        <ScrollView alwaysBounceVertical={false} contentContainerStyle={styles.content}>
+          <OfferDetails offer={offer} secondsLeft={secondsLeft} />
+        </ScrollView>
+        <Footer>
+          <Row gap="md">
+            <Button
+              label={t('driver.offer.decline')}
+              variant="secondary"
+              loading={isDeclining}
+              disabled={isAccepting}
+              onPress={decline}
+              style={styles.answer}
+            />
+            <Button
+              label={t('driver.offer.accept')}
+              loading={isAccepting}
+              disabled={isDeclining}
+              onPress={accept}
+              grow
+              style={styles.answer}
+            />
+          </Row>
+        </Footer>
+      </Animated.View>
+    </View>
+  );
+}
