@@ -10,7 +10,9 @@ import { HomePage } from '../pages/home/home';
 import { IncomingOffer } from '../pages/incoming-offer/incoming-offer';
 import { PayPage } from '../pages/pay/pay';
 import { PaymentMethodsPage } from '../pages/payment-methods/payment-methods';
+import { PlaceSearchPage } from '../pages/place-search/place-search';
 import { ProfilePage } from '../pages/profile/profile';
+import { QuotePage } from '../pages/quote/quote';
 import { TopUpPage } from '../pages/top-up/top-up';
 import { TripsPage } from '../pages/trips/trips';
 import { WalletPage } from '../pages/wallet/wallet';
@@ -28,6 +30,8 @@ export const tabScreens: { [Name in keyof TabParams]: ComponentType<TabProps<Nam
 /** The screens that open over the tabs. */
 export const stackScreens: { [Name in keyof StackParams]?: ComponentType<ScreenProps<Name>> } = {
   // Taxi
+  PlaceSearch: PlaceSearchPage,
+  Quote: QuotePage,
   // Driving
   DriverConsole: DriverConsolePage,
   DriverTrip: DriverTripPage,

@@ -22,8 +22,10 @@ interface PlaceChoicesProps {
   typed: string;
   here: Here;
   kind: StopKind;
-  /** Where to search from and start the pin. The current position unless told. */
+  /** Where to search from. The current position unless told. */
   near?: LatLon;
+  /** Where the pin starts, if not there. */
+  pinAt?: LatLon;
   hideHere?: boolean;
   hideSaved?: boolean;
   onChoose: (place: Place) => void;
@@ -35,6 +37,7 @@ export function PlaceChoices({
   here,
   kind,
   near = here.place,
+  pinAt = near,
   hideHere,
   hideSaved,
   onChoose,
@@ -115,7 +118,7 @@ export function PlaceChoices({
       {isPinning && (
         <PinPicker
           kind={kind}
-          startAt={near ?? recent[0] ?? saved[0]?.place ?? here.position}
+          startAt={pinAt ?? recent[0] ?? saved[0]?.place ?? here.position}
           onChoose={chooseAndRemember}
           onClose={() => setIsPinning(false)}
         />

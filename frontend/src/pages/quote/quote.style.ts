@@ -1,0 +1,18 @@
+import { makeStyles } from '../../theme';
+
+export const useStyles = makeStyles(({ colors, radii, shadows, spacing }) => ({
+  summary: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.sm,
+    paddingVertical: 6,
+    paddingLeft: 10,
+    paddingRight: 14,
+    borderRadius: radii.lg,
+    backgroundColor: colors.surface,
+    ...shadows.raised,
+  },
+  stopName: { flexShrink: 1 },
+  heading: { rowGap: 0 },
+  noteChip: { alignSelf: 'flex-start', maxWidth: '100%', marginVertical: -spacing.xs },
+}));

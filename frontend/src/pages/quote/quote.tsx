@@ -1,0 +1,132 @@
+import { formatRupees, type Place } from '@humraah/contract';
+import type { ReactElement } from 'react';
+
+import { isRefusal } from '../../api/api-error';
+import { useIsOnline } from '../../api/connection';
+import { describeFailure } from '../../api/describe-failure';
+import { Button, MapScreen, Notice, OfflineReason } from '../../components';
+import { PaymentChoiceField, usePaymentChoice } from '../../components/money';
+import { RouteMap } from '../../components/places/route-map';
+import { DuesLine } from '../../components/taxi/fare-lines';
+import { PickupTimeChip } from '../../components/taxi/pickup-time-chip';
+import { t, type TextKey } from '../../i18n';
+import type { ScreenProps } from '../../router/routes';
+import { editDraft, routeOf, useBookingDraft, type BookingDraft } from '../../store/booking-store';
+import { ClassList, ClassListSkeleton } from './components/class-list';
+import { NoteChip } from './components/note-chip';
+import { RouteSummary } from './components/route-summary';
+import { useBookTaxi } from './use-book-taxi';
+import { useFreshQuote } from './use-fresh-quote';
+
+export function QuotePage({ navigation }: ScreenProps<'Quote'>): ReactElement | null {
+  const stops = routeOf(useBookingDraft((draft) => draft.stops));
+  return stops && <RouteQuote stops={stops} onEditRoute={() => navigation.popTo('PlaceSearch')} />;
+}
+
+function bookingWordsFor({ changing, scheduledAt }: BookingDraft): TextKey {
+  if (changing) return 'taxi.quote.change';
+  return scheduledAt ? 'taxi.quote.schedule' : 'taxi.quote.book';
+}
+
+function RouteQuote({
+  stops,
+  onEditRoute,
+}: {
+  stops: Place[];
+  onEditRoute: () => void;
+}): ReactElement {
+  const isOnline = useIsOnline();
+  const draft = useBookingDraft();
+  const { scheduledAt, vehicleClass, pickupNote, changing } = draft;
+  const { query, quote, wasRenewed, renew } = useFreshQuote(stops, scheduledAt);
+  const farePaise =
+    quote?.fares.find((fare) => fare.vehicleClass === vehicleClass)?.fareEstimatePaise ?? 0;
+  const payment = usePaymentChoice(farePaise, changing ?? undefined);
+  const booking = useBookTaxi(renew);
+
+  function book(): void {
+    if (!quote) return;
+    if (!payment.isReady) return payment.open();
+    booking.mutate({ quoteId: quote.id, vehicleClass, pickupNote, ...payment.choice });
+  }
+
+  function renderFares(): ReactElement {
+    if (quote) {
+      return (
+        <ClassList
+          quote={quote}
+          chosen={vehicleClass}
+          onChoose={(chosen) => editDraft({ vehicleClass: chosen })}
+        />
+      );
+    }
+    if (!isOnline)
+      return (
+        <Notice tone="neutral" title={t('shell.offline.title')} message={t('shell.offline.body')} />
+      );
+    if (!query.isError || query.isFetching) return <ClassListSkeleton />;
+    return (
+      <QuoteProblem
+        error={query.error}
+        onEditRoute={onEditRoute}
+        onRetry={() => void query.refetch()}
+      />
+    );
+  }
+
+  const choice = {
+    vehicleClass: t(`common.vehicleClass.${vehicleClass}`),
+    fare: formatRupees(farePaise),
+  };
+  return (
+    <MapScreen
+      top={<RouteSummary stops={stops} onPress={onEditRoute} />}
+      renderMap={(covered) => (
+        <RouteMap stops={stops} polyline={quote?.polyline} padding={covered} />
+      )}
+      footer={
+        <>
+          {wasRenewed && <Notice tone="warning" message={t('taxi.quote.renewed')} />}
+          <DuesLine duesPaise={quote?.duesPaise ?? 0} />
+          <PaymentChoiceField payment={payment}>
+            <PickupTimeChip
+              scheduledAt={scheduledAt}
+              onChange={(chosen) => editDraft({ scheduledAt: chosen })}
+            />
+          </PaymentChoiceField>
+          <OfflineReason />
+          <Button
+            label={quote ? t(bookingWordsFor(draft), choice) : t('taxi.quote.bookUnpriced')}
+            disabled={!quote || !isOnline}
+            loading={booking.isPending || query.isRefetching}
+            onPress={book}
+          />
+        </>
+      }
+    >
+      {renderFares()}
+      {quote && <NoteChip note={pickupNote} onChange={(note) => editDraft({ pickupNote: note })} />}
+    </MapScreen>
+  );
+}
+
+interface QuoteProblemProps {
+  error: Error;
+  onEditRoute: () => void;
+  onRetry: () => void;
+}
+
+function QuoteProblem({ error, onEditRoute, onRetry }: QuoteProblemProps): ReactElement {
+  const message = describeFailure(error);
+  // The chip that mends a refused time is just below.
+  if (['pickup_too_soon', 'pickup_too_far'].some((code) => isRefusal(error, code))) {
+    return <Notice tone="danger" message={message} />;
+  }
+  const isAboutRoute = ['outside_service_area', 'no_route', 'stops_too_close'].some((code) =>
+    isRefusal(error, code),
+  );
+  const action = isAboutRoute
+    ? { label: t('taxi.quote.editRoute'), onPress: onEditRoute }
+    : { label: t('common.tryAgain'), onPress: onRetry };
+  return <Notice tone="danger" message={message} action={action} />;
+}

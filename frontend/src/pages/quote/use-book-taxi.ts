@@ -1,0 +1,55 @@
+import type { TaxiOrder, TaxiTrip } from '@humraah/contract';
+import { StackActions } from '@react-navigation/native';
+import type { UseMutationResult } from '@tanstack/react-query';
+
+import { api } from '../../api/api';
+import { isRefusal } from '../../api/api-error';
+import { showFailure } from '../../api/describe-failure';
+import { setTaxiTrip } from '../../api/taxi';
+import { useAction } from '../../api/use-action';
+import { showToast } from '../../components';
+import { device } from '../../device/current';
+import { t } from '../../i18n';
+import { navigationRef } from '../../router/navigation-ref';
+import { useBookingDraft } from '../../store/booking-store';
+
+/** Books an order, or moves the scheduled trip that the draft is changing to it. */
+export function useBookTaxi(
+  onQuoteExpired: () => void,
+): UseMutationResult<TaxiTrip, Error, TaxiOrder> {
+  const changing = useBookingDraft((draft) => draft.changing);
+
+  function explain(error: Error): void {
+    if (isRefusal(error, 'quote_expired')) return onQuoteExpired();
+    if (!isRefusal(error, 'dues_over_limit')) return showFailure(error);
+    showToast(error.message, {
+      kind: 'error',
+      action: {
+        label: t('taxi.quote.payDues'),
+        onPress: () => navigationRef.dispatch(StackActions.popTo('Tabs', { screen: 'Wallet' })),
+      },
+    });
+  }
+
+  return useAction(
+    (order: TaxiOrder, options) =>
+      changing ? api.changeTaxiTrip({ ...order, id: changing.id }) : api.bookTaxi(order, options),
+    { onSuccess: showBookedTrip, onError: explain },
+  );
+}
+
+function showBookedTrip(trip: TaxiTrip): void {
+  setTaxiTrip(trip);
+  device().haptics.play('success');
+  // The way back from the trip must not lead into its finished booking.
+  navigationRef.dispatch(StackActions.popTo('Tabs'));
+  navigationRef.navigate('TaxiTrip', { tripId: trip.id });
+  void askToNotify();
+}
+
+/** Asked now because its use is plain: the rider is waiting to hear of a driver. */
+async function askToNotify(): Promise<void> {
+  const { notifications } = device();
+  if ((await notifications.getPermission()) === 'undetermined')
+    await notifications.requestPermission();
+}
