@@ -5,7 +5,7 @@ import { onSignIn, signOut } from '../store/session-store';
 import { api } from './api';
 import { queryClient } from './query-client';
 
-const meQuery = queryOptions({ queryKey: ['me'], queryFn: () => api.getMe() });
+export const meQuery = queryOptions({ queryKey: ['me'], queryFn: () => api.getMe() });
 
 onSignIn(setMe);
 

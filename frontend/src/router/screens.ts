@@ -17,6 +17,7 @@ import { TopUpPage } from '../pages/top-up/top-up';
 import { TripsPage } from '../pages/trips/trips';
 import { WalletPage } from '../pages/wallet/wallet';
 import { WithdrawPage } from '../pages/withdraw/withdraw';
+import { launchTracking } from '../tracking/engine';
 import type { ScreenProps, StackParams, TabParams, TabProps } from './routes';
 
 export const tabScreens: { [Name in keyof TabParams]: ComponentType<TabProps<Name>> } = {
@@ -62,4 +63,5 @@ export const overlays: ComponentType[] = [
 /** Run once as the app loads, outside React, also when the phone starts it with no screen. */
 export const launchTasks: (() => void)[] = [
   // In order
+  launchTracking,
 ];

@@ -6,6 +6,7 @@ import { places } from './places';
 import { notifications } from './notifications';
 import { shell } from './shell';
 import { signIn } from './sign-in';
+import { tracking } from './tracking';
 import { trips } from './trips';
 import { taxi } from './taxi';
 
@@ -18,6 +19,7 @@ export const en = {
   notifications,
   shell,
   signIn,
+  tracking,
   trips,
   taxi,
 };

@@ -7,6 +7,7 @@ import { places } from './places';
 import { notifications } from './notifications';
 import { shell } from './shell';
 import { signIn } from './sign-in';
+import { tracking } from './tracking';
 import { trips } from './trips';
 import { taxi } from './taxi';
 
@@ -19,6 +20,7 @@ export const hi: typeof en = {
   notifications,
   shell,
   signIn,
+  tracking,
   trips,
   taxi,
 };

@@ -1,0 +1,98 @@
+import type { CarLocation, Directions, Eta, Tracking } from '@humraah/contract';
+import { useQuery, type UseQueryResult } from '@tanstack/react-query';
+import { useMemo, useSyncExternalStore } from 'react';
+import { create } from 'zustand';
+
+import type { CarFeed } from '../device/device';
+import { useNow } from '../hooks/use-now';
+import { onSignOut } from '../store/session-store';
+import { api } from './api';
+import { notPersisted } from './query-client';
+import { onSocketEvent } from './socket';
+
+type Sighting = Pick<Tracking, 'location' | 'eta'>;
+
+/** By trip. Kept out of the query cache, which is written to the phone whenever it changes. */
+const useSightings = create<Partial<Record<string, Sighting>>>(() => ({}));
+
+onSocketEvent('driver:location', (location) => noteSighting(location.tripId, { location }));
+onSocketEvent('eta', (eta) => noteSighting(eta.tripId, { eta }));
+onSignOut(() => useSightings.setState({}, true));
+
+/** The way ahead of a car that the user is waiting for or riding in, as a polyline. */
+export function useWayAhead(tripId: string): UseQueryResult<string | null> {
+  return useQuery({
+    queryKey: ['tracking', tripId],
+    async queryFn({ signal }) {
+      const { location, eta, polyline } = await api.getTracking({ tripId }, { signal });
+      if (location) noteSighting(tripId, { location, eta });
+      else useSightings.setState({ [tripId]: undefined });
+      return polyline;
+    },
+    ...notPersisted,
+  });
+}
+
+/** Moves a map's car without redrawing the component that asks for it. */
+export function useCarFeed(tripId: string): CarFeed {
+  return useMemo(
+    () => ({
+      current: () => useSightings.getState()[tripId]?.location ?? null,
+      subscribe: (onChange) =>
+        useSightings.subscribe((now, before) => {
+          if (now[tripId]?.location !== before[tripId]?.location) onChange();
+        }),
+    }),
+    [tripId],
+  );
+}
+
+/** Changes with every ping, so use it in the smallest component that needs it. */
+export function useEta(tripId: string): Eta | null {
+  useWayAhead(tripId);
+  return useSightings((sightings) => sightings[tripId]?.eta ?? null);
+}
+
+/** Seconds since the car was last heard from, or null if it never was. Changes every second. */
+export function useSilenceS(tripId: string): number | null {
+  useWayAhead(tripId);
+  const heardAt = useSightings((sightings) => sightings[tripId]?.location?.at);
+  const now = useNow(1000);
+  return heardAt ? Math.max(0, Math.floor((now.getTime() - Date.parse(heardAt)) / 1000)) : null;
+}
+
+/** From wherever the car is when they are fetched, so a refetch is a reroute. */
+export function useDirections(
+  tripId: string,
+  stopIdx: number,
+  car: CarFeed,
+): UseQueryResult<Directions | null> {
+  const hasPosition = useSyncExternalStore(car.subscribe, () => car.current() !== null);
+  return useQuery({
+    queryKey: ['directions', tripId, stopIdx],
+    queryFn() {
+      const position = car.current();
+      if (!position) return null;
+      const { lat, lon, heading } = position;
+      return api.getDirections({ tripId, lat, lon, heading: heading ?? undefined });
+    },
+    enabled: hasPosition,
+    // Kept on the phone while in use, for a relaunch with no signal, and not for long after.
+    gcTime: notPersisted.gcTime,
+  });
+}
+
+function noteSighting(tripId: string, news: Partial<Sighting>): void {
+  useSightings.setState(({ [tripId]: known }) => ({
+    [tripId]: { location: newer(known?.location, news.location), eta: newer(known?.eta, news.eta) },
+  }));
+}
+
+/** A reply and an event can cross on their way here. */
+function newer<News extends CarLocation | Eta>(
+  known?: News | null,
+  heard?: News | null,
+): News | null {
+  if (!known || !heard) return heard ?? known ?? null;
+  return heard.at >= known.at ? heard : known;
+}

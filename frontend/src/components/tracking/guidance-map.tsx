@@ -1,0 +1,43 @@
+import { sliceLine, type LatLon } from '@humraah/contract';
+import type { ReactElement } from 'react';
+
+import { device } from '../../device/current';
+import type { MapProps } from '../../device/device';
+import { t } from '../../i18n';
+import { ownCar } from '../../tracking/own-car';
+import { useProgress, type Guidance } from './use-guidance';
+import { useMapStops } from './use-map-stops';
+
+/** The view reaches this far round the next turn, unless that is beyond the farthest view. */
+const PAST_TURN_M = 200;
+const FARTHEST_VIEW_M = 1500;
+/** The marker glides, and so is up to one fix behind the car. */
+const BEHIND_M = 100;
+
+interface GuidanceMapProps extends Pick<MapProps, 'padding'> {
+  guidance: Guidance;
+  stops: readonly LatLon[];
+}
+
+export function GuidanceMap({ guidance, stops, padding }: GuidanceMapProps): ReactElement {
+  const { Map } = device();
+  const progress = useProgress(guidance);
+
+  let inView = stops.slice(guidance.stopIdx);
+  if (progress) {
+    const { line, alongM, toTurnM, car } = progress;
+    const aheadM = Math.min(toTurnM + PAST_TURN_M, FARTHEST_VIEW_M);
+    inView = [car, ...sliceLine(line, alongM - BEHIND_M, alongM + aheadM)];
+  }
+
+  return (
+    <Map
+      accessibilityLabel={t('tracking.maps.guidance')}
+      car={ownCar}
+      stops={useMapStops(stops)}
+      route={progress?.line}
+      fitTo={inView}
+      padding={padding}
+    />
+  );
+}

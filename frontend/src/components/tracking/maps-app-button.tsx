@@ -1,0 +1,32 @@
+import type { LatLon } from '@humraah/contract';
+import Navigation from 'lucide-react-native/icons/navigation';
+import type { ReactElement } from 'react';
+
+import { device } from '../../device/current';
+import { t } from '../../i18n';
+import { IconButton } from '../icon-button';
+import { showToast } from '../toast';
+import type { Guidance } from './use-guidance';
+
+interface MapsAppButtonProps {
+  guidance: Guidance;
+  /** Where to go while we have no directions of our own. */
+  stop: LatLon;
+}
+
+export function MapsAppButton({ guidance, stop }: MapsAppButtonProps): ReactElement {
+  async function openMapsApp(): Promise<void> {
+    const hasOpened = await device().links.openDirections(guidance.directions?.stop ?? stop);
+    if (!hasOpened) showToast(t('tracking.guidance.noMapsApp'));
+  }
+
+  return (
+    <IconButton
+      variant="floating"
+      size="large"
+      icon={Navigation}
+      label={t('tracking.guidance.openMapsApp')}
+      onPress={() => void openMapsApp()}
+    />
+  );
+}

@@ -1,0 +1,80 @@
+import type { LucideIcon } from 'lucide-react-native';
+import EyeOff from 'lucide-react-native/icons/eye-off';
+import MapPin from 'lucide-react-native/icons/map-pin';
+import Route from 'lucide-react-native/icons/route';
+import type { ReactElement } from 'react';
+import { Platform } from 'react-native';
+
+import { device } from '../../device/current';
+import { t } from '../../i18n';
+import type { Obstacle } from '../../tracking/health';
+import { Button } from '../button';
+import { Column } from '../column';
+import { IconTile } from '../icon-tile';
+import { Notice } from '../notice';
+import { Row } from '../row';
+import { Sheet } from '../sheet';
+import { Text } from '../text';
+
+export type BackgroundAnswer = 'ask' | 'skip' | 'cancel';
+
+/** Our own explanation, which the stores require before the phone's prompt. */
+export function BackgroundSheet({
+  onAnswer,
+}: {
+  onAnswer: (answer: BackgroundAnswer) => void;
+}): ReactElement {
+  return (
+    <Sheet
+      visible
+      title={t('tracking.explain.title')}
+      subtitle={t('tracking.explain.body')}
+      onClose={() => onAnswer('cancel')}
+    >
+      <Reason icon={MapPin} text={t('tracking.explain.seen')} />
+      <Reason icon={Route} text={t('tracking.explain.recorded')} />
+      <Reason icon={EyeOff} text={t('tracking.explain.stops')} />
+      <Notice
+        message={t(Platform.OS === 'ios' ? 'tracking.explain.onIos' : 'tracking.explain.onAndroid')}
+      />
+      <Button label={t('common.continue')} onPress={() => onAnswer('ask')} />
+      <Button variant="quiet" label={t('common.notNow')} onPress={() => onAnswer('skip')} />
+    </Sheet>
+  );
+}
+
+export function ObstacleSheet({
+  obstacle,
+  onClose,
+}: {
+  obstacle: Obstacle;
+  onClose: () => void;
+}): ReactElement {
+  function openSettings(): void {
+    onClose();
+    void device().links.openSettings();
+  }
+
+  return (
+    <Sheet visible title={t(`tracking.problems.${obstacle}.title`)} onClose={onClose}>
+      <Text variant="bodyLarge">{t(`tracking.problems.${obstacle}.body`)}</Text>
+      {/* The phone's location switch is not on this app's page in Settings. */}
+      {obstacle === 'servicesOff' ? (
+        <Button label={t('common.done')} onPress={onClose} />
+      ) : (
+        <Button label={t('common.openSettings')} onPress={openSettings} />
+      )}
+    </Sheet>
+  );
+}
+
+function Reason({ icon, text }: { icon: LucideIcon; text: string }): ReactElement {
+  return (
+    <Row gap="md">
+      <IconTile icon={icon} size={36} />
+      <Column grow>
+        <Text>{text}</Text>
+      </Column>
+    </Row>
+  );
+}
