@@ -39,7 +39,7 @@ export function serveCarpool(ctx: Context, serve: Serve): void {
   serve('cancelBooking', ({ userId, input }) => cancelBooking(ctx, userId, input.id));
   serve('markNotPickedUp', ({ userId, input }) => markNotPickedUp(ctx, userId, input.id));
 
-  serve('listRideAlerts', ({ userId }) => listRideAlerts(ctx, userId));
+  serve('listRideAlerts', ({ userId, input }) => listRideAlerts(ctx, userId, input.rideId));
   serve('addRideAlert', ({ userId, input }) => addRideAlert(ctx, userId, input));
   serve('removeRideAlert', ({ userId, input }) => removeRideAlert(ctx, userId, input.id));
 }

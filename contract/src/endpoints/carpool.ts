@@ -155,10 +155,10 @@ export const carpoolEndpoints = {
     reply: bookingSchema,
   },
   listRideAlerts: {
-    summary: 'Searches that are waiting for a ride',
+    summary: 'Searches that are waiting for a ride, or only those that one ride fits',
     method: 'get',
     path: '/carpool/alerts',
-    input: emptySchema,
+    input: z.object({ rideId: idSchema.optional() }),
     reply: pageOf(rideAlertSchema),
   },
   addRideAlert: {

@@ -11,7 +11,7 @@ export type SignInParams = {
 export type TabParams = {
   Taxi: undefined;
   /** `date` is a day in India, such as `2027-03-12`. */
-  Carpool: { origin?: Place; destination?: Place; date?: string } | undefined;
+  Carpool: { origin?: Place; destination?: Place; date?: string; seats?: number } | undefined;
   Trips: undefined;
   Wallet: undefined;
   Profile: undefined;

@@ -3,17 +3,31 @@ import { istDate, type Page, type RideAlert } from '@humraah/contract';
 import type { Context } from '../../context';
 import type { Tx } from '../../dao/db';
 import { deleteAlert, findAlertsNear, insertAlert, listAlertsFrom } from '../../dao/ride-alert-dao';
-import type { RideRow } from '../../dao/ride-dao';
+import { findRide, type RideRow } from '../../dao/ride-dao';
 import { Refusal } from '../../refusal/refusal';
 import { lockExistingUser } from '../account/standing';
 import { notify } from '../notifications/notify';
 import { onePage } from '../shared/paging';
 import { matchJourney } from './match-journey';
+import { isOnOffer } from './ride-status';
 
 const MAX_ALERTS = 10;
 
-export async function listRideAlerts(ctx: Context, userId: string): Promise<Page<RideAlert>> {
-  return onePage(await listAlertsFrom(ctx.db, userId, istDate(ctx.clock.now())));
+export async function listRideAlerts(
+  ctx: Context,
+  userId: string,
+  rideId?: string,
+): Promise<Page<RideAlert>> {
+  const alerts = await listAlertsFrom(ctx.db, userId, istDate(ctx.clock.now()));
+  if (!rideId) return onePage(alerts);
+
+  const ride = await findRide(ctx.db, rideId);
+  if (!ride || !isOnOffer(ride)) return onePage([]);
+  return onePage(
+    alerts.filter(
+      (alert) => alert.date === istDate(ride.departAt) && matchJourney(ctx.rules, ride, alert),
+    ),
+  );
 }
 
 export function addRideAlert(

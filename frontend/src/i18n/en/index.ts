@@ -1,3 +1,4 @@
+import { carpool } from './carpool';
 import { common } from './common';
 import { driver } from './driver';
 import { format } from './format';
@@ -11,6 +12,7 @@ import { trips } from './trips';
 import { taxi } from './taxi';
 
 export const en = {
+  carpool,
   common,
   driver,
   format,

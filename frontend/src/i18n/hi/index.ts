@@ -1,4 +1,5 @@
 import type { en } from '../en';
+import { carpool } from './carpool';
 import { common } from './common';
 import { driver } from './driver';
 import { format } from './format';
@@ -12,6 +13,7 @@ import { trips } from './trips';
 import { taxi } from './taxi';
 
 export const hi: typeof en = {
+  carpool,
   common,
   driver,
   format,

@@ -1,0 +1,34 @@
+import {
+  decodePolyline,
+  encodePolyline,
+  locateOnLine,
+  measureLine,
+  sliceLine,
+  type CarpoolRide,
+  type RideMatch,
+} from '@humraah/contract';
+import { useMemo, type ReactElement } from 'react';
+
+import { RouteMap } from '../places/route-map';
+import { stopsOfLeg } from './leg';
+
+const HEIGHT = 170;
+
+/** A still map of the passenger's part of a ride, or of all of it when they have no part. */
+export function LegMap({ ride, leg }: { ride: CarpoolRide; leg: RideMatch | null }): ReactElement {
+  const route = useMemo(
+    () => (leg ? { stops: stopsOfLeg(ride, leg), polyline: traceLeg(ride, leg) } : ride),
+    [ride, leg],
+  );
+  return <RouteMap stops={route.stops} polyline={route.polyline} height={HEIGHT} />;
+}
+
+function traceLeg(ride: CarpoolRide, leg: RideMatch): string {
+  const line = measureLine(decodePolyline(ride.polyline));
+  // Stop by stop, because a route can pass the same place twice.
+  const dropM = ride.stops
+    .slice(1, leg.dropIdx + 1)
+    .reduce((fromM, stop) => locateOnLine(line, stop, { fromM }).alongM, 0);
+  const boardM = locateOnLine(line, leg.boardingPoint, { toM: dropM }).alongM;
+  return encodePolyline(sliceLine(line, boardM, dropM));
+}
