@@ -11,6 +11,7 @@ import { generalRefusals } from './general';
 import { moneyRefusals } from './money';
 import type { RefusalTexts } from './refusal-text';
 import { taxiRefusals } from './taxi';
+import { tripRefusals } from './trips';
 import { trackingRefusals } from './tracking';
 
 const refusals = {
@@ -19,6 +20,7 @@ const refusals = {
   ...carpoolRefusals,
   ...moneyRefusals,
   ...taxiRefusals,
+  ...tripRefusals,
   ...trackingRefusals,
 };
 

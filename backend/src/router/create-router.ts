@@ -9,6 +9,7 @@ import { createServe } from './serve';
 import { serveStatus } from './status-router';
 import { serveTaxi } from './taxi-router';
 import { serveTracking } from './tracking-router';
+import { serveSharePage, serveTrips } from './trips-router';
 
 export function createRouter(ctx: Context): Router {
   const router = Router();
@@ -21,5 +22,7 @@ export function createRouter(ctx: Context): Router {
   serveTracking(ctx, serve);
   serveNotifications(ctx, serve);
   serveCarpool(ctx, serve);
+  serveTrips(ctx, serve);
+  serveSharePage(ctx, router);
   return router;
 }

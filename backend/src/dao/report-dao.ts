@@ -1,0 +1,35 @@
+import type { Report, TripKind } from '@humraah/contract';
+import type { Db } from './db';
+
+interface NewReport extends Pick<Report, 'tripRef' | 'reporterId' | 'topic' | 'text'> {
+  tripKind: TripKind;
+  createdAt: Date;
+}
+
+export interface ReportRow extends NewReport {
+  id: string;
+  seq: number;
+  answer: string | null;
+  answeredAt: Date | null;
+}
+
+export function insertReport(db: Db, report: NewReport): Promise<ReportRow> {
+  const { tripKind, tripRef, reporterId, topic, text, createdAt } = report;
+  return db.one(
+    `INSERT INTO reports (trip_kind, trip_ref, reporter_id, topic, text, created_at)
+     VALUES ($1, $2, $3, $4, $5, $6) RETURNING *`,
+    [tripKind, tripRef, reporterId, topic, text, createdAt],
+  );
+}
+
+export function getReport(db: Db, id: string): Promise<ReportRow> {
+  return db.one('SELECT * FROM reports WHERE id = $1', [id]);
+}
+
+/** Newest first. */
+export function listOwnReports(db: Db, reporterId: string, tripRef: string): Promise<ReportRow[]> {
+  return db.rows(
+    'SELECT * FROM reports WHERE reporter_id = $1 AND trip_ref = $2 ORDER BY seq DESC',
+    [reporterId, tripRef],
+  );
+}

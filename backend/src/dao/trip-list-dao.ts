@@ -1,0 +1,136 @@
+import type { Place, TripKind, TripRole, TripStatus, VehicleClass } from '@humraah/contract';
+import type { Db } from './db';
+
+export interface TripListRow {
+  id: string;
+  seq: number;
+  kind: TripKind;
+  role: TripRole;
+  status: TripStatus;
+  rideId: string | null;
+  isLive: boolean;
+  startsAt: Date;
+  endedAt: Date | null;
+  stops: Place[];
+  durationS: number;
+  /** One amount, or for a host one for each booking that holds seats. */
+  amountsPaise: number[];
+  seats: number | null;
+  otherUserId: string | null;
+  vehicleId: string | null;
+  vehicleClass: VehicleClass;
+  openRequests: number;
+  hasBillToPay: boolean;
+  hasBillToCollect: boolean;
+  isUnrated: boolean;
+}
+
+export type TripKey = [startsAt: string, seq: number, id: string];
+
+const NO_ID = '00000000-0000-0000-0000-000000000000';
+const LIVE_TAXI = "status IN ('requested', 'assigned', 'arriving', 'in_progress')";
+
+const HISTORIES = [
+  { role: 'rider', table: 'taxi_trips', time: 'starts_at', seq: 'seq' },
+  { role: 'driver', table: 'taxi_trips', time: 'starts_at', seq: 'seq' },
+  { role: 'passenger', table: 'bookings', time: 'board_at', seq: 'seq' },
+  { role: 'host', table: 'carpool_rides', time: 'depart_at', seq: '0::bigint' },
+];
+
+// The next three describe one `listed` trip alike. `refs` are the tripRefs that its payments are
+// filed under, and `completed_refs` those that can be rated.
+const TAXI = `
+  SELECT 'taxi' AS kind, status, NULL::uuid AS ride_id, ${LIVE_TAXI} AS is_live, ended_at, stops,
+    coalesce(tracked_duration_s, duration_s) AS duration_s,
+    ARRAY[CASE WHEN ended_at IS NULL THEN fare_estimate_paise
+      ELSE coalesce(final_fare_paise, (cancellation ->> 'feePaise')::int, 0) END] AS amounts_paise,
+    NULL::int AS seats, CASE WHEN rider_id = $1 THEN driver_id ELSE rider_id END AS other_user_id,
+    vehicle_id, vehicle_class, 0 AS open_requests, ARRAY[id] AS refs,
+    CASE WHEN status = 'completed' THEN ARRAY[id] END AS completed_refs
+  FROM taxi_trips WHERE listed.role IN ('rider', 'driver') AND id = listed.id`;
+
+const BOOKING = `
+  SELECT 'booking', b.status, r.id, b.ended_at IS NULL AND r.status = 'started', b.ended_at,
+    jsonb_build_array(b.match -> 'boardingPoint', b.drop_stop),
+    extract(epoch FROM (b.match ->> 'dropAt')::timestamptz - b.board_at)::int,
+    ARRAY[CASE WHEN b.status IN ('rejected', 'cancelled') THEN 0 ELSE b.amount_paise END],
+    b.seats, r.host_id, r.vehicle_id, (SELECT class FROM vehicles WHERE id = r.vehicle_id), 0,
+    ARRAY[b.id], CASE WHEN b.status = 'completed' THEN ARRAY[b.id] END
+  FROM bookings b JOIN carpool_rides r ON r.id = b.ride_id
+  WHERE listed.role = 'passenger' AND b.id = listed.id`;
+
+const RIDE = `
+  SELECT 'ride', r.status, r.id, r.status = 'started', r.ended_at, r.stops,
+    extract(epoch FROM r.arrive_at - r.depart_at)::int,
+    coalesce(b.amounts_paise, '{}'), coalesce(b.seats, 0), NULL, r.vehicle_id,
+    (SELECT class FROM vehicles WHERE id = r.vehicle_id), b.open_requests, b.refs, b.completed_refs
+  FROM carpool_rides r, LATERAL (
+    SELECT array_agg(amount_paise) FILTER (WHERE status IN ('confirmed', 'completed')) AS amounts_paise,
+      sum(seats) FILTER (WHERE status IN ('confirmed', 'completed'))::int AS seats,
+      count(*) FILTER (WHERE status = 'requested' AND NOT is_charging)::int AS open_requests,
+      array_agg(id) AS refs,
+      array_agg(id) FILTER (WHERE status = 'completed') AS completed_refs
+    FROM bookings WHERE ride_id = r.id
+  ) b
+  WHERE listed.role = 'host' AND r.id = listed.id`;
+
+/** Describes the trips that `listed` selects, for the user in $1. */
+function describe(listed: string, order: string): string {
+  // Cash that is handed over in the car leaves its payer nothing to do in the app.
+  return `
+    SELECT listed.*, trip.*, bills.*,
+      coalesce(cardinality(completed_refs) > (
+        SELECT count(*) FROM ratings WHERE trip_ref = ANY(completed_refs) AND rater_id = $1
+      ), false) AS is_unrated
+    FROM (${listed}) listed (role, starts_at, seq, id),
+      LATERAL (${TAXI} UNION ALL ${BOOKING} UNION ALL ${RIDE} LIMIT 1) trip,
+      LATERAL (
+        SELECT
+          count(*) FILTER (WHERE status = 'pending' AND payer_id = $1 AND locked_by_trip_id IS NULL
+            AND kind <> 'commission' AND (is_due OR method <> 'cash' OR kind = 'repayment')
+          ) > 0 AS has_bill_to_pay,
+          count(*) FILTER (WHERE status = 'pending' AND payee_id = $1 AND NOT is_due
+            AND method IN ('cash', 'upi')
+          ) > 0 AS has_bill_to_collect
+        FROM payments WHERE trip_ref = ANY(refs)
+      ) bills
+    ORDER BY ${order}`;
+}
+
+interface TripListWish {
+  isUpcoming: boolean;
+  role?: TripRole;
+  after?: TripKey;
+  limit: number;
+}
+
+/** Upcoming trips come soonest first, and past ones latest first. */
+export function listTripRows(db: Db, userId: string, wish: TripListWish): Promise<TripListRow[]> {
+  const [ended, beyond, order, start] = wish.isUpcoming
+    ? ['IS NULL', '>', 'starts_at, seq, id', '-infinity']
+    : ['IS NOT NULL', '<', 'starts_at DESC, seq DESC, id DESC', 'infinity'];
+  // Role and limit are part of the text, so that PostgreSQL plans each statement once.
+  const pages = HISTORIES.filter(({ role }) => role === (wish.role ?? role)).map(
+    ({ role, table, time, seq }) => `(
+      SELECT '${role}' AS role, ${time} AS starts_at, ${seq} AS seq, id FROM ${table}
+      WHERE ${role}_id = $1 AND ended_at ${ended} AND (${time}, ${seq}, id) ${beyond} ($2, $3, $4)
+      ORDER BY ${order} LIMIT ${wish.limit})`,
+  );
+  const merged = `SELECT * FROM (${pages.join(' UNION ALL ')}) pages ORDER BY ${order} LIMIT ${wish.limit}`;
+  return db.rows(describe(merged, order), [userId, ...(wish.after ?? [start, 0, NO_ID])]);
+}
+
+export function listLiveTripRows(db: Db, userId: string): Promise<TripListRow[]> {
+  const live = `
+    SELECT 'rider', starts_at, seq, id FROM taxi_trips
+    WHERE rider_id = $1 AND ended_at IS NULL AND ${LIVE_TAXI}
+    UNION ALL
+    SELECT 'driver', starts_at, seq, id FROM taxi_trips WHERE driver_id = $1 AND ended_at IS NULL
+    UNION ALL
+    SELECT 'passenger', board_at, seq, id FROM bookings
+    WHERE passenger_id = $1 AND ended_at IS NULL
+      AND (SELECT status FROM carpool_rides WHERE id = ride_id) = 'started'
+    UNION ALL
+    SELECT 'host', depart_at, 0, id FROM carpool_rides WHERE host_id = $1 AND status = 'started'`;
+  return db.rows(describe(live, 'starts_at, seq'), [userId]);
+}

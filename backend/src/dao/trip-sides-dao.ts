@@ -1,0 +1,27 @@
+import type { TripKind, TripStatus } from '@humraah/contract';
+import type { Db } from './db';
+
+export interface TripSides {
+  kind: TripKind;
+  id: string;
+  status: TripStatus;
+  /** The rider or the passenger. A whole carpool ride has none. */
+  travellerId: string | null;
+  /** The driver or the host. A taxi has none until someone accepts it. */
+  driverId: string | null;
+  endedAt: Date | null;
+}
+
+/** Who is on the taxi trip, booking or carpool ride that has this id. */
+export function findTripSides(db: Db, tripRef: string): Promise<TripSides | undefined> {
+  return db.row(
+    `SELECT 'taxi' AS kind, id, status, rider_id AS traveller_id, driver_id, ended_at
+     FROM taxi_trips WHERE id = $1
+     UNION ALL
+     SELECT 'booking', b.id, b.status, b.passenger_id, r.host_id, b.ended_at
+     FROM bookings b JOIN carpool_rides r ON r.id = b.ride_id WHERE b.id = $1
+     UNION ALL
+     SELECT 'ride', id, status, NULL, host_id, ended_at FROM carpool_rides WHERE id = $1`,
+    [tripRef],
+  );
+}

@@ -1,0 +1,36 @@
+import type { Router } from 'express';
+import type { Context } from '../context';
+import { languageOf } from '../middleware/language';
+import { getChat, listMessages, markChatRead } from '../service/trips/chat';
+import { listLiveTrips, listTrips } from '../service/trips/list-trips';
+import { getRatingState, rateTrip } from '../service/trips/ratings';
+import { listReports, reportProblem } from '../service/trips/reports';
+import { createShareLink, followShareLink, SHARE_PATH } from '../service/trips/share-trip';
+import { CONTENT_POLICY, renderPage } from '../share-page/render-page';
+import type { Serve } from './serve';
+
+export function serveTrips(ctx: Context, serve: Serve): void {
+  serve('listTrips', ({ userId, input }) => listTrips(ctx, userId, input));
+  serve('getLiveTrips', ({ userId }) => listLiveTrips(ctx, userId));
+  serve('rateTrip', ({ userId, input }) => rateTrip(ctx, userId, input));
+  serve('getRating', ({ userId, input }) => getRatingState(ctx, userId, input.tripRef));
+  serve('getChat', ({ userId, input }) => getChat(ctx, userId, input.tripRef));
+  serve('listMessages', ({ userId, input }) => listMessages(ctx, userId, input));
+  serve('markChatRead', ({ userId, input }) => markChatRead(ctx, userId, input.tripRef));
+  serve('createShareLink', ({ userId, input }) => createShareLink(ctx, userId, input.tripRef));
+  serve('reportProblem', ({ userId, input, idempotencyKey }) =>
+    reportProblem(ctx, userId, input, idempotencyKey),
+  );
+  serve('listReports', ({ userId, input }) => listReports(ctx, userId, input.tripRef));
+}
+
+export function serveSharePage(ctx: Context, router: Router): void {
+  router.get(`${SHARE_PATH}/:token`, async (request, response) => {
+    const trip = await followShareLink(ctx, request.params.token);
+    const viewing = { language: languageOf(request), now: ctx.clock.now(), rules: ctx.rules };
+    response
+      .status(trip === 'unknown' ? 404 : 200)
+      .set({ 'Content-Security-Policy': CONTENT_POLICY, 'Cache-Control': 'no-store' })
+      .send(renderPage(trip, viewing));
+  });
+}

@@ -1,0 +1,86 @@
+import {
+  commissionPaise,
+  idSchema,
+  timestampSchema,
+  type Page,
+  type ParsedInputOf,
+  type Rules,
+  type TripSummary,
+} from '@humraah/contract';
+import { z } from 'zod';
+import type { Context } from '../../context';
+import { listLiveTripRows, listTripRows, type TripListRow } from '../../dao/trip-list-dao';
+import { listUsers } from '../../dao/user-dao';
+import { listVehiclesById } from '../../dao/vehicle-dao';
+import { toPublicUser } from '../account/user-view';
+import { onePage, readCursor, ROWS_TO_FETCH, toPage } from '../shared/paging';
+import { ratingClosesAt } from './ratings';
+
+const tripKeySchema = z.tuple([timestampSchema, z.int(), idSchema]);
+
+export async function listTrips(
+  ctx: Context,
+  userId: string,
+  { when, role, cursor }: ParsedInputOf<'listTrips'>,
+): Promise<Page<TripSummary>> {
+  const rows = await listTripRows(ctx.db, userId, {
+    isUpcoming: when === 'upcoming',
+    role,
+    after: readCursor(cursor, tripKeySchema),
+    limit: ROWS_TO_FETCH,
+  });
+  const page = toPage(rows, ({ startsAt, seq, id }) => [startsAt, seq, id]);
+  return { ...page, items: await summarise(ctx, page.items) };
+}
+
+export async function listLiveTrips(ctx: Context, userId: string): Promise<Page<TripSummary>> {
+  return onePage(await summarise(ctx, await listLiveTripRows(ctx.db, userId)));
+}
+
+async function summarise(ctx: Context, trips: TripListRow[]): Promise<TripSummary[]> {
+  if (trips.length === 0) return [];
+  const userIds = trips.flatMap(({ otherUserId }) => otherUserId ?? []);
+  const vehicleIds = trips.flatMap(({ vehicleId }) => vehicleId ?? []);
+  const [users, vehicles] = await Promise.all([
+    listUsers(ctx.db, userIds),
+    listVehiclesById(ctx.db, vehicleIds),
+  ]);
+
+  return trips.map((trip) => {
+    const otherUser = users.find(({ id }) => id === trip.otherUserId);
+    return {
+      id: trip.id,
+      kind: trip.kind,
+      status: trip.status,
+      role: trip.role,
+      rideId: trip.rideId,
+      isLive: trip.isLive,
+      startsAt: trip.startsAt.toISOString(),
+      stops: trip.stops,
+      durationS: trip.durationS,
+      amountPaise: sumAmounts(ctx.rules, trip),
+      seats: trip.seats,
+      otherUser: otherUser ? toPublicUser(otherUser) : null,
+      vehicleClass: trip.vehicleClass,
+      vehicle: vehicles.find(({ id }) => id === trip.vehicleId) ?? null,
+      openRequests: trip.openRequests,
+      nextAction: chooseNextAction(ctx, trip),
+    };
+  });
+}
+
+function sumAmounts(rules: Rules, { role, amountsPaise }: TripListRow): number {
+  return amountsPaise
+    .map((amount) => (role === 'host' ? amount - commissionPaise(rules, amount) : amount))
+    .reduce((sum, amount) => sum + amount, 0);
+}
+
+function chooseNextAction(ctx: Context, trip: TripListRow): TripSummary['nextAction'] {
+  if (trip.isLive) return 'track';
+  if (trip.openRequests > 0) return 'answer_requests';
+  if (trip.endedAt && trip.hasBillToPay) return 'pay';
+  if (trip.endedAt && trip.hasBillToCollect) return 'collect';
+
+  const closesAt = ratingClosesAt(ctx.rules, trip);
+  return trip.isUnrated && closesAt && ctx.clock.now() <= closesAt ? 'rate' : null;
+}

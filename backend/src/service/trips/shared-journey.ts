@@ -1,0 +1,83 @@
+import {
+  decodePolyline,
+  locateOnLine,
+  measureLine,
+  sliceLine,
+  type LatLon,
+  type Place,
+  type TaxiStatus,
+  type TripLink,
+} from '@humraah/contract';
+import { findBooking } from '../../dao/booking-dao';
+import type { Db } from '../../dao/db';
+import { findRide, type RideRow } from '../../dao/ride-dao';
+import { findTaxiTrip } from '../../dao/taxi-trip-dao';
+
+/** A taxi trip, a booking or a ride, in the terms that the share page has for all three. */
+export interface Journey {
+  stage: 'planned' | 'searching' | 'coming' | 'at_pickup' | 'under_way';
+  startsAt: Date;
+  stops: Place[];
+  route: readonly LatLon[];
+}
+
+interface DrivenJourney extends Journey {
+  /** What the car's pings are filed under. */
+  drivenId: string;
+  vehicleId: string | null;
+}
+
+const TAXI_STAGES: Partial<Record<TaxiStatus, Journey['stage']>> = {
+  scheduled: 'planned',
+  requested: 'searching',
+  assigned: 'coming',
+  arriving: 'at_pickup',
+  in_progress: 'under_way',
+};
+
+export async function findJourney(
+  db: Db,
+  { kind, id }: TripLink,
+): Promise<DrivenJourney | undefined> {
+  if (kind === 'taxi') return findTaxiJourney(db, id);
+  if (kind === 'booking') return findBookedJourney(db, id);
+  const ride = await findRide(db, id);
+  return ride && toJourney(ride);
+}
+
+async function findTaxiJourney(db: Db, id: string): Promise<DrivenJourney | undefined> {
+  const trip = await findTaxiTrip(db, id);
+  const stage = trip && TAXI_STAGES[trip.status];
+  if (!trip || !stage) return undefined;
+  const { startsAt, stops, vehicleId } = trip;
+  return { stage, startsAt, stops, route: decodePolyline(trip.polyline), drivenId: id, vehicleId };
+}
+
+/** A passenger's own stretch of a ride. It is over once the car has passed their stop. */
+async function findBookedJourney(db: Db, id: string): Promise<DrivenJourney | undefined> {
+  const booking = await findBooking(db, id);
+  const ride = booking && (await findRide(db, booking.rideId));
+  if (!booking || !ride || ride.nextStopIdx > booking.match.dropIdx) return undefined;
+
+  const { boardingPoint, boardAt, pickupIdx, dropIdx } = booking.match;
+  const whole = toJourney(ride);
+  const line = measureLine(whole.route);
+  const [fromM = 0, toM = 0] = [pickupIdx, dropIdx].map((idx) => ride.course.stopsAlongM[idx]);
+  return {
+    ...whole,
+    startsAt: new Date(boardAt),
+    stops: [boardingPoint, ...ride.stops.slice(pickupIdx + 1, dropIdx + 1)],
+    route: sliceLine(line, locateOnLine(line, boardingPoint, { fromM, toM }).alongM, toM),
+  };
+}
+
+function toJourney(ride: RideRow): DrivenJourney {
+  return {
+    stage: ride.startedAt ? 'under_way' : 'planned',
+    startsAt: ride.departAt,
+    stops: ride.stops,
+    route: decodePolyline(ride.polyline),
+    drivenId: ride.id,
+    vehicleId: ride.vehicleId,
+  };
+}

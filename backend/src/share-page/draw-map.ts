@@ -1,0 +1,97 @@
+import type { LatLon, Place } from '@humraah/contract';
+import simplify from 'simplify-js';
+import type { SharedTrip } from '../service/trips/share-trip';
+import { html, type Html } from './html';
+
+const WIDTH = 400;
+const HEIGHT = 300;
+const MARGIN = 40;
+const MAX_NAMES = 8;
+/** The room that a place's name needs around its middle. */
+const NAME_ROOM = { x: 52, y: 16 };
+
+interface Point {
+  x: number;
+  y: number;
+}
+
+export function drawMap({ route, stops, car, landmarks }: SharedTrip, label: string): Html {
+  const project = fitProjection([...route, ...stops, ...(car ? [car] : [])]);
+  const line = route.map(project);
+  const points = simplify(line, 0.5)
+    .map(({ x, y }) => `${x},${y}`)
+    .join(' ');
+  const obstacles = car ? [...line, project(car)] : line;
+
+  return html`<svg class="map" viewBox="0 0 ${WIDTH} ${HEIGHT}" role="img" aria-label="${label}">
+    ${placeNames(landmarks, project, obstacles).map(({ x, y, name }) => html`<text x="${x}" y="${y}">${name}</text>`)}
+    <polyline class="casing" points="${points}" />
+    <polyline class="route" points="${points}" />
+    ${stops.map((stop, idx) => drawStop(project(stop), idx, stops.length))}
+    ${car && drawCar(project(car), car.heading)}
+  </svg>`;
+}
+
+/** North is up, and all of `positions` are in view. */
+function fitProjection(positions: LatLon[]): (position: LatLon) => Point {
+  const lats = positions.map(({ lat }) => lat);
+  const lons = positions.map(({ lon }) => lon);
+  const [south, north] = [Math.min(...lats), Math.max(...lats)];
+  const [west, east] = [Math.min(...lons), Math.max(...lons)];
+  const middle = { lat: (south + north) / 2, lon: (west + east) / 2 };
+  const lonScale = Math.cos((middle.lat * Math.PI) / 180);
+  const scale = Math.min(
+    (WIDTH - 2 * MARGIN) / ((east - west) * lonScale),
+    (HEIGHT - 2 * MARGIN) / (north - south),
+  );
+  const round = (value: number): number => Math.round(value * 10) / 10;
+  return ({ lat, lon }) => ({
+    x: round(WIDTH / 2 + (lon - middle.lon) * lonScale * scale),
+    y: round(HEIGHT / 2 - (lat - middle.lat) * scale),
+  });
+}
+
+/** The first few names that fit in the frame, clear of the route and of each other. */
+function placeNames(
+  landmarks: Place[],
+  project: (position: LatLon) => Point,
+  obstacles: Point[],
+): (Point & { name: string })[] {
+  const placed: (Point & { name: string })[] = [];
+  for (const landmark of landmarks) {
+    const { x, y } = project(landmark);
+    const isWithin = (other: Point, rooms: number): boolean =>
+      Math.abs(other.x - x) < rooms * NAME_ROOM.x && Math.abs(other.y - y) < rooms * NAME_ROOM.y;
+    const isClear =
+      Math.abs(x - WIDTH / 2) < WIDTH / 2 - NAME_ROOM.x &&
+      Math.abs(y - HEIGHT / 2) < HEIGHT / 2 - 2 * NAME_ROOM.y &&
+      !placed.some((other) => isWithin(other, 2)) &&
+      !obstacles.some((other) => isWithin(other, 1));
+    if (isClear) placed.push({ x, y, name: landmark.label });
+    if (placed.length === MAX_NAMES) break;
+  }
+  return placed;
+}
+
+function drawStop({ x, y }: Point, idx: number, count: number): Html {
+  const at = `translate(${x} ${y})`;
+  if (idx === 0) return html`<circle class="pickup" transform="${at}" r="6" />`;
+  if (idx < count - 1) return html`<circle class="stop" transform="${at}" r="5" />`;
+  return html`<rect
+    class="drop-off"
+    transform="${at}"
+    x="-8"
+    y="-8"
+    width="16"
+    height="16"
+    rx="4"
+  />`;
+}
+
+function drawCar({ x, y }: Point, heading: number | null): Html {
+  return html`<g class="car" transform="translate(${x} ${y}) rotate(${Math.round(heading ?? 0)})">
+    <circle class="halo" r="22" />
+    <circle class="body" r="13" />
+    ${heading === null ? html`<circle r="4" />` : html`<path d="M0-7 5.5 6 0 3-5.5 6Z" />`}
+  </g>`;
+}

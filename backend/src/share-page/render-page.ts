@@ -1,0 +1,132 @@
+import { hash } from 'node:crypto';
+import { readFileSync } from 'node:fs';
+import { formatPlate, type Language, type Rules } from '@humraah/contract';
+import { addSeconds } from 'date-fns/addSeconds';
+import { differenceInSeconds } from 'date-fns/differenceInSeconds';
+import type { SharedTrip } from '../service/trips/share-trip';
+import { drawMap } from './draw-map';
+import { Html, html } from './html';
+import { wordsIn, type Words } from './words';
+
+const STYLE = readFileSync(new URL('page.css', import.meta.url), 'utf8');
+const SCRIPT = readFileSync(new URL('keep-live.js', import.meta.url), 'utf8');
+const STYLE_AND_SCRIPT = new Html(
+  `<style>${STYLE}</style><script type="module">${SCRIPT}</script>`,
+);
+
+/** The page's own style and script, calls back to this server, and nothing else. */
+export const CONTENT_POLICY = [
+  "default-src 'none'",
+  `style-src 'sha256-${hash('sha256', STYLE, 'base64')}'`,
+  `script-src 'sha256-${hash('sha256', SCRIPT, 'base64')}'`,
+  "connect-src 'self'",
+  'img-src data:',
+  "base-uri 'none'",
+  "frame-ancestors 'none'",
+].join('; ');
+
+const MARK = html`<svg class="mark" viewBox="22 12 57 76" aria-hidden="true">
+  <path class="joining" d="M41 48h6a20 20 0 0 1 20 20v8" />
+  <path d="M34 24v52" />
+</svg>`;
+
+const TIME = { timeZone: 'Asia/Kolkata', hour: 'numeric', minute: '2-digit' } as const;
+const DAY_AND_TIME = { ...TIME, weekday: 'short', day: 'numeric', month: 'short' } as const;
+
+interface Viewing {
+  language: Language;
+  now: Date;
+  rules: Rules;
+}
+
+export function renderPage(trip: SharedTrip | 'ended' | 'unknown', viewing: Viewing): string {
+  const words = wordsIn[viewing.language];
+  const main =
+    typeof trip === 'string'
+      ? html`<main class="over">
+          ${MARK}
+          <h1>${words[trip]}</h1>
+          <p>${words.brand}</p>
+        </main>`
+      : renderTrip(trip, viewing);
+
+  return html`<!doctype html>
+    <html lang="${viewing.language}">
+      <head>
+        <meta charset="utf-8" />
+        <meta name="viewport" content="width=device-width, initial-scale=1" />
+        <meta name="robots" content="noindex" />
+        <link rel="icon" href="data:," />
+        <title>${words.title}</title>
+        ${STYLE_AND_SCRIPT}
+      </head>
+      <body>
+        <p id="reconnecting" role="status" hidden>${words.reconnecting}</p>
+        ${main}
+      </body>
+    </html>`.source;
+}
+
+function renderTrip(trip: SharedTrip, viewing: Viewing): Html {
+  const words = wordsIn[viewing.language];
+  const { headline, detail } = describeProgress(trip, viewing);
+  const silenceS = trip.car ? differenceInSeconds(viewing.now, trip.car.at) : 0;
+  const signal =
+    silenceS > viewing.rules.tracking.silentAfterS
+      ? html`<span class="pill silent">${words.lastSeen(wordDuration(silenceS, words))}</span>`
+      : html`<span class="pill">${words.live}</span>`;
+
+  return html`<main>
+    <header>${MARK}<b>${words.brand}</b>${trip.car && signal}</header>
+    <h1>${headline}</h1>
+    <p>${[detail, trip.car?.placeName].filter(Boolean).join(' · ')}</p>
+    <figure>
+      ${drawMap(trip, words.map)}
+      <figcaption><a href="https://www.openstreetmap.org/copyright">${words.credit}</a></figcaption>
+    </figure>
+    ${renderCar(trip)}
+    <ol>
+      ${trip.stops.map(({ label, area }) => html`<li><b>${label}</b><small>${area}</small></li>`)}
+    </ol>
+    <a class="emergency" href="tel:112">${words.emergency}</a>
+  </main>`;
+}
+
+function renderCar({ vehicle, driverFirstName, isTaxi }: SharedTrip): Html | null {
+  if (!vehicle) return null;
+  return html`<section>
+    <div>
+      <b>${driverFirstName}</b><small>${vehicle.colour} ${vehicle.make} ${vehicle.model}</small>
+    </div>
+    <span class="${isTaxi ? 'plate taxi' : 'plate'}">${formatPlate(vehicle.plate)}</span>
+  </section>`;
+}
+
+function describeProgress(
+  { stage, eta, startsAt }: SharedTrip,
+  { language, now }: Viewing,
+): { headline: string; detail?: string } {
+  const words = wordsIn[language];
+  const locale = `${language}-IN`;
+  if (stage === 'planned') {
+    return {
+      headline: words.stage.planned,
+      detail: words.startsAt(startsAt.toLocaleString(locale, DAY_AND_TIME)),
+    };
+  }
+  if (!eta || stage === 'at_pickup') return { headline: words.stage[stage] };
+
+  // Whoever follows a trip is waiting for its end, and not for the stops on the way.
+  const target = eta.target === 'pickup' ? 'pickup' : 'dropOff';
+  const { etaS } = (target === 'dropOff' && eta.stops.at(-1)) || eta;
+  return {
+    headline: words.eta[target](wordDuration(etaS, words)),
+    detail: words.expectedAt(addSeconds(now, etaS).toLocaleString(locale, TIME)),
+  };
+}
+
+function wordDuration(durationS: number, words: Words): string {
+  const minutes = Math.max(1, Math.round(durationS / 60));
+  if (minutes < 60) return words.minutes(minutes);
+  return `${words.hours(Math.floor(minutes / 60))} ${words.minutes(minutes % 60)}`;
+}

@@ -1,0 +1,61 @@
+import type { Language } from '@humraah/contract';
+
+const en = {
+  brand: 'Humraah',
+  title: 'A trip on Humraah',
+  live: 'Live',
+  reconnecting: 'No connection. This page will catch up by itself.',
+  map: 'Map of the route',
+  credit: '© OpenStreetMap contributors',
+  emergency: 'In an emergency, call 112',
+  stage: {
+    planned: 'This trip has not started',
+    searching: 'Finding a driver',
+    coming: 'The driver is on the way',
+    at_pickup: 'The car is at the pickup',
+    under_way: 'On the way',
+  },
+  eta: {
+    pickup: (wait: string) => `Pickup in ${wait}`,
+    dropOff: (wait: string) => `Arriving in ${wait}`,
+  },
+  startsAt: (time: string) => `Starts ${time}`,
+  expectedAt: (time: string) => `Expected at ${time}`,
+  lastSeen: (wait: string) => `Last seen ${wait} ago`,
+  hours: (count: number) => `${count} h`,
+  minutes: (count: number) => `${count} min`,
+  ended: 'This trip has ended',
+  unknown: 'This link does not lead to a trip',
+};
+
+export type Words = typeof en;
+
+const hi: Words = {
+  brand: 'हमराह',
+  title: 'हमराह पर एक यात्रा',
+  live: 'लाइव',
+  reconnecting: 'नेटवर्क नहीं है। यह पेज अपने-आप अपडेट हो जाएगा।',
+  map: 'रास्ते का नक्शा',
+  credit: '© OpenStreetMap योगदानकर्ता',
+  emergency: 'आपात स्थिति में 112 पर कॉल करें',
+  stage: {
+    planned: 'यह यात्रा अभी शुरू नहीं हुई',
+    searching: 'ड्राइवर की तलाश जारी है',
+    coming: 'ड्राइवर रास्ते में हैं',
+    at_pickup: 'गाड़ी पिकअप पर है',
+    under_way: 'सफ़र जारी है',
+  },
+  eta: {
+    pickup: (wait) => `पिकअप ${wait} में`,
+    dropOff: (wait) => `मंज़िल ${wait} दूर`,
+  },
+  startsAt: (time) => `शुरुआत: ${time}`,
+  expectedAt: (time) => `अनुमानित समय ${time}`,
+  lastSeen: (wait) => `आखिरी लोकेशन ${wait} पहले`,
+  hours: (count) => `${count} घं.`,
+  minutes: (count) => `${count} मिनट`,
+  ended: 'यह यात्रा खत्म हो चुकी है',
+  unknown: 'यह लिंक किसी यात्रा का नहीं है',
+};
+
+export const wordsIn: Record<Language, Words> = { en, hi };
