@@ -27,6 +27,7 @@ export { MenuRow } from './menu-row';
 export { Notice } from './notice';
 export { NumberPlate } from './number-plate';
 export { OfflineReason } from './offline-reason';
+export { Outcome } from './outcome';
 export { QueryView } from './query-view';
 export { RatingLabel } from './rating-label';
 export { RouteRail } from './route-rail';

@@ -1,6 +1,7 @@
 import type { ComponentType } from 'react';
 
 import { AddCardPage } from '../pages/add-card/add-card';
+import { BookingPage } from '../pages/booking/booking';
 import { CarpoolSearchPage } from '../pages/carpool-search/carpool-search';
 import { DriverConsolePage } from '../pages/driver-console/driver-console';
 import { OnlineBar } from '../pages/driver-console/online-bar';
@@ -13,6 +14,7 @@ import { PaymentMethodsPage } from '../pages/payment-methods/payment-methods';
 import { PlaceSearchPage } from '../pages/place-search/place-search';
 import { ProfilePage } from '../pages/profile/profile';
 import { QuotePage } from '../pages/quote/quote';
+import { RideDetailPage } from '../pages/ride-detail/ride-detail';
 import { TopUpPage } from '../pages/top-up/top-up';
 import { TripsPage } from '../pages/trips/trips';
 import { WalletPage } from '../pages/wallet/wallet';
@@ -37,6 +39,8 @@ export const stackScreens: { [Name in keyof StackParams]?: ComponentType<ScreenP
   DriverConsole: DriverConsolePage,
   DriverTrip: DriverTripPage,
   // Carpool
+  RideDetail: RideDetailPage,
+  Booking: BookingPage,
   // Trips
   // Money
   TopUp: TopUpPage,

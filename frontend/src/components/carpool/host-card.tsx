@@ -1,21 +1,15 @@
 import type { CarpoolRide } from '@humraah/contract';
-import type { ReactElement, ReactNode } from 'react';
+import type { ReactElement } from 'react';
 
 import { Card, Column, Divider, Text } from '..';
 import { t } from '../../i18n';
 import { PersonRow } from '../trips';
 
 /** Who is driving, in what, and what they want passengers to know. */
-export function HostCard({
-  ride,
-  trailing,
-}: {
-  ride: CarpoolRide;
-  trailing?: ReactNode;
-}): ReactElement {
+export function HostCard({ ride }: { ride: CarpoolRide }): ReactElement {
   return (
     <Card>
-      <PersonRow user={ride.host} role="host" vehicle={ride.vehicle} trailing={trailing} />
+      <PersonRow user={ride.host} role="host" vehicle={ride.vehicle} />
       {ride.note ? (
         <>
           <Divider />

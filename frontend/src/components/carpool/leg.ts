@@ -36,3 +36,10 @@ export function describeDeparture({ stops, departAt }: CarpoolRide, leg: RideMat
 export function describeSeats(seats: number, pricePerSeatPaise: number): string {
   return t('carpool.seatsAtPrice', { count: seats, price: formatRupees(pricePerSeatPaise) });
 }
+
+/** What the car does before and after the passenger's part. Empty when they ride all of it. */
+export function describeRestOfRide(ride: CarpoolRide, leg: RideMatch): string {
+  const end = ride.stops.slice(leg.dropIdx + 1).at(-1);
+  const onward = end && t('carpool.leg.continuesTo', { place: end.label });
+  return [describeDeparture(ride, leg), onward].filter(Boolean).join(' ');
+}

@@ -3,7 +3,7 @@ import type { Quote, VehicleClass } from '@humraah/contract';
 import { t } from '../../i18n';
 import { formatDuration } from '../../i18n/format';
 
-const PASSENGER_SEATS: Record<VehicleClass, number> = { mini: 4, sedan: 4, suv: 6 };
+export const PASSENGER_SEATS: Record<VehicleClass, number> = { mini: 4, sedan: 4, suv: 6 };
 
 /** "4 seats · 3 min away". For a later trip, who is near now says nothing. */
 export function describeClass(

@@ -1,8 +1,13 @@
 import type { ReactElement } from 'react';
 
-import { Screen } from '../../components';
-import { t } from '../../i18n';
+import type { TabProps } from '../../router/routes';
+import { SearchResults } from './components/search-results';
+import { SearchStart } from './components/search-start';
+import { useSearchForm } from './use-search-form';
 
-export function CarpoolSearchPage(): ReactElement {
-  return <Screen title={t('shell.tabs.Carpool')} />;
+export function CarpoolSearchPage(props: TabProps<'Carpool'>): ReactElement {
+  const form = useSearchForm(props);
+  const { origin, destination, date, seats } = form;
+  if (!origin || !destination) return <SearchStart form={form} />;
+  return <SearchResults form={form} search={{ origin, destination, date, seats }} />;
 }

@@ -1,0 +1,39 @@
+import type { LucideIcon } from 'lucide-react-native';
+import type { ReactElement } from 'react';
+
+import { makeStyles, type Tone } from '../theme';
+import { Column } from './column';
+import { IconTile } from './icon-tile';
+import { Text } from './text';
+
+interface OutcomeProps {
+  icon: LucideIcon;
+  tone: Tone;
+  title: string;
+  highlight?: string;
+  message: string;
+}
+
+/** Heads a screen with how a trip stands. */
+export function Outcome({ icon, tone, title, highlight, message }: OutcomeProps): ReactElement {
+  return (
+    <Column aria-live="polite" gap="sm" align="center" style={useStyles().outcome}>
+      <IconTile icon={icon} tone={tone} size={60} round />
+      <Column>
+        <Text role="heading" variant="headline" align="center">
+          {title}
+        </Text>
+        {highlight ? (
+          <Text variant="hero" color="primary" align="center">
+            {highlight}
+          </Text>
+        ) : null}
+      </Column>
+      <Text color="textSecondary" align="center">
+        {message}
+      </Text>
+    </Column>
+  );
+}
+
+const useStyles = makeStyles(({ spacing }) => ({ outcome: { padding: spacing.sm } }));

@@ -1,0 +1,52 @@
+import type { Booking } from '@humraah/contract';
+import { StackActions, useNavigation } from '@react-navigation/native';
+import type { UseQueryResult } from '@tanstack/react-query';
+import { useEffect, type ReactElement } from 'react';
+
+import { useBooking, useRide, type Journey } from '../../api/carpool';
+import { QueryView, Screen, SkeletonList } from '../../components';
+import { t } from '../../i18n';
+import type { ScreenProps } from '../../router/routes';
+import { Completed } from './components/completed';
+import { EndedEarly } from './components/ended-early';
+import { Live } from './components/live';
+import { Upcoming } from './components/upcoming';
+
+export function BookingPage({ route }: ScreenProps<'Booking'>): ReactElement {
+  return <BookingView bookingId={route.params.bookingId} />;
+}
+
+export function BookingView({ bookingId }: { bookingId: string }): ReactElement {
+  const navigation = useNavigation();
+  const query = useBooking(bookingId);
+  const booking = query.data;
+
+  // Only the passenger is sent the journey. A host sees their bookings on the ride's own screen.
+  useEffect(() => {
+    if (booking && !booking.journey)
+      navigation.dispatch(StackActions.replace('HostedRide', { rideId: booking.rideId }));
+  }, [booking, navigation]);
+
+  if (!booking?.journey) return <Loading query={query} />;
+  return <BookingStage booking={booking} journey={booking.journey} />;
+}
+
+function BookingStage({ booking, journey }: { booking: Booking; journey: Journey }): ReactElement {
+  const query = useRide(booking.rideId);
+  const ride = query.data;
+  if (!ride) return <Loading query={query} />;
+
+  const seat = { booking, ride, journey };
+  if (booking.reason) return <EndedEarly seat={seat} reason={booking.reason} />;
+  if (booking.status === 'completed') return <Completed seat={seat} />;
+  if (booking.status === 'confirmed' && ride.startedAt) return <Live seat={seat} />;
+  return <Upcoming seat={seat} />;
+}
+
+function Loading({ query }: { query: UseQueryResult }): ReactElement {
+  return (
+    <Screen title={t('carpool.booking.title')}>
+      <QueryView query={query}>{() => <SkeletonList />}</QueryView>
+    </Screen>
+  );
+}

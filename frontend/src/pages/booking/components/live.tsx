@@ -1,0 +1,74 @@
+import { formatRupees } from '@humraah/contract';
+import ReceiptIndianRupee from 'lucide-react-native/icons/receipt-indian-rupee';
+import { useMemo, useState, type ReactElement } from 'react';
+
+import { Column, Divider, IconButton, MapScreen, Row, Sheet, Text } from '../../../components';
+import { stopsOfLeg } from '../../../components/carpool/leg';
+import { PaymentPanel } from '../../../components/money';
+import { EtaHeadline, LastSeen, LiveMap, StopTimes } from '../../../components/tracking';
+import { ChatButton, PersonRow, SafetyButton, ShareButton } from '../../../components/trips';
+import { nameOf } from '../../../components/trips/names';
+import { t } from '../../../i18n';
+import type { Seat } from '../seat';
+import { DirectionsButton } from './directions-button';
+import { SeatTotal } from './seat-total';
+
+/** From the host's setting off until they complete the ride. */
+export function Live({ seat: { booking, ride } }: { seat: Seat }): ReactElement {
+  const [showsDetails, setShowsDetails] = useState(false);
+  const stops = useMemo(() => stopsOfLeg(ride, booking), [ride, booking]);
+  const name = nameOf(ride.host);
+  const hasArrived = ride.nextStopIdx > booking.dropIdx;
+  const isUnpaid = booking.payments.some(({ status }) => status === 'pending');
+  const detailsLabel = isUnpaid
+    ? t('carpool.booking.pay', { amount: formatRupees(booking.amountPaise) })
+    : t('carpool.booking.details');
+  return (
+    <MapScreen
+      renderMap={(covered) => (
+        <LiveMap tripId={ride.id} stops={stops} polyline={ride.polyline} padding={covered} />
+      )}
+      footer={
+        <Row gap="xs" align="flex-start" justify="space-around">
+          <ChatButton tripRef={booking.id} />
+          <ShareButton tripRef={booking.id} />
+          <SafetyButton tripRef={booking.id} />
+          <IconButton
+            variant={isUnpaid ? 'primary' : 'outlined'}
+            icon={ReceiptIndianRupee}
+            label={detailsLabel}
+            caption={detailsLabel}
+            onPress={() => setShowsDetails(true)}
+          />
+        </Row>
+      }
+    >
+      {hasArrived ? (
+        <Column aria-live="polite">
+          <Text role="heading" variant="headline">
+            {t('carpool.booking.arrived')}
+          </Text>
+          <Text color="textSecondary">{t('carpool.booking.arrivedHint', { name })}</Text>
+        </Column>
+      ) : (
+        <>
+          <EtaHeadline tripId={ride.id} fallback={t('carpool.booking.onTheWay', { name })} />
+          <LastSeen tripId={ride.id} />
+        </>
+      )}
+      <Divider />
+      <PersonRow user={ride.host} role="host" vehicle={ride.vehicle} />
+      <Sheet
+        visible={showsDetails}
+        title={t('carpool.booking.detailsTitle')}
+        onClose={() => setShowsDetails(false)}
+      >
+        <PaymentPanel tripRef={booking.id} payments={booking.payments} isMainAction />
+        <StopTimes tripId={ride.id} stops={stops} firstStopIdx={booking.pickupIdx} />
+        {!hasArrived && <DirectionsButton to={booking.boardingPoint} />}
+        <Divider />
+        <SeatTotal booking={booking} />
+      </Sheet>
+    </MapScreen>
+  );
+}

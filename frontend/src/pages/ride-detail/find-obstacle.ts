@@ -1,0 +1,21 @@
+import type { CarpoolRide, User } from '@humraah/contract';
+
+export type Obstacle = 'own' | 'full' | 'id_needed' | 'off_route' | 'too_few_seats';
+
+/** Why this user cannot book these seats, if anything stands in the way. The server checks again. */
+export function findObstacle(
+  ride: CarpoolRide,
+  me: User | undefined,
+  seats: number,
+): Obstacle | null {
+  if (ride.hosting) return 'own';
+  if (ride.seatsLeft === 0) return 'full';
+  if (ride.verifiedOnly && me && !me.idVerified) return 'id_needed';
+  if (!ride.match) return 'off_route';
+  if (seats > ride.seatsLeft) return 'too_few_seats';
+  return null;
+}
+
+export function isOnOffer({ status, departAt }: CarpoolRide, now: Date): boolean {
+  return (status === 'open' || status === 'full') && new Date(departAt) > now;
+}

@@ -1,0 +1,40 @@
+import type { Booking, CarpoolRide, InputOf } from '@humraah/contract';
+import { StackActions } from '@react-navigation/native';
+import type { UseMutationResult } from '@tanstack/react-query';
+
+import { api } from '../../api/api';
+import { isRefusal } from '../../api/api-error';
+import { setBooking } from '../../api/carpool';
+import { showFailure } from '../../api/describe-failure';
+import { useAction } from '../../api/use-action';
+import { showToast } from '../../components';
+import { device } from '../../device/current';
+import { t } from '../../i18n';
+import { navigationRef } from '../../router/navigation-ref';
+
+export function useBookSeats(
+  ride: CarpoolRide,
+): UseMutationResult<Booking, Error, InputOf<'bookSeats'>> {
+  function showBooking(booking: Booking): void {
+    setBooking(booking, ride);
+    device().haptics.play('success');
+    // The way back from the booking must not lead into the ride or a taxi's quote.
+    navigationRef.dispatch(StackActions.popTo('Tabs'));
+    navigationRef.navigate('Booking', { bookingId: booking.id });
+  }
+
+  function explain(error: Error): void {
+    // The ride is refetched, and its footer then shows the old price and the new.
+    if (isRefusal(error, 'price_changed')) return;
+    if (!isRefusal(error, 'dues_over_limit')) return showFailure(error);
+    showToast(error.message, {
+      kind: 'error',
+      action: {
+        label: t('carpool.ride.payDues'),
+        onPress: () => navigationRef.dispatch(StackActions.popTo('Tabs', { screen: 'Wallet' })),
+      },
+    });
+  }
+
+  return useAction(api.bookSeats, { onSuccess: showBooking, onError: explain });
+}
