@@ -1,5 +1,5 @@
 import { expect, it } from 'vitest';
-import { locateOnLine, measureLine, pointAlong } from './route-line';
+import { followLine, locateOnLine, measureLine, pointAlong, sliceLine } from './route-line';
 
 const METRES_PER_DEGREE = 111_195;
 const at = (eastM: number, northM: number) => ({
@@ -31,4 +31,18 @@ it('meets the line at its nearest point', () => {
 
 it('meets the way back when the way out is behind', () => {
   expect(locateOnLine(hairpin, at(20, 300), { fromM: 900 }).alongM).toBeCloseTo(1800, 0);
+});
+
+it('keeps a car on the way out though it drifts nearer the way back', () => {
+  expect(followLine(hairpin, at(60, 300), 250).alongM).toBeCloseTo(300, 0);
+});
+
+it('finds a car that has gone far since it was last seen', () => {
+  expect(followLine(hairpin, at(100, 300), 0).alongM).toBeCloseTo(1800, 0);
+});
+
+it('cuts out a stretch with the corners in it', () => {
+  const stretch = sliceLine(hairpin, 900, 1050);
+
+  expect(stretch.map(({ alongM }) => Math.round(alongM))).toEqual([900, 1000, 1050]);
 });

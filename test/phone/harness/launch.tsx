@@ -13,6 +13,8 @@ interface LaunchOptions {
   signedInAs?: { token: string; id: string };
   /** The link that the app is opened with. */
   link?: string;
+  /** With no screen, as when the phone starts the app only to hand it a position. */
+  headless?: boolean;
 }
 
 type App = ReturnType<typeof loadFreshApp>;
@@ -20,7 +22,7 @@ type App = ReturnType<typeof loadFreshApp>;
 let running: { app: App; close(): Promise<void> } | undefined;
 
 /** Starts the app on the test's phone, and waits for its first screen. */
-export async function launchApp({ signedInAs, link }: LaunchOptions = {}) {
+export async function launchApp({ signedInAs, link, headless }: LaunchOptions = {}) {
   await closeApp();
   if (signedInAs) {
     phone.keychain.set('session.token', signedInAs.token);
@@ -35,7 +37,7 @@ export async function launchApp({ signedInAs, link }: LaunchOptions = {}) {
   const app = loadFreshApp();
   const Map = app.createMap(FakeMapSurface);
   const Root = app.createApp(createFakeDevice({ apiUrl: relay.url, Map, link }));
-  const view = render(<Root />);
+  const view = render(headless ? <></> : <Root />);
   running = {
     app,
     close() {
@@ -45,7 +47,8 @@ export async function launchApp({ signedInAs, link }: LaunchOptions = {}) {
       return relay.stop();
     },
   };
-  await eventually(() => expect(phone.isSplashShown).toBe(false));
+  if (headless) await phone.sendAppToBackground();
+  else await eventually(() => expect(phone.isSplashShown).toBe(false));
 }
 
 /** Kills the app and starts it again. Only what it stored on the phone is left. */

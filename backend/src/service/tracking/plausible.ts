@@ -3,8 +3,8 @@ import type { TimedPoint } from '../../dao/ping-dao';
 
 /** How far a phone's idea of the server's time may run ahead of it. */
 export const CLOCK_SLACK_MS = 10_000;
-/** 180 km/h. */
-const TOP_SPEED_M_PER_S = 50;
+/** About 160 km/h. */
+const TOP_SPEED_M_PER_S = 45;
 /** The map follows a car through any error short of this, since the next ping puts it right. */
 const STRAY_M = 5000;
 

@@ -5,8 +5,8 @@ import { device } from '../../device/current';
 import type { MapProps } from '../../device/device';
 import { t } from '../../i18n';
 import { ownCar } from '../../tracking/own-car';
+import { toMapStops } from '../places/route-map';
 import { useProgress, type Guidance } from './use-guidance';
-import { useMapStops } from './use-map-stops';
 
 /** The view reaches this far round the next turn, unless that is beyond the farthest view. */
 const PAST_TURN_M = 200;
@@ -34,7 +34,7 @@ export function GuidanceMap({ guidance, stops, padding }: GuidanceMapProps): Rea
     <Map
       accessibilityLabel={t('tracking.maps.guidance')}
       car={ownCar}
-      stops={useMapStops(stops)}
+      stops={toMapStops(stops)}
       route={progress?.line}
       fitTo={inView}
       padding={padding}

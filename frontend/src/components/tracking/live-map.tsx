@@ -6,7 +6,7 @@ import { device } from '../../device/current';
 import type { MapProps } from '../../device/device';
 import { t } from '../../i18n';
 import { followRoute } from '../../tracking/follow-route';
-import { useMapStops } from './use-map-stops';
+import { toMapStops } from '../places/route-map';
 
 /** The line is trimmed, and the camera moved, each time the car has gone this far. */
 const REFRAME_EVERY_M = 150;
@@ -47,7 +47,7 @@ export function LiveMap({ tripId, stops, polyline, padding }: LiveMapProps): Rea
     <Map
       accessibilityLabel={t('tracking.maps.live')}
       car={feed}
-      stops={useMapStops(stops)}
+      stops={toMapStops(stops)}
       padding={padding}
       {...(way && frame ? frame : { route: planned, fitTo: planned })}
     />

@@ -1,0 +1,150 @@
+import { decodePolyline, measureLine } from '@humraah/contract';
+import { beforeEach, describe, expect, it } from 'vitest';
+import {
+  aBookedSeat,
+  anOfferedRide,
+  aStartedRide,
+  aUser,
+  bookSeats,
+  clock,
+  koramangala,
+  mandya,
+  resetServer,
+} from '../harness';
+import { along, driveTo, pingsAlong } from './driving';
+
+beforeEach(resetServer);
+
+/** The passenger boards 30 km into the ride, and leaves at Mandya. */
+async function aRideWithRoadsideBoarding() {
+  const { host, ride } = await anOfferedRide();
+  const passenger = await aUser();
+  const booking = await bookSeats(passenger, ride, {
+    origin: along(ride, 30_000),
+    destination: mandya,
+  });
+  await clock.advanceTo(ride.departAt);
+  await host.startRide({ id: ride.id });
+  await driveTo(host, ride, koramangala);
+  return { host, ride, passenger, booking };
+}
+
+describe('a passenger’s ETA', () => {
+  it('is to their own boarding point', async () => {
+    const { host, ride, passenger } = await aRideWithRoadsideBoarding();
+
+    const at = await driveTo(host, ride, along(ride, 10_000), 20);
+
+    expect(await passenger.hears('eta', { at })).toMatchObject({
+      target: 'pickup',
+      distanceM: expect.closeTo(20_000, -2),
+    });
+  });
+
+  it('says that the car is there while it waits for them', async () => {
+    const { host, ride, passenger } = await aRideWithRoadsideBoarding();
+
+    const at = await driveTo(host, ride, along(ride, 30_000), 40);
+
+    expect(await passenger.hears('eta', { at })).toMatchObject({ target: 'pickup', etaS: 0 });
+  });
+
+  it('is to their own stop, and no further, once the car has driven on', async () => {
+    const { host, ride, passenger } = await aRideWithRoadsideBoarding();
+    await driveTo(host, ride, along(ride, 30_000), 40);
+
+    const at = await driveTo(host, ride, along(ride, 31_000));
+
+    expect(await passenger.hears('eta', { at })).toMatchObject({
+      target: 'dropoff',
+      stops: [{ stopIdx: 1 }],
+    });
+  });
+});
+
+describe('a passenger does not see the car', () => {
+  it('before the ride starts', async () => {
+    const { host, ride, passenger } = await aBookedSeat();
+
+    await driveTo(host, ride, koramangala);
+
+    expect((await passenger.getTracking({ tripId: ride.id })).location).toBeNull();
+  });
+
+  it('once their booking is over', async () => {
+    const { host, ride, passenger, booking } = await aStartedRide();
+    await host.markNotPickedUp({ id: booking.id });
+
+    await driveTo(host, ride, koramangala);
+
+    expect((await passenger.getTracking({ tripId: ride.id })).location).toBeNull();
+    expect(passenger.heard('driver:location')).toEqual([]);
+  });
+});
+
+describe('a host', () => {
+  it('is on duty from Start', async () => {
+    const { host, ride } = await aStartedRide();
+
+    expect(await host.getDuty()).toEqual({ isOnDuty: true, tripId: ride.id });
+  });
+
+  it('is guided to a boarding point that comes before the next stop', async () => {
+    const { host, ride, booking } = await aRideWithRoadsideBoarding();
+
+    const { stop } = await host.getDirections({ tripId: ride.id, ...koramangala });
+
+    expect(stop).toEqual(booking.boardingPoint);
+  });
+
+  it('is not guided to a passenger who is no longer coming', async () => {
+    const { host, ride, booking } = await aRideWithRoadsideBoarding();
+    await host.markNotPickedUp({ id: booking.id });
+
+    expect((await host.getDirections({ tripId: ride.id, ...koramangala })).stop).toEqual(mandya);
+  });
+
+  it('who taps Start on the road is not sent back to the first stop', async () => {
+    const { host, ride } = await aStartedRide();
+
+    const { stop } = await host.getDirections({ tripId: ride.id, ...along(ride, 30_000) });
+
+    expect(stop).toEqual(mandya);
+  });
+
+  it('has passed every stop that they are seen driving on from', async () => {
+    const { host, ride } = await aStartedRide();
+    await driveTo(host, ride, along(ride, ride.distanceM - 20_000));
+
+    await driveTo(host, ride, along(ride, ride.distanceM - 19_000));
+
+    expect(await host.getRide({ id: ride.id })).toMatchObject({ nextStopIdx: 2 });
+  });
+
+  it('has not passed the first stop while driving back along the route to it', async () => {
+    const { host, ride } = await aStartedRide();
+    await driveTo(host, ride, along(ride, 5000));
+
+    await driveTo(host, ride, along(ride, 4000));
+
+    expect(await host.getRide({ id: ride.id })).toMatchObject({ nextStopIdx: 0 });
+  });
+
+  it('cannot go back to an earlier stop by calling it reached', async () => {
+    const { host, ride } = await aStartedRide();
+    await host.reachStop({ tripId: ride.id, stopIdx: 1 });
+
+    await host.reachStop({ tripId: ride.id, stopIdx: 0 });
+
+    expect(await host.getRide({ id: ride.id })).toMatchObject({ nextStopIdx: 2 });
+  });
+
+  it('leaves the line that they drove on the completed ride', async () => {
+    const { host, ride } = await aStartedRide();
+    await host.sendPings({ pings: await pingsAlong(ride, 101) });
+
+    const { drivenPolyline } = await host.completeRide({ id: ride.id });
+
+    expect(measureLine(decodePolyline(drivenPolyline ?? '')).at(-1)?.alongM).toBeCloseTo(5000, -3);
+  });
+});
