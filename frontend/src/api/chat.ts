@@ -23,3 +23,8 @@ export function useMessages(tripRef: string): PagedList<Message> {
 export function refreshChat(tripRef: string): Promise<void> {
   return queryClient.invalidateQueries({ queryKey: ['chat', tripRef] });
 }
+
+export async function markChatRead(tripRef: string): Promise<void> {
+  await api.markChatRead({ tripRef });
+  await refreshChat(tripRef);
+}

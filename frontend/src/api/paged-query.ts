@@ -29,3 +29,7 @@ export function pagedQuery<Item>(
 function joinPages<Item>({ pages }: InfiniteData<Page<Item>>): Item[] {
   return pages.flatMap((page) => page.items);
 }
+
+export function loadMore(list: PagedList<unknown>): void {
+  if (list.hasNextPage) void list.fetchNextPage({ cancelRefetch: false });
+}

@@ -3,16 +3,26 @@ import { useInfiniteQuery, useQuery, type UseQueryResult } from '@tanstack/react
 
 import { api } from './api';
 import { pagedQuery, type PagedList } from './paged-query';
+import { queryClient } from './query-client';
 
 export interface TripFilter {
   when: 'upcoming' | 'past';
   role?: TripRole;
 }
 
+function tripsQuery(filter: TripFilter): ReturnType<typeof pagedQuery<TripSummary>> {
+  return pagedQuery(['trips', filter], (cursor) => api.listTrips({ ...filter, cursor }));
+}
+
+/** Stores the latest history, so that it can be read with no signal even if it was never opened. */
+export function prefetchPastTrips(): Promise<void> {
+  return queryClient.prefetchInfiniteQuery(tripsQuery({ when: 'past' }));
+}
+
 /** Every loaded page is refetched on each change, so a list that is out of sight should not follow. */
 export function useTrips(filter: TripFilter, { isFollowing = true } = {}): PagedList<TripSummary> {
   return useInfiniteQuery({
-    ...pagedQuery(['trips', filter], (cursor) => api.listTrips({ ...filter, cursor })),
+    ...tripsQuery(filter),
     enabled: isFollowing,
   });
 }

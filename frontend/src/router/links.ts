@@ -1,9 +1,12 @@
+import { idSchema } from '@humraah/contract';
 import { StackActions } from '@react-navigation/native';
 
+import { markAsRead } from '../api/notifications';
 import { showToast } from '../components/toast';
 import { device } from '../device/current';
 import type { Unsubscribe } from '../device/device';
 import { t } from '../i18n';
+import { isSameRoute } from './destination';
 import { navigationRef } from './navigation-ref';
 import type { StackParams } from './routes';
 
@@ -12,6 +15,8 @@ const ID = '[0-9a-f]{8}(?:-[0-9a-f]{4}){3}-[0-9a-f]{12}';
 /** Each named group is a param. Any app can send a link, so nothing else in it is passed on. */
 const LINKS: { path: string; screen: keyof StackParams }[] = [
   { path: `trip/(?<kind>taxi|booking|ride)/(?<id>${ID})`, screen: 'TripDetail' },
+  { path: `chat/(?<tripRef>${ID})`, screen: 'Chat' },
+  { path: 'notifications', screen: 'Notifications' },
   { path: `ride/(?<rideId>${ID})`, screen: 'RideDetail' },
   { path: 'driver', screen: 'DriverConsole' },
 ];
@@ -31,10 +36,15 @@ export function openWaitingLink(): void {
 
   for (const { path, screen } of LINKS) {
     const match = new RegExp(`^humraah:/+${path}/?(?:[?#]|$)`).exec(url);
-    if (match) return navigationRef.dispatch(StackActions.push(screen, { ...match.groups }));
+    if (match) return show(screen, { ...match.groups });
   }
   // Other links, such as the way back from a bank's page, only bring the app to the front.
   if (/^humraah:\/+(trip|ride)\//.test(url)) showToast(t('shell.unknownLink'), { kind: 'error' });
+}
+
+function show(name: keyof StackParams, params: object): void {
+  if (isSameRoute({ name, params }, navigationRef.getCurrentRoute())) return;
+  navigationRef.dispatch(StackActions.push(name, params));
 }
 
 export function watchLinks(): Unsubscribe {
@@ -44,7 +54,11 @@ export function watchLinks(): Unsubscribe {
   };
   void links.getInitialUrl().then(follow);
   const stopLinks = links.onUrl(follow);
-  const stopTaps = notifications.onTap((tap) => follow(tap.url));
+  const stopTaps = notifications.onTap(({ id, url }) => {
+    // Only an inbox entry goes by its id; offers, reminders and chats have names.
+    if (idSchema.safeParse(id).success) markAsRead(id);
+    follow(url);
+  });
   return () => {
     stopLinks();
     stopTaps();

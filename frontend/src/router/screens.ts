@@ -1,21 +1,29 @@
 import type { ComponentType } from 'react';
 
+import { launchNotifications } from '../notifications/receive';
 import { AddCardPage } from '../pages/add-card/add-card';
 import { BookingPage } from '../pages/booking/booking';
 import { CarpoolSearchPage } from '../pages/carpool-search/carpool-search';
+import { ChatPage } from '../pages/chat/chat';
 import { DriverConsolePage } from '../pages/driver-console/driver-console';
 import { OnlineBar } from '../pages/driver-console/online-bar';
 import { WhileOnDuty } from '../pages/driver-console/while-on-duty';
 import { DriverTripPage } from '../pages/driver-trip/driver-trip';
 import { HomePage } from '../pages/home/home';
 import { IncomingOffer } from '../pages/incoming-offer/incoming-offer';
+import { NotificationsPage } from '../pages/notifications/notifications';
 import { PayPage } from '../pages/pay/pay';
 import { PaymentMethodsPage } from '../pages/payment-methods/payment-methods';
 import { PlaceSearchPage } from '../pages/place-search/place-search';
 import { ProfilePage } from '../pages/profile/profile';
 import { QuotePage } from '../pages/quote/quote';
+import { ReportProblemPage } from '../pages/report-problem/report-problem';
 import { RideDetailPage } from '../pages/ride-detail/ride-detail';
+import { SafetyPage } from '../pages/safety/safety';
 import { TopUpPage } from '../pages/top-up/top-up';
+import { TripDetailPage } from '../pages/trip-detail/trip-detail';
+import { LiveTripBars } from '../pages/trips/live-trip-bars';
+import { TripKeeper } from '../pages/trips/trip-keeper';
 import { TripsPage } from '../pages/trips/trips';
 import { WalletPage } from '../pages/wallet/wallet';
 import { WithdrawPage } from '../pages/withdraw/withdraw';
@@ -42,6 +50,11 @@ export const stackScreens: { [Name in keyof StackParams]?: ComponentType<ScreenP
   RideDetail: RideDetailPage,
   Booking: BookingPage,
   // Trips
+  TripDetail: TripDetailPage,
+  Chat: ChatPage,
+  Notifications: NotificationsPage,
+  Safety: SafetyPage,
+  ReportProblem: ReportProblemPage,
   // Money
   TopUp: TopUpPage,
   AddCard: AddCardPage,
@@ -55,11 +68,13 @@ export const stackScreens: { [Name in keyof StackParams]?: ComponentType<ScreenP
 export const aboveTabs: ComponentType[] = [
   // Bars
   OnlineBar,
+  LiveTripBars,
 ];
 
 /** Mounted over every screen for as long as someone is signed in. They use `navigationRef`. */
 export const overlays: ComponentType[] = [
   // Back to front
+  TripKeeper,
   WhileOnDuty,
   IncomingOffer,
 ];
@@ -68,4 +83,5 @@ export const overlays: ComponentType[] = [
 export const launchTasks: (() => void)[] = [
   // In order
   launchTracking,
+  launchNotifications,
 ];

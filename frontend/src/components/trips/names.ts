@@ -1,6 +1,13 @@
-import type { PublicUser, Vehicle } from '@humraah/contract';
+import type { PublicUser, TripRole, Vehicle } from '@humraah/contract';
 
 import { t } from '../../i18n';
+
+export const OTHER_ROLES: Record<TripRole, TripRole> = {
+  rider: 'driver',
+  driver: 'rider',
+  passenger: 'host',
+  host: 'passenger',
+};
 
 /** A deleted account keeps its place on past trips, with an empty name. */
 export function nameOf({ name }: PublicUser): string {

@@ -11,6 +11,7 @@ export const common = {
   remove: 'Remove',
   notNow: 'Not now',
   tryAgain: 'Try again',
+  showMore: 'Show more',
   openSettings: 'Open Settings',
   loading: 'Loading',
   loadFailed: 'We couldn’t load this',

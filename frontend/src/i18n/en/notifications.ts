@@ -106,6 +106,7 @@ export const notifications = {
   title: 'Notifications',
   markAllRead: 'Mark all as read',
   unread: 'Unread',
+  open: 'Open',
   empty: 'Nothing new',
   emptyBody: 'News of your trips, payments and documents will be kept here.',
   someone: 'Someone',

@@ -36,6 +36,7 @@ export const trips = {
   noSeatsBooked: 'No seats booked',
   to: 'To %{place}',
   openLive: 'Opens your live trip',
+  goToPickup: 'Go to the pickup',
   empty: {
     title: 'No trips yet',
     body: 'Your taxis and carpools will be kept here, even when you have no signal.',
@@ -48,7 +49,6 @@ export const trips = {
     seePast: 'See past trips',
     showAll: 'Show all trips',
   },
-  moreFailed: 'We couldn’t load more.',
   detail: {
     title: 'Trip details',
     searchBegins: 'We start looking for your driver at %{time}.',
@@ -72,7 +72,7 @@ export const trips = {
     },
     about: 'about %{time}',
     note: 'Note: %{note}',
-    fare: 'Fare',
+    method: 'Paying by',
     change: 'Change trip',
     cancel: 'Cancel trip',
     bookAgain: 'Book again',
@@ -139,8 +139,6 @@ export const trips = {
     call: 'Call 112',
     callCaption: 'Police, ambulance and fire. Free, and works without data.',
     cannotCall: 'This phone could not start the call. Dial 112 yourself.',
-    car: 'The car on this trip',
-    tell: 'Tell someone',
     text: 'Text my emergency contacts',
     textCaption: 'Sends %{names} the live link and the plate',
     textAnyone: 'Text someone',

@@ -13,6 +13,7 @@ export const common: typeof english = {
   remove: 'हटाएँ',
   notNow: 'अभी नहीं',
   tryAgain: 'फिर कोशिश करें',
+  showMore: 'और दिखाएँ',
   openSettings: 'सेटिंग खोलें',
   loading: 'लोड हो रहा है',
   loadFailed: 'यह लोड नहीं हो सका',

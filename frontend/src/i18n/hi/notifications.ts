@@ -94,6 +94,7 @@ export const notifications: typeof english = {
   title: 'सूचनाएँ',
   markAllRead: 'सबको पढ़ा हुआ मानें',
   unread: 'नई',
+  open: 'खोलें',
   empty: 'कुछ नया नहीं',
   emptyBody: 'आपकी यात्राओं, भुगतानों और दस्तावेज़ों की खबरें यहाँ मिलेंगी।',
   someone: 'किसी',

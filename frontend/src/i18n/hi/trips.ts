@@ -38,6 +38,7 @@ export const trips: typeof english = {
   noSeatsBooked: 'कोई सीट बुक नहीं',
   to: '%{place} तक',
   openLive: 'आपकी चल रही यात्रा खोलता है',
+  goToPickup: 'पिकअप पर पहुँचें',
   empty: {
     title: 'अभी कोई यात्रा नहीं',
     body: 'आपकी टैक्सी और कारपूल यात्राएँ यहाँ दिखेंगी, नेटवर्क न होने पर भी।',
@@ -50,7 +51,6 @@ export const trips: typeof english = {
     seePast: 'पिछली यात्राएँ देखें',
     showAll: 'सभी यात्राएँ दिखाएँ',
   },
-  moreFailed: 'आगे की सूची लोड नहीं हो सकी।',
   detail: {
     title: 'यात्रा का ब्योरा',
     searchBegins: 'हम %{time} पर आपके लिए ड्राइवर खोजना शुरू करेंगे।',
@@ -74,7 +74,7 @@ export const trips: typeof english = {
     },
     about: 'करीब %{time}',
     note: 'नोट: %{note}',
-    fare: 'किराया',
+    method: 'भुगतान का तरीका',
     change: 'यात्रा बदलें',
     cancel: 'यात्रा रद्द करें',
     bookAgain: 'फिर बुक करें',
@@ -141,8 +141,6 @@ export const trips: typeof english = {
     call: '112 पर कॉल करें',
     callCaption: 'पुलिस, एम्बुलेंस और फ़ायर। मुफ़्त, और बिना डेटा के भी।',
     cannotCall: 'इस फ़ोन से कॉल शुरू नहीं हो सकी। खुद 112 डायल करें।',
-    car: 'इस यात्रा की गाड़ी',
-    tell: 'किसी को बताएँ',
     text: 'आपातकालीन संपर्कों को SMS करें',
     textCaption: '%{names} को लाइव लिंक और गाड़ी का नंबर भेजें',
     textAnyone: 'किसी को SMS करें',

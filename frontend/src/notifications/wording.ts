@@ -1,0 +1,39 @@
+import { formatPlate, formatRupees, type AppNotification, type TripLink } from '@humraah/contract';
+
+import { t } from '../i18n';
+import { formatDayTime } from '../i18n/format';
+
+export function wordNotification({ kind, values }: Pick<AppNotification, 'kind' | 'values'>): {
+  title: string;
+  body: string;
+} {
+  const {
+    name,
+    place = '',
+    plate,
+    amountPaise = 0,
+    seats = 1,
+    at,
+    docType = 'id',
+    reason = '',
+  } = values;
+  const blanks = {
+    // A deleted account's name is empty.
+    name: name?.split(' ')[0] || t('notifications.someone'),
+    place,
+    plate: plate ? formatPlate(plate) : '',
+    amount: formatRupees(amountPaise),
+    seats: t('common.seats', { count: seats }),
+    when: at ? formatDayTime(at) : '',
+    document: t(`notifications.document.${docType}`),
+    reason,
+  };
+  return {
+    title: t(`notifications.kinds.${kind}.title`, blanks),
+    body: t(`notifications.kinds.${kind}.body`, blanks),
+  };
+}
+
+export function linkToTrip({ kind, id }: TripLink): string {
+  return `humraah://trip/${kind}/${id}`;
+}

@@ -1,0 +1,62 @@
+import type { NotificationKind } from '@humraah/contract';
+import type { LucideIcon } from 'lucide-react-native';
+import CarTaxiFront from 'lucide-react-native/icons/car-taxi-front';
+import Headset from 'lucide-react-native/icons/headset';
+import IdCard from 'lucide-react-native/icons/id-card';
+import UsersRound from 'lucide-react-native/icons/users-round';
+import Wallet from 'lucide-react-native/icons/wallet';
+
+import type { Tone } from '../../theme';
+
+type Subject = 'taxi' | 'carpool' | 'money' | 'documents' | 'support';
+
+export const SUBJECT_ICONS: Record<Subject, LucideIcon> = {
+  taxi: CarTaxiFront,
+  carpool: UsersRound,
+  money: Wallet,
+  documents: IdCard,
+  support: Headset,
+};
+
+/** What each kind is about, and whether it is good news. */
+export const SIGNS: Record<NotificationKind, [Subject, Tone]> = {
+  driver_assigned: ['taxi', 'info'],
+  driver_arriving: ['taxi', 'info'],
+  driver_cancelled: ['taxi', 'warning'],
+  rider_cancelled: ['taxi', 'danger'],
+  rider_no_show: ['taxi', 'danger'],
+  no_driver: ['taxi', 'warning'],
+  pin_locked: ['taxi', 'warning'],
+  trip_completed: ['taxi', 'brand'],
+  trip_cancelled_by_staff: ['taxi', 'danger'],
+
+  seat_requested: ['carpool', 'seats'],
+  seat_booked: ['carpool', 'seats'],
+  booking_confirmed: ['carpool', 'brand'],
+  booking_rejected: ['carpool', 'danger'],
+  booking_expired: ['carpool', 'warning'],
+  booking_payment_failed: ['carpool', 'danger'],
+  passenger_cancelled: ['carpool', 'warning'],
+  not_picked_up: ['carpool', 'danger'],
+  ride_cancelled: ['carpool', 'danger'],
+  ride_not_started: ['carpool', 'danger'],
+  ride_started: ['carpool', 'info'],
+  ride_completed: ['carpool', 'brand'],
+  ride_alert: ['carpool', 'seats'],
+
+  payment_received: ['money', 'brand'],
+  payment_due: ['money', 'warning'],
+  refund_issued: ['money', 'brand'],
+  repayment_owed: ['money', 'warning'],
+  topup_succeeded: ['money', 'brand'],
+  topup_failed: ['money', 'danger'],
+  payout_created: ['money', 'info'],
+  payout_sent: ['money', 'brand'],
+
+  document_approved: ['documents', 'brand'],
+  document_rejected: ['documents', 'danger'],
+  verification_approved: ['documents', 'brand'],
+  report_answered: ['support', 'info'],
+  account_suspended: ['support', 'danger'],
+  account_restored: ['support', 'brand'],
+};

@@ -1,0 +1,63 @@
+import type { TaxiTrip } from '@humraah/contract';
+import { addSeconds } from 'date-fns/addSeconds';
+import type { ReactElement } from 'react';
+import { View } from 'react-native';
+
+import { Card, Column, Divider, RouteRail, Row, Text } from '../../../components';
+import { RouteMap } from '../../../components/places/route-map';
+import { TripStatusTag } from '../../../components/trips';
+import { t } from '../../../i18n';
+import { formatDay, formatDistance, formatDuration, formatTime } from '../../../i18n/format';
+import { MAP_HEIGHT, useStyles } from '../trip-detail.style';
+
+export function JourneyCard({ trip }: { trip: TaxiTrip }): ReactElement {
+  const styles = useStyles();
+  const startsAt = trip.startedAt ?? trip.scheduledAt ?? trip.createdAt;
+  const times = { 0: formatTime(startsAt), [trip.stops.length - 1]: describeArrival(trip) };
+  const facts = [
+    t(`common.vehicleClass.${trip.vehicleClass}`),
+    formatDistance(trip.trackedDistanceM ?? trip.distanceM),
+    formatDuration(trip.trackedDurationS ?? trip.durationS),
+  ];
+
+  return (
+    <Card variant="large" padded={false}>
+      <RouteMap
+        stops={trip.stops}
+        polyline={trip.drivenPolyline ?? trip.polyline}
+        height={MAP_HEIGHT}
+      />
+      <View style={styles.journey}>
+        <Row gap="sm" align="flex-start">
+          <Column grow>
+            <Text variant="section">{formatDay(startsAt)}</Text>
+            <Text variant="caption">{facts.join(' · ')}</Text>
+          </Column>
+          <TripStatusTag kind="taxi" status={trip.status} />
+        </Row>
+        <Divider />
+        <RouteRail
+          stops={trip.stops.map(({ label, area }, idx) => ({
+            label,
+            caption: area,
+            time: times[idx],
+          }))}
+        />
+        {trip.pickupNote ? (
+          <Text color="textSecondary">{t('trips.detail.note', { note: trip.pickupNote })}</Text>
+        ) : null}
+      </View>
+    </Card>
+  );
+}
+
+function describeArrival({
+  status,
+  scheduledAt,
+  endedAt,
+  durationS,
+}: TaxiTrip): string | undefined {
+  if (status === 'completed' && endedAt) return formatTime(endedAt);
+  if (status !== 'scheduled' || !scheduledAt) return undefined;
+  return t('trips.detail.about', { time: formatTime(addSeconds(scheduledAt, durationS)) });
+}

@@ -1,0 +1,75 @@
+import type { TaxiTrip } from '@humraah/contract';
+import type { ReactElement } from 'react';
+
+import { useChat } from '../../../api/chat';
+import { refreshQueries } from '../../../api/query-client';
+import { Card, DetailRow, Screen } from '../../../components';
+import { PaymentPanel } from '../../../components/money';
+import { FareLines } from '../../../components/taxi/fare-lines';
+import {
+  ChatButton,
+  PersonRow,
+  RatingCard,
+  ReportsSection,
+  ShareButton,
+} from '../../../components/trips';
+import { ShareTaxiReceipt } from '../../../components/trips/share-taxi-receipt';
+import { t } from '../../../i18n';
+import { JourneyCard } from './journey-card';
+import { RiderActions } from './rider-actions';
+import { StatusNote } from './status-note';
+
+interface TaxiDetailProps {
+  trip: TaxiTrip;
+  role: 'rider' | 'driver';
+}
+
+/** A taxi trip that is scheduled or over. */
+export function TaxiDetail({ trip, role }: TaxiDetailProps): ReactElement {
+  const isScheduled = trip.status === 'scheduled';
+  const isUnpaid = trip.payments.some(({ status }) => status === 'pending');
+  const payments = <PaymentPanel tripRef={trip.id} payments={trip.payments} />;
+
+  return (
+    <Screen
+      title={t('trips.detail.title')}
+      onRefresh={refreshQueries}
+      actions={isScheduled && <ShareButton tripRef={trip.id} variant="plain" compact />}
+      footer={role === 'rider' && <RiderActions trip={trip} />}
+    >
+      <StatusNote trip={trip} role={role} />
+      <JourneyCard trip={trip} />
+      {isUnpaid && payments}
+      <RatingCard tripRef={trip.id} />
+      <OtherSide trip={trip} role={role} />
+      <Card>
+        <FareLines trip={trip} />
+        {isScheduled && (
+          <DetailRow
+            label={t('trips.detail.method')}
+            value={t(`common.paymentMethod.${trip.paymentMethod}`)}
+          />
+        )}
+      </Card>
+      {!isUnpaid && payments}
+      <ShareTaxiReceipt trip={trip} />
+      <ReportsSection tripRef={trip.id} />
+    </Screen>
+  );
+}
+
+function OtherSide({ trip, role }: TaxiDetailProps): ReactElement | null {
+  const isChatOpen = useChat(trip.id).data?.isOpen;
+  if (!trip.driver) return null;
+
+  const chat = isChatOpen && <ChatButton tripRef={trip.id} compact />;
+  return (
+    <Card>
+      {role === 'rider' ? (
+        <PersonRow user={trip.driver} role="driver" vehicle={trip.vehicle} trailing={chat} />
+      ) : (
+        <PersonRow user={trip.rider} role="rider" trailing={chat} />
+      )}
+    </Card>
+  );
+}

@@ -1,0 +1,60 @@
+import type { TaxiTrip } from '@humraah/contract';
+import type { ReactElement } from 'react';
+
+import { useRide } from '../../api/carpool';
+import { useTaxiTrip } from '../../api/taxi';
+import { QueryView, Screen, SkeletonList } from '../../components';
+import { t } from '../../i18n';
+import type { ScreenProps } from '../../router/routes';
+import { useSession } from '../../store/session-store';
+import { screenOf } from '../trips/open-trip';
+import { HandOver } from './components/hand-over';
+import { TaxiDetail } from './components/taxi-detail';
+
+/** Where links and notifications land. A trip that has a screen of its own goes on to that. */
+export function TripDetailPage({ route }: ScreenProps<'TripDetail'>): ReactElement {
+  const { kind, id } = route.params;
+  if (kind === 'taxi') return <TaxiLanding id={id} />;
+  return (
+    <Screen title={t('trips.detail.title')}>
+      {kind === 'ride' ? <RideLanding id={id} /> : <HandOver to={screenOf('passenger', id)} />}
+    </Screen>
+  );
+}
+
+function TaxiLanding({ id }: { id: string }): ReactElement {
+  const userId = useSession((session) => session.userId);
+  const query = useTaxiTrip(id);
+  const role = query.data?.riderId === userId ? 'rider' : 'driver';
+  if (query.data && !isLive(query.data)) return <TaxiDetail trip={query.data} role={role} />;
+
+  return (
+    <Screen title={t('trips.detail.title')}>
+      <QueryView query={query}>
+        {/* A stored copy may call a trip live that has since ended. */}
+        {() => (query.isFetching ? <SkeletonList /> : <HandOver to={screenOf(role, id)} />)}
+      </QueryView>
+    </Screen>
+  );
+}
+
+function RideLanding({ id }: { id: string }): ReactElement {
+  const userId = useSession((session) => session.userId);
+  return (
+    <QueryView query={useRide(id)}>
+      {({ hostId }) => (
+        <HandOver
+          to={
+            hostId === userId
+              ? screenOf('host', id)
+              : { name: 'RideDetail', params: { rideId: id } }
+          }
+        />
+      )}
+    </QueryView>
+  );
+}
+
+function isLive({ status, endedAt }: TaxiTrip): boolean {
+  return status !== 'scheduled' && !endedAt;
+}
