@@ -20,6 +20,9 @@ import { QuotePage } from '../pages/quote/quote';
 import { ReportProblemPage } from '../pages/report-problem/report-problem';
 import { RideDetailPage } from '../pages/ride-detail/ride-detail';
 import { SafetyPage } from '../pages/safety/safety';
+import { ReceiptPage } from '../pages/receipt/receipt';
+import { RiderTripWatcher } from '../pages/taxi-trip/rider-trip-watcher';
+import { TaxiTripPage } from '../pages/taxi-trip/taxi-trip';
 import { TopUpPage } from '../pages/top-up/top-up';
 import { TripDetailPage } from '../pages/trip-detail/trip-detail';
 import { LiveTripBars } from '../pages/trips/live-trip-bars';
@@ -43,6 +46,8 @@ export const stackScreens: { [Name in keyof StackParams]?: ComponentType<ScreenP
   // Taxi
   PlaceSearch: PlaceSearchPage,
   Quote: QuotePage,
+  TaxiTrip: TaxiTripPage,
+  Receipt: ReceiptPage,
   // Driving
   DriverConsole: DriverConsolePage,
   DriverTrip: DriverTripPage,
@@ -75,6 +80,7 @@ export const aboveTabs: ComponentType[] = [
 export const overlays: ComponentType[] = [
   // Back to front
   TripKeeper,
+  RiderTripWatcher,
   WhileOnDuty,
   IncomingOffer,
 ];

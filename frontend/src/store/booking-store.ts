@@ -1,4 +1,4 @@
-import type { Place, TaxiTrip, VehicleClass } from '@humraah/contract';
+import type { PaymentChoice, Place, VehicleClass } from '@humraah/contract';
 import { create } from 'zustand';
 
 import { onSignOut } from './session-store';
@@ -10,8 +10,10 @@ export interface BookingDraft {
   scheduledAt: string | null;
   vehicleClass: VehicleClass;
   pickupNote: string;
-  /** The scheduled trip that this draft will replace. */
-  changing: TaxiTrip | null;
+  /** How the quote starts out being paid, if not by the rider's default. */
+  payment: PaymentChoice | null;
+  /** The scheduled trip that this draft will change. */
+  changingId: string | null;
 }
 
 const EMPTY_DRAFT: BookingDraft = {
@@ -19,7 +21,8 @@ const EMPTY_DRAFT: BookingDraft = {
   scheduledAt: null,
   vehicleClass: 'mini',
   pickupNote: '',
-  changing: null,
+  payment: null,
+  changingId: null,
 };
 
 export const useBookingDraft = create<BookingDraft>(() => EMPTY_DRAFT);
@@ -31,9 +34,10 @@ export function startDraft({
   scheduledAt = null,
   vehicleClass = EMPTY_DRAFT.vehicleClass,
   pickupNote = '',
-  changing = null,
+  payment = null,
+  changingId = null,
 }: Partial<BookingDraft>): void {
-  useBookingDraft.setState({ stops, scheduledAt, vehicleClass, pickupNote, changing });
+  useBookingDraft.setState({ stops, scheduledAt, vehicleClass, pickupNote, payment, changingId });
 }
 
 export function editDraft(changes: Partial<BookingDraft>): void {

@@ -11,6 +11,13 @@ export function openQuote(draft: Partial<BookingDraft> & { stops: Place[] }): vo
 
 /** Opens Quote on a scheduled trip, whose button then changes that trip instead of booking one. */
 export function openQuoteToChange(trip: TaxiTrip): void {
-  const { stops, scheduledAt, vehicleClass, pickupNote } = trip;
-  openQuote({ stops, scheduledAt, vehicleClass, pickupNote, changing: trip });
+  const { stops, scheduledAt, vehicleClass, pickupNote, paymentMethod, cardId } = trip;
+  openQuote({
+    stops,
+    scheduledAt,
+    vehicleClass,
+    pickupNote,
+    payment: { paymentMethod, cardId },
+    changingId: trip.id,
+  });
 }

@@ -48,6 +48,7 @@ export const taxi = {
     payDues: 'Pay dues',
   },
   note: {
+    chip: 'Note',
     title: 'Note for the driver',
     label: 'How will they find you?',
     example: 'Gate 2, beside the chemist',
@@ -73,6 +74,7 @@ export const taxi = {
     title: 'Your taxi',
     details: 'Details',
     detailsTitle: 'Trip details',
+    car: 'Car',
     payment: 'Paying by',
     route: '%{distance} · about %{duration}',
   },
@@ -94,7 +96,7 @@ export const taxi = {
   },
   alternatives: {
     title: 'Other ways to go',
-    endsSearch: 'Choosing another car ends this search.',
+    endsSearch: 'Or end this search and take',
   },
   noDriver: {
     title: 'No driver found',
@@ -105,7 +107,6 @@ export const taxi = {
     arriving: 'Your driver is here',
     in_progress: 'On your way',
     meetAt: 'Meet at %{place}',
-    headingTo: 'Heading to %{place}',
     pin: 'Start PIN',
     pinHint: 'Tell your driver once you’re in the car',
     pinSpoken: 'Start PIN %{digits}',
@@ -113,7 +114,7 @@ export const taxi = {
     pinLockedBody: 'Check that the number plate matches. Your driver can try again in %{time}.',
   },
   silence: {
-    body: 'We haven’t heard from your driver’s phone for %{duration}. If your trip is over, you can end it.',
+    body: 'Your driver’s phone has gone quiet. If your trip is over, you can end it.',
     end: 'End trip',
     confirmTitle: 'End this trip?',
     confirmBody: 'You’ll pay only up to where the car was last seen.',
@@ -150,6 +151,5 @@ export const taxi = {
     title: 'Receipt',
     complete: 'Trip complete',
     bookReturn: 'Book the return',
-    report: 'Report a problem',
   },
 };

@@ -50,6 +50,7 @@ export const taxi: typeof english = {
     payDues: 'बकाया चुकाएँ',
   },
   note: {
+    chip: 'नोट',
     title: 'ड्राइवर के लिए नोट',
     label: 'ड्राइवर आपको कैसे ढूँढे?',
     example: 'गेट 2, मेडिकल स्टोर के पास',
@@ -75,6 +76,7 @@ export const taxi: typeof english = {
     title: 'आपकी टैक्सी',
     details: 'ब्योरा',
     detailsTitle: 'यात्रा का ब्योरा',
+    car: 'गाड़ी',
     payment: 'भुगतान का तरीका',
     route: '%{distance} · लगभग %{duration}',
   },
@@ -95,7 +97,7 @@ export const taxi: typeof english = {
   },
   alternatives: {
     title: 'जाने के दूसरे तरीके',
-    endsSearch: 'दूसरी गाड़ी चुनने पर यह खोज रुक जाएगी।',
+    endsSearch: 'या यह खोज रोककर दूसरी गाड़ी लें',
   },
   noDriver: {
     title: 'कोई ड्राइवर नहीं मिला',
@@ -106,7 +108,6 @@ export const taxi: typeof english = {
     arriving: 'आपका ड्राइवर आ गया है',
     in_progress: 'यात्रा जारी है',
     meetAt: 'मिलने की जगह: %{place}',
-    headingTo: '%{place} की ओर',
     pin: 'स्टार्ट PIN',
     pinHint: 'गाड़ी में बैठकर ड्राइवर को बताएँ',
     pinSpoken: 'स्टार्ट PIN %{digits}',
@@ -114,7 +115,7 @@ export const taxi: typeof english = {
     pinLockedBody: 'नंबर प्लेट मिला लें। ड्राइवर %{time} बाद फिर कोशिश कर सकता है।',
   },
   silence: {
-    body: 'ड्राइवर के फ़ोन से %{duration} से कोई खबर नहीं है। यात्रा पूरी हो गई हो, तो आप इसे खत्म कर सकते हैं।',
+    body: 'ड्राइवर के फ़ोन से कोई खबर नहीं है। यात्रा पूरी हो गई हो, तो आप इसे खत्म कर सकते हैं।',
     end: 'यात्रा खत्म करें',
     confirmTitle: 'यह यात्रा खत्म करें?',
     confirmBody: 'किराया सिर्फ़ वहीं तक लगेगा जहाँ गाड़ी आखिरी बार दिखी थी।',
@@ -151,6 +152,5 @@ export const taxi: typeof english = {
     title: 'रसीद',
     complete: 'यात्रा पूरी हुई',
     bookReturn: 'वापसी बुक करें',
-    report: 'समस्या बताएँ',
   },
 };

@@ -8,6 +8,8 @@ export const useStyles = makeStyles(({ colors, radii, shadows, sizes, spacing })
     padding: spacing.xs,
     paddingRight: spacing.lg,
     borderRadius: radii.full,
+    borderWidth: 1,
+    borderColor: colors.border,
     backgroundColor: colors.surface,
     ...shadows.raised,
   },

@@ -9,10 +9,11 @@ export const useStyles = makeStyles(({ colors, radii, shadows, spacing }) => ({
     paddingLeft: 10,
     paddingRight: 14,
     borderRadius: radii.lg,
+    borderWidth: 1,
+    borderColor: colors.border,
     backgroundColor: colors.surface,
     ...shadows.raised,
   },
   stopName: { flexShrink: 1 },
   heading: { rowGap: 0 },
-  noteChip: { alignSelf: 'flex-start', maxWidth: '100%', marginVertical: -spacing.xs },
 }));

@@ -5,6 +5,7 @@ import { isRefusal } from '../../api/api-error';
 import { useIsOnline } from '../../api/connection';
 import { describeFailure } from '../../api/describe-failure';
 import { Button, MapScreen, Notice, OfflineReason } from '../../components';
+import { SeatSuggestions } from '../../components/carpool/seat-suggestions';
 import { PaymentChoiceField, usePaymentChoice } from '../../components/money';
 import { RouteMap } from '../../components/places/route-map';
 import { DuesLine } from '../../components/taxi/fare-lines';
@@ -23,8 +24,8 @@ export function QuotePage({ navigation }: ScreenProps<'Quote'>): ReactElement | 
   return stops && <RouteQuote stops={stops} onEditRoute={() => navigation.popTo('PlaceSearch')} />;
 }
 
-function bookingWordsFor({ changing, scheduledAt }: BookingDraft): TextKey {
-  if (changing) return 'taxi.quote.change';
+function bookingWordsFor({ changingId, scheduledAt }: BookingDraft): TextKey {
+  if (changingId) return 'taxi.quote.change';
   return scheduledAt ? 'taxi.quote.schedule' : 'taxi.quote.book';
 }
 
@@ -37,11 +38,11 @@ function RouteQuote({
 }): ReactElement {
   const isOnline = useIsOnline();
   const draft = useBookingDraft();
-  const { scheduledAt, vehicleClass, pickupNote, changing } = draft;
+  const { scheduledAt, vehicleClass, pickupNote } = draft;
   const { query, quote, wasRenewed, renew } = useFreshQuote(stops, scheduledAt);
   const farePaise =
     quote?.fares.find((fare) => fare.vehicleClass === vehicleClass)?.fareEstimatePaise ?? 0;
-  const payment = usePaymentChoice(farePaise, changing ?? undefined);
+  const payment = usePaymentChoice(farePaise, draft.payment ?? undefined);
   const booking = useBookTaxi(renew);
 
   function book(): void {
@@ -93,6 +94,7 @@ function RouteQuote({
               scheduledAt={scheduledAt}
               onChange={(chosen) => editDraft({ scheduledAt: chosen })}
             />
+            <NoteChip note={pickupNote} onChange={(note) => editDraft({ pickupNote: note })} />
           </PaymentChoiceField>
           <OfflineReason />
           <Button
@@ -105,7 +107,9 @@ function RouteQuote({
       }
     >
       {renderFares()}
-      {quote && <NoteChip note={pickupNote} onChange={(note) => editDraft({ pickupNote: note })} />}
+      {quote && !draft.changingId && (
+        <SeatSuggestions stops={stops} at={scheduledAt} farePaise={farePaise} />
+      )}
     </MapScreen>
   );
 }

@@ -17,7 +17,7 @@ import { useBookingDraft } from '../../store/booking-store';
 export function useBookTaxi(
   onQuoteExpired: () => void,
 ): UseMutationResult<TaxiTrip, Error, TaxiOrder> {
-  const changing = useBookingDraft((draft) => draft.changing);
+  const changingId = useBookingDraft((draft) => draft.changingId);
 
   function explain(error: Error): void {
     if (isRefusal(error, 'quote_expired')) return onQuoteExpired();
@@ -33,7 +33,7 @@ export function useBookTaxi(
 
   return useAction(
     (order: TaxiOrder, options) =>
-      changing ? api.changeTaxiTrip({ ...order, id: changing.id }) : api.bookTaxi(order, options),
+      changingId ? api.changeTaxiTrip({ ...order, id: changingId }) : api.bookTaxi(order, options),
     { onSuccess: showBookedTrip, onError: explain },
   );
 }
@@ -44,12 +44,4 @@ function showBookedTrip(trip: TaxiTrip): void {
   // The way back from the trip must not lead into its finished booking.
   navigationRef.dispatch(StackActions.popTo('Tabs'));
   navigationRef.navigate('TaxiTrip', { tripId: trip.id });
-  void askToNotify();
-}
-
-/** Asked now because its use is plain: the rider is waiting to hear of a driver. */
-async function askToNotify(): Promise<void> {
-  const { notifications } = device();
-  if ((await notifications.getPermission()) === 'undetermined')
-    await notifications.requestPermission();
 }

@@ -6,6 +6,7 @@ import type { ReactElement } from 'react';
 import { useMe } from '../../../api/me';
 import { photoSource } from '../../../api/photo-source';
 import { Avatar, Button, Column, Row, Text } from '../../../components';
+import { NotificationBell } from '../../../components/trips';
 import { useNow } from '../../../hooks/use-now';
 import { t, type TextKey } from '../../../i18n';
 import { useStyles } from '../home.style';
@@ -44,6 +45,7 @@ export function Greeting(): ReactElement {
           style={styles.drive}
         />
       )}
+      <NotificationBell variant="floating" />
     </Row>
   );
 }

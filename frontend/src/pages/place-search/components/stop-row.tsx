@@ -71,7 +71,7 @@ export function StopRow({ idx, search }: { idx: number; search: PlaceSearch }): 
         </View>
       )}
       <View style={styles.side}>
-        {idx > 0 && (
+        {idx > 0 && !typed && (
           <IconButton
             icon={hasStopsBetween ? ArrowUp : ArrowUpDown}
             label={hasStopsBetween ? t('taxi.stops.moveUp', { stop: name }) : t('taxi.stops.swap')}

@@ -1,10 +1,10 @@
 import { MAX_PICKUP_NOTE_LENGTH } from '@humraah/contract';
+import Check from 'lucide-react-native/icons/check';
 import MessageSquareText from 'lucide-react-native/icons/message-square-text';
 import { useState, type ReactElement } from 'react';
 
 import { Button, Chip, Sheet, TextField } from '../../../components';
 import { t } from '../../../i18n';
-import { useStyles } from '../quote.style';
 
 /** Every letter goes straight into the draft, so closing the sheet loses nothing. */
 export function NoteChip({
@@ -14,16 +14,15 @@ export function NoteChip({
   note: string;
   onChange: (note: string) => void;
 }): ReactElement {
-  const styles = useStyles();
   const [isOpen, setIsOpen] = useState(false);
   const close = (): void => setIsOpen(false);
   return (
     <>
       <Chip
-        icon={MessageSquareText}
-        label={note.trim() || t('taxi.note.title')}
+        icon={note.trim() ? Check : MessageSquareText}
+        label={t('taxi.note.chip')}
+        accessibilityLabel={t('taxi.note.title')}
         onPress={() => setIsOpen(true)}
-        style={styles.noteChip}
       />
       <Sheet visible={isOpen} title={t('taxi.note.title')} onClose={close}>
         <NoteField initial={note} onChange={onChange} onSubmit={close} />
@@ -52,7 +51,6 @@ function NoteField({ initial, onChange, onSubmit }: NoteFieldProps): ReactElemen
         onChange(typed);
       }}
       maxLength={MAX_PICKUP_NOTE_LENGTH}
-      autoFocus
       returnKeyType="done"
       onSubmitEditing={onSubmit}
     />

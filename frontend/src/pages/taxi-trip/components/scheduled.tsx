@@ -1,0 +1,54 @@
+import type { TaxiTrip } from '@humraah/contract';
+import { useNavigation } from '@react-navigation/native';
+import CalendarCheck from 'lucide-react-native/icons/calendar-check';
+import { useState, type ReactElement } from 'react';
+
+import { Button, Card, Row, Screen } from '../../../components';
+import { Outcome } from '../../../components/outcome';
+import { CancelSheet } from '../../../components/taxi/cancel-sheet';
+import { openQuoteToChange } from '../../../components/taxi/open-quote';
+import { t } from '../../../i18n';
+import { formatDayTime, formatTime } from '../../../i18n/format';
+import { TripFacts } from './trip-facts';
+
+export function Scheduled({ trip }: { trip: TaxiTrip }): ReactElement {
+  const navigation = useNavigation();
+  const [isCancelling, setIsCancelling] = useState(false);
+  const { scheduledAt, dispatchAt } = trip;
+  return (
+    <Screen
+      title={t('taxi.trip.title')}
+      footer={<Button label={t('common.done')} onPress={navigation.goBack} />}
+    >
+      {scheduledAt && dispatchAt ? (
+        <Outcome
+          icon={CalendarCheck}
+          tone="brand"
+          title={t('taxi.scheduled.title')}
+          highlight={formatDayTime(scheduledAt)}
+          message={t('taxi.scheduled.searchBegins', { time: formatTime(dispatchAt) })}
+        />
+      ) : null}
+      <Card>
+        <TripFacts trip={trip} />
+      </Card>
+      <Row>
+        <Button
+          grow
+          variant="secondary"
+          size="small"
+          label={t('taxi.scheduled.change')}
+          onPress={() => openQuoteToChange(trip)}
+        />
+        <Button
+          grow
+          variant="quietDanger"
+          size="small"
+          label={t('taxi.cancel.open')}
+          onPress={() => setIsCancelling(true)}
+        />
+      </Row>
+      <CancelSheet trip={trip} visible={isCancelling} onClose={() => setIsCancelling(false)} />
+    </Screen>
+  );
+}
