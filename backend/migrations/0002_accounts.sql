@@ -44,6 +44,7 @@ CREATE INDEX sessions_by_user ON sessions (user_id);
 
 CREATE TABLE vehicles (
   id uuid PRIMARY KEY DEFAULT gen_random_uuid(),
+  seq bigint GENERATED ALWAYS AS IDENTITY,
   owner_id uuid NOT NULL REFERENCES users,
   make text NOT NULL,
   model text NOT NULL,
@@ -56,8 +57,10 @@ CREATE TABLE vehicles (
   -- Past trips still show a vehicle that was removed.
   removed_at timestamptz
 );
-CREATE INDEX vehicles_by_owner ON vehicles (owner_id);
-CREATE UNIQUE INDEX one_vehicle_per_plate ON vehicles (plate) WHERE removed_at IS NULL;
+CREATE UNIQUE INDEX vehicles_by_owner ON vehicles (owner_id, plate) WHERE removed_at IS NULL;
+-- Only an approved RC claims a plate, so typing in a stranger's cannot shut them out.
+CREATE UNIQUE INDEX one_owner_per_plate ON vehicles (plate)
+  WHERE removed_at IS NULL AND status = 'approved';
 
 CREATE TABLE notifications (
   id uuid PRIMARY KEY DEFAULT gen_random_uuid(),

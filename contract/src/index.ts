@@ -21,6 +21,7 @@ export * from './schemas/common';
 export * from './schemas/money';
 export * from './schemas/notifications';
 export * from './schemas/places';
+export * from './schemas/staff';
 export * from './schemas/taxi';
 export * from './schemas/tracking';
 export * from './schemas/trip-link';

@@ -1,11 +1,18 @@
 import { randomInt } from 'node:crypto';
 import type { Context } from '@humraah/backend/context';
+import { insertPhoto } from '@humraah/backend/dao/photo-dao';
+import { setVerifierRole } from '@humraah/backend/dao/standing-dao';
 import { findOrCreateUser, getUser, updateProfile } from '@humraah/backend/dao/user-dao';
 import { findOwnVehicle, insertVehicle } from '@humraah/backend/dao/vehicle-dao';
+import { insertDocument, saveDecision } from '@humraah/backend/dao/verification-dao';
 import { openSession } from '@humraah/backend/service/account/sessions';
 import { toUser } from '@humraah/backend/service/account/user-view';
-import type { Vehicle } from '@humraah/contract';
+import { refreshVerification } from '@humraah/backend/service/verification/status';
+import type { DocType, Vehicle } from '@humraah/contract';
 import type { DevUser, DevUserWish } from './client/dev-user';
+import { drawDocument } from './draw-document';
+
+const specimen = await drawDocument('Sample document', [], 160);
 
 const CARS = {
   mini: { make: 'Renault', model: 'Triber', colour: 'White' },
@@ -26,11 +33,15 @@ export function createUser(ctx: Context, wish: DevUserWish): Promise<DevUser> {
       name,
       upiId: vehicleClass ? `driver.${id.slice(0, 6)}@example` : null,
     });
-    await tx.run('UPDATE users SET is_verifier = $2, id_verified = $3 WHERE id = $1', [
-      id,
-      Boolean(wish.isVerifier),
-      Boolean(wish.idVerified ?? vehicleClass),
-    ]);
+    if (wish.isVerifier) await setVerifierRole(tx, phone, true);
+
+    async function approve(docType: DocType, vehicleId: string | null = null): Promise<void> {
+      const photoId = await insertPhoto(tx, { ownerId: id, kind: 'document', jpeg: specimen });
+      const sent = await insertDocument(tx, { userId: id, docType, vehicleId, photoId }, now);
+      await saveDecision(tx, sent.id, { status: 'approved', reason: null, reviewedBy: null });
+      await refreshVerification(tx, id);
+    }
+    if (wish.idVerified || vehicleClass) await approve('id');
 
     let vehicle: Vehicle | undefined;
     if (vehicleClass) {
@@ -42,8 +53,8 @@ export function createUser(ctx: Context, wish: DevUserWish): Promise<DevUser> {
         ...wish.vehicle,
       };
       const added = await insertVehicle(tx, id, details, now);
-      await tx.run("UPDATE vehicles SET status = 'approved' WHERE id = $1", [added.id]);
-      await tx.run("UPDATE users SET verification_status = 'approved' WHERE id = $1", [id]);
+      await approve('licence');
+      await approve('vehicle_rc', added.id);
       vehicle = await findOwnVehicle(tx, id, added.id);
     }
     return { token: await openSession(tx, id, now), user: toUser(await getUser(tx, id)), vehicle };

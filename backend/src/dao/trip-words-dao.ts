@@ -10,6 +10,7 @@ export async function eraseTripWords(tx: Tx, userId: string): Promise<void> {
     'DELETE FROM share_links WHERE user_id = $1',
     'UPDATE ratings SET comment = NULL WHERE comment IS NOT NULL AND (rater_id = $1 OR ratee_id = $1)',
     "UPDATE reports SET text = '' WHERE reporter_id = $1",
+    "UPDATE reports SET answer = '' WHERE reporter_id = $1 AND answer IS NOT NULL",
     "UPDATE taxi_trips SET pickup_note = '' WHERE rider_id = $1 AND pickup_note <> ''",
     `UPDATE carpool_rides SET note = '', cancellation = cancellation || '{"reason": ""}'
      WHERE host_id = $1`,

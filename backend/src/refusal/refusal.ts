@@ -9,16 +9,22 @@ import { accountRefusals } from './account';
 import { carpoolRefusals } from './carpool';
 import { generalRefusals } from './general';
 import { moneyRefusals } from './money';
+import { profileRefusals } from './profile';
 import type { RefusalTexts } from './refusal-text';
+import { staffRefusals } from './staff';
 import { taxiRefusals } from './taxi';
 import { tripRefusals } from './trips';
 import { trackingRefusals } from './tracking';
+import { verificationRefusals } from './verification';
 
 const refusals = {
   ...generalRefusals,
   ...accountRefusals,
   ...carpoolRefusals,
   ...moneyRefusals,
+  ...profileRefusals,
+  ...verificationRefusals,
+  ...staffRefusals,
   ...taxiRefusals,
   ...tripRefusals,
   ...trackingRefusals,

@@ -4,12 +4,16 @@ import { serveAccount } from './account-router';
 import { serveCarpool } from './carpool-router';
 import { serveMoney } from './money-router';
 import { serveNotifications } from './notifications-router';
+import { servePhotos } from './photo-router';
 import { servePlaces } from './places-router';
+import { serveProfile } from './profile-router';
 import { createServe } from './serve';
+import { serveStaff } from './staff-router';
 import { serveStatus } from './status-router';
 import { serveTaxi } from './taxi-router';
 import { serveTracking } from './tracking-router';
 import { serveSharePage, serveTrips } from './trips-router';
+import { serveVerification } from './verification-router';
 
 export function createRouter(ctx: Context): Router {
   const router = Router();
@@ -23,6 +27,10 @@ export function createRouter(ctx: Context): Router {
   serveNotifications(ctx, serve);
   serveCarpool(ctx, serve);
   serveTrips(ctx, serve);
+  serveProfile(ctx, serve);
+  serveVerification(ctx, serve);
+  serveStaff(ctx, serve);
+  servePhotos(ctx, router);
   serveSharePage(ctx, router);
   return router;
 }

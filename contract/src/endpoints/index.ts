@@ -5,6 +5,7 @@ import { moneyEndpoints } from './money';
 import { notificationEndpoints } from './notifications';
 import { placeEndpoints } from './places';
 import { profileEndpoints } from './profile';
+import { staffEndpoints } from './staff';
 import { taxiEndpoints } from './taxi';
 import { trackingEndpoints } from './tracking';
 import { tripEndpoints } from './trips';
@@ -21,6 +22,7 @@ export const endpoints = {
   ...moneyEndpoints,
   ...tripEndpoints,
   ...notificationEndpoints,
+  ...staffEndpoints,
 };
 
 export type EndpointName = keyof typeof endpoints;

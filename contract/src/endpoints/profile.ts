@@ -42,7 +42,7 @@ export const profileEndpoints = {
     reply: pageOf(savedPlaceSchema),
   },
   savePlace: {
-    summary: 'Save a place; Home and Work replace the one before',
+    summary: 'Save a place, replacing the one of the same kind and name',
     method: 'post',
     path: '/me/places',
     input: newSavedPlaceSchema,

@@ -24,7 +24,7 @@ export const verificationEndpoints = {
     reply: vehicleSchema,
   },
   changeVehicle: {
-    summary: 'Change a vehicle, which is then reviewed again',
+    summary: 'Change a vehicle, which gets a new id and is reviewed again',
     method: 'put',
     path: '/me/vehicles/:id',
     input: vehicleDetailsSchema.extend({ id: idSchema }),

@@ -25,6 +25,9 @@ export const upiIdSchema = normalised((typed) => {
   return /^[a-z0-9._-]{2,256}@[a-z0-9]{2,63}$/.test(upiId) ? upiId : null;
 }, 'invalid_upi_id');
 
+/** The name that a deleted account has on other people's trips and receipts. */
+export const DELETED_USER_NAME = 'Deleted user';
+
 /** What one user may know of another. It never holds a phone number. */
 export const publicUserSchema = z.object({
   id: idSchema,
@@ -80,8 +83,10 @@ export const newSavedPlaceSchema = z.object({
   name: text(40).default(''),
   place: placeSchema,
 });
-export const savedPlaceSchema = newSavedPlaceSchema.extend({ id: idSchema });
+export const savedPlaceSchema = newSavedPlaceSchema.extend({ id: idSchema, name: z.string() });
 export type SavedPlace = z.infer<typeof savedPlaceSchema>;
+
+export const MAX_EMERGENCY_CONTACTS = 5;
 
 export const newContactSchema = z.object({ name: nameSchema, phone: phoneSchema });
 export const contactSchema = z.object({ id: idSchema, name: z.string(), phone: z.string() });

@@ -6,13 +6,16 @@ import { idSchema, normalised, text, timestampSchema } from './common';
 export const vehicleClassSchema = z.enum(['mini', 'sedan', 'suv']);
 export type VehicleClass = z.infer<typeof vehicleClassSchema>;
 
+export const MAX_VEHICLES = 5;
+/** Including the driver's. */
+export const VEHICLE_SEATS = { min: 2, max: 8 };
+
 export const vehicleDetailsSchema = z.object({
   make: text(40).min(1, 'required'),
   model: text(40).min(1, 'required'),
   plate: normalised(normalisePlate, 'invalid_plate'),
   colour: text(30).min(1, 'required'),
-  /** Including the driver's. */
-  seats: z.int().min(2).max(8),
+  seats: z.int().min(VEHICLE_SEATS.min).max(VEHICLE_SEATS.max),
   class: vehicleClassSchema,
 });
 export type VehicleDetails = z.infer<typeof vehicleDetailsSchema>;

@@ -32,7 +32,10 @@ export async function requireApprovedVehicle(
   return vehicle;
 }
 
+export function isStaff(user: UserRow): boolean {
+  return user.isVerifier && !user.suspendedReason;
+}
+
 export async function requireStaff(ctx: Context, userId: string): Promise<void> {
-  const user = await getUser(ctx.db, userId);
-  if (!user.isVerifier || user.suspendedReason) throw new Refusal('staff_only');
+  if (!isStaff(await getUser(ctx.db, userId))) throw new Refusal('staff_only');
 }

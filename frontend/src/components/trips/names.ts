@@ -1,4 +1,4 @@
-import type { PublicUser, TripRole, Vehicle } from '@humraah/contract';
+import { DELETED_USER_NAME, type PublicUser, type TripRole, type Vehicle } from '@humraah/contract';
 
 import { t } from '../../i18n';
 
@@ -9,9 +9,9 @@ export const OTHER_ROLES: Record<TripRole, TripRole> = {
   host: 'passenger',
 };
 
-/** A deleted account keeps its place on past trips, with an empty name. */
-export function nameOf({ name }: PublicUser): string {
-  return name || t('trips.deletedUser');
+/** A deleted account keeps its place on past trips, under a name that needs translating. */
+export function nameOf({ name }: Pick<PublicUser, 'name'>): string {
+  return name === DELETED_USER_NAME ? t('trips.deletedUser') : name;
 }
 
 export function describeVehicle({ colour, make, model }: Vehicle): string {

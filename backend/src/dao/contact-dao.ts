@@ -1,0 +1,26 @@
+import type { EmergencyContact } from '@humraah/contract';
+import type { Db, Tx } from './db';
+
+export function listContactsOf(db: Db, userId: string): Promise<EmergencyContact[]> {
+  return db.rows('SELECT id, name, phone FROM emergency_contacts WHERE user_id = $1 ORDER BY seq', [
+    userId,
+  ]);
+}
+
+export function upsertContact(
+  tx: Tx,
+  userId: string,
+  { name, phone }: Omit<EmergencyContact, 'id'>,
+): Promise<EmergencyContact> {
+  return tx.one(
+    `INSERT INTO emergency_contacts (user_id, name, phone) VALUES ($1, $2, $3)
+     ON CONFLICT (user_id, phone) DO UPDATE SET name = excluded.name
+     RETURNING id, name, phone`,
+    [userId, name, phone],
+  );
+}
+
+export async function deleteContact(db: Db, userId: string, id: string): Promise<boolean> {
+  const sql = 'DELETE FROM emergency_contacts WHERE id = $1 AND user_id = $2';
+  return (await db.run(sql, [id, userId])) > 0;
+}

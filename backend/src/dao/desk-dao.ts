@@ -1,0 +1,103 @@
+import type { DeskCounts, Place, ReportCase, ReportedPayment, TripStatus } from '@humraah/contract';
+import type { Db, Tx } from './db';
+import type { ReportRow } from './report-dao';
+
+export interface ReportCaseRow extends ReportRow, Pick<ReportCase['trip'], 'fare' | 'closesBy'> {
+  reporterName: string;
+  tripStatus: TripStatus;
+  startsAt: Date;
+  stops: Place[];
+  rideId: string | null;
+  travellerId: string | null;
+  driverId: string | null;
+  vehicleId: string | null;
+}
+
+// Reports with their trips, less any that the member of staff in $1 had a part in.
+const OTHERS_REPORTS = `reports report
+  LEFT JOIN taxi_trips taxi ON taxi.id = report.trip_ref
+  LEFT JOIN bookings booking ON booking.id = report.trip_ref
+  LEFT JOIN carpool_rides ride ON ride.id = coalesce(booking.ride_id, report.trip_ref)
+  WHERE ($1 IN (report.reporter_id, taxi.rider_id, taxi.driver_id, ride.host_id)) IS NOT TRUE
+    AND NOT EXISTS (SELECT FROM bookings WHERE ride_id = ride.id AND passenger_id = $1)
+    AND NOT EXISTS (
+      SELECT FROM taxi_offers WHERE trip_id = taxi.id AND driver_id = $1 AND status = 'given_up'
+    )`;
+
+const REPORT_CASES = `SELECT report.*,
+    (SELECT name FROM users WHERE id = report.reporter_id) AS reporter_name,
+    coalesce(taxi.status, booking.status, ride.status) AS trip_status,
+    coalesce(taxi.starts_at, booking.board_at, ride.depart_at) AS starts_at,
+    coalesce(taxi.stops, ride.stops) AS stops,
+    ride.id AS ride_id,
+    coalesce(taxi.rider_id, booking.passenger_id) AS traveller_id,
+    coalesce(taxi.driver_id, ride.host_id) AS driver_id,
+    coalesce(taxi.vehicle_id, ride.vehicle_id) AS vehicle_id,
+    CASE WHEN taxi.status = 'completed' THEN json_build_object(
+      'quoted', json_build_object('farePaise', taxi.fare_estimate_paise,
+        'distanceM', taxi.distance_m, 'durationS', taxi.duration_s),
+      'billed', json_build_object('farePaise', taxi.final_fare_paise,
+        'distanceM', taxi.tracked_distance_m, 'durationS', taxi.tracked_duration_s)
+    ) END AS fare,
+    CASE WHEN taxi.status = 'in_progress' OR ride.status = 'started' THEN 'ending'
+      WHEN taxi.status IN ('requested', 'assigned', 'arriving') THEN 'cancelling'
+    END AS closes_by
+  FROM ${OTHERS_REPORTS}`;
+
+export function findReportCase(
+  db: Db,
+  staffId: string,
+  id: string,
+): Promise<ReportCaseRow | undefined> {
+  return db.row(`${REPORT_CASES} AND report.id = $2`, [staffId, id]);
+}
+
+/** Reports about safety come before all that can wait. */
+export function listOpenReportsAfter(
+  db: Db,
+  staffId: string,
+  [canWait, seq]: [boolean, number],
+  limit: number,
+): Promise<ReportCaseRow[]> {
+  return db.rows(
+    `${REPORT_CASES} AND report.answered_at IS NULL
+       AND (report.topic <> 'safety', report.seq) > ($2, $3)
+     ORDER BY report.topic <> 'safety', report.seq LIMIT $4`,
+    [staffId, canWait, seq, limit],
+  );
+}
+
+export function listTripCharges(db: Db, tripRefs: string[]): Promise<ReportedPayment[]> {
+  return db.rows(
+    `SELECT id, kind, amount_paise, method, status,
+       (SELECT name FROM users WHERE id = payer_id) AS payer_name
+     FROM payments
+     WHERE trip_ref = ANY($1) AND kind IN ('fare', 'cancellation_fee', 'seat')
+     ORDER BY seq`,
+    [tripRefs],
+  );
+}
+
+/** False when it has an answer already. */
+export async function saveAnswer(tx: Tx, id: string, answer: string, now: Date): Promise<boolean> {
+  const changed = await tx.run(
+    'UPDATE reports SET answer = $2, answered_at = $3 WHERE id = $1 AND answered_at IS NULL',
+    [id, answer, now],
+  );
+  return changed > 0;
+}
+
+export function countQueues(db: Db, staffId: string): Promise<DeskCounts> {
+  return db.one(
+    `SELECT
+       (SELECT count(*) FROM verifications WHERE status = 'pending' AND user_id <> $1) AS documents,
+       (SELECT count(*) FROM ${OTHERS_REPORTS} AND report.answered_at IS NULL) AS reports,
+       (SELECT count(*) FROM users WHERE flagged_at IS NOT NULL AND suspended_reason IS NULL
+          AND deleted_at IS NULL AND id <> $1) AS flagged,
+       (SELECT count(*) FROM users WHERE suspended_reason IS NOT NULL AND id <> $1) AS suspended,
+       (SELECT count(*) FROM payouts WHERE sent_at IS NULL) AS payouts,
+       (SELECT count(*) FROM payments WHERE payee_id IS NULL AND status = 'pending'
+          AND method = 'upi' AND collector_id IS NULL) AS commission`,
+    [staffId],
+  );
+}

@@ -1,0 +1,30 @@
+import type { SavedPlace } from '@humraah/contract';
+import type { Db, Tx } from './db';
+
+/** Home, Work, and then the others as they were added. */
+export function listPlacesSavedBy(db: Db, userId: string): Promise<SavedPlace[]> {
+  return db.rows(
+    `SELECT id, kind, name, place FROM saved_places WHERE user_id = $1
+     ORDER BY array_position(ARRAY['home', 'work', 'other'], kind), seq`,
+    [userId],
+  );
+}
+
+export function upsertSavedPlace(
+  tx: Tx,
+  userId: string,
+  { kind, name, place }: Omit<SavedPlace, 'id'>,
+): Promise<SavedPlace> {
+  return tx.one(
+    `INSERT INTO saved_places (user_id, kind, name, place) VALUES ($1, $2, $3, $4)
+     ON CONFLICT (user_id, kind, name) DO UPDATE SET place = excluded.place
+     RETURNING id, kind, name, place`,
+    [userId, kind, name, place],
+  );
+}
+
+export async function deleteSavedPlace(db: Db, userId: string, id: string): Promise<boolean> {
+  return (
+    (await db.run('DELETE FROM saved_places WHERE id = $1 AND user_id = $2', [id, userId])) > 0
+  );
+}

@@ -1,0 +1,77 @@
+import type { Verification } from '@humraah/contract';
+import type { Db, Tx } from './db';
+import type { UserRow } from './user-dao';
+
+export interface DocumentRow extends Omit<Verification, 'imageUrl' | 'createdAt'> {
+  seq: number;
+  photoId: string;
+  createdAt: Date;
+}
+
+export type Decision = Pick<DocumentRow, 'status' | 'reason' | 'reviewedBy'>;
+
+export function insertDocument(
+  tx: Tx,
+  document: Pick<DocumentRow, 'userId' | 'docType' | 'vehicleId' | 'photoId'>,
+  now: Date,
+): Promise<DocumentRow> {
+  return tx.one(
+    `INSERT INTO verifications (user_id, doc_type, vehicle_id, photo_id, created_at)
+     VALUES ($1, $2, $3, $4, $5) RETURNING *`,
+    [document.userId, document.docType, document.vehicleId, document.photoId, now],
+  );
+}
+
+export function findDocument(db: Db, id: string): Promise<DocumentRow | undefined> {
+  return db.row('SELECT * FROM verifications WHERE id = $1', [id]);
+}
+
+/** A user's row is the lock on all their documents and vehicles. */
+export async function lockDocument(tx: Tx, id: string): Promise<DocumentRow | undefined> {
+  await tx.run(
+    `SELECT FROM users WHERE id = (SELECT user_id FROM verifications WHERE id = $1)
+     FOR NO KEY UPDATE`,
+    [id],
+  );
+  return findDocument(tx, id);
+}
+
+export function listDocumentsOf(db: Db, userId: string): Promise<DocumentRow[]> {
+  return db.rows('SELECT * FROM verifications WHERE user_id = $1 ORDER BY seq', [userId]);
+}
+
+export function listPendingDocumentsAfter(
+  db: Db,
+  staffId: string,
+  afterSeq: number,
+  limit: number,
+): Promise<DocumentRow[]> {
+  return db.rows(
+    `SELECT * FROM verifications
+     WHERE status = 'pending' AND user_id <> $1 AND seq > $2 ORDER BY seq LIMIT $3`,
+    [staffId, afterSeq, limit],
+  );
+}
+
+export async function saveDecision(tx: Tx, id: string, decision: Decision): Promise<void> {
+  await tx.run(
+    'UPDATE verifications SET status = $2, reason = $3, reviewed_by = $4 WHERE id = $1',
+    [id, decision.status, decision.reason, decision.reviewedBy],
+  );
+}
+
+/** Gives the RC, if one was sent. Its photo stays. */
+export function deleteRcOf(tx: Tx, vehicleId: string): Promise<DocumentRow | undefined> {
+  return tx.row('DELETE FROM verifications WHERE vehicle_id = $1 RETURNING *', [vehicleId]);
+}
+
+export async function saveVerifiedState(
+  tx: Tx,
+  { id, verificationStatus, idVerified }: Pick<UserRow, 'id' | 'verificationStatus' | 'idVerified'>,
+): Promise<void> {
+  await tx.run('UPDATE users SET verification_status = $2, id_verified = $3 WHERE id = $1', [
+    id,
+    verificationStatus,
+    idVerified,
+  ]);
+}

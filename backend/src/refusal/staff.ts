@@ -1,0 +1,24 @@
+import type { RefusalTexts } from './refusal-text';
+
+export const staffRefusals = {
+  own_case: {
+    status: 403,
+    en: 'This is your own case, so a colleague has to handle it.',
+    hi: 'यह आपका अपना मामला है, इसलिए इसे कोई सहकर्मी ही देख सकता है।',
+  },
+  already_decided: {
+    status: 409,
+    en: 'This has already been dealt with.',
+    hi: 'इस पर पहले ही फ़ैसला हो चुका है।',
+  },
+  plate_has_owner: {
+    status: 409,
+    en: 'This plate is already approved on another account.',
+    hi: 'यह नंबर प्लेट पहले से किसी और खाते में मंज़ूर है।',
+  },
+  trip_not_stuck: {
+    status: 409,
+    en: 'This trip is not under way, so there is nothing to end.',
+    hi: 'यह यात्रा अभी चल नहीं रही, इसलिए इसे खत्म नहीं किया जा सकता।',
+  },
+} satisfies RefusalTexts;

@@ -1,0 +1,24 @@
+import type { Context } from '../context';
+import { addContact, listContacts, removeContact } from '../service/profile/contacts';
+import { deleteAccount, getDeletionPlan } from '../service/profile/delete-account';
+import { replacePortrait } from '../service/profile/photos';
+import { listSavedPlaces, removeSavedPlace, savePlace } from '../service/profile/saved-places';
+import { getStats } from '../service/profile/stats';
+import type { Serve } from './serve';
+
+export function serveProfile(ctx: Context, serve: Serve): void {
+  serve('getStats', ({ userId }) => getStats(ctx, userId));
+  serve('setPhoto', ({ userId, photo }) => replacePortrait(ctx, userId, photo));
+  serve('removePhoto', ({ userId }) => replacePortrait(ctx, userId, null));
+
+  serve('listSavedPlaces', ({ userId }) => listSavedPlaces(ctx, userId));
+  serve('savePlace', ({ userId, input }) => savePlace(ctx, userId, input));
+  serve('removeSavedPlace', ({ userId, input }) => removeSavedPlace(ctx, userId, input.id));
+
+  serve('listContacts', ({ userId }) => listContacts(ctx, userId));
+  serve('addContact', ({ userId, input }) => addContact(ctx, userId, input));
+  serve('removeContact', ({ userId, input }) => removeContact(ctx, userId, input.id));
+
+  serve('getDeletionPlan', ({ userId }) => getDeletionPlan(ctx, userId));
+  serve('deleteMe', ({ userId }) => deleteAccount(ctx, userId));
+}

@@ -1,0 +1,48 @@
+import type { Context } from '../context';
+import { listOperatorUpiPayments } from '../service/money/operator-upi';
+import { listUnsentPayouts } from '../service/money/payouts';
+import { getDeskCounts } from '../service/staff/counts';
+import { getReportCase, listOpenReports } from '../service/staff/report-cases';
+import {
+  answerReport,
+  closeReportedTrip,
+  refundReportedPayment,
+} from '../service/staff/resolve-report';
+import {
+  approveDocument,
+  getDocumentCase,
+  listPendingDocuments,
+  rejectDocument,
+} from '../service/staff/review-documents';
+import { clearUser, listUserCases, restoreUser, suspendUser } from '../service/staff/review-users';
+import { changePayoutUpiId, confirmCommission, recordPayoutSent } from '../service/staff/transfers';
+import type { Serve } from './serve';
+
+export function serveStaff(ctx: Context, serve: Serve): void {
+  serve('getDeskCounts', ({ userId }) => getDeskCounts(ctx, userId));
+
+  serve('listPendingDocuments', ({ userId, input }) =>
+    listPendingDocuments(ctx, userId, input.cursor),
+  );
+  serve('getDocumentCase', ({ input }) => getDocumentCase(ctx, input.id));
+  serve('approveDocument', ({ userId, input }) => approveDocument(ctx, userId, input.id));
+  serve('rejectDocument', ({ userId, input }) => rejectDocument(ctx, userId, input));
+
+  serve('listUserCases', ({ userId, input }) => listUserCases(ctx, userId, input));
+  serve('clearUser', ({ userId, input }) => clearUser(ctx, userId, input));
+  serve('suspendUser', ({ userId, input }) => suspendUser(ctx, userId, input));
+  serve('restoreUser', ({ userId, input }) => restoreUser(ctx, userId, input));
+
+  serve('listOpenReports', ({ userId, input }) => listOpenReports(ctx, userId, input.cursor));
+  serve('getReportCase', ({ userId, input }) => getReportCase(ctx, userId, input.id));
+  serve('answerReport', ({ userId, input }) => answerReport(ctx, userId, input));
+  serve('refundReportedPayment', ({ userId, input }) => refundReportedPayment(ctx, userId, input));
+  serve('closeReportedTrip', ({ userId, input }) => closeReportedTrip(ctx, userId, input.id));
+
+  serve('listPayoutsToSend', ({ input }) => listUnsentPayouts(ctx, input.cursor));
+  serve('markPayoutSent', ({ userId, input }) => recordPayoutSent(ctx, userId, input));
+  serve('redirectPayout', ({ userId, input }) => changePayoutUpiId(ctx, userId, input));
+
+  serve('listCommissionToConfirm', ({ input }) => listOperatorUpiPayments(ctx, input.cursor));
+  serve('confirmCommission', ({ userId, input }) => confirmCommission(ctx, userId, input.id));
+}

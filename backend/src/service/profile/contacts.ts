@@ -1,0 +1,32 @@
+import { MAX_EMERGENCY_CONTACTS, type EmergencyContact, type Page } from '@humraah/contract';
+import type { Context } from '../../context';
+import { deleteContact, listContactsOf, upsertContact } from '../../dao/contact-dao';
+import { Refusal } from '../../refusal/refusal';
+import { lockExistingUser } from '../account/standing';
+import { onePage } from '../shared/paging';
+
+export async function listContacts(ctx: Context, userId: string): Promise<Page<EmergencyContact>> {
+  return onePage(await listContactsOf(ctx.db, userId));
+}
+
+/** A number that is already there takes the new name. */
+export function addContact(
+  ctx: Context,
+  userId: string,
+  contact: Omit<EmergencyContact, 'id'>,
+): Promise<EmergencyContact> {
+  return ctx.db.transaction(async (tx) => {
+    const user = await lockExistingUser(tx, userId);
+    if (contact.phone === user.phone) throw new Refusal('contact_is_self');
+
+    const added = await upsertContact(tx, userId, contact);
+    if ((await listContactsOf(tx, userId)).length > MAX_EMERGENCY_CONTACTS) {
+      throw new Refusal('too_many_contacts', { count: MAX_EMERGENCY_CONTACTS });
+    }
+    return added;
+  });
+}
+
+export async function removeContact(ctx: Context, userId: string, id: string): Promise<void> {
+  if (!(await deleteContact(ctx.db, userId, id))) throw new Refusal('not_found');
+}

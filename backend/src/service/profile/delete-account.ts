@@ -1,0 +1,68 @@
+import { DELETED_USER_NAME, type DeletionPlan, type User } from '@humraah/contract';
+import type { Context } from '../../context';
+import type { Db, Tx } from '../../dao/db';
+import { anonymiseUser, deleteBelongings } from '../../dao/erasure-dao';
+import { erasePings } from '../../dao/ping-dao';
+import { summarisePlans } from '../../dao/ride-dao';
+import { deleteCode } from '../../dao/sign-in-code-dao';
+import { eraseStaffNotesAbout } from '../../dao/staff-action-dao';
+import { listOpenTripsOfRider } from '../../dao/taxi-trip-dao';
+import { eraseTripWords } from '../../dao/trip-words-dao';
+import type { UserRow } from '../../dao/user-dao';
+import { listOwnVehicles, markVehicleRemoved } from '../../dao/vehicle-dao';
+import { Refusal } from '../../refusal/refusal';
+import { lockExistingUser } from '../account/standing';
+import { toUser } from '../account/user-view';
+import { leaveCarpools } from '../carpool/leave-carpools';
+import { closeWallet, previewWalletClosing } from '../money/close-wallet';
+import { cancelScheduledTrips, forgetDriver, hasActiveTaxiTrip } from '../taxi/leave-taxis';
+
+export async function getDeletionPlan(ctx: Context, userId: string): Promise<DeletionPlan> {
+  const [hasActiveTrip, taxiTrips, carpools, wallet] = await Promise.all([
+    isOnTrip(ctx.db, userId),
+    listOpenTripsOfRider(ctx.db, userId),
+    summarisePlans(ctx.db, userId),
+    previewWalletClosing(ctx.db, userId),
+  ]);
+  const scheduled = taxiTrips.filter(({ status }) => status === 'scheduled');
+  return { ...wallet, hasActiveTrip, upcomingTrips: scheduled.length + carpools.upcoming };
+}
+
+export function deleteAccount(ctx: Context, userId: string): Promise<User> {
+  return ctx.db.transaction(async (tx) => {
+    const user = await lockExistingUser(tx, userId);
+    await requireNoTrip(tx, userId);
+
+    await forgetDriver(ctx, tx, userId);
+    await cancelScheduledTrips(ctx, tx, userId, 'rider');
+    await leaveCarpools(ctx, tx, userId, 'host');
+    // A host or a driver may have set off before those cancellations got their locks.
+    await requireNoTrip(tx, userId);
+
+    await closeWallet(ctx, tx, userId);
+    tx.afterCommit(() => ctx.events.disconnectUser(userId));
+    return toUser(await erase(tx, user, ctx.clock.now()));
+  });
+}
+
+async function isOnTrip(db: Db, userId: string): Promise<boolean> {
+  return (
+    (await hasActiveTaxiTrip(db, userId)) || (await summarisePlans(db, userId)).isOnStartedRide
+  );
+}
+
+async function requireNoTrip(tx: Tx, userId: string): Promise<void> {
+  if (await isOnTrip(tx, userId)) throw new Refusal('trip_is_active');
+}
+
+async function erase(tx: Tx, { id, phone }: UserRow, now: Date): Promise<UserRow> {
+  for (const vehicle of await listOwnVehicles(tx, id)) {
+    await markVehicleRemoved(tx, vehicle.id, now);
+  }
+  if (phone) await deleteCode(tx, phone);
+  await erasePings(tx, id);
+  await eraseTripWords(tx, id);
+  await eraseStaffNotesAbout(tx, id);
+  await deleteBelongings(tx, id);
+  return anonymiseUser(tx, id, DELETED_USER_NAME, now);
+}

@@ -1,0 +1,40 @@
+import type { User } from '@humraah/contract';
+import type { Context } from '../../context';
+import {
+  deletePhoto,
+  findPhoto,
+  insertPhoto,
+  setPortrait,
+  type PhotoRow,
+} from '../../dao/photo-dao';
+import { getUser } from '../../dao/user-dao';
+import { Refusal } from '../../refusal/refusal';
+import { isStaff, lockExistingUser } from '../account/standing';
+import { toUser } from '../account/user-view';
+import { encodePhoto } from './encode-photo';
+
+/** A portrait is for anyone signed in; a document for its owner and verifiers alone. */
+export async function getPhoto(ctx: Context, viewerId: string, id: string): Promise<PhotoRow> {
+  const photo = await findPhoto(ctx.db, id);
+  if (!photo) throw new Refusal('not_found');
+
+  const isOthersDocument = photo.kind === 'document' && photo.ownerId !== viewerId;
+  if (isOthersDocument && !isStaff(await getUser(ctx.db, viewerId))) throw new Refusal('not_found');
+  return photo;
+}
+
+/** With no upload, the user is left without a photo. */
+export async function replacePortrait(
+  ctx: Context,
+  userId: string,
+  upload: Buffer | null,
+): Promise<User> {
+  const jpeg = upload && (await encodePhoto(upload, 'portrait'));
+
+  return ctx.db.transaction(async (tx) => {
+    const user = await lockExistingUser(tx, userId);
+    if (user.photoId) await deletePhoto(tx, user.photoId);
+    const photoId = jpeg && (await insertPhoto(tx, { ownerId: userId, kind: 'portrait', jpeg }));
+    return toUser(await setPortrait(tx, userId, photoId));
+  });
+}

@@ -1,0 +1,33 @@
+import type { Page, SavedPlace } from '@humraah/contract';
+import type { Context } from '../../context';
+import { deleteSavedPlace, listPlacesSavedBy, upsertSavedPlace } from '../../dao/saved-place-dao';
+import { Refusal } from '../../refusal/refusal';
+import { lockExistingUser } from '../account/standing';
+import { onePage } from '../shared/paging';
+
+const MAX_SAVED_PLACES = 20;
+
+export async function listSavedPlaces(ctx: Context, userId: string): Promise<Page<SavedPlace>> {
+  return onePage(await listPlacesSavedBy(ctx.db, userId));
+}
+
+export function savePlace(
+  ctx: Context,
+  userId: string,
+  wish: Omit<SavedPlace, 'id'>,
+): Promise<SavedPlace> {
+  const name = wish.kind === 'other' ? wish.name || wish.place.label : '';
+
+  return ctx.db.transaction(async (tx) => {
+    await lockExistingUser(tx, userId);
+    const saved = await upsertSavedPlace(tx, userId, { ...wish, name });
+    if ((await listPlacesSavedBy(tx, userId)).length > MAX_SAVED_PLACES) {
+      throw new Refusal('too_many_saved_places', { count: MAX_SAVED_PLACES });
+    }
+    return saved;
+  });
+}
+
+export async function removeSavedPlace(ctx: Context, userId: string, id: string): Promise<void> {
+  if (!(await deleteSavedPlace(ctx.db, userId, id))) throw new Refusal('not_found');
+}

@@ -1,0 +1,84 @@
+import type { OpenReport, Page, PublicUser, ReportCase, ReportedPayment } from '@humraah/contract';
+import { z } from 'zod';
+import type { Context } from '../../context';
+import { listBookingsOfRides } from '../../dao/booking-dao';
+import type { Db } from '../../dao/db';
+import {
+  findReportCase,
+  listOpenReportsAfter,
+  listTripCharges,
+  type ReportCaseRow,
+} from '../../dao/desk-dao';
+import { getUser } from '../../dao/user-dao';
+import { listVehiclesById } from '../../dao/vehicle-dao';
+import { Refusal } from '../../refusal/refusal';
+import { toPublicUser } from '../account/user-view';
+import { readCursor, ROWS_TO_FETCH, toPage } from '../shared/paging';
+import { toReport } from '../trips/reports';
+
+export async function listOpenReports(
+  ctx: Context,
+  staffId: string,
+  cursor?: string,
+): Promise<Page<OpenReport>> {
+  const after = readCursor(cursor, z.tuple([z.boolean(), z.int()])) ?? [false, 0];
+  const rows = await listOpenReportsAfter(ctx.db, staffId, after, ROWS_TO_FETCH);
+  const { items, nextCursor } = toPage(rows, ({ topic, seq }) => [topic !== 'safety', seq]);
+  return { items: items.map(toOpenReport), nextCursor };
+}
+
+export async function getReportCase(
+  ctx: Context,
+  staffId: string,
+  id: string,
+): Promise<ReportCase> {
+  const report = await requireReportCase(ctx.db, staffId, id);
+  const [traveller, driver, [vehicle = null], payments] = await Promise.all([
+    findPublicUser(ctx.db, report.travellerId),
+    findPublicUser(ctx.db, report.driverId),
+    listVehiclesById(ctx.db, report.vehicleId ? [report.vehicleId] : []),
+    listReportedPayments(ctx.db, report),
+  ]);
+  const trip = {
+    kind: report.tripKind,
+    id: report.tripRef,
+    status: report.tripStatus,
+    startsAt: report.startsAt.toISOString(),
+    stops: report.stops,
+    fare: report.fare,
+    closesBy: report.closesBy,
+    traveller,
+    driver,
+    vehicle,
+  };
+  return { ...toOpenReport(report), trip, payments };
+}
+
+/** A report about a trip of their own is hidden from a member of staff, as from anyone reported. */
+export async function requireReportCase(
+  db: Db,
+  staffId: string,
+  id: string,
+): Promise<ReportCaseRow> {
+  const report = await findReportCase(db, staffId, id);
+  if (!report) throw new Refusal('not_found');
+  return report;
+}
+
+/** A host's report about a whole ride covers every seat on it. */
+export async function listReportedPayments(
+  db: Db,
+  { tripKind, tripRef }: ReportCaseRow,
+): Promise<ReportedPayment[]> {
+  if (tripKind !== 'ride') return listTripCharges(db, [tripRef]);
+  const bookingIds = (await listBookingsOfRides(db, [tripRef])).map(({ id }) => id);
+  return listTripCharges(db, bookingIds);
+}
+
+function toOpenReport(row: ReportCaseRow): OpenReport {
+  return { ...toReport(row), reporterName: row.reporterName };
+}
+
+async function findPublicUser(db: Db, id: string | null): Promise<PublicUser | null> {
+  return id === null ? null : toPublicUser(await getUser(db, id));
+}

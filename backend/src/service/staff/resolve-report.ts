@@ -1,0 +1,66 @@
+import type { ParsedInputOf } from '@humraah/contract';
+import type { Context } from '../../context';
+import type { Tx } from '../../dao/db';
+import { saveAnswer } from '../../dao/desk-dao';
+import { lockRide } from '../../dao/ride-dao';
+import { Refusal } from '../../refusal/refusal';
+import { finishRide } from '../carpool/complete-ride';
+import { refundPayment } from '../money/staff-refund';
+import { notify } from '../notifications/notify';
+import { cancelTripAsStaff } from '../taxi/cancel-trip';
+import { endTripAsStaff } from '../taxi/end-trip';
+import { logAction } from './log-action';
+import { listReportedPayments, requireReportCase } from './report-cases';
+
+export function answerReport(
+  ctx: Context,
+  staffId: string,
+  { id, answer }: ParsedInputOf<'answerReport'>,
+): Promise<void> {
+  return ctx.db.transaction(async (tx) => {
+    const { reporterId: userId, tripKind, tripRef } = await requireReportCase(tx, staffId, id);
+    await logAction(ctx, tx, { staffId, action: 'answer_report', userId, subjectId: id });
+
+    if (!(await saveAnswer(tx, id, answer, ctx.clock.now()))) throw new Refusal('already_decided');
+    const trip = { kind: tripKind, id: tripRef };
+    await notify(ctx, tx, { userId, kind: 'report_answered', values: { reason: answer }, trip });
+  });
+}
+
+export function refundReportedPayment(
+  ctx: Context,
+  staffId: string,
+  { id, paymentId }: ParsedInputOf<'refundReportedPayment'>,
+): Promise<void> {
+  return ctx.db.transaction(async (tx) => {
+    const report = await requireReportCase(tx, staffId, id);
+    const payments = await listReportedPayments(tx, report);
+    if (!payments.some((payment) => payment.id === paymentId)) throw new Refusal('not_found');
+
+    const userId = report.reporterId;
+    await logAction(ctx, tx, { staffId, action: 'refund_payment', userId, subjectId: paymentId });
+    await refundPayment(ctx, tx, paymentId);
+  });
+}
+
+export async function closeReportedTrip(ctx: Context, staffId: string, id: string): Promise<void> {
+  const { reporterId, tripRef, rideId, closesBy } = await requireReportCase(ctx.db, staffId, id);
+  if (!closesBy) throw new Refusal('trip_not_stuck');
+  const log = (tx: Tx): Promise<void> =>
+    logAction(ctx, tx, { staffId, action: 'close_trip', userId: reporterId, subjectId: tripRef });
+
+  // Ending a taxi trip reads its meter first, so it opens its own transaction.
+  if (!rideId && closesBy === 'ending') return endTripAsStaff(ctx, tripRef, log);
+
+  await ctx.db.transaction(async (tx) => {
+    if (rideId) await finishStuckRide(ctx, tx, rideId);
+    else await cancelTripAsStaff(ctx, tx, tripRef);
+    await log(tx);
+  });
+}
+
+async function finishStuckRide(ctx: Context, tx: Tx, rideId: string): Promise<void> {
+  const ride = await lockRide(tx, rideId);
+  if (ride?.status !== 'started') throw new Refusal('trip_not_stuck');
+  await finishRide(ctx, tx, ride);
+}

@@ -1,0 +1,99 @@
+import type { DocumentCase, Page } from '@humraah/contract';
+import { z } from 'zod';
+import type { Context } from '../../context';
+import { violates, type Db } from '../../dao/db';
+import { getUser, listUsers } from '../../dao/user-dao';
+import { listVehiclesById } from '../../dao/vehicle-dao';
+import {
+  findDocument,
+  listPendingDocumentsAfter,
+  lockDocument,
+  saveDecision,
+  type DocumentRow,
+} from '../../dao/verification-dao';
+import { Refusal } from '../../refusal/refusal';
+import { toPublicUser } from '../account/user-view';
+import { notify } from '../notifications/notify';
+import { readCursor, ROWS_TO_FETCH, toPage } from '../shared/paging';
+import { toVerification } from '../verification/documents';
+import { refreshVerification } from '../verification/status';
+import { logAction } from './log-action';
+
+export async function listPendingDocuments(
+  ctx: Context,
+  staffId: string,
+  cursor?: string,
+): Promise<Page<DocumentCase>> {
+  const afterSeq = readCursor(cursor, z.int()) ?? 0;
+  const rows = await listPendingDocumentsAfter(ctx.db, staffId, afterSeq, ROWS_TO_FETCH);
+  const { items, nextCursor } = toPage(rows, ({ seq }) => seq);
+  return { items: await toCases(ctx.db, items), nextCursor };
+}
+
+export async function getDocumentCase(ctx: Context, id: string): Promise<DocumentCase> {
+  const document = await findDocument(ctx.db, id);
+  const [found] = document ? await toCases(ctx.db, [document]) : [];
+  if (!found) throw new Refusal('not_found');
+  return found;
+}
+
+export async function approveDocument(ctx: Context, staffId: string, id: string): Promise<void> {
+  try {
+    await ctx.db.transaction(async (tx) => {
+      const { userId, docType } = requirePending(await lockDocument(tx, id));
+      await logAction(ctx, tx, { staffId, action: 'approve_document', userId, subjectId: id });
+
+      const before = (await getUser(tx, userId)).verificationStatus;
+      await saveDecision(tx, id, { status: 'approved', reason: null, reviewedBy: staffId });
+      const after = await refreshVerification(tx, userId);
+
+      const unlocksDriving = after === 'approved' && before !== 'approved';
+      const kind = unlocksDriving ? 'verification_approved' : 'document_approved';
+      await notify(ctx, tx, { userId, kind, values: { docType } });
+    });
+  } catch (error) {
+    throw violates(error, 'one_owner_per_plate') ? new Refusal('plate_has_owner') : error;
+  }
+}
+
+export function rejectDocument(
+  ctx: Context,
+  staffId: string,
+  { id, reason }: { id: string; reason: string },
+): Promise<void> {
+  return ctx.db.transaction(async (tx) => {
+    const { userId, docType } = requirePending(await lockDocument(tx, id));
+    await logAction(ctx, tx, {
+      staffId,
+      action: 'reject_document',
+      userId,
+      subjectId: id,
+      note: reason,
+    });
+
+    await saveDecision(tx, id, { status: 'rejected', reason, reviewedBy: staffId });
+    await refreshVerification(tx, userId);
+    await notify(ctx, tx, { userId, kind: 'document_rejected', values: { docType, reason } });
+  });
+}
+
+function requirePending(document: DocumentRow | undefined): DocumentRow {
+  if (!document) throw new Refusal('not_found');
+  if (document.status !== 'pending') throw new Refusal('already_decided');
+  return document;
+}
+
+async function toCases(db: Db, documents: DocumentRow[]): Promise<DocumentCase[]> {
+  const userIds = documents.map(({ userId }) => userId);
+  const vehicleIds = documents.flatMap(({ vehicleId }) => vehicleId ?? []);
+  const [users, vehicles] = await Promise.all([
+    listUsers(db, userIds),
+    listVehiclesById(db, vehicleIds),
+  ]);
+
+  return documents.flatMap((document) => {
+    const user = users.find(({ id }) => id === document.userId);
+    const vehicle = vehicles.find(({ id }) => id === document.vehicleId) ?? null;
+    return user ? { ...toVerification(document), user: toPublicUser(user), vehicle } : [];
+  });
+}

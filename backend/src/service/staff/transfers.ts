@@ -1,0 +1,44 @@
+import type { ParsedInputOf, Payout } from '@humraah/contract';
+import type { Context } from '../../context';
+import { lockPayment } from '../../dao/payment-dao';
+import { Refusal } from '../../refusal/refusal';
+import { confirmOperatorUpiPayment } from '../money/operator-upi';
+import { markPayoutSent, redirectPayout } from '../money/payouts';
+import { logAction } from './log-action';
+
+export function recordPayoutSent(
+  ctx: Context,
+  staffId: string,
+  input: ParsedInputOf<'markPayoutSent'>,
+): Promise<Payout> {
+  return ctx.db.transaction(async (tx) => {
+    const payout = await markPayoutSent(ctx, tx, input);
+    const { id: subjectId, userId } = payout;
+    await logAction(ctx, tx, { staffId, action: 'send_payout', userId, subjectId });
+    return payout;
+  });
+}
+
+export function changePayoutUpiId(
+  ctx: Context,
+  staffId: string,
+  input: ParsedInputOf<'redirectPayout'>,
+): Promise<Payout> {
+  return ctx.db.transaction(async (tx) => {
+    const payout = await redirectPayout(tx, input);
+    const { id: subjectId, userId, upiId: note } = payout;
+    await logAction(ctx, tx, { staffId, action: 'redirect_payout', userId, subjectId, note });
+    return payout;
+  });
+}
+
+export function confirmCommission(ctx: Context, staffId: string, id: string): Promise<void> {
+  return ctx.db.transaction(async (tx) => {
+    const payment = await lockPayment(tx, id);
+    if (!payment) throw new Refusal('not_found');
+
+    const userId = payment.payerId;
+    await logAction(ctx, tx, { staffId, action: 'confirm_commission', userId, subjectId: id });
+    await confirmOperatorUpiPayment(ctx, tx, id, staffId);
+  });
+}

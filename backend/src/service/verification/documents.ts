@@ -1,0 +1,59 @@
+import type { Page, ParsedInputOf, Verification } from '@humraah/contract';
+import type { Context } from '../../context';
+import { deletePhoto, insertPhoto } from '../../dao/photo-dao';
+import { findOwnVehicle } from '../../dao/vehicle-dao';
+import { insertDocument, listDocumentsOf, type DocumentRow } from '../../dao/verification-dao';
+import { Refusal } from '../../refusal/refusal';
+import { lockExistingUser } from '../account/standing';
+import { encodePhoto } from '../profile/encode-photo';
+import { onePage } from '../shared/paging';
+import { refreshVerification } from './status';
+
+export async function listDocuments(ctx: Context, userId: string): Promise<Page<Verification>> {
+  return onePage((await listDocumentsOf(ctx.db, userId)).map(toVerification));
+}
+
+export async function sendDocument(
+  ctx: Context,
+  userId: string,
+  input: ParsedInputOf<'sendDocument'>,
+  upload: Buffer,
+): Promise<Verification> {
+  const { docType, vehicleId = null } = input;
+  if ((docType === 'vehicle_rc') !== (vehicleId !== null)) {
+    throw new Refusal('invalid_input', { field: 'vehicleId' });
+  }
+  const jpeg = await encodePhoto(upload, 'document');
+
+  return ctx.db.transaction(async (tx) => {
+    await lockExistingUser(tx, userId);
+    if (vehicleId && !(await findOwnVehicle(tx, userId, vehicleId))) throw new Refusal('not_found');
+
+    const documents = await listDocumentsOf(tx, userId);
+    const earlier = documents.find(
+      (sent) => sent.docType === docType && sent.vehicleId === vehicleId,
+    );
+    if (earlier?.status === 'pending') throw new Refusal('document_in_review');
+    if (earlier?.status === 'approved') throw new Refusal('document_already_approved');
+    if (earlier) await deletePhoto(tx, earlier.photoId);
+
+    const photoId = await insertPhoto(tx, { ownerId: userId, kind: 'document', jpeg });
+    const sent = await insertDocument(tx, { userId, docType, vehicleId, photoId }, ctx.clock.now());
+    await refreshVerification(tx, userId);
+    return toVerification(sent);
+  });
+}
+
+export function toVerification(row: DocumentRow): Verification {
+  return {
+    id: row.id,
+    userId: row.userId,
+    docType: row.docType,
+    vehicleId: row.vehicleId,
+    imageUrl: `/photos/${row.photoId}`,
+    status: row.status,
+    reason: row.reason,
+    reviewedBy: row.reviewedBy,
+    createdAt: row.createdAt.toISOString(),
+  };
+}

@@ -1,0 +1,38 @@
+import {
+  docTypeSchema,
+  type DocType,
+  type Verification,
+  type VerificationStatus,
+} from '@humraah/contract';
+import type { Tx } from '../../dao/db';
+import { setVehicleStatus } from '../../dao/vehicle-dao';
+import { listDocumentsOf, saveVerifiedState } from '../../dao/verification-dao';
+
+type Sent = Pick<Verification, 'docType' | 'status'>;
+
+const BEST_FIRST = ['approved', 'pending', 'rejected'] as const;
+
+/** Brings a user's status, badge and vehicles into line with their documents. */
+export async function refreshVerification(tx: Tx, userId: string): Promise<VerificationStatus> {
+  const documents = await listDocumentsOf(tx, userId);
+  for (const { vehicleId, status } of documents) {
+    if (vehicleId) await setVehicleStatus(tx, vehicleId, status);
+  }
+  const verificationStatus = overallStatus(documents);
+  const idVerified = bestStatus(documents, 'id') === 'approved';
+  await saveVerifiedState(tx, { id: userId, verificationStatus, idVerified });
+  return verificationStatus;
+}
+
+export function overallStatus(documents: Sent[]): VerificationStatus {
+  const statuses = docTypeSchema.options.map((docType) => bestStatus(documents, docType));
+  if (statuses.includes('rejected')) return 'rejected';
+  if (statuses.includes('pending')) return 'pending';
+  return statuses.includes('none') ? 'none' : 'approved';
+}
+
+/** There is an RC for each vehicle, and one approved vehicle is enough. */
+function bestStatus(documents: Sent[], docType: DocType): VerificationStatus {
+  const statuses = documents.filter((sent) => sent.docType === docType).map(({ status }) => status);
+  return BEST_FIRST.find((status) => statuses.includes(status)) ?? 'none';
+}

@@ -1,0 +1,81 @@
+import { z } from 'zod';
+import { publicUserSchema } from './account';
+import { byIdSchema, text, timestampSchema } from './common';
+import { paymentSchema, payoutSchema } from './money';
+import { stopsSchema } from './places';
+import { tripLinkSchema } from './trip-link';
+import { reportSchema, tripSummarySchema } from './trips';
+import { vehicleSchema, verificationSchema } from './verification';
+
+export const MAX_STAFF_NOTE_LENGTH = 500;
+
+/** What staff write: the reason for a decision, or the answer to a report. */
+export const staffNoteSchema = text(MAX_STAFF_NOTE_LENGTH).min(1, 'required');
+export const staffReasonSchema = byIdSchema.extend({ reason: staffNoteSchema });
+export const bankReferenceSchema = text(60).min(1, 'required');
+
+/** How much is waiting in each of the desk's queues. */
+export const deskCountsSchema = z.object({
+  documents: z.int(),
+  reports: z.int(),
+  flagged: z.int(),
+  suspended: z.int(),
+  payouts: z.int(),
+  commission: z.int(),
+});
+export type DeskCounts = z.infer<typeof deskCountsSchema>;
+
+/** A document beside the details that it should prove. */
+export const documentCaseSchema = verificationSchema.extend({
+  user: publicUserSchema,
+  vehicle: vehicleSchema.nullable(),
+});
+export type DocumentCase = z.infer<typeof documentCaseSchema>;
+
+export const standingSchema = z.enum(['flagged', 'suspended']);
+export type Standing = z.infer<typeof standingSchema>;
+
+export const userCaseSchema = publicUserSchema.extend({
+  suspendedReason: z.string().nullable(),
+  /** The latest ratings that came with a comment. */
+  comments: z.array(z.object({ stars: z.int(), comment: z.string() })),
+});
+export type UserCase = z.infer<typeof userCaseSchema>;
+
+export const openReportSchema = reportSchema.extend({ reporterName: z.string() });
+export type OpenReport = z.infer<typeof openReportSchema>;
+
+const reportedPaymentSchema = paymentSchema.pick({
+  id: true,
+  kind: true,
+  payerName: true,
+  amountPaise: true,
+  method: true,
+  status: true,
+});
+export type ReportedPayment = z.infer<typeof reportedPaymentSchema>;
+
+const fareBasisSchema = z.object({ farePaise: z.int(), distanceM: z.int(), durationS: z.int() });
+
+/** A problem report beside its trip. */
+export const reportCaseSchema = openReportSchema.extend({
+  trip: tripLinkSchema.extend({
+    status: tripSummarySchema.shape.status,
+    startsAt: timestampSchema,
+    stops: stopsSchema,
+    /** Null for a whole carpool ride, which has many. */
+    traveller: publicUserSchema.nullable(),
+    driver: publicUserSchema.nullable(),
+    vehicle: vehicleSchema.nullable(),
+    /** Given for a completed taxi trip. */
+    fare: z.object({ quoted: fareBasisSchema, billed: fareBasisSchema }).nullable(),
+    /** What closing the trip would do. Null unless it is live. */
+    closesBy: z.enum(['ending', 'cancelling']).nullable(),
+  }),
+  /** The trip's fares, fees and seats. */
+  payments: z.array(reportedPaymentSchema),
+});
+export type ReportCase = z.infer<typeof reportCaseSchema>;
+
+export const payoutCaseSchema = payoutSchema.extend({ userName: z.string() });
+export type PayoutCase = z.infer<typeof payoutCaseSchema>;
