@@ -105,3 +105,5 @@ try {
   await browser.close();
   await stopStage();
 }
+// The people that scenes make keep their sockets open, which would keep this process alive.
+process.exit();
