@@ -1,7 +1,6 @@
 export const driver = {
   console: {
     title: 'Driver console',
-    map: 'Map of where you are',
     online: 'You’re online',
     onlineHint: 'Waiting for requests near you',
     offline: 'You’re offline',
@@ -43,9 +42,6 @@ export const driver = {
   },
   trip: {
     title: 'Your trip',
-    map: 'Map of your way',
-    openMaps: 'Navigate in your maps app',
-    noMapsApp: 'No maps app could be opened on this phone.',
     stopOf: 'Stop %{number} of %{total}',
     arrived: 'I’ve arrived',
     reachedStop: 'Reached stop %{number}',

@@ -3,7 +3,6 @@ import type { driver as english } from '../en/driver';
 export const driver: typeof english = {
   console: {
     title: 'ड्राइवर कंसोल',
-    map: 'आपकी जगह का नक्शा',
     online: 'आप ऑनलाइन हैं',
     onlineHint: 'आसपास की बुकिंग का इंतज़ार है',
     offline: 'आप ऑफ़लाइन हैं',
@@ -45,9 +44,6 @@ export const driver: typeof english = {
   },
   trip: {
     title: 'आपकी यात्रा',
-    map: 'आपके रास्ते का नक्शा',
-    openMaps: 'मैप ऐप में रास्ता देखें',
-    noMapsApp: 'इस फ़ोन पर कोई मैप ऐप नहीं खुल सका।',
     stopOf: '%{total} में से स्टॉप %{number}',
     arrived: 'पिकअप पर पहुँच गए',
     reachedStop: 'स्टॉप %{number} पर पहुँच गए',

@@ -8,9 +8,9 @@ import type { ReactElement } from 'react';
 import { useIsOnline } from '../../api/connection';
 import { driverQuery } from '../../api/driver';
 import { Button, EmptyState, MapScreen, QueryView, Screen } from '../../components';
+import { OwnCarMap, TrackingReminder } from '../../components/tracking';
 import { t } from '../../i18n';
 import type { ScreenProps } from '../../router/routes';
-import { ConsoleMap } from './components/console-map';
 import { DutyStatus } from './components/duty-status';
 import { Earnings } from './components/earnings';
 import { FareToCollect } from './components/fare-to-collect';
@@ -54,7 +54,7 @@ function Console({ state }: { state: DriverState }): ReactElement {
 
   return (
     <MapScreen
-      renderMap={(covered) => <ConsoleMap padding={covered} isWaiting={online && !tripId} />}
+      renderMap={(covered) => <OwnCarMap padding={covered} />}
       top={<DutyStatus state={state} />}
       footer={
         <>
@@ -75,6 +75,7 @@ function Console({ state }: { state: DriverState }): ReactElement {
         </>
       }
     >
+      <TrackingReminder />
       {online && <NotificationsReminder />}
       <FareToCollect />
       <Earnings />
@@ -85,6 +86,7 @@ function Console({ state }: { state: DriverState }): ReactElement {
           onChoose={duty.chooseVehicle}
         />
       )}
+      {duty.permissionSheet}
     </MapScreen>
   );
 }

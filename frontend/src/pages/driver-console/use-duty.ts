@@ -1,8 +1,9 @@
 import type { DriverState, Vehicle } from '@humraah/contract';
-import { useState } from 'react';
+import { useState, type ReactNode } from 'react';
 
 import { emit } from '../../api/socket';
 import { useAction } from '../../api/use-action';
+import { usePrepareToDrive } from '../../components/tracking';
 import { device } from '../../device/current';
 
 interface Duty {
@@ -10,6 +11,7 @@ interface Duty {
   chooseVehicle(vehicleId: string): void;
   toggle(): void;
   isSwitching: boolean;
+  permissionSheet: ReactNode;
 }
 
 export function useDuty(state: DriverState): Duty {
@@ -17,20 +19,15 @@ export function useDuty(state: DriverState): Duty {
   const [chosenId, setChosenId] = useState(state.vehicleId);
   const vehicleId = state.online ? state.vehicleId : chosenId;
   const vehicle = vehicles.find(({ id }) => id === vehicleId) ?? vehicles[0];
+  const { prepare, sheet } = usePrepareToDrive();
 
   const switching = useAction(async () => {
     if (state.online || !vehicle) return emit('driver:online', { online: false });
 
-    const found = await device().location.getPosition();
-    if (found.status !== 'found') return;
-    const position = found.fix;
+    const position = await prepare();
+    if (!position) return;
     await device().notifications.requestPermission();
-    await emit('driver:online', {
-      online: true,
-      vehicleId: vehicle.id,
-      lat: position.lat,
-      lon: position.lon,
-    });
+    await emit('driver:online', { online: true, vehicleId: vehicle.id, ...position });
     device().haptics.play('success');
   });
 
@@ -39,5 +36,6 @@ export function useDuty(state: DriverState): Duty {
     chooseVehicle: setChosenId,
     toggle: () => switching.mutate(),
     isSwitching: switching.isPending,
+    permissionSheet: sheet,
   };
 }

@@ -3,7 +3,7 @@ import { useEffect, useState, type ReactElement } from 'react';
 
 import { useDriverState, useFareToCollect } from '../../api/driver';
 import { serverNow } from '../../api/server-clock';
-import { device } from '../../device/current';
+import { useKeepAwake } from '../../components/tracking';
 
 /** For this long after a trip, its rider may still be at the car, waiting to pay. */
 const COLLECTING_MS = 10 * 60_000;
@@ -15,7 +15,7 @@ export function WhileOnDuty(): ReactElement | null {
 }
 
 function OnDuty({ drivenTripId }: { drivenTripId: string | null }): null {
-  useEffect(() => device().keepAwake(), []);
+  useKeepAwake();
   const unpaidTripId = useTripBeingPaid();
   useOpenTrip(drivenTripId ?? unpaidTripId);
   return null;

@@ -1,28 +1,38 @@
-import type { Place, TaxiTrip } from '@humraah/contract';
+import type { TaxiTrip } from '@humraah/contract';
 import StickyNote from 'lucide-react-native/icons/sticky-note';
 import type { ReactElement } from 'react';
 
 import { MapScreen, Notice } from '../../../components';
-import { RouteMap } from '../../../components/places/route-map';
-import { t } from '../../../i18n';
+import {
+  GuidanceMap,
+  TrackingReminder,
+  TurnBanner,
+  useGuidance,
+} from '../../../components/tracking';
+import { SafetyButton } from '../../../components/trips';
 import { NextStep } from './next-step';
 import { NextStop } from './next-stop';
 import { RiderRow } from './rider-row';
 import { Waiting } from './waiting';
 
 export function Driving({ trip }: { trip: TaxiTrip }): ReactElement {
+  const guidance = useGuidance({ tripId: trip.id, stopIdx: trip.nextStopIdx });
   const hasNote = trip.pickupNote !== '' && trip.status !== 'in_progress';
+
   return (
     <MapScreen
       renderMap={(covered) => (
-        <RouteMap stops={trip.stops} polyline={trip.polyline} padding={covered} />
+        <GuidanceMap guidance={guidance} stops={trip.stops} padding={covered} />
       )}
+      top={<TurnBanner guidance={guidance} />}
+      mapButtons={<SafetyButton tripRef={trip.id} variant="floating" compact />}
       footer={<NextStep trip={trip} />}
     >
-      <NextStop trip={trip} left={null} />
+      <NextStop trip={trip} guidance={guidance} />
       {hasNote && <Notice tone="info" icon={StickyNote} message={trip.pickupNote} />}
       {trip.status === 'arriving' && <Waiting trip={trip} />}
       <RiderRow trip={trip} />
+      <TrackingReminder />
     </MapScreen>
   );
 }

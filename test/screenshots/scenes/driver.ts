@@ -1,0 +1,164 @@
+import { decodePolyline, measureLine, pointAlong } from '@humraah/contract';
+
+import { airport, hebbal, indiranagar, koramangala, northOf } from '../../places';
+import {
+  acceptTrip,
+  bookTaxi,
+  goOnline,
+  startTrip,
+  wrongPinFor,
+  type TaxiWish,
+} from '../../steps/taxi';
+import { aNewPerson, type OpenPhone, type Phone, type Scenes } from '../scene';
+
+const nearby = northOf(koramangala, 900);
+const stops = [
+  { ...koramangala, label: 'Forum Mall', area: 'Koramangala, Bengaluru' },
+  { ...indiranagar, label: '100 Feet Road', area: 'Indiranagar, Bengaluru' },
+];
+
+const aDriver = () => aNewPerson({ name: 'Ravi Kumar', vehicleClass: 'sedan' });
+
+async function aRiderBooks(wish: TaxiWish = {}) {
+  const rider = await aNewPerson({ name: 'Asha Rao', idVerified: true });
+  return { rider, trip: await bookTaxi(rider, { stops, vehicleClass: 'sedan', ...wish }) };
+}
+
+/** The driver is offline again, so that no later scene's trip is offered to them. */
+async function aDriverOnTheWay(openPhone: OpenPhone, wish?: TaxiWish) {
+  const driver = await aDriver();
+  await goOnline(driver, nearby);
+  const booked = await aRiderBooks(wish);
+  await acceptTrip(driver, booked.trip);
+  await driver.emit('driver:online', { online: false });
+  return { ...booked, driver, phone: await openPhone({ signedInAs: driver, at: nearby }) };
+}
+
+async function keyIn(phone: Phone, pin = '') {
+  for (const digit of pin) await phone.tap(new RegExp(`^${digit}$`));
+}
+
+export const scenes: Scenes = {
+  async 'a driver takes a cash trip'(openPhone) {
+    const phone = await openPhone({ signedInAs: await aDriver(), at: nearby });
+    const { t, tap, see, shot } = phone;
+    await phone.openLink('humraah://driver');
+    await see(t('driver.console.offline'));
+    await shot('console-offline');
+    await tap(t('driver.console.goOnline'));
+    await see(t('driver.console.online'));
+
+    const { trip } = await aRiderBooks({ pickupNote: 'Gate 2, by the taxi stand' });
+    await see(t('driver.offer.title'));
+    await shot('offer');
+    await tap(t('driver.offer.accept'));
+    await see(t('driver.trip.arrived'));
+    await shot('to-pickup');
+
+    await phone.skipAhead(200);
+    await phone.moveTo(koramangala);
+    await see(t('driver.pin.open'));
+    await shot('waiting');
+    await tap(t('driver.pin.open'));
+    await keyIn(phone, wrongPinFor(trip));
+    await shot('pin-wrong');
+    await keyIn(phone, trip.pin?.slice(0, 2));
+    await shot('pin');
+    await keyIn(phone, trip.pin?.slice(2));
+    await see(t('driver.end.open'));
+
+    await phone.skipAhead(300);
+    await phone.moveTo(pointAlong(measureLine(decodePolyline(trip.polyline)), 1500));
+    await shot('in-progress');
+    await phone.skipAhead(trip.durationS - 300);
+    await phone.moveTo(indiranagar);
+    await tap(t('driver.end.open'));
+    await shot('end-asks');
+    await tap(t('driver.end.confirm'));
+    await see(t('driver.over.title'));
+    await shot('collect-cash');
+
+    await tap(t('driver.over.next'));
+    await shot('console-fare-unmarked');
+    await tap(t('driver.console.collect'));
+    await tap(t('money.collect.received.cash'));
+    await see(t('driver.over.yourFare'));
+    await shot('paid');
+    await tap(t('driver.over.next'));
+    await shot('console-online');
+    await tap(t('driver.console.goOffline'));
+    await see(t('driver.console.offline'));
+  },
+
+  async 'a request with stops rises over a tab'(openPhone) {
+    const driver = await aDriver();
+    await goOnline(driver, nearby);
+    const { t, tap, see, shot } = await openPhone({
+      signedInAs: driver,
+      at: nearby,
+      permissions: { backgroundLocation: 'denied', notifications: 'blocked' },
+    });
+    await see(t('driver.console.onDuty'));
+    await shot('online-bar');
+
+    const { rider, trip } = await aRiderBooks({
+      stops: [...stops, hebbal, airport],
+      paymentMethod: 'upi',
+    });
+    await see(t('driver.offer.title'));
+    await shot('offer-with-stops');
+    await rider.cancelTaxiTrip({ id: trip.id });
+
+    await tap(new RegExp(t('driver.console.onDuty')));
+    await shot('console-reminders');
+    await driver.emit('driver:online', { online: false });
+  },
+
+  async 'the rider does not come'(openPhone) {
+    const { phone } = await aDriverOnTheWay(openPhone);
+    const { t, tap, see, shot } = phone;
+    await tap(t('driver.cancel.open'));
+    await tap(t('driver.cancel.reasons.vehicle_trouble'));
+    await shot('cancel');
+    await tap(t('common.close'));
+
+    await phone.skipAhead(200);
+    await phone.moveTo(koramangala);
+    await see(t('driver.pin.open'));
+    await phone.skipAhead(310);
+    await see(t('driver.waiting.noShow'));
+    await shot('waited-long');
+    await tap(t('driver.waiting.noShow'));
+    await shot('no-show-asks');
+    await tap(t('driver.waiting.noShowConfirm'));
+    await see(t('driver.over.cancelledTitle'));
+    await shot('no-show');
+  },
+
+  async 'a trip with stops is paid by UPI'(openPhone) {
+    const { phone, driver, trip } = await aDriverOnTheWay(openPhone, {
+      stops: [...stops, hebbal, airport],
+      paymentMethod: 'upi',
+    });
+    const { t, see, shot } = phone;
+    await startTrip(driver, trip);
+    await see(t('driver.trip.reachedStop', { number: 1 }));
+    await shot('to-a-stop');
+
+    await phone.goOffline();
+    await see(t('driver.trip.needsConnection'));
+    await shot('no-signal');
+    await phone.goOnline();
+
+    await driver.endTaxiTrip({ id: trip.id });
+    await see(t('driver.over.title'));
+    await shot('collect-upi');
+  },
+
+  async 'an unverified user opens the console'(openPhone) {
+    const { t, openLink, see, shot } = await openPhone({ signedInAs: await aNewPerson() });
+    await openLink('humraah://driver');
+    await see(t('driver.verify.action'));
+    await shot('console-unverified');
+  },
+};
