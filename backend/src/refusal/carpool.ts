@@ -104,6 +104,11 @@ export const carpoolRefusals = {
     en: 'The host has changed the price. The total is now {amount}.',
     hi: 'होस्ट ने कीमत बदल दी है। अब कुल {amount} है।',
   },
+  time_changed: {
+    status: 409,
+    en: 'The host has changed this ride’s time. Check it, then book again.',
+    hi: 'होस्ट ने इस राइड का समय बदल दिया है। उसे देखकर फिर बुक करें।',
+  },
   seat_payment_failed: {
     status: 402,
     en: 'The payment failed, so no seat was booked. Try another method.',

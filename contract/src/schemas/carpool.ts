@@ -120,6 +120,8 @@ export const seatRequestSchema = paymentChoiceSchema.extend({
   destination: placeSchema,
   /** The total that the passenger saw. The booking is refused if the host has changed it since. */
   expectedAmountPaise: amountPaiseSchema.optional(),
+  /** The same for the boarding time, which moves with the departure and the route. */
+  expectedBoardAt: timestampSchema.optional(),
 });
 export type SeatRequest = z.infer<typeof seatRequestSchema>;
 

@@ -212,6 +212,18 @@ describe('alerts', () => {
     expect(await passenger.notificationKinds()).toEqual([]);
   });
 
+  it('lists only the alerts that a ride fits, when asked about that ride', async () => {
+    const passenger = await aUser();
+    const fitting = await passenger.addRideAlert(alert);
+    await passenger.addRideAlert({ ...alert, date: '2027-03-10' });
+    await passenger.addRideAlert({ ...alert, destination: hebbal });
+    const { ride } = await anOfferedRide();
+
+    const { items } = await passenger.listRideAlerts({ rideId: ride.id });
+
+    expect(items).toEqual([fitting]);
+  });
+
   it('stays quiet once removed', async () => {
     const passenger = await aUser();
     await passenger.removeRideAlert(await passenger.addRideAlert(alert));

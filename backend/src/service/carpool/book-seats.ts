@@ -1,5 +1,6 @@
 import { formatRupees, type Booking, type SeatRequest } from '@humraah/contract';
 import { addSeconds } from 'date-fns/addSeconds';
+import { isEqual } from 'date-fns/isEqual';
 import { min } from 'date-fns/min';
 import type { Context } from '../../context';
 import { insertBooking, listLiveBookings, type BookingRow } from '../../dao/booking-dao';
@@ -72,6 +73,8 @@ async function storeRequest(
   const match = matchJourney(ctx.rules, ride, request);
   const dropStop = match && ride.stops[match.dropIdx];
   if (!match || !dropStop) throw new Refusal('not_on_the_way');
+  if (!isEqual(match.boardAt, request.expectedBoardAt ?? match.boardAt))
+    throw new Refusal('time_changed');
   await nameBoardingPoints(tx, [match]);
 
   const amountPaise = seats * ride.pricePerSeatPaise;

@@ -17,8 +17,8 @@ export function describeBoarding({ toBoardingM }: RideMatch): string {
   return t('carpool.leg.fromPickup', { distance: formatDistance(toBoardingM) });
 }
 
-export function describeLeaving({ fromDropM }: RideMatch): string {
-  if (fromDropM < NO_WALK_M) return t('carpool.leg.atDestination');
+export function describeLeaving({ fromDropM }: RideMatch): string | undefined {
+  if (fromDropM < NO_WALK_M) return undefined;
   return t('carpool.leg.fromDestination', { distance: formatDistance(fromDropM) });
 }
 

@@ -44,7 +44,15 @@ export function SavingTag({
 export function SeatTags({ ride }: { ride: CarpoolRide }): ReactElement {
   return (
     <>
-      <Tag tone="seats" icon={Users} label={t('carpool.seatsLeft', { count: ride.seatsLeft })} />
+      <Tag
+        tone="seats"
+        icon={Users}
+        label={
+          ride.seatsLeft > 0
+            ? t('carpool.seatsLeft', { count: ride.seatsLeft })
+            : t('trips.status.full')
+        }
+      />
       {ride.instantBook && <Tag tone="warning" icon={Zap} label={t('carpool.instant')} />}
       {ride.verifiedOnly && (
         <Tag tone="neutral" icon={ShieldCheck} label={t('carpool.verifiedOnly')} />

@@ -1,7 +1,7 @@
 import { formatRupees, judgePickupTime } from '@humraah/contract';
 import type { ReactElement } from 'react';
 
-import { CarFromSide, MenuGroup, MenuRow } from '..';
+import { CarFromSide, Column, MenuGroup, MenuRow, SectionTitle } from '..';
 import { useTaxiFares, type Journey } from '../../api/carpool';
 import { useRules } from '../../api/config';
 import { useNow } from '../../hooks/use-now';
@@ -24,22 +24,25 @@ export function TaxiInstead({ journey, seats, at }: TaxiInsteadProps): ReactElem
   const rules = useRules();
   const verdict = judgePickupTime(rules, at, useNow(60_000));
   return (
-    <MenuGroup title={t('carpool.taxi.title')}>
-      {verdict === 'too_far' ? (
-        <MenuRow
-          leading={<CarFromSide vehicleClass="mini" width={CAR_WIDTH} />}
-          label={t('carpool.taxi.tooFar', {
-            days: Math.floor(rules.taxi.scheduleMaxAheadS / 86_400),
-          })}
-        />
-      ) : (
-        <PricedTaxi
-          journey={journey}
-          seats={seats}
-          scheduledAt={verdict === 'ok' ? at.toISOString() : null}
-        />
-      )}
-    </MenuGroup>
+    <Column gap="sm">
+      <SectionTitle title={t('carpool.taxi.title')} />
+      <MenuGroup>
+        {verdict === 'too_far' ? (
+          <MenuRow
+            leading={<CarFromSide vehicleClass="mini" width={CAR_WIDTH} />}
+            label={t('carpool.taxi.tooFar', {
+              days: Math.floor(rules.taxi.scheduleMaxAheadS / 86_400),
+            })}
+          />
+        ) : (
+          <PricedTaxi
+            journey={journey}
+            seats={seats}
+            scheduledAt={verdict === 'ok' ? at.toISOString() : null}
+          />
+        )}
+      </MenuGroup>
+    </Column>
   );
 }
 

@@ -1,5 +1,4 @@
 import type { Booking } from '@humraah/contract';
-import { StackActions, useNavigation } from '@react-navigation/native';
 import type { UseQueryResult } from '@tanstack/react-query';
 import { useEffect, type ReactElement } from 'react';
 
@@ -12,19 +11,13 @@ import { EndedEarly } from './components/ended-early';
 import { Live } from './components/live';
 import { Upcoming } from './components/upcoming';
 
-export function BookingPage({ route }: ScreenProps<'Booking'>): ReactElement {
-  return <BookingView bookingId={route.params.bookingId} />;
-}
-
-export function BookingView({ bookingId }: { bookingId: string }): ReactElement {
-  const navigation = useNavigation();
-  const query = useBooking(bookingId);
+export function BookingPage({ navigation, route }: ScreenProps<'Booking'>): ReactElement {
+  const query = useBooking(route.params.bookingId);
   const booking = query.data;
 
   // Only the passenger is sent the journey. A host sees their bookings on the ride's own screen.
   useEffect(() => {
-    if (booking && !booking.journey)
-      navigation.dispatch(StackActions.replace('HostedRide', { rideId: booking.rideId }));
+    if (booking && !booking.journey) navigation.replace('HostedRide', { rideId: booking.rideId });
   }, [booking, navigation]);
 
   if (!booking?.journey) return <Loading query={query} />;

@@ -30,7 +30,6 @@ export const useStyles = makeStyles(({ colors, radii, sizes, spacing }) => ({
     borderRadius: radii.md,
   },
   chosenDay: { backgroundColor: colors.primary },
-  list: { paddingHorizontal: spacing.lg, paddingBottom: spacing.lg },
-  listHeader: { paddingVertical: spacing.sm },
+  listHeader: { paddingBottom: spacing.md },
   result: { paddingBottom: spacing.md },
 }));

@@ -10,7 +10,7 @@ import { ChatButton, PersonRow, SafetyButton, ShareButton } from '../../../compo
 import { nameOf } from '../../../components/trips/names';
 import { t } from '../../../i18n';
 import type { Seat } from '../seat';
-import { DirectionsButton } from './directions-button';
+import { OwnStop } from './own-stop';
 import { SeatTotal } from './seat-total';
 
 /** From the host's setting off until they complete the ride. */
@@ -54,6 +54,7 @@ export function Live({ seat: { booking, ride } }: { seat: Seat }): ReactElement 
         <>
           <EtaHeadline tripId={ride.id} fallback={t('carpool.booking.onTheWay', { name })} />
           <LastSeen tripId={ride.id} />
+          <OwnStop booking={booking} />
         </>
       )}
       <Divider />
@@ -65,7 +66,6 @@ export function Live({ seat: { booking, ride } }: { seat: Seat }): ReactElement 
       >
         <PaymentPanel tripRef={booking.id} payments={booking.payments} isMainAction />
         <StopTimes tripId={ride.id} stops={stops} firstStopIdx={booking.pickupIdx} />
-        {!hasArrived && <DirectionsButton to={booking.boardingPoint} />}
         <Divider />
         <SeatTotal booking={booking} />
       </Sheet>

@@ -3,6 +3,7 @@ import { differenceInSeconds } from 'date-fns/differenceInSeconds';
 import Check from 'lucide-react-native/icons/check';
 import Hourglass from 'lucide-react-native/icons/hourglass';
 import Landmark from 'lucide-react-native/icons/landmark';
+import Navigation from 'lucide-react-native/icons/navigation';
 import type { ReactElement } from 'react';
 
 import { refreshQueries } from '../../../api/query-client';
@@ -15,9 +16,9 @@ import { nameOf } from '../../../components/trips/names';
 import { useNow } from '../../../hooks/use-now';
 import { t, type TextKey } from '../../../i18n';
 import { formatCountdown, formatDayTime } from '../../../i18n/format';
+import { openDirections } from '../open-directions';
 import type { Seat } from '../seat';
 import { CancelButton } from './cancel-button';
-import { DirectionsButton } from './directions-button';
 import { SeatTotal } from './seat-total';
 
 /** A request or a confirmed booking, until the ride starts. */
@@ -33,13 +34,26 @@ export function Upcoming({ seat }: { seat: Seat }): ReactElement {
       footer={
         <Row gap="md">
           <ChatButton tripRef={booking.id} compact />
-          <Button grow label={t('common.done')} onPress={navigation.goBack} />
+          <Button
+            grow
+            variant={booking.isCharging ? 'secondary' : 'primary'}
+            label={t('common.done')}
+            onPress={navigation.goBack}
+          />
         </Row>
       }
     >
       <Standing seat={seat} />
       <RouteCard ride={ride} leg={booking}>
-        {isConfirmed && <DirectionsButton to={booking.boardingPoint} />}
+        {isConfirmed && (
+          <Button
+            variant="secondary"
+            size="small"
+            icon={Navigation}
+            label={t('carpool.booking.directions')}
+            onPress={() => void openDirections(booking.boardingPoint)}
+          />
+        )}
       </RouteCard>
       <HostCard ride={ride} />
       <Card>

@@ -1,27 +1,17 @@
 import { istDate, istMoment } from '@humraah/contract';
-import { FlashList } from '@shopify/flash-list';
 import CalendarSearch from 'lucide-react-native/icons/calendar-search';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
 import { useRideSearch, type RideSearch } from '../../../api/carpool';
-import { describeFailure } from '../../../api/describe-failure';
 import { serverNow } from '../../../api/server-clock';
-import {
-  Column,
-  EmptyState,
-  Notice,
-  QueryView,
-  Row,
-  SkeletonList,
-  Text,
-  usePullToRefresh,
-} from '../../../components';
+import { Column, EmptyState, Row, Text } from '../../../components';
 import { AlertSwitch } from '../../../components/carpool/alert-switch';
 import { describeJourney } from '../../../components/carpool/leg';
 import { RideCard } from '../../../components/carpool/ride-card';
 import { SeatStepper } from '../../../components/carpool/seat-stepper';
 import { TaxiInstead } from '../../../components/carpool/taxi-instead';
+import { PagedListView } from '../../../components/paged-list-view';
 import { t } from '../../../i18n';
 import { formatDay } from '../../../i18n/format';
 import { useStyles } from '../carpool-search.style';
@@ -37,41 +27,19 @@ interface RideListProps {
 export function RideList({ search, onChangeSeats }: RideListProps): ReactElement {
   const styles = useStyles();
   const rides = useRideSearch(search);
-  const refreshControl = usePullToRefresh(rides.refetch);
   const count = rides.data?.length ?? 0;
 
-  function loadMore(): void {
-    if (rides.hasNextPage && !rides.isFetchingNextPage) void rides.fetchNextPage();
-  }
-
-  function renderFooter(): ReactElement | null {
-    if (rides.isFetchingNextPage) return <SkeletonList />;
-    if (!rides.isFetchNextPageError) return null;
-    return (
-      <Notice
-        tone="danger"
-        message={describeFailure(rides.error)}
-        action={{ label: t('common.tryAgain'), onPress: loadMore }}
-      />
-    );
-  }
-
   return (
-    <FlashList
+    <PagedListView
       // Another day or journey starts at its first ride.
       key={`${search.date} ${describeJourney(search)}`}
-      data={rides.data}
-      keyExtractor={({ id }) => id}
+      list={rides}
       renderItem={({ item }) => (
         <View style={styles.result}>
           <RideCard ride={item} search={search} />
         </View>
       )}
-      maintainVisibleContentPosition={{ disabled: true }}
-      contentContainerStyle={styles.list}
-      refreshControl={refreshControl}
-      onEndReached={loadMore}
-      ListHeaderComponent={
+      header={
         <Row style={styles.listHeader}>
           <Column grow aria-live="polite">
             <Text role="heading" variant="section">
@@ -88,8 +56,7 @@ export function RideList({ search, onChangeSeats }: RideListProps): ReactElement
           <SeatStepper seats={search.seats} onChange={onChangeSeats} />
         </Row>
       }
-      ListEmptyComponent={<QueryView query={rides}>{() => <NoRides search={search} />}</QueryView>}
-      ListFooterComponent={renderFooter()}
+      empty={<NoRides search={search} />}
     />
   );
 }

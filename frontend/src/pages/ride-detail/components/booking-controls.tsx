@@ -9,38 +9,29 @@ import { PaymentChoiceField } from '../../../components/money';
 import type { PaymentPicker } from '../../../components/money/use-payment-choice';
 import { t } from '../../../i18n';
 import { useStyles } from '../ride-detail.style';
-import { useBookSeats } from '../use-book-seats';
-import type { SeatWish } from '../use-ride-detail';
 
 interface BookingControlsProps {
   ride: CarpoolRide;
-  wish: SeatWish;
+  seats: number;
   payment: PaymentPicker;
   disabled: boolean;
+  isBooking: boolean;
+  onBook: () => void;
   onChangeSeats: (seats: number) => void;
 }
 
 export function BookingControls({
   ride,
-  wish,
+  seats,
   payment,
   disabled,
+  isBooking,
+  onBook,
   onChangeSeats,
 }: BookingControlsProps): ReactElement {
   const styles = useStyles();
   const isOnline = useIsOnline();
-  const booking = useBookSeats(ride);
   const [firstPricePaise] = useState(ride.pricePerSeatPaise);
-
-  function book(): void {
-    if (!payment.isReady) return payment.open();
-    booking.mutate({
-      id: ride.id,
-      ...wish,
-      ...payment.choice,
-      expectedAmountPaise: payment.amountPaise,
-    });
-  }
 
   return (
     <>
@@ -55,18 +46,18 @@ export function BookingControls({
       )}
       <PaymentChoiceField payment={payment}>
         <View style={styles.seats}>
-          <SeatStepper seats={wish.seats} max={ride.seatsLeft} onChange={onChangeSeats} />
+          <SeatStepper seats={seats} max={ride.seatsLeft} onChange={onChangeSeats} />
         </View>
       </PaymentChoiceField>
       <OfflineReason />
       <Button
         label={t(ride.instantBook ? 'carpool.ride.book' : 'carpool.ride.request', {
-          count: wish.seats,
+          count: seats,
           total: formatRupees(payment.amountPaise),
         })}
         disabled={disabled || !isOnline}
-        loading={booking.isPending}
-        onPress={book}
+        loading={isBooking}
+        onPress={onBook}
       />
     </>
   );

@@ -11,6 +11,7 @@ import { RouteCard } from '../../../components/carpool/route-card';
 import { usePaymentChoice } from '../../../components/money';
 import { t } from '../../../i18n';
 import { findObstacle } from '../find-obstacle';
+import { useBookSeats } from '../use-book-seats';
 import type { SeatWish } from '../use-ride-detail';
 import { BookingControls } from './booking-controls';
 import { JourneyChooser } from './journey-chooser';
@@ -36,6 +37,7 @@ export function RideOnOffer({
   const navigation = useNavigation();
   const me = useMe().data;
   const payment = usePaymentChoice(wish.seats * ride.pricePerSeatPaise);
+  const booking = useBookSeats(ride);
   const obstacle = bookingId ? 'booked' : findObstacle(ride, me, wish.seats);
   const restOfRide = ride.match && describeRestOfRide(ride, ride.match);
 
@@ -61,14 +63,26 @@ export function RideOnOffer({
     return null;
   }
 
-  const wayOn = findWayOn();
+  function book(): void {
+    if (!payment.isReady) return payment.open();
+    booking.mutate({
+      id: ride.id,
+      ...wish,
+      ...payment.choice,
+      expectedAmountPaise: payment.amountPaise,
+      expectedBoardAt: ride.match?.boardAt,
+    });
+  }
+
+  // News of their own booking can arrive before its reply, and is no obstacle.
+  const wayOn = booking.isPending ? null : findWayOn();
   return (
     <Screen
       title={t('carpool.ride.title')}
       onRefresh={onRefresh}
       footer={
         <>
-          {obstacle && (
+          {obstacle && !booking.isPending && (
             <Notice
               tone={wayOn ? 'info' : 'warning'}
               message={t(`carpool.ride.obstacle.${obstacle}`)}
@@ -79,7 +93,9 @@ export function RideOnOffer({
           ) : (
             <BookingControls
               ride={ride}
-              wish={wish}
+              seats={wish.seats}
+              isBooking={booking.isPending}
+              onBook={book}
               payment={payment}
               disabled={obstacle !== null}
               onChangeSeats={(seats) => onChange({ seats })}

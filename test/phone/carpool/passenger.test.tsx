@@ -1,0 +1,249 @@
+import { aRideOffer, bookSeats } from '../../steps/carpool';
+import { aCard } from '../../steps/money';
+import {
+  aUser,
+  clock,
+  goBack,
+  inMinutes,
+  koramangala,
+  launchApp,
+  mandya,
+  mysuru,
+  phone,
+  relaunchApp,
+  screen,
+  see,
+  seeNo,
+  tap,
+} from '../harness';
+import { anOpenBooking, aRide, openRide, searchToMysuru } from './passenger-steps';
+
+describe('searching', () => {
+  it('books yesterday’s route again in four taps from Home', async () => {
+    await searchToMysuru();
+    await see('No rides match — try another date');
+    await clock.advance({ days: 1 });
+    await aRide();
+    await relaunchApp();
+
+    await tap('Carpool');
+    await tap('Koramangala → Mysuru');
+    await tap('Ravi Kumar');
+    await tap('Book 1 seat · ₹300');
+
+    expect(await see('Your seat is booked')).toBeOnTheScreen();
+  });
+
+  it('finds the way back when the places are swapped', async () => {
+    await aRide({ stops: [mysuru, koramangala] });
+    await searchToMysuru();
+
+    await tap('Swap the two places');
+
+    expect(await see('Ravi Kumar')).toBeOnTheScreen();
+  });
+
+  it('searches the day chosen on the phone’s calendar', async () => {
+    phone.pickedTime = new Date(inMinutes(20 * 24 * 60));
+    await aRide({ departAt: phone.pickedTime.toISOString() });
+    await searchToMysuru();
+
+    await tap('Choose a date');
+
+    expect(await see('Ravi Kumar')).toBeOnTheScreen();
+  });
+
+  it('keeps an alert on the tab until it is removed', async () => {
+    await searchToMysuru();
+    await tap('Tell me when one appears');
+    await see('Alert is on');
+    await goBack();
+
+    await tap('Remove the alert for Koramangala → Mysuru');
+
+    await seeNo('Your alerts');
+    expect(screen.getByText('Recent searches')).toBeOnTheScreen();
+  });
+
+  it('offers a taxi big enough for everyone when no ride matches', async () => {
+    await searchToMysuru(5);
+
+    await tap(/^Book a taxi · ₹/);
+
+    expect(await see(/^Book SUV · ₹/)).toBeOnTheScreen();
+  });
+});
+
+describe('a ride opened from a link', () => {
+  it('takes the journey and seats of the alert that it fits', async () => {
+    const passenger = await aUser();
+    await passenger.addRideAlert({
+      origin: mandya,
+      destination: mysuru,
+      date: '2027-03-09',
+      seats: 2,
+    });
+    const { ride } = await aRide();
+
+    await openRide(ride, passenger);
+
+    await see('Book 2 seats · ₹600');
+    expect(screen.getByLabelText('Pickup: Mandya')).toBeOnTheScreen();
+  });
+
+  it('books to the stop that the passenger chooses', async () => {
+    const { host, ride } = await aRide();
+    await openRide(ride);
+
+    await tap('Change drop-off');
+    await tap('Mandya');
+    await see('It goes on to Mysuru.');
+    await tap('Book 1 seat · ₹300');
+
+    await see('Your seat is booked');
+    expect((await host.listRideBookings({ id: ride.id })).items).toMatchObject([
+      { dropStop: mandya },
+    ]);
+  });
+
+  it('says that it is full', async () => {
+    const { ride } = await aRide();
+    await bookSeats(await aUser(), ride, { seats: 3 });
+
+    await openRide(ride);
+
+    expect(await see('This ride is full.')).toBeOnTheScreen();
+  });
+
+  it('says that it has gone when it was cancelled while on screen', async () => {
+    const { host, ride } = await aRide();
+    await openRide(ride);
+    await see('Book 1 seat · ₹300');
+    await host.cancelRide({ id: ride.id });
+
+    await phone.goOffline();
+    await phone.goOnline();
+
+    expect(await see('This ride is no longer on offer')).toBeOnTheScreen();
+  });
+
+  it('asks for a verified ID when the host requires one', async () => {
+    const { ride } = await aRide({ verifiedOnly: true });
+
+    await openRide(ride);
+
+    expect(await see('Verify your ID')).toBeOnTheScreen();
+  });
+
+  it('leads to the booking that the passenger already has', async () => {
+    const { ride } = await aRide();
+    const passenger = await aUser();
+    await bookSeats(passenger, ride);
+    await openRide(ride, passenger);
+
+    await tap('View your booking');
+
+    expect(await see('Your seat is booked')).toBeOnTheScreen();
+  });
+
+  it('never books at a price that the passenger has not seen', async () => {
+    const { host, ride } = await aRide();
+    await openRide(ride);
+    await see('Book 1 seat · ₹300');
+    await host.changeRide({
+      id: ride.id,
+      ...aRideOffer(host, { departAt: ride.departAt, pricePerSeatPaise: 35_000 }),
+    });
+
+    await tap('Book 1 seat · ₹300');
+
+    await see('The host changed the price from ₹300 to ₹350 per seat.');
+    expect((await host.listRideBookings({ id: ride.id })).items).toEqual([]);
+  });
+
+  it('never books for a time that the passenger has not seen', async () => {
+    const { host, ride } = await aRide();
+    await openRide(ride);
+    await see('Book 1 seat · ₹300');
+    await host.changeRide({ id: ride.id, ...aRideOffer(host, { departAt: inMinutes(90) }) });
+
+    await tap('Book 1 seat · ₹300');
+
+    await see(/^The host has changed this ride’s time/);
+    expect((await host.listRideBookings({ id: ride.id })).items).toEqual([]);
+  });
+
+  it('holds the seat while the bank has not answered', async () => {
+    const { ride } = await aRide();
+    const passenger = await aUser();
+    const card = await aCard(passenger, 'tok_needs_bank');
+    await passenger.setDefaultPayment({ paymentMethod: 'card', cardId: card.id });
+    await openRide(ride, passenger);
+    await see(/3220/);
+
+    await tap('Book 1 seat · ₹300');
+
+    expect(await see(/^Held for you · /)).toBeOnTheScreen();
+  });
+});
+
+describe('a booking', () => {
+  it('turns from a request into a seat when the host accepts', async () => {
+    const { host, booking } = await anOpenBooking({}, { instantBook: false });
+    await see(/left to answer$/);
+
+    await host.acceptBooking({ id: booking.id });
+
+    expect(await see('Your seat is booked')).toBeOnTheScreen();
+  });
+
+  it('offers another matching ride when the host declines', async () => {
+    await aRide({ pricePerSeatPaise: 28_000 }, 'Deepa Shetty');
+    const { host, booking } = await anOpenBooking({ seats: 2 }, { instantBook: false });
+
+    await host.rejectBooking({ id: booking.id });
+    await tap('Deepa Shetty');
+
+    expect(await see('Book 2 seats · ₹560')).toBeOnTheScreen();
+  });
+
+  it('offers a taxi for the same time when the host cancels', async () => {
+    const { host, ride } = await anOpenBooking({}, { departAt: inMinutes(180) });
+
+    await host.cancelRide({ id: ride.id });
+    await tap(/^Book a taxi · ₹/);
+
+    expect(await see(/^Schedule Mini · ₹/)).toBeOnTheScreen();
+  });
+
+  it('is refunded when the passenger cancels', async () => {
+    await anOpenBooking({ paymentMethod: 'wallet' });
+
+    await tap('Cancel booking');
+    await tap('Yes, cancel');
+
+    expect(await see('₹300 has been refunded to your wallet.')).toBeOnTheScreen();
+  });
+
+  it('counts down to the passenger’s own boarding point once the car has set off', async () => {
+    const { host, ride } = await anOpenBooking({ origin: mandya });
+
+    await host.startRide({ id: ride.id });
+    await host.sendPings({
+      pings: [{ ...koramangala, tripId: ride.id, heading: null, at: clock.now().toISOString() }],
+    });
+
+    expect(await see(/^Arriving in \d h/)).toBeOnTheScreen();
+  });
+
+  it('searches for the return from its receipt', async () => {
+    await aRide({ stops: [mysuru, koramangala] }, 'Deepa Shetty');
+    const { host, ride } = await anOpenBooking({ paymentMethod: 'wallet' });
+    await host.startRide({ id: ride.id });
+    await host.completeRide({ id: ride.id });
+
+    await tap('Book the return');
+
+    expect(await see('Deepa Shetty')).toBeOnTheScreen();
+  });
+});
