@@ -7,6 +7,7 @@ import type { Clock } from './gateway/clock';
 import type { PushSender } from './gateway/push-sender';
 import type { SmsGateway } from './gateway/sms-gateway';
 import type { RoadMap } from './map/road-map';
+import type { Metrics } from './metrics';
 import type { RateLimiter } from './service/shared/rate-limiter';
 import type { PingWriter } from './service/tracking/ping-writer';
 
@@ -37,4 +38,5 @@ export interface Context extends Gateways {
   limiter: RateLimiter;
   pings: PingWriter;
   log: Logger;
+  metrics: Metrics;
 }

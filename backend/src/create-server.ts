@@ -10,6 +10,7 @@ import type { Context, Gateways } from './context';
 import { createLog } from './create-log';
 import { openDatabase } from './dao/db';
 import { openRoadMap } from './map/road-map';
+import { createMetrics, createMetricsServer } from './metrics';
 import { replyToError } from './middleware/reply-to-error';
 import { logRequests } from './middleware/request-log';
 import { acceptSockets } from './realtime/accept-sockets';
@@ -61,9 +62,11 @@ export async function createServer(
     limiter: createRateLimiter(db, config.rateLimits),
     pings: createPingWriter(db),
     log,
+    metrics: createMetrics(),
   };
   const sweeper = createSweeper(ctx, deadlines);
   const httpServer = http.createServer(createApp(ctx, extraRoutes));
+  const metricsServer = config.metrics.port ? createMetricsServer(ctx.metrics) : undefined;
   acceptSockets(ctx, io);
   io.attach(httpServer);
 
@@ -71,10 +74,12 @@ export async function createServer(
     ctx,
     sweeper,
     async listen(): Promise<number> {
+      if (metricsServer) await once(metricsServer.listen(config.metrics), 'listening');
       await once(httpServer.listen(config.port), 'listening');
       return (httpServer.address() as AddressInfo).port;
     },
     async close(): Promise<void> {
+      metricsServer?.close();
       await sweeper.stop();
       await io.close();
       await ctx.pings.flush();

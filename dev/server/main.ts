@@ -1,5 +1,7 @@
 import { networkInterfaces } from 'node:os';
+import { runCommand } from '@humraah/backend/command/run-command';
 import { systemClock } from '@humraah/backend/gateway/clock';
+import { stopOnSignal } from '@humraah/backend/stop-on-signal';
 import { createDevClock } from './dev-clock';
 import { startDevServer } from './start-dev-server';
 
@@ -7,7 +9,7 @@ const networkAddress = Object.values(networkInterfaces())
   .flat()
   .find((network) => network?.family === 'IPv4' && !network.internal)?.address;
 
-try {
+await runCommand('The dev server did not start.', async () => {
   const server = await startDevServer({
     env: process.env,
     clock: createDevClock(systemClock),
@@ -17,11 +19,5 @@ try {
   });
   server.sweeper.start();
   console.log(`Humraah's dev server is at ${server.url}`);
-
-  for (const signal of ['SIGINT', 'SIGTERM']) {
-    process.once(signal, () => void server.close().finally(() => process.exit()));
-  }
-} catch (error) {
-  console.error(error instanceof Error ? error.message : error);
-  process.exit(1);
-}
+  stopOnSignal(server);
+});

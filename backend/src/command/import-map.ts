@@ -1,28 +1,15 @@
 import path from 'node:path';
 import { mapSettings } from '../config/config';
 import { readSettings } from '../config/read-settings';
-import { createLog } from '../create-log';
-import { openDatabase } from '../dao/db';
 import { migrate } from '../dao/migrate';
 import { importMap } from '../map/import-map';
+import { runCommand, withDatabase } from './run-command';
 
 const USAGE = `Usage: npm run map:import -- FILE.osm.pbf   an OpenStreetMap extract
        npm run map:import -- --starter      the bundled, approximate starter map`;
 
 function report(message: string): void {
   console.log(`${process.uptime().toFixed(0).padStart(4)} s  ${message}`);
-}
-
-async function runImport(file?: string): Promise<void> {
-  const { DATABASE_URL, MAP_DIR } = readSettings(mapSettings, process.env);
-  const db = openDatabase(DATABASE_URL, createLog('error'));
-  try {
-    await migrate(db);
-    await importMap({ file, mapDir: MAP_DIR, db, onProgress: report });
-    report(`The new map is in service, from ${path.resolve(MAP_DIR)}`);
-  } finally {
-    await db.close();
-  }
 }
 
 const [source, ...extra] = process.argv.slice(2);
@@ -32,11 +19,13 @@ if (!source || extra.length > 0 || (source.startsWith('-') && !isStarter)) {
   process.exit(1);
 }
 
-try {
+await runCommand('The map was not replaced.', async () => {
+  const { MAP_DIR } = readSettings(mapSettings, process.env);
   // npm runs scripts in the project's root, and keeps the folder they were typed in as INIT_CWD.
-  await runImport(isStarter ? undefined : path.resolve(process.env.INIT_CWD ?? '', source));
-} catch (error) {
-  const { message, code } = error as NodeJS.ErrnoException;
-  console.error(`The map was not replaced. ${message || code}`);
-  process.exit(1);
-}
+  const file = isStarter ? undefined : path.resolve(process.env.INIT_CWD ?? '', source);
+  await withDatabase(async (db) => {
+    await migrate(db);
+    await importMap({ file, mapDir: MAP_DIR, db, onProgress: report });
+  });
+  report(`The new map is in service, from ${path.resolve(MAP_DIR)}`);
+});

@@ -14,6 +14,9 @@ export interface Config {
   /** How many proxies stand in front of the server. */
   proxyHops: number;
   logLevel: string;
+  /** Where Prometheus may scrape. Off without a port. */
+  metrics: { host: string; port?: number };
+  pingRetentionDays: number;
   support: { phone: string; email: string };
   operatorUpiId: string;
   rules: Rules;
@@ -24,12 +27,17 @@ export const databaseSettings = z.object({ DATABASE_URL: z.string().regex(/^post
 
 export const mapSettings = databaseSettings.extend({ MAP_DIR: z.string().default('.maps/live') });
 
+const port = z.coerce.number().int().min(0).max(65_535);
+
 const serverSettings = mapSettings.extend({
-  PORT: z.coerce.number().int().min(0).max(65_535).default(4000),
+  PORT: port.default(4000),
   PUBLIC_URL: z.url({ protocol: /^https?$/ }),
   CODE_SECRET: z.string().min(32),
   PROXY_HOPS: z.coerce.number().int().min(0).default(0),
   LOG_LEVEL: z.enum(['debug', 'info', 'warn', 'error', 'silent']).default('info'),
+  METRICS_HOST: z.string().default('127.0.0.1'),
+  METRICS_PORT: port.optional(),
+  PING_RETENTION_DAYS: z.coerce.number().int().min(7).default(90),
   SUPPORT_PHONE: z.string().min(3),
   SUPPORT_EMAIL: z.email(),
   OPERATOR_UPI_ID: upiIdSchema,
@@ -47,6 +55,8 @@ export function loadConfig(env: Environment): Config {
     codeSecret: settings.CODE_SECRET,
     proxyHops: settings.PROXY_HOPS,
     logLevel: settings.LOG_LEVEL,
+    metrics: { host: settings.METRICS_HOST, port: settings.METRICS_PORT },
+    pingRetentionDays: settings.PING_RETENTION_DAYS,
     support: { phone: settings.SUPPORT_PHONE, email: settings.SUPPORT_EMAIL },
     operatorUpiId: settings.OPERATOR_UPI_ID,
     rules: settings.RULES,

@@ -2,9 +2,7 @@ import { z } from 'zod';
 
 export type Environment = Record<string, string | undefined>;
 
-/** Its message names each wrong setting, and is all that an operator needs to see. */
-export class SettingsError extends Error {}
-
+/** A failure's message names each wrong setting. */
 export function readSettings<Settings>(schema: z.ZodType<Settings>, env: Environment): Settings {
   const given = Object.fromEntries(Object.entries(env).filter(([, value]) => value));
   const result = schema.safeParse(given);
@@ -15,7 +13,7 @@ export function readSettings<Settings>(schema: z.ZodType<Settings>, env: Environ
       ? `${path.join('.')} is wrong: ${message}`
       : `${path.join('.')} is not set`,
   );
-  throw new SettingsError(lines.join('\n'));
+  throw new Error(lines.join('; '));
 }
 
 /** A setting that holds a JSON object of overrides. */

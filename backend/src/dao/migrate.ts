@@ -5,11 +5,20 @@ import type { Database } from './db';
 const MIGRATIONS_DIR = fileURLToPath(new URL('../../migrations', import.meta.url));
 
 /** Applies the migrations that this database lacks, and gives their names. */
-export async function migrate(db: Database): Promise<string[]> {
+export function migrate(db: Database): Promise<string[]> {
+  return runMigrations(db, { dryRun: false });
+}
+
+export async function hasPendingMigrations(db: Database): Promise<boolean> {
+  return (await runMigrations(db, { dryRun: true })).length > 0;
+}
+
+async function runMigrations(db: Database, { dryRun }: { dryRun: boolean }): Promise<string[]> {
   const dbClient = await db.pool.connect();
   try {
     const applied = await runner({
       dbClient,
+      dryRun,
       dir: MIGRATIONS_DIR,
       direction: 'up',
       migrationsTable: 'migrations',

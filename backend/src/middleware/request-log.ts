@@ -9,13 +9,14 @@ export function logRequests(ctx: Context): RequestHandler {
     const startedMs = performance.now();
     response.setHeader('X-Request-Id', requestId);
     response.on('finish', () => {
-      ctx.log.info({
-        requestId,
+      const durationMs = performance.now() - startedMs;
+      const labels = {
         method: request.method,
-        route: request.route?.path,
+        route: request.route?.path ?? 'unknown',
         status: response.statusCode,
-        durationMs: Math.round(performance.now() - startedMs),
-      });
+      };
+      ctx.metrics.requestS.observe(labels, durationMs / 1000);
+      ctx.log.info({ requestId, ...labels, durationMs: Math.round(durationMs) });
     });
     next();
   };

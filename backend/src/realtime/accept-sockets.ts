@@ -19,6 +19,8 @@ export function acceptSockets(ctx: Context, io: Server): void {
   io.on('connection', (socket) => {
     const { userId, sessionId }: Caller = socket.data;
     void socket.join([userId, sessionId]);
+    ctx.metrics.openSockets.inc();
+    socket.on('disconnect', () => ctx.metrics.openSockets.dec());
     routeEvents(ctx, userId, createListen(ctx, socket));
     socket.emit('clock', { now: ctx.clock.now().toISOString() });
   });

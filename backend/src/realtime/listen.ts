@@ -20,12 +20,14 @@ export type Listen = <Name extends ClientEventName>(
 export function createListen(ctx: Context, socket: Socket): Listen {
   return (name, handle) => {
     socket.on<string>(name, async (...sent: unknown[]) => {
+      const stopTimer = ctx.metrics.socketEventS.startTimer({ event: name });
       let ack: Ack = { ok: true };
       try {
         await handle(parseInput(clientEvents[name], sent[0]) as ParsedClientEvent<typeof name>);
       } catch (error) {
         ack = { ok: false, ...explainToSocket(ctx, socket, error) };
       }
+      stopTimer({ outcome: ack.ok ? 'ok' : ack.code });
       const acknowledge = sent.at(-1);
       if (typeof acknowledge === 'function') acknowledge(ack);
     });

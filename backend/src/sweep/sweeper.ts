@@ -49,8 +49,12 @@ async function fireDueRows(ctx: Context, deadline: Deadline): Promise<number> {
     let id: string | undefined;
     try {
       await ctx.db.transaction(async (tx) => {
-        id = (await deadline.claim(tx, ctx.clock.now(), failedIds))?.id;
-        if (id) await deadline.fire(ctx, tx, id);
+        const row = await deadline.claim(tx, ctx.clock.now(), failedIds);
+        id = row?.id;
+        if (!row) return;
+        await deadline.fire(ctx, tx, row.id);
+        const lateMs = ctx.clock.now().getTime() - row.dueAt.getTime();
+        ctx.metrics.deadlineLateS.observe({ deadline: deadline.name }, lateMs / 1000);
       });
       if (id) fired++;
     } catch (error) {

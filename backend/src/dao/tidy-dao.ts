@@ -1,0 +1,39 @@
+import type { DueRow } from '../sweep/deadline';
+import type { Db, Tx } from './db';
+
+/** For each table that is tidied, the column that tells a row's age. */
+const AGE_COLUMNS = {
+  pings: 'at',
+  sign_in_codes: 'expires_at',
+  sessions: 'expires_at',
+  idempotency_keys: 'created_at',
+  ride_alerts: 'date',
+};
+
+export type TidiedTable = keyof typeof AGE_COLUMNS;
+
+/** Gives the number of rows deleted, which is at most `limit`. */
+export function deleteOlderThan(
+  db: Db,
+  table: TidiedTable,
+  cutOff: Date,
+  limit: number,
+): Promise<number> {
+  return db.run(
+    `DELETE FROM ${table} WHERE ctid = ANY(ARRAY(
+       SELECT ctid FROM ${table} WHERE ${AGE_COLUMNS[table]} < $1::timestamptz LIMIT $2
+     ))`,
+    [cutOff, limit],
+  );
+}
+
+export function claimChore(tx: Tx, now: Date, skipIds: string[]): Promise<DueRow | undefined> {
+  return tx.row(
+    'SELECT id, due_at FROM chores WHERE due_at <= $1 AND id <> ALL($2) FOR UPDATE SKIP LOCKED',
+    [now, skipIds],
+  );
+}
+
+export async function postponeChore(tx: Tx, id: string, dueAt: Date): Promise<void> {
+  await tx.run('UPDATE chores SET due_at = $2 WHERE id = $1', [id, dueAt]);
+}

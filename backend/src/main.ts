@@ -1,0 +1,27 @@
+import { runCommand, withDatabase } from './command/run-command';
+import { loadConfig } from './config/config';
+import { readSettings } from './config/read-settings';
+import { createServer } from './create-server';
+import { hasPendingMigrations } from './dao/migrate';
+import { systemClock } from './gateway/clock';
+import { createKannelGateway, kannelSettings } from './gateway/kannel';
+import { hasMap } from './map/map-dir';
+import { stopOnSignal } from './stop-on-signal';
+
+await runCommand('Humraah did not start.', async () => {
+  const config = loadConfig(process.env);
+  const sms = createKannelGateway(
+    readSettings(kannelSettings, process.env),
+    config.rules.signIn.codeExpiryS,
+  );
+  if (await withDatabase(hasPendingMigrations)) {
+    throw new Error('The database at DATABASE_URL is out of date. Run `npm run migrate`.');
+  }
+  if (!hasMap(config.mapDir)) throw new Error('MAP_DIR holds no map. Run `npm run map:import`.');
+
+  const server = await createServer(config, { clock: systemClock, sms });
+  const port = await server.listen();
+  server.sweeper.start();
+  stopOnSignal(server);
+  server.ctx.log.info({ port }, 'listening');
+});

@@ -1,0 +1,56 @@
+import http from 'node:http';
+import { collectDefaultMetrics, Gauge, Histogram, Registry } from 'prom-client';
+
+const BUCKETS_S = [0.005, 0.01, 0.025, 0.05, 0.1, 0.25, 0.5, 1, 2.5, 10];
+
+export interface Metrics {
+  registry: Registry;
+  requestS: Histogram<'method' | 'route' | 'status'>;
+  socketEventS: Histogram<'event' | 'outcome'>;
+  deadlineLateS: Histogram<'deadline'>;
+  openSockets: Gauge;
+}
+
+export function createMetrics(): Metrics {
+  const registry = new Registry();
+  const registers = [registry];
+
+  function seconds<Label extends string>(
+    name: string,
+    help: string,
+    labelNames: Label[],
+  ): Histogram<Label> {
+    return new Histogram({
+      name: `humraah_${name}_seconds`,
+      help,
+      labelNames,
+      buckets: BUCKETS_S,
+      registers,
+    });
+  }
+
+  return {
+    registry,
+    requestS: seconds('request', 'Time to answer an HTTP request', ['method', 'route', 'status']),
+    socketEventS: seconds('socket_event', 'Time to acknowledge a socket event', [
+      'event',
+      'outcome',
+    ]),
+    deadlineLateS: seconds('deadline_late', 'How long after falling due a timer fired', [
+      'deadline',
+    ]),
+    openSockets: new Gauge({
+      name: 'humraah_open_sockets',
+      help: 'Phones connected to this server',
+      registers,
+    }),
+  };
+}
+
+/** A server of its own, so that the public port cannot leak the figures. */
+export function createMetricsServer({ registry }: Metrics): http.Server {
+  collectDefaultMetrics({ register: registry });
+  return http.createServer(async (_request, response) => {
+    response.setHeader('Content-Type', registry.contentType).end(await registry.metrics());
+  });
+}

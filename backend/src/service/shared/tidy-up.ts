@@ -1,0 +1,33 @@
+import { addSeconds } from 'date-fns/addSeconds';
+import { subDays } from 'date-fns/subDays';
+import type { Context } from '../../context';
+import type { Tx } from '../../dao/db';
+import { claimChore, deleteOlderThan, postponeChore, type TidiedTable } from '../../dao/tidy-dao';
+import type { Deadline } from '../../sweep/deadline';
+
+const TIDY_EVERY_S = 3600;
+/** Keeps each transaction short. A backlog is worked off a batch a second. */
+const BATCH_ROWS = 20_000;
+const IDEMPOTENCY_KEY_DAYS = 7;
+
+/** Deletes what is of no more use. */
+export const tidyUp: Deadline = {
+  name: 'tidy up',
+  claim: claimChore,
+  async fire(ctx: Context, tx: Tx, id: string): Promise<void> {
+    const now = ctx.clock.now();
+    const daysKept: [TidiedTable, number][] = [
+      ['pings', ctx.config.pingRetentionDays],
+      ['sign_in_codes', 0],
+      ['sessions', 0],
+      ['idempotency_keys', IDEMPOTENCY_KEY_DAYS],
+      ['ride_alerts', 2],
+    ];
+
+    const deleted: number[] = [];
+    for (const [table, days] of daysKept) {
+      deleted.push(await deleteOlderThan(tx, table, subDays(now, days), BATCH_ROWS));
+    }
+    await postponeChore(tx, id, addSeconds(now, deleted.includes(BATCH_ROWS) ? 1 : TIDY_EVERY_S));
+  },
+};
