@@ -90,6 +90,7 @@ CREATE TABLE taxi_offers (
   -- `given_up`: the driver accepted and then cancelled. `closed`: the trip is over.
   status text NOT NULL DEFAULT 'open'
     CHECK (status IN ('open', 'accepted', 'declined', 'lapsed', 'given_up', 'closed')),
+  give_up_reason text,
   pickup_distance_m integer NOT NULL,
   expires_at timestamptz NOT NULL,
   PRIMARY KEY (trip_id, seq)

@@ -1,6 +1,7 @@
+import type { CancelReason } from '@humraah/contract';
 import type { Db, Tx } from './db';
 
-export type OfferStatus = 'open' | 'accepted' | 'declined' | 'lapsed' | 'given_up' | 'closed';
+type OfferStatus = 'open' | 'accepted' | 'declined' | 'lapsed' | 'given_up' | 'closed';
 
 export interface OfferRow {
   tripId: string;
@@ -38,11 +39,19 @@ export function findDriversOffer(db: Db, driverId: string): Promise<OfferRow | u
 export function settleOffer(
   tx: Tx,
   tripId: string,
-  status: Exclude<OfferStatus, 'open'>,
+  status: Exclude<OfferStatus, 'open' | 'given_up'>,
 ): Promise<OfferRow | undefined> {
   return tx.row(
     `UPDATE taxi_offers SET status = $2
      WHERE trip_id = $1 AND status IN ('open', 'accepted') RETURNING *`,
     [tripId, status],
+  );
+}
+
+export async function giveUpOffer(tx: Tx, tripId: string, reason: CancelReason): Promise<void> {
+  await tx.run(
+    `UPDATE taxi_offers SET status = 'given_up', give_up_reason = $2
+     WHERE trip_id = $1 AND status = 'accepted'`,
+    [tripId, reason],
   );
 }

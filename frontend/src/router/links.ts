@@ -18,7 +18,6 @@ const LINKS: { path: string; screen: keyof StackParams }[] = [
   { path: `chat/(?<tripRef>${ID})`, screen: 'Chat' },
   { path: 'notifications', screen: 'Notifications' },
   { path: `ride/(?<rideId>${ID})`, screen: 'RideDetail' },
-  { path: 'driver', screen: 'DriverConsole' },
 ];
 
 let waitingUrl: string | null = null;

@@ -42,7 +42,7 @@ export const scenes: Scenes = {
   async 'a driver takes a cash trip'(openPhone) {
     const phone = await openPhone({ signedInAs: await aDriver(), at: nearby });
     const { t, tap, see, shot } = phone;
-    await phone.openLink('humraah://driver');
+    await tap(t('taxi.home.drive'));
     await see(t('driver.console.offline'));
     await shot('console-offline');
     await tap(t('driver.console.goOnline'));
@@ -66,6 +66,8 @@ export const scenes: Scenes = {
     await shot('pin');
     await keyIn(phone, trip.pin?.slice(2));
     await see(t('driver.end.open'));
+    await phone.skipAhead(5);
+    await phone.moveTo(koramangala);
 
     await phone.skipAhead(300);
     await phone.moveTo(pointAlong(measureLine(decodePolyline(trip.polyline)), 1500));
@@ -115,7 +117,7 @@ export const scenes: Scenes = {
   },
 
   async 'the rider does not come'(openPhone) {
-    const { phone } = await aDriverOnTheWay(openPhone);
+    const { phone, trip } = await aDriverOnTheWay(openPhone);
     const { t, tap, see, shot } = phone;
     await tap(t('driver.cancel.open'));
     await tap(t('driver.cancel.reasons.vehicle_trouble'));
@@ -128,6 +130,11 @@ export const scenes: Scenes = {
     await phone.skipAhead(310);
     await see(t('driver.waiting.noShow'));
     await shot('waited-long');
+    await tap(t('driver.pin.open'));
+    await keyIn(phone, wrongPinFor(trip).repeat(5));
+    await shot('pin-locked');
+    await tap(t('common.close'));
+
     await tap(t('driver.waiting.noShow'));
     await shot('no-show-asks');
     await tap(t('driver.waiting.noShowConfirm'));
@@ -155,10 +162,12 @@ export const scenes: Scenes = {
     await shot('collect-upi');
   },
 
-  async 'an unverified user opens the console'(openPhone) {
-    const { t, openLink, see, shot } = await openPhone({ signedInAs: await aNewPerson() });
-    await openLink('humraah://driver');
-    await see(t('driver.verify.action'));
-    await shot('console-unverified');
+  async 'a new driver has no UPI ID'(openPhone) {
+    const driver = await aDriver();
+    await driver.updateMe({ upiId: null });
+    const { t, tap, see, shot } = await openPhone({ signedInAs: driver, at: nearby });
+    await tap(t('taxi.home.drive'));
+    await see(t('driver.console.noUpiId'));
+    await shot('console-no-upi-id');
   },
 };

@@ -9,6 +9,7 @@ import {
   aScheduledTrip,
   bookTaxi,
   clock,
+  db,
   indiranagar,
   inMinutes,
   koramangala,
@@ -174,6 +175,16 @@ describe('a driver who cancels', () => {
       offer: null,
       tripId: null,
     });
+  });
+
+  it('has the reason kept for the operator', async () => {
+    const { driver, trip } = await anAssignedTrip();
+
+    await driver.cancelTaxiTrip({ id: trip.id, reason: 'vehicle_trouble' });
+
+    expect(await db.rows('SELECT give_up_reason FROM taxi_offers')).toEqual([
+      { giveUpReason: 'vehicle_trouble' },
+    ]);
   });
 
   it('can no longer see the trip', async () => {

@@ -2,7 +2,7 @@ import { formatRupees, type ParsedInputOf, type TaxiTrip } from '@humraah/contra
 import type { Context } from '../../context';
 import type { Tx } from '../../dao/db';
 import { findDriver } from '../../dao/driver-dao';
-import { settleOffer } from '../../dao/taxi-offer-dao';
+import { giveUpOffer, settleOffer } from '../../dao/taxi-offer-dao';
 import { lockTaxiTrip, type TaxiTripRow } from '../../dao/taxi-trip-dao';
 import { Refusal } from '../../refusal/refusal';
 import { releaseDues } from '../money/dues';
@@ -27,7 +27,7 @@ export async function cancelTrip(
     if (trip.status === 'cancelled') return trip;
     if (trip.riderId === userId) return cancelAsRider(ctx, tx, trip, wish);
     if (wish.reason === 'rider_no_show') return cancelAsNoShow(ctx, tx, trip);
-    return giveUpTrip(ctx, tx, trip);
+    return giveUpTrip(ctx, tx, trip, wish);
   });
   return toTaxiTrip(ctx, left, userId);
 }
@@ -95,7 +95,12 @@ async function cancelAsNoShow(ctx: Context, tx: Tx, trip: TaxiTripRow): Promise<
 }
 
 /** The driver leaves, and the trip starts a new search as if they had never accepted. */
-async function giveUpTrip(ctx: Context, tx: Tx, trip: TaxiTripRow): Promise<TaxiTripRow> {
+async function giveUpTrip(
+  ctx: Context,
+  tx: Tx,
+  trip: TaxiTripRow,
+  { reason }: CancelWish,
+): Promise<TaxiTripRow> {
   const searching = await moveTrip(ctx, tx, trip, 'giveUp', {
     ...searchFrom(ctx.rules, ctx.clock.now()),
     driverId: null,
@@ -107,7 +112,7 @@ async function giveUpTrip(ctx: Context, tx: Tx, trip: TaxiTripRow): Promise<Taxi
     pinMisses: 0,
     pinLockedUntil: null,
   });
-  await settleOffer(tx, trip.id, 'given_up');
+  await giveUpOffer(tx, trip.id, reason);
   await askNextDriver(ctx, tx, searching);
   await tellRider(ctx, tx, trip, 'driver_cancelled');
   return searching;

@@ -16,6 +16,7 @@ export const driver = {
     open: 'Open the driver console',
     chooseVehicle: 'Which car are you driving?',
     toCollect: '%{amount} from %{name} is not yet marked as paid.',
+    noUpiId: 'Riders can’t pay you by UPI until you add your UPI ID.',
     collect: 'Collect',
     notificationsOff: 'Notifications are off, so you’ll miss requests while another app is open.',
   },

@@ -18,6 +18,7 @@ export const driver: typeof english = {
     open: 'ड्राइवर कंसोल खोलें',
     chooseVehicle: 'आप कौन-सी गाड़ी चला रहे हैं?',
     toCollect: '%{name} से %{amount} मिलना अभी दर्ज नहीं हुआ है।',
+    noUpiId: 'जब तक आप UPI आईडी नहीं जोड़ते, सवारी आपको UPI से पैसे नहीं दे सकती।',
     collect: 'पैसे लें',
     notificationsOff: 'सूचनाएँ बंद हैं, इसलिए दूसरा ऐप खुला होने पर बुकिंग छूट जाएगी।',
   },
@@ -44,7 +45,7 @@ export const driver: typeof english = {
   },
   trip: {
     title: 'आपकी यात्रा',
-    stopOf: '%{total} में से स्टॉप %{number}',
+    stopOf: 'स्टॉप %{number}/%{total}',
     arrived: 'पिकअप पर पहुँच गए',
     reachedStop: 'स्टॉप %{number} पर पहुँच गए',
     needsConnection: 'इसके लिए कनेक्शन चाहिए। आपका रास्ता अब भी दर्ज हो रहा है।',

@@ -7,7 +7,9 @@ import type { ReactElement } from 'react';
 
 import { useIsOnline } from '../../api/connection';
 import { driverQuery } from '../../api/driver';
+import { useMe } from '../../api/me';
 import { Button, EmptyState, MapScreen, QueryView, Screen } from '../../components';
+import { UpiIdNeeded } from '../../components/money/upi-id-sheet';
 import { OwnCarMap, TrackingReminder } from '../../components/tracking';
 import { t } from '../../i18n';
 import type { ScreenProps } from '../../router/routes';
@@ -49,6 +51,7 @@ export function DriverConsolePage({ navigation }: ScreenProps<'DriverConsole'>):
 function Console({ state }: { state: DriverState }): ReactElement {
   const navigation = useNavigation();
   const hasSignal = useIsOnline();
+  const lacksUpiId = useMe().data?.upiId === null;
   const duty = useDuty(state);
   const { online, tripId, vehicles } = state;
 
@@ -77,6 +80,7 @@ function Console({ state }: { state: DriverState }): ReactElement {
     >
       <TrackingReminder />
       {online && <NotificationsReminder />}
+      {!online && lacksUpiId && <UpiIdNeeded message={t('driver.console.noUpiId')} />}
       <FareToCollect />
       <Earnings />
       {duty.vehicle && (

@@ -1,6 +1,7 @@
 import type { TaxiTrip } from '@humraah/contract';
 import StickyNote from 'lucide-react-native/icons/sticky-note';
 import type { ReactElement } from 'react';
+import { View } from 'react-native';
 
 import { MapScreen, Notice } from '../../../components';
 import {
@@ -10,12 +11,14 @@ import {
   useGuidance,
 } from '../../../components/tracking';
 import { SafetyButton } from '../../../components/trips';
+import { useStyles } from '../driver-trip.style';
 import { NextStep } from './next-step';
 import { NextStop } from './next-stop';
 import { RiderRow } from './rider-row';
 import { Waiting } from './waiting';
 
 export function Driving({ trip }: { trip: TaxiTrip }): ReactElement {
+  const styles = useStyles();
   const guidance = useGuidance({ tripId: trip.id, stopIdx: trip.nextStopIdx });
   const hasNote = trip.pickupNote !== '' && trip.status !== 'in_progress';
 
@@ -25,7 +28,11 @@ export function Driving({ trip }: { trip: TaxiTrip }): ReactElement {
         <GuidanceMap guidance={guidance} stops={trip.stops} padding={covered} />
       )}
       top={<TurnBanner guidance={guidance} />}
-      mapButtons={<SafetyButton tripRef={trip.id} variant="floating" compact />}
+      mapButtons={
+        <View style={styles.aboveMapCredit}>
+          <SafetyButton tripRef={trip.id} variant="floating" compact />
+        </View>
+      }
       footer={<NextStep trip={trip} />}
     >
       <NextStop trip={trip} guidance={guidance} />

@@ -5,70 +5,60 @@ import type { ReactElement } from 'react';
 
 import { Button, Card, Column, IconTile, RouteRail, Screen, Text } from '../../../components';
 import { PaymentPanel } from '../../../components/money';
+import { Outcome } from '../../../components/outcome';
 import { FareLines } from '../../../components/taxi/fare-lines';
 import { RatingCard, ReportsSection } from '../../../components/trips';
 import { t } from '../../../i18n';
 import { useBackToConsole } from '../use-back-to-console';
 
-/** The money comes first, since the rider is about to get out. */
+const WHO_CANCELLED = { rider: 'byRider', driver: 'byDriver', staff: 'byStaff' } as const;
+
+/** The money comes first, and has the screen to itself, since the rider is about to get out. */
 export function TripOver({ trip }: { trip: TaxiTrip }): ReactElement {
   const backToConsole = useBackToConsole();
-  const isUnpaid = trip.payments.some(({ status }) => status === 'pending');
-  const mustCollect = isUnpaid && trip.status === 'completed';
+  const { bill, cancellation, payments } = trip;
+  const mustCollect = bill !== null && payments.some(({ status }) => status === 'pending');
+  const leave = { label: t('driver.over.next'), onPress: backToConsole };
 
   return (
     <Screen
-      title={t(trip.bill ? 'driver.over.title' : 'driver.over.cancelledTitle')}
-      footer={
-        <Button
-          label={t('driver.over.next')}
-          variant={mustCollect ? 'secondary' : 'primary'}
-          onPress={backToConsole}
-        />
-      }
+      title={t(bill ? 'driver.over.title' : 'driver.over.cancelledTitle')}
+      footer={!mustCollect && <Button {...leave} />}
     >
-      {!mustCollect && <Outcome trip={trip} />}
-      <PaymentPanel tripRef={trip.id} payments={trip.payments} isMainAction={mustCollect} />
+      {cancellation && (
+        <Outcome
+          icon={X}
+          tone="danger"
+          title={t(`driver.over.${WHO_CANCELLED[cancellation.by]}`, { name: trip.rider.name })}
+          message={describeFee(cancellation.feePaise)}
+        />
+      )}
+      {bill && !mustCollect && <FareEarned farePaise={bill.farePaise} />}
+      <PaymentPanel tripRef={trip.id} payments={payments} isMainAction={mustCollect} />
       <RatingCard tripRef={trip.id} />
       <Card>
-        <RouteRail stops={trip.stops.map(({ label }) => ({ label }))} compact />
+        <Column gap="lg">
+          <RouteRail stops={trip.stops.map(({ label }) => ({ label }))} compact />
+          {bill && <FareLines trip={trip} />}
+        </Column>
       </Card>
-      {trip.bill && (
-        <Card>
-          <FareLines trip={trip} />
-        </Card>
-      )}
       <ReportsSection tripRef={trip.id} />
+      {mustCollect && <Button {...leave} variant="secondary" />}
     </Screen>
   );
 }
 
-const WHO_CANCELLED = { rider: 'byRider', driver: 'byDriver', staff: 'byStaff' } as const;
+function describeFee(feePaise: number): string {
+  if (feePaise === 0) return t('driver.over.noFee');
+  return t('driver.over.fee', { fee: formatRupees(feePaise) });
+}
 
-function Outcome({ trip }: { trip: TaxiTrip }): ReactElement {
-  const { cancellation, finalFarePaise, rider } = trip;
-  if (!cancellation) {
-    return (
-      <Column align="center">
-        <IconTile icon={Check} size={56} round solid />
-        <Text variant="display">{formatRupees(finalFarePaise ?? 0)}</Text>
-        <Text color="textSecondary">{t('driver.over.yourFare')}</Text>
-      </Column>
-    );
-  }
-
-  const { by, feePaise } = cancellation;
+function FareEarned({ farePaise }: { farePaise: number }): ReactElement {
   return (
-    <Column gap="sm" align="center">
-      <IconTile icon={X} tone="danger" size={56} round />
-      <Text role="heading" variant="hero" align="center">
-        {t(`driver.over.${WHO_CANCELLED[by]}`, { name: rider.name })}
-      </Text>
-      <Text variant="bodyLarge" color="textSecondary" align="center">
-        {feePaise > 0
-          ? t('driver.over.fee', { fee: formatRupees(feePaise) })
-          : t('driver.over.noFee')}
-      </Text>
+    <Column accessible align="center">
+      <IconTile icon={Check} size={56} round solid />
+      <Text variant="display">{formatRupees(farePaise)}</Text>
+      <Text color="textSecondary">{t('driver.over.yourFare')}</Text>
     </Column>
   );
 }
