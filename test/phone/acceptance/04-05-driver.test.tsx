@@ -1,0 +1,34 @@
+import { wrongPinFor } from '../../steps/taxi';
+import { aRiderBooks, keyIn, launchAsDriver, launchOnTheWay } from '../driver/driving';
+import { eventually, openScreen, see, tap } from '../harness';
+
+it('matches a Mini booked for now with an online driver 2 km away, with a live ETA', async () => {
+  await launchAsDriver({ online: false });
+  await openScreen('DriverConsole');
+  await tap('Go online');
+  await see('You’re online');
+  const { rider, trip } = await aRiderBooks();
+  await see('2 km');
+
+  await tap('Accept');
+
+  await see('I’ve arrived');
+  expect(await rider.getTaxiTrip({ id: trip.id })).toMatchObject({ status: 'assigned' });
+  await eventually(async () =>
+    expect((await rider.getTracking({ tripId: trip.id })).eta).toMatchObject({ target: 'pickup' }),
+  );
+});
+
+it('keeps the trip arriving on a wrong PIN, and starts it on the right one', async () => {
+  const { rider, trip } = await launchOnTheWay();
+  await tap('I’ve arrived');
+  await tap('Enter PIN to start');
+
+  await keyIn(wrongPinFor(trip));
+  await see('That PIN is not right. Tries left: 4.');
+  expect(await rider.getTaxiTrip({ id: trip.id })).toMatchObject({ status: 'arriving' });
+
+  await keyIn(trip.pin);
+  await see('End trip');
+  expect(await rider.getTaxiTrip({ id: trip.id })).toMatchObject({ status: 'in_progress' });
+});
