@@ -22,7 +22,7 @@ interface Home {
 export function useHome(): Home {
   const navigation = useNavigation();
   const here = useHere();
-  const lastPlace = useRecentPlaces(({ places }) => places[0]);
+  const lastPlace = useRecentPlaces()[0];
   const [scheduledAt, setScheduledAt] = useState<string | null>(null);
   // The map moves for each new object, so a copy of the position brings it back after a drag.
   const [recentred, setRecentred] = useState<{ of: LatLon; copy: LatLon }>();

@@ -35,7 +35,10 @@ export function PlaceSearchPage({ route: { params } }: ScreenProps<'PlaceSearch'
       title={t('taxi.stops.title')}
       padded={false}
       footer={
-        route && !typed && <Button label={t('taxi.stops.seeFares')} onPress={search.showFares} />
+        route &&
+        !typed && (
+          <Button label={t('taxi.stops.seeFares')} onPress={() => search.showFares(route)} />
+        )
       }
     >
       <View style={styles.editor}>

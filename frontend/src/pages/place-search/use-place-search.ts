@@ -20,7 +20,7 @@ export interface PlaceSearch {
   addStop: () => void;
   moveUp: (idx: number) => void;
   remove: (idx: number) => void;
-  showFares: () => void;
+  showFares: (route: Place[]) => void;
 }
 
 function firstBlankOf(stops: Stops): number | null {
@@ -32,40 +32,40 @@ export function usePlaceSearch(focus?: 'pickup' | 'dropoff'): PlaceSearch {
   const here = useHere();
   const stops = useBookingDraft((draft) => draft.stops);
   const [typed, setTyped] = useState('');
-  const [activeIdx, setActiveIdx] = useState(() => {
-    if (focus === 'pickup') return 0;
+  const [tappedIdx, setTappedIdx] = useState(() => {
+    if (focus === 'pickup' && stops[0]) return 0;
     // A pickup that the phone is still finding need not be typed.
-    return focus === 'dropoff' && here.status === 'locating'
-      ? stops.length - 1
-      : firstBlankOf(stops);
+    return focus === 'dropoff' && here.status === 'locating' ? stops.length - 1 : null;
   });
+  const activeIdx = tappedIdx ?? firstBlankOf(stops);
 
   function activate(idx: number | null): void {
     setTyped('');
-    setActiveIdx(idx);
+    setTappedIdx(idx);
   }
 
   function setStops(next: Stops): void {
     editDraft({ stops: next });
-    activate(firstBlankOf(next));
+    activate(null);
   }
 
-  function showFares(): void {
-    activate(null);
+  function showFares(route: Place[]): void {
+    setStops(route);
     navigation.navigate('Quote');
   }
 
   function choose(place: Place): void {
     const next = stops.map((stop, idx) => (idx === activeIdx ? place : stop));
-    setStops(next);
+    const route = routeOf(next);
     // With stops on the way, the rider gets to check their order first.
-    if (next.length === 2 && routeOf(next)) showFares();
+    if (route && next.length === 2) showFares(route);
+    else setStops(next);
   }
 
   const fillBlankPickup = useEffectEvent(() => {
-    if (!here.place || stops[0]) return;
-    if (activeIdx !== 0) editDraft({ stops: [here.place, ...stops.slice(1)] });
-    else if (!typed) setStops([here.place, ...stops.slice(1)]);
+    const isTypingPickup = activeIdx === 0 && typed !== '';
+    if (here.place && !stops[0] && !isTypingPickup)
+      editDraft({ stops: [here.place, ...stops.slice(1)] });
   });
   useEffect(() => {
     if (here.status === 'found') fillBlankPickup();

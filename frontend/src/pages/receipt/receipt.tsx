@@ -21,6 +21,7 @@ import { openQuote } from '../../components/taxi/open-quote';
 import { TripRail } from '../../components/taxi/trip-rail';
 import { RatingCard, ReportsSection } from '../../components/trips';
 import { nameOf } from '../../components/trips/names';
+import { ShareTaxiReceipt } from '../../components/trips/share-taxi-receipt';
 import { t } from '../../i18n';
 import { formatFullDate } from '../../i18n/format';
 import type { ScreenProps } from '../../router/routes';
@@ -57,6 +58,7 @@ export function ReceiptPage({ navigation, route }: ScreenProps<'Receipt'>): Reac
               />
             </MenuGroup>
             <ReportsSection tripRef={trip.id} />
+            <ShareTaxiReceipt trip={trip} />
           </>
         )}
       </QueryView>

@@ -30,7 +30,6 @@ function Watch({ tripId }: { tripId: string }): null {
 
 /** The trip's own screen goes on to the receipt by itself. */
 function isOpen(tripId: string): boolean {
-  return navigationRef
-    .getRootState()
-    .routes.some(({ params }) => params && 'tripId' in params && params.tripId === tripId);
+  const routes = navigationRef.getRootState()?.routes ?? [];
+  return routes.some(({ params }) => params && 'tripId' in params && params.tripId === tripId);
 }

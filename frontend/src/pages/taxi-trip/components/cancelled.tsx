@@ -3,8 +3,7 @@ import { useNavigation } from '@react-navigation/native';
 import CircleX from 'lucide-react-native/icons/circle-x';
 import type { ReactElement } from 'react';
 
-import { Button, Card, Row, Screen } from '../../../components';
-import { Outcome } from '../../../components/outcome';
+import { Button, Card, Outcome, Row, Screen } from '../../../components';
 import { PaymentPanel } from '../../../components/money';
 import { t } from '../../../i18n';
 import { bookInstead } from '../book-instead';

@@ -2,8 +2,7 @@ import type { TaxiTrip } from '@humraah/contract';
 import SearchX from 'lucide-react-native/icons/search-x';
 import type { ReactElement } from 'react';
 
-import { Button, Card, Screen } from '../../../components';
-import { Outcome } from '../../../components/outcome';
+import { Button, Card, Outcome, Screen } from '../../../components';
 import { TripRail } from '../../../components/taxi/trip-rail';
 import { t } from '../../../i18n';
 import { bookInstead } from '../book-instead';

@@ -3,8 +3,7 @@ import { useNavigation } from '@react-navigation/native';
 import CalendarCheck from 'lucide-react-native/icons/calendar-check';
 import { useState, type ReactElement } from 'react';
 
-import { Button, Card, Row, Screen } from '../../../components';
-import { Outcome } from '../../../components/outcome';
+import { Button, Card, Outcome, Row, Screen } from '../../../components';
 import { CancelSheet } from '../../../components/taxi/cancel-sheet';
 import { openQuoteToChange } from '../../../components/taxi/open-quote';
 import { t } from '../../../i18n';
