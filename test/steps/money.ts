@@ -40,12 +40,13 @@ async function assignTaxi(rider: Person, driver: Person, wish?: TaxiWish) {
 
 async function finish(rider: Person, driver: Person, { id }: { id: string }) {
   await driver.emit('driver:online', { online: false });
+  driver.socket.close();
   const [payment] = (await rider.getTaxiTrip({ id })).payments;
   if (!payment) throw new Error('The trip billed nothing');
   return payment;
 }
 
-/** Takes a taxi trip and gives its fare's payment. Unless the server is named, it is the base ₹40 or ₹41. */
+/** Takes a taxi trip and gives its fare's payment. With the server's address it is driven. */
 export async function runUpFare(
   rider: Person,
   driver: Person,

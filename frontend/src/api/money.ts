@@ -1,15 +1,17 @@
-import type { Card, Page, Payment, Payout, Wallet, WalletTxn } from '@humraah/contract';
+import type { Card, Payment, Payout, Wallet, WalletTxn } from '@humraah/contract';
 import {
   skipToken,
   useInfiniteQuery,
+  useQueries,
   useQuery,
-  type UseInfiniteQueryResult,
+  type UseQueryOptions,
   type UseQueryResult,
 } from '@tanstack/react-query';
 
 import { device } from '../device/current';
 import { api } from './api';
 import { useConfig } from './config';
+import { pagedQuery, type PagedList } from './paged-query';
 
 /** Cards need both halves of a processor: its tokenizer on the phone, and its server side. */
 export function useCanUseCards(): boolean {
@@ -26,29 +28,26 @@ export function useWallet(): UseQueryResult<Wallet> {
 }
 
 export function usePayment(id: string | undefined): UseQueryResult<Payment> {
-  return useQuery({
-    queryKey: ['payment', id],
-    queryFn: id ? () => api.getPayment({ id }) : skipToken,
-  });
+  return useQuery(paymentQuery(id));
 }
 
-export function useTransactions(): UseInfiniteQueryResult<WalletTxn[]> {
-  return usePages('transactions', api.listTransactions);
+/** Those of these payments that have loaded. */
+export function usePayments(ids: string[]): Payment[] {
+  return useQueries({ queries: ids.map(paymentQuery) }).flatMap(({ data }) => data ?? []);
 }
 
-export function usePayouts(): UseInfiniteQueryResult<Payout[]> {
-  return usePages('payouts', api.listPayouts);
+export function useTransactions(): PagedList<WalletTxn> {
+  return useInfiniteQuery(
+    pagedQuery(['wallet', 'transactions'], (cursor) => api.listTransactions({ cursor })),
+  );
 }
 
-function usePages<Item>(
-  name: string,
-  fetchPage: (query: { cursor?: string }) => Promise<Page<Item>>,
-): UseInfiniteQueryResult<Item[]> {
-  return useInfiniteQuery({
-    queryKey: ['wallet', name],
-    queryFn: ({ pageParam }) => fetchPage({ cursor: pageParam }),
-    initialPageParam: undefined as string | undefined,
-    getNextPageParam: (page) => page.nextCursor,
-    select: ({ pages }) => pages.flatMap((page) => page.items),
-  });
+export function usePayouts(): PagedList<Payout> {
+  return useInfiniteQuery(
+    pagedQuery(['wallet', 'payouts'], (cursor) => api.listPayouts({ cursor })),
+  );
+}
+
+function paymentQuery(id: string | undefined): UseQueryOptions<Payment> {
+  return { queryKey: ['payment', id], queryFn: id ? () => api.getPayment({ id }) : skipToken };
 }

@@ -58,7 +58,7 @@ export function PagedListView<Item extends { id: string }>({
   );
 }
 
-function NextPage({ list }: { list: PagedList<unknown> }): ReactElement | null {
+export function NextPage({ list }: { list: PagedList<unknown> }): ReactElement | null {
   if (!list.hasNextPage) return null;
   if (list.isPaused) return <Notice tone="neutral" message={t('shell.offline.body')} />;
   if (list.isFetching) return <SkeletonList count={1} />;

@@ -17,6 +17,8 @@ export interface TextFieldProps extends Omit<TextInputProps, 'style'> {
   icon?: LucideIcon;
   /** Fixed text before the input, such as +91 or ₹. */
   prefix?: string;
+  /** Big bold digits, for an amount that the screen is about. */
+  large?: boolean;
   /** A control at the end of the box. */
   trailing?: ReactNode;
   style?: StyleProp<ViewStyle>;
@@ -30,6 +32,7 @@ export function TextField({
   hint,
   icon,
   prefix,
+  large,
   trailing,
   style,
   onFocus,
@@ -68,7 +71,7 @@ export function TextField({
           placeholderTextColor={colors.textMuted}
           cursorColor={colors.primary}
           selectionHandleColor={colors.primary}
-          style={[styles.input, input.multiline && styles.multiline]}
+          style={[styles.input, large && styles.large, input.multiline && styles.multiline]}
           onFocus={(event) => {
             setIsFocused(true);
             onFocus?.(event);
@@ -123,6 +126,7 @@ const useStyles = makeStyles(({ colors, fontFamilies, radii, sizes, spacing, typ
     outlineStyle: 'solid',
     outlineWidth: 0,
   },
+  large: { minHeight: 62, fontFamily: fontFamilies.bold, fontSize: typography.hero.fontSize },
   multiline: {
     minHeight: 88,
     maxHeight: 160,

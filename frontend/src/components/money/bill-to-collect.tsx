@@ -43,6 +43,8 @@ function WaysToCollect({ bill: { lead, totalPaise }, variant }: BillProps): Reac
   const otherMethod = method === 'upi' ? 'cash' : 'upi';
   const mark = useAction(api.markReceived, { onSuccess: () => device().haptics.play('success') });
   const isOwedFromAfar = lead.kind === 'cancellation_fee' && !lead.collectorId;
+  // An earlier due leads a bill only once the rider has marked the fare that it came with.
+  const isSaidPaid = lead.collectorId !== null;
 
   return (
     <>
@@ -50,6 +52,7 @@ function WaysToCollect({ bill: { lead, totalPaise }, variant }: BillProps): Reac
       {!isOwedFromAfar && lead.shortfall && (
         <Notice tone="warning" message={t(`money.collect.${lead.shortfall}`)} />
       )}
+      {isSaidPaid && <Notice message={t('money.collect.saidPaid')} />}
       {method === 'upi' && <UpiQr amountPaise={totalPaise} />}
       <OfflineReason />
       <Button

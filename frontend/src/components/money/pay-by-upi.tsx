@@ -58,7 +58,7 @@ export function PayByUpi({ request, advice, variant }: PayByUpiProps): ReactElem
       {hasFailed ? (
         <Notice tone="warning" title={t('money.upi.noApp')} message={advice} />
       ) : (
-        <Text variant="caption">{advice}</Text>
+        <Text variant="caption">{t('money.upi.ifRefused', { advice })}</Text>
       )}
       <Button
         variant={variant}

@@ -53,8 +53,9 @@ export const money = {
     chooseApp: 'Choose your UPI app',
     otherApp: 'Another UPI app',
     noApp: 'No UPI app opened',
-    scanOrCopy: 'If your UPI app refuses, scan the QR code on their phone or copy the ID.',
-    copyOnly: 'If your UPI app refuses, copy the ID and pay it there.',
+    ifRefused: 'Did your UPI app refuse? %{advice}',
+    scanOrCopy: 'Scan the QR code on their phone, copy the ID, or pay another way.',
+    copyOnly: 'Copy the ID into your UPI app, or pay another way.',
     copy: 'Copy UPI ID',
     copied: 'UPI ID copied',
     payeeHasNone: '%{name} has no UPI ID. Please pay another way.',
@@ -78,6 +79,8 @@ export const money = {
     later: 'This reaches your wallet when they pay. Confirm only if they paid you directly.',
     charging: 'Their card payment is with the bank. Don’t take cash for now.',
     received: { cash: 'Cash received', upi: 'UPI received' },
+    done: 'Received %{amount}',
+    saidPaid: 'They say they sent this by UPI with the fare. Check that it arrived, then confirm.',
     showQr: 'Show QR code',
     hideQr: 'Take cash instead',
   },
@@ -103,7 +106,7 @@ export const money = {
   },
   wallet: {
     balance: 'Wallet balance',
-    withdrawable: '%{amount} of this is earnings that you can withdraw',
+    withdrawable: 'Includes %{amount} of earnings',
     topUp: 'Top up',
     withdraw: 'Withdraw',
     toPay: 'To pay',
@@ -120,7 +123,6 @@ export const money = {
     emptyMessage: 'Top-ups, wallet payments, earnings and refunds will show here.',
     earning: { fare: 'Taxi earnings', seat: 'Carpool earnings' },
     payout: 'Payout',
-    moreFailed: 'We couldn’t load the older ones.',
   },
   payout: {
     cause: {

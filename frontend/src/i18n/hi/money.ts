@@ -54,8 +54,9 @@ export const money: typeof english = {
     chooseApp: 'अपना UPI ऐप चुनें',
     otherApp: 'कोई और UPI ऐप',
     noApp: 'कोई UPI ऐप नहीं खुला',
-    scanOrCopy: 'UPI ऐप मना करे, तो उनके फ़ोन का QR कोड स्कैन करें या आईडी कॉपी करें।',
-    copyOnly: 'UPI ऐप मना करे, तो आईडी कॉपी करके उस पर भेजें।',
+    ifRefused: 'UPI ऐप ने मना किया? %{advice}',
+    scanOrCopy: 'उनके फ़ोन का QR कोड स्कैन करें, आईडी कॉपी करें, या दूसरे तरीके से चुकाएँ।',
+    copyOnly: 'आईडी कॉपी करके अपने UPI ऐप में डालें, या दूसरे तरीके से चुकाएँ।',
     copy: 'UPI आईडी कॉपी करें',
     copied: 'UPI आईडी कॉपी हो गई',
     payeeHasNone: '%{name} की UPI आईडी नहीं है। कृपया दूसरे तरीके से चुकाएँ।',
@@ -77,6 +78,8 @@ export const money: typeof english = {
     later: 'उनके चुकाने पर यह आपके वॉलेट में आएगा। पुष्टि तभी करें जब पैसे सीधे आपको मिले हों।',
     charging: 'उनका कार्ड भुगतान बैंक के पास है। अभी नकद न लें।',
     received: { cash: 'नकद मिल गया', upi: 'UPI से मिल गया' },
+    done: '%{amount} मिल गए',
+    saidPaid: 'उनका कहना है कि यह किराए के साथ UPI से भेजा है। देख लें कि आया है, फिर पुष्टि करें।',
     showQr: 'QR कोड दिखाएँ',
     hideQr: 'इसके बजाय नकद लें',
   },
@@ -102,7 +105,7 @@ export const money: typeof english = {
   },
   wallet: {
     balance: 'वॉलेट बैलेंस',
-    withdrawable: 'इसमें से %{amount} कमाई है, जिसे आप निकाल सकते हैं',
+    withdrawable: 'इसमें %{amount} की कमाई शामिल है',
     topUp: 'टॉप-अप करें',
     withdraw: 'निकालें',
     toPay: 'देने हैं',
@@ -119,7 +122,6 @@ export const money: typeof english = {
     emptyMessage: 'टॉप-अप, वॉलेट से भुगतान, कमाई और रिफ़ंड यहाँ दिखेंगे।',
     earning: { fare: 'टैक्सी की कमाई', seat: 'कारपूल की कमाई' },
     payout: 'निकासी',
-    moreFailed: 'पुराने लेन-देन लोड नहीं हो पाए।',
   },
   payout: {
     cause: {

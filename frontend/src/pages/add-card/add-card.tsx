@@ -1,7 +1,6 @@
-import { useNavigation, usePreventRemove, type NavigationAction } from '@react-navigation/native';
 import CreditCard from 'lucide-react-native/icons/credit-card';
 import Lock from 'lucide-react-native/icons/lock';
-import { useState, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 
 import { useIsOnline } from '../../api/connection';
 import {
@@ -14,6 +13,7 @@ import {
   Row,
   Screen,
 } from '../../components';
+import { LeaveQuestion } from '../../components/leave-question';
 import { device } from '../../device/current';
 import type { CardTokenizer } from '../../device/device';
 import { t } from '../../i18n';
@@ -113,24 +113,12 @@ function CardForm({ tokenizer }: { tokenizer: CardTokenizer }): ReactElement {
         onSubmitEditing={() => submit()}
       />
       <Notice tone="neutral" icon={Lock} message={t('money.card.consent')} />
-      <LeaveQuestion isNeeded={hasUnsavedText} />
+      <LeaveQuestion
+        isNeeded={hasUnsavedText}
+        title={t('money.card.discardTitle')}
+        confirmLabel={t('money.card.discard')}
+        cancelLabel={t('money.card.keep')}
+      />
     </Screen>
-  );
-}
-
-function LeaveQuestion({ isNeeded }: { isNeeded: boolean }): ReactElement {
-  const navigation = useNavigation();
-  const [leaving, setLeaving] = useState<NavigationAction>();
-  usePreventRemove(isNeeded, ({ data }) => setLeaving(data.action));
-  return (
-    <ConfirmDialog
-      visible={leaving !== undefined}
-      title={t('money.card.discardTitle')}
-      confirmLabel={t('money.card.discard')}
-      cancelLabel={t('money.card.keep')}
-      destructive
-      onConfirm={() => leaving && navigation.dispatch(leaving)}
-      onCancel={() => setLeaving(undefined)}
-    />
   );
 }

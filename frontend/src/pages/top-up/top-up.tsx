@@ -89,6 +89,7 @@ function TopUpForm({ startPaise }: { startPaise: number | undefined }): ReactEle
           label={t('money.topUp.amount')}
           hint={t('money.topUp.range', range)}
           prefix="₹"
+          large
           keyboardType="decimal-pad"
           returnKeyType="done"
         />

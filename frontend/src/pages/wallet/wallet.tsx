@@ -6,13 +6,13 @@ import { useState, type ReactElement } from 'react';
 import { View } from 'react-native';
 
 import { usePayouts, useTransactions, useWallet } from '../../api/money';
+import { loadMore } from '../../api/paged-query';
 import { refreshQueries } from '../../api/query-client';
 import {
   Column,
   EmptyState,
   IconButton,
   MenuGroup,
-  Notice,
   QueryView,
   Screen,
   SectionTitle,
@@ -21,6 +21,7 @@ import {
   Tabs,
   usePullToRefresh,
 } from '../../components';
+import { NextPage } from '../../components/paged-list-view';
 import { t } from '../../i18n';
 import { formatDay } from '../../i18n/format';
 import type { TabProps } from '../../router/routes';
@@ -69,9 +70,6 @@ function WalletList({ wallet }: { wallet: Wallet }): ReactElement {
   const history = histories[shown];
   const payouts = histories.payouts.data ?? [];
   const tabs = HISTORIES.map((value) => ({ value, label: t(`money.wallet.${value}`) }));
-  const loadMore = (): void => {
-    if (history.hasNextPage) void history.fetchNextPage({ cancelRefetch: false });
-  };
 
   return (
     <FlashList
@@ -82,7 +80,7 @@ function WalletList({ wallet }: { wallet: Wallet }): ReactElement {
       maintainVisibleContentPosition={{ disabled: true }}
       contentContainerStyle={styles.list}
       refreshControl={refreshControl}
-      onEndReached={loadMore}
+      onEndReached={() => loadMore(history)}
       ListHeaderComponent={
         <Column gap="lg" style={styles.header}>
           <WalletSummary wallet={wallet} payouts={payouts} />
@@ -106,18 +104,7 @@ function WalletList({ wallet }: { wallet: Wallet }): ReactElement {
           )}
         </QueryView>
       }
-      ListFooterComponent={
-        <>
-          {history.isFetchingNextPage && <SkeletonList count={1} />}
-          {history.isFetchNextPageError && !history.isFetching && (
-            <Notice
-              tone="warning"
-              message={t('money.wallet.moreFailed')}
-              action={{ label: t('common.tryAgain'), onPress: loadMore }}
-            />
-          )}
-        </>
-      }
+      ListFooterComponent={<NextPage list={history} />}
     />
   );
 }

@@ -97,6 +97,7 @@ function WithdrawForm({
           label={t('money.topUp.amount')}
           hint={t('money.withdraw.from', { min })}
           prefix="₹"
+          large
           keyboardType="decimal-pad"
           returnKeyType="done"
           selectTextOnFocus
