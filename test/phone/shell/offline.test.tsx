@@ -1,17 +1,20 @@
 import { apiAt } from '@humraah/dev-server/client/http';
 
+import { topUp } from '../../steps/money';
 import {
   aUser,
   codeSentTo,
   eventually,
   launchApp,
   phone,
+  relaunchApp,
   screen,
   see,
   seeNo,
   serverUrl,
   tap,
   type,
+  untilStored,
 } from '../harness';
 
 const BANNER = 'You’re offline. Booking and payment are paused.';
@@ -32,6 +35,22 @@ describe('the banner', () => {
 
     expect(screen.queryByText(BANNER)).toBeNull();
   });
+});
+
+it('shows what it last knew after a cold start with no signal', async () => {
+  const asha = await aUser();
+  await topUp(asha, 50_000);
+  await launchApp({ signedInAs: asha });
+  await tap('Wallet');
+  await see('₹500');
+  await untilStored('balanceAfterPaise');
+  await untilStored('"balancePaise"');
+  await phone.goOffline();
+
+  await relaunchApp();
+
+  await tap('Wallet');
+  expect(await see('₹500')).toBeOnTheScreen();
 });
 
 describe('an action', () => {

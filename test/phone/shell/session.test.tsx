@@ -1,11 +1,19 @@
+import { offerRide } from '../../steps/carpool';
+import { bookTaxi } from '../../steps/taxi';
 import {
+  anApprovedUser,
   aUser,
+  codeSentTo,
   eventually,
+  goBack,
+  inMinutes,
   launchApp,
   phone,
   relaunchApp,
   screen,
   see,
+  tap,
+  type,
   untilStored,
 } from '../harness';
 
@@ -107,5 +115,52 @@ describe('a session that the server has ended', () => {
 
     await eventually(() => expect(readStorage()).not.toContain(asha.id));
     expect([phone.keychain.size, phone.crashUserId]).toEqual([0, null]);
+  });
+});
+
+describe('a link', () => {
+  async function aRideLink() {
+    const host = await anApprovedUser({ name: 'Vikram Shetty' });
+    const ride = await offerRide(host, { departAt: inMinutes(120) });
+    return `humraah://ride/${ride.id}`;
+  }
+
+  it('opens its trip while the app runs', async () => {
+    const asha = await aSignedInUser();
+    const trip = await bookTaxi(asha, { scheduledAt: inMinutes(120) });
+
+    await phone.openLink(`humraah://trip/taxi/${trip.id}`);
+
+    expect(await see('Trip details')).toBeOnTheScreen();
+  });
+
+  it('waits for a new user to sign in', async () => {
+    await launchApp({ link: await aRideLink() });
+
+    await type('Mobile number', '9123456789');
+    await tap('Send code');
+    await see('Enter your code');
+    await type('6-digit code', await codeSentTo('+919123456789'));
+    await type('Your name', 'Asha Rao');
+    await tap('Continue');
+
+    expect(await see('Vikram Shetty')).toBeOnTheScreen();
+  });
+
+  it('that started the app leads back to Home', async () => {
+    await launchApp({ signedInAs: await aUser(), link: await aRideLink() });
+    await see('Vikram Shetty');
+
+    await goBack();
+
+    expect(await findTabs()).toBeSelected();
+  });
+
+  it('that was cut short says so', async () => {
+    await aSignedInUser();
+
+    await phone.openLink('humraah://ride/3f2a');
+
+    expect(await see('That link doesn’t lead anywhere in Humraah.')).toBeOnTheScreen();
   });
 });
