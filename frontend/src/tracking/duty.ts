@@ -71,5 +71,8 @@ export function watchDuty(): Unsubscribe {
  * reply also corrects the server's time, should someone have changed the phone's clock.
  */
 export async function refreshOldDuty(): Promise<void> {
-  if (Math.abs(Date.now() - askedAtMs) >= ASK_EVERY_MS) await queryClient.prefetchQuery(dutyQuery);
+  if (Math.abs(Date.now() - askedAtMs) < ASK_EVERY_MS) return;
+  // To a clock that was set back, the last answer would look fresh.
+  await queryClient.invalidateQueries({ queryKey: dutyQuery.queryKey, refetchType: 'none' });
+  await queryClient.prefetchQuery(dutyQuery);
 }

@@ -1,5 +1,6 @@
 import { CommonActions } from '@react-navigation/native';
 import { act, render } from '@testing-library/react-native';
+import { View } from 'react-native';
 
 import type { StackParams } from '../../../frontend/src/router/routes';
 import { createFakeDevice, FakeMapSurface } from './fake-device';
@@ -37,7 +38,7 @@ export async function launchApp({ signedInAs, link, headless }: LaunchOptions = 
   const app = loadFreshApp();
   const Map = app.createMap(FakeMapSurface);
   const Root = app.createApp(createFakeDevice({ apiUrl: relay.url, Map, link }));
-  const view = render(headless ? <></> : <Root />);
+  const view = render(headless ? <View /> : <Root />);
   running = {
     app,
     close() {
