@@ -77,10 +77,12 @@ export type AppConfig = z.infer<typeof appConfigSchema>;
 export const userStatsSchema = z.object({ tripsTaken: z.int(), savedBySharingPaise: z.int() });
 export type UserStats = z.infer<typeof userStatsSchema>;
 
+export const placeNameSchema = text(40);
+
 export const newSavedPlaceSchema = z.object({
   kind: z.enum(['home', 'work', 'other']),
   /** What the user calls an "other" place. */
-  name: text(40).default(''),
+  name: placeNameSchema.default(''),
   place: placeSchema,
 });
 export const savedPlaceSchema = newSavedPlaceSchema.extend({ id: idSchema, name: z.string() });

@@ -1,4 +1,4 @@
-import type { Place, TripKind } from '@humraah/contract';
+import type { DeskCounts, DocType, Place, TripKind } from '@humraah/contract';
 import type { BottomTabScreenProps } from '@react-navigation/bottom-tabs';
 import type { CompositeScreenProps, NavigatorScreenParams } from '@react-navigation/native';
 import type { StackScreenProps } from '@react-navigation/stack';
@@ -48,12 +48,16 @@ export type StackParams = {
   Withdraw: undefined;
 
   Verification: undefined;
+  SendDocument: { docType: DocType; vehicleId?: string };
   VehicleForm: { vehicleId?: string } | undefined;
   EditProfile: undefined;
   SavedPlaces: undefined;
   Help: undefined;
   DeleteAccount: undefined;
   StaffDesk: undefined;
+  StaffQueue: { queue: keyof DeskCounts };
+  ReviewDocument: { id: string };
+  ReviewReport: { id: string };
 };
 
 export type ScreenProps<Name extends keyof StackParams> = StackScreenProps<StackParams, Name>;

@@ -1,14 +1,19 @@
 import type { ComponentType } from 'react';
 
+import { ResumePhoto } from '../components/photos/resume-photo';
 import { launchNotifications } from '../notifications/receive';
 import { AddCardPage } from '../pages/add-card/add-card';
 import { BookingPage } from '../pages/booking/booking';
 import { CarpoolSearchPage } from '../pages/carpool-search/carpool-search';
 import { ChatPage } from '../pages/chat/chat';
+import { DeleteAccountPage } from '../pages/delete-account/delete-account';
 import { DriverConsolePage } from '../pages/driver-console/driver-console';
 import { OnlineBar } from '../pages/driver-console/online-bar';
 import { WhileOnDuty } from '../pages/driver-console/while-on-duty';
 import { DriverTripPage } from '../pages/driver-trip/driver-trip';
+import { EditProfilePage } from '../pages/edit-profile/edit-profile';
+import { EmergencyContactsPage } from '../pages/emergency-contacts/emergency-contacts';
+import { HelpPage } from '../pages/help/help';
 import { HomePage } from '../pages/home/home';
 import { IncomingOffer } from '../pages/incoming-offer/incoming-offer';
 import { NotificationsPage } from '../pages/notifications/notifications';
@@ -18,9 +23,15 @@ import { PlaceSearchPage } from '../pages/place-search/place-search';
 import { ProfilePage } from '../pages/profile/profile';
 import { QuotePage } from '../pages/quote/quote';
 import { ReportProblemPage } from '../pages/report-problem/report-problem';
+import { ReviewDocumentPage } from '../pages/review-document/review-document';
+import { ReviewReportPage } from '../pages/review-report/review-report';
 import { RideDetailPage } from '../pages/ride-detail/ride-detail';
 import { SafetyPage } from '../pages/safety/safety';
 import { ReceiptPage } from '../pages/receipt/receipt';
+import { SavedPlacesPage } from '../pages/saved-places/saved-places';
+import { SendDocumentPage } from '../pages/send-document/send-document';
+import { StaffDeskPage } from '../pages/staff-desk/staff-desk';
+import { StaffQueuePage } from '../pages/staff-queue/staff-queue';
 import { RiderTripWatcher } from '../pages/taxi-trip/rider-trip-watcher';
 import { TaxiTripPage } from '../pages/taxi-trip/taxi-trip';
 import { TopUpPage } from '../pages/top-up/top-up';
@@ -28,6 +39,8 @@ import { TripDetailPage } from '../pages/trip-detail/trip-detail';
 import { LiveTripBars } from '../pages/trips/live-trip-bars';
 import { TripKeeper } from '../pages/trips/trip-keeper';
 import { TripsPage } from '../pages/trips/trips';
+import { VehicleFormPage } from '../pages/vehicle-form/vehicle-form';
+import { VerificationPage } from '../pages/verification/verification';
 import { WalletPage } from '../pages/wallet/wallet';
 import { WithdrawPage } from '../pages/withdraw/withdraw';
 import { launchTracking } from '../tracking/engine';
@@ -67,6 +80,18 @@ export const stackScreens: { [Name in keyof StackParams]?: ComponentType<ScreenP
   Pay: PayPage,
   Withdraw: WithdrawPage,
   // Account
+  Verification: VerificationPage,
+  SendDocument: SendDocumentPage,
+  VehicleForm: VehicleFormPage,
+  EditProfile: EditProfilePage,
+  SavedPlaces: SavedPlacesPage,
+  EmergencyContacts: EmergencyContactsPage,
+  Help: HelpPage,
+  DeleteAccount: DeleteAccountPage,
+  StaffDesk: StaffDeskPage,
+  StaffQueue: StaffQueuePage,
+  ReviewDocument: ReviewDocumentPage,
+  ReviewReport: ReviewReportPage,
 };
 
 /** Drawn just above the tab bar, on every tab. */
@@ -79,6 +104,7 @@ export const aboveTabs: ComponentType[] = [
 /** Mounted over every screen for as long as someone is signed in. They use `navigationRef`. */
 export const overlays: ComponentType[] = [
   // Back to front
+  ResumePhoto,
   TripKeeper,
   RiderTripWatcher,
   WhileOnDuty,

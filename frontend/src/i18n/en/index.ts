@@ -5,11 +5,14 @@ import { format } from './format';
 import { money } from './money';
 import { places } from './places';
 import { notifications } from './notifications';
+import { profile } from './profile';
 import { shell } from './shell';
 import { signIn } from './sign-in';
+import { staff } from './staff';
 import { tracking } from './tracking';
 import { trips } from './trips';
 import { taxi } from './taxi';
+import { verification } from './verification';
 
 export const en = {
   carpool,
@@ -19,9 +22,12 @@ export const en = {
   money,
   places,
   notifications,
+  profile,
   shell,
   signIn,
+  staff,
   tracking,
   trips,
   taxi,
+  verification,
 };

@@ -6,11 +6,14 @@ import { format } from './format';
 import { money } from './money';
 import { places } from './places';
 import { notifications } from './notifications';
+import { profile } from './profile';
 import { shell } from './shell';
 import { signIn } from './sign-in';
+import { staff } from './staff';
 import { tracking } from './tracking';
 import { trips } from './trips';
 import { taxi } from './taxi';
+import { verification } from './verification';
 
 export const hi: typeof en = {
   carpool,
@@ -20,9 +23,12 @@ export const hi: typeof en = {
   money,
   places,
   notifications,
+  profile,
   shell,
   signIn,
+  staff,
   tracking,
   trips,
   taxi,
+  verification,
 };

@@ -1,0 +1,19 @@
+import type { DeletionPlan, UserStats } from '@humraah/contract';
+import { useQuery, type UseQueryResult } from '@tanstack/react-query';
+
+import { api } from './api';
+import { notPersisted } from './query-client';
+
+export function useStats(): UseQueryResult<UserStats> {
+  return useQuery({ queryKey: ['stats'], queryFn: () => api.getStats() });
+}
+
+/** Never shown from the cache, since the user agrees to what it says. */
+export function useDeletionPlan(): UseQueryResult<DeletionPlan> {
+  return useQuery({
+    ...notPersisted,
+    gcTime: 0,
+    queryKey: ['deletion-plan'],
+    queryFn: () => api.getDeletionPlan(),
+  });
+}

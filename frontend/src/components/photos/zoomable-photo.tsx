@@ -1,0 +1,69 @@
+import { Image, type ImageSource } from 'expo-image';
+import ZoomIn from 'lucide-react-native/icons/zoom-in';
+import { useState, type ReactElement } from 'react';
+import { useWindowDimensions, View } from 'react-native';
+import { ResumableZoom } from 'react-native-zoom-toolkit';
+
+import { t } from '../../i18n';
+import { makeStyles } from '../../theme';
+import { Icon } from '../icon';
+import { Notice } from '../notice';
+import { Row } from '../row';
+import { Text } from '../text';
+
+const SHARE_OF_SCREEN = 0.36;
+
+interface ZoomablePhotoProps {
+  source: ImageSource | null;
+  label: string;
+}
+
+/** A document from edge to edge. As a Screen's `toolbar`, its gestures do not fight the scrolling. */
+export function ZoomablePhoto({ source, label }: ZoomablePhotoProps): ReactElement {
+  const styles = useStyles();
+  const window = useWindowDimensions();
+  const size = { width: window.width, height: window.height * SHARE_OF_SCREEN };
+  const [hasFailed, setHasFailed] = useState(false);
+
+  if (hasFailed) {
+    const retry = { label: t('common.tryAgain'), onPress: () => setHasFailed(false) };
+    return (
+      <Notice
+        tone="danger"
+        message={t('common.loadFailed')}
+        action={retry}
+        style={styles.failure}
+      />
+    );
+  }
+  return (
+    <View style={styles.mount}>
+      <View style={[styles.frame, size]}>
+        <ResumableZoom maxScale={4}>
+          {/* A document is never written to the phone's disk. */}
+          <Image
+            source={source}
+            alt={label}
+            contentFit="contain"
+            cachePolicy="none"
+            onError={() => setHasFailed(true)}
+            style={size}
+          />
+        </ResumableZoom>
+      </View>
+      <Row gap="xs" justify="center" style={styles.hint}>
+        <Icon icon={ZoomIn} size={14} color="onBanner" />
+        <Text variant="caption" color="onBanner">
+          {t('profile.photo.zoomHint')}
+        </Text>
+      </Row>
+    </View>
+  );
+}
+
+const useStyles = makeStyles(({ colors, spacing }) => ({
+  mount: { backgroundColor: colors.banner },
+  frame: { overflow: 'hidden' },
+  hint: { padding: spacing.sm },
+  failure: { margin: spacing.lg, marginBottom: 0 },
+}));

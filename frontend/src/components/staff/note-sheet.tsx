@@ -1,0 +1,77 @@
+import { zodResolver } from '@hookform/resolvers/zod';
+import { staffNoteSchema } from '@humraah/contract';
+import type { ReactElement } from 'react';
+import { useForm } from 'react-hook-form';
+import { z } from 'zod';
+
+import { Button, Chip, FormTextField, Row, Sheet, showToast } from '..';
+import { describeFailure } from '../../api/describe-failure';
+import { useAction } from '../../api/use-action';
+import type { TextFieldProps } from '../text-field';
+
+interface NoteFormProps {
+  field: Pick<
+    TextFieldProps,
+    'label' | 'multiline' | 'autoCapitalize' | 'autoCorrect' | 'keyboardType'
+  >;
+  schema?: z.ZodType<string, string>;
+  /** Ready-made texts, each behind a chip. */
+  suggestions?: { label: string; text: string }[];
+  confirmLabel: string;
+  destructive?: boolean;
+  send: (text: string) => Promise<unknown>;
+  doneMessage: string;
+  onDone?: () => void;
+  onClose: () => void;
+}
+
+/** A staff action that needs something written: a reason, an answer, a bank reference. */
+export function NoteSheet({
+  title,
+  subtitle,
+  ...form
+}: NoteFormProps & { title: string; subtitle: string }): ReactElement {
+  return (
+    <Sheet visible title={title} subtitle={subtitle} onClose={form.onClose}>
+      <NoteForm {...form} />
+    </Sheet>
+  );
+}
+
+function NoteForm({ schema = staffNoteSchema, ...props }: NoteFormProps): ReactElement {
+  const { control, handleSubmit, setError, setValue } = useForm({
+    resolver: zodResolver(z.object({ text: schema })),
+    defaultValues: { text: '' },
+  });
+  const action = useAction(props.send, {
+    onSuccess: () => {
+      showToast(props.doneMessage, { kind: 'success' });
+      props.onClose();
+      props.onDone?.();
+    },
+    onError: (error) => setError('text', { message: describeFailure(error) }),
+  });
+
+  return (
+    <>
+      {props.suggestions && (
+        <Row gap="sm" wrap>
+          {props.suggestions.map(({ label, text }) => (
+            <Chip
+              key={label}
+              label={label}
+              onPress={() => setValue('text', text, { shouldValidate: true })}
+            />
+          ))}
+        </Row>
+      )}
+      <FormTextField {...props.field} control={control} name="text" />
+      <Button
+        variant={props.destructive ? 'danger' : 'primary'}
+        label={props.confirmLabel}
+        loading={action.isPending}
+        onPress={handleSubmit(({ text }) => action.mutate(text))}
+      />
+    </>
+  );
+}

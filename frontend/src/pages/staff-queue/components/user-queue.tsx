@@ -1,0 +1,85 @@
+import type { Standing, UserCase } from '@humraah/contract';
+import Ban from 'lucide-react-native/icons/ban';
+import { useState, type ReactElement } from 'react';
+
+import { api } from '../../../api/api';
+import { photoSource } from '../../../api/photo-source';
+import {
+  Avatar,
+  Button,
+  Card,
+  Column,
+  Notice,
+  RatingLabel,
+  Row,
+  Stars,
+  Text,
+} from '../../../components';
+import { RulingSheet, type Ruling } from '../../../components/staff/ruling-sheet';
+import { t } from '../../../i18n';
+import { useStyles } from '../staff-queue.style';
+import { QueueList } from './queue-list';
+
+export function UserQueue({ standing }: { standing: Standing }): ReactElement {
+  const [ruling, setRuling] = useState<Ruling>();
+  return (
+    <>
+      <QueueList queue={standing} load={({ cursor }) => api.listUserCases({ standing, cursor })}>
+        {(user) => <UserCard user={user} onRule={(verdict) => setRuling({ verdict, user })} />}
+      </QueueList>
+      {ruling && <RulingSheet {...ruling} onClose={() => setRuling(undefined)} />}
+    </>
+  );
+}
+
+interface UserCardProps {
+  user: UserCase;
+  onRule: (verdict: Ruling['verdict']) => void;
+}
+
+function UserCard({ user, onRule }: UserCardProps): ReactElement {
+  const verdicts: Ruling['verdict'][] = user.suspendedReason ? ['restore'] : ['suspend', 'clear'];
+  return (
+    <Card>
+      <Row gap="md">
+        <Avatar name={user.name} source={photoSource(user.photoUrl)} verified={user.idVerified} />
+        <Column grow align="flex-start">
+          <Text variant="row">{user.name}</Text>
+          <RatingLabel rating={user.ratingAvg} count={user.ratingCount} />
+        </Column>
+      </Row>
+      {user.suspendedReason ? (
+        <Notice tone="neutral" icon={Ban} message={user.suspendedReason} />
+      ) : (
+        <Comments comments={user.comments} />
+      )}
+      <Row gap="md">
+        {verdicts.map((verdict) => (
+          <Button
+            key={verdict}
+            grow
+            size="small"
+            variant={verdict === 'suspend' ? 'quietDanger' : 'tonal'}
+            label={t(`staff.user.${verdict}.action`)}
+            onPress={() => onRule(verdict)}
+          />
+        ))}
+      </Row>
+    </Card>
+  );
+}
+
+function Comments({ comments }: Pick<UserCase, 'comments'>): ReactElement {
+  const styles = useStyles();
+  if (comments.length === 0) return <Text color="textSecondary">{t('staff.user.noComments')}</Text>;
+  return (
+    <Column gap="md" style={styles.comment}>
+      {comments.map(({ stars, comment }, idx) => (
+        <Column key={idx} gap="xs" align="flex-start">
+          <Stars value={stars} size={14} />
+          <Text>{comment}</Text>
+        </Column>
+      ))}
+    </Column>
+  );
+}
