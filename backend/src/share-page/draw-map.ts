@@ -7,12 +7,17 @@ const WIDTH = 400;
 const HEIGHT = 300;
 const MARGIN = 40;
 const MAX_NAMES = 8;
-/** The room that a place's name needs around its middle. */
-const NAME_ROOM = { x: 52, y: 16 };
+const LETTER_WIDTH = 6;
+const NAME_GAP = 14;
 
 interface Point {
   x: number;
   y: number;
+}
+
+interface Name extends Point {
+  name: string;
+  halfWidth: number;
 }
 
 export function drawMap({ route, stops, car, landmarks }: SharedTrip, label: string): Html {
@@ -56,18 +61,19 @@ function placeNames(
   landmarks: Place[],
   project: (position: LatLon) => Point,
   obstacles: Point[],
-): (Point & { name: string })[] {
-  const placed: (Point & { name: string })[] = [];
+): Name[] {
+  const placed: Name[] = [];
   for (const landmark of landmarks) {
     const { x, y } = project(landmark);
-    const isWithin = (other: Point, rooms: number): boolean =>
-      Math.abs(other.x - x) < rooms * NAME_ROOM.x && Math.abs(other.y - y) < rooms * NAME_ROOM.y;
+    const halfWidth = (landmark.label.length * LETTER_WIDTH) / 2 + NAME_GAP;
+    const isNear = (other: Point, roomX: number, roomY: number): boolean =>
+      Math.abs(other.x - x) < halfWidth + roomX && Math.abs(other.y - y) < NAME_GAP + roomY;
     const isClear =
-      Math.abs(x - WIDTH / 2) < WIDTH / 2 - NAME_ROOM.x &&
-      Math.abs(y - HEIGHT / 2) < HEIGHT / 2 - 2 * NAME_ROOM.y &&
-      !placed.some((other) => isWithin(other, 2)) &&
-      !obstacles.some((other) => isWithin(other, 1));
-    if (isClear) placed.push({ x, y, name: landmark.label });
+      Math.abs(x - WIDTH / 2) < WIDTH / 2 - halfWidth &&
+      Math.abs(y - HEIGHT / 2) < HEIGHT / 2 - 2 * NAME_GAP &&
+      !placed.some((other) => isNear(other, other.halfWidth, NAME_GAP)) &&
+      !obstacles.some((other) => isNear(other, 0, 0));
+    if (isClear) placed.push({ x, y, halfWidth, name: landmark.label });
     if (placed.length === MAX_NAMES) break;
   }
   return placed;

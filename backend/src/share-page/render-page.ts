@@ -69,17 +69,19 @@ export function renderPage(trip: SharedTrip | 'ended' | 'unknown', viewing: View
 
 function renderTrip(trip: SharedTrip, viewing: Viewing): Html {
   const words = wordsIn[viewing.language];
-  const { headline, detail } = describeProgress(trip, viewing);
   const silenceS = trip.car ? differenceInSeconds(viewing.now, trip.car.at) : 0;
-  const signal =
-    silenceS > viewing.rules.tracking.silentAfterS
-      ? html`<span class="pill silent">${words.lastSeen(wordDuration(silenceS, words))}</span>`
-      : html`<span class="pill">${words.live}</span>`;
+  const isSilent = silenceS > viewing.rules.tracking.silentAfterS;
+  const signal = isSilent
+    ? html`<span class="pill silent">${words.lastSeen(wordDuration(silenceS, words))}</span>`
+    : html`<span class="pill">${words.live}</span>`;
+  // A time worked out from an old position would only mislead.
+  const { headline, detail } = describeProgress(isSilent ? { ...trip, eta: null } : trip, viewing);
 
   return html`<main>
     <header>${MARK}<b>${words.brand}</b>${trip.car && signal}</header>
     <h1>${headline}</h1>
-    <p>${[detail, trip.car?.placeName].filter(Boolean).join(' · ')}</p>
+    <p>${detail}</p>
+    <p>${trip.car?.placeName}</p>
     <figure>
       ${drawMap(trip, words.map)}
       <figcaption><a href="https://www.openstreetmap.org/copyright">${words.credit}</a></figcaption>

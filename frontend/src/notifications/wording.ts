@@ -1,5 +1,6 @@
 import { formatPlate, formatRupees, type AppNotification, type TripLink } from '@humraah/contract';
 
+import { firstNameOf } from '../components/trips/names';
 import { t } from '../i18n';
 import { formatDayTime } from '../i18n/format';
 
@@ -18,8 +19,7 @@ export function wordNotification({ kind, values }: Pick<AppNotification, 'kind' 
     reason = '',
   } = values;
   const blanks = {
-    // A deleted account's name is empty.
-    name: name?.split(' ')[0] || t('notifications.someone'),
+    name: firstNameOf(name) || t('notifications.someone'),
     place,
     plate: plate ? formatPlate(plate) : '',
     amount: formatRupees(amountPaise),

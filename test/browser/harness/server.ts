@@ -1,6 +1,6 @@
 import type { DevUserWish } from '@humraah/dev-server/client/dev-user';
 import { advanceClock, send } from '@humraah/dev-server/client/http';
-import { actAs, createPerson } from '@humraah/dev-server/client/person';
+import { actAs, createPerson, type Person } from '@humraah/dev-server/client/person';
 
 function serverUrl() {
   return String(process.env.API_URL);
@@ -18,6 +18,12 @@ export async function samplePerson(key: string) {
 export async function readSignInCode(phone: string) {
   const sms = await send<{ text: string }>(serverUrl(), { url: '/dev/sms', params: { phone } });
   return String(/\d{6}/.exec(sms.text));
+}
+
+/** A trip's share link, by the address that the tests reach the server at. */
+export async function findSharePage(person: Person, tripRef: string) {
+  const { url } = await person.createShareLink({ tripRef });
+  return `${serverUrl()}${new URL(url).pathname}`;
 }
 
 export function advanceServerClock(seconds: number) {

@@ -14,6 +14,11 @@ export function nameOf({ name }: Pick<PublicUser, 'name'>): string {
   return name === DELETED_USER_NAME ? t('trips.deletedUser') : name;
 }
 
+/** Empty for a deleted account, so that a sentence can do without the name. */
+export function firstNameOf(name = ''): string {
+  return name === DELETED_USER_NAME ? '' : name.replace(/ .*/, '');
+}
+
 export function describeVehicle({ colour, make, model }: Vehicle): string {
   return `${colour} ${make} ${model}`;
 }

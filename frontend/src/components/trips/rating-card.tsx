@@ -10,13 +10,14 @@ import { useAction } from '../../api/use-action';
 import { device } from '../../device/current';
 import { t } from '../../i18n';
 import { formatDate } from '../../i18n/format';
+import { firstNameOf } from './names';
 
 /** Asks for a rating, or shows the one given. It draws nothing until the trip is completed. */
 export function RatingCard({ tripRef }: { tripRef: string }): ReactElement | null {
   const state = useRating(tripRef).data;
   if (!state?.closesAt) return null;
 
-  const name = state.ratee?.name.split(' ')[0] ?? '';
+  const name = firstNameOf(state.ratee?.name);
   if (state.given) return <GivenRating rating={state.given} name={name} />;
   if (state.canRate) return <RatingForm key={tripRef} tripRef={tripRef} name={name} />;
   return (

@@ -3,6 +3,7 @@ import type { ReactElement } from 'react';
 
 import { t } from '../../i18n';
 import { formatDistance, formatDuration } from '../../i18n/format';
+import { nameOf } from './names';
 import { ShareReceiptButton } from './share-receipt-button';
 
 /** Draws nothing until the trip has a bill. */
@@ -29,7 +30,7 @@ export function ShareTaxiReceipt({ trip }: { trip: TaxiTrip }): ReactElement | n
         lines,
         totalPaise: bill.totalPaise,
         payments,
-        driverName: driver?.name,
+        driverName: driver ? nameOf(driver) : undefined,
         vehicle,
       }}
     />

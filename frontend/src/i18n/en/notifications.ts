@@ -23,7 +23,7 @@ const kinds: Record<NotificationKind, { title: string; body: string }> = {
     title: 'Too many wrong PINs',
     body: 'Your driver must wait a moment to try again. Check the plate before you get in.',
   },
-  trip_completed: { title: 'Trip completed', body: 'The fare to %{place} is %{amount}.' },
+  trip_completed: { title: 'Trip completed', body: 'The trip to %{place} came to %{amount}.' },
   trip_cancelled_by_staff: {
     title: 'Trip cancelled',
     body: 'Humraah cancelled the trip to %{place}. There is no fee.',

@@ -142,7 +142,7 @@ export const trips = {
     text: 'Text my emergency contacts',
     textCaption: 'Sends %{names} the live link and the plate',
     textAnyone: 'Text someone',
-    textAnyoneCaption: 'Opens your SMS app with the live link and the plate',
+    textAnyoneCaption: 'An SMS with the live link and the plate',
     cannotText: 'No SMS app opened. The message is copied, so you can paste it anywhere.',
     shareCaption: 'Send the live link through any app',
     contacts: 'Emergency contacts',

@@ -20,7 +20,7 @@ const kinds: typeof english.kinds = {
     title: 'कई बार गलत पिन डाला गया',
     body: 'ड्राइवर को थोड़ा रुकना होगा। बैठने से पहले गाड़ी का नंबर मिला लें।',
   },
-  trip_completed: { title: 'यात्रा पूरी हुई', body: '%{place} तक का किराया %{amount} है।' },
+  trip_completed: { title: 'यात्रा पूरी हुई', body: '%{place} तक के कुल %{amount} हुए।' },
   trip_cancelled_by_staff: {
     title: 'यात्रा रद्द हुई',
     body: 'हमराह ने %{place} की यात्रा रद्द कर दी। कोई शुल्क नहीं लगा।',

@@ -72,7 +72,7 @@ export const trips: typeof english = {
       rider_asked: 'सवारी ने रद्द करने को कहा',
       other: 'कोई वजह नहीं बताई',
     },
-    about: 'करीब %{time}',
+    about: '%{time} तक',
     note: 'नोट: %{note}',
     method: 'भुगतान का तरीका',
     change: 'यात्रा बदलें',

@@ -1,6 +1,7 @@
 import type { TaxiTrip } from '@humraah/contract';
 import type { ReactElement } from 'react';
 
+import { isRefusal } from '../../api/api-error';
 import { useRide } from '../../api/carpool';
 import { useTaxiTrip } from '../../api/taxi';
 import { QueryView, Screen, SkeletonList } from '../../components';
@@ -40,17 +41,14 @@ function TaxiLanding({ id }: { id: string }): ReactElement {
 
 function RideLanding({ id }: { id: string }): ReactElement {
   const userId = useSession((session) => session.userId);
+  const query = useRide(id);
+  const forAnyone = { name: 'RideDetail', params: { rideId: id } } as const;
+  // That screen explains a ride which has gone, and offers a search.
+  if (isRefusal(query.error)) return <HandOver to={forAnyone} />;
+
   return (
-    <QueryView query={useRide(id)}>
-      {({ hostId }) => (
-        <HandOver
-          to={
-            hostId === userId
-              ? screenOf('host', id)
-              : { name: 'RideDetail', params: { rideId: id } }
-          }
-        />
-      )}
+    <QueryView query={query}>
+      {({ hostId }) => <HandOver to={hostId === userId ? screenOf('host', id) : forAnyone} />}
     </QueryView>
   );
 }

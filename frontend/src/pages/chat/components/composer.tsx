@@ -55,11 +55,12 @@ export function Composer({ tripRef, recipientId, role }: ComposerProps): ReactEl
           maxFontSizeMultiplier={MAX_FONT_SCALE}
           value={draft}
           onChangeText={(text) => setDraft(tripRef, text)}
-          style={styles.input}
+          style={[styles.input, draft === '' && styles.emptyInput]}
         />
         <IconButton
           icon={SendHorizontal}
           variant="primary"
+          size="large"
           label={t('trips.chat.send')}
           disabled={typed === '' || isTooLong}
           onPress={() => send(typed)}

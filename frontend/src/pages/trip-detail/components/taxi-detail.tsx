@@ -1,8 +1,9 @@
 import type { TaxiTrip } from '@humraah/contract';
-import type { ReactElement } from 'react';
+import { useState, type ReactElement } from 'react';
 
 import { useChat } from '../../../api/chat';
 import { refreshQueries } from '../../../api/query-client';
+import { useRating } from '../../../api/trips';
 import { Card, DetailRow, Screen } from '../../../components';
 import { PaymentPanel } from '../../../components/money';
 import { FareLines } from '../../../components/taxi/fare-lines';
@@ -24,11 +25,13 @@ interface TaxiDetailProps {
   role: 'rider' | 'driver';
 }
 
-/** A taxi trip that is scheduled or over. */
+/** A taxi trip that is scheduled or over. What is left to do on it comes first. */
 export function TaxiDetail({ trip, role }: TaxiDetailProps): ReactElement {
   const isScheduled = trip.status === 'scheduled';
   const isUnpaid = trip.payments.some(({ status }) => status === 'pending');
   const payments = <PaymentPanel tripRef={trip.id} payments={trip.payments} />;
+  const cameToRate = useCameToRate(trip.id);
+  const rating = <RatingCard tripRef={trip.id} />;
 
   return (
     <Screen
@@ -38,10 +41,11 @@ export function TaxiDetail({ trip, role }: TaxiDetailProps): ReactElement {
       footer={role === 'rider' && <RiderActions trip={trip} />}
     >
       <StatusNote trip={trip} role={role} />
-      <JourneyCard trip={trip} />
       {isUnpaid && payments}
-      <RatingCard tripRef={trip.id} />
+      {cameToRate && rating}
+      <JourneyCard trip={trip} />
       <OtherSide trip={trip} role={role} />
+      {!cameToRate && rating}
       <Card>
         <FareLines trip={trip} />
         {isScheduled && (
@@ -56,6 +60,14 @@ export function TaxiDetail({ trip, role }: TaxiDetailProps): ReactElement {
       <ReportsSection tripRef={trip.id} />
     </Screen>
   );
+}
+
+/** Stays true once the rating is given, so that its card does not jump away under the thumb. */
+function useCameToRate(tripRef: string): boolean {
+  const canRate = useRating(tripRef).data?.canRate ?? false;
+  const [cameToRate, setCameToRate] = useState(canRate);
+  if (canRate && !cameToRate) setCameToRate(true);
+  return cameToRate;
 }
 
 function OtherSide({ trip, role }: TaxiDetailProps): ReactElement | null {
