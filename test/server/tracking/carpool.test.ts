@@ -16,7 +16,7 @@ import { along, driveTo, pingsAlong } from './driving';
 beforeEach(resetServer);
 
 /** The passenger boards 30 km into the ride, and leaves at Mandya. */
-async function aRideWithRoadsideBoarding() {
+async function aRideWithRoadsideBoarding({ startM = 0 } = {}) {
   const { host, ride } = await anOfferedRide();
   const passenger = await aUser();
   const booking = await bookSeats(passenger, ride, {
@@ -25,7 +25,7 @@ async function aRideWithRoadsideBoarding() {
   });
   await clock.advanceTo(ride.departAt);
   await host.startRide({ id: ride.id });
-  await driveTo(host, ride, koramangala);
+  await driveTo(host, ride, along(ride, startM));
   return { host, ride, passenger, booking };
 }
 
@@ -39,6 +39,12 @@ describe('a passenger’s ETA', () => {
       target: 'pickup',
       distanceM: expect.closeTo(20_000, -2),
     });
+  });
+
+  it('does not go by the first stop when the host’s first ping is beyond it', async () => {
+    const { passenger } = await aRideWithRoadsideBoarding({ startM: 2000 });
+
+    expect((await passenger.hears('eta')).distanceM).toBeCloseTo(28_000, -2);
   });
 
   it('says that the car is there while it waits for them', async () => {
@@ -110,6 +116,14 @@ describe('a host', () => {
     const { stop } = await host.getDirections({ tripId: ride.id, ...along(ride, 30_000) });
 
     expect(stop).toEqual(mandya);
+  });
+
+  it('who is parked just along the route is sent to a passenger at the first stop', async () => {
+    const { host, ride } = await aStartedRide();
+
+    const { stop } = await host.getDirections({ tripId: ride.id, ...along(ride, 1000) });
+
+    expect(stop).toEqual(koramangala);
   });
 
   it('has passed every stop that they are seen driving on from', async () => {

@@ -1,17 +1,18 @@
 import { distanceM, sliceLine, type Eta, type LatLon } from '@humraah/contract';
+import type { Context } from '../../context';
 import type { Drive } from '../../dao/drive-dao';
 import type { Fix } from '../../dao/ping-dao';
 import { secondsAt } from '../../map/timeline';
 import type { Plan, Waypoint } from './plan';
-import type { Way } from './way';
-import { isAhead } from './waypoints';
+import { findWay, type Way } from './way';
+import { isAhead, presumeProgress } from './waypoints';
 
 /** From a car to the route that it is off: 20 km/h. */
 const LANE_S_PER_M = 0.18;
 /** A car this near a passenger's boarding point has yet to leave with them. */
 const BOARDING_M = 150;
 
-export interface Sighting {
+interface Sighting {
   drive: Drive;
   plan: Plan;
   way: Way;
@@ -23,6 +24,16 @@ interface Outlook {
   /** Absent once they are on board. */
   boarding?: Waypoint;
   stops: Waypoint[];
+}
+
+export async function sightCar(
+  ctx: Context,
+  stored: Drive,
+  plan: Plan,
+  car: Fix,
+): Promise<Sighting> {
+  const drive = presumeProgress(plan, stored, car);
+  return { drive, plan, car, way: await findWay(ctx, drive, plan, car) };
 }
 
 export function estimateArrival(sighting: Sighting, userId: string): Eta {

@@ -10,11 +10,10 @@ import {
   type PingedDrive,
 } from '../../dao/ping-dao';
 import { notePickupApproach } from '../taxi/arrive';
-import { estimateArrival } from './eta';
+import { estimateArrival, sightCar } from './eta';
 import { getPlan, type Plan } from './plan';
 import { isStray } from './plausible';
 import { recordProgress } from './reach-stop';
-import { findWay } from './way';
 import { advance } from './waypoints';
 
 /** Shows a taxi to its rider from the moment that its driver accepts. */
@@ -88,8 +87,8 @@ function tellLocation(ctx: Context, drive: Drive, car: Fix): void {
 
 async function tellEta(ctx: Context, drive: Drive, plan: Plan, car: Fix): Promise<void> {
   if (drive.watcherIds.length === 0) return;
-  const way = await findWay(ctx, drive, plan, car);
+  const sighting = await sightCar(ctx, drive, plan, car);
   for (const userId of drive.watcherIds) {
-    ctx.events.stream(userId, 'eta', estimateArrival({ drive, plan, way, car }, userId));
+    ctx.events.stream(userId, 'eta', estimateArrival(sighting, userId));
   }
 }

@@ -2,10 +2,9 @@ import { encodePolyline, type Duty, type Tracking } from '@humraah/contract';
 import type { Context } from '../../context';
 import { findDrive, findDuty, findPart } from '../../dao/drive-dao';
 import { Refusal } from '../../refusal/refusal';
-import { estimateArrival, traceWayAhead } from './eta';
+import { estimateArrival, sightCar, traceWayAhead } from './eta';
 import { findCar, toCarLocation } from './follow-car';
 import { getPlan } from './plan';
-import { findWay } from './way';
 
 const NOTHING_TO_SEE: Tracking = { location: null, eta: null, polyline: null };
 
@@ -20,7 +19,7 @@ export async function getTracking(ctx: Context, userId: string, tripId: string):
   const [plan, car] = await Promise.all([getPlan(ctx, drive), findCar(ctx, drive)]);
   if (!car) return NOTHING_TO_SEE;
 
-  const sighting = { drive, plan, car, way: await findWay(ctx, drive, plan, car) };
+  const sighting = await sightCar(ctx, drive, plan, car);
   return {
     location: toCarLocation(drive, car),
     eta: estimateArrival(sighting, userId),

@@ -1,4 +1,11 @@
-import { distanceM, locateOnLine, OFF_ROUTE_M, type LatLon } from '@humraah/contract';
+import {
+  distanceM,
+  headingDeg,
+  locateOnLine,
+  OFF_ROUTE_M,
+  pointAlong,
+  type LatLon,
+} from '@humraah/contract';
 import type { Drive, Progress } from '../../dao/drive-dao';
 import type { Plan, Waypoint } from './plan';
 
@@ -8,6 +15,10 @@ const REACHED_M = 100;
 const LEFT_BEHIND_M = 300;
 /** More than a parked car's position wanders. */
 const MOVED_M = 25;
+/** A host who stands this near to where a passenger boards may be about to fetch them. */
+const FETCHING_M = 3000;
+
+type Pose = LatLon & { heading?: number | null };
 
 export function isAhead(waypoint: Waypoint, drive: Drive): boolean {
   const { stopIdx, alongM, passengerId } = waypoint;
@@ -52,12 +63,23 @@ export function advance(
   return moved;
 }
 
+/**
+ * What one position suggests, for a host who taps Start on the road and has yet to be seen moving.
+ * It is good for directions and ETAs, but too weak to store.
+ */
+export function presumeProgress(plan: Plan, drive: Drive, car: Pose): Drive {
+  if (drive.kind === 'taxi') return drive;
+  return passWaypoints(plan, drive, (waypoint) => {
+    const alongM = locateBeyond(plan, waypoint, car);
+    if (alongM === null) return false;
+    if (typeof car.heading === 'number') return isFacingOnwards(plan, alongM, car.heading);
+    const isAwaited = drive.watcherIds.some((id) => plan.seats.get(id)?.boarding === waypoint);
+    return !isAwaited || alongM - waypoint.alongM > FETCHING_M;
+  });
+}
+
 /** Ticks off one waypoint after another, for as long as they count as passed. */
-export function passWaypoints(
-  plan: Plan,
-  drive: Drive,
-  isPassed: (waypoint: Waypoint) => boolean,
-): Drive {
+function passWaypoints(plan: Plan, drive: Drive, isPassed: (waypoint: Waypoint) => boolean): Drive {
   let moved = drive;
   for (const waypoint of plan.waypoints) {
     if (!isAhead(waypoint, moved)) continue;
@@ -68,7 +90,7 @@ export function passWaypoints(
 }
 
 /** How far along the route a position is, if it is on the route only well beyond a waypoint. */
-export function locateBeyond(plan: Plan, waypoint: Waypoint, position: LatLon): number | null {
+function locateBeyond(plan: Plan, waypoint: Waypoint, position: LatLon): number | null {
   if (locateOnLine(plan.line, position, legTo(plan, waypoint)).offM <= OFF_ROUTE_M) return null;
   const beyond = locateOnLine(plan.line, position, { fromM: waypoint.alongM + LEFT_BEHIND_M });
   return beyond.offM <= OFF_ROUTE_M ? beyond.alongM : null;
@@ -79,4 +101,9 @@ function isDrivingOnFrom(plan: Plan, waypoint: Waypoint, from: LatLon, to: LatLo
   if (distanceM(to, waypoint.place) <= distanceM(from, waypoint.place)) return false;
   const toM = locateBeyond(plan, waypoint, to);
   return toM !== null && toM - locateOnLine(plan.line, from).alongM >= MOVED_M;
+}
+
+function isFacingOnwards({ line }: Plan, alongM: number, heading: number): boolean {
+  const onwardDeg = headingDeg(pointAlong(line, alongM - 20), pointAlong(line, alongM));
+  return Math.abs(((heading - onwardDeg + 540) % 360) - 180) < 60;
 }
