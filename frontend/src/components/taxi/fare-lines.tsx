@@ -88,5 +88,5 @@ function explainDifference(difference: NonNullable<Bill['difference']>): string 
         amount: formatRupees(Math.abs(rupees) * 100),
       }),
     )
-    .join(', ');
+    .join(',\n');
 }

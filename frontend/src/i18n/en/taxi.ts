@@ -150,6 +150,8 @@ export const taxi = {
   receipt: {
     title: 'Receipt',
     complete: 'Trip complete',
+    paid: 'Trip complete and paid',
+    rateLater: 'Rate later',
     bookReturn: 'Book the return',
   },
 };

@@ -151,6 +151,8 @@ export const taxi: typeof english = {
   receipt: {
     title: 'रसीद',
     complete: 'यात्रा पूरी हुई',
+    paid: 'यात्रा पूरी, भुगतान हो गया',
+    rateLater: 'रेटिंग बाद में दें',
     bookReturn: 'वापसी बुक करें',
   },
 };

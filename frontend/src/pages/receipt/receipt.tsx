@@ -1,97 +1,58 @@
-import { formatPlate, formatRupees, type TaxiTrip } from '@humraah/contract';
-import Check from 'lucide-react-native/icons/check';
 import Undo2 from 'lucide-react-native/icons/undo-2';
 import type { ReactElement } from 'react';
 
 import { useTaxiTrip } from '../../api/taxi';
-import {
-  Button,
-  Divider,
-  IconTile,
-  MenuGroup,
-  MenuRow,
-  QueryView,
-  Screen,
-  Text,
-  Ticket,
-} from '../../components';
+import { useRating } from '../../api/trips';
+import { Button, QueryView, Screen } from '../../components';
 import { PaymentPanel } from '../../components/money';
-import { FareLines } from '../../components/taxi/fare-lines';
 import { openQuote } from '../../components/taxi/open-quote';
-import { TripRail } from '../../components/taxi/trip-rail';
 import { RatingCard, ReportsSection } from '../../components/trips';
-import { nameOf } from '../../components/trips/names';
 import { ShareTaxiReceipt } from '../../components/trips/share-taxi-receipt';
 import { t } from '../../i18n';
-import { formatFullDate } from '../../i18n/format';
 import type { ScreenProps } from '../../router/routes';
+import { FareTicket } from './components/fare-ticket';
 
 export function ReceiptPage({ navigation, route }: ScreenProps<'Receipt'>): ReactElement {
-  const query = useTaxiTrip(route.params.tripId);
-  const isUnpaid = query.data?.payments.some(({ status }) => status === 'pending') ?? false;
+  const { tripId } = route.params;
+  const query = useTaxiTrip(tripId);
+  // The phone may still hold the trip as it was before it ended.
+  const billed = query.data?.bill ? query.data : undefined;
+  const isUnpaid = billed?.payments.some(({ status }) => status === 'pending') ?? false;
+  const isUnrated = useRating(tripId).data?.canRate ?? false;
+
   return (
     <Screen
       title={t('taxi.receipt.title')}
       onRefresh={query.refetch}
       footer={
         <Button
-          variant={isUnpaid ? 'secondary' : 'primary'}
-          label={t('common.done')}
+          variant={isUnpaid || isUnrated ? 'secondary' : 'primary'}
+          // "Done" under stars that have not been sent would seem to send them.
+          label={t(isUnrated ? 'taxi.receipt.rateLater' : 'common.done')}
           onPress={navigation.goBack}
         />
       }
     >
-      <QueryView query={query}>
+      <QueryView query={{ ...query, data: billed }}>
         {(trip) => (
           <>
-            {isUnpaid && <PaymentPanel tripRef={trip.id} payments={trip.payments} isMainAction />}
-            <RatingCard tripRef={trip.id} />
-            <FareTicket trip={trip} />
-            {!isUnpaid && <PaymentPanel tripRef={trip.id} payments={trip.payments} />}
-            <MenuGroup>
-              <MenuRow
-                icon={Undo2}
-                label={t('taxi.receipt.bookReturn')}
-                onPress={() =>
-                  openQuote({ stops: [...trip.stops].reverse(), vehicleClass: trip.vehicleClass })
-                }
-              />
-            </MenuGroup>
-            <ReportsSection tripRef={trip.id} />
+            {isUnpaid && <PaymentPanel tripRef={tripId} payments={trip.payments} isMainAction />}
+            <RatingCard tripRef={tripId} />
+            <FareTicket trip={trip} isPaid={!isUnpaid} />
+            {!isUnpaid && <PaymentPanel tripRef={tripId} payments={trip.payments} />}
+            <Button
+              variant="secondary"
+              icon={Undo2}
+              label={t('taxi.receipt.bookReturn')}
+              onPress={() =>
+                openQuote({ stops: [...trip.stops].reverse(), vehicleClass: trip.vehicleClass })
+              }
+            />
             <ShareTaxiReceipt trip={trip} />
+            <ReportsSection tripRef={tripId} />
           </>
         )}
       </QueryView>
     </Screen>
-  );
-}
-
-function FareTicket({ trip }: { trip: TaxiTrip }): ReactElement {
-  const { bill, driver, vehicle } = trip;
-  return (
-    <Ticket
-      head={
-        <>
-          <IconTile icon={Check} tone="brand" size={48} round solid />
-          <Text role="heading" variant="section">
-            {t('taxi.receipt.complete')}
-          </Text>
-          {bill && <Text variant="display">{formatRupees(bill.totalPaise)}</Text>}
-          {driver && vehicle && (
-            <Text variant="caption" align="center">
-              {[
-                formatFullDate(trip.startedAt ?? trip.createdAt),
-                nameOf(driver),
-                formatPlate(vehicle.plate),
-              ].join(' · ')}
-            </Text>
-          )}
-        </>
-      }
-    >
-      <TripRail trip={trip} />
-      <Divider />
-      <FareLines trip={trip} />
-    </Ticket>
   );
 }

@@ -10,6 +10,8 @@ export const useStyles = makeStyles(({ colors, radii, spacing }) => ({
   },
   progress: { height: '100%', borderRadius: radii.full, backgroundColor: colors.primary },
   figures: { fontVariant: ['tabular-nums'] },
+  driver: { flexGrow: 1, flexBasis: 136 },
+  vehicle: { flexShrink: 1 },
   pin: {
     paddingVertical: spacing.sm,
     paddingLeft: spacing.md,

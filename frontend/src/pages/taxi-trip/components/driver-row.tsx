@@ -2,37 +2,22 @@ import type { PublicUser, Vehicle } from '@humraah/contract';
 import type { ReactElement } from 'react';
 
 import { photoSource } from '../../../api/photo-source';
-import {
-  Avatar,
-  CarFromSide,
-  Column,
-  NumberPlate,
-  RatingLabel,
-  Row,
-  Text,
-} from '../../../components';
+import { Avatar, Column, NumberPlate, RatingLabel, Row, Text } from '../../../components';
 import { describeVehicle } from '../../../components/trips/names';
+import { useStyles } from '../taxi-trip.style';
 
 interface DriverRowProps {
   driver: PublicUser;
   vehicle: Vehicle;
-  /** The rider has still to find the car, so its plate and looks come first. */
+  /** The rider has still to find the car, so its plate is drawn large. */
   isAwaited: boolean;
 }
 
 export function DriverRow({ driver, vehicle, isAwaited }: DriverRowProps): ReactElement {
+  const styles = useStyles();
   return (
-    <>
-      {isAwaited && (
-        <Row gap="md">
-          <Column grow gap="xs" align="flex-start">
-            <NumberPlate plate={vehicle.plate} taxi />
-            <Text variant="label">{describeVehicle(vehicle)}</Text>
-          </Column>
-          <CarFromSide vehicleClass={vehicle.class} width={96} />
-        </Row>
-      )}
-      <Row gap="md">
+    <Row wrap>
+      <Row style={styles.driver}>
         <Avatar
           name={driver.name}
           source={photoSource(driver.photoUrl)}
@@ -40,11 +25,16 @@ export function DriverRow({ driver, vehicle, isAwaited }: DriverRowProps): React
           verified={driver.idVerified}
         />
         <Column grow align="flex-start">
-          <Text variant="row">{driver.name}</Text>
+          <Text variant="row" numberOfLines={2}>
+            {driver.name}
+          </Text>
           <RatingLabel rating={driver.ratingAvg} count={driver.ratingCount} />
         </Column>
-        {!isAwaited && <NumberPlate plate={vehicle.plate} taxi size="small" />}
       </Row>
-    </>
+      <Column gap="xs" align="center" style={styles.vehicle}>
+        <NumberPlate plate={vehicle.plate} taxi size={isAwaited ? 'large' : 'small'} />
+        <Text variant={isAwaited ? 'label' : 'caption'}>{describeVehicle(vehicle)}</Text>
+      </Column>
+    </Row>
   );
 }
