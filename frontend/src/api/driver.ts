@@ -26,14 +26,12 @@ export const driverQuery = queryOptions({
   queryFn: () => api.getDriverState(),
 });
 
+let latestOffer: Offer | null = null;
 /** The offer whose notification is in the phone's tray. */
 let offerInTray: Offer | null = null;
 
 onSocketEvent('request:offer', (offer) => void receiveOffer(offer));
-onSocketEvent('request:withdrawn', () => {
-  showInApp(null);
-  void clearOfferFromTray();
-});
+onSocketEvent('request:withdrawn', () => void dropOffer());
 onSignOut(clearOfferFromTray);
 
 /** Stays empty for someone who has never sent a document, and so cannot have driven. */
@@ -59,8 +57,9 @@ export async function receiveOffer(offer: Offer | null): Promise<void> {
   if (offer) {
     showInApp(offer);
     if (AppState.currentState !== 'active') await putInTray(offer);
-  } else if (offerInTray && new Date(offerInTray.expiresAt) <= serverNow()) {
-    await clearOfferFromTray();
+  } else if (latestOffer && new Date(latestOffer.expiresAt) <= serverNow()) {
+    // In the background there may be no socket and no timer to stop the vibration.
+    await dropOffer();
   }
 }
 
@@ -69,7 +68,13 @@ export async function clearOfferFromTray(): Promise<void> {
   await device().notifications.dismiss(OFFER_NOTIFICATION_ID);
 }
 
+async function dropOffer(): Promise<void> {
+  showInApp(null);
+  await clearOfferFromTray();
+}
+
 function showInApp(offer: Offer | null): void {
+  latestOffer = offer;
   queryClient.setQueryData(driverQuery.queryKey, (state) => state && { ...state, offer });
   // This drops any answer already on its way, which may be older than the offer.
   void queryClient.invalidateQueries(driverQuery);

@@ -1,7 +1,10 @@
 import { completeTrip, startTrip } from '../../steps/taxi';
+import { approvePending, sendRc } from '../../steps/verification';
 import {
   airport,
+  anApprovedUser,
   aUser,
+  aVerifier,
   clock,
   eventually,
   indiranagar,
@@ -25,6 +28,21 @@ describe('the console', () => {
     await openScreen('DriverConsole');
 
     expect(await see('Get verified')).toBeOnTheScreen();
+  });
+
+  it('goes online in the car that the driver picks', async () => {
+    const driver = await anApprovedUser();
+    const rc = await sendRc(driver);
+    await approvePending(await aVerifier(), driver);
+    await launchApp({ signedInAs: driver });
+    await tap('Drive');
+    await tap('Renault Triber');
+    await tap('Maruti Swift');
+
+    await tap('Go online');
+
+    await see('You’re online');
+    expect(await driver.getDriverState()).toMatchObject({ vehicleId: rc.vehicleId });
   });
 
   it('keeps the screen awake only while the driver is online', async () => {
@@ -187,6 +205,16 @@ describe('after the ride', () => {
     await tap('Back to requests');
 
     expect(await see('1 trip')).toBeOnTheScreen();
+  });
+
+  it('lets the driver rate the rider', async () => {
+    const { rider, driver, trip } = await launchOnTheWay();
+    await completeTrip(driver, trip);
+    await tap('4 stars');
+
+    await tap('Submit rating');
+
+    await eventually(async () => expect(await rider.getMe()).toMatchObject({ ratingAvg: 4 }));
   });
 
   it('returns to an uncollected fare after a relaunch', async () => {

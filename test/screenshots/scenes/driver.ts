@@ -1,3 +1,5 @@
+import { randomInt } from 'node:crypto';
+
 import { decodePolyline, measureLine, pointAlong } from '@humraah/contract';
 
 import { airport, hebbal, indiranagar, koramangala, northOf } from '../../places';
@@ -9,6 +11,7 @@ import {
   wrongPinFor,
   type TaxiWish,
 } from '../../steps/taxi';
+import { approvePending, sendRc } from '../../steps/verification';
 import { aNewPerson, type OpenPhone, type Phone, type Scenes } from '../scene';
 
 const nearby = northOf(koramangala, 900);
@@ -148,6 +151,8 @@ export const scenes: Scenes = {
       paymentMethod: 'upi',
     });
     const { t, see, shot } = phone;
+    await phone.skipAhead(200);
+    await phone.moveTo(koramangala);
     await startTrip(driver, trip);
     await see(t('driver.trip.reachedStop', { number: 1 }));
     await shot('to-a-stop');
@@ -162,12 +167,16 @@ export const scenes: Scenes = {
     await shot('collect-upi');
   },
 
-  async 'a new driver has no UPI ID'(openPhone) {
+  async 'a driver has two cars and no UPI ID'(openPhone) {
     const driver = await aDriver();
+    await sendRc(driver, { plate: `KA 01 AB ${randomInt(1000, 10_000)}` });
+    await approvePending(await aNewPerson({ isVerifier: true }), driver);
     await driver.updateMe({ upiId: null });
     const { t, tap, see, shot } = await openPhone({ signedInAs: driver, at: nearby });
     await tap(t('taxi.home.drive'));
     await see(t('driver.console.noUpiId'));
     await shot('console-no-upi-id');
+    await tap(/Maruti Ertiga/);
+    await shot('choose-vehicle');
   },
 };

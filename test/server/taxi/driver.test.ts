@@ -1,10 +1,12 @@
 import { beforeEach, describe, expect, it } from 'vitest';
+import { approvePending, sendRc } from '../../steps/verification';
 import {
   aCompletedTrip,
   anApprovedUser,
   anAssignedTrip,
   anOnlineDriver,
   aUser,
+  aVerifier,
   clock,
   goOnline,
   resetServer,
@@ -30,6 +32,18 @@ describe('going online', () => {
     const user = await aUser();
 
     await expect(goOnline({ ...user, vehicle })).rejects.toMatchObject({ code: 'not_verified' });
+  });
+
+  it('is refused in another vehicle during a trip', async () => {
+    const { driver } = await anAssignedTrip();
+    await sendRc(driver, { model: 'Swift' });
+    await approvePending(await aVerifier(), driver);
+    const { vehicles } = await driver.getDriverState();
+    const vehicle = vehicles.find(({ model }) => model === 'Swift');
+
+    await expect(goOnline({ ...driver, vehicle })).rejects.toMatchObject({
+      code: 'vehicle_in_service',
+    });
   });
 
   it('is refused in someone else’s vehicle', async () => {

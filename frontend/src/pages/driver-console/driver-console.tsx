@@ -80,7 +80,6 @@ function Console({ state }: { state: DriverState }): ReactElement {
     >
       <TrackingReminder />
       {online && <NotificationsReminder />}
-      {!online && lacksUpiId && <UpiIdNeeded message={t('driver.console.noUpiId')} />}
       <FareToCollect />
       <Earnings />
       {duty.vehicle && (
@@ -90,6 +89,7 @@ function Console({ state }: { state: DriverState }): ReactElement {
           onChoose={duty.chooseVehicle}
         />
       )}
+      {!online && lacksUpiId && <UpiIdNeeded message={t('driver.console.noUpiId')} />}
       {duty.permissionSheet}
     </MapScreen>
   );
