@@ -12,6 +12,7 @@ export * from './rules/phone';
 export * from './rules/pickup-time';
 export * from './rules/plate';
 export * from './rules/route-line';
+export * from './rules/repeat-days';
 export * from './rules/rules';
 export * from './rules/rupees';
 export * from './rules/seat-price';

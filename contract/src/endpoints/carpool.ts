@@ -3,6 +3,7 @@ import {
   bookingSchema,
   journeyQuerySchema,
   matchedRideSchema,
+  MAX_RIDE_CANCEL_REASON_LENGTH,
   newRideAlertSchema,
   rideAlertSchema,
   rideDetailsSchema,
@@ -100,7 +101,7 @@ export const carpoolEndpoints = {
     summary: 'Cancel, and refund every passenger',
     method: 'post',
     path: '/carpool/rides/:id/cancel',
-    input: byIdSchema.extend({ reason: text(200).default('') }),
+    input: byIdSchema.extend({ reason: text(MAX_RIDE_CANCEL_REASON_LENGTH).default('') }),
     reply: rideSchema,
   },
   listRideBookings: {

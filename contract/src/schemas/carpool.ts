@@ -7,6 +7,8 @@ import { vehicleSchema } from './verification';
 
 export const MAX_SEATS = 6;
 export const MAX_REPEAT_WEEKS = 4;
+export const MAX_RIDE_NOTE_LENGTH = 300;
+export const MAX_RIDE_CANCEL_REASON_LENGTH = 200;
 
 export const seatsSchema = z
   .int('invalid_seats')
@@ -32,7 +34,7 @@ export const rideDetailsSchema = z.object({
   pricePerSeatPaise: amountPaiseSchema,
   vehicleId: idSchema,
   instantBook: z.boolean(),
-  note: text(300).default(''),
+  note: text(MAX_RIDE_NOTE_LENGTH).default(''),
   verifiedOnly: z.boolean().default(false),
 });
 export type RideDetails = z.infer<typeof rideDetailsSchema>;

@@ -31,8 +31,9 @@ export type StackParams = {
 
   RideDetail: { rideId: string; origin?: Place; destination?: Place; seats?: number };
   Booking: { bookingId: string };
-  OfferRide: { rideId?: string } | undefined;
-  OfferedRides: undefined;
+  /** With a ride's id it edits that ride, or with `isCopy` offers another like it. */
+  OfferRide: { rideId: string; isCopy?: boolean } | undefined;
+  OfferedRides: { when: 'upcoming' | 'past' } | undefined;
   HostedRide: { rideId: string };
 
   TripDetail: { kind: TripKind; id: string };

@@ -15,8 +15,11 @@ import { EditProfilePage } from '../pages/edit-profile/edit-profile';
 import { EmergencyContactsPage } from '../pages/emergency-contacts/emergency-contacts';
 import { HelpPage } from '../pages/help/help';
 import { HomePage } from '../pages/home/home';
+import { HostedRidePage } from '../pages/hosted-ride/hosted-ride';
 import { IncomingOffer } from '../pages/incoming-offer/incoming-offer';
 import { NotificationsPage } from '../pages/notifications/notifications';
+import { OfferRidePage } from '../pages/offer-ride/offer-ride';
+import { OfferedRidesPage } from '../pages/offered-rides/offered-rides';
 import { PayPage } from '../pages/pay/pay';
 import { PaymentMethodsPage } from '../pages/payment-methods/payment-methods';
 import { PlaceSearchPage } from '../pages/place-search/place-search';
@@ -67,6 +70,9 @@ export const stackScreens: { [Name in keyof StackParams]?: ComponentType<ScreenP
   // Carpool
   RideDetail: RideDetailPage,
   Booking: BookingPage,
+  OfferRide: OfferRidePage,
+  OfferedRides: OfferedRidesPage,
+  HostedRide: HostedRidePage,
   // Trips
   TripDetail: TripDetailPage,
   Chat: ChatPage,

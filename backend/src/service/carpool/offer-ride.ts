@@ -1,4 +1,4 @@
-import { addIstDays, istParts, type CarpoolRide, type RideOffer } from '@humraah/contract';
+import { addIstDays, listRepeatDays, type CarpoolRide, type RideOffer } from '@humraah/contract';
 import type { Context } from '../../context';
 import type { Tx } from '../../dao/db';
 import { insertRide, type RideTerms } from '../../dao/ride-dao';
@@ -56,20 +56,24 @@ async function repeatRoute(
   repeat: RideOffer['repeat'],
   firstDay = departAt,
 ): Promise<RideRoute[]> {
-  const runs: RideRoute[] = [];
-  for (let day = 0; repeat && day < 7; day++) {
-    if (!repeat.weekdays.includes(istParts(addIstDays(firstDay, day)).weekday)) continue;
+  const runsByDay = new Map<number, RideRoute>();
+  for (const day of listRepeatDays(firstDay, repeat)) {
     // Travel time differs by weekday but not by week, so each weekday is routed once.
-    const route = await routeRide(ctx, stops, addIstDays(departAt, day));
-    for (let week = day === 0 ? 1 : 0; week < repeat.weeks; week++) {
-      runs.push({
-        ...route,
-        departAt: addIstDays(route.departAt, week * 7),
-        arriveAt: addIstDays(route.arriveAt, week * 7),
-      });
-    }
+    const weekBefore = runsByDay.get(day - 7);
+    runsByDay.set(
+      day,
+      weekBefore ? moveOnAWeek(weekBefore) : await routeRide(ctx, stops, addIstDays(departAt, day)),
+    );
   }
-  return runs.sort((a, b) => a.departAt.getTime() - b.departAt.getTime());
+  return [...runsByDay.values()];
+}
+
+function moveOnAWeek(route: RideRoute): RideRoute {
+  return {
+    ...route,
+    departAt: addIstDays(route.departAt, 7),
+    arriveAt: addIstDays(route.arriveAt, 7),
+  };
 }
 
 async function publish(ctx: Context, tx: Tx, hostId: string, terms: RideTerms): Promise<string> {

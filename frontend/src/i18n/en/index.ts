@@ -2,6 +2,7 @@ import { carpool } from './carpool';
 import { common } from './common';
 import { driver } from './driver';
 import { format } from './format';
+import { hosting } from './hosting';
 import { money } from './money';
 import { places } from './places';
 import { notifications } from './notifications';
@@ -19,6 +20,7 @@ export const en = {
   common,
   driver,
   format,
+  hosting,
   money,
   places,
   notifications,

@@ -3,6 +3,7 @@ import { carpool } from './carpool';
 import { common } from './common';
 import { driver } from './driver';
 import { format } from './format';
+import { hosting } from './hosting';
 import { money } from './money';
 import { places } from './places';
 import { notifications } from './notifications';
@@ -20,6 +21,7 @@ export const hi: typeof en = {
   common,
   driver,
   format,
+  hosting,
   money,
   places,
   notifications,

@@ -1,0 +1,31 @@
+import { isPaidDirectly, sumPaise, type Booking, type Payment } from '@humraah/contract';
+
+export function awaitsAnswer({ status, isCharging }: Booking): boolean {
+  return status === 'requested' && !isCharging;
+}
+
+/** Seats count as taken while a card is being charged for them. */
+export function hasSeats({ status, isCharging }: Booking): boolean {
+  return status === 'confirmed' || status === 'completed' || isCharging;
+}
+
+function listPayments(
+  bookings: Booking[],
+  kind: Payment['kind'],
+  status: Payment['status'],
+): Payment[] {
+  return bookings
+    .flatMap(({ payments }) => payments)
+    .filter((payment) => payment.kind === kind && payment.status === status);
+}
+
+export function sumToCollect(...bookings: Booking[]): number {
+  return sumPaise(listPayments(bookings, 'seat', 'pending'));
+}
+
+/** What these passengers have paid through the app, and straight to the host. */
+export function sumPaid(bookings: Booking[]): { inAppPaise: number; directPaise: number } {
+  const paid = listPayments(bookings.filter(hasSeats), 'seat', 'succeeded');
+  const directPaise = sumPaise(paid.filter(({ method }) => isPaidDirectly(method)));
+  return { inAppPaise: sumPaise(paid) - directPaise, directPaise };
+}

@@ -1,0 +1,97 @@
+import { MAX_RIDE_CANCEL_REASON_LENGTH } from '@humraah/contract';
+import { useState, type ReactElement } from 'react';
+
+import {
+  Button,
+  Chip,
+  OfflineReason,
+  QueryView,
+  Row,
+  Sheet,
+  showToast,
+  Skeleton,
+  Text,
+  TextField,
+} from '..';
+import { api } from '../../api/api';
+import { useRideBookings } from '../../api/carpool';
+import { useIsOnline } from '../../api/connection';
+import { useAction } from '../../api/use-action';
+import { t } from '../../i18n';
+import { RefundNotice } from './refund-notice';
+import { namePassengers } from './wording';
+
+const REASONS = ['plans', 'car', 'unwell'] as const;
+
+interface CancelRideProps {
+  rideId: string;
+  onClose: () => void;
+}
+
+export function CancelRideSheet({
+  visible,
+  ...props
+}: CancelRideProps & { visible: boolean }): ReactElement {
+  return (
+    <Sheet visible={visible} title={t('hosting.cancel.title')} onClose={props.onClose}>
+      <CancelRide {...props} />
+    </Sheet>
+  );
+}
+
+function CancelRide({ rideId, onClose }: CancelRideProps): ReactElement {
+  const isOnline = useIsOnline();
+  const bookings = useRideBookings(rideId);
+  const [reason, setReason] = useState('');
+  const cancel = useAction(api.cancelRide, {
+    onSuccess: () => {
+      showToast(t('hosting.cancel.done'));
+      onClose();
+    },
+  });
+  const live = bookings.data?.filter(({ endedAt }) => !endedAt) ?? [];
+
+  return (
+    <>
+      <QueryView query={bookings} skeleton={<Skeleton height={20} />}>
+        {() => (
+          <Text color="textSecondary">
+            {live.length > 0
+              ? t('hosting.cancel.told', { names: namePassengers(...live) })
+              : t('hosting.cancel.nobody')}
+          </Text>
+        )}
+      </QueryView>
+      <RefundNotice bookings={live} />
+      {live.length > 0 && (
+        <>
+          <TextField
+            label={t('hosting.cancel.reason')}
+            maxLength={MAX_RIDE_CANCEL_REASON_LENGTH}
+            returnKeyType="done"
+            value={reason}
+            onChangeText={setReason}
+          />
+          <Row wrap>
+            {REASONS.map((key) => t(`hosting.cancel.reasons.${key}`)).map((label) => (
+              <Chip
+                key={label}
+                label={label}
+                selected={label === reason}
+                onPress={() => setReason(label)}
+              />
+            ))}
+          </Row>
+        </>
+      )}
+      <OfflineReason />
+      <Button
+        variant="danger"
+        label={t('hosting.cancel.confirm')}
+        disabled={!isOnline || !bookings.data}
+        loading={cancel.isPending}
+        onPress={() => cancel.mutate({ id: rideId, reason })}
+      />
+    </>
+  );
+}

@@ -1,0 +1,43 @@
+import type { ReactElement } from 'react';
+
+import { Column, Row, Text } from '../../../components';
+import { namePassengers } from '../../../components/hosting/wording';
+import { MapsAppButton, WayLeft, type Guidance } from '../../../components/tracking';
+import { t } from '../../../i18n';
+import type { NextCall } from '../next-call';
+
+export function NextCallHeading({
+  call,
+  guidance,
+}: {
+  call: NextCall;
+  guidance: Guidance;
+}): ReactElement {
+  const { place, boarding, leaving } = call;
+  return (
+    <Row gap="md">
+      <Column grow>
+        {leaving.length > 0 && (
+          <Text variant="section" color="dropOff">
+            {t('hosting.run.dropOff', { names: namePassengers(...leaving) })}
+          </Text>
+        )}
+        {boarding.length > 0 && (
+          <Text variant="section" color="primary">
+            {t('hosting.run.pickUp', { names: namePassengers(...boarding) })}
+          </Text>
+        )}
+        {boarding.length + leaving.length === 0 && (
+          <Text variant="label" color="textSecondary">
+            {t('hosting.run.nextStop')}
+          </Text>
+        )}
+        <Text role="heading" variant="hero" numberOfLines={2}>
+          {place.label}
+        </Text>
+        <WayLeft guidance={guidance} />
+      </Column>
+      <MapsAppButton guidance={guidance} stop={place} />
+    </Row>
+  );
+}

@@ -1,0 +1,108 @@
+import { formatRupees, type Booking, type LatLon } from '@humraah/contract';
+import type { ReactElement } from 'react';
+
+import { photoSource } from '../../../api/photo-source';
+import { Avatar, Column, Row, Text, Touchable } from '../../../components';
+import { RideStops } from '../../../components/carpool/ride-stops';
+import { hasSeats, sumToCollect } from '../../../components/hosting/bookings';
+import { describeBooking, namePassengers } from '../../../components/hosting/wording';
+import { ChatButton } from '../../../components/trips';
+import { nameOf } from '../../../components/trips/names';
+import { t } from '../../../i18n';
+import { formatTime } from '../../../i18n/format';
+import { boardsAt, wasCalledOff, type Hosted } from '../hosted';
+import { useStyles } from '../hosted-ride.style';
+
+export interface PassengersByStopProps extends Hosted {
+  onOpenPassenger: (booking: Booking) => void;
+}
+
+export function PassengersByStop({
+  ride,
+  bookings,
+  onOpenPassenger,
+}: PassengersByStopProps): ReactElement {
+  const listed = bookings.filter((booking) => hasSeats(booking) || wasLeftBehind(booking));
+
+  function renderPeople(stopIdx: number): ReactElement | null {
+    const boarding = listed.filter(({ pickupIdx }) => pickupIdx === stopIdx);
+    const leaving = listed.filter((booking) => hasSeats(booking) && booking.dropIdx === stopIdx);
+    if (boarding.length + leaving.length === 0) return null;
+    return (
+      <Column gap="sm">
+        {leaving.length > 0 && (
+          <Text variant="caption">
+            {t('hosting.run.leaving', { names: namePassengers(...leaving) })}
+          </Text>
+        )}
+        {boarding.map((booking) => (
+          <PassengerRow
+            key={booking.id}
+            booking={booking}
+            stop={ride.stops[stopIdx]}
+            onPress={() => onOpenPassenger(booking)}
+          />
+        ))}
+      </Column>
+    );
+  }
+
+  return <RideStops ride={ride} renderExtra={renderPeople} />;
+}
+
+/** They wanted to ride, and the host may still have something to say to them. */
+function wasLeftBehind(booking: Booking): boolean {
+  return booking.reason === 'not_picked_up' || wasCalledOff(booking);
+}
+
+interface PassengerRowProps {
+  booking: Booking;
+  /** The stop that the row is shown under. */
+  stop: LatLon | undefined;
+  onPress: () => void;
+}
+
+function PassengerRow({ booking, stop, onPress }: PassengerRowProps): ReactElement {
+  const styles = useStyles();
+  const { passenger, boardingPoint, boardAt } = booking;
+  const warning = findWarning(booking);
+  return (
+    <Row style={styles.passenger}>
+      <Touchable onPress={onPress} style={styles.passengerButton}>
+        <Avatar
+          size={36}
+          name={passenger.name}
+          source={photoSource(passenger.photoUrl)}
+          verified={passenger.idVerified}
+        />
+        <Column grow>
+          <Text variant="label" weight="semibold" color="heading" numberOfLines={1}>
+            {nameOf(passenger)}
+          </Text>
+          <Text variant="caption">{describeBooking(booking)}</Text>
+          {!boardsAt(booking, stop) && (
+            <Text variant="caption" color="info">
+              {t('hosting.passenger.onTheWay', {
+                place: boardingPoint.label,
+                time: formatTime(boardAt),
+              })}
+            </Text>
+          )}
+          {warning ? (
+            <Text variant="badge" color="warning">
+              {warning}
+            </Text>
+          ) : null}
+        </Column>
+      </Touchable>
+      <ChatButton tripRef={booking.id} compact />
+    </Row>
+  );
+}
+
+function findWarning(booking: Booking): string | null {
+  if (booking.isCharging) return t('hosting.passenger.charging');
+  if (booking.reason === 'not_picked_up') return t('hosting.passenger.missed');
+  const duePaise = sumToCollect(booking);
+  return duePaise > 0 ? t('hosting.passenger.toCollect', { amount: formatRupees(duePaise) }) : null;
+}

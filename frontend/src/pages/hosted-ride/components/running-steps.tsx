@@ -1,0 +1,91 @@
+import { useState, type ReactElement } from 'react';
+
+import { api } from '../../../api/api';
+import { useIsOnline } from '../../../api/connection';
+import { useAction } from '../../../api/use-action';
+import { Button, Divider, OfflineReason, Row, Sheet } from '../../../components';
+import { CancelRideSheet } from '../../../components/hosting/cancel-ride-sheet';
+import { CompleteRideButton, hasStopsLeft } from '../../../components/hosting/complete-ride-button';
+import type { RideButtonProps } from '../../../components/hosting/start-ride-button';
+import { t } from '../../../i18n';
+import { useStyles } from '../hosted-ride.style';
+import { PassengersByStop, type PassengersByStopProps } from './passengers-by-stop';
+
+interface RunningStepsProps extends PassengersByStopProps {
+  /** False while someone waits to be picked up before the next stop. */
+  isStopNext: boolean;
+}
+
+/** The one large button for the next step, and the whole ride a tap away. */
+export function RunningSteps({
+  ride,
+  bookings,
+  isStopNext,
+  onOpenPassenger,
+}: RunningStepsProps): ReactElement {
+  const styles = useStyles();
+  const [openSheet, setOpenSheet] = useState<'stops' | 'cancel'>();
+  const close = (): void => setOpenSheet(undefined);
+  const NextStep = hasStopsLeft(ride) ? ReachStopButton : CompleteRideButton;
+
+  return (
+    <>
+      <OfflineReason />
+      <Row gap="sm" align="stretch">
+        <Button
+          variant="secondary"
+          label={t('hosting.run.stops')}
+          onPress={() => setOpenSheet('stops')}
+          style={styles.mainAction}
+        />
+        <NextStep
+          grow
+          ride={ride}
+          variant={isStopNext ? 'primary' : 'secondary'}
+          style={styles.mainAction}
+        />
+      </Row>
+      <Sheet visible={openSheet === 'stops'} title={t('hosting.run.stopsTitle')} onClose={close}>
+        <PassengersByStop
+          ride={ride}
+          bookings={bookings}
+          onOpenPassenger={(booking) => {
+            close();
+            onOpenPassenger(booking);
+          }}
+        />
+        <Divider />
+        <Row>
+          <Button
+            grow
+            size="small"
+            variant="quietDanger"
+            label={t('hosting.cancel.open')}
+            onPress={() => setOpenSheet('cancel')}
+          />
+          <CompleteRideButton grow size="small" variant="tonal" ride={ride} />
+        </Row>
+      </Sheet>
+      <CancelRideSheet visible={openSheet === 'cancel'} rideId={ride.id} onClose={close} />
+    </>
+  );
+}
+
+function ReachStopButton({ ride, ...button }: Omit<RideButtonProps, 'onDone'>): ReactElement {
+  const isOnline = useIsOnline();
+  const reach = useAction(api.reachStop);
+  const stopIdx = ride.nextStopIdx;
+  return (
+    <Button
+      {...button}
+      label={
+        stopIdx === 0
+          ? t('hosting.run.reachedStart')
+          : t('hosting.run.reachedStop', { number: stopIdx })
+      }
+      disabled={!isOnline}
+      loading={reach.isPending}
+      onPress={() => reach.mutate({ tripId: ride.id, stopIdx })}
+    />
+  );
+}

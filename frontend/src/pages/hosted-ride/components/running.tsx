@@ -1,0 +1,87 @@
+import { formatRupees, type Booking } from '@humraah/contract';
+import Banknote from 'lucide-react-native/icons/banknote';
+import Check from 'lucide-react-native/icons/check';
+import type { ReactElement } from 'react';
+
+import { Chip, ChipRow, MapScreen, Row } from '../../../components';
+import { hasSeats, sumToCollect } from '../../../components/hosting/bookings';
+import { namePassengers } from '../../../components/hosting/wording';
+import {
+  GuidanceMap,
+  TrackingReminder,
+  TurnBanner,
+  useGuidance,
+} from '../../../components/tracking';
+import { SafetyButton, ShareButton } from '../../../components/trips';
+import { t } from '../../../i18n';
+import type { Hosted } from '../hosted';
+import { useStyles } from '../hosted-ride.style';
+import { findNextCall } from '../next-call';
+import { NextCallHeading } from './next-call-heading';
+import { usePassengerSheet } from './passenger-sheet';
+import { RunningSteps } from './running-steps';
+
+export function Running({ ride, bookings }: Hosted): ReactElement {
+  const styles = useStyles();
+  const guidance = useGuidance({ tripId: ride.id, stopIdx: ride.nextStopIdx });
+  const passengerSheet = usePassengerSheet({ ride, bookings });
+  const riding = bookings.filter(hasSeats);
+  const call = findNextCall(ride, riding, guidance.directions);
+  const concerned = call ? [...call.boarding, ...call.leaving] : [];
+
+  return (
+    <MapScreen
+      renderMap={(covered) => (
+        <GuidanceMap guidance={guidance} stops={ride.stops} padding={covered} />
+      )}
+      top={<TurnBanner guidance={guidance} />}
+      mapButtons={
+        <Row style={styles.aboveMapCredit}>
+          <ShareButton tripRef={ride.id} variant="floating" compact />
+          <SafetyButton tripRef={ride.id} variant="floating" compact />
+        </Row>
+      }
+      footer={
+        <RunningSteps
+          ride={ride}
+          bookings={bookings}
+          isStopNext={call?.isStop ?? true}
+          onOpenPassenger={passengerSheet.open}
+        />
+      }
+    >
+      {call && <NextCallHeading call={call} guidance={guidance} />}
+      {riding.length > 0 && (
+        <ChipRow>
+          {[...new Set([...concerned, ...riding])].map((booking) => (
+            <PassengerChip
+              key={booking.id}
+              booking={booking}
+              onPress={() => passengerSheet.open(booking)}
+            />
+          ))}
+        </ChipRow>
+      )}
+      <TrackingReminder />
+      {passengerSheet.sheet}
+    </MapScreen>
+  );
+}
+
+function PassengerChip({
+  booking,
+  onPress,
+}: {
+  booking: Booking;
+  onPress: () => void;
+}): ReactElement {
+  const duePaise = sumToCollect(booking);
+  const values = { name: namePassengers(booking), amount: formatRupees(duePaise) };
+  return (
+    <Chip
+      icon={duePaise > 0 ? Banknote : Check}
+      label={t(duePaise > 0 ? 'hosting.run.owes' : 'hosting.run.paid', values)}
+      onPress={onPress}
+    />
+  );
+}

@@ -1,0 +1,21 @@
+import type { Booking, CarpoolRide, LatLon } from '@humraah/contract';
+
+/** A ride as its host has it. */
+export interface Hosted {
+  ride: CarpoolRide;
+  /** Every booking that it ever had, the ended ones too. */
+  bookings: Booking[];
+}
+
+export function boardsAt({ boardingPoint }: Booking, place: LatLon | undefined): boolean {
+  return isSamePoint(boardingPoint, place);
+}
+
+export function isSamePoint(a: LatLon, b: LatLon | undefined): boolean {
+  return a.lat === b?.lat && a.lon === b.lon;
+}
+
+/** It ended because the whole ride was cancelled. */
+export function wasCalledOff({ reason }: Booking): boolean {
+  return reason === 'host_cancelled' || reason === 'ride_not_started';
+}

@@ -1,0 +1,30 @@
+import type { Booking, CarpoolRide, Directions, Place } from '@humraah/contract';
+
+import { boardsAt, isSamePoint } from './hosted';
+
+/** Where the car halts next: one of the ride's stops, or a boarding point before it. */
+export interface NextCall {
+  place: Place;
+  isStop: boolean;
+  boarding: Booking[];
+  leaving: Booking[];
+}
+
+export function findNextCall(
+  { stops, nextStopIdx }: CarpoolRide,
+  riding: Booking[],
+  directions: Directions | null,
+): NextCall | null {
+  const stop = stops[nextStopIdx];
+  if (!stop) return null;
+
+  // Only the directions know of boarding points, and of a stop that the car started beyond.
+  const { stop: place, stopIdx } = directions ?? { stop, stopIdx: nextStopIdx };
+  const isStop = isSamePoint(place, stops[stopIdx]);
+  return {
+    place,
+    isStop,
+    boarding: riding.filter((booking) => boardsAt(booking, place)),
+    leaving: riding.filter(({ dropIdx }) => isStop && dropIdx === stopIdx),
+  };
+}

@@ -1,0 +1,111 @@
+import type { Place } from '@humraah/contract';
+import ArrowUp from 'lucide-react-native/icons/arrow-up';
+import ArrowUpDown from 'lucide-react-native/icons/arrow-up-down';
+import X from 'lucide-react-native/icons/x';
+import { useState, type ReactElement } from 'react';
+
+import {
+  Column,
+  Divider,
+  IconButton,
+  Row,
+  StopDot,
+  stopKindAt,
+  Text,
+  Touchable,
+} from '../../../components';
+import { PlacePicker } from '../../../components/places/place-picker';
+import { t } from '../../../i18n';
+import { useStyles } from '../offer-ride.style';
+import { insertStop, type RideDraft } from '../ride-draft';
+
+interface StopFieldsProps {
+  stops: RideDraft['stops'];
+  onChange: (stops: RideDraft['stops']) => void;
+}
+
+export function StopFields({ stops, onChange }: StopFieldsProps): ReactElement {
+  return (
+    <Column>
+      {stops.map((place, idx) => (
+        <Column key={idx}>
+          {idx > 0 && <Divider />}
+          <Row gap="xs">
+            <StopField stops={stops} idx={idx} onChange={onChange} />
+            {idx === 0 && (
+              <IconButton
+                icon={ArrowUpDown}
+                label={t('hosting.route.reverse')}
+                disabled={stops.every((stop) => !stop)}
+                onPress={() => onChange([...stops].reverse())}
+              />
+            )}
+            {place && stopKindAt(idx, stops.length) === 'stop' && (
+              <StopButtons stops={stops} idx={idx} place={place} onChange={onChange} />
+            )}
+          </Row>
+        </Column>
+      ))}
+    </Column>
+  );
+}
+
+interface StopProps extends StopFieldsProps {
+  idx: number;
+}
+
+function StopField({ stops, idx, onChange }: StopProps): ReactElement {
+  const styles = useStyles();
+  const [isPicking, setIsPicking] = useState(false);
+  const place = stops[idx];
+  const kind = stopKindAt(idx, stops.length);
+  const name =
+    kind === 'stop' ? t('common.stopNumber', { number: idx }) : t(`hosting.route.${kind}`);
+  return (
+    <>
+      <Touchable
+        aria-label={place ? `${name}: ${place.label}` : name}
+        onPress={() => setIsPicking(true)}
+        style={styles.stop}
+      >
+        <StopDot kind={kind} number={idx} />
+        <Text
+          variant="row"
+          weight={place ? 'semibold' : 'medium'}
+          color={place ? 'heading' : 'textMuted'}
+          numberOfLines={2}
+          style={styles.fill}
+        >
+          {place?.label ?? name}
+        </Text>
+      </Touchable>
+      <PlacePicker
+        visible={isPicking}
+        kind={kind}
+        title={name}
+        onChoose={(chosen) => onChange(stops.map((stop, at) => (at === idx ? chosen : stop)))}
+        onClose={() => setIsPicking(false)}
+      />
+    </>
+  );
+}
+
+function StopButtons({ stops, idx, place, onChange }: StopProps & { place: Place }): ReactElement {
+  const others = stops.filter((_, at) => at !== idx);
+  return (
+    <>
+      {idx > 1 && (
+        <IconButton
+          icon={ArrowUp}
+          label={t('hosting.route.moveUp', { place: place.label })}
+          onPress={() => onChange(insertStop(others, idx - 1, place))}
+        />
+      )}
+      <IconButton
+        icon={X}
+        label={t('hosting.route.remove', { place: place.label })}
+        onPress={() => onChange(others)}
+      />
+    </>
+  );
+}
