@@ -2,9 +2,12 @@
 import { device } from '../device/current';
 
 const OFFSET_KEY = 'clock.offsetMs';
+/** No screen shows a finer time than this. */
+const NOTICEABLE_MS = 1000;
 
 /** Server time less phone time; undefined until it is measured or restored. */
 let offsetMs: number | undefined;
+const correctionListeners = new Set<() => void>();
 
 export function serverNow(): Date {
   return toServerTime(Date.now());
@@ -26,11 +29,19 @@ export function toPhoneTime(serverTime: Date): Date {
  */
 export function noteServerTime(serverMs: number, askedAtMs: number): void {
   const leastMs = serverMs - Date.now();
-  const mostMs = serverMs - askedAtMs;
+  // The phone's clock may have been set back while the call was under way.
+  const mostMs = Math.max(leastMs, serverMs - askedAtMs);
   const nextMs = Math.min(Math.max(offsetMs ?? 0, leastMs), mostMs);
   if (nextMs === offsetMs) return;
+  const isNoticeable = Math.abs(nextMs - (offsetMs ?? 0)) >= NOTICEABLE_MS;
   offsetMs = nextMs;
   void device().storage.setItem(OFFSET_KEY, String(nextMs));
+  if (isNoticeable) correctionListeners.forEach((listener) => listener());
+}
+
+export function onClockCorrected(listener: () => void): () => void {
+  correctionListeners.add(listener);
+  return () => void correctionListeners.delete(listener);
 }
 
 /** Await this before stamping anything in a start with no screen, when no reply has come yet. */
