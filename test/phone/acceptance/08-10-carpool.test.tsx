@@ -9,8 +9,8 @@ it('shows 1 seat left after a passenger finds a ride with 3 and books 2', async 
   await tap('Carpool');
   await tap('Increase Seats');
   await tap('Going to');
-  await type('Search for a place', 'mysuru');
-  await tap('Mysuru');
+  await type('Search for a place', 'mandya');
+  await tap('Mandya');
   await tap('Tomorrow');
   await tap('Ravi Kumar');
   await tap('Book 2 seats · ₹600');

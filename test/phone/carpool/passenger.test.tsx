@@ -1,5 +1,6 @@
 import { aRideOffer, bookSeats } from '../../steps/carpool';
 import { aCard } from '../../steps/money';
+import { bookTaxi } from '../../steps/taxi';
 import {
   aUser,
   clock,
@@ -9,12 +10,14 @@ import {
   launchApp,
   mandya,
   mysuru,
+  openScreen,
   phone,
   relaunchApp,
   screen,
   see,
   seeNo,
   tap,
+  whitefield,
 } from '../harness';
 import { anOpenBooking, aRide, openRide, searchToMysuru } from './passenger-steps';
 
@@ -71,6 +74,35 @@ describe('searching', () => {
     await tap(/^Book a taxi · ₹/);
 
     expect(await see(/^Book SUV · ₹/)).toBeOnTheScreen();
+  });
+});
+
+describe('seats in place of a taxi', () => {
+  const stops = [koramangala, whitefield];
+
+  it('opens the best seat from a taxi quote in one tap', async () => {
+    await aRide({ stops, pricePerSeatPaise: 7000 });
+    const rider = await aUser();
+    await rider.savePlace({ kind: 'work', place: whitefield });
+    await launchApp({ signedInAs: rider });
+    await see(/Koramangala/);
+    await tap('Work');
+
+    await tap(/^Share for ₹70, leaves 9:2\d am, save ₹\d+$/);
+
+    expect(await see('Book 1 seat · ₹70')).toBeOnTheScreen();
+  });
+
+  it('lists the seats that pass soon when no driver is found', async () => {
+    await aRide({ stops, pricePerSeatPaise: 7000 });
+    const rider = await aUser();
+    const trip = await bookTaxi(rider, { stops });
+    await clock.advance({ minutes: 6 });
+    await launchApp({ signedInAs: rider });
+
+    await openScreen('TaxiTrip', { tripId: trip.id });
+
+    expect(await see(/^Share for ₹70, leaves/)).toBeOnTheScreen();
   });
 });
 

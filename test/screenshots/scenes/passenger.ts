@@ -246,10 +246,28 @@ export const scenes: Scenes = {
     await phone.shot('booking-host-cancelled-end');
   },
 
+  async 'getting off before the end'(openPhone) {
+    const { host, ride, phone } = await anOpenBooking(
+      openPhone,
+      { destination: indiranagar, paymentMethod: 'wallet' },
+      commute,
+    );
+    await host.startRide({ id: ride.id });
+    await host.reachStop({ tripId: ride.id, stopIdx: 1 });
+    await phone.see(phone.t('carpool.booking.arrived'));
+    await phone.shot('booking-live-arrived');
+
+    await host.completeRide({ id: ride.id });
+    await phone.see(phone.t('carpool.booking.bookReturn'));
+    await phone.shot('booking-completed-paid');
+  },
+
   async 'a ride from start to receipt'(openPhone) {
     const { host, ride, phone } = await anOpenBooking(openPhone, { origin: indiranagar }, commute);
     const { t, tap, see, shot, scrollTo } = phone;
     await host.startRide({ id: ride.id });
+    await pingFrom(host, ride, 0);
+    await phone.skipAhead(180);
     await pingFrom(host, ride, 2000);
     await see(t('carpool.booking.pay', { amount: '₹70' }));
     await shot('booking-live-coming');

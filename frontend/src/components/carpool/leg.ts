@@ -28,7 +28,7 @@ export function describeJourney({ origin, destination }: Journey): string {
 
 /** Where and when the car sets off, for a passenger who joins it on the way. */
 export function describeDeparture({ stops, departAt }: CarpoolRide, leg: RideMatch): string | null {
-  if (leg.boardAt === departAt) return null;
+  if (formatTime(leg.boardAt) === formatTime(departAt)) return null;
   return t('carpool.leg.startsFrom', { place: stops[0]?.label ?? '', time: formatTime(departAt) });
 }
 

@@ -5,7 +5,7 @@ export const carpool: typeof english = {
   seats: 'सीटें',
   perSeat: 'प्रति सीट',
   seatsLeft: { one: '%{count} सीट बाकी', other: '%{count} सीटें बाकी' },
-  instant: 'तुरंत बुकिंग',
+  instant: 'तुरंत',
   verifiedOnly: 'केवल सत्यापित आईडी',
   saving: 'टैक्सी से %{amount} सस्ता',
   seatsAtPrice: { one: '%{count} सीट × %{price}', other: '%{count} सीटें × %{price}' },

@@ -5,7 +5,7 @@ import { View } from 'react-native';
 
 import { useRideSearch, type RideSearch } from '../../../api/carpool';
 import { serverNow } from '../../../api/server-clock';
-import { Column, EmptyState, Row, Text } from '../../../components';
+import { Column, IconTile, Row, Text } from '../../../components';
 import { AlertSwitch } from '../../../components/carpool/alert-switch';
 import { describeJourney } from '../../../components/carpool/leg';
 import { RideCard } from '../../../components/carpool/ride-card';
@@ -65,12 +65,15 @@ function NoRides({ search }: { search: RideSearch }): ReactElement {
   const now = serverNow();
   const taxiAt = search.date === istDate(now) ? now : istMoment(search.date, TAXI_HOUR);
   return (
-    <View>
-      <EmptyState icon={CalendarSearch} title={t('carpool.search.empty')} />
-      <Column gap="lg">
-        <AlertSwitch search={search} />
-        <TaxiInstead journey={search} seats={search.seats} at={taxiAt} />
+    <Column gap="lg">
+      <Column gap="sm" align="center">
+        <IconTile icon={CalendarSearch} tone="neutral" size={56} round />
+        <Text role="heading" variant="section" align="center">
+          {t('carpool.search.empty')}
+        </Text>
       </Column>
-    </View>
+      <AlertSwitch search={search} />
+      <TaxiInstead journey={search} seats={search.seats} at={taxiAt} />
+    </Column>
   );
 }
