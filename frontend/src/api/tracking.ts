@@ -10,6 +10,9 @@ import { api } from './api';
 import { notPersisted } from './query-client';
 import { onSocketEvent } from './socket';
 
+/** An older ETA would promise a time that may already have passed. */
+const ETA_LASTS_MS = 120_000;
+
 type Sighting = Pick<Tracking, 'location' | 'eta'>;
 
 /** By trip. Kept out of the query cache, which is written to the phone whenever it changes. */
@@ -50,7 +53,9 @@ export function useCarFeed(tripId: string): CarFeed {
 /** Changes with every ping, so use it in the smallest component that needs it. */
 export function useEta(tripId: string): Eta | null {
   useWayAhead(tripId);
-  return useSightings((sightings) => sightings[tripId]?.eta ?? null);
+  const eta = useSightings((sightings) => sightings[tripId]?.eta);
+  const now = useNow(10_000);
+  return eta && now.getTime() - Date.parse(eta.at) < ETA_LASTS_MS ? eta : null;
 }
 
 /** Seconds since the car was last heard from, or null if it never was. Changes every second. */

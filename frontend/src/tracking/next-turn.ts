@@ -1,9 +1,13 @@
 import type { Directions, DrivingStep, RouteLine } from '@humraah/contract';
 
 const ARRIVED_M = 40;
+/** A second turn this soon could be missed between two fixes. */
+const CLOSE_TURN_M = 120;
 
 export interface NextTurn {
   step: DrivingStep | undefined;
+  /** The turn after that, if it comes close behind. */
+  closeStep: DrivingStep | undefined;
   toTurnM: number;
   leftM: number;
   leftS: number;
@@ -20,10 +24,11 @@ export function findNextTurn(
   const placeOf = ({ turn, startIdx }: DrivingStep): number =>
     turn === 'arrive' ? lengthM : (line[startIdx]?.alongM ?? lengthM);
 
-  const step = steps.find((each) => placeOf(each) > alongM);
+  const [step, following] = steps.filter((each) => placeOf(each) > alongM);
   const leftM = lengthM - alongM;
   return {
     step,
+    closeStep: step && step.distanceM <= CLOSE_TURN_M ? following : undefined,
     toTurnM: step ? placeOf(step) - alongM : leftM,
     leftM,
     leftS: (durationS * leftM) / Math.max(lengthM, 1),

@@ -12,7 +12,7 @@ const THERE_M = 100;
 
 interface EtaHeadlineProps {
   tripId: string;
-  /** Shown until there is an ETA. */
+  /** Shown while there is no ETA. */
   fallback: string;
 }
 

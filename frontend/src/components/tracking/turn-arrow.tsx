@@ -32,10 +32,14 @@ const ARROWS: Record<DrivingStep['turn'], LucideIcon> = {
 /** Stood on end, the arrow turns back to the right, as a car in India does. */
 const ON_END = { transform: [{ rotate: '90deg' }] };
 
-export function TurnArrow({ turn }: Pick<DrivingStep, 'turn'>): ReactElement {
+interface TurnArrowProps extends Pick<DrivingStep, 'turn'> {
+  size: number;
+}
+
+export function TurnArrow({ turn, size }: TurnArrowProps): ReactElement {
   return (
     <View style={turn === 'u_turn' && ON_END}>
-      <Icon icon={ARROWS[turn]} size={40} color="bannerAccent" />
+      <Icon icon={ARROWS[turn]} size={size} color="bannerAccent" />
     </View>
   );
 }

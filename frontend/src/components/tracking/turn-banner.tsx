@@ -15,22 +15,38 @@ import { Touchable } from '../touchable';
 import { TurnArrow } from './turn-arrow';
 import { useProgress, type Guidance } from './use-guidance';
 
+const TURN_NOW_M = 25;
+const FULL_STOP = /[.।]$/;
+
 export function TurnBanner({ guidance }: { guidance: Guidance }): ReactElement {
   const styles = useStyles();
   const progress = useProgress(guidance);
   if (!progress) return <NoDirections guidance={guidance} />;
 
-  const { step, toTurnM, hasArrived } = progress;
+  const { step, closeStep, toTurnM, hasArrived } = progress;
   const turn = hasArrived || !step ? 'arrive' : step.turn;
+  const when = toTurnM < TURN_NOW_M ? t('tracking.guidance.now') : formatDistance(toTurnM);
   return (
     <Row accessible gap="md" style={styles.banner}>
-      <TurnArrow turn={turn} />
+      <TurnArrow turn={turn} size={40} />
       <Column grow>
-        <Text variant="hero" color="onBanner">
-          {hasArrived ? t('tracking.guidance.arrived') : formatDistance(toTurnM)}
-        </Text>
+        <Row justify="space-between" wrap>
+          <Text variant="hero" color="onBanner">
+            {hasArrived ? t('tracking.guidance.arrived') : when}
+          </Text>
+          {closeStep && !hasArrived ? (
+            <Row gap="xs">
+              <Text variant="label" color="onBanner">
+                {t('tracking.guidance.then')}
+              </Text>
+              <TurnArrow turn={closeStep.turn} size={22} />
+            </Row>
+          ) : null}
+        </Row>
         <Text variant="bodyLarge" weight="medium" color="onBanner" numberOfLines={3}>
-          {turn === 'arrive' ? guidance.directions?.stop.label : step?.instruction}
+          {turn === 'arrive'
+            ? guidance.directions?.stop.label
+            : step?.instruction.replace(FULL_STOP, '')}
         </Text>
       </Column>
     </Row>

@@ -53,6 +53,8 @@ export const tracking = {
     finding: 'Finding the way…',
     noPosition: 'Waiting for your position…',
     offline: 'Directions need a connection',
+    now: 'Now',
+    then: 'Then',
     arrived: 'You’re here',
     openMapsApp: 'Navigate in your maps app',
     noMapsApp: 'No maps app could be opened on this phone.',

@@ -55,6 +55,8 @@ export const tracking: typeof english = {
     finding: 'रास्ता ढूँढ रहे हैं…',
     noPosition: 'आपकी लोकेशन का इंतज़ार है…',
     offline: 'रास्ता बताने के लिए इंटरनेट चाहिए',
+    now: 'अभी',
+    then: 'फिर',
     arrived: 'आप पहुँच गए',
     openMapsApp: 'अपने मैप ऐप में रास्ता देखें',
     noMapsApp: 'इस फ़ोन पर कोई मैप ऐप नहीं खुल सका।',
