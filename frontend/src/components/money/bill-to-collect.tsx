@@ -23,7 +23,7 @@ export function BillToCollect({ bill, variant }: BillProps): ReactElement {
   return (
     <Card>
       <AmountHeading
-        label={t('money.collect.from', { name: lead.payerName })}
+        label={t('money.collect.from', { name: bill.payerName })}
         amountPaise={totalPaise}
         caption={describeBill(bill)}
       />

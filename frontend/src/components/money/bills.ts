@@ -1,5 +1,7 @@
 import { billKeyOf, sumPaise, type Payment } from '@humraah/contract';
 
+import { nameOf } from '../trips/names';
+
 /** Pending payments that are settled in one go: mostly one, or a fare with earlier dues. */
 export interface Bill {
   /** The payment that stands for them all. */
@@ -7,6 +9,7 @@ export interface Bill {
   payments: Payment[];
   totalPaise: number;
   duesPaise: number;
+  payerName: string;
   /** Who takes the money, as the payer knows them. */
   receiverName: string;
 }
@@ -27,7 +30,8 @@ export function groupIntoBills(pending: Payment[]): Bill[] {
       payments,
       totalPaise,
       duesPaise: totalPaise - lead.amountPaise,
-      receiverName: lead.collectorName ?? lead.payeeName,
+      payerName: nameOf({ name: lead.payerName }),
+      receiverName: nameOf({ name: lead.collectorName ?? lead.payeeName }),
     });
   }
   return [...bills.values()];

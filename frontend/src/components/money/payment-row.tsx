@@ -7,6 +7,7 @@ import { Column } from '../column';
 import { MenuRow } from '../menu-row';
 import { Tag } from '../tag';
 import { Text } from '../text';
+import { nameOf } from '../trips/names';
 import { METHOD_ICONS, nameCard } from './methods';
 
 interface PaymentRowProps {
@@ -66,10 +67,12 @@ function nameMethod({ method, cardLast4 }: Payment): string {
 }
 
 function explain(payment: Payment, userId: string | null): string | null {
-  const { status, refundedTo, markedBy, payerId, payerName } = payment;
+  const { status, refundedTo, markedBy, payerId } = payment;
+  const payerName = nameOf({ name: payment.payerName });
+  const receiverName = nameOf({ name: payment.collectorName ?? payment.payeeName });
   if (refundedTo) return t(`money.state.refundedTo.${refundedTo}`);
   if (status === 'pending' && payment.collectorName) {
-    return t('money.wallet.awaiting', { name: payment.collectorName });
+    return t('money.wallet.awaiting', { name: receiverName });
   }
   if (status === 'pending' && payment.lockedByTripId) return t('money.state.withAnotherTrip');
   if (isWithOperator(payment)) return t('money.state.heldUntil');
@@ -77,7 +80,7 @@ function explain(payment: Payment, userId: string | null): string | null {
   if (markedBy === userId) return t('money.state.markedByYou');
   if (markedBy === payerId) return t('money.state.markedBy', { name: payerName });
   if (userId !== payerId) return t('money.state.withAnotherTrip');
-  return t('money.state.markedBy', { name: payment.collectorName ?? payment.payeeName });
+  return t('money.state.markedBy', { name: receiverName });
 }
 
 function isWithOperator({ status, isHeld, method }: Payment): boolean {

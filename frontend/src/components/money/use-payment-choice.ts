@@ -5,7 +5,7 @@ import { useState } from 'react';
 import { useRules } from '../../api/config';
 import { useMe } from '../../api/me';
 import { useCanUseCards, useCards } from '../../api/money';
-import { useNewCard } from './use-new-card';
+import { awaitNewCard } from './new-card';
 
 export interface PaymentPicker {
   choice: PaymentChoice;
@@ -36,14 +36,13 @@ export function usePaymentChoice(amountPaise: number, startWith?: PaymentChoice)
   const canUseCards = useCanUseCards();
   const savedCards = useCards().data;
   const cards = canUseCards && savedCards ? savedCards : [];
-  const newCard = useNewCard(cards);
   const [picked, setPicked] = useState<PaymentChoice>();
   const [isOpen, setIsOpen] = useState(false);
 
-  const wanted: PaymentChoice = newCard.card
-    ? { paymentMethod: 'card', cardId: newCard.card.id }
-    : (picked ??
-      startWith ?? { paymentMethod: usableDefault(me?.defaultPaymentMethod, canUseCards) });
+  const usual: PaymentChoice = {
+    paymentMethod: usableDefault(me?.defaultPaymentMethod, canUseCards),
+  };
+  const wanted = picked ?? startWith ?? usual;
   const { paymentMethod } = wanted;
   const card = paymentMethod === 'card' ? findCard(cards, wanted.cardId) : undefined;
   const choice = { paymentMethod, cardId: card?.id };
@@ -66,13 +65,10 @@ export function usePaymentChoice(amountPaise: number, startWith?: PaymentChoice)
     isOpen,
     open: () => setIsOpen(true),
     close: () => setIsOpen(false),
-    choose(next): void {
-      newCard.forget();
-      setPicked(next);
-    },
+    choose: setPicked,
     addCard(): void {
-      setPicked(choice);
-      newCard.add();
+      awaitNewCard(({ id }) => setPicked({ paymentMethod: 'card', cardId: id }));
+      navigation.navigate('AddCard');
     },
     topUp: () => navigation.navigate('TopUp', { amountPaise: topUpPaise }),
   };
@@ -82,6 +78,7 @@ function usableDefault(method: PaymentMethod = 'cash', canUseCards: boolean): Pa
   return method === 'card' && !canUseCards ? 'cash' : method;
 }
 
+/** A chosen card that is missing is never swapped for another. */
 function findCard(cards: Card[], cardId: PaymentChoice['cardId']): Card | undefined {
-  return cards.find(({ id }) => id === cardId) ?? cards.find(({ isDefault }) => isDefault);
+  return cards.find(({ id, isDefault }) => (cardId ? id === cardId : isDefault));
 }

@@ -9,6 +9,7 @@ import { serverNow } from '../../api/server-clock';
 import { useAction } from '../../api/use-action';
 import { showToast } from '../../components';
 import { nameCard } from '../../components/money/methods';
+import { handBackNewCard, stopAwaitingNewCard } from '../../components/money/new-card';
 import type { CardDetails, CardTokenizer } from '../../device/device';
 import { t } from '../../i18n';
 import { cardFormSchema, type TypedCard } from './card-form';
@@ -35,9 +36,11 @@ export function useAddCard(tokenizer: CardTokenizer): AddCard {
   const saved = save.data;
   useEffect(() => {
     if (!saved) return;
+    handBackNewCard(saved);
     showToast(t('money.card.saved', { card: nameCard(saved) }), { kind: 'success' });
     navigation.goBack();
   }, [saved, navigation]);
+  useEffect(() => stopAwaitingNewCard, []);
 
   // Only the token goes to our server. The tokenizer words its own refusals.
   const submit = form.handleSubmit((card) =>

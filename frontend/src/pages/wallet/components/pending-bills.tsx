@@ -60,10 +60,10 @@ function BillRow({ bill, isPayer }: { bill: Bill; isPayer: boolean }): ReactElem
   );
 }
 
-function describeState({ lead, receiverName }: Bill, isPayer: boolean): string {
+function describeState({ lead, payerName, receiverName }: Bill, isPayer: boolean): string {
   if (lead.isCharging) return t(lead.bankUrl ? 'money.bank.title' : 'money.bank.waitingTitle');
   if (lead.lockedByTripId && !lead.collectorId) return t('money.state.withAnotherTrip');
-  if (!isPayer) return t('money.wallet.fromName', { name: lead.payerName });
+  if (!isPayer) return t('money.wallet.fromName', { name: payerName });
 
   const awaitsTheirWord = lead.collectorId !== null || (lead.method === 'cash' && !lead.isDue);
   return t(awaitsTheirWord ? 'money.wallet.awaiting' : 'money.wallet.toName', {
