@@ -4,3 +4,4 @@ export * from './money';
 export * from './people';
 export * from './server';
 export * from './taxi';
+export * from './verification';

@@ -24,7 +24,7 @@ export async function refreshVerification(tx: Tx, userId: string): Promise<Verif
   return verificationStatus;
 }
 
-export function overallStatus(documents: Sent[]): VerificationStatus {
+function overallStatus(documents: Sent[]): VerificationStatus {
   const statuses = docTypeSchema.options.map((docType) => bestStatus(documents, docType));
   if (statuses.includes('rejected')) return 'rejected';
   if (statuses.includes('pending')) return 'pending';

@@ -1,0 +1,162 @@
+import type { ClientEvent, ClientEventName, EndpointName, InputOf } from '@humraah/contract';
+import { indiranagar, koramangala, mysuru } from '../../places';
+import { aRideOffer, aSeatRequest, journey } from '../../steps/carpool';
+import { swift } from '../../steps/verification';
+import { inMinutes } from '../harness';
+import type { World } from './world';
+
+/**
+ * `public` needs no session. `own` works on the caller's own things. `theirs` is given something
+ * of other people's, which a stranger must not find. `staff` is for verifiers.
+ */
+type Row<Input> = [
+  access: 'public' | 'own' | 'theirs' | 'staff',
+  input?: (world: World) => Input,
+  refusal?: string,
+];
+
+const cash = { paymentMethod: 'cash' } as const;
+const elsewhere = journey(mysuru, koramangala);
+const trip = (world: World) => ({ id: world.trip.id });
+const tripRef = (world: World) => ({ tripRef: world.trip.id });
+const tripId = (world: World) => ({ tripId: world.trip.id });
+const ride = (world: World) => ({ id: world.ride.id });
+const booking = (world: World) => ({ id: world.booking.id });
+const offer = ({ stranger }: World) => aRideOffer(stranger, { departAt: inMinutes(600) });
+const order = ({ quoteId }: World) => ({ ...cash, quoteId, vehicleClass: 'mini' as const });
+
+export const CALLS: { [Name in EndpointName]: Row<InputOf<Name>> } = {
+  getHealth: ['public'],
+  getConfig: ['public'],
+  requestCode: ['public'],
+  verifyCode: ['public'],
+
+  signOut: ['own'],
+  getMe: ['own'],
+  updateMe: ['own'],
+  getStats: ['own'],
+  setPhoto: ['own'],
+  removePhoto: ['own'],
+  listSavedPlaces: ['own'],
+  savePlace: ['own', () => ({ kind: 'home', place: mysuru })],
+  removeSavedPlace: ['theirs', ({ savedPlace }) => savedPlace],
+  listContacts: ['own'],
+  addContact: ['own', ({ contact }) => contact],
+  removeContact: ['theirs', ({ contact }) => contact],
+  getDeletionPlan: ['own'],
+  deleteMe: ['own'],
+
+  listVehicles: ['own'],
+  addVehicle: ['own', () => swift],
+  changeVehicle: ['theirs', (world) => ({ ...swift, id: world.ride.vehicleId })],
+  removeVehicle: ['theirs', (world) => ({ id: world.ride.vehicleId })],
+  listDocuments: ['own'],
+  sendDocument: ['theirs', (world) => ({ docType: 'vehicle_rc', vehicleId: world.ride.vehicleId })],
+
+  searchPlaces: ['own', () => ({ q: 'Mysuru' })],
+  reversePlace: ['own', () => mysuru],
+
+  createQuote: ['own', () => ({ stops: [koramangala, indiranagar] })],
+  bookTaxi: ['own', order],
+  getTaxiTrip: ['theirs', trip],
+  changeTaxiTrip: ['theirs', (world) => ({ ...order(world), ...trip(world) })],
+  arriveAtPickup: ['theirs', trip],
+  startTaxiTrip: ['theirs', (world) => ({ ...trip(world), pin: String(world.trip.pin) })],
+  endTaxiTrip: ['theirs', trip],
+  cancelTaxiTrip: ['theirs', trip],
+  getDriverState: ['own'],
+  getDriverEarnings: ['own'],
+
+  sendPings: ['theirs', (world) => ({ pings: [aPing(world)] })],
+  getDuty: ['own'],
+  getTracking: ['theirs', tripId],
+  getDirections: ['theirs', (world) => ({ ...tripId(world), ...koramangala })],
+  reachStop: ['theirs', (world) => ({ ...tripId(world), stopIdx: 1 })],
+
+  searchRides: ['own', () => ({ ...elsewhere, date: '2027-03-09', seats: 1 })],
+  suggestSeats: ['own', () => elsewhere],
+  planRide: ['own', offer],
+  offerRide: ['own', offer],
+  listOfferedRides: ['own', () => ({ when: 'upcoming' })],
+  getRide: ['theirs', ride],
+  changeRide: ['theirs', (world) => ({ ...offer(world), ...ride(world) })],
+  startRide: ['theirs', ride],
+  completeRide: ['theirs', ride],
+  cancelRide: ['theirs', ride],
+  listRideBookings: ['own', ride],
+  bookSeats: ['own', ({ openRide }) => aSeatRequest(openRide)],
+  getBooking: ['theirs', booking],
+  acceptBooking: ['theirs', booking],
+  rejectBooking: ['theirs', booking],
+  cancelBooking: ['theirs', booking],
+  markNotPickedUp: ['theirs', booking],
+  listRideAlerts: ['own'],
+  addRideAlert: ['own', ({ alert }) => alert],
+  removeRideAlert: ['theirs', ({ alert }) => alert],
+
+  listCards: ['own'],
+  addCard: ['own', () => ({ token: 'tok_succeeds' })],
+  removeCard: ['theirs', ({ card }) => card],
+  setDefaultPayment: ['own', () => cash],
+  getWallet: ['own'],
+  listTransactions: ['own'],
+  topUp: ['theirs', ({ card }) => ({ amountPaise: 5000, cardId: card.id }), 'card_needed'],
+  listPayouts: ['own'],
+  withdraw: ['own', () => ({ amountPaise: 10_000 })],
+  getPayment: ['theirs', ({ fare }) => ({ id: fare.id })],
+  payNow: ['theirs', ({ fare }) => ({ ...cash, id: fare.id })],
+  markReceived: ['theirs', ({ fare }) => ({ id: fare.id, method: 'cash' })],
+
+  listTrips: ['own', () => ({ when: 'past' })],
+  getLiveTrips: ['own'],
+  rateTrip: ['theirs', ({ fare }) => ({ tripRef: String(fare.tripRef), stars: 1 })],
+  getRating: ['theirs', tripRef],
+  getChat: ['theirs', tripRef],
+  listMessages: ['theirs', tripRef],
+  markChatRead: ['theirs', tripRef],
+  createShareLink: ['theirs', tripRef],
+  reportProblem: ['theirs', (world) => ({ ...tripRef(world), topic: 'fare', text: 'Too high' })],
+  listReports: ['theirs', tripRef],
+
+  listNotifications: ['own'],
+  countUnread: ['own'],
+  markNotificationsRead: ['own'],
+  registerPush: ['own', () => ({ token: 'push-token' })],
+
+  getDeskCounts: ['staff'],
+  listPendingDocuments: ['staff'],
+  getDocumentCase: ['staff'],
+  approveDocument: ['staff'],
+  rejectDocument: ['staff'],
+  listUserCases: ['staff'],
+  clearUser: ['staff'],
+  suspendUser: ['staff'],
+  restoreUser: ['staff'],
+  listOpenReports: ['staff'],
+  getReportCase: ['staff'],
+  answerReport: ['staff'],
+  refundReportedPayment: ['staff'],
+  closeReportedTrip: ['staff'],
+  listPayoutsToSend: ['staff'],
+  markPayoutSent: ['staff'],
+  redirectPayout: ['staff'],
+  listCommissionToConfirm: ['staff'],
+  confirmCommission: ['staff'],
+};
+
+/** Each event aimed at something of other people's, with the refusal that a stranger gets. */
+export const EVENTS: { [Name in ClientEventName]: [string, (world: World) => ClientEvent<Name>] } =
+  {
+    ping: ['not_found', aPing],
+    'driver:online': [
+      'vehicle_not_approved',
+      (world) => ({ ...koramangala, online: true, vehicleId: world.ride.vehicleId }),
+    ],
+    'request:accept': ['offer_gone', ({ offeredTrip }) => ({ tripId: offeredTrip.id })],
+    'request:decline': ['offer_gone', ({ offeredTrip }) => ({ tripId: offeredTrip.id })],
+    'chat:send': ['not_found', (world) => ({ ...tripRef(world), text: 'Hello' })],
+  };
+
+function aPing(world: World) {
+  return { ...tripId(world), ...koramangala, at: inMinutes(0) };
+}
