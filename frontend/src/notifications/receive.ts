@@ -11,10 +11,15 @@ import { t } from '../i18n';
 import { isSameRoute } from '../router/destination';
 import { openLink } from '../router/links';
 import { navigationRef } from '../router/navigation-ref';
-import { useSession, whileSignedIn } from '../store/session-store';
+import { onSignOut, useSession, whileSignedIn } from '../store/session-store';
 import { readPermission } from './permission';
 import { isFirstSight } from './seen';
 import { linkToTrip, wordNotification } from './wording';
+
+/** The chats that may have a message in the phone's tray. */
+const alertedChats = new Set<string>();
+
+onSignOut(() => Promise.all([...alertedChats].map(dismissChatAlert)));
 
 /** Shows notifications and chat messages for as long as someone is signed in. */
 export function launchNotifications(): void {
@@ -25,6 +30,7 @@ export function launchNotifications(): void {
 }
 
 export function dismissChatAlert(tripRef: string): Promise<void> {
+  alertedChats.delete(tripRef);
   return device().notifications.dismiss(`chat:${tripRef}`);
 }
 
@@ -62,6 +68,7 @@ async function showMessage({ tripRef, senderId, text }: Message): Promise<void> 
   const isReading = isAppInFront() && isSameRoute({ name: 'Chat', params: { tripRef } }, route);
   if (isMine || isReading) return;
 
+  alertedChats.add(tripRef);
   const other = findCachedChat(tripRef)?.otherUser;
   await alert({
     id: `chat:${tripRef}`,

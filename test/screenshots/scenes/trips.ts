@@ -114,6 +114,14 @@ export const scenes: Scenes = {
     await openLink('humraah://notifications');
     await see(t('notifications.kinds.booking_confirmed.title'));
     await shot('inbox');
+    await tap(t('notifications.kinds.booking_confirmed.title'));
+    await see('Ravi Kumar');
+    await shot('booking-from-inbox');
+
+    await openLink(`humraah://trip/taxi/${completed.id}`);
+    await tap(t('trips.detail.bookReturn'));
+    await see(t('common.vehicleClass.sedan'));
+    await shot('return-quote');
   },
 
   async 'a live trip, with the signal cut'(openPhone) {

@@ -29,6 +29,8 @@ interface TaxiDetailProps {
 export function TaxiDetail({ trip, role }: TaxiDetailProps): ReactElement {
   const isScheduled = trip.status === 'scheduled';
   const isUnpaid = trip.payments.some(({ status }) => status === 'pending');
+  // The fee's own payment already says all that the fare lines would.
+  const hasOnlyAFee = Boolean(trip.cancellation?.feePaise);
   const payments = <PaymentPanel tripRef={trip.id} payments={trip.payments} />;
   const cameToRate = useCameToRate(trip.id);
   const rating = <RatingCard tripRef={trip.id} />;
@@ -46,15 +48,17 @@ export function TaxiDetail({ trip, role }: TaxiDetailProps): ReactElement {
       <JourneyCard trip={trip} />
       <OtherSide trip={trip} role={role} />
       {!cameToRate && rating}
-      <Card>
-        <FareLines trip={trip} />
-        {isScheduled && (
-          <DetailRow
-            label={t('trips.detail.method')}
-            value={t(`common.paymentMethod.${trip.paymentMethod}`)}
-          />
-        )}
-      </Card>
+      {!hasOnlyAFee && (
+        <Card>
+          <FareLines trip={trip} />
+          {isScheduled && (
+            <DetailRow
+              label={t('trips.detail.method')}
+              value={t(`common.paymentMethod.${trip.paymentMethod}`)}
+            />
+          )}
+        </Card>
+      )}
       {!isUnpaid && payments}
       <ShareTaxiReceipt trip={trip} />
       <ReportsSection tripRef={trip.id} />

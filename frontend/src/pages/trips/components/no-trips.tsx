@@ -50,6 +50,7 @@ export function NoTrips({ filter: { when, role }, onFilter }: NoTripsProps): Rea
     >
       <Button
         variant="quiet"
+        size="small"
         label={t('trips.empty.seePast')}
         onPress={() => onFilter({ when: 'past' })}
       />

@@ -36,6 +36,8 @@ const ACTION_ICONS: Record<NonNullable<TripSummary['nextAction']>, LucideIcon> =
   answer_requests: UserRoundPlus,
 };
 
+const NEVER_RAN: TripSummary['status'][] = ['cancelled', 'rejected', 'no_driver'];
+
 export function TripCard({ trip }: { trip: TripSummary }): ReactElement {
   const styles = useStyles();
   const { otherUser, nextAction } = trip;
@@ -99,7 +101,8 @@ function listFacts({
   durationS,
   amountPaise,
 }: TripSummary): string[] {
-  if (status === 'cancelled' && amountPaise > 0) return [t('taxi.fare.fee')];
+  if (NEVER_RAN.includes(status))
+    return [t(amountPaise > 0 ? 'taxi.fare.fee' : 'taxi.fare.noCharge')];
   const duration = formatDuration(durationS);
   if (role === 'passenger' && seats) return [duration, t('common.seats', { count: seats })];
   return role === 'rider' && vehicle ? [duration, formatPlate(vehicle.plate)] : [duration];
