@@ -53,7 +53,12 @@ export function useCarFeed(tripId: string): CarFeed {
 /** Changes with every ping, so use it in the smallest component that needs it. */
 export function useEta(tripId: string): Eta | null {
   useWayAhead(tripId);
-  const eta = useSightings((sightings) => sightings[tripId]?.eta);
+  return useSightings((sightings) => sightings[tripId]?.eta ?? null);
+}
+
+/** The ETA, for as long as its times can still be believed. */
+export function useFreshEta(tripId: string): Eta | null {
+  const eta = useEta(tripId);
   const now = useNow(10_000);
   return eta && now.getTime() - Date.parse(eta.at) < ETA_LASTS_MS ? eta : null;
 }

@@ -2,7 +2,7 @@ import type { Eta } from '@humraah/contract';
 import { addSeconds } from 'date-fns/addSeconds';
 import type { ReactElement } from 'react';
 
-import { useEta } from '../../api/tracking';
+import { useFreshEta } from '../../api/tracking';
 import { t } from '../../i18n';
 import { formatDistance, formatDuration, formatTime } from '../../i18n/format';
 import { Column } from '../column';
@@ -17,7 +17,7 @@ interface EtaHeadlineProps {
 }
 
 export function EtaHeadline({ tripId, fallback }: EtaHeadlineProps): ReactElement {
-  const eta = useEta(tripId);
+  const eta = useFreshEta(tripId);
   return (
     <Column>
       <Text role="heading" variant="headline">

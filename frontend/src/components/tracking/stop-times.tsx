@@ -2,7 +2,7 @@ import type { Place } from '@humraah/contract';
 import { addSeconds } from 'date-fns/addSeconds';
 import type { ReactElement } from 'react';
 
-import { useEta } from '../../api/tracking';
+import { useFreshEta } from '../../api/tracking';
 import { formatTime } from '../../i18n/format';
 import { RouteRail } from '../route-rail';
 
@@ -16,7 +16,7 @@ interface StopTimesProps {
 
 /** The user's stops, each with the time that the car should reach it. Passed ones are greyed. */
 export function StopTimes({ tripId, stops, firstStopIdx = 0 }: StopTimesProps): ReactElement {
-  const eta = useEta(tripId);
+  const eta = useFreshEta(tripId);
   if (!eta) return <RouteRail stops={stops} />;
 
   const toBoardingS = eta.target === 'pickup' ? eta.etaS : undefined;
