@@ -78,7 +78,7 @@ export const CALLS: { [Name in EndpointName]: Row<InputOf<Name>> } = {
   planRide: ['own', offer],
   offerRide: ['own', offer],
   listOfferedRides: ['own', () => ({ when: 'upcoming' })],
-  getRide: ['theirs', ride],
+  getRide: ['theirs', ride, 'ride_gone'],
   changeRide: ['theirs', (world) => ({ ...offer(world), ...ride(world) })],
   startRide: ['theirs', ride],
   completeRide: ['theirs', ride],
