@@ -148,10 +148,13 @@ export function createFakeDevice({ apiUrl, Map, link }: Launch): Device {
     storage: storageOver(phone.storage),
     secureStorage: storageOver(phone.keychain, () => phone.isKeychainLocked),
     photos: {
-      pick: async () =>
-        phone.photoOutcome === 'picked'
-          ? { status: 'picked', photo }
-          : { status: phone.photoOutcome },
+      async pick() {
+        const status = phone.photoOutcome;
+        if (status === 'picked') return { status, photo };
+        if (status !== 'app_killed') return { status };
+        phone.hasPendingPhoto = true;
+        return new Promise(() => undefined);
+      },
       async takePending() {
         const pending = phone.hasPendingPhoto ? photo : null;
         phone.hasPendingPhoto = false;

@@ -35,7 +35,8 @@ function newPhoneState() {
     } as Permissions,
     /** What the user picks when a date or time picker opens. Null cancels it. */
     pickedTime: null as Date | null,
-    photoOutcome: 'picked' as PhotoResult['status'],
+    /** With `app_killed` the camera never answers, and its photo waits for the next launch. */
+    photoOutcome: 'picked' as PhotoResult['status'] | 'app_killed',
     hasPendingPhoto: false,
     hasCardTokenizer: true,
     canOpenLinks: true,

@@ -11,7 +11,7 @@ export interface PhotoDraft {
   problem: PhotoProblem | null;
   /** How much of the upload has gone, from 0 to 1. */
   progress: number;
-  pick: (source: PhotoSource) => Promise<void>;
+  pick: (source: PhotoSource) => void;
   discard: () => void;
   /** The options for a call that uploads the photo. */
   trackUpload: () => CallOptions;
@@ -36,5 +36,12 @@ export function usePhotoDraft(purpose: PhotoPurpose): PhotoDraft {
     return { onUploadProgress: (event) => setProgress(event.progress ?? 0) };
   }
 
-  return { photo, problem, progress, pick, trackUpload, discard: () => setPhoto(null) };
+  return {
+    photo,
+    problem,
+    progress,
+    trackUpload,
+    pick: (source) => void pick(source),
+    discard: () => setPhoto(null),
+  };
 }
