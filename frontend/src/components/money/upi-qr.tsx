@@ -1,12 +1,12 @@
 import { formatRupees } from '@humraah/contract';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
-import QRCode from 'react-native-qrcode-svg';
 
 import { useMe } from '../../api/me';
 import { t } from '../../i18n';
-import { makeStyles, useTheme } from '../../theme';
+import { makeStyles } from '../../theme';
 import { Column } from '../column';
+import { QrCode } from '../qr-code';
 import { Text } from '../text';
 import { UpiIdNeeded } from './upi-id-sheet';
 import { buildUpiLink } from './upi-link';
@@ -16,7 +16,6 @@ const QR_SIZE = 184;
 /** Pays the signed-in user. It is dark on white in both themes, as scanners need. */
 export function UpiQr({ amountPaise }: { amountPaise: number }): ReactElement {
   const styles = useStyles();
-  const { paints } = useTheme();
   const me = useMe().data;
   if (!me?.upiId) return <UpiIdNeeded message={t('money.upi.neededForQr')} />;
 
@@ -28,11 +27,9 @@ export function UpiQr({ amountPaise }: { amountPaise: number }): ReactElement {
         aria-label={t('money.upi.qr', { amount: formatRupees(amountPaise) })}
         style={styles.quietZone}
       >
-        <QRCode
+        <QrCode
           value={buildUpiLink({ upiId: me.upiId, name: me.name, amountPaise })}
           size={QR_SIZE}
-          color={paints.ink}
-          backgroundColor={paints.white}
         />
       </View>
       <Text variant="row" align="center" selectable>
