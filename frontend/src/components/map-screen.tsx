@@ -126,6 +126,11 @@ const useStyles = makeStyles(({ colors, radii, shadows, spacing }) => ({
     backgroundColor: colors.surface,
     ...shadows.panel,
   },
-  floatingPanel: { borderRadius: radii.xl, ...shadows.floating },
+  floatingPanel: {
+    borderRadius: radii.xl,
+    borderWidth: 1,
+    borderColor: colors.divider,
+    ...shadows.floating,
+  },
   content: { gap: spacing.md, padding: spacing.lg },
 }));

@@ -14,7 +14,7 @@ export const useStyles = makeStyles(({ colors, radii, shadows, sizes, spacing })
     ...shadows.raised,
   },
   greetingWords: { flexShrink: 1 },
-  drive: { borderWidth: 0, ...shadows.raised },
+  drive: { borderWidth: 1, borderColor: colors.border, ...shadows.raised },
   // Clear of the map's credit line.
   locate: { marginBottom: spacing.lg },
   pickup: {

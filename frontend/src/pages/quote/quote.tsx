@@ -94,7 +94,11 @@ function RouteQuote({
               scheduledAt={scheduledAt}
               onChange={(chosen) => editDraft({ scheduledAt: chosen })}
             />
-            <NoteChip note={pickupNote} onChange={(note) => editDraft({ pickupNote: note })} />
+            <NoteChip
+              note={pickupNote}
+              compact={scheduledAt !== null}
+              onChange={(note) => editDraft({ pickupNote: note })}
+            />
           </PaymentChoiceField>
           <OfflineReason />
           <Button

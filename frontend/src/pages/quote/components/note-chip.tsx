@@ -1,29 +1,36 @@
 import { MAX_PICKUP_NOTE_LENGTH } from '@humraah/contract';
-import Check from 'lucide-react-native/icons/check';
+import MessageSquareCheck from 'lucide-react-native/icons/message-square-check';
 import MessageSquareText from 'lucide-react-native/icons/message-square-text';
 import { useState, type ReactElement } from 'react';
 
-import { Button, Chip, Sheet, TextField } from '../../../components';
+import { Button, Chip, IconButton, Sheet, TextField } from '../../../components';
 import { t } from '../../../i18n';
 
-/** Every letter goes straight into the draft, so closing the sheet loses nothing. */
-export function NoteChip({
-  note,
-  onChange,
-}: {
+interface NoteChipProps {
   note: string;
+  /** Only the icon, to leave room for a long pickup time. */
+  compact: boolean;
   onChange: (note: string) => void;
-}): ReactElement {
+}
+
+/** Every letter goes straight into the draft, so closing the sheet loses nothing. */
+export function NoteChip({ note, compact, onChange }: NoteChipProps): ReactElement {
   const [isOpen, setIsOpen] = useState(false);
+  const open = (): void => setIsOpen(true);
   const close = (): void => setIsOpen(false);
+  const icon = note.trim() ? MessageSquareCheck : MessageSquareText;
   return (
     <>
-      <Chip
-        icon={note.trim() ? Check : MessageSquareText}
-        label={t('taxi.note.chip')}
-        accessibilityLabel={t('taxi.note.title')}
-        onPress={() => setIsOpen(true)}
-      />
+      {compact ? (
+        <IconButton icon={icon} label={t('taxi.note.title')} onPress={open} />
+      ) : (
+        <Chip
+          icon={icon}
+          label={t('taxi.note.chip')}
+          accessibilityLabel={t('taxi.note.title')}
+          onPress={open}
+        />
+      )}
       <Sheet visible={isOpen} title={t('taxi.note.title')} onClose={close}>
         <NoteField initial={note} onChange={onChange} onSubmit={close} />
         <Button label={t('common.done')} onPress={close} />

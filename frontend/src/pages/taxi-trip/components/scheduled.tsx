@@ -17,7 +17,28 @@ export function Scheduled({ trip }: { trip: TaxiTrip }): ReactElement {
   return (
     <Screen
       title={t('taxi.trip.title')}
-      footer={<Button label={t('common.done')} onPress={navigation.goBack} />}
+      footer={
+        <>
+          {' '}
+          <Row>
+            <Button
+              grow
+              variant="secondary"
+              size="small"
+              label={t('taxi.scheduled.change')}
+              onPress={() => openQuoteToChange(trip)}
+            />
+            <Button
+              grow
+              variant="quietDanger"
+              size="small"
+              label={t('taxi.cancel.open')}
+              onPress={() => setIsCancelling(true)}
+            />
+          </Row>
+          <Button label={t('common.done')} onPress={navigation.goBack} />
+        </>
+      }
     >
       {scheduledAt && dispatchAt ? (
         <Outcome
@@ -31,22 +52,6 @@ export function Scheduled({ trip }: { trip: TaxiTrip }): ReactElement {
       <Card>
         <TripFacts trip={trip} />
       </Card>
-      <Row>
-        <Button
-          grow
-          variant="secondary"
-          size="small"
-          label={t('taxi.scheduled.change')}
-          onPress={() => openQuoteToChange(trip)}
-        />
-        <Button
-          grow
-          variant="quietDanger"
-          size="small"
-          label={t('taxi.cancel.open')}
-          onPress={() => setIsCancelling(true)}
-        />
-      </Row>
       <CancelSheet trip={trip} visible={isCancelling} onClose={() => setIsCancelling(false)} />
     </Screen>
   );
