@@ -90,7 +90,7 @@ export const scenes: Scenes = {
     await driveTrip(String(process.env.API_URL), driver, trip);
     await driver.endTaxiTrip({ id: trip.id });
     await goHome(driver);
-    await see(t('taxi.receipt.complete'));
+    await see(t('taxi.receipt.paid'));
     await shot('receipt-paid');
   },
 
