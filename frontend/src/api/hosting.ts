@@ -46,7 +46,7 @@ export function readRidePlan(route: DraftRoute): RidePlan | undefined {
   return queryClient.getQueryData(planKey(route));
 }
 
-/** Lets a ride that is already at hand open at once, also with no signal. */
+/** Shows a ride that is already at hand, without waiting for a refetch. */
 export function setHostedRide(ride: CarpoolRide): void {
   queryClient.setQueryData(['ride', { id: ride.id }], ride);
 }

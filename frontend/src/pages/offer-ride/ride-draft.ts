@@ -1,5 +1,6 @@
 import {
   addIstDays,
+  distanceM,
   formatRupees,
   istDate,
   istMoment,
@@ -98,6 +99,15 @@ export function insertStop(
   place: Place,
 ): RideDraft['stops'] {
   return [...stops.slice(0, idx), place, ...stops.slice(idx)];
+}
+
+/** The index at which a new stop makes the shortest detour, as the crow flies. */
+export function findBestSlot(stops: Place[], place: Place): number {
+  const detoursM = stops.map((to, idx) => {
+    const from = stops[idx - 1];
+    return from ? distanceM(from, place) + distanceM(place, to) - distanceM(from, to) : Infinity;
+  });
+  return detoursM.indexOf(Math.min(...detoursM));
 }
 
 export function roundUpToHalfHour(moment: Date): string {

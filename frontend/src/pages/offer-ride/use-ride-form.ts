@@ -49,7 +49,7 @@ interface RideFormState extends SectionProps {
 export function useRideForm(draft: RideDraft, edited?: CarpoolRide): RideFormState {
   const navigation = useNavigation();
   const isFixed = edited?.hosting?.canEditRoute === false;
-  const { control, handleSubmit, setError, resetField, formState } = useForm<
+  const { control, handleSubmit, setError, resetField, trigger, formState } = useForm<
     RideDraft,
     unknown,
     RideOffer
@@ -67,6 +67,12 @@ export function useRideForm(draft: RideDraft, edited?: CarpoolRide): RideFormSta
   });
   const plan = useRidePlan({ stops, departAt });
   const rideCount = listDepartures(departAt, repeat).length * (returnAt ? 2 : 1);
+
+  // Another route allows other prices.
+  const range = plan.data?.price;
+  useEffect(() => {
+    if (range) void trigger(['stops', 'price']);
+  }, [range, trigger]);
 
   // A booking can arrive while the host is editing.
   useEffect(() => {

@@ -6,7 +6,7 @@ import { useState, type ReactElement } from 'react';
 import { Chip, ChipRow, Text } from '../../../components';
 import { PlacePicker } from '../../../components/places/place-picker';
 import { t } from '../../../i18n';
-import { insertStop, type RideDraft } from '../ride-draft';
+import { findBestSlot, insertStop, type RideDraft } from '../ride-draft';
 
 interface MoreStopsProps {
   stops: Place[];
@@ -41,7 +41,7 @@ export function MoreStops({ stops, suggestions, onChange }: MoreStopsProps): Rea
         visible={isPicking}
         kind="stop"
         title={t('hosting.route.addStop')}
-        onChoose={(place) => onChange(insertStop(stops, stops.length - 1, place))}
+        onChoose={(place) => onChange(insertStop(stops, findBestSlot(stops, place), place))}
         onClose={() => setIsPicking(false)}
       />
     </>
