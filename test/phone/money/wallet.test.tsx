@@ -49,9 +49,13 @@ it('starts a new day of transactions at midnight in India', async () => {
 });
 
 it('opens the trip of a transaction', async () => {
-  await openWalletOf(await aHostWhoEarned540());
+  const passenger = await aUser();
+  await topUp(passenger, 50_000);
+  const ride = await offerRide(await anApprovedUser(), { departAt: inMinutes(600) });
+  await bookSeats(passenger, ride, { paymentMethod: 'wallet' });
+  await openWalletOf(passenger);
 
-  await tap('Carpool earnings');
+  await tap('Carpool seats');
 
   expect(await see(/Mysuru/)).toBeOnTheScreen();
 });

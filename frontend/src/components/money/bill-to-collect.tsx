@@ -42,7 +42,7 @@ function WaysToCollect({ bill: { lead, totalPaise }, variant }: BillProps): Reac
   const [method, setMethod] = useState<DirectMethod>(lead.method === 'upi' ? 'upi' : 'cash');
   const otherMethod = method === 'upi' ? 'cash' : 'upi';
   const mark = useAction(api.markReceived, { onSuccess: () => device().haptics.play('success') });
-  const isOwedFromAfar = lead.kind === 'cancellation_fee' && !lead.collectorId;
+  const isOwedFromAfar = lead.isDue && lead.kind !== 'fare' && !lead.collectorId;
   // An earlier due leads a bill only once the rider has marked the fare that it came with.
   const isSaidPaid = lead.collectorId !== null;
 

@@ -5,13 +5,15 @@ import type { ReactElement } from 'react';
 import { useIsOnline } from '../../api/connection';
 import {
   Button,
-  ConfirmDialog,
+  Column,
   EmptyState,
   FormTextField,
+  Icon,
   Notice,
   OfflineReason,
   Row,
   Screen,
+  Text,
 } from '../../components';
 import { LeaveQuestion } from '../../components/leave-question';
 import { device } from '../../device/current';
@@ -59,6 +61,12 @@ function CardForm({ tokenizer }: { tokenizer: CardTokenizer }): ReactElement {
       }
     >
       <CardFace control={control} />
+      <Row>
+        <Icon icon={Lock} size={16} color="textMuted" />
+        <Column grow>
+          <Text variant="caption">{t('money.card.consent')}</Text>
+        </Column>
+      </Row>
       <FormTextField
         control={control}
         name="number"
@@ -112,7 +120,6 @@ function CardForm({ tokenizer }: { tokenizer: CardTokenizer }): ReactElement {
         returnKeyType="done"
         onSubmitEditing={() => submit()}
       />
-      <Notice tone="neutral" icon={Lock} message={t('money.card.consent')} />
       <LeaveQuestion
         isNeeded={hasUnsavedText}
         title={t('money.card.discardTitle')}

@@ -49,7 +49,7 @@ function BillRow({ bill, isPayer }: { bill: Bill; isPayer: boolean }): ReactElem
       icon={KIND_ICONS[kind]}
       tone={isPayer && isDue ? 'warning' : 'neutral'}
       label={formatRupees(bill.totalPaise)}
-      caption={`${t(`money.kind.${kind}`)} · ${describeState(bill, isPayer)}`}
+      caption={`${t(`money.kind.${kind}`)}\n${describeState(bill, isPayer)}`}
       onPress={open}
       action={
         canPayNow && (
