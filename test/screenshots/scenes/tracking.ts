@@ -15,12 +15,11 @@ function poseAlong(polyline: string, alongM: number) {
 export const scenes: Scenes = {
   async 'a driver is asked for their location'(openPhone) {
     const driver = await aNewPerson({ vehicleClass: 'suv' });
-    const { t, tap, see, shot, openLink, setPermission } = await openPhone({
+    const { t, tap, see, shot, setPermission } = await openPhone({
       signedInAs: driver,
       permissions: { location: 'blocked', backgroundLocation: 'undetermined' },
     });
-    await see(t('shell.tabs.Wallet'));
-    await openLink('humraah://driver');
+    await tap(t('taxi.home.drive'));
     await tap(t('driver.console.goOnline'));
     await see(t('tracking.problems.noPermission.title'));
     await shot('location-blocked');

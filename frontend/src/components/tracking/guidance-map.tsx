@@ -30,11 +30,18 @@ export function GuidanceMap({ guidance, stops, padding }: GuidanceMapProps): Rea
     inView = [car, ...sliceLine(line, alongM - BEHIND_M, alongM + aheadM)];
   }
 
+  const pins = toMapStops(stops);
+  // A host may be heading for a passenger's boarding point, which is none of the ride's stops.
+  const goal = guidance.directions?.stop;
+  if (goal && !pins.some(({ lat, lon }) => lat === goal.lat && lon === goal.lon)) {
+    pins.push({ lat: goal.lat, lon: goal.lon, kind: 'pickup' });
+  }
+
   return (
     <Map
       accessibilityLabel={t('tracking.maps.guidance')}
       car={ownCar}
-      stops={toMapStops(stops)}
+      stops={pins}
       route={progress?.line}
       fitTo={inView}
       padding={padding}
