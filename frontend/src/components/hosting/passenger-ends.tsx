@@ -10,5 +10,5 @@ export function PassengerEnds({ booking }: { booking: Booking }): ReactElement {
     { label: booking.boardingPoint.label, time: formatTime(booking.boardAt) },
     { label: booking.dropStop.label, time: formatTime(booking.dropAt) },
   ];
-  return <RouteRail compact stops={ends} />;
+  return <RouteRail stops={ends} />;
 }

@@ -123,7 +123,7 @@ export const hosting = {
   },
   passenger: {
     title: '%{name}’s booking',
-    onTheWay: 'On the way: %{place}, %{time}',
+    onTheWay: 'Boards on the way: %{place}, %{time}',
     charging: 'Card payment under way',
     toCollect: '%{amount} to collect',
     paysLater: 'They pay you directly. You can mark it here once the ride has started.',
@@ -146,7 +146,9 @@ export const hosting = {
   },
   run: {
     nextStop: 'Next stop',
-    pickUp: 'Pick up %{names}',
+    pickUp: 'Pick up %{names} · %{time}',
+    pickUpHere: 'Pick up %{names} here first, due at %{time}.',
+    dropOffHere: 'Drop off %{names} here.',
     dropOff: 'Drop off %{names}',
     leaving: 'Drop-off: %{names}',
     paid: '%{name} · paid',
@@ -159,7 +161,7 @@ export const hosting = {
   complete: {
     open: 'Complete ride',
     title: 'Complete this ride?',
-    body: 'Tracking stops, and your earnings are settled.',
+    body: 'Do this once everyone has got out. Tracking stops, and your earnings are settled.',
     early: 'There are stops still ahead. Complete it only if everyone has got out.',
     unpaid: 'You have yet to collect %{amount} from %{names}.',
     confirm: 'Yes, complete',

@@ -122,7 +122,7 @@ export const hosting: typeof english = {
   },
   passenger: {
     title: '%{name} की बुकिंग',
-    onTheWay: 'रास्ते में: %{place}, %{time}',
+    onTheWay: 'रास्ते में पिकअप: %{place}, %{time}',
     charging: 'कार्ड से भुगतान हो रहा है',
     toCollect: '%{amount} लेने हैं',
     paysLater: 'ये सीधे आपको पैसे देंगे। राइड शुरू होने के बाद आप इसे यहाँ दर्ज कर सकेंगे।',
@@ -145,7 +145,9 @@ export const hosting: typeof english = {
   },
   run: {
     nextStop: 'अगला स्टॉप',
-    pickUp: '%{names} को बिठाएँ',
+    pickUp: '%{names} को बिठाएँ · %{time}',
+    pickUpHere: 'पहले %{names} को यहाँ बिठाएँ, समय %{time}।',
+    dropOffHere: '%{names} को यहाँ उतारें।',
     dropOff: '%{names} को उतारें',
     leaving: 'ड्रॉप: %{names}',
     paid: '%{name} · भुगतान हुआ',
@@ -158,7 +160,7 @@ export const hosting: typeof english = {
   complete: {
     open: 'राइड पूरी करें',
     title: 'राइड पूरी करें?',
-    body: 'ट्रैकिंग बंद होगी और आपकी कमाई का हिसाब हो जाएगा।',
+    body: 'सबके उतरने के बाद ही यह करें। ट्रैकिंग बंद होगी और आपकी कमाई का हिसाब हो जाएगा।',
     early: 'आगे अभी स्टॉप बाकी हैं। सब उतर चुके हों, तभी राइड पूरी करें।',
     unpaid: '%{names} से अभी %{amount} लेने बाकी हैं।',
     confirm: 'हाँ, पूरी करें',

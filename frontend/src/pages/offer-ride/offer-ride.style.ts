@@ -23,6 +23,17 @@ export const useStyles = makeStyles(({ colors, radii, sizes, spacing }) => ({
     borderRadius: radii.md,
     borderColor: colors.outline,
   },
+  // Reaches into the card's padding, so that each day is a thumb wide on a small phone.
+  week: { flexDirection: 'row', marginHorizontal: -spacing.sm },
+  weekday: { flex: 1, padding: 2, borderRadius: radii.full },
+  weekdayDisc: {
+    alignItems: 'center',
+    justifyContent: 'center',
+    minHeight: sizes.touch,
+    borderRadius: radii.full,
+    backgroundColor: colors.surfaceMuted,
+  },
+  chosenWeekday: { backgroundColor: colors.primary },
   suggested: { alignSelf: 'center', marginRight: spacing.sm },
   wrong: { borderColor: colors.danger },
   keeps: { padding: spacing.md, borderRadius: radii.md, backgroundColor: colors.primaryTint },

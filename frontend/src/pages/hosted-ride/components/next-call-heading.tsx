@@ -4,6 +4,7 @@ import { Column, Row, Text } from '../../../components';
 import { namePassengers } from '../../../components/hosting/wording';
 import { MapsAppButton, WayLeft, type Guidance } from '../../../components/tracking';
 import { t } from '../../../i18n';
+import { formatTime } from '../../../i18n/format';
 import type { NextCall } from '../next-call';
 
 export function NextCallHeading({
@@ -22,9 +23,12 @@ export function NextCallHeading({
             {t('hosting.run.dropOff', { names: namePassengers(...leaving) })}
           </Text>
         )}
-        {boarding.length > 0 && (
+        {boarding[0] && (
           <Text variant="section" color="primary">
-            {t('hosting.run.pickUp', { names: namePassengers(...boarding) })}
+            {t('hosting.run.pickUp', {
+              names: namePassengers(...boarding),
+              time: formatTime(boarding[0].boardAt),
+            })}
           </Text>
         )}
         {boarding.length + leaving.length === 0 && (

@@ -103,6 +103,8 @@ function PassengerRow({ booking, stop, onPress }: PassengerRowProps): ReactEleme
 function findWarning(booking: Booking): string | null {
   if (booking.isCharging) return t('hosting.passenger.charging');
   if (booking.reason === 'not_picked_up') return t('hosting.passenger.missed');
+  if (booking.payments.some(({ status }) => status === 'refunded'))
+    return t('money.state.refunded');
   const duePaise = sumToCollect(booking);
   return duePaise > 0 ? t('hosting.passenger.toCollect', { amount: formatRupees(duePaise) }) : null;
 }

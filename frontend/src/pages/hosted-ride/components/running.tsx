@@ -17,6 +17,7 @@ import { t } from '../../../i18n';
 import type { Hosted } from '../hosted';
 import { useStyles } from '../hosted-ride.style';
 import { findNextCall } from '../next-call';
+import { HereNotice } from './here-notice';
 import { NextCallHeading } from './next-call-heading';
 import { usePassengerSheet } from './passenger-sheet';
 import { RunningSteps } from './running-steps';
@@ -50,6 +51,7 @@ export function Running({ ride, bookings }: Hosted): ReactElement {
         />
       }
     >
+      <HereNotice riding={riding} guidance={guidance} />
       {call && <NextCallHeading call={call} guidance={guidance} />}
       {riding.length > 0 && (
         <ChipRow>

@@ -13,6 +13,8 @@ import { View, type ScrollView } from 'react-native';
 import { Column, Screen } from '../../../components';
 import { useStyles } from '../offer-ride.style';
 
+const ROOM_FOR_HEADING = 48;
+
 const RevealContext = createContext<((field: View) => void) | null>(null);
 
 /** A long form, which scrolls to the `FieldAnchor` that react-hook-form finds wrong. */
@@ -23,7 +25,9 @@ export function FormScreen({ children, ...screen }: ComponentProps<typeof Screen
 
   function reveal(field: View): void {
     if (!fieldsRef.current) return;
-    field.measureLayout(fieldsRef.current, (_x, y) => scrollRef.current?.scrollTo({ y }));
+    field.measureLayout(fieldsRef.current, (_x, y) =>
+      scrollRef.current?.scrollTo({ y: Math.max(0, y - ROOM_FOR_HEADING) }),
+    );
   }
 
   return (

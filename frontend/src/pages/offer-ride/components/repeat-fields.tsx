@@ -2,10 +2,20 @@ import { istParts, MAX_REPEAT_WEEKS } from '@humraah/contract';
 import RepeatIcon from 'lucide-react-native/icons/repeat';
 import type { ReactElement } from 'react';
 import { useController } from 'react-hook-form';
+import { View } from 'react-native';
 
-import { Chip, Column, FieldMessage, Row, Stepper, SwitchRow, Text } from '../../../components';
+import {
+  Column,
+  FieldMessage,
+  Row,
+  Stepper,
+  SwitchRow,
+  Text,
+  Touchable,
+} from '../../../components';
 import { t } from '../../../i18n';
 import { formatDate, formatWeekday } from '../../../i18n/format';
+import { useStyles } from '../offer-ride.style';
 import { listDepartures, type Repeat } from '../ride-draft';
 import type { RideControl } from '../use-ride-form';
 import { FieldAnchor } from './form-screen';
@@ -20,6 +30,7 @@ export function RepeatFields({
   control: RideControl;
   departAt: string;
 }): ReactElement {
+  const styles = useStyles();
   const {
     field: { value: repeat, onChange, ref },
     fieldState,
@@ -37,16 +48,16 @@ export function RepeatFields({
       />
       {repeat && (
         <>
-          <Row wrap>
+          <View style={styles.week}>
             {WEEK.map((weekday) => (
-              <Chip
+              <WeekdayToggle
                 key={weekday}
-                label={formatWeekday(weekday)}
-                selected={repeat.weekdays.includes(weekday)}
+                weekday={weekday}
+                isOn={repeat.weekdays.includes(weekday)}
                 onPress={() => onChange(toggleWeekday(repeat, weekday))}
               />
             ))}
-          </Row>
+          </View>
           <FieldMessage error={fieldState.error?.message} />
           <Row gap="md">
             <Column grow>
@@ -63,6 +74,35 @@ export function RepeatFields({
         </>
       )}
     </FieldAnchor>
+  );
+}
+
+interface WeekdayToggleProps {
+  weekday: number;
+  isOn: boolean;
+  onPress: () => void;
+}
+
+function WeekdayToggle({ weekday, isOn, onPress }: WeekdayToggleProps): ReactElement {
+  const styles = useStyles();
+  return (
+    <Touchable
+      accessibilityRole="checkbox"
+      aria-checked={isOn}
+      onPress={onPress}
+      style={styles.weekday}
+    >
+      <View style={[styles.weekdayDisc, isOn && styles.chosenWeekday]}>
+        <Text
+          variant="badge"
+          color={isOn ? 'onPrimary' : 'text'}
+          numberOfLines={1}
+          adjustsFontSizeToFit
+        >
+          {formatWeekday(weekday)}
+        </Text>
+      </View>
+    </Touchable>
   );
 }
 
