@@ -69,8 +69,13 @@ export const scenes: Scenes = {
     await tap(t('money.topUp.submit', { amount: '₹1,000' }));
     await see(t('money.bank.message'));
     await shot('top-up-at-bank');
+  },
 
-    await tap(t('common.back'));
+  async 'payment methods'(openPhone) {
+    const rider = await aRider();
+    await aCard(rider);
+    const { t, tap, shot } = await openPhone({ signedInAs: rider });
+    await tap(t('shell.tabs.Wallet'));
     await tap(t('money.methods.title'));
     await shot('payment-methods');
 

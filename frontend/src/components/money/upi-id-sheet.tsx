@@ -50,13 +50,7 @@ export function UpiIdNeeded({ message }: { message: string }): ReactElement {
   );
 }
 
-export function UpiIdSheet({
-  visible,
-  onClose,
-}: {
-  visible: boolean;
-  onClose: () => void;
-}): ReactElement {
+function UpiIdSheet({ visible, onClose }: { visible: boolean; onClose: () => void }): ReactElement {
   return (
     <Sheet
       visible={visible}
