@@ -1,6 +1,7 @@
 import { toWesternDigits } from './digits';
 
-const STATE_PLATE = /^([A-Z]{2}) ?(\d{1,2}) ?((?:[A-Z] ?){0,3})(\d{1,4})$/;
+// The look-ahead keeps a half-typed "KA 12" from passing as district 1, number 2.
+const STATE_PLATE = /^([A-Z]{2}) ?(\d{1,2})(?=\D|\d{4}$) ?((?:[A-Z] ?){0,3})(\d{1,4})$/;
 const BHARAT_PLATE = /^(\d{2}) ?BH ?(\d{4}) ?([A-Z]{1,2})$/;
 
 /** One spelling per number plate (`DL03CAB1234`), so that duplicates meet; null if it is not one. */
