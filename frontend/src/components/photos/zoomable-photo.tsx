@@ -11,7 +11,10 @@ import { Notice } from '../notice';
 import { Row } from '../row';
 import { Text } from '../text';
 
-const SHARE_OF_SCREEN = 0.36;
+const MIN_SHARE_OF_SCREEN = 0.34;
+const ROOM_FOR_THE_REST = 490;
+/** A phone decodes an image at its laid-out size, so it is laid out larger to stay sharp when zoomed. */
+const OVERSIZE = 2;
 
 interface ZoomablePhotoProps {
   source: ImageSource | null;
@@ -21,8 +24,8 @@ interface ZoomablePhotoProps {
 /** A document from edge to edge. As a Screen's `toolbar`, its gestures do not fight the scrolling. */
 export function ZoomablePhoto({ source, label }: ZoomablePhotoProps): ReactElement {
   const styles = useStyles();
-  const window = useWindowDimensions();
-  const size = { width: window.width, height: window.height * SHARE_OF_SCREEN };
+  const { width, height: screenHeight } = useWindowDimensions();
+  const height = Math.max(screenHeight * MIN_SHARE_OF_SCREEN, screenHeight - ROOM_FOR_THE_REST);
   const [hasFailed, setHasFailed] = useState(false);
 
   if (hasFailed) {
@@ -38,17 +41,19 @@ export function ZoomablePhoto({ source, label }: ZoomablePhotoProps): ReactEleme
   }
   return (
     <View style={styles.mount}>
-      <View style={[styles.frame, size]}>
+      <View style={[styles.frame, { width, height }]}>
         <ResumableZoom maxScale={4}>
-          {/* A document is never written to the phone's disk. */}
-          <Image
-            source={source}
-            alt={label}
-            contentFit="contain"
-            cachePolicy="none"
-            onError={() => setHasFailed(true)}
-            style={size}
-          />
+          <View style={[styles.centred, { width, height }]}>
+            {/* A document is never written to the phone's disk. */}
+            <Image
+              source={source}
+              alt={label}
+              contentFit="contain"
+              cachePolicy="none"
+              onError={() => setHasFailed(true)}
+              style={[styles.shrunk, { width: width * OVERSIZE, height: height * OVERSIZE }]}
+            />
+          </View>
         </ResumableZoom>
       </View>
       <Row gap="xs" justify="center" style={styles.hint}>
@@ -64,6 +69,8 @@ export function ZoomablePhoto({ source, label }: ZoomablePhotoProps): ReactEleme
 const useStyles = makeStyles(({ colors, spacing }) => ({
   mount: { backgroundColor: colors.banner },
   frame: { overflow: 'hidden' },
+  centred: { alignItems: 'center', justifyContent: 'center' },
+  shrunk: { transform: [{ scale: 1 / OVERSIZE }] },
   hint: { padding: spacing.sm },
   failure: { margin: spacing.lg, marginBottom: 0 },
 }));

@@ -31,7 +31,7 @@ export const profile = {
   },
   edit: {
     title: 'Edit profile',
-    photoHint: 'A clear photo of your face helps people find you at the pickup.',
+    photoHint: 'A clear photo helps people find you.',
     name: 'Full name',
     nameHint: 'Write it as it is on your ID.',
     phone: 'Your number is never shown to other users.',
@@ -39,7 +39,7 @@ export const profile = {
   },
   places: {
     title: 'Saved places',
-    intro: 'They are one tap away on Home and whenever you search.',
+    intro: 'One tap away on Home and in every search.',
     add: { home: 'Add home', work: 'Add work', other: 'Add another place' },
     others: 'Other places',
     choose: 'Choose the place',
@@ -93,14 +93,14 @@ export const profile = {
   deletion: {
     title: 'Delete account',
     heading: 'This cannot be undone',
-    intro: 'You can sign up again with the same number, as a new user.',
+    intro: 'Your number can start a new account later.',
     onTrip: 'You are on a trip. You can delete your account once it has ended.',
     whatHappens: 'What will happen',
     trips: {
       one: '%{count} upcoming trip is cancelled',
       other: '%{count} upcoming trips are cancelled',
     },
-    tripsHint: 'Everyone on them is told, and paid seats are refunded.',
+    tripsHint: 'Fellow travellers are told, and seats refunded.',
     duesPaid: '%{amount} of dues is paid from your wallet',
     duesWrittenOff: '%{amount} of dues is written off',
     payout: '%{amount} is paid out to you',
@@ -114,7 +114,8 @@ export const profile = {
     start: 'Delete my account',
     question: 'Delete your account for good?',
     signedOut: 'You will be signed out on every phone.',
-    payoutWaits: 'With no UPI ID, your %{amount} will wait until you give one to support.',
+    payoutWaits:
+      'With no UPI ID, your %{amount} will wait until you give one to support. Note the amount and today’s date: they are all we can find it by.',
     confirm: 'Delete for good',
     keep: 'Keep my account',
     done: 'Your account has been deleted',

@@ -49,7 +49,7 @@ export const staff = {
     reasons: {
       blurred: { label: 'Blurred', text: 'The photo is too blurred to read.' },
       cutOff: { label: 'Cut off', text: 'Part of the document is outside the photo.' },
-      mismatch: { label: 'Does not match', text: 'The details do not match the ones you entered.' },
+      mismatch: { label: 'Mismatch', text: 'The details do not match the ones you entered.' },
       expired: { label: 'Expired', text: 'The document has expired.' },
     },
   },

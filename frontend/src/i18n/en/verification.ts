@@ -12,7 +12,7 @@ export const verification = {
     },
     rejected: {
       title: 'A document needs another try',
-      message: 'Read the reason below and send that one again. The others keep their place.',
+      message: 'Read the reason below. Only that document has to be sent again.',
     },
     approved: {
       title: 'You are verified',
@@ -25,7 +25,7 @@ export const verification = {
   document: { id: 'Government ID', licence: 'Driving licence', vehicle_rc: 'Vehicle RC' },
   unlocks: {
     id: 'Earns the verified tick, and seats in verified-only carpools',
-    licence: 'Needed to drive a taxi or offer rides',
+    licence: 'Needed to drive or host',
     vehicle_rc: 'Lets a vehicle carry passengers',
   },
   photograph: {
@@ -53,7 +53,7 @@ export const verification = {
       glare: 'Turn off the flash to avoid glare',
     },
     check: 'Can you read every word?',
-    checkHint: 'If anything is blurred, cut off or hidden by glare, take it again.',
+    checkHint: 'Retake it if anything is blurred or cut off.',
     retake: 'Retake',
     submit: 'Send',
     sent: 'Sent for review',
@@ -70,7 +70,8 @@ export const verification = {
     make: 'Make',
     model: 'Model',
     colour: 'Colour',
-    colourPlaceholder: 'White',
+    forExample: 'e.g. %{example}',
+    white: 'White',
     seats: 'Seats',
     seatsHint: 'Including the driver’s',
     class: 'Class',

@@ -43,36 +43,38 @@ function Form({ me }: { me: User }): ReactElement {
         </>
       }
     >
-      <Column gap="md" align="center">
-        <Avatar name={me.name} source={form.portrait} size={112} square />
-        <Text color="textSecondary" align="center">
-          {t('profile.edit.photoHint')}
-        </Text>
-        <Row gap="sm" justify="center" wrap>
-          <Button
-            variant="tonal"
-            size="small"
-            icon={Camera}
-            label={t('profile.photo.take')}
-            onPress={() => draft.pick('camera')}
-          />
-          <Button
-            variant="tonal"
-            size="small"
-            icon={Images}
-            label={t('profile.photo.choose')}
-            onPress={() => draft.pick('library')}
-          />
-        </Row>
-        {form.portrait && (
-          <Button
-            variant="quietDanger"
-            size="small"
-            label={t('profile.photo.remove')}
-            onPress={form.removePortrait}
-          />
-        )}
-      </Column>
+      <Card>
+        <Column gap="md" align="center">
+          <Avatar name={me.name} source={form.portrait} size={112} square />
+          <Text color="textSecondary" align="center">
+            {t('profile.edit.photoHint')}
+          </Text>
+          <Row gap="sm" justify="center" wrap>
+            <Button
+              variant="tonal"
+              size="small"
+              icon={Camera}
+              label={t('profile.photo.take')}
+              onPress={() => draft.pick('camera')}
+            />
+            <Button
+              variant="tonal"
+              size="small"
+              icon={Images}
+              label={t('profile.photo.choose')}
+              onPress={() => draft.pick('library')}
+            />
+          </Row>
+          {form.portrait && (
+            <Button
+              variant="quietDanger"
+              size="small"
+              label={t('profile.photo.remove')}
+              onPress={form.removePortrait}
+            />
+          )}
+        </Column>
+      </Card>
       {draft.problem && <PhotoProblemNotice problem={draft.problem} />}
 
       <Card>

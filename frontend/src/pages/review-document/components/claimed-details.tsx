@@ -5,7 +5,6 @@ import { photoSource } from '../../../api/photo-source';
 import {
   Avatar,
   Card,
-  CarFromSide,
   Column,
   DetailRow,
   NumberPlate,
@@ -23,12 +22,9 @@ export function ClaimedDetails({ document }: { document: DocumentCase }): ReactE
       <SectionTitle title={t('staff.document.claimed')} />
       {vehicle ? (
         <Card>
-          <Row gap="md">
-            <Column grow gap="xs" align="flex-start">
-              <NumberPlate plate={vehicle.plate} />
-              <Text variant="row">{describeVehicle(vehicle)}</Text>
-            </Column>
-            <CarFromSide vehicleClass={vehicle.class} width={72} />
+          <Row gap="md" wrap>
+            <NumberPlate plate={vehicle.plate} />
+            <Text variant="row">{describeVehicle(vehicle)}</Text>
           </Row>
           <DetailRow
             label={t('verification.vehicle.class')}

@@ -16,6 +16,16 @@ import {
 } from '../../../components';
 import { t } from '../../../i18n';
 
+const TYPICAL_MODELS = {
+  mini: 'WagonR, Swift, i10',
+  sedan: 'Dzire, Aura, City',
+  suv: 'Innova, Ertiga, Scorpio',
+};
+
+function forExample(example: string): string {
+  return t('verification.vehicle.forExample', { example });
+}
+
 interface VehicleFieldsProps {
   control: Control<VehicleDetails>;
   focus: (field: keyof VehicleDetails) => void;
@@ -38,7 +48,7 @@ export function VehicleFields({ control, focus }: VehicleFieldsProps): ReactElem
           control={control}
           name="plate"
           label={t('verification.vehicle.plate')}
-          placeholder="KA 01 AB 1234"
+          placeholder={forExample('KA 01 AB 1234')}
           autoCapitalize="characters"
           {...leadsTo('make')}
         />
@@ -48,7 +58,7 @@ export function VehicleFields({ control, focus }: VehicleFieldsProps): ReactElem
               control={control}
               name="make"
               label={t('verification.vehicle.make')}
-              placeholder="Maruti"
+              placeholder={forExample('Maruti')}
               autoCapitalize="words"
               {...leadsTo('model')}
             />
@@ -58,7 +68,7 @@ export function VehicleFields({ control, focus }: VehicleFieldsProps): ReactElem
               control={control}
               name="model"
               label={t('verification.vehicle.model')}
-              placeholder="Swift"
+              placeholder={forExample('Swift')}
               autoCapitalize="words"
               {...leadsTo('colour')}
             />
@@ -68,7 +78,7 @@ export function VehicleFields({ control, focus }: VehicleFieldsProps): ReactElem
           control={control}
           name="colour"
           label={t('verification.vehicle.colour')}
-          placeholder={t('verification.vehicle.colourPlaceholder')}
+          placeholder={forExample(t('verification.vehicle.white'))}
           returnKeyType="done"
         />
         <Row gap="md">
@@ -101,6 +111,7 @@ export function VehicleFields({ control, focus }: VehicleFieldsProps): ReactElem
               <ChoiceRow
                 key={vehicleClass}
                 label={t(`common.vehicleClass.${vehicleClass}`)}
+                caption={forExample(TYPICAL_MODELS[vehicleClass])}
                 leading={<CarFromSide vehicleClass={vehicleClass} width={64} />}
                 selected={vehicleClass === field.value}
                 onPress={() => field.onChange(vehicleClass)}
