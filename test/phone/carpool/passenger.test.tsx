@@ -37,6 +37,18 @@ describe('searching', () => {
     expect(await see('Your seat is booked')).toBeOnTheScreen();
   });
 
+  it('does not go back into the results once a seat is booked', async () => {
+    await aRide();
+    await searchToMysuru();
+    await tap('Ravi Kumar');
+    await tap('Book 1 seat · ₹300');
+    await see('Your seat is booked');
+
+    await goBack();
+
+    expect(await see('Recent searches')).toBeOnTheScreen();
+  });
+
   it('finds the way back when the places are swapped', async () => {
     await aRide({ stops: [mysuru, koramangala] });
     await searchToMysuru();

@@ -6,10 +6,16 @@ import { t } from '../../i18n';
 import { PersonRow } from '../trips';
 
 /** Who is driving, in what, and what they want passengers to know. */
-export function HostCard({ ride }: { ride: CarpoolRide }): ReactElement {
+export function HostCard({
+  ride,
+  trailing,
+}: {
+  ride: CarpoolRide;
+  trailing?: ReactElement;
+}): ReactElement {
   return (
     <Card>
-      <PersonRow user={ride.host} role="host" vehicle={ride.vehicle} />
+      <PersonRow user={ride.host} role="host" vehicle={ride.vehicle} trailing={trailing} />
       {ride.note ? (
         <>
           <Divider />

@@ -23,7 +23,7 @@ export function LegMap({ ride, leg }: { ride: CarpoolRide; leg: RideMatch | null
   return <RouteMap stops={route.stops} polyline={route.polyline} height={HEIGHT} />;
 }
 
-function traceLeg(ride: CarpoolRide, leg: RideMatch): string {
+export function traceLeg(ride: CarpoolRide, leg: RideMatch): string {
   const line = measureLine(decodePolyline(ride.polyline));
   // Stop by stop, because a route can pass the same place twice.
   const dropM = ride.stops

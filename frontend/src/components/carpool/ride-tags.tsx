@@ -40,19 +40,25 @@ export function SavingTag({
   );
 }
 
+export function SeatsLeftTag({ ride }: { ride: CarpoolRide }): ReactElement {
+  return (
+    <Tag
+      tone="seats"
+      icon={Users}
+      label={
+        ride.seatsLeft > 0
+          ? t('carpool.seatsLeft', { count: ride.seatsLeft })
+          : t('trips.status.full')
+      }
+    />
+  );
+}
+
 /** The seats left, and the host's terms for taking them. */
 export function SeatTags({ ride }: { ride: CarpoolRide }): ReactElement {
   return (
     <>
-      <Tag
-        tone="seats"
-        icon={Users}
-        label={
-          ride.seatsLeft > 0
-            ? t('carpool.seatsLeft', { count: ride.seatsLeft })
-            : t('trips.status.full')
-        }
-      />
+      <SeatsLeftTag ride={ride} />
       {ride.instantBook && <Tag tone="warning" icon={Zap} label={t('carpool.instant')} />}
       {ride.verifiedOnly && (
         <Tag tone="neutral" icon={ShieldCheck} label={t('carpool.verifiedOnly')} />

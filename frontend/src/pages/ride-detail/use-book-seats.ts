@@ -8,6 +8,7 @@ import { setBooking } from '../../api/carpool';
 import { showFailure } from '../../api/describe-failure';
 import { useAction } from '../../api/use-action';
 import { showToast } from '../../components';
+import { openRideSearch } from '../../components/carpool/open-carpool';
 import { device } from '../../device/current';
 import { t } from '../../i18n';
 import { navigationRef } from '../../router/navigation-ref';
@@ -18,8 +19,8 @@ export function useBookSeats(
   function showBooking(booking: Booking): void {
     setBooking(booking, ride);
     device().haptics.play('success');
-    // The way back from the booking must not lead into the ride or a taxi's quote.
-    navigationRef.dispatch(StackActions.popTo('Tabs'));
+    // The way back from the booking must not lead into the finished search or a taxi's quote.
+    openRideSearch({});
     navigationRef.navigate('Booking', { bookingId: booking.id });
   }
 

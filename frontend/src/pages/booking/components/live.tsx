@@ -4,6 +4,7 @@ import { useMemo, useState, type ReactElement } from 'react';
 
 import { Column, Divider, IconButton, MapScreen, Row, Sheet, Text } from '../../../components';
 import { stopsOfLeg } from '../../../components/carpool/leg';
+import { traceLeg } from '../../../components/carpool/leg-map';
 import { PaymentPanel } from '../../../components/money';
 import { EtaHeadline, LastSeen, LiveMap, StopTimes } from '../../../components/tracking';
 import { ChatButton, PersonRow, SafetyButton, ShareButton } from '../../../components/trips';
@@ -17,6 +18,7 @@ import { SeatTotal } from './seat-total';
 export function Live({ seat: { booking, ride } }: { seat: Seat }): ReactElement {
   const [showsDetails, setShowsDetails] = useState(false);
   const stops = useMemo(() => stopsOfLeg(ride, booking), [ride, booking]);
+  const polyline = useMemo(() => traceLeg(ride, booking), [ride, booking]);
   const name = nameOf(ride.host);
   const hasArrived = ride.nextStopIdx > booking.dropIdx;
   const isUnpaid = booking.payments.some(({ status }) => status === 'pending');
@@ -26,7 +28,7 @@ export function Live({ seat: { booking, ride } }: { seat: Seat }): ReactElement 
   return (
     <MapScreen
       renderMap={(covered) => (
-        <LiveMap tripId={ride.id} stops={stops} polyline={ride.polyline} padding={covered} />
+        <LiveMap tripId={ride.id} stops={stops} polyline={polyline} padding={covered} />
       )}
       footer={
         <Row gap="xs" align="flex-start" justify="space-around">

@@ -3,14 +3,18 @@ import Navigation from 'lucide-react-native/icons/navigation';
 import type { ReactElement } from 'react';
 
 import { useEta } from '../../../api/tracking';
-import { Column, IconButton, Row, StopDot, Text } from '../../../components';
+import { Column, IconButton, RouteRail, Row, StopDot, Text } from '../../../components';
 import { t } from '../../../i18n';
 import { openDirections } from '../open-directions';
 
 /** Where to board until the car has passed that point, and then where to get off. */
 export function OwnStop({ booking }: { booking: Booking }): ReactElement {
   const { rideId, boardingPoint, dropStop } = booking;
-  const isWaiting = (useEta(rideId)?.target ?? 'pickup') === 'pickup';
+  const eta = useEta(rideId);
+  // With no word from the car, either end may be the one that matters.
+  if (!eta) return <RouteRail compact stops={[boardingPoint, dropStop]} />;
+
+  const isWaiting = eta.target === 'pickup';
   return (
     <Row gap="md">
       <StopDot kind={isWaiting ? 'pickup' : 'dropOff'} />

@@ -9,6 +9,7 @@ import type { ReactElement } from 'react';
 import { refreshQueries } from '../../../api/query-client';
 import { Button, Card, DetailRow, Outcome, Row, Screen, Tag, Text } from '../../../components';
 import { HostCard } from '../../../components/carpool/host-card';
+import { SeatsLeftTag } from '../../../components/carpool/ride-tags';
 import { RouteCard } from '../../../components/carpool/route-card';
 import { PaymentPanel } from '../../../components/money';
 import { ChatButton, ShareButton } from '../../../components/trips';
@@ -55,7 +56,7 @@ export function Upcoming({ seat }: { seat: Seat }): ReactElement {
           />
         )}
       </RouteCard>
-      <HostCard ride={ride} />
+      <HostCard ride={ride} trailing={<SeatsLeftTag ride={ride} />} />
       <Card>
         <SeatTotal booking={booking} />
         <DetailRow
