@@ -176,7 +176,7 @@ export const hosting = {
     sum: '%{gross} less %{commission} commission',
     how: 'Wallet and card seats reach your wallet when you complete the ride. Cash and UPI you collect yourself, and their commission comes from your wallet.',
     toWallet: 'Into your wallet',
-    fromWallet: 'Charged to your wallet',
+    fromWallet: 'From your wallet, or added to dues',
     direct: 'Paid to you in cash or UPI',
     toCollect: 'Still to collect',
   },

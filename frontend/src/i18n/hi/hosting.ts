@@ -175,7 +175,7 @@ export const hosting: typeof english = {
     sum: '%{gross} में से %{commission} कमीशन',
     how: 'वॉलेट और कार्ड के पैसे राइड पूरी होने पर आपके वॉलेट में आएँगे। नकद और UPI आप खुद लेंगे, और उनका कमीशन वॉलेट से कटेगा।',
     toWallet: 'आपके वॉलेट में',
-    fromWallet: 'वॉलेट से कटौती',
+    fromWallet: 'वॉलेट से कटे या बकाया में जुड़े',
     direct: 'नकद या UPI से मिले',
     toCollect: 'लेने बाकी',
   },

@@ -1,0 +1,53 @@
+import type { CarpoolRide } from '@humraah/contract';
+import type { Person } from '@humraah/dev-server/client/person';
+
+import { bookSeats, type RideWish, type SeatWish } from '../../steps/carpool';
+import { topUp } from '../../steps/money';
+import { anApprovedUser, aUser, launchApp, openScreen, see, tap, type } from '../harness';
+import { aRide } from './passenger-steps';
+
+/** The form, with a route from Koramangala to Mysuru's station and all else as it starts. */
+export async function aDraft(existingHost?: Person) {
+  const host = existingHost ?? (await anApprovedUser());
+  await launchApp({ signedInAs: host });
+  await see(/Koramangala/);
+  await openScreen('OfferRide', undefined);
+  await tap('Going to');
+  await type('Search for a place', 'mysuru junction');
+  await tap('Mysuru Junction Railway Station');
+  await see('Suggested');
+  return host;
+}
+
+export async function ridesOf(host: Person) {
+  return (await host.listOfferedRides({ when: 'upcoming' })).items;
+}
+
+/** A ride that Asha, who has ₹1,000 in her wallet, has booked or asked for. */
+export async function aRideWithAsha(seatWish: SeatWish = {}, rideWish: RideWish = {}) {
+  const { host, ride } = await aRide(rideWish);
+  const asha = await aUser({ name: 'Asha Rao' });
+  await topUp(asha, 100_000);
+  const { id } = await bookSeats(asha, ride, seatWish);
+  return { host, ride, asha, readBooking: () => asha.getBooking({ id }) };
+}
+
+export async function openAsHost(
+  name: 'HostedRide' | 'OfferRide',
+  { host, ride }: { host: Person; ride: CarpoolRide },
+) {
+  await launchApp({ signedInAs: host });
+  await openScreen(name, { rideId: ride.id });
+}
+
+export async function openOfferedRides(host: Person) {
+  await launchApp({ signedInAs: host });
+  await openScreen('OfferedRides', undefined);
+}
+
+export async function aRunningRide(seatWish: SeatWish = {}) {
+  const booked = await aRideWithAsha(seatWish);
+  await booked.host.startRide({ id: booked.ride.id });
+  await openAsHost('HostedRide', booked);
+  return booked;
+}
