@@ -29,7 +29,7 @@ export const useStyles = makeStyles(({ colors, radii, sizes, spacing }) => ({
   weekdayDisc: {
     alignItems: 'center',
     justifyContent: 'center',
-    minHeight: sizes.touch,
+    minHeight: 40,
     borderRadius: radii.full,
     backgroundColor: colors.surfaceMuted,
   },
