@@ -45,6 +45,14 @@ describe('the tracked distance', () => {
     expect(Math.abs(trackedM - 5000)).toBeLessThan(100);
   });
 
+  it('follows the road from the pickup when the phone was silent at first', async () => {
+    const { pings, meteredM } = await aDrivenTrip();
+
+    const trackedM = await meteredM(pings.slice(40));
+
+    expect(Math.abs(trackedM - 5000)).toBeLessThan(100);
+  });
+
   it('goes straight across a gap where the map has no roads', async () => {
     const { pings, meteredM } = await aDrivenTrip();
     const atSea = pings.map((ping, idx) => ({ ...ping, lat: 14 + idx * 0.00045, lon: 70 }));

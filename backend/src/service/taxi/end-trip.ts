@@ -14,7 +14,7 @@ import { chargeFor, estimateDistanceM } from './bill';
 import { moveTrip, requireMove } from './moves';
 import { tellDriver, tellRider } from './tell';
 import { requireOwnTrip, requireTrip } from './trip-access';
-import { driverOf, dropOffOf, startOf } from './trip-rules';
+import { driverOf, dropOffOf, pickupOf, startOf } from './trip-rules';
 import { getTrip } from './trip-view';
 
 interface Reading extends Pick<TaxiTripRow, 'endedAt' | 'distanceSource' | 'drivenPolyline'> {
@@ -29,7 +29,7 @@ export async function endTrip(ctx: Context, userId: string, id: string): Promise
 
   // The meter may route across a gap in the pings, so it is read before anything is locked.
   const endedAt = seen.driverId === userId ? ctx.clock.now() : await requireSilence(ctx, seen);
-  const reading = await readMeter(ctx, seen, endedAt);
+  const reading = await measureTrip(ctx, seen, endedAt);
 
   await ctx.db.transaction(async (tx) => {
     const trip = requireTrip(await lockTaxiTrip(tx, id));
@@ -46,7 +46,7 @@ export async function endTripAsStaff(
 ): Promise<void> {
   const seen = requireTrip(await findTaxiTrip(ctx.db, id));
   requireMove(seen, 'end');
-  const reading = await readMeter(ctx, seen, await requireSilence(ctx, seen));
+  const reading = await measureTrip(ctx, seen, await requireSilence(ctx, seen));
 
   await ctx.db.transaction(async (tx) => {
     const trip = requireTrip(await lockTaxiTrip(tx, id));
@@ -67,16 +67,12 @@ async function requireSilence(ctx: Context, trip: TaxiTripRow): Promise<Date> {
   return heardAt;
 }
 
-async function readMeter(ctx: Context, trip: TaxiTripRow, endedAt: Date): Promise<Reading> {
+async function measureTrip(ctx: Context, trip: TaxiTripRow, endedAt: Date): Promise<Reading> {
   const from = startOf(trip);
   // Another server, whose clock is a moment ahead, may have started the trip.
   const trackedDurationS = Math.max(0, differenceInSeconds(endedAt, from));
-  const trace = await meterTrip(ctx, {
-    tripId: trip.id,
-    driverId: driverOf(trip),
-    from,
-    to: endedAt,
-  });
+  const stretch = { tripId: trip.id, driverId: driverOf(trip), from, to: endedAt };
+  const trace = await meterTrip(ctx, stretch, pickupOf(trip));
   return {
     endedAt,
     trackedDurationS,

@@ -2,7 +2,7 @@ import { encodePolyline, type LatLon } from '@humraah/contract';
 import { addMilliseconds } from 'date-fns/addMilliseconds';
 import type { Context } from '../../context';
 import type { Db } from '../../dao/db';
-import { listPings } from '../../dao/ping-dao';
+import { listPings, type TimedPoint } from '../../dao/ping-dao';
 import { readMeter, type Hop } from './meter';
 import { CLOCK_SLACK_MS, reachM } from './plausible';
 import { tryRoute } from './try-route';
@@ -28,8 +28,9 @@ interface Path {
 export async function meterTrip(
   ctx: Context,
   stretch: Stretch,
+  pickup: LatLon,
 ): Promise<{ distanceM: number; polyline: string | null } | null> {
-  const hops = await loadHops(ctx.db, stretch);
+  const hops = await loadHops(ctx.db, stretch, { ...pickup, atMs: stretch.from.getTime() });
   if (!hops) return null;
 
   const paths: Path[] = [];
@@ -46,10 +47,10 @@ export async function drawDrivenLine(db: Db, stretch: Stretch): Promise<string |
   return hops && drawPaths(hops.map(straight));
 }
 
-async function loadHops(db: Db, stretch: Stretch): Promise<Hop[] | null> {
+async function loadHops(db: Db, stretch: Stretch, start?: TimedPoint): Promise<Hop[] | null> {
   const { from, to } = stretch;
   const pings = await listPings(db, { ...stretch, to: addMilliseconds(to, CLOCK_SLACK_MS) });
-  return readMeter(pings, to.getTime() - from.getTime());
+  return readMeter(pings, to.getTime() - from.getTime(), start);
 }
 
 async function bridgeByRoad(ctx: Context, hop: Hop): Promise<Path> {

@@ -96,6 +96,12 @@ describe('a jump', () => {
     expect(meteredKm([...drive.slice(0, 100), ...afterTunnel])).toBeCloseTo(10, 2);
   });
 
+  it('is not billed between the pickup and a late first ping', () => {
+    const hops = readMeter(drive.slice(20), 1_800_000, pingAt(0, 0, 50_000));
+
+    expect(hops).toEqual(readMeter(drive.slice(20), 1_800_000));
+  });
+
   it('is not billed when the trace carries on from where it landed', () => {
     expect(meteredKm(thrownEast(drive, 5000, (idx) => idx > 180))).toBeCloseTo(10, 1);
   });

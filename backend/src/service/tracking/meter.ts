@@ -15,13 +15,16 @@ export interface Hop {
   isGap: boolean;
 }
 
-/** The movements in a trip's pings, given in any order. Null when they tell nothing of the trip. */
-export function readMeter(pings: MeterPing[], tripMs: number): Hop[] | null {
+/**
+ * The movements in a trip's pings, given in any order. Null when they tell nothing of the trip.
+ * `start` is where and when it began, for a phone that was silent at first.
+ */
+export function readMeter(pings: MeterPing[], tripMs: number, start?: TimedPoint): Hop[] | null {
   const trace = cleanTrace(pings);
   const [first, last] = [trace[0], trace.at(-1)];
   if (!first || !last || first === last) return null;
 
-  const hops = findHops(first, trace);
+  const hops = findHops(start && isGap(start, first) ? start : first, trace);
   // A few pings at the kerb, and then silence, do not show that the car stayed there.
   const isGlimpse = !isGap(first, last) && last.atMs - first.atMs < tripMs / 2;
   return hops.length === 0 && isGlimpse ? null : hops;
