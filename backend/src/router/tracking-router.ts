@@ -8,7 +8,8 @@ import type { Serve } from './serve';
 
 export function serveTracking(ctx: Context, serve: Serve): void {
   serve('sendPings', async ({ userId, input }) => {
-    await receivePings(ctx, userId, input.pings);
+    const pings = input.pings.filter((ping) => ping !== null);
+    await receivePings(ctx, userId, pings);
     return { offer: await findOpenOffer(ctx, userId) };
   });
   serve('getDuty', ({ userId }) => getDuty(ctx, userId));

@@ -16,7 +16,13 @@ export const trackingEndpoints = {
     summary: 'Deliver queued pings, and learn of any open offer',
     method: 'post',
     path: '/pings',
-    input: z.object({ pings: z.array(pingSchema).max(MAX_PINGS_PER_BATCH) }),
+    input: z.object({
+      // A ping that makes no sense is read as null, so that it does not take the others with it.
+      pings: z
+        .array(pingSchema.nullable().catch(null))
+        .max(MAX_PINGS_PER_BATCH)
+        .refine((pings) => pings.length === 0 || pings.some((ping) => ping !== null)),
+    }),
     reply: z.object({ offer: offerSchema.nullable() }),
   },
   getDuty: {

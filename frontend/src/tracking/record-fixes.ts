@@ -1,4 +1,4 @@
-import { pingSchema, type Ping } from '@humraah/contract';
+import type { Ping } from '@humraah/contract';
 
 import { restoreServerClock, toServerTime } from '../api/server-clock';
 import type { Fix } from '../device/device';
@@ -21,11 +21,10 @@ export async function recordFixes(delivered: Fix[]): Promise<void> {
   ownCar.moveTo(latest);
   useHealth.setState({ isMocked: latest.mocked });
 
-  await addToQueue(fixes.flatMap((fix) => toPing(fix, tripId) ?? []));
+  await addToQueue(fixes.map((fix) => toPing(fix, tripId)));
   await Promise.all([tryToFlushPings(), refreshOldDuty()]);
 }
 
-/** Undefined for a fix that the server would refuse, since it would take its batch with it. */
-function toPing({ atMs, ...position }: Fix, tripId: string | null): Ping | undefined {
-  return pingSchema.safeParse({ ...position, tripId, at: toServerTime(atMs).toISOString() }).data;
+function toPing({ atMs, ...position }: Fix, tripId: string | null): Ping {
+  return { ...position, tripId, at: toServerTime(atMs).toISOString() };
 }

@@ -101,6 +101,23 @@ describe('a ping', () => {
     expect(await countPings(host)).toBe(1);
   });
 
+  it('is kept when another in its batch makes no sense', async () => {
+    const { host, ride } = await aStartedRide();
+    const senseless = aPing(ride, { lat: 200, lon: 77 }, 5);
+
+    await host.sendPings({ pings: [senseless, aPing(ride, koramangala)] });
+
+    expect(await countPings(host)).toBe(1);
+  });
+
+  it('is refused when nothing in its batch makes sense', async () => {
+    const { host, ride } = await aStartedRide();
+
+    const sending = host.sendPings({ pings: [aPing(ride, { lat: 200, lon: 77 })] });
+
+    await expect(sending).rejects.toMatchObject({ code: 'invalid_input' });
+  });
+
   it('is written by a flush, as when the server closes', async () => {
     const { host, ride } = await aStartedRide();
     const writer = createPingWriter(db);
