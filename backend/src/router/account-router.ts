@@ -7,7 +7,7 @@ import type { Serve } from './serve';
 export function serveAccount(ctx: Context, serve: Serve): void {
   serve('requestCode', ({ input, address }) => requestCode(ctx, input.phone, address));
   serve('verifyCode', ({ input, address }) => verifyCode(ctx, input, address));
-  serve('signOut', ({ sessionId }) => signOut(ctx, sessionId));
+  serve('signOut', (caller) => signOut(ctx, caller));
   serve('getMe', ({ userId }) => getMe(ctx, userId));
   serve('updateMe', ({ userId, input }) => updateMe(ctx, userId, input));
 }

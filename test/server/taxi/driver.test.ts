@@ -5,6 +5,7 @@ import {
   anApprovedUser,
   anAssignedTrip,
   anOnlineDriver,
+  aRequestedTrip,
   aUser,
   aVerifier,
   clock,
@@ -62,6 +63,15 @@ it('keeps the trip of a driver who goes offline on the way', async () => {
   await driver.emit('driver:online', { online: false });
 
   expect(await driver.getDriverState()).toMatchObject({ online: false, tripId: trip.id });
+});
+
+it('offers nothing to a driver who has signed out', async () => {
+  const driver = await anOnlineDriver();
+
+  await driver.signOut();
+
+  const { trip } = await aRequestedTrip();
+  expect(trip.search).toMatchObject({ driversAsked: 0 });
 });
 
 describe('earnings', () => {

@@ -4,6 +4,7 @@ import type { Context } from '../../context';
 import type { Db } from '../../dao/db';
 import { deleteSession, extendSession, findSession, insertSession } from '../../dao/session-dao';
 import { Refusal } from '../../refusal/refusal';
+import { takeDriverOffline } from '../taxi/presence';
 
 /** A session ends after this long unused. */
 const SESSION_DAYS = 90;
@@ -31,8 +32,12 @@ export async function identifyCaller(ctx: Context, token: unknown): Promise<Call
   return { userId: session.userId, sessionId: session.id };
 }
 
-export async function signOut(ctx: Context, sessionId: string): Promise<void> {
-  await deleteSession(ctx.db, sessionId);
+export async function signOut(ctx: Context, { userId, sessionId }: Caller): Promise<void> {
+  await ctx.db.transaction(async (tx) => {
+    await deleteSession(tx, sessionId);
+    // Or their next sign-in would start tracking them unasked.
+    await takeDriverOffline(ctx, tx, userId);
+  });
   ctx.events.disconnectSession(sessionId);
 }
 
