@@ -3,7 +3,7 @@ import type { Rules } from './rules';
 export type PickupTimeVerdict = 'ok' | 'too_soon' | 'too_far';
 
 export function judgePickupTime(rules: Rules, pickupAt: Date, now: Date): PickupTimeVerdict {
-  const aheadS = (pickupAt.getTime() - now.getTime()) / 1000;
+  const aheadS = Math.ceil((pickupAt.getTime() - now.getTime()) / 1000);
   if (aheadS < rules.taxi.scheduleMinAheadS) return 'too_soon';
   if (aheadS > rules.taxi.scheduleMaxAheadS) return 'too_far';
   return 'ok';

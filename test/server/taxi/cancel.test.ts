@@ -39,9 +39,9 @@ describe('a rider who cancels', () => {
     expect(await rider.balancePaise()).toBe(50_000);
   });
 
-  it('pays nothing exactly three minutes after assignment', async () => {
+  it('pays nothing while the clock still reads three minutes after assignment', async () => {
     const { rider, trip } = await anAssignedTrip(byWallet);
-    await clock.advance({ minutes: 3 });
+    await clock.advance({ minutes: 3, seconds: 0.9 });
 
     await rider.cancelTaxiTrip({ id: trip.id });
 

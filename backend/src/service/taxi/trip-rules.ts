@@ -1,6 +1,7 @@
 import { randomInt } from 'node:crypto';
 import { distanceM, type LatLon, type Place, type Rules } from '@humraah/contract';
 import { addSeconds } from 'date-fns/addSeconds';
+import { differenceInSeconds } from 'date-fns/differenceInSeconds';
 import { max } from 'date-fns/max';
 import type { TaxiTripRow } from '../../dao/taxi-trip-dao';
 
@@ -41,9 +42,10 @@ export function freeCancelUntil(rules: Rules, { assignedAt }: TaxiTripRow): Date
   return assignedAt && addSeconds(assignedAt, rules.taxi.freeCancelS);
 }
 
+/** The whole of the last second is free. */
 export function cancelFeePaise(rules: Rules, trip: TaxiTripRow, now: Date): number {
   const freeUntil = freeCancelUntil(rules, trip);
-  return freeUntil && now > freeUntil ? rules.taxi.cancelFeePaise : 0;
+  return freeUntil && differenceInSeconds(now, freeUntil) > 0 ? rules.taxi.cancelFeePaise : 0;
 }
 
 /** Waiting before the time that the rider asked for does not count. */
