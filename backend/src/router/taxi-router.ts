@@ -5,13 +5,14 @@ import { cancelTrip } from '../service/taxi/cancel-trip';
 import { getEarnings } from '../service/taxi/earnings';
 import { endTrip } from '../service/taxi/end-trip';
 import { getDriverState } from '../service/taxi/presence';
-import { quoteTrip } from '../service/taxi/quote-trip';
+import { getQuote, quoteTrip } from '../service/taxi/quote-trip';
 import { startTrip } from '../service/taxi/start-trip';
 import { getTrip } from '../service/taxi/trip-view';
 import type { Serve } from './serve';
 
 export function serveTaxi(ctx: Context, serve: Serve): void {
   serve('createQuote', ({ userId, input }) => quoteTrip(ctx, userId, input));
+  serve('getQuote', ({ userId, input }) => getQuote(ctx, userId, input.id));
   serve('bookTaxi', ({ userId, input, idempotencyKey }) =>
     bookTrip(ctx, userId, input, idempotencyKey),
   );

@@ -19,6 +19,13 @@ export const taxiEndpoints = {
     input: z.object({ stops: stopsSchema, scheduledAt: timestampSchema.nullish() }),
     reply: quoteSchema,
   },
+  getQuote: {
+    summary: 'A quote that still holds, with the drivers who are near now',
+    method: 'get',
+    path: '/taxi/quotes/:id',
+    input: byIdSchema,
+    reply: quoteSchema,
+  },
   bookTaxi: {
     summary: 'Book a quote',
     method: 'post',

@@ -1,9 +1,10 @@
 import type { Place, Quote, TaxiTrip } from '@humraah/contract';
-import { useQuery, type UseQueryResult } from '@tanstack/react-query';
+import { skipToken, useQuery, type UseQueryResult } from '@tanstack/react-query';
 
 import { api } from './api';
 import { notPersisted, queryClient } from './query-client';
 
+const NEAREST_DRIVERS_REFRESH_MS = 15_000;
 const ALTERNATIVES_REFRESH_MS = 30_000;
 
 /** A quote changes only when its screen asks, and is forgotten when that screen closes. */
@@ -24,6 +25,18 @@ export function useQuote(stops: Place[], scheduledAt: string | null): UseQueryRe
     queryKey: ['quote', stops, scheduledAt],
     queryFn: () => api.createQuote({ stops, scheduledAt }),
   });
+}
+
+/** The same quote at the same fares, with its nearest drivers and dues kept up to date. */
+export function useUpdatedQuote(quote: Quote | undefined): Quote | undefined {
+  return useQuery({
+    ...notPersisted,
+    queryKey: ['held-quote', quote?.id],
+    queryFn: quote ? () => api.getQuote({ id: quote.id }) : skipToken,
+    initialData: quote,
+    staleTime: NEAREST_DRIVERS_REFRESH_MS,
+    refetchInterval: NEAREST_DRIVERS_REFRESH_MS,
+  }).data;
 }
 
 /** What the same stops would cost now in the other classes, and who is near. */

@@ -57,6 +57,7 @@ export const CALLS: { [Name in EndpointName]: Row<InputOf<Name>> } = {
   reversePlace: ['own', () => mysuru],
 
   createQuote: ['own', () => ({ stops: [koramangala, indiranagar] })],
+  getQuote: ['theirs', ({ quote }) => ({ id: quote.id })],
   bookTaxi: ['own', order],
   getTaxiTrip: ['theirs', trip],
   changeTaxiTrip: ['theirs', (world) => ({ ...order(world), ...trip(world) })],

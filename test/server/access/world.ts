@@ -47,6 +47,7 @@ export async function buildWorld() {
     offeredTrip,
     ride,
     booking,
+    quote: await rider.createQuote({ stops: [koramangala, indiranagar] }),
     card: await aCard(rider),
     document: await sendDocument(rider),
     savedPlace: await rider.savePlace({ kind: 'home', place: koramangala }),

@@ -58,6 +58,16 @@ it('says how far the nearest driver of each class is', async () => {
   ]);
 });
 
+it('shows on a held quote a driver who has since come near', async () => {
+  const rider = await aUser();
+  const { id, fares } = await rider.createQuote({ stops });
+  await anOnlineDriver();
+
+  const held = await rider.getQuote({ id });
+
+  expect(held.fares[0]).toMatchObject({ ...fares[0], nearestDriver: { distanceM: 2000 } });
+});
+
 it('does not count a driver who is on a trip as near', async () => {
   await anAssignedTrip();
   const rider = await aUser();
@@ -89,13 +99,16 @@ it.each([
   await expect(quoting).rejects.toMatchObject({ status: 422, code });
 });
 
-it.each([15, 7 * 24 * 60])('quotes a pickup exactly %i minutes ahead', async (minutes) => {
-  const rider = await aUser();
+it.each([14.99, 15, 7 * 24 * 60])(
+  'quotes a pickup %d minutes ahead, to the second',
+  async (minutes) => {
+    const rider = await aUser();
 
-  const quote = await rider.createQuote({ stops, scheduledAt: inMinutes(minutes) });
+    const quote = await rider.createQuote({ stops, scheduledAt: inMinutes(minutes) });
 
-  expect(quote.scheduledAt).toBe(inMinutes(minutes));
-});
+    expect(quote.scheduledAt).toBe(inMinutes(minutes));
+  },
+);
 
 it.each([arabianSea, { label: 'North Pole', lat: 89.9, lon: 0 }])(
   'names $label as a pickup outside the service area',

@@ -9,8 +9,13 @@ import {
 import { addSeconds } from 'date-fns/addSeconds';
 import type { Context } from '../../context';
 import type { FreeDriver } from '../../dao/driver-dao';
-import { claimExpiredQuote, deleteExpiredQuotes, insertQuote } from '../../dao/taxi-quote-dao';
-import type { Route } from '../../map/route';
+import {
+  claimExpiredQuote,
+  deleteExpiredQuotes,
+  findHeldQuote,
+  insertQuote,
+  type QuoteRow,
+} from '../../dao/taxi-quote-dao';
 import { secondsAt } from '../../map/timeline';
 import { Refusal } from '../../refusal/refusal';
 import type { Deadline } from '../../sweep/deadline';
@@ -33,38 +38,16 @@ export async function quoteTrip(
   const scheduledAt = wish.scheduledAt ? new Date(wish.scheduledAt) : null;
   if (scheduledAt) requirePickupTime(ctx.rules, scheduledAt, now);
 
-  const classes = vehicleClassSchema.options;
-  const [route, nearest, duesPaise] = await Promise.all([
-    routeTrip(ctx, stops, scheduledAt ?? now),
-    scheduledAt
-      ? []
-      : findNearestDrivers(ctx, ctx.db, { centre: pickupOf(wish), classes, exceptIds: [riderId] }),
-    sumOpenDues(ctx.db, riderId),
-  ]);
-
-  const rates = ctx.rules.fares;
+  const route = await routeTrip(ctx, stops, scheduledAt ?? now);
   const expiresAt = addSeconds(now, ctx.rules.taxi.quoteHoldS);
-  const id = await insertQuote(ctx.db, { ...route, riderId, stops, scheduledAt, rates, expiresAt });
+  const quote = { ...route, riderId, stops, scheduledAt, rates: ctx.rules.fares, expiresAt };
+  return toQuote(ctx, { ...quote, id: await insertQuote(ctx.db, quote) });
+}
 
-  const { distanceM, durationS, polyline } = route;
-  return {
-    id,
-    stops,
-    scheduledAt: scheduledAt?.toISOString() ?? null,
-    distanceM,
-    durationS,
-    polyline,
-    fares: classes.map((vehicleClass) => {
-      const driver = nearest.find((free) => free.vehicleClass === vehicleClass);
-      return {
-        vehicleClass,
-        fareEstimatePaise: computeFare(rates[vehicleClass], distanceM, durationS).farePaise,
-        nearestDriver: driver ? estimateApproach(driver, route) : null,
-      };
-    }),
-    duesPaise,
-    expiresAt: expiresAt.toISOString(),
-  };
+export async function getQuote(ctx: Context, riderId: string, id: string): Promise<Quote> {
+  const quote = await findHeldQuote(ctx.db, riderId, id, ctx.clock.now());
+  if (!quote) throw new Refusal('not_found');
+  return toQuote(ctx, quote);
 }
 
 export const quoteExpiry: Deadline = {
@@ -82,11 +65,44 @@ function requirePickupTime(rules: Rules, pickupAt: Date, now: Date): void {
   });
 }
 
+/** The route and the fares are as quoted. The nearest drivers and the dues are as of now. */
+async function toQuote(ctx: Context, quote: QuoteRow): Promise<Quote> {
+  const { id, riderId, stops, scheduledAt, distanceM, durationS, polyline, rates } = quote;
+  const classes = vehicleClassSchema.options;
+  const wanted = { centre: pickupOf(quote), classes, exceptIds: [riderId] };
+  const [nearest, duesPaise] = await Promise.all([
+    scheduledAt ? [] : findNearestDrivers(ctx, ctx.db, wanted),
+    sumOpenDues(ctx.db, riderId),
+  ]);
+
+  return {
+    id,
+    stops,
+    scheduledAt: scheduledAt?.toISOString() ?? null,
+    distanceM,
+    durationS,
+    polyline,
+    fares: classes.map((vehicleClass) => {
+      const driver = nearest.find((free) => free.vehicleClass === vehicleClass);
+      return {
+        vehicleClass,
+        fareEstimatePaise: computeFare(rates[vehicleClass], distanceM, durationS).farePaise,
+        nearestDriver: driver ? estimateApproach(driver, quote) : null,
+      };
+    }),
+    duesPaise,
+    expiresAt: quote.expiresAt.toISOString(),
+  };
+}
+
 /** Spares a route per class: the driver is taken to come at the pace of the trip's first stretch. */
-function estimateApproach(driver: FreeDriver, route: Route): { distanceM: number; etaS: number } {
+function estimateApproach(
+  driver: FreeDriver,
+  quote: QuoteRow,
+): { distanceM: number; etaS: number } {
   const distanceM = Math.max(1, Math.round(driver.distanceM / DISTANCE_STEP_M)) * DISTANCE_STEP_M;
   const roadM = distanceM * ROAD_PER_STRAIGHT_LINE;
-  const stretchM = Math.min(roadM, route.distanceM);
-  const etaS = Math.round((secondsAt(route.timeline, stretchM) * roadM) / stretchM);
+  const stretchM = Math.min(roadM, quote.distanceM);
+  const etaS = Math.round((secondsAt(quote.timeline, stretchM) * roadM) / stretchM);
   return { distanceM, etaS };
 }

@@ -3,7 +3,7 @@ import type { UseQueryResult } from '@tanstack/react-query';
 import { useEffect, useEffectEvent, useState } from 'react';
 
 import { serverNow } from '../../api/server-clock';
-import { useQuote } from '../../api/taxi';
+import { useQuote, useUpdatedQuote } from '../../api/taxi';
 
 const CHECK_EVERY_MS = 1000;
 
@@ -19,7 +19,7 @@ interface FreshQuote {
 export function useFreshQuote(stops: Place[], scheduledAt: string | null): FreshQuote {
   const query = useQuote(stops, scheduledAt);
   const [renewedId, setRenewedId] = useState<string>();
-  const quote = query.isError ? undefined : query.data;
+  const quote = useUpdatedQuote(query.isError ? undefined : query.data);
 
   function renew(): void {
     void query.refetch().then(({ data }) => setRenewedId(data?.id));
