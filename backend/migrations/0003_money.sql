@@ -60,6 +60,8 @@ CREATE TABLE payments (
   is_held boolean NOT NULL DEFAULT false,
   marked_by uuid REFERENCES users,
   refunded_paise integer NOT NULL DEFAULT 0,
+  -- The part of the refund that the operator paid for a payee who had deleted their account.
+  covered_paise integer NOT NULL DEFAULT 0 CHECK (covered_paise BETWEEN 0 AND refunded_paise),
   refunded_to text CHECK (refunded_to IN ('cash', 'card', 'upi', 'wallet')),
   created_at timestamptz NOT NULL,
   CHECK ((trip_kind IS NULL) = (trip_ref IS NULL)),

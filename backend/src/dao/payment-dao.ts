@@ -70,6 +70,10 @@ export function updatePayment(
   );
 }
 
+export async function recordOperatorCover(tx: Tx, id: string, amountPaise: number): Promise<void> {
+  await tx.run('UPDATE payments SET covered_paise = $2 WHERE id = $1', [id, amountPaise]);
+}
+
 export function getPaymentRow(db: Db, id: string): Promise<PaymentRow> {
   return db.one('SELECT * FROM payments WHERE id = $1', [id]);
 }

@@ -49,7 +49,7 @@ export const moneyRefusals = {
   over_withdrawable: {
     status: 422,
     en: 'You can withdraw up to {max}. Only earnings can be withdrawn.',
-    hi: 'आप {max} तक निकाल सकते हैं। केवल कमाई निकाली जा सकती है।',
+    hi: 'आप {max} तक निकाल सकते हैं। सिर्फ़ कमाई निकाली जा सकती है।',
   },
   upi_id_needed: { status: 422, en: 'Add a UPI ID first.', hi: 'पहले UPI आईडी जोड़ें।' },
   payee_has_no_upi_id: {
@@ -75,7 +75,7 @@ export const moneyRefusals = {
   only_payee_confirms: {
     status: 403,
     en: 'Only the one who receives this money can confirm it.',
-    hi: 'इसकी पुष्टि केवल पैसे पाने वाले कर सकते हैं।',
+    hi: 'इसकी पुष्टि सिर्फ़ पैसे पाने वाले कर सकते हैं।',
   },
   payment_closed: {
     status: 409,
@@ -85,12 +85,7 @@ export const moneyRefusals = {
   not_refundable: {
     status: 409,
     en: 'Only a fare, fee or seat can be refunded, and only once.',
-    hi: 'केवल किराया, शुल्क या सीट का रिफ़ंड हो सकता है, वह भी एक बार।',
-  },
-  payee_deleted: {
-    status: 409,
-    en: 'The person who was paid has deleted their account, so this cannot be taken back.',
-    hi: 'पैसे पाने वाले ने अपना खाता हटा दिया है, इसलिए यह रकम वापस नहीं ली जा सकती।',
+    hi: 'सिर्फ़ किराया, शुल्क या सीट का रिफ़ंड हो सकता है, वह भी एक बार।',
   },
   payout_already_sent: {
     status: 409,

@@ -129,9 +129,11 @@ it('writes off a fare whose card is declined after deletion', async () => {
   expect((await payee.getWallet()).toReceive).toEqual([]);
 });
 
-it('refuses a refund that a deleted payee could never fund', async () => {
-  const { payee, payment } = await aFare({ by: 'tok_succeeds' });
+it('has the operator fund a refund once the payee has deleted their account', async () => {
+  const { payer, payee, payment } = await aFare({ by: 'tok_succeeds' });
   await deleteAccount(payee);
 
-  await expect(inTx(refundPayment, payment.id)).rejects.toMatchObject({ code: 'payee_deleted' });
+  await inTx(refundPayment, payment.id);
+
+  expect(await payer.balancePaise()).toBe(15_000);
 });

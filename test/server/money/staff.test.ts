@@ -46,6 +46,16 @@ it('waives an unpaid fee, also on the trip that locked it', async () => {
   expect(await next.end()).toEqual({ duesPaise: 0 });
 });
 
+it('frees the due that was billed with a fare that is waived', async () => {
+  const { payer, payment: due } = await aFee();
+  const { payments } = await aFare({ payer });
+  const fare = first((await payments()).filter(({ kind }) => kind === 'fare'));
+
+  await inTx(refundPayment, fare.id);
+
+  expect((await payer.getWallet()).toPay).toMatchObject([{ id: due.id, lockedByTripId: null }]);
+});
+
 it('refunds a held seat without touching the host', async () => {
   const { payer, payee, payment } = await aSeat({ by: 'tok_succeeds' });
 

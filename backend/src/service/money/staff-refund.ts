@@ -1,12 +1,18 @@
 import { isPaidDirectly, type Payment } from '@humraah/contract';
 import type { Context } from '../../context';
 import type { Tx } from '../../dao/db';
-import { lockBookingPayment, lockPayment, type PaymentRow } from '../../dao/payment-dao';
+import {
+  lockBookingPayment,
+  lockPayment,
+  recordOperatorCover,
+  type PaymentRow,
+} from '../../dao/payment-dao';
 import { lockWallet } from '../../dao/wallet-dao';
 import { Refusal } from '../../refusal/refusal';
-import { markRefunded, payeeOf, repaymentOf, voidPayment } from './payment-record';
+import { lockDuesOfTrip } from './dues';
+import { isCharging, markRefunded, payeeOf, repaymentOf, voidPayment } from './payment-record';
 import { notifyOfRefund, refundToWallet, returnToWallet } from './refunds';
-import { billWallet } from './settle';
+import { billWallet, leaveDue } from './settle';
 
 const REFUNDABLE_KINDS: Payment['kind'][] = ['fare', 'cancellation_fee', 'seat'];
 
@@ -20,6 +26,7 @@ export async function refundPayment(ctx: Context, tx: Tx, paymentId: string): Pr
   const paidCommission = await dropCommission(ctx, tx, payment);
   if (payment.status === 'pending') {
     await voidPayment(ctx, tx, payment);
+    await freeDuesBilledWith(ctx, tx, payment);
     if (paidCommission) await refundToWallet(ctx, tx, paidCommission);
   } else if (payment.isHeld && !isPaidDirectly(payment.method)) {
     await refundToWallet(ctx, tx, payment);
@@ -39,6 +46,14 @@ async function dropCommission(
   return commission?.status === 'succeeded' ? commission : undefined;
 }
 
+/** The dues that were to be paid with a waived fare can be settled in any way again. */
+async function freeDuesBilledWith(ctx: Context, tx: Tx, fare: PaymentRow): Promise<void> {
+  if (!fare.tripRef || isCharging(fare)) return;
+  for (const due of await lockDuesOfTrip(tx, fare.payerId, fare.tripRef)) {
+    await leaveDue(ctx, tx, due, null);
+  }
+}
+
 /** The operator returns the commission that it was paid, and the payee all the rest. */
 async function takeBackShares(
   ctx: Context,
@@ -46,14 +61,20 @@ async function takeBackShares(
   payment: PaymentRow,
   commission?: PaymentRow,
 ): Promise<void> {
-  if ((await lockWallet(tx, payeeOf(payment))).isClosed) throw new Refusal('payee_deleted');
+  const payeeSharePaise = payment.amountPaise - (commission?.amountPaise ?? 0);
+  const isPayeeGone = (await lockWallet(tx, payeeOf(payment))).isClosed;
+  if (commission) await markRefunded(ctx, tx, commission, 'wallet');
+
+  if (isPayeeGone) {
+    await refundToWallet(ctx, tx, payment);
+    await recordOperatorCover(tx, payment.id, payeeSharePaise);
+    return;
+  }
 
   await markRefunded(ctx, tx, payment, 'wallet');
   if (commission) {
-    await markRefunded(ctx, tx, commission, 'wallet');
     await returnToWallet(ctx, tx, payment, commission.amountPaise);
     await notifyOfRefund(ctx, tx, payment, commission.amountPaise);
   }
-  const payeeSharePaise = payment.amountPaise - (commission?.amountPaise ?? 0);
   await billWallet(ctx, tx, repaymentOf(payment, payeeSharePaise));
 }
