@@ -1,3 +1,4 @@
+import { advanceClock } from '@humraah/dev-server/client/http';
 import { beforeEach, expect, it } from 'vitest';
 import {
   airport,
@@ -10,6 +11,7 @@ import {
   inMinutes,
   koramangala,
   resetServer,
+  server,
 } from '../harness';
 
 beforeEach(resetServer);
@@ -48,6 +50,22 @@ it('tells the rider when five minutes of searching find nobody', async () => {
   await clock.advance({ minutes: 5 });
 
   expect(await rider.notificationKinds()).toEqual(['no_driver']);
+});
+
+it('finds nobody when the dev clock jumps over the whole search', async () => {
+  const { rider, trip } = await aScheduledTrip({ scheduledAt: inMinutes(60) });
+
+  await advanceClock(server.url, 51 * 60);
+
+  expect(await rider.getTaxiTrip({ id: trip.id })).toMatchObject({ status: 'no_driver' });
+});
+
+it('still searches for five minutes after an outage that ends before the pickup', async () => {
+  const { rider, trip } = await aScheduledTrip({ scheduledAt: inMinutes(60) });
+
+  await clock.advance({ minutes: 51 });
+
+  expect((await rider.getTaxiTrip({ id: trip.id })).search).toMatchObject({ endsAt: inMinutes(5) });
 });
 
 it('searches on time while the rider is on another trip', async () => {

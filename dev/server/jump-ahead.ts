@@ -1,0 +1,15 @@
+import type { Context } from '@humraah/backend/context';
+import { taxiDispatch } from '@humraah/backend/service/taxi/dispatch';
+import { createSweeper } from '@humraah/backend/sweep/sweeper';
+import type { DevClock } from './dev-clock';
+
+/**
+ * To the server one jump looks like an outage, after which a scheduled search starts late. A halt
+ * on the way lets a search that lies wholly within the jump both begin and end.
+ */
+export async function jumpAhead(ctx: Context, clock: DevClock, seconds: number): Promise<void> {
+  const lastStretchS = Math.min(seconds, ctx.rules.taxi.searchWindowS);
+  clock.skip(seconds - lastStretchS);
+  await createSweeper(ctx, [taxiDispatch]).sweepNow();
+  clock.skip(lastStretchS);
+}
