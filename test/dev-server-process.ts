@@ -1,54 +1,96 @@
 import { spawn } from 'node:child_process';
 import { once } from 'node:events';
 import path from 'node:path';
+import { createInterface } from 'node:readline';
 
 import { databaseUrl, dropDatabase } from '@humraah/dev-server/databases';
 import getPort from 'get-port';
 import pWaitFor from 'p-wait-for';
 
-/** The dev server as `npm run dev:server` starts it, on a free port and a database of its own. */
-export async function startDevServerProcess({ env = {} }: { env?: Record<string, string> } = {}) {
+interface Options {
+  env?: Record<string, string>;
+  onLogLine?: (line: string) => void;
+}
+
+export type ServerProcess = Awaited<ReturnType<typeof startProcess>>;
+
+/** `npm run dev:server` on a free port and a database of its own, with no samples unless told. */
+export async function startDevServerProcess(options: Options = {}) {
   const port = await getPort();
-  const url = `http://127.0.0.1:${port}`;
   const database = databaseUrl(`humraah_test_${process.pid}_${port}`);
-  const settings = { PORT: String(port), DATABASE_URL: database, PUBLIC_URL: url, ...env };
-  let kill = await launch(url, settings);
+  const server = await startProcess(port, database, options);
+  const servers = [server];
 
   return {
-    url,
-    /** Gives the process no chance to tidy up, then starts another on its port and database. */
-    async crashAndRestart() {
-      await kill('SIGKILL');
-      kill = await launch(url, settings);
+    ...server,
+    databaseUrl: database,
+    /** Another server, with the same settings and database. */
+    async startPeer() {
+      const peer = await startProcess(await getPort(), database, options);
+      servers.push(peer);
+      return peer;
     },
+    /** Stops its peers too, and drops the database. */
     async stop() {
-      await kill('SIGTERM');
+      await Promise.all(servers.map((each) => each.shutDown()));
       await dropDatabase(database);
     },
   };
 }
 
-/** Waits until the server answers, and gives the function that ends it. */
-async function launch(url: string, settings: Record<string, string>) {
+async function startProcess(port: number, database: string, options: Options) {
+  const url = `http://127.0.0.1:${port}`;
+  const env = {
+    PORT: String(port),
+    DATABASE_URL: database,
+    // A whole test run has to fit in PostgreSQL's stock 100 connections.
+    DATABASE_POOL_SIZE: '8',
+    PUBLIC_URL: url,
+    SAMPLES: 'off',
+    ...options.env,
+  };
+  let running = await launch(url, { ...options, env });
+
+  return {
+    url,
+    hasDiedByItself: () => running.hasDiedByItself(),
+    /** Gives the process no chance to tidy up, then starts another on its port and database. */
+    async crashAndRestart() {
+      if (running.hasDiedByItself()) throw new Error('The dev server had died by itself.');
+      await running.kill('SIGKILL');
+      running = await launch(url, { ...options, env });
+    },
+    /** Asks the process to stop, and gives its exit code. */
+    shutDown: () => running.kill('SIGTERM'),
+  };
+}
+
+/** Waits until the server answers. */
+async function launch(url: string, { env, onLogLine }: Options) {
   const server = spawn(process.execPath, ['--import', 'tsx', 'dev/server/main.ts'], {
     cwd: path.resolve(import.meta.dirname, '..'),
-    env: { ...process.env, ...settings },
-    stdio: ['ignore', 'ignore', 'inherit'],
+    env: { ...process.env, ...env },
+    stdio: ['ignore', 'pipe', 'inherit'],
   });
+  createInterface(server.stdout).on('line', (line) => onLogLine?.(line));
   const exited = once(server, 'exit');
+  const hasDiedByItself = () => !server.killed && (server.exitCode ?? server.signalCode) !== null;
 
   await pWaitFor(
     async () => {
-      if (server.exitCode !== null)
-        throw new Error('The dev server stopped, for the reason above.');
+      if (hasDiedByItself()) throw new Error('The dev server stopped, for the reason above.');
       const reply = await fetch(`${url}/health`).catch(() => null);
       return reply?.ok ?? false;
     },
     { interval: 200, timeout: 300_000 },
   );
 
-  return async (signal: NodeJS.Signals) => {
-    server.kill(signal);
-    await exited;
+  return {
+    hasDiedByItself,
+    async kill(signal: NodeJS.Signals) {
+      server.kill(signal);
+      await exited;
+      return server.exitCode;
+    },
   };
 }

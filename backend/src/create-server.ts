@@ -1,7 +1,6 @@
 import { once } from 'node:events';
 import http from 'node:http';
 import type { AddressInfo } from 'node:net';
-import { createAdapter } from '@socket.io/postgres-adapter';
 import express, { json, type Express, type RequestHandler } from 'express';
 import helmet from 'helmet';
 import { Server as SocketServer } from 'socket.io';
@@ -9,12 +8,13 @@ import type { Config } from './config/config';
 import type { Context, Gateways } from './context';
 import { createLog } from './create-log';
 import { openDatabase } from './dao/db';
+import { createServerLink } from './dao/server-link';
 import { openRoadMap } from './map/road-map';
 import { createMetrics, createMetricsServer } from './metrics';
 import { replyToError } from './middleware/reply-to-error';
 import { logRequests } from './middleware/request-log';
 import { acceptSockets } from './realtime/accept-sockets';
-import { createEvents } from './realtime/events';
+import { createEvents, makePhonesReconnect } from './realtime/events';
 import { Refusal } from './refusal/refusal';
 import { createRouter } from './router/create-router';
 import { createRateLimiter } from './service/shared/rate-limiter';
@@ -28,6 +28,7 @@ const MAX_EVENT_BYTES = 200_000;
 export interface Server {
   ctx: Context;
   sweeper: Sweeper;
+  io: SocketServer;
   /** Gives the port that it took. */
   listen(): Promise<number>;
   close(): Promise<void>;
@@ -41,15 +42,13 @@ export async function createServer(
 ): Promise<Server> {
   const log = createLog(config.logLevel);
   const roads = await openRoadMap(config.mapDir);
-  const db = openDatabase(config.databaseUrl, log);
-  const io = new SocketServer({
+  const db = openDatabase(config.databaseUrl, log, config.databasePoolSize);
+  const io: SocketServer = new SocketServer({
     // Without long-polling, several servers need no sticky sessions.
     transports: ['websocket'],
     serveClient: false,
     maxHttpBufferSize: MAX_EVENT_BYTES,
-    adapter: createAdapter(db.pool, {
-      errorHandler: (error) => log.warn({ err: error }, 'events are not reaching other servers'),
-    }),
+    adapter: createServerLink(db, log, () => makePhonesReconnect(io)),
   });
 
   const ctx: Context = {
@@ -73,12 +72,15 @@ export async function createServer(
   return {
     ctx,
     sweeper,
+    io,
     async listen(): Promise<number> {
       if (metricsServer) await once(metricsServer.listen(config.metrics), 'listening');
       await once(httpServer.listen(config.port), 'listening');
       return (httpServer.address() as AddressInfo).port;
     },
     async close(): Promise<void> {
+      // A proxy would otherwise keep a busy connection, and so the server, open for ever.
+      httpServer.prependListener('request', (_, reply) => reply.setHeader('Connection', 'close'));
       metricsServer?.close();
       await sweeper.stop();
       await io.close();

@@ -1,5 +1,6 @@
 import { send } from '@humraah/frontend/src/api/client';
-import { signIn } from '@humraah/frontend/src/store/session-store';
+import { emit } from '@humraah/frontend/src/api/socket';
+import { signIn, useSession } from '@humraah/frontend/src/store/session-store';
 
 export interface SamplePerson {
   key: string;
@@ -28,6 +29,8 @@ export async function listSamplePeople(): Promise<SamplePerson[]> {
 }
 
 export async function signInAsSample(key: string): Promise<void> {
+  // A driver who was left online would keep the simulated drivers away.
+  if (useSession.getState().token) await emit('driver:online', { online: false });
   await signIn(await call('post', `/dev/people/${encodeURIComponent(key)}/session`, {}));
 }
 

@@ -1,13 +1,15 @@
 import type { Server } from '@humraah/backend/create-server';
 import { parseInput } from '@humraah/backend/refusal/parse-input';
 import { Refusal } from '@humraah/backend/refusal/refusal';
-import { phoneSchema } from '@humraah/contract';
+import { phoneSchema, stopsSchema } from '@humraah/contract';
 import type { Router } from 'express';
 import { z } from 'zod';
 import { devUserWishSchema } from './client/dev-user';
 import { createUser } from './create-user';
 import type { DevClock } from './dev-clock';
+import { jumpAhead } from './jump-ahead';
 import { sendMapSketch } from './map-sketch';
+import type { Simulation } from './simulated/simulation';
 import type { Sms, SmsOutbox } from './sms-outbox';
 
 const advanceSchema = z.object({
@@ -17,10 +19,16 @@ const advanceSchema = z.object({
     .max(400 * 86_400),
 });
 
+interface DevParts {
+  clock: DevClock;
+  sms: SmsOutbox;
+  simulation?: Simulation;
+}
+
 export function addDevRoutes(
   router: Router,
-  { ctx, sweeper }: Server,
-  { clock, sms }: { clock: DevClock; sms: SmsOutbox },
+  { ctx, sweeper, io }: Server,
+  { clock, sms, simulation }: DevParts,
 ): void {
   router.get('/dev/sms', (request, response) => {
     const phone = parseInput(phoneSchema, request.query.phone);
@@ -34,9 +42,20 @@ export function addDevRoutes(
   router.get('/dev/map', sendMapSketch);
 
   router.post('/dev/clock', async (request, response) => {
-    clock.skip(parseInput(advanceSchema, request.body).advanceS);
+    const { advanceS } = parseInput(advanceSchema, request.body);
+    if (simulation) await simulation.liveThrough(advanceS);
+    else await jumpAhead(ctx, clock, advanceS);
+    await clock.keep?.(ctx.db);
     await sweeper.sweepNow();
-    response.json({ now: clock.now() });
+    io.emit('clock', { now: clock.now().toISOString() });
+    response.set('X-Server-Time', String(clock.now().getTime())).json({ now: clock.now() });
+  });
+
+  // Comes before the real route, so that the quote already finds drivers near.
+  router.post('/taxi/quotes', async (request, _response, next) => {
+    const stops = stopsSchema.safeParse(request.body?.stops);
+    if (stops.success) await simulation?.expectBooking(stops.data);
+    next();
   });
 
   router.post('/dev/users', async (request, response) => {

@@ -11,6 +11,9 @@ import { openDevCards, type DevCards } from './dev-cards';
 import type { DevClock } from './dev-clock';
 import { addDevRoutes } from './dev-routes';
 import { preparePlaces, prepareRoads } from './prepare-map';
+import { addSamples } from './samples/add-samples';
+import { addPeopleRoutes } from './samples/people-routes';
+import { createSimulation, type Simulation } from './simulated/simulation';
 import { createSmsOutbox, type Sms, type SmsOutbox } from './sms-outbox';
 
 const DEV_SETTINGS = {
@@ -27,6 +30,8 @@ export interface DevServerOptions {
   clock: DevClock;
   /** The name that other devices reach this machine by, for share links. */
   host?: string;
+  /** Adds the sample people and rides, and the simulated people. */
+  hasSamples?: boolean;
   onSms?: (sms: Sms) => void;
   onProgress?: (message: string) => void;
 }
@@ -36,15 +41,17 @@ export interface DevServer extends Server {
   clock: DevClock;
   sms: SmsOutbox;
   cards: DevCards;
+  simulation?: Simulation;
   /** Holds the `/dev` routes, and takes more. */
   router: Router;
 }
 
-/** The real server with stand-ins for its gateways. Its sweeper is not yet started. */
+/** The real server with stand-ins for its gateways. Its sweeper and simulation are not yet started. */
 export async function startDevServer({
   env,
   clock,
   host = 'localhost',
+  hasSamples = false,
   onSms,
   onProgress,
 }: DevServerOptions): Promise<DevServer> {
@@ -63,12 +70,21 @@ export async function startDevServer({
   // The browser preview is served from another port.
   const router = Router().use(cors({ exposedHeaders: ['X-Server-Time'], maxAge: 600 }));
   const server = await createServer(config, gateways, [router, cards.bankPage]);
-  addDevRoutes(router, server, gateways);
+  const cast = hasSamples ? await addSamples(server.ctx) : undefined;
 
   const port = await server.listen();
   config.publicUrl = env.PUBLIC_URL || `http://${host}:${port}`;
-  const close = (): Promise<void> => server.close().then(cards.close);
-  return { ...server, ...gateways, router, close, url: `http://127.0.0.1:${port}` };
+  const url = `http://127.0.0.1:${port}`;
+  const simulation = cast && createSimulation({ ...server, clock, url }, cast);
+  addDevRoutes(router, server, { ...gateways, simulation });
+  addPeopleRoutes(router, server.ctx, hasSamples);
+
+  async function close(): Promise<void> {
+    await simulation?.stop();
+    await server.close();
+    await cards.close();
+  }
+  return { ...server, ...gateways, router, simulation, close, url };
 }
 
 async function prepareDatabase(url: string, mapFile?: string): Promise<void> {

@@ -1,4 +1,11 @@
 import type { LatLon } from '@humraah/contract';
+import {
+  FIX_ACCURACY_M,
+  FIX_EVERY_MS,
+  startCar,
+  type Car,
+  type Pose,
+} from '@humraah/dev-server/client/car';
 import { api } from '@humraah/frontend/src/api/api';
 import { serverNow } from '@humraah/frontend/src/api/server-clock';
 import { device } from '@humraah/frontend/src/device/current';
@@ -7,7 +14,6 @@ import { useSession } from '@humraah/frontend/src/store/session-store';
 import { create } from 'zustand';
 
 import { createChannel } from '../channel';
-import { FIX_ACCURACY_M, FIX_EVERY_MS, startCar, type Car, type Pose } from './car';
 
 const STORAGE_KEY = 'dev.pretendPose';
 
@@ -16,7 +22,7 @@ export const usePretendPose = create<Pose | null>(() => null);
 export const pretendFixes = createChannel<Fix>();
 
 let drive: { tripId: string; car: Car } | null = null;
-let isMoving = false;
+let moving: Promise<void> | null = null;
 
 export function toFix(pose: Pose): Fix {
   return { ...pose, accuracyM: FIX_ACCURACY_M, atMs: Date.now(), mocked: false };
@@ -40,18 +46,26 @@ async function followLiveTrip(from: LatLon): Promise<void> {
   drive = tripId ? { tripId, car: startCar(api, tripId, from, serverNow().getTime()) } : null;
 }
 
-/** Reports the pretend position, having moved it on if the user is driving a trip. */
-export async function movePretendPosition(): Promise<void> {
+async function move(): Promise<void> {
   const from = usePretendPose.getState();
-  if (!from || isMoving) return;
+  if (!from) return;
 
-  isMoving = true;
   // With no signal, the last known trip stands.
   await followLiveTrip(from).catch(() => undefined);
   const pose = await drive?.car.driveUntil(serverNow().getTime());
-  isMoving = false;
-
   if (usePretendPose.getState() === from) report(pose ?? from);
+}
+
+/** Reports the pretend position, having moved it on if the user is driving a trip. */
+export function movePretendPosition(): Promise<void> {
+  moving ??= move().finally(() => (moving = null));
+  return moving;
+}
+
+/** Until the pretend car reaches its next stop. Infinity unless it is on its way to one. */
+export function secondsToNextStop(): number {
+  const arrivesAtMs = drive?.car.arrivesAtMs() ?? Infinity;
+  return Math.max(0, Math.ceil((arrivesAtMs - serverNow().getTime()) / 1000));
 }
 
 /** Carries on from the last launch, or else from `firstPlace`. */

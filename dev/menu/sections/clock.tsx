@@ -4,16 +4,25 @@ import { Card, Chip, Column, Row, showToast, Text } from '@humraah/frontend/src/
 import type { ReactElement } from 'react';
 
 import { advanceClock } from '../dev-server';
-import { movePretendPosition } from '../pretend/position';
+import { movePretendPosition, secondsToNextStop } from '../pretend/position';
 
-const SKIPS_S = { '1 min': 60, '5 min': 300, '15 min': 900, '1 hour': 3600 };
+const SKIPS_S = {
+  '1 min': 60,
+  '5 min': 300,
+  '15 min': 900,
+  '1 hour': 3600,
+  '6 hours': 21_600,
+  '1 day': 86_400,
+};
 
 async function skipAhead(label: string, seconds: number): Promise<void> {
   // First, so that a trip which began a moment ago is driven through the skip too.
   await movePretendPosition();
-  await advanceClock(seconds);
+  // Past the drop-off the meter would run on, with nobody to end the trip.
+  const toStopS = secondsToNextStop();
+  await advanceClock(Math.min(seconds, toStopS));
   await movePretendPosition();
-  showToast(`Skipped ${label} ahead`);
+  showToast(toStopS < seconds ? 'Skipped to the next stop' : `Skipped ${label} ahead`);
   await refreshQueries();
 }
 

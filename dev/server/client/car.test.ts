@@ -1,14 +1,9 @@
 import { distanceM, encodePolyline } from '@humraah/contract';
+import { indiranagar, koramangala, whitefield } from '@humraah/test/places';
 import { expect, it } from 'vitest';
 
 import { startCar } from './car';
-import { PRETEND_PLACES } from './places';
 
-const {
-  Koramangala: koramangala,
-  Indiranagar: indiranagar,
-  Whitefield: whitefield,
-} = PRETEND_PLACES;
 const minutes = (count) => count * 60_000;
 
 /** Each leg is a straight ten minutes, and a ping at a stop moves the directions on to the next. */
@@ -68,12 +63,12 @@ it('carries on past a stop that it reaches during a skip', async () => {
 it('waits at the last stop', async () => {
   const { car } = aTripThrough(indiranagar);
 
-  expect(await car.driveUntil(minutes(30))).toMatchObject(indiranagar);
+  expect(distanceM(await car.driveUntil(minutes(30)), indiranagar)).toBe(0);
 });
 
 it('drives on when the signal is lost', async () => {
   const { car, server } = aTripThrough(indiranagar);
   server.sendPings = () => Promise.reject(new Error('offline'));
 
-  expect(await car.driveUntil(minutes(10))).toMatchObject(indiranagar);
+  expect(distanceM(await car.driveUntil(minutes(10)), indiranagar)).toBe(0);
 });

@@ -29,6 +29,10 @@ interface Leg {
 export interface Car {
   /** Moves the car on to this moment of the server's clock, however far ahead that is. */
   driveUntil(nowMs: number): Promise<Pose>;
+  /** Asks a standing car's directions again. They lead past a stop once it has pinged from there. */
+  lookAhead(): Promise<void>;
+  /** When it reaches the stop that it is heading for. Null while it stands. */
+  arrivesAtMs(): number | null;
 }
 
 type Server = Pick<Api, 'getDirections' | 'sendPings'>;
@@ -78,12 +82,18 @@ export function startCar(server: Server, tripId: string, from: LatLon, startMs: 
     if (pings.length > 0) await server.sendPings({ pings });
   }
 
-  async function catchUp(nowMs: number): Promise<void> {
+  async function lookAhead(): Promise<void> {
     if (!leg) await planLeg(drivenUntilMs);
+  }
+
+  async function catchUp(nowMs: number): Promise<void> {
+    await lookAhead();
     await pingSkippedMinutes(nowMs);
   }
 
   return {
+    lookAhead,
+    arrivesAtMs: () => leg?.endMs ?? null,
     async driveUntil(nowMs) {
       // With no signal the car drives on along the leg that it knows.
       await catchUp(nowMs).catch(() => undefined);

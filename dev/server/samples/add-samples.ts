@@ -1,0 +1,39 @@
+import type { Context } from '@humraah/backend/context';
+import { gatherCast, type Cast } from './cast';
+import { settleRiderIn, sharePastRides, takePastTaxis } from './history';
+import { daysAgo } from './past';
+import { topUpRides } from './rides';
+import {
+  applyToDrive,
+  askForTransfers,
+  earnFlag,
+  reportLostItem,
+  suspendRider,
+} from './staff-queues';
+import { unlessRefused } from './unless-refused';
+
+const JOINED_DAYS_AGO = 80;
+
+/** Each stage builds on the one before. Its parts share no taxi or rider, so they run together. */
+const HISTORY = [
+  [settleRiderIn],
+  [takePastTaxis, sharePastRides, earnFlag, applyToDrive, suspendRider],
+  [reportLostItem, askForTransfers],
+];
+
+/** Adds whichever sample people, history and rides the database lacks. */
+export async function addSamples(ctx: Context): Promise<Cast> {
+  const cast = await gatherCast(daysAgo(ctx, JOINED_DAYS_AGO));
+  await Promise.all([addHistoryOnce(ctx, cast), topUpRides(ctx, cast)]);
+  return cast;
+}
+
+async function addHistoryOnce(ctx: Context, cast: Cast): Promise<void> {
+  const hasHistory = await ctx.db.row('SELECT FROM payments WHERE payer_id = ANY($1) LIMIT 1', [
+    Object.values(cast),
+  ]);
+  if (hasHistory) return;
+  for (const stage of HISTORY) {
+    await Promise.all(stage.map((addPart) => unlessRefused(addPart(ctx, cast))));
+  }
+}

@@ -1,0 +1,97 @@
+import type { Context } from '@humraah/backend/context';
+import type { VehicleDetails } from '@humraah/contract';
+import type { DevUserWish } from '../client/dev-user';
+import { createUser } from '../create-user';
+
+const MODELS = {
+  WagonR: { make: 'Maruti', class: 'mini', seats: 5 },
+  Swift: { make: 'Maruti', class: 'mini', seats: 5 },
+  Tiago: { make: 'Tata', class: 'mini', seats: 5 },
+  i20: { make: 'Hyundai', class: 'mini', seats: 5 },
+  Dzire: { make: 'Maruti', class: 'sedan', seats: 5 },
+  City: { make: 'Honda', class: 'sedan', seats: 5 },
+  Etios: { make: 'Toyota', class: 'sedan', seats: 5 },
+  Aura: { make: 'Hyundai', class: 'sedan', seats: 5 },
+  Innova: { make: 'Toyota', class: 'suv', seats: 7 },
+  XUV700: { make: 'Mahindra', class: 'suv', seats: 7 },
+} satisfies Record<string, Partial<VehicleDetails>>;
+
+function owner(
+  name: string,
+  colour: string,
+  model: keyof typeof MODELS,
+  plate: string,
+): DevUserWish {
+  const vehicle = { ...MODELS[model], model, colour, plate };
+  return { name, vehicle, vehicleClass: vehicle.class };
+}
+
+/** A person's place in this list gives their phone number, so add to its end. */
+const CAST = {
+  rider: { name: 'Ananya Sharma', idVerified: true },
+  driver: owner('Manjunath Gowda', 'White', 'Dzire', 'KA05AG4821'),
+  host: owner('Kavya Reddy', 'Blue', 'City', 'KA03NB7710'),
+  verifier: { name: 'Farah Siddiqui', isVerifier: true },
+
+  applicant: { name: 'Deepak Yadav' },
+  flagged: owner('Vikram Rathod', 'Grey', 'WagonR', 'KA41C9034'),
+  suspended: { name: 'Rakesh Malhotra' },
+
+  suresh: owner('Suresh Babu', 'White', 'WagonR', 'KA01AK2367'),
+  irfan: owner('Irfan Pasha', 'Silver', 'Tiago', 'KA02AH5190'),
+  prakash: owner('Prakash Shetty', 'White', 'Etios', 'KA04AD8452'),
+  joseph: owner('Joseph Mathew', 'Grey', 'Aura', 'KA51AF3068'),
+  harpreet: owner('Harpreet Singh', 'Silver', 'Innova', 'KA53AB6604'),
+  basavaraj: owner('Basavaraj Patil', 'White', 'Innova', 'KA50AC1275'),
+
+  arjun: owner('Arjun Menon', 'Red', 'i20', 'KA01MV4418'),
+  divya: owner('Divya Hegde', 'White', 'Swift', 'KA05NC2093'),
+  naveen: owner('Naveen Rao', 'Grey', 'City', 'KA51MP7346'),
+  sameer: owner('Sameer Khan', 'Black', 'XUV700', 'KA03NE5582'),
+  pooja: owner('Pooja Nambiar', 'Silver', 'Aura', 'KA04MX9127'),
+  raghav: owner('Raghav Urs', 'White', 'XUV700', 'KA09MG3051'),
+  shruti: owner('Shruti Kulkarni', 'Blue', 'i20', 'KA02MR6839'),
+  karthik: owner('Karthik Raman', 'Silver', 'City', 'TN09CK2764'),
+  omkar: owner('Omkar Deshpande', 'Grey', 'Innova', 'MH12TD8805'),
+  ritu: owner('Ritu Chauhan', 'White', 'City', 'HR26EQ1492'),
+
+  nikhil: { name: 'Nikhil Joshi', idVerified: true },
+  sneha: { name: 'Sneha Pillai', idVerified: true },
+  tanvi: { name: 'Tanvi Bhat', idVerified: true },
+} satisfies Record<string, DevUserWish>;
+
+export type CastKey = keyof typeof CAST;
+/** Everyone's user id. */
+export type Cast = Record<CastKey, string>;
+
+const KEYS = Object.keys(CAST) as CastKey[];
+const FIRST_PHONE = 9_000_000_001;
+
+export const SIMULATED = {
+  drivers: ['suresh', 'irfan', 'prakash', 'joseph', 'harpreet', 'basavaraj'],
+  hosts: [
+    'arjun',
+    'divya',
+    'naveen',
+    'sameer',
+    'pooja',
+    'raghav',
+    'shruti',
+    'karthik',
+    'omkar',
+    'ritu',
+  ],
+  travellers: ['nikhil', 'sneha', 'tanvi'],
+} satisfies Record<string, CastKey[]>;
+
+/** Gives their user id. Someone whose account was deleted comes back with a new one. */
+export async function findOrCreateSample(ctx: Context, key: CastKey): Promise<string> {
+  const phone = `+91${FIRST_PHONE + KEYS.indexOf(key)}`;
+  const found = await ctx.db.row<{ id: string }>('SELECT id FROM users WHERE phone = $1', [phone]);
+  return found?.id ?? (await createUser(ctx, { ...CAST[key], phone })).user.id;
+}
+
+export async function gatherCast(ctx: Context): Promise<Cast> {
+  const entries = KEYS.map(async (key) => [key, await findOrCreateSample(ctx, key)]);
+  return Object.fromEntries(await Promise.all(entries));
+}

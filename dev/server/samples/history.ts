@@ -1,0 +1,90 @@
+import type { Context } from '@humraah/backend/context';
+import { addCard } from '@humraah/backend/service/money/cards';
+import { topUp } from '@humraah/backend/service/money/top-up';
+import { addContact } from '@humraah/backend/service/profile/contacts';
+import { savePlace } from '@humraah/backend/service/profile/saved-places';
+import { SIMULATED, type Cast } from './cast';
+import { daysAgo, sharePastRide, takePastTaxi } from './past';
+import { places } from './places';
+import { COMMUTE, TIMETABLE } from './timetable';
+
+const { airport, btmLayout, hsrLayout, indiranagar, jayanagar, koramangala, manyata, mgRoad } =
+  places;
+
+export async function settleRiderIn(ctx: Context, { rider }: Cast): Promise<void> {
+  const past = daysAgo(ctx, 14);
+  await savePlace(past, rider, { kind: 'home', name: '', place: hsrLayout });
+  await savePlace(past, rider, { kind: 'work', name: '', place: manyata });
+  await savePlace(past, rider, { kind: 'other', name: 'Amma’s', place: jayanagar });
+  await addContact(past, rider, { name: 'Rohan Sharma', phone: '+919000000100' });
+  const card = await addCard(past, rider, 'tok_succeeds');
+  await topUp(past, rider, { amountPaise: 200_000, cardId: card.id });
+}
+
+export async function takePastTaxis(ctx: Context, cast: Cast): Promise<void> {
+  const { rider: riderId, driver: driverId } = cast;
+  for (const [idx, key] of SIMULATED.drivers.entries()) {
+    await takePastTaxi(daysAgo(ctx, 13, 9 + idx), {
+      riderId: cast.sneha,
+      driverId: cast[key],
+      stops: [btmLayout, koramangala],
+      stars: 5,
+    });
+  }
+  await takePastTaxi(daysAgo(ctx, 12, 5, 40), {
+    riderId,
+    driverId: cast.harpreet,
+    stops: [hsrLayout, airport],
+    paymentMethod: 'card',
+    stars: 5,
+    comment: 'Early, and helped with the bags.',
+  });
+  await takePastTaxi(daysAgo(ctx, 9, 21, 15), {
+    riderId,
+    driverId,
+    stops: [airport, indiranagar, hsrLayout],
+    paymentMethod: 'card',
+    stars: 5,
+    comment: 'Spotless car.',
+  });
+  await takePastTaxi(daysAgo(ctx, 5, 11, 5), {
+    riderId,
+    driverId: cast.suresh,
+    stops: [hsrLayout, jayanagar],
+    stars: 4,
+  });
+  await takePastTaxi(daysAgo(ctx, 3, 14, 20), {
+    riderId: cast.nikhil,
+    driverId,
+    stops: [jayanagar, mgRoad],
+    paymentMethod: 'upi',
+    stars: 4,
+  });
+  await takePastTaxi(daysAgo(ctx, 1, 10, 35), {
+    riderId: cast.sneha,
+    driverId,
+    stops: [btmLayout, indiranagar],
+    stars: 5,
+  });
+  await takePastTaxi(daysAgo(ctx, 1, 19, 50), {
+    riderId,
+    driverId,
+    stops: [mgRoad, koramangala],
+    paymentMethod: 'wallet',
+  });
+}
+
+export async function sharePastRides(ctx: Context, cast: Cast): Promise<void> {
+  await sharePastRide(daysAgo(ctx, 4, 8, 45), cast.host, COMMUTE, [
+    { passengerId: cast.rider, paymentMethod: 'wallet', stars: 5 },
+    { passengerId: cast.nikhil, paymentMethod: 'upi', stars: 4 },
+    { passengerId: cast.sneha, paymentMethod: 'cash', stars: 5 },
+  ]);
+  // The last few hosts are left new, with no rating.
+  for (const [idx, run] of TIMETABLE.slice(0, 7).entries()) {
+    await sharePastRide(daysAgo(ctx, 6 + idx), cast[run.host], run, [
+      { passengerId: cast.nikhil, paymentMethod: 'cash', stars: 5 },
+      { passengerId: cast.sneha, paymentMethod: 'upi', stars: 5 - (idx % 2) },
+    ]);
+  }
+}

@@ -1,0 +1,125 @@
+// A past trip goes through the real services, under a clock that is turned back to its day.
+import type { Context } from '@humraah/backend/context';
+import { bookSeats } from '@humraah/backend/service/carpool/book-seats';
+import { completeRide } from '@humraah/backend/service/carpool/complete-ride';
+import { listRideBookings } from '@humraah/backend/service/carpool/get-bookings';
+import { startRide } from '@humraah/backend/service/carpool/start-ride';
+import { markReceived } from '@humraah/backend/service/money/mark-received';
+import { acceptOffer } from '@humraah/backend/service/taxi/answer-offer';
+import { arriveAtPickup } from '@humraah/backend/service/taxi/arrive';
+import { bookTrip } from '@humraah/backend/service/taxi/book-trip';
+import { endTrip } from '@humraah/backend/service/taxi/end-trip';
+import { setPresence } from '@humraah/backend/service/taxi/presence';
+import { quoteTrip } from '@humraah/backend/service/taxi/quote-trip';
+import { startTrip } from '@humraah/backend/service/taxi/start-trip';
+import { receivePings } from '@humraah/backend/service/tracking/receive-pings';
+import { rateTrip } from '@humraah/backend/service/trips/ratings';
+import {
+  addIstDays,
+  decodePolyline,
+  istDate,
+  istMoment,
+  measureLine,
+  pointAlong,
+  type Payment,
+  type PaymentMethod,
+  type Place,
+  type TaxiTrip,
+} from '@humraah/contract';
+import { createDevClock, type DevClock } from '../dev-clock';
+import { publishRide, vehicleOf, type RideWish } from './publish-ride';
+
+const PING_EVERY_S = 10;
+
+interface Past extends Context {
+  clock: DevClock;
+}
+
+export interface PastTaxiTrip {
+  riderId: string;
+  driverId: string;
+  stops: [Place, ...Place[]];
+  paymentMethod?: PaymentMethod;
+  /** Left out, the rider has yet to rate the trip. */
+  stars?: number;
+  comment?: string;
+}
+
+interface PastSeat {
+  passengerId: string;
+  paymentMethod: PaymentMethod;
+  stars: number;
+}
+
+export function daysAgo(ctx: Context, days: number, hour = 9, minute = 0): Past {
+  const moment = istMoment(istDate(addIstDays(ctx.clock.now(), -days)), hour, minute);
+  return { ...ctx, clock: createDevClock({ now: () => moment }) };
+}
+
+/** Gives the trip's id. */
+export async function takePastTaxi(past: Past, wish: PastTaxiTrip): Promise<string> {
+  const { riderId, driverId, stops, paymentMethod = 'cash', stars, comment } = wish;
+  const vehicle = await vehicleOf(past, driverId);
+  await setPresence(past, driverId, { ...stops[0], online: true, vehicleId: vehicle.id });
+  const quote = await quoteTrip(past, riderId, { stops });
+  const order = { quoteId: quote.id, vehicleClass: vehicle.class, paymentMethod };
+  const trip = await bookTrip(past, riderId, order);
+
+  await acceptOffer(past, driverId, trip.id);
+  await setPresence(past, driverId, { online: false });
+  await arriveAtPickup(past, driverId, trip.id);
+  await startTrip(past, driverId, { id: trip.id, pin: String(trip.pin) });
+  await driveRoute(past, driverId, trip);
+  await collect(past, driverId, (await endTrip(past, driverId, trip.id)).payments);
+
+  await rateTrip(past, driverId, { tripRef: trip.id, stars: 5 });
+  if (stars) await rateTrip(past, riderId, { tripRef: trip.id, stars, comment });
+  return trip.id;
+}
+
+export async function sharePastRide(
+  past: Past,
+  hostId: string,
+  wish: RideWish,
+  seats: PastSeat[],
+): Promise<void> {
+  const departAt = past.clock.now();
+  past.clock.skip(-3600);
+  const ride = await publishRide(past, hostId, { ...wish, instantBook: true }, departAt);
+  const journey = { id: ride.id, origin: wish.from, destination: wish.to, seats: 1 };
+  for (const { passengerId, paymentMethod } of seats) {
+    await bookSeats(past, passengerId, { ...journey, paymentMethod });
+  }
+
+  past.clock.skip(3600);
+  await startRide(past, hostId, ride.id);
+  past.clock.skip(ride.durationS);
+  await completeRide(past, hostId, ride.id);
+
+  const { items: bookings } = await listRideBookings(past, hostId, ride.id);
+  for (const { id: tripRef, passengerId, payments } of bookings) {
+    const stars = seats.find((seat) => seat.passengerId === passengerId)?.stars ?? 5;
+    await collect(past, hostId, payments);
+    await rateTrip(past, hostId, { tripRef, stars: 5 });
+    await rateTrip(past, passengerId, { tripRef, stars });
+  }
+}
+
+async function driveRoute(past: Past, driverId: string, trip: TaxiTrip): Promise<void> {
+  const line = measureLine(decodePolyline(trip.polyline));
+  const startMs = past.clock.now().getTime();
+  const count = Math.ceil(trip.durationS / PING_EVERY_S);
+  const pings = Array.from({ length: count + 1 }, (_, idx) => ({
+    ...pointAlong(line, (trip.distanceM * idx) / count),
+    tripId: trip.id,
+    heading: null,
+    at: new Date(startMs + idx * PING_EVERY_S * 1000).toISOString(),
+  }));
+  past.clock.skip(count * PING_EVERY_S);
+  await receivePings(past, driverId, pings);
+}
+
+async function collect(past: Past, payeeId: string, payments: Payment[]): Promise<void> {
+  const unpaid = payments.find((each) => each.status === 'pending' && each.payeeId === payeeId);
+  if (unpaid) await markReceived(past, payeeId, { id: unpaid.id });
+}

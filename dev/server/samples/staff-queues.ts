@@ -1,0 +1,86 @@
+import type { Context } from '@humraah/backend/context';
+import { payNow } from '@humraah/backend/service/money/pay-now';
+import { withdraw } from '@humraah/backend/service/money/payouts';
+import { getWallet } from '@humraah/backend/service/money/wallet';
+import { suspendUser } from '@humraah/backend/service/staff/review-users';
+import { reportProblem } from '@humraah/backend/service/trips/reports';
+import { sendDocument } from '@humraah/backend/service/verification/documents';
+import { addVehicle } from '@humraah/backend/service/verification/vehicles';
+import { drawDocument } from '../draw-document';
+import type { Cast } from './cast';
+import { daysAgo, takePastTaxi } from './past';
+import { places } from './places';
+
+const COMPLAINTS = [
+  'Drove while on the phone.',
+  'Would not turn on the AC.',
+  'Asked for extra cash.',
+];
+
+export async function applyToDrive(ctx: Context, { applicant }: Cast): Promise<void> {
+  const past = daysAgo(ctx, 1, 16, 10);
+  const { id: vehicleId } = await addVehicle(past, applicant, {
+    make: 'Maruti',
+    model: 'Swift',
+    colour: 'Red',
+    plate: 'KA05MN3142',
+    seats: 5,
+    class: 'mini',
+  });
+  const documents = [
+    { docType: 'id', title: 'Identity card', detail: 'Born 14 June 1991' },
+    { docType: 'licence', title: 'Driving licence', detail: 'Light motor vehicle' },
+    {
+      docType: 'vehicle_rc',
+      title: 'Registration certificate',
+      detail: 'Maruti Swift, KA 05 MN 3142',
+      vehicleId,
+    },
+  ] as const;
+  for (const { title, detail, ...document } of documents) {
+    await sendDocument(
+      past,
+      applicant,
+      document,
+      await drawDocument(title, ['Deepak Yadav', detail]),
+    );
+  }
+}
+
+export async function earnFlag(ctx: Context, cast: Cast): Promise<void> {
+  for (let days = ctx.rules.ratings.flagFromCount; days > 0; days--) {
+    await takePastTaxi(daysAgo(ctx, days), {
+      riderId: cast.tanvi,
+      driverId: cast.flagged,
+      stops: [places.malleshwaram, places.majestic],
+      stars: 2 + (days % 2),
+      comment: COMPLAINTS[days - 1],
+    });
+  }
+}
+
+export async function suspendRider(ctx: Context, cast: Cast): Promise<void> {
+  const reason = 'Abused a driver in chat.';
+  await suspendUser(daysAgo(ctx, 2), cast.verifier, { id: cast.suspended, reason });
+}
+
+export async function reportLostItem(ctx: Context, cast: Cast): Promise<void> {
+  const past = daysAgo(ctx, 2, 18, 25);
+  const tripRef = await takePastTaxi(past, {
+    riderId: cast.rider,
+    driverId: cast.prakash,
+    stops: [places.manyata, places.hsrLayout],
+    paymentMethod: 'upi',
+    stars: 4,
+  });
+  const text = 'I left a blue umbrella on the back seat.';
+  await reportProblem(past, cast.rider, { tripRef, topic: 'lost_item', text });
+}
+
+/** A withdrawal to send and a commission to confirm. Both come out of earlier trips. */
+export async function askForTransfers(ctx: Context, cast: Cast): Promise<void> {
+  const past = daysAgo(ctx, 1, 22, 30);
+  await withdraw(past, cast.driver, 50_000);
+  const [commission] = (await getWallet(past, cast.raghav)).toPay;
+  if (commission) await payNow(past, cast.raghav, commission.id, { paymentMethod: 'upi' });
+}

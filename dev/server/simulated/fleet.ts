@@ -1,0 +1,79 @@
+import { routeTrip } from '@humraah/backend/service/shared/route-trip';
+import {
+  measureLine,
+  pointAlong,
+  type LatLon,
+  type Place,
+  type VehicleClass,
+} from '@humraah/contract';
+import { subSeconds } from 'date-fns/subSeconds';
+import type { Turn } from './turn';
+import type { World } from './world';
+
+const NEAREST_M = 700;
+const SPACING_M = 180;
+
+export interface PersonOnline extends LatLon {
+  userId: string;
+  vehicleClass: VehicleClass;
+  isFree: boolean;
+}
+
+/** The drivers online who are not simulated. */
+export function listPeopleOnline({ ctx, ids }: World): Promise<PersonOnline[]> {
+  return ctx.db.rows(
+    `SELECT user_id, vehicle_class, lat, lon, NOT EXISTS (
+       SELECT FROM taxi_offers WHERE driver_id = user_id AND status IN ('open', 'accepted')
+     ) AS is_free
+     FROM drivers WHERE online AND heard_at >= $1 AND user_id <> ALL($2)`,
+    [subSeconds(ctx.clock.now(), ctx.rules.tracking.silentAfterS), ids.drivers],
+  );
+}
+
+/**
+ * Brings the free simulated drivers online, on a road that leads to the pickup. They send no pings
+ * while they wait, so if nobody books they drop out by themselves.
+ */
+export async function gatherFleet(world: World, stops: Place[]): Promise<void> {
+  const { ctx, ids } = world;
+  if ((await listPeopleOnline(world)).length > 0) return stepAside(world);
+
+  const free = await ctx.db.rows<{ ownerId: string; id: string }>(
+    `SELECT owner_id, id FROM vehicles WHERE owner_id = ANY($1) AND NOT EXISTS (
+       SELECT FROM taxi_offers WHERE driver_id = owner_id AND status IN ('open', 'accepted')
+     )`,
+    [ids.drivers],
+  );
+  const wayIn = await routeTrip(ctx, stops.slice(0, 2).toReversed(), ctx.clock.now());
+  const line = measureLine(wayIn.points.toReversed());
+  await Promise.all(
+    free.map(async ({ ownerId, id: vehicleId }) => {
+      const { lat, lon } = pointAlong(line, NEAREST_M + SPACING_M * ids.drivers.indexOf(ownerId));
+      const driver = await world.phoneOf(ownerId);
+      await driver.emit('driver:online', { online: true, vehicleId, lat, lon });
+    }),
+  );
+}
+
+/** Gathers for a search that has nobody to ask: a scheduled one, or one booked from an old quote. */
+export async function answerSearches(world: World, turn: Turn): Promise<void> {
+  const searches = await world.ctx.db.rows<{ stops: Place[]; beginsAt: Date }>(
+    `SELECT stops, CASE status WHEN 'scheduled' THEN dispatch_at ELSE created_at END AS begins_at
+     FROM taxi_trips WHERE dispatch_at IS NOT NULL AND rider_id <> ALL($1)
+       AND NOT EXISTS (SELECT FROM taxi_offers WHERE trip_id = id AND status = 'open')`,
+    [world.ids.travellers],
+  );
+  await turn.forEach(searches, async ({ stops, beginsAt }) => {
+    if (turn.isTime(beginsAt, 0)) await gatherFleet(world, stops);
+  });
+}
+
+export async function stepAside({ ctx, ids, phoneOf }: World): Promise<void> {
+  const online = await ctx.db.rows<{ userId: string }>(
+    'SELECT user_id FROM drivers WHERE online AND user_id = ANY($1)',
+    [ids.drivers],
+  );
+  for (const { userId } of online) {
+    await (await phoneOf(userId)).emit('driver:online', { online: false });
+  }
+}

@@ -1,0 +1,100 @@
+import { routeTrip } from '@humraah/backend/service/shared/route-trip';
+import { distanceM, measureLine, pointAlong, type LatLon, type Place } from '@humraah/contract';
+import { addSeconds } from 'date-fns/addSeconds';
+import type { Person } from '../client/person';
+import { places } from '../samples/places';
+import { listPeopleOnline, stepAside, type PersonOnline } from './fleet';
+import type { Turn } from './turn';
+import type { World } from './world';
+
+const BOOK_AFTER_S = 8;
+/** Time to take the cash and rate the rider, or to go offline after declining. */
+const BREATHER_S = 30;
+/** Someone who has just asked for a quote gets the driver first. */
+const RIGHT_OF_WAY_S = 60;
+const GIVE_UP_AFTER_S = 5;
+const PICKUP_M = 600;
+const SHORTEST_TRIP_M = 3000;
+const LONGEST_TRIP_M = 9000;
+
+/** Books a taxi near each person who has been waiting online as a driver. */
+export async function hailPeople(world: World, turn: Turn): Promise<void> {
+  const online = await listPeopleOnline(world);
+  if (online.length > 0) await stepAside(world);
+
+  const free = online.filter(({ isFree }) => isFree);
+  const waitingSince = (userId: string): Date => world.freeSince.get(userId) ?? turn.now;
+  world.freeSince = new Map(free.map(({ userId }) => [userId, waitingSince(userId)]));
+
+  await turn.forEach(free, async (driver) => {
+    if (turn.now < addSeconds(waitingSince(driver.userId), BOOK_AFTER_S)) return;
+    const rider = await findRider(world, turn.now);
+    if (!rider) return;
+    world.freeSince.delete(driver.userId);
+    await bookNear(world, await world.phoneOf(rider.id), driver);
+  });
+}
+
+export async function tellPins({ ctx, ids, phoneOf }: World, turn: Turn): Promise<void> {
+  const trips = await ctx.db.rows<{ id: string; riderId: string; pin: string }>(
+    `SELECT id, rider_id, pin FROM taxi_trips AS trip
+     WHERE ended_at IS NULL AND status = 'arriving' AND rider_id = ANY($1) AND NOT EXISTS (
+       SELECT FROM messages
+       WHERE trip_ref = trip.id AND sender_id = rider_id AND sent_at >= arrived_at
+     )`,
+    [ids.travellers],
+  );
+  await turn.forEach(trips, async ({ id, riderId, pin }) => {
+    const text = `I can see you. My PIN is ${pin}.`;
+    await (await phoneOf(riderId)).emit('chat:send', { tripRef: id, text });
+  });
+}
+
+/** A trip was meant for one person, so it is called off once they have let it go. */
+export async function giveUpSearches({ ctx, ids, phoneOf }: World, turn: Turn): Promise<void> {
+  const trips = await ctx.db.rows<{ id: string; riderId: string; createdAt: Date }>(
+    `SELECT id, rider_id, created_at FROM taxi_trips
+     WHERE dispatch_at IS NOT NULL AND rider_id = ANY($1)
+       AND NOT EXISTS (SELECT FROM taxi_offers WHERE trip_id = id AND status = 'open')`,
+    [ids.travellers],
+  );
+  await turn.forEach(trips, async ({ id, riderId, createdAt }) => {
+    if (!turn.isTime(createdAt, GIVE_UP_AFTER_S)) return;
+    await (await phoneOf(riderId)).cancelTaxiTrip({ id, reason: 'wait_too_long' });
+  });
+}
+
+function findRider({ ctx, ids }: World, now: Date): Promise<{ id: string } | undefined> {
+  return ctx.db.row(
+    `SELECT id FROM unnest($1::uuid[]) AS rider (id)
+     WHERE NOT EXISTS (SELECT FROM taxi_trips WHERE rider_id = rider.id AND ended_at IS NULL)
+       AND NOT EXISTS (SELECT FROM taxi_trips WHERE rider_id = ANY($1) AND ended_at > $2)
+       AND NOT EXISTS (SELECT FROM taxi_quotes WHERE rider_id <> ALL($1) AND expires_at > $3)
+     ORDER BY random() LIMIT 1`,
+    [
+      ids.travellers,
+      addSeconds(now, -BREATHER_S),
+      addSeconds(now, ctx.rules.taxi.quoteHoldS - RIGHT_OF_WAY_S),
+    ],
+  );
+}
+
+async function bookNear({ ctx }: World, rider: Person, driver: PersonOnline): Promise<void> {
+  const from = { label: 'The driver', lat: driver.lat, lon: driver.lon };
+  const route = await routeTrip(ctx, [from, chooseDestination(from)], ctx.clock.now());
+  const line = measureLine(route.points);
+  const stops = await Promise.all(
+    [PICKUP_M, LONGEST_TRIP_M].map((alongM) => {
+      const { lat, lon } = pointAlong(line, alongM);
+      return rider.reversePlace({ lat, lon });
+    }),
+  );
+  const { id: quoteId } = await rider.createQuote({ stops });
+  await rider.bookTaxi({ quoteId, vehicleClass: driver.vehicleClass, paymentMethod: 'cash' });
+}
+
+function chooseDestination(from: LatLon): Place {
+  return Object.values<Place>(places)
+    .filter((place) => distanceM(from, place) >= SHORTEST_TRIP_M)
+    .reduce((best, place) => (distanceM(from, place) < distanceM(from, best) ? place : best));
+}

@@ -1,0 +1,44 @@
+import type { Context } from '@humraah/backend/context';
+import { Refusal } from '@humraah/backend/refusal/refusal';
+import { Refused } from '../client/http';
+
+const NEXT_STEP_MS = 1000;
+
+/** One look round by the simulated people. It notes what they wait for, so that a skip can stop there. */
+export interface Turn {
+  now: Date;
+  /** Infinity while nobody is waiting for anything. */
+  nextAtMs: number;
+  comeBackAt(atMs: number): void;
+  comeBackSoon(): void;
+  /** Whether it is time to do what follows `afterS` after `moment`. Either way, another turn is due. */
+  isTime(moment: Date, afterS: number): boolean;
+  /** One person's trouble holds up nobody else. */
+  forEach<Item>(items: Item[], act: (item: Item) => Promise<unknown>): Promise<void>;
+}
+
+export function noteFailure({ log }: Context, error: unknown): void {
+  // A refusal is ordinary: a person may cancel just as their driver accepts.
+  const level = error instanceof Refused || error instanceof Refusal ? 'info' : 'error';
+  log[level]({ err: error }, 'a simulated person could not act');
+}
+
+export function beginTurn(ctx: Context): Turn {
+  const turn: Turn = {
+    now: ctx.clock.now(),
+    nextAtMs: Infinity,
+    comeBackAt(atMs) {
+      turn.nextAtMs = Math.min(turn.nextAtMs, Math.max(atMs, turn.now.getTime() + NEXT_STEP_MS));
+    },
+    comeBackSoon: () => turn.comeBackAt(turn.now.getTime()),
+    isTime(moment, afterS) {
+      const atMs = moment.getTime() + afterS * 1000;
+      turn.comeBackAt(atMs);
+      return atMs <= turn.now.getTime();
+    },
+    async forEach(items, act) {
+      for (const item of items) await act(item).catch((error) => noteFailure(ctx, error));
+    },
+  };
+  return turn;
+}

@@ -1,0 +1,46 @@
+import type { Context } from '@humraah/backend/context';
+import { getUser } from '@humraah/backend/dao/user-dao';
+import { openSession } from '@humraah/backend/service/account/sessions';
+import { toUser } from '@humraah/backend/service/account/user-view';
+import type { Car } from '../client/car';
+import { actAs, type Person } from '../client/person';
+import { SIMULATED, type Cast } from '../samples/cast';
+
+/** The simulated people learn from the database what is to be done, and do it on their phones. */
+export interface World {
+  ctx: Context;
+  ids: Record<keyof typeof SIMULATED | 'everyone', string[]>;
+  /** By driver or host. A restart loses them, and each sets off again from its last ping. */
+  cars: Map<string, { tripId: string; car: Car; pingedAtMs: number }>;
+  /** Since when each person who is online as a driver has had nothing to do. */
+  freeSince: Map<string, Date>;
+  phoneOf(userId: string): Promise<Person>;
+  /** Closes every socket. A phone that is needed again signs in afresh. */
+  putPhonesAway(): void;
+}
+
+export function createWorld(ctx: Context, serverUrl: string, cast: Cast): World {
+  const phones = new Map<string, Person>();
+  const drivers = SIMULATED.drivers.map((key) => cast[key]);
+  const hosts = SIMULATED.hosts.map((key) => cast[key]);
+  const travellers = SIMULATED.travellers.map((key) => cast[key]);
+
+  async function signIn(userId: string): Promise<Person> {
+    const token = await openSession(ctx.db, userId, ctx.clock.now());
+    const phone = actAs(serverUrl, { token, user: toUser(await getUser(ctx.db, userId)) });
+    phones.set(userId, phone);
+    return phone;
+  }
+
+  return {
+    ctx,
+    ids: { drivers, hosts, travellers, everyone: [...drivers, ...hosts, ...travellers] },
+    cars: new Map(),
+    freeSince: new Map(),
+    phoneOf: async (userId) => phones.get(userId) ?? signIn(userId),
+    putPhonesAway() {
+      for (const { socket } of phones.values()) socket.close();
+      phones.clear();
+    },
+  };
+}

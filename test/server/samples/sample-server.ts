@@ -1,0 +1,41 @@
+import type { DevUserWish } from '@humraah/dev-server/client/dev-user';
+import { advanceClock, send } from '@humraah/dev-server/client/http';
+import { actAs, createPerson } from '@humraah/dev-server/client/person';
+import { databaseUrl } from '@humraah/dev-server/databases';
+import { createDevClock } from '@humraah/dev-server/dev-clock';
+import { startDevServer } from '@humraah/dev-server/start-dev-server';
+import type { Duration } from 'date-fns';
+import { milliseconds } from 'date-fns/milliseconds';
+import { afterAll, onTestFinished } from 'vitest';
+
+/** Late on a Sunday, when no commuter's ride is left. Time moves only by `skip`. */
+const START = new Date('2027-03-14T23:40:00+05:30');
+
+/** A dev server with its samples, for the tests of one file. */
+export async function startSampleServer() {
+  const server = await startDevServer({
+    env: { PORT: '0', DATABASE_URL: databaseUrl(`${process.env.TEST_DATABASE_PREFIX}samples`) },
+    clock: createDevClock({ now: () => START }),
+    hasSamples: true,
+  });
+  afterAll(() => server.close());
+
+  return {
+    server,
+    skip: (duration: Duration) => advanceClock(server.url, milliseconds(duration) / 1000),
+    inMinutes: (minutes: number) =>
+      new Date(server.clock.now().getTime() + minutes * 60_000).toISOString(),
+    async signInAs(key: string) {
+      const url = `/dev/people/${key}/session`;
+      return actAs(server.url, await send(server.url, { method: 'post', url }));
+    },
+    async aPerson(wish?: DevUserWish) {
+      const person = await createPerson(server.url, wish);
+      onTestFinished(async () => {
+        await person.emit('driver:online', { online: false });
+        person.socket.close();
+      });
+      return person;
+    },
+  };
+}
