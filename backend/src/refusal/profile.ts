@@ -14,7 +14,7 @@ export const profileRefusals = {
   too_many_saved_places: {
     status: 409,
     en: 'You can save up to {count} places. Remove one first.',
-    hi: 'आप {count} जगहें तक सहेज सकते हैं। पहले कोई जगह हटाएँ।',
+    hi: 'आप {count} जगहें तक सेव कर सकते हैं। पहले कोई जगह हटाएँ।',
   },
   too_many_contacts: {
     status: 409,

@@ -1,5 +1,6 @@
-import { mysuru } from '../../places';
+import { koramangala, mysuru } from '../../places';
 import { runUpFare, topUp } from '../../steps/money';
+import { goOnline } from '../../steps/taxi';
 import { approvePending, sendAllDocuments, sendDocument, swift } from '../../steps/verification';
 import {
   anApprovedUser,
@@ -11,6 +12,7 @@ import {
   openScreen,
   phone,
   relaunchApp,
+  screen,
   see,
   seeNo,
   tap,
@@ -44,6 +46,17 @@ async function enterVehicle(plate: string) {
   await type('Model', 'Swift');
   await type('Colour', 'White');
   await tap('Continue');
+}
+
+async function openReportedFare() {
+  const rider = await aUser();
+  await topUp(rider, 50_000);
+  const fare = await runUpFare(rider, await anApprovedUser(), { paymentMethod: 'wallet' });
+  await rider.reportProblem({ tripRef: String(fare.tripRef), topic: 'fare', text: 'Too much.' });
+  await launchApp({ signedInAs: await aVerifier() });
+  await openScreen('StaffQueue', { queue: 'reports' });
+  await tap('Too much.');
+  return rider;
 }
 
 describe('getting verified', () => {
@@ -168,7 +181,7 @@ describe('Profile', () => {
 
     await tap('हिन्दी');
 
-    expect(await see('सहेजी गई जगहें')).toBeTruthy();
+    expect(await see('सेव की हुई जगहें')).toBeTruthy();
   });
 
   it('saves a searched place under a name', async () => {
@@ -211,6 +224,21 @@ describe('Profile', () => {
     await tap('Save');
 
     expect(await see('+91 98450 12345')).toBeTruthy();
+  });
+
+  it('takes a driver offline on signing out', async () => {
+    const driver = await anApprovedUser();
+    const rider = await aUser();
+    await goOnline(driver);
+    await openProfileAs(driver);
+    await tap('Sign out');
+
+    await tap('Sign out');
+
+    await eventually(async () => {
+      const { fares } = await rider.createQuote({ stops: [koramangala, mysuru] });
+      expect(fares[0]?.nearestDriver).toBeNull();
+    });
   });
 
   it('says what deleting the account would pay out', async () => {
@@ -258,14 +286,19 @@ describe('the staff desk', () => {
     expect((await user.listDocuments()).items[0]?.reason).toBe('The photo is too blurred to read.');
   });
 
+  it('keeps a half-written answer while the sheet is closed', async () => {
+    await openReportedFare();
+    await tap('Answer');
+    await type('Your answer', 'Sorry about');
+    await tap('Close');
+
+    await tap('Answer');
+
+    expect(await screen.findByDisplayValue('Sorry about')).toBeTruthy();
+  });
+
   it('refunds a reported fare', async () => {
-    const rider = await aUser();
-    await topUp(rider, 50_000);
-    const fare = await runUpFare(rider, await anApprovedUser(), { paymentMethod: 'wallet' });
-    await rider.reportProblem({ tripRef: String(fare.tripRef), topic: 'fare', text: 'Too much.' });
-    await launchApp({ signedInAs: await aVerifier() });
-    await openScreen('StaffQueue', { queue: 'reports' });
-    await tap('Too much.');
+    const rider = await openReportedFare();
     await tap('Refund');
 
     await tap(/^Refund ₹\d+$/);

@@ -9,12 +9,15 @@ import { describeFailure } from '../../api/describe-failure';
 import { useAction } from '../../api/use-action';
 import type { TextFieldProps } from '../text-field';
 
-interface NoteFormProps {
+interface NoteSheetProps {
+  title: string;
+  subtitle: string;
   field: Pick<
     TextFieldProps,
     'label' | 'multiline' | 'autoCapitalize' | 'autoCorrect' | 'keyboardType'
   >;
   schema?: z.ZodType<string, string>;
+  draft?: string;
   /** Ready-made texts, each behind a chip. */
   suggestions?: { label: string; text: string }[];
   confirmLabel: string;
@@ -22,38 +25,35 @@ interface NoteFormProps {
   send: (text: string) => Promise<unknown>;
   doneMessage: string;
   onDone?: () => void;
-  onClose: () => void;
+  onClose: (unsentText: string) => void;
 }
 
 /** A staff action that needs something written: a reason, an answer, a bank reference. */
 export function NoteSheet({
-  title,
-  subtitle,
-  ...form
-}: NoteFormProps & { title: string; subtitle: string }): ReactElement {
-  return (
-    <Sheet visible title={title} subtitle={subtitle} onClose={form.onClose}>
-      <NoteForm {...form} />
-    </Sheet>
-  );
-}
-
-function NoteForm({ schema = staffNoteSchema, ...props }: NoteFormProps): ReactElement {
-  const { control, handleSubmit, setError, setValue } = useForm({
+  schema = staffNoteSchema,
+  draft = '',
+  ...props
+}: NoteSheetProps): ReactElement {
+  const { control, getValues, handleSubmit, setError, setValue } = useForm({
     resolver: zodResolver(z.object({ text: schema })),
-    defaultValues: { text: '' },
+    defaultValues: { text: draft },
   });
   const action = useAction(props.send, {
     onSuccess: () => {
       showToast(props.doneMessage, { kind: 'success' });
-      props.onClose();
+      props.onClose('');
       props.onDone?.();
     },
     onError: (error) => setError('text', { message: describeFailure(error) }),
   });
 
   return (
-    <>
+    <Sheet
+      visible
+      title={props.title}
+      subtitle={props.subtitle}
+      onClose={() => props.onClose(getValues('text'))}
+    >
       {props.suggestions && (
         <Row gap="sm" wrap>
           {props.suggestions.map(({ label, text }) => (
@@ -72,6 +72,6 @@ function NoteForm({ schema = staffNoteSchema, ...props }: NoteFormProps): ReactE
         loading={action.isPending}
         onPress={handleSubmit(({ text }) => action.mutate(text))}
       />
-    </>
+    </Sheet>
   );
 }

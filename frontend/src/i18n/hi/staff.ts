@@ -2,7 +2,7 @@ import type { staff as english } from '../en/staff';
 
 export const staff: typeof english = {
   title: 'स्टाफ़ डेस्क',
-  menuHint: 'दस्तावेज़, शिकायतें और पेआउट',
+  menuHint: 'दस्तावेज़, शिकायतें और निकासी',
   logged: 'यहाँ आपका हर काम आपके नाम से दर्ज होता है।',
   waiting: {
     zero: 'कुछ भी बाकी नहीं है',
@@ -26,7 +26,7 @@ export const staff: typeof english = {
       hint: 'बुकिंग, ड्राइविंग और होस्टिंग बंद',
       empty: 'कोई निलंबित नहीं है',
     },
-    payouts: { title: 'पेआउट', hint: 'UPI से भेजी जाने वाली रकम', empty: 'भेजने के लिए कोई पेआउट नहीं' },
+    payouts: { title: 'निकासी', hint: 'UPI से भेजी जाने वाली रकम', empty: 'भेजने के लिए कोई निकासी नहीं' },
     commission: {
       title: 'UPI से कमीशन',
       hint: 'देखें कि पैसा आया या नहीं',
@@ -126,13 +126,13 @@ export const staff: typeof english = {
     copied: 'UPI आईडी कॉपी हो गई',
     redirect: 'UPI आईडी तय करें',
     redirectHint: 'यह तभी करें जब पैसे के मालिक ने खुद कहा हो।',
-    redirected: 'UPI आईडी सहेज ली',
+    redirected: 'UPI आईडी सेव हो गई',
     markSent: 'भेजा हुआ दर्ज करें',
     sentTitle: 'क्या आपने %{amount} भेज दिए?',
     sentHint: 'पहले %{upiId} पर पैसा भेजें।',
     reference: 'बैंक रेफ़रेंस (UTR)',
     confirm: 'ट्रांसफ़र दर्ज करें',
-    sent: 'पेआउट दर्ज हो गया',
+    sent: 'निकासी दर्ज हो गई',
   },
   commission: {
     action: 'पुष्टि करें',

@@ -16,6 +16,8 @@ export function ReviewReportPage({ navigation, route }: ScreenProps<'ReviewRepor
   const { id } = route.params;
   const query = useReportCase(id);
   const [isAnswering, setIsAnswering] = useState(false);
+  // Kept while the sheet is closed to look at the trip or to refund it.
+  const [draft, setDraft] = useState('');
 
   function backToQueue(): void {
     if (navigation.isFocused()) navigation.goBack();
@@ -54,7 +56,11 @@ export function ReviewReportPage({ navigation, route }: ScreenProps<'ReviewRepor
                 send={(answer) => api.answerReport({ id, answer })}
                 doneMessage={t('staff.report.answered')}
                 onDone={backToQueue}
-                onClose={() => setIsAnswering(false)}
+                draft={draft}
+                onClose={(unsentText) => {
+                  setDraft(unsentText);
+                  setIsAnswering(false);
+                }}
               />
             )}
           </>

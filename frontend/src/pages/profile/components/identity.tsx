@@ -20,8 +20,8 @@ export function Identity({ me }: { me: User }): ReactElement {
 
   return (
     <>
-      <Row gap="lg" style={styles.identity}>
-        <Avatar name={me.name} source={photoSource(me.photoUrl)} size={80} square />
+      <Row gap="md" style={styles.identity}>
+        <Avatar name={me.name} source={photoSource(me.photoUrl)} size={72} square />
         <Column grow align="flex-start">
           <Text role="heading" variant="headline" color="onHero" numberOfLines={2}>
             {me.name}
