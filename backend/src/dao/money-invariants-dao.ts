@@ -1,13 +1,7 @@
 import type { Db } from './db';
+import { findBroken, type BrokenInvariant, type Checks } from './find-broken';
 
-export interface BrokenInvariant {
-  name: string;
-  /** Some of the rows that break it. */
-  examples: object[];
-}
-
-/** By what must hold: one statement, so one snapshot, that gives the rows where it does not. */
-const CHECKS: Record<string, string> = {
+const CHECKS: Checks = {
   'a balance is the sum of its transactions': `
     SELECT u.id, u.wallet_balance_paise, t.sum_paise FROM users u
     LEFT JOIN (
@@ -31,6 +25,7 @@ const CHECKS: Record<string, string> = {
       (SELECT coalesce(sum(amount_paise), 0) FROM payments
        WHERE payee_id IS NULL AND status IN ('succeeded', 'refunded')
          AND method = 'upi' AND collector_id IS NULL) AS upi_to_operator,
+      (SELECT coalesce(sum(covered_paise), 0) FROM payments) AS covered,
       (SELECT coalesce(sum(wallet_balance_paise), 0) FROM users) AS wallets,
       (SELECT coalesce(sum(amount_paise), 0) FROM payouts) AS payouts,
       (SELECT coalesce(sum(amount_paise), 0) FROM payments
@@ -41,7 +36,7 @@ const CHECKS: Record<string, string> = {
          - coalesce(sum(refunded_paise), 0)
        FROM payments WHERE payee_id IS NULL AND status IN ('succeeded', 'refunded')) AS commission
     ) AS totals
-    WHERE charged - refunded + upi_to_operator <> wallets + payouts + held + commission`,
+    WHERE charged - refunded + upi_to_operator <> wallets + payouts + held + commission - covered`,
 
   'a card charge that has not failed adds up to its payments': `
     SELECT c.id FROM card_charges c LEFT JOIN payments p ON p.charge_id = c.id
@@ -86,11 +81,6 @@ const CHECKS: Record<string, string> = {
     WHERE coalesce(r.amount_paise, 0) + coalesce(t.amount_paise, 0) > p.refunded_paise`,
 };
 
-export async function findBrokenMoneyInvariants(db: Db): Promise<BrokenInvariant[]> {
-  const broken: BrokenInvariant[] = [];
-  for (const [name, sql] of Object.entries(CHECKS)) {
-    const examples = await db.rows<object>(`${sql} LIMIT 5`);
-    if (examples.length > 0) broken.push({ name, examples });
-  }
-  return broken;
+export function findBrokenMoneyInvariants(db: Db): Promise<BrokenInvariant[]> {
+  return findBroken(db, CHECKS);
 }
