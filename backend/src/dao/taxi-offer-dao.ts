@@ -1,4 +1,4 @@
-import type { CancelReason } from '@humraah/contract';
+import type { CancelReason, TaxiTrip } from '@humraah/contract';
 import type { Db, Tx } from './db';
 
 type OfferStatus = 'open' | 'accepted' | 'declined' | 'lapsed' | 'given_up' | 'closed';
@@ -11,16 +11,25 @@ export interface OfferRow {
   expiresAt: Date;
 }
 
-/** Gives nothing when another search has just taken the driver. */
-export function insertOffer(
+/** Gives nothing when another search has just taken the driver, or they have started a ride. */
+export async function insertOffer(
   tx: Tx,
   { tripId, driverId, pickupDistanceM, expiresAt }: Omit<OfferRow, 'status'>,
 ): Promise<OfferRow | undefined> {
+  // Waits for `holdOffOffers`, and for no ping, so that the next statement sees its outcome.
+  await tx.run('SELECT FROM drivers WHERE user_id = $1 FOR KEY SHARE', [driverId]);
   return tx.row(
     `INSERT INTO taxi_offers (trip_id, driver_id, pickup_distance_m, expires_at)
-     VALUES ($1, $2, $3, $4) ON CONFLICT DO NOTHING RETURNING *`,
+     SELECT $1, $2, $3, $4
+     WHERE NOT EXISTS (SELECT FROM carpool_rides WHERE host_id = $2 AND status = 'started')
+     ON CONFLICT DO NOTHING RETURNING *`,
     [tripId, driverId, pickupDistanceM, expiresAt],
   );
+}
+
+/** Waits for an offer that is being made to the driver, and keeps off new ones until the commit. */
+export async function holdOffOffers(tx: Tx, driverId: string): Promise<void> {
+  await tx.run('SELECT FROM drivers WHERE user_id = $1 FOR UPDATE', [driverId]);
 }
 
 export function listOffers(db: Db, tripId: string): Promise<OfferRow[]> {
@@ -53,5 +62,13 @@ export async function giveUpOffer(tx: Tx, tripId: string, reason: CancelReason):
     `UPDATE taxi_offers SET status = 'given_up', give_up_reason = $2
      WHERE trip_id = $1 AND status = 'accepted'`,
     [tripId, reason],
+  );
+}
+
+export function listLostDrivers(db: Db, tripId: string): Promise<TaxiTrip['lostDrivers']> {
+  return db.rows(
+    `SELECT (SELECT name FROM users WHERE id = driver_id), give_up_reason AS reason
+     FROM taxi_offers WHERE trip_id = $1 AND status = 'given_up' ORDER BY seq`,
+    [tripId],
   );
 }

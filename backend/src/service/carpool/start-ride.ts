@@ -9,6 +9,7 @@ import { findDriversOffer } from '../../dao/taxi-offer-dao';
 import { Refusal } from '../../refusal/refusal';
 import { lockUserInGoodStanding } from '../account/standing';
 import { makeSeatsPayable } from '../money/seats';
+import { passOnOpenOffer } from '../taxi/presence';
 import { tellPassenger } from './booking-status';
 import { closeBooking } from './close-booking';
 import { toSeatBill } from './confirm-booking';
@@ -25,6 +26,7 @@ export async function startRide(ctx: Context, hostId: string, id: string): Promi
     const lateS = Math.max(0, differenceInSeconds(startedAt, ride.departAt));
     const dueAt = addSeconds(ride.arriveAt, lateS + ctx.rules.carpool.completeOverdueAfterS);
     await moveRide(ctx, tx, ride, { status: 'started', startedAt, dueAt });
+    await passOnOpenOffer(ctx, tx, hostId);
     await setOffWithPassengers(ctx, tx, ride);
   });
   return getRide(ctx, hostId, { id });

@@ -2,7 +2,7 @@ import type { DriverState, LatLon, ParsedClientEvent } from '@humraah/contract';
 import type { Context } from '../../context';
 import type { Tx } from '../../dao/db';
 import { findDriver, saveOnlineDriver, setDriverOffline } from '../../dao/driver-dao';
-import { findDriversOffer } from '../../dao/taxi-offer-dao';
+import { findDriversOffer, holdOffOffers } from '../../dao/taxi-offer-dao';
 import { lockTaxiTrip } from '../../dao/taxi-trip-dao';
 import { listDrivableVehicles } from '../../dao/vehicle-dao';
 import { Refusal } from '../../refusal/refusal';
@@ -28,6 +28,15 @@ export async function takeDriverOffline(ctx: Context, tx: Tx, userId: string): P
   const trip = offer?.status === 'open' && (await lockTaxiTrip(tx, offer.tripId));
   await setDriverOffline(tx, userId);
   if (trip && (await isOfferedTo(ctx, tx, userId, trip.id))) await passOn(ctx, tx, trip, 'lapsed');
+}
+
+/** For a host whose ride has just started: an open offer goes to the next driver. */
+export async function passOnOpenOffer(ctx: Context, tx: Tx, userId: string): Promise<void> {
+  await holdOffOffers(tx, userId);
+  const offer = await findDriversOffer(tx, userId);
+  const trip = offer?.status === 'open' && (await lockTaxiTrip(tx, offer.tripId));
+  // The offer may have ended while we waited for its trip.
+  if (trip && (await findDriversOffer(tx, userId))) await passOn(ctx, tx, trip, 'lapsed');
 }
 
 export async function getDriverState(ctx: Context, userId: string): Promise<DriverState> {
