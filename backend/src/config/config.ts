@@ -6,6 +6,8 @@ import { jsonSetting, readSettings, type Environment } from './read-settings';
 export interface Config {
   port: number;
   databaseUrl: string;
+  /** The most connections that this server opens. One of them listens to the other servers. */
+  databasePoolSize: number;
   mapDir: string;
   /** Where people's browsers reach this server. Share links start with it. */
   publicUrl: string;
@@ -31,6 +33,7 @@ const port = z.coerce.number().int().min(0).max(65_535);
 
 const serverSettings = mapSettings.extend({
   PORT: port.default(4000),
+  DATABASE_POOL_SIZE: z.coerce.number().int().min(2).default(16),
   PUBLIC_URL: z.url({ protocol: /^https?$/ }),
   CODE_SECRET: z.string().min(32),
   PROXY_HOPS: z.coerce.number().int().min(0).default(0),
@@ -50,6 +53,7 @@ export function loadConfig(env: Environment): Config {
   return {
     port: settings.PORT,
     databaseUrl: settings.DATABASE_URL,
+    databasePoolSize: settings.DATABASE_POOL_SIZE,
     mapDir: settings.MAP_DIR,
     publicUrl: settings.PUBLIC_URL.replace(/\/$/, ''),
     codeSecret: settings.CODE_SECRET,

@@ -25,7 +25,6 @@ export interface Database extends Db {
   close(): Promise<void>;
 }
 
-const POOL_SIZE = 16;
 const DEADLOCK = '40P01';
 const DEADLOCK_TRIES = 4;
 
@@ -37,10 +36,10 @@ pg.types.setTypeParser(pg.types.builtins.DATE, String);
 // pg looks only at $USER, which containers often lack.
 pg.defaults.user ??= userInfo().username;
 
-export function openDatabase(url: string, log: Logger): Database {
+export function openDatabase(url: string, log: Logger, poolSize = 4): Database {
   const pool = new pg.Pool({
     connectionString: url,
-    max: POOL_SIZE,
+    max: poolSize,
     connectionTimeoutMillis: 10_000,
   });
   // An unheard error event would stop the process. The query in flight fails by itself.

@@ -13,6 +13,11 @@ export function createEvents(io: Server): Events {
   };
 }
 
+/** For when events may have been missed: a phone that reconnects signs in and reloads afresh. */
+export function makePhonesReconnect(io: Server): void {
+  for (const socket of io.sockets.sockets.values()) socket.conn.close();
+}
+
 /** An ordinary event costs a query, to reach the other servers. These share one. */
 function createStream(io: Server): Events['stream'] {
   const unshared: Delivery[] = [];

@@ -10,8 +10,8 @@ export const signedOut = apiAt(server.url);
 export type TestPerson = Awaited<ReturnType<typeof aUser>>;
 
 /** A signed-in user whose socket is open. */
-export async function aUser(wish: DevUserWish = {}) {
-  const person = await createPerson(server.url, wish);
+export async function aUser(wish: DevUserWish = {}, serverUrl = server.url) {
+  const person = await createPerson(serverUrl, wish);
   const events: { name: string; payload: unknown }[] = [];
   person.socket.onAny((name, payload) => events.push({ name, payload }));
   onTestFinished(() => void person.socket.close());

@@ -1,0 +1,28 @@
+import { createAdapter } from '@socket.io/postgres-adapter';
+import type pg from 'pg';
+import type { Logger } from 'pino';
+import type { Database } from './db';
+
+/** Socket.IO's adapter. `onRestored` is called when it can hear the other servers again. */
+export function createServerLink(
+  { pool }: Database,
+  log: Logger,
+  onRestored: () => void,
+): ReturnType<typeof createAdapter> {
+  let wasCut = false;
+
+  // The adapter never gives back a connection that is cut, which would drain the pool in time.
+  async function connect(): Promise<pg.PoolClient> {
+    const listener = await pool.connect();
+    listener.once('end', () => {
+      wasCut = true;
+      listener.release(true);
+    });
+    if (wasCut) onRestored();
+    return listener;
+  }
+
+  return createAdapter({ connect, query: pool.query.bind(pool) } as pg.Pool, {
+    errorHandler: (error) => log.warn({ err: error }, 'events are not reaching other servers'),
+  });
+}

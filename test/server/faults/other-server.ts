@@ -1,0 +1,16 @@
+import { startDevServer } from '@humraah/dev-server/start-dev-server';
+import { server } from '../harness';
+
+/** A second server in this process, which shares only the database and the clock with the first. */
+export function startOtherServer(env: Record<string, string> = {}) {
+  return startDevServer({
+    env: {
+      PORT: '0',
+      LOG_LEVEL: 'error',
+      DATABASE_URL: server.ctx.config.databaseUrl,
+      DATABASE_POOL_SIZE: '4',
+      ...env,
+    },
+    clock: server.clock,
+  });
+}
