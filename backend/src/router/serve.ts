@@ -11,6 +11,7 @@ import type { Request, Router } from 'express';
 import type { Context } from '../context';
 import { authenticate } from '../middleware/authenticate';
 import { languageOf } from '../middleware/language';
+import { networkOf } from '../middleware/network-of';
 import { receivePhoto } from '../middleware/receive-photo';
 import { parseInput } from '../refusal/parse-input';
 import { Refusal } from '../refusal/refusal';
@@ -51,7 +52,7 @@ export function createServe(ctx: Context, router: Router): Serve {
       const input = parseInput(endpoint.input, { ...sent, ...request.params });
 
       const call: object = {
-        ...(caller ?? { address: request.ip }),
+        ...(caller ?? { address: networkOf(request) }),
         input,
         photo,
         language: languageOf(request),
