@@ -6,9 +6,11 @@ import {
   anAssignedTrip,
   aTripInProgress,
   aUser,
+  aVerifier,
   clock,
   completeTrip,
   db,
+  earnFlag,
   resetServer,
 } from '../harness';
 
@@ -155,5 +157,24 @@ describe('a user’s average', () => {
 
   it('flags nobody before the tenth rating', async () => {
     expect(await aDriverRated(Array(9).fill(1))).toMatchObject({ isFlagged: false });
+  });
+});
+
+describe('a user with a low average whom staff have cleared', () => {
+  async function countFlaggedAfter(stars: number) {
+    const [rider, driver, verifier] = [await aUser(), await anApprovedUser(), await aVerifier()];
+    await earnFlag(driver, rider);
+    await verifier.clearUser({ id: driver.id, reason: 'All ten came from one rider' });
+    const { trip } = await aCompletedTrip({ rider, driver });
+    await rider.rateTrip({ tripRef: trip.id, stars });
+    return (await verifier.getDeskCounts()).flagged;
+  }
+
+  it('stays cleared after a good rating', async () => {
+    expect(await countFlaggedAfter(5)).toBe(0);
+  });
+
+  it('is flagged again by a poor one', async () => {
+    expect(await countFlaggedAfter(2)).toBe(1);
   });
 });

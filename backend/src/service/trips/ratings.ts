@@ -37,13 +37,20 @@ export async function rateTrip(
     );
     if (!rating) throw new Refusal('already_rated');
 
-    const { ratingSum, ratingCount } = await addStars(tx, rateeId, stars);
-    const { flagFromCount, flagBelowAverage } = ctx.rules.ratings;
-    if (ratingCount >= flagFromCount && ratingSum / ratingCount < flagBelowAverage) {
-      await flagUser(tx, rateeId, now);
-    }
+    const totals = await addStars(tx, rateeId, stars);
+    if (needsReview(ctx.rules, stars, totals)) await flagUser(tx, rateeId, now);
     return rating;
   });
+}
+
+function needsReview(
+  { ratings: { flagFromCount, flagBelowAverage } }: Rules,
+  newStars: number,
+  { ratingSum, ratingCount }: { ratingSum: number; ratingCount: number },
+): boolean {
+  if (ratingCount < flagFromCount || ratingSum / ratingCount >= flagBelowAverage) return false;
+  // An average that stays low after a good rating was low before it, so staff have had the case.
+  return ratingCount === flagFromCount || newStars < flagBelowAverage;
 }
 
 export async function getRatingState(
