@@ -7,6 +7,8 @@ export const rateLimitsSchema = z.strictObject({
   codesPerPhone: callsPerHour.default(10),
   // A mobile carrier puts thousands of phones behind one address.
   signInsPerAddress: callsPerHour.default(2000),
+  // An open page asks 720 times an hour.
+  sharePagesPerAddress: callsPerHour.default(20_000),
   booking: callsPerHour.default(300),
   money: callsPerHour.default(200),
   upload: callsPerHour.default(60),

@@ -1,6 +1,7 @@
 import type { Router } from 'express';
 import type { Context } from '../context';
 import { languageOf } from '../middleware/language';
+import { networkOf } from '../middleware/network-of';
 import { getChat, listMessages, markChatRead } from '../service/trips/chat';
 import { listLiveTrips, listTrips } from '../service/trips/list-trips';
 import { getRatingState, rateTrip } from '../service/trips/ratings';
@@ -8,6 +9,8 @@ import { listReports, reportProblem } from '../service/trips/reports';
 import { createShareLink, followShareLink, SHARE_PATH } from '../service/trips/share-trip';
 import { CONTENT_POLICY, renderPage } from '../share-page/render-page';
 import type { Serve } from './serve';
+
+const NO_TRIP_STATUSES = { ended: 200, unknown: 404, busy: 429 };
 
 export function serveTrips(ctx: Context, serve: Serve): void {
   serve('listTrips', ({ userId, input }) => listTrips(ctx, userId, input));
@@ -26,10 +29,10 @@ export function serveTrips(ctx: Context, serve: Serve): void {
 
 export function serveSharePage(ctx: Context, router: Router): void {
   router.get(`${SHARE_PATH}/:token`, async (request, response) => {
-    const trip = await followShareLink(ctx, request.params.token);
+    const trip = await followShareLink(ctx, request.params.token, networkOf(request));
     const viewing = { language: languageOf(request), now: ctx.clock.now(), rules: ctx.rules };
     response
-      .status(trip === 'unknown' ? 404 : 200)
+      .status(typeof trip === 'string' ? NO_TRIP_STATUSES[trip] : 200)
       .set({ 'Content-Security-Policy': CONTENT_POLICY, 'Cache-Control': 'no-store' })
       .send(renderPage(trip, viewing));
   });

@@ -13,6 +13,8 @@ async function refresh() {
 
 async function fetchMain() {
   const response = await fetch(location.href, { signal: AbortSignal.timeout(TIMEOUT_MS) });
+  // The last position is worth more to a visitor than being told to wait.
+  if (response.status === 429) return null;
   return new DOMParser().parseFromString(await response.text(), 'text/html').querySelector('main');
 }
 

@@ -3,7 +3,7 @@ import { readFileSync } from 'node:fs';
 import { formatPlate, type Language, type Rules } from '@humraah/contract';
 import { addSeconds } from 'date-fns/addSeconds';
 import { differenceInSeconds } from 'date-fns/differenceInSeconds';
-import type { SharedTrip } from '../service/trips/share-trip';
+import type { NoTrip, SharedTrip } from '../service/trips/share-trip';
 import { drawMap } from './draw-map';
 import { Html, html } from './html';
 import { wordsIn, type Words } from './words';
@@ -39,7 +39,7 @@ interface Viewing {
   rules: Rules;
 }
 
-export function renderPage(trip: SharedTrip | 'ended' | 'unknown', viewing: Viewing): string {
+export function renderPage(trip: SharedTrip | NoTrip, viewing: Viewing): string {
   const words = wordsIn[viewing.language];
   const main =
     typeof trip === 'string'

@@ -26,6 +26,7 @@ const en = {
   minutes: (count: number) => `${count} min`,
   ended: 'This trip has ended',
   unknown: 'This link does not lead to a trip',
+  busy: 'Too many visits from this network. Try later, or on another one.',
 };
 
 export type Words = typeof en;
@@ -34,7 +35,7 @@ const hi: Words = {
   brand: 'हमराह',
   title: 'हमराह पर एक यात्रा',
   live: 'लाइव',
-  reconnecting: 'नेटवर्क नहीं है। यह पेज अपने-आप अपडेट हो जाएगा।',
+  reconnecting: 'इंटरनेट नहीं है। यह पेज अपने-आप अपडेट हो जाएगा।',
   map: 'रास्ते का नक्शा',
   credit: '© OpenStreetMap योगदानकर्ता',
   emergency: 'आपात स्थिति में 112 पर कॉल करें',
@@ -56,6 +57,7 @@ const hi: Words = {
   minutes: (count) => `${count} मिनट`,
   ended: 'यह यात्रा खत्म हो चुकी है',
   unknown: 'यह लिंक किसी यात्रा का नहीं है',
+  busy: 'इस नेटवर्क से यह पेज बहुत बार खोला गया है। बाद में या किसी और नेटवर्क से खोलें।',
 };
 
 export const wordsIn: Record<Language, Words> = { en, hi };

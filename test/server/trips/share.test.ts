@@ -1,5 +1,6 @@
 import { formatPlate } from '@humraah/contract';
-import { beforeEach, describe, expect, it } from 'vitest';
+import { beforeEach, describe, expect, it, onTestFinished } from 'vitest';
+import { startOtherServer } from '../faults/other-server';
 import {
   aBookedSeat,
   anAssignedTrip,
@@ -128,6 +129,14 @@ describe('the share page', () => {
     await host.reachStop({ tripId: ride.id, stopIdx: 1 });
 
     expect(await read(url)).toBe(ENDED);
+  });
+
+  it('turns away an address that has spent its allowance, in words', async () => {
+    const other = await startOtherServer({ RATE_LIMITS: '{"sharePagesPerAddress": 1}' });
+    onTestFinished(other.close);
+    await fetch(`${other.url}/share/first-guess`);
+
+    expect(await read(`${other.url}/share/second-guess`)).toContain('Too many visits');
   });
 
   it('keeps a place’s name as text', async () => {

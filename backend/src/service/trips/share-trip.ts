@@ -13,6 +13,7 @@ import { findSettlementsAround } from '../../dao/place-dao';
 import { findOrInsertShareLink, findShareLink } from '../../dao/share-link-dao';
 import { getUser } from '../../dao/user-dao';
 import { listVehiclesById } from '../../dao/vehicle-dao';
+import { Refusal } from '../../refusal/refusal';
 import { findPlaceName } from '../places/reverse-place';
 import { getTracking } from '../tracking/get-tracking';
 import { findOwnTrip, getOwnTrip } from './own-trip';
@@ -35,6 +36,9 @@ export interface SharedTrip extends Journey {
   landmarks: Place[];
 }
 
+/** Why a link shows no trip. */
+export type NoTrip = 'ended' | 'unknown' | 'busy';
+
 export async function createShareLink(
   ctx: Context,
   userId: string,
@@ -49,7 +53,9 @@ export async function createShareLink(
 export async function followShareLink(
   ctx: Context,
   token: string,
-): Promise<SharedTrip | 'ended' | 'unknown'> {
+  address: string,
+): Promise<SharedTrip | NoTrip> {
+  if (!(await isWithinAllowance(ctx, address))) return 'busy';
   const link = TOKEN_SHAPE.test(token) && (await findShareLink(ctx.db, token));
   if (!link) return 'unknown';
   // For a driver who has given the trip up, it is over, and so is their link.
@@ -74,6 +80,16 @@ export async function followShareLink(
     eta,
     landmarks,
   };
+}
+
+async function isWithinAllowance(ctx: Context, address: string): Promise<boolean> {
+  try {
+    await ctx.limiter.spend('sharePagesPerAddress', address);
+    return true;
+  } catch (error) {
+    if (error instanceof Refusal) return false;
+    throw error;
+  }
 }
 
 async function listLandmarks(db: Db, route: readonly LatLon[]): Promise<Place[]> {
