@@ -42,21 +42,29 @@ export function DuesLine({ duesPaise }: { duesPaise: number }): ReactElement | n
   );
 }
 
-function BillLines({ trip, bill }: { trip: TaxiTrip; bill: Bill }): ReactElement {
+/** The lines that add up to a completed trip's fare. */
+export function listFareParts(
+  trip: TaxiTrip,
+  bill: Bill,
+): { label: string; amountPaise: number }[] {
   const distance = formatDistance(trip.trackedDistanceM ?? trip.distanceM);
   const duration = formatDuration(trip.trackedDurationS ?? trip.durationS);
+  const parts = [
+    { label: t('taxi.fare.base'), amountPaise: bill.basePaise },
+    { label: t('taxi.fare.distance', { distance }), amountPaise: bill.distancePaise },
+    { label: t('taxi.fare.time', { duration }), amountPaise: bill.timePaise },
+  ];
+  if (bill.roundingPaise === 0) return parts;
+  return [...parts, { label: t('taxi.fare.rounding'), amountPaise: bill.roundingPaise }];
+}
+
+function BillLines({ trip, bill }: { trip: TaxiTrip; bill: Bill }): ReactElement {
   const direction = bill.farePaise > trip.fareEstimatePaise ? 'higher' : 'lower';
   return (
     <Column gap="md">
-      <DetailRow label={t('taxi.fare.base')} value={formatRupees(bill.basePaise)} />
-      <DetailRow
-        label={t('taxi.fare.distance', { distance })}
-        value={formatRupees(bill.distancePaise)}
-      />
-      <DetailRow label={t('taxi.fare.time', { duration })} value={formatRupees(bill.timePaise)} />
-      {bill.roundingPaise !== 0 && (
-        <DetailRow label={t('taxi.fare.rounding')} value={formatRupees(bill.roundingPaise)} />
-      )}
+      {listFareParts(trip, bill).map(({ label, amountPaise }) => (
+        <DetailRow key={label} label={label} value={formatRupees(amountPaise)} />
+      ))}
       <DuesLine duesPaise={bill.duesPaise} />
       <Divider />
       <DetailRow strong label={t('taxi.fare.total')} value={formatRupees(bill.totalPaise)} />

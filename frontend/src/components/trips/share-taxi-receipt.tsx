@@ -2,7 +2,7 @@ import type { TaxiTrip } from '@humraah/contract';
 import type { ReactElement } from 'react';
 
 import { t } from '../../i18n';
-import { formatDistance, formatDuration } from '../../i18n/format';
+import { listFareParts } from '../taxi/fare-lines';
 import { nameOf } from './names';
 import { ShareReceiptButton } from './share-receipt-button';
 
@@ -11,15 +11,8 @@ export function ShareTaxiReceipt({ trip }: { trip: TaxiTrip }): ReactElement | n
   const { id, bill, startedAt, stops, payments, driver, vehicle } = trip;
   if (!bill || !startedAt) return null;
 
-  const distance = formatDistance(trip.trackedDistanceM ?? trip.distanceM);
-  const duration = formatDuration(trip.trackedDurationS ?? trip.durationS);
-  const lines = [
-    { label: t('taxi.fare.base'), amountPaise: bill.basePaise },
-    { label: t('taxi.fare.distance', { distance }), amountPaise: bill.distancePaise },
-    { label: t('taxi.fare.time', { duration }), amountPaise: bill.timePaise },
-    { label: t('taxi.fare.rounding'), amountPaise: bill.roundingPaise },
-    { label: t('taxi.fare.dues'), amountPaise: bill.duesPaise },
-  ].filter(({ amountPaise }) => amountPaise !== 0);
+  const lines = listFareParts(trip, bill);
+  if (bill.duesPaise > 0) lines.push({ label: t('taxi.fare.dues'), amountPaise: bill.duesPaise });
 
   return (
     <ShareReceiptButton
