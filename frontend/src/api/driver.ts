@@ -20,6 +20,8 @@ import { serverNow } from './server-clock';
 import { onSocketEvent } from './socket';
 
 const OFFER_NOTIFICATION_ID = 'offer';
+/** For this long after a trip, its rider may still be at the car, waiting to pay. */
+const COLLECTING_MS = 10 * 60_000;
 
 export const driverQuery = queryOptions({
   queryKey: ['driver'],
@@ -52,10 +54,17 @@ export function useFareToCollect(): Payment | undefined {
   return fares?.sort((a, b) => Date.parse(b.createdAt) - Date.parse(a.createdAt))[0];
 }
 
+export function useFareBeingPaid(): Payment | undefined {
+  const fare = useFareToCollect();
+  const isRecent = fare && serverNow().getTime() - Date.parse(fare.createdAt) < COLLECTING_MS;
+  return isRecent ? fare : undefined;
+}
+
 /** Takes an offer from the socket or from the reply to a ping, also when no screen is mounted. */
 export async function receiveOffer(offer: Offer | null): Promise<void> {
   if (offer) {
-    showInApp(offer);
+    // The reply to every ping repeats an open offer.
+    if (offer.expiresAt !== latestOffer?.expiresAt) showInApp(offer);
     if (AppState.currentState !== 'active') await putInTray(offer);
   } else if (latestOffer && new Date(latestOffer.expiresAt) <= serverNow()) {
     // In the background there may be no socket and no timer to stop the vibration.

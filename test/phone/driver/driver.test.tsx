@@ -217,6 +217,30 @@ describe('after the ride', () => {
     await eventually(async () => expect(await rider.getMe()).toMatchObject({ ratingAvg: 4 }));
   });
 
+  it('keeps the next request small while the QR code is showing', async () => {
+    const { driver, trip } = await launchOnTheWay({ paymentMethod: 'upi' });
+    await completeTrip(driver, trip);
+    await see('UPI received');
+
+    await aRiderBooks();
+
+    expect(await see(/^New request · ₹\d+ · Cash$/)).toBeOnTheScreen();
+  });
+
+  it('lets a driver who has accepted the next trip collect the last fare and drive on', async () => {
+    const { driver, trip } = await launchOnTheWay();
+    await completeTrip(driver, trip);
+    await aRiderBooks();
+    await tap('Accept');
+
+    await tap('Collect');
+    await tap('Cash received');
+    await see('Your fare for this trip');
+    await tap('Back to your trip');
+
+    expect(await see('I’ve arrived')).toBeOnTheScreen();
+  });
+
   it('returns to an uncollected fare after a relaunch', async () => {
     const { driver, trip } = await launchOnTheWay();
     await completeTrip(driver, trip);

@@ -8,6 +8,7 @@ import { makeStyles } from '../../theme';
 import { Column } from '../column';
 import { QrCode } from '../qr-code';
 import { Text } from '../text';
+import { useNoteQrOnScreen } from './qr-on-screen';
 import { UpiIdNeeded } from './upi-id-sheet';
 import { buildUpiLink } from './upi-link';
 
@@ -17,6 +18,7 @@ const QR_SIZE = 184;
 export function UpiQr({ amountPaise }: { amountPaise: number }): ReactElement {
   const styles = useStyles();
   const me = useMe().data;
+  useNoteQrOnScreen();
   if (!me?.upiId) return <UpiIdNeeded message={t('money.upi.neededForQr')} />;
 
   return (

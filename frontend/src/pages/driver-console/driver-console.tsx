@@ -6,16 +6,16 @@ import Power from 'lucide-react-native/icons/power';
 import type { ReactElement } from 'react';
 
 import { useIsOnline } from '../../api/connection';
-import { driverQuery } from '../../api/driver';
+import { driverQuery, useFareToCollect } from '../../api/driver';
 import { useMe } from '../../api/me';
 import { Button, EmptyState, MapScreen, QueryView, Screen } from '../../components';
 import { UpiIdNeeded } from '../../components/money/upi-id-sheet';
+import { FareToCollect } from '../../components/taxi/fare-to-collect';
 import { OwnCarMap, TrackingReminder } from '../../components/tracking';
 import { t } from '../../i18n';
 import type { ScreenProps } from '../../router/routes';
 import { DutyStatus } from './components/duty-status';
 import { Earnings } from './components/earnings';
-import { FareToCollect } from './components/fare-to-collect';
 import { NotificationsReminder } from './components/notifications-reminder';
 import { VehicleChoice } from './components/vehicle-choice';
 import { useDuty } from './use-duty';
@@ -53,6 +53,7 @@ function Console({ state }: { state: DriverState }): ReactElement {
   const hasSignal = useIsOnline();
   const lacksUpiId = useMe().data?.upiId === null;
   const duty = useDuty(state);
+  const unmarkedFare = useFareToCollect();
   const { online, tripId, vehicles } = state;
 
   return (
@@ -80,7 +81,7 @@ function Console({ state }: { state: DriverState }): ReactElement {
     >
       <TrackingReminder />
       {online && <NotificationsReminder />}
-      <FareToCollect />
+      <FareToCollect fare={unmarkedFare} />
       <Earnings />
       {duty.vehicle && (
         <VehicleChoice

@@ -1,12 +1,8 @@
 import { useNavigation } from '@react-navigation/native';
 import { useEffect, useState, type ReactElement } from 'react';
 
-import { useDriverState, useFareToCollect } from '../../api/driver';
-import { serverNow } from '../../api/server-clock';
+import { useDriverState, useFareBeingPaid } from '../../api/driver';
 import { useKeepAwake } from '../../components/tracking';
-
-/** For this long after a trip, its rider may still be at the car, waiting to pay. */
-const COLLECTING_MS = 10 * 60_000;
 
 /** Keeps a working driver's screen on, and opens their trip: on accepting, and after a relaunch. */
 export function WhileOnDuty(): ReactElement | null {
@@ -16,15 +12,9 @@ export function WhileOnDuty(): ReactElement | null {
 
 function OnDuty({ drivenTripId }: { drivenTripId: string | null }): null {
   useKeepAwake();
-  const unpaidTripId = useTripBeingPaid();
+  const unpaidTripId = useFareBeingPaid()?.tripRef ?? null;
   useOpenTrip(drivenTripId ?? unpaidTripId);
   return null;
-}
-
-function useTripBeingPaid(): string | null {
-  const fare = useFareToCollect();
-  const isRecent = fare && serverNow().getTime() - Date.parse(fare.createdAt) < COLLECTING_MS;
-  return isRecent ? fare.tripRef : null;
 }
 
 /** Once for each trip, so that the driver is free to leave its screen. */

@@ -7,10 +7,12 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useDriverState } from '../../api/driver';
 import { Button, Row } from '../../components';
 import { Footer } from '../../components/footer';
+import { useIsQrOnScreen } from '../../components/money/qr-on-screen';
 import { Overlay } from '../../components/overlay';
 import { useNow } from '../../hooks/use-now';
 import { t } from '../../i18n';
 import { OfferDetails } from './components/offer-details';
+import { OfferSummary } from './components/offer-summary';
 import { useStyles } from './incoming-offer.style';
 import { useIncomingOffer } from './use-incoming-offer';
 
@@ -34,13 +36,22 @@ function OfferCard({ offer, secondsLeft }: { offer: Offer; secondsLeft: number }
   const styles = useStyles();
   const { top } = useSafeAreaInsets();
   const { accept, decline, isAccepting, isDeclining } = useIncomingOffer(offer.tripId);
+  const staysLow = useIsQrOnScreen();
 
   return (
-    <View role="dialog" aria-modal style={[styles.scrim, { paddingTop: top }]}>
-      <Animated.View entering={SlideInDown} style={styles.card}>
-        <ScrollView alwaysBounceVertical={false} contentContainerStyle={styles.content}>
-          <OfferDetails offer={offer} secondsLeft={secondsLeft} />
-        </ScrollView>
+    <View
+      role="dialog"
+      aria-modal
+      style={[styles.layer, !staysLow && styles.scrim, { paddingTop: top }]}
+    >
+      <Animated.View entering={SlideInDown} style={[styles.card, staysLow && styles.lowCard]}>
+        {staysLow ? (
+          <OfferSummary offer={offer} secondsLeft={secondsLeft} />
+        ) : (
+          <ScrollView alwaysBounceVertical={false} contentContainerStyle={styles.content}>
+            <OfferDetails offer={offer} secondsLeft={secondsLeft} />
+          </ScrollView>
+        )}
         <Footer>
           <Row gap="md">
             <Button

@@ -1,9 +1,10 @@
 import type { TaxiTrip } from '@humraah/contract';
 import StickyNote from 'lucide-react-native/icons/sticky-note';
 import type { ReactElement } from 'react';
-import { View } from 'react-native';
 
+import { useFareBeingPaid } from '../../../api/driver';
 import { MapScreen, Notice } from '../../../components';
+import { FareToCollect } from '../../../components/taxi/fare-to-collect';
 import {
   GuidanceMap,
   TrackingReminder,
@@ -11,14 +12,13 @@ import {
   useGuidance,
 } from '../../../components/tracking';
 import { SafetyButton } from '../../../components/trips';
-import { useStyles } from '../driver-trip.style';
 import { NextStep } from './next-step';
 import { NextStop } from './next-stop';
 import { RiderRow } from './rider-row';
 import { Waiting } from './waiting';
 
 export function Driving({ trip }: { trip: TaxiTrip }): ReactElement {
-  const styles = useStyles();
+  const lastFare = useFareBeingPaid();
   const guidance = useGuidance({ tripId: trip.id, stopIdx: trip.nextStopIdx });
   const hasNote = trip.pickupNote !== '' && trip.status !== 'in_progress';
 
@@ -28,13 +28,10 @@ export function Driving({ trip }: { trip: TaxiTrip }): ReactElement {
         <GuidanceMap guidance={guidance} stops={trip.stops} padding={covered} />
       )}
       top={<TurnBanner guidance={guidance} />}
-      mapButtons={
-        <View style={styles.aboveMapCredit}>
-          <SafetyButton tripRef={trip.id} variant="floating" compact />
-        </View>
-      }
+      mapButtons={<SafetyButton tripRef={trip.id} variant="floating" compact />}
       footer={<NextStep trip={trip} />}
     >
+      {trip.status === 'assigned' && <FareToCollect fare={lastFare} />}
       <NextStop trip={trip} guidance={guidance} />
       {hasNote && <Notice tone="info" icon={StickyNote} message={trip.pickupNote} />}
       {trip.status === 'arriving' && <Waiting trip={trip} />}

@@ -1,8 +1,10 @@
 import { formatRupees, type TaxiTrip } from '@humraah/contract';
+import { useNavigation } from '@react-navigation/native';
 import Check from 'lucide-react-native/icons/check';
 import X from 'lucide-react-native/icons/x';
 import type { ReactElement } from 'react';
 
+import { useDriverState } from '../../../api/driver';
 import { Button, Card, Column, IconTile, RouteRail, Screen, Text } from '../../../components';
 import { PaymentPanel } from '../../../components/money';
 import { Outcome } from '../../../components/outcome';
@@ -15,10 +17,9 @@ const WHO_CANCELLED = { rider: 'byRider', driver: 'byDriver', staff: 'byStaff' }
 
 /** The money comes first, and has the screen to itself, since the rider is about to get out. */
 export function TripOver({ trip }: { trip: TaxiTrip }): ReactElement {
-  const backToConsole = useBackToConsole();
+  const leave = useWayOn(trip);
   const { bill, cancellation, payments } = trip;
   const mustCollect = bill !== null && payments.some(({ status }) => status === 'pending');
-  const leave = { label: t('driver.over.next'), onPress: backToConsole };
 
   return (
     <Screen
@@ -46,6 +47,18 @@ export function TripOver({ trip }: { trip: TaxiTrip }): ReactElement {
       {mustCollect && <Button {...leave} variant="secondary" />}
     </Screen>
   );
+}
+
+/** To the console, unless the driver has already accepted their next trip. */
+function useWayOn({ id }: TaxiTrip): { label: string; onPress: () => void } {
+  const navigation = useNavigation();
+  const backToConsole = useBackToConsole();
+  const tripId = useDriverState().data?.tripId;
+  if (!tripId || tripId === id) return { label: t('driver.over.next'), onPress: backToConsole };
+  return {
+    label: t('driver.console.backToTrip'),
+    onPress: () => navigation.navigate('DriverTrip', { tripId }),
+  };
 }
 
 function describeFee(feePaise: number): string {

@@ -9,7 +9,7 @@ import { t } from '../../../i18n';
 import { formatDistance, formatDuration, formatTime } from '../../../i18n/format';
 import { useStyles } from '../incoming-offer.style';
 
-interface OfferDetailsProps {
+export interface OfferDetailsProps {
   offer: Offer;
   secondsLeft: number;
 }

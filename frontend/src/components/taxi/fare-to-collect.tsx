@@ -1,16 +1,14 @@
-import { formatRupees } from '@humraah/contract';
+import { formatRupees, type Payment } from '@humraah/contract';
 import { useNavigation } from '@react-navigation/native';
 import Banknote from 'lucide-react-native/icons/banknote';
 import type { ReactElement } from 'react';
 
-import { useFareToCollect } from '../../../api/driver';
-import { Notice } from '../../../components';
-import { t } from '../../../i18n';
+import { t } from '../../i18n';
+import { Notice } from '../notice';
 
 /** Leads back to a cash or UPI fare that the driver left without marking. */
-export function FareToCollect(): ReactElement | null {
+export function FareToCollect({ fare }: { fare: Payment | undefined }): ReactElement | null {
   const navigation = useNavigation();
-  const fare = useFareToCollect();
   const tripId = fare?.tripRef;
   if (!tripId) return null;
 
