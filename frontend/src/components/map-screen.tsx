@@ -112,10 +112,12 @@ const useStyles = makeStyles(({ colors, radii, shadows, spacing }) => ({
     alignItems: 'flex-end',
     justifyContent: 'flex-end',
     gap: spacing.sm,
-    padding: spacing.md,
+    paddingHorizontal: spacing.md,
+    // Keeps the buttons clear of the map's credit line.
+    paddingBottom: spacing.md + spacing.lg,
     pointerEvents: 'box-none',
   },
-  shutWindow: { flexBasis: 0, padding: spacing.xs },
+  shutWindow: { flexBasis: 0, paddingBottom: spacing.sm },
   dock: { flexShrink: 1 },
   floatingDock: { paddingHorizontal: spacing.md, paddingBottom: spacing.md },
   panel: {

@@ -1,7 +1,6 @@
 import { makeStyles } from '../../theme';
 
 export const useStyles = makeStyles(({ colors, radii, spacing, tones }) => ({
-  aboveMapCredit: { marginBottom: spacing.lg },
   mainAction: { minHeight: 62 },
   sideAction: { maxWidth: '40%' },
   waiting: {

@@ -15,8 +15,6 @@ export const useStyles = makeStyles(({ colors, radii, shadows, sizes, spacing })
   },
   greetingWords: { flexShrink: 1 },
   drive: { borderWidth: 1, borderColor: colors.border, ...shadows.raised },
-  // Clear of the map's credit line.
-  locate: { marginBottom: spacing.lg },
   pickup: {
     flexDirection: 'row',
     alignItems: 'center',

@@ -40,7 +40,6 @@ export function HomePage(): ReactElement {
             icon={LocateFixed}
             label={t('taxi.home.locate')}
             onPress={recentre}
-            style={styles.locate}
           />
         )
       }

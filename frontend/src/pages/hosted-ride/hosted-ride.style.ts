@@ -12,6 +12,5 @@ export const useStyles = makeStyles(({ colors, radii, sizes, spacing }) => ({
     gap: spacing.sm,
     minHeight: sizes.touch,
   },
-  aboveMapCredit: { marginBottom: spacing.lg },
   mainAction: { minHeight: 62 },
 }));

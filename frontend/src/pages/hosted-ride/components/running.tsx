@@ -15,7 +15,6 @@ import {
 import { SafetyButton, ShareButton } from '../../../components/trips';
 import { t } from '../../../i18n';
 import type { Hosted } from '../hosted';
-import { useStyles } from '../hosted-ride.style';
 import { findNextCall } from '../next-call';
 import { HereNotice } from './here-notice';
 import { NextCallHeading } from './next-call-heading';
@@ -23,7 +22,6 @@ import { usePassengerSheet } from './passenger-sheet';
 import { RunningSteps } from './running-steps';
 
 export function Running({ ride, bookings }: Hosted): ReactElement {
-  const styles = useStyles();
   const guidance = useGuidance({ tripId: ride.id, stopIdx: ride.nextStopIdx });
   const passengerSheet = usePassengerSheet({ ride, bookings });
   const riding = bookings.filter(hasSeats);
@@ -37,7 +35,7 @@ export function Running({ ride, bookings }: Hosted): ReactElement {
       )}
       top={<TurnBanner guidance={guidance} />}
       mapButtons={
-        <Row style={styles.aboveMapCredit}>
+        <Row>
           <ShareButton tripRef={ride.id} variant="floating" compact />
           <SafetyButton tripRef={ride.id} variant="floating" compact />
         </Row>
