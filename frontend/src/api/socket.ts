@@ -18,6 +18,7 @@ import { noteServerTime } from './server-clock';
 import { expireSession } from './session-expiry';
 
 const RECONNECT_AFTER_MS = 2000;
+const RECONNECTING_MS = 4000;
 /** How long a `clock` event is assumed to have been on its way, at most. */
 const CLOCK_DELAY_MS = 1000;
 
@@ -63,6 +64,20 @@ export async function emit<Name extends ClientEventName>(
       throw new NoAnswer(isSocketConnected() ? 'timeout' : 'offline');
     });
   if (!ack.ok) throw new Refusal(ack);
+}
+
+/** For a tap just after the app has come to the front, while the socket may still be reconnecting. */
+export async function emitOnceConnected<Name extends ClientEventName>(
+  event: Name,
+  payload: ClientEvent<Name>,
+): Promise<void> {
+  if (!isSocketConnected()) {
+    await new Promise<void>((resolve) => {
+      current?.once('connect', resolve);
+      setTimeout(resolve, RECONNECTING_MS);
+    });
+  }
+  return emit(event, payload);
 }
 
 /** Keeps one session's socket connected until the returned function is called. */

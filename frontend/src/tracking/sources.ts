@@ -5,8 +5,8 @@ import { t } from '../i18n';
 import { readDuty } from './duty';
 import { recordFixes } from './record-fixes';
 
-/** Two of the task's fixes must go missing before the watch's are used. */
-const TASK_OVERDUE_MS = 10_000;
+/** By then, two fixes have gone missing. */
+const OVERDUE_MS = 10_000;
 
 const heardAtMs = { task: 0, anySource: 0 };
 let startedAtMs = 0;
@@ -51,6 +51,11 @@ export async function askForFix(): Promise<void> {
   if (result.status === 'found') await take([result.fix]);
 }
 
+/** Before End, so that the meter can bridge a silence up to where the car now stands. */
+export async function askForFixIfOverdue(): Promise<void> {
+  if (msSinceAnyFix() > OVERDUE_MS) await askForFix();
+}
+
 export function msSinceAnyFix(): number {
   return msSince(heardAtMs.anySource);
 }
@@ -65,7 +70,7 @@ export function msOfSilence(): number {
 }
 
 function takeWatchedFix(fix: Fix): void {
-  if (!isTaskRunning || msSince(heardAtMs.task) > TASK_OVERDUE_MS) void take([fix]);
+  if (!isTaskRunning || msSince(heardAtMs.task) > OVERDUE_MS) void take([fix]);
 }
 
 function take(fixes: Fix[]): Promise<void> {

@@ -151,6 +151,23 @@ describe('tracking', () => {
     expect(phone.isTrackingInBackground).toBe(true);
   });
 
+  it('takes one more fix at End when the phone has been silent', async () => {
+    const trip = await launchOnTheWay();
+    await untilTrackedOn(trip);
+    await startTrip(trip.driver, trip.trip);
+    await tap('End trip');
+    await driveZigzag(0, 0);
+    await untilRiderSees(trip, zigzagCorner(0));
+    await clock.advance({ seconds: 30 });
+    phone.position = zigzagCorner(1);
+    phoneClockShiftMs += 11_000;
+
+    await tap('End and show fare');
+
+    await see('Trip complete');
+    expect(await meteredCorners(trip)).toBeCloseTo(1, 1);
+  });
+
   it('turns an offer into a notification when the app has no screen', async () => {
     await launchAsDriver();
     await eventually(() => expect(phone.isTrackingInBackground).toBe(true));
@@ -199,6 +216,18 @@ describe('going online', () => {
     await tap('Allow all the time');
 
     await seeNo('Background location is off');
+  });
+
+  it('works straight after a visit to Settings, during which the socket dropped', async () => {
+    phone.permissions.backgroundLocation = 'undetermined';
+    await tapGoOnline();
+    await see('Share your location while you drive');
+    await phone.goOffline();
+
+    await tap('Continue');
+    await phone.goOnline();
+
+    expect(await see('You’re online')).toBeOnTheScreen();
   });
 
   it('leads to Settings when location is only approximate', async () => {

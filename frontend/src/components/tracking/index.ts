@@ -1,4 +1,5 @@
 export { flushPings } from '../../tracking/send-pings';
+export { askForFixIfOverdue } from '../../tracking/sources';
 export { EtaHeadline } from './eta-headline';
 export { GuidanceMap } from './guidance-map';
 export { LastSeen } from './last-seen';

@@ -1,7 +1,7 @@
 import type { DriverState, Vehicle } from '@humraah/contract';
 import { useState, type ReactNode } from 'react';
 
-import { emit } from '../../api/socket';
+import { emitOnceConnected } from '../../api/socket';
 import { useAction } from '../../api/use-action';
 import { usePrepareToDrive } from '../../components/tracking';
 import { device } from '../../device/current';
@@ -22,12 +22,12 @@ export function useDuty(state: DriverState): Duty {
   const { prepare, sheet } = usePrepareToDrive();
 
   const switching = useAction(async () => {
-    if (state.online || !vehicle) return emit('driver:online', { online: false });
+    if (state.online || !vehicle) return emitOnceConnected('driver:online', { online: false });
 
     const position = await prepare();
     if (!position) return;
     await device().notifications.requestPermission();
-    await emit('driver:online', { online: true, vehicleId: vehicle.id, ...position });
+    await emitOnceConnected('driver:online', { online: true, vehicleId: vehicle.id, ...position });
     device().haptics.play('success');
   });
 

@@ -2,7 +2,7 @@ import { useEffect } from 'react';
 import { AccessibilityInfo, BackHandler, Keyboard } from 'react-native';
 
 import { clearOfferFromTray } from '../../api/driver';
-import { emit } from '../../api/socket';
+import { emitOnceConnected } from '../../api/socket';
 import { useAction } from '../../api/use-action';
 import { device } from '../../device/current';
 import { t } from '../../i18n';
@@ -15,8 +15,8 @@ interface OfferAnswers {
 }
 
 export function useIncomingOffer(tripId: string): OfferAnswers {
-  const accepting = useAction(() => emit('request:accept', { tripId }));
-  const declining = useAction(() => emit('request:decline', { tripId }));
+  const accepting = useAction(() => emitOnceConnected('request:accept', { tripId }));
+  const declining = useAction(() => emitOnceConnected('request:decline', { tripId }));
   const isUnanswered = accepting.isIdle && declining.isIdle;
 
   useEffect(

@@ -8,7 +8,7 @@ import { api } from '../../../api/api';
 import { useIsOnline } from '../../../api/connection';
 import { useAction } from '../../../api/use-action';
 import { Button, ConfirmDialog, Row, Sheet, Text } from '../../../components';
-import { flushPings } from '../../../components/tracking';
+import { askForFixIfOverdue, flushPings } from '../../../components/tracking';
 import { t } from '../../../i18n';
 import { useStyles } from '../driver-trip.style';
 import { PinEntry } from './pin-entry';
@@ -104,6 +104,7 @@ function End({ trip, disabled }: StepProps): ReactElement {
   const isEarly = hasStopsLeft(trip);
   const end = useAction(async () => {
     // The meter counts only the pings that the server has.
+    await askForFixIfOverdue();
     await flushPings();
     return api.endTaxiTrip({ id: trip.id });
   });
