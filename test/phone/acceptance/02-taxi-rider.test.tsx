@@ -22,9 +22,9 @@ async function choosePlace(field: string, name: string) {
   await tap(name);
 }
 
-async function openQuoteForHome() {
+async function openQuoteForHome(place = indiranagar) {
   const rider = await aUser();
-  await rider.savePlace({ kind: 'home', place: indiranagar });
+  await rider.savePlace({ kind: 'home', place });
   await topUp(rider, 5000);
   await launchApp({ signedInAs: rider });
   await screen.findByLabelText(/^Pickup: /);
@@ -87,13 +87,15 @@ it('shows the driver and a live ETA once a driver 2 km away accepts', async () =
   await eventually(() => expect(screen.getByText(/^Arriving in/)).not.toHaveTextContent(firstEta));
 });
 
-it('asks for a top-up or another method when the wallet is short of the fare', async () => {
-  await openQuoteForHome();
+it('asks for a top-up or another method with ₹50 in the wallet and a ₹120 estimate', async () => {
+  await openQuoteForHome(northOf(indiranagar, 1000));
+  await see('Book Mini · ₹120');
 
   await tap('Payment method: Cash');
   await tap('Wallet');
 
-  expect(await see(/^Top up ₹/)).toBeOnTheScreen();
+  expect(await see('Your wallet is ₹70 short')).toBeOnTheScreen();
+  expect(await see('Top up ₹70')).toBeOnTheScreen();
   expect(await see('Change method')).toBeOnTheScreen();
   await tap(/^Book Mini/);
   expect(phone.callsTo('POST /taxi/trips')).toEqual([]);

@@ -5,15 +5,18 @@ import { formatDuration } from '../../i18n/format';
 
 export const PASSENGER_SEATS: Record<VehicleClass, number> = { mini: 4, sedan: 4, suv: 6 };
 
+type ClassFare = Quote['fares'][number];
+
 /** "4 seats · 3 min away". For a later trip, who is near now says nothing. */
-export function describeClass(
-  { vehicleClass, nearestDriver }: Quote['fares'][number],
-  isForLater = false,
-): string {
-  const seats = t('common.seats', { count: PASSENGER_SEATS[vehicleClass] });
-  if (isForLater) return seats;
-  const wait = nearestDriver
-    ? t('taxi.quote.away', { duration: formatDuration(nearestDriver.etaS) })
-    : t('taxi.quote.noneNear');
-  return `${seats} · ${wait}`;
+export function describeClass(fare: ClassFare, isForLater = false): string {
+  return isForLater ? describeSeats(fare) : `${describeSeats(fare)} · ${describeWait(fare)}`;
+}
+
+export function describeSeats({ vehicleClass }: ClassFare): string {
+  return t('common.seats', { count: PASSENGER_SEATS[vehicleClass] });
+}
+
+export function describeWait({ nearestDriver }: ClassFare): string {
+  if (!nearestDriver) return t('taxi.quote.noneNear');
+  return t('taxi.quote.away', { duration: formatDuration(nearestDriver.etaS) });
 }

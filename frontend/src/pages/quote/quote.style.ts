@@ -16,4 +16,13 @@ export const useStyles = makeStyles(({ colors, radii, shadows, spacing }) => ({
   },
   stopName: { flexShrink: 1 },
   heading: { rowGap: 0 },
+  tile: {
+    flex: 1,
+    alignItems: 'center',
+    padding: spacing.xs,
+    borderRadius: radii.lg,
+    borderWidth: 2,
+    borderColor: colors.divider,
+  },
+  selectedTile: { borderColor: colors.primary, backgroundColor: colors.primaryTint },
 }));

@@ -2,6 +2,7 @@ import { formatRupees, type Place } from '@humraah/contract';
 import type { ReactElement } from 'react';
 
 import { isRefusal } from '../../api/api-error';
+import { useRules } from '../../api/config';
 import { useIsOnline } from '../../api/connection';
 import { describeFailure } from '../../api/describe-failure';
 import { Button, MapScreen, Notice, OfflineReason } from '../../components';
@@ -15,6 +16,7 @@ import type { ScreenProps } from '../../router/routes';
 import { editDraft, routeOf, useBookingDraft, type BookingDraft } from '../../store/booking-store';
 import { ClassList, ClassListSkeleton } from './components/class-list';
 import { NoteChip } from './components/note-chip';
+import { PayDuesFirst } from './components/pay-dues-first';
 import { RouteSummary } from './components/route-summary';
 import { useBookTaxi } from './use-book-taxi';
 import { useFreshQuote } from './use-fresh-quote';
@@ -44,6 +46,8 @@ function RouteQuote({
     quote?.fares.find((fare) => fare.vehicleClass === vehicleClass)?.fareEstimatePaise ?? 0;
   const payment = usePaymentChoice(farePaise, draft.payment ?? undefined);
   const booking = useBookTaxi(renew);
+  const duesPaise = quote?.duesPaise ?? 0;
+  const owesTooMuch = duesPaise > useRules().wallet.maxDuesPaise;
 
   function book(): void {
     if (!quote) return;
@@ -86,28 +90,32 @@ function RouteQuote({
         <RouteMap stops={stops} polyline={quote?.polyline} padding={covered} />
       )}
       footer={
-        <>
-          {wasRenewed && <Notice tone="warning" message={t('taxi.quote.renewed')} />}
-          <DuesLine duesPaise={quote?.duesPaise ?? 0} />
-          <PaymentChoiceField payment={payment}>
-            <PickupTimeChip
-              scheduledAt={scheduledAt}
-              onChange={(chosen) => editDraft({ scheduledAt: chosen })}
+        owesTooMuch ? (
+          <PayDuesFirst duesPaise={duesPaise} />
+        ) : (
+          <>
+            {wasRenewed && <Notice tone="warning" message={t('taxi.quote.renewed')} />}
+            <DuesLine duesPaise={duesPaise} />
+            <PaymentChoiceField payment={payment}>
+              <PickupTimeChip
+                scheduledAt={scheduledAt}
+                onChange={(chosen) => editDraft({ scheduledAt: chosen })}
+              />
+              <NoteChip
+                note={pickupNote}
+                compact={scheduledAt !== null}
+                onChange={(note) => editDraft({ pickupNote: note })}
+              />
+            </PaymentChoiceField>
+            <OfflineReason />
+            <Button
+              label={quote ? t(bookingWordsFor(draft), choice) : t('taxi.quote.bookUnpriced')}
+              disabled={!quote || !isOnline}
+              loading={booking.isPending || query.isRefetching}
+              onPress={book}
             />
-            <NoteChip
-              note={pickupNote}
-              compact={scheduledAt !== null}
-              onChange={(note) => editDraft({ pickupNote: note })}
-            />
-          </PaymentChoiceField>
-          <OfflineReason />
-          <Button
-            label={quote ? t(bookingWordsFor(draft), choice) : t('taxi.quote.bookUnpriced')}
-            disabled={!quote || !isOnline}
-            loading={booking.isPending || query.isRefetching}
-            onPress={book}
-          />
-        </>
+          </>
+        )
       }
     >
       {quote && !draft.changingId && (

@@ -24,18 +24,19 @@ export function useBookTaxi(
     if (!isRefusal(error, 'dues_over_limit')) return showFailure(error);
     showToast(error.message, {
       kind: 'error',
-      action: {
-        label: t('taxi.quote.payDues'),
-        onPress: () => navigationRef.dispatch(StackActions.popTo('Tabs', { screen: 'Wallet' })),
-      },
+      action: { label: t('taxi.quote.payDues'), onPress: openWallet },
     });
   }
 
   return useAction(
-    (order: TaxiOrder, options) =>
-      changingId ? api.changeTaxiTrip({ ...order, id: changingId }) : api.bookTaxi(order, options),
+    (order: TaxiOrder) =>
+      changingId ? api.changeTaxiTrip({ ...order, id: changingId }) : api.bookTaxi(order),
     { onSuccess: showBookedTrip, onError: explain },
   );
+}
+
+export function openWallet(): void {
+  navigationRef.dispatch(StackActions.popTo('Tabs', { screen: 'Wallet' }));
 }
 
 function showBookedTrip(trip: TaxiTrip): void {
