@@ -26,11 +26,13 @@ type Call<Input, Reply> =
 export type Api = { [Name in EndpointName]: Call<InputOf<Name>, ReplyOf<Name>> };
 
 /** One typed function per endpoint: `api.cancelTaxiTrip({ id, reason })`. */
-export function createApi(send: (request: ApiRequest) => Promise<unknown>): Api {
+export function createApi(
+  send: (request: ApiRequest, endpoint: Endpoint) => Promise<unknown>,
+): Api {
   const calls = Object.entries(endpoints).map(([name, endpoint]) => [
     name,
     (input: object = {}, options: CallOptions = {}): Promise<unknown> =>
-      send(toRequest(endpoint, input, options)),
+      send(toRequest(endpoint, input, options), endpoint),
   ]);
   return Object.fromEntries(calls) as Api;
 }

@@ -3,8 +3,11 @@ import { createApi, type Api, type ApiRequest } from '@humraah/contract';
 import type { PickedPhoto } from '../device/device';
 import { NoAnswer } from './api-error';
 import { send, TIMEOUT_MS } from './client';
+import { sendOnce } from './send-once';
 
-export const api = createApi(send);
+export const api = createApi((request, { idempotent }) =>
+  idempotent ? sendOnce(request) : send(request),
+);
 
 /** The same calls with a photo attached: `withPhoto(photo).setPhoto({}, { onUploadProgress })`. */
 export function withPhoto(photo: PickedPhoto): Api {

@@ -11,6 +11,8 @@ import { expireSession } from './session-expiry';
 
 export const TIMEOUT_MS = 15_000;
 
+type Request = ApiRequest & { timeout?: number };
+
 const client = axios.create({
   timeout: TIMEOUT_MS,
   transitional: { clarifyTimeoutError: true },
@@ -19,11 +21,14 @@ const client = axios.create({
 });
 
 /** Resolves with the reply's body, or rejects with a `Refusal` or a `NoAnswer`. */
-export async function send(request: ApiRequest & { timeout?: number }): Promise<unknown> {
+export async function send(request: Request): Promise<unknown> {
   const { status, token } = await restoreSession();
   // Sent without its token, the call would be refused as if the user had signed out.
   if (status === 'locked') throw new NoAnswer('offline');
+  return sendAs(token, request);
+}
 
+export async function sendAs(token: string | null, request: Request): Promise<unknown> {
   const askedAtMs = Date.now();
   const reply = await client
     .request({

@@ -1,8 +1,9 @@
 import type { User } from '@humraah/contract';
 import { queryOptions, useQuery, type UseQueryResult } from '@tanstack/react-query';
 
-import { onSignIn, signOut } from '../store/session-store';
+import { onSignIn, signOut, useSession } from '../store/session-store';
 import { api } from './api';
+import { revokeToken } from './ended-sessions';
 import { queryClient } from './query-client';
 
 export const meQuery = queryOptions({ queryKey: ['me'], queryFn: () => api.getMe() });
@@ -24,7 +25,7 @@ export function setMe(user: User): void {
 }
 
 /** Signs out at once, signal or not, and asks the server to forget the token. */
-export function endSession(): Promise<void> {
-  api.signOut().catch(() => undefined);
-  return signOut();
+export async function endSession(): Promise<void> {
+  const { token } = useSession.getState();
+  await Promise.all([token && revokeToken(token), signOut()]);
 }

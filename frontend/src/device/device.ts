@@ -64,7 +64,7 @@ export interface Device {
   DateTimePicker: ComponentType<DateTimePickerProps>;
   location: DeviceLocation;
   /**
-   * For the session token alone; keys take letters, digits and `._-`. A read rejects while the
+   * For session tokens alone; keys take letters, digits and `._-`. A read rejects while the
    * keychain is locked, which does not mean that the user is signed out: only null does.
    */
   secureStorage: KeyValueStorage;

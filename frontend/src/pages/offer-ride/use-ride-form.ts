@@ -85,8 +85,8 @@ export function useRideForm(draft: RideDraft, edited?: CarpoolRide): RideFormSta
     else showFailure(error);
   }
   const save = useAction(
-    (offer: RideOffer, options) =>
-      edited ? api.changeRide({ ...offer, id: edited.id }) : api.offerRide(offer, options),
+    (offer: RideOffer) =>
+      edited ? api.changeRide({ ...offer, id: edited.id }) : api.offerRide(offer),
     {
       onError: explain,
       onSuccess: (ride) => {

@@ -40,7 +40,7 @@ export function useCode({ phone, resendAt: firstResendAt }: SignInParams['Code']
   }
 
   const verification = useAction(
-    async (code: string, options) => signIn(await api.verifyCode({ phone, code }, options)),
+    async (code: string) => signIn(await api.verifyCode({ phone, code })),
     {
       onError: (error) => {
         // After a lost connection the code may well be right, so it stays for another try.
