@@ -286,3 +286,12 @@ describe('the car', () => {
     ]);
   });
 });
+
+it('adds its pins again behind a route that arrives after them', async () => {
+  const stops = [{ ...koramangala, kind: 'pickup' }];
+  await show({ stops });
+
+  screen.rerender(<Map stops={stops} route={[koramangala, airport]} />);
+
+  expect(mockNative.mountMarker).toHaveBeenCalledTimes(2);
+});

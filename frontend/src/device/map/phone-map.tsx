@@ -1,4 +1,4 @@
-import { useMemo, useRef, useState, type ReactElement } from 'react';
+import { Fragment, useMemo, useRef, useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import MapView, { Polyline } from 'react-native-maps';
 
@@ -18,6 +18,13 @@ function NativeMap(props: MapSurfaceProps): ReactElement {
   const camera = useCamera(map, props);
   const [isMoving, setIsMoving] = useState(false);
   const line = useMemo(() => route?.map(toLatLng) ?? [], [route]);
+  // On Android, a child added before another takes its place in the library's list, and the other
+  // can never be removed. So all are added afresh, in order, whenever one comes or goes.
+  const contents = [
+    line.length > 1,
+    Boolean(userPosition),
+    ...stops.map(({ kind }) => kind),
+  ].join();
 
   return (
     <View style={StyleSheet.absoluteFill} onLayout={camera.onLayout} onTouchStart={camera.onTouch}>
@@ -41,17 +48,19 @@ function NativeMap(props: MapSurfaceProps): ReactElement {
           camera.onRest();
         }}
       >
-        {line.length > 1 && (
-          <Polyline
-            coordinates={line}
-            strokeColor={colors.route}
-            strokeWidth={5}
-            lineJoin="round"
-          />
-        )}
-        {userPosition && <UserMarker position={userPosition} />}
-        <StopMarkers stops={stops} />
-        {car && <CarMarker feed={car} />}
+        <Fragment key={contents}>
+          {line.length > 1 && (
+            <Polyline
+              coordinates={line}
+              strokeColor={colors.route}
+              strokeWidth={5}
+              lineJoin="round"
+            />
+          )}
+          {userPosition && <UserMarker position={userPosition} />}
+          <StopMarkers stops={stops} />
+          {car && <CarMarker feed={car} />}
+        </Fragment>
       </MapView>
       {pulseAt && camera.isReady && !isMoving && <PulseOverlay map={map} at={pulseAt} />}
     </View>
