@@ -23,6 +23,9 @@ export const links: DeviceLinks = {
   async openSettings() {
     await open('app-settings:');
   },
+  async openLocationSwitch() {
+    await open('location-switch:');
+  },
   async share(text) {
     await navigator.clipboard.writeText(text);
     showBanner({ title: 'Copied, where a phone would offer to share it', body: text });

@@ -113,6 +113,9 @@ const notifications: Device['notifications'] = {
   async dismiss(id) {
     phone.shownNotifications = phone.shownNotifications.filter((shown) => shown.id !== id);
   },
+  async dismissAll() {
+    phone.shownNotifications = [];
+  },
   async schedule(notification, at) {
     const others = phone.scheduledNotifications.filter(({ id }) => id !== notification.id);
     phone.scheduledNotifications = [...others, { ...notification, at }];
@@ -165,6 +168,7 @@ export function createFakeDevice({ apiUrl, Map, link }: Launch): Device {
       open: openLink,
       openDirections: ({ lat, lon }) => openLink(`geo:${lat},${lon}`),
       openSettings: async () => void phone.openedLinks.push('app-settings:'),
+      openLocationSwitch: async () => void phone.openedLinks.push('location-switch:'),
       async composeSms(phones, text) {
         if (phone.canOpenLinks) phone.sentSms.push({ phones, text });
         return phone.canOpenLinks;

@@ -29,6 +29,10 @@ function remedyFor({ status, retry }: Here): Action | undefined {
     case 'approximate':
       return { label: t('common.openSettings'), onPress: () => void device().links.openSettings() };
     case 'services_off':
+      return {
+        label: t('common.openSettings'),
+        onPress: () => void device().links.openLocationSwitch(),
+      };
     case 'no_signal':
       return { label: t('common.tryAgain'), onPress: retry };
     default:

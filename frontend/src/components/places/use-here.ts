@@ -12,6 +12,8 @@ import {
 } from '../../store/position-store';
 import { useIsInFront } from '../use-is-in-front';
 
+const SWITCH_CHECK_MS = 2000;
+
 export interface Here {
   status: 'locating' | 'found' | 'off_map' | PositionProblem;
   position?: LatLon;
@@ -25,7 +27,7 @@ export function useHere(): Here {
   const status = usePosition((state) => state.status);
   const position = usePosition((state) => state.position);
   const named = useNamedPosition(status === 'found' ? position : undefined);
-  useFollowPhone(status === 'found');
+  useFollowPhone(status);
 
   function retry(): void {
     void locate();
@@ -38,8 +40,10 @@ export function useHere(): Here {
   return { status, position, place: named.data.place, retry };
 }
 
-function useFollowPhone(isFound: boolean): void {
+function useFollowPhone(status: Here['status']): void {
   const isInFront = useIsInFront();
+  const isFound = status === 'found';
+  const isSwitchedOff = status === 'services_off';
 
   useEffect(() => {
     if (!isInFront) return;
@@ -47,6 +51,13 @@ function useFollowPhone(isFound: boolean): void {
     // The user may be coming back from Settings.
     return onForeground(() => void locate());
   }, [isInFront]);
+
+  // Android's location switch can be flipped without leaving the app.
+  useEffect(() => {
+    if (!isInFront || !isSwitchedOff) return;
+    const timer = setInterval(() => void locate(), SWITCH_CHECK_MS);
+    return () => clearInterval(timer);
+  }, [isInFront, isSwitchedOff]);
 
   useEffect(() => {
     if (!isInFront || !isFound) return;

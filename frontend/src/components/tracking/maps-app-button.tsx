@@ -16,7 +16,10 @@ interface MapsAppButtonProps {
 
 export function MapsAppButton({ guidance, stop }: MapsAppButtonProps): ReactElement {
   async function openMapsApp(): Promise<void> {
-    const hasOpened = await device().links.openDirections(guidance.directions?.stop ?? stop);
+    const hasOpened = await device().links.openDirections(
+      guidance.directions?.stop ?? stop,
+      'driving',
+    );
     if (!hasOpened) showToast(t('tracking.guidance.noMapsApp'));
   }
 

@@ -51,19 +51,15 @@ export function ObstacleSheet({
   onClose: () => void;
 }): ReactElement {
   function openSettings(): void {
+    const { links } = device();
     onClose();
-    void device().links.openSettings();
+    void (obstacle === 'servicesOff' ? links.openLocationSwitch() : links.openSettings());
   }
 
   return (
     <Sheet visible title={t(`tracking.problems.${obstacle}.title`)} onClose={onClose}>
       <Text variant="bodyLarge">{t(`tracking.problems.${obstacle}.body`)}</Text>
-      {/* The phone's location switch is not on this app's page in Settings. */}
-      {obstacle === 'servicesOff' ? (
-        <Button label={t('common.done')} onPress={onClose} />
-      ) : (
-        <Button label={t('common.openSettings')} onPress={openSettings} />
-      )}
+      <Button label={t('common.openSettings')} onPress={openSettings} />
     </Sheet>
   );
 }

@@ -30,6 +30,11 @@ function remedyFor(problem: TrackingProblem): Action | undefined {
   switch (problem) {
     case 'noBackground':
       return { label: t('tracking.allowAlways'), onPress: () => void allowBackground() };
+    case 'servicesOff':
+      return {
+        label: t('common.openSettings'),
+        onPress: () => void device().links.openLocationSwitch(),
+      };
     case 'noPermission':
     case 'approximate':
     case 'interrupted':

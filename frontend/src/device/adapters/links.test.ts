@@ -1,6 +1,6 @@
 import { setStringAsync } from 'expo-clipboard';
 import * as Linking from 'expo-linking';
-import { Platform, Share } from 'react-native';
+import { Linking as NativeLinking, Platform, Share } from 'react-native';
 
 import { links } from './links';
 
@@ -23,7 +23,7 @@ it('reports that no app opened, instead of throwing', async () => {
 });
 
 it('opens directions in Google Maps alone when the phone has it', async () => {
-  await links.openDirections(airport);
+  await links.openDirections(airport, 'driving');
 
   expect(native.openURL.mock.calls.flat()).toEqual([
     Platform.select({
@@ -36,7 +36,7 @@ it('opens directions in Google Maps alone when the phone has it', async () => {
 it("opens directions in the phone's own maps app otherwise", async () => {
   native.openURL.mockRejectedValueOnce(new Error('No handler'));
 
-  await links.openDirections(airport);
+  await links.openDirections(airport, 'driving');
 
   expect(native.openURL).toHaveBeenLastCalledWith(
     Platform.select({
@@ -44,6 +44,20 @@ it("opens directions in the phone's own maps app otherwise", async () => {
       android: 'geo:13.199,77.706?q=13.199,77.706',
     }),
   );
+});
+
+it('opens directions on foot', async () => {
+  await links.openDirections(airport, 'walking');
+
+  expect(native.openURL).toHaveBeenCalledWith(expect.stringMatching(/mode=w(alking)?$/));
+});
+
+it('leads as near to the location switch as the system allows', async () => {
+  await links.openLocationSwitch();
+
+  expect(
+    Platform.select({ ios: native.openSettings, android: NativeLinking.sendIntent }),
+  ).toHaveBeenCalledTimes(1);
 });
 
 it('writes one SMS to several people, with its text kept as text', async () => {

@@ -1,8 +1,8 @@
 import { setStringAsync } from 'expo-clipboard';
 import * as Linking from 'expo-linking';
-import { Platform, Share } from 'react-native';
+import { Linking as NativeLinking, Platform, Share } from 'react-native';
 
-import type { Coordinates, DeviceLinks } from '../device';
+import type { Coordinates, DeviceLinks, TravelMode } from '../device';
 
 /** Development tools start the app through links of their own, which lead to no screen. */
 function isOurLink(url: string | null): url is string {
@@ -19,15 +19,16 @@ async function open(url: string): Promise<boolean> {
   }
 }
 
-async function openDirections({ lat, lon }: Coordinates): Promise<boolean> {
+async function openDirections({ lat, lon }: Coordinates, mode: TravelMode): Promise<boolean> {
   const point = `${lat},${lon}`;
+  const letter = mode === 'driving' ? 'd' : 'w';
   const [googleMaps, anyMaps] =
     Platform.OS === 'ios'
       ? [
-          `comgooglemaps://?daddr=${point}&directionsmode=driving`,
-          `maps://?daddr=${point}&dirflg=d`,
+          `comgooglemaps://?daddr=${point}&directionsmode=${mode}`,
+          `maps://?daddr=${point}&dirflg=${letter}`,
         ]
-      : [`google.navigation:q=${point}&mode=d`, `geo:${point}?q=${point}`];
+      : [`google.navigation:q=${point}&mode=${letter}`, `geo:${point}?q=${point}`];
   return (await open(googleMaps)) || open(anyMaps);
 }
 
@@ -46,6 +47,10 @@ export const links: DeviceLinks = {
   openDirections,
   composeSms,
   openSettings: () => Linking.openSettings(),
+  openLocationSwitch: () =>
+    Platform.OS === 'android'
+      ? NativeLinking.sendIntent('android.settings.LOCATION_SOURCE_SETTINGS')
+      : Linking.openSettings(),
 
   async share(text) {
     await Share.share({ message: text });
