@@ -7,7 +7,7 @@ export const inputProblems = {
   text_too_long: { en: 'This text is too long.', hi: 'यह टेक्स्ट बहुत लंबा है।' },
   unreadable_text: {
     en: 'This text has a character that we cannot store.',
-    hi: 'इस टेक्स्ट में ऐसा अक्षर है जिसे हम सहेज नहीं सकते।',
+    hi: 'इस टेक्स्ट में ऐसा अक्षर है जिसे हम सेव नहीं कर सकते।',
   },
   invalid_phone: {
     en: 'Enter a 10-digit Indian mobile number.',

@@ -9,7 +9,7 @@ export const carpoolRefusals = {
   departure_too_far: {
     status: 422,
     en: 'A ride can be offered up to {days} days ahead.',
-    hi: 'राइड {days} दिन आगे तक की ही दी जा सकती है।',
+    hi: 'राइड {days} दिन आगे तक की ही ऑफ़र हो सकती है।',
   },
   price_out_of_range: {
     status: 422,
@@ -34,7 +34,7 @@ export const carpoolRefusals = {
   ride_overlaps: {
     status: 409,
     en: 'This overlaps another of your rides on {date}, so nothing was saved.',
-    hi: '{date} को इसी समय आपकी एक और राइड है, इसलिए कुछ भी सहेजा नहीं गया।',
+    hi: '{date} को इसी समय आपकी एक और राइड है, इसलिए कुछ भी सेव नहीं हुआ।',
   },
   ride_has_bookings: {
     status: 409,
@@ -82,7 +82,7 @@ export const carpoolRefusals = {
   id_needed: {
     status: 403,
     en: 'This host takes only passengers with a verified ID.',
-    hi: 'यह होस्ट केवल सत्यापित आईडी वाले यात्रियों को लेते हैं।',
+    hi: 'यह होस्ट सिर्फ़ सत्यापित आईडी वाले यात्रियों को लेते हैं।',
   },
   not_on_the_way: {
     status: 422,
@@ -122,12 +122,12 @@ export const carpoolRefusals = {
   host_only: {
     status: 403,
     en: 'Only the ride’s host can do this.',
-    hi: 'यह केवल राइड के होस्ट कर सकते हैं।',
+    hi: 'यह सिर्फ़ राइड के होस्ट कर सकते हैं।',
   },
   passenger_only: {
     status: 403,
     en: 'Only the passenger can do this.',
-    hi: 'यह केवल यात्री कर सकते हैं।',
+    hi: 'यह सिर्फ़ यात्री कर सकते हैं।',
   },
   alert_date_past: {
     status: 422,

@@ -20,7 +20,7 @@ export const generalRefusals = {
   staff_only: {
     status: 403,
     en: 'Only Humraah staff can do this.',
-    hi: 'यह केवल हमराह का स्टाफ़ कर सकता है।',
+    hi: 'यह सिर्फ़ हमराह का स्टाफ़ कर सकता है।',
   },
   not_found: { status: 404, en: 'We could not find that.', hi: 'हमें यह नहीं मिला।' },
   key_reused: {

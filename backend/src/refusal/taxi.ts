@@ -14,7 +14,7 @@ export const taxiRefusals = {
   quote_expired: {
     status: 409,
     en: 'This fare has expired. Get a fresh one and try again.',
-    hi: 'इस किराये का समय खत्म हो गया। नया किराया देखकर फिर कोशिश करें।',
+    hi: 'इस किराए का समय खत्म हो गया। नया किराया देखकर फिर कोशिश करें।',
   },
   already_on_trip: {
     status: 409,
@@ -59,7 +59,7 @@ export const taxiRefusals = {
   driver_only: {
     status: 403,
     en: 'Only the trip’s driver can do this.',
-    hi: 'यह केवल इस यात्रा के ड्राइवर कर सकते हैं।',
+    hi: 'यह सिर्फ़ इस यात्रा के ड्राइवर कर सकते हैं।',
   },
   driver_still_heard: {
     status: 409,
@@ -91,7 +91,7 @@ export const taxiRefusals = {
   taxi_is_in_progress: {
     status: 409,
     en: 'This trip has started, so it can only be ended.',
-    hi: 'यह यात्रा शुरू हो चुकी है, अब इसे केवल खत्म किया जा सकता है।',
+    hi: 'यह यात्रा शुरू हो चुकी है, अब इसे सिर्फ़ खत्म किया जा सकता है।',
   },
   taxi_is_completed: {
     status: 409,

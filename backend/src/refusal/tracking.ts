@@ -9,7 +9,7 @@ export const trackingRefusals = {
   pin_comes_first: {
     status: 409,
     en: 'Enter the rider’s PIN to start the trip first.',
-    hi: 'पहले यात्री का PIN डालकर यात्रा शुरू करें।',
+    hi: 'पहले सवारी का पिन डालकर यात्रा शुरू करें।',
   },
   no_directions: {
     status: 422,

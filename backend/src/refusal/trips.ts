@@ -9,7 +9,7 @@ export const tripRefusals = {
   rate_each_booking: {
     status: 422,
     en: 'A carpool is rated one passenger at a time.',
-    hi: 'कारपूल में हर सहयात्री को अलग से रेटिंग दी जाती है।',
+    hi: 'कारपूल में हर यात्री को अलग से रेटिंग दी जाती है।',
   },
   rating_closed: {
     status: 409,

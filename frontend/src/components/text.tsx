@@ -24,12 +24,13 @@ const DEFAULT_COLORS: Record<TextVariant, ColorName> = {
   badge: 'textSecondary',
 };
 
-// Inter has no Devanagari. Asking for the phone's own typeface by weight keeps Hindi headings bold.
+// Inter has no Devanagari, so Hindi is set in the phone's own typeface. It goes unnamed because
+// Android draws a named family in regular or bold only.
 const HINDI_FACES = {
-  Inter_400Regular: { fontFamily: 'System', fontWeight: '400' },
-  Inter_500Medium: { fontFamily: 'System', fontWeight: '500' },
-  Inter_600SemiBold: { fontFamily: 'System', fontWeight: '600' },
-  Inter_700Bold: { fontFamily: 'System', fontWeight: '700' },
+  Inter_400Regular: { fontWeight: '400' },
+  Inter_500Medium: { fontWeight: '500' },
+  Inter_600SemiBold: { fontWeight: '600' },
+  Inter_700Bold: { fontWeight: '700' },
 } satisfies Record<string, TextStyle>;
 
 interface TextProps extends NativeTextProps {
@@ -48,12 +49,13 @@ export function Text({
   ...rest
 }: TextProps): ReactElement {
   const { colors, typography, fontFamilies } = useTheme();
-  const fontFamily = weight ? fontFamilies[weight] : typography[variant].fontFamily;
+  const { fontFamily: variantFamily, ...size } = typography[variant];
+  const fontFamily = weight ? fontFamilies[weight] : variantFamily;
   const face = useLanguage() === 'hi' ? HINDI_FACES[fontFamily] : { fontFamily };
   return (
     <NativeText
       maxFontSizeMultiplier={MAX_FONT_SCALE}
-      style={[typography[variant], { color: colors[color], textAlign: align }, face, style]}
+      style={[size, { color: colors[color], textAlign: align }, face, style]}
       {...rest}
     />
   );

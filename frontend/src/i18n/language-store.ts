@@ -27,7 +27,9 @@ export function useLanguage(): Language {
 
 /** Takes a code or a tag, such as `hi` or `hi-IN`. A language that we lack reads as English. */
 export function setPhoneLanguage(tag: string | null): void {
-  useLanguageStore.setState({ phoneLanguage: tag?.split('-')[0] === 'hi' ? 'hi' : 'en' });
+  const phoneLanguage = tag?.split('-')[0] === 'hi' ? 'hi' : 'en';
+  if (phoneLanguage === useLanguageStore.getState().phoneLanguage) return;
+  useLanguageStore.setState({ phoneLanguage });
 }
 
 export function chooseLanguage(chosenLanguage: Language | null): void {

@@ -43,3 +43,17 @@ it.each([
 it('fills the same blanks in Hindi as in English', () => {
   expect(new Set(listBlanks(hi))).toEqual(new Set(listBlanks(en)));
 });
+
+it.each([
+  ['सेव', 'सहेज'],
+  ['पिन', 'PIN'],
+  ['यात्री', 'सहयात्री'],
+  ['निकासी', 'पेआउट'],
+  ['आईडी', 'पहचान पत्र'],
+  ['ड्राइवर', 'चालक'],
+  ['इंटरनेट', 'कनेक्शन'],
+])('says %s in Hindi, and never %s', (_word, synonym) => {
+  const phrases = JSON.stringify(hi).split('"');
+
+  expect(phrases.filter((phrase) => phrase.includes(synonym))).toEqual([]);
+});

@@ -1,3 +1,4 @@
+import { onForeground } from '../api/connection';
 import { device } from '../device/current';
 import { chooseLanguage, setPhoneLanguage, t, useLanguageStore } from '../i18n';
 
@@ -6,8 +7,9 @@ const LANGUAGE_KEY = 'language';
 /** Sets the language from the stored choice or the phone's, and stores each later choice. */
 export async function restoreLanguage(): Promise<void> {
   const { storage } = device();
-  const wanted = device().getLanguages();
-  setPhoneLanguage(wanted.find((code) => code === 'hi' || code === 'en') ?? null);
+  readPhoneLanguage();
+  // Android changes its language without restarting the app.
+  onForeground(readPhoneLanguage);
 
   const stored = await storage.getItem(LANGUAGE_KEY);
   if (stored === 'hi' || stored === 'en') chooseLanguage(stored);
@@ -17,6 +19,11 @@ export async function restoreLanguage(): Promise<void> {
     void nameNotificationChannels();
   });
   await nameNotificationChannels();
+}
+
+function readPhoneLanguage(): void {
+  const wanted = device().getLanguages();
+  setPhoneLanguage(wanted.find((code) => code === 'hi' || code === 'en') ?? null);
 }
 
 function nameNotificationChannels(): Promise<void> {

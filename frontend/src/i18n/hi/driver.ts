@@ -7,7 +7,7 @@ export const driver: typeof english = {
     onlineHint: 'आसपास की बुकिंग का इंतज़ार है',
     offline: 'आप ऑफ़लाइन हैं',
     offlineHint: 'बुकिंग पाने के लिए ऑनलाइन हों',
-    noSignal: 'कनेक्शन नहीं है',
+    noSignal: 'इंटरनेट नहीं है',
     noSignalHint: 'अभी बुकिंग आप तक नहीं पहुँच सकती',
     onTrip: 'आपकी यात्रा चल रही है',
     onTripHint: 'इसके खत्म होने तक नई बुकिंग नहीं आएगी',
@@ -48,7 +48,7 @@ export const driver: typeof english = {
     stopOf: 'स्टॉप %{number}/%{total}',
     arrived: 'पिकअप पर पहुँच गए',
     reachedStop: 'स्टॉप %{number} पर पहुँच गए',
-    needsConnection: 'इसके लिए कनेक्शन चाहिए। आपका रास्ता अब भी दर्ज हो रहा है।',
+    needsConnection: 'इसके लिए इंटरनेट चाहिए। आपका रास्ता अब भी दर्ज हो रहा है।',
   },
   waiting: {
     title: '%{name} का इंतज़ार',

@@ -38,8 +38,8 @@ export const hosting: typeof english = {
   },
   when: {
     title: 'रवानगी',
-    departure: { date: 'तारीख़', time: 'समय' },
-    return: { date: 'वापसी की तारीख़', time: 'वापसी का समय' },
+    departure: { date: 'तारीख', time: 'समय' },
+    return: { date: 'वापसी की तारीख', time: 'वापसी का समय' },
     arrival: 'आप लगभग %{time} पहुँचेंगे।',
     addReturn: 'वापसी भी जोड़ें',
     addReturnHint: 'वही स्टॉप, उलटे क्रम में',
@@ -87,7 +87,7 @@ export const hosting: typeof english = {
     },
   },
   list: {
-    title: 'मेरी ऑफ़र की राइड',
+    title: 'मेरी ऑफ़र की गई राइड',
     upcoming: {
       tab: 'आने वाली',
       emptyTitle: 'अभी कोई राइड ऑफ़र नहीं है',
@@ -118,7 +118,7 @@ export const hosting: typeof english = {
     accepted: '%{name} की बुकिंग पक्की हो गई',
     charging: 'स्वीकार हो गया। %{name} के कार्ड भुगतान का इंतज़ार है।',
     paymentFailed: '%{name} का भुगतान नहीं हो पाया, इसलिए सीट बुक नहीं हुई।',
-    rejected: 'अनुरोध मना कर दिया। हमने %{name} को बता दिया है।',
+    rejected: 'अनुरोध नामंज़ूर कर दिया। हमने %{name} को बता दिया है।',
   },
   passenger: {
     title: '%{name} की बुकिंग',
@@ -137,8 +137,8 @@ export const hosting: typeof english = {
     title: 'राइड शुरू करें?',
     body: 'यात्रियों को आपकी गाड़ी नक्शे पर दिखेगी, और नई बुकिंग बंद हो जाएगी।',
     rejects: {
-      one: 'बिना जवाब का %{count} अनुरोध मना हो जाएगा।',
-      other: 'बिना जवाब के %{count} अनुरोध मना हो जाएँगे।',
+      one: 'बिना जवाब का %{count} अनुरोध नामंज़ूर हो जाएगा।',
+      other: 'बिना जवाब के %{count} अनुरोध नामंज़ूर हो जाएँगे।',
     },
     confirm: 'हाँ, शुरू करें',
     late: 'रवानगी का समय हो चुका है। %{time} तक शुरू न करने पर राइड रद्द हो जाएगी।',

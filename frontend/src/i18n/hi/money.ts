@@ -112,7 +112,7 @@ export const money: typeof english = {
     toReceive: 'लेने हैं',
     showAll: 'सभी %{count} दिखाएँ',
     blockedTitle: 'आप पर %{amount} बकाया है',
-    blocked: 'फिर से बुक करने, गाड़ी चलाने या राइड देने के लिए बकाया %{limit} तक लाएँ।',
+    blocked: 'फिर से बुक करने, गाड़ी चलाने या राइड ऑफ़र करने के लिए बकाया %{limit} तक लाएँ।',
     awaiting: '%{name} की पुष्टि का इंतज़ार',
     toName: '%{name} को',
     fromName: '%{name} से',

@@ -27,7 +27,7 @@ const kinds: typeof english.kinds = {
   },
 
   seat_requested: { title: 'सीट का नया अनुरोध', body: '%{name} को %{place} तक %{seats} चाहिए।' },
-  seat_booked: { title: 'नया सहयात्री', body: '%{name} की बुकिंग: %{place} तक %{seats}।' },
+  seat_booked: { title: 'नया यात्री', body: '%{name} की बुकिंग: %{place} तक %{seats}।' },
   booking_confirmed: { title: 'आपकी सीट पक्की है', body: '%{name} के साथ %{place} तक। %{when}।' },
   booking_rejected: {
     title: 'अनुरोध मंज़ूर नहीं हुआ',
@@ -42,7 +42,7 @@ const kinds: typeof english.kinds = {
     body: '%{place} की सीट बुक नहीं हुई। किसी और तरीके से भुगतान करें।',
   },
   passenger_cancelled: {
-    title: 'सहयात्री ने बुकिंग रद्द की',
+    title: 'यात्री ने बुकिंग रद्द की',
     body: '%{name} को अब %{place} नहीं जाना है।',
   },
   not_picked_up: {
@@ -58,7 +58,7 @@ const kinds: typeof english.kinds = {
     body: '%{place} की राइड शुरू ही नहीं हुई। सीटों के पैसे वापस होंगे।',
   },
   ride_started: {
-    title: 'आपकी कारपूल निकल चुकी है',
+    title: 'आपकी कारपूल राइड निकल चुकी है',
     body: '%{name} ने %{place} की राइड शुरू कर दी है। इसे लाइव देखें।',
   },
   ride_completed: { title: 'राइड पूरी हुई', body: '%{place} की राइड पूरी हुई। सफ़र कैसा रहा?' },
@@ -85,6 +85,7 @@ const kinds: typeof english.kinds = {
     title: 'आपका सत्यापन हो गया',
     body: 'अब आप टैक्सी चला सकते हैं और राइड ऑफ़र कर सकते हैं।',
   },
+  new_message: { title: '%{name} ने संदेश भेजा', body: '%{text}' },
   report_answered: { title: 'आपकी शिकायत का जवाब आया है', body: '%{reason}' },
   account_suspended: { title: 'आपका खाता निलंबित है', body: '%{reason}' },
   account_restored: { title: 'आपका खाता बहाल हो गया', body: 'अब आप फिर से हमराह इस्तेमाल कर सकते हैं।' },
@@ -98,7 +99,7 @@ export const notifications: typeof english = {
   empty: 'कुछ नया नहीं',
   emptyBody: 'आपकी यात्राओं, भुगतानों और दस्तावेज़ों की खबरें यहाँ मिलेंगी।',
   someone: 'किसी',
-  document: { id: 'पहचान पत्र', licence: 'ड्राइविंग लाइसेंस', vehicle_rc: 'गाड़ी की RC' },
+  document: { id: 'आईडी', licence: 'ड्राइविंग लाइसेंस', vehicle_rc: 'गाड़ी की RC' },
   off: {
     title: 'सूचनाएँ बंद हैं',
     body: 'इन्हें चालू करें, ताकि ड्राइवर के पहुँचने पर और यात्रा से पहले आपको पता चले।',
@@ -106,7 +107,10 @@ export const notifications: typeof english = {
   },
   reminder: {
     rider: { title: 'आपकी टैक्सी %{time} पर है', body: '%{from} से पिकअप, %{place} तक।' },
-    passenger: { title: 'आपकी कारपूल %{time} पर है', body: '%{place} की राइड के लिए %{from} पहुँचें।' },
+    passenger: {
+      title: 'आपकी कारपूल राइड %{time} पर है',
+      body: '%{place} की राइड के लिए %{from} पहुँचें।',
+    },
     host: {
       title: 'आपकी राइड %{time} पर निकलेगी',
       body: '%{from} से निकलते समय %{place} की राइड शुरू करें।',

@@ -32,7 +32,7 @@ export const shell: typeof english = {
     restart: 'फिर शुरू करें',
   },
   channels: {
-    offers: 'सवारी के अनुरोध',
+    offers: 'नई बुकिंग',
     trips: 'यात्रा की जानकारी',
     messages: 'संदेश',
     reminders: 'रिमाइंडर',

@@ -76,7 +76,7 @@ export const tracking: typeof english = {
     toGo: '%{distance} बाकी · लगभग %{time}',
   },
   lastSeen: {
-    seconds: 'आख़िरी लोकेशन %{seconds} सेकंड पहले मिली',
-    longer: 'आख़िरी लोकेशन %{duration} पहले मिली',
+    seconds: 'आखिरी लोकेशन %{seconds} सेकंड पहले मिली',
+    longer: 'आखिरी लोकेशन %{duration} पहले मिली',
   },
 };
