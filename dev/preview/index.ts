@@ -1,11 +1,15 @@
 import { createDevApp } from '@humraah/dev-menu/create-dev-app';
 import { PRETEND_PLACES } from '@humraah/dev-menu/pretend/places';
 import { registerRootComponent } from 'expo';
+import { AccessibilityInfo } from 'react-native';
 
 import { controls } from './controls';
 import { previewDevice } from './device';
 
 const hasMenu = new URLSearchParams(window.location.search).get('menu') !== 'off';
+
+// React Native for Web lacks this one.
+AccessibilityInfo.announceForAccessibilityWithOptions = AccessibilityInfo.announceForAccessibility;
 
 window.phone = controls;
 registerRootComponent(

@@ -6,10 +6,12 @@ import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
 
 import { watchConnection } from './api/connection';
+import { keepRevokingTokens } from './api/ended-sessions';
 import { queryClient } from './api/query-client';
 import { restoreServerClock } from './api/server-clock';
 import { ToastHost } from './components';
 import { WithOfflineBanner } from './components/offline-banner';
+import { Layer } from './components/overlay';
 import { device, installDevice } from './device/current';
 import type { Device } from './device/device';
 import { CrashBoundary } from './router/crash-boundary';
@@ -27,6 +29,7 @@ import { fonts, ThemeProvider } from './theme';
 export function createApp(phone: Device): ComponentType {
   installDevice(phone);
   watchConnection();
+  keepRevokingTokens();
   const restored = Promise.allSettled([restoreSession(), restoreLanguage(), restoreServerClock()]);
   launchTasks.forEach((run) => run());
 
@@ -51,11 +54,13 @@ function Root(): ReactElement {
         <QueryClientProvider client={queryClient}>
           <ThemeProvider>
             <StatusBar style="auto" />
-            <WithOfflineBanner>
-              <CrashBoundary>
-                <SessionGate />
-              </CrashBoundary>
-            </WithOfflineBanner>
+            <Layer>
+              <WithOfflineBanner>
+                <CrashBoundary>
+                  <SessionGate />
+                </CrashBoundary>
+              </WithOfflineBanner>
+            </Layer>
             <ToastHost />
           </ThemeProvider>
         </QueryClientProvider>

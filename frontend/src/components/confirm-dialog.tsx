@@ -4,6 +4,7 @@ import { ScrollView } from 'react-native';
 import { Modal } from 'react-native-paper';
 import { t } from '../i18n';
 import { makeStyles } from '../theme';
+import { AnnouncedText } from './announced-text';
 import { Button } from './button';
 import { Column } from './column';
 import { IconTile } from './icon-tile';
@@ -61,9 +62,9 @@ export function ConfirmDialog({
               {icon && (
                 <IconTile icon={icon} tone={destructive ? 'danger' : 'brand'} size={56} round />
               )}
-              <Text role="heading" variant="headline" align="center">
+              <AnnouncedText role="heading" variant="headline" align="center">
                 {title}
-              </Text>
+              </AnnouncedText>
               {message ? (
                 <Text color="textSecondary" align="center">
                   {message}

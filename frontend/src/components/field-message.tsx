@@ -1,6 +1,7 @@
 import { inputProblems, isInputProblem } from '@humraah/contract';
 import type { ReactElement } from 'react';
 import { getLanguage } from '../i18n';
+import { AnnouncedText } from './announced-text';
 import { Text } from './text';
 
 interface FieldMessageProps {
@@ -13,9 +14,9 @@ interface FieldMessageProps {
 export function FieldMessage({ error, hint }: FieldMessageProps): ReactElement | null {
   if (error) {
     return (
-      <Text role="alert" aria-live="polite" variant="caption" weight="medium" color="danger">
+      <AnnouncedText role="alert" variant="caption" weight="medium" color="danger">
         {isInputProblem(error) ? inputProblems[error][getLanguage()] : error}
-      </Text>
+      </AnnouncedText>
     );
   }
   return hint ? <Text variant="caption">{hint}</Text> : null;

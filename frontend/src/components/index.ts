@@ -1,4 +1,5 @@
 export { AddButton } from './add-button';
+export { AnnouncedText } from './announced-text';
 export { Avatar } from './avatar';
 export { Button } from './button';
 export { Card } from './card';
@@ -47,4 +48,5 @@ export { TextField } from './text-field';
 export { Ticket } from './ticket';
 export { showToast, ToastHost } from './toast';
 export { Touchable } from './touchable';
+export { useAnnouncement } from './use-announcement';
 export { usePullToRefresh } from './use-pull-to-refresh';

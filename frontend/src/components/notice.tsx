@@ -9,6 +9,7 @@ import { makeStyles, useTheme, type Tone } from '../theme';
 import { Button, type Action } from './button';
 import { Column } from './column';
 import { Text } from './text';
+import { useAnnouncement } from './use-announcement';
 
 const ICONS: Partial<Record<Tone, LucideIcon>> = {
   brand: CircleCheck,
@@ -35,8 +36,9 @@ export function Notice({
 }: NoticeProps): ReactElement {
   const styles = useStyles();
   const { main, tint } = useTheme().tones[tone];
+  useAnnouncement(tone === 'neutral' ? null : (title ?? message));
   return (
-    <View aria-live="polite" style={[styles.notice, { backgroundColor: tint }, style]}>
+    <View style={[styles.notice, { backgroundColor: tint }, style]}>
       <Glyph size={20} color={main} />
       <Column grow align="flex-start">
         {title ? (

@@ -6,8 +6,8 @@ import { SafeAreaInsetsContext, useSafeAreaInsets } from 'react-native-safe-area
 import { useIsOnline } from '../api/connection';
 import { t, useLanguage } from '../i18n';
 import { makeStyles } from '../theme';
+import { AnnouncedText } from './announced-text';
 import { Icon } from './icon';
-import { Text } from './text';
 
 /**
  * While the server is out of reach, says so in a strip under the whole app. The app shrinks to
@@ -30,15 +30,9 @@ export function WithOfflineBanner({ children }: { children: ReactNode }): ReactE
       {!isOnline && (
         <View key={language} style={[styles.banner, { paddingBottom: insets.bottom }]}>
           <Icon icon={WifiOff} size={16} color="onBanner" />
-          <Text
-            role="alert"
-            aria-live="polite"
-            variant="badge"
-            color="onBanner"
-            style={styles.text}
-          >
+          <AnnouncedText role="alert" variant="badge" color="onBanner" style={styles.text}>
             {t('shell.offline.banner')}
-          </Text>
+          </AnnouncedText>
         </View>
       )}
     </View>

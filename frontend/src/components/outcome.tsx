@@ -2,6 +2,7 @@ import type { LucideIcon } from 'lucide-react-native';
 import type { ReactElement } from 'react';
 
 import { makeStyles, type Tone } from '../theme';
+import { AnnouncedText } from './announced-text';
 import { Column } from './column';
 import { IconTile } from './icon-tile';
 import { Text } from './text';
@@ -17,12 +18,12 @@ interface OutcomeProps {
 /** Heads a screen with how a trip stands. */
 export function Outcome({ icon, tone, title, highlight, message }: OutcomeProps): ReactElement {
   return (
-    <Column aria-live="polite" gap="sm" align="center" style={useStyles().outcome}>
+    <Column gap="sm" align="center" style={useStyles().outcome}>
       <IconTile icon={icon} tone={tone} size={60} round />
       <Column>
-        <Text role="heading" variant="headline" align="center">
+        <AnnouncedText role="heading" variant="headline" align="center">
           {title}
-        </Text>
+        </AnnouncedText>
         {highlight ? (
           <Text variant="hero" color="primary" align="center">
             {highlight}

@@ -2,9 +2,10 @@ import { createNavigationContainerRef, NavigationContainer } from '@react-naviga
 import { createStackNavigator } from '@react-navigation/stack';
 import { act, renderAsync, screen, userEvent } from '@testing-library/react-native';
 import type { ReactElement } from 'react';
-import { BackHandler } from 'react-native';
+import { AccessibilityInfo, BackHandler } from 'react-native';
 import { ConfirmDialog, Screen, Sheet, showToast, Text, ToastHost } from '.';
 import { ThemeProvider } from '../theme';
+import { Layer } from './overlay';
 
 const Stack = createStackNavigator();
 const navigation = createNavigationContainerRef<{ Quote: undefined; AddCard: undefined }>();
@@ -96,4 +97,25 @@ it('takes a toast away by itself', async () => {
   act(() => jest.advanceTimersByTime(4000));
 
   expect(screen.queryByText('Link copied')).toBeNull();
+});
+
+it('keeps a screen reader out of the screen under a sheet', async () => {
+  await showOnQuote(
+    <Layer>
+      <Text>Mini</Text>
+      {aPaymentSheet()}
+    </Layer>,
+  );
+
+  expect(screen.queryByText('Mini')).toBeNull();
+  expect(screen.getByText('Cash')).toBeOnTheScreen();
+});
+
+it('announces a sheet as it opens', async () => {
+  await showOnQuote(aPaymentSheet());
+
+  expect(AccessibilityInfo.announceForAccessibilityWithOptions).toHaveBeenLastCalledWith(
+    'Pay with',
+    { queue: true },
+  );
 });

@@ -9,6 +9,7 @@ import Animated, { FadeIn, FadeOut } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { t } from '../i18n';
 import { makeStyles, useTheme } from '../theme';
+import { AnnouncedText } from './announced-text';
 import { Column } from './column';
 import { IconButton } from './icon-button';
 import { KeyboardSafeView } from './keyboard-safe-view';
@@ -81,9 +82,9 @@ function OpenSheet({ title, subtitle, onClose, children }: OpenSheetProps): Reac
             <Column gap="md" style={[styles.content, { paddingBottom }]}>
               <Row>
                 <Column grow>
-                  <Text role="heading" variant="headline">
+                  <AnnouncedText role="heading" variant="headline">
                     {title}
-                  </Text>
+                  </AnnouncedText>
                   {subtitle ? <Text color="textSecondary">{subtitle}</Text> : null}
                 </Column>
                 <IconButton

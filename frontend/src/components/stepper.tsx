@@ -6,6 +6,7 @@ import { t } from '../i18n';
 import { IconButton } from './icon-button';
 import { Row } from './row';
 import { Text } from './text';
+import { announce } from './use-announcement';
 
 interface StepperProps {
   /** What is counted, for screen readers. */
@@ -17,6 +18,11 @@ interface StepperProps {
 }
 
 export function Stepper({ label, value, min = 1, max, onChange }: StepperProps): ReactElement {
+  function stepTo(next: number): void {
+    onChange(next);
+    announce(`${label}: ${next}`);
+  }
+
   return (
     <Row gap="xs">
       <IconButton
@@ -24,11 +30,11 @@ export function Stepper({ label, value, min = 1, max, onChange }: StepperProps):
         icon={Minus}
         label={t('common.decrease', { label })}
         disabled={value <= min}
-        onPress={() => onChange(value - 1)}
+        onPress={() => stepTo(value - 1)}
       />
       <Text
         aria-label={`${label}: ${value}`}
-        aria-live="polite"
+
         variant="title"
         align="center"
         style={styles.value}
@@ -40,7 +46,7 @@ export function Stepper({ label, value, min = 1, max, onChange }: StepperProps):
         icon={Plus}
         label={t('common.increase', { label })}
         disabled={value >= max}
-        onPress={() => onChange(value + 1)}
+        onPress={() => stepTo(value + 1)}
       />
     </Row>
   );

@@ -71,6 +71,8 @@ export function TextField({
           placeholderTextColor={colors.textMuted}
           cursorColor={colors.primary}
           selectionHandleColor={colors.primary}
+          // iOS keeps the cursor of a multiline field above the keyboard only if the field cannot scroll.
+          scrollEnabled={!input.multiline}
           style={[styles.input, large && styles.large, input.multiline && styles.multiline]}
           onFocus={(event) => {
             setIsFocused(true);
@@ -129,7 +131,7 @@ const useStyles = makeStyles(({ colors, fontFamilies, radii, sizes, spacing, typ
   large: { minHeight: 62, fontFamily: fontFamilies.bold, fontSize: typography.hero.fontSize },
   multiline: {
     minHeight: 88,
-    maxHeight: 160,
+
     paddingTop: spacing.md,
     paddingBottom: spacing.md,
     textAlignVertical: 'top',

@@ -1,7 +1,7 @@
 import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import CircleCheck from 'lucide-react-native/icons/circle-check';
 import { useEffect, type ReactElement } from 'react';
-import { AccessibilityInfo, View } from 'react-native';
+import { View } from 'react-native';
 import { Portal } from 'react-native-paper';
 import Animated, { FadeInUp } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -10,6 +10,7 @@ import { makeStyles, useTheme } from '../theme';
 import type { Action } from './button';
 import { Text } from './text';
 import { Touchable } from './touchable';
+import { announce } from './use-announcement';
 
 const SHORT_MS = 3500;
 const LONG_MS = 7000;
@@ -44,7 +45,7 @@ export function ToastHost(): ReactElement | null {
   useEffect(() => hideToast, []);
   useEffect(() => {
     if (!toast) return undefined;
-    AccessibilityInfo.announceForAccessibility(toast.message);
+    announce(toast.message);
     const timer = setTimeout(
       hideToast,
       toast.action || toast.kind === 'error' ? LONG_MS : SHORT_MS,

@@ -10,7 +10,7 @@ import { openWaitingLink } from './links';
 import { navigationRef } from './navigation-ref';
 import type { StackParams, TabParams } from './routes';
 import { overlays, stackScreens, tabScreens } from './screens';
-import { stackOptions } from './stack-options';
+import { useStackOptions } from './stack-options';
 import { TabBar } from './tab-bar';
 
 const Stack = createStackNavigator<StackParams>();
@@ -41,7 +41,7 @@ export function MainNavigator(): ReactElement {
   useLanguage();
   return (
     <NavigationContainer ref={navigationRef} theme={theme} onReady={openWaitingLink}>
-      <Stack.Navigator screenOptions={stackOptions}>
+      <Stack.Navigator screenOptions={useStackOptions()}>
         <Stack.Screen name="Tabs" component={Tabs} />
         {listScreens(stackScreens).map(([name, page]) => (
           <Stack.Screen key={name} name={name} component={page} layout={inCurrentLanguage} />

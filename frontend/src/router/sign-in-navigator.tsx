@@ -6,14 +6,14 @@ import { CodePage } from '../pages/sign-in/code';
 import { PhonePage } from '../pages/sign-in/phone';
 import { useNavigationTheme } from '../theme';
 import type { SignInParams } from './routes';
-import { stackOptions } from './stack-options';
+import { useStackOptions } from './stack-options';
 
 const Stack = createStackNavigator<SignInParams>();
 
 export function SignInNavigator(): ReactElement {
   return (
     <NavigationContainer theme={useNavigationTheme()}>
-      <Stack.Navigator screenOptions={stackOptions}>
+      <Stack.Navigator screenOptions={useStackOptions()}>
         <Stack.Screen name="Phone" component={PhonePage} />
         <Stack.Screen name="Code" component={CodePage} />
       </Stack.Navigator>

@@ -118,6 +118,31 @@ describe('a session that the server has ended', () => {
   });
 });
 
+it('tells the server at the next launch of a sign-out made with no signal', async () => {
+  const asha = await aSignedInUser();
+  await tap('Profile');
+  await tap('Sign out');
+  await phone.goOffline();
+  await tap('Sign out');
+  await see(WELCOME);
+  phone.line.isUp = true;
+
+  await relaunchApp();
+
+  await eventually(() => expect(asha.getMe()).rejects.toMatchObject({ code: 'signed_out' }));
+  await eventually(() => expect(phone.keychain.size).toBe(0));
+});
+
+it('follows a change of the phone’s language made while it was away', async () => {
+  await aSignedInUser();
+  await phone.sendAppToBackground();
+  phone.languages = ['hi'];
+
+  await phone.bringAppToFront();
+
+  expect(await see('कहाँ जाना है?')).toBeOnTheScreen();
+});
+
 describe('a link', () => {
   async function aRideLink() {
     const host = await anApprovedUser({ name: 'Vikram Shetty' });

@@ -3,12 +3,12 @@ import type { ReactElement, ReactNode } from 'react';
 
 import { t } from '../../i18n';
 import { makeStyles } from '../../theme';
+import { AnnouncedText } from '../announced-text';
 import { Button } from '../button';
 import { Chip } from '../chip';
 import { Column } from '../column';
 import { Row } from '../row';
 import { Sheet } from '../sheet';
-import { Text } from '../text';
 import { METHOD_ICONS, nameCard } from './methods';
 import { PaymentOptions } from './payment-options';
 import type { PaymentPicker } from './use-payment-choice';
@@ -48,10 +48,10 @@ export function PaymentChoiceField({ payment, children }: PaymentChoiceFieldProp
         />
       </Row>
       {isShort && (
-        <Column aria-live="polite" gap="sm" style={styles.short}>
-          <Text weight="semibold" color="warning">
+        <Column gap="sm" style={styles.short}>
+          <AnnouncedText weight="semibold" color="warning">
             {shortfall}
-          </Text>
+          </AnnouncedText>
           <Row wrap>
             {canUseCards && (
               <Button variant="secondary" size="small" label={topUpLabel} onPress={payment.topUp} />

@@ -1,3 +1,4 @@
+import { StatusBar } from 'expo-status-bar';
 import { useEffect, useEffectEvent, type ReactElement, type ReactNode } from 'react';
 import { BackHandler, StyleSheet, View } from 'react-native';
 
@@ -30,6 +31,8 @@ function Cover({ onClose, children }: FullScreenProps): ReactElement {
 
   return (
     <View role="dialog" aria-modal onAccessibilityEscape={onClose} style={StyleSheet.absoluteFill}>
+      {/* The screen underneath may have asked for white icons, over its green header. */}
+      <StatusBar style="auto" />
       {children}
     </View>
   );

@@ -2,7 +2,7 @@ import type { LatLon, Place } from '@humraah/contract';
 import { useEffect, useState, type ReactElement } from 'react';
 import { Keyboard, StyleSheet, View } from 'react-native';
 
-import { Button, Column, MapScreen, StopPin, Text } from '..';
+import { AnnouncedText, Button, Column, MapScreen, StopPin, Text } from '..';
 import { useNamedPosition } from '../../api/places';
 import { device } from '../../device/current';
 import { t } from '../../i18n';
@@ -66,13 +66,13 @@ export function PinPicker({ kind, startAt, onChoose, onClose }: PinPickerProps):
         }
       >
         {/* Always three single lines: a panel that changed height would shift the pin. */}
-        <Column gap="xs" aria-live="polite">
+        <Column gap="xs">
           <Text variant="caption" numberOfLines={1}>
             {t('places.pin.hint')}
           </Text>
-          <Text variant="title" numberOfLines={1}>
+          <AnnouncedText variant="title" numberOfLines={1}>
             {describeSpot()}
-          </Text>
+          </AnnouncedText>
           <Text color={isUnserved ? 'danger' : 'textSecondary'} numberOfLines={1}>
             {isUnserved ? t('places.pin.notServed') : named?.place.area || '\u00a0'}
           </Text>

@@ -7,6 +7,7 @@ import { t } from '../../i18n';
 import { formatDistance, formatDuration, formatTime } from '../../i18n/format';
 import { Column } from '../column';
 import { Text } from '../text';
+import { useAnnouncement } from '../use-announcement';
 
 const THERE_M = 100;
 
@@ -18,6 +19,8 @@ interface EtaHeadlineProps {
 
 export function EtaHeadline({ tripId, fallback }: EtaHeadlineProps): ReactElement {
   const eta = useFreshEta(tripId);
+  // The stage is announced, and not each minute that passes.
+  useAnnouncement(eta && eta.distanceM <= THERE_M ? wordHeadline(eta) : fallback);
   return (
     <Column>
       <Text role="heading" variant="headline">

@@ -3,7 +3,17 @@ import Check from 'lucide-react-native/icons/check';
 import type { ReactElement } from 'react';
 
 import { refreshQueries } from '../../../api/query-client';
-import { Button, Card, Divider, IconTile, Row, Screen, Text, Ticket } from '../../../components';
+import {
+  AnnouncedText,
+  Button,
+  Card,
+  Divider,
+  IconTile,
+  Row,
+  Screen,
+  Text,
+  Ticket,
+} from '../../../components';
 import { describeSeats, stopsOfLeg } from '../../../components/carpool/leg';
 import { LegMap } from '../../../components/carpool/leg-map';
 import { openRideSearch } from '../../../components/carpool/open-carpool';
@@ -62,9 +72,9 @@ export function Completed({ seat }: { seat: Seat }): ReactElement {
         head={
           <>
             <IconTile icon={Check} tone="brand" size={48} round solid />
-            <Text role="heading" variant="section">
+            <AnnouncedText role="heading" variant="section">
               {t('carpool.booking.completed')}
-            </Text>
+            </AnnouncedText>
             <Text variant="display">{formatRupees(amountPaise)}</Text>
             <Text variant="caption">{formatFullDate(booking.boardAt)}</Text>
             <SavingTag leg={booking} amountPaise={amountPaise} />

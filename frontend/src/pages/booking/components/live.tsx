@@ -2,7 +2,16 @@ import { formatRupees } from '@humraah/contract';
 import ReceiptIndianRupee from 'lucide-react-native/icons/receipt-indian-rupee';
 import { useMemo, useState, type ReactElement } from 'react';
 
-import { Column, Divider, IconButton, MapScreen, Row, Sheet, Text } from '../../../components';
+import {
+  AnnouncedText,
+  Column,
+  Divider,
+  IconButton,
+  MapScreen,
+  Row,
+  Sheet,
+  Text,
+} from '../../../components';
 import { stopsOfLeg } from '../../../components/carpool/leg';
 import { traceLeg } from '../../../components/carpool/leg-map';
 import { PaymentPanel } from '../../../components/money';
@@ -46,10 +55,10 @@ export function Live({ seat: { booking, ride } }: { seat: Seat }): ReactElement 
       }
     >
       {hasArrived ? (
-        <Column aria-live="polite">
-          <Text role="heading" variant="headline">
+        <Column>
+          <AnnouncedText role="heading" variant="headline">
             {t('carpool.booking.arrived')}
-          </Text>
+          </AnnouncedText>
           <Text color="textSecondary">{t('carpool.booking.arrivedHint', { name })}</Text>
         </Column>
       ) : (

@@ -5,7 +5,7 @@ import { View } from 'react-native';
 
 import { useRideSearch, type RideSearch } from '../../../api/carpool';
 import { serverNow } from '../../../api/server-clock';
-import { Column, IconTile, Row, Text } from '../../../components';
+import { AnnouncedText, Column, IconTile, Row, Text } from '../../../components';
 import { AlertSwitch } from '../../../components/carpool/alert-switch';
 import { describeJourney } from '../../../components/carpool/leg';
 import { RideCard } from '../../../components/carpool/ride-card';
@@ -41,16 +41,16 @@ export function RideList({ search, onChangeSeats }: RideListProps): ReactElement
       )}
       header={
         <Row style={styles.listHeader}>
-          <Column grow aria-live="polite">
+          <Column grow>
             <Text role="heading" variant="section">
               {formatDay(istMoment(search.date))}
             </Text>
             {count > 0 && (
-              <Text variant="caption">
+              <AnnouncedText variant="caption">
                 {t(rides.hasNextPage ? 'carpool.search.foundMore' : 'carpool.search.found', {
                   count,
                 })}
-              </Text>
+              </AnnouncedText>
             )}
           </Column>
           <SeatStepper seats={search.seats} onChange={onChangeSeats} />
@@ -68,9 +68,9 @@ function NoRides({ search }: { search: RideSearch }): ReactElement {
     <Column gap="lg">
       <Column gap="sm" align="center">
         <IconTile icon={CalendarSearch} tone="neutral" size={56} round />
-        <Text role="heading" variant="section" align="center">
+        <AnnouncedText role="heading" variant="section" align="center">
           {t('carpool.search.empty')}
-        </Text>
+        </AnnouncedText>
       </Column>
       <AlertSwitch search={search} />
       <TaxiInstead journey={search} seats={search.seats} at={taxiAt} />

@@ -6,7 +6,7 @@ import WifiOff from 'lucide-react-native/icons/wifi-off';
 import type { ReactElement } from 'react';
 
 import { useIsOnline } from '../../../api/connection';
-import { Column, Icon, Row, Text } from '../../../components';
+import { AnnouncedText, Column, Icon, Row, Text } from '../../../components';
 import { t } from '../../../i18n';
 import { useStyles } from '../driver-console.style';
 
@@ -26,17 +26,12 @@ export function DutyStatus({ state }: { state: DriverState }): ReactElement {
   const color = isWorking ? 'onHero' : 'onBanner';
 
   return (
-    <Row
-      gap="md"
-      accessible
-      aria-live="polite"
-      style={[styles.status, isWorking && styles.workingStatus]}
-    >
+    <Row gap="md" accessible style={[styles.status, isWorking && styles.workingStatus]}>
       <Icon icon={ICONS[duty]} size={26} color={color} />
       <Column grow>
-        <Text role="heading" variant="title" color={color}>
+        <AnnouncedText role="heading" variant="title" color={color}>
           {t(`driver.console.${duty}`)}
-        </Text>
+        </AnnouncedText>
         <Text variant="caption" color={color}>
           {t(`driver.console.${duty}Hint`)}
         </Text>

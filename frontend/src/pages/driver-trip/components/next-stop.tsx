@@ -1,7 +1,7 @@
 import type { TaxiTrip } from '@humraah/contract';
 import type { ReactElement } from 'react';
 
-import { Column, Row, StopDot, stopKindAt, Text } from '../../../components';
+import { AnnouncedText, Column, Row, StopDot, stopKindAt, Text } from '../../../components';
 import { MapsAppButton, WayLeft, type Guidance } from '../../../components/tracking';
 import { t } from '../../../i18n';
 import { formatTime } from '../../../i18n/format';
@@ -28,9 +28,9 @@ export function NextStop({ trip, guidance }: NextStopProps): ReactElement | null
             </Text>
           </Column>
         </Row>
-        <Text role="heading" variant="hero" numberOfLines={2}>
+        <AnnouncedText role="heading" variant="hero" numberOfLines={2}>
           {stop.label}
-        </Text>
+        </AnnouncedText>
         <WayLeft guidance={guidance} />
       </Column>
       <MapsAppButton guidance={guidance} stop={stop} />

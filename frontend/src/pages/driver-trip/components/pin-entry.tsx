@@ -7,7 +7,7 @@ import { api } from '../../../api/api';
 import { isRefusal } from '../../../api/api-error';
 import { describeFailure } from '../../../api/describe-failure';
 import { useAction } from '../../../api/use-action';
-import { Column, Row, Text } from '../../../components';
+import { Column, Row, Text, useAnnouncement } from '../../../components';
 import { device } from '../../../device/current';
 import { useNow } from '../../../hooks/use-now';
 import { t } from '../../../i18n';
@@ -34,6 +34,7 @@ export function PinEntry({ trip }: { trip: TaxiTrip }): ReactElement {
     ? (Date.parse(trip.pinLockedUntil) - now.getTime()) / 1000
     : 0;
   const problem = describeProblem(start.error, lockedForS);
+  useAnnouncement(start.error && describeFailure(start.error));
 
   function addDigit(digit: string): void {
     const typed = pin + digit;
@@ -64,7 +65,7 @@ export function PinEntry({ trip }: { trip: TaxiTrip }): ReactElement {
           </View>
         ))}
       </Row>
-      <View aria-live="polite" style={styles.pinMessage}>
+      <View style={styles.pinMessage}>
         {start.isPending && <ActivityIndicator aria-label={t('common.loading')} />}
         {problem !== null && (
           <Text role="alert" variant="label" color="danger" align="center">

@@ -3,7 +3,15 @@ import Check from 'lucide-react-native/icons/check';
 import type { ReactElement } from 'react';
 
 import { refreshQueries } from '../../../api/query-client';
-import { DetailRow, IconTile, Outcome, Screen, Text, Ticket } from '../../../components';
+import {
+  AnnouncedText,
+  DetailRow,
+  IconTile,
+  Outcome,
+  Screen,
+  Text,
+  Ticket,
+} from '../../../components';
 import { hasSeats, sumPaid, sumToCollect } from '../../../components/hosting/bookings';
 import { RatingCard, ReportsSection } from '../../../components/trips';
 import { t } from '../../../i18n';
@@ -65,9 +73,9 @@ function EarningsTicket({ ride, bookings }: Hosted): ReactElement {
       head={
         <>
           <IconTile icon={Check} tone="brand" size={48} round solid />
-          <Text role="heading" variant="section">
+          <AnnouncedText role="heading" variant="section">
             {t('hosting.complete.done')}
-          </Text>
+          </AnnouncedText>
           <Text variant="display">{formatRupees(earningsPaise)}</Text>
           <Text variant="caption">{formatFullDate(ride.departAt)}</Text>
         </>

@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 
-import { Column, Row, Text } from '../../../components';
+import { AnnouncedText, Column, Row, Text } from '../../../components';
 import { namePassengers } from '../../../components/hosting/wording';
 import { MapsAppButton, WayLeft, type Guidance } from '../../../components/tracking';
 import { t } from '../../../i18n';
@@ -36,9 +36,9 @@ export function NextCallHeading({
             {t('hosting.run.nextStop')}
           </Text>
         )}
-        <Text role="heading" variant="hero" numberOfLines={2}>
+        <AnnouncedText role="heading" variant="hero" numberOfLines={2}>
           {place.label}
-        </Text>
+        </AnnouncedText>
         <WayLeft guidance={guidance} />
       </Column>
       <MapsAppButton guidance={guidance} stop={place} />

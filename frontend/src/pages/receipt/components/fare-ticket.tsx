@@ -2,23 +2,24 @@ import { formatPlate, formatRupees, type TaxiTrip } from '@humraah/contract';
 import Check from 'lucide-react-native/icons/check';
 import type { ReactElement } from 'react';
 
-import { Column, Divider, IconTile, Text, Ticket } from '../../../components';
+import { AnnouncedText, Column, Divider, IconTile, Text, Ticket } from '../../../components';
 import { FareLines } from '../../../components/taxi/fare-lines';
 import { TripRail } from '../../../components/taxi/trip-rail';
 import { nameOf } from '../../../components/trips/names';
 import { t } from '../../../i18n';
 import { formatFullDate, formatTime } from '../../../i18n/format';
 
-export function FareTicket({ trip, isPaid }: { trip: TaxiTrip; isPaid: boolean }): ReactElement {
+export function FareTicket({ trip }: { trip: TaxiTrip }): ReactElement {
   const { bill, driver, vehicle, startedAt, endedAt } = trip;
+  const isPaid = trip.payments.every(({ status }) => status === 'succeeded');
   return (
     <Ticket
       head={
         <>
           <IconTile icon={Check} tone="brand" size={48} round solid={isPaid} />
-          <Text role="heading" variant="section" align="center">
+          <AnnouncedText role="heading" variant="section" align="center">
             {t(isPaid ? 'taxi.receipt.paid' : 'taxi.receipt.complete')}
-          </Text>
+          </AnnouncedText>
           {bill && <Text variant="display">{formatRupees(bill.totalPaise)}</Text>}
           <Column>
             {startedAt && endedAt ? (

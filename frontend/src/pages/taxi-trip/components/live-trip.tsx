@@ -1,7 +1,7 @@
 import type { TaxiTrip } from '@humraah/contract';
 import type { ReactElement } from 'react';
 
-import { Column, Divider, MapScreen, Text } from '../../../components';
+import { AnnouncedText, Column, Divider, MapScreen, Text } from '../../../components';
 import { EtaHeadline, LastSeen, LiveMap, StopTimes } from '../../../components/tracking';
 import { t } from '../../../i18n';
 import { DriverRow } from './driver-row';
@@ -21,10 +21,10 @@ export function LiveTrip({ trip }: { trip: TaxiTrip }): ReactElement {
       footer={<TripActions trip={trip} />}
     >
       {status === 'arriving' ? (
-        <Column aria-live="polite">
-          <Text role="heading" variant="headline">
+        <Column>
+          <AnnouncedText role="heading" variant="headline">
             {t('taxi.live.arriving')}
-          </Text>
+          </AnnouncedText>
           <Text color="textSecondary">
             {t('taxi.live.meetAt', { place: stops[0]?.label ?? '' })}
           </Text>

@@ -19,7 +19,6 @@ export function Scheduled({ trip }: { trip: TaxiTrip }): ReactElement {
       title={t('taxi.trip.title')}
       footer={
         <>
-          {' '}
           <Row>
             <Button
               grow

@@ -6,6 +6,7 @@ import { api } from '../../../api/api';
 import { useRules } from '../../../api/config';
 import { useAction } from '../../../api/use-action';
 import {
+  AnnouncedText,
   Button,
   CarFromSide,
   Column,
@@ -56,10 +57,10 @@ export function Searching({ trip }: { trip: TaxiTrip }): ReactElement {
       }
     >
       <Row gap="md">
-        <Column grow aria-live="polite">
-          <Text role="heading" variant="headline">
+        <Column grow>
+          <AnnouncedText role="heading" variant="headline">
             {t('taxi.searching.title', { vehicleClass: t(`common.vehicleClass.${vehicleClass}`) })}
-          </Text>
+          </AnnouncedText>
           <Text color="textSecondary">
             {search?.isAskingDriver
               ? t('taxi.searching.asking', { count: search.driversAsked })
