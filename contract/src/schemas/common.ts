@@ -6,7 +6,13 @@ export const byIdSchema = z.object({ id: idSchema });
 export const emptySchema = z.object({});
 
 const THIS_CENTURY = /^20/;
-export const timestampSchema = z.iso.datetime({ offset: true }).max(40).regex(THIS_CENTURY);
+// No place is 15 hours or more from UTC, and PostgreSQL fails on such offsets.
+const NO_SUCH_ZONE = /[+-](1[5-9]|2\d):\d\d$/;
+export const timestampSchema = z.iso
+  .datetime({ offset: true })
+  .max(40)
+  .regex(THIS_CENTURY)
+  .refine((time) => !NO_SUCH_ZONE.test(time));
 /** A day in India, like `2027-03-12`. */
 export const dateSchema = z.iso.date().regex(THIS_CENTURY);
 

@@ -1,0 +1,208 @@
+import type { ClientEventName, EndpointName } from '@humraah/contract';
+import type { Person } from '@humraah/dev-server/client/person';
+import { runUpFare } from '../../../steps/money';
+import {
+  aCard,
+  aCompletedRide,
+  anApprovedUser,
+  anArrivingTrip,
+  anAssignedTrip,
+  anOfferedRide,
+  anOfferedTrip,
+  anOrder,
+  aRequestedSeat,
+  aScheduledTrip,
+  aStartedRide,
+  aTripInProgress,
+  aUser,
+  aVerifier,
+  db,
+  indiranagar,
+  inMinutes,
+  koramangala,
+  mgRoad,
+  mysuru,
+  oweCommissionByUpi,
+  sendDocument,
+  server,
+} from '../../harness';
+import type { Input } from './inputs';
+
+/** Someone who may make a call, and the fields that name what they hold. */
+export type Scene = [caller: Person, fields?: Input];
+type SetUp = () => Promise<Scene>;
+
+function ownThing(make: (owner: Person) => Promise<{ id: string }>, field = 'id'): SetUp {
+  return async () => {
+    const owner = await aUser();
+    return [owner, { [field]: (await make(owner)).id }];
+  };
+}
+
+const ownVehicle: SetUp = async () => {
+  const owner = await anApprovedUser();
+  return [owner, { id: owner.vehicle.id, vehicleId: owner.vehicle.id }];
+};
+
+function driverOf(aTrip: typeof anOfferedTrip): SetUp {
+  return async () => {
+    const { driver, trip } = await aTrip({ stops: [koramangala, indiranagar, mgRoad] });
+    const pings = [{ ...koramangala, tripId: trip.id, at: inMinutes(0) }];
+    return [driver, { id: trip.id, tripId: trip.id, tripRef: trip.id, pin: trip.pin, pings }];
+  };
+}
+const driving = driverOf(aTripInProgress);
+
+const hosting: SetUp = async () => {
+  const { host, ride } = await anOfferedRide({ departAt: inMinutes(20) });
+  return [host, { id: ride.id, vehicleId: ride.vehicleId }];
+};
+
+const lookingAtRide: SetUp = async () => {
+  const { ride } = await anOfferedRide({ departAt: inMinutes(20) });
+  return [await aUser(), { id: ride.id, date: '2027-03-09' }];
+};
+
+function hostOf(aSeat: typeof aRequestedSeat, thing: 'ride' | 'booking'): SetUp {
+  return async () => {
+    const seat = await aSeat();
+    return [seat.host, { id: seat[thing].id }];
+  };
+}
+
+function afterFare(side: 'rider' | 'driver'): SetUp {
+  return async () => {
+    const people = { rider: await aUser(), driver: await anApprovedUser() };
+    const { id, tripRef } = await runUpFare(people.rider, people.driver);
+    return [people[side], { id, tripRef }];
+  };
+}
+
+function atDesk(openCase: () => Promise<Input>): SetUp {
+  return async () => [await aVerifier(), await openCase()];
+}
+
+const documentCase = atDesk(async () => ({ id: (await sendDocument(await aUser())).id }));
+
+function userCase(suspendedReason: string | null) {
+  return atDesk(async () =>
+    db.one(
+      'UPDATE users SET flagged_at = now(), suspended_reason = $2 WHERE id = $1 RETURNING id',
+      [(await aUser()).id, suspendedReason],
+    ),
+  );
+}
+
+async function report(rider: Person, tripRef: string) {
+  return { id: (await rider.reportProblem({ tripRef, topic: 'fare', text: 'Too high' })).id };
+}
+
+const reportedFare = atDesk(async () => {
+  const rider = await aUser();
+  const fare = await runUpFare(rider, await anApprovedUser());
+  return { ...(await report(rider, String(fare.tripRef))), paymentId: fare.id };
+});
+
+const payoutCase = atDesk(async () => {
+  const { host } = await aCompletedRide({ paymentMethod: 'wallet' });
+  return { id: (await host.withdraw({ amountPaise: 10_000 })).id };
+});
+
+const SCENES: Partial<Record<EndpointName | ClientEventName, SetUp>> = {
+  async verifyCode() {
+    const caller = await aUser();
+    const { phone } = caller.user;
+    await caller.requestCode({ phone });
+    return [caller, { phone, code: server.sms.sent.at(-1)?.text.match(/\d{6}/)?.[0] }];
+  },
+  removeSavedPlace: ownThing((owner) => owner.savePlace({ kind: 'home', place: mysuru })),
+  removeContact: ownThing((owner) => owner.addContact({ name: 'Lakshmi', phone: '9845012345' })),
+  changeVehicle: ownVehicle,
+  removeVehicle: ownVehicle,
+
+  getQuote: ownThing((rider) => rider.createQuote({ stops: [koramangala, indiranagar] })),
+  async bookTaxi() {
+    const rider = await aUser();
+    return [rider, await anOrder(rider)];
+  },
+  async changeTaxiTrip() {
+    const { rider, trip } = await aScheduledTrip();
+    return [rider, { ...(await anOrder(rider)), id: trip.id }];
+  },
+  'driver:online': ownVehicle,
+  'request:accept': driverOf(anOfferedTrip),
+  'request:decline': driverOf(anOfferedTrip),
+  arriveAtPickup: driverOf(anAssignedTrip),
+  cancelTaxiTrip: async () => anAssignedTrip().then(({ rider, trip }) => [rider, { id: trip.id }]),
+  startTaxiTrip: driverOf(anArrivingTrip),
+  getTaxiTrip: driving,
+  endTaxiTrip: driving,
+  ping: driving,
+  sendPings: driving,
+  getTracking: driving,
+  getDirections: driving,
+  reachStop: driving,
+
+  offerRide: ownVehicle,
+  listOfferedRides: hosting,
+  changeRide: hosting,
+  startRide: hosting,
+  cancelRide: hosting,
+  searchRides: lookingAtRide,
+  suggestSeats: lookingAtRide,
+  getRide: lookingAtRide,
+  bookSeats: lookingAtRide,
+  listRideBookings: hostOf(aRequestedSeat, 'ride'),
+  getBooking: hostOf(aRequestedSeat, 'booking'),
+  acceptBooking: hostOf(aRequestedSeat, 'booking'),
+  rejectBooking: hostOf(aRequestedSeat, 'booking'),
+  cancelBooking: async () =>
+    aRequestedSeat().then(({ passenger, booking }) => [passenger, { id: booking.id }]),
+  markNotPickedUp: hostOf(aStartedRide, 'booking'),
+  completeRide: hostOf(aStartedRide, 'ride'),
+  removeRideAlert: ownThing((owner) =>
+    owner.addRideAlert({ origin: koramangala, destination: mysuru, date: '2027-03-12', seats: 1 }),
+  ),
+
+  removeCard: ownThing(aCard),
+  topUp: ownThing(aCard, 'cardId'),
+  withdraw: async () => [(await aCompletedRide({ paymentMethod: 'wallet' })).host],
+  getPayment: afterFare('rider'),
+  payNow: afterFare('rider'),
+  markReceived: afterFare('driver'),
+
+  listTrips: driving,
+  rateTrip: afterFare('rider'),
+  getRating: afterFare('rider'),
+  'chat:send': driving,
+  getChat: driving,
+  listMessages: driving,
+  markChatRead: driving,
+  createShareLink: driving,
+  reportProblem: driving,
+  listReports: driving,
+
+  getDocumentCase: documentCase,
+  approveDocument: documentCase,
+  rejectDocument: documentCase,
+  clearUser: userCase(null),
+  suspendUser: userCase(null),
+  restoreUser: userCase('Unsafe driving'),
+  getReportCase: reportedFare,
+  answerReport: reportedFare,
+  refundReportedPayment: reportedFare,
+  closeReportedTrip: atDesk(() =>
+    anAssignedTrip().then(({ rider, trip }) => report(rider, trip.id)),
+  ),
+  markPayoutSent: payoutCase,
+  redirectPayout: payoutCase,
+  confirmCommission: atDesk(async () => {
+    const due = await oweCommissionByUpi(await anApprovedUser(), await aUser(), inMinutes(20));
+    return { id: due.id };
+  }),
+};
+
+/** A call that names nothing needs no scene of its own: a verifier may make any of those. */
+export async function setUpScene(name: EndpointName | ClientEventName): Promise<Scene> {
+  return SCENES[name]?.() ?? [await aVerifier()];
+}
