@@ -1,0 +1,27 @@
+import { beforeAll, expect, it } from 'vitest';
+import { simulate } from '../../simulation/simulate';
+
+let outcome: Awaited<ReturnType<typeof simulate>>;
+
+beforeAll(async () => {
+  outcome = await simulate({ seed: 'short', trips: 200, kills: 2 });
+}, 300_000);
+
+it('loses nothing while servers are killed, connections cut and card answers lost', () => {
+  expect(outcome.broken).toEqual([]);
+});
+
+it.each([
+  'taxi trips: completed',
+  'taxi trips: cancelled',
+  'taxi trips booked for later',
+  'seat bookings: completed',
+  'paid by cash',
+  'paid by card',
+  'paid by upi',
+  'paid by wallet',
+  'pings acknowledged',
+  'calls tried again',
+])('has some of "%s" in the run', (what) => {
+  expect(outcome.counts[what]).toBeGreaterThan(0);
+});

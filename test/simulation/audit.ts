@@ -1,0 +1,93 @@
+import type { Db } from '@humraah/backend/dao/db';
+import { findBroken } from '@humraah/backend/dao/find-broken';
+import type { City } from './city';
+
+/** What a server logs when its database connection is cut. */
+const CUT_CONNECTION =
+  /terminating connection|Connection terminated|connection error and is not queryable|ECONNRESET|EPIPE/;
+const ERROR_LEVEL = /^\{"level":[56]0/;
+
+const ACKNOWLEDGED = 'json_to_recordset($1) AS told (key text, id uuid)';
+/** A declined card leaves a row behind, though the phone was told no. */
+const CREATED = `(
+  SELECT id, false AS was_declined FROM taxi_trips
+  UNION ALL SELECT id, false FROM carpool_rides
+  UNION ALL SELECT id, reason IS NOT DISTINCT FROM 'payment_failed' FROM bookings
+  UNION ALL SELECT id, status = 'failed' FROM payments WHERE kind = 'topup'
+  UNION ALL SELECT id, false FROM payouts WHERE cause = 'withdrawal'
+) AS created`;
+
+export function isUnexplainedError(logLine: string) {
+  return ERROR_LEVEL.test(logLine) && !CUT_CONNECTION.test(logLine);
+}
+
+export function findUnfinished(db: Db) {
+  return findBroken(db, {
+    'every trip has ended': `
+      SELECT id, status FROM taxi_trips WHERE ended_at IS NULL
+      UNION ALL SELECT id, status FROM carpool_rides WHERE ended_at IS NULL
+      UNION ALL SELECT id, status FROM bookings WHERE ended_at IS NULL`,
+    'every card charge and refund has an outcome': `
+      SELECT id FROM card_charges WHERE status = 'pending'
+      UNION ALL SELECT id FROM card_refunds WHERE status = 'pending'`,
+  });
+}
+
+/** Holds the database against two outside witnesses: the card processor and the phones. */
+export async function findDisagreements(db: Db, { acknowledged }: City) {
+  const withProcessor = {
+    'the card processor moved exactly the money that we recorded': `
+      SELECT key, ours.amount_paise AS our_paise, theirs.amount_paise AS their_paise
+      FROM (
+        SELECT id::text AS key, 'charge' AS kind, amount_paise
+        FROM card_charges WHERE status = 'succeeded'
+        UNION ALL SELECT id::text, 'refund', amount_paise FROM card_refunds WHERE status = 'succeeded'
+      ) AS ours
+      FULL JOIN (SELECT * FROM fake_card_moves WHERE status = 'succeeded') AS theirs USING (key, kind)
+      WHERE ours.amount_paise IS DISTINCT FROM theirs.amount_paise`,
+  };
+  const ofCreations = {
+    'whatever a phone was told was made exists': `
+      SELECT id FROM ${ACKNOWLEDGED} EXCEPT SELECT id FROM ${CREATED}`,
+    'a retry makes nothing twice': `
+      SELECT id FROM ${CREATED} WHERE NOT was_declined EXCEPT SELECT id FROM ${ACKNOWLEDGED}`,
+    'one key gets one answer': `
+      SELECT key FROM ${ACKNOWLEDGED} GROUP BY key HAVING count(DISTINCT id) > 1`,
+  };
+  const ofPings = {
+    'no acknowledged ping is missing': `
+      SELECT * FROM json_to_recordset($1) AS told ("tripId" uuid, at timestamptz)
+      EXCEPT SELECT trip_id, at FROM pings`,
+  };
+  const ofCompletions = {
+    'a trip whose end was acknowledged is completed': `
+      SELECT unnest($1::uuid[]) AS id
+      EXCEPT SELECT id FROM taxi_trips WHERE status = 'completed'
+      EXCEPT SELECT id FROM carpool_rides WHERE status = 'completed'`,
+  };
+  return [
+    ...(await findBroken(db, withProcessor)),
+    ...(await findBroken(db, ofCreations, [JSON.stringify(acknowledged.creations)])),
+    ...(await findBroken(db, ofPings, [JSON.stringify(acknowledged.pings)])),
+    ...(await findBroken(db, ofCompletions, [acknowledged.completedIds])),
+  ];
+}
+
+/** What happened, which shows that a clean run was not an idle one. */
+export async function tally(db: Db) {
+  const rows = await db.rows<{ what: string; count: number }>(
+    `SELECT what, count(*) FROM (
+       SELECT 'taxi trips: ' || status AS what FROM taxi_trips
+       UNION ALL SELECT 'taxi trips booked for later' FROM taxi_trips WHERE scheduled_at IS NOT NULL
+       UNION ALL SELECT 'rides: ' || status FROM carpool_rides
+       UNION ALL SELECT 'seat bookings: ' || status FROM bookings
+       UNION ALL SELECT 'payments: ' || kind FROM payments
+       UNION ALL SELECT 'paid by ' || method FROM payments
+         WHERE status = 'succeeded' AND kind <> 'topup'
+       UNION ALL SELECT 'card charges: ' || status FROM card_charges
+       UNION ALL SELECT 'card refunds: ' || status FROM card_refunds
+       UNION ALL SELECT 'payouts: ' || cause FROM payouts
+     ) AS happenings GROUP BY what ORDER BY what`,
+  );
+  return Object.fromEntries(rows.map(({ what, count }) => [what, count]));
+}

@@ -1,0 +1,63 @@
+import { koramangala, northOf } from '../places';
+import type { City } from './city';
+import { hostRide } from './host';
+import { unlessRefused, type Phone } from './phone';
+import { pingOnTheWay } from './pings';
+import { settle, visitWallet } from './wallet';
+
+/** Drives a taxi, and now and then hosts a carpool without going offline. */
+export async function liveAsDriver(city: City, driver: Phone) {
+  while (city.phase !== 'closed') {
+    const { online, offer, tripId } = await driver.getDriverState();
+    if (tripId) await driveTrip(city, driver, tripId);
+    else if (offer) await answerOffer(driver, offer.tripId);
+    else if (!online) await goOnline(driver);
+    else if (city.phase === 'busy' && driver.dice.chance(0.02)) await hostRide(city, driver);
+    else await waitForWork(driver);
+  }
+}
+
+async function goOnline(driver: Phone) {
+  await visitWallet(driver);
+  const wish = { ...chooseStand(driver), online: true, vehicleId: driver.vehicleId } as const;
+  await unlessRefused(driver.emit('driver:online', wish));
+}
+
+async function waitForWork(driver: Phone) {
+  const ping = { ...chooseStand(driver), at: new Date().toISOString() };
+  await driver.emit('ping', ping);
+  await driver.awaitNews();
+}
+
+function chooseStand({ dice }: Phone) {
+  return northOf(koramangala, dice.below(3000));
+}
+
+async function answerOffer(driver: Phone, tripId: string) {
+  const { dice } = driver;
+  if (dice.chance(0.03)) await driver.emit('driver:online', { online: false });
+  else if (dice.chance(0.05)) await unlessRefused(driver.emit('request:decline', { tripId }));
+  else await unlessRefused(driver.emit('request:accept', { tripId }));
+}
+
+async function driveTrip(city: City, driver: Phone, id: string) {
+  const { dice } = driver;
+  if (dice.chance(0.04)) {
+    await unlessRefused(driver.cancelTaxiTrip({ id, reason: 'vehicle_trouble' }));
+    return;
+  }
+  // The rider may cancel at any moment before the PIN.
+  if (!(await unlessRefused(pickUp(city, driver, id)))) return;
+
+  await pingOnTheWay(city, driver, id);
+  const { payments } = await driver.endTaxiTrip({ id });
+  city.acknowledged.completedIds.push(id);
+  if (dice.chance(0.9)) await settle(driver, payments);
+  if (dice.chance(0.15)) await visitWallet(driver);
+}
+
+async function pickUp(city: City, driver: Phone, id: string) {
+  const { riderId } = await driver.arriveAtPickup({ id });
+  const ridersCopy = await city.riders.find((rider) => rider.id === riderId)?.getTaxiTrip({ id });
+  return driver.startTaxiTrip({ id, pin: String(ridersCopy?.pin) });
+}

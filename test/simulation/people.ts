@@ -1,0 +1,55 @@
+import { setTimeout as pause } from 'node:timers/promises';
+import type { Db } from '@humraah/backend/dao/db';
+import { vehicleClassSchema } from '@humraah/contract';
+import type { DevUserWish } from '@humraah/dev-server/client/dev-user';
+import type { City } from './city';
+import { liveAsDriver } from './driver';
+import { liveAsHost } from './host';
+import { openPhone } from './phone';
+import { liveAsRider } from './rider';
+import { topUp } from './wallet';
+
+const RIDERS = 36;
+const DRIVERS_PER_CLASS = 8;
+const HOSTS = 4;
+
+export async function signUpPeople(city: City, seed: string) {
+  function signUp(count: number, role: string, wish?: DevUserWish) {
+    return Array.from({ length: count }, (_, idx) =>
+      openPhone(city, `${seed} ${role} ${idx}`, wish),
+    );
+  }
+
+  city.riders = await Promise.all(signUp(RIDERS, 'rider'));
+  await Promise.all(city.riders.map(topUp));
+  const hosts = await Promise.all(signUp(HOSTS, 'host', { vehicleClass: 'sedan' }));
+  const drivers = await Promise.all(
+    vehicleClassSchema.options.flatMap((vehicleClass) =>
+      signUp(DRIVERS_PER_CLASS, vehicleClass, { vehicleClass }),
+    ),
+  );
+  city.signal.addEventListener('abort', () => {
+    for (const phone of [...city.riders, ...hosts, ...drivers]) phone.switchOff();
+  });
+
+  /** Resolves once the city has closed and the last driver has gone home. */
+  return async function live() {
+    const travelling = Promise.all([
+      ...city.riders.map((rider) => liveAsRider(city, rider)),
+      ...hosts.map((host) => liveAsHost(city, host)),
+    ]).then(() => (city.phase = 'closed'));
+    await Promise.all([travelling, ...drivers.map((driver) => liveAsDriver(city, driver))]);
+  };
+}
+
+/** Stands for the payers at their banks' pages, who approve three charges in four. */
+export async function answerAtBanks(db: Db, signal: AbortSignal) {
+  while (!signal.aborted) {
+    await db.run(
+      `UPDATE fake_card_moves
+       SET status = CASE WHEN hashtext(key) % 4 = 0 THEN 'failed' ELSE 'succeeded' END
+       WHERE status = 'pending'`,
+    );
+    await pause(1000);
+  }
+}

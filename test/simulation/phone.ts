@@ -1,0 +1,103 @@
+import { randomUUID } from 'node:crypto';
+import { EventEmitter, once } from 'node:events';
+import { setTimeout as pause } from 'node:timers/promises';
+import { createApi, type CallOptions } from '@humraah/contract';
+import type { DevUserWish } from '@humraah/dev-server/client/dev-user';
+import { Refused, send } from '@humraah/dev-server/client/http';
+import { actAs, createPerson, type Person } from '@humraah/dev-server/client/person';
+import { TEST_CARDS } from '../fakes/card-tokenizer';
+import type { City } from './city';
+import { createDice } from './dice';
+
+const RETRY_AFTER_MS = 100;
+const POLL_EVERY_MS = 4000;
+const ENDINGS = ['completed', 'cancelled', 'no_driver'];
+
+export type Phone = Awaited<ReturnType<typeof openPhone>>;
+
+/** A person with every test card, whose phone tries again, on either server, until it has a yes or a no. */
+export async function openPhone(city: Omit<City, 'riders'>, seed: string, wish?: DevUserWish) {
+  const balancer = createDice(`${seed} balancer`);
+  const anyServer = () => balancer.pick(city.serverUrls);
+  let person = await createPerson(anyServer(), wish);
+  // News is an offer, the end of a trip, or a change of connection.
+  const news = new EventEmitter();
+  let nextNews = once(news, 'news');
+
+  async function insist<Reply>(attempt: () => Promise<Reply>): Promise<Reply> {
+    for (;;) {
+      city.signal.throwIfAborted();
+      try {
+        return await attempt();
+      } catch (error) {
+        if (isRefusal(error)) throw error;
+        city.retries++;
+        await pause(RETRY_AFTER_MS);
+      }
+    }
+  }
+
+  async function connect() {
+    if (person.socket.connected) return;
+    person.socket.close();
+    person = actAs(anyServer(), person);
+    person.socket
+      .on('connect', () => news.emit('news'))
+      .on('disconnect', () => news.emit('news'))
+      .on('request:offer', () => news.emit('news'))
+      .on('trip:status', ({ status }) => ENDINGS.includes(status) && news.emit('news'));
+    await person.connect();
+  }
+
+  const emit: Person['emit'] = (name, event) =>
+    insist(() => connect().then(() => person.emit(name, event)));
+
+  const api = createApi((request) => {
+    const headers = { ...request.headers, Authorization: `Bearer ${person.token}` };
+    return insist(() => send(anyServer(), { ...request, headers }));
+  });
+
+  const cards = await Promise.all(TEST_CARDS.map(({ token }) => api.addCard({ token })));
+
+  return {
+    ...api,
+    cards,
+    id: person.id,
+    vehicleId: person.vehicle?.id ?? '',
+    dice: createDice(seed),
+    emit,
+    switchOff: () => person.socket.close(),
+
+    /** Waits for news since the last wait, but not for long: a killed server takes its events with it. */
+    async awaitNews() {
+      await insist(connect);
+      await Promise.race([nextNews, pause(POLL_EVERY_MS)]);
+      nextNews = once(news.removeAllListeners(), 'news');
+    },
+
+    /** Calls with an idempotency key, now and then twice at once. Undefined if refused. */
+    async create<Made extends { id: string }>(call: (options: CallOptions) => Promise<Made>) {
+      const key = randomUUID();
+      const taps = Array.from({ length: balancer.chance(0.2) ? 2 : 1 }, () =>
+        unlessRefused(call({ idempotencyKey: key })),
+      );
+      const made = (await Promise.all(taps)).filter((answer) => answer !== undefined);
+      city.acknowledged.creations.push(...made.map(({ id }) => ({ key, id })));
+      return made.at(0);
+    },
+  };
+}
+
+/** With everyone acting at once, a "no" is an ordinary answer. */
+export async function unlessRefused<Reply>(call: Promise<Reply>) {
+  try {
+    return await call;
+  } catch (error) {
+    if (isRefusal(error)) return undefined;
+    throw error;
+  }
+}
+
+function isRefusal(error: unknown) {
+  return error instanceof Refused && error.code !== 'server_error';
+}

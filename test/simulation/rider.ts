@@ -1,0 +1,52 @@
+import { setTimeout as pause } from 'node:timers/promises';
+import { vehicleClassSchema, type TaxiTrip } from '@humraah/contract';
+import { addSeconds } from 'date-fns/addSeconds';
+import { indiranagar, koramangala, mgRoad, northOf } from '../places';
+import type { City } from './city';
+import { unlessRefused, type Phone } from './phone';
+import { choosePayment, settle, topUp, visitWallet } from './wallet';
+
+export async function liveAsRider(city: City, rider: Phone) {
+  const { dice } = rider;
+  while (city.phase === 'busy') {
+    if (dice.chance(0.2)) await topUp(rider);
+    if (dice.chance(0.1)) await visitWallet(rider);
+
+    const booked = await bookTaxi(rider);
+    if (!booked) continue;
+    if (dice.chance(0.15)) {
+      await pause(dice.below(500));
+      await unlessRefused(rider.cancelTaxiTrip({ id: booked.id }));
+    }
+
+    const ended = await awaitEnd(rider, booked);
+    if (dice.chance(0.4)) await settle(rider, ended.payments);
+    city.tripsEnded++;
+  }
+}
+
+async function bookTaxi(rider: Phone) {
+  const { dice } = rider;
+  const quote = await unlessRefused(
+    rider.createQuote({
+      stops: [northOf(koramangala, dice.below(1000)), dice.pick([indiranagar, mgRoad])],
+      scheduledAt: dice.chance(0.1) ? addSeconds(new Date(), 4).toISOString() : null,
+    }),
+  );
+  if (!quote) return undefined;
+
+  const order = {
+    quoteId: quote.id,
+    vehicleClass: dice.pick(vehicleClassSchema.options),
+    ...choosePayment(rider),
+  };
+  return rider.create((options) => rider.bookTaxi(order, options));
+}
+
+async function awaitEnd(rider: Phone, { id }: TaxiTrip) {
+  for (;;) {
+    await rider.awaitNews();
+    const trip = await rider.getTaxiTrip({ id });
+    if (trip.endedAt) return trip;
+  }
+}

@@ -1,0 +1,135 @@
+import { setTimeout as pause } from 'node:timers/promises';
+import { createLog } from '@humraah/backend/create-log';
+import { openDatabase, type Database } from '@humraah/backend/dao/db';
+import type { BrokenInvariant } from '@humraah/backend/dao/find-broken';
+import { findBrokenInvariants } from '@humraah/backend/dao/invariants-dao';
+import pWaitFor from 'p-wait-for';
+import { cutConnections } from '../cut-connections';
+import { startDevServerProcess, type ServerProcess } from '../dev-server-process';
+import { findDisagreements, findUnfinished, isUnexplainedError, tally } from './audit';
+import { createCity, type City } from './city';
+import { createDice } from './dice';
+import { answerAtBanks, signUpPeople } from './people';
+
+const STANDSTILL_MS = 90_000;
+const SETTLING_MS = 30_000;
+const UNLIMITED = 1_000_000;
+
+/** Time runs at its real pace, so the windows are seconds. The low cap makes wallets overflow. */
+const SETTINGS = {
+  RULES: JSON.stringify({
+    taxi: {
+      scheduleMinAheadS: 1,
+      dispatchLeadS: 1,
+      searchWindowS: 15,
+      offerWindowS: 5,
+      freeCancelS: 0,
+    },
+    carpool: { seatHoldS: 2 },
+    wallet: { capPaise: 100_000 },
+  }),
+  RATE_LIMITS: JSON.stringify({ booking: UNLIMITED, money: UNLIMITED }),
+  LOST_CARD_ANSWERS: '0.2',
+  LOG_LEVEL: 'error',
+};
+
+interface Plan {
+  seed: string;
+  trips: number;
+  kills: number;
+  onProgress?: (message: string) => void;
+}
+
+/** Runs a city through its faults on two servers and a database of its own, and audits it. */
+export async function simulate(plan: Plan) {
+  const errors: object[] = [];
+  const first = await startDevServerProcess({
+    env: SETTINGS,
+    onLogLine: (line) => isUnexplainedError(line) && errors.push(JSON.parse(line)),
+  });
+  // One connection, which is the one that a cut spares.
+  const db = openDatabase(first.databaseUrl, createLog('error'), 1);
+  const ending = new AbortController();
+
+  try {
+    const servers = [first, await first.startPeer()];
+    const city = createCity(
+      servers.map(({ url }) => url),
+      ending.signal,
+    );
+    const running = runCity(city, servers, db, plan);
+    await Promise.race([running, keepWatch(city, servers), answerAtBanks(db, ending.signal)]);
+
+    const { broken, counts } = await running;
+    if (errors.length > 0) {
+      broken.push({ name: 'only a cut connection causes an error', examples: errors.slice(0, 20) });
+    }
+    return { broken, counts };
+  } finally {
+    ending.abort();
+    await db.close();
+    await first.stop();
+  }
+}
+
+async function runCity(city: City, servers: ServerProcess[], db: Database, plan: Plan) {
+  const live = await signUpPeople(city, plan.seed);
+  const [brokenMidway] = await Promise.all([causeFaults(city, servers, db, plan), live()]);
+
+  await pWaitFor(async () => (await findUnfinished(db)).length === 0, {
+    interval: 250,
+    timeout: { milliseconds: SETTLING_MS, fallback: () => undefined },
+  });
+  const counts: Record<string, number> = {
+    ...(await tally(db)),
+    'pings acknowledged': city.acknowledged.pings.length,
+    'calls tried again': city.retries,
+  };
+  const broken = [
+    ...brokenMidway,
+    ...(await findUnfinished(db)),
+    ...(await findBrokenInvariants(db, new Date())),
+    ...(await findDisagreements(db, city)),
+  ];
+  return { broken, counts };
+}
+
+/** Takes turns between a cut and a kill, spread over the trips, and then closes the city. */
+async function causeFaults(city: City, servers: ServerProcess[], db: Database, plan: Plan) {
+  const dice = createDice(`${plan.seed} faults`);
+  const stretches = 2 * plan.kills + 1;
+  const broken: BrokenInvariant[] = [];
+
+  async function awaitStretch(stretch: number) {
+    const trips = (plan.trips * stretch) / stretches;
+    do await pause(500, undefined, { signal: city.signal });
+    while (city.tripsEnded < trips);
+  }
+
+  for (let kill = 1; kill <= plan.kills; kill++) {
+    await awaitStretch(2 * kill - 1);
+    await cutConnections(db);
+    await awaitStretch(2 * kill);
+    await dice.pick(servers).crashAndRestart();
+    broken.push(...(await findBrokenInvariants(db, new Date())));
+    plan.onProgress?.(
+      `Kill ${kill} of ${plan.kills}: ${city.tripsEnded} trips, ${broken.length} broken`,
+    );
+  }
+  await awaitStretch(stretches);
+  city.phase = 'closing';
+  return broken;
+}
+
+/** Fails the run if a server dies by itself or no trip ends for a long time. */
+async function keepWatch(city: City, servers: ServerProcess[]) {
+  let latest = { trips: 0, atMs: Date.now() };
+  while (!city.signal.aborted) {
+    if (servers.some((each) => each.hasDiedByItself())) throw new Error('A server died by itself.');
+    if (city.tripsEnded > latest.trips) latest = { trips: city.tripsEnded, atMs: Date.now() };
+    if (Date.now() - latest.atMs > STANDSTILL_MS) {
+      throw new Error(`The city came to a standstill after ${latest.trips} trips.`);
+    }
+    await pause(250);
+  }
+}

@@ -1,0 +1,35 @@
+import { paymentMethodSchema, type Payment } from '@humraah/contract';
+import { unlessRefused, type Phone } from './phone';
+
+export function choosePayment(phone: Phone) {
+  const paymentMethod = phone.dice.pick(paymentMethodSchema.options);
+  return {
+    paymentMethod,
+    cardId: paymentMethod === 'card' ? phone.dice.pick(phone.cards).id : null,
+  };
+}
+
+export async function topUp(phone: Phone) {
+  const wish = {
+    amountPaise: 5000 + phone.dice.below(40_000),
+    cardId: phone.dice.pick(phone.cards).id,
+  };
+  await phone.create((options) => phone.topUp(wish, options));
+}
+
+/** Pays the first of these that the user owes, and confirms the first that they are owed. */
+export async function settle(phone: Phone, payments: Payment[]) {
+  const pending = payments.filter(({ status }) => status === 'pending');
+  const toPay = pending.find(({ payerId }) => payerId === phone.id);
+  const toReceive = pending.find(({ payerId }) => payerId !== phone.id);
+  if (toPay) await unlessRefused(phone.payNow({ id: toPay.id, ...choosePayment(phone) }));
+  if (toReceive) await unlessRefused(phone.markReceived({ id: toReceive.id }));
+}
+
+export async function visitWallet(phone: Phone) {
+  const { toPay, toReceive, withdrawablePaise } = await phone.getWallet();
+  await settle(phone, [...toPay, ...toReceive]);
+  if (withdrawablePaise > 0 && phone.dice.chance(0.3)) {
+    await phone.create((options) => phone.withdraw({ amountPaise: withdrawablePaise }, options));
+  }
+}
