@@ -53,6 +53,8 @@ CREATE TABLE taxi_trips (
   pin_misses integer NOT NULL DEFAULT 0,
   pin_locked_until timestamptz,
   next_stop_idx integer NOT NULL DEFAULT 0,
+  -- When the car came to each stop on the way, by the stop's index.
+  stops_reached_at jsonb NOT NULL DEFAULT '{}',
 
   created_at timestamptz NOT NULL,
   starts_at timestamptz NOT NULL GENERATED ALWAYS AS (coalesce(scheduled_at, created_at)) STORED,
@@ -78,8 +80,6 @@ CREATE TABLE taxi_trips (
 CREATE INDEX taxi_trips_to_dispatch ON taxi_trips (dispatch_at) WHERE dispatch_at IS NOT NULL;
 CREATE INDEX open_taxi_trips_by_rider ON taxi_trips (rider_id) WHERE ended_at IS NULL;
 CREATE UNIQUE INDEX one_live_trip_per_driver ON taxi_trips (driver_id) WHERE ended_at IS NULL;
-CREATE INDEX taxi_trips_by_rider ON taxi_trips (rider_id, starts_at, seq);
-CREATE INDEX taxi_trips_by_driver ON taxi_trips (driver_id, starts_at, seq);
 CREATE INDEX completed_taxi_trips_by_driver ON taxi_trips (driver_id, ended_at)
   WHERE status = 'completed';
 

@@ -79,7 +79,6 @@ CREATE TABLE bookings (
   ended_at timestamptz CHECK ((ended_at IS NULL) = (status IN ('requested', 'confirmed')))
 );
 CREATE INDEX bookings_by_ride ON bookings (ride_id);
-CREATE INDEX bookings_by_passenger ON bookings (passenger_id, (ended_at IS NULL), board_at, id);
 CREATE INDEX bookings_by_deadline ON bookings (expires_at) WHERE expires_at IS NOT NULL;
 CREATE UNIQUE INDEX one_live_booking_per_ride ON bookings (ride_id, passenger_id)
   WHERE ended_at IS NULL;

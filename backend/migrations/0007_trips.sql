@@ -12,6 +12,13 @@ CREATE INDEX past_rides_by_host ON carpool_rides (host_id, depart_at, id)
   WHERE ended_at IS NOT NULL;
 CREATE INDEX open_bookings_by_passenger ON bookings (passenger_id) WHERE ended_at IS NULL;
 
+-- A trip goes on without a driver who cancels. In their history it is dated by its offer.
+CREATE VIEW given_up_trips AS
+SELECT trip_id AS id, seq, driver_id, expires_at AS starts_at, expires_at AS ended_at, give_up_reason
+FROM taxi_offers WHERE status = 'given_up';
+CREATE INDEX given_up_trips_by_driver ON taxi_offers (driver_id, expires_at, seq, trip_id)
+  WHERE status = 'given_up';
+
 CREATE TABLE ratings (
   id uuid PRIMARY KEY DEFAULT gen_random_uuid(),
   seq bigint GENERATED ALWAYS AS IDENTITY,
@@ -41,6 +48,7 @@ CREATE TABLE messages (
 );
 CREATE INDEX messages_by_trip ON messages (trip_ref, seq);
 CREATE INDEX messages_by_recipient ON messages (recipient_id, trip_ref);
+CREATE INDEX message_notifications ON notifications (user_id) WHERE kind = 'new_message';
 
 CREATE TABLE share_links (
   token text PRIMARY KEY,

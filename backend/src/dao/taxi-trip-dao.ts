@@ -45,12 +45,16 @@ export interface TripProgress {
   drivenPolyline: string | null;
 }
 
+/** Timestamps, by the index of a stop. */
+export type StopTimes = Partial<Record<number, string>>;
+
 export interface TaxiTripRow extends TripOrder, TripProgress {
   id: string;
   seq: number;
   riderId: string;
   createdAt: Date;
   startsAt: Date;
+  stopsReachedAt: StopTimes;
 }
 
 type NewTrip = Pick<
@@ -128,6 +132,14 @@ export async function saveTripProgress(
     ],
   );
   return trip;
+}
+
+/** A stop keeps the first time that it was given. */
+export async function saveStopTimes(db: Db, id: string, times: StopTimes): Promise<void> {
+  await db.run('UPDATE taxi_trips SET stops_reached_at = $2 || stops_reached_at WHERE id = $1', [
+    id,
+    times,
+  ]);
 }
 
 export function findTaxiTrip(db: Db, id: string): Promise<TaxiTripRow | undefined> {

@@ -1,4 +1,11 @@
-import type { Place, TripKind, TripRole, TripStatus, VehicleClass } from '@humraah/contract';
+import type {
+  CancelReason,
+  Place,
+  TripKind,
+  TripRole,
+  TripStatus,
+  VehicleClass,
+} from '@humraah/contract';
 import type { Db } from './db';
 
 export interface TripListRow {
@@ -23,6 +30,7 @@ export interface TripListRow {
   hasBillToPay: boolean;
   hasBillToCollect: boolean;
   isUnrated: boolean;
+  giveUpReason: CancelReason | null;
 }
 
 export type TripKey = [startsAt: string, seq: number, id: string];
@@ -33,11 +41,12 @@ const LIVE_TAXI = "status IN ('requested', 'assigned', 'arriving', 'in_progress'
 const HISTORIES = [
   { role: 'rider', table: 'taxi_trips', time: 'starts_at', seq: 'seq' },
   { role: 'driver', table: 'taxi_trips', time: 'starts_at', seq: 'seq' },
+  { role: 'driver', table: 'given_up_trips', time: 'starts_at', seq: 'seq' },
   { role: 'passenger', table: 'bookings', time: 'board_at', seq: 'seq' },
   { role: 'host', table: 'carpool_rides', time: 'depart_at', seq: '0::bigint' },
 ];
 
-// The next three describe one `listed` trip alike. `refs` are the tripRefs that its payments are
+// The next four describe one `listed` trip alike. `refs` are the tripRefs that its payments are
 // filed under, and `completed_refs` those that can be rated.
 const TAXI = `
   SELECT 'taxi' AS kind, status, NULL::uuid AS ride_id, ${LIVE_TAXI} AS is_live, ended_at, stops,
@@ -46,8 +55,16 @@ const TAXI = `
       ELSE coalesce(final_fare_paise, (cancellation ->> 'feePaise')::int, 0) END] AS amounts_paise,
     NULL::int AS seats, CASE WHEN rider_id = $1 THEN driver_id ELSE rider_id END AS other_user_id,
     vehicle_id, vehicle_class, 0 AS open_requests, ARRAY[id] AS refs,
-    CASE WHEN status = 'completed' THEN ARRAY[id] END AS completed_refs
-  FROM taxi_trips WHERE listed.role IN ('rider', 'driver') AND id = listed.id`;
+    CASE WHEN status = 'completed' THEN ARRAY[id] END AS completed_refs, NULL AS give_up_reason
+  FROM taxi_trips
+  WHERE listed.role IN ('rider', 'driver') AND id = listed.id
+    AND CASE listed.role WHEN 'rider' THEN rider_id ELSE driver_id END = $1`;
+
+const GIVEN_UP = `
+  SELECT 'taxi', 'cancelled', NULL, false, g.ended_at, stops, duration_s, ARRAY[0], NULL, rider_id,
+    NULL, vehicle_class, 0, NULL, NULL, give_up_reason
+  FROM given_up_trips g JOIN taxi_trips USING (id)
+  WHERE listed.role = 'driver' AND id = listed.id AND g.driver_id = $1`;
 
 const BOOKING = `
   SELECT 'booking', b.status, r.id, b.ended_at IS NULL AND r.status = 'started', b.ended_at,
@@ -55,7 +72,7 @@ const BOOKING = `
     extract(epoch FROM (b.match ->> 'dropAt')::timestamptz - b.board_at)::int,
     ARRAY[CASE WHEN b.status IN ('rejected', 'cancelled') THEN 0 ELSE b.amount_paise END],
     b.seats, r.host_id, r.vehicle_id, (SELECT class FROM vehicles WHERE id = r.vehicle_id), 0,
-    ARRAY[b.id], CASE WHEN b.status = 'completed' THEN ARRAY[b.id] END
+    ARRAY[b.id], CASE WHEN b.status = 'completed' THEN ARRAY[b.id] END, NULL
   FROM bookings b JOIN carpool_rides r ON r.id = b.ride_id
   WHERE listed.role = 'passenger' AND b.id = listed.id`;
 
@@ -63,7 +80,8 @@ const RIDE = `
   SELECT 'ride', r.status, r.id, r.status = 'started', r.ended_at, r.stops,
     extract(epoch FROM r.arrive_at - r.depart_at)::int,
     coalesce(b.amounts_paise, '{}'), coalesce(b.seats, 0), NULL, r.vehicle_id,
-    (SELECT class FROM vehicles WHERE id = r.vehicle_id), b.open_requests, b.refs, b.completed_refs
+    (SELECT class FROM vehicles WHERE id = r.vehicle_id), b.open_requests, b.refs, b.completed_refs,
+    NULL
   FROM carpool_rides r, LATERAL (
     SELECT array_agg(amount_paise) FILTER (WHERE status IN ('confirmed', 'completed')) AS amounts_paise,
       sum(seats) FILTER (WHERE status IN ('confirmed', 'completed'))::int AS seats,
@@ -83,7 +101,7 @@ function describe(listed: string, order: string): string {
         SELECT count(*) FROM ratings WHERE trip_ref = ANY(completed_refs) AND rater_id = $1
       ), false) AS is_unrated
     FROM (${listed}) listed (role, starts_at, seq, id),
-      LATERAL (${TAXI} UNION ALL ${BOOKING} UNION ALL ${RIDE} LIMIT 1) trip,
+      LATERAL (${TAXI} UNION ALL ${BOOKING} UNION ALL ${RIDE} UNION ALL ${GIVEN_UP} LIMIT 1) trip,
       LATERAL (
         SELECT
           count(*) FILTER (WHERE status = 'pending' AND payer_id = $1 AND locked_by_trip_id IS NULL

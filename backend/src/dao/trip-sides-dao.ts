@@ -25,3 +25,11 @@ export function findTripSides(db: Db, tripRef: string): Promise<TripSides | unde
     [tripRef],
   );
 }
+
+export async function hasGivenUpTrip(db: Db, driverId: string, tripId: string): Promise<boolean> {
+  const row = await db.row('SELECT id FROM given_up_trips WHERE id = $1 AND driver_id = $2', [
+    tripId,
+    driverId,
+  ]);
+  return row !== undefined;
+}

@@ -1,17 +1,20 @@
 import type { Tx } from './db';
 
 /**
- * For deleting an account: removes the user's chats and share links, and blanks what they typed on
- * their trips. Stars and the fact of a report stay, since other people's records rest on them.
+ * For deleting an account, once all its trips have ended: removes the user's chats and share links,
+ * and blanks what they typed on their trips. Stars and the fact of a report stay, since other
+ * people's records rest on them.
  */
 export async function eraseTripWords(tx: Tx, userId: string): Promise<void> {
   const statements = [
     'DELETE FROM messages WHERE sender_id = $1 OR recipient_id = $1',
+    "DELETE FROM notifications WHERE kind = 'new_message' AND about_user_id = $1",
     'DELETE FROM share_links WHERE user_id = $1',
     'UPDATE ratings SET comment = NULL WHERE comment IS NOT NULL AND (rater_id = $1 OR ratee_id = $1)',
     "UPDATE reports SET text = '' WHERE reporter_id = $1",
     "UPDATE reports SET answer = '' WHERE reporter_id = $1 AND answer IS NOT NULL",
-    "UPDATE taxi_trips SET pickup_note = '' WHERE rider_id = $1 AND pickup_note <> ''",
+    `UPDATE taxi_trips SET pickup_note = ''
+     WHERE rider_id = $1 AND ended_at IS NOT NULL AND pickup_note <> ''`,
     `UPDATE carpool_rides SET note = '', cancellation = cancellation || '{"reason": ""}'
      WHERE host_id = $1`,
   ];

@@ -3,15 +3,17 @@ import type { Db } from './db';
 
 /** Completed trips in any role, and what booked seats cost less than a taxi would have. */
 export function getUserStats(db: Db, userId: string): Promise<UserStats> {
+  // Every completed trip has ended. Saying so lets the histories' indexes serve.
   return db.one(
     `SELECT count(*)
-         + (SELECT count(*) FROM taxi_trips WHERE rider_id = $1 AND status = 'completed')
+         + (SELECT count(*) FROM taxi_trips
+            WHERE rider_id = $1 AND ended_at IS NOT NULL AND status = 'completed')
          + (SELECT count(*) FROM taxi_trips WHERE driver_id = $1 AND status = 'completed')
          + (SELECT count(*) FROM carpool_rides WHERE host_id = $1 AND status = 'completed')
          AS trips_taken,
        coalesce(sum(greatest((match ->> 'taxiFarePaise')::integer - amount_paise, 0)), 0)
          AS saved_by_sharing_paise
-     FROM bookings WHERE passenger_id = $1 AND status = 'completed'`,
+     FROM bookings WHERE passenger_id = $1 AND ended_at IS NOT NULL AND status = 'completed'`,
     [userId],
   );
 }

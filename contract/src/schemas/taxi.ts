@@ -90,6 +90,8 @@ export const taxiTripSchema = z.object({
   vehicle: vehicleSchema.nullable(),
   vehicleClass: vehicleClassSchema,
   stops: stopsSchema,
+  /** For each stop: when the car was there, or on a scheduled trip when it is expected. */
+  stopTimes: z.array(timestampSchema.nullable()),
   pickupNote: z.string(),
   /** The stop that the car is heading for; 0 until the trip starts. */
   nextStopIdx: z.int(),
@@ -127,6 +129,8 @@ export const taxiTripSchema = z.object({
       feePaise: z.int(),
     })
     .nullable(),
+  /** Those who accepted and then cancelled. Only the rider is sent them, once the trip is over. */
+  lostDrivers: z.array(z.object({ name: z.string(), reason: cancelReasonSchema })),
 
   paymentMethod: paymentMethodSchema,
   cardId: idSchema.nullable(),

@@ -15,6 +15,9 @@ export const queryClient = new QueryClient({
   },
 });
 
+/** A server that dies between a change and its event tells nobody, so a live trip is asked for too. */
+export const LIVE_TRIP_POLL_MS = 15_000;
+
 /** Spread into a query that is not worth keeping on the phone, such as a search or a quote. */
 export const notPersisted = { meta: { persisted: false }, gcTime: 60_000 };
 

@@ -2,7 +2,7 @@ import type { Place, Quote, TaxiTrip } from '@humraah/contract';
 import { skipToken, useQuery, type UseQueryResult } from '@tanstack/react-query';
 
 import { api } from './api';
-import { notPersisted, queryClient } from './query-client';
+import { LIVE_TRIP_POLL_MS, notPersisted, queryClient } from './query-client';
 
 const NEAREST_DRIVERS_REFRESH_MS = 15_000;
 const ALTERNATIVES_REFRESH_MS = 30_000;
@@ -11,7 +11,15 @@ const ALTERNATIVES_REFRESH_MS = 30_000;
 const heldWhileShown = { ...notPersisted, staleTime: 'static', gcTime: 0 } as const;
 
 export function useTaxiTrip(id: string): UseQueryResult<TaxiTrip> {
-  return useQuery({ queryKey: ['taxi-trip', id], queryFn: () => api.getTaxiTrip({ id }) });
+  return useQuery({
+    queryKey: ['taxi-trip', id],
+    queryFn: () => api.getTaxiTrip({ id }),
+    refetchInterval: ({ state }) => (state.data && isLive(state.data) ? LIVE_TRIP_POLL_MS : false),
+  });
+}
+
+export function isLive({ status, endedAt }: TaxiTrip): boolean {
+  return status !== 'scheduled' && !endedAt;
 }
 
 /** Shows a trip that the server has just returned, without waiting for a refetch. */

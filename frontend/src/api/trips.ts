@@ -3,7 +3,7 @@ import { useInfiniteQuery, useQuery, type UseQueryResult } from '@tanstack/react
 
 import { api } from './api';
 import { pagedQuery, type PagedList } from './paged-query';
-import { queryClient } from './query-client';
+import { LIVE_TRIP_POLL_MS, queryClient } from './query-client';
 
 export interface TripFilter {
   when: 'upcoming' | 'past';
@@ -28,9 +28,12 @@ export function useTrips(filter: TripFilter, { isFollowing = true } = {}): Paged
 }
 
 export function useLiveTrips(): TripSummary[] {
-  return (
-    useQuery({ queryKey: ['live-trips'], queryFn: () => api.getLiveTrips() }).data?.items ?? []
-  );
+  const live = useQuery({
+    queryKey: ['live-trips'],
+    queryFn: () => api.getLiveTrips(),
+    refetchInterval: ({ state }) => (state.data?.items.length ? LIVE_TRIP_POLL_MS : false),
+  });
+  return live.data?.items ?? [];
 }
 
 export function useRating(tripRef: string): UseQueryResult<RatingState> {

@@ -1,4 +1,4 @@
-import type { DeskCounts, DocType, Place, TripKind } from '@humraah/contract';
+import type { DeskCounts, DocType, Place, TripKind, TripSummary } from '@humraah/contract';
 import type { BottomTabScreenProps } from '@react-navigation/bottom-tabs';
 import type { CompositeScreenProps, NavigatorScreenParams } from '@react-navigation/native';
 import type { StackScreenProps } from '@react-navigation/stack';
@@ -36,6 +36,7 @@ export type StackParams = {
   OfferedRides: { when: 'upcoming' | 'past' } | undefined;
   HostedRide: { rideId: string };
 
+  GivenUpTrip: { trip: TripSummary };
   TripDetail: { kind: TripKind; id: string };
   Notifications: undefined;
   Safety: { tripRef: string };

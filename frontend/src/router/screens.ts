@@ -13,6 +13,7 @@ import { WhileOnDuty } from '../pages/driver-console/while-on-duty';
 import { DriverTripPage } from '../pages/driver-trip/driver-trip';
 import { EditProfilePage } from '../pages/edit-profile/edit-profile';
 import { EmergencyContactsPage } from '../pages/emergency-contacts/emergency-contacts';
+import { GivenUpTripPage } from '../pages/given-up-trip/given-up-trip';
 import { HelpPage } from '../pages/help/help';
 import { HomePage } from '../pages/home/home';
 import { HostedRidePage } from '../pages/hosted-ride/hosted-ride';
@@ -75,6 +76,7 @@ export const stackScreens: { [Name in keyof StackParams]?: ComponentType<ScreenP
   HostedRide: HostedRidePage,
   // Trips
   TripDetail: TripDetailPage,
+  GivenUpTrip: GivenUpTripPage,
   Chat: ChatPage,
   Notifications: NotificationsPage,
   Safety: SafetyPage,

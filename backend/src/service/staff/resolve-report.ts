@@ -9,6 +9,7 @@ import { refundPayment } from '../money/staff-refund';
 import { notify } from '../notifications/notify';
 import { cancelTripAsStaff } from '../taxi/cancel-trip';
 import { endTripAsStaff } from '../taxi/end-trip';
+import { findOwnTrip } from '../trips/own-trip';
 import { logAction } from './log-action';
 import { listReportedPayments, requireReportCase } from './report-cases';
 
@@ -22,7 +23,8 @@ export function answerReport(
     await logAction(ctx, tx, { staffId, action: 'answer_report', userId, subjectId: id });
 
     if (!(await saveAnswer(tx, id, answer, ctx.clock.now()))) throw new Refusal('already_decided');
-    const trip = { kind: tripKind, id: tripRef };
+    // A driver who has given the trip up can no longer open it.
+    const trip = (await findOwnTrip(tx, userId, tripRef)) && { kind: tripKind, id: tripRef };
     await notify(ctx, tx, { userId, kind: 'report_answered', values: { reason: answer }, trip });
   });
 }

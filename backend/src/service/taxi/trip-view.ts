@@ -1,7 +1,8 @@
 import type { TaxiTrip, Vehicle } from '@humraah/contract';
+import { addSeconds } from 'date-fns/addSeconds';
 import type { Context } from '../../context';
 import type { Db } from '../../dao/db';
-import { listOffers } from '../../dao/taxi-offer-dao';
+import { listLostDrivers, listOffers } from '../../dao/taxi-offer-dao';
 import { findTaxiTrip, type TaxiTripRow } from '../../dao/taxi-trip-dao';
 import { getUser } from '../../dao/user-dao';
 import { listVehiclesById } from '../../dao/vehicle-dao';
@@ -20,14 +21,15 @@ export async function toTaxiTrip(
   trip: TaxiTripRow,
   viewerId: string,
 ): Promise<TaxiTrip> {
-  const [rider, driver, vehicle, search, payments] = await Promise.all([
+  const isRider = viewerId === trip.riderId;
+  const [rider, driver, vehicle, search, lostDrivers, payments] = await Promise.all([
     getUser(ctx.db, trip.riderId),
     trip.driverId ? getUser(ctx.db, trip.driverId) : null,
     findTripsVehicle(ctx.db, trip),
     describeSearch(ctx.db, trip),
+    isRider && trip.endedAt ? listLostDrivers(ctx.db, trip.id) : [],
     listTripPayments(ctx, ctx.db, trip.id, viewerId),
   ]);
-  const isRider = viewerId === trip.riderId;
   const isBeforeRide = trip.status === 'assigned' || trip.status === 'arriving';
 
   return {
@@ -40,6 +42,7 @@ export async function toTaxiTrip(
     vehicle,
     vehicleClass: trip.vehicleClass,
     stops: trip.stops,
+    stopTimes: listStopTimes(trip),
     pickupNote: trip.pickupNote,
     nextStopIdx: trip.nextStopIdx,
     distanceM: trip.distanceM,
@@ -60,6 +63,7 @@ export async function toTaxiTrip(
     freeCancelUntil: isBeforeRide ? toTimestamp(freeCancelUntil(ctx.rules, trip)) : null,
     noShowFrom: isBeforeRide ? toTimestamp(noShowFrom(ctx.rules, trip)) : null,
     cancellation: trip.cancellation,
+    lostDrivers,
 
     paymentMethod: trip.paymentMethod,
     cardId: isRider ? trip.cardId : null,
@@ -89,6 +93,19 @@ async function describeSearch(db: Db, trip: TaxiTripRow): Promise<TaxiTrip['sear
     isAskingDriver: offers.some(({ status }) => status === 'open'),
     hasLostDriver: offers.some(({ status }) => status === 'given_up'),
   };
+}
+
+function listStopTimes(trip: TaxiTripRow): TaxiTrip['stopTimes'] {
+  const { status, stops, legs, startsAt, startedAt, endedAt, stopsReachedAt } = trip;
+  return stops.map((_, idx) => {
+    if (status === 'scheduled') {
+      const drivingS = legs.slice(0, idx).reduce((sum, leg) => sum + leg.durationS, 0);
+      return addSeconds(startsAt, drivingS).toISOString();
+    }
+    if (idx === 0) return toTimestamp(startedAt);
+    if (idx === stops.length - 1) return status === 'completed' ? toTimestamp(endedAt) : null;
+    return stopsReachedAt[idx] ?? null;
+  });
 }
 
 function toTimestamp(moment: Date | null): string | null {

@@ -50,7 +50,7 @@ export async function followCar(ctx: Context, drive: PingedDrive, pings: Fix[]):
     }
   } else {
     const sinceStart = moves.filter(({ atMs }) => atMs >= startedAtMs);
-    await recordProgress(ctx, drive, advance(plan, drive, before, sinceStart));
+    await recordProgress(ctx, drive, advance(plan, drive, before, sinceStart), sinceStart);
   }
 
   // Not awaited: a new route must not hold up the acknowledgement.

@@ -26,6 +26,10 @@ export function isAhead(waypoint: Waypoint, drive: Drive): boolean {
   return !passengerId || (alongM > drive.passedM && drive.watcherIds.includes(passengerId));
 }
 
+export function isAt({ place }: Waypoint, position: LatLon): boolean {
+  return distanceM(position, place) <= REACHED_M;
+}
+
 export function nextWaypoint(plan: Plan, drive: Drive): Waypoint {
   return plan.waypoints.find((waypoint) => isAhead(waypoint, drive)) ?? plan.destination;
 }
@@ -56,7 +60,7 @@ export function advance(
       plan,
       moved,
       (waypoint) =>
-        distanceM(position, waypoint.place) <= REACHED_M ||
+        isAt(waypoint, position) ||
         (drive.kind === 'ride' && isDrivingOnFrom(plan, waypoint, from, position)),
     );
   });

@@ -63,6 +63,7 @@ async function summarise(ctx: Context, trips: TripListRow[]): Promise<TripSummar
       otherUser: otherUser ? toPublicUser(otherUser) : null,
       vehicleClass: trip.vehicleClass,
       vehicle: vehicles.find(({ id }) => id === trip.vehicleId) ?? null,
+      giveUpReason: trip.giveUpReason,
       openRequests: trip.openRequests,
       nextAction: chooseNextAction(ctx, trip),
     };

@@ -1,6 +1,8 @@
-import type { Page, ParsedInputOf, Report } from '@humraah/contract';
+import type { Page, ParsedInputOf, Report, TripKind } from '@humraah/contract';
 import type { Context } from '../../context';
+import type { Db } from '../../dao/db';
 import { getReport, insertReport, listOwnReports, type ReportRow } from '../../dao/report-dao';
+import { hasGivenUpTrip } from '../../dao/trip-sides-dao';
 import { createOnce, type IdempotencyKey } from '../shared/create-once';
 import { onePage } from '../shared/paging';
 import { getOwnTrip } from './own-trip';
@@ -12,7 +14,7 @@ export async function reportProblem(
   key?: IdempotencyKey,
 ): Promise<Report> {
   const id = await createOnce(ctx, key, async (tx) => {
-    const { kind: tripKind } = await getOwnTrip(tx, reporterId, problem.tripRef);
+    const tripKind = await requireReportable(tx, reporterId, problem.tripRef);
     const createdAt = ctx.clock.now();
     return (await insertReport(tx, { ...problem, tripKind, reporterId, createdAt })).id;
   });
@@ -25,8 +27,14 @@ export async function listReports(
   userId: string,
   tripRef: string,
 ): Promise<Page<Report>> {
-  await getOwnTrip(ctx.db, userId, tripRef);
+  await requireReportable(ctx.db, userId, tripRef);
   return onePage((await listOwnReports(ctx.db, userId, tripRef)).map(toReport));
+}
+
+/** A driver may have cancelled because of the very problem that they want to report. */
+async function requireReportable(db: Db, userId: string, tripRef: string): Promise<TripKind> {
+  if (await hasGivenUpTrip(db, userId, tripRef)) return 'taxi';
+  return (await getOwnTrip(db, userId, tripRef)).kind;
 }
 
 export function toReport(row: ReportRow): Report {

@@ -12,6 +12,8 @@ import { t } from '../../i18n';
 import { formatDate } from '../../i18n/format';
 import { firstNameOf } from './names';
 
+const VERDICTS = ['veryBad', 'bad', 'okay', 'good', 'excellent'] as const;
+
 /** Asks for a rating, or shows the one given. It draws nothing until the trip is completed. */
 export function RatingCard({ tripRef }: { tripRef: string }): ReactElement | null {
   const state = useRating(tripRef).data;
@@ -54,7 +56,7 @@ function RatingForm({ tripRef, name }: { tripRef: string; name: string }): React
   const { value: stars, onChange: setStars } = useController({ control, name: 'stars' }).field;
   const rate = useAction(api.rateTrip, { onSuccess: () => device().haptics.play('success') });
   const submit = handleSubmit((rating) => rate.mutate(rating));
-  const verdict = t('trips.rating.verdicts').split('|')[stars - 1];
+  const verdict = VERDICTS[stars - 1];
 
   return (
     <Card>
@@ -65,7 +67,7 @@ function RatingForm({ tripRef, name }: { tripRef: string; name: string }): React
           </Text>
           <Stars value={stars} onChange={setStars} />
           <Text variant="label" color="textMuted" align="center">
-            {verdict ?? t('trips.rating.prompt')}
+            {t(verdict ? `trips.rating.verdict.${verdict}` : 'trips.rating.prompt')}
           </Text>
         </Column>
         {stars > 0 && (

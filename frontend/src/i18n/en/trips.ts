@@ -54,6 +54,8 @@ export const trips = {
     searchBegins: 'We start looking for your driver at %{time}.',
     noDriver: 'No driver took this trip. You were not charged.',
     cancelledByYou: 'You cancelled this trip',
+    lostDriver: '%{name} accepted, then cancelled',
+    aDriver: 'A driver',
     cancelledBy: {
       rider: 'The rider cancelled this trip',
       driver: 'The driver cancelled this trip',
@@ -82,7 +84,13 @@ export const trips = {
     ask: 'How was your trip with %{name}?',
     askPlain: 'How was your trip?',
     prompt: 'Tap a star to rate',
-    verdicts: 'Very bad|Bad|Okay|Good|Excellent',
+    verdict: {
+      veryBad: 'Very bad',
+      bad: 'Bad',
+      okay: 'Okay',
+      good: 'Good',
+      excellent: 'Excellent',
+    },
     comment: 'Add a comment (optional)',
     submit: 'Submit rating',
     given: 'You rated %{name}',
@@ -172,7 +180,6 @@ export const trips = {
     waiting: 'Waiting for a connection',
     notSent: 'Not sent. %{reason}',
     you: 'You',
-    newMessage: 'New message',
     quick: {
       atPickup: 'I’m at the pickup',
       coming: 'Coming in 2 minutes',

@@ -1,9 +1,8 @@
-import type { TaxiTrip } from '@humraah/contract';
 import type { ReactElement } from 'react';
 
 import { isRefusal } from '../../api/api-error';
 import { useRide } from '../../api/carpool';
-import { useTaxiTrip } from '../../api/taxi';
+import { isLive, useTaxiTrip } from '../../api/taxi';
 import { QueryView, Screen, SkeletonList } from '../../components';
 import { t } from '../../i18n';
 import type { ScreenProps } from '../../router/routes';
@@ -51,8 +50,4 @@ function RideLanding({ id }: { id: string }): ReactElement {
       {({ hostId }) => <HandOver to={hostId === userId ? screenOf('host', id) : forAnyone} />}
     </QueryView>
   );
-}
-
-function isLive({ status, endedAt }: TaxiTrip): boolean {
-  return status !== 'scheduled' && !endedAt;
 }

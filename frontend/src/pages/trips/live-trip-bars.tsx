@@ -20,6 +20,7 @@ export function LiveTripBars(): ReactElement[] {
 function Bar({ trip }: { trip: TripSummary }): ReactElement {
   const styles = useStyles();
   const isFetchingRider = trip.role === 'driver' && trip.status === 'assigned';
+  const goal = isFetchingRider ? trip.stops[0] : trip.stops.at(-1);
   return (
     <Touchable
       accessibilityHint={t('trips.openLive')}
@@ -35,7 +36,7 @@ function Bar({ trip }: { trip: TripSummary }): ReactElement {
             {isFetchingRider ? t('trips.goToPickup') : describeStatus(trip)}
           </Text>
           <Text variant="caption" color="onHero" numberOfLines={1}>
-            {t('trips.to', { place: trip.stops.at(-1)?.label ?? '' })}
+            {t('trips.to', { place: goal?.label ?? '' })}
           </Text>
         </Column>
         <Icon icon={ChevronRight} color="onHero" />

@@ -18,7 +18,9 @@ export function screenOf(role: TripRole, id: string): Destination {
   }
 }
 
-export function openTrip({ kind, id, role, isLive }: TripSummary): void {
+export function openTrip(trip: TripSummary): void {
+  const { kind, id, role, isLive, giveUpReason } = trip;
+  if (giveUpReason) return navigationRef.navigate('GivenUpTrip', { trip });
   if (kind === 'taxi' && !isLive) return navigationRef.navigate('TripDetail', { kind, id });
   const { name, params } = screenOf(role, id);
   navigationRef.dispatch(CommonActions.navigate(name, params));

@@ -1,5 +1,4 @@
 import type { TaxiTrip } from '@humraah/contract';
-import { addSeconds } from 'date-fns/addSeconds';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
@@ -13,7 +12,6 @@ import { MAP_HEIGHT, useStyles } from '../trip-detail.style';
 export function JourneyCard({ trip }: { trip: TaxiTrip }): ReactElement {
   const styles = useStyles();
   const startsAt = trip.startedAt ?? trip.scheduledAt ?? trip.createdAt;
-  const times = { 0: formatTime(startsAt), [trip.stops.length - 1]: describeArrival(trip) };
   const facts = [
     t(`common.vehicleClass.${trip.vehicleClass}`),
     formatDistance(trip.trackedDistanceM ?? trip.distanceM),
@@ -40,7 +38,7 @@ export function JourneyCard({ trip }: { trip: TaxiTrip }): ReactElement {
           stops={trip.stops.map(({ label, area }, idx) => ({
             label,
             caption: area,
-            time: times[idx],
+            time: idx === 0 ? formatTime(startsAt) : describeArrival(trip, idx),
           }))}
         />
         {trip.pickupNote ? (
@@ -51,13 +49,9 @@ export function JourneyCard({ trip }: { trip: TaxiTrip }): ReactElement {
   );
 }
 
-function describeArrival({
-  status,
-  scheduledAt,
-  endedAt,
-  durationS,
-}: TaxiTrip): string | undefined {
-  if (status === 'completed' && endedAt) return formatTime(endedAt);
-  if (status !== 'scheduled' || !scheduledAt) return undefined;
-  return t('trips.detail.about', { time: formatTime(addSeconds(scheduledAt, durationS)) });
+function describeArrival({ status, stopTimes }: TaxiTrip, stopIdx: number): string | undefined {
+  const at = stopTimes[stopIdx];
+  if (!at) return undefined;
+  const time = formatTime(at);
+  return status === 'scheduled' ? t('trips.detail.about', { time }) : time;
 }

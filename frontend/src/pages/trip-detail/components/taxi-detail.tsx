@@ -17,6 +17,7 @@ import {
 import { ShareTaxiReceipt } from '../../../components/trips/share-taxi-receipt';
 import { t } from '../../../i18n';
 import { JourneyCard } from './journey-card';
+import { LostDrivers } from './lost-drivers';
 import { RiderActions } from './rider-actions';
 import { StatusNote } from './status-note';
 
@@ -46,6 +47,7 @@ export function TaxiDetail({ trip, role }: TaxiDetailProps): ReactElement {
       {isUnpaid && payments}
       {cameToRate && rating}
       <JourneyCard trip={trip} />
+      <LostDrivers trip={trip} />
       <OtherSide trip={trip} role={role} />
       {!cameToRate && rating}
       {!hasOnlyAFee && (

@@ -1,0 +1,36 @@
+import CircleX from 'lucide-react-native/icons/circle-x';
+import type { ReactElement } from 'react';
+
+import { Card, Column, Divider, Notice, RouteRail, Screen, Text } from '../../components';
+import { PersonRow, ReportsSection } from '../../components/trips';
+import { t } from '../../i18n';
+import { formatDayTime } from '../../i18n/format';
+import type { ScreenProps } from '../../router/routes';
+
+/** What a driver keeps of a trip that they accepted and then cancelled. */
+export function GivenUpTripPage({ route }: ScreenProps<'GivenUpTrip'>): ReactElement {
+  const { id, startsAt, stops, otherUser, giveUpReason } = route.params.trip;
+  return (
+    <Screen title={t('trips.detail.title')}>
+      <Notice
+        tone="danger"
+        icon={CircleX}
+        title={t('trips.detail.cancelledByYou')}
+        message={t(`trips.detail.reason.${giveUpReason ?? 'other'}`)}
+      />
+      <Card>
+        <Column gap="md">
+          <Text variant="section">{formatDayTime(startsAt)}</Text>
+          <Divider />
+          <RouteRail stops={stops} />
+        </Column>
+      </Card>
+      {otherUser && (
+        <Card>
+          <PersonRow user={otherUser} role="rider" />
+        </Card>
+      )}
+      <ReportsSection tripRef={id} />
+    </Screen>
+  );
+}
