@@ -71,3 +71,14 @@ export async function markRead(
     [userId, id, now],
   );
 }
+
+export async function deleteMessageNotification(
+  db: Db,
+  userId: string,
+  tripRef: string,
+): Promise<void> {
+  await db.run(
+    "DELETE FROM notifications WHERE user_id = $1 AND kind = 'new_message' AND (trip ->> 'id')::uuid = $2",
+    [userId, tripRef],
+  );
+}

@@ -29,6 +29,8 @@ export const notificationKindSchema = z.enum([
   'ride_completed', // place
   'ride_alert', // place, at
 
+  'new_message', // name, text
+
   'payment_received', // name, amountPaise
   'payment_due', // amountPaise
   'refund_issued', // amountPaise
@@ -59,6 +61,7 @@ const notificationValuesSchema = z
     at: timestampSchema,
     docType: docTypeSchema,
     reason: z.string(),
+    text: z.string(),
   })
   .partial();
 export type NotificationValues = z.infer<typeof notificationValuesSchema>;

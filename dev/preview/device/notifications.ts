@@ -51,4 +51,5 @@ export const notifications: DeviceNotifications = {
   // A banner has no channels and leaves by itself.
   async nameChannels() {},
   async dismiss() {},
+  async dismissAll() {},
 };

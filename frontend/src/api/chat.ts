@@ -3,14 +3,10 @@ import { useInfiniteQuery, useQuery, type UseQueryResult } from '@tanstack/react
 
 import { api } from './api';
 import { pagedQuery, type PagedList } from './paged-query';
-import { queryClient } from './query-client';
+import { queryClient, refreshQueries } from './query-client';
 
 export function useChat(tripRef: string): UseQueryResult<Chat> {
   return useQuery({ queryKey: ['chat', tripRef], queryFn: () => api.getChat({ tripRef }) });
-}
-
-export function findCachedChat(tripRef: string): Chat | undefined {
-  return queryClient.getQueryData(['chat', tripRef]);
 }
 
 /** Newest first. */
@@ -24,7 +20,8 @@ export function refreshChat(tripRef: string): Promise<void> {
   return queryClient.invalidateQueries({ queryKey: ['chat', tripRef] });
 }
 
+/** Reading a chat also takes its message out of the inbox. */
 export async function markChatRead(tripRef: string): Promise<void> {
   await api.markChatRead({ tripRef });
-  await refreshChat(tripRef);
+  await refreshQueries();
 }

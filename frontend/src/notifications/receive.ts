@@ -1,8 +1,7 @@
-import { notificationSchema, type AppNotification, type Message } from '@humraah/contract';
+import { notificationSchema, type AppNotification } from '@humraah/contract';
 import { AppState } from 'react-native';
 
 import { api } from '../api/api';
-import { findCachedChat } from '../api/chat';
 import { onSocketEvent } from '../api/socket';
 import { showToast } from '../components';
 import { device } from '../device/current';
@@ -11,32 +10,30 @@ import { t } from '../i18n';
 import { isSameRoute } from '../router/destination';
 import { openLink } from '../router/links';
 import { navigationRef } from '../router/navigation-ref';
-import { onSignOut, useSession, whileSignedIn } from '../store/session-store';
+import { onSignOut, restoreSession, whileSignedIn } from '../store/session-store';
 import { readPermission } from './permission';
+import { dropReminderIfCalledOff } from './reminders';
 import { isFirstSight } from './seen';
-import { linkToTrip, wordNotification } from './wording';
+import { linkOf, wordNotification } from './wording';
 
-/** The chats that may have a message in the phone's tray. */
-const alertedChats = new Set<string>();
+onSignOut(() => device().notifications.dismissAll());
 
-onSignOut(() => Promise.all([...alertedChats].map(dismissChatAlert)));
-
-/** Shows notifications and chat messages for as long as someone is signed in. */
+/** Shows what comes by socket, and what comes by push, which may start the app with no screen. */
 export function launchNotifications(): void {
   const { push } = device();
-  whileSignedIn(() => onSocketEvent('notification', showNotification));
-  whileSignedIn(() => onSocketEvent('chat:message', showMessage));
-  if (push) whileSignedIn(() => listenForPush(push));
+  onSocketEvent('notification', showNotification);
+  if (!push) return;
+  push.onMessage(receivePush);
+  whileSignedIn(() => registerForPush(push));
 }
 
 export function dismissChatAlert(tripRef: string): Promise<void> {
-  alertedChats.delete(tripRef);
-  return device().notifications.dismiss(`chat:${tripRef}`);
+  return device().notifications.dismiss(chatAlertId(tripRef));
 }
 
-function listenForPush(push: PushGateway): Unsubscribe {
+function registerForPush(push: PushGateway): Unsubscribe {
   let isRegistered = false;
-  const stopRegistering = onSocketEvent('connect', async () => {
+  return onSocketEvent('connect', async () => {
     if (isRegistered) return;
     try {
       await api.registerPush({ token: await push.register() });
@@ -45,38 +42,35 @@ function listenForPush(push: PushGateway): Unsubscribe {
       // The socket carries the same notifications, and the next connection tries again.
     }
   });
-  const stopListening = push.onMessage((message) => {
-    const { data } = notificationSchema.safeParse(message);
-    if (data) void showNotification(data);
-  });
-  return () => {
-    stopRegistering();
-    stopListening();
-  };
+}
+
+async function receivePush(message: unknown): Promise<void> {
+  const { data } = notificationSchema.safeParse(message);
+  const { status } = await restoreSession();
+  if (data && status !== 'signed_out') await showNotification(data);
 }
 
 async function showNotification(notification: AppNotification): Promise<void> {
-  const { id, trip } = notification;
+  const { id, kind, trip } = notification;
   if (!(await isFirstSight(id))) return;
-  const url = trip ? linkToTrip(trip) : 'humraah://notifications';
-  await alert({ id, channel: 'trips', url, ...wordNotification(notification) });
+  await dropReminderIfCalledOff(notification);
+
+  const content = { url: linkOf(notification), ...wordNotification(notification) };
+  if (kind !== 'new_message') {
+    await alert({ ...content, id, channel: 'trips' });
+  } else if (trip && !isReadingChat(trip.id)) {
+    await alert({ ...content, id: chatAlertId(trip.id), channel: 'messages' });
+  }
 }
 
-async function showMessage({ tripRef, senderId, text }: Message): Promise<void> {
-  const isMine = senderId === useSession.getState().userId;
-  const route = navigationRef.isReady() ? navigationRef.getCurrentRoute() : undefined;
-  const isReading = isAppInFront() && isSameRoute({ name: 'Chat', params: { tripRef } }, route);
-  if (isMine || isReading) return;
+/** A chat has one place in the tray, which its latest message takes. */
+function chatAlertId(tripRef: string): string {
+  return `chat:${tripRef}`;
+}
 
-  alertedChats.add(tripRef);
-  const other = findCachedChat(tripRef)?.otherUser;
-  await alert({
-    id: `chat:${tripRef}`,
-    channel: 'messages',
-    title: other?.id === senderId ? other.name : t('trips.chat.newMessage'),
-    body: text,
-    url: `humraah://chat/${tripRef}`,
-  });
+function isReadingChat(tripRef: string): boolean {
+  const route = navigationRef.isReady() ? navigationRef.getCurrentRoute() : undefined;
+  return isAppInFront() && isSameRoute({ name: 'Chat', params: { tripRef } }, route);
 }
 
 /** Without permission for the phone's tray, an open app says it in a toast. */

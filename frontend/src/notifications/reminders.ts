@@ -1,5 +1,5 @@
 // Reminders are scheduled on the phone, so they need neither push nor a signal.
-import type { TripStatus, TripSummary } from '@humraah/contract';
+import type { AppNotification, NotificationKind, TripStatus, TripSummary } from '@humraah/contract';
 import { subMinutes } from 'date-fns/subMinutes';
 
 import { serverNow, toPhoneTime } from '../api/server-clock';
@@ -21,6 +21,8 @@ const REMINDED: Partial<Record<TripStatus, 'rider' | 'passenger' | 'host'>> = {
   full: 'host',
 };
 
+const CALLED_OFF: NotificationKind[] = ['ride_cancelled', 'trip_cancelled_by_staff'];
+
 let lastChange: Promise<void> = Promise.resolve();
 
 onSignOut(() => setReminders([]));
@@ -32,6 +34,12 @@ export function setReminders(trips: TripSummary[]): Promise<void> {
     .then(() => replaceReminders(trips))
     .catch((error) => device().crashReports.capture(error));
   return lastChange;
+}
+
+/** A push can bring this news to an app that is closed, and so follows no list of trips. */
+export async function dropReminderIfCalledOff({ kind, trip }: AppNotification): Promise<void> {
+  if (!trip || !CALLED_OFF.includes(kind)) return;
+  await device().notifications.cancelScheduled(`${ID_PREFIX}${trip.id}`);
 }
 
 async function replaceReminders(trips: TripSummary[]): Promise<void> {

@@ -7,11 +7,9 @@ const MAX_REMEMBERED = 100;
 
 let seenIds: Promise<string[]> | undefined;
 
-onSignOut(async () => {
-  const { storage, notifications } = device();
-  const ids = await loadSeenIds();
+onSignOut(() => {
   seenIds = Promise.resolve([]);
-  await Promise.all([storage.removeItem(SEEN_KEY), ...ids.map((id) => notifications.dismiss(id))]);
+  return device().storage.removeItem(SEEN_KEY);
 });
 
 /** True once for each notification. */

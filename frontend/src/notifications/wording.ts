@@ -17,6 +17,7 @@ export function wordNotification({ kind, values }: Pick<AppNotification, 'kind' 
     at,
     docType = 'id',
     reason = '',
+    text = '',
   } = values;
   const blanks = {
     name: firstNameOf(name) || t('notifications.someone'),
@@ -27,11 +28,18 @@ export function wordNotification({ kind, values }: Pick<AppNotification, 'kind' 
     when: at ? formatDayTime(at) : '',
     document: t(`notifications.document.${docType}`),
     reason,
+    text,
   };
   return {
     title: t(`notifications.kinds.${kind}.title`, blanks),
     body: t(`notifications.kinds.${kind}.body`, blanks),
   };
+}
+
+/** Where a tap on a notification leads. */
+export function linkOf({ kind, trip }: AppNotification): string {
+  if (!trip) return 'humraah://notifications';
+  return kind === 'new_message' ? `humraah://chat/${trip.id}` : linkToTrip(trip);
 }
 
 export function linkToTrip({ kind, id }: TripLink): string {

@@ -2,6 +2,7 @@ import { formatRupees, type ParsedInputOf, type TaxiTrip } from '@humraah/contra
 import type { Context } from '../../context';
 import type { Tx } from '../../dao/db';
 import { findDriver } from '../../dao/driver-dao';
+import { deleteMessageNotification } from '../../dao/notification-dao';
 import { giveUpOffer, settleOffer } from '../../dao/taxi-offer-dao';
 import { lockTaxiTrip, type TaxiTripRow } from '../../dao/taxi-trip-dao';
 import { Refusal } from '../../refusal/refusal';
@@ -113,6 +114,9 @@ async function giveUpTrip(
     pinLockedUntil: null,
   });
   await giveUpOffer(tx, trip.id, reason);
+  // Neither of them can open their chat any more.
+  await deleteMessageNotification(tx, trip.riderId, trip.id);
+  await deleteMessageNotification(tx, driverOf(trip), trip.id);
   await askNextDriver(ctx, tx, searching);
   await tellRider(ctx, tx, trip, 'driver_cancelled');
   return searching;

@@ -9,9 +9,11 @@ import {
   markMessagesRead,
   type MessageRow,
 } from '../../dao/message-dao';
+import { deleteMessageNotification } from '../../dao/notification-dao';
 import { getUser, type UserRow } from '../../dao/user-dao';
 import { Refusal } from '../../refusal/refusal';
 import { toPublicUser } from '../account/user-view';
+import { notify } from '../notifications/notify';
 import { onePage, readSeqCursor, ROWS_TO_FETCH, toPage } from '../shared/paging';
 import { getOwnTrip, type OwnTrip } from './own-trip';
 
@@ -43,10 +45,24 @@ export async function sendMessage(
   await ctx.limiter.spend('writing', userId);
 
   const thread = { tripRef, userId, otherUserId };
-  const row = await insertMessage(ctx.db, thread, { clientId, text, sentAt: ctx.clock.now() });
-  if (!row) return;
-  ctx.events.emit(otherUserId, 'chat:message', toMessage(row));
-  ctx.events.emit(userId, 'chat:message', toMessage(row));
+  await ctx.db.transaction(async (tx) => {
+    const row = await insertMessage(tx, thread, { clientId, text, sentAt: ctx.clock.now() });
+    if (!row) return;
+    tx.afterCommit(() => {
+      ctx.events.emit(otherUserId, 'chat:message', toMessage(row));
+      ctx.events.emit(userId, 'chat:message', toMessage(row));
+    });
+
+    // The inbox holds only a chat's latest message, and only until the chat is read.
+    await deleteMessageNotification(tx, otherUserId, tripRef);
+    await notify(ctx, tx, {
+      userId: otherUserId,
+      kind: 'new_message',
+      aboutUserId: userId,
+      values: { text },
+      trip: { kind: trip.kind, id: trip.id },
+    });
+  });
 }
 
 export async function listMessages(
@@ -65,6 +81,7 @@ export async function listMessages(
 
 export async function markChatRead(ctx: Context, userId: string, tripRef: string): Promise<void> {
   const { otherUserId } = await getOwnTrip(ctx.db, userId, tripRef);
+  await deleteMessageNotification(ctx.db, userId, tripRef);
   if (otherUserId) await markMessagesRead(ctx.db, { tripRef, userId, otherUserId });
 }
 

@@ -78,6 +78,7 @@ export const notifications: DeviceNotifications = {
   requestPermission: () => Notifications.requestPermissionsAsync().then(toPermissionStatus),
   show: (notification) => post(notification, { channelId: notification.channel }),
   dismiss: Notifications.dismissNotificationAsync,
+  dismissAll: Notifications.dismissAllNotificationsAsync,
   schedule,
   async listScheduledIds() {
     const scheduled = await Notifications.getAllScheduledNotificationsAsync();

@@ -27,6 +27,7 @@ export interface DeviceNotifications {
   show(notification: LocalNotification): Promise<void>;
   /** Takes a shown notification out of the tray. */
   dismiss(id: string): Promise<void>;
+  dismissAll(): Promise<void>;
   /** Fires at `at` by the phone's clock, even with the app closed. A past time is ignored. */
   schedule(notification: LocalNotification, at: Date): Promise<void>;
   listScheduledIds(): Promise<string[]>;

@@ -97,6 +97,7 @@ const kinds: Record<NotificationKind, { title: string; body: string }> = {
     title: 'You’re verified',
     body: 'You can now drive a taxi and offer rides.',
   },
+  new_message: { title: '%{name} sent a message', body: '%{text}' },
   report_answered: { title: 'Your report has an answer', body: '%{reason}' },
   account_suspended: { title: 'Your account is suspended', body: '%{reason}' },
   account_restored: { title: 'Your account is restored', body: 'You can use Humraah again.' },

@@ -11,6 +11,8 @@ import { EmptyState, IconButton, Notice, Screen } from '../../components';
 import { PagedListView } from '../../components/paged-list-view';
 import { t } from '../../i18n';
 import { turnOnNotifications, useNotificationPermission } from '../../notifications/permission';
+import { linkOf } from '../../notifications/wording';
+import { openLink } from '../../router/links';
 import type { ScreenProps } from '../../router/routes';
 import { NotificationCard } from './components/notification-card';
 import { useStyles } from './notifications.style';
@@ -21,10 +23,11 @@ export function NotificationsPage({ navigation }: ScreenProps<'Notifications'>):
   const hasUnread = useUnreadCount() > 0;
   const markAll = useAction(() => api.markNotificationsRead({}));
 
-  function open({ id, kind, trip, readAt }: AppNotification): void {
+  function open(notification: AppNotification): void {
+    const { id, kind, trip, readAt } = notification;
     if (!readAt) markAsRead(id);
     const [subject] = SIGNS[kind];
-    if (trip) navigation.push('TripDetail', trip);
+    if (trip) openLink(linkOf(notification));
     else if (subject === 'documents') navigation.navigate('Verification');
     else navigation.popTo('Tabs', { screen: subject === 'money' ? 'Wallet' : 'Profile' });
   }

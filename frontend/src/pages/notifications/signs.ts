@@ -3,16 +3,18 @@ import type { LucideIcon } from 'lucide-react-native';
 import CarTaxiFront from 'lucide-react-native/icons/car-taxi-front';
 import Headset from 'lucide-react-native/icons/headset';
 import IdCard from 'lucide-react-native/icons/id-card';
+import MessageCircle from 'lucide-react-native/icons/message-circle';
 import UsersRound from 'lucide-react-native/icons/users-round';
 import Wallet from 'lucide-react-native/icons/wallet';
 
 import type { Tone } from '../../theme';
 
-type Subject = 'taxi' | 'carpool' | 'money' | 'documents' | 'support';
+type Subject = 'taxi' | 'carpool' | 'chat' | 'money' | 'documents' | 'support';
 
 export const SUBJECT_ICONS: Record<Subject, LucideIcon> = {
   taxi: CarTaxiFront,
   carpool: UsersRound,
+  chat: MessageCircle,
   money: Wallet,
   documents: IdCard,
   support: Headset,
@@ -43,6 +45,8 @@ export const SIGNS: Record<NotificationKind, [Subject, Tone]> = {
   ride_started: ['carpool', 'info'],
   ride_completed: ['carpool', 'brand'],
   ride_alert: ['carpool', 'seats'],
+
+  new_message: ['chat', 'brand'],
 
   payment_received: ['money', 'brand'],
   payment_due: ['money', 'warning'],
