@@ -1,5 +1,4 @@
 import Check from 'lucide-react-native/icons/check';
-import Flag from 'lucide-react-native/icons/flag';
 import MessageSquareText from 'lucide-react-native/icons/message-square-text';
 import Phone from 'lucide-react-native/icons/phone';
 import Share2 from 'lucide-react-native/icons/share-2';
@@ -19,7 +18,7 @@ import {
   Text,
   Touchable,
 } from '../../components';
-import { PersonRow } from '../../components/trips';
+import { PersonRow, ReportsSection } from '../../components/trips';
 import { OTHER_ROLES } from '../../components/trips/names';
 import { ShareSheet } from '../../components/trips/share-sheet';
 import { t } from '../../i18n';
@@ -68,6 +67,11 @@ export function SafetyPage({ navigation, route }: ScreenProps<'Safety'>): ReactE
           caption={t('trips.safety.shareCaption')}
           onPress={() => setIsSharing(true)}
         />
+        <MenuRow
+          icon={UsersRound}
+          label={t(hasContacts ? 'trips.safety.contacts' : 'trips.safety.addContacts')}
+          onPress={() => navigation.navigate('EmergencyContacts')}
+        />
       </MenuGroup>
 
       {trip?.otherUser && (
@@ -80,19 +84,7 @@ export function SafetyPage({ navigation, route }: ScreenProps<'Safety'>): ReactE
         </Card>
       )}
 
-      <MenuGroup>
-        <MenuRow
-          icon={UsersRound}
-          label={t(hasContacts ? 'trips.safety.contacts' : 'trips.safety.addContacts')}
-          onPress={() => navigation.navigate('EmergencyContacts')}
-        />
-        <MenuRow
-          icon={Flag}
-          tone="warning"
-          label={t('trips.report.title')}
-          onPress={() => navigation.navigate('ReportProblem', { tripRef })}
-        />
-      </MenuGroup>
+      <ReportsSection tripRef={tripRef} />
 
       <Column gap="sm">
         <SectionTitle title={t('trips.safety.adviceTitle')} />

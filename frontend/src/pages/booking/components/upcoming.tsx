@@ -12,7 +12,7 @@ import { HostCard } from '../../../components/carpool/host-card';
 import { SeatsLeftTag } from '../../../components/carpool/ride-tags';
 import { RouteCard } from '../../../components/carpool/route-card';
 import { PaymentPanel } from '../../../components/money';
-import { ChatButton, ShareButton } from '../../../components/trips';
+import { ChatButton, ReportsSection, ShareButton } from '../../../components/trips';
 import { nameOf } from '../../../components/trips/names';
 import { useNow } from '../../../hooks/use-now';
 import { t, type TextKey } from '../../../i18n';
@@ -66,6 +66,7 @@ export function Upcoming({ seat }: { seat: Seat }): ReactElement {
         <Text variant="caption">{t('carpool.ride.freeCancellation')}</Text>
       </Card>
       {isConfirmed && <PaymentPanel tripRef={booking.id} payments={booking.payments} />}
+      <ReportsSection tripRef={booking.id} />
       <CancelButton seat={seat} />
     </Screen>
   );

@@ -8,6 +8,7 @@ import { awaitsAnswer } from '../../../components/hosting/bookings';
 import { CancelRideSheet } from '../../../components/hosting/cancel-ride-sheet';
 import { SeatRequest } from '../../../components/hosting/seat-request';
 import { StartHint, StartRideButton } from '../../../components/hosting/start-ride-button';
+import { ReportsSection } from '../../../components/trips';
 import { t } from '../../../i18n';
 import type { Hosted } from '../hosted';
 import { EarningsLines } from './earnings-lines';
@@ -58,6 +59,7 @@ export function Upcoming({ ride, bookings }: Hosted): ReactElement {
         </Card>
       ) : null}
       <TermsCard ride={ride} />
+      <ReportsSection tripRef={ride.id} />
       <OfferAgainButton rideId={ride.id} variant="secondary" />
       <Button
         variant="quietDanger"
