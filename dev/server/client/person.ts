@@ -1,11 +1,4 @@
-import type {
-  Ack,
-  Api,
-  ClientEvent,
-  ClientEventName,
-  ServerEventName,
-  ServerEvents,
-} from '@humraah/contract';
+import type { Ack, Api, ClientEvent, ClientEventName } from '@humraah/contract';
 import { io, type Socket } from 'socket.io-client';
 import type { DevUser, DevUserWish } from './dev-user';
 import { apiAt, Refused, send } from './http';

@@ -2,6 +2,7 @@ import type { Context } from '@humraah/backend/context';
 import { gatherCast, type Cast } from './cast';
 import { settleRiderIn, sharePastRides, takePastTaxis } from './history';
 import { daysAgo } from './past';
+import { rememberRoutes } from './remember-routes';
 import { topUpRides } from './rides';
 import {
   applyToDrive,
@@ -24,7 +25,7 @@ const HISTORY = [
 /** Adds whichever sample people, history and rides the database lacks. */
 export async function addSamples(ctx: Context): Promise<Cast> {
   const cast = await gatherCast(daysAgo(ctx, JOINED_DAYS_AGO));
-  await Promise.all([addHistoryOnce(ctx, cast), topUpRides(ctx, cast)]);
+  await Promise.all([addHistoryOnce(rememberRoutes(ctx), cast), topUpRides(ctx, cast)]);
   return cast;
 }
 

@@ -5,6 +5,7 @@ import { addMinutes } from 'date-fns/addMinutes';
 import { roundToNearestMinutes } from 'date-fns/roundToNearestMinutes';
 import type { Cast } from './cast';
 import { publishRide, type RideWish } from './publish-ride';
+import { rememberRoutes } from './remember-routes';
 import { COMMUTE, TIMETABLE, type Run } from './timetable';
 import { unlessRefused } from './unless-refused';
 
@@ -12,7 +13,7 @@ const WEEK_DAYS = 7;
 
 /** Publishes whatever the timetable has for the coming week that is not yet published. */
 export async function topUpRides(ctx: Context, cast: Cast): Promise<void> {
-  await Promise.all(TIMETABLE.map((run) => topUpRun(ctx, cast[run.host], run)));
+  await Promise.all(TIMETABLE.map((run) => topUpRun(rememberRoutes(ctx), cast[run.host], run)));
 }
 
 /** Gives the sample host a ride that can be started at once. One that would overlap is refused. */

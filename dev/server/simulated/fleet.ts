@@ -68,6 +68,7 @@ export async function answerSearches(world: World, turn: Turn): Promise<void> {
   });
 }
 
+/** Takes the simulated drivers offline. A trip that one of them is driving carries on. */
 export async function stepAside({ ctx, ids, phoneOf }: World): Promise<void> {
   const online = await ctx.db.rows<{ userId: string }>(
     'SELECT user_id FROM drivers WHERE online AND user_id = ANY($1)',
