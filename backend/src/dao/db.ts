@@ -86,7 +86,8 @@ async function inTransaction<Result>(
 ): Promise<Result> {
   const client = await pool.connect();
   try {
-    await client.query('BEGIN');
+    // A server that freezes or drops off the network must not keep its locks for ever.
+    await client.query("BEGIN; SET LOCAL idle_in_transaction_session_timeout = '1min'");
     const result = await work(queryWith(client));
     await client.query('COMMIT');
     client.release();

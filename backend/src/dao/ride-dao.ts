@@ -168,3 +168,12 @@ export function claimOverdueRide(
     [now, skipIds],
   );
 }
+
+export async function lockRideOfCharge(tx: Tx, chargeId: string): Promise<void> {
+  await tx.run(
+    `SELECT FROM carpool_rides WHERE id = (
+       SELECT ride_id FROM bookings b JOIN payments p ON p.trip_ref = b.id WHERE p.charge_id = $1
+     ) FOR NO KEY UPDATE`,
+    [chargeId],
+  );
+}

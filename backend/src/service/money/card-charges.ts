@@ -22,6 +22,8 @@ import { refundToCard } from './refunds';
 /** What a card is charged for, and what then becomes of each payment that waited for it. */
 export interface ChargeHandler {
   purpose: ChargePurpose;
+  /** Takes a lock that everyone else takes before a wallet's, so that no deadlock arises. */
+  lockFirst?(tx: Tx, chargeId: string): Promise<void>;
   onPaid(ctx: Context, tx: Tx, payment: PaymentRow): Promise<void>;
   onDeclined(ctx: Context, tx: Tx, payment: PaymentRow): Promise<void>;
 }
@@ -71,6 +73,7 @@ async function sendCharge(ctx: Context, handler: ChargeHandler, chargeId: string
   if (!answer) return markChargeSent(ctx.db, chargeId);
 
   await ctx.db.transaction(async (tx) => {
+    await handler.lockFirst?.(tx, chargeId);
     await lockWallet(tx, payerId);
     if (!(await recordChargeAnswer(tx, chargeId, answer))) return;
     for (const payment of await listPaymentsOfCharge(tx, chargeId)) {

@@ -7,6 +7,7 @@ import {
   type NewPayment,
   type PaymentRow,
 } from '../../dao/payment-dao';
+import { lockRideOfCharge } from '../../dao/ride-dao';
 import { lockWallet } from '../../dao/wallet-dao';
 import type { Deadline } from '../../sweep/deadline';
 import { notify } from '../notifications/notify';
@@ -141,6 +142,7 @@ function seatCharges(onCardOutcome: SeatChargeListener): ChargeHandler {
   }
   return {
     purpose: 'seat',
+    lockFirst: lockRideOfCharge,
     async onPaid(ctx, tx, seat): Promise<void> {
       await recordCollected(ctx, tx, seat, 'card');
       await tell(ctx, tx, seat, true);
