@@ -55,6 +55,10 @@ const colours = {
   selector: matchText(String.raw`/^(#[0-9a-f]{3,8}$|rgba?\(|hsla?\()/i`),
   message: 'Colours belong in frontend/src/theme/, which has a light and a dark value for each.',
 };
+const looseSpaces = {
+  selector: 'JSXExpressionContainer > Literal[value=" "]',
+  message: 'Outside a Text, even a space is an error on a phone.',
+};
 const environmentChecks = {
   selector: 'Identifier[name="__DEV__"], Literal[value="web"], Property[key.name="web"]',
   message: 'The app is the same everywhere. Let an entry point hand in what differs.',
@@ -110,6 +114,13 @@ export default defineConfig(
     },
   },
 
+  {
+    // Words come from the catalogues, so that they exist in Hindi too.
+    files: ['frontend/src/**/*.tsx'],
+    ignores: TESTS,
+    rules: { 'react/jsx-no-literals': 'error' },
+  },
+
   restrict('contract', { imports: [wholePackages, nativeModules, axios, pg] }),
 
   restrict('backend', { imports: [pg], syntax: [sql, queries] }),
@@ -119,7 +130,7 @@ export default defineConfig(
   restrict('frontend', { imports: [wholePackages, nativeModules], syntax: [environmentChecks] }),
   restrict('frontend/src', {
     imports: [wholePackages, nativeModules, axios],
-    syntax: [environmentChecks, colours],
+    syntax: [environmentChecks, colours, looseSpaces],
   }),
   restrict('frontend/src/api', {
     imports: [wholePackages, nativeModules],

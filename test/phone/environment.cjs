@@ -31,12 +31,20 @@ function startServer() {
 
 module.exports = class PhoneEnvironment extends ReactNativeEnvironment {
   timers = [];
+  isTornDown = false;
 
   async setup() {
     await super.setup();
     this.global.ensureServer = () => (serverUrl ??= startServer());
-    this.global.setTimeout = (...details) => {
-      const timer = setTimeout(...details);
+    this.global.setTimeout = this.tracked(setTimeout);
+    this.global.setInterval = this.tracked(setInterval);
+  }
+
+  tracked(startTimer) {
+    return (...details) => {
+      const timer = startTimer(...details);
+      // A socket that closes late would otherwise keep reconnecting, and Jest would never exit.
+      if (this.isTornDown) clearTimeout(timer);
       this.timers.push(new WeakRef(timer));
       return timer;
     };
@@ -44,6 +52,7 @@ module.exports = class PhoneEnvironment extends ReactNativeEnvironment {
 
   /** A killed app's timers die with it, such as the one for its cache's next write. */
   async teardown() {
+    this.isTornDown = true;
     this.timers.forEach((timer) => clearTimeout(timer.deref()));
     await super.teardown();
   }
