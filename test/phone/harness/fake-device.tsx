@@ -3,6 +3,7 @@ import { randomUUID } from 'node:crypto';
 import { readFileSync } from 'node:fs';
 import path from 'node:path';
 
+import { focusManager } from '@tanstack/react-query';
 import { createElement, useEffect, useEffectEvent } from 'react';
 import { AppState } from 'react-native';
 
@@ -129,6 +130,8 @@ const notifications: Device['notifications'] = {
 
 function followAppState() {
   AppState.currentState = 'active';
+  // Launches share the library, which remembers that an earlier one went to the background.
+  focusManager.setFocused(undefined);
   phoneEvents.on('appState', (state) => (AppState.currentState = state));
   jest.mocked(AppState.addEventListener).mockImplementation((type, listener) => {
     if (type === 'change') phoneEvents.on('appState', listener);

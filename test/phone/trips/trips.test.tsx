@@ -1,50 +1,24 @@
 import { formatPlate, formatRupees } from '@humraah/contract';
 
-import { acceptTrip, bookTaxi, completeTrip, goOnline } from '../../steps/taxi';
+import { bookTaxi, completeTrip } from '../../steps/taxi';
 import {
-  anApprovedUser,
   aUser,
   eventually,
   goBack,
   inMinutes,
+  koramangala,
   launchApp,
+  northOf,
   openScreen,
   phone,
   relaunchApp,
-  screen,
   see,
   seeNo,
   tap,
   type,
   untilStored,
 } from '../harness';
-
-async function aRequestedTrip() {
-  const rider = await aUser({ name: 'Asha Rao' });
-  const driver = await anApprovedUser({ name: 'Ravi Kumar' });
-  await goOnline(driver);
-  return { rider, driver, trip: await bookTaxi(rider) };
-}
-
-async function anAssignedTrip() {
-  const taxi = await aRequestedTrip();
-  await acceptTrip(taxi.driver, taxi.trip);
-  return taxi;
-}
-
-async function aScheduledTrip() {
-  const rider = await aUser();
-  return { rider, trip: await bookTaxi(rider, { scheduledAt: inMinutes(120) }) };
-}
-
-function linkTo(trip: { id: string }) {
-  return `humraah://trip/taxi/${trip.id}`;
-}
-
-/** The app registers for push as soon as its socket has connected. */
-function untilConnected() {
-  return eventually(() => expect(phone.callsTo('PUT /me/push-token')).not.toEqual([]));
-}
+import { aBookedSeat, anAssignedTrip, aScheduledTrip, linkTo } from './builders';
 
 describe('Trips', () => {
   it('tells a new user that there are none yet', async () => {
@@ -67,6 +41,31 @@ describe('Trips', () => {
     await tap('Past');
 
     expect(await see('Cancelled')).toBeOnTheScreen();
+  });
+
+  it('goes on to a second page', async () => {
+    const rider = await aUser();
+    for (let hours = 1; hours <= 21; hours++)
+      await bookTaxi(rider, { scheduledAt: inMinutes(hours * 60) });
+    await launchApp({ signedInAs: rider });
+    await tap('Trips');
+
+    await tap('Show more');
+
+    // The list draws only the cards near the screen, but each trip it has loaded gets a reminder.
+    await eventually(() => expect(phone.scheduledNotifications).toHaveLength(21));
+  });
+
+  it('keeps a trip that its driver cancelled, with their reason', async () => {
+    const { driver, trip } = await anAssignedTrip();
+    await driver.cancelTaxiTrip({ id: trip.id, reason: 'vehicle_trouble' });
+    await launchApp({ signedInAs: driver });
+    await tap('Trips');
+    await tap('Past');
+
+    await tap('Asha Rao');
+
+    expect(await see('Trouble with the vehicle')).toBeOnTheScreen();
   });
 
   it('leads back to a live trip from another tab', async () => {
@@ -93,6 +92,56 @@ describe('a trip’s link', () => {
     expect(await see(/The pickup was wrong/)).toBeOnTheScreen();
   });
 
+  it('tells the rider of a driver who cancelled', async () => {
+    const { rider, driver, trip } = await anAssignedTrip();
+    await driver.cancelTaxiTrip({ id: trip.id, reason: 'vehicle_trouble' });
+    await rider.cancelTaxiTrip({ id: trip.id });
+
+    await launchApp({ signedInAs: rider, link: linkTo(trip) });
+
+    await see('Ravi accepted, then cancelled');
+    expect(await see('Trouble with the vehicle')).toBeOnTheScreen();
+  });
+
+  it('takes a rider to their live trip', async () => {
+    const { rider, trip } = await anAssignedTrip();
+    await launchApp({ signedInAs: rider });
+    await see('Safety');
+    await openScreen('Tabs', { screen: 'Wallet' });
+    await seeNo('Safety');
+
+    await phone.openLink(linkTo(trip));
+
+    expect(await see('Safety')).toBeOnTheScreen();
+  });
+
+  it('opens a driver’s live trip once, though the launch restores it too', async () => {
+    const { driver, trip } = await anAssignedTrip();
+    phone.position = northOf(koramangala, 2000);
+    await launchApp({ signedInAs: driver, link: linkTo(trip) });
+    await see('I’ve arrived');
+
+    await goBack();
+
+    expect(await see('Where to?')).toBeOnTheScreen();
+  });
+
+  it('takes a host to their own ride', async () => {
+    const { host, ride } = await aBookedSeat();
+
+    await launchApp({ signedInAs: host, link: `humraah://trip/ride/${ride.id}` });
+
+    expect(await see('Your ride')).toBeOnTheScreen();
+  });
+
+  it('offers anyone else a seat on that ride', async () => {
+    const { ride } = await aBookedSeat();
+
+    await launchApp({ signedInAs: await aUser(), link: `humraah://trip/ride/${ride.id}` });
+
+    expect(await see(/^Book 1 seat/)).toBeOnTheScreen();
+  });
+
   it('shows nothing of someone else’s trip', async () => {
     const { trip } = await aScheduledTrip();
 
@@ -112,90 +161,30 @@ describe('a trip’s link', () => {
   });
 });
 
-describe('notifications', () => {
-  it('show once when they come by both socket and push', async () => {
-    const { rider, driver, trip } = await aRequestedTrip();
-    await launchApp({ signedInAs: rider });
-    await untilConnected();
-    await acceptTrip(driver, trip);
-    await eventually(() => expect(phone.shownNotifications).not.toEqual([]));
-
-    await phone.receivePush((await rider.listNotifications()).items[0]);
-
-    expect(phone.shownNotifications).toMatchObject([
-      { title: 'Your driver is on the way', url: linkTo(trip) },
-    ]);
-  });
-
-  it('open their trip from the inbox', async () => {
-    const { rider, driver, trip } = await anAssignedTrip();
-    await completeTrip(driver, trip);
-    await launchApp({ signedInAs: rider });
-    await tap('Notifications');
-
-    await tap('Trip completed');
-
-    expect(await see('Book again')).toBeOnTheScreen();
-  });
-
-  it('are asked for once there is a trip to hear about', async () => {
-    phone.permissions.notifications = 'undetermined';
-
-    await launchApp({ signedInAs: (await aScheduledTrip()).rider });
-
-    await eventually(() => expect(phone.permissions.notifications).toBe('granted'));
-  });
-
-  it('remind half an hour before a scheduled taxi, by the phone’s own clock', async () => {
-    await launchApp({ signedInAs: (await aScheduledTrip()).rider });
-
-    const minutesAhead = () =>
-      phone.scheduledNotifications.map(({ at }) =>
-        Math.round((at.getTime() - Date.now()) / 60_000),
-      );
-    await eventually(() => expect(minutesAhead()).toEqual([90]));
-  });
-
-  it('drop the reminder of a trip that is cancelled', async () => {
+describe('a scheduled trip’s details', () => {
+  it('change it, at a fresh quote', async () => {
     const { rider, trip } = await aScheduledTrip();
-    await launchApp({ signedInAs: rider });
-    await eventually(() => expect(phone.scheduledNotifications).toHaveLength(1));
+    await launchApp({ signedInAs: rider, link: linkTo(trip) });
 
-    await rider.cancelTaxiTrip({ id: trip.id });
+    await tap('Change trip');
+    await tap(/^Sedan/);
+    await tap(/^Save changes · Sedan/);
 
-    await eventually(() => expect(phone.scheduledNotifications).toEqual([]));
-  });
-});
-
-describe('chat', () => {
-  it('sends a message written with no signal once, after a relaunch', async () => {
-    const { rider, driver, trip } = await anAssignedTrip();
-    await launchApp({ signedInAs: rider });
-    await tap('Chat');
-    await type('Message', 'Gate 2');
-    await phone.goOffline();
-    await tap('Send');
-
-    await relaunchApp();
-    await phone.goOnline();
-    await tap('Chat');
-
-    await eventually(() => screen.getByLabelText('You: Gate 2'));
-    expect(screen.getAllByText('Gate 2')).toHaveLength(1);
-    expect((await driver.listMessages({ tripRef: trip.id })).items).toHaveLength(1);
+    await see('Your taxi is scheduled');
+    expect(await rider.getTaxiTrip({ id: trip.id })).toMatchObject({
+      vehicleClass: 'sedan',
+      scheduledAt: trip.scheduledAt,
+    });
   });
 
-  it('marks a message that arrives on screen as read', async () => {
-    const { rider, driver, trip } = await anAssignedTrip();
-    await launchApp({ signedInAs: rider });
-    await tap('Chat');
+  it('cancel it', async () => {
+    const { rider, trip } = await aScheduledTrip();
+    await launchApp({ signedInAs: rider, link: linkTo(trip) });
 
-    await driver.emit('chat:send', { tripRef: trip.id, text: 'Which gate?' });
+    await tap('Cancel trip');
+    await tap('Cancel for free');
 
-    await see('Which gate?');
-    await eventually(async () =>
-      expect(await rider.getChat({ tripRef: trip.id })).toMatchObject({ unreadCount: 0 }),
-    );
+    expect(await see('You cancelled this trip')).toBeOnTheScreen();
   });
 });
 

@@ -59,9 +59,17 @@ export const scenes: Scenes = {
     const cancelled = await assign(rider, driver, { stops: [mgRoad, hebbal] });
     await advanceServerClock(240);
     await rider.cancelTaxiTrip({ id: cancelled.id, reason: 'wait_too_long' });
-    const completed = await assign(rider, driver, { stops: [koramangala, indiranagar, mgRoad] });
+    await goOffDuty(driver);
+    const lostDriver = await aNewPerson({ name: 'Manoj Gowda', vehicleClass: 'mini' });
+    const { id } = await assign(rider, lostDriver, { stops: [koramangala, indiranagar, mgRoad] });
+    await goOnline(driver, koramangala);
+    await lostDriver.cancelTaxiTrip({ id, reason: 'vehicle_trouble' });
+    await goOffDuty(lostDriver);
+    await acceptTrip(driver, { id });
+    const completed = await rider.getTaxiTrip({ id });
     const { payments } = await completeTrip(driver, completed, serverUrl());
     await driver.markReceived({ id: payments[0]?.id ?? '' });
+    await driver.emit('chat:send', { tripRef: id, text: 'Is the blue umbrella yours?' });
     await goOffDuty(driver);
     driver.socket.close();
     const scheduled = await bookTaxi(rider, {
@@ -122,6 +130,39 @@ export const scenes: Scenes = {
     await tap(t('trips.detail.bookReturn'));
     await see(t('common.vehicleClass.sedan'));
     await shot('return-quote');
+  },
+
+  async 'a list of two pages'(openPhone) {
+    const rider = await aNewPerson();
+    for (let hours = 1; hours <= 20; hours++) {
+      await bookTaxi(rider, { scheduledAt: await inHours(hours) });
+    }
+    await bookTaxi(rider, { stops: [mgRoad, airport], scheduledAt: await inHours(50) });
+
+    const { t, tap, see, text, scrollTo, shot, page } = await openPhone({ signedInAs: rider });
+    await tap(t('shell.tabs.Trips'));
+    await see(t('trips.status.scheduled'));
+    await page.mouse.move(180, 400);
+    for (let turns = 0; turns < 100 && !(await text(airport.label).isVisible()); turns++) {
+      await page.mouse.wheel(0, 600);
+    }
+    await scrollTo(airport.label);
+    await shot('second-page');
+  },
+
+  async 'a driver who cancelled'(openPhone) {
+    const { rider, driver } = await aRiderAndDriver();
+    const { id } = await assign(rider, driver);
+    await driver.cancelTaxiTrip({ id, reason: 'cannot_reach_pickup' });
+    await rider.cancelTaxiTrip({ id });
+    await goOffDuty(driver);
+
+    const { t, tap, see, shot } = await openPhone({ signedInAs: driver });
+    await tap(t('shell.tabs.Trips'));
+    await tap(t('trips.empty.seePast'));
+    await tap(/Asha Rao/);
+    await see(t('trips.detail.cancelledByYou'));
+    await shot('given-up');
   },
 
   async 'a live trip, with the signal cut'(openPhone) {
@@ -194,7 +235,6 @@ export const scenes: Scenes = {
     await phone.control(t('trips.safety.title')).waitFor({ state: 'detached' });
     await shot('driver-caught-up');
 
-    await phone.skipAhead(25 * 3600);
     await phone.relaunch();
     await tap(t('shell.tabs.Trips'));
     await see(t('trips.empty.upcoming'));
@@ -205,6 +245,8 @@ export const scenes: Scenes = {
     await tap(t('trips.action.collect'));
     await see(t('trips.rating.prompt'));
     await shot('driver-completed');
+    // This closes the chat at once. A day's skip would move the clock that every scene shares.
+    await rider.deleteMe();
     await openLink(`humraah://chat/${trip.id}`);
     await see(t('trips.chat.closed'));
     await shot('chat-closed');
