@@ -1,7 +1,8 @@
 import { showToast } from '../components/toast';
 import { device } from '../device/current';
 import { t } from '../i18n';
-import { NoAnswer, Refusal } from './api-error';
+import { openWallet } from '../router/open-wallet';
+import { isRefusal, NoAnswer, Refusal } from './api-error';
 
 /** Words for the user. The text of an unexpected error is for us, and never shown. */
 export function describeFailure(error: unknown): string {
@@ -13,5 +14,8 @@ export function describeFailure(error: unknown): string {
 export function showFailure(error: unknown): void {
   const isExpected = error instanceof Refusal || error instanceof NoAnswer;
   if (!isExpected) device().crashReports.capture(error);
-  showToast(describeFailure(error), { kind: 'error' });
+  const action = isRefusal(error, 'dues_over_limit')
+    ? { label: t('money.payDues'), onPress: openWallet }
+    : undefined;
+  showToast(describeFailure(error), { kind: 'error', action });
 }

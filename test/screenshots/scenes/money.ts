@@ -1,7 +1,8 @@
 import { advanceClock } from '@humraah/dev-server/client/http';
 
+import { indiranagar, koramangala, mandya } from '../../places';
 import { bookSeats, offerRide } from '../../steps/carpool';
-import { aCard, runUpFare, runUpFee, topUp } from '../../steps/money';
+import { aCard, refundOnReport, runUpFare, runUpFee, topUp } from '../../steps/money';
 import { aNewPerson, type Scenes } from '../scene';
 
 const serverUrl = () => String(process.env.API_URL);
@@ -104,8 +105,41 @@ export const scenes: Scenes = {
     await tap(t('common.paymentMethod.upi'));
     await tap(t('money.pay.by.upi'));
     await tap(t('money.upi.open'));
+    await tap('PhonePe');
     await see(t('money.upi.noApp'));
     await shot('pay-no-upi-app');
+  },
+
+  async 'a rider who owes too much to book'(openPhone) {
+    const rider = await aRider();
+    await rider.savePlace({ kind: 'home', place: indiranagar });
+    await aCard(rider, 'tok_declines');
+    const wish = { paymentMethod: 'card' as const, stops: [koramangala, mandya] };
+    await runUpFare(rider, await aDriver(), wish, serverUrl());
+    const { t, tap, see, shot } = await openPhone({ signedInAs: rider });
+    await see(t('taxi.home.change'));
+    await tap(t('taxi.home.taxiTo', { place: t('places.home') }));
+    await see(t('money.payDues'));
+    await shot('quote-dues-over-limit');
+
+    await tap(t('money.payDues'));
+    await see(t('money.wallet.toPay'));
+    await shot('wallet-dues-over-limit');
+  },
+
+  async 'a refunded fare'(openPhone) {
+    const rider = await aRider();
+    await aCard(rider);
+    const fare = await runUpFare(rider, await aDriver(), { paymentMethod: 'card' }, serverUrl());
+    await refundOnReport(await aNewPerson({ isVerifier: true }), rider, fare);
+    const { t, tap, see, shot, openLink, scrollTo } = await openPhone({ signedInAs: rider });
+    await tap(t('shell.tabs.Wallet'));
+    await see(/^\+₹/);
+    await shot('wallet-refund');
+
+    await openLink(`humraah://trip/taxi/${fare.tripRef}`);
+    await scrollTo(t('money.state.refundedTo.wallet'));
+    await shot('trip-refunded');
   },
 
   async 'a UPI fare with a due, on both phones'(openPhone) {

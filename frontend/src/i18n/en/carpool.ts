@@ -82,7 +82,6 @@ export const carpool = {
     chargedOnAccept: 'You pay only if the host accepts.',
     paidToHost: 'You pay the host once the ride has started.',
     priceChanged: 'The host changed the price from %{before} to %{now} per seat.',
-    payDues: 'Pay dues',
     gone: 'This ride is no longer on offer',
     goneHint: 'It has left or was cancelled.',
     findAnother: 'Find another ride',

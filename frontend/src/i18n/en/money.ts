@@ -1,6 +1,7 @@
 export const money = {
   topUpBy: 'Top up %{amount}',
   payNow: 'Pay now',
+  payDues: 'Pay dues',
   addCard: 'Add a card',
   balanceOf: 'Balance %{amount}',
   kind: {

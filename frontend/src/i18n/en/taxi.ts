@@ -45,7 +45,6 @@ export const taxi = {
     schedule: 'Schedule %{vehicleClass} · %{fare}',
     change: 'Save changes · %{vehicleClass} · %{fare}',
     renewed: 'The earlier fares expired. These are fresh, so check yours before you book.',
-    payDues: 'Pay dues',
   },
   note: {
     chip: 'Note',

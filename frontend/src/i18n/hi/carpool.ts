@@ -81,7 +81,6 @@ export const carpool: typeof english = {
     chargedOnAccept: 'होस्ट के मंज़ूर करने पर ही पैसा कटेगा।',
     paidToHost: 'राइड शुरू होने के बाद आप होस्ट को पैसे देंगे।',
     priceChanged: 'होस्ट ने एक सीट की कीमत %{before} से बदलकर %{now} कर दी है।',
-    payDues: 'बकाया चुकाएँ',
     gone: 'यह राइड अब उपलब्ध नहीं है',
     goneHint: 'यह निकल चुकी है या रद्द हो गई है।',
     findAnother: 'दूसरी राइड ढूँढें',

@@ -3,6 +3,7 @@ import type { money as english } from '../en/money';
 export const money: typeof english = {
   topUpBy: '%{amount} टॉप-अप करें',
   payNow: 'अभी चुकाएँ',
+  payDues: 'बकाया चुकाएँ',
   addCard: 'कार्ड जोड़ें',
   balanceOf: 'बैलेंस %{amount}',
   kind: {

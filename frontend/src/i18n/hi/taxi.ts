@@ -47,7 +47,6 @@ export const taxi: typeof english = {
     schedule: '%{vehicleClass} शेड्यूल करें · %{fare}',
     change: 'बदलाव सेव करें · %{vehicleClass} · %{fare}',
     renewed: 'पिछले किराए की मियाद खत्म हो गई। बुक करने से पहले नया किराया देख लें।',
-    payDues: 'बकाया चुकाएँ',
   },
   note: {
     chip: 'नोट',

@@ -7,9 +7,7 @@ import { isRefusal } from '../../api/api-error';
 import { showFailure } from '../../api/describe-failure';
 import { setTaxiTrip } from '../../api/taxi';
 import { useAction } from '../../api/use-action';
-import { showToast } from '../../components';
 import { device } from '../../device/current';
-import { t } from '../../i18n';
 import { navigationRef } from '../../router/navigation-ref';
 import { useBookingDraft } from '../../store/booking-store';
 
@@ -20,12 +18,8 @@ export function useBookTaxi(
   const changingId = useBookingDraft((draft) => draft.changingId);
 
   function explain(error: Error): void {
-    if (isRefusal(error, 'quote_expired')) return onQuoteExpired();
-    if (!isRefusal(error, 'dues_over_limit')) return showFailure(error);
-    showToast(error.message, {
-      kind: 'error',
-      action: { label: t('taxi.quote.payDues'), onPress: openWallet },
-    });
+    if (isRefusal(error, 'quote_expired')) onQuoteExpired();
+    else showFailure(error);
   }
 
   return useAction(
@@ -33,10 +27,6 @@ export function useBookTaxi(
       changingId ? api.changeTaxiTrip({ ...order, id: changingId }) : api.bookTaxi(order),
     { onSuccess: showBookedTrip, onError: explain },
   );
-}
-
-export function openWallet(): void {
-  navigationRef.dispatch(StackActions.popTo('Tabs', { screen: 'Wallet' }));
 }
 
 function showBookedTrip(trip: TaxiTrip): void {

@@ -1,5 +1,4 @@
 import type { Booking, CarpoolRide, InputOf } from '@humraah/contract';
-import { StackActions } from '@react-navigation/native';
 import type { UseMutationResult } from '@tanstack/react-query';
 
 import { api } from '../../api/api';
@@ -7,10 +6,8 @@ import { isRefusal } from '../../api/api-error';
 import { setBooking } from '../../api/carpool';
 import { showFailure } from '../../api/describe-failure';
 import { useAction } from '../../api/use-action';
-import { showToast } from '../../components';
 import { openRideSearch } from '../../components/carpool/open-carpool';
 import { device } from '../../device/current';
-import { t } from '../../i18n';
 import { navigationRef } from '../../router/navigation-ref';
 
 export function useBookSeats(
@@ -26,15 +23,7 @@ export function useBookSeats(
 
   function explain(error: Error): void {
     // The ride is refetched, and its footer then shows the old price and the new.
-    if (isRefusal(error, 'price_changed')) return;
-    if (!isRefusal(error, 'dues_over_limit')) return showFailure(error);
-    showToast(error.message, {
-      kind: 'error',
-      action: {
-        label: t('carpool.ride.payDues'),
-        onPress: () => navigationRef.dispatch(StackActions.popTo('Tabs', { screen: 'Wallet' })),
-      },
-    });
+    if (!isRefusal(error, 'price_changed')) showFailure(error);
   }
 
   return useAction(api.bookSeats, { onSuccess: showBooking, onError: explain });

@@ -4,7 +4,7 @@ import type { ReactElement } from 'react';
 import { useRules } from '../../../api/config';
 import { Button, Notice } from '../../../components';
 import { t } from '../../../i18n';
-import { openWallet } from '../use-book-taxi';
+import { openWallet } from '../../../router/open-wallet';
 
 export function PayDuesFirst({ duesPaise }: { duesPaise: number }): ReactElement {
   const { maxDuesPaise } = useRules().wallet;
@@ -15,7 +15,7 @@ export function PayDuesFirst({ duesPaise }: { duesPaise: number }): ReactElement
         title={t('money.wallet.blockedTitle', { amount: formatRupees(duesPaise) })}
         message={t('money.wallet.blocked', { limit: formatRupees(maxDuesPaise) })}
       />
-      <Button label={t('taxi.quote.payDues')} onPress={openWallet} />
+      <Button label={t('money.payDues')} onPress={openWallet} />
     </>
   );
 }
