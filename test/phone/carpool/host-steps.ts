@@ -1,9 +1,18 @@
 import type { CarpoolRide } from '@humraah/contract';
 import type { Person } from '@humraah/dev-server/client/person';
 
-import { bookSeats, type RideWish, type SeatWish } from '../../steps/carpool';
+import { bookSeats, offerRide, type RideWish, type SeatWish } from '../../steps/carpool';
 import { topUp } from '../../steps/money';
-import { anApprovedUser, aUser, launchApp, openScreen, see, tap, type } from '../harness';
+import {
+  anApprovedUser,
+  aUser,
+  inMinutes,
+  launchApp,
+  openScreen,
+  see,
+  tap,
+  type,
+} from '../harness';
 import { aRide } from './passenger-steps';
 
 /** The form, with a route from Koramangala to Mysuru's station and all else as it starts. */
@@ -16,6 +25,22 @@ export async function aDraft(existingHost?: Person) {
   await type('Search for a place', 'mysuru junction');
   await tap('Mysuru Junction Railway Station');
   await see('Suggested');
+  return host;
+}
+
+/** The commission on two full cars that paid in cash. */
+export async function aHostWhoOwes720() {
+  const host = await anApprovedUser();
+  for (const passenger of [await aUser(), await aUser()]) {
+    const ride = await offerRide(host, {
+      departAt: inMinutes(20),
+      seatsTotal: 6,
+      pricePerSeatPaise: 60_000,
+    });
+    await bookSeats(passenger, ride, { seats: 6 });
+    await host.startRide({ id: ride.id });
+    await host.completeRide({ id: ride.id });
+  }
   return host;
 }
 

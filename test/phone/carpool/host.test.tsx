@@ -7,7 +7,9 @@ import {
   inMinutes,
   koramangala,
   mandya,
+  mysuru,
   northOf,
+  phone,
   screen,
   see,
   tap,
@@ -15,6 +17,7 @@ import {
 } from '../harness';
 import {
   aDraft,
+  aHostWhoOwes720,
   aRideWithAsha,
   aRunningRide,
   openAsHost,
@@ -83,6 +86,15 @@ describe('offering', () => {
     await tap('Publish 5 rides');
 
     expect(await see(/overlaps another of your rides on .*11 Mar/)).toBeOnTheScreen();
+  });
+
+  it('offers the way to pay when dues block publishing', async () => {
+    const host = await aHostWhoOwes720();
+    await aDraft(host);
+
+    await tap('Publish ride');
+
+    expect(await see('Pay dues')).toBeOnTheScreen();
   });
 
   it('asks before it drops a draft', async () => {
@@ -163,6 +175,17 @@ describe('before the ride', () => {
     });
   });
 
+  it('pins where a passenger asks to board between the stops', async () => {
+    const direct = { stops: [koramangala, mysuru], instantBook: false };
+    const asked = await aRideWithAsha({ origin: mandya }, direct);
+    const { lat, lon } = (await asked.readBooking()).boardingPoint;
+
+    await openAsHost('HostedRide', asked);
+
+    await see('Start ride');
+    expect(screen.getByTestId('map').props.stops).toContainEqual({ lat, lon, kind: 'pickup' });
+  });
+
   it('warns that starting rejects an unanswered request', async () => {
     await openAsHost('HostedRide', await aRideWithAsha({}, { instantBook: false }));
 
@@ -197,6 +220,26 @@ describe('on the road', () => {
 
     await see('Received');
     expect((await readBooking()).payments).toMatchObject([{ method: 'cash', status: 'succeeded' }]);
+  });
+
+  it('marks a passenger’s UPI as received', async () => {
+    const { readBooking } = await aRunningRide({ paymentMethod: 'upi' });
+
+    await tap('Asha · collect ₹300');
+    await tap('UPI received');
+
+    await see('Received');
+    expect((await readBooking()).payments).toMatchObject([{ method: 'upi', status: 'succeeded' }]);
+  });
+
+  it('keeps the passengers in view with no signal', async () => {
+    await aRunningRide();
+    await see('Asha · collect ₹300');
+
+    await phone.goOffline();
+
+    await see('You need a connection to offer or update a ride.');
+    expect(screen.getByText('Asha · collect ₹300')).toBeOnTheScreen();
   });
 
   it('refunds a passenger who was not picked up', async () => {

@@ -1,7 +1,7 @@
 import type { Person } from '@humraah/dev-server/client/person';
 
 import { bookSeats, offerRide, type RideWish, type SeatWish } from '../../steps/carpool';
-import { topUp } from '../../steps/money';
+import { aCard, topUp } from '../../steps/money';
 import {
   anApprovedUser,
   aUser,
@@ -22,6 +22,10 @@ export async function aRide(wish: RideWish = {}, name = 'Ravi Kumar') {
   return { host, ride };
 }
 
+export function manyRides(count: number) {
+  return Promise.all(Array.from({ length: count }, () => aRide()));
+}
+
 export async function searchToMysuru(seats = 1) {
   await launchApp({ signedInAs: await aUser() });
   await openScreen('Tabs', { screen: 'Carpool', params: { ...toMysuru, seats } });
@@ -31,11 +35,12 @@ export async function openRide({ id }: { id: string }, viewer?: Person) {
   await launchApp({ signedInAs: viewer ?? (await aUser()), link: `humraah://ride/${id}` });
 }
 
-/** A passenger with ₹1,000 in the wallet books, and has the booking open. */
+/** A passenger with ₹1,000 in the wallet and a card books, and has the booking open. */
 export async function anOpenBooking(seatWish: SeatWish = {}, rideWish: RideWish = {}) {
   const { host, ride } = await aRide(rideWish);
   const passenger = await aUser();
   await topUp(passenger, 100_000);
+  await aCard(passenger);
   const booking = await bookSeats(passenger, ride, seatWish);
   await launchApp({ signedInAs: passenger });
   await openScreen('Booking', { bookingId: booking.id });

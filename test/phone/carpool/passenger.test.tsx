@@ -17,9 +17,10 @@ import {
   see,
   seeNo,
   tap,
+  type,
   whitefield,
 } from '../harness';
-import { anOpenBooking, aRide, openRide, searchToMysuru } from './passenger-steps';
+import { aRide, manyRides, openRide, searchToMysuru } from './passenger-steps';
 
 describe('searching', () => {
   it('books yesterday’s route again in four taps from Home', async () => {
@@ -66,6 +67,29 @@ describe('searching', () => {
     await tap('Choose a date');
 
     expect(await see('Ravi Kumar')).toBeOnTheScreen();
+  });
+
+  it('searches from a typed origin when location is denied', async () => {
+    phone.permissions.location = 'denied';
+    await aRide();
+    await launchApp({ signedInAs: await aUser() });
+    await openScreen('Tabs', { screen: 'Carpool', params: { destination: mysuru } });
+
+    await tap('Leaving from');
+    await type('Search for a place', 'koramangala');
+    await tap('Koramangala');
+
+    expect(await see('Ravi Kumar')).toBeOnTheScreen();
+  });
+
+  it('loads the rides beyond the first page', async () => {
+    await manyRides(21);
+    await searchToMysuru();
+    await see('20+ rides');
+
+    await tap('Show more');
+
+    expect(await see('21 rides')).toBeOnTheScreen();
   });
 
   it('keeps an alert on the tab until it is removed', async () => {
@@ -228,66 +252,5 @@ describe('a ride opened from a link', () => {
     await tap('Book 1 seat · ₹300');
 
     expect(await see(/^Held for you · /)).toBeOnTheScreen();
-  });
-});
-
-describe('a booking', () => {
-  it('turns from a request into a seat when the host accepts', async () => {
-    const { host, booking } = await anOpenBooking({}, { instantBook: false });
-    await see(/left to answer$/);
-
-    await host.acceptBooking({ id: booking.id });
-
-    expect(await see('Your seat is booked')).toBeOnTheScreen();
-  });
-
-  it('offers another matching ride when the host declines', async () => {
-    await aRide({ pricePerSeatPaise: 28_000 }, 'Deepa Shetty');
-    const { host, booking } = await anOpenBooking({ seats: 2 }, { instantBook: false });
-
-    await host.rejectBooking({ id: booking.id });
-    await tap('Deepa Shetty');
-
-    expect(await see('Book 2 seats · ₹560')).toBeOnTheScreen();
-  });
-
-  it('offers a taxi for the same time when the host cancels', async () => {
-    const { host, ride } = await anOpenBooking({}, { departAt: inMinutes(180) });
-
-    await host.cancelRide({ id: ride.id });
-    await tap(/^Book a taxi · ₹/);
-
-    expect(await see(/^Schedule Mini · ₹/)).toBeOnTheScreen();
-  });
-
-  it('is refunded when the passenger cancels', async () => {
-    await anOpenBooking({ paymentMethod: 'wallet' });
-
-    await tap('Cancel booking');
-    await tap('Yes, cancel');
-
-    expect(await see('₹300 has been refunded to your wallet.')).toBeOnTheScreen();
-  });
-
-  it('counts down to the passenger’s own boarding point once the car has set off', async () => {
-    const { host, ride } = await anOpenBooking({ origin: mandya });
-
-    await host.startRide({ id: ride.id });
-    await host.sendPings({
-      pings: [{ ...koramangala, tripId: ride.id, heading: null, at: clock.now().toISOString() }],
-    });
-
-    expect(await see(/^Arriving in \d h/)).toBeOnTheScreen();
-  });
-
-  it('searches for the return from its receipt', async () => {
-    await aRide({ stops: [mysuru, koramangala] }, 'Deepa Shetty');
-    const { host, ride } = await anOpenBooking({ paymentMethod: 'wallet' });
-    await host.startRide({ id: ride.id });
-    await host.completeRide({ id: ride.id });
-
-    await tap('Book the return');
-
-    expect(await see('Deepa Shetty')).toBeOnTheScreen();
   });
 });

@@ -196,10 +196,29 @@ export const scenes: Scenes = {
     await shot('35-completed-alone');
   },
 
+  async 'a passenger on the way who is paying in UPI'(openPhone) {
+    const host = await aHost();
+    const ride = await offerRide(host, { ...commute, departAt: await inMinutes(20) });
+    const imran = await aNewPerson({ name: 'Imran Shaikh' });
+    await bookSeats(imran, ride, { paymentMethod: 'upi', origin: pointOnRide(ride, 12_000) });
+    const phone = await openPhone({ signedInAs: host });
+    const { t, tap, see, shot } = phone;
+    await openRide(phone, ride);
+    await see('Imran Shaikh');
+    await shot('36-boarding-pin');
+    await host.startRide({ id: ride.id });
+    await tap(t('hosting.run.owes', { name: 'Imran', amount: '₹70' }));
+    await shot('37-collect-upi');
+    await tap(t('common.close'));
+    await phone.goOffline();
+    await see(t('hosting.offline'));
+    await shot('38-no-signal');
+  },
+
   async 'an unverified user'(openPhone) {
     const phone = await openPhone({ signedInAs: await aNewPerson() });
     await openFromCarpool(phone, 'offer');
     await phone.see(phone.t('hosting.offer.verifyFirst'));
-    await phone.shot('36-unverified');
+    await phone.shot('39-unverified');
   },
 };

@@ -246,6 +246,19 @@ export const scenes: Scenes = {
     await phone.shot('booking-host-cancelled-end');
   },
 
+  async 'left behind after paying in cash'(openPhone) {
+    const { host, ride, booking, phone, withdraw } = await anOpenBooking(openPhone, {}, commute);
+    await host.startRide({ id: ride.id });
+    const { payments } = await host.getBooking({ id: booking.id });
+    await host.markReceived({ id: payments[0].id });
+    await host.markNotPickedUp({ id: booking.id });
+    await phone.see(phone.t('carpool.refund.owed', { name: 'Ravi Kumar', amount: '₹70' }));
+    await phone.shot('booking-not-picked-up');
+    await phone.scrollTo(phone.t('trips.role.host'));
+    await phone.shot('booking-cash-owed');
+    await withdraw();
+  },
+
   async 'getting off before the end'(openPhone) {
     const { host, ride, phone } = await anOpenBooking(
       openPhone,

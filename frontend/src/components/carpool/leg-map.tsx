@@ -26,9 +26,11 @@ export function LegMap({ ride, leg }: { ride: CarpoolRide; leg: RideMatch | null
 export function traceLeg(ride: CarpoolRide, leg: RideMatch): string {
   const line = measureLine(decodePolyline(ride.polyline));
   // Stop by stop, because a route can pass the same place twice.
-  const dropM = ride.stops
-    .slice(1, leg.dropIdx + 1)
-    .reduce((fromM, stop) => locateOnLine(line, stop, { fromM }).alongM, 0);
-  const boardM = locateOnLine(line, leg.boardingPoint, { toM: dropM }).alongM;
-  return encodePolyline(sliceLine(line, boardM, dropM));
+  const measureTo = (stopIdx: number): number =>
+    ride.stops
+      .slice(1, stopIdx + 1)
+      .reduce((fromM, stop) => locateOnLine(line, stop, { fromM }).alongM, 0);
+  const [fromM, toM] = [measureTo(leg.pickupIdx), measureTo(leg.dropIdx)];
+  const boardM = locateOnLine(line, leg.boardingPoint, { fromM, toM }).alongM;
+  return encodePolyline(sliceLine(line, boardM, toM));
 }

@@ -32,17 +32,23 @@ export function CancelRideSheet({
   visible,
   ...props
 }: CancelRideProps & { visible: boolean }): ReactElement {
+  // Kept out here, so that a typed reason outlives a sheet dismissed by mistake.
+  const [reason, setReason] = useState('');
   return (
     <Sheet visible={visible} title={t('hosting.cancel.title')} onClose={props.onClose}>
-      <CancelRide {...props} />
+      <CancelRide {...props} reason={reason} setReason={setReason} />
     </Sheet>
   );
 }
 
-function CancelRide({ rideId, onClose }: CancelRideProps): ReactElement {
+function CancelRide({
+  rideId,
+  onClose,
+  reason,
+  setReason,
+}: CancelRideProps & { reason: string; setReason: (reason: string) => void }): ReactElement {
   const isOnline = useIsOnline();
   const bookings = useRideBookings(rideId);
-  const [reason, setReason] = useState('');
   const cancel = useAction(api.cancelRide, {
     onSuccess: () => {
       showToast(t('hosting.cancel.done'));
@@ -84,7 +90,7 @@ function CancelRide({ rideId, onClose }: CancelRideProps): ReactElement {
           </Row>
         </>
       )}
-      <OfflineReason />
+      <OfflineReason words="hosting.offline" />
       <Button
         variant="danger"
         label={t('hosting.cancel.confirm')}

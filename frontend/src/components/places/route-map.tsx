@@ -8,6 +8,8 @@ import { t } from '../../i18n';
 
 interface RouteMapProps extends Omit<MapProps, 'stops' | 'route'> {
   stops: readonly Place[];
+  /** Where passengers get in between the stops. */
+  boardingPoints?: readonly LatLon[];
   polyline?: string | null;
   /** Makes a still picture of this height, for a card. */
   height?: number;
@@ -18,10 +20,24 @@ export function toMapStops(stops: readonly LatLon[]): MapStop[] {
 }
 
 /** The stops and the way between them, all in view. */
-export function RouteMap({ stops, polyline, height, style, ...map }: RouteMapProps): ReactElement {
+export function RouteMap({
+  stops,
+  boardingPoints,
+  polyline,
+  height,
+  style,
+  ...map
+}: RouteMapProps): ReactElement {
   const { Map } = device();
   const route = useMemo(() => decodePolyline(polyline ?? ''), [polyline]);
-  const pins = useMemo(() => toMapStops(stops), [stops]);
+  const pins = useMemo(() => {
+    const boarding = (boardingPoints ?? []).map(({ lat, lon }): MapStop => ({
+      lat,
+      lon,
+      kind: 'pickup',
+    }));
+    return [...toMapStops(stops), ...boarding];
+  }, [stops, boardingPoints]);
   const everything = useMemo(() => [...pins, ...route], [pins, route]);
   const isStill = height !== undefined;
   return (

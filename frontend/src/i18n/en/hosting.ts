@@ -1,4 +1,5 @@
 export const hosting = {
+  offline: 'You need a connection to offer or update a ride.',
   offer: {
     title: 'Offer a ride',
     verifyFirst: 'Get verified first, then you can offer rides.',

@@ -1,6 +1,7 @@
 import type { hosting as english } from '../en/hosting';
 
 export const hosting: typeof english = {
+  offline: 'राइड ऑफ़र करने या उसमें बदलाव के लिए इंटरनेट चाहिए।',
   offer: {
     title: 'राइड ऑफ़र करें',
     verifyFirst: 'राइड ऑफ़र करने से पहले अपना सत्यापन पूरा करें।',

@@ -11,6 +11,13 @@ export function boardsAt({ boardingPoint }: Booking, place: LatLon | undefined):
   return isSamePoint(boardingPoint, place);
 }
 
+/** Where people get in, or ask to, between the ride's stops. */
+export function listBoardingPoints({ ride, bookings }: Hosted): LatLon[] {
+  return bookings
+    .filter((booking) => !booking.reason && !boardsAt(booking, ride.stops[booking.pickupIdx]))
+    .map(({ boardingPoint }) => boardingPoint);
+}
+
 export function isSamePoint(a: LatLon, b: LatLon | undefined): boolean {
   return a.lat === b?.lat && a.lon === b.lon;
 }

@@ -30,7 +30,7 @@ export function EndedEarly({ seat, reason }: { seat: Seat; reason: BookingReason
   const now = useNow(60_000);
   const { booking, ride, journey } = seat;
   const wish = { ...journey, seats: booking.seats };
-  const search = { ...wish, date: istDate(max([ride.departAt, now])) };
+  const search = { ...wish, date: istDate(max([booking.boardAt, now])) };
   const needsAWay = now < addHours(booking.boardAt, STILL_TRAVELLING_HOURS);
   const canPayAgain = reason === 'payment_failed' && ride.status === 'open';
   return (

@@ -1,7 +1,8 @@
 import type { Booking, MatchedRide } from '@humraah/contract';
-import type { ReactElement } from 'react';
+import { useEffect, type ReactElement } from 'react';
 
 import { useRideSearch, type RideSearch } from '../../../api/carpool';
+import { loadMore } from '../../../api/paged-query';
 import { Column, QueryView, SectionTitle, Skeleton, Text } from '../../../components';
 import { AlertSwitch } from '../../../components/carpool/alert-switch';
 import { RideCard } from '../../../components/carpool/ride-card';
@@ -17,6 +18,13 @@ interface OtherRidesProps {
 
 export function OtherRides({ search, lost }: OtherRidesProps): ReactElement {
   const query = useRideSearch(search);
+
+  // Rides come in order of departure, so on a busy day the first page may hold only the morning's.
+  const hasReachedLost = query.data?.some(({ departAt }) => departAt > lost.boardAt);
+  useEffect(() => {
+    if (!hasReachedLost && !query.isError) loadMore(query);
+  }, [hasReachedLost, query]);
+
   const gapMs = ({ match }: MatchedRide): number =>
     Math.abs(Date.parse(match.boardAt) - Date.parse(lost.boardAt));
   const nearestInTime = (query.data ?? [])

@@ -6,6 +6,7 @@ import { RouteMap } from '../../../components/places/route-map';
 import { TripStatusTag } from '../../../components/trips';
 import { t } from '../../../i18n';
 import { formatDay, formatTime } from '../../../i18n/format';
+import { listBoardingPoints } from '../hosted';
 import { MAP_HEIGHT, useStyles } from '../hosted-ride.style';
 import { PassengersByStop, type PassengersByStopProps } from './passengers-by-stop';
 
@@ -18,7 +19,12 @@ export function RideCard(props: PassengersByStopProps): ReactElement {
 
   return (
     <Card padded={false}>
-      <RouteMap stops={ride.stops} polyline={drivenPolyline ?? ride.polyline} height={MAP_HEIGHT} />
+      <RouteMap
+        stops={ride.stops}
+        boardingPoints={listBoardingPoints(props)}
+        polyline={drivenPolyline ?? ride.polyline}
+        height={MAP_HEIGHT}
+      />
       <Column gap="lg" style={styles.cardBody}>
         <Row align="flex-start">
           <Column grow>

@@ -30,7 +30,7 @@ export function RunningSteps({
 
   return (
     <>
-      <OfflineReason />
+      <OfflineReason words="hosting.offline" />
       <Row gap="sm" align="stretch">
         <Button
           variant="secondary"

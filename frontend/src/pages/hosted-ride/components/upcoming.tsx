@@ -37,7 +37,7 @@ export function Upcoming({ ride, bookings }: Hosted): ReactElement {
       }
       footer={
         <>
-          <OfflineReason />
+          <OfflineReason words="hosting.offline" />
           <StartHint ride={ride} />
           <StartRideButton ride={ride} />
         </>

@@ -32,7 +32,7 @@ export function RideForm({ draft, vehicles, edited }: RideFormProps): ReactEleme
       title={t(`hosting.${words}.title`)}
       footer={
         <>
-          <OfflineReason />
+          <OfflineReason words="hosting.offline" />
           <Button
             label={
               edited ? t('hosting.edit.save') : t('hosting.offer.publish', { count: rideCount })
