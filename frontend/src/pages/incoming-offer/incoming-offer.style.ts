@@ -12,7 +12,7 @@ export const useStyles = makeStyles(({ colors, radii, shadows, spacing }) => ({
     ...shadows.panel,
   },
   lowCard: { borderWidth: 2, borderBottomWidth: 0, borderColor: colors.primary },
-  summary: { paddingVertical: spacing.md, paddingHorizontal: spacing.lg },
+  summary: { paddingVertical: spacing.sm, paddingHorizontal: spacing.lg },
   content: { gap: spacing.lg, padding: spacing.lg, paddingTop: spacing.xl },
   fare: { fontSize: 56, lineHeight: 66 },
   figure: {
@@ -22,5 +22,6 @@ export const useStyles = makeStyles(({ colors, radii, shadows, spacing }) => ({
     backgroundColor: colors.surfaceMuted,
   },
   riderName: { flexShrink: 1 },
-  answer: { minHeight: 64, minWidth: 116 },
+  answer: { minWidth: 116 },
+  tallAnswer: { minHeight: 64 },
 }));

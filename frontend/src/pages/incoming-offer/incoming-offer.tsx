@@ -60,7 +60,7 @@ function OfferCard({ offer, secondsLeft }: { offer: Offer; secondsLeft: number }
               loading={isDeclining}
               disabled={isAccepting}
               onPress={decline}
-              style={styles.answer}
+              style={[styles.answer, !staysLow && styles.tallAnswer]}
             />
             <Button
               label={t('driver.offer.accept')}
@@ -68,7 +68,7 @@ function OfferCard({ offer, secondsLeft }: { offer: Offer; secondsLeft: number }
               disabled={isDeclining}
               onPress={accept}
               grow
-              style={styles.answer}
+              style={[styles.answer, !staysLow && styles.tallAnswer]}
             />
           </Row>
         </Footer>

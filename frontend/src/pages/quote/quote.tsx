@@ -118,10 +118,10 @@ function RouteQuote({
         )
       }
     >
+      {renderFares()}
       {quote && !draft.changingId && (
         <SeatSuggestions stops={stops} at={scheduledAt} farePaise={farePaise} />
       )}
-      {renderFares()}
     </MapScreen>
   );
 }
