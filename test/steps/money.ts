@@ -65,3 +65,10 @@ export async function runUpFee(serverUrl: string, rider: Person, driver: Person)
   await rider.cancelTaxiTrip({ id: trip.id });
   return finish(rider, driver, trip);
 }
+
+/** An unpaid payment is waived instead. */
+export async function refundOnReport(verifier: Api, payer: Api, payment: Payment) {
+  const report = { tripRef: String(payment.tripRef), topic: 'fare', text: 'Too much.' } as const;
+  const { id } = await payer.reportProblem(report);
+  await verifier.refundReportedPayment({ id, paymentId: payment.id });
+}

@@ -2,7 +2,8 @@ import { randomInt } from 'node:crypto';
 
 import { decodePolyline, measureLine, pointAlong } from '@humraah/contract';
 
-import { airport, hebbal, indiranagar, koramangala, northOf } from '../../places';
+import type { PhoneOptions } from '../../browser/harness/phone';
+import { airport, arabianSea, hebbal, indiranagar, koramangala, northOf } from '../../places';
 import {
   acceptTrip,
   bookTaxi,
@@ -28,13 +29,14 @@ async function aRiderBooks(wish: TaxiWish = {}) {
 }
 
 /** The driver is offline again, so that no later scene's trip is offered to them. */
-async function aDriverOnTheWay(openPhone: OpenPhone, wish?: TaxiWish) {
+async function aDriverOnTheWay(openPhone: OpenPhone, wish?: TaxiWish, options?: PhoneOptions) {
   const driver = await aDriver();
   await goOnline(driver, nearby);
   const booked = await aRiderBooks(wish);
   await acceptTrip(driver, booked.trip);
   await driver.emit('driver:online', { online: false });
-  return { ...booked, driver, phone: await openPhone({ signedInAs: driver, at: nearby }) };
+  const phone = await openPhone({ signedInAs: driver, at: nearby, ...options });
+  return { ...booked, driver, phone };
 }
 
 async function keyIn(phone: Phone, pin = '') {
@@ -69,8 +71,6 @@ export const scenes: Scenes = {
     await shot('pin');
     await keyIn(phone, trip.pin?.slice(2));
     await see(t('driver.end.open'));
-    await phone.skipAhead(5);
-    await phone.moveTo(koramangala);
 
     await phone.skipAhead(300);
     await phone.moveTo(pointAlong(measureLine(decodePolyline(trip.polyline)), 1500));
@@ -150,7 +150,7 @@ export const scenes: Scenes = {
       stops: [...stops, hebbal, airport],
       paymentMethod: 'upi',
     });
-    const { t, see, shot } = phone;
+    const { t, tap, see, shot } = phone;
     await phone.skipAhead(200);
     await phone.moveTo(koramangala);
     await startTrip(driver, trip);
@@ -165,6 +165,31 @@ export const scenes: Scenes = {
     await driver.endTaxiTrip({ id: trip.id });
     await see(t('driver.over.title'));
     await shot('collect-upi');
+
+    await phone.moveTo(nearby);
+    await goOnline(driver, nearby);
+    await aRiderBooks();
+    await see(t('driver.offer.accept'));
+    await shot('offer-under-qr');
+    await tap(t('driver.offer.accept'));
+    await see(t('driver.console.collect'));
+    await driver.emit('driver:online', { online: false });
+    await shot('next-trip-fare-unmarked');
+  },
+
+  async 'a driver is off the map, and then has no signal'(openPhone) {
+    const { phone } = await aDriverOnTheWay(openPhone, {}, { at: arabianSea });
+    await phone.see(phone.t('common.tryAgain'));
+    await phone.shot('no-directions');
+    await phone.goOffline();
+    await phone.see(phone.t('tracking.guidance.offline'));
+    await phone.shot('no-directions-offline');
+  },
+
+  async 'a driver has no position'(openPhone) {
+    const { phone } = await aDriverOnTheWay(openPhone, {}, { locationServicesOn: false });
+    await phone.see(phone.t('tracking.guidance.noPosition'));
+    await phone.shot('no-position');
   },
 
   async 'a driver has two cars and no UPI ID'(openPhone) {

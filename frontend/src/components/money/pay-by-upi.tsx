@@ -65,7 +65,7 @@ export function PayByUpi({ request, advice, variant }: PayByUpiProps): ReactElem
         icon={Smartphone}
         label={t('money.upi.open')}
         disabled={!isOnline}
-        onPress={() => (Platform.OS === 'ios' ? setIsChoosingApp(true) : openApp(ANY_UPI_APP))}
+        onPress={() => (Platform.OS === 'android' ? openApp(ANY_UPI_APP) : setIsChoosingApp(true))}
       />
       <Sheet
         visible={isChoosingApp}
