@@ -1,5 +1,7 @@
 import { advanceClock } from '@humraah/dev-server/client/http';
+import type { Person } from '@humraah/dev-server/client/person';
 
+import { aCard, refundOnReport, runUpFare } from '../../steps/money';
 import {
   acceptTrip,
   bookTaxi,
@@ -12,6 +14,7 @@ import {
   anApprovedUser,
   arabianSea,
   aUser,
+  aVerifier,
   clock,
   goBack,
   hebbal,
@@ -19,6 +22,7 @@ import {
   inMinutes,
   koramangala,
   launchApp,
+  mandya,
   mgRoad,
   openScreen,
   phone,
@@ -31,8 +35,8 @@ import {
   type,
 } from '../harness';
 
-async function launchAsReturningRider() {
-  const rider = await aUser();
+async function launchAsReturningRider(given?: Person) {
+  const rider = given ?? (await aUser());
   await rider.savePlace({ kind: 'home', place: indiranagar });
   await launchApp({ signedInAs: rider });
   await screen.findByLabelText(/^Pickup: /);
@@ -115,6 +119,31 @@ describe('booking', () => {
     await see(reason);
 
     expect(await see('Enter your pickup')).toBeOnTheScreen();
+  });
+
+  it('shows a driver who comes near while the quote is open', async () => {
+    await launchAsReturningRider();
+    await tap('Taxi to Home');
+    await see(/^Book Mini/);
+    await phone.sendAppToBackground();
+    await goOnline(await anApprovedUser());
+
+    await phone.bringAppToFront();
+
+    expect(await see(/min away$/)).toBeOnTheScreen();
+  });
+
+  it('asks for dues above the limit to be paid, in place of Book', async () => {
+    const rider = await aUser();
+    await aCard(rider, 'tok_declines');
+    const wish = { paymentMethod: 'card' as const, stops: [koramangala, mandya] };
+    await runUpFare(rider, await anApprovedUser(), wish, serverUrl());
+    await launchAsReturningRider(rider);
+
+    await tap('Taxi to Home');
+
+    await see('Pay dues');
+    expect(screen.queryByText(/^Book Mini/)).toBeNull();
   });
 
   it('shows the fresh fare of an expired quote instead of booking it', async () => {
@@ -238,6 +267,17 @@ describe('a trip', () => {
     await driver.endTaxiTrip({ id: trip.id });
 
     expect(await see(/45 min longer \(\+₹45\)/)).toBeOnTheScreen();
+  });
+
+  it('is not called paid when its fare was waived', async () => {
+    const rider = await aUser();
+    const fare = await runUpFare(rider, await anApprovedUser());
+    await refundOnReport(await aVerifier(), rider, fare);
+    await launchApp({ signedInAs: rider });
+
+    await openScreen('Receipt', { tripId: String(fare.tripRef) });
+
+    expect(await see('Trip complete')).toBeOnTheScreen();
   });
 
   it('can be ended by the rider after ten minutes of silence', async () => {

@@ -38,7 +38,7 @@ export function ReceiptPage({ navigation, route }: ScreenProps<'Receipt'>): Reac
           <>
             {isUnpaid && <PaymentPanel tripRef={tripId} payments={trip.payments} isMainAction />}
             <RatingCard tripRef={tripId} />
-            <FareTicket trip={trip} isPaid={!isUnpaid} />
+            <FareTicket trip={trip} />
             {!isUnpaid && <PaymentPanel tripRef={tripId} payments={trip.payments} />}
             <Button
               variant="secondary"
