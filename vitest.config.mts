@@ -2,6 +2,8 @@ import { defineConfig } from 'vitest/config';
 
 export default defineConfig({
   test: {
+    // Each worker has a server, and together they must fit in PostgreSQL's stock 100 connections.
+    maxWorkers: 3,
     projects: [
       {
         test: {

@@ -1,8 +1,15 @@
 import { apiAt } from '@humraah/dev-server/client/http';
 import { actAs } from '@humraah/dev-server/client/person';
 import { beforeEach, expect, it, onTestFinished, vi } from 'vitest';
-import { aTripInProgress, clock, db, inMinutes, koramangala, resetServer } from '../harness';
-import { startOtherServer } from './other-server';
+import {
+  aTripInProgress,
+  clock,
+  db,
+  inMinutes,
+  koramangala,
+  resetServer,
+  startOtherServer,
+} from '../harness';
 
 beforeEach(resetServer);
 

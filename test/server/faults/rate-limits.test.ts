@@ -4,8 +4,7 @@ import { apiAt, send } from '@humraah/dev-server/client/http';
 import { createPerson } from '@humraah/dev-server/client/person';
 import { afterAll, beforeEach, describe, expect, it, onTestFinished } from 'vitest';
 import { startDevServerProcess } from '../../dev-server-process';
-import { aCard, asUpload, resetServer, server } from '../harness';
-import { startOtherServer } from './other-server';
+import { aCard, asUpload, resetServer, server, startOtherServer } from '../harness';
 
 const ALLOWANCE = 4;
 const LIMITS = ['signInsPerAddress', 'codesPerPhone', 'booking', 'money', 'upload', 'writing'];

@@ -1,6 +1,7 @@
 export * from '../../places';
 export * from './carpool';
 export * from './money';
+export * from './other-server';
 export * from './people';
 export * from './server';
 export * from './taxi';

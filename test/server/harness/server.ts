@@ -11,6 +11,7 @@ export const server = await startDevServer({
   env: {
     PORT: '0',
     LOG_LEVEL: 'error',
+    DATABASE_POOL_SIZE: '10',
     DATABASE_URL: databaseUrl(`${process.env.TEST_DATABASE_PREFIX}${process.pid}`),
   },
   clock: createDevClock({ now: () => START }),

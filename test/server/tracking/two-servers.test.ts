@@ -1,13 +1,9 @@
 import { apiAt } from '@humraah/dev-server/client/http';
-import { startDevServer } from '@humraah/dev-server/start-dev-server';
 import { afterAll, beforeEach, expect, it } from 'vitest';
-import { aTripInProgress, resetServer, server } from '../harness';
+import { aTripInProgress, resetServer, startOtherServer } from '../harness';
 import { pingsAlong } from './driving';
 
-const other = await startDevServer({
-  env: { PORT: '0', LOG_LEVEL: 'error', DATABASE_URL: server.ctx.config.databaseUrl },
-  clock: server.clock,
-});
+const other = await startOtherServer();
 
 beforeEach(resetServer);
 afterAll(() => other.close());

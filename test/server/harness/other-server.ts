@@ -1,5 +1,5 @@
 import { startDevServer } from '@humraah/dev-server/start-dev-server';
-import { server } from '../harness';
+import { server } from './server';
 
 /** A second server in this process, which shares only the database and the clock with the first. */
 export function startOtherServer(env: Record<string, string> = {}) {
