@@ -8,6 +8,7 @@ export interface StaffAction {
     | 'revoke_role'
     | 'approve_document'
     | 'reject_document'
+    | 'release_plate'
     | 'clear_user'
     | 'suspend_user'
     | 'restore_user'

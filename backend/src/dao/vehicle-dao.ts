@@ -48,17 +48,23 @@ export function insertVehicle(
   );
 }
 
-export async function isPlateApprovedForAnother(
-  db: Db,
-  plate: string,
-  userId: string,
-): Promise<boolean> {
-  const claim = await db.row(
-    `SELECT id FROM vehicles
-     WHERE plate = $1 AND owner_id <> $2 AND removed_at IS NULL AND status = 'approved'`,
-    [plate, userId],
+interface PlateHolder {
+  claimingVehicleId: string;
+  userId: string;
+  name: string;
+  vehicleId: string;
+}
+
+/** The other accounts on which these vehicles' plates are approved. */
+export function listPlateHolders(db: Db, claimingVehicleIds: string[]): Promise<PlateHolder[]> {
+  return db.rows(
+    `SELECT claiming.id AS claiming_vehicle_id, u.id AS user_id, u.name, held.id AS vehicle_id
+     FROM vehicles claiming
+     JOIN vehicles held ON held.plate = claiming.plate AND held.owner_id <> claiming.owner_id
+     JOIN users u ON u.id = held.owner_id
+     WHERE claiming.id = ANY($1) AND held.removed_at IS NULL AND held.status = 'approved'`,
+    [claimingVehicleIds],
   );
-  return claim !== undefined;
 }
 
 /** Whether its owner is online in it, or it has a taxi trip or a ride that has not ended. */

@@ -1,4 +1,4 @@
-import type { Verification } from '@humraah/contract';
+import type { DocType, Verification } from '@humraah/contract';
 import type { Db, Tx } from './db';
 import type { UserRow } from './user-dao';
 
@@ -57,6 +57,21 @@ export async function saveDecision(tx: Tx, id: string, decision: Decision): Prom
   await tx.run(
     'UPDATE verifications SET status = $2, reason = $3, reviewed_by = $4 WHERE id = $1',
     [id, decision.status, decision.reason, decision.reviewedBy],
+  );
+}
+
+/** Each gets a new id, so that a verifier who has the old case open cannot approve it. */
+export async function requeueDocuments(
+  tx: Tx,
+  userId: string,
+  docTypes: DocType[],
+  now: Date,
+): Promise<void> {
+  await tx.run(
+    `UPDATE verifications
+     SET id = DEFAULT, seq = DEFAULT, status = 'pending', reviewed_by = NULL, created_at = $3
+     WHERE user_id = $1 AND doc_type = ANY($2) AND status <> 'rejected'`,
+    [userId, docTypes, now],
   );
 }
 

@@ -16,6 +16,11 @@ export const staffRefusals = {
     en: 'This plate is already approved on another account.',
     hi: 'यह नंबर प्लेट पहले से किसी और खाते में मंज़ूर है।',
   },
+  plate_on_trip: {
+    status: 409,
+    en: 'This vehicle is on a trip under the other account. Try again once that has ended.',
+    hi: 'यह गाड़ी अभी दूसरे खाते से यात्रा पर है। यात्रा खत्म होने पर फिर कोशिश करें।',
+  },
   trip_not_stuck: {
     status: 409,
     en: 'This trip is not under way, so there is nothing to end.',

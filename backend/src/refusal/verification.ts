@@ -16,11 +16,6 @@ export const verificationRefusals = {
     en: 'You have already added {plate}.',
     hi: 'आप {plate} पहले ही जोड़ चुके हैं।',
   },
-  plate_taken: {
-    status: 409,
-    en: '{plate} is approved on another account, and has to be removed there first.',
-    hi: '{plate} किसी और खाते में मंज़ूर है। पहले उसे वहाँ से हटाना होगा।',
-  },
   too_many_vehicles: {
     status: 409,
     en: 'You can have up to {count} vehicles. Remove one first.',

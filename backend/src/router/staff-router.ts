@@ -25,7 +25,7 @@ export function serveStaff(ctx: Context, serve: Serve): void {
     listPendingDocuments(ctx, userId, input.cursor),
   );
   serve('getDocumentCase', ({ input }) => getDocumentCase(ctx, input.id));
-  serve('approveDocument', ({ userId, input }) => approveDocument(ctx, userId, input.id));
+  serve('approveDocument', ({ userId, input }) => approveDocument(ctx, userId, input));
   serve('rejectDocument', ({ userId, input }) => rejectDocument(ctx, userId, input));
 
   serve('listUserCases', ({ userId, input }) => listUserCases(ctx, userId, input));

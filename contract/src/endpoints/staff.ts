@@ -1,3 +1,4 @@
+import { z } from 'zod';
 import { upiIdSchema } from '../schemas/account';
 import { byIdSchema, emptySchema, idSchema, pageOf, pageQuerySchema } from '../schemas/common';
 import { paymentSchema, payoutSchema } from '../schemas/money';
@@ -41,10 +42,10 @@ export const staffEndpoints = {
     access: 'staff',
   },
   approveDocument: {
-    summary: 'Approve a document',
+    summary: 'Approve a document; `movesPlate` takes an RC’s plate from the account that has it',
     method: 'post',
     path: '/staff/verifications/:id/approve',
-    input: byIdSchema,
+    input: byIdSchema.extend({ movesPlate: z.boolean().default(false) }),
     reply: emptySchema,
     access: 'staff',
   },

@@ -25,6 +25,7 @@ export const notificationKindSchema = z.enum([
   'not_picked_up', // place
   'ride_cancelled', // name, place
   'ride_not_started', // place
+  'ride_vehicle_changed', // name, place
   'ride_started', // name, place
   'ride_completed', // place
   'ride_alert', // place, at
@@ -43,6 +44,7 @@ export const notificationKindSchema = z.enum([
   'document_approved', // docType
   'document_rejected', // docType, reason
   'verification_approved',
+  'vehicle_transferred', // plate
   'report_answered', // reason
   'account_suspended', // reason
   'account_restored',

@@ -29,6 +29,8 @@ export type DeskCounts = z.infer<typeof deskCountsSchema>;
 export const documentCaseSchema = verificationSchema.extend({
   user: publicUserSchema,
   vehicle: vehicleSchema.nullable(),
+  /** Who else has this plate approved, such as the car's seller. */
+  plateHolderName: z.string().nullable(),
 });
 export type DocumentCase = z.infer<typeof documentCaseSchema>;
 

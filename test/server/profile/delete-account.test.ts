@@ -100,6 +100,27 @@ describe('what deletion leaves', () => {
     expect(await tablesThatHold(PHONE)).toEqual([]);
   });
 
+  it('has no UPI ID that was given to support, once its payout is sent', async () => {
+    const { user, verifier } = await aUserWithAPast();
+    await user.deleteMe();
+    const [payout] = (await verifier.listPayoutsToSend()).items;
+    await verifier.redirectPayout({ id: payout!.id, upiId: `${PHONE}@otherbank` });
+
+    await verifier.markPayoutSent({ id: payout!.id, reference: 'UTR2' });
+
+    expect(await tablesThatHold(PHONE)).toEqual([]);
+  });
+
+  it('has no name from an answer that staff send afterwards', async () => {
+    const { rider, trip } = await aCompletedTrip();
+    const { id } = await rider.reportProblem({ tripRef: trip.id, topic: 'fare', text: 'Too much' });
+    await rider.deleteMe();
+
+    await (await aVerifier()).answerReport({ id, answer: `Sorry, ${NAME}` });
+
+    expect(await tablesThatHold(NAME)).toEqual([]);
+  });
+
   it('is the records of trips, money and staff actions, with no photo, ping or chat', async () => {
     const { user } = await aUserWithAPast();
 

@@ -151,9 +151,11 @@ describe('a decision', () => {
   });
 });
 
-it('lets a new user be approved, publish, earn, withdraw and leave in one session', async () => {
+it('lets a new user mend a document, be approved, publish, earn, withdraw and leave', async () => {
   const [user, verifier] = [await aUser(), await aVerifier()];
-  const { rc } = await sendAllDocuments(user);
+  const { licence, rc } = await sendAllDocuments(user);
+  await verifier.rejectDocument({ id: licence.id, reason: 'Blurred' });
+  await sendDocument(user, 'licence');
   await approvePending(verifier, user);
   const ride = await offerRide(user, { departAt: inMinutes(20), vehicleId: rc.vehicleId! });
   await bookSeats(await aPassenger(), ride, { seats: 2, paymentMethod: 'wallet' });

@@ -1,6 +1,7 @@
 import type { User, UserChanges } from '@humraah/contract';
 import type { Context } from '../../context';
 import { getUser, updateProfile } from '../../dao/user-dao';
+import { reviewNewName } from '../verification/review-new-name';
 import { lockExistingUser } from './standing';
 import { toUser } from './user-view';
 
@@ -11,6 +12,8 @@ export async function getMe(ctx: Context, userId: string): Promise<User> {
 export function updateMe(ctx: Context, userId: string, changes: UserChanges): Promise<User> {
   return ctx.db.transaction(async (tx) => {
     const user = await lockExistingUser(tx, userId);
-    return toUser(await updateProfile(tx, { ...user, ...changes }));
+    const changed = { ...user, ...changes };
+    if (changed.name.toLowerCase() !== user.name.toLowerCase()) await reviewNewName(ctx, tx, user);
+    return toUser(await updateProfile(tx, changed));
   });
 }

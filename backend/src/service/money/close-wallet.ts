@@ -37,12 +37,7 @@ export async function previewWalletClosing(db: Db, userId: string): Promise<Wall
  * Pays the user's debts from the balance, writes off the rest, and pays out what is left. It
  * runs after their trips are cancelled and before their UPI ID is erased.
  */
-export async function closeWallet(
-  ctx: Context,
-  tx: Tx,
-  userId: string,
-  upiId?: string | null,
-): Promise<void> {
+export async function closeWallet(ctx: Context, tx: Tx, userId: string): Promise<void> {
   const user = await lockUser(tx, userId);
   await clearDebts(ctx, tx, userId);
   for (const payment of await listPendingPaymentsBy(tx, userId)) {
@@ -53,7 +48,7 @@ export async function closeWallet(
   if (wallet.balancePaise > 0) {
     await payOut(ctx, tx, wallet, { amountPaise: wallet.balancePaise, cause: 'account_deleted' });
   }
-  await keepUpiIdOnUnsentPayouts(tx, userId, upiId ?? user.upiId);
+  await keepUpiIdOnUnsentPayouts(tx, userId, user.upiId);
   await deleteCardsOf(tx, userId);
 }
 

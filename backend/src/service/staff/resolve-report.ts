@@ -3,6 +3,7 @@ import type { Context } from '../../context';
 import type { Tx } from '../../dao/db';
 import { saveAnswer } from '../../dao/desk-dao';
 import { lockRide } from '../../dao/ride-dao';
+import { lockUser } from '../../dao/user-dao';
 import { Refusal } from '../../refusal/refusal';
 import { finishRide } from '../carpool/complete-ride';
 import { refundPayment } from '../money/staff-refund';
@@ -22,7 +23,12 @@ export function answerReport(
     const { reporterId: userId, tripKind, tripRef } = await requireReportCase(tx, staffId, id);
     await logAction(ctx, tx, { staffId, action: 'answer_report', userId, subjectId: id });
 
-    if (!(await saveAnswer(tx, id, answer, ctx.clock.now()))) throw new Refusal('already_decided');
+    // An answer may name its reader, so none is kept for a deleted account.
+    const { deletedAt } = await lockUser(tx, userId);
+    const isFirstAnswer = await saveAnswer(tx, id, deletedAt ? '' : answer, ctx.clock.now());
+    if (!isFirstAnswer) throw new Refusal('already_decided');
+    if (deletedAt) return;
+
     // A driver who has given the trip up can no longer open it.
     const trip = (await findOwnTrip(tx, userId, tripRef)) && { kind: tripKind, id: tripRef };
     await notify(ctx, tx, { userId, kind: 'report_answered', values: { reason: answer }, trip });

@@ -1,9 +1,9 @@
-import type { DocumentCase, Page } from '@humraah/contract';
+import type { DocumentCase, Page, ParsedInputOf } from '@humraah/contract';
 import { z } from 'zod';
 import type { Context } from '../../context';
 import { violates, type Db } from '../../dao/db';
 import { getUser, listUsers } from '../../dao/user-dao';
-import { listVehiclesById } from '../../dao/vehicle-dao';
+import { listPlateHolders, listVehiclesById } from '../../dao/vehicle-dao';
 import {
   findDocument,
   listPendingDocumentsAfter,
@@ -18,6 +18,7 @@ import { readCursor, ROWS_TO_FETCH, toPage } from '../shared/paging';
 import { toVerification } from '../verification/documents';
 import { refreshVerification } from '../verification/status';
 import { logAction } from './log-action';
+import { releasePlate } from './release-plate';
 
 export async function listPendingDocuments(
   ctx: Context,
@@ -37,11 +38,16 @@ export async function getDocumentCase(ctx: Context, id: string): Promise<Documen
   return found;
 }
 
-export async function approveDocument(ctx: Context, staffId: string, id: string): Promise<void> {
+export async function approveDocument(
+  ctx: Context,
+  staffId: string,
+  { id, movesPlate }: ParsedInputOf<'approveDocument'>,
+): Promise<void> {
   try {
     await ctx.db.transaction(async (tx) => {
-      const { userId, docType } = requirePending(await lockDocument(tx, id));
+      const { userId, docType, vehicleId } = requirePending(await lockDocument(tx, id));
       await logAction(ctx, tx, { staffId, action: 'approve_document', userId, subjectId: id });
+      if (movesPlate && vehicleId) await releasePlate(ctx, tx, staffId, vehicleId);
 
       const before = (await getUser(tx, userId)).verificationStatus;
       await saveDecision(tx, id, { status: 'approved', reason: null, reviewedBy: staffId });
@@ -86,14 +92,22 @@ function requirePending(document: DocumentRow | undefined): DocumentRow {
 async function toCases(db: Db, documents: DocumentRow[]): Promise<DocumentCase[]> {
   const userIds = documents.map(({ userId }) => userId);
   const vehicleIds = documents.flatMap(({ vehicleId }) => vehicleId ?? []);
-  const [users, vehicles] = await Promise.all([
+  const [users, vehicles, plateHolders] = await Promise.all([
     listUsers(db, userIds),
     listVehiclesById(db, vehicleIds),
+    listPlateHolders(db, vehicleIds),
   ]);
 
   return documents.flatMap((document) => {
     const user = users.find(({ id }) => id === document.userId);
     const vehicle = vehicles.find(({ id }) => id === document.vehicleId) ?? null;
-    return user ? { ...toVerification(document), user: toPublicUser(user), vehicle } : [];
+    const holder = plateHolders.find((held) => held.claimingVehicleId === document.vehicleId);
+    if (!user) return [];
+    return {
+      ...toVerification(document),
+      user: toPublicUser(user),
+      vehicle,
+      plateHolderName: holder?.name ?? null,
+    };
   });
 }

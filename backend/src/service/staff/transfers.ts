@@ -1,6 +1,8 @@
 import type { ParsedInputOf, Payout } from '@humraah/contract';
 import type { Context } from '../../context';
 import { lockPayment } from '../../dao/payment-dao';
+import { eraseStaffNotesAbout } from '../../dao/staff-action-dao';
+import { getUser } from '../../dao/user-dao';
 import { Refusal } from '../../refusal/refusal';
 import { confirmOperatorUpiPayment } from '../money/operator-upi';
 import { markPayoutSent, redirectPayout } from '../money/payouts';
@@ -15,6 +17,8 @@ export function recordPayoutSent(
     const payout = await markPayoutSent(ctx, tx, input);
     const { id: subjectId, userId } = payout;
     await logAction(ctx, tx, { staffId, action: 'send_payout', userId, subjectId });
+    // The log holds any UPI ID that a deleted user gave to support for this transfer.
+    if ((await getUser(tx, userId)).deletedAt) await eraseStaffNotesAbout(tx, userId);
     return payout;
   });
 }

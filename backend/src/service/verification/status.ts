@@ -5,12 +5,15 @@ import {
   type VerificationStatus,
 } from '@humraah/contract';
 import type { Tx } from '../../dao/db';
+import { getUser } from '../../dao/user-dao';
 import { setVehicleStatus } from '../../dao/vehicle-dao';
 import { listDocumentsOf, saveVerifiedState } from '../../dao/verification-dao';
 
 type Sent = Pick<Verification, 'docType' | 'status'>;
 
 const BEST_FIRST = ['approved', 'pending', 'rejected'] as const;
+/** A new name sends the ID back for review. That costs a driver the tick, but not their work. */
+const NEEDED_TO_STAY_APPROVED: DocType[] = ['licence', 'vehicle_rc'];
 
 /** Brings a user's status, badge and vehicles into line with their documents. */
 export async function refreshVerification(tx: Tx, userId: string): Promise<VerificationStatus> {
@@ -18,14 +21,16 @@ export async function refreshVerification(tx: Tx, userId: string): Promise<Verif
   for (const { vehicleId, status } of documents) {
     if (vehicleId) await setVehicleStatus(tx, vehicleId, status);
   }
-  const verificationStatus = overallStatus(documents);
+  const wasApproved = (await getUser(tx, userId)).verificationStatus === 'approved';
+  const needed = wasApproved ? NEEDED_TO_STAY_APPROVED : docTypeSchema.options;
+  const verificationStatus = overallStatus(documents, needed);
   const idVerified = bestStatus(documents, 'id') === 'approved';
   await saveVerifiedState(tx, { id: userId, verificationStatus, idVerified });
   return verificationStatus;
 }
 
-function overallStatus(documents: Sent[]): VerificationStatus {
-  const statuses = docTypeSchema.options.map((docType) => bestStatus(documents, docType));
+function overallStatus(documents: Sent[], needed: DocType[]): VerificationStatus {
+  const statuses = needed.map((docType) => bestStatus(documents, docType));
   if (statuses.includes('rejected')) return 'rejected';
   if (statuses.includes('pending')) return 'pending';
   return statuses.includes('none') ? 'none' : 'approved';

@@ -12,7 +12,6 @@ import { deletePhoto } from '../../dao/photo-dao';
 import {
   findOwnVehicle,
   insertVehicle,
-  isPlateApprovedForAnother,
   isVehicleInUse,
   listOwnVehicles,
   markVehicleRemoved,
@@ -64,11 +63,15 @@ export function changeVehicle(
 
 export function removeVehicle(ctx: Context, userId: string, id: string): Promise<void> {
   return ctx.db.transaction(async (tx) => {
-    await retire(ctx, tx, await lockOwnVehicle(tx, userId, id));
-    const rc = await deleteRcOf(tx, id);
-    if (rc) await deletePhoto(tx, rc.photoId);
-    await refreshVerification(tx, userId);
+    await removeLockedVehicle(ctx, tx, await lockOwnVehicle(tx, userId, id));
   });
+}
+
+export async function removeLockedVehicle(ctx: Context, tx: Tx, vehicle: Vehicle): Promise<void> {
+  await retire(ctx, tx, vehicle);
+  const rc = await deleteRcOf(tx, vehicle.id);
+  if (rc) await deletePhoto(tx, rc.photoId);
+  await refreshVerification(tx, vehicle.ownerId);
 }
 
 /** Going online, accepting and publishing take the same lock, so none can slip in beside a change. */
@@ -86,14 +89,10 @@ async function register(
   details: VehicleDetails,
 ): Promise<Vehicle> {
   const owned = await listOwnVehicles(tx, userId);
-  const plate = formatPlate(details.plate);
   if (owned.some((vehicle) => vehicle.plate === details.plate)) {
-    throw new Refusal('vehicle_already_added', { plate });
+    throw new Refusal('vehicle_already_added', { plate: formatPlate(details.plate) });
   }
   if (owned.length >= MAX_VEHICLES) throw new Refusal('too_many_vehicles', { count: MAX_VEHICLES });
-  if (await isPlateApprovedForAnother(tx, details.plate, userId)) {
-    throw new Refusal('plate_taken', { plate });
-  }
   return insertVehicle(tx, userId, details, ctx.clock.now());
 }
 

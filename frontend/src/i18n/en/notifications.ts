@@ -63,6 +63,10 @@ const kinds: Record<NotificationKind, { title: string; body: string }> = {
     title: 'Ride cancelled',
     body: 'The ride to %{place} was never started. Paid seats are refunded.',
   },
+  ride_vehicle_changed: {
+    title: 'Your carpool’s car has changed',
+    body: '%{name} is taking another car to %{place}. Check its number plate before you board.',
+  },
   ride_started: {
     title: 'Your carpool has set off',
     body: '%{name} has started the ride to %{place}. Follow it live.',
@@ -93,6 +97,10 @@ const kinds: Record<NotificationKind, { title: string; body: string }> = {
 
   document_approved: { title: 'Document approved', body: 'Your %{document} has been approved.' },
   document_rejected: { title: 'Send your %{document} again', body: '%{reason}' },
+  vehicle_transferred: {
+    title: '%{plate} has a new owner',
+    body: 'It is off your account, and its rides are cancelled. If you did not sell it, contact support.',
+  },
   verification_approved: {
     title: 'You’re verified',
     body: 'You can now drive a taxi and offer rides.',

@@ -57,6 +57,10 @@ const kinds: typeof english.kinds = {
     title: 'राइड रद्द हुई',
     body: '%{place} की राइड शुरू ही नहीं हुई। सीटों के पैसे वापस होंगे।',
   },
+  ride_vehicle_changed: {
+    title: 'आपकी कारपूल की गाड़ी बदल गई है',
+    body: '%{name} ने %{place} की राइड की गाड़ी बदल दी है। बैठने से पहले नंबर प्लेट देख लें।',
+  },
   ride_started: {
     title: 'आपकी कारपूल राइड निकल चुकी है',
     body: '%{name} ने %{place} की राइड शुरू कर दी है। इसे लाइव देखें।',
@@ -81,6 +85,10 @@ const kinds: typeof english.kinds = {
 
   document_approved: { title: 'दस्तावेज़ मंज़ूर', body: '%{document} को मंज़ूरी मिल गई है।' },
   document_rejected: { title: '%{document} फिर से भेजें', body: '%{reason}' },
+  vehicle_transferred: {
+    title: '%{plate} अब नए मालिक के नाम है',
+    body: 'यह आपके खाते से हट गई है और इसकी राइड रद्द हो गई हैं। आपने इसे नहीं बेचा, तो सहायता से संपर्क करें।',
+  },
   verification_approved: {
     title: 'आपका सत्यापन हो गया',
     body: 'अब आप टैक्सी चला सकते हैं और राइड ऑफ़र कर सकते हैं।',

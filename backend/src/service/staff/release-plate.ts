@@ -1,0 +1,46 @@
+import type { Vehicle } from '@humraah/contract';
+import type { Context } from '../../context';
+import type { Tx } from '../../dao/db';
+import { findDriver } from '../../dao/driver-dao';
+import { lockUnendedRides } from '../../dao/ride-dao';
+import { lockUser } from '../../dao/user-dao';
+import { findOwnVehicle, isVehicleInUse, listPlateHolders } from '../../dao/vehicle-dao';
+import { Refusal } from '../../refusal/refusal';
+import { callOffRide } from '../carpool/cancel-ride';
+import { isOnOffer } from '../carpool/ride-status';
+import { notify } from '../notifications/notify';
+import { takeDriverOffline } from '../taxi/presence';
+import { removeLockedVehicle } from '../verification/vehicles';
+import { logAction } from './log-action';
+
+/** Takes a sold car off its seller's account, so that the buyer's RC can be approved. */
+export async function releasePlate(
+  ctx: Context,
+  tx: Tx,
+  staffId: string,
+  buyersVehicleId: string,
+): Promise<void> {
+  const [holder] = await listPlateHolders(tx, [buyersVehicleId]);
+  if (!holder) return;
+  const { userId } = holder;
+  await lockUser(tx, userId);
+  // The seller may have removed it while we waited for the lock.
+  const sold = await findOwnVehicle(tx, userId, holder.vehicleId);
+  if (!sold) return;
+
+  await logAction(ctx, tx, { staffId, action: 'release_plate', userId, subjectId: sold.id });
+  await takeOutOfService(ctx, tx, sold);
+  await removeLockedVehicle(ctx, tx, sold);
+  await notify(ctx, tx, { userId, kind: 'vehicle_transferred', values: { plate: sold.plate } });
+}
+
+async function takeOutOfService(ctx: Context, tx: Tx, vehicle: Vehicle): Promise<void> {
+  const { id, ownerId } = vehicle;
+  if ((await findDriver(tx, ownerId))?.vehicleId === id) await takeDriverOffline(ctx, tx, ownerId);
+  for (const ride of await lockUnendedRides(tx, ownerId)) {
+    if (ride.vehicleId === id && isOnOffer(ride)) {
+      await callOffRide(ctx, tx, ride, { by: 'staff', reason: '' });
+    }
+  }
+  if (await isVehicleInUse(tx, vehicle)) throw new Refusal('plate_on_trip');
+}
