@@ -25,6 +25,8 @@ interface OpenSheetProps {
   subtitle?: string;
   /** Called for the cross, a tap outside, a drag down and Android's back button. */
   onClose: () => void;
+  /** Turn it off while `onClose` may keep the sheet open: a drag has moved it away by then. */
+  closesOnDrag?: boolean;
   children: ReactNode;
 }
 
@@ -41,7 +43,13 @@ export function Sheet({
   );
 }
 
-function OpenSheet({ title, subtitle, onClose, children }: OpenSheetProps): ReactElement {
+function OpenSheet({
+  title,
+  subtitle,
+  onClose,
+  closesOnDrag = true,
+  children,
+}: OpenSheetProps): ReactElement {
   const styles = useStyles();
   const { spacing } = useTheme();
   const { top } = useSafeAreaInsets();
@@ -72,7 +80,7 @@ function OpenSheet({ title, subtitle, onClose, children }: OpenSheetProps): Reac
         <BottomSheet
           // Left accessible, the sheet reads as one element on iOS and hides its controls.
           accessible={false}
-          enablePanDownToClose
+          enablePanDownToClose={closesOnDrag}
           onClose={onClose}
           topInset={top + spacing.lg}
           backgroundComponent={Background}

@@ -41,6 +41,9 @@ export const scenes: Scenes = {
     await type(t('profile.contacts.name'), 'Lakshmi Rao');
     await type(t('profile.contacts.phone'), '98450 12345');
     await shot('07-add-contact');
+    await tap(t('common.close'));
+    await shot('07-unsaved-contact');
+    await tap(t('profile.unsaved.keep'));
     await tap(t('common.save'));
     await see('+91 98450 12345');
     await shot('08-contacts');

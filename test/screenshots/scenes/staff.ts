@@ -4,7 +4,7 @@ import { indiranagar, koramangala } from '../../places';
 import { runUpFare, topUp } from '../../steps/money';
 import { earnFlag, oweCommissionByUpi } from '../../steps/staff';
 import { acceptTrip, bookTaxi, goOnline, startTrip } from '../../steps/taxi';
-import { asUpload, swift } from '../../steps/verification';
+import { asUpload, sendRc, swift } from '../../steps/verification';
 import { aNewPerson, type OpenPhone, type Scenes } from '../scene';
 
 const aDriver = (name = 'Ravi Kumar') => aNewPerson({ name, vehicleClass: 'mini' });
@@ -112,5 +112,19 @@ export const scenes: Scenes = {
     await tap(t('common.back'));
     await tap(t('staff.queues.suspended.title'));
     await shot('18-suspended');
+  },
+
+  async 'a verifier moves a sold car to its buyer'(openPhone) {
+    const seller = await aDriver();
+    await sendRc(await aNewPerson({ name: 'Farhan Ali' }), { plate: seller.vehicle?.plate });
+
+    const { t, tap, see, shot } = await openDesk(openPhone);
+    await tap(t('staff.queues.documents.title'));
+    await tap('Farhan Ali');
+    await shot('19-sold-car');
+    await tap(t('staff.document.approve'));
+    await shot('20-move-plate');
+    await tap(t('staff.document.plate.confirm'));
+    await see(t('staff.document.approved'));
   },
 };

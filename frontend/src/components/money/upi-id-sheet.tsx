@@ -11,10 +11,10 @@ import { setMe, useMe } from '../../api/me';
 import { useAction } from '../../api/use-action';
 import { t } from '../../i18n';
 import { Button } from '../button';
+import { FormSheet } from '../form-sheet';
 import { FormTextField } from '../form-text-field';
 import { MenuRow } from '../menu-row';
 import { Notice } from '../notice';
-import { Sheet } from '../sheet';
 
 const upiFormSchema = z.object({ upiId: upiIdSchema });
 
@@ -30,7 +30,7 @@ export function UpiIdRow(): ReactElement {
         caption={t(upiId ? 'money.upi.yours' : 'money.upi.purpose')}
         onPress={() => setIsEditing(true)}
       />
-      <UpiIdSheet visible={isEditing} onClose={() => setIsEditing(false)} />
+      {isEditing && <UpiIdSheet onClose={() => setIsEditing(false)} />}
     </>
   );
 }
@@ -45,41 +45,33 @@ export function UpiIdNeeded({ message }: { message: string }): ReactElement {
         message={message}
         action={{ label: t('money.upi.add'), onPress: () => setIsAdding(true) }}
       />
-      <UpiIdSheet visible={isAdding} onClose={() => setIsAdding(false)} />
+      {isAdding && <UpiIdSheet onClose={() => setIsAdding(false)} />}
     </>
   );
 }
 
-function UpiIdSheet({ visible, onClose }: { visible: boolean; onClose: () => void }): ReactElement {
-  return (
-    <Sheet
-      visible={visible}
-      title={t('money.upi.yours')}
-      subtitle={t('money.upi.purpose')}
-      onClose={onClose}
-    >
-      <UpiIdForm onSaved={onClose} />
-    </Sheet>
-  );
-}
-
-function UpiIdForm({ onSaved }: { onSaved: () => void }): ReactElement {
+function UpiIdSheet({ onClose }: { onClose: () => void }): ReactElement {
   const upiId = useMe().data?.upiId;
-  const { control, handleSubmit, setError } = useForm({
+  const { control, formState, handleSubmit, setError } = useForm({
     resolver: zodResolver(upiFormSchema),
     defaultValues: { upiId: upiId ?? '' },
   });
   const save = useAction(api.updateMe, {
     onSuccess: (user) => {
       setMe(user);
-      onSaved();
+      onClose();
     },
     onError: (error) => setError('upiId', { type: 'server', message: describeFailure(error) }),
   });
   const submit = handleSubmit((changes) => save.mutate(changes));
 
   return (
-    <>
+    <FormSheet
+      title={t('money.upi.yours')}
+      subtitle={t('money.upi.purpose')}
+      hasUnsavedText={formState.isDirty}
+      onClose={onClose}
+    >
       <FormTextField
         control={control}
         name="upiId"
@@ -103,6 +95,6 @@ function UpiIdForm({ onSaved }: { onSaved: () => void }): ReactElement {
           onPress={() => save.mutate({ upiId: null })}
         />
       ) : null}
-    </>
+    </FormSheet>
   );
 }

@@ -4,9 +4,10 @@ import type { ReactElement } from 'react';
 import { useForm } from 'react-hook-form';
 import { z } from 'zod';
 
-import { Button, Chip, FormTextField, Row, Sheet, showToast } from '..';
+import { Button, Chip, FormTextField, Row, showToast } from '..';
 import { describeFailure } from '../../api/describe-failure';
 import { useAction } from '../../api/use-action';
+import { FormSheet } from '../form-sheet';
 import type { TextFieldProps } from '../text-field';
 
 interface NoteSheetProps {
@@ -17,6 +18,7 @@ interface NoteSheetProps {
     'label' | 'multiline' | 'autoCapitalize' | 'autoCorrect' | 'keyboardType'
   >;
   schema?: z.ZodType<string, string>;
+  /** Given by a screen that keeps the unsent text, so that closing needs no question. */
   draft?: string;
   /** Ready-made texts, each behind a chip. */
   suggestions?: { label: string; text: string }[];
@@ -31,12 +33,12 @@ interface NoteSheetProps {
 /** A staff action that needs something written: a reason, an answer, a bank reference. */
 export function NoteSheet({
   schema = staffNoteSchema,
-  draft = '',
+  draft,
   ...props
 }: NoteSheetProps): ReactElement {
-  const { control, getValues, handleSubmit, setError, setValue } = useForm({
+  const { control, formState, getValues, handleSubmit, setError, setValue } = useForm({
     resolver: zodResolver(z.object({ text: schema })),
-    defaultValues: { text: draft },
+    defaultValues: { text: draft ?? '' },
   });
   const action = useAction(props.send, {
     onSuccess: () => {
@@ -48,10 +50,10 @@ export function NoteSheet({
   });
 
   return (
-    <Sheet
-      visible
+    <FormSheet
       title={props.title}
       subtitle={props.subtitle}
+      hasUnsavedText={formState.isDirty && draft === undefined}
       onClose={() => props.onClose(getValues('text'))}
     >
       {props.suggestions && (
@@ -72,6 +74,6 @@ export function NoteSheet({
         loading={action.isPending}
         onPress={handleSubmit(({ text }) => action.mutate(text))}
       />
-    </Sheet>
+    </FormSheet>
   );
 }

@@ -1,5 +1,6 @@
 export const profile = {
   stats: { rating: 'Rating', trips: 'Trips', saved: 'Saved by sharing' },
+  idVerified: 'ID verified',
   suspended: 'Your account is suspended',
   groups: { earn: 'Drive and host', account: 'Account' },
   menu: {
@@ -34,6 +35,8 @@ export const profile = {
     photoHint: 'A clear photo helps people find you.',
     name: 'Full name',
     nameHint: 'Write it as it is on your ID.',
+    verifiedNameHint:
+      'If you change it, your tick is off until we have checked it against your ID.',
     phone: 'Your number is never shown to other users.',
     saved: 'Profile saved',
   },

@@ -46,6 +46,13 @@ export const staff = {
     rejectTitle: 'Why is it rejected?',
     rejectHint: '%{name} will read this, and can then send it again.',
     confirmReject: 'Reject document',
+    plate: {
+      held: 'This plate is approved for %{holder}. Approve only if the RC names %{name} as the owner.',
+      question: 'Move the vehicle to %{name}?',
+      outcome:
+        'It is removed from %{holder}’s account, and its upcoming rides are cancelled and refunded.',
+      confirm: 'Move and approve',
+    },
     reasons: {
       blurred: { label: 'Blurred', text: 'The photo is too blurred to read.' },
       cutOff: { label: 'Cut off', text: 'Part of the document is outside the photo.' },

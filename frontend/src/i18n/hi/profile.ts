@@ -2,6 +2,7 @@ import type { profile as english } from '../en/profile';
 
 export const profile: typeof english = {
   stats: { rating: 'रेटिंग', trips: 'यात्राएँ', saved: 'शेयर से बचत' },
+  idVerified: 'आईडी सत्यापित',
   suspended: 'आपका खाता निलंबित है',
   groups: { earn: 'गाड़ी चलाएँ और कमाएँ', account: 'खाता' },
   menu: {
@@ -35,6 +36,7 @@ export const profile: typeof english = {
     photoHint: 'चेहरे की साफ़ फ़ोटो से लोग पिकअप पर आपको आसानी से पहचान लेते हैं।',
     name: 'पूरा नाम',
     nameHint: 'जैसा आपकी आईडी पर है, वैसा ही लिखें।',
+    verifiedNameHint: 'नाम बदलने पर सत्यापित का निशान तब लौटेगा, जब हम उसे आपकी आईडी से मिला लेंगे।',
     phone: 'आपका नंबर दूसरों को कभी नहीं दिखता।',
     saved: 'प्रोफ़ाइल सेव हो गई',
   },

@@ -82,7 +82,7 @@ function Form({ me }: { me: User }): ReactElement {
           control={form.control}
           name="name"
           label={t('profile.edit.name')}
-          hint={t('profile.edit.nameHint')}
+          hint={t(me.idVerified ? 'profile.edit.verifiedNameHint' : 'profile.edit.nameHint')}
           autoCapitalize="words"
           autoComplete="name"
           autoCorrect={false}

@@ -4,10 +4,10 @@ import { useState, type ReactElement } from 'react';
 
 import { useContacts } from '../../api/contacts';
 import { refreshQueries } from '../../api/query-client';
-import { AddButton, EmptyState, MenuGroup, QueryView, Screen, Sheet, Text } from '../../components';
+import { AddButton, EmptyState, MenuGroup, QueryView, Screen, Text } from '../../components';
 import { t } from '../../i18n';
-import { ContactForm } from './components/contact-form';
 import { ContactRow } from './components/contact-row';
+import { ContactSheet } from './components/contact-sheet';
 
 export function EmergencyContactsPage(): ReactElement {
   const query = useContacts();
@@ -44,9 +44,7 @@ export function EmergencyContactsPage(): ReactElement {
           )
         }
       </QueryView>
-      <Sheet visible={isAdding} title={add.label} onClose={() => setIsAdding(false)}>
-        <ContactForm onSaved={() => setIsAdding(false)} />
-      </Sheet>
+      {isAdding && <ContactSheet onClose={() => setIsAdding(false)} />}
     </Screen>
   );
 }

@@ -11,7 +11,6 @@ import {
   AddButton,
   ChoiceRow,
   Column,
-  ConfirmDialog,
   IconButton,
   MenuGroup,
   QueryView,
@@ -21,6 +20,7 @@ import {
   Skeleton,
   Text,
 } from '../../components';
+import { ConfirmAction } from '../../components/confirm-action';
 import { METHOD_ICONS, nameCard } from '../../components/money/methods';
 import { UpiIdRow } from '../../components/money/upi-id-sheet';
 import { t } from '../../i18n';
@@ -108,7 +108,6 @@ function DefaultMethod({ me }: { me: User }): ReactElement {
 
 function RemoveCardButton({ card }: { card: Card }): ReactElement {
   const [isAsking, setIsAsking] = useState(false);
-  const remove = useAction(api.removeCard);
   const values = { card: nameCard(card) };
   return (
     <>
@@ -117,17 +116,16 @@ function RemoveCardButton({ card }: { card: Card }): ReactElement {
         label={t('money.methods.remove', values)}
         onPress={() => setIsAsking(true)}
       />
-      <ConfirmDialog
-        visible={isAsking}
-        icon={Trash}
-        title={t('money.methods.removeTitle', values)}
-        message={t('money.methods.removeMessage')}
-        confirmLabel={t('common.remove')}
-        destructive
-        loading={remove.isPending}
-        onConfirm={() => remove.mutate({ id: card.id })}
-        onCancel={() => setIsAsking(false)}
-      />
+      {isAsking && (
+        <ConfirmAction
+          destructive
+          title={t('money.methods.removeTitle', values)}
+          message={t('money.methods.removeMessage')}
+          confirmLabel={t('common.remove')}
+          run={() => api.removeCard({ id: card.id })}
+          onClose={() => setIsAsking(false)}
+        />
+      )}
     </>
   );
 }

@@ -30,6 +30,15 @@ export function ReviewDocumentPage({ route }: ScreenProps<'ReviewDocument'>): Re
         )
       }
     >
+      {document.plateHolderName !== null && (
+        <Notice
+          tone="warning"
+          message={t('staff.document.plate.held', {
+            holder: document.plateHolderName,
+            name: document.user.name,
+          })}
+        />
+      )}
       <ClaimedDetails document={document} />
     </Screen>
   );

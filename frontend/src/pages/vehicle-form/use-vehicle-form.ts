@@ -22,7 +22,6 @@ const BLANK: VehicleDetails = {
   seats: 5,
   class: 'mini',
 };
-const PLATE_REFUSALS = ['plate_taken', 'vehicle_already_added'];
 
 interface VehicleForm {
   control: Control<VehicleDetails>;
@@ -42,7 +41,7 @@ export function useVehicleForm(vehicle?: Vehicle): VehicleForm {
   });
 
   function explain(error: Error): void {
-    if (isRefusal(error) && PLATE_REFUSALS.includes(error.code)) {
+    if (isRefusal(error, 'vehicle_already_added')) {
       setError('plate', { message: describeFailure(error) }, { shouldFocus: true });
     } else showFailure(error);
   }

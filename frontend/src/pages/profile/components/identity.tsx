@@ -31,7 +31,7 @@ export function Identity({ me }: { me: User }): ReactElement {
             <Tag
               tone="brand"
               icon={BadgeCheck}
-              label={t('common.verified')}
+              label={t('profile.idVerified')}
               style={styles.verified}
             />
           )}

@@ -3,17 +3,19 @@ import { useNavigation } from '@react-navigation/native';
 import { useState, type ReactElement } from 'react';
 
 import { api } from '../../../api/api';
+import { showFailure } from '../../../api/describe-failure';
 import { useAction } from '../../../api/use-action';
-import { Button, Row, showToast } from '../../../components';
+import { Button, ConfirmDialog, Row, showToast } from '../../../components';
 import { NoteSheet } from '../../../components/staff/note-sheet';
 import { t } from '../../../i18n';
 
 const COMMON_REASONS = ['blurred', 'cutOff', 'mismatch', 'expired'] as const;
 
 export function Decision({ document }: { document: DocumentCase }): ReactElement {
-  const { id, user } = document;
+  const { id, user, plateHolderName } = document;
   const navigation = useNavigation();
   const [isRejecting, setIsRejecting] = useState(false);
+  const [isMovingPlate, setIsMovingPlate] = useState(false);
 
   function backToQueue(): void {
     if (navigation.isFocused()) navigation.goBack();
@@ -22,6 +24,10 @@ export function Decision({ document }: { document: DocumentCase }): ReactElement
     onSuccess: () => {
       showToast(t('staff.document.approved'), { kind: 'success' });
       backToQueue();
+    },
+    onError: (error) => {
+      setIsMovingPlate(false);
+      showFailure(error);
     },
   });
 
@@ -38,8 +44,20 @@ export function Decision({ document }: { document: DocumentCase }): ReactElement
         grow
         label={t('staff.document.approve')}
         loading={approve.isPending}
-        onPress={() => approve.mutate({ id })}
+        onPress={() => (plateHolderName === null ? approve.mutate({ id }) : setIsMovingPlate(true))}
       />
+      {plateHolderName !== null && (
+        <ConfirmDialog
+          visible={isMovingPlate}
+          destructive
+          title={t('staff.document.plate.question', { name: user.name })}
+          message={t('staff.document.plate.outcome', { holder: plateHolderName })}
+          confirmLabel={t('staff.document.plate.confirm')}
+          loading={approve.isPending}
+          onConfirm={() => approve.mutate({ id, movesPlate: true })}
+          onCancel={() => setIsMovingPlate(false)}
+        />
+      )}
       {isRejecting && (
         <NoteSheet
           title={t('staff.document.rejectTitle')}

@@ -6,7 +6,8 @@ import { z } from 'zod';
 
 import { api } from '../../../api/api';
 import { useAction } from '../../../api/use-action';
-import { Button, FormTextField, Sheet } from '../../../components';
+import { Button, FormTextField } from '../../../components';
+import { FormSheet } from '../../../components/form-sheet';
 import { t } from '../../../i18n';
 
 interface NameSheetProps {
@@ -20,7 +21,7 @@ export function NameSheet({ place, takenNames, onClose }: NameSheetProps): React
   const freeName = placeNameSchema
     .min(1, 'required')
     .refine((name) => !takenNames.includes(name), t('profile.places.nameTaken'));
-  const { control, handleSubmit } = useForm({
+  const { control, formState, handleSubmit } = useForm({
     resolver: zodResolver(z.object({ name: freeName })),
     defaultValues: { name: '' },
   });
@@ -28,7 +29,12 @@ export function NameSheet({ place, takenNames, onClose }: NameSheetProps): React
   const submit = handleSubmit(({ name }) => save.mutate({ kind: 'other', name, place }));
 
   return (
-    <Sheet visible title={t('profile.places.nameTitle')} subtitle={place.label} onClose={onClose}>
+    <FormSheet
+      title={t('profile.places.nameTitle')}
+      subtitle={place.label}
+      hasUnsavedText={formState.isDirty}
+      onClose={onClose}
+    >
       <FormTextField
         control={control}
         name="name"
@@ -38,6 +44,6 @@ export function NameSheet({ place, takenNames, onClose }: NameSheetProps): React
         onSubmitEditing={() => void submit()}
       />
       <Button label={t('common.save')} loading={save.isPending} onPress={submit} />
-    </Sheet>
+    </FormSheet>
   );
 }

@@ -7,21 +7,26 @@ import { api } from '../../../api/api';
 import { describeFailure } from '../../../api/describe-failure';
 import { useAction } from '../../../api/use-action';
 import { Button, FormTextField } from '../../../components';
+import { FormSheet } from '../../../components/form-sheet';
 import { t } from '../../../i18n';
 
-export function ContactForm({ onSaved }: { onSaved: () => void }): ReactElement {
-  const { control, handleSubmit, setError, setFocus } = useForm({
+export function ContactSheet({ onClose }: { onClose: () => void }): ReactElement {
+  const { control, formState, handleSubmit, setError, setFocus } = useForm({
     resolver: zodResolver(newContactSchema),
     defaultValues: { name: '', phone: '' },
   });
   const add = useAction(api.addContact, {
-    onSuccess: onSaved,
+    onSuccess: onClose,
     onError: (error) => setError('phone', { message: describeFailure(error) }),
   });
   const submit = handleSubmit((contact) => add.mutate(contact));
 
   return (
-    <>
+    <FormSheet
+      title={t('profile.contacts.add')}
+      hasUnsavedText={formState.isDirty}
+      onClose={onClose}
+    >
       <FormTextField
         control={control}
         name="name"
@@ -44,6 +49,6 @@ export function ContactForm({ onSaved }: { onSaved: () => void }): ReactElement 
         onSubmitEditing={() => void submit()}
       />
       <Button label={t('common.save')} loading={add.isPending} onPress={submit} />
-    </>
+    </FormSheet>
   );
 }

@@ -1,0 +1,82 @@
+import { runUpFare, topUp } from '../../steps/money';
+import { sendAllDocuments, sendRc } from '../../steps/verification';
+import {
+  anApprovedUser,
+  aUser,
+  aVerifier,
+  launchApp,
+  openScreen,
+  screen,
+  see,
+  seeNo,
+  tap,
+  type,
+} from '../harness';
+import { openProfileAs } from './open-profile';
+
+async function openReportedFare() {
+  const rider = await aUser();
+  await topUp(rider, 50_000);
+  const fare = await runUpFare(rider, await anApprovedUser(), { paymentMethod: 'wallet' });
+  await rider.reportProblem({ tripRef: String(fare.tripRef), topic: 'fare', text: 'Too much.' });
+  await launchApp({ signedInAs: await aVerifier() });
+  await openScreen('StaffQueue', { queue: 'reports' });
+  await tap('Too much.');
+  return rider;
+}
+
+it('is not offered to an ordinary user', async () => {
+  await openProfileAs(await aUser());
+
+  await seeNo('Staff desk');
+});
+
+it('rejects a document with a ready-made reason', async () => {
+  const user = await aUser();
+  await sendAllDocuments(user);
+  await openProfileAs(await aVerifier());
+  await tap('Staff desk');
+  await tap('Verifier queue');
+  await tap('Government ID');
+  await tap('Reject');
+  await tap('Blurred');
+
+  await tap('Reject document');
+
+  await see('Document rejected');
+  expect((await user.listDocuments()).items[0]?.reason).toBe('The photo is too blurred to read.');
+});
+
+it('keeps a half-written answer while the sheet is closed', async () => {
+  await openReportedFare();
+  await tap('Answer');
+  await type('Your answer', 'Sorry about');
+  await tap('Close');
+
+  await tap('Answer');
+
+  expect(await screen.findByDisplayValue('Sorry about')).toBeTruthy();
+});
+
+it('refunds a reported fare', async () => {
+  const rider = await openReportedFare();
+  await tap('Refund');
+
+  await tap(/^Refund ₹\d+$/);
+
+  await see(/· Refunded/);
+  expect((await rider.getMe()).walletBalancePaise).toBe(50_000);
+});
+
+it('moves a sold car to its buyer after asking', async () => {
+  const [seller, buyer] = [await anApprovedUser(), await aUser()];
+  const { id } = await sendRc(buyer, { plate: seller.vehicle.plate });
+  await launchApp({ signedInAs: await aVerifier() });
+  await openScreen('ReviewDocument', { id });
+  await tap('Approve');
+
+  await tap('Move and approve');
+
+  await see('Document approved');
+  expect((await buyer.listVehicles()).items).toMatchObject([{ status: 'approved' }]);
+});
