@@ -1,6 +1,6 @@
 import type { Context } from '@humraah/backend/context';
 import { gatherCast, type Cast } from './cast';
-import { settleRiderIn, sharePastRides, takePastTaxis } from './history';
+import { readOldNotifications, settleRiderIn, sharePastRides, takePastTaxis } from './history';
 import { daysAgo } from './past';
 import { rememberRoutes } from './remember-routes';
 import { topUpRides } from './rides';
@@ -20,6 +20,7 @@ const HISTORY = [
   [settleRiderIn],
   [takePastTaxis, sharePastRides, earnFlag, applyToDrive, suspendRider],
   [reportLostItem, askForTransfers],
+  [readOldNotifications],
 ];
 
 /** Adds whichever sample people, history and rides the database lacks. */

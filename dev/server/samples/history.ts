@@ -1,6 +1,7 @@
 import type { Context } from '@humraah/backend/context';
 import { addCard } from '@humraah/backend/service/money/cards';
 import { topUp } from '@humraah/backend/service/money/top-up';
+import { markNotificationsRead } from '@humraah/backend/service/notifications/inbox';
 import { addContact } from '@humraah/backend/service/profile/contacts';
 import { savePlace } from '@humraah/backend/service/profile/saved-places';
 import { SIMULATED, type Cast } from './cast';
@@ -87,4 +88,11 @@ export async function sharePastRides(ctx: Context, cast: Cast): Promise<void> {
       { passengerId: cast.sneha, paymentMethod: 'upi', stars: 5 - (idx % 2) },
     ]);
   }
+}
+
+export async function readOldNotifications(
+  ctx: Context,
+  { rider, driver, host }: Cast,
+): Promise<void> {
+  for (const userId of [rider, driver, host]) await markNotificationsRead(ctx, userId);
 }

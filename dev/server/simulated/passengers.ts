@@ -1,21 +1,23 @@
 import type { RideRow } from '@humraah/backend/dao/ride-dao';
 import { dropOffOf, pickupOf } from '@humraah/backend/service/taxi/trip-rules';
+import { subSeconds } from 'date-fns/subSeconds';
 import type { Turn } from './turn';
 import type { World } from './world';
 
 const ASK_AFTER_S = 8;
+const GIVE_UP_AFTER_S = 30;
 
 /** Once for each ride that a person publishes. Its repeats and returns, made moments later, are left. */
 export async function askForSeats({ ctx, ids, phoneOf }: World, turn: Turn): Promise<void> {
   const rides = await ctx.db.rows<Pick<RideRow, 'id' | 'stops' | 'createdAt'>>(
     `SELECT id, stops, created_at FROM carpool_rides AS ride
-     WHERE status = 'open' AND depart_at > $1 AND host_id <> ALL($2)
+     WHERE status = 'open' AND created_at > $1 AND host_id <> ALL($2)
        AND NOT EXISTS (SELECT FROM bookings WHERE ride_id = ride.id)
        AND NOT EXISTS (
          SELECT FROM carpool_rides WHERE host_id = ride.host_id AND depart_at < ride.depart_at
            AND created_at BETWEEN ride.created_at - interval '3 s' AND ride.created_at
        )`,
-    [turn.now, ids.hosts],
+    [subSeconds(turn.now, GIVE_UP_AFTER_S), ids.hosts],
   );
   const [passengerId] = ids.travellers;
   await turn.forEach(rides, async (ride) => {
