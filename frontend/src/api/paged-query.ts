@@ -31,5 +31,12 @@ function joinPages<Item>({ pages }: InfiniteData<Page<Item>>): Item[] {
 }
 
 export function loadMore(list: PagedList<unknown>): void {
-  if (list.hasNextPage) void list.fetchNextPage({ cancelRefetch: false });
+  if (list.hasNextPage) void fetchNextPage(list);
+}
+
+/** A refresh that crosses the call takes its place and adds nothing, so the page is asked for again. */
+async function fetchNextPage(before: PagedList<unknown>): Promise<void> {
+  const after = await before.fetchNextPage({ cancelRefetch: false });
+  const wasCrossed = after.isSuccess && after.data.length === before.data?.length;
+  if (wasCrossed && after.hasNextPage) await after.fetchNextPage({ cancelRefetch: false });
 }

@@ -148,6 +148,9 @@ export const scenes: Scenes = {
     }
     await scrollTo(airport.label);
     await shot('second-page');
+    // This cancels the trips, which would otherwise be offered to the drivers of later scenes.
+    await page.close();
+    await rider.deleteMe();
   },
 
   async 'a driver who cancelled'(openPhone) {

@@ -2,7 +2,7 @@ import { makeStyles } from '../../theme';
 
 export const useStyles = makeStyles(({ colors, radii, sizes, spacing }) => ({
   toolbar: { backgroundColor: colors.surface },
-  roles: { marginTop: spacing.md },
+  roles: { marginTop: spacing.md, marginBottom: spacing.sm },
   day: { marginBottom: spacing.sm },
   item: { paddingBottom: spacing.lg },
 
