@@ -63,7 +63,7 @@ const rideMatchSchema = z.object({
   toBoardingM: z.int(),
   /** From the stop where they leave to their destination. */
   fromDropM: z.int(),
-  /** What a Mini would charge for the stretch that they ride. */
+  /** About what a Mini would charge for their stretch, without the host's detours. */
   taxiFarePaise: z.int(),
 });
 export type RideMatch = z.infer<typeof rideMatchSchema>;

@@ -140,6 +140,7 @@ describe('the search index', () => {
       await anOfferedRide({ ...wish, pricePerSeatPaise: 4000 });
     const rides = await db.rows<RideRow>('SELECT * FROM carpool_rides');
     const passenger = await aUser();
+    let mostFound = 0;
 
     await assert(
       asyncProperty(anyJourney, async ({ origin, destination, seats }) => {
@@ -164,9 +165,11 @@ describe('the search index', () => {
         });
 
         expect(found).toEqual(expected.map(({ id }) => id));
+        mostFound = Math.max(mostFound, found.length);
       }),
       { seed: 7, numRuns: 150 },
     );
+    expect(mostFound, 'some journey must reach a third page').toBeGreaterThan(40);
   });
 });
 
@@ -181,6 +184,21 @@ describe('seats beside a taxi quote', () => {
     ).suggestSeats({ ...journey(koramangala, mysuru), at: inMinutes(180) });
 
     expect(items).toMatchObject([{ id: near.ride.id }, { id: early.ride.id }]);
+  });
+
+  it('finds the nearest seat behind a crowd of earlier ones', async () => {
+    await Promise.all(
+      Array.from({ length: 35 }, () => anOfferedRide({ departAt: inMinutes(130) })),
+    );
+    const near = await anOfferedRide({ departAt: inMinutes(175) });
+    const rider = await aUser();
+
+    const { items } = await rider.suggestSeats({
+      ...journey(koramangala, mysuru),
+      at: inMinutes(180),
+    });
+
+    expect(items[0]).toMatchObject({ id: near.ride.id });
   });
 });
 

@@ -40,6 +40,31 @@ it('prices a Mini over the stretch ridden', () => {
   expect(match(km(10), km(20))).toMatchObject({ taxiFarePaise: 15_000 });
 });
 
+it('leaves the host’s detour out of the Mini’s price', () => {
+  const byAFarStop = aRide([km(0), km(5, 20), km(10)]);
+
+  expect(match(km(0), km(10), byAFarStop)).toMatchObject({ taxiFarePaise: 19_400 });
+});
+
+it('boards at a stop that is a few steps away', () => {
+  expect(match(km(5.08), km(20))).toMatchObject({ boardingPoint: km(5) });
+});
+
+it('boards on the way back from a side trip, though the way out is a little nearer', () => {
+  const outAndBack = aRide([km(0), km(10), km(10, 0.02), km(2, 0.02), km(2, 20)], [0, 1, 4]);
+
+  expect(match(km(5, -0.1), km(2, 20), outAndBack)).toMatchObject({
+    pickupIdx: 1,
+    toBoardingM: 120,
+  });
+});
+
+it('boards on the way out to a stop on the side trip', () => {
+  const outAndBack = aRide([km(0), km(10), km(2)]);
+
+  expect(match(km(9.5), km(10), outAndBack)).toMatchObject({ pickupIdx: 0, dropIdx: 1 });
+});
+
 it('reaches just under 2 km at both ends', () => {
   expect(match(km(10, 1.99), km(20, 1.99))).toMatchObject({ toBoardingM: 1990, fromDropM: 1990 });
 });

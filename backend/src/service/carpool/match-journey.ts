@@ -3,15 +3,22 @@ import {
   distanceM,
   locateOnLine,
   type LatLon,
+  type LinePoint,
+  type Place,
   type RideMatch,
+  type RouteLine,
   type Rules,
 } from '@humraah/contract';
 import type { RideTerms } from '../../dao/ride-dao';
 import { secondsAt } from '../../map/timeline';
 import { lineOf, timeAt } from './course';
 
-/** A boarding point this close to a stop is that stop, which both sides know by name. */
-const AT_STOP_M = 30;
+/** Points this close are one spot: the two sides of a road, or a stop and the kerb beside it. */
+const SAME_SPOT_M = 100;
+/** A car that is at one spot again after this far has been away and come back. */
+const SIDE_TRIP_M = 1000;
+/** A taxi takes none of the host's detours, and its road is seldom longer than this many straight lines. */
+const TAXI_ROAD_FACTOR = 1.4;
 
 export interface Journey {
   origin: LatLon;
@@ -49,19 +56,20 @@ function matchLeavingAt(
   const fromDropM = dropStop ? distanceM(dropStop, destination) : Infinity;
   if (fromDropM > rules.carpool.matchRadiusM) return null;
 
-  const nearest = locateOnLine(lineOf(ride.course), origin, { toM: dropM });
+  const line = lineOf(ride.course);
+  const nearest = locateOnLine(line, origin, { toM: dropM });
   if (nearest.offM > rules.carpool.matchRadiusM) return null;
   // This also turns away a ride that would carry the passenger backwards.
   if (nearest.offM + fromDropM >= distanceM(origin, destination)) return null;
 
-  const pickupIdx = stopsAlongM.findLastIndex((stopM) => stopM <= nearest.alongM + AT_STOP_M);
+  const { boardingPoint, boardM } = chooseBoarding(ride, line, nearest, dropIdx);
+  const pickupIdx = stopsAlongM.findLastIndex((stopM) => stopM <= boardM);
   if (pickupIdx >= dropIdx) return null;
 
-  const pickupM = stopsAlongM[pickupIdx] ?? 0;
-  const stop = nearest.alongM - pickupM <= AT_STOP_M ? ride.stops[pickupIdx] : undefined;
-  const boardM = stop ? pickupM : Math.round(nearest.alongM);
-  const boardingPoint = stop ?? { label: '', lat: nearest.lat, lon: nearest.lon };
+  const ridingM = dropM - boardM;
   const ridingS = secondsAt(timeline, dropM) - secondsAt(timeline, boardM);
+  const taxiM = Math.min(ridingM, Math.round(distanceM(origin, destination) * TAXI_ROAD_FACTOR));
+  const taxiS = Math.round((ridingS * taxiM) / ridingM);
 
   return {
     pickupIdx,
@@ -71,8 +79,31 @@ function matchLeavingAt(
     dropAt: timeAt(ride, dropM),
     toBoardingM: Math.round(distanceM(origin, boardingPoint)),
     fromDropM: Math.round(fromDropM),
-    taxiFarePaise: computeFare(rules.fares.mini, dropM - boardM, ridingS).farePaise,
+    taxiFarePaise: computeFare(rules.fares.mini, taxiM, taxiS).farePaise,
   };
+}
+
+/**
+ * A stop at this spot comes first, since both sides know it by name. Otherwise, a car that comes
+ * back past the spot is boarded then, which spares the passenger its side trip.
+ */
+function chooseBoarding(
+  { stops, course }: MatchableRide,
+  line: RouteLine,
+  spot: LinePoint,
+  dropIdx: number,
+): { boardingPoint: Place; boardM: number } {
+  const stopIdx = stops
+    .slice(0, dropIdx)
+    .findLastIndex((stop) => distanceM(stop, spot) <= SAME_SPOT_M);
+  const stop = stops[stopIdx];
+  if (stop) return { boardingPoint: stop, boardM: course.stopsAlongM[stopIdx] ?? 0 };
+
+  const rest = { fromM: spot.alongM + SIDE_TRIP_M, toM: course.stopsAlongM[dropIdx] ?? 0 };
+  const again = locateOnLine(line, spot, rest);
+  const comesBack = again.offM <= SAME_SPOT_M && again.alongM < rest.toM;
+  const { lat, lon, alongM } = comesBack ? again : spot;
+  return { boardingPoint: { label: '', lat, lon }, boardM: Math.round(alongM) };
 }
 
 function walkM({ toBoardingM, fromDropM }: RideMatch): number {

@@ -48,15 +48,16 @@ export async function searchRides(
     departsAfter: subMilliseconds(max([dayStart, cursor?.departAt ?? dayStart]), 1),
     departsUntil: subMilliseconds(addIstDays(dayStart, 1), 1),
   };
-  const hits = await findPageOfHits(
+  const hits = await findHits(
     ctx,
     search,
+    ROWS_TO_FETCH,
     (hit) => !cursor || compareKeys(sortKeyOf(hit), cursor) > 0,
   );
 
   const page = toPage(
-    hits.sort((a, b) => compareKeys(sortKeyOf(a), sortKeyOf(b))),
-    sortKeyOf,
+    hits.map((hit) => ({ ...hit, key: sortKeyOf(hit) })).sort((a, b) => compareKeys(a.key, b.key)),
+    ({ key }) => key,
   );
   return { ...page, items: await toMatchedRides(ctx, page.items, passengerId) };
 }
@@ -70,21 +71,26 @@ export async function suggestSeats(
   const wantedAt = query.at ? new Date(query.at) : ctx.clock.now();
   const gapMs = ({ match }: Hit): number =>
     Math.abs(Date.parse(match.boardAt) - wantedAt.getTime());
-  const search = {
-    ...toJourney(query),
-    passengerId,
-    seats: 1,
-    departsAfter: addHours(wantedAt, -SUGGESTION_LOOKBACK_HOURS),
-    departsUntil: new Date(wantedAt.getTime() + SUGGESTION_SLACK_MS),
-  };
-  const hits = await findPageOfHits(
-    ctx,
-    search,
-    (hit) =>
-      gapMs(hit) <= SUGGESTION_SLACK_MS && hit.ride.pricePerSeatPaise < hit.match.taxiFarePaise,
-  );
+  const isWanted = (hit: Hit): boolean =>
+    gapMs(hit) <= SUGGESTION_SLACK_MS && hit.ride.pricePerSeatPaise < hit.match.taxiFarePaise;
 
-  const best = hits.sort((a, b) => gapMs(a) - gapMs(b)).slice(0, SUGGESTION_COUNT);
+  const wish = { ...toJourney(query), passengerId, seats: 1 };
+  const from = addHours(wantedAt, -SUGGESTION_LOOKBACK_HOURS);
+  const until = new Date(wantedAt.getTime() + SUGGESTION_SLACK_MS);
+  // Any ride that sets off earlier may pass at the wanted time. Of the later ones, the first will do.
+  const [earlier, later] = await Promise.all([
+    findHits(ctx, { ...wish, departsAfter: from, departsUntil: wantedAt }, Infinity, isWanted),
+    findHits(
+      ctx,
+      { ...wish, departsAfter: wantedAt, departsUntil: until },
+      ROWS_TO_FETCH,
+      isWanted,
+    ),
+  ]);
+
+  const best = [...earlier, ...later]
+    .sort((a, b) => gapMs(a) - gapMs(b))
+    .slice(0, SUGGESTION_COUNT);
   return onePage(await toMatchedRides(ctx, best, passengerId));
 }
 
@@ -97,17 +103,18 @@ export function toJourney(
   };
 }
 
-/** Goes through the rides that have yet to leave, by departure, until more than a page is wanted. */
-async function findPageOfHits(
+/** Goes through the rides that have yet to leave, by departure, until `enough` are wanted. */
+async function findHits(
   ctx: Context,
   search: RideSearch,
+  enough: number,
   isWanted: (hit: Hit) => boolean,
 ): Promise<Hit[]> {
   const radiusM = ctx.rules.carpool.matchRadiusM;
   const hits: Hit[] = [];
   let departsAfter = max([search.departsAfter, ctx.clock.now()]);
 
-  for (let limit = ROWS_TO_FETCH + 10; hits.length < ROWS_TO_FETCH; limit *= 2) {
+  for (let limit = ROWS_TO_FETCH + 10; hits.length < enough; limit *= 2) {
     const rides = await findCandidateRides(ctx.db, { ...search, departsAfter }, { radiusM, limit });
     for (const ride of rides) {
       const match = matchJourney(ctx.rules, ride, search);
