@@ -5,8 +5,10 @@ import {
   aBookedSeat,
   anApprovedUser,
   anOfferedRide,
+  approvePending,
   aRideOffer,
   aUser,
+  aVerifier,
   dayOf,
   hebbal,
   inMinutes,
@@ -17,6 +19,7 @@ import {
   mysuru,
   offerRide,
   resetServer,
+  sendRc,
 } from '../harness';
 
 beforeEach(resetServer);
@@ -208,6 +211,16 @@ describe('editing', () => {
     await expect(host.changeRide({ ...ride, ...change })).rejects.toMatchObject({
       code: 'ride_has_bookings',
     });
+  });
+
+  it('tells the passengers of a change of vehicle', async () => {
+    const { host, ride, passenger } = await aBookedSeat();
+    const { vehicleId } = await sendRc(host);
+    await approvePending(await aVerifier(), host);
+
+    await host.changeRide({ ...ride, vehicleId });
+
+    expect(await passenger.notificationKinds()).toContain('ride_vehicle_changed');
   });
 
   it('reopens a full ride that gains a seat', async () => {

@@ -5,6 +5,7 @@ import { updateRideTerms, type RideRow } from '../../dao/ride-dao';
 import { addToSearch, removeFromSearch } from '../../dao/ride-search-dao';
 import { Refusal } from '../../refusal/refusal';
 import { lockUserInGoodStanding } from '../account/standing';
+import { tellPassenger } from './booking-status';
 import { rejectRequestsThatNoLongerFit } from './confirm-booking';
 import { getRide } from './get-rides';
 import { fireAlerts } from './ride-alerts';
@@ -58,6 +59,10 @@ export async function changeRide(
     };
     await refuseOverlap(ride.departAt, updateRideTerms(tx, ride));
     await rejectRequestsThatNoLongerFit(ctx, tx, ride);
+    if (ride.vehicleId !== before.vehicleId) {
+      for (const booking of await listLiveBookings(tx, id))
+        await tellPassenger(ctx, tx, { ride, booking }, 'ride_vehicle_changed');
+    }
     if (isRerouted) {
       await removeFromSearch(tx, id);
       await addToSearch(tx, ride);
