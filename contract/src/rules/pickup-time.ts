@@ -8,3 +8,11 @@ export function judgePickupTime(rules: Rules, pickupAt: Date, now: Date): Pickup
   if (aheadS > rules.taxi.scheduleMaxAheadS) return 'too_far';
   return 'ok';
 }
+
+/** How soon and how far ahead a pickup may be, in the units that a message names them in. */
+export function pickupTimeLimits({ taxi }: Rules): { minutes: number; days: number } {
+  return {
+    minutes: Math.ceil(taxi.scheduleMinAheadS / 60),
+    days: Math.floor(taxi.scheduleMaxAheadS / 86_400),
+  };
+}

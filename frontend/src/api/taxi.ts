@@ -1,4 +1,4 @@
-import type { Place, Quote, TaxiTrip } from '@humraah/contract';
+import { isLive, type Place, type Quote, type TaxiTrip } from '@humraah/contract';
 import { skipToken, useQuery, type UseQueryResult } from '@tanstack/react-query';
 
 import { api } from './api';
@@ -16,10 +16,6 @@ export function useTaxiTrip(id: string): UseQueryResult<TaxiTrip> {
     queryFn: () => api.getTaxiTrip({ id }),
     refetchInterval: ({ state }) => (state.data && isLive(state.data) ? LIVE_TRIP_POLL_MS : false),
   });
-}
-
-export function isLive({ status, endedAt }: TaxiTrip): boolean {
-  return status !== 'scheduled' && !endedAt;
 }
 
 /** Shows a trip that the server has just returned, without waiting for a refetch. */

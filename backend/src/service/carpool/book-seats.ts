@@ -1,4 +1,4 @@
-import { formatRupees, type Booking, type SeatRequest } from '@humraah/contract';
+import { formatRupees, isOnOffer, type Booking, type SeatRequest } from '@humraah/contract';
 import { addSeconds } from 'date-fns/addSeconds';
 import { isEqual } from 'date-fns/isEqual';
 import { min } from 'date-fns/min';
@@ -17,7 +17,7 @@ import { applyCardOutcome, chargeAndConfirm } from './confirm-booking';
 import { getBooking } from './get-bookings';
 import { matchJourney } from './match-journey';
 import { nameBoardingPoints } from './name-boarding-points';
-import { announceRide, isOnOffer, refusalForStatus } from './ride-status';
+import { announceRide, refusalForStatus } from './ride-status';
 
 export async function bookSeats(
   ctx: Context,

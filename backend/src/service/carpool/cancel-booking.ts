@@ -1,10 +1,10 @@
-import type { Booking } from '@humraah/contract';
+import { isOnOffer, type Booking } from '@humraah/contract';
 import type { Context } from '../../context';
 import { Refusal } from '../../refusal/refusal';
 import { lockSeatAs } from './booking-status';
 import { closeBooking } from './close-booking';
 import { getBooking } from './get-bookings';
-import { isOnOffer, refusalForStatus } from './ride-status';
+import { refusalForStatus } from './ride-status';
 
 export async function cancelBooking(
   ctx: Context,

@@ -1,4 +1,4 @@
-import type { CarpoolRide, Place, RideDetails } from '@humraah/contract';
+import { isOnOffer, type CarpoolRide, type Place, type RideDetails } from '@humraah/contract';
 import type { Context } from '../../context';
 import { listLiveBookings } from '../../dao/booking-dao';
 import { updateRideTerms, type RideRow } from '../../dao/ride-dao';
@@ -11,7 +11,6 @@ import { getRide } from './get-rides';
 import { fireAlerts } from './ride-alerts';
 import {
   announceRide,
-  isOnOffer,
   lockHostedRide,
   refusalForStatus,
   startDeadline,

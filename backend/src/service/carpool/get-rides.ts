@@ -1,5 +1,6 @@
 import {
   idSchema,
+  isOnOffer,
   journeyQuerySchema,
   timestampSchema,
   type CarpoolRide,
@@ -14,7 +15,6 @@ import { Refusal } from '../../refusal/refusal';
 import { readCursor, ROWS_TO_FETCH, toPage } from '../shared/paging';
 import { matchJourney } from './match-journey';
 import { nameBoardingPoints } from './name-boarding-points';
-import { isOnOffer } from './ride-status';
 import { loadRideView } from './ride-view';
 import { toJourney } from './search-rides';
 

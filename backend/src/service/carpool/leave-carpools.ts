@@ -1,3 +1,4 @@
+import { isOnOffer } from '@humraah/contract';
 import type { Context } from '../../context';
 import { listLiveBookingsOfPassenger } from '../../dao/booking-dao';
 import type { Tx } from '../../dao/db';
@@ -6,7 +7,6 @@ import { lockUnendedRides } from '../../dao/ride-dao';
 import { lockSeat } from './booking-status';
 import { callOffRide } from './cancel-ride';
 import { closeBooking } from './close-booking';
-import { isOnOffer } from './ride-status';
 
 /** Undoes all that a deleted or suspended user has planned. A started ride is left to finish. */
 export async function leaveCarpools(

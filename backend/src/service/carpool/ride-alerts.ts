@@ -1,5 +1,5 @@
 import { isDeepStrictEqual } from 'node:util';
-import { istDate, type Page, type RideAlert } from '@humraah/contract';
+import { isOnOffer, istDate, type Page, type RideAlert } from '@humraah/contract';
 import type { Context } from '../../context';
 import type { Tx } from '../../dao/db';
 import { deleteAlert, findAlertsNear, insertAlert, listAlertsFrom } from '../../dao/ride-alert-dao';
@@ -9,7 +9,6 @@ import { lockExistingUser } from '../account/standing';
 import { notify } from '../notifications/notify';
 import { onePage } from '../shared/paging';
 import { matchJourney } from './match-journey';
-import { isOnOffer } from './ride-status';
 
 const MAX_ALERTS = 10;
 

@@ -1,4 +1,4 @@
-import type { RideStatus, Rules } from '@humraah/contract';
+import { isOnOffer, type RideStatus, type Rules } from '@humraah/contract';
 import { addSeconds } from 'date-fns/addSeconds';
 import type { Context } from '../../context';
 import type { Tx } from '../../dao/db';
@@ -23,10 +23,6 @@ const REFUSALS: Record<RideStatus, RefusalCode> = {
   completed: 'ride_completed',
   cancelled: 'ride_cancelled',
 };
-
-export function isOnOffer({ status }: RideRow): boolean {
-  return status === 'open' || status === 'full';
-}
 
 export function refusalForStatus({ status }: RideRow): Refusal {
   return new Refusal(REFUSALS[status]);

@@ -1,4 +1,4 @@
-import type { CarpoolRide } from '@humraah/contract';
+import { isOnOffer, type CarpoolRide } from '@humraah/contract';
 import { addSeconds } from 'date-fns/addSeconds';
 import { differenceInSeconds } from 'date-fns/differenceInSeconds';
 import type { Context } from '../../context';
@@ -14,7 +14,7 @@ import { tellPassenger } from './booking-status';
 import { closeBooking } from './close-booking';
 import { toSeatBill } from './confirm-booking';
 import { getRide } from './get-rides';
-import { announceRide, isOnOffer, lockHostedRide, moveRide, refusalForStatus } from './ride-status';
+import { announceRide, lockHostedRide, moveRide, refusalForStatus } from './ride-status';
 
 export async function startRide(ctx: Context, hostId: string, id: string): Promise<CarpoolRide> {
   await ctx.db.transaction(async (tx) => {

@@ -1,4 +1,4 @@
-import type { Vehicle } from '@humraah/contract';
+import { isOnOffer, type Vehicle } from '@humraah/contract';
 import type { Context } from '../../context';
 import type { Tx } from '../../dao/db';
 import { findDriver } from '../../dao/driver-dao';
@@ -7,7 +7,6 @@ import { lockUser } from '../../dao/user-dao';
 import { findOwnVehicle, isVehicleInUse, listPlateHolders } from '../../dao/vehicle-dao';
 import { Refusal } from '../../refusal/refusal';
 import { callOffRide } from '../carpool/cancel-ride';
-import { isOnOffer } from '../carpool/ride-status';
 import { notify } from '../notifications/notify';
 import { takeDriverOffline } from '../taxi/presence';
 import { removeLockedVehicle } from '../verification/vehicles';

@@ -1,4 +1,4 @@
-import { computeFare, type Rules, type TaxiOrder, type TaxiTrip } from '@humraah/contract';
+import { computeFare, isLive, type Rules, type TaxiOrder, type TaxiTrip } from '@humraah/contract';
 import type { Interval } from 'date-fns';
 import { addSeconds } from 'date-fns/addSeconds';
 import { areIntervalsOverlapping } from 'date-fns/areIntervalsOverlapping';
@@ -24,7 +24,7 @@ import { askNextDriver, searchFrom, type SearchTimes } from './dispatch';
 import { moveTrip, requireMove } from './moves';
 import { announceTaxiTrip } from './tell';
 import { requireOwnTrip } from './trip-access';
-import { drawPin, isLive } from './trip-rules';
+import { drawPin } from './trip-rules';
 import { getTrip } from './trip-view';
 
 export async function bookTrip(

@@ -1,3 +1,4 @@
+import { isLive } from '@humraah/contract';
 import type { Context } from '../../context';
 import type { Db, Tx } from '../../dao/db';
 import { deleteDriver } from '../../dao/driver-dao';
@@ -5,7 +6,6 @@ import { findDriversOffer } from '../../dao/taxi-offer-dao';
 import { listOpenTripsOfRider, lockTaxiTrip } from '../../dao/taxi-trip-dao';
 import { cancelTripAsStaff, closeAsCancelled } from './cancel-trip';
 import { takeDriverOffline } from './presence';
-import { isLive } from './trip-rules';
 
 // What deleting or suspending an account does to a user's taxis, inside the caller's transaction.
 

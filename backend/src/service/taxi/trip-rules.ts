@@ -23,11 +23,6 @@ export function startOf({ startedAt }: TaxiTripRow): Date {
   return startedAt;
 }
 
-/** From the start of the search to the end of the ride. */
-export function isLive({ status, endedAt }: TaxiTripRow): boolean {
-  return status !== 'scheduled' && endedAt === null;
-}
-
 export function isAtPickup(rules: Rules, trip: TaxiTripRow, position: LatLon): boolean {
   return distanceM(position, pickupOf(trip)) <= rules.taxi.arrivalRadiusM;
 }

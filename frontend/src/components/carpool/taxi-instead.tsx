@@ -1,4 +1,4 @@
-import { formatRupees, judgePickupTime } from '@humraah/contract';
+import { formatRupees, judgePickupTime, pickupTimeLimits } from '@humraah/contract';
 import type { ReactElement } from 'react';
 
 import { CarFromSide, Column, MenuGroup, MenuRow, SectionTitle } from '..';
@@ -30,9 +30,7 @@ export function TaxiInstead({ journey, seats, at }: TaxiInsteadProps): ReactElem
         {verdict === 'too_far' ? (
           <MenuRow
             leading={<CarFromSide vehicleClass="mini" width={CAR_WIDTH} />}
-            label={t('carpool.taxi.tooFar', {
-              days: Math.floor(rules.taxi.scheduleMaxAheadS / 86_400),
-            })}
+            label={t('carpool.taxi.tooFar', { days: pickupTimeLimits(rules).days })}
           />
         ) : (
           <PricedTaxi

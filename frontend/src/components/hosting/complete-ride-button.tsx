@@ -1,4 +1,4 @@
-import { formatRupees, type CarpoolRide } from '@humraah/contract';
+import { formatRupees, hasStopsLeft } from '@humraah/contract';
 import Banknote from 'lucide-react-native/icons/banknote';
 import Flag from 'lucide-react-native/icons/flag';
 import { useState, type ReactElement } from 'react';
@@ -13,10 +13,6 @@ import { flushPings } from '../tracking';
 import { sumToCollect } from './bookings';
 import type { RideButtonProps } from './start-ride-button';
 import { namePassengers } from './wording';
-
-export function hasStopsLeft({ nextStopIdx, stops }: CarpoolRide): boolean {
-  return nextStopIdx < stops.length - 1;
-}
 
 export function CompleteRideButton({ ride, onDone, ...button }: RideButtonProps): ReactElement {
   const isOnline = useIsOnline();

@@ -1,4 +1,4 @@
-import { judgePickupTime, type PickupTimeVerdict } from '@humraah/contract';
+import { judgePickupTime, pickupTimeLimits, type PickupTimeVerdict } from '@humraah/contract';
 import { addSeconds } from 'date-fns/addSeconds';
 import { max } from 'date-fns/max';
 import { roundToNearestMinutes } from 'date-fns/roundToNearestMinutes';
@@ -51,10 +51,7 @@ function NowOrLater({ scheduledAt, onChange }: PickupTimeProps): ReactElement {
   const rules = useRules();
   const [isPicking, setIsPicking] = useState(false);
   const [verdict, setVerdict] = useState<PickupTimeVerdict>('ok');
-  const limits = {
-    minutes: Math.ceil(rules.taxi.scheduleMinAheadS / 60),
-    days: Math.floor(rules.taxi.scheduleMaxAheadS / 86_400),
-  };
+  const limits = pickupTimeLimits(rules);
 
   function takeTime(pickupAt: Date): void {
     const judged = judgePickupTime(rules, pickupAt, serverNow());

@@ -1,4 +1,4 @@
-import type { CarpoolRide, User } from '@humraah/contract';
+import { isOnOffer, type CarpoolRide, type User } from '@humraah/contract';
 
 export type Obstacle = 'own' | 'full' | 'id_needed' | 'off_route' | 'too_few_seats';
 
@@ -16,6 +16,6 @@ export function findObstacle(
   return null;
 }
 
-export function isOnOffer({ status, departAt }: CarpoolRide, now: Date): boolean {
-  return (status === 'open' || status === 'full') && new Date(departAt) > now;
+export function isYetToLeave(ride: CarpoolRide, now: Date): boolean {
+  return isOnOffer(ride) && new Date(ride.departAt) > now;
 }

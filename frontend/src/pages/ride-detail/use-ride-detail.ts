@@ -7,7 +7,7 @@ import { useRide, useRideAlerts, useRideBookings, type Journey } from '../../api
 import { useNow } from '../../hooks/use-now';
 import type { ScreenProps } from '../../router/routes';
 import { useSession } from '../../store/session-store';
-import { isOnOffer } from './find-obstacle';
+import { isYetToLeave } from './find-obstacle';
 
 /** What the passenger wants of this ride. */
 export interface SeatWish extends Journey {
@@ -48,6 +48,6 @@ export function useRideDetail({ navigation, route }: ScreenProps<'RideDetail'>):
   }, [needsJourney, ride, alert, navigation]);
 
   const isRefused = isRefusal(query.error, 'ride_gone') || isRefusal(query.error, 'not_found');
-  const isOver = ride !== undefined && !isOnOffer(ride, now) && !ride.hosting && !booking;
+  const isOver = ride !== undefined && !isYetToLeave(ride, now) && !ride.hosting && !booking;
   return { query, wish, bookingId: booking?.id, isGone: isRefused || isOver };
 }

@@ -1,8 +1,9 @@
+import { isLive } from '@humraah/contract';
 import type { ReactElement } from 'react';
 
 import { isRefusal } from '../../api/api-error';
 import { useRide } from '../../api/carpool';
-import { isLive, useTaxiTrip } from '../../api/taxi';
+import { useTaxiTrip } from '../../api/taxi';
 import { QueryView, Screen, SkeletonList } from '../../components';
 import { t } from '../../i18n';
 import type { ScreenProps } from '../../router/routes';

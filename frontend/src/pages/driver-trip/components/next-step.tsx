@@ -1,4 +1,4 @@
-import type { TaxiTrip } from '@humraah/contract';
+import { hasStopsLeft, type TaxiTrip } from '@humraah/contract';
 import Flag from 'lucide-react-native/icons/flag';
 import KeyRound from 'lucide-react-native/icons/key-round';
 import MapPinCheck from 'lucide-react-native/icons/map-pin-check';
@@ -36,10 +36,6 @@ export function NextStep({ trip }: { trip: TaxiTrip }): ReactElement {
       </Row>
     </>
   );
-}
-
-function hasStopsLeft({ nextStopIdx, stops }: TaxiTrip): boolean {
-  return nextStopIdx < stops.length - 1;
 }
 
 function Arrive({ trip, disabled }: StepProps): ReactElement {

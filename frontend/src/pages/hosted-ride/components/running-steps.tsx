@@ -1,3 +1,4 @@
+import { hasStopsLeft } from '@humraah/contract';
 import { useState, type ReactElement } from 'react';
 
 import { api } from '../../../api/api';
@@ -5,7 +6,7 @@ import { useIsOnline } from '../../../api/connection';
 import { useAction } from '../../../api/use-action';
 import { Button, Divider, OfflineReason, Row, Sheet } from '../../../components';
 import { CancelRideSheet } from '../../../components/hosting/cancel-ride-sheet';
-import { CompleteRideButton, hasStopsLeft } from '../../../components/hosting/complete-ride-button';
+import { CompleteRideButton } from '../../../components/hosting/complete-ride-button';
 import type { RideButtonProps } from '../../../components/hosting/start-ride-button';
 import { t } from '../../../i18n';
 import { useStyles } from '../hosted-ride.style';
