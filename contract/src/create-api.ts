@@ -4,7 +4,7 @@ import type { Endpoint } from './endpoints/endpoint';
 export interface CallOptions {
   idempotencyKey?: string;
   signal?: AbortSignal;
-  /** For a call that takes a photo: whatever this platform's `FormData` accepts as a file. */
+  /** For callers in Node. A phone's photo is no `Blob`, so the app uses `attachPhoto` itself. */
   photo?: Blob;
   onUploadProgress?: (event: { progress?: number }) => void;
 }
@@ -49,18 +49,22 @@ function toRequest(endpoint: Endpoint, input: object, options: CallOptions): Api
   const request: ApiRequest = { ...transfer, method: endpoint.method, url, headers: {} };
   if (idempotencyKey) request.headers['Idempotency-Key'] = idempotencyKey;
   if (endpoint.method === 'get') return { ...request, params: fields };
-  if (!photo) return { ...request, data: fields };
 
-  // Without this, axios on Android labels the form as URL-encoded and the upload fails.
-  request.headers['Content-Type'] = 'multipart/form-data';
-  return { ...request, data: toForm(fields, photo) };
+  request.data = fields;
+  return photo ? attachPhoto(request, (form, field) => form.append(field, photo)) : request;
 }
 
-function toForm(fields: Record<string, unknown>, photo: Blob): FormData {
+/** The same request as a multipart form, to which `appendPhoto` adds the file. */
+export function attachPhoto(
+  request: ApiRequest,
+  appendPhoto: (form: FormData, field: string) => void,
+): ApiRequest {
   const form = new FormData();
-  for (const [name, value] of Object.entries(fields)) {
+  for (const [name, value] of Object.entries(request.data ?? {})) {
     if (value !== undefined) form.append(name, String(value));
   }
-  form.append('photo', photo);
-  return form;
+  appendPhoto(form, 'photo');
+  // Without this header, axios on Android labels the form as URL-encoded and the upload fails.
+  const headers = { ...request.headers, 'Content-Type': 'multipart/form-data' };
+  return { ...request, headers, data: form };
 }

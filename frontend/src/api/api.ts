@@ -1,4 +1,4 @@
-import { createApi, type Api, type ApiRequest } from '@humraah/contract';
+import { attachPhoto, createApi, type Api, type ApiRequest } from '@humraah/contract';
 
 import type { PickedPhoto } from '../device/device';
 import { NoAnswer } from './api-error';
@@ -11,16 +11,7 @@ export const api = createApi((request, { idempotent }) =>
 
 /** The same calls with a photo attached: `withPhoto(photo).setPhoto({}, { onUploadProgress })`. */
 export function withPhoto(photo: PickedPhoto): Api {
-  return createApi((request) => {
-    const form = new FormData();
-    for (const [name, value] of Object.entries(request.data ?? {})) {
-      if (value !== undefined) form.append(name, String(value));
-    }
-    photo.appendTo(form, 'photo');
-    // Without this header, axios on Android labels the form as URL-encoded.
-    const headers = { ...request.headers, 'Content-Type': 'multipart/form-data' };
-    return upload({ ...request, headers, data: form });
-  });
+  return createApi((request) => upload(attachPhoto(request, photo.appendTo)));
 }
 
 /** A photo can take minutes on a weak signal, so it times out only when it stops moving. */
