@@ -5,7 +5,6 @@ import type {
   ServerEventName,
   ServerEvents,
 } from '@humraah/contract';
-import { useEffect, useEffectEvent } from 'react';
 import { io, type Socket } from 'socket.io-client';
 
 import { device } from '../device/current';
@@ -35,14 +34,6 @@ export function onSocketEvent<Name extends keyof SocketEvents>(
   const subscription = { event, hear: listener };
   subscriptions.add(subscription);
   return () => void subscriptions.delete(subscription);
-}
-
-export function useSocketEvent<Name extends keyof SocketEvents>(
-  event: Name,
-  listener: (payload: SocketEvents[Name]) => void,
-): void {
-  const hear = useEffectEvent(listener);
-  useEffect(() => onSocketEvent(event, (payload) => hear(payload)), [event]);
 }
 
 export function isSocketConnected(): boolean {

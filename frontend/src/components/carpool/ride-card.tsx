@@ -6,6 +6,7 @@ import type { RideSearch } from '../../api/carpool';
 import { photoSource } from '../../api/photo-source';
 import { t } from '../../i18n';
 import { formatTime } from '../../i18n/format';
+import { nameVehicle } from '../trips/names';
 import { describeBoarding, describeDeparture, describeLeaving } from './leg';
 import { openRide } from './open-carpool';
 import { SavingTag, SeatTags } from './ride-tags';
@@ -42,7 +43,9 @@ export function RideCard({
           </Text>
           <Row wrap>
             <RatingLabel rating={host.ratingAvg} count={host.ratingCount} />
-            <Text variant="caption" numberOfLines={1}>{`${vehicle.make} ${vehicle.model}`}</Text>
+            <Text variant="caption" numberOfLines={1}>
+              {nameVehicle(vehicle)}
+            </Text>
           </Row>
         </Column>
         <Column align="flex-end">

@@ -2,10 +2,9 @@ import type { LatLon } from '@humraah/contract';
 import Navigation from 'lucide-react-native/icons/navigation';
 import type { ReactElement } from 'react';
 
-import { device } from '../../device/current';
 import { t } from '../../i18n';
 import { IconButton } from '../icon-button';
-import { showToast } from '../toast';
+import { openDirections } from './open-directions';
 import type { Guidance } from './use-guidance';
 
 interface MapsAppButtonProps {
@@ -15,21 +14,13 @@ interface MapsAppButtonProps {
 }
 
 export function MapsAppButton({ guidance, stop }: MapsAppButtonProps): ReactElement {
-  async function openMapsApp(): Promise<void> {
-    const hasOpened = await device().links.openDirections(
-      guidance.directions?.stop ?? stop,
-      'driving',
-    );
-    if (!hasOpened) showToast(t('tracking.guidance.noMapsApp'));
-  }
-
   return (
     <IconButton
       variant="floating"
       size="large"
       icon={Navigation}
       label={t('tracking.guidance.openMapsApp')}
-      onPress={() => void openMapsApp()}
+      onPress={() => void openDirections(guidance.directions?.stop ?? stop, 'driving')}
     />
   );
 }

@@ -19,6 +19,10 @@ export function firstNameOf(name = ''): string {
   return name === DELETED_USER_NAME ? '' : name.replace(/ .*/, '');
 }
 
-export function describeVehicle({ colour, make, model }: Vehicle): string {
-  return `${colour} ${make} ${model}`;
+export function nameVehicle({ make, model }: Vehicle): string {
+  return `${make} ${model}`;
+}
+
+export function describeVehicle(vehicle: Vehicle): string {
+  return `${vehicle.colour} ${nameVehicle(vehicle)}`;
 }

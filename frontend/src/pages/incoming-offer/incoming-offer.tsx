@@ -9,7 +9,7 @@ import { Button, Row } from '../../components';
 import { Footer } from '../../components/footer';
 import { useIsQrOnScreen } from '../../components/money/qr-on-screen';
 import { Overlay } from '../../components/overlay';
-import { useNow } from '../../hooks/use-now';
+import { useSecondsUntil } from '../../hooks/use-seconds-until';
 import { t } from '../../i18n';
 import { OfferDetails } from './components/offer-details';
 import { OfferSummary } from './components/offer-summary';
@@ -23,7 +23,7 @@ export function IncomingOffer(): ReactElement | null {
 }
 
 function UntilItLapses({ offer }: { offer: Offer }): ReactElement | null {
-  const secondsLeft = (Date.parse(offer.expiresAt) - useNow(1000).getTime()) / 1000;
+  const secondsLeft = useSecondsUntil(offer.expiresAt);
   if (secondsLeft <= 0) return null;
   return (
     <Overlay>

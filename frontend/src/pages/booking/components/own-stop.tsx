@@ -4,8 +4,8 @@ import type { ReactElement } from 'react';
 
 import { useEta } from '../../../api/tracking';
 import { Column, IconButton, RouteRail, Row, StopDot, Text } from '../../../components';
+import { openDirections } from '../../../components/tracking/open-directions';
 import { t } from '../../../i18n';
-import { openDirections } from '../open-directions';
 
 /** Where to board until the car has passed that point, and then where to get off. */
 export function OwnStop({ booking }: { booking: Booking }): ReactElement {
@@ -30,7 +30,7 @@ export function OwnStop({ booking }: { booking: Booking }): ReactElement {
           variant="outlined"
           icon={Navigation}
           label={t('carpool.booking.directions')}
-          onPress={() => void openDirections(boardingPoint)}
+          onPress={() => void openDirections(boardingPoint, 'walking')}
         />
       )}
     </Row>

@@ -12,12 +12,12 @@ import { HostCard } from '../../../components/carpool/host-card';
 import { SeatsLeftTag } from '../../../components/carpool/ride-tags';
 import { RouteCard } from '../../../components/carpool/route-card';
 import { PaymentPanel } from '../../../components/money';
+import { openDirections } from '../../../components/tracking/open-directions';
 import { ChatButton, ReportsSection, ShareButton } from '../../../components/trips';
 import { nameOf } from '../../../components/trips/names';
 import { useNow } from '../../../hooks/use-now';
 import { t, type TextKey } from '../../../i18n';
 import { formatCountdown, formatDayTime } from '../../../i18n/format';
-import { openDirections } from '../open-directions';
 import type { Seat } from '../seat';
 import { CancelButton } from './cancel-button';
 import { SeatTotal } from './seat-total';
@@ -52,7 +52,7 @@ export function Upcoming({ seat }: { seat: Seat }): ReactElement {
             size="small"
             icon={Navigation}
             label={t('carpool.booking.directions')}
-            onPress={() => void openDirections(booking.boardingPoint)}
+            onPress={() => void openDirections(booking.boardingPoint, 'walking')}
           />
         )}
       </RouteCard>

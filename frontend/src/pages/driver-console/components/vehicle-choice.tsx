@@ -13,6 +13,7 @@ import {
   Text,
   Touchable,
 } from '../../../components';
+import { nameVehicle } from '../../../components/trips/names';
 import { t } from '../../../i18n';
 import { useStyles } from '../driver-console.style';
 
@@ -32,7 +33,7 @@ export function VehicleChoice({ vehicle, choices, onChoose }: VehicleChoiceProps
     <Row gap="md">
       <CarFromSide vehicleClass={vehicle.class} width={64} />
       <Column grow>
-        <Text variant="row">{nameOf(vehicle)}</Text>
+        <Text variant="row">{nameVehicle(vehicle)}</Text>
         <Text variant="caption">{t(`common.vehicleClass.${vehicle.class}`)}</Text>
       </Column>
       <NumberPlate plate={vehicle.plate} size="small" taxi />
@@ -59,7 +60,7 @@ export function VehicleChoice({ vehicle, choices, onChoose }: VehicleChoiceProps
           {choices.map((choice) => (
             <ChoiceRow
               key={choice.id}
-              label={nameOf(choice)}
+              label={nameVehicle(choice)}
               caption={`${t(`common.vehicleClass.${choice.class}`)} · ${formatPlate(choice.plate)}`}
               leading={<CarFromSide vehicleClass={choice.class} width={64} />}
               selected={choice.id === vehicle.id}
@@ -73,8 +74,4 @@ export function VehicleChoice({ vehicle, choices, onChoose }: VehicleChoiceProps
       </Sheet>
     </>
   );
-}
-
-function nameOf({ make, model }: Vehicle): string {
-  return `${make} ${model}`;
 }

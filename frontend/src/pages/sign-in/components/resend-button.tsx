@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 
 import { Button } from '../../../components';
-import { useNow } from '../../../hooks/use-now';
+import { useSecondsUntil } from '../../../hooks/use-seconds-until';
 import { t } from '../../../i18n';
 
 interface ResendButtonProps {
@@ -11,7 +11,7 @@ interface ResendButtonProps {
 }
 
 export function ResendButton({ resendAt, ...button }: ResendButtonProps): ReactElement {
-  const seconds = Math.ceil((Date.parse(resendAt) - useNow(1000).getTime()) / 1000);
+  const seconds = Math.ceil(useSecondsUntil(resendAt));
   const mustWait = seconds > 0;
   return (
     <Button

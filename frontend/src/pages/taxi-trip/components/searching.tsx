@@ -21,7 +21,7 @@ import {
 import { RouteMap } from '../../../components/places/route-map';
 import { CancelSheet } from '../../../components/taxi/cancel-sheet';
 import { DuesLine } from '../../../components/taxi/fare-lines';
-import { useNow } from '../../../hooks/use-now';
+import { useSecondsUntil } from '../../../hooks/use-seconds-until';
 import { t } from '../../../i18n';
 import { formatCountdown } from '../../../i18n/format';
 import { bookInstead } from '../book-instead';
@@ -92,8 +92,7 @@ export function Searching({ trip }: { trip: TaxiTrip }): ReactElement {
 function SearchProgress({ endsAt }: { endsAt: string }): ReactElement {
   const styles = useStyles();
   const { searchWindowS } = useRules().taxi;
-  const untilEndS = (Date.parse(endsAt) - useNow(1000).getTime()) / 1000;
-  const leftS = Math.min(searchWindowS, Math.max(0, untilEndS));
+  const leftS = Math.min(searchWindowS, Math.max(0, useSecondsUntil(endsAt)));
   return (
     <Row
       accessible

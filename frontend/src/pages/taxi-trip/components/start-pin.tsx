@@ -3,7 +3,7 @@ import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
 import { Column, Notice, Row, Text } from '../../../components';
-import { useNow } from '../../../hooks/use-now';
+import { useSecondsUntil } from '../../../hooks/use-seconds-until';
 import { t } from '../../../i18n';
 import { formatDuration } from '../../../i18n/format';
 import { useStyles } from '../taxi-trip.style';
@@ -38,7 +38,7 @@ export function StartPin({ pin }: { pin: string }): ReactElement {
 }
 
 export function PinLockNotice({ until }: { until: string }): ReactElement | null {
-  const leftS = (Date.parse(until) - useNow(1000).getTime()) / 1000;
+  const leftS = useSecondsUntil(until);
   if (leftS <= 0) return null;
   return (
     <Notice
