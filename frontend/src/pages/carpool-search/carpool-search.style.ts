@@ -3,8 +3,6 @@ import { makeStyles } from '../../theme';
 export const useStyles = makeStyles(({ colors, radii, sizes, spacing }) => ({
   searchCard: { gap: spacing.xs, paddingTop: spacing.sm, paddingBottom: spacing.md },
   dateAndSeats: { paddingTop: spacing.sm },
-  field: { flexDirection: 'row', alignItems: 'center', gap: spacing.md, minHeight: sizes.touch },
-  fill: { flex: 1 },
   shortcut: { flex: 1, gap: spacing.sm, padding: spacing.md },
   toolbar: {
     gap: spacing.sm,

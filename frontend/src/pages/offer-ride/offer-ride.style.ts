@@ -6,13 +6,7 @@ export const useStyles = makeStyles(({ colors, radii, sizes, spacing }) => ({
   fields: { gap: spacing.lg },
   cardBody: { padding: spacing.lg },
   fill: { flex: 1 },
-  stop: {
-    flex: 1,
-    flexDirection: 'row',
-    alignItems: 'center',
-    gap: spacing.md,
-    minHeight: sizes.input,
-  },
+  stop: { flex: 1, minHeight: sizes.input },
   moment: {
     flexDirection: 'row',
     alignItems: 'center',

@@ -2,19 +2,10 @@ import type { Place } from '@humraah/contract';
 import ArrowUp from 'lucide-react-native/icons/arrow-up';
 import ArrowUpDown from 'lucide-react-native/icons/arrow-up-down';
 import X from 'lucide-react-native/icons/x';
-import { useState, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 
-import {
-  Column,
-  Divider,
-  IconButton,
-  Row,
-  StopDot,
-  stopKindAt,
-  Text,
-  Touchable,
-} from '../../../components';
-import { PlacePicker } from '../../../components/places/place-picker';
+import { Column, Divider, IconButton, Row, stopKindAt } from '../../../components';
+import { PlaceField } from '../../../components/places/place-field';
 import { t } from '../../../i18n';
 import { useStyles } from '../offer-ride.style';
 import { insertStop, type RideDraft } from '../ride-draft';
@@ -56,37 +47,19 @@ interface StopProps extends StopFieldsProps {
 
 function StopField({ stops, idx, onChange }: StopProps): ReactElement {
   const styles = useStyles();
-  const [isPicking, setIsPicking] = useState(false);
-  const place = stops[idx];
   const kind = stopKindAt(idx, stops.length);
   const name =
     kind === 'stop' ? t('common.stopNumber', { number: idx }) : t(`hosting.route.${kind}`);
   return (
-    <>
-      <Touchable
-        aria-label={place ? `${name}: ${place.label}` : name}
-        onPress={() => setIsPicking(true)}
-        style={styles.stop}
-      >
-        <StopDot kind={kind} number={idx} />
-        <Text
-          variant="row"
-          weight={place ? 'semibold' : 'medium'}
-          color={place ? 'heading' : 'textMuted'}
-          numberOfLines={2}
-          style={styles.fill}
-        >
-          {place?.label ?? name}
-        </Text>
-      </Touchable>
-      <PlacePicker
-        visible={isPicking}
-        kind={kind}
-        title={name}
-        onChoose={(chosen) => onChange(stops.map((stop, at) => (at === idx ? chosen : stop)))}
-        onClose={() => setIsPicking(false)}
-      />
-    </>
+    <PlaceField
+      kind={kind}
+      number={idx}
+      name={name}
+      place={stops[idx]}
+      numberOfLines={2}
+      style={styles.stop}
+      onChoose={(chosen) => onChange(stops.map((stop, at) => (at === idx ? chosen : stop)))}
+    />
   );
 }
 
