@@ -93,7 +93,7 @@ const RIDE = `
   WHERE listed.role = 'host' AND r.id = listed.id`;
 
 /** Describes the trips that `listed` selects, for the user in $1. */
-function describe(listed: string, order: string): string {
+function selectSummaries(listed: string, order: string): string {
   // Cash that is handed over in the car leaves its payer nothing to do in the app.
   return `
     SELECT listed.*, trip.*, bills.*,
@@ -135,7 +135,7 @@ export function listTripRows(db: Db, userId: string, wish: TripListWish): Promis
       ORDER BY ${order} LIMIT ${wish.limit})`,
   );
   const merged = `SELECT * FROM (${pages.join(' UNION ALL ')}) pages ORDER BY ${order} LIMIT ${wish.limit}`;
-  return db.rows(describe(merged, order), [userId, ...(wish.after ?? [start, 0, NO_ID])]);
+  return db.rows(selectSummaries(merged, order), [userId, ...(wish.after ?? [start, 0, NO_ID])]);
 }
 
 export function listLiveTripRows(db: Db, userId: string): Promise<TripListRow[]> {
@@ -150,5 +150,5 @@ export function listLiveTripRows(db: Db, userId: string): Promise<TripListRow[]>
       AND (SELECT status FROM carpool_rides WHERE id = ride_id) = 'started'
     UNION ALL
     SELECT 'host', depart_at, 0, id FROM carpool_rides WHERE host_id = $1 AND status = 'started'`;
-  return db.rows(describe(live, 'starts_at, seq'), [userId]);
+  return db.rows(selectSummaries(live, 'starts_at, seq'), [userId]);
 }

@@ -90,7 +90,7 @@ export async function makeSeatsPayable(ctx: Context, tx: Tx, bill: SeatBill): Pr
 /** Undoes whatever a booking has paid or is paying, the way it came. Safe to repeat. */
 export async function refundSeats(ctx: Context, tx: Tx, bookingId: string): Promise<void> {
   const seat = await lockBookingPayment(tx, bookingId, 'seat');
-  if (!seat || !isOpen(seat)) return;
+  if (!seat || !isStillHeld(seat)) return;
 
   if (seat.status === 'pending') await voidPayment(ctx, tx, seat);
   else if (seat.method === 'wallet') await refundToWallet(ctx, tx, seat);
@@ -103,7 +103,7 @@ export async function releaseSeats(ctx: Context, tx: Tx, bookingIds: string[]): 
   const paidToHost: PaymentRow[] = [];
   for (const bookingId of bookingIds) {
     const seat = await lockBookingPayment(tx, bookingId, 'seat');
-    if (!seat || !isOpen(seat)) continue;
+    if (!seat || !isStillHeld(seat)) continue;
     await changePayment(ctx, tx, seat, { isHeld: false });
     if (seat.status === 'succeeded' && !isPaidDirectly(seat.method)) await payHost(ctx, tx, seat);
     else paidToHost.push(seat);
@@ -112,7 +112,7 @@ export async function releaseSeats(ctx: Context, tx: Tx, bookingIds: string[]): 
   for (const seat of paidToHost) await billWallet(ctx, tx, commissionOn(ctx, seat));
 }
 
-function isOpen(seat: PaymentRow): boolean {
+function isStillHeld(seat: PaymentRow): boolean {
   return seat.isHeld && (seat.status === 'pending' || seat.status === 'succeeded');
 }
 

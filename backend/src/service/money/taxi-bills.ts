@@ -28,7 +28,7 @@ export async function billFare(
 ): Promise<{ duesPaise: number }> {
   const { paymentMethod, cardId } = bill.choice;
   const dues = await addDuesToBill(ctx, tx, bill);
-  const fare = await createPayment(ctx, tx, toPayment('fare', bill));
+  const fare = await createPayment(ctx, tx, toNewPayment('fare', bill));
 
   if (paymentMethod === 'wallet') await payWhatWalletHolds(ctx, tx, fare, dues);
   if (paymentMethod === 'card') {
@@ -40,7 +40,7 @@ export async function billFare(
 export async function billCancellationFee(ctx: Context, tx: Tx, bill: TaxiBill): Promise<void> {
   if (bill.amountPaise === 0) return;
   const { paymentMethod, cardId } = bill.choice;
-  const owed = toPayment('cancellation_fee', bill);
+  const owed = toNewPayment('cancellation_fee', bill);
   if (paymentMethod === 'wallet') return billWallet(ctx, tx, owed);
 
   const fee = await createPayment(ctx, tx, owed);
@@ -87,7 +87,7 @@ async function payWhatWalletHolds(
   }
 }
 
-function toPayment(kind: 'fare' | 'cancellation_fee', bill: TaxiBill): NewPayment {
+function toNewPayment(kind: 'fare' | 'cancellation_fee', bill: TaxiBill): NewPayment {
   return {
     kind,
     tripKind: 'taxi',

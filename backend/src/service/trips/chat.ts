@@ -26,7 +26,12 @@ export async function getChat(ctx: Context, userId: string, tripRef: string): Pr
     getUser(ctx.db, otherUserId),
     countUnreadMessages(ctx.db, { tripRef, userId, otherUserId }),
   ]);
-  return { myRole, otherUser: toPublicUser(other), isOpen: isOpen(ctx, trip, other), unreadCount };
+  return {
+    myRole,
+    otherUser: toPublicUser(other),
+    isOpen: isChatOpen(ctx, trip, other),
+    unreadCount,
+  };
 }
 
 export async function sendMessage(
@@ -41,7 +46,7 @@ export async function sendMessage(
   const { otherUserId } = trip;
   if (recipientId && recipientId !== otherUserId) throw new Refusal('chat_closed');
   if (!otherUserId) throw new Refusal('chat_not_open');
-  if (!isOpen(ctx, trip, await getUser(ctx.db, otherUserId))) throw new Refusal('chat_closed');
+  if (!isChatOpen(ctx, trip, await getUser(ctx.db, otherUserId))) throw new Refusal('chat_closed');
   await ctx.limiter.spend('writing', userId);
 
   const thread = { tripRef, userId, otherUserId };
@@ -85,7 +90,7 @@ export async function markChatRead(ctx: Context, userId: string, tripRef: string
   if (otherUserId) await markMessagesRead(ctx.db, { tripRef, userId, otherUserId });
 }
 
-function isOpen({ clock, rules }: Context, { endedAt }: OwnTrip, other: UserRow): boolean {
+function isChatOpen({ clock, rules }: Context, { endedAt }: OwnTrip, other: UserRow): boolean {
   if (other.deletedAt) return false;
   return !endedAt || clock.now() <= addSeconds(endedAt, rules.chat.openAfterEndS);
 }

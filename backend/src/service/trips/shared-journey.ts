@@ -42,7 +42,7 @@ export async function findJourney(
   if (kind === 'taxi') return findTaxiJourney(db, id);
   if (kind === 'booking') return findBookedJourney(db, id);
   const ride = await findRide(db, id);
-  return ride && toJourney(ride);
+  return ride && toRideJourney(ride);
 }
 
 async function findTaxiJourney(db: Db, id: string): Promise<DrivenJourney | undefined> {
@@ -60,7 +60,7 @@ async function findBookedJourney(db: Db, id: string): Promise<DrivenJourney | un
   if (!booking || !ride || ride.nextStopIdx > booking.match.dropIdx) return undefined;
 
   const { boardingPoint, boardAt, pickupIdx, dropIdx } = booking.match;
-  const whole = toJourney(ride);
+  const whole = toRideJourney(ride);
   const line = measureLine(whole.route);
   const [fromM = 0, toM = 0] = [pickupIdx, dropIdx].map((idx) => ride.course.stopsAlongM[idx]);
   return {
@@ -71,7 +71,7 @@ async function findBookedJourney(db: Db, id: string): Promise<DrivenJourney | un
   };
 }
 
-function toJourney(ride: RideRow): DrivenJourney {
+function toRideJourney(ride: RideRow): DrivenJourney {
   return {
     stage: ride.startedAt ? 'under_way' : 'planned',
     startsAt: ride.departAt,

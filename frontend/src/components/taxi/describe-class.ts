@@ -9,10 +9,10 @@ type ClassFare = Quote['fares'][number];
 
 /** "4 seats · 3 min away". For a later trip, who is near now says nothing. */
 export function describeClass(fare: ClassFare, isForLater = false): string {
-  return isForLater ? describeSeats(fare) : `${describeSeats(fare)} · ${describeWait(fare)}`;
+  return isForLater ? describeCapacity(fare) : `${describeCapacity(fare)} · ${describeWait(fare)}`;
 }
 
-export function describeSeats({ vehicleClass }: ClassFare): string {
+export function describeCapacity({ vehicleClass }: ClassFare): string {
   return t('common.seats', { count: PASSENGER_SEATS[vehicleClass] });
 }
 

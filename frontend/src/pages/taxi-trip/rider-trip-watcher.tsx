@@ -22,14 +22,14 @@ function Watch({ tripId }: { tripId: string }): null {
   }, [tripId]);
 
   useEffect(() => {
-    if (isComplete && !isOpen(tripId)) navigationRef.navigate('Receipt', { tripId });
+    if (isComplete && !hasScreenOpenFor(tripId)) navigationRef.navigate('Receipt', { tripId });
   }, [isComplete, tripId]);
 
   return null;
 }
 
 /** The trip's own screen goes on to the receipt by itself. */
-function isOpen(tripId: string): boolean {
+function hasScreenOpenFor(tripId: string): boolean {
   const routes = navigationRef.getRootState()?.routes ?? [];
   return routes.some(({ params }) => params && 'tripId' in params && params.tripId === tripId);
 }

@@ -2,7 +2,7 @@ import { formatRupees, type Quote } from '@humraah/contract';
 import type { ReactElement } from 'react';
 
 import { CarFromSide, Text, Touchable } from '../../../components';
-import { describeSeats, describeWait } from '../../../components/taxi/describe-class';
+import { describeCapacity, describeWait } from '../../../components/taxi/describe-class';
 import { t } from '../../../i18n';
 import { useStyles } from '../quote.style';
 
@@ -30,7 +30,7 @@ export function ClassTile({ fare, isForLater, selected, onPress }: ClassChoicePr
         {formatRupees(fare.fareEstimatePaise)}
       </Text>
       <Text variant="caption" align="center">
-        {isForLater ? describeSeats(fare) : describeWait(fare)}
+        {isForLater ? describeCapacity(fare) : describeWait(fare)}
       </Text>
     </Touchable>
   );
