@@ -14,7 +14,6 @@ import { databaseUrl, ensureDatabase } from '@humraah/dev-server/databases';
 import { preparePlaces, prepareRoads } from '@humraah/dev-server/prepare-map';
 import { afterAll, describe, expect, it, onTestFinished } from 'vitest';
 import { aFileOf, encodeExtract } from '../places/write-extract';
-import { withBlockSizes } from './with-block-sizes';
 
 // A database of its own, because the other tests rely on the starter map's places.
 const url = databaseUrl(`${process.env.TEST_DATABASE_PREFIX}imports`);
@@ -27,12 +26,11 @@ const hampi = { label: 'Hampi', lat: 15.335, lon: 76.46 };
 const badami = { label: 'Badami', lat: 15.92, lon: 75.68 };
 
 function extractOf({ label, lat, lon }: Place, wayTags: OsmTags = { highway: 'primary' }) {
-  const extract = encodeExtract([
+  return encodeExtract([
     { type: 'node', id: 1, lat, lon, tags: { place: 'town', name: label } },
     { type: 'node', id: 2, lat, lon: lon + 0.01 },
     { type: 'way', id: 1, refs: [1, 2], tags: wayTags },
   ]);
-  return withBlockSizes(extract);
 }
 
 async function anEmptyDir() {

@@ -32,7 +32,11 @@ function message(write: (pbf: Pbf) => void) {
 }
 
 function frame(type: string, block: Buffer) {
-  const blob = message((pbf) => pbf.writeBytesField(3, deflateSync(block)));
+  const blob = message((pbf) => {
+    // The unpacked size, which Valhalla insists on.
+    pbf.writeVarintField(2, block.length);
+    pbf.writeBytesField(3, deflateSync(block));
+  });
   const header = message((pbf) => {
     pbf.writeStringField(1, type);
     pbf.writeVarintField(3, blob.length);
