@@ -57,7 +57,8 @@ export function fingersOn(page: Page, language: Language) {
       text(words).evaluate((node) => node.scrollIntoView({ block: 'center' })),
 
     /** Answers the date picker that the app has opened. */
-    async pickDate(moment: Date) {
+    async pickDate(when: Date | string) {
+      const moment = new Date(when);
       const picker = page.getByTestId('date-time-picker');
       const time = moment.toLocaleTimeString('en-GB', {
         timeZone: 'Asia/Kolkata',

@@ -1,8 +1,10 @@
+import { addIstDays, istDate, istMoment } from '@humraah/contract';
 import type { DevUserWish } from '@humraah/dev-server/client/dev-user';
 import { advanceClock, send } from '@humraah/dev-server/client/http';
 import { actAs, createPerson, type Person } from '@humraah/dev-server/client/person';
+import { addMinutes } from 'date-fns/addMinutes';
 
-function serverUrl() {
+export function serverUrl() {
   return String(process.env.API_URL);
 }
 
@@ -32,4 +34,12 @@ export function advanceServerClock(seconds: number) {
 
 export function readServerTime() {
   return advanceServerClock(0);
+}
+
+export async function inMinutes(minutes: number) {
+  return addMinutes(await readServerTime(), minutes).toISOString();
+}
+
+export async function tomorrowAt(hour: number, minute = 0) {
+  return istMoment(istDate(addIstDays(await readServerTime(), 1)), hour, minute).toISOString();
 }

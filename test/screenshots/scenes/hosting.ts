@@ -1,18 +1,14 @@
-import { addIstDays, istDate, istMoment, type CarpoolRide } from '@humraah/contract';
+import type { CarpoolRide } from '@humraah/contract';
 
 import { choosePlace, pointOnRide } from '../../browser/harness/hosting';
-import { readServerTime } from '../../browser/harness/server';
-import { indiranagar, koramangala, mandya, mysuru, northOf, whitefield } from '../../places';
+import { inMinutes, tomorrowAt } from '../../browser/harness/server';
+import { koramangala, mandya, mysuru, northOf } from '../../places';
 import { bookSeats, offerRide, type RideWish } from '../../steps/carpool';
 import { aCard, topUp } from '../../steps/money';
+import { commute } from '../carpoolers';
 import { aNewPerson, type Phone, type Scenes } from '../scene';
 
-const inMinutes = async (minutes: number) =>
-  new Date((await readServerTime()).getTime() + minutes * 60_000).toISOString();
-const tomorrowAt = async (hour: number) =>
-  istMoment(istDate(addIstDays(await readServerTime(), 1)), hour, 30);
 const aHost = () => aNewPerson({ name: 'Ravi Kumar', vehicleClass: 'sedan' });
-const commute = { stops: [koramangala, indiranagar, whitefield], pricePerSeatPaise: 7000 };
 
 /** Asha boards at the start, Imran on the way and Lakshmi at the stop. */
 async function aRideWithThree(wish: RideWish = {}) {
@@ -62,9 +58,9 @@ export const scenes: Scenes = {
     await shot('03-offer-route');
     await tap(t('hosting.route.stopAt', { place: 'Mandya' }));
     await tap(new RegExp(`^${t('hosting.when.departure.date')}:`));
-    await pickDate(await tomorrowAt(6));
+    await pickDate(await tomorrowAt(6, 30));
     await tap(new RegExp(`^${t('hosting.when.departure.time')}:`));
-    await pickDate(await tomorrowAt(6));
+    await pickDate(await tomorrowAt(6, 30));
     await scrollTo('Mandya');
     await shot('04-offer-stop');
     await tap(new RegExp(t('hosting.when.addReturn')));
@@ -84,7 +80,7 @@ export const scenes: Scenes = {
     await shot('09-offer-leave');
     await tap(t('hosting.offer.keepEditing'));
     await type(t('hosting.price.label'), '300');
-    const clash = await offerRide(host, { departAt: (await tomorrowAt(7)).toISOString() });
+    const clash = await offerRide(host, { departAt: await tomorrowAt(7, 30) });
     await tap(publish);
     await shot('10-offer-overlap');
     await host.cancelRide({ id: clash.id });
@@ -98,7 +94,7 @@ export const scenes: Scenes = {
       instantBook: false,
       stops: [koramangala, mandya, mysuru],
       pricePerSeatPaise: 30_000,
-      departAt: (await tomorrowAt(6)).toISOString(),
+      departAt: await tomorrowAt(6, 30),
     });
     const phone = await openPhone({ signedInAs: host });
     const { t, tap, see, shot, scrollTo } = phone;

@@ -1,19 +1,15 @@
-import { advanceClock } from '@humraah/dev-server/client/http';
-
+import { inMinutes, serverUrl } from '../../browser/harness/server';
 import { indiranagar, koramangala, mandya } from '../../places';
 import { bookSeats, offerRide } from '../../steps/carpool';
 import { aCard, refundOnReport, runUpFare, runUpFee, topUp } from '../../steps/money';
 import { aNewPerson, type Scenes } from '../scene';
 
-const serverUrl = () => String(process.env.API_URL);
 const aRider = () => aNewPerson({ name: 'Asha Rao' });
 const aDriver = (name = 'Ravi Kumar') => aNewPerson({ name, vehicleClass: 'mini' });
 
 async function aHostWithEarnings() {
   const [host, passenger] = [await aDriver(), await aRider()];
-  const now = await advanceClock(serverUrl(), 0);
-  const departAt = new Date(now.getTime() + 20 * 60_000).toISOString();
-  const ride = await offerRide(host, { departAt });
+  const ride = await offerRide(host, { departAt: await inMinutes(20) });
   await topUp(host, 50_000);
   await aCard(passenger);
   await bookSeats(passenger, ride, { seats: 2, paymentMethod: 'card' });

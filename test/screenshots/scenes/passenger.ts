@@ -1,83 +1,9 @@
-import {
-  addIstDays,
-  decodePolyline,
-  headingDeg,
-  istDate,
-  istMoment,
-  measureLine,
-  pointAlong,
-  type CarpoolRide,
-} from '@humraah/contract';
-import { advanceClock } from '@humraah/dev-server/client/http';
-import type { Person } from '@humraah/dev-server/client/person';
-
-import {
-  hebbal,
-  indiranagar,
-  koramangala,
-  mandya,
-  mgRoad,
-  mysuru,
-  northOf,
-  whitefield,
-} from '../../places';
-import {
-  aRideOffer,
-  bookSeats,
-  offerRide,
-  type RideWish,
-  type SeatWish,
-} from '../../steps/carpool';
-import { aCard, topUp } from '../../steps/money';
-import { aNewPerson, type OpenPhone, type Phone, type Scenes } from '../scene';
-
-const serverNow = () => advanceClock(String(process.env.API_URL), 0);
-const inMinutes = async (minutes: number) =>
-  new Date((await serverNow()).getTime() + minutes * 60_000).toISOString();
-const tomorrowAt = async (hour: number, minute = 0) =>
-  istMoment(istDate(addIstDays(await serverNow(), 1)), hour, minute).toISOString();
-
-const commute = { stops: [koramangala, indiranagar, whitefield], pricePerSeatPaise: 7000 };
-
-async function aPassenger() {
-  const passenger = await aNewPerson({ name: 'Asha Rao' });
-  await topUp(passenger, 100_000);
-  return passenger;
-}
-
-async function aRide(wish: RideWish = {}, name = 'Ravi Kumar') {
-  const host = await aNewPerson({ name, vehicleClass: 'sedan' });
-  const ride = await offerRide(host, { departAt: await inMinutes(25), ...wish });
-  return { host, ride, withdraw: () => host.cancelRide({ id: ride.id }) };
-}
-
-async function anOpenBooking(openPhone: OpenPhone, seatWish: SeatWish, rideWish?: RideWish) {
-  const offered = await aRide(rideWish);
-  const passenger = await aPassenger();
-  const booking = await bookSeats(passenger, offered.ride, seatWish);
-  const phone = await openPhone({ signedInAs: passenger });
-  await openBooking(phone, offered.ride);
-  return { ...offered, booking, phone };
-}
-
-async function openBooking({ t, openLink, tap, see }: Phone, ride: CarpoolRide) {
-  await openLink(`humraah://ride/${ride.id}`);
-  await tap(t('carpool.ride.viewBooking'));
-  await see(t('carpool.booking.title'));
-}
-
-async function chooseDestination({ t, tap, type, page }: Phone, name: string) {
-  await tap(t('carpool.search.to'));
-  await type(t('places.searchLabel'), name);
-  await page.getByRole('button').getByText(name, { exact: true }).first().click();
-}
-
-async function pingFrom(host: Person, ride: CarpoolRide, alongM: number) {
-  const line = measureLine(decodePolyline(ride.polyline));
-  const { lat, lon } = pointAlong(line, alongM);
-  const heading = headingDeg({ lat, lon }, pointAlong(line, alongM + 10));
-  await host.sendPings({ pings: [{ tripId: ride.id, lat, lon, heading, at: await inMinutes(0) }] });
-}
+import { choosePlace } from '../../browser/harness/hosting';
+import { tomorrowAt } from '../../browser/harness/server';
+import { hebbal, indiranagar, koramangala, mysuru, northOf, whitefield } from '../../places';
+import { aRideOffer, bookSeats, type RideWish } from '../../steps/carpool';
+import { aPassenger, aRide, commute } from '../carpoolers';
+import { aNewPerson, type Scenes } from '../scene';
 
 export const scenes: Scenes = {
   async 'finding and booking seats'(openPhone) {
@@ -103,7 +29,7 @@ export const scenes: Scenes = {
     await shot('search-first-time');
 
     await tap(t('common.increase', { label: t('carpool.seats') }));
-    await chooseDestination(phone, 'Mysuru');
+    await choosePlace(phone, t('carpool.search.to'), 'Mysuru');
     await tap(t('format.tomorrow'));
     await see('Lakshmi Venkataraghavan');
     await shot('search-results');
@@ -142,7 +68,7 @@ export const scenes: Scenes = {
     const phone = await openPhone({ signedInAs: await aPassenger(), at: hebbal });
     const { t, tap, see, shot } = phone;
     await tap(t('shell.tabs.Carpool'));
-    await chooseDestination(phone, 'Mandya');
+    await choosePlace(phone, t('carpool.search.to'), 'Mandya');
     await see(t('carpool.search.empty'));
     await shot('search-empty');
 
@@ -201,103 +127,5 @@ export const scenes: Scenes = {
     await openRide();
     await see(t('carpool.ride.manage'));
     await shot('ride-own');
-  },
-
-  async 'a request that is declined'(openPhone) {
-    const other = await aRide({ departAt: await inMinutes(55) }, 'Deepa Shetty');
-    const { host, booking, phone, withdraw } = await anOpenBooking(
-      openPhone,
-      { destination: mandya },
-      { instantBook: false },
-    );
-    await phone.shot('booking-requested');
-
-    await host.rejectBooking({ id: booking.id });
-    await phone.see(phone.t('carpool.ended.host_rejected.title'));
-    await phone.shot('booking-declined');
-    await Promise.all([withdraw(), other.withdraw()]);
-  },
-
-  async 'a card that the bank never approves'(openPhone) {
-    const { ride, withdraw } = await aRide();
-    const passenger = await aPassenger();
-    await aCard(passenger, 'tok_needs_bank');
-    await bookSeats(passenger, ride, { paymentMethod: 'card' });
-    const phone = await openPhone({ signedInAs: passenger });
-    await openBooking(phone, ride);
-    await phone.shot('booking-waiting-on-bank');
-
-    await phone.skipAhead(601);
-    await phone.see(phone.t('carpool.booking.payAnotherWay'));
-    await phone.shot('booking-payment-failed');
-    await withdraw();
-  },
-
-  async 'a host who cancels'(openPhone) {
-    const { host, ride, phone } = await anOpenBooking(
-      openPhone,
-      { seats: 2, paymentMethod: 'wallet' },
-      { stops: [mgRoad, mandya] },
-    );
-    await host.cancelRide({ id: ride.id, reason: 'The car has a flat tyre. Sorry!' });
-    await phone.see(phone.t('carpool.refund.wallet', { amount: '₹600' }));
-    await phone.shot('booking-host-cancelled');
-    await phone.scrollTo(phone.t('trips.role.host'));
-    await phone.shot('booking-host-cancelled-end');
-  },
-
-  async 'left behind after paying in cash'(openPhone) {
-    const { host, ride, booking, phone, withdraw } = await anOpenBooking(openPhone, {}, commute);
-    await host.startRide({ id: ride.id });
-    const { payments } = await host.getBooking({ id: booking.id });
-    await host.markReceived({ id: payments[0].id });
-    await host.markNotPickedUp({ id: booking.id });
-    await phone.see(phone.t('carpool.refund.owed', { name: 'Ravi Kumar', amount: '₹70' }));
-    await phone.shot('booking-not-picked-up');
-    await phone.scrollTo(phone.t('trips.role.host'));
-    await phone.shot('booking-cash-owed');
-    await withdraw();
-  },
-
-  async 'getting off before the end'(openPhone) {
-    const { host, ride, phone } = await anOpenBooking(
-      openPhone,
-      { destination: indiranagar, paymentMethod: 'wallet' },
-      commute,
-    );
-    await host.startRide({ id: ride.id });
-    await host.reachStop({ tripId: ride.id, stopIdx: 1 });
-    await phone.see(phone.t('carpool.booking.arrived'));
-    await phone.shot('booking-live-arrived');
-
-    await host.completeRide({ id: ride.id });
-    await phone.see(phone.t('carpool.booking.bookReturn'));
-    await phone.shot('booking-completed-paid');
-  },
-
-  async 'a ride from start to receipt'(openPhone) {
-    const { host, ride, phone } = await anOpenBooking(openPhone, { origin: indiranagar }, commute);
-    const { t, tap, see, shot, scrollTo } = phone;
-    await host.startRide({ id: ride.id });
-    await pingFrom(host, ride, 0);
-    await phone.skipAhead(180);
-    await pingFrom(host, ride, 2000);
-    await see(t('carpool.booking.pay', { amount: '₹70' }));
-    await shot('booking-live-coming');
-
-    await tap(t('carpool.booking.pay', { amount: '₹70' }));
-    await shot('booking-live-details');
-    await tap(t('common.close'));
-
-    await host.reachStop({ tripId: ride.id, stopIdx: 1 });
-    await phone.skipAhead(600);
-    await pingFrom(host, ride, 6900);
-    await shot('booking-live-aboard');
-
-    await host.completeRide({ id: ride.id });
-    await see(t('carpool.booking.bookReturn'));
-    await shot('booking-completed');
-    await scrollTo(t('trips.role.host'));
-    await shot('booking-completed-end');
   },
 };

@@ -1,4 +1,4 @@
-import { readServerTime } from '../../browser/harness/server';
+import { inMinutes } from '../../browser/harness/server';
 import { hebbal, indiranagar, koramangala, northOf } from '../../places';
 import { offerRide } from '../../steps/carpool';
 import { topUp } from '../../steps/money';
@@ -15,10 +15,6 @@ async function aReturningRider() {
 async function choosePlace({ type, tap }: Phone, field: string, text: string, match: RegExp) {
   await type(field, text);
   await tap(match);
-}
-
-async function inMinutes(minutes: number) {
-  return new Date((await readServerTime()).getTime() + minutes * 60_000);
 }
 
 export const scenes: Scenes = {
@@ -101,7 +97,7 @@ export const scenes: Scenes = {
     await topUp(rider, 5000);
     await offerRide(await aNewPerson({ vehicleClass: 'sedan' }), {
       stops: [koramangala, indiranagar],
-      departAt: (await inMinutes(20)).toISOString(),
+      departAt: await inMinutes(20),
       pricePerSeatPaise: 2000,
     });
     const { t, tap, see, shot, skipAhead, goOffline } = await openPhone({ signedInAs: rider });

@@ -1,7 +1,7 @@
 import type { LatLon, VehicleClass } from '@humraah/contract';
 import type { Person } from '@humraah/dev-server/client/person';
 
-import { readServerTime } from '../../browser/harness/server';
+import { readServerTime, serverUrl } from '../../browser/harness/server';
 import { hebbal, indiranagar, koramangala, northOf } from '../../places';
 import { topUp } from '../../steps/money';
 import {
@@ -63,7 +63,7 @@ export const scenes: Scenes = {
     await shot('arriving');
 
     await startTrip(driver, trip);
-    await driveTrip(String(process.env.API_URL), driver, trip, { durationS: 600, untilM: 3000 });
+    await driveTrip(serverUrl(), driver, trip, { durationS: 600, untilM: 3000 });
     await skipAhead(1);
     await shot('in-progress');
 
@@ -87,7 +87,7 @@ export const scenes: Scenes = {
     const { driver, trip } = await anAssignedTrip(rider, { paymentMethod: 'wallet' });
     await see(t('taxi.live.pin'));
     await startTrip(driver, trip);
-    await driveTrip(String(process.env.API_URL), driver, trip);
+    await driveTrip(serverUrl(), driver, trip);
     await driver.endTaxiTrip({ id: trip.id });
     await goHome(driver);
     await see(t('taxi.receipt.paid'));

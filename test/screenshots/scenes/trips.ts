@@ -1,7 +1,11 @@
 import type { Person } from '@humraah/dev-server/client/person';
-import { addHours } from 'date-fns/addHours';
 
-import { advanceServerClock, findSharePage, readServerTime } from '../../browser/harness/server';
+import {
+  advanceServerClock,
+  findSharePage,
+  inMinutes,
+  serverUrl,
+} from '../../browser/harness/server';
 import { airport, hebbal, indiranagar, koramangala, mgRoad, northOf } from '../../places';
 import { bookSeats, offerRide } from '../../steps/carpool';
 import {
@@ -15,10 +19,8 @@ import {
 } from '../../steps/taxi';
 import { aNewPerson, type Scenes } from '../scene';
 
-const serverUrl = () => String(process.env.API_URL);
-
-async function inHours(hours: number) {
-  return addHours(await readServerTime(), hours).toISOString();
+function inHours(hours: number) {
+  return inMinutes(hours * 60);
 }
 
 async function aRiderAndDriver() {
