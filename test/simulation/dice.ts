@@ -1,7 +1,5 @@
 import { hash } from 'node:crypto';
 
-export type Dice = ReturnType<typeof createDice>;
-
 /** The same seed gives the same throws. */
 export function createDice(seed: string) {
   let throws = 0;

@@ -19,16 +19,29 @@ it('matches a Mini booked for now with an online driver 2 km away, with a live E
   );
 });
 
-it('keeps the trip arriving on a wrong PIN, and starts it on the right one', async () => {
-  const { rider, trip } = await launchOnTheWay();
+async function launchAtPinPad() {
+  const launched = await launchOnTheWay();
   await tap('I’ve arrived');
   await tap('Enter PIN to start');
+  return launched;
+}
+
+it('keeps the trip arriving on a wrong PIN', async () => {
+  const { rider, trip } = await launchAtPinPad();
 
   await keyIn(wrongPinFor(trip));
+
   await see('That PIN is not right. Tries left: 4.');
   expect(await rider.getTaxiTrip({ id: trip.id })).toMatchObject({ status: 'arriving' });
+});
+
+it('starts the trip on the right PIN, even after a wrong one', async () => {
+  const { rider, trip } = await launchAtPinPad();
+  await keyIn(wrongPinFor(trip));
+  await see('That PIN is not right. Tries left: 4.');
 
   await keyIn(trip.pin);
+
   await see('End trip');
   expect(await rider.getTaxiTrip({ id: trip.id })).toMatchObject({ status: 'in_progress' });
 });

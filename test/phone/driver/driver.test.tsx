@@ -88,18 +88,27 @@ describe('a request', () => {
     await eventually(() => expect(screen.queryByText('New request')).toBeNull());
   });
 
-  it('is a notification for as long as it lasts, while the app is in the background', async () => {
+  it('is a notification while the app is in the background', async () => {
     await launchAsDriver();
     await phone.sendAppToBackground();
 
-    const { rider, trip } = await aRiderBooks();
+    await aRiderBooks();
+
     await eventually(() =>
       expect(phone.shownNotifications).toMatchObject([
         { channel: 'offers', body: 'Pickup 2 km away, going to Indiranagar' },
       ]),
     );
+  });
+
+  it('takes its notification away when the rider cancels', async () => {
+    await launchAsDriver();
+    await phone.sendAppToBackground();
+    const { rider, trip } = await aRiderBooks();
+    await eventually(() => expect(phone.shownNotifications).toHaveLength(1));
 
     await rider.cancelTaxiTrip({ id: trip.id });
+
     await eventually(() => expect(phone.shownNotifications).toEqual([]));
   });
 });
