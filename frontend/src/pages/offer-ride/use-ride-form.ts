@@ -13,7 +13,8 @@ import { useAction } from '../../api/use-action';
 import { showToast } from '../../components';
 import { device } from '../../device/current';
 import { t } from '../../i18n';
-import { listDepartures, rideDraftSchema, type RideDraft } from './ride-draft';
+import { listDepartures, type RideDraft } from './ride-draft';
+import { rideDraftSchema } from './ride-draft-schema';
 
 const FIXED_BY_BOOKINGS = ['stops', 'departAt', 'price'] as const;
 

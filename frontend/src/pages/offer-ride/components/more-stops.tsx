@@ -6,7 +6,8 @@ import { useState, type ReactElement } from 'react';
 import { Chip, ChipRow, Text } from '../../../components';
 import { PlacePicker } from '../../../components/places/place-picker';
 import { t } from '../../../i18n';
-import { findBestSlot, insertStop, type RideDraft } from '../ride-draft';
+import type { RideDraft } from '../ride-draft';
+import { findBestSlot, insertStop } from '../stop-order';
 
 interface MoreStopsProps {
   stops: Place[];

@@ -6,7 +6,7 @@ import { useRules } from '../../../api/config';
 import { Button, Column, DetailRow, Row, Tag, Text, TextField } from '../../../components';
 import { t } from '../../../i18n';
 import { useStyles } from '../offer-ride.style';
-import { describeRange, isInRange, showPrice } from '../ride-draft';
+import { describeRange, isInRange, showPrice } from '../price-range';
 import type { SectionProps } from '../use-ride-form';
 import { FixedReason } from './fixed-reason';
 

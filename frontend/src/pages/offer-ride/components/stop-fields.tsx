@@ -8,7 +8,8 @@ import { Column, Divider, IconButton, Row, stopKindAt } from '../../../component
 import { PlaceField } from '../../../components/places/place-field';
 import { t } from '../../../i18n';
 import { useStyles } from '../offer-ride.style';
-import { insertStop, type RideDraft } from '../ride-draft';
+import type { RideDraft } from '../ride-draft';
+import { insertStop } from '../stop-order';
 
 interface StopFieldsProps {
   stops: RideDraft['stops'];

@@ -1,0 +1,20 @@
+import { distanceM, type Place } from '@humraah/contract';
+
+import type { RideDraft } from './ride-draft';
+
+export function insertStop(
+  stops: RideDraft['stops'],
+  idx: number,
+  place: Place,
+): RideDraft['stops'] {
+  return [...stops.slice(0, idx), place, ...stops.slice(idx)];
+}
+
+/** The index at which a new stop makes the shortest detour, as the crow flies. */
+export function findBestSlot(stops: Place[], place: Place): number {
+  const detoursM = stops.map((to, idx) => {
+    const from = stops[idx - 1];
+    return from ? distanceM(from, place) + distanceM(place, to) - distanceM(from, to) : Infinity;
+  });
+  return detoursM.indexOf(Math.min(...detoursM));
+}
