@@ -1,7 +1,7 @@
 import { useEffect } from 'react';
 import { AccessibilityInfo, BackHandler, Keyboard } from 'react-native';
 
-import { clearOfferFromTray } from '../../api/driver';
+import { clearOfferFromTray } from '../../api/offers';
 import { emitOnceConnected } from '../../api/socket';
 import { useAction } from '../../api/use-action';
 import { device } from '../../device/current';
