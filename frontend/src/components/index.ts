@@ -50,3 +50,4 @@ export { showToast, ToastHost } from './toast';
 export { Touchable } from './touchable';
 export { useAnnouncement } from './use-announcement';
 export { usePullToRefresh } from './use-pull-to-refresh';
+export { UserAvatar } from './user-avatar';

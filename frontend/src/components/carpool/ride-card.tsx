@@ -1,9 +1,8 @@
 import { formatRupees, type MatchedRide } from '@humraah/contract';
 import type { ReactElement } from 'react';
 
-import { Avatar, Card, Column, RatingLabel, RouteRail, Row, Text } from '..';
+import { Card, Column, RatingLabel, RouteRail, Row, Text, UserAvatar } from '..';
 import type { RideSearch } from '../../api/carpool';
-import { photoSource } from '../../api/photo-source';
 import { t } from '../../i18n';
 import { formatTime } from '../../i18n/format';
 import { nameVehicle } from '../trips/names';
@@ -36,7 +35,7 @@ export function RideCard({
   return (
     <Card variant="large" onPress={() => openRide(ride, search, search.seats)}>
       <Row gap="md">
-        <Avatar name={host.name} source={photoSource(host.photoUrl)} verified={host.idVerified} />
+        <UserAvatar user={host} />
         <Column grow>
           <Text variant="row" numberOfLines={1}>
             {host.name}

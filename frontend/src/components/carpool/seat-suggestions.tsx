@@ -3,9 +3,8 @@ import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import Users from 'lucide-react-native/icons/users';
 import type { ReactElement } from 'react';
 
-import { Avatar, Column, Icon, IconTile, MenuGroup, MenuRow, Text, Touchable } from '..';
+import { Column, Icon, IconTile, MenuGroup, MenuRow, Text, Touchable, UserAvatar } from '..';
 import { useSeatSuggestions, type Journey } from '../../api/carpool';
-import { photoSource } from '../../api/photo-source';
 import { t } from '../../i18n';
 import { formatTime } from '../../i18n/format';
 import { makeStyles } from '../../theme';
@@ -75,14 +74,7 @@ function PassingSeats({ journey, at }: SeatsProps): ReactElement | null {
       {rides.map((ride) => (
         <MenuRow
           key={ride.id}
-          leading={
-            <Avatar
-              name={ride.host.name}
-              source={photoSource(ride.host.photoUrl)}
-              verified={ride.host.idVerified}
-              size={40}
-            />
-          }
+          leading={<UserAvatar user={ride.host} size={40} />}
           label={t('carpool.suggestion.share', priceAndTimeOf(ride))}
           caption={describeBoarding(ride.match)}
           onPress={() => openRide(ride, journey)}

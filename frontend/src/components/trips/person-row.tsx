@@ -1,8 +1,7 @@
 import type { PublicUser, TripRole, Vehicle } from '@humraah/contract';
 import type { ReactElement, ReactNode } from 'react';
 
-import { Avatar, Column, Divider, NumberPlate, RatingLabel, Row, Text } from '..';
-import { photoSource } from '../../api/photo-source';
+import { Column, Divider, NumberPlate, RatingLabel, Row, Text, UserAvatar } from '..';
 import { t } from '../../i18n';
 import { describeVehicle, nameOf } from './names';
 
@@ -18,7 +17,7 @@ export function PersonRow({ user, role, vehicle, trailing }: PersonRowProps): Re
   return (
     <Column gap="md">
       <Row gap="md">
-        <Avatar name={user.name} source={photoSource(user.photoUrl)} verified={user.idVerified} />
+        <UserAvatar user={user} />
         <Column grow>
           <Text variant="row" numberOfLines={2}>
             {nameOf(user)}

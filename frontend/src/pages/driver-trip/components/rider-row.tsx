@@ -1,8 +1,7 @@
 import { formatRupees, type TaxiTrip } from '@humraah/contract';
 import type { ReactElement } from 'react';
 
-import { photoSource } from '../../../api/photo-source';
-import { Avatar, Column, RatingLabel, Row, Text } from '../../../components';
+import { Column, RatingLabel, Row, Text, UserAvatar } from '../../../components';
 import { ChatButton } from '../../../components/trips';
 import { t } from '../../../i18n';
 import { CancelButton } from './cancel-button';
@@ -12,12 +11,7 @@ export function RiderRow({ trip }: { trip: TaxiTrip }): ReactElement {
   const method = t(`common.paymentMethod.${trip.paymentMethod}`);
   return (
     <Row gap="sm">
-      <Avatar
-        name={rider.name}
-        source={photoSource(rider.photoUrl)}
-        size={44}
-        verified={rider.idVerified}
-      />
+      <UserAvatar user={rider} size={44} />
       <Column grow>
         <Text variant="section" numberOfLines={1}>
           {rider.name}

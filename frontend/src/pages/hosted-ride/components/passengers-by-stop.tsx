@@ -1,8 +1,7 @@
 import { formatRupees, type Booking, type LatLon } from '@humraah/contract';
 import type { ReactElement } from 'react';
 
-import { photoSource } from '../../../api/photo-source';
-import { Avatar, Column, Row, Text, Touchable } from '../../../components';
+import { Column, Row, Text, Touchable, UserAvatar } from '../../../components';
 import { RideStops } from '../../../components/carpool/ride-stops';
 import { hasSeats, sumToCollect } from '../../../components/hosting/bookings';
 import { describeBooking, namePassengers } from '../../../components/hosting/wording';
@@ -69,12 +68,7 @@ function PassengerRow({ booking, stop, onPress }: PassengerRowProps): ReactEleme
   return (
     <Row style={styles.passenger}>
       <Touchable onPress={onPress} style={styles.passengerButton}>
-        <Avatar
-          size={36}
-          name={passenger.name}
-          source={photoSource(passenger.photoUrl)}
-          verified={passenger.idVerified}
-        />
+        <UserAvatar user={passenger} size={36} />
         <Column grow>
           <Text variant="label" weight="semibold" color="heading" numberOfLines={1}>
             {nameOf(passenger)}

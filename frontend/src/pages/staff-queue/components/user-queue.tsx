@@ -3,9 +3,7 @@ import Ban from 'lucide-react-native/icons/ban';
 import { useState, type ReactElement } from 'react';
 
 import { api } from '../../../api/api';
-import { photoSource } from '../../../api/photo-source';
 import {
-  Avatar,
   Button,
   Card,
   Column,
@@ -14,6 +12,7 @@ import {
   Row,
   Stars,
   Text,
+  UserAvatar,
 } from '../../../components';
 import { RulingSheet, type Ruling } from '../../../components/staff/ruling-sheet';
 import { t } from '../../../i18n';
@@ -42,7 +41,7 @@ function UserCard({ user, onRule }: UserCardProps): ReactElement {
   return (
     <Card>
       <Row gap="md">
-        <Avatar name={user.name} source={photoSource(user.photoUrl)} verified={user.idVerified} />
+        <UserAvatar user={user} />
         <Column grow align="flex-start">
           <Text variant="row">{user.name}</Text>
           <RatingLabel rating={user.ratingAvg} count={user.ratingCount} />

@@ -1,8 +1,7 @@
 import type { PublicUser, Vehicle } from '@humraah/contract';
 import type { ReactElement } from 'react';
 
-import { photoSource } from '../../../api/photo-source';
-import { Avatar, Column, NumberPlate, RatingLabel, Row, Text } from '../../../components';
+import { Column, NumberPlate, RatingLabel, Row, Text, UserAvatar } from '../../../components';
 import { describeVehicle } from '../../../components/trips/names';
 import { useStyles } from '../taxi-trip.style';
 
@@ -18,12 +17,7 @@ export function DriverRow({ driver, vehicle, isAwaited }: DriverRowProps): React
   return (
     <Row wrap>
       <Row style={styles.driver}>
-        <Avatar
-          name={driver.name}
-          source={photoSource(driver.photoUrl)}
-          size={44}
-          verified={driver.idVerified}
-        />
+        <UserAvatar user={driver} size={44} />
         <Column grow align="flex-start">
           <Text variant="row" numberOfLines={2}>
             {driver.name}
