@@ -59,7 +59,9 @@ export const tabScreens: { [Name in keyof TabParams]: ComponentType<TabProps<Nam
 };
 
 /** The screens that open over the tabs. */
-export const stackScreens: { [Name in keyof StackParams]?: ComponentType<ScreenProps<Name>> } = {
+export const stackScreens: {
+  [Name in Exclude<keyof StackParams, 'Tabs'>]: ComponentType<ScreenProps<Name>>;
+} = {
   // Taxi
   PlaceSearch: PlaceSearchPage,
   Quote: QuotePage,
@@ -103,11 +105,7 @@ export const stackScreens: { [Name in keyof StackParams]?: ComponentType<ScreenP
 };
 
 /** Drawn just above the tab bar, on every tab. */
-export const aboveTabs: ComponentType[] = [
-  // Bars
-  OnlineBar,
-  LiveTripBars,
-];
+export const aboveTabs: ComponentType[] = [OnlineBar, LiveTripBars];
 
 /** Mounted over every screen for as long as someone is signed in. They use `navigationRef`. */
 export const overlays: ComponentType[] = [
@@ -120,8 +118,4 @@ export const overlays: ComponentType[] = [
 ];
 
 /** Run once as the app loads, outside React, also when the phone starts it with no screen. */
-export const launchTasks: (() => void)[] = [
-  // In order
-  launchTracking,
-  launchNotifications,
-];
+export const launchTasks: (() => void)[] = [launchTracking, launchNotifications];
