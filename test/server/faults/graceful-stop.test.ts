@@ -1,34 +1,36 @@
+import { once } from 'node:events';
 import { apiAt } from '@humraah/dev-server/client/http';
-import { actAs } from '@humraah/dev-server/client/person';
-import { beforeEach, expect, it, onTestFinished, vi } from 'vitest';
-import {
-  aTripInProgress,
-  clock,
-  db,
-  inMinutes,
-  koramangala,
-  resetServer,
-  startOtherServer,
-} from '../harness';
+import { beforeEach, expect, it, vi } from 'vitest';
+import { aTripInProgress, clock, db, koramangala, resetServer, startOtherServer } from '../harness';
+import { untilSomeoneWaitsFor } from './until-waiting';
 
 beforeEach(resetServer);
 
-it('writes a ping that was still waiting for its batch', async () => {
+it('writes the pings that were still queued behind a slow batch', async () => {
   const other = await startOtherServer();
   const { driver, trip } = await aTripInProgress();
-  const { socket } = actAs(other.url, driver);
-  onTestFinished(() => void socket.close());
-  await clock.advance({ seconds: 5 });
-  const ping = { ...koramangala, tripId: trip.id, at: inMinutes(0) };
-  const received = new Promise((resolve) => {
-    other.io.on('connection', (serverSide) => serverSide.on('ping', resolve));
+  const ping = {
+    ...koramangala,
+    userId: driver.id,
+    tripId: trip.id,
+    heading: null,
+    accuracyM: 5,
+    mocked: false,
+  };
+  const nowMs = clock.now().getTime();
+
+  const { closing } = await db.transaction(async (tx) => {
+    await tx.run('LOCK pings');
+    void other.ctx.pings.write([{ ...ping, atMs: nowMs + 1 }]);
+    await untilSomeoneWaitsFor(tx);
+    void other.ctx.pings.write([{ ...ping, atMs: nowMs + 2 }]);
+    const closing = other.close();
+    await once(other.io.httpServer, 'close');
+    return { closing };
   });
-  socket.connect().emit('ping', ping);
-  await received;
+  await closing;
 
-  await other.close();
-
-  expect(await db.rows('SELECT FROM pings WHERE at = $1', [ping.at])).toHaveLength(1);
+  expect(await db.rows('SELECT FROM pings WHERE at > $1', [clock.now()])).toHaveLength(2);
 });
 
 it('stops while a client keeps its connections busy, and fails none of its calls halfway', async () => {

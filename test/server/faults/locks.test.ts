@@ -1,7 +1,6 @@
-import type { Tx } from '@humraah/backend/dao/db';
 import { lockRide } from '@humraah/backend/dao/ride-dao';
 import { holdOffOffers } from '@humraah/backend/dao/taxi-offer-dao';
-import { beforeEach, expect, it, vi } from 'vitest';
+import { beforeEach, expect, it } from 'vitest';
 import {
   aBookedSeat,
   anOnlineDriver,
@@ -12,18 +11,9 @@ import {
   offerRide,
   resetServer,
 } from '../harness';
+import { untilSomeoneWaitsFor } from './until-waiting';
 
 beforeEach(resetServer);
-
-function untilSomeoneWaitsFor(tx: Tx) {
-  return vi.waitUntil(
-    () =>
-      tx.row(
-        'SELECT FROM pg_locks WHERE NOT granted AND pg_backend_pid() = ANY(pg_blocking_pids(pid))',
-      ),
-    { timeout: 10_000 },
-  );
-}
 
 it('leaves the wallet unlocked while a seat’s card outcome waits for its ride', async () => {
   const { ride, passenger } = await aBookedSeat({ paymentMethod: 'card', card: 'tok_times_out' });
