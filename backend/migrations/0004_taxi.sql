@@ -78,8 +78,12 @@ CREATE TABLE taxi_trips (
   CHECK (driver_id IS NOT NULL OR status IN ('scheduled', 'requested', 'cancelled', 'no_driver'))
 );
 CREATE INDEX taxi_trips_to_dispatch ON taxi_trips (dispatch_at) WHERE dispatch_at IS NOT NULL;
-CREATE INDEX open_taxi_trips_by_rider ON taxi_trips (rider_id) WHERE ended_at IS NULL;
-CREATE UNIQUE INDEX one_live_trip_per_driver ON taxi_trips (driver_id) WHERE ended_at IS NULL;
+-- An index of live rows names its own column in its condition, so that only lookups by that column
+-- can use it. Otherwise, after statistics taken on a quiet night, PostgreSQL reads all of it for any.
+CREATE INDEX open_taxi_trips_by_rider ON taxi_trips (rider_id)
+  WHERE ended_at IS NULL AND rider_id IS NOT NULL;
+CREATE UNIQUE INDEX one_live_trip_per_driver ON taxi_trips (driver_id)
+  WHERE ended_at IS NULL AND driver_id IS NOT NULL;
 CREATE INDEX completed_taxi_trips_by_driver ON taxi_trips (driver_id, ended_at)
   WHERE status = 'completed';
 
@@ -96,9 +100,9 @@ CREATE TABLE taxi_offers (
   PRIMARY KEY (trip_id, seq)
 );
 CREATE UNIQUE INDEX one_offer_or_trip_per_driver ON taxi_offers (driver_id)
-  WHERE status IN ('open', 'accepted');
+  WHERE status IN ('open', 'accepted') AND driver_id IS NOT NULL;
 CREATE UNIQUE INDEX one_driver_per_trip ON taxi_offers (trip_id)
-  WHERE status IN ('open', 'accepted');
+  WHERE status IN ('open', 'accepted') AND trip_id IS NOT NULL;
 
 -- Half-empty pages let a ping rewrite its row in place, without touching the index.
 CREATE TABLE drivers (

@@ -41,7 +41,8 @@ CREATE TABLE carpool_rides (
 );
 CREATE INDEX rides_by_host ON carpool_rides (host_id, (ended_at IS NULL), depart_at, id);
 CREATE INDEX rides_by_deadline ON carpool_rides (due_at) WHERE due_at IS NOT NULL;
-CREATE UNIQUE INDEX one_started_ride_per_host ON carpool_rides (host_id) WHERE status = 'started';
+CREATE UNIQUE INDEX one_started_ride_per_host ON carpool_rides (host_id)
+  WHERE status = 'started' AND host_id IS NOT NULL;
 
 -- Search's index: a row for each stop where a passenger could leave a ride that has yet to start.
 CREATE TABLE ride_exits (

@@ -24,7 +24,7 @@ SELECT id AS trip_id, 'taxi' AS kind, driver_id, next_stop_idx, 0 AS passed_m,
   (extract(epoch FROM started_at) * 1000)::bigint AS started_at_ms,
   waiting_since IS NOT NULL AS is_at_pickup, json_build_array(rider_id) AS watcher_ids
 FROM taxi_trips
-WHERE ended_at IS NULL AND driver_id IS NOT NULL
+WHERE ended_at IS NULL AND status NOT IN ('scheduled', 'requested')
 UNION ALL
 SELECT id, 'ride', host_id, next_stop_idx, passed_m,
   (extract(epoch FROM started_at) * 1000)::bigint, false,
