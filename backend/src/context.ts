@@ -2,6 +2,7 @@ import type { Rules, ServerEventName, ServerEvents } from '@humraah/contract';
 import type { Logger } from 'pino';
 import type { Config } from './config/config';
 import type { Database } from './dao/db';
+import type { SessionFinder } from './dao/session-dao';
 import type { CardProcessor } from './gateway/card-processor';
 import type { Clock } from './gateway/clock';
 import type { PushSender } from './gateway/push-sender';
@@ -37,6 +38,7 @@ export interface Context extends Gateways {
   events: Events;
   limiter: RateLimiter;
   pings: PingWriter;
+  findSession: SessionFinder;
   log: Logger;
   metrics: Metrics;
 }

@@ -9,6 +9,7 @@ import type { Context, Gateways } from './context';
 import { createLog } from './create-log';
 import { openDatabase } from './dao/db';
 import { createServerLink } from './dao/server-link';
+import { createSessionFinder } from './dao/session-dao';
 import { openRoadMap } from './map/road-map';
 import { createMetrics, createMetricsServer } from './metrics';
 import { replyToError } from './middleware/reply-to-error';
@@ -60,6 +61,7 @@ export async function createServer(
     events: createEvents(io),
     limiter: createRateLimiter(db, config.rateLimits),
     pings: createPingWriter(db),
+    findSession: createSessionFinder(db),
     log,
     metrics: createMetrics(),
   };

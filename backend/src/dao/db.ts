@@ -80,6 +80,14 @@ export function violates(error: unknown, constraint: string): boolean {
   return error instanceof pg.DatabaseError && error.constraint === constraint;
 }
 
+/**
+ * SQL for an array parameter, such as `$1::uuid[]`, whose length the planner cannot see. It would
+ * otherwise plan the statement afresh for every short array, at more cost than running it.
+ */
+export function unsized(array: string): string {
+  return `ARRAY(SELECT unnest(${array}))`;
+}
+
 async function inTransaction<Result>(
   pool: pg.Pool,
   work: (db: Db) => Promise<Result>,
@@ -129,6 +137,13 @@ function queryWith(client: pg.Pool | pg.PoolClient): Db {
   };
 }
 
+const keysByColumn = new Map<string, string>();
+
 function toCamelCase(column: string): string {
-  return column.replace(/_(.)/g, (_, letter: string) => letter.toUpperCase());
+  let key = keysByColumn.get(column);
+  if (key === undefined) {
+    key = column.replace(/_(.)/g, (_, letter: string) => letter.toUpperCase());
+    keysByColumn.set(column, key);
+  }
+  return key;
 }

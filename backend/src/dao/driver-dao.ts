@@ -1,5 +1,5 @@
 import type { LatLon, VehicleClass } from '@humraah/contract';
-import type { Db } from './db';
+import { unsized, type Db } from './db';
 
 export interface DriverRow extends LatLon {
   userId: string;
@@ -56,13 +56,14 @@ export function listNearestFreeDrivers(db: Db, search: DriverSearch): Promise<Fr
   // OFFSET 0 makes PostgreSQL sort first, so the costly checks stop at the first driver to pass.
   return db.rows(
     `SELECT wanted.vehicle_class, nearest.user_id AS driver_id, round(distance_m) AS distance_m
-     FROM unnest($1::text[]) AS wanted (vehicle_class), LATERAL (
+     FROM unnest(${unsized('$1::text[]')}) AS wanted (vehicle_class), LATERAL (
        SELECT * FROM (
          SELECT user_id, vehicle_id, distance_m
          FROM drivers, LATERAL (
            SELECT ${METRES_PER_DEGREE} * (point(lat - $3, (lon - $4) * $5) <-> point(0, 0))
          ) AS straight_line (distance_m)
-         WHERE online AND vehicle_class = wanted.vehicle_class AND cell = ANY($2)
+         WHERE online AND vehicle_class = wanted.vehicle_class
+           AND cell = ANY(${unsized('$2::int[]')})
            AND distance_m <= $6 AND heard_at >= $7 AND user_id <> ALL($8)
          ORDER BY distance_m OFFSET 0
        ) AS near

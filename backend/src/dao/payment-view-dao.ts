@@ -1,4 +1,4 @@
-import type { Db } from './db';
+import { unsized, type Db } from './db';
 import type { PaymentRow } from './payment-dao';
 
 /** A payment with what people are shown beside it. */
@@ -40,14 +40,15 @@ export function listPaymentViewsOfTrips(
   tripRefs: string[],
   viewerId: string,
 ): Promise<(PaymentViewRow & { shownWith: string })[]> {
+  const refs = unsized('$1::uuid[]');
   return db.rows(
     `SELECT v.*, line.shown_with
      FROM (
        SELECT id, trip_ref AS shown_with, false AS is_billed_due FROM payments
-       WHERE trip_ref = ANY($1) AND kind <> 'commission'
+       WHERE trip_ref = ANY(${refs}) AND kind <> 'commission'
          AND (kind <> 'repayment' OR status = 'pending')
        UNION ALL
-       SELECT payment_id, trip_id, true FROM billed_dues WHERE trip_id = ANY($1)
+       SELECT payment_id, trip_id, true FROM billed_dues WHERE trip_id = ANY(${refs})
      ) AS line
      JOIN (${VIEW}) AS v USING (id)
      WHERE $2 IN (v.payer_id, v.payee_id, v.collector_id)

@@ -1,4 +1,5 @@
-import type { Db, Tx } from './db';
+import DataLoader from 'dataloader';
+import { unsized, type Db, type Tx } from './db';
 
 export interface SessionRow {
   id: string;
@@ -19,8 +20,28 @@ export async function insertSession(
   ]);
 }
 
-export function findSession(db: Db, tokenHash: Buffer): Promise<SessionRow | undefined> {
-  return db.row('SELECT id, user_id, expires_at FROM sessions WHERE token_hash = $1', [tokenHash]);
+export type SessionFinder = (tokenHash: Buffer) => Promise<SessionRow | undefined>;
+
+/** Calls that arrive together share a query. Nothing is kept, so a sign-out holds at once. */
+export function createSessionFinder(db: Db): SessionFinder {
+  const loader = new DataLoader((tokenHashes: readonly Buffer[]) => findSessions(db, tokenHashes), {
+    cache: false,
+    batchScheduleFn: (ask) => setImmediate(ask),
+    maxBatchSize: 100,
+  });
+  return (tokenHash) => loader.load(tokenHash);
+}
+
+async function findSessions(
+  db: Db,
+  tokenHashes: readonly Buffer[],
+): Promise<(SessionRow | undefined)[]> {
+  const sessions = await db.rows<SessionRow & { tokenHash: Buffer }>(
+    `SELECT id, user_id, expires_at, token_hash FROM sessions
+     WHERE token_hash = ANY(${unsized('$1::bytea[]')})`,
+    [tokenHashes],
+  );
+  return tokenHashes.map((wanted) => sessions.find(({ tokenHash }) => tokenHash.equals(wanted)));
 }
 
 export async function extendSession(db: Db, id: string, expiresAt: Date): Promise<void> {

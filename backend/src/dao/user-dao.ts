@@ -1,5 +1,5 @@
 import type { PaymentMethod, VerificationStatus } from '@humraah/contract';
-import type { Db, Tx } from './db';
+import { unsized, type Db, type Tx } from './db';
 
 export interface UserRow {
   id: string;
@@ -30,7 +30,7 @@ export function lockUser(tx: Tx, id: string): Promise<UserRow> {
 }
 
 export function listUsers(db: Db, ids: string[]): Promise<UserRow[]> {
-  return db.rows('SELECT * FROM users WHERE id = ANY($1)', [ids]);
+  return db.rows(`SELECT * FROM users WHERE id = ANY(${unsized('$1::uuid[]')})`, [ids]);
 }
 
 export function findOrCreateUser(db: Db, phone: string, now: Date): Promise<UserRow> {

@@ -1,11 +1,11 @@
 import type { Vehicle, VehicleDetails, VerificationStatus } from '@humraah/contract';
-import type { Db, Tx } from './db';
+import { unsized, type Db, type Tx } from './db';
 
 const COLUMNS = 'id, owner_id, make, model, plate, colour, seats, class, status';
 
 /** Removed vehicles too, since past trips show them. */
 export function listVehiclesById(db: Db, ids: string[]): Promise<Vehicle[]> {
-  return db.rows(`SELECT ${COLUMNS} FROM vehicles WHERE id = ANY($1)`, [ids]);
+  return db.rows(`SELECT ${COLUMNS} FROM vehicles WHERE id = ANY(${unsized('$1::uuid[]')})`, [ids]);
 }
 
 export function findOwnVehicle(db: Db, ownerId: string, id: string): Promise<Vehicle | undefined> {

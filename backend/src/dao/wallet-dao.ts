@@ -29,6 +29,19 @@ export function getWalletRow(db: Db, userId: string): Promise<WalletRow> {
   return db.one(`SELECT ${WALLET} FROM users WHERE id = $1`, [userId]);
 }
 
+/** With whether any payment by, to or through its owner is pending. */
+export function getWalletSummary(
+  db: Db,
+  userId: string,
+): Promise<WalletRow & { hasPending: boolean }> {
+  const isPendingFor = (column: string): string =>
+    `EXISTS (SELECT FROM payments WHERE ${column} = $1 AND status = 'pending')`;
+  const hasPending = ['payer_id', 'payee_id', 'collector_id'].map(isPendingFor).join(' OR ');
+  return db.one(`SELECT ${WALLET}, ${hasPending} AS has_pending FROM users WHERE id = $1`, [
+    userId,
+  ]);
+}
+
 export function lockWallet(tx: Tx, userId: string): Promise<WalletRow> {
   return tx.one(`SELECT ${WALLET} FROM users WHERE id = $1 FOR NO KEY UPDATE`, [userId]);
 }

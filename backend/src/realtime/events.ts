@@ -27,11 +27,12 @@ function createStream(io: Server): Events['stream'] {
       io.sockets.sockets.get(socketId)?.emit(name, payload);
     }
   }
-  io.on('deliveries', (deliveries: Delivery[]) => deliveries.forEach(deliverHere));
+  io.on('deliveries', (json: string) => (JSON.parse(json) as Delivery[]).forEach(deliverHere));
 
   return (...delivery) => {
     deliverHere(delivery);
     if (unshared.push(delivery) > 1) return;
-    setImmediate(() => io.serverSideEmit('deliveries', unshared.splice(0)));
+    // As one string, which spares the adapter three walks through every object.
+    setImmediate(() => io.serverSideEmit('deliveries', JSON.stringify(unshared.splice(0))));
   };
 }

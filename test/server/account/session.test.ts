@@ -1,3 +1,4 @@
+import { identifyCaller } from '@humraah/backend/service/account/sessions';
 import { actAs } from '@humraah/dev-server/client/person';
 import { beforeEach, expect, it } from 'vitest';
 import { aUser, clock, resetServer, server } from '../harness';
@@ -10,6 +11,14 @@ it('refuses a token after signing out', async () => {
   await user.signOut();
 
   await expect(user.getMe()).rejects.toMatchObject({ status: 401, code: 'signed_out' });
+});
+
+it('tells apart callers who arrive together', async () => {
+  const users = [await aUser(), await aUser(), await aUser()];
+
+  const callers = await Promise.all(users.map(({ token }) => identifyCaller(server.ctx, token)));
+
+  expect(callers.map(({ userId }) => userId)).toEqual(users.map(({ id }) => id));
 });
 
 it('closes the socket on signing out', async () => {

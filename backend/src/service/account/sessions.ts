@@ -2,7 +2,7 @@ import { hash, randomBytes } from 'node:crypto';
 import { addDays } from 'date-fns/addDays';
 import type { Context } from '../../context';
 import type { Db } from '../../dao/db';
-import { deleteSession, extendSession, findSession, insertSession } from '../../dao/session-dao';
+import { deleteSession, extendSession, insertSession } from '../../dao/session-dao';
 import { Refusal } from '../../refusal/refusal';
 import { takeDriverOffline } from '../taxi/presence';
 
@@ -22,7 +22,7 @@ export async function openSession(db: Db, userId: string, now: Date): Promise<st
 
 export async function identifyCaller(ctx: Context, token: unknown): Promise<Caller> {
   const now = ctx.clock.now();
-  const session = typeof token === 'string' && (await findSession(ctx.db, hashToken(token)));
+  const session = typeof token === 'string' && (await ctx.findSession(hashToken(token)));
   if (!session || session.expiresAt <= now) throw new Refusal('signed_out');
 
   // Extended at most once a day, so that reading seldom writes.

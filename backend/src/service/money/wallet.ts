@@ -1,7 +1,7 @@
 import { sumPaise, type Page, type Wallet, type WalletTxn } from '@humraah/contract';
 import type { Context } from '../../context';
 import { listPaymentViewsToPay, listPaymentViewsToReceive } from '../../dao/payment-view-dao';
-import { getWalletRow, listWalletTxnsBefore, type WalletTxnRow } from '../../dao/wallet-dao';
+import { getWalletSummary, listWalletTxnsBefore, type WalletTxnRow } from '../../dao/wallet-dao';
 import { readSeqCursor, ROWS_TO_FETCH, toPage } from '../shared/paging';
 import { listDues } from './dues';
 import { tripOf } from './payment-record';
@@ -11,15 +11,18 @@ import { toPayment } from './payment-view';
 const MAX_PENDING_SHOWN = 50;
 
 export async function getWallet(ctx: Context, userId: string): Promise<Wallet> {
-  const [wallet, dues, toPay, toReceive] = await Promise.all([
-    getWalletRow(ctx.db, userId),
+  const { balancePaise, withdrawablePaise, hasPending } = await getWalletSummary(ctx.db, userId);
+  if (!hasPending)
+    return { balancePaise, withdrawablePaise, duesPaise: 0, toPay: [], toReceive: [] };
+
+  const [dues, toPay, toReceive] = await Promise.all([
     listDues(ctx.db, userId),
     listPaymentViewsToPay(ctx.db, userId, MAX_PENDING_SHOWN),
     listPaymentViewsToReceive(ctx.db, userId, MAX_PENDING_SHOWN),
   ]);
   return {
-    balancePaise: wallet.balancePaise,
-    withdrawablePaise: wallet.withdrawablePaise,
+    balancePaise,
+    withdrawablePaise,
     duesPaise: sumPaise(dues),
     toPay: toPay.map((row) => toPayment(ctx, row, userId)),
     toReceive: toReceive.map((row) => toPayment(ctx, row, userId)),

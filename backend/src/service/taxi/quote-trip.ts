@@ -28,6 +28,12 @@ const ROAD_PER_STRAIGHT_LINE = 1.35;
 // Exact distances from three quotes would tell anyone where a waiting driver is parked.
 const DISTANCE_STEP_M = 100;
 
+/** What a quote shows as of now, beside the route and the fares that it holds. */
+interface Present {
+  nearest: FreeDriver[];
+  duesPaise: number;
+}
+
 export async function quoteTrip(
   ctx: Context,
   riderId: string,
@@ -38,16 +44,19 @@ export async function quoteTrip(
   const scheduledAt = wish.scheduledAt ? new Date(wish.scheduledAt) : null;
   if (scheduledAt) requirePickupTime(ctx.rules, scheduledAt, now);
 
-  const route = await routeTrip(ctx, stops, scheduledAt ?? now);
+  const [route, present] = await Promise.all([
+    routeTrip(ctx, stops, scheduledAt ?? now),
+    readPresent(ctx, { riderId, stops, scheduledAt }),
+  ]);
   const expiresAt = addSeconds(now, ctx.rules.taxi.quoteHoldS);
   const quote = { ...route, riderId, stops, scheduledAt, rates: ctx.rules.fares, expiresAt };
-  return toQuote(ctx, { ...quote, id: await insertQuote(ctx.db, quote) });
+  return toQuote({ ...quote, id: await insertQuote(ctx.db, quote) }, present);
 }
 
 export async function getQuote(ctx: Context, riderId: string, id: string): Promise<Quote> {
   const quote = await findHeldQuote(ctx.db, riderId, id, ctx.clock.now());
   if (!quote) throw new Refusal('not_found');
-  return toQuote(ctx, quote);
+  return toQuote(quote, await readPresent(ctx, quote));
 }
 
 export const quoteExpiry: Deadline = {
@@ -65,16 +74,22 @@ function requirePickupTime(rules: Rules, pickupAt: Date, now: Date): void {
   });
 }
 
-/** The route and the fares are as quoted. The nearest drivers and the dues are as of now. */
-async function toQuote(ctx: Context, quote: QuoteRow): Promise<Quote> {
-  const { id, riderId, stops, scheduledAt, distanceM, durationS, polyline, rates } = quote;
+async function readPresent(
+  ctx: Context,
+  quote: Pick<QuoteRow, 'riderId' | 'stops' | 'scheduledAt'>,
+): Promise<Present> {
+  const { riderId, scheduledAt } = quote;
   const classes = vehicleClassSchema.options;
   const wanted = { centre: pickupOf(quote), classes, exceptIds: [riderId] };
   const [nearest, duesPaise] = await Promise.all([
     scheduledAt ? [] : findNearestDrivers(ctx, ctx.db, wanted),
     sumOpenDues(ctx.db, riderId),
   ]);
+  return { nearest, duesPaise };
+}
 
+function toQuote(quote: QuoteRow, { nearest, duesPaise }: Present): Quote {
+  const { id, stops, scheduledAt, distanceM, durationS, polyline, rates } = quote;
   return {
     id,
     stops,
@@ -82,7 +97,7 @@ async function toQuote(ctx: Context, quote: QuoteRow): Promise<Quote> {
     distanceM,
     durationS,
     polyline,
-    fares: classes.map((vehicleClass) => {
+    fares: vehicleClassSchema.options.map((vehicleClass) => {
       const driver = nearest.find((free) => free.vehicleClass === vehicleClass);
       return {
         vehicleClass,
