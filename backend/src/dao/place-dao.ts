@@ -6,6 +6,8 @@ import type { Db } from './db';
 
 export type StoredPlace = Omit<MapPlace, 'otherAreaNames'>;
 
+export type Neighbour = Omit<StoredPlace, 'otherNames'>;
+
 export interface Candidate extends StoredPlace {
   id: number;
   /** Its importance, less a share for its distance from the person who searches. */
@@ -31,8 +33,28 @@ const LAST_CHARACTER = 'chr(1114111)';
 
 const COLUMNS = 'label, other_names, area, kind, importance, lat, lon';
 
-/** $1 and $2 are the searcher's position. 2 km costs 0.09, 20 km 0.24, 2,000 km 0.6. */
-const APPEAL = 'importance - 0.08 * ln(1 + 110 * (point(lon, lat) <-> point($2, $1)))';
+/** $1 and $2 are the searcher's position. */
+const KM_AWAY = '110 * (point(lon, lat) <-> point($2, $1))';
+
+/** 2 km costs 0.09, 20 km 0.24, 2,000 km 0.6. */
+const APPEAL = `importance - 0.08 * ln(1 + ${KM_AWAY})`;
+
+/** Beyond a city's 45 km, each doubling of the distance costs 0.2 more. */
+const LOCAL_APPEAL = `${APPEAL} - 0.3 * ln(greatest(1, ${KM_AWAY} / 45))`;
+
+const KIND_WORDS = ['airport', 'international', 'railway', 'station'];
+
+/** Someone who types only "airport" or "railway station" means one near them. */
+function appealFor(spellingsOfEachWord: string[][]): string {
+  const isOnlyAKind =
+    spellingsOfEachWord.length > 0 &&
+    spellingsOfEachWord.every((spellings) => spellings.some(beginsKindWord));
+  return isOnlyAKind ? LOCAL_APPEAL : APPEAL;
+}
+
+function beginsKindWord(typed: string): boolean {
+  return typed.length > 3 && KIND_WORDS.some((word) => word.startsWith(typed));
+}
 
 export async function replaceSearchIndex(db: Db, index: SearchIndex): Promise<void> {
   // This lock holds back a second import, but no reader. TRUNCATE would hold back both.
@@ -80,15 +102,16 @@ export function findMapCentre(db: Db): Promise<LatLon | undefined> {
 /** Places with a name, or a word of their label, that begins with the key. */
 export function findPlacesByPrefix(
   db: Db,
-  { text, key }: PlaceQuery,
+  { text, key, spellings }: PlaceQuery,
   near: LatLon,
 ): Promise<Candidate[]> {
+  const appeal = appealFor(spellings);
   return db.rows<Candidate>(
-    `SELECT id, ${COLUMNS}, ${APPEAL} AS appeal FROM places
+    `SELECT id, ${COLUMNS}, ${appeal} AS appeal FROM places
      WHERE id IN (
        (SELECT place_id FROM place_keys
         WHERE key >= $3 AND key < $3 || ${LAST_CHARACTER} AND importance >= $5
-        ORDER BY ${APPEAL}
+        ORDER BY ${appeal}
           + CASE WHEN NOT is_whole_name THEN 0 WHEN key = $3 THEN 0.4 ELSE 0.1::float8 END DESC
         LIMIT ${CANDIDATE_LIMIT})
        UNION ALL
@@ -111,7 +134,7 @@ export function findPlacesByWords(
   const [lastWord = ''] = spellingsOfEachWord.at(-1) ?? [];
   const inName = lastWord.length > 2 ? `${terms.at(0)} | ${terms.at(-1)}` : terms.at(0);
   return db.rows<Candidate>(
-    `SELECT id, ${COLUMNS}, ${APPEAL} AS appeal FROM places
+    `SELECT id, ${COLUMNS}, ${appealFor(spellingsOfEachWord)} AS appeal FROM places
      WHERE name_and_area_words @@ $3::tsquery AND name_words @@ $4::tsquery
      ORDER BY appeal DESC
      LIMIT ${CANDIDATE_LIMIT}`,
@@ -166,11 +189,23 @@ export function findLandmarksByKeys(db: Db, keys: string[], near: LatLon): Promi
   );
 }
 
-export function findNearestPlaces(db: Db, point: LatLon, limit: number): Promise<StoredPlace[]> {
-  return db.rows<StoredPlace>(
-    `SELECT ${COLUMNS} FROM places ORDER BY point(lon, lat) <-> point($2, $1) LIMIT $3`,
-    [point.lat, point.lon, limit],
+/** The places nearest to each of the points. */
+export async function findNearestPlaces(
+  db: Db,
+  points: LatLon[],
+  limit: number,
+): Promise<Neighbour[][]> {
+  const found = await db.rows<{ places: Neighbour[] | null }>(
+    `SELECT (
+       SELECT json_agg(nearest) FROM (
+         SELECT label, area, kind, importance, lat, lon FROM places
+         ORDER BY point(lon, lat) <-> point(spot.lon, spot.lat) LIMIT ${limit}
+       ) AS nearest
+     ) AS places
+     FROM json_to_recordset($1) AS spot (lat float8, lon float8)`,
+    [JSON.stringify(points, ['lat', 'lon'])],
   );
+  return found.map(({ places }) => places ?? []);
 }
 
 /** Cities, towns and localities within about ten kilometres of any of the points. */

@@ -5,7 +5,8 @@ import type { Db, Tx } from './db';
 
 /** A route, small enough to read by the dozen during a search. */
 export interface Course {
-  line: [lat: number, lon: number, alongM: number][];
+  /** The line, as `toSteps` packs it. */
+  steps: number[];
   stopsAlongM: number[];
   timeline: Timeline;
 }

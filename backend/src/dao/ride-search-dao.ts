@@ -1,4 +1,5 @@
 import { istDate, type LatLon } from '@humraah/contract';
+import { fromSteps } from '../map/line-steps';
 import { boxAround } from './boxes';
 import type { Db } from './db';
 import type { RideRow } from './ride-dao';
@@ -6,10 +7,10 @@ import type { RideRow } from './ride-dao';
 /** Lets search find the ride, by its present route and time. */
 export async function addToSearch(db: Db, { id, departAt, stops, course }: RideRow): Promise<void> {
   const exits = stops.slice(1).map(({ lat, lon }) => `(${lon},${lat})`);
-  const approaches = course.stopsAlongM.slice(1).map((stopAlongM) => {
-    const before = course.line.filter(([, , alongM]) => alongM <= stopAlongM);
-    return boxAround(before.map(([lat, lon]) => ({ lat, lon })));
-  });
+  const line = fromSteps(course.steps);
+  const approaches = course.stopsAlongM
+    .slice(1)
+    .map((stopAlongM) => boxAround(line.filter(({ alongM }) => alongM <= stopAlongM)));
   await db.run(
     `INSERT INTO ride_exits (ride_id, day, depart_at, stop, approach)
      SELECT $1, $2, $3, stop::point, approach::box

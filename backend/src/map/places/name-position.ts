@@ -1,5 +1,5 @@
 import { distanceM, type LatLon, type Place } from '@humraah/contract';
-import type { StoredPlace } from '../../dao/place-dao';
+import type { Neighbour } from '../../dao/place-dao';
 import type { PlaceKind } from './map-place';
 
 /** Within this distance one is at the place, and beyond it only near. */
@@ -22,7 +22,7 @@ const NEAR_PLACE_M = 40_000;
 const GPS_ERROR_M = 15;
 
 /** Names a position after the neighbour that a driver would best know it by. It is never moved. */
-export function namePosition({ lat, lon }: LatLon, neighbours: StoredPlace[]): Place {
+export function namePosition({ lat, lon }: LatLon, neighbours: Neighbour[]): Place {
   const [best] = neighbours
     .map((place) => ({ ...place, awayM: distanceM({ lat, lon }, place) }))
     .filter(({ awayM }) => awayM <= NEAR_PLACE_M)

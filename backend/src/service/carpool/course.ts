@@ -2,6 +2,7 @@ import { measureLine, type LinePoint, type RouteLine } from '@humraah/contract';
 import { addSeconds } from 'date-fns/addSeconds';
 import simplify from 'simplify-js';
 import type { Course, RideTerms } from '../../dao/ride-dao';
+import { fromSteps, toSteps } from '../../map/line-steps';
 import type { Route } from '../../map/road-map';
 import { secondsAt } from '../../map/timeline';
 
@@ -25,14 +26,14 @@ export function toCourse({
   });
 
   return {
-    line: kept.map(({ lat, lon, alongM }) => [lat, lon, Math.round(alongM)]),
+    steps: toSteps(kept),
     stopsAlongM: stopIdxs.map((idx) => Math.round(measured[idx]?.alongM ?? 0)),
     timeline,
   };
 }
 
 export function lineOf(course: Course): RouteLine {
-  return course.line.map(([lat, lon, alongM]) => ({ lat, lon, alongM }));
+  return fromSteps(course.steps);
 }
 
 /** When the car is expected this far along its route. */

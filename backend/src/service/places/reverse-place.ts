@@ -19,5 +19,11 @@ export async function reversePlace(
 }
 
 export async function findPlaceName(db: Db, position: LatLon): Promise<Place> {
-  return namePosition(position, await findNearestPlaces(db, position, NEIGHBOUR_COUNT));
+  const [neighbours = []] = await findNearestPlaces(db, [position], NEIGHBOUR_COUNT);
+  return namePosition(position, neighbours);
+}
+
+export async function findPlaceNames(db: Db, positions: LatLon[]): Promise<Place[]> {
+  const neighbours = await findNearestPlaces(db, positions, NEIGHBOUR_COUNT);
+  return positions.map((position, idx) => namePosition(position, neighbours[idx] ?? []));
 }

@@ -1,0 +1,23 @@
+import type { LinePoint, RouteLine } from '@humraah/contract';
+
+const UNITS_PER_DEG = 100_000;
+
+/** Three small whole numbers a point, which are quick to parse: north, east and along from the last. */
+export function toSteps(line: RouteLine): number[] {
+  const totals = line
+    .flatMap(({ lat, lon, alongM }) => [lat * UNITS_PER_DEG, lon * UNITS_PER_DEG, alongM])
+    .map(Math.round);
+  return totals.map((total, idx) => total - (totals[idx - 3] ?? 0));
+}
+
+export function fromSteps(steps: number[]): RouteLine {
+  const line: LinePoint[] = [];
+  let [north, east, alongM] = [0, 0, 0];
+  for (let idx = 0; idx < steps.length; idx += 3) {
+    north += steps[idx] ?? 0;
+    east += steps[idx + 1] ?? 0;
+    alongM += steps[idx + 2] ?? 0;
+    line.push({ lat: north / UNITS_PER_DEG, lon: east / UNITS_PER_DEG, alongM });
+  }
+  return line;
+}
