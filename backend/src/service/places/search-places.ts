@@ -21,6 +21,8 @@ import { toSearchKey } from '../../map/places/search-words';
 import { toPlace } from './to-place';
 
 const WELL_KNOWN_IMPORTANCE = 0.5;
+/** This many letters do not begin a real name by a slip, and are the dearest to correct. */
+const SURE_PREFIX_LENGTH = 16;
 
 export async function searchPlaces(
   { db }: Context,
@@ -38,10 +40,11 @@ async function findBestPlaces(db: Db, query: PlaceQuery, near: LatLon): Promise<
   const found = await findPlacesByPrefix(db, query, near);
   if (isEnough(found) || query.spellings.length === 0) return rankPlaces(found, query);
 
+  const isSurePrefix = found.length > 0 && query.key.length >= SURE_PREFIX_LENGTH;
   found.push(...(await findPlacesByWords(db, query.spellings, near)));
-  const isSpeltRight = found.some(
-    (place) => isWellKnown(place) && toSearchKey(place.label) === query.key,
-  );
+  const isSpeltRight =
+    isSurePrefix ||
+    found.some((place) => isWellKnown(place) && toSearchKey(place.label) === query.key);
   if (isEnough(found) || isSpeltRight) return rankPlaces(found, query);
 
   const corrections = await findCorrections(db, listCorrectableWords(query));
