@@ -1,6 +1,5 @@
 import { formatPlate } from '@humraah/contract';
 import { beforeEach, describe, expect, it, onTestFinished } from 'vitest';
-import { startOtherServer } from '../faults/other-server';
 import {
   aBookedSeat,
   anAssignedTrip,
@@ -16,6 +15,7 @@ import {
   pingFrom,
   resetServer,
   server,
+  startOtherServer,
   type TestPerson,
 } from '../harness';
 
