@@ -1,3 +1,4 @@
+import { setTimeout as pause } from 'node:timers/promises';
 import { koramangala, northOf } from '../places';
 import type { City } from './city';
 import { hostRide } from './host';
@@ -58,6 +59,15 @@ async function driveTrip(city: City, driver: Phone, id: string) {
 
 async function pickUp(city: City, driver: Phone, id: string) {
   const { riderId } = await driver.arriveAtPickup({ id });
-  const ridersCopy = await city.riders.find((rider) => rider.id === riderId)?.getTaxiTrip({ id });
-  return driver.startTaxiTrip({ id, pin: String(ridersCopy?.pin) });
+  const rider = city.riders.find((each) => each.id === riderId) as Phone;
+  const { pin = '' } = await rider.getTaxiTrip({ id });
+
+  // Some riders cancel at the kerb, too late for it to be free, just as the PIN goes in.
+  const cancelsLate = driver.dice.chance(0.15);
+  if (cancelsLate) await pause(1000);
+  const [, started] = await Promise.all([
+    cancelsLate && unlessRefused(rider.cancelTaxiTrip({ id })),
+    driver.startTaxiTrip({ id, pin }),
+  ]);
+  return started;
 }

@@ -16,6 +16,7 @@ it.each([
   'taxi trips: cancelled',
   'taxi trips booked for later',
   'seat bookings: completed',
+  'payments: cancellation_fee',
   'paid by cash',
   'paid by card',
   'paid by upi',
