@@ -38,7 +38,7 @@ function hideToast(): void {
   useToastStore.setState({ toast: null });
 }
 
-/** Mounted once. Toasts show at the top, where neither the keyboard nor a main button is. */
+/** Mounted once. Toasts show under the top bar, clear of Back, the keyboard and the main button. */
 export function ToastHost(): ReactElement | null {
   const toast = useToastStore((state) => state.toast);
 
@@ -94,7 +94,12 @@ function ToastCard({ message, kind, action }: Toast): ReactElement {
 }
 
 const useStyles = makeStyles(({ colors, radii, shadows, sizes, spacing }) => ({
-  frame: { position: 'absolute', left: spacing.lg, right: spacing.lg, marginTop: spacing.sm },
+  frame: {
+    position: 'absolute',
+    left: spacing.lg,
+    right: spacing.lg,
+    marginTop: sizes.topBar + spacing.sm,
+  },
   untouchable: { pointerEvents: 'none' },
   toast: {
     flexDirection: 'row',

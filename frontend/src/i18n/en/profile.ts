@@ -1,5 +1,5 @@
 export const profile = {
-  stats: { rating: 'Rating', trips: 'Trips', saved: 'Saved by sharing' },
+  stats: { rating: 'Rating', trips: { one: 'Trip', other: 'Trips' }, saved: 'Saved by sharing' },
   idVerified: 'ID verified',
   suspended: 'Your account is suspended',
   groups: { earn: 'Drive and host', account: 'Account' },

@@ -50,7 +50,7 @@ export function Identity({ me }: { me: User }): ReactElement {
         />
         <View style={styles.statLine} />
         <Stat
-          label={t('profile.stats.trips')}
+          label={t('profile.stats.trips', { count: stats?.tripsTaken ?? 0 })}
           value={stats ? String(stats.tripsTaken) : NOT_LOADED}
         />
         <View style={styles.statLine} />
