@@ -5,6 +5,8 @@ import type { RouteOptions } from './route';
 import settings from './valhalla.json';
 
 const MAX_DISTANCE_TO_ROAD_M = 2000;
+/** Riders pay by the kilometre, so a long way round must save more than a few minutes. */
+const DISTANCE_WEIGHT = 0.15;
 const LANGUAGES = { en: 'en-GB', hi: 'hi-IN' };
 /** Too far apart, unconnected regions, no road near a stop, no path. */
 const NO_ROUTE_CODES = [154, 170, 171, 442];
@@ -42,6 +44,7 @@ export async function findLegs(
   if (!stops.every(isInRange)) return null;
   const query = {
     costing: 'auto',
+    costing_options: { auto: { use_distance: DISTANCE_WEIGHT } },
     locations: stops.map((stop, idx) => toLocation(stop, idx === 0 ? options.heading : null)),
     directions_type: options.stepsIn ? 'instructions' : 'maneuvers',
     language: LANGUAGES[options.stepsIn ?? 'en'],
