@@ -4,7 +4,7 @@ import { replacePlaces } from '@humraah/backend/map/places/replace-places';
 import { buildSearchIndex } from '@humraah/backend/map/places/search-index';
 import { replaceSearchIndex } from '@humraah/backend/dao/place-dao';
 import { afterEach, beforeEach, expect, it } from 'vitest';
-import { aUser, db, koramangala, mysuru, resetServer } from '../harness';
+import { aUser, db, indiranagar, koramangala, mysuru, resetServer } from '../harness';
 
 const starter = await readPlaces();
 
@@ -73,3 +73,15 @@ it('finds a far place by its exact label among many near namesakes', async () =>
 
   expect(await labelsFor('M.G. Stores')).toContain('M.G. Stores');
 });
+
+it.each(['airport', 'airp', 'airprot'])(
+  'puts what is in town before another city’s airport for %j',
+  async (q) => {
+    await replacePlaces(db, [
+      { ...aShop('Mysore Airport', mysuru), kind: 'airport', importance: 0.95 },
+      { ...aShop('HAL Old Airport Road', indiranagar), kind: 'street', importance: 0.45 },
+    ]);
+
+    expect(await labelsFor(q)).toEqual(['HAL Old Airport Road', 'Mysore Airport']);
+  },
+);
