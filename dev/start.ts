@@ -1,5 +1,6 @@
 // `npm run dev`: the dev server, the phone's bundler and the browser preview, together.
 import { databaseUrl, ensureDatabase } from '@humraah/dev-server/databases';
+import { findMapFile } from '@humraah/dev-server/map-file';
 import { concurrently } from 'concurrently';
 import getPort from 'get-port';
 import pWaitFor from 'p-wait-for';
@@ -11,7 +12,7 @@ interface Ports {
   preview: number;
 }
 
-function runAll(ports: Ports): Promise<unknown> {
+function runAll(ports: Ports, mapFile?: string): Promise<unknown> {
   const env = {
     EXPO_OFFLINE: '1',
     // The root's tsconfig.app.json covers every entry.
@@ -19,7 +20,11 @@ function runAll(ports: Ports): Promise<unknown> {
     EXPO_PUBLIC_API_PORT: ports.server,
   };
   const commands = [
-    { name: 'server', command: 'npm run --silent dev:server', env: { PORT: ports.server } },
+    {
+      name: 'server',
+      command: 'npm run --silent dev:server',
+      env: { PORT: ports.server, MAP_FILE: mapFile },
+    },
     { name: 'phone', command: `expo start --port ${ports.phone}`, cwd: 'dev/phone', env },
     { name: 'preview', command: `expo start --port ${ports.preview}`, cwd: 'dev/preview', env },
   ];
@@ -62,6 +67,7 @@ ${await QRCode.toString(phoneUrl, { type: 'terminal', small: true })}
 }
 
 async function start(): Promise<void> {
+  const mapFile = findMapFile(process.env);
   await ensureDatabase(databaseUrl());
   const ports = {
     server: Number(process.env.PORT) || (await getPort({ port: 4000 })),
@@ -69,7 +75,7 @@ async function start(): Promise<void> {
     preview: await getPort({ port: 8082 }),
   };
   // Whichever of the three stopped first has already said why.
-  runAll(ports).then(
+  runAll(ports, mapFile).then(
     () => process.exit(0),
     () => process.exit(1),
   );

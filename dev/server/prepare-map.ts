@@ -36,7 +36,11 @@ export async function prepareRoads(
 }
 
 /** Loads a map's places into a database, unless they are the ones that it has. */
-export async function preparePlaces(db: Database, file?: string): Promise<void> {
+export async function preparePlaces(
+  db: Database,
+  file?: string,
+  onProgress?: (message: string) => void,
+): Promise<void> {
   const version = hashValue([
     file ? await hashFiles([file]) : starterPlaces,
     await hashPlacesCode(),
@@ -50,6 +54,7 @@ export async function preparePlaces(db: Database, file?: string): Promise<void> 
   );
   if (loaded) return;
 
+  onProgress?.('Loading the places');
   const places = file ? await readPlacesOnce(file, version) : await readPlaces();
   await db.run('DELETE FROM places_loaded_by_dev');
   await replacePlaces(db, places);

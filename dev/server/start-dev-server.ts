@@ -10,6 +10,7 @@ import { databaseUrl, ensureDatabase } from './databases';
 import { openDevCards, type DevCards } from './dev-cards';
 import type { DevClock } from './dev-clock';
 import { addDevRoutes } from './dev-routes';
+import { findMapFile } from './map-file';
 import { preparePlaces, prepareRoads } from './prepare-map';
 import { addSamples } from './samples/add-samples';
 import { addPeopleRoutes } from './samples/people-routes';
@@ -55,7 +56,7 @@ export async function startDevServer({
   onSms,
   onProgress,
 }: DevServerOptions): Promise<DevServer> {
-  const mapFile = env.MAP_FILE || undefined;
+  const mapFile = findMapFile(env);
   const config = loadConfig({
     ...DEV_SETTINGS,
     ...env,
@@ -63,7 +64,7 @@ export async function startDevServer({
   });
   await ensureDatabase(config.databaseUrl);
   config.mapDir = await prepareRoads(mapFile, onProgress);
-  await prepareDatabase(config.databaseUrl, mapFile);
+  await prepareDatabase(config.databaseUrl, mapFile, onProgress);
 
   const cards = await openDevCards(config, clock, env);
   const gateways = { clock, cards, sms: createSmsOutbox(clock, onSms) };
@@ -87,11 +88,15 @@ export async function startDevServer({
   return { ...server, ...gateways, router, simulation, close, url };
 }
 
-async function prepareDatabase(url: string, mapFile?: string): Promise<void> {
+async function prepareDatabase(
+  url: string,
+  mapFile?: string,
+  onProgress?: (message: string) => void,
+): Promise<void> {
   const db = openDatabase(url, createLog('warn'));
   try {
     await migrate(db);
-    await preparePlaces(db, mapFile);
+    await preparePlaces(db, mapFile, onProgress);
   } finally {
     await db.close();
   }
