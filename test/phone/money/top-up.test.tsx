@@ -104,6 +104,19 @@ it('charges once when the reply is lost and the user taps again', async () => {
   expect(await user.getWallet()).toMatchObject({ balancePaise: 50_000 });
 });
 
+it('takes another amount after a lost reply as another top-up', async () => {
+  const user = await openTopUp();
+  phone.loseNextReply('POST /wallet/topups');
+  await tap('Add ₹500');
+  await see('Balance ₹500');
+  await type('Amount', '200');
+
+  await tap('Add ₹200');
+
+  await see('₹200 added to your wallet');
+  expect(await user.getWallet()).toMatchObject({ balancePaise: 70_000 });
+});
+
 describe('after a lost reply and a relaunch, the same top-up', () => {
   async function repeatTopUpAfter(minutes: number) {
     const user = await openTopUp();
