@@ -1,6 +1,7 @@
 import {
   computeFare,
   judgePickupTime,
+  pickupTimeLimits,
   vehicleClassSchema,
   type ParsedInputOf,
   type Quote,
@@ -68,10 +69,7 @@ export const quoteExpiry: Deadline = {
 function requirePickupTime(rules: Rules, pickupAt: Date, now: Date): void {
   const verdict = judgePickupTime(rules, pickupAt, now);
   if (verdict === 'ok') return;
-  throw new Refusal(`pickup_${verdict}`, {
-    minutes: Math.ceil(rules.taxi.scheduleMinAheadS / 60),
-    days: Math.floor(rules.taxi.scheduleMaxAheadS / 86_400),
-  });
+  throw new Refusal(`pickup_${verdict}`, pickupTimeLimits(rules));
 }
 
 async function readPresent(
