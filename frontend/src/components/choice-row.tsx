@@ -17,6 +17,8 @@ interface ChoiceRowProps {
   leading?: ReactNode;
   /** In place of the radio mark, such as the fare. */
   trailing?: ReactNode;
+  /** An icon button of its own, before the radio mark. */
+  action?: ReactNode;
   disabled?: boolean;
 }
 
@@ -29,10 +31,11 @@ export function ChoiceRow({
   tone,
   leading,
   trailing,
+  action,
   disabled,
 }: ChoiceRowProps): ReactElement {
   const styles = useStyles();
-  return (
+  const row = (
     <Touchable
       accessibilityRole="radio"
       aria-checked={selected}
@@ -42,8 +45,18 @@ export function ChoiceRow({
     >
       {icon ? <IconTile icon={icon} tone={tone} solid={selected} /> : leading}
       <RowText label={label} caption={caption} />
+      {action ? <View style={styles.roomForAction} /> : null}
       {trailing ?? <View style={[styles.radio, selected && styles.radioOn]} />}
     </Touchable>
+  );
+  if (!action) return row;
+
+  // The button lies over the row, since a screen reader could not reach it inside.
+  return (
+    <View style={styles.frame}>
+      {row}
+      <View style={styles.action}>{action}</View>
+    </View>
   );
 }
 
@@ -68,6 +81,9 @@ const useStyles = makeStyles(({ colors, radii, sizes, spacing }) => ({
     borderColor: colors.primary,
     backgroundColor: colors.primaryTint,
   },
+  frame: { justifyContent: 'center' },
+  roomForAction: { width: spacing.xxl },
+  action: { position: 'absolute', right: sizes.touch + spacing.xs },
   disabled: { opacity: 0.5 },
   radio: {
     width: 22,

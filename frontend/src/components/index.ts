@@ -4,6 +4,7 @@ export { Avatar } from './avatar';
 export { Button } from './button';
 export { Card } from './card';
 export { Chip } from './chip';
+export { ChipGroup } from './chip-group';
 export { ChipRow } from './chip-row';
 export { ChoiceRow } from './choice-row';
 export { Column } from './column';

@@ -67,7 +67,7 @@ describe('a booking', () => {
     await host.startRide({ id: ride.id });
     await host.completeRide({ id: ride.id });
 
-    await tap('Book the return');
+    await tap('Book return');
 
     expect(await see('Deepa Shetty')).toBeOnTheScreen();
   });

@@ -4,9 +4,9 @@ import { useState, type ReactElement } from 'react';
 import {
   Button,
   Chip,
+  ChipGroup,
   OfflineReason,
   QueryView,
-  Row,
   Sheet,
   showToast,
   Skeleton,
@@ -78,7 +78,7 @@ function CancelRide({
             value={reason}
             onChangeText={setReason}
           />
-          <Row wrap>
+          <ChipGroup>
             {REASONS.map((key) => t(`hosting.cancel.reasons.${key}`)).map((label) => (
               <Chip
                 key={label}
@@ -87,7 +87,7 @@ function CancelRide({
                 onPress={() => setReason(label)}
               />
             ))}
-          </Row>
+          </ChipGroup>
         </>
       )}
       <OfflineReason words="hosting.offline" />

@@ -4,7 +4,7 @@ import type { ReactElement } from 'react';
 import { useForm } from 'react-hook-form';
 import { z } from 'zod';
 
-import { Button, Chip, FormTextField, Row, showToast } from '..';
+import { Button, Chip, ChipGroup, FormTextField, showToast } from '..';
 import { describeFailure } from '../../api/describe-failure';
 import { useAction } from '../../api/use-action';
 import { FormSheet } from '../form-sheet';
@@ -57,7 +57,7 @@ export function NoteSheet({
       onClose={() => props.onClose(getValues('text'))}
     >
       {props.suggestions && (
-        <Row gap="sm" wrap>
+        <ChipGroup>
           {props.suggestions.map(({ label, text }) => (
             <Chip
               key={label}
@@ -65,7 +65,7 @@ export function NoteSheet({
               onPress={() => setValue('text', text, { shouldValidate: true })}
             />
           ))}
-        </Row>
+        </ChipGroup>
       )}
       <FormTextField {...props.field} control={control} name="text" />
       <Button

@@ -7,7 +7,7 @@ import {
 } from '@humraah/contract';
 import { useState, type ReactElement } from 'react';
 
-import { Button, Chip, Column, Notice, Row, Sheet, Text } from '..';
+import { Button, Chip, ChipGroup, Column, Notice, Sheet, Text } from '..';
 import { api } from '../../api/api';
 import { setTaxiTrip } from '../../api/taxi';
 import { useAction } from '../../api/use-action';
@@ -65,7 +65,7 @@ function CancelForm({ trip, onClose }: CancelFormProps): ReactElement {
         <Text variant="label" color="textSecondary">
           {t('taxi.cancel.why')}
         </Text>
-        <Row wrap style={{ rowGap: 0 }}>
+        <ChipGroup>
           {reasons.map((each) => (
             <Chip
               key={each}
@@ -74,7 +74,7 @@ function CancelForm({ trip, onClose }: CancelFormProps): ReactElement {
               onPress={() => setReason(each)}
             />
           ))}
-        </Row>
+        </ChipGroup>
       </Column>
       <Button
         variant="danger"

@@ -119,7 +119,7 @@ export const carpool = {
     details: 'Details',
     detailsTitle: 'Booking details',
     bookAgain: 'Book again',
-    bookReturn: 'Book the return',
+    bookReturn: 'Book return',
     payAnotherWay: 'Try another way to pay',
     otherRides: 'Other rides going your way',
     noOtherRides: 'No other ride goes your way that day yet.',

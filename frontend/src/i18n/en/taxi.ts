@@ -151,6 +151,6 @@ export const taxi = {
     complete: 'Trip complete',
     paid: 'Trip complete and paid',
     rateLater: 'Rate later',
-    bookReturn: 'Book the return',
+    bookReturn: 'Book return',
   },
 };

@@ -55,7 +55,8 @@ function Thread({ tripRef, chat }: ChatProps): ReactElement {
       </ScrollView>
     );
   }
-  // An inverted list keeps the newest message above the keyboard, and FlashList has none.
+  // An inverted list keeps the newest message above the keyboard. FlashList has none, and takes a
+  // list that the keyboard has shortened for one that was scrolled away from its end.
   return (
     <FlatList
       inverted

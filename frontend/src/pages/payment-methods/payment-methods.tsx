@@ -14,7 +14,6 @@ import {
   IconButton,
   MenuGroup,
   QueryView,
-  Row,
   Screen,
   SectionTitle,
   Skeleton,
@@ -81,18 +80,15 @@ function DefaultMethod({ me }: { me: User }): ReactElement {
           {(list) => (
             <>
               {list.map((card) => (
-                <Row key={card.id} gap="xs">
-                  <Column grow>
-                    <ChoiceRow
-                      icon={METHOD_ICONS.card}
-                      label={nameCard(card)}
-                      caption={t('money.choice.card')}
-                      selected={chosen.paymentMethod === 'card' && chosen.cardId === card.id}
-                      onPress={() => save.mutate({ paymentMethod: 'card', cardId: card.id })}
-                    />
-                  </Column>
-                  <RemoveCardButton card={card} />
-                </Row>
+                <ChoiceRow
+                  key={card.id}
+                  icon={METHOD_ICONS.card}
+                  label={nameCard(card)}
+                  caption={t('money.choice.card')}
+                  selected={chosen.paymentMethod === 'card' && chosen.cardId === card.id}
+                  onPress={() => save.mutate({ paymentMethod: 'card', cardId: card.id })}
+                  action={<RemoveCardButton card={card} />}
+                />
               ))}
               <AddButton
                 label={t('money.addCard')}

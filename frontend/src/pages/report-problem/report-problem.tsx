@@ -13,11 +13,11 @@ import { useAction } from '../../api/use-action';
 import {
   Button,
   Chip,
+  ChipGroup,
   Column,
   FieldMessage,
   FormTextField,
   Notice,
-  Row,
   Screen,
   showToast,
   Text,
@@ -69,7 +69,7 @@ export function ReportProblemPage({
         <Text variant="label" color="textSecondary">
           {t('trips.report.topicLabel')}
         </Text>
-        <Row gap="sm" wrap>
+        <ChipGroup>
           {reportTopics.map((topic) => (
             <Chip
               key={topic}
@@ -79,7 +79,7 @@ export function ReportProblemPage({
               onPress={() => choose(topic)}
             />
           ))}
-        </Row>
+        </ChipGroup>
         <FieldMessage
           error={fieldState.error && t('trips.report.chooseTopic')}
           hint={chosen && t(`trips.report.topicHint.${chosen}`)}

@@ -25,11 +25,7 @@ export function TripsPage(): ReactElement {
   const roles = [undefined, ...(mayHaveDriven ? tripRoleSchema.options : TRAVELLER_ROLES)];
 
   return (
-    <Screen
-      title={t('shell.tabs.Trips')}
-      scroll={false}
-      actions={<NotificationBell variant="outlined" />}
-    >
+    <Screen title={t('shell.tabs.Trips')} scroll={false} actions={<NotificationBell />}>
       <View style={styles.toolbar}>
         <Tabs
           tabs={PERIODS.map((value) => ({ value, label: t(`trips.when.${value}`) }))}

@@ -2,7 +2,7 @@ import { MAX_RIDE_NOTE_LENGTH } from '@humraah/contract';
 import type { ReactElement } from 'react';
 import { useController } from 'react-hook-form';
 
-import { Card, Chip, Row, SectionTitle, TextField } from '../../../components';
+import { Card, Chip, ChipGroup, SectionTitle, TextField } from '../../../components';
 import { t } from '../../../i18n';
 import type { RideControl } from '../use-ride-form';
 
@@ -28,7 +28,7 @@ export function NoteSection({ control }: { control: RideControl }): ReactElement
         onBlur={onBlur}
         error={fieldState.error?.message}
       />
-      <Row wrap>
+      <ChipGroup>
         {PHRASES.map((key) => (
           <PhraseChip
             key={key}
@@ -37,7 +37,7 @@ export function NoteSection({ control }: { control: RideControl }): ReactElement
             onChange={onChange}
           />
         ))}
-      </Row>
+      </ChipGroup>
     </Card>
   );
 }

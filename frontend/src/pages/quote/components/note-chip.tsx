@@ -22,7 +22,7 @@ export function NoteChip({ note, compact, onChange }: NoteChipProps): ReactEleme
   return (
     <>
       {compact ? (
-        <IconButton icon={icon} label={t('taxi.note.title')} onPress={open} />
+        <IconButton variant="outlined" icon={icon} label={t('taxi.note.title')} onPress={open} />
       ) : (
         <Chip
           icon={icon}

@@ -1,5 +1,4 @@
 import type { CarpoolRide, Place } from '@humraah/contract';
-import MapPin from 'lucide-react-native/icons/map-pin';
 import { useState, type ReactElement } from 'react';
 
 import type { Journey } from '../../../api/carpool';
@@ -63,7 +62,6 @@ export function JourneyChooser({ ride, journey, onChange }: JourneyChooserProps)
           />
         ))}
         <ChoiceRow
-          icon={MapPin}
           label={t('carpool.ride.elsewhere')}
           caption={t('carpool.ride.elsewhereHint', { distance: formatDistance(matchRadiusM) })}
           selected={!ride.stops.some(isOrigin)}
