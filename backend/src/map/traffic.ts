@@ -5,7 +5,7 @@ export type DayKind = 'weekday' | 'weekend';
 
 /**
  * The seconds that traffic adds to each kilometre of a city, for each hour from midnight.
- * bench/travel-time.ts fits them; docs/maps.md credits the readings.
+ * bench/sections/travel-time.ts fits them; docs/maps.md credits the readings.
  */
 const DELAY_S_PER_KM: Record<DayKind, number[]> = {
   weekday: [
