@@ -21,6 +21,7 @@ export const notificationKindSchema = z.enum([
   'booking_rejected', // place
   'booking_expired', // place
   'booking_payment_failed', // place
+  'passenger_payment_failed', // name, place
   'passenger_cancelled', // name, place
   'not_picked_up', // place
   'ride_cancelled', // name, place

@@ -147,6 +147,21 @@ describe('paying by card', () => {
     expect(await passenger.getBooking({ id: booking.id })).toMatchObject({ status: 'confirmed' });
   });
 
+  it.each([
+    ['approve', 'seat_booked'],
+    ['decline', 'passenger_payment_failed'],
+  ] as const)('tells a host who accepted when the bank says %s', async (answer, news) => {
+    const { host, passenger, booking } = await aRequestedSeat({
+      paymentMethod: 'card',
+      card: 'tok_needs_bank',
+    });
+    await host.acceptBooking({ id: booking.id });
+
+    await answerBank((await passenger.getBooking({ id: booking.id })).payments[0], answer);
+
+    expect(await host.notificationKinds()).toContain(news);
+  });
+
   it('confirms a charge whose answer was lost', async () => {
     const { passenger, booking } = await aBookedSeat({
       paymentMethod: 'card',

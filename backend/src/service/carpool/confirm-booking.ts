@@ -27,7 +27,12 @@ export async function applyCardOutcome(
   bookingId: string,
   isPaid: boolean,
 ): Promise<void> {
-  await settleBooking(ctx, tx, await lockSeat(tx, bookingId), isPaid);
+  const seat = await lockSeat(tx, bookingId);
+  await settleBooking(ctx, tx, seat, isPaid);
+  // A card can answer minutes after the host accepted the request and looked away.
+  if (!seat.ride.instantBook) {
+    await tellHost(ctx, tx, seat, isPaid ? 'seat_booked' : 'passenger_payment_failed');
+  }
 }
 
 export function toSeatBill({ ride, booking }: Seat): SeatBill {

@@ -55,6 +55,10 @@ function stateOf(payment: Payment, userId: string | null): State {
     return { label: t(isDue ? 'money.state.due' : 'money.state.pending'), tone: 'warning' };
   }
   if (status === 'failed') return { label: t('money.state.failed'), tone: 'neutral' };
+  // Cash and UPI come back by a payment of their own, which may still be pending.
+  if (payment.refundedTo === 'cash' || payment.refundedTo === 'upi') {
+    return { label: t('money.state.reversed'), tone: 'neutral' };
+  }
   if (status === 'refunded') return { label: t('money.state.refunded'), tone: 'info' };
   if (userId === payerId) return { label: t('money.state.paid'), tone: 'brand' };
   if (isWithOperator(payment)) return { label: t('money.state.held'), tone: 'info' };

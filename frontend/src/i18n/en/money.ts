@@ -94,6 +94,7 @@ export const money = {
     due: 'Due',
     failed: 'Not charged',
     refunded: 'Refunded',
+    reversed: 'Charge cancelled',
     heldUntil: 'Held until the ride is complete',
     withAnotherTrip: 'Collected with another taxi fare',
     markedByYou: 'Marked by you',

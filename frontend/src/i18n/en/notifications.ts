@@ -47,6 +47,10 @@ const kinds: Record<NotificationKind, { title: string; body: string }> = {
     title: 'Payment failed',
     body: 'Your seat to %{place} was not booked. Try another way to pay.',
   },
+  passenger_payment_failed: {
+    title: 'A passenger’s card failed',
+    body: '%{name} is not booked to %{place}, and the seats are on offer again.',
+  },
   passenger_cancelled: {
     title: 'A passenger cancelled',
     body: '%{name} is no longer riding to %{place}.',

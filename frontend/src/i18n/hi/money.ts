@@ -93,6 +93,7 @@ export const money: typeof english = {
     due: 'बकाया',
     failed: 'नहीं लिया गया',
     refunded: 'रिफ़ंड हुआ',
+    reversed: 'रद्द',
     heldUntil: 'राइड पूरी होने तक हमारे पास जमा',
     withAnotherTrip: 'दूसरे टैक्सी किराए के साथ लिया जाएगा',
     markedByYou: 'आपने पुष्टि की',

@@ -41,6 +41,10 @@ const kinds: typeof english.kinds = {
     title: 'भुगतान नहीं हुआ',
     body: '%{place} की सीट बुक नहीं हुई। किसी और तरीके से भुगतान करें।',
   },
+  passenger_payment_failed: {
+    title: 'यात्री के कार्ड से भुगतान नहीं हुआ',
+    body: '%{place} के लिए %{name} की बुकिंग नहीं हुई। सीटें फिर से खाली हैं।',
+  },
   passenger_cancelled: {
     title: 'यात्री ने बुकिंग रद्द की',
     body: '%{name} को अब %{place} नहीं जाना है।',

@@ -38,6 +38,7 @@ export const SIGNS: Record<NotificationKind, [Subject, Tone]> = {
   booking_rejected: ['carpool', 'danger'],
   booking_expired: ['carpool', 'warning'],
   booking_payment_failed: ['carpool', 'danger'],
+  passenger_payment_failed: ['carpool', 'warning'],
   passenger_cancelled: ['carpool', 'warning'],
   not_picked_up: ['carpool', 'danger'],
   ride_cancelled: ['carpool', 'danger'],
