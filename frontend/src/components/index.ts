@@ -17,7 +17,6 @@ export { Mark } from './drawings/mark';
 export { Pulse } from './drawings/pulse';
 export { StopPin } from './drawings/stop-pin';
 export { EmptyState } from './empty-state';
-export { ErrorState } from './error-state';
 export { FieldMessage } from './field-message';
 export { FormTextField } from './form-text-field';
 export { Icon } from './icon';

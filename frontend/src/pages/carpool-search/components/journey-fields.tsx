@@ -1,4 +1,3 @@
-import type { Place } from '@humraah/contract';
 import ArrowUpDown from 'lucide-react-native/icons/arrow-up-down';
 import type { ReactElement } from 'react';
 
