@@ -33,11 +33,22 @@ export async function ensureDatabase(url: string): Promise<void> {
   }
 }
 
+/** Does without FORCE, which is refused to an ordinary role while autovacuum is in the database. */
 export async function dropDatabase(url: string): Promise<void> {
+  const serverUrl = withDatabase(url, 'postgres');
+  try {
+    await runSql(serverUrl, `ALTER DATABASE ${quotedName(url)} ALLOW_CONNECTIONS false`);
+  } catch (error) {
+    if ((error as pg.DatabaseError).code === NO_SUCH_DATABASE) return;
+    throw error;
+  }
   await runSql(
-    withDatabase(url, 'postgres'),
-    `DROP DATABASE IF EXISTS ${quotedName(url)} WITH (FORCE)`,
+    serverUrl,
+    `SELECT pg_terminate_backend(pid) FROM pg_stat_activity
+     WHERE datname = $1 AND backend_type = 'client backend'`,
+    [nameIn(url)],
   );
+  await runSql(serverUrl, `DROP DATABASE ${quotedName(url)}`);
 }
 
 export async function dropDatabasesStartingWith(prefix: string): Promise<void> {
@@ -50,13 +61,17 @@ function withDatabase(url: string, name: string): string {
   return Object.assign(new URL(url), { pathname: `/${name}` }).href;
 }
 
-function quotedName(url: string): string {
-  return pg.escapeIdentifier(decodeURIComponent(new URL(url).pathname.slice(1)));
+function nameIn(url: string): string {
+  return decodeURIComponent(new URL(url).pathname.slice(1));
 }
 
-async function runSql(url: string, sql: string): Promise<pg.QueryResult> {
+function quotedName(url: string): string {
+  return pg.escapeIdentifier(nameIn(url));
+}
+
+async function runSql(url: string, sql: string, values?: string[]): Promise<pg.QueryResult> {
   pg.defaults.user ??= userInfo().username;
   const client = new pg.Client(url);
   await client.connect();
-  return client.query(sql).finally(() => client.end());
+  return client.query(sql, values).finally(() => client.end());
 }
