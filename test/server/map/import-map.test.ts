@@ -4,11 +4,11 @@ import path from 'node:path';
 import { createLog } from '@humraah/backend/create-log';
 import { openDatabase } from '@humraah/backend/dao/db';
 import { migrate } from '@humraah/backend/dao/migrate';
-import { findNearestPlaces } from '@humraah/backend/dao/place-dao';
 import { buildRoads } from '@humraah/backend/map/build-roads';
 import { importMap } from '@humraah/backend/map/import-map';
 import type { OsmTags } from '@humraah/backend/map/places/osm-file';
 import { openRoadMap } from '@humraah/backend/map/road-map';
+import { findPlaceName } from '@humraah/backend/service/places/reverse-place';
 import type { Place } from '@humraah/contract';
 import { databaseUrl, ensureDatabase } from '@humraah/dev-server/databases';
 import { preparePlaces, prepareRoads } from '@humraah/dev-server/prepare-map';
@@ -47,7 +47,7 @@ async function aServerOnHampi() {
   const roadMap = await openRoadMap(mapDir);
   const serves = async (town: Place) => ({
     roads: await roadMap.isServed(town),
-    places: (await findNearestPlaces(db, town, 1))[0]?.label === town.label,
+    places: (await findPlaceName(db, town)).label === town.label,
   });
   return { mapDir, roadMap, load, serves };
 }
