@@ -14,7 +14,7 @@ export function eventually<Result>(check: () => Result | Promise<Result>) {
   });
 }
 
-export function readScreen() {
+function readScreen() {
   return screen.queryAllByText(/./).map(wordsOf);
 }
 
