@@ -86,7 +86,7 @@ const useStyles = makeStyles(({ colors, radii, shadows, sizes, spacing, tones })
   floating: {
     backgroundColor: colors.surface,
     borderWidth: 1,
-    borderColor: colors.border,
+    borderColor: colors.divider,
     ...shadows.raised,
   },
   tonal: { backgroundColor: colors.primaryTint },

@@ -125,13 +125,15 @@ const useStyles = makeStyles(({ colors, radii, shadows, spacing }) => ({
     overflow: 'hidden',
     borderTopLeftRadius: radii.xl,
     borderTopRightRadius: radii.xl,
+    // A shadow does not show on a dark map.
+    borderTopWidth: 1,
+    borderColor: colors.divider,
     backgroundColor: colors.surface,
     ...shadows.panel,
   },
   floatingPanel: {
     borderRadius: radii.xl,
     borderWidth: 1,
-    borderColor: colors.divider,
     ...shadows.floating,
   },
   content: { gap: spacing.md, padding: spacing.lg },

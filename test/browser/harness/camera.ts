@@ -17,6 +17,8 @@ export function aimCamera(page: Page, dir: string) {
   page.on('requestfailed', (request) => unanswered.delete(request));
 
   return async function shot(name: string) {
+    // A finger leaves no hover shade on what it has tapped.
+    await page.mouse.move(0, 0);
     const deadlineMs = Date.now() + LONGEST_SETTLE_MS;
     let picture: Buffer = Buffer.of();
     await pWaitFor(

@@ -70,10 +70,8 @@ export function SeatRequest({ booking }: { booking: Booking }): ReactElement {
 function tellOutcome(booking: Booking): void {
   const name = namePassengers(booking);
   if (booking.endedAt) showToast(t('hosting.request.paymentFailed', { name }), { kind: 'error' });
-  else
-    showToast(
-      t(booking.isCharging ? 'hosting.request.charging' : 'hosting.request.accepted', { name }),
-    );
+  else if (booking.isCharging) showToast(t('hosting.request.charging', { name }));
+  else showToast(t('hosting.request.accepted', { name }), { kind: 'success' });
 }
 
 function TimeLeft({ expiresAt }: { expiresAt: string }): ReactElement {

@@ -64,5 +64,5 @@ async function openOrCopy(url: string, text: string): Promise<void> {
   const { links } = device();
   if (await links.open(url)) return;
   await links.copy(text);
-  showToast(t('profile.help.copied', { text }));
+  showToast(t('profile.help.copied', { text }), { kind: 'success' });
 }

@@ -95,6 +95,7 @@ export function useRideForm(draft: RideDraft, edited?: CarpoolRide): RideFormSta
         device().haptics.play('success');
         showToast(
           edited ? t('hosting.edit.saved') : t('hosting.offer.published', { count: rideCount }),
+          { kind: 'success' },
         );
       },
     },

@@ -10,7 +10,7 @@ export const useStyles = makeStyles(({ colors, radii, shadows, spacing }) => ({
     paddingRight: 14,
     borderRadius: radii.lg,
     borderWidth: 1,
-    borderColor: colors.border,
+    borderColor: colors.divider,
     backgroundColor: colors.surface,
     ...shadows.raised,
   },

@@ -94,5 +94,5 @@ function UpiId({ upiId, onChange }: { upiId: string | null; onChange: () => void
 
 async function copy(upiId: string): Promise<void> {
   await device().links.copy(upiId);
-  showToast(t('staff.payout.copied'));
+  showToast(t('staff.payout.copied'), { kind: 'success' });
 }
