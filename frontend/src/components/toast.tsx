@@ -107,6 +107,8 @@ const useStyles = makeStyles(({ colors, radii, shadows, sizes, spacing }) => ({
     gap: spacing.md,
     paddingHorizontal: spacing.lg,
     borderRadius: radii.lg,
+    borderWidth: 1,
+    borderColor: colors.outline,
     backgroundColor: colors.banner,
     ...shadows.floating,
   },

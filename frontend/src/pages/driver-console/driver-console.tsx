@@ -82,6 +82,7 @@ function Console({ state }: { state: DriverState }): ReactElement {
       <TrackingReminder />
       {online && <NotificationsReminder />}
       <FareToCollect fare={unmarkedFare} />
+      {!online && lacksUpiId && <UpiIdNeeded message={t('driver.console.noUpiId')} />}
       <Earnings />
       {duty.vehicle && (
         <VehicleChoice
@@ -90,7 +91,6 @@ function Console({ state }: { state: DriverState }): ReactElement {
           onChoose={duty.chooseVehicle}
         />
       )}
-      {!online && lacksUpiId && <UpiIdNeeded message={t('driver.console.noUpiId')} />}
       {duty.permissionSheet}
     </MapScreen>
   );
