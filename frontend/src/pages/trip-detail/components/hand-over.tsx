@@ -1,21 +1,26 @@
-import { StackActions, useIsFocused, useNavigation } from '@react-navigation/native';
+import { CommonActions, StackActions, useNavigation, useRoute } from '@react-navigation/native';
 import { useEffect, useEffectEvent, type ReactElement } from 'react';
 
 import { SkeletonList } from '../../../components';
 import { isSameRoute, type Destination } from '../../../router/destination';
 
-/** Gives this screen's place to another, or steps back if that is the one underneath. */
+/** Gives this screen's place to another, or just leaves if that is underneath or was opened above. */
 export function HandOver({ to }: { to: Destination }): ReactElement {
   const navigation = useNavigation();
-  const isFocused = useIsFocused();
+  const ownKey = useRoute().key;
 
-  const leave = useEffectEvent(() => {
-    if (isSameRoute(to, navigation.getState()?.routes.at(-2))) navigation.goBack();
-    else navigation.dispatch(StackActions.replace(to.name, to.params));
-  });
-  useEffect(() => {
-    if (isFocused) leave();
-  }, [isFocused]);
+  const leave = useEffectEvent(() =>
+    navigation.dispatch((stack) => {
+      const ownIdx = stack.routes.findIndex(({ key }) => key === ownKey);
+      const isOpen = stack.routes.slice(ownIdx - 1).some((route) => isSameRoute(to, route));
+      // The target makes it replace this screen, and not whichever is on top.
+      if (!isOpen) return { ...StackActions.replace(to.name, to.params), target: stack.key };
+
+      const routes = stack.routes.filter(({ key }) => key !== ownKey);
+      return CommonActions.reset({ ...stack, routes, index: routes.length - 1 });
+    }),
+  );
+  useEffect(() => leave(), []);
 
   return <SkeletonList />;
 }
