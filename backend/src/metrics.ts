@@ -2,6 +2,14 @@ import http from 'node:http';
 import { collectDefaultMetrics, Gauge, Histogram, Registry } from 'prom-client';
 
 const BUCKETS_S = [0.005, 0.01, 0.025, 0.05, 0.1, 0.25, 0.5, 1, 2.5, 10];
+/** These default metrics walk every socket, which with 10,000 phones stalls the server for 50 ms. */
+const TOO_COSTLY = [
+  'process_open_fds',
+  'nodejs_active_handles',
+  'nodejs_active_handles_total',
+  'nodejs_active_resources',
+  'nodejs_active_resources_total',
+];
 
 export interface Metrics {
   registry: Registry;
@@ -50,6 +58,7 @@ export function createMetrics(): Metrics {
 /** A server of its own, so that the public port cannot leak the figures. */
 export function createMetricsServer({ registry }: Metrics): http.Server {
   collectDefaultMetrics({ register: registry });
+  for (const name of TOO_COSTLY) registry.removeSingleMetric(name);
   return http.createServer(async (_request, response) => {
     response.setHeader('Content-Type', registry.contentType).end(await registry.metrics());
   });

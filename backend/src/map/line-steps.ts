@@ -4,10 +4,11 @@ const UNITS_PER_DEG = 100_000;
 
 /** Three small whole numbers a point, which are quick to parse: north, east and along from the last. */
 export function toSteps(line: RouteLine): number[] {
-  const totals = line
-    .flatMap(({ lat, lon, alongM }) => [lat * UNITS_PER_DEG, lon * UNITS_PER_DEG, alongM])
-    .map(Math.round);
-  return totals.map((total, idx) => total - (totals[idx - 3] ?? 0));
+  const totals: number[] = [];
+  for (const { lat, lon, alongM } of line) {
+    totals.push(lat * UNITS_PER_DEG, lon * UNITS_PER_DEG, alongM);
+  }
+  return totals.map((total, idx) => Math.round(total) - Math.round(totals[idx - 3] ?? 0));
 }
 
 export function fromSteps(steps: number[]): RouteLine {

@@ -67,7 +67,8 @@ export function locateOnLine(
     const gap = (positionEast - share * east) ** 2 + (positionNorth - share * north) ** 2;
     if (gap < nearest.gap) nearest = { point: between(from, to, share), pointIdx: idx - 1, gap };
   }
-  return { ...nearest.point, pointIdx: nearest.pointIdx, offM: distanceM(position, nearest.point) };
+  const { lat, lon, alongM } = nearest.point;
+  return { lat, lon, alongM, pointIdx: nearest.pointIdx, offM: distanceM(position, nearest.point) };
 }
 
 /** A car farther than this from a route has left it. */

@@ -14,15 +14,13 @@ export function toCourse({
   legs,
   timeline,
 }: Pick<Route, 'points' | 'legs' | 'timeline'>): Course {
-  const measured = measureLine(points).map((point) => ({ ...point, x: point.lon, y: point.lat }));
+  const measured = measureLine(points);
   const stopIdxs = [0, ...legs.map(({ endIdx }) => endIdx)];
 
   // Leg by leg, so that every stop stays on the line.
   const kept: LinePoint[] = measured.slice(0, 1);
   legs.forEach(({ endIdx }, legIdx) => {
-    const leg = measured.slice(stopIdxs[legIdx], endIdx + 1);
-    const corners = new Set(simplify(leg, TOLERANCE_DEG, true).slice(1));
-    kept.push(...leg.filter((point) => corners.has(point)));
+    kept.push(...keepCorners(measured.slice(stopIdxs[legIdx], endIdx + 1)).slice(1));
   });
 
   return {
@@ -30,6 +28,11 @@ export function toCourse({
     stopsAlongM: stopIdxs.map((idx) => Math.round(measured[idx]?.alongM ?? 0)),
     timeline,
   };
+}
+
+function keepCorners(line: RouteLine): LinePoint[] {
+  const onPlane = line.map((point) => ({ x: point.lon, y: point.lat, point }));
+  return (simplify(onPlane, TOLERANCE_DEG, true) as typeof onPlane).map(({ point }) => point);
 }
 
 export function lineOf(course: Course): RouteLine {
