@@ -35,7 +35,7 @@ export const driver = {
     title: 'New request',
     accept: 'Accept',
     decline: 'Decline',
-    toPickup: 'To the pickup',
+    toPickup: 'Pickup, straight line',
     trip: 'Trip · %{duration}',
     pickupAt: 'Pickup at %{time}',
     notificationTitle: 'New request · %{fare}',

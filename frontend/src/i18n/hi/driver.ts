@@ -37,7 +37,7 @@ export const driver: typeof english = {
     title: 'नई बुकिंग',
     accept: 'स्वीकार करें',
     decline: 'मना करें',
-    toPickup: 'पिकअप तक',
+    toPickup: 'पिकअप, सीधी दूरी',
     trip: 'यात्रा · %{duration}',
     pickupAt: 'पिकअप %{time}',
     notificationTitle: 'नई बुकिंग · %{fare}',
