@@ -54,7 +54,8 @@ CREATE TABLE ride_exits (
   approach box NOT NULL
 );
 CREATE INDEX ride_exits_by_ride ON ride_exits (ride_id);
-CREATE INDEX ride_exits_by_place ON ride_exits USING gist (day, stop, approach);
+CREATE INDEX ride_exits_by_place ON ride_exits USING gist (day, stop, approach)
+  INCLUDE (depart_at, ride_id);
 
 CREATE TABLE bookings (
   id uuid PRIMARY KEY DEFAULT gen_random_uuid(),

@@ -4,9 +4,12 @@ import type {
   TripKind,
   TripRole,
   TripStatus,
+  Vehicle,
   VehicleClass,
 } from '@humraah/contract';
 import type { Db } from './db';
+import { publicUserAsJson, type PublicUserRow } from './user-dao';
+import { vehicleAsJson } from './vehicle-dao';
 
 export interface TripListRow {
   id: string;
@@ -23,8 +26,8 @@ export interface TripListRow {
   /** One amount, or for a host one for each booking that holds seats. */
   amountsPaise: number[];
   seats: number | null;
-  otherUserId: string | null;
-  vehicleId: string | null;
+  otherUser: PublicUserRow | null;
+  vehicle: Vehicle | null;
   vehicleClass: VehicleClass;
   openRequests: number;
   hasBillToPay: boolean;
@@ -96,7 +99,11 @@ const RIDE = `
 function selectSummaries(listed: string, order: string): string {
   // Cash that is handed over in the car leaves its payer nothing to do in the app.
   return `
-    SELECT listed.*, trip.*, bills.*,
+    SELECT listed.*, kind, status, ride_id, is_live, ended_at, stops, duration_s,
+      to_json(amounts_paise) AS amounts_paise, seats, vehicle_class, open_requests, give_up_reason,
+      ${publicUserAsJson('other_user_id')} AS other_user,
+      ${vehicleAsJson('vehicle_id')} AS vehicle,
+      bills.*,
       coalesce(cardinality(completed_refs) > (
         SELECT count(*) FROM ratings WHERE trip_ref = ANY(completed_refs) AND rater_id = $1
       ), false) AS is_unrated

@@ -1,23 +1,35 @@
 import type { PaymentMethod, VerificationStatus } from '@humraah/contract';
 import { unsized, type Db, type Tx } from './db';
 
-export interface UserRow {
+/** What other users may see. */
+export interface PublicUserRow {
   id: string;
-  phone: string | null;
   name: string;
   photoId: string | null;
+  idVerified: boolean;
+  ratingSum: number;
+  ratingCount: number;
+}
+
+export interface UserRow extends PublicUserRow {
+  phone: string | null;
   upiId: string | null;
   defaultPaymentMethod: PaymentMethod;
   walletBalancePaise: number;
   verificationStatus: VerificationStatus;
-  idVerified: boolean;
   isVerifier: boolean;
-  ratingSum: number;
-  ratingCount: number;
   flaggedAt: Date | null;
   suspendedReason: string | null;
   createdAt: Date;
   deletedAt: Date | null;
+}
+
+/** SQL for a `PublicUserRow` as one column, which spares a busy list a second query. */
+export function publicUserAsJson(idSql: string): string {
+  return `(SELECT to_json(person) FROM (
+    SELECT id, name, photo_id AS "photoId", id_verified AS "idVerified",
+      rating_sum AS "ratingSum", rating_count AS "ratingCount"
+    FROM users WHERE id = ${idSql}) person)`;
 }
 
 export function getUser(db: Db, id: string): Promise<UserRow> {

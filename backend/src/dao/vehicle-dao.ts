@@ -1,7 +1,12 @@
 import type { Vehicle, VehicleDetails, VerificationStatus } from '@humraah/contract';
 import { unsized, type Db, type Tx } from './db';
 
-const COLUMNS = 'id, owner_id, make, model, plate, colour, seats, class, status';
+const COLUMNS = 'id, owner_id AS "ownerId", make, model, plate, colour, seats, class, status';
+
+/** SQL for a `Vehicle` as one column, which spares a busy list a second query. */
+export function vehicleAsJson(idSql: string): string {
+  return `(SELECT to_json(vehicle) FROM (SELECT ${COLUMNS} FROM vehicles WHERE id = ${idSql}) vehicle)`;
+}
 
 /** Removed vehicles too, since past trips show them. */
 export function listVehiclesById(db: Db, ids: string[]): Promise<Vehicle[]> {

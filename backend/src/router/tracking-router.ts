@@ -9,8 +9,8 @@ import type { Serve } from './serve';
 export function serveTracking(ctx: Context, serve: Serve): void {
   serve('sendPings', async ({ userId, input }) => {
     const pings = input.pings.filter((ping) => ping !== null);
-    await receivePings(ctx, userId, pings);
-    return { offer: await findOpenOffer(ctx, userId) };
+    const { isDriving } = await receivePings(ctx, userId, pings);
+    return { offer: isDriving ? null : await findOpenOffer(ctx, userId) };
   });
   serve('getDuty', ({ userId }) => getDuty(ctx, userId));
   serve('getTracking', ({ userId, input }) => getTracking(ctx, userId, input.tripId));

@@ -24,18 +24,19 @@ const GPS_ERROR_M = 15;
 /** Names a position after the neighbour that a driver would best know it by. It is never moved. */
 export function namePosition({ lat, lon }: LatLon, neighbours: Neighbour[]): Place {
   const [best] = neighbours
-    .map((place) => ({ ...place, awayM: distanceM({ lat, lon }, place) }))
+    .map((place) => ({ place, awayM: distanceM({ lat, lon }, place) }))
     .filter(({ awayM }) => awayM <= NEAR_PLACE_M)
     .sort((a, b) => obscurity(a) - obscurity(b));
   if (!best) return { label: `${lat.toFixed(4)}, ${lon.toFixed(4)}`, lat, lon };
 
-  const isAtPlace = best.awayM <= AT_PLACE_M[best.kind];
-  const label = isAtPlace ? best.label : `Near ${best.label}`;
-  const area = isAtPlace ? best.area : best.area.replace(/^Near [^,]*(, )?/, '');
+  const { place, awayM } = best;
+  const isAtPlace = awayM <= AT_PLACE_M[place.kind];
+  const label = isAtPlace ? place.label : `Near ${place.label}`;
+  const area = isAtPlace ? place.area : place.area.replace(/^Near [^,]*(, )?/, '');
   return area ? { label, area, lat, lon } : { label, lat, lon };
 }
 
 /** A mall wins over a shop that is up to about seven times nearer. */
-function obscurity({ awayM, importance }: { awayM: number; importance: number }): number {
-  return (awayM + GPS_ERROR_M) / Math.min(importance, 0.6) ** 2;
+function obscurity({ place, awayM }: { place: Neighbour; awayM: number }): number {
+  return (awayM + GPS_ERROR_M) / Math.min(place.importance, 0.6) ** 2;
 }

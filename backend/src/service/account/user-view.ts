@@ -1,7 +1,7 @@
 import type { PublicUser, User } from '@humraah/contract';
-import type { UserRow } from '../../dao/user-dao';
+import type { PublicUserRow, UserRow } from '../../dao/user-dao';
 
-export function toPublicUser(user: UserRow): PublicUser {
+export function toPublicUser(user: PublicUserRow): PublicUser {
   return {
     id: user.id,
     name: user.name,

@@ -1,4 +1,5 @@
 import {
+  encodePolyline,
   formatRupees,
   seatPriceRange,
   type Place,
@@ -13,7 +14,7 @@ import type { UserRow } from '../../dao/user-dao';
 import { Refusal, type RefusalCode } from '../../refusal/refusal';
 import { requireApprovedVehicle } from '../account/standing';
 import { routeTrip } from '../shared/route-trip';
-import { toCourse } from './course';
+import { lineOf, toCourse } from './course';
 
 export type RideRoute = Pick<
   RideTerms,
@@ -22,14 +23,16 @@ export type RideRoute = Pick<
 
 export async function routeRide(ctx: Context, stops: Place[], departAt: Date): Promise<RideRoute> {
   const route = await routeTrip(ctx, stops, departAt);
-  const { distanceM, durationS, polyline } = route;
+  const { distanceM, durationS } = route;
+  const course = toCourse(route);
   return {
     stops,
     departAt,
     arriveAt: addSeconds(departAt, durationS),
     distanceM,
-    polyline,
-    course: toCourse(route),
+    // The simplified line, since a page of search results carries twenty of them.
+    polyline: encodePolyline(lineOf(course)),
+    course,
   };
 }
 

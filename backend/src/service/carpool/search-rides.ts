@@ -20,6 +20,8 @@ import { matchJourney, type Journey } from './match-journey';
 import { nameBoardingPoints } from './name-boarding-points';
 import { loadRideView } from './ride-view';
 
+/** The index knows only a box around each route, so some of its rides turn out not to fit. */
+const SPARE_CANDIDATES = 3;
 const SUGGESTION_COUNT = 3;
 /** A suggested seat passes within an hour of the wanted time. */
 const SUGGESTION_SLACK_MS = 3_600_000;
@@ -114,9 +116,10 @@ async function findHits(
   const hits: Hit[] = [];
   let departsAfter = max([search.departsAfter, ctx.clock.now()]);
 
-  for (let limit = ROWS_TO_FETCH + 10; hits.length < enough; limit *= 2) {
+  for (let limit = ROWS_TO_FETCH + SPARE_CANDIDATES; hits.length < enough; limit *= 2) {
     const rides = await findCandidateRides(ctx.db, { ...search, departsAfter }, { radiusM, limit });
     for (const ride of rides) {
+      if (hits.length >= enough && ride.departAt > departsAfter) break;
       const match = matchJourney(ctx.rules, ride, search);
       if (match && isWanted({ ride, match })) hits.push({ ride, match });
       departsAfter = ride.departAt;

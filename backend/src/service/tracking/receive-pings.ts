@@ -10,21 +10,28 @@ import { CLOCK_SLACK_MS } from './plausible';
  * Resolves once the pings are safe in the database. A ping that cannot be used, such as one for a
  * trip that has ended, is let go without a refusal, so that it holds up none of the others.
  */
-export async function receivePings(ctx: Context, userId: string, sent: Ping[]): Promise<void> {
+export async function receivePings(
+  ctx: Context,
+  userId: string,
+  sent: Ping[],
+): Promise<{ isDriving: boolean }> {
   const pings = toRows(userId, sent, ctx.clock.now().getTime());
   const drives = await ctx.pings.write(pings);
 
   const tripIds = new Set(pings.map(({ tripId }) => tripId));
+  let isDriving = false;
   for (const tripId of tripIds) {
     if (!tripId) continue;
     const drive = drives.get(tripId);
     if (drive?.driverId === userId) {
+      isDriving = true;
       const ofTrip = pings.filter((ping) => ping.tripId === tripId);
       await followCar(ctx, drive, ofTrip);
     } else if (tripIds.size === 1 && (await findPart(ctx.db, userId, tripId)) !== 'drives') {
       throw new Refusal('not_found');
     }
   }
+  return { isDriving };
 }
 
 /** In time order. */

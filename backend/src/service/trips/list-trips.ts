@@ -10,8 +10,6 @@ import {
 import { z } from 'zod';
 import type { Context } from '../../context';
 import { listLiveTripRows, listTripRows, type TripListRow } from '../../dao/trip-list-dao';
-import { listUsers } from '../../dao/user-dao';
-import { listVehiclesById } from '../../dao/vehicle-dao';
 import { toPublicUser } from '../account/user-view';
 import { onePage, readCursor, ROWS_TO_FETCH, toPage } from '../shared/paging';
 import { ratingClosesAt } from './ratings';
@@ -30,44 +28,33 @@ export async function listTrips(
     limit: ROWS_TO_FETCH,
   });
   const page = toPage(rows, ({ startsAt, seq, id }) => [startsAt, seq, id]);
-  return { ...page, items: await summarise(ctx, page.items) };
+  return { ...page, items: summarise(ctx, page.items) };
 }
 
 export async function listLiveTrips(ctx: Context, userId: string): Promise<Page<TripSummary>> {
-  return onePage(await summarise(ctx, await listLiveTripRows(ctx.db, userId)));
+  return onePage(summarise(ctx, await listLiveTripRows(ctx.db, userId)));
 }
 
-async function summarise(ctx: Context, trips: TripListRow[]): Promise<TripSummary[]> {
-  if (trips.length === 0) return [];
-  const userIds = trips.flatMap(({ otherUserId }) => otherUserId ?? []);
-  const vehicleIds = trips.flatMap(({ vehicleId }) => vehicleId ?? []);
-  const [users, vehicles] = await Promise.all([
-    listUsers(ctx.db, userIds),
-    listVehiclesById(ctx.db, vehicleIds),
-  ]);
-
-  return trips.map((trip) => {
-    const otherUser = users.find(({ id }) => id === trip.otherUserId);
-    return {
-      id: trip.id,
-      kind: trip.kind,
-      status: trip.status,
-      role: trip.role,
-      rideId: trip.rideId,
-      isLive: trip.isLive,
-      startsAt: trip.startsAt.toISOString(),
-      stops: trip.stops,
-      durationS: trip.durationS,
-      amountPaise: sumAmounts(ctx.rules, trip),
-      seats: trip.seats,
-      otherUser: otherUser ? toPublicUser(otherUser) : null,
-      vehicleClass: trip.vehicleClass,
-      vehicle: vehicles.find(({ id }) => id === trip.vehicleId) ?? null,
-      giveUpReason: trip.giveUpReason,
-      openRequests: trip.openRequests,
-      nextAction: chooseNextAction(ctx, trip),
-    };
-  });
+function summarise(ctx: Context, trips: TripListRow[]): TripSummary[] {
+  return trips.map((trip) => ({
+    id: trip.id,
+    kind: trip.kind,
+    status: trip.status,
+    role: trip.role,
+    rideId: trip.rideId,
+    isLive: trip.isLive,
+    startsAt: trip.startsAt.toISOString(),
+    stops: trip.stops,
+    durationS: trip.durationS,
+    amountPaise: sumAmounts(ctx.rules, trip),
+    seats: trip.seats,
+    otherUser: trip.otherUser && toPublicUser(trip.otherUser),
+    vehicleClass: trip.vehicleClass,
+    vehicle: trip.vehicle,
+    giveUpReason: trip.giveUpReason,
+    openRequests: trip.openRequests,
+    nextAction: chooseNextAction(ctx, trip),
+  }));
 }
 
 function sumAmounts(rules: Rules, { role, amountsPaise }: TripListRow): number {
