@@ -108,6 +108,8 @@ CREATE TABLE payouts (
   cause text NOT NULL CHECK (cause IN ('withdrawal', 'over_cap', 'account_deleted')),
   -- An unsent payout without one goes to the UPI ID that its user gives next.
   upi_id text,
+  -- Who of the staff is making the transfer.
+  claimed_by uuid REFERENCES users,
   reference text,
   created_at timestamptz NOT NULL,
   sent_at timestamptz,

@@ -1,9 +1,8 @@
-import type { Payout } from '@humraah/contract';
+import type { Payout, PayoutCase } from '@humraah/contract';
 import type { Db, Tx } from './db';
 
-export interface PayoutRow extends Omit<Payout, 'status' | 'createdAt'> {
+export interface PayoutRow extends Omit<PayoutCase, 'status' | 'createdAt'> {
   seq: number;
-  userName: string;
   isUserDeleted: boolean;
   createdAt: Date;
   sentAt: Date | null;
@@ -11,7 +10,8 @@ export interface PayoutRow extends Omit<Payout, 'status' | 'createdAt'> {
 
 const PAYOUTS = `SELECT o.id, o.seq, o.user_id, o.amount_paise, o.cause, o.reference, o.created_at,
     o.sent_at, coalesce(o.upi_id, u.upi_id) AS upi_id, u.name AS user_name,
-    u.deleted_at IS NOT NULL AS is_user_deleted
+    u.deleted_at IS NOT NULL AS is_user_deleted,
+    (SELECT json_build_object('id', id, 'name', name) FROM users WHERE id = o.claimed_by) AS claimed_by
   FROM payouts o JOIN users u ON u.id = o.user_id`;
 
 /** A deleted user has no UPI ID, but an unsent payout of theirs may still hold it. */
@@ -78,6 +78,10 @@ export async function updatePayout(
     reference,
     sentAt,
   ]);
+}
+
+export async function setPayoutClaim(tx: Tx, id: string, staffId: string): Promise<void> {
+  await tx.run('UPDATE payouts SET claimed_by = $2 WHERE id = $1', [id, staffId]);
 }
 
 /** Leaves a UPI ID only on the payouts that still have to be sent to it. */

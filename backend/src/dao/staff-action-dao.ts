@@ -15,6 +15,7 @@ export interface StaffAction {
     | 'answer_report'
     | 'refund_payment'
     | 'close_trip'
+    | 'claim_payout'
     | 'send_payout'
     | 'redirect_payout'
     | 'confirm_commission';

@@ -87,6 +87,11 @@ export const moneyRefusals = {
     en: 'Only a fare, fee or seat can be refunded, and only once.',
     hi: 'सिर्फ़ किराया, शुल्क या सीट का रिफ़ंड हो सकता है, वह भी एक बार।',
   },
+  payout_claimed: {
+    status: 409,
+    en: 'A colleague is already sending this payout.',
+    hi: 'यह रकम आपके एक सहकर्मी पहले से भेज रहे हैं।',
+  },
   payout_already_sent: {
     status: 409,
     en: 'This payout is already marked as sent.',

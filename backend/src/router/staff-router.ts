@@ -15,7 +15,12 @@ import {
   rejectDocument,
 } from '../service/staff/review-documents';
 import { clearUser, listUserCases, restoreUser, suspendUser } from '../service/staff/review-users';
-import { changePayoutUpiId, confirmCommission, recordPayoutSent } from '../service/staff/transfers';
+import {
+  changePayoutUpiId,
+  confirmCommission,
+  recordPayoutSent,
+  takeOnPayout,
+} from '../service/staff/transfers';
 import type { Serve } from './serve';
 
 export function serveStaff(ctx: Context, serve: Serve): void {
@@ -40,6 +45,7 @@ export function serveStaff(ctx: Context, serve: Serve): void {
   serve('closeReportedTrip', ({ userId, input }) => closeReportedTrip(ctx, userId, input.id));
 
   serve('listPayoutsToSend', ({ input }) => listUnsentPayouts(ctx, input.cursor));
+  serve('claimPayout', ({ userId, input }) => takeOnPayout(ctx, userId, input));
   serve('markPayoutSent', ({ userId, input }) => recordPayoutSent(ctx, userId, input));
   serve('redirectPayout', ({ userId, input }) => changePayoutUpiId(ctx, userId, input));
 

@@ -137,6 +137,14 @@ export const staffEndpoints = {
     reply: pageOf(payoutCaseSchema),
     access: 'staff',
   },
+  claimPayout: {
+    summary: 'Take on a payout’s transfer, so that no colleague makes it too',
+    method: 'post',
+    path: '/staff/payouts/:id/claim',
+    input: byIdSchema.extend({ takeOverFrom: idSchema.optional() }),
+    reply: emptySchema,
+    access: 'staff',
+  },
   markPayoutSent: {
     summary: 'Record the transfer of a payout',
     method: 'post',

@@ -1,6 +1,6 @@
 import { z } from 'zod';
 import { publicUserSchema } from './account';
-import { byIdSchema, text, timestampSchema } from './common';
+import { byIdSchema, idSchema, text, timestampSchema } from './common';
 import { paymentSchema, payoutSchema } from './money';
 import { stopsSchema } from './places';
 import { tripLinkSchema } from './trip-link';
@@ -79,5 +79,9 @@ export const reportCaseSchema = openReportSchema.extend({
 });
 export type ReportCase = z.infer<typeof reportCaseSchema>;
 
-export const payoutCaseSchema = payoutSchema.extend({ userName: z.string() });
+export const payoutCaseSchema = payoutSchema.extend({
+  userName: z.string(),
+  /** Who of the staff is making the transfer. */
+  claimedBy: z.object({ id: idSchema, name: z.string() }).nullable(),
+});
 export type PayoutCase = z.infer<typeof payoutCaseSchema>;

@@ -80,3 +80,17 @@ it('moves a sold car to its buyer after asking', async () => {
   await see('Document approved');
   expect((await buyer.listVehicles()).items).toMatchObject([{ status: 'approved' }]);
 });
+
+it('hides the UPI ID of a payout that a colleague is sending', async () => {
+  const [rider, driver, colleague] = [await aUser(), await anApprovedUser(), await aVerifier()];
+  await topUp(rider, 50_000);
+  await runUpFare(rider, driver, { paymentMethod: 'wallet' });
+  const { id, upiId } = await driver.withdraw({ amountPaise: 10_000 });
+  await colleague.claimPayout({ id });
+
+  await launchApp({ signedInAs: await aVerifier() });
+  await openScreen('StaffQueue', { queue: 'payouts' });
+
+  await see(/is sending this/);
+  expect(screen.queryByText(String(upiId))).not.toBeOnTheScreen();
+});

@@ -103,6 +103,10 @@ export const scenes: Scenes = {
     const { t, tap, shot } = await openDesk(openPhone);
     await tap(t('staff.queues.payouts.title'));
     await shot('15-payouts');
+    await tap(t('staff.payout.claim'));
+    await shot('15b-claim');
+    await tap(t('staff.payout.claim'));
+    await shot('15c-claimed');
     await tap(t('staff.payout.markSent'));
     await shot('16-mark-sent');
     await tap(t('common.close'));

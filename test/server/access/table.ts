@@ -139,6 +139,7 @@ export const CALLS: { [Name in EndpointName]: Row<InputOf<Name>> } = {
   refundReportedPayment: ['staff'],
   closeReportedTrip: ['staff'],
   listPayoutsToSend: ['staff'],
+  claimPayout: ['staff'],
   markPayoutSent: ['staff'],
   redirectPayout: ['staff'],
   listCommissionToConfirm: ['staff'],

@@ -30,6 +30,27 @@ describe('a payout', () => {
     ]);
   });
 
+  it('goes to one of two colleagues who claim it at once', async () => {
+    const { id } = await aWithdrawal();
+    const staff = [await aVerifier(), await aVerifier()];
+
+    const claims = await Promise.allSettled(staff.map((member) => member.claimPayout({ id })));
+
+    expect(claims.map(({ status }) => status).sort()).toEqual(['fulfilled', 'rejected']);
+  });
+
+  it('can be taken over by naming the colleague who has it', async () => {
+    const { id } = await aWithdrawal();
+    const [first, second] = [await aVerifier(), await aVerifier()];
+    await first.claimPayout({ id });
+
+    await second.claimPayout({ id, takeOverFrom: first.id });
+
+    expect((await first.listPayoutsToSend()).items).toMatchObject([
+      { claimedBy: { id: second.id } },
+    ]);
+  });
+
   it('stays unsent when its own owner marks it', async () => {
     const { driver, id } = await aWithdrawal({ isVerifier: true });
 

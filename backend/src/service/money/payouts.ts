@@ -1,4 +1,4 @@
-import { formatRupees, type Page, type Payout } from '@humraah/contract';
+import { formatRupees, type Page, type Payout, type PayoutCase } from '@humraah/contract';
 import { z } from 'zod';
 import type { Context } from '../../context';
 import type { Tx } from '../../dao/db';
@@ -7,6 +7,7 @@ import {
   listPayoutsBefore,
   listUnsentPayoutsAfter,
   lockPayout,
+  setPayoutClaim,
   updatePayout,
   type PayoutRow,
 } from '../../dao/payout-dao';
@@ -51,17 +52,27 @@ export async function listPayouts(
 }
 
 /** The transfers that staff have to make, oldest first. */
-export async function listUnsentPayouts(
-  ctx: Context,
-  cursor?: string,
-): Promise<Page<Payout & { userName: string }>> {
+export async function listUnsentPayouts(ctx: Context, cursor?: string): Promise<Page<PayoutCase>> {
   const rows = await listUnsentPayoutsAfter(
     ctx.db,
     readCursor(cursor, z.int()) ?? 0,
     ROWS_TO_FETCH,
   );
   const { items, nextCursor } = toPage(rows, ({ seq }) => seq);
-  return { items: items.map((row) => ({ ...toPayout(row), userName: row.userName })), nextCursor };
+  return { items: items.map(toPayoutCase), nextCursor };
+}
+
+/** A claim never lapses, since its holder may have sent the money and not yet recorded it. */
+export async function claimPayout(
+  tx: Tx,
+  staffId: string,
+  { id, takeOverFrom }: { id: string; takeOverFrom?: string },
+): Promise<Payout> {
+  const payout = await lockUnsentPayout(tx, id);
+  const holderId = payout.claimedBy?.id ?? staffId;
+  if (holderId !== staffId && holderId !== takeOverFrom) throw new Refusal('payout_claimed');
+  await setPayoutClaim(tx, id, staffId);
+  return toPayout(payout);
 }
 
 /** A deleted user's UPI ID was kept only for this transfer, and goes with it. */
@@ -98,6 +109,10 @@ async function lockUnsentPayout(tx: Tx, id: string): Promise<PayoutRow> {
   if (!payout) throw new Refusal('not_found');
   if (payout.sentAt) throw new Refusal('payout_already_sent');
   return payout;
+}
+
+function toPayoutCase(row: PayoutRow): PayoutCase {
+  return { ...toPayout(row), userName: row.userName, claimedBy: row.claimedBy };
 }
 
 function toPayout(row: PayoutRow): Payout {

@@ -5,8 +5,19 @@ import { eraseStaffNotesAbout } from '../../dao/staff-action-dao';
 import { getUser } from '../../dao/user-dao';
 import { Refusal } from '../../refusal/refusal';
 import { confirmOperatorUpiPayment } from '../money/operator-upi';
-import { markPayoutSent, redirectPayout } from '../money/payouts';
+import { claimPayout, markPayoutSent, redirectPayout } from '../money/payouts';
 import { logAction } from './log-action';
+
+export function takeOnPayout(
+  ctx: Context,
+  staffId: string,
+  input: ParsedInputOf<'claimPayout'>,
+): Promise<void> {
+  return ctx.db.transaction(async (tx) => {
+    const { id: subjectId, userId } = await claimPayout(tx, staffId, input);
+    await logAction(ctx, tx, { staffId, action: 'claim_payout', userId, subjectId });
+  });
+}
 
 export function recordPayoutSent(
   ctx: Context,

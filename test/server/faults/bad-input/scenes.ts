@@ -194,6 +194,7 @@ const SCENES: Partial<Record<EndpointName | ClientEventName, SetUp>> = {
   closeReportedTrip: atDesk(() =>
     anAssignedTrip().then(({ rider, trip }) => report(rider, trip.id)),
   ),
+  claimPayout: payoutCase,
   markPayoutSent: payoutCase,
   redirectPayout: payoutCase,
   confirmCommission: atDesk(async () => {

@@ -1,19 +1,16 @@
 import { bankReferenceSchema, formatRupees, upiIdSchema, type PayoutCase } from '@humraah/contract';
-import Copy from 'lucide-react-native/icons/copy';
-import Pencil from 'lucide-react-native/icons/pencil';
 import { useState, type ReactElement } from 'react';
 
 import { api } from '../../../api/api';
-import { Button, Column, IconButton, Row, showToast, Text } from '../../../components';
+import { ConfirmAction } from '../../../components/confirm-action';
 import { NoteSheet } from '../../../components/staff/note-sheet';
-import { device } from '../../../device/current';
+import { nameOf } from '../../../components/trips/names';
 import { t } from '../../../i18n';
-import { formatAgo } from '../../../i18n/format';
-import { useStyles } from '../staff-queue.style';
+import { PayoutCard } from './payout-card';
 import { QueueList } from './queue-list';
-import { TransferCard } from './transfer-card';
 
 export function PayoutQueue(): ReactElement {
+  const [claiming, setClaiming] = useState<PayoutCase>();
   const [sending, setSending] = useState<PayoutCase>();
   const [redirecting, setRedirecting] = useState<PayoutCase>();
 
@@ -21,24 +18,15 @@ export function PayoutQueue(): ReactElement {
     <>
       <QueueList queue="payouts" load={api.listPayoutsToSend}>
         {(payout) => (
-          <TransferCard
-            userId={payout.userId}
-            name={payout.userName}
-            caption={`${t(`staff.payout.cause.${payout.cause}`)} · ${formatAgo(payout.createdAt)}`}
-            amountPaise={payout.amountPaise}
-          >
-            <UpiId upiId={payout.upiId} onChange={() => setRedirecting(payout)} />
-            {payout.upiId ? (
-              <Button
-                variant="tonal"
-                size="small"
-                label={t('staff.payout.markSent')}
-                onPress={() => setSending(payout)}
-              />
-            ) : null}
-          </TransferCard>
+          <PayoutCard
+            payout={payout}
+            onClaim={() => setClaiming(payout)}
+            onMarkSent={() => setSending(payout)}
+            onRedirect={() => setRedirecting(payout)}
+          />
         )}
       </QueueList>
+      {claiming && <ClaimDialog payout={claiming} onClose={() => setClaiming(undefined)} />}
       {sending && (
         <NoteSheet
           title={t('staff.payout.sentTitle', { amount: formatRupees(sending.amountPaise) })}
@@ -76,23 +64,28 @@ export function PayoutQueue(): ReactElement {
   );
 }
 
-function UpiId({ upiId, onChange }: { upiId: string | null; onChange: () => void }): ReactElement {
+function ClaimDialog({
+  payout,
+  onClose,
+}: {
+  payout: PayoutCase;
+  onClose: () => void;
+}): ReactElement {
+  const { id, amountPaise, userName, claimedBy } = payout;
   return (
-    <Row style={useStyles().upiId}>
-      <Column grow>
-        <Text variant="label" color={upiId ? 'heading' : 'warning'}>
-          {upiId ?? t('staff.payout.noUpiId')}
-        </Text>
-      </Column>
-      {upiId ? (
-        <IconButton icon={Copy} label={t('staff.payout.copy')} onPress={() => copy(upiId)} />
-      ) : null}
-      <IconButton icon={Pencil} label={t('staff.payout.redirect')} onPress={onChange} />
-    </Row>
+    <ConfirmAction
+      title={t('staff.payout.claimTitle', {
+        amount: formatRupees(amountPaise),
+        name: nameOf({ name: userName }),
+      })}
+      message={
+        claimedBy
+          ? t('staff.payout.takeOverHint', { name: nameOf(claimedBy) })
+          : t('staff.payout.claimHint')
+      }
+      confirmLabel={t(claimedBy ? 'staff.payout.takeOver' : 'staff.payout.claim')}
+      run={() => api.claimPayout({ id, takeOverFrom: claimedBy?.id })}
+      onClose={onClose}
+    />
   );
-}
-
-async function copy(upiId: string): Promise<void> {
-  await device().links.copy(upiId);
-  showToast(t('staff.payout.copied'), { kind: 'success' });
 }
