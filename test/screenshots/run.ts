@@ -1,4 +1,4 @@
-// npm run screenshots [-- AREA... --look light|dark --scene WORDS]
+// npm run screenshots [-- AREA... --look light|dark|large --scene WORDS]
 import { readdir, rm } from 'node:fs/promises';
 import path from 'node:path';
 import { parseArgs } from 'node:util';
@@ -17,6 +17,7 @@ const SCENES_DIR = path.join(import.meta.dirname, 'scenes');
 const LOOKS = {
   light: { scheme: 'light', language: 'en', size: { width: 412, height: 915 } },
   dark: { scheme: 'dark', language: 'hi', size: { width: 360, height: 640 } },
+  large: { scheme: 'light', language: 'en', size: { width: 360, height: 640 }, textScale: 1.3 },
 } as const;
 
 type Look = keyof typeof LOOKS;
@@ -80,7 +81,7 @@ async function photograph(browser: Browser, area: string, look: Look, titlePart:
 const { positionals, values } = parseArgs({
   allowPositionals: true,
   options: {
-    look: { type: 'string', multiple: true, default: [] },
+    look: { type: 'string', multiple: true, default: ['light', 'dark'] },
     scene: { type: 'string', default: '' },
   },
 });
@@ -89,7 +90,7 @@ const areas = choose(
   positionals,
   sceneFiles.map((file) => path.parse(file).name),
 );
-const looks = choose<Look>(values.look, ['light', 'dark']);
+const looks = choose<Look>(values.look, ['light', 'dark', 'large']);
 
 const stopStage = await setUpStage();
 const browser = await launchChromium();

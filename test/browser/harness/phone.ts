@@ -26,6 +26,8 @@ export interface PhoneOptions extends Partial<
   scheme?: 'light' | 'dark';
   language?: Language;
   size?: { width: number; height: number };
+  /** Stands in for the phone's text size setting, which a browser lacks. */
+  textScale?: number;
   /** Adds the dev menu's handle and banners, and its pretend position, which drives by itself. */
   devMenu?: boolean;
   shotsDir?: string;
@@ -57,6 +59,7 @@ export async function launchPhone(browser: Browser, options: PhoneOptions) {
     scheme = 'light',
     language = 'en',
     size = { width: 412, height: 915 },
+    textScale = 1,
     devMenu = false,
     shotsDir = SCREENSHOTS_DIR,
     ...settings
@@ -79,6 +82,11 @@ export async function launchPhone(browser: Browser, options: PhoneOptions) {
     ({ key, value }) => sessionStorage.setItem(key, sessionStorage.getItem(key) ?? value),
     { key: PHONE_STATE_KEY, value: JSON.stringify({ state: { position, ...settings } }) },
   );
+  await context.addInitScript((scale) => {
+    const sheet = new CSSStyleSheet();
+    sheet.replaceSync(`[dir='auto']:not(span) { zoom: ${scale} }`);
+    document.adoptedStyleSheets = [sheet];
+  }, textScale);
 
   const page = await context.newPage();
   const complaints = gatherComplaints(page);

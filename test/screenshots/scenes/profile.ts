@@ -38,9 +38,9 @@ export const scenes: Scenes = {
     await tap(t('profile.contacts.title'));
     await shot('06-no-contacts');
     await tap(t('profile.contacts.add'));
+    await shot('07-add-contact');
     await type(t('profile.contacts.name'), 'Lakshmi Rao');
     await type(t('profile.contacts.phone'), '98450 12345');
-    await shot('07-add-contact');
     await tap(t('common.close'));
     await shot('07-unsaved-contact');
     await tap(t('profile.unsaved.keep'));
