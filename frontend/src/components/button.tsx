@@ -103,6 +103,6 @@ const useStyles = makeStyles(({ colors, radii, shadows, sizes, spacing }) => ({
   danger: { backgroundColor: colors.danger },
   disabled: { backgroundColor: colors.divider },
   lifted: shadows.button,
-  grow: { flex: 1 },
+  grow: { flex: 1, paddingHorizontal: spacing.sm },
   label: { flexShrink: 1 },
 }));

@@ -78,7 +78,7 @@ export function formatDistance(distanceM: number): string {
   const roundedM = Math.round(distanceM / 10) * 10;
   if (roundedM < 1000) return t('format.metres', { value: roundedM });
   const km = distanceM < 100_000 ? Math.round(distanceM / 100) / 10 : Math.round(distanceM / 1000);
-  return t('format.kilometres', { value: km });
+  return t('format.kilometres', { value: km.toLocaleString('en-IN') });
 }
 
 /** "1 h 20 min", and never less than a minute. */

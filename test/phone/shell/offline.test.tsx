@@ -16,7 +16,7 @@ import {
   untilStored,
 } from '../harness';
 
-const BANNER = 'You’re offline. Booking and payment are paused.';
+const BANNER = 'No connection. Booking and payment are paused.';
 const NO_ANSWER = /We can’t reach Humraah/;
 
 describe('the banner', () => {

@@ -48,5 +48,5 @@ it('says that the signal has gone', async () => {
 
   await phone.goOffline();
 
-  await hear('You’re offline. Booking and payment are paused.');
+  await hear('No connection. Booking and payment are paused.');
 });

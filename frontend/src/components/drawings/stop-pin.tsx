@@ -11,6 +11,7 @@ const HEIGHT = 42;
 /** A map pin. The place that it marks is at the middle of its bottom edge. */
 export function StopPin({ kind, number }: { kind: StopKind; number?: number }): ReactElement {
   const { colors, paints } = useTheme();
+  const isNumbered = kind === 'stop' && number !== undefined;
   return (
     <View style={styles.pin}>
       <Svg width={WIDTH} height={HEIGHT}>
@@ -22,12 +23,14 @@ export function StopPin({ kind, number }: { kind: StopKind; number?: number }): 
           strokeWidth={2}
           strokeLinejoin="round"
         />
-        {kind === 'pickup' && <Circle cx={16} cy={16} r={5.5} fill={colors.onPrimary} />}
+        {kind !== 'dropOff' && !isNumbered && (
+          <Circle cx={16} cy={16} r={5.5} fill={colors.onPrimary} />
+        )}
         {kind === 'dropOff' && (
           <Rect x={11} y={11} width={10} height={10} rx={2} fill={colors.onPrimary} />
         )}
       </Svg>
-      {kind === 'stop' && (
+      {isNumbered && (
         <Text
           variant="row"
           weight="bold"

@@ -7,8 +7,8 @@ import type { CarFeed, CarPosition, Coordinates } from '../device';
 const GLIDE_MS = 5000;
 const TURN_MS = 600;
 const FRAME_MS = 50;
-/** About 1 km. After a longer jump, such as a lost signal, a glide would cut across the city. */
-const LONGEST_GLIDE_DEG = 0.01;
+/** About 330 m, more than a car goes between pings. A longer glide would begin out of view. */
+const LONGEST_GLIDE_DEG = 0.003;
 
 export interface CarPose extends Coordinates {
   heading: number;

@@ -1,7 +1,7 @@
 export const shell = {
   tabs: { Taxi: 'Taxi', Carpool: 'Carpool', Trips: 'Trips', Wallet: 'Wallet', Profile: 'Profile' },
   offline: {
-    banner: 'You’re offline. Booking and payment are paused.',
+    banner: 'No connection. Booking and payment are paused.',
     title: 'No connection',
     body: 'This will load by itself once you’re back online.',
     reason: 'You need a connection to book or pay.',

@@ -143,7 +143,7 @@ export const staff = {
     redirectHint: 'Do this only when the owner of the money has asked for it.',
     redirected: 'UPI ID saved',
     claim: 'I’ll send this',
-    claimTitle: 'Send %{amount} to %{name}?',
+    claimTitle: 'Will you send this %{amount}?',
     claimHint: 'Your colleagues will see that you are making this transfer.',
     claimedBy: '%{name} is sending this',
     takeOver: 'Take over',

@@ -44,7 +44,7 @@ export const taxi = {
     book: 'Book %{vehicleClass} · %{fare}',
     schedule: 'Schedule %{vehicleClass} · %{fare}',
     change: 'Save changes · %{vehicleClass} · %{fare}',
-    renewed: 'The earlier fares expired. These are fresh, so check yours before you book.',
+    renewed: 'The fares were updated. Check yours.',
   },
   note: {
     chip: 'Note',
@@ -107,7 +107,7 @@ export const taxi = {
     in_progress: 'On your way',
     meetAt: 'Meet at %{place}',
     pin: 'Start PIN',
-    pinHint: 'Tell your driver once you’re in the car',
+    pinHint: 'Say it in the car',
     pinSpoken: 'Start PIN %{digits}',
     pinLocked: 'Too many wrong PINs',
     pinLockedBody: 'Check that the number plate matches. Your driver can try again in %{time}.',

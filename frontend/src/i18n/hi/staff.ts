@@ -134,7 +134,7 @@ export const staff: typeof english = {
     redirectHint: 'यह तभी करें जब पैसे के मालिक ने खुद कहा हो।',
     redirected: 'UPI आईडी सेव हो गई',
     claim: 'यह मुझे भेजना है',
-    claimTitle: '%{name} को %{amount} भेजेंगे?',
+    claimTitle: 'क्या ये %{amount} आप भेजेंगे?',
     claimHint: 'आपके सहकर्मियों को दिखेगा कि यह ट्रांसफ़र आप कर रहे हैं।',
     claimedBy: 'इसे %{name} भेज रहे हैं',
     takeOver: 'अपने ज़िम्मे लें',

@@ -46,7 +46,7 @@ export const taxi: typeof english = {
     book: '%{vehicleClass} बुक करें · %{fare}',
     schedule: '%{vehicleClass} शेड्यूल करें · %{fare}',
     change: 'बदलाव सेव करें · %{vehicleClass} · %{fare}',
-    renewed: 'पिछले किराए की मियाद खत्म हो गई। बुक करने से पहले नया किराया देख लें।',
+    renewed: 'किराया अपडेट हुआ है। एक बार देख लें।',
   },
   note: {
     chip: 'नोट',
@@ -108,7 +108,7 @@ export const taxi: typeof english = {
     in_progress: 'यात्रा जारी है',
     meetAt: 'मिलने की जगह: %{place}',
     pin: 'स्टार्ट पिन',
-    pinHint: 'गाड़ी में बैठकर ड्राइवर को बताएँ',
+    pinHint: 'गाड़ी में बैठकर बताएँ',
     pinSpoken: 'स्टार्ट पिन %{digits}',
     pinLocked: 'कई बार गलत पिन डाला गया',
     pinLockedBody: 'नंबर प्लेट मिला लें। ड्राइवर %{time} बाद फिर कोशिश कर सकते हैं।',

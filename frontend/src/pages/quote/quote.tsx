@@ -1,5 +1,6 @@
 import { formatRupees, type Place } from '@humraah/contract';
 import type { ReactElement } from 'react';
+import { useWindowDimensions } from 'react-native';
 
 import { isRefusal } from '../../api/api-error';
 import { useRules } from '../../api/config';
@@ -21,6 +22,9 @@ import { RouteSummary } from './components/route-summary';
 import { useBookTaxi } from './use-book-taxi';
 import { useFreshQuote } from './use-fresh-quote';
 
+/** On a narrower screen a second row of chips would push the fares out of sight. */
+const THREE_CHIPS_WIDTH = 375;
+
 export function QuotePage({ navigation }: ScreenProps<'Quote'>): ReactElement | null {
   const stops = routeOf(useBookingDraft((draft) => draft.stops));
   return stops && <RouteQuote stops={stops} onEditRoute={() => navigation.popTo('PlaceSearch')} />;
@@ -39,6 +43,7 @@ function RouteQuote({
   onEditRoute: () => void;
 }): ReactElement {
   const isOnline = useIsOnline();
+  const { width, fontScale } = useWindowDimensions();
   const draft = useBookingDraft();
   const { scheduledAt, vehicleClass, pickupNote } = draft;
   const { query, quote, wasRenewed, renew } = useFreshQuote(stops, scheduledAt);
@@ -94,7 +99,6 @@ function RouteQuote({
           <PayDuesFirst duesPaise={duesPaise} />
         ) : (
           <>
-            {wasRenewed && <Notice tone="warning" message={t('taxi.quote.renewed')} />}
             <DuesLine duesPaise={duesPaise} />
             <PaymentChoiceField payment={payment}>
               <PickupTimeChip
@@ -103,7 +107,7 @@ function RouteQuote({
               />
               <NoteChip
                 note={pickupNote}
-                compact={scheduledAt !== null}
+                compact={scheduledAt !== null || width / fontScale < THREE_CHIPS_WIDTH}
                 onChange={(note) => editDraft({ pickupNote: note })}
               />
             </PaymentChoiceField>
@@ -118,6 +122,7 @@ function RouteQuote({
         )
       }
     >
+      {wasRenewed && <Notice tone="warning" message={t('taxi.quote.renewed')} />}
       {renderFares()}
       {quote && !draft.changingId && (
         <SeatSuggestions stops={stops} at={scheduledAt} farePaise={farePaise} />

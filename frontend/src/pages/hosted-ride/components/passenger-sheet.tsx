@@ -31,13 +31,13 @@ export function usePassengerSheet({ ride, bookings }: Hosted): PassengerSheet {
       subtitle={describeBooking(booking)}
       onClose={() => setOpenId(undefined)}
     >
+      <PaymentPanel tripRef={booking.id} payments={booking.payments} isMainAction />
       <PersonRow
         user={booking.passenger}
         role="passenger"
         trailing={<ChatButton tripRef={booking.id} compact />}
       />
       <PassengerEnds booking={booking} />
-      <PaymentPanel tripRef={booking.id} payments={booking.payments} isMainAction />
       {!booking.endedAt && booking.payments.length === 0 && (
         <Text color="textSecondary">{t('hosting.passenger.paysLater')}</Text>
       )}

@@ -8,7 +8,7 @@ import { t } from '../../../i18n';
 
 interface NoteChipProps {
   note: string;
-  /** Only the icon, to leave room for a long pickup time. */
+  /** Only the icon, to leave room for its neighbours. */
   compact: boolean;
   onChange: (note: string) => void;
 }

@@ -71,13 +71,10 @@ function ClaimDialog({
   payout: PayoutCase;
   onClose: () => void;
 }): ReactElement {
-  const { id, amountPaise, userName, claimedBy } = payout;
+  const { id, amountPaise, claimedBy } = payout;
   return (
     <ConfirmAction
-      title={t('staff.payout.claimTitle', {
-        amount: formatRupees(amountPaise),
-        name: nameOf({ name: userName }),
-      })}
+      title={t('staff.payout.claimTitle', { amount: formatRupees(amountPaise) })}
       message={
         claimedBy
           ? t('staff.payout.takeOverHint', { name: nameOf(claimedBy) })
