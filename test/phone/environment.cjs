@@ -35,6 +35,8 @@ module.exports = class PhoneEnvironment extends ReactNativeEnvironment {
 
   async setup() {
     await super.setup();
+    // React records a stack for every element, which at Jest's 100 frames takes a tenth of the time.
+    this.global.Error.stackTraceLimit = 10;
     this.global.ensureServer = () => (serverUrl ??= startServer());
     this.global.setTimeout = this.tracked(setTimeout);
     this.global.setInterval = this.tracked(setInterval);
