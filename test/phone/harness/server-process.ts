@@ -19,7 +19,7 @@ process.stderr.on('error', () => undefined);
 
 try {
   const server = await startDevServer({
-    env: { PORT: '0', DATABASE_URL: database, SAMPLES: 'off' },
+    env: { PORT: '0', DATABASE_URL: database, SAMPLES: 'off', LOG_LEVEL: 'error' },
     clock: createDevClock(systemClock),
   });
   const { ctx, clock, router } = server;

@@ -154,7 +154,7 @@ describe('booking', () => {
     await advanceClock(serverUrl(), 11 * 60);
     await tap(/^Book Mini/);
 
-    await see(/fares expired/);
+    await see(/fares were updated/);
     expect((await rider.getLiveTrips()).items).toEqual([]);
   });
 
