@@ -82,15 +82,16 @@ it('moves a sold car to its buyer after asking', async () => {
 });
 
 it('hides the UPI ID of a payout that a colleague is sending', async () => {
-  const [rider, driver, colleague] = [await aUser(), await anApprovedUser(), await aVerifier()];
-  await topUp(rider, 50_000);
-  await runUpFare(rider, driver, { paymentMethod: 'wallet' });
-  const { id, upiId } = await driver.withdraw({ amountPaise: 10_000 });
-  await colleague.claimPayout({ id });
+  const [leaver, colleague] = [await aUser(), await aVerifier()];
+  await topUp(leaver, 50_000);
+  await leaver.updateMe({ upiId: 'asha@bank' });
+  await leaver.deleteMe();
+  const [payout] = (await colleague.listPayoutsToSend()).items;
+  await colleague.claimPayout({ id: payout!.id });
 
   await launchApp({ signedInAs: await aVerifier() });
   await openScreen('StaffQueue', { queue: 'payouts' });
 
   await see(/is sending this/);
-  expect(screen.queryByText(String(upiId))).not.toBeOnTheScreen();
+  expect(screen.queryByText('asha@bank')).not.toBeOnTheScreen();
 });
