@@ -1,27 +1,30 @@
 import type { Booking } from '@humraah/contract';
 import type { UseQueryResult } from '@tanstack/react-query';
-import { useEffect, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 
 import { useBooking, useRide, type Journey } from '../../api/carpool';
 import { QueryView, Screen, SkeletonList } from '../../components';
 import { t } from '../../i18n';
+import { HandOver } from '../../router/hand-over';
 import type { ScreenProps } from '../../router/routes';
 import { Completed } from './components/completed';
 import { EndedEarly } from './components/ended-early';
 import { Live } from './components/live';
 import { Upcoming } from './components/upcoming';
 
-export function BookingPage({ navigation, route }: ScreenProps<'Booking'>): ReactElement {
+export function BookingPage({ route }: ScreenProps<'Booking'>): ReactElement {
   const query = useBooking(route.params.bookingId);
   const booking = query.data;
 
-  // Only the passenger is sent the journey. A host sees their bookings on the ride's own screen.
-  useEffect(() => {
-    if (booking && !booking.journey) navigation.replace('HostedRide', { rideId: booking.rideId });
-  }, [booking, navigation]);
+  if (!booking) return <Loading query={query} />;
+  if (booking.journey) return <BookingStage booking={booking} journey={booking.journey} />;
 
-  if (!booking?.journey) return <Loading query={query} />;
-  return <BookingStage booking={booking} journey={booking.journey} />;
+  // Only the passenger is sent the journey. A host sees their bookings on the ride's own screen.
+  return (
+    <Screen title={t('carpool.booking.title')}>
+      <HandOver to={{ name: 'HostedRide', params: { rideId: booking.rideId } }} />
+    </Screen>
+  );
 }
 
 function BookingStage({ booking, journey }: { booking: Booking; journey: Journey }): ReactElement {

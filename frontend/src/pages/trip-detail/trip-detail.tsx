@@ -6,10 +6,10 @@ import { useRide } from '../../api/carpool';
 import { useTaxiTrip } from '../../api/taxi';
 import { QueryView, Screen, SkeletonList } from '../../components';
 import { t } from '../../i18n';
+import { HandOver } from '../../router/hand-over';
 import type { ScreenProps } from '../../router/routes';
 import { useSession } from '../../store/session-store';
 import { screenOf } from '../trips/open-trip';
-import { HandOver } from './components/hand-over';
 import { TaxiDetail } from './components/taxi-detail';
 
 /** Where links and notifications land. A trip that has a screen of its own goes on to that. */
