@@ -99,6 +99,7 @@ function RouteQuote({
           <PayDuesFirst duesPaise={duesPaise} />
         ) : (
           <>
+            {wasRenewed && <Notice tone="warning" message={t('taxi.quote.renewed')} />}
             <DuesLine duesPaise={duesPaise} />
             <PaymentChoiceField payment={payment}>
               <PickupTimeChip
@@ -122,7 +123,6 @@ function RouteQuote({
         )
       }
     >
-      {wasRenewed && <Notice tone="warning" message={t('taxi.quote.renewed')} />}
       {renderFares()}
       {quote && !draft.changingId && (
         <SeatSuggestions stops={stops} at={scheduledAt} farePaise={farePaise} />
