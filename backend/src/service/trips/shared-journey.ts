@@ -1,7 +1,6 @@
 import {
   decodePolyline,
   locateOnLine,
-  measureLine,
   sliceLine,
   type LatLon,
   type Place,
@@ -12,6 +11,7 @@ import { findBooking } from '../../dao/booking-dao';
 import type { Db } from '../../dao/db';
 import { findRide, type RideRow } from '../../dao/ride-dao';
 import { findTaxiTrip } from '../../dao/taxi-trip-dao';
+import { lineOf } from '../carpool/course';
 
 /** A taxi trip, a booking or a ride, in the terms that the share page has for all three. */
 export interface Journey {
@@ -61,7 +61,7 @@ async function findBookedJourney(db: Db, id: string): Promise<DrivenJourney | un
 
   const { boardingPoint, boardAt, pickupIdx, dropIdx } = booking.match;
   const whole = toRideJourney(ride);
-  const line = measureLine(whole.route);
+  const line = lineOf(ride.course);
   const [fromM = 0, toM = 0] = [pickupIdx, dropIdx].map((idx) => ride.course.stopsAlongM[idx]);
   return {
     ...whole,
