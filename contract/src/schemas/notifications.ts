@@ -41,6 +41,7 @@ export const notificationKindSchema = z.enum([
   'topup_failed', // amountPaise
   'payout_created', // amountPaise
   'payout_sent', // amountPaise
+  'payout_taken_over', // amountPaise; to staff
 
   'document_approved', // docType
   'document_rejected', // docType, reason

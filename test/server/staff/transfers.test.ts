@@ -51,6 +51,25 @@ describe('a payout', () => {
     ]);
   });
 
+  it('warns whoever it is taken over from', async () => {
+    const { id } = await aWithdrawal();
+    const [first, second] = [await aVerifier(), await aVerifier()];
+    await first.claimPayout({ id });
+
+    await second.claimPayout({ id, takeOverFrom: first.id });
+
+    expect((await first.listNotifications()).items).toMatchObject([{ kind: 'payout_taken_over' }]);
+  });
+
+  it('keeps its UPI ID while a colleague is sending it', async () => {
+    const { id } = await aWithdrawal();
+    await (await aVerifier()).claimPayout({ id });
+
+    const redirecting = (await aVerifier()).redirectPayout({ id, upiId: 'other@bank' });
+
+    await expect(redirecting).rejects.toMatchObject({ code: 'payout_claimed' });
+  });
+
   it('stays unsent when its own owner marks it', async () => {
     const { driver, id } = await aWithdrawal({ isVerifier: true });
 

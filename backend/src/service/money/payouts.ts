@@ -64,13 +64,18 @@ export async function listUnsentPayouts(ctx: Context, cursor?: string): Promise<
 
 /** A claim never lapses, since its holder may have sent the money and not yet recorded it. */
 export async function claimPayout(
+  ctx: Context,
   tx: Tx,
   staffId: string,
   { id, takeOverFrom }: { id: string; takeOverFrom?: string },
 ): Promise<Payout> {
   const payout = await lockUnsentPayout(tx, id);
   const holderId = payout.claimedBy?.id ?? staffId;
-  if (holderId !== staffId && holderId !== takeOverFrom) throw new Refusal('payout_claimed');
+  if (holderId !== staffId) {
+    if (holderId !== takeOverFrom) throw new Refusal('payout_claimed');
+    const values = { amountPaise: payout.amountPaise };
+    await notify(ctx, tx, { userId: holderId, kind: 'payout_taken_over', values });
+  }
   await setPayoutClaim(tx, id, staffId);
   return toPayout(payout);
 }
@@ -97,9 +102,11 @@ export async function markPayoutSent(
 /** For a mistyped UPI ID, or a deleted user who gives theirs to support. */
 export async function redirectPayout(
   tx: Tx,
+  staffId: string,
   { id, upiId }: { id: string; upiId: string },
 ): Promise<Payout> {
   const redirected = { ...(await lockUnsentPayout(tx, id)), upiId };
+  if ((redirected.claimedBy?.id ?? staffId) !== staffId) throw new Refusal('payout_claimed');
   await updatePayout(tx, redirected);
   return toPayout(redirected);
 }

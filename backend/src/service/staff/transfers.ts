@@ -14,7 +14,7 @@ export function takeOnPayout(
   input: ParsedInputOf<'claimPayout'>,
 ): Promise<void> {
   return ctx.db.transaction(async (tx) => {
-    const { id: subjectId, userId } = await claimPayout(tx, staffId, input);
+    const { id: subjectId, userId } = await claimPayout(ctx, tx, staffId, input);
     await logAction(ctx, tx, { staffId, action: 'claim_payout', userId, subjectId });
   });
 }
@@ -40,7 +40,7 @@ export function changePayoutUpiId(
   input: ParsedInputOf<'redirectPayout'>,
 ): Promise<Payout> {
   return ctx.db.transaction(async (tx) => {
-    const payout = await redirectPayout(tx, input);
+    const payout = await redirectPayout(tx, staffId, input);
     const { id: subjectId, userId, upiId: note } = payout;
     await logAction(ctx, tx, { staffId, action: 'redirect_payout', userId, subjectId, note });
     return payout;

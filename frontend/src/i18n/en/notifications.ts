@@ -98,6 +98,10 @@ const kinds: Record<NotificationKind, { title: string; body: string }> = {
     body: 'The extra %{amount} will be sent to your UPI ID.',
   },
   payout_sent: { title: 'Payout sent', body: '%{amount} was sent to your UPI ID.' },
+  payout_taken_over: {
+    title: 'Don’t send %{amount}',
+    body: 'A colleague has taken over that payout.',
+  },
 
   document_approved: { title: 'Document approved', body: 'Your %{document} has been approved.' },
   document_rejected: { title: 'Send your %{document} again', body: '%{reason}' },

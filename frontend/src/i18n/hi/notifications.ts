@@ -86,6 +86,7 @@ const kinds: typeof english.kinds = {
     body: 'ऊपर के %{amount} आपकी UPI आईडी पर भेजे जाएँगे।',
   },
   payout_sent: { title: 'पैसे भेज दिए गए', body: '%{amount} आपकी UPI आईडी पर भेजे गए।' },
+  payout_taken_over: { title: '%{amount} न भेजें', body: 'यह निकासी अब आपके एक सहकर्मी भेज रहे हैं।' },
 
   document_approved: { title: 'दस्तावेज़ मंज़ूर', body: '%{document} को मंज़ूरी मिल गई है।' },
   document_rejected: { title: '%{document} फिर से भेजें', body: '%{reason}' },

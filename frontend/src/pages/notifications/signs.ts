@@ -58,6 +58,7 @@ export const SIGNS: Record<NotificationKind, [Subject, Tone]> = {
   topup_failed: ['money', 'danger'],
   payout_created: ['money', 'info'],
   payout_sent: ['money', 'brand'],
+  payout_taken_over: ['money', 'danger'],
 
   document_approved: ['documents', 'brand'],
   document_rejected: ['documents', 'danger'],
