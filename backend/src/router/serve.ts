@@ -17,7 +17,7 @@ import { parseInput } from '../refusal/parse-input';
 import { Refusal } from '../refusal/refusal';
 import type { Caller } from '../service/account/sessions';
 import { requireStaff } from '../service/account/standing';
-import type { IdempotencyKey } from '../service/shared/create-once';
+import type { IdempotencyKey } from '../service/common/create-once';
 
 const MAX_KEY_LENGTH = 200;
 

@@ -1,6 +1,6 @@
 import { carpoolDeadlines } from '../service/carpool/deadlines';
 import { moneyDeadlines } from '../service/money/deadlines';
-import { tidyUp } from '../service/shared/tidy-up';
+import { tidyUp } from '../service/common/tidy-up';
 import { taxiDispatch } from '../service/taxi/dispatch';
 import { quoteExpiry } from '../service/taxi/quote-trip';
 import type { Deadline } from './deadline';

@@ -11,7 +11,7 @@ import { lockUserInGoodStanding } from '../account/standing';
 import { requireDuesWithinLimit } from '../money/dues';
 import { checkPaymentChoice } from '../money/payment-choice';
 import { awaitSeatCharge } from '../money/seats';
-import { createOnce, type IdempotencyKey } from '../shared/create-once';
+import { createOnce, type IdempotencyKey } from '../common/create-once';
 import { tellHost } from './booking-status';
 import { applyCardOutcome, chargeAndConfirm } from './confirm-booking';
 import { getBooking } from './get-bookings';

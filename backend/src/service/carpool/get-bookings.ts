@@ -6,7 +6,7 @@ import { listUsers } from '../../dao/user-dao';
 import { Refusal } from '../../refusal/refusal';
 import { toPublicUser } from '../account/user-view';
 import { listPaymentsByTrip } from '../money/payment-view';
-import { onePage } from '../shared/paging';
+import { onePage } from '../common/paging';
 
 export async function getBooking(ctx: Context, viewerId: string, id: string): Promise<Booking> {
   const booking = await findBooking(ctx.db, id);

@@ -6,7 +6,7 @@ import { addToSearch } from '../../dao/ride-search-dao';
 import { Refusal } from '../../refusal/refusal';
 import { lockUserInGoodStanding } from '../account/standing';
 import { requireDuesWithinLimit } from '../money/dues';
-import { createOnce, type IdempotencyKey } from '../shared/create-once';
+import { createOnce, type IdempotencyKey } from '../common/create-once';
 import { getRide } from './get-rides';
 import { fireAlerts } from './ride-alerts';
 import { announceRide, startDeadline } from './ride-status';

@@ -7,7 +7,7 @@ import { findRide, type RideRow } from '../../dao/ride-dao';
 import { Refusal } from '../../refusal/refusal';
 import { lockExistingUser } from '../account/standing';
 import { notify } from '../notifications/notify';
-import { onePage } from '../shared/paging';
+import { onePage } from '../common/paging';
 import { matchJourney } from './match-journey';
 
 const MAX_ALERTS = 10;

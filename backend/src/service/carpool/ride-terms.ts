@@ -13,7 +13,7 @@ import type { RideTerms } from '../../dao/ride-dao';
 import type { UserRow } from '../../dao/user-dao';
 import { Refusal, type RefusalCode } from '../../refusal/refusal';
 import { requireApprovedVehicle } from '../account/standing';
-import { routeTrip } from '../shared/route-trip';
+import { routeTrip } from '../common/route-trip';
 import { lineOf, toCourse } from './course';
 
 export type RideRoute = Pick<

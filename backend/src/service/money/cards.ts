@@ -12,7 +12,7 @@ import type { Db } from '../../dao/db';
 import { Refusal } from '../../refusal/refusal';
 import { lockExistingUser } from '../account/standing';
 import { toUser } from '../account/user-view';
-import { onePage } from '../shared/paging';
+import { onePage } from '../common/paging';
 import { PROCESSOR_TIMEOUT_MS, requireProcessor } from './ask-processor';
 
 const MAX_CARDS = 10;

@@ -15,8 +15,8 @@ import { getWalletRow } from '../../dao/wallet-dao';
 import { Refusal } from '../../refusal/refusal';
 import { lockExistingUser } from '../account/standing';
 import { notify } from '../notifications/notify';
-import { createOnce, type IdempotencyKey } from '../shared/create-once';
-import { readCursor, readSeqCursor, ROWS_TO_FETCH, toPage } from '../shared/paging';
+import { createOnce, type IdempotencyKey } from '../common/create-once';
+import { readCursor, readSeqCursor, ROWS_TO_FETCH, toPage } from '../common/paging';
 import { payOut } from './move-wallet-money';
 
 export async function withdraw(

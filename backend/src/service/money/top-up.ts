@@ -6,7 +6,7 @@ import type { UserRow } from '../../dao/user-dao';
 import { Refusal } from '../../refusal/refusal';
 import { lockExistingUser } from '../account/standing';
 import { notify } from '../notifications/notify';
-import { createOnce, type IdempotencyKey } from '../shared/create-once';
+import { createOnce, type IdempotencyKey } from '../common/create-once';
 import { awaitFirstAnswer, chargeDeadline, startCharge, type ChargeHandler } from './card-charges';
 import { requireCard } from './cards';
 import { creditWallet } from './move-wallet-money';

@@ -3,7 +3,7 @@ import type { Context } from '../../context';
 import { deleteContact, listContactsOf, upsertContact } from '../../dao/contact-dao';
 import { Refusal } from '../../refusal/refusal';
 import { lockExistingUser } from '../account/standing';
-import { onePage } from '../shared/paging';
+import { onePage } from '../common/paging';
 
 export async function listContacts(ctx: Context, userId: string): Promise<Page<EmergencyContact>> {
   return onePage(await listContactsOf(ctx.db, userId));

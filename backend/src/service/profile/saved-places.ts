@@ -3,7 +3,7 @@ import type { Context } from '../../context';
 import { deleteSavedPlace, listPlacesSavedBy, upsertSavedPlace } from '../../dao/saved-place-dao';
 import { Refusal } from '../../refusal/refusal';
 import { lockExistingUser } from '../account/standing';
-import { onePage } from '../shared/paging';
+import { onePage } from '../common/paging';
 
 const MAX_SAVED_PLACES = 20;
 

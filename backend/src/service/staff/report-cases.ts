@@ -13,7 +13,7 @@ import { getUser } from '../../dao/user-dao';
 import { listVehiclesById } from '../../dao/vehicle-dao';
 import { Refusal } from '../../refusal/refusal';
 import { toPublicUser } from '../account/user-view';
-import { readCursor, ROWS_TO_FETCH, toPage } from '../shared/paging';
+import { readCursor, ROWS_TO_FETCH, toPage } from '../common/paging';
 import { toReport } from '../trips/reports';
 
 export async function listOpenReports(

@@ -14,7 +14,7 @@ import {
 import { Refusal } from '../../refusal/refusal';
 import { toPublicUser } from '../account/user-view';
 import { notify } from '../notifications/notify';
-import { readCursor, ROWS_TO_FETCH, toPage } from '../shared/paging';
+import { readCursor, ROWS_TO_FETCH, toPage } from '../common/paging';
 import { toVerification } from '../verification/documents';
 import { refreshVerification } from '../verification/status';
 import { logAction } from './log-action';

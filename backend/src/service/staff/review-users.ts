@@ -14,7 +14,7 @@ import { Refusal } from '../../refusal/refusal';
 import { toPublicUser } from '../account/user-view';
 import { leaveCarpools } from '../carpool/leave-carpools';
 import { notify } from '../notifications/notify';
-import { readCursor, ROWS_TO_FETCH, toPage } from '../shared/paging';
+import { readCursor, ROWS_TO_FETCH, toPage } from '../common/paging';
 import { cancelScheduledTrips } from '../taxi/leave-taxis';
 import { takeDriverOffline } from '../taxi/presence';
 import { logAction } from './log-action';

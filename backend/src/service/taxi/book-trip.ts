@@ -19,7 +19,7 @@ import { Refusal } from '../../refusal/refusal';
 import { lockUserInGoodStanding } from '../account/standing';
 import { lockDues, releaseDues, requireDuesWithinLimit } from '../money/dues';
 import { checkPaymentChoice } from '../money/payment-choice';
-import { createOnce, type IdempotencyKey } from '../shared/create-once';
+import { createOnce, type IdempotencyKey } from '../common/create-once';
 import { askNextDriver, searchFrom, type SearchTimes } from './dispatch';
 import { moveTrip, requireMove } from './moves';
 import { announceTaxiTrip } from './tell';

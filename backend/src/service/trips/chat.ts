@@ -14,7 +14,7 @@ import { getUser, type UserRow } from '../../dao/user-dao';
 import { Refusal } from '../../refusal/refusal';
 import { toPublicUser } from '../account/user-view';
 import { notify } from '../notifications/notify';
-import { onePage, readSeqCursor, ROWS_TO_FETCH, toPage } from '../shared/paging';
+import { onePage, readSeqCursor, ROWS_TO_FETCH, toPage } from '../common/paging';
 import { getOwnTrip, type OwnTrip } from './own-trip';
 
 export async function getChat(ctx: Context, userId: string, tripRef: string): Promise<Chat> {

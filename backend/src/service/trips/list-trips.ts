@@ -11,7 +11,7 @@ import { z } from 'zod';
 import type { Context } from '../../context';
 import { listLiveTripRows, listTripRows, type TripListRow } from '../../dao/trip-list-dao';
 import { toPublicUser } from '../account/user-view';
-import { onePage, readCursor, ROWS_TO_FETCH, toPage } from '../shared/paging';
+import { onePage, readCursor, ROWS_TO_FETCH, toPage } from '../common/paging';
 import { ratingClosesAt } from './ratings';
 
 const tripKeySchema = z.tuple([timestampSchema, z.int(), idSchema]);

@@ -3,8 +3,8 @@ import type { Context } from '../../context';
 import type { Db } from '../../dao/db';
 import { getReport, insertReport, listOwnReports, type ReportRow } from '../../dao/report-dao';
 import { hasGivenUpTrip } from '../../dao/trip-sides-dao';
-import { createOnce, type IdempotencyKey } from '../shared/create-once';
-import { onePage } from '../shared/paging';
+import { createOnce, type IdempotencyKey } from '../common/create-once';
+import { onePage } from '../common/paging';
 import { getOwnTrip } from './own-trip';
 
 export async function reportProblem(

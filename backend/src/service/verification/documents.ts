@@ -6,7 +6,7 @@ import { insertDocument, listDocumentsOf, type DocumentRow } from '../../dao/ver
 import { Refusal } from '../../refusal/refusal';
 import { lockExistingUser } from '../account/standing';
 import { encodePhoto } from '../profile/encode-photo';
-import { onePage } from '../shared/paging';
+import { onePage } from '../common/paging';
 import { refreshVerification } from './status';
 
 export async function listDocuments(ctx: Context, userId: string): Promise<Page<Verification>> {

@@ -19,7 +19,7 @@ import {
 import { deleteRcOf, insertDocument } from '../../dao/verification-dao';
 import { Refusal } from '../../refusal/refusal';
 import { lockExistingUser } from '../account/standing';
-import { onePage } from '../shared/paging';
+import { onePage } from '../common/paging';
 import { refreshVerification } from './status';
 
 export async function listVehicles(ctx: Context, userId: string): Promise<Page<Vehicle>> {
