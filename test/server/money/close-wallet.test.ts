@@ -1,15 +1,12 @@
 import { closeWallet, previewWalletClosing } from '@humraah/backend/service/money/close-wallet';
-import {
-  listUnsentPayouts,
-  markPayoutSent,
-  redirectPayout,
-} from '@humraah/backend/service/money/payouts';
+import { listUnsentPayouts, markPayoutSent } from '@humraah/backend/service/money/payouts';
 import { refundPayment } from '@humraah/backend/service/money/staff-refund';
 import { afterEach, beforeEach, expect, it } from 'vitest';
 import {
   aCard,
   answerBank,
   aUser,
+  aVerifier,
   db,
   expectMoneyToAddUp,
   resetServer,
@@ -95,7 +92,7 @@ it('lets staff give a deleted user’s payout a UPI ID', async () => {
   await deleteAccount(user);
   const { id } = first(await unsentPayouts());
 
-  await db.transaction((tx) => redirectPayout(tx, { id, upiId: 'asha@okaxis' }));
+  await (await aVerifier()).redirectPayout({ id, upiId: 'asha@okaxis' });
 
   expect(await unsentPayouts()).toMatchObject([{ status: 'pending', upiId: 'asha@okaxis' }]);
 });
