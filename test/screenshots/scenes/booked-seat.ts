@@ -100,6 +100,7 @@ export const scenes: Scenes = {
       commute,
     );
     await host.startRide({ id: ride.id });
+    await pingFrom(host, ride, 0);
     await host.reachStop({ tripId: ride.id, stopIdx: 1 });
     await phone.see(phone.t('carpool.booking.arrived'));
     await phone.shot('booking-live-arrived');

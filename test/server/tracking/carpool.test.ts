@@ -11,7 +11,7 @@ import {
   mandya,
   resetServer,
 } from '../harness';
-import { along, driveTo, pingsAlong } from './driving';
+import { along, aPing, driveTo, pingsAlong } from './driving';
 
 beforeEach(resetServer);
 
@@ -85,6 +85,37 @@ describe('a passenger does not see the car', () => {
 
     expect((await passenger.getTracking({ tripId: ride.id })).location).toBeNull();
     expect(passenger.heard('driver:location')).toEqual([]);
+  });
+
+  it('by asking, once it has left them at their stop', async () => {
+    const { host, ride, passenger } = await aRideWithRoadsideBoarding();
+    await host.reachStop({ tripId: ride.id, stopIdx: 1 });
+
+    await driveTo(host, ride, along(ride, ride.distanceM - 5000), 180);
+
+    expect((await passenger.getTracking({ tripId: ride.id })).location).toBeNull();
+  });
+
+  it('drive on from their stop', async () => {
+    const { host, ride, passenger } = await aRideWithRoadsideBoarding();
+    await host.reachStop({ tripId: ride.id, stopIdx: 1 });
+
+    const at = await driveTo(host, ride, along(ride, ride.distanceM - 5000), 180);
+
+    await passenger.hears('eta', { at });
+    expect(passenger.heard('driver:location')).not.toContainEqual(expect.objectContaining({ at }));
+  });
+
+  it('beyond their stop, when the pings that passed it come late', async () => {
+    const { host, ride, passenger } = await aRideWithRoadsideBoarding();
+    await driveTo(host, ride, along(ride, 30_000), 40);
+    await clock.advance({ minutes: 140 });
+    const beyond = aPing(ride, along(ride, ride.distanceM - 5000));
+
+    await host.sendPings({ pings: [aPing(ride, mandya, 3600), beyond] });
+
+    await passenger.hears('eta', { at: beyond.at });
+    expect(passenger.heard('driver:location')).not.toContainEqual(expect.objectContaining(beyond));
   });
 });
 

@@ -14,7 +14,7 @@ import { estimateArrival, sightCar } from './eta';
 import { getPlan, type Plan } from './plan';
 import { isStray } from './plausible';
 import { recordProgress } from './reach-stop';
-import { advance } from './waypoints';
+import { advance, hasGotOut } from './waypoints';
 
 /** Shows a taxi to its rider from the moment that its driver accepts. */
 export async function beginFollowing(
@@ -28,8 +28,9 @@ export async function beginFollowing(
     const drive = await findDrive(ctx.db, tripId);
     const car = drive && (await findCar(ctx, drive));
     if (!drive || !car) return;
-    tellLocation(ctx, drive, car);
-    await tellEta(ctx, drive, await getPlan(ctx, drive), car);
+    const plan = await getPlan(ctx, drive);
+    tellLocation(ctx, drive, plan, car);
+    await tellEta(ctx, drive, plan, car);
   });
 }
 
@@ -39,7 +40,6 @@ export async function followCar(ctx: Context, drive: PingedDrive, pings: Fix[]):
   const moves = takeNewMoves(drive, pings);
   const car = moves.at(-1);
   if (!car) return;
-  tellLocation(ctx, drive, car);
 
   const plan = await getPlan(ctx, drive);
   const { startedAtMs } = drive;
@@ -52,6 +52,9 @@ export async function followCar(ctx: Context, drive: PingedDrive, pings: Fix[]):
     const sinceStart = moves.filter(({ atMs }) => atMs >= startedAtMs);
     await recordProgress(ctx, drive, advance(plan, drive, before, sinceStart), sinceStart);
   }
+
+  // After the progress, since pings that come late may have passed someone's stop.
+  tellLocation(ctx, drive, plan, car);
 
   // Not awaited: a new route must not hold up the acknowledgement.
   tellEta(ctx, drive, plan, car).catch((error: unknown) =>
@@ -80,9 +83,11 @@ function takeNewMoves({ recent }: PingedDrive, pings: Fix[]): Fix[] {
   return moves;
 }
 
-function tellLocation(ctx: Context, drive: Drive, car: Fix): void {
+function tellLocation(ctx: Context, drive: Drive, plan: Plan, car: Fix): void {
   const location = toCarLocation(drive, car);
-  for (const userId of drive.watcherIds) ctx.events.stream(userId, 'driver:location', location);
+  for (const userId of drive.watcherIds) {
+    if (!hasGotOut(plan, drive, userId)) ctx.events.stream(userId, 'driver:location', location);
+  }
 }
 
 async function tellEta(ctx: Context, drive: Drive, plan: Plan, car: Fix): Promise<void> {

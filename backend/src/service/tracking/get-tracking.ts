@@ -5,6 +5,7 @@ import { Refusal } from '../../refusal/refusal';
 import { estimateArrival, sightCar, traceWayAhead } from './eta';
 import { findCar, toCarLocation } from './follow-car';
 import { getPlan } from './plan';
+import { hasGotOut } from './waypoints';
 
 const NOTHING_TO_SEE: Tracking = { location: null, eta: null, polyline: null };
 
@@ -17,7 +18,7 @@ export async function getTracking(ctx: Context, userId: string, tripId: string):
   }
 
   const [plan, car] = await Promise.all([getPlan(ctx, drive), findCar(ctx, drive)]);
-  if (!car) return NOTHING_TO_SEE;
+  if (!car || hasGotOut(plan, drive, userId)) return NOTHING_TO_SEE;
 
   const sighting = await sightCar(ctx, drive, plan, car);
   return {

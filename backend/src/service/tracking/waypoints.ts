@@ -26,6 +26,12 @@ export function isAhead(waypoint: Waypoint, drive: Drive): boolean {
   return !passengerId || (alongM > drive.passedM && drive.watcherIds.includes(passengerId));
 }
 
+/** Where a host drives on to, such as their home, is not for a passenger who has got out. */
+export function hasGotOut(plan: Plan, drive: Drive, userId: string): boolean {
+  const seat = plan.seats.get(userId);
+  return seat !== undefined && seat.dropIdx < drive.nextStopIdx;
+}
+
 export function isAt({ place }: Waypoint, position: LatLon): boolean {
   return distanceM(position, place) <= REACHED_M;
 }
