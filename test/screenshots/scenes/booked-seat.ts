@@ -129,6 +129,10 @@ export const scenes: Scenes = {
     await pingFrom(host, ride, 6900);
     await shot('booking-live-aboard');
 
+    for (let alongM = 7400; alongM < ride.distanceM + 500; alongM += 500) {
+      await phone.skipAhead(45);
+      await pingFrom(host, ride, alongM);
+    }
     await host.completeRide({ id: ride.id });
     await see(t('carpool.booking.bookReturn'));
     await shot('booking-completed');

@@ -1,4 +1,4 @@
-import { decodePolyline, measureLine } from '@humraah/contract';
+import { decodePolyline, distanceM, measureLine } from '@humraah/contract';
 import { beforeEach, describe, expect, it } from 'vitest';
 import {
   aBookedSeat,
@@ -116,6 +116,38 @@ describe('a passenger does not see the car', () => {
 
     await passenger.hears('eta', { at: beyond.at });
     expect(passenger.heard('driver:location')).not.toContainEqual(expect.objectContaining(beyond));
+  });
+});
+
+describe('the driven line that a passenger gets', () => {
+  it('runs from their boarding point to their stop, and no further', async () => {
+    const { host, ride, passenger, booking } = await aRideWithRoadsideBoarding();
+    await driveTo(host, ride, booking.boardingPoint, 40);
+    await driveTo(host, ride, mandya, 90);
+    await driveTo(host, ride, along(ride, ride.distanceM), 60);
+    await host.completeRide({ id: ride.id });
+
+    const { drivenPolyline } = await passenger.getRide({ id: ride.id });
+
+    const lengthM = measureLine(decodePolyline(drivenPolyline ?? '')).at(-1)?.alongM;
+    expect(lengthM).toBeCloseTo(distanceM(booking.boardingPoint, mandya), -2);
+  });
+
+  it('is missing when the car was only seen after their stop', async () => {
+    const { host, ride } = await anOfferedRide();
+    const passenger = await aUser();
+    await bookSeats(passenger, ride, { destination: mandya });
+    await clock.advanceTo(ride.departAt);
+    await host.startRide({ id: ride.id });
+    await driveTo(host, ride, along(ride, ride.distanceM - 9000), 1);
+    await driveTo(host, ride, along(ride, ride.distanceM - 5000));
+    await driveTo(host, ride, along(ride, ride.distanceM));
+    const hostsView = await host.completeRide({ id: ride.id });
+
+    const { drivenPolyline } = await passenger.getRide({ id: ride.id });
+
+    expect(hostsView.drivenPolyline).not.toBeNull();
+    expect(drivenPolyline).toBeNull();
   });
 });
 

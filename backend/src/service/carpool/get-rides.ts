@@ -1,11 +1,17 @@
 import {
+  decodePolyline,
+  encodePolyline,
   idSchema,
   isOnOffer,
   journeyQuerySchema,
+  locateOnLine,
+  measureLine,
+  sliceLine,
   timestampSchema,
   type CarpoolRide,
   type Page,
   type ParsedInputOf,
+  type RideMatch,
 } from '@humraah/contract';
 import { z } from 'zod';
 import type { Context } from '../../context';
@@ -57,7 +63,17 @@ async function findVisibleRide(ctx: Context, viewerId: string, id: string): Prom
     ({ passengerId }) => passengerId === viewerId,
   );
   if (own.length === 0) throw new Refusal('ride_gone');
-  return own.some(({ status }) => status === 'completed')
-    ? ride
-    : { ...ride, drivenPolyline: null };
+  const ridden = own.find(({ status }) => status === 'completed');
+  return { ...ride, drivenPolyline: ridden ? traceOwnStretch(ride, ridden.match) : null };
+}
+
+/** Where the host drove before and after a passenger's part of the ride is the host's own affair. */
+function traceOwnStretch({ drivenPolyline, stops }: RideRow, match: RideMatch): string | null {
+  const drop = stops[match.dropIdx];
+  if (!drivenPolyline || !drop) return null;
+  const line = measureLine(decodePolyline(drivenPolyline));
+  const fromM = locateOnLine(line, match.boardingPoint).alongM;
+  const toM = locateOnLine(line, drop, { fromM }).alongM;
+  if (toM <= fromM) return null;
+  return encodePolyline([match.boardingPoint, ...sliceLine(line, fromM, toM), drop]);
 }

@@ -14,11 +14,18 @@ import { stopsOfLeg } from './leg';
 
 const HEIGHT = 170;
 
+interface LegMapProps {
+  ride: CarpoolRide;
+  leg: RideMatch | null;
+  /** The leg as it was driven, shown in place of the planned one. */
+  driven?: string | null;
+}
+
 /** A still map of the passenger's part of a ride, or of all of it when they have no part. */
-export function LegMap({ ride, leg }: { ride: CarpoolRide; leg: RideMatch | null }): ReactElement {
+export function LegMap({ ride, leg, driven }: LegMapProps): ReactElement {
   const route = useMemo(
-    () => (leg ? { stops: stopsOfLeg(ride, leg), polyline: traceLeg(ride, leg) } : ride),
-    [ride, leg],
+    () => (leg ? { stops: stopsOfLeg(ride, leg), polyline: driven ?? traceLeg(ride, leg) } : ride),
+    [ride, leg, driven],
   );
   return <RouteMap stops={route.stops} polyline={route.polyline} height={HEIGHT} />;
 }

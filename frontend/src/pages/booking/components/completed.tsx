@@ -88,7 +88,7 @@ export function Completed({ seat }: { seat: Seat }): ReactElement {
       <RatingCard tripRef={id} />
       {!isUnpaid && paymentPanel}
       <Card padded={false}>
-        <LegMap ride={ride} leg={booking} />
+        <LegMap ride={ride} leg={booking} driven={ride.drivenPolyline} />
       </Card>
       <PastHost seat={seat} />
       <ShareReceiptButton receipt={receipt} />
