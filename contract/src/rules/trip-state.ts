@@ -15,3 +15,8 @@ export function isOnOffer({ status }: { status: RideStatus }): boolean {
 export function hasStopsLeft(trip: { nextStopIdx: number; stops: unknown[] }): boolean {
   return trip.nextStopIdx < trip.stops.length - 1;
 }
+
+/** Whether a ride has reached the stop where a passenger leaves it. */
+export function hasReachedDrop(ride: { nextStopIdx: number }, seat: { dropIdx: number }): boolean {
+  return ride.nextStopIdx > seat.dropIdx;
+}

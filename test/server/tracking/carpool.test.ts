@@ -134,11 +134,7 @@ describe('the driven line that a passenger gets', () => {
   });
 
   it('is missing when the car was only seen after their stop', async () => {
-    const { host, ride } = await anOfferedRide();
-    const passenger = await aUser();
-    await bookSeats(passenger, ride, { destination: mandya });
-    await clock.advanceTo(ride.departAt);
-    await host.startRide({ id: ride.id });
+    const { host, ride, passenger } = await aStartedRide({ destination: mandya });
     await driveTo(host, ride, along(ride, ride.distanceM - 9000), 1);
     await driveTo(host, ride, along(ride, ride.distanceM - 5000));
     await driveTo(host, ride, along(ride, ride.distanceM));

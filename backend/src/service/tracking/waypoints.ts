@@ -1,5 +1,6 @@
 import {
   distanceM,
+  hasReachedDrop,
   headingDeg,
   locateOnLine,
   OFF_ROUTE_M,
@@ -29,7 +30,7 @@ export function isAhead(waypoint: Waypoint, drive: Drive): boolean {
 /** Where a host drives on to, such as their home, is not for a passenger who has got out. */
 export function hasGotOut(plan: Plan, drive: Drive, userId: string): boolean {
   const seat = plan.seats.get(userId);
-  return seat !== undefined && seat.dropIdx < drive.nextStopIdx;
+  return seat !== undefined && hasReachedDrop(drive, seat);
 }
 
 export function isAt({ place }: Waypoint, position: LatLon): boolean {

@@ -1,9 +1,11 @@
 import {
   decodePolyline,
+  hasReachedDrop,
   locateOnLine,
   sliceLine,
   type LatLon,
   type Place,
+  type RouteLine,
   type TaxiStatus,
   type TripLink,
 } from '@humraah/contract';
@@ -57,11 +59,11 @@ async function findTaxiJourney(db: Db, id: string): Promise<DrivenJourney | unde
 async function findBookedJourney(db: Db, id: string): Promise<DrivenJourney | undefined> {
   const booking = await findBooking(db, id);
   const ride = booking && (await findRide(db, booking.rideId));
-  if (!booking || !ride || ride.nextStopIdx > booking.match.dropIdx) return undefined;
+  if (!booking || !ride || hasReachedDrop(ride, booking.match)) return undefined;
 
   const { boardingPoint, boardAt, pickupIdx, dropIdx } = booking.match;
   const whole = toRideJourney(ride);
-  const line = lineOf(ride.course);
+  const line = whole.route;
   const [fromM = 0, toM = 0] = [pickupIdx, dropIdx].map((idx) => ride.course.stopsAlongM[idx]);
   return {
     ...whole,
@@ -71,12 +73,12 @@ async function findBookedJourney(db: Db, id: string): Promise<DrivenJourney | un
   };
 }
 
-function toRideJourney(ride: RideRow): DrivenJourney {
+function toRideJourney(ride: RideRow): DrivenJourney & { route: RouteLine } {
   return {
     stage: ride.startedAt ? 'under_way' : 'planned',
     startsAt: ride.departAt,
     stops: ride.stops,
-    route: decodePolyline(ride.polyline),
+    route: lineOf(ride.course),
     drivenId: ride.id,
     vehicleId: ride.vehicleId,
   };

@@ -1,4 +1,4 @@
-import { formatRupees } from '@humraah/contract';
+import { formatRupees, hasReachedDrop } from '@humraah/contract';
 import ReceiptIndianRupee from 'lucide-react-native/icons/receipt-indian-rupee';
 import { useMemo, useState, type ReactElement } from 'react';
 
@@ -29,7 +29,7 @@ export function Live({ seat: { booking, ride } }: { seat: Seat }): ReactElement 
   const stops = useMemo(() => stopsOfLeg(ride, booking), [ride, booking]);
   const polyline = useMemo(() => traceLeg(ride, booking), [ride, booking]);
   const name = nameOf(ride.host);
-  const hasArrived = ride.nextStopIdx > booking.dropIdx;
+  const hasArrived = hasReachedDrop(ride, booking);
   const isUnpaid = booking.payments.some(({ status }) => status === 'pending');
   const detailsLabel = isUnpaid
     ? t('carpool.booking.pay', { amount: formatRupees(booking.amountPaise) })
