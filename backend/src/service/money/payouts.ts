@@ -70,11 +70,11 @@ export async function claimPayout(
   { id, takeOverFrom }: { id: string; takeOverFrom?: string },
 ): Promise<Payout> {
   const payout = await lockUnsentPayout(tx, id);
-  const holderId = payout.claimedBy?.id ?? staffId;
-  if (holderId !== staffId) {
-    if (holderId !== takeOverFrom) throw new Refusal('payout_claimed');
+  const colleagueId = findColleagueSending(payout, staffId);
+  if (colleagueId) {
+    if (colleagueId !== takeOverFrom) throw new Refusal('payout_claimed');
     const values = { amountPaise: payout.amountPaise };
-    await notify(ctx, tx, { userId: holderId, kind: 'payout_taken_over', values });
+    await notify(ctx, tx, { userId: colleagueId, kind: 'payout_taken_over', values });
   }
   await setPayoutClaim(tx, id, staffId);
   return toPayout(payout);
@@ -106,7 +106,7 @@ export async function redirectPayout(
   { id, upiId }: { id: string; upiId: string },
 ): Promise<Payout> {
   const redirected = { ...(await lockUnsentPayout(tx, id)), upiId };
-  if ((redirected.claimedBy?.id ?? staffId) !== staffId) throw new Refusal('payout_claimed');
+  if (findColleagueSending(redirected, staffId)) throw new Refusal('payout_claimed');
   await updatePayout(tx, redirected);
   return toPayout(redirected);
 }
@@ -116,6 +116,10 @@ async function lockUnsentPayout(tx: Tx, id: string): Promise<PayoutRow> {
   if (!payout) throw new Refusal('not_found');
   if (payout.sentAt) throw new Refusal('payout_already_sent');
   return payout;
+}
+
+function findColleagueSending({ claimedBy }: PayoutRow, staffId: string): string | undefined {
+  return claimedBy?.id === staffId ? undefined : claimedBy?.id;
 }
 
 function toPayoutCase(row: PayoutRow): PayoutCase {
