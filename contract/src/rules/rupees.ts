@@ -1,6 +1,6 @@
 import { toWesternDigits } from './digits';
 
-const indianGrouping = new Intl.NumberFormat('en-IN');
+export const indianGrouping = new Intl.NumberFormat('en-IN');
 
 /** `₹1,250`, with paise only when there are some: `₹82.40`. */
 export function formatRupees(amountPaise: number): string {

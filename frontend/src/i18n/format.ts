@@ -1,5 +1,5 @@
 // Days and times are always India's, whatever zone the phone is set to.
-import { istDate, istParts } from '@humraah/contract';
+import { indianGrouping, istDate, istParts } from '@humraah/contract';
 import { serverNow } from '../api/server-clock';
 import { t, type TextKey } from './translate';
 
@@ -78,7 +78,7 @@ export function formatDistance(distanceM: number): string {
   const roundedM = Math.round(distanceM / 10) * 10;
   if (roundedM < 1000) return t('format.metres', { value: roundedM });
   const km = distanceM < 100_000 ? Math.round(distanceM / 100) / 10 : Math.round(distanceM / 1000);
-  return t('format.kilometres', { value: km.toLocaleString('en-IN') });
+  return t('format.kilometres', { value: indianGrouping.format(km) });
 }
 
 /** "1 h 20 min", and never less than a minute. */
