@@ -123,6 +123,8 @@ describe('a trip’s link', () => {
 
     await goBack();
 
+    // The screen is kept on from the moment that the launch has restored the driver's state.
+    await eventually(() => expect(phone.isKeptAwake).toBe(true));
     expect(await see('Where to?')).toBeOnTheScreen();
   });
 

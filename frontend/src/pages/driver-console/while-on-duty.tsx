@@ -3,28 +3,45 @@ import { useEffect, useState, type ReactElement } from 'react';
 
 import { useDriverState, useFareBeingPaid } from '../../api/driver';
 import { useKeepAwake } from '../../components/tracking';
+import { navigationRef } from '../../router/navigation-ref';
+
+interface OnDutyProps {
+  drivenTripId: string | null;
+  openedIds: ReadonlySet<string>;
+}
 
 /** Keeps a working driver's screen on, and opens their trip: on accepting, and after a relaunch. */
 export function WhileOnDuty(): ReactElement | null {
   const state = useDriverState().data;
-  return state?.online || state?.tripId ? <OnDuty drivenTripId={state.tripId} /> : null;
+  const openedIds = useOpenedTripIds();
+  if (!state?.online && !state?.tripId) return null;
+  return <OnDuty drivenTripId={state.tripId} openedIds={openedIds} />;
 }
 
-function OnDuty({ drivenTripId }: { drivenTripId: string | null }): null {
+function OnDuty({ drivenTripId, openedIds }: OnDutyProps): null {
   useKeepAwake();
+  const navigation = useNavigation();
   const unpaidTripId = useFareBeingPaid()?.tripRef ?? null;
-  useOpenTrip(drivenTripId ?? unpaidTripId);
+  const tripId = drivenTripId ?? unpaidTripId;
+
+  // Once for each trip, so that the driver is free to leave its screen.
+  useEffect(() => {
+    if (!tripId || openedIds.has(tripId)) return;
+    navigation.navigate('DriverTrip', { tripId }, { pop: true });
+  }, [navigation, openedIds, tripId]);
   return null;
 }
 
-/** Once for each trip, so that the driver is free to leave its screen. */
-function useOpenTrip(tripId: string | null): void {
-  const navigation = useNavigation();
-  const [openedIds] = useState(() => new Set<string>());
-
-  useEffect(() => {
-    if (!tripId || openedIds.has(tripId)) return;
-    openedIds.add(tripId);
-    navigation.navigate('DriverTrip', { tripId }, { pop: true });
-  }, [navigation, openedIds, tripId]);
+/** However they were opened: a link can get there before the driver's state has loaded. */
+function useOpenedTripIds(): ReadonlySet<string> {
+  const [ids] = useState(() => new Set<string>());
+  useEffect(
+    () =>
+      navigationRef.addListener('state', () => {
+        const route = navigationRef.getCurrentRoute();
+        if (route?.name === 'DriverTrip') ids.add(route.params.tripId);
+      }),
+    [ids],
+  );
+  return ids;
 }

@@ -29,11 +29,12 @@ function TaxiLanding({ id }: { id: string }): ReactElement {
   const role = query.data?.riderId === userId ? 'rider' : 'driver';
   if (query.data && !isLive(query.data)) return <TaxiDetail trip={query.data} role={role} />;
 
+  // A stored copy may call a trip live that has since ended.
+  const isChecking = query.isFetching && !query.isFetchedAfterMount;
   return (
     <Screen title={t('trips.detail.title')}>
       <QueryView query={query}>
-        {/* A stored copy may call a trip live that has since ended. */}
-        {() => (query.isFetching ? <SkeletonList /> : <HandOver to={screenOf(role, id)} />)}
+        {() => (isChecking ? <SkeletonList /> : <HandOver to={screenOf(role, id)} />)}
       </QueryView>
     </Screen>
   );
