@@ -2,10 +2,7 @@ const path = require('node:path');
 
 const rootDir = path.resolve(__dirname, '../..');
 
-// These screens have no code of their own for iOS, and running them twice would add minutes.
-const ANDROID_ONLY = '<rootDir>/test/phone/(carpool|driver|profile|taxi|trips)/';
-
-function projectFor(platform, skipped = []) {
+function projectFor(platform) {
   const { watchPlugins, ...preset } = require(`jest-expo/${platform}/jest-preset`);
   return {
     ...preset,
@@ -13,7 +10,6 @@ function projectFor(platform, skipped = []) {
     rootDir,
     roots: ['<rootDir>/frontend', '<rootDir>/test/phone'],
     testMatch: ['**/*.test.ts?(x)'],
-    testPathIgnorePatterns: ['/node_modules/', ...skipped],
     transform: { ...preset.transform, '\\.mjs$': preset.transform['\\.[jt]sx?$'] },
     transformIgnorePatterns: [
       '/node_modules/(?!(react-native|@react-native|expo|@expo|@react-navigation|standard-navigation|@sentry/react-native|@gorhom|lucide-react-native))',
@@ -33,7 +29,7 @@ function projectFor(platform, skipped = []) {
 
 module.exports = {
   rootDir,
-  projects: [projectFor('ios', [ANDROID_ONLY]), projectFor('android')],
+  projects: [projectFor('ios'), projectFor('android')],
   maxWorkers: 2,
   testTimeout: 60_000,
 };

@@ -16,6 +16,7 @@ import {
 } from '.';
 import { chooseLanguage } from '../i18n';
 import { ThemeProvider } from '../theme';
+import { NextPage } from './paged-list-view';
 
 const show = (element: ReactElement) => renderAsync(element, { wrapper: ThemeProvider });
 
@@ -109,4 +110,13 @@ it.each([
   await show(<Avatar name={name} />);
 
   expect(screen.getByText(initials, { includeHiddenElements: true })).toBeOnTheScreen();
+});
+
+it('asks for a list’s next page on Show more', async () => {
+  const list = { hasNextPage: true, fetchNextPage: jest.fn().mockResolvedValue({}) };
+  await show(<NextPage list={list} />);
+
+  await userEvent.press(screen.getByRole('button', { name: 'Show more' }));
+
+  expect(list.fetchNextPage).toHaveBeenCalledTimes(1);
 });
