@@ -7,6 +7,7 @@ export * from './rules/digits';
 export * from './rules/fare';
 export * from './rules/geo';
 export * from './rules/ist';
+export * from './rules/payment-state';
 export * from './rules/payments';
 export * from './rules/phone';
 export * from './rules/pickup-time';

@@ -1,4 +1,4 @@
-import type { DeskCounts, Place, ReportCase, ReportedPayment, TripStatus } from '@humraah/contract';
+import type { DeskCounts, Place, ReportCase, TripStatus, TripStep } from '@humraah/contract';
 import type { Db, Tx } from './db';
 import type { ReportRow } from './report-dao';
 
@@ -67,14 +67,26 @@ export function listOpenReportsAfter(
   );
 }
 
-export function listTripCharges(db: Db, tripRefs: string[]): Promise<ReportedPayment[]> {
-  return db.rows(
-    `SELECT id, kind, amount_paise, method, status,
-       (SELECT name FROM users WHERE id = payer_id) AS payer_name
-     FROM payments
-     WHERE trip_ref = ANY($1) AND kind IN ('fare', 'cancellation_fee', 'seat')
-     ORDER BY seq`,
-    [tripRefs],
+export interface TripCourseRow extends Record<TripStep, Date | null> {
+  polyline: string;
+  drivenPolyline: string | null;
+}
+
+/** The lines and times of a taxi trip or a carpool ride. A booking has those of its ride. */
+export function getTripCourse(
+  db: Db,
+  tripRef: string,
+  rideId: string | null,
+): Promise<TripCourseRow> {
+  return db.one(
+    `SELECT polyline, driven_polyline, created_at AS booked, assigned_at AS assigned,
+       arrived_at AS arrived, started_at AS started, ended_at AS ended
+     FROM taxi_trips WHERE id = $1
+     UNION ALL
+     SELECT r.polyline, r.driven_polyline, b.created_at, NULL, NULL, r.started_at,
+       coalesce(b.ended_at, r.ended_at)
+     FROM carpool_rides r LEFT JOIN bookings b ON b.id = $1 WHERE r.id = $2`,
+    [tripRef, rideId],
   );
 }
 

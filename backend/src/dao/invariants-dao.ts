@@ -52,6 +52,10 @@ const STUCK_CHECKS: Checks = {
   'no seat request is stuck past its expiry': `
     SELECT id, expires_at FROM bookings WHERE expires_at < ${LONG_OVERDUE}`,
 
+  'no claim is stuck past its time to answer': `
+    SELECT id, claim_ends_at FROM payments
+    WHERE status = 'pending' AND claim_status = 'open' AND claim_ends_at < ${LONG_OVERDUE}`,
+
   'no card charge or refund is stuck without being asked about': `
     SELECT id, ask_at FROM card_charges WHERE ask_at < ${LONG_OVERDUE}
     UNION ALL SELECT id, ask_at FROM card_refunds WHERE ask_at < ${LONG_OVERDUE}`,

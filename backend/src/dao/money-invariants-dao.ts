@@ -50,19 +50,42 @@ const CHECKS: Checks = {
 
   // A fare or seat that staff waived, or that went with a deleted account, is a failed payment.
   'a completed taxi trip’s fare payments add up to its fare': `
-    SELECT t.id FROM taxi_trips t LEFT JOIN payments p ON p.trip_ref = t.id AND p.kind = 'fare'
+    SELECT t.id FROM taxi_trips t
+    LEFT JOIN payments p
+      ON p.trip_ref = t.id AND p.kind = 'fare' AND p.remedy IS DISTINCT FROM 'corrected'
     GROUP BY t.id HAVING coalesce(t.final_fare_paise, 0) <> coalesce(sum(p.amount_paise), 0)`,
 
-  'a completed taxi trip billed the dues that its receipt shows': `
-    SELECT t.id FROM taxi_trips t
-    JOIN users rider ON rider.id = t.rider_id AND rider.deleted_at IS NULL
-    LEFT JOIN billed_dues b ON b.trip_id = t.id LEFT JOIN payments p ON p.id = b.payment_id
-    WHERE t.status = 'completed'
-    GROUP BY t.id HAVING t.dues_paise <> coalesce(sum(p.amount_paise), 0)`,
+  // A receipt holds its trip's fare or fee, plus the dues that it collected, less what a later trip
+  // collected of it. The bills are the trips' own payments, and the other debts on those receipts.
+  'a rider’s receipts add up to what they were billed': `
+    WITH charges AS (
+      SELECT p.payer_id, p.amount_paise, own.rider_id AS own_rider_id,
+        p.collector_id IS NOT NULL AS is_carried_over, later.rider_id AS later_rider_id
+      FROM payments p
+      LEFT JOIN taxi_trips own ON own.id = p.trip_ref AND p.kind IN ('fare', 'cancellation_fee')
+      LEFT JOIN taxi_trips later ON later.id = p.locked_by_trip_id
+        AND later.status = 'completed' AND later.driver_id = p.collector_id
+      WHERE p.remedy IS DISTINCT FROM 'corrected'
+    )
+    SELECT rider_id, sum(receipt_paise) AS receipts_paise, sum(billed_paise) AS billed_paise
+    FROM (
+      SELECT rider_id, coalesce(final_fare_paise, (cancellation ->> 'feePaise')::int, 0), 0
+      FROM taxi_trips
+      UNION ALL
+      SELECT later_rider_id, amount_paise, 0 FROM charges WHERE later_rider_id IS NOT NULL
+      UNION ALL
+      SELECT own_rider_id, -amount_paise, 0 FROM charges
+      WHERE own_rider_id IS NOT NULL AND is_carried_over
+      UNION ALL
+      SELECT payer_id, 0, amount_paise FROM charges
+      WHERE own_rider_id IS NOT NULL OR later_rider_id IS NOT NULL
+    ) AS lines (rider_id, receipt_paise, billed_paise)
+    GROUP BY rider_id HAVING sum(receipt_paise) <> sum(billed_paise)`,
 
-  'no due is locked by a trip that ended without a fare': `
-    SELECT p.id FROM payments p JOIN taxi_trips t ON t.id = p.locked_by_trip_id
-    WHERE p.status = 'pending' AND t.status IN ('cancelled', 'no_driver')`,
+  'every objection has an open case': `
+    SELECT p.id FROM payments p
+    WHERE p.status = 'pending' AND p.claim_status = 'objected'
+      AND NOT EXISTS (SELECT FROM reports WHERE payment_id = p.id AND answered_at IS NULL)`,
 
   'a completed booking was billed its amount': `
     SELECT b.id FROM bookings b LEFT JOIN payments p ON p.trip_ref = b.id AND p.kind = 'seat'
@@ -79,6 +102,21 @@ const CHECKS: Checks = {
     LEFT JOIN card_refunds r ON r.payment_id = p.id AND r.status <> 'failed'
     LEFT JOIN wallet_txns t ON t.payment_id = p.id AND t.user_id = p.payer_id AND t.type = 'refund'
     WHERE coalesce(r.amount_paise, 0) + coalesce(t.amount_paise, 0) > p.refunded_paise`,
+
+  // A payee returns cash and UPI by a repayment to the payer, and did so for the first release's
+  // staff refunds, which have no remedy. What a wallet cannot take becomes a payout.
+  'a refunded payment has reached its payer in full': `
+    SELECT p.id FROM payments p
+    WHERE p.status = 'refunded' AND p.kind <> 'commission' AND p.refunded_paise >
+      (SELECT coalesce(sum(amount_paise), 0) FROM card_refunds
+       WHERE payment_id = p.id AND status <> 'failed')
+      + (SELECT coalesce(sum(amount_paise), 0) FROM wallet_txns
+         WHERE payment_id = p.id AND user_id = p.payer_id AND type = 'refund')
+      + (SELECT coalesce(sum(amount_paise), 0) FROM payments
+         WHERE p.remedy IS NULL AND trip_ref = p.trip_ref AND kind = 'repayment'
+           AND payee_id = p.payer_id)
+      + (SELECT coalesce(sum(amount_paise), 0) FROM payouts
+         WHERE user_id = p.payer_id AND cause <> 'withdrawal' AND created_at >= p.created_at)`,
 };
 
 export function findBrokenMoneyInvariants(db: Db): Promise<BrokenInvariant[]> {

@@ -1,4 +1,5 @@
 import type { Payment, PaymentMethod } from '@humraah/contract';
+import type { DueRow } from '../sweep/deadline';
 import type { Db, Tx } from './db';
 
 export interface PaymentRow {
@@ -20,6 +21,10 @@ export interface PaymentRow {
   collectorId: string | null;
   isHeld: boolean;
   markedBy: string | null;
+  claimCause: Payment['claimCause'];
+  claimStatus: Payment['claimStatus'];
+  claimEndsAt: Date | null;
+  remedy: Payment['remedy'];
   refundedPaise: number;
   refundedTo: PaymentMethod | null;
   createdAt: Date;
@@ -49,7 +54,8 @@ export function updatePayment(
   return tx.one(
     `UPDATE payments SET amount_paise = $3, method = $4, status = $5, charge_id = $6,
        shortfall = $7, is_due = $8, locked_by_trip_id = $9, collector_id = $10, is_held = $11,
-       marked_by = $12, refunded_paise = $13, refunded_to = $14
+       marked_by = $12, refunded_paise = $13, refunded_to = $14, claim_cause = $15,
+       claim_status = $16, claim_ends_at = $17, remedy = $18
      WHERE id = $1 AND status = $2 RETURNING *`,
     [
       payment.id,
@@ -66,10 +72,28 @@ export function updatePayment(
       payment.markedBy,
       payment.refundedPaise,
       payment.refundedTo,
+      payment.claimCause,
+      payment.claimStatus,
+      payment.claimEndsAt,
+      payment.remedy,
     ],
   );
 }
 
+/** Moves part of a payment's amount to a new payment that stands just as it does, and gives that. */
+export function splitPayment(tx: Tx, id: string, partPaise: number): Promise<PaymentRow> {
+  const copied = `kind, trip_kind, trip_ref, payer_id, payee_id, method, status, charge_id, is_due,
+    locked_by_trip_id, collector_id, marked_by, created_at`;
+  return tx.one(
+    `WITH rest AS (
+       UPDATE payments SET amount_paise = amount_paise - $2 WHERE id = $1 RETURNING ${copied}
+     )
+     INSERT INTO payments (amount_paise, ${copied}) SELECT $2, ${copied} FROM rest RETURNING *`,
+    [id, partPaise],
+  );
+}
+
+/** Records the part of a refund that the operator advanced for its payee. */
 export async function recordOperatorCover(tx: Tx, id: string, amountPaise: number): Promise<void> {
   await tx.run('UPDATE payments SET covered_paise = $2 WHERE id = $1', [id, amountPaise]);
 }
@@ -119,31 +143,24 @@ export function listPendingPaymentsBy(db: Db, payerId: string): Promise<PaymentR
   ]);
 }
 
-/** The payer of the dues that this trip has locked, if it has locked any. */
-export async function findPayerOfLockedDues(db: Db, tripId: string): Promise<string | undefined> {
-  const row = await db.row<{ payerId: string }>(
-    "SELECT payer_id FROM payments WHERE locked_by_trip_id = $1 AND status = 'pending' LIMIT 1",
-    [tripId],
-  );
-  return row?.payerId;
+/** A trip's own payments, without the dues that it collects. Oldest first. */
+export function listPaymentsOfTrip(db: Db, tripRef: string): Promise<PaymentRow[]> {
+  return db.rows('SELECT * FROM payments WHERE trip_ref = $1 ORDER BY seq', [tripRef]);
 }
 
-export async function setDuesLock(
+/** Gives the claim whose time to answer ran out first, and locks its payer. */
+export function lockUnansweredClaim(
   tx: Tx,
-  paymentIds: string[],
-  tripId: string | null,
-): Promise<void> {
-  await tx.run('UPDATE payments SET locked_by_trip_id = $2 WHERE id = ANY($1)', [
-    paymentIds,
-    tripId,
-  ]);
-}
-
-export async function insertBilledDue(tx: Tx, tripId: string, paymentId: string): Promise<void> {
-  await tx.run('INSERT INTO billed_dues (trip_id, payment_id) VALUES ($1, $2)', [
-    tripId,
-    paymentId,
-  ]);
+  now: Date,
+  skipIds: string[],
+): Promise<DueRow | undefined> {
+  return tx.row(
+    `SELECT p.id, p.claim_ends_at AS due_at FROM payments p JOIN users payer ON payer.id = p.payer_id
+     WHERE p.status = 'pending' AND p.claim_status = 'open' AND p.charge_id IS NULL
+       AND p.claim_ends_at <= $1 AND p.id <> ALL($2)
+     ORDER BY p.claim_ends_at LIMIT 1 FOR NO KEY UPDATE OF payer SKIP LOCKED`,
+    [now, skipIds],
+  );
 }
 
 export async function sumSeatsHeldFromWallet(db: Db, payerId: string): Promise<number> {
@@ -170,7 +187,8 @@ export function sumTaxiPaymentsTo(db: Db, payeeId: string, since: Date): Promise
      FROM (
        SELECT kind, trip_ref, method, CASE
          WHEN status = 'succeeded' THEN amount_paise
-         WHEN status = 'pending' AND NOT is_due AND method IN ('cash', 'upi') THEN amount_paise
+         WHEN status = 'pending' AND NOT is_due AND claim_status IS NULL
+           AND method IN ('cash', 'upi') THEN amount_paise
        END AS taken_paise
        FROM payments
        WHERE payee_id = $1 AND created_at >= $2 AND kind IN ('fare', 'cancellation_fee')

@@ -11,12 +11,23 @@ export interface PaymentViewRow extends PaymentRow {
   processorRef: string | null;
   cardLast4: string | null;
   bankUrl: string | null;
+  tripDestination: string | null;
+  /** It is a repayment of money that only its sender ever marked as paid. */
+  repaysUnconfirmedMoney: boolean;
 }
 
 const VIEW = `SELECT p.*, payer.name AS payer_name,
     payee.name AS payee_name, payee.upi_id AS payee_upi_id,
     collector.name AS collector_name, collector.upi_id AS collector_upi_id,
-    c.processor_ref, c.last4 AS card_last4, c.bank_url
+    c.processor_ref, c.last4 AS card_last4, c.bank_url,
+    CASE WHEN p.status = 'pending' OR p.collector_id IS NOT NULL THEN coalesce(
+      (SELECT stops -> -1 ->> 'label' FROM taxi_trips WHERE id = p.trip_ref),
+      (SELECT drop_stop ->> 'label' FROM bookings WHERE id = p.trip_ref)
+    ) END AS trip_destination,
+    p.kind = 'repayment' AND (
+      SELECT count(*) > 0 FROM payments
+      WHERE trip_ref = p.trip_ref AND status = 'refunded' AND marked_by = payer_id
+    ) AS repays_unconfirmed_money
   FROM payments p
   JOIN users payer ON payer.id = p.payer_id
   LEFT JOIN users payee ON payee.id = p.payee_id
@@ -34,7 +45,7 @@ export function findPaymentView(
   ]);
 }
 
-/** Each trip's own payments, then the dues that it billed. Commission is no part of a bill. */
+/** Each trip's own payments, then the dues that it collects. Commission is no part of a bill. */
 export function listPaymentViewsOfTrips(
   db: Db,
   tripRefs: string[],
@@ -48,7 +59,8 @@ export function listPaymentViewsOfTrips(
        WHERE trip_ref = ANY(${refs}) AND kind <> 'commission'
          AND (kind <> 'repayment' OR status = 'pending')
        UNION ALL
-       SELECT payment_id, trip_id, true FROM billed_dues WHERE trip_id = ANY(${refs})
+       SELECT id, locked_by_trip_id, true FROM payments
+       WHERE locked_by_trip_id = ANY(${refs}) AND collector_id IS NOT NULL
      ) AS line
      JOIN (${VIEW}) AS v USING (id)
      WHERE $2 IN (v.payer_id, v.payee_id, v.collector_id)
@@ -57,7 +69,17 @@ export function listPaymentViewsOfTrips(
   );
 }
 
-/** Dues first, then the newest. */
+/** The fares, fees and seats of these trips, and any repayment that became a claim. */
+export function listTripCharges(db: Db, tripRefs: string[]): Promise<PaymentViewRow[]> {
+  return db.rows(
+    `${VIEW} WHERE p.trip_ref = ANY($1)
+       AND (p.kind IN ('fare', 'cancellation_fee', 'seat') OR p.claim_cause IS NOT NULL)
+     ORDER BY p.seq`,
+    [tripRefs],
+  );
+}
+
+/** Claims that wait for an answer come first, then dues, then the newest. */
 export function listPaymentViewsToPay(
   db: Db,
   userId: string,
@@ -65,7 +87,7 @@ export function listPaymentViewsToPay(
 ): Promise<PaymentViewRow[]> {
   return db.rows(
     `${VIEW} WHERE p.payer_id = $1 AND p.status = 'pending'
-     ORDER BY p.is_due DESC, p.seq DESC LIMIT $2`,
+     ORDER BY p.claim_status IS DISTINCT FROM 'open', p.is_due DESC, p.seq DESC LIMIT $2`,
     [userId, limit],
   );
 }

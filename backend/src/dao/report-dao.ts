@@ -6,7 +6,11 @@ interface NewReport extends Pick<Report, 'tripRef' | 'reporterId' | 'topic' | 't
   createdAt: Date;
 }
 
-export interface ReportRow extends NewReport {
+interface NewCase extends NewReport, Pick<Report, 'cause' | 'figures'> {
+  paymentId: string | null;
+}
+
+export interface ReportRow extends NewCase {
   id: string;
   seq: number;
   answer: string | null;
@@ -19,6 +23,18 @@ export function insertReport(db: Db, report: NewReport): Promise<ReportRow> {
     `INSERT INTO reports (trip_kind, trip_ref, reporter_id, topic, text, created_at)
      VALUES ($1, $2, $3, $4, $5, $6) RETURNING *`,
     [tripKind, tripRef, reporterId, topic, text, createdAt],
+  );
+}
+
+export async function upsertCase(db: Db, row: NewCase): Promise<void> {
+  const { tripKind, tripRef, reporterId, topic, text, createdAt, cause, figures, paymentId } = row;
+  await db.run(
+    `INSERT INTO reports
+       (trip_kind, trip_ref, reporter_id, topic, text, created_at, cause, figures, payment_id)
+     VALUES ($1, $2, $3, $4, $5, $6, $7, $8, $9)
+     ON CONFLICT (cause, coalesce(payment_id, trip_ref)) WHERE answered_at IS NULL
+     DO UPDATE SET figures = excluded.figures`,
+    [tripKind, tripRef, reporterId, topic, text, createdAt, cause, figures, paymentId],
   );
 }
 

@@ -14,6 +14,8 @@ export interface StaffAction {
     | 'restore_user'
     | 'answer_report'
     | 'refund_payment'
+    | 'uphold_claim'
+    | 'correct_fare'
     | 'close_trip'
     | 'claim_payout'
     | 'send_payout'

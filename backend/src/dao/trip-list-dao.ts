@@ -23,8 +23,10 @@ export interface TripListRow {
   endedAt: Date | null;
   stops: Place[];
   durationS: number;
-  /** One amount, or for a host one for each booking that holds seats. */
+  /** One amount, or for a host one for each booking that holds seats and was not taken back. */
   amountsPaise: number[];
+  refundedPaise: number;
+  waivedPaise: number;
   seats: number | null;
   otherUser: PublicUserRow | null;
   vehicle: Vehicle | null;
@@ -79,6 +81,10 @@ const BOOKING = `
   FROM bookings b JOIN carpool_rides r ON r.id = b.ride_id
   WHERE listed.role = 'passenger' AND b.id = listed.id`;
 
+const IS_SEAT_TAKEN_BACK = `SELECT count(*) > 0 FROM payments p
+  WHERE p.trip_ref = bookings.id AND p.kind = 'seat'
+    AND (p.status = 'refunded' OR p.remedy IS NOT NULL)`;
+
 const RIDE = `
   SELECT 'ride', r.status, r.id, r.status = 'started', r.ended_at, r.stops,
     extract(epoch FROM r.arrive_at - r.depart_at)::int,
@@ -86,7 +92,9 @@ const RIDE = `
     (SELECT class FROM vehicles WHERE id = r.vehicle_id), b.open_requests, b.refs, b.completed_refs,
     NULL
   FROM carpool_rides r, LATERAL (
-    SELECT array_agg(amount_paise) FILTER (WHERE status IN ('confirmed', 'completed')) AS amounts_paise,
+    SELECT array_agg(amount_paise) FILTER (
+        WHERE status IN ('confirmed', 'completed') AND NOT (${IS_SEAT_TAKEN_BACK})
+      ) AS amounts_paise,
       sum(seats) FILTER (WHERE status IN ('confirmed', 'completed'))::int AS seats,
       count(*) FILTER (WHERE status = 'requested' AND NOT is_charging)::int AS open_requests,
       array_agg(id) AS refs,
@@ -111,13 +119,20 @@ function selectSummaries(listed: string, order: string): string {
       LATERAL (${TAXI} UNION ALL ${BOOKING} UNION ALL ${RIDE} UNION ALL ${GIVEN_UP} LIMIT 1) trip,
       LATERAL (
         SELECT
-          count(*) FILTER (WHERE status = 'pending' AND payer_id = $1 AND locked_by_trip_id IS NULL
-            AND kind <> 'commission' AND (is_due OR method <> 'cash' OR kind = 'repayment')
+          count(*) FILTER (WHERE status = 'pending' AND payer_id = $1 AND collector_id IS NULL
+            AND claim_status IS DISTINCT FROM 'objected'
+            AND (is_due OR claim_status = 'open' OR method <> 'cash' OR kind = 'repayment')
           ) > 0 AS has_bill_to_pay,
           count(*) FILTER (WHERE status = 'pending' AND payee_id = $1 AND NOT is_due
-            AND method IN ('cash', 'upi')
-          ) > 0 AS has_bill_to_collect
-        FROM payments WHERE trip_ref = ANY(refs)
+            AND claim_status IS NULL AND method IN ('cash', 'upi')
+          ) > 0 AS has_bill_to_collect,
+          coalesce(sum(refunded_paise) FILTER (WHERE refunded_to IN ('wallet', 'card')), 0)
+            AS refunded_paise,
+          coalesce(sum(amount_paise) FILTER (
+            WHERE status = 'failed' AND remedy = 'waived' AND kind <> 'repayment'
+          ), 0) AS waived_paise
+        FROM payments
+        WHERE trip_ref = ANY(refs) AND kind <> 'commission' AND remedy IS DISTINCT FROM 'corrected'
       ) bills
     ORDER BY ${order}`;
 }

@@ -87,6 +87,36 @@ export const moneyRefusals = {
     en: 'Only a fare, fee or seat can be refunded, and only once.',
     hi: 'सिर्फ़ किराया, शुल्क या सीट का रिफ़ंड हो सकता है, वह भी एक बार।',
   },
+  not_received_not_possible: {
+    status: 409,
+    en: 'You can say this only of cash or UPI that you have not confirmed and that is not already due.',
+    hi: 'यह सिर्फ़ उस नकद या UPI के लिए कहा जा सकता है जिसकी आपने पुष्टि नहीं की और जो पहले से बकाया नहीं है।',
+  },
+  not_received_too_late: {
+    status: 409,
+    en: 'You had {days} days to say that this did not come. Report a problem on the trip instead.',
+    hi: 'पैसे न मिलने की बात बताने के लिए {days} दिन थे। अब यात्रा पर शिकायत दर्ज करें।',
+  },
+  claim_not_open: {
+    status: 409,
+    en: 'This payment is not waiting for an answer. If it is wrong, report a problem on the trip.',
+    hi: 'इस भुगतान पर किसी जवाब का इंतज़ार नहीं है। यह गलत हो तो यात्रा पर शिकायत दर्ज करें।',
+  },
+  too_many_objections: {
+    status: 402,
+    en: 'You have objected to {count} payments. You can book again once we decide one, or you accept one in Wallet.',
+    hi: 'आपने {count} भुगतानों पर आपत्ति की है। किसी एक पर हमारा फ़ैसला आने, या वॉलेट में उसे मान लेने के बाद आप फिर बुक कर सकेंगे।',
+  },
+  no_fare_to_correct: {
+    status: 409,
+    en: 'Only a completed taxi trip has a fare to correct.',
+    hi: 'सिर्फ़ पूरी हो चुकी टैक्सी यात्रा का किराया सुधारा जा सकता है।',
+  },
+  fare_taken_back: {
+    status: 409,
+    en: 'This fare has been refunded or waived, so there is nothing to correct.',
+    hi: 'यह किराया लौटाया या माफ़ किया जा चुका है, इसलिए सुधारने को कुछ नहीं है।',
+  },
   payout_claimed: {
     status: 409,
     en: 'A colleague is already sending this payout.',

@@ -11,6 +11,11 @@ export const staffRefusals = {
     en: 'This has already been dealt with.',
     hi: 'इस पर पहले ही फ़ैसला हो चुका है।',
   },
+  claim_undecided: {
+    status: 409,
+    en: 'Uphold or waive the disputed payment first.',
+    hi: 'पहले विवाद वाले भुगतान को सही ठहराएँ या माफ़ करें।',
+  },
   plate_has_owner: {
     status: 409,
     en: 'This plate is already approved on another account.',

@@ -1,6 +1,8 @@
 import type { Context } from '../context';
 import { addCard, listCards, removeCard, setDefaultPayment } from '../service/money/cards';
+import { acceptClaim, objectToClaim } from '../service/money/claims';
 import { markReceived } from '../service/money/mark-received';
+import { markNotReceived } from '../service/money/not-received';
 import { payNow } from '../service/money/pay-now';
 import { getPayment } from '../service/money/payment-view';
 import { listPayouts, withdraw } from '../service/money/payouts';
@@ -25,4 +27,7 @@ export function serveMoney(ctx: Context, serve: Serve): void {
   serve('getPayment', ({ userId, input }) => getPayment(ctx, userId, input.id));
   serve('payNow', ({ userId, input: { id, ...choice } }) => payNow(ctx, userId, id, choice));
   serve('markReceived', ({ userId, input }) => markReceived(ctx, userId, input));
+  serve('markNotReceived', ({ userId, input }) => markNotReceived(ctx, userId, input.id));
+  serve('acceptClaim', ({ userId, input }) => acceptClaim(ctx, userId, input.id));
+  serve('objectToClaim', ({ userId, input }) => objectToClaim(ctx, userId, input));
 }

@@ -2,12 +2,13 @@ import type { Context } from '../context';
 import { listOperatorUpiPayments } from '../service/money/operator-upi';
 import { listUnsentPayouts } from '../service/money/payouts';
 import { getDeskCounts } from '../service/staff/counts';
-import { getReportCase, listOpenReports } from '../service/staff/report-cases';
 import {
-  answerReport,
-  closeReportedTrip,
+  correctReportedFare,
   refundReportedPayment,
-} from '../service/staff/resolve-report';
+  upholdReportedClaim,
+} from '../service/staff/decide-money';
+import { getReportCase, listOpenReports } from '../service/staff/report-cases';
+import { answerReport, closeReportedTrip } from '../service/staff/resolve-report';
 import {
   approveDocument,
   getDocumentCase,
@@ -42,6 +43,8 @@ export function serveStaff(ctx: Context, serve: Serve): void {
   serve('getReportCase', ({ userId, input }) => getReportCase(ctx, userId, input.id));
   serve('answerReport', ({ userId, input }) => answerReport(ctx, userId, input));
   serve('refundReportedPayment', ({ userId, input }) => refundReportedPayment(ctx, userId, input));
+  serve('upholdReportedClaim', ({ userId, input }) => upholdReportedClaim(ctx, userId, input));
+  serve('correctReportedFare', ({ userId, input }) => correctReportedFare(ctx, userId, input));
   serve('closeReportedTrip', ({ userId, input }) => closeReportedTrip(ctx, userId, input.id));
 
   serve('listPayoutsToSend', ({ input }) => listUnsentPayouts(ctx, input.cursor));

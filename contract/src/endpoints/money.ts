@@ -18,6 +18,7 @@ import {
   walletSchema,
   walletTxnSchema,
 } from '../schemas/money';
+import { MAX_REPORT_LENGTH } from '../schemas/trips';
 import type { Endpoints } from './endpoint';
 
 export const moneyEndpoints = {
@@ -109,6 +110,30 @@ export const moneyEndpoints = {
     method: 'post',
     path: '/payments/:id/received',
     input: byIdSchema.extend({ method: directMethodSchema.optional() }),
+    reply: paymentSchema,
+    limit: 'money',
+  },
+  markNotReceived: {
+    summary: 'Say that cash or UPI did not come, as its payee or as one who is asked to repay it',
+    method: 'post',
+    path: '/payments/:id/not-received',
+    input: byIdSchema,
+    reply: paymentSchema,
+    limit: 'money',
+  },
+  acceptClaim: {
+    summary: 'Accept a claim, which makes it a due',
+    method: 'post',
+    path: '/payments/:id/accept',
+    input: byIdSchema,
+    reply: paymentSchema,
+    limit: 'money',
+  },
+  objectToClaim: {
+    summary: 'Object to a claim, which sends it to staff',
+    method: 'post',
+    path: '/payments/:id/object',
+    input: byIdSchema.extend({ text: text(MAX_REPORT_LENGTH).optional() }),
     reply: paymentSchema,
     limit: 'money',
   },

@@ -1,6 +1,13 @@
 import { z } from 'zod';
 import { upiIdSchema } from '../schemas/account';
-import { byIdSchema, emptySchema, idSchema, pageOf, pageQuerySchema } from '../schemas/common';
+import {
+  amountPaiseSchema,
+  byIdSchema,
+  emptySchema,
+  idSchema,
+  pageOf,
+  pageQuerySchema,
+} from '../schemas/common';
 import { paymentSchema, payoutSchema } from '../schemas/money';
 import {
   bankReferenceSchema,
@@ -117,7 +124,23 @@ export const staffEndpoints = {
     summary: 'Refund a fare, fee or seat of the reported trip; an unpaid one is waived',
     method: 'post',
     path: '/staff/reports/:id/refund',
-    input: byIdSchema.extend({ paymentId: idSchema }),
+    input: byIdSchema.extend({ paymentId: idSchema, reason: staffNoteSchema.optional() }),
+    reply: emptySchema,
+    access: 'staff',
+  },
+  upholdReportedClaim: {
+    summary: 'Uphold a claim on the reported trip, which makes it a due',
+    method: 'post',
+    path: '/staff/reports/:id/uphold',
+    input: staffReasonSchema.extend({ paymentId: idSchema }),
+    reply: emptySchema,
+    access: 'staff',
+  },
+  correctReportedFare: {
+    summary: 'Set the reported taxi trip’s fare; a cut is refunded, and a rise becomes a due',
+    method: 'post',
+    path: '/staff/reports/:id/correct-fare',
+    input: staffReasonSchema.extend({ farePaise: amountPaiseSchema }),
     reply: emptySchema,
     access: 'staff',
   },

@@ -1,4 +1,5 @@
 import type { DirectMethod, Payment, PaymentMethod } from '../schemas/money';
+import { paymentStateOf, type PaymentFlags } from './payment-state';
 
 export function sumPaise(items: { amountPaise: number }[]): number {
   return items.reduce((sum, { amountPaise }) => sum + amountPaise, 0);
@@ -9,19 +10,52 @@ export function isPaidDirectly(method: PaymentMethod): method is DirectMethod {
   return method === 'cash' || method === 'upi';
 }
 
-/** Pending payments with one key are settled together: a fare, and the dues collected with it. */
+/**
+ * Payments with one key are settled together: a fare, and the dues collected with it. A claim
+ * stands alone until it is upheld.
+ */
 export function billKeyOf(
-  payment: Pick<Payment, 'id' | 'kind' | 'tripRef' | 'lockedByTripId' | 'collectorId'>,
+  payment: Pick<
+    Payment,
+    'id' | 'kind' | 'tripRef' | 'lockedByTripId' | 'collectorId' | 'claimStatus'
+  >,
 ): string {
-  const { id, kind, tripRef, lockedByTripId, collectorId } = payment;
-  if (lockedByTripId) return collectorId ? lockedByTripId : id;
+  const { id, kind, tripRef, lockedByTripId, collectorId, claimStatus } = payment;
+  if (lockedByTripId && collectorId) return lockedByTripId;
+  if (claimStatus === 'open' || claimStatus === 'objected') return id;
   return kind === 'fare' && tripRef ? tripRef : id;
 }
 
 /** The payer's word settles a UPI fare or seat. Anything else needs the receiver's. */
-export function canPayerMark(
-  payment: Pick<Payment, 'kind' | 'status' | 'method' | 'isDue'>,
-): boolean {
-  const { kind, status, method, isDue } = payment;
-  return status === 'pending' && method === 'upi' && !isDue && (kind === 'fare' || kind === 'seat');
+export function canPayerMark(payment: PaymentFlags & Pick<Payment, 'kind'>): boolean {
+  const { kind, method } = payment;
+  const isFareOrSeat = kind === 'fare' || kind === 'seat';
+  return isFareOrSeat && method === 'upi' && paymentStateOf(payment) === 'unpaid';
+}
+
+/** What staff can do to take a payment back, if anything. */
+export function remedyFor({
+  kind,
+  status,
+}: Pick<Payment, 'kind' | 'status'>): 'refund' | 'waive' | null {
+  const isCharge = kind === 'fare' || kind === 'cancellation_fee' || kind === 'seat';
+  if (status === 'pending') return isCharge || kind === 'repayment' ? 'waive' : null;
+  return status === 'succeeded' && isCharge ? 'refund' : null;
+}
+
+/** The earlier debts, among a taxi trip's payments, that are on its receipt. */
+export function listCollectedDues(tripId: string, payments: Payment[]): Payment[] {
+  return payments.filter((payment) => collectingTripOf(payment) === tripId);
+}
+
+/** The parts of a taxi trip's fare that a later trip collected, and that are on its receipt. */
+export function listCarriedOver(tripId: string, payments: Payment[]): Payment[] {
+  return payments.filter(
+    (payment) => payment.kind === 'fare' && payment.tripRef === tripId && collectingTripOf(payment),
+  );
+}
+
+/** A part that staff took off a fare is on nobody's receipt. */
+function collectingTripOf({ lockedByTripId, collectorId, remedy }: Payment): string | null {
+  return collectorId && remedy !== 'corrected' ? lockedByTripId : null;
 }

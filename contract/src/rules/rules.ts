@@ -77,6 +77,14 @@ export const rulesSchema = z.strictObject({
       maxDuesPaise: setting(50_000),
     })
     .prefault({}),
+  claims: z
+    .strictObject({
+      answerWithinS: setting(DAY_S),
+      notReceivedWithinS: setting(7 * DAY_S),
+      maxOpenObjections: setting(2),
+      fareAbovePercent: z.int().min(100).default(200),
+    })
+    .prefault({}),
   ratings: z
     .strictObject({
       windowS: setting(7 * DAY_S),

@@ -23,6 +23,31 @@ export const cardSchema = z.object({
 });
 export type Card = z.infer<typeof cardSchema>;
 
+/** How a payment stands. `paymentStateOf` names it from the payment's status and flags. */
+export const paymentStateSchema = z.enum([
+  'unpaid', // Cash or UPI that nobody has marked yet.
+  'charging', // A card charge has no outcome yet.
+  'claimed', // It rests on the payee's word, and waits for the payer's answer.
+  'disputed', // The payer has objected, and staff will decide.
+  'due', // It is owed, and whatever comes first collects it.
+  'with_fare', // A due that is on the bill of a later taxi trip.
+  'held', // A seat's money is with the operator until the ride is complete.
+  'says_paid', // Only the payer has said that UPI was sent.
+  'paid',
+  'waived',
+  'not_charged', // It was declined, cancelled or written off.
+  'refunded', // It went back to a wallet or a card.
+  'reversed', // Cash or UPI that the payee returns, by a repayment of its own.
+]);
+export type PaymentState = z.infer<typeof paymentStateSchema>;
+
+const claimCauseSchema = z.enum([
+  'above_estimate', // The part of a wallet or card fare that is far above its estimate.
+  'not_received', // The payee says that cash or UPI did not come.
+  'says_paid', // A repayment of money that only its sender marked as paid.
+]);
+export type ClaimCause = z.infer<typeof claimCauseSchema>;
+
 /** A bill from a payer to a payee. */
 export const paymentSchema = z.object({
   id: idSchema,
@@ -38,6 +63,8 @@ export const paymentSchema = z.object({
   ]),
   tripRef: idSchema.nullable(),
   trip: tripLinkSchema.nullable(),
+  /** Where its trip went. Given for a debt: while it is pending, or once a later trip has it. */
+  tripDestination: z.string().nullable(),
   payerId: idSchema,
   payerName: z.string(),
   /** Null when the operator is paid. */
@@ -54,9 +81,9 @@ export const paymentSchema = z.object({
   processorRef: z.string().nullable(),
   cardLast4: z.string().nullable(),
   isDue: z.boolean(),
-  /** The taxi trip that will collect this due with its fare. */
+  /** The taxi trip that collects this due with its fare. A trip takes it on only as it ends. */
   lockedByTripId: idSchema.nullable(),
-  /** That trip's driver, once it has ended. They take this due on the payee's behalf. */
+  /** That trip's driver, who takes this due on the payee's behalf. */
   collectorId: idSchema.nullable(),
   collectorName: z.string().nullable(),
   /** A seat whose ride is not complete. What wallet or card paid has not yet reached the host. */
@@ -68,6 +95,15 @@ export const paymentSchema = z.object({
   shortfall: z.enum(['wallet_short', 'card_declined']).nullable(),
   /** Who said that cash or UPI had arrived. */
   markedBy: idSchema.nullable(),
+  /** Whether this user can now say that the money did not come. */
+  canSayNotReceived: z.boolean(),
+  /** Set for a claim, which is money that rests on one side's word. */
+  claimCause: claimCauseSchema.nullable(),
+  claimStatus: z.enum(['open', 'objected', 'upheld']).nullable(),
+  /** When a claim that is still open becomes a due. */
+  claimEndsAt: timestampSchema.nullable(),
+  /** How it was taken back after the trip. `corrected` is a part that staff took off a fare. */
+  remedy: z.enum(['waived', 'refunded', 'corrected']).nullable(),
   createdAt: timestampSchema,
 });
 export type Payment = z.infer<typeof paymentSchema>;

@@ -37,6 +37,12 @@ export const notificationKindSchema = z.enum([
   'payment_due', // amountPaise
   'refund_issued', // amountPaise
   'repayment_owed', // name, amountPaise
+  'payment_claimed', // name, amountPaise, at
+  'claim_objected', // name, amountPaise
+  'claim_upheld', // amountPaise, reason
+  'payment_refunded', // name, amountPaise, reason; to the payee
+  'payment_waived', // amountPaise, reason
+  'fare_corrected', // amountPaise, reason
   'topup_succeeded', // amountPaise
   'topup_failed', // amountPaise
   'payout_created', // amountPaise

@@ -1,7 +1,7 @@
 import { z } from 'zod';
 import { publicUserSchema } from './account';
 import { byIdSchema, idSchema, text, timestampSchema } from './common';
-import { paymentSchema, payoutSchema } from './money';
+import { paymentSchema, paymentStateSchema, payoutSchema } from './money';
 import { stopsSchema } from './places';
 import { tripLinkSchema } from './trip-link';
 import { reportSchema, tripSummarySchema } from './trips';
@@ -47,15 +47,30 @@ export type UserCase = z.infer<typeof userCaseSchema>;
 export const openReportSchema = reportSchema.extend({ reporterName: z.string() });
 export type OpenReport = z.infer<typeof openReportSchema>;
 
-const reportedPaymentSchema = paymentSchema.pick({
-  id: true,
-  kind: true,
-  payerName: true,
-  amountPaise: true,
-  method: true,
-  status: true,
+/** What one side said about a payment. */
+const paymentMarkSchema = z.object({
+  name: z.string(),
+  mark: z.enum(['paid', 'received', 'not_received', 'accepted', 'objected']),
+  at: timestampSchema.nullable(),
 });
+export type PaymentMark = z.infer<typeof paymentMarkSchema>;
+
+const reportedPaymentSchema = paymentSchema
+  .pick({
+    id: true,
+    kind: true,
+    payerName: true,
+    amountPaise: true,
+    method: true,
+    status: true,
+    claimCause: true,
+    remedy: true,
+  })
+  .extend({ state: paymentStateSchema, marks: z.array(paymentMarkSchema) });
 export type ReportedPayment = z.infer<typeof reportedPaymentSchema>;
+
+export const tripSteps = ['booked', 'assigned', 'arrived', 'started', 'ended'] as const;
+export type TripStep = (typeof tripSteps)[number];
 
 const fareBasisSchema = z.object({ farePaise: z.int(), distanceM: z.int(), durationS: z.int() });
 
@@ -65,6 +80,11 @@ export const reportCaseSchema = openReportSchema.extend({
     status: tripSummarySchema.shape.status,
     startsAt: timestampSchema,
     stops: stopsSchema,
+    /** The route as it was quoted or planned, and the one that the pings drew. */
+    polyline: z.string(),
+    drivenPolyline: z.string().nullable(),
+    /** The steps that the trip has been through, in order. */
+    times: z.array(z.object({ step: z.enum(tripSteps), at: timestampSchema })),
     /** Null for a whole carpool ride, which has many. */
     traveller: publicUserSchema.nullable(),
     driver: publicUserSchema.nullable(),
@@ -74,7 +94,7 @@ export const reportCaseSchema = openReportSchema.extend({
     /** What closing the trip would do. Null unless it is live. */
     closesBy: z.enum(['ending', 'cancelling']).nullable(),
   }),
-  /** The trip's fares, fees and seats. */
+  /** The trip's fares, fees and seats, and any repayment that became a claim. */
   payments: z.array(reportedPaymentSchema),
 });
 export type ReportCase = z.infer<typeof reportCaseSchema>;

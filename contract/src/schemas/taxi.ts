@@ -68,8 +68,13 @@ const billSchema = z.object({
   distancePaise: z.int(),
   timePaise: z.int(),
   roundingPaise: z.int(),
+  /** What staff added to the metered fare, or took off it. */
+  correctionPaise: z.int(),
   farePaise: z.int(),
+  /** Earlier debts that this trip collects. */
   duesPaise: z.int(),
+  /** The part of the fare that a later trip collects. It is in that trip's total instead. */
+  carriedOverPaise: z.int(),
   totalPaise: z.int(),
   /** `quote` when the driver's phone left no usable trace. */
   distanceSource: z.enum(['meter', 'quote']),

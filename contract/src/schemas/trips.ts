@@ -23,8 +23,13 @@ export const tripSummarySchema = tripLinkSchema.extend({
   startsAt: timestampSchema,
   stops: stopsSchema,
   durationS: z.int(),
-  /** The fare or its estimate, a cancelled trip's fee, the seats' price, or a host's earnings. */
+  /**
+   * The fare or its estimate, a cancelled trip's fee, the seats' price, or a host's earnings. What
+   * was refunded or waived is not in it.
+   */
   amountPaise: z.int(),
+  refundedPaise: z.int(),
+  waivedPaise: z.int(),
   /** The seats that are booked. */
   seats: z.int().nullable(),
   otherUser: publicUserSchema.nullable(),
@@ -98,9 +103,30 @@ export const newReportSchema = byTripRefSchema.extend({
   text: text(MAX_REPORT_LENGTH).min(1, 'required'),
 });
 
+/** Why the server opened a case. The app words each from its figures. */
+const caseCauseSchema = z.enum([
+  'late_pings', // Pings that came after the end put the fare far from what was billed.
+  'claim_objection', // A payer objects to a claim.
+  'never_received', // Someone who is asked to repay money says that it never came.
+  'did_not_ride', // A passenger says so, and their word alone does not settle it.
+]);
+export type CaseCause = z.infer<typeof caseCauseSchema>;
+
+const caseFiguresSchema = z.object({
+  billedPaise: z.int(),
+  /** The fare by the whole trace, for `late_pings`. */
+  meteredPaise: z.int().optional(),
+});
+export type CaseFigures = z.infer<typeof caseFiguresSchema>;
+
 export const reportSchema = newReportSchema.extend({
   id: idSchema,
   reporterId: idSchema,
+  /** Empty once its account is deleted, and in a case whose user wrote nothing. */
+  text: z.string(),
+  /** These two are null in a report that a user wrote. */
+  cause: caseCauseSchema.nullable(),
+  figures: caseFiguresSchema.nullable(),
   status: z.enum(['open', 'answered']),
   answer: z.string().nullable(),
   createdAt: timestampSchema,

@@ -107,6 +107,9 @@ export const CALLS: { [Name in EndpointName]: Row<InputOf<Name>> } = {
   getPayment: ['theirs', ({ fare }) => ({ id: fare.id })],
   payNow: ['theirs', ({ fare }) => ({ ...cash, id: fare.id })],
   markReceived: ['theirs', ({ fare }) => ({ id: fare.id, method: 'cash' })],
+  markNotReceived: ['theirs', ({ fare }) => ({ id: fare.id })],
+  acceptClaim: ['theirs', ({ fare }) => ({ id: fare.id })],
+  objectToClaim: ['theirs', ({ fare }) => ({ id: fare.id })],
 
   listTrips: ['own', () => ({ when: 'past' })],
   getLiveTrips: ['own'],
@@ -137,6 +140,8 @@ export const CALLS: { [Name in EndpointName]: Row<InputOf<Name>> } = {
   getReportCase: ['staff'],
   answerReport: ['staff'],
   refundReportedPayment: ['staff'],
+  upholdReportedClaim: ['staff'],
+  correctReportedFare: ['staff'],
   closeReportedTrip: ['staff'],
   listPayoutsToSend: ['staff'],
   claimPayout: ['staff'],

@@ -1,7 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import type { Context } from '@humraah/backend/context';
 import type { Tx } from '@humraah/backend/dao/db';
-import { lockDues } from '@humraah/backend/service/money/dues';
 import { listTripPayments } from '@humraah/backend/service/money/payment-view';
 import {
   chargeSeats,
@@ -31,6 +30,8 @@ interface Wish {
   /** Added to the payer's wallet first. */
   balancePaise?: number;
   amountPaise?: number;
+  /** A taxi's estimate, which is its fare unless told. */
+  estimatePaise?: number;
 }
 
 /** Calls a money function as another area would, inside that area's transaction. */
@@ -61,11 +62,11 @@ async function aBill({ by = 'cash', balancePaise, ...wish }: Wish) {
   return { payer, payee, choice, tripRef, payments, taxi };
 }
 
-/** A taxi trip that has locked its rider's dues. Its fare is ₹150 unless told. */
+/** A taxi trip that has not ended. Its fare is ₹150 unless told. */
 export async function aBookedTaxi({ amountPaise = 15_000, ...wish }: Wish = {}) {
   const bill = await aBill(wish);
-  await db.transaction((tx) => lockDues(tx, bill.payer.id, bill.tripRef));
-  return { ...bill, end: () => inTx(billFare, { ...bill.taxi, amountPaise }) };
+  const { estimatePaise = amountPaise } = wish;
+  return { ...bill, end: () => inTx(billFare, { ...bill.taxi, amountPaise, estimatePaise }) };
 }
 
 export async function aFare(wish: Wish = {}) {
@@ -77,7 +78,7 @@ export async function aFare(wish: Wish = {}) {
 /** A cancellation fee of ₹30 unless told. By cash, it is a due. */
 export async function aFee({ amountPaise = 3000, ...wish }: Wish = {}) {
   const bill = await aBill(wish);
-  await inTx(billCancellationFee, { ...bill.taxi, amountPaise });
+  await inTx(billCancellationFee, { ...bill.taxi, amountPaise, estimatePaise: 15_000 });
   return { ...bill, payment: first(await bill.payments()) };
 }
 

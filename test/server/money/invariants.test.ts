@@ -20,7 +20,11 @@ it.each([
   ['UPDATE card_charges SET amount_paise = 1', 'the money that came in'],
   ["UPDATE card_charges SET status = 'failed'", 'paid by card exactly when'],
   ['UPDATE taxi_trips SET final_fare_paise = 1', 'add up to its fare'],
-  ['UPDATE taxi_trips SET dues_paise = 1', 'billed the dues'],
+  [
+    'UPDATE payments SET collector_id = payee_id, locked_by_trip_id = gen_random_uuid()',
+    'receipts add up',
+  ],
+  ["UPDATE payments SET status = 'refunded', refunded_paise = amount_paise", 'reached its payer'],
 ])('notices after %s', async (damage, words) => {
   await db.run(damage);
 

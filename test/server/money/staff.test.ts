@@ -18,16 +18,33 @@ it('refunds a card fare from the driver’s wallet to the rider’s', async () =
   expect([await payer.balancePaise(), await payee.balancePaise()]).toEqual([15_000, 0]);
 });
 
-it('makes a refund the driver’s due when their wallet is empty', async () => {
-  const { payer, payee, payment } = await aFare();
+it('makes a refund the driver’s due to the operator when their wallet is empty', async () => {
+  const { payee, payment } = await aFare();
   await payee.markReceived({ id: payment.id });
 
   await inTx(refundPayment, payment.id);
 
   expect((await payee.getWallet()).toPay).toMatchObject([
-    { kind: 'repayment', payeeId: payer.id, amountPaise: 15_000, isDue: true },
+    { kind: 'repayment', payeeId: null, amountPaise: 15_000, isDue: true },
   ]);
-  expect(await payer.balancePaise()).toBe(0);
+});
+
+it('pays the rider in full at once, though the driver’s wallet is empty', async () => {
+  const { payer, payee, payment } = await aFare({ amountPaise: 9900 });
+  await payee.markReceived({ id: payment.id });
+
+  await inTx(refundPayment, payment.id);
+
+  expect(await payer.balancePaise()).toBe(9900);
+});
+
+it('takes what the host’s wallet has, and leaves the rest due', async () => {
+  const { payee, payment } = await aCompletedSeat({ by: 'tok_succeeds', amountPaise: 30_000 });
+  await payee.withdraw({ amountPaise: 10_000 });
+
+  await inTx(refundPayment, (await payment()).id);
+
+  expect(await payee.getWallet()).toMatchObject({ balancePaise: 0, duesPaise: 10_000 });
 });
 
 it('refunds only once', async () => {
@@ -37,7 +54,7 @@ it('refunds only once', async () => {
   await expect(inTx(refundPayment, payment.id)).rejects.toMatchObject({ code: 'not_refundable' });
 });
 
-it('waives an unpaid fee, also on the trip that locked it', async () => {
+it('keeps a waived fee off the next trip', async () => {
   const { payer, payment } = await aFee();
   const next = await aBookedTaxi({ payer });
 

@@ -8,7 +8,7 @@ import type { Tx } from '../../dao/db';
 import { lockRide, type RideRow } from '../../dao/ride-dao';
 import { Refusal } from '../../refusal/refusal';
 import { lockUserInGoodStanding } from '../account/standing';
-import { requireDuesWithinLimit } from '../money/dues';
+import { requireFreeToBook } from '../money/dues';
 import { checkPaymentChoice } from '../money/payment-choice';
 import { awaitSeatCharge } from '../money/seats';
 import { createOnce, type IdempotencyKey } from '../common/create-once';
@@ -58,7 +58,7 @@ async function checkMayBook(
   const bookings = await listLiveBookings(tx, ride.id);
   if (bookings.some((booking) => booking.passengerId === passengerId))
     throw new Refusal('already_booked');
-  await requireDuesWithinLimit(ctx, tx, passengerId);
+  await requireFreeToBook(ctx, tx, passengerId);
 }
 
 async function storeRequest(

@@ -1,4 +1,5 @@
 import type { Deadline } from '../../sweep/deadline';
+import { claimDeadline } from './claims';
 import { billChargeDeadline } from './pay-by-card';
 import { cardRefundDeadline } from './refunds';
 import { topUpChargeDeadline } from './top-up';
@@ -7,4 +8,5 @@ export const moneyDeadlines: Deadline[] = [
   topUpChargeDeadline,
   billChargeDeadline,
   cardRefundDeadline,
+  claimDeadline,
 ];

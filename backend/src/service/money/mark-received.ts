@@ -1,10 +1,10 @@
-import { canPayerMark, type DirectMethod, type Payment } from '@humraah/contract';
+import { billKeyOf, canPayerMark, type DirectMethod, type Payment } from '@humraah/contract';
 import type { Context } from '../../context';
 import type { Tx } from '../../dao/db';
-import { lockPayment, type PaymentRow } from '../../dao/payment-dao';
+import { listPaymentsOfTrip, lockPayment, type PaymentRow } from '../../dao/payment-dao';
 import { Refusal } from '../../refusal/refusal';
 import { listPayableBill } from './pay-now';
-import { changePayment } from './payment-record';
+import { changePayment, recordMark, stateOf, withFlags } from './payment-record';
 import { getPayment } from './payment-view';
 import { billWallet } from './settle';
 
@@ -19,25 +19,52 @@ export async function markReceived(
     if (!payment || ![payment.payerId, payment.payeeId, payment.collectorId].includes(userId)) {
       throw new Refusal('not_found');
     }
-    const isReceiver = userId === (payment.collectorId ?? payment.payeeId);
+    const isReceiver = userId === payment.payeeId || userId === payment.collectorId;
+    if (!isReceiver) return markAsPayer(ctx, tx, payment);
 
-    if (isReceiver) {
-      const receivedAs = method ?? (payment.method === 'upi' ? 'upi' : 'cash');
-      for (const line of await listPayableBill(tx, payment)) {
-        await changePayment(ctx, tx, line, {
-          status: 'succeeded',
-          method: receivedAs,
-          markedBy: userId,
-        });
-        if (line.payeeId !== userId) await handOver(ctx, tx, line, userId);
-      }
-    } else if (payment.status !== 'succeeded') {
-      if (userId !== payment.payerId) throw new Refusal('due_locked');
-      if (!canPayerMark(payment)) throw new Refusal('only_payee_confirms');
-      await changePayment(ctx, tx, payment, { status: 'succeeded', markedBy: userId });
-    }
+    const receivedAs = method ?? (payment.method === 'upi' ? 'upi' : 'cash');
+    const bill = [...(await listSaidPaid(tx, payment)), ...(await listPayableBill(tx, payment))];
+    for (const line of bill) await confirmLine(ctx, tx, line, userId, receivedAs);
   });
   return getPayment(ctx, userId, id);
+}
+
+async function markAsPayer(ctx: Context, tx: Tx, payment: PaymentRow): Promise<void> {
+  if (payment.status === 'succeeded') return;
+  if (!canPayerMark(withFlags(payment))) throw new Refusal('only_payee_confirms');
+  await changePayment(ctx, tx, payment, { status: 'succeeded', markedBy: payment.payerId });
+  await recordMark(ctx, tx, payment, payment.payerId, 'paid');
+}
+
+/** The lines of this payment's bill that only the payer has marked so far. */
+async function listSaidPaid(tx: Tx, payment: PaymentRow): Promise<PaymentRow[]> {
+  const tripRef = payment.collectorId ? payment.lockedByTripId : payment.tripRef;
+  if (!tripRef) return [];
+  return (await listPaymentsOfTrip(tx, tripRef)).filter(
+    (line) => stateOf(line) === 'says_paid' && billKeyOf(line) === billKeyOf(payment),
+  );
+}
+
+/** Settles one line of a bill, if it is this user's to receive. */
+async function confirmLine(
+  ctx: Context,
+  tx: Tx,
+  line: PaymentRow,
+  userId: string,
+  method: DirectMethod,
+): Promise<void> {
+  const isCollector = userId === line.collectorId;
+  if (!isCollector && userId !== line.payeeId) return;
+
+  await changePayment(ctx, tx, line, {
+    ...(line.status === 'pending' && { status: 'succeeded' }),
+    // A due that reached its own payee comes off the bill of the trip that was collecting it.
+    ...(!isCollector && { lockedByTripId: null, collectorId: null }),
+    method,
+    markedBy: userId,
+  });
+  await recordMark(ctx, tx, line, userId, 'received');
+  if (userId !== line.payeeId) await handOver(ctx, tx, line, userId);
 }
 
 /** A driver who was handed someone else's due now owes it to them. */

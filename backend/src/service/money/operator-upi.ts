@@ -6,10 +6,10 @@ import { lockPayment } from '../../dao/payment-dao';
 import { listOperatorUpiViewsAfter } from '../../dao/payment-view-dao';
 import { Refusal } from '../../refusal/refusal';
 import { readCursor, ROWS_TO_FETCH, toPage } from '../common/paging';
-import { changePayment, isCharging } from './payment-record';
+import { changePayment, stateOf } from './payment-record';
 import { toPayment } from './payment-view';
 
-/** Commission that its payer has chosen to send to the operator's UPI ID, oldest first. */
+/** What payers owe the operator and have chosen to send to its UPI ID, oldest first. */
 export async function listOperatorUpiPayments(
   ctx: Context,
   cursor?: string,
@@ -20,7 +20,7 @@ export async function listOperatorUpiPayments(
   return { items: items.map((row) => toPayment(ctx, row, row.payerId)), nextCursor };
 }
 
-/** Staff have seen the money arrive. A trip that locked the due but has not billed it lets go. */
+/** Staff have seen the money arrive. */
 export async function confirmOperatorUpiPayment(
   ctx: Context,
   tx: Tx,
@@ -31,13 +31,12 @@ export async function confirmOperatorUpiPayment(
   if (!payment || payment.payeeId) throw new Refusal('not_found');
   if (payment.payerId === staffId) throw new Refusal('only_payee_confirms');
   if (payment.status !== 'pending') throw new Refusal('payment_closed');
-  if (payment.collectorId) throw new Refusal('due_locked');
-  if (isCharging(payment)) throw new Refusal('card_charge_unresolved');
+  if (stateOf(payment) === 'with_fare') throw new Refusal('due_locked');
+  if (stateOf(payment) === 'charging') throw new Refusal('card_charge_unresolved');
 
   await changePayment(ctx, tx, payment, {
     status: 'succeeded',
     method: 'upi',
     markedBy: staffId,
-    lockedByTripId: null,
   });
 }

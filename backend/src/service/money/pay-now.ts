@@ -1,18 +1,20 @@
 import {
   billKeyOf,
   isPaidDirectly,
+  isUndecidedClaim,
   sumPaise,
   type Payment,
   type PaymentChoice,
 } from '@humraah/contract';
 import type { Context } from '../../context';
 import type { Tx } from '../../dao/db';
-import { listPendingPaymentsBy, lockPayment, type PaymentRow } from '../../dao/payment-dao';
+import { listPendingPaymentsBy, type PaymentRow } from '../../dao/payment-dao';
 import { getUser } from '../../dao/user-dao';
 import { Refusal } from '../../refusal/refusal';
+import { recordAcceptance } from './claims';
 import { payByCard } from './pay-by-card';
 import { checkPaymentChoice } from './payment-choice';
-import { changePayment, isCharging } from './payment-record';
+import { changePayment, isCharging, lockPaymentBy, stateOf } from './payment-record';
 import { getPayment } from './payment-view';
 import { payFromWallet } from './settle';
 
@@ -24,11 +26,13 @@ export async function payNow(
   choice: PaymentChoice,
 ): Promise<Payment> {
   await ctx.db.transaction(async (tx) => {
-    const payment = await lockPayment(tx, id);
-    if (payment?.payerId !== userId) throw new Refusal('not_found');
+    const payment = await lockPaymentBy(tx, userId, id);
     if (payment.status === 'succeeded') return;
 
-    const bill = await listPayableBill(tx, payment);
+    // To pay a claim is to accept it.
+    const bill = isUndecidedClaim(stateOf(payment))
+      ? [await recordAcceptance(ctx, tx, payment)]
+      : await listPayableBill(tx, payment);
     const payeeId = payment.collectorId ?? payment.payeeId;
     const { paymentMethod: method, cardId } = await checkPaymentChoice(ctx, tx, {
       payerId: userId,
@@ -52,7 +56,6 @@ export async function listPayableBill(tx: Tx, payment: PaymentRow): Promise<Paym
   if (payment.status === 'failed' || payment.status === 'refunded') {
     throw new Refusal('payment_closed');
   }
-  if (payment.lockedByTripId && !payment.collectorId) throw new Refusal('due_locked');
 
   const pending = await listPendingPaymentsBy(tx, payment.payerId);
   const bill = pending.filter((other) => billKeyOf(other) === billKeyOf(payment));

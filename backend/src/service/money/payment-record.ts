@@ -1,16 +1,28 @@
-import type { Payment, PaymentMethod, TripLink } from '@humraah/contract';
+import {
+  paymentStateOf,
+  type Payment,
+  type PaymentFlags,
+  type PaymentMark,
+  type PaymentMethod,
+  type PaymentState,
+  type TripLink,
+} from '@humraah/contract';
 import type { Context } from '../../context';
 import type { Tx } from '../../dao/db';
 import {
   insertPayment,
+  lockPayment,
   updatePayment,
   type NewPayment,
   type PaymentRow,
 } from '../../dao/payment-dao';
+import { insertPaymentMark } from '../../dao/payment-mark-dao';
+import { Refusal } from '../../refusal/refusal';
 
 const NEXT_STATUSES: Record<Payment['status'], Payment['status'][]> = {
   pending: ['succeeded', 'failed'],
-  succeeded: ['refunded'],
+  // What only its payer marked as paid is pending again if the payee says that it did not come.
+  succeeded: ['refunded', 'pending'],
   // A card charge can land after its payment was given up.
   failed: ['refunded'],
   refunded: [],
@@ -19,6 +31,13 @@ const NEXT_STATUSES: Record<Payment['status'], Payment['status'][]> = {
 export async function createPayment(ctx: Context, tx: Tx, bill: NewPayment): Promise<PaymentRow> {
   const payment = await insertPayment(tx, bill, ctx.clock.now());
   announcePayment(ctx, tx, payment);
+  return payment;
+}
+
+/** Locks a payment that this user has to make. To anyone else it does not exist. */
+export async function lockPaymentBy(tx: Tx, payerId: string, id: string): Promise<PaymentRow> {
+  const payment = await lockPayment(tx, id);
+  if (payment?.payerId !== payerId) throw new Refusal('not_found');
   return payment;
 }
 
@@ -39,7 +58,22 @@ export function changePayment(
 
 /** Nobody has to pay it any more. A card charge that still lands on it is refunded. */
 export async function voidPayment(ctx: Context, tx: Tx, payment: PaymentRow): Promise<void> {
-  await changePayment(ctx, tx, payment, { status: 'failed' });
+  await changePayment(ctx, tx, payment, {
+    status: 'failed',
+    lockedByTripId: null,
+    collectorId: null,
+  });
+}
+
+/** Keeps what someone said about a payment, for staff to read. */
+export function recordMark(
+  ctx: Context,
+  tx: Tx,
+  payment: PaymentRow,
+  userId: string,
+  mark: PaymentMark['mark'],
+): Promise<void> {
+  return insertPaymentMark(tx, { paymentId: payment.id, userId, mark }, ctx.clock.now());
 }
 
 export function markRefunded(
@@ -72,6 +106,20 @@ export function tripOf({
 
 export function isCharging(payment: PaymentRow): boolean {
   return payment.status === 'pending' && payment.chargeId !== null;
+}
+
+/** Adds the one flag that a row does not store, for the contract's rules to read. */
+export function withFlags(payment: PaymentRow): PaymentRow & PaymentFlags {
+  return { ...payment, isCharging: isCharging(payment) };
+}
+
+export function stateOf(payment: PaymentRow): PaymentState {
+  return paymentStateOf(withFlags(payment));
+}
+
+/** Whether it is owed or paid, and has not been voided or refunded. */
+export function isStanding({ status }: PaymentRow): boolean {
+  return status === 'pending' || status === 'succeeded';
 }
 
 /** For a fare, a fee or a seat, which a person always receives. */

@@ -7,6 +7,7 @@ import {
   type PaymentViewRow,
 } from '../../dao/payment-view-dao';
 import { Refusal } from '../../refusal/refusal';
+import { judgeNotReceived } from './not-received-rule';
 import { isCharging, tripOf } from './payment-record';
 
 const OPERATOR_NAME = 'Humraah';
@@ -17,7 +18,7 @@ export async function getPayment(ctx: Context, viewerId: string, id: string): Pr
   return toPayment(ctx, row, viewerId);
 }
 
-/** A taxi trip's include the dues that it billed. */
+/** A taxi trip's include the dues that it collects. */
 export async function listTripPayments(
   ctx: Context,
   db: Db,
@@ -44,11 +45,13 @@ export async function listPaymentsByTrip(
 export function toPayment(ctx: Context, row: PaymentViewRow, viewerId: string): Payment {
   const isPayer = viewerId === row.payerId;
   const isParty = isPayer || viewerId === row.payeeId;
+  const notReceived = judgeNotReceived(ctx.rules, row, viewerId, ctx.clock.now());
   return {
     id: row.id,
     kind: row.kind,
     tripRef: isParty ? row.tripRef : null,
     trip: isParty ? tripOf(row) : null,
+    tripDestination: isParty ? row.tripDestination : null,
     payerId: row.payerId,
     payerName: row.payerName,
     payeeId: row.payeeId,
@@ -70,6 +73,11 @@ export function toPayment(ctx: Context, row: PaymentViewRow, viewerId: string): 
     bankUrl: isPayer && isCharging(row) ? row.bankUrl : null,
     shortfall: row.shortfall,
     markedBy: row.markedBy,
+    canSayNotReceived: notReceived === 'claim' || notReceived === 'objection',
+    claimCause: row.claimCause,
+    claimStatus: row.claimStatus,
+    claimEndsAt: row.claimEndsAt?.toISOString() ?? null,
+    remedy: row.remedy,
     createdAt: row.createdAt.toISOString(),
   };
 }

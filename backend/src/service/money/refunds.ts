@@ -10,13 +10,13 @@ import type { Tx } from '../../dao/db';
 import { lockPayment, type PaymentRow } from '../../dao/payment-dao';
 import { sumEarningsSpentOn } from '../../dao/wallet-dao';
 import type { Deadline } from '../../sweep/deadline';
-import { notify } from '../notifications/notify';
 import { askProcessor, nextAskAt } from './ask-processor';
 import { creditWallet } from './move-wallet-money';
-import { changePayment, markRefunded, tripOf } from './payment-record';
+import { notifyPayer } from './notify-sides';
+import { changePayment, createPayment, markRefunded, repaymentOf } from './payment-record';
 
 /** Returns money that the operator holds. Earnings that paid for it can be withdrawn again. */
-export async function returnToWallet(
+async function returnToWallet(
   ctx: Context,
   tx: Tx,
   payment: PaymentRow,
@@ -33,29 +33,22 @@ export async function returnToWallet(
 export async function refundToWallet(ctx: Context, tx: Tx, payment: PaymentRow): Promise<void> {
   await markRefunded(ctx, tx, payment, 'wallet');
   await returnToWallet(ctx, tx, payment, payment.amountPaise);
-  await notifyOfRefund(ctx, tx, payment, payment.amountPaise);
+  await notifyPayer(ctx, tx, payment, 'refund_issued');
 }
 
 export async function refundToCard(ctx: Context, tx: Tx, payment: PaymentRow): Promise<void> {
   const now = ctx.clock.now();
   await markRefunded(ctx, tx, payment, 'card');
-  await notifyOfRefund(ctx, tx, payment, payment.amountPaise);
+  await notifyPayer(ctx, tx, payment, 'refund_issued');
   const refundId = await insertCardRefund(tx, payment.id, now, nextAskAt(now, now));
   tx.afterCommit(() => sendRefund(ctx, refundId));
 }
 
-export function notifyOfRefund(
-  ctx: Context,
-  tx: Tx,
-  payment: PaymentRow,
-  amountPaise: number,
-): Promise<void> {
-  return notify(ctx, tx, {
-    userId: payment.payerId,
-    kind: 'refund_issued',
-    values: { amountPaise },
-    trip: tripOf(payment),
-  });
+/** Cash and UPI never passed through the operator, so their payee is billed to send them back. */
+export async function askPayeeToRepay(ctx: Context, tx: Tx, payment: PaymentRow): Promise<void> {
+  await markRefunded(ctx, tx, payment, payment.method);
+  const repayment = await createPayment(ctx, tx, repaymentOf(payment, payment.amountPaise));
+  await notifyPayer(ctx, tx, repayment, 'repayment_owed');
 }
 
 export const cardRefundDeadline: Deadline = {

@@ -10,19 +10,10 @@ import {
 import { lockRideOfCharge } from '../../dao/ride-dao';
 import { lockWallet } from '../../dao/wallet-dao';
 import type { Deadline } from '../../sweep/deadline';
-import { notify } from '../notifications/notify';
 import { awaitFirstAnswer, chargeDeadline, startCharge, type ChargeHandler } from './card-charges';
 import { findCard } from './cards';
-import {
-  changePayment,
-  createPayment,
-  markRefunded,
-  payeeOf,
-  repaymentOf,
-  tripOf,
-  voidPayment,
-} from './payment-record';
-import { refundToCard, refundToWallet } from './refunds';
+import { changePayment, createPayment, payeeOf, voidPayment } from './payment-record';
+import { askPayeeToRepay, refundToCard, refundToWallet } from './refunds';
 import { billWallet, creditPayee, payFromWallet, recordCollected } from './settle';
 
 export interface SeatBill {
@@ -95,7 +86,7 @@ export async function refundSeats(ctx: Context, tx: Tx, bookingId: string): Prom
   if (seat.status === 'pending') await voidPayment(ctx, tx, seat);
   else if (seat.method === 'wallet') await refundToWallet(ctx, tx, seat);
   else if (seat.method === 'card') await refundToCard(ctx, tx, seat);
-  else await askHostToRepay(ctx, tx, seat);
+  else await askPayeeToRepay(ctx, tx, seat);
 }
 
 /** Gives the host the held money less commission, and bills the commission on the other seats. */
@@ -122,18 +113,6 @@ async function payHost(ctx: Context, tx: Tx, seat: PaymentRow): Promise<void> {
     await changePayment(ctx, tx, await createPayment(ctx, tx, commission), { status: 'succeeded' });
   }
   await creditPayee(ctx, tx, seat, seat.amountPaise - commission.amountPaise);
-}
-
-async function askHostToRepay(ctx: Context, tx: Tx, seat: PaymentRow): Promise<void> {
-  await markRefunded(ctx, tx, seat, seat.method);
-  const repayment = await createPayment(ctx, tx, repaymentOf(seat, seat.amountPaise));
-  await notify(ctx, tx, {
-    userId: repayment.payerId,
-    kind: 'repayment_owed',
-    aboutUserId: repayment.payeeId,
-    values: { amountPaise: repayment.amountPaise },
-    trip: tripOf(seat),
-  });
 }
 
 function seatCharges(onCardOutcome: SeatChargeListener): ChargeHandler {

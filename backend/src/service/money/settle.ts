@@ -4,9 +4,9 @@ import type { Tx } from '../../dao/db';
 import type { NewPayment, PaymentRow } from '../../dao/payment-dao';
 import { lockWallet } from '../../dao/wallet-dao';
 import { notify } from '../notifications/notify';
-import { listOpenDues } from './dues';
+import { listDues, listOpenDues } from './dues';
 import { creditWallet, debitWallet } from './move-wallet-money';
-import { changePayment, createPayment, tripOf, voidPayment } from './payment-record';
+import { changePayment, createPayment, stateOf, tripOf, voidPayment } from './payment-record';
 
 /** Pays all of it from the payer's wallet, or gives false and changes nothing. */
 export async function payFromWallet(ctx: Context, tx: Tx, payment: PaymentRow): Promise<boolean> {
@@ -107,6 +107,14 @@ export async function leaveDue(
     values: { amountPaise: payment.amountPaise },
     trip: tripOf(payment),
   });
+}
+
+/** For a fare that will not be paid as billed: the dues on its bill can be settled in any way again. */
+export async function freeDuesBilledWith(ctx: Context, tx: Tx, fare: PaymentRow): Promise<void> {
+  for (const due of await listDues(tx, fare.payerId)) {
+    const isOnThisBill = stateOf(due) === 'with_fare' && due.lockedByTripId === fare.tripRef;
+    if (isOnThisBill) await leaveDue(ctx, tx, due, null);
+  }
 }
 
 /** Oldest first. Paying one can set off a chain that comes back here, so each turn reads afresh. */

@@ -1,13 +1,16 @@
-import { sumPaise, type DriverEarnings, type PaymentChoice } from '@humraah/contract';
+import {
+  isPaidDirectly,
+  sumPaise,
+  type DriverEarnings,
+  type PaymentChoice,
+  type Rules,
+} from '@humraah/contract';
 import type { Context } from '../../context';
 import type { Db, Tx } from '../../dao/db';
-import {
-  insertBilledDue,
-  sumTaxiPaymentsTo,
-  type NewPayment,
-  type PaymentRow,
-} from '../../dao/payment-dao';
-import { lockDuesOfTrip } from './dues';
+import { sumTaxiPaymentsTo, type NewPayment, type PaymentRow } from '../../dao/payment-dao';
+import { lockWallet } from '../../dao/wallet-dao';
+import { openClaim } from './claims';
+import { listOpenDues } from './dues';
 import { payByCard } from './pay-by-card';
 import { changePayment, createPayment } from './payment-record';
 import { billWallet, leaveDue, payFromWallet, payPartFromWallet } from './settle';
@@ -17,20 +20,38 @@ export interface TaxiBill {
   riderId: string;
   driverId: string;
   amountPaise: number;
+  /** The fare that the rider agreed to when they booked. */
+  estimatePaise: number;
   choice: PaymentChoice;
 }
 
-/** Bills the fare, and the dues that the trip locked. Cash and UPI wait to be marked. */
+/**
+ * Bills the fare together with the rider's open dues, and gives the sum of the dues on the bill.
+ * Cash and UPI wait to be marked.
+ */
 export async function billFare(
   ctx: Context,
   tx: Tx,
   bill: TaxiBill,
 ): Promise<{ duesPaise: number }> {
   const { paymentMethod, cardId } = bill.choice;
+  await lockWallet(tx, bill.riderId);
   const dues = await addDuesToBill(ctx, tx, bill);
-  const fare = await createPayment(ctx, tx, toNewPayment('fare', bill));
 
-  if (paymentMethod === 'wallet') await payWhatWalletHolds(ctx, tx, fare, dues);
+  const whole = toTaxiPayment('fare', bill);
+  const excessPaise = excessOverEstimatePaise(ctx.rules, bill);
+  const fare = await createPayment(ctx, tx, {
+    ...whole,
+    amountPaise: bill.amountPaise - excessPaise,
+  });
+  if (excessPaise > 0) {
+    const excess = await createPayment(ctx, tx, { ...whole, amountPaise: excessPaise });
+    await openClaim(ctx, tx, excess, 'above_estimate');
+  }
+
+  if (paymentMethod === 'wallet') {
+    return { duesPaise: sumPaise(await payWhatWalletHolds(ctx, tx, fare, dues)) };
+  }
   if (paymentMethod === 'card') {
     await payByCard(ctx, tx, [fare, ...dues], { payerId: bill.riderId, cardId });
   }
@@ -40,7 +61,7 @@ export async function billFare(
 export async function billCancellationFee(ctx: Context, tx: Tx, bill: TaxiBill): Promise<void> {
   if (bill.amountPaise === 0) return;
   const { paymentMethod, cardId } = bill.choice;
-  const owed = toNewPayment('cancellation_fee', bill);
+  const owed = toTaxiPayment('cancellation_fee', bill);
   if (paymentMethod === 'wallet') return billWallet(ctx, tx, owed);
 
   const fee = await createPayment(ctx, tx, owed);
@@ -59,35 +80,45 @@ export async function sumTakings(
   return { trips, totalPaise, byMethod };
 }
 
+/** A wallet or a card is charged unasked, so the part far above the estimate is kept back. */
+function excessOverEstimatePaise(rules: Rules, bill: TaxiBill): number {
+  if (isPaidDirectly(bill.choice.paymentMethod)) return 0;
+  const limitPaise = Math.floor((bill.estimatePaise * rules.claims.fareAbovePercent) / 100);
+  return Math.max(0, bill.amountPaise - limitPaise);
+}
+
 async function addDuesToBill(ctx: Context, tx: Tx, bill: TaxiBill): Promise<PaymentRow[]> {
   const collected = {
+    lockedByTripId: bill.tripId,
     collectorId: bill.driverId,
     method: bill.choice.paymentMethod,
     shortfall: null,
   };
   const dues: PaymentRow[] = [];
-  for (const due of await lockDuesOfTrip(tx, bill.riderId, bill.tripId)) {
-    await insertBilledDue(tx, bill.tripId, due.id);
+  for (const due of await listOpenDues(tx, bill.riderId)) {
     dues.push(await changePayment(ctx, tx, due, collected));
   }
   return dues;
 }
 
-/** The fare comes first and may be paid in part. A due is paid whole or not at all. */
+/** Pays the fare first, in part if need be, then each due that fits whole. Gives the paid dues. */
 async function payWhatWalletHolds(
   ctx: Context,
   tx: Tx,
   fare: PaymentRow,
   dues: PaymentRow[],
-): Promise<void> {
+): Promise<PaymentRow[]> {
   const remainder = await payPartFromWallet(ctx, tx, fare);
   if (remainder) await leaveDue(ctx, tx, remainder, 'wallet_short');
+  const paid: PaymentRow[] = [];
   for (const due of dues) {
-    if (!(await payFromWallet(ctx, tx, due))) await leaveDue(ctx, tx, due, 'wallet_short');
+    if (await payFromWallet(ctx, tx, due)) paid.push(due);
+    else await leaveDue(ctx, tx, due, 'wallet_short');
   }
+  return paid;
 }
 
-function toNewPayment(kind: 'fare' | 'cancellation_fee', bill: TaxiBill): NewPayment {
+export function toTaxiPayment(kind: 'fare' | 'cancellation_fee', bill: TaxiBill): NewPayment {
   return {
     kind,
     tripKind: 'taxi',

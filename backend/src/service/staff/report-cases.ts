@@ -1,19 +1,29 @@
-import type { OpenReport, Page, PublicUser, ReportCase, ReportedPayment } from '@humraah/contract';
+import {
+  tripSteps,
+  type OpenReport,
+  type Page,
+  type PublicUser,
+  type ReportCase,
+  type ReportedPayment,
+} from '@humraah/contract';
 import { z } from 'zod';
 import type { Context } from '../../context';
 import { listBookingsOfRides } from '../../dao/booking-dao';
 import type { Db } from '../../dao/db';
 import {
   findReportCase,
+  getTripCourse,
   listOpenReportsAfter,
-  listTripCharges,
   type ReportCaseRow,
 } from '../../dao/desk-dao';
+import { listPaymentMarks } from '../../dao/payment-mark-dao';
+import { listTripCharges, type PaymentViewRow } from '../../dao/payment-view-dao';
 import { getUser } from '../../dao/user-dao';
 import { listVehiclesById } from '../../dao/vehicle-dao';
 import { Refusal } from '../../refusal/refusal';
 import { toPublicUser } from '../account/user-view';
 import { readCursor, ROWS_TO_FETCH, toPage } from '../common/paging';
+import { stateOf } from '../money/payment-record';
 import { toReport } from '../trips/reports';
 
 export async function listOpenReports(
@@ -33,10 +43,11 @@ export async function getReportCase(
   id: string,
 ): Promise<ReportCase> {
   const report = await requireReportCase(ctx.db, staffId, id);
-  const [traveller, driver, [vehicle = null], payments] = await Promise.all([
+  const [traveller, driver, [vehicle = null], course, payments] = await Promise.all([
     findPublicUser(ctx.db, report.travellerId),
     findPublicUser(ctx.db, report.driverId),
     listVehiclesById(ctx.db, report.vehicleId ? [report.vehicleId] : []),
+    getTripCourse(ctx.db, report.tripRef, report.rideId),
     listReportedPayments(ctx.db, report),
   ]);
   const trip = {
@@ -45,13 +56,19 @@ export async function getReportCase(
     status: report.tripStatus,
     startsAt: report.startsAt.toISOString(),
     stops: report.stops,
+    polyline: course.polyline,
+    drivenPolyline: course.drivenPolyline,
+    times: tripSteps.flatMap((step) => {
+      const at = course[step]?.toISOString();
+      return at ? [{ step, at }] : [];
+    }),
     fare: report.fare,
     closesBy: report.closesBy,
     traveller,
     driver,
     vehicle,
   };
-  return { ...toOpenReport(report), trip, payments };
+  return { ...toOpenReport(report), trip, payments: await withMarks(ctx.db, payments) };
 }
 
 /** A report about a trip of their own is hidden from a member of staff, as from anyone reported. */
@@ -69,10 +86,29 @@ export async function requireReportCase(
 export async function listReportedPayments(
   db: Db,
   { tripKind, tripRef }: ReportCaseRow,
-): Promise<ReportedPayment[]> {
+): Promise<PaymentViewRow[]> {
   if (tripKind !== 'ride') return listTripCharges(db, [tripRef]);
   const bookingIds = (await listBookingsOfRides(db, [tripRef])).map(({ id }) => id);
   return listTripCharges(db, bookingIds);
+}
+
+async function withMarks(db: Db, payments: PaymentViewRow[]): Promise<ReportedPayment[]> {
+  const paymentIds = payments.map(({ id }) => id);
+  const marks = await listPaymentMarks(db, paymentIds);
+  return payments.map((payment) => ({
+    id: payment.id,
+    kind: payment.kind,
+    payerName: payment.payerName,
+    amountPaise: payment.amountPaise,
+    method: payment.method,
+    status: payment.status,
+    claimCause: payment.claimCause,
+    remedy: payment.remedy,
+    state: stateOf(payment),
+    marks: marks
+      .filter(({ paymentId }) => paymentId === payment.id)
+      .map(({ name, mark, at }) => ({ name, mark, at: at?.toISOString() ?? null })),
+  }));
 }
 
 function toOpenReport(row: ReportCaseRow): OpenReport {

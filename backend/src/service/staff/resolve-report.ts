@@ -2,17 +2,19 @@ import type { ParsedInputOf } from '@humraah/contract';
 import type { Context } from '../../context';
 import type { Tx } from '../../dao/db';
 import { saveAnswer } from '../../dao/desk-dao';
+import { getPaymentRow } from '../../dao/payment-dao';
 import { lockRide } from '../../dao/ride-dao';
 import { lockUser } from '../../dao/user-dao';
 import { Refusal } from '../../refusal/refusal';
 import { finishRide } from '../carpool/complete-ride';
-import { refundPayment } from '../money/staff-refund';
+import { wasRaisedByUser } from '../cases/open-case';
+import { stateOf } from '../money/payment-record';
 import { notify } from '../notifications/notify';
 import { cancelTripAsStaff } from '../taxi/cancel-trip';
 import { endTripAsStaff } from '../taxi/end-trip';
 import { findOwnTrip } from '../trips/own-trip';
 import { logAction } from './log-action';
-import { listReportedPayments, requireReportCase } from './report-cases';
+import { requireReportCase } from './report-cases';
 
 export function answerReport(
   ctx: Context,
@@ -20,34 +22,23 @@ export function answerReport(
   { id, answer }: ParsedInputOf<'answerReport'>,
 ): Promise<void> {
   return ctx.db.transaction(async (tx) => {
-    const { reporterId: userId, tripKind, tripRef } = await requireReportCase(tx, staffId, id);
+    const report = await requireReportCase(tx, staffId, id);
+    const { reporterId: userId, tripKind, tripRef, paymentId } = report;
+    // An answer closes the case, and nobody would then be left to decide the objection.
+    if (paymentId && stateOf(await getPaymentRow(tx, paymentId)) === 'disputed') {
+      throw new Refusal('claim_undecided');
+    }
     await logAction(ctx, tx, { staffId, action: 'answer_report', userId, subjectId: id });
 
     // An answer may name its reader, so none is kept for a deleted account.
     const { deletedAt } = await lockUser(tx, userId);
     const isFirstAnswer = await saveAnswer(tx, id, deletedAt ? '' : answer, ctx.clock.now());
     if (!isFirstAnswer) throw new Refusal('already_decided');
-    if (deletedAt) return;
+    if (deletedAt || !wasRaisedByUser(report)) return;
 
     // A driver who has given the trip up can no longer open it.
     const trip = (await findOwnTrip(tx, userId, tripRef)) && { kind: tripKind, id: tripRef };
     await notify(ctx, tx, { userId, kind: 'report_answered', values: { reason: answer }, trip });
-  });
-}
-
-export function refundReportedPayment(
-  ctx: Context,
-  staffId: string,
-  { id, paymentId }: ParsedInputOf<'refundReportedPayment'>,
-): Promise<void> {
-  return ctx.db.transaction(async (tx) => {
-    const report = await requireReportCase(tx, staffId, id);
-    const payments = await listReportedPayments(tx, report);
-    if (!payments.some((payment) => payment.id === paymentId)) throw new Refusal('not_found');
-
-    const userId = report.reporterId;
-    await logAction(ctx, tx, { staffId, action: 'refund_payment', userId, subjectId: paymentId });
-    await refundPayment(ctx, tx, paymentId);
   });
 }
 

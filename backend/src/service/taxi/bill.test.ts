@@ -7,12 +7,12 @@ const quoted = {
   rates: standardRules.fares.mini,
   distanceM: 10_000,
   durationS: 1800,
-  duesPaise: 0,
 };
 
 function billFor(km: number, minutes: number) {
   const metered = { trackedDistanceM: km * 1000, trackedDurationS: minutes * 60 };
-  return toBill(standardRules, { ...quoted, ...metered, distanceSource: 'meter' });
+  const trip = { id: 'trip', finalFarePaise: null, ...quoted, ...metered };
+  return toBill(standardRules, { ...trip, distanceSource: 'meter' }, []);
 }
 
 it.each([

@@ -1,16 +1,27 @@
-import { computeFare, type Bill, type Rules } from '@humraah/contract';
+import {
+  computeFare,
+  listCarriedOver,
+  listCollectedDues,
+  sumPaise,
+  type Bill,
+  type Payment,
+  type Rules,
+} from '@humraah/contract';
 import type { TaxiTripRow } from '../../dao/taxi-trip-dao';
 import type { TaxiBill } from '../money/taxi-bills';
 import { driverOf } from './trip-rules';
 
-type Quoted = Pick<TaxiTripRow, 'rates' | 'distanceM' | 'durationS' | 'duesPaise'>;
-type Metered = Pick<TaxiTripRow, 'trackedDistanceM' | 'trackedDurationS' | 'distanceSource'>;
+type Quoted = Pick<TaxiTripRow, 'rates' | 'distanceM' | 'durationS'>;
+type Metered = Pick<
+  TaxiTripRow,
+  'trackedDistanceM' | 'trackedDurationS' | 'distanceSource' | 'finalFarePaise'
+>;
 
 /** A fare or a fee, from the trip's rider to its driver, by the method that was booked. */
 export function chargeFor(trip: TaxiTripRow, amountPaise: number): TaxiBill {
-  const { id: tripId, riderId, paymentMethod, cardId } = trip;
+  const { id: tripId, riderId, paymentMethod, cardId, fareEstimatePaise: estimatePaise } = trip;
   const choice = { paymentMethod, cardId };
-  return { tripId, riderId, driverId: driverOf(trip), amountPaise, choice };
+  return { tripId, riderId, driverId: driverOf(trip), amountPaise, estimatePaise, choice };
 }
 
 /** What is billed when the meter has nothing: the quoted distance, or less for a quicker trip. */
@@ -20,8 +31,12 @@ export function estimateDistanceM(quoted: Quoted, durationS: number): number {
 }
 
 /** The lines of a receipt, or null until the trip is completed. */
-export function toBill(rules: Rules, trip: Quoted & Metered): Bill | null {
-  const { rates, trackedDistanceM, trackedDurationS, distanceSource, duesPaise } = trip;
+export function toBill(
+  rules: Rules,
+  trip: Quoted & Metered & { id: string },
+  payments: Payment[],
+): Bill | null {
+  const { rates, trackedDistanceM, trackedDurationS, distanceSource } = trip;
   if (trackedDistanceM === null || trackedDurationS === null || !distanceSource) return null;
 
   const fare = computeFare(rates, trackedDistanceM, trackedDurationS);
@@ -35,11 +50,18 @@ export function toBill(rules: Rules, trip: Quoted & Metered): Bill | null {
     timePaise: fare.timePaise - quoted.timePaise,
   };
 
+  const farePaise = trip.finalFarePaise ?? fare.farePaise;
+  const duesPaise = sumPaise(listCollectedDues(trip.id, payments));
+  const carriedOverPaise = sumPaise(listCarriedOver(trip.id, payments));
   return {
     ...fare,
+    correctionPaise: farePaise - fare.farePaise,
+    farePaise,
     duesPaise,
-    totalPaise: fare.farePaise + duesPaise,
+    carriedOverPaise,
+    totalPaise: farePaise + duesPaise - carriedOverPaise,
     distanceSource,
-    difference: isFarFromQuote ? difference : null,
+    // The meter no longer explains a fare that staff have set.
+    difference: isFarFromQuote && farePaise === fare.farePaise ? difference : null,
   };
 }

@@ -11,13 +11,12 @@ import {
   listOpenTripsOfRider,
   lockTaxiTrip,
   saveTripOrder,
-  saveTripProgress,
   type TaxiTripRow,
   type TripOrder,
 } from '../../dao/taxi-trip-dao';
 import { Refusal } from '../../refusal/refusal';
 import { lockUserInGoodStanding } from '../account/standing';
-import { lockDues, releaseDues, requireDuesWithinLimit } from '../money/dues';
+import { requireFreeToBook } from '../money/dues';
 import { checkPaymentChoice } from '../money/payment-choice';
 import { createOnce, type IdempotencyKey } from '../common/create-once';
 import { askNextDriver, searchFrom, type SearchTimes } from './dispatch';
@@ -41,13 +40,11 @@ export async function bookTrip(
     const createdAt = ctx.clock.now();
     const status = order.scheduledAt ? 'scheduled' : 'requested';
     const search = planSearch(ctx.rules, order, createdAt);
-    let trip = await insertTaxiTrip(
+    const trip = await insertTaxiTrip(
       tx,
       { riderId, status, pin: drawPin(), createdAt, ...search },
       order,
     );
-    const duesPaise = await lockDues(tx, riderId, trip.id);
-    if (duesPaise > 0) trip = await saveTripProgress(tx, trip, { duesPaise });
 
     if (status === 'requested') await askNextDriver(ctx, tx, trip);
     announceTaxiTrip(ctx, tx, trip);
@@ -72,10 +69,8 @@ export async function changeTrip(
       openTrips.filter((open) => open.id !== id),
     );
 
-    await releaseDues(tx, id);
-    const duesPaise = await lockDues(tx, riderId, id);
     const move = order.scheduledAt ? 'change' : 'beginSearch';
-    const changes = { ...planSearch(ctx.rules, order, ctx.clock.now()), duesPaise };
+    const changes = planSearch(ctx.rules, order, ctx.clock.now());
     const trip = await moveTrip(ctx, tx, await saveTripOrder(tx, id, order), move, changes);
 
     if (trip.status === 'requested') await askNextDriver(ctx, tx, trip);
@@ -91,7 +86,7 @@ async function checkOrder(
 ): Promise<TripOrder> {
   const quote = await findHeldQuote(tx, riderId, quoteId, ctx.clock.now());
   if (!quote) throw new Refusal('quote_expired');
-  await requireDuesWithinLimit(ctx, tx, riderId);
+  await requireFreeToBook(ctx, tx, riderId);
 
   const rates = quote.rates[vehicleClass];
   const amountPaise = computeFare(rates, quote.distanceM, quote.durationS).farePaise;

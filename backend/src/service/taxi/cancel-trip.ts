@@ -6,7 +6,6 @@ import { deleteMessageNotification } from '../../dao/notification-dao';
 import { giveUpOffer, settleOffer } from '../../dao/taxi-offer-dao';
 import { lockTaxiTrip, type TaxiTripRow } from '../../dao/taxi-trip-dao';
 import { Refusal } from '../../refusal/refusal';
-import { releaseDues } from '../money/dues';
 import { billCancellationFee } from '../money/taxi-bills';
 import { chargeFor } from './bill';
 import { askNextDriver, searchFrom, withdrawOffer } from './dispatch';
@@ -42,20 +41,19 @@ export async function cancelTripAsStaff(ctx: Context, tx: Tx, id: string): Promi
   await tellDriver(ctx, tx, trip, 'trip_cancelled_by_staff', values);
 }
 
-/** Cancels a locked trip, frees its driver and its dues, and bills any fee. */
+/** Cancels a locked trip, frees its driver, and bills any fee. */
 export async function closeAsCancelled(
   ctx: Context,
   tx: Tx,
   trip: TaxiTripRow,
   cancellation: NonNullable<TaxiTrip['cancellation']>,
 ): Promise<TaxiTripRow> {
-  const changes = { cancellation, dispatchAt: null, endedAt: ctx.clock.now(), duesPaise: 0 };
+  const changes = { cancellation, dispatchAt: null, endedAt: ctx.clock.now() };
   const cancelled = await moveTrip(ctx, tx, trip, 'cancel', changes);
 
   if (trip.driverId) await settleOffer(tx, trip.id, 'closed');
   else await withdrawOffer(ctx, tx, trip.id, 'closed');
 
-  await releaseDues(tx, trip.id);
   const { feePaise } = cancellation;
   if (feePaise > 0) await billCancellationFee(ctx, tx, chargeFor(trip, feePaise));
   return cancelled;

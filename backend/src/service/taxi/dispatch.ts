@@ -13,7 +13,6 @@ import {
 } from '../../dao/taxi-trip-dao';
 import { getUser } from '../../dao/user-dao';
 import type { Deadline } from '../../sweep/deadline';
-import { releaseDues } from '../money/dues';
 import { moveTrip } from './moves';
 import { findNearestDrivers } from './nearest-drivers';
 import { toOffer } from './offer-view';
@@ -135,8 +134,7 @@ async function beginScheduledSearch(ctx: Context, tx: Tx, trip: TaxiTripRow): Pr
 }
 
 async function endSearch(ctx: Context, tx: Tx, trip: TaxiTripRow): Promise<void> {
-  const changes = { dispatchAt: null, endedAt: ctx.clock.now(), duesPaise: 0 };
+  const changes = { dispatchAt: null, endedAt: ctx.clock.now() };
   await moveTrip(ctx, tx, trip, 'endSearch', changes);
-  await releaseDues(tx, trip.id);
   await tellRider(ctx, tx, trip, 'no_driver', { place: dropOffOf(trip).label });
 }

@@ -7,6 +7,7 @@ import { findTaxiTrip, type TaxiTripRow } from '../../dao/taxi-trip-dao';
 import { getUser } from '../../dao/user-dao';
 import { listVehiclesById } from '../../dao/vehicle-dao';
 import { toPublicUser } from '../account/user-view';
+import { sumOpenDues } from '../money/dues';
 import { listTripPayments } from '../money/payment-view';
 import { toBill } from './bill';
 import { requireOwnTrip } from './trip-access';
@@ -30,6 +31,9 @@ export async function toTaxiTrip(
     isRider && trip.endedAt ? listLostDrivers(ctx.db, trip.id) : [],
     listTripPayments(ctx, ctx.db, trip.id, viewerId),
   ]);
+  const bill = toBill(ctx.rules, trip, payments);
+  // Until it ends, a trip shows the dues that it would collect if it ended now.
+  const duesPaise = trip.endedAt ? (bill?.duesPaise ?? 0) : await sumOpenDues(ctx.db, trip.riderId);
   const isBeforeRide = trip.status === 'assigned' || trip.status === 'arriving';
 
   return {
@@ -68,12 +72,12 @@ export async function toTaxiTrip(
     paymentMethod: trip.paymentMethod,
     cardId: isRider ? trip.cardId : null,
     fareEstimatePaise: trip.fareEstimatePaise,
-    duesPaise: trip.duesPaise,
+    duesPaise,
     finalFarePaise: trip.finalFarePaise,
     trackedDistanceM: trip.trackedDistanceM,
     trackedDurationS: trip.trackedDurationS,
     drivenPolyline: trip.drivenPolyline,
-    bill: toBill(ctx.rules, trip),
+    bill,
     payments,
   };
 }

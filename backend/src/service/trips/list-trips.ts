@@ -47,6 +47,8 @@ function summarise(ctx: Context, trips: TripListRow[]): TripSummary[] {
     stops: trip.stops,
     durationS: trip.durationS,
     amountPaise: sumAmounts(ctx.rules, trip),
+    refundedPaise: trip.refundedPaise,
+    waivedPaise: trip.waivedPaise,
     seats: trip.seats,
     otherUser: trip.otherUser && toPublicUser(trip.otherUser),
     vehicleClass: trip.vehicleClass,
@@ -57,10 +59,13 @@ function summarise(ctx: Context, trips: TripListRow[]): TripSummary[] {
   }));
 }
 
-function sumAmounts(rules: Rules, { role, amountsPaise }: TripListRow): number {
-  return amountsPaise
-    .map((amount) => (role === 'host' ? amount - commissionPaise(rules, amount) : amount))
-    .reduce((sum, amount) => sum + amount, 0);
+function sumAmounts(rules: Rules, trip: TripListRow): number {
+  const { role, amountsPaise, refundedPaise, waivedPaise } = trip;
+  if (role === 'host') {
+    return amountsPaise.reduce((sum, amount) => sum + amount - commissionPaise(rules, amount), 0);
+  }
+  // A cancelled seat has a refund, and already no amount.
+  return Math.max(0, (amountsPaise[0] ?? 0) - refundedPaise - waivedPaise);
 }
 
 function chooseNextAction(ctx: Context, trip: TripListRow): TripSummary['nextAction'] {

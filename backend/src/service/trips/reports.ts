@@ -3,6 +3,7 @@ import type { Context } from '../../context';
 import type { Db } from '../../dao/db';
 import { getReport, insertReport, listOwnReports, type ReportRow } from '../../dao/report-dao';
 import { hasGivenUpTrip } from '../../dao/trip-sides-dao';
+import { wasRaisedByUser } from '../cases/open-case';
 import { createOnce, type IdempotencyKey } from '../common/create-once';
 import { onePage } from '../common/paging';
 import { getOwnTrip } from './own-trip';
@@ -28,7 +29,8 @@ export async function listReports(
   tripRef: string,
 ): Promise<Page<Report>> {
   await requireReportable(ctx.db, userId, tripRef);
-  return onePage((await listOwnReports(ctx.db, userId, tripRef)).map(toReport));
+  const reports = await listOwnReports(ctx.db, userId, tripRef);
+  return onePage(reports.filter(wasRaisedByUser).map(toReport));
 }
 
 /** A driver may have cancelled because of the very problem that they want to report. */
@@ -38,7 +40,7 @@ async function requireReportable(db: Db, userId: string, tripRef: string): Promi
 }
 
 export function toReport(row: ReportRow): Report {
-  const { id, tripRef, reporterId, topic, text, answer } = row;
+  const { id, tripRef, reporterId, topic, text, cause, figures, answer } = row;
   const status = row.answeredAt ? 'answered' : 'open';
   return {
     id,
@@ -46,6 +48,8 @@ export function toReport(row: ReportRow): Report {
     reporterId,
     topic,
     text,
+    cause,
+    figures,
     answer,
     status,
     createdAt: row.createdAt.toISOString(),

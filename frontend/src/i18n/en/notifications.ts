@@ -88,6 +88,30 @@ const kinds: Record<NotificationKind, { title: string; body: string }> = {
     title: 'Money to return',
     body: '%{name} had already paid for a cancelled seat. Please return %{amount}.',
   },
+  payment_claimed: {
+    title: '%{name} is asking for %{amount}',
+    body: 'Accept it or object. With no answer, it becomes a due: %{when}.',
+  },
+  claim_objected: {
+    title: '%{name} objects to paying %{amount}',
+    body: 'Our staff will look at the trip and decide.',
+  },
+  claim_upheld: {
+    title: '%{amount} is to be paid',
+    body: 'Our staff looked at the trip, and found that it is owed. %{reason}',
+  },
+  payment_refunded: {
+    title: '%{amount} was refunded to %{name}',
+    body: 'Our staff looked at the trip and returned it, so your share is taken back. %{reason}',
+  },
+  payment_waived: {
+    title: '%{amount} was waived',
+    body: 'Our staff looked at the trip, and it no longer has to be paid. %{reason}',
+  },
+  fare_corrected: {
+    title: 'The fare is now %{amount}',
+    body: 'Our staff looked at the trip and corrected it. %{reason}',
+  },
   topup_succeeded: { title: 'Money added', body: '%{amount} was added to your wallet.' },
   topup_failed: {
     title: 'Top-up failed',

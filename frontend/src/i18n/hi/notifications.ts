@@ -79,6 +79,30 @@ const kinds: typeof english.kinds = {
     title: 'पैसे लौटाने हैं',
     body: '%{name} ने रद्द हुई सीट के पैसे दे दिए थे। कृपया %{amount} लौटाएँ।',
   },
+  payment_claimed: {
+    title: '%{name} ने %{amount} माँगे हैं',
+    body: 'इसे मानें या आपत्ति करें। जवाब न देने पर यह बकाया बन जाएगा: %{when}।',
+  },
+  claim_objected: {
+    title: '%{name} को %{amount} देने पर आपत्ति है',
+    body: 'हमारा स्टाफ़ यात्रा देखकर फ़ैसला करेगा।',
+  },
+  claim_upheld: {
+    title: '%{amount} चुकाए जाने हैं',
+    body: 'हमारे स्टाफ़ ने यात्रा देखी और पाया कि यह रकम बनती है। %{reason}',
+  },
+  payment_refunded: {
+    title: '%{name} को %{amount} लौटाए गए',
+    body: 'हमारे स्टाफ़ ने यात्रा देखकर यह रकम लौटाई है, इसलिए आपका हिस्सा वापस लिया जा रहा है। %{reason}',
+  },
+  payment_waived: {
+    title: '%{amount} माफ़ किए गए',
+    body: 'हमारे स्टाफ़ ने यात्रा देखी, और अब यह रकम नहीं चुकानी है। %{reason}',
+  },
+  fare_corrected: {
+    title: 'किराया अब %{amount} है',
+    body: 'हमारे स्टाफ़ ने यात्रा देखकर इसे सुधारा है। %{reason}',
+  },
   topup_succeeded: { title: 'पैसे जुड़ गए', body: 'आपके वॉलेट में %{amount} जोड़े गए।' },
   topup_failed: { title: 'पैसे नहीं जुड़े', body: '%{amount} नहीं जुड़ सके। आपके कार्ड से कुछ नहीं कटा।' },
   payout_created: {

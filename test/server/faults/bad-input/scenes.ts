@@ -103,6 +103,22 @@ const reportedFare = atDesk(async () => {
   return { ...(await report(rider, String(fare.tripRef))), paymentId: fare.id };
 });
 
+async function aClaim() {
+  const [rider, driver] = [await aUser(), await anApprovedUser()];
+  const { id } = await runUpFare(rider, driver);
+  return { rider, claim: await driver.markNotReceived({ id }) };
+}
+
+const claimed: SetUp = async () => {
+  const { rider, claim } = await aClaim();
+  return [rider, { id: claim.id }];
+};
+
+const reportedClaim = atDesk(async () => {
+  const { rider, claim } = await aClaim();
+  return { ...(await report(rider, String(claim.tripRef))), paymentId: claim.id };
+});
+
 const payoutCase = atDesk(async () => {
   const { host } = await aCompletedRide({ paymentMethod: 'wallet' });
   return { id: (await host.withdraw({ amountPaise: 10_000 })).id };
@@ -170,6 +186,9 @@ const SCENES: Partial<Record<EndpointName | ClientEventName, SetUp>> = {
   getPayment: afterFare('rider'),
   payNow: afterFare('rider'),
   markReceived: afterFare('driver'),
+  markNotReceived: afterFare('driver'),
+  acceptClaim: claimed,
+  objectToClaim: claimed,
 
   listTrips: driving,
   rateTrip: afterFare('rider'),
@@ -191,6 +210,8 @@ const SCENES: Partial<Record<EndpointName | ClientEventName, SetUp>> = {
   getReportCase: reportedFare,
   answerReport: reportedFare,
   refundReportedPayment: reportedFare,
+  upholdReportedClaim: reportedClaim,
+  correctReportedFare: reportedFare,
   closeReportedTrip: atDesk(() =>
     anAssignedTrip().then(({ rider, trip }) => report(rider, trip.id)),
   ),

@@ -1,0 +1,44 @@
+import type { CaseCause, CaseFigures, Report, TripLink } from '@humraah/contract';
+import type { Context } from '../../context';
+import type { Tx } from '../../dao/db';
+import { upsertCase } from '../../dao/report-dao';
+
+const TOPICS: Record<CaseCause, Report['topic']> = {
+  late_pings: 'fare',
+  claim_objection: 'payment',
+  never_received: 'payment',
+  did_not_ride: 'payment',
+};
+
+interface NewCase {
+  trip: TripLink;
+  /** Whose case it is. If their own word raised it, they see it and are sent the answer. */
+  userId: string;
+  cause: CaseCause;
+  figures: CaseFigures;
+  /** What that user wrote, if anything. */
+  text?: string;
+  /** Given when the case is about one of the trip's payments. */
+  paymentId?: string;
+}
+
+/** Puts a trip in the staff's queue of reports. While that case is open, only its figures change. */
+export async function openCase(ctx: Context, tx: Tx, input: NewCase): Promise<void> {
+  const { trip, userId, cause, figures, text = '', paymentId = null } = input;
+  await upsertCase(tx, {
+    tripKind: trip.kind,
+    tripRef: trip.id,
+    reporterId: userId,
+    topic: TOPICS[cause],
+    text,
+    cause,
+    figures,
+    paymentId,
+    createdAt: ctx.clock.now(),
+  });
+}
+
+/** The server notices late pings by itself, so nobody is waiting for an answer about them. */
+export function wasRaisedByUser({ cause }: Pick<Report, 'cause'>): boolean {
+  return cause !== 'late_pings';
+}

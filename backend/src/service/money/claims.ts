@@ -1,0 +1,106 @@
+import { isUndecidedClaim, type ClaimCause, type Payment } from '@humraah/contract';
+import { addSeconds } from 'date-fns/addSeconds';
+import type { Context } from '../../context';
+import type { Tx } from '../../dao/db';
+import { getPaymentRow, lockUnansweredClaim, type PaymentRow } from '../../dao/payment-dao';
+import { lockWallet } from '../../dao/wallet-dao';
+import { Refusal } from '../../refusal/refusal';
+import type { Deadline } from '../../sweep/deadline';
+import { openCase } from '../cases/open-case';
+import { notifyPayee, notifyPayer } from './notify-sides';
+import { changePayment, lockPaymentBy, recordMark, stateOf, tripOf } from './payment-record';
+import { getPayment } from './payment-view';
+import { leaveDue } from './settle';
+
+/**
+ * Makes a pending payment a claim, because it rests on its payee's word. Nothing collects it until
+ * the payer accepts it, their time to answer runs out, or staff uphold it.
+ */
+export async function openClaim(
+  ctx: Context,
+  tx: Tx,
+  payment: PaymentRow,
+  claimCause: ClaimCause,
+): Promise<void> {
+  const claimEndsAt = addSeconds(ctx.clock.now(), ctx.rules.claims.answerWithinS);
+  const claim = await changePayment(ctx, tx, payment, {
+    claimCause,
+    claimStatus: 'open',
+    claimEndsAt,
+  });
+  // A deleted account cannot be asked.
+  if ((await lockWallet(tx, claim.payerId)).isClosed) await upholdClaim(ctx, tx, claim);
+  else await notifyPayer(ctx, tx, claim, 'payment_claimed', { at: claimEndsAt.toISOString() });
+}
+
+/** Makes a claim a due without its payer's consent, and tells them. */
+export async function upholdClaim(ctx: Context, tx: Tx, claim: PaymentRow): Promise<void> {
+  await leaveDue(ctx, tx, await changePayment(ctx, tx, claim, { claimStatus: 'upheld' }), null);
+}
+
+export const claimDeadline: Deadline = {
+  name: 'unanswered claim',
+  claim: lockUnansweredClaim,
+  async fire(ctx, tx, paymentId) {
+    const payment = await getPaymentRow(tx, paymentId);
+    if (stateOf(payment) === 'claimed') await upholdClaim(ctx, tx, payment);
+  },
+};
+
+/** Safe to repeat. It also withdraws an objection. */
+export async function acceptClaim(ctx: Context, userId: string, id: string): Promise<Payment> {
+  await ctx.db.transaction(async (tx) => {
+    const payment = await lockPaymentBy(tx, userId, id);
+    if (isUndecidedClaim(stateOf(payment))) await recordAcceptance(ctx, tx, payment);
+    else if (payment.claimStatus !== 'upheld') throw new Refusal('claim_not_open');
+  });
+  return getPayment(ctx, userId, id);
+}
+
+export async function recordAcceptance(
+  ctx: Context,
+  tx: Tx,
+  claim: PaymentRow,
+): Promise<PaymentRow> {
+  await recordMark(ctx, tx, claim, claim.payerId, 'accepted');
+  return changePayment(ctx, tx, claim, { claimStatus: 'upheld', isDue: true });
+}
+
+/** Safe to repeat. */
+export async function objectToClaim(
+  ctx: Context,
+  userId: string,
+  { id, text }: { id: string; text?: string },
+): Promise<Payment> {
+  await ctx.db.transaction(async (tx) => {
+    const payment = await lockPaymentBy(tx, userId, id);
+    const state = stateOf(payment);
+    if (state === 'claimed') await recordObjection(ctx, tx, payment, text);
+    else if (state !== 'disputed') throw new Refusal('claim_not_open');
+  });
+  return getPayment(ctx, userId, id);
+}
+
+/** Hands a claim to staff. It stays uncollected until they uphold or waive it. */
+export async function recordObjection(
+  ctx: Context,
+  tx: Tx,
+  claim: PaymentRow,
+  text?: string,
+): Promise<void> {
+  const trip = tripOf(claim);
+  if (!trip) throw new Error(`Claim ${claim.id} belongs to no trip`);
+  const neverCame = claim.claimCause === 'says_paid';
+
+  await changePayment(ctx, tx, claim, { claimStatus: 'objected', isDue: false, shortfall: null });
+  await recordMark(ctx, tx, claim, claim.payerId, neverCame ? 'not_received' : 'objected');
+  await notifyPayee(ctx, tx, claim, 'claim_objected');
+  await openCase(ctx, tx, {
+    trip,
+    userId: claim.payerId,
+    cause: neverCame ? 'never_received' : 'claim_objection',
+    figures: { billedPaise: claim.amountPaise },
+    text,
+    paymentId: claim.id,
+  });
+}
