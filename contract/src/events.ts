@@ -37,6 +37,8 @@ export interface ServerEvents {
   /** Something about this trip has changed; not always its status. */
   'trip:status': { tripId: string; kind: TripKind; status: TripStatus };
   'payment:status': { paymentId: string };
+  /** One of the user's phones has taken the duty from another. */
+  'duty:moved': Record<string, never>;
   'driver:location': CarLocation;
   eta: Eta;
   'chat:message': Message;

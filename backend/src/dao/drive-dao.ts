@@ -1,4 +1,3 @@
-import type { Duty } from '@humraah/contract';
 import type { Db } from './db';
 
 /** A taxi trip that has a driver, or a carpool ride that has started. */
@@ -61,13 +60,4 @@ export async function findPart(
     [userId, tripId],
   );
   return row?.part;
-}
-
-export function findDuty(db: Db, userId: string): Promise<Duty> {
-  return db.one(
-    `SELECT trip_id,
-       trip_id IS NOT NULL OR EXISTS (SELECT FROM drivers WHERE user_id = $1 AND online) AS is_on_duty
-     FROM (SELECT (SELECT trip_id FROM drives WHERE driver_id = $1 LIMIT 1)) AS driven`,
-    [userId],
-  );
 }

@@ -38,6 +38,9 @@ const STUCK_CHECKS: Checks = {
   'no taxi trip is stuck in its search': `
     SELECT id, dispatch_at FROM taxi_trips WHERE dispatch_at < ${LONG_OVERDUE}`,
 
+  'no live taxi trip is stuck with its trace unread': `
+    SELECT id, check_at FROM taxi_trips WHERE ended_at IS NULL AND check_at < ${LONG_OVERDUE}`,
+
   'no taxi trip is stuck with a driver who has been silent for a day': `
     SELECT id FROM taxi_trips t
     WHERE ended_at IS NULL AND driver_id IS NOT NULL

@@ -17,10 +17,13 @@ export interface Fix extends TimedPoint {
 
 export interface PingRow extends Fix {
   userId: string;
+  sessionId: string;
   tripId: string | null;
 }
 
 export interface PingedDrive extends Drive {
+  /** The session whose pings were taken for this trip. */
+  sessionId: string;
   /** The two newest positions that are fit to show, oldest first. */
   recent: TimedPoint[];
 }
@@ -30,25 +33,37 @@ const FIX_COLUMNS = `lat, lon, heading, accuracy_m, mocked, ${AT_MS} AS at_ms`;
 const IS_FIT_TO_SHOW = `NOT mocked AND accuracy_m <= ${SHOWN_ACCURACY_M}`;
 
 /**
- * In one statement: keeps the pings of those who are driving the trip they name, notes where each
- * driver was last heard, and gives those trips as they stood before these pings.
+ * In one statement: keeps the pings that a phone on duty sends for its own trip, notes where each
+ * driver was last heard, and gives the live trips as they stood before these pings. A completed
+ * taxi trip still takes pings, since a phone with no signal may deliver them long after.
  */
 export function savePings(db: Db, pings: PingRow[]): Promise<PingedDrive[]> {
   return db.rows(
     `WITH sent AS (
-       SELECT "userId" AS user_id, "tripId" AS trip_id, to_timestamp("atMs" / 1000) AS at,
-         lat, lon, "accuracyM" AS accuracy_m, heading, mocked
+       SELECT "userId" AS user_id, "sessionId" AS session_id, "tripId" AS trip_id,
+         to_timestamp("atMs" / 1000) AS at, lat, lon, "accuracyM" AS accuracy_m, heading, mocked
        FROM json_to_recordset($1) AS ping (
-         "userId" uuid, "tripId" uuid, "atMs" float8, lat float8, lon float8,
+         "userId" uuid, "sessionId" uuid, "tripId" uuid, "atMs" float8, lat float8, lon float8,
          "accuracyM" integer, heading smallint, mocked boolean
        )
+       WHERE (
+         SELECT (session_id = "sessionId"
+           OR previous_session_id = "sessionId" AND to_timestamp("atMs" / 1000) < taken_at) IS TRUE
+         FROM duty_sessions WHERE user_id = "userId"
+       ) IS NOT FALSE
      ), driven AS (
-       SELECT drive.* FROM (SELECT DISTINCT user_id, trip_id FROM sent) AS named, LATERAL (
+       SELECT drive.*, named.session_id
+       FROM (SELECT DISTINCT user_id, session_id, trip_id FROM sent) AS named, LATERAL (
          SELECT * FROM drives WHERE trip_id = named.trip_id AND driver_id = named.user_id LIMIT 1
        ) AS drive
      ), stored AS (
        INSERT INTO pings (user_id, trip_id, at, lat, lon, accuracy_m, heading, mocked)
-       SELECT * FROM sent WHERE (user_id, trip_id) IN (SELECT driver_id, trip_id FROM driven)
+       SELECT user_id, trip_id, at, lat, lon, accuracy_m, heading, mocked FROM sent
+       WHERE (user_id, trip_id) IN (SELECT driver_id, trip_id FROM driven) OR (
+         SELECT status = 'completed' AND driver_id = sent.user_id
+           AND sent.at < ended_at + interval '1 day'
+         FROM taxi_trips WHERE id = sent.trip_id
+       )
        ON CONFLICT DO NOTHING
      ), heard AS (
        UPDATE drivers SET lat = newest.lat, lon = newest.lon, heard_at = newest.at

@@ -1,4 +1,4 @@
-import type { CancelReason, TaxiTrip } from '@humraah/contract';
+import type { GiveUpReason, TaxiTrip } from '@humraah/contract';
 import type { Db, Tx } from './db';
 
 type OfferStatus = 'open' | 'accepted' | 'declined' | 'lapsed' | 'given_up' | 'closed';
@@ -57,7 +57,7 @@ export function settleOffer(
   );
 }
 
-export async function giveUpOffer(tx: Tx, tripId: string, reason: CancelReason): Promise<void> {
+export async function giveUpOffer(tx: Tx, tripId: string, reason: GiveUpReason): Promise<void> {
   await tx.run(
     `UPDATE taxi_offers SET status = 'given_up', give_up_reason = $2
      WHERE trip_id = $1 AND status = 'accepted'`,

@@ -1,9 +1,11 @@
 import type {
   Bill,
   FareRates,
+  MeterStop,
   PaymentMethod,
   TaxiStatus,
   TaxiTrip,
+  TripEnding,
   VehicleClass,
 } from '@humraah/contract';
 import type { DueRow } from '../sweep/deadline';
@@ -25,7 +27,6 @@ export interface TripProgress {
   status: TaxiStatus;
   driverId: string | null;
   vehicleId: string | null;
-  duesPaise: number;
   dispatchAt: Date | null;
   searchEndsAt: Date | null;
   pin: string;
@@ -43,6 +44,12 @@ export interface TripProgress {
   trackedDurationS: number | null;
   distanceSource: Bill['distanceSource'] | null;
   drivenPolyline: string | null;
+  checkAt: Date | null;
+  meterStop: MeterStop | null;
+  stillRidingAt: Date | null;
+  ending: TripEnding | null;
+  endAskedAt: Date | null;
+  lateFarePaise: number | null;
 }
 
 /** Timestamps, by the index of a stop. */
@@ -100,18 +107,19 @@ export async function saveTripProgress(
   const trip = { ...locked, ...changes };
   await tx.run(
     `UPDATE taxi_trips SET
-       status = $2, driver_id = $3, vehicle_id = $4, dues_paise = $5, dispatch_at = $6,
-       search_ends_at = $7, pin = $8, pin_misses = $9, pin_locked_until = $10, next_stop_idx = $11,
-       assigned_at = $12, arrived_at = $13, waiting_since = $14, started_at = $15, ended_at = $16,
-       cancellation = $17, final_fare_paise = $18, tracked_distance_m = $19,
-       tracked_duration_s = $20, distance_source = $21, driven_polyline = $22
+       status = $2, driver_id = $3, vehicle_id = $4, dispatch_at = $5,
+       search_ends_at = $6, pin = $7, pin_misses = $8, pin_locked_until = $9, next_stop_idx = $10,
+       assigned_at = $11, arrived_at = $12, waiting_since = $13, started_at = $14, ended_at = $15,
+       cancellation = $16, final_fare_paise = $17, tracked_distance_m = $18,
+       tracked_duration_s = $19, distance_source = $20, driven_polyline = $21, check_at = $22,
+       meter_stop = $23, still_riding_at = $24, ending = $25, end_asked_at = $26,
+       late_fare_paise = $27
      WHERE id = $1`,
     [
       trip.id,
       trip.status,
       trip.driverId,
       trip.vehicleId,
-      trip.duesPaise,
       trip.dispatchAt,
       trip.searchEndsAt,
       trip.pin,
@@ -129,6 +137,12 @@ export async function saveTripProgress(
       trip.trackedDurationS,
       trip.distanceSource,
       trip.drivenPolyline,
+      trip.checkAt,
+      trip.meterStop,
+      trip.stillRidingAt,
+      trip.ending,
+      trip.endAskedAt,
+      trip.lateFarePaise,
     ],
   );
   return trip;
@@ -166,6 +180,34 @@ export function claimTripToDispatch(
     `SELECT id, dispatch_at AS due_at FROM taxi_trips
      WHERE dispatch_at <= $1 AND id <> ALL($2)
      ORDER BY dispatch_at, seq LIMIT 1 FOR NO KEY UPDATE SKIP LOCKED`,
+    [now, skipIds],
+  );
+}
+
+/** Those of these trips that the driver has completed since a given time. */
+export function listCompletedTrips(
+  db: Db,
+  { driverId, ids, since }: { driverId: string; ids: string[]; since: Date },
+): Promise<TaxiTripRow[]> {
+  return db.rows(
+    `SELECT * FROM taxi_trips
+     WHERE id = ANY($1) AND driver_id = $2 AND status = 'completed' AND ended_at > $3`,
+    [ids, driverId, since],
+  );
+}
+
+export async function bringCheckForward(db: Db, id: string, checkAt: Date): Promise<void> {
+  await db.run('UPDATE taxi_trips SET check_at = least(check_at, $2) WHERE id = $1', [id, checkAt]);
+}
+
+export function claimTripToCheck(
+  tx: Tx,
+  now: Date,
+  skipIds: string[],
+): Promise<DueRow | undefined> {
+  return tx.row(
+    `SELECT id, check_at AS due_at FROM taxi_trips WHERE check_at <= $1 AND id <> ALL($2)
+     ORDER BY check_at LIMIT 1 FOR NO KEY UPDATE SKIP LOCKED`,
     [now, skipIds],
   );
 }

@@ -1,5 +1,5 @@
 import type {
-  CancelReason,
+  GiveUpReason,
   Place,
   TripKind,
   TripRole,
@@ -35,7 +35,7 @@ export interface TripListRow {
   hasBillToPay: boolean;
   hasBillToCollect: boolean;
   isUnrated: boolean;
-  giveUpReason: CancelReason | null;
+  giveUpReason: GiveUpReason | null;
 }
 
 export type TripKey = [startsAt: string, seq: number, id: string];

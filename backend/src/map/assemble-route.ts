@@ -62,11 +62,14 @@ export function assembleRoute(
     if (!legToStop) return drive.goTo(stop, LANE);
 
     const [startM, startS] = [Math.round(drive.alongM), Math.round(drive.elapsedS)];
-    steps.push(...driveLeg(drive, legToStop, stop, legIdx));
+    const shape = decodeShape(legToStop);
+    const [from, to] = [shape[0], shape.at(-1)];
+    steps.push(...driveLeg(drive, { shape, maneuvers: legToStop.maneuvers }, stop, legIdx));
     legs.push({
       distanceM: Math.round(drive.alongM) - startM,
       durationS: Math.round(drive.elapsedS) - startS,
       endIdx: drive.lastIdx,
+      road: from && to && { from, to },
     });
   });
 
@@ -81,18 +84,26 @@ export function assembleRoute(
   };
 }
 
-/** The first step includes the stretch to the road, and the arrival the stretch from it. */
-function driveLeg(drive: Drive, leg: ValhallaLeg, stop: LatLon, legIdx: number): DrivingStep[] {
-  const shape = leg.summary.length < SAME_SPOT_KM ? [] : polyline.decode(leg.shape, 6);
+function decodeShape({ summary, shape }: ValhallaLeg): LatLon[] {
+  if (summary.length < SAME_SPOT_KM) return [];
+  return polyline.decode(shape, 6).map(([lat, lon]) => ({ lat, lon }));
+}
 
-  return leg.maneuvers.map((maneuver) => {
+/** The first step includes the stretch to the road, and the arrival the stretch from it. */
+function driveLeg(
+  drive: Drive,
+  { shape, maneuvers }: { shape: LatLon[]; maneuvers: Maneuver[] },
+  stop: LatLon,
+  legIdx: number,
+): DrivingStep[] {
+  return maneuvers.map((maneuver) => {
     const [startIdx, startM] = [drive.lastIdx, Math.round(drive.alongM)];
     const turn = toTurn(maneuver.type);
     const road = toRoad(maneuver);
 
     shape
       .slice(maneuver.begin_shape_index, maneuver.end_shape_index + 1)
-      .forEach(([lat, lon], idx) => drive.goTo({ lat, lon }, idx === 0 ? LANE : road));
+      .forEach((point, idx) => drive.goTo(point, idx === 0 ? LANE : road));
     if (turn === 'arrive') drive.goTo(stop, LANE);
 
     const stepM = Math.round(drive.alongM) - startM;

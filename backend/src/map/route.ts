@@ -17,6 +17,8 @@ export interface RouteLeg {
   durationS: number;
   /** The index, in the route's points, of the stop that ends this leg. */
   endIdx: number;
+  /** Where the leg joins the mapped road and leaves it. Absent for a leg that uses none. */
+  road?: { from: LatLon; to: LatLon };
 }
 
 export interface Route {

@@ -21,7 +21,7 @@ export function acceptSockets(ctx: Context, io: Server): void {
     void socket.join([userId, sessionId]);
     ctx.metrics.openSockets.inc();
     socket.on('disconnect', () => ctx.metrics.openSockets.dec());
-    routeEvents(ctx, userId, createListen(ctx, socket));
+    routeEvents(ctx, { userId, sessionId }, createListen(ctx, socket));
     socket.emit('clock', { now: ctx.clock.now().toISOString() });
   });
 }

@@ -1,14 +1,22 @@
 import type { Context } from '../context';
+import type { Caller } from '../service/account/sessions';
 import { acceptOffer, declineOffer } from '../service/taxi/answer-offer';
 import { setPresence } from '../service/taxi/presence';
-import { receivePings } from '../service/tracking/receive-pings';
+import { takeDuty, takeDutyAfter } from '../service/tracking/duty';
 import { sendMessage } from '../service/trips/chat';
+import { takePings } from '../service/trips/take-pings';
 import type { Listen } from './listen';
 
-export function routeEvents(ctx: Context, userId: string, listen: Listen): void {
-  listen('ping', (ping) => receivePings(ctx, userId, [ping]));
+export function routeEvents(ctx: Context, caller: Caller, listen: Listen): void {
+  const { userId } = caller;
+  listen('ping', (ping) => takePings(ctx, caller, [ping]));
   listen('chat:send', (message) => sendMessage(ctx, userId, message));
-  listen('driver:online', (wish) => setPresence(ctx, userId, wish));
-  listen('request:accept', ({ tripId }) => acceptOffer(ctx, userId, tripId));
+  listen('driver:online', async (presence) => {
+    await setPresence(ctx, userId, presence);
+    if (presence.online) await takeDuty(ctx, caller);
+  });
+  listen('request:accept', ({ tripId }) =>
+    takeDutyAfter(ctx, caller, acceptOffer(ctx, userId, tripId)),
+  );
   listen('request:decline', ({ tripId }) => declineOffer(ctx, userId, tripId));
 }

@@ -53,18 +53,18 @@ export const taxiRefusals = {
   },
   no_show_too_early: {
     status: 409,
-    en: 'Wait {minutes} minutes at the pickup before you report a no-show.',
-    hi: 'सवारी के न आने की सूचना देने से पहले पिकअप पर {minutes} मिनट रुकें।',
+    en: 'To report a no-show, wait {minutes} minutes at the pickup with your location on, and report it from there.',
+    hi: 'सवारी के न आने की सूचना देने के लिए लोकेशन चालू रखकर पिकअप पर {minutes} मिनट रुकें, और वहीं से सूचना दें।',
   },
   driver_only: {
     status: 403,
     en: 'Only the trip’s driver can do this.',
     hi: 'यह सिर्फ़ इस यात्रा के ड्राइवर कर सकते हैं।',
   },
-  driver_still_heard: {
-    status: 409,
-    en: 'The driver ends the trip, unless their phone has been silent for {minutes} minutes.',
-    hi: 'यात्रा ड्राइवर ही खत्म करते हैं, जब तक उनका फ़ोन {minutes} मिनट से संपर्क से बाहर न हो।',
+  rider_only: {
+    status: 403,
+    en: 'Only the trip’s rider can do this.',
+    hi: 'यह सिर्फ़ इस यात्रा की सवारी कर सकती है।',
   },
 
   // A move that the trip's status does not allow is refused by saying what that status is.

@@ -12,6 +12,7 @@ import { planRide } from '../service/carpool/plan-ride';
 import { addRideAlert, listRideAlerts, removeRideAlert } from '../service/carpool/ride-alerts';
 import { searchRides, suggestSeats } from '../service/carpool/search-rides';
 import { startRide } from '../service/carpool/start-ride';
+import { takeDutyAfter } from '../service/tracking/duty';
 import type { Serve } from './serve';
 
 export function serveCarpool(ctx: Context, serve: Serve): void {
@@ -25,7 +26,9 @@ export function serveCarpool(ctx: Context, serve: Serve): void {
   );
   serve('listOfferedRides', ({ userId, input }) => listOfferedRides(ctx, userId, input));
   serve('changeRide', ({ userId, input }) => changeRide(ctx, userId, input));
-  serve('startRide', ({ userId, input }) => startRide(ctx, userId, input.id));
+  serve('startRide', (call) =>
+    takeDutyAfter(ctx, call, startRide(ctx, call.userId, call.input.id)),
+  );
   serve('completeRide', ({ userId, input }) => completeRide(ctx, userId, input.id));
   serve('cancelRide', ({ userId, input }) => cancelRide(ctx, userId, input));
 

@@ -1,6 +1,7 @@
 import { carpoolDeadlines } from '../service/carpool/deadlines';
 import { moneyDeadlines } from '../service/money/deadlines';
 import { tidyUp } from '../service/common/tidy-up';
+import { taxiTraceCheck } from '../service/taxi/check-trace';
 import { taxiDispatch } from '../service/taxi/dispatch';
 import { quoteExpiry } from '../service/taxi/quote-trip';
 import type { Deadline } from './deadline';
@@ -10,6 +11,7 @@ export const deadlines: Deadline[] = [
   ...carpoolDeadlines,
   ...moneyDeadlines,
   taxiDispatch,
+  taxiTraceCheck,
   quoteExpiry,
   tidyUp,
 ];

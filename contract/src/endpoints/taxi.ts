@@ -1,6 +1,6 @@
 import { z } from 'zod';
 import { byIdSchema, emptySchema, idSchema, timestampSchema } from '../schemas/common';
-import { stopsSchema } from '../schemas/places';
+import { placeSchema, stopsSchema } from '../schemas/places';
 import {
   cancelReasonSchema,
   driverEarningsSchema,
@@ -70,9 +70,21 @@ export const taxiEndpoints = {
     reply: taxiTripSchema,
   },
   endTaxiTrip: {
-    summary: 'End a trip in progress and bill it',
+    summary: 'End a trip in progress and bill it, as its driver or its rider',
     method: 'post',
     path: '/taxi/trips/:id/end',
+    input: byIdSchema.extend({
+      /** From the driver: when they tapped End, which may have been with no signal. */
+      at: timestampSchema.nullish(),
+      /** From the rider: where they got out. It counts only if the driver's phone is silent. */
+      place: placeSchema.nullish(),
+    }),
+    reply: taxiTripSchema,
+  },
+  keepRiding: {
+    summary: 'The rider is still riding, so a meter that stopped by itself runs on',
+    method: 'post',
+    path: '/taxi/trips/:id/still-riding',
     input: byIdSchema,
     reply: taxiTripSchema,
   },

@@ -32,6 +32,13 @@ export const trackingEndpoints = {
     input: emptySchema,
     reply: dutySchema,
   },
+  takeDuty: {
+    summary: 'Make this phone the one whose pings count',
+    method: 'post',
+    path: '/me/duty',
+    input: emptySchema,
+    reply: emptySchema,
+  },
   getTracking: {
     summary: 'Where the car of a taxi trip or a carpool ride is, and its ETA',
     method: 'get',

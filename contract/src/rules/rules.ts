@@ -49,6 +49,8 @@ export const rulesSchema = z.strictObject({
       pinAttempts: setting(5),
       pinLockS: setting(2 * MINUTE_S),
       abandonedAfterS: setting(10 * MINUTE_S),
+      endGraceS: setting(5 * MINUTE_S),
+      endAnswerS: setting(15 * MINUTE_S),
       fareNotePercent: setting(20),
     })
     .prefault({}),

@@ -1,5 +1,6 @@
 import { z } from 'zod';
 import { idSchema, timestampSchema } from './common';
+import { endedBySchema } from './taxi';
 import { tripLinkSchema } from './trip-link';
 import { docTypeSchema } from './verification';
 
@@ -12,7 +13,9 @@ export const notificationKindSchema = z.enum([
   'rider_no_show', // amountPaise
   'no_driver', // place
   'pin_locked',
-  'trip_completed', // place, amountPaise
+  'trip_taken_away', // name
+  'meter_stopped', // place
+  'trip_completed', // place, amountPaise, and endedBy unless it was the driver or the reader
   'trip_cancelled_by_staff', // place
 
   'seat_requested', // name, seats, place
@@ -70,6 +73,7 @@ const notificationValuesSchema = z
     seats: z.int(),
     at: timestampSchema,
     docType: docTypeSchema,
+    endedBy: endedBySchema.exclude(['driver']),
     reason: z.string(),
     text: z.string(),
   })

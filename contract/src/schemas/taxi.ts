@@ -2,7 +2,7 @@ import { z } from 'zod';
 import { publicUserSchema } from './account';
 import { idSchema, text, timestampSchema } from './common';
 import { paymentChoiceSchema, paymentMethodSchema, paymentSchema } from './money';
-import { stopsSchema } from './places';
+import { placeSchema, stopsSchema } from './places';
 import { vehicleClassSchema, vehicleSchema } from './verification';
 
 export const quoteSchema = z.object({
@@ -62,6 +62,41 @@ export const driverCancelReasons = [
 ] as const;
 export const cancelReasonSchema = z.enum([...riderCancelReasons, ...driverCancelReasons]);
 export type CancelReason = z.infer<typeof cancelReasonSchema>;
+
+/** Why a driver who had accepted is off the trip: their own reason, or the server's. */
+export const giveUpReasonSchema = z.enum([
+  ...cancelReasonSchema.options,
+  'driver_silent',
+  'driver_not_coming',
+]);
+export type GiveUpReason = z.infer<typeof giveUpReasonSchema>;
+
+const meterStopSchema = z.object({
+  reason: z.enum(['left_drop_off', 'stayed_at_drop_off']),
+  at: timestampSchema,
+  /** When the server ends the trip, unless the rider says that they are still riding. */
+  endsAt: timestampSchema,
+});
+export type MeterStop = z.infer<typeof meterStopSchema>;
+
+export const endedBySchema = z.enum(['driver', 'rider', 'staff', 'server']);
+
+const tripEndingSchema = z.object({
+  by: endedBySchema,
+  /**
+   * Where the bill stops. `as_asked` is where the car was when the trip was ended. With the driver's
+   * phone silent, it is where the car was `last_seen`, or the rest is `billed_by_road`.
+   */
+  reason: z.enum([
+    'as_asked',
+    'last_seen',
+    'billed_by_road',
+    ...meterStopSchema.shape.reason.options,
+  ]),
+  /** Where the trip really ended, when that was not its drop-off. */
+  place: placeSchema.nullable(),
+});
+export type TripEnding = z.infer<typeof tripEndingSchema>;
 
 const billSchema = z.object({
   basePaise: z.int(),
@@ -123,6 +158,9 @@ export const taxiTripSchema = z.object({
   arrivedAt: timestampSchema.nullable(),
   startedAt: timestampSchema.nullable(),
   endedAt: timestampSchema.nullable(),
+  /** Set while the meter has stopped by itself, because End did not come at the drop-off. */
+  meterStop: meterStopSchema.nullable(),
+  ending: tripEndingSchema.nullable(),
 
   freeCancelUntil: timestampSchema.nullable(),
   /** From when the waiting driver may cancel as a no-show. */
@@ -134,8 +172,8 @@ export const taxiTripSchema = z.object({
       feePaise: z.int(),
     })
     .nullable(),
-  /** Those who accepted and then cancelled. Only the rider is sent them, once the trip is over. */
-  lostDrivers: z.array(z.object({ name: z.string(), reason: cancelReasonSchema })),
+  /** Those who accepted and then left it. Only the rider is sent them, once the trip is over. */
+  lostDrivers: z.array(z.object({ name: z.string(), reason: giveUpReasonSchema })),
 
   paymentMethod: paymentMethodSchema,
   cardId: idSchema.nullable(),

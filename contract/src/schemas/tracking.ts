@@ -18,7 +18,12 @@ export const pingSchema = latLonSchema.extend({
 export type Ping = z.infer<typeof pingSchema>;
 
 /** A user is on duty while online as a driver, driving a taxi trip or hosting a started ride. */
-export const dutySchema = z.object({ isOnDuty: z.boolean(), tripId: idSchema.nullable() });
+export const dutySchema = z.object({
+  isOnDuty: z.boolean(),
+  tripId: idSchema.nullable(),
+  /** Present when another session of the account has the duty, which leaves this one off duty. */
+  isOnAnotherPhone: z.literal(true).optional(),
+});
 export type Duty = z.infer<typeof dutySchema>;
 
 export const carLocationSchema = latLonSchema.extend({

@@ -3,7 +3,7 @@ import { publicUserSchema } from './account';
 import { bookingStatusSchema, rideStatusSchema } from './carpool';
 import { idSchema, text, timestampSchema } from './common';
 import { stopsSchema } from './places';
-import { cancelReasonSchema, taxiStatusSchema } from './taxi';
+import { giveUpReasonSchema, taxiStatusSchema } from './taxi';
 import { byTripRefSchema, tripLinkSchema } from './trip-link';
 import { vehicleClassSchema, vehicleSchema } from './verification';
 
@@ -36,7 +36,7 @@ export const tripSummarySchema = tripLinkSchema.extend({
   vehicleClass: vehicleClassSchema,
   vehicle: vehicleSchema.nullable(),
   /** Set for a driver who cancelled. The trip went on without them, and this card is all they keep. */
-  giveUpReason: cancelReasonSchema.nullable(),
+  giveUpReason: giveUpReasonSchema.nullable(),
   openRequests: z.int(),
   nextAction: z.enum(['track', 'pay', 'collect', 'rate', 'answer_requests']).nullable(),
 });

@@ -9,6 +9,7 @@ import { acceptOffer } from '@humraah/backend/service/taxi/answer-offer';
 import { arriveAtPickup } from '@humraah/backend/service/taxi/arrive';
 import { bookTrip } from '@humraah/backend/service/taxi/book-trip';
 import { endTrip } from '@humraah/backend/service/taxi/end-trip';
+import { identifyCaller, openSession } from '@humraah/backend/service/account/sessions';
 import { setPresence } from '@humraah/backend/service/taxi/presence';
 import { quoteTrip } from '@humraah/backend/service/taxi/quote-trip';
 import { startTrip } from '@humraah/backend/service/taxi/start-trip';
@@ -70,7 +71,7 @@ export async function takePastTaxi(past: Past, wish: PastTaxiTrip): Promise<stri
   await arriveAtPickup(past, driverId, trip.id);
   await startTrip(past, driverId, { id: trip.id, pin: String(trip.pin) });
   await driveRoute(past, driverId, trip);
-  await collect(past, driverId, (await endTrip(past, driverId, trip.id)).payments);
+  await collect(past, driverId, (await endTrip(past, driverId, { id: trip.id })).payments);
 
   await rateTrip(past, driverId, { tripRef: trip.id, stars: 5 });
   if (stars) await rateTrip(past, riderId, { tripRef: trip.id, stars, comment });
@@ -116,7 +117,8 @@ async function driveRoute(past: Past, driverId: string, trip: TaxiTrip): Promise
     at: new Date(startMs + idx * PING_EVERY_S * 1000).toISOString(),
   }));
   past.clock.skip(count * PING_EVERY_S);
-  await receivePings(past, driverId, pings);
+  const phone = await identifyCaller(past, await openSession(past.db, driverId, past.clock.now()));
+  await receivePings(past, phone, pings);
 }
 
 async function collect(past: Past, payeeId: string, payments: Payment[]): Promise<void> {

@@ -7,6 +7,7 @@ import type { World } from './world';
 const ACCEPT_AFTER_S = 4;
 /** From the last 200 m of the approach, so that the rider has time to see the car and the PIN. */
 const BOARDING_S = 60;
+const LONGEST_SILENCE_MS = 300_000;
 
 export async function acceptOffers({ ctx, ids, phoneOf }: World, turn: Turn): Promise<void> {
   const offers = await ctx.db.rows<{ tripId: string; driverId: string; offeredAt: Date }>(
@@ -28,6 +29,8 @@ export async function driveTaxis(world: World, turn: Turn): Promise<void> {
   await turn.forEach(trips, async (trip) => {
     const { id, pin, startedAt, arrivedAt, startsAt } = trip;
     const driver = await world.phoneOf(trip.driverId);
+    // One long skip would look like the silence that costs a driver the trip.
+    if (!startedAt) turn.comeBackAt(turn.now.getTime() + LONGEST_SILENCE_MS);
     if ((await driveOn(world, turn, driver, trip)) === 'driving') return;
 
     if (startedAt) await driver.endTaxiTrip({ id });

@@ -29,6 +29,8 @@ export function createWorld(ctx: Context, serverUrl: string, cast: Cast): World 
     const token = await openSession(ctx.db, userId, ctx.clock.now());
     const phone = actAs(serverUrl, { token, user: toUser(await getUser(ctx.db, userId)) });
     phones.set(userId, phone);
+    // They may be in the middle of a trip that an earlier session began.
+    await phone.takeDuty();
     return phone;
   }
 

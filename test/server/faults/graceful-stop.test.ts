@@ -1,4 +1,5 @@
 import { once } from 'node:events';
+import { identifyCaller } from '@humraah/backend/service/account/sessions';
 import { apiAt } from '@humraah/dev-server/client/http';
 import { beforeEach, expect, it, vi } from 'vitest';
 import { aTripInProgress, clock, db, koramangala, resetServer, startOtherServer } from '../harness';
@@ -11,7 +12,7 @@ it('writes the pings that were still queued behind a slow batch', async () => {
   const { driver, trip } = await aTripInProgress();
   const ping = {
     ...koramangala,
-    userId: driver.id,
+    ...(await identifyCaller(other.ctx, driver.token)),
     tripId: trip.id,
     heading: null,
     accuracyM: 5,

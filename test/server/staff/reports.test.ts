@@ -122,15 +122,14 @@ describe('closing a stuck trip', () => {
     expect((await rider.getTaxiTrip({ id: trip.id })).status).toBe('completed');
   });
 
-  it('logs nothing when it is refused because the driver is still heard', async () => {
-    const { rider, trip } = await aTripInProgress();
+  it('ends a taxi trip whose driver is still heard, and tells them who did', async () => {
+    const { rider, driver, trip } = await aTripInProgress();
     const { id, verifier } = await report(rider, trip.id);
 
-    await expect(verifier.closeReportedTrip({ id })).rejects.toMatchObject({
-      code: 'driver_still_heard',
-    });
+    await verifier.closeReportedTrip({ id });
 
-    expect(await db.rows('SELECT * FROM staff_actions')).toEqual([]);
+    const { values } = await driver.hears('notification', { kind: 'trip_completed' });
+    expect(values.endedBy).toBe('staff');
   });
 
   it('cancels, with no fee, a taxi trip that never started', async () => {

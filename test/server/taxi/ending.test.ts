@@ -59,39 +59,3 @@ describe('the bill', () => {
     expect(ended.finalFarePaise).toBe(trip.fareEstimatePaise);
   });
 });
-
-describe('when the driver’s phone falls silent', () => {
-  async function aTripThatFellSilent() {
-    const started = await aTripInProgress();
-    await driveTrip(server.url, started.driver, started.trip, { durationS: 300, untilM: 1500 });
-    return started;
-  }
-
-  it('does not let the rider end it within ten minutes', async () => {
-    const { rider, trip } = await aTripThatFellSilent();
-    await clock.advance({ minutes: 9, seconds: 59 });
-
-    await expect(rider.endTaxiTrip({ id: trip.id })).rejects.toMatchObject({
-      code: 'driver_still_heard',
-    });
-  });
-
-  it('lets the rider end it after ten minutes, billed to the last ping', async () => {
-    const { rider, trip } = await aTripThatFellSilent();
-    await clock.advance({ minutes: 10 });
-
-    expect(await rider.endTaxiTrip({ id: trip.id })).toMatchObject({
-      status: 'completed',
-      trackedDurationS: 300,
-    });
-  });
-
-  it('tells the driver that it was ended', async () => {
-    const { rider, driver, trip } = await aTripThatFellSilent();
-    await clock.advance({ minutes: 10 });
-
-    await rider.endTaxiTrip({ id: trip.id });
-
-    expect(await driver.notificationKinds()).toContain('trip_completed');
-  });
-});

@@ -1,4 +1,5 @@
 import { erasePings } from '@humraah/backend/dao/ping-dao';
+import { identifyCaller } from '@humraah/backend/service/account/sessions';
 import { createPingWriter } from '@humraah/backend/service/tracking/ping-writer';
 import { beforeEach, describe, expect, it } from 'vitest';
 import {
@@ -15,6 +16,7 @@ import {
   northOf,
   pingFrom,
   resetServer,
+  server,
 } from '../harness';
 import { along, aPing, countPings, driveTo, pingsAlong } from './driving';
 
@@ -75,7 +77,7 @@ describe('a ping', () => {
     await expect(sending).rejects.toThrow('lat');
   });
 
-  it('is acknowledged, and not kept, once its trip has ended', async () => {
+  it('is acknowledged, and not kept, once its carpool ride has ended', async () => {
     const { host, ride } = await aStartedRide();
     const pings = await pingsAlong(ride, 5);
     await host.completeRide({ id: ride.id });
@@ -122,7 +124,8 @@ describe('a ping', () => {
     const { host, ride } = await aStartedRide();
     const writer = createPingWriter(db);
     const fix = { ...koramangala, atMs: 0, heading: null, accuracyM: 5, mocked: false };
-    void writer.write([{ ...fix, userId: host.id, tripId: ride.id }]);
+    const caller = await identifyCaller(server.ctx, host.token);
+    void writer.write([{ ...fix, ...caller, tripId: ride.id }]);
 
     await writer.flush();
 

@@ -2,6 +2,7 @@ import { hash, randomBytes } from 'node:crypto';
 import { addDays } from 'date-fns/addDays';
 import type { Context } from '../../context';
 import type { Db } from '../../dao/db';
+import { fillVacantDuty, findDuty } from '../../dao/duty-dao';
 import { deleteSession, extendSession, insertSession } from '../../dao/session-dao';
 import { Refusal } from '../../refusal/refusal';
 import { takeDriverOffline } from '../taxi/presence';
@@ -17,6 +18,8 @@ export interface Caller {
 export async function openSession(db: Db, userId: string, now: Date): Promise<string> {
   const token = randomBytes(32).toString('base64url');
   await insertSession(db, userId, hashToken(token), addDays(now, SESSION_DAYS));
+  // A driver who signs out in the middle of a trip carries on by signing in again.
+  await fillVacantDuty(db, hashToken(token));
   return token;
 }
 
@@ -34,9 +37,10 @@ export async function identifyCaller(ctx: Context, token: unknown): Promise<Call
 
 export async function signOut(ctx: Context, { userId, sessionId }: Caller): Promise<void> {
   await ctx.db.transaction(async (tx) => {
+    const { isOnAnotherPhone } = await findDuty(tx, { userId, sessionId });
     await deleteSession(tx, sessionId);
     // Or their next sign-in would start tracking them unasked.
-    await takeDriverOffline(ctx, tx, userId);
+    if (!isOnAnotherPhone) await takeDriverOffline(ctx, tx, userId);
   });
   ctx.events.disconnectSession(sessionId);
 }

@@ -1,3 +1,4 @@
+import { addSeconds } from 'date-fns/addSeconds';
 import type { Context } from '../../context';
 import type { Tx } from '../../dao/db';
 import { findDriver } from '../../dao/driver-dao';
@@ -27,10 +28,12 @@ export function acceptOffer(ctx: Context, driverId: string, tripId: string): Pro
     if (await findStartedRide(tx, driverId)) throw new Refusal('already_driving');
 
     await settleOffer(tx, tripId, 'accepted');
+    const assignedAt = ctx.clock.now();
     const assigned = await moveTrip(ctx, tx, trip, 'accept', {
       driverId,
       vehicleId: vehicle.id,
-      assignedAt: ctx.clock.now(),
+      assignedAt,
+      checkAt: addSeconds(assignedAt, ctx.rules.taxi.abandonedAfterS),
       dispatchAt: null,
     });
     await tellRider(ctx, tx, assigned, 'driver_assigned', { plate: vehicle.plate });

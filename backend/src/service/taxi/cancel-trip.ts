@@ -1,7 +1,11 @@
-import { formatRupees, type ParsedInputOf, type TaxiTrip } from '@humraah/contract';
+import {
+  formatRupees,
+  type GiveUpReason,
+  type ParsedInputOf,
+  type TaxiTrip,
+} from '@humraah/contract';
 import type { Context } from '../../context';
 import type { Tx } from '../../dao/db';
-import { findDriver } from '../../dao/driver-dao';
 import { deleteMessageNotification } from '../../dao/notification-dao';
 import { giveUpOffer, settleOffer } from '../../dao/taxi-offer-dao';
 import { lockTaxiTrip, type TaxiTripRow } from '../../dao/taxi-trip-dao';
@@ -9,10 +13,12 @@ import { Refusal } from '../../refusal/refusal';
 import { billCancellationFee } from '../money/taxi-bills';
 import { chargeFor } from './bill';
 import { askNextDriver, searchFrom, withdrawOffer } from './dispatch';
+import { judgeNoShow } from './judge-pickup';
 import { moveTrip, requireMove } from './moves';
 import { tellDriver, tellRider } from './tell';
 import { requireOwnTrip, requireTrip } from './trip-access';
-import { cancelFeePaise, drawPin, driverOf, dropOffOf, isAtPickup, noShowFrom } from './trip-rules';
+import { listApproachPings } from './trip-pings';
+import { cancelFeePaise, drawPin, driverOf, dropOffOf } from './trip-rules';
 import { toTaxiTrip } from './trip-view';
 
 type CancelWish = ParsedInputOf<'cancelTaxiTrip'>;
@@ -27,7 +33,7 @@ export async function cancelTrip(
     if (trip.status === 'cancelled') return trip;
     if (trip.riderId === userId) return cancelAsRider(ctx, tx, trip, wish);
     if (wish.reason === 'rider_no_show') return cancelAsNoShow(ctx, tx, trip);
-    return giveUpTrip(ctx, tx, trip, wish);
+    return giveUpTrip(ctx, tx, trip, wish.reason);
   });
   return toTaxiTrip(ctx, left, userId);
 }
@@ -80,25 +86,24 @@ async function cancelAsRider(
 async function cancelAsNoShow(ctx: Context, tx: Tx, trip: TaxiTripRow): Promise<TaxiTripRow> {
   requireMove(trip, 'cancel');
   const { cancelFeePaise: feePaise, noShowWaitS } = ctx.rules.taxi;
-  const allowedFrom = noShowFrom(ctx.rules, trip);
-  const driver = await findDriver(tx, driverOf(trip));
-  const hasWaited = allowedFrom && ctx.clock.now() >= allowedFrom;
-  if (!hasWaited || !driver || !isAtPickup(ctx.rules, trip, driver)) {
+  const now = ctx.clock.now();
+  const reason = judgeNoShow(ctx.rules, trip, await listApproachPings(tx, trip, now), now);
+  if (reason !== 'rider_no_show') {
     throw new Refusal('no_show_too_early', { minutes: Math.ceil(noShowWaitS / 60) });
   }
 
-  const cancellation = { by: 'driver', reason: 'rider_no_show', feePaise } as const;
+  const cancellation = { by: 'driver', reason, feePaise } as const;
   const cancelled = await closeAsCancelled(ctx, tx, trip, cancellation);
   await tellRider(ctx, tx, trip, 'rider_no_show', { amountPaise: feePaise });
   return cancelled;
 }
 
 /** The driver leaves, and the trip starts a new search as if they had never accepted. */
-async function giveUpTrip(
+export async function giveUpTrip(
   ctx: Context,
   tx: Tx,
   trip: TaxiTripRow,
-  { reason }: CancelWish,
+  reason: GiveUpReason,
 ): Promise<TaxiTripRow> {
   const searching = await moveTrip(ctx, tx, trip, 'giveUp', {
     ...searchFrom(ctx.rules, ctx.clock.now()),
@@ -107,6 +112,7 @@ async function giveUpTrip(
     assignedAt: null,
     arrivedAt: null,
     waitingSince: null,
+    checkAt: null,
     pin: drawPin(trip.pin),
     pinMisses: 0,
     pinLockedUntil: null,

@@ -25,7 +25,8 @@ export async function startTrip(
     if (trip.pinLockedUntil && now < trip.pinLockedUntil) throw lockedOut(trip.pinLockedUntil, now);
     if (pin !== trip.pin) return countMiss(ctx, tx, trip);
 
-    await moveTrip(ctx, tx, trip, 'start', { startedAt: now, nextStopIdx: 1 });
+    const checkAt = addSeconds(now, trip.durationS);
+    await moveTrip(ctx, tx, trip, 'start', { startedAt: now, nextStopIdx: 1, checkAt });
     return null;
   });
   if (miss) throw miss;

@@ -1,9 +1,10 @@
 import { randomInt } from 'node:crypto';
-import { distanceM, type LatLon, type Place, type Rules } from '@humraah/contract';
+import type { LatLon, Place, Rules } from '@humraah/contract';
 import { addSeconds } from 'date-fns/addSeconds';
 import { differenceInSeconds } from 'date-fns/differenceInSeconds';
 import { max } from 'date-fns/max';
 import type { TaxiTripRow } from '../../dao/taxi-trip-dao';
+import { distanceToStopM, toStopPoints, type StopPoint } from '../tracking/stop-point';
 
 export function pickupOf({ stops }: { stops: Place[] }): Place {
   return stopAt(stops, 0);
@@ -23,8 +24,13 @@ export function startOf({ startedAt }: TaxiTripRow): Date {
   return startedAt;
 }
 
-export function isAtPickup(rules: Rules, trip: TaxiTripRow, position: LatLon): boolean {
-  return distanceM(position, pickupOf(trip)) <= rules.taxi.arrivalRadiusM;
+/** A negative index counts from the end, so the drop-off is -1. */
+export function stopPointAt(trip: Pick<TaxiTripRow, 'stops' | 'legs'>, idx: number): StopPoint {
+  return stopAt(toStopPoints(trip), idx);
+}
+
+export function hasArrived(rules: Rules, stop: StopPoint, position: LatLon): boolean {
+  return distanceToStopM(stop, position) <= rules.taxi.arrivalRadiusM;
 }
 
 /** Never the previous PIN, which an earlier driver may have been told. */
@@ -44,11 +50,14 @@ export function cancelFeePaise(rules: Rules, trip: TaxiTripRow, now: Date): numb
 }
 
 /** Waiting before the time that the rider asked for does not count. */
-export function noShowFrom(rules: Rules, { waitingSince, startsAt }: TaxiTripRow): Date | null {
+export function noShowFrom(
+  rules: Rules,
+  { waitingSince, startsAt }: Pick<TaxiTripRow, 'waitingSince' | 'startsAt'>,
+): Date | null {
   return waitingSince && addSeconds(max([waitingSince, startsAt]), rules.taxi.noShowWaitS);
 }
 
-function stopAt(stops: Place[], idx: number): Place {
+function stopAt<Stop>(stops: Stop[], idx: number): Stop {
   const stop = stops.at(idx);
   if (!stop) throw new Error('A trip has a pickup and a drop-off');
   return stop;

@@ -63,6 +63,8 @@ export async function toTaxiTrip(
     arrivedAt: toTimestamp(trip.arrivedAt),
     startedAt: toTimestamp(trip.startedAt),
     endedAt: toTimestamp(trip.endedAt),
+    meterStop: trip.endedAt ? null : trip.meterStop,
+    ending: trip.ending,
 
     freeCancelUntil: isBeforeRide ? toTimestamp(freeCancelUntil(ctx.rules, trip)) : null,
     noShowFrom: isBeforeRide ? toTimestamp(noShowFrom(ctx.rules, trip)) : null,
@@ -101,13 +103,14 @@ async function describeSearch(db: Db, trip: TaxiTripRow): Promise<TaxiTrip['sear
 
 function listStopTimes(trip: TaxiTripRow): TaxiTrip['stopTimes'] {
   const { status, stops, legs, startsAt, startedAt, endedAt, stopsReachedAt } = trip;
+  const hasReachedDropOff = status === 'completed' && !trip.ending?.place;
   return stops.map((_, idx) => {
     if (status === 'scheduled') {
       const drivingS = legs.slice(0, idx).reduce((sum, leg) => sum + leg.durationS, 0);
       return addSeconds(startsAt, drivingS).toISOString();
     }
     if (idx === 0) return toTimestamp(startedAt);
-    if (idx === stops.length - 1) return status === 'completed' ? toTimestamp(endedAt) : null;
+    if (idx === stops.length - 1) return hasReachedDropOff ? toTimestamp(endedAt) : null;
     return stopsReachedAt[idx] ?? null;
   });
 }

@@ -1,4 +1,4 @@
-import { distanceM, type CarLocation } from '@humraah/contract';
+import type { CarLocation } from '@humraah/contract';
 import type { Context } from '../../context';
 import type { Tx } from '../../dao/db';
 import { findDrive, type Drive } from '../../dao/drive-dao';
@@ -8,13 +8,24 @@ import {
   SHOWN_ACCURACY_M,
   type Fix,
   type PingedDrive,
+  type TimedPoint,
 } from '../../dao/ping-dao';
-import { notePickupApproach } from '../taxi/arrive';
 import { estimateArrival, sightCar } from './eta';
 import { getPlan, type Plan } from './plan';
 import { isStray } from './plausible';
 import { recordProgress } from './reach-stop';
 import { advance, hasGotOut } from './waypoints';
+
+/** What some pings showed of a car, for whoever runs its trip to act on. */
+export interface CarReport {
+  drive: Drive;
+  plan: Plan;
+  pings: Fix[];
+  /** Where the car was last seen before these pings. */
+  previous: TimedPoint | undefined;
+  /** The pings that moved the car on the map. */
+  moves: Fix[];
+}
 
 /** Shows a taxi to its rider from the moment that its driver accepts. */
 export async function beginFollowing(
@@ -35,20 +46,20 @@ export async function beginFollowing(
 }
 
 /** Acts on a trip's stored pings, given in time order. Most ask nothing more of the database. */
-export async function followCar(ctx: Context, drive: PingedDrive, pings: Fix[]): Promise<void> {
-  const [before] = drive.recent;
+export async function followCar(
+  ctx: Context,
+  drive: PingedDrive,
+  pings: Fix[],
+): Promise<CarReport> {
+  const [before, previous] = [drive.recent[0], drive.recent.at(-1)];
   const moves = takeNewMoves(drive, pings);
-  const car = moves.at(-1);
-  if (!car) return;
-
   const plan = await getPlan(ctx, drive);
+  const report = { drive, plan, pings, previous, moves };
+  const car = moves.at(-1);
+  if (!car) return report;
+
   const { startedAtMs } = drive;
-  if (startedAtMs === null) {
-    const isAtPickup = distanceM(car, plan.origin) <= ctx.rules.taxi.arrivalRadiusM;
-    if (isAtPickup !== drive.isAtPickup) {
-      await notePickupApproach(ctx, drive.tripId, drive.driverId, car);
-    }
-  } else {
+  if (startedAtMs !== null) {
     const sinceStart = moves.filter(({ atMs }) => atMs >= startedAtMs);
     await recordProgress(ctx, drive, advance(plan, drive, before, sinceStart), sinceStart);
   }
@@ -60,6 +71,7 @@ export async function followCar(ctx: Context, drive: PingedDrive, pings: Fix[]):
   tellEta(ctx, drive, plan, car).catch((error: unknown) =>
     ctx.log.error({ err: error }, 'an ETA could not be worked out'),
   );
+  return report;
 }
 
 export async function findCar(ctx: Context, drive: Drive): Promise<Fix | undefined> {

@@ -1,6 +1,6 @@
-import { encodePolyline, type Duty, type Tracking } from '@humraah/contract';
+import { encodePolyline, type Tracking } from '@humraah/contract';
 import type { Context } from '../../context';
-import { findDrive, findDuty, findPart } from '../../dao/drive-dao';
+import { findDrive, findPart } from '../../dao/drive-dao';
 import { Refusal } from '../../refusal/refusal';
 import { estimateArrival, sightCar, traceWayAhead } from './eta';
 import { findCar, toCarLocation } from './follow-car';
@@ -26,8 +26,4 @@ export async function getTracking(ctx: Context, userId: string, tripId: string):
     eta: estimateArrival(sighting, userId),
     polyline: encodePolyline(traceWayAhead(sighting, userId)) || null,
   };
-}
-
-export function getDuty(ctx: Context, userId: string): Promise<Duty> {
-  return findDuty(ctx.db, userId);
 }

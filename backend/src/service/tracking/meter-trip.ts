@@ -1,16 +1,19 @@
-import { encodePolyline, type LatLon } from '@humraah/contract';
+import { encodePolyline, measureLine, sliceLine, type LatLon } from '@humraah/contract';
 import { addMilliseconds } from 'date-fns/addMilliseconds';
 import type { Context } from '../../context';
 import type { Db } from '../../dao/db';
 import { listPings, type TimedPoint } from '../../dao/ping-dao';
 import { readMeter, type Hop } from './meter';
-import { CLOCK_SLACK_MS, reachM } from './plausible';
+import { briskDriveM, CLOCK_SLACK_MS, reachM } from './plausible';
+import { lengthM } from './stops-in-gaps';
 import { tryRoute } from './try-route';
 
 /** Over a shorter gap, a ping on the wrong side of a divided road would add a whole U-turn. */
 const SHORTEST_BRIDGE_M = 200;
 /** A road this many times as long as the straight line means that the map lacks the one taken. */
 const LONGEST_DETOUR = 5;
+/** Where the map has no road to time, the car is taken to do about 20 km/h. */
+const OFF_MAP_M_PER_S = 5.5;
 
 interface Stretch {
   tripId: string;
@@ -19,52 +22,65 @@ interface Stretch {
   to: Date;
 }
 
-interface Path {
+export interface Path {
   distanceM: number;
   points: LatLon[];
 }
 
-/** Null when there is no usable trace. It may route, so call it outside any transaction. */
-export async function meterTrip(
-  ctx: Context,
-  stretch: Stretch,
-  pickup: LatLon,
-): Promise<{ distanceM: number; polyline: string | null } | null> {
-  const hops = await loadHops(ctx.db, stretch, { ...pickup, atMs: stretch.from.getTime() });
-  if (!hops) return null;
-
+/** The way that the meter's hops took, with gaps bridged by road. */
+export async function followHops(ctx: Context, hops: Hop[]): Promise<Path[]> {
   const paths: Path[] = [];
   for (const hop of hops) paths.push(hop.isGap ? await bridgeByRoad(ctx, hop) : straight(hop));
+  return paths;
+}
+
+/** The road from a car's last ping through some places, cut short where the time runs out. */
+export async function driveUnseen(
+  ctx: Context,
+  from: TimedPoint,
+  places: LatLon[],
+  until: Date,
+): Promise<Path & { durationS: number; cutShortAt?: LatLon }> {
+  const stops = [from, ...places];
+  const road = await tryRoute(ctx, stops, { departAt: new Date(from.atMs) });
+  const wholeM = road?.distanceM ?? lengthM(stops);
+  const wholeS = road?.durationS ?? wholeM / OFF_MAP_M_PER_S;
+
+  const elapsedS = (until.getTime() - from.atMs) / 1000;
+  const distanceM = Math.min(
+    wholeM,
+    briskDriveM(elapsedS, (wholeM * elapsedS) / Math.max(wholeS, 1)),
+  );
+  const points = [...sliceLine(measureLine(road?.points ?? stops), 0, distanceM)];
   return {
-    distanceM: paths.reduce((sumM, path) => sumM + path.distanceM, 0),
-    polyline: drawPaths(paths),
+    distanceM,
+    durationS: Math.min(wholeS, elapsedS),
+    points,
+    cutShortAt: distanceM < wholeM ? points.at(-1) : undefined,
   };
 }
 
 /** The line that a car drove, with gaps drawn straight. Null when it was not seen to move. */
 export async function drawDrivenLine(db: Db, stretch: Stretch): Promise<string | null> {
-  const hops = await loadHops(db, stretch);
+  const { from, to } = stretch;
+  const pings = await listPings(db, { ...stretch, to: addMilliseconds(to, CLOCK_SLACK_MS) });
+  const hops = readMeter(pings, to.getTime() - from.getTime());
   return hops && drawPaths(hops.map(straight));
 }
 
-async function loadHops(db: Db, stretch: Stretch, start?: TimedPoint): Promise<Hop[] | null> {
-  const { from, to } = stretch;
-  const pings = await listPings(db, { ...stretch, to: addMilliseconds(to, CLOCK_SLACK_MS) });
-  return readMeter(pings, to.getTime() - from.getTime(), start);
+export function drawPaths(paths: Path[]): string | null {
+  const points = paths.flatMap((path, idx) => path.points.slice(idx === 0 ? 0 : 1));
+  return points.length > 0 ? encodePolyline(points) : null;
 }
 
 async function bridgeByRoad(ctx: Context, hop: Hop): Promise<Path> {
-  if (hop.distanceM < SHORTEST_BRIDGE_M) return straight(hop);
-  const road = await tryRoute(ctx, [hop.from, hop.to], { departAt: new Date(hop.from.atMs) });
+  const direct = straight(hop);
+  if (hop.distanceM < SHORTEST_BRIDGE_M) return direct;
+  const road = await tryRoute(ctx, direct.points, { departAt: new Date(hop.from.atMs) });
   const longestM = Math.min(reachM(hop.from, hop.to), hop.distanceM * LONGEST_DETOUR);
-  return road && road.distanceM <= longestM ? road : straight(hop);
+  return road && road.distanceM <= longestM ? road : direct;
 }
 
-function straight({ from, to, distanceM }: Hop): Path {
-  return { distanceM, points: [from, to] };
-}
-
-function drawPaths(paths: Path[]): string | null {
-  const points = paths.flatMap((path, idx) => path.points.slice(idx === 0 ? 0 : 1));
-  return points.length > 0 ? encodePolyline(points) : null;
+function straight({ from, via, to, distanceM }: Hop): Path {
+  return { distanceM, points: [from, ...via, to] };
 }

@@ -7,18 +7,18 @@ const FULL_BATCH = 200;
 /** Phones keep a ping until it is acknowledged, so a stalled database need not fill our memory. */
 const MAX_UNWRITTEN = 50_000;
 
-type DrivesByTripId = Map<string, PingedDrive>;
+type FindDrive = (sessionId: string, tripId: string) => PingedDrive | undefined;
 
 export interface PingWriter {
-  /** Resolves after the commit, with the live trips that the whole batch named. */
-  write(pings: PingRow[]): Promise<DrivesByTripId>;
+  /** Resolves after the commit, with a way to find the live trips whose pings were taken. */
+  write(pings: PingRow[]): Promise<FindDrive>;
   /** Resolves once nothing is left to write. */
   flush(): Promise<void>;
 }
 
 interface Batch {
   pings: PingRow[];
-  written: Promise<DrivesByTripId>;
+  written: Promise<FindDrive>;
   stopGathering(): void;
 }
 
@@ -34,17 +34,18 @@ export function createPingWriter(db: Db): PingWriter {
       stopGathering = resolve;
       setTimeout(resolve, GATHER_MS);
     });
-    const written = Promise.all([gathered, lastWrite]).then(async () => {
+    const written = Promise.all([gathered, lastWrite]).then(async (): Promise<FindDrive> => {
       gathering = undefined;
       const drives = await savePings(db, pings);
-      return new Map(drives.map((drive) => [drive.tripId, drive]));
+      const bySender = new Map(drives.map((drive) => [drive.sessionId + drive.tripId, drive]));
+      return (sessionId, tripId) => bySender.get(sessionId + tripId);
     });
     lastWrite = written.catch(() => undefined);
     return { pings, written, stopGathering };
   }
 
   return {
-    write(pings: PingRow[]): Promise<DrivesByTripId> {
+    write(pings: PingRow[]): Promise<FindDrive> {
       gathering ??= openBatch();
       if (gathering.pings.length > MAX_UNWRITTEN) throw new Error('Too many pings are unwritten');
       if (gathering.pings.push(...pings) >= FULL_BATCH) gathering.stopGathering();

@@ -1,11 +1,4 @@
-import {
-  decodePolyline,
-  locateOnLine,
-  type LatLon,
-  type Place,
-  type RideMatch,
-  type RouteLine,
-} from '@humraah/contract';
+import { decodePolyline, locateOnLine, type RideMatch, type RouteLine } from '@humraah/contract';
 import { LRUCache } from 'lru-cache';
 import type { Context } from '../../context';
 import { listLiveBookings } from '../../dao/booking-dao';
@@ -17,13 +10,13 @@ import type { Timeline } from '../../map/timeline';
 import { Refusal } from '../../refusal/refusal';
 import { lineOf, toCourse } from '../carpool/course';
 import { requireTrip } from '../taxi/trip-access';
+import { toStopPoints, type StopPoint } from './stop-point';
 
 /** Bounds each cache of routes by their number, and by their points at about 100 bytes each. */
 export const ROUTE_CACHE_LIMITS = { max: 20_000, maxSize: 1_000_000 };
 
 /** Somewhere that the car must call: a stop, or a boarding point between two stops. */
-export interface Waypoint {
-  place: Place;
+export interface Waypoint extends StopPoint {
   alongM: number;
   /** For a boarding point, the stop that follows it. */
   stopIdx: number;
@@ -35,7 +28,7 @@ export interface Waypoint {
 export interface Plan {
   line: RouteLine;
   timeline: Timeline;
-  origin: LatLon;
+  origin: Waypoint;
   destination: Waypoint;
   stops: Waypoint[];
   /** Stops and boarding points, in the order that they are passed. */
@@ -58,21 +51,23 @@ export function getPlan({ db }: Context, drive: Drive): Promise<Plan> {
 async function loadPlan(db: Db, { kind, tripId }: Drive): Promise<Plan> {
   if (kind === 'taxi') {
     const { stops, polyline, legs, timeline } = requireTrip(await findTaxiTrip(db, tripId));
-    return toPlan(stops, toCourse({ points: decodePolyline(polyline), legs, timeline }), []);
+    const course = toCourse({ points: decodePolyline(polyline), legs, timeline });
+    return toPlan(toStopPoints({ stops, legs }), course, []);
   }
   const [ride, bookings] = await Promise.all([findRide(db, tripId), listLiveBookings(db, tripId)]);
   if (!ride) throw new Refusal('not_found');
-  return toPlan(ride.stops, ride.course, bookings);
+  const stops = ride.stops.map((place) => ({ place }));
+  return toPlan(stops, ride.course, bookings);
 }
 
 function toPlan(
-  places: Place[],
+  stopPoints: StopPoint[],
   course: Course,
   bookings: { passengerId: string; match: RideMatch }[],
 ): Plan {
   const line = lineOf(course);
-  const stops = places.map((place, stopIdx): Waypoint => {
-    return { place, stopIdx, alongM: course.stopsAlongM[stopIdx] ?? 0 };
+  const stops = stopPoints.map((stop, stopIdx): Waypoint => {
+    return { ...stop, stopIdx, alongM: course.stopsAlongM[stopIdx] ?? 0 };
   });
 
   function stopAt(stopIdx: number): Waypoint {
@@ -101,7 +96,7 @@ function toPlan(
   return {
     line,
     timeline: course.timeline,
-    origin: stopAt(0).place,
+    origin: stopAt(0),
     destination: stopAt(-1),
     stops,
     waypoints: [...waypoints].sort((a, b) => a.alongM - b.alongM),

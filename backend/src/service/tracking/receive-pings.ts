@@ -3,40 +3,49 @@ import type { Context } from '../../context';
 import { findPart } from '../../dao/drive-dao';
 import type { PingRow } from '../../dao/ping-dao';
 import { Refusal } from '../../refusal/refusal';
-import { followCar } from './follow-car';
+import type { Caller } from '../account/sessions';
+import { followCar, type CarReport } from './follow-car';
 import { CLOCK_SLACK_MS } from './plausible';
 
+/** What one call's pings showed. */
+interface PingsReport {
+  cars: CarReport[];
+  /** The pings that name a trip which this phone is not driving, such as one that has ended. */
+  leftOver: (PingRow & { tripId: string })[];
+}
+
 /**
- * Resolves once the pings are safe in the database. A ping that cannot be used, such as one for a
- * trip that has ended, is let go without a refusal, so that it holds up none of the others.
+ * Resolves once the pings are safe in the database. A ping that cannot be used, such as one from a
+ * phone that is not on duty, is let go without a refusal, so that it holds up none of the others.
  */
 export async function receivePings(
   ctx: Context,
-  userId: string,
+  caller: Caller,
   sent: Ping[],
-): Promise<{ isDriving: boolean }> {
-  const pings = toRows(userId, sent, ctx.clock.now().getTime());
-  const drives = await ctx.pings.write(pings);
+): Promise<PingsReport> {
+  const pings = toRows(caller, sent, ctx.clock.now().getTime());
+  const findDrive = await ctx.pings.write(pings);
 
   const tripIds = new Set(pings.map(({ tripId }) => tripId));
-  let isDriving = false;
+  const report: PingsReport = { cars: [], leftOver: [] };
   for (const tripId of tripIds) {
     if (!tripId) continue;
-    const drive = drives.get(tripId);
-    if (drive?.driverId === userId) {
-      isDriving = true;
-      const ofTrip = pings.filter((ping) => ping.tripId === tripId);
-      await followCar(ctx, drive, ofTrip);
-    } else if (tripIds.size === 1 && (await findPart(ctx.db, userId, tripId)) !== 'drives') {
+    const drive = findDrive(caller.sessionId, tripId);
+    const ofTrip = pings.filter((ping) => ping.tripId === tripId);
+    if (drive) {
+      report.cars.push(await followCar(ctx, drive, ofTrip));
+    } else if (tripIds.size === 1 && (await findPart(ctx.db, caller.userId, tripId)) !== 'drives') {
       throw new Refusal('not_found');
+    } else {
+      report.leftOver.push(...ofTrip.map((ping) => ({ ...ping, tripId })));
     }
   }
-  return { isDriving };
+  return report;
 }
 
 /** In time order. */
-function toRows(userId: string, sent: Ping[], nowMs: number): PingRow[] {
-  const rows = sent.map((ping) => toRow(userId, ping));
+function toRows(caller: Caller, sent: Ping[], nowMs: number): PingRow[] {
+  const rows = sent.map((ping) => toRow(caller, ping));
   const isFromFuture = ({ atMs }: PingRow): boolean => atMs > nowMs + CLOCK_SLACK_MS;
 
   // Whatever a phone's clock says, its last word tells where it is now. The rest cannot be dated.
@@ -46,9 +55,10 @@ function toRows(userId: string, sent: Ping[], nowMs: number): PingRow[] {
   return rows.filter((row) => !isFromFuture(row) && hasFix(row)).sort((a, b) => a.atMs - b.atMs);
 }
 
-function toRow(userId: string, ping: Ping): PingRow {
+function toRow({ userId, sessionId }: Caller, ping: Ping): PingRow {
   return {
     userId,
+    sessionId,
     tripId: ping.tripId,
     atMs: Date.parse(ping.at),
     lat: ping.lat,

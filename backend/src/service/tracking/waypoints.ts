@@ -9,6 +9,7 @@ import {
 } from '@humraah/contract';
 import type { Drive, Progress } from '../../dao/drive-dao';
 import type { Plan, Waypoint } from './plan';
+import { distanceToStopM } from './stop-point';
 
 /** Wide enough that a car at highway speed leaves a ping inside it. */
 const REACHED_M = 100;
@@ -33,8 +34,8 @@ export function hasGotOut(plan: Plan, drive: Drive, userId: string): boolean {
   return seat !== undefined && hasReachedDrop(drive, seat);
 }
 
-export function isAt({ place }: Waypoint, position: LatLon): boolean {
-  return distanceM(position, place) <= REACHED_M;
+export function isAt(waypoint: Waypoint, position: LatLon): boolean {
+  return distanceToStopM(waypoint, position) <= REACHED_M;
 }
 
 export function nextWaypoint(plan: Plan, drive: Drive): Waypoint {

@@ -8,7 +8,7 @@ const kinds: Record<NotificationKind, { title: string; body: string }> = {
   },
   driver_cancelled: {
     title: 'Finding you another driver',
-    body: '%{name} had to cancel. It costs you nothing.',
+    body: '%{name} is no longer coming. It costs you nothing.',
   },
   rider_cancelled: { title: 'The rider cancelled', body: '%{name} no longer needs this taxi.' },
   rider_no_show: {
@@ -22,6 +22,14 @@ const kinds: Record<NotificationKind, { title: string; body: string }> = {
   pin_locked: {
     title: 'Too many wrong PINs',
     body: 'Your driver must wait a moment to try again. Check the plate before you get in.',
+  },
+  trip_taken_away: {
+    title: 'Your trip has gone to other drivers',
+    body: 'We could not see your car coming to the pickup, so we are finding %{name} another.',
+  },
+  meter_stopped: {
+    title: 'Is the trip over?',
+    body: 'The car reached %{place}, so the meter has stopped. Open the trip to answer.',
   },
   trip_completed: { title: 'Trip completed', body: 'The trip to %{place} came to %{amount}.' },
   trip_cancelled_by_staff: {

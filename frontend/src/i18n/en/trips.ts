@@ -54,7 +54,7 @@ export const trips = {
     searchBegins: 'We start looking for your driver at %{time}.',
     noDriver: 'No driver took this trip. You were not charged.',
     cancelledByYou: 'You cancelled this trip',
-    lostDriver: '%{name} accepted, then cancelled',
+    lostDriver: '%{name} accepted, but did not take the trip',
     aDriver: 'A driver',
     cancelledBy: {
       rider: 'The rider cancelled this trip',
@@ -70,6 +70,8 @@ export const trips = {
       cannot_reach_pickup: 'The pickup could not be reached',
       vehicle_trouble: 'Trouble with the vehicle',
       rider_asked: 'The rider asked to cancel',
+      driver_silent: 'The driver’s phone went silent before the pickup',
+      driver_not_coming: 'The car was late, and was not coming any closer',
       other: 'No reason given',
     },
     about: 'about %{time}',

@@ -8,7 +8,7 @@ const kinds: typeof english.kinds = {
   driver_arriving: { title: 'आपकी टैक्सी पिकअप पर है', body: '%{plate} देखें और अपना पिन तैयार रखें।' },
   driver_cancelled: {
     title: 'दूसरा ड्राइवर खोज रहे हैं',
-    body: '%{name} को यात्रा रद्द करनी पड़ी। आपका कोई पैसा नहीं लगेगा।',
+    body: '%{name} अब नहीं आ रहे। आपको कोई शुल्क नहीं लगेगा।',
   },
   rider_cancelled: { title: 'सवारी ने यात्रा रद्द की', body: '%{name} को अब यह टैक्सी नहीं चाहिए।' },
   rider_no_show: { title: 'ड्राइवर को आप नहीं मिले', body: 'यात्रा रद्द हो गई और %{amount} शुल्क लगा।' },
@@ -19,6 +19,14 @@ const kinds: typeof english.kinds = {
   pin_locked: {
     title: 'कई बार गलत पिन डाला गया',
     body: 'ड्राइवर को थोड़ा रुकना होगा। बैठने से पहले गाड़ी का नंबर मिला लें।',
+  },
+  trip_taken_away: {
+    title: 'आपकी यात्रा दूसरे ड्राइवरों के पास चली गई',
+    body: 'आपकी गाड़ी पिकअप की ओर आती नहीं दिखी, इसलिए हम %{name} के लिए दूसरी ढूँढ रहे हैं।',
+  },
+  meter_stopped: {
+    title: 'क्या यात्रा पूरी हो गई?',
+    body: 'गाड़ी %{place} पहुँच गई थी, इसलिए मीटर रुक गया है। जवाब देने के लिए यात्रा खोलें।',
   },
   trip_completed: { title: 'यात्रा पूरी हुई', body: '%{place} तक के कुल %{amount} हुए।' },
   trip_cancelled_by_staff: {

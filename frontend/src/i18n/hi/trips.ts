@@ -56,7 +56,7 @@ export const trips: typeof english = {
     searchBegins: 'हम %{time} पर आपके लिए ड्राइवर खोजना शुरू करेंगे।',
     noDriver: 'किसी ड्राइवर ने यह यात्रा नहीं ली। आपसे कोई पैसा नहीं लिया गया।',
     cancelledByYou: 'आपने यह यात्रा रद्द की',
-    lostDriver: '%{name} ने यात्रा लेकर रद्द कर दी',
+    lostDriver: '%{name} ने बुकिंग ली, पर यात्रा नहीं कराई',
     aDriver: 'एक ड्राइवर',
     cancelledBy: {
       rider: 'सवारी ने यह यात्रा रद्द की',
@@ -72,6 +72,8 @@ export const trips: typeof english = {
       cannot_reach_pickup: 'पिकअप तक पहुँचना मुमकिन नहीं था',
       vehicle_trouble: 'गाड़ी में खराबी',
       rider_asked: 'सवारी ने रद्द करने को कहा',
+      driver_silent: 'पिकअप से पहले ड्राइवर के फ़ोन से संपर्क टूट गया',
+      driver_not_coming: 'गाड़ी को देर हो चुकी थी और वह पास नहीं आ रही थी',
       other: 'कोई वजह नहीं बताई',
     },
     about: 'लगभग %{time}',

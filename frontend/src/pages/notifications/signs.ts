@@ -29,6 +29,8 @@ export const SIGNS: Record<NotificationKind, [Subject, Tone]> = {
   rider_no_show: ['taxi', 'danger'],
   no_driver: ['taxi', 'warning'],
   pin_locked: ['taxi', 'warning'],
+  trip_taken_away: ['taxi', 'danger'],
+  meter_stopped: ['taxi', 'warning'],
   trip_completed: ['taxi', 'brand'],
   trip_cancelled_by_staff: ['taxi', 'danger'],
 

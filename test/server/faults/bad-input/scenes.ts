@@ -153,6 +153,7 @@ const SCENES: Partial<Record<EndpointName | ClientEventName, SetUp>> = {
   startTaxiTrip: driverOf(anArrivingTrip),
   getTaxiTrip: driving,
   endTaxiTrip: driving,
+  keepRiding: async () => aTripInProgress().then(({ rider, trip }) => [rider, { id: trip.id }]),
   ping: driving,
   sendPings: driving,
   getTracking: driving,

@@ -1,0 +1,98 @@
+import { distanceM, type Rules } from '@humraah/contract';
+import type { TimedPoint } from '../../dao/ping-dao';
+import type { TaxiTripRow } from '../../dao/taxi-trip-dao';
+import { distanceToStopM, type StopPoint } from '../tracking/stop-point';
+import { listPassedStops } from './passed-stops';
+import { hasArrived, stopPointAt } from './trip-rules';
+
+/** A car stands when it averages less than a walking pace for this long. */
+const STAND_MS = 15_000;
+const WALKING_M_PER_S = 1;
+/** A parked car's position wanders by less than this. */
+const SAME_SPOT_M = 30;
+/** A car that halts as briefly as at a red light, stays near and is soon back, was coming round. */
+const COMING_ROUND = { haltMs: 120_000, awayM: 1500, backMs: 600_000 };
+
+export type Ridden = Pick<TaxiTripRow, 'stops' | 'legs' | 'stopsReachedAt' | 'stillRidingAt'>;
+
+interface Visit {
+  arrivedAtMs: number;
+  /** The last ping at the spot where the car stood. */
+  stoodUntilMs: number;
+  hasLeft: boolean;
+}
+
+/** When the car stood at the drop-off with its stops behind it, if it has. */
+export function findDropOffVisit(
+  rules: Rules,
+  trip: Ridden,
+  trace: TimedPoint[],
+): Visit | undefined {
+  const passed = listPassedStops(trip, trace);
+  if (passed.length < trip.stops.length - 2) return undefined;
+
+  const [stopBefore, dropOff] = [stopPointAt(trip, -2), stopPointAt(trip, -1)];
+  const lastLeg = trace.filter(({ atMs }) => atMs >= (passed.at(-1)?.passedAtMs ?? 0));
+  // On a very short leg, waiting at the stop before must not pass for standing at the drop-off.
+  const isThere = (ping: TimedPoint): boolean =>
+    hasArrived(rules, dropOff, ping) &&
+    distanceToStopM(dropOff, ping) < distanceToStopM(stopBefore, ping);
+
+  const [first, second] = splitIntoStays(lastLeg, isThere)
+    // "Still riding" answers for the stay that it was said in, and for all before it.
+    .filter((stay) => stay.every(({ atMs }) => atMs > Number(trip.stillRidingAt)))
+    .flatMap((stay) => toVisit(dropOff, stay, lastLeg) ?? []);
+  return first && second && wasComingRound(dropOff, lastLeg, first, second) ? second : first;
+}
+
+function splitIntoStays(
+  trace: TimedPoint[],
+  isThere: (ping: TimedPoint) => boolean,
+): TimedPoint[][] {
+  const stays: TimedPoint[][] = [];
+  let stay: TimedPoint[] | undefined;
+  for (const ping of trace) {
+    if (!isThere(ping)) stay = undefined;
+    else if (stay) stay.push(ping);
+    else stays.push((stay = [ping]));
+  }
+  return stays;
+}
+
+/** Of several halts in one stay, such as a jam and then the gate, the nearest is the arrival. */
+function toVisit(dropOff: StopPoint, stay: TimedPoint[], trace: TimedPoint[]): Visit | undefined {
+  const standing = stay.filter((ping) => isStanding(ping, trace));
+  const [spot] = standing.toSorted(
+    (a, b) => distanceToStopM(dropOff, a) - distanceToStopM(dropOff, b),
+  );
+  if (!spot) return undefined;
+
+  const isAtSpot = (ping: TimedPoint): boolean => distanceM(ping, spot) <= SAME_SPOT_M;
+  return {
+    arrivedAtMs: (standing.find(isAtSpot) ?? spot).atMs,
+    stoodUntilMs: (stay.findLast(isAtSpot) ?? spot).atMs,
+    hasLeft: stay.at(-1) !== trace.at(-1),
+  };
+}
+
+/** A car is taken to stand where it was last seen, until a later ping shows otherwise. */
+function isStanding(ping: TimedPoint, trace: TimedPoint[]): boolean {
+  const later = trace.find(({ atMs }) => atMs >= ping.atMs + STAND_MS) ?? trace.at(-1) ?? ping;
+  return distanceM(ping, later) <= (WALKING_M_PER_S * (later.atMs - ping.atMs)) / 1000;
+}
+
+function wasComingRound(
+  dropOff: StopPoint,
+  trace: TimedPoint[],
+  first: Visit,
+  second: Visit,
+): boolean {
+  const between = trace.filter(
+    ({ atMs }) => atMs > first.stoodUntilMs && atMs < second.arrivedAtMs,
+  );
+  return (
+    first.stoodUntilMs - first.arrivedAtMs < COMING_ROUND.haltMs &&
+    second.arrivedAtMs - first.stoodUntilMs <= COMING_ROUND.backMs &&
+    between.every((ping) => distanceToStopM(dropOff, ping) <= COMING_ROUND.awayM)
+  );
+}

@@ -1,0 +1,31 @@
+import type { LatLon } from '@humraah/contract';
+import type { Context } from '../../context';
+import { bringCheckForward } from '../../dao/taxi-trip-dao';
+import { isGap } from '../tracking/clean-trace';
+import type { CarReport } from '../tracking/follow-car';
+import { updateWait } from './arrive';
+import { hasArrived } from './trip-rules';
+
+/** Acts on a taxi's pings. Only those that may change something ask anything of the database. */
+export async function followTaxi(ctx: Context, report: CarReport): Promise<void> {
+  const { tripId, driverId, startedAtMs } = report.drive;
+  if (startedAtMs === null) {
+    if (mayChangeWait(ctx, report)) await updateWait(ctx, tripId, driverId);
+  } else if (hasReachedOrLeftDropOff(ctx, report)) {
+    await bringCheckForward(ctx.db, tripId, ctx.clock.now());
+  }
+}
+
+function mayChangeWait(ctx: Context, { drive, plan, pings, previous, moves }: CarReport): boolean {
+  const car = moves.at(-1);
+  if (car && hasArrived(ctx.rules, plan.origin, car) !== drive.isAtPickup) return true;
+  // A silence is taken out of the wait, and pings that come late put it back.
+  const isSteady = pings.length === 1 && car && previous && !isGap(previous, car);
+  return drive.isAtPickup && !isSteady;
+}
+
+function hasReachedOrLeftDropOff(ctx: Context, { plan, previous, moves }: CarReport): boolean {
+  const isThere = (position: LatLon): boolean => hasArrived(ctx.rules, plan.destination, position);
+  const wasThere = previous !== undefined && isThere(previous);
+  return moves.some((move) => isThere(move) !== wasThere);
+}

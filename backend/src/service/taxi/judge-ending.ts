@@ -1,0 +1,44 @@
+// Where a trip's meter stops, from its trace and the clock.
+import type { MeterStop, Rules, TripEnding } from '@humraah/contract';
+import type { TimedPoint } from '../../dao/ping-dao';
+import type { TaxiTripRow } from '../../dao/taxi-trip-dao';
+import { findDropOffVisit, type Ridden } from './drop-off-visit';
+
+interface ForgottenEnd {
+  reason: MeterStop['reason'];
+  stopsAt: Date;
+  /** An End that comes by this time was not forgotten. */
+  dueAt: Date;
+}
+
+/** Where the meter stops if End does not come in time. Null until the car stands at the drop-off. */
+export function judgeForgottenEnd(
+  rules: Rules,
+  trip: Ridden,
+  trace: TimedPoint[],
+): ForgottenEnd | null {
+  const visit = findDropOffVisit(rules, trip, trace);
+  if (!visit) return null;
+
+  const dueAt = new Date(visit.arrivedAtMs + rules.taxi.endGraceS * 1000);
+  const leftAt = new Date(visit.stoodUntilMs);
+  return visit.hasLeft && leftAt < dueAt
+    ? { reason: 'left_drop_off', stopsAt: leftAt, dueAt }
+    : { reason: 'stayed_at_drop_off', stopsAt: dueAt, dueAt };
+}
+
+/** How to bill a trip that someone ends at a given moment. Nothing after `stopsAt` is billed. */
+export function judgeEnding(
+  rules: Rules,
+  trip: Ridden & Pick<TaxiTripRow, 'startedAt'>,
+  trace: TimedPoint[],
+  { by, at }: { by: TripEnding['by']; at: Date },
+): { reason: TripEnding['reason']; stopsAt: Date } {
+  const forgotten = judgeForgottenEnd(rules, trip, trace);
+  if (forgotten && at > forgotten.dueAt) return forgotten;
+
+  const silenceMs = at.getTime() - (trace.at(-1)?.atMs ?? Number(trip.startedAt));
+  if (silenceMs < rules.tracking.silentAfterS * 1000) return { reason: 'as_asked', stopsAt: at };
+  // A driver's word alone does not move the car to the drop-off, since the fare is theirs.
+  return { reason: by === 'driver' ? 'last_seen' : 'billed_by_road', stopsAt: at };
+}

@@ -1,0 +1,101 @@
+// What a driver's pings say about their coming to the pickup and waiting there.
+import type { Rules } from '@humraah/contract';
+import type { TimedPoint } from '../../dao/ping-dao';
+import type { TaxiTripRow } from '../../dao/taxi-trip-dao';
+import { isJump } from '../tracking/clean-trace';
+import { distanceToStopM } from '../tracking/stop-point';
+import { hasArrived, noShowFrom, stopPointAt } from './trip-rules';
+
+/** A parked car's position wanders by less than this. */
+const CLOSER_M = 50;
+/** Fixes that stay outside the pickup's circle for this long are not strays. */
+const LONGEST_STRAY_MS = 20_000;
+/** A longer silence leaves time to drive off and come back, so it is not counted as waiting. */
+const LONGEST_UNSEEN_WAIT_MS = 120_000;
+
+type Fetching = Pick<TaxiTripRow, 'stops' | 'legs' | 'startsAt' | 'assignedAt'>;
+
+type Approach =
+  | { reason: 'driver_silent' | 'driver_not_coming' }
+  | { reason: 'at_pickup' | 'coming'; checkAt: Date };
+
+/** Whether a driver keeps the trip. They are late from `lateAt`. */
+export function judgeApproach(
+  rules: Rules,
+  trip: Fetching,
+  trace: TimedPoint[],
+  { now, lateAt }: { now: Date; lateAt: Date },
+): Approach {
+  const nowMs = now.getTime();
+  const limitMs = rules.taxi.abandonedAfterS * 1000;
+  if (findWaitingSince(rules, trip, trace)) {
+    return { reason: 'at_pickup', checkAt: new Date(nowMs + limitMs) };
+  }
+
+  const assignedAtMs = Number(trip.assignedAt);
+  const silentAtMs = Math.max(assignedAtMs, trace.at(-1)?.atMs ?? 0) + limitMs;
+  if (nowMs >= silentAtMs) return { reason: 'driver_silent' };
+
+  const closerAtMs = Math.max(assignedAtMs, findLastAdvanceMs(rules, trip, trace));
+  const notComingAtMs = Math.max(lateAt.getTime(), closerAtMs + limitMs);
+  if (nowMs >= notComingAtMs) return { reason: 'driver_not_coming' };
+  return { reason: 'coming', checkAt: new Date(Math.min(silentAtMs, notComingAtMs)) };
+}
+
+export function judgeNoShow(
+  rules: Rules,
+  trip: Fetching,
+  trace: TimedPoint[],
+  now: Date,
+): 'rider_no_show' | 'not_seen_there' | 'too_early' {
+  const car = trace.at(-1);
+  const isFresh = car && now.getTime() - car.atMs <= rules.tracking.silentAfterS * 1000;
+  if (!isFresh || !hasArrived(rules, stopPointAt(trip, 0), car)) return 'not_seen_there';
+
+  const waitingSince = findWaitingSince(rules, trip, trace);
+  const allowedFrom = noShowFrom(rules, { ...trip, waitingSince });
+  return allowedFrom && now >= allowedFrom ? 'rider_no_show' : 'too_early';
+}
+
+/**
+ * The start of the car's wait at the pickup, moved later by any time that it went unseen there.
+ * Null if it has not come, or has driven off.
+ */
+export function findWaitingSince(rules: Rules, trip: Fetching, trace: TimedPoint[]): Date | null {
+  const pickup = stopPointAt(trip, 0);
+  const countsFromMs = Math.max(Number(trip.assignedAt), trip.startsAt.getTime());
+  let wait: { last: TimedPoint; seenMs: number; outSinceMs?: number } | undefined;
+
+  for (const ping of trace) {
+    if (hasArrived(rules, pickup, ping)) {
+      const lastMs = wait?.last.atMs ?? ping.atMs;
+      const wasSeen = ping.atMs - lastMs <= LONGEST_UNSEEN_WAIT_MS;
+      const stepMs = wasSeen ? Math.max(0, ping.atMs - Math.max(lastMs, countsFromMs)) : 0;
+      wait = { last: ping, seenMs: (wait?.seenMs ?? 0) + stepMs };
+    } else if (wait) {
+      wait.outSinceMs ??= ping.atMs;
+      const isWellAway = distanceToStopM(pickup, ping) > 2 * rules.taxi.arrivalRadiusM;
+      const hasStayedOut = ping.atMs - wait.outSinceMs >= LONGEST_STRAY_MS;
+      if (hasStayedOut || (isWellAway && !isJump(wait.last, ping))) wait = undefined;
+    }
+  }
+  return wait ? new Date(Math.max(wait.last.atMs - wait.seenMs, countsFromMs)) : null;
+}
+
+/** When the car last came closer to the pickup than it had lately been, or was at it. */
+function findLastAdvanceMs(rules: Rules, trip: Fetching, trace: TimedPoint[]): number {
+  const pickup = stopPointAt(trip, 0);
+  let nearest: { awayM: number; atMs: number } | undefined;
+  let advancedAtMs = 0;
+
+  for (const ping of trace) {
+    const here = { awayM: distanceToStopM(pickup, ping), atMs: ping.atMs };
+    nearest ??= here;
+    const isCloser = here.awayM <= Math.max(nearest.awayM - CLOSER_M, rules.taxi.arrivalRadiusM);
+    if (isCloser) advancedAtMs = here.atMs;
+    // A driver who came early and went for tea is measured from there, and not from the pickup.
+    const isOutdated = here.atMs - nearest.atMs > rules.taxi.abandonedAfterS * 1000;
+    if (isCloser || isOutdated) nearest = here;
+  }
+  return advancedAtMs;
+}

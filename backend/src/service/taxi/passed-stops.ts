@@ -1,0 +1,57 @@
+// Which of a trip's middle stops lie behind the car, and which an unseen car went on through.
+import {
+  decodePolyline,
+  locateOnLine,
+  measureLine,
+  OFF_ROUTE_M,
+  type LatLon,
+} from '@humraah/contract';
+import type { TimedPoint } from '../../dao/ping-dao';
+import type { TaxiTripRow } from '../../dao/taxi-trip-dao';
+import { toStopPoints } from '../tracking/stop-point';
+import { isSeenAt, type PassedStop } from '../tracking/stops-in-gaps';
+
+/** The middle stops that the trace shows or the driver confirmed, up to the first that is neither. */
+export function listPassedStops(
+  trip: Pick<TaxiTripRow, 'stops' | 'legs' | 'stopsReachedAt'>,
+  trace: TimedPoint[],
+): PassedStop[] {
+  const passed: PassedStop[] = [];
+  for (const stop of toStopPoints(trip).slice(1, -1)) {
+    const afterMs = passed.at(-1)?.passedAtMs ?? 0;
+    const seen = trace.find((ping) => ping.atMs >= afterMs && isSeenAt(stop, ping));
+    const confirmedAt = trip.stopsReachedAt[passed.length + 1];
+    const passedAtMs = Math.min(
+      seen?.atMs ?? Infinity,
+      confirmedAt ? Date.parse(confirmedAt) : Infinity,
+    );
+    if (passedAtMs === Infinity) break;
+    passed.push({ ...stop, passedAtMs });
+  }
+  return passed;
+}
+
+/**
+ * The middle stops that a car made after its last ping: those that the driver confirmed, and those
+ * that the booked route passes before the place where the rider got out.
+ */
+export function listUnseenStops(
+  trip: TaxiTripRow,
+  passed: PassedStop[],
+  lastSeen: TimedPoint,
+  gotOut?: LatLon | 'at_drop_off',
+): LatLon[] {
+  const line = measureLine(decodePolyline(trip.polyline));
+
+  return trip.stops.slice(1, -1).filter((_, idx) => {
+    const stopM = line[trip.legs[idx]?.endIdx ?? 0]?.alongM;
+    const isBeyondStop = (position: LatLon): boolean =>
+      locateOnLine(line, position, { fromM: stopM }).offM + OFF_ROUTE_M <
+      locateOnLine(line, position, { toM: stopM }).offM;
+
+    if (isBeyondStop(lastSeen)) return false;
+    const passedAtMs = passed[idx]?.passedAtMs;
+    if (passedAtMs !== undefined) return passedAtMs > lastSeen.atMs;
+    return gotOut === 'at_drop_off' || (gotOut !== undefined && isBeyondStop(gotOut));
+  });
+}
