@@ -1,6 +1,7 @@
 import { userInfo } from 'node:os';
 import pg from 'pg';
 import type { Logger } from 'pino';
+import { isStaleStatement, withRetries } from './retry';
 
 /** Runs SQL. Rows come back with camelCase keys. Keep the text constant: it is prepared once. */
 export interface Db {
@@ -18,15 +19,20 @@ export interface Tx extends Db {
 }
 
 export interface Database extends Db {
-  /** `work` runs again after a deadlock, so it must touch nothing but `tx`. */
+  /** `work` runs again after a deadlock or a migration, so it must touch nothing but `tx`. */
   transaction<Result>(work: (tx: Tx) => Promise<Result>): Promise<Result>;
   /** For the libraries that keep their own tables. */
   pool: pg.Pool;
+  log: Logger;
   close(): Promise<void>;
 }
 
-const DEADLOCK = '40P01';
-const DEADLOCK_TRIES = 4;
+/** The names under which a pool's connections have prepared their statements. */
+interface StatementNames {
+  bySql: Map<string, string>;
+  /** A connection remembers every name that it was given, so none is given twice. */
+  issued: number;
+}
 
 // Counts and sums of paise stay far below 2^53, so they can be numbers and not strings.
 pg.types.setTypeParser(pg.types.builtins.INT8, Number);
@@ -47,21 +53,19 @@ export function openDatabase(url: string, log: Logger, poolSize = 4): Database {
   pool.on('error', noteLoss);
   pool.on('connect', (client) => client.on('error', noteLoss));
 
-  async function transaction<Result>(
-    work: (tx: Tx) => Promise<Result>,
-    tries = DEADLOCK_TRIES,
-  ): Promise<Result> {
-    const tasks: (() => unknown)[] = [];
-    let result: Result;
-    try {
-      result = await inTransaction(pool, (db) =>
-        work({ ...db, afterCommit: (task) => tasks.push(task) }),
+  const names: StatementNames = { bySql: new Map(), issued: 0 };
+
+  async function transaction<Result>(work: (tx: Tx) => Promise<Result>): Promise<Result> {
+    let tasks: (() => unknown)[] = [];
+    const result = await withRetries(log, () => {
+      tasks = [];
+      return inTransaction(pool, (client) =>
+        work({
+          ...queryWith((sql, values) => runPrepared(client, names, sql, values)),
+          afterCommit: (task) => tasks.push(task),
+        }),
       );
-    } catch (error) {
-      const isDeadlock = error instanceof pg.DatabaseError && error.code === DEADLOCK;
-      if (isDeadlock && tries > 1) return transaction(work, tries - 1);
-      throw error;
-    }
+    });
     for (const task of tasks) {
       try {
         await task();
@@ -72,7 +76,10 @@ export function openDatabase(url: string, log: Logger, poolSize = 4): Database {
     return result;
   }
 
-  return { ...queryWith(pool), transaction, pool, close: () => pool.end() };
+  const db = queryWith((sql, values) =>
+    withRetries(log, () => runPrepared(pool, names, sql, values)),
+  );
+  return { ...db, transaction, log, pool, close: () => pool.end() };
 }
 
 /** Whether PostgreSQL refused a write because of this constraint or unique index. */
@@ -90,13 +97,13 @@ export function unsized(array: string): string {
 
 async function inTransaction<Result>(
   pool: pg.Pool,
-  work: (db: Db) => Promise<Result>,
+  work: (client: pg.PoolClient) => Promise<Result>,
 ): Promise<Result> {
   const client = await pool.connect();
   try {
     // A server that freezes or drops off the network must not keep its locks for ever.
     await client.query("BEGIN; SET LOCAL idle_in_transaction_session_timeout = '1min'");
-    const result = await work(queryWith(client));
+    const result = await work(client);
     await client.query('COMMIT');
     client.release();
     return result;
@@ -107,14 +114,23 @@ async function inTransaction<Result>(
   }
 }
 
-const statementNames = new Map<string, string>();
-
-function queryWith(client: pg.Pool | pg.PoolClient): Db {
-  function query(text: string, values: unknown[] = []): Promise<pg.QueryArrayResult> {
-    if (!statementNames.has(text)) statementNames.set(text, `s${statementNames.size}`);
-    return client.query({ name: statementNames.get(text), text, values, rowMode: 'array' });
+async function runPrepared(
+  client: pg.Pool | pg.PoolClient,
+  names: StatementNames,
+  text: string,
+  values: unknown[] = [],
+): Promise<pg.QueryArrayResult> {
+  if (!names.bySql.has(text)) names.bySql.set(text, `s${names.issued++}`);
+  try {
+    return await client.query({ name: names.bySql.get(text), text, values, rowMode: 'array' });
+  } catch (error) {
+    // One migration can spoil many statements, so every connection prepares them all afresh.
+    if (isStaleStatement(error)) names.bySql.clear();
+    throw error;
   }
+}
 
+function queryWith(query: (sql: string, values?: unknown[]) => Promise<pg.QueryArrayResult>): Db {
   async function rows<Row>(sql: string, values?: unknown[]): Promise<Row[]> {
     const result = await query(sql, values);
     const keys = result.fields.map(({ name }) => toCamelCase(name));

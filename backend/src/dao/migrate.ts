@@ -1,12 +1,14 @@
 import { fileURLToPath } from 'node:url';
 import { runner } from 'node-pg-migrate';
 import type { Database } from './db';
+import { withRetries } from './retry';
 
 const MIGRATIONS_DIR = fileURLToPath(new URL('../../migrations', import.meta.url));
 
 /** Applies the migrations that this database lacks, and gives their names. */
 export function migrate(db: Database): Promise<string[]> {
-  return runMigrations(db, { dryRun: false });
+  // Changing several tables under running servers can deadlock with their transactions.
+  return withRetries(db.log, () => runMigrations(db, { dryRun: false }));
 }
 
 export async function hasPendingMigrations(db: Database): Promise<boolean> {
