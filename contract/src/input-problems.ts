@@ -17,6 +17,10 @@ export const inputProblems = {
   invalid_pin: { en: 'Enter the 4-digit PIN.', hi: '4 अंकों का पिन डालें।' },
   invalid_name: { en: 'Enter a name of up to 60 characters.', hi: '60 अक्षरों तक का नाम डालें।' },
   invalid_upi_id: { en: 'Enter a UPI ID like name@bank.', hi: 'name@bank जैसी UPI आईडी डालें।' },
+  invalid_reference: {
+    en: 'Enter the UTR from the bank’s receipt. For UPI it has 12 digits.',
+    hi: 'बैंक की रसीद पर लिखा UTR डालें। UPI में यह 12 अंकों का होता है।',
+  },
   invalid_plate: {
     en: 'Enter the number as it is on the plate, like KA 01 AB 1234.',
     hi: 'नंबर वैसे ही डालें जैसे प्लेट पर है, जैसे KA 01 AB 1234।',

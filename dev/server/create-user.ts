@@ -2,9 +2,10 @@ import { randomInt } from 'node:crypto';
 import type { Context } from '@humraah/backend/context';
 import { insertPhoto } from '@humraah/backend/dao/photo-dao';
 import { setVerifierRole } from '@humraah/backend/dao/standing-dao';
-import { findOrCreateUser, getUser, updateProfile } from '@humraah/backend/dao/user-dao';
+import { getUser, updateProfile } from '@humraah/backend/dao/user-dao';
 import { findOwnVehicle, insertVehicle } from '@humraah/backend/dao/vehicle-dao';
 import { insertDocument, saveDecision } from '@humraah/backend/dao/verification-dao';
+import { openAccount } from '@humraah/backend/service/account/returning-number';
 import { openSession } from '@humraah/backend/service/account/sessions';
 import { toUser } from '@humraah/backend/service/account/user-view';
 import { refreshVerification } from '@humraah/backend/service/verification/status';
@@ -27,7 +28,7 @@ export function createUser(ctx: Context, wish: DevUserWish): Promise<DevUser> {
   const now = ctx.clock.now();
 
   return ctx.db.transaction(async (tx) => {
-    const { id } = await findOrCreateUser(tx, phone, now);
+    const { id } = await openAccount(ctx, tx, phone, 'en');
     await updateProfile(tx, {
       id,
       name,

@@ -10,15 +10,15 @@ export interface UnresolvedRefund {
 
 export async function insertCardRefund(
   tx: Tx,
-  paymentId: string,
+  { paymentId, amountPaise }: Pick<UnresolvedRefund, 'paymentId' | 'amountPaise'>,
   now: Date,
   askAt: Date,
 ): Promise<string> {
   const { id } = await tx.one<{ id: string }>(
     `INSERT INTO card_refunds (payment_id, charge_id, amount_paise, created_at, ask_at)
-     SELECT id, charge_id, amount_paise, $2, $3 FROM payments WHERE id = $1
+     SELECT id, charge_id, $2, $3, $4 FROM payments WHERE id = $1
      RETURNING id`,
-    [paymentId, now, askAt],
+    [paymentId, amountPaise, now, askAt],
   );
   return id;
 }
@@ -59,4 +59,8 @@ export function claimRefundToAskAbout(
 
 export async function postponeRefund(tx: Tx, id: string, askAt: Date): Promise<void> {
   await tx.run('UPDATE card_refunds SET ask_at = $2 WHERE id = $1', [id, askAt]);
+}
+
+export async function eraseFallbackUpiId(tx: Tx, id: string): Promise<void> {
+  await tx.run('UPDATE card_refunds SET fallback_upi_id = NULL WHERE id = $1', [id]);
 }

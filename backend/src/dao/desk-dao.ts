@@ -1,6 +1,7 @@
 import type { DeskCounts, Place, ReportCase, TripStatus, TripStep } from '@humraah/contract';
 import type { Db, Tx } from './db';
 import type { ReportRow } from './report-dao';
+import { UNPAID_EARLIER_DEBTS } from './standing-dao';
 
 export interface ReportCaseRow extends ReportRow, Pick<ReportCase['trip'], 'fare' | 'closesBy'> {
   reporterName: string;
@@ -107,6 +108,7 @@ export function countQueues(db: Db, staffId: string): Promise<DeskCounts> {
        (SELECT count(*) FROM users WHERE flagged_at IS NOT NULL AND suspended_reason IS NULL
           AND deleted_at IS NULL AND id <> $1) AS flagged,
        (SELECT count(*) FROM users WHERE suspended_reason IS NOT NULL AND id <> $1) AS suspended,
+       (SELECT count(DISTINCT payer_id) FROM ${UNPAID_EARLIER_DEBTS} AND payer_id <> $1) AS indebted,
        (SELECT count(*) FROM payouts WHERE sent_at IS NULL) AS payouts,
        (SELECT count(*) FROM payments WHERE payee_id IS NULL AND status = 'pending'
           AND method = 'upi' AND collector_id IS NULL) AS commission`,

@@ -12,6 +12,19 @@ export async function deleteBelongings(tx: Tx, userId: string): Promise<void> {
   await tx.run('DELETE FROM idempotency_keys WHERE user_id = $1', [userId]);
 }
 
+/** A taxi's trace is its rider's movements as much as its driver's, so it goes when either does. */
+export async function eraseDrivenLines(tx: Tx, userId: string): Promise<void> {
+  const statements = [
+    `DELETE FROM pings WHERE (user_id, trip_id) IN (
+       SELECT driver_id, id FROM taxi_trips WHERE rider_id = $1 AND ended_at IS NOT NULL
+     )`,
+    `UPDATE taxi_trips SET driven_polyline = NULL
+     WHERE (rider_id = $1 OR driver_id = $1) AND ended_at IS NOT NULL`,
+    'UPDATE carpool_rides SET driven_polyline = NULL WHERE host_id = $1',
+  ];
+  for (const statement of statements) await tx.run(statement, [userId]);
+}
+
 /** The row stays, since trips and payments refer to it. */
 export function anonymiseUser(tx: Tx, id: string, name: string, now: Date): Promise<UserRow> {
   return tx.one(

@@ -1,4 +1,4 @@
-import type { Tx } from './db';
+import type { Db, Tx } from './db';
 
 export interface IdempotencyKey {
   userId: string;
@@ -36,4 +36,12 @@ export async function recordCreatedId(
     key,
     createdId,
   ]);
+}
+
+export async function findCreatedId(db: Db, userId: string, key: string): Promise<string | null> {
+  const row = await db.row<Pick<ClaimedKey, 'createdId'>>(
+    'SELECT created_id FROM idempotency_keys WHERE user_id = $1 AND key = $2',
+    [userId, key],
+  );
+  return row?.createdId ?? null;
 }

@@ -29,6 +29,8 @@ const CHECKS: Checks = {
       (SELECT coalesce(sum(wallet_balance_paise), 0) FROM users) AS wallets,
       (SELECT coalesce(sum(amount_paise), 0) FROM payouts) AS payouts,
       (SELECT coalesce(sum(amount_paise), 0) FROM payments
+       WHERE id IN (SELECT payment_id FROM returned_debts WHERE is_passed_on)) AS passed_on,
+      (SELECT coalesce(sum(amount_paise), 0) FROM payments
        WHERE is_held AND status = 'succeeded' AND method IN ('wallet', 'card')) AS held,
       -- Commission that a driver took by hand is counted when they hand it over.
       (SELECT coalesce(sum(amount_paise)
@@ -36,7 +38,7 @@ const CHECKS: Checks = {
          - coalesce(sum(refunded_paise), 0)
        FROM payments WHERE payee_id IS NULL AND status IN ('succeeded', 'refunded')) AS commission
     ) AS totals
-    WHERE charged - refunded + upi_to_operator <> wallets + payouts + held + commission - covered`,
+    WHERE charged - refunded + upi_to_operator <> wallets + payouts + held + commission - covered - passed_on`,
 
   'a card charge that has not failed adds up to its payments': `
     SELECT c.id FROM card_charges c LEFT JOIN payments p ON p.charge_id = c.id

@@ -1,7 +1,7 @@
-import type { Payout, PayoutCase } from '@humraah/contract';
+import type { Payout, PayoutCase, PayoutSource } from '@humraah/contract';
 import type { Db, Tx } from './db';
 
-export interface PayoutRow extends Omit<PayoutCase, 'status' | 'createdAt'> {
+export interface PayoutRow extends Omit<PayoutCase, 'status' | 'createdAt' | 'sources'> {
   seq: number;
   isUserDeleted: boolean;
   createdAt: Date;
@@ -14,19 +14,30 @@ const PAYOUTS = `SELECT o.id, o.seq, o.user_id, o.amount_paise, o.cause, o.refer
     (SELECT json_build_object('id', id, 'name', name) FROM users WHERE id = o.claimed_by) AS claimed_by
   FROM payouts o JOIN users u ON u.id = o.user_id`;
 
-/** A deleted user has no UPI ID, but an unsent payout of theirs may still hold it. */
+interface NewPayout extends Pick<Payout, 'userId' | 'amountPaise' | 'cause'> {
+  /** The payment that it is made of. Without one, it is made of the wallet's latest transaction. */
+  paymentId?: string;
+}
+
+/**
+ * A payout starts with no UPI ID of its own, and so follows its user's. A deleted user has none to
+ * follow, but the card refund that failed or an unsent payout of theirs may still hold it.
+ */
 export async function insertPayout(
   tx: Tx,
-  { userId, amountPaise, cause }: Pick<Payout, 'userId' | 'amountPaise' | 'cause'>,
+  { userId, amountPaise, cause, paymentId }: NewPayout,
   now: Date,
 ): Promise<string> {
   const { id } = await tx.one<{ id: string }>(
-    `INSERT INTO payouts (user_id, amount_paise, cause, created_at, upi_id)
-     SELECT id, $2, $3, $4, CASE WHEN deleted_at IS NULL THEN upi_id ELSE (
-       SELECT upi_id FROM payouts WHERE user_id = $1 AND sent_at IS NULL ORDER BY seq DESC LIMIT 1
-     ) END
+    `INSERT INTO payouts (user_id, amount_paise, cause, created_at, payment_id, wallet_txn_seq, upi_id)
+     SELECT id, $2, $3, $4, $5::uuid,
+       (SELECT max(seq) FROM wallet_txns WHERE user_id = $1 AND $5 IS NULL),
+       CASE WHEN deleted_at IS NOT NULL THEN coalesce(
+         (SELECT upi_id FROM payouts WHERE user_id = $1 AND sent_at IS NULL ORDER BY seq DESC LIMIT 1),
+         (SELECT max(fallback_upi_id) FROM card_refunds WHERE payment_id = $5)
+       ) END
      FROM users WHERE id = $1 RETURNING id`,
-    [userId, amountPaise, cause, now],
+    [userId, amountPaise, cause, now, paymentId],
   );
   return id;
 }
@@ -80,8 +91,24 @@ export async function updatePayout(
   ]);
 }
 
-export async function setPayoutClaim(tx: Tx, id: string, staffId: string): Promise<void> {
-  await tx.run('UPDATE payouts SET claimed_by = $2 WHERE id = $1', [id, staffId]);
+export async function setPayoutClaim(
+  tx: Tx,
+  { id, upiId }: Pick<PayoutRow, 'id' | 'upiId'>,
+  staffId: string,
+): Promise<void> {
+  await tx.run('UPDATE payouts SET claimed_by = $2, upi_id = $3 WHERE id = $1', [
+    id,
+    staffId,
+    upiId,
+  ]);
+}
+
+/** Drops any UPI ID that staff set on a user's unclaimed payouts, so that they follow the user's. */
+export async function resetUnclaimedPayouts(tx: Tx, userId: string): Promise<void> {
+  await tx.run(
+    'UPDATE payouts SET upi_id = NULL WHERE user_id = $1 AND sent_at IS NULL AND claimed_by IS NULL',
+    [userId],
+  );
 }
 
 /** Leaves a UPI ID only on the payouts that still have to be sent to it. */
@@ -91,8 +118,52 @@ export async function keepUpiIdOnUnsentPayouts(
   upiId: string | null,
 ): Promise<void> {
   await tx.run(
-    `UPDATE payouts SET upi_id = CASE WHEN sent_at IS NULL THEN coalesce($2, upi_id) END
+    `UPDATE payouts SET upi_id = CASE WHEN sent_at IS NULL THEN coalesce(upi_id, $2) END
      WHERE user_id = $1`,
     [userId, upiId],
   );
+}
+
+/**
+ * The payments that these payouts are made of, largest first. Earnings leave a wallet oldest first,
+ * so a payout holds those that follow what had been spent or paid out before it.
+ */
+export function listPayoutSources(
+  db: Db,
+  payoutIds: string[],
+): Promise<(PayoutSource & { payoutId: string })[]> {
+  return db.rows(
+    `SELECT o.id AS payout_id, p.kind, p.method, payer.name AS payer_name,
+       payer.id = o.user_id AS is_refund, count(*), sum(part.amount_paise) AS amount_paise
+     FROM payouts o
+     CROSS JOIN LATERAL (
+       SELECT o.payment_id, o.amount_paise
+       UNION ALL
+       SELECT earning.payment_id,
+         least(earning.to_paise, taken.to_paise) - greatest(earning.from_paise, taken.from_paise)
+       FROM (
+         SELECT payment_id, sum(withdrawable_change_paise) OVER (ORDER BY seq) AS to_paise,
+           sum(withdrawable_change_paise) OVER (ORDER BY seq) - withdrawable_change_paise AS from_paise
+         FROM wallet_txns
+         WHERE user_id = o.user_id AND seq < o.wallet_txn_seq AND withdrawable_change_paise > 0
+       ) AS earning, (
+         SELECT coalesce(-sum(withdrawable_change_paise), 0) AS to_paise,
+           coalesce(-sum(withdrawable_change_paise) FILTER (WHERE seq < o.wallet_txn_seq), 0) AS from_paise
+         FROM wallet_txns
+         WHERE user_id = o.user_id AND seq <= o.wallet_txn_seq AND withdrawable_change_paise < 0
+       ) AS taken
+     ) AS part
+     JOIN payments p ON p.id = part.payment_id
+     JOIN users payer ON payer.id = p.payer_id
+     WHERE o.id = ANY($1) AND part.amount_paise > 0
+     GROUP BY o.id, p.kind, p.method, payer.id
+     ORDER BY sum(part.amount_paise) DESC, payer.name`,
+    [payoutIds],
+  );
+}
+
+/** False when this bank reference has been recorded before. */
+export async function insertBankReference(tx: Tx, reference: string): Promise<boolean> {
+  const sql = 'INSERT INTO bank_references (reference) VALUES ($1) ON CONFLICT DO NOTHING';
+  return (await tx.run(sql, [reference])) > 0;
 }

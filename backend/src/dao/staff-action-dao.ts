@@ -10,6 +10,7 @@ export interface StaffAction {
     | 'reject_document'
     | 'release_plate'
     | 'clear_user'
+    | 'clear_debt'
     | 'suspend_user'
     | 'restore_user'
     | 'answer_report'

@@ -2,13 +2,19 @@ import type { Standing, UserCase } from '@humraah/contract';
 import type { Db, Tx } from './db';
 import type { UserRow } from './user-dao';
 
-export interface UserCaseRow extends UserRow, Pick<UserCase, 'comments'> {
+export interface UserCaseRow extends UserRow, Pick<UserCase, 'comments' | 'earlierDebtPaise'> {
   listedAt: Date;
 }
+
+export const UNPAID_EARLIER_DEBTS = "payments WHERE kind = 'earlier_debt' AND status = 'pending'";
 
 const LISTS: Record<Standing, { where: string; listedAt: string }> = {
   flagged: { where: 'flagged_at IS NOT NULL AND suspended_reason IS NULL', listedAt: 'flagged_at' },
   suspended: { where: 'suspended_reason IS NOT NULL', listedAt: 'created_at' },
+  indebted: {
+    where: `id IN (SELECT payer_id FROM ${UNPAID_EARLIER_DEBTS})`,
+    listedAt: 'created_at',
+  },
 };
 
 export function listUserCasesAfter(
@@ -23,7 +29,9 @@ export function listUserCasesAfter(
     `SELECT *, ${listedAt} AS listed_at, to_json(ARRAY(
        SELECT json_build_object('stars', stars, 'comment', comment) FROM ratings
        WHERE ratee_id = users.id AND comment <> '' ORDER BY seq DESC LIMIT 3
-     )) AS comments
+     )) AS comments,
+     (SELECT coalesce(sum(amount_paise), 0) FROM ${UNPAID_EARLIER_DEBTS} AND payer_id = users.id)
+       AS earlier_debt_paise
      FROM users
      WHERE ${where} AND deleted_at IS NULL AND id <> $1 AND (${listedAt}, id) > ($2, $3)
      ORDER BY ${listedAt}, id LIMIT $4`,

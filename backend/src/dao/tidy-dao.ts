@@ -8,6 +8,8 @@ const AGE_COLUMNS = {
   sessions: 'expires_at',
   idempotency_keys: 'created_at',
   ride_alerts: 'date',
+  kept_numbers: 'expires_at',
+  kept_debts: 'expires_at',
 };
 
 export type TidiedTable = keyof typeof AGE_COLUMNS;
@@ -22,6 +24,21 @@ export function deleteOlderThan(
   return db.run(
     `DELETE FROM ${table} WHERE ctid = ANY(ARRAY(
        SELECT ctid FROM ${table} WHERE ${AGE_COLUMNS[table]} < $1::timestamptz LIMIT $2
+     ))`,
+    [cutOff, limit],
+  );
+}
+
+/** Gives the number of lines erased, which is at most `limit`. */
+export function eraseLinesOlderThan(
+  db: Db,
+  table: 'taxi_trips' | 'carpool_rides',
+  cutOff: Date,
+  limit: number,
+): Promise<number> {
+  return db.run(
+    `UPDATE ${table} SET driven_polyline = NULL WHERE id = ANY(ARRAY(
+       SELECT id FROM ${table} WHERE driven_polyline IS NOT NULL AND ended_at < $1 LIMIT $2
      ))`,
     [cutOff, limit],
   );

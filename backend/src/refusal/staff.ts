@@ -16,6 +16,16 @@ export const staffRefusals = {
     en: 'Uphold or waive the disputed payment first.',
     hi: 'पहले विवाद वाले भुगतान को सही ठहराएँ या माफ़ करें।',
   },
+  payout_not_claimed: {
+    status: 409,
+    en: 'Claim this payout before you send and record it.',
+    hi: 'यह रकम भेजने और दर्ज करने से पहले इसे अपने ज़िम्मे लें।',
+  },
+  reference_used: {
+    status: 409,
+    en: 'This reference is recorded for another transfer. Check the bank’s receipt.',
+    hi: 'यह रेफ़रेंस किसी और ट्रांसफ़र के लिए दर्ज है। बैंक की रसीद जाँचें।',
+  },
   plate_has_owner: {
     status: 409,
     en: 'This plate is already approved on another account.',

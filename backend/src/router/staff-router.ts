@@ -15,7 +15,13 @@ import {
   listPendingDocuments,
   rejectDocument,
 } from '../service/staff/review-documents';
-import { clearUser, listUserCases, restoreUser, suspendUser } from '../service/staff/review-users';
+import {
+  clearEarlierDebt,
+  clearUser,
+  listUserCases,
+  restoreUser,
+  suspendUser,
+} from '../service/staff/review-users';
 import {
   changePayoutUpiId,
   confirmCommission,
@@ -36,6 +42,7 @@ export function serveStaff(ctx: Context, serve: Serve): void {
 
   serve('listUserCases', ({ userId, input }) => listUserCases(ctx, userId, input));
   serve('clearUser', ({ userId, input }) => clearUser(ctx, userId, input));
+  serve('clearEarlierDebt', ({ userId, input }) => clearEarlierDebt(ctx, userId, input));
   serve('suspendUser', ({ userId, input }) => suspendUser(ctx, userId, input));
   serve('restoreUser', ({ userId, input }) => restoreUser(ctx, userId, input));
 

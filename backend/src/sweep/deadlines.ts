@@ -1,5 +1,6 @@
 import { carpoolDeadlines } from '../service/carpool/deadlines';
 import { moneyDeadlines } from '../service/money/deadlines';
+import { repaidDebtDeadline } from '../service/money/earlier-debts';
 import { tidyUp } from '../service/common/tidy-up';
 import { taxiTraceCheck } from '../service/taxi/check-trace';
 import { taxiDispatch } from '../service/taxi/dispatch';
@@ -10,6 +11,7 @@ import type { Deadline } from './deadline';
 export const deadlines: Deadline[] = [
   ...carpoolDeadlines,
   ...moneyDeadlines,
+  repaidDebtDeadline,
   taxiDispatch,
   taxiTraceCheck,
   quoteExpiry,

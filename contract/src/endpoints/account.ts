@@ -7,7 +7,7 @@ import {
   userChangesSchema,
   userSchema,
 } from '../schemas/account';
-import { emptySchema, timestampSchema } from '../schemas/common';
+import { emptySchema, idSchema, text, timestampSchema } from '../schemas/common';
 import type { Endpoints } from './endpoint';
 
 export const accountEndpoints = {
@@ -63,5 +63,12 @@ export const accountEndpoints = {
     path: '/me',
     input: userChangesSchema,
     reply: userSchema,
+  },
+  getAttempt: {
+    summary: 'What the call with this `Idempotency-Key` made, if it has happened',
+    method: 'get',
+    path: '/me/attempt',
+    input: z.object({ key: text(200).min(1) }),
+    reply: z.object({ createdId: idSchema.nullable() }),
   },
 } satisfies Endpoints;

@@ -65,7 +65,7 @@ export const staffEndpoints = {
     access: 'staff',
   },
   listUserCases: {
-    summary: 'Flagged or suspended users, oldest first',
+    summary: 'Flagged, suspended or indebted users, oldest first',
     method: 'get',
     path: '/staff/users',
     input: pageQuerySchema.extend({ standing: standingSchema }),
@@ -92,6 +92,14 @@ export const staffEndpoints = {
     summary: 'End a suspension',
     method: 'post',
     path: '/staff/users/:id/restore',
+    input: staffReasonSchema,
+    reply: emptySchema,
+    access: 'staff',
+  },
+  clearEarlierDebt: {
+    summary: 'Write off the debt that returned with a user’s number',
+    method: 'post',
+    path: '/staff/users/:id/clear-debt',
     input: staffReasonSchema,
     reply: emptySchema,
     access: 'staff',
@@ -169,7 +177,7 @@ export const staffEndpoints = {
     access: 'staff',
   },
   markPayoutSent: {
-    summary: 'Record the transfer of a payout',
+    summary: 'Record the transfer of a payout that the caller has claimed',
     method: 'post',
     path: '/staff/payouts/:id/sent',
     input: byIdSchema.extend({ reference: bankReferenceSchema }),

@@ -95,6 +95,7 @@ export const rulesSchema = z.strictObject({
     })
     .prefault({}),
   chat: z.strictObject({ openAfterEndS: setting(DAY_S) }).prefault({}),
+  deletion: z.strictObject({ keptForDays: setting(90) }).prefault({}),
   signIn: z
     .strictObject({
       codeExpiryS: setting(5 * MINUTE_S),

@@ -94,12 +94,27 @@ export const newContactSchema = z.object({ name: nameSchema, phone: phoneSchema 
 export const contactSchema = z.object({ id: idSchema, name: z.string(), phone: z.string() });
 export type EmergencyContact = z.infer<typeof contactSchema>;
 
+/** Money that has not finished moving. `held` is earnings that cannot be paid out yet. */
+const pendingMoneySchema = z.object({
+  kind: z.enum(['to_receive', 'to_pay', 'top_up', 'payout', 'held']),
+  /** The other side of a payment, and otherwise empty. */
+  name: z.string(),
+  amountPaise: z.int(),
+});
+export type PendingMoney = z.infer<typeof pendingMoneySchema>;
+
 /** What deleting the account would do right now. */
 export const deletionPlanSchema = z.object({
   hasActiveTrip: z.boolean(),
   upcomingTrips: z.int(),
+  pending: z.array(pendingMoneySchema),
   duesPaidPaise: z.int(),
+  /** What the wallet cannot pay. It returns with the number for `keptForDays`, as does a suspension. */
   duesWrittenOffPaise: z.int(),
+  isSuspended: z.boolean(),
+  keptForDays: z.int(),
+  /** Unspent top-ups, by the card that they go back to. */
+  cardRefunds: z.array(z.object({ cardLast4: z.string(), amountPaise: z.int() })),
   payoutPaise: z.int(),
   upiId: z.string().nullable(),
 });

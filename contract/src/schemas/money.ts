@@ -60,6 +60,8 @@ export const paymentSchema = z.object({
     'handover',
     'repayment',
     'topup',
+    // What a deleted account with the payer's number left unpaid.
+    'earlier_debt',
   ]),
   tripRef: idSchema.nullable(),
   trip: tripLinkSchema.nullable(),

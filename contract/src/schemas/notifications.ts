@@ -51,6 +51,10 @@ export const notificationKindSchema = z.enum([
   'payout_created', // amountPaise
   'payout_sent', // amountPaise
   'payout_taken_over', // amountPaise; to staff
+  'payer_left', // amountPaise
+  'debt_returned', // amountPaise
+  'debt_repaid', // amountPaise
+  'debt_cleared', // amountPaise
 
   'document_approved', // docType
   'document_rejected', // docType, reason

@@ -1,6 +1,7 @@
 import { z } from 'zod';
+import { normaliseBankReference } from '../rules/bank-reference';
 import { publicUserSchema } from './account';
-import { byIdSchema, idSchema, text, timestampSchema } from './common';
+import { byIdSchema, idSchema, normalised, text, timestampSchema } from './common';
 import { paymentSchema, paymentStateSchema, payoutSchema } from './money';
 import { stopsSchema } from './places';
 import { tripLinkSchema } from './trip-link';
@@ -12,7 +13,7 @@ export const MAX_STAFF_NOTE_LENGTH = 500;
 /** What staff write: the reason for a decision, or the answer to a report. */
 export const staffNoteSchema = text(MAX_STAFF_NOTE_LENGTH).min(1, 'required');
 export const staffReasonSchema = byIdSchema.extend({ reason: staffNoteSchema });
-export const bankReferenceSchema = text(60).min(1, 'required');
+export const bankReferenceSchema = normalised(normaliseBankReference, 'invalid_reference');
 
 /** How much is waiting in each of the desk's queues. */
 export const deskCountsSchema = z.object({
@@ -20,6 +21,7 @@ export const deskCountsSchema = z.object({
   reports: z.int(),
   flagged: z.int(),
   suspended: z.int(),
+  indebted: z.int(),
   payouts: z.int(),
   commission: z.int(),
 });
@@ -34,11 +36,13 @@ export const documentCaseSchema = verificationSchema.extend({
 });
 export type DocumentCase = z.infer<typeof documentCaseSchema>;
 
-export const standingSchema = z.enum(['flagged', 'suspended']);
+/** An `indebted` user owes what a deleted account with their number left unpaid. */
+export const standingSchema = z.enum(['flagged', 'suspended', 'indebted']);
 export type Standing = z.infer<typeof standingSchema>;
 
 export const userCaseSchema = publicUserSchema.extend({
   suspendedReason: z.string().nullable(),
+  earlierDebtPaise: z.int(),
   /** The latest ratings that came with a comment. */
   comments: z.array(z.object({ stars: z.int(), comment: z.string() })),
 });
@@ -99,7 +103,19 @@ export const reportCaseSchema = openReportSchema.extend({
 });
 export type ReportCase = z.infer<typeof reportCaseSchema>;
 
+/** One person's payments of one kind and method, as far as a payout is made of them. */
+const payoutSourceSchema = paymentSchema
+  .pick({ kind: true, method: true, payerName: true, amountPaise: true })
+  .extend({
+    count: z.int(),
+    /** The payout's owner made these payments, and is getting them back. */
+    isRefund: z.boolean(),
+  });
+export type PayoutSource = z.infer<typeof payoutSourceSchema>;
+
 export const payoutCaseSchema = payoutSchema.extend({
+  /** The five largest. */
+  sources: z.array(payoutSourceSchema),
   userName: z.string(),
   /** Who of the staff is making the transfer. */
   claimedBy: z.object({ id: idSchema, name: z.string() }).nullable(),

@@ -9,6 +9,7 @@ import {
   askForTransfers,
   earnFlag,
   reportLostItem,
+  returnWithDebt,
   suspendRider,
 } from './staff-queues';
 import { unlessRefused } from './unless-refused';
@@ -19,7 +20,7 @@ const JOINED_DAYS_AGO = 80;
 const HISTORY = [
   [settleRiderIn],
   [takePastTaxis, sharePastRides, earnFlag, applyToDrive, suspendRider],
-  [reportLostItem, askForTransfers],
+  [reportLostItem, askForTransfers, returnWithDebt],
   [readOldNotifications],
 ];
 

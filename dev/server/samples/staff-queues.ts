@@ -1,11 +1,14 @@
 import type { Context } from '@humraah/backend/context';
+import { addCard } from '@humraah/backend/service/money/cards';
 import { payNow } from '@humraah/backend/service/money/pay-now';
 import { withdraw } from '@humraah/backend/service/money/payouts';
 import { getWallet } from '@humraah/backend/service/money/wallet';
+import { deleteAccount } from '@humraah/backend/service/profile/delete-account';
 import { suspendUser } from '@humraah/backend/service/staff/review-users';
 import { reportProblem } from '@humraah/backend/service/trips/reports';
 import { sendDocument } from '@humraah/backend/service/verification/documents';
 import { addVehicle } from '@humraah/backend/service/verification/vehicles';
+import { createUser } from '../create-user';
 import { drawDocument } from '../draw-document';
 import type { Cast } from './cast';
 import { daysAgo, takePastTaxi } from './past';
@@ -62,6 +65,21 @@ export async function earnFlag(ctx: Context, cast: Cast): Promise<void> {
 export async function suspendRider(ctx: Context, cast: Cast): Promise<void> {
   const reason = 'Abused a driver in chat.';
   await suspendUser(daysAgo(ctx, 2), cast.verifier, { id: cast.suspended, reason });
+}
+
+/** A rider's card is declined, and they delete their account and sign up again. */
+export async function returnWithDebt(ctx: Context, cast: Cast): Promise<void> {
+  const person = { name: 'Mohit Bansal', phone: '+919000000099' };
+  const { user } = await createUser(daysAgo(ctx, 6), person);
+  await addCard(ctx, user.id, 'tok_declines');
+  await takePastTaxi(daysAgo(ctx, 5), {
+    riderId: user.id,
+    driverId: cast.irfan,
+    stops: [places.malleshwaram, places.majestic],
+    paymentMethod: 'card',
+  });
+  await deleteAccount(daysAgo(ctx, 4), user.id);
+  await createUser(daysAgo(ctx, 1), person);
 }
 
 export async function reportLostItem(ctx: Context, cast: Cast): Promise<void> {

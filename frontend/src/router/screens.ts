@@ -1,6 +1,7 @@
 import type { ComponentType } from 'react';
 
 import { ResumePhoto } from '../components/photos/resume-photo';
+import { launchLateOutcomes } from '../notifications/late-outcomes';
 import { launchNotifications } from '../notifications/receive';
 import { AddCardPage } from '../pages/add-card/add-card';
 import { BookingPage } from '../pages/booking/booking';
@@ -118,4 +119,8 @@ export const overlays: ComponentType[] = [
 ];
 
 /** Run once as the app loads, outside React, also when the phone starts it with no screen. */
-export const launchTasks: (() => void)[] = [launchTracking, launchNotifications];
+export const launchTasks: (() => void)[] = [
+  launchTracking,
+  launchNotifications,
+  launchLateOutcomes,
+];

@@ -1,4 +1,5 @@
-import { runUpFare, topUp } from '../../steps/money';
+import { returnWithDebt } from '../../steps/leaving';
+import { aCard, runUpFare, topUp } from '../../steps/money';
 import { sendAllDocuments, sendRc } from '../../steps/verification';
 import {
   anApprovedUser,
@@ -9,6 +10,7 @@ import {
   screen,
   see,
   seeNo,
+  serverUrl,
   tap,
   type,
 } from '../harness';
@@ -81,9 +83,23 @@ it('moves a sold car to its buyer after asking', async () => {
   expect((await buyer.listVehicles()).items).toMatchObject([{ status: 'approved' }]);
 });
 
+it('clears a debt that returned with a number', async () => {
+  const user = await returnWithDebt(serverUrl(), await aUser(), await anApprovedUser());
+  await launchApp({ signedInAs: await aVerifier() });
+  await openScreen('StaffQueue', { queue: 'indebted' });
+  await tap('Clear debt');
+  await type('Reason', 'The number has a new owner.');
+
+  await tap('Clear the debt');
+
+  await see('No debt has returned');
+  expect((await user.getWallet()).duesPaise).toBe(0);
+});
+
 it('hides the UPI ID of a payout that a colleague is sending', async () => {
-  const [leaver, colleague] = [await aUser(), await aVerifier()];
-  await topUp(leaver, 50_000);
+  const [rider, leaver, colleague] = [await aUser(), await anApprovedUser(), await aVerifier()];
+  await aCard(rider);
+  await runUpFare(rider, leaver, { paymentMethod: 'card' });
   await leaver.updateMe({ upiId: 'asha@bank' });
   await leaver.deleteMe();
   const [payout] = (await colleague.listPayoutsToSend()).items;

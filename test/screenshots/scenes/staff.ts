@@ -92,25 +92,12 @@ export const scenes: Scenes = {
     await shot('14-empty-queue');
   },
 
-  async 'staff send payouts and confirm commission'(openPhone) {
+  async 'staff confirm commission'(openPhone) {
     const [host, passenger] = [await aDriver('Kavya Menon'), await aNewPerson()];
     const { expiresAt } = await passenger.createQuote({ stops: [koramangala, indiranagar] });
     await oweCommissionByUpi(host, passenger, expiresAt);
-    await topUp(passenger, 125_000);
-    await passenger.updateMe({ upiId: 'asha.rao@example' });
-    await passenger.deleteMe();
 
     const { t, tap, shot } = await openDesk(openPhone);
-    await tap(t('staff.queues.payouts.title'));
-    await shot('15-payouts');
-    await tap(t('staff.payout.claim'));
-    await shot('15b-claim');
-    await tap(t('staff.payout.claim'));
-    await shot('15c-claimed');
-    await tap(t('staff.payout.markSent'));
-    await shot('16-mark-sent');
-    await tap(t('common.close'));
-    await tap(t('common.back'));
     await tap(t('staff.queues.commission.title'));
     await shot('17-commission');
     await tap(t('common.back'));

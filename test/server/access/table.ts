@@ -45,6 +45,7 @@ export const CALLS: { [Name in EndpointName]: Row<InputOf<Name>> } = {
   removeContact: ['theirs', ({ contact }) => contact],
   getDeletionPlan: ['own'],
   deleteMe: ['own'],
+  getAttempt: ['own'],
 
   listVehicles: ['own'],
   addVehicle: ['own', () => swift],
@@ -136,6 +137,7 @@ export const CALLS: { [Name in EndpointName]: Row<InputOf<Name>> } = {
   rejectDocument: ['staff'],
   listUserCases: ['staff'],
   clearUser: ['staff'],
+  clearEarlierDebt: ['staff'],
   suspendUser: ['staff'],
   restoreUser: ['staff'],
   listOpenReports: ['staff'],

@@ -1,7 +1,8 @@
 import { closeWallet, previewWalletClosing } from '@humraah/backend/service/money/close-wallet';
-import { listUnsentPayouts, markPayoutSent } from '@humraah/backend/service/money/payouts';
+import { listUnsentPayouts } from '@humraah/backend/service/money/payouts';
 import { refundPayment } from '@humraah/backend/service/money/staff-refund';
 import { afterEach, beforeEach, expect, it } from 'vitest';
+import { sendPayout } from '../../steps/leaving';
 import {
   aCard,
   answerBank,
@@ -14,7 +15,7 @@ import {
   topUp,
   type TestPerson,
 } from '../harness';
-import { aFare, aFee, anEarner, aSeat, first, inTx } from './builders';
+import { aFare, aFee, anEarner, aSeat, earn, first, inTx } from './builders';
 
 beforeEach(resetServer);
 afterEach(expectMoneyToAddUp);
@@ -42,20 +43,70 @@ it('says first what deletion would pay and write off', async () => {
   });
 });
 
-it('counts a seat that will be refunded in the payout it promises', async () => {
+it('counts a seat that will be refunded in what it promises to return', async () => {
   const { payer } = await aSeat({ by: 'wallet', balancePaise: 100_000 });
 
-  expect(await previewWalletClosing(db, payer.id)).toMatchObject({ payoutPaise: 100_000 });
+  expect(await previewWalletClosing(db, payer.id)).toMatchObject({
+    cardRefunds: [{ cardLast4: '4242', amountPaise: 100_000 }],
+    payoutPaise: 0,
+  });
 });
 
-it('pays dues from the balance and pays out the rest', async () => {
+it('returns unspent top-ups to the card, and pays none of them out', async () => {
+  const user = await aUser();
+  await topUp(user, 2_000_000);
+
+  await deleteAccount(user);
+
+  expect(await server.cards.sumTakenPaise()).toBe(0);
+  expect(await unsentPayouts()).toEqual([]);
+});
+
+it('pays dues from a top-up before it returns the rest', async () => {
   const { payer, payee } = await aFee({ balancePaise: 5000 });
 
   await deleteAccount(payer);
 
   expect(await payee.balancePaise()).toBe(3000);
+  expect(await server.cards.sumTakenPaise()).toBe(3000);
+});
+
+it('pays out only the earnings of a wallet that also holds a top-up', async () => {
+  const driver = await anEarner(15_000);
+  await topUp(driver, 50_000);
+
+  await deleteAccount(driver);
+
+  expect(await unsentPayouts()).toMatchObject([{ amountPaise: 15_000, cause: 'account_deleted' }]);
+});
+
+it('pays a top-up out to the UPI ID when its card refuses it', async () => {
+  const user = await anApprovedUser();
+  await user.topUp({ amountPaise: 5000, cardId: (await aCard(user, 'tok_refund_fails')).id });
+
+  await deleteAccount(user);
+
   expect(await unsentPayouts()).toMatchObject([
-    { amountPaise: 2000, cause: 'account_deleted', status: 'needs_upi_id' },
+    { amountPaise: 5000, upiId: user.user.upiId, sources: [{ kind: 'topup', isRefund: true }] },
+  ]);
+});
+
+it.each([
+  ['payer', { kind: 'to_pay', name: 'Ravi Kumar', amountPaise: 15_000 }],
+  ['payee', { kind: 'to_receive', name: 'Asha Rao', amountPaise: 15_000 }],
+] as const)('lists an unmarked cash fare as pending to its %s', async (side, line) => {
+  const fare = await aFare();
+
+  expect((await fare[side].getDeletionPlan()).pending).toEqual([line]);
+});
+
+it('lists an unsent payout as pending', async () => {
+  const driver = await anEarner(15_000);
+
+  await driver.withdraw({ amountPaise: 10_000 });
+
+  expect((await driver.getDeletionPlan()).pending).toMatchObject([
+    { kind: 'payout', amountPaise: 10_000 },
   ]);
 });
 
@@ -78,17 +129,17 @@ it('keeps the UPI ID for the last payout', async () => {
 it('leaves the UPI ID nowhere once the last payout is sent', async () => {
   const driver = await anEarner(50_000);
   const earlier = await driver.withdraw({ amountPaise: 10_000 });
-  await inTx(markPayoutSent, { id: earlier.id, reference: 'UTR1' });
+  await sendPayout(await aVerifier(), earlier.id);
   await deleteAccount(driver);
 
-  await inTx(markPayoutSent, { id: first(await unsentPayouts()).id, reference: 'UTR2' });
+  await sendPayout(await aVerifier(), first(await unsentPayouts()).id, '706800000002');
 
   expect(await db.rows('SELECT upi_id FROM payouts')).toEqual([{ upiId: null }, { upiId: null }]);
 });
 
 it('lets staff give a deleted user’s payout a UPI ID', async () => {
   const user = await aUser();
-  await topUp(user, 5000);
+  await earn(user, 5000);
   await deleteAccount(user);
   const { id } = first(await unsentPayouts());
 

@@ -26,3 +26,12 @@ it.each(['pings', 'sessions'])('keeps %s for 90 days', async (table) => {
 
   expect(await countRows(table)).toBeGreaterThan(0);
 });
+
+it.each([
+  [89, 1],
+  [91, 0],
+])('leaves, after %i days, %i driven lines', async (days, count) => {
+  await clock.advance({ days });
+
+  expect(await countRows('taxi_trips WHERE driven_polyline IS NOT NULL')).toBe(count);
+});

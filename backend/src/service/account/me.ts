@@ -1,5 +1,6 @@
 import type { User, UserChanges } from '@humraah/contract';
 import type { Context } from '../../context';
+import { resetUnclaimedPayouts } from '../../dao/payout-dao';
 import { getUser, updateProfile } from '../../dao/user-dao';
 import { reviewNewName } from '../verification/review-new-name';
 import { lockExistingUser } from './standing';
@@ -14,6 +15,7 @@ export function updateMe(ctx: Context, userId: string, changes: UserChanges): Pr
     const user = await lockExistingUser(tx, userId);
     const changed = { ...user, ...changes };
     if (changed.name.toLowerCase() !== user.name.toLowerCase()) await reviewNewName(ctx, tx, user);
+    if (changed.upiId !== user.upiId) await resetUnclaimedPayouts(tx, userId);
     return toUser(await updateProfile(tx, changed));
   });
 }

@@ -1,10 +1,11 @@
-import { createHmac, randomInt, timingSafeEqual } from 'node:crypto';
-import type { Session } from '@humraah/contract';
+import { randomInt, timingSafeEqual } from 'node:crypto';
+import type { Language, Session } from '@humraah/contract';
 import { addSeconds } from 'date-fns/addSeconds';
 import type { Context } from '../../context';
 import { deleteCode, lockCode, saveCode, spendAttempt } from '../../dao/sign-in-code-dao';
-import { findOrCreateUser } from '../../dao/user-dao';
 import { Refusal } from '../../refusal/refusal';
+import { keyedHash } from './keyed-hash';
+import { openAccount } from './returning-number';
 import { openSession } from './sessions';
 import { toUser } from './user-view';
 
@@ -43,6 +44,7 @@ export async function verifyCode(
   ctx: Context,
   { phone, code }: { phone: string; code: string },
   address: string,
+  language: Language,
 ): Promise<Session> {
   await ctx.limiter.spend('signInsPerAddress', address);
   const now = ctx.clock.now();
@@ -60,13 +62,9 @@ export async function verifyCode(
     }
 
     await deleteCode(tx, phone);
-    const user = await findOrCreateUser(tx, phone, now);
+    const user = await openAccount(ctx, tx, phone, language);
     return { token: await openSession(tx, user.id, now), user: toUser(user) };
   });
   if (outcome instanceof Refusal) throw outcome;
   return outcome;
-}
-
-function keyedHash(ctx: Context, text: string): Buffer {
-  return createHmac('sha256', ctx.config.codeSecret).update(text).digest();
 }

@@ -1,6 +1,11 @@
 import type { Context } from '../../context';
 import type { Tx } from '../../dao/db';
-import { claimKey, recordCreatedId, type IdempotencyKey } from '../../dao/idempotency-dao';
+import {
+  claimKey,
+  findCreatedId,
+  recordCreatedId,
+  type IdempotencyKey,
+} from '../../dao/idempotency-dao';
 import { Refusal } from '../../refusal/refusal';
 
 export type { IdempotencyKey };
@@ -25,4 +30,13 @@ export function createOnce(
     await recordCreatedId(tx, key, id);
     return id;
   });
+}
+
+/** Lets a phone that got no reply learn the outcome without risking the call again. */
+export async function getAttempt(
+  ctx: Context,
+  userId: string,
+  key: string,
+): Promise<{ createdId: string | null }> {
+  return { createdId: await findCreatedId(ctx.db, userId, key) };
 }

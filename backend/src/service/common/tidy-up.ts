@@ -2,7 +2,13 @@ import { addSeconds } from 'date-fns/addSeconds';
 import { subDays } from 'date-fns/subDays';
 import type { Context } from '../../context';
 import type { Tx } from '../../dao/db';
-import { claimChore, deleteOlderThan, postponeChore, type TidiedTable } from '../../dao/tidy-dao';
+import {
+  claimChore,
+  deleteOlderThan,
+  eraseLinesOlderThan,
+  postponeChore,
+  type TidiedTable,
+} from '../../dao/tidy-dao';
 import type { Deadline } from '../../sweep/deadline';
 
 const TIDY_EVERY_S = 3600;
@@ -22,11 +28,17 @@ export const tidyUp: Deadline = {
       ['sessions', 0],
       ['idempotency_keys', IDEMPOTENCY_KEY_DAYS],
       ['ride_alerts', 2],
+      ['kept_numbers', 0],
+      ['kept_debts', 0],
     ];
 
     const deleted: number[] = [];
     for (const [table, days] of daysKept) {
       deleted.push(await deleteOlderThan(tx, table, subDays(now, days), BATCH_ROWS));
+    }
+    const pingsKeptFrom = subDays(now, ctx.config.pingRetentionDays);
+    for (const table of ['taxi_trips', 'carpool_rides'] as const) {
+      deleted.push(await eraseLinesOlderThan(tx, table, pingsKeptFrom, BATCH_ROWS));
     }
     await postponeChore(tx, id, addSeconds(now, deleted.includes(BATCH_ROWS) ? 1 : TIDY_EVERY_S));
   },

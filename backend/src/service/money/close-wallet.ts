@@ -2,40 +2,50 @@ import { sumPaise, type DeletionPlan } from '@humraah/contract';
 import type { Context } from '../../context';
 import { deleteCardsOf } from '../../dao/card-dao';
 import type { Db, Tx } from '../../dao/db';
-import {
-  listPendingPaymentsBy,
-  sumSeatsHeldFromWallet,
-  type PaymentRow,
-} from '../../dao/payment-dao';
+import { copyReturnedDebt } from '../../dao/kept-debt-dao';
+import { listPendingPaymentsBy, sumSeatsHeldFromWallet } from '../../dao/payment-dao';
 import { keepUpiIdOnUnsentPayouts } from '../../dao/payout-dao';
 import { getUser, lockUser } from '../../dao/user-dao';
+import { keepUpiIdOnCardRefunds, sumEarningsInHeldSeats } from '../../dao/wallet-closing-dao';
 import { getWalletRow } from '../../dao/wallet-dao';
+import { isDebt, writeOffDebt } from './earlier-debts';
 import { payOut } from './move-wallet-money';
-import { isCharging, voidPayment } from './payment-record';
+import { voidPayment } from './payment-record';
+import { listPendingMoney } from './pending-money';
+import { planTopUpReturns, returnTopUps, type TopUpReturn } from './return-top-ups';
 import { payPartFromWallet } from './settle';
 
 type WalletClosing = Pick<
   DeletionPlan,
-  'duesPaidPaise' | 'duesWrittenOffPaise' | 'payoutPaise' | 'upiId'
+  'pending' | 'duesPaidPaise' | 'duesWrittenOffPaise' | 'cardRefunds' | 'payoutPaise' | 'upiId'
 >;
 
 /** Counts the seats that the wallet paid for, since deletion cancels and refunds them first. */
 export async function previewWalletClosing(db: Db, userId: string): Promise<WalletClosing> {
-  const user = await getUser(db, userId);
-  const availablePaise = user.walletBalancePaise + (await sumSeatsHeldFromWallet(db, userId));
-  const owedPaise = sumPaise((await listPendingPaymentsBy(db, userId)).filter(isDebt));
-  const duesPaidPaise = Math.min(owedPaise, availablePaise);
+  const wallet = await getWalletRow(db, userId);
+  const availablePaise = wallet.balancePaise + (await sumSeatsHeldFromWallet(db, userId));
+  const earnedPaise = wallet.withdrawablePaise + (await sumEarningsInHeldSeats(db, userId));
+  const debts = (await listPendingPaymentsBy(db, userId)).filter(isDebt);
+  const duesPaidPaise = Math.min(sumPaise(debts), availablePaise);
+  const leftPaise = availablePaise - duesPaidPaise;
+
+  // A repayment comes out of earnings first, and any other debt out of top-ups.
+  const repaidPaise = sumPaise(debts.filter(({ kind }) => kind === 'repayment'));
+  const earnedLeftPaise = Math.min(leftPaise, Math.max(0, earnedPaise - repaidPaise));
+  const returns = await planTopUpReturns(db, userId, leftPaise - earnedLeftPaise);
   return {
+    pending: await listPendingMoney(db, userId),
     duesPaidPaise,
-    duesWrittenOffPaise: owedPaise - duesPaidPaise,
-    payoutPaise: availablePaise - duesPaidPaise,
-    upiId: user.upiId,
+    duesWrittenOffPaise: sumPaise(debts) - duesPaidPaise,
+    cardRefunds: sumByCard(returns),
+    payoutPaise: leftPaise - sumPaise(returns),
+    upiId: (await getUser(db, userId)).upiId,
   };
 }
 
 /**
- * Pays the user's debts from the balance, writes off the rest, and pays out what is left. It
- * runs after their trips are cancelled and before their UPI ID is erased.
+ * Pays the user's debts from the balance and writes off the rest, returns unspent top-ups, and pays
+ * out what is left. It runs after their trips are cancelled and before their UPI ID is erased.
  */
 export async function closeWallet(ctx: Context, tx: Tx, userId: string): Promise<void> {
   const user = await lockUser(tx, userId);
@@ -43,12 +53,14 @@ export async function closeWallet(ctx: Context, tx: Tx, userId: string): Promise
   for (const payment of await listPendingPaymentsBy(tx, userId)) {
     if (payment.kind === 'topup') await voidPayment(ctx, tx, payment);
   }
+  await returnTopUps(ctx, tx, userId);
 
   const wallet = await getWalletRow(tx, userId);
   if (wallet.balancePaise > 0) {
     await payOut(ctx, tx, wallet, { amountPaise: wallet.balancePaise, cause: 'account_deleted' });
   }
   await keepUpiIdOnUnsentPayouts(tx, userId, user.upiId);
+  await keepUpiIdOnCardRefunds(tx, userId, user.upiId);
   await deleteCardsOf(tx, userId);
 }
 
@@ -57,11 +69,17 @@ async function clearDebts(ctx: Context, tx: Tx, userId: string): Promise<void> {
   const debt = (await listPendingPaymentsBy(tx, userId)).find(isDebt);
   if (!debt) return;
   const remainder = await payPartFromWallet(ctx, tx, debt);
-  if (remainder) await voidPayment(ctx, tx, remainder);
+  if (remainder) {
+    await copyReturnedDebt(tx, debt.id, remainder.id);
+    await writeOffDebt(ctx, tx, remainder);
+  }
   await clearDebts(ctx, tx, userId);
 }
 
-/** An unmarked cash or UPI fare is no debt, and what a card is paying waits for its outcome. */
-function isDebt(payment: PaymentRow): boolean {
-  return (payment.isDue || payment.kind === 'repayment') && !isCharging(payment);
+function sumByCard(returns: TopUpReturn[]): DeletionPlan['cardRefunds'] {
+  const cards = new Set(returns.map(({ topUp }) => topUp.cardLast4));
+  return [...cards].map((cardLast4) => ({
+    cardLast4,
+    amountPaise: sumPaise(returns.filter(({ topUp }) => topUp.cardLast4 === cardLast4)),
+  }));
 }

@@ -24,7 +24,11 @@ export async function creditWallet(
   const { type, amountPaise, earnedPaise, paymentId } = credit;
   const wallet = await lockWallet(tx, userId);
   if (wallet.isClosed) {
-    await insertPayout(tx, { userId, amountPaise, cause: 'account_deleted' }, ctx.clock.now());
+    await insertPayout(
+      tx,
+      { userId, amountPaise, cause: 'account_deleted', paymentId },
+      ctx.clock.now(),
+    );
     return;
   }
 
@@ -35,7 +39,7 @@ export async function creditWallet(
   if (excessPaise > 0) {
     await insertPayout(
       tx,
-      { userId, amountPaise: excessPaise, cause: 'over_cap' },
+      { userId, amountPaise: excessPaise, cause: 'over_cap', paymentId },
       ctx.clock.now(),
     );
     await notify(ctx, tx, { userId, kind: 'payout_created', values: { amountPaise: excessPaise } });
@@ -88,6 +92,21 @@ export async function payOut(
     paymentId: null,
   });
   return insertPayout(tx, { userId: wallet.userId, amountPaise, cause }, ctx.clock.now());
+}
+
+/** Takes out the part of a top-up that is going back to its card. */
+export async function debitReturnedTopUp(
+  ctx: Context,
+  tx: Tx,
+  topUp: PaymentRow,
+  amountPaise: number,
+): Promise<void> {
+  await moveWalletMoney(ctx, tx, await lockWallet(tx, topUp.payerId), {
+    type: 'payout',
+    amountPaise: -amountPaise,
+    withdrawableChangePaise: 0,
+    paymentId: topUp.id,
+  });
 }
 
 /** Every change of a locked wallet. The withdrawable part stays between nothing and the balance. */

@@ -10,7 +10,7 @@ import { Refusal } from '../../refusal/refusal';
 import { judgeNotReceived } from './not-received-rule';
 import { isCharging, tripOf } from './payment-record';
 
-const OPERATOR_NAME = 'Humraah';
+export const OPERATOR_NAME = 'Humraah';
 
 export async function getPayment(ctx: Context, viewerId: string, id: string): Promise<Payment> {
   const row = await findPaymentView(ctx.db, id, viewerId);

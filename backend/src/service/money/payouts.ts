@@ -1,10 +1,18 @@
-import { formatRupees, type Page, type Payout, type PayoutCase } from '@humraah/contract';
+import {
+  formatRupees,
+  type Page,
+  type Payout,
+  type PayoutCase,
+  type PayoutSource,
+} from '@humraah/contract';
 import { z } from 'zod';
 import type { Context } from '../../context';
 import type { Tx } from '../../dao/db';
 import {
   getPayout,
+  insertBankReference,
   listPayoutsBefore,
+  listPayoutSources,
   listUnsentPayoutsAfter,
   lockPayout,
   setPayoutClaim,
@@ -18,6 +26,8 @@ import { notify } from '../notifications/notify';
 import { createOnce, type IdempotencyKey } from '../common/create-once';
 import { readCursor, readSeqCursor, ROWS_TO_FETCH, toPage } from '../common/paging';
 import { payOut } from './move-wallet-money';
+
+const MAX_SOURCES_SHOWN = 5;
 
 export async function withdraw(
   ctx: Context,
@@ -59,10 +69,19 @@ export async function listUnsentPayouts(ctx: Context, cursor?: string): Promise<
     ROWS_TO_FETCH,
   );
   const { items, nextCursor } = toPage(rows, ({ seq }) => seq);
-  return { items: items.map(toPayoutCase), nextCursor };
+  const sources = await listPayoutSources(
+    ctx.db,
+    items.map(({ id }) => id),
+  );
+  const sourcesOf = ({ id }: PayoutRow): PayoutSource[] =>
+    sources.flatMap(({ payoutId, ...source }) => (payoutId === id ? source : []));
+  return { items: items.map((row) => toPayoutCase(row, sourcesOf(row))), nextCursor };
 }
 
-/** A claim never lapses, since its holder may have sent the money and not yet recorded it. */
+/**
+ * A claim fixes the payout's UPI ID and never lapses, since its holder may have sent the money and
+ * not yet recorded it.
+ */
 export async function claimPayout(
   ctx: Context,
   tx: Tx,
@@ -70,13 +89,14 @@ export async function claimPayout(
   { id, takeOverFrom }: { id: string; takeOverFrom?: string },
 ): Promise<Payout> {
   const payout = await lockUnsentPayout(tx, id);
+  if (!payout.upiId) throw new Refusal('upi_id_needed');
   const colleagueId = findColleagueSending(payout, staffId);
   if (colleagueId) {
     if (colleagueId !== takeOverFrom) throw new Refusal('payout_claimed');
     const values = { amountPaise: payout.amountPaise };
     await notify(ctx, tx, { userId: colleagueId, kind: 'payout_taken_over', values });
   }
-  await setPayoutClaim(tx, id, staffId);
+  await setPayoutClaim(tx, payout, staffId);
   return toPayout(payout);
 }
 
@@ -84,10 +104,15 @@ export async function claimPayout(
 export async function markPayoutSent(
   ctx: Context,
   tx: Tx,
+  staffId: string,
   { id, reference }: { id: string; reference: string },
 ): Promise<Payout> {
   const payout = await lockUnsentPayout(tx, id);
   if (!payout.upiId) throw new Refusal('upi_id_needed');
+  if (payout.userId === staffId) throw new Refusal('own_case');
+  if (!payout.claimedBy) throw new Refusal('payout_not_claimed');
+  if (findColleagueSending(payout, staffId)) throw new Refusal('payout_claimed');
+  if (!(await insertBankReference(tx, reference))) throw new Refusal('reference_used');
 
   const { userId, amountPaise, isUserDeleted } = payout;
   const upiId = isUserDeleted ? null : payout.upiId;
@@ -122,8 +147,9 @@ function findColleagueSending({ claimedBy }: PayoutRow, staffId: string): string
   return claimedBy?.id === staffId ? undefined : claimedBy?.id;
 }
 
-function toPayoutCase(row: PayoutRow): PayoutCase {
-  return { ...toPayout(row), userName: row.userName, claimedBy: row.claimedBy };
+function toPayoutCase(row: PayoutRow, sources: PayoutSource[]): PayoutCase {
+  const { userName, claimedBy } = row;
+  return { ...toPayout(row), userName, claimedBy, sources: sources.slice(0, MAX_SOURCES_SHOWN) };
 }
 
 function toPayout(row: PayoutRow): Payout {

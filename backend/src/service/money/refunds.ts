@@ -1,6 +1,7 @@
 import type { Context } from '../../context';
 import {
   claimRefundToAskAbout,
+  eraseFallbackUpiId,
   findUnresolvedRefund,
   insertCardRefund,
   postponeRefund,
@@ -37,10 +38,20 @@ export async function refundToWallet(ctx: Context, tx: Tx, payment: PaymentRow):
 }
 
 export async function refundToCard(ctx: Context, tx: Tx, payment: PaymentRow): Promise<void> {
-  const now = ctx.clock.now();
   await markRefunded(ctx, tx, payment, 'card');
   await notifyPayer(ctx, tx, payment, 'refund_issued');
-  const refundId = await insertCardRefund(tx, payment.id, now, nextAskAt(now, now));
+  await startCardRefund(ctx, tx, payment.id, payment.amountPaise);
+}
+
+/** Records a refund to a payment's card, and sends it once the transaction has committed. */
+export async function startCardRefund(
+  ctx: Context,
+  tx: Tx,
+  paymentId: string,
+  amountPaise: number,
+): Promise<void> {
+  const now = ctx.clock.now();
+  const refundId = await insertCardRefund(tx, { paymentId, amountPaise }, now, nextAskAt(now, now));
   tx.afterCommit(() => sendRefund(ctx, refundId));
 }
 
@@ -79,5 +90,6 @@ async function sendRefund(ctx: Context, refundId: string): Promise<void> {
       await changePayment(ctx, tx, payment, { refundedTo: 'wallet' });
       await returnToWallet(ctx, tx, payment, amountPaise);
     }
+    await eraseFallbackUpiId(tx, refundId);
   });
 }

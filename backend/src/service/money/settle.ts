@@ -5,8 +5,9 @@ import type { NewPayment, PaymentRow } from '../../dao/payment-dao';
 import { lockWallet } from '../../dao/wallet-dao';
 import { notify } from '../notifications/notify';
 import { listDues, listOpenDues } from './dues';
+import { writeOffDebt } from './earlier-debts';
 import { creditWallet, debitWallet } from './move-wallet-money';
-import { changePayment, createPayment, stateOf, tripOf, voidPayment } from './payment-record';
+import { changePayment, createPayment, stateOf, tripOf } from './payment-record';
 
 /** Pays all of it from the payer's wallet, or gives false and changes nothing. */
 export async function payFromWallet(ctx: Context, tx: Tx, payment: PaymentRow): Promise<boolean> {
@@ -91,7 +92,7 @@ export async function leaveDue(
   shortfall: Payment['shortfall'],
 ): Promise<void> {
   const wallet = await lockWallet(tx, payment.payerId);
-  if (wallet.isClosed) return voidPayment(ctx, tx, payment);
+  if (wallet.isClosed) return writeOffDebt(ctx, tx, payment);
 
   await changePayment(ctx, tx, payment, {
     isDue: true,

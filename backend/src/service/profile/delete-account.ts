@@ -1,16 +1,17 @@
 import { DELETED_USER_NAME, type DeletionPlan, type User } from '@humraah/contract';
 import type { Context } from '../../context';
 import type { Db, Tx } from '../../dao/db';
-import { anonymiseUser, deleteBelongings } from '../../dao/erasure-dao';
+import { anonymiseUser, deleteBelongings, eraseDrivenLines } from '../../dao/erasure-dao';
 import { erasePings } from '../../dao/ping-dao';
 import { summarisePlans } from '../../dao/ride-dao';
 import { deleteCode } from '../../dao/sign-in-code-dao';
 import { eraseStaffNotesAbout } from '../../dao/staff-action-dao';
 import { listOpenTripsOfRider } from '../../dao/taxi-trip-dao';
 import { eraseTripWords } from '../../dao/trip-words-dao';
-import type { UserRow } from '../../dao/user-dao';
+import { getUser, type UserRow } from '../../dao/user-dao';
 import { listOwnVehicles, markVehicleRemoved } from '../../dao/vehicle-dao';
 import { Refusal } from '../../refusal/refusal';
+import { rememberNumber } from '../account/returning-number';
 import { lockExistingUser } from '../account/standing';
 import { toUser } from '../account/user-view';
 import { leaveCarpools } from '../carpool/leave-carpools';
@@ -18,14 +19,21 @@ import { closeWallet, previewWalletClosing } from '../money/close-wallet';
 import { cancelScheduledTrips, forgetDriver, hasActiveTaxiTrip } from '../taxi/leave-taxis';
 
 export async function getDeletionPlan(ctx: Context, userId: string): Promise<DeletionPlan> {
-  const [hasActiveTrip, taxiTrips, carpools, wallet] = await Promise.all([
+  const [user, hasActiveTrip, taxiTrips, carpools, wallet] = await Promise.all([
+    getUser(ctx.db, userId),
     isOnTrip(ctx.db, userId),
     listOpenTripsOfRider(ctx.db, userId),
     summarisePlans(ctx.db, userId),
     previewWalletClosing(ctx.db, userId),
   ]);
   const scheduled = taxiTrips.filter(({ status }) => status === 'scheduled');
-  return { ...wallet, hasActiveTrip, upcomingTrips: scheduled.length + carpools.upcoming };
+  return {
+    ...wallet,
+    hasActiveTrip,
+    upcomingTrips: scheduled.length + carpools.upcoming,
+    isSuspended: user.suspendedReason !== null,
+    keptForDays: ctx.rules.deletion.keptForDays,
+  };
 }
 
 export function deleteAccount(ctx: Context, userId: string): Promise<User> {
@@ -40,6 +48,7 @@ export function deleteAccount(ctx: Context, userId: string): Promise<User> {
     await requireNoTrip(tx, userId);
 
     await closeWallet(ctx, tx, userId);
+    await rememberNumber(ctx, tx, user);
     tx.afterCommit(() => ctx.events.disconnectUser(userId));
     return toUser(await erase(tx, user, ctx.clock.now()));
   });
@@ -61,6 +70,7 @@ async function erase(tx: Tx, { id, phone }: UserRow, now: Date): Promise<UserRow
   }
   if (phone) await deleteCode(tx, phone);
   await erasePings(tx, id);
+  await eraseDrivenLines(tx, id);
   await eraseTripWords(tx, id);
   await eraseStaffNotesAbout(tx, id);
   await deleteBelongings(tx, id);

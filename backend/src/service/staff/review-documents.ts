@@ -1,7 +1,8 @@
-import type { DocumentCase, Page, ParsedInputOf } from '@humraah/contract';
+import { isOnOffer, type DocumentCase, type Page, type ParsedInputOf } from '@humraah/contract';
 import { z } from 'zod';
 import type { Context } from '../../context';
-import { violates, type Db } from '../../dao/db';
+import { violates, type Db, type Tx } from '../../dao/db';
+import { lockUnendedRides } from '../../dao/ride-dao';
 import { getUser, listUsers } from '../../dao/user-dao';
 import { listPlateHolders, listVehiclesById } from '../../dao/vehicle-dao';
 import {
@@ -13,8 +14,10 @@ import {
 } from '../../dao/verification-dao';
 import { Refusal } from '../../refusal/refusal';
 import { toPublicUser } from '../account/user-view';
+import { callOffRide } from '../carpool/cancel-ride';
 import { notify } from '../notifications/notify';
 import { readCursor, ROWS_TO_FETCH, toPage } from '../common/paging';
+import { takeDriverOffline } from '../taxi/presence';
 import { toVerification } from '../verification/documents';
 import { refreshVerification } from '../verification/status';
 import { logAction } from './log-action';
@@ -79,8 +82,17 @@ export function rejectDocument(
 
     await saveDecision(tx, id, { status: 'rejected', reason, reviewedBy: staffId });
     await refreshVerification(tx, userId);
+    if (docType === 'id') await stopDrivingAndHosting(ctx, tx, userId);
     await notify(ctx, tx, { userId, kind: 'document_rejected', values: { docType, reason } });
   });
+}
+
+/** A trip that is under way is left to finish, so that nobody is stranded. */
+async function stopDrivingAndHosting(ctx: Context, tx: Tx, userId: string): Promise<void> {
+  await takeDriverOffline(ctx, tx, userId);
+  for (const ride of await lockUnendedRides(tx, userId)) {
+    if (isOnOffer(ride)) await callOffRide(ctx, tx, ride, { by: 'staff', reason: '' });
+  }
 }
 
 function requirePending(document: DocumentRow | undefined): DocumentRow {

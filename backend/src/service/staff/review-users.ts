@@ -13,6 +13,7 @@ import type { UserRow } from '../../dao/user-dao';
 import { Refusal } from '../../refusal/refusal';
 import { toPublicUser } from '../account/user-view';
 import { leaveCarpools } from '../carpool/leave-carpools';
+import { waiveEarlierDebts } from '../money/earlier-debts';
 import { notify } from '../notifications/notify';
 import { readCursor, ROWS_TO_FETCH, toPage } from '../common/paging';
 import { cancelScheduledTrips } from '../taxi/leave-taxis';
@@ -34,6 +35,7 @@ export async function listUserCases(
   const items = page.items.map((row) => ({
     ...toPublicUser(row),
     suspendedReason: row.suspendedReason,
+    earlierDebtPaise: row.earlierDebtPaise,
     comments: row.comments,
   }));
   return { ...page, items };
@@ -72,6 +74,19 @@ export function restoreUser(ctx: Context, staffId: string, { id, reason }: Rulin
 
     await saveRuling(tx, id, null);
     await notify(ctx, tx, { userId: id, kind: 'account_restored' });
+  });
+}
+
+/** For a number that has passed to someone else, or a debt that was never really owed. */
+export function clearEarlierDebt(
+  ctx: Context,
+  staffId: string,
+  { id, reason }: Ruling,
+): Promise<void> {
+  return ctx.db.transaction(async (tx) => {
+    await lockCase(tx, id);
+    await logAction(ctx, tx, { staffId, action: 'clear_debt', userId: id, note: reason });
+    await waiveEarlierDebts(ctx, tx, id);
   });
 }
 

@@ -25,7 +25,7 @@ export function recordPayoutSent(
   input: ParsedInputOf<'markPayoutSent'>,
 ): Promise<Payout> {
   return ctx.db.transaction(async (tx) => {
-    const payout = await markPayoutSent(ctx, tx, input);
+    const payout = await markPayoutSent(ctx, tx, staffId, input);
     const { id: subjectId, userId } = payout;
     await logAction(ctx, tx, { staffId, action: 'send_payout', userId, subjectId });
     // The log holds any UPI ID that a deleted user gave to support for this transfer.

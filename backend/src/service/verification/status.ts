@@ -12,7 +12,7 @@ import { listDocumentsOf, saveVerifiedState } from '../../dao/verification-dao';
 type Sent = Pick<Verification, 'docType' | 'status'>;
 
 const BEST_FIRST = ['approved', 'pending', 'rejected'] as const;
-/** A new name sends the ID back for review. That costs a driver the tick, but not their work. */
+/** A new name sends the ID back for review. A driver works on while it waits there. */
 const NEEDED_TO_STAY_APPROVED: DocType[] = ['licence', 'vehicle_rc'];
 
 /** Brings a user's status, badge and vehicles into line with their documents. */
@@ -22,9 +22,11 @@ export async function refreshVerification(tx: Tx, userId: string): Promise<Verif
     if (vehicleId) await setVehicleStatus(tx, vehicleId, status);
   }
   const wasApproved = (await getUser(tx, userId)).verificationStatus === 'approved';
-  const needed = wasApproved ? NEEDED_TO_STAY_APPROVED : docTypeSchema.options;
+  const idStatus = bestStatus(documents, 'id');
+  const needed =
+    wasApproved && idStatus === 'pending' ? NEEDED_TO_STAY_APPROVED : docTypeSchema.options;
   const verificationStatus = overallStatus(documents, needed);
-  const idVerified = bestStatus(documents, 'id') === 'approved';
+  const idVerified = idStatus === 'approved';
   await saveVerifiedState(tx, { id: userId, verificationStatus, idVerified });
   return verificationStatus;
 }

@@ -6,7 +6,12 @@ import { t } from '../../i18n';
 import { nameOf } from '../trips/names';
 import { NoteSheet } from './note-sheet';
 
-const CALLS = { clear: api.clearUser, suspend: api.suspendUser, restore: api.restoreUser };
+const CALLS = {
+  clear: api.clearUser,
+  suspend: api.suspendUser,
+  restore: api.restoreUser,
+  clearDebt: api.clearEarlierDebt,
+};
 
 export interface Ruling {
   verdict: keyof typeof CALLS;

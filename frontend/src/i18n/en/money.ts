@@ -9,6 +9,7 @@ export const money = {
     cancellation_fee: 'Cancellation fee',
     seat: 'Carpool seats',
     commission: 'Commission',
+    earlier_debt: 'Debt from an earlier account',
     handover: 'A rider’s due, passed on',
     repayment: 'Refund',
     topup: 'Top-up',

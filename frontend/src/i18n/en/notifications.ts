@@ -130,6 +130,22 @@ const kinds: Record<NotificationKind, { title: string; body: string }> = {
     body: 'The extra %{amount} will be sent to your UPI ID.',
   },
   payout_sent: { title: 'Payout sent', body: '%{amount} was sent to your UPI ID.' },
+  payer_left: {
+    title: '%{amount} was left unpaid',
+    body: 'The person who owed it has deleted their account. If they return and pay, it goes to your wallet.',
+  },
+  debt_returned: {
+    title: '%{amount} is due on this number',
+    body: 'An earlier account left it unpaid. Pay it in Wallet, or contact support if that was not you.',
+  },
+  debt_repaid: {
+    title: 'An old debt was paid',
+    body: '%{amount} that you were owed is in your wallet.',
+  },
+  debt_cleared: {
+    title: 'Debt cleared',
+    body: 'You no longer owe the %{amount} from an earlier account.',
+  },
   payout_taken_over: {
     title: 'Don’t send %{amount}',
     body: 'A colleague has taken over that payout.',

@@ -98,6 +98,27 @@ export const profile = {
     heading: 'This cannot be undone',
     intro: 'Your number can start a new account later.',
     onTrip: 'You are on a trip. You can delete your account once it has ended.',
+    pending: {
+      title: 'Money that is still pending',
+      to_receive: {
+        label: 'From %{name}',
+        hint: 'Collect it first. Afterwards only support can send it to you.',
+      },
+      to_pay: { label: 'To %{name}', hint: 'If it is not paid, it counts as a debt.' },
+      top_up: { label: 'Top-up at the bank', hint: 'If it goes through, it returns to your card.' },
+      payout: { label: 'Payouts on their way', hint: 'We will still send them.' },
+      held: {
+        label: 'Earnings on hold',
+        hint: 'Paid out when the hold ends, unless the passenger did not ride.',
+      },
+    },
+    debtKept:
+      'It is due again if this number signs up within %{days} days. Those you owe are told.',
+    debtWarning: 'Your unpaid %{amount} is due again if this number signs up within %{days} days.',
+    suspension: 'Your suspension stays with this number',
+    suspensionKept: 'An account that this number opens within %{days} days is suspended too.',
+    cardRefund: '%{amount} goes back to your card',
+    cardRefundHint: 'Unspent top-ups from the card ending in %{last4}.',
     whatHappens: 'What will happen',
     trips: {
       one: '%{count} upcoming trip is cancelled',
@@ -105,7 +126,7 @@ export const profile = {
     },
     tripsHint: 'Fellow travellers are told, and seats refunded.',
     duesPaid: '%{amount} of dues is paid from your wallet',
-    duesWrittenOff: '%{amount} of dues is written off',
+    duesWrittenOff: '%{amount} of dues stays unpaid',
     payout: '%{amount} is paid out to you',
     payoutTo: 'To %{upiId}, which we erase once it is sent.',
     needsUpiId: 'Add a UPI ID first, so that we can send you your %{amount}.',
@@ -113,7 +134,8 @@ export const profile = {
     erasedHint:
       'Name, number, photo, documents, saved places, cards, contacts, chats and location history.',
     kept: 'Trip and payment records are kept',
-    keptHint: 'They no longer carry your name or number.',
+    keptHint:
+      'They no longer carry your name or number. Only a debt or a suspension is tied to a coded form of your number, for %{days} days.',
     start: 'Delete my account',
     question: 'Delete your account for good?',
     signedOut: 'You will be signed out on every phone.',

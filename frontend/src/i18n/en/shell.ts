@@ -12,6 +12,13 @@ export const shell = {
     server: 'Something went wrong on our side. Try again in a moment.',
     unexpected: 'Something went wrong. Please try again.',
   },
+  lateOutcome: {
+    topUp: 'Your top-up of %{amount} went through.',
+    withdrawal: 'Your withdrawal of %{amount} went through.',
+    booking: 'Your booking did reach us. It is in Trips.',
+    ride: 'Your ride was published. It is in Trips.',
+    report: 'Your report did reach us.',
+  },
   sessionEnded: 'You’ve been signed out. Sign in again to continue.',
   unknownLink: 'That link doesn’t lead anywhere in Humraah.',
   locked: {

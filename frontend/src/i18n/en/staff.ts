@@ -28,6 +28,11 @@ export const staff = {
       hint: 'Cannot book, drive or host',
       empty: 'Nobody is suspended',
     },
+    indebted: {
+      title: 'Returned debts',
+      hint: 'Left by a deleted account with the same number',
+      empty: 'No debt has returned',
+    },
     payouts: { title: 'Payouts', hint: 'Transfers to make by UPI', empty: 'No payouts to send' },
     commission: {
       title: 'Commission by UPI',
@@ -68,6 +73,14 @@ export const staff = {
       hint: 'The flag comes off. Only staff see the reason.',
       confirm: 'Clear the flag',
       done: 'Flag cleared',
+    },
+    earlierDebt: 'An earlier account with this number left %{amount} unpaid.',
+    clearDebt: {
+      action: 'Clear debt',
+      title: 'Clear %{name}’s debt?',
+      hint: 'Do this if the number has a new owner. Nobody is paid. Only staff see the reason.',
+      confirm: 'Clear the debt',
+      done: 'Debt cleared',
     },
     suspend: {
       action: 'Suspend',
@@ -136,6 +149,9 @@ export const staff = {
       over_cap: 'Over the wallet limit',
       account_deleted: 'Closing balance',
     },
+    sources: 'Where the money came from',
+    ownMoney: 'Their own money, returned',
+    otherMoney: 'Other earnings and refunds',
     noUpiId: 'Waiting for a UPI ID',
     copy: 'Copy the UPI ID',
     copied: 'UPI ID copied',
@@ -144,7 +160,8 @@ export const staff = {
     redirected: 'UPI ID saved',
     claim: 'I’ll send this',
     claimTitle: 'Will you send this %{amount}?',
-    claimHint: 'Your colleagues will see that you are making this transfer.',
+    claimHint:
+      'Your colleagues will see that you are making this transfer, and its owner can no longer change the UPI ID.',
     claimedBy: '%{name} is sending this',
     takeOver: 'Take over',
     takeOverHint: 'Ask %{name} first, or check the bank statement. It may already have been sent.',

@@ -12,7 +12,8 @@ export const verification = {
     },
     rejected: {
       title: 'A document needs another try',
-      message: 'Read the reason below. Only that document has to be sent again.',
+      message:
+        'You cannot drive or host until it is approved. Read the reason below, and send only that document again.',
     },
     approved: {
       title: 'You are verified',

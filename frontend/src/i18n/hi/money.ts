@@ -11,6 +11,7 @@ export const money: typeof english = {
     cancellation_fee: 'रद्द करने का शुल्क',
     seat: 'कारपूल की सीटें',
     commission: 'कमीशन',
+    earlier_debt: 'पिछले खाते का बकाया',
     handover: 'सवारी से लिया गया बकाया',
     repayment: 'रिफ़ंड',
     topup: 'टॉप-अप',

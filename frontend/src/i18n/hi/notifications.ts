@@ -118,6 +118,16 @@ const kinds: typeof english.kinds = {
     body: 'ऊपर के %{amount} आपकी UPI आईडी पर भेजे जाएँगे।',
   },
   payout_sent: { title: 'पैसे भेज दिए गए', body: '%{amount} आपकी UPI आईडी पर भेजे गए।' },
+  payer_left: {
+    title: '%{amount} नहीं चुकाए गए',
+    body: 'जिन पर यह बकाया था, उन्होंने खाता हटा दिया है। वे लौटकर चुकाएँगे, तो रकम आपके वॉलेट में आएगी।',
+  },
+  debt_returned: {
+    title: 'इस नंबर पर %{amount} बकाया है',
+    body: 'यह पिछले खाते का है। इसे वॉलेट में चुकाएँ। वह खाता आपका नहीं था, तो सहायता टीम से संपर्क करें।',
+  },
+  debt_repaid: { title: 'पुराना बकाया मिल गया', body: 'आपके बकाया %{amount} वॉलेट में आ गए हैं।' },
+  debt_cleared: { title: 'बकाया माफ़ हुआ', body: 'पिछले खाते के %{amount} अब आपको नहीं चुकाने हैं।' },
   payout_taken_over: { title: '%{amount} न भेजें', body: 'यह निकासी अब आपके एक सहकर्मी भेज रहे हैं।' },
 
   document_approved: { title: 'दस्तावेज़ मंज़ूर', body: '%{document} को मंज़ूरी मिल गई है।' },

@@ -26,6 +26,11 @@ export const staff: typeof english = {
       hint: 'बुकिंग, ड्राइविंग और होस्टिंग बंद',
       empty: 'कोई निलंबित नहीं है',
     },
+    indebted: {
+      title: 'लौटे हुए बकाया',
+      hint: 'उसी नंबर के हटाए गए खाते से',
+      empty: 'कोई बकाया नहीं लौटा है',
+    },
     payouts: { title: 'निकासी', hint: 'UPI से भेजी जाने वाली रकम', empty: 'भेजने के लिए कोई निकासी नहीं' },
     commission: {
       title: 'UPI से कमीशन',
@@ -65,6 +70,14 @@ export const staff: typeof english = {
       hint: 'फ़्लैग हट जाएगा। वजह सिर्फ़ स्टाफ़ को दिखेगी।',
       confirm: 'हाँ, फ़्लैग हटाएँ',
       done: 'फ़्लैग हटा दिया',
+    },
+    earlierDebt: 'इस नंबर के पिछले खाते पर %{amount} बकाया रह गए थे।',
+    clearDebt: {
+      action: 'बकाया माफ़ करें',
+      title: '%{name} का बकाया माफ़ करें?',
+      hint: 'नंबर अब किसी और का हो, तो यह करें। किसी को भुगतान नहीं होगा। वजह सिर्फ़ स्टाफ़ को दिखेगी।',
+      confirm: 'हाँ, माफ़ करें',
+      done: 'बकाया माफ़ हुआ',
     },
     suspend: {
       action: 'निलंबित करें',
@@ -127,6 +140,9 @@ export const staff: typeof english = {
   },
   payout: {
     cause: { withdrawal: 'निकासी', over_cap: 'वॉलेट की सीमा से ऊपर', account_deleted: 'आखिरी बैलेंस' },
+    sources: 'पैसा कहाँ से आया',
+    ownMoney: 'इनका अपना लौटाया गया पैसा',
+    otherMoney: 'बाकी कमाई और रिफ़ंड',
     noUpiId: 'UPI आईडी का इंतज़ार',
     copy: 'UPI आईडी कॉपी करें',
     copied: 'UPI आईडी कॉपी हो गई',
@@ -135,7 +151,8 @@ export const staff: typeof english = {
     redirected: 'UPI आईडी सेव हो गई',
     claim: 'यह मुझे भेजना है',
     claimTitle: 'क्या ये %{amount} आप भेजेंगे?',
-    claimHint: 'आपके सहकर्मियों को दिखेगा कि यह ट्रांसफ़र आप कर रहे हैं।',
+    claimHint:
+      'आपके सहकर्मियों को दिखेगा कि यह ट्रांसफ़र आप कर रहे हैं। इसके बाद पैसे के मालिक इसकी UPI आईडी नहीं बदल सकेंगे।',
     claimedBy: 'इसे %{name} भेज रहे हैं',
     takeOver: 'अपने ज़िम्मे लें',
     takeOverHint: 'पहले %{name} से पूछ लें या बैंक स्टेटमेंट देख लें। हो सकता है पैसा जा चुका हो।',

@@ -12,6 +12,7 @@ import { Outcome } from '../../components/outcome';
 import { t } from '../../i18n';
 import { signOut } from '../../store/session-store';
 import { Consequences } from './components/consequences';
+import { PendingMoneyList } from './components/pending-money-list';
 
 export function DeleteAccountPage(): ReactElement {
   const query = useDeletionPlan();
@@ -57,6 +58,7 @@ export function DeleteAccountPage(): ReactElement {
               <Notice tone="warning" message={t('profile.deletion.onTrip')} />
             )}
             {unsendable && <UpiIdNeeded message={t('profile.deletion.needsUpiId', unsendable)} />}
+            {loaded.pending.length > 0 && <PendingMoneyList pending={loaded.pending} />}
             <Consequences plan={loaded} />
           </>
         )}
@@ -73,6 +75,21 @@ export function DeleteAccountPage(): ReactElement {
         onConfirm={() => deletion.mutate()}
         onCancel={() => setIsAsking(false)}
       >
+        {plan && plan.duesWrittenOffPaise > 0 && (
+          <Notice
+            tone="warning"
+            message={t('profile.deletion.debtWarning', {
+              amount: formatRupees(plan.duesWrittenOffPaise),
+              days: plan.keptForDays,
+            })}
+          />
+        )}
+        {plan?.isSuspended && (
+          <Notice
+            tone="warning"
+            message={t('profile.deletion.suspensionKept', { days: plan.keptForDays })}
+          />
+        )}
         {unsendable && (
           <Notice tone="warning" message={t('profile.deletion.payoutWaits', unsendable)} />
         )}

@@ -67,6 +67,10 @@ export const SIGNS: Record<NotificationKind, [Subject, Tone]> = {
   payout_created: ['money', 'info'],
   payout_sent: ['money', 'brand'],
   payout_taken_over: ['money', 'danger'],
+  payer_left: ['money', 'warning'],
+  debt_returned: ['money', 'warning'],
+  debt_repaid: ['money', 'brand'],
+  debt_cleared: ['support', 'brand'],
 
   document_approved: ['documents', 'brand'],
   document_rejected: ['documents', 'danger'],

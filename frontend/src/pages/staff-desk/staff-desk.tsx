@@ -1,6 +1,7 @@
 import type { DeskCounts } from '@humraah/contract';
 import { useNavigation } from '@react-navigation/native';
 import type { LucideIcon } from 'lucide-react-native';
+import Archive from 'lucide-react-native/icons/archive';
 import Ban from 'lucide-react-native/icons/ban';
 import Flag from 'lucide-react-native/icons/flag';
 import IdCard from 'lucide-react-native/icons/id-card';
@@ -36,6 +37,7 @@ export function StaffDeskPage(): ReactElement {
             <MenuGroup title={t('staff.groups.money')}>
               <QueueRow queue="payouts" icon={Landmark} tone="brand" counts={counts} />
               <QueueRow queue="commission" icon={Percent} tone="seats" counts={counts} />
+              <QueueRow queue="indebted" icon={Archive} tone="neutral" counts={counts} />
             </MenuGroup>
             <Text variant="caption" align="center">
               {t('staff.logged')}
@@ -47,7 +49,7 @@ export function StaffDeskPage(): ReactElement {
   );
 }
 
-/** A suspended user waits for nobody. */
+/** Suspensions and returned debts need no decision until their user asks for one. */
 function countWaiting({ documents, reports, flagged, payouts, commission }: DeskCounts): number {
   return documents + reports + flagged + payouts + commission;
 }

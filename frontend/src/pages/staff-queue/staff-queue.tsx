@@ -15,6 +15,7 @@ const QUEUES: Record<QueueName, ReactElement> = {
   reports: <ReportQueue />,
   flagged: <UserQueue standing="flagged" />,
   suspended: <UserQueue standing="suspended" />,
+  indebted: <UserQueue standing="indebted" />,
   payouts: <PayoutQueue />,
   commission: <CommissionQueue />,
 };

@@ -1,5 +1,6 @@
 import type { Payment } from '@humraah/contract';
 import type { LucideIcon } from 'lucide-react-native';
+import Archive from 'lucide-react-native/icons/archive';
 import ArrowLeftRight from 'lucide-react-native/icons/arrow-left-right';
 import CarTaxiFront from 'lucide-react-native/icons/car-taxi-front';
 import CircleX from 'lucide-react-native/icons/circle-x';
@@ -16,4 +17,5 @@ export const KIND_ICONS: Record<Payment['kind'], LucideIcon> = {
   handover: ArrowLeftRight,
   repayment: Undo2,
   topup: Plus,
+  earlier_debt: Archive,
 };

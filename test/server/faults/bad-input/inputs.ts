@@ -23,6 +23,7 @@ function samples(): Input {
     phone: `9${randomInt(1e8, 1e9)}`,
     plate: swift.plate,
     upiId: 'asha@example',
+    reference: String(randomInt(1e11, 1e12)),
     token: 'tok_succeeds',
     amountPaise: 10_000,
     pricePerSeatPaise: 30_000,

@@ -1,5 +1,6 @@
 import type { ClientEventName, EndpointName } from '@humraah/contract';
 import type { Person } from '@humraah/dev-server/client/person';
+import { returnWithDebt } from '../../../steps/leaving';
 import { runUpFare } from '../../../steps/money';
 import {
   aCard,
@@ -206,6 +207,9 @@ const SCENES: Partial<Record<EndpointName | ClientEventName, SetUp>> = {
   approveDocument: documentCase,
   rejectDocument: documentCase,
   clearUser: userCase(null),
+  clearEarlierDebt: atDesk(async () => ({
+    id: (await returnWithDebt(server.url, await aUser(), await anApprovedUser())).id,
+  })),
   suspendUser: userCase(null),
   restoreUser: userCase('Unsafe driving'),
   getReportCase: reportedFare,
@@ -217,7 +221,11 @@ const SCENES: Partial<Record<EndpointName | ClientEventName, SetUp>> = {
     anAssignedTrip().then(({ rider, trip }) => report(rider, trip.id)),
   ),
   claimPayout: payoutCase,
-  markPayoutSent: payoutCase,
+  async markPayoutSent() {
+    const [verifier, payout] = await payoutCase();
+    await verifier.claimPayout({ id: String(payout.id) });
+    return [verifier, payout];
+  },
   redirectPayout: payoutCase,
   confirmCommission: atDesk(async () => {
     const due = await oweCommissionByUpi(await anApprovedUser(), await aUser(), inMinutes(20));

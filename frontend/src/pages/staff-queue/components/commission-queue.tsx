@@ -18,7 +18,7 @@ export function CommissionQueue(): ReactElement {
           <TransferCard
             userId={payment.payerId}
             name={payment.payerName}
-            caption={formatAgo(payment.createdAt)}
+            caption={`${t(`money.kind.${payment.kind}`)} · ${formatAgo(payment.createdAt)}`}
             amountPaise={payment.amountPaise}
           >
             <Button

@@ -10,6 +10,7 @@ import { t } from '../../../i18n';
 import { formatAgo } from '../../../i18n/format';
 import { useSession } from '../../../store/session-store';
 import { useStyles } from '../staff-queue.style';
+import { PayoutSources } from './payout-sources';
 import { TransferCard } from './transfer-card';
 
 interface PayoutCardProps {
@@ -28,6 +29,7 @@ export function PayoutCard(props: PayoutCardProps): ReactElement {
       caption={`${t(`staff.payout.cause.${cause}`)} · ${formatAgo(createdAt)}`}
       amountPaise={amountPaise}
     >
+      <PayoutSources payout={props.payout} />
       <NextStep {...props} />
     </TransferCard>
   );

@@ -1,4 +1,4 @@
-import type { Standing, UserCase } from '@humraah/contract';
+import { formatRupees, type Standing, type UserCase } from '@humraah/contract';
 import Ban from 'lucide-react-native/icons/ban';
 import { useState, type ReactElement } from 'react';
 
@@ -19,12 +19,24 @@ import { t } from '../../../i18n';
 import { useStyles } from '../staff-queue.style';
 import { QueueList } from './queue-list';
 
+const VERDICTS: Record<Standing, Ruling['verdict'][]> = {
+  flagged: ['suspend', 'clear'],
+  suspended: ['restore'],
+  indebted: ['clearDebt'],
+};
+
 export function UserQueue({ standing }: { standing: Standing }): ReactElement {
   const [ruling, setRuling] = useState<Ruling>();
   return (
     <>
       <QueueList queue={standing} load={({ cursor }) => api.listUserCases({ standing, cursor })}>
-        {(user) => <UserCard user={user} onRule={(verdict) => setRuling({ verdict, user })} />}
+        {(user) => (
+          <UserCard
+            user={user}
+            standing={standing}
+            onRule={(verdict) => setRuling({ verdict, user })}
+          />
+        )}
       </QueueList>
       {ruling && <RulingSheet {...ruling} onClose={() => setRuling(undefined)} />}
     </>
@@ -33,11 +45,11 @@ export function UserQueue({ standing }: { standing: Standing }): ReactElement {
 
 interface UserCardProps {
   user: UserCase;
+  standing: Standing;
   onRule: (verdict: Ruling['verdict']) => void;
 }
 
-function UserCard({ user, onRule }: UserCardProps): ReactElement {
-  const verdicts: Ruling['verdict'][] = user.suspendedReason ? ['restore'] : ['suspend', 'clear'];
+function UserCard({ user, standing, onRule }: UserCardProps): ReactElement {
   return (
     <Card>
       <Row gap="md">
@@ -47,13 +59,18 @@ function UserCard({ user, onRule }: UserCardProps): ReactElement {
           <RatingLabel rating={user.ratingAvg} count={user.ratingCount} />
         </Column>
       </Row>
+      {standing === 'flagged' && <Comments comments={user.comments} />}
       {user.suspendedReason ? (
         <Notice tone="neutral" icon={Ban} message={user.suspendedReason} />
-      ) : (
-        <Comments comments={user.comments} />
+      ) : null}
+      {user.earlierDebtPaise > 0 && (
+        <Notice
+          tone="neutral"
+          message={t('staff.user.earlierDebt', { amount: formatRupees(user.earlierDebtPaise) })}
+        />
       )}
       <Row gap="md">
-        {verdicts.map((verdict) => (
+        {VERDICTS[standing].map((verdict) => (
           <Button
             key={verdict}
             grow
