@@ -5,6 +5,7 @@ import { afterEach, beforeEach, expect, it } from 'vitest';
 import { sendPayout } from '../../steps/leaving';
 import {
   aCard,
+  anApprovedUser,
   answerBank,
   aUser,
   aVerifier,
