@@ -122,6 +122,8 @@ async function driveRoute(past: Past, driverId: string, trip: TaxiTrip): Promise
 }
 
 async function collect(past: Past, payeeId: string, payments: Payment[]): Promise<void> {
-  const unpaid = payments.find((each) => each.status === 'pending' && !each.isDue && each.payeeId === payeeId);
+  const unpaid = payments.find(
+    (each) => each.status === 'pending' && !each.isDue && each.payeeId === payeeId,
+  );
   if (unpaid) await markReceived(past, payeeId, { id: unpaid.id });
 }

@@ -16,7 +16,14 @@ import { Refusal } from '../../refusal/refusal';
 import type { Deadline } from '../../sweep/deadline';
 import { notify } from '../notifications/notify';
 import { creditWallet } from './move-wallet-money';
-import { changePayment, createPayment, isCharging, stateOf, tripOf, voidPayment } from './payment-record';
+import {
+  changePayment,
+  createPayment,
+  isCharging,
+  stateOf,
+  tripOf,
+  voidPayment,
+} from './payment-record';
 
 /**
  * What deletion settles at once, which includes a claim that the user can no longer answer. An
