@@ -17,6 +17,7 @@ export * from './rules/repeat-days';
 export * from './rules/rules';
 export * from './rules/rupees';
 export * from './rules/seat-price';
+export * from './rules/seat-times';
 export * from './rules/trip-state';
 export * from './schemas/account';
 export * from './schemas/carpool';

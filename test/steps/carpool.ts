@@ -1,4 +1,14 @@
-import { istDate, type CarpoolRide, type InputOf, type LatLon } from '@humraah/contract';
+import {
+  decodePolyline,
+  istDate,
+  locateOnLine,
+  measureLine,
+  pointAlong,
+  type CarpoolRide,
+  type InputOf,
+  type LatLon,
+} from '@humraah/contract';
+import { advanceClock } from '@humraah/dev-server/client/http';
 import type { Person } from '@humraah/dev-server/client/person';
 import { koramangala, mandya, mysuru } from '../places';
 
@@ -38,6 +48,36 @@ export function aSeatRequest(
 
 export function bookSeats(passenger: Person, ride: CarpoolRide, wish: SeatWish = {}) {
   return passenger.bookSeats(aSeatRequest(ride, wish));
+}
+
+/**
+ * Drives a started ride from its departure, moving the dev clock by the time that it takes. The
+ * car pings once a minute, and waits a minute at each stop that it leaves.
+ */
+export async function driveRide(
+  serverUrl: string,
+  host: Person,
+  ride: CarpoolRide,
+  { untilStopIdx = ride.stops.length - 1 } = {},
+) {
+  const line = measureLine(decodePolyline(ride.polyline));
+  const minuteM = (60 * ride.distanceM) / ride.durationS;
+  const positionsM = [0];
+  for (const stop of ride.stops.slice(1, untilStopIdx + 1)) {
+    const fromM = positionsM.at(-1) ?? 0;
+    const toM = locateOnLine(line, stop, { fromM }).alongM;
+    for (let alongM = fromM; alongM < toM; alongM += minuteM) positionsM.push(alongM);
+    positionsM.push(toM);
+  }
+
+  const nowMs = (await advanceClock(serverUrl, 0)).getTime();
+  const startMs = Math.max(nowMs, Date.parse(ride.departAt));
+  const pings = positionsM.map((alongM, minute) => {
+    const { lat, lon } = pointAlong(line, alongM);
+    return { tripId: ride.id, lat, lon, at: new Date(startMs + minute * 60_000).toISOString() };
+  });
+  await advanceClock(serverUrl, (startMs - nowMs) / 1000 + (pings.length - 1) * 60);
+  await host.sendPings({ pings });
 }
 
 export function journey(from: LatLon, to: LatLon) {

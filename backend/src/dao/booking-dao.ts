@@ -4,9 +4,10 @@ import type {
   PaymentMethod,
   Place,
   RideMatch,
+  SeatVerdict,
 } from '@humraah/contract';
 import type { DueRow } from '../sweep/deadline';
-import type { Db, Tx } from './db';
+import { unsized, type Db, type Tx } from './db';
 
 interface NewBooking {
   rideId: string;
@@ -16,6 +17,8 @@ interface NewBooking {
   match: RideMatch;
   dropStop: Place;
   amountPaise: number;
+  /** Null on a live booking from before rates were kept, which takes the rate at its completion. */
+  commissionPercent: number | null;
   paymentMethod: PaymentMethod;
   cardId?: string | null;
   createdAt: Date;
@@ -27,14 +30,17 @@ export interface BookingRow extends NewBooking {
   status: BookingStatus;
   reason: BookingReason | null;
   isCharging: boolean;
+  verdict: SeatVerdict | null;
+  strandedPlace: Place | null;
+  deniedAt: Date | null;
   endedAt: Date | null;
 }
 
 export function insertBooking(tx: Tx, booking: NewBooking): Promise<BookingRow> {
   return tx.one(
     `INSERT INTO bookings (ride_id, passenger_id, seats, journey, match, board_at, drop_stop,
-       amount_paise, payment_method, card_id, created_at, expires_at)
-     VALUES ($1, $2, $3, $4, $5, $6, $7, $8, $9, $10, $11, $12)
+       amount_paise, payment_method, card_id, created_at, expires_at, commission_percent)
+     VALUES ($1, $2, $3, $4, $5, $6, $7, $8, $9, $10, $11, $12, $13)
      RETURNING *`,
     [
       booking.rideId,
@@ -49,17 +55,37 @@ export function insertBooking(tx: Tx, booking: NewBooking): Promise<BookingRow> 
       booking.cardId,
       booking.createdAt,
       booking.expiresAt,
+      booking.commissionPercent,
     ],
   );
 }
 
 export async function updateBooking(tx: Tx, booking: BookingRow): Promise<void> {
   const { id, status, reason, isCharging, expiresAt, endedAt } = booking;
+  const { verdict, strandedPlace, commissionPercent } = booking;
   await tx.run(
-    `UPDATE bookings SET status = $2, reason = $3, is_charging = $4, expires_at = $5, ended_at = $6
+    `UPDATE bookings SET status = $2, reason = $3, is_charging = $4, expires_at = $5, ended_at = $6,
+       verdict = $7, stranded_place = $8, commission_percent = $9
      WHERE id = $1`,
-    [id, status, reason, isCharging, expiresAt, endedAt],
+    [id, status, reason, isCharging, expiresAt, endedAt, verdict, strandedPlace, commissionPercent],
   );
+}
+
+export async function setJudgeAt(tx: Tx, id: string, judgeAt: Date | null): Promise<void> {
+  await tx.run('UPDATE bookings SET judge_at = $2 WHERE id = $1', [id, judgeAt]);
+}
+
+export async function setDeniedAt(tx: Tx, id: string, deniedAt: Date): Promise<void> {
+  await tx.run('UPDATE bookings SET denied_at = $2 WHERE id = $1', [id, deniedAt]);
+}
+
+/** Whether this passenger has said "I didn't ride" about any booking after that moment. */
+export async function hasDeniedSince(db: Db, passengerId: string, since: Date): Promise<boolean> {
+  const row = await db.row(
+    'SELECT id FROM bookings WHERE passenger_id = $1 AND denied_at > $2 LIMIT 1',
+    [passengerId, since],
+  );
+  return row !== undefined;
 }
 
 export function findBooking(
@@ -76,6 +102,41 @@ export function findBooking(
 /** Oldest first. */
 export function listBookingsOfRides(db: Db, rideIds: string[]): Promise<BookingRow[]> {
   return db.rows('SELECT * FROM bookings WHERE ride_id = ANY($1) ORDER BY seq', [rideIds]);
+}
+
+export type PaidSeat = Pick<BookingRow, 'amountPaise' | 'commissionPercent'>;
+
+/** SQL for a ride's `PaidSeat[]`: the bookings that hold seats and were not refunded or waived. */
+export function paidSeatsAsJson(rideId: string): string {
+  return `(
+    SELECT coalesce(json_agg(json_build_object(
+      'amountPaise', b.amount_paise, 'commissionPercent', b.commission_percent
+    )), '[]')
+    FROM bookings b
+    WHERE b.ride_id = ${rideId} AND b.status IN ('confirmed', 'completed') AND (
+      SELECT count(*) = 0 FROM payments p
+      WHERE p.trip_ref = b.id AND p.kind = 'seat' AND (p.status = 'refunded' OR p.remedy IS NOT NULL)
+    )
+  )`;
+}
+
+export interface HostingRow {
+  rideId: string;
+  openRequests: number;
+  liveBookings: number;
+  paidSeats: PaidSeat[];
+}
+
+export function summariseBookings(db: Db, rideIds: string[]): Promise<HostingRow[]> {
+  return db.rows(
+    `SELECT ride.id AS ride_id, ${paidSeatsAsJson('ride.id')} AS paid_seats, live.*
+     FROM unnest(${unsized('$1::uuid[]')}) AS ride (id), LATERAL (
+       SELECT count(*) FILTER (WHERE ended_at IS NULL) AS live_bookings,
+         count(*) FILTER (WHERE status = 'requested' AND NOT is_charging) AS open_requests
+       FROM bookings WHERE ride_id = ride.id
+     ) AS live`,
+    [rideIds],
+  );
 }
 
 /** Requested and confirmed ones. */
@@ -102,6 +163,21 @@ export function claimLapsedRequest(
      FROM bookings JOIN carpool_rides ride ON ride.id = ride_id
      WHERE expires_at <= $1 AND bookings.id <> ALL($2)
      ORDER BY expires_at LIMIT 1 FOR NO KEY UPDATE OF ride, bookings SKIP LOCKED`,
+    [now, skipIds],
+  );
+}
+
+/** Locks the booking's ride too. */
+export function claimBookingToJudge(
+  tx: Tx,
+  now: Date,
+  skipIds: string[],
+): Promise<DueRow | undefined> {
+  return tx.row(
+    `SELECT bookings.id, judge_at AS due_at
+     FROM bookings JOIN carpool_rides ride ON ride.id = ride_id
+     WHERE judge_at <= $1 AND bookings.id <> ALL($2)
+     ORDER BY judge_at LIMIT 1 FOR NO KEY UPDATE OF ride, bookings SKIP LOCKED`,
     [now, skipIds],
   );
 }

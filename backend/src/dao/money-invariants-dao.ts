@@ -32,13 +32,15 @@ const CHECKS: Checks = {
        WHERE id IN (SELECT payment_id FROM returned_debts WHERE is_passed_on)) AS passed_on,
       (SELECT coalesce(sum(amount_paise), 0) FROM payments
        WHERE is_held AND status = 'succeeded' AND method IN ('wallet', 'card')) AS held,
+      (SELECT coalesce(sum(deferred_paise), 0) FROM earning_holds) AS deferred,
       -- Commission that a driver took by hand is counted when they hand it over.
       (SELECT coalesce(sum(amount_paise)
            FILTER (WHERE collector_id IS NULL OR method IN ('wallet', 'card')), 0)
          - coalesce(sum(refunded_paise), 0)
        FROM payments WHERE payee_id IS NULL AND status IN ('succeeded', 'refunded')) AS commission
     ) AS totals
-    WHERE charged - refunded + upi_to_operator <> wallets + payouts + held + commission - covered - passed_on`,
+    WHERE charged - refunded + upi_to_operator
+      <> wallets + payouts + held + deferred + commission - covered - passed_on`,
 
   'a card charge that has not failed adds up to its payments': `
     SELECT c.id FROM card_charges c LEFT JOIN payments p ON p.charge_id = c.id

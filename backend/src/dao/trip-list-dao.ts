@@ -7,6 +7,7 @@ import type {
   Vehicle,
   VehicleClass,
 } from '@humraah/contract';
+import { paidSeatsAsJson, type PaidSeat } from './booking-dao';
 import type { Db } from './db';
 import { publicUserAsJson, type PublicUserRow } from './user-dao';
 import { vehicleAsJson } from './vehicle-dao';
@@ -23,8 +24,9 @@ export interface TripListRow {
   endedAt: Date | null;
   stops: Place[];
   durationS: number;
-  /** One amount, or for a host one for each booking that holds seats and was not taken back. */
-  amountsPaise: number[];
+  /** Zero for a host, whose amount comes from `paidSeats`. */
+  amountPaise: number;
+  paidSeats: PaidSeat[];
   refundedPaise: number;
   waivedPaise: number;
   seats: number | null;
@@ -56,8 +58,8 @@ const HISTORIES = [
 const TAXI = `
   SELECT 'taxi' AS kind, status, NULL::uuid AS ride_id, ${LIVE_TAXI} AS is_live, ended_at, stops,
     coalesce(tracked_duration_s, duration_s) AS duration_s,
-    ARRAY[CASE WHEN ended_at IS NULL THEN fare_estimate_paise
-      ELSE coalesce(final_fare_paise, (cancellation ->> 'feePaise')::int, 0) END] AS amounts_paise,
+    CASE WHEN ended_at IS NULL THEN fare_estimate_paise
+      ELSE coalesce(final_fare_paise, (cancellation ->> 'feePaise')::int, 0) END AS amount_paise,
     NULL::int AS seats, CASE WHEN rider_id = $1 THEN driver_id ELSE rider_id END AS other_user_id,
     vehicle_id, vehicle_class, 0 AS open_requests, ARRAY[id] AS refs,
     CASE WHEN status = 'completed' THEN ARRAY[id] END AS completed_refs, NULL AS give_up_reason
@@ -66,7 +68,7 @@ const TAXI = `
     AND CASE listed.role WHEN 'rider' THEN rider_id ELSE driver_id END = $1`;
 
 const GIVEN_UP = `
-  SELECT 'taxi', 'cancelled', NULL, false, g.ended_at, stops, duration_s, ARRAY[0], NULL, rider_id,
+  SELECT 'taxi', 'cancelled', NULL, false, g.ended_at, stops, duration_s, 0, NULL, rider_id,
     NULL, vehicle_class, 0, NULL, NULL, give_up_reason
   FROM given_up_trips g JOIN taxi_trips USING (id)
   WHERE listed.role = 'driver' AND id = listed.id AND g.driver_id = $1`;
@@ -75,27 +77,20 @@ const BOOKING = `
   SELECT 'booking', b.status, r.id, b.ended_at IS NULL AND r.status = 'started', b.ended_at,
     jsonb_build_array(b.match -> 'boardingPoint', b.drop_stop),
     extract(epoch FROM (b.match ->> 'dropAt')::timestamptz - b.board_at)::int,
-    ARRAY[CASE WHEN b.status IN ('rejected', 'cancelled') THEN 0 ELSE b.amount_paise END],
+    CASE WHEN b.status IN ('rejected', 'cancelled') THEN 0 ELSE b.amount_paise END,
     b.seats, r.host_id, r.vehicle_id, (SELECT class FROM vehicles WHERE id = r.vehicle_id), 0,
     ARRAY[b.id], CASE WHEN b.status = 'completed' THEN ARRAY[b.id] END, NULL
   FROM bookings b JOIN carpool_rides r ON r.id = b.ride_id
   WHERE listed.role = 'passenger' AND b.id = listed.id`;
 
-const IS_SEAT_TAKEN_BACK = `SELECT count(*) > 0 FROM payments p
-  WHERE p.trip_ref = bookings.id AND p.kind = 'seat'
-    AND (p.status = 'refunded' OR p.remedy IS NOT NULL)`;
-
 const RIDE = `
   SELECT 'ride', r.status, r.id, r.status = 'started', r.ended_at, r.stops,
     extract(epoch FROM r.arrive_at - r.depart_at)::int,
-    coalesce(b.amounts_paise, '{}'), coalesce(b.seats, 0), NULL, r.vehicle_id,
+    0, coalesce(b.seats, 0), NULL, r.vehicle_id,
     (SELECT class FROM vehicles WHERE id = r.vehicle_id), b.open_requests, b.refs, b.completed_refs,
     NULL
   FROM carpool_rides r, LATERAL (
-    SELECT array_agg(amount_paise) FILTER (
-        WHERE status IN ('confirmed', 'completed') AND NOT (${IS_SEAT_TAKEN_BACK})
-      ) AS amounts_paise,
-      sum(seats) FILTER (WHERE status IN ('confirmed', 'completed'))::int AS seats,
+    SELECT sum(seats) FILTER (WHERE status IN ('confirmed', 'completed'))::int AS seats,
       count(*) FILTER (WHERE status = 'requested' AND NOT is_charging)::int AS open_requests,
       array_agg(id) AS refs,
       array_agg(id) FILTER (WHERE status = 'completed') AS completed_refs
@@ -108,7 +103,8 @@ function selectSummaries(listed: string, order: string): string {
   // Cash that is handed over in the car leaves its payer nothing to do in the app.
   return `
     SELECT listed.*, kind, status, ride_id, is_live, ended_at, stops, duration_s,
-      to_json(amounts_paise) AS amounts_paise, seats, vehicle_class, open_requests, give_up_reason,
+      amount_paise, seats, vehicle_class, open_requests, give_up_reason,
+      CASE role WHEN 'host' THEN ${paidSeatsAsJson('listed.id')} ELSE '[]' END AS paid_seats,
       ${publicUserAsJson('other_user_id')} AS other_user,
       ${vehicleAsJson('vehicle_id')} AS vehicle,
       bills.*,

@@ -29,14 +29,17 @@ export function getWalletRow(db: Db, userId: string): Promise<WalletRow> {
   return db.one(`SELECT ${WALLET} FROM users WHERE id = $1`, [userId]);
 }
 
-/** With whether any payment by, to or through its owner is pending. */
+/** With whether any payment by, to or through its owner is pending or on hold. */
 export function getWalletSummary(
   db: Db,
   userId: string,
 ): Promise<WalletRow & { hasPending: boolean }> {
   const isPendingFor = (column: string): string =>
     `EXISTS (SELECT FROM payments WHERE ${column} = $1 AND status = 'pending')`;
-  const hasPending = ['payer_id', 'payee_id', 'collector_id'].map(isPendingFor).join(' OR ');
+  const hasPending = [
+    ...['payer_id', 'payee_id', 'collector_id'].map(isPendingFor),
+    'EXISTS (SELECT FROM earning_holds WHERE user_id = $1)',
+  ].join(' OR ');
   return db.one(`SELECT ${WALLET}, ${hasPending} AS has_pending FROM users WHERE id = $1`, [
     userId,
   ]);

@@ -99,6 +99,21 @@ export const carpoolRefusals = {
     en: 'You already have a booking on this ride.',
     hi: 'इस राइड में आपकी बुकिंग पहले से है।',
   },
+  seats_overlap: {
+    status: 409,
+    en: 'You have already booked or requested a seat to {place} at this time. Cancel that first.',
+    hi: 'इसी समय {place} के लिए आपकी बुकिंग या अनुरोध पहले से है। पहले उसे रद्द करें।',
+  },
+  passenger_was_carried: {
+    status: 409,
+    en: 'Your car stopped for this passenger and reached their stop, so their seat is complete. If they did not ride, report a problem.',
+    hi: 'आपकी गाड़ी इस यात्री के लिए रुकी और उनके स्टॉप तक पहुँची, इसलिए यह सीट पूरी हो गई है। वे नहीं बैठे थे, तो समस्या बताएँ।',
+  },
+  booking_not_completed: {
+    status: 409,
+    en: 'You can say this only about a booking that has been completed.',
+    hi: 'यह सिर्फ़ पूरी हो चुकी बुकिंग के लिए बताया जा सकता है।',
+  },
   price_changed: {
     status: 409,
     en: 'The host has changed the price. The total is now {amount}.',

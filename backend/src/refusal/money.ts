@@ -48,8 +48,8 @@ export const moneyRefusals = {
   },
   over_withdrawable: {
     status: 422,
-    en: 'You can withdraw up to {max}. Only earnings can be withdrawn.',
-    hi: 'आप {max} तक निकाल सकते हैं। सिर्फ़ कमाई निकाली जा सकती है।',
+    en: 'You can withdraw up to {max}. Only earnings can be withdrawn, and not while they are on hold.',
+    hi: 'आप {max} तक निकाल सकते हैं। सिर्फ़ वही कमाई निकाली जा सकती है जो रुकी हुई नहीं है।',
   },
   upi_id_needed: { status: 422, en: 'Add a UPI ID first.', hi: 'पहले UPI आईडी जोड़ें।' },
   payee_has_no_upi_id: {

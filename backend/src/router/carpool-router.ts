@@ -5,8 +5,10 @@ import { cancelBooking, markNotPickedUp } from '../service/carpool/cancel-bookin
 import { cancelRide } from '../service/carpool/cancel-ride';
 import { changeRide } from '../service/carpool/change-ride';
 import { completeRide } from '../service/carpool/complete-ride';
+import { reportDidNotRide } from '../service/carpool/did-not-ride';
 import { getBooking, listRideBookings } from '../service/carpool/get-bookings';
 import { getRide, listOfferedRides } from '../service/carpool/get-rides';
+import { listSeatVerdicts } from '../service/carpool/list-verdicts';
 import { offerRide } from '../service/carpool/offer-ride';
 import { planRide } from '../service/carpool/plan-ride';
 import { addRideAlert, listRideAlerts, removeRideAlert } from '../service/carpool/ride-alerts';
@@ -41,6 +43,8 @@ export function serveCarpool(ctx: Context, serve: Serve): void {
   serve('rejectBooking', ({ userId, input }) => rejectBooking(ctx, userId, input.id));
   serve('cancelBooking', ({ userId, input }) => cancelBooking(ctx, userId, input.id));
   serve('markNotPickedUp', ({ userId, input }) => markNotPickedUp(ctx, userId, input.id));
+  serve('listSeatVerdicts', ({ userId, input }) => listSeatVerdicts(ctx, userId, input.id));
+  serve('reportDidNotRide', ({ userId, input }) => reportDidNotRide(ctx, userId, input.id));
 
   serve('listRideAlerts', ({ userId, input }) => listRideAlerts(ctx, userId, input.rideId));
   serve('addRideAlert', ({ userId, input }) => addRideAlert(ctx, userId, input));

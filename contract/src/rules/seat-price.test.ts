@@ -7,5 +7,5 @@ it('allows ₹1 to ₹5 for each kilometre of the route', () => {
 });
 
 it('rounds the commission down', () => {
-  expect(commissionPaise(standardRules, 9999)).toBe(999);
+  expect(commissionPaise(10, 9999)).toBe(999);
 });

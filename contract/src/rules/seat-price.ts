@@ -13,6 +13,6 @@ export function seatPriceRange({ carpool }: Rules, distanceM: number): SeatPrice
 }
 
 /** The operator's share of one booking. It rounds down, in the host's favour. */
-export function commissionPaise({ carpool }: Rules, amountPaise: number): number {
-  return Math.floor((amountPaise * carpool.commissionPercent) / 100);
+export function commissionPaise(percent: number, amountPaise: number): number {
+  return Math.floor((amountPaise * percent) / 100);
 }

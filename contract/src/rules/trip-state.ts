@@ -1,4 +1,4 @@
-import type { RideStatus } from '../schemas/carpool';
+import type { BookingReason, RideStatus } from '../schemas/carpool';
 import type { TaxiStatus } from '../schemas/taxi';
 
 /** A taxi trip is live from the start of its search to the end of the ride. */
@@ -14,6 +14,10 @@ export function isOnOffer({ status }: { status: RideStatus }): boolean {
 /** Whether a taxi trip or a ride has a stop to make before its last. */
 export function hasStopsLeft(trip: { nextStopIdx: number; stops: unknown[] }): boolean {
   return trip.nextStopIdx < trip.stops.length - 1;
+}
+
+export function wasEndedByPassenger(reason: BookingReason): boolean {
+  return reason === 'passenger_cancelled' || reason === 'host_late' || reason === 'did_not_ride';
 }
 
 /** Whether a ride has reached the stop where a passenger leaves it. */

@@ -147,8 +147,24 @@ const bookingReasonSchema = z.enum([
   'host_cancelled',
   'ride_not_started',
   'not_picked_up',
+  'never_came',
+  'host_late',
+  'did_not_ride',
 ]);
 export type BookingReason = z.infer<typeof bookingReasonSchema>;
+
+/** What the car's trace says about a booking. */
+const seatVerdictSchema = z.enum(['carried', 'never_came', 'unknown']);
+export type SeatVerdict = z.infer<typeof seatVerdictSchema>;
+
+export const liveSeatVerdictSchema = z.object({
+  bookingId: idSchema,
+  /** The verdict if the ride ended now. */
+  verdict: seatVerdictSchema,
+  /** The car has been at the boarding point, whether or not it stopped. */
+  hasComeBy: z.boolean(),
+});
+export type LiveSeatVerdict = z.infer<typeof liveSeatVerdictSchema>;
 
 export const bookingSchema = rideMatchSchema.extend({
   id: idSchema,
@@ -161,6 +177,12 @@ export const bookingSchema = rideMatchSchema.extend({
   dropStop: placeSchema,
   /** What the passenger searched for. The host is not sent it. */
   journey: z.object({ origin: placeSchema, destination: placeSchema }).nullable(),
+  /** Given once the booking is completed, or refunded at the ride's completion. */
+  verdict: seatVerdictSchema.nullable(),
+  /** Where the car was, if the ride was cancelled after it had fetched this passenger. */
+  strandedPlace: placeSchema.nullable(),
+  /** When the passenger said "I didn't ride". The host is not sent it. */
+  deniedAt: timestampSchema.nullable(),
   amountPaise: z.int(),
   paymentMethod: paymentMethodSchema,
   payments: z.array(paymentSchema),

@@ -113,6 +113,8 @@ export type Payment = z.infer<typeof paymentSchema>;
 export const walletSchema = z.object({
   balancePaise: z.int(),
   withdrawablePaise: z.int(),
+  /** Earnings that cannot be withdrawn yet, since a passenger may still say that they did not ride. */
+  heldPaise: z.int(),
   duesPaise: z.int(),
   /** Pending payments that the user has to make, dues first. */
   toPay: z.array(paymentSchema),

@@ -32,6 +32,9 @@ export const notificationKindSchema = z.enum([
   'ride_vehicle_changed', // name, place
   'ride_started', // name, place
   'ride_completed', // place
+  'seat_unconfirmed', // name, place
+  'host_never_came', // name, place
+  'passenger_did_not_ride', // name, place
   'ride_alert', // place, at
 
   'new_message', // name, text

@@ -52,10 +52,10 @@ it('splits a long skip into batches that the server takes', async () => {
   expect(Math.max(...batches.map((batch) => batch.length))).toBe(500);
 });
 
-it('carries on past a stop that it reaches during a skip', async () => {
+it('halts for half a minute at a stop that it reaches during a skip, and carries on', async () => {
   const { car } = aTripThrough(indiranagar, whitefield);
 
-  const pose = await car.driveUntil(minutes(15));
+  const pose = await car.driveUntil(minutes(15.5));
 
   expect(distanceM(indiranagar, pose)).toBeCloseTo(distanceM(pose, whitefield), -1);
 });

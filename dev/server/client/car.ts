@@ -14,6 +14,8 @@ import {
 export const FIX_EVERY_MS = 5000;
 export const FIX_ACCURACY_M = 5;
 const AT_THE_STOP_M = 30;
+/** Long enough for the trace to show that someone could get in. */
+const WAIT_AT_STOP_MS = 30_000;
 
 export interface Pose extends LatLon {
   heading: number | null;
@@ -44,25 +46,28 @@ function poseOnLeg({ line, startMs, endMs }: Leg, atMs: number): Pose {
   return { lat: here.lat, lon: here.lon, heading: headingDeg(behind, here) };
 }
 
-/** A car that follows a trip's directions from stop to stop, and waits wherever they end. */
+/** A car that follows a trip's directions from stop to stop, halts at each, and waits wherever they end. */
 export function startCar(server: Server, tripId: string, from: LatLon, startMs: number): Car {
   let pose: Pose = { lat: from.lat, lon: from.lon, heading: null };
   let leg: Leg | null = null;
   let drivenUntilMs = startMs;
+  let waitsUntilMs = startMs;
 
   async function planLeg(atMs: number): Promise<void> {
     const way = await server.getDirections({ tripId, lat: pose.lat, lon: pose.lon });
     if (distanceM(pose, way.stop) < AT_THE_STOP_M) return;
     const line = measureLine([...decodePolyline(way.polyline), way.stop]);
-    leg = { line, startMs: atMs, endMs: atMs + Math.max(way.durationS, 1) * 1000 };
+    const leavesAtMs = Math.max(atMs, waitsUntilMs);
+    leg = { line, startMs: leavesAtMs, endMs: leavesAtMs + Math.max(way.durationS, 1) * 1000 };
   }
 
   function moveOn(atMs: number): 'waiting' | 'driving' | 'arrived' {
     drivenUntilMs = atMs;
-    if (!leg) return 'waiting';
+    if (!leg || atMs < leg.startMs) return 'waiting';
     pose = poseOnLeg(leg, atMs);
     if (atMs < leg.endMs) return 'driving';
     leg = null;
+    waitsUntilMs = atMs + WAIT_AT_STOP_MS;
     return 'arrived';
   }
 

@@ -22,6 +22,7 @@ import {
   istMoment,
   measureLine,
   pointAlong,
+  type CarpoolRide,
   type Payment,
   type PaymentMethod,
   type Place,
@@ -30,7 +31,8 @@ import {
 import { createDevClock, type DevClock } from '../dev-clock';
 import { publishRide, vehicleOf, type RideWish } from './publish-ride';
 
-const PING_EVERY_S = 10;
+/** Enough to meter a trip across town, and quick to store for a day's drive too. */
+const PINGS_PER_TRIP = 300;
 
 interface Past extends Context {
   clock: DevClock;
@@ -94,7 +96,7 @@ export async function sharePastRide(
 
   past.clock.skip(3600);
   await startRide(past, hostId, ride.id);
-  past.clock.skip(ride.durationS);
+  await driveRoute(past, hostId, ride);
   await completeRide(past, hostId, ride.id);
 
   const { items: bookings } = await listRideBookings(past, hostId, ride.id);
@@ -106,17 +108,21 @@ export async function sharePastRide(
   }
 }
 
-async function driveRoute(past: Past, driverId: string, trip: TaxiTrip): Promise<void> {
+async function driveRoute(
+  past: Past,
+  driverId: string,
+  trip: TaxiTrip | CarpoolRide,
+): Promise<void> {
   const line = measureLine(decodePolyline(trip.polyline));
   const startMs = past.clock.now().getTime();
-  const count = Math.ceil(trip.durationS / PING_EVERY_S);
-  const pings = Array.from({ length: count + 1 }, (_, idx) => ({
-    ...pointAlong(line, (trip.distanceM * idx) / count),
+  const stepS = trip.durationS / PINGS_PER_TRIP;
+  const pings = Array.from({ length: PINGS_PER_TRIP + 1 }, (_, idx) => ({
+    ...pointAlong(line, (trip.distanceM * idx) / PINGS_PER_TRIP),
     tripId: trip.id,
     heading: null,
-    at: new Date(startMs + idx * PING_EVERY_S * 1000).toISOString(),
+    at: new Date(startMs + idx * stepS * 1000).toISOString(),
   }));
-  past.clock.skip(count * PING_EVERY_S);
+  past.clock.skip(trip.durationS);
   const phone = await identifyCaller(past, await openSession(past.db, driverId, past.clock.now()));
   await receivePings(past, phone, pings);
 }

@@ -1,9 +1,17 @@
-import type { Booking, CarpoolRide, MatchedRide, Place, Quote, RideAlert } from '@humraah/contract';
+import type {
+  Booking,
+  CarpoolRide,
+  LiveSeatVerdict,
+  MatchedRide,
+  Place,
+  Quote,
+  RideAlert,
+} from '@humraah/contract';
 import { useInfiniteQuery, useQuery, type UseQueryResult } from '@tanstack/react-query';
 
 import { api } from './api';
 import { pagedQuery, type PagedList } from './paged-query';
-import { notPersisted, queryClient } from './query-client';
+import { LIVE_TRIP_POLL_MS, notPersisted, queryClient } from './query-client';
 
 /** Where a passenger is going, which may be only a part of a ride. */
 export interface Journey {
@@ -67,6 +75,27 @@ export function useRideBookings(id: string): UseQueryResult<Booking[]> {
   return useQuery({
     queryKey: ['ride-bookings', id],
     queryFn: () => api.listRideBookings({ id }),
+    select: (page) => page.items,
+  });
+}
+
+/** What the car's trace says so far about each live booking. */
+export function useSeatVerdicts(
+  rideId: string,
+  beforeAsking?: () => Promise<void>,
+): UseQueryResult<LiveSeatVerdict[]> {
+  return useQuery({
+    ...notPersisted,
+    // An answer from a few kilometres back would name the wrong people.
+    gcTime: 0,
+    // No event says that the car has come by, so ask again until it has.
+    refetchInterval: ({ state }) =>
+      state.data?.items.every(({ hasComeBy }) => hasComeBy) ? false : LIVE_TRIP_POLL_MS,
+    queryKey: ['seat-verdicts', rideId],
+    queryFn: async () => {
+      await beforeAsking?.();
+      return api.listSeatVerdicts({ id: rideId });
+    },
     select: (page) => page.items,
   });
 }

@@ -1,4 +1,4 @@
-import { bookSeats, offerRide } from '../../steps/carpool';
+import { bookSeats, driveRide, offerRide } from '../../steps/carpool';
 import { aCard, runUpFee, topUp } from '../../steps/money';
 import {
   anApprovedUser,
@@ -26,6 +26,7 @@ async function aHostWhoEarned540() {
   await aCard(passenger);
   await bookSeats(passenger, ride, { seats: 2, paymentMethod: 'card' });
   await host.startRide({ id: ride.id });
+  await driveRide(serverUrl(), host, ride);
   await host.completeRide({ id: ride.id });
   return host;
 }

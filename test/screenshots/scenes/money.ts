@@ -1,6 +1,6 @@
 import { inMinutes, serverUrl } from '../../browser/harness/server';
 import { indiranagar, koramangala, mandya } from '../../places';
-import { bookSeats, offerRide } from '../../steps/carpool';
+import { bookSeats, driveRide, offerRide } from '../../steps/carpool';
 import { aCard, refundOnReport, runUpFare, runUpFee, topUp } from '../../steps/money';
 import { aNewPerson, type Scenes } from '../scene';
 
@@ -15,6 +15,7 @@ async function aHostWithEarnings() {
   await bookSeats(passenger, ride, { seats: 2, paymentMethod: 'card' });
   await bookSeats(await aNewPerson({ name: 'Imran Sheikh' }), ride);
   await host.startRide({ id: ride.id });
+  await driveRide(serverUrl(), host, ride);
   await host.completeRide({ id: ride.id });
   return host;
 }

@@ -94,6 +94,8 @@ export const CALLS: { [Name in EndpointName]: Row<InputOf<Name>> } = {
   rejectBooking: ['theirs', booking],
   cancelBooking: ['theirs', booking],
   markNotPickedUp: ['theirs', booking],
+  listSeatVerdicts: ['own', ride],
+  reportDidNotRide: ['theirs', booking],
   listRideAlerts: ['own'],
   addRideAlert: ['own', ({ alert }) => alert],
   removeRideAlert: ['theirs', ({ alert }) => alert],

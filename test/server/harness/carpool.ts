@@ -1,7 +1,7 @@
-import { bookSeats, offerRide, type RideWish, type SeatWish } from '../../steps/carpool';
+import { bookSeats, driveRide, offerRide, type RideWish, type SeatWish } from '../../steps/carpool';
 import { aCard, topUp, type CardToken } from './money';
 import { anApprovedUser, aUser } from './people';
-import { clock, inMinutes } from './server';
+import { clock, inMinutes, server } from './server';
 
 export * from '../../steps/carpool';
 
@@ -37,9 +37,19 @@ export async function aStartedRide(wish: BookingWish = {}) {
   return { ...seat, ride: await seat.host.startRide({ id: seat.ride.id }) };
 }
 
+/** The car is seen to drive the whole route. */
 export async function aCompletedRide(wish: BookingWish = {}) {
   const seat = await aStartedRide(wish);
-  await clock.advance({ seconds: seat.ride.durationS });
+  await driveRide(server.url, seat.host, seat.ride);
+  return complete(seat);
+}
+
+/** Completed without a single ping, so nothing is known of its seat. */
+export async function anUntrackedRide(wish: BookingWish = {}) {
+  return complete(await aStartedRide(wish));
+}
+
+async function complete(seat: Awaited<ReturnType<typeof aStartedRide>>) {
   const ride = await seat.host.completeRide({ id: seat.ride.id });
   return { ...seat, ride, booking: await seat.passenger.getBooking({ id: seat.booking.id }) };
 }

@@ -98,7 +98,7 @@ export async function aSeat({ amountPaise = 60_000, ...wish }: Wish = {}) {
     onCardOutcome,
     payment: async () => first(await bill.payments()),
     refund: () => inTx(refundSeats, bookingId),
-    complete: () => inTx(releaseSeats, [bookingId]),
+    complete: () => inTx(releaseSeats, [{ bookingId, commissionPercent: 10 }]),
   };
 }
 

@@ -65,7 +65,10 @@ it('pays a cash seat’s commission from the same ride’s earnings, with no due
   const cash = await aSeat();
   const card = await aSeat({ payee: cash.payee, by: 'tok_succeeds' });
 
-  await inTx(releaseSeats, [cash.tripRef, card.tripRef]);
+  await inTx(
+    releaseSeats,
+    [cash, card].map(({ tripRef }) => ({ bookingId: tripRef, commissionPercent: 10 })),
+  );
 
   expect(await cash.payee.balancePaise()).toBe(48_000);
   expect(await cash.payee.notificationKinds()).not.toContain('payment_due');

@@ -1,5 +1,5 @@
 import { findBrokenMoneyInvariants } from '@humraah/backend/dao/money-invariants-dao';
-import { addIstDays, istDate } from '@humraah/contract';
+import { addIstDays, decodePolyline, istDate, measureLine, pointAlong } from '@humraah/contract';
 import type { Person } from '@humraah/dev-server/client/person';
 import { addSamples } from '@humraah/dev-server/samples/add-samples';
 import { places } from '@humraah/dev-server/samples/places';
@@ -44,6 +44,12 @@ describe('the samples', () => {
     const [ride] = (await host.listOfferedRides({ when: 'upcoming' })).items;
 
     expect(await host.startRide(ride)).toMatchObject({ status: 'started' });
+  });
+
+  it('have hosts who were seen to carry their past passengers', async () => {
+    const verdicts = await server.ctx.db.rows('SELECT DISTINCT verdict FROM bookings');
+
+    expect(verdicts).toEqual([{ verdict: 'carried' }]);
   });
 
   it('are not added twice by a second start', async () => {
@@ -136,8 +142,20 @@ describe('a simulated', () => {
 
     expect(await passenger.getBooking({ id })).toMatchObject({
       status: 'completed',
+      verdict: 'carried',
       payments: [{ status: 'succeeded' }],
     });
+  });
+
+  it('host stops for a passenger who boards on the way', async () => {
+    const passenger = await aPerson();
+    const [ride] = await findRides(passenger, koramangala, 1);
+    const { lat, lon } = pointAlong(measureLine(decodePolyline(ride.polyline)), 6000);
+    const { id } = await bookSeats(passenger, ride, { origin: { label: 'On the way', lat, lon } });
+
+    await skip({ days: 2 });
+
+    expect(await passenger.getBooking({ id })).toMatchObject({ verdict: 'carried' });
   });
 
   it('passenger asks for a seat on a ride that a person publishes', async () => {

@@ -6,6 +6,7 @@ import {
   aUser,
   aVerifier,
   bookSeats,
+  driveRide,
   expectMoneyToAddUp,
   inMinutes,
   offerRide,
@@ -13,6 +14,7 @@ import {
   sendAllDocuments,
   sendDocument,
   sendRc,
+  server,
 } from '../harness';
 
 beforeEach(resetServer);
@@ -160,6 +162,7 @@ it('lets a new user mend a document, be approved, publish, earn, withdraw and le
   const ride = await offerRide(user, { departAt: inMinutes(20), vehicleId: rc.vehicleId! });
   await bookSeats(await aPassenger(), ride, { seats: 2, paymentMethod: 'wallet' });
   await user.startRide({ id: ride.id });
+  await driveRide(server.url, user, ride);
   await user.completeRide({ id: ride.id });
   await user.updateMe({ upiId: 'asha@bank' });
   await user.withdraw({ amountPaise: 50_000 });

@@ -1,9 +1,21 @@
-import { formatRupees, isOnOffer, type Booking, type SeatRequest } from '@humraah/contract';
+import {
+  formatRupees,
+  isOnOffer,
+  type Booking,
+  type RideMatch,
+  type SeatRequest,
+} from '@humraah/contract';
 import { addSeconds } from 'date-fns/addSeconds';
+import { areIntervalsOverlapping } from 'date-fns/areIntervalsOverlapping';
 import { isEqual } from 'date-fns/isEqual';
 import { min } from 'date-fns/min';
 import type { Context } from '../../context';
-import { insertBooking, listLiveBookings, type BookingRow } from '../../dao/booking-dao';
+import {
+  insertBooking,
+  listLiveBookings,
+  listLiveBookingsOfPassenger,
+  type BookingRow,
+} from '../../dao/booking-dao';
 import type { Tx } from '../../dao/db';
 import { lockRide, type RideRow } from '../../dao/ride-dao';
 import { Refusal } from '../../refusal/refusal';
@@ -61,6 +73,17 @@ async function checkMayBook(
   await requireFreeToBook(ctx, tx, passengerId);
 }
 
+/** A request counts too, since its host can accept it at any moment. The passenger is locked. */
+async function requireFreeTime(tx: Tx, passengerId: string, wanted: RideMatch): Promise<void> {
+  const clash = (await listLiveBookingsOfPassenger(tx, passengerId)).find(({ match }) =>
+    areIntervalsOverlapping(
+      { start: match.boardAt, end: match.dropAt },
+      { start: wanted.boardAt, end: wanted.dropAt },
+    ),
+  );
+  if (clash) throw new Refusal('seats_overlap', { place: clash.dropStop.label });
+}
+
 async function storeRequest(
   ctx: Context,
   tx: Tx,
@@ -75,6 +98,7 @@ async function storeRequest(
   if (!match || !dropStop) throw new Refusal('not_on_the_way');
   if (!isEqual(match.boardAt, request.expectedBoardAt ?? match.boardAt))
     throw new Refusal('time_changed');
+  await requireFreeTime(tx, passengerId, match);
   await nameBoardingPoints(tx, [match]);
 
   const amountPaise = seats * ride.pricePerSeatPaise;
@@ -98,6 +122,7 @@ async function storeRequest(
     match,
     dropStop,
     amountPaise,
+    commissionPercent: ctx.rules.carpool.commissionPercent,
     createdAt: now,
     expiresAt: min([addSeconds(now, ctx.rules.carpool.requestExpiryS), ride.departAt]),
   });

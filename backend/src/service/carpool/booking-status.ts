@@ -13,7 +13,8 @@ const MOVES: Record<BookingStatus, BookingStatus[]> = {
   confirmed: ['completed', 'cancelled'],
   rejected: [],
   cancelled: [],
-  completed: [],
+  // Its passenger may yet say that they did not ride.
+  completed: ['cancelled'],
 };
 
 /** A booking with its ride, under the ride's lock. */
@@ -45,7 +46,12 @@ export async function lockSeatAs(
 }
 
 type BookingChanges = Pick<BookingRow, 'status'> &
-  Partial<Pick<BookingRow, 'reason' | 'isCharging' | 'expiresAt'>>;
+  Partial<
+    Pick<
+      BookingRow,
+      'reason' | 'isCharging' | 'expiresAt' | 'verdict' | 'strandedPlace' | 'commissionPercent'
+    >
+  >;
 
 /** Changes a booking's state, and takes or returns its seats to suit. The rows in hand change too. */
 export async function moveBooking(
@@ -58,7 +64,8 @@ export async function moveBooking(
   if (!MOVES[booking.status].includes(status)) throw new Refusal('booking_closed');
 
   const heldBefore = seatsHeld(booking);
-  const endedAt = MOVES[status].length === 0 ? ctx.clock.now() : null;
+  const isLive = status === 'requested' || status === 'confirmed';
+  const endedAt = isLive ? null : (booking.endedAt ?? ctx.clock.now());
   await updateBooking(
     tx,
     Object.assign(booking, { isCharging: false, expiresAt: null, endedAt }, changes),

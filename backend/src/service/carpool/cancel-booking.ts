@@ -1,10 +1,14 @@
-import { isOnOffer, type Booking } from '@humraah/contract';
+import { hostLateAt, isOnOffer, type Booking } from '@humraah/contract';
 import type { Context } from '../../context';
+import type { Tx } from '../../dao/db';
 import { Refusal } from '../../refusal/refusal';
-import { lockSeatAs } from './booking-status';
+import { lockSeatAs, type Seat } from './booking-status';
 import { closeBooking } from './close-booking';
+import { completeCarriedBookings } from './complete-bookings';
 import { getBooking } from './get-bookings';
+import { hasComeBy } from './judge-seat';
 import { refusalForStatus } from './ride-status';
+import { legOf, loadRideTrace } from './ride-trace';
 
 export async function cancelBooking(
   ctx: Context,
@@ -12,19 +16,38 @@ export async function cancelBooking(
   id: string,
 ): Promise<Booking> {
   await ctx.db.transaction(async (tx) => {
-    const { ride, booking } = await lockSeatAs(tx, 'passenger', passengerId, id);
+    const seat = await lockSeatAs(tx, 'passenger', passengerId, id);
+    const { ride, booking } = seat;
     if (booking.reason === 'host_cancelled') throw new Refusal('host_cancelled');
-    if (!booking.endedAt && !isOnOffer(ride)) throw refusalForStatus(ride);
-    await closeBooking(ctx, tx, { ride, booking }, 'passenger_cancelled');
+    if (booking.reason === 'host_late') return;
+
+    if (booking.endedAt || isOnOffer(ride))
+      await closeBooking(ctx, tx, seat, 'passenger_cancelled');
+    else if (await isKeptWaiting(ctx, tx, seat)) await closeBooking(ctx, tx, seat, 'host_late');
+    else throw refusalForStatus(ride);
   });
   return getBooking(ctx, passengerId, id);
+}
+
+async function isKeptWaiting(ctx: Context, tx: Tx, seat: Seat): Promise<boolean> {
+  const now = ctx.clock.now();
+  if (now < hostLateAt(ctx.rules, seat.booking.match)) return false;
+  return !hasComeBy(legOf(seat), await loadRideTrace(tx, seat.ride, now));
 }
 
 export async function markNotPickedUp(ctx: Context, hostId: string, id: string): Promise<Booking> {
   await ctx.db.transaction(async (tx) => {
     const seat = await lockSeatAs(tx, 'host', hostId, id);
     if (seat.ride.status !== 'started') throw refusalForStatus(seat.ride);
-    await closeBooking(ctx, tx, seat, 'not_picked_up');
+    if (seat.booking.status === 'completed') return;
+
+    const trace = await loadRideTrace(tx, seat.ride, ctx.clock.now());
+    const carriedIds = await completeCarriedBookings(ctx, tx, seat.ride, trace);
+    if (!carriedIds.includes(id)) await closeBooking(ctx, tx, seat, 'not_picked_up');
   });
-  return getBooking(ctx, hostId, id);
+
+  // The refusal comes after the commit, so that it does not undo the completion.
+  const booking = await getBooking(ctx, hostId, id);
+  if (booking.status === 'completed') throw new Refusal('passenger_was_carried');
+  return booking;
 }

@@ -1,11 +1,17 @@
-import type { CarpoolRide } from '@humraah/contract';
+import type { CarpoolRide, Place } from '@humraah/contract';
 import type { Context } from '../../context';
 import { listLiveBookings } from '../../dao/booking-dao';
 import type { Tx } from '../../dao/db';
 import type { RideRow } from '../../dao/ride-dao';
+import { findPlaceName } from '../places/reverse-place';
+import { cleanTrace } from '../tracking/clean-trace';
+import type { Seat } from './booking-status';
 import { closeBooking } from './close-booking';
+import { completeCarriedBookings } from './complete-bookings';
 import { getRide } from './get-rides';
+import { hasComeBy, type RideTrace } from './judge-seat';
 import { lockHostedRide, moveRide } from './ride-status';
+import { legOf, loadRideTrace } from './ride-trace';
 
 export async function cancelRide(
   ctx: Context,
@@ -19,7 +25,7 @@ export async function cancelRide(
   return getRide(ctx, hostId, { id });
 }
 
-/** Cancels a locked ride, and refunds and tells everyone on it. */
+/** Cancels a locked ride. Those who have been carried to their stop pay, and the rest are refunded. */
 export async function callOffRide(
   ctx: Context,
   tx: Tx,
@@ -33,8 +39,20 @@ export async function callOffRide(
     dueAt: null,
   });
 
+  const trace = await loadRideTrace(tx, ride, ctx.clock.now());
+  await completeCarriedBookings(ctx, tx, ride, trace);
+
   const reason = cancellation.by === 'not_started' ? 'ride_not_started' : 'host_cancelled';
   for (const booking of await listLiveBookings(tx, ride.id)) {
-    await closeBooking(ctx, tx, { ride, booking }, reason);
+    const strandedPlace = await findStrandedPlace(tx, { ride, booking }, trace);
+    await closeBooking(ctx, tx, { ride, booking }, reason, { strandedPlace });
   }
+}
+
+/** Where the car is, for a passenger whom it has already fetched. */
+async function findStrandedPlace(tx: Tx, seat: Seat, trace: RideTrace): Promise<Place | null> {
+  const car = cleanTrace(trace.pings).at(-1);
+  if (!car || !hasComeBy(legOf(seat), trace)) return null;
+  const position = { lat: car.lat, lon: car.lon };
+  return { ...(await findPlaceName(tx, position)), ...position };
 }

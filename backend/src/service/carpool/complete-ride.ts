@@ -3,11 +3,13 @@ import type { Context } from '../../context';
 import { listLiveBookings } from '../../dao/booking-dao';
 import type { Tx } from '../../dao/db';
 import type { RideRow } from '../../dao/ride-dao';
-import { releaseSeats } from '../money/seats';
 import { drawDrivenLine } from '../tracking/meter-trip';
-import { moveBooking, tellPassenger } from './booking-status';
+import { closeBooking } from './close-booking';
+import { completeBookings, type RiddenBooking } from './complete-bookings';
 import { getRide } from './get-rides';
+import { judgeSeat, wasSeenToLeave } from './judge-seat';
 import { lockHostedRide, moveRide } from './ride-status';
+import { legOf, loadRideTrace } from './ride-trace';
 
 export async function completeRide(ctx: Context, hostId: string, id: string): Promise<CarpoolRide> {
   await ctx.db.transaction(async (tx) => {
@@ -17,8 +19,13 @@ export async function completeRide(ctx: Context, hostId: string, id: string): Pr
   return getRide(ctx, hostId, { id });
 }
 
-/** Completes a locked ride with its bookings, and pays the host. */
-export async function finishRide(ctx: Context, tx: Tx, ride: RideRow): Promise<void> {
+/** Completes a locked ride. Its trace decides which bookings pay the host and which are refunded. */
+export async function finishRide(
+  ctx: Context,
+  tx: Tx,
+  ride: RideRow,
+  { isForgotten } = { isForgotten: false },
+): Promise<void> {
   const endedAt = ctx.clock.now();
   const drivenPolyline = await drawDrivenLine(tx, {
     tripId: ride.id,
@@ -28,14 +35,19 @@ export async function finishRide(ctx: Context, tx: Tx, ride: RideRow): Promise<v
   });
   await moveRide(ctx, tx, ride, { status: 'completed', endedAt, drivenPolyline, dueAt: null });
 
-  const bookings = await listLiveBookings(tx, ride.id);
-  for (const booking of bookings) {
-    await moveBooking(ctx, tx, { ride, booking }, { status: 'completed' });
-    await tellPassenger(ctx, tx, { ride, booking }, 'ride_completed');
+  const trace = await loadRideTrace(tx, ride, endedAt);
+  const [origin] = ride.stops;
+  // With neither anyone's word nor a moving car, nothing says that the ride took place.
+  const tookPlace = !isForgotten || (origin !== undefined && wasSeenToLeave(origin, trace));
+
+  const ridden: RiddenBooking[] = [];
+  for (const booking of await listLiveBookings(tx, ride.id)) {
+    const verdict = judgeSeat(ctx.rules, legOf({ ride, booking }), trace);
+    if (verdict === 'carried' || (verdict === 'unknown' && tookPlace)) {
+      ridden.push({ booking, verdict });
+    } else {
+      await closeBooking(ctx, tx, { ride, booking }, 'never_came', { verdict });
+    }
   }
-  await releaseSeats(
-    ctx,
-    tx,
-    bookings.map(({ id }) => id),
-  );
+  await completeBookings(ctx, tx, ride, ridden);
 }

@@ -6,6 +6,7 @@ import { seatChargeDeadline } from '../money/seats';
 import { notify } from '../notifications/notify';
 import { requestExpiry } from './answer-booking';
 import { callOffRide } from './cancel-ride';
+import { middleStopArrival } from './complete-bookings';
 import { finishRide } from './complete-ride';
 import { applyCardOutcome } from './confirm-booking';
 
@@ -18,7 +19,7 @@ const forgottenRide: Deadline = {
     if (!ride) return;
 
     const wasStarted = ride.status === 'started';
-    if (wasStarted) await finishRide(ctx, tx, ride);
+    if (wasStarted) await finishRide(ctx, tx, ride, { isForgotten: true });
     else await callOffRide(ctx, tx, ride, { by: 'not_started', reason: '' });
 
     await notify(ctx, tx, {
@@ -33,5 +34,6 @@ const forgottenRide: Deadline = {
 export const carpoolDeadlines = [
   requestExpiry,
   seatChargeDeadline(applyCardOutcome),
+  middleStopArrival,
   forgottenRide,
 ];

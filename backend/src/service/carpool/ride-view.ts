@@ -1,12 +1,13 @@
-import { commissionPaise, type CarpoolRide, type Rules } from '@humraah/contract';
+import type { CarpoolRide, Rules } from '@humraah/contract';
 import { differenceInSeconds } from 'date-fns/differenceInSeconds';
 import type { Context } from '../../context';
-import { listBookingsOfRides, type BookingRow } from '../../dao/booking-dao';
+import { summariseBookings, type HostingRow } from '../../dao/booking-dao';
 import type { RideRow } from '../../dao/ride-dao';
 import { listUsers } from '../../dao/user-dao';
 import { listVehiclesById } from '../../dao/vehicle-dao';
 import { toPublicUser } from '../account/user-view';
 import { timeAt } from './course';
+import { sumEarnings } from './ride-earnings';
 
 /** Loads what these rides refer to in one go, and gives the function that shows any of them. */
 export async function loadRideView(
@@ -15,7 +16,7 @@ export async function loadRideView(
   viewerId: string,
 ): Promise<(ride: RideRow) => CarpoolRide> {
   const hostedIds = rides.filter(({ hostId }) => hostId === viewerId).map(({ id }) => id);
-  const [hosts, vehicles, bookings] = await Promise.all([
+  const [hosts, vehicles, hostings] = await Promise.all([
     listUsers(
       ctx.db,
       rides.map(({ hostId }) => hostId),
@@ -24,14 +25,14 @@ export async function loadRideView(
       ctx.db,
       rides.map(({ vehicleId }) => vehicleId),
     ),
-    hostedIds.length > 0 ? listBookingsOfRides(ctx.db, hostedIds) : [],
+    hostedIds.length > 0 ? summariseBookings(ctx.db, hostedIds) : [],
   ]);
 
   return (ride) => {
     const host = hosts.find(({ id }) => id === ride.hostId);
     const vehicle = vehicles.find(({ id }) => id === ride.vehicleId);
     if (!host || !vehicle) throw new Error(`Ride ${ride.id} was not loaded`);
-    const ownBookings = bookings.filter(({ rideId }) => rideId === ride.id);
+    const hosting = hostings.find(({ rideId }) => rideId === ride.id);
 
     return {
       id: ride.id,
@@ -58,24 +59,15 @@ export async function loadRideView(
       endedAt: ride.endedAt?.toISOString() ?? null,
       cancellation: ride.cancellation,
       match: null,
-      hosting: host.id === viewerId ? summariseHosting(ctx.rules, ownBookings) : null,
+      hosting: hosting ? toHosting(ctx.rules, hosting) : null,
     };
   };
 }
 
-function summariseHosting(rules: Rules, bookings: BookingRow[]): CarpoolRide['hosting'] {
-  const amounts = bookings
-    .filter(({ status }) => status === 'confirmed' || status === 'completed')
-    .map(({ amountPaise }) => amountPaise);
-  const grossPaise = amounts.reduce((sum, amount) => sum + amount, 0);
-  const commission = amounts.reduce((sum, amount) => sum + commissionPaise(rules, amount), 0);
-
+function toHosting(rules: Rules, row: HostingRow): CarpoolRide['hosting'] {
   return {
-    openRequests: bookings.filter(({ status, isCharging }) => status === 'requested' && !isCharging)
-      .length,
-    canEditRoute: bookings.every(({ endedAt }) => endedAt),
-    grossPaise,
-    commissionPaise: commission,
-    earningsPaise: grossPaise - commission,
+    openRequests: row.openRequests,
+    canEditRoute: row.liveBookings === 0,
+    ...sumEarnings(rules, row.paidSeats),
   };
 }

@@ -2,12 +2,12 @@ import { isOnOffer, type CarpoolRide } from '@humraah/contract';
 import { addSeconds } from 'date-fns/addSeconds';
 import { differenceInSeconds } from 'date-fns/differenceInSeconds';
 import type { Context } from '../../context';
-import { listLiveBookings } from '../../dao/booking-dao';
+import { listLiveBookings, setJudgeAt } from '../../dao/booking-dao';
 import type { Tx } from '../../dao/db';
 import { findStartedRide, type RideRow } from '../../dao/ride-dao';
 import { findDriversOffer } from '../../dao/taxi-offer-dao';
 import { Refusal } from '../../refusal/refusal';
-import { lockUserInGoodStanding } from '../account/standing';
+import { lockUserInGoodStanding, requireApprovedVehicle } from '../account/standing';
 import { makeSeatsPayable } from '../money/seats';
 import { passOnOpenOffer } from '../taxi/presence';
 import { tellPassenger } from './booking-status';
@@ -39,7 +39,8 @@ async function checkMayStart(ctx: Context, tx: Tx, ride: RideRow): Promise<void>
     throw new Refusal('too_early_to_start', { minutes: startOpensS / 60 });
   }
 
-  await lockUserInGoodStanding(tx, ride.hostId);
+  const host = await lockUserInGoodStanding(tx, ride.hostId);
+  await requireApprovedVehicle(tx, host, ride.vehicleId);
   const isOnTaxiTrip = (await findDriversOffer(tx, ride.hostId))?.status === 'accepted';
   if (isOnTaxiTrip || (await findStartedRide(tx, ride.hostId)))
     throw new Refusal('already_driving');
@@ -54,6 +55,8 @@ async function setOffWithPassengers(ctx: Context, tx: Tx, ride: RideRow): Promis
     } else {
       await makeSeatsPayable(ctx, tx, toSeatBill(seat));
       await tellPassenger(ctx, tx, seat, 'ride_started');
+      const { dropIdx, boardAt } = booking.match;
+      if (dropIdx < ride.stops.length - 1) await setJudgeAt(tx, booking.id, new Date(boardAt));
     }
   }
   announceRide(

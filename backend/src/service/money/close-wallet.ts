@@ -4,12 +4,11 @@ import { deleteCardsOf } from '../../dao/card-dao';
 import type { Db, Tx } from '../../dao/db';
 import { copyReturnedDebt } from '../../dao/kept-debt-dao';
 import { listPendingPaymentsBy, sumSeatsHeldFromWallet } from '../../dao/payment-dao';
-import { keepUpiIdOnUnsentPayouts } from '../../dao/payout-dao';
 import { getUser, lockUser } from '../../dao/user-dao';
 import { keepUpiIdOnCardRefunds, sumEarningsInHeldSeats } from '../../dao/wallet-closing-dao';
 import { getWalletRow } from '../../dao/wallet-dao';
 import { isDebt, writeOffDebt } from './earlier-debts';
-import { payOut } from './move-wallet-money';
+import { payOutClosedWallet, splitEarnings } from './earning-holds';
 import { voidPayment } from './payment-record';
 import { listPendingMoney } from './pending-money';
 import { planTopUpReturns, returnTopUps, type TopUpReturn } from './return-top-ups';
@@ -33,12 +32,15 @@ export async function previewWalletClosing(db: Db, userId: string): Promise<Wall
   const repaidPaise = sumPaise(debts.filter(({ kind }) => kind === 'repayment'));
   const earnedLeftPaise = Math.min(leftPaise, Math.max(0, earnedPaise - repaidPaise));
   const returns = await planTopUpReturns(db, userId, leftPaise - earnedLeftPaise);
+  const { heldPaise, heldInWalletPaise } = await splitEarnings(db, wallet);
+  const pending = await listPendingMoney(db, userId);
+  if (heldPaise > 0) pending.unshift({ kind: 'held', name: '', amountPaise: heldPaise });
   return {
-    pending: await listPendingMoney(db, userId),
+    pending,
     duesPaidPaise,
     duesWrittenOffPaise: sumPaise(debts) - duesPaidPaise,
     cardRefunds: sumByCard(returns),
-    payoutPaise: leftPaise - sumPaise(returns),
+    payoutPaise: Math.max(0, leftPaise - sumPaise(returns) - heldInWalletPaise),
     upiId: (await getUser(db, userId)).upiId,
   };
 }
@@ -54,12 +56,7 @@ export async function closeWallet(ctx: Context, tx: Tx, userId: string): Promise
     if (payment.kind === 'topup') await voidPayment(ctx, tx, payment);
   }
   await returnTopUps(ctx, tx, userId);
-
-  const wallet = await getWalletRow(tx, userId);
-  if (wallet.balancePaise > 0) {
-    await payOut(ctx, tx, wallet, { amountPaise: wallet.balancePaise, cause: 'account_deleted' });
-  }
-  await keepUpiIdOnUnsentPayouts(tx, userId, user.upiId);
+  await payOutClosedWallet(ctx, tx, userId, user.upiId);
   await keepUpiIdOnCardRefunds(tx, userId, user.upiId);
   await deleteCardsOf(tx, userId);
 }

@@ -1,5 +1,6 @@
 import type { Deadline } from '../../sweep/deadline';
 import { claimDeadline } from './claims';
+import { holdDeadline } from './earning-holds';
 import { billChargeDeadline } from './pay-by-card';
 import { cardRefundDeadline } from './refunds';
 import { topUpChargeDeadline } from './top-up';
@@ -9,4 +10,5 @@ export const moneyDeadlines: Deadline[] = [
   billChargeDeadline,
   cardRefundDeadline,
   claimDeadline,
+  holdDeadline,
 ];

@@ -25,6 +25,7 @@ import { lockExistingUser } from '../account/standing';
 import { notify } from '../notifications/notify';
 import { createOnce, type IdempotencyKey } from '../common/create-once';
 import { readCursor, readSeqCursor, ROWS_TO_FETCH, toPage } from '../common/paging';
+import { splitEarnings } from './earning-holds';
 import { payOut } from './move-wallet-money';
 
 const MAX_SOURCES_SHOWN = 5;
@@ -42,8 +43,9 @@ export async function withdraw(
     if (amountPaise < minPayoutPaise) {
       throw new Refusal('payout_too_small', { min: formatRupees(minPayoutPaise) });
     }
-    if (amountPaise > wallet.withdrawablePaise) {
-      throw new Refusal('over_withdrawable', { max: formatRupees(wallet.withdrawablePaise) });
+    const { withdrawablePaise } = await splitEarnings(tx, wallet);
+    if (amountPaise > withdrawablePaise) {
+      throw new Refusal('over_withdrawable', { max: formatRupees(withdrawablePaise) });
     }
     if (!user.upiId) throw new Refusal('upi_id_needed');
     return payOut(ctx, tx, wallet, { amountPaise, cause: 'withdrawal' });

@@ -1,3 +1,4 @@
+import { isPaidDirectly } from '@humraah/contract';
 import type { Context } from '../../context';
 import type { Tx } from '../../dao/db';
 import {
@@ -40,13 +41,14 @@ export async function refundInFull(ctx: Context, tx: Tx, standing: PaymentRow): 
 }
 
 /**
- * Refunds a payment on nothing but its payer's word. If that word is also all that says it was
- * paid, the operator advances nothing: the payee is asked to repay it, and can say it never came.
+ * Refunds a payment on nothing but its payer's word. The operator advances no cash or UPI, which
+ * two friends could invent between them: the payee is asked to repay it.
  */
 export async function refundOnPayersWord(ctx: Context, tx: Tx, paymentId: string): Promise<void> {
   const payment = await lockPayment(tx, paymentId);
   if (!payment || !isStanding(payment)) return;
-  if (stateOf(payment) !== 'says_paid') return refundInFull(ctx, tx, payment);
+  const wentToPayee = payment.status === 'succeeded' && isPaidDirectly(payment.method);
+  if (!wentToPayee) return refundInFull(ctx, tx, payment);
 
   await returnCommission(ctx, tx, payment);
   await askPayeeToRepay(ctx, tx, payment);

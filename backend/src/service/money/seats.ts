@@ -1,6 +1,7 @@
 import { commissionPaise, isPaidDirectly, type PaymentChoice } from '@humraah/contract';
 import type { Context } from '../../context';
 import type { Tx } from '../../dao/db';
+import { insertHold, lockHold } from '../../dao/earning-hold-dao';
 import {
   findBookingPayment,
   lockBookingPayment,
@@ -12,7 +13,9 @@ import { lockWallet } from '../../dao/wallet-dao';
 import type { Deadline } from '../../sweep/deadline';
 import { awaitFirstAnswer, chargeDeadline, startCharge, type ChargeHandler } from './card-charges';
 import { findCard } from './cards';
+import { creditHeldEarning, endHold } from './earning-holds';
 import { changePayment, createPayment, payeeOf, voidPayment } from './payment-record';
+import { refundOnPayersWord } from './refund-in-full';
 import { askPayeeToRepay, refundToCard, refundToWallet } from './refunds';
 import { billWallet, creditPayee, payFromWallet, recordCollected } from './settle';
 
@@ -89,26 +92,54 @@ export async function refundSeats(ctx: Context, tx: Tx, bookingId: string): Prom
   else await askPayeeToRepay(ctx, tx, seat);
 }
 
+export interface SeatRelease {
+  bookingId: string;
+  commissionPercent: number;
+  /** Until this moment, what the seat earns cannot be paid out. */
+  holdUntil?: Date | null;
+}
+
 /** Gives the host the held money less commission, and bills the commission on the other seats. */
-export async function releaseSeats(ctx: Context, tx: Tx, bookingIds: string[]): Promise<void> {
-  const paidToHost: PaymentRow[] = [];
-  for (const bookingId of bookingIds) {
+export async function releaseSeats(ctx: Context, tx: Tx, releases: SeatRelease[]): Promise<void> {
+  const commissionsToBill: NewPayment[] = [];
+  for (const { bookingId, commissionPercent, holdUntil } of releases) {
     const seat = await lockBookingPayment(tx, bookingId, 'seat');
     if (!seat || !isStillHeld(seat)) continue;
     await changePayment(ctx, tx, seat, { isHeld: false });
-    if (seat.status === 'succeeded' && !isPaidDirectly(seat.method)) await payHost(ctx, tx, seat);
-    else paidToHost.push(seat);
+    if (holdUntil) {
+      await insertHold(tx, { paymentId: seat.id, userId: payeeOf(seat), releaseAt: holdUntil });
+    }
+
+    const commission = commissionOn(seat, commissionPercent);
+    const isWithOperator = seat.status === 'succeeded' && !isPaidDirectly(seat.method);
+    if (isWithOperator) await payHost(ctx, tx, seat, commission);
+    else commissionsToBill.push(commission);
   }
   // Last, so that this ride's own earnings can pay it.
-  for (const seat of paidToHost) await billWallet(ctx, tx, commissionOn(ctx, seat));
+  for (const commission of commissionsToBill) await billWallet(ctx, tx, commission);
+}
+
+/** Undoes `releaseSeats` for a passenger who says that they did not ride. */
+export async function refundReleasedSeats(ctx: Context, tx: Tx, bookingId: string): Promise<void> {
+  const seat = await lockBookingPayment(tx, bookingId, 'seat');
+  if (!seat) return;
+  // The refund draws on the host's wallet, so an earning that is waiting goes in first if it fits.
+  const hold = await lockHold(tx, seat.id);
+  if (hold?.deferredPaise) await creditHeldEarning(ctx, tx, hold, hold.deferredPaise);
+  await refundOnPayersWord(ctx, tx, seat.id);
+  await endHold(ctx, tx, seat.id);
 }
 
 function isStillHeld(seat: PaymentRow): boolean {
   return seat.isHeld && (seat.status === 'pending' || seat.status === 'succeeded');
 }
 
-async function payHost(ctx: Context, tx: Tx, seat: PaymentRow): Promise<void> {
-  const commission = commissionOn(ctx, seat);
+async function payHost(
+  ctx: Context,
+  tx: Tx,
+  seat: PaymentRow,
+  commission: NewPayment,
+): Promise<void> {
   if (commission.amountPaise > 0) {
     await changePayment(ctx, tx, await createPayment(ctx, tx, commission), { status: 'succeeded' });
   }
@@ -133,14 +164,14 @@ function seatCharges(onCardOutcome: SeatChargeListener): ChargeHandler {
   };
 }
 
-function commissionOn(ctx: Context, seat: PaymentRow): NewPayment {
+function commissionOn(seat: PaymentRow, percent: number): NewPayment {
   return {
     kind: 'commission',
     tripKind: seat.tripKind,
     tripRef: seat.tripRef,
     payerId: payeeOf(seat),
     payeeId: null,
-    amountPaise: commissionPaise(ctx.rules, seat.amountPaise),
+    amountPaise: commissionPaise(percent, seat.amountPaise),
     method: 'wallet',
   };
 }

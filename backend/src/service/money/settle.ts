@@ -1,11 +1,13 @@
 import type { Payment } from '@humraah/contract';
 import type { Context } from '../../context';
 import type { Tx } from '../../dao/db';
+import { lockHold } from '../../dao/earning-hold-dao';
 import type { NewPayment, PaymentRow } from '../../dao/payment-dao';
 import { lockWallet } from '../../dao/wallet-dao';
 import { notify } from '../notifications/notify';
 import { listDues, listOpenDues } from './dues';
 import { writeOffDebt } from './earlier-debts';
+import { creditHeldEarning } from './earning-holds';
 import { creditWallet, debitWallet } from './move-wallet-money';
 import { changePayment, createPayment, stateOf, tripOf } from './payment-record';
 
@@ -68,12 +70,17 @@ export async function creditPayee(
   if (!payeeId) return;
 
   const isEarning = payment.kind !== 'repayment';
-  await creditWallet(ctx, tx, payeeId, {
-    type: isEarning ? 'earning' : 'refund',
-    amountPaise,
-    earnedPaise: isEarning ? amountPaise : 0,
-    paymentId: payment.id,
-  });
+  const hold = await lockHold(tx, payment.id);
+  if (hold) {
+    await creditHeldEarning(ctx, tx, hold, amountPaise);
+  } else {
+    await creditWallet(ctx, tx, payeeId, {
+      type: isEarning ? 'earning' : 'refund',
+      amountPaise,
+      earnedPaise: isEarning ? amountPaise : 0,
+      paymentId: payment.id,
+    });
+  }
   await notify(ctx, tx, {
     userId: payeeId,
     kind: isEarning ? 'payment_received' : 'refund_issued',

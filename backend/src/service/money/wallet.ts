@@ -4,6 +4,7 @@ import { listPaymentViewsToPay, listPaymentViewsToReceive } from '../../dao/paym
 import { getWalletSummary, listWalletTxnsBefore, type WalletTxnRow } from '../../dao/wallet-dao';
 import { readSeqCursor, ROWS_TO_FETCH, toPage } from '../common/paging';
 import { listDues } from './dues';
+import { splitEarnings } from './earning-holds';
 import { tripOf } from './payment-record';
 import { toPayment } from './payment-view';
 
@@ -11,18 +12,28 @@ import { toPayment } from './payment-view';
 const MAX_PENDING_SHOWN = 50;
 
 export async function getWallet(ctx: Context, userId: string): Promise<Wallet> {
-  const { balancePaise, withdrawablePaise, hasPending } = await getWalletSummary(ctx.db, userId);
+  const wallet = await getWalletSummary(ctx.db, userId);
+  const { balancePaise, withdrawablePaise, hasPending } = wallet;
   if (!hasPending)
-    return { balancePaise, withdrawablePaise, duesPaise: 0, toPay: [], toReceive: [] };
+    return {
+      balancePaise,
+      withdrawablePaise,
+      heldPaise: 0,
+      duesPaise: 0,
+      toPay: [],
+      toReceive: [],
+    };
 
-  const [dues, toPay, toReceive] = await Promise.all([
+  const [earnings, dues, toPay, toReceive] = await Promise.all([
+    splitEarnings(ctx.db, wallet),
     listDues(ctx.db, userId),
     listPaymentViewsToPay(ctx.db, userId, MAX_PENDING_SHOWN),
     listPaymentViewsToReceive(ctx.db, userId, MAX_PENDING_SHOWN),
   ]);
   return {
     balancePaise,
-    withdrawablePaise,
+    withdrawablePaise: earnings.withdrawablePaise,
+    heldPaise: earnings.heldPaise,
     duesPaise: sumPaise(dues),
     toPay: toPay.map((row) => toPayment(ctx, row, userId)),
     toReceive: toReceive.map((row) => toPayment(ctx, row, userId)),

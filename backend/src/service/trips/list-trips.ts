@@ -1,5 +1,4 @@
 import {
-  commissionPaise,
   idSchema,
   timestampSchema,
   type Page,
@@ -11,6 +10,7 @@ import { z } from 'zod';
 import type { Context } from '../../context';
 import { listLiveTripRows, listTripRows, type TripListRow } from '../../dao/trip-list-dao';
 import { toPublicUser } from '../account/user-view';
+import { sumEarnings } from '../carpool/ride-earnings';
 import { onePage, readCursor, ROWS_TO_FETCH, toPage } from '../common/paging';
 import { ratingClosesAt } from './ratings';
 
@@ -60,12 +60,10 @@ function summarise(ctx: Context, trips: TripListRow[]): TripSummary[] {
 }
 
 function sumAmounts(rules: Rules, trip: TripListRow): number {
-  const { role, amountsPaise, refundedPaise, waivedPaise } = trip;
-  if (role === 'host') {
-    return amountsPaise.reduce((sum, amount) => sum + amount - commissionPaise(rules, amount), 0);
-  }
+  const { role, amountPaise, paidSeats, refundedPaise, waivedPaise } = trip;
+  if (role === 'host') return sumEarnings(rules, paidSeats).earningsPaise;
   // A cancelled seat has a refund, and already no amount.
-  return Math.max(0, (amountsPaise[0] ?? 0) - refundedPaise - waivedPaise);
+  return Math.max(0, amountPaise - refundedPaise - waivedPaise);
 }
 
 function chooseNextAction(ctx: Context, trip: TripListRow): TripSummary['nextAction'] {

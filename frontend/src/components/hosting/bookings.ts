@@ -1,4 +1,11 @@
-import { isPaidDirectly, sumPaise, type Booking, type Payment } from '@humraah/contract';
+import {
+  isPaidDirectly,
+  sumPaise,
+  type Booking,
+  type LiveSeatVerdict,
+  type Payment,
+  type SeatVerdict,
+} from '@humraah/contract';
 
 export function awaitsAnswer({ status, isCharging }: Booking): boolean {
   return status === 'requested' && !isCharging;
@@ -21,6 +28,22 @@ function listPayments(
 
 export function sumToCollect(...bookings: Booking[]): number {
   return sumPaise(listPayments(bookings, 'seat', 'pending'));
+}
+
+/** Cash or UPI that the host took for a booking that then fell through. */
+export function sumToReturn(booking: Booking): number {
+  const repayments = listPayments([booking], 'repayment', 'pending');
+  return sumPaise(repayments.filter(({ payeeId }) => payeeId === booking.passengerId));
+}
+
+export function filterByVerdict(
+  bookings: Booking[],
+  verdicts: LiveSeatVerdict[],
+  wanted: SeatVerdict,
+): Booking[] {
+  return bookings.filter(({ id }) =>
+    verdicts.some(({ bookingId, verdict }) => bookingId === id && verdict === wanted),
+  );
 }
 
 /** What these passengers have paid through the app, and straight to the host. */

@@ -1,4 +1,9 @@
-import { MAX_RIDE_CANCEL_REASON_LENGTH } from '@humraah/contract';
+import {
+  MAX_RIDE_CANCEL_REASON_LENGTH,
+  type Booking,
+  type CarpoolRide,
+  type InputOf,
+} from '@humraah/contract';
 import { useState, type ReactElement } from 'react';
 
 import {
@@ -14,10 +19,12 @@ import {
   TextField,
 } from '..';
 import { api } from '../../api/api';
-import { useRideBookings } from '../../api/carpool';
+import { useRideBookings, useSeatVerdicts } from '../../api/carpool';
 import { useIsOnline } from '../../api/connection';
 import { useAction } from '../../api/use-action';
 import { t } from '../../i18n';
+import { flushPings } from '../tracking';
+import { filterByVerdict } from './bookings';
 import { RefundNotice } from './refund-notice';
 import { namePassengers } from './wording';
 
@@ -49,24 +56,24 @@ function CancelRide({
 }: CancelRideProps & { reason: string; setReason: (reason: string) => void }): ReactElement {
   const isOnline = useIsOnline();
   const bookings = useRideBookings(rideId);
-  const cancel = useAction(api.cancelRide, {
+  const verdicts = useSeatVerdicts(rideId, flushPings);
+  const cancel = useAction(cancelAfterPings, {
     onSuccess: () => {
       showToast(t('hosting.cancel.done'));
       onClose();
     },
   });
-  const live = bookings.data?.filter(({ endedAt }) => !endedAt) ?? [];
+  const all = bookings.data ?? [];
+  const carried = [
+    ...all.filter(({ status }) => status === 'completed'),
+    ...filterByVerdict(all, verdicts.data ?? [], 'carried'),
+  ];
+  const live = all.filter((booking) => !booking.endedAt && !carried.includes(booking));
 
   return (
     <>
       <QueryView query={bookings} skeleton={<Skeleton height={20} />}>
-        {() => (
-          <Text color="textSecondary">
-            {live.length > 0
-              ? t('hosting.cancel.told', { names: namePassengers(...live) })
-              : t('hosting.cancel.nobody')}
-          </Text>
-        )}
+        {() => <Text color="textSecondary">{describeCancelling(live, carried)}</Text>}
       </QueryView>
       <RefundNotice bookings={live} />
       {live.length > 0 && (
@@ -100,4 +107,18 @@ function CancelRide({
       />
     </>
   );
+}
+
+/** The server judges who has been carried by the pings that it has. */
+async function cancelAfterPings(input: InputOf<'cancelRide'>): Promise<CarpoolRide> {
+  await flushPings();
+  return api.cancelRide(input);
+}
+
+function describeCancelling(live: Booking[], carried: Booking[]): string {
+  const sentences = [
+    live.length > 0 && t('hosting.cancel.told', { names: namePassengers(...live) }),
+    carried.length > 0 && t('hosting.cancel.carried', { names: namePassengers(...carried) }),
+  ];
+  return sentences.filter(Boolean).join(' ') || t('hosting.cancel.nobody');
 }

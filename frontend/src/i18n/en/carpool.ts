@@ -142,6 +142,34 @@ export const carpool = {
     staff_cancelled: { title: 'Ride cancelled', why: 'Humraah cancelled this ride.' },
     ride_not_started: { title: 'Ride cancelled', why: '%{name} never started this ride.' },
     not_picked_up: { title: 'Not picked up', why: '%{name} marked that you did not board.' },
+    never_came: { title: 'The car never came', why: 'We didn’t see %{name}’s car come for you.' },
+    host_late: { title: 'You cancelled this booking', why: '%{name} was late. We’ve told them.' },
+    did_not_ride: {
+      title: 'You didn’t ride',
+      why: 'We’ve cancelled the booking and told %{name}.',
+    },
+  },
+  late: {
+    title: '%{name} is late',
+    body: 'The car was due at %{time} and hasn’t come by. You can wait, or cancel at no cost.',
+  },
+  stranded: 'The car stopped at %{place}. These rides and taxis start from there.',
+  verdict: {
+    carried: 'The car’s route shows that it stopped for you and reached your stop.',
+    unknown: 'We couldn’t confirm this ride from the car’s route.',
+  },
+  denial: {
+    question: 'Did you ride with %{name}?',
+    until:
+      'We couldn’t confirm it from the car’s route. If you rode, there’s nothing to do. If not, you have %{duration} left to tell us.',
+    open: 'I didn’t ride',
+    title: 'You didn’t ride?',
+    unknown:
+      'We’ll cancel the booking, return what you paid and tell %{name}. If you’ve said this in the last %{days} days, our team checks first.',
+    carried: 'The car was seen to make this trip, so our team will look into it and answer you.',
+    confirm: 'Yes, I didn’t ride',
+    withStaff:
+      'You told us that you didn’t ride. Our team decides this one, and you’ll be told its answer.',
   },
   refund: {
     wallet: '%{amount} has been refunded to your wallet.',

@@ -132,6 +132,15 @@ export const hosting = {
     missedTitle: 'Go on without %{name}?',
     missedBody: 'Their booking is cancelled, and you earn nothing for it. This can’t be undone.',
     missedConfirm: 'Yes, not picked up',
+    toReturn: '%{amount} to return',
+  },
+  outcome: {
+    carried: 'Carried to their stop',
+    unknown: 'Not seen to ride',
+    not_picked_up: 'Not picked up',
+    never_came: 'Your car wasn’t seen to come',
+    host_late: 'Cancelled, as you were late',
+    did_not_ride: 'Says they didn’t ride',
   },
   start: {
     open: 'Start ride',
@@ -165,6 +174,13 @@ export const hosting = {
     body: 'Do this once everyone has got out. Tracking stops, and your earnings are settled.',
     early: 'There are stops still ahead. Complete it only if everyone has got out.',
     unpaid: 'You have yet to collect %{amount} from %{names}.',
+    unknownTitle: 'Not seen to ride: %{names}',
+    unknown: 'We’ll ask them. What you earn from them is on hold for %{duration}.',
+    neverCameTitle: 'Not fetched: %{names}',
+    neverCame:
+      'Your car hasn’t been near them. They’ll be refunded, and you earn nothing from them.',
+    unchecked:
+      'We couldn’t check who was seen to ride. Anyone your car never came for is refunded.',
     confirm: 'Yes, complete',
     keepDriving: 'Keep driving',
     done: 'Ride completed',
@@ -180,12 +196,14 @@ export const hosting = {
     fromWallet: 'From your wallet, or added to dues',
     direct: 'Paid to you in cash or UPI',
     toCollect: 'Still to collect',
+    held: 'We’ve asked them. What you earned from them can be withdrawn in %{duration}.',
   },
   cancel: {
     open: 'Cancel ride',
     title: 'Cancel this ride?',
     told: 'We’ll tell %{names} at once, and show them other ways to go.',
     nobody: 'Nobody has booked, so there is nothing to refund.',
+    carried: 'You’ve brought %{names} to their stop, so you keep what they pay.',
     refunded: '%{amount} paid by wallet or card is refunded in full.',
     handedBack: 'You must give back the %{amount} that you took in cash or UPI.',
     reason: 'Reason, for your passengers',
@@ -201,5 +219,6 @@ export const hosting = {
     },
     told: 'We told your passengers, and refunded what was paid by wallet or card.',
     nobody: 'Nobody had a seat on it.',
+    allCarried: 'Everyone had reached their stop.',
   },
 };

@@ -115,6 +115,8 @@ export const money = {
     toPay: 'To pay',
     toReceive: 'To receive',
     showAll: 'Show all %{count}',
+    heldTitle: '%{amount} is on hold',
+    held: 'It is for seats that we couldn’t confirm were ridden. You can withdraw it %{duration} after the ride.',
     blockedTitle: 'You owe %{amount}',
     blocked: 'Bring your dues down to %{limit} to book, drive or offer rides again.',
     awaiting: 'Waiting for %{name} to confirm',

@@ -84,6 +84,18 @@ const kinds: Record<NotificationKind, { title: string; body: string }> = {
     body: '%{name} has started the ride to %{place}. Follow it live.',
   },
   ride_completed: { title: 'Ride completed', body: 'The ride to %{place} is over. How did it go?' },
+  seat_unconfirmed: {
+    title: 'Did you ride with %{name}?',
+    body: 'We couldn’t confirm your ride to %{place}. If you didn’t ride, tell us now.',
+  },
+  host_never_came: {
+    title: 'Your carpool never came',
+    body: 'We didn’t see %{name} come to take you to %{place}. You get back anything you paid.',
+  },
+  passenger_did_not_ride: {
+    title: '%{name} says they didn’t ride',
+    body: 'Your car wasn’t seen to take them to %{place}, so their booking is cancelled.',
+  },
   ride_alert: {
     title: 'A ride matches your alert',
     body: 'Someone is driving to %{place}. %{when}.',

@@ -114,6 +114,8 @@ export const money: typeof english = {
     toPay: 'देने हैं',
     toReceive: 'लेने हैं',
     showAll: 'सभी %{count} दिखाएँ',
+    heldTitle: '%{amount} अभी रुके हैं',
+    held: 'ये उन सीटों के हैं जिनके सफ़र की पुष्टि नहीं हुई। राइड के %{duration} बाद आप इन्हें निकाल सकेंगे।',
     blockedTitle: 'आप पर %{amount} बकाया है',
     blocked: 'फिर से बुक करने, गाड़ी चलाने या राइड ऑफ़र करने के लिए बकाया %{limit} तक लाएँ।',
     awaiting: '%{name} की पुष्टि का इंतज़ार',

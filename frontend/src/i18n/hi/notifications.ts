@@ -78,6 +78,18 @@ const kinds: typeof english.kinds = {
     body: '%{name} ने %{place} की राइड शुरू कर दी है। इसे लाइव देखें।',
   },
   ride_completed: { title: 'राइड पूरी हुई', body: '%{place} की राइड पूरी हुई। सफ़र कैसा रहा?' },
+  seat_unconfirmed: {
+    title: 'क्या आपने %{name} के साथ सफ़र किया?',
+    body: '%{place} तक आपके सफ़र की पुष्टि नहीं हो पाई। सफ़र नहीं किया, तो हमें अभी बताएँ।',
+  },
+  host_never_came: {
+    title: 'आपका कारपूल नहीं आया',
+    body: '%{name} की गाड़ी आपको %{place} ले जाने के लिए आती नहीं दिखी। आपका दिया पैसा वापस मिलेगा।',
+  },
+  passenger_did_not_ride: {
+    title: '%{name} ने बताया कि सफ़र नहीं किया',
+    body: 'आपकी गाड़ी उन्हें %{place} ले जाती नहीं दिखी, इसलिए उनकी बुकिंग रद्द हो गई है।',
+  },
   ride_alert: { title: 'आपके अलर्ट की राइड मिली', body: '%{place} के लिए एक राइड है। %{when}।' },
 
   payment_received: { title: 'भुगतान मिला', body: '%{name} ने आपको %{amount} दिए।' },

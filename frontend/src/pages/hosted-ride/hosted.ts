@@ -1,5 +1,7 @@
 import type { Booking, CarpoolRide, LatLon } from '@humraah/contract';
 
+import { t } from '../../i18n';
+
 /** A ride as its host has it. */
 export interface Hosted {
   ride: CarpoolRide;
@@ -20,6 +22,14 @@ export function listBoardingPoints({ ride, bookings }: Hosted): LatLon[] {
 
 export function isSamePoint(a: LatLon, b: LatLon | undefined): boolean {
   return a.lat === b?.lat && a.lon === b.lon;
+}
+
+const SHOWN_REASONS = ['not_picked_up', 'never_came', 'host_late', 'did_not_ride'] as const;
+
+/** What became of one passenger on the road, if anything has yet. */
+export function describeOutcome({ reason, verdict }: Booking): string | null {
+  const outcome = SHOWN_REASONS.find((shown) => shown === reason) ?? verdict;
+  return outcome ? t(`hosting.outcome.${outcome}`) : null;
 }
 
 /** It ended because the whole ride was cancelled. */

@@ -48,6 +48,9 @@ export const SIGNS: Record<NotificationKind, [Subject, Tone]> = {
   ride_vehicle_changed: ['carpool', 'warning'],
   ride_started: ['carpool', 'info'],
   ride_completed: ['carpool', 'brand'],
+  seat_unconfirmed: ['carpool', 'warning'],
+  host_never_came: ['carpool', 'danger'],
+  passenger_did_not_ride: ['carpool', 'warning'],
   ride_alert: ['carpool', 'seats'],
 
   new_message: ['chat', 'brand'],

@@ -19,6 +19,7 @@ import {
   Screen,
   SectionTitle,
 } from '../../components';
+import { HeldEarningsNotice } from '../../components/hosting/held-earnings-notice';
 import { AmountHeading } from '../../components/money/amount-heading';
 import { UpiIdRow } from '../../components/money/upi-id-sheet';
 import { t } from '../../i18n';
@@ -35,6 +36,7 @@ export function WithdrawPage({ navigation }: ScreenProps<'Withdraw'>): ReactElem
 
   return (
     <Screen title={t('money.withdraw.title')}>
+      <HeldEarningsNotice heldPaise={wallet.data?.heldPaise ?? 0} />
       <QueryView query={wallet}>
         {({ withdrawablePaise }) => (
           <EmptyState

@@ -11,6 +11,7 @@ import {
   anOfferedRide,
   anOfferedTrip,
   anOrder,
+  anUntrackedRide,
   aRequestedSeat,
   aScheduledTrip,
   aStartedRide,
@@ -178,6 +179,9 @@ const SCENES: Partial<Record<EndpointName | ClientEventName, SetUp>> = {
     aRequestedSeat().then(({ passenger, booking }) => [passenger, { id: booking.id }]),
   markNotPickedUp: hostOf(aStartedRide, 'booking'),
   completeRide: hostOf(aStartedRide, 'ride'),
+  listSeatVerdicts: hostOf(aStartedRide, 'ride'),
+  reportDidNotRide: async () =>
+    anUntrackedRide().then(({ passenger, booking }) => [passenger, { id: booking.id }]),
   removeRideAlert: ownThing((owner) =>
     owner.addRideAlert({ origin: koramangala, destination: mysuru, date: '2027-03-12', seats: 1 }),
   ),

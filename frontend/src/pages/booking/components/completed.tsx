@@ -25,6 +25,7 @@ import { t } from '../../../i18n';
 import { formatFullDate } from '../../../i18n/format';
 import type { Seat } from '../seat';
 import { BookedEnds } from './booked-ends';
+import { RideQuestion, VerdictNote } from './did-not-ride';
 import { PastHost } from './past-host';
 import { SeatTotal } from './seat-total';
 
@@ -67,6 +68,7 @@ export function Completed({ seat }: { seat: Seat }): ReactElement {
         </Row>
       }
     >
+      <RideQuestion seat={seat} />
       {isUnpaid && paymentPanel}
       <Ticket
         head={
@@ -90,6 +92,7 @@ export function Completed({ seat }: { seat: Seat }): ReactElement {
       <Card padded={false}>
         <LegMap ride={ride} leg={booking} driven={ride.drivenPolyline} />
       </Card>
+      <VerdictNote seat={seat} />
       <PastHost seat={seat} />
       <ShareReceiptButton receipt={receipt} />
       <ReportsSection tripRef={id} />

@@ -1,9 +1,10 @@
-import { istDate, type BookingReason } from '@humraah/contract';
+import { istDate, wasEndedByPassenger, type BookingReason } from '@humraah/contract';
 import { useNavigation } from '@react-navigation/native';
 import { addHours } from 'date-fns/addHours';
 import { max } from 'date-fns/max';
 import CircleX from 'lucide-react-native/icons/circle-x';
 import IndianRupee from 'lucide-react-native/icons/indian-rupee';
+import MapPin from 'lucide-react-native/icons/map-pin';
 import type { ReactElement } from 'react';
 
 import { refreshQueries } from '../../../api/query-client';
@@ -28,10 +29,13 @@ const STILL_TRAVELLING_HOURS = 6;
 export function EndedEarly({ seat, reason }: { seat: Seat; reason: BookingReason }): ReactElement {
   const navigation = useNavigation();
   const now = useNow(60_000);
-  const { booking, ride, journey } = seat;
+  const { booking, ride } = seat;
+  const { strandedPlace } = booking;
+  const journey = { ...seat.journey, origin: strandedPlace ?? seat.journey.origin };
+  const leaveAt = strandedPlace && booking.endedAt ? booking.endedAt : booking.boardAt;
   const wish = { ...journey, seats: booking.seats };
-  const search = { ...wish, date: istDate(max([booking.boardAt, now])) };
-  const needsAWay = now < addHours(booking.boardAt, STILL_TRAVELLING_HOURS);
+  const search = { ...wish, date: istDate(max([leaveAt, now])) };
+  const needsAWay = now < addHours(leaveAt, STILL_TRAVELLING_HOURS);
   const canPayAgain = reason === 'payment_failed' && ride.status === 'open';
   return (
     <Screen
@@ -52,8 +56,15 @@ export function EndedEarly({ seat, reason }: { seat: Seat; reason: BookingReason
       <Notice tone="info" icon={IndianRupee} message={describeRefund(seat)} />
       {needsAWay && (
         <>
-          <OtherRides search={search} lost={booking} />
-          <TaxiInstead journey={journey} seats={booking.seats} at={new Date(booking.boardAt)} />
+          {strandedPlace && (
+            <Notice
+              tone="warning"
+              icon={MapPin}
+              message={t('carpool.stranded', { place: strandedPlace.label })}
+            />
+          )}
+          <OtherRides search={search} lost={{ rideId: ride.id, boardAt: leaveAt }} />
+          <TaxiInstead journey={journey} seats={booking.seats} at={new Date(leaveAt)} />
         </>
       )}
       <SectionTitle title={t('carpool.booking.detailsTitle')} />
@@ -76,7 +87,7 @@ function Ending({ seat: { ride }, reason }: { seat: Seat; reason: BookingReason 
   return (
     <Outcome
       icon={CircleX}
-      tone={reason === 'passenger_cancelled' ? 'neutral' : 'danger'}
+      tone={wasEndedByPassenger(reason) ? 'neutral' : 'danger'}
       title={t(`carpool.ended.${ending}.title`)}
       message={cancellation?.reason ? `${why}\n“${cancellation.reason}”` : why}
     />

@@ -20,11 +20,13 @@ import { ChatButton, PersonRow, SafetyButton, ShareButton } from '../../../compo
 import { nameOf } from '../../../components/trips/names';
 import { t } from '../../../i18n';
 import type { Seat } from '../seat';
+import { LateHost } from './late-host';
 import { OwnStop } from './own-stop';
 import { SeatTotal } from './seat-total';
 
-/** From the host's setting off until they complete the ride. */
-export function Live({ seat: { booking, ride } }: { seat: Seat }): ReactElement {
+/** From the host's setting off until the booking is completed. */
+export function Live({ seat }: { seat: Seat }): ReactElement {
+  const { booking, ride } = seat;
   const [showsDetails, setShowsDetails] = useState(false);
   const stops = useMemo(() => stopsOfLeg(ride, booking), [ride, booking]);
   const polyline = useMemo(() => traceLeg(ride, booking), [ride, booking]);
@@ -66,6 +68,7 @@ export function Live({ seat: { booking, ride } }: { seat: Seat }): ReactElement 
           <EtaHeadline tripId={ride.id} fallback={t('carpool.booking.onTheWay', { name })} />
           <LastSeen tripId={ride.id} />
           <OwnStop booking={booking} />
+          <LateHost seat={seat} />
         </>
       )}
       <Divider />

@@ -18,6 +18,7 @@ import { t } from '../../../i18n';
 import { formatFullDate } from '../../../i18n/format';
 import type { Hosted } from '../hosted';
 import { EarningsLines } from './earnings-lines';
+import { HeldNotice } from './held-notice';
 import { OfferAgainButton } from './offer-again-button';
 import { OpenPayments } from './open-payments';
 import { usePassengerSheet } from './passenger-sheet';
@@ -33,6 +34,7 @@ export function Completed({ ride, bookings }: Hosted): ReactElement {
       footer={<OfferAgainButton rideId={ride.id} variant="tonal" />}
     >
       <OpenPayments bookings={bookings} />
+      <HeldNotice bookings={rode} />
       {rode.length > 0 ? (
         <EarningsTicket ride={ride} bookings={rode} />
       ) : (

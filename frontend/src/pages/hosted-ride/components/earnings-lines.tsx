@@ -1,15 +1,15 @@
 import { formatRupees, type CarpoolRide } from '@humraah/contract';
 import type { ReactElement } from 'react';
 
-import { useRules } from '../../../api/config';
 import { DetailRow, Divider, Text } from '../../../components';
 import { describeSeats } from '../../../components/carpool/leg';
 import { t } from '../../../i18n';
 
 export function EarningsLines({ ride }: { ride: CarpoolRide }): ReactElement | null {
-  const percent = useRules().carpool.commissionPercent;
   const { hosting, pricePerSeatPaise, endedAt } = ride;
-  if (!hosting) return null;
+  if (!hosting?.grossPaise) return null;
+  // Each booking keeps the rate that it was made at, which may not be today's.
+  const percent = Math.round((100 * hosting.commissionPaise) / hosting.grossPaise);
   return (
     <>
       <DetailRow

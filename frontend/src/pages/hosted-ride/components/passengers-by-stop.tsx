@@ -1,15 +1,15 @@
-import { formatRupees, type Booking, type LatLon } from '@humraah/contract';
+import { formatRupees, isPaidDirectly, type Booking, type LatLon } from '@humraah/contract';
 import type { ReactElement } from 'react';
 
 import { Column, Row, Text, Touchable, UserAvatar } from '../../../components';
 import { RideStops } from '../../../components/carpool/ride-stops';
-import { hasSeats, sumToCollect } from '../../../components/hosting/bookings';
+import { hasSeats, sumToCollect, sumToReturn } from '../../../components/hosting/bookings';
 import { describeBooking, namePassengers } from '../../../components/hosting/wording';
 import { ChatButton } from '../../../components/trips';
 import { nameOf } from '../../../components/trips/names';
 import { t } from '../../../i18n';
 import { formatTime } from '../../../i18n/format';
-import { boardsAt, wasCalledOff, type Hosted } from '../hosted';
+import { boardsAt, describeOutcome, wasCalledOff, type Hosted } from '../hosted';
 import { useStyles } from '../hosted-ride.style';
 
 export interface PassengersByStopProps extends Hosted {
@@ -51,7 +51,7 @@ export function PassengersByStop({
 
 /** They wanted to ride, and the host may still have something to say to them. */
 function wasLeftBehind(booking: Booking): boolean {
-  return booking.reason === 'not_picked_up' || wasCalledOff(booking);
+  return describeOutcome(booking) !== null || wasCalledOff(booking);
 }
 
 interface PassengerRowProps {
@@ -64,6 +64,7 @@ interface PassengerRowProps {
 function PassengerRow({ booking, stop, onPress }: PassengerRowProps): ReactElement {
   const styles = useStyles();
   const { passenger, boardingPoint, boardAt } = booking;
+  const outcome = describeOutcome(booking);
   const warning = findWarning(booking);
   return (
     <Row style={styles.passenger}>
@@ -82,6 +83,14 @@ function PassengerRow({ booking, stop, onPress }: PassengerRowProps): ReactEleme
               })}
             </Text>
           )}
+          {outcome ? (
+            <Text
+              variant="badge"
+              color={booking.verdict === 'carried' ? 'primary' : 'textSecondary'}
+            >
+              {outcome}
+            </Text>
+          ) : null}
           {warning ? (
             <Text variant="badge" color="warning">
               {warning}
@@ -96,8 +105,9 @@ function PassengerRow({ booking, stop, onPress }: PassengerRowProps): ReactEleme
 
 function findWarning(booking: Booking): string | null {
   if (booking.isCharging) return t('hosting.passenger.charging');
-  if (booking.reason === 'not_picked_up') return t('hosting.passenger.missed');
-  if (booking.payments.some(({ status }) => status === 'refunded'))
+  const owedPaise = sumToReturn(booking);
+  if (owedPaise > 0) return t('hosting.passenger.toReturn', { amount: formatRupees(owedPaise) });
+  if (booking.payments.some(({ refundedTo }) => refundedTo && !isPaidDirectly(refundedTo)))
     return t('money.state.refunded');
   const duePaise = sumToCollect(booking);
   return duePaise > 0 ? t('hosting.passenger.toCollect', { amount: formatRupees(duePaise) }) : null;

@@ -1,5 +1,6 @@
 import { hasStopsLeft } from '@humraah/contract';
 import { useState, type ReactElement } from 'react';
+import { useStore } from 'zustand';
 
 import { api } from '../../../api/api';
 import { useIsOnline } from '../../../api/connection';
@@ -8,11 +9,16 @@ import { Button, Divider, OfflineReason, Row, Sheet } from '../../../components'
 import { CancelRideSheet } from '../../../components/hosting/cancel-ride-sheet';
 import { CompleteRideButton } from '../../../components/hosting/complete-ride-button';
 import type { RideButtonProps } from '../../../components/hosting/start-ride-button';
+import type { Guidance } from '../../../components/tracking';
 import { t } from '../../../i18n';
 import { useStyles } from '../hosted-ride.style';
 import { PassengersByStop, type PassengersByStopProps } from './passengers-by-stop';
 
+/** Complete becomes the main button only this near to the end. */
+const NEAR_THE_END_M = 500;
+
 interface RunningStepsProps extends PassengersByStopProps {
+  guidance: Guidance;
   /** False while someone waits to be picked up before the next stop. */
   isStopNext: boolean;
 }
@@ -21,6 +27,7 @@ interface RunningStepsProps extends PassengersByStopProps {
 export function RunningSteps({
   ride,
   bookings,
+  guidance,
   isStopNext,
   onOpenPassenger,
 }: RunningStepsProps): ReactElement {
@@ -28,6 +35,12 @@ export function RunningSteps({
   const [openSheet, setOpenSheet] = useState<'stops' | 'cancel'>();
   const close = (): void => setOpenSheet(undefined);
   const NextStep = hasStopsLeft(ride) ? ReachStopButton : CompleteRideButton;
+  const isNearStop = useStore(
+    guidance.progress,
+    (progress) =>
+      progress !== null && (progress.line.at(-1)?.alongM ?? 0) - progress.alongM <= NEAR_THE_END_M,
+  );
+  const isStepDue = isStopNext && (hasStopsLeft(ride) || isNearStop);
 
   return (
     <>
@@ -42,7 +55,7 @@ export function RunningSteps({
         <NextStep
           grow
           ride={ride}
-          variant={isStopNext ? 'primary' : 'secondary'}
+          variant={isStepDue ? 'primary' : 'secondary'}
           style={styles.mainAction}
         />
       </Row>

@@ -44,6 +44,7 @@ export function Running({ ride, bookings }: Hosted): ReactElement {
         <RunningSteps
           ride={ride}
           bookings={bookings}
+          guidance={guidance}
           isStopNext={call?.isStop ?? true}
           onOpenPassenger={passengerSheet.open}
         />

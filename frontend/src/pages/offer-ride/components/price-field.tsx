@@ -92,7 +92,7 @@ function FullCar({ seats, pricePaise }: { seats: number; pricePaise: number }): 
         </Text>
       </Column>
       <Text variant="headline" color="primary">
-        {formatRupees(grossPaise - commissionPaise(rules, grossPaise))}
+        {formatRupees(grossPaise - commissionPaise(rules.carpool.commissionPercent, grossPaise))}
       </Text>
     </Row>
   );

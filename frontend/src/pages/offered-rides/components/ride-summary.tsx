@@ -19,7 +19,7 @@ export function RideSummary({ ride }: { ride: CarpoolRide }): ReactElement {
         <Icon icon={ChevronRight} size={18} color="textMuted" />
       </Row>
       <RideStops ride={ride} compact />
-      {ride.status !== 'cancelled' && <Takings ride={ride} />}
+      {(ride.status !== 'cancelled' || ride.seatsLeft < ride.seatsTotal) && <Takings ride={ride} />}
     </>
   );
 }

@@ -3,6 +3,7 @@ import type { ReactElement } from 'react';
 
 import { useRules } from '../../../api/config';
 import { Notice } from '../../../components';
+import { HeldEarningsNotice } from '../../../components/hosting/held-earnings-notice';
 import { UpiIdNeeded } from '../../../components/money/upi-id-sheet';
 import { t } from '../../../i18n';
 import { BalanceCard } from './balance-card';
@@ -21,6 +22,7 @@ export function WalletSummary({
   return (
     <>
       <BalanceCard wallet={wallet} />
+      <HeldEarningsNotice heldPaise={wallet.heldPaise} />
       {wallet.duesPaise > maxDuesPaise && (
         <Notice
           tone="danger"

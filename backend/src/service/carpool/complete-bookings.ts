@@ -1,0 +1,73 @@
+import { denialClosesAt, hasReachedDrop } from '@humraah/contract';
+import { addSeconds } from 'date-fns/addSeconds';
+import type { Context } from '../../context';
+import {
+  claimBookingToJudge,
+  listLiveBookings,
+  setJudgeAt,
+  type BookingRow,
+} from '../../dao/booking-dao';
+import type { Tx } from '../../dao/db';
+import type { RideRow } from '../../dao/ride-dao';
+import type { Deadline } from '../../sweep/deadline';
+import { releaseSeats, type SeatRelease } from '../money/seats';
+import { lockSeat, moveBooking, tellPassenger } from './booking-status';
+import { judgeSeat, type RideTrace } from './judge-seat';
+import { legOf, loadRideTrace } from './ride-trace';
+
+const LOOK_AGAIN_S = 60;
+
+export interface RiddenBooking {
+  booking: BookingRow;
+  verdict: 'carried' | 'unknown';
+}
+
+/** Pays the host for these bookings. An unknown one's money is held while its passenger is asked. */
+export async function completeBookings(
+  ctx: Context,
+  tx: Tx,
+  ride: RideRow,
+  ridden: RiddenBooking[],
+): Promise<void> {
+  const releases: SeatRelease[] = [];
+  for (const { booking, verdict } of ridden) {
+    const seat = { ride, booking };
+    const commissionPercent = booking.commissionPercent ?? ctx.rules.carpool.commissionPercent;
+    await moveBooking(ctx, tx, seat, { status: 'completed', verdict, commissionPercent });
+    await tellPassenger(ctx, tx, seat, 'ride_completed');
+    if (verdict === 'unknown') await tellPassenger(ctx, tx, seat, 'seat_unconfirmed');
+
+    const holdUntil = verdict === 'unknown' ? denialClosesAt(ctx.rules, ctx.clock.now()) : null;
+    releases.push({ bookingId: booking.id, commissionPercent, holdUntil });
+  }
+  await releaseSeats(ctx, tx, releases);
+}
+
+/** Completes the bookings of those who have been brought to their stop, and gives their ids. */
+export async function completeCarriedBookings(
+  ctx: Context,
+  tx: Tx,
+  ride: RideRow,
+  trace: RideTrace,
+): Promise<string[]> {
+  const carried = (await listLiveBookings(tx, ride.id))
+    .filter((booking) => judgeSeat(ctx.rules, legOf({ ride, booking }), trace) === 'carried')
+    .map((booking): RiddenBooking => ({ booking, verdict: 'carried' }));
+  await completeBookings(ctx, tx, ride, carried);
+  return carried.map(({ booking }) => booking.id);
+}
+
+/** Gives a passenger who gets out on the way their receipt then, and not hours later. */
+export const middleStopArrival: Deadline = {
+  name: 'middle stop',
+  claim: claimBookingToJudge,
+  async fire(ctx: Context, tx: Tx, id: string): Promise<void> {
+    const { ride, booking } = await lockSeat(tx, id);
+    const now = ctx.clock.now();
+    if (!booking.endedAt && !hasReachedDrop(ride, booking.match)) {
+      return setJudgeAt(tx, id, addSeconds(now, LOOK_AGAIN_S));
+    }
+    await setJudgeAt(tx, id, null);
+    await completeCarriedBookings(ctx, tx, ride, await loadRideTrace(tx, ride, now));
+  },
+};

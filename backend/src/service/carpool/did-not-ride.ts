@@ -1,0 +1,53 @@
+import { denialClosesAt, type Booking } from '@humraah/contract';
+import { subSeconds } from 'date-fns/subSeconds';
+import type { Context } from '../../context';
+import { hasDeniedSince, setDeniedAt, type BookingRow } from '../../dao/booking-dao';
+import type { Tx } from '../../dao/db';
+import { Refusal } from '../../refusal/refusal';
+import { lockExistingUser } from '../account/standing';
+import { openCase } from '../cases/open-case';
+import { refundReleasedSeats } from '../money/seats';
+import { lockSeatAs } from './booking-status';
+import { closeBooking } from './close-booking';
+import { getBooking } from './get-bookings';
+
+/** "I didn't ride". It is believed at once where the trace cannot say, and otherwise staff decide. */
+export async function reportDidNotRide(
+  ctx: Context,
+  passengerId: string,
+  id: string,
+): Promise<Booking> {
+  await ctx.db.transaction(async (tx) => {
+    const seat = await lockSeatAs(tx, 'passenger', passengerId, id);
+    const { booking } = seat;
+    if (booking.deniedAt) return;
+    if (booking.status !== 'completed') throw new Refusal('booking_not_completed');
+
+    // Without this lock, two denials sent together would each count as the first.
+    await lockExistingUser(tx, passengerId);
+    if (await isBelieved(ctx, tx, booking)) {
+      await closeBooking(ctx, tx, seat, 'did_not_ride');
+      await refundReleasedSeats(ctx, tx, id);
+    } else {
+      await openCase(ctx, tx, {
+        trip: { kind: 'booking', id },
+        userId: passengerId,
+        cause: 'did_not_ride',
+        figures: { billedPaise: booking.amountPaise },
+      });
+    }
+    await setDeniedAt(tx, id, ctx.clock.now());
+  });
+  return getBooking(ctx, passengerId, id);
+}
+
+async function isBelieved(
+  { clock, rules }: Context,
+  tx: Tx,
+  booking: BookingRow,
+): Promise<boolean> {
+  const { verdict, endedAt, passengerId } = booking;
+  const now = clock.now();
+  if (verdict !== 'unknown' || !endedAt || now >= denialClosesAt(rules, endedAt)) return false;
+  return !(await hasDeniedSince(tx, passengerId, subSeconds(now, rules.carpool.oneDenialEveryS)));
+}

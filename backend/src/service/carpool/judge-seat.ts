@@ -1,0 +1,100 @@
+import { distanceM, type LatLon, type Rules, type SeatVerdict } from '@humraah/contract';
+import type { TimedPoint } from '../../dao/ping-dao';
+import { cleanTrace, type MeterPing } from '../tracking/clean-trace';
+import { reachM } from '../tracking/plausible';
+
+/** A host stops where there is room, which may be some way from the pin. */
+const AT_PLACE_M = 250;
+/** A car has stopped once it has moved no farther than this in this long. */
+const STANDING_M = 30;
+const STANDING_MS = 15_000;
+/** A first ping this soon after Start shows where the host tapped it. */
+const FIRST_PING_MS = 60_000;
+/** More than moving the car out of its parking place. */
+const LEFT_M = 500;
+
+/** A place as it was pinned, and where the route meets the road beside it. Either will do. */
+export type Spot = [pin: LatLon, roadside: LatLon];
+
+/** A passenger's part of a ride. */
+export interface SeatLeg {
+  boarding: Spot;
+  drop: Spot;
+  boardAtMs: number;
+}
+
+/** A ride's usable pings in time order, from its Start until the moment of judging. */
+export interface RideTrace {
+  pings: MeterPing[];
+  fromMs: number;
+  toMs: number;
+}
+
+/** What the car's pings say about one booking. A tap, such as "Reached stop", is no evidence. */
+export function judgeSeat({ carpool }: Rules, leg: SeatLeg, trace: RideTrace): SeatVerdict {
+  if (wasCarried(leg, trace, carpool.leaveEarlyS * 1000)) return 'carried';
+  if (stayedAway(leg, trace, carpool.neverCameBeyondM)) return 'never_came';
+  return 'unknown';
+}
+
+/** Whether the car has been at the boarding point at all, even without stopping. */
+export function hasComeBy({ boarding }: SeatLeg, { pings }: RideTrace): boolean {
+  return pings.some((ping) => isAt(boarding, ping));
+}
+
+/** Whether the car was seen away from where the ride began, which is `origin` if no ping says. */
+export function wasSeenToLeave(origin: LatLon, trace: RideTrace): boolean {
+  const start = findPingAtStart(trace) ?? origin;
+  return trace.pings.some((ping) => distanceM(start, ping) > LEFT_M);
+}
+
+function wasCarried(leg: SeatLeg, trace: RideTrace, leaveEarlyMs: number): boolean {
+  const pings = cleanTrace(trace.pings);
+  // A host whose passengers are already seated taps Start and drives off at once.
+  const startMs = findPingAtStart(trace)?.atMs;
+  const boardedIdx = pings.findIndex(
+    (ping, idx) =>
+      ping.atMs >= leg.boardAtMs - leaveEarlyMs &&
+      isAt(leg.boarding, ping) &&
+      (ping.atMs === startMs || isStanding(ping, pings.slice(0, idx))),
+  );
+  return boardedIdx >= 0 && pings.slice(boardedIdx + 1).some((ping) => isAt(leg.drop, ping));
+}
+
+function isStanding(ping: TimedPoint, earlier: TimedPoint[]): boolean {
+  const before = earlier.findLast(({ atMs }) => ping.atMs - atMs >= STANDING_MS);
+  return before !== undefined && distanceM(before, ping) <= STANDING_M;
+}
+
+function stayedAway(leg: SeatLeg, { pings, fromMs, toMs }: RideTrace, beyondM: number): boolean {
+  // A host who forgot to tap Start may have carried the passenger before the trace began.
+  const watched = { pings, fromMs: Math.min(fromMs, leg.boardAtMs), toMs };
+  return [leg.boarding, leg.drop].every(
+    (spot) =>
+      pings.every((ping) => distanceToM(spot, ping) > beyondM) && !couldVisitUnseen(spot, watched),
+  );
+}
+
+/** Between two pings a car has to get there and back. Before or after them all, one way will do. */
+function couldVisitUnseen(spot: Spot, { pings, fromMs, toMs }: RideTrace): boolean {
+  const [first, last] = [pings[0], pings.at(-1)];
+  if (!first || !last) return true;
+  if (distanceToM(spot, first) <= reachM({ ...first, atMs: fromMs }, first)) return true;
+  if (distanceToM(spot, last) <= reachM(last, { ...last, atMs: toMs })) return true;
+  return pings.some((ping, idx) => {
+    const before = pings[idx - 1] ?? ping;
+    return distanceToM(spot, before) + distanceToM(spot, ping) <= reachM(before, ping);
+  });
+}
+
+function findPingAtStart({ pings: [first], fromMs }: RideTrace): TimedPoint | undefined {
+  return first && first.atMs - fromMs <= FIRST_PING_MS ? first : undefined;
+}
+
+function isAt(spot: Spot, position: LatLon): boolean {
+  return distanceToM(spot, position) <= AT_PLACE_M;
+}
+
+function distanceToM([pin, roadside]: Spot, position: LatLon): number {
+  return Math.min(distanceM(pin, position), distanceM(roadside, position));
+}

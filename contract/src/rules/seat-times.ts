@@ -1,0 +1,12 @@
+import { addSeconds } from 'date-fns/addSeconds';
+import type { Rules } from './rules';
+
+/** From this moment a passenger whom the car has not come by may cancel, even after Start. */
+export function hostLateAt({ carpool }: Rules, { boardAt }: { boardAt: string }): Date {
+  return addSeconds(boardAt, carpool.hostLateAfterS);
+}
+
+/** Until this moment "I didn't ride" refunds a booking that the trace could not judge. */
+export function denialClosesAt({ carpool }: Rules, completedAt: Date | string): Date {
+  return addSeconds(completedAt, carpool.denialWindowS);
+}
