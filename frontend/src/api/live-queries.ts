@@ -3,7 +3,14 @@ import { refreshQueries } from './query-client';
 import { onSocketEvent } from './socket';
 
 /** Events are only hints, and any may have been missed before `connect`. HTTP has the truth. */
-const HINTS = ['connect', 'trip:status', 'payment:status', 'chat:message', 'notification'] as const;
+const HINTS = [
+  'connect',
+  'trip:status',
+  'payment:status',
+  'duty:moved',
+  'chat:message',
+  'notification',
+] as const;
 /** One change often sends several events together. They share one refetch. */
 const GATHER_MS = 30;
 

@@ -31,7 +31,9 @@ export function wordNotification({ kind, values }: Pick<AppNotification, 'kind' 
     text,
   };
   return {
-    title: t(`notifications.kinds.${kind}.title`, blanks),
+    title: values.endedBy
+      ? t(`taxi.ending.by.${values.endedBy}`)
+      : t(`notifications.kinds.${kind}.title`, blanks),
     body: t(`notifications.kinds.${kind}.body`, blanks),
   };
 }

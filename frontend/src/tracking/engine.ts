@@ -8,8 +8,8 @@ import type { Unsubscribe } from '../device/device';
 import { onSignOut, whileSignedIn } from '../store/session-store';
 import { OFF_DUTY, readDuty, setDuty, useDuty, watchDuty } from './duty';
 import { ownCar } from './own-car';
+import { readPendingEnd, setPendingEnd, tryToSendBacklog } from './pending-end';
 import { eraseQueue } from './ping-queue';
-import { tryToFlushPings } from './send-pings';
 import { askForFix, stopSources, takeTaskFixes } from './sources';
 import { superviseTracking } from './watchdog';
 
@@ -40,15 +40,16 @@ function followDuty(): Unsubscribe {
   const stops = [
     useDuty.subscribe(follow),
     watchDuty(),
-    onBackOnline(() => void tryToFlushPings()),
-    onSocketEvent('connect', () => void tryToFlushPings()),
+    onBackOnline(() => void tryToSendBacklog()),
+    onSocketEvent('connect', () => void tryToSendBacklog()),
     () => stopSupervising?.(),
   ];
   void readDuty();
+  void readPendingEnd();
   return () => stops.forEach((stop) => stop());
 }
 
 async function forgetTracking(): Promise<void> {
   ownCar.moveTo(null);
-  await Promise.all([setDuty(OFF_DUTY), stopSources(), eraseQueue()]);
+  await Promise.all([setDuty(OFF_DUTY), stopSources(), eraseQueue(), setPendingEnd(null)]);
 }

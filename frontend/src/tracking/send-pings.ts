@@ -23,11 +23,6 @@ export async function flushPings(): Promise<void> {
   }
 }
 
-/** For when nobody is waiting: whatever fails to go now goes with the next ping. */
-export function tryToFlushPings(): Promise<void> {
-  return flushPings().catch(() => undefined);
-}
-
 async function sendOldest(): Promise<void> {
   const pings = (await readQueue()).slice(0, BATCH_SIZE);
   const [first, second] = pings;

@@ -51,9 +51,13 @@ export async function askForFix(): Promise<void> {
   if (result.status === 'found') await take([result.fix]);
 }
 
-/** Before End, so that the meter can bridge a silence up to where the car now stands. */
+/** Call this before a step that the server judges by where the car now stands. */
 export async function askForFixIfOverdue(): Promise<void> {
-  if (msSinceAnyFix() > OVERDUE_MS) await askForFix();
+  if (isFixOverdue()) await askForFix();
+}
+
+export function isFixOverdue(): boolean {
+  return msSinceAnyFix() > OVERDUE_MS;
 }
 
 export function msSinceAnyFix(): number {

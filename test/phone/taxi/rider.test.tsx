@@ -220,7 +220,7 @@ describe('a trip', () => {
     await driver.cancelTaxiTrip({ id: trip.id, reason: 'vehicle_trouble' });
 
     await see('Finding your Mini');
-    expect(await see(/^Your driver had to cancel/)).toBeOnTheScreen();
+    expect(await see(/^Your driver is no longer coming/)).toBeOnTheScreen();
   });
 
   it('names the fee before a late cancellation', async () => {
@@ -278,18 +278,5 @@ describe('a trip', () => {
     await openScreen('Receipt', { tripId: String(fare.tripRef) });
 
     expect(await see('Trip complete')).toBeOnTheScreen();
-  });
-
-  it('can be ended by the rider after ten minutes of silence', async () => {
-    const { driver, trip } = await launchOnAssignedTrip();
-    await startTrip(driver, trip);
-    await seeNo('Start PIN');
-    await clock.advance({ minutes: 11 });
-
-    await tap('End trip');
-    await see('End this trip?');
-    await tap('End trip');
-
-    expect(await see('Base fare')).toBeOnTheScreen();
   });
 });

@@ -99,7 +99,7 @@ describe('a trip’s link', () => {
 
     await launchApp({ signedInAs: rider, link: linkTo(trip) });
 
-    await see('Ravi accepted, then cancelled');
+    await see('Ravi accepted, but did not take the trip');
     expect(await see('Trouble with the vehicle')).toBeOnTheScreen();
   });
 

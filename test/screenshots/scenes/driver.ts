@@ -3,10 +3,12 @@ import { randomInt } from 'node:crypto';
 import { decodePolyline, measureLine, pointAlong } from '@humraah/contract';
 
 import type { PhoneOptions } from '../../browser/harness/phone';
+import { serverUrl } from '../../browser/harness/server';
 import { airport, arabianSea, hebbal, indiranagar, koramangala, northOf } from '../../places';
 import {
   acceptTrip,
   bookTaxi,
+  driveTrip,
   goOnline,
   startTrip,
   wrongPinFor,
@@ -120,7 +122,7 @@ export const scenes: Scenes = {
   },
 
   async 'the rider does not come'(openPhone) {
-    const { phone, trip } = await aDriverOnTheWay(openPhone);
+    const { phone, driver, trip } = await aDriverOnTheWay(openPhone);
     const { t, tap, see, shot } = phone;
     await tap(t('driver.cancel.open'));
     await tap(t('driver.cancel.reasons.vehicle_trouble'));
@@ -130,7 +132,7 @@ export const scenes: Scenes = {
     await phone.skipAhead(200);
     await phone.moveTo(koramangala);
     await see(t('driver.pin.open'));
-    await phone.skipAhead(310);
+    await driveTrip(serverUrl(), driver, trip, { durationS: 310, untilM: 0 });
     await see(t('driver.waiting.noShow'));
     await shot('waited-long');
     await tap(t('driver.pin.open'));

@@ -68,11 +68,11 @@ export const scenes: Scenes = {
     await shot('in-progress');
 
     await skipAhead(660);
-    await see(t('taxi.silence.body'));
+    await see(t('taxi.end.silence'));
     await shot('driver-silent');
-    await tap(t('taxi.silence.end'));
-    await see(t('taxi.silence.confirmTitle'));
-    await tap(t('taxi.silence.end'));
+    await tap(t('taxi.end.open'));
+    await see(t('taxi.end.whereTitle'));
+    await tap(t('taxi.end.confirm'));
     await see(t('taxi.receipt.complete'));
     await goHome(driver);
     await shot('receipt-cash');

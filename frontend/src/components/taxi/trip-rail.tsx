@@ -1,8 +1,17 @@
 import type { TaxiTrip } from '@humraah/contract';
 import type { ReactElement } from 'react';
 
-import { RouteRail } from '..';
+import { Column, RouteRail } from '..';
+import { EndingNote } from './ending-note';
+import { listTravelledStops } from './travelled-stops';
 
+/** A trip's stops and, once it is over, anything unusual about how it ended. */
 export function TripRail({ trip }: { trip: TaxiTrip }): ReactElement {
-  return <RouteRail stops={trip.stops.map(({ label, area }) => ({ label, caption: area }))} />;
+  const stops = listTravelledStops(trip).map(({ label, area }) => ({ label, caption: area }));
+  return (
+    <Column gap="md">
+      <RouteRail stops={stops} />
+      <EndingNote trip={trip} />
+    </Column>
+  );
 }

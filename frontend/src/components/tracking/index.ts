@@ -1,3 +1,5 @@
+export { endTrip } from '../../tracking/end-trip';
+export { sendBacklog, usePendingEnd } from '../../tracking/pending-end';
 export { flushPings } from '../../tracking/send-pings';
 export { askForFixIfOverdue } from '../../tracking/sources';
 export { EtaHeadline } from './eta-headline';

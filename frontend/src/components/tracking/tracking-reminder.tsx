@@ -2,10 +2,11 @@ import type { ReactElement } from 'react';
 
 import { device } from '../../device/current';
 import { t } from '../../i18n';
-import { useIsOnDuty } from '../../tracking/duty';
+import { useDuty, useIsOnDuty } from '../../tracking/duty';
 import { checkAccess, useTrackingProblem, type TrackingProblem } from '../../tracking/health';
 import type { Action } from '../button';
 import { Notice } from '../notice';
+import { TakeDutyNotice } from './take-duty-notice';
 
 /** With these the car is still seen, at least while the app is open. */
 const MILD: TrackingProblem[] = ['noBackground', 'foregroundOnly', 'interrupted'];
@@ -14,6 +15,8 @@ const MILD: TrackingProblem[] = ['noBackground', 'foregroundOnly', 'interrupted'
 export function TrackingReminder(): ReactElement | null {
   const isOnDuty = useIsOnDuty();
   const problem = useTrackingProblem();
+  const isOnAnotherPhone = useDuty((duty) => duty?.isOnAnotherPhone);
+  if (isOnAnotherPhone) return <TakeDutyNotice />;
   if (!isOnDuty || !problem) return null;
 
   return (

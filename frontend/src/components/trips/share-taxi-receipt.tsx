@@ -3,12 +3,13 @@ import type { ReactElement } from 'react';
 
 import { t } from '../../i18n';
 import { listFareParts } from '../taxi/fare-lines';
+import { listTravelledStops } from '../taxi/travelled-stops';
 import { nameOf } from './names';
 import { ShareReceiptButton } from './share-receipt-button';
 
 /** Draws nothing until the trip has a bill. */
 export function ShareTaxiReceipt({ trip }: { trip: TaxiTrip }): ReactElement | null {
-  const { id, bill, startedAt, stops, payments, driver, vehicle } = trip;
+  const { id, bill, startedAt, payments, driver, vehicle } = trip;
   if (!bill || !startedAt) return null;
 
   const lines = listFareParts(trip, bill);
@@ -19,7 +20,7 @@ export function ShareTaxiReceipt({ trip }: { trip: TaxiTrip }): ReactElement | n
       receipt={{
         id,
         at: startedAt,
-        stops,
+        stops: listTravelledStops(trip),
         lines,
         totalPaise: bill.totalPaise,
         payments,

@@ -87,6 +87,14 @@ export const driver = {
     confirm: 'End and show fare',
     keepDriving: 'Keep driving',
   },
+  pending: {
+    title: 'Meter stopped at %{time}',
+    about: 'About %{fare}',
+    body: 'This is the estimate for the booked route. The final fare follows what you drove.',
+    offline:
+      'You can drive on. The bill is made as soon as you have a signal, and nothing more is added to it.',
+    sendNow: 'Get the final fare',
+  },
   over: {
     title: 'Trip complete',
     yourFare: 'Your fare for this trip',
@@ -97,6 +105,7 @@ export const driver = {
     byStaff: 'Humraah cancelled this trip',
     fee: 'The %{fee} cancellation fee is yours.',
     noFee: 'There is no fee for this one.',
+    takenAway: 'This trip went to other drivers',
     goneTitle: 'This trip is no longer yours',
     goneBody: 'It has gone back to other drivers.',
   },

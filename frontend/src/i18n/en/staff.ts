@@ -127,7 +127,7 @@ export const staff = {
       action: 'End stuck trip',
       question: 'End this trip?',
       message:
-        'A taxi is billed up to the driver’s last known position. A carpool is completed for everyone on it.',
+        'A taxi is billed to where the car is, or by road to the drop-off if its phone is silent. A carpool is completed for everyone on it.',
       confirm: 'End the trip',
     },
     cancelling: {

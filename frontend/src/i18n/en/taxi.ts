@@ -91,7 +91,7 @@ export const taxi = {
     },
     nobodyNear: 'No free driver is nearby right now. We’ll keep looking.',
     timeLeft: 'Search time left',
-    driverCancelled: 'Your driver had to cancel. We’re finding you another, at no charge.',
+    driverCancelled: 'Your driver is no longer coming. We’re finding you another, at no charge.',
   },
   alternatives: {
     title: 'Other ways to go',
@@ -112,11 +112,44 @@ export const taxi = {
     pinLocked: 'Too many wrong PINs',
     pinLockedBody: 'Check that the number plate matches. Your driver can try again in %{time}.',
   },
-  silence: {
-    body: 'Your driver’s phone has gone quiet. If your trip is over, you can end it.',
-    end: 'End trip',
-    confirmTitle: 'End this trip?',
-    confirmBody: 'You’ll pay only up to where the car was last seen.',
+  end: {
+    open: 'End trip',
+    short: 'End',
+    silence: 'Your driver’s phone has gone quiet. If your trip is over, you can end it.',
+    title: 'End this trip here?',
+    body: 'The meter stops now, and your driver is told. You pay for the way so far.',
+    whereTitle: 'Where did you get out?',
+    whereBody: 'We can’t see the car, so the rest of the way is billed by road.',
+    atDropOff: 'At the drop-off',
+    elsewhere: 'Somewhere else',
+    elsewhereHint: 'Search, or choose on the map',
+    confirm: 'End and see the fare',
+    offline: 'Ending the trip needs a connection.',
+  },
+  meterStopped: {
+    question: 'Is the trip over?',
+    title: 'The meter stopped at %{time}',
+    rider: 'The car reached your drop-off. With no answer, the trip ends at %{time}.',
+    driver:
+      'It runs on only if your rider taps “Still riding”. With no answer, the trip ends at %{time}.',
+    stillRiding: 'Still riding',
+    over: 'Yes, it’s over',
+  },
+  ending: {
+    by: {
+      driver: 'Ended by the driver',
+      rider: 'Ended by the rider',
+      staff: 'Ended by Humraah support',
+      server: 'Ended automatically',
+    },
+    elsewhere: 'The trip did not end at %{dropOff}, its booked drop-off.',
+    reasons: {
+      as_asked: 'The meter stopped at %{time}, where the car then was.',
+      last_seen: 'The driver’s phone was silent, so the distance counts to the last known place.',
+      billed_by_road: 'The driver’s phone was silent, so the unseen part is billed by road.',
+      left_drop_off: 'The meter stopped at %{time}, when the car left the drop-off.',
+      stayed_at_drop_off: 'The meter stopped at %{time}, after the car had waited at the drop-off.',
+    },
   },
   cancel: {
     open: 'Cancel trip',

@@ -14,6 +14,11 @@ export const tracking = {
   },
   allowAlways: 'Allow all the time',
   noFix: 'We couldn’t find where you are. Move into the open and try again.',
+  anotherPhone: {
+    title: 'Another phone is on duty',
+    body: 'Your car’s location comes from another phone on your account. If this is the one in the car, switch to it.',
+    takeOver: 'Use this phone',
+  },
   problems: {
     servicesOff: {
       title: 'Location is switched off',

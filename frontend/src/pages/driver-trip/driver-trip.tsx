@@ -4,25 +4,26 @@ import type { ReactElement } from 'react';
 import { isRefusal } from '../../api/api-error';
 import { useTaxiTrip } from '../../api/taxi';
 import { EmptyState, QueryView, Screen } from '../../components';
+import { usePendingEnd } from '../../components/tracking';
 import { t } from '../../i18n';
 import type { ScreenProps } from '../../router/routes';
 import { Driving } from './components/driving';
+import { EndPending } from './components/end-pending';
 import { TripOver } from './components/trip-over';
 import { useBackToConsole } from './use-back-to-console';
 
-/** The step comes from the trip's status alone, so a relaunch finds the same one. */
+/** The step comes from the trip's status and any End kept on the phone, so a relaunch finds the same one. */
 export function DriverTripPage({ route }: ScreenProps<'DriverTrip'>): ReactElement {
   const backToConsole = useBackToConsole();
   const query = useTaxiTrip(route.params.tripId);
   const trip = query.data;
+  const pendingEnd = usePendingEnd();
   const wasGivenUp = isRefusal(query.error, 'not_found');
 
   if (trip && !wasGivenUp) {
-    return trip.endedAt ? (
-      <TripOver key={trip.id} trip={trip} />
-    ) : (
-      <Driving key={trip.id} trip={trip} />
-    );
+    if (trip.endedAt) return <TripOver key={trip.id} trip={trip} />;
+    if (pendingEnd?.tripId === trip.id) return <EndPending trip={trip} at={pendingEnd.at} />;
+    return <Driving key={trip.id} trip={trip} />;
   }
 
   return (

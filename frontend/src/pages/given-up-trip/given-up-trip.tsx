@@ -7,15 +7,16 @@ import { t } from '../../i18n';
 import { formatDayTime } from '../../i18n/format';
 import type { ScreenProps } from '../../router/routes';
 
-/** What a driver keeps of a trip that they accepted and then cancelled. */
+/** What a driver keeps of a trip that they accepted and then cancelled or lost. */
 export function GivenUpTripPage({ route }: ScreenProps<'GivenUpTrip'>): ReactElement {
   const { id, startsAt, stops, otherUser, giveUpReason } = route.params.trip;
+  const wasTakenAway = giveUpReason === 'driver_silent' || giveUpReason === 'driver_not_coming';
   return (
     <Screen title={t('trips.detail.title')}>
       <Notice
         tone="danger"
         icon={CircleX}
-        title={t('trips.detail.cancelledByYou')}
+        title={t(wasTakenAway ? 'driver.over.takenAway' : 'trips.detail.cancelledByYou')}
         message={t(`trips.detail.reason.${giveUpReason ?? 'other'}`)}
       />
       <Card>

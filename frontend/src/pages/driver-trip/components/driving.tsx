@@ -5,6 +5,7 @@ import type { ReactElement } from 'react';
 import { useFareBeingPaid } from '../../../api/driver';
 import { MapScreen, Notice } from '../../../components';
 import { FareToCollect } from '../../../components/taxi/fare-to-collect';
+import { MeterStopped } from '../../../components/taxi/meter-stopped';
 import {
   GuidanceMap,
   TrackingReminder,
@@ -32,7 +33,11 @@ export function Driving({ trip }: { trip: TaxiTrip }): ReactElement {
       footer={<NextStep trip={trip} />}
     >
       {trip.status === 'assigned' && <FareToCollect fare={lastFare} />}
-      <NextStop trip={trip} guidance={guidance} />
+      {trip.meterStop ? (
+        <MeterStopped meterStop={trip.meterStop} reader="driver" />
+      ) : (
+        <NextStop trip={trip} guidance={guidance} />
+      )}
       {hasNote && <Notice tone="info" icon={StickyNote} message={trip.pickupNote} />}
       {trip.status === 'arriving' && <Waiting trip={trip} />}
       <RiderRow trip={trip} />

@@ -1,4 +1,5 @@
 import { hasStopsLeft, type TaxiTrip } from '@humraah/contract';
+import { useMutation } from '@tanstack/react-query';
 import Flag from 'lucide-react-native/icons/flag';
 import KeyRound from 'lucide-react-native/icons/key-round';
 import MapPinCheck from 'lucide-react-native/icons/map-pin-check';
@@ -6,9 +7,10 @@ import { useState, type ReactElement } from 'react';
 
 import { api } from '../../../api/api';
 import { useIsOnline } from '../../../api/connection';
+import { showFailure } from '../../../api/describe-failure';
 import { useAction } from '../../../api/use-action';
 import { Button, ConfirmDialog, Row, Sheet, Text } from '../../../components';
-import { askForFixIfOverdue, flushPings } from '../../../components/tracking';
+import { endTrip } from '../../../components/tracking';
 import { t } from '../../../i18n';
 import { useStyles } from '../driver-trip.style';
 import { PinEntry } from './pin-entry';
@@ -21,9 +23,10 @@ interface StepProps {
 /** The one large button that takes the trip to its next step. */
 export function NextStep({ trip }: { trip: TaxiTrip }): ReactElement {
   const step = { trip, disabled: !useIsOnline() };
+  const isOnlyEndLeft = trip.status === 'in_progress' && !hasStopsLeft(trip);
   return (
     <>
-      {step.disabled && (
+      {step.disabled && !isOnlyEndLeft && (
         <Text variant="caption" weight="medium" color="warning" align="center">
           {t('driver.trip.needsConnection')}
         </Text>
@@ -31,7 +34,7 @@ export function NextStep({ trip }: { trip: TaxiTrip }): ReactElement {
       <Row gap="sm" align="stretch">
         {trip.status === 'assigned' && <Arrive {...step} />}
         {trip.status === 'arriving' && <Start {...step} />}
-        {trip.status === 'in_progress' && <End {...step} />}
+        {trip.status === 'in_progress' && <End trip={trip} />}
         {trip.status === 'in_progress' && hasStopsLeft(trip) && <ReachStop {...step} />}
       </Row>
     </>
@@ -94,15 +97,14 @@ function ReachStop({ trip, disabled }: StepProps): ReactElement {
   );
 }
 
-function End({ trip, disabled }: StepProps): ReactElement {
+function End({ trip }: { trip: TaxiTrip }): ReactElement {
   const styles = useStyles();
   const [isAsking, setIsAsking] = useState(false);
   const isEarly = hasStopsLeft(trip);
-  const end = useAction(async () => {
-    // The meter counts only the pings that the server has.
-    await askForFixIfOverdue();
-    await flushPings();
-    return api.endTaxiTrip({ id: trip.id });
+  const end = useMutation({
+    mutationFn: () => endTrip(trip.id),
+    networkMode: 'always',
+    onError: (error) => showFailure(error),
   });
 
   return (
@@ -111,7 +113,6 @@ function End({ trip, disabled }: StepProps): ReactElement {
         label={t('driver.end.open')}
         icon={isEarly ? undefined : Flag}
         variant={isEarly ? 'secondary' : 'primary'}
-        disabled={disabled}
         onPress={() => setIsAsking(true)}
         grow={!isEarly}
         style={[styles.mainAction, isEarly && styles.sideAction]}

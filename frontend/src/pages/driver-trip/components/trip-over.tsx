@@ -8,7 +8,9 @@ import { useDriverState } from '../../../api/driver';
 import { Button, Card, Column, IconTile, RouteRail, Screen, Text } from '../../../components';
 import { PaymentPanel } from '../../../components/money';
 import { Outcome } from '../../../components/outcome';
+import { EndingNote } from '../../../components/taxi/ending-note';
 import { FareLines } from '../../../components/taxi/fare-lines';
+import { listTravelledStops } from '../../../components/taxi/travelled-stops';
 import { RatingCard, ReportsSection } from '../../../components/trips';
 import { t } from '../../../i18n';
 import { useBackToConsole } from '../use-back-to-console';
@@ -36,10 +38,11 @@ export function TripOver({ trip }: { trip: TaxiTrip }): ReactElement {
       )}
       {bill && !mustCollect && <FareEarned farePaise={bill.farePaise} />}
       <PaymentPanel tripRef={trip.id} payments={payments} isMainAction={mustCollect} />
+      <EndingNote trip={trip} />
       <RatingCard tripRef={trip.id} />
       <Card>
         <Column gap="lg">
-          <RouteRail stops={trip.stops.map(({ label }) => ({ label }))} compact />
+          <RouteRail stops={listTravelledStops(trip)} compact />
           {bill && <FareLines trip={trip} />}
         </Column>
       </Card>

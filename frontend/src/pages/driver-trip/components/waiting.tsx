@@ -7,6 +7,7 @@ import { api } from '../../../api/api';
 import { useRules } from '../../../api/config';
 import { useAction } from '../../../api/use-action';
 import { Button, Column, ConfirmDialog, Row, Text } from '../../../components';
+import { askForFixIfOverdue, flushPings } from '../../../components/tracking';
 import { useNow } from '../../../hooks/use-now';
 import { t } from '../../../i18n';
 import { formatCountdown, formatDistance } from '../../../i18n/format';
@@ -47,7 +48,12 @@ export function Waiting({ trip }: { trip: TaxiTrip }): ReactElement {
 function NoShowButton({ trip }: { trip: TaxiTrip }): ReactElement {
   const fee = formatRupees(useRules().taxi.cancelFeePaise);
   const [isAsking, setIsAsking] = useState(false);
-  const cancel = useAction(api.cancelTaxiTrip);
+  const cancel = useAction(async () => {
+    // The server judges the wait by the pings that it has.
+    await askForFixIfOverdue();
+    await flushPings();
+    return api.cancelTaxiTrip({ id: trip.id, reason: 'rider_no_show' });
+  });
 
   return (
     <>
@@ -67,7 +73,7 @@ function NoShowButton({ trip }: { trip: TaxiTrip }): ReactElement {
         cancelLabel={t('driver.waiting.keepWaiting')}
         destructive
         loading={cancel.isPending}
-        onConfirm={() => cancel.mutate({ id: trip.id, reason: 'rider_no_show' })}
+        onConfirm={() => cancel.mutate()}
         onCancel={() => setIsAsking(false)}
       />
     </>

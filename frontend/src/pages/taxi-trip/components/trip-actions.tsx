@@ -1,4 +1,5 @@
 import type { TaxiTrip } from '@humraah/contract';
+import Flag from 'lucide-react-native/icons/flag';
 import ReceiptIndianRupee from 'lucide-react-native/icons/receipt-indian-rupee';
 import X from 'lucide-react-native/icons/x';
 import { useState, type ReactElement } from 'react';
@@ -12,7 +13,7 @@ import { t } from '../../../i18n';
 import { useStyles } from '../taxi-trip.style';
 import { TripFacts } from './trip-facts';
 
-export function TripActions({ trip }: { trip: TaxiTrip }): ReactElement {
+export function TripActions({ trip, onEnd }: { trip: TaxiTrip; onEnd: () => void }): ReactElement {
   const [sheet, setSheet] = useState<'details' | 'cancel'>();
   const close = (): void => setSheet(undefined);
   const canCancel = trip.status !== 'in_progress';
@@ -36,6 +37,15 @@ export function TripActions({ trip }: { trip: TaxiTrip }): ReactElement {
             label={t('taxi.cancel.open')}
             caption={t('common.cancel')}
             onPress={() => setSheet('cancel')}
+          />
+        )}
+        {!canCancel && !trip.meterStop && (
+          <IconButton
+            variant="outlined"
+            icon={Flag}
+            label={t('taxi.end.open')}
+            caption={t('taxi.end.short')}
+            onPress={onEnd}
           />
         )}
       </Row>

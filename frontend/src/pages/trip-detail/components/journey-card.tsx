@@ -4,6 +4,8 @@ import { View } from 'react-native';
 
 import { Card, Column, Divider, RouteRail, Row, Text } from '../../../components';
 import { RouteMap } from '../../../components/places/route-map';
+import { EndingNote } from '../../../components/taxi/ending-note';
+import { listTravelledStops } from '../../../components/taxi/travelled-stops';
 import { TripStatusTag } from '../../../components/trips';
 import { t } from '../../../i18n';
 import { formatDay, formatDistance, formatDuration, formatTime } from '../../../i18n/format';
@@ -11,6 +13,7 @@ import { MAP_HEIGHT, useStyles } from '../trip-detail.style';
 
 export function JourneyCard({ trip }: { trip: TaxiTrip }): ReactElement {
   const styles = useStyles();
+  const stops = listTravelledStops(trip);
   const startsAt = trip.startedAt ?? trip.scheduledAt ?? trip.createdAt;
   const facts = [
     t(`common.vehicleClass.${trip.vehicleClass}`),
@@ -20,11 +23,7 @@ export function JourneyCard({ trip }: { trip: TaxiTrip }): ReactElement {
 
   return (
     <Card variant="large" padded={false}>
-      <RouteMap
-        stops={trip.stops}
-        polyline={trip.drivenPolyline ?? trip.polyline}
-        height={MAP_HEIGHT}
-      />
+      <RouteMap stops={stops} polyline={trip.drivenPolyline ?? trip.polyline} height={MAP_HEIGHT} />
       <View style={styles.journey}>
         <Row gap="sm" align="flex-start">
           <Column grow>
@@ -35,12 +34,13 @@ export function JourneyCard({ trip }: { trip: TaxiTrip }): ReactElement {
         </Row>
         <Divider />
         <RouteRail
-          stops={trip.stops.map(({ label, area }, idx) => ({
+          stops={stops.map(({ label, area }, idx) => ({
             label,
             caption: area,
             time: idx === 0 ? formatTime(startsAt) : describeArrival(trip, idx),
           }))}
         />
+        <EndingNote trip={trip} />
         {trip.pickupNote ? (
           <Text color="textSecondary">{t('trips.detail.note', { note: trip.pickupNote })}</Text>
         ) : null}
@@ -49,8 +49,9 @@ export function JourneyCard({ trip }: { trip: TaxiTrip }): ReactElement {
   );
 }
 
-function describeArrival({ status, stopTimes }: TaxiTrip, stopIdx: number): string | undefined {
-  const at = stopTimes[stopIdx];
+function describeArrival(trip: TaxiTrip, stopIdx: number): string | undefined {
+  const { status, stopTimes, ending, endedAt, nextStopIdx } = trip;
+  const at = ending?.place && stopIdx === nextStopIdx ? endedAt : stopTimes[stopIdx];
   if (!at) return undefined;
   const time = formatTime(at);
   return status === 'scheduled' ? t('trips.detail.about', { time }) : time;
