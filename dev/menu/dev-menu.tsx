@@ -12,6 +12,7 @@ import { CardsSection } from './sections/cards';
 import { ClockSection } from './sections/clock';
 import { PeopleSection } from './sections/people';
 import { PositionSection } from './sections/position';
+import { TaxiMishapsSection } from './sections/taxi-mishaps';
 import { showSmsBanners } from './sms-banners';
 
 export function DevMenu(): ReactElement {
@@ -39,6 +40,7 @@ export function DevMenu(): ReactElement {
           <ClockSection onDone={close} />
           <PeopleSection onDone={close} />
           <PositionSection />
+          <TaxiMishapsSection onDone={close} />
           <MenuGroup>
             <MenuRow
               icon={Bell}

@@ -1,3 +1,4 @@
+import type { TaxiMishap } from '@humraah/dev-server/client/taxi-mishaps';
 import { send } from '@humraah/frontend/src/api/client';
 import { emit } from '@humraah/frontend/src/api/socket';
 import { signIn, useSession } from '@humraah/frontend/src/store/session-store';
@@ -32,6 +33,18 @@ export async function signInAsSample(key: string): Promise<void> {
   // A driver who was left online would keep the simulated drivers away.
   if (useSession.getState().token) await emit('driver:online', { online: false });
   await signIn(await call('post', `/dev/people/${encodeURIComponent(key)}/session`, {}));
+}
+
+export function readTaxiMishap(): Promise<{ mishap: TaxiMishap }> {
+  return call('get', '/dev/taxi-mishap');
+}
+
+export function chooseTaxiMishap(mishap: string): Promise<{ mishap: TaxiMishap }> {
+  return call('post', '/dev/taxi-mishap', { mishap });
+}
+
+export async function moveDutyToSecondPhone(): Promise<void> {
+  await call('post', '/dev/second-phone', {});
 }
 
 export function readLatestSms(): Promise<Sms> {

@@ -11,6 +11,7 @@ import { openDevCards, type DevCards } from './dev-cards';
 import type { DevClock } from './dev-clock';
 import { addDevRoutes } from './dev-routes';
 import { findMapFile } from './map-file';
+import { addMishapRoutes } from './mishap-routes';
 import { preparePlaces, prepareRoads } from './prepare-map';
 import { addSamples } from './samples/add-samples';
 import { addPeopleRoutes } from './samples/people-routes';
@@ -78,6 +79,7 @@ export async function startDevServer({
   const url = `http://127.0.0.1:${port}`;
   const simulation = cast && createSimulation({ ...server, clock, url }, cast);
   addDevRoutes(router, server, { ...gateways, simulation });
+  if (simulation) addMishapRoutes(router, server.ctx, simulation);
   addPeopleRoutes(router, server.ctx, hasSamples);
 
   async function close(): Promise<void> {

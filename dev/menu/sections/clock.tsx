@@ -18,7 +18,7 @@ const SKIPS_S = {
 async function skipAhead(label: string, seconds: number): Promise<void> {
   // First, so that a trip which began a moment ago is driven through the skip too.
   await movePretendPosition();
-  // Past the drop-off the meter would run on, with nobody to end the trip.
+  // The skip ends at the next stop, where the driver has something to do.
   const toStopS = secondsToNextStop();
   await advanceClock(Math.min(seconds, toStopS));
   await movePretendPosition();

@@ -1,5 +1,13 @@
 import type { TaxiTripRow } from '@humraah/backend/dao/taxi-trip-dao';
+import {
+  decodePolyline,
+  MAX_PINGS_PER_BATCH,
+  measureLine,
+  pointAlong,
+  type Ping,
+} from '@humraah/contract';
 import { max } from 'date-fns/max';
+import { FIX_EVERY_MS } from '../client/car';
 import { driveOn } from './drive';
 import type { Turn } from './turn';
 import type { World } from './world';
@@ -29,9 +37,12 @@ export async function driveTaxis(world: World, turn: Turn): Promise<void> {
   await turn.forEach(trips, async (trip) => {
     const { id, pin, startedAt, arrivedAt, startsAt } = trip;
     const driver = await world.phoneOf(trip.driverId);
+    const { mishap } = world.taxiDrivers;
+    if (mishap === (startedAt ? 'loses_signal' : 'never_comes')) return;
     // One long skip would look like the silence that costs a driver the trip.
     if (!startedAt) turn.comeBackAt(turn.now.getTime() + LONGEST_SILENCE_MS);
     if ((await driveOn(world, turn, driver, trip)) === 'driving') return;
+    if (startedAt && mishap === 'forgets_end') return;
 
     if (startedAt) await driver.endTaxiTrip({ id });
     else if (!arrivedAt) await driver.arriveAtPickup({ id });
@@ -41,5 +52,36 @@ export async function driveTaxis(world: World, turn: Turn): Promise<void> {
     // The next stretch begins now, and not when the car pulled up.
     world.cars.delete(driver.id);
     turn.comeBackSoon();
+  });
+}
+
+/** Once a trip that they drove with no signal has been ended, a driver delivers its pings. */
+export async function regainSignal(
+  { ctx, ids, phoneOf, taxiDrivers }: World,
+  turn: Turn,
+): Promise<void> {
+  if (taxiDrivers.mishap !== 'loses_signal') return;
+  const trips = await ctx.db.rows<
+    TaxiTripRow & { driverId: string; startedAt: Date; endAskedAt: Date }
+  >(
+    `SELECT * FROM taxi_trips
+     WHERE driver_id = ANY($1) AND ending ->> 'reason' = 'billed_by_road' AND NOT EXISTS (
+       SELECT FROM pings WHERE user_id = driver_id AND trip_id = id AND at > started_at
+     )`,
+    [ids.drivers],
+  );
+  await turn.forEach(trips, async (trip) => {
+    const line = measureLine(decodePolyline(trip.polyline));
+    const [startMs, routeMs] = [trip.startedAt.getTime(), trip.durationS * 1000];
+    const untilMs = Math.min(trip.endAskedAt.getTime(), startMs + routeMs);
+
+    const pings: Ping[] = [];
+    for (let atMs = startMs; atMs <= untilMs; atMs += FIX_EVERY_MS) {
+      const { lat, lon } = pointAlong(line, (trip.distanceM * (atMs - startMs)) / routeMs);
+      pings.push({ tripId: trip.id, lat, lon, heading: null, at: new Date(atMs).toISOString() });
+    }
+    const driver = await phoneOf(trip.driverId);
+    while (pings.length > 0)
+      await driver.sendPings({ pings: pings.splice(0, MAX_PINGS_PER_BATCH) });
   });
 }

@@ -4,19 +4,20 @@ import pLimit from 'p-limit';
 import type { DevClock } from '../dev-clock';
 import type { Cast } from '../samples/cast';
 import { topUpRides } from '../samples/rides';
-import { acceptOffers, driveTaxis } from './drivers';
+import { acceptOffers, driveTaxis, regainSignal } from './drivers';
 import { answerSearches, gatherFleet } from './fleet';
 import { acceptRequests, driveRides } from './hosts';
 import { answerChat, rateTrips, takeCash } from './manners';
 import { askForSeats } from './passengers';
 import { giveUpSearches, hailPeople, tellPins } from './riders';
 import { beginTurn, noteFailure } from './turn';
-import { createWorld } from './world';
+import { createWorld, type World } from './world';
 
 const HABITS = [
   answerSearches,
   acceptOffers,
   driveTaxis,
+  regainSignal,
   giveUpSearches,
   hailPeople,
   tellPins,
@@ -34,7 +35,7 @@ const TOP_UP_EVERY_MS = 3_600_000;
 /** Several times what a trip needs. It keeps a long skip quick when someone is stuck. */
 const MAX_TURNS_PER_SKIP = 100;
 
-export interface Simulation {
+export interface Simulation extends Pick<World, 'taxiDrivers'> {
   /** Until this is called, the simulated people act only during a skip. */
   start(): void;
   /** Puts simulated drivers near the first of these stops. */
@@ -92,6 +93,7 @@ export function createSimulation(
   }
 
   return {
+    taxiDrivers: world.taxiDrivers,
     start: () => void inTurn(tick),
     expectBooking: (stops) => gatherFleet(world, stops).catch((error) => noteFailure(ctx, error)),
     liveThrough: (seconds) => inTurn(liveThrough, seconds),

@@ -4,6 +4,7 @@ import { openSession } from '@humraah/backend/service/account/sessions';
 import { toUser } from '@humraah/backend/service/account/user-view';
 import type { Car } from '../client/car';
 import { actAs, type Person } from '../client/person';
+import type { TaxiMishap } from '../client/taxi-mishaps';
 import { SIMULATED, type Cast } from '../samples/cast';
 
 /** The simulated people learn from the database what is to be done, and do it on their phones. */
@@ -14,6 +15,8 @@ export interface World {
   cars: Map<string, { tripId: string; car: Car; pingedAtMs: number }>;
   /** Since when each person who is online as a driver has had nothing to do. */
   freeSince: Map<string, Date>;
+  /** What the taxi drivers get wrong, as chosen in the dev menu. */
+  taxiDrivers: { mishap: TaxiMishap };
   phoneOf(userId: string): Promise<Person>;
   /** Closes every socket. A phone that is needed again signs in afresh. */
   putPhonesAway(): void;
@@ -39,6 +42,7 @@ export function createWorld(ctx: Context, serverUrl: string, cast: Cast): World 
     ids: { drivers, hosts, travellers, everyone: [...drivers, ...hosts, ...travellers] },
     cars: new Map(),
     freeSince: new Map(),
+    taxiDrivers: { mishap: 'none' },
     phoneOf: async (userId) => phones.get(userId) ?? signIn(userId),
     putPhonesAway() {
       for (const { socket } of phones.values()) socket.close();
