@@ -7,9 +7,10 @@ import type {
 import { device } from '../device/current';
 import { onSignOut, useSession } from '../store/session-store';
 import { queryClient } from './query-client';
+import { parseAndUpgradeCache } from './upgrade-cache';
 
 const CACHE_KEY = 'query-cache';
-/** Raise this when a reply changes shape, so that an updated app never reads the old one. */
+/** Raising this empties every phone's cache. A reply's new field goes in upgrade-cache.ts instead. */
 const CACHE_VERSION = 1;
 /** Android cannot read back a stored value of more than 2 MB. */
 const MAX_CACHE_CHARACTERS = 1_000_000;
@@ -31,6 +32,7 @@ export function persistOptionsFor(
     persister: createAsyncStoragePersister({
       key: CACHE_KEY,
       serialize: (client) => JSON.stringify(keepNewestThatFit(client)),
+      deserialize: parseAndUpgradeCache,
       storage: {
         getItem: (key) => storage.getItem(key),
         removeItem: (key) => storage.removeItem(key),

@@ -4,6 +4,8 @@ import { databaseUrl, dropDatabase } from '@humraah/dev-server/databases';
 import { createDevClock } from '@humraah/dev-server/dev-clock';
 import { startDevServer } from '@humraah/dev-server/start-dev-server';
 
+import { startUpgradedServer, type UpgradedServer } from '../../released/upgraded-server';
+
 /** Every test begins at 09:00 in India on Tuesday 9 March 2027, whatever the phone's clock says. */
 const START_MS = Date.parse('2027-03-09T09:00:00+05:30');
 
@@ -46,9 +48,17 @@ try {
     response.json({ now });
   });
 
+  let upgraded: UpgradedServer | undefined;
+  router.post('/test/upgraded-server', async (_request, response) => {
+    await upgraded?.close();
+    upgraded = await startUpgradedServer(`humraah_phone_test_${process.pid}_released`);
+    response.json({ url: upgraded.url });
+  });
+
   server.sweeper.start();
   process.send?.(server.url, () => undefined);
   await dismissed;
+  await upgraded?.close();
   await server.close();
 } finally {
   await dropDatabase(database);

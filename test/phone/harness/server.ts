@@ -23,6 +23,11 @@ export async function resetServer() {
   await command('/test/reset');
 }
 
+/** For the rest of the test, the server is one that has migrated the first release's database. */
+export async function switchToUpgradedServer() {
+  ({ url } = await send<{ url: string }>(url, { method: 'post', url: '/test/upgraded-server' }));
+}
+
 /** The server's clock. It runs, and can be moved on. */
 export const clock = {
   now: () => new Date(Date.now() + offsetMs),

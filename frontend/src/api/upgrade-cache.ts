@@ -1,0 +1,51 @@
+// An updated app may first be opened with no signal, so the replies that its earlier version cached
+// must still be readable. They get a default for each field that has been added since.
+import {
+  rulesSchema,
+  type Booking,
+  type Payment,
+  type Report,
+  type TaxiTrip,
+  type TripSummary,
+  type Wallet,
+} from '@humraah/contract';
+import type { PersistedClient } from '@tanstack/react-query-persist-client';
+
+interface AddedFields {
+  /** Fields that no other kind of object has together. */
+  knownBy: PropertyKey[];
+  defaults: object;
+}
+
+function added<Reply>(knownBy: (keyof Reply)[], defaults: Partial<Reply>): AddedFields {
+  return { knownBy, defaults };
+}
+
+const ADDED_FIELDS = [
+  added<Payment>(['payeeUpiId'], {
+    tripDestination: null,
+    canSayNotReceived: false,
+    claimCause: null,
+    claimStatus: null,
+    claimEndsAt: null,
+    remedy: null,
+  }),
+  added<Wallet>(['withdrawablePaise'], { heldPaise: 0 }),
+  added<Booking>(['rideId', 'passengerId'], { verdict: null, strandedPlace: null, deniedAt: null }),
+  added<TaxiTrip>(['lostDrivers'], { meterStop: null, ending: null }),
+  added<NonNullable<TaxiTrip['bill']>>(['roundingPaise', 'duesPaise'], {
+    correctionPaise: 0,
+    carriedOverPaise: 0,
+  }),
+  added<TripSummary>(['nextAction'], { refundedPaise: 0, waivedPaise: 0 }),
+  added<Report>(['topic', 'answer'], { cause: null, figures: null }),
+];
+
+export function parseAndUpgradeCache(stored: string): PersistedClient {
+  return JSON.parse(stored, (key, value: unknown) => {
+    if (typeof value !== 'object' || value === null) return value;
+    if (key === 'rules') return rulesSchema.safeParse(value).data ?? value;
+    const kind = ADDED_FIELDS.find(({ knownBy }) => knownBy.every((field) => field in value));
+    return kind ? { ...kind.defaults, ...value } : value;
+  });
+}
