@@ -70,5 +70,9 @@ export async function runUpFee(serverUrl: string, rider: Person, driver: Person)
 export async function refundOnReport(verifier: Api, payer: Api, payment: Payment) {
   const report = { tripRef: String(payment.tripRef), topic: 'fare', text: 'Too much.' } as const;
   const { id } = await payer.reportProblem(report);
-  await verifier.refundReportedPayment({ id, paymentId: payment.id });
+  await verifier.refundReportedPayment({
+    id,
+    paymentId: payment.id,
+    reason: 'It was charged by mistake.',
+  });
 }

@@ -18,7 +18,7 @@ import {
   walletSchema,
   walletTxnSchema,
 } from '../schemas/money';
-import { MAX_REPORT_LENGTH } from '../schemas/trips';
+import { objectionTextSchema } from '../schemas/trips';
 import type { Endpoints } from './endpoint';
 
 export const moneyEndpoints = {
@@ -133,7 +133,7 @@ export const moneyEndpoints = {
     summary: 'Object to a claim, which sends it to staff',
     method: 'post',
     path: '/payments/:id/object',
-    input: byIdSchema.extend({ text: text(MAX_REPORT_LENGTH).optional() }),
+    input: byIdSchema.extend({ text: objectionTextSchema.optional() }),
     reply: paymentSchema,
     limit: 'money',
   },

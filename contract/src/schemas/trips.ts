@@ -103,6 +103,9 @@ export const newReportSchema = byTripRefSchema.extend({
   text: text(MAX_REPORT_LENGTH).min(1, 'required'),
 });
 
+/** What a payer may add to an objection. It becomes the text of the staff's case. */
+export const objectionTextSchema = text(MAX_REPORT_LENGTH);
+
 /** Why the server opened a case. The app words each from its figures. */
 const caseCauseSchema = z.enum([
   'late_pings', // Pings that came after the end put the fare far from what was billed.

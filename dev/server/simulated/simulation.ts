@@ -4,6 +4,7 @@ import pLimit from 'p-limit';
 import type { DevClock } from '../dev-clock';
 import type { Cast } from '../samples/cast';
 import { topUpRides } from '../samples/rides';
+import { answerClaims, claimUnpaidUpi } from './claims';
 import { acceptOffers, driveTaxis, regainSignal } from './drivers';
 import { answerSearches, gatherFleet } from './fleet';
 import { acceptRequests, driveRides } from './hosts';
@@ -26,6 +27,8 @@ const HABITS = [
   askForSeats,
   answerChat,
   takeCash,
+  claimUnpaidUpi,
+  answerClaims,
   rateTrips,
 ];
 

@@ -1,4 +1,9 @@
-import type { DriverEarnings, DriverState, Payment } from '@humraah/contract';
+import {
+  paymentStateOf,
+  type DriverEarnings,
+  type DriverState,
+  type Payment,
+} from '@humraah/contract';
 import { queryOptions, useQuery, type UseQueryResult } from '@tanstack/react-query';
 
 import { api } from './api';
@@ -27,7 +32,7 @@ export function useEarnings(): UseQueryResult<DriverEarnings> {
 /** The latest cash or UPI fare that nobody has marked as received. */
 export function useFareToCollect(): Payment | undefined {
   const fares = useWallet().data?.toReceive.filter(
-    ({ kind, isDue, isCharging }) => kind === 'fare' && !isDue && !isCharging,
+    (payment) => payment.kind === 'fare' && paymentStateOf(payment) === 'unpaid',
   );
   return fares?.sort((a, b) => Date.parse(b.createdAt) - Date.parse(a.createdAt))[0];
 }

@@ -40,7 +40,8 @@ export type StackParams = {
   TripDetail: { kind: TripKind; id: string };
   Notifications: undefined;
   Safety: { tripRef: string };
-  ReportProblem: { tripRef: string };
+  /** With a topic and a text, the report is ready to send. */
+  ReportProblem: { tripRef: string; topic?: 'fare'; text?: string };
   EmergencyContacts: undefined;
 
   TopUp: { amountPaise?: number } | undefined;

@@ -63,10 +63,11 @@ it('keeps a half-written answer while the sheet is closed', async () => {
 it('refunds a reported fare', async () => {
   const rider = await openReportedFare();
   await tap('Refund');
+  await type('Reason', 'The car never moved.');
 
   await tap(/^Refund ₹\d+$/);
 
-  await see(/· Refunded/);
+  await see('Refunded');
   expect((await rider.getMe()).walletBalancePaise).toBe(50_000);
 });
 

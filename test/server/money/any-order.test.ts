@@ -67,6 +67,15 @@ const ACTS: ((step: Step) => Promise<unknown>)[] = [
   async ({ payee }) => {
     for (const { id } of (await payee.getWallet()).toReceive) await payee.markReceived({ id });
   },
+  (step) => aFare({ ...step, estimatePaise: 10_000 }),
+  async ({ payee }) => {
+    for (const { id, canSayNotReceived } of (await payee.getWallet()).toReceive) {
+      if (canSayNotReceived) await payee.markNotReceived({ id });
+    }
+  },
+  async ({ payer }) => {
+    for (const { id } of (await payer.getWallet()).toPay) await payer.acceptClaim({ id });
+  },
   () => clock.advance({ seconds: 5 }),
 ];
 

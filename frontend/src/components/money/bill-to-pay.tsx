@@ -1,4 +1,4 @@
-import { canPayerMark, formatRupees } from '@humraah/contract';
+import { canPayerMark, formatRupees, isUndecidedClaim } from '@humraah/contract';
 import type { ReactElement } from 'react';
 
 import { api } from '../../api/api';
@@ -11,56 +11,63 @@ import { Notice } from '../notice';
 import { OfflineReason } from '../offline-reason';
 import { Text } from '../text';
 import { AmountHeading } from './amount-heading';
-import type { Bill } from './bills';
+import type { Bill, BillProps } from './bills';
 import { ChargingNotice } from './charging-notice';
+import { ClaimToAnswer, ObjectedClaim } from './claim-to-answer';
 import { METHOD_ICONS } from './methods';
+import { NotReceivedButton } from './not-received-button';
 import { PayByUpi } from './pay-by-upi';
 import { PaySheet } from './pay-sheet';
 import { usePaymentChoice } from './use-payment-choice';
 
-export interface BillProps {
-  bill: Bill;
-  /** Of the button that settles it. */
-  variant: 'primary' | 'tonal';
-}
-
 export function BillToPay({ bill, variant }: BillProps): ReactElement {
-  const { lead, totalPaise, duesPaise, receiverName } = bill;
   return (
     <Card>
       <AmountHeading
-        label={
-          lead.kind === 'topup'
-            ? t('money.topUp.adding')
-            : t('money.pay.to', { name: receiverName })
-        }
-        amountPaise={totalPaise}
-        caption={
-          duesPaise > 0
-            ? t('money.pay.includesDues', { amount: formatRupees(duesPaise) })
-            : t(`money.kind.${lead.kind}`)
-        }
+        label={wordHeading(bill)}
+        amountPaise={bill.totalPaise}
+        caption={describeBill(bill)}
       />
-      {lead.isCharging ? (
-        <ChargingNotice bankUrl={lead.bankUrl} />
-      ) : (
-        <WaysToPay bill={bill} variant={variant} />
-      )}
+      <NextStep bill={bill} variant={variant} />
     </Card>
   );
+}
+
+function wordHeading({ lead, state, receiverName: name }: Bill): string {
+  if (lead.kind === 'topup') return t('money.topUp.adding');
+  return t(isUndecidedClaim(state) ? 'claims.askedBy' : 'money.pay.to', { name });
+}
+
+function describeBill({ lead, duesPaise }: Bill): string {
+  if (duesPaise > 0) return t('money.pay.includesDues', { amount: formatRupees(duesPaise) });
+  return t(`money.kind.${lead.kind}`);
+}
+
+function NextStep({ bill, variant }: BillProps): ReactElement {
+  switch (bill.state) {
+    case 'charging':
+      return <ChargingNotice bankUrl={bill.lead.bankUrl} />;
+    case 'claimed':
+      return <ClaimToAnswer bill={bill} variant={variant} />;
+    case 'disputed':
+      return <ObjectedClaim bill={bill} />;
+    default:
+      return <WaysToPay bill={bill} variant={variant} />;
+  }
 }
 
 function WaysToPay({ bill, variant }: BillProps): ReactElement {
   const isOnline = useIsOnline();
   const payment = usePaymentChoice(bill.totalPaise, { paymentMethod: 'wallet' });
-  const { method, kind, shortfall, isDue, collectorId } = bill.lead;
-  // The driver of a cancelled trip is not there to be handed cash.
-  const isInCash = method === 'cash' && (kind !== 'cancellation_fee' || collectorId !== null);
+  const { method, kind, shortfall, claimCause, canSayNotReceived } = bill.lead;
+  // After a cancellation or a claim, the driver is not there to be handed cash.
+  const isInCash = method === 'cash' && kind !== 'cancellation_fee' && !claimCause;
   const isUnderWay = isInCash || method === 'upi';
 
   return (
     <>
       {shortfall && <Notice tone="warning" message={t(`money.pay.${shortfall}`)} />}
+      {canSayNotReceived && <Notice tone="warning" message={t('claims.neverCame.hint')} />}
       {isInCash && (
         <Notice
           icon={METHOD_ICONS.cash}
@@ -76,7 +83,8 @@ function WaysToPay({ bill, variant }: BillProps): ReactElement {
         disabled={!isOnline}
         onPress={payment.open}
       />
-      {isDue && !isUnderWay && (
+      {canSayNotReceived && <NotReceivedButton bill={bill} wording="neverCame" />}
+      {bill.state === 'due' && !isUnderWay && (
         <Text variant="caption" align="center">
           {t('money.pay.laterOrNow')}
         </Text>

@@ -1,17 +1,36 @@
-import { billKeyOf, sumPaise, type Payment } from '@humraah/contract';
+import {
+  billKeyOf,
+  paymentStateOf,
+  sumPaise,
+  type Payment,
+  type PaymentState,
+} from '@humraah/contract';
 
 import { nameOf } from '../trips/names';
 
-/** Pending payments that are settled in one go: mostly one, or a fare with earlier dues. */
+/** Unsettled payments that are settled in one go: mostly one, or a fare with earlier dues. */
 export interface Bill {
   /** The payment that stands for them all. */
   lead: Payment;
+  /** The lead's state. */
+  state: PaymentState;
   payments: Payment[];
   totalPaise: number;
   duesPaise: number;
   payerName: string;
   /** Who takes the money, as the payer knows them. */
   receiverName: string;
+}
+
+export interface BillProps {
+  bill: Bill;
+  /** Of the button that settles it. */
+  variant: 'primary' | 'tonal';
+}
+
+/** Whether it is unpaid, or its payee can still answer the payer's word that it was paid. */
+export function isUnsettled({ status, canSayNotReceived }: Payment): boolean {
+  return status === 'pending' || canSayNotReceived;
 }
 
 export function groupIntoBills(pending: Payment[]): Bill[] {
@@ -27,9 +46,10 @@ export function groupIntoBills(pending: Payment[]): Bill[] {
     const totalPaise = sumPaise(payments);
     bills.set(key, {
       lead,
+      state: paymentStateOf(lead),
       payments,
       totalPaise,
-      duesPaise: totalPaise - lead.amountPaise,
+      duesPaise: sumPaise(payments.filter((payment) => payment !== lead && payment.collectorId)),
       payerName: nameOf({ name: lead.payerName }),
       receiverName: nameOf({ name: lead.collectorName ?? lead.payeeName }),
     });
@@ -38,9 +58,9 @@ export function groupIntoBills(pending: Payment[]): Bill[] {
 }
 
 /**
- * A due that a taxi trip has locked is paid with that trip's fare. Once the rider has marked that
+ * A due that a taxi trip is collecting is paid with that trip's fare. Once the rider has marked that
  * fare, the due only waits for the driver's word, and the rider must not be asked for it again.
  */
 export function canSettle({ lead }: Bill, userId: string | null): boolean {
-  return !lead.lockedByTripId || lead.collectorId === userId;
+  return !lead.collectorId || lead.payerId !== userId;
 }

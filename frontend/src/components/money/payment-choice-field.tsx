@@ -25,7 +25,9 @@ export function PaymentChoiceField({ payment, children }: PaymentChoiceFieldProp
   const { card, choice, canUseCards, shortByPaise, open, close } = payment;
   const method = card ? nameCard(card) : t(`common.paymentMethod.${choice.paymentMethod}`);
   const isShort = shortByPaise > 0;
-  const shortfall = t('money.choice.short', { amount: formatRupees(shortByPaise) });
+  const shortfall = t(payment.isReady ? 'money.choice.shortOfDues' : 'money.choice.short', {
+    amount: formatRupees(shortByPaise),
+  });
   const topUpLabel = t('money.topUpBy', { amount: formatRupees(payment.topUpPaise) });
 
   function thenClose<Args extends unknown[]>(act: (...args: Args) => void): typeof act {

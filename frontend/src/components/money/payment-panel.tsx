@@ -6,7 +6,7 @@ import { Column } from '../column';
 import { MenuGroup } from '../menu-group';
 import { BillToCollect } from './bill-to-collect';
 import { BillToPay } from './bill-to-pay';
-import { canSettle, groupIntoBills } from './bills';
+import { canSettle, groupIntoBills, isUnsettled } from './bills';
 import { PaymentRow } from './payment-row';
 
 interface PaymentPanelProps {
@@ -26,8 +26,9 @@ export function PaymentPanel({
   const userId = useSession((session) => session.userId);
   if (payments.length === 0) return null;
 
-  const pending = payments.filter(({ status }) => status === 'pending');
-  const bills = groupIntoBills(pending).filter((bill) => canSettle(bill, userId));
+  const bills = groupIntoBills(payments.filter(isUnsettled)).filter((bill) =>
+    canSettle(bill, userId),
+  );
   const others = payments.filter(
     (payment) => !bills.some((bill) => bill.payments.includes(payment)),
   );

@@ -1,4 +1,4 @@
-import { formatRupees, isPaidDirectly, type Payment } from '@humraah/contract';
+import { formatRupees, paymentStateOf, type Payment } from '@humraah/contract';
 import type { ReactElement } from 'react';
 
 import { t } from '../../i18n';
@@ -9,6 +9,7 @@ import { Tag } from '../tag';
 import { Text } from '../text';
 import { nameOf } from '../trips/names';
 import { METHOD_ICONS, nameCard } from './methods';
+import { nameKind, nameTripOf, STATE_TONES } from './payment-words';
 
 interface PaymentRowProps {
   payment: Payment;
@@ -19,14 +20,15 @@ interface PaymentRowProps {
 
 /** A payment that needs nothing from this user, and how it stands. */
 export function PaymentRow({ payment, userId, isEarlier }: PaymentRowProps): ReactElement {
-  const kind = t(`money.kind.${payment.kind}`);
+  const kind = nameKind(payment);
+  const details = [nameMethod(payment), explain(payment, userId)].filter(Boolean).join(' · ');
   return (
     <MenuRow
       icon={METHOD_ICONS[payment.method]}
       tone="neutral"
       label={isEarlier ? t('money.state.earlier', { kind }) : kind}
-      caption={[nameMethod(payment), explain(payment, userId)].filter(Boolean).join(' · ')}
-      trailing={<AmountWithTag amountPaise={payment.amountPaise} {...stateOf(payment, userId)} />}
+      caption={[isEarlier && nameTripOf(payment), details].filter(Boolean).join('\n')}
+      trailing={<AmountWithTag amountPaise={payment.amountPaise} {...tagOf(payment, userId)} />}
     />
   );
 }
@@ -35,7 +37,7 @@ export function AmountWithTag({
   amountPaise,
   label,
   tone,
-}: State & { amountPaise: number }): ReactElement {
+}: StateTag & { amountPaise: number }): ReactElement {
   return (
     <Column align="flex-end" gap="xs">
       <Text variant="row">{formatRupees(amountPaise)}</Text>
@@ -44,25 +46,19 @@ export function AmountWithTag({
   );
 }
 
-interface State {
+interface StateTag {
   label: string;
   tone: Tone;
 }
 
-function stateOf(payment: Payment, userId: string | null): State {
-  const { status, isDue, payerId } = payment;
-  if (status === 'pending') {
-    return { label: t(isDue ? 'money.state.due' : 'money.state.pending'), tone: 'warning' };
-  }
-  if (status === 'failed') return { label: t('money.state.failed'), tone: 'neutral' };
-  // Cash and UPI come back by a payment of their own, which may still be pending.
-  if (payment.refundedTo === 'cash' || payment.refundedTo === 'upi') {
-    return { label: t('money.state.reversed'), tone: 'neutral' };
-  }
-  if (status === 'refunded') return { label: t('money.state.refunded'), tone: 'info' };
-  if (userId === payerId) return { label: t('money.state.paid'), tone: 'brand' };
-  if (isWithOperator(payment)) return { label: t('money.state.held'), tone: 'info' };
-  return { label: t('money.state.received'), tone: 'brand' };
+function tagOf(payment: Payment, userId: string | null): StateTag {
+  const state = paymentStateOf(payment);
+  const isPayer = userId === payment.payerId;
+  // A payer has paid, whoever holds the money now and whoever has yet to confirm it.
+  if (isPayer && payment.status === 'succeeded')
+    return { label: t('money.states.paid'), tone: 'brand' };
+  if (state === 'paid') return { label: t('money.state.received'), tone: 'brand' };
+  return { label: t(`money.states.${state}`), tone: STATE_TONES[state] };
 }
 
 function nameMethod({ method, cardLast4 }: Payment): string {
@@ -71,22 +67,16 @@ function nameMethod({ method, cardLast4 }: Payment): string {
 }
 
 function explain(payment: Payment, userId: string | null): string | null {
-  const { status, refundedTo, markedBy, payerId } = payment;
+  const { refundedTo, markedBy, payerId } = payment;
+  const state = paymentStateOf(payment);
   const payerName = nameOf({ name: payment.payerName });
   const receiverName = nameOf({ name: payment.collectorName ?? payment.payeeName });
   if (refundedTo) return t(`money.state.refundedTo.${refundedTo}`);
-  if (status === 'pending' && payment.collectorName) {
-    return t('money.wallet.awaiting', { name: receiverName });
-  }
-  if (status === 'pending' && payment.lockedByTripId) return t('money.state.withAnotherTrip');
-  if (isWithOperator(payment)) return t('money.state.heldUntil');
+  if (state === 'with_fare') return t('money.wallet.awaiting', { name: receiverName });
+  if (state === 'held') return t('money.state.heldUntil');
   if (!markedBy) return null;
   if (markedBy === userId) return t('money.state.markedByYou');
   if (markedBy === payerId) return t('money.state.markedBy', { name: payerName });
   if (userId !== payerId) return t('money.state.withAnotherTrip');
   return t('money.state.markedBy', { name: receiverName });
-}
-
-function isWithOperator({ status, isHeld, method }: Payment): boolean {
-  return status === 'succeeded' && isHeld && !isPaidDirectly(method);
 }

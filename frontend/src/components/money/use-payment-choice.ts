@@ -13,6 +13,7 @@ export interface PaymentPicker {
   card: Card | undefined;
   cards: Card[];
   canUseCards: boolean;
+  /** What will be taken, with any dues. */
   amountPaise: number;
   balancePaise: number;
   /** Above zero only while the wallet is chosen. */
@@ -28,8 +29,15 @@ export interface PaymentPicker {
   topUp(): void;
 }
 
-/** How the user will pay an amount. It begins as `startWith`, or else as their default. */
-export function usePaymentChoice(amountPaise: number, startWith?: PaymentChoice): PaymentPicker {
+/**
+ * How the user will pay a price. It begins as `startWith`, or else as their default. A wallet needs
+ * to cover only the price, but the top-up that is suggested covers `duesPaise` too.
+ */
+export function usePaymentChoice(
+  pricePaise: number,
+  startWith?: PaymentChoice,
+  duesPaise = 0,
+): PaymentPicker {
   const navigation = useNavigation();
   const me = useMe().data;
   const { minTopUpPaise, maxTopUpPaise } = useRules().wallet;
@@ -47,6 +55,7 @@ export function usePaymentChoice(amountPaise: number, startWith?: PaymentChoice)
   const card = paymentMethod === 'card' ? findCard(cards, wanted.cardId) : undefined;
   const choice = { paymentMethod, cardId: card?.id };
 
+  const amountPaise = pricePaise + duesPaise;
   const balancePaise = me?.walletBalancePaise ?? 0;
   const shortByPaise = paymentMethod === 'wallet' ? Math.max(0, amountPaise - balancePaise) : 0;
   const wholeRupeesPaise = Math.ceil(shortByPaise / 100) * 100;
@@ -61,7 +70,7 @@ export function usePaymentChoice(amountPaise: number, startWith?: PaymentChoice)
     balancePaise,
     shortByPaise,
     topUpPaise,
-    isReady: paymentMethod === 'card' ? card !== undefined : shortByPaise === 0,
+    isReady: paymentMethod === 'card' ? card !== undefined : shortByPaise <= duesPaise,
     isOpen,
     open: () => setIsOpen(true),
     close: () => setIsOpen(false),

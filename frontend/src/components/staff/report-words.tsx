@@ -1,4 +1,4 @@
-import type { OpenReport } from '@humraah/contract';
+import { formatRupees, type OpenReport } from '@humraah/contract';
 import type { ReactElement } from 'react';
 
 import { Column, Row, Tag, Text } from '..';
@@ -13,6 +13,8 @@ interface ReportWordsProps {
 
 /** Who reported what, and when. It goes inside a Card. */
 export function ReportWords({ report, numberOfLines }: ReportWordsProps): ReactElement {
+  const { cause, figures } = report;
+  const text = cause ? report.text : report.text || t('staff.report.erased');
   return (
     <>
       <Row gap="md" align="flex-start">
@@ -22,10 +24,18 @@ export function ReportWords({ report, numberOfLines }: ReportWordsProps): ReactE
         </Column>
         <Tag
           tone={report.topic === 'safety' ? 'danger' : 'info'}
-          label={t(`trips.report.topic.${report.topic}`)}
+          label={t(cause ? `claims.case.${cause}.title` : `trips.report.topic.${report.topic}`)}
         />
       </Row>
-      <Text numberOfLines={numberOfLines}>{report.text || t('staff.report.erased')}</Text>
+      {cause && figures && (
+        <Text weight="medium">
+          {t(`claims.case.${cause}.body`, {
+            billed: formatRupees(figures.billedPaise),
+            metered: formatRupees(figures.meteredPaise ?? figures.billedPaise),
+          })}
+        </Text>
+      )}
+      {text ? <Text numberOfLines={numberOfLines}>{text}</Text> : null}
     </>
   );
 }

@@ -1,9 +1,11 @@
-import { formatRupees, type Bill, type TaxiTrip } from '@humraah/contract';
+import { formatRupees, listCollectedDues, type Bill, type TaxiTrip } from '@humraah/contract';
+import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 
 import { Column, DetailRow, Divider, Notice } from '..';
 import { t } from '../../i18n';
 import { formatDistance, formatDuration } from '../../i18n/format';
+import { nameTripOf } from '../money/payment-words';
 
 /** What a trip costs: its bill once it is complete, its fee if it never ran, or else its estimate. */
 export function FareLines({ trip }: { trip: TaxiTrip }): ReactElement {
@@ -30,7 +32,7 @@ export function FareLines({ trip }: { trip: TaxiTrip }): ReactElement {
   );
 }
 
-export function DuesLine({ duesPaise }: { duesPaise: number }): ReactElement | null {
+function DuesLine({ duesPaise }: { duesPaise: number }): ReactElement | null {
   if (duesPaise === 0) return null;
   return (
     <DetailRow
@@ -42,36 +44,62 @@ export function DuesLine({ duesPaise }: { duesPaise: number }): ReactElement | n
   );
 }
 
-/** The lines that add up to a completed trip's fare. */
-export function listFareParts(
-  trip: TaxiTrip,
-  bill: Bill,
-): { label: string; amountPaise: number }[] {
+interface ReceiptLine {
+  key: string;
+  label: string;
+  caption?: string;
+  amountPaise: number;
+}
+
+/** The lines that add up to a completed trip's total. */
+export function listReceiptLines(trip: TaxiTrip, bill: Bill): ReceiptLine[] {
   const distance = formatDistance(trip.trackedDistanceM ?? trip.distanceM);
   const duration = formatDuration(trip.trackedDurationS ?? trip.durationS);
-  const parts = [
-    { label: t('taxi.fare.base'), amountPaise: bill.basePaise },
-    { label: t('taxi.fare.distance', { distance }), amountPaise: bill.distancePaise },
-    { label: t('taxi.fare.time', { duration }), amountPaise: bill.timePaise },
+  const metered = [
+    { key: 'base', label: t('taxi.fare.base'), amountPaise: bill.basePaise },
+    {
+      key: 'distance',
+      label: t('taxi.fare.distance', { distance }),
+      amountPaise: bill.distancePaise,
+    },
+    { key: 'time', label: t('taxi.fare.time', { duration }), amountPaise: bill.timePaise },
   ];
-  if (bill.roundingPaise === 0) return parts;
-  return [...parts, { label: t('taxi.fare.rounding'), amountPaise: bill.roundingPaise }];
+  const adjustments = [
+    { key: 'rounding', label: t('taxi.fare.rounding'), amountPaise: bill.roundingPaise },
+    { key: 'correction', label: t('money.bill.correction'), amountPaise: bill.correctionPaise },
+    { key: 'carried', label: t('money.bill.carriedOver'), amountPaise: -bill.carriedOverPaise },
+  ];
+  const dues = listCollectedDues(trip.id, trip.payments).map((due) => ({
+    key: due.id,
+    label: t('money.state.earlier', { kind: t(`money.kind.${due.kind}`) }),
+    caption: nameTripOf(due),
+    amountPaise: due.amountPaise,
+  }));
+  return [...metered, ...adjustments.filter(({ amountPaise }) => amountPaise), ...dues];
 }
 
 function BillLines({ trip, bill }: { trip: TaxiTrip; bill: Bill }): ReactElement {
+  const navigation = useNavigation();
   const direction = bill.farePaise > trip.fareEstimatePaise ? 'higher' : 'lower';
+  const quoted = formatRupees(trip.fareEstimatePaise);
+
+  function reportFare(): void {
+    const text = t('money.bill.reportText', { quoted, billed: formatRupees(bill.farePaise) });
+    navigation.navigate('ReportProblem', { tripRef: trip.id, topic: 'fare', text });
+  }
+
   return (
     <Column gap="md">
-      {listFareParts(trip, bill).map(({ label, amountPaise }) => (
-        <DetailRow key={label} label={label} value={formatRupees(amountPaise)} />
+      {listReceiptLines(trip, bill).map(({ key, label, caption, amountPaise }) => (
+        <DetailRow key={key} label={label} caption={caption} value={formatRupees(amountPaise)} />
       ))}
-      <DuesLine duesPaise={bill.duesPaise} />
       <Divider />
       <DetailRow strong label={t('taxi.fare.total')} value={formatRupees(bill.totalPaise)} />
       {bill.difference && (
         <Notice
-          title={t(`taxi.fare.${direction}`, { fare: formatRupees(trip.fareEstimatePaise) })}
+          title={t(`taxi.fare.${direction}`, { fare: quoted })}
           message={explainDifference(bill.difference)}
+          action={{ label: t('money.bill.report'), onPress: reportFare }}
         />
       )}
       {bill.distanceSource === 'quote' && (

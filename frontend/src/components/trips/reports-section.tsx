@@ -1,4 +1,4 @@
-import type { Report } from '@humraah/contract';
+import { formatRupees, type Report } from '@humraah/contract';
 import { useNavigation } from '@react-navigation/native';
 import Flag from 'lucide-react-native/icons/flag';
 import Headset from 'lucide-react-native/icons/headset';
@@ -48,7 +48,10 @@ function ReportCard({ report }: { report: Report }): ReactElement {
             label={t(`trips.report.status.${report.status}`)}
           />
         </Row>
-        <Text color="textSecondary">{report.text}</Text>
+        {report.figures && (
+          <Text>{t('claims.ownCase', { amount: formatRupees(report.figures.billedPaise) })}</Text>
+        )}
+        {report.text ? <Text color="textSecondary">{report.text}</Text> : null}
         {report.answer ? (
           <Notice
             tone="brand"

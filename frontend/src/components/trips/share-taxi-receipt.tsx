@@ -1,8 +1,7 @@
-import type { TaxiTrip } from '@humraah/contract';
+import { listCarriedOver, type TaxiTrip } from '@humraah/contract';
 import type { ReactElement } from 'react';
 
-import { t } from '../../i18n';
-import { listFareParts } from '../taxi/fare-lines';
+import { listReceiptLines } from '../taxi/fare-lines';
 import { listTravelledStops } from '../taxi/travelled-stops';
 import { nameOf } from './names';
 import { ShareReceiptButton } from './share-receipt-button';
@@ -12,8 +11,11 @@ export function ShareTaxiReceipt({ trip }: { trip: TaxiTrip }): ReactElement | n
   const { id, bill, startedAt, payments, driver, vehicle } = trip;
   if (!bill || !startedAt) return null;
 
-  const lines = listFareParts(trip, bill);
-  if (bill.duesPaise > 0) lines.push({ label: t('taxi.fare.dues'), amountPaise: bill.duesPaise });
+  const lines = listReceiptLines(trip, bill).map(({ label, caption, amountPaise }) => ({
+    label: caption ? `${label}, ${caption}` : label,
+    amountPaise,
+  }));
+  const carriedOver = listCarriedOver(id, payments);
 
   return (
     <ShareReceiptButton
@@ -23,7 +25,7 @@ export function ShareTaxiReceipt({ trip }: { trip: TaxiTrip }): ReactElement | n
         stops: listTravelledStops(trip),
         lines,
         totalPaise: bill.totalPaise,
-        payments,
+        payments: payments.filter((payment) => !carriedOver.includes(payment)),
         driverName: driver ? nameOf(driver) : undefined,
         vehicle,
       }}

@@ -1,4 +1,5 @@
 import { carpool } from './carpool';
+import { claims } from './claims';
 import { common } from './common';
 import { driver } from './driver';
 import { format } from './format';
@@ -17,6 +18,7 @@ import { verification } from './verification';
 
 export const en = {
   carpool,
+  claims,
   common,
   driver,
   format,

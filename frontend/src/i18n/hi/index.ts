@@ -1,5 +1,6 @@
 import type { en } from '../en';
 import { carpool } from './carpool';
+import { claims } from './claims';
 import { common } from './common';
 import { driver } from './driver';
 import { format } from './format';
@@ -18,6 +19,7 @@ import { verification } from './verification';
 
 export const hi: typeof en = {
   carpool,
+  claims,
   common,
   driver,
   format,

@@ -1,4 +1,11 @@
-import { billKeyOf, formatRupees, sumPaise, type Payment, type Wallet } from '@humraah/contract';
+import {
+  billKeyOf,
+  formatRupees,
+  paymentStateOf,
+  sumPaise,
+  type Payment,
+  type Wallet,
+} from '@humraah/contract';
 import { useNavigation } from '@react-navigation/native';
 import Check from 'lucide-react-native/icons/check';
 import Route from 'lucide-react-native/icons/route';
@@ -16,6 +23,8 @@ import {
   SkeletonList,
 } from '../../components';
 import { PaymentPanel } from '../../components/money';
+import { isUnsettled } from '../../components/money/bills';
+import { nameTripOf } from '../../components/money/payment-words';
 import { t } from '../../i18n';
 import { formatDayTime } from '../../i18n/format';
 import type { ScreenProps } from '../../router/routes';
@@ -24,7 +33,7 @@ import { useSession } from '../../store/session-store';
 export function PayPage({ route, navigation }: ScreenProps<'Pay'>): ReactElement {
   const paymentQuery = usePayment(route.params.paymentId);
   const walletQuery = useWallet();
-  const isSettled = paymentQuery.data !== undefined && paymentQuery.data.status !== 'pending';
+  const isSettled = paymentQuery.data !== undefined && !isUnsettled(paymentQuery.data);
   const skeleton = <SkeletonList count={1} />;
 
   return (
@@ -49,11 +58,17 @@ function WholeBill({ payment, wallet }: { payment: Payment; wallet: Wallet }): R
   const isPayer = useSession((session) => session.userId === payment.payerId);
   const payments = [payment, ...useRestOfBill(payment, wallet)];
   const amount = formatRupees(sumPaise(payments));
-  const { trip } = payment;
+  const { lockedByTripId } = payment;
+  // A driver who collects an earlier due is not shown its trip, so theirs stands in.
+  const trip =
+    payment.trip ?? (lockedByTripId ? ({ kind: 'taxi', id: lockedByTripId } as const) : null);
+  const isPaid = payments.every((line) =>
+    isPayer ? line.status === 'succeeded' : paymentStateOf(line) === 'paid',
+  );
 
   return (
     <>
-      {payments.every(({ status }) => status === 'succeeded') && (
+      {isPaid && (
         <EmptyState
           icon={Check}
           tone="brand"
@@ -66,7 +81,7 @@ function WholeBill({ payment, wallet }: { payment: Payment; wallet: Wallet }): R
           <MenuRow
             icon={Route}
             label={t('money.pay.openTrip')}
-            caption={formatDayTime(payment.createdAt)}
+            caption={nameTripOf(payment) ?? formatDayTime(payment.createdAt)}
             onPress={() => navigation.navigate('TripDetail', trip)}
           />
         </MenuGroup>

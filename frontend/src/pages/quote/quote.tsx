@@ -10,7 +10,6 @@ import { Button, MapScreen, Notice, OfflineReason } from '../../components';
 import { SeatSuggestions } from '../../components/carpool/seat-suggestions';
 import { PaymentChoiceField, usePaymentChoice } from '../../components/money';
 import { RouteMap } from '../../components/places/route-map';
-import { DuesLine } from '../../components/taxi/fare-lines';
 import { PickupTimeChip } from '../../components/taxi/pickup-time-chip';
 import { t, type TextKey } from '../../i18n';
 import type { ScreenProps } from '../../router/routes';
@@ -19,6 +18,7 @@ import { ClassList, ClassListSkeleton } from './components/class-list';
 import { NoteChip } from './components/note-chip';
 import { PayDuesFirst } from './components/pay-dues-first';
 import { RouteSummary } from './components/route-summary';
+import { TotalWithDues } from './components/total-with-dues';
 import { useBookTaxi } from './use-book-taxi';
 import { useFreshQuote } from './use-fresh-quote';
 
@@ -49,9 +49,9 @@ function RouteQuote({
   const { query, quote, wasRenewed, renew } = useFreshQuote(stops, scheduledAt);
   const farePaise =
     quote?.fares.find((fare) => fare.vehicleClass === vehicleClass)?.fareEstimatePaise ?? 0;
-  const payment = usePaymentChoice(farePaise, draft.payment ?? undefined);
-  const booking = useBookTaxi(renew);
   const duesPaise = quote?.duesPaise ?? 0;
+  const payment = usePaymentChoice(farePaise, draft.payment ?? undefined, duesPaise);
+  const booking = useBookTaxi(renew);
   const owesTooMuch = duesPaise > useRules().wallet.maxDuesPaise;
 
   function book(): void {
@@ -100,7 +100,7 @@ function RouteQuote({
         ) : (
           <>
             {wasRenewed && <Notice tone="warning" message={t('taxi.quote.renewed')} />}
-            <DuesLine duesPaise={duesPaise} />
+            {duesPaise > 0 && <TotalWithDues farePaise={farePaise} duesPaise={duesPaise} />}
             <PaymentChoiceField payment={payment}>
               <PickupTimeChip
                 scheduledAt={scheduledAt}

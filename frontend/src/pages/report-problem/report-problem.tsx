@@ -37,13 +37,15 @@ export function ReportProblemPage({
   navigation,
   route,
 }: ScreenProps<'ReportProblem'>): ReactElement {
+  const { tripRef, topic: givenTopic, text: givenText = '' } = route.params;
   const { control, handleSubmit } = useForm({
     resolver: zodResolver(newReportSchema),
-    defaultValues: { tripRef: route.params.tripRef, text: '' },
+    defaultValues: { tripRef, topic: givenTopic, text: givenText },
   });
   const { field, fieldState } = useController({ control, name: 'topic' });
   const { value: chosen, onChange: choose } = field;
-  const hasText = useWatch({ control, name: 'text' }).trim() !== '';
+  const text = useWatch({ control, name: 'text' }).trim();
+  const hasOwnText = text !== '' && text !== givenText;
   const report = useAction(api.reportProblem);
   const submit = handleSubmit((problem) => report.mutate(problem));
 
@@ -95,7 +97,7 @@ export function ReportProblemPage({
         maxLength={MAX_REPORT_LENGTH}
       />
       <LeaveQuestion
-        isNeeded={hasText && !report.isSuccess}
+        isNeeded={hasOwnText && !report.isSuccess}
         title={t('trips.report.discardTitle')}
         message={t('trips.report.discardBody')}
         confirmLabel={t('trips.report.discard')}

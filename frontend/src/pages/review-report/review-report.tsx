@@ -42,8 +42,8 @@ export function ReviewReportPage({ navigation, route }: ScreenProps<'ReviewRepor
                 <Notice tone="brand" title={t('staff.report.answered')} message={report.answer} />
               ) : null}
             </Card>
-            <ReportedTrip report={report} />
             {report.payments.length > 0 && <ReportedPayments report={report} />}
+            <ReportedTrip report={report} />
             <People trip={report.trip} />
             {isAnswering && (
               <NoteSheet

@@ -11,7 +11,9 @@ import { formatFullDate, formatTime } from '../../../i18n/format';
 
 export function FareTicket({ trip }: { trip: TaxiTrip }): ReactElement {
   const { bill, driver, vehicle, startedAt, endedAt } = trip;
-  const isPaid = trip.payments.every(({ status }) => status === 'succeeded');
+  const isPaid = trip.payments.every(
+    ({ status, remedy }) => status === 'succeeded' || remedy === 'corrected',
+  );
   return (
     <Ticket
       head={

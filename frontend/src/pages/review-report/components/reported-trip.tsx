@@ -1,4 +1,4 @@
-import { formatRupees, type ReportCase } from '@humraah/contract';
+import { formatRupees, remedyFor, type ReportCase } from '@humraah/contract';
 import { useState, type ReactElement } from 'react';
 
 import { api } from '../../../api/api';
@@ -16,12 +16,18 @@ import { ConfirmAction } from '../../../components/confirm-action';
 import { TripStatusTag } from '../../../components/trips';
 import { t } from '../../../i18n';
 import { formatDayTime, formatDistance, formatDuration } from '../../../i18n/format';
+import { CorrectFareSheet } from './correct-fare-sheet';
+import { TripLines } from './trip-lines';
 
 const FARE_SIDES = ['quoted', 'billed'] as const;
 
 export function ReportedTrip({ report }: { report: ReportCase }): ReactElement {
-  const { kind, status, startsAt, stops, fare, closesBy } = report.trip;
+  const { kind, status, startsAt, stops, times, fare, closesBy } = report.trip;
   const [isAsking, setIsAsking] = useState(false);
+  const [isCorrecting, setIsCorrecting] = useState(false);
+  const canCorrect =
+    fare !== null &&
+    report.payments.some((payment) => payment.kind === 'fare' && remedyFor(payment));
 
   return (
     <Card>
@@ -33,6 +39,11 @@ export function ReportedTrip({ report }: { report: ReportCase }): ReactElement {
         <TripStatusTag kind={kind} status={status} isLive={closesBy !== null} />
       </Row>
       <RouteRail stops={stops} compact />
+      <TripLines trip={report.trip} />
+      {times.length > 0 && <Divider />}
+      {times.map(({ step, at }) => (
+        <DetailRow key={step} label={t(`staff.report.step.${step}`)} value={formatDayTime(at)} />
+      ))}
       {fare && <Divider />}
       {fare &&
         FARE_SIDES.map((side) => (
@@ -43,6 +54,22 @@ export function ReportedTrip({ report }: { report: ReportCase }): ReactElement {
             value={formatRupees(fare[side].farePaise)}
           />
         ))}
+      {canCorrect && (
+        <Button
+          variant="secondary"
+          size="small"
+          label={t('staff.report.correct.action')}
+          onPress={() => setIsCorrecting(true)}
+        />
+      )}
+      {fare && isCorrecting && (
+        <CorrectFareSheet
+          reportId={report.id}
+          billedPaise={fare.billed.farePaise}
+          suggestedPaise={report.figures?.meteredPaise}
+          onClose={() => setIsCorrecting(false)}
+        />
+      )}
       {closesBy && (
         <Button
           variant="secondary"

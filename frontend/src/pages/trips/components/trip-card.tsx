@@ -19,6 +19,7 @@ import {
   Icon,
   RouteRail,
   Row,
+  Tag,
   Text,
 } from '../../../components';
 import { TripStatusTag } from '../../../components/trips';
@@ -71,6 +72,7 @@ export function TripCard({ trip }: { trip: TripSummary }): ReactElement {
           </Column>
           {trip.amountPaise > 0 && <Text variant="title">{formatRupees(trip.amountPaise)}</Text>}
         </Row>
+        <TakenBack trip={trip} />
       </View>
       {nextAction && (
         <Row gap="sm" style={styles.action}>
@@ -84,6 +86,24 @@ export function TripCard({ trip }: { trip: TripSummary }): ReactElement {
         </Row>
       )}
     </Card>
+  );
+}
+
+function TakenBack({ trip }: { trip: TripSummary }): ReactElement | null {
+  const { refundedPaise, waivedPaise } = trip;
+  if (!refundedPaise && !waivedPaise) return null;
+  return (
+    <Row wrap>
+      {refundedPaise > 0 && (
+        <Tag
+          tone="info"
+          label={t('money.bill.refunded', { amount: formatRupees(refundedPaise) })}
+        />
+      )}
+      {waivedPaise > 0 && (
+        <Tag tone="neutral" label={t('money.bill.waived', { amount: formatRupees(waivedPaise) })} />
+      )}
+    </Row>
   );
 }
 

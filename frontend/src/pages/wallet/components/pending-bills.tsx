@@ -4,6 +4,7 @@ import { useState, type ReactElement } from 'react';
 
 import { Button, Column, MenuGroup, MenuRow, SectionTitle } from '../../../components';
 import { groupIntoBills, type Bill } from '../../../components/money/bills';
+import { nameTripOf } from '../../../components/money/payment-words';
 import { t } from '../../../i18n';
 import { KIND_ICONS } from '../kind-icons';
 
@@ -41,31 +42,38 @@ export function PendingBills({ side, payments }: PendingBillsProps): ReactElemen
 
 function BillRow({ bill, isPayer }: { bill: Bill; isPayer: boolean }): ReactElement {
   const navigation = useNavigation();
-  const { id, kind, isDue, isCharging, lockedByTripId } = bill.lead;
-  const open = (): void => navigation.navigate('Pay', { paymentId: id });
-  const canPayNow = isPayer && isDue && !isCharging && !lockedByTripId;
+  const { lead, state } = bill;
+  const open = (): void => navigation.navigate('Pay', { paymentId: lead.id });
+  const needsPayer = isPayer && (state === 'due' || state === 'claimed');
+  const lines = [t(`money.kind.${lead.kind}`), nameTripOf(lead), describeState(bill, isPayer)];
   return (
     <MenuRow
-      icon={KIND_ICONS[kind]}
-      tone={isPayer && isDue ? 'warning' : 'neutral'}
+      icon={KIND_ICONS[lead.kind]}
+      tone={needsPayer ? 'warning' : 'neutral'}
       label={formatRupees(bill.totalPaise)}
-      caption={`${t(`money.kind.${kind}`)}\n${describeState(bill, isPayer)}`}
+      caption={lines.filter(Boolean).join('\n')}
       onPress={open}
       action={
-        canPayNow && (
-          <Button variant="tonal" size="small" label={t('money.payNow')} onPress={open} />
+        needsPayer && (
+          <Button
+            variant="tonal"
+            size="small"
+            label={t(state === 'due' ? 'money.payNow' : 'money.wallet.answer')}
+            onPress={open}
+          />
         )
       }
     />
   );
 }
 
-function describeState({ lead, payerName, receiverName }: Bill, isPayer: boolean): string {
-  if (lead.isCharging) return t(lead.bankUrl ? 'money.bank.title' : 'money.bank.waitingTitle');
-  if (lead.lockedByTripId && !lead.collectorId) return t('money.state.withAnotherTrip');
-  if (!isPayer) return t('money.wallet.fromName', { name: payerName });
+function describeState({ lead, state, payerName, receiverName }: Bill, isPayer: boolean): string {
+  if (state === 'charging') return t(lead.bankUrl ? 'money.bank.title' : 'money.bank.waitingTitle');
+  if (state === 'disputed') return t('claims.withStaff');
+  if (!isPayer)
+    return t(state === 'claimed' ? 'claims.asked' : 'money.wallet.fromName', { name: payerName });
 
-  const awaitsTheirWord = lead.collectorId !== null || (lead.method === 'cash' && !lead.isDue);
+  const awaitsTheirWord = state === 'with_fare' || (state === 'unpaid' && lead.method === 'cash');
   return t(awaitsTheirWord ? 'money.wallet.awaiting' : 'money.wallet.toName', {
     name: receiverName,
   });
