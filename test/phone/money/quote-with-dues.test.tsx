@@ -1,6 +1,6 @@
 import { formatRupees } from '@humraah/contract';
 
-import { indiranagar } from '../../places';
+import { indiranagar, koramangala } from '../../places';
 import { aCard, runUpFee, topUp } from '../../steps/money';
 import {
   anApprovedUser,
@@ -8,12 +8,13 @@ import {
   eventually,
   launchApp,
   phone,
+  screen,
   see,
   serverUrl,
   tap,
 } from '../harness';
 
-/** The rider owes ₹30, and pays by wallet. */
+/** The rider owes ₹30, and pays by wallet. Gives the Mini's fare. */
 async function openQuote(balancePaise: number) {
   const rider = await aUser();
   await rider.savePlace({ kind: 'home', place: indiranagar });
@@ -22,15 +23,17 @@ async function openQuote(balancePaise: number) {
   await rider.setDefaultPayment({ paymentMethod: 'wallet' });
   await runUpFee(serverUrl(), rider, await anApprovedUser());
   await launchApp({ signedInAs: rider });
+  await screen.findByLabelText(/^Pickup: /);
   await tap('Taxi to Home');
+  const { fares } = await rider.createQuote({ stops: [koramangala, indiranagar] });
+  return Number(fares[0]?.fareEstimatePaise);
 }
 
 it('suggests a top-up for the fare and the dues together', async () => {
-  await openQuote(5000);
+  const farePaise = await openQuote(5000);
 
-  const sum = await see(/^₹\d+ fare \+ ₹30 earlier dues$/);
+  await see(formatRupees(farePaise + 3000));
 
-  const farePaise = parseInt(String(sum.props.children).slice(1)) * 100;
   expect(await see(`Top up ${formatRupees(farePaise + 3000 - 5000)}`)).toBeOnTheScreen();
 });
 

@@ -42,7 +42,7 @@ export const scenes: Scenes = {
 
     const staff = await openPhone({ signedInAs: await aVerifier() });
     await staff.tap(t('shell.tabs.Profile'));
-    await staff.tap(new RegExp(t('staff.title')));
+    await staff.tap(t('staff.title'));
     await staff.tap(t('staff.queues.reports.title'));
     await staff.tap(t('claims.case.claim_objection.title'));
     await staff.see(t('staff.report.uphold.action'));

@@ -75,7 +75,7 @@ export const scenes: Scenes = {
     await shot('09-report');
     await tap(t('staff.report.refund.action'));
     await shot('10-refund');
-    await tap(t('common.notNow'));
+    await tap(t('common.close'));
     await tap(t('staff.report.answer'));
     await shot('11-answer');
   },
