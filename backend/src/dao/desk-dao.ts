@@ -68,10 +68,8 @@ export function listOpenReportsAfter(
   );
 }
 
-export interface TripCourseRow extends Record<TripStep, Date | null> {
-  polyline: string;
-  drivenPolyline: string | null;
-}
+export type TripCourseRow = Record<TripStep, Date | null> &
+  Pick<ReportCase['trip'], 'polyline' | 'drivenPolyline' | 'endedBy' | 'seatVerdict'>;
 
 /** The lines and times of a taxi trip or a carpool ride. A booking has those of its ride. */
 export function getTripCourse(
@@ -81,11 +79,12 @@ export function getTripCourse(
 ): Promise<TripCourseRow> {
   return db.one(
     `SELECT polyline, driven_polyline, created_at AS booked, assigned_at AS assigned,
-       arrived_at AS arrived, started_at AS started, ended_at AS ended
+       arrived_at AS arrived, started_at AS started, ended_at AS ended,
+       ending ->> 'by' AS ended_by, NULL AS seat_verdict
      FROM taxi_trips WHERE id = $1
      UNION ALL
      SELECT r.polyline, r.driven_polyline, b.created_at, NULL, NULL, r.started_at,
-       coalesce(b.ended_at, r.ended_at)
+       coalesce(b.ended_at, r.ended_at), NULL, b.verdict
      FROM carpool_rides r LEFT JOIN bookings b ON b.id = $1 WHERE r.id = $2`,
     [tripRef, rideId],
   );

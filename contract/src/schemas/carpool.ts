@@ -154,7 +154,7 @@ const bookingReasonSchema = z.enum([
 export type BookingReason = z.infer<typeof bookingReasonSchema>;
 
 /** What the car's trace says about a booking. */
-const seatVerdictSchema = z.enum(['carried', 'never_came', 'unknown']);
+export const seatVerdictSchema = z.enum(['carried', 'never_came', 'unknown']);
 export type SeatVerdict = z.infer<typeof seatVerdictSchema>;
 
 export const liveSeatVerdictSchema = z.object({

@@ -1,9 +1,11 @@
 import { z } from 'zod';
 import { normaliseBankReference } from '../rules/bank-reference';
 import { publicUserSchema } from './account';
+import { seatVerdictSchema } from './carpool';
 import { byIdSchema, idSchema, normalised, text, timestampSchema } from './common';
 import { paymentSchema, paymentStateSchema, payoutSchema } from './money';
 import { stopsSchema } from './places';
+import { endedBySchema } from './taxi';
 import { tripLinkSchema } from './trip-link';
 import { reportSchema, tripSummarySchema } from './trips';
 import { vehicleSchema, verificationSchema } from './verification';
@@ -93,6 +95,10 @@ export const reportCaseSchema = openReportSchema.extend({
     traveller: publicUserSchema.nullable(),
     driver: publicUserSchema.nullable(),
     vehicle: vehicleSchema.nullable(),
+    /** Who ended a taxi trip. */
+    endedBy: endedBySchema.nullable(),
+    /** What the trace showed of a booked seat. */
+    seatVerdict: seatVerdictSchema.nullable(),
     /** Given for a completed taxi trip. */
     fare: z.object({ quoted: fareBasisSchema, billed: fareBasisSchema }).nullable(),
     /** What closing the trip would do. Null unless it is live. */

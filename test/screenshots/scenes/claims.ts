@@ -58,7 +58,7 @@ export const scenes: Scenes = {
     await staff.shot('11-correct-fare');
   },
 
-  async 'debts on a quote, on receipts and on Trips'(openPhone) {
+  async 'debts on a quote and on receipts'(openPhone) {
     const [rider, driver] = [await aRider(), await aDriver()];
     await rider.savePlace({ kind: 'home', place: indiranagar });
     await topUp(rider, 15_000);
@@ -67,14 +67,17 @@ export const scenes: Scenes = {
     await runUpFee(serverUrl(), rider, driver);
     const declined = await runUpFare(rider, driver, { paymentMethod: 'card' }, serverUrl());
 
-    const { t, tap, see, shot, openLink, scrollTo } = await openPhone({ signedInAs: rider });
-    await see(t('taxi.home.change'));
-    await tap(t('taxi.home.taxiTo', { place: t('places.home') }));
-    await see(t('money.bill.withDues'));
-    await shot('12-quote-with-dues');
+    const quoting = await openPhone({ signedInAs: rider });
+    const { t } = quoting;
+    await quoting.see(t('taxi.home.change'));
+    await quoting.tap(t('taxi.home.taxiTo', { place: t('places.home') }));
+    await quoting.see(t('money.bill.withDues'));
+    await quoting.shot('12-quote-with-dues');
 
     const short = await runUpFare(rider, driver);
     await driver.markReceived({ id: short.id });
+    const { tap, see, shot, openLink, scrollTo } = await openPhone({ signedInAs: rider });
+    await see(t('taxi.home.change'));
     await openLink(`humraah://trip/taxi/${declined.tripRef}`);
     await scrollTo(t('money.bill.carriedOver'));
     await shot('13-carried-over');

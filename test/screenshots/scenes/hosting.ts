@@ -151,7 +151,7 @@ export const scenes: Scenes = {
     await tap(t('hosting.passenger.missed'));
     await shot('26-not-picked-up');
     await tap(t('hosting.passenger.missedConfirm'));
-    await see(t('money.state.refunded'));
+    await see(t('money.states.refunded'));
     await tap(t('common.close'));
     await tap(t('hosting.run.stops'));
     await shot('27-stops');

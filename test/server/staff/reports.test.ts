@@ -40,6 +40,17 @@ describe('a report', () => {
     });
   });
 
+  it('shows the quoted and driven lines, the times and who ended the trip', async () => {
+    const { verifier, id, trip } = await aReportedFare();
+
+    expect((await verifier.getReportCase({ id })).trip).toMatchObject({
+      polyline: trip.polyline,
+      drivenPolyline: trip.drivenPolyline,
+      times: expect.arrayContaining([{ step: 'ended', at: trip.endedAt }]),
+      endedBy: 'driver',
+    });
+  });
+
   it('about safety goes before older ones', async () => {
     const { verifier, rider, trip } = await aReportedFare();
 

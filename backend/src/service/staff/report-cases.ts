@@ -62,6 +62,8 @@ export async function getReportCase(
       const at = course[step]?.toISOString();
       return at ? [{ step, at }] : [];
     }),
+    endedBy: course.endedBy,
+    seatVerdict: course.seatVerdict,
     fare: report.fare,
     closesBy: report.closesBy,
     traveller,

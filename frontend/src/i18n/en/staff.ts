@@ -112,6 +112,17 @@ export const staff = {
       started: 'Started',
       ended: 'Ended',
     },
+    endedBy: {
+      driver: 'The driver ended the trip.',
+      rider: 'The rider ended the trip.',
+      staff: 'Staff ended the trip.',
+      server: 'Nobody ended the trip, so it ended by itself.',
+    },
+    seatVerdict: {
+      carried: 'GPS shows the car stopping for this passenger and reaching their stop.',
+      never_came: 'GPS shows that the car never came for this passenger.',
+      unknown: 'GPS does not show whether this passenger rode.',
+    },
     aboveEstimate: 'This is the part of the fare that is far above the estimate.',
     mark: {
       paid: '%{name} marked it paid',

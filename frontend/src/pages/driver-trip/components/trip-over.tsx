@@ -1,4 +1,10 @@
-import { formatRupees, type TaxiTrip } from '@humraah/contract';
+import {
+  formatRupees,
+  isUndecidedClaim,
+  paymentStateOf,
+  type Payment,
+  type TaxiTrip,
+} from '@humraah/contract';
 import { useNavigation } from '@react-navigation/native';
 import Check from 'lucide-react-native/icons/check';
 import X from 'lucide-react-native/icons/x';
@@ -7,6 +13,7 @@ import type { ReactElement } from 'react';
 import { useDriverState } from '../../../api/driver';
 import { Button, Card, Column, IconTile, RouteRail, Screen, Text } from '../../../components';
 import { PaymentPanel } from '../../../components/money';
+import { isUnsettled } from '../../../components/money/bills';
 import { Outcome } from '../../../components/outcome';
 import { EndingNote } from '../../../components/taxi/ending-note';
 import { FareLines } from '../../../components/taxi/fare-lines';
@@ -21,7 +28,7 @@ const WHO_CANCELLED = { rider: 'byRider', driver: 'byDriver', staff: 'byStaff' }
 export function TripOver({ trip }: { trip: TaxiTrip }): ReactElement {
   const leave = useWayOn(trip);
   const { bill, cancellation, payments } = trip;
-  const mustCollect = bill !== null && payments.some(({ status }) => status === 'pending');
+  const mustCollect = bill !== null && payments.some(isToCollectNow);
 
   return (
     <Screen
@@ -50,6 +57,11 @@ export function TripOver({ trip }: { trip: TaxiTrip }): ReactElement {
       {mustCollect && <Button {...leave} variant="secondary" />}
     </Screen>
   );
+}
+
+/** A claim waits for the rider or for staff, so it does not keep the driver here. */
+function isToCollectNow(payment: Payment): boolean {
+  return isUnsettled(payment) && !isUndecidedClaim(paymentStateOf(payment));
 }
 
 /** To the console, unless the driver has already accepted their next trip. */

@@ -108,7 +108,7 @@ function findWarning(booking: Booking): string | null {
   const owedPaise = sumToReturn(booking);
   if (owedPaise > 0) return t('hosting.passenger.toReturn', { amount: formatRupees(owedPaise) });
   if (booking.payments.some(({ refundedTo }) => refundedTo && !isPaidDirectly(refundedTo)))
-    return t('money.state.refunded');
+    return t('money.states.refunded');
   const duePaise = sumToCollect(booking);
   return duePaise > 0 ? t('hosting.passenger.toCollect', { amount: formatRupees(duePaise) }) : null;
 }

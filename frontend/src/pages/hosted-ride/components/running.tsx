@@ -1,4 +1,4 @@
-import { formatRupees, type Booking } from '@humraah/contract';
+import { formatRupees, paymentStateOf, type Booking } from '@humraah/contract';
 import Banknote from 'lucide-react-native/icons/banknote';
 import Check from 'lucide-react-native/icons/check';
 import type { ReactElement } from 'react';
@@ -78,10 +78,12 @@ function PassengerChip({
 }): ReactElement {
   const duePaise = sumToCollect(booking);
   const values = { name: namePassengers(booking), amount: formatRupees(duePaise) };
+  const isOnTheirWord = booking.payments.some((payment) => paymentStateOf(payment) === 'says_paid');
+  const paidWords = isOnTheirWord ? 'claims.saysPaid' : 'hosting.run.paid';
   return (
     <Chip
       icon={duePaise > 0 ? Banknote : Check}
-      label={t(duePaise > 0 ? 'hosting.run.owes' : 'hosting.run.paid', values)}
+      label={t(duePaise > 0 ? 'hosting.run.owes' : paidWords, values)}
       onPress={onPress}
     />
   );

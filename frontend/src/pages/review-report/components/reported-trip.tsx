@@ -22,7 +22,8 @@ import { TripLines } from './trip-lines';
 const FARE_SIDES = ['quoted', 'billed'] as const;
 
 export function ReportedTrip({ report }: { report: ReportCase }): ReactElement {
-  const { kind, status, startsAt, stops, times, fare, closesBy } = report.trip;
+  const { kind, status, startsAt, stops, times, endedBy, seatVerdict, fare, closesBy } =
+    report.trip;
   const [isAsking, setIsAsking] = useState(false);
   const [isCorrecting, setIsCorrecting] = useState(false);
   const canCorrect =
@@ -44,6 +45,8 @@ export function ReportedTrip({ report }: { report: ReportCase }): ReactElement {
       {times.map(({ step, at }) => (
         <DetailRow key={step} label={t(`staff.report.step.${step}`)} value={formatDayTime(at)} />
       ))}
+      {endedBy && <Text>{t(`staff.report.endedBy.${endedBy}`)}</Text>}
+      {seatVerdict && <Text>{t(`staff.report.seatVerdict.${seatVerdict}`)}</Text>}
       {fare && <Divider />}
       {fare &&
         FARE_SIDES.map((side) => (

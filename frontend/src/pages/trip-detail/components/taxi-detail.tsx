@@ -6,6 +6,7 @@ import { refreshQueries } from '../../../api/query-client';
 import { useRating } from '../../../api/trips';
 import { Card, DetailRow, Screen } from '../../../components';
 import { PaymentPanel } from '../../../components/money';
+import { isUnsettled } from '../../../components/money/bills';
 import { FareLines } from '../../../components/taxi/fare-lines';
 import {
   ChatButton,
@@ -29,7 +30,7 @@ interface TaxiDetailProps {
 /** A taxi trip that is scheduled or over. What is left to do on it comes first. */
 export function TaxiDetail({ trip, role }: TaxiDetailProps): ReactElement {
   const isScheduled = trip.status === 'scheduled';
-  const isUnpaid = trip.payments.some(({ status }) => status === 'pending');
+  const isUnpaid = trip.payments.some(isUnsettled);
   // The fee's own payment already says all that the fare lines would.
   const hasOnlyAFee = Boolean(trip.cancellation?.feePaise);
   const payments = <PaymentPanel tripRef={trip.id} payments={trip.payments} />;
