@@ -32,7 +32,7 @@ export function FareLines({ trip }: { trip: TaxiTrip }): ReactElement {
   );
 }
 
-function DuesLine({ duesPaise }: { duesPaise: number }): ReactElement | null {
+export function DuesLine({ duesPaise }: { duesPaise: number }): ReactElement | null {
   if (duesPaise === 0) return null;
   return (
     <DetailRow
