@@ -3,6 +3,7 @@ import type { UserRow } from './user-dao';
 
 /** Everything that is kept for one user alone. Documents go with their photos. */
 export async function deleteBelongings(tx: Tx, userId: string): Promise<void> {
+  await tx.run('DELETE FROM duty_sessions WHERE user_id = $1', [userId]);
   await tx.run('DELETE FROM sessions WHERE user_id = $1', [userId]);
   await tx.run('DELETE FROM photos WHERE owner_id = $1', [userId]);
   await tx.run('DELETE FROM saved_places WHERE user_id = $1', [userId]);
