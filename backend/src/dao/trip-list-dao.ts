@@ -44,6 +44,10 @@ export type TripKey = [startsAt: string, seq: number, id: string];
 
 const NO_ID = '00000000-0000-0000-0000-000000000000';
 const LIVE_TAXI = "status IN ('requested', 'assigned', 'arriving', 'in_progress')";
+/** A taxi trip that ended away from its drop-off lists the stops that it reached, and then that place. */
+const TRAVELLED_STOPS = `CASE WHEN ending ->> 'place' IS NULL THEN stops
+  ELSE jsonb_path_query_array(stops, '$[0 to $idx]', jsonb_build_object('idx', next_stop_idx - 1))
+    || (ending -> 'place') END`;
 
 const HISTORIES = [
   { role: 'rider', table: 'taxi_trips', time: 'starts_at', seq: 'seq' },
@@ -56,7 +60,8 @@ const HISTORIES = [
 // The next four describe one `listed` trip alike. `refs` are the tripRefs that its payments are
 // filed under, and `completed_refs` those that can be rated.
 const TAXI = `
-  SELECT 'taxi' AS kind, status, NULL::uuid AS ride_id, ${LIVE_TAXI} AS is_live, ended_at, stops,
+  SELECT 'taxi' AS kind, status, NULL::uuid AS ride_id, ${LIVE_TAXI} AS is_live, ended_at,
+    ${TRAVELLED_STOPS} AS stops,
     coalesce(tracked_duration_s, duration_s) AS duration_s,
     CASE WHEN ended_at IS NULL THEN fare_estimate_paise
       ELSE coalesce(final_fare_paise, (cancellation ->> 'feePaise')::int, 0) END AS amount_paise,

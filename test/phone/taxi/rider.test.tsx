@@ -29,7 +29,6 @@ import {
   relaunchApp,
   screen,
   see,
-  seeNo,
   serverUrl,
   tap,
   type,

@@ -8,7 +8,6 @@ import {
   aTripInProgress,
   aVerifier,
   clock,
-  db,
   expectMoneyToAddUp,
   resetServer,
   type TestPerson,

@@ -189,18 +189,28 @@ describe('a gap in the pings', () => {
 
 describe('a trip that is ended short of its drop-off', () => {
   async function anAirportTripEndedEarly() {
-    const { driver, car, id } = await aTripWithCar({ stops: [koramangala, airport] });
+    const { rider, driver, car, id } = await aTripWithCar({ stops: [koramangala, airport] });
     await car.driveRoute(6000);
-    return driver.endTaxiTrip({ id });
+    return { rider, trip: await driver.endTaxiTrip({ id }) };
   }
 
   it('records where it really ended', async () => {
-    const trip = await anAirportTripEndedEarly();
+    const { trip } = await anAirportTripEndedEarly();
 
     expect(distanceM(trip.ending.place, along(trip, 6000))).toBeLessThan(50);
   });
 
   it('gives no time for the drop-off', async () => {
-    expect((await anAirportTripEndedEarly()).stopTimes.at(-1)).toBeNull();
+    const { trip } = await anAirportTripEndedEarly();
+
+    expect(trip.stopTimes.at(-1)).toBeNull();
+  });
+
+  it('is listed with that place as its last stop', async () => {
+    const { rider, trip } = await anAirportTripEndedEarly();
+
+    const { items } = await rider.listTrips({ when: 'past' });
+
+    expect(items[0].stops).toEqual([koramangala, trip.ending.place]);
   });
 });

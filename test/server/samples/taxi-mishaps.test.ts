@@ -1,0 +1,43 @@
+import { send } from '@humraah/dev-server/client/http';
+import { expect, it } from 'vitest';
+import { koramangala } from '../../places';
+import { bookTaxi } from '../../steps/taxi';
+import { startSampleServer } from './sample-server';
+
+const { server, skip, signInAs, aPerson } = await startSampleServer('mishaps');
+
+async function bookWith(mishap: string) {
+  await send(server.url, { method: 'post', url: '/dev/taxi-mishap', data: { mishap } });
+  const rider = await aPerson();
+  const { id } = await bookTaxi(rider);
+  return { rider, id };
+}
+
+it('leaves the server to end the trip of a simulated driver who forgets End', async () => {
+  const { rider, id } = await bookWith('forgets_end');
+
+  await skip({ hours: 1 });
+
+  expect((await rider.getTaxiTrip({ id })).ending).toMatchObject({ by: 'server' });
+});
+
+it('has a simulated driver who lost the signal send the pings after the end', async () => {
+  const { rider, id } = await bookWith('loses_signal');
+  await skip({ minutes: 30 });
+  await rider.endTaxiTrip({ id, place: koramangala });
+
+  await skip({ seconds: 1 });
+
+  const { items } = await (await signInAs('verifier')).listOpenReports();
+  expect(items.map(({ cause }) => cause)).toContain('late_pings');
+});
+
+it('takes the trip from a simulated driver who never comes', async () => {
+  const { rider, id } = await bookWith('never_comes');
+
+  await skip({ minutes: 11 });
+
+  expect((await rider.cancelTaxiTrip({ id })).lostDrivers).toMatchObject([
+    { reason: 'driver_silent' },
+  ]);
+});
