@@ -10,7 +10,6 @@ import {
   indiranagar,
   resetServer,
   server,
-  topUp,
   type TaxiWish,
   type TestPerson,
 } from '../harness';
