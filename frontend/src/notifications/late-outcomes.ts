@@ -7,12 +7,15 @@ import { api } from '../api/api';
 import { isOnline } from '../api/connection';
 import { refreshQueries } from '../api/query-client';
 import { dropAttempt, readUnanswered, type Attempt } from '../api/send-once';
+import { serverNow } from '../api/server-clock';
 import { showToast } from '../components';
 import { t } from '../i18n';
 import { navigationRef } from '../router/navigation-ref';
 import { whileSignedIn } from '../store/session-store';
 
 const ASK_EVERY_MS = 3000;
+/** A call that the server has not acted on after this long never reached it. */
+const ARRIVES_WITHIN_MS = 2 * 60_000;
 
 interface Outcome {
   message: string;
@@ -22,6 +25,8 @@ interface Outcome {
 }
 
 let isAsking = false;
+/** When each try that never arrived was sent. They need no more asking about. */
+const neverArrived = new Set<number>();
 
 export function launchLateOutcomes(): void {
   whileSignedIn(() => {
@@ -54,21 +59,28 @@ async function showOutcome(attempt: Attempt): Promise<boolean> {
   if (!outcome || !canBeSeen() || !(await dropAttempt(attempt))) return false;
 
   const { message, hasFailed, tab } = outcome;
+  const screen = navigationRef.getCurrentRoute();
   const openTab = (): void => navigationRef.dispatch(StackActions.popTo('Tabs', { screen: tab }));
   // The form has done its job, and another tap on its button would now do it twice.
-  if (!hasFailed && navigationRef.getCurrentRoute()?.key === attempt.screenKey) {
+  if (!hasFailed && screen?.key === attempt.screenKey) {
     if (tab === 'Trips') openTab();
     else navigationRef.goBack();
   }
-  const action = tab && { label: t('notifications.open'), onPress: openTab };
+  const isElsewhere = screen?.key !== attempt.screenKey && screen?.name !== tab;
+  const action =
+    tab && isElsewhere ? { label: t('notifications.open'), onPress: openTab } : undefined;
   showToast(message, { kind: hasFailed ? 'error' : 'success', action });
   void refreshQueries();
   return true;
 }
 
-async function findOutcome({ call, key }: Attempt): Promise<Outcome | undefined> {
+async function findOutcome({ call, key, sentAtMs }: Attempt): Promise<Outcome | undefined> {
+  if (neverArrived.has(sentAtMs)) return undefined;
   const { createdId } = await api.getAttempt({ key });
-  if (!createdId) return undefined;
+  if (!createdId) {
+    if (serverNow().getTime() - sentAtMs > ARRIVES_WITHIN_MS) neverArrived.add(sentAtMs);
+    return undefined;
+  }
 
   const [url, body]: [string, { amountPaise: number }] = JSON.parse(call);
   if (url === '/wallet/topups') return findTopUpOutcome(createdId);

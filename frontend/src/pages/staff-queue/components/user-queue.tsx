@@ -60,7 +60,7 @@ function UserCard({ user, standing, onRule }: UserCardProps): ReactElement {
         </Column>
       </Row>
       {standing === 'flagged' && <Comments comments={user.comments} />}
-      {user.suspendedReason ? (
+      {standing === 'suspended' && user.suspendedReason ? (
         <Notice tone="neutral" icon={Ban} message={user.suspendedReason} />
       ) : null}
       {user.earlierDebtPaise > 0 && (
