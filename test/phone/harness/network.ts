@@ -13,8 +13,8 @@ export interface Call {
 export interface Line {
   isUp: boolean;
   calls: Call[];
-  /** By route, what goes wrong with its next call. */
-  faults: Map<string, 'lose_reply' | 'server_error'>;
+  /** By route, what goes wrong with its next call. A route that is `down` fails every call. */
+  faults: Map<string, 'lose_reply' | 'server_error' | 'down'>;
 }
 
 export async function startRelay(serverUrl: string, line: Line) {
@@ -28,8 +28,8 @@ export async function startRelay(serverUrl: string, line: Line) {
     const route = `${method} ${url.split('?')[0]}`;
     const fault = line.faults.get(route);
     line.calls.push({ route, headers });
-    line.faults.delete(route);
-    if (fault === 'server_error') return void outgoing.writeHead(502).end();
+    if (fault !== 'down') line.faults.delete(route);
+    if (fault === 'server_error' || fault === 'down') return void outgoing.writeHead(502).end();
 
     const forwarded = request({ hostname, port, method, path: url, headers, agent: false });
     forwarded.on('error', () => outgoing.destroy());

@@ -98,6 +98,9 @@ export const phone = {
   failNextCall(route: string) {
     phone.line.faults.set(route, 'server_error');
   },
+  failEveryCall(route: string) {
+    phone.line.faults.set(route, 'down');
+  },
   callsTo: (route: string) => phone.line.calls.filter((call) => call.route === route),
   sendAppToBackground: () => tellApp('appState', 'background'),
   bringAppToFront: () => tellApp('appState', 'active'),

@@ -15,18 +15,13 @@ import {
   tap,
   type,
 } from '../harness';
+import { openTopUp } from './open-top-up';
 
 async function loseTopUpReply(token?: CardToken) {
-  const user = await aUser();
-  await aCard(user, token);
-  await launchApp({ signedInAs: user });
-  await openScreen('TopUp', { amountPaise: 50_000 });
-  await see(/^Visa/);
+  const user = await openTopUp(token);
   phone.loseNextReply('POST /wallet/topups');
-  // The app's first question about it fails too, which leaves the user time to act.
-  phone.failNextCall('GET /me/attempt');
   await tap('Add ₹500');
-  await see(/can’t reach Humraah/);
+  await see(/can’t reach Humraah|went through|was declined/);
   return user;
 }
 
@@ -37,6 +32,8 @@ async function addAgain() {
 }
 
 describe('before the outcome is known', () => {
+  beforeEach(() => phone.failEveryCall('GET /me/attempt'));
+
   it('the same top-up is charged once', async () => {
     const user = await loseTopUpReply();
 

@@ -1,26 +1,6 @@
-import { aCard, answerAtBank, topUp, type CardToken } from '../../steps/money';
-import {
-  aUser,
-  clock,
-  launchApp,
-  openScreen,
-  phone,
-  screen,
-  see,
-  seeNo,
-  serverUrl,
-  tap,
-  type,
-} from '../harness';
-
-async function openTopUp(token?: CardToken) {
-  const user = await aUser();
-  await aCard(user, token);
-  await launchApp({ signedInAs: user });
-  await openScreen('TopUp', { amountPaise: 50_000 });
-  await see(/^Visa/);
-  return user;
-}
+import { answerAtBank, topUp } from '../../steps/money';
+import { clock, phone, screen, see, seeNo, serverUrl, tap, type } from '../harness';
+import { openTopUp } from './open-top-up';
 
 it('reads an amount as people write it', async () => {
   await openTopUp();
