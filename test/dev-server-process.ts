@@ -8,6 +8,8 @@ import getPort from 'get-port';
 import pWaitFor from 'p-wait-for';
 
 interface Options {
+  /** Another entry point than the dev server's own. */
+  mainFile?: string;
   env?: Record<string, string>;
   onLogLine?: (line: string) => void;
 }
@@ -66,8 +68,8 @@ async function startProcess(port: number, database: string, options: Options) {
 }
 
 /** Waits until the server answers. */
-async function launch(url: string, { env, onLogLine }: Options) {
-  const server = spawn(process.execPath, ['--import', 'tsx', 'dev/server/main.ts'], {
+async function launch(url: string, { mainFile = 'dev/server/main.ts', env, onLogLine }: Options) {
+  const server = spawn(process.execPath, ['--import', 'tsx', mainFile], {
     cwd: path.resolve(import.meta.dirname, '..'),
     env: { ...process.env, ...env },
     stdio: ['ignore', 'pipe', 'inherit'],

@@ -81,6 +81,7 @@ export async function tally(db: Db) {
        UNION ALL SELECT 'taxi trips booked for later' FROM taxi_trips WHERE scheduled_at IS NOT NULL
        UNION ALL SELECT 'rides: ' || status FROM carpool_rides
        UNION ALL SELECT 'seat bookings: ' || status FROM bookings
+       UNION ALL SELECT 'seats judged: ' || verdict FROM bookings WHERE verdict IS NOT NULL
        UNION ALL SELECT 'payments: ' || kind FROM payments
        UNION ALL SELECT 'paid by ' || method FROM payments
          WHERE status = 'succeeded' AND kind <> 'topup'

@@ -1,10 +1,10 @@
 import { setTimeout as pause } from 'node:timers/promises';
 import { koramangala, northOf } from '../places';
-import type { City } from './city';
+import { noteMishap, type City } from './city';
 import { hostRide } from './host';
 import { unlessRefused, type Phone } from './phone';
-import { pingOnTheWay } from './pings';
-import { settle, visitWallet } from './wallet';
+import { driveRider } from './taxi-ride';
+import { visitWallet } from './wallet';
 
 /** Drives a taxi, and now and then hosts a carpool without going offline. */
 export async function liveAsDriver(city: City, driver: Phone) {
@@ -14,7 +14,7 @@ export async function liveAsDriver(city: City, driver: Phone) {
     else if (offer) await answerOffer(driver, offer.tripId);
     else if (!online) await goOnline(driver);
     else if (city.phase === 'busy' && driver.dice.chance(0.02)) await hostRide(city, driver);
-    else await waitForWork(driver);
+    else await waitForWork(city, driver);
   }
 }
 
@@ -24,8 +24,8 @@ async function goOnline(driver: Phone) {
   await unlessRefused(driver.emit('driver:online', wish));
 }
 
-async function waitForWork(driver: Phone) {
-  const ping = { ...chooseStand(driver), at: new Date().toISOString() };
+async function waitForWork(city: City, driver: Phone) {
+  const ping = { ...chooseStand(driver), at: city.clock.now().toISOString() };
   await driver.emit('ping', ping);
   await driver.awaitNews();
 }
@@ -47,13 +47,16 @@ async function driveTrip(city: City, driver: Phone, id: string) {
     await unlessRefused(driver.cancelTaxiTrip({ id, reason: 'vehicle_trouble' }));
     return;
   }
+  if (dice.chance(0.02)) {
+    noteMishap(city, 'driver never came');
+    while ((await driver.getDriverState()).tripId === id) await pause(500);
+    return;
+  }
   // The rider may cancel at any moment before the PIN.
-  if (!(await unlessRefused(pickUp(city, driver, id)))) return;
+  const pickedUp = await unlessRefused(pickUp(city, driver, id));
+  if (!pickedUp) return;
 
-  await pingOnTheWay(city, driver, id);
-  const { payments } = await driver.endTaxiTrip({ id });
-  city.acknowledged.completedIds.push(id);
-  if (dice.chance(0.9)) await settle(driver, payments);
+  await driveRider(city, driver, pickedUp.rider, pickedUp.trip);
   if (dice.chance(0.15)) await visitWallet(driver);
 }
 
@@ -64,10 +67,10 @@ async function pickUp(city: City, driver: Phone, id: string) {
 
   // Some riders cancel at the kerb, too late for it to be free, just as the PIN goes in.
   const cancelsLate = driver.dice.chance(0.15);
-  if (cancelsLate) await pause(1000);
-  const [, started] = await Promise.all([
+  if (cancelsLate) await pause(100);
+  const [, trip] = await Promise.all([
     cancelsLate && unlessRefused(rider.cancelTaxiTrip({ id })),
     driver.startTaxiTrip({ id, pin }),
   ]);
-  return started;
+  return { rider, trip };
 }

@@ -5,13 +5,14 @@ import type { DevUserWish } from '@humraah/dev-server/client/dev-user';
 import type { City } from './city';
 import { liveAsDriver } from './driver';
 import { liveAsHost } from './host';
-import { openPhone } from './phone';
+import { openPhone, type Phone } from './phone';
 import { liveAsRider } from './rider';
 import { topUp } from './wallet';
 
-const RIDERS = 36;
-const DRIVERS_PER_CLASS = 8;
-const HOSTS = 4;
+const RIDERS = 60;
+const DRIVERS_PER_CLASS = 16;
+const HOSTS = 12;
+const SECOND_PHONES = 4;
 
 export async function signUpPeople(city: City, seed: string) {
   function signUp(count: number, role: string, wish?: DevUserWish) {
@@ -28,9 +29,11 @@ export async function signUpPeople(city: City, seed: string) {
       signUp(DRIVERS_PER_CLASS, vehicleClass, { vehicleClass }),
     ),
   );
-  city.signal.addEventListener('abort', () => {
-    for (const phone of [...city.riders, ...hosts, ...drivers]) phone.switchOff();
-  });
+  for (const driver of drivers.slice(0, SECOND_PHONES)) {
+    city.secondPhones.set(driver.id, await signInAgain(city, seed, driver));
+  }
+  const phones = [...city.riders, ...hosts, ...drivers, ...city.secondPhones.values()];
+  city.signal.addEventListener('abort', () => phones.forEach((phone) => phone.switchOff()));
 
   /** Resolves once the city has closed and the last driver has gone home. */
   return async function live() {
@@ -40,6 +43,14 @@ export async function signUpPeople(city: City, seed: string) {
     ]).then(() => (city.phase = 'closed'));
     await Promise.all([travelling, ...drivers.map((driver) => liveAsDriver(city, driver))]);
   };
+}
+
+async function signInAgain(city: City, seed: string, driver: Phone) {
+  const { name, phone, upiId } = await driver.getMe();
+  const second = await openPhone(city, seed, { name, phone: String(phone) });
+  // Signing in through the dev route clears the UPI ID.
+  await second.updateMe({ upiId });
+  return second;
 }
 
 /** Stands for the payers at their banks' pages, who approve three charges in four. */

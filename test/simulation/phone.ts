@@ -16,7 +16,11 @@ const ENDINGS = ['completed', 'cancelled', 'no_driver'];
 export type Phone = Awaited<ReturnType<typeof openPhone>>;
 
 /** A person with every test card, whose phone tries again, on either server, until it has a yes or a no. */
-export async function openPhone(city: Omit<City, 'riders'>, seed: string, wish?: DevUserWish) {
+export async function openPhone(
+  city: Omit<City, 'riders' | 'secondPhones'>,
+  seed: string,
+  wish?: DevUserWish,
+) {
   const balancer = createDice(`${seed} balancer`);
   const anyServer = () => balancer.pick(city.serverUrls);
   let person = await createPerson(anyServer(), wish);

@@ -3,6 +3,7 @@ import { vehicleClassSchema, type TaxiTrip } from '@humraah/contract';
 import { addSeconds } from 'date-fns/addSeconds';
 import { indiranagar, koramangala, mgRoad, northOf } from '../places';
 import type { City } from './city';
+import { SPEED } from './clock';
 import { unlessRefused, type Phone } from './phone';
 import { choosePayment, settle, topUp, visitWallet } from './wallet';
 
@@ -12,7 +13,7 @@ export async function liveAsRider(city: City, rider: Phone) {
     if (dice.chance(0.2)) await topUp(rider);
     if (dice.chance(0.1)) await visitWallet(rider);
 
-    const booked = await bookTaxi(rider);
+    const booked = await bookTaxi(city, rider);
     if (!booked) continue;
     if (dice.chance(0.15)) {
       await pause(dice.below(500));
@@ -25,12 +26,12 @@ export async function liveAsRider(city: City, rider: Phone) {
   }
 }
 
-async function bookTaxi(rider: Phone) {
+async function bookTaxi(city: City, rider: Phone) {
   const { dice } = rider;
   const quote = await unlessRefused(
     rider.createQuote({
-      stops: [northOf(koramangala, dice.below(1000)), dice.pick([indiranagar, mgRoad])],
-      scheduledAt: dice.chance(0.1) ? addSeconds(new Date(), 4).toISOString() : null,
+      stops: [northOf(koramangala, 1000 + dice.below(1500)), dice.pick([indiranagar, mgRoad])],
+      scheduledAt: dice.chance(0.1) ? addSeconds(city.clock.now(), 3 * SPEED).toISOString() : null,
     }),
   );
   if (!quote) return undefined;

@@ -3,35 +3,22 @@ import { createLog } from '@humraah/backend/create-log';
 import { openDatabase, type Database } from '@humraah/backend/dao/db';
 import type { BrokenInvariant } from '@humraah/backend/dao/find-broken';
 import { findBrokenInvariants } from '@humraah/backend/dao/invariants-dao';
+import { subSeconds } from 'date-fns/subSeconds';
 import pWaitFor from 'p-wait-for';
 import { cutConnections } from '../cut-connections';
 import { startDevServerProcess, type ServerProcess } from '../dev-server-process';
 import { findDisagreements, findUnfinished, isUnexplainedError, tally } from './audit';
+import { findUnfairBills, listWrongFares } from './audit-bills';
 import { createCity, type City } from './city';
+import { createCityClock, SPEED } from './clock';
 import { createDice } from './dice';
 import { answerAtBanks, signUpPeople } from './people';
+import { SETTINGS } from './settings';
 
 const STANDSTILL_MS = 90_000;
 const SETTLING_MS = 30_000;
-const UNLIMITED = 1_000_000;
-
-/** Time runs at its real pace, so the windows are seconds. The low cap makes wallets overflow. */
-const SETTINGS = {
-  RULES: JSON.stringify({
-    taxi: {
-      scheduleMinAheadS: 1,
-      dispatchLeadS: 1,
-      searchWindowS: 15,
-      offerWindowS: 5,
-      freeCancelS: 0,
-    },
-    carpool: { seatHoldS: 2 },
-    wallet: { capPaise: 100_000 },
-  }),
-  RATE_LIMITS: JSON.stringify({ booking: UNLIMITED, money: UNLIMITED }),
-  LOST_CARD_ANSWERS: '0.2',
-  LOG_LEVEL: 'error',
-};
+/** A deadline counts as stuck only after this many real seconds. */
+const STUCK_AFTER_S = 30;
 
 interface Plan {
   seed: string;
@@ -43,8 +30,10 @@ interface Plan {
 /** Runs a city through its faults on two servers and a database of its own, and audits it. */
 export async function simulate(plan: Plan) {
   const errors: object[] = [];
+  const startMs = Date.now();
   const first = await startDevServerProcess({
-    env: SETTINGS,
+    mainFile: 'test/simulation/server-main.ts',
+    env: { ...SETTINGS, CITY_START_MS: String(startMs) },
     onLogLine: (line) => isUnexplainedError(line) && errors.push(JSON.parse(line)),
   });
   // One connection, which is the one that a cut spares.
@@ -55,6 +44,7 @@ export async function simulate(plan: Plan) {
     const servers = [first, await first.startPeer()];
     const city = createCity(
       servers.map(({ url }) => url),
+      createCityClock(startMs),
       ending.signal,
     );
     const running = runCity(city, servers, db, plan);
@@ -82,16 +72,25 @@ async function runCity(city: City, servers: ServerProcess[], db: Database, plan:
   });
   const counts: Record<string, number> = {
     ...(await tally(db)),
+    ...city.mishaps,
+    'fares checked': city.truth.fares.length,
+    'fares out by over 5% and ₹10': (await listWrongFares(db, city)).length,
+    'rides seen not to be driven': city.truth.undrivenRideIds.length,
     'pings acknowledged': city.acknowledged.pings.length,
     'calls tried again': city.retries,
   };
   const broken = [
     ...brokenMidway,
     ...(await findUnfinished(db)),
-    ...(await findBrokenInvariants(db, new Date())),
+    ...(await checkInvariants(db, city)),
     ...(await findDisagreements(db, city)),
+    ...(await findUnfairBills(db, city)),
   ];
   return { broken, counts };
+}
+
+function checkInvariants(db: Database, { clock }: City) {
+  return findBrokenInvariants(db, subSeconds(clock.now(), STUCK_AFTER_S * SPEED));
 }
 
 /** Takes turns between a cut and a kill, spread over the trips, and then closes the city. */
@@ -111,7 +110,7 @@ async function causeFaults(city: City, servers: ServerProcess[], db: Database, p
     await cutConnections(db);
     await awaitStretch(2 * kill);
     await dice.pick(servers).crashAndRestart();
-    broken.push(...(await findBrokenInvariants(db, new Date())));
+    broken.push(...(await checkInvariants(db, city)));
     plan.onProgress?.(
       `Kill ${kill} of ${plan.kills}: ${city.tripsEnded} trips, ${broken.length} broken`,
     );

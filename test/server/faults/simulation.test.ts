@@ -7,7 +7,7 @@ beforeAll(async () => {
   outcome = await simulate({ seed: 'short', trips: 200, kills: 2 });
 }, 300_000);
 
-it('loses nothing while servers are killed, connections cut and card answers lost', () => {
+it('bills what was driven, and loses nothing, while servers are killed, connections cut and card answers lost', () => {
   expect(outcome.broken).toEqual([]);
 });
 
@@ -16,6 +16,8 @@ it.each([
   'taxi trips: cancelled',
   'taxi trips booked for later',
   'seat bookings: completed',
+  'seats judged: carried',
+  'fares checked',
   'payments: cancellation_fee',
   'paid by cash',
   'paid by card',

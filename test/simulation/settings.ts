@@ -1,0 +1,30 @@
+import { SPEED } from './clock';
+
+const UNLIMITED = 1_000_000;
+
+/** A waiting driver pings only every four real seconds, and must not pass for silent meanwhile. */
+export const SILENT_AFTER_S = 5 * SPEED;
+
+/**
+ * A limit on how long a phone takes to answer is so many real seconds, and those of the road stay
+ * standard. The low cap makes wallets overflow, and the short windows let holds and claims lapse.
+ */
+export const SETTINGS = {
+  RULES: JSON.stringify({
+    taxi: {
+      quoteHoldS: 60 * SPEED,
+      scheduleMinAheadS: SPEED,
+      dispatchLeadS: SPEED,
+      searchWindowS: 15 * SPEED,
+      offerWindowS: 5 * SPEED,
+      freeCancelS: 0,
+    },
+    tracking: { silentAfterS: SILENT_AFTER_S },
+    carpool: { seatHoldS: 2 * SPEED, denialWindowS: 5 * SPEED, maxPricePerKmPaise: 10_000 },
+    claims: { answerWithinS: 5 * SPEED },
+    wallet: { capPaise: 100_000 },
+  }),
+  RATE_LIMITS: JSON.stringify({ booking: UNLIMITED, money: UNLIMITED }),
+  LOST_CARD_ANSWERS: '0.2',
+  LOG_LEVEL: 'error',
+};
