@@ -52,6 +52,9 @@ const STUCK_CHECKS: Checks = {
   'no ride is stuck past its time to start or complete': `
     SELECT id, due_at FROM carpool_rides WHERE due_at < ${LONG_OVERDUE}`,
 
+  'no earning is stuck past the end of its hold': `
+    SELECT payment_id, release_at FROM earning_holds WHERE release_at < ${LONG_OVERDUE}`,
+
   'no seat request is stuck past its expiry': `
     SELECT id, expires_at FROM bookings WHERE expires_at < ${LONG_OVERDUE}`,
 

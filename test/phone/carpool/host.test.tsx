@@ -278,6 +278,7 @@ describe('on the road', () => {
     await openOfferedRides(host);
 
     await tap('Complete ride');
+    await see('Not seen to ride: Asha');
     await tap('Yes, complete');
 
     await see('Into your wallet');

@@ -84,7 +84,7 @@ export const profile = {
       'A taxi is free to cancel until %{free} after a driver accepts. After that it costs %{fee}.',
     noShow: 'A driver who has waited %{wait} at the pickup may cancel, and the same fee applies.',
     cancelSeat:
-      'A carpool seat is refunded in full until the ride starts, and whenever the host cancels.',
+      'A carpool seat is refunded in full until the ride starts. So is one whose host is late, never comes, or cancels before your stop.',
     hosting: 'Hosting and wallet',
     seatPrice: 'Hosts price a seat from %{min} to %{max} a km. Humraah keeps %{percent}% of it.',
     wallet: 'Top up %{min} to %{max} at a time. The wallet holds up to %{cap}.',
