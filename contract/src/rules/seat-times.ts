@@ -1,12 +1,11 @@
-import { addSeconds } from 'date-fns/addSeconds';
 import type { Rules } from './rules';
 
 /** From this moment a passenger whom the car has not come by may cancel, even after Start. */
 export function hostLateAt({ carpool }: Rules, { boardAt }: { boardAt: string }): Date {
-  return addSeconds(boardAt, carpool.hostLateAfterS);
+  return new Date(Date.parse(boardAt) + carpool.hostLateAfterS * 1000);
 }
 
 /** Until this moment "I didn't ride" refunds a booking that the trace could not judge. */
 export function denialClosesAt({ carpool }: Rules, completedAt: Date | string): Date {
-  return addSeconds(completedAt, carpool.denialWindowS);
+  return new Date(new Date(completedAt).getTime() + carpool.denialWindowS * 1000);
 }

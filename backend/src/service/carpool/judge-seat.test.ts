@@ -1,10 +1,9 @@
 import { standardRules } from '@humraah/contract';
-import { koramangala, northOf } from '@humraah/test/places';
 import { describe, expect, it } from 'vitest';
 import { judgeSeat, wasSeenToLeave } from './judge-seat';
 
 const MINUTE_MS = 60_000;
-const atKm = (km) => northOf(koramangala, km * 1000);
+const atKm = (km) => ({ lat: 13 + km / 111.195, lon: 77.6 });
 
 /** Boards 10 km north at minute 20, and gets out 20 km north. */
 const leg = {
@@ -112,10 +111,10 @@ describe('a seat is unknown', () => {
 
 describe('a car is seen to leave', () => {
   it('once it has driven off', () => {
-    expect(wasSeenToLeave(koramangala, aTrace(drive([0, 0], [5, 1])))).toBe(true);
+    expect(wasSeenToLeave(atKm(0), aTrace(drive([0, 0], [5, 1])))).toBe(true);
   });
 
   it('not by standing far from the first stop', () => {
-    expect(wasSeenToLeave(koramangala, aTrace(drive([0, 3], [5, 3])))).toBe(false);
+    expect(wasSeenToLeave(atKm(0), aTrace(drive([0, 3], [5, 3])))).toBe(false);
   });
 });
