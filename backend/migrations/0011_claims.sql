@@ -21,7 +21,7 @@ UPDATE payments SET locked_by_trip_id = NULL, collector_id = NULL
 WHERE locked_by_trip_id IS NOT NULL AND (collector_id IS NULL OR status = 'failed');
 
 -- A receipt finds its dues through this index. Nothing reads billed_dues or taxi_trips.dues_paise
--- any more, but the first release's servers write them during a rolling upgrade, so they stay.
+-- any more, but they stay as the record of what the first release's receipts said.
 CREATE INDEX payments_by_collecting_trip ON payments (locked_by_trip_id)
   WHERE locked_by_trip_id IS NOT NULL;
 DROP INDEX pending_payments_by_lock;

@@ -19,6 +19,50 @@ UPDATE payouts o SET upi_id = u.upi_id, claimed_by = CASE WHEN u.upi_id IS NOT N
 FROM users u
 WHERE u.id = o.user_id AND o.sent_at IS NULL AND o.claimed_by IS NOT NULL AND o.upi_id IS NULL;
 
+-- The first release left a staff refund waiting for its payee to repay it. The operator now
+-- advances what is missing, and the repayment is owed to the operator. A wallet that is closed, or
+-- has no room under the highest cap, gets a payout instead.
+DO $$
+DECLARE
+  repayment payments;
+  refund_id uuid;
+  payer users;
+BEGIN
+  FOR repayment IN
+    SELECT * FROM payments WHERE kind = 'repayment' AND status <> 'succeeded'
+    ORDER BY amount_paise DESC
+  LOOP
+    SELECT id INTO refund_id FROM payments
+    WHERE trip_ref = repayment.trip_ref AND payer_id = repayment.payee_id AND refunded_to = 'wallet'
+      AND covered_paise = 0 AND refunded_paise >= repayment.amount_paise
+    ORDER BY refunded_paise LIMIT 1;
+    CONTINUE WHEN refund_id IS NULL;
+
+    UPDATE payments SET covered_paise = repayment.amount_paise WHERE id = refund_id;
+    UPDATE payments SET payee_id = NULL,
+      method = CASE WHEN charge_id IS NULL AND collector_id IS NULL THEN 'wallet' ELSE method END
+    WHERE id = repayment.id;
+
+    UPDATE users SET wallet_balance_paise = wallet_balance_paise + repayment.amount_paise
+    WHERE id = repayment.payee_id AND deleted_at IS NULL
+      AND wallet_balance_paise + repayment.amount_paise <= 2000000
+    RETURNING * INTO payer;
+    IF FOUND THEN
+      -- It names the repayment, since a seat's commission has already come back under the seat.
+      INSERT INTO wallet_txns (user_id, type, amount_paise, balance_after_paise,
+        withdrawable_change_paise, payment_id, created_at)
+      VALUES (payer.id, 'refund', repayment.amount_paise, payer.wallet_balance_paise,
+        0, repayment.id, now());
+    ELSE
+      INSERT INTO payouts (user_id, amount_paise, cause, payment_id, created_at)
+      SELECT id, repayment.amount_paise,
+        CASE WHEN deleted_at IS NULL THEN 'over_cap' ELSE 'account_deleted' END,
+        refund_id, repayment.created_at
+      FROM users WHERE id = repayment.payee_id;
+    END IF;
+  END LOOP;
+END $$;
+
 -- Every bank reference that has been recorded. Older payouts may share one, so their own column
 -- cannot be unique.
 CREATE TABLE bank_references (reference text PRIMARY KEY);

@@ -18,7 +18,8 @@ import { sendPayout } from '../../steps/leaving';
 import { answerAtBank } from '../../steps/money';
 import { acceptTrip, completeTrip, driveTrip, goOnline } from '../../steps/taxi';
 
-const { people, trips, rides, bookings, payoutIds } = contents;
+const { trips, rides, bookings, payoutIds } = contents;
+const { riderOwedRefund, ...people } = contents.people;
 
 let server: UpgradedServer;
 
@@ -56,6 +57,12 @@ describe('reading back', () => {
       expect({ ...person.user, ...wallet }).toMatchObject(stored);
     },
   );
+
+  it('has paid a staff refund that was waiting for its driver', async () => {
+    expect((await walletOf('riderOwedRefund')).balancePaise).toBe(
+      riderOwedRefund.balancePaise + trips.refundedButUnpaid.finalFarePaise,
+    );
+  });
 
   it.each(Object.entries(trips))('gives the taxi trip %s', async (_, { readBy, ...stored }) => {
     const trip = await (await as(readBy)).getTaxiTrip({ id: stored.id });
@@ -171,7 +178,7 @@ describe('finishing what was live', () => {
     expect((await walletOf('payerAtBank')).balancePaise).toBe(30_000);
   });
 
-  it('passes on a staff refund that its driver still owed', async () => {
+  it('does not pay a staff refund again when its driver repays it', async () => {
     const driver = await as('driverWhoOwesRefund');
     await driver.addCard({ token: 'tok_succeeds' });
     const [due] = (await driver.getWallet()).toPay;
