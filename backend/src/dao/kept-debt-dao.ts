@@ -37,16 +37,12 @@ export async function insertReturnedDebt(
   ]);
 }
 
-/** When a returned debt is paid in part, its remainder is owed to the same person. */
-export async function copyReturnedDebt(
-  tx: Tx,
-  paymentId: string,
-  remainderId: string,
-): Promise<void> {
+/** When a returned debt is paid in part, both parts are owed to the same person. */
+export async function copyReturnedDebt(tx: Tx, paymentId: string, partId: string): Promise<void> {
   await tx.run(
     `INSERT INTO returned_debts (payment_id, payee_id)
      SELECT $2, payee_id FROM returned_debts WHERE payment_id = $1 ON CONFLICT DO NOTHING`,
-    [paymentId, remainderId],
+    [paymentId, partId],
   );
 }
 

@@ -3,9 +3,11 @@ import { afterEach, beforeEach, describe, expect, it } from 'vitest';
 import {
   aCard,
   aCompletedTrip,
+  anOfferedRide,
   answerBank,
   aUser,
   aVerifier,
+  bookSeats,
   bookTaxi,
   clock,
   db,
@@ -145,6 +147,20 @@ describe('a debt', () => {
     await payee.markNotReceived({ id: payment.id });
 
     expect(await duesOnSignIn()).toBe(15_000);
+  });
+
+  it('returns for the part of an unpaid seat that the wallet could not cover', async () => {
+    const [{ host, ride }, passenger] = [await anOfferedRide(), await aUser({ phone })];
+    const booking = await bookSeats(passenger, ride, { paymentMethod: 'cash', seats: 2 });
+    await clock.advanceTo(ride.departAt);
+    await host.startRide({ id: ride.id });
+    await host.completeRide({ id: ride.id });
+    await host.markNotReceived({ id: first((await passenger.getWallet()).toPay).id });
+    await topUp(passenger, 5000);
+
+    await passenger.deleteMe();
+
+    expect(await duesOnSignIn()).toBe(booking.amountPaise - 5000);
   });
 
   it('is listed for staff once it has returned', async () => {

@@ -3,16 +3,20 @@ import type { Context } from '../../context';
 import { deleteCardsOf } from '../../dao/card-dao';
 import type { Db, Tx } from '../../dao/db';
 import { copyReturnedDebt } from '../../dao/kept-debt-dao';
-import { listPendingPaymentsBy, sumSeatsHeldFromWallet } from '../../dao/payment-dao';
+import {
+  listPendingPaymentsBy,
+  sumSeatsHeldFromWallet,
+  type PaymentRow,
+} from '../../dao/payment-dao';
 import { getUser, lockUser } from '../../dao/user-dao';
 import { keepUpiIdOnCardRefunds, sumEarningsInHeldSeats } from '../../dao/wallet-closing-dao';
 import { getWalletRow } from '../../dao/wallet-dao';
 import { isDebt, writeOffDebt } from './earlier-debts';
 import { payOutClosedWallet, splitEarnings } from './earning-holds';
-import { voidPayment } from './payment-record';
+import { changePayment, createPayment, voidPayment } from './payment-record';
 import { listPendingMoney } from './pending-money';
 import { planTopUpReturns, returnTopUps, type TopUpReturn } from './return-top-ups';
-import { payPartFromWallet } from './settle';
+import { payFromWallet } from './settle';
 
 type WalletClosing = Pick<
   DeletionPlan,
@@ -65,12 +69,20 @@ export async function closeWallet(ctx: Context, tx: Tx, userId: string): Promise
 async function clearDebts(ctx: Context, tx: Tx, userId: string): Promise<void> {
   const debt = (await listPendingPaymentsBy(tx, userId)).find(isDebt);
   if (!debt) return;
-  const remainder = await payPartFromWallet(ctx, tx, debt);
-  if (remainder) {
-    await copyReturnedDebt(tx, debt.id, remainder.id);
-    await writeOffDebt(ctx, tx, remainder);
-  }
+  if (!(await payFromWallet(ctx, tx, debt))) await writeOffShortfall(ctx, tx, debt);
   await clearDebts(ctx, tx, userId);
+}
+
+/** The wallet pays its part last, because a booking can have only one seat payment that stands. */
+async function writeOffShortfall(ctx: Context, tx: Tx, debt: PaymentRow): Promise<void> {
+  const { balancePaise } = await getWalletRow(tx, debt.payerId);
+  const amountPaise = debt.amountPaise - balancePaise;
+  await writeOffDebt(ctx, tx, await changePayment(ctx, tx, debt, { amountPaise }));
+  if (balancePaise === 0) return;
+
+  const part = await createPayment(ctx, tx, { ...debt, amountPaise: balancePaise });
+  await copyReturnedDebt(tx, debt.id, part.id);
+  await payFromWallet(ctx, tx, await changePayment(ctx, tx, part, { isHeld: false }));
 }
 
 function sumByCard(returns: TopUpReturn[]): DeletionPlan['cardRefunds'] {
