@@ -35,7 +35,8 @@ const IS_FIT_TO_SHOW = `NOT mocked AND accuracy_m <= ${SHOWN_ACCURACY_M}`;
 /**
  * In one statement: keeps the pings that a phone on duty sends for its own trip, notes where each
  * driver was last heard, and gives the live trips as they stood before these pings. A completed
- * taxi trip still takes pings, since a phone with no signal may deliver them long after.
+ * taxi trip still takes pings, since a phone with no signal may deliver them long after, unless
+ * its trace was erased with its rider's account.
  */
 export function savePings(db: Db, pings: PingRow[]): Promise<PingedDrive[]> {
   return db.rows(
@@ -62,6 +63,7 @@ export function savePings(db: Db, pings: PingRow[]): Promise<PingedDrive[]> {
        WHERE (user_id, trip_id) IN (SELECT driver_id, trip_id FROM driven) OR (
          SELECT status = 'completed' AND driver_id = sent.user_id
            AND sent.at < ended_at + interval '1 day'
+           AND (SELECT deleted_at IS NULL FROM users WHERE id = rider_id)
          FROM taxi_trips WHERE id = sent.trip_id
        )
        ON CONFLICT DO NOTHING

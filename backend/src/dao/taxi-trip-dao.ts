@@ -184,14 +184,18 @@ export function claimTripToDispatch(
   );
 }
 
-/** Those of these trips that the driver has completed since a given time. */
+/**
+ * Those of these trips that the driver has completed since a given time. A deleted rider's are left
+ * out, since their traces are erased.
+ */
 export function listCompletedTrips(
   db: Db,
   { driverId, ids, since }: { driverId: string; ids: string[]; since: Date },
 ): Promise<TaxiTripRow[]> {
   return db.rows(
     `SELECT * FROM taxi_trips
-     WHERE id = ANY($1) AND driver_id = $2 AND status = 'completed' AND ended_at > $3`,
+     WHERE id = ANY($1) AND driver_id = $2 AND status = 'completed' AND ended_at > $3
+       AND (SELECT deleted_at IS NULL FROM users WHERE id = rider_id)`,
     [ids, driverId, since],
   );
 }

@@ -5,6 +5,7 @@ import {
   arabianSea,
   aVerifier,
   clock,
+  db,
   hebbal,
   indiranagar,
   inMinutes,
@@ -143,6 +144,17 @@ describe('pings that arrive after the end', () => {
     expect(await listCases()).toMatchObject([
       { cause: 'late_pings', figures: { billedPaise: ended.finalFarePaise, meteredPaise } },
     ]);
+  });
+
+  it('do not bring back the trace of a rider who has deleted their account', async () => {
+    const { rider, car, id } = await aTripWithNoSignal();
+    await car.driveRoute();
+    await rider.endTaxiTrip({ id });
+    await rider.deleteMe();
+
+    await car.sendQueue();
+
+    expect(await db.rows('SELECT FROM pings')).toEqual([]);
   });
 
   it('show up a rider who ended the trip early and rode on', async () => {
