@@ -5,6 +5,7 @@ import { device } from '../device/current';
 import { t } from '../i18n';
 import { formatDistance } from '../i18n/format';
 import { onSignOut } from '../store/session-store';
+import { useDuty } from '../tracking/duty';
 import { driverQuery } from './driver';
 import { queryClient } from './query-client';
 import { serverNow } from './server-clock';
@@ -50,7 +51,7 @@ function showInApp(offer: Offer | null): void {
 }
 
 async function putInTray(offer: Offer): Promise<void> {
-  if (offerInTray?.expiresAt === offer.expiresAt) return;
+  if (offerInTray?.expiresAt === offer.expiresAt || useDuty.getState()?.isOnAnotherPhone) return;
   offerInTray = offer;
   await device().notifications.show({
     id: OFFER_NOTIFICATION_ID,

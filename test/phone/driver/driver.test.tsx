@@ -79,6 +79,17 @@ describe('a request', () => {
     expect(phone.isVibrating).toBe(false);
   });
 
+  it('does not ring while another phone has the duty', async () => {
+    const { user } = await launchAsDriver();
+    const other = await aUser({ phone: user.phone, name: user.name });
+    await aRiderBooks();
+    await eventually(() => expect(phone.isVibrating).toBe(true));
+
+    await other.takeDuty();
+
+    await eventually(() => expect(phone.isVibrating).toBe(false));
+  });
+
   it('goes away when the rider cancels', async () => {
     await launchAsDriver();
     const { rider, trip } = await aRiderBooks();

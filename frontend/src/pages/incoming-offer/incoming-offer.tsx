@@ -11,6 +11,7 @@ import { useIsQrOnScreen } from '../../components/money/qr-on-screen';
 import { Overlay } from '../../components/overlay';
 import { useSecondsUntil } from '../../hooks/use-seconds-until';
 import { t } from '../../i18n';
+import { useDuty } from '../../tracking/duty';
 import { OfferDetails } from './components/offer-details';
 import { OfferSummary } from './components/offer-summary';
 import { useStyles } from './incoming-offer.style';
@@ -19,7 +20,9 @@ import { useIncomingOffer } from './use-incoming-offer';
 /** Rises over whatever screen is open, for as long as a request waits for this driver's answer. */
 export function IncomingOffer(): ReactElement | null {
   const offer = useDriverState().data?.offer;
-  return offer ? <UntilItLapses key={offer.expiresAt} offer={offer} /> : null;
+  const isOnAnotherPhone = useDuty((duty) => duty?.isOnAnotherPhone);
+  if (!offer || isOnAnotherPhone) return null;
+  return <UntilItLapses key={offer.expiresAt} offer={offer} />;
 }
 
 function UntilItLapses({ offer }: { offer: Offer }): ReactElement | null {
