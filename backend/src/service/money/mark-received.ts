@@ -4,7 +4,7 @@ import type { Tx } from '../../dao/db';
 import { listPaymentsOfTrip, lockPayment, type PaymentRow } from '../../dao/payment-dao';
 import { Refusal } from '../../refusal/refusal';
 import { listPayableBill } from './pay-now';
-import { changePayment, recordMark, stateOf, withFlags } from './payment-record';
+import { changePayment, recordMark, repaymentOf, stateOf, withFlags } from './payment-record';
 import { getPayment } from './payment-view';
 import { billWallet } from './settle';
 
@@ -21,6 +21,7 @@ export async function markReceived(
     }
     const isReceiver = userId === payment.payeeId || userId === payment.collectorId;
     if (!isReceiver) return markAsPayer(ctx, tx, payment);
+    if (wasCollectedFor(payment, userId)) return returnSecondPayment(ctx, tx, payment, userId);
 
     const receivedAs = method ?? (payment.method === 'upi' ? 'upi' : 'cash');
     const bill = [...(await listSaidPaid(tx, payment)), ...(await listPayableBill(tx, payment))];
@@ -34,6 +35,24 @@ async function markAsPayer(ctx: Context, tx: Tx, payment: PaymentRow): Promise<v
   if (!canPayerMark(withFlags(payment))) throw new Refusal('only_payee_confirms');
   await changePayment(ctx, tx, payment, { status: 'succeeded', markedBy: payment.payerId });
   await recordMark(ctx, tx, payment, payment.payerId, 'paid');
+}
+
+/** Whether another driver's trip has collected this due, which its payee has not yet confirmed. */
+function wasCollectedFor({ status, collectorId, markedBy }: PaymentRow, payeeId: string): boolean {
+  const isAnothersTrip = collectorId !== null && collectorId !== payeeId;
+  return status === 'succeeded' && isAnothersTrip && markedBy !== payeeId;
+}
+
+/** The payee has had a due both from its payer and through a later trip, so one goes back. */
+async function returnSecondPayment(
+  ctx: Context,
+  tx: Tx,
+  due: PaymentRow,
+  payeeId: string,
+): Promise<void> {
+  await changePayment(ctx, tx, due, { markedBy: payeeId });
+  await recordMark(ctx, tx, due, payeeId, 'received');
+  await billWallet(ctx, tx, repaymentOf(due, due.amountPaise));
 }
 
 /** The lines of this payment's bill that only the payer has marked so far. */
