@@ -39,6 +39,14 @@ describe('a driver on the way to the pickup', () => {
     expect(await rider.getTaxiTrip({ id: trip.id })).toMatchObject({ status });
   });
 
+  it('who accepts beside it and is never heard from again loses the trip', async () => {
+    const { driver } = await anAcceptedScheduledTrip(northOf(koramangala, 100));
+
+    await clock.advance({ minutes: 10 });
+
+    expect(await driver.notificationKinds()).toEqual(['trip_taken_away']);
+  });
+
   it('who never moves loses the trip, so that the rider leaves free', async () => {
     const { rider, driver, trip } = await anAcceptedScheduledTrip();
     await aCar(driver, trip, twoKmAway).stand(17 * 60);

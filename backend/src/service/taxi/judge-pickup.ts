@@ -28,12 +28,14 @@ export function judgeApproach(
 ): Approach {
   const nowMs = now.getTime();
   const limitMs = rules.taxi.abandonedAfterS * 1000;
-  if (findWaitingSince(rules, trip, trace)) {
+  const assignedAtMs = Number(trip.assignedAt);
+  const heardAtMs = trace.at(-1)?.atMs ?? 0;
+  // The trace begins with where the driver was before accepting, which is no arrival by itself.
+  if (heardAtMs >= assignedAtMs && findWaitingSince(rules, trip, trace)) {
     return { reason: 'at_pickup', checkAt: new Date(nowMs + limitMs) };
   }
 
-  const assignedAtMs = Number(trip.assignedAt);
-  const silentAtMs = Math.max(assignedAtMs, trace.at(-1)?.atMs ?? 0) + limitMs;
+  const silentAtMs = Math.max(assignedAtMs, heardAtMs) + limitMs;
   if (nowMs >= silentAtMs) return { reason: 'driver_silent' };
 
   const closerAtMs = Math.max(assignedAtMs, findLastAdvanceMs(rules, trip, trace));
