@@ -37,9 +37,9 @@ export function startCar(city: City, driver: Phone, { id: tripId, polyline, star
 
   return Object.assign(car, {
     line,
-    driveTo(toM: number) {
+    driveTo(toM: number, speedMPerS = metresPerS) {
       while (car.alongM < toM) {
-        car.alongM = Math.min(toM, car.alongM + metresPerS * PING_EVERY_S);
+        car.alongM = Math.min(toM, car.alongM + speedMPerS * PING_EVERY_S);
         ping(here());
       }
     },

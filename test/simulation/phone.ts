@@ -15,7 +15,7 @@ const ENDINGS = ['completed', 'cancelled', 'no_driver'];
 
 export type Phone = Awaited<ReturnType<typeof openPhone>>;
 
-/** A person with every test card, whose phone tries again, on either server, until it has a yes or a no. */
+/** A person with test cards, whose phone tries again, on either server, until it has a yes or a no. */
 export async function openPhone(
   city: Omit<City, 'riders' | 'secondPhones'>,
   seed: string,
@@ -61,7 +61,9 @@ export async function openPhone(
     return insist(() => send(anyServer(), { ...request, headers }));
   });
 
-  const cards = await Promise.all(TEST_CARDS.map(({ token }) => api.addCard({ token })));
+  // Those who drive seldom pay, so one card each keeps signing up quick.
+  const ownCards = wish ? TEST_CARDS.slice(0, 1) : TEST_CARDS;
+  const cards = await Promise.all(ownCards.map(({ token }) => api.addCard({ token })));
 
   return {
     ...api,

@@ -41,6 +41,9 @@ const MISHAPS: Record<string, (ride: Ride) => Promise<unknown>> = {
     car.driveTo(300);
     await car.report();
     const silentFromMs = car.atMs;
+    // The rider has to outwait the city's long silence limit, so the clock cannot cap the unseen
+    // minutes as it would on the road. This car therefore keeps to the map's pace.
+    car.driveTo(trip.distanceM, trip.distanceM / trip.durationS);
     dropRiderAt(ride, trip.distanceM);
     await city.clock.waitUntil(Math.max(car.atMs, silentFromMs + SILENT_AFTER_S * 1000));
     await rider.endTaxiTrip({ id: trip.id });
