@@ -1,5 +1,5 @@
 import type { LatLon } from '@humraah/contract';
-import { createApp } from '@humraah/frontend/src/app';
+import { createApp } from '@humraah/frontend/src/app/create-app';
 import type { Device } from '@humraah/frontend/src/device/device';
 import { ThemeProvider } from '@humraah/frontend/src/theme';
 import { fakeCardTokenizer } from '@humraah/test/fakes/card-tokenizer';

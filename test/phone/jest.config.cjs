@@ -18,6 +18,7 @@ function projectFor(platform) {
     ],
     moduleNameMapper: {
       ...preset.moduleNameMapper,
+      '^@/(.*)$': '<rootDir>/frontend/src/$1',
       // The phone build needs a real XMLHttpRequest. Without one, requests resolve with no status.
       '^axios$': require.resolve('axios'),
     },

@@ -1,7 +1,7 @@
 import { TAXI_MISHAPS, type TaxiMishap } from '@humraah/dev-server/client/taxi-mishaps';
 import { showFailure } from '@humraah/frontend/src/api/describe-failure';
 import { Button, Card, Chip, Column, Row, Text } from '@humraah/frontend/src/components';
-import { useIsOnDuty } from '@humraah/frontend/src/tracking/duty';
+import { useIsOnDuty } from '@humraah/frontend/src/features/tracking/engine/duty';
 import { useEffect, useState, type ReactElement } from 'react';
 
 import { chooseTaxiMishap, moveDutyToSecondPhone, readTaxiMishap } from '../dev-server';

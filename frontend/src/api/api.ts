@@ -1,6 +1,6 @@
 import { attachPhoto, createApi, type Api, type ApiRequest } from '@humraah/contract';
 
-import type { PickedPhoto } from '../device/device';
+import type { PickedPhoto } from '@/device/device';
 import { NoAnswer } from './api-error';
 import { send, TIMEOUT_MS } from './client';
 import { sendOnce } from './send-once';

@@ -1,9 +1,9 @@
 import { refusalSchema, type ApiRequest } from '@humraah/contract';
 import axios, { AxiosError, type AxiosResponse } from 'axios';
 
-import { device } from '../device/current';
-import { getLanguage } from '../i18n';
-import { restoreSession } from '../store/session-store';
+import { device } from '@/device/current';
+import { getLanguage } from '@/i18n';
+import { restoreSession } from '@/store/session-store';
 import { NoAnswer, Refusal } from './api-error';
 import { noteReachability } from './connection';
 import { noteServerTime } from './server-clock';

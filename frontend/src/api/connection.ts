@@ -3,8 +3,8 @@ import { focusManager, onlineManager } from '@tanstack/react-query';
 import { useSyncExternalStore } from 'react';
 import { AppState } from 'react-native';
 
-import { device } from '../device/current';
-import type { Unsubscribe } from '../device/device';
+import { device } from '@/device/current';
+import type { Unsubscribe } from '@/device/device';
 
 export function isOnline(): boolean {
   return onlineManager.isOnline();

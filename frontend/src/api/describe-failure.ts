@@ -1,7 +1,7 @@
-import { showToast } from '../components/toast';
-import { device } from '../device/current';
-import { t } from '../i18n';
-import { openWallet } from '../router/open-wallet';
+import { showToast } from '@/components/toast';
+import { device } from '@/device/current';
+import { t } from '@/i18n';
+import { openWallet } from '@/router/open-wallet';
 import { isRefusal, NoAnswer, Refusal } from './api-error';
 
 /** Words for the user. The text of an unexpected error is for us, and never shown. */

@@ -1,7 +1,7 @@
 // Signing out needs no signal, so the token waits here until the server has been told to forget it.
 import { createApi } from '@humraah/contract';
 
-import { device } from '../device/current';
+import { device } from '@/device/current';
 import { isRefusal } from './api-error';
 import { sendAs } from './client';
 import { onBackOnline, onForeground } from './connection';

@@ -1,4 +1,4 @@
-import type { Unsubscribe } from '../device/device';
+import type { Unsubscribe } from '@/device/device';
 import { refreshQueries } from './query-client';
 import { onSocketEvent } from './socket';
 

@@ -1,7 +1,7 @@
 import type { User } from '@humraah/contract';
 import { queryOptions, useQuery, type UseQueryResult } from '@tanstack/react-query';
 
-import { onSignIn, signOut, useSession } from '../store/session-store';
+import { onSignIn, signOut, useSession } from '@/store/session-store';
 import { api } from './api';
 import { revokeToken } from './ended-sessions';
 import { queryClient } from './query-client';

@@ -8,7 +8,7 @@ import {
   type UseQueryResult,
 } from '@tanstack/react-query';
 
-import { device } from '../device/current';
+import { device } from '@/device/current';
 import { api } from './api';
 import { useConfig } from './config';
 import { pagedQuery, type PagedList } from './paged-query';

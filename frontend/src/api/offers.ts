@@ -1,11 +1,11 @@
 import { formatRupees, type Offer } from '@humraah/contract';
 import { AppState } from 'react-native';
 
-import { device } from '../device/current';
-import { t } from '../i18n';
-import { formatDistance } from '../i18n/format';
-import { onSignOut } from '../store/session-store';
-import { useDuty } from '../tracking/duty';
+import { device } from '@/device/current';
+import { t } from '@/i18n';
+import { formatDistance } from '@/i18n/format';
+import { onSignOut } from '@/store/session-store';
+import { useDuty } from '@/features/tracking/engine/duty';
 import { driverQuery } from './driver';
 import { queryClient } from './query-client';
 import { serverNow } from './server-clock';

@@ -4,8 +4,8 @@ import type {
   PersistQueryClientProviderProps,
 } from '@tanstack/react-query-persist-client';
 
-import { device } from '../device/current';
-import { onSignOut, useSession } from '../store/session-store';
+import { device } from '@/device/current';
+import { onSignOut, useSession } from '@/store/session-store';
 import { queryClient } from './query-client';
 import { parseAndUpgradeCache } from './upgrade-cache';
 

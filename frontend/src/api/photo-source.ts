@@ -1,7 +1,7 @@
 import { Image, type ImageSource } from 'expo-image';
 
-import { device } from '../device/current';
-import { onSignOut, useSession } from '../store/session-store';
+import { device } from '@/device/current';
+import { onSignOut, useSession } from '@/store/session-store';
 
 // The image cache may hold photos of the account's documents.
 onSignOut(() => Promise.all([Image.clearDiskCache(), Image.clearMemoryCache()]));

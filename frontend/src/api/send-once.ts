@@ -4,9 +4,9 @@
 import type { ApiRequest } from '@humraah/contract';
 import { hashKey } from '@tanstack/react-query';
 
-import { device } from '../device/current';
-import { navigationRef } from '../router/navigation-ref';
-import { onSignOut } from '../store/session-store';
+import { device } from '@/device/current';
+import { navigationRef } from '@/router/navigation-ref';
+import { onSignOut } from '@/store/session-store';
 import { isRefusal } from './api-error';
 import { send } from './client';
 import { serverNow } from './server-clock';

@@ -1,5 +1,5 @@
 // A phone's clock can be minutes out, so every deadline and ping time goes by the server's.
-import { device } from '../device/current';
+import { device } from '@/device/current';
 
 const OFFSET_KEY = 'clock.offsetMs';
 /** No screen shows a finer time than this. */

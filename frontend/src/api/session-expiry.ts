@@ -1,6 +1,6 @@
-import { showToast } from '../components/toast';
-import { t } from '../i18n';
-import { signOut, useSession } from '../store/session-store';
+import { showToast } from '@/components/toast';
+import { t } from '@/i18n';
+import { signOut, useSession } from '@/store/session-store';
 
 /** The server no longer knows this token. A late word about an earlier session changes nothing. */
 export function expireSession(token: string): void {

@@ -7,9 +7,9 @@ import type {
 } from '@humraah/contract';
 import { io, type Socket } from 'socket.io-client';
 
-import { device } from '../device/current';
-import type { Unsubscribe } from '../device/device';
-import { getLanguage, useLanguageStore } from '../i18n';
+import { device } from '@/device/current';
+import type { Unsubscribe } from '@/device/device';
+import { getLanguage, useLanguageStore } from '@/i18n';
 import { NoAnswer, Refusal } from './api-error';
 import { TIMEOUT_MS } from './client';
 import { noteReachability, onBackOnline, onForeground } from './connection';

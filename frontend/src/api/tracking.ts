@@ -3,9 +3,9 @@ import { useQuery, type UseQueryResult } from '@tanstack/react-query';
 import { useMemo, useSyncExternalStore } from 'react';
 import { create } from 'zustand';
 
-import type { CarFeed } from '../device/device';
-import { useNow } from '../hooks/use-now';
-import { onSignOut } from '../store/session-store';
+import type { CarFeed } from '@/device/device';
+import { useNow } from '@/hooks/use-now';
+import { onSignOut } from '@/store/session-store';
 import { api } from './api';
 import { notPersisted } from './query-client';
 import { onSocketEvent } from './socket';

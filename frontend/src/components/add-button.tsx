@@ -1,6 +1,6 @@
 import Plus from 'lucide-react-native/icons/plus';
 import type { ReactElement } from 'react';
-import { makeStyles } from '../theme';
+import { makeStyles } from '@/theme';
 import { Button, type Action } from './button';
 
 /** The dashed place where the next card, vehicle or stop will go. */

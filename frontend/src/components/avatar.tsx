@@ -2,8 +2,8 @@ import { Image, type ImageSource } from 'expo-image';
 import Check from 'lucide-react-native/icons/check';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { t } from '../i18n';
-import { makeStyles, useTheme } from '../theme';
+import { t } from '@/i18n';
+import { makeStyles, useTheme } from '@/theme';
 import { initialsOf } from './initials';
 import { Text } from './text';
 

@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
-import { makeStyles } from '../theme';
+import { makeStyles } from '@/theme';
 import { Text } from './text';
 
 /** Sits on its parent's top right corner: a count, or a plain dot for `true`. */

@@ -1,7 +1,7 @@
 import type { LucideIcon } from 'lucide-react-native';
 import type { ReactElement } from 'react';
 import { ActivityIndicator, type StyleProp, type ViewStyle } from 'react-native';
-import { makeStyles, useTheme, type ColorName } from '../theme';
+import { makeStyles, useTheme, type ColorName } from '@/theme';
 import { Icon } from './icon';
 import { Text } from './text';
 import { Touchable } from './touchable';

@@ -1,6 +1,6 @@
 import type { ReactElement, ReactNode } from 'react';
 import { View } from 'react-native';
-import { makeStyles } from '../theme';
+import { makeStyles } from '@/theme';
 
 /** Chips that wrap onto more lines. */
 export function ChipGroup({ children }: { children: ReactNode }): ReactElement {

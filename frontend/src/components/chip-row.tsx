@@ -2,7 +2,7 @@ import type { ReactElement, ReactNode } from 'react';
 import type { StyleProp, ViewStyle } from 'react-native';
 // This ScrollView, unlike React Native's, also scrolls inside a sheet on Android.
 import { ScrollView } from 'react-native-gesture-handler';
-import { makeStyles } from '../theme';
+import { makeStyles } from '@/theme';
 
 interface ChipRowProps {
   children: ReactNode;

@@ -2,7 +2,7 @@ import type { LucideIcon } from 'lucide-react-native';
 import ChevronDown from 'lucide-react-native/icons/chevron-down';
 import type { ReactElement } from 'react';
 import { Pressable, View, type StyleProp, type ViewStyle } from 'react-native';
-import { makeStyles } from '../theme';
+import { makeStyles } from '@/theme';
 import { Icon } from './icon';
 import { Text } from './text';
 

@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 import { View, type ViewProps, type ViewStyle } from 'react-native';
-import { useTheme, type Theme } from '../theme';
+import { useTheme, type Theme } from '@/theme';
 
 interface ColumnProps extends ViewProps {
   gap?: keyof Theme['spacing'];

@@ -14,9 +14,9 @@ import {
   SwitchRow,
   TextField,
 } from '.';
-import { chooseLanguage } from '../i18n';
-import { ThemeProvider } from '../theme';
-import { NextPage } from './paged-list-view';
+import { chooseLanguage } from '@/i18n';
+import { ThemeProvider } from '@/theme';
+import { NextPage } from '@/features/server-data/paged-list-view';
 
 const show = (element: ReactElement) => renderAsync(element, { wrapper: ThemeProvider });
 

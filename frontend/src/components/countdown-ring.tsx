@@ -7,8 +7,8 @@ import Animated, {
   withTiming,
 } from 'react-native-reanimated';
 import Svg, { Circle, G } from 'react-native-svg';
-import { t } from '../i18n';
-import { useTheme } from '../theme';
+import { t } from '@/i18n';
+import { useTheme } from '@/theme';
 import { Text } from './text';
 
 const RADIUS = 45;

@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
-import type { ColorName } from '../theme';
+import type { ColorName } from '@/theme';
 import { Column } from './column';
 import { Row } from './row';
 import { Text } from './text';

@@ -1,7 +1,7 @@
 import type { LucideIcon } from 'lucide-react-native';
 import type { ReactElement, ReactNode } from 'react';
 import { View } from 'react-native';
-import { makeStyles, type Tone } from '../theme';
+import { makeStyles, type Tone } from '@/theme';
 import { Button, type Action } from './button';
 import { Column } from './column';
 import { IconTile } from './icon-tile';

@@ -1,6 +1,6 @@
 import CloudAlert from 'lucide-react-native/icons/cloud-alert';
 import type { ReactElement } from 'react';
-import { t } from '../i18n';
+import { t } from '@/i18n';
 import { EmptyState } from './empty-state';
 
 interface ErrorStateProps {

@@ -1,6 +1,6 @@
 import { inputProblems, isInputProblem } from '@humraah/contract';
 import type { ReactElement } from 'react';
-import { getLanguage } from '../i18n';
+import { getLanguage } from '@/i18n';
 import { AnnouncedText } from './announced-text';
 import { Text } from './text';
 

@@ -1,6 +1,6 @@
 import type { ReactElement, ReactNode } from 'react';
 import { View } from 'react-native';
-import { makeStyles, useTheme } from '../theme';
+import { makeStyles, useTheme } from '@/theme';
 import { useBottomInset } from './use-bottom-inset';
 
 /** The pinned strip that holds a screen's main action, clear of the home bar. */

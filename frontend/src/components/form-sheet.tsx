@@ -1,6 +1,6 @@
 import { useState, type ReactElement, type ReactNode } from 'react';
 
-import { t } from '../i18n';
+import { t } from '@/i18n';
 import { ConfirmDialog } from './confirm-dialog';
 import { Sheet } from './sheet';
 

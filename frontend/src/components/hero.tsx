@@ -1,8 +1,8 @@
 import ArrowLeft from 'lucide-react-native/icons/arrow-left';
 import type { ReactElement, ReactNode } from 'react';
 import { View } from 'react-native';
-import { t } from '../i18n';
-import { makeStyles } from '../theme';
+import { t } from '@/i18n';
+import { makeStyles } from '@/theme';
 import { Column } from './column';
 import { IconButton } from './icon-button';
 import { Row } from './row';

@@ -1,8 +1,8 @@
 import type { LucideIcon } from 'lucide-react-native';
 import type { ReactElement } from 'react';
 import { ActivityIndicator, Pressable, View, type StyleProp, type ViewStyle } from 'react-native';
-import { t } from '../i18n';
-import { makeStyles, useTheme, type ColorName } from '../theme';
+import { t } from '@/i18n';
+import { makeStyles, useTheme, type ColorName } from '@/theme';
 import { Badge } from './badge';
 import { Icon } from './icon';
 import { Text } from './text';

@@ -1,7 +1,7 @@
 import type { LucideIcon } from 'lucide-react-native';
 import type { ReactElement } from 'react';
 import { View, type ViewStyle } from 'react-native';
-import { useTheme, type Tone } from '../theme';
+import { useTheme, type Tone } from '@/theme';
 import { Badge } from './badge';
 
 interface IconTileProps {

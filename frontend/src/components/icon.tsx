@@ -1,6 +1,6 @@
 import type { LucideIcon } from 'lucide-react-native';
 import type { ReactElement } from 'react';
-import { useTheme, type ColorName } from '../theme';
+import { useTheme, type ColorName } from '@/theme';
 
 interface IconProps {
   icon: LucideIcon;

@@ -1,6 +1,6 @@
 import { Children, isValidElement, Fragment, type ReactElement, type ReactNode } from 'react';
 import { View } from 'react-native';
-import { makeStyles } from '../theme';
+import { makeStyles } from '@/theme';
 import { Card } from './card';
 import { Column } from './column';
 import { Text } from './text';

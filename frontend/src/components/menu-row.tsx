@@ -2,7 +2,7 @@ import type { LucideIcon } from 'lucide-react-native';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import type { ReactElement, ReactNode } from 'react';
 import { View } from 'react-native';
-import { makeStyles, type Tone } from '../theme';
+import { makeStyles, type Tone } from '@/theme';
 import { Icon } from './icon';
 import { IconTile } from './icon-tile';
 import { RowText } from './row-text';

@@ -5,7 +5,7 @@ import Info from 'lucide-react-native/icons/info';
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import type { ReactElement } from 'react';
 import { View, type StyleProp, type ViewStyle } from 'react-native';
-import { makeStyles, useTheme, type Tone } from '../theme';
+import { makeStyles, useTheme, type Tone } from '@/theme';
 import { Button, type Action } from './button';
 import { Column } from './column';
 import { Text } from './text';

@@ -1,7 +1,7 @@
 import { formatPlate } from '@humraah/contract';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
-import { makeStyles } from '../theme';
+import { makeStyles } from '@/theme';
 import { Text } from './text';
 
 interface NumberPlateProps {

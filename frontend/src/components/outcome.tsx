@@ -1,7 +1,7 @@
 import type { LucideIcon } from 'lucide-react-native';
 import type { ReactElement } from 'react';
 
-import { makeStyles, type Tone } from '../theme';
+import { makeStyles, type Tone } from '@/theme';
 import { AnnouncedText } from './announced-text';
 import { Column } from './column';
 import { IconTile } from './icon-tile';

@@ -4,7 +4,7 @@ import { act, renderAsync, screen, userEvent } from '@testing-library/react-nati
 import type { ReactElement } from 'react';
 import { AccessibilityInfo, BackHandler } from 'react-native';
 import { ConfirmDialog, Screen, Sheet, showToast, Text, ToastHost } from '.';
-import { ThemeProvider } from '../theme';
+import { ThemeProvider } from '@/theme';
 import { Layer } from './overlay';
 
 const Stack = createStackNavigator();

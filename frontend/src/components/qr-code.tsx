@@ -2,7 +2,7 @@ import { useMemo, type ReactElement } from 'react';
 import Svg, { Path } from 'react-native-svg';
 import { toQR } from 'toqr';
 
-import { useTheme } from '../theme';
+import { useTheme } from '@/theme';
 
 /** Dark squares alone: the caller supplies the white ground and margin that scanners need. */
 export function QrCode({ value, size }: { value: string; size: number }): ReactElement {

@@ -1,7 +1,7 @@
 import Star from 'lucide-react-native/icons/star';
 import type { ReactElement } from 'react';
-import { t } from '../i18n';
-import { useTheme } from '../theme';
+import { t } from '@/i18n';
+import { useTheme } from '@/theme';
 import { Row } from './row';
 import { Text } from './text';
 

@@ -1,7 +1,7 @@
 import type { ReactElement, ReactNode } from 'react';
 import { View } from 'react-native';
-import { t } from '../i18n';
-import { makeStyles } from '../theme';
+import { t } from '@/i18n';
+import { makeStyles } from '@/theme';
 import { Column } from './column';
 import { Row } from './row';
 import { StopDot, stopKindAt } from './stop-dot';

@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import type { ColorName } from '../theme';
+import type { ColorName } from '@/theme';
 import { Column } from './column';
 import { Text } from './text';
 

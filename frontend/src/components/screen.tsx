@@ -2,7 +2,7 @@ import { StatusBar } from 'expo-status-bar';
 import type { ReactElement, ReactNode, Ref } from 'react';
 import { ScrollView, View, type StyleProp, type ViewStyle } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { makeStyles } from '../theme';
+import { makeStyles } from '@/theme';
 import { Footer } from './footer';
 import { Hero } from './hero';
 import { KeyboardSafeView } from './keyboard-safe-view';

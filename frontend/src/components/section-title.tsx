@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import { makeStyles } from '../theme';
+import { makeStyles } from '@/theme';
 import { Button, type Action } from './button';
 import { Row } from './row';
 import { Text } from './text';

@@ -7,8 +7,8 @@ import { useEffect, useEffectEvent, type ReactElement, type ReactNode } from 're
 import { BackHandler, Keyboard, Pressable, StyleSheet, View } from 'react-native';
 import Animated, { FadeIn, FadeOut } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { t } from '../i18n';
-import { makeStyles, useTheme } from '../theme';
+import { t } from '@/i18n';
+import { makeStyles, useTheme } from '@/theme';
 import { AnnouncedText } from './announced-text';
 import { Column } from './column';
 import { IconButton } from './icon-button';

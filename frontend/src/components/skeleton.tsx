@@ -1,8 +1,8 @@
 import type { ReactElement } from 'react';
 import type { DimensionValue } from 'react-native';
 import Animated, { useAnimatedStyle } from 'react-native-reanimated';
-import { t } from '../i18n';
-import { useTheme } from '../theme';
+import { t } from '@/i18n';
+import { useTheme } from '@/theme';
 import { Card } from './card';
 import { Column } from './column';
 import { Row } from './row';

@@ -1,8 +1,8 @@
 import Star from 'lucide-react-native/icons/star';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
-import { t } from '../i18n';
-import { makeStyles, useTheme } from '../theme';
+import { t } from '@/i18n';
+import { makeStyles, useTheme } from '@/theme';
 import { Touchable } from './touchable';
 
 const SCORES = [1, 2, 3, 4, 5];

@@ -2,7 +2,7 @@ import Minus from 'lucide-react-native/icons/minus';
 import Plus from 'lucide-react-native/icons/plus';
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
-import { t } from '../i18n';
+import { t } from '@/i18n';
 import { IconButton } from './icon-button';
 import { Row } from './row';
 import { Text } from './text';

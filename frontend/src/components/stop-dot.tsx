@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
-import { makeStyles } from '../theme';
+import { makeStyles } from '@/theme';
 import { Text } from './text';
 
 export type StopKind = 'pickup' | 'stop' | 'dropOff';

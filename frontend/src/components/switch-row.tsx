@@ -2,7 +2,7 @@ import type { LucideIcon } from 'lucide-react-native';
 import type { ReactElement } from 'react';
 import { Pressable, View, type StyleProp, type ViewStyle } from 'react-native';
 import { Switch } from 'react-native-paper';
-import { makeStyles, type Tone } from '../theme';
+import { makeStyles, type Tone } from '@/theme';
 import { IconTile } from './icon-tile';
 import { RowText } from './row-text';
 

@@ -1,7 +1,7 @@
 import type { LucideIcon } from 'lucide-react-native';
 import type { ReactElement } from 'react';
 import { View, type StyleProp, type ViewStyle } from 'react-native';
-import { makeStyles, useTheme, type Tone } from '../theme';
+import { makeStyles, useTheme, type Tone } from '@/theme';
 import { Text } from './text';
 
 interface TagProps {

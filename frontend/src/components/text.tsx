@@ -4,8 +4,8 @@ import {
   type TextProps as NativeTextProps,
   type TextStyle,
 } from 'react-native';
-import { useLanguage } from '../i18n';
-import { useTheme, type ColorName, type FontWeight, type TextVariant } from '../theme';
+import { useLanguage } from '@/i18n';
+import { useTheme, type ColorName, type FontWeight, type TextVariant } from '@/theme';
 
 /** Text follows the phone's size setting up to double. */
 export const MAX_FONT_SCALE = 2;

@@ -1,7 +1,7 @@
 import type { ReactElement, ReactNode } from 'react';
 import { View } from 'react-native';
 import Svg, { Line } from 'react-native-svg';
-import { makeStyles, useTheme } from '../theme';
+import { makeStyles, useTheme } from '@/theme';
 
 const NOTCH = 24;
 

@@ -6,7 +6,7 @@ import { Portal } from 'react-native-paper';
 import Animated, { FadeInUp } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { create } from 'zustand';
-import { makeStyles, useTheme } from '../theme';
+import { makeStyles, useTheme } from '@/theme';
 import type { Action } from './button';
 import { Text } from './text';
 import { Touchable } from './touchable';

@@ -1,7 +1,7 @@
 import type { ReactElement, ReactNode } from 'react';
 import type { AccessibilityProps, PressableProps, StyleProp, ViewStyle } from 'react-native';
 import { TouchableRipple } from 'react-native-paper';
-import { useTheme } from '../theme';
+import { useTheme } from '@/theme';
 
 interface TouchableProps extends AccessibilityProps, Pick<PressableProps, 'hitSlop' | 'testID'> {
   onPress: () => void;

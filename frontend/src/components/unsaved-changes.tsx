@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 
-import { t } from '../i18n';
+import { t } from '@/i18n';
 import { LeaveQuestion } from './leave-question';
 
 export function UnsavedChanges({ exist }: { exist: boolean }): ReactElement {

@@ -1,6 +1,6 @@
 import { useState, type ReactElement } from 'react';
 import { RefreshControl, type RefreshControlProps } from 'react-native';
-import { useTheme } from '../theme';
+import { useTheme } from '@/theme';
 
 /** A list's `refreshControl`. It spins for a pull only, never for a refetch in the background. */
 export function usePullToRefresh(

@@ -1,7 +1,7 @@
 import { CommonActions, StackActions, useNavigation, useRoute } from '@react-navigation/native';
 import { useEffect, useEffectEvent, type ReactElement } from 'react';
 
-import { SkeletonList } from '../components';
+import { SkeletonList } from '@/components';
 import { isSameRoute, type Destination } from './destination';
 
 /** Gives this screen's place to another, or just leaves if that is underneath or was opened above. */

@@ -1,6 +1,6 @@
 import { create } from 'zustand';
 
-import { device } from '../device/current';
+import { device } from '@/device/current';
 import { onSignOut, whileSignedIn } from './session-store';
 
 interface RecentsOptions<Item> {

@@ -1,8 +1,8 @@
 import { create } from 'zustand';
 
-import { device } from '../device/current';
-import type { PhotoResult, PhotoSource, PickedPhoto } from '../device/device';
-import type { StackParams } from '../router/routes';
+import { device } from '@/device/current';
+import type { PhotoResult, PhotoSource, PickedPhoto } from '@/device/device';
+import type { StackParams } from '@/router/routes';
 import { onSignOut } from './session-store';
 
 // Android may kill the app while the camera is open. What the photo is for is stored first,

@@ -1,6 +1,6 @@
-import { onForeground } from '../api/connection';
-import { device } from '../device/current';
-import { chooseLanguage, setPhoneLanguage, t, useLanguageStore } from '../i18n';
+import { onForeground } from '@/api/connection';
+import { device } from '@/device/current';
+import { chooseLanguage, setPhoneLanguage, t, useLanguageStore } from '@/i18n';
 
 const LANGUAGE_KEY = 'language';
 

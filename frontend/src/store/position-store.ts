@@ -1,7 +1,7 @@
 import { distanceM, type LatLon } from '@humraah/contract';
 import { create } from 'zustand';
 
-import { device } from '../device/current';
+import { device } from '@/device/current';
 
 /** A phone at rest drifts by about this much, which is not worth naming again. */
 const MIN_MOVE_M = 25;

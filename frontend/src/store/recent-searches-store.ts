@@ -1,4 +1,4 @@
-import type { Journey } from '../api/carpool';
+import type { Journey } from '@/api/carpool';
 import { createRecents } from './create-recents';
 import { isSamePlace } from './recent-places-store';
 

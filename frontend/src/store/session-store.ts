@@ -1,8 +1,8 @@
 import type { User } from '@humraah/contract';
 import { create } from 'zustand';
 
-import { device } from '../device/current';
-import type { Unsubscribe } from '../device/device';
+import { device } from '@/device/current';
+import type { Unsubscribe } from '@/device/device';
 
 const TOKEN_KEY = 'session.token';
 /**

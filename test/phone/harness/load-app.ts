@@ -28,7 +28,9 @@ jest.doMock('react-native', () => {
 function requireApp() {
   const source = '../../../frontend/src';
   return {
-    ...jest.requireActual<typeof import('../../../frontend/src/app')>(`${source}/app`),
+    ...jest.requireActual<typeof import('../../../frontend/src/app/create-app')>(
+      `${source}/app/create-app`,
+    ),
     ...jest.requireActual<typeof import('../../../frontend/src/api/query-client')>(
       `${source}/api/query-client`,
     ),

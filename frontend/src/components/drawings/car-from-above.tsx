@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 import Svg, { G, Path, Rect } from 'react-native-svg';
-import { useTheme } from '../../theme';
+import { useTheme } from '@/theme';
 
 const BODY = 'M50 7C61 7 68 10 69 22V78C69 89 63 92 50 92S31 89 31 78V22C32 10 39 7 50 7Z';
 

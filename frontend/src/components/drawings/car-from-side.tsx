@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 import Svg, { Circle, Ellipse, G, Path } from 'react-native-svg';
-import { useTheme } from '../../theme';
+import { useTheme } from '@/theme';
 import { CAR_SHAPES } from './car-shapes';
 
 const ROAD_Y = 74;

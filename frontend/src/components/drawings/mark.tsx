@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 import Svg, { Path, Rect } from 'react-native-svg';
-import { useTheme } from '../../theme';
+import { useTheme } from '@/theme';
 
 const STOP = 'a3.5 3.5 0 0 0 7 0a3.5 3.5 0 0 0-7 0Z';
 const DASH = 'a1.3 1.3 0 0 1 2.6 0v5a1.3 1.3 0 0 1-2.6 0Z';

@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import Animated, { useAnimatedStyle, type SharedValue } from 'react-native-reanimated';
-import { makeStyles } from '../../theme';
+import { makeStyles } from '@/theme';
 import { useLoop } from '../use-loop';
 
 const WAVE_MS = 2700;

@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import Svg, { Circle, Ellipse, Path, Rect } from 'react-native-svg';
-import { useTheme } from '../../theme';
+import { useTheme } from '@/theme';
 import type { StopKind } from '../stop-dot';
 import { Text } from '../text';
 

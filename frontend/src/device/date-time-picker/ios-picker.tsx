@@ -3,10 +3,10 @@ import { useState, type ReactElement } from 'react';
 import { Modal, Pressable, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import { Button } from '../../components/button';
-import { Row } from '../../components/row';
-import { Text } from '../../components/text';
-import { makeStyles, useTheme } from '../../theme';
+import { Button } from '@/components/button';
+import { Row } from '@/components/row';
+import { Text } from '@/components/text';
+import { makeStyles, useTheme } from '@/theme';
 import type { DateTimePickerProps } from '../device';
 import { getStartingValue, INDIA_TIME_ZONE } from './limits';
 

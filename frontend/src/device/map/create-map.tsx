@@ -1,9 +1,9 @@
 import type { ComponentType, ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { Text } from '../../components/text';
-import { useIsInFront } from '../../components/use-is-in-front';
-import { makeStyles } from '../../theme';
+import { Text } from '@/components/text';
+import { useIsInFront } from '@/components/use-is-in-front';
+import { makeStyles } from '@/theme';
 import type { MapProps, MapSurfaceProps } from '../device';
 
 /** Routes and places come from OpenStreetMap, whose licence asks for these words on every map. */

@@ -2,8 +2,8 @@ import { memo, useEffect, useState, type ReactElement } from 'react';
 import { Platform, View } from 'react-native';
 import { Marker, type MapMarkerProps } from 'react-native-maps';
 
-import { CarFromAbove } from '../../components/drawings/car-from-above';
-import { StopPin } from '../../components/drawings/stop-pin';
+import { CarFromAbove } from '@/components/drawings/car-from-above';
+import { StopPin } from '@/components/drawings/stop-pin';
 import type { CarFeed, Coordinates, MapStop } from '../device';
 import { toLatLng } from './to-native';
 import { useGlidingCar } from './use-gliding-car';

@@ -2,7 +2,7 @@ import { Fragment, useMemo, useRef, useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import MapView, { Polyline } from 'react-native-maps';
 
-import { useTheme } from '../../theme';
+import { useTheme } from '@/theme';
 import type { MapSurfaceProps } from '../device';
 import { createMap } from './create-map';
 import { CarMarker, StopMarkers, UserMarker } from './markers';

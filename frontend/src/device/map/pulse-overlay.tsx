@@ -3,7 +3,7 @@ import { StyleSheet, View } from 'react-native';
 import type MapView from 'react-native-maps';
 import type { Point } from 'react-native-maps';
 
-import { Pulse } from '../../components/drawings/pulse';
+import { Pulse } from '@/components/drawings/pulse';
 import type { Coordinates } from '../device';
 import { toLatLng } from './to-native';
 

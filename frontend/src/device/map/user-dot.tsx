@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import Svg, { Circle } from 'react-native-svg';
 
-import { useTheme } from '../../theme';
+import { useTheme } from '@/theme';
 
 export function UserDot(): ReactElement {
   const { paints } = useTheme();

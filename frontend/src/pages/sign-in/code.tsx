@@ -2,9 +2,9 @@ import { formatPhone } from '@humraah/contract';
 import type { StackScreenProps } from '@react-navigation/stack';
 import type { ReactElement } from 'react';
 
-import { Button, Column, FieldMessage, Screen } from '../../components';
-import { t } from '../../i18n';
-import type { SignInParams } from '../../router/routes';
+import { Button, Column, FieldMessage, Screen } from '@/components';
+import { t } from '@/i18n';
+import type { SignInParams } from '@/router/routes';
 import { CodeBoxes } from './components/code-boxes';
 import { ResendButton } from './components/resend-button';
 import { StepHeading } from './components/step-heading';

@@ -1,10 +1,10 @@
 import LockKeyhole from 'lucide-react-native/icons/lock-keyhole';
 import { useEffect, type ReactElement } from 'react';
 
-import { onForeground } from '../../api/connection';
-import { EmptyState, Screen } from '../../components';
-import { t } from '../../i18n';
-import { restoreSession } from '../../store/session-store';
+import { onForeground } from '@/api/connection';
+import { EmptyState, Screen } from '@/components';
+import { t } from '@/i18n';
+import { restoreSession } from '@/store/session-store';
 
 /** Shown when the app started while the phone's keychain was still locked. */
 export function LockedPage(): ReactElement {

@@ -5,12 +5,12 @@ import type { ReactElement } from 'react';
 import { useForm } from 'react-hook-form';
 import { z } from 'zod';
 
-import { api } from '../../api/api';
-import { describeFailure } from '../../api/describe-failure';
-import { endSession, setMe } from '../../api/me';
-import { useAction } from '../../api/use-action';
-import { Button, FormTextField, Mark, Screen } from '../../components';
-import { t } from '../../i18n';
+import { api } from '@/api/api';
+import { describeFailure } from '@/api/describe-failure';
+import { endSession, setMe } from '@/api/me';
+import { useAction } from '@/api/use-action';
+import { Button, FormTextField, Mark, Screen } from '@/components';
+import { t } from '@/i18n';
 import { StepHeading } from './components/step-heading';
 import { useStyles } from './sign-in.style';
 

@@ -1,4 +1,4 @@
-import { makeStyles } from '../../theme';
+import { makeStyles } from '@/theme';
 
 export const useStyles = makeStyles(({ colors, fontFamilies, radii, spacing }) => ({
   form: { padding: spacing.xl, paddingBottom: spacing.lg },

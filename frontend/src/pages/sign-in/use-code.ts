@@ -1,14 +1,14 @@
 import { useState } from 'react';
 
-import { api } from '../../api/api';
-import { isRefusal } from '../../api/api-error';
-import { describeFailure } from '../../api/describe-failure';
-import { useAction } from '../../api/use-action';
-import { showToast } from '../../components';
-import { device } from '../../device/current';
-import { t } from '../../i18n';
-import type { SignInParams } from '../../router/routes';
-import { signIn } from '../../store/session-store';
+import { api } from '@/api/api';
+import { isRefusal } from '@/api/api-error';
+import { describeFailure } from '@/api/describe-failure';
+import { useAction } from '@/api/use-action';
+import { showToast } from '@/components';
+import { device } from '@/device/current';
+import { t } from '@/i18n';
+import type { SignInParams } from '@/router/routes';
+import { signIn } from '@/store/session-store';
 import { CODE_LENGTH } from './components/code-boxes';
 
 interface CodeStep {

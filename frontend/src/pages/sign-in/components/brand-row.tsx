@@ -1,8 +1,8 @@
 import Languages from 'lucide-react-native/icons/languages';
 import type { ReactElement } from 'react';
 
-import { Icon, Mark, Row, Text, Touchable } from '../../../components';
-import { chooseLanguage, t, useLanguage } from '../../../i18n';
+import { Icon, Mark, Row, Text, Touchable } from '@/components';
+import { chooseLanguage, t, useLanguage } from '@/i18n';
 import { useStyles } from '../sign-in.style';
 
 export function BrandRow(): ReactElement {

@@ -1,8 +1,8 @@
 import { useRef, type ReactElement } from 'react';
 import OtpTextInput from 'react-native-otp-textinput';
 
-import { t } from '../../../i18n';
-import { useTheme } from '../../../theme';
+import { t } from '@/i18n';
+import { useTheme } from '@/theme';
 import { useStyles } from '../sign-in.style';
 
 export const CODE_LENGTH = 6;

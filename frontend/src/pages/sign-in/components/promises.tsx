@@ -3,8 +3,8 @@ import ShieldCheck from 'lucide-react-native/icons/shield-check';
 import UsersRound from 'lucide-react-native/icons/users-round';
 import type { ReactElement } from 'react';
 
-import { Card, Column, IconTile, Row, Text } from '../../../components';
-import { t } from '../../../i18n';
+import { Card, Column, IconTile, Row, Text } from '@/components';
+import { t } from '@/i18n';
 import { useStyles } from '../sign-in.style';
 
 const PROMISES = [

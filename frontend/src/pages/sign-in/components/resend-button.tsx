@@ -1,8 +1,8 @@
 import type { ReactElement } from 'react';
 
-import { Button } from '../../../components';
-import { useSecondsUntil } from '../../../hooks/use-seconds-until';
-import { t } from '../../../i18n';
+import { Button } from '@/components';
+import { useSecondsUntil } from '@/hooks/use-seconds-until';
+import { t } from '@/i18n';
 
 interface ResendButtonProps {
   resendAt: string;

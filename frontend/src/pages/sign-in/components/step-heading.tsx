@@ -1,6 +1,6 @@
 import type { ReactElement, ReactNode } from 'react';
 
-import { Column, Text } from '../../../components';
+import { Column, Text } from '@/components';
 import { useStyles } from '../sign-in.style';
 
 interface StepHeadingProps {

@@ -1,0 +1,126 @@
+import type { ComponentType } from 'react';
+
+import { ResumePhoto } from '@/features/photos/resume-photo';
+import { launchLateOutcomes } from '@/features/notifications/late-outcomes';
+import { launchNotifications } from '@/features/notifications/receive';
+import { AddCardPage } from '@/pages/money/add-card/add-card';
+import { BookingPage } from '@/pages/carpool/booking/booking';
+import { CarpoolSearchPage } from '@/pages/carpool/carpool-search/carpool-search';
+import { ChatPage } from '@/pages/trips/chat/chat';
+import { DeleteAccountPage } from '@/pages/profile/delete-account/delete-account';
+import { DriverConsolePage } from '@/pages/driver/driver-console/driver-console';
+import { OnlineBar } from '@/pages/driver/driver-console/online-bar';
+import { WhileOnDuty } from '@/pages/driver/driver-console/while-on-duty';
+import { DriverTripPage } from '@/pages/driver/driver-trip/driver-trip';
+import { EditProfilePage } from '@/pages/profile/edit-profile/edit-profile';
+import { EmergencyContactsPage } from '@/pages/safety/emergency-contacts/emergency-contacts';
+import { GivenUpTripPage } from '@/pages/driver/given-up-trip/given-up-trip';
+import { HelpPage } from '@/pages/profile/help/help';
+import { HomePage } from '@/pages/taxi/home/home';
+import { HostedRidePage } from '@/pages/hosting/hosted-ride/hosted-ride';
+import { IncomingOffer } from '@/pages/driver/incoming-offer/incoming-offer';
+import { NotificationsPage } from '@/pages/trips/notifications/notifications';
+import { OfferRidePage } from '@/pages/hosting/offer-ride/offer-ride';
+import { OfferedRidesPage } from '@/pages/hosting/offered-rides/offered-rides';
+import { PayPage } from '@/pages/money/pay/pay';
+import { PaymentMethodsPage } from '@/pages/money/payment-methods/payment-methods';
+import { PlaceSearchPage } from '@/pages/taxi/place-search/place-search';
+import { ProfilePage } from '@/pages/profile/profile/profile';
+import { QuotePage } from '@/pages/taxi/quote/quote';
+import { ReportProblemPage } from '@/pages/trips/report-problem/report-problem';
+import { ReviewDocumentPage } from '@/pages/staff/review-document/review-document';
+import { ReviewReportPage } from '@/pages/staff/review-report/review-report';
+import { RideDetailPage } from '@/pages/carpool/ride-detail/ride-detail';
+import { SafetyPage } from '@/pages/safety/safety/safety';
+import { ReceiptPage } from '@/pages/taxi/receipt/receipt';
+import { SavedPlacesPage } from '@/pages/profile/saved-places/saved-places';
+import { SendDocumentPage } from '@/pages/verification/send-document/send-document';
+import { StaffDeskPage } from '@/pages/staff/staff-desk/staff-desk';
+import { StaffQueuePage } from '@/pages/staff/staff-queue/staff-queue';
+import { RiderTripWatcher } from '@/pages/taxi/taxi-trip/rider-trip-watcher';
+import { TaxiTripPage } from '@/pages/taxi/taxi-trip/taxi-trip';
+import { TopUpPage } from '@/pages/money/top-up/top-up';
+import { TripDetailPage } from '@/pages/trips/trip-detail/trip-detail';
+import { LiveTripBars } from '@/pages/trips/trips/live-trip-bars';
+import { TripKeeper } from '@/pages/trips/trips/trip-keeper';
+import { TripsPage } from '@/pages/trips/trips/trips';
+import { VehicleFormPage } from '@/pages/verification/vehicle-form/vehicle-form';
+import { VerificationPage } from '@/pages/verification/verification/verification';
+import { WalletPage } from '@/pages/money/wallet/wallet';
+import { WithdrawPage } from '@/pages/money/withdraw/withdraw';
+import { launchTracking } from '@/features/tracking/engine/engine';
+import type { ScreenProps, StackParams, TabParams, TabProps } from '@/router/routes';
+
+export const tabScreens: { [Name in keyof TabParams]: ComponentType<TabProps<Name>> } = {
+  Taxi: HomePage,
+  Carpool: CarpoolSearchPage,
+  Trips: TripsPage,
+  Wallet: WalletPage,
+  Profile: ProfilePage,
+};
+
+/** The screens that open over the tabs. */
+export const stackScreens: {
+  [Name in Exclude<keyof StackParams, 'Tabs'>]: ComponentType<ScreenProps<Name>>;
+} = {
+  // Taxi
+  PlaceSearch: PlaceSearchPage,
+  Quote: QuotePage,
+  TaxiTrip: TaxiTripPage,
+  Receipt: ReceiptPage,
+  // Driving
+  DriverConsole: DriverConsolePage,
+  DriverTrip: DriverTripPage,
+  // Carpool
+  RideDetail: RideDetailPage,
+  Booking: BookingPage,
+  OfferRide: OfferRidePage,
+  OfferedRides: OfferedRidesPage,
+  HostedRide: HostedRidePage,
+  // Trips
+  TripDetail: TripDetailPage,
+  GivenUpTrip: GivenUpTripPage,
+  Chat: ChatPage,
+  Notifications: NotificationsPage,
+  Safety: SafetyPage,
+  ReportProblem: ReportProblemPage,
+  // Money
+  TopUp: TopUpPage,
+  AddCard: AddCardPage,
+  PaymentMethods: PaymentMethodsPage,
+  Pay: PayPage,
+  Withdraw: WithdrawPage,
+  // Account
+  Verification: VerificationPage,
+  SendDocument: SendDocumentPage,
+  VehicleForm: VehicleFormPage,
+  EditProfile: EditProfilePage,
+  SavedPlaces: SavedPlacesPage,
+  EmergencyContacts: EmergencyContactsPage,
+  Help: HelpPage,
+  DeleteAccount: DeleteAccountPage,
+  StaffDesk: StaffDeskPage,
+  StaffQueue: StaffQueuePage,
+  ReviewDocument: ReviewDocumentPage,
+  ReviewReport: ReviewReportPage,
+};
+
+/** Drawn just above the tab bar, on every tab. */
+export const aboveTabs: ComponentType[] = [OnlineBar, LiveTripBars];
+
+/** Mounted over every screen for as long as someone is signed in. They use `navigationRef`. */
+export const overlays: ComponentType[] = [
+  // Back to front
+  ResumePhoto,
+  TripKeeper,
+  RiderTripWatcher,
+  WhileOnDuty,
+  IncomingOffer,
+];
+
+/** Run once as the app loads, outside React, also when the phone starts it with no screen. */
+export const launchTasks: (() => void)[] = [
+  launchTracking,
+  launchNotifications,
+  launchLateOutcomes,
+];

@@ -1,0 +1,30 @@
+import type { CarpoolRide } from '@humraah/contract';
+import type { ReactElement } from 'react';
+
+import { Card, Column, Divider, Text } from '@/components';
+import { t } from '@/i18n';
+import { PersonRow } from '@/features/trips';
+
+/** Who is driving, in what, and what they want passengers to know. */
+export function HostCard({
+  ride,
+  trailing,
+}: {
+  ride: CarpoolRide;
+  trailing?: ReactElement;
+}): ReactElement {
+  return (
+    <Card>
+      <PersonRow user={ride.host} role="host" vehicle={ride.vehicle} trailing={trailing} />
+      {ride.note ? (
+        <>
+          <Divider />
+          <Column gap="xs">
+            <Text variant="caption">{t('carpool.hostNote')}</Text>
+            <Text>{ride.note}</Text>
+          </Column>
+        </>
+      ) : null}
+    </Card>
+  );
+}

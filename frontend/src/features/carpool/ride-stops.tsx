@@ -1,0 +1,38 @@
+import type { CarpoolRide, RideMatch } from '@humraah/contract';
+import type { ReactElement, ReactNode } from 'react';
+
+import { RouteRail } from '@/components';
+import { formatTime } from '@/i18n/format';
+import { describeBoarding, describeLeaving, stopsOfLeg } from './leg';
+
+interface RideStopsProps {
+  ride: CarpoolRide;
+  compact?: boolean;
+  /** Shown under a stop, such as the people who board there. */
+  renderExtra?: (stopIdx: number) => ReactNode;
+}
+
+/** All of a ride's stops, with when the car is expected at each. */
+export function RideStops({ ride, compact, renderExtra }: RideStopsProps): ReactElement {
+  const times = ride.stopTimes.map((at) => formatTime(at));
+  const stops = ride.stops.map(({ label }, idx) => ({
+    label,
+    time: times[idx],
+    extra: renderExtra?.(idx),
+  }));
+  return <RouteRail stops={stops} compact={compact} />;
+}
+
+/** One passenger's stops, with their times and the walk at each end. */
+export function LegStops({ ride, leg }: { ride: CarpoolRide; leg: RideMatch }): ReactElement {
+  const places = stopsOfLeg(ride, leg);
+  const times = [leg.boardAt, ...ride.stopTimes.slice(leg.pickupIdx + 1)].map((at) =>
+    formatTime(at),
+  );
+  const captions = { 0: describeBoarding(leg), [places.length - 1]: describeLeaving(leg) };
+  return (
+    <RouteRail
+      stops={places.map(({ label }, idx) => ({ label, time: times[idx], caption: captions[idx] }))}
+    />
+  );
+}

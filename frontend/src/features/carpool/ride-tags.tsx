@@ -1,0 +1,68 @@
+import { formatRupees, type CarpoolRide, type RideMatch } from '@humraah/contract';
+import { differenceInSeconds } from 'date-fns/differenceInSeconds';
+import Clock from 'lucide-react-native/icons/clock';
+import PiggyBank from 'lucide-react-native/icons/piggy-bank';
+import ShieldCheck from 'lucide-react-native/icons/shield-check';
+import Users from 'lucide-react-native/icons/users';
+import Zap from 'lucide-react-native/icons/zap';
+import type { ReactElement } from 'react';
+
+import { Tag } from '@/components';
+import { t } from '@/i18n';
+import { formatDuration } from '@/i18n/format';
+
+export function DurationTag({ leg }: { leg: RideMatch }): ReactElement {
+  return (
+    <Tag
+      tone="info"
+      icon={Clock}
+      label={formatDuration(differenceInSeconds(leg.dropAt, leg.boardAt))}
+    />
+  );
+}
+
+/** Nothing when these seats together cost as much as a taxi. */
+export function SavingTag({
+  leg,
+  amountPaise,
+}: {
+  leg: RideMatch;
+  amountPaise: number;
+}): ReactElement | null {
+  const savingPaise = leg.taxiFarePaise - amountPaise;
+  if (savingPaise <= 0) return null;
+  return (
+    <Tag
+      tone="brand"
+      icon={PiggyBank}
+      label={t('carpool.saving', { amount: formatRupees(savingPaise) })}
+    />
+  );
+}
+
+export function SeatsLeftTag({ ride }: { ride: CarpoolRide }): ReactElement {
+  return (
+    <Tag
+      tone="seats"
+      icon={Users}
+      label={
+        ride.seatsLeft > 0
+          ? t('carpool.seatsLeft', { count: ride.seatsLeft })
+          : t('trips.status.full')
+      }
+    />
+  );
+}
+
+/** The seats left, and the host's terms for taking them. */
+export function SeatTags({ ride }: { ride: CarpoolRide }): ReactElement {
+  return (
+    <>
+      <SeatsLeftTag ride={ride} />
+      {ride.instantBook && <Tag tone="warning" icon={Zap} label={t('carpool.instant')} />}
+      {ride.verifiedOnly && (
+        <Tag tone="neutral" icon={ShieldCheck} label={t('carpool.verifiedOnly')} />
+      )}
+    </>
+  );
+}

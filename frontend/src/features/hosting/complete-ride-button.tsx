@@ -1,0 +1,27 @@
+import Flag from 'lucide-react-native/icons/flag';
+import { useState, type ReactElement } from 'react';
+
+import { Button } from '@/components';
+import { useIsOnline } from '@/api/connection';
+import { t } from '@/i18n';
+import { CompleteRideDialog } from './complete-ride-dialog';
+import type { RideButtonProps } from './start-ride-button';
+
+export function CompleteRideButton({ ride, onDone, ...button }: RideButtonProps): ReactElement {
+  const isOnline = useIsOnline();
+  const [isAsking, setIsAsking] = useState(false);
+  return (
+    <>
+      <Button
+        {...button}
+        icon={Flag}
+        label={t('hosting.complete.open')}
+        disabled={!isOnline}
+        onPress={() => setIsAsking(true)}
+      />
+      {isAsking && (
+        <CompleteRideDialog ride={ride} onDone={onDone} onCancel={() => setIsAsking(false)} />
+      )}
+    </>
+  );
+}

@@ -1,0 +1,86 @@
+import { formatRupees, hasStopsLeft } from '@humraah/contract';
+import Banknote from 'lucide-react-native/icons/banknote';
+import Flag from 'lucide-react-native/icons/flag';
+import type { ReactElement } from 'react';
+
+import { Column, ConfirmDialog, Notice } from '@/components';
+import { api } from '@/api/api';
+import { useRideBookings, useSeatVerdicts } from '@/api/carpool';
+import { useRules } from '@/api/config';
+import { useAction } from '@/api/use-action';
+import { t } from '@/i18n';
+import { formatDuration } from '@/i18n/format';
+import { flushPings } from '@/features/tracking';
+import { filterByVerdict, sumToCollect } from './bookings';
+import type { RideButtonProps } from './start-ride-button';
+import { namePassengers } from './wording';
+
+/** Before the host completes, names whoever was not seen to ride and whoever has yet to pay. */
+export function CompleteRideDialog({
+  ride,
+  onDone,
+  onCancel,
+}: Pick<RideButtonProps, 'ride' | 'onDone'> & { onCancel: () => void }): ReactElement {
+  const { denialWindowS } = useRules().carpool;
+  const bookings = useRideBookings(ride.id).data ?? [];
+  // The server judges each seat by the pings that it has, so the queued ones go first.
+  const verdicts = useSeatVerdicts(ride.id, flushPings);
+  const complete = useAction(
+    async () => {
+      await flushPings();
+      return api.completeRide({ id: ride.id });
+    },
+    { onSuccess: onDone },
+  );
+
+  const unknown = filterByVerdict(bookings, verdicts.data ?? [], 'unknown');
+  const neverCame = filterByVerdict(bookings, verdicts.data ?? [], 'never_came');
+  const unpaid = bookings.filter((each) => sumToCollect(each) > 0 && !neverCame.includes(each));
+  const isDoubtful = verdicts.isError || unknown.length + neverCame.length > 0;
+  const advice = t(hasStopsLeft(ride) ? 'hosting.complete.early' : 'hosting.complete.body');
+
+  return (
+    <ConfirmDialog
+      visible
+      icon={isDoubtful ? undefined : Flag}
+      destructive={isDoubtful}
+      title={t('hosting.complete.title')}
+      message={isDoubtful ? undefined : advice}
+      confirmLabel={t('hosting.complete.confirm')}
+      cancelLabel={t('hosting.complete.keepDriving')}
+      loading={verdicts.isLoading || complete.isPending}
+      onConfirm={() => complete.mutate()}
+      onCancel={onCancel}
+    >
+      {(isDoubtful || unpaid.length > 0) && (
+        <Column gap="sm">
+          {verdicts.isError && <Notice tone="warning" message={t('hosting.complete.unchecked')} />}
+          {neverCame.length > 0 && (
+            <Notice
+              tone="danger"
+              title={t('hosting.complete.neverCameTitle', { names: namePassengers(...neverCame) })}
+              message={t('hosting.complete.neverCame')}
+            />
+          )}
+          {unknown.length > 0 && (
+            <Notice
+              tone="warning"
+              title={t('hosting.complete.unknownTitle', { names: namePassengers(...unknown) })}
+              message={t('hosting.complete.unknown', { duration: formatDuration(denialWindowS) })}
+            />
+          )}
+          {unpaid.length > 0 && (
+            <Notice
+              tone="warning"
+              icon={Banknote}
+              message={t('hosting.complete.unpaid', {
+                amount: formatRupees(sumToCollect(...unpaid)),
+                names: namePassengers(...unpaid),
+              })}
+            />
+          )}
+        </Column>
+      )}
+    </ConfirmDialog>
+  );
+}

@@ -1,0 +1,14 @@
+import type { Booking } from '@humraah/contract';
+import type { ReactElement } from 'react';
+
+import { RouteRail } from '@/components';
+import { formatTime } from '@/i18n/format';
+
+/** Where and when the host takes a passenger up, and sets them down. */
+export function PassengerEnds({ booking }: { booking: Booking }): ReactElement {
+  const ends = [
+    { label: booking.boardingPoint.label, time: formatTime(booking.boardAt) },
+    { label: booking.dropStop.label, time: formatTime(booking.dropAt) },
+  ];
+  return <RouteRail stops={ends} />;
+}

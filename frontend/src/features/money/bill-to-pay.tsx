@@ -1,0 +1,125 @@
+import { canPayerMark, formatRupees, isUndecidedClaim } from '@humraah/contract';
+import type { ReactElement } from 'react';
+
+import { api } from '@/api/api';
+import { useIsOnline } from '@/api/connection';
+import { useAction } from '@/api/use-action';
+import { t } from '@/i18n';
+import { Button } from '@/components/button';
+import { Card } from '@/components/card';
+import { Notice } from '@/components/notice';
+import { OfflineReason } from '@/features/server-data/offline-reason';
+import { Text } from '@/components/text';
+import { AmountHeading } from './amount-heading';
+import type { Bill, BillProps } from './bills';
+import { ChargingNotice } from './charging-notice';
+import { ClaimToAnswer, ObjectedClaim } from './claim-to-answer';
+import { METHOD_ICONS } from './methods';
+import { NotReceivedButton } from './not-received-button';
+import { PayByUpi } from './pay-by-upi';
+import { PaySheet } from './pay-sheet';
+import { usePaymentChoice } from './use-payment-choice';
+
+export function BillToPay({ bill, variant }: BillProps): ReactElement {
+  return (
+    <Card>
+      <AmountHeading
+        label={wordHeading(bill)}
+        amountPaise={bill.totalPaise}
+        caption={describeBill(bill)}
+      />
+      <NextStep bill={bill} variant={variant} />
+    </Card>
+  );
+}
+
+function wordHeading({ lead, state, receiverName: name }: Bill): string {
+  if (lead.kind === 'topup') return t('money.topUp.adding');
+  return t(isUndecidedClaim(state) ? 'claims.askedBy' : 'money.pay.to', { name });
+}
+
+function describeBill({ lead, duesPaise }: Bill): string {
+  if (duesPaise > 0) return t('money.pay.includesDues', { amount: formatRupees(duesPaise) });
+  return t(`money.kind.${lead.kind}`);
+}
+
+function NextStep({ bill, variant }: BillProps): ReactElement {
+  switch (bill.state) {
+    case 'charging':
+      return <ChargingNotice bankUrl={bill.lead.bankUrl} />;
+    case 'claimed':
+      return <ClaimToAnswer bill={bill} variant={variant} />;
+    case 'disputed':
+      return <ObjectedClaim bill={bill} />;
+    default:
+      return <WaysToPay bill={bill} variant={variant} />;
+  }
+}
+
+function WaysToPay({ bill, variant }: BillProps): ReactElement {
+  const isOnline = useIsOnline();
+  const payment = usePaymentChoice(bill.totalPaise, { paymentMethod: 'wallet' });
+  const { method, kind, shortfall, claimCause, canSayNotReceived } = bill.lead;
+  // After a cancellation or a claim, the driver is not there to be handed cash.
+  const isInCash = method === 'cash' && kind !== 'cancellation_fee' && !claimCause;
+  const isUnderWay = isInCash || method === 'upi';
+
+  return (
+    <>
+      {shortfall && <Notice tone="warning" message={t(`money.pay.${shortfall}`)} />}
+      {canSayNotReceived && <Notice tone="warning" message={t('claims.neverCame.hint')} />}
+      {isInCash && (
+        <Notice
+          icon={METHOD_ICONS.cash}
+          message={t('money.pay.inCash', { name: bill.receiverName })}
+        />
+      )}
+      {method === 'upi' && <UpiSteps bill={bill} variant={variant} />}
+      <OfflineReason />
+      <Button
+        variant={isUnderWay ? 'quiet' : variant}
+        size={isUnderWay ? 'small' : 'large'}
+        label={t(isUnderWay ? 'money.pay.anotherWay' : 'money.payNow')}
+        disabled={!isOnline}
+        onPress={payment.open}
+      />
+      {canSayNotReceived && <NotReceivedButton bill={bill} wording="neverCame" />}
+      {bill.state === 'due' && !isUnderWay && (
+        <Text variant="caption" align="center">
+          {t('money.pay.laterOrNow')}
+        </Text>
+      )}
+      <PaySheet bill={bill} payment={payment} />
+    </>
+  );
+}
+
+function UpiSteps({ bill, variant }: BillProps): ReactElement {
+  const isOnline = useIsOnline();
+  const mark = useAction(api.markReceived);
+  const { lead, totalPaise, receiverName: name } = bill;
+  if (!lead.payeeUpiId)
+    return <Notice tone="warning" message={t('money.upi.payeeHasNone', { name })} />;
+
+  const isToPerson = (lead.collectorId ?? lead.payeeId) !== null;
+  return (
+    <>
+      <PayByUpi
+        request={{ upiId: lead.payeeUpiId, name, amountPaise: totalPaise }}
+        advice={t(isToPerson ? 'money.upi.scanOrCopy' : 'money.upi.copyOnly')}
+        variant={variant}
+      />
+      {canPayerMark(lead) ? (
+        <Button
+          variant="secondary"
+          label={t('money.pay.havePaid')}
+          disabled={!isOnline}
+          loading={mark.isPending}
+          onPress={() => mark.mutate({ id: lead.id })}
+        />
+      ) : (
+        <Notice message={t('money.pay.theyConfirm', { name })} />
+      )}
+    </>
+  );
+}

@@ -1,0 +1,66 @@
+import {
+  billKeyOf,
+  paymentStateOf,
+  sumPaise,
+  type Payment,
+  type PaymentState,
+} from '@humraah/contract';
+
+import { nameOf } from '@/features/trips/names';
+
+/** Unsettled payments that are settled in one go: mostly one, or a fare with earlier dues. */
+export interface Bill {
+  /** The payment that stands for them all. */
+  lead: Payment;
+  /** The lead's state. */
+  state: PaymentState;
+  payments: Payment[];
+  totalPaise: number;
+  duesPaise: number;
+  payerName: string;
+  /** Who takes the money, as the payer knows them. */
+  receiverName: string;
+}
+
+export interface BillProps {
+  bill: Bill;
+  /** Of the button that settles it. */
+  variant: 'primary' | 'tonal';
+}
+
+/** Whether it is unpaid, or its payee can still answer the payer's word that it was paid. */
+export function isUnsettled({ status, canSayNotReceived }: Payment): boolean {
+  return status === 'pending' || canSayNotReceived;
+}
+
+export function groupIntoBills(pending: Payment[]): Bill[] {
+  const faresFirst = [
+    ...pending.filter(({ collectorId }) => !collectorId),
+    ...pending.filter(({ collectorId }) => collectorId),
+  ];
+  const bills = new Map<string, Bill>();
+  for (const lead of faresFirst) {
+    const key = billKeyOf(lead);
+    if (bills.has(key)) continue;
+    const payments = faresFirst.filter((payment) => billKeyOf(payment) === key);
+    const totalPaise = sumPaise(payments);
+    bills.set(key, {
+      lead,
+      state: paymentStateOf(lead),
+      payments,
+      totalPaise,
+      duesPaise: sumPaise(payments.filter((payment) => payment !== lead && payment.collectorId)),
+      payerName: nameOf({ name: lead.payerName }),
+      receiverName: nameOf({ name: lead.collectorName ?? lead.payeeName }),
+    });
+  }
+  return [...bills.values()];
+}
+
+/**
+ * A due that a taxi trip is collecting is paid with that trip's fare. Once the rider has marked that
+ * fare, the due only waits for the driver's word, and the rider must not be asked for it again.
+ */
+export function canSettle({ lead }: Bill, userId: string | null): boolean {
+  return !lead.collectorId || lead.payerId !== userId;
+}

@@ -1,0 +1,91 @@
+import { formatRupees } from '@humraah/contract';
+import type { ReactElement, ReactNode } from 'react';
+
+import { t } from '@/i18n';
+import { makeStyles } from '@/theme';
+import { AnnouncedText } from '@/components/announced-text';
+import { Button } from '@/components/button';
+import { Chip } from '@/components/chip';
+import { Column } from '@/components/column';
+import { Row } from '@/components/row';
+import { Sheet } from '@/components/sheet';
+import { METHOD_ICONS, nameCard } from './methods';
+import { PaymentOptions } from './payment-options';
+import type { PaymentPicker } from './use-payment-choice';
+
+interface PaymentChoiceFieldProps {
+  payment: PaymentPicker;
+  /** Other chips, for the same row. */
+  children?: ReactNode;
+}
+
+/** A chip that opens the ways to pay, and what to do when the wallet is short. */
+export function PaymentChoiceField({ payment, children }: PaymentChoiceFieldProps): ReactElement {
+  const styles = useStyles();
+  const { card, choice, canUseCards, shortByPaise, open, close } = payment;
+  const method = card ? nameCard(card) : t(`common.paymentMethod.${choice.paymentMethod}`);
+  const isShort = shortByPaise > 0;
+  const shortfall = t(payment.isReady ? 'money.choice.shortOfDues' : 'money.choice.short', {
+    amount: formatRupees(shortByPaise),
+  });
+  const topUpLabel = t('money.topUpBy', { amount: formatRupees(payment.topUpPaise) });
+
+  function thenClose<Args extends unknown[]>(act: (...args: Args) => void): typeof act {
+    return (...args) => {
+      act(...args);
+      close();
+    };
+  }
+
+  return (
+    <Column gap="sm">
+      <Row wrap>
+        {children}
+        <Chip
+          dropdown
+          icon={METHOD_ICONS[choice.paymentMethod]}
+          label={method}
+          accessibilityLabel={t('money.choice.change', { method })}
+          onPress={open}
+        />
+      </Row>
+      {isShort && (
+        <Column gap="sm" style={styles.short}>
+          <AnnouncedText weight="semibold" color="warning">
+            {shortfall}
+          </AnnouncedText>
+          <Row wrap>
+            {canUseCards && (
+              <Button variant="secondary" size="small" label={topUpLabel} onPress={payment.topUp} />
+            )}
+            <Button
+              variant="secondary"
+              size="small"
+              label={t('money.choice.another')}
+              onPress={open}
+            />
+          </Row>
+        </Column>
+      )}
+      <Sheet
+        visible={payment.isOpen}
+        title={t('money.choice.title')}
+        subtitle={isShort ? shortfall : undefined}
+        onClose={close}
+      >
+        <PaymentOptions
+          payment={{
+            ...payment,
+            choose: thenClose(payment.choose),
+            addCard: thenClose(payment.addCard),
+          }}
+        />
+        {isShort && canUseCards && <Button label={topUpLabel} onPress={thenClose(payment.topUp)} />}
+      </Sheet>
+    </Column>
+  );
+}
+
+const useStyles = makeStyles(({ radii, spacing, tones }) => ({
+  short: { padding: spacing.md, borderRadius: radii.md, backgroundColor: tones.warning.tint },
+}));

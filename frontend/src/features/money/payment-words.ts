@@ -1,0 +1,30 @@
+import type { Payment, PaymentState } from '@humraah/contract';
+
+import { t } from '@/i18n';
+import { formatDate } from '@/i18n/format';
+import type { Tone } from '@/theme';
+
+export const STATE_TONES: Record<PaymentState, Tone> = {
+  unpaid: 'warning',
+  charging: 'warning',
+  claimed: 'warning',
+  disputed: 'danger',
+  due: 'warning',
+  with_fare: 'warning',
+  held: 'info',
+  says_paid: 'info',
+  paid: 'brand',
+  waived: 'neutral',
+  not_charged: 'neutral',
+  refunded: 'info',
+  reversed: 'neutral',
+};
+
+export function nameKind({ kind, remedy }: Pick<Payment, 'kind' | 'remedy'>): string {
+  return t(remedy === 'corrected' ? 'money.takenOffFare' : `money.kind.${kind}`);
+}
+
+/** Names the trip that a debt comes from, such as "Trip to Indiranagar, 9 Mar". */
+export function nameTripOf({ tripDestination: place, createdAt }: Payment): string | undefined {
+  return place ? t('money.fromTrip', { place, date: formatDate(createdAt) }) : undefined;
+}

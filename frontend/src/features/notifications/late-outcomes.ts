@@ -1,0 +1,104 @@
+// When a call's reply is lost, the app asks the server what became of it and tells the user.
+import { formatRupees } from '@humraah/contract';
+import { StackActions } from '@react-navigation/native';
+import { AppState } from 'react-native';
+
+import { api } from '@/api/api';
+import { isOnline } from '@/api/connection';
+import { refreshQueries } from '@/api/query-client';
+import { dropAttempt, readUnanswered, type Attempt } from '@/api/send-once';
+import { serverNow } from '@/api/server-clock';
+import { showToast } from '@/components';
+import { t } from '@/i18n';
+import { navigationRef } from '@/router/navigation-ref';
+import { whileSignedIn } from '@/store/session-store';
+
+const ASK_EVERY_MS = 3000;
+/** A call that the server has not acted on after this long never reached it. */
+const ARRIVES_WITHIN_MS = 2 * 60_000;
+
+interface Outcome {
+  message: string;
+  hasFailed?: boolean;
+  /** The tab that lists what the call made. */
+  tab?: 'Wallet' | 'Trips';
+}
+
+let isAsking = false;
+/** When each try that never arrived was sent. They need no more asking about. */
+const neverArrived = new Set<number>();
+
+export function launchLateOutcomes(): void {
+  whileSignedIn(() => {
+    const timer = setInterval(askAboutUnanswered, ASK_EVERY_MS);
+    return () => clearInterval(timer);
+  });
+}
+
+async function askAboutUnanswered(): Promise<void> {
+  if (isAsking || !isOnline() || !canBeSeen()) return;
+  isAsking = true;
+  try {
+    for (const attempt of await readUnanswered()) {
+      // A second toast would replace the first, so the next outcome waits for the next turn.
+      if (await showOutcome(attempt)) break;
+    }
+  } catch {
+    // The signal has gone again, and the next turn asks once more.
+  }
+  isAsking = false;
+}
+
+function canBeSeen(): boolean {
+  return AppState.currentState === 'active' && navigationRef.isReady();
+}
+
+/** False while there is nothing to show. */
+async function showOutcome(attempt: Attempt): Promise<boolean> {
+  const outcome = await findOutcome(attempt);
+  if (!outcome || !canBeSeen() || !(await dropAttempt(attempt))) return false;
+
+  const { message, hasFailed, tab } = outcome;
+  const screen = navigationRef.getCurrentRoute();
+  const openTab = (): void => navigationRef.dispatch(StackActions.popTo('Tabs', { screen: tab }));
+  // The form has done its job, and another tap on its button would now do it twice.
+  if (!hasFailed && screen?.key === attempt.screenKey) {
+    if (tab === 'Trips') openTab();
+    else navigationRef.goBack();
+  }
+  const isElsewhere = screen?.key !== attempt.screenKey && screen?.name !== tab;
+  const action =
+    tab && isElsewhere ? { label: t('notifications.open'), onPress: openTab } : undefined;
+  showToast(message, { kind: hasFailed ? 'error' : 'success', action });
+  void refreshQueries();
+  return true;
+}
+
+async function findOutcome({ call, key, sentAtMs }: Attempt): Promise<Outcome | undefined> {
+  if (neverArrived.has(sentAtMs)) return undefined;
+  const { createdId } = await api.getAttempt({ key });
+  if (!createdId) {
+    if (serverNow().getTime() - sentAtMs > ARRIVES_WITHIN_MS) neverArrived.add(sentAtMs);
+    return undefined;
+  }
+
+  const [url, body]: [string, { amountPaise: number }] = JSON.parse(call);
+  if (url === '/wallet/topups') return findTopUpOutcome(createdId);
+  if (url === '/wallet/payouts') {
+    const amount = formatRupees(body.amountPaise);
+    return { message: t('shell.lateOutcome.withdrawal', { amount }), tab: 'Wallet' };
+  }
+  if (url === '/reports') return { message: t('shell.lateOutcome.report') };
+  const made = url === '/carpool/rides' ? 'ride' : 'booking';
+  return { message: t(`shell.lateOutcome.${made}`), tab: 'Trips' };
+}
+
+/** A top-up that waits at the bank has no outcome yet, so trying again must still lead to it. */
+async function findTopUpOutcome(id: string): Promise<Outcome | undefined> {
+  const { status, amountPaise } = await api.getPayment({ id });
+  if (status === 'pending') return undefined;
+  const amount = formatRupees(amountPaise);
+  return status === 'succeeded'
+    ? { message: t('shell.lateOutcome.topUp', { amount }), tab: 'Wallet' }
+    : { message: t('money.topUp.declined'), hasFailed: true };
+}

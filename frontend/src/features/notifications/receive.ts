@@ -1,0 +1,89 @@
+import { notificationSchema, type AppNotification } from '@humraah/contract';
+import { AppState } from 'react-native';
+
+import { api } from '@/api/api';
+import { onSocketEvent } from '@/api/socket';
+import { showToast } from '@/components';
+import { device } from '@/device/current';
+import type { LocalNotification, PushGateway, Unsubscribe } from '@/device/device';
+import { t } from '@/i18n';
+import { isSameRoute } from '@/router/destination';
+import { openLink } from '@/features/links/open-link';
+import { navigationRef } from '@/router/navigation-ref';
+import { onSignOut, restoreSession, whileSignedIn } from '@/store/session-store';
+import { readPermission } from './permission';
+import { dropReminderIfCalledOff } from './reminders';
+import { isFirstSight } from './seen';
+import { linkOf, wordNotification } from './wording';
+
+onSignOut(() => device().notifications.dismissAll());
+
+/** Shows what comes by socket, and what comes by push, which may start the app with no screen. */
+export function launchNotifications(): void {
+  const { push } = device();
+  onSocketEvent('notification', showNotification);
+  if (!push) return;
+  push.onMessage(receivePush);
+  whileSignedIn(() => registerForPush(push));
+}
+
+export function dismissChatAlert(tripRef: string): Promise<void> {
+  return device().notifications.dismiss(chatAlertId(tripRef));
+}
+
+function registerForPush(push: PushGateway): Unsubscribe {
+  let isRegistered = false;
+  return onSocketEvent('connect', async () => {
+    if (isRegistered) return;
+    try {
+      await api.registerPush({ token: await push.register() });
+      isRegistered = true;
+    } catch {
+      // The socket carries the same notifications, and the next connection tries again.
+    }
+  });
+}
+
+async function receivePush(message: unknown): Promise<void> {
+  const { data } = notificationSchema.safeParse(message);
+  const { status } = await restoreSession();
+  if (data && status !== 'signed_out') await showNotification(data);
+}
+
+async function showNotification(notification: AppNotification): Promise<void> {
+  const { id, kind, trip } = notification;
+  if (!(await isFirstSight(id))) return;
+  await dropReminderIfCalledOff(notification);
+
+  const content = { url: linkOf(notification), ...wordNotification(notification) };
+  if (kind !== 'new_message') {
+    await alert({ ...content, id, channel: 'trips' });
+  } else if (trip && !isReadingChat(trip.id)) {
+    await alert({ ...content, id: chatAlertId(trip.id), channel: 'messages' });
+  }
+}
+
+/** A chat has one place in the tray, which its latest message takes. */
+function chatAlertId(tripRef: string): string {
+  return `chat:${tripRef}`;
+}
+
+function isReadingChat(tripRef: string): boolean {
+  const route = navigationRef.isReady() ? navigationRef.getCurrentRoute() : undefined;
+  return isAppInFront() && isSameRoute({ name: 'Chat', params: { tripRef } }, route);
+}
+
+/** Without permission for the phone's tray, an open app says it in a toast. */
+async function alert(notification: Required<LocalNotification>): Promise<void> {
+  const { title, body, url } = notification;
+  if ((await readPermission()) === 'granted') {
+    await device().notifications.show(notification);
+  } else if (isAppInFront()) {
+    const action = { label: t('notifications.open'), onPress: () => openLink(url) };
+    showToast(`${title}\n${body}`, { action });
+  }
+}
+
+function isAppInFront(): boolean {
+  return AppState.currentState === 'active';
+}

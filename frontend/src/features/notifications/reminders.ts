@@ -1,0 +1,76 @@
+// Reminders are scheduled on the phone, so they need neither push nor a signal.
+import type { AppNotification, NotificationKind, TripStatus, TripSummary } from '@humraah/contract';
+import { subMinutes } from 'date-fns/subMinutes';
+
+import { serverNow, toPhoneTime } from '@/api/server-clock';
+import { device } from '@/device/current';
+import type { LocalNotification } from '@/device/device';
+import { t } from '@/i18n';
+import { formatTime } from '@/i18n/format';
+import { onSignOut } from '@/store/session-store';
+import { linkToTrip } from './wording';
+
+const REMIND_BEFORE_MIN = 30;
+const ID_PREFIX = 'reminder:';
+
+/** Whom each status reminds. A request that the host has yet to accept reminds nobody. */
+const REMINDED: Partial<Record<TripStatus, 'rider' | 'passenger' | 'host'>> = {
+  scheduled: 'rider',
+  confirmed: 'passenger',
+  open: 'host',
+  full: 'host',
+};
+
+const CALLED_OFF: NotificationKind[] = ['ride_cancelled', 'trip_cancelled_by_staff'];
+
+let lastChange: Promise<void> = Promise.resolve();
+
+onSignOut(() => setReminders([]));
+
+/** Makes the phone's reminders those of these trips, and no others. */
+export function setReminders(trips: TripSummary[]): Promise<void> {
+  // In turn, or a slow earlier call could put back what a later one has cancelled.
+  lastChange = lastChange
+    .then(() => replaceReminders(trips))
+    .catch((error) => device().crashReports.capture(error));
+  return lastChange;
+}
+
+/** A push can bring this news to an app that is closed, and so follows no list of trips. */
+export async function dropReminderIfCalledOff({ kind, trip }: AppNotification): Promise<void> {
+  if (!trip || !CALLED_OFF.includes(kind)) return;
+  await device().notifications.cancelScheduled(`${ID_PREFIX}${trip.id}`);
+}
+
+async function replaceReminders(trips: TripSummary[]): Promise<void> {
+  const { notifications } = device();
+  const wanted = trips.flatMap(toReminder).filter(({ at }) => at > serverNow());
+  const stale = (await notifications.listScheduledIds()).filter(
+    (id) => id.startsWith(ID_PREFIX) && !wanted.some((reminder) => reminder.id === id),
+  );
+  await Promise.all([
+    ...stale.map((id) => notifications.cancelScheduled(id)),
+    ...wanted.map(({ at, ...reminder }) => notifications.schedule(reminder, toPhoneTime(at))),
+  ]);
+}
+
+function toReminder(trip: TripSummary): (LocalNotification & { at: Date })[] {
+  const role = REMINDED[trip.status];
+  if (!role || trip.isLive) return [];
+
+  const blanks = {
+    time: formatTime(trip.startsAt),
+    from: trip.stops[0]?.label ?? '',
+    place: trip.stops.at(-1)?.label ?? '',
+  };
+  return [
+    {
+      id: `${ID_PREFIX}${trip.id}`,
+      channel: 'reminders',
+      title: t(`notifications.reminder.${role}.title`, blanks),
+      body: t(`notifications.reminder.${role}.body`, blanks),
+      url: linkToTrip(trip),
+      at: subMinutes(trip.startsAt, REMIND_BEFORE_MIN),
+    },
+  ];
+}

@@ -1,0 +1,18 @@
+import { useEffect } from 'react';
+
+import { navigationRef } from '@/router/navigation-ref';
+import { recoverPhoto } from '@/store/interrupted-photo';
+
+/** After Android has killed the app behind the camera, reopens the screen that wanted the photo. */
+export function ResumePhoto(): null {
+  useEffect(() => void resume(), []);
+  return null;
+}
+
+async function resume(): Promise<void> {
+  const purpose = await recoverPhoto();
+  if (!purpose || !navigationRef.isReady()) return;
+  if (purpose.subject === 'portrait') return navigationRef.navigate('EditProfile');
+  navigationRef.navigate('Verification');
+  navigationRef.navigate('SendDocument', purpose.document);
+}

@@ -1,0 +1,47 @@
+import type { CallOptions } from '@humraah/contract';
+import { useEffect, useState } from 'react';
+
+import type { PhotoResult, PhotoSource, PickedPhoto } from '@/device/device';
+import { pickPhotoFor, useRecoveredPhoto, type PhotoPurpose } from '@/store/interrupted-photo';
+
+export type PhotoProblem = Exclude<PhotoResult['status'], 'picked' | 'cancelled'>;
+
+export interface PhotoDraft {
+  photo: PickedPhoto | null;
+  problem: PhotoProblem | null;
+  /** How much of the upload has gone, from 0 to 1. */
+  progress: number;
+  pick: (source: PhotoSource) => void;
+  discard: () => void;
+  /** The options for a call that uploads the photo. */
+  trackUpload: () => CallOptions;
+}
+
+/** A photo between the camera and the server. */
+export function usePhotoDraft(purpose: PhotoPurpose): PhotoDraft {
+  const [photo, setPhoto] = useState(useRecoveredPhoto((recovered) => recovered.photo));
+  const [problem, setProblem] = useState<PhotoProblem | null>(null);
+  const [progress, setProgress] = useState(0);
+  useEffect(() => useRecoveredPhoto.setState({ photo: null }), []);
+
+  async function pick(source: PhotoSource): Promise<void> {
+    setProblem(null);
+    const result = await pickPhotoFor(purpose, source);
+    if (result.status === 'picked') setPhoto(result.photo);
+    else if (result.status !== 'cancelled') setProblem(result.status);
+  }
+
+  function trackUpload(): CallOptions {
+    setProgress(0);
+    return { onUploadProgress: (event) => setProgress(event.progress ?? 0) };
+  }
+
+  return {
+    photo,
+    problem,
+    progress,
+    trackUpload,
+    pick: (source) => void pick(source),
+    discard: () => setPhoto(null),
+  };
+}

@@ -1,0 +1,96 @@
+import type { LatLon, Place } from '@humraah/contract';
+import { useEffect, useState, type ReactElement } from 'react';
+import { Keyboard, StyleSheet, View } from 'react-native';
+
+import { AnnouncedText, Button, Column, MapScreen, StopPin, Text } from '@/components';
+import { useNamedPosition } from '@/api/places';
+import { device } from '@/device/current';
+import { t } from '@/i18n';
+import type { StopKind } from '@/components/stop-dot';
+import { FullScreen } from './full-screen';
+
+const PIN_HEIGHT = 42;
+
+interface PinPickerProps {
+  kind: StopKind;
+  startAt?: LatLon;
+  onChoose: (place: Place) => void;
+  onClose: () => void;
+}
+
+/** The pin stands still in the middle, and the map is dragged under it. */
+export function PinPicker({ kind, startAt, onChoose, onClose }: PinPickerProps): ReactElement {
+  const { Map } = device();
+  const [start] = useState(startAt);
+  const [spot, setSpot] = useState(startAt);
+  const { data: named, isError, isPaused, isPlaceholderData, refetch } = useNamedPosition(spot);
+  useEffect(() => Keyboard.dismiss(), []);
+
+  function describeSpot(): string {
+    if (!spot) return t('places.pin.unplaced');
+    if (isError || isPaused) return t('places.pin.unnamed');
+    return named?.place.label ?? t('places.pin.naming');
+  }
+
+  const isUnserved = named?.isServed === false;
+  return (
+    <FullScreen onClose={onClose}>
+      <MapScreen
+        onBack={onClose}
+        renderMap={(covered) =>
+          // The map centres itself once, so it waits until the panel has been measured.
+          covered.bottom > 0 && (
+            <>
+              <Map
+                centre={start}
+                padding={covered}
+                onCentreChange={setSpot}
+                accessibilityLabel={t('places.pin.map')}
+              />
+              <View style={[styles.pin, covered]}>
+                <StopPin kind={kind} />
+              </View>
+            </>
+          )
+        }
+        footer={
+          isError ? (
+            <Button label={t('common.tryAgain')} onPress={() => void refetch()} />
+          ) : (
+            <Button
+              label={t('places.pin.confirm')}
+              disabled={!named?.isServed || isPlaceholderData}
+              onPress={() => named && onChoose(named.place)}
+            />
+          )
+        }
+      >
+        {/* Always three single lines: a panel that changed height would shift the pin. */}
+        <Column gap="xs">
+          <Text variant="caption" numberOfLines={1}>
+            {t('places.pin.hint')}
+          </Text>
+          <AnnouncedText variant="title" numberOfLines={1}>
+            {describeSpot()}
+          </AnnouncedText>
+          <Text color={isUnserved ? 'danger' : 'textSecondary'} numberOfLines={1}>
+            {isUnserved ? t('places.pin.notServed') : named?.place.area || '\u00a0'}
+          </Text>
+        </Column>
+      </MapScreen>
+    </FullScreen>
+  );
+}
+
+const styles = StyleSheet.create({
+  pin: {
+    position: 'absolute',
+    left: 0,
+    right: 0,
+    alignItems: 'center',
+    justifyContent: 'center',
+    // Puts the pin's tip, not its middle, on the centre.
+    paddingBottom: PIN_HEIGHT,
+    pointerEvents: 'none',
+  },
+});

@@ -1,0 +1,128 @@
+import type { LatLon, Place } from '@humraah/contract';
+import Clock from 'lucide-react-native/icons/clock';
+import LocateFixed from 'lucide-react-native/icons/locate-fixed';
+import MapPinned from 'lucide-react-native/icons/map-pinned';
+import { useState, type ReactElement } from 'react';
+
+import { Button, MenuGroup, Text } from '@/components';
+import { t } from '@/i18n';
+import { forgetRecentPlaces, rememberPlace } from '@/store/recent-places-store';
+import type { StopKind } from '@/components/stop-dot';
+import { LocationNotice } from './location-notice';
+import { PinPicker } from './pin-picker';
+import { PlaceMatches } from './place-matches';
+import { PlaceRow } from './place-row';
+import { nameSavedPlace, SAVED_PLACE_ICONS } from './saved-place';
+import type { Here } from './use-here';
+import { useKnownPlaces } from './use-known-places';
+
+export const MAX_SEARCH_LENGTH = 200;
+
+interface PlaceChoicesProps {
+  typed: string;
+  here: Here;
+  kind: StopKind;
+  /** Where to search from. The current position unless told. */
+  near?: LatLon;
+  /** Where the pin starts, if not there. */
+  pinAt?: LatLon;
+  hideHere?: boolean;
+  hideSaved?: boolean;
+  onChoose: (place: Place) => void;
+}
+
+/** What goes under a place's search box: matches for the text, or with no text the shortcuts. */
+export function PlaceChoices({
+  typed,
+  here,
+  kind,
+  near = here.place,
+  pinAt = near,
+  hideHere,
+  hideSaved,
+  onChoose,
+}: PlaceChoicesProps): ReactElement {
+  const { saved, recent } = useKnownPlaces();
+  const [isPinning, setIsPinning] = useState(false);
+  const text = typed.trim();
+  const offersHere = !text && !hideHere;
+
+  function chooseAndRemember(place: Place): void {
+    setIsPinning(false);
+    rememberPlace(place);
+    onChoose(place);
+  }
+
+  return (
+    <>
+      {text ? <PlaceMatches text={text} near={near} onChoose={chooseAndRemember} /> : null}
+      {offersHere && <LocationNotice here={here} />}
+      <MenuGroup>
+        {offersHere && (here.status === 'found' || here.status === 'locating') && (
+          <PlaceRow
+            icon={LocateFixed}
+            tone="info"
+            label={t('places.here.use')}
+            caption={here.place?.label ?? t('places.here.locating')}
+            disabled={!here.place}
+            onPress={() => here.place && onChoose(here.place)}
+          />
+        )}
+        <PlaceRow
+          icon={MapPinned}
+          tone="dropOff"
+          label={t('places.pin.open')}
+          onPress={() => setIsPinning(true)}
+        />
+      </MenuGroup>
+
+      {!text && !hideSaved && saved.length > 0 && (
+        <MenuGroup title={t('places.saved')}>
+          {saved.map((entry) => (
+            <PlaceRow
+              key={entry.id}
+              icon={SAVED_PLACE_ICONS[entry.kind]}
+              tone="brand"
+              label={nameSavedPlace(entry)}
+              caption={entry.place.label}
+              onPress={() => onChoose(entry.place)}
+            />
+          ))}
+        </MenuGroup>
+      )}
+      {!text && recent.length > 0 && (
+        <>
+          <MenuGroup title={t('places.recent')}>
+            {recent.map((place) => (
+              <PlaceRow
+                key={`${place.label} ${place.lat} ${place.lon}`}
+                icon={Clock}
+                label={place.label}
+                caption={place.area}
+                onPress={() => chooseAndRemember(place)}
+              />
+            ))}
+          </MenuGroup>
+          <Button
+            variant="quiet"
+            size="small"
+            label={t('places.clearRecent')}
+            onPress={() => void forgetRecentPlaces()}
+          />
+        </>
+      )}
+      <Text variant="caption" align="center">
+        {t('places.credit')}
+      </Text>
+
+      {isPinning && (
+        <PinPicker
+          kind={kind}
+          startAt={pinAt ?? recent[0] ?? saved[0]?.place ?? here.position}
+          onChoose={chooseAndRemember}
+          onClose={() => setIsPinning(false)}
+        />
+      )}
+    </>
+  );
+}

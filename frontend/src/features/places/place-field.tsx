@@ -1,0 +1,67 @@
+import type { Place } from '@humraah/contract';
+import { useState, type ReactElement } from 'react';
+import type { StyleProp, ViewStyle } from 'react-native';
+
+import { StopDot, Text, Touchable } from '@/components';
+import { makeStyles } from '@/theme';
+import type { StopKind } from '@/components/stop-dot';
+import { PlacePicker } from './place-picker';
+
+interface PlaceFieldProps {
+  kind: StopKind;
+  /** Shown in the dot of a stop between the two ends. */
+  number?: number;
+  name: string;
+  placeholder?: string;
+  place: Place | null | undefined;
+  numberOfLines?: number;
+  style?: StyleProp<ViewStyle>;
+  onChoose: (place: Place) => void;
+}
+
+/** One stop of a journey, which opens the place picker when tapped. */
+export function PlaceField({
+  kind,
+  number,
+  name,
+  placeholder = name,
+  place,
+  numberOfLines = 1,
+  style,
+  onChoose,
+}: PlaceFieldProps): ReactElement {
+  const styles = useStyles();
+  const [isPicking, setIsPicking] = useState(false);
+  return (
+    <>
+      <Touchable
+        aria-label={place ? `${name}: ${place.label}` : name}
+        onPress={() => setIsPicking(true)}
+        style={[styles.field, style]}
+      >
+        <StopDot kind={kind} number={number} />
+        <Text
+          variant="row"
+          weight={place ? 'semibold' : 'medium'}
+          color={place ? 'heading' : 'textMuted'}
+          numberOfLines={numberOfLines}
+          style={styles.label}
+        >
+          {place?.label ?? placeholder}
+        </Text>
+      </Touchable>
+      <PlacePicker
+        visible={isPicking}
+        kind={kind}
+        title={name}
+        onChoose={onChoose}
+        onClose={() => setIsPicking(false)}
+      />
+    </>
+  );
+}
+
+const useStyles = makeStyles(({ sizes, spacing }) => ({
+  field: { flexDirection: 'row', alignItems: 'center', gap: spacing.md, minHeight: sizes.touch },
+  label: { flex: 1 },
+}));

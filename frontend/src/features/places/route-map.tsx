@@ -1,0 +1,57 @@
+import { decodePolyline, type LatLon, type Place } from '@humraah/contract';
+import { useMemo, type ReactElement } from 'react';
+
+import { stopKindAt } from '@/components';
+import { device } from '@/device/current';
+import type { MapProps, MapStop } from '@/device/device';
+import { t } from '@/i18n';
+
+interface RouteMapProps extends Omit<MapProps, 'stops' | 'route'> {
+  stops: readonly Place[];
+  /** Where passengers get in between the stops. */
+  boardingPoints?: readonly LatLon[];
+  polyline?: string | null;
+  /** Makes a still picture of this height, for a card. */
+  height?: number;
+}
+
+export function toMapStops(stops: readonly LatLon[]): MapStop[] {
+  return stops.map(({ lat, lon }, index) => ({ lat, lon, kind: stopKindAt(index, stops.length) }));
+}
+
+/** The stops and the way between them, all in view. */
+export function RouteMap({
+  stops,
+  boardingPoints,
+  polyline,
+  height,
+  style,
+  ...map
+}: RouteMapProps): ReactElement {
+  const { Map } = device();
+  const route = useMemo(() => decodePolyline(polyline ?? ''), [polyline]);
+  const pins = useMemo(() => {
+    const boarding = (boardingPoints ?? []).map(({ lat, lon }): MapStop => ({
+      lat,
+      lon,
+      kind: 'pickup',
+    }));
+    return [...toMapStops(stops), ...boarding];
+  }, [stops, boardingPoints]);
+  const everything = useMemo(() => [...pins, ...route], [pins, route]);
+  const isStill = height !== undefined;
+  return (
+    <Map
+      stops={pins}
+      route={route}
+      fitTo={everything}
+      interactive={!isStill}
+      accessibilityLabel={t('places.routeMap', {
+        from: stops[0]?.label ?? '',
+        to: stops.at(-1)?.label ?? '',
+      })}
+      style={[isStill && { height, flexGrow: 0 }, style]}
+      {...map}
+    />
+  );
+}

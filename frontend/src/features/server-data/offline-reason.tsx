@@ -1,0 +1,19 @@
+import type { ReactElement } from 'react';
+
+import { useIsOnline } from '@/api/connection';
+import { t, type TextKey } from '@/i18n';
+import { Text } from '@/components/text';
+
+/** Goes above a button, to say why it is disabled while offline. Unless told, it books or pays. */
+export function OfflineReason({
+  words = 'shell.offline.reason',
+}: {
+  words?: TextKey;
+}): ReactElement | null {
+  if (useIsOnline()) return null;
+  return (
+    <Text variant="caption" weight="medium" color="warning" align="center">
+      {t(words)}
+    </Text>
+  );
+}

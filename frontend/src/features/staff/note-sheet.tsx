@@ -1,0 +1,79 @@
+import { zodResolver } from '@hookform/resolvers/zod';
+import { staffNoteSchema } from '@humraah/contract';
+import type { ReactElement } from 'react';
+import { useForm } from 'react-hook-form';
+import { z } from 'zod';
+
+import { Button, Chip, ChipGroup, FormTextField, showToast } from '@/components';
+import { describeFailure } from '@/api/describe-failure';
+import { useAction } from '@/api/use-action';
+import { FormSheet } from '@/components/form-sheet';
+import type { TextFieldProps } from '@/components/text-field';
+
+interface NoteSheetProps {
+  title: string;
+  subtitle: string;
+  field: Pick<
+    TextFieldProps,
+    'label' | 'multiline' | 'autoCapitalize' | 'autoCorrect' | 'keyboardType'
+  >;
+  schema?: z.ZodType<string, string>;
+  /** Given by a screen that keeps the unsent text, so that closing needs no question. */
+  draft?: string;
+  /** Ready-made texts, each behind a chip. */
+  suggestions?: { label: string; text: string }[];
+  confirmLabel: string;
+  destructive?: boolean;
+  send: (text: string) => Promise<unknown>;
+  doneMessage: string;
+  onDone?: () => void;
+  onClose: (unsentText: string) => void;
+}
+
+/** A staff action that needs something written: a reason, an answer, a bank reference. */
+export function NoteSheet({
+  schema = staffNoteSchema,
+  draft,
+  ...props
+}: NoteSheetProps): ReactElement {
+  const { control, formState, getValues, handleSubmit, setError, setValue } = useForm({
+    resolver: zodResolver(z.object({ text: schema })),
+    defaultValues: { text: draft ?? '' },
+  });
+  const action = useAction(props.send, {
+    onSuccess: () => {
+      showToast(props.doneMessage, { kind: 'success' });
+      props.onClose('');
+      props.onDone?.();
+    },
+    onError: (error) => setError('text', { message: describeFailure(error) }),
+  });
+
+  return (
+    <FormSheet
+      title={props.title}
+      subtitle={props.subtitle}
+      hasUnsavedText={formState.isDirty && draft === undefined}
+      onClose={() => props.onClose(getValues('text'))}
+    >
+      {props.suggestions && (
+        <ChipGroup>
+          {props.suggestions.map(({ label, text }) => (
+            <Chip
+              key={label}
+              label={label}
+              onPress={() => setValue('text', text, { shouldValidate: true })}
+            />
+          ))}
+        </ChipGroup>
+      )}
+      <FormTextField {...props.field} control={control} name="text" />
+      <Button
+        variant={props.destructive ? 'danger' : 'primary'}
+        label={props.confirmLabel}
+        loading={action.isPending}
+        onPress={handleSubmit(({ text }) => action.mutate(text))}
+      />
+    </FormSheet>
+  );
+}

@@ -1,0 +1,22 @@
+import type { Quote, VehicleClass } from '@humraah/contract';
+
+import { t } from '@/i18n';
+import { formatDuration } from '@/i18n/format';
+
+export const PASSENGER_SEATS: Record<VehicleClass, number> = { mini: 4, sedan: 4, suv: 6 };
+
+type ClassFare = Quote['fares'][number];
+
+/** "4 seats · 3 min away". For a later trip, who is near now says nothing. */
+export function describeClass(fare: ClassFare, isForLater = false): string {
+  return isForLater ? describeCapacity(fare) : `${describeCapacity(fare)} · ${describeWait(fare)}`;
+}
+
+export function describeCapacity({ vehicleClass }: ClassFare): string {
+  return t('common.seats', { count: PASSENGER_SEATS[vehicleClass] });
+}
+
+export function describeWait({ nearestDriver }: ClassFare): string {
+  if (!nearestDriver) return t('taxi.quote.noneNear');
+  return t('taxi.quote.away', { duration: formatDuration(nearestDriver.etaS) });
+}

@@ -1,0 +1,128 @@
+import { formatRupees, listCollectedDues, type Bill, type TaxiTrip } from '@humraah/contract';
+import { useNavigation } from '@react-navigation/native';
+import type { ReactElement } from 'react';
+
+import { Column, DetailRow, Divider, Notice } from '@/components';
+import { t } from '@/i18n';
+import { formatDistance, formatDuration } from '@/i18n/format';
+import { nameTripOf } from '@/features/money/payment-words';
+
+/** What a trip costs: its bill once it is complete, its fee if it never ran, or else its estimate. */
+export function FareLines({ trip }: { trip: TaxiTrip }): ReactElement {
+  if (trip.bill) return <BillLines trip={trip} bill={trip.bill} />;
+
+  if (trip.status === 'cancelled' || trip.status === 'no_driver') {
+    const feePaise = trip.cancellation?.feePaise ?? 0;
+    return feePaise > 0 ? (
+      <DetailRow strong label={t('taxi.fare.fee')} value={formatRupees(feePaise)} />
+    ) : (
+      <DetailRow strong label={t('taxi.fare.total')} value={t('taxi.fare.noCharge')} />
+    );
+  }
+
+  return (
+    <Column gap="md">
+      <DetailRow
+        strong
+        label={t('taxi.fare.estimate')}
+        value={formatRupees(trip.fareEstimatePaise)}
+      />
+      <DuesLine duesPaise={trip.duesPaise} />
+    </Column>
+  );
+}
+
+export function DuesLine({ duesPaise }: { duesPaise: number }): ReactElement | null {
+  if (duesPaise === 0) return null;
+  return (
+    <DetailRow
+      label={t('taxi.fare.dues')}
+      caption={t('taxi.fare.duesHint')}
+      value={`+${formatRupees(duesPaise)}`}
+      valueColor="warning"
+    />
+  );
+}
+
+interface ReceiptLine {
+  key: string;
+  label: string;
+  caption?: string;
+  amountPaise: number;
+}
+
+/** The lines that add up to a completed trip's total. */
+export function listReceiptLines(trip: TaxiTrip, bill: Bill): ReceiptLine[] {
+  const distance = formatDistance(trip.trackedDistanceM ?? trip.distanceM);
+  const duration = formatDuration(trip.trackedDurationS ?? trip.durationS);
+  const metered = [
+    { key: 'base', label: t('taxi.fare.base'), amountPaise: bill.basePaise },
+    {
+      key: 'distance',
+      label: t('taxi.fare.distance', { distance }),
+      amountPaise: bill.distancePaise,
+    },
+    { key: 'time', label: t('taxi.fare.time', { duration }), amountPaise: bill.timePaise },
+  ];
+  const adjustments = [
+    { key: 'rounding', label: t('taxi.fare.rounding'), amountPaise: bill.roundingPaise },
+    { key: 'correction', label: t('money.bill.correction'), amountPaise: bill.correctionPaise },
+    { key: 'carried', label: t('money.bill.carriedOver'), amountPaise: -bill.carriedOverPaise },
+  ];
+  const dues = listCollectedDues(trip.id, trip.payments).map((due) => ({
+    key: due.id,
+    label: t('money.state.earlier', { kind: t(`money.kind.${due.kind}`) }),
+    caption: nameTripOf(due),
+    amountPaise: due.amountPaise,
+  }));
+  return [...metered, ...adjustments.filter(({ amountPaise }) => amountPaise), ...dues];
+}
+
+function BillLines({ trip, bill }: { trip: TaxiTrip; bill: Bill }): ReactElement {
+  const navigation = useNavigation();
+  const direction = bill.farePaise > trip.fareEstimatePaise ? 'higher' : 'lower';
+  const quoted = formatRupees(trip.fareEstimatePaise);
+
+  function reportFare(): void {
+    const text = t('money.bill.reportText', { quoted, billed: formatRupees(bill.farePaise) });
+    navigation.navigate('ReportProblem', { tripRef: trip.id, topic: 'fare', text });
+  }
+
+  return (
+    <Column gap="md">
+      {listReceiptLines(trip, bill).map(({ key, label, caption, amountPaise }) => (
+        <DetailRow key={key} label={label} caption={caption} value={formatRupees(amountPaise)} />
+      ))}
+      <Divider />
+      <DetailRow strong label={t('taxi.fare.total')} value={formatRupees(bill.totalPaise)} />
+      {bill.difference && (
+        <Notice
+          title={t(`taxi.fare.${direction}`, { fare: quoted })}
+          message={explainDifference(bill.difference)}
+          action={{ label: t('money.bill.report'), onPress: reportFare }}
+        />
+      )}
+      {bill.distanceSource === 'quote' && (
+        <Notice tone="neutral" message={t('taxi.fare.fromQuote')} />
+      )}
+    </Column>
+  );
+}
+
+/** "2 km longer (+₹20), 11 min longer (+₹11)" */
+function explainDifference(difference: NonNullable<Bill['difference']>): string {
+  const causes = [
+    { size: formatDistance(Math.abs(difference.distanceM)), paise: difference.distancePaise },
+    { size: formatDuration(Math.abs(difference.durationS)), paise: difference.timePaise },
+  ];
+  return causes
+    .map(({ size, paise }) => ({ size, rupees: Math.round(paise / 100) }))
+    .filter(({ rupees }) => rupees !== 0)
+    .map(({ size, rupees }) =>
+      t(rupees > 0 ? 'taxi.fare.longer' : 'taxi.fare.shorter', {
+        size,
+        amount: formatRupees(Math.abs(rupees) * 100),
+      }),
+    )
+    .join(',\n');
+}

@@ -1,0 +1,17 @@
+import type { TaxiTrip } from '@humraah/contract';
+import type { ReactElement } from 'react';
+
+import { Column, RouteRail } from '@/components';
+import { EndingNote } from './ending-note';
+import { listTravelledStops } from './travelled-stops';
+
+/** A trip's stops and, once it is over, anything unusual about how it ended. */
+export function TripRail({ trip }: { trip: TaxiTrip }): ReactElement {
+  const stops = listTravelledStops(trip).map(({ label, area }) => ({ label, caption: area }));
+  return (
+    <Column gap="md">
+      <RouteRail stops={stops} />
+      <EndingNote trip={trip} />
+    </Column>
+  );
+}

@@ -1,0 +1,40 @@
+import {
+  distanceM,
+  followLine,
+  OFF_ROUTE_M,
+  type LatLon,
+  type LinePosition,
+  type RouteLine,
+} from '@humraah/contract';
+
+import type { CarFeed, Unsubscribe } from '@/device/device';
+
+interface RouteListeners {
+  onMove(position: LinePosition, car: LatLon): void;
+  /** The car has left the route. Called again only once it has driven on. */
+  onLeave(): void;
+}
+
+export function followRoute(
+  feed: CarFeed,
+  line: RouteLine,
+  { onMove, onLeave }: RouteListeners,
+): Unsubscribe {
+  let lastM = 0;
+  let leftAt: LatLon | undefined;
+
+  function follow(): void {
+    const car = feed.current();
+    if (!car) return;
+    const position = followLine(line, car, lastM);
+    lastM = position.alongM;
+    onMove(position, car);
+
+    if (position.offM <= OFF_ROUTE_M || (leftAt && distanceM(leftAt, car) < OFF_ROUTE_M)) return;
+    leftAt = car;
+    onLeave();
+  }
+
+  follow();
+  return feed.subscribe(follow);
+}

@@ -1,0 +1,36 @@
+import type { Ping } from '@humraah/contract';
+
+import { restoreServerClock, toServerTime } from '@/api/server-clock';
+import type { Fix } from '@/device/device';
+import { readDuty, refreshOldDuty } from './duty';
+import { useHealth } from './health';
+import { ownCar } from './own-car';
+import { readPendingEnd, tryToSendBacklog } from './pending-end';
+import { addToQueue } from './ping-queue';
+
+let lastFixAtMs: number | undefined;
+
+/** Turns fixes into pings, which are stored on the phone before any is sent. */
+export async function recordFixes(delivered: Fix[]): Promise<void> {
+  const [duty, pendingEnd] = await Promise.all([
+    readDuty(),
+    readPendingEnd(),
+    restoreServerClock(),
+  ]);
+  const fixes = delivered.filter(({ atMs }) => atMs !== lastFixAtMs);
+  const latest = fixes.at(-1);
+  if (!duty.isOnDuty || !latest) return;
+
+  lastFixAtMs = latest.atMs;
+  ownCar.moveTo(latest);
+  useHealth.setState({ isMocked: latest.mocked });
+
+  // Where the driver goes after tapping End is no part of the trip, and is not shown to its rider.
+  const tripId = duty.tripId === pendingEnd?.tripId ? null : duty.tripId;
+  await addToQueue(fixes.map((fix) => toPing(fix, tripId)));
+  await Promise.all([tryToSendBacklog(), refreshOldDuty()]);
+}
+
+export function toPing({ atMs, ...position }: Fix, tripId: string | null): Ping {
+  return { ...position, tripId, at: toServerTime(atMs).toISOString() };
+}

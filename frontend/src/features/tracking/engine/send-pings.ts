@@ -1,0 +1,50 @@
+import { MAX_PINGS_PER_BATCH, type Ping } from '@humraah/contract';
+import { AppState } from 'react-native';
+
+import { api } from '@/api/api';
+import { isRefusal, NoAnswer } from '@/api/api-error';
+import { receiveOffer } from '@/api/offers';
+import { emit } from '@/api/socket';
+import { readQueue, removeFromQueue } from './ping-queue';
+
+const SOCKET_TIMEOUT_MS = 4000;
+/** Android ends a background task after 15 seconds. */
+const POST_TIMEOUT_MS = 10_000;
+/** Small enough to get through a weak signal within the timeout. */
+const BATCH_SIZE = MAX_PINGS_PER_BATCH / 5;
+
+let sending: Promise<void> | undefined;
+
+/** Resolves once the server has every queued ping. Rejects like any call, and loses none. */
+export async function flushPings(): Promise<void> {
+  while ((await readQueue()).length > 0) {
+    sending ??= sendOldest().finally(() => (sending = undefined));
+    await sending;
+  }
+}
+
+async function sendOldest(): Promise<void> {
+  const pings = (await readQueue()).slice(0, BATCH_SIZE);
+  const [first, second] = pings;
+  if (!first) return;
+
+  // In the background a socket can look connected long after it has died.
+  if (second || AppState.currentState !== 'active') await post(pings);
+  else await emit('ping', first, SOCKET_TIMEOUT_MS).catch(() => post(pings));
+  await removeFromQueue(pings);
+}
+
+async function post(pings: Ping[]): Promise<void> {
+  const timeout = new AbortController();
+  const timer = setTimeout(() => timeout.abort(), POST_TIMEOUT_MS);
+  try {
+    const { offer } = await api.sendPings({ pings }, { signal: timeout.signal });
+    await receiveOffer(offer);
+  } catch (error) {
+    // These would be refused for ever, with every later ping stuck behind them.
+    if (isRefusal(error, 'not_found') || isRefusal(error, 'invalid_input')) return;
+    throw timeout.signal.aborted ? new NoAnswer('timeout') : error;
+  } finally {
+    clearTimeout(timer);
+  }
+}

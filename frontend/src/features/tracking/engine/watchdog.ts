@@ -1,0 +1,59 @@
+import { AppState } from 'react-native';
+
+import { onForeground } from '@/api/connection';
+import type { Unsubscribe } from '@/device/device';
+import { checkAccess, useHealth } from './health';
+import {
+  askForFix,
+  msOfSilence,
+  msSinceAnyFix,
+  msSinceStart,
+  startSources,
+  stopWatching,
+} from './sources';
+
+const CHECK_EVERY_MS = 5000;
+/** Some phones stop reporting once they stand still, and must be asked. */
+const QUIET_MS = 15_000;
+const SILENT_MS = 60_000;
+const WARNING_LASTS_MS = 60_000;
+
+/** Starts tracking and, for as long as the app is open, sees to it that fixes keep coming. */
+export function superviseTracking(): Unsubscribe {
+  void restart();
+  const timer = setInterval(() => {
+    if (AppState.currentState === 'active') void check();
+  }, CHECK_EVERY_MS);
+  // The driver may be back from Settings, or the phone may have killed the task meanwhile.
+  const stopHearing = onForeground(() => {
+    warnIfSilent();
+    void restart();
+  });
+
+  return () => {
+    clearInterval(timer);
+    stopHearing();
+    void stopWatching();
+    useHealth.setState(useHealth.getInitialState());
+  };
+}
+
+async function check(): Promise<void> {
+  if (warnIfSilent()) return restart();
+  if (msSinceStart() >= WARNING_LASTS_MS) useHealth.setState({ wasInterrupted: false });
+
+  const isQuiet = msSinceAnyFix() >= QUIET_MS;
+  // Android's location switch can be flipped without leaving the app.
+  if (isQuiet || useHealth.getState().access === 'servicesOff') await checkAccess();
+  if (isQuiet) await askForFix();
+}
+
+function warnIfSilent(): boolean {
+  const isSilent = msOfSilence() >= SILENT_MS;
+  if (isSilent) useHealth.setState({ wasInterrupted: true });
+  return isSilent;
+}
+
+async function restart(): Promise<void> {
+  await Promise.all([startSources(), checkAccess(), askForFix()]);
+}

@@ -1,0 +1,50 @@
+import { sliceLine, type LatLon } from '@humraah/contract';
+import type { ReactElement } from 'react';
+
+import { device } from '@/device/current';
+import type { MapProps } from '@/device/device';
+import { t } from '@/i18n';
+import { ownCar } from './engine/own-car';
+import { toMapStops } from '@/features/places/route-map';
+import { useProgress, type Guidance } from './use-guidance';
+
+/** The view reaches this far round the next turn, unless that is beyond the farthest view. */
+const PAST_TURN_M = 200;
+const FARTHEST_VIEW_M = 1500;
+/** The marker glides, and so is up to one fix behind the car. */
+const BEHIND_M = 100;
+
+interface GuidanceMapProps extends Pick<MapProps, 'padding'> {
+  guidance: Guidance;
+  stops: readonly LatLon[];
+}
+
+export function GuidanceMap({ guidance, stops, padding }: GuidanceMapProps): ReactElement {
+  const { Map } = device();
+  const progress = useProgress(guidance);
+
+  let inView = stops.slice(guidance.stopIdx);
+  if (progress) {
+    const { line, alongM, toTurnM, car } = progress;
+    const aheadM = Math.min(toTurnM + PAST_TURN_M, FARTHEST_VIEW_M);
+    inView = [car, ...sliceLine(line, alongM - BEHIND_M, alongM + aheadM)];
+  }
+
+  const pins = toMapStops(stops);
+  // A host may be heading for a passenger's boarding point, which is none of the ride's stops.
+  const goal = guidance.directions?.stop;
+  if (goal && !pins.some(({ lat, lon }) => lat === goal.lat && lon === goal.lon)) {
+    pins.push({ lat: goal.lat, lon: goal.lon, kind: 'pickup' });
+  }
+
+  return (
+    <Map
+      accessibilityLabel={t('tracking.maps.guidance')}
+      car={ownCar}
+      stops={pins}
+      route={progress?.line}
+      fitTo={inView}
+      padding={padding}
+    />
+  );
+}

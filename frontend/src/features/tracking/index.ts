@@ -1,0 +1,17 @@
+export { endTrip } from './engine/end-trip';
+export { sendBacklog, usePendingEnd } from './engine/pending-end';
+export { flushPings } from './engine/send-pings';
+export { askForFixIfOverdue } from './engine/sources';
+export { EtaHeadline } from './eta-headline';
+export { GuidanceMap } from './guidance-map';
+export { LastSeen } from './last-seen';
+export { LiveMap } from './live-map';
+export { MapsAppButton } from './maps-app-button';
+export { OwnCarMap } from './own-car-map';
+export { StopTimes } from './stop-times';
+export { TrackingReminder } from './tracking-reminder';
+export { TurnBanner } from './turn-banner';
+export { useGuidance, type Guidance } from './use-guidance';
+export { useKeepAwake } from './use-keep-awake';
+export { usePrepareToDrive } from './use-prepare-to-drive';
+export { WayLeft } from './way-left';

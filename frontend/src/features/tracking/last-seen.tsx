@@ -1,0 +1,33 @@
+import MapPinOff from 'lucide-react-native/icons/map-pin-off';
+import type { ReactElement } from 'react';
+
+import { useRules } from '@/api/config';
+import { useSilenceS } from '@/api/tracking';
+import { t } from '@/i18n';
+import { formatDuration } from '@/i18n/format';
+import { Column } from '@/components/column';
+import { Icon } from '@/components/icon';
+import { Row } from '@/components/row';
+import { Text } from '@/components/text';
+
+const MOST_SECONDS_SHOWN = 300;
+
+// Not a Notice, which a screen reader would read out again every second.
+export function LastSeen({ tripId }: { tripId: string }): ReactElement | null {
+  const { silentAfterS } = useRules().tracking;
+  const silenceS = useSilenceS(tripId);
+  if (silenceS === null || silenceS < silentAfterS) return null;
+
+  return (
+    <Row>
+      <Icon icon={MapPinOff} size={18} color="warning" />
+      <Column grow>
+        <Text variant="label" weight="semibold" color="warning">
+          {silenceS < MOST_SECONDS_SHOWN
+            ? t('tracking.lastSeen.seconds', { seconds: silenceS })
+            : t('tracking.lastSeen.longer', { duration: formatDuration(silenceS) })}
+        </Text>
+      </Column>
+    </Row>
+  );
+}

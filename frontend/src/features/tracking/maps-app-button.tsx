@@ -1,0 +1,26 @@
+import type { LatLon } from '@humraah/contract';
+import Navigation from 'lucide-react-native/icons/navigation';
+import type { ReactElement } from 'react';
+
+import { t } from '@/i18n';
+import { IconButton } from '@/components/icon-button';
+import { openDirections } from './open-directions';
+import type { Guidance } from './use-guidance';
+
+interface MapsAppButtonProps {
+  guidance: Guidance;
+  /** Where to go while we have no directions of our own. */
+  stop: LatLon;
+}
+
+export function MapsAppButton({ guidance, stop }: MapsAppButtonProps): ReactElement {
+  return (
+    <IconButton
+      variant="floating"
+      size="large"
+      icon={Navigation}
+      label={t('tracking.guidance.openMapsApp')}
+      onPress={() => void openDirections(guidance.directions?.stop ?? stop, 'driving')}
+    />
+  );
+}

@@ -1,0 +1,12 @@
+import type { LatLon } from '@humraah/contract';
+
+import { device } from '@/device/current';
+import type { TravelMode } from '@/device/device';
+import { t } from '@/i18n';
+import { showToast } from '@/components/toast';
+
+/** Hands over to the phone's maps app, or says that it has none. */
+export async function openDirections(to: LatLon, mode: TravelMode): Promise<void> {
+  const hasOpened = await device().links.openDirections(to, mode);
+  if (!hasOpened) showToast(t('tracking.guidance.noMapsApp'));
+}

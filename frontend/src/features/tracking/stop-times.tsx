@@ -1,0 +1,30 @@
+import type { Place } from '@humraah/contract';
+import { addSeconds } from 'date-fns/addSeconds';
+import type { ReactElement } from 'react';
+
+import { useFreshEta } from '@/api/tracking';
+import { formatTime } from '@/i18n/format';
+import { RouteRail } from '@/components/route-rail';
+
+interface StopTimesProps {
+  tripId: string;
+  /** From where the user boards to where they leave. */
+  stops: readonly Place[];
+  /** For a carpool passenger, the ride's last stop at or before their boarding point. */
+  firstStopIdx?: number;
+}
+
+/** The user's stops, each with the time that the car should reach it. Passed ones are greyed. */
+export function StopTimes({ tripId, stops, firstStopIdx = 0 }: StopTimesProps): ReactElement {
+  const eta = useFreshEta(tripId);
+  if (!eta) return <RouteRail stops={stops} />;
+
+  const toBoardingS = eta.target === 'pickup' ? eta.etaS : undefined;
+  const timed = stops.map(({ label }, idx) => {
+    const ahead = eta.stops.find(({ stopIdx }) => stopIdx === firstStopIdx + idx);
+    const etaS = idx === 0 ? toBoardingS : ahead?.etaS;
+    if (etaS === undefined) return { label, muted: true };
+    return { label, time: formatTime(addSeconds(eta.at, etaS)) };
+  });
+  return <RouteRail stops={timed} />;
+}

@@ -1,0 +1,58 @@
+import type { LatLon } from '@humraah/contract';
+import { useState, type ReactElement } from 'react';
+
+import { device } from '@/device/current';
+import { t } from '@/i18n';
+import { findObstacle } from './engine/health';
+import { ownCar } from './engine/own-car';
+import { showToast } from '@/components/toast';
+import { BackgroundSheet, ObstacleSheet, type BackgroundAnswer } from './permission-sheets';
+
+interface Preparation {
+  /** Gives where the car is, or null once the user has been told why that is not known. */
+  prepare(): Promise<LatLon | null>;
+  /** Render this anywhere on the screen. */
+  sheet: ReactElement | null;
+}
+
+/** Gets what tracking needs before going online or starting a ride, in the order the phones want. */
+export function usePrepareToDrive(): Preparation {
+  const [sheet, setSheet] = useState<ReactElement | null>(null);
+
+  async function prepare(): Promise<LatLon | null> {
+    const { location } = device();
+    if (await findObstacle()) await location.requestForegroundPermission();
+    const obstacle = await findObstacle();
+    if (obstacle) {
+      setSheet(<ObstacleSheet obstacle={obstacle} onClose={() => setSheet(null)} />);
+      return null;
+    }
+
+    if (await canAskForBackground()) {
+      const answer = await new Promise<BackgroundAnswer>((resolve) =>
+        setSheet(<BackgroundSheet onAnswer={resolve} />),
+      );
+      setSheet(null);
+      if (answer === 'cancel') return null;
+      if (answer === 'ask') await location.requestBackgroundPermission();
+    }
+    return locateCar();
+  }
+
+  return { prepare, sheet };
+}
+
+async function canAskForBackground(): Promise<boolean> {
+  const status = await device().location.getBackgroundPermission();
+  return status === 'undetermined' || status === 'denied';
+}
+
+async function locateCar(): Promise<LatLon | null> {
+  const result = await device().location.getPosition();
+  if (result.status !== 'found') {
+    showToast(t('tracking.noFix'));
+    return null;
+  }
+  ownCar.moveTo(result.fix);
+  return { lat: result.fix.lat, lon: result.fix.lon };
+}

@@ -1,0 +1,23 @@
+import { addSeconds } from 'date-fns/addSeconds';
+import type { ReactElement } from 'react';
+
+import { serverNow } from '@/api/server-clock';
+import { formatDistance, formatDuration, formatTime } from '@/i18n/format';
+import { Text } from '@/components/text';
+import { useProgress, type Guidance } from './use-guidance';
+
+/** "12 min · 4.2 km · 9:42 am" */
+export function WayLeft({ guidance }: { guidance: Guidance }): ReactElement | null {
+  const progress = useProgress(guidance);
+  if (!progress || progress.hasArrived) return null;
+
+  const { leftM, leftS } = progress;
+  return (
+    <Text variant="bodyLarge" color="textSecondary">
+      <Text variant="title" color="primary">
+        {formatDuration(leftS)}
+      </Text>
+      {` · ${formatDistance(leftM)} · ${formatTime(addSeconds(serverNow(), leftS))}`}
+    </Text>
+  );
+}

@@ -1,0 +1,46 @@
+import type { PublicUser, TripRole, Vehicle } from '@humraah/contract';
+import type { ReactElement, ReactNode } from 'react';
+
+import { Column, Divider, NumberPlate, RatingLabel, Row, Text } from '@/components';
+import { UserAvatar } from '@/features/photos/user-avatar';
+import { t } from '@/i18n';
+import { describeVehicle, nameOf } from './names';
+
+interface PersonRowProps {
+  user: PublicUser;
+  role: TripRole;
+  vehicle?: Vehicle | null;
+  trailing?: ReactNode;
+}
+
+/** Someone on a trip, with their car under them if they drove. */
+export function PersonRow({ user, role, vehicle, trailing }: PersonRowProps): ReactElement {
+  return (
+    <Column gap="md">
+      <Row gap="md">
+        <UserAvatar user={user} />
+        <Column grow>
+          <Text variant="row" numberOfLines={2}>
+            {nameOf(user)}
+          </Text>
+          <Row gap="sm" wrap>
+            <Text variant="caption">{t(`trips.role.${role}`)}</Text>
+            <RatingLabel rating={user.ratingAvg} count={user.ratingCount} />
+          </Row>
+        </Column>
+        {trailing}
+      </Row>
+      {vehicle && (
+        <>
+          <Divider />
+          <Row gap="md">
+            <Column grow>
+              <Text color="textSecondary">{describeVehicle(vehicle)}</Text>
+            </Column>
+            <NumberPlate plate={vehicle.plate} taxi={role === 'driver'} size="small" />
+          </Row>
+        </>
+      )}
+    </Column>
+  );
+}

@@ -1,0 +1,30 @@
+import { useNavigation } from '@react-navigation/native';
+import ShieldAlert from 'lucide-react-native/icons/shield-alert';
+import type { ReactElement } from 'react';
+
+import { IconButton } from '@/components';
+import { useContacts } from '@/api/contacts';
+import { useShareLink } from '@/api/trips';
+import { t } from '@/i18n';
+import type { TripButtonProps } from './trip-button';
+
+export function SafetyButton({
+  tripRef,
+  variant = 'danger',
+  compact,
+}: TripButtonProps): ReactElement {
+  const navigation = useNavigation();
+  // Loaded ahead, so that the emergency text is complete even where there is no data signal.
+  useShareLink(tripRef);
+  useContacts();
+  const label = t('trips.safety.title');
+  return (
+    <IconButton
+      icon={ShieldAlert}
+      variant={variant}
+      label={label}
+      caption={compact ? undefined : label}
+      onPress={() => navigation.navigate('Safety', { tripRef })}
+    />
+  );
+}

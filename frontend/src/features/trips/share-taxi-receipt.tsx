@@ -1,0 +1,34 @@
+import { listCarriedOver, type TaxiTrip } from '@humraah/contract';
+import type { ReactElement } from 'react';
+
+import { listReceiptLines } from '@/features/taxi/fare-lines';
+import { listTravelledStops } from '@/features/taxi/travelled-stops';
+import { nameOf } from './names';
+import { ShareReceiptButton } from './share-receipt-button';
+
+/** Draws nothing until the trip has a bill. */
+export function ShareTaxiReceipt({ trip }: { trip: TaxiTrip }): ReactElement | null {
+  const { id, bill, startedAt, payments, driver, vehicle } = trip;
+  if (!bill || !startedAt) return null;
+
+  const lines = listReceiptLines(trip, bill).map(({ label, caption, amountPaise }) => ({
+    label: caption ? `${label}, ${caption}` : label,
+    amountPaise,
+  }));
+  const carriedOver = listCarriedOver(id, payments);
+
+  return (
+    <ShareReceiptButton
+      receipt={{
+        id,
+        at: startedAt,
+        stops: listTravelledStops(trip),
+        lines,
+        totalPaise: bill.totalPaise,
+        payments: payments.filter((payment) => !carriedOver.includes(payment)),
+        driverName: driver ? nameOf(driver) : undefined,
+        vehicle,
+      }}
+    />
+  );
+}

@@ -1,0 +1,101 @@
+import { formatRupees } from '@humraah/contract';
+import Check from 'lucide-react-native/icons/check';
+import type { ReactElement } from 'react';
+
+import { refreshQueries } from '@/api/query-client';
+import {
+  AnnouncedText,
+  Button,
+  Card,
+  Divider,
+  IconTile,
+  Row,
+  Screen,
+  Text,
+  Ticket,
+} from '@/components';
+import { describeSeats, stopsOfLeg } from '@/features/carpool/leg';
+import { LegMap } from '@/features/carpool/leg-map';
+import { openRideSearch } from '@/features/carpool/open-carpool';
+import { SavingTag } from '@/features/carpool/ride-tags';
+import { PaymentPanel } from '@/features/money';
+import { RatingCard, ReportsSection, ShareReceiptButton } from '@/features/trips';
+import { nameOf } from '@/features/trips/names';
+import { t } from '@/i18n';
+import { formatFullDate } from '@/i18n/format';
+import type { Seat } from '../seat';
+import { BookedEnds } from './booked-ends';
+import { RideQuestion, VerdictNote } from './did-not-ride';
+import { PastHost } from './past-host';
+import { SeatTotal } from './seat-total';
+
+export function Completed({ seat }: { seat: Seat }): ReactElement {
+  const { booking, ride } = seat;
+  const { origin, destination } = seat.journey;
+  const { id, seats, amountPaise, payments } = booking;
+  const receipt = {
+    id,
+    at: booking.boardAt,
+    stops: stopsOfLeg(ride, booking),
+    lines: [{ label: describeSeats(seats, ride.pricePerSeatPaise), amountPaise }],
+    totalPaise: amountPaise,
+    payments,
+    driverName: nameOf(ride.host),
+    vehicle: ride.vehicle,
+  };
+  const isUnpaid = payments.some(({ status }) => status === 'pending');
+  const paymentPanel = <PaymentPanel tripRef={id} payments={payments} isMainAction />;
+  return (
+    <Screen
+      title={t('carpool.booking.title')}
+      onRefresh={refreshQueries}
+      footer={
+        <Row>
+          <Button
+            grow
+            variant="secondary"
+            size="small"
+            label={t('carpool.booking.bookReturn')}
+            onPress={() => openRideSearch({ origin: destination, destination: origin, seats })}
+          />
+          <Button
+            grow
+            variant="tonal"
+            size="small"
+            label={t('carpool.booking.bookAgain')}
+            onPress={() => openRideSearch({ origin, destination, seats })}
+          />
+        </Row>
+      }
+    >
+      <RideQuestion seat={seat} />
+      {isUnpaid && paymentPanel}
+      <Ticket
+        head={
+          <>
+            <IconTile icon={Check} tone="brand" size={48} round solid />
+            <AnnouncedText role="heading" variant="section">
+              {t('carpool.booking.completed')}
+            </AnnouncedText>
+            <Text variant="display">{formatRupees(amountPaise)}</Text>
+            <Text variant="caption">{formatFullDate(booking.boardAt)}</Text>
+            <SavingTag leg={booking} amountPaise={amountPaise} />
+          </>
+        }
+      >
+        <BookedEnds booking={booking} />
+        <Divider />
+        <SeatTotal booking={booking} />
+      </Ticket>
+      <RatingCard tripRef={id} />
+      {!isUnpaid && paymentPanel}
+      <Card padded={false}>
+        <LegMap ride={ride} leg={booking} driven={ride.drivenPolyline} />
+      </Card>
+      <VerdictNote seat={seat} />
+      <PastHost seat={seat} />
+      <ShareReceiptButton receipt={receipt} />
+      <ReportsSection tripRef={id} />
+    </Screen>
+  );
+}

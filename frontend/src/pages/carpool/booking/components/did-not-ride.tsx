@@ -1,0 +1,74 @@
+import { denialClosesAt, type Booking } from '@humraah/contract';
+import { secondsInDay } from 'date-fns/constants';
+import { differenceInSeconds } from 'date-fns/differenceInSeconds';
+import { useState, type ReactElement } from 'react';
+
+import { api } from '@/api/api';
+import { useRules } from '@/api/config';
+import { Notice } from '@/components';
+import { ConfirmAction } from '@/features/server-data/confirm-action';
+import { nameOf } from '@/features/trips/names';
+import { useNow } from '@/hooks/use-now';
+import { t } from '@/i18n';
+import { formatDuration } from '@/i18n/format';
+import type { Seat } from '../seat';
+
+/** Asks a passenger whom the trace could not place in the car, or says that staff have their word. */
+export function RideQuestion({ seat }: { seat: Seat }): ReactElement | null {
+  const { booking, ride } = seat;
+  const leftS = useSecondsToDeny(booking);
+  const [isAsking, setIsAsking] = useState(false);
+  if (booking.deniedAt) return <Notice message={t('carpool.denial.withStaff')} />;
+  if (booking.verdict !== 'unknown' || leftS <= 0) return null;
+  return (
+    <>
+      <Notice
+        tone="warning"
+        title={t('carpool.denial.question', { name: nameOf(ride.host) })}
+        message={t('carpool.denial.until', { duration: formatDuration(leftS) })}
+        action={{ label: t('carpool.denial.open'), onPress: () => setIsAsking(true) }}
+      />
+      {isAsking && <DenialDialog seat={seat} onClose={() => setIsAsking(false)} />}
+    </>
+  );
+}
+
+/** What the trace said, once it is no longer a question. */
+export function VerdictNote({ seat }: { seat: Seat }): ReactElement | null {
+  const { verdict, deniedAt } = seat.booking;
+  const canDeny = useSecondsToDeny(seat.booking) > 0 && !deniedAt;
+  const [isAsking, setIsAsking] = useState(false);
+  if (verdict !== 'carried' && (verdict !== 'unknown' || canDeny)) return null;
+  const deny = { label: t('carpool.denial.open'), onPress: () => setIsAsking(true) };
+  return (
+    <>
+      <Notice
+        tone="neutral"
+        message={t(`carpool.verdict.${verdict}`)}
+        action={canDeny ? deny : undefined}
+      />
+      {isAsking && <DenialDialog seat={seat} onClose={() => setIsAsking(false)} />}
+    </>
+  );
+}
+
+function DenialDialog({ seat, onClose }: { seat: Seat; onClose: () => void }): ReactElement {
+  const { booking, ride } = seat;
+  const days = Math.round(useRules().carpool.oneDenialEveryS / secondsInDay);
+  const words = booking.verdict === 'unknown' ? 'unknown' : 'carried';
+  return (
+    <ConfirmAction
+      title={t('carpool.denial.title')}
+      message={t(`carpool.denial.${words}`, { name: nameOf(ride.host), days })}
+      confirmLabel={t('carpool.denial.confirm')}
+      run={() => api.reportDidNotRide({ id: booking.id })}
+      onClose={onClose}
+    />
+  );
+}
+
+function useSecondsToDeny({ endedAt }: Booking): number {
+  const rules = useRules();
+  const now = useNow(60_000);
+  return endedAt ? differenceInSeconds(denialClosesAt(rules, endedAt), now) : 0;
+}

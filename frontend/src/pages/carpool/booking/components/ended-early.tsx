@@ -1,0 +1,95 @@
+import { istDate, wasEndedByPassenger, type BookingReason } from '@humraah/contract';
+import { useNavigation } from '@react-navigation/native';
+import { addHours } from 'date-fns/addHours';
+import { max } from 'date-fns/max';
+import CircleX from 'lucide-react-native/icons/circle-x';
+import IndianRupee from 'lucide-react-native/icons/indian-rupee';
+import MapPin from 'lucide-react-native/icons/map-pin';
+import type { ReactElement } from 'react';
+
+import { refreshQueries } from '@/api/query-client';
+import { Button, Card, Divider, Notice, Outcome, Screen, SectionTitle } from '@/components';
+import { openRideSearch } from '@/features/carpool/open-carpool';
+import { TaxiInstead } from '@/features/carpool/taxi-instead';
+import { PaymentPanel } from '@/features/money';
+import { ReportsSection } from '@/features/trips';
+import { nameOf } from '@/features/trips/names';
+import { useNow } from '@/hooks/use-now';
+import { t } from '@/i18n';
+import { describeRefund, type Seat } from '../seat';
+import { BookedEnds } from './booked-ends';
+import { OtherRides } from './other-rides';
+import { PastHost } from './past-host';
+import { SeatTotal } from './seat-total';
+
+/** For this long past their boarding time, a passenger is taken to still need a way there. */
+const STILL_TRAVELLING_HOURS = 6;
+
+/** A rejected or cancelled booking: who ended it, what became of the money, and other ways to go. */
+export function EndedEarly({ seat, reason }: { seat: Seat; reason: BookingReason }): ReactElement {
+  const navigation = useNavigation();
+  const now = useNow(60_000);
+  const { booking, ride } = seat;
+  const { strandedPlace } = booking;
+  const journey = { ...seat.journey, origin: strandedPlace ?? seat.journey.origin };
+  const leaveAt = strandedPlace && booking.endedAt ? booking.endedAt : booking.boardAt;
+  const wish = { ...journey, seats: booking.seats };
+  const search = { ...wish, date: istDate(max([leaveAt, now])) };
+  const needsAWay = now < addHours(leaveAt, STILL_TRAVELLING_HOURS);
+  const canPayAgain = reason === 'payment_failed' && ride.status === 'open';
+  return (
+    <Screen
+      title={t('carpool.booking.title')}
+      onRefresh={refreshQueries}
+      footer={
+        canPayAgain ? (
+          <Button
+            label={t('carpool.booking.payAnotherWay')}
+            onPress={() => navigation.navigate('RideDetail', { rideId: ride.id, ...wish })}
+          />
+        ) : (
+          <Button label={t('carpool.ride.findAnother')} onPress={() => openRideSearch(search)} />
+        )
+      }
+    >
+      <Ending seat={seat} reason={reason} />
+      <Notice tone="info" icon={IndianRupee} message={describeRefund(seat)} />
+      {needsAWay && (
+        <>
+          {strandedPlace && (
+            <Notice
+              tone="warning"
+              icon={MapPin}
+              message={t('carpool.stranded', { place: strandedPlace.label })}
+            />
+          )}
+          <OtherRides search={search} lost={{ rideId: ride.id, boardAt: leaveAt }} />
+          <TaxiInstead journey={journey} seats={booking.seats} at={new Date(leaveAt)} />
+        </>
+      )}
+      <SectionTitle title={t('carpool.booking.detailsTitle')} />
+      <Card>
+        <BookedEnds booking={booking} />
+        <Divider />
+        <SeatTotal booking={booking} />
+      </Card>
+      <PaymentPanel tripRef={booking.id} payments={booking.payments} />
+      <PastHost seat={seat} />
+      <ReportsSection tripRef={booking.id} />
+    </Screen>
+  );
+}
+
+function Ending({ seat: { ride }, reason }: { seat: Seat; reason: BookingReason }): ReactElement {
+  const cancellation = reason === 'host_cancelled' ? ride.cancellation : null;
+  const ending = cancellation?.by === 'staff' ? 'staff_cancelled' : reason;
+  const why = t(`carpool.ended.${ending}.why`, { name: nameOf(ride.host) });
+  return (
+    <Outcome
+      icon={CircleX}
+      tone={wasEndedByPassenger(reason) ? 'neutral' : 'danger'}
+      title={t(`carpool.ended.${ending}.title`)}
+      message={cancellation?.reason ? `${why}\n“${cancellation.reason}”` : why}
+    />
+  );
+}

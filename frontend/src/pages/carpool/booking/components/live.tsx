@@ -1,0 +1,88 @@
+import { formatRupees, hasReachedDrop } from '@humraah/contract';
+import ReceiptIndianRupee from 'lucide-react-native/icons/receipt-indian-rupee';
+import { useMemo, useState, type ReactElement } from 'react';
+
+import {
+  AnnouncedText,
+  Column,
+  Divider,
+  IconButton,
+  MapScreen,
+  Row,
+  Sheet,
+  Text,
+} from '@/components';
+import { stopsOfLeg } from '@/features/carpool/leg';
+import { traceLeg } from '@/features/carpool/leg-map';
+import { PaymentPanel } from '@/features/money';
+import { EtaHeadline, LastSeen, LiveMap, StopTimes } from '@/features/tracking';
+import { ChatButton, PersonRow, SafetyButton, ShareButton } from '@/features/trips';
+import { nameOf } from '@/features/trips/names';
+import { t } from '@/i18n';
+import type { Seat } from '../seat';
+import { LateHost } from './late-host';
+import { OwnStop } from './own-stop';
+import { SeatTotal } from './seat-total';
+
+/** From the host's setting off until the booking is completed. */
+export function Live({ seat }: { seat: Seat }): ReactElement {
+  const { booking, ride } = seat;
+  const [showsDetails, setShowsDetails] = useState(false);
+  const stops = useMemo(() => stopsOfLeg(ride, booking), [ride, booking]);
+  const polyline = useMemo(() => traceLeg(ride, booking), [ride, booking]);
+  const name = nameOf(ride.host);
+  const hasArrived = hasReachedDrop(ride, booking);
+  const isUnpaid = booking.payments.some(({ status }) => status === 'pending');
+  const detailsLabel = isUnpaid
+    ? t('carpool.booking.pay', { amount: formatRupees(booking.amountPaise) })
+    : t('carpool.booking.details');
+  return (
+    <MapScreen
+      renderMap={(covered) => (
+        <LiveMap tripId={ride.id} stops={stops} polyline={polyline} padding={covered} />
+      )}
+      footer={
+        <Row gap="xs" align="flex-start" justify="space-around">
+          <ChatButton tripRef={booking.id} />
+          <ShareButton tripRef={booking.id} />
+          <SafetyButton tripRef={booking.id} />
+          <IconButton
+            variant={isUnpaid ? 'primary' : 'outlined'}
+            icon={ReceiptIndianRupee}
+            label={detailsLabel}
+            caption={detailsLabel}
+            onPress={() => setShowsDetails(true)}
+          />
+        </Row>
+      }
+    >
+      {hasArrived ? (
+        <Column>
+          <AnnouncedText role="heading" variant="headline">
+            {t('carpool.booking.arrived')}
+          </AnnouncedText>
+          <Text color="textSecondary">{t('carpool.booking.arrivedHint', { name })}</Text>
+        </Column>
+      ) : (
+        <>
+          <EtaHeadline tripId={ride.id} fallback={t('carpool.booking.onTheWay', { name })} />
+          <LastSeen tripId={ride.id} />
+          <OwnStop booking={booking} />
+          <LateHost seat={seat} />
+        </>
+      )}
+      <Divider />
+      <PersonRow user={ride.host} role="host" vehicle={ride.vehicle} />
+      <Sheet
+        visible={showsDetails}
+        title={t('carpool.booking.detailsTitle')}
+        onClose={() => setShowsDetails(false)}
+      >
+        <PaymentPanel tripRef={booking.id} payments={booking.payments} isMainAction />
+        <StopTimes tripId={ride.id} stops={stops} firstStopIdx={booking.pickupIdx} />
+        <Divider />
+        <SeatTotal booking={booking} />
+      </Sheet>
+    </MapScreen>
+  );
+}

@@ -1,0 +1,18 @@
+import { formatRupees, type Booking } from '@humraah/contract';
+import type { ReactElement } from 'react';
+
+import { DetailRow } from '@/components';
+import { describeSeats } from '@/features/carpool/leg';
+import { t } from '@/i18n';
+
+export function SeatTotal({ booking }: { booking: Booking }): ReactElement {
+  const { seats, amountPaise } = booking;
+  return (
+    <DetailRow
+      strong
+      label={t('carpool.total')}
+      caption={describeSeats(seats, amountPaise / seats)}
+      value={formatRupees(amountPaise)}
+    />
+  );
+}

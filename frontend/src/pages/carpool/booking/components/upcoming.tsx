@@ -1,0 +1,126 @@
+import { useNavigation } from '@react-navigation/native';
+import { differenceInSeconds } from 'date-fns/differenceInSeconds';
+import Check from 'lucide-react-native/icons/check';
+import Hourglass from 'lucide-react-native/icons/hourglass';
+import Landmark from 'lucide-react-native/icons/landmark';
+import Navigation from 'lucide-react-native/icons/navigation';
+import type { ReactElement } from 'react';
+
+import { refreshQueries } from '@/api/query-client';
+import { Button, Card, DetailRow, Outcome, Row, Screen, Tag, Text } from '@/components';
+import { HostCard } from '@/features/carpool/host-card';
+import { SeatsLeftTag } from '@/features/carpool/ride-tags';
+import { RouteCard } from '@/features/carpool/route-card';
+import { PaymentPanel } from '@/features/money';
+import { openDirections } from '@/features/tracking/open-directions';
+import { ChatButton, ReportsSection, ShareButton } from '@/features/trips';
+import { nameOf } from '@/features/trips/names';
+import { useNow } from '@/hooks/use-now';
+import { t, type TextKey } from '@/i18n';
+import { formatCountdown, formatDayTime } from '@/i18n/format';
+import type { Seat } from '../seat';
+import { CancelButton } from './cancel-button';
+import { SeatTotal } from './seat-total';
+
+/** A request or a confirmed booking, until the ride starts. */
+export function Upcoming({ seat }: { seat: Seat }): ReactElement {
+  const navigation = useNavigation();
+  const { booking, ride } = seat;
+  const isConfirmed = booking.status === 'confirmed';
+  return (
+    <Screen
+      title={t('carpool.booking.title')}
+      actions={isConfirmed && <ShareButton tripRef={booking.id} compact variant="plain" />}
+      onRefresh={refreshQueries}
+      footer={
+        <Row gap="md">
+          <ChatButton tripRef={booking.id} compact />
+          <Button
+            grow
+            variant={booking.isCharging ? 'secondary' : 'primary'}
+            label={t('common.done')}
+            onPress={navigation.goBack}
+          />
+        </Row>
+      }
+    >
+      <Standing seat={seat} />
+      <RouteCard ride={ride} leg={booking}>
+        {isConfirmed && (
+          <Button
+            variant="secondary"
+            size="small"
+            icon={Navigation}
+            label={t('carpool.booking.directions')}
+            onPress={() => void openDirections(booking.boardingPoint, 'walking')}
+          />
+        )}
+      </RouteCard>
+      <HostCard ride={ride} trailing={<SeatsLeftTag ride={ride} />} />
+      <Card>
+        <SeatTotal booking={booking} />
+        <DetailRow
+          label={t('carpool.booking.paymentMethod')}
+          value={t(`common.paymentMethod.${booking.paymentMethod}`)}
+        />
+        <Text variant="caption">{t('carpool.ride.freeCancellation')}</Text>
+      </Card>
+      {isConfirmed && <PaymentPanel tripRef={booking.id} payments={booking.payments} />}
+      <ReportsSection tripRef={booking.id} />
+      <CancelButton seat={seat} />
+    </Screen>
+  );
+}
+
+function Standing({ seat: { booking, ride } }: { seat: Seat }): ReactElement {
+  if (booking.status === 'confirmed') {
+    return (
+      <Outcome
+        icon={Check}
+        tone="brand"
+        title={t('carpool.booking.confirmed', { count: booking.seats })}
+        highlight={formatDayTime(booking.boardAt)}
+        message={t('carpool.booking.confirmedHint')}
+      />
+    );
+  }
+  if (booking.isCharging) {
+    return (
+      <>
+        <Outcome
+          icon={Landmark}
+          tone="info"
+          title={t('carpool.booking.charging')}
+          message={t('carpool.booking.chargingHint')}
+        />
+        <TimeLeft until={booking.expiresAt} words="carpool.booking.timeHeld" />
+        <PaymentPanel tripRef={booking.id} payments={booking.payments} />
+      </>
+    );
+  }
+  return (
+    <>
+      <Outcome
+        icon={Hourglass}
+        tone="warning"
+        title={t('carpool.booking.requested', { name: nameOf(ride.host) })}
+        message={t('carpool.booking.requestedHint')}
+      />
+      <TimeLeft until={booking.expiresAt} words="carpool.booking.timeToAnswer" />
+    </>
+  );
+}
+
+function TimeLeft({ until, words }: { until: string | null; words: TextKey }): ReactElement | null {
+  const now = useNow(1000);
+  if (!until) return null;
+  return (
+    <Row justify="center">
+      <Tag
+        status
+        tone="warning"
+        label={t(words, { time: formatCountdown(differenceInSeconds(until, now)) })}
+      />
+    </Row>
+  );
+}

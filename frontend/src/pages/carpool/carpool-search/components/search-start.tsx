@@ -1,0 +1,78 @@
+import { istMoment } from '@humraah/contract';
+import CalendarDays from 'lucide-react-native/icons/calendar-days';
+import { useEffect, useState, type ReactElement } from 'react';
+
+import { Card, Chip, Divider, Row, Screen } from '@/components';
+import { SeatStepper } from '@/features/carpool/seat-stepper';
+import { useHere } from '@/features/places/use-here';
+import { NotificationBell } from '@/features/trips';
+import { t } from '@/i18n';
+import { formatDay } from '@/i18n/format';
+import { isSamePlace } from '@/store/recent-places-store';
+import { useRecentSearches } from '@/store/recent-searches-store';
+import { useStyles } from '../carpool-search.style';
+import type { SearchForm } from '../use-search-form';
+import { AlertList } from './alert-list';
+import { DayPicker } from './day-picker';
+import { HostShortcuts } from './host-shortcuts';
+import { HowItWorks } from './how-it-works';
+import { JourneyFields } from './journey-fields';
+import { RecentSearches } from './recent-searches';
+
+/** The tab until both ends of a journey are known. */
+export function SearchStart({ form }: { form: SearchForm }): ReactElement {
+  const hasSearched = useRecentSearches().length > 0;
+  return (
+    <Screen
+      title={t('shell.tabs.Carpool')}
+      subtitle={t('carpool.search.tagline')}
+      actions={<NotificationBell variant="onHero" />}
+      hero={<SearchCard form={form} />}
+    >
+      <HostShortcuts />
+      {hasSearched ? <RecentSearches onChoose={form.change} /> : <HowItWorks />}
+      <AlertList onChoose={form.change} />
+    </Screen>
+  );
+}
+
+function SearchCard({ form }: { form: SearchForm }): ReactElement {
+  const styles = useStyles();
+  const [isPicking, setIsPicking] = useState(false);
+  const { status, place: here } = useHere();
+  const { destination, change } = form;
+  // After a swap, the phone's position is the journey's end and no longer its start.
+  const isGoingHere = here && destination && isSamePlace(here, destination);
+  const origin = form.origin ?? (isGoingHere ? undefined : here);
+  const day = formatDay(istMoment(form.date));
+
+  // The position may be found only after the destination has been chosen.
+  useEffect(() => {
+    if (origin && destination) change({ origin });
+  }, [origin, destination, change]);
+
+  return (
+    <Card variant="floating" style={styles.searchCard}>
+      <JourneyFields
+        origin={origin}
+        destination={destination}
+        isLocating={status === 'locating'}
+        onChange={change}
+      />
+      <Divider />
+      <Row justify="space-between" wrap style={styles.dateAndSeats}>
+        <Chip
+          icon={CalendarDays}
+          label={day}
+          accessibilityLabel={t('carpool.search.chosen', {
+            field: t('carpool.search.date'),
+            value: day,
+          })}
+          onPress={() => setIsPicking(true)}
+        />
+        <SeatStepper seats={form.seats} onChange={(seats) => change({ seats })} />
+      </Row>
+      {isPicking && <DayPicker form={form} onClose={() => setIsPicking(false)} />}
+    </Card>
+  );
+}

@@ -1,0 +1,117 @@
+import type { CarpoolRide } from '@humraah/contract';
+import { useNavigation } from '@react-navigation/native';
+import type { ReactElement } from 'react';
+
+import { useMe } from '@/api/me';
+import { Button, Notice, Screen, Text } from '@/components';
+import type { Action } from '@/components/button';
+import { HostCard } from '@/features/carpool/host-card';
+import { describeRestOfRide } from '@/features/carpool/leg';
+import { RouteCard } from '@/features/carpool/route-card';
+import { usePaymentChoice } from '@/features/money';
+import { t } from '@/i18n';
+import { findObstacle } from '../find-obstacle';
+import { useBookSeats } from '../use-book-seats';
+import type { SeatWish } from '../use-ride-detail';
+import { BookingControls } from './booking-controls';
+import { JourneyChooser } from './journey-chooser';
+import { PriceCard } from './price-card';
+
+interface RideOnOfferProps {
+  ride: CarpoolRide;
+  wish: SeatWish;
+  bookingId: string | undefined;
+  onChange: (changes: Partial<SeatWish>) => void;
+  onFindAnother: () => void;
+  onRefresh: () => unknown;
+}
+
+export function RideOnOffer({
+  ride,
+  wish,
+  bookingId,
+  onChange,
+  onFindAnother,
+  onRefresh,
+}: RideOnOfferProps): ReactElement {
+  const navigation = useNavigation();
+  const me = useMe().data;
+  const payment = usePaymentChoice(wish.seats * ride.pricePerSeatPaise);
+  const booking = useBookSeats(ride);
+  const obstacle = bookingId ? 'booked' : findObstacle(ride, me, wish.seats);
+  const restOfRide = ride.match && describeRestOfRide(ride, ride.match);
+
+  /** Where to go when nothing on this screen can clear the obstacle. */
+  function findWayOn(): Action | null {
+    if (bookingId)
+      return {
+        label: t('carpool.ride.viewBooking'),
+        onPress: () => navigation.navigate('Booking', { bookingId }),
+      };
+    if (obstacle === 'own')
+      return {
+        label: t('carpool.ride.manage'),
+        onPress: () => navigation.navigate('HostedRide', { rideId: ride.id }),
+      };
+    if (obstacle === 'id_needed')
+      return {
+        label: t('carpool.ride.verify'),
+        onPress: () => navigation.navigate('Verification'),
+      };
+    if (obstacle === 'full')
+      return { label: t('carpool.ride.findAnother'), onPress: onFindAnother };
+    return null;
+  }
+
+  function book(): void {
+    if (!payment.isReady) return payment.open();
+    booking.mutate({
+      id: ride.id,
+      ...wish,
+      ...payment.choice,
+      expectedAmountPaise: payment.amountPaise,
+      expectedBoardAt: ride.match?.boardAt,
+    });
+  }
+
+  // News of their own booking can arrive before its reply, and is no obstacle.
+  const wayOn = booking.isPending ? null : findWayOn();
+  return (
+    <Screen
+      title={t('carpool.ride.title')}
+      onRefresh={onRefresh}
+      footer={
+        <>
+          {obstacle && !booking.isPending && (
+            <Notice
+              tone={wayOn ? 'info' : 'warning'}
+              message={t(`carpool.ride.obstacle.${obstacle}`)}
+            />
+          )}
+          {wayOn ? (
+            <Button {...wayOn} />
+          ) : (
+            <BookingControls
+              ride={ride}
+              seats={wish.seats}
+              isBooking={booking.isPending}
+              onBook={book}
+              payment={payment}
+              disabled={obstacle !== null}
+              onChangeSeats={(seats) => onChange({ seats })}
+            />
+          )}
+        </>
+      }
+    >
+      <RouteCard ride={ride} leg={ride.match}>
+        {restOfRide ? <Text variant="caption">{restOfRide}</Text> : null}
+        {!wayOn && <JourneyChooser ride={ride} journey={wish} onChange={onChange} />}
+      </RouteCard>
+      <HostCard ride={ride} />
+      {!bookingId && (
+        <PriceCard ride={ride} seats={wish.seats} paymentMethod={payment.choice.paymentMethod} />
+      )}
+    </Screen>
+  );
+}

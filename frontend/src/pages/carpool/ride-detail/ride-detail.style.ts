@@ -1,0 +1,6 @@
+import { makeStyles } from '@/theme';
+
+export const useStyles = makeStyles(() => ({
+  fill: { flex: 1 },
+  seats: { flexGrow: 1 },
+}));

@@ -1,0 +1,49 @@
+import { istDate } from '@humraah/contract';
+import RouteOff from 'lucide-react-native/icons/route-off';
+import type { ReactElement } from 'react';
+
+import { EmptyState, Screen, SkeletonList } from '@/components';
+import { QueryView } from '@/features/server-data/query-view';
+import { openRideSearch } from '@/features/carpool/open-carpool';
+import { t } from '@/i18n';
+import type { ScreenProps } from '@/router/routes';
+import { RideOnOffer } from './components/ride-on-offer';
+import { useRideDetail } from './use-ride-detail';
+
+export function RideDetailPage(props: ScreenProps<'RideDetail'>): ReactElement {
+  const { query, wish, bookingId, isGone } = useRideDetail(props);
+  const ride = query.data;
+  const findAnother = (): void =>
+    openRideSearch({ ...wish, date: ride && istDate(new Date(ride.departAt)) });
+
+  if (isGone) {
+    return (
+      <Screen title={t('carpool.ride.title')}>
+        <EmptyState
+          icon={RouteOff}
+          title={t('carpool.ride.gone')}
+          message={t('carpool.ride.goneHint')}
+          action={{ label: t('carpool.ride.findAnother'), onPress: findAnother }}
+        />
+      </Screen>
+    );
+  }
+  if (!ride || !wish) {
+    return (
+      <Screen title={t('carpool.ride.title')}>
+        <QueryView query={query}>{() => <SkeletonList />}</QueryView>
+      </Screen>
+    );
+  }
+  return (
+    <RideOnOffer
+      key={ride.id}
+      ride={ride}
+      wish={wish}
+      bookingId={bookingId}
+      onChange={props.navigation.setParams}
+      onFindAnother={findAnother}
+      onRefresh={query.refetch}
+    />
+  );
+}

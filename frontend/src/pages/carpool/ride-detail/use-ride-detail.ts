@@ -1,0 +1,53 @@
+import type { CarpoolRide } from '@humraah/contract';
+import type { UseQueryResult } from '@tanstack/react-query';
+import { useEffect } from 'react';
+
+import { isRefusal } from '@/api/api-error';
+import { useRide, useRideAlerts, useRideBookings, type Journey } from '@/api/carpool';
+import { useNow } from '@/hooks/use-now';
+import type { ScreenProps } from '@/router/routes';
+import { useSession } from '@/store/session-store';
+import { isYetToLeave } from './find-obstacle';
+
+/** What the passenger wants of this ride. */
+export interface SeatWish extends Journey {
+  seats: number;
+}
+
+interface RideDetail {
+  query: UseQueryResult<CarpoolRide>;
+  /** Missing for a moment when the ride was opened from a link. */
+  wish: SeatWish | undefined;
+  /** The booking that this user already has on the ride. */
+  bookingId: string | undefined;
+  isGone: boolean;
+}
+
+export function useRideDetail({ navigation, route }: ScreenProps<'RideDetail'>): RideDetail {
+  const { rideId, origin, destination, seats = 1 } = route.params;
+  const wish = origin && destination && { origin, destination, seats };
+  const userId = useSession((session) => session.userId);
+  const now = useNow(30_000);
+  const query = useRide(rideId, wish);
+  const ride = query.data;
+  const alerts = useRideAlerts(rideId);
+  const booking = useRideBookings(rideId).data?.find(
+    ({ passengerId, endedAt }) => passengerId === userId && !endedAt,
+  );
+
+  // A link names no journey, so begin with an alert's that fits, or else with the whole ride.
+  const needsJourney = !wish && !alerts.isFetching;
+  const alert = alerts.data?.[0];
+  useEffect(() => {
+    if (!needsJourney || !ride) return;
+    navigation.setParams({
+      origin: alert?.origin ?? ride.stops[0],
+      destination: alert?.destination ?? ride.stops.at(-1),
+      seats: alert?.seats,
+    });
+  }, [needsJourney, ride, alert, navigation]);
+
+  const isRefused = isRefusal(query.error, 'ride_gone') || isRefusal(query.error, 'not_found');
+  const isOver = ride !== undefined && !isYetToLeave(ride, now) && !ride.hosting && !booking;
+  return { query, wish, bookingId: booking?.id, isGone: isRefused || isOver };
+}

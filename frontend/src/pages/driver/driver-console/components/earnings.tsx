@@ -1,0 +1,59 @@
+import { formatRupees, type DriverEarnings, type PaymentMethod } from '@humraah/contract';
+import { useState, type ReactElement } from 'react';
+import { View } from 'react-native';
+
+import { useEarnings } from '@/api/driver';
+import { Column, Notice, Row, Skeleton, Tabs, Text } from '@/components';
+import { t } from '@/i18n';
+import { useStyles } from '../driver-console.style';
+
+type Period = keyof DriverEarnings;
+
+const PERIODS: Period[] = ['today', 'week'];
+/** What the driver already holds comes first. */
+const METHODS: PaymentMethod[] = ['cash', 'upi', 'wallet', 'card'];
+
+export function Earnings(): ReactElement {
+  const [period, setPeriod] = useState<Period>('today');
+  const tabs = PERIODS.map((value) => ({ value, label: t(`driver.earnings.${value}`) }));
+  return (
+    <Column gap="sm">
+      <Tabs tabs={tabs} value={period} onChange={setPeriod} />
+      <Takings period={period} />
+    </Column>
+  );
+}
+
+function Takings({ period }: { period: Period }): ReactElement {
+  const styles = useStyles();
+  const { data, isFetching, refetch } = useEarnings();
+  if (!data && isFetching) return <Skeleton height={116} radius={12} />;
+  if (!data) {
+    const action = { label: t('common.tryAgain'), onPress: () => void refetch() };
+    return <Notice tone="neutral" message={t('driver.earnings.unavailable')} action={action} />;
+  }
+
+  const { totalPaise, trips, byMethod } = data[period];
+  return (
+    <>
+      <Row accessible gap="md" align="baseline" justify="space-between" wrap>
+        <Text variant="display">{formatRupees(totalPaise)}</Text>
+        <Text variant="section" color="textSecondary">
+          {t('driver.earnings.trips', { count: trips })}
+        </Text>
+      </Row>
+      <Row gap="sm" align="stretch">
+        {METHODS.map((method) => (
+          <View key={method} accessible style={styles.method}>
+            <Text variant="caption" color="textSecondary">
+              {t(`common.paymentMethod.${method}`)}
+            </Text>
+            <Text variant="row" numberOfLines={1} adjustsFontSizeToFit>
+              {formatRupees(byMethod[method])}
+            </Text>
+          </View>
+        ))}
+      </Row>
+    </>
+  );
+}

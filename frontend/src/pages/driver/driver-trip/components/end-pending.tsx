@@ -1,0 +1,55 @@
+import { formatRupees, type TaxiTrip } from '@humraah/contract';
+import Flag from 'lucide-react-native/icons/flag';
+import WifiOff from 'lucide-react-native/icons/wifi-off';
+import type { ReactElement } from 'react';
+
+import { useIsOnline } from '@/api/connection';
+import { useAction } from '@/api/use-action';
+import { Button, Card, Column, DetailRow, Divider, Notice, RouteRail, Screen } from '@/components';
+import { Outcome } from '@/components/outcome';
+import { FareLines } from '@/features/taxi/fare-lines';
+import { sendBacklog } from '@/features/tracking';
+import { t } from '@/i18n';
+import { formatTime } from '@/i18n/format';
+
+/** A trip that the driver has ended, until the server has heard of it and made the bill. */
+export function EndPending({ trip, at }: { trip: TaxiTrip; at: string }): ReactElement {
+  const isOnline = useIsOnline();
+  const send = useAction(sendBacklog);
+
+  return (
+    <Screen
+      title={t('driver.trip.title')}
+      footer={
+        isOnline && (
+          <Button
+            variant="secondary"
+            label={t('driver.pending.sendNow')}
+            loading={send.isPending}
+            onPress={() => send.mutate()}
+          />
+        )
+      }
+    >
+      <Outcome
+        icon={Flag}
+        tone="brand"
+        title={t('driver.pending.title', { time: formatTime(at) })}
+        highlight={t('driver.pending.about', { fare: formatRupees(trip.fareEstimatePaise) })}
+        message={t('driver.pending.body')}
+      />
+      {!isOnline && <Notice tone="warning" icon={WifiOff} message={t('driver.pending.offline')} />}
+      <Card>
+        <Column gap="md">
+          <RouteRail stops={trip.stops} compact />
+          <Divider />
+          <FareLines trip={trip} />
+          <DetailRow
+            label={t('taxi.trip.payment')}
+            value={t(`common.paymentMethod.${trip.paymentMethod}`)}
+          />
+        </Column>
+      </Card>
+    </Screen>
+  );
+}

@@ -1,0 +1,48 @@
+import type { TaxiTrip } from '@humraah/contract';
+import type { ReactElement } from 'react';
+
+import { AnnouncedText, Column, Row, StopDot, stopKindAt, Text } from '@/components';
+import { MapsAppButton, WayLeft, type Guidance } from '@/features/tracking';
+import { t } from '@/i18n';
+import { formatTime } from '@/i18n/format';
+
+interface NextStopProps {
+  trip: TaxiTrip;
+  guidance: Guidance;
+}
+
+export function NextStop({ trip, guidance }: NextStopProps): ReactElement | null {
+  const { stops, nextStopIdx } = trip;
+  const stop = stops[nextStopIdx];
+  if (!stop) return null;
+
+  const kind = stopKindAt(nextStopIdx, stops.length);
+  return (
+    <Row gap="md">
+      <Column grow>
+        <Row gap="sm">
+          <StopDot kind={kind} number={nextStopIdx} />
+          <Column grow>
+            <Text variant="label" color="textSecondary" numberOfLines={1}>
+              {[nameNextStop(trip), stop.area].filter(Boolean).join(' · ')}
+            </Text>
+          </Column>
+        </Row>
+        <AnnouncedText role="heading" variant="hero" numberOfLines={2}>
+          {stop.label}
+        </AnnouncedText>
+        <WayLeft guidance={guidance} />
+      </Column>
+      <MapsAppButton guidance={guidance} stop={stop} />
+    </Row>
+  );
+}
+
+function nameNextStop({ stops, nextStopIdx, scheduledAt }: TaxiTrip): string {
+  if (nextStopIdx === stops.length - 1) return t('common.dropOff');
+  if (nextStopIdx > 0)
+    return t('driver.trip.stopOf', { number: nextStopIdx, total: stops.length - 2 });
+  return scheduledAt
+    ? t('driver.offer.pickupAt', { time: formatTime(scheduledAt) })
+    : t('common.pickup');
+}

@@ -1,0 +1,81 @@
+import { formatRupees, type TaxiTrip } from '@humraah/contract';
+import UserX from 'lucide-react-native/icons/user-x';
+import { useState, type ReactElement } from 'react';
+import { View } from 'react-native';
+
+import { api } from '@/api/api';
+import { useRules } from '@/api/config';
+import { useAction } from '@/api/use-action';
+import { Button, Column, ConfirmDialog, Row, Text } from '@/components';
+import { askForFixIfOverdue, flushPings } from '@/features/tracking';
+import { useNow } from '@/hooks/use-now';
+import { t } from '@/i18n';
+import { formatCountdown, formatDistance } from '@/i18n/format';
+import { useStyles } from '../driver-trip.style';
+
+/** How long the driver has waited at the pickup, and when they may give up on the rider. */
+export function Waiting({ trip }: { trip: TaxiTrip }): ReactElement {
+  const styles = useStyles();
+  const { arrivalRadiusM } = useRules().taxi;
+  const nowMs = useNow(1000).getTime();
+  const waitedS = trip.arrivedAt ? Math.floor((nowMs - Date.parse(trip.arrivedAt)) / 1000) : 0;
+  const noShowInS = trip.noShowFrom ? (Date.parse(trip.noShowFrom) - nowMs) / 1000 : Infinity;
+
+  return (
+    <View style={styles.waiting}>
+      <Row gap="md">
+        <Column grow>
+          <Text variant="section" color="warning">
+            {t('driver.waiting.title', { name: trip.rider.name })}
+          </Text>
+          {noShowInS > 0 && (
+            <Text variant="caption" color="text">
+              {trip.noShowFrom
+                ? t('driver.waiting.noShowIn', { time: formatCountdown(noShowInS) })
+                : t('driver.waiting.moveCloser', { distance: formatDistance(arrivalRadiusM) })}
+            </Text>
+          )}
+        </Column>
+        <Text role="timer" variant="hero" color="warning" style={styles.stopwatch}>
+          {formatCountdown(waitedS)}
+        </Text>
+      </Row>
+      {noShowInS <= 0 && <NoShowButton trip={trip} />}
+    </View>
+  );
+}
+
+function NoShowButton({ trip }: { trip: TaxiTrip }): ReactElement {
+  const fee = formatRupees(useRules().taxi.cancelFeePaise);
+  const [isAsking, setIsAsking] = useState(false);
+  const cancel = useAction(async () => {
+    // The server judges the wait by the pings that it has.
+    await askForFixIfOverdue();
+    await flushPings();
+    return api.cancelTaxiTrip({ id: trip.id, reason: 'rider_no_show' });
+  });
+
+  return (
+    <>
+      <Button
+        label={t('driver.waiting.noShow')}
+        icon={UserX}
+        variant="secondary"
+        size="small"
+        onPress={() => setIsAsking(true)}
+      />
+      <ConfirmDialog
+        visible={isAsking}
+        icon={UserX}
+        title={t('driver.waiting.noShowTitle')}
+        message={t('driver.waiting.noShowBody', { name: trip.rider.name, fee })}
+        confirmLabel={t('driver.waiting.noShowConfirm')}
+        cancelLabel={t('driver.waiting.keepWaiting')}
+        destructive
+        loading={cancel.isPending}
+        onConfirm={() => cancel.mutate()}
+        onCancel={() => setIsAsking(false)}
+      />
+    </>
+  );
+}

@@ -1,0 +1,79 @@
+import { formatRupees, type Offer } from '@humraah/contract';
+import Clock from 'lucide-react-native/icons/clock';
+import type { ReactElement } from 'react';
+import { View } from 'react-native';
+
+import { useRules } from '@/api/config';
+import { Column, CountdownRing, RatingLabel, RouteRail, Row, Tag, Text } from '@/components';
+import { t } from '@/i18n';
+import { formatDistance, formatDuration, formatTime } from '@/i18n/format';
+import { useStyles } from '../incoming-offer.style';
+
+export interface OfferDetailsProps {
+  offer: Offer;
+  secondsLeft: number;
+}
+
+export function OfferDetails({ offer, secondsLeft }: OfferDetailsProps): ReactElement {
+  const styles = useStyles();
+  const { offerWindowS } = useRules().taxi;
+  const { rider, scheduledAt } = offer;
+
+  return (
+    <>
+      <Column gap="xs">
+        <Row gap="md">
+          <Column grow>
+            <Text role="heading" variant="section" color="primary">
+              {t('driver.offer.title')}
+            </Text>
+            <Text variant="display" numberOfLines={1} adjustsFontSizeToFit style={styles.fare}>
+              {formatRupees(offer.fareEstimatePaise)}
+            </Text>
+          </Column>
+          <CountdownRing
+            secondsLeft={Math.min(secondsLeft, offerWindowS)}
+            totalSeconds={offerWindowS}
+            size={84}
+          />
+        </Row>
+        <Row gap="sm" wrap>
+          <Tag label={t(`common.paymentMethod.${offer.paymentMethod}`)} tone="brand" />
+          {scheduledAt && (
+            <Tag
+              label={t('driver.offer.pickupAt', { time: formatTime(scheduledAt) })}
+              tone="warning"
+              icon={Clock}
+            />
+          )}
+          <Text variant="label" numberOfLines={1} style={styles.riderName}>
+            {rider.name}
+          </Text>
+          <RatingLabel rating={rider.ratingAvg} />
+        </Row>
+      </Column>
+      <Row gap="sm" align="stretch">
+        <Figure value={formatDistance(offer.pickupDistanceM)} label={t('driver.offer.toPickup')} />
+        <Figure
+          value={formatDistance(offer.distanceM)}
+          label={t('driver.offer.trip', { duration: formatDuration(offer.durationS) })}
+        />
+      </Row>
+      <RouteRail
+        stops={offer.stops.map(({ label, area }) => ({ label, caption: area }))}
+        compact={offer.stops.length > 2}
+      />
+    </>
+  );
+}
+
+function Figure({ value, label }: { value: string; label: string }): ReactElement {
+  return (
+    <View accessible style={useStyles().figure}>
+      <Text variant="hero">{value}</Text>
+      <Text variant="label" color="textSecondary">
+        {label}
+      </Text>
+    </View>
+  );
+}

@@ -1,0 +1,42 @@
+import { formatRupees } from '@humraah/contract';
+import type { ReactElement } from 'react';
+
+import { useRules } from '@/api/config';
+import { Column, CountdownRing, Row, Text } from '@/components';
+import { t } from '@/i18n';
+import { formatDistance, formatTime } from '@/i18n/format';
+import { useStyles } from '../incoming-offer.style';
+import type { OfferDetailsProps } from './offer-details';
+
+export function OfferSummary({ offer, secondsLeft }: OfferDetailsProps): ReactElement {
+  const styles = useStyles();
+  const { offerWindowS } = useRules().taxi;
+  const title = t('driver.offer.notificationTitle', {
+    fare: formatRupees(offer.fareEstimatePaise),
+  });
+  return (
+    <Row gap="md" style={styles.summary}>
+      <Column grow>
+        <Text role="heading" variant="section">
+          {`${title} · ${t(`common.paymentMethod.${offer.paymentMethod}`)}`}
+        </Text>
+        <Text variant="label" color="textSecondary" numberOfLines={2}>
+          {t('driver.offer.notificationBody', {
+            distance: formatDistance(offer.pickupDistanceM),
+            place: offer.stops.at(-1)?.label ?? '',
+          })}
+        </Text>
+        {offer.scheduledAt && (
+          <Text variant="label" color="warning">
+            {t('driver.offer.pickupAt', { time: formatTime(offer.scheduledAt) })}
+          </Text>
+        )}
+      </Column>
+      <CountdownRing
+        secondsLeft={Math.min(secondsLeft, offerWindowS)}
+        totalSeconds={offerWindowS}
+        size={56}
+      />
+    </Row>
+  );
+}

@@ -1,0 +1,81 @@
+import type { Offer } from '@humraah/contract';
+import type { ReactElement } from 'react';
+import { ScrollView, View } from 'react-native';
+import Animated, { SlideInDown } from 'react-native-reanimated';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { useDriverState } from '@/api/driver';
+import { Button, Row } from '@/components';
+import { Footer } from '@/components/footer';
+import { useIsQrOnScreen } from '@/features/money/qr-on-screen';
+import { Overlay } from '@/components/overlay';
+import { useSecondsUntil } from '@/hooks/use-seconds-until';
+import { t } from '@/i18n';
+import { useDuty } from '@/features/tracking/engine/duty';
+import { OfferDetails } from './components/offer-details';
+import { OfferSummary } from './components/offer-summary';
+import { useStyles } from './incoming-offer.style';
+import { useIncomingOffer } from './use-incoming-offer';
+
+/** Rises over whatever screen is open, for as long as a request waits for this driver's answer. */
+export function IncomingOffer(): ReactElement | null {
+  const offer = useDriverState().data?.offer;
+  const isOnAnotherPhone = useDuty((duty) => duty?.isOnAnotherPhone);
+  if (!offer || isOnAnotherPhone) return null;
+  return <UntilItLapses key={offer.expiresAt} offer={offer} />;
+}
+
+function UntilItLapses({ offer }: { offer: Offer }): ReactElement | null {
+  const secondsLeft = useSecondsUntil(offer.expiresAt);
+  if (secondsLeft <= 0) return null;
+  return (
+    <Overlay>
+      <OfferCard offer={offer} secondsLeft={secondsLeft} />
+    </Overlay>
+  );
+}
+
+function OfferCard({ offer, secondsLeft }: { offer: Offer; secondsLeft: number }): ReactElement {
+  const styles = useStyles();
+  const { top } = useSafeAreaInsets();
+  const { accept, decline, isAccepting, isDeclining } = useIncomingOffer(offer.tripId);
+  const staysLow = useIsQrOnScreen();
+
+  return (
+    <View
+      role="dialog"
+      aria-modal
+      style={[styles.layer, !staysLow && styles.scrim, { paddingTop: top }]}
+    >
+      <Animated.View entering={SlideInDown} style={[styles.card, staysLow && styles.lowCard]}>
+        {staysLow ? (
+          <OfferSummary offer={offer} secondsLeft={secondsLeft} />
+        ) : (
+          <ScrollView alwaysBounceVertical={false} contentContainerStyle={styles.content}>
+            <OfferDetails offer={offer} secondsLeft={secondsLeft} />
+          </ScrollView>
+        )}
+        <Footer>
+          <Row gap="md">
+            <Button
+              label={t('driver.offer.decline')}
+              variant="secondary"
+              loading={isDeclining}
+              disabled={isAccepting}
+              onPress={decline}
+              style={[styles.answer, !staysLow && styles.tallAnswer]}
+            />
+            <Button
+              label={t('driver.offer.accept')}
+              loading={isAccepting}
+              disabled={isDeclining}
+              onPress={accept}
+              grow
+              style={[styles.answer, !staysLow && styles.tallAnswer]}
+            />
+          </Row>
+        </Footer>
+      </Animated.View>
+    </View>
+  );
+}

@@ -1,0 +1,44 @@
+import { useEffect } from 'react';
+import { AccessibilityInfo, BackHandler, Keyboard } from 'react-native';
+
+import { clearOfferFromTray } from '@/api/offers';
+import { emitOnceConnected } from '@/api/socket';
+import { useAction } from '@/api/use-action';
+import { device } from '@/device/current';
+import { t } from '@/i18n';
+
+interface OfferAnswers {
+  accept(): void;
+  decline(): void;
+  isAccepting: boolean;
+  isDeclining: boolean;
+}
+
+export function useIncomingOffer(tripId: string): OfferAnswers {
+  const accepting = useAction(() => emitOnceConnected('request:accept', { tripId }));
+  const declining = useAction(() => emitOnceConnected('request:decline', { tripId }));
+  const isUnanswered = accepting.isIdle && declining.isIdle;
+
+  useEffect(
+    () => (isUnanswered ? device().haptics.startOfferVibration() : undefined),
+    [isUnanswered],
+  );
+
+  useEffect(() => {
+    Keyboard.dismiss();
+    AccessibilityInfo.announceForAccessibility(t('driver.offer.title'));
+    // Back must neither throw a fare away nor move the screen that is hidden behind it.
+    const back = BackHandler.addEventListener('hardwareBackPress', () => true);
+    return () => {
+      back.remove();
+      void clearOfferFromTray();
+    };
+  }, []);
+
+  return {
+    accept: () => accepting.mutate(),
+    decline: () => declining.mutate(),
+    isAccepting: accepting.isPending,
+    isDeclining: declining.isPending,
+  };
+}

@@ -1,0 +1,48 @@
+import CircleX from 'lucide-react-native/icons/circle-x';
+import type { ReactElement } from 'react';
+
+import { refreshQueries } from '@/api/query-client';
+import { Card, Outcome, Screen } from '@/components';
+import { hasSeats } from '@/features/hosting/bookings';
+import { RatingCard, ReportsSection } from '@/features/trips';
+import { t } from '@/i18n';
+import { wasCalledOff, type Hosted } from '../hosted';
+import { EarningsLines } from './earnings-lines';
+import { OfferAgainButton } from './offer-again-button';
+import { OpenPayments } from './open-payments';
+import { usePassengerSheet } from './passenger-sheet';
+import { RideCard } from './ride-card';
+
+export function Cancelled({ ride, bookings }: Hosted): ReactElement {
+  const passengerSheet = usePassengerSheet({ ride, bookings });
+  const { by = 'host', reason } = ride.cancellation ?? {};
+  const carried = bookings.filter(hasSeats);
+  const nobodyLeft = carried.length > 0 ? 'allCarried' : 'nobody';
+  const outcome = t(`hosting.cancelled.${bookings.some(wasCalledOff) ? 'told' : nobodyLeft}`);
+  return (
+    <Screen
+      title={t('hosting.ride.title')}
+      onRefresh={refreshQueries}
+      footer={<OfferAgainButton rideId={ride.id} variant="tonal" />}
+    >
+      <Outcome
+        icon={CircleX}
+        tone="danger"
+        title={t(`hosting.cancelled.by.${by}`)}
+        message={reason ? `“${reason}”\n${outcome}` : outcome}
+      />
+      <OpenPayments bookings={bookings} />
+      {carried.length > 0 && (
+        <Card>
+          <EarningsLines ride={ride} />
+        </Card>
+      )}
+      {carried.map(({ id }) => (
+        <RatingCard key={id} tripRef={id} />
+      ))}
+      <RideCard ride={ride} bookings={bookings} onOpenPassenger={passengerSheet.open} />
+      <ReportsSection tripRef={ride.id} />
+      {passengerSheet.sheet}
+    </Screen>
+  );
+}

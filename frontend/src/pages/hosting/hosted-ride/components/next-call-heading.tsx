@@ -1,0 +1,47 @@
+import type { ReactElement } from 'react';
+
+import { AnnouncedText, Column, Row, Text } from '@/components';
+import { namePassengers } from '@/features/hosting/wording';
+import { MapsAppButton, WayLeft, type Guidance } from '@/features/tracking';
+import { t } from '@/i18n';
+import { formatTime } from '@/i18n/format';
+import type { NextCall } from '../next-call';
+
+export function NextCallHeading({
+  call,
+  guidance,
+}: {
+  call: NextCall;
+  guidance: Guidance;
+}): ReactElement {
+  const { place, boarding, leaving } = call;
+  return (
+    <Row gap="md">
+      <Column grow>
+        {leaving.length > 0 && (
+          <Text variant="section" color="dropOff">
+            {t('hosting.run.dropOff', { names: namePassengers(...leaving) })}
+          </Text>
+        )}
+        {boarding[0] && (
+          <Text variant="section" color="primary">
+            {t('hosting.run.pickUp', {
+              names: namePassengers(...boarding),
+              time: formatTime(boarding[0].boardAt),
+            })}
+          </Text>
+        )}
+        {boarding.length + leaving.length === 0 && (
+          <Text variant="label" color="textSecondary">
+            {t('hosting.run.nextStop')}
+          </Text>
+        )}
+        <AnnouncedText role="heading" variant="hero" numberOfLines={2}>
+          {place.label}
+        </AnnouncedText>
+        <WayLeft guidance={guidance} />
+      </Column>
+      <MapsAppButton guidance={guidance} stop={place} />
+    </Row>
+  );
+}

@@ -1,0 +1,115 @@
+import { formatRupees, isPaidDirectly, type Booking, type LatLon } from '@humraah/contract';
+import type { ReactElement } from 'react';
+
+import { Column, Row, Text, Touchable } from '@/components';
+import { UserAvatar } from '@/features/photos/user-avatar';
+import { RideStops } from '@/features/carpool/ride-stops';
+import { hasSeats, sumToCollect, sumToReturn } from '@/features/hosting/bookings';
+import { describeBooking, namePassengers } from '@/features/hosting/wording';
+import { ChatButton } from '@/features/trips';
+import { nameOf } from '@/features/trips/names';
+import { t } from '@/i18n';
+import { formatTime } from '@/i18n/format';
+import { boardsAt, describeOutcome, wasCalledOff, type Hosted } from '../hosted';
+import { useStyles } from '../hosted-ride.style';
+
+export interface PassengersByStopProps extends Hosted {
+  onOpenPassenger: (booking: Booking) => void;
+}
+
+export function PassengersByStop({
+  ride,
+  bookings,
+  onOpenPassenger,
+}: PassengersByStopProps): ReactElement {
+  const listed = bookings.filter((booking) => hasSeats(booking) || wasLeftBehind(booking));
+
+  function renderPeople(stopIdx: number): ReactElement | null {
+    const boarding = listed.filter(({ pickupIdx }) => pickupIdx === stopIdx);
+    const leaving = listed.filter((booking) => hasSeats(booking) && booking.dropIdx === stopIdx);
+    if (boarding.length + leaving.length === 0) return null;
+    return (
+      <Column gap="sm">
+        {leaving.length > 0 && (
+          <Text variant="caption">
+            {t('hosting.run.leaving', { names: namePassengers(...leaving) })}
+          </Text>
+        )}
+        {boarding.map((booking) => (
+          <PassengerRow
+            key={booking.id}
+            booking={booking}
+            stop={ride.stops[stopIdx]}
+            onPress={() => onOpenPassenger(booking)}
+          />
+        ))}
+      </Column>
+    );
+  }
+
+  return <RideStops ride={ride} renderExtra={renderPeople} />;
+}
+
+/** They wanted to ride, and the host may still have something to say to them. */
+function wasLeftBehind(booking: Booking): boolean {
+  return describeOutcome(booking) !== null || wasCalledOff(booking);
+}
+
+interface PassengerRowProps {
+  booking: Booking;
+  /** The stop that the row is shown under. */
+  stop: LatLon | undefined;
+  onPress: () => void;
+}
+
+function PassengerRow({ booking, stop, onPress }: PassengerRowProps): ReactElement {
+  const styles = useStyles();
+  const { passenger, boardingPoint, boardAt } = booking;
+  const outcome = describeOutcome(booking);
+  const warning = findWarning(booking);
+  return (
+    <Row style={styles.passenger}>
+      <Touchable onPress={onPress} style={styles.passengerButton}>
+        <UserAvatar user={passenger} size={36} />
+        <Column grow>
+          <Text variant="label" weight="semibold" color="heading" numberOfLines={1}>
+            {nameOf(passenger)}
+          </Text>
+          <Text variant="caption">{describeBooking(booking)}</Text>
+          {!boardsAt(booking, stop) && (
+            <Text variant="caption" color="info">
+              {t('hosting.passenger.onTheWay', {
+                place: boardingPoint.label,
+                time: formatTime(boardAt),
+              })}
+            </Text>
+          )}
+          {outcome ? (
+            <Text
+              variant="badge"
+              color={booking.verdict === 'carried' ? 'primary' : 'textSecondary'}
+            >
+              {outcome}
+            </Text>
+          ) : null}
+          {warning ? (
+            <Text variant="badge" color="warning">
+              {warning}
+            </Text>
+          ) : null}
+        </Column>
+      </Touchable>
+      <ChatButton tripRef={booking.id} compact />
+    </Row>
+  );
+}
+
+function findWarning(booking: Booking): string | null {
+  if (booking.isCharging) return t('hosting.passenger.charging');
+  const owedPaise = sumToReturn(booking);
+  if (owedPaise > 0) return t('hosting.passenger.toReturn', { amount: formatRupees(owedPaise) });
+  if (booking.payments.some(({ refundedTo }) => refundedTo && !isPaidDirectly(refundedTo)))
+    return t('money.states.refunded');
+  const duePaise = sumToCollect(booking);
+  return duePaise > 0 ? t('hosting.passenger.toCollect', { amount: formatRupees(duePaise) }) : null;
+}

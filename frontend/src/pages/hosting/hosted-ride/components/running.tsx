@@ -1,0 +1,85 @@
+import { formatRupees, paymentStateOf, type Booking } from '@humraah/contract';
+import Banknote from 'lucide-react-native/icons/banknote';
+import Check from 'lucide-react-native/icons/check';
+import type { ReactElement } from 'react';
+
+import { Chip, ChipRow, MapScreen, Row } from '@/components';
+import { hasSeats, sumToCollect } from '@/features/hosting/bookings';
+import { namePassengers } from '@/features/hosting/wording';
+import { GuidanceMap, TrackingReminder, TurnBanner, useGuidance } from '@/features/tracking';
+import { SafetyButton, ShareButton } from '@/features/trips';
+import { t } from '@/i18n';
+import type { Hosted } from '../hosted';
+import { findNextCall } from '../next-call';
+import { HereNotice } from './here-notice';
+import { NextCallHeading } from './next-call-heading';
+import { usePassengerSheet } from './passenger-sheet';
+import { RunningSteps } from './running-steps';
+
+export function Running({ ride, bookings }: Hosted): ReactElement {
+  const guidance = useGuidance({ tripId: ride.id, stopIdx: ride.nextStopIdx });
+  const passengerSheet = usePassengerSheet({ ride, bookings });
+  const riding = bookings.filter(hasSeats);
+  const call = findNextCall(ride, riding, guidance.directions);
+  const concerned = call ? [...call.boarding, ...call.leaving] : [];
+
+  return (
+    <MapScreen
+      renderMap={(covered) => (
+        <GuidanceMap guidance={guidance} stops={ride.stops} padding={covered} />
+      )}
+      top={<TurnBanner guidance={guidance} />}
+      mapButtons={
+        <Row>
+          <ShareButton tripRef={ride.id} variant="floating" compact />
+          <SafetyButton tripRef={ride.id} variant="floating" compact />
+        </Row>
+      }
+      footer={
+        <RunningSteps
+          ride={ride}
+          bookings={bookings}
+          guidance={guidance}
+          isStopNext={call?.isStop ?? true}
+          onOpenPassenger={passengerSheet.open}
+        />
+      }
+    >
+      <HereNotice riding={riding} guidance={guidance} />
+      {call && <NextCallHeading call={call} guidance={guidance} />}
+      {riding.length > 0 && (
+        <ChipRow>
+          {[...new Set([...concerned, ...riding])].map((booking) => (
+            <PassengerChip
+              key={booking.id}
+              booking={booking}
+              onPress={() => passengerSheet.open(booking)}
+            />
+          ))}
+        </ChipRow>
+      )}
+      <TrackingReminder />
+      {passengerSheet.sheet}
+    </MapScreen>
+  );
+}
+
+function PassengerChip({
+  booking,
+  onPress,
+}: {
+  booking: Booking;
+  onPress: () => void;
+}): ReactElement {
+  const duePaise = sumToCollect(booking);
+  const values = { name: namePassengers(booking), amount: formatRupees(duePaise) };
+  const isOnTheirWord = booking.payments.some((payment) => paymentStateOf(payment) === 'says_paid');
+  const paidWords = isOnTheirWord ? 'claims.saysPaid' : 'hosting.run.paid';
+  return (
+    <Chip
+      icon={duePaise > 0 ? Banknote : Check}
+      label={t(duePaise > 0 ? 'hosting.run.owes' : paidWords, values)}
+      onPress={onPress}
+    />
+  );
+}

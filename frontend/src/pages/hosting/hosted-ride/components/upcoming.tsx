@@ -1,0 +1,78 @@
+import { useNavigation } from '@react-navigation/native';
+import Pencil from 'lucide-react-native/icons/pencil';
+import { useState, type ReactElement } from 'react';
+
+import { refreshQueries } from '@/api/query-client';
+import { Button, Card, IconButton, Screen, SectionTitle } from '@/components';
+import { OfflineReason } from '@/features/server-data/offline-reason';
+import { awaitsAnswer } from '@/features/hosting/bookings';
+import { CancelRideSheet } from '@/features/hosting/cancel-ride-sheet';
+import { SeatRequest } from '@/features/hosting/seat-request';
+import { StartHint, StartRideButton } from '@/features/hosting/start-ride-button';
+import { ReportsSection } from '@/features/trips';
+import { t } from '@/i18n';
+import type { Hosted } from '../hosted';
+import { EarningsLines } from './earnings-lines';
+import { LateNotice } from './late-notice';
+import { OfferAgainButton } from './offer-again-button';
+import { usePassengerSheet } from './passenger-sheet';
+import { RideCard } from './ride-card';
+import { TermsCard } from './terms-card';
+
+export function Upcoming({ ride, bookings }: Hosted): ReactElement {
+  const navigation = useNavigation();
+  const passengerSheet = usePassengerSheet({ ride, bookings });
+  const [isCancelling, setIsCancelling] = useState(false);
+  const requests = bookings.filter(awaitsAnswer);
+
+  return (
+    <Screen
+      title={t('hosting.ride.title')}
+      onRefresh={refreshQueries}
+      actions={
+        <IconButton
+          icon={Pencil}
+          label={t('hosting.edit.title')}
+          onPress={() => navigation.navigate('OfferRide', { rideId: ride.id })}
+        />
+      }
+      footer={
+        <>
+          <OfflineReason words="hosting.offline" />
+          <StartHint ride={ride} />
+          <StartRideButton ride={ride} />
+        </>
+      }
+    >
+      <LateNotice departAt={ride.departAt} />
+      {requests.length > 0 && (
+        <SectionTitle title={t('hosting.request.waiting', { count: requests.length })} />
+      )}
+      {requests.map((booking) => (
+        <Card key={booking.id}>
+          <SeatRequest booking={booking} />
+        </Card>
+      ))}
+      <RideCard ride={ride} bookings={bookings} onOpenPassenger={passengerSheet.open} />
+      {ride.hosting?.grossPaise ? (
+        <Card>
+          <EarningsLines ride={ride} />
+        </Card>
+      ) : null}
+      <TermsCard ride={ride} />
+      <ReportsSection tripRef={ride.id} />
+      <OfferAgainButton rideId={ride.id} variant="secondary" />
+      <Button
+        variant="quietDanger"
+        label={t('hosting.cancel.open')}
+        onPress={() => setIsCancelling(true)}
+      />
+      <CancelRideSheet
+        visible={isCancelling}
+        rideId={ride.id}
+        onClose={() => setIsCancelling(false)}
+      />
+      {passengerSheet.sheet}
+    </Screen>
+  );
+}

@@ -1,0 +1,78 @@
+import type { RidePlan } from '@humraah/contract';
+import type { UseQueryResult } from '@tanstack/react-query';
+import Route from 'lucide-react-native/icons/route';
+import type { ReactElement } from 'react';
+import { useController } from 'react-hook-form';
+
+import { isRefusal } from '@/api/api-error';
+import { describeFailure } from '@/api/describe-failure';
+import {
+  Card,
+  Column,
+  FieldMessage,
+  Notice,
+  RouteRail,
+  Row,
+  Skeleton,
+  Tag,
+  Text,
+} from '@/components';
+import { describeLength } from '@/features/hosting/wording';
+import { RouteMap } from '@/features/places/route-map';
+import { t } from '@/i18n';
+import { MAP_HEIGHT, useStyles } from '../offer-ride.style';
+import type { SectionProps } from '../use-ride-form';
+import { FixedReason } from './fixed-reason';
+import { FieldAnchor } from './form-screen';
+import { MoreStops } from './more-stops';
+import { StopFields } from './stop-fields';
+
+export function RouteSection({ control, plan, isFixed }: SectionProps): ReactElement {
+  const styles = useStyles();
+  const {
+    field: { value, onChange, ref },
+    fieldState,
+  } = useController({ control, name: 'stops' });
+  const stops = value.filter((stop) => stop !== null);
+  const isComplete = !value.includes(null);
+  const route = plan.isPlaceholderData ? undefined : plan.data;
+
+  return (
+    <Card padded={false}>
+      {value[0] && <RouteMap stops={stops} polyline={plan.data?.polyline} height={MAP_HEIGHT} />}
+      <Column style={styles.cardBody}>
+        <FieldAnchor ref={ref}>
+          <Row justify="space-between" wrap>
+            <Text role="heading" variant="section">
+              {t('hosting.route.title')}
+            </Text>
+            {route && <Tag tone="info" icon={Route} label={describeLength(route)} />}
+            {!route && plan.isFetching && <Skeleton width={120} height={20} />}
+          </Row>
+          {isFixed ? <RouteRail stops={stops} /> : <StopFields stops={value} onChange={onChange} />}
+          <FieldMessage error={fieldState.error?.message} />
+          {plan.isError && <PlanFailure plan={plan} />}
+          {isFixed && <FixedReason of="route" />}
+          {!isFixed && isComplete && (
+            <MoreStops
+              stops={stops}
+              suggestions={route?.suggestedStops ?? []}
+              onChange={onChange}
+            />
+          )}
+        </FieldAnchor>
+      </Column>
+    </Card>
+  );
+}
+
+function PlanFailure({ plan }: { plan: UseQueryResult<RidePlan> }): ReactElement {
+  const retry = { label: t('common.tryAgain'), onPress: (): void => void plan.refetch() };
+  return (
+    <Notice
+      tone="danger"
+      message={describeFailure(plan.error)}
+      action={isRefusal(plan.error) ? undefined : retry}
+    />
+  );
+}

@@ -1,0 +1,98 @@
+import { istDate } from '@humraah/contract';
+import { addMilliseconds } from 'date-fns/addMilliseconds';
+import { addSeconds } from 'date-fns/addSeconds';
+import Undo2 from 'lucide-react-native/icons/undo-2';
+import type { ReactElement } from 'react';
+import { useController } from 'react-hook-form';
+
+import { Card, Divider, SectionTitle, SwitchRow, Text } from '@/components';
+import { t } from '@/i18n';
+import { formatDayTime, formatTime } from '@/i18n/format';
+import { roundUpToHalfHour } from '../ride-draft';
+import type { SectionProps } from '../use-ride-form';
+import { FixedReason } from './fixed-reason';
+import { FieldAnchor } from './form-screen';
+import { MomentFields } from './moment-fields';
+import { RepeatFields } from './repeat-fields';
+
+/** A return is first set for this long after arriving. */
+const WORKING_DAY_S = 8 * 3600;
+
+export function WhenSection({
+  control,
+  plan,
+  isFixed,
+  canRepeat,
+}: SectionProps & { canRepeat: boolean }): ReactElement {
+  const {
+    field: { value: departAt, onChange: setDepartAt, ref: departRef },
+    fieldState: departState,
+  } = useController({ control, name: 'departAt', rules: { deps: 'returnAt' } });
+  const {
+    field: { value: returnAt, onChange: setReturnAt, ref: returnRef },
+    fieldState: returnState,
+  } = useController({ control, name: 'returnAt', rules: { deps: 'departAt' } });
+  const arriveAt = addSeconds(departAt, plan.data?.durationS ?? 0);
+
+  /** The return moves by as many days as the departure does. */
+  function moveDeparture(movedTo: string): void {
+    if (returnAt)
+      setReturnAt(addMilliseconds(returnAt, dayMs(movedTo) - dayMs(departAt)).toISOString());
+    setDepartAt(movedTo);
+  }
+
+  return (
+    <Card>
+      <SectionTitle title={t('hosting.when.title')} />
+      <FieldAnchor ref={departRef}>
+        {isFixed ? (
+          <>
+            <Text variant="row" weight="medium">
+              {formatDayTime(departAt)}
+            </Text>
+            <FixedReason of="time" />
+          </>
+        ) : (
+          <MomentFields
+            of="departure"
+            value={departAt}
+            error={departState.error?.message}
+            hint={plan.data && t('hosting.when.arrival', { time: formatTime(arriveAt) })}
+            onChange={moveDeparture}
+          />
+        )}
+      </FieldAnchor>
+      {canRepeat && (
+        <>
+          <Divider />
+          <FieldAnchor ref={returnRef}>
+            <SwitchRow
+              icon={Undo2}
+              tone="dropOff"
+              label={t('hosting.when.addReturn')}
+              caption={t('hosting.when.addReturnHint')}
+              value={returnAt !== null}
+              onChange={(isOn) =>
+                setReturnAt(isOn ? roundUpToHalfHour(addSeconds(arriveAt, WORKING_DAY_S)) : null)
+              }
+            />
+            {returnAt !== null && (
+              <MomentFields
+                of="return"
+                value={returnAt}
+                error={returnState.error?.message}
+                onChange={setReturnAt}
+              />
+            )}
+          </FieldAnchor>
+          <Divider />
+          <RepeatFields control={control} departAt={departAt} />
+        </>
+      )}
+    </Card>
+  );
+}
+
+function dayMs(moment: string): number {
+  return Date.parse(istDate(new Date(moment)));
+}

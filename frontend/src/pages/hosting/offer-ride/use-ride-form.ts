@@ -1,0 +1,124 @@
+import { zodResolver } from '@hookform/resolvers/zod';
+import type { CarpoolRide, RideOffer, RidePlan } from '@humraah/contract';
+import { StackActions, useNavigation } from '@react-navigation/native';
+import type { UseQueryResult } from '@tanstack/react-query';
+import { useEffect } from 'react';
+import { useForm, useWatch, type Control } from 'react-hook-form';
+
+import { api } from '@/api/api';
+import { isRefusal } from '@/api/api-error';
+import { describeFailure, showFailure } from '@/api/describe-failure';
+import { readRidePlan, setHostedRide, useRidePlan } from '@/api/hosting';
+import { useAction } from '@/api/use-action';
+import { showToast } from '@/components';
+import { device } from '@/device/current';
+import { t } from '@/i18n';
+import { listDepartures, type RideDraft } from './ride-draft';
+import { rideDraftSchema } from './ride-draft-schema';
+
+const FIXED_BY_BOOKINGS = ['stops', 'departAt', 'price'] as const;
+
+/** The field under which each of the server's refusals is shown. */
+const REFUSED_FIELDS: Partial<Record<string, keyof RideDraft>> = {
+  departure_past: 'departAt',
+  departure_too_far: 'departAt',
+  ride_overlaps: 'departAt',
+  return_too_early: 'returnAt',
+  too_many_seats: 'seatsTotal',
+  seats_already_taken: 'seatsTotal',
+  price_out_of_range: 'price',
+  return_price_out_of_range: 'price',
+};
+
+export type RideControl = Control<RideDraft, unknown, RideOffer>;
+
+/** What each card of the form is given. */
+export interface SectionProps {
+  control: RideControl;
+  plan: UseQueryResult<RidePlan>;
+  /** Someone has booked, so route, time and price stay as they are. */
+  isFixed: boolean;
+}
+
+interface RideFormState extends SectionProps {
+  rideCount: number;
+  hasUnsavedChanges: boolean;
+  isSaving: boolean;
+  submit: () => void;
+}
+
+export function useRideForm(draft: RideDraft, edited?: CarpoolRide): RideFormState {
+  const navigation = useNavigation();
+  const isFixed = edited?.hosting?.canEditRoute === false;
+  const { control, handleSubmit, setError, resetField, trigger, formState } = useForm<
+    RideDraft,
+    unknown,
+    RideOffer
+  >({
+    defaultValues: draft,
+    mode: 'onTouched',
+    resolver: (values, context, options) => {
+      const range = isFixed ? undefined : readRidePlan(values)?.price;
+      return zodResolver(rideDraftSchema(range))(values, context, options);
+    },
+  });
+  const [stops, departAt, repeat, returnAt] = useWatch({
+    control,
+    name: ['stops', 'departAt', 'repeat', 'returnAt'],
+  });
+  const plan = useRidePlan({ stops, departAt });
+  const rideCount = listDepartures(departAt, repeat).length * (returnAt ? 2 : 1);
+
+  // Another route allows other prices.
+  const range = plan.data?.price;
+  useEffect(() => {
+    if (range) void trigger(['stops', 'price']);
+  }, [range, trigger]);
+
+  // A booking can arrive while the host is editing.
+  useEffect(() => {
+    if (isFixed) FIXED_BY_BOOKINGS.forEach((field) => resetField(field));
+  }, [isFixed, resetField]);
+
+  function explain(error: Error): void {
+    const field = isRefusal(error) ? REFUSED_FIELDS[error.code] : undefined;
+    if (field) setError(field, { message: describeFailure(error) }, { shouldFocus: true });
+    else showFailure(error);
+  }
+  const save = useAction(
+    (offer: RideOffer) =>
+      edited ? api.changeRide({ ...offer, id: edited.id }) : api.offerRide(offer),
+    {
+      onError: explain,
+      onSuccess: (ride) => {
+        setHostedRide(ride);
+        device().haptics.play('success');
+        showToast(
+          edited ? t('hosting.edit.saved') : t('hosting.offer.published', { count: rideCount }),
+          { kind: 'success' },
+        );
+      },
+    },
+  );
+
+  // Leaves only after a render in which the question about unsaved changes is off.
+  const rideId = save.data?.id;
+  const isEdit = edited !== undefined;
+  useEffect(() => {
+    if (!rideId) return;
+    if (isEdit) navigation.goBack();
+    else if (rideCount > 1)
+      navigation.dispatch(StackActions.popTo('OfferedRides', { when: 'upcoming' }));
+    else navigation.dispatch(StackActions.replace('HostedRide', { rideId }));
+  }, [rideId, isEdit, rideCount, navigation]);
+
+  return {
+    control,
+    plan,
+    isFixed,
+    rideCount,
+    hasUnsavedChanges: formState.isDirty && !rideId,
+    isSaving: save.isPending || save.isSuccess,
+    submit: handleSubmit((offer) => save.mutate(offer)),
+  };
+}

@@ -1,0 +1,3 @@
+import { makeStyles } from '@/theme';
+
+export const useStyles = makeStyles(() => ({ quickAmount: { flexGrow: 1 } }));

@@ -1,0 +1,86 @@
+import { zodResolver } from '@hookform/resolvers/zod';
+import { formatRupees, parseRupees, type Payment } from '@humraah/contract';
+import { useIsFocused, useNavigation } from '@react-navigation/native';
+import { useEffect, useState } from 'react';
+import { useForm, useWatch, type Control } from 'react-hook-form';
+
+import { api } from '@/api/api';
+import { isRefusal } from '@/api/api-error';
+import { useRules } from '@/api/config';
+import { showFailure } from '@/api/describe-failure';
+import { usePayment } from '@/api/money';
+import { useAction } from '@/api/use-action';
+import { showToast } from '@/components';
+import { usePaymentChoice, type PaymentPicker } from '@/features/money';
+import { amountFormSchema, toTypedRupees } from '@/features/money/amount-schema';
+import { openBankPage } from '@/features/money/charging-notice';
+import { device } from '@/device/current';
+import { t } from '@/i18n';
+
+interface TopUp {
+  control: Control<{ amount: string }, unknown, { amount: number }>;
+  /** Null while what is typed is no amount. */
+  amountPaise: number | null;
+  setAmount(amountPaise: number): void;
+  range: { min: string; max: string };
+  picker: PaymentPicker;
+  /** The last top-up sent from this screen, as it now stands. */
+  payment: Payment | undefined;
+  isSending: boolean;
+  submit(): void;
+}
+
+export function useTopUp(startPaise: number | undefined): TopUp {
+  const { minTopUpPaise, maxTopUpPaise } = useRules().wallet;
+  const range = { min: formatRupees(minTopUpPaise), max: formatRupees(maxTopUpPaise) };
+  const picker = usePaymentChoice(0, { paymentMethod: 'card' });
+  // The cap is left to the server: the balance here may already hold a top-up whose reply was lost.
+  const schema = amountFormSchema((paise) =>
+    paise < minTopUpPaise || paise > maxTopUpPaise ? t('money.topUp.outOfRange', range) : undefined,
+  );
+  const { control, handleSubmit, setError, setValue } = useForm({
+    resolver: zodResolver(schema),
+    defaultValues: { amount: startPaise ? toTypedRupees(startPaise) : '' },
+  });
+
+  const [sent, setSent] = useState<Payment>();
+  const payment = usePayment(sent?.isCharging ? sent.id : undefined).data ?? sent;
+  useLeaveOnceAdded(payment?.status === 'succeeded' ? payment.amountPaise : undefined);
+
+  const send = useAction(api.topUp, {
+    onSuccess: (reply) => {
+      setSent(reply);
+      if (reply.bankUrl) void openBankPage(reply.bankUrl);
+    },
+    onError: (error) => {
+      if (!isRefusal(error, 'wallet_cap_reached')) return showFailure(error);
+      setError('amount', { type: 'server', message: error.message });
+    },
+  });
+
+  return {
+    control,
+    amountPaise: parseRupees(useWatch({ control, name: 'amount' })),
+    setAmount: (paise) => setValue('amount', toTypedRupees(paise), { shouldValidate: true }),
+    range,
+    picker,
+    payment,
+    isSending: send.isPending || payment?.status === 'succeeded',
+    submit: handleSubmit(({ amount }) => {
+      if (!picker.card) return picker.addCard();
+      setSent(undefined);
+      send.mutate({ amountPaise: amount, cardId: picker.card.id });
+    }),
+  };
+}
+
+function useLeaveOnceAdded(addedPaise: number | undefined): void {
+  const navigation = useNavigation();
+  const isInFront = useIsFocused();
+  useEffect(() => {
+    if (addedPaise === undefined || !isInFront) return;
+    device().haptics.play('success');
+    showToast(t('money.topUp.added', { amount: formatRupees(addedPaise) }), { kind: 'success' });
+    navigation.goBack();
+  }, [addedPaise, isInFront, navigation]);
+}

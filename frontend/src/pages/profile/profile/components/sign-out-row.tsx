@@ -1,0 +1,40 @@
+import LogOut from 'lucide-react-native/icons/log-out';
+import { useState, type ReactElement } from 'react';
+
+import { useDriverState } from '@/api/driver';
+import { endSession } from '@/api/me';
+import { emit } from '@/api/socket';
+import { ConfirmDialog, MenuRow } from '@/components';
+import { t } from '@/i18n';
+
+export function SignOutRow(): ReactElement {
+  const [isAsking, setIsAsking] = useState(false);
+  const isOnDuty = useDriverState().data?.online;
+
+  function signOut(): void {
+    // With no signal this is lost, and the driver's silence stops the offers instead.
+    if (isOnDuty) emit('driver:online', { online: false }).catch(() => undefined);
+    void endSession();
+  }
+
+  return (
+    <>
+      <MenuRow
+        icon={LogOut}
+        tone="neutral"
+        hideArrow
+        label={t('profile.signOut.label')}
+        onPress={() => setIsAsking(true)}
+      />
+      <ConfirmDialog
+        visible={isAsking}
+        icon={LogOut}
+        title={t('profile.signOut.question')}
+        message={t('profile.signOut.message')}
+        confirmLabel={t('profile.signOut.label')}
+        onConfirm={signOut}
+        onCancel={() => setIsAsking(false)}
+      />
+    </>
+  );
+}

@@ -1,0 +1,51 @@
+import { MAX_EMERGENCY_CONTACTS } from '@humraah/contract';
+import HeartHandshake from 'lucide-react-native/icons/heart-handshake';
+import { useState, type ReactElement } from 'react';
+
+import { useContacts } from '@/api/contacts';
+import { refreshQueries } from '@/api/query-client';
+import { AddButton, EmptyState, MenuGroup, Screen, Text } from '@/components';
+import { QueryView } from '@/features/server-data/query-view';
+import { t } from '@/i18n';
+import { ContactRow } from './components/contact-row';
+import { ContactSheet } from './components/contact-sheet';
+
+export function EmergencyContactsPage(): ReactElement {
+  const query = useContacts();
+  const [isAdding, setIsAdding] = useState(false);
+  const add = { label: t('profile.contacts.add'), onPress: () => setIsAdding(true) };
+
+  return (
+    <Screen title={t('profile.contacts.title')} onRefresh={refreshQueries}>
+      <QueryView query={query}>
+        {(contacts) =>
+          contacts.length === 0 ? (
+            <EmptyState
+              icon={HeartHandshake}
+              title={t('profile.contacts.none')}
+              message={t('profile.contacts.purpose')}
+              action={add}
+            />
+          ) : (
+            <>
+              <Text color="textSecondary">{t('profile.contacts.purpose')}</Text>
+              <MenuGroup>
+                {contacts.map((contact) => (
+                  <ContactRow key={contact.id} contact={contact} />
+                ))}
+              </MenuGroup>
+              {contacts.length < MAX_EMERGENCY_CONTACTS ? (
+                <AddButton {...add} />
+              ) : (
+                <Text variant="caption" align="center">
+                  {t('profile.contacts.full', { count: MAX_EMERGENCY_CONTACTS })}
+                </Text>
+              )}
+            </>
+          )
+        }
+      </QueryView>
+      {isAdding && <ContactSheet onClose={() => setIsAdding(false)} />}
+    </Screen>
+  );
+}

@@ -1,0 +1,103 @@
+import Check from 'lucide-react-native/icons/check';
+import MessageSquareText from 'lucide-react-native/icons/message-square-text';
+import Phone from 'lucide-react-native/icons/phone';
+import Share2 from 'lucide-react-native/icons/share-2';
+import UsersRound from 'lucide-react-native/icons/users-round';
+import { useState, type ReactElement } from 'react';
+
+import {
+  Card,
+  Column,
+  Icon,
+  IconTile,
+  MenuGroup,
+  MenuRow,
+  Row,
+  Screen,
+  SectionTitle,
+  Text,
+  Touchable,
+} from '@/components';
+import { PersonRow, ReportsSection } from '@/features/trips';
+import { OTHER_ROLES } from '@/features/trips/names';
+import { ShareSheet } from '@/features/trips/share-sheet';
+import { t } from '@/i18n';
+import type { ScreenProps } from '@/router/routes';
+import { useStyles } from './safety.style';
+import { useSafety } from './use-safety';
+
+const ADVICE = ['plate', 'pin', 'leave'] as const;
+
+export function SafetyPage({ navigation, route }: ScreenProps<'Safety'>): ReactElement {
+  const styles = useStyles();
+  const { tripRef } = route.params;
+  const { trip, contacts, call112, textContacts } = useSafety(tripRef);
+  const [isSharing, setIsSharing] = useState(false);
+  const hasContacts = contacts.length > 0;
+  const names = contacts.map(({ name }) => name).join(', ');
+
+  return (
+    <Screen title={t('trips.safety.title')}>
+      <Touchable onPress={() => void call112()} style={styles.call}>
+        <Row gap="lg">
+          <IconTile icon={Phone} tone="danger" size={56} round />
+          <Column grow>
+            <Text variant="hero" color="onPrimary">
+              {t('trips.safety.call')}
+            </Text>
+            <Text color="onPrimary">{t('trips.safety.callCaption')}</Text>
+          </Column>
+        </Row>
+      </Touchable>
+
+      <MenuGroup>
+        <MenuRow
+          icon={MessageSquareText}
+          tone="danger"
+          label={t(hasContacts ? 'trips.safety.text' : 'trips.safety.textAnyone')}
+          caption={t(hasContacts ? 'trips.safety.textCaption' : 'trips.safety.textAnyoneCaption', {
+            names,
+          })}
+          onPress={() => void textContacts()}
+        />
+        <MenuRow
+          icon={Share2}
+          tone="info"
+          label={t('trips.share.title')}
+          caption={t('trips.safety.shareCaption')}
+          onPress={() => setIsSharing(true)}
+        />
+        <MenuRow
+          icon={UsersRound}
+          label={t(hasContacts ? 'trips.safety.contacts' : 'trips.safety.addContacts')}
+          onPress={() => navigation.navigate('EmergencyContacts')}
+        />
+      </MenuGroup>
+
+      {trip?.otherUser && (
+        <Card>
+          <PersonRow
+            user={trip.otherUser}
+            role={OTHER_ROLES[trip.role]}
+            vehicle={trip.role === 'driver' ? null : trip.vehicle}
+          />
+        </Card>
+      )}
+
+      <ReportsSection tripRef={tripRef} />
+
+      <Column gap="sm">
+        <SectionTitle title={t('trips.safety.adviceTitle')} />
+        {ADVICE.map((advice) => (
+          <Row key={advice} gap="sm" align="flex-start">
+            <Icon icon={Check} color="primary" />
+            <Column grow>
+              <Text color="textSecondary">{t(`trips.safety.advice.${advice}`)}</Text>
+            </Column>
+          </Row>
+        ))}
+      </Column>
+      <ShareSheet tripRef={tripRef} visible={isSharing} onClose={() => setIsSharing(false)} />
+    </Screen>
+  );
+}

@@ -1,0 +1,51 @@
+import type { PublicUser, ReportCase } from '@humraah/contract';
+import { useState, type ReactElement } from 'react';
+
+import { Button, Card } from '@/components';
+import { RulingSheet } from '@/features/staff/ruling-sheet';
+import { PersonRow } from '@/features/trips';
+import { t } from '@/i18n';
+
+export function People({ trip }: Pick<ReportCase, 'trip'>): ReactElement {
+  const { traveller, driver, vehicle } = trip;
+  const isTaxi = trip.kind === 'taxi';
+  const [suspect, setSuspect] = useState<PublicUser>();
+
+  function suspendButton(user: PublicUser): ReactElement {
+    return (
+      <Button
+        variant="quietDanger"
+        size="small"
+        label={t('staff.user.suspend.action')}
+        onPress={() => setSuspect(user)}
+      />
+    );
+  }
+
+  return (
+    <>
+      {traveller && (
+        <Card>
+          <PersonRow
+            user={traveller}
+            role={isTaxi ? 'rider' : 'passenger'}
+            trailing={suspendButton(traveller)}
+          />
+        </Card>
+      )}
+      {driver && (
+        <Card>
+          <PersonRow
+            user={driver}
+            role={isTaxi ? 'driver' : 'host'}
+            vehicle={vehicle}
+            trailing={suspendButton(driver)}
+          />
+        </Card>
+      )}
+      {suspect && (
+        <RulingSheet verdict="suspend" user={suspect} onClose={() => setSuspect(undefined)} />
+      )}
+    </>
+  );
+}

@@ -1,0 +1,66 @@
+import { distanceM, type Place } from '@humraah/contract';
+import { useNavigation } from '@react-navigation/native';
+import Clock from 'lucide-react-native/icons/clock';
+import Plus from 'lucide-react-native/icons/plus';
+import type { ReactElement } from 'react';
+import { View } from 'react-native';
+
+import { Chip, ChipRow } from '@/components';
+import { PlaceRow } from '@/features/places/place-row';
+import { nameSavedPlace, SAVED_PLACE_ICONS } from '@/features/places/saved-place';
+import { useKnownPlaces } from '@/features/places/use-known-places';
+import { t } from '@/i18n';
+import { useStyles } from '../home.style';
+
+const RECENT_PLACES_SHOWN = 2;
+/** Nobody needs a taxi to where they are standing. */
+const ALREADY_THERE_M = 150;
+
+interface ShortcutsProps {
+  pickup?: Place;
+  onChoose: (dropOff: Place) => void;
+}
+
+/** Saved and recent places, each one tap from its fare. */
+export function Shortcuts({ pickup, onChoose }: ShortcutsProps): ReactElement {
+  const styles = useStyles();
+  const navigation = useNavigation();
+  const { saved, recent } = useKnownPlaces();
+  const isElsewhere = (place: Place): boolean =>
+    !pickup || distanceM(pickup, place) > ALREADY_THERE_M;
+  const savedElsewhere = saved.filter(({ place }) => isElsewhere(place));
+  const recentElsewhere = recent.filter(isElsewhere).slice(0, RECENT_PLACES_SHOWN);
+  return (
+    <>
+      <ChipRow>
+        {savedElsewhere.map((entry) => (
+          <Chip
+            key={entry.id}
+            icon={SAVED_PLACE_ICONS[entry.kind]}
+            label={nameSavedPlace(entry)}
+            accessibilityLabel={t('taxi.home.taxiTo', { place: nameSavedPlace(entry) })}
+            onPress={() => onChoose(entry.place)}
+          />
+        ))}
+        <Chip
+          icon={Plus}
+          label={t(saved.length === 0 ? 'taxi.home.savePlaces' : 'taxi.home.addPlace')}
+          onPress={() => navigation.navigate('SavedPlaces')}
+        />
+      </ChipRow>
+      {recentElsewhere.length > 0 && (
+        <View style={styles.recent}>
+          {recentElsewhere.map((place) => (
+            <PlaceRow
+              key={`${place.label} ${place.lat} ${place.lon}`}
+              icon={Clock}
+              label={place.label}
+              caption={place.area}
+              onPress={() => onChoose(place)}
+            />
+          ))}
+        </View>
+      )}
+    </>
+  );
+}

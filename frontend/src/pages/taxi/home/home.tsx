@@ -1,0 +1,61 @@
+import LocateFixed from 'lucide-react-native/icons/locate-fixed';
+import Search from 'lucide-react-native/icons/search';
+import type { ReactElement } from 'react';
+import { View } from 'react-native';
+
+import { Icon, IconButton, MapScreen, Text, Touchable } from '@/components';
+import { LocationNotice } from '@/features/places/location-notice';
+import { PickupTimeChip } from '@/features/taxi/pickup-time-chip';
+import { device } from '@/device/current';
+import { t } from '@/i18n';
+import { Greeting } from './components/greeting';
+import { PickupRow } from './components/pickup-row';
+import { Shortcuts } from './components/shortcuts';
+import { useStyles } from './home.style';
+import { useHome } from './use-home';
+
+export function HomePage(): ReactElement {
+  const { Map } = device();
+  const styles = useStyles();
+  const { here, centre, recentre, scheduledAt, setScheduledAt, search, goTo } = useHome();
+  return (
+    <MapScreen
+      floating
+      top={<Greeting />}
+      renderMap={(covered) =>
+        // The map centres itself once, so it waits until the card has been measured.
+        covered.bottom > 0 && (
+          <Map
+            centre={centre}
+            userPosition={here.position}
+            padding={covered}
+            accessibilityLabel={t('taxi.home.map')}
+          />
+        )
+      }
+      mapButtons={
+        here.position && (
+          <IconButton
+            variant="floating"
+            icon={LocateFixed}
+            label={t('taxi.home.locate')}
+            onPress={recentre}
+          />
+        )
+      }
+    >
+      <LocationNotice here={here} />
+      <PickupRow here={here} onPress={() => search('pickup')} />
+      <View style={styles.searchBar}>
+        <Touchable onPress={() => search('dropoff')} style={styles.whereTo}>
+          <Icon icon={Search} color="primary" size={22} />
+          <Text variant="title">{t('taxi.home.whereTo')}</Text>
+        </Touchable>
+        <View style={styles.time}>
+          <PickupTimeChip scheduledAt={scheduledAt} onChange={setScheduledAt} />
+        </View>
+      </View>
+      <Shortcuts pickup={here.place} onChoose={goTo} />
+    </MapScreen>
+  );
+}

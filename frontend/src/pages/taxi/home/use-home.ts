@@ -1,0 +1,61 @@
+import type { LatLon, Place } from '@humraah/contract';
+import { useNavigation } from '@react-navigation/native';
+import { useEffect, useState } from 'react';
+
+import { useHere, type Here } from '@/features/places/use-here';
+import { openQuote } from '@/features/taxi/open-quote';
+import { device } from '@/device/current';
+import { startDraft } from '@/store/booking-store';
+import { askForLocation } from '@/store/position-store';
+import { useRecentPlaces } from '@/store/recent-places-store';
+
+interface Home {
+  here: Here;
+  centre: LatLon | undefined;
+  recentre: () => void;
+  scheduledAt: string | null;
+  setScheduledAt: (scheduledAt: string | null) => void;
+  search: (focus: 'pickup' | 'dropoff') => void;
+  goTo: (dropOff: Place) => void;
+}
+
+export function useHome(): Home {
+  const navigation = useNavigation();
+  const here = useHere();
+  const lastPlace = useRecentPlaces()[0];
+  const [scheduledAt, setScheduledAt] = useState<string | null>(null);
+  // The map moves for each new object, so a copy of the position brings it back after a drag.
+  const [recentred, setRecentred] = useState<{ of: LatLon; copy: LatLon }>();
+  const { position, place: pickup = null } = here;
+
+  useEffect(() => {
+    void askTheFirstTime();
+  }, []);
+
+  function search(focus: 'pickup' | 'dropoff', dropOff: Place | null = null): void {
+    startDraft({ stops: [pickup, dropOff], scheduledAt });
+    setScheduledAt(null);
+    navigation.navigate('PlaceSearch', { focus });
+  }
+
+  function goTo(dropOff: Place): void {
+    if (!pickup) return search('pickup', dropOff);
+    openQuote({ stops: [pickup, dropOff], scheduledAt });
+    setScheduledAt(null);
+  }
+
+  return {
+    here,
+    centre: recentred && recentred.of === position ? recentred.copy : (position ?? lastPlace),
+    recentre: () => setRecentred(position && { of: position, copy: { ...position } }),
+    scheduledAt,
+    setScheduledAt,
+    search,
+    goTo,
+  };
+}
+
+async function askTheFirstTime(): Promise<void> {
+  const { status } = await device().location.getForegroundPermission();
+  if (status === 'undetermined') await askForLocation();
+}

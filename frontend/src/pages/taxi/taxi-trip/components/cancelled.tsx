@@ -1,0 +1,41 @@
+import type { TaxiTrip } from '@humraah/contract';
+import { useNavigation } from '@react-navigation/native';
+import CircleX from 'lucide-react-native/icons/circle-x';
+import type { ReactElement } from 'react';
+
+import { Button, Card, Outcome, Row, Screen } from '@/components';
+import { PaymentPanel } from '@/features/money';
+import { t } from '@/i18n';
+import { bookInstead } from '../book-instead';
+import { TripFacts } from './trip-facts';
+
+export function Cancelled({ trip }: { trip: TaxiTrip }): ReactElement {
+  const navigation = useNavigation();
+  return (
+    <Screen
+      title={t('taxi.trip.title')}
+      footer={
+        <Row>
+          <Button
+            grow
+            variant="secondary"
+            label={t('taxi.cancelled.bookAgain')}
+            onPress={() => bookInstead(trip)}
+          />
+          <Button grow label={t('common.done')} onPress={navigation.goBack} />
+        </Row>
+      }
+    >
+      <Outcome
+        icon={CircleX}
+        tone="neutral"
+        title={t('taxi.cancelled.title')}
+        message={t(`taxi.cancelled.${trip.cancellation?.by ?? 'rider'}`)}
+      />
+      <Card>
+        <TripFacts trip={trip} />
+      </Card>
+      <PaymentPanel tripRef={trip.id} payments={trip.payments} />
+    </Screen>
+  );
+}

@@ -1,0 +1,55 @@
+import type { TaxiTrip } from '@humraah/contract';
+import { useState, type ReactElement } from 'react';
+
+import { AnnouncedText, Column, Divider, MapScreen, Text } from '@/components';
+import { EtaHeadline, LastSeen, LiveMap } from '@/features/tracking';
+import { t } from '@/i18n';
+import { DriverRow } from './driver-row';
+import { EndTripSheet } from './end-trip-sheet';
+import { RideProgress } from './ride-progress';
+import { PinLockNotice, StartPin } from './start-pin';
+import { TripActions } from './trip-actions';
+
+/** From a driver's accepting until the drop-off. */
+export function LiveTrip({ trip }: { trip: TaxiTrip }): ReactElement {
+  const { id, stops, status, driver, vehicle } = trip;
+  const isRiding = status === 'in_progress';
+  const [isEnding, setIsEnding] = useState(false);
+  const askToEnd = (): void => setIsEnding(true);
+  return (
+    <MapScreen
+      renderMap={(covered) => (
+        <LiveMap tripId={id} stops={stops} polyline={trip.polyline} padding={covered} />
+      )}
+      footer={<TripActions trip={trip} onEnd={askToEnd} />}
+    >
+      {isRiding ? <RideProgress trip={trip} onEnd={askToEnd} /> : <Approach trip={trip} />}
+      {isRiding && <Divider />}
+      {driver && vehicle && <DriverRow driver={driver} vehicle={vehicle} isAwaited={!isRiding} />}
+      {isEnding && <EndTripSheet trip={trip} onClose={() => setIsEnding(false)} />}
+    </MapScreen>
+  );
+}
+
+function Approach({ trip }: { trip: TaxiTrip }): ReactElement {
+  const { id, stops, status, pin, pinLockedUntil } = trip;
+  return (
+    <>
+      {status === 'arriving' ? (
+        <Column>
+          <AnnouncedText role="heading" variant="headline">
+            {t('taxi.live.arriving')}
+          </AnnouncedText>
+          <Text color="textSecondary">
+            {t('taxi.live.meetAt', { place: stops[0]?.label ?? '' })}
+          </Text>
+        </Column>
+      ) : (
+        <EtaHeadline tripId={id} fallback={t('taxi.live.assigned')} />
+      )}
+      <LastSeen tripId={id} />
+      {pinLockedUntil ? <PinLockNotice until={pinLockedUntil} /> : null}
+      {pin ? <StartPin pin={pin} /> : null}
+    </>
+  );
+}

@@ -1,0 +1,57 @@
+import type { TaxiTrip } from '@humraah/contract';
+import { useNavigation } from '@react-navigation/native';
+import CalendarCheck from 'lucide-react-native/icons/calendar-check';
+import { useState, type ReactElement } from 'react';
+
+import { Button, Card, Outcome, Row, Screen } from '@/components';
+import { CancelSheet } from '@/features/taxi/cancel-sheet';
+import { openQuoteToChange } from '@/features/taxi/open-quote';
+import { t } from '@/i18n';
+import { formatDayTime, formatTime } from '@/i18n/format';
+import { TripFacts } from './trip-facts';
+
+export function Scheduled({ trip }: { trip: TaxiTrip }): ReactElement {
+  const navigation = useNavigation();
+  const [isCancelling, setIsCancelling] = useState(false);
+  const { scheduledAt, dispatchAt } = trip;
+  return (
+    <Screen
+      title={t('taxi.trip.title')}
+      footer={
+        <>
+          <Row>
+            <Button
+              grow
+              variant="secondary"
+              size="small"
+              label={t('taxi.scheduled.change')}
+              onPress={() => openQuoteToChange(trip)}
+            />
+            <Button
+              grow
+              variant="quietDanger"
+              size="small"
+              label={t('taxi.cancel.open')}
+              onPress={() => setIsCancelling(true)}
+            />
+          </Row>
+          <Button label={t('common.done')} onPress={navigation.goBack} />
+        </>
+      }
+    >
+      {scheduledAt && dispatchAt ? (
+        <Outcome
+          icon={CalendarCheck}
+          tone="brand"
+          title={t('taxi.scheduled.title')}
+          highlight={formatDayTime(scheduledAt)}
+          message={t('taxi.scheduled.searchBegins', { time: formatTime(dispatchAt) })}
+        />
+      ) : null}
+      <Card>
+        <TripFacts trip={trip} />
+      </Card>
+      <CancelSheet trip={trip} visible={isCancelling} onClose={() => setIsCancelling(false)} />
+    </Screen>
+  );
+}

@@ -1,0 +1,112 @@
+import { formatRupees, type TaxiTrip, type VehicleClass } from '@humraah/contract';
+import { useState, type ReactElement } from 'react';
+import { View } from 'react-native';
+
+import { api } from '@/api/api';
+import { useRules } from '@/api/config';
+import { useAction } from '@/api/use-action';
+import {
+  AnnouncedText,
+  Button,
+  CarFromSide,
+  Column,
+  DetailRow,
+  Divider,
+  MapScreen,
+  Notice,
+  RouteRail,
+  Row,
+  Text,
+} from '@/components';
+import { RouteMap } from '@/features/places/route-map';
+import { CancelSheet } from '@/features/taxi/cancel-sheet';
+import { DuesLine } from '@/features/taxi/fare-lines';
+import { useSecondsUntil } from '@/hooks/use-seconds-until';
+import { t } from '@/i18n';
+import { formatCountdown } from '@/i18n/format';
+import { bookInstead } from '../book-instead';
+import { useStyles } from '../taxi-trip.style';
+import { Alternatives } from './alternatives';
+
+export function Searching({ trip }: { trip: TaxiTrip }): ReactElement {
+  const { id, stops, search, vehicleClass } = trip;
+  const [isCancelling, setIsCancelling] = useState(false);
+  const switchClass = useAction<VehicleClass>(
+    () => api.cancelTaxiTrip({ id, reason: 'wait_too_long', acceptedFeePaise: 0 }),
+    { onSuccess: (_, other) => bookInstead(trip, other) },
+  );
+
+  return (
+    <MapScreen
+      renderMap={(covered) => (
+        <RouteMap
+          stops={stops}
+          polyline={trip.polyline}
+          pulseAt={stops[0]}
+          fitTo={stops.slice(0, 1)}
+          padding={covered}
+        />
+      )}
+      footer={
+        <Button
+          variant="secondary"
+          size="small"
+          label={t('taxi.cancel.open')}
+          onPress={() => setIsCancelling(true)}
+        />
+      }
+    >
+      <Row gap="md">
+        <Column grow>
+          <AnnouncedText role="heading" variant="headline">
+            {t('taxi.searching.title', { vehicleClass: t(`common.vehicleClass.${vehicleClass}`) })}
+          </AnnouncedText>
+          <Text color="textSecondary">
+            {search?.isAskingDriver
+              ? t('taxi.searching.asking', { count: search.driversAsked })
+              : t('taxi.searching.nobodyNear')}
+          </Text>
+        </Column>
+        <CarFromSide vehicleClass={vehicleClass} />
+      </Row>
+      {search && <SearchProgress endsAt={search.endsAt} />}
+      {search?.hasLostDriver && <Notice message={t('taxi.searching.driverCancelled')} />}
+      {search?.isAskingDriver ? (
+        <>
+          <RouteRail compact stops={stops} />
+          <Divider />
+          <DetailRow
+            label={`${t('taxi.fare.estimate')} · ${t(`common.paymentMethod.${trip.paymentMethod}`)}`}
+            value={formatRupees(trip.fareEstimatePaise)}
+          />
+          <DuesLine duesPaise={trip.duesPaise} />
+        </>
+      ) : (
+        <Alternatives trip={trip} disabled={switchClass.isPending} onChoose={switchClass.mutate} />
+      )}
+      <CancelSheet trip={trip} visible={isCancelling} onClose={() => setIsCancelling(false)} />
+    </MapScreen>
+  );
+}
+
+function SearchProgress({ endsAt }: { endsAt: string }): ReactElement {
+  const styles = useStyles();
+  const { searchWindowS } = useRules().taxi;
+  const leftS = Math.min(searchWindowS, Math.max(0, useSecondsUntil(endsAt)));
+  return (
+    <Row
+      accessible
+      role="progressbar"
+      aria-label={t('taxi.searching.timeLeft')}
+      aria-valuetext={formatCountdown(leftS)}
+      gap="md"
+    >
+      <View style={styles.track}>
+        <View style={[styles.progress, { width: `${(100 * leftS) / searchWindowS}%` }]} />
+      </View>
+      <Text variant="badge" style={styles.figures}>
+        {formatCountdown(leftS)}
+      </Text>
+    </Row>
+  );
+}

@@ -1,0 +1,69 @@
+import type { TaxiTrip } from '@humraah/contract';
+import Flag from 'lucide-react-native/icons/flag';
+import ReceiptIndianRupee from 'lucide-react-native/icons/receipt-indian-rupee';
+import X from 'lucide-react-native/icons/x';
+import { useState, type ReactElement } from 'react';
+
+import { IconButton, Row, Sheet, Text } from '@/components';
+import { CancelSheet } from '@/features/taxi/cancel-sheet';
+import { useCancelTerms } from '@/features/taxi/use-cancel-terms';
+import { StopTimes } from '@/features/tracking';
+import { ChatButton, SafetyButton, ShareButton } from '@/features/trips';
+import { t } from '@/i18n';
+import { useStyles } from '../taxi-trip.style';
+import { TripFacts } from './trip-facts';
+
+export function TripActions({ trip, onEnd }: { trip: TaxiTrip; onEnd: () => void }): ReactElement {
+  const [sheet, setSheet] = useState<'details' | 'cancel'>();
+  const close = (): void => setSheet(undefined);
+  const canCancel = trip.status !== 'in_progress';
+  return (
+    <>
+      <Row gap="xs" align="flex-start" justify="space-around">
+        <ChatButton tripRef={trip.id} />
+        <ShareButton tripRef={trip.id} />
+        <SafetyButton tripRef={trip.id} />
+        <IconButton
+          variant="outlined"
+          icon={ReceiptIndianRupee}
+          label={t('taxi.trip.detailsTitle')}
+          caption={t('taxi.trip.details')}
+          onPress={() => setSheet('details')}
+        />
+        {canCancel && (
+          <IconButton
+            variant="outlined"
+            icon={X}
+            label={t('taxi.cancel.open')}
+            caption={t('common.cancel')}
+            onPress={() => setSheet('cancel')}
+          />
+        )}
+        {!canCancel && !trip.meterStop && (
+          <IconButton
+            variant="outlined"
+            icon={Flag}
+            label={t('taxi.end.open')}
+            caption={t('taxi.end.short')}
+            onPress={onEnd}
+          />
+        )}
+      </Row>
+      {canCancel && <CancelTerms trip={trip} />}
+      <Sheet visible={sheet === 'details'} title={t('taxi.trip.detailsTitle')} onClose={close}>
+        <TripFacts trip={trip} rail={<StopTimes tripId={trip.id} stops={trip.stops} />} />
+      </Sheet>
+      <CancelSheet trip={trip} visible={canCancel && sheet === 'cancel'} onClose={close} />
+    </>
+  );
+}
+
+function CancelTerms({ trip }: { trip: TaxiTrip }): ReactElement {
+  const styles = useStyles();
+  const { summary } = useCancelTerms(trip);
+  return (
+    <Text variant="caption" align="center" style={styles.figures}>
+      {summary}
+    </Text>
+  );
+}

@@ -1,0 +1,34 @@
+import type { TaxiTrip } from '@humraah/contract';
+import type { ReactElement, ReactNode } from 'react';
+
+import { Column, DetailRow, Divider } from '@/components';
+import { FareLines } from '@/features/taxi/fare-lines';
+import { TripRail } from '@/features/taxi/trip-rail';
+import { t } from '@/i18n';
+
+interface TripFactsProps {
+  trip: TaxiTrip;
+  rail?: ReactNode;
+}
+
+/** What was booked, and what it costs. */
+export function TripFacts({ trip, rail = <TripRail trip={trip} /> }: TripFactsProps): ReactElement {
+  const isOpen = trip.endedAt === null;
+  return (
+    <Column gap="md">
+      {rail}
+      <Divider />
+      <DetailRow label={t('taxi.trip.car')} value={t(`common.vehicleClass.${trip.vehicleClass}`)} />
+      {isOpen && trip.pickupNote !== '' && (
+        <DetailRow label={t('taxi.note.title')} value={trip.pickupNote} />
+      )}
+      {isOpen && (
+        <DetailRow
+          label={t('taxi.trip.payment')}
+          value={t(`common.paymentMethod.${trip.paymentMethod}`)}
+        />
+      )}
+      <FareLines trip={trip} />
+    </Column>
+  );
+}

@@ -1,0 +1,32 @@
+import { makeStyles } from '@/theme';
+
+export const useStyles = makeStyles(({ colors, radii, spacing }) => ({
+  track: {
+    flex: 1,
+    height: 6,
+    borderRadius: radii.full,
+    overflow: 'hidden',
+    backgroundColor: colors.divider,
+  },
+  progress: { height: '100%', borderRadius: radii.full, backgroundColor: colors.primary },
+  figures: { fontVariant: ['tabular-nums'] },
+  driver: { flexGrow: 1, flexBasis: 136 },
+  vehicle: { flexShrink: 1 },
+  pin: {
+    paddingVertical: spacing.sm,
+    paddingLeft: spacing.md,
+    paddingRight: spacing.sm,
+    borderRadius: radii.lg,
+    backgroundColor: colors.primaryTint,
+  },
+  digit: {
+    minWidth: 40,
+    minHeight: 48,
+    alignItems: 'center',
+    justifyContent: 'center',
+    borderRadius: radii.md,
+    borderWidth: 1.5,
+    borderColor: colors.primary,
+    backgroundColor: colors.surface,
+  },
+}));

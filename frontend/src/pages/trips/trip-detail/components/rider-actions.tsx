@@ -1,0 +1,44 @@
+import type { TaxiTrip } from '@humraah/contract';
+import { useState, type ReactElement } from 'react';
+
+import { Button, Row } from '@/components';
+import { CancelSheet } from '@/features/taxi/cancel-sheet';
+import { openQuote, openQuoteToChange } from '@/features/taxi/open-quote';
+import { t } from '@/i18n';
+
+export function RiderActions({ trip }: { trip: TaxiTrip }): ReactElement {
+  const [isCancelling, setIsCancelling] = useState(false);
+  const { status, stops, vehicleClass, pickupNote } = trip;
+
+  if (status === 'scheduled') {
+    return (
+      <Row gap="md">
+        <Button
+          grow
+          variant="secondary"
+          label={t('trips.detail.cancel')}
+          onPress={() => setIsCancelling(true)}
+        />
+        <Button grow label={t('trips.detail.change')} onPress={() => openQuoteToChange(trip)} />
+        <CancelSheet trip={trip} visible={isCancelling} onClose={() => setIsCancelling(false)} />
+      </Row>
+    );
+  }
+  return (
+    <Row gap="md">
+      {status === 'completed' && (
+        <Button
+          grow
+          variant="secondary"
+          label={t('trips.detail.bookReturn')}
+          onPress={() => openQuote({ stops: [...stops].reverse(), vehicleClass })}
+        />
+      )}
+      <Button
+        grow
+        label={t('trips.detail.bookAgain')}
+        onPress={() => openQuote({ stops, vehicleClass, pickupNote })}
+      />
+    </Row>
+  );
+}

@@ -1,0 +1,88 @@
+import type { TaxiTrip } from '@humraah/contract';
+import { useState, type ReactElement } from 'react';
+
+import { useChat } from '@/api/chat';
+import { refreshQueries } from '@/api/query-client';
+import { useRating } from '@/api/trips';
+import { Card, DetailRow, Screen } from '@/components';
+import { PaymentPanel } from '@/features/money';
+import { isUnsettled } from '@/features/money/bills';
+import { FareLines } from '@/features/taxi/fare-lines';
+import { ChatButton, PersonRow, RatingCard, ReportsSection, ShareButton } from '@/features/trips';
+import { ShareTaxiReceipt } from '@/features/trips/share-taxi-receipt';
+import { t } from '@/i18n';
+import { JourneyCard } from './journey-card';
+import { LostDrivers } from './lost-drivers';
+import { RiderActions } from './rider-actions';
+import { StatusNote } from './status-note';
+
+interface TaxiDetailProps {
+  trip: TaxiTrip;
+  role: 'rider' | 'driver';
+}
+
+/** A taxi trip that is scheduled or over. What is left to do on it comes first. */
+export function TaxiDetail({ trip, role }: TaxiDetailProps): ReactElement {
+  const isScheduled = trip.status === 'scheduled';
+  const isUnpaid = trip.payments.some(isUnsettled);
+  // The fee's own payment already says all that the fare lines would.
+  const hasOnlyAFee = Boolean(trip.cancellation?.feePaise);
+  const payments = <PaymentPanel tripRef={trip.id} payments={trip.payments} />;
+  const cameToRate = useCameToRate(trip.id);
+  const rating = <RatingCard tripRef={trip.id} />;
+
+  return (
+    <Screen
+      title={t('trips.detail.title')}
+      onRefresh={refreshQueries}
+      actions={isScheduled && <ShareButton tripRef={trip.id} variant="plain" compact />}
+      footer={role === 'rider' && <RiderActions trip={trip} />}
+    >
+      <StatusNote trip={trip} role={role} />
+      {isUnpaid && payments}
+      {cameToRate && rating}
+      <JourneyCard trip={trip} />
+      <LostDrivers trip={trip} />
+      <OtherSide trip={trip} role={role} />
+      {!cameToRate && rating}
+      {!hasOnlyAFee && (
+        <Card>
+          <FareLines trip={trip} />
+          {isScheduled && (
+            <DetailRow
+              label={t('trips.detail.method')}
+              value={t(`common.paymentMethod.${trip.paymentMethod}`)}
+            />
+          )}
+        </Card>
+      )}
+      {!isUnpaid && payments}
+      <ShareTaxiReceipt trip={trip} />
+      <ReportsSection tripRef={trip.id} />
+    </Screen>
+  );
+}
+
+/** Stays true once the rating is given, so that its card does not jump away under the thumb. */
+function useCameToRate(tripRef: string): boolean {
+  const canRate = useRating(tripRef).data?.canRate ?? false;
+  const [cameToRate, setCameToRate] = useState(canRate);
+  if (canRate && !cameToRate) setCameToRate(true);
+  return cameToRate;
+}
+
+function OtherSide({ trip, role }: TaxiDetailProps): ReactElement | null {
+  const isChatOpen = useChat(trip.id).data?.isOpen;
+  if (!trip.driver) return null;
+
+  const chat = isChatOpen && <ChatButton tripRef={trip.id} compact />;
+  return (
+    <Card>
+      {role === 'rider' ? (
+        <PersonRow user={trip.driver} role="driver" vehicle={trip.vehicle} trailing={chat} />
+      ) : (
+        <PersonRow user={trip.rider} role="rider" trailing={chat} />
+      )}
+    </Card>
+  );
+}

@@ -1,0 +1,46 @@
+import type { TripSummary } from '@humraah/contract';
+import CarTaxiFront from 'lucide-react-native/icons/car-taxi-front';
+import ChevronRight from 'lucide-react-native/icons/chevron-right';
+import UsersRound from 'lucide-react-native/icons/users-round';
+import type { ReactElement } from 'react';
+import { View } from 'react-native';
+
+import { useLiveTrips } from '@/api/trips';
+import { Column, Icon, Row, Text, Touchable } from '@/components';
+import { describeStatus } from '@/features/trips/trip-status-tag';
+import { t } from '@/i18n';
+import { openTrip } from '@/features/trips/open-trip';
+import { useStyles } from './trips.style';
+
+/** Above the tabs, so that a live trip is one tap away on each of them. */
+export function LiveTripBars(): ReactElement[] {
+  return useLiveTrips().map((trip) => <Bar key={trip.id} trip={trip} />);
+}
+
+function Bar({ trip }: { trip: TripSummary }): ReactElement {
+  const styles = useStyles();
+  const isFetchingRider = trip.role === 'driver' && trip.status === 'assigned';
+  const goal = isFetchingRider ? trip.stops[0] : trip.stops.at(-1);
+  return (
+    <Touchable
+      accessibilityHint={t('trips.openLive')}
+      onPress={() => openTrip(trip)}
+      style={styles.liveBar}
+    >
+      <Row gap="md">
+        <View style={styles.liveIcon}>
+          <Icon icon={trip.kind === 'taxi' ? CarTaxiFront : UsersRound} color="onHero" />
+        </View>
+        <Column grow>
+          <Text variant="row" color="onHero" numberOfLines={1}>
+            {isFetchingRider ? t('trips.goToPickup') : describeStatus(trip)}
+          </Text>
+          <Text variant="caption" color="onHero" numberOfLines={1}>
+            {t('trips.to', { place: goal?.label ?? '' })}
+          </Text>
+        </Column>
+        <Icon icon={ChevronRight} color="onHero" />
+      </Row>
+    </Touchable>
+  );
+}

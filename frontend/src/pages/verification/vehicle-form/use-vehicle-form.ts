@@ -1,0 +1,73 @@
+import { zodResolver } from '@hookform/resolvers/zod';
+import {
+  formatPlate,
+  vehicleDetailsSchema,
+  type Vehicle,
+  type VehicleDetails,
+} from '@humraah/contract';
+import { StackActions, useNavigation } from '@react-navigation/native';
+import { useEffect } from 'react';
+import { useForm, type Control } from 'react-hook-form';
+
+import { api } from '@/api/api';
+import { isRefusal } from '@/api/api-error';
+import { describeFailure, showFailure } from '@/api/describe-failure';
+import { useAction } from '@/api/use-action';
+
+const BLANK: VehicleDetails = {
+  plate: '',
+  make: '',
+  model: '',
+  colour: '',
+  seats: 5,
+  class: 'mini',
+};
+
+interface VehicleForm {
+  control: Control<VehicleDetails>;
+  focus: (field: keyof VehicleDetails) => void;
+  hasUnsavedChanges: boolean;
+  isSaving: boolean;
+  isRemoving: boolean;
+  submit: () => void;
+  remove: (id: string) => void;
+}
+
+export function useVehicleForm(vehicle?: Vehicle): VehicleForm {
+  const navigation = useNavigation();
+  const { control, handleSubmit, setError, setFocus, formState } = useForm<VehicleDetails>({
+    resolver: zodResolver(vehicleDetailsSchema),
+    defaultValues: vehicle ? { ...vehicle, plate: formatPlate(vehicle.plate) } : BLANK,
+  });
+
+  function explain(error: Error): void {
+    if (isRefusal(error, 'vehicle_already_added')) {
+      setError('plate', { message: describeFailure(error) }, { shouldFocus: true });
+    } else showFailure(error);
+  }
+  const save = useAction(
+    (details: VehicleDetails) =>
+      vehicle ? api.changeVehicle({ ...details, id: vehicle.id }) : api.addVehicle(details),
+    { onError: explain },
+  );
+  const remove = useAction(api.removeVehicle);
+
+  // Leaves only after a render in which the question about unsaved changes is off.
+  const isDone = save.isSuccess || remove.isSuccess;
+  const idNeedingRc = save.data?.status === 'none' ? save.data.id : undefined;
+  useEffect(() => {
+    const slot = { docType: 'vehicle_rc', vehicleId: idNeedingRc };
+    if (idNeedingRc) navigation.dispatch(StackActions.replace('SendDocument', slot));
+    else if (isDone) navigation.goBack();
+  }, [isDone, idNeedingRc, navigation]);
+
+  return {
+    control,
+    focus: setFocus,
+    hasUnsavedChanges: formState.isDirty && !isDone,
+    isSaving: save.isPending,
+    isRemoving: remove.isPending,
+    submit: handleSubmit((details) => save.mutate(details)),
+    remove: (id) => remove.mutate({ id }),
+  };
+}
