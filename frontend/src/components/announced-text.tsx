@@ -1,6 +1,6 @@
 import type { ComponentProps, ReactElement } from 'react';
 import { Text } from './text';
-import { useAnnouncement } from './use-announcement';
+import { useAnnouncement } from '@/hooks/use-announcement';
 
 /** Text that a screen reader says when it appears or changes. */
 export function AnnouncedText(

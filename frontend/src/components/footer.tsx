@@ -1,7 +1,7 @@
 import type { ReactElement, ReactNode } from 'react';
 import { View } from 'react-native';
 import { makeStyles, useTheme } from '@/theme';
-import { useBottomInset } from './use-bottom-inset';
+import { useBottomInset } from '@/hooks/use-bottom-inset';
 
 /** The pinned strip that holds a screen's main action, clear of the home bar. */
 export function Footer({ children }: { children: ReactNode }): ReactElement {

@@ -8,7 +8,7 @@ import { IconButton } from './icon-button';
 import { Row } from './row';
 import { Text } from './text';
 import type { HeaderProps } from './top-bar';
-import { useBackAction } from './use-back-action';
+import { useBackAction } from '@/hooks/use-back-action';
 
 export function Hero({
   title,

@@ -46,5 +46,3 @@ export { TextField } from './text-field';
 export { Ticket } from './ticket';
 export { showToast, ToastHost } from './toast';
 export { Touchable } from './touchable';
-export { useAnnouncement } from './use-announcement';
-export { usePullToRefresh } from './use-pull-to-refresh';

@@ -1,6 +1,6 @@
 import type { ReactElement, ReactNode } from 'react';
 import { KeyboardAvoidingView, Platform, StyleSheet, View } from 'react-native';
-import { useKeyboardTop } from './use-keyboard-top';
+import { useKeyboardTop } from '@/hooks/use-keyboard-top';
 
 /**
  * Shrinks to stay above the keyboard. Edge-to-edge Android no longer resizes the window, so both

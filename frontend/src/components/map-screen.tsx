@@ -7,9 +7,9 @@ import { makeStyles, useTheme } from '@/theme';
 import { Footer } from './footer';
 import { IconButton } from './icon-button';
 import { KeyboardSafeView } from './keyboard-safe-view';
-import { useBackAction, type BackAction } from './use-back-action';
-import { useBottomInset } from './use-bottom-inset';
-import { useKeyboardTop } from './use-keyboard-top';
+import { useBackAction, type BackAction } from '@/hooks/use-back-action';
+import { useBottomInset } from '@/hooks/use-bottom-inset';
+import { useKeyboardTop } from '@/hooks/use-keyboard-top';
 
 /** However tall the panel's content, this much map stays in view, unless the keyboard is up. */
 const MIN_MAP_HEIGHT = 120;

@@ -9,7 +9,7 @@ import { makeStyles, useTheme, type Tone } from '@/theme';
 import { Button, type Action } from './button';
 import { Column } from './column';
 import { Text } from './text';
-import { useAnnouncement } from './use-announcement';
+import { useAnnouncement } from '@/hooks/use-announcement';
 
 const ICONS: Partial<Record<Tone, LucideIcon>> = {
   brand: CircleCheck,

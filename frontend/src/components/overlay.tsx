@@ -3,7 +3,7 @@ import { useContext, useId, useLayoutEffect, type ReactElement, type ReactNode }
 import { StyleSheet, View } from 'react-native';
 import { Portal } from 'react-native-paper';
 import { create } from 'zustand';
-import { useIsInFront } from './use-is-in-front';
+import { useIsInFront } from '@/hooks/use-is-in-front';
 
 /** The open overlays, back to front. */
 const useOverlayIds = create<string[]>(() => []);

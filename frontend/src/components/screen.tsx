@@ -7,9 +7,9 @@ import { Footer } from './footer';
 import { Hero } from './hero';
 import { KeyboardSafeView } from './keyboard-safe-view';
 import { TopBar, type HeaderProps } from './top-bar';
-import { useBottomInset } from './use-bottom-inset';
-import { useIsInFront } from './use-is-in-front';
-import { usePullToRefresh } from './use-pull-to-refresh';
+import { useBottomInset } from '@/hooks/use-bottom-inset';
+import { useIsInFront } from '@/hooks/use-is-in-front';
+import { usePullToRefresh } from '@/hooks/use-pull-to-refresh';
 
 interface ScreenProps extends HeaderProps {
   children?: ReactNode;

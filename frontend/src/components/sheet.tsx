@@ -16,7 +16,7 @@ import { KeyboardSafeView } from './keyboard-safe-view';
 import { Overlay } from './overlay';
 import { Row } from './row';
 import { Text } from './text';
-import { useBottomInset } from './use-bottom-inset';
+import { useBottomInset } from '@/hooks/use-bottom-inset';
 
 const FADE_MS = 160;
 

@@ -6,7 +6,7 @@ import { useTheme } from '@/theme';
 import { Card } from './card';
 import { Column } from './column';
 import { Row } from './row';
-import { useLoop } from './use-loop';
+import { useLoop } from '@/hooks/use-loop';
 
 const BREATH_MS = 1400;
 

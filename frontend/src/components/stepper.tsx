@@ -6,7 +6,7 @@ import { t } from '@/i18n';
 import { IconButton } from './icon-button';
 import { Row } from './row';
 import { Text } from './text';
-import { announce } from './use-announcement';
+import { announce } from '@/hooks/use-announcement';
 
 interface StepperProps {
   /** What is counted, for screen readers. */

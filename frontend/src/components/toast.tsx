@@ -10,7 +10,7 @@ import { makeStyles, useTheme } from '@/theme';
 import type { Action } from './button';
 import { Text } from './text';
 import { Touchable } from './touchable';
-import { announce } from './use-announcement';
+import { announce } from '@/hooks/use-announcement';
 
 const SHORT_MS = 3500;
 const LONG_MS = 7000;

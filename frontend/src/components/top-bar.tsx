@@ -6,7 +6,7 @@ import { t } from '@/i18n';
 import { makeStyles } from '@/theme';
 import { IconButton } from './icon-button';
 import { Text } from './text';
-import { useBackAction, type BackAction } from './use-back-action';
+import { useBackAction, type BackAction } from '@/hooks/use-back-action';
 
 export interface HeaderProps {
   title?: string;

@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import Animated, { useAnimatedStyle, type SharedValue } from 'react-native-reanimated';
 import { makeStyles } from '@/theme';
-import { useLoop } from '../use-loop';
+import { useLoop } from '@/hooks/use-loop';
 
 const WAVE_MS = 2700;
 /** Spread out, so that with reduced motion the still waves make three rings. */

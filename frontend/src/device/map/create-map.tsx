@@ -2,7 +2,7 @@ import type { ComponentType, ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { Text } from '@/components/text';
-import { useIsInFront } from '@/components/use-is-in-front';
+import { useIsInFront } from '@/hooks/use-is-in-front';
 import { makeStyles } from '@/theme';
 import type { MapProps, MapSurfaceProps } from '../device';
 

@@ -1,7 +1,7 @@
 import { useEffect } from 'react';
 import { create } from 'zustand';
 
-import { useIsInFront } from '@/components/use-is-in-front';
+import { useIsInFront } from '@/hooks/use-is-in-front';
 
 const useShownCount = create<number>(() => 0);
 

@@ -5,7 +5,7 @@ import { onForeground } from '@/api/connection';
 import { useNamedPosition } from '@/api/places';
 import { device } from '@/device/current';
 import { locate, notePosition, usePosition, type PositionProblem } from '@/store/position-store';
-import { useIsInFront } from '@/components/use-is-in-front';
+import { useIsInFront } from '@/hooks/use-is-in-front';
 
 const SWITCH_CHECK_MS = 2000;
 

@@ -10,7 +10,7 @@ import { Button } from '@/components/button';
 import { Notice } from '@/components/notice';
 import { QueryView } from './query-view';
 import { SkeletonList } from '@/components/skeleton';
-import { usePullToRefresh } from '@/components/use-pull-to-refresh';
+import { usePullToRefresh } from '@/hooks/use-pull-to-refresh';
 
 interface PagedListViewProps<Item> extends Pick<FlashListProps<Item>, 'renderItem'> {
   list: PagedList<Item>;

@@ -7,7 +7,7 @@ import { t } from '@/i18n';
 import { formatDistance, formatDuration, formatTime } from '@/i18n/format';
 import { Column } from '@/components/column';
 import { Text } from '@/components/text';
-import { useAnnouncement } from '@/components/use-announcement';
+import { useAnnouncement } from '@/hooks/use-announcement';
 
 const THERE_M = 100;
 

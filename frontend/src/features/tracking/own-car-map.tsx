@@ -5,7 +5,7 @@ import type { MapProps } from '@/device/device';
 import { t } from '@/i18n';
 import { useIsOnDuty } from './engine/duty';
 import { ownCar } from './engine/own-car';
-import { useIsInFront } from '@/components/use-is-in-front';
+import { useIsInFront } from '@/hooks/use-is-in-front';
 
 /** Follows the driver's own car, whether or not they are online. */
 export function OwnCarMap({ padding }: Pick<MapProps, 'padding'>): ReactElement {

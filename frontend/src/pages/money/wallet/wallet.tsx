@@ -18,8 +18,8 @@ import {
   Skeleton,
   SkeletonList,
   Tabs,
-  usePullToRefresh,
 } from '@/components';
+import { usePullToRefresh } from '@/hooks/use-pull-to-refresh';
 import { QueryView } from '@/features/server-data/query-view';
 import { NextPage } from '@/features/server-data/paged-list-view';
 import { t } from '@/i18n';
