@@ -2,8 +2,8 @@ import { NavigationContainer } from '@react-navigation/native';
 import { createStackNavigator } from '@react-navigation/stack';
 import type { ReactElement } from 'react';
 
-import { CodePage } from '@/pages/sign-in/code';
-import { PhonePage } from '@/pages/sign-in/phone';
+import { CodePage } from '@/pages/sign-in/code/code';
+import { PhonePage } from '@/pages/sign-in/phone/phone';
 import { useNavigationTheme } from '@/theme';
 import type { SignInParams } from '@/router/routes';
 import { useStackOptions } from './stack-options';

@@ -6,7 +6,7 @@ import { device } from '@/device/current';
 import { t } from '@/i18n';
 import { askForLocation } from '@/store/position-store';
 import type { Action } from '@/components/button';
-import type { Here } from './use-here';
+import type { Here } from './use-current-location';
 
 /** Says why the current position cannot be used, with the step that would mend it. */
 export function LocationNotice({ here }: { here: Here }): ReactElement | null {

@@ -13,7 +13,7 @@ import { PinPicker } from './pin-picker';
 import { PlaceMatches } from './place-matches';
 import { PlaceRow } from './place-row';
 import { nameSavedPlace, SAVED_PLACE_ICONS } from './saved-place';
-import type { Here } from './use-here';
+import type { Here } from './use-current-location';
 import { useKnownPlaces } from './use-known-places';
 
 export const MAX_SEARCH_LENGTH = 200;

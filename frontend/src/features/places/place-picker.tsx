@@ -9,7 +9,7 @@ import { makeStyles } from '@/theme';
 import type { StopKind } from '@/components/stop-dot';
 import { FullScreen } from './full-screen';
 import { MAX_SEARCH_LENGTH, PlaceChoices } from './place-choices';
-import { useHere } from './use-here';
+import { useHere } from './use-current-location';
 
 interface OpenPickerProps {
   title: string;

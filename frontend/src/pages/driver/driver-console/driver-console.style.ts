@@ -9,12 +9,6 @@ export const useStyles = makeStyles(({ colors, radii, shadows, sizes, spacing })
     ...shadows.raised,
   },
   workingStatus: { backgroundColor: colors.hero },
-  bar: {
-    minHeight: 48,
-    justifyContent: 'center',
-    paddingHorizontal: spacing.lg,
-    backgroundColor: colors.hero,
-  },
   method: {
     flex: 1,
     alignItems: 'center',

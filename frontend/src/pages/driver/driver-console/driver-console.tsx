@@ -11,7 +11,7 @@ import { useMe } from '@/api/me';
 import { Button, EmptyState, MapScreen, Screen } from '@/components';
 import { QueryView } from '@/features/server-data/query-view';
 import { UpiIdNeeded } from '@/features/money/upi-id-sheet';
-import { FareToCollect } from '@/features/taxi/fare-to-collect';
+import { FareToCollect } from '@/features/driver/fare-to-collect';
 import { OwnCarMap, TrackingReminder } from '@/features/tracking';
 import { t } from '@/i18n';
 import type { ScreenProps } from '@/router/routes';
@@ -19,7 +19,7 @@ import { DutyStatus } from './components/duty-status';
 import { Earnings } from './components/earnings';
 import { NotificationsReminder } from './components/notifications-reminder';
 import { VehicleChoice } from './components/vehicle-choice';
-import { useDuty } from './use-duty';
+import { useDuty } from './use-driver-console';
 
 export function DriverConsolePage({ navigation }: ScreenProps<'DriverConsole'>): ReactElement {
   const query = useQuery(driverQuery);

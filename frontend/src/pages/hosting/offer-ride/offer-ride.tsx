@@ -5,7 +5,7 @@ import { useRide } from '@/api/carpool';
 import { useMe } from '@/api/me';
 import { usePapers } from '@/api/verification';
 import { showToast } from '@/components';
-import { useHere } from '@/features/places/use-here';
+import { useHere } from '@/features/places/use-current-location';
 import { WaitingScreen } from '@/features/server-data/waiting-screen';
 import { t } from '@/i18n';
 import type { ScreenProps } from '@/router/routes';

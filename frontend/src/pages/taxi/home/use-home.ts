@@ -2,7 +2,7 @@ import type { LatLon, Place } from '@humraah/contract';
 import { useNavigation } from '@react-navigation/native';
 import { useEffect, useState } from 'react';
 
-import { useHere, type Here } from '@/features/places/use-here';
+import { useHere, type Here } from '@/features/places/use-current-location';
 import { openQuote } from '@/features/taxi/open-quote';
 import { device } from '@/device/current';
 import { startDraft } from '@/store/booking-store';

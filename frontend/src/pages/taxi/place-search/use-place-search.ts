@@ -2,7 +2,7 @@ import { MAX_STOPS_BETWEEN, type Place } from '@humraah/contract';
 import { useNavigation } from '@react-navigation/native';
 import { useEffect, useEffectEvent, useState } from 'react';
 
-import { useHere, type Here } from '@/features/places/use-here';
+import { useHere, type Here } from '@/features/places/use-current-location';
 import { editDraft, routeOf, useBookingDraft, type BookingDraft } from '@/store/booking-store';
 
 type Stops = BookingDraft['stops'];

@@ -20,7 +20,7 @@ import { NoteChip } from './components/note-chip';
 import { PayDuesFirst } from './components/pay-dues-first';
 import { RouteSummary } from './components/route-summary';
 import { TotalWithDues } from './components/total-with-dues';
-import { useBookTaxi } from './use-book-taxi';
+import { useBookTaxi } from './use-quote';
 import { useFreshQuote } from './use-fresh-quote';
 
 /** On a narrower screen a second row of chips would push the fares out of sight. */

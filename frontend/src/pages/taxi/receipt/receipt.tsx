@@ -8,7 +8,7 @@ import { QueryView } from '@/features/server-data/query-view';
 import { PaymentPanel } from '@/features/money';
 import { openQuote } from '@/features/taxi/open-quote';
 import { RatingCard, ReportsSection } from '@/features/trips';
-import { ShareTaxiReceipt } from '@/features/trips/share-taxi-receipt';
+import { ShareTaxiReceipt } from '@/features/taxi/share-taxi-receipt';
 import { t } from '@/i18n';
 import type { ScreenProps } from '@/router/routes';
 import { FareTicket } from './components/fare-ticket';

@@ -14,7 +14,7 @@ import type { ScreenProps } from '@/router/routes';
 import { useStyles } from './chat.style';
 import { SentBubble, UnsentBubble } from './components/bubbles';
 import { Composer } from './components/composer';
-import { useThread } from './use-thread';
+import { useThread } from './use-chat';
 
 interface ChatProps {
   tripRef: string;

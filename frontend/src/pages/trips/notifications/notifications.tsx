@@ -19,7 +19,7 @@ import { openLink } from '@/features/links/open-link';
 import type { ScreenProps } from '@/router/routes';
 import { NotificationCard } from './components/notification-card';
 import { useStyles } from './notifications.style';
-import { SIGNS } from './signs';
+import { SIGNS } from './categories';
 
 export function NotificationsPage({ navigation }: ScreenProps<'Notifications'>): ReactElement {
   const inbox = useInbox();

@@ -1,6 +1,6 @@
 import { makeStyles } from '@/theme';
 
-export const useStyles = makeStyles(({ colors, radii, sizes, spacing }) => ({
+export const useStyles = makeStyles(({ colors, sizes, spacing }) => ({
   toolbar: { backgroundColor: colors.surface },
   roles: { marginTop: spacing.md, marginBottom: spacing.sm },
   day: { marginBottom: spacing.sm },
@@ -14,11 +14,4 @@ export const useStyles = makeStyles(({ colors, radii, sizes, spacing }) => ({
     paddingHorizontal: spacing.lg,
     backgroundColor: colors.primaryTint,
   },
-
-  liveBar: {
-    paddingHorizontal: spacing.lg,
-    paddingVertical: spacing.sm,
-    backgroundColor: colors.hero,
-  },
-  liveIcon: { padding: spacing.sm, borderRadius: radii.full, backgroundColor: colors.heroPanel },
 }));

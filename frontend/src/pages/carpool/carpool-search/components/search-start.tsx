@@ -4,7 +4,7 @@ import { useEffect, useState, type ReactElement } from 'react';
 
 import { Card, Chip, Divider, Row, Screen } from '@/components';
 import { SeatStepper } from '@/features/carpool/seat-stepper';
-import { useHere } from '@/features/places/use-here';
+import { useHere } from '@/features/places/use-current-location';
 import { NotificationBell } from '@/features/trips';
 import { t } from '@/i18n';
 import { formatDay } from '@/i18n/format';

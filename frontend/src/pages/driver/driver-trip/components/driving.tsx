@@ -4,7 +4,7 @@ import type { ReactElement } from 'react';
 
 import { useFareBeingPaid } from '@/api/driver';
 import { MapScreen, Notice } from '@/components';
-import { FareToCollect } from '@/features/taxi/fare-to-collect';
+import { FareToCollect } from '@/features/driver/fare-to-collect';
 import { MeterStopped } from '@/features/taxi/meter-stopped';
 import { GuidanceMap, TrackingReminder, TurnBanner, useGuidance } from '@/features/tracking';
 import { SafetyButton } from '@/features/trips';

@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 
 import { StopDot, Text, Touchable } from '@/components';
-import type { Here } from '@/features/places/use-here';
+import type { Here } from '@/features/places/use-current-location';
 import { t } from '@/i18n';
 import { useStyles } from '../home.style';
 

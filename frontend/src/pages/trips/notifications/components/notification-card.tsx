@@ -6,7 +6,7 @@ import { t } from '@/i18n';
 import { formatAgo } from '@/i18n/format';
 import { wordNotification } from '@/features/notifications/wording';
 import { useStyles } from '../notifications.style';
-import { SIGNS, SUBJECT_ICONS } from '../signs';
+import { SIGNS, SUBJECT_ICONS } from '../categories';
 
 interface NotificationCardProps {
   notification: AppNotification;

@@ -9,7 +9,7 @@ import { PaymentPanel } from '@/features/money';
 import { isUnsettled } from '@/features/money/bills';
 import { FareLines } from '@/features/taxi/fare-lines';
 import { ChatButton, PersonRow, RatingCard, ReportsSection, ShareButton } from '@/features/trips';
-import { ShareTaxiReceipt } from '@/features/trips/share-taxi-receipt';
+import { ShareTaxiReceipt } from '@/features/taxi/share-taxi-receipt';
 import { t } from '@/i18n';
 import { JourneyCard } from './journey-card';
 import { LostDrivers } from './lost-drivers';

@@ -7,7 +7,7 @@ import { useDriverState, useEarnings } from '@/api/driver';
 import { Column, Icon, Row, Text, Touchable } from '@/components';
 import { t } from '@/i18n';
 import { navigationRef } from '@/router/navigation-ref';
-import { useStyles } from './driver-console.style';
+import { makeStyles } from '@/theme';
 
 /** Above the tabs, so that a waiting driver never forgets that they are online. */
 export function OnlineBar(): ReactElement | null {
@@ -41,3 +41,12 @@ function Bar(): ReactElement {
     </Touchable>
   );
 }
+
+const useStyles = makeStyles(({ colors, spacing }) => ({
+  bar: {
+    minHeight: 48,
+    justifyContent: 'center',
+    paddingHorizontal: spacing.lg,
+    backgroundColor: colors.hero,
+  },
+}));

@@ -11,8 +11,8 @@ import { endSession, setMe } from '@/api/me';
 import { useAction } from '@/api/use-action';
 import { Button, FormTextField, Mark, Screen } from '@/components';
 import { t } from '@/i18n';
-import { StepHeading } from './components/step-heading';
-import { useStyles } from './sign-in.style';
+import { StepHeading } from '@/features/sign-in/sign-in-screen';
+import { useStyles } from '@/features/sign-in/sign-in.style';
 
 const nameFormSchema = z.object({ name: nameSchema });
 

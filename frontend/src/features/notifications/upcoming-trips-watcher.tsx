@@ -5,8 +5,8 @@ import { useLanguage } from '@/i18n';
 import {
   askForNotificationsOnce,
   useNotificationPermission,
-} from '@/features/notifications/permission';
-import { setReminders } from '@/features/notifications/reminders';
+} from './permission';
+import { setReminders } from './reminders';
 
 /** Follows the upcoming trips on every screen, to keep their reminders and the stored history true. */
 export function TripKeeper(): null {

@@ -5,7 +5,7 @@ import { useRules } from '@/api/config';
 import { Column, CountdownRing, Row, Text } from '@/components';
 import { t } from '@/i18n';
 import { formatDistance, formatTime } from '@/i18n/format';
-import { useStyles } from '../incoming-offer.style';
+import { useStyles } from './incoming-offer.style';
 import type { OfferDetailsProps } from './offer-details';
 
 export function OfferSummary({ offer, secondsLeft }: OfferDetailsProps): ReactElement {

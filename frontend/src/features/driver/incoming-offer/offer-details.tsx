@@ -7,7 +7,7 @@ import { useRules } from '@/api/config';
 import { Column, CountdownRing, RatingLabel, RouteRail, Row, Tag, Text } from '@/components';
 import { t } from '@/i18n';
 import { formatDistance, formatDuration, formatTime } from '@/i18n/format';
-import { useStyles } from '../incoming-offer.style';
+import { useStyles } from './incoming-offer.style';
 
 export interface OfferDetailsProps {
   offer: Offer;

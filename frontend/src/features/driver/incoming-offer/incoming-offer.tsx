@@ -12,8 +12,8 @@ import { Overlay } from '@/components/overlay';
 import { useSecondsUntil } from '@/hooks/use-seconds-until';
 import { t } from '@/i18n';
 import { useDuty } from '@/features/tracking/engine/duty';
-import { OfferDetails } from './components/offer-details';
-import { OfferSummary } from './components/offer-summary';
+import { OfferDetails } from './offer-details';
+import { OfferSummary } from './offer-summary';
 import { useStyles } from './incoming-offer.style';
 import { useIncomingOffer } from './use-incoming-offer';
 

@@ -15,9 +15,9 @@ import { Button, FormTextField, Screen } from '@/components';
 import { t, useLanguage } from '@/i18n';
 import type { SignInParams } from '@/router/routes';
 import { BrandRow } from './components/brand-row';
-import { Promises } from './components/promises';
-import { StepHeading } from './components/step-heading';
-import { useStyles } from './sign-in.style';
+import { Promises } from './components/benefits';
+import { StepHeading } from '@/features/sign-in/sign-in-screen';
+import { useStyles } from '@/features/sign-in/sign-in.style';
 
 export function PhonePage({ navigation }: StackScreenProps<SignInParams, 'Phone'>): ReactElement {
   const styles = useStyles();

@@ -1,10 +1,10 @@
 import { listCarriedOver, type TaxiTrip } from '@humraah/contract';
 import type { ReactElement } from 'react';
 
-import { listReceiptLines } from '@/features/taxi/fare-lines';
-import { listTravelledStops } from '@/features/taxi/travelled-stops';
-import { nameOf } from './names';
-import { ShareReceiptButton } from './share-receipt-button';
+import { listReceiptLines } from './fare-lines';
+import { listTravelledStops } from './travelled-stops';
+import { nameOf } from '@/features/trips/names';
+import { ShareReceiptButton } from '@/features/trips/share-receipt-button';
 
 /** Draws nothing until the trip has a bill. */
 export function ShareTaxiReceipt({ trip }: { trip: TaxiTrip }): ReactElement | null {

@@ -5,7 +5,7 @@ import type { ReactElement } from 'react';
 
 import { Card, Column, IconTile, Row, Text } from '@/components';
 import { t } from '@/i18n';
-import { useStyles } from '../sign-in.style';
+import { useStyles } from '@/features/sign-in/sign-in.style';
 
 const PROMISES = [
   { name: 'taxi', icon: CarTaxiFront, tone: 'brand' },

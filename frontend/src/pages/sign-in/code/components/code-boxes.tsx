@@ -3,7 +3,7 @@ import OtpTextInput from 'react-native-otp-textinput';
 
 import { t } from '@/i18n';
 import { useTheme } from '@/theme';
-import { useStyles } from '../sign-in.style';
+import { useStyles } from '@/features/sign-in/sign-in.style';
 
 export const CODE_LENGTH = 6;
 

@@ -7,10 +7,10 @@ import { View } from 'react-native';
 
 import { useLiveTrips } from '@/api/trips';
 import { Column, Icon, Row, Text, Touchable } from '@/components';
-import { describeStatus } from '@/features/trips/trip-status-tag';
+import { describeStatus } from './trip-status-tag';
 import { t } from '@/i18n';
-import { openTrip } from '@/features/trips/open-trip';
-import { useStyles } from './trips.style';
+import { openTrip } from './open-trip';
+import { makeStyles } from '@/theme';
 
 /** Above the tabs, so that a live trip is one tap away on each of them. */
 export function LiveTripBars(): ReactElement[] {
@@ -44,3 +44,12 @@ function Bar({ trip }: { trip: TripSummary }): ReactElement {
     </Touchable>
   );
 }
+
+const useStyles = makeStyles(({ colors, radii, spacing }) => ({
+  liveBar: {
+    paddingHorizontal: spacing.lg,
+    paddingVertical: spacing.sm,
+    backgroundColor: colors.hero,
+  },
+  liveIcon: { padding: spacing.sm, borderRadius: radii.full, backgroundColor: colors.heroPanel },
+}));

@@ -1,7 +1,7 @@
 import type { ReactElement, ReactNode } from 'react';
 
 import { Column, Text } from '@/components';
-import { useStyles } from '../sign-in.style';
+import { useStyles } from './sign-in.style';
 
 interface StepHeadingProps {
   title: string;

@@ -7,8 +7,8 @@ import { t } from '@/i18n';
 import type { SignInParams } from '@/router/routes';
 import { CodeBoxes } from './components/code-boxes';
 import { ResendButton } from './components/resend-button';
-import { StepHeading } from './components/step-heading';
-import { useStyles } from './sign-in.style';
+import { StepHeading } from '@/features/sign-in/sign-in-screen';
+import { useStyles } from '@/features/sign-in/sign-in.style';
 import { useCode } from './use-code';
 
 export function CodePage({
