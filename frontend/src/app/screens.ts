@@ -10,7 +10,7 @@ import { ChatPage } from '@/pages/trips/chat/chat';
 import { DeleteAccountPage } from '@/pages/profile/delete-account/delete-account';
 import { DriverConsolePage } from '@/pages/driver/driver-console/driver-console';
 import { OnlineBar } from '@/features/driver/online-bar';
-import { WhileOnDuty } from '@/features/driver/driver-duty-watcher';
+import { DriverDutyWatcher } from '@/features/driver/driver-duty-watcher';
 import { DriverTripPage } from '@/pages/driver/driver-trip/driver-trip';
 import { EditProfilePage } from '@/pages/profile/edit-profile/edit-profile';
 import { EmergencyContactsPage } from '@/pages/safety/emergency-contacts/emergency-contacts';
@@ -42,7 +42,7 @@ import { TaxiTripPage } from '@/pages/taxi/taxi-trip/taxi-trip';
 import { TopUpPage } from '@/pages/money/top-up/top-up';
 import { TripDetailPage } from '@/pages/trips/trip-detail/trip-detail';
 import { LiveTripBars } from '@/features/trips/live-trip-bars';
-import { TripKeeper } from '@/features/notifications/upcoming-trips-watcher';
+import { UpcomingTripsWatcher } from '@/features/notifications/upcoming-trips-watcher';
 import { TripsPage } from '@/pages/trips/trips/trips';
 import { VehicleFormPage } from '@/pages/verification/vehicle-form/vehicle-form';
 import { VerificationPage } from '@/pages/verification/verification/verification';
@@ -112,9 +112,9 @@ export const aboveTabs: ComponentType[] = [OnlineBar, LiveTripBars];
 export const overlays: ComponentType[] = [
   // Back to front
   ResumePhoto,
-  TripKeeper,
+  UpcomingTripsWatcher,
   RiderTripWatcher,
-  WhileOnDuty,
+  DriverDutyWatcher,
   IncomingOffer,
 ];
 

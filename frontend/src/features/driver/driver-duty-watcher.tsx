@@ -11,7 +11,7 @@ interface OnDutyProps {
 }
 
 /** Keeps a working driver's screen on, and opens their trip: on accepting, and after a relaunch. */
-export function WhileOnDuty(): ReactElement | null {
+export function DriverDutyWatcher(): ReactElement | null {
   const state = useDriverState().data;
   const openedIds = useOpenedTripIds();
   if (!state?.online && !state?.tripId) return null;

@@ -9,7 +9,7 @@ import {
 import { setReminders } from './reminders';
 
 /** Follows the upcoming trips on every screen, to keep their reminders and the stored history true. */
-export function TripKeeper(): null {
+export function UpcomingTripsWatcher(): null {
   const upcoming = useTrips({ when: 'upcoming' }).data;
   const permission = useNotificationPermission();
   const language = useLanguage();

@@ -6,10 +6,10 @@ import { device } from '@/device/current';
 import { t } from '@/i18n';
 import { askForLocation } from '@/store/position-store';
 import type { Action } from '@/components/button';
-import type { Here } from './use-current-location';
+import type { CurrentLocation } from './use-current-location';
 
 /** Says why the current position cannot be used, with the step that would mend it. */
-export function LocationNotice({ here }: { here: Here }): ReactElement | null {
+export function LocationNotice({ here }: { here: CurrentLocation }): ReactElement | null {
   if (here.status === 'found' || here.status === 'locating') return null;
   return (
     <Notice
@@ -21,7 +21,7 @@ export function LocationNotice({ here }: { here: Here }): ReactElement | null {
   );
 }
 
-function remedyFor({ status, retry }: Here): Action | undefined {
+function remedyFor({ status, retry }: CurrentLocation): Action | undefined {
   switch (status) {
     case 'denied':
       return { label: t('places.here.allow'), onPress: () => void askForLocation() };

@@ -13,14 +13,14 @@ import { PinPicker } from './pin-picker';
 import { PlaceMatches } from './place-matches';
 import { PlaceRow } from './place-row';
 import { nameSavedPlace, SAVED_PLACE_ICONS } from './saved-place';
-import type { Here } from './use-current-location';
+import type { CurrentLocation } from './use-current-location';
 import { useKnownPlaces } from './use-known-places';
 
 export const MAX_SEARCH_LENGTH = 200;
 
 interface PlaceChoicesProps {
   typed: string;
-  here: Here;
+  here: CurrentLocation;
   kind: StopKind;
   /** Where to search from. The current position unless told. */
   near?: LatLon;

@@ -9,7 +9,7 @@ import { makeStyles } from '@/theme';
 import type { StopKind } from '@/components/stop-dot';
 import { FullScreen } from './full-screen';
 import { MAX_SEARCH_LENGTH, PlaceChoices } from './place-choices';
-import { useHere } from './use-current-location';
+import { useCurrentLocation } from './use-current-location';
 
 interface OpenPickerProps {
   title: string;
@@ -42,7 +42,7 @@ function OpenPicker({
   onClose,
 }: OpenPickerProps): ReactElement {
   const styles = useStyles();
-  const here = useHere();
+  const here = useCurrentLocation();
   const [typed, setTyped] = useState('');
   return (
     <Screen

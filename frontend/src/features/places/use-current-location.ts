@@ -9,7 +9,7 @@ import { useIsInFront } from '@/hooks/use-is-in-front';
 
 const SWITCH_CHECK_MS = 2000;
 
-export interface Here {
+export interface CurrentLocation {
   status: 'locating' | 'found' | 'off_map' | PositionProblem;
   position?: LatLon;
   /** Only when the position is exact, named and served, and so good enough for a pickup. */
@@ -18,7 +18,7 @@ export interface Here {
 }
 
 /** Where the phone is, kept current while this screen is in front. Never prompts. */
-export function useHere(): Here {
+export function useCurrentLocation(): CurrentLocation {
   const status = usePosition((state) => state.status);
   const position = usePosition((state) => state.position);
   const named = useNamedPosition(status === 'found' ? position : undefined);
@@ -35,7 +35,7 @@ export function useHere(): Here {
   return { status, position, place: named.data.place, retry };
 }
 
-function useFollowPhone(status: Here['status']): void {
+function useFollowPhone(status: CurrentLocation['status']): void {
   const isInFront = useIsInFront();
   const isFound = status === 'found';
   const isSwitchedOff = status === 'services_off';

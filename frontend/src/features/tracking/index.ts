@@ -14,4 +14,4 @@ export { TurnBanner } from './turn-banner';
 export { useGuidance, type Guidance } from './use-guidance';
 export { useKeepAwake } from './use-keep-awake';
 export { usePrepareToDrive } from './use-prepare-to-drive';
-export { WayLeft } from './time-and-distance-left';
+export { TimeAndDistanceLeft } from './time-and-distance-left';

@@ -7,7 +7,7 @@ import { Text } from '@/components/text';
 import { useProgress, type Guidance } from './use-guidance';
 
 /** "12 min · 4.2 km · 9:42 am" */
-export function WayLeft({ guidance }: { guidance: Guidance }): ReactElement | null {
+export function TimeAndDistanceLeft({ guidance }: { guidance: Guidance }): ReactElement | null {
   const progress = useProgress(guidance);
   if (!progress || progress.hasArrived) return null;
 

@@ -5,7 +5,7 @@ import { useRide } from '@/api/carpool';
 import { useMe } from '@/api/me';
 import { usePapers } from '@/api/verification';
 import { showToast } from '@/components';
-import { useHere } from '@/features/places/use-current-location';
+import { useCurrentLocation } from '@/features/places/use-current-location';
 import { WaitingScreen } from '@/features/server-data/waiting-screen';
 import { t } from '@/i18n';
 import type { ScreenProps } from '@/router/routes';
@@ -37,7 +37,7 @@ export function OfferRidePage({ route, navigation }: ScreenProps<'OfferRide'>): 
 }
 
 function FromHere({ vehicles }: { vehicles: Vehicle[] }): ReactElement {
-  return <RideForm vehicles={vehicles} draft={startDraft(vehicles, useHere().place)} />;
+  return <RideForm vehicles={vehicles} draft={startDraft(vehicles, useCurrentLocation().place)} />;
 }
 
 interface FromRideProps {

@@ -2,7 +2,7 @@ import type { LatLon, Place } from '@humraah/contract';
 import { useNavigation } from '@react-navigation/native';
 import { useEffect, useState } from 'react';
 
-import { useHere, type Here } from '@/features/places/use-current-location';
+import { useCurrentLocation, type CurrentLocation } from '@/features/places/use-current-location';
 import { openQuote } from '@/features/taxi/open-quote';
 import { device } from '@/device/current';
 import { startDraft } from '@/store/booking-store';
@@ -10,7 +10,7 @@ import { askForLocation } from '@/store/position-store';
 import { useRecentPlaces } from '@/store/recent-places-store';
 
 interface Home {
-  here: Here;
+  here: CurrentLocation;
   centre: LatLon | undefined;
   recentre: () => void;
   scheduledAt: string | null;
@@ -21,7 +21,7 @@ interface Home {
 
 export function useHome(): Home {
   const navigation = useNavigation();
-  const here = useHere();
+  const here = useCurrentLocation();
   const lastPlace = useRecentPlaces()[0];
   const [scheduledAt, setScheduledAt] = useState<string | null>(null);
   // The map moves for each new object, so a copy of the position brings it back after a drag.

@@ -2,13 +2,13 @@ import { MAX_STOPS_BETWEEN, type Place } from '@humraah/contract';
 import { useNavigation } from '@react-navigation/native';
 import { useEffect, useEffectEvent, useState } from 'react';
 
-import { useHere, type Here } from '@/features/places/use-current-location';
+import { useCurrentLocation, type CurrentLocation } from '@/features/places/use-current-location';
 import { editDraft, routeOf, useBookingDraft, type BookingDraft } from '@/store/booking-store';
 
 type Stops = BookingDraft['stops'];
 
 export interface PlaceSearch {
-  here: Here;
+  here: CurrentLocation;
   stops: Stops;
   /** The stop that is being chosen, if any. */
   activeIdx: number | null;
@@ -29,7 +29,7 @@ function firstBlankOf(stops: Stops): number | null {
 
 export function usePlaceSearch(focus?: 'pickup' | 'dropoff'): PlaceSearch {
   const navigation = useNavigation();
-  const here = useHere();
+  const here = useCurrentLocation();
   const stops = useBookingDraft((draft) => draft.stops);
   const [typed, setTyped] = useState('');
   const [tappedIdx, setTappedIdx] = useState(() => {

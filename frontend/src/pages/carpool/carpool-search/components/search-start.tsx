@@ -4,7 +4,7 @@ import { useEffect, useState, type ReactElement } from 'react';
 
 import { Card, Chip, Divider, Row, Screen } from '@/components';
 import { SeatStepper } from '@/features/carpool/seat-stepper';
-import { useHere } from '@/features/places/use-current-location';
+import { useCurrentLocation } from '@/features/places/use-current-location';
 import { NotificationBell } from '@/features/trips';
 import { t } from '@/i18n';
 import { formatDay } from '@/i18n/format';
@@ -39,7 +39,7 @@ export function SearchStart({ form }: { form: SearchForm }): ReactElement {
 function SearchCard({ form }: { form: SearchForm }): ReactElement {
   const styles = useStyles();
   const [isPicking, setIsPicking] = useState(false);
-  const { status, place: here } = useHere();
+  const { status, place: here } = useCurrentLocation();
   const { destination, change } = form;
   // After a swap, the phone's position is the journey's end and no longer its start.
   const isGoingHere = here && destination && isSamePlace(here, destination);

@@ -2,7 +2,7 @@ import type { TaxiTrip } from '@humraah/contract';
 import type { ReactElement } from 'react';
 
 import { AnnouncedText, Column, Row, StopDot, stopKindAt, Text } from '@/components';
-import { MapsAppButton, WayLeft, type Guidance } from '@/features/tracking';
+import { MapsAppButton, TimeAndDistanceLeft, type Guidance } from '@/features/tracking';
 import { t } from '@/i18n';
 import { formatTime } from '@/i18n/format';
 
@@ -31,7 +31,7 @@ export function NextStop({ trip, guidance }: NextStopProps): ReactElement | null
         <AnnouncedText role="heading" variant="hero" numberOfLines={2}>
           {stop.label}
         </AnnouncedText>
-        <WayLeft guidance={guidance} />
+        <TimeAndDistanceLeft guidance={guidance} />
       </Column>
       <MapsAppButton guidance={guidance} stop={stop} />
     </Row>

@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 
 import { AnnouncedText, Column, Row, Text } from '@/components';
 import { namePassengers } from '@/features/hosting/wording';
-import { MapsAppButton, WayLeft, type Guidance } from '@/features/tracking';
+import { MapsAppButton, TimeAndDistanceLeft, type Guidance } from '@/features/tracking';
 import { t } from '@/i18n';
 import { formatTime } from '@/i18n/format';
 import type { NextCall } from '../next-call';
@@ -39,7 +39,7 @@ export function NextCallHeading({
         <AnnouncedText role="heading" variant="hero" numberOfLines={2}>
           {place.label}
         </AnnouncedText>
-        <WayLeft guidance={guidance} />
+        <TimeAndDistanceLeft guidance={guidance} />
       </Column>
       <MapsAppButton guidance={guidance} stop={place} />
     </Row>
