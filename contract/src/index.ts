@@ -3,6 +3,8 @@ export * from './endpoints';
 export * from './endpoints/endpoint';
 export * from './events';
 export * from './input-problems';
+export * from './languages';
+export * from './refusal-codes';
 export * from './rules/digits';
 export * from './rules/fare';
 export * from './rules/geo';

@@ -1,5 +1,4 @@
-export type Language = 'en' | 'hi';
-export type Wording = Record<Language, string>;
+import type { Wording } from './languages';
 
 /** What can be wrong with typed input. A form and the server refuse it in the same words. */
 export const inputProblems = {

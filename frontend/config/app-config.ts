@@ -1,3 +1,4 @@
+import type { Language } from '@humraah/contract';
 import type { ExpoConfig } from 'expo/config';
 
 import { withAccentColour, withOnlyLocationInBackground, withUpiQuery } from './native-edits';
@@ -6,6 +7,15 @@ import { englishPrompts, hindiPrompts } from './permission-prompts';
 const BRAND_GREEN = '#047857';
 const BRAND_GREEN_ON_DARK = '#34D399';
 const NIGHT = '#0C1217';
+
+/** The phone itself shows these: the app's name and its permission prompts. */
+const NATIVE_WORDS = {
+  en: { ios: englishPrompts },
+  hi: {
+    ios: { ...hindiPrompts, CFBundleDisplayName: 'हमराह' },
+    android: { app_name: 'हमराह' },
+  },
+} satisfies Record<Language, object>;
 
 interface AppConfigOptions {
   /** The iOS bundle id and the Android package name. */
@@ -44,7 +54,7 @@ function listPlugins({ assetsDir, androidMapsKey }: AppConfigOptions): ExpoConfi
     ],
     ['expo-secure-store', { faceIDPermission: false }],
     ['expo-notifications', { icon: notificationIcon, color: BRAND_GREEN }],
-    ['expo-localization', { supportedLocales: ['en', 'hi'] }],
+    ['expo-localization', { supportedLocales: Object.keys(NATIVE_WORDS) }],
     [
       'expo-splash-screen',
       {
@@ -71,13 +81,7 @@ export function createAppConfig(options: AppConfigOptions): ExpoConfig {
     userInterfaceStyle: 'automatic',
     primaryColor: BRAND_GREEN,
     icon: `${assetsDir}/icon.png`,
-    locales: {
-      en: { ios: englishPrompts },
-      hi: {
-        ios: { ...hindiPrompts, CFBundleDisplayName: 'हमराह' },
-        android: { app_name: 'हमराह' },
-      },
-    },
+    locales: NATIVE_WORDS,
     ios: {
       bundleIdentifier: appId,
       buildNumber: '1',

@@ -1,4 +1,4 @@
-import type { DrivingStep, LatLon } from '@humraah/contract';
+import type { DrivingStep, Language, LatLon } from '@humraah/contract';
 import type { Timeline } from './timeline';
 
 /** The label names the stop in a refusal. */
@@ -7,7 +7,7 @@ export type RouteStop = LatLon & { label?: string };
 export interface RouteOptions {
   departAt: Date;
   /** The language of the driving steps. Without it a route has none, and costs less. */
-  stepsIn?: 'en' | 'hi';
+  stepsIn?: Language;
   /** Where the car faces at the first stop, in degrees from north. */
   heading?: number | null;
 }

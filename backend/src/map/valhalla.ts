@@ -1,4 +1,4 @@
-import type { LatLon } from '@humraah/contract';
+import { DEFAULT_LANGUAGE, type Language, type LatLon } from '@humraah/contract';
 import { Actor } from '@valhallajs/valhallajs';
 import pLimit from 'p-limit';
 import type { RouteOptions } from './route';
@@ -7,7 +7,7 @@ import settings from './valhalla.json';
 const MAX_DISTANCE_TO_ROAD_M = 2000;
 /** Riders pay by the kilometre, so a long way round must save more than a few minutes. */
 const DISTANCE_WEIGHT = 0.15;
-const LANGUAGES = { en: 'en-GB', hi: 'hi-IN' };
+const LOCALES: Record<Language, string> = { en: 'en-GB', hi: 'hi-IN' };
 /** Too far apart, unconnected regions, no road near a stop, no path. */
 const NO_ROUTE_CODES = [154, 170, 171, 442];
 
@@ -47,7 +47,7 @@ export async function findLegs(
     costing_options: { auto: { use_distance: DISTANCE_WEIGHT } },
     locations: stops.map((stop, idx) => toLocation(stop, idx === 0 ? options.heading : null)),
     directions_type: options.stepsIn ? 'instructions' : 'maneuvers',
-    language: LANGUAGES[options.stepsIn ?? 'en'],
+    language: LOCALES[options.stepsIn ?? DEFAULT_LANGUAGE],
   };
   try {
     const reply = await inTurn(() => actorFor(tileDir).route(query));

@@ -1,8 +1,8 @@
 import {
   clientEvents,
+  toLanguage,
   type Ack,
   type ClientEventName,
-  type Language,
   type ParsedClientEvent,
   type RefusalReply,
 } from '@humraah/contract';
@@ -35,7 +35,7 @@ export function createListen(ctx: Context, socket: Socket): Listen {
 }
 
 export function explainToSocket(ctx: Context, socket: Socket, error: unknown): RefusalReply {
-  const language: Language = socket.handshake.auth.language === 'hi' ? 'hi' : 'en';
+  const language = toLanguage(socket.handshake.auth.language);
   if (error instanceof Refusal) return error.toReply(language);
   ctx.log.error({ err: error }, 'socket event failed');
   return new Refusal('server_error').toReply(language);

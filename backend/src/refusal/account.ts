@@ -1,6 +1,7 @@
+import type { AccountRefusalCode } from '@humraah/contract';
 import type { RefusalTexts } from './refusal-text';
 
-export const accountRefusals = {
+export const accountRefusals: RefusalTexts<AccountRefusalCode> = {
   code_just_sent: {
     status: 429,
     en: 'We have just sent a code. You can ask for another {seconds} seconds after it.',
@@ -47,4 +48,4 @@ export const accountRefusals = {
     en: 'That photo is over {megabytes} MB. Choose a smaller one.',
     hi: 'यह फ़ोटो {megabytes} MB से बड़ी है। छोटी फ़ोटो चुनें।',
   },
-} satisfies RefusalTexts;
+};

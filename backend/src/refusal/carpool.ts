@@ -1,6 +1,7 @@
+import type { CarpoolRefusalCode } from '@humraah/contract';
 import type { RefusalTexts } from './refusal-text';
 
-export const carpoolRefusals = {
+export const carpoolRefusals: RefusalTexts<CarpoolRefusalCode> = {
   departure_past: {
     status: 422,
     en: 'Choose a departure time that is still to come.',
@@ -154,4 +155,4 @@ export const carpoolRefusals = {
     en: 'You can keep {count} alerts. Remove one first.',
     hi: 'आप {count} अलर्ट रख सकते हैं। पहले कोई एक हटाएँ।',
   },
-} satisfies RefusalTexts;
+};

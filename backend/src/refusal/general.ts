@@ -1,6 +1,7 @@
+import type { GeneralRefusalCode } from '@humraah/contract';
 import type { RefusalTexts } from './refusal-text';
 
-export const generalRefusals = {
+export const generalRefusals: RefusalTexts<GeneralRefusalCode> = {
   invalid_input: {
     status: 400,
     en: 'Something is missing or wrong in “{field}”.',
@@ -53,4 +54,4 @@ export const generalRefusals = {
     en: '{stop} is the same place as the stop before it.',
     hi: '{stop} और उससे पहले का स्टॉप एक ही जगह हैं।',
   },
-} satisfies RefusalTexts;
+};

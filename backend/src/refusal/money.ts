@@ -1,6 +1,7 @@
+import type { MoneyRefusalCode } from '@humraah/contract';
 import type { RefusalTexts } from './refusal-text';
 
-export const moneyRefusals = {
+export const moneyRefusals: RefusalTexts<MoneyRefusalCode> = {
   wallet_short: {
     status: 402,
     en: 'Your wallet is {short} short. Top up or choose another payment method.',
@@ -127,4 +128,4 @@ export const moneyRefusals = {
     en: 'This payout is already marked as sent.',
     hi: 'यह रकम पहले ही भेजी जा चुकी है।',
   },
-} satisfies RefusalTexts;
+};

@@ -1,6 +1,7 @@
+import type { ProfileRefusalCode } from '@humraah/contract';
 import type { RefusalTexts } from './refusal-text';
 
-export const profileRefusals = {
+export const profileRefusals: RefusalTexts<ProfileRefusalCode> = {
   not_a_photo: {
     status: 415,
     en: 'We could not read that file as a photo. Send a JPEG, PNG or WebP.',
@@ -31,4 +32,4 @@ export const profileRefusals = {
     en: 'You are on a trip. You can delete your account once it has ended.',
     hi: 'आपकी यात्रा चल रही है। उसके खत्म होने के बाद खाता हटा सकते हैं।',
   },
-} satisfies RefusalTexts;
+};

@@ -1,4 +1,6 @@
-import type { Wording } from '@humraah/contract';
+import type { RefusalCode, Wording } from '@humraah/contract';
 
-/** By code: the HTTP status, and the message with its `{values}` in each language. */
-export type RefusalTexts = Record<string, Wording & { status: number }>;
+/** A refusal's HTTP status, and its message in each language. A message may hold `{values}`. */
+export type RefusalText = Wording & { status: number };
+
+export type RefusalTexts<Code extends RefusalCode> = Record<Code, RefusalText>;

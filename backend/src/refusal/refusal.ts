@@ -3,6 +3,7 @@ import {
   isInputProblem,
   type InputProblem,
   type Language,
+  type RefusalCode,
   type RefusalReply,
 } from '@humraah/contract';
 import { accountRefusals } from './account';
@@ -10,14 +11,14 @@ import { carpoolRefusals } from './carpool';
 import { generalRefusals } from './general';
 import { moneyRefusals } from './money';
 import { profileRefusals } from './profile';
-import type { RefusalTexts } from './refusal-text';
+import type { RefusalText, RefusalTexts } from './refusal-text';
 import { staffRefusals } from './staff';
 import { taxiRefusals } from './taxi';
 import { tripRefusals } from './trips';
 import { trackingRefusals } from './tracking';
 import { verificationRefusals } from './verification';
 
-const refusals = {
+const refusals: RefusalTexts<Exclude<RefusalCode, InputProblem>> = {
   ...generalRefusals,
   ...accountRefusals,
   ...carpoolRefusals,
@@ -30,11 +31,9 @@ const refusals = {
   ...trackingRefusals,
 };
 
-export type RefusalCode = keyof typeof refusals | InputProblem;
-
-/** A "no" that the user is meant to read. Any other error is our own fault. */
+/** Throw this to refuse a request with a message for the user. Any other error answers 500. */
 export class Refusal extends Error {
-  private readonly text: RefusalTexts[string];
+  private readonly text: RefusalText;
 
   constructor(
     readonly code: RefusalCode,
@@ -50,13 +49,13 @@ export class Refusal extends Error {
 
   toReply(language: Language): RefusalReply {
     const message = this.text[language].replace(/\{(\w+)\}/g, (_, name: string) =>
-      wordValue(this.values[name], language),
+      formatValue(this.values[name], language),
     );
     return { code: this.code, message };
   }
 }
 
-function wordValue(value: unknown, language: Language): string {
+function formatValue(value: unknown, language: Language): string {
   if (!(value instanceof Date)) return String(value);
   return value.toLocaleDateString(`${language}-IN`, {
     timeZone: 'Asia/Kolkata',

@@ -1,6 +1,7 @@
+import type { StaffRefusalCode } from '@humraah/contract';
 import type { RefusalTexts } from './refusal-text';
 
-export const staffRefusals = {
+export const staffRefusals: RefusalTexts<StaffRefusalCode> = {
   own_case: {
     status: 403,
     en: 'This is your own case, so a colleague has to handle it.',
@@ -41,4 +42,4 @@ export const staffRefusals = {
     en: 'This trip is not under way, so there is nothing to end.',
     hi: 'यह यात्रा अभी चल नहीं रही, इसलिए इसे खत्म नहीं किया जा सकता।',
   },
-} satisfies RefusalTexts;
+};

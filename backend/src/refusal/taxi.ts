@@ -1,6 +1,7 @@
+import type { TaxiRefusalCode } from '@humraah/contract';
 import type { RefusalTexts } from './refusal-text';
 
-export const taxiRefusals = {
+export const taxiRefusals: RefusalTexts<TaxiRefusalCode> = {
   pickup_too_soon: {
     status: 422,
     en: 'Choose a time at least {minutes} minutes ahead, or ride now.',
@@ -108,4 +109,4 @@ export const taxiRefusals = {
     en: 'No driver was found for this trip.',
     hi: 'इस यात्रा के लिए कोई ड्राइवर नहीं मिला।',
   },
-} satisfies RefusalTexts;
+};

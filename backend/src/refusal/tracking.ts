@@ -1,6 +1,7 @@
+import type { TrackingRefusalCode } from '@humraah/contract';
 import type { RefusalTexts } from './refusal-text';
 
-export const trackingRefusals = {
+export const trackingRefusals: RefusalTexts<TrackingRefusalCode> = {
   not_under_way: {
     status: 409,
     en: 'This trip is not under way.',
@@ -16,4 +17,4 @@ export const trackingRefusals = {
     en: 'We have no directions from here. Try your maps app.',
     hi: 'यहाँ से रास्ता नहीं मिल रहा। अपना मैप ऐप आज़माएँ।',
   },
-} satisfies RefusalTexts;
+};

@@ -1,6 +1,7 @@
+import type { TripRefusalCode } from '@humraah/contract';
 import type { RefusalTexts } from './refusal-text';
 
-export const tripRefusals = {
+export const tripRefusals: RefusalTexts<TripRefusalCode> = {
   trip_not_completed: {
     status: 409,
     en: 'Only a completed trip can be rated.',
@@ -27,4 +28,4 @@ export const tripRefusals = {
     hi: 'इस यात्रा में अभी चैट करने के लिए कोई नहीं है।',
   },
   chat_closed: { status: 409, en: 'This chat has closed.', hi: 'यह चैट बंद हो चुकी है।' },
-} satisfies RefusalTexts;
+};

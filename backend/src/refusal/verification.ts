@@ -1,6 +1,7 @@
+import type { VerificationRefusalCode } from '@humraah/contract';
 import type { RefusalTexts } from './refusal-text';
 
-export const verificationRefusals = {
+export const verificationRefusals: RefusalTexts<VerificationRefusalCode> = {
   document_in_review: {
     status: 409,
     en: 'We already have this document and are reviewing it.',
@@ -26,4 +27,4 @@ export const verificationRefusals = {
     en: 'This vehicle is in use. Go offline, and finish or cancel its trips and rides first.',
     hi: 'यह गाड़ी इस्तेमाल में है। पहले ऑफ़लाइन हों और इसकी यात्राएँ और राइड पूरी या रद्द करें।',
   },
-} satisfies RefusalTexts;
+};

@@ -1,5 +1,6 @@
 import { z } from 'zod';
 import type { InputProblem } from '../input-problems';
+import type { RefusalCode } from '../refusal-codes';
 
 export const idSchema = z.uuid().toLowerCase();
 export const byIdSchema = z.object({ id: idSchema });
@@ -52,5 +53,8 @@ export function pageOf<Item>(item: z.ZodType<Item>): z.ZodType<Page<Item>> {
   return z.object({ items: z.array(item), nextCursor: z.string().nullable() });
 }
 
-export const refusalSchema = z.object({ code: z.string(), message: z.string() });
+// Any string parses, so that an installed app can still show a refusal that a newer server added.
+const refusalCodeSchema = z.string() as z.ZodType<RefusalCode>;
+
+export const refusalSchema = z.object({ code: refusalCodeSchema, message: z.string() });
 export type RefusalReply = z.infer<typeof refusalSchema>;

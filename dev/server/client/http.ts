@@ -1,9 +1,9 @@
-import { createApi, type Api, type RefusalReply } from '@humraah/contract';
+import { createApi, type Api, type RefusalCode, type RefusalReply } from '@humraah/contract';
 import axios, { type AxiosRequestConfig } from 'axios';
 
 /** The server's "no", as a client sees it. A socket's has no status. */
 export class Refused extends Error {
-  readonly code: string;
+  readonly code: RefusalCode;
   readonly status?: number;
 
   constructor({ code, message }: RefusalReply, status?: number) {

@@ -1,8 +1,8 @@
-import type { RefusalReply } from '@humraah/contract';
+import type { RefusalCode, RefusalReply } from '@humraah/contract';
 
 /** The server said no, in the user's language. Nothing was done. */
 export class Refusal extends Error {
-  readonly code: string;
+  readonly code: RefusalCode;
   /** Absent for a refusal that came over the socket. */
   readonly status?: number;
 
@@ -26,6 +26,7 @@ export class NoAnswer extends Error {
   }
 }
 
-export function isRefusal(error: unknown, code?: string): error is Refusal {
-  return error instanceof Refusal && (code === undefined || error.code === code);
+/** Tells whether the server refused with one of these codes, or with any code if none is given. */
+export function isRefusal(error: unknown, ...codes: RefusalCode[]): error is Refusal {
+  return error instanceof Refusal && (codes.length === 0 || codes.includes(error.code));
 }

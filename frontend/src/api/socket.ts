@@ -2,6 +2,7 @@ import type {
   Ack,
   ClientEvent,
   ClientEventName,
+  RefusalReply,
   ServerEventName,
   ServerEvents,
 } from '@humraah/contract';
@@ -95,7 +96,7 @@ export function openSocket(token: string): Unsubscribe {
   socket.on('disconnect', (reason) => {
     if (reason !== 'io client disconnect') handleLoss();
   });
-  socket.on('connect_error', (error: Error & { data?: { code?: string } }) => {
+  socket.on('connect_error', (error: Error & { data?: RefusalReply }) => {
     if (error.data?.code === 'signed_out') expireSession(token);
     else handleLoss();
   });

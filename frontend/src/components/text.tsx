@@ -1,3 +1,4 @@
+import type { Language } from '@humraah/contract';
 import type { ReactElement } from 'react';
 import {
   Text as NativeText,
@@ -26,7 +27,8 @@ const DEFAULT_COLORS: Record<TextVariant, ColorName> = {
 
 // Inter has no Devanagari, so Hindi is set in the phone's own typeface. It goes unnamed because
 // Android draws a named family in regular or bold only.
-const HINDI_FACES = {
+const IS_SET_IN_INTER: Record<Language, boolean> = { en: true, hi: false };
+const SYSTEM_FACES = {
   Inter_400Regular: { fontWeight: '400' },
   Inter_500Medium: { fontWeight: '500' },
   Inter_600SemiBold: { fontWeight: '600' },
@@ -51,7 +53,7 @@ export function Text({
   const { colors, typography, fontFamilies } = useTheme();
   const { fontFamily: variantFamily, ...size } = typography[variant];
   const fontFamily = weight ? fontFamilies[weight] : variantFamily;
-  const face = useLanguage() === 'hi' ? HINDI_FACES[fontFamily] : { fontFamily };
+  const face = IS_SET_IN_INTER[useLanguage()] ? { fontFamily } : SYSTEM_FACES[fontFamily];
   return (
     <NativeText
       maxFontSizeMultiplier={MAX_FONT_SCALE}

@@ -4,6 +4,5 @@ export {
   setPhoneLanguage,
   useLanguage,
   useLanguageStore,
-  type Language,
 } from './language-store';
 export { t, type TextKey } from './translate';

@@ -1,6 +1,5 @@
+import { DEFAULT_LANGUAGE, toLanguage, type Language } from '@humraah/contract';
 import { create } from 'zustand';
-
-export type Language = 'en' | 'hi';
 
 interface LanguageState {
   phoneLanguage: Language;
@@ -9,7 +8,7 @@ interface LanguageState {
 }
 
 export const useLanguageStore = create<LanguageState>(() => ({
-  phoneLanguage: 'en',
+  phoneLanguage: DEFAULT_LANGUAGE,
   chosenLanguage: null,
 }));
 
@@ -27,7 +26,7 @@ export function useLanguage(): Language {
 
 /** Takes a code or a tag, such as `hi` or `hi-IN`. A language that we lack reads as English. */
 export function setPhoneLanguage(tag: string | null): void {
-  const phoneLanguage = tag?.split('-')[0] === 'hi' ? 'hi' : 'en';
+  const phoneLanguage = toLanguage(tag?.split('-')[0]);
   if (phoneLanguage === useLanguageStore.getState().phoneLanguage) return;
   useLanguageStore.setState({ phoneLanguage });
 }

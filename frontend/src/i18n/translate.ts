@@ -1,3 +1,4 @@
+import type { Language } from '@humraah/contract';
 import { I18n } from 'i18n-js';
 import { en } from './en';
 import { hi } from './hi';
@@ -11,7 +12,8 @@ type PathsOf<Tree> = {
 
 export type TextKey = PathsOf<typeof en>;
 
-const i18n = new I18n({ en, hi });
+const catalogues: Record<Language, typeof en> = { en, hi };
+const i18n = new I18n(catalogues);
 
 /** Fills `%{name}` from `values`. A `count` chooses between a phrase's `one` and `other`. */
 export function t(key: TextKey, values?: Record<string, string | number>): string {

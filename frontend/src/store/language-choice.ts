@@ -1,3 +1,5 @@
+import { isLanguage } from '@humraah/contract';
+
 import { onForeground } from '@/api/connection';
 import { device } from '@/device/current';
 import { chooseLanguage, setPhoneLanguage, t, useLanguageStore } from '@/i18n';
@@ -12,7 +14,7 @@ export async function restoreLanguage(): Promise<void> {
   onForeground(readPhoneLanguage);
 
   const stored = await storage.getItem(LANGUAGE_KEY);
-  if (stored === 'hi' || stored === 'en') chooseLanguage(stored);
+  if (isLanguage(stored)) chooseLanguage(stored);
 
   useLanguageStore.subscribe(({ chosenLanguage }) => {
     void storage.setItem(LANGUAGE_KEY, chosenLanguage ?? '');
@@ -23,7 +25,7 @@ export async function restoreLanguage(): Promise<void> {
 
 function readPhoneLanguage(): void {
   const wanted = device().getLanguages();
-  setPhoneLanguage(wanted.find((code) => code === 'hi' || code === 'en') ?? null);
+  setPhoneLanguage(wanted.find(isLanguage) ?? null);
 }
 
 function nameNotificationChannels(): Promise<void> {

@@ -1,5 +1,6 @@
 import { istDate } from '@humraah/contract';
-import { setPhoneLanguage, t, type Language, type TextKey } from '@humraah/frontend/src/i18n/index';
+import type { Language } from '@humraah/contract';
+import { setPhoneLanguage, t, type TextKey } from '@humraah/frontend/src/i18n/index';
 import type { Page } from 'playwright-core';
 import sharp from 'sharp';
 

@@ -1,4 +1,4 @@
-import type { LatLon, Session } from '@humraah/contract';
+import type { Language, LatLon, Session } from '@humraah/contract';
 import type {} from '@humraah/dev-preview/controls';
 import {
   PHONE_STATE_KEY,
@@ -6,7 +6,6 @@ import {
   type PhoneState,
 } from '@humraah/dev-preview/phone-state';
 import type { PermissionStatus } from '@humraah/frontend/src/device/device';
-import type { Language } from '@humraah/frontend/src/i18n';
 import type { Browser, Page } from 'playwright-core';
 
 import { aimCamera, SCREENSHOTS_DIR } from './camera';

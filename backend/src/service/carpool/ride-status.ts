@@ -1,10 +1,10 @@
-import { isOnOffer, type RideStatus, type Rules } from '@humraah/contract';
+import { isOnOffer, type RideStatus, type Rules, type RefusalCode } from '@humraah/contract';
 import { addSeconds } from 'date-fns/addSeconds';
 import type { Context } from '../../context';
 import type { Tx } from '../../dao/db';
 import { lockRide, updateRideState, type RideRow, type RideState } from '../../dao/ride-dao';
 import { removeFromSearch } from '../../dao/ride-search-dao';
-import { Refusal, type RefusalCode } from '../../refusal/refusal';
+import { Refusal } from '../../refusal/refusal';
 import { announceTrip } from '../notifications/notify';
 
 const MOVES: Record<RideStatus, RideStatus[]> = {

@@ -5,13 +5,14 @@ import {
   type Place,
   type RideDetails,
   type Rules,
+  type RefusalCode,
 } from '@humraah/contract';
 import { addSeconds } from 'date-fns/addSeconds';
 import type { Context } from '../../context';
 import { violates, type Db } from '../../dao/db';
 import type { RideTerms } from '../../dao/ride-dao';
 import type { UserRow } from '../../dao/user-dao';
-import { Refusal, type RefusalCode } from '../../refusal/refusal';
+import { Refusal } from '../../refusal/refusal';
 import { requireApprovedVehicle } from '../account/standing';
 import { routeTrip } from '../common/route-trip';
 import { lineOf, toCourse } from './course';

@@ -1,5 +1,5 @@
 import { zodResolver } from '@hookform/resolvers/zod';
-import type { CarpoolRide, RideOffer, RidePlan } from '@humraah/contract';
+import type { CarpoolRide, RefusalCode, RideOffer, RidePlan } from '@humraah/contract';
 import { StackActions, useNavigation } from '@react-navigation/native';
 import type { UseQueryResult } from '@tanstack/react-query';
 import { useEffect } from 'react';
@@ -19,7 +19,7 @@ import { rideDraftSchema } from './ride-draft-schema';
 const FIXED_BY_BOOKINGS = ['stops', 'departAt', 'price'] as const;
 
 /** The field under which each of the server's refusals is shown. */
-const REFUSED_FIELDS: Partial<Record<string, keyof RideDraft>> = {
+const REFUSED_FIELDS: Partial<Record<RefusalCode, keyof RideDraft>> = {
   departure_past: 'departAt',
   departure_too_far: 'departAt',
   ride_overlaps: 'departAt',

@@ -141,12 +141,10 @@ interface QuoteProblemProps {
 function QuoteProblem({ error, onEditRoute, onRetry }: QuoteProblemProps): ReactElement {
   const message = describeFailure(error);
   // The chip that mends a refused time is just below.
-  if (['pickup_too_soon', 'pickup_too_far'].some((code) => isRefusal(error, code))) {
+  if (isRefusal(error, 'pickup_too_soon', 'pickup_too_far')) {
     return <Notice tone="danger" message={message} />;
   }
-  const isAboutRoute = ['outside_service_area', 'no_route', 'stops_too_close'].some((code) =>
-    isRefusal(error, code),
-  );
+  const isAboutRoute = isRefusal(error, 'outside_service_area', 'no_route', 'stops_too_close');
   const action = isAboutRoute
     ? { label: t('taxi.quote.editRoute'), onPress: onEditRoute }
     : { label: t('common.tryAgain'), onPress: onRetry };

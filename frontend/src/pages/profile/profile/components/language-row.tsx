@@ -1,12 +1,13 @@
+import { LANGUAGES, type Language } from '@humraah/contract';
 import Languages from 'lucide-react-native/icons/languages';
 import { useState, type ReactElement } from 'react';
 
 import { ChoiceRow, Column, MenuRow, Sheet } from '@/components';
-import { chooseLanguage, t, useLanguageStore, type Language } from '@/i18n';
+import { chooseLanguage, t, useLanguageStore } from '@/i18n';
 
 /** Each in its own script, so that someone who cannot read the current one finds theirs. */
 const NAMES: Record<Language, string> = { en: 'English', hi: 'हिन्दी' };
-const CHOICES = [null, 'en', 'hi'] as const;
+const CHOICES = [null, ...LANGUAGES];
 
 export function LanguageRow(): ReactElement {
   const { chosenLanguage, phoneLanguage } = useLanguageStore();
