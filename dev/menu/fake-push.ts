@@ -1,5 +1,5 @@
 import type { AppNotification } from '@humraah/contract';
-import { serverNow } from '@humraah/frontend/src/api/server-clock';
+import { serverNow } from '@humraah/frontend/src/clock/server-clock';
 import { device } from '@humraah/frontend/src/device/current';
 import type { PushGateway } from '@humraah/frontend/src/device/device';
 

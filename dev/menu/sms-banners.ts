@@ -1,5 +1,5 @@
 import { formatPhone } from '@humraah/contract';
-import { serverNow } from '@humraah/frontend/src/api/server-clock';
+import { serverNow } from '@humraah/frontend/src/clock/server-clock';
 import type { Unsubscribe } from '@humraah/frontend/src/device/device';
 
 import { hideBanner, showBanner } from './banner';

@@ -7,7 +7,7 @@ import {
   type Pose,
 } from '@humraah/dev-server/client/car';
 import { api } from '@humraah/frontend/src/api/api';
-import { serverNow } from '@humraah/frontend/src/api/server-clock';
+import { serverNow } from '@humraah/frontend/src/clock/server-clock';
 import { device } from '@humraah/frontend/src/device/current';
 import type { Fix } from '@humraah/frontend/src/device/device';
 import { useSession } from '@humraah/frontend/src/store/session-store';

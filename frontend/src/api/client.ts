@@ -6,7 +6,7 @@ import { getLanguage } from '@/i18n';
 import { restoreSession } from '@/store/session-store';
 import { NoAnswer, Refusal } from './api-error';
 import { noteReachability } from './connection';
-import { noteServerTime } from './server-clock';
+import { noteServerTime } from '@/clock/server-clock';
 import { expireSession } from './session-expiry';
 
 export const TIMEOUT_MS = 15_000;

@@ -9,7 +9,7 @@ import { queryOptions, useQuery, type UseQueryResult } from '@tanstack/react-que
 import { api } from './api';
 import { useMe } from './me';
 import { useWallet } from './money';
-import { serverNow } from './server-clock';
+import { serverNow } from '@/clock/server-clock';
 
 /** For this long after a trip, its rider may still be at the car, waiting to pay. */
 const COLLECTING_MS = 10 * 60_000;

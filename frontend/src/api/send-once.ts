@@ -9,7 +9,7 @@ import { navigationRef } from '@/router/navigation-ref';
 import { onSignOut } from '@/store/session-store';
 import { isRefusal } from './api-error';
 import { send } from './client';
-import { serverNow } from './server-clock';
+import { serverNow } from '@/clock/server-clock';
 
 const STORAGE_KEY = 'unanswered-calls';
 const TOO_MANY_REQUESTS = 429;

@@ -14,7 +14,7 @@ import { getLanguage, useLanguageStore } from '@/i18n';
 import { NoAnswer, Refusal } from './api-error';
 import { TIMEOUT_MS } from './client';
 import { noteReachability, onBackOnline, onForeground } from './connection';
-import { noteServerTime } from './server-clock';
+import { noteServerTime } from '@/clock/server-clock';
 import { expireSession } from './session-expiry';
 
 const RECONNECT_AFTER_MS = 2000;

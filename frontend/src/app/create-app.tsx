@@ -8,7 +8,7 @@ import { SafeAreaProvider } from 'react-native-safe-area-context';
 import { watchConnection } from '@/api/connection';
 import { keepRevokingTokens } from '@/api/ended-sessions';
 import { queryClient } from '@/api/query-client';
-import { restoreServerClock } from '@/api/server-clock';
+import { restoreServerClock } from '@/clock/server-clock';
 import { ToastHost } from '@/components';
 import { WithOfflineBanner } from '@/features/server-data/offline-banner';
 import { Layer } from '@/components/overlay';

@@ -1,6 +1,6 @@
 import { useEffect, useState } from 'react';
 
-import { onClockCorrected, serverNow } from '@/api/server-clock';
+import { onClockCorrected, serverNow } from '@/clock/server-clock';
 
 /** The server's time, renewed at each interval. Use it in the smallest component that needs it. */
 export function useNow(intervalMs: number): Date {

@@ -1,6 +1,6 @@
 // Days and times are always India's, whatever zone the phone is set to.
 import { indianGrouping, istDate, istParts } from '@humraah/contract';
-import { serverNow } from '@/api/server-clock';
+import { serverNow } from '@/clock/server-clock';
 import { t, type TextKey } from './translate';
 
 const DAY_MS = 86_400_000;

@@ -17,7 +17,7 @@ import { keepQueriesLive } from '../../../frontend/src/api/live-queries';
 import { endSession } from '../../../frontend/src/api/me';
 import { persistOptionsFor } from '../../../frontend/src/api/persisted-cache';
 import { notPersisted, queryClient } from '../../../frontend/src/api/query-client';
-import { noteServerTime, serverNow } from '../../../frontend/src/api/server-clock';
+import { noteServerTime, serverNow } from '../../../frontend/src/clock/server-clock';
 import { emit, isSocketConnected, openSocket } from '../../../frontend/src/api/socket';
 import { QueryView } from '../../../frontend/src/features/server-data/query-view';
 import { installDevice } from '../../../frontend/src/device/current';

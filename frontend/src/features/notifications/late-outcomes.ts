@@ -7,7 +7,7 @@ import { api } from '@/api/api';
 import { isOnline } from '@/api/connection';
 import { refreshQueries } from '@/api/query-client';
 import { dropAttempt, readUnanswered, type Attempt } from '@/api/send-once';
-import { serverNow } from '@/api/server-clock';
+import { serverNow } from '@/clock/server-clock';
 import { showToast } from '@/components';
 import { t } from '@/i18n';
 import { navigationRef } from '@/router/navigation-ref';

@@ -2,7 +2,7 @@
 import type { AppNotification, NotificationKind, TripStatus, TripSummary } from '@humraah/contract';
 import { subMinutes } from 'date-fns/subMinutes';
 
-import { serverNow, toPhoneTime } from '@/api/server-clock';
+import { serverNow, toPhoneTime } from '@/clock/server-clock';
 import { device } from '@/device/current';
 import type { LocalNotification } from '@/device/device';
 import { t } from '@/i18n';

@@ -8,7 +8,7 @@ import { useState, type ReactElement } from 'react';
 
 import { Chip, ChoiceRow, FieldMessage, Sheet } from '@/components';
 import { useRules } from '@/api/config';
-import { serverNow } from '@/api/server-clock';
+import { serverNow } from '@/clock/server-clock';
 import { device } from '@/device/current';
 import { getLanguage, t } from '@/i18n';
 import { formatDayTime } from '@/i18n/format';

@@ -1,7 +1,7 @@
 import { addSeconds } from 'date-fns/addSeconds';
 import type { ReactElement } from 'react';
 
-import { serverNow } from '@/api/server-clock';
+import { serverNow } from '@/clock/server-clock';
 import { formatDistance, formatDuration, formatTime } from '@/i18n/format';
 import { Text } from '@/components/text';
 import { useProgress, type Guidance } from './use-guidance';

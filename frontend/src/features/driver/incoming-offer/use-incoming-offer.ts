@@ -1,7 +1,7 @@
 import { useEffect } from 'react';
 import { AccessibilityInfo, BackHandler, Keyboard } from 'react-native';
 
-import { clearOfferFromTray } from '@/api/offers';
+import { clearOfferFromTray } from '@/features/tracking/engine/receive-offer';
 import { emitOnceConnected } from '@/api/socket';
 import { useAction } from '@/api/use-action';
 import { device } from '@/device/current';

@@ -1,4 +1,4 @@
-import { toServerTime } from '@/api/server-clock';
+import { toServerTime } from '@/clock/server-clock';
 import { device } from '@/device/current';
 import { readDuty } from './duty';
 import { setPendingEnd, tryToSendBacklog } from './pending-end';

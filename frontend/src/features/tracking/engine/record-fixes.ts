@@ -1,6 +1,6 @@
 import type { Ping } from '@humraah/contract';
 
-import { restoreServerClock, toServerTime } from '@/api/server-clock';
+import { restoreServerClock, toServerTime } from '@/clock/server-clock';
 import type { Fix } from '@/device/device';
 import { readDuty, refreshOldDuty } from './duty';
 import { useHealth } from './health';

@@ -3,7 +3,7 @@ import { AppState } from 'react-native';
 
 import { api } from '@/api/api';
 import { isRefusal, NoAnswer } from '@/api/api-error';
-import { receiveOffer } from '@/api/offers';
+import { receiveOffer } from './receive-offer';
 import { emit } from '@/api/socket';
 import { readQueue, removeFromQueue } from './ping-queue';
 

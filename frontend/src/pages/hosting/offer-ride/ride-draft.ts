@@ -12,7 +12,7 @@ import {
 } from '@humraah/contract';
 import { addHours } from 'date-fns/addHours';
 
-import { serverNow } from '@/api/server-clock';
+import { serverNow } from '@/clock/server-clock';
 import { toTypedRupees } from '@/features/money/amount-schema';
 
 /** Leaves the middle of the back seat free. */

@@ -5,7 +5,7 @@ import { useForm, type UseFormReturn } from 'react-hook-form';
 
 import { api } from '@/api/api';
 import { describeFailure } from '@/api/describe-failure';
-import { serverNow } from '@/api/server-clock';
+import { serverNow } from '@/clock/server-clock';
 import { useAction } from '@/api/use-action';
 import { showToast } from '@/components';
 import { nameCard } from '@/features/money/methods';

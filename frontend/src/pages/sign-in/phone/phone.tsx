@@ -9,7 +9,7 @@ import { api } from '@/api/api';
 import { isRefusal } from '@/api/api-error';
 import { useRules } from '@/api/config';
 import { describeFailure } from '@/api/describe-failure';
-import { serverNow } from '@/api/server-clock';
+import { serverNow } from '@/clock/server-clock';
 import { useAction } from '@/api/use-action';
 import { Button, FormTextField, Screen } from '@/components';
 import { t, useLanguage } from '@/i18n';

@@ -2,7 +2,7 @@ import type { Place, Quote } from '@humraah/contract';
 import type { UseQueryResult } from '@tanstack/react-query';
 import { useEffect, useEffectEvent, useState } from 'react';
 
-import { serverNow } from '@/api/server-clock';
+import { serverNow } from '@/clock/server-clock';
 import { useQuote, useUpdatedQuote } from '@/api/taxi';
 
 const CHECK_EVERY_MS = 1000;

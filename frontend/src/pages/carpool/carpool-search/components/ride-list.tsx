@@ -4,7 +4,7 @@ import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
 import { useRideSearch, type RideSearch } from '@/api/carpool';
-import { serverNow } from '@/api/server-clock';
+import { serverNow } from '@/clock/server-clock';
 import { AnnouncedText, Column, IconTile, Row, Text } from '@/components';
 import { AlertSwitch } from '@/features/carpool/alert-switch';
 import { describeJourney } from '@/features/carpool/leg';

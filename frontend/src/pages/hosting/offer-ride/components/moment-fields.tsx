@@ -5,7 +5,7 @@ import Clock from 'lucide-react-native/icons/clock';
 import { useState, type ReactElement } from 'react';
 
 import { useRules } from '@/api/config';
-import { serverNow } from '@/api/server-clock';
+import { serverNow } from '@/clock/server-clock';
 import { Column, FieldMessage, Icon, Row, Text, Touchable } from '@/components';
 import { device } from '@/device/current';
 import { getLanguage, t } from '@/i18n';

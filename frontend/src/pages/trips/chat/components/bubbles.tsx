@@ -3,7 +3,7 @@ import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
 import { useIsOnline } from '@/api/connection';
-import { serverNow } from '@/api/server-clock';
+import { serverNow } from '@/clock/server-clock';
 import { Button, Text } from '@/components';
 import { t } from '@/i18n';
 import { formatDayTime, formatTime } from '@/i18n/format';

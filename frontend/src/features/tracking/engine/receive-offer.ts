@@ -5,11 +5,11 @@ import { device } from '@/device/current';
 import { t } from '@/i18n';
 import { formatDistance } from '@/i18n/format';
 import { onSignOut } from '@/store/session-store';
-import { useDuty } from '@/features/tracking/engine/duty';
-import { driverQuery } from './driver';
-import { queryClient } from './query-client';
-import { serverNow } from './server-clock';
-import { onSocketEvent } from './socket';
+import { useDuty } from './duty';
+import { driverQuery } from '@/api/driver';
+import { queryClient } from '@/api/query-client';
+import { serverNow } from '@/clock/server-clock';
+import { onSocketEvent } from '@/api/socket';
 
 const OFFER_NOTIFICATION_ID = 'offer';
 
