@@ -5,10 +5,10 @@ import { useEffect, useState, type ComponentType, type ReactElement } from 'reac
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
 
-import { watchConnection } from '@/api/connection';
+import { onForeground, watchConnection } from '@/api/connection';
 import { keepRevokingTokens } from '@/api/ended-sessions';
 import { queryClient } from '@/api/query-client';
-import { restoreServerClock } from '@/clock/server-clock';
+import { restoreServerClock } from '@/store/clock-offset';
 import { ToastHost } from '@/components';
 import { WithOfflineBanner } from '@/features/server-data/offline-banner';
 import { Layer } from '@/components/overlay';
@@ -18,7 +18,7 @@ import { CrashBoundary } from './crash-boundary';
 import { watchLinks } from '@/features/links/open-link';
 import { launchTasks } from './screens';
 import { SessionGate } from './session-gate';
-import { restoreLanguage } from '@/store/language-choice';
+import { readPhoneLanguage, restoreLanguage } from '@/store/language-choice';
 import { restoreSession } from '@/store/session-store';
 import { fonts, ThemeProvider } from '@/theme';
 
@@ -30,6 +30,8 @@ export function createApp(phone: Device): ComponentType {
   installDevice(phone);
   watchConnection();
   keepRevokingTokens();
+  // Android changes its language without restarting the app.
+  onForeground(readPhoneLanguage);
   const restored = Promise.allSettled([restoreSession(), restoreLanguage(), restoreServerClock()]);
   launchTasks.forEach((run) => run());
 

@@ -1,26 +1,24 @@
-// A phone's clock can be minutes out, so every deadline and ping time goes by the server's.
-import { device } from '@/device/current';
+// A phone's clock can be minutes out, so every deadline and ping time goes by the server's clock.
+import { createStore } from 'zustand';
 
-const OFFSET_KEY = 'clock.offsetMs';
 /** No screen shows a finer time than this. */
 const NOTICEABLE_MS = 1000;
 
-/** Server time less phone time; undefined until it is measured or restored. */
-let offsetMs: number | undefined;
-const correctionListeners = new Set<() => void>();
+/** Holds the server's time minus the phone's time, in milliseconds. */
+export const clockOffsetMs = createStore<number>(() => 0);
 
 export function serverNow(): Date {
   return toServerTime(Date.now());
 }
 
-/** For a moment that the phone stamped, such as a position's. */
+/** Converts a time that the phone stamped, such as the time of a position. */
 export function toServerTime(phoneMs: number): Date {
-  return new Date(phoneMs + (offsetMs ?? 0));
+  return new Date(phoneMs + clockOffsetMs.getState());
 }
 
-/** For a moment that the phone must act on by itself, such as a reminder's. */
+/** Converts a time at which the phone must act by itself, such as the time of a reminder. */
 export function toPhoneTime(serverTime: Date): Date {
-  return new Date(serverTime.getTime() - (offsetMs ?? 0));
+  return new Date(serverTime.getTime() - clockOffsetMs.getState());
 }
 
 /**
@@ -31,22 +29,11 @@ export function noteServerTime(serverMs: number, askedAtMs: number): void {
   const leastMs = serverMs - Date.now();
   // The phone's clock may have been set back while the call was under way.
   const mostMs = Math.max(leastMs, serverMs - askedAtMs);
-  const nextMs = Math.min(Math.max(offsetMs ?? 0, leastMs), mostMs);
-  if (nextMs === offsetMs) return;
-  const isNoticeable = Math.abs(nextMs - (offsetMs ?? 0)) >= NOTICEABLE_MS;
-  offsetMs = nextMs;
-  void device().storage.setItem(OFFSET_KEY, String(nextMs));
-  if (isNoticeable) correctionListeners.forEach((listener) => listener());
+  clockOffsetMs.setState((offsetMs) => Math.min(Math.max(offsetMs, leastMs), mostMs));
 }
 
 export function onClockCorrected(listener: () => void): () => void {
-  correctionListeners.add(listener);
-  return () => void correctionListeners.delete(listener);
-}
-
-/** Await this before stamping anything in a start with no screen, when no reply has come yet. */
-export async function restoreServerClock(): Promise<void> {
-  if (offsetMs !== undefined) return;
-  const stored = await device().storage.getItem(OFFSET_KEY);
-  offsetMs ??= Number(stored ?? 0);
+  return clockOffsetMs.subscribe((offsetMs, previousMs) => {
+    if (Math.abs(offsetMs - previousMs) >= NOTICEABLE_MS) listener();
+  });
 }

@@ -1,6 +1,5 @@
 import { isLanguage } from '@humraah/contract';
 
-import { onForeground } from '@/api/connection';
 import { device } from '@/device/current';
 import { chooseLanguage, setPhoneLanguage, t, useLanguageStore } from '@/i18n';
 
@@ -10,8 +9,6 @@ const LANGUAGE_KEY = 'language';
 export async function restoreLanguage(): Promise<void> {
   const { storage } = device();
   readPhoneLanguage();
-  // Android changes its language without restarting the app.
-  onForeground(readPhoneLanguage);
 
   const stored = await storage.getItem(LANGUAGE_KEY);
   if (isLanguage(stored)) chooseLanguage(stored);
@@ -23,7 +20,7 @@ export async function restoreLanguage(): Promise<void> {
   await nameNotificationChannels();
 }
 
-function readPhoneLanguage(): void {
+export function readPhoneLanguage(): void {
   const wanted = device().getLanguages();
   setPhoneLanguage(wanted.find(isLanguage) ?? null);
 }

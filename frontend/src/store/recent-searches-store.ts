@@ -1,6 +1,9 @@
-import type { Journey } from '@/api/carpool';
+import type { Place } from '@humraah/contract';
+
 import { createRecents } from './create-recents';
 import { isSamePlace } from './recent-places-store';
+
+type Journey = Record<'origin' | 'destination', Place>;
 
 export function isSameJourney(one: Journey, other: Journey): boolean {
   return isSamePlace(one.origin, other.origin) && isSamePlace(one.destination, other.destination);

@@ -1,7 +1,8 @@
 import type { Ping } from '@humraah/contract';
 
-import { restoreServerClock, toServerTime } from '@/clock/server-clock';
+import { toServerTime } from '@/clock/server-clock';
 import type { Fix } from '@/device/device';
+import { restoreServerClock } from '@/store/clock-offset';
 import { readDuty, refreshOldDuty } from './duty';
 import { useHealth } from './health';
 import { ownCar } from './own-car';
