@@ -10,7 +10,7 @@ import { openSession } from '@humraah/backend/service/account/sessions';
 import { toUser } from '@humraah/backend/service/account/user-view';
 import { refreshVerification } from '@humraah/backend/service/verification/status';
 import type { DocType, Vehicle } from '@humraah/contract';
-import type { DevUser, DevUserWish } from './client/dev-user';
+import type { DevUser, DevUserInput } from './client/dev-user';
 import { drawDocument } from './draw-document';
 
 const specimen = await drawDocument('Sample document', [], 160);
@@ -22,9 +22,9 @@ const CARS = {
 };
 
 /** A signed-in user who skipped the code and, given a vehicle class, the verifier too. */
-export function createUser(ctx: Context, wish: DevUserWish): Promise<DevUser> {
-  const { vehicleClass, phone = `+91${randomInt(7e9, 9e9)}` } = wish;
-  const name = wish.name ?? (vehicleClass ? 'Ravi Kumar' : 'Asha Rao');
+export function createUser(ctx: Context, input: DevUserInput): Promise<DevUser> {
+  const { vehicleClass, phone = `+91${randomInt(7e9, 9e9)}` } = input;
+  const name = input.name ?? (vehicleClass ? 'Ravi Kumar' : 'Asha Rao');
   const now = ctx.clock.now();
 
   return ctx.db.transaction(async (tx) => {
@@ -34,7 +34,7 @@ export function createUser(ctx: Context, wish: DevUserWish): Promise<DevUser> {
       name,
       upiId: vehicleClass ? `driver.${id.slice(0, 6)}@example` : null,
     });
-    if (wish.isVerifier) await setVerifierRole(tx, phone, true);
+    if (input.isVerifier) await setVerifierRole(tx, phone, true);
 
     async function approve(docType: DocType, vehicleId: string | null = null): Promise<void> {
       const photoId = await insertPhoto(tx, { ownerId: id, kind: 'document', jpeg: specimen });
@@ -42,7 +42,7 @@ export function createUser(ctx: Context, wish: DevUserWish): Promise<DevUser> {
       await saveDecision(tx, sent.id, { status: 'approved', reason: null, reviewedBy: null });
       await refreshVerification(tx, id);
     }
-    if (wish.idVerified || vehicleClass) await approve('id');
+    if (input.idVerified || vehicleClass) await approve('id');
 
     let vehicle: Vehicle | undefined;
     if (vehicleClass) {
@@ -51,7 +51,7 @@ export function createUser(ctx: Context, wish: DevUserWish): Promise<DevUser> {
         plate: randomPlate(),
         seats: 7,
         class: vehicleClass,
-        ...wish.vehicle,
+        ...input.vehicle,
       };
       const added = await insertVehicle(tx, id, details, now);
       await approve('licence');

@@ -4,7 +4,7 @@ import { Refusal } from '@humraah/backend/refusal/refusal';
 import { phoneSchema, stopsSchema } from '@humraah/contract';
 import type { Router } from 'express';
 import { z } from 'zod';
-import { devUserWishSchema } from './client/dev-user';
+import { devUserInputSchema } from './client/dev-user';
 import { createUser } from './create-user';
 import type { DevClock } from './dev-clock';
 import { jumpAhead } from './jump-ahead';
@@ -59,7 +59,7 @@ export function addDevRoutes(
   });
 
   router.post('/dev/users', async (request, response) => {
-    response.json(await createUser(ctx, parseInput(devUserWishSchema, request.body ?? {})));
+    response.json(await createUser(ctx, parseInput(devUserInputSchema, request.body ?? {})));
   });
 }
 

@@ -29,7 +29,7 @@ export async function prepareRoads(
   const mapDir = path.join(MAPS_DIR, `roads-${hashValue([source, OPEN_ROAD_SPEEDS])}`);
   if (hasMap(mapDir)) return mapDir;
 
-  await inTurn(mapDir, async () => {
+  await withFileLock(mapDir, async () => {
     if (!hasMap(mapDir)) await buildRoads({ file: file || undefined, mapDir, onProgress });
   });
   return mapDir;
@@ -63,7 +63,7 @@ export async function preparePlaces(
 
 async function readPlacesOnce(file: string, version: string): Promise<MapPlace[]> {
   const cacheFile = path.join(MAPS_DIR, `places-${version}.json`);
-  await inTurn(cacheFile, async () => {
+  await withFileLock(cacheFile, async () => {
     if (existsSync(cacheFile)) return;
     await writeFile(`${cacheFile}.part`, JSON.stringify(await readPlaces(file)));
     await rename(`${cacheFile}.part`, cacheFile);
@@ -79,7 +79,7 @@ async function hashPlacesCode(): Promise<string> {
 }
 
 /** Test workers start together: one does the work while the others wait for its result. */
-async function inTurn(target: string, work: () => Promise<void>): Promise<void> {
+async function withFileLock(target: string, work: () => Promise<void>): Promise<void> {
   await mkdir(MAPS_DIR, { recursive: true });
   const unlock = await lockfile.lock(target, {
     realpath: false,

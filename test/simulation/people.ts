@@ -1,7 +1,7 @@
 import { setTimeout as pause } from 'node:timers/promises';
 import type { Db } from '@humraah/backend/dao/db';
 import { vehicleClassSchema } from '@humraah/contract';
-import type { DevUserWish } from '@humraah/dev-server/client/dev-user';
+import type { DevUserInput } from '@humraah/dev-server/client/dev-user';
 import type { City } from './city';
 import { liveAsDriver } from './driver';
 import { liveAsHost } from './host';
@@ -15,7 +15,7 @@ const HOSTS = 12;
 const SECOND_PHONES = 4;
 
 export async function signUpPeople(city: City, seed: string) {
-  function signUp(count: number, role: string, wish?: DevUserWish) {
+  function signUp(count: number, role: string, wish?: DevUserInput) {
     return Array.from({ length: count }, (_, idx) =>
       openPhone(city, `${seed} ${role} ${idx}`, wish),
     );

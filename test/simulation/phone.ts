@@ -2,7 +2,7 @@ import { randomUUID } from 'node:crypto';
 import { EventEmitter, once } from 'node:events';
 import { setTimeout as pause } from 'node:timers/promises';
 import { createApi, type CallOptions } from '@humraah/contract';
-import type { DevUserWish } from '@humraah/dev-server/client/dev-user';
+import type { DevUserInput } from '@humraah/dev-server/client/dev-user';
 import { Refused, send } from '@humraah/dev-server/client/http';
 import { actAs, createPerson, type Person } from '@humraah/dev-server/client/person';
 import { TEST_CARDS } from '../fakes/card-tokenizer';
@@ -19,7 +19,7 @@ export type Phone = Awaited<ReturnType<typeof openPhone>>;
 export async function openPhone(
   city: Omit<City, 'riders' | 'secondPhones'>,
   seed: string,
-  wish?: DevUserWish,
+  wish?: DevUserInput,
 ) {
   const balancer = createDice(`${seed} balancer`);
   const anyServer = () => balancer.pick(city.serverUrls);

@@ -19,7 +19,7 @@ const LANE: Road = { openSPerKm: 3600 / 25, isExpressway: false };
 const SAME_SPOT_KM = 0.02;
 
 /** A line as it is driven, with the distance and time to each of its points. */
-class Drive {
+class RouteBuilder {
   readonly points: LatLon[] = [];
   readonly marks: Timeline = [];
   alongM = 0;
@@ -52,35 +52,35 @@ export function assembleRoute(
   roadLegs: ValhallaLeg[],
   { departAt, stepsIn }: RouteOptions,
 ): Route {
-  const drive = new Drive(cityDelaySPerKm(departAt));
+  const builder = new RouteBuilder(cityDelaySPerKm(departAt));
   const legs: RouteLeg[] = [];
   const steps: DrivingStep[] = [];
 
   stops.forEach((stop, stopIdx) => {
     const legIdx = stopIdx - 1;
     const legToStop = roadLegs[legIdx];
-    if (!legToStop) return drive.goTo(stop, LANE);
+    if (!legToStop) return builder.goTo(stop, LANE);
 
-    const [startM, startS] = [Math.round(drive.alongM), Math.round(drive.elapsedS)];
+    const [startM, startS] = [Math.round(builder.alongM), Math.round(builder.elapsedS)];
     const shape = decodeShape(legToStop);
     const [from, to] = [shape[0], shape.at(-1)];
-    steps.push(...driveLeg(drive, { shape, maneuvers: legToStop.maneuvers }, stop, legIdx));
+    steps.push(...addLeg(builder, { shape, maneuvers: legToStop.maneuvers }, stop, legIdx));
     legs.push({
-      distanceM: Math.round(drive.alongM) - startM,
-      durationS: Math.round(drive.elapsedS) - startS,
-      endIdx: drive.lastIdx,
+      distanceM: Math.round(builder.alongM) - startM,
+      durationS: Math.round(builder.elapsedS) - startS,
+      endIdx: builder.lastIdx,
       road: from && to && { from, to },
     });
   });
 
   return {
-    distanceM: Math.round(drive.alongM),
-    durationS: Math.round(drive.elapsedS),
-    polyline: encodePolyline(drive.points),
-    points: drive.points,
+    distanceM: Math.round(builder.alongM),
+    durationS: Math.round(builder.elapsedS),
+    polyline: encodePolyline(builder.points),
+    points: builder.points,
     legs,
     steps: stepsIn ? steps : [],
-    timeline: compactTimeline(drive.marks),
+    timeline: compactTimeline(builder.marks),
   };
 }
 
@@ -90,23 +90,23 @@ function decodeShape({ summary, shape }: ValhallaLeg): LatLon[] {
 }
 
 /** The first step includes the stretch to the road, and the arrival the stretch from it. */
-function driveLeg(
-  drive: Drive,
+function addLeg(
+  builder: RouteBuilder,
   { shape, maneuvers }: { shape: LatLon[]; maneuvers: Maneuver[] },
   stop: LatLon,
   legIdx: number,
 ): DrivingStep[] {
   return maneuvers.map((maneuver) => {
-    const [startIdx, startM] = [drive.lastIdx, Math.round(drive.alongM)];
+    const [startIdx, startM] = [builder.lastIdx, Math.round(builder.alongM)];
     const turn = toTurn(maneuver.type);
     const road = toRoad(maneuver);
 
     shape
       .slice(maneuver.begin_shape_index, maneuver.end_shape_index + 1)
-      .forEach((point, idx) => drive.goTo(point, idx === 0 ? LANE : road));
-    if (turn === 'arrive') drive.goTo(stop, LANE);
+      .forEach((point, idx) => builder.goTo(point, idx === 0 ? LANE : road));
+    if (turn === 'arrive') builder.goTo(stop, LANE);
 
-    const stepM = Math.round(drive.alongM) - startM;
+    const stepM = Math.round(builder.alongM) - startM;
     return { instruction: maneuver.instruction, turn, distanceM: stepM, startIdx, legIdx };
   });
 }

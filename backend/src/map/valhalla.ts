@@ -12,7 +12,7 @@ const LOCALES: Record<Language, string> = { en: 'en-GB', hi: 'hi-IN' };
 const NO_ROUTE_CODES = [154, 170, 171, 442];
 
 // Valhalla works in libuv's pool of four threads. One stays free for files, DNS and crypto.
-const inTurn = pLimit(3);
+const limitConcurrency = pLimit(3);
 const actors = new Map<string, Actor>();
 
 export interface Maneuver {
@@ -50,7 +50,7 @@ export async function findLegs(
     language: LOCALES[options.stepsIn ?? DEFAULT_LANGUAGE],
   };
   try {
-    const reply = await inTurn(() => actorFor(tileDir).route(query));
+    const reply = await limitConcurrency(() => actorFor(tileDir).route(query));
     return reply.trip.legs;
   } catch (error) {
     if (NO_ROUTE_CODES.includes((error as { code: number }).code)) return null;
@@ -66,7 +66,7 @@ export async function findRoadNear(
 ): Promise<LatLon | null> {
   if (!isInRange(point)) return null;
   const query = { costing: 'auto', locations: [{ ...toLocation(point), search_cutoff: withinM }] };
-  const reply = await inTurn(() => actorFor(tileDir).locate(query));
+  const reply = await limitConcurrency(() => actorFor(tileDir).locate(query));
   const edge = reply[0].edges?.[0];
   return edge ? { lat: edge.correlated_lat, lon: edge.correlated_lon } : null;
 }

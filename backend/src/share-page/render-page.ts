@@ -33,13 +33,13 @@ const MARK = html`<svg class="mark" viewBox="22 12 57 76" aria-hidden="true">
 const TIME = { timeZone: 'Asia/Kolkata', hour: 'numeric', minute: '2-digit' } as const;
 const DAY_AND_TIME = { ...TIME, weekday: 'short', day: 'numeric', month: 'short' } as const;
 
-interface Viewing {
+interface PageOptions {
   language: Language;
   now: Date;
   rules: Rules;
 }
 
-export function renderPage(trip: SharedTrip | NoTrip, viewing: Viewing): string {
+export function renderPage(trip: SharedTrip | NoTrip, viewing: PageOptions): string {
   const words = wordsIn[viewing.language];
   const main =
     typeof trip === 'string'
@@ -67,12 +67,12 @@ export function renderPage(trip: SharedTrip | NoTrip, viewing: Viewing): string 
     </html>`.source;
 }
 
-function renderTrip(trip: SharedTrip, viewing: Viewing): Html {
+function renderTrip(trip: SharedTrip, viewing: PageOptions): Html {
   const words = wordsIn[viewing.language];
   const silenceS = trip.car ? differenceInSeconds(viewing.now, trip.car.at) : 0;
   const isSilent = silenceS > viewing.rules.tracking.silentAfterS;
   const signal = isSilent
-    ? html`<span class="pill silent">${words.lastSeen(wordDuration(silenceS, words))}</span>`
+    ? html`<span class="pill silent">${words.lastSeen(formatDuration(silenceS, words))}</span>`
     : html`<span class="pill">${words.live}</span>`;
   // A time worked out from an old position would only mislead.
   const { headline, detail } = describeProgress(isSilent ? { ...trip, eta: null } : trip, viewing);
@@ -106,7 +106,7 @@ function renderCar({ vehicle, driverFirstName, isTaxi }: SharedTrip): Html | nul
 
 function describeProgress(
   { stage, eta, startsAt }: SharedTrip,
-  { language, now }: Viewing,
+  { language, now }: PageOptions,
 ): { headline: string; detail?: string } {
   const words = wordsIn[language];
   const locale = `${language}-IN`;
@@ -122,12 +122,12 @@ function describeProgress(
   const target = eta.target === 'pickup' ? 'pickup' : 'dropOff';
   const { etaS } = (target === 'dropOff' && eta.stops.at(-1)) || eta;
   return {
-    headline: words.eta[target](wordDuration(etaS, words)),
+    headline: words.eta[target](formatDuration(etaS, words)),
     detail: words.expectedAt(addSeconds(now, etaS).toLocaleString(locale, TIME)),
   };
 }
 
-function wordDuration(durationS: number, words: Words): string {
+function formatDuration(durationS: number, words: Words): string {
   const minutes = Math.max(1, Math.round(durationS / 60));
   if (minutes < 60) return words.minutes(minutes);
   return `${words.hours(Math.floor(minutes / 60))} ${words.minutes(minutes % 60)}`;

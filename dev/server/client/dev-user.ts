@@ -9,7 +9,7 @@ import {
 import { z } from 'zod';
 
 /** What `POST /dev/users` takes. */
-export const devUserWishSchema = z
+export const devUserInputSchema = z
   .object({
     name: nameSchema,
     phone: phoneSchema,
@@ -19,7 +19,7 @@ export const devUserWishSchema = z
     isVerifier: z.boolean(),
   })
   .partial();
-export type DevUserWish = z.infer<typeof devUserWishSchema>;
+export type DevUserInput = z.infer<typeof devUserInputSchema>;
 
 export interface DevUser extends Session {
   vehicle?: Vehicle;

@@ -1,6 +1,6 @@
 import type { Ack, Api, ClientEvent, ClientEventName } from '@humraah/contract';
 import { io, type Socket } from 'socket.io-client';
-import type { DevUser, DevUserWish } from './dev-user';
+import type { DevUser, DevUserInput } from './dev-user';
 import { apiAt, Refused, send } from './http';
 
 const ACK_TIMEOUT_MS = 15_000;
@@ -14,8 +14,11 @@ export interface Person extends Api, DevUser {
   emit<Name extends ClientEventName>(name: Name, event: ClientEvent<Name>): Promise<void>;
 }
 
-export async function createPerson(serverUrl: string, wish: DevUserWish = {}): Promise<Person> {
-  return actAs(serverUrl, await send(serverUrl, { method: 'post', url: '/dev/users', data: wish }));
+export async function createPerson(serverUrl: string, input: DevUserInput = {}): Promise<Person> {
+  return actAs(
+    serverUrl,
+    await send(serverUrl, { method: 'post', url: '/dev/users', data: input }),
+  );
 }
 
 export function actAs(serverUrl: string, { token, user, vehicle }: DevUser): Person {

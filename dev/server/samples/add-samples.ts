@@ -1,13 +1,13 @@
 import type { Context } from '@humraah/backend/context';
 import { gatherCast, type Cast } from './cast';
-import { readOldNotifications, settleRiderIn, sharePastRides, takePastTaxis } from './history';
+import { readOldNotifications, setUpSampleRider, sharePastRides, takePastTaxis } from './history';
 import { daysAgo } from './past';
 import { rememberRoutes } from './remember-routes';
 import { topUpRides } from './rides';
 import {
   applyToDrive,
   askForTransfers,
-  earnFlag,
+  addFlaggedUser,
   reportLostItem,
   returnWithDebt,
   suspendRider,
@@ -18,8 +18,8 @@ const JOINED_DAYS_AGO = 80;
 
 /** Each stage builds on the one before. Its parts share no taxi or rider, so they run together. */
 const HISTORY = [
-  [settleRiderIn],
-  [takePastTaxis, sharePastRides, earnFlag, applyToDrive, suspendRider],
+  [setUpSampleRider],
+  [takePastTaxis, sharePastRides, addFlaggedUser, applyToDrive, suspendRider],
   [reportLostItem, askForTransfers, returnWithDebt],
   [readOldNotifications],
 ];

@@ -1,6 +1,6 @@
 import type { Context } from '@humraah/backend/context';
 import type { VehicleDetails } from '@humraah/contract';
-import type { DevUserWish } from '../client/dev-user';
+import type { DevUserInput } from '../client/dev-user';
 import { createUser } from '../create-user';
 
 const MODELS = {
@@ -21,7 +21,7 @@ function owner(
   colour: string,
   model: keyof typeof MODELS,
   plate: string,
-): DevUserWish {
+): DevUserInput {
   const vehicle = { ...MODELS[model], model, colour, plate };
   return { name, vehicle, vehicleClass: vehicle.class };
 }
@@ -58,7 +58,7 @@ const CAST = {
   nikhil: { name: 'Nikhil Joshi', idVerified: true },
   sneha: { name: 'Sneha Pillai', idVerified: true },
   tanvi: { name: 'Tanvi Bhat', idVerified: true },
-} satisfies Record<string, DevUserWish>;
+} satisfies Record<string, DevUserInput>;
 
 export type CastKey = keyof typeof CAST;
 /** Everyone's user id. */

@@ -12,7 +12,7 @@ import { COMMUTE, TIMETABLE } from './timetable';
 const { airport, btmLayout, hsrLayout, indiranagar, jayanagar, koramangala, manyata, mgRoad } =
   places;
 
-export async function settleRiderIn(ctx: Context, { rider }: Cast): Promise<void> {
+export async function setUpSampleRider(ctx: Context, { rider }: Cast): Promise<void> {
   const past = daysAgo(ctx, 14);
   await savePlace(past, rider, { kind: 'home', name: '', place: hsrLayout });
   await savePlace(past, rider, { kind: 'work', name: '', place: manyata });

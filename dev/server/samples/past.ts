@@ -29,7 +29,7 @@ import {
   type TaxiTrip,
 } from '@humraah/contract';
 import { createDevClock, type DevClock } from '../dev-clock';
-import { publishRide, vehicleOf, type RideWish } from './publish-ride';
+import { publishRide, vehicleOf, type SampleRide } from './publish-ride';
 
 /** Enough to meter a trip across town, and quick to store for a day's drive too. */
 const PINGS_PER_TRIP = 300;
@@ -60,8 +60,8 @@ export function daysAgo(ctx: Context, days: number, hour = 9, minute = 0): Past 
 }
 
 /** Gives the trip's id. */
-export async function takePastTaxi(past: Past, wish: PastTaxiTrip): Promise<string> {
-  const { riderId, driverId, stops, paymentMethod = 'cash', stars, comment } = wish;
+export async function takePastTaxi(past: Past, input: PastTaxiTrip): Promise<string> {
+  const { riderId, driverId, stops, paymentMethod = 'cash', stars, comment } = input;
   const vehicle = await vehicleOf(past, driverId);
   await setPresence(past, driverId, { ...stops[0], online: true, vehicleId: vehicle.id });
   const quote = await quoteTrip(past, riderId, { stops });
@@ -83,13 +83,13 @@ export async function takePastTaxi(past: Past, wish: PastTaxiTrip): Promise<stri
 export async function sharePastRide(
   past: Past,
   hostId: string,
-  wish: RideWish,
+  input: SampleRide,
   seats: PastSeat[],
 ): Promise<void> {
   const departAt = past.clock.now();
   past.clock.skip(-3600);
-  const ride = await publishRide(past, hostId, { ...wish, instantBook: true }, departAt);
-  const journey = { id: ride.id, origin: wish.from, destination: wish.to, seats: 1 };
+  const ride = await publishRide(past, hostId, { ...input, instantBook: true }, departAt);
+  const journey = { id: ride.id, origin: input.from, destination: input.to, seats: 1 };
   for (const { passengerId, paymentMethod } of seats) {
     await bookSeats(past, passengerId, { ...journey, paymentMethod });
   }

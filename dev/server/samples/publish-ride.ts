@@ -4,7 +4,7 @@ import { offerRide } from '@humraah/backend/service/carpool/offer-ride';
 import { listVehicles } from '@humraah/backend/service/verification/vehicles';
 import type { CarpoolRide, Place, Vehicle } from '@humraah/contract';
 
-export interface RideWish {
+export interface SampleRide {
   from: Place;
   via: Place[];
   to: Place;
@@ -23,7 +23,7 @@ export async function vehicleOf(ctx: Context, ownerId: string): Promise<Vehicle>
 export async function publishRide(
   ctx: Context,
   hostId: string,
-  { from, via, to, rupees, instantBook, note = '', verifiedOnly = false }: RideWish,
+  { from, via, to, rupees, instantBook, note = '', verifiedOnly = false }: SampleRide,
   departAt: Date,
 ): Promise<CarpoolRide> {
   const vehicle = await vehicleOf(ctx, hostId);

@@ -4,7 +4,7 @@ import { addHours } from 'date-fns/addHours';
 import { addMinutes } from 'date-fns/addMinutes';
 import { roundToNearestMinutes } from 'date-fns/roundToNearestMinutes';
 import type { Cast } from './cast';
-import { publishRide, type RideWish } from './publish-ride';
+import { publishRide, type SampleRide } from './publish-ride';
 import { rememberRoutes } from './remember-routes';
 import { COMMUTE, TIMETABLE, type Run } from './timetable';
 import { unlessRefused } from './unless-refused';
@@ -31,10 +31,10 @@ async function topUpRun(ctx: Context, hostId: string, run: Run): Promise<void> {
   );
   const publishedMs = new Set(published.map(({ departAt }) => departAt.getTime()));
 
-  async function publishAt(hours: number[], wish: RideWish): Promise<void> {
+  async function publishAt(hours: number[], input: SampleRide): Promise<void> {
     for (const departAt of listDepartures(now, hours)) {
       if (departAt <= now || departAt > until || publishedMs.has(departAt.getTime())) continue;
-      await unlessRefused(publishRide(ctx, hostId, wish, departAt));
+      await unlessRefused(publishRide(ctx, hostId, input, departAt));
     }
   }
   await publishAt(run.outHours, run);

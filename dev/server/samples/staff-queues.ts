@@ -50,7 +50,7 @@ export async function applyToDrive(ctx: Context, { applicant }: Cast): Promise<v
   }
 }
 
-export async function earnFlag(ctx: Context, cast: Cast): Promise<void> {
+export async function addFlaggedUser(ctx: Context, cast: Cast): Promise<void> {
   for (let days = ctx.rules.ratings.flagFromCount; days > 0; days--) {
     await takePastTaxi(daysAgo(ctx, days), {
       riderId: cast.tanvi,

@@ -1,9 +1,9 @@
 import type { CastKey } from './cast';
 import { places } from './places';
-import type { RideWish } from './publish-ride';
+import type { SampleRide } from './publish-ride';
 
 /** A ride that a host offers every day. Hours are India's, and 8.5 is half past eight. */
-export interface Run extends RideWish {
+export interface Run extends SampleRide {
   host: CastKey;
   outHours: number[];
   backHours: number[];
@@ -124,7 +124,7 @@ export const TIMETABLE: Run[] = [
 ];
 
 /** What the sample host offers. */
-export const COMMUTE: RideWish = {
+export const COMMUTE: SampleRide = {
   from: places.koramangala,
   via: [places.indiranagar],
   to: places.manyata,

@@ -13,14 +13,14 @@ import type { World } from './world';
 const NEAREST_M = 700;
 const SPACING_M = 180;
 
-export interface PersonOnline extends LatLon {
+export interface RealDriverOnline extends LatLon {
   userId: string;
   vehicleClass: VehicleClass;
   isFree: boolean;
 }
 
 /** The drivers online who are not simulated. */
-export function listPeopleOnline({ ctx, ids }: World): Promise<PersonOnline[]> {
+export function listRealDriversOnline({ ctx, ids }: World): Promise<RealDriverOnline[]> {
   return ctx.db.rows(
     `SELECT user_id, vehicle_class, lat, lon, NOT EXISTS (
        SELECT FROM taxi_offers WHERE driver_id = user_id AND status IN ('open', 'accepted')
@@ -34,9 +34,9 @@ export function listPeopleOnline({ ctx, ids }: World): Promise<PersonOnline[]> {
  * Brings the free simulated drivers online, on a road that leads to the pickup. They send no pings
  * while they wait, so if nobody books they drop out by themselves.
  */
-export async function gatherFleet(world: World, stops: Place[]): Promise<void> {
+export async function bringFleetOnline(world: World, stops: Place[]): Promise<void> {
   const { ctx, ids } = world;
-  if ((await listPeopleOnline(world)).length > 0) return stepAside(world);
+  if ((await listRealDriversOnline(world)).length > 0) return takeFleetOffline(world);
 
   const free = await ctx.db.rows<{ ownerId: string; id: string }>(
     `SELECT owner_id, id FROM vehicles WHERE owner_id = ANY($1) AND NOT EXISTS (
@@ -64,12 +64,12 @@ export async function answerSearches(world: World, turn: Turn): Promise<void> {
     [world.ids.travellers],
   );
   await turn.forEach(searches, async ({ stops, beginsAt }) => {
-    if (turn.isTime(beginsAt, 0)) await gatherFleet(world, stops);
+    if (turn.isTime(beginsAt, 0)) await bringFleetOnline(world, stops);
   });
 }
 
 /** Takes the simulated drivers offline. A trip that one of them is driving carries on. */
-export async function stepAside({ ctx, ids, phoneOf }: World): Promise<void> {
+export async function takeFleetOffline({ ctx, ids, phoneOf }: World): Promise<void> {
   const online = await ctx.db.rows<{ userId: string }>(
     'SELECT user_id FROM drivers WHERE online AND user_id = ANY($1)',
     [ids.drivers],

@@ -3,24 +3,24 @@ import { distanceM, measureLine, pointAlong, type LatLon, type Place } from '@hu
 import { addSeconds } from 'date-fns/addSeconds';
 import type { Person } from '../client/person';
 import { places } from '../samples/places';
-import { listPeopleOnline, stepAside, type PersonOnline } from './fleet';
+import { listRealDriversOnline, takeFleetOffline, type RealDriverOnline } from './fleet';
 import type { Turn } from './turn';
 import type { World } from './world';
 
 const BOOK_AFTER_S = 8;
 /** Time to take the cash and rate the rider, or to go offline after declining. */
-const BREATHER_S = 30;
+const PAUSE_BETWEEN_TRIPS_S = 30;
 /** Someone who has just asked for a quote gets the driver first. */
-const RIGHT_OF_WAY_S = 60;
+const REAL_RIDER_PRIORITY_S = 60;
 const GIVE_UP_AFTER_S = 5;
 const PICKUP_M = 600;
 const SHORTEST_TRIP_M = 3000;
 const LONGEST_TRIP_M = 9000;
 
 /** Books a taxi near each person who has been waiting online as a driver. */
-export async function hailPeople(world: World, turn: Turn): Promise<void> {
-  const online = await listPeopleOnline(world);
-  if (online.length > 0) await stepAside(world);
+export async function bookTaxisNearRealDrivers(world: World, turn: Turn): Promise<void> {
+  const online = await listRealDriversOnline(world);
+  if (online.length > 0) await takeFleetOffline(world);
 
   const free = online.filter(({ isFree }) => isFree);
   const waitingSince = (userId: string): Date => world.freeSince.get(userId) ?? turn.now;
@@ -35,7 +35,7 @@ export async function hailPeople(world: World, turn: Turn): Promise<void> {
   });
 }
 
-export async function tellPins({ ctx, ids, phoneOf }: World, turn: Turn): Promise<void> {
+export async function sendPinsInChat({ ctx, ids, phoneOf }: World, turn: Turn): Promise<void> {
   const trips = await ctx.db.rows<{ id: string; riderId: string; pin: string }>(
     `SELECT id, rider_id, pin FROM taxi_trips AS trip
      WHERE ended_at IS NULL AND status = 'arriving' AND rider_id = ANY($1) AND NOT EXISTS (
@@ -73,13 +73,13 @@ function findRider({ ctx, ids }: World, now: Date): Promise<{ id: string } | und
      ORDER BY random() LIMIT 1`,
     [
       ids.travellers,
-      addSeconds(now, -BREATHER_S),
-      addSeconds(now, ctx.rules.taxi.quoteHoldS - RIGHT_OF_WAY_S),
+      addSeconds(now, -PAUSE_BETWEEN_TRIPS_S),
+      addSeconds(now, ctx.rules.taxi.quoteHoldS - REAL_RIDER_PRIORITY_S),
     ],
   );
 }
 
-async function bookNear({ ctx }: World, rider: Person, driver: PersonOnline): Promise<void> {
+async function bookNear({ ctx }: World, rider: Person, driver: RealDriverOnline): Promise<void> {
   const from = { label: 'The driver', lat: driver.lat, lon: driver.lon };
   const route = await routeTrip(ctx, [from, chooseDestination(from)], ctx.clock.now());
   const line = measureLine(route.points);

@@ -6,22 +6,22 @@ import type { Cast } from '../samples/cast';
 import { topUpRides } from '../samples/rides';
 import { answerClaims, claimUnpaidUpi } from './claims';
 import { acceptOffers, driveTaxis, regainSignal } from './drivers';
-import { answerSearches, gatherFleet } from './fleet';
+import { answerSearches, bringFleetOnline } from './fleet';
 import { acceptRequests, driveRides } from './hosts';
 import { answerChat, rateTrips, takeCash } from './manners';
 import { askForSeats } from './passengers';
-import { giveUpSearches, hailPeople, tellPins } from './riders';
-import { beginTurn, noteFailure } from './turn';
+import { giveUpSearches, bookTaxisNearRealDrivers, sendPinsInChat } from './riders';
+import { beginTurn, logFailure } from './turn';
 import { createWorld, type World } from './world';
 
-const HABITS = [
+const BEHAVIOURS = [
   answerSearches,
   acceptOffers,
   driveTaxis,
   regainSignal,
   giveUpSearches,
-  hailPeople,
-  tellPins,
+  bookTaxisNearRealDrivers,
+  sendPinsInChat,
   acceptRequests,
   driveRides,
   askForSeats,
@@ -53,7 +53,7 @@ export function createSimulation(
   cast: Cast,
 ): Simulation {
   const world = createWorld(ctx, url, cast);
-  const inTurn = pLimit(1);
+  const withFileLock = pLimit(1);
   const nowMs = (): number => clock.now().getTime();
   let toppedUpAtMs = nowMs();
   let timer: NodeJS.Timeout | undefined;
@@ -61,24 +61,24 @@ export function createSimulation(
   /** Gives the moment that the next turn is wanted. */
   async function takeTurn(): Promise<number> {
     const turn = beginTurn(ctx);
-    await turn.forEach(HABITS, (habit) => habit(world, turn));
+    await turn.forEach(BEHAVIOURS, (habit) => habit(world, turn));
     return turn.nextAtMs;
   }
 
-  async function keepFresh(): Promise<void> {
+  async function refreshHourly(): Promise<void> {
     if (nowMs() < toppedUpAtMs + TOP_UP_EVERY_MS) return;
     toppedUpAtMs = nowMs();
     // A long enough skip outlasts their sessions.
-    world.putPhonesAway();
+    world.disconnectPhones();
     await topUpRides(ctx, cast).catch((error: unknown) =>
       ctx.log.error({ err: error }, 'the sample rides were not topped up'),
     );
   }
 
   async function tick(): Promise<void> {
-    await keepFresh();
+    await refreshHourly();
     const isIdle = (await takeTurn()) === Infinity;
-    timer = setTimeout(() => inTurn(tick), isIdle ? IDLE_PAUSE_MS : BUSY_PAUSE_MS);
+    timer = setTimeout(() => withFileLock(tick), isIdle ? IDLE_PAUSE_MS : BUSY_PAUSE_MS);
   }
 
   async function liveThrough(seconds: number): Promise<void> {
@@ -92,19 +92,20 @@ export function createSimulation(
       await sweeper.sweepNow();
       nextAtMs = await takeTurn();
     }
-    await keepFresh();
+    await refreshHourly();
   }
 
   return {
     taxiDrivers: world.taxiDrivers,
-    start: () => void inTurn(tick),
-    expectBooking: (stops) => gatherFleet(world, stops).catch((error) => noteFailure(ctx, error)),
-    liveThrough: (seconds) => inTurn(liveThrough, seconds),
+    start: () => void withFileLock(tick),
+    expectBooking: (stops) =>
+      bringFleetOnline(world, stops).catch((error) => logFailure(ctx, error)),
+    liveThrough: (seconds) => withFileLock(liveThrough, seconds),
     stop: () =>
-      inTurn(() => {
+      withFileLock(() => {
         clearTimeout(timer);
-        inTurn.clearQueue();
-        world.putPhonesAway();
+        withFileLock.clearQueue();
+        world.disconnectPhones();
       }),
   };
 }

@@ -17,7 +17,7 @@ export interface Turn {
   forEach<Item>(items: Item[], act: (item: Item) => Promise<unknown>): Promise<void>;
 }
 
-export function noteFailure({ log }: Context, error: unknown): void {
+export function logFailure({ log }: Context, error: unknown): void {
   // A refusal is ordinary: a person may cancel just as their driver accepts.
   const level = error instanceof Refused || error instanceof Refusal ? 'info' : 'error';
   log[level]({ err: error }, 'a simulated person could not act');
@@ -37,7 +37,7 @@ export function beginTurn(ctx: Context): Turn {
       return atMs <= turn.now.getTime();
     },
     async forEach(items, act) {
-      for (const item of items) await act(item).catch((error) => noteFailure(ctx, error));
+      for (const item of items) await act(item).catch((error) => logFailure(ctx, error));
     },
   };
   return turn;

@@ -19,7 +19,7 @@ export interface World {
   taxiDrivers: { mishap: TaxiMishap };
   phoneOf(userId: string): Promise<Person>;
   /** Closes every socket. A phone that is needed again signs in afresh. */
-  putPhonesAway(): void;
+  disconnectPhones(): void;
 }
 
 export function createWorld(ctx: Context, serverUrl: string, cast: Cast): World {
@@ -44,7 +44,7 @@ export function createWorld(ctx: Context, serverUrl: string, cast: Cast): World 
     freeSince: new Map(),
     taxiDrivers: { mishap: 'none' },
     phoneOf: async (userId) => phones.get(userId) ?? signIn(userId),
-    putPhonesAway() {
+    disconnectPhones() {
       for (const { socket } of phones.values()) socket.close();
       phones.clear();
     },

@@ -1,5 +1,5 @@
 import { addIstDays, istDate, istMoment } from '@humraah/contract';
-import type { DevUserWish } from '@humraah/dev-server/client/dev-user';
+import type { DevUserInput } from '@humraah/dev-server/client/dev-user';
 import { advanceClock, send } from '@humraah/dev-server/client/http';
 import { actAs, createPerson, type Person } from '@humraah/dev-server/client/person';
 import { addMinutes } from 'date-fns/addMinutes';
@@ -8,7 +8,7 @@ export function serverUrl() {
   return String(process.env.API_URL);
 }
 
-export function aNewPerson(wish?: DevUserWish) {
+export function aNewPerson(wish?: DevUserInput) {
   return createPerson(serverUrl(), wish);
 }
 

@@ -1,5 +1,5 @@
 import type { Vehicle } from '@humraah/contract';
-import type { DevUserWish } from '@humraah/dev-server/client/dev-user';
+import type { DevUserInput } from '@humraah/dev-server/client/dev-user';
 import { createPerson, type Person } from '@humraah/dev-server/client/person';
 
 import { serverUrl } from './server';
@@ -7,14 +7,14 @@ import { serverUrl } from './server';
 const people: Person[] = [];
 
 /** Someone who acts through the API and the socket, or whom the app is launched as. */
-export async function aUser(wish: DevUserWish = {}) {
+export async function aUser(wish: DevUserInput = {}) {
   const person = await createPerson(serverUrl(), wish);
   people.push(person);
   return person;
 }
 
 /** Someone who may drive and host: approved, with a UPI ID and a seven-seat Mini unless told. */
-export async function anApprovedUser(wish: DevUserWish = {}) {
+export async function anApprovedUser(wish: DevUserInput = {}) {
   const person = await aUser({ vehicleClass: 'mini', ...wish });
   return { ...person, vehicle: person.vehicle as Vehicle };
 }

@@ -1,5 +1,5 @@
 import type { ServerEventName, ServerEvents, Vehicle } from '@humraah/contract';
-import type { DevUserWish } from '@humraah/dev-server/client/dev-user';
+import type { DevUserInput } from '@humraah/dev-server/client/dev-user';
 import { apiAt } from '@humraah/dev-server/client/http';
 import { createPerson } from '@humraah/dev-server/client/person';
 import { expect, onTestFinished, vi } from 'vitest';
@@ -10,7 +10,7 @@ export const signedOut = apiAt(server.url);
 export type TestPerson = Awaited<ReturnType<typeof aUser>>;
 
 /** A signed-in user whose socket is open. */
-export async function aUser(wish: DevUserWish = {}, serverUrl = server.url) {
+export async function aUser(wish: DevUserInput = {}, serverUrl = server.url) {
   const person = await createPerson(serverUrl, wish);
   const events: { name: string; payload: unknown }[] = [];
   person.socket.onAny((name, payload) => events.push({ name, payload }));
@@ -46,7 +46,7 @@ export async function aUser(wish: DevUserWish = {}, serverUrl = server.url) {
 }
 
 /** Someone who may drive and host: approved, with a UPI ID and a seven-seat Mini unless told. */
-export async function anApprovedUser(wish: DevUserWish = {}) {
+export async function anApprovedUser(wish: DevUserInput = {}) {
   const person = await aUser({ vehicleClass: 'mini', ...wish });
   return { ...person, vehicle: person.vehicle as Vehicle };
 }

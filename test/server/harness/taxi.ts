@@ -1,5 +1,5 @@
 import type { LatLon, TaxiTrip } from '@humraah/contract';
-import type { DevUserWish } from '@humraah/dev-server/client/dev-user';
+import type { DevUserInput } from '@humraah/dev-server/client/dev-user';
 import type { Person } from '@humraah/dev-server/client/person';
 import { koramangala, northOf } from '../../places';
 import {
@@ -24,7 +24,7 @@ interface TripWish extends TaxiWish {
 }
 
 /** A Mini two kilometres from Koramangala unless told. */
-export async function anOnlineDriver({ at, ...wish }: DevUserWish & { at?: LatLon } = {}) {
+export async function anOnlineDriver({ at, ...wish }: DevUserInput & { at?: LatLon } = {}) {
   const driver = await anApprovedUser(wish);
   await goOnline(driver, at);
   return driver;

@@ -1,4 +1,4 @@
-import type { DevUserWish } from '@humraah/dev-server/client/dev-user';
+import type { DevUserInput } from '@humraah/dev-server/client/dev-user';
 import { advanceClock, send } from '@humraah/dev-server/client/http';
 import { actAs, createPerson } from '@humraah/dev-server/client/person';
 import { databaseUrl } from '@humraah/dev-server/databases';
@@ -29,7 +29,7 @@ export async function startSampleServer(database = 'samples') {
       const url = `/dev/people/${key}/session`;
       return actAs(server.url, await send(server.url, { method: 'post', url }));
     },
-    async aPerson(wish?: DevUserWish) {
+    async aPerson(wish?: DevUserInput) {
       const person = await createPerson(server.url, wish);
       onTestFinished(async () => {
         await person.emit('driver:online', { online: false });

@@ -1,4 +1,4 @@
-import type { DevUserWish } from '@humraah/dev-server/client/dev-user';
+import type { DevUserInput } from '@humraah/dev-server/client/dev-user';
 import { advanceClock } from '@humraah/dev-server/client/http';
 import { createPerson } from '@humraah/dev-server/client/person';
 import { addMinutes } from 'date-fns/addMinutes';
@@ -15,7 +15,7 @@ beforeEach(async () => {
   return () => server.stop();
 });
 
-async function aPerson(wish?: DevUserWish) {
+async function aPerson(wish?: DevUserInput) {
   const person = await createPerson(server.url, wish);
   onTestFinished(() => void person.socket.close());
   return person;

@@ -8,7 +8,7 @@ const CITY_ROUTE_M = 60_000;
 const MIN_GAP_M = 1500;
 
 /** How far off a route may be and still pass the place. Highways go round cities and towns. */
-function passingM({ kind }: StoredPlace, routeM: number): number {
+function maxOffRouteM({ kind }: StoredPlace, routeM: number): number {
   if (routeM <= CITY_ROUTE_M || kind === 'locality') return 1200;
   return kind === 'city' ? 6000 : 3000;
 }
@@ -23,11 +23,11 @@ export function chooseStops(line: RouteLine, settlements: StoredPlace[]): Stop[]
 
   const passed = settlements
     .map((place) => ({ ...place, ...locateOnLine(line, place) }))
-    .filter((stop) => stop.offM <= passingM(stop, routeM))
+    .filter((stop) => stop.offM <= maxOffRouteM(stop, routeM))
     .filter(({ alongM }) => alongM >= gapM && alongM <= routeM - gapM)
     // On a ride across town, the city's own name says nothing.
     .filter(({ kind }) => kind !== 'city' || routeM > CITY_ROUTE_M)
-    .sort((a, b) => merit(b, routeM) - merit(a, routeM));
+    .sort((a, b) => scoreStop(b, routeM) - scoreStop(a, routeM));
 
   const stops: Stop[] = [];
   for (const stop of passed) {
@@ -37,7 +37,7 @@ export function chooseStops(line: RouteLine, settlements: StoredPlace[]): Stop[]
 }
 
 /** Between cities, any town comes before a locality. Among equals, the nearer to the route wins. */
-function merit(stop: Stop, routeM: number): number {
+function scoreStop(stop: Stop, routeM: number): number {
   const isSecondChoice = stop.kind === 'locality' && routeM > CITY_ROUTE_M;
-  return (isSecondChoice ? 0 : stop.importance) - (0.05 * stop.offM) / passingM(stop, routeM);
+  return (isSecondChoice ? 0 : stop.importance) - (0.05 * stop.offM) / maxOffRouteM(stop, routeM);
 }

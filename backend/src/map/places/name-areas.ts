@@ -26,11 +26,11 @@ export function nameAreas(places: SourcePlace[]): MapPlace[] {
 
   const named = places.map((place): MapPlace => {
     const { label, otherNames, kind, importance, lat, lon } = place;
-    const city = findHome(place, citiesNear(place));
-    const locality = findHome(place, localitiesNear(place));
+    const city = findHomeSettlement(place, citiesNear(place));
+    const locality = findHomeSettlement(place, localitiesNear(place));
     return { label, otherNames, kind, importance, lat, lon, ...nameArea(place, locality, city) };
   });
-  return tellNamesakesApart(named);
+  return distinguishNamesakes(named);
 }
 
 function indexByPosition<T extends LatLon>(items: T[], withinKm: number): FindNearby<T> {
@@ -47,7 +47,7 @@ function remoteness(point: LatLon, settlement: SourcePlace): number {
 }
 
 /** Not simply the nearest: the edge of a large city is nearer to the next town's centre. */
-function findHome(point: LatLon, settlements: SourcePlace[]): SourcePlace | undefined {
+function findHomeSettlement(point: LatLon, settlements: SourcePlace[]): SourcePlace | undefined {
   return minBy(settlements, (settlement) => remoteness(point, settlement));
 }
 
@@ -75,7 +75,7 @@ function nameArea(
 }
 
 /** Two branches in one locality each get a landmark. Of those still alike, the first is kept. */
-function tellNamesakesApart(places: MapPlace[]): MapPlace[] {
+function distinguishNamesakes(places: MapPlace[]): MapPlace[] {
   const landmarksNear = indexByPosition(places.filter(isLandmark), LANDMARK_WITHIN_KM);
   const bothLines = ({ label, area }: MapPlace): string => `${toSearchKey(label)} ${area}`;
 
