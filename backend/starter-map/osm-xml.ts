@@ -36,7 +36,10 @@ export function toOsmXml(roads: StarterRoad[]): string {
   ].join('\n');
 }
 
-/** Valhalla counts a way's whole length around its ends, and would take a long one for a town. */
+/**
+ * Cuts a road into short ways. Valhalla measures road density by counting a way's whole length at
+ * its ends, so it would mistake the end of a long way for a town.
+ */
 function cutShort(road: StarterRoad): StarterRoad[] {
   const pieces: StarterRoad[] = [];
   for (let idx = 0; idx < road.points.length - 1; idx += SEGMENTS_PER_WAY) {
@@ -68,14 +71,20 @@ function splitAtCrossings(segment: Segment, others: Segment[]): LatLon[] {
   return [from, ...crossings, to];
 }
 
-/** How far along the first segment the second one crosses it, between 0 and 1. */
+/**
+ * Returns how far along the first segment the second one crosses it, between 0 and 1, or null if
+ * they do not cross.
+ */
 function findCrossing([a, b]: Segment, [c, d]: Segment): number | null {
   const [sideOfA, sideOfB] = [sideOf(a, c, d), sideOf(b, c, d)];
   const isCrossed = sideOfA * sideOfB < 0 && sideOf(c, a, b) * sideOf(d, a, b) <= 0;
   return isCrossed ? sideOfA / (sideOfA - sideOfB) : null;
 }
 
-/** Positive to the left of a line and negative to its right, growing with the distance from it. */
+/**
+ * Returns a number that is positive to the left of a line and negative to its right, and grows with
+ * the distance from it.
+ */
 function sideOf(point: LatLon, from: LatLon, to: LatLon): number {
   return (
     (to.lon - from.lon) * (point.lat - from.lat) - (to.lat - from.lat) * (point.lon - from.lon)

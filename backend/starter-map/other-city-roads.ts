@@ -1,6 +1,9 @@
 import type { RoadsByKind } from './road-source';
 
-/** Enough of each city at a highway's end to reach its centre, main station and airport. */
+/**
+ * Each city at the end of a highway has just enough roads to reach its centre, main station and
+ * airport.
+ */
 export const OTHER_CITY_ROADS: RoadsByKind = {
   trunk: {
     'Mysuru Ring Road': `mysuruRing 12.335,76.690 12.305,76.700 12.272,76.665 12.272,76.625 12.300,76.598

@@ -13,10 +13,13 @@ export interface StarterRoad {
 }
 
 const POINTS_PER_BEND = 4;
-/** About 220 m. */
+/** A block is about 220 m long. */
 const BLOCK_DEG = 0.002;
 
-/** The starter map's roads: an approximate sketch, good for trying the app and not for driving. */
+/**
+ * Returns the starter map's roads. They are a rough sketch, meant for trying the app and not for
+ * driving.
+ */
 export function starterRoads(): StarterRoad[] {
   return [
     ...[BENGALURU_ROADS, HIGHWAYS, OTHER_CITY_ROADS].flatMap(readRoads),

@@ -21,7 +21,10 @@ const CARS = {
   suv: { make: 'Toyota', model: 'Innova', colour: 'Grey' },
 };
 
-/** A signed-in user who skipped the code and, given a vehicle class, the verifier too. */
+/**
+ * Creates a signed-in user without a sign-in code. If a vehicle class is given, the user is also
+ * approved to drive without a verifier.
+ */
 export function createUser(ctx: Context, input: DevUserInput): Promise<DevUser> {
   const { vehicleClass, phone = `+91${randomInt(7e9, 9e9)}` } = input;
   const name = input.name ?? (vehicleClass ? 'Ravi Kumar' : 'Asha Rao');

@@ -6,7 +6,10 @@ const NO_SUCH_DATABASE = '3D000';
 // Debian and Ubuntu admit the current user through this socket, but ask for a password over TCP.
 const DEBIAN_SOCKET_DIR = '/var/run/postgresql';
 
-/** DATABASE_URL or the local server's `humraah_dev`; with a name, that database on the same server. */
+/**
+ * Returns DATABASE_URL, or else the address of the local server's `humraah_dev`. Given a name,
+ * returns that database on the same server.
+ */
 export function databaseUrl(name?: string): string {
   const host = existsSync(`${DEBIAN_SOCKET_DIR}/.s.PGSQL.5432`)
     ? encodeURIComponent(DEBIAN_SOCKET_DIR)
@@ -15,7 +18,9 @@ export function databaseUrl(name?: string): string {
   return name ? withDatabase(url, name) : url;
 }
 
-/** Creates the database unless it is there. A failure's message says what to do. */
+/**
+ * Creates the database if it does not exist. If that fails, the error's message says what to do.
+ */
 export async function ensureDatabase(url: string): Promise<void> {
   try {
     await runSql(url, 'SELECT').catch(async (error: pg.DatabaseError) => {
@@ -33,7 +38,10 @@ export async function ensureDatabase(url: string): Promise<void> {
   }
 }
 
-/** Does without FORCE, which is refused to an ordinary role while autovacuum is in the database. */
+/**
+ * Drops a database without using FORCE, which an ordinary role is refused while autovacuum is
+ * working in that database.
+ */
 export async function dropDatabase(url: string): Promise<void> {
   const serverUrl = withDatabase(url, 'postgres');
   try {

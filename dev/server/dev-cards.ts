@@ -18,7 +18,10 @@ export interface DevCards extends FakeCardProcessor {
   close(): Promise<void>;
 }
 
-/** The fake card processor, on connections of its own as an outside service would be. */
+/**
+ * Opens the fake card processor. It has its own database connections, so that it is as separate as
+ * an outside service.
+ */
 export async function openDevCards(
   config: Config,
   clock: Clock,

@@ -4,11 +4,11 @@ import type { Clock } from '@humraah/backend/gateway/clock';
 export interface DevClock extends Clock {
   skip(seconds: number): void;
   skippedS(): number;
-  /** Stores the skipped time, for a clock that outlives its process. */
+  /** Stores the skipped time in the database. Only a clock that survives a restart has this. */
   keep?(db: Db): Promise<unknown>;
 }
 
-/** Follows `base`, ahead by however much has been skipped. */
+/** Creates a clock that runs with `base`, but ahead of it by all the time that has been skipped. */
 export function createDevClock(base: Clock): DevClock {
   let skippedMs = 0;
   return {

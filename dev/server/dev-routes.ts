@@ -51,7 +51,7 @@ export function addDevRoutes(
     response.set('X-Server-Time', String(clock.now().getTime())).json({ now: clock.now() });
   });
 
-  // Comes before the real route, so that the quote already finds drivers near.
+  // This runs before the real route, so that the quote already finds simulated drivers nearby.
   router.post('/taxi/quotes', async (request, _response, next) => {
     const stops = stopsSchema.safeParse(request.body?.stops);
     if (stops.success) await simulation?.expectBooking(stops.data);

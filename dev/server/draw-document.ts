@@ -1,6 +1,6 @@
 import sharp from 'sharp';
 
-/** A JPEG of a made-up card, in place of a photographed document. */
+/** Draws a made-up card as a JPEG, to stand in for a photographed document. */
 export function drawDocument(title: string, lines: string[] = [], width = 1280): Promise<Buffer> {
   const details = lines.map(
     (line, idx) => `<text x="250" y="${185 + idx * 44}" font-size="24">${escapeXml(line)}</text>`,

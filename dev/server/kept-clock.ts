@@ -4,7 +4,10 @@ import { systemClock } from '@humraah/backend/gateway/clock';
 import { ensureDatabase } from './databases';
 import { createDevClock, type DevClock } from './dev-clock';
 
-/** A dev clock whose skipped time is kept in the database, so a restart does not go back in time. */
+/**
+ * Opens a dev clock whose skipped time is kept in the database, so that a restart does not go back
+ * in time.
+ */
 export async function openKeptClock(url: string): Promise<DevClock> {
   await ensureDatabase(url);
   const clock = createDevClock(systemClock);

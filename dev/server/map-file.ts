@@ -2,7 +2,10 @@ import { statSync } from 'node:fs';
 import path from 'node:path';
 import type { Environment } from '@humraah/backend/config/read-settings';
 
-/** MAP_FILE as a full path, or undefined for the starter map. A failure's message says what to do. */
+/**
+ * Returns MAP_FILE as a full path, or undefined for the starter map. If the file is missing, the
+ * error's message says what to do.
+ */
 export function findMapFile({ MAP_FILE, INIT_CWD = '' }: Environment): string | undefined {
   if (!MAP_FILE) return undefined;
 

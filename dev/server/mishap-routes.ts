@@ -10,7 +10,7 @@ import type { Simulation } from './simulated/simulation';
 
 const choiceSchema = z.object({ mishap: z.enum(Object.keys(TAXI_MISHAPS) as TaxiMishap[]) });
 
-/** Lets one person see what happens when a taxi trip goes wrong. */
+/** Adds the routes that let one person see what happens when a taxi trip goes wrong. */
 export function addMishapRoutes(router: Router, ctx: Context, { taxiDrivers }: Simulation): void {
   router.get('/dev/taxi-mishap', (_request, response) => {
     response.json(taxiDrivers);

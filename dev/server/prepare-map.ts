@@ -20,7 +20,9 @@ const STARTER_CODE = fileURLToPath(
 );
 const PLACES_CODE_DIR = fileURLToPath(new URL('../../backend/src/map/places', import.meta.url));
 
-/** The map folder for an extract, or for the starter map. It is built once, then reused. */
+/**
+ * Returns the map folder for an extract, or for the starter map. It is built once and then reused.
+ */
 export async function prepareRoads(
   file?: string,
   onProgress?: (message: string) => void,
@@ -35,7 +37,7 @@ export async function prepareRoads(
   return mapDir;
 }
 
-/** Loads a map's places into a database, unless they are the ones that it has. */
+/** Loads a map's places into a database, unless the database already has them. */
 export async function preparePlaces(
   db: Database,
   file?: string,
@@ -71,14 +73,20 @@ async function readPlacesOnce(file: string, version: string): Promise<MapPlace[]
   return JSON.parse(await readFile(cacheFile, 'utf8'));
 }
 
-/** So that whoever changes how places are read or indexed sees the change at the next start. */
+/**
+ * Hashes the code that reads and indexes places, so that changing it reloads the places at the next
+ * start.
+ */
 async function hashPlacesCode(): Promise<string> {
   const names = await readdir(PLACES_CODE_DIR);
   const sources = names.filter((name) => name.endsWith('.ts') && !name.endsWith('.test.ts'));
   return hashFiles(sources.sort().map((name) => path.join(PLACES_CODE_DIR, name)));
 }
 
-/** Test workers start together: one does the work while the others wait for its result. */
+/**
+ * Runs `work` under a file lock. Test workers start together, so one builds the map while the
+ * others wait for its result.
+ */
 async function withFileLock(target: string, work: () => Promise<void>): Promise<void> {
   await mkdir(MAPS_DIR, { recursive: true });
   const unlock = await lockfile.lock(target, {

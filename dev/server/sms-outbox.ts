@@ -11,7 +11,7 @@ export interface SmsOutbox extends SmsGateway {
   sent: Sms[];
 }
 
-/** Keeps messages where a carrier would deliver them. */
+/** Creates an SMS gateway that keeps its messages in memory instead of sending them. */
 export function createSmsOutbox(clock: Clock, onSms?: (sms: Sms) => void): SmsOutbox {
   const sent: Sms[] = [];
   return {

@@ -30,7 +30,7 @@ const DEV_SETTINGS = {
 export interface DevServerOptions {
   env: Environment;
   clock: DevClock;
-  /** The name that other devices reach this machine by, for share links. */
+  /** The host name by which other devices reach this computer. Share links use it. */
   host?: string;
   /** Adds the sample people and rides, and the simulated people. */
   hasSamples?: boolean;
@@ -44,11 +44,14 @@ export interface DevServer extends Server {
   sms: SmsOutbox;
   cards: DevCards;
   simulation?: Simulation;
-  /** Holds the `/dev` routes, and takes more. */
+  /** The router that holds the `/dev` routes. A caller can add more to it. */
   router: Router;
 }
 
-/** The real server with stand-ins for its gateways. Its sweeper and simulation are not yet started. */
+/**
+ * Starts the real server with stand-ins for its gateways. The caller starts its sweeper and the
+ * simulation.
+ */
 export async function startDevServer({
   env,
   clock,
@@ -69,7 +72,7 @@ export async function startDevServer({
 
   const cards = await openDevCards(config, clock, env);
   const gateways = { clock, cards, sms: createSmsOutbox(clock, onSms) };
-  // The browser preview is served from another port.
+  // CORS is needed because the browser preview is served from another port.
   const router = Router().use(cors({ exposedHeaders: ['X-Server-Time'], maxAge: 600 }));
   const server = await createServer(config, gateways, [router, cards.bankPage]);
   const cast = hasSamples ? await addSamples(server.ctx) : undefined;

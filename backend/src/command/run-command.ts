@@ -3,7 +3,9 @@ import { readSettings } from '../config/read-settings';
 import { createLog } from '../create-log';
 import { openDatabase, type Database } from '../dao/db';
 
-/** Runs an operator's command. A failure is its `outcome` and the reason, with no stack trace. */
+/**
+ * Runs an operator's command. If it fails, prints `outcome` and the reason without a stack trace.
+ */
 export async function runCommand(outcome: string, command: () => Promise<void>): Promise<void> {
   try {
     await command();

@@ -6,7 +6,7 @@ const USAGE = `Usage: npm run staff:grant -- PHONE    make a user a verifier
        npm run staff:revoke -- PHONE   take the role away
 PHONE is the 10-digit mobile number that they sign in with.`;
 
-// A number typed with spaces arrives as several arguments.
+// A phone number that is typed with spaces arrives as several arguments.
 const [verb, ...typed] = process.argv.slice(2);
 const phone = normalisePhone(typed.join(' '));
 if (!phone) {

@@ -6,17 +6,19 @@ import { jsonSetting, readSettings, type Environment } from './read-settings';
 export interface Config {
   port: number;
   databaseUrl: string;
-  /** The most connections that this server opens. One of them listens to the other servers. */
+  /** The most connections that this server opens. One of them listens for other servers' events. */
   databasePoolSize: number;
   mapDir: string;
-  /** Where people's browsers reach this server. Share links start with it. */
+  /** The address at which browsers reach this server. Share links start with it. */
   publicUrl: string;
-  /** Keys the hash of sign-in codes, which are too short to be safe under a plain hash. */
+  /**
+   * The secret key for hashing sign-in codes, which are too short to be safe under a plain hash.
+   */
   codeSecret: string;
   /** How many proxies stand in front of the server. */
   proxyHops: number;
   logLevel: string;
-  /** Where Prometheus may scrape. Off without a port. */
+  /** The address that Prometheus scrapes. Metrics are not served unless a port is set. */
   metrics: { host: string; port?: number };
   pingRetentionDays: number;
   support: { phone: string; email: string };

@@ -2,12 +2,12 @@ import { z } from 'zod';
 
 const callsPerHour = z.int().positive();
 
-/** Calls allowed in an hour, across all servers. */
+/** How many calls of each kind are allowed in an hour, counted across all servers. */
 export const rateLimitsSchema = z.strictObject({
   codesPerPhone: callsPerHour.default(10),
-  // A mobile carrier puts thousands of phones behind one address.
+  // This is high because a mobile carrier puts thousands of phones behind one address.
   signInsPerAddress: callsPerHour.default(2000),
-  // An open page asks 720 times an hour.
+  // This is high because each open page reloads itself 720 times an hour.
   sharePagesPerAddress: callsPerHour.default(20_000),
   booking: callsPerHour.default(300),
   money: callsPerHour.default(200),

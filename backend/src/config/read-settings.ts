@@ -2,7 +2,7 @@ import { z } from 'zod';
 
 export type Environment = Record<string, string | undefined>;
 
-/** A failure's message names each wrong setting. */
+/** Parses settings from the environment. If any are wrong, the error's message names each one. */
 export function readSettings<Settings>(schema: z.ZodType<Settings>, env: Environment): Settings {
   const given = Object.fromEntries(Object.entries(env).filter(([, value]) => value));
   const result = schema.safeParse(given);
@@ -16,7 +16,7 @@ export function readSettings<Settings>(schema: z.ZodType<Settings>, env: Environ
   throw new Error(lines.join('; '));
 }
 
-/** A setting that holds a JSON object of overrides. */
+/** Makes the schema for a setting whose value is a JSON object that overrides some defaults. */
 export function jsonSetting<Value>(schema: z.ZodType<Value>): z.ZodType<Value> {
   return z
     .string()

@@ -3,17 +3,21 @@ export type CardOutcome = 'pending' | 'succeeded' | 'failed';
 export interface ChargeAnswer {
   status: CardOutcome;
   processorRef: string;
-  /** Where the payer must approve a pending charge. One that nobody approves fails in time. */
+  /**
+   * The bank's page where the payer must approve a pending charge. If nobody approves it, the
+   * charge eventually fails.
+   */
   bankUrl?: string;
 }
 
 /**
- * Moves money on cards. A call repeated with its `key` moves nothing more and tells how the first
- * stands. A call whose outcome is unknown must reject, at the latest when `signal` aborts:
- * "failed" means that the money has certainly not moved.
+ * Charges and refunds cards. A call that is repeated with the same `key` moves no more money, and
+ * returns the current outcome of the first call. If the outcome is unknown, the call must reject,
+ * at the latest when `signal` aborts. It may answer "failed" only if the money has certainly not
+ * moved.
  */
 export interface CardProcessor {
-  /** Undefined for a token that the processor does not know. */
+  /** Resolves to undefined if the processor does not know the token. */
   describeCard(
     token: string,
     signal: AbortSignal,

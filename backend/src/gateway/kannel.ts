@@ -3,7 +3,10 @@ import type { SmsGateway } from './sms-gateway';
 
 const TIMEOUT_MS = 8000;
 const ACCEPTED = '0:';
-/** Anything else, such as Hindi or ₹, turns into "?" unless it is sent as UCS-2. */
+/**
+ * Text with any other character, such as Hindi or ₹, must be sent as UCS-2, or that character
+ * arrives as "?".
+ */
 const PLAIN_TEXT = /^[ -~\n]*$/;
 
 export const kannelSettings = z.object({
@@ -16,7 +19,10 @@ export const kannelSettings = z.object({
   DLT_TEMPLATE_ID: z.string().regex(/^\d+$/),
 });
 
-/** Sends through the operator's Kannel. A code that outlives `validityS` is not worth delivering. */
+/**
+ * Sends sign-in codes through the operator's Kannel. A message that is not delivered within
+ * `validityS` is dropped, because its code has expired.
+ */
 export function createKannelGateway(
   settings: z.infer<typeof kannelSettings>,
   validityS: number,

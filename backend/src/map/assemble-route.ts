@@ -9,16 +9,21 @@ import type { Maneuver, ValhallaLeg } from './valhalla';
 
 interface Road {
   openSPerKm: number;
-  /** An expressway passes over a city's traffic or round it. */
+  /** City traffic does not slow an expressway, which passes over the city or around it. */
   isExpressway: boolean;
 }
 
-/** Between a stop and the nearest mapped road there are lanes at best: 25 km/h when empty. */
+/**
+ * The stretch between a stop and the nearest mapped road is timed as a lane, at 25 km/h when empty.
+ */
 const LANE: Road = { openSPerKm: 3600 / 25, isExpressway: false };
-/** Stops that meet the road at one spot are joined directly, not by a trip to the road and back. */
+/**
+ * Two stops that meet the road within this distance of each other are joined directly, without
+ * driving to the road and back.
+ */
 const SAME_SPOT_KM = 0.02;
 
-/** A line as it is driven, with the distance and time to each of its points. */
+/** Collects a route's points in driving order, with the distance and time to each one. */
 class RouteBuilder {
   readonly points: LatLon[] = [];
   readonly marks: Timeline = [];
@@ -32,7 +37,7 @@ class RouteBuilder {
   }
 
   goTo({ lat, lon }: LatLon, { openSPerKm, isExpressway }: Road): void {
-    // Rounded as the polyline is, so that whoever decodes it measures the same line.
+    // The point is rounded as the polyline will be, so that a decoded polyline has the same length.
     const point = { lat: Math.round(lat * 1e5) / 1e5, lon: Math.round(lon * 1e5) / 1e5 };
     const last = this.points.at(-1);
     if (last?.lat === point.lat && last.lon === point.lon) return;
@@ -46,7 +51,10 @@ class RouteBuilder {
   }
 }
 
-/** Joins Valhalla's legs to the stops themselves, and times them for the hour of departure. */
+/**
+ * Builds a route by extending Valhalla's legs to the exact stops, and times it for the hour of
+ * departure.
+ */
 export function assembleRoute(
   stops: LatLon[],
   roadLegs: ValhallaLeg[],
@@ -89,7 +97,10 @@ function decodeShape({ summary, shape }: ValhallaLeg): LatLon[] {
   return polyline.decode(shape, 6).map(([lat, lon]) => ({ lat, lon }));
 }
 
-/** The first step includes the stretch to the road, and the arrival the stretch from it. */
+/**
+ * Adds one leg to the route. Its first driving step includes the stretch from the stop to the road,
+ * and its last step includes the stretch from the road to the next stop.
+ */
 function addLeg(
   builder: RouteBuilder,
   { shape, maneuvers }: { shape: LatLon[]; maneuvers: Maneuver[] },
@@ -112,7 +123,8 @@ function addLeg(
 }
 
 function toRoad({ time, length, highway }: Maneuver): Road {
-  // One maneuver can run from a city street straight onto a motorway. Its time gives that away.
+  // One maneuver can run from a city street straight onto a motorway. It then takes longer than it
+  // would at motorway speed, and is not counted as an expressway.
   const lostS = time - (length / MOTORWAY_KMH) * 3600;
   return {
     openSPerKm: time / Math.max(0.001, length),

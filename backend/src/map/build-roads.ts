@@ -8,11 +8,11 @@ import { replaceTiles } from './map-dir';
 import { MapError } from './map-error';
 
 export interface RoadBuild {
-  /** An .osm.pbf extract. Without one, the starter map is built. */
+  /** The path of an .osm.pbf extract. If it is left out, the starter map is built. */
   file?: string;
   mapDir: string;
   onProgress?: OnProgress;
-  /** Work that must also succeed before the new roads go into service. */
+  /** Runs after the tiles are built. The new roads go into service only if it succeeds. */
   beforeSwitch?: () => Promise<void>;
 }
 
@@ -37,7 +37,10 @@ async function writeStarterMap(tileDir: string): Promise<string> {
   return osmFile;
 }
 
-/** The builder goes by a file's ending, and a second download may be called india.osm.pbf.1. */
+/**
+ * Links to the extract under a standard name. Valhalla's builder reads the format from the file's
+ * extension, and a second download may be called india.osm.pbf.1.
+ */
 async function linkExtract(file: string, tileDir: string): Promise<string> {
   if (!statSync(file, { throwIfNoEntry: false })?.isFile()) {
     throw new MapError(`There is no file at ${path.resolve(file)}.`);

@@ -22,7 +22,10 @@ const BUILDER = path.join(
 
 const NO_ROADS = 'The file holds no roads that a car can use.';
 
-/** What the builder logs as it starts a stage, and what the operator is told. */
+/**
+ * Pairs the line that the builder logs at the start of each stage with the progress message that
+ * the operator sees.
+ */
 const STAGES: [logged: string, told: string][] = [
   ['Parsing ways', 'Reading roads'],
   ['Parsing nodes', 'Reading the shapes of roads'],
@@ -31,7 +34,10 @@ const STAGES: [logged: string, told: string][] = [
   ['HierarchyBuilder', 'Indexing highways'],
 ];
 
-/** Builds Valhalla's routing tiles from OpenStreetMap data, and proves that they route. */
+/**
+ * Builds Valhalla's routing tiles from OpenStreetMap data, and checks that a route can be found on
+ * them.
+ */
 export async function buildTiles(
   osmFile: string,
   tileDir: string,

@@ -1,7 +1,13 @@
-/** Traffic is at its full within the radius, and fades to nothing at three times that. */
+/**
+ * The full traffic delay applies within a city's radius, and fades to nothing at three times the
+ * radius.
+ */
 type CityRow = [name: string, lat: number, lon: number, radiusKm: number];
 
-/** India's cities of about half a million people or more. Only Bengaluru's radius is measured. */
+/**
+ * These are India's cities of about half a million people or more. Bengaluru's radius is measured,
+ * and the others are estimates.
+ */
 export const CITIES: CityRow[] = [
   ['Agra', 27.18, 78.0, 3.5],
   ['Ahmedabad', 23.03, 72.58, 6],

@@ -7,7 +7,7 @@ export interface MapImport extends Omit<RoadBuild, 'beforeSwitch'> {
   db: Database;
 }
 
-/** Replaces the roads and the places, or on any failure neither. */
+/** Replaces both the roads and the places. If either fails, the old map stays in service. */
 export async function importMap({ file, mapDir, db, onProgress }: MapImport): Promise<void> {
   await buildRoads({
     file,

@@ -2,7 +2,10 @@ import type { LinePoint, RouteLine } from '@humraah/contract';
 
 const UNITS_PER_DEG = 100_000;
 
-/** Three small whole numbers a point, which are quick to parse: north, east and along from the last. */
+/**
+ * Encodes a line as three small integers for each point, which are quick to parse: the change in
+ * latitude, in longitude and in distance since the previous point.
+ */
 export function toSteps(line: RouteLine): number[] {
   const totals: number[] = [];
   for (const { lat, lon, alongM } of line) {

@@ -21,14 +21,17 @@ export function findTilesInService(mapDir: string): string {
   return path.resolve(mapDir, readlinkSync(path.join(mapDir, LINK)));
 }
 
-/** Hands `fill` an empty folder, and puts that in service in one step if it succeeds. */
+/**
+ * Calls `fill` with an empty folder. If it succeeds, that folder replaces the tiles in service
+ * atomically.
+ */
 export async function replaceTiles(
   mapDir: string,
   fill: (tileDir: string) => Promise<void>,
 ): Promise<void> {
   const unlock = await lockMapDir(mapDir);
   const tileDir = path.resolve(mapDir, TILES_PREFIX + randomUUID());
-  // The outgoing tiles stay until the next import, for the routes that are reading them now.
+  // The old tiles are kept until the next import, because a route may still be reading them.
   const kept = hasMap(mapDir) ? [findTilesInService(mapDir)] : [];
   try {
     await mkdir(tileDir);

@@ -1,2 +1,2 @@
-/** A problem that the operator can put right, worded for them. */
+/** A problem that the operator can fix. Its message is written for them to read. */
 export class MapError extends Error {}

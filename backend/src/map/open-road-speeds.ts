@@ -1,8 +1,14 @@
-/** An average that allows for toll plazas and lorries. */
+/** This average speed allows for toll plazas and lorries. */
 export const MOTORWAY_KMH = 76;
-/** In km/h: motorway, trunk, primary, secondary, tertiary, unclassified, residential, service. */
+/**
+ * The speeds are in the order motorway, trunk, primary, secondary, tertiary, unclassified,
+ * residential and service.
+ */
 const COUNTRY_KMH = [MOTORWAY_KMH, 59, 50, 42, 36, 30, 26, 18];
-/** Closer together, because in town a bigger road is seldom worth a detour. */
+/**
+ * Town speeds differ less between road classes, because in town a bigger road is seldom worth a
+ * detour.
+ */
 const TOWN_KMH = [MOTORWAY_KMH, 46, 44, 41, 36, 30, 26, 18];
 const YARD_KMH = 12;
 
@@ -21,8 +27,9 @@ function toSpeedTable(kmhByClass: number[]): object {
 }
 
 /**
- * Speeds on empty Indian roads, as Valhalla's `default_speeds_config`. They are built into the
- * tiles and choose the route; traffic.ts adds the hour's delay afterwards.
+ * The speeds on empty Indian roads, in the format of Valhalla's `default_speeds_config`. They are
+ * built into the tiles and decide which route is chosen. traffic.ts adds the delay for the hour
+ * afterwards.
  */
 export const OPEN_ROAD_SPEEDS = [
   {

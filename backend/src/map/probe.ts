@@ -3,13 +3,15 @@ import path from 'node:path';
 import type { LatLon } from '@humraah/contract';
 import { findLegs, findRoadNear } from './valhalla';
 
-// Valhalla calls itself healthy with no tiles at all. So each map keeps a point on one of its
-// roads, the probe, and is healthy when it can route there.
+// Valhalla reports that it is healthy even when it has no tiles. Each map therefore stores a point
+// on one of its roads, called the probe, and counts as healthy only if it can route there.
 const PROBE_FILE = 'probe.json';
 const TILE_DEG_BY_LEVEL = [4, 1, 0.25];
 const M_PER_DEG = 111_200;
 
-/** Resolves to false when the tiles hold no road. */
+/**
+ * Finds a point on a road and stores it as the probe. Resolves to false if the tiles hold no road.
+ */
 export async function saveProbe(tileDir: string): Promise<boolean> {
   const files = await readdir(tileDir, { recursive: true });
   const smallestFirst = files
@@ -31,7 +33,10 @@ export async function routeProbe(tileDir: string): Promise<void> {
   throw new Error(`The map in ${tileDir} cannot route. Import it again.`);
 }
 
-/** A tile's path is its level, then its number in rows from the south-west of the globe. */
+/**
+ * A tile's path gives its level and then its number. Tiles are numbered row by row from the
+ * south-west corner of the globe.
+ */
 function findRoadInTile(tileDir: string, tileFile: string): Promise<LatLon | null> {
   const [level, ...digits] = tileFile.split(path.sep);
   const sizeDeg = TILE_DEG_BY_LEVEL[Number(level)] ?? 0.25;

@@ -9,7 +9,10 @@ import { findLegs, findRoadNear } from './valhalla';
 export type { Route, RouteLeg, RouteOptions, RouteStop } from './route';
 
 export interface RoadMap {
-  /** Refuses with `outside_service_area`, naming the stop, or with `no_route`. */
+  /**
+   * Finds the route through the stops. It refuses with `outside_service_area`, naming the stop, or
+   * with `no_route`.
+   */
   route(stops: RouteStop[], options: RouteOptions): Promise<Route>;
   /** Whether a road lies within 2 km. */
   isServed(point: LatLon): Promise<boolean>;
@@ -17,7 +20,10 @@ export interface RoadMap {
   check(): Promise<void>;
 }
 
-/** Each call uses the map then in service, so an import takes effect without a restart. */
+/**
+ * Opens the map in a folder. Each call looks up the tiles in service, so an import takes effect
+ * without a restart.
+ */
 export async function openRoadMap(mapDir: string): Promise<RoadMap> {
   const roadMap: RoadMap = {
     async route(stops: RouteStop[], options: RouteOptions): Promise<Route> {

@@ -1,7 +1,12 @@
-/** Marks from the start of a route to its end. The speed between two marks is near constant. */
+/**
+ * Pairs of distance and elapsed time from the start of a route to its end. The speed between two
+ * neighbouring pairs is nearly constant.
+ */
 export type Timeline = [alongM: number, elapsedS: number][];
 
-/** The seconds from departure to a distance along the route, clamped to the route's ends. */
+/**
+ * Returns the seconds from departure to a distance along the route, clamped to the route's ends.
+ */
 export function secondsAt(timeline: Timeline, alongM: number): number {
   let [fromM, fromS] = [0, 0];
   if (alongM <= 0) return 0;
@@ -14,12 +19,15 @@ export function secondsAt(timeline: Timeline, alongM: number): number {
 
 const TOLERANCE_S = 10;
 
-/** Keeps only the marks needed to tell every other one's time to within ten seconds. */
+/**
+ * Drops every mark whose time can be interpolated from the remaining ones to within ten seconds.
+ */
 export function compactTimeline(marks: Timeline): Timeline {
   const kept: Timeline = [[0, 0]];
   let [keptM, keptS] = [0, 0];
   let [lastM, lastS] = [0, 0];
-  // The paces, in seconds a metre from the last kept mark, that suit all the marks skipped since.
+  // This is the range of paces, in seconds per metre from the last kept mark, that fits every mark
+  // skipped since then.
   let [minPace, maxPace] = [-Infinity, Infinity];
 
   for (const [alongM, elapsedS] of marks) {

@@ -4,8 +4,8 @@ import { CITIES } from './cities';
 export type DayKind = 'weekday' | 'weekend';
 
 /**
- * The seconds that traffic adds to each kilometre of a city, for each hour from midnight.
- * bench/sections/travel-time.ts fits them; docs/maps.md credits the readings.
+ * The seconds that traffic adds to each kilometre in a city, for each hour from midnight. They are
+ * fitted by bench/sections/travel-time.ts, and docs/maps.md credits the readings.
  */
 const DELAY_S_PER_KM: Record<DayKind, number[]> = {
   weekday: [
@@ -21,7 +21,10 @@ const EMPTY_CITY_S_PER_KM = 3600 / 38;
 const FADED_AT_RADII = 3;
 const KM_PER_DEG = 111.2;
 
-/** An hour's figure holds at half past, and slides into the next so that no minute makes a jump. */
+/**
+ * Returns the traffic delay at a moment. Each hour's figure applies at half past, and the minutes
+ * between are interpolated so that the delay never jumps.
+ */
 export function cityDelaySPerKm(moment: Date): number {
   const earlier = new Date(moment.getTime() - 30 * 60_000);
   const later = new Date(moment.getTime() + 30 * 60_000);
@@ -34,7 +37,10 @@ function delayInHourOf(moment: Date): number {
   return DELAY_S_PER_KM[weekday === 0 || weekday === 6 ? 'weekend' : 'weekday'][hour] ?? 0;
 }
 
-/** The pace past a point, given the road's pace when empty and the hour's delay in cities. */
+/**
+ * Returns the pace of a car at a point, given the road's pace when empty and the current delay in
+ * cities.
+ */
 export function paceSPerKm(point: LatLon, openSPerKm: number, delaySPerKm: number): number {
   const citySPerKm = Math.max(openSPerKm, EMPTY_CITY_S_PER_KM) + delaySPerKm;
   return openSPerKm + (citySPerKm - openSPerKm) * cityShare(point);
@@ -47,7 +53,10 @@ const circles = CITIES.map(([, lat, lon, radiusKm]) => ({
   lonScale: Math.cos((lat * Math.PI) / 180),
 }));
 
-/** 1 in a city, 0 in the country. This runs for every point of a route, hence the flat geometry. */
+/**
+ * Returns 1 in a city, falling to 0 in the country. It uses flat geometry because it runs for every
+ * point of a route.
+ */
 function cityShare(point: LatLon): number {
   let radiiAway = FADED_AT_RADII;
   for (const { lat, lon, radiusDeg, lonScale } of circles) {

@@ -2,7 +2,10 @@ import type { DrivingStep } from '@humraah/contract';
 
 type Turn = DrivingStep['turn'];
 
-/** Valhalla's maneuver types. Ramps, exits, forks and merges all count as slight turns. */
+/**
+ * Maps our turns to Valhalla's maneuver types. Ramps, exits, forks and merges all count as slight
+ * turns.
+ */
 const MANEUVER_TYPES: [Turn, number[]][] = [
   ['start', [1, 2, 3]],
   ['arrive', [4, 5, 6]],

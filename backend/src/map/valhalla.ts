@@ -5,10 +5,16 @@ import type { RouteOptions } from './route';
 import settings from './valhalla.json';
 
 const MAX_DISTANCE_TO_ROAD_M = 2000;
-/** Riders pay by the kilometre, so a long way round must save more than a few minutes. */
+/**
+ * Distance counts in the choice of route. Riders pay by the kilometre, so a long detour must save
+ * more than a few minutes.
+ */
 const DISTANCE_WEIGHT = 0.15;
 const LOCALES: Record<Language, string> = { en: 'en-GB', hi: 'hi-IN' };
-/** Too far apart, unconnected regions, no road near a stop, no path. */
+/**
+ * These Valhalla errors mean, in order, that the stops are too far apart, that their regions are
+ * not connected, that a stop has no road near it, and that there is no path.
+ */
 const NO_ROUTE_CODES = [154, 170, 171, 442];
 
 // Valhalla works in libuv's pool of four threads. One stays free for files, DNS and crypto.
@@ -18,9 +24,9 @@ const actors = new Map<string, Actor>();
 export interface Maneuver {
   type: number;
   instruction: string;
-  /** In seconds, on an open road. */
+  /** The time in seconds on an empty road. */
   time: number;
-  /** In kilometres. */
+  /** The length in kilometres. */
   length: number;
   /** Whether any of it is on a motorway. */
   highway?: boolean;
@@ -58,7 +64,7 @@ export async function findLegs(
   }
 }
 
-/** The nearest point of a road that a car can use. */
+/** Finds the nearest point on a road that a car can use. */
 export async function findRoadNear(
   tileDir: string,
   point: LatLon,

@@ -1,7 +1,10 @@
 import type { Request } from 'express';
 import ipaddr from 'ipaddr.js';
 
-/** The address that a rate limit counts by. One IPv6 subscriber can use any address of a /64. */
+/**
+ * Returns the address that rate limits are counted by. For IPv6 this is the /64 network, because
+ * one subscriber can use any address in it.
+ */
 export function networkOf({ ip = '' }: Request): string {
   if (!ipaddr.isValid(ip)) return 'unknown';
   const address = ipaddr.process(ip);

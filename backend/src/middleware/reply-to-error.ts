@@ -3,7 +3,7 @@ import type { Context } from '../context';
 import { Refusal } from '../refusal/refusal';
 import { languageOf } from './language';
 
-/** The one place where a failure becomes an HTTP reply. */
+/** Turns any failure into an HTTP reply. No other code does this. */
 export function replyToError(ctx: Context): ErrorRequestHandler {
   return (error: unknown, request, response, next) => {
     if (response.headersSent) return next(error);

@@ -37,7 +37,7 @@ export function drawMap({ route, stops, car, landmarks }: SharedTrip, label: str
   </svg>`;
 }
 
-/** North is up, and all of `positions` are in view. */
+/** Returns a projection that has north at the top and fits all of `positions` in the frame. */
 function fitProjection(positions: LatLon[]): (position: LatLon) => Point {
   const lats = positions.map(({ lat }) => lat);
   const lons = positions.map(({ lon }) => lon);
@@ -56,7 +56,10 @@ function fitProjection(positions: LatLon[]): (position: LatLon) => Point {
   });
 }
 
-/** The first few names that fit in the frame, clear of the route and of each other. */
+/**
+ * Places the first few landmark names that fit in the frame without covering the route or each
+ * other.
+ */
 function placeNames(
   landmarks: Place[],
   project: (position: LatLon) => Point,

@@ -5,7 +5,7 @@ export class Html {
 
 type Fragment = Html | string | number | null | undefined | false | Fragment[];
 
-/** A template whose values all stay text, unless they are themselves made by it. */
+/** A template tag that escapes every value, except those that are already `Html`. */
 export function html(parts: TemplateStringsArray, ...values: Fragment[]): Html {
   return new Html(String.raw({ raw: parts }, ...values.map(render)));
 }

@@ -13,7 +13,8 @@ async function refresh() {
 
 async function fetchMain() {
   const response = await fetch(location.href, { signal: AbortSignal.timeout(TIMEOUT_MS) });
-  // The last position is worth more to a visitor than being told to wait.
+  // When rate limited, the page keeps the last position, which is more use to a visitor than an
+  // error.
   if (response.status === 429) return null;
   return new DOMParser().parseFromString(await response.text(), 'text/html').querySelector('main');
 }

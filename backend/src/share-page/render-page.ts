@@ -14,7 +14,7 @@ const STYLE_AND_SCRIPT = new Html(
   `<style>${STYLE}</style><script type="module">${SCRIPT}</script>`,
 );
 
-/** The page's own style and script, calls back to this server, and nothing else. */
+/** Allows only the page's own style and script, and requests back to this server. */
 export const CONTENT_POLICY = [
   "default-src 'none'",
   `style-src 'sha256-${hash('sha256', STYLE, 'base64')}'`,
@@ -74,7 +74,8 @@ function renderTrip(trip: SharedTrip, viewing: PageOptions): Html {
   const signal = isSilent
     ? html`<span class="pill silent">${words.lastSeen(formatDuration(silenceS, words))}</span>`
     : html`<span class="pill">${words.live}</span>`;
-  // A time worked out from an old position would only mislead.
+  // The ETA is hidden while the car is silent, because a time worked out from an old position would
+  // mislead.
   const { headline, detail } = describeProgress(isSilent ? { ...trip, eta: null } : trip, viewing);
 
   return html`<main>
@@ -118,7 +119,8 @@ function describeProgress(
   }
   if (!eta || stage === 'at_pickup') return { headline: words.stage[stage] };
 
-  // Whoever follows a trip is waiting for its end, and not for the stops on the way.
+  // The page shows the time to the last stop, because whoever follows a trip is waiting for its
+  // end.
   const target = eta.target === 'pickup' ? 'pickup' : 'dropOff';
   const { etaS } = (target === 'dropOff' && eta.stops.at(-1)) || eta;
   return {

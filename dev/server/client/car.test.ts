@@ -6,7 +6,10 @@ import { startCar } from './car';
 
 const minutes = (count) => count * 60_000;
 
-/** Each leg is a straight ten minutes, and a ping at a stop moves the directions on to the next. */
+/**
+ * Fakes a trip in which each leg is a straight line that takes ten minutes. A ping at a stop moves
+ * the directions on to the next stop.
+ */
 function aTripThrough(...stops) {
   const batches = [];
   const isVisited = (stop) => batches.flat().some((ping) => distanceM(ping, stop) < 1);

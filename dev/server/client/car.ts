@@ -14,14 +14,17 @@ import {
 export const FIX_EVERY_MS = 5000;
 export const FIX_ACCURACY_M = 5;
 const AT_THE_STOP_M = 30;
-/** Long enough for the trace to show that someone could get in. */
+/** The car waits long enough for its pings to show that someone could get in. */
 const WAIT_AT_STOP_MS = 30_000;
 
 export interface Pose extends LatLon {
   heading: number | null;
 }
 
-/** The way to the next stop, driven at an even speed in the time that the directions give it. */
+/**
+ * The route to the next stop. It is driven at an even speed, in the time that the directions give
+ * for it.
+ */
 interface Leg {
   line: RouteLine;
   startMs: number;
@@ -31,9 +34,14 @@ interface Leg {
 export interface Car {
   /** Moves the car on to this moment of the server's clock, however far ahead that is. */
   driveUntil(nowMs: number): Promise<Pose>;
-  /** Asks a standing car's directions again. They lead past a stop once it has pinged from there. */
+  /**
+   * Fetches the directions again for a car that is standing still. They lead past a stop once the
+   * car has pinged from there.
+   */
   lookAhead(): Promise<void>;
-  /** When it reaches the stop that it is heading for. Null while it stands. */
+  /**
+   * Returns when the car will reach the stop that it is heading for, or null while it stands still.
+   */
   arrivesAtMs(): number | null;
 }
 
@@ -46,7 +54,10 @@ function poseOnLeg({ line, startMs, endMs }: Leg, atMs: number): Pose {
   return { lat: here.lat, lon: here.lon, heading: headingDeg(behind, here) };
 }
 
-/** A car that follows a trip's directions from stop to stop, halts at each, and waits wherever they end. */
+/**
+ * Starts a simulated car that follows a trip's directions from stop to stop, halts at each one, and
+ * waits where the directions end.
+ */
 export function startCar(server: Server, tripId: string, from: LatLon, startMs: number): Car {
   let pose: Pose = { lat: from.lat, lon: from.lon, heading: null };
   let leg: Leg | null = null;
@@ -71,7 +82,8 @@ export function startCar(server: Server, tripId: string, from: LatLon, startMs: 
     return 'arrived';
   }
 
-  // The phone's clock did not skip, so it cannot stamp these fixes. They go straight to the server.
+  // Sends the pings for skipped time straight to the server. The phone's clock did not skip, so the
+  // phone could not date them correctly.
   async function pingSkippedMinutes(nowMs: number): Promise<void> {
     const pings: Ping[] = [];
     while (nowMs - drivenUntilMs >= 2 * FIX_EVERY_MS) {
@@ -100,7 +112,7 @@ export function startCar(server: Server, tripId: string, from: LatLon, startMs: 
     lookAhead,
     arrivesAtMs: () => leg?.endMs ?? null,
     async driveUntil(nowMs) {
-      // With no signal the car drives on along the leg that it knows.
+      // If the server cannot be reached, the car drives on along the leg that it already has.
       await catchUp(nowMs).catch(() => undefined);
       moveOn(nowMs);
       return pose;

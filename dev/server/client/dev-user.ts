@@ -8,7 +8,7 @@ import {
 } from '@humraah/contract';
 import { z } from 'zod';
 
-/** What `POST /dev/users` takes. */
+/** The body of `POST /dev/users`. */
 export const devUserInputSchema = z
   .object({
     name: nameSchema,

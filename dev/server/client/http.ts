@@ -1,7 +1,7 @@
 import { createApi, type Api, type RefusalCode, type RefusalReply } from '@humraah/contract';
 import axios, { type AxiosRequestConfig } from 'axios';
 
-/** The server's "no", as a client sees it. A socket's has no status. */
+/** A refusal from the server, as a client sees it. A refused socket event has no HTTP status. */
 export class Refused extends Error {
   readonly code: RefusalCode;
   readonly status?: number;
@@ -31,7 +31,9 @@ export function apiAt(serverUrl: string, token?: string): Api {
   );
 }
 
-/** Moves the dev clock on, and gives the new time once all that fell due has happened. */
+/**
+ * Moves the dev clock forward, and returns the new time once everything that fell due has happened.
+ */
 export async function advanceClock(serverUrl: string, advanceS: number): Promise<Date> {
   const { now } = await send<{ now: string }>(serverUrl, {
     method: 'post',

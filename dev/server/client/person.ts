@@ -9,7 +9,7 @@ const ACK_TIMEOUT_MS = 15_000;
 export interface Person extends Api, DevUser {
   id: string;
   socket: Socket;
-  /** Opens the socket. Events are heard from then on. */
+  /** Opens the socket. Only events that are sent after this are received. */
   connect(): Promise<void>;
   emit<Name extends ClientEventName>(name: Name, event: ClientEvent<Name>): Promise<void>;
 }

@@ -1,4 +1,7 @@
-/** What the simulated taxi drivers can be told to get wrong, with the dev menu's words for each. */
+/**
+ * The mistakes that the simulated taxi drivers can be set to make, each with its label in the dev
+ * menu.
+ */
 export const TAXI_MISHAPS = {
   none: 'Drive well',
   never_comes: 'Never come',

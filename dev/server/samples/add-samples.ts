@@ -16,7 +16,10 @@ import { unlessRefused } from './unless-refused';
 
 const JOINED_DAYS_AGO = 80;
 
-/** Each stage builds on the one before. Its parts share no taxi or rider, so they run together. */
+/**
+ * Each stage builds on the one before. The steps within a stage share no taxi or rider, so they run
+ * at the same time.
+ */
 const HISTORY = [
   [setUpSampleRider],
   [takePastTaxis, sharePastRides, addFlaggedUser, applyToDrive, suspendRider],

@@ -26,7 +26,7 @@ function owner(
   return { name, vehicle, vehicleClass: vehicle.class };
 }
 
-/** A person's place in this list gives their phone number, so add to its end. */
+/** A person's position in this list decides their phone number, so add new people at the end. */
 const CAST = {
   rider: { name: 'Ananya Sharma', idVerified: true },
   driver: owner('Manjunath Gowda', 'White', 'Dzire', 'KA05AG4821'),
@@ -61,7 +61,7 @@ const CAST = {
 } satisfies Record<string, DevUserInput>;
 
 export type CastKey = keyof typeof CAST;
-/** Everyone's user id. */
+/** Maps each sample person to their user id. */
 export type Cast = Record<CastKey, string>;
 
 const KEYS = Object.keys(CAST) as CastKey[];
@@ -84,7 +84,10 @@ export const SIMULATED = {
   travellers: ['nikhil', 'sneha', 'tanvi'],
 } satisfies Record<string, CastKey[]>;
 
-/** Gives their user id. Someone whose account was deleted comes back with a new one. */
+/**
+ * Returns a sample person's user id. If their account was deleted, it is created again with a new
+ * id.
+ */
 export async function findOrCreateSample(ctx: Context, key: CastKey): Promise<string> {
   const phone = `+91${FIRST_PHONE + KEYS.indexOf(key)}`;
   const found = await ctx.db.row<{ id: string }>('SELECT id FROM users WHERE phone = $1', [phone]);

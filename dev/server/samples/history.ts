@@ -81,7 +81,7 @@ export async function sharePastRides(ctx: Context, cast: Cast): Promise<void> {
     { passengerId: cast.nikhil, paymentMethod: 'upi', stars: 4 },
     { passengerId: cast.sneha, paymentMethod: 'cash', stars: 5 },
   ]);
-  // The last few hosts are left new, with no rating.
+  // The last few hosts get no past rides, so that they appear as new hosts with no rating.
   for (const [idx, run] of TIMETABLE.slice(0, 7).entries()) {
     await sharePastRide(daysAgo(ctx, 6 + idx), cast[run.host], run, [
       { passengerId: cast.nikhil, paymentMethod: 'cash', stars: 5 },

@@ -31,7 +31,10 @@ import {
 import { createDevClock, type DevClock } from '../dev-clock';
 import { publishRide, vehicleOf, type SampleRide } from './publish-ride';
 
-/** Enough to meter a trip across town, and quick to store for a day's drive too. */
+/**
+ * This many pings are enough to meter a trip across town, and still quick to store for a day-long
+ * drive.
+ */
 const PINGS_PER_TRIP = 300;
 
 interface Past extends Context {
@@ -43,7 +46,7 @@ export interface PastTaxiTrip {
   driverId: string;
   stops: [Place, ...Place[]];
   paymentMethod?: PaymentMethod;
-  /** Left out, the rider has yet to rate the trip. */
+  /** If this is left out, the rider has not rated the trip yet. */
   stars?: number;
   comment?: string;
 }
@@ -59,7 +62,7 @@ export function daysAgo(ctx: Context, days: number, hour = 9, minute = 0): Past 
   return { ...ctx, clock: createDevClock({ now: () => moment }) };
 }
 
-/** Gives the trip's id. */
+/** Runs a whole taxi trip in the past, and returns its id. */
 export async function takePastTaxi(past: Past, input: PastTaxiTrip): Promise<string> {
   const { riderId, driverId, stops, paymentMethod = 'cash', stars, comment } = input;
   const vehicle = await vehicleOf(past, driverId);

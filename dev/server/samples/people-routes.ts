@@ -14,7 +14,10 @@ const ROLES: { key: CastKey; description: string }[] = [
   { key: 'verifier', description: 'Verifier. The staff desk is in Profile' },
 ];
 
-/** Lets the dev menu sign in as a sample person. Without samples it has nobody to offer. */
+/**
+ * Adds the routes that let the dev menu sign in as a sample person. The list is empty when samples
+ * are off.
+ */
 export function addPeopleRoutes(router: Router, ctx: Context, hasSamples: boolean): void {
   const roles = hasSamples ? ROLES : [];
 
@@ -31,7 +34,8 @@ export function addPeopleRoutes(router: Router, ctx: Context, hasSamples: boolea
     if (!role) throw new Refusal('not_found');
 
     const userId = await findOrCreateSample(ctx, role.key);
-    // Not before now, or someone might book a ride whose host nobody is playing.
+    // The sample host's ride is published only now, so that nobody books a ride whose host is not
+    // being played.
     if (role.key === 'host') await offerRideSoon(ctx, userId);
     response.json({
       token: await openSession(ctx.db, userId, ctx.clock.now()),

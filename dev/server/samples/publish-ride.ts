@@ -31,7 +31,7 @@ export async function publishRide(
     stops: [from, ...via, to],
     departAt: departAt.toISOString(),
     vehicleId: vehicle.id,
-    // Nobody has to take the middle seat.
+    // One seat is left empty, so that nobody has to sit in the middle.
     seatsTotal: vehicle.seats - 2,
     pricePerSeatPaise: rupees * 100,
     instantBook,

@@ -4,7 +4,10 @@ import { istParts } from '@humraah/contract';
 
 const WEEKEND = [6, 0];
 
-/** Samples repeat from day to day, and routing is most of their cost. Traffic is alike on weekdays. */
+/**
+ * Returns a context that caches routes. Samples repeat from day to day, routing is most of their
+ * cost, and traffic is the same on all weekdays.
+ */
 export function rememberRoutes(ctx: Context): Context {
   const routes = new Map<string, Promise<Route>>();
 

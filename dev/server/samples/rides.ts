@@ -16,7 +16,10 @@ export async function topUpRides(ctx: Context, cast: Cast): Promise<void> {
   await Promise.all(TIMETABLE.map((run) => topUpRun(rememberRoutes(ctx), cast[run.host], run)));
 }
 
-/** Gives the sample host a ride that can be started at once. One that would overlap is refused. */
+/**
+ * Gives the sample host a ride that can be started at once, unless it would overlap another of
+ * their rides.
+ */
 export function offerRideSoon(ctx: Context, hostId: string): Promise<void> {
   const departAt = roundToNearestMinutes(addMinutes(ctx.clock.now(), 20), { nearestTo: 5 });
   return unlessRefused(publishRide(ctx, hostId, COMMUTE, departAt));

@@ -95,7 +95,10 @@ export async function reportLostItem(ctx: Context, cast: Cast): Promise<void> {
   await reportProblem(past, cast.rider, { tripRef, topic: 'lost_item', text });
 }
 
-/** A withdrawal to send and a commission to confirm. Both come out of earlier trips. */
+/**
+ * Gives staff a withdrawal to send and a commission to confirm. The money for both comes from
+ * earlier sample trips.
+ */
 export async function askForTransfers(ctx: Context, cast: Cast): Promise<void> {
   const past = daysAgo(ctx, 1, 22, 30);
   await withdraw(past, cast.driver, 50_000);

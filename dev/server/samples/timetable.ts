@@ -2,12 +2,12 @@ import type { CastKey } from './cast';
 import { places } from './places';
 import type { SampleRide } from './publish-ride';
 
-/** A ride that a host offers every day. Hours are India's, and 8.5 is half past eight. */
+/** A ride that a host offers every day. Hours are in Indian time, and 8.5 is half past eight. */
 export interface Run extends SampleRide {
   host: CastKey;
   outHours: number[];
   backHours: number[];
-  /** How far ahead it is published; a week unless told. */
+  /** How far ahead the ride is published. The default is a week. */
   aheadHours?: number;
 }
 
@@ -123,7 +123,7 @@ export const TIMETABLE: Run[] = [
   },
 ];
 
-/** What the sample host offers. */
+/** The ride that the sample host offers. */
 export const COMMUTE: SampleRide = {
   from: places.koramangala,
   via: [places.indiranagar],

@@ -1,6 +1,9 @@
 import { Refusal } from '@humraah/backend/refusal/refusal';
 
-/** A sample that the product refuses, say on a map of another region, is left out. */
+/**
+ * Ignores a refusal, so that a sample is simply left out if, for example, the map covers another
+ * region.
+ */
 export async function unlessRefused(work: Promise<unknown>): Promise<void> {
   try {
     await work;

@@ -30,7 +30,7 @@ export async function answerClaims({ ctx, ids, phoneOf }: World, turn: Turn): Pr
   await turn.forEach(claims, async ({ id, payerId, cause, madeAt }) => {
     if (!turn.isTime(madeAt, ANSWER_AFTER_S)) return;
     const payer = await phoneOf(payerId);
-    // One objection at a time, since three would stop them booking.
+    // A simulated payer keeps only one objection open, because three would stop them from booking.
     const { toPay } = await payer.getWallet();
     const hasObjected = toPay.some(({ claimStatus }) => claimStatus === 'objected');
     if (cause !== 'not_received' || hasObjected) await payer.acceptClaim({ id });

@@ -6,7 +6,9 @@ import type { Person } from '../client/person';
 import type { Turn } from './turn';
 import type { World } from './world';
 
-/** Moves a taxi or a host's car on to the present. It has `arrived` once its directions end. */
+/**
+ * Moves a taxi or a host's car forward to the present. Returns `arrived` once its directions end.
+ */
 export async function driveOn(
   { ctx, cars }: World,
   turn: Turn,

@@ -13,7 +13,10 @@ import type { Turn } from './turn';
 import type { World } from './world';
 
 const ACCEPT_AFTER_S = 4;
-/** From the last 200 m of the approach, so that the rider has time to see the car and the PIN. */
+/**
+ * The driver starts the trip this long after coming within 200 m, so that the rider has time to see
+ * the car and the PIN.
+ */
 const BOARDING_S = 60;
 const LONGEST_SILENCE_MS = 300_000;
 
@@ -39,7 +42,7 @@ export async function driveTaxis(world: World, turn: Turn): Promise<void> {
     const driver = await world.phoneOf(trip.driverId);
     const { mishap } = world.taxiDrivers;
     if (mishap === (startedAt ? 'loses_signal' : 'never_comes')) return;
-    // One long skip would look like the silence that costs a driver the trip.
+    // The driver must ping during a long skip, or the server would take the trip away for silence.
     if (!startedAt) turn.comeBackAt(turn.now.getTime() + LONGEST_SILENCE_MS);
     if ((await driveOn(world, turn, driver, trip)) === 'driving') return;
     if (startedAt && mishap === 'forgets_end') return;
@@ -49,13 +52,13 @@ export async function driveTaxis(world: World, turn: Turn): Promise<void> {
     else if (turn.isTime(max([arrivedAt, startsAt]), BOARDING_S))
       await driver.startTaxiTrip({ id, pin });
     else return;
-    // The next stretch begins now, and not when the car pulled up.
+    // The car is started afresh, so that the next leg begins now and not when the car pulled up.
     world.cars.delete(driver.id);
     turn.comeBackSoon();
   });
 }
 
-/** Once a trip that they drove with no signal has been ended, a driver delivers its pings. */
+/** Has a driver who lost their signal send their queued pings once the trip has been ended. */
 export async function regainSignal(
   { ctx, ids, phoneOf, taxiDrivers }: World,
   turn: Turn,

@@ -19,7 +19,7 @@ export interface RealDriverOnline extends LatLon {
   isFree: boolean;
 }
 
-/** The drivers online who are not simulated. */
+/** Lists the online drivers who are not simulated. */
 export function listRealDriversOnline({ ctx, ids }: World): Promise<RealDriverOnline[]> {
   return ctx.db.rows(
     `SELECT user_id, vehicle_class, lat, lon, NOT EXISTS (
@@ -55,7 +55,10 @@ export async function bringFleetOnline(world: World, stops: Place[]): Promise<vo
   );
 }
 
-/** Gathers for a search that has nobody to ask: a scheduled one, or one booked from an old quote. */
+/**
+ * Brings simulated drivers online for a search that has nobody to ask, such as a scheduled trip or
+ * one booked from an old quote.
+ */
 export async function answerSearches(world: World, turn: Turn): Promise<void> {
   const searches = await world.ctx.db.rows<{ stops: Place[]; beginsAt: Date }>(
     `SELECT stops, CASE status WHEN 'scheduled' THEN dispatch_at ELSE created_at END AS begins_at

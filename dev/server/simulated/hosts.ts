@@ -17,7 +17,10 @@ export async function acceptRequests({ ctx, ids, phoneOf }: World, turn: Turn): 
   });
 }
 
-/** Only rides that someone has booked. The rest lapse, as any forgotten ride does. */
+/**
+ * Drives the simulated hosts' rides that someone has booked. The other rides expire, as any ride
+ * does that is never started.
+ */
 export async function driveRides(world: World, turn: Turn): Promise<void> {
   const rides = await world.ctx.db.rows<
     Pick<RideRow, 'id' | 'hostId' | 'status' | 'stops' | 'departAt'>

@@ -1,4 +1,4 @@
-// What every simulated person does, whichever side of a trip they are on.
+// This file holds what every simulated person does, whichever side of a trip they are on.
 import { subSeconds } from 'date-fns/subSeconds';
 import type { Turn } from './turn';
 import type { World } from './world';
@@ -34,7 +34,7 @@ export async function answerChat({ ctx, ids, phoneOf }: World, turn: Turn): Prom
   });
 }
 
-/** UPI is left for the payer to mark, so that its screens can be tried. */
+/** Marks cash as received. UPI is left for the payer to mark, so that its screens can be tried. */
 export async function takeCash({ ctx, ids, phoneOf }: World, turn: Turn): Promise<void> {
   const payments = await ctx.db.rows<{ id: string; payeeId: string; createdAt: Date }>(
     `SELECT id, payee_id, created_at FROM payments

@@ -7,7 +7,10 @@ import type { World } from './world';
 const ASK_AFTER_S = 8;
 const GIVE_UP_AFTER_S = 30;
 
-/** Once for each ride that a person publishes. Its repeats and returns, made moments later, are left. */
+/**
+ * Asks for a seat once on each ride that a real person publishes. Its repeats and return rides,
+ * which are made moments later, are left alone.
+ */
 export async function askForSeats({ ctx, ids, phoneOf }: World, turn: Turn): Promise<void> {
   const rides = await ctx.db.rows<Pick<RideRow, 'id' | 'stops' | 'createdAt'>>(
     `SELECT id, stops, created_at FROM carpool_rides AS ride

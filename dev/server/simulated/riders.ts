@@ -8,16 +8,22 @@ import type { Turn } from './turn';
 import type { World } from './world';
 
 const BOOK_AFTER_S = 8;
-/** Time to take the cash and rate the rider, or to go offline after declining. */
+/**
+ * This pause gives the driver time to take the cash and rate the rider, or to go offline after
+ * declining.
+ */
 const PAUSE_BETWEEN_TRIPS_S = 30;
-/** Someone who has just asked for a quote gets the driver first. */
+/**
+ * Simulated riders do not book for this long after a real person asks for a quote, so that the
+ * person gets the driver.
+ */
 const REAL_RIDER_PRIORITY_S = 60;
 const GIVE_UP_AFTER_S = 5;
 const PICKUP_M = 600;
 const SHORTEST_TRIP_M = 3000;
 const LONGEST_TRIP_M = 9000;
 
-/** Books a taxi near each person who has been waiting online as a driver. */
+/** Books a taxi near each real person who has been waiting online as a driver. */
 export async function bookTaxisNearRealDrivers(world: World, turn: Turn): Promise<void> {
   const online = await listRealDriversOnline(world);
   if (online.length > 0) await takeFleetOffline(world);
@@ -50,7 +56,10 @@ export async function sendPinsInChat({ ctx, ids, phoneOf }: World, turn: Turn): 
   });
 }
 
-/** A trip was meant for one person, so it is called off once they have let it go. */
+/**
+ * Cancels a simulated rider's search once the real driver it was meant for has declined the offer
+ * or let it expire.
+ */
 export async function giveUpSearches({ ctx, ids, phoneOf }: World, turn: Turn): Promise<void> {
   const trips = await ctx.db.rows<{ id: string; riderId: string; createdAt: Date }>(
     `SELECT id, rider_id, created_at FROM taxi_trips

@@ -35,7 +35,10 @@ const BEHAVIOURS = [
 const BUSY_PAUSE_MS = 1000;
 const IDLE_PAUSE_MS = 2500;
 const TOP_UP_EVERY_MS = 3_600_000;
-/** Several times what a trip needs. It keeps a long skip quick when someone is stuck. */
+/**
+ * This is several times as many turns as a trip needs. The limit keeps a long skip quick when a
+ * simulated person is stuck.
+ */
 const MAX_TURNS_PER_SKIP = 100;
 
 export interface Simulation extends Pick<World, 'taxiDrivers'> {
@@ -58,7 +61,9 @@ export function createSimulation(
   let toppedUpAtMs = nowMs();
   let timer: NodeJS.Timeout | undefined;
 
-  /** Gives the moment that the next turn is wanted. */
+  /**
+   * Lets every simulated person act once, and returns the time at which the next turn is needed.
+   */
   async function takeTurn(): Promise<number> {
     const turn = beginTurn(ctx);
     await turn.forEach(BEHAVIOURS, (habit) => habit(world, turn));
@@ -68,7 +73,7 @@ export function createSimulation(
   async function refreshHourly(): Promise<void> {
     if (nowMs() < toppedUpAtMs + TOP_UP_EVERY_MS) return;
     toppedUpAtMs = nowMs();
-    // A long enough skip outlasts their sessions.
+    // The simulated people sign in again, because a long skip can outlast their sessions.
     world.disconnectPhones();
     await topUpRides(ctx, cast).catch((error: unknown) =>
       ctx.log.error({ err: error }, 'the sample rides were not topped up'),

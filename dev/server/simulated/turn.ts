@@ -4,21 +4,28 @@ import { Refused } from '../client/http';
 
 const NEXT_STEP_MS = 1000;
 
-/** One look round by the simulated people. It notes what they wait for, so that a skip can stop there. */
+/**
+ * One round in which every simulated person may act. It records the next moment that anyone is
+ * waiting for, so that a skip can stop there.
+ */
 export interface Turn {
   now: Date;
-  /** Infinity while nobody is waiting for anything. */
+  /** When the next turn is needed. It is Infinity while nobody is waiting for anything. */
   nextAtMs: number;
   comeBackAt(atMs: number): void;
   comeBackSoon(): void;
-  /** Whether it is time to do what follows `afterS` after `moment`. Either way, another turn is due. */
+  /**
+   * Returns whether `afterS` seconds have passed since `moment`. In both cases it also asks for
+   * another turn.
+   */
   isTime(moment: Date, afterS: number): boolean;
-  /** One person's trouble holds up nobody else. */
+  /** Acts on each item, and logs any failure so that it does not stop the others. */
   forEach<Item>(items: Item[], act: (item: Item) => Promise<unknown>): Promise<void>;
 }
 
 export function logFailure({ log }: Context, error: unknown): void {
-  // A refusal is ordinary: a person may cancel just as their driver accepts.
+  // A refusal is not an error here, because a person may cancel just as their simulated driver
+  // accepts.
   const level = error instanceof Refused || error instanceof Refusal ? 'info' : 'error';
   log[level]({ err: error }, 'a simulated person could not act');
 }

@@ -11,11 +11,14 @@ import { SIMULATED, type Cast } from '../samples/cast';
 export interface World {
   ctx: Context;
   ids: Record<keyof typeof SIMULATED | 'everyone', string[]>;
-  /** By driver or host. A restart loses them, and each sets off again from its last ping. */
+  /**
+   * The moving cars, by the id of their driver or host. After a restart, each sets off again from
+   * its last ping.
+   */
   cars: Map<string, { tripId: string; car: Car; pingedAtMs: number }>;
-  /** Since when each person who is online as a driver has had nothing to do. */
+  /** The time since which each real driver who is online has had nothing to do. */
   freeSince: Map<string, Date>;
-  /** What the taxi drivers get wrong, as chosen in the dev menu. */
+  /** The mistake that the simulated taxi drivers make, as chosen in the dev menu. */
   taxiDrivers: { mishap: TaxiMishap };
   phoneOf(userId: string): Promise<Person>;
   /** Closes every socket. A phone that is needed again signs in afresh. */
@@ -32,7 +35,8 @@ export function createWorld(ctx: Context, serverUrl: string, cast: Cast): World 
     const token = await openSession(ctx.db, userId, ctx.clock.now());
     const phone = actAs(serverUrl, { token, user: toUser(await getUser(ctx.db, userId)) });
     phones.set(userId, phone);
-    // They may be in the middle of a trip that an earlier session began.
+    // The new session takes the duty, because an earlier session may have begun a trip that is
+    // still running.
     await phone.takeDuty();
     return phone;
   }

@@ -7,15 +7,18 @@ const MAX_STOPS = 8;
 const CITY_ROUTE_M = 60_000;
 const MIN_GAP_M = 1500;
 
-/** How far off a route may be and still pass the place. Highways go round cities and towns. */
+/**
+ * Returns how far from a place a route may be and still count as passing it. Cities and towns get
+ * more room, because highways bypass them.
+ */
 function maxOffRouteM({ kind }: StoredPlace, routeM: number): number {
   if (routeM <= CITY_ROUTE_M || kind === 'locality') return 1200;
   return kind === 'city' ? 6000 : 3000;
 }
 
 /**
- * The best-known settlements that a route passes, kept apart from each other and from its ends.
- * Each is placed on the route itself, so that stopping there costs no detour.
+ * Chooses the best-known settlements that a route passes, spaced apart from each other and from the
+ * route's ends. Each is placed on the route itself, so that stopping there needs no detour.
  */
 export function chooseStops(line: RouteLine, settlements: StoredPlace[]): Stop[] {
   const routeM = line.at(-1)?.alongM ?? 0;
@@ -25,7 +28,7 @@ export function chooseStops(line: RouteLine, settlements: StoredPlace[]): Stop[]
     .map((place) => ({ ...place, ...locateOnLine(line, place) }))
     .filter((stop) => stop.offM <= maxOffRouteM(stop, routeM))
     .filter(({ alongM }) => alongM >= gapM && alongM <= routeM - gapM)
-    // On a ride across town, the city's own name says nothing.
+    // A ride across town is inside the city throughout, so the city is not offered as a stop.
     .filter(({ kind }) => kind !== 'city' || routeM > CITY_ROUTE_M)
     .sort((a, b) => scoreStop(b, routeM) - scoreStop(a, routeM));
 
@@ -36,7 +39,10 @@ export function chooseStops(line: RouteLine, settlements: StoredPlace[]): Stop[]
   return stops.slice(0, MAX_STOPS).sort((a, b) => a.alongM - b.alongM);
 }
 
-/** Between cities, any town comes before a locality. Among equals, the nearer to the route wins. */
+/**
+ * Scores a stop by its importance, with ties going to the one nearer the route. On a route between
+ * cities, any town beats a locality.
+ */
 function scoreStop(stop: Stop, routeM: number): number {
   const isSecondChoice = stop.kind === 'locality' && routeM > CITY_ROUTE_M;
   return (isSecondChoice ? 0 : stop.importance) - (0.05 * stop.offM) / maxOffRouteM(stop, routeM);

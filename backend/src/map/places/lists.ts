@@ -1,4 +1,6 @@
-/** The items that share a key, in the order of their first appearance. */
+/**
+ * Groups the items that share a key. The groups are in the order in which their keys first appear.
+ */
 export function groupBy<T>(items: T[], keyOf: (item: T) => string): [T, ...T[]][] {
   const groups = new Map<string, [T, ...T[]]>();
   for (const item of items) {
@@ -10,7 +12,7 @@ export function groupBy<T>(items: T[], keyOf: (item: T) => string): [T, ...T[]][
   return [...groups.values()];
 }
 
-/** The first of the items that measure least. */
+/** Returns the item with the smallest measure, or the first such item if several tie. */
 export function minBy<T>(items: T[], measure: (item: T) => number): T | undefined {
   const sizes = items.map(measure);
   return items[sizes.indexOf(sizes.reduce((a, b) => Math.min(a, b), Infinity))];

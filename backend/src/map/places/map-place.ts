@@ -15,10 +15,13 @@ export type PlaceKind =
   /** Anything else with a name: a mall, a hospital, a block of flats, a shop. */
   | 'spot';
 
-/** A place as its source gives it, before duplicates are merged. */
+/** A place as it is read from an extract or the starter map, before duplicates are merged. */
 export interface SourcePlace extends LatLon {
   label: string;
-  /** Former, short and local-script names. They are searched, never shown. */
+  /**
+   * The place's former, short and local-script names. Search matches them, but they are never
+   * shown.
+   */
   otherNames: string[];
   kind: PlaceKind;
   /** How widely the place is known: near 0 for a kiosk, 1 for the largest cities. */
@@ -29,7 +32,10 @@ export interface SourcePlace extends LatLon {
 
 /** A place as it is stored and searched. */
 export interface MapPlace extends Omit<SourcePlace, 'population' | 'state'> {
-  /** The second line of a result, such as "Koramangala, Bengaluru". Empty if nothing is near. */
+  /**
+   * The second line of a search result, such as "Koramangala, Bengaluru". It is empty if no
+   * settlement is near.
+   */
   area: string;
   /** Other names of that locality and city, so that "MG Road Bangalore" is found too. */
   otherAreaNames: string[];

@@ -4,10 +4,10 @@ import type { PlaceKind, SourcePlace } from './map-place';
 import { middleOf } from './middle';
 import { toSearchKey } from './search-words';
 
-/** The best known of its duplicates comes first. */
+/** The entries that are all the same place, with the most important one first. */
 type Duplicates = [SourcePlace, ...SourcePlace[]];
 
-/** Within this distance, something of the same name is the same place. */
+/** Two entries with the same name are one place if they are within this distance of each other. */
 const SAME_PLACE_M: Record<Exclude<PlaceKind, 'street' | 'spot'>, number> = {
   city: 10_000,
   town: 4000,
@@ -19,10 +19,16 @@ const SAME_PLACE_M: Record<Exclude<PlaceKind, 'street' | 'spot'>, number> = {
   'bus-stop': 600,
 };
 
-/** From this importance up, a street is a main road and a spot has grounds of its own. */
+/**
+ * At or above this importance, a street is taken to be a main road, and a spot to have large
+ * grounds.
+ */
 const LARGE_IMPORTANCE = 0.35;
 
-/** One place for each that is mapped twice, or in many pieces as a street is. Best known first. */
+/**
+ * Merges each place that is mapped twice, or in many pieces as a street is, into one. The result is
+ * sorted with the most important place first.
+ */
 export function mergeDuplicates(places: SourcePlace[]): SourcePlace[] {
   const stations = places.filter(({ kind }) => kind === 'station');
   const others = places.filter(({ kind }) => kind !== 'station');
@@ -37,7 +43,10 @@ function byImportance(a: SourcePlace, b: SourcePlace): number {
   return b.importance - a.importance || b.otherNames.length - a.otherNames.length;
 }
 
-/** A station can be mapped twice, with only one of the two saying that it is the metro's. */
+/**
+ * Leaves "metro station" or "railway station" out of the key, because a station can be mapped twice
+ * with only one entry tagged as a metro station.
+ */
 function toStationKey({ label }: SourcePlace): string {
   return toSearchKey(label).replace(/(metro|railway)station$/, '');
 }

@@ -1,6 +1,6 @@
 import type { LatLon } from '@humraah/contract';
 
-/** The average of one or more positions that lie close together. */
+/** Returns the average of one or more positions, which must lie close together. */
 export function middleOf(points: LatLon[]): LatLon {
   return {
     lat: points.reduce((sum, { lat }) => sum + lat, 0) / points.length,

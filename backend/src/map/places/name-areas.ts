@@ -14,10 +14,16 @@ const TOWN_WITHIN_KM = 40;
 const LANDMARK_WITHIN_KM = 0.5;
 const LANDMARK_IMPORTANCE = 0.3;
 const MAX_LANDMARK_LENGTH = 32;
-/** A city can have dozens of spellings; sources list the ones in use first. */
+/**
+ * A city can have dozens of spellings. Only the first few are kept, since sources list the common
+ * ones first.
+ */
 const OTHER_NAMES_PER_AREA = 3;
 
-/** Gives each place the second line that says where it is, and that no namesake shares. */
+/**
+ * Gives each place a second line that says where it is. Places with the same name get different
+ * second lines.
+ */
 export function nameAreas(places: SourcePlace[]): MapPlace[] {
   const ofKind = (...kinds: PlaceKind[]): SourcePlace[] =>
     places.filter(({ kind }) => kinds.includes(kind));
@@ -41,12 +47,18 @@ function indexByPosition<T extends LatLon>(items: T[], withinKm: number): FindNe
     around(index, lon, lat, NEARBY_COUNT, withinKm).flatMap((i) => items[i] ?? []);
 }
 
-/** Below 1 inside the settlement, above 1 outside it. */
+/**
+ * Returns the point's distance from a settlement as a share of its reach, so a value below 1 is
+ * inside it.
+ */
 function remoteness(point: LatLon, settlement: SourcePlace): number {
   return distanceM(point, settlement) / settlementReachM(settlement);
 }
 
-/** Not simply the nearest: the edge of a large city is nearer to the next town's centre. */
+/**
+ * Finds the settlement that a point belongs to. This is not always the nearest one, because the
+ * edge of a large city can be nearer to the next town's centre.
+ */
 function findHomeSettlement(point: LatLon, settlements: SourcePlace[]): SourcePlace | undefined {
   return minBy(settlements, (settlement) => remoteness(point, settlement));
 }
@@ -63,7 +75,8 @@ function nameArea(
   const [nearest] = neighbours;
   const parts =
     homes.length > 0 ? homes.map(({ label }) => label) : [nearest && `Near ${nearest.label}`];
-  // A town near a border may be in another state than its city, so it gives only its own.
+  // A town near a border may be in a different state from the nearest city, so a town uses only its
+  // own state.
   const state = place.kind === 'town' ? place.state : nearest?.state;
   const isInCity = homes.some(({ kind }) => kind === 'city');
   return {
@@ -74,7 +87,10 @@ function nameArea(
   };
 }
 
-/** Two branches in one locality each get a landmark. Of those still alike, the first is kept. */
+/**
+ * Adds a landmark to places that have the same name and area, such as two branches of a bank. If
+ * some are still identical, only the first is kept.
+ */
 function distinguishNamesakes(places: MapPlace[]): MapPlace[] {
   const landmarksNear = indexByPosition(places.filter(isLandmark), LANDMARK_WITHIN_KM);
   const bothLines = ({ label, area }: MapPlace): string => `${toSearchKey(label)} ${area}`;

@@ -2,7 +2,10 @@ import { distanceM, type LatLon, type Place } from '@humraah/contract';
 import type { Neighbour } from '../../dao/place-dao';
 import type { PlaceKind } from './map-place';
 
-/** Within this distance one is at the place, and beyond it only near. */
+/**
+ * A position within this distance takes the place's name. A position farther away is called "Near"
+ * the place.
+ */
 const AT_PLACE_M: Record<PlaceKind, number> = {
   city: 5000,
   town: 2000,
@@ -18,10 +21,16 @@ const AT_PLACE_M: Record<PlaceKind, number> = {
 
 const NEAR_PLACE_M = 40_000;
 
-/** A phone's position is seldom surer than this, so being nearer still counts for little. */
+/**
+ * A phone's position is seldom more accurate than this, so smaller differences in distance count
+ * for little.
+ */
 const GPS_ERROR_M = 15;
 
-/** Names a position after the neighbour that a driver would best know it by. It is never moved. */
+/**
+ * Names a position after the nearby place that a driver is most likely to know. The coordinates
+ * stay unchanged.
+ */
 export function namePosition({ lat, lon }: LatLon, neighbours: Neighbour[]): Place {
   const [best] = neighbours
     .map((place) => ({ place, awayM: distanceM({ lat, lon }, place) }))
@@ -36,7 +45,10 @@ export function namePosition({ lat, lon }: LatLon, neighbours: Neighbour[]): Pla
   return area ? { label, area, lat, lon } : { label, lat, lon };
 }
 
-/** A mall wins over a shop that is up to about seven times nearer. */
+/**
+ * Weighs distance against importance, and the lowest value wins. A mall beats a shop that is up to
+ * about seven times nearer.
+ */
 function obscurity({ place, awayM }: { place: Neighbour; awayM: number }): number {
   return (awayM + GPS_ERROR_M) / Math.min(place.importance, 0.6) ** 2;
 }

@@ -13,7 +13,10 @@ export type OsmElement = { id: number; tags?: OsmTags } & (
   | { type: 'relation'; members: { type: string; ref: number; role: string }[] }
 );
 
-/** The parser throws on a damaged block, which inside a stream would end the whole process. */
+/**
+ * Turns the parser's exception on a damaged block into a stream error. Uncaught, it would end the
+ * whole process.
+ */
 class OsmParser extends OSMTransform {
   override _transform(chunk: Buffer, encoding: BufferEncoding, next: TransformCallback): void {
     try {
@@ -29,7 +32,8 @@ export async function forEachElement(
   file: string,
   visit: (element: OsmElement) => void,
 ): Promise<void> {
-  // Handed another kind of file, the parser would hold all of it in memory before it gave up.
+  // The header is checked first, because the parser would load all of a wrong kind of file into
+  // memory before it failed.
   const opening = await text(createReadStream(file, { end: 32 }));
   if (!opening.includes('OSMHeader')) {
     throw new MapError(`${file} is not an OpenStreetMap extract in the .osm.pbf format.`);

@@ -6,7 +6,10 @@ export type PlaceDescription = Omit<SourcePlace, 'lat' | 'lon'>;
 
 type Rule = [key: string, values: string[] | 'any', kind: PlaceKind, importance: number];
 
-/** The first rule that fits decides. What fits none (a power line, a boundary) is no place. */
+/**
+ * The first rule that matches an element gives its kind and importance. An element that matches
+ * none, such as a power line or a boundary, is not a place.
+ */
 const RULES: Rule[] = [
   ['place', ['city'], 'city', 0.75],
   ['place', ['town'], 'town', 0.6],
@@ -50,7 +53,9 @@ const ALIAS_KEY = /^((alt|old|short|official|loc)_name(:en)?|iata)$/;
 /** A longer name is a description that a mapper put in the wrong tag. */
 const MAX_NAME_LENGTH = 90;
 
-/** What an OpenStreetMap element is to a rider, or undefined if nobody would ride to it. */
+/**
+ * Describes an OpenStreetMap element as a place, or returns undefined if nobody would ride to it.
+ */
 export function describePlace(tags: OsmTags): PlaceDescription | undefined {
   const [name] = splitNames(tags['name:en'] ?? tags.name);
   const rule = name && RULES.find((candidate) => fits(candidate, tags));
@@ -90,7 +95,10 @@ function readOtherNames(tags: OsmTags, kind: PlaceKind): string[] {
     .flatMap((key) => splitNames(tags[key]));
 }
 
-/** Stations and stops are mapped under their locality's bare name, which would confuse the two. */
+/**
+ * Adds "Bus Stop" or the kind of station to a name. These are often mapped under the bare name of
+ * their locality, and would be confused with it.
+ */
 function addKindToName(name: string, kind: PlaceKind, tags: OsmTags): string {
   if (!/[a-z]/i.test(name)) return name;
   if (kind === 'bus-stop' && !/\b(bus|stop)\b/i.test(name)) return `${name} Bus Stop`;

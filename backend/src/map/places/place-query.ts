@@ -2,17 +2,22 @@ import type { Correction } from '../../dao/place-dao';
 import { toSearchWords } from './search-words';
 
 export interface PlaceQuery {
-  /** As it was typed. */
+  /** The query exactly as it was typed. */
   text: string;
   key: string;
-  /** For each word, itself and its joins with a neighbour: "jaya nagar" may mean "jayanagar". */
+  /**
+   * Each word, followed by that word joined to its neighbours, because "jaya nagar" may mean
+   * "jayanagar".
+   */
   spellings: [word: string, ...joins: string[]][];
 }
 
-/** Words of an address that are not part of any name, and PIN codes. */
+/** Matches PIN codes, and the words of an address that are not part of any name. */
 const FILLER = /^(near|opp|opposite|behind|in|at|the|india|\d{6})$/;
 
-/** Further words would narrow nothing, and each one costs time. */
+/**
+ * Words beyond this many are ignored. They would not narrow the results, and each one costs time.
+ */
 const MAX_WORDS = 8;
 
 export function parsePlaceQuery(text: string): PlaceQuery {
@@ -26,7 +31,10 @@ export function parsePlaceQuery(text: string): PlaceQuery {
   };
 }
 
-/** The key of every run of neighbouring words, any of which may be a name within an address. */
+/**
+ * Lists the search key of every run of adjacent words, because any run in an address may be a
+ * place's name.
+ */
 export function listPhraseKeys({ spellings }: PlaceQuery): string[] {
   const words = spellings.map(([word]) => word);
   return words.flatMap((_, last) =>
@@ -34,13 +42,19 @@ export function listPhraseKeys({ spellings }: PlaceQuery): string[] {
   );
 }
 
-/** Numbers are never corrected, nor words so short that one edit would make any other. */
+/**
+ * Lists the words in which typos may be corrected. Numbers are left out, and so are words so short
+ * that one edit would turn them into many others.
+ */
 export function listCorrectableWords({ spellings, key }: PlaceQuery): string[] {
   const words = new Set([...spellings.map(([word]) => word), key]);
   return [...words].filter((word) => /^\D{4,30}$/.test(word));
 }
 
-/** A correction of the whole query, as "indra nagr" to "indiranagar", stands for every word. */
+/**
+ * Adds the corrections to each word's spellings. A correction of the whole query, such as "indra
+ * nagr" to "indiranagar", is added to every word.
+ */
 export function addCorrections(query: PlaceQuery, corrections: Correction[]): string[][] {
   return query.spellings.map((spellings) => {
     const own = corrections.filter(({ typed }) => typed === spellings[0] || typed === query.key);

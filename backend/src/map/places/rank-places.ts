@@ -6,7 +6,10 @@ export const MAX_RESULTS = 8;
 
 const PENALTY_PER_EDIT = 0.12;
 
-/** The best candidates by how well they match, how well known they are and how near. */
+/**
+ * Returns the best candidates, ranked by how well they match, how important they are and how near
+ * they are.
+ */
 export function rankPlaces(
   candidates: Candidate[],
   query: PlaceQuery,
@@ -17,7 +20,7 @@ export function rankPlaces(
     .sort((a, b) => b.score - a.score || a.place.id - b.place.id)
     .map(({ place }) => place);
 
-  // However small or far, the place with exactly this label stays on the list.
+  // A place whose label was typed exactly stays on the list, however small or far away it is.
   const best = ranked.slice(0, MAX_RESULTS);
   const exact = ranked.find(({ label }) => label === query.text);
   return exact && !best.includes(exact) ? best.with(-1, exact) : best;
@@ -26,12 +29,16 @@ export function rankPlaces(
 function scoreMatch(place: Candidate, query: PlaceQuery, corrections: Correction[]): number {
   const scoreName = (name: string): number =>
     Math.max(scorePhrase(name, query.key), scoreWords(name, query, corrections));
-  // Other names are not shown, so a part of one makes a puzzling result and counts for much less.
+  // Other names are not shown, so a partial match on one looks puzzling in the results. Squaring
+  // the score makes such a match count for much less.
   const otherScores = place.otherNames.map((name) => 0.95 * scoreName(name) ** 2);
   return Math.max(scoreName(place.label), ...otherScores);
 }
 
-/** 1 for the whole name, less for its beginning, and less again for a later word's. */
+/**
+ * Scores 1 if the whole name was typed, less for its beginning, and less again for the beginning of
+ * a later word.
+ */
 function scorePhrase(name: string, typedKey: string): number {
   const [key = '', ...laterKeys] = toKeysFromEachWord(name);
   if (key === typedKey) return 1;
@@ -41,7 +48,10 @@ function scorePhrase(name: string, typedKey: string): number {
   return laterKeys.some((later) => later.startsWith(typedKey)) ? 0.5 + 0.3 * typedShare : 0;
 }
 
-/** Up to 0.8, for a name all of whose words were typed, in any order and among other words. */
+/**
+ * Scores a name by the words of it that were typed, in any order and among other words. The highest
+ * score is 0.8.
+ */
 function scoreWords(name: string, query: PlaceQuery, corrections: Correction[]): number {
   const words = toSearchWords(name);
   const key = words.join('');

@@ -17,8 +17,9 @@ interface Multipolygon {
 }
 
 /**
- * An extract lists nodes before the ways that use them, and ways before relations. Reading it
- * again for just the ids that are wanted keeps millions of road nodes out of memory.
+ * Reads the named places of an extract in several passes. An extract lists nodes before the ways
+ * that use them, and ways before relations. Reading it again for only the ids that are needed keeps
+ * millions of road nodes out of memory.
  */
 export async function readOsmPlaces(
   file: string,
@@ -46,7 +47,8 @@ async function readNamedElements(
     if (element.type === 'node') {
       points.push({ ...description, lat: element.lat, lon: element.lon });
     } else if (element.type === 'way') {
-      // The middle of a bent street's corners is off the street; its middle node is on it.
+      // A street is placed at its middle node, because the average of a bent street's nodes lies
+      // off the street.
       const middle = Math.floor(element.refs.length / 2);
       const isStreet = description.kind === 'street';
       const nodeIds = isStreet ? element.refs.slice(middle, middle + 1) : element.refs;
@@ -85,7 +87,7 @@ async function locateShapes(file: string, shapes: Shape[]): Promise<SourcePlace[
   });
 
   return shapes.flatMap(({ description, nodeIds }) => {
-    // Clipping an extract drops the nodes beyond its edge.
+    // Some nodes may be missing, because clipping an extract drops those beyond its edge.
     const corners = [...new Set(nodeIds)].flatMap((id) => positions.get(id) ?? []);
     return corners.length > 0 ? { ...description, ...middleOf(corners) } : [];
   });

@@ -5,7 +5,7 @@ import { mergeDuplicates } from './merge-duplicates';
 import { nameAreas } from './name-areas';
 import { readOsmPlaces } from './read-osm-places';
 
-/** The places of an .osm.pbf extract, or with no file those of the starter map. */
+/** Reads the places of an .osm.pbf extract, or those of the starter map if no file is given. */
 export async function readPlaces(
   file?: string,
   onProgress: (message: string) => void = () => {},

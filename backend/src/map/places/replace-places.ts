@@ -3,7 +3,10 @@ import { replaceSearchIndex, vacuumPlaces } from '../../dao/place-dao';
 import type { MapPlace } from './map-place';
 import { buildSearchIndex } from './search-index';
 
-/** Searches see the old places until the new ones are all in, and keep them if this fails. */
+/**
+ * Replaces all places in one transaction. Searches see the old places until it commits, and still
+ * see them if it fails.
+ */
 export async function replacePlaces(db: Database, places: MapPlace[]): Promise<void> {
   const index = buildSearchIndex(places);
   await db.transaction((tx) => replaceSearchIndex(tx, index));

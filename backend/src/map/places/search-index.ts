@@ -24,10 +24,13 @@ export interface SearchIndex {
   centre: LatLon;
 }
 
-/** From this importance up, people run a name's words together: "electroniccity". */
+/**
+ * At or above this importance, a name is so familiar that people run its words together, as in
+ * "electroniccity".
+ */
 const HOUSEHOLD_NAME_IMPORTANCE = 0.6;
 
-/** The rows that the steps of a search look through. */
+/** Builds the rows of the tables that place search reads. */
 export function buildSearchIndex(mapPlaces: MapPlace[]): SearchIndex {
   const places = groupBy(mapPlaces, toAreaText)
     .flatMap((neighbours) => {
@@ -79,7 +82,10 @@ function listVocabulary(places: IndexedPlace[]): SearchIndex['words'] {
   return Array.from(importanceByWord, ([word, importance]) => ({ word, importance }));
 }
 
-/** The middle of the square, a tenth of a degree wide, that holds the most places. */
+/**
+ * Divides the map into squares a tenth of a degree wide, and returns the middle of the one with the
+ * most places.
+ */
 function findBusiestPoint(places: LatLon[]): LatLon {
   const squares = groupBy(places, ({ lat, lon }) => `${lat.toFixed(1)} ${lon.toFixed(1)}`);
   return middleOf(minBy(squares, (square) => -square.length) ?? places);

@@ -18,7 +18,9 @@ const DEVANAGARI_START = 0x900;
 const SCRIPT_BLOCK_SIZE = 0x80;
 const BENGALI_TO_MALAYALAM = /[\u0980-\u0d7f]/g;
 const NUKTA_OR_VIRAMA = /\u093c|\u094d/g;
-/** The short e and o of the southern scripts. Each one's long twin is the next code point. */
+/**
+ * Matches the short e and o of the southern scripts. The long form of each is the next code point.
+ */
 const SHORT_VOWEL = /\u090e|\u0912|\u0946|\u094a/g;
 
 /**
@@ -43,8 +45,9 @@ function removeAccents(text: string): string {
 }
 
 /**
- * The words by which names and queries are compared: "M.G. Rd" and "mg road" give the same ones.
- * They hold letters and digits only, so none of them means anything to LIKE or to a tsquery.
+ * Splits a name or query into normalised words, so that "M.G. Rd" and "mg road" give the same ones.
+ * The words hold only letters and digits, so they contain nothing that is special to LIKE or to a
+ * tsquery.
  */
 export function toSearchWords(text: string): string[] {
   const plain = foldIndianScripts(removeAccents(toWesternDigits(text)))
@@ -65,12 +68,16 @@ function joinInitials(words: string[]): string[] {
     .filter(Boolean);
 }
 
-/** A name without its spacing: "Indira Nagar" and "Indiranagar" have the same key. */
+/**
+ * Returns a name without its spacing, so that "Indira Nagar" and "Indiranagar" have the same key.
+ */
 export function toSearchKey(text: string): string {
   return toSearchWords(text).join('');
 }
 
-/** The name's key from each of its words on: "mgroadmetro", "roadmetro", "metro". */
+/**
+ * Returns one key starting at each word of a name, such as "mgroadmetro", "roadmetro" and "metro".
+ */
 export function toKeysFromEachWord(name: string): string[] {
   return toSearchWords(name).map((_, start, words) => words.slice(start).join(''));
 }
