@@ -39,8 +39,8 @@ interface PageOptions {
   rules: Rules;
 }
 
-export function renderPage(trip: SharedTrip | NoTrip, viewing: PageOptions): string {
-  const words = wordsIn[viewing.language];
+export function renderPage(trip: SharedTrip | NoTrip, options: PageOptions): string {
+  const words = wordsIn[options.language];
   const main =
     typeof trip === 'string'
       ? html`<main class="over">
@@ -48,10 +48,10 @@ export function renderPage(trip: SharedTrip | NoTrip, viewing: PageOptions): str
           <h1>${words[trip]}</h1>
           <p>${words.brand}</p>
         </main>`
-      : renderTrip(trip, viewing);
+      : renderTrip(trip, options);
 
   return html`<!doctype html>
-    <html lang="${viewing.language}">
+    <html lang="${options.language}">
       <head>
         <meta charset="utf-8" />
         <meta name="viewport" content="width=device-width, initial-scale=1" />
@@ -67,16 +67,16 @@ export function renderPage(trip: SharedTrip | NoTrip, viewing: PageOptions): str
     </html>`.source;
 }
 
-function renderTrip(trip: SharedTrip, viewing: PageOptions): Html {
-  const words = wordsIn[viewing.language];
-  const silenceS = trip.car ? differenceInSeconds(viewing.now, trip.car.at) : 0;
-  const isSilent = silenceS > viewing.rules.tracking.silentAfterS;
+function renderTrip(trip: SharedTrip, options: PageOptions): Html {
+  const words = wordsIn[options.language];
+  const silenceS = trip.car ? differenceInSeconds(options.now, trip.car.at) : 0;
+  const isSilent = silenceS > options.rules.tracking.silentAfterS;
   const signal = isSilent
     ? html`<span class="pill silent">${words.lastSeen(formatDuration(silenceS, words))}</span>`
     : html`<span class="pill">${words.live}</span>`;
   // The ETA is hidden while the car is silent, because a time worked out from an old position would
   // mislead.
-  const { headline, detail } = describeProgress(isSilent ? { ...trip, eta: null } : trip, viewing);
+  const { headline, detail } = describeProgress(isSilent ? { ...trip, eta: null } : trip, options);
 
   return html`<main>
     <header>${MARK}<b>${words.brand}</b>${trip.car && signal}</header>
