@@ -5,7 +5,7 @@ import { Card, Column, Divider, Text } from '@/components';
 import { t } from '@/i18n';
 import { PersonRow } from '@/features/trips';
 
-/** Who is driving, in what, and what they want passengers to know. */
+/** Shows the host, their vehicle and their note to passengers. */
 export function HostCard({
   ride,
   trailing,

@@ -17,11 +17,11 @@ const HEIGHT = 170;
 interface LegMapProps {
   ride: CarpoolRide;
   leg: RideMatch | null;
-  /** The leg as it was driven, shown in place of the planned one. */
+  /** When the driven route is given, it is shown in place of the planned one. */
   driven?: string | null;
 }
 
-/** A still map of the passenger's part of a ride, or of all of it when they have no part. */
+/** Draws a still map of the passenger's leg, or of the whole ride when there is no leg. */
 export function LegMap({ ride, leg, driven }: LegMapProps): ReactElement {
   const route = useMemo(
     () => (leg ? { stops: stopsOfLeg(ride, leg), polyline: driven ?? traceLeg(ride, leg) } : ride),
@@ -32,7 +32,7 @@ export function LegMap({ ride, leg, driven }: LegMapProps): ReactElement {
 
 export function traceLeg(ride: CarpoolRide, leg: RideMatch): string {
   const line = measureLine(decodePolyline(ride.polyline));
-  // Stop by stop, because a route can pass the same place twice.
+  // The distance is measured stop by stop, because a route can pass the same place twice.
   const measureTo = (stopIdx: number): number =>
     ride.stops
       .slice(1, stopIdx + 1)

@@ -9,7 +9,7 @@ export function openRide(ride: MatchedRide, { origin, destination }: Journey, se
   navigationRef.navigate('RideDetail', { rideId: ride.id, origin, destination, seats });
 }
 
-/** Goes back to the Carpool tab with this search: for today and one seat, unless told. */
+/** Goes back to the Carpool tab with this search, which defaults to today and one seat. */
 export function openRideSearch(search: Partial<RideSearch>): void {
   navigationRef.dispatch(StackActions.popTo('Tabs', { screen: 'Carpool', params: search }));
 }

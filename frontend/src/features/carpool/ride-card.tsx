@@ -11,7 +11,7 @@ import { describeBoarding, describeDeparture, describeLeaving } from './leg';
 import { openRide } from './open-carpool';
 import { SavingTag, SeatTags } from './ride-tags';
 
-/** A ride as one search found it. */
+/** Shows a ride in the search results, with the leg that matches the search. */
 export function RideCard({
   ride,
   search,

@@ -8,11 +8,11 @@ import { describeBoarding, describeLeaving, stopsOfLeg } from './leg';
 interface RideStopsProps {
   ride: CarpoolRide;
   compact?: boolean;
-  /** Shown under a stop, such as the people who board there. */
+  /** Renders extra content under a stop, such as the people who board there. */
   renderExtra?: (stopIdx: number) => ReactNode;
 }
 
-/** All of a ride's stops, with when the car is expected at each. */
+/** Lists all of a ride's stops, with the time at which the car is expected at each. */
 export function RideStops({ ride, compact, renderExtra }: RideStopsProps): ReactElement {
   const times = ride.stopTimes.map((at) => formatTime(at));
   const stops = ride.stops.map(({ label }, idx) => ({
@@ -23,7 +23,7 @@ export function RideStops({ ride, compact, renderExtra }: RideStopsProps): React
   return <RouteRail stops={stops} compact={compact} />;
 }
 
-/** One passenger's stops, with their times and the walk at each end. */
+/** Lists one passenger's stops, with their times and the walk at each end. */
 export function LegStops({ ride, leg }: { ride: CarpoolRide; leg: RideMatch }): ReactElement {
   const places = stopsOfLeg(ride, leg);
   const times = [leg.boardAt, ...ride.stopTimes.slice(leg.pickupIdx + 1)].map((at) =>

@@ -21,7 +21,7 @@ export function DurationTag({ leg }: { leg: RideMatch }): ReactElement {
   );
 }
 
-/** Nothing when these seats together cost as much as a taxi. */
+/** Shows the saving over a taxi, or nothing when the seats together cost as much. */
 export function SavingTag({
   leg,
   amountPaise,
@@ -54,7 +54,7 @@ export function SeatsLeftTag({ ride }: { ride: CarpoolRide }): ReactElement {
   );
 }
 
-/** The seats left, and the host's terms for taking them. */
+/** Shows how many seats are left and the host's terms for booking them. */
 export function SeatTags({ ride }: { ride: CarpoolRide }): ReactElement {
   return (
     <>

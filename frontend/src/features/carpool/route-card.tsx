@@ -14,7 +14,7 @@ interface RouteCardProps {
   children?: ReactNode;
 }
 
-/** The map, the day and the stops of a passenger's part of a ride. */
+/** Shows the map, day and stops of a passenger's leg of a ride. */
 export function RouteCard({ ride, leg, children }: RouteCardProps): ReactElement {
   const styles = useStyles();
   return (

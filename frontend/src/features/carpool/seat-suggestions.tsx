@@ -13,15 +13,15 @@ import { describeBoarding } from './leg';
 import { openRide } from './open-carpool';
 
 interface SeatSuggestionsProps {
-  /** The taxi's stops. */
+  /** These are the stops of the taxi trip. */
   stops: readonly Place[];
-  /** Null is now. */
+  /** The taxi leaves at this time, or now if it is null. */
   at?: string | null;
-  /** With the taxi's fare, only the best seat shows, with what it saves. */
+  /** When the taxi's fare is given, only the best ride is shown, with its saving. */
   farePaise?: number;
 }
 
-/** Carpool seats in place of a taxi. Draws nothing when there are none. */
+/** Suggests carpool rides in place of a taxi, or draws nothing when there are none. */
 export function SeatSuggestions({
   stops,
   at = null,

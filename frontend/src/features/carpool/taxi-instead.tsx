@@ -15,11 +15,11 @@ const CAR_WIDTH = 60;
 interface TaxiInsteadProps {
   journey: Journey;
   seats: number;
-  /** When they wanted to leave. A time that is near or past becomes now. */
+  /** The passenger wanted to leave at this time. If it is near or past, the taxi is for now. */
   at: Date;
 }
 
-/** A taxi for the same journey, priced, one tap from its quote. */
+/** Shows the price of a taxi for the same journey, and opens its quote on a tap. */
 export function TaxiInstead({ journey, seats, at }: TaxiInsteadProps): ReactElement {
   const rules = useRules();
   const verdict = judgePickupTime(rules, at, useNow(60_000));

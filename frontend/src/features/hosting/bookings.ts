@@ -30,7 +30,7 @@ export function sumToCollect(...bookings: Booking[]): number {
   return sumPaise(listPayments(bookings, 'seat', 'pending'));
 }
 
-/** Cash or UPI that the host took for a booking that then fell through. */
+/** Adds up the cash or UPI payments that the host must return for a booking that ended early. */
 export function sumToReturn(booking: Booking): number {
   const repayments = listPayments([booking], 'repayment', 'pending');
   return sumPaise(repayments.filter(({ payeeId }) => payeeId === booking.passengerId));
@@ -46,7 +46,7 @@ export function filterByVerdict(
   );
 }
 
-/** What these passengers have paid through the app, and straight to the host. */
+/** Adds up what these passengers paid through the app and what they paid the host directly. */
 export function sumPaid(bookings: Booking[]): { inAppPaise: number; directPaise: number } {
   const paid = listPayments(bookings.filter(hasSeats), 'seat', 'succeeded');
   const directPaise = sumPaise(paid.filter(({ method }) => isPaidDirectly(method)));

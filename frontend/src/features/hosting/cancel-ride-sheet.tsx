@@ -30,7 +30,8 @@ export function CancelRideSheet({
   visible,
   ...props
 }: CancelRideProps & { visible: boolean }): ReactElement {
-  // Kept out here, so that a typed reason outlives a sheet dismissed by mistake.
+  // The reason is held outside the sheet, so that it survives when the sheet is dismissed by
+  // mistake.
   const [reason, setReason] = useState('');
   return (
     <Sheet visible={visible} title={t('hosting.cancel.title')} onClose={props.onClose}>
@@ -100,7 +101,7 @@ function CancelRide({
   );
 }
 
-/** The server judges who has been carried by the pings that it has. */
+/** Sends the queued pings first, because the server uses them to judge who has been carried. */
 async function cancelAfterPings(input: InputOf<'cancelRide'>): Promise<CarpoolRide> {
   await flushPings();
   return api.cancelRide(input);

@@ -15,7 +15,9 @@ import { filterByVerdict, sumToCollect } from './bookings';
 import type { RideButtonProps } from './start-ride-button';
 import { namePassengers } from './wording';
 
-/** Before the host completes, names whoever was not seen to ride and whoever has yet to pay. */
+/**
+ * Asks the host to confirm, and names the passengers who were not seen to ride or have yet to pay.
+ */
 export function CompleteRideDialog({
   ride,
   onDone,
@@ -23,7 +25,7 @@ export function CompleteRideDialog({
 }: Pick<RideButtonProps, 'ride' | 'onDone'> & { onCancel: () => void }): ReactElement {
   const { denialWindowS } = useRules().carpool;
   const bookings = useRideBookings(ride.id).data ?? [];
-  // The server judges each seat by the pings that it has, so the queued ones go first.
+  // The server judges each booking by the pings that it has, so the queued pings are sent first.
   const verdicts = useSeatVerdicts(ride.id, flushPings);
   const complete = useAction(
     async () => {

@@ -4,7 +4,7 @@ import type { ReactElement } from 'react';
 import { RouteRail } from '@/components';
 import { formatTime } from '@/i18n/format';
 
-/** Where and when the host takes a passenger up, and sets them down. */
+/** Shows where and when the host picks a passenger up and drops them off. */
 export function PassengerEnds({ booking }: { booking: Booking }): ReactElement {
   const ends = [
     { label: booking.boardingPoint.label, time: formatTime(booking.boardAt) },

@@ -6,7 +6,7 @@ import { Notice } from '@/components';
 import { t } from '@/i18n';
 import { sumPaid } from './bookings';
 
-/** What ending these bookings gives back. Nothing is drawn if nobody has paid. */
+/** Says what is refunded if these bookings end, or draws nothing if nobody has paid. */
 export function RefundNotice({ bookings }: { bookings: Booking[] }): ReactElement | null {
   const { inAppPaise, directPaise } = sumPaid(bookings);
   const sentences = [

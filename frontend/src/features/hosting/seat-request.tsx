@@ -16,7 +16,7 @@ import { describeBooking, namePassengers } from './wording';
 
 const CLOCK_TICK_MS = 10_000;
 
-/** A request that waits for the host's answer. */
+/** Shows a booking request that waits for the host's answer. */
 export function SeatRequest({ booking }: { booking: Booking }): ReactElement {
   const isOnline = useIsOnline();
   const { id, expiresAt } = booking;

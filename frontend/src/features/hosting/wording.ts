@@ -4,7 +4,7 @@ import { t } from '@/i18n';
 import { formatDistance, formatDuration } from '@/i18n/format';
 import { firstNameOf, nameOf } from '@/features/trips/names';
 
-/** "146 km · 2 h 40 min" */
+/** Returns text such as "146 km · 2 h 40 min". */
 export function describeLength({
   distanceM,
   durationS,
@@ -12,7 +12,7 @@ export function describeLength({
   return `${formatDistance(distanceM)} · ${formatDuration(durationS)}`;
 }
 
-/** "2 seats · ₹600 · Cash" */
+/** Returns text such as "2 seats · ₹600 · Cash". */
 export function describeBooking({ seats, amountPaise, paymentMethod, payments }: Booking): string {
   // A passenger may have switched method since booking.
   const paid = payments.find(({ kind, status }) => kind === 'seat' && status !== 'failed');
@@ -20,7 +20,7 @@ export function describeBooking({ seats, amountPaise, paymentMethod, payments }:
   return [t('common.seats', { count: seats }), formatRupees(amountPaise), method].join(' · ');
 }
 
-/** "Asha, Imran" */
+/** Returns text such as "Asha, Imran". */
 export function namePassengers(...bookings: Booking[]): string {
   return bookings
     .map(({ passenger }) => firstNameOf(passenger.name) || nameOf(passenger))

@@ -3,7 +3,9 @@ import { useEffect } from 'react';
 import { navigationRef } from '@/router/navigation-ref';
 import { recoverPhoto } from '@/store/interrupted-photo';
 
-/** After Android has killed the app behind the camera, reopens the screen that wanted the photo. */
+/**
+ * Reopens the screen that asked for a photo if Android killed the app while the camera was open.
+ */
 export function ResumePhoto(): null {
   useEffect(() => void resume(), []);
   return null;

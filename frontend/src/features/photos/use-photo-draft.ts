@@ -9,15 +9,15 @@ export type PhotoProblem = Exclude<PhotoResult['status'], 'picked' | 'cancelled'
 export interface PhotoDraft {
   photo: PickedPhoto | null;
   problem: PhotoProblem | null;
-  /** How much of the upload has gone, from 0 to 1. */
+  /** The upload's progress runs from 0 to 1. */
   progress: number;
   pick: (source: PhotoSource) => void;
   discard: () => void;
-  /** The options for a call that uploads the photo. */
+  /** Returns the call options that make an upload report to `progress`. */
   trackUpload: () => CallOptions;
 }
 
-/** A photo between the camera and the server. */
+/** Holds a photo from when it is picked until it is uploaded. */
 export function usePhotoDraft(purpose: PhotoPurpose): PhotoDraft {
   const [photo, setPhoto] = useState(useRecoveredPhoto((recovered) => recovered.photo));
   const [problem, setProblem] = useState<PhotoProblem | null>(null);

@@ -9,7 +9,7 @@ interface UserAvatarProps {
   size?: number;
 }
 
-/** A user's portrait or initials, with the tick if their ID is verified. */
+/** Shows a user's portrait or initials, with a tick if their ID is verified. */
 export function UserAvatar({ user, size }: UserAvatarProps): ReactElement {
   return (
     <Avatar

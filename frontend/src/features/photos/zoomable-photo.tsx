@@ -21,7 +21,10 @@ interface ZoomablePhotoProps {
   label: string;
 }
 
-/** A document from edge to edge. As a Screen's `toolbar`, its gestures do not fight the scrolling. */
+/**
+ * Shows a document at full width. Pass it as a Screen's `toolbar`, so that its gestures do not
+ * conflict with scrolling.
+ */
 export function ZoomablePhoto({ source, label }: ZoomablePhotoProps): ReactElement {
   const styles = useStyles();
   const { width, height: screenHeight } = useWindowDimensions();

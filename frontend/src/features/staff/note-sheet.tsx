@@ -18,9 +18,11 @@ interface NoteSheetProps {
     'label' | 'multiline' | 'autoCapitalize' | 'autoCorrect' | 'keyboardType'
   >;
   schema?: z.ZodType<string, string>;
-  /** Given by a screen that keeps the unsent text, so that closing needs no question. */
+  /**
+   * A screen that keeps the unsent text passes it here, and the sheet then closes without asking.
+   */
   draft?: string;
-  /** Ready-made texts, each behind a chip. */
+  /** Each suggestion is a chip that fills the field with its text. */
   suggestions?: { label: string; text: string }[];
   confirmLabel: string;
   destructive?: boolean;
@@ -30,7 +32,7 @@ interface NoteSheetProps {
   onClose: (unsentText: string) => void;
 }
 
-/** A staff action that needs something written: a reason, an answer, a bank reference. */
+/** Asks for the text that an action needs, such as a reason or a bank reference, and sends it. */
 export function NoteSheet({
   schema = staffNoteSchema,
   draft,

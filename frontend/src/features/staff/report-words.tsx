@@ -11,7 +11,7 @@ interface ReportWordsProps {
   numberOfLines?: number;
 }
 
-/** Who reported what, and when. It goes inside a Card. */
+/** Shows who reported what, and when. It goes inside a Card. */
 export function ReportWords({ report, numberOfLines }: ReportWordsProps): ReactElement {
   const { cause, figures } = report;
   const text = cause ? report.text : report.text || t('staff.report.erased');

@@ -2,7 +2,10 @@ import type { DocType, Verification } from '@humraah/contract';
 
 import type { Papers } from '@/api/verification';
 
-/** A place on the checklist. An RC without a vehicle means that one has yet to be added. */
+/**
+ * A slot is one document on the checklist. A registration certificate has no `vehicleId` until a
+ * vehicle is added.
+ */
 export interface Slot {
   docType: DocType;
   vehicleId?: string;
@@ -17,7 +20,7 @@ export function findDocument(
   );
 }
 
-/** What the user should do next: mend a rejected document first, then send what is missing. */
+/** Returns the document to send next: a rejected one first, and then a missing one. */
 export function findNextSlot(papers: Papers): Slot | undefined {
   const vehicleIds = papers.vehicles.length > 0 ? papers.vehicles.map(({ id }) => id) : [undefined];
   const slots: Slot[] = [

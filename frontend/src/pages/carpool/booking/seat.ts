@@ -4,14 +4,14 @@ import type { Journey } from '@/api/carpool';
 import { nameOf } from '@/features/trips/names';
 import { t } from '@/i18n';
 
-/** A booking as its passenger sees it. */
+/** A passenger's booking is always shown together with its ride. */
 export interface Seat {
   booking: Booking;
   ride: CarpoolRide;
   journey: Journey;
 }
 
-/** What became of the money for a booking that ended early. */
+/** Says what happened to the money paid for a booking that ended early. */
 export function describeRefund({ booking: { payments }, ride }: Seat): string {
   const paid = payments.find(
     ({ kind, status }) => kind === 'seat' && (status === 'succeeded' || status === 'refunded'),

@@ -2,7 +2,7 @@ import { isOnOffer, type CarpoolRide, type User } from '@humraah/contract';
 
 export type Obstacle = 'own' | 'full' | 'id_needed' | 'off_route' | 'too_few_seats';
 
-/** Why this user cannot book these seats, if anything stands in the way. The server checks again. */
+/** Returns why this user cannot book these seats, or null if they can. The server checks again. */
 export function findObstacle(
   ride: CarpoolRide,
   me: User | undefined,

@@ -9,16 +9,16 @@ import type { ScreenProps } from '@/router/routes';
 import { useSession } from '@/store/session-store';
 import { isYetToLeave } from './find-obstacle';
 
-/** What the passenger wants of this ride. */
+/** The passenger chooses a journey and a number of seats. */
 export interface SeatWish extends Journey {
   seats: number;
 }
 
 interface RideDetail {
   query: UseQueryResult<CarpoolRide>;
-  /** Missing for a moment when the ride was opened from a link. */
+  /** This is undefined for a moment when the ride was opened from a link. */
   wish: SeatWish | undefined;
-  /** The booking that this user already has on the ride. */
+  /** This is set when the user already has a booking on the ride. */
   bookingId: string | undefined;
   isGone: boolean;
 }
@@ -35,7 +35,7 @@ export function useRideDetail({ navigation, route }: ScreenProps<'RideDetail'>):
     ({ passengerId, endedAt }) => passengerId === userId && !endedAt,
   );
 
-  // A link names no journey, so begin with an alert's that fits, or else with the whole ride.
+  // A link names no journey, so it is taken from a matching ride alert, or else is the whole ride.
   const needsJourney = !wish && !alerts.isFetching;
   const alert = alerts.data?.[0];
   useEffect(() => {

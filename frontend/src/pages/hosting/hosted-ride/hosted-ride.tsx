@@ -19,7 +19,7 @@ const VIEWS: Record<RideStatus, ComponentType<Hosted>> = {
   cancelled: Cancelled,
 };
 
-/** The view comes from the ride's status alone, so a relaunch finds the same one. */
+/** The ride's status alone picks the view, so the same view opens after a relaunch. */
 export function HostedRidePage({ route }: ScreenProps<'HostedRide'>): ReactElement {
   const ride = useRide(route.params.rideId);
   const bookings = useRideBookings(route.params.rideId);

@@ -2,10 +2,10 @@ import type { Booking, CarpoolRide, LatLon } from '@humraah/contract';
 
 import { t } from '@/i18n';
 
-/** A ride as its host has it. */
+/** A host's ride is always shown together with its bookings. */
 export interface Hosted {
   ride: CarpoolRide;
-  /** Every booking that it ever had, the ended ones too. */
+  /** The list includes bookings that have ended. */
   bookings: Booking[];
 }
 
@@ -13,7 +13,7 @@ export function boardsAt({ boardingPoint }: Booking, place: LatLon | undefined):
   return isSamePoint(boardingPoint, place);
 }
 
-/** Where people get in, or ask to, between the ride's stops. */
+/** Lists the booked or requested boarding points that lie between the ride's stops. */
 export function listBoardingPoints({ ride, bookings }: Hosted): LatLon[] {
   return bookings
     .filter((booking) => !booking.reason && !boardsAt(booking, ride.stops[booking.pickupIdx]))
@@ -26,13 +26,13 @@ export function isSamePoint(a: LatLon, b: LatLon | undefined): boolean {
 
 const SHOWN_REASONS = ['not_picked_up', 'never_came', 'host_late', 'did_not_ride'] as const;
 
-/** What became of one passenger on the road, if anything has yet. */
+/** Says whether a passenger was carried or left behind, or returns null while that is undecided. */
 export function describeOutcome({ reason, verdict }: Booking): string | null {
   const outcome = SHOWN_REASONS.find((shown) => shown === reason) ?? verdict;
   return outcome ? t(`hosting.outcome.${outcome}`) : null;
 }
 
-/** It ended because the whole ride was cancelled. */
+/** Tells whether the booking ended because the whole ride was cancelled. */
 export function wasCalledOff({ reason }: Booking): boolean {
   return reason === 'host_cancelled' || reason === 'ride_not_started';
 }

@@ -2,7 +2,7 @@ import type { Booking, CarpoolRide, Directions, Place } from '@humraah/contract'
 
 import { boardsAt, isSamePoint } from './hosted';
 
-/** Where the car halts next: one of the ride's stops, or a boarding point before it. */
+/** The car halts next at one of the ride's stops, or at a boarding point before that stop. */
 export interface NextCall {
   place: Place;
   isStop: boolean;
@@ -18,7 +18,8 @@ export function findNextCall(
   const stop = stops[nextStopIdx];
   if (!stop) return null;
 
-  // Only the directions know of boarding points, and of a stop that the car started beyond.
+  // The directions come first, because they include boarding points and skip a stop that the car
+  // started beyond.
   const { stop: place, stopIdx } = directions ?? { stop, stopIdx: nextStopIdx };
   const isStop = isSamePoint(place, stops[stopIdx]);
   return {

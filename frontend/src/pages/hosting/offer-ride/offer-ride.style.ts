@@ -17,7 +17,8 @@ export const useStyles = makeStyles(({ colors, radii, sizes, spacing }) => ({
     borderRadius: radii.md,
     borderColor: colors.outline,
   },
-  // Reaches into the card's padding, so that each day is a thumb wide on a small phone.
+  // The row extends into the card's padding, so that each day is wide enough to tap on a small
+  // phone.
   week: { flexDirection: 'row', marginHorizontal: -spacing.sm },
   weekday: { flex: 1, padding: 2, borderRadius: radii.full },
   weekdayDisc: {

@@ -17,7 +17,8 @@ export function OfferRidePage({ route, navigation }: ScreenProps<'OfferRide'>): 
   const papers = usePapers();
   const vehicles = papers.data?.vehicles.filter(({ status }) => status === 'approved') ?? [];
   const canHost = me.data?.verificationStatus === 'approved' && vehicles.length > 0;
-  // What the phone has stored may be from before an approval.
+  // Cached data may be older than an approval, so only a fresh reply sends the user to
+  // verification.
   const isUpToDate = [me, papers].every(({ isSuccess, isFetching }) => isSuccess && !isFetching);
   const needsVerification = isUpToDate && !canHost;
 

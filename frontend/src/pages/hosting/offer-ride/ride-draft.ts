@@ -15,22 +15,25 @@ import { addHours } from 'date-fns/addHours';
 import { serverNow } from '@/clock/server-clock';
 import { toTypedRupees } from '@/features/money/amount-schema';
 
-/** Leaves the middle of the back seat free. */
+/** Three passengers leave the middle of the back seat free. */
 const USUAL_SEATS = 3;
 const HALF_HOUR_MS = 1_800_000;
 
 export type Repeat = NonNullable<RideOffer['repeat']>;
 
-/** A ride as its form holds it. */
+/** The form holds these values while a ride is being offered or edited. */
 export interface RideDraft {
-  /** Null is an end that has yet to be chosen. */
+  /** An end of the route is null until it is chosen. */
   stops: (Place | null)[];
   departAt: string;
   repeat: Repeat | null;
   returnAt: string | null;
   vehicleId: string;
   seatsTotal: number;
-  /** In rupees, as typed. Until then it is null, and follows the route's suggestion. */
+  /**
+   * The price is in rupees, as typed. It is null until the host types, and the route's suggestion
+   * is used.
+   */
   price: string | null;
   instantBook: boolean;
   verifiedOnly: boolean;
@@ -67,7 +70,7 @@ export function toDraft(vehicles: Vehicle[], ride: CarpoolRide): RideDraft {
   };
 }
 
-/** The same ride at the same time tomorrow. */
+/** Returns a draft of the same ride at the same time tomorrow. */
 export function copyRide(vehicles: Vehicle[], ride: CarpoolRide): RideDraft {
   const { hour, minute } = istParts(new Date(ride.departAt));
   const tomorrow = istDate(addIstDays(serverNow(), 1));
@@ -81,7 +84,7 @@ function fitSeats(
   return { vehicleId: vehicle?.id ?? '', seatsTotal: Math.min(seats, countSeatsIn(vehicle)) };
 }
 
-/** How many passengers it can be offered to. */
+/** Returns how many seats of the vehicle can be offered to passengers. */
 export function countSeatsIn(vehicle: Vehicle | undefined): number {
   return vehicle ? Math.min(MAX_SEATS, vehicle.seats - 1) : MAX_SEATS;
 }
@@ -90,7 +93,7 @@ export function roundUpToHalfHour(moment: Date): string {
   return new Date(Math.ceil(moment.getTime() / HALF_HOUR_MS) * HALF_HOUR_MS).toISOString();
 }
 
-/** When each outward ride sets off, the first one too. */
+/** Lists the departure time of every outward ride, including the first. */
 export function listDepartures(departAt: string, repeat: Repeat | null): Date[] {
   const firstAt = new Date(departAt);
   return [0, ...listRepeatDays(firstAt, repeat ?? undefined)].map((day) =>

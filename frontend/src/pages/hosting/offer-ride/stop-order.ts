@@ -10,7 +10,7 @@ export function insertStop(
   return [...stops.slice(0, idx), place, ...stops.slice(idx)];
 }
 
-/** The index at which a new stop makes the shortest detour, as the crow flies. */
+/** Returns the index at which a new stop adds the shortest straight-line detour. */
 export function findBestSlot(stops: Place[], place: Place): number {
   const detoursM = stops.map((to, idx) => {
     const from = stops[idx - 1];

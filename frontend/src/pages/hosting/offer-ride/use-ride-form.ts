@@ -18,7 +18,7 @@ import { rideDraftSchema } from './ride-draft-schema';
 
 const FIXED_BY_BOOKINGS = ['stops', 'departAt', 'price'] as const;
 
-/** The field under which each of the server's refusals is shown. */
+/** Each of these refusals is shown under its field instead of in a toast. */
 const REFUSED_FIELDS: Partial<Record<RefusalCode, keyof RideDraft>> = {
   departure_past: 'departAt',
   departure_too_far: 'departAt',
@@ -32,7 +32,7 @@ const REFUSED_FIELDS: Partial<Record<RefusalCode, keyof RideDraft>> = {
 
 export type RideControl = Control<RideDraft, unknown, RideOffer>;
 
-/** What each card of the form is given. */
+/** Every section of the form receives these props. */
 export interface SectionProps {
   control: RideControl;
   plan: UseQueryResult<RidePlan>;
@@ -69,7 +69,8 @@ export function useRideForm(draft: RideDraft, edited?: CarpoolRide): RideFormSta
   const plan = useRidePlan({ stops, departAt });
   const rideCount = listDepartures(departAt, repeat).length * (returnAt ? 2 : 1);
 
-  // Another route allows other prices.
+  // The allowed prices depend on the route, so both fields are validated again when the range
+  // changes.
   const range = plan.data?.price;
   useEffect(() => {
     if (range) void trigger(['stops', 'price']);
@@ -101,7 +102,7 @@ export function useRideForm(draft: RideDraft, edited?: CarpoolRide): RideFormSta
     },
   );
 
-  // Leaves only after a render in which the question about unsaved changes is off.
+  // Navigating from an effect lets the unsaved-changes guard switch off first.
   const rideId = save.data?.id;
   const isEdit = edited !== undefined;
   useEffect(() => {

@@ -39,7 +39,7 @@ export function OfferedRidesPage({ route, navigation }: ScreenProps<'OfferedRide
       <PagedListView
         key={when}
         list={rides}
-        // The key keeps an open question from passing to another ride when a row is recycled.
+        // The key keeps an open dialog from passing to another ride when a row is recycled.
         renderItem={({ item }) => <OfferedRideCard key={item.id} ride={item} />}
         empty={
           <EmptyState

@@ -18,7 +18,7 @@ const formSchema = z.object({ name: nameSchema });
 interface ProfileForm {
   control: Control<{ name: string }>;
   draft: PhotoDraft;
-  /** The photo as it will be once saved. */
+  /** This previews the photo that the profile will have after saving. */
   portrait: ImageSource | null;
   removePortrait: () => void;
   hasUnsavedChanges: boolean;
@@ -41,7 +41,7 @@ export function useEditProfile(me: User): ProfileForm {
     else if (!keepsOldPhoto) await api.removePhoto();
   });
 
-  // Leaves only after a render in which the question about unsaved changes is off.
+  // Navigating from an effect lets the unsaved-changes guard switch off first.
   useEffect(() => {
     if (!save.isSuccess) return;
     showToast(t('profile.edit.saved'), { kind: 'success' });

@@ -17,7 +17,7 @@ export function ReviewReportPage({ navigation, route }: ScreenProps<'ReviewRepor
   const { id } = route.params;
   const query = useReportCase(id);
   const [isAnswering, setIsAnswering] = useState(false);
-  // Kept while the sheet is closed to look at the trip or to refund it.
+  // The unsent answer is kept while the sheet is closed to look at the trip or to refund it.
   const [draft, setDraft] = useState('');
 
   function backToQueue(): void {

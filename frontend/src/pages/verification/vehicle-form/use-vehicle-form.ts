@@ -52,7 +52,7 @@ export function useVehicleForm(vehicle?: Vehicle): VehicleForm {
   );
   const remove = useAction(api.removeVehicle);
 
-  // Leaves only after a render in which the question about unsaved changes is off.
+  // Navigating from an effect lets the unsaved-changes guard switch off first.
   const isDone = save.isSuccess || remove.isSuccess;
   const idNeedingRc = save.data?.status === 'none' ? save.data.id : undefined;
   useEffect(() => {

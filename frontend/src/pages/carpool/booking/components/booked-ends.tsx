@@ -4,7 +4,10 @@ import type { ReactElement } from 'react';
 import { RouteRail } from '@/components';
 import { formatDayTime } from '@/i18n/format';
 
-/** From the booking alone, because a ride's route can be edited once nobody is booked on it. */
+/**
+ * Reads both ends from the booking, because a ride's route can be edited once nobody is booked on
+ * it.
+ */
 export function BookedEnds({ booking }: { booking: Booking }): ReactElement {
   return (
     <RouteRail

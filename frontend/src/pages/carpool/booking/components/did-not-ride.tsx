@@ -13,7 +13,10 @@ import { t } from '@/i18n';
 import { formatDuration } from '@/i18n/format';
 import type { Seat } from '../seat';
 
-/** Asks a passenger whom the trace could not place in the car, or says that staff have their word. */
+/**
+ * Asks whether the passenger rode when the trace could not tell, or says that staff are checking
+ * their denial.
+ */
 export function RideQuestion({ seat }: { seat: Seat }): ReactElement | null {
   const { booking, ride } = seat;
   const leftS = useSecondsToDeny(booking);
@@ -33,7 +36,7 @@ export function RideQuestion({ seat }: { seat: Seat }): ReactElement | null {
   );
 }
 
-/** What the trace said, once it is no longer a question. */
+/** Shows the trace's verdict whenever `RideQuestion` is not asking about it. */
 export function VerdictNote({ seat }: { seat: Seat }): ReactElement | null {
   const { verdict, deniedAt } = seat.booking;
   const canDeny = useSecondsToDeny(seat.booking) > 0 && !deniedAt;

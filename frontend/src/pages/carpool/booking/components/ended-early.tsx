@@ -22,10 +22,12 @@ import { OtherRides } from './other-rides';
 import { PastHost } from './past-host';
 import { SeatTotal } from './seat-total';
 
-/** For this long past their boarding time, a passenger is taken to still need a way there. */
+/** Other rides and a taxi are suggested for this long after the boarding time. */
 const STILL_TRAVELLING_HOURS = 6;
 
-/** A rejected or cancelled booking: who ended it, what became of the money, and other ways to go. */
+/**
+ * Shows who rejected or cancelled a booking, what happened to the money, and other ways to travel.
+ */
 export function EndedEarly({ seat, reason }: { seat: Seat; reason: BookingReason }): ReactElement {
   const navigation = useNavigation();
   const now = useNow(60_000);

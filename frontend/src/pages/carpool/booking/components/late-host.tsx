@@ -12,7 +12,9 @@ import { formatTime } from '@/i18n/format';
 import type { Seat } from '../seat';
 import { CancelButton } from './cancel-button';
 
-/** A way out for a passenger whose host has set off, is late, and has not come by. */
+/**
+ * Lets a passenger cancel when the host has set off, is late and has not passed the boarding point.
+ */
 export function LateHost({ seat }: { seat: Seat }): ReactElement | null {
   const lateAt = hostLateAt(useRules(), seat.booking);
   return useNow(10_000) >= lateAt ? <CancelUnlessFetched seat={seat} /> : null;

@@ -24,7 +24,7 @@ import { LateHost } from './late-host';
 import { OwnStop } from './own-stop';
 import { SeatTotal } from './seat-total';
 
-/** From the host's setting off until the booking is completed. */
+/** Shows a booking from the start of its ride until it is completed. */
 export function Live({ seat }: { seat: Seat }): ReactElement {
   const { booking, ride } = seat;
   const [showsDetails, setShowsDetails] = useState(false);

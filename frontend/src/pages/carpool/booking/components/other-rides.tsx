@@ -13,7 +13,7 @@ const SHOWN_COUNT = 2;
 
 interface OtherRidesProps {
   search: RideSearch;
-  /** The booking that fell through. */
+  /** This is the booking that was rejected or cancelled. */
   lost: Pick<Booking, 'rideId' | 'boardAt'>;
 }
 

@@ -7,11 +7,11 @@ import { Column, IconButton, RouteRail, Row, StopDot, Text } from '@/components'
 import { openDirections } from '@/features/tracking/open-directions';
 import { t } from '@/i18n';
 
-/** Where to board until the car has passed that point, and then where to get off. */
+/** Shows the boarding point until the car has passed it, and then the drop-off stop. */
 export function OwnStop({ booking }: { booking: Booking }): ReactElement {
   const { rideId, boardingPoint, dropStop } = booking;
   const eta = useEta(rideId);
-  // With no word from the car, either end may be the one that matters.
+  // Without an ETA the car's position is unknown, so both ends are shown.
   if (!eta) return <RouteRail compact stops={[boardingPoint, dropStop]} />;
 
   const isWaiting = eta.target === 'pickup';

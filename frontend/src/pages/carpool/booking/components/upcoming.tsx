@@ -22,7 +22,7 @@ import type { Seat } from '../seat';
 import { CancelButton } from './cancel-button';
 import { SeatTotal } from './seat-total';
 
-/** A request or a confirmed booking, until the ride starts. */
+/** Shows a request or a confirmed booking until its ride starts. */
 export function Upcoming({ seat }: { seat: Seat }): ReactElement {
   const navigation = useNavigation();
   const { booking, ride } = seat;

@@ -7,7 +7,7 @@ import { device } from '@/device/current';
 import { getLanguage, t } from '@/i18n';
 import type { SearchForm } from '../use-search-form';
 
-/** The phone's own calendar, over the days for which a ride can be offered. */
+/** Opens the phone's calendar, limited to the days for which a ride can be offered. */
 export function DayPicker({
   form,
   onClose,

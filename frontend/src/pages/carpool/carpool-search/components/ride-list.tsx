@@ -16,7 +16,7 @@ import { t } from '@/i18n';
 import { formatDay } from '@/i18n/format';
 import { useStyles } from '../carpool-search.style';
 
-/** A search names no time, so a taxi for a later day starts out at this hour. */
+/** A search has no time of day, so a taxi suggested for a later day leaves at this hour. */
 const TAXI_HOUR = 9;
 
 interface RideListProps {
@@ -31,7 +31,7 @@ export function RideList({ search, onChangeSeats }: RideListProps): ReactElement
 
   return (
     <PagedListView
-      // Another day or journey starts at its first ride.
+      // A new key scrolls the list back to the top when the day or the journey changes.
       key={`${search.date} ${describeJourney(search)}`}
       list={rides}
       renderItem={({ item }) => (

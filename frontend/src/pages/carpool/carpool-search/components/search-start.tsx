@@ -19,7 +19,7 @@ import { HowItWorks } from './how-it-works';
 import { JourneyFields } from './journey-fields';
 import { RecentSearches } from './recent-searches';
 
-/** The tab until both ends of a journey are known. */
+/** Fills the Carpool tab until both ends of the journey are chosen. */
 export function SearchStart({ form }: { form: SearchForm }): ReactElement {
   const hasSearched = useRecentSearches().length > 0;
   return (

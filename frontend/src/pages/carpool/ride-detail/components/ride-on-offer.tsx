@@ -41,7 +41,7 @@ export function RideOnOffer({
   const obstacle = bookingId ? 'booked' : findObstacle(ride, me, wish.seats);
   const restOfRide = ride.match && describeRestOfRide(ride, ride.match);
 
-  /** Where to go when nothing on this screen can clear the obstacle. */
+  /** Returns the button that leads elsewhere when nothing on this screen can clear the obstacle. */
   function findWayOn(): Action | null {
     if (bookingId)
       return {
@@ -74,7 +74,8 @@ export function RideOnOffer({
     });
   }
 
-  // News of their own booking can arrive before its reply, and is no obstacle.
+  // The socket event for the user's own booking can arrive before the reply, and must not show as
+  // an obstacle.
   const wayOn = booking.isPending ? null : findWayOn();
   return (
     <Screen

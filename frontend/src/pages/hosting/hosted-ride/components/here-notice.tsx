@@ -11,7 +11,10 @@ import { isSamePoint } from '../hosted';
 
 const STILL_HERE_M = 250;
 
-/** Guidance moves on as soon as the car is near a place. This keeps its people in view until it leaves. */
+/**
+ * Guidance moves on as soon as the car nears a place, so this keeps that place's passengers in view
+ * until the car leaves.
+ */
 export function HereNotice({
   riding,
   guidance,

@@ -9,7 +9,7 @@ import { formatTime } from '@/i18n/format';
 
 const CLOCK_TICK_MS = 30_000;
 
-/** Warns of when a ride that should have left will be cancelled. */
+/** Tells a late host when the ride will be cancelled if they do not start it. */
 export function LateNotice({ departAt }: { departAt: string }): ReactElement | null {
   const { cancelUnstartedAfterS } = useRules().carpool;
   if (useNow(CLOCK_TICK_MS) < new Date(departAt)) return null;

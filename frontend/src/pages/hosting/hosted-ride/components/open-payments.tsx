@@ -4,7 +4,7 @@ import type { ReactElement } from 'react';
 import { PaymentPanel } from '@/features/money';
 import { isUnsettled } from '@/features/money/bills';
 
-/** What the host has yet to collect, confirm or hand back. */
+/** Lists the payments that the host has yet to collect, confirm or return. */
 export function OpenPayments({ bookings }: { bookings: Booking[] }): ReactElement {
   const payments = bookings.flatMap((booking) => booking.payments);
   return <PaymentPanel payments={payments.filter(isUnsettled)} />;

@@ -15,11 +15,11 @@ import type { Hosted } from '../hosted';
 
 interface PassengerSheet {
   open: (booking: Booking) => void;
-  /** Render this anywhere on the screen. */
+  /** The caller renders this element anywhere on its screen. */
   sheet: ReactElement | null;
 }
 
-/** One passenger's journey and payment, and what the host can do about them. */
+/** Provides a sheet with one passenger's journey and payment, and the host's actions on them. */
 export function usePassengerSheet({ ride, bookings }: Hosted): PassengerSheet {
   const [openId, setOpenId] = useState<string>();
   const booking = bookings.find(({ id }) => id === openId);

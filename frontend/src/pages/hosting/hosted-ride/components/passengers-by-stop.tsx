@@ -50,14 +50,16 @@ export function PassengersByStop({
   return <RideStops ride={ride} renderExtra={renderPeople} />;
 }
 
-/** They wanted to ride, and the host may still have something to say to them. */
+/**
+ * These passengers stay listed after their booking ends, so that the host can still contact them.
+ */
 function wasLeftBehind(booking: Booking): boolean {
   return describeOutcome(booking) !== null || wasCalledOff(booking);
 }
 
 interface PassengerRowProps {
   booking: Booking;
-  /** The stop that the row is shown under. */
+  /** The row is shown under this stop. */
   stop: LatLon | undefined;
   onPress: () => void;
 }

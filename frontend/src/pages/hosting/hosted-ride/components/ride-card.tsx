@@ -10,7 +10,7 @@ import { listBoardingPoints } from '../hosted';
 import { MAP_HEIGHT, useStyles } from '../hosted-ride.style';
 import { PassengersByStop, type PassengersByStopProps } from './passengers-by-stop';
 
-/** The map, the day, and the stops with who gets in and out. */
+/** Shows the ride's map, day and stops, with who gets in and out at each. */
 export function RideCard(props: PassengersByStopProps): ReactElement {
   const styles = useStyles();
   const { ride, bookings } = props;

@@ -15,16 +15,16 @@ import { t } from '@/i18n';
 import { useStyles } from '../hosted-ride.style';
 import { PassengersByStop, type PassengersByStopProps } from './passengers-by-stop';
 
-/** Complete becomes the main button only this near to the end. */
+/** The Complete button becomes the main one within this distance of the last stop. */
 const NEAR_THE_END_M = 500;
 
 interface RunningStepsProps extends PassengersByStopProps {
   guidance: Guidance;
-  /** False while someone waits to be picked up before the next stop. */
+  /** This is false while someone waits to be picked up before the next stop. */
   isStopNext: boolean;
 }
 
-/** The one large button for the next step, and the whole ride a tap away. */
+/** Shows one large button for the host's next step, and a button that opens the whole ride. */
 export function RunningSteps({
   ride,
   bookings,

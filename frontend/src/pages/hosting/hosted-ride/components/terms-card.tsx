@@ -9,7 +9,7 @@ import { UpiIdNeeded } from '@/features/money/upi-id-sheet';
 import { describeVehicle } from '@/features/trips/names';
 import { t } from '@/i18n';
 
-/** What passengers are offered. */
+/** Shows the price and terms that passengers are offered. */
 export function TermsCard({ ride }: { ride: CarpoolRide }): ReactElement {
   const lacksUpiId = useMe().data?.upiId === null;
   return (

@@ -17,7 +17,7 @@ const ROOM_FOR_HEADING = 48;
 
 const RevealContext = createContext<((field: View) => void) | null>(null);
 
-/** A long form, which scrolls to the `FieldAnchor` that react-hook-form finds wrong. */
+/** Scrolls a long form to the `FieldAnchor` of the field that react-hook-form finds invalid. */
 export function FormScreen({ children, ...screen }: ComponentProps<typeof Screen>): ReactElement {
   const styles = useStyles();
   const scrollRef = useRef<ScrollView>(null);

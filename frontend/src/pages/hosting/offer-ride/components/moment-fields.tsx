@@ -25,7 +25,7 @@ interface MomentFieldsProps {
   onChange: (value: string) => void;
 }
 
-/** A date beside a time, each of which opens the phone's own picker. */
+/** Shows a date field beside a time field. Each opens the phone's own picker. */
 export function MomentFields(moment: MomentFieldsProps): ReactElement {
   return (
     <>

@@ -15,7 +15,7 @@ interface MoreStopsProps {
   onChange: (stops: RideDraft['stops']) => void;
 }
 
-/** The places that the route passes, and a search for any other. */
+/** Suggests places along the route as stops, and offers a search for any other. */
 export function MoreStops({ stops, suggestions, onChange }: MoreStopsProps): ReactElement {
   const [isPicking, setIsPicking] = useState(false);
   if (stops.length - 2 >= MAX_STOPS_BETWEEN) {

@@ -16,7 +16,7 @@ import { TermsSection } from './terms-section';
 import { WhenSection } from './when-section';
 
 interface RideFormProps {
-  /** What the form starts with. */
+  /** The form starts with these values. */
   draft: RideDraft;
   vehicles: Vehicle[];
   edited?: CarpoolRide;

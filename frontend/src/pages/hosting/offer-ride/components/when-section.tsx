@@ -15,7 +15,7 @@ import { FieldAnchor } from './form-screen';
 import { MomentFields } from './moment-fields';
 import { RepeatFields } from './repeat-fields';
 
-/** A return is first set for this long after arriving. */
+/** The return ride is first suggested for this long after the outward ride arrives. */
 const WORKING_DAY_S = 8 * 3600;
 
 export function WhenSection({

@@ -5,7 +5,10 @@ import { useState, type ReactElement } from 'react';
 import { ChoiceRow, Column, MenuRow, Sheet } from '@/components';
 import { chooseLanguage, t, useLanguageStore } from '@/i18n';
 
-/** Each in its own script, so that someone who cannot read the current one finds theirs. */
+/**
+ * Each language is named in its own script, so that someone who cannot read the current one finds
+ * theirs.
+ */
 const NAMES: Record<Language, string> = { en: 'English', hi: 'हिन्दी' };
 const CHOICES = [null, ...LANGUAGES];
 

@@ -12,7 +12,7 @@ export function SignOutRow(): ReactElement {
   const isOnDuty = useDriverState().data?.online;
 
   function signOut(): void {
-    // With no signal this is lost, and the driver's silence stops the offers instead.
+    // If this is lost for lack of signal, offers still stop because the driver's pings do.
     if (isOnDuty) emit('driver:online', { online: false }).catch(() => undefined);
     void endSession();
   }

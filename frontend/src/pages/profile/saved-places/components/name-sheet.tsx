@@ -12,7 +12,7 @@ import { t } from '@/i18n';
 
 interface NameSheetProps {
   place: Place;
-  /** Saving under one of these would replace that place. */
+  /** Saving under one of these names would replace the place that has it. */
   takenNames: string[];
   onClose: () => void;
 }

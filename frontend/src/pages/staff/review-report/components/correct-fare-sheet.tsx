@@ -20,7 +20,7 @@ const schema = z.object({
 interface CorrectFareSheetProps {
   reportId: string;
   billedPaise: number;
-  /** The fare that the case's own figures point to, if they point to one. */
+  /** This is set when the trip's recorded figures suggest a fare. */
   suggestedPaise?: number;
   onClose: () => void;
 }

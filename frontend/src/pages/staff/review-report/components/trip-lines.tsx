@@ -9,7 +9,10 @@ import { makeStyles } from '@/theme';
 
 const MAP_HEIGHT = 160;
 
-/** The quoted line above the driven one. Both maps frame the same area, so that they compare. */
+/**
+ * Shows the quoted route above the driven one. Both maps frame the same area, so that they can be
+ * compared.
+ */
 export function TripLines({ trip }: Pick<ReportCase, 'trip'>): ReactElement {
   const styles = useStyles();
   const { stops, polyline, drivenPolyline } = trip;

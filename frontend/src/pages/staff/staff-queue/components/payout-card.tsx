@@ -35,7 +35,10 @@ export function PayoutCard(props: PayoutCardProps): ReactElement {
   );
 }
 
-/** The UPI ID shows only to whoever has claimed the transfer, so that two people cannot make it. */
+/**
+ * Only the staff member who claimed the transfer sees the UPI ID, so that two people cannot both
+ * send it.
+ */
 function NextStep({ payout, onClaim, onMarkSent, onRedirect }: PayoutCardProps): ReactElement {
   const staffId = useSession((session) => session.userId);
   const { upiId, claimedBy } = payout;

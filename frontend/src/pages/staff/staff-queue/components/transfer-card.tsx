@@ -11,7 +11,7 @@ interface TransferCardProps {
   name: string;
   caption: string;
   amountPaise: number;
-  /** The controls, which are left out when the money is the viewer's own. */
+  /** These controls are hidden when the money is the staff member's own. */
   children: ReactNode;
 }
 

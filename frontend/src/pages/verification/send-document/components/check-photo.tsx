@@ -29,7 +29,7 @@ export function CheckPhoto({ slot, photo, draft }: CheckPhotoProps): ReactElemen
     try {
       await withPhoto(photo).sendDocument(slot, draft.trackUpload());
     } catch (error) {
-      // An earlier try arrived, and only its answer was lost.
+      // This refusal means that an earlier upload arrived and only its reply was lost.
       if (!isRefusal(error, 'document_in_review')) throw error;
     }
   }

@@ -27,7 +27,7 @@ export function Guide({ docType }: { docType: DocType }): ReactElement {
   );
 }
 
-/** A card inside a viewfinder's corners. */
+/** Draws an ID card inside the corners of a viewfinder. */
 function FramedCard({ hasFace }: { hasFace: boolean }): ReactElement {
   const { colors } = useTheme();
   return (

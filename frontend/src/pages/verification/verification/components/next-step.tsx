@@ -17,7 +17,7 @@ export function NextDocumentButton({ papers, slot }: { papers: Papers; slot: Slo
   return <Button icon={Camera} label={t(`verification.${verb}.${slot.docType}`)} onPress={open} />;
 }
 
-/** Each takes the place of the finished checklist, so that going back does not return to it. */
+/** Each button replaces the finished checklist in the stack, so that going back skips it. */
 export function StartEarningButtons(): ReactElement {
   const navigation = useNavigation();
   return (
