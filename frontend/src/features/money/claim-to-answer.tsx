@@ -10,7 +10,7 @@ import { formatDayTime } from '@/i18n/format';
 import { Button } from '@/components/button';
 import { Notice } from '@/components/notice';
 import { OfflineReason } from '@/features/server-data/offline-reason';
-import { NoteSheet } from '@/features/staff/note-sheet';
+import { NoteSheet } from '@/features/server-data/note-sheet';
 import { Text } from '@/components/text';
 import type { BillProps } from './bills';
 

@@ -4,7 +4,7 @@ import type { ReactElement } from 'react';
 import { api } from '@/api/api';
 import { t } from '@/i18n';
 import { nameOf } from '@/features/trips/names';
-import { NoteSheet } from './note-sheet';
+import { NoteSheet } from '@/features/server-data/note-sheet';
 
 const CALLS = {
   clear: api.clearUser,

@@ -3,7 +3,7 @@ import type { ReactElement } from 'react';
 import type { TabProps } from '@/router/routes';
 import { SearchResults } from './components/search-results';
 import { SearchStart } from './components/search-start';
-import { useSearchForm } from './use-search-form';
+import { useSearchForm } from './use-carpool-search';
 
 export function CarpoolSearchPage(props: TabProps<'Carpool'>): ReactElement {
   const form = useSearchForm(props);

@@ -9,7 +9,7 @@ import { Cancelled } from './components/cancelled';
 import { Completed } from './components/completed';
 import { Running } from './components/running';
 import { Upcoming } from './components/upcoming';
-import type { Hosted } from './hosted';
+import type { Hosted } from './ride-with-bookings';
 
 const VIEWS: Record<RideStatus, ComponentType<Hosted>> = {
   open: Upcoming,

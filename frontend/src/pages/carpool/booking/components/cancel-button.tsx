@@ -7,7 +7,7 @@ import { useAction } from '@/api/use-action';
 import { Button, ConfirmDialog } from '@/components';
 import { nameOf } from '@/features/trips/names';
 import { t } from '@/i18n';
-import type { Seat } from '../seat';
+import type { Seat } from '../booked-ride';
 
 export function CancelButton({ seat: { booking, ride } }: { seat: Seat }): ReactElement {
   const [isAsking, setIsAsking] = useState(false);

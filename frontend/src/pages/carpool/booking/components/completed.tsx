@@ -23,11 +23,11 @@ import { RatingCard, ReportsSection, ShareReceiptButton } from '@/features/trips
 import { nameOf } from '@/features/trips/names';
 import { t } from '@/i18n';
 import { formatFullDate } from '@/i18n/format';
-import type { Seat } from '../seat';
+import type { Seat } from '../booked-ride';
 import { BookedEnds } from './booked-ends';
 import { RideQuestion, VerdictNote } from './did-not-ride';
 import { PastHost } from './past-host';
-import { SeatTotal } from './seat-total';
+import { SeatTotal } from './booking-total';
 
 export function Completed({ seat }: { seat: Seat }): ReactElement {
   const { booking, ride } = seat;

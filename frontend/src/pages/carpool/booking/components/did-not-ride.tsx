@@ -11,7 +11,7 @@ import { nameOf } from '@/features/trips/names';
 import { useNow } from '@/hooks/use-now';
 import { t } from '@/i18n';
 import { formatDuration } from '@/i18n/format';
-import type { Seat } from '../seat';
+import type { Seat } from '../booked-ride';
 
 /**
  * Asks whether the passenger rode when the trace could not tell, or says that staff are checking

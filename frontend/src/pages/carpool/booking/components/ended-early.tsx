@@ -16,11 +16,11 @@ import { ReportsSection } from '@/features/trips';
 import { nameOf } from '@/features/trips/names';
 import { useNow } from '@/hooks/use-now';
 import { t } from '@/i18n';
-import { describeRefund, type Seat } from '../seat';
+import { describeRefund, type Seat } from '../booked-ride';
 import { BookedEnds } from './booked-ends';
 import { OtherRides } from './other-rides';
 import { PastHost } from './past-host';
-import { SeatTotal } from './seat-total';
+import { SeatTotal } from './booking-total';
 
 /** Other rides and a taxi are suggested for this long after the boarding time. */
 const STILL_TRAVELLING_HOURS = 6;

@@ -9,7 +9,7 @@ import { nameOf } from '@/features/trips/names';
 import { useNow } from '@/hooks/use-now';
 import { t } from '@/i18n';
 import { formatTime } from '@/i18n/format';
-import type { Seat } from '../seat';
+import type { Seat } from '../booked-ride';
 import { CancelButton } from './cancel-button';
 
 /**

@@ -19,10 +19,10 @@ import { EtaHeadline, LastSeen, LiveMap, StopTimes } from '@/features/tracking';
 import { ChatButton, PersonRow, SafetyButton, ShareButton } from '@/features/trips';
 import { nameOf } from '@/features/trips/names';
 import { t } from '@/i18n';
-import type { Seat } from '../seat';
+import type { Seat } from '../booked-ride';
 import { LateHost } from './late-host';
 import { OwnStop } from './own-stop';
-import { SeatTotal } from './seat-total';
+import { SeatTotal } from './booking-total';
 
 /** Shows a booking from the start of its ride until it is completed. */
 export function Live({ seat }: { seat: Seat }): ReactElement {

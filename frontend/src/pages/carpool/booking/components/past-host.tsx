@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 
 import { Card } from '@/components';
 import { ChatButton, PersonRow } from '@/features/trips';
-import type { Seat } from '../seat';
+import type { Seat } from '../booked-ride';
 
 export function PastHost({ seat: { booking, ride } }: { seat: Seat }): ReactElement {
   return (

@@ -18,9 +18,9 @@ import { nameOf } from '@/features/trips/names';
 import { useNow } from '@/hooks/use-now';
 import { t, type TextKey } from '@/i18n';
 import { formatCountdown, formatDayTime } from '@/i18n/format';
-import type { Seat } from '../seat';
+import type { Seat } from '../booked-ride';
 import { CancelButton } from './cancel-button';
-import { SeatTotal } from './seat-total';
+import { SeatTotal } from './booking-total';
 
 /** Shows a request or a confirmed booking until its ride starts. */
 export function Upcoming({ seat }: { seat: Seat }): ReactElement {

@@ -10,7 +10,7 @@ import { Column, IconButton, MenuGroup, MenuRow, SectionTitle } from '@/componen
 import { describeJourney } from '@/features/carpool/leg';
 import { t } from '@/i18n';
 import { formatDay } from '@/i18n/format';
-import type { SearchForm } from '../use-search-form';
+import type { SearchForm } from '../use-carpool-search';
 
 interface AlertListProps {
   onChoose: SearchForm['change'];

@@ -5,7 +5,7 @@ import type { ReactElement } from 'react';
 import { useRules } from '@/api/config';
 import { device } from '@/device/current';
 import { getLanguage, t } from '@/i18n';
-import type { SearchForm } from '../use-search-form';
+import type { SearchForm } from '../use-carpool-search';
 
 /** Opens the phone's calendar, limited to the days for which a ride can be offered. */
 export function DayPicker({

@@ -7,7 +7,7 @@ import { IconButton, Row, Text, Touchable } from '@/components';
 import { t } from '@/i18n';
 import { formatDay, formatWeekday } from '@/i18n/format';
 import { useStyles } from '../carpool-search.style';
-import type { SearchForm } from '../use-search-form';
+import type { SearchForm } from '../use-carpool-search';
 import { DayPicker } from './day-picker';
 
 const DAY_COUNT = 6;

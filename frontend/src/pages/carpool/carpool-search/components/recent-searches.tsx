@@ -5,7 +5,7 @@ import { Column, MenuGroup, MenuRow, SectionTitle } from '@/components';
 import { describeJourney } from '@/features/carpool/leg';
 import { t } from '@/i18n';
 import { forgetRecentSearches, useRecentSearches } from '@/store/recent-searches-store';
-import type { SearchForm } from '../use-search-form';
+import type { SearchForm } from '../use-carpool-search';
 
 export function RecentSearches({ onChoose }: { onChoose: SearchForm['change'] }): ReactElement {
   const searches = useRecentSearches();

@@ -8,7 +8,7 @@ import { IconButton, Row, Screen } from '@/components';
 import { t } from '@/i18n';
 import { rememberSearch } from '@/store/recent-searches-store';
 import { useStyles } from '../carpool-search.style';
-import type { SearchForm } from '../use-search-form';
+import type { SearchForm } from '../use-carpool-search';
 import { DayStrip } from './day-strip';
 import { JourneyFields } from './journey-fields';
 import { RideList } from './ride-list';

@@ -11,7 +11,7 @@ import { formatDay } from '@/i18n/format';
 import { isSamePlace } from '@/store/recent-places-store';
 import { useRecentSearches } from '@/store/recent-searches-store';
 import { useStyles } from '../carpool-search.style';
-import type { SearchForm } from '../use-search-form';
+import type { SearchForm } from '../use-carpool-search';
 import { AlertList } from './alert-list';
 import { DayPicker } from './day-picker';
 import { HostShortcuts } from './host-shortcuts';

@@ -6,7 +6,7 @@ import { Card, Outcome, Screen } from '@/components';
 import { hasSeats } from '@/features/hosting/bookings';
 import { RatingCard, ReportsSection } from '@/features/trips';
 import { t } from '@/i18n';
-import { wasCalledOff, type Hosted } from '../hosted';
+import { wasCalledOff, type Hosted } from '../ride-with-bookings';
 import { EarningsLines } from './earnings-lines';
 import { OfferAgainButton } from './offer-again-button';
 import { OpenPayments } from './open-payments';

@@ -8,7 +8,7 @@ import { hasSeats, sumPaid, sumToCollect } from '@/features/hosting/bookings';
 import { RatingCard, ReportsSection } from '@/features/trips';
 import { t } from '@/i18n';
 import { formatFullDate } from '@/i18n/format';
-import type { Hosted } from '../hosted';
+import type { Hosted } from '../ride-with-bookings';
 import { EarningsLines } from './earnings-lines';
 import { HeldNotice } from './held-notice';
 import { OfferAgainButton } from './offer-again-button';

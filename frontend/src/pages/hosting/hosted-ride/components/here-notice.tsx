@@ -7,7 +7,7 @@ import { namePassengers } from '@/features/hosting/wording';
 import { useProgress, type Guidance } from '@/features/tracking/use-guidance';
 import { t } from '@/i18n';
 import { formatTime } from '@/i18n/format';
-import { isSamePoint } from '../hosted';
+import { isSamePoint } from '../ride-with-bookings';
 
 const STILL_HERE_M = 250;
 

@@ -11,7 +11,7 @@ import { describeBooking, namePassengers } from '@/features/hosting/wording';
 import { PaymentPanel } from '@/features/money';
 import { ChatButton, PersonRow, ReportsSection } from '@/features/trips';
 import { t } from '@/i18n';
-import type { Hosted } from '../hosted';
+import type { Hosted } from '../ride-with-bookings';
 
 interface PassengerSheet {
   open: (booking: Booking) => void;

@@ -6,7 +6,7 @@ import { RouteMap } from '@/features/places/route-map';
 import { TripStatusTag } from '@/features/trips';
 import { t } from '@/i18n';
 import { formatDay, formatTime } from '@/i18n/format';
-import { listBoardingPoints } from '../hosted';
+import { listBoardingPoints } from '../ride-with-bookings';
 import { MAP_HEIGHT, useStyles } from '../hosted-ride.style';
 import { PassengersByStop, type PassengersByStopProps } from './passengers-by-stop';
 

@@ -9,10 +9,10 @@ import { namePassengers } from '@/features/hosting/wording';
 import { GuidanceMap, TrackingReminder, TurnBanner, useGuidance } from '@/features/tracking';
 import { SafetyButton, ShareButton } from '@/features/trips';
 import { t } from '@/i18n';
-import type { Hosted } from '../hosted';
-import { findNextCall } from '../next-call';
+import type { Hosted } from '../ride-with-bookings';
+import { findNextCall } from '../next-waypoint';
 import { HereNotice } from './here-notice';
-import { NextCallHeading } from './next-call-heading';
+import { NextCallHeading } from './next-waypoint-heading';
 import { usePassengerSheet } from './passenger-sheet';
 import { RunningSteps } from './running-steps';
 

@@ -10,7 +10,7 @@ import { QueryView } from '@/features/server-data/query-view';
 import { awaitsAnswer } from '@/features/hosting/bookings';
 import { CancelRideSheet } from '@/features/hosting/cancel-ride-sheet';
 import { CompleteRideButton } from '@/features/hosting/complete-ride-button';
-import { SeatRequest } from '@/features/hosting/seat-request';
+import { SeatRequest } from '@/features/hosting/booking-request';
 import {
   StartHint,
   StartRideButton,

@@ -6,7 +6,7 @@ import { api } from '@/api/api';
 import { showFailure } from '@/api/describe-failure';
 import { useAction } from '@/api/use-action';
 import { Button, ConfirmDialog, Row, showToast } from '@/components';
-import { NoteSheet } from '@/features/staff/note-sheet';
+import { NoteSheet } from '@/features/server-data/note-sheet';
 import { t } from '@/i18n';
 
 const COMMON_REASONS = ['blurred', 'cutOff', 'mismatch', 'expired'] as const;

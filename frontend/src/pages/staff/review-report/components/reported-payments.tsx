@@ -12,7 +12,7 @@ import { api } from '@/api/api';
 import { Button, Card, Column, IconTile, Row, SectionTitle, Tag, Text } from '@/components';
 import { METHOD_ICONS } from '@/features/money/methods';
 import { nameKind, STATE_TONES } from '@/features/money/payment-words';
-import { NoteSheet } from '@/features/staff/note-sheet';
+import { NoteSheet } from '@/features/server-data/note-sheet';
 import { nameOf } from '@/features/trips/names';
 import { t } from '@/i18n';
 import { formatDayTime } from '@/i18n/format';

@@ -3,7 +3,7 @@ import { useState, type ReactElement } from 'react';
 
 import { api } from '@/api/api';
 import { ConfirmAction } from '@/features/server-data/confirm-action';
-import { NoteSheet } from '@/features/staff/note-sheet';
+import { NoteSheet } from '@/features/server-data/note-sheet';
 import { nameOf } from '@/features/trips/names';
 import { t } from '@/i18n';
 import { PayoutCard } from './payout-card';

@@ -3,7 +3,7 @@ import type { ReactElement } from 'react';
 
 import { api } from '@/api/api';
 import { Card } from '@/components';
-import { ReportWords } from '@/features/staff/report-words';
+import { ReportWords } from '@/features/staff/report-summary';
 import { QueueList } from './queue-list';
 
 export function ReportQueue(): ReactElement {

@@ -1,6 +1,6 @@
 import type { Booking, CarpoolRide, Directions, Place } from '@humraah/contract';
 
-import { boardsAt, isSamePoint } from './hosted';
+import { boardsAt, isSamePoint } from './ride-with-bookings';
 
 /** The car halts next at one of the ride's stops, or at a boarding point before that stop. */
 export interface NextCall {

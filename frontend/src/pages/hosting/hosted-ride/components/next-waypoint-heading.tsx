@@ -5,7 +5,7 @@ import { namePassengers } from '@/features/hosting/wording';
 import { MapsAppButton, TimeAndDistanceLeft, type Guidance } from '@/features/tracking';
 import { t } from '@/i18n';
 import { formatTime } from '@/i18n/format';
-import type { NextCall } from '../next-call';
+import type { NextCall } from '../next-waypoint';
 
 export function NextCallHeading({
   call,
