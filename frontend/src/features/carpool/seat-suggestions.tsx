@@ -32,8 +32,8 @@ export function SeatSuggestions({
   if (!origin || !destination || furtherStops.length > 0) return null;
 
   const journey = { origin, destination };
-  if (farePaise === undefined) return <PassingSeats journey={journey} at={at} />;
-  return <BestSeat journey={journey} at={at} farePaise={farePaise} />;
+  if (farePaise === undefined) return <PassingRides journey={journey} at={at} />;
+  return <BestRide journey={journey} at={at} farePaise={farePaise} />;
 }
 
 interface SeatsProps {
@@ -41,13 +41,13 @@ interface SeatsProps {
   at: string | null;
 }
 
-function BestSeat({
+function BestRide({
   journey,
   at,
   farePaise,
 }: SeatsProps & { farePaise: number }): ReactElement | null {
   const styles = useStyles();
-  const ride = useSeatSuggestions(journey, at).find((seat) => seat.pricePerSeatPaise < farePaise);
+  const ride = useSeatSuggestions(journey, at).find((match) => match.pricePerSeatPaise < farePaise);
   if (!ride) return null;
 
   const saving = formatRupees(farePaise - ride.pricePerSeatPaise);
@@ -67,7 +67,7 @@ function BestSeat({
   );
 }
 
-function PassingSeats({ journey, at }: SeatsProps): ReactElement | null {
+function PassingRides({ journey, at }: SeatsProps): ReactElement | null {
   const rides = useSeatSuggestions(journey, at);
   if (rides.length === 0) return null;
   return (

@@ -17,11 +17,11 @@ import { describeBooking, namePassengers } from './wording';
 const CLOCK_TICK_MS = 10_000;
 
 /** Shows a booking request that waits for the host's answer. */
-export function SeatRequest({ booking }: { booking: Booking }): ReactElement {
+export function BookingRequest({ booking }: { booking: Booking }): ReactElement {
   const isOnline = useIsOnline();
   const { id, expiresAt } = booking;
   const name = namePassengers(booking);
-  const accept = useAction(api.acceptBooking, { onSuccess: tellOutcome });
+  const accept = useAction(api.acceptBooking, { onSuccess: showOutcome });
   const reject = useAction(api.rejectBooking, {
     onSuccess: () => showToast(t('hosting.request.rejected', { name })),
   });
@@ -67,7 +67,7 @@ export function SeatRequest({ booking }: { booking: Booking }): ReactElement {
 }
 
 /** Accepting charges the passenger, which can take a while, or fail. */
-function tellOutcome(booking: Booking): void {
+function showOutcome(booking: Booking): void {
   const name = namePassengers(booking);
   if (booking.endedAt) showToast(t('hosting.request.paymentFailed', { name }), { kind: 'error' });
   else if (booking.isCharging) showToast(t('hosting.request.charging', { name }));

@@ -6,13 +6,13 @@ import { t } from '@/i18n';
 import { formatAgo } from '@/i18n/format';
 import { nameOf } from '@/features/trips/names';
 
-interface ReportWordsProps {
+interface ReportSummaryProps {
   report: OpenReport;
   numberOfLines?: number;
 }
 
 /** Shows who reported what, and when. It goes inside a Card. */
-export function ReportWords({ report, numberOfLines }: ReportWordsProps): ReactElement {
+export function ReportSummary({ report, numberOfLines }: ReportSummaryProps): ReactElement {
   const { cause, figures } = report;
   const text = cause ? report.text : report.text || t('staff.report.erased');
   return (

@@ -1,18 +1,16 @@
 import { formatRupees, isPaidDirectly, type Booking, type CarpoolRide } from '@humraah/contract';
 
-import type { Journey } from '@/api/carpool';
 import { nameOf } from '@/features/trips/names';
 import { t } from '@/i18n';
 
 /** A passenger's booking is always shown together with its ride. */
-export interface Seat {
+export interface BookedRide {
   booking: Booking;
   ride: CarpoolRide;
-  journey: Journey;
 }
 
 /** Says what happened to the money paid for a booking that ended early. */
-export function describeRefund({ booking: { payments }, ride }: Seat): string {
+export function describeRefund({ booking: { payments }, ride }: BookedRide): string {
   const paid = payments.find(
     ({ kind, status }) => kind === 'seat' && (status === 'succeeded' || status === 'refunded'),
   );

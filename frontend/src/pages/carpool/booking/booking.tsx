@@ -33,11 +33,13 @@ function BookingStage({ booking, journey }: { booking: Booking; journey: Journey
   const ride = query.data;
   if (!ride) return <Loading query={query} />;
 
-  const seat = { booking, ride, journey };
-  if (booking.reason) return <EndedEarly seat={seat} reason={booking.reason} />;
-  if (booking.status === 'completed') return <Completed seat={seat} />;
-  if (booking.status === 'confirmed' && ride.startedAt) return <Live seat={seat} />;
-  return <Upcoming seat={seat} />;
+  if (booking.reason)
+    return <EndedEarly booking={booking} ride={ride} journey={journey} reason={booking.reason} />;
+  if (booking.status === 'completed')
+    return <Completed booking={booking} ride={ride} journey={journey} />;
+  if (booking.status === 'confirmed' && ride.startedAt)
+    return <Live booking={booking} ride={ride} />;
+  return <Upcoming booking={booking} ride={ride} />;
 }
 
 function Loading({ query }: { query: UseQueryResult }): ReactElement {

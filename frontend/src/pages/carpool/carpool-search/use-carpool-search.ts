@@ -14,7 +14,7 @@ export interface SearchForm extends Partial<RideSearch> {
 }
 
 /** The search lives in the tab's params, so that any screen can open the tab with one. */
-export function useSearchForm({ navigation, route }: TabProps<'Carpool'>): SearchForm {
+export function useCarpoolSearch({ navigation, route }: TabProps<'Carpool'>): SearchForm {
   const today = istDate(useNow(60_000));
   const { origin, destination, date = today, seats = 1 } = route.params ?? {};
   const clear = useCallback(() => navigation.replaceParams({}), [navigation]);

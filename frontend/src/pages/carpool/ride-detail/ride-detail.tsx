@@ -11,10 +11,10 @@ import { RideOnOffer } from './components/ride-on-offer';
 import { useRideDetail } from './use-ride-detail';
 
 export function RideDetailPage(props: ScreenProps<'RideDetail'>): ReactElement {
-  const { query, wish, bookingId, isGone } = useRideDetail(props);
+  const { query, input, bookingId, isGone } = useRideDetail(props);
   const ride = query.data;
   const findAnother = (): void =>
-    openRideSearch({ ...wish, date: ride && istDate(new Date(ride.departAt)) });
+    openRideSearch({ ...input, date: ride && istDate(new Date(ride.departAt)) });
 
   if (isGone) {
     return (
@@ -28,7 +28,7 @@ export function RideDetailPage(props: ScreenProps<'RideDetail'>): ReactElement {
       </Screen>
     );
   }
-  if (!ride || !wish) {
+  if (!ride || !input) {
     return (
       <Screen title={t('carpool.ride.title')}>
         <QueryView query={query}>{() => <SkeletonList />}</QueryView>
@@ -39,7 +39,7 @@ export function RideDetailPage(props: ScreenProps<'RideDetail'>): ReactElement {
     <RideOnOffer
       key={ride.id}
       ride={ride}
-      wish={wish}
+      input={input}
       bookingId={bookingId}
       onChange={props.navigation.setParams}
       onFindAnother={findAnother}

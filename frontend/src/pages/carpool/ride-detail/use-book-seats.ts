@@ -21,10 +21,10 @@ export function useBookSeats(
     navigationRef.navigate('Booking', { bookingId: booking.id });
   }
 
-  function explain(error: Error): void {
+  function showError(error: Error): void {
     // The ride is refetched, and its footer then shows the old price and the new.
     if (!isRefusal(error, 'price_changed')) showFailure(error);
   }
 
-  return useAction(api.bookSeats, { onSuccess: showBooking, onError: explain });
+  return useAction(api.bookSeats, { onSuccess: showBooking, onError: showError });
 }

@@ -10,14 +10,14 @@ import { useSession } from '@/store/session-store';
 import { isYetToLeave } from './find-obstacle';
 
 /** The passenger chooses a journey and a number of seats. */
-export interface SeatWish extends Journey {
+export interface BookingInput extends Journey {
   seats: number;
 }
 
 interface RideDetail {
   query: UseQueryResult<CarpoolRide>;
   /** This is undefined for a moment when the ride was opened from a link. */
-  wish: SeatWish | undefined;
+  input: BookingInput | undefined;
   /** This is set when the user already has a booking on the ride. */
   bookingId: string | undefined;
   isGone: boolean;
@@ -25,10 +25,10 @@ interface RideDetail {
 
 export function useRideDetail({ navigation, route }: ScreenProps<'RideDetail'>): RideDetail {
   const { rideId, origin, destination, seats = 1 } = route.params;
-  const wish = origin && destination && { origin, destination, seats };
+  const input = origin && destination && { origin, destination, seats };
   const userId = useSession((session) => session.userId);
   const now = useNow(30_000);
-  const query = useRide(rideId, wish);
+  const query = useRide(rideId, input);
   const ride = query.data;
   const alerts = useRideAlerts(rideId);
   const booking = useRideBookings(rideId).data?.find(
@@ -36,7 +36,7 @@ export function useRideDetail({ navigation, route }: ScreenProps<'RideDetail'>):
   );
 
   // A link names no journey, so it is taken from a matching ride alert, or else is the whole ride.
-  const needsJourney = !wish && !alerts.isFetching;
+  const needsJourney = !input && !alerts.isFetching;
   const alert = alerts.data?.[0];
   useEffect(() => {
     if (!needsJourney || !ride) return;
@@ -49,5 +49,5 @@ export function useRideDetail({ navigation, route }: ScreenProps<'RideDetail'>):
 
   const isRefused = isRefusal(query.error, 'ride_gone') || isRefusal(query.error, 'not_found');
   const isOver = ride !== undefined && !isYetToLeave(ride, now) && !ride.hosting && !booking;
-  return { query, wish, bookingId: booking?.id, isGone: isRefused || isOver };
+  return { query, input, bookingId: booking?.id, isGone: isRefused || isOver };
 }

@@ -9,9 +9,9 @@ import { Cancelled } from './components/cancelled';
 import { Completed } from './components/completed';
 import { Running } from './components/running';
 import { Upcoming } from './components/upcoming';
-import type { Hosted } from './ride-with-bookings';
+import type { RideWithBookings } from './ride-with-bookings';
 
-const VIEWS: Record<RideStatus, ComponentType<Hosted>> = {
+const VIEWS: Record<RideStatus, ComponentType<RideWithBookings>> = {
   open: Upcoming,
   full: Upcoming,
   started: Running,

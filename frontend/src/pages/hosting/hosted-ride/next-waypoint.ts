@@ -3,18 +3,18 @@ import type { Booking, CarpoolRide, Directions, Place } from '@humraah/contract'
 import { boardsAt, isSamePoint } from './ride-with-bookings';
 
 /** The car halts next at one of the ride's stops, or at a boarding point before that stop. */
-export interface NextCall {
+export interface NextWaypoint {
   place: Place;
   isStop: boolean;
   boarding: Booking[];
   leaving: Booking[];
 }
 
-export function findNextCall(
+export function findNextWaypoint(
   { stops, nextStopIdx }: CarpoolRide,
   riding: Booking[],
   directions: Directions | null,
-): NextCall | null {
+): NextWaypoint | null {
   const stop = stops[nextStopIdx];
   if (!stop) return null;
 

@@ -3,7 +3,7 @@ import type { Booking, CarpoolRide, LatLon } from '@humraah/contract';
 import { t } from '@/i18n';
 
 /** A host's ride is always shown together with its bookings. */
-export interface Hosted {
+export interface RideWithBookings {
   ride: CarpoolRide;
   /** The list includes bookings that have ended. */
   bookings: Booking[];
@@ -14,7 +14,7 @@ export function boardsAt({ boardingPoint }: Booking, place: LatLon | undefined):
 }
 
 /** Lists the booked or requested boarding points that lie between the ride's stops. */
-export function listBoardingPoints({ ride, bookings }: Hosted): LatLon[] {
+export function listBoardingPoints({ ride, bookings }: RideWithBookings): LatLon[] {
   return bookings
     .filter((booking) => !booking.reason && !boardsAt(booking, ride.stops[booking.pickupIdx]))
     .map(({ boardingPoint }) => boardingPoint);

@@ -11,7 +11,7 @@ export function insertStop(
 }
 
 /** Returns the index at which a new stop adds the shortest straight-line detour. */
-export function findBestSlot(stops: Place[], place: Place): number {
+export function findBestStopIdx(stops: Place[], place: Place): number {
   const detoursM = stops.map((to, idx) => {
     const from = stops[idx - 1];
     return from ? distanceM(from, place) + distanceM(place, to) - distanceM(from, to) : Infinity;

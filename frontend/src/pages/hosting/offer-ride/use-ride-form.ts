@@ -81,7 +81,7 @@ export function useRideForm(draft: RideDraft, edited?: CarpoolRide): RideFormSta
     if (isFixed) FIXED_BY_BOOKINGS.forEach((field) => resetField(field));
   }, [isFixed, resetField]);
 
-  function explain(error: Error): void {
+  function showError(error: Error): void {
     const field = isRefusal(error) ? REFUSED_FIELDS[error.code] : undefined;
     if (field) setError(field, { message: describeFailure(error) }, { shouldFocus: true });
     else showFailure(error);
@@ -90,7 +90,7 @@ export function useRideForm(draft: RideDraft, edited?: CarpoolRide): RideFormSta
     (offer: RideOffer) =>
       edited ? api.changeRide({ ...offer, id: edited.id }) : api.offerRide(offer),
     {
-      onError: explain,
+      onError: showError,
       onSuccess: (ride) => {
         setHostedRide(ride);
         device().haptics.play('success');

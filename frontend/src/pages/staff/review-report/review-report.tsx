@@ -5,7 +5,7 @@ import { useReportCase } from '@/api/staff';
 import { Button, Card, Notice, Screen } from '@/components';
 import { QueryView } from '@/features/server-data/query-view';
 import { NoteSheet } from '@/features/server-data/note-sheet';
-import { ReportWords } from '@/features/staff/report-summary';
+import { ReportSummary } from '@/features/staff/report-summary';
 import { nameOf } from '@/features/trips/names';
 import { t } from '@/i18n';
 import type { ScreenProps } from '@/router/routes';
@@ -38,7 +38,7 @@ export function ReviewReportPage({ navigation, route }: ScreenProps<'ReviewRepor
         {(report) => (
           <>
             <Card>
-              <ReportWords report={report} />
+              <ReportSummary report={report} />
               {report.answer ? (
                 <Notice tone="brand" title={t('staff.report.answered')} message={report.answer} />
               ) : null}

@@ -40,7 +40,7 @@ export function useVehicleForm(vehicle?: Vehicle): VehicleForm {
     defaultValues: vehicle ? { ...vehicle, plate: formatPlate(vehicle.plate) } : BLANK,
   });
 
-  function explain(error: Error): void {
+  function showError(error: Error): void {
     if (isRefusal(error, 'vehicle_already_added')) {
       setError('plate', { message: describeFailure(error) }, { shouldFocus: true });
     } else showFailure(error);
@@ -48,7 +48,7 @@ export function useVehicleForm(vehicle?: Vehicle): VehicleForm {
   const save = useAction(
     (details: VehicleDetails) =>
       vehicle ? api.changeVehicle({ ...details, id: vehicle.id }) : api.addVehicle(details),
-    { onError: explain },
+    { onError: showError },
   );
   const remove = useAction(api.removeVehicle);
 

@@ -1,12 +1,12 @@
 import { useNavigation } from '@react-navigation/native';
 
-import type { Slot } from '@/features/verification/checklist';
+import type { DocumentSlot } from '@/features/verification/checklist';
 
-export function lacksVehicle({ docType, vehicleId }: Slot): boolean {
+export function lacksVehicle({ docType, vehicleId }: DocumentSlot): boolean {
   return docType === 'vehicle_rc' && !vehicleId;
 }
 
-export function useOpenSlot(slot: Slot): () => void {
+export function useOpenSlot(slot: DocumentSlot): () => void {
   const navigation = useNavigation();
   return () =>
     lacksVehicle(slot)

@@ -5,7 +5,7 @@ import { DetailRow } from '@/components';
 import { describeSeats } from '@/features/carpool/leg';
 import { t } from '@/i18n';
 
-export function SeatTotal({ booking }: { booking: Booking }): ReactElement {
+export function BookingTotal({ booking }: { booking: Booking }): ReactElement {
   const { seats, amountPaise } = booking;
   return (
     <DetailRow

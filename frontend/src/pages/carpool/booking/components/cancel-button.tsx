@@ -7,9 +7,9 @@ import { useAction } from '@/api/use-action';
 import { Button, ConfirmDialog } from '@/components';
 import { nameOf } from '@/features/trips/names';
 import { t } from '@/i18n';
-import type { Seat } from '../booked-ride';
+import type { BookedRide } from '../booked-ride';
 
-export function CancelButton({ seat: { booking, ride } }: { seat: Seat }): ReactElement {
+export function CancelButton({ booking, ride }: BookedRide): ReactElement {
   const [isAsking, setIsAsking] = useState(false);
   const cancel = useAction(api.cancelBooking, {
     onError(error) {

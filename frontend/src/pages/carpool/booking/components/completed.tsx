@@ -2,6 +2,7 @@ import { formatRupees } from '@humraah/contract';
 import Check from 'lucide-react-native/icons/check';
 import type { ReactElement } from 'react';
 
+import type { Journey } from '@/api/carpool';
 import { refreshQueries } from '@/api/query-client';
 import {
   AnnouncedText,
@@ -23,15 +24,18 @@ import { RatingCard, ReportsSection, ShareReceiptButton } from '@/features/trips
 import { nameOf } from '@/features/trips/names';
 import { t } from '@/i18n';
 import { formatFullDate } from '@/i18n/format';
-import type { Seat } from '../booked-ride';
+import type { BookedRide } from '../booked-ride';
 import { BookedEnds } from './booked-ends';
 import { RideQuestion, VerdictNote } from './did-not-ride';
 import { PastHost } from './past-host';
-import { SeatTotal } from './booking-total';
+import { BookingTotal } from './booking-total';
 
-export function Completed({ seat }: { seat: Seat }): ReactElement {
-  const { booking, ride } = seat;
-  const { origin, destination } = seat.journey;
+interface CompletedProps extends BookedRide {
+  journey: Journey;
+}
+
+export function Completed({ booking, ride, journey }: CompletedProps): ReactElement {
+  const { origin, destination } = journey;
   const { id, seats, amountPaise, payments } = booking;
   const receipt = {
     id,
@@ -68,7 +72,7 @@ export function Completed({ seat }: { seat: Seat }): ReactElement {
         </Row>
       }
     >
-      <RideQuestion seat={seat} />
+      <RideQuestion booking={booking} ride={ride} />
       {isUnpaid && paymentPanel}
       <Ticket
         head={
@@ -85,15 +89,15 @@ export function Completed({ seat }: { seat: Seat }): ReactElement {
       >
         <BookedEnds booking={booking} />
         <Divider />
-        <SeatTotal booking={booking} />
+        <BookingTotal booking={booking} />
       </Ticket>
       <RatingCard tripRef={id} />
       {!isUnpaid && paymentPanel}
       <Card padded={false}>
         <LegMap ride={ride} leg={booking} driven={ride.drivenPolyline} />
       </Card>
-      <VerdictNote seat={seat} />
-      <PastHost seat={seat} />
+      <VerdictNote booking={booking} ride={ride} />
+      <PastHost booking={booking} ride={ride} />
       <ShareReceiptButton receipt={receipt} />
       <ReportsSection tripRef={id} />
     </Screen>

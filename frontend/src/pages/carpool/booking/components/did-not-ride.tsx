@@ -11,14 +11,13 @@ import { nameOf } from '@/features/trips/names';
 import { useNow } from '@/hooks/use-now';
 import { t } from '@/i18n';
 import { formatDuration } from '@/i18n/format';
-import type { Seat } from '../booked-ride';
+import type { BookedRide } from '../booked-ride';
 
 /**
  * Asks whether the passenger rode when the trace could not tell, or says that staff are checking
  * their denial.
  */
-export function RideQuestion({ seat }: { seat: Seat }): ReactElement | null {
-  const { booking, ride } = seat;
+export function RideQuestion({ booking, ride }: BookedRide): ReactElement | null {
   const leftS = useSecondsToDeny(booking);
   const [isAsking, setIsAsking] = useState(false);
   if (booking.deniedAt) return <Notice message={t('carpool.denial.withStaff')} />;
@@ -31,15 +30,17 @@ export function RideQuestion({ seat }: { seat: Seat }): ReactElement | null {
         message={t('carpool.denial.until', { duration: formatDuration(leftS) })}
         action={{ label: t('carpool.denial.open'), onPress: () => setIsAsking(true) }}
       />
-      {isAsking && <DenialDialog seat={seat} onClose={() => setIsAsking(false)} />}
+      {isAsking && (
+        <DenialDialog booking={booking} ride={ride} onClose={() => setIsAsking(false)} />
+      )}
     </>
   );
 }
 
 /** Shows the trace's verdict whenever `RideQuestion` is not asking about it. */
-export function VerdictNote({ seat }: { seat: Seat }): ReactElement | null {
-  const { verdict, deniedAt } = seat.booking;
-  const canDeny = useSecondsToDeny(seat.booking) > 0 && !deniedAt;
+export function VerdictNote({ booking, ride }: BookedRide): ReactElement | null {
+  const { verdict, deniedAt } = booking;
+  const canDeny = useSecondsToDeny(booking) > 0 && !deniedAt;
   const [isAsking, setIsAsking] = useState(false);
   if (verdict !== 'carried' && (verdict !== 'unknown' || canDeny)) return null;
   const deny = { label: t('carpool.denial.open'), onPress: () => setIsAsking(true) };
@@ -50,13 +51,18 @@ export function VerdictNote({ seat }: { seat: Seat }): ReactElement | null {
         message={t(`carpool.verdict.${verdict}`)}
         action={canDeny ? deny : undefined}
       />
-      {isAsking && <DenialDialog seat={seat} onClose={() => setIsAsking(false)} />}
+      {isAsking && (
+        <DenialDialog booking={booking} ride={ride} onClose={() => setIsAsking(false)} />
+      )}
     </>
   );
 }
 
-function DenialDialog({ seat, onClose }: { seat: Seat; onClose: () => void }): ReactElement {
-  const { booking, ride } = seat;
+function DenialDialog({
+  booking,
+  ride,
+  onClose,
+}: BookedRide & { onClose: () => void }): ReactElement {
   const days = Math.round(useRules().carpool.oneDenialEveryS / secondsInDay);
   const words = booking.verdict === 'unknown' ? 'unknown' : 'carried';
   return (

@@ -7,6 +7,7 @@ import IndianRupee from 'lucide-react-native/icons/indian-rupee';
 import MapPin from 'lucide-react-native/icons/map-pin';
 import type { ReactElement } from 'react';
 
+import type { Journey } from '@/api/carpool';
 import { refreshQueries } from '@/api/query-client';
 import { Button, Card, Divider, Notice, Outcome, Screen, SectionTitle } from '@/components';
 import { openRideSearch } from '@/features/carpool/open-carpool';
@@ -16,28 +17,32 @@ import { ReportsSection } from '@/features/trips';
 import { nameOf } from '@/features/trips/names';
 import { useNow } from '@/hooks/use-now';
 import { t } from '@/i18n';
-import { describeRefund, type Seat } from '../booked-ride';
+import { describeRefund, type BookedRide } from '../booked-ride';
 import { BookedEnds } from './booked-ends';
 import { OtherRides } from './other-rides';
 import { PastHost } from './past-host';
-import { SeatTotal } from './booking-total';
+import { BookingTotal } from './booking-total';
 
 /** Other rides and a taxi are suggested for this long after the boarding time. */
 const STILL_TRAVELLING_HOURS = 6;
 
+interface EndedEarlyProps extends BookedRide {
+  journey: Journey;
+  reason: BookingReason;
+}
+
 /**
  * Shows who rejected or cancelled a booking, what happened to the money, and other ways to travel.
  */
-export function EndedEarly({ seat, reason }: { seat: Seat; reason: BookingReason }): ReactElement {
+export function EndedEarly({ booking, ride, journey, reason }: EndedEarlyProps): ReactElement {
   const navigation = useNavigation();
   const now = useNow(60_000);
-  const { booking, ride } = seat;
   const { strandedPlace } = booking;
-  const journey = { ...seat.journey, origin: strandedPlace ?? seat.journey.origin };
+  const remaining = { ...journey, origin: strandedPlace ?? journey.origin };
   const leaveAt = strandedPlace && booking.endedAt ? booking.endedAt : booking.boardAt;
-  const wish = { ...journey, seats: booking.seats };
-  const search = { ...wish, date: istDate(max([leaveAt, now])) };
-  const needsAWay = now < addHours(leaveAt, STILL_TRAVELLING_HOURS);
+  const input = { ...remaining, seats: booking.seats };
+  const search = { ...input, date: istDate(max([leaveAt, now])) };
+  const needsAlternatives = now < addHours(leaveAt, STILL_TRAVELLING_HOURS);
   const canPayAgain = reason === 'payment_failed' && ride.status === 'open';
   return (
     <Screen
@@ -47,16 +52,16 @@ export function EndedEarly({ seat, reason }: { seat: Seat; reason: BookingReason
         canPayAgain ? (
           <Button
             label={t('carpool.booking.payAnotherWay')}
-            onPress={() => navigation.navigate('RideDetail', { rideId: ride.id, ...wish })}
+            onPress={() => navigation.navigate('RideDetail', { rideId: ride.id, ...input })}
           />
         ) : (
           <Button label={t('carpool.ride.findAnother')} onPress={() => openRideSearch(search)} />
         )
       }
     >
-      <Ending seat={seat} reason={reason} />
-      <Notice tone="info" icon={IndianRupee} message={describeRefund(seat)} />
-      {needsAWay && (
+      <Ending ride={ride} reason={reason} />
+      <Notice tone="info" icon={IndianRupee} message={describeRefund({ booking, ride })} />
+      {needsAlternatives && (
         <>
           {strandedPlace && (
             <Notice
@@ -66,23 +71,23 @@ export function EndedEarly({ seat, reason }: { seat: Seat; reason: BookingReason
             />
           )}
           <OtherRides search={search} lost={{ rideId: ride.id, boardAt: leaveAt }} />
-          <TaxiInstead journey={journey} seats={booking.seats} at={new Date(leaveAt)} />
+          <TaxiInstead journey={remaining} seats={booking.seats} at={new Date(leaveAt)} />
         </>
       )}
       <SectionTitle title={t('carpool.booking.detailsTitle')} />
       <Card>
         <BookedEnds booking={booking} />
         <Divider />
-        <SeatTotal booking={booking} />
+        <BookingTotal booking={booking} />
       </Card>
       <PaymentPanel tripRef={booking.id} payments={booking.payments} />
-      <PastHost seat={seat} />
+      <PastHost booking={booking} ride={ride} />
       <ReportsSection tripRef={booking.id} />
     </Screen>
   );
 }
 
-function Ending({ seat: { ride }, reason }: { seat: Seat; reason: BookingReason }): ReactElement {
+function Ending({ ride, reason }: Pick<EndedEarlyProps, 'ride' | 'reason'>): ReactElement {
   const cancellation = reason === 'host_cancelled' ? ride.cancellation : null;
   const ending = cancellation?.by === 'staff' ? 'staff_cancelled' : reason;
   const why = t(`carpool.ended.${ending}.why`, { name: nameOf(ride.host) });

@@ -9,19 +9,18 @@ import { nameOf } from '@/features/trips/names';
 import { useNow } from '@/hooks/use-now';
 import { t } from '@/i18n';
 import { formatTime } from '@/i18n/format';
-import type { Seat } from '../booked-ride';
+import type { BookedRide } from '../booked-ride';
 import { CancelButton } from './cancel-button';
 
 /**
  * Lets a passenger cancel when the host has set off, is late and has not passed the boarding point.
  */
-export function LateHost({ seat }: { seat: Seat }): ReactElement | null {
-  const lateAt = hostLateAt(useRules(), seat.booking);
-  return useNow(10_000) >= lateAt ? <CancelUnlessFetched seat={seat} /> : null;
+export function LateHost({ booking, ride }: BookedRide): ReactElement | null {
+  const lateAt = hostLateAt(useRules(), booking);
+  return useNow(10_000) >= lateAt ? <CancelUnlessHostCame booking={booking} ride={ride} /> : null;
 }
 
-function CancelUnlessFetched({ seat }: { seat: Seat }): ReactElement | null {
-  const { booking, ride } = seat;
+function CancelUnlessHostCame({ booking, ride }: BookedRide): ReactElement | null {
   const own = useSeatVerdicts(ride.id).data?.find(({ bookingId }) => bookingId === booking.id);
   if (!own || own.hasComeBy) return null;
   return (
@@ -32,7 +31,7 @@ function CancelUnlessFetched({ seat }: { seat: Seat }): ReactElement | null {
         title={t('carpool.late.title', { name: nameOf(ride.host) })}
         message={t('carpool.late.body', { time: formatTime(booking.boardAt) })}
       />
-      <CancelButton seat={seat} />
+      <CancelButton booking={booking} ride={ride} />
     </Column>
   );
 }

@@ -19,14 +19,13 @@ import { EtaHeadline, LastSeen, LiveMap, StopTimes } from '@/features/tracking';
 import { ChatButton, PersonRow, SafetyButton, ShareButton } from '@/features/trips';
 import { nameOf } from '@/features/trips/names';
 import { t } from '@/i18n';
-import type { Seat } from '../booked-ride';
+import type { BookedRide } from '../booked-ride';
 import { LateHost } from './late-host';
 import { OwnStop } from './own-stop';
-import { SeatTotal } from './booking-total';
+import { BookingTotal } from './booking-total';
 
 /** Shows a booking from the start of its ride until it is completed. */
-export function Live({ seat }: { seat: Seat }): ReactElement {
-  const { booking, ride } = seat;
+export function Live({ booking, ride }: BookedRide): ReactElement {
   const [showsDetails, setShowsDetails] = useState(false);
   const stops = useMemo(() => stopsOfLeg(ride, booking), [ride, booking]);
   const polyline = useMemo(() => traceLeg(ride, booking), [ride, booking]);
@@ -68,7 +67,7 @@ export function Live({ seat }: { seat: Seat }): ReactElement {
           <EtaHeadline tripId={ride.id} fallback={t('carpool.booking.onTheWay', { name })} />
           <LastSeen tripId={ride.id} />
           <OwnStop booking={booking} />
-          <LateHost seat={seat} />
+          <LateHost booking={booking} ride={ride} />
         </>
       )}
       <Divider />
@@ -81,7 +80,7 @@ export function Live({ seat }: { seat: Seat }): ReactElement {
         <PaymentPanel tripRef={booking.id} payments={booking.payments} isMainAction />
         <StopTimes tripId={ride.id} stops={stops} firstStopIdx={booking.pickupIdx} />
         <Divider />
-        <SeatTotal booking={booking} />
+        <BookingTotal booking={booking} />
       </Sheet>
     </MapScreen>
   );

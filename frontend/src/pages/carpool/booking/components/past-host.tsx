@@ -2,9 +2,9 @@ import type { ReactElement } from 'react';
 
 import { Card } from '@/components';
 import { ChatButton, PersonRow } from '@/features/trips';
-import type { Seat } from '../booked-ride';
+import type { BookedRide } from '../booked-ride';
 
-export function PastHost({ seat: { booking, ride } }: { seat: Seat }): ReactElement {
+export function PastHost({ booking, ride }: BookedRide): ReactElement {
   return (
     <Card>
       <PersonRow

@@ -18,14 +18,13 @@ import { nameOf } from '@/features/trips/names';
 import { useNow } from '@/hooks/use-now';
 import { t, type TextKey } from '@/i18n';
 import { formatCountdown, formatDayTime } from '@/i18n/format';
-import type { Seat } from '../booked-ride';
+import type { BookedRide } from '../booked-ride';
 import { CancelButton } from './cancel-button';
-import { SeatTotal } from './booking-total';
+import { BookingTotal } from './booking-total';
 
 /** Shows a request or a confirmed booking until its ride starts. */
-export function Upcoming({ seat }: { seat: Seat }): ReactElement {
+export function Upcoming({ booking, ride }: BookedRide): ReactElement {
   const navigation = useNavigation();
-  const { booking, ride } = seat;
   const isConfirmed = booking.status === 'confirmed';
   return (
     <Screen
@@ -44,7 +43,7 @@ export function Upcoming({ seat }: { seat: Seat }): ReactElement {
         </Row>
       }
     >
-      <Standing seat={seat} />
+      <StatusHeading booking={booking} ride={ride} />
       <RouteCard ride={ride} leg={booking}>
         {isConfirmed && (
           <Button
@@ -58,7 +57,7 @@ export function Upcoming({ seat }: { seat: Seat }): ReactElement {
       </RouteCard>
       <HostCard ride={ride} trailing={<SeatsLeftTag ride={ride} />} />
       <Card>
-        <SeatTotal booking={booking} />
+        <BookingTotal booking={booking} />
         <DetailRow
           label={t('carpool.booking.paymentMethod')}
           value={t(`common.paymentMethod.${booking.paymentMethod}`)}
@@ -67,12 +66,12 @@ export function Upcoming({ seat }: { seat: Seat }): ReactElement {
       </Card>
       {isConfirmed && <PaymentPanel tripRef={booking.id} payments={booking.payments} />}
       <ReportsSection tripRef={booking.id} />
-      <CancelButton seat={seat} />
+      <CancelButton booking={booking} ride={ride} />
     </Screen>
   );
 }
 
-function Standing({ seat: { booking, ride } }: { seat: Seat }): ReactElement {
+function StatusHeading({ booking, ride }: BookedRide): ReactElement {
   if (booking.status === 'confirmed') {
     return (
       <Outcome

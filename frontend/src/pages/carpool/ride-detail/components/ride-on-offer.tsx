@@ -12,23 +12,23 @@ import { usePaymentChoice } from '@/features/money';
 import { t } from '@/i18n';
 import { findObstacle } from '../find-obstacle';
 import { useBookSeats } from '../use-book-seats';
-import type { SeatWish } from '../use-ride-detail';
+import type { BookingInput } from '../use-ride-detail';
 import { BookingControls } from './booking-controls';
 import { JourneyChooser } from './journey-chooser';
 import { PriceCard } from './price-card';
 
 interface RideOnOfferProps {
   ride: CarpoolRide;
-  wish: SeatWish;
+  input: BookingInput;
   bookingId: string | undefined;
-  onChange: (changes: Partial<SeatWish>) => void;
+  onChange: (changes: Partial<BookingInput>) => void;
   onFindAnother: () => void;
   onRefresh: () => unknown;
 }
 
 export function RideOnOffer({
   ride,
-  wish,
+  input,
   bookingId,
   onChange,
   onFindAnother,
@@ -36,13 +36,13 @@ export function RideOnOffer({
 }: RideOnOfferProps): ReactElement {
   const navigation = useNavigation();
   const me = useMe().data;
-  const payment = usePaymentChoice(wish.seats * ride.pricePerSeatPaise);
+  const payment = usePaymentChoice(input.seats * ride.pricePerSeatPaise);
   const booking = useBookSeats(ride);
-  const obstacle = bookingId ? 'booked' : findObstacle(ride, me, wish.seats);
+  const obstacle = bookingId ? 'booked' : findObstacle(ride, me, input.seats);
   const restOfRide = ride.match && describeRestOfRide(ride, ride.match);
 
   /** Returns the button that leads elsewhere when nothing on this screen can clear the obstacle. */
-  function findWayOn(): Action | null {
+  function findAlternative(): Action | null {
     if (bookingId)
       return {
         label: t('carpool.ride.viewBooking'),
@@ -67,7 +67,7 @@ export function RideOnOffer({
     if (!payment.isReady) return payment.open();
     booking.mutate({
       id: ride.id,
-      ...wish,
+      ...input,
       ...payment.choice,
       expectedAmountPaise: payment.amountPaise,
       expectedBoardAt: ride.match?.boardAt,
@@ -76,7 +76,7 @@ export function RideOnOffer({
 
   // The socket event for the user's own booking can arrive before the reply, and must not show as
   // an obstacle.
-  const wayOn = booking.isPending ? null : findWayOn();
+  const alternative = booking.isPending ? null : findAlternative();
   return (
     <Screen
       title={t('carpool.ride.title')}
@@ -85,16 +85,16 @@ export function RideOnOffer({
         <>
           {obstacle && !booking.isPending && (
             <Notice
-              tone={wayOn ? 'info' : 'warning'}
+              tone={alternative ? 'info' : 'warning'}
               message={t(`carpool.ride.obstacle.${obstacle}`)}
             />
           )}
-          {wayOn ? (
-            <Button {...wayOn} />
+          {alternative ? (
+            <Button {...alternative} />
           ) : (
             <BookingControls
               ride={ride}
-              seats={wish.seats}
+              seats={input.seats}
               isBooking={booking.isPending}
               onBook={book}
               payment={payment}
@@ -107,11 +107,11 @@ export function RideOnOffer({
     >
       <RouteCard ride={ride} leg={ride.match}>
         {restOfRide ? <Text variant="caption">{restOfRide}</Text> : null}
-        {!wayOn && <JourneyChooser ride={ride} journey={wish} onChange={onChange} />}
+        {!alternative && <JourneyChooser ride={ride} journey={input} onChange={onChange} />}
       </RouteCard>
       <HostCard ride={ride} />
       {!bookingId && (
-        <PriceCard ride={ride} seats={wish.seats} paymentMethod={payment.choice.paymentMethod} />
+        <PriceCard ride={ride} seats={input.seats} paymentMethod={payment.choice.paymentMethod} />
       )}
     </Screen>
   );

@@ -6,14 +6,14 @@ import { Card, Outcome, Screen } from '@/components';
 import { hasSeats } from '@/features/hosting/bookings';
 import { RatingCard, ReportsSection } from '@/features/trips';
 import { t } from '@/i18n';
-import { wasCalledOff, type Hosted } from '../ride-with-bookings';
+import { wasCalledOff, type RideWithBookings } from '../ride-with-bookings';
 import { EarningsLines } from './earnings-lines';
 import { OfferAgainButton } from './offer-again-button';
 import { OpenPayments } from './open-payments';
 import { usePassengerSheet } from './passenger-sheet';
 import { RideCard } from './ride-card';
 
-export function Cancelled({ ride, bookings }: Hosted): ReactElement {
+export function Cancelled({ ride, bookings }: RideWithBookings): ReactElement {
   const passengerSheet = usePassengerSheet({ ride, bookings });
   const { by = 'host', reason } = ride.cancellation ?? {};
   const carried = bookings.filter(hasSeats);

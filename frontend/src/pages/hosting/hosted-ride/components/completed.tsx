@@ -8,7 +8,7 @@ import { hasSeats, sumPaid, sumToCollect } from '@/features/hosting/bookings';
 import { RatingCard, ReportsSection } from '@/features/trips';
 import { t } from '@/i18n';
 import { formatFullDate } from '@/i18n/format';
-import type { Hosted } from '../ride-with-bookings';
+import type { RideWithBookings } from '../ride-with-bookings';
 import { EarningsLines } from './earnings-lines';
 import { HeldNotice } from './held-notice';
 import { OfferAgainButton } from './offer-again-button';
@@ -16,7 +16,7 @@ import { OpenPayments } from './open-payments';
 import { usePassengerSheet } from './passenger-sheet';
 import { RideCard } from './ride-card';
 
-export function Completed({ ride, bookings }: Hosted): ReactElement {
+export function Completed({ ride, bookings }: RideWithBookings): ReactElement {
   const passengerSheet = usePassengerSheet({ ride, bookings });
   const rode = bookings.filter(hasSeats);
   return (
@@ -47,7 +47,7 @@ export function Completed({ ride, bookings }: Hosted): ReactElement {
   );
 }
 
-function EarningsTicket({ ride, bookings }: Hosted): ReactElement {
+function EarningsTicket({ ride, bookings }: RideWithBookings): ReactElement {
   const earningsPaise = ride.hosting?.earningsPaise ?? 0;
   const { directPaise } = sumPaid(bookings);
   const toCollectPaise = sumToCollect(...bookings);

@@ -5,16 +5,16 @@ import { namePassengers } from '@/features/hosting/wording';
 import { MapsAppButton, TimeAndDistanceLeft, type Guidance } from '@/features/tracking';
 import { t } from '@/i18n';
 import { formatTime } from '@/i18n/format';
-import type { NextCall } from '../next-waypoint';
+import type { NextWaypoint } from '../next-waypoint';
 
-export function NextCallHeading({
-  call,
+export function NextWaypointHeading({
+  waypoint,
   guidance,
 }: {
-  call: NextCall;
+  waypoint: NextWaypoint;
   guidance: Guidance;
 }): ReactElement {
-  const { place, boarding, leaving } = call;
+  const { place, boarding, leaving } = waypoint;
   return (
     <Row gap="md">
       <Column grow>

@@ -11,7 +11,7 @@ import { describeBooking, namePassengers } from '@/features/hosting/wording';
 import { PaymentPanel } from '@/features/money';
 import { ChatButton, PersonRow, ReportsSection } from '@/features/trips';
 import { t } from '@/i18n';
-import type { Hosted } from '../ride-with-bookings';
+import type { RideWithBookings } from '../ride-with-bookings';
 
 interface PassengerSheet {
   open: (booking: Booking) => void;
@@ -20,7 +20,7 @@ interface PassengerSheet {
 }
 
 /** Provides a sheet with one passenger's journey and payment, and the host's actions on them. */
-export function usePassengerSheet({ ride, bookings }: Hosted): PassengerSheet {
+export function usePassengerSheet({ ride, bookings }: RideWithBookings): PassengerSheet {
   const [openId, setOpenId] = useState<string>();
   const booking = bookings.find(({ id }) => id === openId);
 

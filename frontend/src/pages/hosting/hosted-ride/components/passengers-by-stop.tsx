@@ -10,10 +10,15 @@ import { ChatButton } from '@/features/trips';
 import { nameOf } from '@/features/trips/names';
 import { t } from '@/i18n';
 import { formatTime } from '@/i18n/format';
-import { boardsAt, describeOutcome, wasCalledOff, type Hosted } from '../ride-with-bookings';
+import {
+  boardsAt,
+  describeOutcome,
+  wasCalledOff,
+  type RideWithBookings,
+} from '../ride-with-bookings';
 import { useStyles } from '../hosted-ride.style';
 
-export interface PassengersByStopProps extends Hosted {
+export interface PassengersByStopProps extends RideWithBookings {
   onOpenPassenger: (booking: Booking) => void;
 }
 

@@ -9,19 +9,19 @@ import { namePassengers } from '@/features/hosting/wording';
 import { GuidanceMap, TrackingReminder, TurnBanner, useGuidance } from '@/features/tracking';
 import { SafetyButton, ShareButton } from '@/features/trips';
 import { t } from '@/i18n';
-import type { Hosted } from '../ride-with-bookings';
-import { findNextCall } from '../next-waypoint';
+import type { RideWithBookings } from '../ride-with-bookings';
+import { findNextWaypoint } from '../next-waypoint';
 import { HereNotice } from './here-notice';
-import { NextCallHeading } from './next-waypoint-heading';
+import { NextWaypointHeading } from './next-waypoint-heading';
 import { usePassengerSheet } from './passenger-sheet';
 import { RunningSteps } from './running-steps';
 
-export function Running({ ride, bookings }: Hosted): ReactElement {
+export function Running({ ride, bookings }: RideWithBookings): ReactElement {
   const guidance = useGuidance({ tripId: ride.id, stopIdx: ride.nextStopIdx });
   const passengerSheet = usePassengerSheet({ ride, bookings });
   const riding = bookings.filter(hasSeats);
-  const call = findNextCall(ride, riding, guidance.directions);
-  const concerned = call ? [...call.boarding, ...call.leaving] : [];
+  const waypoint = findNextWaypoint(ride, riding, guidance.directions);
+  const atWaypoint = waypoint ? [...waypoint.boarding, ...waypoint.leaving] : [];
 
   return (
     <MapScreen
@@ -40,16 +40,16 @@ export function Running({ ride, bookings }: Hosted): ReactElement {
           ride={ride}
           bookings={bookings}
           guidance={guidance}
-          isStopNext={call?.isStop ?? true}
+          isStopNext={waypoint?.isStop ?? true}
           onOpenPassenger={passengerSheet.open}
         />
       }
     >
       <HereNotice riding={riding} guidance={guidance} />
-      {call && <NextCallHeading call={call} guidance={guidance} />}
+      {waypoint && <NextWaypointHeading waypoint={waypoint} guidance={guidance} />}
       {riding.length > 0 && (
         <ChipRow>
-          {[...new Set([...concerned, ...riding])].map((booking) => (
+          {[...new Set([...atWaypoint, ...riding])].map((booking) => (
             <PassengerChip
               key={booking.id}
               booking={booking}

@@ -7,11 +7,11 @@ import { Button, Card, IconButton, Screen, SectionTitle } from '@/components';
 import { OfflineReason } from '@/features/server-data/offline-reason';
 import { awaitsAnswer } from '@/features/hosting/bookings';
 import { CancelRideSheet } from '@/features/hosting/cancel-ride-sheet';
-import { SeatRequest } from '@/features/hosting/booking-request';
+import { BookingRequest } from '@/features/hosting/booking-request';
 import { StartHint, StartRideButton } from '@/features/hosting/start-ride-button';
 import { ReportsSection } from '@/features/trips';
 import { t } from '@/i18n';
-import type { Hosted } from '../ride-with-bookings';
+import type { RideWithBookings } from '../ride-with-bookings';
 import { EarningsLines } from './earnings-lines';
 import { LateNotice } from './late-notice';
 import { OfferAgainButton } from './offer-again-button';
@@ -19,7 +19,7 @@ import { usePassengerSheet } from './passenger-sheet';
 import { RideCard } from './ride-card';
 import { TermsCard } from './terms-card';
 
-export function Upcoming({ ride, bookings }: Hosted): ReactElement {
+export function Upcoming({ ride, bookings }: RideWithBookings): ReactElement {
   const navigation = useNavigation();
   const passengerSheet = usePassengerSheet({ ride, bookings });
   const [isCancelling, setIsCancelling] = useState(false);
@@ -50,7 +50,7 @@ export function Upcoming({ ride, bookings }: Hosted): ReactElement {
       )}
       {requests.map((booking) => (
         <Card key={booking.id}>
-          <SeatRequest booking={booking} />
+          <BookingRequest booking={booking} />
         </Card>
       ))}
       <RideCard ride={ride} bookings={bookings} onOpenPassenger={passengerSheet.open} />

@@ -7,7 +7,7 @@ import { Chip, ChipRow, Text } from '@/components';
 import { PlacePicker } from '@/features/places/place-picker';
 import { t } from '@/i18n';
 import type { RideDraft } from '../ride-draft';
-import { findBestSlot, insertStop } from '../stop-order';
+import { findBestStopIdx, insertStop } from '../stop-order';
 
 interface MoreStopsProps {
   stops: Place[];
@@ -42,7 +42,7 @@ export function MoreStops({ stops, suggestions, onChange }: MoreStopsProps): Rea
         visible={isPicking}
         kind="stop"
         title={t('hosting.route.addStop')}
-        onChoose={(place) => onChange(insertStop(stops, findBestSlot(stops, place), place))}
+        onChoose={(place) => onChange(insertStop(stops, findBestStopIdx(stops, place), place))}
         onClose={() => setIsPicking(false)}
       />
     </>

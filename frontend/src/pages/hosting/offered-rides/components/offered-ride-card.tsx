@@ -10,7 +10,7 @@ import { QueryView } from '@/features/server-data/query-view';
 import { awaitsAnswer } from '@/features/hosting/bookings';
 import { CancelRideSheet } from '@/features/hosting/cancel-ride-sheet';
 import { CompleteRideButton } from '@/features/hosting/complete-ride-button';
-import { SeatRequest } from '@/features/hosting/booking-request';
+import { BookingRequest } from '@/features/hosting/booking-request';
 import {
   StartHint,
   StartRideButton,
@@ -51,7 +51,7 @@ function Requests({ rideId, count }: { rideId: string; count: number }): ReactEl
           bookings.filter(awaitsAnswer).map((booking, idx) => (
             <Fragment key={booking.id}>
               {idx > 0 && <Divider />}
-              <SeatRequest booking={booking} />
+              <BookingRequest booking={booking} />
             </Fragment>
           ))
         }

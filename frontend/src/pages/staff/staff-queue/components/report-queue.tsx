@@ -3,7 +3,7 @@ import type { ReactElement } from 'react';
 
 import { api } from '@/api/api';
 import { Card } from '@/components';
-import { ReportWords } from '@/features/staff/report-summary';
+import { ReportSummary } from '@/features/staff/report-summary';
 import { QueueList } from './queue-list';
 
 export function ReportQueue(): ReactElement {
@@ -12,7 +12,7 @@ export function ReportQueue(): ReactElement {
     <QueueList queue="reports" load={api.listOpenReports}>
       {(report) => (
         <Card onPress={() => navigation.navigate('ReviewReport', { id: report.id })}>
-          <ReportWords report={report} numberOfLines={2} />
+          <ReportSummary report={report} numberOfLines={2} />
         </Card>
       )}
     </QueueList>

@@ -11,12 +11,12 @@ import { Outcome } from '@/components/outcome';
 import { UploadProgress } from '@/features/photos/upload-progress';
 import type { PhotoDraft } from '@/features/photos/use-photo-draft';
 import { ZoomablePhoto } from '@/features/photos/zoomable-photo';
-import type { Slot } from '@/features/verification/checklist';
+import type { DocumentSlot } from '@/features/verification/checklist';
 import type { PickedPhoto } from '@/device/device';
 import { t } from '@/i18n';
 
 interface CheckPhotoProps {
-  slot: Slot;
+  slot: DocumentSlot;
   photo: PickedPhoto;
   draft: PhotoDraft;
 }

@@ -2,14 +2,20 @@ import type { ReactElement } from 'react';
 
 import type { Papers } from '@/api/verification';
 import { MenuRow, Notice } from '@/components';
-import { findDocument, type Slot } from '@/features/verification/checklist';
+import { findDocument, type DocumentSlot } from '@/features/verification/checklist';
 import { DOCUMENT_ICONS, STATUS_TONES } from '@/features/verification/signs';
 import { VerificationTag } from '@/features/verification/verification-tag';
 import { t } from '@/i18n';
 import { useOpenSlot } from '../use-open-slot';
 import { useStyles } from '../verification.style';
 
-export function DocumentRow({ papers, slot }: { papers: Papers; slot: Slot }): ReactElement {
+export function DocumentRow({
+  papers,
+  slot,
+}: {
+  papers: Papers;
+  slot: DocumentSlot;
+}): ReactElement {
   const styles = useStyles();
   const open = useOpenSlot(slot);
   const document = findDocument(papers, slot);

@@ -4,11 +4,17 @@ import type { ReactElement } from 'react';
 
 import type { Papers } from '@/api/verification';
 import { Button, Row } from '@/components';
-import { findDocument, type Slot } from '@/features/verification/checklist';
+import { findDocument, type DocumentSlot } from '@/features/verification/checklist';
 import { t } from '@/i18n';
 import { lacksVehicle, useOpenSlot } from '../use-open-slot';
 
-export function NextDocumentButton({ papers, slot }: { papers: Papers; slot: Slot }): ReactElement {
+export function NextDocumentButton({
+  papers,
+  slot,
+}: {
+  papers: Papers;
+  slot: DocumentSlot;
+}): ReactElement {
   const open = useOpenSlot(slot);
   if (lacksVehicle(slot))
     return <Button label={t('verification.vehicle.addFirst')} onPress={open} />;
