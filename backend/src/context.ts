@@ -9,7 +9,7 @@ import type { PushSender } from './gateway/push-sender';
 import type { SmsGateway } from './gateway/sms-gateway';
 import type { RoadMap } from './map/road-map';
 import type { Metrics } from './metrics';
-import type { RateLimiter } from './service/common/rate-limiter';
+import type { RateLimiter } from './service/requests/rate-limiter';
 import type { PingWriter } from './service/tracking/ping-writer';
 
 /** The outside world, as an entry point hands it in. */

@@ -18,7 +18,7 @@ import { acceptSockets } from './realtime/accept-sockets';
 import { createEvents, makePhonesReconnect } from './realtime/events';
 import { Refusal } from './refusal/refusal';
 import { createRouter } from './router/create-router';
-import { createRateLimiter } from './service/common/rate-limiter';
+import { createRateLimiter } from './service/requests/rate-limiter';
 import { createPingWriter } from './service/tracking/ping-writer';
 import { deadlines } from './sweep/deadlines';
 import { createSweeper, type Sweeper } from './sweep/sweeper';

@@ -1,7 +1,7 @@
 import type { Context } from '@humraah/backend/context';
 import { authenticate } from '@humraah/backend/middleware/authenticate';
 import { parseInput } from '@humraah/backend/refusal/parse-input';
-import { identifyCaller, openSession } from '@humraah/backend/service/account/sessions';
+import { identifyCaller, openSession } from '@humraah/backend/service/user/sessions';
 import { takeDuty } from '@humraah/backend/service/tracking/duty';
 import type { Router } from 'express';
 import { z } from 'zod';

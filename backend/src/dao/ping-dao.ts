@@ -1,6 +1,6 @@
 import type { LatLon } from '@humraah/contract';
 import type { Db } from './db';
-import type { Drive } from './drive-dao';
+import type { Drive } from './tracked-trip-dao';
 
 /** A vaguer fix is not worth showing on a map. */
 export const SHOWN_ACCURACY_M = 200;

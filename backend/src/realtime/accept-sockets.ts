@@ -1,6 +1,6 @@
 import type { Server } from 'socket.io';
 import type { Context } from '../context';
-import { identifyCaller, type Caller } from '../service/account/sessions';
+import { identifyCaller, type Caller } from '../service/user/sessions';
 import { routeEvents } from './event-router';
 import { createListen, explainToSocket } from './listen';
 

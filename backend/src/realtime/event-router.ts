@@ -1,5 +1,5 @@
 import type { Context } from '../context';
-import type { Caller } from '../service/account/sessions';
+import type { Caller } from '../service/user/sessions';
 import { acceptOffer, declineOffer } from '../service/taxi/answer-offer';
 import { setPresence } from '../service/taxi/presence';
 import { takeDuty, takeDutyAfter } from '../service/tracking/duty';

@@ -1,8 +1,8 @@
 import type { Context } from '../context';
 import { getMe, updateMe } from '../service/account/me';
-import { signOut } from '../service/account/sessions';
+import { signOut } from '../service/user/sessions';
 import { requestCode, verifyCode } from '../service/account/sign-in';
-import { getAttempt } from '../service/common/create-once';
+import { getAttempt } from '../service/requests/create-once';
 import type { Serve } from './serve';
 
 export function serveAccount(ctx: Context, serve: Serve): void {

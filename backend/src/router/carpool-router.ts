@@ -13,7 +13,7 @@ import { offerRide } from '../service/carpool/offer-ride';
 import { planRide } from '../service/carpool/plan-ride';
 import { addRideAlert, listRideAlerts, removeRideAlert } from '../service/carpool/ride-alerts';
 import { searchRides, suggestSeats } from '../service/carpool/search-rides';
-import { startRide } from '../service/carpool/start-ride';
+import { startRide } from '../service/trips/start-ride';
 import { takeDutyAfter } from '../service/tracking/duty';
 import type { Serve } from './serve';
 

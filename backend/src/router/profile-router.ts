@@ -1,6 +1,6 @@
 import type { Context } from '../context';
 import { addContact, listContacts, removeContact } from '../service/profile/contacts';
-import { deleteAccount, getDeletionPlan } from '../service/profile/delete-account';
+import { deleteAccount, getDeletionPlan } from '../service/account/delete-account';
 import { replacePortrait } from '../service/profile/photos';
 import { listSavedPlaces, removeSavedPlace, savePlace } from '../service/profile/saved-places';
 import { getStats } from '../service/profile/stats';

@@ -1,5 +1,5 @@
 import type { Context } from '../context';
-import { checkHealth, getAppConfig } from '../service/common/server-status';
+import { checkHealth, getAppConfig } from '../service/operations/server-status';
 import type { Serve } from './serve';
 
 export function serveStatus(ctx: Context, serve: Serve): void {

@@ -1,6 +1,6 @@
 import type { Context } from '../context';
 import { arriveAtPickup } from '../service/taxi/arrive';
-import { bookTrip, changeTrip } from '../service/taxi/book-trip';
+import { bookTrip, changeTrip } from '../service/taxi/book-taxi';
 import { cancelTrip } from '../service/taxi/cancel-trip';
 import { getEarnings } from '../service/taxi/earnings';
 import { endTrip } from '../service/taxi/end-trip';

@@ -3,7 +3,7 @@ import { findOpenOffer } from '../service/taxi/offer-view';
 import { getDuty, takeDuty } from '../service/tracking/duty';
 import { getDirections } from '../service/tracking/get-directions';
 import { getTracking } from '../service/tracking/get-tracking';
-import { reachStop } from '../service/tracking/reach-stop';
+import { reachStop } from '../service/tracking/progress';
 import { takePings } from '../service/trips/take-pings';
 import type { Serve } from './serve';
 

@@ -1,7 +1,7 @@
 import { carpoolDeadlines } from '../service/carpool/deadlines';
 import { moneyDeadlines } from '../service/money/deadlines';
 import { repaidDebtDeadline } from '../service/money/earlier-debts';
-import { tidyUp } from '../service/common/tidy-up';
+import { tidyUp } from '../service/operations/tidy-up';
 import { taxiTraceCheck } from '../service/taxi/check-trace';
 import { taxiDispatch } from '../service/taxi/dispatch';
 import { quoteExpiry } from '../service/taxi/quote-trip';

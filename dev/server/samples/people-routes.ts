@@ -1,8 +1,8 @@
 import type { Context } from '@humraah/backend/context';
 import { getUser } from '@humraah/backend/dao/user-dao';
 import { Refusal } from '@humraah/backend/refusal/refusal';
-import { openSession } from '@humraah/backend/service/account/sessions';
-import { toUser } from '@humraah/backend/service/account/user-view';
+import { openSession } from '@humraah/backend/service/user/sessions';
+import { toUser } from '@humraah/backend/service/user/user-view';
 import type { Router } from 'express';
 import { findOrCreateSample, type CastKey } from './cast';
 import { offerRideSoon } from './rides';

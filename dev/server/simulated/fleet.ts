@@ -1,4 +1,4 @@
-import { routeTrip } from '@humraah/backend/service/common/route-trip';
+import { routeTrip } from '@humraah/backend/service/places/route-trip';
 import {
   measureLine,
   pointAlong,

@@ -1,4 +1,4 @@
-import { routeTrip } from '@humraah/backend/service/common/route-trip';
+import { routeTrip } from '@humraah/backend/service/places/route-trip';
 import { distanceM, measureLine, pointAlong, type LatLon, type Place } from '@humraah/contract';
 import { addSeconds } from 'date-fns/addSeconds';
 import type { Person } from '../client/person';

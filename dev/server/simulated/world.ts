@@ -1,7 +1,7 @@
 import type { Context } from '@humraah/backend/context';
 import { getUser } from '@humraah/backend/dao/user-dao';
-import { openSession } from '@humraah/backend/service/account/sessions';
-import { toUser } from '@humraah/backend/service/account/user-view';
+import { openSession } from '@humraah/backend/service/user/sessions';
+import { toUser } from '@humraah/backend/service/user/user-view';
 import type { Car } from '../client/car';
 import { actAs, type Person } from '../client/person';
 import type { TaxiMishap } from '../client/taxi-mishaps';

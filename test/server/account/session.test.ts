@@ -1,4 +1,4 @@
-import { identifyCaller } from '@humraah/backend/service/account/sessions';
+import { identifyCaller } from '@humraah/backend/service/user/sessions';
 import { actAs } from '@humraah/dev-server/client/person';
 import { beforeEach, expect, it } from 'vitest';
 import { aUser, clock, resetServer, server } from '../harness';

@@ -1,5 +1,5 @@
 import { once } from 'node:events';
-import { identifyCaller } from '@humraah/backend/service/account/sessions';
+import { identifyCaller } from '@humraah/backend/service/user/sessions';
 import { apiAt } from '@humraah/dev-server/client/http';
 import { beforeEach, expect, it, vi } from 'vitest';
 import { aTripInProgress, clock, db, koramangala, resetServer, startOtherServer } from '../harness';

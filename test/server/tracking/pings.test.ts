@@ -1,5 +1,5 @@
 import { erasePings } from '@humraah/backend/dao/ping-dao';
-import { identifyCaller } from '@humraah/backend/service/account/sessions';
+import { identifyCaller } from '@humraah/backend/service/user/sessions';
 import { createPingWriter } from '@humraah/backend/service/tracking/ping-writer';
 import { beforeEach, describe, expect, it } from 'vitest';
 import {

@@ -1,4 +1,4 @@
-import { eraseTripWords } from '@humraah/backend/dao/trip-words-dao';
+import { eraseTripWords } from '@humraah/backend/dao/trip-texts-dao';
 import { beforeEach, describe, expect, it } from 'vitest';
 import { aCompletedTrip, anAssignedTrip, anOfferedRide, aUser, db, resetServer } from '../harness';
 

@@ -3,8 +3,8 @@ import type { Context } from '../../context';
 import { resetUnclaimedPayouts } from '../../dao/payout-dao';
 import { getUser, updateProfile } from '../../dao/user-dao';
 import { reviewNewName } from '../verification/review-new-name';
-import { lockExistingUser } from './standing';
-import { toUser } from './user-view';
+import { lockExistingUser } from '../user/standing';
+import { toUser } from '../user/user-view';
 
 export async function getMe(ctx: Context, userId: string): Promise<User> {
   return toUser(await getUser(ctx.db, userId));

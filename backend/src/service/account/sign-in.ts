@@ -6,8 +6,8 @@ import { deleteCode, lockCode, saveCode, spendAttempt } from '../../dao/sign-in-
 import { Refusal } from '../../refusal/refusal';
 import { keyedHash } from './keyed-hash';
 import { openAccount } from './returning-number';
-import { openSession } from './sessions';
-import { toUser } from './user-view';
+import { openSession } from '../user/sessions';
+import { toUser } from '../user/user-view';
 
 export async function requestCode(
   ctx: Context,

@@ -19,11 +19,11 @@ import {
 import type { Tx } from '../../dao/db';
 import { lockRide, type RideRow } from '../../dao/ride-dao';
 import { Refusal } from '../../refusal/refusal';
-import { lockUserInGoodStanding } from '../account/standing';
+import { lockUserInGoodStanding } from '../user/standing';
 import { requireFreeToBook } from '../money/dues';
 import { checkPaymentChoice } from '../money/payment-choice';
 import { awaitSeatCharge } from '../money/seats';
-import { createOnce, type IdempotencyKey } from '../common/create-once';
+import { createOnce, type IdempotencyKey } from '../requests/create-once';
 import { tellHost } from './booking-status';
 import { applyCardOutcome, chargeAndConfirm } from './confirm-booking';
 import { getBooking } from './get-bookings';

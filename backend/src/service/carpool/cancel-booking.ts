@@ -6,7 +6,7 @@ import { lockSeatAs, type Seat } from './booking-status';
 import { closeBooking } from './close-booking';
 import { completeCarriedBookings } from './complete-bookings';
 import { getBooking } from './get-bookings';
-import { hasComeBy } from './judge-seat';
+import { hasComeBy } from './judge-booking';
 import { refusalForStatus } from './ride-status';
 import { legOf, loadRideTrace } from './ride-trace';
 

@@ -9,7 +9,7 @@ import type { Seat } from './booking-status';
 import { closeBooking } from './close-booking';
 import { completeCarriedBookings } from './complete-bookings';
 import { getRide } from './get-rides';
-import { hasComeBy, type RideTrace } from './judge-seat';
+import { hasComeBy, type RideTrace } from './judge-booking';
 import { lockHostedRide, moveRide } from './ride-status';
 import { legOf, loadRideTrace } from './ride-trace';
 

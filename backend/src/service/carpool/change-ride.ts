@@ -4,7 +4,7 @@ import { listLiveBookings } from '../../dao/booking-dao';
 import { updateRideTerms, type RideRow } from '../../dao/ride-dao';
 import { addToSearch, removeFromSearch } from '../../dao/ride-search-dao';
 import { Refusal } from '../../refusal/refusal';
-import { lockUserInGoodStanding } from '../account/standing';
+import { lockUserInGoodStanding } from '../user/standing';
 import { tellPassenger } from './booking-status';
 import { rejectRequestsThatNoLongerFit } from './confirm-booking';
 import { getRide } from './get-rides';

@@ -12,7 +12,7 @@ import type { RideRow } from '../../dao/ride-dao';
 import type { Deadline } from '../../sweep/deadline';
 import { releaseSeats, type SeatRelease } from '../money/seats';
 import { lockSeat, moveBooking, tellPassenger } from './booking-status';
-import { judgeSeat, type RideTrace } from './judge-seat';
+import { judgeSeat, type RideTrace } from './judge-booking';
 import { legOf, loadRideTrace } from './ride-trace';
 
 const LOOK_AGAIN_S = 60;

@@ -7,7 +7,7 @@ import { drawDrivenLine } from '../tracking/meter-trip';
 import { closeBooking } from './close-booking';
 import { completeBookings, type RiddenBooking } from './complete-bookings';
 import { getRide } from './get-rides';
-import { judgeSeat, wasSeenToLeave } from './judge-seat';
+import { judgeSeat, wasSeenToLeave } from './judge-booking';
 import { lockHostedRide, moveRide } from './ride-status';
 import { legOf, loadRideTrace } from './ride-trace';
 

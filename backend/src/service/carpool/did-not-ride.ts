@@ -4,7 +4,7 @@ import type { Context } from '../../context';
 import { hasDeniedSince, setDeniedAt, type BookingRow } from '../../dao/booking-dao';
 import type { Tx } from '../../dao/db';
 import { Refusal } from '../../refusal/refusal';
-import { lockExistingUser } from '../account/standing';
+import { lockExistingUser } from '../user/standing';
 import { openCase } from '../cases/open-case';
 import { refundReleasedSeats } from '../money/seats';
 import { lockSeatAs } from './booking-status';

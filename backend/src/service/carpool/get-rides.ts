@@ -18,7 +18,7 @@ import type { Context } from '../../context';
 import { listBookingsOfRides } from '../../dao/booking-dao';
 import { findRide, listRidesOfHost, type RideRow } from '../../dao/ride-dao';
 import { Refusal } from '../../refusal/refusal';
-import { readCursor, ROWS_TO_FETCH, toPage } from '../common/paging';
+import { readCursor, ROWS_TO_FETCH, toPage } from '../requests/paging';
 import { matchJourney } from './match-journey';
 import { nameBoardingPoints } from './name-boarding-points';
 import { loadRideView } from './ride-view';

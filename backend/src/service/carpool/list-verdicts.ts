@@ -3,8 +3,8 @@ import type { Context } from '../../context';
 import { listLiveBookings } from '../../dao/booking-dao';
 import { findRide } from '../../dao/ride-dao';
 import { Refusal } from '../../refusal/refusal';
-import { onePage } from '../common/paging';
-import { hasComeBy, judgeSeat } from './judge-seat';
+import { onePage } from '../requests/paging';
+import { hasComeBy, judgeSeat } from './judge-booking';
 import { legOf, loadRideTrace } from './ride-trace';
 
 /** How each live booking would be judged if the ride ended now. A passenger gets only their own. */

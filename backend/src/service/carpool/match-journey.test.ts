@@ -1,6 +1,6 @@
 import { standardRules } from '@humraah/contract';
 import { expect, it } from 'vitest';
-import { toCourse } from './course';
+import { toCourse } from '../../map/course';
 import { matchJourney, type MatchableRide } from './match-journey';
 
 const KM_PER_DEGREE = 111.195;

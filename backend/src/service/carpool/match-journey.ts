@@ -11,7 +11,7 @@ import {
 } from '@humraah/contract';
 import type { RideTerms } from '../../dao/ride-dao';
 import { secondsAt } from '../../map/timeline';
-import { lineOf, timeAt } from './course';
+import { lineOf, timeAt } from '../../map/course';
 
 /** Points this close are one spot: the two sides of a road, or a stop and the kerb beside it. */
 const SAME_SPOT_M = 100;

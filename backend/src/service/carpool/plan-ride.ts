@@ -2,7 +2,7 @@ import { measureLine, type ParsedInputOf, type RidePlan, type Rules } from '@hum
 import type { Context } from '../../context';
 import type { Route } from '../../map/road-map';
 import { findPlacesAlong } from '../places/places-along';
-import { routeTrip } from '../common/route-trip';
+import { routeTrip } from '../places/route-trip';
 import { wholeRupeeRange } from './ride-terms';
 
 /** Beyond this a ride competes with the bus, and not with the taxi. */

@@ -5,9 +5,9 @@ import type { Tx } from '../../dao/db';
 import { deleteAlert, findAlertsNear, insertAlert, listAlertsFrom } from '../../dao/ride-alert-dao';
 import { findRide, type RideRow } from '../../dao/ride-dao';
 import { Refusal } from '../../refusal/refusal';
-import { lockExistingUser } from '../account/standing';
+import { lockExistingUser } from '../user/standing';
 import { notify } from '../notifications/notify';
-import { onePage } from '../common/paging';
+import { onePage } from '../requests/paging';
 import { matchJourney } from './match-journey';
 
 const MAX_ALERTS = 10;

@@ -13,9 +13,9 @@ import { violates, type Db } from '../../dao/db';
 import type { RideTerms } from '../../dao/ride-dao';
 import type { UserRow } from '../../dao/user-dao';
 import { Refusal } from '../../refusal/refusal';
-import { requireApprovedVehicle } from '../account/standing';
-import { routeTrip } from '../common/route-trip';
-import { lineOf, toCourse } from './course';
+import { requireApprovedVehicle } from '../user/standing';
+import { routeTrip } from '../places/route-trip';
+import { lineOf, toCourse } from '../../map/course';
 
 export type RideRoute = Pick<
   RideTerms,

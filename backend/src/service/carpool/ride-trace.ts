@@ -5,8 +5,8 @@ import { listPings, SHOWN_ACCURACY_M } from '../../dao/ping-dao';
 import type { RideRow } from '../../dao/ride-dao';
 import { CLOCK_SLACK_MS } from '../tracking/plausible';
 import type { Seat } from './booking-status';
-import { lineOf } from './course';
-import type { RideTrace, SeatLeg } from './judge-seat';
+import { lineOf } from '../../map/course';
+import type { RideTrace, SeatLeg } from './judge-booking';
 
 /** Mocked and vague fixes are left out, so they count as silence. */
 export async function loadRideTrace(db: Db, ride: RideRow, now: Date): Promise<RideTrace> {

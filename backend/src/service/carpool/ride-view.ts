@@ -5,8 +5,8 @@ import { summariseBookings, type HostingRow } from '../../dao/booking-dao';
 import type { RideRow } from '../../dao/ride-dao';
 import { listUsers } from '../../dao/user-dao';
 import { listVehiclesById } from '../../dao/vehicle-dao';
-import { toPublicUser } from '../account/user-view';
-import { timeAt } from './course';
+import { toPublicUser } from '../user/user-view';
+import { timeAt } from '../../map/course';
 import { sumEarnings } from './ride-earnings';
 
 /** Loads what these rides refer to in one go, and gives the function that shows any of them. */

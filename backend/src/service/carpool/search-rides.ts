@@ -15,7 +15,7 @@ import { z } from 'zod';
 import type { Context } from '../../context';
 import type { RideRow } from '../../dao/ride-dao';
 import { findCandidateRides, type RideSearch } from '../../dao/ride-search-dao';
-import { onePage, readCursor, ROWS_TO_FETCH, toPage } from '../common/paging';
+import { onePage, readCursor, ROWS_TO_FETCH, toPage } from '../requests/paging';
 import { matchJourney, type Journey } from './match-journey';
 import { nameBoardingPoints } from './name-boarding-points';
 import { loadRideView } from './ride-view';

@@ -5,7 +5,7 @@ import type { Tx } from '../../dao/db';
 import { lockPayment } from '../../dao/payment-dao';
 import { listOperatorUpiViewsAfter } from '../../dao/payment-view-dao';
 import { Refusal } from '../../refusal/refusal';
-import { readCursor, ROWS_TO_FETCH, toPage } from '../common/paging';
+import { readCursor, ROWS_TO_FETCH, toPage } from '../requests/paging';
 import { changePayment, stateOf } from './payment-record';
 import { toPayment } from './payment-view';
 

@@ -2,7 +2,7 @@ import { sumPaise, type Page, type Wallet, type WalletTxn } from '@humraah/contr
 import type { Context } from '../../context';
 import { listPaymentViewsToPay, listPaymentViewsToReceive } from '../../dao/payment-view-dao';
 import { getWalletSummary, listWalletTxnsBefore, type WalletTxnRow } from '../../dao/wallet-dao';
-import { readSeqCursor, ROWS_TO_FETCH, toPage } from '../common/paging';
+import { readSeqCursor, ROWS_TO_FETCH, toPage } from '../requests/paging';
 import { listDues } from './dues';
 import { splitEarnings } from './earning-holds';
 import { tripOf } from './payment-record';

@@ -6,7 +6,7 @@ import {
   markRead,
 } from '../../dao/notification-dao';
 import { movePushToken } from '../../dao/session-dao';
-import { readSeqCursor, ROWS_TO_FETCH, toPage } from '../common/paging';
+import { readSeqCursor, ROWS_TO_FETCH, toPage } from '../requests/paging';
 import { toNotification } from './notification-view';
 
 export async function listNotifications(

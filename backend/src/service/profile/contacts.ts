@@ -2,8 +2,8 @@ import { MAX_EMERGENCY_CONTACTS, type EmergencyContact, type Page } from '@humra
 import type { Context } from '../../context';
 import { deleteContact, listContactsOf, upsertContact } from '../../dao/contact-dao';
 import { Refusal } from '../../refusal/refusal';
-import { lockExistingUser } from '../account/standing';
-import { onePage } from '../common/paging';
+import { lockExistingUser } from '../user/standing';
+import { onePage } from '../requests/paging';
 
 export async function listContacts(ctx: Context, userId: string): Promise<Page<EmergencyContact>> {
   return onePage(await listContactsOf(ctx.db, userId));

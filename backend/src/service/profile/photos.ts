@@ -9,9 +9,9 @@ import {
 } from '../../dao/photo-dao';
 import { getUser } from '../../dao/user-dao';
 import { Refusal } from '../../refusal/refusal';
-import { isStaff, lockExistingUser } from '../account/standing';
-import { toUser } from '../account/user-view';
-import { encodePhoto } from './encode-photo';
+import { isStaff, lockExistingUser } from '../user/standing';
+import { toUser } from '../user/user-view';
+import { encodePhoto } from '../user/encode-photo';
 
 /** A portrait is for anyone signed in; a document for its owner and verifiers alone. */
 export async function getPhoto(ctx: Context, viewerId: string, id: string): Promise<PhotoRow> {

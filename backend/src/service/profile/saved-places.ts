@@ -2,8 +2,8 @@ import type { Page, SavedPlace } from '@humraah/contract';
 import type { Context } from '../../context';
 import { deleteSavedPlace, listPlacesSavedBy, upsertSavedPlace } from '../../dao/saved-place-dao';
 import { Refusal } from '../../refusal/refusal';
-import { lockExistingUser } from '../account/standing';
-import { onePage } from '../common/paging';
+import { lockExistingUser } from '../user/standing';
+import { onePage } from '../requests/paging';
 
 const MAX_SAVED_PLACES = 20;
 

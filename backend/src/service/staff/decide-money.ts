@@ -6,7 +6,7 @@ import { Refusal } from '../../refusal/refusal';
 import { adjustFare } from '../money/adjust-fare';
 import { refundPayment, upholdClaimAsStaff } from '../money/staff-refund';
 import { chargeFor } from '../taxi/bill';
-import { announceTaxiTrip, tellDriver, tellRider } from '../taxi/tell';
+import { announceTaxiTrip, tellDriver, tellRider } from '../taxi/notify-sides';
 import { logAction } from './log-action';
 import { listReportedPayments, requireReportCase } from './report-cases';
 

@@ -21,8 +21,8 @@ import { listTripCharges, type PaymentViewRow } from '../../dao/payment-view-dao
 import { getUser } from '../../dao/user-dao';
 import { listVehiclesById } from '../../dao/vehicle-dao';
 import { Refusal } from '../../refusal/refusal';
-import { toPublicUser } from '../account/user-view';
-import { readCursor, ROWS_TO_FETCH, toPage } from '../common/paging';
+import { toPublicUser } from '../user/user-view';
+import { readCursor, ROWS_TO_FETCH, toPage } from '../requests/paging';
 import { stateOf } from '../money/payment-record';
 import { toReport } from '../trips/reports';
 

@@ -13,10 +13,10 @@ import {
   type DocumentRow,
 } from '../../dao/verification-dao';
 import { Refusal } from '../../refusal/refusal';
-import { toPublicUser } from '../account/user-view';
+import { toPublicUser } from '../user/user-view';
 import { callOffRide } from '../carpool/cancel-ride';
 import { notify } from '../notifications/notify';
-import { readCursor, ROWS_TO_FETCH, toPage } from '../common/paging';
+import { readCursor, ROWS_TO_FETCH, toPage } from '../requests/paging';
 import { takeDriverOffline } from '../taxi/presence';
 import { toVerification } from '../verification/documents';
 import { refreshVerification } from '../verification/status';

@@ -6,12 +6,12 @@ import { findStartedRide } from '../../dao/ride-dao';
 import { findDriversOffer, settleOffer } from '../../dao/taxi-offer-dao';
 import { lockTaxiTrip } from '../../dao/taxi-trip-dao';
 import { Refusal } from '../../refusal/refusal';
-import { lockUserInGoodStanding, requireApprovedVehicle } from '../account/standing';
+import { lockUserInGoodStanding, requireApprovedVehicle } from '../user/standing';
 import { beginFollowing } from '../tracking/follow-car';
 import { passOn } from './dispatch';
-import { moveTrip } from './moves';
+import { moveTrip } from './trip-status';
 import { canBeAnswered } from './offer-view';
-import { tellRider } from './tell';
+import { tellRider } from './notify-sides';
 
 export function acceptOffer(ctx: Context, driverId: string, tripId: string): Promise<void> {
   return ctx.db.transaction(async (tx) => {

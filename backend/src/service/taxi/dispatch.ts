@@ -13,10 +13,10 @@ import {
 } from '../../dao/taxi-trip-dao';
 import { getUser } from '../../dao/user-dao';
 import type { Deadline } from '../../sweep/deadline';
-import { moveTrip } from './moves';
+import { moveTrip } from './trip-status';
 import { findNearestDrivers } from './nearest-drivers';
 import { toOffer } from './offer-view';
-import { announceTaxiTrip, tellRider } from './tell';
+import { announceTaxiTrip, tellRider } from './notify-sides';
 import { requireTrip } from './trip-access';
 import { dropOffOf, pickupOf } from './trip-rules';
 

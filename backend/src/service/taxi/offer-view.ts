@@ -3,7 +3,7 @@ import type { Context } from '../../context';
 import { findDriversOffer, type OfferRow } from '../../dao/taxi-offer-dao';
 import { findTaxiTrip, type TaxiTripRow } from '../../dao/taxi-trip-dao';
 import { getUser, type UserRow } from '../../dao/user-dao';
-import { toPublicUser } from '../account/user-view';
+import { toPublicUser } from '../user/user-view';
 import { requireTrip } from './trip-access';
 
 export function toOffer(offer: OfferRow, trip: TaxiTripRow, rider: UserRow): Offer {

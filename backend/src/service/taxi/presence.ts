@@ -6,7 +6,7 @@ import { findDriversOffer, holdOffOffers } from '../../dao/taxi-offer-dao';
 import { lockTaxiTrip } from '../../dao/taxi-trip-dao';
 import { listDrivableVehicles } from '../../dao/vehicle-dao';
 import { Refusal } from '../../refusal/refusal';
-import { lockUserInGoodStanding, requireApprovedVehicle } from '../account/standing';
+import { lockUserInGoodStanding, requireApprovedVehicle } from '../user/standing';
 import { requireDuesWithinLimit } from '../money/dues';
 import { isOfferedTo } from './answer-offer';
 import { passOn } from './dispatch';

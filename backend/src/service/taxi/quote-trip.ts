@@ -21,7 +21,7 @@ import { secondsAt } from '../../map/timeline';
 import { Refusal } from '../../refusal/refusal';
 import type { Deadline } from '../../sweep/deadline';
 import { sumOpenDues } from '../money/dues';
-import { routeTrip } from '../common/route-trip';
+import { routeTrip } from '../places/route-trip';
 import { findNearestDrivers } from './nearest-drivers';
 import { pickupOf } from './trip-rules';
 

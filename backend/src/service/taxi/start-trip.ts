@@ -5,8 +5,8 @@ import type { Context } from '../../context';
 import type { Tx } from '../../dao/db';
 import { lockTaxiTrip, saveTripProgress, type TaxiTripRow } from '../../dao/taxi-trip-dao';
 import { Refusal } from '../../refusal/refusal';
-import { moveTrip, requireMove } from './moves';
-import { announceTaxiTrip, tellRider } from './tell';
+import { moveTrip, requireMove } from './trip-status';
+import { announceTaxiTrip, tellRider } from './notify-sides';
 import { requireDriversTrip } from './trip-access';
 import { getTrip } from './trip-view';
 

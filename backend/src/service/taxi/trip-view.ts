@@ -6,7 +6,7 @@ import { listLostDrivers, listOffers } from '../../dao/taxi-offer-dao';
 import { findTaxiTrip, type TaxiTripRow } from '../../dao/taxi-trip-dao';
 import { getUser } from '../../dao/user-dao';
 import { listVehiclesById } from '../../dao/vehicle-dao';
-import { toPublicUser } from '../account/user-view';
+import { toPublicUser } from '../user/user-view';
 import { sumOpenDues } from '../money/dues';
 import { listTripPayments } from '../money/payment-view';
 import { toBill } from './bill';

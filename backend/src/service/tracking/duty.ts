@@ -1,7 +1,7 @@
 import type { Duty } from '@humraah/contract';
 import type { Context } from '../../context';
 import { findDuty, saveDutySession } from '../../dao/duty-dao';
-import type { Caller } from '../account/sessions';
+import type { Caller } from '../user/sessions';
 
 export async function getDuty(ctx: Context, caller: Caller): Promise<Duty> {
   const { isOnDuty, tripId, isOnAnotherPhone } = await findDuty(ctx.db, caller);

@@ -1,10 +1,10 @@
 import { distanceM, sliceLine, type Eta, type LatLon } from '@humraah/contract';
 import type { Context } from '../../context';
-import type { Drive } from '../../dao/drive-dao';
+import type { Drive } from '../../dao/tracked-trip-dao';
 import type { Fix } from '../../dao/ping-dao';
 import { secondsAt } from '../../map/timeline';
-import type { Plan, Waypoint } from './plan';
-import { findWay, type Way } from './way';
+import type { Plan, Waypoint } from './planned-route';
+import { findWay, type Way } from './live-route';
 import { isAhead, presumeProgress } from './waypoints';
 
 /** From a car to the route that it is off: 20 km/h. */

@@ -1,7 +1,7 @@
 import type { CarLocation } from '@humraah/contract';
 import type { Context } from '../../context';
 import type { Tx } from '../../dao/db';
-import { findDrive, type Drive } from '../../dao/drive-dao';
+import { findDrive, type Drive } from '../../dao/tracked-trip-dao';
 import {
   listRecentPings,
   saveFirstPing,
@@ -11,9 +11,9 @@ import {
   type TimedPoint,
 } from '../../dao/ping-dao';
 import { estimateArrival, sightCar } from './eta';
-import { getPlan, type Plan } from './plan';
+import { getPlan, type Plan } from './planned-route';
 import { isStray } from './plausible';
-import { recordProgress } from './reach-stop';
+import { recordProgress } from './progress';
 import { advance, hasGotOut } from './waypoints';
 
 /** What some pings showed of a car, for whoever runs its trip to act on. */

@@ -1,8 +1,8 @@
 import type { Directions, Language, ParsedInputOf } from '@humraah/contract';
 import type { Context } from '../../context';
 import { Refusal } from '../../refusal/refusal';
-import { getPlan } from './plan';
-import { requireOwnDrive } from './reach-stop';
+import { getPlan } from './planned-route';
+import { requireOwnDrive } from './progress';
 import { tryRoute } from './try-route';
 import { nextWaypoint, presumeProgress } from './waypoints';
 

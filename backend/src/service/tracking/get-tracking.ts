@@ -1,10 +1,10 @@
 import { encodePolyline, type Tracking } from '@humraah/contract';
 import type { Context } from '../../context';
-import { findDrive, findPart } from '../../dao/drive-dao';
+import { findDrive, findPart } from '../../dao/tracked-trip-dao';
 import { Refusal } from '../../refusal/refusal';
 import { estimateArrival, sightCar, traceWayAhead } from './eta';
 import { findCar, toCarLocation } from './follow-car';
-import { getPlan } from './plan';
+import { getPlan } from './planned-route';
 import { hasGotOut } from './waypoints';
 
 const NOTHING_TO_SEE: Tracking = { location: null, eta: null, polyline: null };

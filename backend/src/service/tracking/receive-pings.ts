@@ -1,9 +1,9 @@
 import type { Ping } from '@humraah/contract';
 import type { Context } from '../../context';
-import { findPart } from '../../dao/drive-dao';
+import { findPart } from '../../dao/tracked-trip-dao';
 import type { PingRow } from '../../dao/ping-dao';
 import { Refusal } from '../../refusal/refusal';
-import type { Caller } from '../account/sessions';
+import type { Caller } from '../user/sessions';
 import { followCar, type CarReport } from './follow-car';
 import { CLOCK_SLACK_MS } from './plausible';
 

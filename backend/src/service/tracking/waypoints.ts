@@ -7,8 +7,8 @@ import {
   pointAlong,
   type LatLon,
 } from '@humraah/contract';
-import type { Drive, Progress } from '../../dao/drive-dao';
-import type { Plan, Waypoint } from './plan';
+import type { Drive, Progress } from '../../dao/tracked-trip-dao';
+import type { Plan, Waypoint } from './planned-route';
 import { distanceToStopM } from './stop-point';
 
 /** Wide enough that a car at highway speed leaves a ping inside it. */

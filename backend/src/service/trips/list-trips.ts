@@ -9,9 +9,9 @@ import {
 import { z } from 'zod';
 import type { Context } from '../../context';
 import { listLiveTripRows, listTripRows, type TripListRow } from '../../dao/trip-list-dao';
-import { toPublicUser } from '../account/user-view';
+import { toPublicUser } from '../user/user-view';
 import { sumEarnings } from '../carpool/ride-earnings';
-import { onePage, readCursor, ROWS_TO_FETCH, toPage } from '../common/paging';
+import { onePage, readCursor, ROWS_TO_FETCH, toPage } from '../requests/paging';
 import { ratingClosesAt } from './ratings';
 
 const tripKeySchema = z.tuple([timestampSchema, z.int(), idSchema]);

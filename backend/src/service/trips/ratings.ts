@@ -5,7 +5,7 @@ import { addStars, findRating, flagUser, insertRating } from '../../dao/rating-d
 import type { TripSides } from '../../dao/trip-sides-dao';
 import { getUser } from '../../dao/user-dao';
 import { Refusal } from '../../refusal/refusal';
-import { toPublicUser } from '../account/user-view';
+import { toPublicUser } from '../user/user-view';
 import { getOwnTrip } from './own-trip';
 
 /** Null for a trip that is not completed. */

@@ -4,8 +4,8 @@ import type { Db } from '../../dao/db';
 import { getReport, insertReport, listOwnReports, type ReportRow } from '../../dao/report-dao';
 import { hasGivenUpTrip } from '../../dao/trip-sides-dao';
 import { wasRaisedByUser } from '../cases/open-case';
-import { createOnce, type IdempotencyKey } from '../common/create-once';
-import { onePage } from '../common/paging';
+import { createOnce, type IdempotencyKey } from '../requests/create-once';
+import { onePage } from '../requests/paging';
 import { getOwnTrip } from './own-trip';
 
 export async function reportProblem(

@@ -13,7 +13,7 @@ import { findBooking } from '../../dao/booking-dao';
 import type { Db } from '../../dao/db';
 import { findRide, type RideRow } from '../../dao/ride-dao';
 import { findTaxiTrip } from '../../dao/taxi-trip-dao';
-import { lineOf } from '../carpool/course';
+import { lineOf } from '../../map/course';
 
 /** A taxi trip, a booking or a ride, in the terms that the share page has for all three. */
 export interface Journey {

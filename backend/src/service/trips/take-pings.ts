@@ -1,6 +1,6 @@
 import type { Ping } from '@humraah/contract';
 import type { Context } from '../../context';
-import type { Caller } from '../account/sessions';
+import type { Caller } from '../user/sessions';
 import { followTaxi } from '../taxi/follow-taxi';
 import { checkLatePings } from '../taxi/late-pings';
 import { receivePings } from '../tracking/receive-pings';

@@ -4,9 +4,9 @@ import { deletePhoto, insertPhoto } from '../../dao/photo-dao';
 import { findOwnVehicle } from '../../dao/vehicle-dao';
 import { insertDocument, listDocumentsOf, type DocumentRow } from '../../dao/verification-dao';
 import { Refusal } from '../../refusal/refusal';
-import { lockExistingUser } from '../account/standing';
-import { encodePhoto } from '../profile/encode-photo';
-import { onePage } from '../common/paging';
+import { lockExistingUser } from '../user/standing';
+import { encodePhoto } from '../user/encode-photo';
+import { onePage } from '../requests/paging';
 import { refreshVerification } from './status';
 
 export async function listDocuments(ctx: Context, userId: string): Promise<Page<Verification>> {

@@ -18,8 +18,8 @@ import {
 } from '../../dao/vehicle-dao';
 import { deleteRcOf, insertDocument } from '../../dao/verification-dao';
 import { Refusal } from '../../refusal/refusal';
-import { lockExistingUser } from '../account/standing';
-import { onePage } from '../common/paging';
+import { lockExistingUser } from '../user/standing';
+import { onePage } from '../requests/paging';
 import { refreshVerification } from './status';
 
 export async function listVehicles(ctx: Context, userId: string): Promise<Page<Vehicle>> {

@@ -7,14 +7,14 @@ import type { Tx } from '../../dao/db';
 import { findStartedRide, type RideRow } from '../../dao/ride-dao';
 import { findDriversOffer } from '../../dao/taxi-offer-dao';
 import { Refusal } from '../../refusal/refusal';
-import { lockUserInGoodStanding, requireApprovedVehicle } from '../account/standing';
+import { lockUserInGoodStanding, requireApprovedVehicle } from '../user/standing';
 import { makeSeatsPayable } from '../money/seats';
 import { passOnOpenOffer } from '../taxi/presence';
-import { tellPassenger } from './booking-status';
-import { closeBooking } from './close-booking';
-import { toSeatBill } from './confirm-booking';
-import { getRide } from './get-rides';
-import { announceRide, lockHostedRide, moveRide, refusalForStatus } from './ride-status';
+import { tellPassenger } from '../carpool/booking-status';
+import { closeBooking } from '../carpool/close-booking';
+import { toSeatBill } from '../carpool/confirm-booking';
+import { getRide } from '../carpool/get-rides';
+import { announceRide, lockHostedRide, moveRide, refusalForStatus } from '../carpool/ride-status';
 
 export async function startRide(ctx: Context, hostId: string, id: string): Promise<CarpoolRide> {
   await ctx.db.transaction(async (tx) => {

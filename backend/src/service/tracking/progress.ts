@@ -1,9 +1,9 @@
 import type { Context } from '../../context';
-import { findDrive, findPart, saveProgress, type Drive, type Progress } from '../../dao/drive-dao';
+import { findDrive, findPart, saveProgress, type Drive, type Progress } from '../../dao/tracked-trip-dao';
 import type { Fix } from '../../dao/ping-dao';
 import { saveStopTimes, type StopTimes } from '../../dao/taxi-trip-dao';
 import { Refusal } from '../../refusal/refusal';
-import { getPlan } from './plan';
+import { getPlan } from './planned-route';
 import { isAt, progressAt } from './waypoints';
 
 /** "Reached stop". It is believed from anywhere, since a stop can be out of a car's reach. */

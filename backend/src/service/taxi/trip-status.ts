@@ -3,7 +3,7 @@ import type { Context } from '../../context';
 import type { Tx } from '../../dao/db';
 import { saveTripProgress, type TaxiTripRow, type TripProgress } from '../../dao/taxi-trip-dao';
 import { Refusal } from '../../refusal/refusal';
-import { announceTaxiTrip } from './tell';
+import { announceTaxiTrip } from './notify-sides';
 
 /** Every way in which a taxi trip's status may change. */
 const moves = {

@@ -1,6 +1,6 @@
 import { standardRules } from '@humraah/contract';
 import { describe, expect, it } from 'vitest';
-import { judgeSeat, wasSeenToLeave } from './judge-seat';
+import { judgeSeat, wasSeenToLeave } from './judge-booking';
 
 const MINUTE_MS = 60_000;
 const atKm = (km) => ({ lat: 13 + km / 111.195, lon: 77.6 });

@@ -8,11 +8,11 @@ import {
 } from '@humraah/contract';
 import { LRUCache } from 'lru-cache';
 import type { Context } from '../../context';
-import type { Drive } from '../../dao/drive-dao';
+import type { Drive } from '../../dao/tracked-trip-dao';
 import type { Fix } from '../../dao/ping-dao';
 import type { Timeline } from '../../map/timeline';
-import { lineOf, toCourse } from '../carpool/course';
-import { ROUTE_CACHE_LIMITS, type Plan, type Waypoint } from './plan';
+import { lineOf, toCourse } from '../../map/course';
+import { ROUTE_CACHE_LIMITS, type Plan, type Waypoint } from './planned-route';
 import { tryRoute } from './try-route';
 import { legTo, nextWaypoint } from './waypoints';
 

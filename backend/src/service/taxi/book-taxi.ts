@@ -15,13 +15,13 @@ import {
   type TripOrder,
 } from '../../dao/taxi-trip-dao';
 import { Refusal } from '../../refusal/refusal';
-import { lockUserInGoodStanding } from '../account/standing';
+import { lockUserInGoodStanding } from '../user/standing';
 import { requireFreeToBook } from '../money/dues';
 import { checkPaymentChoice } from '../money/payment-choice';
-import { createOnce, type IdempotencyKey } from '../common/create-once';
+import { createOnce, type IdempotencyKey } from '../requests/create-once';
 import { askNextDriver, searchFrom, type SearchTimes } from './dispatch';
-import { moveTrip, requireMove } from './moves';
-import { announceTaxiTrip } from './tell';
+import { moveTrip, requireMove } from './trip-status';
+import { announceTaxiTrip } from './notify-sides';
 import { requireOwnTrip } from './trip-access';
 import { drawPin } from './trip-rules';
 import { getTrip } from './trip-view';

@@ -3,12 +3,12 @@ import { LRUCache } from 'lru-cache';
 import type { Context } from '../../context';
 import { listLiveBookings } from '../../dao/booking-dao';
 import type { Db } from '../../dao/db';
-import type { Drive } from '../../dao/drive-dao';
+import type { Drive } from '../../dao/tracked-trip-dao';
 import { findRide, type Course } from '../../dao/ride-dao';
 import { findTaxiTrip } from '../../dao/taxi-trip-dao';
 import type { Timeline } from '../../map/timeline';
 import { Refusal } from '../../refusal/refusal';
-import { lineOf, toCourse } from '../carpool/course';
+import { lineOf, toCourse } from '../../map/course';
 import { requireTrip } from '../taxi/trip-access';
 import { toStopPoints, type StopPoint } from './stop-point';
 

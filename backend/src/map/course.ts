@@ -1,10 +1,10 @@
 import { measureLine, type LinePoint, type RouteLine } from '@humraah/contract';
 import { addSeconds } from 'date-fns/addSeconds';
 import simplify from 'simplify-js';
-import type { Course, RideTerms } from '../../dao/ride-dao';
-import { fromSteps, toSteps } from '../../map/line-steps';
-import type { Route } from '../../map/road-map';
-import { secondsAt } from '../../map/timeline';
+import type { Course, RideTerms } from '../dao/ride-dao';
+import { fromSteps, toSteps } from './line-steps';
+import type { Route } from './road-map';
+import { secondsAt } from './timeline';
 
 /** About ten metres, which is nothing beside a 2 km reach. */
 const TOLERANCE_DEG = 0.0001;
