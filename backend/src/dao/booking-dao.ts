@@ -104,10 +104,10 @@ export function listBookingsOfRides(db: Db, rideIds: string[]): Promise<BookingR
   return db.rows('SELECT * FROM bookings WHERE ride_id = ANY($1) ORDER BY seq', [rideIds]);
 }
 
-export type PaidSeat = Pick<BookingRow, 'amountPaise' | 'commissionPercent'>;
+export type PaidBooking = Pick<BookingRow, 'amountPaise' | 'commissionPercent'>;
 
-/** SQL for a ride's `PaidSeat[]`: the bookings that hold seats and were not refunded or waived. */
-export function paidSeatsAsJson(rideId: string): string {
+/** SQL for a ride's `PaidBooking[]`: the bookings that hold seats and were not refunded or waived. */
+export function paidBookingsAsJson(rideId: string): string {
   return `(
     SELECT coalesce(json_agg(json_build_object(
       'amountPaise', b.amount_paise, 'commissionPercent', b.commission_percent
@@ -124,12 +124,12 @@ export interface HostingRow {
   rideId: string;
   openRequests: number;
   liveBookings: number;
-  paidSeats: PaidSeat[];
+  paidBookings: PaidBooking[];
 }
 
 export function summariseBookings(db: Db, rideIds: string[]): Promise<HostingRow[]> {
   return db.rows(
-    `SELECT ride.id AS ride_id, ${paidSeatsAsJson('ride.id')} AS paid_seats, live.*
+    `SELECT ride.id AS ride_id, ${paidBookingsAsJson('ride.id')} AS paid_bookings, live.*
      FROM unnest(${unsized('$1::uuid[]')}) AS ride (id), LATERAL (
        SELECT count(*) FILTER (WHERE ended_at IS NULL) AS live_bookings,
          count(*) FILTER (WHERE status = 'requested' AND NOT is_charging) AS open_requests

@@ -68,15 +68,15 @@ export function listOpenReportsAfter(
   );
 }
 
-export type TripCourseRow = Record<TripStep, Date | null> &
+export type TripHistoryRow = Record<TripStep, Date | null> &
   Pick<ReportCase['trip'], 'polyline' | 'drivenPolyline' | 'endedBy' | 'seatVerdict'>;
 
 /** The lines and times of a taxi trip or a carpool ride. A booking has those of its ride. */
-export function getTripCourse(
+export function getTripHistory(
   db: Db,
   tripRef: string,
   rideId: string | null,
-): Promise<TripCourseRow> {
+): Promise<TripHistoryRow> {
   return db.one(
     `SELECT polyline, driven_polyline, created_at AS booked, assigned_at AS assigned,
        arrived_at AS arrived, started_at AS started, ended_at AS ended,

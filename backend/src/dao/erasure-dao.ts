@@ -2,7 +2,7 @@ import type { Tx } from './db';
 import type { UserRow } from './user-dao';
 
 /** Everything that is kept for one user alone. Documents go with their photos. */
-export async function deleteBelongings(tx: Tx, userId: string): Promise<void> {
+export async function deletePersonalData(tx: Tx, userId: string): Promise<void> {
   await tx.run('DELETE FROM duty_sessions WHERE user_id = $1', [userId]);
   await tx.run('DELETE FROM sessions WHERE user_id = $1', [userId]);
   await tx.run('DELETE FROM photos WHERE owner_id = $1', [userId]);

@@ -1,6 +1,6 @@
 import type { LatLon } from '@humraah/contract';
 import type { Db } from './db';
-import type { Drive } from './tracked-trip-dao';
+import type { TrackedTrip } from './tracked-trip-dao';
 
 /** A vaguer fix is not worth showing on a map. */
 export const SHOWN_ACCURACY_M = 200;
@@ -21,7 +21,7 @@ export interface PingRow extends Fix {
   tripId: string | null;
 }
 
-export interface PingedDrive extends Drive {
+export interface PingedTrip extends TrackedTrip {
   /** The session whose pings were taken for this trip. */
   sessionId: string;
   /** The two newest positions that are fit to show, oldest first. */
@@ -38,7 +38,7 @@ const IS_FIT_TO_SHOW = `NOT mocked AND accuracy_m <= ${SHOWN_ACCURACY_M}`;
  * taxi trip still takes pings, since a phone with no signal may deliver them long after, unless
  * its trace was erased with its rider's account.
  */
-export function savePings(db: Db, pings: PingRow[]): Promise<PingedDrive[]> {
+export function savePings(db: Db, pings: PingRow[]): Promise<PingedTrip[]> {
   return db.rows(
     `WITH sent AS (
        SELECT "userId" AS user_id, "sessionId" AS session_id, "tripId" AS trip_id,
@@ -114,7 +114,7 @@ export function listPings(
 }
 
 /** The last few that are fit to show, oldest first. */
-export async function listRecentPings(db: Db, { tripId, driverId }: Drive): Promise<Fix[]> {
+export async function listRecentPings(db: Db, { tripId, driverId }: TrackedTrip): Promise<Fix[]> {
   const newestFirst = await db.rows<Fix>(
     `SELECT ${FIX_COLUMNS} FROM pings
      WHERE user_id = $1 AND trip_id = $2 AND ${IS_FIT_TO_SHOW} ORDER BY at DESC LIMIT 6`,

@@ -1,7 +1,7 @@
 import type { Db } from './db';
 
 /** A taxi trip that has a driver, or a carpool ride that has started. */
-export interface Drive extends Progress {
+export interface TrackedTrip extends Progress {
   tripId: string;
   kind: 'taxi' | 'ride';
   driverId: string;
@@ -16,14 +16,14 @@ export interface Progress {
   passedM: number;
 }
 
-export function findDrive(db: Db, tripId: string): Promise<Drive | undefined> {
+export function findTrackedTrip(db: Db, tripId: string): Promise<TrackedTrip | undefined> {
   return db.row('SELECT * FROM drives WHERE trip_id = $1', [tripId]);
 }
 
 /** Only ever moves forwards. Gives whether anything changed. */
 export async function saveProgress(
   db: Db,
-  { kind, tripId }: Drive,
+  { kind, tripId }: TrackedTrip,
   { nextStopIdx, passedM }: Progress,
 ): Promise<boolean> {
   const changed =
@@ -42,7 +42,7 @@ export async function saveProgress(
 }
 
 /** The part that a user has or once had in a trip, whatever its status. */
-export async function findPart(
+export async function findRole(
   db: Db,
   userId: string,
   tripId: string,

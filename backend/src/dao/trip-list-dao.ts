@@ -7,7 +7,7 @@ import type {
   Vehicle,
   VehicleClass,
 } from '@humraah/contract';
-import { paidSeatsAsJson, type PaidSeat } from './booking-dao';
+import { paidBookingsAsJson, type PaidBooking } from './booking-dao';
 import type { Db } from './db';
 import { publicUserAsJson, type PublicUserRow } from './user-dao';
 import { vehicleAsJson } from './vehicle-dao';
@@ -24,9 +24,9 @@ export interface TripListRow {
   endedAt: Date | null;
   stops: Place[];
   durationS: number;
-  /** Zero for a host, whose amount comes from `paidSeats`. */
+  /** Zero for a host, whose amount comes from `paidBookings`. */
   amountPaise: number;
-  paidSeats: PaidSeat[];
+  paidBookings: PaidBooking[];
   refundedPaise: number;
   waivedPaise: number;
   seats: number | null;
@@ -109,7 +109,7 @@ function selectSummaries(listed: string, order: string): string {
   return `
     SELECT listed.*, kind, status, ride_id, is_live, ended_at, stops, duration_s,
       amount_paise, seats, vehicle_class, open_requests, give_up_reason,
-      CASE role WHEN 'host' THEN ${paidSeatsAsJson('listed.id')} ELSE '[]' END AS paid_seats,
+      CASE role WHEN 'host' THEN ${paidBookingsAsJson('listed.id')} ELSE '[]' END AS paid_bookings,
       ${publicUserAsJson('other_user_id')} AS other_user,
       ${vehicleAsJson('vehicle_id')} AS vehicle,
       bills.*,
@@ -138,7 +138,7 @@ function selectSummaries(listed: string, order: string): string {
     ORDER BY ${order}`;
 }
 
-interface TripListWish {
+interface TripListQuery {
   isUpcoming: boolean;
   role?: TripRole;
   after?: TripKey;
@@ -146,19 +146,19 @@ interface TripListWish {
 }
 
 /** Upcoming trips come soonest first, and past ones latest first. */
-export function listTripRows(db: Db, userId: string, wish: TripListWish): Promise<TripListRow[]> {
-  const [ended, beyond, order, start] = wish.isUpcoming
+export function listTripRows(db: Db, userId: string, query: TripListQuery): Promise<TripListRow[]> {
+  const [ended, beyond, order, start] = query.isUpcoming
     ? ['IS NULL', '>', 'starts_at, seq, id', '-infinity']
     : ['IS NOT NULL', '<', 'starts_at DESC, seq DESC, id DESC', 'infinity'];
   // Role and limit are part of the text, so that PostgreSQL plans each statement once.
-  const pages = HISTORIES.filter(({ role }) => role === (wish.role ?? role)).map(
+  const pages = HISTORIES.filter(({ role }) => role === (query.role ?? role)).map(
     ({ role, table, time, seq }) => `(
       SELECT '${role}' AS role, ${time} AS starts_at, ${seq} AS seq, id FROM ${table}
       WHERE ${role}_id = $1 AND ended_at ${ended} AND (${time}, ${seq}, id) ${beyond} ($2, $3, $4)
-      ORDER BY ${order} LIMIT ${wish.limit})`,
+      ORDER BY ${order} LIMIT ${query.limit})`,
   );
-  const merged = `SELECT * FROM (${pages.join(' UNION ALL ')}) pages ORDER BY ${order} LIMIT ${wish.limit}`;
-  return db.rows(selectSummaries(merged, order), [userId, ...(wish.after ?? [start, 0, NO_ID])]);
+  const merged = `SELECT * FROM (${pages.join(' UNION ALL ')}) pages ORDER BY ${order} LIMIT ${query.limit}`;
+  return db.rows(selectSummaries(merged, order), [userId, ...(query.after ?? [start, 0, NO_ID])]);
 }
 
 export function listLiveTripRows(db: Db, userId: string): Promise<TripListRow[]> {

@@ -5,7 +5,7 @@ import type { Tx } from './db';
  * and blanks what they typed on their trips. Stars and the fact of a report stay, since other
  * people's records rest on them.
  */
-export async function eraseTripWords(tx: Tx, userId: string): Promise<void> {
+export async function eraseTripTexts(tx: Tx, userId: string): Promise<void> {
   const statements = [
     'DELETE FROM messages WHERE sender_id = $1 OR recipient_id = $1',
     "DELETE FROM notifications WHERE kind = 'new_message' AND about_user_id = $1",

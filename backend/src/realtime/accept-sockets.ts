@@ -2,7 +2,7 @@ import type { Server } from 'socket.io';
 import type { Context } from '../context';
 import { identifyCaller, type Caller } from '../service/user/sessions';
 import { routeEvents } from './event-router';
-import { createListen, explainToSocket } from './listen';
+import { createListen, toRefusalReply } from './listen';
 
 export function acceptSockets(ctx: Context, io: Server): void {
   io.use(async (socket, next) => {
@@ -11,7 +11,7 @@ export function acceptSockets(ctx: Context, io: Server): void {
       next();
     } catch (error) {
       // The code lets the phone tell a dead token from a passing fault.
-      const data = explainToSocket(ctx, socket, error);
+      const data = toRefusalReply(ctx, socket, error);
       next(Object.assign(new Error(data.message), { data }));
     }
   });

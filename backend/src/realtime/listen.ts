@@ -25,7 +25,7 @@ export function createListen(ctx: Context, socket: Socket): Listen {
       try {
         await handle(parseInput(clientEvents[name], sent[0]) as ParsedClientEvent<typeof name>);
       } catch (error) {
-        ack = { ok: false, ...explainToSocket(ctx, socket, error) };
+        ack = { ok: false, ...toRefusalReply(ctx, socket, error) };
       }
       stopTimer({ outcome: ack.ok ? 'ok' : ack.code });
       const acknowledge = sent.at(-1);
@@ -34,7 +34,7 @@ export function createListen(ctx: Context, socket: Socket): Listen {
   };
 }
 
-export function explainToSocket(ctx: Context, socket: Socket, error: unknown): RefusalReply {
+export function toRefusalReply(ctx: Context, socket: Socket, error: unknown): RefusalReply {
   const language = toLanguage(socket.handshake.auth.language);
   if (error instanceof Refusal) return error.toReply(language);
   ctx.log.error({ err: error }, 'socket event failed');

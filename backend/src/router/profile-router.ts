@@ -1,6 +1,6 @@
 import type { Context } from '../context';
 import { addContact, listContacts, removeContact } from '../service/profile/contacts';
-import { deleteAccount, getDeletionPlan } from '../service/account/delete-account';
+import { deleteMe, getDeletionPlan } from '../service/account/delete-account';
 import { replacePortrait } from '../service/profile/photos';
 import { listSavedPlaces, removeSavedPlace, savePlace } from '../service/profile/saved-places';
 import { getStats } from '../service/profile/stats';
@@ -20,5 +20,5 @@ export function serveProfile(ctx: Context, serve: Serve): void {
   serve('removeContact', ({ userId, input }) => removeContact(ctx, userId, input.id));
 
   serve('getDeletionPlan', ({ userId }) => getDeletionPlan(ctx, userId));
-  serve('deleteMe', ({ userId }) => deleteAccount(ctx, userId));
+  serve('deleteMe', ({ userId }) => deleteMe(ctx, userId));
 }

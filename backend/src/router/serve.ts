@@ -46,7 +46,7 @@ export function createServe(ctx: Context, router: Router): Serve {
     const endpoint: Endpoint = endpoints[name];
 
     router[endpoint.method](endpoint.path, async (request, response) => {
-      const caller = await admit(ctx, endpoint, request);
+      const caller = await checkAccess(ctx, endpoint, request);
       const photo = endpoint.takesPhoto && (await receivePhoto(request, response));
       const sent = endpoint.method === 'get' ? request.query : request.body;
       const input = parseInput(endpoint.input, { ...sent, ...request.params });
@@ -67,7 +67,7 @@ export function createServe(ctx: Context, router: Router): Serve {
   };
 }
 
-async function admit(
+async function checkAccess(
   ctx: Context,
   endpoint: Endpoint,
   request: Request,

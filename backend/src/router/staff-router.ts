@@ -1,6 +1,6 @@
 import type { Context } from '../context';
-import { listOperatorUpiPayments } from '../service/money/operator-upi';
-import { listUnsentPayouts } from '../service/money/payouts';
+import { listCommissionToConfirm } from '../service/money/operator-upi';
+import { listPayoutsToSend } from '../service/money/payouts';
 import { getDeskCounts } from '../service/staff/counts';
 import {
   correctReportedFare,
@@ -23,10 +23,10 @@ import {
   suspendUser,
 } from '../service/staff/review-users';
 import {
-  changePayoutUpiId,
+  redirectPayout,
   confirmCommission,
-  recordPayoutSent,
-  takeOnPayout,
+  markPayoutSent,
+  claimPayout,
 } from '../service/staff/transfers';
 import type { Serve } from './serve';
 
@@ -54,11 +54,11 @@ export function serveStaff(ctx: Context, serve: Serve): void {
   serve('correctReportedFare', ({ userId, input }) => correctReportedFare(ctx, userId, input));
   serve('closeReportedTrip', ({ userId, input }) => closeReportedTrip(ctx, userId, input.id));
 
-  serve('listPayoutsToSend', ({ input }) => listUnsentPayouts(ctx, input.cursor));
-  serve('claimPayout', ({ userId, input }) => takeOnPayout(ctx, userId, input));
-  serve('markPayoutSent', ({ userId, input }) => recordPayoutSent(ctx, userId, input));
-  serve('redirectPayout', ({ userId, input }) => changePayoutUpiId(ctx, userId, input));
+  serve('listPayoutsToSend', ({ input }) => listPayoutsToSend(ctx, input.cursor));
+  serve('claimPayout', ({ userId, input }) => claimPayout(ctx, userId, input));
+  serve('markPayoutSent', ({ userId, input }) => markPayoutSent(ctx, userId, input));
+  serve('redirectPayout', ({ userId, input }) => redirectPayout(ctx, userId, input));
 
-  serve('listCommissionToConfirm', ({ input }) => listOperatorUpiPayments(ctx, input.cursor));
+  serve('listCommissionToConfirm', ({ input }) => listCommissionToConfirm(ctx, input.cursor));
   serve('confirmCommission', ({ userId, input }) => confirmCommission(ctx, userId, input.id));
 }

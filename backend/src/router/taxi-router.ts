@@ -1,32 +1,32 @@
 import type { Context } from '../context';
 import { arriveAtPickup } from '../service/taxi/arrive';
-import { bookTrip, changeTrip } from '../service/taxi/book-taxi';
-import { cancelTrip } from '../service/taxi/cancel-trip';
-import { getEarnings } from '../service/taxi/earnings';
-import { endTrip } from '../service/taxi/end-trip';
+import { bookTaxi, changeTaxiTrip } from '../service/taxi/book-taxi';
+import { cancelTaxiTrip } from '../service/taxi/cancel-trip';
+import { getDriverEarnings } from '../service/taxi/earnings';
+import { endTaxiTrip } from '../service/taxi/end-trip';
 import { keepRiding } from '../service/taxi/forgotten-end';
 import { getDriverState } from '../service/taxi/presence';
-import { getQuote, quoteTrip } from '../service/taxi/quote-trip';
-import { startTrip } from '../service/taxi/start-trip';
-import { getTrip } from '../service/taxi/trip-view';
+import { getQuote, createQuote } from '../service/taxi/quote-trip';
+import { startTaxiTrip } from '../service/taxi/start-trip';
+import { getTaxiTrip } from '../service/taxi/trip-view';
 import { takeDutyAfter } from '../service/tracking/duty';
 import type { Serve } from './serve';
 
 export function serveTaxi(ctx: Context, serve: Serve): void {
-  serve('createQuote', ({ userId, input }) => quoteTrip(ctx, userId, input));
+  serve('createQuote', ({ userId, input }) => createQuote(ctx, userId, input));
   serve('getQuote', ({ userId, input }) => getQuote(ctx, userId, input.id));
   serve('bookTaxi', ({ userId, input, idempotencyKey }) =>
-    bookTrip(ctx, userId, input, idempotencyKey),
+    bookTaxi(ctx, userId, input, idempotencyKey),
   );
-  serve('getTaxiTrip', ({ userId, input }) => getTrip(ctx, userId, input.id));
-  serve('changeTaxiTrip', ({ userId, input }) => changeTrip(ctx, userId, input));
+  serve('getTaxiTrip', ({ userId, input }) => getTaxiTrip(ctx, userId, input.id));
+  serve('changeTaxiTrip', ({ userId, input }) => changeTaxiTrip(ctx, userId, input));
   serve('arriveAtPickup', ({ userId, input }) => arriveAtPickup(ctx, userId, input.id));
   serve('startTaxiTrip', (call) =>
-    takeDutyAfter(ctx, call, startTrip(ctx, call.userId, call.input)),
+    takeDutyAfter(ctx, call, startTaxiTrip(ctx, call.userId, call.input)),
   );
-  serve('endTaxiTrip', ({ userId, input }) => endTrip(ctx, userId, input));
+  serve('endTaxiTrip', ({ userId, input }) => endTaxiTrip(ctx, userId, input));
   serve('keepRiding', ({ userId, input }) => keepRiding(ctx, userId, input.id));
-  serve('cancelTaxiTrip', ({ userId, input }) => cancelTrip(ctx, userId, input));
+  serve('cancelTaxiTrip', ({ userId, input }) => cancelTaxiTrip(ctx, userId, input));
   serve('getDriverState', ({ userId }) => getDriverState(ctx, userId));
-  serve('getDriverEarnings', ({ userId }) => getEarnings(ctx, userId));
+  serve('getDriverEarnings', ({ userId }) => getDriverEarnings(ctx, userId));
 }

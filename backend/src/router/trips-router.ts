@@ -3,8 +3,8 @@ import type { Context } from '../context';
 import { languageOf } from '../middleware/language';
 import { networkOf } from '../middleware/network-of';
 import { getChat, listMessages, markChatRead } from '../service/trips/chat';
-import { listLiveTrips, listTrips } from '../service/trips/list-trips';
-import { getRatingState, rateTrip } from '../service/trips/ratings';
+import { getLiveTrips, listTrips } from '../service/trips/list-trips';
+import { getRating, rateTrip } from '../service/trips/ratings';
 import { listReports, reportProblem } from '../service/trips/reports';
 import { createShareLink, followShareLink, SHARE_PATH } from '../service/trips/share-trip';
 import { CONTENT_POLICY, renderPage } from '../share-page/render-page';
@@ -14,9 +14,9 @@ const NO_TRIP_STATUSES = { ended: 200, unknown: 404, busy: 429 };
 
 export function serveTrips(ctx: Context, serve: Serve): void {
   serve('listTrips', ({ userId, input }) => listTrips(ctx, userId, input));
-  serve('getLiveTrips', ({ userId }) => listLiveTrips(ctx, userId));
+  serve('getLiveTrips', ({ userId }) => getLiveTrips(ctx, userId));
   serve('rateTrip', ({ userId, input }) => rateTrip(ctx, userId, input));
-  serve('getRating', ({ userId, input }) => getRatingState(ctx, userId, input.tripRef));
+  serve('getRating', ({ userId, input }) => getRating(ctx, userId, input.tripRef));
   serve('getChat', ({ userId, input }) => getChat(ctx, userId, input.tripRef));
   serve('listMessages', ({ userId, input }) => listMessages(ctx, userId, input));
   serve('markChatRead', ({ userId, input }) => markChatRead(ctx, userId, input.tripRef));

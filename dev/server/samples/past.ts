@@ -7,12 +7,12 @@ import { startRide } from '@humraah/backend/service/trips/start-ride';
 import { markReceived } from '@humraah/backend/service/money/mark-received';
 import { acceptOffer } from '@humraah/backend/service/taxi/answer-offer';
 import { arriveAtPickup } from '@humraah/backend/service/taxi/arrive';
-import { bookTrip } from '@humraah/backend/service/taxi/book-taxi';
-import { endTrip } from '@humraah/backend/service/taxi/end-trip';
+import { bookTaxi } from '@humraah/backend/service/taxi/book-taxi';
+import { endTaxiTrip } from '@humraah/backend/service/taxi/end-trip';
 import { identifyCaller, openSession } from '@humraah/backend/service/user/sessions';
 import { setPresence } from '@humraah/backend/service/taxi/presence';
-import { quoteTrip } from '@humraah/backend/service/taxi/quote-trip';
-import { startTrip } from '@humraah/backend/service/taxi/start-trip';
+import { createQuote } from '@humraah/backend/service/taxi/quote-trip';
+import { startTaxiTrip } from '@humraah/backend/service/taxi/start-trip';
 import { receivePings } from '@humraah/backend/service/tracking/receive-pings';
 import { rateTrip } from '@humraah/backend/service/trips/ratings';
 import {
@@ -67,16 +67,16 @@ export async function takePastTaxi(past: Past, input: PastTaxiTrip): Promise<str
   const { riderId, driverId, stops, paymentMethod = 'cash', stars, comment } = input;
   const vehicle = await vehicleOf(past, driverId);
   await setPresence(past, driverId, { ...stops[0], online: true, vehicleId: vehicle.id });
-  const quote = await quoteTrip(past, riderId, { stops });
+  const quote = await createQuote(past, riderId, { stops });
   const order = { quoteId: quote.id, vehicleClass: vehicle.class, paymentMethod };
-  const trip = await bookTrip(past, riderId, order);
+  const trip = await bookTaxi(past, riderId, order);
 
   await acceptOffer(past, driverId, trip.id);
   await setPresence(past, driverId, { online: false });
   await arriveAtPickup(past, driverId, trip.id);
-  await startTrip(past, driverId, { id: trip.id, pin: String(trip.pin) });
+  await startTaxiTrip(past, driverId, { id: trip.id, pin: String(trip.pin) });
   await driveRoute(past, driverId, trip);
-  await collect(past, driverId, (await endTrip(past, driverId, { id: trip.id })).payments);
+  await collect(past, driverId, (await endTaxiTrip(past, driverId, { id: trip.id })).payments);
 
   await rateTrip(past, driverId, { tripRef: trip.id, stars: 5 });
   if (stars) await rateTrip(past, riderId, { tripRef: trip.id, stars, comment });

@@ -3,7 +3,7 @@ import { addCard } from '@humraah/backend/service/money/cards';
 import { payNow } from '@humraah/backend/service/money/pay-now';
 import { withdraw } from '@humraah/backend/service/money/payouts';
 import { getWallet } from '@humraah/backend/service/money/wallet';
-import { deleteAccount } from '@humraah/backend/service/account/delete-account';
+import { deleteMe } from '@humraah/backend/service/account/delete-account';
 import { suspendUser } from '@humraah/backend/service/staff/review-users';
 import { reportProblem } from '@humraah/backend/service/trips/reports';
 import { sendDocument } from '@humraah/backend/service/verification/documents';
@@ -78,7 +78,7 @@ export async function returnWithDebt(ctx: Context, cast: Cast): Promise<void> {
     stops: [places.malleshwaram, places.majestic],
     paymentMethod: 'card',
   });
-  await deleteAccount(daysAgo(ctx, 4), user.id);
+  await deleteMe(daysAgo(ctx, 4), user.id);
   await createUser(daysAgo(ctx, 1), person);
 }
 

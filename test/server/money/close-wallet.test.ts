@@ -1,5 +1,5 @@
 import { closeWallet, previewWalletClosing } from '@humraah/backend/service/money/close-wallet';
-import { listUnsentPayouts } from '@humraah/backend/service/money/payouts';
+import { listPayoutsToSend } from '@humraah/backend/service/money/payouts';
 import { refundPayment } from '@humraah/backend/service/money/staff-refund';
 import { afterEach, beforeEach, expect, it } from 'vitest';
 import { sendPayout } from '../../steps/leaving';
@@ -31,7 +31,7 @@ function deleteAccount({ id }: TestPerson) {
 }
 
 async function unsentPayouts() {
-  return (await listUnsentPayouts(server.ctx)).items;
+  return (await listPayoutsToSend(server.ctx)).items;
 }
 
 it('says first what deletion would pay and write off', async () => {

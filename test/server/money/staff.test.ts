@@ -1,6 +1,6 @@
 import {
   confirmOperatorUpiPayment,
-  listOperatorUpiPayments,
+  listCommissionToConfirm,
 } from '@humraah/backend/service/money/operator-upi';
 import { refundPayment } from '@humraah/backend/service/money/staff-refund';
 import { afterEach, beforeEach, expect, it } from 'vitest';
@@ -122,7 +122,7 @@ async function aCommissionSentByUpi() {
 it('lists commission that is being paid by UPI', async () => {
   const { id } = await aCommissionSentByUpi();
 
-  expect((await listOperatorUpiPayments(server.ctx)).items).toMatchObject([
+  expect((await listCommissionToConfirm(server.ctx)).items).toMatchObject([
     { id, amountPaise: 6000 },
   ]);
 });

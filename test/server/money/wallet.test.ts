@@ -1,4 +1,4 @@
-import { listUnsentPayouts } from '@humraah/backend/service/money/payouts';
+import { listPayoutsToSend } from '@humraah/backend/service/money/payouts';
 import { afterEach, beforeEach, expect, it } from 'vitest';
 import {
   aCard,
@@ -80,7 +80,7 @@ it('readies a waiting payout once a UPI ID is given', async () => {
 
 it('does not let staff claim a payout with no UPI ID', async () => {
   await aRefundOverTheCap();
-  const { id } = first((await listUnsentPayouts(server.ctx)).items);
+  const { id } = first((await listPayoutsToSend(server.ctx)).items);
 
   await expect((await aVerifier()).claimPayout({ id })).rejects.toMatchObject({
     code: 'upi_id_needed',

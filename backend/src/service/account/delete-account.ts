@@ -1,13 +1,13 @@
 import { DELETED_USER_NAME, type DeletionPlan, type User } from '@humraah/contract';
 import type { Context } from '../../context';
 import type { Db, Tx } from '../../dao/db';
-import { anonymiseUser, deleteBelongings, eraseDrivenLines } from '../../dao/erasure-dao';
+import { anonymiseUser, deletePersonalData, eraseDrivenLines } from '../../dao/erasure-dao';
 import { erasePings } from '../../dao/ping-dao';
 import { summarisePlans } from '../../dao/ride-dao';
 import { deleteCode } from '../../dao/sign-in-code-dao';
 import { eraseStaffNotesAbout } from '../../dao/staff-action-dao';
 import { listOpenTripsOfRider } from '../../dao/taxi-trip-dao';
-import { eraseTripWords } from '../../dao/trip-texts-dao';
+import { eraseTripTexts } from '../../dao/trip-texts-dao';
 import { getUser, type UserRow } from '../../dao/user-dao';
 import { listOwnVehicles, markVehicleRemoved } from '../../dao/vehicle-dao';
 import { Refusal } from '../../refusal/refusal';
@@ -36,7 +36,7 @@ export async function getDeletionPlan(ctx: Context, userId: string): Promise<Del
   };
 }
 
-export function deleteAccount(ctx: Context, userId: string): Promise<User> {
+export function deleteMe(ctx: Context, userId: string): Promise<User> {
   return ctx.db.transaction(async (tx) => {
     const user = await lockExistingUser(tx, userId);
     await requireNoTrip(tx, userId);
@@ -71,8 +71,8 @@ async function erase(tx: Tx, { id, phone }: UserRow, now: Date): Promise<UserRow
   if (phone) await deleteCode(tx, phone);
   await erasePings(tx, id);
   await eraseDrivenLines(tx, id);
-  await eraseTripWords(tx, id);
+  await eraseTripTexts(tx, id);
   await eraseStaffNotesAbout(tx, id);
-  await deleteBelongings(tx, id);
+  await deletePersonalData(tx, id);
   return anonymiseUser(tx, id, DELETED_USER_NAME, now);
 }

@@ -24,12 +24,12 @@ import { requireFreeToBook } from '../money/dues';
 import { checkPaymentChoice } from '../money/payment-choice';
 import { awaitSeatCharge } from '../money/seats';
 import { createOnce, type IdempotencyKey } from '../requests/create-once';
-import { tellHost } from './booking-status';
+import { notifyHost } from './booking-status';
 import { applyCardOutcome, chargeAndConfirm } from './confirm-booking';
 import { getBooking } from './get-bookings';
 import { matchJourney } from './match-journey';
 import { nameBoardingPoints } from './name-boarding-points';
-import { announceRide, refusalForStatus } from './ride-status';
+import { emitRideStatus, refusalForStatus } from './ride-status';
 
 export async function bookSeats(
   ctx: Context,
@@ -44,8 +44,8 @@ export async function bookSeats(
 
     const booking = await storeRequest(ctx, tx, ride, { ...request, passengerId });
     if (ride.instantBook) await chargeAndConfirm(ctx, tx, { ride, booking });
-    else await tellHost(ctx, tx, { ride, booking }, 'seat_requested');
-    announceRide(ctx, tx, ride, [passengerId]);
+    else await notifyHost(ctx, tx, { ride, booking }, 'seat_requested');
+    emitRideStatus(ctx, tx, ride, [passengerId]);
     return booking.id;
   });
 

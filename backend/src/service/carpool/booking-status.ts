@@ -4,7 +4,7 @@ import { findBooking, updateBooking, type BookingRow } from '../../dao/booking-d
 import type { Tx } from '../../dao/db';
 import { lockRide, type RideRow } from '../../dao/ride-dao';
 import { Refusal } from '../../refusal/refusal';
-import { announceTrip, notify } from '../notifications/notify';
+import { emitTripStatus, notify } from '../notifications/notify';
 import { moveRide, withSeatsLeft } from './ride-status';
 
 const MOVES: Record<BookingStatus, BookingStatus[]> = {
@@ -18,12 +18,12 @@ const MOVES: Record<BookingStatus, BookingStatus[]> = {
 };
 
 /** A booking with its ride, under the ride's lock. */
-export interface Seat {
+export interface RideBooking {
   ride: RideRow;
   booking: BookingRow;
 }
 
-export async function lockSeat(tx: Tx, bookingId: string): Promise<Seat> {
+export async function lockBooking(tx: Tx, bookingId: string): Promise<RideBooking> {
   const rideId = (await findBooking(tx, bookingId))?.rideId;
   const ride = rideId && (await lockRide(tx, rideId));
   // Read again, since it may have changed while we waited for the lock.
@@ -32,17 +32,17 @@ export async function lockSeat(tx: Tx, bookingId: string): Promise<Seat> {
   return { ride, booking };
 }
 
-export async function lockSeatAs(
+export async function lockBookingAs(
   tx: Tx,
   side: 'host' | 'passenger',
   userId: string,
   bookingId: string,
-): Promise<Seat> {
-  const seat = await lockSeat(tx, bookingId);
-  const sides = { host: seat.ride.hostId, passenger: seat.booking.passengerId };
+): Promise<RideBooking> {
+  const rideBooking = await lockBooking(tx, bookingId);
+  const sides = { host: rideBooking.ride.hostId, passenger: rideBooking.booking.passengerId };
   if (!Object.values(sides).includes(userId)) throw new Refusal('not_found');
   if (sides[side] !== userId) throw new Refusal(`${side}_only`);
-  return seat;
+  return rideBooking;
 }
 
 type BookingChanges = Pick<BookingRow, 'status'> &
@@ -57,7 +57,7 @@ type BookingChanges = Pick<BookingRow, 'status'> &
 export async function moveBooking(
   ctx: Context,
   tx: Tx,
-  { ride, booking }: Seat,
+  { ride, booking }: RideBooking,
   changes: BookingChanges,
 ): Promise<void> {
   const { status } = changes;
@@ -73,17 +73,17 @@ export async function moveBooking(
 
   const seatsLeft = ride.seatsLeft + heldBefore - seatsHeld(booking);
   if (seatsLeft !== ride.seatsLeft) await moveRide(ctx, tx, ride, withSeatsLeft(ride, seatsLeft));
-  announceTrip(ctx, tx, [booking.passengerId, ride.hostId], {
+  emitTripStatus(ctx, tx, [booking.passengerId, ride.hostId], {
     kind: 'booking',
     id: booking.id,
     status,
   });
 }
 
-export function tellPassenger(
+export function notifyPassenger(
   ctx: Context,
   tx: Tx,
-  { ride, booking }: Seat,
+  { ride, booking }: RideBooking,
   kind: NotificationKind,
 ): Promise<void> {
   return notify(ctx, tx, {
@@ -95,10 +95,10 @@ export function tellPassenger(
   });
 }
 
-export function tellHost(
+export function notifyHost(
   ctx: Context,
   tx: Tx,
-  { ride, booking }: Seat,
+  { ride, booking }: RideBooking,
   kind: NotificationKind,
 ): Promise<void> {
   return notify(ctx, tx, {

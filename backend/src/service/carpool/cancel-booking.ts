@@ -2,7 +2,7 @@ import { hostLateAt, isOnOffer, type Booking } from '@humraah/contract';
 import type { Context } from '../../context';
 import type { Tx } from '../../dao/db';
 import { Refusal } from '../../refusal/refusal';
-import { lockSeatAs, type Seat } from './booking-status';
+import { lockBookingAs, type RideBooking } from './booking-status';
 import { closeBooking } from './close-booking';
 import { completeCarriedBookings } from './complete-bookings';
 import { getBooking } from './get-bookings';
@@ -16,34 +16,35 @@ export async function cancelBooking(
   id: string,
 ): Promise<Booking> {
   await ctx.db.transaction(async (tx) => {
-    const seat = await lockSeatAs(tx, 'passenger', passengerId, id);
-    const { ride, booking } = seat;
+    const rideBooking = await lockBookingAs(tx, 'passenger', passengerId, id);
+    const { ride, booking } = rideBooking;
     if (booking.reason === 'host_cancelled') throw new Refusal('host_cancelled');
     if (booking.reason === 'host_late') return;
 
     if (booking.endedAt || isOnOffer(ride))
-      await closeBooking(ctx, tx, seat, 'passenger_cancelled');
-    else if (await isKeptWaiting(ctx, tx, seat)) await closeBooking(ctx, tx, seat, 'host_late');
+      await closeBooking(ctx, tx, rideBooking, 'passenger_cancelled');
+    else if (await isKeptWaiting(ctx, tx, rideBooking))
+      await closeBooking(ctx, tx, rideBooking, 'host_late');
     else throw refusalForStatus(ride);
   });
   return getBooking(ctx, passengerId, id);
 }
 
-async function isKeptWaiting(ctx: Context, tx: Tx, seat: Seat): Promise<boolean> {
+async function isKeptWaiting(ctx: Context, tx: Tx, rideBooking: RideBooking): Promise<boolean> {
   const now = ctx.clock.now();
-  if (now < hostLateAt(ctx.rules, seat.booking.match)) return false;
-  return !hasComeBy(legOf(seat), await loadRideTrace(tx, seat.ride, now));
+  if (now < hostLateAt(ctx.rules, rideBooking.booking.match)) return false;
+  return !hasComeBy(legOf(rideBooking), await loadRideTrace(tx, rideBooking.ride, now));
 }
 
 export async function markNotPickedUp(ctx: Context, hostId: string, id: string): Promise<Booking> {
   await ctx.db.transaction(async (tx) => {
-    const seat = await lockSeatAs(tx, 'host', hostId, id);
-    if (seat.ride.status !== 'started') throw refusalForStatus(seat.ride);
-    if (seat.booking.status === 'completed') return;
+    const rideBooking = await lockBookingAs(tx, 'host', hostId, id);
+    if (rideBooking.ride.status !== 'started') throw refusalForStatus(rideBooking.ride);
+    if (rideBooking.booking.status === 'completed') return;
 
-    const trace = await loadRideTrace(tx, seat.ride, ctx.clock.now());
-    const carriedIds = await completeCarriedBookings(ctx, tx, seat.ride, trace);
-    if (!carriedIds.includes(id)) await closeBooking(ctx, tx, seat, 'not_picked_up');
+    const trace = await loadRideTrace(tx, rideBooking.ride, ctx.clock.now());
+    const carriedIds = await completeCarriedBookings(ctx, tx, rideBooking.ride, trace);
+    if (!carriedIds.includes(id)) await closeBooking(ctx, tx, rideBooking, 'not_picked_up');
   });
 
   // The refusal comes after the commit, so that it does not undo the completion.

@@ -5,7 +5,7 @@ import type { Tx } from '../../dao/db';
 import type { RideRow } from '../../dao/ride-dao';
 import { findPlaceName } from '../places/reverse-place';
 import { cleanTrace } from '../tracking/clean-trace';
-import type { Seat } from './booking-status';
+import type { RideBooking } from './booking-status';
 import { closeBooking } from './close-booking';
 import { completeCarriedBookings } from './complete-bookings';
 import { getRide } from './get-rides';
@@ -20,13 +20,13 @@ export async function cancelRide(
 ): Promise<CarpoolRide> {
   await ctx.db.transaction(async (tx) => {
     const ride = await lockHostedRide(tx, hostId, id);
-    if (ride.status !== 'cancelled') await callOffRide(ctx, tx, ride, { by: 'host', reason });
+    if (ride.status !== 'cancelled') await cancelLockedRide(ctx, tx, ride, { by: 'host', reason });
   });
   return getRide(ctx, hostId, { id });
 }
 
 /** Cancels a locked ride. Those who have been carried to their stop pay, and the rest are refunded. */
-export async function callOffRide(
+export async function cancelLockedRide(
   ctx: Context,
   tx: Tx,
   ride: RideRow,
@@ -50,9 +50,13 @@ export async function callOffRide(
 }
 
 /** Where the car is, for a passenger whom it has already fetched. */
-async function findStrandedPlace(tx: Tx, seat: Seat, trace: RideTrace): Promise<Place | null> {
+async function findStrandedPlace(
+  tx: Tx,
+  rideBooking: RideBooking,
+  trace: RideTrace,
+): Promise<Place | null> {
   const car = cleanTrace(trace.pings).at(-1);
-  if (!car || !hasComeBy(legOf(seat), trace)) return null;
+  if (!car || !hasComeBy(legOf(rideBooking), trace)) return null;
   const position = { lat: car.lat, lon: car.lon };
   return { ...(await findPlaceName(tx, position)), ...position };
 }

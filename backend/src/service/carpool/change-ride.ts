@@ -5,12 +5,12 @@ import { updateRideTerms, type RideRow } from '../../dao/ride-dao';
 import { addToSearch, removeFromSearch } from '../../dao/ride-search-dao';
 import { Refusal } from '../../refusal/refusal';
 import { lockUserInGoodStanding } from '../user/standing';
-import { tellPassenger } from './booking-status';
+import { notifyPassenger } from './booking-status';
 import { rejectRequestsThatNoLongerFit } from './confirm-booking';
 import { getRide } from './get-rides';
-import { fireAlerts } from './ride-alerts';
+import { notifyMatchingAlerts } from './ride-alerts';
 import {
-  announceRide,
+  emitRideStatus,
   lockHostedRide,
   refusalForStatus,
   startDeadline,
@@ -60,14 +60,14 @@ export async function changeRide(
     await rejectRequestsThatNoLongerFit(ctx, tx, ride);
     if (ride.vehicleId !== before.vehicleId) {
       for (const booking of await listLiveBookings(tx, id))
-        await tellPassenger(ctx, tx, { ride, booking }, 'ride_vehicle_changed');
+        await notifyPassenger(ctx, tx, { ride, booking }, 'ride_vehicle_changed');
     }
     if (isRerouted) {
       await removeFromSearch(tx, id);
       await addToSearch(tx, ride);
-      await fireAlerts(ctx, tx, ride);
+      await notifyMatchingAlerts(ctx, tx, ride);
     }
-    announceRide(
+    emitRideStatus(
       ctx,
       tx,
       ride,

@@ -11,8 +11,8 @@ import type { Tx } from '../../dao/db';
 import type { RideRow } from '../../dao/ride-dao';
 import type { Deadline } from '../../sweep/deadline';
 import { releaseSeats, type SeatRelease } from '../money/seats';
-import { lockSeat, moveBooking, tellPassenger } from './booking-status';
-import { judgeSeat, type RideTrace } from './judge-booking';
+import { lockBooking, moveBooking, notifyPassenger } from './booking-status';
+import { judgeBooking, type RideTrace } from './judge-booking';
 import { legOf, loadRideTrace } from './ride-trace';
 
 const LOOK_AGAIN_S = 60;
@@ -31,11 +31,11 @@ export async function completeBookings(
 ): Promise<void> {
   const releases: SeatRelease[] = [];
   for (const { booking, verdict } of ridden) {
-    const seat = { ride, booking };
+    const rideBooking = { ride, booking };
     const commissionPercent = booking.commissionPercent ?? ctx.rules.carpool.commissionPercent;
-    await moveBooking(ctx, tx, seat, { status: 'completed', verdict, commissionPercent });
-    await tellPassenger(ctx, tx, seat, 'ride_completed');
-    if (verdict === 'unknown') await tellPassenger(ctx, tx, seat, 'seat_unconfirmed');
+    await moveBooking(ctx, tx, rideBooking, { status: 'completed', verdict, commissionPercent });
+    await notifyPassenger(ctx, tx, rideBooking, 'ride_completed');
+    if (verdict === 'unknown') await notifyPassenger(ctx, tx, rideBooking, 'seat_unconfirmed');
 
     const holdUntil = verdict === 'unknown' ? denialClosesAt(ctx.rules, ctx.clock.now()) : null;
     releases.push({ bookingId: booking.id, commissionPercent, holdUntil });
@@ -51,7 +51,7 @@ export async function completeCarriedBookings(
   trace: RideTrace,
 ): Promise<string[]> {
   const carried = (await listLiveBookings(tx, ride.id))
-    .filter((booking) => judgeSeat(ctx.rules, legOf({ ride, booking }), trace) === 'carried')
+    .filter((booking) => judgeBooking(ctx.rules, legOf({ ride, booking }), trace) === 'carried')
     .map((booking): RiddenBooking => ({ booking, verdict: 'carried' }));
   await completeBookings(ctx, tx, ride, carried);
   return carried.map(({ booking }) => booking.id);
@@ -62,7 +62,7 @@ export const middleStopArrival: Deadline = {
   name: 'middle stop',
   claim: claimBookingToJudge,
   async fire(ctx: Context, tx: Tx, id: string): Promise<void> {
-    const { ride, booking } = await lockSeat(tx, id);
+    const { ride, booking } = await lockBooking(tx, id);
     const now = ctx.clock.now();
     if (!booking.endedAt && !hasReachedDrop(ride, booking.match)) {
       return setJudgeAt(tx, id, addSeconds(now, LOOK_AGAIN_S));

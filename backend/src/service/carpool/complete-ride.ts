@@ -7,20 +7,20 @@ import { drawDrivenLine } from '../tracking/meter-trip';
 import { closeBooking } from './close-booking';
 import { completeBookings, type RiddenBooking } from './complete-bookings';
 import { getRide } from './get-rides';
-import { judgeSeat, wasSeenToLeave } from './judge-booking';
+import { judgeBooking, wasSeenToLeave } from './judge-booking';
 import { lockHostedRide, moveRide } from './ride-status';
 import { legOf, loadRideTrace } from './ride-trace';
 
 export async function completeRide(ctx: Context, hostId: string, id: string): Promise<CarpoolRide> {
   await ctx.db.transaction(async (tx) => {
     const ride = await lockHostedRide(tx, hostId, id);
-    if (ride.status !== 'completed') await finishRide(ctx, tx, ride);
+    if (ride.status !== 'completed') await completeLockedRide(ctx, tx, ride);
   });
   return getRide(ctx, hostId, { id });
 }
 
 /** Completes a locked ride. Its trace decides which bookings pay the host and which are refunded. */
-export async function finishRide(
+export async function completeLockedRide(
   ctx: Context,
   tx: Tx,
   ride: RideRow,
@@ -42,7 +42,7 @@ export async function finishRide(
 
   const ridden: RiddenBooking[] = [];
   for (const booking of await listLiveBookings(tx, ride.id)) {
-    const verdict = judgeSeat(ctx.rules, legOf({ ride, booking }), trace);
+    const verdict = judgeBooking(ctx.rules, legOf({ ride, booking }), trace);
     if (verdict === 'carried' || (verdict === 'unknown' && tookPlace)) {
       ridden.push({ booking, verdict });
     } else {

@@ -5,19 +5,29 @@ import type { Tx } from '../../dao/db';
 import type { RideRow } from '../../dao/ride-dao';
 import { Refusal } from '../../refusal/refusal';
 import { chargeSeats, type SeatBill } from '../money/seats';
-import { lockSeat, moveBooking, tellHost, tellPassenger, type Seat } from './booking-status';
+import {
+  lockBooking,
+  moveBooking,
+  notifyHost,
+  notifyPassenger,
+  type RideBooking,
+} from './booking-status';
 import { closeBooking } from './close-booking';
 
 /** Charges a request and confirms it. A card answers later, and the seats are held until then. */
-export async function chargeAndConfirm(ctx: Context, tx: Tx, seat: Seat): Promise<void> {
-  if (seat.booking.seats > seat.ride.seatsLeft) throw new Refusal('not_enough_seats');
+export async function chargeAndConfirm(
+  ctx: Context,
+  tx: Tx,
+  rideBooking: RideBooking,
+): Promise<void> {
+  if (rideBooking.booking.seats > rideBooking.ride.seatsLeft) throw new Refusal('not_enough_seats');
 
-  const outcome = await chargeSeats(ctx, tx, toSeatBill(seat), applyCardOutcome);
+  const outcome = await chargeSeats(ctx, tx, toSeatBill(rideBooking), applyCardOutcome);
   if (outcome === 'charging') {
     const expiresAt = addSeconds(ctx.clock.now(), ctx.rules.carpool.seatHoldS);
-    await moveBooking(ctx, tx, seat, { status: 'requested', isCharging: true, expiresAt });
+    await moveBooking(ctx, tx, rideBooking, { status: 'requested', isCharging: true, expiresAt });
   } else {
-    await settleBooking(ctx, tx, seat, outcome === 'settled');
+    await settleBooking(ctx, tx, rideBooking, outcome === 'settled');
   }
 }
 
@@ -27,15 +37,15 @@ export async function applyCardOutcome(
   bookingId: string,
   isPaid: boolean,
 ): Promise<void> {
-  const seat = await lockSeat(tx, bookingId);
-  await settleBooking(ctx, tx, seat, isPaid);
+  const rideBooking = await lockBooking(tx, bookingId);
+  await settleBooking(ctx, tx, rideBooking, isPaid);
   // A card can answer minutes after the host accepted the request and looked away.
-  if (!seat.ride.instantBook) {
-    await tellHost(ctx, tx, seat, isPaid ? 'seat_booked' : 'passenger_payment_failed');
+  if (!rideBooking.ride.instantBook) {
+    await notifyHost(ctx, tx, rideBooking, isPaid ? 'seat_booked' : 'passenger_payment_failed');
   }
 }
 
-export function toSeatBill({ ride, booking }: Seat): SeatBill {
+export function toSeatBill({ ride, booking }: RideBooking): SeatBill {
   const { id, passengerId, amountPaise, paymentMethod, cardId } = booking;
   return {
     bookingId: id,
@@ -46,13 +56,18 @@ export function toSeatBill({ ride, booking }: Seat): SeatBill {
   };
 }
 
-async function settleBooking(ctx: Context, tx: Tx, seat: Seat, isPaid: boolean): Promise<void> {
-  if (!isPaid) return closeBooking(ctx, tx, seat, 'payment_failed');
+async function settleBooking(
+  ctx: Context,
+  tx: Tx,
+  rideBooking: RideBooking,
+  isPaid: boolean,
+): Promise<void> {
+  if (!isPaid) return closeBooking(ctx, tx, rideBooking, 'payment_failed');
 
-  await moveBooking(ctx, tx, seat, { status: 'confirmed' });
-  await tellPassenger(ctx, tx, seat, 'booking_confirmed');
-  if (seat.ride.instantBook) await tellHost(ctx, tx, seat, 'seat_booked');
-  await rejectRequestsThatNoLongerFit(ctx, tx, seat.ride);
+  await moveBooking(ctx, tx, rideBooking, { status: 'confirmed' });
+  await notifyPassenger(ctx, tx, rideBooking, 'booking_confirmed');
+  if (rideBooking.ride.instantBook) await notifyHost(ctx, tx, rideBooking, 'seat_booked');
+  await rejectRequestsThatNoLongerFit(ctx, tx, rideBooking.ride);
 }
 
 export async function rejectRequestsThatNoLongerFit(

@@ -5,9 +5,9 @@ import type { Deadline } from '../../sweep/deadline';
 import { seatChargeDeadline } from '../money/seats';
 import { notify } from '../notifications/notify';
 import { requestExpiry } from './answer-booking';
-import { callOffRide } from './cancel-ride';
+import { cancelLockedRide } from './cancel-ride';
 import { middleStopArrival } from './complete-bookings';
-import { finishRide } from './complete-ride';
+import { completeLockedRide } from './complete-ride';
 import { applyCardOutcome } from './confirm-booking';
 
 /** A ride that its host forgot to start, or to complete. */
@@ -19,8 +19,8 @@ const forgottenRide: Deadline = {
     if (!ride) return;
 
     const wasStarted = ride.status === 'started';
-    if (wasStarted) await finishRide(ctx, tx, ride, { isForgotten: true });
-    else await callOffRide(ctx, tx, ride, { by: 'not_started', reason: '' });
+    if (wasStarted) await completeLockedRide(ctx, tx, ride, { isForgotten: true });
+    else await cancelLockedRide(ctx, tx, ride, { by: 'not_started', reason: '' });
 
     await notify(ctx, tx, {
       userId: ride.hostId,

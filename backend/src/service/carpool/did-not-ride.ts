@@ -7,7 +7,7 @@ import { Refusal } from '../../refusal/refusal';
 import { lockExistingUser } from '../user/standing';
 import { openCase } from '../cases/open-case';
 import { refundReleasedSeats } from '../money/seats';
-import { lockSeatAs } from './booking-status';
+import { lockBookingAs } from './booking-status';
 import { closeBooking } from './close-booking';
 import { getBooking } from './get-bookings';
 
@@ -18,15 +18,15 @@ export async function reportDidNotRide(
   id: string,
 ): Promise<Booking> {
   await ctx.db.transaction(async (tx) => {
-    const seat = await lockSeatAs(tx, 'passenger', passengerId, id);
-    const { booking } = seat;
+    const rideBooking = await lockBookingAs(tx, 'passenger', passengerId, id);
+    const { booking } = rideBooking;
     if (booking.deniedAt) return;
     if (booking.status !== 'completed') throw new Refusal('booking_not_completed');
 
     // Without this lock, two denials sent together would each count as the first.
     await lockExistingUser(tx, passengerId);
     if (await isBelieved(ctx, tx, booking)) {
-      await closeBooking(ctx, tx, seat, 'did_not_ride');
+      await closeBooking(ctx, tx, rideBooking, 'did_not_ride');
       await refundReleasedSeats(ctx, tx, id);
     } else {
       await openCase(ctx, tx, {

@@ -1,6 +1,6 @@
 import { standardRules } from '@humraah/contract';
 import { describe, expect, it } from 'vitest';
-import { judgeSeat, wasSeenToLeave } from './judge-booking';
+import { judgeBooking, wasSeenToLeave } from './judge-booking';
 
 const MINUTE_MS = 60_000;
 const atKm = (km) => ({ lat: 13 + km / 111.195, lon: 77.6 });
@@ -30,7 +30,7 @@ function aTrace(pings, { fromMinute = 0, toMinute = pings.at(-1).atMs / MINUTE_M
   return { pings, fromMs: fromMinute * MINUTE_MS, toMs: toMinute * MINUTE_MS };
 }
 
-const judge = (pings, minutes) => judgeSeat(standardRules, leg, aTrace(pings, minutes));
+const judge = (pings, minutes) => judgeBooking(standardRules, leg, aTrace(pings, minutes));
 
 describe('a seat is carried', () => {
   it('when the car waits at the boarding point and reaches the stop', () => {
@@ -53,7 +53,7 @@ describe('a seat is carried', () => {
     const offRoad = { ...leg, drop: [atKm(21), atKm(20)] };
     const trace = aTrace(drive([0, 0], [19, 10], [20, 10], [40, 20]));
 
-    expect(judgeSeat(standardRules, offRoad, trace)).toBe('carried');
+    expect(judgeBooking(standardRules, offRoad, trace)).toBe('carried');
   });
 });
 

@@ -17,7 +17,7 @@ const LEFT_M = 500;
 export type Spot = [pin: LatLon, roadside: LatLon];
 
 /** A passenger's part of a ride. */
-export interface SeatLeg {
+export interface BookingLeg {
   boarding: Spot;
   drop: Spot;
   boardAtMs: number;
@@ -31,14 +31,14 @@ export interface RideTrace {
 }
 
 /** What the car's pings say about one booking. A tap, such as "Reached stop", is no evidence. */
-export function judgeSeat({ carpool }: Rules, leg: SeatLeg, trace: RideTrace): SeatVerdict {
+export function judgeBooking({ carpool }: Rules, leg: BookingLeg, trace: RideTrace): SeatVerdict {
   if (wasCarried(leg, trace, carpool.leaveEarlyS * 1000)) return 'carried';
   if (stayedAway(leg, trace, carpool.neverCameBeyondM)) return 'never_came';
   return 'unknown';
 }
 
 /** Whether the car has been at the boarding point at all, even without stopping. */
-export function hasComeBy({ boarding }: SeatLeg, { pings }: RideTrace): boolean {
+export function hasComeBy({ boarding }: BookingLeg, { pings }: RideTrace): boolean {
   return pings.some((ping) => isAt(boarding, ping));
 }
 
@@ -48,7 +48,7 @@ export function wasSeenToLeave(origin: LatLon, trace: RideTrace): boolean {
   return trace.pings.some((ping) => distanceM(start, ping) > LEFT_M);
 }
 
-function wasCarried(leg: SeatLeg, trace: RideTrace, leaveEarlyMs: number): boolean {
+function wasCarried(leg: BookingLeg, trace: RideTrace, leaveEarlyMs: number): boolean {
   const pings = cleanTrace(trace.pings);
   // A host whose passengers are already seated taps Start and drives off at once.
   const startMs = findPingAtStart(trace)?.atMs;
@@ -66,7 +66,7 @@ function isStanding(ping: TimedPoint, earlier: TimedPoint[]): boolean {
   return before !== undefined && distanceM(before, ping) <= STANDING_M;
 }
 
-function stayedAway(leg: SeatLeg, { pings, fromMs, toMs }: RideTrace, beyondM: number): boolean {
+function stayedAway(leg: BookingLeg, { pings, fromMs, toMs }: RideTrace, beyondM: number): boolean {
   // A host who forgot to tap Start may have carried the passenger before the trace began.
   const watched = { pings, fromMs: Math.min(fromMs, leg.boardAtMs), toMs };
   return [leg.boarding, leg.drop].every(

@@ -4,7 +4,7 @@ import { listLiveBookings } from '../../dao/booking-dao';
 import { findRide } from '../../dao/ride-dao';
 import { Refusal } from '../../refusal/refusal';
 import { onePage } from '../requests/paging';
-import { hasComeBy, judgeSeat } from './judge-booking';
+import { hasComeBy, judgeBooking } from './judge-booking';
 import { legOf, loadRideTrace } from './ride-trace';
 
 /** How each live booking would be judged if the ride ended now. A passenger gets only their own. */
@@ -29,7 +29,7 @@ export async function listSeatVerdicts(
       const leg = legOf({ ride, booking });
       return {
         bookingId: booking.id,
-        verdict: judgeSeat(ctx.rules, leg, trace),
+        verdict: judgeBooking(ctx.rules, leg, trace),
         hasComeBy: hasComeBy(leg, trace),
       };
     }),

@@ -8,8 +8,8 @@ import { lockUserInGoodStanding } from '../user/standing';
 import { requireDuesWithinLimit } from '../money/dues';
 import { createOnce, type IdempotencyKey } from '../requests/create-once';
 import { getRide } from './get-rides';
-import { fireAlerts } from './ride-alerts';
-import { announceRide, startDeadline } from './ride-status';
+import { notifyMatchingAlerts } from './ride-alerts';
+import { emitRideStatus, startDeadline } from './ride-status';
 import {
   checkDeparture,
   checkPrice,
@@ -83,7 +83,7 @@ async function publish(ctx: Context, tx: Tx, hostId: string, terms: RideTerms): 
     insertRide(tx, { ...terms, hostId, dueAt, createdAt: ctx.clock.now() }),
   );
   await addToSearch(tx, ride);
-  await fireAlerts(ctx, tx, ride);
-  announceRide(ctx, tx, ride);
+  await notifyMatchingAlerts(ctx, tx, ride);
+  emitRideStatus(ctx, tx, ride);
   return ride.id;
 }

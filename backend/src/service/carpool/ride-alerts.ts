@@ -32,18 +32,18 @@ export async function listRideAlerts(
 export function addRideAlert(
   ctx: Context,
   userId: string,
-  wish: Omit<RideAlert, 'id'>,
+  input: Omit<RideAlert, 'id'>,
 ): Promise<RideAlert> {
   return ctx.db.transaction(async (tx) => {
     const today = istDate(ctx.clock.now());
-    if (wish.date < today) throw new Refusal('alert_date_past');
+    if (input.date < today) throw new Refusal('alert_date_past');
 
     await lockExistingUser(tx, userId);
     const alerts = await listAlertsFrom(tx, userId, today);
-    const same = alerts.find((alert) => isDeepStrictEqual(alert, { ...wish, id: alert.id }));
+    const same = alerts.find((alert) => isDeepStrictEqual(alert, { ...input, id: alert.id }));
     if (same) return same;
     if (alerts.length >= MAX_ALERTS) throw new Refusal('too_many_alerts', { count: MAX_ALERTS });
-    return insertAlert(tx, userId, wish);
+    return insertAlert(tx, userId, input);
   });
 }
 
@@ -52,19 +52,19 @@ export async function removeRideAlert(ctx: Context, userId: string, id: string):
 }
 
 /** Tells each person whose alert this ride fits, once however many of their alerts it fits. */
-export async function fireAlerts(ctx: Context, tx: Tx, ride: RideRow): Promise<void> {
+export async function notifyMatchingAlerts(ctx: Context, tx: Tx, ride: RideRow): Promise<void> {
   const alerts = await findAlertsNear(
     tx,
     istDate(ride.departAt),
     ride.stops.slice(1),
     ctx.rules.carpool.matchRadiusM,
   );
-  const told = new Set([ride.hostId]);
+  const notifiedIds = new Set([ride.hostId]);
 
   for (const { userId, origin, destination, seats } of alerts) {
     const match = matchJourney(ctx.rules, ride, { origin, destination });
-    if (!match || seats > ride.seatsLeft || told.has(userId)) continue;
-    told.add(userId);
+    if (!match || seats > ride.seatsLeft || notifiedIds.has(userId)) continue;
+    notifiedIds.add(userId);
     await notify(ctx, tx, {
       userId,
       kind: 'ride_alert',

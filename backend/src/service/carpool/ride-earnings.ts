@@ -1,15 +1,15 @@
 import { commissionPaise, sumPaise, type Rules } from '@humraah/contract';
-import type { PaidSeat } from '../../dao/booking-dao';
+import type { PaidBooking } from '../../dao/booking-dao';
 
 /** What a ride's bookings earn its host, each at the commission rate that it was made at. */
 export function sumEarnings(
   { carpool }: Rules,
-  seats: PaidSeat[],
+  bookings: PaidBooking[],
 ): { grossPaise: number; commissionPaise: number; earningsPaise: number } {
-  const grossPaise = sumPaise(seats);
-  const commission = seats
-    .map((seat) =>
-      commissionPaise(seat.commissionPercent ?? carpool.commissionPercent, seat.amountPaise),
+  const grossPaise = sumPaise(bookings);
+  const commission = bookings
+    .map((booking) =>
+      commissionPaise(booking.commissionPercent ?? carpool.commissionPercent, booking.amountPaise),
     )
     .reduce((sum, paise) => sum + paise, 0);
   return { grossPaise, commissionPaise: commission, earningsPaise: grossPaise - commission };

@@ -5,7 +5,7 @@ import type { Tx } from '../../dao/db';
 import { lockRide, updateRideState, type RideRow, type RideState } from '../../dao/ride-dao';
 import { removeFromSearch } from '../../dao/ride-search-dao';
 import { Refusal } from '../../refusal/refusal';
-import { announceTrip } from '../notifications/notify';
+import { emitTripStatus } from '../notifications/notify';
 
 const MOVES: Record<RideStatus, RideStatus[]> = {
   open: ['full', 'started', 'cancelled'],
@@ -60,14 +60,14 @@ export async function moveRide(
 
   await updateRideState(tx, Object.assign(ride, changes));
   if (!isOnOffer(ride)) await removeFromSearch(tx, ride.id);
-  announceRide(ctx, tx, ride);
+  emitRideStatus(ctx, tx, ride);
 }
 
-export function announceRide(
+export function emitRideStatus(
   ctx: Context,
   tx: Tx,
   { id, hostId, status }: RideRow,
   passengerIds: string[] = [],
 ): void {
-  announceTrip(ctx, tx, [hostId, ...passengerIds], { kind: 'ride', id, status });
+  emitTripStatus(ctx, tx, [hostId, ...passengerIds], { kind: 'ride', id, status });
 }

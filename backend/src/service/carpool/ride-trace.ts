@@ -4,9 +4,9 @@ import type { Db } from '../../dao/db';
 import { listPings, SHOWN_ACCURACY_M } from '../../dao/ping-dao';
 import type { RideRow } from '../../dao/ride-dao';
 import { CLOCK_SLACK_MS } from '../tracking/plausible';
-import type { Seat } from './booking-status';
+import type { RideBooking } from './booking-status';
 import { lineOf } from '../../map/course';
-import type { RideTrace, SeatLeg } from './judge-booking';
+import type { RideTrace, BookingLeg } from './judge-booking';
 
 /** Mocked and vague fixes are left out, so they count as silence. */
 export async function loadRideTrace(db: Db, ride: RideRow, now: Date): Promise<RideTrace> {
@@ -24,7 +24,10 @@ export async function loadRideTrace(db: Db, ride: RideRow, now: Date): Promise<R
   };
 }
 
-export function legOf({ ride: { stops, course }, booking: { match, dropStop } }: Seat): SeatLeg {
+export function legOf({
+  ride: { stops, course },
+  booking: { match, dropStop },
+}: RideBooking): BookingLeg {
   const { boardingPoint, pickupIdx, dropIdx } = match;
   const line = lineOf(course);
   const roadsides = course.stopsAlongM.map((alongM) => pointAlong(line, alongM));

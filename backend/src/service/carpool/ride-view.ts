@@ -68,6 +68,6 @@ function toHosting(rules: Rules, row: HostingRow): CarpoolRide['hosting'] {
   return {
     openRequests: row.openRequests,
     canEditRoute: row.liveBookings === 0,
-    ...sumEarnings(rules, row.paidSeats),
+    ...sumEarnings(rules, row.paidBookings),
   };
 }

@@ -76,15 +76,15 @@ export async function suggestSeats(
   const isWanted = (hit: Hit): boolean =>
     gapMs(hit) <= SUGGESTION_SLACK_MS && hit.ride.pricePerSeatPaise < hit.match.taxiFarePaise;
 
-  const wish = { ...toJourney(query), passengerId, seats: 1 };
+  const search = { ...toJourney(query), passengerId, seats: 1 };
   const from = addHours(wantedAt, -SUGGESTION_LOOKBACK_HOURS);
   const until = new Date(wantedAt.getTime() + SUGGESTION_SLACK_MS);
   // Any ride that sets off earlier may pass at the wanted time. Of the later ones, the first will do.
   const [earlier, later] = await Promise.all([
-    findHits(ctx, { ...wish, departsAfter: from, departsUntil: wantedAt }, Infinity, isWanted),
+    findHits(ctx, { ...search, departsAfter: from, departsUntil: wantedAt }, Infinity, isWanted),
     findHits(
       ctx,
-      { ...wish, departsAfter: wantedAt, departsUntil: until },
+      { ...search, departsAfter: wantedAt, departsUntil: until },
       ROWS_TO_FETCH,
       isWanted,
     ),

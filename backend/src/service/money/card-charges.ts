@@ -16,7 +16,7 @@ import { lockWallet } from '../../dao/wallet-dao';
 import type { CardOutcome } from '../../gateway/card-processor';
 import type { Deadline } from '../../sweep/deadline';
 import { askProcessor, nextAskAt } from './ask-processor';
-import { announcePayment, changePayment } from './payment-record';
+import { emitPaymentStatus, changePayment } from './payment-record';
 import { refundToCard } from './refunds';
 
 /** What a card is charged for, and what then becomes of each payment that waited for it. */
@@ -104,7 +104,7 @@ async function applyOutcome(
   outcome: CardOutcome,
 ): Promise<void> {
   const wasGivenUp = payment.status === 'failed';
-  if (outcome === 'pending') announcePayment(ctx, tx, payment);
+  if (outcome === 'pending') emitPaymentStatus(ctx, tx, payment);
   else if (outcome === 'succeeded' && wasGivenUp) await refundToCard(ctx, tx, payment);
   else if (outcome === 'succeeded') await handler.onPaid(ctx, tx, payment);
   else if (!wasGivenUp) await handler.onDeclined(ctx, tx, payment);

@@ -19,7 +19,7 @@ export async function markNotReceived(ctx: Context, userId: string, id: string):
     await lockPayment(tx, paymentId);
     const payment = await findPaymentView(tx, paymentId, userId);
     if (!payment) throw new Refusal('not_found');
-    if (hasSaidSo(payment, userId)) return;
+    if (isAlreadyMarked(payment, userId)) return;
 
     switch (judgeNotReceived(ctx.rules, payment, userId, ctx.clock.now())) {
       case 'claim':
@@ -52,7 +52,7 @@ async function findRepaymentOwedFor(
   );
 }
 
-function hasSaidSo(payment: PaymentRow, userId: string): boolean {
+function isAlreadyMarked(payment: PaymentRow, userId: string): boolean {
   if (userId === payment.payerId) return stateOf(payment) === 'disputed';
   return payment.status === 'pending' && payment.claimCause === 'not_received';
 }

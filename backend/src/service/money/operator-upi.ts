@@ -10,7 +10,7 @@ import { changePayment, stateOf } from './payment-record';
 import { toPayment } from './payment-view';
 
 /** What payers owe the operator and have chosen to send to its UPI ID, oldest first. */
-export async function listOperatorUpiPayments(
+export async function listCommissionToConfirm(
   ctx: Context,
   cursor?: string,
 ): Promise<Page<Payment>> {

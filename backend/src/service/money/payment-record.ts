@@ -30,7 +30,7 @@ const NEXT_STATUSES: Record<Payment['status'], Payment['status'][]> = {
 
 export async function createPayment(ctx: Context, tx: Tx, bill: NewPayment): Promise<PaymentRow> {
   const payment = await insertPayment(tx, bill, ctx.clock.now());
-  announcePayment(ctx, tx, payment);
+  emitPaymentStatus(ctx, tx, payment);
   return payment;
 }
 
@@ -52,7 +52,7 @@ export function changePayment(
     throw new Error(`Payment ${payment.id} cannot go from ${payment.status} to ${changes.status}`);
   }
   const noLongerOwed = changes.status && { isDue: false, shortfall: null };
-  announcePayment(ctx, tx, payment);
+  emitPaymentStatus(ctx, tx, payment);
   return updatePayment(tx, { ...payment, ...changes, ...noLongerOwed }, payment.status);
 }
 
@@ -89,7 +89,7 @@ export function markRefunded(
   });
 }
 
-export function announcePayment(ctx: Context, tx: Tx, payment: PaymentRow): void {
+export function emitPaymentStatus(ctx: Context, tx: Tx, payment: PaymentRow): void {
   tx.afterCommit(() => {
     for (const userId of new Set([payment.payerId, payment.payeeId, payment.collectorId])) {
       if (userId) ctx.events.emit(userId, 'payment:status', { paymentId: payment.id });

@@ -64,7 +64,7 @@ export async function listPayouts(
 }
 
 /** The transfers that staff have to make, oldest first. */
-export async function listUnsentPayouts(ctx: Context, cursor?: string): Promise<Page<PayoutCase>> {
+export async function listPayoutsToSend(ctx: Context, cursor?: string): Promise<Page<PayoutCase>> {
   const rows = await listUnsentPayoutsAfter(
     ctx.db,
     readCursor(cursor, z.int()) ?? 0,
@@ -84,7 +84,7 @@ export async function listUnsentPayouts(ctx: Context, cursor?: string): Promise<
  * A claim fixes the payout's UPI ID and never lapses, since its holder may have sent the money and
  * not yet recorded it.
  */
-export async function claimPayout(
+export async function assignPayout(
   ctx: Context,
   tx: Tx,
   staffId: string,
@@ -103,7 +103,7 @@ export async function claimPayout(
 }
 
 /** A deleted user's UPI ID was kept only for this transfer, and goes with it. */
-export async function markPayoutSent(
+export async function recordPayoutSent(
   ctx: Context,
   tx: Tx,
   staffId: string,
@@ -127,7 +127,7 @@ export async function markPayoutSent(
 }
 
 /** For a mistyped UPI ID, or a deleted user who gives theirs to support. */
-export async function redirectPayout(
+export async function changePayoutUpiId(
   tx: Tx,
   staffId: string,
   { id, upiId }: { id: string; upiId: string },

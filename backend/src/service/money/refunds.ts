@@ -85,8 +85,8 @@ async function sendRefund(ctx: Context, refundId: string): Promise<void> {
 
   await ctx.db.transaction(async (tx) => {
     const payment = await lockPayment(tx, paymentId);
-    const isNews = await recordRefundOutcome(tx, refundId, outcome);
-    if (payment && isNews && outcome === 'failed') {
+    const isFirstAnswer = await recordRefundOutcome(tx, refundId, outcome);
+    if (payment && isFirstAnswer && outcome === 'failed') {
       await changePayment(ctx, tx, payment, { refundedTo: 'wallet' });
       await returnToWallet(ctx, tx, payment, amountPaise);
     }

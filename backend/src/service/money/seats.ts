@@ -57,8 +57,12 @@ export async function chargeSeats(
 
   const card = await findCard(ctx, tx, payerId, choice.cardId);
   if (!card) return 'failed';
-  const seat = await createPayment(ctx, tx, toSeatPayment(bill));
-  await startCharge(ctx, tx, seatCharges(onCardOutcome), { payerId, card, payments: [seat] });
+  const seatPayment = await createPayment(ctx, tx, toSeatPayment(bill));
+  await startCharge(ctx, tx, seatCharges(onCardOutcome), {
+    payerId,
+    card,
+    payments: [seatPayment],
+  });
   return 'charging';
 }
 
@@ -68,8 +72,8 @@ export async function awaitSeatCharge(
   bookingId: string,
   onCardOutcome: SeatChargeListener,
 ): Promise<void> {
-  const seat = await findBookingPayment(ctx.db, bookingId, 'seat');
-  if (seat) await awaitFirstAnswer(ctx, seatCharges(onCardOutcome), seat);
+  const seatPayment = await findBookingPayment(ctx.db, bookingId, 'seat');
+  if (seatPayment) await awaitFirstAnswer(ctx, seatCharges(onCardOutcome), seatPayment);
 }
 
 export function seatChargeDeadline(onCardOutcome: SeatChargeListener): Deadline {
@@ -83,13 +87,13 @@ export async function makeSeatsPayable(ctx: Context, tx: Tx, bill: SeatBill): Pr
 
 /** Undoes whatever a booking has paid or is paying, the way it came. Safe to repeat. */
 export async function refundSeats(ctx: Context, tx: Tx, bookingId: string): Promise<void> {
-  const seat = await lockBookingPayment(tx, bookingId, 'seat');
-  if (!seat || !isStillHeld(seat)) return;
+  const seatPayment = await lockBookingPayment(tx, bookingId, 'seat');
+  if (!seatPayment || !isStillHeld(seatPayment)) return;
 
-  if (seat.status === 'pending') await voidPayment(ctx, tx, seat);
-  else if (seat.method === 'wallet') await refundToWallet(ctx, tx, seat);
-  else if (seat.method === 'card') await refundToCard(ctx, tx, seat);
-  else await askPayeeToRepay(ctx, tx, seat);
+  if (seatPayment.status === 'pending') await voidPayment(ctx, tx, seatPayment);
+  else if (seatPayment.method === 'wallet') await refundToWallet(ctx, tx, seatPayment);
+  else if (seatPayment.method === 'card') await refundToCard(ctx, tx, seatPayment);
+  else await askPayeeToRepay(ctx, tx, seatPayment);
 }
 
 export interface SeatRelease {
@@ -103,16 +107,21 @@ export interface SeatRelease {
 export async function releaseSeats(ctx: Context, tx: Tx, releases: SeatRelease[]): Promise<void> {
   const commissionsToBill: NewPayment[] = [];
   for (const { bookingId, commissionPercent, holdUntil } of releases) {
-    const seat = await lockBookingPayment(tx, bookingId, 'seat');
-    if (!seat || !isStillHeld(seat)) continue;
-    await changePayment(ctx, tx, seat, { isHeld: false });
+    const seatPayment = await lockBookingPayment(tx, bookingId, 'seat');
+    if (!seatPayment || !isStillHeld(seatPayment)) continue;
+    await changePayment(ctx, tx, seatPayment, { isHeld: false });
     if (holdUntil) {
-      await insertHold(tx, { paymentId: seat.id, userId: payeeOf(seat), releaseAt: holdUntil });
+      await insertHold(tx, {
+        paymentId: seatPayment.id,
+        userId: payeeOf(seatPayment),
+        releaseAt: holdUntil,
+      });
     }
 
-    const commission = commissionOn(seat, commissionPercent);
-    const isWithOperator = seat.status === 'succeeded' && !isPaidDirectly(seat.method);
-    if (isWithOperator) await payHost(ctx, tx, seat, commission);
+    const commission = commissionOn(seatPayment, commissionPercent);
+    const isWithOperator =
+      seatPayment.status === 'succeeded' && !isPaidDirectly(seatPayment.method);
+    if (isWithOperator) await payHost(ctx, tx, seatPayment, commission);
     else commissionsToBill.push(commission);
   }
   // Last, so that this ride's own earnings can pay it.
@@ -121,57 +130,64 @@ export async function releaseSeats(ctx: Context, tx: Tx, releases: SeatRelease[]
 
 /** Undoes `releaseSeats` for a passenger who says that they did not ride. */
 export async function refundReleasedSeats(ctx: Context, tx: Tx, bookingId: string): Promise<void> {
-  const seat = await lockBookingPayment(tx, bookingId, 'seat');
-  if (!seat) return;
+  const seatPayment = await lockBookingPayment(tx, bookingId, 'seat');
+  if (!seatPayment) return;
   // The refund draws on the host's wallet, so an earning that is waiting goes in first if it fits.
-  const hold = await lockHold(tx, seat.id);
+  const hold = await lockHold(tx, seatPayment.id);
   if (hold?.deferredPaise) await creditHeldEarning(ctx, tx, hold, hold.deferredPaise);
-  await refundOnPayersWord(ctx, tx, seat.id);
-  await endHold(ctx, tx, seat.id);
+  await refundOnPayersWord(ctx, tx, seatPayment.id);
+  await endHold(ctx, tx, seatPayment.id);
 }
 
-function isStillHeld(seat: PaymentRow): boolean {
-  return seat.isHeld && (seat.status === 'pending' || seat.status === 'succeeded');
+function isStillHeld(seatPayment: PaymentRow): boolean {
+  return (
+    seatPayment.isHeld && (seatPayment.status === 'pending' || seatPayment.status === 'succeeded')
+  );
 }
 
 async function payHost(
   ctx: Context,
   tx: Tx,
-  seat: PaymentRow,
+  seatPayment: PaymentRow,
   commission: NewPayment,
 ): Promise<void> {
   if (commission.amountPaise > 0) {
     await changePayment(ctx, tx, await createPayment(ctx, tx, commission), { status: 'succeeded' });
   }
-  await creditPayee(ctx, tx, seat, seat.amountPaise - commission.amountPaise);
+  await creditPayee(ctx, tx, seatPayment, seatPayment.amountPaise - commission.amountPaise);
 }
 
 function seatCharges(onCardOutcome: SeatChargeListener): ChargeHandler {
-  async function tell(ctx: Context, tx: Tx, seat: PaymentRow, isPaid: boolean): Promise<void> {
-    if (seat.tripRef) await onCardOutcome(ctx, tx, seat.tripRef, isPaid);
+  async function tell(
+    ctx: Context,
+    tx: Tx,
+    seatPayment: PaymentRow,
+    isPaid: boolean,
+  ): Promise<void> {
+    if (seatPayment.tripRef) await onCardOutcome(ctx, tx, seatPayment.tripRef, isPaid);
   }
   return {
     purpose: 'seat',
     lockFirst: lockRideOfCharge,
-    async onPaid(ctx, tx, seat): Promise<void> {
-      await recordCollected(ctx, tx, seat, 'card');
-      await tell(ctx, tx, seat, true);
+    async onPaid(ctx, tx, seatPayment): Promise<void> {
+      await recordCollected(ctx, tx, seatPayment, 'card');
+      await tell(ctx, tx, seatPayment, true);
     },
-    async onDeclined(ctx, tx, seat): Promise<void> {
-      await voidPayment(ctx, tx, seat);
-      await tell(ctx, tx, seat, false);
+    async onDeclined(ctx, tx, seatPayment): Promise<void> {
+      await voidPayment(ctx, tx, seatPayment);
+      await tell(ctx, tx, seatPayment, false);
     },
   };
 }
 
-function commissionOn(seat: PaymentRow, percent: number): NewPayment {
+function commissionOn(seatPayment: PaymentRow, percent: number): NewPayment {
   return {
     kind: 'commission',
-    tripKind: seat.tripKind,
-    tripRef: seat.tripRef,
-    payerId: payeeOf(seat),
+    tripKind: seatPayment.tripKind,
+    tripRef: seatPayment.tripRef,
+    payerId: payeeOf(seatPayment),
     payeeId: null,
-    amountPaise: commissionPaise(percent, seat.amountPaise),
+    amountPaise: commissionPaise(percent, seatPayment.amountPaise),
     method: 'wallet',
   };
 }

@@ -6,19 +6,19 @@ import { listPushTokens } from '../../dao/session-dao';
 import { toNotification } from './notification-view';
 
 /** Stores a notification with the change that caused it, and delivers it after the commit. */
-export async function notify(ctx: Context, tx: Tx, news: NewNotification): Promise<void> {
-  const notification = toNotification(await insertNotification(tx, news, ctx.clock.now()));
+export async function notify(ctx: Context, tx: Tx, input: NewNotification): Promise<void> {
+  const notification = toNotification(await insertNotification(tx, input, ctx.clock.now()));
   tx.afterCommit(() => {
-    ctx.events.emit(news.userId, 'notification', notification);
+    ctx.events.emit(input.userId, 'notification', notification);
     // Not awaited: a slow push service must not hold up the reply.
-    push(ctx, news.userId, notification).catch((error: unknown) =>
+    push(ctx, input.userId, notification).catch((error: unknown) =>
       ctx.log.warn({ err: error }, 'push failed'),
     );
   });
 }
 
 /** Tells these people's phones, after the commit, to look at a trip again. */
-export function announceTrip(
+export function emitTripStatus(
   ctx: Context,
   tx: Tx,
   userIds: (string | null)[],

@@ -4,7 +4,7 @@ import { chooseStops } from '../../map/places/choose-stops';
 import type { Context } from '../../context';
 import { toPlace } from './to-place';
 
-const LOOK_AROUND_EVERY_M = 5000;
+const SAMPLE_EVERY_M = 5000;
 
 /** The towns or localities that a route passes between its two ends, in order. */
 export async function findPlacesAlong(
@@ -13,10 +13,10 @@ export async function findPlacesAlong(
 ): Promise<(Place & { alongM: number })[]> {
   const line = measureLine(points);
   const routeM = line.at(-1)?.alongM ?? 0;
-  const lookouts = Array.from({ length: Math.ceil(routeM / LOOK_AROUND_EVERY_M) }, (_, idx) =>
-    pointAlong(line, idx * LOOK_AROUND_EVERY_M),
+  const samplePoints = Array.from({ length: Math.ceil(routeM / SAMPLE_EVERY_M) }, (_, idx) =>
+    pointAlong(line, idx * SAMPLE_EVERY_M),
   );
 
-  const stops = chooseStops(line, await findSettlementsAround(db, lookouts));
+  const stops = chooseStops(line, await findSettlementsAround(db, samplePoints));
   return stops.map((stop) => ({ ...toPlace(stop), alongM: Math.round(stop.alongM) }));
 }

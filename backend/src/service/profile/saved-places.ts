@@ -14,13 +14,13 @@ export async function listSavedPlaces(ctx: Context, userId: string): Promise<Pag
 export function savePlace(
   ctx: Context,
   userId: string,
-  wish: Omit<SavedPlace, 'id'>,
+  input: Omit<SavedPlace, 'id'>,
 ): Promise<SavedPlace> {
-  const name = wish.kind === 'other' ? wish.name || wish.place.label : '';
+  const name = input.kind === 'other' ? input.name || input.place.label : '';
 
   return ctx.db.transaction(async (tx) => {
     await lockExistingUser(tx, userId);
-    const saved = await upsertSavedPlace(tx, userId, { ...wish, name });
+    const saved = await upsertSavedPlace(tx, userId, { ...input, name });
     if ((await listPlacesSavedBy(tx, userId)).length > MAX_SAVED_PLACES) {
       throw new Refusal('too_many_saved_places', { count: MAX_SAVED_PLACES });
     }

@@ -5,8 +5,8 @@ import { lockTaxiTrip, saveTripProgress } from '../../dao/taxi-trip-dao';
 import { Refusal } from '../../refusal/refusal';
 import { adjustFare } from '../money/adjust-fare';
 import { refundPayment, upholdClaimAsStaff } from '../money/staff-refund';
-import { chargeFor } from '../taxi/bill';
-import { announceTaxiTrip, tellDriver, tellRider } from '../taxi/notify-sides';
+import { toTaxiBill } from '../taxi/bill';
+import { emitTaxiStatus, notifyDriver, notifyRider } from '../taxi/notify-sides';
 import { logAction } from './log-action';
 import { listReportedPayments, requireReportCase } from './report-cases';
 
@@ -46,13 +46,13 @@ export function correctReportedFare(
 
     const note = `${formatRupees(trip.finalFarePaise)} to ${formatRupees(farePaise)}: ${reason}`;
     await logAction(ctx, tx, { staffId, action: 'correct_fare', userId, subjectId: tripRef, note });
-    await adjustFare(ctx, tx, chargeFor(trip, farePaise));
+    await adjustFare(ctx, tx, toTaxiBill(trip, farePaise));
     const corrected = await saveTripProgress(tx, trip, { finalFarePaise: farePaise });
 
     const values = { amountPaise: farePaise, reason };
-    await tellRider(ctx, tx, corrected, 'fare_corrected', values);
-    await tellDriver(ctx, tx, corrected, 'fare_corrected', values);
-    announceTaxiTrip(ctx, tx, corrected);
+    await notifyRider(ctx, tx, corrected, 'fare_corrected', values);
+    await notifyDriver(ctx, tx, corrected, 'fare_corrected', values);
+    emitTaxiStatus(ctx, tx, corrected);
   });
 }
 

@@ -6,7 +6,7 @@ import { lockUnendedRides } from '../../dao/ride-dao';
 import { lockUser } from '../../dao/user-dao';
 import { findOwnVehicle, isVehicleInUse, listPlateHolders } from '../../dao/vehicle-dao';
 import { Refusal } from '../../refusal/refusal';
-import { callOffRide } from '../carpool/cancel-ride';
+import { cancelLockedRide } from '../carpool/cancel-ride';
 import { notify } from '../notifications/notify';
 import { takeDriverOffline } from '../taxi/presence';
 import { removeLockedVehicle } from '../verification/vehicles';
@@ -38,7 +38,7 @@ async function takeOutOfService(ctx: Context, tx: Tx, vehicle: Vehicle): Promise
   if ((await findDriver(tx, ownerId))?.vehicleId === id) await takeDriverOffline(ctx, tx, ownerId);
   for (const ride of await lockUnendedRides(tx, ownerId)) {
     if (ride.vehicleId === id && isOnOffer(ride)) {
-      await callOffRide(ctx, tx, ride, { by: 'staff', reason: '' });
+      await cancelLockedRide(ctx, tx, ride, { by: 'staff', reason: '' });
     }
   }
   if (await isVehicleInUse(tx, vehicle)) throw new Refusal('plate_on_trip');

@@ -12,7 +12,7 @@ import { listBookingsOfRides } from '../../dao/booking-dao';
 import type { Db } from '../../dao/db';
 import {
   findReportCase,
-  getTripCourse,
+  getTripHistory,
   listOpenReportsAfter,
   type ReportCaseRow,
 } from '../../dao/desk-dao';
@@ -43,11 +43,11 @@ export async function getReportCase(
   id: string,
 ): Promise<ReportCase> {
   const report = await requireReportCase(ctx.db, staffId, id);
-  const [traveller, driver, [vehicle = null], course, payments] = await Promise.all([
+  const [traveller, driver, [vehicle = null], history, payments] = await Promise.all([
     findPublicUser(ctx.db, report.travellerId),
     findPublicUser(ctx.db, report.driverId),
     listVehiclesById(ctx.db, report.vehicleId ? [report.vehicleId] : []),
-    getTripCourse(ctx.db, report.tripRef, report.rideId),
+    getTripHistory(ctx.db, report.tripRef, report.rideId),
     listReportedPayments(ctx.db, report),
   ]);
   const trip = {
@@ -56,14 +56,14 @@ export async function getReportCase(
     status: report.tripStatus,
     startsAt: report.startsAt.toISOString(),
     stops: report.stops,
-    polyline: course.polyline,
-    drivenPolyline: course.drivenPolyline,
+    polyline: history.polyline,
+    drivenPolyline: history.drivenPolyline,
     times: tripSteps.flatMap((step) => {
-      const at = course[step]?.toISOString();
+      const at = history[step]?.toISOString();
       return at ? [{ step, at }] : [];
     }),
-    endedBy: course.endedBy,
-    seatVerdict: course.seatVerdict,
+    endedBy: history.endedBy,
+    seatVerdict: history.seatVerdict,
     fare: report.fare,
     closesBy: report.closesBy,
     traveller,

@@ -6,7 +6,7 @@ import { getPaymentRow } from '../../dao/payment-dao';
 import { lockRide } from '../../dao/ride-dao';
 import { lockUser } from '../../dao/user-dao';
 import { Refusal } from '../../refusal/refusal';
-import { finishRide } from '../carpool/complete-ride';
+import { completeLockedRide } from '../carpool/complete-ride';
 import { wasRaisedByUser } from '../cases/open-case';
 import { stateOf } from '../money/payment-record';
 import { notify } from '../notifications/notify';
@@ -61,5 +61,5 @@ export async function closeReportedTrip(ctx: Context, staffId: string, id: strin
 async function finishStuckRide(ctx: Context, tx: Tx, rideId: string): Promise<void> {
   const ride = await lockRide(tx, rideId);
   if (ride?.status !== 'started') throw new Refusal('trip_not_stuck');
-  await finishRide(ctx, tx, ride);
+  await completeLockedRide(ctx, tx, ride);
 }

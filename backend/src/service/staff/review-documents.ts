@@ -14,7 +14,7 @@ import {
 } from '../../dao/verification-dao';
 import { Refusal } from '../../refusal/refusal';
 import { toPublicUser } from '../user/user-view';
-import { callOffRide } from '../carpool/cancel-ride';
+import { cancelLockedRide } from '../carpool/cancel-ride';
 import { notify } from '../notifications/notify';
 import { readCursor, ROWS_TO_FETCH, toPage } from '../requests/paging';
 import { takeDriverOffline } from '../taxi/presence';
@@ -91,7 +91,7 @@ export function rejectDocument(
 async function stopDrivingAndHosting(ctx: Context, tx: Tx, userId: string): Promise<void> {
   await takeDriverOffline(ctx, tx, userId);
   for (const ride of await lockUnendedRides(tx, userId)) {
-    if (isOnOffer(ride)) await callOffRide(ctx, tx, ride, { by: 'staff', reason: '' });
+    if (isOnOffer(ride)) await cancelLockedRide(ctx, tx, ride, { by: 'staff', reason: '' });
   }
 }
 

@@ -5,27 +5,27 @@ import { eraseStaffNotesAbout } from '../../dao/staff-action-dao';
 import { getUser } from '../../dao/user-dao';
 import { Refusal } from '../../refusal/refusal';
 import { confirmOperatorUpiPayment } from '../money/operator-upi';
-import { claimPayout, markPayoutSent, redirectPayout } from '../money/payouts';
+import { assignPayout, recordPayoutSent, changePayoutUpiId } from '../money/payouts';
 import { logAction } from './log-action';
 
-export function takeOnPayout(
+export function claimPayout(
   ctx: Context,
   staffId: string,
   input: ParsedInputOf<'claimPayout'>,
 ): Promise<void> {
   return ctx.db.transaction(async (tx) => {
-    const { id: subjectId, userId } = await claimPayout(ctx, tx, staffId, input);
+    const { id: subjectId, userId } = await assignPayout(ctx, tx, staffId, input);
     await logAction(ctx, tx, { staffId, action: 'claim_payout', userId, subjectId });
   });
 }
 
-export function recordPayoutSent(
+export function markPayoutSent(
   ctx: Context,
   staffId: string,
   input: ParsedInputOf<'markPayoutSent'>,
 ): Promise<Payout> {
   return ctx.db.transaction(async (tx) => {
-    const payout = await markPayoutSent(ctx, tx, staffId, input);
+    const payout = await recordPayoutSent(ctx, tx, staffId, input);
     const { id: subjectId, userId } = payout;
     await logAction(ctx, tx, { staffId, action: 'send_payout', userId, subjectId });
     // The log holds any UPI ID that a deleted user gave to support for this transfer.
@@ -34,13 +34,13 @@ export function recordPayoutSent(
   });
 }
 
-export function changePayoutUpiId(
+export function redirectPayout(
   ctx: Context,
   staffId: string,
   input: ParsedInputOf<'redirectPayout'>,
 ): Promise<Payout> {
   return ctx.db.transaction(async (tx) => {
-    const payout = await redirectPayout(tx, staffId, input);
+    const payout = await changePayoutUpiId(tx, staffId, input);
     const { id: subjectId, userId, upiId: note } = payout;
     await logAction(ctx, tx, { staffId, action: 'redirect_payout', userId, subjectId, note });
     return payout;

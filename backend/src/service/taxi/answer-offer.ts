@@ -8,10 +8,10 @@ import { lockTaxiTrip } from '../../dao/taxi-trip-dao';
 import { Refusal } from '../../refusal/refusal';
 import { lockUserInGoodStanding, requireApprovedVehicle } from '../user/standing';
 import { beginFollowing } from '../tracking/follow-car';
-import { passOn } from './dispatch';
+import { offerToNextDriver } from './dispatch';
 import { moveTrip } from './trip-status';
 import { canBeAnswered } from './offer-view';
-import { tellRider } from './notify-sides';
+import { notifyRider } from './notify-sides';
 
 export function acceptOffer(ctx: Context, driverId: string, tripId: string): Promise<void> {
   return ctx.db.transaction(async (tx) => {
@@ -36,7 +36,7 @@ export function acceptOffer(ctx: Context, driverId: string, tripId: string): Pro
       checkAt: addSeconds(assignedAt, ctx.rules.taxi.abandonedAfterS),
       dispatchAt: null,
     });
-    await tellRider(ctx, tx, assigned, 'driver_assigned', { plate: vehicle.plate });
+    await notifyRider(ctx, tx, assigned, 'driver_assigned', { plate: vehicle.plate });
     await beginFollowing(ctx, tx, tripId, driverId);
   });
 }
@@ -45,7 +45,7 @@ export function declineOffer(ctx: Context, driverId: string, tripId: string): Pr
   return ctx.db.transaction(async (tx) => {
     const trip = await lockTaxiTrip(tx, tripId);
     if (!trip || !(await isOfferedTo(ctx, tx, driverId, tripId))) throw new Refusal('offer_gone');
-    await passOn(ctx, tx, trip, 'declined');
+    await offerToNextDriver(ctx, tx, trip, 'declined');
   });
 }
 

@@ -4,10 +4,10 @@ import type { Tx } from '../../dao/db';
 import { lockTaxiTrip, saveTripProgress, type TaxiTripRow } from '../../dao/taxi-trip-dao';
 import { findWaitingSince } from './judge-pickup';
 import { moveTrip } from './trip-status';
-import { announceTaxiTrip, tellRider } from './notify-sides';
+import { emitTaxiStatus, notifyRider } from './notify-sides';
 import { requireDriversTrip } from './trip-access';
 import { listApproachPings } from './trip-pings';
-import { findTripsVehicle, getTrip } from './trip-view';
+import { findTripsVehicle, getTaxiTrip } from './trip-view';
 
 /** "I've arrived". It is believed from anywhere, since a pickup can be out of a car's reach. */
 export async function arriveAtPickup(
@@ -21,7 +21,7 @@ export async function arriveAtPickup(
 
     await markArrived(ctx, tx, trip, await readWait(ctx, tx, trip));
   });
-  return getTrip(ctx, driverId, id);
+  return getTaxiTrip(ctx, driverId, id);
 }
 
 /** Brings the wait at the pickup into line with the trace. The start of a wait is an arrival. */
@@ -33,7 +33,7 @@ export function updateWait(ctx: Context, tripId: string, driverId: string): Prom
     const waitingSince = await readWait(ctx, tx, trip);
     if (waitingSince?.getTime() === trip.waitingSince?.getTime()) return;
     if (trip.status === 'assigned') await markArrived(ctx, tx, trip, waitingSince);
-    else announceTaxiTrip(ctx, tx, await saveTripProgress(tx, trip, { waitingSince }));
+    else emitTaxiStatus(ctx, tx, await saveTripProgress(tx, trip, { waitingSince }));
   });
 }
 
@@ -49,5 +49,5 @@ async function markArrived(
 ): Promise<void> {
   await moveTrip(ctx, tx, trip, 'arrive', { arrivedAt: ctx.clock.now(), waitingSince });
   const vehicle = await findTripsVehicle(tx, trip);
-  await tellRider(ctx, tx, trip, 'driver_arriving', { plate: vehicle?.plate });
+  await notifyRider(ctx, tx, trip, 'driver_arriving', { plate: vehicle?.plate });
 }

@@ -18,7 +18,7 @@ type Metered = Pick<
 >;
 
 /** A fare or a fee, from the trip's rider to its driver, by the method that was booked. */
-export function chargeFor(trip: TaxiTripRow, amountPaise: number): TaxiBill {
+export function toTaxiBill(trip: TaxiTripRow, amountPaise: number): TaxiBill {
   const { id: tripId, riderId, paymentMethod, cardId, fareEstimatePaise: estimatePaise } = trip;
   const choice = { paymentMethod, cardId };
   return { tripId, riderId, driverId: driverOf(trip), amountPaise, estimatePaise, choice };

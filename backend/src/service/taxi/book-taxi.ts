@@ -21,20 +21,20 @@ import { checkPaymentChoice } from '../money/payment-choice';
 import { createOnce, type IdempotencyKey } from '../requests/create-once';
 import { askNextDriver, searchFrom, type SearchTimes } from './dispatch';
 import { moveTrip, requireMove } from './trip-status';
-import { announceTaxiTrip } from './notify-sides';
+import { emitTaxiStatus } from './notify-sides';
 import { requireOwnTrip } from './trip-access';
-import { drawPin } from './trip-rules';
-import { getTrip } from './trip-view';
+import { generatePin } from './trip-rules';
+import { getTaxiTrip } from './trip-view';
 
-export async function bookTrip(
+export async function bookTaxi(
   ctx: Context,
   riderId: string,
-  wish: TaxiOrder,
+  input: TaxiOrder,
   key?: IdempotencyKey,
 ): Promise<TaxiTrip> {
   const id = await createOnce(ctx, key, async (tx) => {
     await lockUserInGoodStanding(tx, riderId);
-    const order = await checkOrder(ctx, tx, riderId, wish);
+    const order = await checkOrder(ctx, tx, riderId, input);
     requireRoomFor(order, await listOpenTripsOfRider(tx, riderId));
 
     const createdAt = ctx.clock.now();
@@ -42,27 +42,27 @@ export async function bookTrip(
     const search = planSearch(ctx.rules, order, createdAt);
     const trip = await insertTaxiTrip(
       tx,
-      { riderId, status, pin: drawPin(), createdAt, ...search },
+      { riderId, status, pin: generatePin(), createdAt, ...search },
       order,
     );
 
     if (status === 'requested') await askNextDriver(ctx, tx, trip);
-    announceTaxiTrip(ctx, tx, trip);
+    emitTaxiStatus(ctx, tx, trip);
     return trip.id;
   });
-  return getTrip(ctx, riderId, id);
+  return getTaxiTrip(ctx, riderId, id);
 }
 
 /** Moves a scheduled trip to a fresh quote. One for now starts the search at once. */
-export async function changeTrip(
+export async function changeTaxiTrip(
   ctx: Context,
   riderId: string,
-  { id, ...wish }: TaxiOrder & { id: string },
+  { id, ...input }: TaxiOrder & { id: string },
 ): Promise<TaxiTrip> {
   await ctx.db.transaction(async (tx) => {
     await lockUserInGoodStanding(tx, riderId);
     requireMove(requireOwnTrip(await lockTaxiTrip(tx, id), riderId), 'change');
-    const order = await checkOrder(ctx, tx, riderId, wish);
+    const order = await checkOrder(ctx, tx, riderId, input);
     const openTrips = await listOpenTripsOfRider(tx, riderId);
     requireRoomFor(
       order,
@@ -75,7 +75,7 @@ export async function changeTrip(
 
     if (trip.status === 'requested') await askNextDriver(ctx, tx, trip);
   });
-  return getTrip(ctx, riderId, id);
+  return getTaxiTrip(ctx, riderId, id);
 }
 
 async function checkOrder(

@@ -11,29 +11,29 @@ import { giveUpOffer, settleOffer } from '../../dao/taxi-offer-dao';
 import { lockTaxiTrip, type TaxiTripRow } from '../../dao/taxi-trip-dao';
 import { Refusal } from '../../refusal/refusal';
 import { billCancellationFee } from '../money/taxi-bills';
-import { chargeFor } from './bill';
+import { toTaxiBill } from './bill';
 import { askNextDriver, searchFrom, withdrawOffer } from './dispatch';
 import { judgeNoShow } from './judge-pickup';
 import { moveTrip, requireMove } from './trip-status';
-import { tellDriver, tellRider } from './notify-sides';
+import { notifyDriver, notifyRider } from './notify-sides';
 import { requireOwnTrip, requireTrip } from './trip-access';
 import { listApproachPings } from './trip-pings';
-import { cancelFeePaise, drawPin, driverOf, dropOffOf } from './trip-rules';
+import { cancelFeePaise, generatePin, driverOf, dropOffOf } from './trip-rules';
 import { toTaxiTrip } from './trip-view';
 
-type CancelWish = ParsedInputOf<'cancelTaxiTrip'>;
+type CancelInput = ParsedInputOf<'cancelTaxiTrip'>;
 
-export async function cancelTrip(
+export async function cancelTaxiTrip(
   ctx: Context,
   userId: string,
-  wish: CancelWish,
+  input: CancelInput,
 ): Promise<TaxiTrip> {
   const left = await ctx.db.transaction(async (tx) => {
-    const trip = requireOwnTrip(await lockTaxiTrip(tx, wish.id), userId);
+    const trip = requireOwnTrip(await lockTaxiTrip(tx, input.id), userId);
     if (trip.status === 'cancelled') return trip;
-    if (trip.riderId === userId) return cancelAsRider(ctx, tx, trip, wish);
-    if (wish.reason === 'rider_no_show') return cancelAsNoShow(ctx, tx, trip);
-    return giveUpTrip(ctx, tx, trip, wish.reason);
+    if (trip.riderId === userId) return cancelAsRider(ctx, tx, trip, input);
+    if (input.reason === 'rider_no_show') return cancelAsNoShow(ctx, tx, trip);
+    return giveUpTrip(ctx, tx, trip, input.reason);
   });
   return toTaxiTrip(ctx, left, userId);
 }
@@ -43,8 +43,8 @@ export async function cancelTripAsStaff(ctx: Context, tx: Tx, id: string): Promi
   await closeAsCancelled(ctx, tx, trip, { by: 'staff', reason: 'other', feePaise: 0 });
 
   const values = { place: dropOffOf(trip).label };
-  await tellRider(ctx, tx, trip, 'trip_cancelled_by_staff', values);
-  await tellDriver(ctx, tx, trip, 'trip_cancelled_by_staff', values);
+  await notifyRider(ctx, tx, trip, 'trip_cancelled_by_staff', values);
+  await notifyDriver(ctx, tx, trip, 'trip_cancelled_by_staff', values);
 }
 
 /** Cancels a locked trip, frees its driver, and bills any fee. */
@@ -61,7 +61,7 @@ export async function closeAsCancelled(
   else await withdrawOffer(ctx, tx, trip.id, 'closed');
 
   const { feePaise } = cancellation;
-  if (feePaise > 0) await billCancellationFee(ctx, tx, chargeFor(trip, feePaise));
+  if (feePaise > 0) await billCancellationFee(ctx, tx, toTaxiBill(trip, feePaise));
   return cancelled;
 }
 
@@ -69,7 +69,7 @@ async function cancelAsRider(
   ctx: Context,
   tx: Tx,
   trip: TaxiTripRow,
-  { reason, acceptedFeePaise = Infinity }: CancelWish,
+  { reason, acceptedFeePaise = Infinity }: CancelInput,
 ): Promise<TaxiTripRow> {
   requireMove(trip, 'cancel');
   if (reason === 'rider_no_show') throw new Refusal('driver_only');
@@ -79,7 +79,7 @@ async function cancelAsRider(
   }
 
   const cancelled = await closeAsCancelled(ctx, tx, trip, { by: 'rider', reason, feePaise });
-  await tellDriver(ctx, tx, trip, 'rider_cancelled');
+  await notifyDriver(ctx, tx, trip, 'rider_cancelled');
   return cancelled;
 }
 
@@ -94,7 +94,7 @@ async function cancelAsNoShow(ctx: Context, tx: Tx, trip: TaxiTripRow): Promise<
 
   const cancellation = { by: 'driver', reason, feePaise } as const;
   const cancelled = await closeAsCancelled(ctx, tx, trip, cancellation);
-  await tellRider(ctx, tx, trip, 'rider_no_show', { amountPaise: feePaise });
+  await notifyRider(ctx, tx, trip, 'rider_no_show', { amountPaise: feePaise });
   return cancelled;
 }
 
@@ -113,7 +113,7 @@ export async function giveUpTrip(
     arrivedAt: null,
     waitingSince: null,
     checkAt: null,
-    pin: drawPin(trip.pin),
+    pin: generatePin(trip.pin),
     pinMisses: 0,
     pinLockedUntil: null,
   });
@@ -122,6 +122,6 @@ export async function giveUpTrip(
   await deleteMessageNotification(tx, trip.riderId, trip.id);
   await deleteMessageNotification(tx, driverOf(trip), trip.id);
   await askNextDriver(ctx, tx, searching);
-  await tellRider(ctx, tx, trip, 'driver_cancelled');
+  await notifyRider(ctx, tx, trip, 'driver_cancelled');
   return searching;
 }

@@ -16,7 +16,7 @@ import type { Deadline } from '../../sweep/deadline';
 import { moveTrip } from './trip-status';
 import { findNearestDrivers } from './nearest-drivers';
 import { toOffer } from './offer-view';
-import { announceTaxiTrip, tellRider } from './notify-sides';
+import { emitTaxiStatus, notifyRider } from './notify-sides';
 import { requireTrip } from './trip-access';
 import { dropOffOf, pickupOf } from './trip-rules';
 
@@ -36,12 +36,12 @@ export const taxiDispatch: Deadline = {
   async fire(ctx: Context, tx: Tx, id: string): Promise<void> {
     const trip = requireTrip(await lockTaxiTrip(tx, id));
     if (trip.status === 'scheduled') await beginScheduledSearch(ctx, tx, trip);
-    else await passOn(ctx, tx, trip, 'lapsed');
+    else await offerToNextDriver(ctx, tx, trip, 'lapsed');
   },
 };
 
 /** Ends the open offer of a locked trip, if it has one, and asks the next driver. */
-export async function passOn(
+export async function offerToNextDriver(
   ctx: Context,
   tx: Tx,
   trip: TaxiTripRow,
@@ -49,7 +49,7 @@ export async function passOn(
 ): Promise<void> {
   const withdrawn = await withdrawOffer(ctx, tx, trip.id, outcome);
   const step = await askNextDriver(ctx, tx, trip, withdrawn?.driverId);
-  if (step === 'asked' || (step === 'waiting' && withdrawn)) announceTaxiTrip(ctx, tx, trip);
+  if (step === 'asked' || (step === 'waiting' && withdrawn)) emitTaxiStatus(ctx, tx, trip);
 }
 
 /** Takes the trip's open offer, if it has one, off its driver's screen. */
@@ -136,5 +136,5 @@ async function beginScheduledSearch(ctx: Context, tx: Tx, trip: TaxiTripRow): Pr
 async function endSearch(ctx: Context, tx: Tx, trip: TaxiTripRow): Promise<void> {
   const changes = { dispatchAt: null, endedAt: ctx.clock.now() };
   await moveTrip(ctx, tx, trip, 'endSearch', changes);
-  await tellRider(ctx, tx, trip, 'no_driver', { place: dropOffOf(trip).label });
+  await notifyRider(ctx, tx, trip, 'no_driver', { place: dropOffOf(trip).label });
 }

@@ -13,7 +13,7 @@ const SAME_SPOT_M = 30;
 /** A car that halts as briefly as at a red light, stays near and is soon back, was coming round. */
 const COMING_ROUND = { haltMs: 120_000, awayM: 1500, backMs: 600_000 };
 
-export type Ridden = Pick<TaxiTripRow, 'stops' | 'legs' | 'stopsReachedAt' | 'stillRidingAt'>;
+export type StartedTrip = Pick<TaxiTripRow, 'stops' | 'legs' | 'stopsReachedAt' | 'stillRidingAt'>;
 
 interface Visit {
   arrivedAtMs: number;
@@ -25,7 +25,7 @@ interface Visit {
 /** When the car stood at the drop-off with its stops behind it, if it has. */
 export function findDropOffVisit(
   rules: Rules,
-  trip: Ridden,
+  trip: StartedTrip,
   trace: TimedPoint[],
 ): Visit | undefined {
   const passed = listPassedStops(trip, trace);

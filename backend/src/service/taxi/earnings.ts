@@ -3,7 +3,7 @@ import type { Context } from '../../context';
 import { sumTakings } from '../money/taxi-bills';
 
 /** By India's calendar, with weeks that begin on Monday. */
-export async function getEarnings(ctx: Context, driverId: string): Promise<DriverEarnings> {
+export async function getDriverEarnings(ctx: Context, driverId: string): Promise<DriverEarnings> {
   const now = ctx.clock.now();
   const midnight = istMoment(istDate(now));
   const daysSinceMonday = (istParts(now).weekday + 6) % 7;

@@ -7,28 +7,31 @@ import { findTaxiTrip, lockTaxiTrip, type TaxiTripRow } from '../../dao/taxi-tri
 import { Refusal } from '../../refusal/refusal';
 import { billFare } from '../money/taxi-bills';
 import { CLOCK_SLACK_MS } from '../tracking/plausible';
-import { chargeFor } from './bill';
-import { measureTrip, pingsUntil, type EndRequest, type Reading } from './measure-trip';
+import { toTaxiBill } from './bill';
+import { measureTrip, pingsUntil, type EndRequest, type MeterReading } from './measure-trip';
 import { moveTrip, requireMove } from './trip-status';
-import { tellDriver, tellRider } from './notify-sides';
+import { notifyDriver, notifyRider } from './notify-sides';
 import { requireOwnTrip, requireTrip } from './trip-access';
 import { listRidePings } from './trip-pings';
 import { dropOffOf, startOf } from './trip-rules';
-import { getTrip } from './trip-view';
+import { getTaxiTrip } from './trip-view';
 
-export async function endTrip(
+export async function endTaxiTrip(
   ctx: Context,
   userId: string,
   { id, at, place }: ParsedInputOf<'endTaxiTrip'>,
 ): Promise<TaxiTrip> {
   const seen = requireOwnTrip(await findTaxiTrip(ctx.db, id), userId);
-  if (seen.status === 'completed') return getTrip(ctx, userId, id);
+  if (seen.status === 'completed') return getTaxiTrip(ctx, userId, id);
   requireMove(seen, 'end');
 
   const reading =
     seen.driverId === userId
-      ? await readTrip(ctx, seen, { by: 'driver', at: findTappedAt(seen, at, ctx.clock.now()) })
-      : await readTrip(ctx, seen, {
+      ? await takeMeterReading(ctx, seen, {
+          by: 'driver',
+          at: findTappedAt(seen, at, ctx.clock.now()),
+        })
+      : await takeMeterReading(ctx, seen, {
           by: 'rider',
           place: place && (await requireServed(ctx, place)),
         });
@@ -37,7 +40,7 @@ export async function endTrip(
     const trip = requireTrip(await lockTaxiTrip(tx, id));
     if (trip.status !== 'completed') await completeTrip(ctx, tx, trip, reading);
   });
-  return getTrip(ctx, userId, id);
+  return getTaxiTrip(ctx, userId, id);
 }
 
 /** `alongside` commits or rolls back together with the ending. */
@@ -48,7 +51,7 @@ export async function endTripAsStaff(
 ): Promise<void> {
   const seen = requireTrip(await findTaxiTrip(ctx.db, id));
   requireMove(seen, 'end');
-  const reading = await readTrip(ctx, seen, { by: 'staff' });
+  const reading = await takeMeterReading(ctx, seen, { by: 'staff' });
 
   await ctx.db.transaction(async (tx) => {
     const trip = requireTrip(await lockTaxiTrip(tx, id));
@@ -63,28 +66,28 @@ export async function completeTrip(
   ctx: Context,
   tx: Tx,
   trip: TaxiTripRow,
-  reading: Reading,
+  reading: MeterReading,
 ): Promise<void> {
   const { finalFarePaise, ending } = reading;
-  const { duesPaise } = await billFare(ctx, tx, chargeFor(trip, finalFarePaise));
+  const { duesPaise } = await billFare(ctx, tx, toTaxiBill(trip, finalFarePaise));
   await moveTrip(ctx, tx, trip, 'end', { ...reading, checkAt: null, meterStop: null });
   await settleOffer(tx, trip.id, 'closed');
 
   const { label } = ending.place ?? dropOffOf(trip);
   const values = { place: label, amountPaise: finalFarePaise + duesPaise };
-  if (ending.by === 'driver') return tellRider(ctx, tx, trip, 'trip_completed', values);
+  if (ending.by === 'driver') return notifyRider(ctx, tx, trip, 'trip_completed', values);
 
   const withWho = { ...values, endedBy: ending.by };
-  await tellRider(ctx, tx, trip, 'trip_completed', ending.by === 'rider' ? values : withWho);
-  await tellDriver(ctx, tx, trip, 'trip_completed', withWho);
+  await notifyRider(ctx, tx, trip, 'trip_completed', ending.by === 'rider' ? values : withWho);
+  await notifyDriver(ctx, tx, trip, 'trip_completed', withWho);
 }
 
 /** The meter may route across a gap in the pings, so it is read before anything is locked. */
-async function readTrip(
+async function takeMeterReading(
   ctx: Context,
   trip: TaxiTripRow,
   { at, ...request }: Omit<EndRequest, 'at'> & { at?: Date },
-): Promise<Reading> {
+): Promise<MeterReading> {
   const now = ctx.clock.now();
   const all = await listRidePings(ctx.db, trip, now);
   const pings = at ? pingsUntil(all, at) : all;

@@ -8,7 +8,7 @@ import { hasArrived } from './trip-rules';
 
 /** Acts on a taxi's pings. Only those that may change something ask anything of the database. */
 export async function followTaxi(ctx: Context, report: CarReport): Promise<void> {
-  const { tripId, driverId, startedAtMs } = report.drive;
+  const { tripId, driverId, startedAtMs } = report.trip;
   if (startedAtMs === null) {
     if (mayChangeWait(ctx, report)) await updateWait(ctx, tripId, driverId);
   } else if (hasReachedOrLeftDropOff(ctx, report)) {
@@ -16,16 +16,20 @@ export async function followTaxi(ctx: Context, report: CarReport): Promise<void>
   }
 }
 
-function mayChangeWait(ctx: Context, { drive, plan, pings, previous, moves }: CarReport): boolean {
+function mayChangeWait(
+  ctx: Context,
+  { trip, planned, pings, previous, moves }: CarReport,
+): boolean {
   const car = moves.at(-1);
-  if (car && hasArrived(ctx.rules, plan.origin, car) !== drive.isAtPickup) return true;
+  if (car && hasArrived(ctx.rules, planned.origin, car) !== trip.isAtPickup) return true;
   // A silence is taken out of the wait, and pings that come late put it back.
   const isSteady = pings.length === 1 && car && previous && !isGap(previous, car);
-  return drive.isAtPickup && !isSteady;
+  return trip.isAtPickup && !isSteady;
 }
 
-function hasReachedOrLeftDropOff(ctx: Context, { plan, previous, moves }: CarReport): boolean {
-  const isThere = (position: LatLon): boolean => hasArrived(ctx.rules, plan.destination, position);
+function hasReachedOrLeftDropOff(ctx: Context, { planned, previous, moves }: CarReport): boolean {
+  const isThere = (position: LatLon): boolean =>
+    hasArrived(ctx.rules, planned.destination, position);
   const wasThere = previous !== undefined && isThere(previous);
   return moves.some((move) => isThere(move) !== wasThere);
 }

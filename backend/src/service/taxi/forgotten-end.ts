@@ -10,11 +10,11 @@ import { completeTrip } from './end-trip';
 import { judgeForgottenEnd } from './judge-ending';
 import { measureTrip } from './measure-trip';
 import { requireMove } from './trip-status';
-import { announceTaxiTrip, tellDriver, tellRider } from './notify-sides';
+import { emitTaxiStatus, notifyDriver, notifyRider } from './notify-sides';
 import { requireOwnTrip } from './trip-access';
 import { listRidePings } from './trip-pings';
 import { dropOffOf } from './trip-rules';
-import { getTrip } from './trip-view';
+import { getTaxiTrip } from './trip-view';
 
 /** Reaching the drop-off brings the check forward. This round catches pings that came out of order. */
 const CHECK_EVERY_S = 300;
@@ -42,8 +42,8 @@ export async function checkForForgottenEnd(ctx: Context, tx: Tx, trip: TaxiTripR
   if (trip.meterStop) return;
 
   const values = { place: dropOffOf(trip).label };
-  await tellRider(ctx, tx, trip, 'meter_stopped', values);
-  await tellDriver(ctx, tx, trip, 'meter_stopped', values);
+  await notifyRider(ctx, tx, trip, 'meter_stopped', values);
+  await notifyDriver(ctx, tx, trip, 'meter_stopped', values);
 }
 
 /** "Still riding". The meter runs on as if it had never stopped. */
@@ -57,9 +57,9 @@ export async function keepRiding(ctx: Context, riderId: string, id: string): Pro
     const stillRidingAt = ctx.clock.now();
     const checkAt = addSeconds(stillRidingAt, CHECK_EVERY_S);
     const changes = { meterStop: null, stillRidingAt, checkAt };
-    announceTaxiTrip(ctx, tx, await saveTripProgress(tx, trip, changes));
+    emitTaxiStatus(ctx, tx, await saveTripProgress(tx, trip, changes));
   });
-  return getTrip(ctx, riderId, id);
+  return getTaxiTrip(ctx, riderId, id);
 }
 
 async function saveMeterStop(
@@ -70,5 +70,5 @@ async function saveMeterStop(
   checkAt: Date,
 ): Promise<void> {
   await saveTripProgress(tx, trip, { meterStop, checkAt });
-  if (meterStop?.at !== trip.meterStop?.at) announceTaxiTrip(ctx, tx, trip);
+  if (meterStop?.at !== trip.meterStop?.at) emitTaxiStatus(ctx, tx, trip);
 }

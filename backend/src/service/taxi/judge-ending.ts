@@ -2,7 +2,7 @@
 import type { MeterStop, Rules, TripEnding } from '@humraah/contract';
 import type { TimedPoint } from '../../dao/ping-dao';
 import type { TaxiTripRow } from '../../dao/taxi-trip-dao';
-import { findDropOffVisit, type Ridden } from './drop-off-visit';
+import { findDropOffVisit, type StartedTrip } from './drop-off-visit';
 
 interface ForgottenEnd {
   reason: MeterStop['reason'];
@@ -14,7 +14,7 @@ interface ForgottenEnd {
 /** Where the meter stops if End does not come in time. Null until the car stands at the drop-off. */
 export function judgeForgottenEnd(
   rules: Rules,
-  trip: Ridden,
+  trip: StartedTrip,
   trace: TimedPoint[],
 ): ForgottenEnd | null {
   const visit = findDropOffVisit(rules, trip, trace);
@@ -30,7 +30,7 @@ export function judgeForgottenEnd(
 /** How to bill a trip that someone ends at a given moment. Nothing after `stopsAt` is billed. */
 export function judgeEnding(
   rules: Rules,
-  trip: Ridden & Pick<TaxiTripRow, 'startedAt'>,
+  trip: StartedTrip & Pick<TaxiTripRow, 'startedAt'>,
   trace: TimedPoint[],
   { by, at }: { by: TripEnding['by']; at: Date },
 ): { reason: TripEnding['reason']; stopsAt: Date } {

@@ -13,7 +13,7 @@ const LONGEST_STRAY_MS = 20_000;
 /** A longer silence leaves time to drive off and come back, so it is not counted as waiting. */
 const LONGEST_UNSEEN_WAIT_MS = 120_000;
 
-type Fetching = Pick<TaxiTripRow, 'stops' | 'legs' | 'startsAt' | 'assignedAt'>;
+type AssignedTrip = Pick<TaxiTripRow, 'stops' | 'legs' | 'startsAt' | 'assignedAt'>;
 
 type Approach =
   | { reason: 'driver_silent' | 'driver_not_coming' }
@@ -22,7 +22,7 @@ type Approach =
 /** Whether a driver keeps the trip. They are late from `lateAt`. */
 export function judgeApproach(
   rules: Rules,
-  trip: Fetching,
+  trip: AssignedTrip,
   trace: TimedPoint[],
   { now, lateAt }: { now: Date; lateAt: Date },
 ): Approach {
@@ -46,7 +46,7 @@ export function judgeApproach(
 
 export function judgeNoShow(
   rules: Rules,
-  trip: Fetching,
+  trip: AssignedTrip,
   trace: TimedPoint[],
   now: Date,
 ): 'rider_no_show' | 'not_seen_there' | 'too_early' {
@@ -63,7 +63,11 @@ export function judgeNoShow(
  * The start of the car's wait at the pickup, moved later by any time that it went unseen there.
  * Null if it has not come, or has driven off.
  */
-export function findWaitingSince(rules: Rules, trip: Fetching, trace: TimedPoint[]): Date | null {
+export function findWaitingSince(
+  rules: Rules,
+  trip: AssignedTrip,
+  trace: TimedPoint[],
+): Date | null {
   const pickup = stopPointAt(trip, 0);
   const countsFromMs = Math.max(Number(trip.assignedAt), trip.startsAt.getTime());
   let wait: { last: TimedPoint; seenMs: number; outSinceMs?: number } | undefined;
@@ -85,7 +89,7 @@ export function findWaitingSince(rules: Rules, trip: Fetching, trace: TimedPoint
 }
 
 /** When the car last came closer to the pickup than it had lately been, or was at it. */
-function findLastAdvanceMs(rules: Rules, trip: Fetching, trace: TimedPoint[]): number {
+function findLastAdvanceMs(rules: Rules, trip: AssignedTrip, trace: TimedPoint[]): number {
   const pickup = stopPointAt(trip, 0);
   let nearest: { awayM: number; atMs: number } | undefined;
   let advancedAtMs = 0;

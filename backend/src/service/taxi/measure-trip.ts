@@ -8,7 +8,7 @@ import type { TaxiTripRow } from '../../dao/taxi-trip-dao';
 import { findPlaceName } from '../places/reverse-place';
 import { cleanTrace } from '../tracking/clean-trace';
 import { readMeter } from '../tracking/meter';
-import { drawPaths, driveUnseen, followHops, type Path } from '../tracking/meter-trip';
+import { drawPaths, estimateUnseenPath, followHops, type Path } from '../tracking/meter-trip';
 import type { PassedStop } from '../tracking/stops-in-gaps';
 import { estimateDistanceM } from './bill';
 import { judgeEnding } from './judge-ending';
@@ -22,7 +22,7 @@ export interface EndRequest {
   place?: Place | null;
 }
 
-export interface Reading extends Pick<TaxiTripRow, 'distanceSource' | 'drivenPolyline'> {
+export interface MeterReading extends Pick<TaxiTripRow, 'distanceSource' | 'drivenPolyline'> {
   endedAt: Date;
   endAskedAt: Date;
   ending: TripEnding;
@@ -32,14 +32,14 @@ export interface Reading extends Pick<TaxiTripRow, 'distanceSource' | 'drivenPol
 }
 
 /** The way that is billed. */
-interface Driven {
+interface BilledPath {
   /** Null when nothing is known of it. */
   paths: Path[] | null;
   endedAt: Date;
   end: LatLon | Place;
 }
 
-interface Seen extends Driven {
+interface TrackedPath extends BilledPath {
   end: TimedPoint;
   passedStops: PassedStop[];
 }
@@ -50,12 +50,12 @@ export async function measureTrip(
   db: Db,
   { trip, pings }: { trip: TaxiTripRow; pings: Fix[] },
   request: EndRequest,
-): Promise<Reading> {
+): Promise<MeterReading> {
   const { reason, stopsAt } = judgeEnding(ctx.rules, trip, cleanTrace(pings), request);
   const billedPings = reason === 'as_asked' ? pings : pingsUntil(pings, stopsAt);
-  const seen = await measureSeen(ctx, trip, billedPings, stopsAt);
+  const seen = await measureTrackedPath(ctx, trip, billedPings, stopsAt);
 
-  let driven: Driven = seen;
+  let driven: BilledPath = seen;
   if (reason === 'billed_by_road') driven = await addRoadToEnd(ctx, trip, seen, request.place);
   if (reason === 'last_seen') driven = await addConfirmedStops(ctx, trip, seen);
   const { paths, endedAt, end } = driven;
@@ -83,12 +83,12 @@ export function pingsUntil(pings: Fix[], moment: Date): Fix[] {
   return pings.filter(({ atMs }) => atMs <= moment.getTime());
 }
 
-async function measureSeen(
+async function measureTrackedPath(
   ctx: Context,
   trip: TaxiTripRow,
   pings: Fix[],
   endedAt: Date,
-): Promise<Seen> {
+): Promise<TrackedPath> {
   const trace = cleanTrace(pings);
   const passedStops = listPassedStops(trip, trace);
   const start = { ...pickupOf(trip), atMs: startOf(trip).getTime() };
@@ -100,13 +100,13 @@ async function measureSeen(
 async function addRoadToEnd(
   ctx: Context,
   trip: TaxiTripRow,
-  seen: Seen,
+  seen: TrackedPath,
   saidPlace?: Place | null,
-): Promise<Driven> {
+): Promise<BilledPath> {
   const place = saidPlace ?? dropOffOf(trip);
   const gotOut = hasArrived(ctx.rules, stopPointAt(trip, -1), place) ? 'at_drop_off' : place;
   const stops = listUnseenStops(trip, seen.passedStops, seen.end, gotOut);
-  const road = await driveUnseen(ctx, seen.end, [...stops, place], seen.endedAt);
+  const road = await estimateUnseenPath(ctx, seen.end, [...stops, place], seen.endedAt);
   return {
     paths: [...(seen.paths ?? []), road],
     endedAt: addSeconds(seen.end.atMs, road.durationS),
@@ -114,11 +114,15 @@ async function addRoadToEnd(
   };
 }
 
-async function addConfirmedStops(ctx: Context, trip: TaxiTripRow, seen: Seen): Promise<Driven> {
+async function addConfirmedStops(
+  ctx: Context,
+  trip: TaxiTripRow,
+  seen: TrackedPath,
+): Promise<BilledPath> {
   const stops = listUnseenStops(trip, seen.passedStops, seen.end);
   const lastStop = stops.at(-1);
   if (!seen.paths || !lastStop) return seen;
-  const road = await driveUnseen(ctx, seen.end, stops, seen.endedAt);
+  const road = await estimateUnseenPath(ctx, seen.end, stops, seen.endedAt);
   return { paths: [...seen.paths, road], endedAt: seen.endedAt, end: road.cutShortAt ?? lastStop };
 }
 

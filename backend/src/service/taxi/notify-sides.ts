@@ -3,16 +3,16 @@ import type { Context } from '../../context';
 import type { Tx } from '../../dao/db';
 import type { NewNotification } from '../../dao/notification-dao';
 import type { TaxiTripRow } from '../../dao/taxi-trip-dao';
-import { announceTrip, notify } from '../notifications/notify';
+import { emitTripStatus, notify } from '../notifications/notify';
 
 type Values = NewNotification['values'];
 
-export function announceTaxiTrip(ctx: Context, tx: Tx, trip: TaxiTripRow): void {
+export function emitTaxiStatus(ctx: Context, tx: Tx, trip: TaxiTripRow): void {
   const { id, status, riderId, driverId } = trip;
-  announceTrip(ctx, tx, [riderId, driverId], { kind: 'taxi', id, status });
+  emitTripStatus(ctx, tx, [riderId, driverId], { kind: 'taxi', id, status });
 }
 
-export async function tellRider(
+export async function notifyRider(
   ctx: Context,
   tx: Tx,
   { id, riderId, driverId }: TaxiTripRow,
@@ -24,7 +24,7 @@ export async function tellRider(
 }
 
 /** Does nothing for a trip that has no driver. */
-export async function tellDriver(
+export async function notifyDriver(
   ctx: Context,
   tx: Tx,
   { id, riderId, driverId }: TaxiTripRow,

@@ -9,16 +9,16 @@ import { Refusal } from '../../refusal/refusal';
 import { lockUserInGoodStanding, requireApprovedVehicle } from '../user/standing';
 import { requireDuesWithinLimit } from '../money/dues';
 import { isOfferedTo } from './answer-offer';
-import { passOn } from './dispatch';
+import { offerToNextDriver } from './dispatch';
 import { findOpenOffer } from './offer-view';
 
 export function setPresence(
   ctx: Context,
   userId: string,
-  wish: ParsedClientEvent<'driver:online'>,
+  input: ParsedClientEvent<'driver:online'>,
 ): Promise<void> {
   return ctx.db.transaction((tx) =>
-    wish.online ? bringDriverOnline(ctx, tx, userId, wish) : takeDriverOffline(ctx, tx, userId),
+    input.online ? bringDriverOnline(ctx, tx, userId, input) : takeDriverOffline(ctx, tx, userId),
   );
 }
 
@@ -27,7 +27,8 @@ export async function takeDriverOffline(ctx: Context, tx: Tx, userId: string): P
   const offer = await findDriversOffer(tx, userId);
   const trip = offer?.status === 'open' && (await lockTaxiTrip(tx, offer.tripId));
   await setDriverOffline(tx, userId);
-  if (trip && (await isOfferedTo(ctx, tx, userId, trip.id))) await passOn(ctx, tx, trip, 'lapsed');
+  if (trip && (await isOfferedTo(ctx, tx, userId, trip.id)))
+    await offerToNextDriver(ctx, tx, trip, 'lapsed');
 }
 
 /** For a host whose ride has just started: an open offer goes to the next driver. */
@@ -36,7 +37,8 @@ export async function passOnOpenOffer(ctx: Context, tx: Tx, userId: string): Pro
   const offer = await findDriversOffer(tx, userId);
   const trip = offer?.status === 'open' && (await lockTaxiTrip(tx, offer.tripId));
   // The offer may have ended while we waited for its trip.
-  if (trip && (await findDriversOffer(tx, userId))) await passOn(ctx, tx, trip, 'lapsed');
+  if (trip && (await findDriversOffer(tx, userId)))
+    await offerToNextDriver(ctx, tx, trip, 'lapsed');
 }
 
 export async function getDriverState(ctx: Context, userId: string): Promise<DriverState> {

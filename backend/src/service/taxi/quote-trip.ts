@@ -30,34 +30,34 @@ const ROAD_PER_STRAIGHT_LINE = 1.35;
 const DISTANCE_STEP_M = 100;
 
 /** What a quote shows as of now, beside the route and the fares that it holds. */
-interface Present {
+interface LiveDetails {
   nearest: FreeDriver[];
   duesPaise: number;
 }
 
-export async function quoteTrip(
+export async function createQuote(
   ctx: Context,
   riderId: string,
-  wish: ParsedInputOf<'createQuote'>,
+  input: ParsedInputOf<'createQuote'>,
 ): Promise<Quote> {
-  const { stops } = wish;
+  const { stops } = input;
   const now = ctx.clock.now();
-  const scheduledAt = wish.scheduledAt ? new Date(wish.scheduledAt) : null;
+  const scheduledAt = input.scheduledAt ? new Date(input.scheduledAt) : null;
   if (scheduledAt) requirePickupTime(ctx.rules, scheduledAt, now);
 
-  const [route, present] = await Promise.all([
+  const [route, liveDetails] = await Promise.all([
     routeTrip(ctx, stops, scheduledAt ?? now),
-    readPresent(ctx, { riderId, stops, scheduledAt }),
+    loadLiveDetails(ctx, { riderId, stops, scheduledAt }),
   ]);
   const expiresAt = addSeconds(now, ctx.rules.taxi.quoteHoldS);
   const quote = { ...route, riderId, stops, scheduledAt, rates: ctx.rules.fares, expiresAt };
-  return toQuote({ ...quote, id: await insertQuote(ctx.db, quote) }, present);
+  return toQuote({ ...quote, id: await insertQuote(ctx.db, quote) }, liveDetails);
 }
 
 export async function getQuote(ctx: Context, riderId: string, id: string): Promise<Quote> {
   const quote = await findHeldQuote(ctx.db, riderId, id, ctx.clock.now());
   if (!quote) throw new Refusal('not_found');
-  return toQuote(quote, await readPresent(ctx, quote));
+  return toQuote(quote, await loadLiveDetails(ctx, quote));
 }
 
 export const quoteExpiry: Deadline = {
@@ -72,10 +72,10 @@ function requirePickupTime(rules: Rules, pickupAt: Date, now: Date): void {
   throw new Refusal(`pickup_${verdict}`, pickupTimeLimits(rules));
 }
 
-async function readPresent(
+async function loadLiveDetails(
   ctx: Context,
   quote: Pick<QuoteRow, 'riderId' | 'stops' | 'scheduledAt'>,
-): Promise<Present> {
+): Promise<LiveDetails> {
   const { riderId, scheduledAt } = quote;
   const classes = vehicleClassSchema.options;
   const wanted = { centre: pickupOf(quote), classes, exceptIds: [riderId] };
@@ -86,7 +86,7 @@ async function readPresent(
   return { nearest, duesPaise };
 }
 
-function toQuote(quote: QuoteRow, { nearest, duesPaise }: Present): Quote {
+function toQuote(quote: QuoteRow, { nearest, duesPaise }: LiveDetails): Quote {
   const { id, stops, scheduledAt, distanceM, durationS, polyline, rates } = quote;
   return {
     id,

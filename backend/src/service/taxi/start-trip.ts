@@ -6,11 +6,11 @@ import type { Tx } from '../../dao/db';
 import { lockTaxiTrip, saveTripProgress, type TaxiTripRow } from '../../dao/taxi-trip-dao';
 import { Refusal } from '../../refusal/refusal';
 import { moveTrip, requireMove } from './trip-status';
-import { announceTaxiTrip, tellRider } from './notify-sides';
+import { emitTaxiStatus, notifyRider } from './notify-sides';
 import { requireDriversTrip } from './trip-access';
-import { getTrip } from './trip-view';
+import { getTaxiTrip } from './trip-view';
 
-export async function startTrip(
+export async function startTaxiTrip(
   ctx: Context,
   driverId: string,
   { id, pin }: { id: string; pin: string },
@@ -30,7 +30,7 @@ export async function startTrip(
     return null;
   });
   if (miss) throw miss;
-  return getTrip(ctx, driverId, id);
+  return getTaxiTrip(ctx, driverId, id);
 }
 
 async function countMiss(ctx: Context, tx: Tx, trip: TaxiTripRow): Promise<Refusal> {
@@ -43,8 +43,8 @@ async function countMiss(ctx: Context, tx: Tx, trip: TaxiTripRow): Promise<Refus
 
   const now = ctx.clock.now();
   const pinLockedUntil = addSeconds(now, ctx.rules.taxi.pinLockS);
-  announceTaxiTrip(ctx, tx, await saveTripProgress(tx, trip, { pinMisses: 0, pinLockedUntil }));
-  await tellRider(ctx, tx, trip, 'pin_locked');
+  emitTaxiStatus(ctx, tx, await saveTripProgress(tx, trip, { pinMisses: 0, pinLockedUntil }));
+  await notifyRider(ctx, tx, trip, 'pin_locked');
   return lockedOut(pinLockedUntil, now);
 }
 

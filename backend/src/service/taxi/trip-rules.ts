@@ -34,9 +34,9 @@ export function hasArrived(rules: Rules, stop: StopPoint, position: LatLon): boo
 }
 
 /** Never the previous PIN, which an earlier driver may have been told. */
-export function drawPin(previous?: string): string {
+export function generatePin(previous?: string): string {
   const pin = String(randomInt(10_000)).padStart(4, '0');
-  return pin === previous ? drawPin(previous) : pin;
+  return pin === previous ? generatePin(previous) : pin;
 }
 
 export function freeCancelUntil(rules: Rules, { assignedAt }: TaxiTripRow): Date | null {

@@ -3,7 +3,7 @@ import type { Context } from '../../context';
 import type { Tx } from '../../dao/db';
 import { saveTripProgress, type TaxiTripRow, type TripProgress } from '../../dao/taxi-trip-dao';
 import { Refusal } from '../../refusal/refusal';
-import { announceTaxiTrip } from './notify-sides';
+import { emitTaxiStatus } from './notify-sides';
 
 /** Every way in which a taxi trip's status may change. */
 const moves = {
@@ -36,6 +36,6 @@ export async function moveTrip(
   requireMove(trip, move);
   const moved = await saveTripProgress(tx, trip, { ...changes, status: moves[move].to });
   // A driver who has just left the trip hears of it too.
-  announceTaxiTrip(ctx, tx, { ...moved, driverId: moved.driverId ?? trip.driverId });
+  emitTaxiStatus(ctx, tx, { ...moved, driverId: moved.driverId ?? trip.driverId });
   return moved;
 }

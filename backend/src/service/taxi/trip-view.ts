@@ -13,7 +13,7 @@ import { toBill } from './bill';
 import { requireOwnTrip } from './trip-access';
 import { freeCancelUntil, noShowFrom } from './trip-rules';
 
-export async function getTrip(ctx: Context, userId: string, id: string): Promise<TaxiTrip> {
+export async function getTaxiTrip(ctx: Context, userId: string, id: string): Promise<TaxiTrip> {
   return toTaxiTrip(ctx, requireOwnTrip(await findTaxiTrip(ctx.db, id), userId), userId);
 }
 

@@ -22,10 +22,10 @@ interface Run {
 }
 
 /** A choice of runs that ends with `run`, scored by its pings less the cost of its jumps. */
-interface Story {
+interface CandidatePath {
   run: Run;
   score: number;
-  before?: Story;
+  before?: CandidatePath;
 }
 
 export function isGap(from: TimedPoint, to: TimedPoint): boolean {
@@ -89,20 +89,20 @@ function splitIntoRuns(pings: TimedPoint[]): Run[] {
 
 /** Keeps the most pings for the fewest jumps. No ping is taken on trust, not even the first. */
 function chooseRuns(runs: Run[]): Run[] {
-  const stories: Story[] = [];
-  let best: Story | undefined;
+  const paths: CandidatePath[] = [];
+  let best: CandidatePath | undefined;
   for (const run of runs) {
-    let story: Story = { run, score: run.pings.length };
-    for (const before of stories.slice(-RUNS_LOOKED_BACK).concat(best ?? [])) {
+    let path: CandidatePath = { run, score: run.pings.length };
+    for (const before of paths.slice(-RUNS_LOOKED_BACK).concat(best ?? [])) {
       const cost = isJump(before.run.last, run.first) ? JUMP_COST_PINGS : 0;
       const score = before.score + run.pings.length - cost;
-      if (score > story.score) story = { run, score, before };
+      if (score > path.score) path = { run, score, before };
     }
-    stories.push(story);
-    if (!best || story.score > best.score) best = story;
+    paths.push(path);
+    if (!best || path.score > best.score) best = path;
   }
 
   const chosen: Run[] = [];
-  for (let story = best; story; story = story.before) chosen.push(story.run);
+  for (let path = best; path; path = path.before) chosen.push(path.run);
   return chosen.reverse();
 }

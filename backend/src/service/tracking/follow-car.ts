@@ -1,25 +1,25 @@
 import type { CarLocation } from '@humraah/contract';
 import type { Context } from '../../context';
 import type { Tx } from '../../dao/db';
-import { findDrive, type Drive } from '../../dao/tracked-trip-dao';
+import { findTrackedTrip, type TrackedTrip } from '../../dao/tracked-trip-dao';
 import {
   listRecentPings,
   saveFirstPing,
   SHOWN_ACCURACY_M,
   type Fix,
-  type PingedDrive,
+  type PingedTrip,
   type TimedPoint,
 } from '../../dao/ping-dao';
-import { estimateArrival, sightCar } from './eta';
-import { getPlan, type Plan } from './planned-route';
+import { estimateArrival, locateCar } from './eta';
+import { getPlannedRoute, type PlannedRoute } from './planned-route';
 import { isStray } from './plausible';
 import { recordProgress } from './progress';
 import { advance, hasGotOut } from './waypoints';
 
 /** What some pings showed of a car, for whoever runs its trip to act on. */
 export interface CarReport {
-  drive: Drive;
-  plan: Plan;
+  trip: TrackedTrip;
+  planned: PlannedRoute;
   pings: Fix[];
   /** Where the car was last seen before these pings. */
   previous: TimedPoint | undefined;
@@ -36,55 +36,54 @@ export async function beginFollowing(
 ): Promise<void> {
   await saveFirstPing(tx, tripId, driverId, ctx.clock.now());
   tx.afterCommit(async () => {
-    const drive = await findDrive(ctx.db, tripId);
-    const car = drive && (await findCar(ctx, drive));
-    if (!drive || !car) return;
-    const plan = await getPlan(ctx, drive);
-    tellLocation(ctx, drive, plan, car);
-    await tellEta(ctx, drive, plan, car);
+    const trip = await findTrackedTrip(ctx.db, tripId);
+    const car = trip && (await findCar(ctx, trip));
+    if (!trip || !car) return;
+    const planned = await getPlannedRoute(ctx, trip);
+    emitLocation(ctx, trip, planned, car);
+    await emitEta(ctx, trip, planned, car);
   });
 }
 
 /** Acts on a trip's stored pings, given in time order. Most ask nothing more of the database. */
-export async function followCar(
-  ctx: Context,
-  drive: PingedDrive,
-  pings: Fix[],
-): Promise<CarReport> {
-  const [before, previous] = [drive.recent[0], drive.recent.at(-1)];
-  const moves = takeNewMoves(drive, pings);
-  const plan = await getPlan(ctx, drive);
-  const report = { drive, plan, pings, previous, moves };
+export async function followCar(ctx: Context, trip: PingedTrip, pings: Fix[]): Promise<CarReport> {
+  const [before, previous] = [trip.recent[0], trip.recent.at(-1)];
+  const moves = takeNewMoves(trip, pings);
+  const planned = await getPlannedRoute(ctx, trip);
+  const report = { trip, planned, pings, previous, moves };
   const car = moves.at(-1);
   if (!car) return report;
 
-  const { startedAtMs } = drive;
+  const { startedAtMs } = trip;
   if (startedAtMs !== null) {
     const sinceStart = moves.filter(({ atMs }) => atMs >= startedAtMs);
-    await recordProgress(ctx, drive, advance(plan, drive, before, sinceStart), sinceStart);
+    await recordProgress(ctx, trip, advance(planned, trip, before, sinceStart), sinceStart);
   }
 
   // After the progress, since pings that come late may have passed someone's stop.
-  tellLocation(ctx, drive, plan, car);
+  emitLocation(ctx, trip, planned, car);
 
   // Not awaited: a new route must not hold up the acknowledgement.
-  tellEta(ctx, drive, plan, car).catch((error: unknown) =>
+  emitEta(ctx, trip, planned, car).catch((error: unknown) =>
     ctx.log.error({ err: error }, 'an ETA could not be worked out'),
   );
   return report;
 }
 
-export async function findCar(ctx: Context, drive: Drive): Promise<Fix | undefined> {
-  const recent = await listRecentPings(ctx.db, drive);
+export async function findCar(ctx: Context, trip: TrackedTrip): Promise<Fix | undefined> {
+  const recent = await listRecentPings(ctx.db, trip);
   return recent.findLast((ping, idx) => !isStray(ping, recent.slice(0, idx)));
 }
 
-export function toCarLocation({ tripId }: Drive, { lat, lon, heading, atMs }: Fix): CarLocation {
+export function toCarLocation(
+  { tripId }: TrackedTrip,
+  { lat, lon, heading, atMs }: Fix,
+): CarLocation {
   return { tripId, lat, lon, heading, at: new Date(atMs).toISOString() };
 }
 
 /** Calls in one batch share `drive.recent`, so none of them can move the car back in time. */
-function takeNewMoves({ recent }: PingedDrive, pings: Fix[]): Fix[] {
+function takeNewMoves({ recent }: PingedTrip, pings: Fix[]): Fix[] {
   const moves: Fix[] = [];
   for (const ping of pings) {
     const isLate = ping.atMs < (recent.at(-1)?.atMs ?? 0);
@@ -95,17 +94,22 @@ function takeNewMoves({ recent }: PingedDrive, pings: Fix[]): Fix[] {
   return moves;
 }
 
-function tellLocation(ctx: Context, drive: Drive, plan: Plan, car: Fix): void {
-  const location = toCarLocation(drive, car);
-  for (const userId of drive.watcherIds) {
-    if (!hasGotOut(plan, drive, userId)) ctx.events.stream(userId, 'driver:location', location);
+function emitLocation(ctx: Context, trip: TrackedTrip, planned: PlannedRoute, car: Fix): void {
+  const location = toCarLocation(trip, car);
+  for (const userId of trip.watcherIds) {
+    if (!hasGotOut(planned, trip, userId)) ctx.events.stream(userId, 'driver:location', location);
   }
 }
 
-async function tellEta(ctx: Context, drive: Drive, plan: Plan, car: Fix): Promise<void> {
-  if (drive.watcherIds.length === 0) return;
-  const sighting = await sightCar(ctx, drive, plan, car);
-  for (const userId of drive.watcherIds) {
-    ctx.events.stream(userId, 'eta', estimateArrival(sighting, userId));
+async function emitEta(
+  ctx: Context,
+  trip: TrackedTrip,
+  planned: PlannedRoute,
+  car: Fix,
+): Promise<void> {
+  if (trip.watcherIds.length === 0) return;
+  const carPosition = await locateCar(ctx, trip, planned, car);
+  for (const userId of trip.watcherIds) {
+    ctx.events.stream(userId, 'eta', estimateArrival(carPosition, userId));
   }
 }

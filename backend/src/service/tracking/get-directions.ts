@@ -1,8 +1,8 @@
 import type { Directions, Language, ParsedInputOf } from '@humraah/contract';
 import type { Context } from '../../context';
 import { Refusal } from '../../refusal/refusal';
-import { getPlan } from './planned-route';
-import { requireOwnDrive } from './progress';
+import { getPlannedRoute } from './planned-route';
+import { requireDrivenTrip } from './progress';
 import { tryRoute } from './try-route';
 import { nextWaypoint, presumeProgress } from './waypoints';
 
@@ -13,9 +13,9 @@ export async function getDirections(
   car: ParsedInputOf<'getDirections'>,
   language: Language,
 ): Promise<Directions> {
-  const drive = await requireOwnDrive(ctx, driverId, car.tripId);
-  const plan = await getPlan(ctx, drive);
-  const { place, stopIdx } = nextWaypoint(plan, presumeProgress(plan, drive, car));
+  const trip = await requireDrivenTrip(ctx, driverId, car.tripId);
+  const planned = await getPlannedRoute(ctx, trip);
+  const { place, stopIdx } = nextWaypoint(planned, presumeProgress(planned, trip, car));
 
   const options = { departAt: ctx.clock.now(), stepsIn: language, heading: car.heading };
   const route = await tryRoute(ctx, [car, place], options);

@@ -8,11 +8,11 @@ import {
 } from '@humraah/contract';
 import { LRUCache } from 'lru-cache';
 import type { Context } from '../../context';
-import type { Drive } from '../../dao/tracked-trip-dao';
+import type { TrackedTrip } from '../../dao/tracked-trip-dao';
 import type { Fix } from '../../dao/ping-dao';
 import type { Timeline } from '../../map/timeline';
 import { lineOf, toCourse } from '../../map/course';
-import { ROUTE_CACHE_LIMITS, type Plan, type Waypoint } from './planned-route';
+import { ROUTE_CACHE_LIMITS, type PlannedRoute, type Waypoint } from './planned-route';
 import { tryRoute } from './try-route';
 import { legTo, nextWaypoint } from './waypoints';
 
@@ -27,7 +27,7 @@ interface Stretch {
   toM: number;
 }
 
-export interface Way extends Stretch {
+export interface LiveRoute extends Stretch {
   target: Waypoint;
   position: LinePosition;
   /** Where the car was when it last needed a new route. */
@@ -35,51 +35,61 @@ export interface Way extends Stretch {
 }
 
 /** Losing one of these costs a single routing call. */
-const ways = new LRUCache<string, Way>({
+const ways = new LRUCache<string, LiveRoute>({
   ...ROUTE_CACHE_LIMITS,
   sizeCalculation: ({ line }) => line.length,
 });
 const rerouting = new Map<string, Promise<unknown>>();
 
 /** Places the car on the way that it was taking, or else on the planned route, or on a new one. */
-export async function findWay(ctx: Context, drive: Drive, plan: Plan, car: Fix): Promise<Way> {
-  const key = drive.tripId + drive.driverId;
+export async function findLiveRoute(
+  ctx: Context,
+  trip: TrackedTrip,
+  planned: PlannedRoute,
+  car: Fix,
+): Promise<LiveRoute> {
+  const key = trip.tripId + trip.driverId;
   while (rerouting.has(key)) await rerouting.get(key);
 
-  const target = nextWaypoint(plan, drive);
-  let way = followKnownWay(plan, target, ways.get(key), car);
-  const hasJustTried = way.reroutedAt && distanceM(way.reroutedAt, car) < REROUTE_EVERY_M;
+  const target = nextWaypoint(planned, trip);
+  let live = followKnownWay(planned, target, ways.get(key), car);
+  const hasJustTried = live.reroutedAt && distanceM(live.reroutedAt, car) < REROUTE_EVERY_M;
 
-  if (!isOn(way, car) && !hasJustTried) {
+  if (!isOn(live, car) && !hasJustTried) {
     const routed = routeTo(ctx, target, car);
     rerouting.set(key, routed);
     try {
-      way = { ...placeOn((await routed) ?? way, target, car), reroutedAt: car };
+      live = { ...placeOn((await routed) ?? live, target, car), reroutedAt: car };
     } finally {
       rerouting.delete(key);
     }
   }
-  ways.set(key, way);
-  return way;
+  ways.set(key, live);
+  return live;
 }
 
-function followKnownWay(plan: Plan, target: Waypoint, last: Way | undefined, car: Fix): Way {
+function followKnownWay(
+  planned: PlannedRoute,
+  target: Waypoint,
+  last: LiveRoute | undefined,
+  car: Fix,
+): LiveRoute {
   const followed = last?.target.alongM === target.alongM && {
     ...last,
     position: followLine(last.line, car, last.position.alongM, last),
   };
   if (followed && isOn(followed, car)) return followed;
 
-  const { line, timeline } = plan;
-  const planned = placeOn({ line, timeline, ...legTo(plan, target) }, target, car);
-  return followed && !isOn(planned, car) ? followed : planned;
+  const { line, timeline } = planned;
+  const onPlanned = placeOn({ line, timeline, ...legTo(planned, target) }, target, car);
+  return followed && !isOn(onPlanned, car) ? followed : onPlanned;
 }
 
-function placeOn(stretch: Stretch, target: Waypoint, car: Fix): Way {
+function placeOn(stretch: Stretch, target: Waypoint, car: Fix): LiveRoute {
   return { ...stretch, target, position: followLine(stretch.line, car, stretch.fromM, stretch) };
 }
 
-function isOn({ position }: Way, car: Fix): boolean {
+function isOn({ position }: LiveRoute, car: Fix): boolean {
   return position.offM <= Math.max(OFF_ROUTE_M, car.accuracyM);
 }
 

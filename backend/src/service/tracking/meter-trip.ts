@@ -4,7 +4,7 @@ import type { Context } from '../../context';
 import type { Db } from '../../dao/db';
 import { listPings, type TimedPoint } from '../../dao/ping-dao';
 import { readMeter, type Hop } from './meter';
-import { briskDriveM, CLOCK_SLACK_MS, reachM } from './plausible';
+import { maxUnseenDistanceM, CLOCK_SLACK_MS, reachM } from './plausible';
 import { lengthM } from './stops-in-gaps';
 import { tryRoute } from './try-route';
 
@@ -15,7 +15,7 @@ const LONGEST_DETOUR = 5;
 /** Where the map has no road to time, the car is taken to do about 20 km/h. */
 const OFF_MAP_M_PER_S = 5.5;
 
-interface Stretch {
+interface PingRange {
   tripId: string;
   driverId: string;
   from: Date;
@@ -35,7 +35,7 @@ export async function followHops(ctx: Context, hops: Hop[]): Promise<Path[]> {
 }
 
 /** The road from a car's last ping through some places, cut short where the time runs out. */
-export async function driveUnseen(
+export async function estimateUnseenPath(
   ctx: Context,
   from: TimedPoint,
   places: LatLon[],
@@ -49,7 +49,7 @@ export async function driveUnseen(
   const elapsedS = (until.getTime() - from.atMs) / 1000;
   const distanceM = Math.min(
     wholeM,
-    briskDriveM(elapsedS, (wholeM * elapsedS) / Math.max(wholeS, 1)),
+    maxUnseenDistanceM(elapsedS, (wholeM * elapsedS) / Math.max(wholeS, 1)),
   );
   const points = [...sliceLine(measureLine(road?.points ?? stops), 0, distanceM)];
   return {
@@ -61,9 +61,9 @@ export async function driveUnseen(
 }
 
 /** The line that a car drove, with gaps drawn straight. Null when it was not seen to move. */
-export async function drawDrivenLine(db: Db, stretch: Stretch): Promise<string | null> {
-  const { from, to } = stretch;
-  const pings = await listPings(db, { ...stretch, to: addMilliseconds(to, CLOCK_SLACK_MS) });
+export async function drawDrivenLine(db: Db, range: PingRange): Promise<string | null> {
+  const { from, to } = range;
+  const pings = await listPings(db, { ...range, to: addMilliseconds(to, CLOCK_SLACK_MS) });
   const hops = readMeter(pings, to.getTime() - from.getTime());
   return hops && drawPaths(hops.map(straight));
 }

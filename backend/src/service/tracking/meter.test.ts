@@ -16,7 +16,7 @@ function pingAt(second: number, northM: number, eastM = 0): MeterPing {
 }
 
 /** Ten kilometres north in thirty minutes, with a ping every five seconds. */
-const drive = Array.from({ length: 361 }, (_, idx) => pingAt(idx * 5, (10_000 * idx) / 360));
+const trip = Array.from({ length: 361 }, (_, idx) => pingAt(idx * 5, (10_000 * idx) / 360));
 
 function thrownEast(pings: MeterPing[], eastM: number, isThrown: (idx: number) => boolean) {
   return pings.map((ping, idx) =>
@@ -31,21 +31,21 @@ function meteredKm(pings: MeterPing[]) {
 
 describe('the meter', () => {
   it('measures a clean trace', () => {
-    expect(meteredKm(drive)).toBeCloseTo(10, 3);
+    expect(meteredKm(trip)).toBeCloseTo(10, 3);
   });
 
   it('measures the same in any order, with any pings repeated', () => {
-    const twice = [...drive, ...drive];
+    const twice = [...trip, ...trip];
     const shuffled = fc.shuffledSubarray(twice, { minLength: twice.length });
 
     fc.assert(
-      fc.property(shuffled, (pings) => void expect(meteredKm(pings)).toBe(meteredKm(drive))),
+      fc.property(shuffled, (pings) => void expect(meteredKm(pings)).toBe(meteredKm(trip))),
       { seed: 1, numRuns: 20 },
     );
   });
 
   it('counts both ways of a trip out and back', () => {
-    const outAndBack = drive.map((_, idx) =>
+    const outAndBack = trip.map((_, idx) =>
       pingAt(idx * 5, 5000 - (Math.abs(idx - 180) * 5000) / 180),
     );
 
@@ -64,11 +64,11 @@ describe('the meter', () => {
     ['a fix worse than 50 m', { accuracyM: 51 }],
     ['a mocked fix', { mocked: true }],
   ])('leaves out %s', (_name, flaw) => {
-    expect(meteredKm([...drive, { ...pingAt(1805, 10_100), ...flaw }])).toBeCloseTo(10, 3);
+    expect(meteredKm([...trip, { ...pingAt(1805, 10_100), ...flaw }])).toBeCloseTo(10, 3);
   });
 
   it('marks a silence of over a minute as a gap', () => {
-    const hops = readMeter([...drive.slice(0, 100), ...drive.slice(112)], 1_800_000);
+    const hops = readMeter([...trip.slice(0, 100), ...trip.slice(112)], 1_800_000);
 
     expect(hops?.filter((hop) => hop.isGap)).toHaveLength(1);
   });
@@ -83,33 +83,33 @@ describe('a jump', () => {
     ['a minute of pings', (idx: number) => idx >= 100 && idx < 112],
     ['every fifth ping', (idx: number) => idx % 5 === 1],
   ])('is not billed when %s lands 50 km off', (_name, isThrown) => {
-    expect(meteredKm(thrownEast(drive, 50_000, isThrown))).toBeCloseTo(9.96, 1);
+    expect(meteredKm(thrownEast(trip, 50_000, isThrown))).toBeCloseTo(9.96, 1);
   });
 
   it('is not billed when it is near enough to drive to, but not there and back', () => {
-    expect(meteredKm(thrownEast(drive, 200, (idx) => idx === 100))).toBeCloseTo(10, 2);
+    expect(meteredKm(thrownEast(trip, 200, (idx) => idx === 100))).toBeCloseTo(10, 2);
   });
 
   it('is not billed when it is the first fix after a tunnel', () => {
-    const afterTunnel = thrownEast(drive.slice(160), 3000, (idx) => idx === 0);
+    const afterTunnel = thrownEast(trip.slice(160), 3000, (idx) => idx === 0);
 
-    expect(meteredKm([...drive.slice(0, 100), ...afterTunnel])).toBeCloseTo(10, 2);
+    expect(meteredKm([...trip.slice(0, 100), ...afterTunnel])).toBeCloseTo(10, 2);
   });
 
   it('is not billed between the pickup and a late first ping', () => {
-    const hops = readMeter(drive.slice(20), 1_800_000, pingAt(0, 0, 50_000));
+    const hops = readMeter(trip.slice(20), 1_800_000, pingAt(0, 0, 50_000));
 
-    expect(hops).toEqual(readMeter(drive.slice(20), 1_800_000));
+    expect(hops).toEqual(readMeter(trip.slice(20), 1_800_000));
   });
 
   it('is not billed when the trace carries on from where it landed', () => {
-    expect(meteredKm(thrownEast(drive, 5000, (idx) => idx > 180))).toBeCloseTo(10, 1);
+    expect(meteredKm(thrownEast(trip, 5000, (idx) => idx > 180))).toBeCloseTo(10, 1);
   });
 });
 
 describe('a trace tells nothing', () => {
   it('with a single ping', () => {
-    expect(meteredKm(drive.slice(0, 1))).toBeNull();
+    expect(meteredKm(trip.slice(0, 1))).toBeNull();
   });
 
   it('when the phone fell silent at the kerb', () => {

@@ -1,5 +1,5 @@
 import type { Db } from '../../dao/db';
-import { savePings, type PingedDrive, type PingRow } from '../../dao/ping-dao';
+import { savePings, type PingedTrip, type PingRow } from '../../dao/ping-dao';
 
 const GATHER_MS = 25;
 /** A batch this large gains nothing by waiting for more. */
@@ -7,18 +7,18 @@ const FULL_BATCH = 200;
 /** Phones keep a ping until it is acknowledged, so a stalled database need not fill our memory. */
 const MAX_UNWRITTEN = 50_000;
 
-type FindDrive = (sessionId: string, tripId: string) => PingedDrive | undefined;
+type FindPingedTrip = (sessionId: string, tripId: string) => PingedTrip | undefined;
 
 export interface PingWriter {
   /** Resolves after the commit, with a way to find the live trips whose pings were taken. */
-  write(pings: PingRow[]): Promise<FindDrive>;
+  write(pings: PingRow[]): Promise<FindPingedTrip>;
   /** Resolves once nothing is left to write. */
   flush(): Promise<void>;
 }
 
 interface Batch {
   pings: PingRow[];
-  written: Promise<FindDrive>;
+  written: Promise<FindPingedTrip>;
   stopGathering(): void;
 }
 
@@ -34,10 +34,10 @@ export function createPingWriter(db: Db): PingWriter {
       stopGathering = resolve;
       setTimeout(resolve, GATHER_MS);
     });
-    const written = Promise.all([gathered, lastWrite]).then(async (): Promise<FindDrive> => {
+    const written = Promise.all([gathered, lastWrite]).then(async (): Promise<FindPingedTrip> => {
       gathering = undefined;
-      const drives = await savePings(db, pings);
-      const bySender = new Map(drives.map((drive) => [drive.sessionId + drive.tripId, drive]));
+      const trips = await savePings(db, pings);
+      const bySender = new Map(trips.map((trip) => [trip.sessionId + trip.tripId, trip]));
       return (sessionId, tripId) => bySender.get(sessionId + tripId);
     });
     lastWrite = written.catch(() => undefined);
@@ -45,7 +45,7 @@ export function createPingWriter(db: Db): PingWriter {
   }
 
   return {
-    write(pings: PingRow[]): Promise<FindDrive> {
+    write(pings: PingRow[]): Promise<FindPingedTrip> {
       gathering ??= openBatch();
       if (gathering.pings.length > MAX_UNWRITTEN) throw new Error('Too many pings are unwritten');
       if (gathering.pings.push(...pings) >= FULL_BATCH) gathering.stopGathering();

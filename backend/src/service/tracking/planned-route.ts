@@ -3,7 +3,7 @@ import { LRUCache } from 'lru-cache';
 import type { Context } from '../../context';
 import { listLiveBookings } from '../../dao/booking-dao';
 import type { Db } from '../../dao/db';
-import type { Drive } from '../../dao/tracked-trip-dao';
+import type { TrackedTrip } from '../../dao/tracked-trip-dao';
 import { findRide, type Course } from '../../dao/ride-dao';
 import { findTaxiTrip } from '../../dao/taxi-trip-dao';
 import type { Timeline } from '../../map/timeline';
@@ -25,7 +25,7 @@ export interface Waypoint extends StopPoint {
 }
 
 /** What cannot change while a trip is driven. */
-export interface Plan {
+export interface PlannedRoute {
   line: RouteLine;
   timeline: Timeline;
   origin: Waypoint;
@@ -34,37 +34,37 @@ export interface Plan {
   /** Stops and boarding points, in the order that they are passed. */
   waypoints: Waypoint[];
   /** By passenger. Anyone else travels from the first stop to the last. */
-  seats: Map<string, { boarding: Waypoint; dropIdx: number }>;
+  passengers: Map<string, { boarding: Waypoint; dropIdx: number }>;
 }
 
-const plans = new LRUCache<string, Plan, { db: Db; drive: Drive }>({
+const plans = new LRUCache<string, PlannedRoute, { db: Db; trip: TrackedTrip }>({
   ...ROUTE_CACHE_LIMITS,
   sizeCalculation: ({ line }) => line.length,
   ignoreFetchAbort: true,
-  fetchMethod: (_tripId, _stale, { context }) => loadPlan(context.db, context.drive),
+  fetchMethod: (_tripId, _stale, { context }) => loadPlan(context.db, context.trip),
 });
 
-export function getPlan({ db }: Context, drive: Drive): Promise<Plan> {
-  return plans.forceFetch(drive.tripId, { context: { db, drive } });
+export function getPlannedRoute({ db }: Context, trip: TrackedTrip): Promise<PlannedRoute> {
+  return plans.forceFetch(trip.tripId, { context: { db, trip } });
 }
 
-async function loadPlan(db: Db, { kind, tripId }: Drive): Promise<Plan> {
+async function loadPlan(db: Db, { kind, tripId }: TrackedTrip): Promise<PlannedRoute> {
   if (kind === 'taxi') {
     const { stops, polyline, legs, timeline } = requireTrip(await findTaxiTrip(db, tripId));
     const course = toCourse({ points: decodePolyline(polyline), legs, timeline });
-    return toPlan(toStopPoints({ stops, legs }), course, []);
+    return toPlannedRoute(toStopPoints({ stops, legs }), course, []);
   }
   const [ride, bookings] = await Promise.all([findRide(db, tripId), listLiveBookings(db, tripId)]);
   if (!ride) throw new Refusal('not_found');
   const stops = ride.stops.map((place) => ({ place }));
-  return toPlan(stops, ride.course, bookings);
+  return toPlannedRoute(stops, ride.course, bookings);
 }
 
-function toPlan(
+function toPlannedRoute(
   stopPoints: StopPoint[],
   course: Course,
   bookings: { passengerId: string; match: RideMatch }[],
-): Plan {
+): PlannedRoute {
   const line = lineOf(course);
   const stops = stopPoints.map((stop, stopIdx): Waypoint => {
     return { ...stop, stopIdx, alongM: course.stopsAlongM[stopIdx] ?? 0 };
@@ -85,11 +85,11 @@ function toPlan(
     return { place: boardingPoint, alongM, stopIdx: after.stopIdx, passengerId };
   }
 
-  const seats: Plan['seats'] = new Map();
+  const passengers: PlannedRoute['passengers'] = new Map();
   const waypoints = new Set(stops);
   for (const { passengerId, match } of bookings) {
     const boarding = findBoarding(passengerId, match);
-    seats.set(passengerId, { boarding, dropIdx: match.dropIdx });
+    passengers.set(passengerId, { boarding, dropIdx: match.dropIdx });
     waypoints.add(boarding);
   }
 
@@ -100,6 +100,6 @@ function toPlan(
     destination: stopAt(-1),
     stops,
     waypoints: [...waypoints].sort((a, b) => a.alongM - b.alongM),
-    seats,
+    passengers,
   };
 }

@@ -18,7 +18,7 @@ export function reachM(from: TimedPoint, to: TimedPoint): number {
 }
 
 /** The most that a car is billed for on someone's word, in a time that should have taken it `expectedM`. */
-export function briskDriveM(elapsedS: number, expectedM: number): number {
+export function maxUnseenDistanceM(elapsedS: number, expectedM: number): number {
   return Math.max(BRISK_M_PER_S * elapsedS, BRISK_SHARE * expectedM);
 }
 

@@ -1,9 +1,15 @@
 import type { Context } from '../../context';
-import { findDrive, findPart, saveProgress, type Drive, type Progress } from '../../dao/tracked-trip-dao';
+import {
+  findTrackedTrip,
+  findRole,
+  saveProgress,
+  type TrackedTrip,
+  type Progress,
+} from '../../dao/tracked-trip-dao';
 import type { Fix } from '../../dao/ping-dao';
 import { saveStopTimes, type StopTimes } from '../../dao/taxi-trip-dao';
 import { Refusal } from '../../refusal/refusal';
-import { getPlan } from './planned-route';
+import { getPlannedRoute } from './planned-route';
 import { isAt, progressAt } from './waypoints';
 
 /** "Reached stop". It is believed from anywhere, since a stop can be out of a car's reach. */
@@ -12,41 +18,41 @@ export async function reachStop(
   driverId: string,
   { tripId, stopIdx }: { tripId: string; stopIdx: number },
 ): Promise<void> {
-  const drive = await requireOwnDrive(ctx, driverId, tripId);
-  if (drive.startedAtMs === null) throw new Refusal('pin_comes_first');
+  const trip = await requireDrivenTrip(ctx, driverId, tripId);
+  if (trip.startedAtMs === null) throw new Refusal('pin_comes_first');
 
-  const plan = await getPlan(ctx, drive);
-  const stop = plan.stops[stopIdx];
+  const planned = await getPlannedRoute(ctx, trip);
+  const stop = planned.stops[stopIdx];
   if (!stop) throw new Refusal('invalid_input', { field: 'stopIdx' });
-  await recordProgress(ctx, drive, progressAt(plan, stop.alongM));
+  await recordProgress(ctx, trip, progressAt(planned, stop.alongM));
 }
 
-export async function requireOwnDrive(
+export async function requireDrivenTrip(
   ctx: Context,
   driverId: string,
   tripId: string,
-): Promise<Drive> {
-  const drive = await findDrive(ctx.db, tripId);
-  if (drive?.driverId === driverId) return drive;
-  const part = await findPart(ctx.db, driverId, tripId);
+): Promise<TrackedTrip> {
+  const trip = await findTrackedTrip(ctx.db, tripId);
+  if (trip?.driverId === driverId) return trip;
+  const part = await findRole(ctx.db, driverId, tripId);
   throw new Refusal(part === 'drives' ? 'not_under_way' : 'not_found');
 }
 
 /** Stores any progress and tells everyone on the trip. The drive in hand changes too. */
 export async function recordProgress(
   ctx: Context,
-  drive: Drive,
+  trip: TrackedTrip,
   { nextStopIdx, passedM }: Progress,
   moves: Fix[] = [],
 ): Promise<void> {
-  if (nextStopIdx === drive.nextStopIdx && passedM === drive.passedM) return;
-  if (!(await saveProgress(ctx.db, drive, { nextStopIdx, passedM }))) return;
-  if (drive.kind === 'taxi') await timeStops(ctx, drive, nextStopIdx, moves);
-  Object.assign(drive, { nextStopIdx, passedM });
+  if (nextStopIdx === trip.nextStopIdx && passedM === trip.passedM) return;
+  if (!(await saveProgress(ctx.db, trip, { nextStopIdx, passedM }))) return;
+  if (trip.kind === 'taxi') await timeStops(ctx, trip, nextStopIdx, moves);
+  Object.assign(trip, { nextStopIdx, passedM });
 
-  const { tripId, kind } = drive;
+  const { tripId, kind } = trip;
   const status = kind === 'taxi' ? 'in_progress' : 'started';
-  for (const userId of [drive.driverId, ...drive.watcherIds]) {
+  for (const userId of [trip.driverId, ...trip.watcherIds]) {
     ctx.events.emit(userId, 'trip:status', { tripId, kind, status });
   }
 }
@@ -54,12 +60,12 @@ export async function recordProgress(
 /** By the pings that reached the stops, which may come late. With no such ping, by the clock. */
 async function timeStops(
   ctx: Context,
-  drive: Drive,
+  trip: TrackedTrip,
   untilIdx: number,
   moves: Fix[],
 ): Promise<void> {
-  const { tripId, nextStopIdx: fromIdx } = drive;
-  const { stops } = await getPlan(ctx, drive);
+  const { tripId, nextStopIdx: fromIdx } = trip;
+  const { stops } = await getPlannedRoute(ctx, trip);
   const times: StopTimes = {};
   let reachedMs = 0;
   for (const stop of stops.slice(fromIdx, untilIdx)) {

@@ -1,6 +1,6 @@
 import type { Ping } from '@humraah/contract';
 import type { Context } from '../../context';
-import { findPart } from '../../dao/tracked-trip-dao';
+import { findRole } from '../../dao/tracked-trip-dao';
 import type { PingRow } from '../../dao/ping-dao';
 import { Refusal } from '../../refusal/refusal';
 import type { Caller } from '../user/sessions';
@@ -11,7 +11,7 @@ import { CLOCK_SLACK_MS } from './plausible';
 interface PingsReport {
   cars: CarReport[];
   /** The pings that name a trip which this phone is not driving, such as one that has ended. */
-  leftOver: (PingRow & { tripId: string })[];
+  untrackedPings: (PingRow & { tripId: string })[];
 }
 
 /**
@@ -24,20 +24,20 @@ export async function receivePings(
   sent: Ping[],
 ): Promise<PingsReport> {
   const pings = toRows(caller, sent, ctx.clock.now().getTime());
-  const findDrive = await ctx.pings.write(pings);
+  const findPingedTrip = await ctx.pings.write(pings);
 
   const tripIds = new Set(pings.map(({ tripId }) => tripId));
-  const report: PingsReport = { cars: [], leftOver: [] };
+  const report: PingsReport = { cars: [], untrackedPings: [] };
   for (const tripId of tripIds) {
     if (!tripId) continue;
-    const drive = findDrive(caller.sessionId, tripId);
+    const trip = findPingedTrip(caller.sessionId, tripId);
     const ofTrip = pings.filter((ping) => ping.tripId === tripId);
-    if (drive) {
-      report.cars.push(await followCar(ctx, drive, ofTrip));
-    } else if (tripIds.size === 1 && (await findPart(ctx.db, caller.userId, tripId)) !== 'drives') {
+    if (trip) {
+      report.cars.push(await followCar(ctx, trip, ofTrip));
+    } else if (tripIds.size === 1 && (await findRole(ctx.db, caller.userId, tripId)) !== 'drives') {
       throw new Refusal('not_found');
     } else {
-      report.leftOver.push(...ofTrip.map((ping) => ({ ...ping, tripId })));
+      report.untrackedPings.push(...ofTrip.map((ping) => ({ ...ping, tripId })));
     }
   }
   return report;

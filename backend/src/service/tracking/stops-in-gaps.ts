@@ -1,7 +1,7 @@
 import { distanceM, measureLine, type LatLon } from '@humraah/contract';
 import type { TimedPoint } from '../../dao/ping-dao';
 import { isGap } from './clean-trace';
-import { briskDriveM } from './plausible';
+import { maxUnseenDistanceM } from './plausible';
 import { distanceToStopM, type StopPoint } from './stop-point';
 
 /** A trace that comes this near to a stop already holds the way there. */
@@ -56,7 +56,7 @@ function listDetours(
     const earlier = found.get(to) ?? [];
     const via = [...earlier, stop.place];
     const throughM = lengthM([from, ...via, to]);
-    if (throughM > briskDriveM((to.atMs - from.atMs) / 1000, distanceM(from, to))) return [];
+    if (throughM > maxUnseenDistanceM((to.atMs - from.atMs) / 1000, distanceM(from, to))) return [];
     return [{ to, via, addedM: throughM - lengthM([from, ...earlier, to]) }];
   });
 }

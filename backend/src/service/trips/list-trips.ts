@@ -31,7 +31,7 @@ export async function listTrips(
   return { ...page, items: summarise(ctx, page.items) };
 }
 
-export async function listLiveTrips(ctx: Context, userId: string): Promise<Page<TripSummary>> {
+export async function getLiveTrips(ctx: Context, userId: string): Promise<Page<TripSummary>> {
   return onePage(summarise(ctx, await listLiveTripRows(ctx.db, userId)));
 }
 
@@ -60,8 +60,8 @@ function summarise(ctx: Context, trips: TripListRow[]): TripSummary[] {
 }
 
 function sumAmounts(rules: Rules, trip: TripListRow): number {
-  const { role, amountPaise, paidSeats, refundedPaise, waivedPaise } = trip;
-  if (role === 'host') return sumEarnings(rules, paidSeats).earningsPaise;
+  const { role, amountPaise, paidBookings, refundedPaise, waivedPaise } = trip;
+  if (role === 'host') return sumEarnings(rules, paidBookings).earningsPaise;
   // A cancelled seat has a refund, and already no amount.
   return Math.max(0, amountPaise - refundedPaise - waivedPaise);
 }

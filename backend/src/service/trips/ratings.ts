@@ -53,7 +53,7 @@ function needsReview(
   return ratingCount === flagFromCount || newStars < flagBelowAverage;
 }
 
-export async function getRatingState(
+export async function getRating(
   ctx: Context,
   userId: string,
   tripRef: string,

@@ -17,7 +17,7 @@ import { Refusal } from '../../refusal/refusal';
 import { findPlaceName } from '../places/reverse-place';
 import { getTracking } from '../tracking/get-tracking';
 import { findOwnTrip, getOwnTrip } from './own-trip';
-import { findJourney, type Journey } from './shared-journey';
+import { findJourney, type SharedJourney } from './shared-journey';
 
 export const SHARE_PATH = '/share';
 const TOKEN_BYTES = 18;
@@ -26,7 +26,7 @@ const TOKEN_SHAPE = /^[\w-]{24}$/;
 const LANDMARK_SHARES = [0.1, 0.3, 0.5, 0.7, 0.9];
 
 /** All that someone with the link may know. */
-export interface SharedTrip extends Journey {
+export interface SharedTrip extends SharedJourney {
   isTaxi: boolean;
   driverFirstName: string | null;
   vehicle: Pick<Vehicle, 'colour' | 'make' | 'model' | 'plate'> | null;

@@ -16,20 +16,20 @@ import { findTaxiTrip } from '../../dao/taxi-trip-dao';
 import { lineOf } from '../../map/course';
 
 /** A taxi trip, a booking or a ride, in the terms that the share page has for all three. */
-export interface Journey {
+export interface SharedJourney {
   stage: 'planned' | 'searching' | 'coming' | 'at_pickup' | 'under_way';
   startsAt: Date;
   stops: Place[];
   route: readonly LatLon[];
 }
 
-interface DrivenJourney extends Journey {
+interface DrivenJourney extends SharedJourney {
   /** What the car's pings are filed under. */
   drivenId: string;
   vehicleId: string | null;
 }
 
-const TAXI_STAGES: Partial<Record<TaxiStatus, Journey['stage']>> = {
+const TAXI_STAGES: Partial<Record<TaxiStatus, SharedJourney['stage']>> = {
   scheduled: 'planned',
   requested: 'searching',
   assigned: 'coming',

@@ -10,11 +10,11 @@ import { Refusal } from '../../refusal/refusal';
 import { lockUserInGoodStanding, requireApprovedVehicle } from '../user/standing';
 import { makeSeatsPayable } from '../money/seats';
 import { passOnOpenOffer } from '../taxi/presence';
-import { tellPassenger } from '../carpool/booking-status';
+import { notifyPassenger } from '../carpool/booking-status';
 import { closeBooking } from '../carpool/close-booking';
 import { toSeatBill } from '../carpool/confirm-booking';
 import { getRide } from '../carpool/get-rides';
-import { announceRide, lockHostedRide, moveRide, refusalForStatus } from '../carpool/ride-status';
+import { emitRideStatus, lockHostedRide, moveRide, refusalForStatus } from '../carpool/ride-status';
 
 export async function startRide(ctx: Context, hostId: string, id: string): Promise<CarpoolRide> {
   await ctx.db.transaction(async (tx) => {
@@ -49,17 +49,17 @@ async function checkMayStart(ctx: Context, tx: Tx, ride: RideRow): Promise<void>
 async function setOffWithPassengers(ctx: Context, tx: Tx, ride: RideRow): Promise<void> {
   const bookings = await listLiveBookings(tx, ride.id);
   for (const booking of bookings) {
-    const seat = { ride, booking };
+    const rideBooking = { ride, booking };
     if (booking.status === 'requested') {
-      await closeBooking(ctx, tx, seat, 'ride_started');
+      await closeBooking(ctx, tx, rideBooking, 'ride_started');
     } else {
-      await makeSeatsPayable(ctx, tx, toSeatBill(seat));
-      await tellPassenger(ctx, tx, seat, 'ride_started');
+      await makeSeatsPayable(ctx, tx, toSeatBill(rideBooking));
+      await notifyPassenger(ctx, tx, rideBooking, 'ride_started');
       const { dropIdx, boardAt } = booking.match;
       if (dropIdx < ride.stops.length - 1) await setJudgeAt(tx, booking.id, new Date(boardAt));
     }
   }
-  announceRide(
+  emitRideStatus(
     ctx,
     tx,
     ride,

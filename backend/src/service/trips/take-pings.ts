@@ -11,10 +11,10 @@ export async function takePings(
   caller: Caller,
   pings: Ping[],
 ): Promise<{ isDriving: boolean }> {
-  const { cars, leftOver } = await receivePings(ctx, caller, pings);
+  const { cars, untrackedPings } = await receivePings(ctx, caller, pings);
   for (const car of cars) {
-    if (car.drive.kind === 'taxi') await followTaxi(ctx, car);
+    if (car.trip.kind === 'taxi') await followTaxi(ctx, car);
   }
-  if (leftOver.length > 0) await checkLatePings(ctx, caller.userId, leftOver);
+  if (untrackedPings.length > 0) await checkLatePings(ctx, caller.userId, untrackedPings);
   return { isDriving: cars.length > 0 };
 }
