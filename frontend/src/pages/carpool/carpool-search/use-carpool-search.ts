@@ -1,9 +1,12 @@
 import { istDate } from '@humraah/contract';
-import { useCallback } from 'react';
+import { useFocusEffect } from '@react-navigation/native';
+import { useCallback, useEffect } from 'react';
+import { BackHandler } from 'react-native';
 
 import type { RideSearch } from '@/api/carpool';
 import { useNow } from '@/hooks/use-now';
 import type { TabProps } from '@/router/routes';
+import { rememberSearch } from '@/store/recent-searches-store';
 
 export interface SearchForm extends Partial<RideSearch> {
   date: string;
@@ -18,6 +21,24 @@ export function useCarpoolSearch({ navigation, route }: TabProps<'Carpool'>): Se
   const today = istDate(useNow(60_000));
   const { origin, destination, date = today, seats = 1 } = route.params ?? {};
   const clear = useCallback(() => navigation.replaceParams({}), [navigation]);
+  const showsResults = Boolean(origin && destination);
+
+  useEffect(() => {
+    if (origin && destination) rememberSearch({ origin, destination, seats });
+  }, [origin, destination, seats]);
+
+  // Android's back button clears the results instead of leaving the tab.
+  useFocusEffect(
+    useCallback(() => {
+      if (!showsResults) return;
+      const back = BackHandler.addEventListener('hardwareBackPress', () => {
+        clear();
+        return true;
+      });
+      return () => back.remove();
+    }, [showsResults, clear]),
+  );
+
   return {
     origin,
     destination,

@@ -1,20 +1,16 @@
-import { istDate } from '@humraah/contract';
 import RouteOff from 'lucide-react-native/icons/route-off';
 import type { ReactElement } from 'react';
 
 import { EmptyState, Screen, SkeletonList } from '@/components';
 import { QueryView } from '@/features/server-data/query-view';
-import { openRideSearch } from '@/features/carpool/open-carpool';
 import { t } from '@/i18n';
 import type { ScreenProps } from '@/router/routes';
 import { RideOnOffer } from './components/ride-on-offer';
 import { useRideDetail } from './use-ride-detail';
 
 export function RideDetailPage(props: ScreenProps<'RideDetail'>): ReactElement {
-  const { query, input, bookingId, isGone } = useRideDetail(props);
+  const { query, input, bookingId, isGone, findAnother } = useRideDetail(props);
   const ride = query.data;
-  const findAnother = (): void =>
-    openRideSearch({ ...input, date: ride && istDate(new Date(ride.departAt)) });
 
   if (isGone) {
     return (

@@ -1,9 +1,10 @@
-import type { CarpoolRide } from '@humraah/contract';
+import { istDate, type CarpoolRide } from '@humraah/contract';
 import type { UseQueryResult } from '@tanstack/react-query';
 import { useEffect } from 'react';
 
 import { isRefusal } from '@/api/api-error';
 import { useRide, useRideAlerts, useRideBookings, type Journey } from '@/api/carpool';
+import { openRideSearch } from '@/features/carpool/open-carpool';
 import { useNow } from '@/hooks/use-now';
 import type { ScreenProps } from '@/router/routes';
 import { useSession } from '@/store/session-store';
@@ -21,6 +22,7 @@ interface RideDetail {
   /** This is set when the user already has a booking on the ride. */
   bookingId: string | undefined;
   isGone: boolean;
+  findAnother: () => void;
 }
 
 export function useRideDetail({ navigation, route }: ScreenProps<'RideDetail'>): RideDetail {
@@ -49,5 +51,7 @@ export function useRideDetail({ navigation, route }: ScreenProps<'RideDetail'>):
 
   const isRefused = isRefusal(query.error, 'ride_gone') || isRefusal(query.error, 'not_found');
   const isOver = ride !== undefined && !isYetToLeave(ride, now) && !ride.hosting && !booking;
-  return { query, input, bookingId: booking?.id, isGone: isRefused || isOver };
+  const findAnother = (): void =>
+    openRideSearch({ ...input, date: ride && istDate(new Date(ride.departAt)) });
+  return { query, input, bookingId: booking?.id, isGone: isRefused || isOver, findAnother };
 }

@@ -1,7 +1,6 @@
 import type { RideStatus } from '@humraah/contract';
 import type { ComponentType, ReactElement } from 'react';
 
-import { useRide, useRideBookings } from '@/api/carpool';
 import { WaitingScreen } from '@/features/server-data/waiting-screen';
 import { t } from '@/i18n';
 import type { ScreenProps } from '@/router/routes';
@@ -10,6 +9,7 @@ import { Completed } from './components/completed';
 import { Running } from './components/running';
 import { Upcoming } from './components/upcoming';
 import type { RideWithBookings } from './ride-with-bookings';
+import { useHostedRide } from './use-hosted-ride';
 
 const VIEWS: Record<RideStatus, ComponentType<RideWithBookings>> = {
   open: Upcoming,
@@ -21,13 +21,11 @@ const VIEWS: Record<RideStatus, ComponentType<RideWithBookings>> = {
 
 /** The ride's status alone picks the view, so the same view opens after a relaunch. */
 export function HostedRidePage({ route }: ScreenProps<'HostedRide'>): ReactElement {
-  const ride = useRide(route.params.rideId);
-  const bookings = useRideBookings(route.params.rideId);
-  if (!ride.data || !bookings.data) {
-    return <WaitingScreen title={t('hosting.ride.title')} query={ride.data ? bookings : ride} />;
+  const { ride, bookings, awaitedQuery } = useHostedRide(route.params.rideId);
+  if (!ride || !bookings) {
+    return <WaitingScreen title={t('hosting.ride.title')} query={awaitedQuery} />;
   }
 
-  const StatusView = VIEWS[ride.data.status];
-  const inBoardingOrder = [...bookings.data].sort((a, b) => a.boardAt.localeCompare(b.boardAt));
-  return <StatusView key={ride.data.id} ride={ride.data} bookings={inBoardingOrder} />;
+  const StatusView = VIEWS[ride.status];
+  return <StatusView key={ride.id} ride={ride} bookings={bookings} />;
 }

@@ -7,6 +7,7 @@ import { useForm, useWatch, type Control } from 'react-hook-form';
 
 import { api } from '@/api/api';
 import { isRefusal } from '@/api/api-error';
+import { useIsOnline } from '@/api/connection';
 import { describeFailure, showFailure } from '@/api/describe-failure';
 import { readRidePlan, setHostedRide, useRidePlan } from '@/api/hosting';
 import { useAction } from '@/api/use-action';
@@ -44,11 +45,13 @@ interface RideFormState extends SectionProps {
   rideCount: number;
   hasUnsavedChanges: boolean;
   isSaving: boolean;
+  canSubmit: boolean;
   submit: () => void;
 }
 
 export function useRideForm(draft: RideDraft, edited?: CarpoolRide): RideFormState {
   const navigation = useNavigation();
+  const isOnline = useIsOnline();
   const isFixed = edited?.hosting?.canEditRoute === false;
   const { control, handleSubmit, setError, resetField, trigger, formState } = useForm<
     RideDraft,
@@ -120,6 +123,7 @@ export function useRideForm(draft: RideDraft, edited?: CarpoolRide): RideFormSta
     rideCount,
     hasUnsavedChanges: formState.isDirty && !rideId,
     isSaving: save.isPending || save.isSuccess,
+    canSubmit: isOnline && !plan.isFetching && !plan.isError,
     submit: handleSubmit((offer) => save.mutate(offer)),
   };
 }

@@ -1,36 +1,19 @@
-import { formatRupees } from '@humraah/contract';
+import { formatRupees, type PendingMoney } from '@humraah/contract';
 import Trash2 from 'lucide-react-native/icons/trash-2';
-import { useState, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 
-import { api } from '@/api/api';
-import { showFailure } from '@/api/describe-failure';
-import { useDeletionPlan } from '@/api/profile';
-import { useAction } from '@/api/use-action';
-import { Button, ConfirmDialog, Notice, Screen, showToast } from '@/components';
-import { QueryView } from '@/features/server-data/query-view';
-import { UpiIdNeeded } from '@/features/money/upi-id-sheet';
+import { Button, ConfirmDialog, MenuGroup, MenuRow, Notice, Screen, Text } from '@/components';
 import { Outcome } from '@/components/outcome';
+import { UpiIdNeeded } from '@/features/money/upi-id-sheet';
+import { QueryView } from '@/features/server-data/query-view';
+import { nameOf } from '@/features/trips/names';
 import { t } from '@/i18n';
-import { signOut } from '@/store/session-store';
 import { Consequences } from './components/consequences';
-import { PendingMoneyList } from './components/pending-money-list';
+import { useDeleteAccount } from './use-delete-account';
 
 export function DeleteAccountPage(): ReactElement {
-  const query = useDeletionPlan();
+  const { query, unsendable, isAsking, isDeleting, ask, cancel, confirm } = useDeleteAccount();
   const plan = query.data;
-  const [isAsking, setIsAsking] = useState(false);
-  const deletion = useAction(() => api.deleteMe(), {
-    onSuccess: async () => {
-      await signOut();
-      showToast(t('profile.deletion.done'), { kind: 'success' });
-    },
-    onError: (error) => {
-      setIsAsking(false);
-      showFailure(error);
-    },
-  });
-  const unsendable =
-    plan && plan.payoutPaise > 0 && !plan.upiId ? { amount: formatRupees(plan.payoutPaise) } : null;
 
   return (
     <Screen
@@ -41,7 +24,7 @@ export function DeleteAccountPage(): ReactElement {
             variant="danger"
             label={t('profile.deletion.start')}
             disabled={plan.hasActiveTrip}
-            onPress={() => setIsAsking(true)}
+            onPress={ask}
           />
         )
       }
@@ -72,9 +55,9 @@ export function DeleteAccountPage(): ReactElement {
         message={t('profile.deletion.signedOut')}
         confirmLabel={t('profile.deletion.confirm')}
         cancelLabel={t('profile.deletion.keep')}
-        loading={deletion.isPending}
-        onConfirm={() => deletion.mutate()}
-        onCancel={() => setIsAsking(false)}
+        loading={isDeleting}
+        onConfirm={confirm}
+        onCancel={cancel}
       >
         {plan && plan.duesWrittenOffPaise > 0 && (
           <Notice
@@ -96,5 +79,20 @@ export function DeleteAccountPage(): ReactElement {
         )}
       </ConfirmDialog>
     </Screen>
+  );
+}
+
+function PendingMoneyList({ pending }: { pending: PendingMoney[] }): ReactElement {
+  return (
+    <MenuGroup title={t('profile.deletion.pending.title')}>
+      {pending.map(({ kind, name, amountPaise }, idx) => (
+        <MenuRow
+          key={idx}
+          label={t(`profile.deletion.pending.${kind}.label`, { name: nameOf({ name }) })}
+          caption={t(`profile.deletion.pending.${kind}.hint`)}
+          trailing={<Text variant="row">{formatRupees(amountPaise)}</Text>}
+        />
+      ))}
+    </MenuGroup>
   );
 }

@@ -4,18 +4,15 @@ import MapIcon from 'lucide-react-native/icons/map';
 import Phone from 'lucide-react-native/icons/phone';
 import type { ReactElement } from 'react';
 
-import { useConfig } from '@/api/config';
-import { MenuGroup, MenuRow, Screen, showToast } from '@/components';
+import { MenuGroup, MenuRow, Screen } from '@/components';
 import { QueryView } from '@/features/server-data/query-view';
-import { device } from '@/device/current';
 import { t } from '@/i18n';
 import type { ScreenProps } from '@/router/routes';
 import { RulesInForce } from './components/rules-in-force';
+import { useHelp } from './use-help';
 
-const OSM_COPYRIGHT_URL = 'https://www.openstreetmap.org/copyright';
-
-export function HelpPage({ navigation }: ScreenProps<'Help'>): ReactElement {
-  const config = useConfig();
+export function HelpPage(props: ScreenProps<'Help'>): ReactElement {
+  const { config, call, writeTo, openTrips, openMapCredits } = useHelp(props);
 
   return (
     <Screen title={t('profile.help.title')} onRefresh={config.refetch}>
@@ -27,21 +24,21 @@ export function HelpPage({ navigation }: ScreenProps<'Help'>): ReactElement {
                 icon={Phone}
                 label={t('profile.help.call')}
                 caption={phone}
-                onPress={() => openOrCopy(`tel:${phone.replace(/[^\d+]/g, '')}`, phone)}
+                onPress={() => call(phone)}
               />
               <MenuRow
                 icon={Mail}
                 tone="info"
                 label={t('profile.help.email')}
                 caption={email}
-                onPress={() => openOrCopy(`mailto:${email}`, email)}
+                onPress={() => writeTo(email)}
               />
               <MenuRow
                 icon={Flag}
                 tone="dropOff"
                 label={t('profile.help.tripProblem')}
                 caption={t('profile.help.tripProblemHint')}
-                onPress={() => navigation.popTo('Tabs', { screen: 'Trips' })}
+                onPress={openTrips}
               />
             </MenuGroup>
             <RulesInForce rules={rules} />
@@ -51,7 +48,7 @@ export function HelpPage({ navigation }: ScreenProps<'Help'>): ReactElement {
                 tone="neutral"
                 label={t('profile.help.osm')}
                 caption={t('profile.help.osmHint')}
-                onPress={() => openOrCopy(OSM_COPYRIGHT_URL, OSM_COPYRIGHT_URL)}
+                onPress={openMapCredits}
               />
             </MenuGroup>
           </>
@@ -59,11 +56,4 @@ export function HelpPage({ navigation }: ScreenProps<'Help'>): ReactElement {
       </QueryView>
     </Screen>
   );
-}
-
-async function openOrCopy(url: string, text: string): Promise<void> {
-  const { links } = device();
-  if (await links.open(url)) return;
-  await links.copy(text);
-  showToast(t('profile.help.copied', { text }), { kind: 'success' });
 }

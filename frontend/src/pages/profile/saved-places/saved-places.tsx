@@ -1,44 +1,31 @@
-import type { Place, SavedPlace } from '@humraah/contract';
-import { useState, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 
-import { api } from '@/api/api';
-import { useSavedPlaces } from '@/api/places';
 import { refreshQueries } from '@/api/query-client';
-import { useAction } from '@/api/use-action';
 import { AddButton, MenuGroup, MenuRow, Screen, Text } from '@/components';
-import { QueryView } from '@/features/server-data/query-view';
 import { PlacePicker } from '@/features/places/place-picker';
 import { SAVED_PLACE_ICONS } from '@/features/places/saved-place';
+import { QueryView } from '@/features/server-data/query-view';
 import { t } from '@/i18n';
 import { NameSheet } from './components/name-sheet';
 import { SavedPlaceRow } from './components/saved-place-row';
+import { useSavedPlacesPage } from './use-saved-places';
 
 const FIXED_KINDS = ['home', 'work'] as const;
 
 export function SavedPlacesPage(): ReactElement {
-  const places = useSavedPlaces();
-  const others = places.data?.filter(({ kind }) => kind === 'other') ?? [];
-  const [pickingFor, setPickingFor] = useState<Pick<SavedPlace, 'kind' | 'name'>>();
-  const [unnamed, setUnnamed] = useState<Place>();
-  const save = useAction(api.savePlace);
-
-  function choose(place: Place): void {
-    if (!pickingFor) return;
-    const { kind, name } = pickingFor;
-    if (kind === 'other' && !name) setUnnamed(place);
-    else save.mutate({ kind, name, place });
-  }
+  const screen = useSavedPlacesPage();
+  const { others, unnamed } = screen;
 
   return (
     <Screen title={t('profile.places.title')} onRefresh={refreshQueries}>
-      <QueryView query={places}>
+      <QueryView query={screen.places}>
         {(all) => (
           <>
             <Text color="textSecondary">{t('profile.places.intro')}</Text>
             <MenuGroup>
               {FIXED_KINDS.map((kind) => {
                 const saved = all.find((place) => place.kind === kind);
-                const pick = (): void => setPickingFor({ kind, name: '' });
+                const pick = (): void => screen.openPicker({ kind, name: '' });
                 return saved ? (
                   <SavedPlaceRow key={kind} saved={saved} onPress={pick} />
                 ) : (
@@ -58,31 +45,31 @@ export function SavedPlacesPage(): ReactElement {
                   <SavedPlaceRow
                     key={saved.id}
                     saved={saved}
-                    onPress={() => setPickingFor(saved)}
+                    onPress={() => screen.openPicker(saved)}
                   />
                 ))}
               </MenuGroup>
             )}
             <AddButton
               label={t('profile.places.add.other')}
-              loading={save.isPending}
-              onPress={() => setPickingFor({ kind: 'other', name: '' })}
+              loading={screen.isSaving}
+              onPress={() => screen.openPicker({ kind: 'other', name: '' })}
             />
           </>
         )}
       </QueryView>
       <PlacePicker
-        visible={pickingFor !== undefined}
+        visible={screen.isPicking}
         hideSaved
         title={t('profile.places.choose')}
-        onChoose={choose}
-        onClose={() => setPickingFor(undefined)}
+        onChoose={screen.choose}
+        onClose={screen.closePicker}
       />
       {unnamed && (
         <NameSheet
           place={unnamed}
           takenNames={others.map(({ name }) => name)}
-          onClose={() => setUnnamed(undefined)}
+          onClose={screen.closeNameSheet}
         />
       )}
     </Screen>

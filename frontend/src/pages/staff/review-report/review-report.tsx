@@ -1,10 +1,8 @@
-import { useState, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 
-import { api } from '@/api/api';
-import { useReportCase } from '@/api/staff';
 import { Button, Card, Notice, Screen } from '@/components';
-import { QueryView } from '@/features/server-data/query-view';
 import { NoteSheet } from '@/features/server-data/note-sheet';
+import { QueryView } from '@/features/server-data/query-view';
 import { ReportSummary } from '@/features/staff/report-summary';
 import { nameOf } from '@/features/trips/names';
 import { t } from '@/i18n';
@@ -12,17 +10,10 @@ import type { ScreenProps } from '@/router/routes';
 import { People } from './components/people';
 import { ReportedPayments } from './components/reported-payments';
 import { ReportedTrip } from './components/reported-trip';
+import { useReviewReport } from './use-review-report';
 
-export function ReviewReportPage({ navigation, route }: ScreenProps<'ReviewReport'>): ReactElement {
-  const { id } = route.params;
-  const query = useReportCase(id);
-  const [isAnswering, setIsAnswering] = useState(false);
-  // The unsent answer is kept while the sheet is closed to look at the trip or to refund it.
-  const [draft, setDraft] = useState('');
-
-  function backToQueue(): void {
-    if (navigation.isFocused()) navigation.goBack();
-  }
+export function ReviewReportPage(props: ScreenProps<'ReviewReport'>): ReactElement {
+  const { query, ...screen } = useReviewReport(props);
 
   return (
     <Screen
@@ -30,7 +21,7 @@ export function ReviewReportPage({ navigation, route }: ScreenProps<'ReviewRepor
       onRefresh={query.refetch}
       footer={
         query.data?.status === 'open' && (
-          <Button label={t('staff.report.answer')} onPress={() => setIsAnswering(true)} />
+          <Button label={t('staff.report.answer')} onPress={screen.openAnswer} />
         )
       }
     >
@@ -46,7 +37,7 @@ export function ReviewReportPage({ navigation, route }: ScreenProps<'ReviewRepor
             {report.payments.length > 0 && <ReportedPayments report={report} />}
             <ReportedTrip report={report} />
             <People trip={report.trip} />
-            {isAnswering && (
+            {screen.isAnswering && (
               <NoteSheet
                 title={t('staff.report.answerTitle', {
                   name: nameOf({ name: report.reporterName }),
@@ -54,14 +45,11 @@ export function ReviewReportPage({ navigation, route }: ScreenProps<'ReviewRepor
                 subtitle={t('staff.report.answerHint')}
                 field={{ label: t('staff.report.answerLabel'), multiline: true }}
                 confirmLabel={t('staff.report.send')}
-                send={(answer) => api.answerReport({ id, answer })}
+                send={screen.sendAnswer}
                 doneMessage={t('staff.report.answered')}
-                onDone={backToQueue}
-                draft={draft}
-                onClose={(unsentText) => {
-                  setDraft(unsentText);
-                  setIsAnswering(false);
-                }}
+                onDone={screen.backToQueue}
+                draft={screen.draft}
+                onClose={screen.closeAnswer}
               />
             )}
           </>

@@ -1,25 +1,21 @@
 import Camera from 'lucide-react-native/icons/camera';
 import type { ReactElement } from 'react';
 
-import { usePapers } from '@/api/verification';
 import { Button, Notice, Screen } from '@/components';
-import { QueryView } from '@/features/server-data/query-view';
 import { PhotoProblemNotice } from '@/features/photos/photo-problem-notice';
-import { usePhotoDraft } from '@/features/photos/use-photo-draft';
-import { findDocument } from '@/features/verification/checklist';
+import { QueryView } from '@/features/server-data/query-view';
 import { t } from '@/i18n';
 import type { ScreenProps } from '@/router/routes';
 import { CheckPhoto } from './components/check-photo';
 import { Guide } from './components/guide';
 import { SentDocument } from './components/sent-document';
+import { useSendDocument } from './use-send-document';
 
-export function SendDocumentPage({ route }: ScreenProps<'SendDocument'>): ReactElement {
-  const slot = route.params;
-  const papers = usePapers();
-  const draft = usePhotoDraft({ subject: 'document', document: slot });
-  const sent = papers.data && findDocument(papers.data, slot);
+export function SendDocumentPage(props: ScreenProps<'SendDocument'>): ReactElement {
+  const { slot, papers, draft, sent, ...upload } = useSendDocument(props);
 
-  if (draft.photo) return <CheckPhoto slot={slot} photo={draft.photo} draft={draft} />;
+  if (draft.photo)
+    return <CheckPhoto slot={slot} photo={draft.photo} progress={draft.progress} upload={upload} />;
   if (sent && sent.status !== 'rejected') return <SentDocument document={sent} />;
   return (
     <Screen

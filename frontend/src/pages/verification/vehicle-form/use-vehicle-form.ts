@@ -6,7 +6,7 @@ import {
   type VehicleDetails,
 } from '@humraah/contract';
 import { StackActions, useNavigation } from '@react-navigation/native';
-import { useEffect } from 'react';
+import { useEffect, useState } from 'react';
 import { useForm, type Control } from 'react-hook-form';
 
 import { api } from '@/api/api';
@@ -24,16 +24,23 @@ const BLANK: VehicleDetails = {
 };
 
 interface VehicleForm {
+  vehicle: Vehicle | undefined;
   control: Control<VehicleDetails>;
   focus: (field: keyof VehicleDetails) => void;
   hasUnsavedChanges: boolean;
   isSaving: boolean;
   isRemoving: boolean;
+  isAskingToRemove: boolean;
   submit: () => void;
+  askToRemove: () => void;
+  cancelRemoval: () => void;
   remove: (id: string) => void;
 }
 
-export function useVehicleForm(vehicle?: Vehicle): VehicleForm {
+export function useVehicleForm(openedWith?: Vehicle): VehicleForm {
+  // Saving or removing takes this vehicle off the list while the screen is still in view.
+  const [vehicle] = useState(openedWith);
+  const [isAskingToRemove, setIsAskingToRemove] = useState(false);
   const navigation = useNavigation();
   const { control, handleSubmit, setError, setFocus, formState } = useForm<VehicleDetails>({
     resolver: zodResolver(vehicleDetailsSchema),
@@ -62,12 +69,19 @@ export function useVehicleForm(vehicle?: Vehicle): VehicleForm {
   }, [isDone, idNeedingRc, navigation]);
 
   return {
+    vehicle,
     control,
     focus: setFocus,
     hasUnsavedChanges: formState.isDirty && !isDone,
     isSaving: save.isPending,
     isRemoving: remove.isPending,
+    isAskingToRemove,
     submit: handleSubmit((details) => save.mutate(details)),
-    remove: (id) => remove.mutate({ id }),
+    askToRemove: () => setIsAskingToRemove(true),
+    cancelRemoval: () => setIsAskingToRemove(false),
+    remove: (id) => {
+      setIsAskingToRemove(false);
+      remove.mutate({ id });
+    },
   };
 }

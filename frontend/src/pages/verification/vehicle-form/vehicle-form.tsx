@@ -1,12 +1,12 @@
 import type { Vehicle } from '@humraah/contract';
 import Trash2 from 'lucide-react-native/icons/trash-2';
-import { useState, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 
 import { usePapers } from '@/api/verification';
 import { Button, ConfirmDialog, Notice, Screen } from '@/components';
-import { describeVehicle } from '@/features/trips/names';
 import { UnsavedChanges } from '@/components/unsaved-changes';
 import { WaitingScreen } from '@/features/server-data/waiting-screen';
+import { describeVehicle } from '@/features/trips/names';
 import { t } from '@/i18n';
 import type { ScreenProps } from '@/router/routes';
 import { VehicleFields } from './components/vehicle-fields';
@@ -23,10 +23,7 @@ export function VehicleFormPage({ route }: ScreenProps<'VehicleForm'>): ReactEle
 }
 
 function Form({ openedWith }: { openedWith?: Vehicle }): ReactElement {
-  // Saving or removing takes this vehicle off the list while the screen is still in view.
-  const [vehicle] = useState(openedWith);
-  const form = useVehicleForm(vehicle);
-  const [isAskingToRemove, setIsAskingToRemove] = useState(false);
+  const { vehicle, ...form } = useVehicleForm(openedWith);
 
   return (
     <Screen
@@ -51,20 +48,17 @@ function Form({ openedWith }: { openedWith?: Vehicle }): ReactElement {
             icon={Trash2}
             label={t('verification.vehicle.remove')}
             loading={form.isRemoving}
-            onPress={() => setIsAskingToRemove(true)}
+            onPress={form.askToRemove}
           />
           <ConfirmDialog
-            visible={isAskingToRemove}
+            visible={form.isAskingToRemove}
             destructive
             icon={Trash2}
             title={t('verification.vehicle.removeQuestion', { name: describeVehicle(vehicle) })}
             message={t('verification.vehicle.removeMessage')}
             confirmLabel={t('common.remove')}
-            onConfirm={() => {
-              setIsAskingToRemove(false);
-              form.remove(vehicle.id);
-            }}
-            onCancel={() => setIsAskingToRemove(false)}
+            onConfirm={() => form.remove(vehicle.id)}
+            onCancel={form.cancelRemoval}
           />
         </>
       )}

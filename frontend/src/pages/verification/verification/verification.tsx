@@ -1,24 +1,19 @@
-import { MAX_VEHICLES } from '@humraah/contract';
 import Lock from 'lucide-react-native/icons/lock';
 import type { ReactElement } from 'react';
 
-import { useMe } from '@/api/me';
 import { refreshQueries } from '@/api/query-client';
-import { usePapers } from '@/api/verification';
 import { AddButton, MenuGroup, Notice, Screen } from '@/components';
 import { QueryView } from '@/features/server-data/query-view';
-import { findNextSlot } from '@/features/verification/checklist';
 import { t } from '@/i18n';
 import type { ScreenProps } from '@/router/routes';
 import { DocumentRow } from './components/document-row';
 import { NextDocumentButton, StartEarningButtons } from './components/next-step';
 import { Summary } from './components/summary';
 import { VehicleRow } from './components/vehicle-row';
+import { useVerification } from './use-verification';
 
-export function VerificationPage({ navigation }: ScreenProps<'Verification'>): ReactElement {
-  const query = usePapers();
-  const status = useMe().data?.verificationStatus ?? 'none';
-  const nextSlot = query.data && findNextSlot(query.data);
+export function VerificationPage(props: ScreenProps<'Verification'>): ReactElement {
+  const { query, nextSlot, status, canAddVehicle, addVehicle } = useVerification(props);
   const nextButton = nextSlot && query.data && (
     <NextDocumentButton papers={query.data} slot={nextSlot} />
   );
@@ -32,8 +27,7 @@ export function VerificationPage({ navigation }: ScreenProps<'Verification'>): R
       <QueryView query={query}>
         {(papers) => (
           <>
-            {/* While something is still to be sent, it is the user's turn and not the verifier's. */}
-            <Summary papers={papers} status={status === 'pending' && nextSlot ? 'none' : status} />
+            <Summary papers={papers} status={status} />
             <MenuGroup title={t('verification.aboutYou')}>
               <DocumentRow papers={papers} slot={{ docType: 'id' }} />
               <DocumentRow papers={papers} slot={{ docType: 'licence' }} />
@@ -56,11 +50,8 @@ export function VerificationPage({ navigation }: ScreenProps<'Verification'>): R
                 <DocumentRow papers={papers} slot={{ docType: 'vehicle_rc' }} />
               </MenuGroup>
             )}
-            {papers.vehicles.length > 0 && papers.vehicles.length < MAX_VEHICLES && (
-              <AddButton
-                label={t('verification.vehicle.addAnother')}
-                onPress={() => navigation.navigate('VehicleForm')}
-              />
+            {canAddVehicle && (
+              <AddButton label={t('verification.vehicle.addAnother')} onPress={addVehicle} />
             )}
             <Notice tone="neutral" icon={Lock} message={t('verification.privacy')} />
           </>

@@ -1,8 +1,11 @@
 import { istMoment } from '@humraah/contract';
 import CalendarDays from 'lucide-react-native/icons/calendar-days';
+import Route from 'lucide-react-native/icons/route';
+import ShieldCheck from 'lucide-react-native/icons/shield-check';
+import Undo2 from 'lucide-react-native/icons/undo-2';
 import { useEffect, useState, type ReactElement } from 'react';
 
-import { Card, Chip, Divider, Row, Screen } from '@/components';
+import { Card, Chip, Divider, MenuGroup, MenuRow, Row, Screen } from '@/components';
 import { SeatStepper } from '@/features/carpool/seat-stepper';
 import { useCurrentLocation } from '@/features/places/use-current-location';
 import { NotificationBell } from '@/features/trips';
@@ -15,7 +18,6 @@ import type { SearchForm } from '../use-carpool-search';
 import { AlertList } from './alert-list';
 import { DayPicker } from './day-picker';
 import { HostShortcuts } from './host-shortcuts';
-import { HowItWorks } from './how-it-works';
 import { JourneyFields } from './journey-fields';
 import { RecentSearches } from './recent-searches';
 
@@ -74,5 +76,19 @@ function SearchCard({ form }: { form: SearchForm }): ReactElement {
       </Row>
       {isPicking && <DayPicker form={form} onClose={() => setIsPicking(false)} />}
     </Card>
+  );
+}
+
+function HowItWorks(): ReactElement {
+  return (
+    <MenuGroup title={t('carpool.how.title')}>
+      <MenuRow icon={Route} label={t('carpool.how.find')} caption={t('carpool.how.findHint')} />
+      <MenuRow
+        icon={ShieldCheck}
+        label={t('carpool.how.trust')}
+        caption={t('carpool.how.trustHint')}
+      />
+      <MenuRow icon={Undo2} label={t('carpool.how.cancel')} caption={t('carpool.how.cancelHint')} />
+    </MenuGroup>
   );
 }

@@ -1,16 +1,11 @@
 import type { CarpoolRide } from '@humraah/contract';
-import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 
-import { useMe } from '@/api/me';
 import { Button, Notice, Screen, Text } from '@/components';
-import type { Action } from '@/components/button';
 import { HostCard } from '@/features/carpool/host-card';
 import { describeRestOfRide } from '@/features/carpool/leg';
 import { RouteCard } from '@/features/carpool/route-card';
-import { usePaymentChoice } from '@/features/money';
 import { t } from '@/i18n';
-import { findObstacle } from '../find-obstacle';
 import { useBookSeats } from '../use-book-seats';
 import type { BookingInput } from '../use-ride-detail';
 import { BookingControls } from './booking-controls';
@@ -34,56 +29,21 @@ export function RideOnOffer({
   onFindAnother,
   onRefresh,
 }: RideOnOfferProps): ReactElement {
-  const navigation = useNavigation();
-  const me = useMe().data;
-  const payment = usePaymentChoice(input.seats * ride.pricePerSeatPaise);
-  const booking = useBookSeats(ride);
-  const obstacle = bookingId ? 'booked' : findObstacle(ride, me, input.seats);
+  const { payment, obstacle, alternative, isBooking, book } = useBookSeats({
+    ride,
+    input,
+    bookingId,
+    onFindAnother,
+  });
   const restOfRide = ride.match && describeRestOfRide(ride, ride.match);
 
-  /** Returns the button that leads elsewhere when nothing on this screen can clear the obstacle. */
-  function findAlternative(): Action | null {
-    if (bookingId)
-      return {
-        label: t('carpool.ride.viewBooking'),
-        onPress: () => navigation.navigate('Booking', { bookingId }),
-      };
-    if (obstacle === 'own')
-      return {
-        label: t('carpool.ride.manage'),
-        onPress: () => navigation.navigate('HostedRide', { rideId: ride.id }),
-      };
-    if (obstacle === 'id_needed')
-      return {
-        label: t('carpool.ride.verify'),
-        onPress: () => navigation.navigate('Verification'),
-      };
-    if (obstacle === 'full')
-      return { label: t('carpool.ride.findAnother'), onPress: onFindAnother };
-    return null;
-  }
-
-  function book(): void {
-    if (!payment.isReady) return payment.open();
-    booking.mutate({
-      id: ride.id,
-      ...input,
-      ...payment.choice,
-      expectedAmountPaise: payment.amountPaise,
-      expectedBoardAt: ride.match?.boardAt,
-    });
-  }
-
-  // The socket event for the user's own booking can arrive before the reply, and must not show as
-  // an obstacle.
-  const alternative = booking.isPending ? null : findAlternative();
   return (
     <Screen
       title={t('carpool.ride.title')}
       onRefresh={onRefresh}
       footer={
         <>
-          {obstacle && !booking.isPending && (
+          {obstacle && !isBooking && (
             <Notice
               tone={alternative ? 'info' : 'warning'}
               message={t(`carpool.ride.obstacle.${obstacle}`)}
@@ -95,7 +55,7 @@ export function RideOnOffer({
             <BookingControls
               ride={ride}
               seats={input.seats}
-              isBooking={booking.isPending}
+              isBooking={isBooking}
               onBook={book}
               payment={payment}
               disabled={obstacle !== null}

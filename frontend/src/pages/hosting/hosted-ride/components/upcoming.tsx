@@ -1,19 +1,22 @@
 import { useNavigation } from '@react-navigation/native';
+import { addSeconds } from 'date-fns/addSeconds';
 import Pencil from 'lucide-react-native/icons/pencil';
 import { useState, type ReactElement } from 'react';
 
+import { useRules } from '@/api/config';
 import { refreshQueries } from '@/api/query-client';
-import { Button, Card, IconButton, Screen, SectionTitle } from '@/components';
-import { OfflineReason } from '@/features/server-data/offline-reason';
+import { Button, Card, IconButton, Notice, Screen, SectionTitle } from '@/components';
+import { BookingRequest } from '@/features/hosting/booking-request';
 import { awaitsAnswer } from '@/features/hosting/bookings';
 import { CancelRideSheet } from '@/features/hosting/cancel-ride-sheet';
-import { BookingRequest } from '@/features/hosting/booking-request';
 import { StartHint, StartRideButton } from '@/features/hosting/start-ride-button';
+import { OfflineReason } from '@/features/server-data/offline-reason';
 import { ReportsSection } from '@/features/trips';
+import { useNow } from '@/hooks/use-now';
 import { t } from '@/i18n';
+import { formatTime } from '@/i18n/format';
 import type { RideWithBookings } from '../ride-with-bookings';
 import { EarningsLines } from './earnings-lines';
-import { LateNotice } from './late-notice';
 import { OfferAgainButton } from './offer-again-button';
 import { usePassengerSheet } from './passenger-sheet';
 import { RideCard } from './ride-card';
@@ -75,4 +78,12 @@ export function Upcoming({ ride, bookings }: RideWithBookings): ReactElement {
       {passengerSheet.sheet}
     </Screen>
   );
+}
+
+/** Tells a late host when the ride will be cancelled if they do not start it. */
+function LateNotice({ departAt }: { departAt: string }): ReactElement | null {
+  const { cancelUnstartedAfterS } = useRules().carpool;
+  if (useNow(30_000) < new Date(departAt)) return null;
+  const time = formatTime(addSeconds(departAt, cancelUnstartedAfterS));
+  return <Notice tone="warning" message={t('hosting.start.late', { time })} />;
 }

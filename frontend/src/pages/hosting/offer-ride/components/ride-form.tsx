@@ -1,10 +1,9 @@
 import type { CarpoolRide, Vehicle } from '@humraah/contract';
 import type { ReactElement } from 'react';
 
-import { useIsOnline } from '@/api/connection';
 import { Button } from '@/components';
-import { OfflineReason } from '@/features/server-data/offline-reason';
 import { LeaveQuestion } from '@/components/leave-question';
+import { OfflineReason } from '@/features/server-data/offline-reason';
 import { t } from '@/i18n';
 import type { RideDraft } from '../ride-draft';
 import { useRideForm } from '../use-ride-form';
@@ -23,9 +22,11 @@ interface RideFormProps {
 }
 
 export function RideForm({ draft, vehicles, edited }: RideFormProps): ReactElement {
-  const isOnline = useIsOnline();
-  const { rideCount, hasUnsavedChanges, isSaving, submit, ...section } = useRideForm(draft, edited);
-  const { control, plan } = section;
+  const { rideCount, hasUnsavedChanges, isSaving, canSubmit, submit, ...section } = useRideForm(
+    draft,
+    edited,
+  );
+  const { control } = section;
   const words = edited ? 'edit' : 'offer';
 
   return (
@@ -39,7 +40,7 @@ export function RideForm({ draft, vehicles, edited }: RideFormProps): ReactEleme
               edited ? t('hosting.edit.save') : t('hosting.offer.publish', { count: rideCount })
             }
             loading={isSaving}
-            disabled={!isOnline || plan.isFetching || plan.isError}
+            disabled={!canSubmit}
             onPress={submit}
           />
         </>

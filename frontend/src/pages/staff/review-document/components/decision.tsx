@@ -1,35 +1,16 @@
 import type { DocumentCase } from '@humraah/contract';
-import { useNavigation } from '@react-navigation/native';
-import { useState, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 
-import { api } from '@/api/api';
-import { showFailure } from '@/api/describe-failure';
-import { useAction } from '@/api/use-action';
-import { Button, ConfirmDialog, Row, showToast } from '@/components';
+import { Button, ConfirmDialog, Row } from '@/components';
 import { NoteSheet } from '@/features/server-data/note-sheet';
 import { t } from '@/i18n';
+import { useReviewDocument } from '../use-review-document';
 
 const COMMON_REASONS = ['blurred', 'cutOff', 'mismatch', 'expired'] as const;
 
 export function Decision({ document }: { document: DocumentCase }): ReactElement {
-  const { id, user, plateHolderName } = document;
-  const navigation = useNavigation();
-  const [isRejecting, setIsRejecting] = useState(false);
-  const [isMovingPlate, setIsMovingPlate] = useState(false);
-
-  function backToQueue(): void {
-    if (navigation.isFocused()) navigation.goBack();
-  }
-  const approve = useAction(api.approveDocument, {
-    onSuccess: () => {
-      showToast(t('staff.document.approved'), { kind: 'success' });
-      backToQueue();
-    },
-    onError: (error) => {
-      setIsMovingPlate(false);
-      showFailure(error);
-    },
-  });
+  const { user, plateHolderName } = document;
+  const review = useReviewDocument(document);
 
   return (
     <Row gap="md">
@@ -37,28 +18,28 @@ export function Decision({ document }: { document: DocumentCase }): ReactElement
         grow
         variant="secondary"
         label={t('staff.document.reject')}
-        disabled={approve.isPending}
-        onPress={() => setIsRejecting(true)}
+        disabled={review.isApproving}
+        onPress={review.openRejection}
       />
       <Button
         grow
         label={t('staff.document.approve')}
-        loading={approve.isPending}
-        onPress={() => (plateHolderName === null ? approve.mutate({ id }) : setIsMovingPlate(true))}
+        loading={review.isApproving}
+        onPress={review.approve}
       />
       {plateHolderName !== null && (
         <ConfirmDialog
-          visible={isMovingPlate}
+          visible={review.isMovingPlate}
           destructive
           title={t('staff.document.plate.question', { name: user.name })}
           message={t('staff.document.plate.outcome', { holder: plateHolderName })}
           confirmLabel={t('staff.document.plate.confirm')}
-          loading={approve.isPending}
-          onConfirm={() => approve.mutate({ id, movesPlate: true })}
-          onCancel={() => setIsMovingPlate(false)}
+          loading={review.isApproving}
+          onConfirm={review.confirmPlateMove}
+          onCancel={review.cancelPlateMove}
         />
       )}
-      {isRejecting && (
+      {review.isRejecting && (
         <NoteSheet
           title={t('staff.document.rejectTitle')}
           subtitle={t('staff.document.rejectHint', { name: user.name })}
@@ -69,10 +50,10 @@ export function Decision({ document }: { document: DocumentCase }): ReactElement
           }))}
           confirmLabel={t('staff.document.confirmReject')}
           destructive
-          send={(reason) => api.rejectDocument({ id, reason })}
+          send={review.reject}
           doneMessage={t('staff.document.rejected')}
-          onDone={backToQueue}
-          onClose={() => setIsRejecting(false)}
+          onDone={review.backToQueue}
+          onClose={review.closeRejection}
         />
       )}
     </Row>

@@ -1,0 +1,56 @@
+import type { DocumentCase } from '@humraah/contract';
+import { useNavigation } from '@react-navigation/native';
+import { useState } from 'react';
+
+import { api } from '@/api/api';
+import { showFailure } from '@/api/describe-failure';
+import { useAction } from '@/api/use-action';
+import { showToast } from '@/components';
+import { t } from '@/i18n';
+
+interface DocumentReview {
+  isApproving: boolean;
+  isRejecting: boolean;
+  /** Approving a number plate that another user holds needs a confirmation first. */
+  isMovingPlate: boolean;
+  approve: () => void;
+  confirmPlateMove: () => void;
+  cancelPlateMove: () => void;
+  openRejection: () => void;
+  closeRejection: () => void;
+  reject: (reason: string) => Promise<unknown>;
+  backToQueue: () => void;
+}
+
+export function useReviewDocument({ id, plateHolderName }: DocumentCase): DocumentReview {
+  const navigation = useNavigation();
+  const [isRejecting, setIsRejecting] = useState(false);
+  const [isMovingPlate, setIsMovingPlate] = useState(false);
+
+  function backToQueue(): void {
+    if (navigation.isFocused()) navigation.goBack();
+  }
+  const approve = useAction(api.approveDocument, {
+    onSuccess: () => {
+      showToast(t('staff.document.approved'), { kind: 'success' });
+      backToQueue();
+    },
+    onError: (error) => {
+      setIsMovingPlate(false);
+      showFailure(error);
+    },
+  });
+
+  return {
+    isApproving: approve.isPending,
+    isRejecting,
+    isMovingPlate,
+    approve: () => (plateHolderName === null ? approve.mutate({ id }) : setIsMovingPlate(true)),
+    confirmPlateMove: () => approve.mutate({ id, movesPlate: true }),
+    cancelPlateMove: () => setIsMovingPlate(false),
+    openRejection: () => setIsRejecting(true),
+    closeRejection: () => setIsRejecting(false),
+    reject: (reason) => api.rejectDocument({ id, reason }),
+    backToQueue,
+  };
+}
