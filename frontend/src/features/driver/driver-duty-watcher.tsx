@@ -10,7 +10,7 @@ interface OnDutyProps {
   openedIds: ReadonlySet<string>;
 }
 
-/** Keeps a working driver's screen on, and opens their trip: on accepting, and after a relaunch. */
+/** Keeps a working driver's screen on, and opens their trip when they accept it or relaunch. */
 export function DriverDutyWatcher(): ReactElement | null {
   const state = useDriverState().data;
   const openedIds = useOpenedTripIds();
@@ -24,7 +24,7 @@ function OnDuty({ drivenTripId, openedIds }: OnDutyProps): null {
   const unpaidTripId = useFareBeingPaid()?.tripRef ?? null;
   const tripId = drivenTripId ?? unpaidTripId;
 
-  // Once for each trip, so that the driver is free to leave its screen.
+  // Each trip is opened only once, so that the driver is free to leave its screen.
   useEffect(() => {
     if (!tripId || openedIds.has(tripId)) return;
     navigation.navigate('DriverTrip', { tripId }, { pop: true });
@@ -32,7 +32,10 @@ function OnDuty({ drivenTripId, openedIds }: OnDutyProps): null {
   return null;
 }
 
-/** However they were opened: a link can get there before the driver's state has loaded. */
+/**
+ * Records every trip whose screen has been opened. It listens to the navigator, because a link can
+ * open a trip before the driver's state has loaded.
+ */
 function useOpenedTripIds(): ReadonlySet<string> {
   const [ids] = useState(() => new Set<string>());
   useEffect(

@@ -6,7 +6,7 @@ import type { ReactElement } from 'react';
 import { t } from '@/i18n';
 import { Notice } from '@/components/notice';
 
-/** Leads back to a cash or UPI fare that the driver left without marking. */
+/** Links to the trip of a cash or UPI fare that the driver has not marked as received. */
 export function FareToCollect({ fare }: { fare: Payment | undefined }): ReactElement | null {
   const navigation = useNavigation();
   const tripId = fare?.tripRef;

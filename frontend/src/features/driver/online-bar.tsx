@@ -9,7 +9,7 @@ import { t } from '@/i18n';
 import { navigationRef } from '@/router/navigation-ref';
 import { makeStyles } from '@/theme';
 
-/** Above the tabs, so that a waiting driver never forgets that they are online. */
+/** This bar sits above the tabs, to remind a waiting driver that they are online. */
 export function OnlineBar(): ReactElement | null {
   const state = useDriverState().data;
   return state?.online && !state.tripId ? <Bar /> : null;

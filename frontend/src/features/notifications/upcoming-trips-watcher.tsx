@@ -2,19 +2,16 @@ import { useEffect } from 'react';
 
 import { prefetchPastTrips, useTrips } from '@/api/trips';
 import { useLanguage } from '@/i18n';
-import {
-  askForNotificationsOnce,
-  useNotificationPermission,
-} from './permission';
+import { askForNotificationsOnce, useNotificationPermission } from './permission';
 import { setReminders } from './reminders';
 
-/** Follows the upcoming trips on every screen, to keep their reminders and the stored history true. */
+/** Updates the reminders and the stored trip history whenever the upcoming trips change. */
 export function UpcomingTripsWatcher(): null {
   const upcoming = useTrips({ when: 'upcoming' }).data;
   const permission = useNotificationPermission();
   const language = useLanguage();
-  // A driver is asked on going online, and not at the wheel.
-  const hasPlans = upcoming?.some(({ role }) => role !== 'driver') ?? false;
+  // A driver is asked to allow notifications on going online, so that no prompt comes mid-trip.
+  const shouldAskPermission = upcoming?.some(({ role }) => role !== 'driver') ?? false;
   const upcomingIds = upcoming?.map(({ id }) => id).join();
 
   useEffect(() => {
@@ -22,8 +19,8 @@ export function UpcomingTripsWatcher(): null {
   }, [upcoming, permission, language]);
 
   useEffect(() => {
-    if (hasPlans) void askForNotificationsOnce();
-  }, [hasPlans]);
+    if (shouldAskPermission) void askForNotificationsOnce();
+  }, [shouldAskPermission]);
 
   useEffect(() => {
     if (upcomingIds !== undefined) void prefetchPastTrips();

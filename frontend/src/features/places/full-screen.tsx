@@ -5,7 +5,7 @@ import { BackHandler, StyleSheet, View } from 'react-native';
 import { Overlay } from '@/components/overlay';
 
 interface FullScreenProps {
-  /** Called for Android's back button and the screen reader's escape. */
+  /** Android's back button and the screen reader's escape gesture call this. */
   onClose: () => void;
   children: ReactNode;
 }

@@ -8,7 +8,7 @@ import { askForLocation } from '@/store/position-store';
 import type { Action } from '@/components/button';
 import type { CurrentLocation } from './use-current-location';
 
-/** Says why the current position cannot be used, with the step that would mend it. */
+/** Says why the current position cannot be used, and offers a button that fixes it. */
 export function LocationNotice({ here }: { here: CurrentLocation }): ReactElement | null {
   if (here.status === 'found' || here.status === 'locating') return null;
   return (

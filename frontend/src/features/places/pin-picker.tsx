@@ -65,7 +65,7 @@ export function PinPicker({ kind, startAt, onChoose, onClose }: PinPickerProps):
           )
         }
       >
-        {/* Always three single lines: a panel that changed height would shift the pin. */}
+        {/* The panel always has three lines, because a change of height would move the pin. */}
         <Column gap="xs">
           <Text variant="caption" numberOfLines={1}>
             {t('places.pin.hint')}
@@ -89,7 +89,7 @@ const styles = StyleSheet.create({
     right: 0,
     alignItems: 'center',
     justifyContent: 'center',
-    // Puts the pin's tip, not its middle, on the centre.
+    // The padding puts the pin's tip, rather than its middle, on the map's centre.
     paddingBottom: PIN_HEIGHT,
     pointerEvents: 'none',
   },

@@ -22,16 +22,16 @@ interface PlaceChoicesProps {
   typed: string;
   here: CurrentLocation;
   kind: StopKind;
-  /** Where to search from. The current position unless told. */
+  /** The search prefers places near this point, which defaults to the current position. */
   near?: LatLon;
-  /** Where the pin starts, if not there. */
+  /** The map's pin starts at this point, which defaults to `near`. */
   pinAt?: LatLon;
   hideHere?: boolean;
   hideSaved?: boolean;
   onChoose: (place: Place) => void;
 }
 
-/** What goes under a place's search box: matches for the text, or with no text the shortcuts. */
+/** Lists the places that match the typed text or, with no text, the saved and recent places. */
 export function PlaceChoices({
   typed,
   here,

@@ -9,7 +9,7 @@ import { PlacePicker } from './place-picker';
 
 interface PlaceFieldProps {
   kind: StopKind;
-  /** Shown in the dot of a stop between the two ends. */
+  /** A stop between the two ends shows this number in its dot. */
   number?: number;
   name: string;
   placeholder?: string;
@@ -19,7 +19,7 @@ interface PlaceFieldProps {
   onChoose: (place: Place) => void;
 }
 
-/** One stop of a journey, which opens the place picker when tapped. */
+/** Shows one stop of a journey, and opens the place picker when it is tapped. */
 export function PlaceField({
   kind,
   number,

@@ -19,8 +19,8 @@ interface PlaceMatchesProps {
 }
 
 export function PlaceMatches({ text, near, onChoose }: PlaceMatchesProps): ReactElement {
-  const matches = usePlaceMatches(useAfterPause(text), near);
-  // With no signal the last text's places would stay for good, as if they answered this one.
+  const matches = usePlaceMatches(useDebouncedText(text), near);
+  // An offline query keeps the previous text's matches, which must not pass for this text's.
   const isLeftOver = matches.isPaused && matches.isPlaceholderData;
   return (
     <QueryView<Place[]> query={isLeftOver ? { ...matches, data: undefined } : matches}>
@@ -40,7 +40,7 @@ export function PlaceMatches({ text, near, onChoose }: PlaceMatchesProps): React
                 icon={MapPin}
                 label={place.label}
                 caption={place.area}
-                value={near && formatDistance(distanceM(near, place))}
+                distance={near && formatDistance(distanceM(near, place))}
                 onPress={() => onChoose(place)}
               />
             ))}
@@ -51,7 +51,7 @@ export function PlaceMatches({ text, near, onChoose }: PlaceMatchesProps): React
   );
 }
 
-function useAfterPause(text: string): string {
+function useDebouncedText(text: string): string {
   const [settled, setSettled] = useState(text);
   useEffect(() => {
     const timer = setTimeout(() => setSettled(text), TYPING_PAUSE_MS);

@@ -13,15 +13,15 @@ import { useCurrentLocation } from './use-current-location';
 
 interface OpenPickerProps {
   title: string;
-  /** The look of the pin on the map. */
+  /** This decides how the pin looks on the map. */
   kind?: StopKind;
   hideSaved?: boolean;
-  /** `onClose` is called straight after it. */
+  /** `onClose` is called straight after this. */
   onChoose: (place: Place) => void;
   onClose: () => void;
 }
 
-/** Chooses one place: by search, the current position, a saved or recent place, or a pin. */
+/** Lets the user search for a place, drop a pin, or choose a current, saved or recent place. */
 export function PlacePicker({
   visible,
   ...picker

@@ -9,19 +9,18 @@ interface PlaceRowProps {
   tone?: Tone;
   label: string;
   caption?: string;
-  /** How far away it is. */
-  value?: string;
+  distance?: string;
   disabled?: boolean;
   onPress: () => void;
 }
 
-/** Tighter than a menu's row, so that several fit above the keyboard. */
+/** This row is shorter than a MenuRow, so that several fit above the keyboard. */
 export function PlaceRow({
   icon,
   tone = 'neutral',
   label,
   caption,
-  value,
+  distance,
   disabled,
   onPress,
 }: PlaceRowProps): ReactElement {
@@ -38,7 +37,7 @@ export function PlaceRow({
           </Text>
         ) : null}
       </Column>
-      {value ? <Text variant="caption">{value}</Text> : null}
+      {distance ? <Text variant="caption">{distance}</Text> : null}
     </Touchable>
   );
 }

@@ -8,10 +8,10 @@ import { t } from '@/i18n';
 
 interface RouteMapProps extends Omit<MapProps, 'stops' | 'route'> {
   stops: readonly Place[];
-  /** Where passengers get in between the stops. */
+  /** Passengers board at these points between the stops. */
   boardingPoints?: readonly LatLon[];
   polyline?: string | null;
-  /** Makes a still picture of this height, for a card. */
+  /** With a height, the map cannot be moved, which suits a card. */
   height?: number;
 }
 
@@ -19,7 +19,7 @@ export function toMapStops(stops: readonly LatLon[]): MapStop[] {
   return stops.map(({ lat, lon }, index) => ({ lat, lon, kind: stopKindAt(index, stops.length) }));
 }
 
-/** The stops and the way between them, all in view. */
+/** Draws the stops and the route between them, zoomed so that all of it is in view. */
 export function RouteMap({
   stops,
   boardingPoints,

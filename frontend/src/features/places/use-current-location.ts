@@ -12,12 +12,12 @@ const SWITCH_CHECK_MS = 2000;
 export interface CurrentLocation {
   status: 'locating' | 'found' | 'off_map' | PositionProblem;
   position?: LatLon;
-  /** Only when the position is exact, named and served, and so good enough for a pickup. */
+  /** This is set only when the position is exact, named and served, as a pickup must be. */
   place?: Place;
   retry: () => void;
 }
 
-/** Where the phone is, kept current while this screen is in front. Never prompts. */
+/** Follows the phone's position while this screen is in front. It never asks for permission. */
 export function useCurrentLocation(): CurrentLocation {
   const status = usePosition((state) => state.status);
   const position = usePosition((state) => state.position);

@@ -3,7 +3,7 @@ import type { Place, SavedPlace } from '@humraah/contract';
 import { useSavedPlaces } from '@/api/places';
 import { isSamePlace, useRecentPlaces } from '@/store/recent-places-store';
 
-/** The saved places, and the recent ones that are not among them. */
+/** Returns the saved places, and the recent ones that are not among them. */
 export function useKnownPlaces(): { saved: SavedPlace[]; recent: Place[] } {
   const saved = useSavedPlaces().data ?? [];
   const recent = useRecentPlaces().filter(

@@ -1,25 +1,44 @@
 import type { ReactElement, ReactNode } from 'react';
 
-import { Column, Text } from '@/components';
-import { useStyles } from './sign-in.style';
+import { Column, Screen, Text } from '@/components';
+import { makeStyles } from '@/theme';
 
-interface StepHeadingProps {
+interface SignInScreenProps {
   title: string;
   subtitle: string;
-  above?: ReactNode;
+  aboveTitle?: ReactNode;
+  children: ReactNode;
 }
 
-export function StepHeading({ title, subtitle, above }: StepHeadingProps): ReactElement {
+/** Lays out one step of signing in, with its heading above its form. */
+export function SignInScreen({
+  title,
+  subtitle,
+  aboveTitle,
+  children,
+}: SignInScreenProps): ReactElement {
   const styles = useStyles();
   return (
-    <Column gap="lg" style={styles.heading}>
-      {above}
-      <Column gap="xs">
-        <Text role="heading" variant="hero" color="onHero">
-          {title}
-        </Text>
-        <Text color="onHero">{subtitle}</Text>
-      </Column>
-    </Column>
+    <Screen
+      contentStyle={styles.form}
+      hero={
+        <Column gap="lg" style={styles.heading}>
+          {aboveTitle}
+          <Column gap="xs">
+            <Text role="heading" variant="hero" color="onHero">
+              {title}
+            </Text>
+            <Text color="onHero">{subtitle}</Text>
+          </Column>
+        </Column>
+      }
+    >
+      {children}
+    </Screen>
   );
 }
+
+const useStyles = makeStyles(({ spacing }) => ({
+  form: { padding: spacing.xl, paddingBottom: spacing.lg },
+  heading: { paddingHorizontal: spacing.sm },
+}));

@@ -26,7 +26,7 @@ interface CancelFormProps {
   onClose: () => void;
 }
 
-/** The rider's way to cancel: what it costs, and why. */
+/** Tells the rider what cancelling costs, and asks for their reason. */
 export function CancelSheet({
   visible,
   ...form

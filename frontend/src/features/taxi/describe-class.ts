@@ -7,7 +7,7 @@ export const PASSENGER_SEATS: Record<VehicleClass, number> = { mini: 4, sedan: 4
 
 type ClassFare = Quote['fares'][number];
 
-/** "4 seats · 3 min away". For a later trip, who is near now says nothing. */
+/** Returns text such as "4 seats · 3 min away". The wait is left out for a scheduled trip. */
 export function describeClass(fare: ClassFare, isForLater = false): string {
   return isForLater ? describeCapacity(fare) : `${describeCapacity(fare)} · ${describeWait(fare)}`;
 }

@@ -6,7 +6,7 @@ import { t } from '@/i18n';
 import { formatTime } from '@/i18n/format';
 import { Notice } from '@/components/notice';
 
-/** Who ended a trip, where, and what was billed. Nothing for a driver's End at the drop-off. */
+/** Says who ended a trip, where, and what was billed, unless the driver ended it at the drop-off. */
 export function EndingNote({ trip }: { trip: TaxiTrip }): ReactElement | null {
   const { ending, endedAt, stops } = trip;
   if (!ending || !endedAt) return null;

@@ -7,7 +7,7 @@ import { t } from '@/i18n';
 import { formatDistance, formatDuration } from '@/i18n/format';
 import { nameTripOf } from '@/features/money/payment-words';
 
-/** What a trip costs: its bill once it is complete, its fee if it never ran, or else its estimate. */
+/** Shows a completed trip's bill, a cancelled trip's fee, or any other trip's estimate. */
 export function FareLines({ trip }: { trip: TaxiTrip }): ReactElement {
   if (trip.bill) return <BillLines trip={trip} bill={trip.bill} />;
 
@@ -51,7 +51,7 @@ interface ReceiptLine {
   amountPaise: number;
 }
 
-/** The lines that add up to a completed trip's total. */
+/** Lists the lines that add up to a completed trip's total. */
 export function listReceiptLines(trip: TaxiTrip, bill: Bill): ReceiptLine[] {
   const distance = formatDistance(trip.trackedDistanceM ?? trip.distanceM);
   const duration = formatDuration(trip.trackedDurationS ?? trip.durationS);
@@ -109,7 +109,7 @@ function BillLines({ trip, bill }: { trip: TaxiTrip; bill: Bill }): ReactElement
   );
 }
 
-/** "2 km longer (+₹20), 11 min longer (+₹11)" */
+/** Returns text such as "2 km longer (+₹20), 11 min longer (+₹11)". */
 function explainDifference(difference: NonNullable<Bill['difference']>): string {
   const causes = [
     { size: formatDistance(Math.abs(difference.distanceM)), paise: difference.distancePaise },

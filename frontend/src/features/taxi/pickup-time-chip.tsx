@@ -17,7 +17,7 @@ import { formatDayTime } from '@/i18n/format';
 const TIME_TO_BOOK_S = 600;
 
 interface PickupTimeProps {
-  /** Null is now. */
+  /** Null means that the pickup is now. */
   scheduledAt: string | null;
   onChange: (scheduledAt: string | null) => void;
 }
@@ -53,7 +53,7 @@ function NowOrLater({ scheduledAt, onChange }: PickupTimeProps): ReactElement {
   const [verdict, setVerdict] = useState<PickupTimeVerdict>('ok');
   const limits = pickupTimeLimits(rules);
 
-  function takeTime(pickupAt: Date): void {
+  function confirmTime(pickupAt: Date): void {
     const judged = judgePickupTime(rules, pickupAt, serverNow());
     setIsPicking(false);
     setVerdict(judged);
@@ -80,7 +80,7 @@ function NowOrLater({ scheduledAt, onChange }: PickupTimeProps): ReactElement {
       {isPicking && (
         <TimePicker
           scheduledAt={scheduledAt}
-          onConfirm={takeTime}
+          onConfirm={confirmTime}
           onCancel={() => setIsPicking(false)}
         />
       )}

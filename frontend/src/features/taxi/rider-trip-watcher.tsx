@@ -4,16 +4,19 @@ import { useTaxiTrip } from '@/api/taxi';
 import { useLiveTrips } from '@/api/trips';
 import { navigationRef } from '@/router/navigation-ref';
 
-/** Takes a rider from Home to their live taxi trip, as after a relaunch, and to its receipt when it ends. */
+/**
+ * Opens a rider's live taxi trip if they are on Home, as they are after a relaunch. It also opens
+ * the receipt when that trip ends.
+ */
 export function RiderTripWatcher(): ReactElement | null {
   const liveId = useLiveTrips().find(({ role }) => role === 'rider')?.id;
-  // A trip leaves the live list as it ends, which is just when it is needed.
+  // The id is remembered because a trip leaves the live list just when its receipt is due.
   const [lastLiveId, setLastLiveId] = useState(liveId);
   if (liveId && liveId !== lastLiveId) setLastLiveId(liveId);
-  return lastLiveId ? <Watch key={lastLiveId} tripId={lastLiveId} /> : null;
+  return lastLiveId ? <WatchedTrip key={lastLiveId} tripId={lastLiveId} /> : null;
 }
 
-function Watch({ tripId }: { tripId: string }): null {
+function WatchedTrip({ tripId }: { tripId: string }): null {
   const isComplete = useTaxiTrip(tripId).data?.status === 'completed';
 
   useEffect(() => {
@@ -28,7 +31,7 @@ function Watch({ tripId }: { tripId: string }): null {
   return null;
 }
 
-/** The trip's own screen goes on to the receipt by itself. */
+/** If the trip's own screen is open, that screen opens the receipt instead. */
 function hasScreenOpenFor(tripId: string): boolean {
   const routes = navigationRef.getRootState()?.routes ?? [];
   return routes.some(({ params }) => params && 'tripId' in params && params.tripId === tripId);

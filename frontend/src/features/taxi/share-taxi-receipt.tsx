@@ -6,7 +6,7 @@ import { listTravelledStops } from './travelled-stops';
 import { nameOf } from '@/features/trips/names';
 import { ShareReceiptButton } from '@/features/trips/share-receipt-button';
 
-/** Draws nothing until the trip has a bill. */
+/** Draws the button that shares a taxi receipt, once the trip has a bill. */
 export function ShareTaxiReceipt({ trip }: { trip: TaxiTrip }): ReactElement | null {
   const { id, bill, startedAt, payments, driver, vehicle } = trip;
   if (!bill || !startedAt) return null;

@@ -5,7 +5,7 @@ import { Column, RouteRail } from '@/components';
 import { EndingNote } from './ending-note';
 import { listTravelledStops } from './travelled-stops';
 
-/** A trip's stops and, once it is over, anything unusual about how it ended. */
+/** Shows a trip's stops and, once it is over, anything unusual about how it ended. */
 export function TripRail({ trip }: { trip: TaxiTrip }): ReactElement {
   const stops = listTravelledStops(trip).map(({ label, area }) => ({ label, caption: area }));
   return (

@@ -9,24 +9,24 @@ import { Column } from '@/components/column';
 import { Text } from '@/components/text';
 import { useAnnouncement } from '@/hooks/use-announcement';
 
-const THERE_M = 100;
+const ARRIVED_WITHIN_M = 100;
 
 interface EtaHeadlineProps {
   tripId: string;
-  /** Shown while there is no ETA. */
+  /** This text is shown while there is no ETA. */
   fallback: string;
 }
 
 export function EtaHeadline({ tripId, fallback }: EtaHeadlineProps): ReactElement {
   const eta = useFreshEta(tripId);
-  // The stage is announced, and not each minute that passes.
-  useAnnouncement(eta && eta.distanceM <= THERE_M ? wordHeadline(eta) : fallback);
+  // A screen reader announces each stage of the trip, but not each change of the ETA.
+  useAnnouncement(eta && eta.distanceM <= ARRIVED_WITHIN_M ? formatHeadline(eta) : fallback);
   return (
     <Column>
       <Text role="heading" variant="headline">
-        {eta ? wordHeadline(eta) : fallback}
+        {eta ? formatHeadline(eta) : fallback}
       </Text>
-      {eta && eta.distanceM > THERE_M ? (
+      {eta && eta.distanceM > ARRIVED_WITHIN_M ? (
         <Text color="textSecondary">
           {t(eta.target === 'pickup' ? 'tracking.eta.away' : 'tracking.eta.toGo', {
             distance: formatDistance(eta.distanceM),
@@ -38,7 +38,7 @@ export function EtaHeadline({ tripId, fallback }: EtaHeadlineProps): ReactElemen
   );
 }
 
-function wordHeadline({ target, etaS, distanceM }: Eta): string {
-  if (distanceM <= THERE_M) return t(`tracking.eta.there.${target}`);
+function formatHeadline({ target, etaS, distanceM }: Eta): string {
+  if (distanceM <= ARRIVED_WITHIN_M) return t(`tracking.eta.there.${target}`);
   return t(`tracking.eta.in.${target}`, { duration: formatDuration(etaS) });
 }

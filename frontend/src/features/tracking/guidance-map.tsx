@@ -8,10 +8,10 @@ import { ownCar } from './engine/own-car';
 import { toMapStops } from '@/features/places/route-map';
 import { useProgress, type Guidance } from './use-guidance';
 
-/** The view reaches this far round the next turn, unless that is beyond the farthest view. */
+/** The map shows this much road past the next turn, up to `FARTHEST_VIEW_M` ahead of the car. */
 const PAST_TURN_M = 200;
 const FARTHEST_VIEW_M = 1500;
-/** The marker glides, and so is up to one fix behind the car. */
+/** The map shows this much road behind the car, because its animated marker lags by one fix. */
 const BEHIND_M = 100;
 
 interface GuidanceMapProps extends Pick<MapProps, 'padding'> {

@@ -12,7 +12,7 @@ import { Text } from '@/components/text';
 
 const MOST_SECONDS_SHOWN = 300;
 
-// Not a Notice, which a screen reader would read out again every second.
+// This is not a Notice, because a screen reader would read one out again every second.
 export function LastSeen({ tripId }: { tripId: string }): ReactElement | null {
   const { silentAfterS } = useRules().tracking;
   const silenceS = useSilenceS(tripId);

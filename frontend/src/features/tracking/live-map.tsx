@@ -10,14 +10,14 @@ import { toMapStops } from '@/features/places/route-map';
 
 /** The line is trimmed, and the camera moved, each time the car has gone this far. */
 const REFRAME_EVERY_M = 150;
-/** The marker glides, and so is up to one ping behind the car. */
+/** This much of the line is kept behind the car, because its animated marker lags by one ping. */
 const BEHIND_M = 60;
 
 interface LiveMapProps extends Pick<MapProps, 'padding'> {
   tripId: string;
-  /** From where the user boards to where they leave. */
+  /** The stops run from where the user boards to where they leave. */
   stops: readonly LatLon[];
-  /** The planned route, shown until the car's own way is known. */
+  /** This planned route is shown until the car's live route has loaded. */
   polyline: string;
 }
 

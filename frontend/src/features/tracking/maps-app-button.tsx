@@ -9,7 +9,7 @@ import type { Guidance } from './use-guidance';
 
 interface MapsAppButtonProps {
   guidance: Guidance;
-  /** Where to go while we have no directions of our own. */
+  /** The maps app is sent to this stop if our own directions have not loaded. */
   stop: LatLon;
 }
 

@@ -5,7 +5,7 @@ import type { TravelMode } from '@/device/device';
 import { t } from '@/i18n';
 import { showToast } from '@/components/toast';
 
-/** Hands over to the phone's maps app, or says that it has none. */
+/** Opens directions in the phone's maps app, or says that none is installed. */
 export async function openDirections(to: LatLon, mode: TravelMode): Promise<void> {
   const hasOpened = await device().links.openDirections(to, mode);
   if (!hasOpened) showToast(t('tracking.guidance.noMapsApp'));

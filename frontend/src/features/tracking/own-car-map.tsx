@@ -14,7 +14,7 @@ export function OwnCarMap({ padding }: Pick<MapProps, 'padding'>): ReactElement 
   const isOnDuty = useIsOnDuty();
   const isInFront = useIsInFront();
 
-  // Off duty the position is for this map alone, and never leaves the phone.
+  // While the driver is off duty, the position only moves this map and never leaves the phone.
   useEffect(() => {
     if (isOnDuty || !isInFront) return;
     const { location } = device();

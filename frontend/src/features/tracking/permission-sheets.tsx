@@ -18,7 +18,7 @@ import { Text } from '@/components/text';
 
 export type BackgroundAnswer = 'ask' | 'skip' | 'cancel';
 
-/** Our own explanation, which the stores require before the phone's prompt. */
+/** Explains background location, as the app stores require before the system's own prompt. */
 export function BackgroundSheet({
   onAnswer,
 }: {

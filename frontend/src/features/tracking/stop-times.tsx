@@ -8,13 +8,13 @@ import { RouteRail } from '@/components/route-rail';
 
 interface StopTimesProps {
   tripId: string;
-  /** From where the user boards to where they leave. */
+  /** The stops run from where the user boards to where they leave. */
   stops: readonly Place[];
-  /** For a carpool passenger, the ride's last stop at or before their boarding point. */
+  /** For a carpool passenger, this is the ride's last stop at or before their boarding point. */
   firstStopIdx?: number;
 }
 
-/** The user's stops, each with the time that the car should reach it. Passed ones are greyed. */
+/** Lists the user's stops with their arrival times. Stops that the car has passed are greyed. */
 export function StopTimes({ tripId, stops, firstStopIdx = 0 }: StopTimesProps): ReactElement {
   const eta = useFreshEta(tripId);
   if (!eta) return <RouteRail stops={stops} />;

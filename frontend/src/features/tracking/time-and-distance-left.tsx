@@ -6,7 +6,7 @@ import { formatDistance, formatDuration, formatTime } from '@/i18n/format';
 import { Text } from '@/components/text';
 import { useProgress, type Guidance } from './use-guidance';
 
-/** "12 min · 4.2 km · 9:42 am" */
+/** Shows what is left to the next stop, such as "12 min · 4.2 km · 9:42 am". */
 export function TimeAndDistanceLeft({ guidance }: { guidance: Guidance }): ReactElement | null {
   const progress = useProgress(guidance);
   if (!progress || progress.hasArrived) return null;

@@ -29,8 +29,8 @@ const ARROWS: Record<DrivingStep['turn'], LucideIcon> = {
   arrive: Flag,
 };
 
-/** Stood on end, the arrow turns back to the right, as a car in India does. */
-const ON_END = { transform: [{ rotate: '90deg' }] };
+/** Rotating the redo icon makes a U-turn to the right, which is how traffic turns in India. */
+const U_TURN_ROTATION = { transform: [{ rotate: '90deg' }] };
 
 interface TurnArrowProps extends Pick<DrivingStep, 'turn'> {
   size: number;
@@ -38,7 +38,7 @@ interface TurnArrowProps extends Pick<DrivingStep, 'turn'> {
 
 export function TurnArrow({ turn, size }: TurnArrowProps): ReactElement {
   return (
-    <View style={turn === 'u_turn' && ON_END}>
+    <View style={turn === 'u_turn' && U_TURN_ROTATION}>
       <Icon icon={ARROWS[turn]} size={size} color="bannerAccent" />
     </View>
   );

@@ -24,8 +24,8 @@ export interface Guidance {
   stopIdx: number;
   directions: Directions | null;
   failure: Error | null;
-  retry(): void;
-  /** Read through `useProgress`, so that a fix redraws only the parts that show it. */
+  retry: () => void;
+  /** Read this through `useProgress`, so that a new position redraws only the parts that show it. */
   progress: StoreApi<Progress | null>;
 }
 

@@ -9,13 +9,16 @@ import { showToast } from '@/components/toast';
 import { BackgroundSheet, ObstacleSheet, type BackgroundAnswer } from './permission-sheets';
 
 interface Preparation {
-  /** Gives where the car is, or null once the user has been told why that is not known. */
-  prepare(): Promise<LatLon | null>;
+  /** Returns the car's position, or null if the user cancelled or the phone could not be located. */
+  prepare: () => Promise<LatLon | null>;
   /** Render this anywhere on the screen. */
   sheet: ReactElement | null;
 }
 
-/** Gets what tracking needs before going online or starting a ride, in the order the phones want. */
+/**
+ * Asks for the location permissions before a driver goes online or a host starts a ride. Android
+ * and iOS both require the foreground permission before the background one.
+ */
 export function usePrepareToDrive(): Preparation {
   const [sheet, setSheet] = useState<ReactElement | null>(null);
 

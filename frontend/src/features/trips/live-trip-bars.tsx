@@ -12,15 +12,15 @@ import { t } from '@/i18n';
 import { openTrip } from './open-trip';
 import { makeStyles } from '@/theme';
 
-/** Above the tabs, so that a live trip is one tap away on each of them. */
+/** These bars sit above the tabs, so that a live trip is one tap away from every tab. */
 export function LiveTripBars(): ReactElement[] {
   return useLiveTrips().map((trip) => <Bar key={trip.id} trip={trip} />);
 }
 
 function Bar({ trip }: { trip: TripSummary }): ReactElement {
   const styles = useStyles();
-  const isFetchingRider = trip.role === 'driver' && trip.status === 'assigned';
-  const goal = isFetchingRider ? trip.stops[0] : trip.stops.at(-1);
+  const isHeadingToPickup = trip.role === 'driver' && trip.status === 'assigned';
+  const goal = isHeadingToPickup ? trip.stops[0] : trip.stops.at(-1);
   return (
     <Touchable
       accessibilityHint={t('trips.openLive')}
@@ -33,7 +33,7 @@ function Bar({ trip }: { trip: TripSummary }): ReactElement {
         </View>
         <Column grow>
           <Text variant="row" color="onHero" numberOfLines={1}>
-            {isFetchingRider ? t('trips.goToPickup') : describeStatus(trip)}
+            {isHeadingToPickup ? t('trips.goToPickup') : describeStatus(trip)}
           </Text>
           <Text variant="caption" color="onHero" numberOfLines={1}>
             {t('trips.to', { place: goal?.label ?? '' })}

@@ -9,12 +9,12 @@ export const OTHER_ROLES: Record<TripRole, TripRole> = {
   host: 'passenger',
 };
 
-/** A deleted account keeps its place on past trips, under a name that needs translating. */
+/** Returns the user's name, translating the placeholder that a deleted account has. */
 export function nameOf({ name }: Pick<PublicUser, 'name'>): string {
   return name === DELETED_USER_NAME ? t('trips.deletedUser') : name;
 }
 
-/** Empty for a deleted account, so that a sentence can do without the name. */
+/** Returns an empty string for a deleted account, so that a sentence can leave the name out. */
 export function firstNameOf(name = ''): string {
   return name === DELETED_USER_NAME ? '' : name.replace(/ .*/, '');
 }

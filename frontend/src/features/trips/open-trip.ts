@@ -4,8 +4,8 @@ import { CommonActions } from '@react-navigation/native';
 import type { Destination } from '@/router/destination';
 import { navigationRef } from '@/router/navigation-ref';
 
-/** Where someone in this role follows a live taxi trip, or a carpool in any state. */
-export function screenOf(role: TripRole, id: string): Destination {
+/** Returns the screen on which someone in this role follows a live taxi trip or any carpool. */
+export function tripScreenFor(role: TripRole, id: string): Destination {
   switch (role) {
     case 'rider':
       return { name: 'TaxiTrip', params: { tripId: id } };
@@ -22,6 +22,6 @@ export function openTrip(trip: TripSummary): void {
   const { kind, id, role, isLive, giveUpReason } = trip;
   if (giveUpReason) return navigationRef.navigate('GivenUpTrip', { trip });
   if (kind === 'taxi' && !isLive) return navigationRef.navigate('TripDetail', { kind, id });
-  const { name, params } = screenOf(role, id);
+  const { name, params } = tripScreenFor(role, id);
   navigationRef.dispatch(CommonActions.navigate(name, params));
 }

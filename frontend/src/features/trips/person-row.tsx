@@ -13,7 +13,7 @@ interface PersonRowProps {
   trailing?: ReactNode;
 }
 
-/** Someone on a trip, with their car under them if they drove. */
+/** Shows a person on a trip, and their car if they drove. */
 export function PersonRow({ user, role, vehicle, trailing }: PersonRowProps): ReactElement {
   return (
     <Column gap="md">

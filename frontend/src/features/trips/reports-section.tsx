@@ -9,7 +9,7 @@ import { useReports } from '@/api/trips';
 import { t } from '@/i18n';
 import { formatDayTime } from '@/i18n/format';
 
-/** What the user has reported on a trip, and the way to report more. */
+/** Lists the user's reports about a trip, with a row that opens a new one. */
 export function ReportsSection({ tripRef }: { tripRef: string }): ReactElement {
   const navigation = useNavigation();
   const reports = useReports(tripRef);

@@ -14,7 +14,7 @@ export function SafetyButton({
   compact,
 }: TripButtonProps): ReactElement {
   const navigation = useNavigation();
-  // Loaded ahead, so that the emergency text is complete even where there is no data signal.
+  // The link and the contacts load now, so that the emergency text is complete when offline.
   useShareLink(tripRef);
   useContacts();
   const label = t('trips.safety.title');

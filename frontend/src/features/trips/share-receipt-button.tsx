@@ -39,12 +39,12 @@ export function ShareReceiptButton({ receipt }: { receipt: Receipt }): ReactElem
       variant="secondary"
       icon={ReceiptText}
       label={t('trips.receipt.share')}
-      onPress={() => void device().links.share(wordReceipt(receipt)).catch(showFailure)}
+      onPress={() => void device().links.share(formatReceipt(receipt)).catch(showFailure)}
     />
   );
 }
 
-function wordReceipt(receipt: Receipt): string {
+function formatReceipt(receipt: Receipt): string {
   const { id, at, stops, lines, totalPaise, payments, driverName, vehicle } = receipt;
   const paragraphs = [
     [t('trips.receipt.title'), `${formatFullDate(at)}, ${formatTime(at)}`],
@@ -53,8 +53,8 @@ function wordReceipt(receipt: Receipt): string {
       driverName && t('trips.receipt.drivenBy', { name: driverName }),
       vehicle && `${describeVehicle(vehicle)}, ${formatPlate(vehicle.plate)}`,
     ],
-    [...lines, { label: t('trips.receipt.total'), amountPaise: totalPaise }].map(wordLine),
-    payments.flatMap(toLines).map(wordLine),
+    [...lines, { label: t('trips.receipt.total'), amountPaise: totalPaise }].map(formatLine),
+    payments.flatMap(listPaymentLines).map(formatLine),
     [t('trips.receipt.reference', { reference: id.slice(0, REFERENCE_LENGTH).toUpperCase() })],
   ];
   return paragraphs
@@ -63,11 +63,11 @@ function wordReceipt(receipt: Receipt): string {
     .join('\n\n');
 }
 
-function wordLine({ label, amountPaise }: Line): string {
+function formatLine({ label, amountPaise }: Line): string {
   return `${label}: ${formatRupees(amountPaise)}`;
 }
 
-function toLines({ status, method, amountPaise, refundedPaise }: Payment): Line[] {
+function listPaymentLines({ status, method, amountPaise, refundedPaise }: Payment): Line[] {
   if (status === 'failed') return [];
   if (status === 'pending') return [{ label: t('trips.receipt.unpaid'), amountPaise }];
 

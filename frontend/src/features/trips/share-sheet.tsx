@@ -22,12 +22,12 @@ export function ShareSheet({ visible, ...props }: ShareProps & { visible: boolea
       subtitle={t('trips.share.subtitle')}
       onClose={props.onClose}
     >
-      <WaysToShare {...props} />
+      <ShareOptions {...props} />
     </Sheet>
   );
 }
 
-function WaysToShare({ tripRef, onClose }: ShareProps): ReactElement {
+function ShareOptions({ tripRef, onClose }: ShareProps): ReactElement {
   const link = useShareLink(tripRef);
 
   async function send(url: string): Promise<void> {

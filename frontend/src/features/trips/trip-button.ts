@@ -2,10 +2,10 @@ import type { ComponentProps } from 'react';
 
 import type { IconButton } from '@/components';
 
-/** What the round Chat, Share and Safety buttons take. */
+/** The round Chat, Share and Safety buttons all take these props. */
 export interface TripButtonProps {
   tripRef: string;
   variant?: ComponentProps<typeof IconButton>['variant'];
-  /** Leaves out the word under the circle. */
+  /** Leaves out the caption under the button. */
   compact?: boolean;
 }

@@ -11,7 +11,7 @@ export const useStyles = makeStyles(({ colors, radii, shadows, spacing }) => ({
     backgroundColor: colors.surface,
     ...shadows.panel,
   },
-  lowCard: { borderWidth: 2, borderBottomWidth: 0, borderColor: colors.primary },
+  compactCard: { borderWidth: 2, borderBottomWidth: 0, borderColor: colors.primary },
   summary: { paddingVertical: spacing.sm, paddingHorizontal: spacing.lg },
   content: { gap: spacing.lg, padding: spacing.lg, paddingTop: spacing.xl },
   fare: { fontSize: 56, lineHeight: 66 },

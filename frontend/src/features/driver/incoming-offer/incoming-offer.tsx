@@ -17,15 +17,15 @@ import { OfferSummary } from './offer-summary';
 import { useStyles } from './incoming-offer.style';
 import { useIncomingOffer } from './use-incoming-offer';
 
-/** Rises over whatever screen is open, for as long as a request waits for this driver's answer. */
+/** Covers whichever screen is open while an offer waits for this driver's answer. */
 export function IncomingOffer(): ReactElement | null {
   const offer = useDriverState().data?.offer;
   const isOnAnotherPhone = useDuty((duty) => duty?.isOnAnotherPhone);
   if (!offer || isOnAnotherPhone) return null;
-  return <UntilItLapses key={offer.expiresAt} offer={offer} />;
+  return <UnexpiredOffer key={offer.expiresAt} offer={offer} />;
 }
 
-function UntilItLapses({ offer }: { offer: Offer }): ReactElement | null {
+function UnexpiredOffer({ offer }: { offer: Offer }): ReactElement | null {
   const secondsLeft = useSecondsUntil(offer.expiresAt);
   if (secondsLeft <= 0) return null;
   return (
@@ -39,16 +39,17 @@ function OfferCard({ offer, secondsLeft }: { offer: Offer; secondsLeft: number }
   const styles = useStyles();
   const { top } = useSafeAreaInsets();
   const { accept, decline, isAccepting, isDeclining } = useIncomingOffer(offer.tripId);
-  const staysLow = useIsQrOnScreen();
+  // A compact card leaves the UPI QR code visible to a rider who is still paying.
+  const isCompact = useIsQrOnScreen();
 
   return (
     <View
       role="dialog"
       aria-modal
-      style={[styles.layer, !staysLow && styles.scrim, { paddingTop: top }]}
+      style={[styles.layer, !isCompact && styles.scrim, { paddingTop: top }]}
     >
-      <Animated.View entering={SlideInDown} style={[styles.card, staysLow && styles.lowCard]}>
-        {staysLow ? (
+      <Animated.View entering={SlideInDown} style={[styles.card, isCompact && styles.compactCard]}>
+        {isCompact ? (
           <OfferSummary offer={offer} secondsLeft={secondsLeft} />
         ) : (
           <ScrollView alwaysBounceVertical={false} contentContainerStyle={styles.content}>
@@ -63,7 +64,7 @@ function OfferCard({ offer, secondsLeft }: { offer: Offer; secondsLeft: number }
               loading={isDeclining}
               disabled={isAccepting}
               onPress={decline}
-              style={[styles.answer, !staysLow && styles.tallAnswer]}
+              style={[styles.answer, !isCompact && styles.tallAnswer]}
             />
             <Button
               label={t('driver.offer.accept')}
@@ -71,7 +72,7 @@ function OfferCard({ offer, secondsLeft }: { offer: Offer; secondsLeft: number }
               disabled={isDeclining}
               onPress={accept}
               grow
-              style={[styles.answer, !staysLow && styles.tallAnswer]}
+              style={[styles.answer, !isCompact && styles.tallAnswer]}
             />
           </Row>
         </Footer>

@@ -8,8 +8,8 @@ import { device } from '@/device/current';
 import { t } from '@/i18n';
 
 interface OfferAnswers {
-  accept(): void;
-  decline(): void;
+  accept: () => void;
+  decline: () => void;
   isAccepting: boolean;
   isDeclining: boolean;
 }
@@ -27,7 +27,7 @@ export function useIncomingOffer(tripId: string): OfferAnswers {
   useEffect(() => {
     Keyboard.dismiss();
     AccessibilityInfo.announceForAccessibility(t('driver.offer.title'));
-    // Back must neither throw a fare away nor move the screen that is hidden behind it.
+    // Android's Back is ignored, so that it cannot lose the offer or close the screen behind it.
     const back = BackHandler.addEventListener('hardwareBackPress', () => true);
     return () => {
       back.remove();

@@ -21,7 +21,7 @@ export const useStyles = makeStyles(
     },
     unsentBubble: { backgroundColor: colors.divider },
     note: { paddingHorizontal: spacing.xs },
-    // Brings the box back to one line as soon as a long message is sent.
+    // The fixed height shrinks the box back to one line after a long message is sent.
     emptyInput: { height: sizes.input },
     input: {
       flex: 1,

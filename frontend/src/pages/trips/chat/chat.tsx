@@ -1,11 +1,8 @@
 import type { Chat } from '@humraah/contract';
-import { useNavigation } from '@react-navigation/native';
 import MessagesSquare from 'lucide-react-native/icons/messages-square';
 import type { ReactElement } from 'react';
 import { FlatList, ScrollView } from 'react-native';
 
-import { useChat } from '@/api/chat';
-import { loadMore } from '@/api/paged-query';
 import { EmptyState, Notice, Screen } from '@/components';
 import { QueryView } from '@/features/server-data/query-view';
 import { nameOf, OTHER_ROLES } from '@/features/trips/names';
@@ -14,32 +11,27 @@ import type { ScreenProps } from '@/router/routes';
 import { useStyles } from './chat.style';
 import { SentBubble, UnsentBubble } from './components/bubbles';
 import { Composer } from './components/composer';
-import { useThread } from './use-chat';
-
-interface ChatProps {
-  tripRef: string;
-  chat: Chat;
-}
+import { useChatPage, type ChatState } from './use-chat';
 
 export function ChatPage({ route }: ScreenProps<'Chat'>): ReactElement {
   const { tripRef } = route.params;
-  const query = useChat(tripRef);
-  const chat = query.data;
+  const page = useChatPage(tripRef);
+  const chat = page.query.data;
   return (
     <Screen
       title={chat?.otherUser ? nameOf(chat.otherUser) : t('trips.chat.title')}
       subtitle={chat?.otherUser ? t(`trips.role.${OTHER_ROLES[chat.myRole]}`) : undefined}
       scroll={!chat}
-      footer={chat && <WayToWrite tripRef={tripRef} chat={chat} />}
+      footer={chat && <ChatFooter tripRef={tripRef} chat={chat} onReport={page.reportProblem} />}
     >
-      <QueryView query={query}>{(loaded) => <Thread tripRef={tripRef} chat={loaded} />}</QueryView>
+      <QueryView query={page.query}>{() => <Thread page={page} />}</QueryView>
     </Screen>
   );
 }
 
-function Thread({ tripRef, chat }: ChatProps): ReactElement {
+function Thread({ page }: { page: ChatState }): ReactElement {
   const styles = useStyles();
-  const { history, entries } = useThread(tripRef, chat);
+  const { history, entries, loadOlder } = page;
 
   if (entries.length === 0) {
     return (
@@ -56,8 +48,8 @@ function Thread({ tripRef, chat }: ChatProps): ReactElement {
       </ScrollView>
     );
   }
-  // An inverted list keeps the newest message above the keyboard. FlashList has none, and takes a
-  // list that the keyboard has shortened for one that was scrolled away from its end.
+  // An inverted list keeps the newest message above the keyboard. FlashList cannot be inverted,
+  // and it stops following new messages when the keyboard makes the list shorter.
   return (
     <FlatList
       inverted
@@ -66,15 +58,20 @@ function Thread({ tripRef, chat }: ChatProps): ReactElement {
       renderItem={({ item }) =>
         'id' in item ? <SentBubble message={item} /> : <UnsentBubble message={item} />
       }
-      onEndReached={() => loadMore(history)}
+      onEndReached={loadOlder}
       keyboardShouldPersistTaps="handled"
       contentContainerStyle={styles.thread}
     />
   );
 }
 
-function WayToWrite({ tripRef, chat }: ChatProps): ReactElement {
-  const navigation = useNavigation();
+interface ChatFooterProps {
+  tripRef: string;
+  chat: Chat;
+  onReport: () => void;
+}
+
+function ChatFooter({ tripRef, chat, onReport }: ChatFooterProps): ReactElement {
   if (!chat.otherUser) return <Notice tone="neutral" message={t('trips.chat.notYet')} />;
   if (chat.isOpen)
     return <Composer tripRef={tripRef} recipientId={chat.otherUser.id} role={chat.myRole} />;
@@ -83,10 +80,7 @@ function WayToWrite({ tripRef, chat }: ChatProps): ReactElement {
     <Notice
       tone="neutral"
       message={t('trips.chat.closed')}
-      action={{
-        label: t('trips.report.title'),
-        onPress: () => navigation.navigate('ReportProblem', { tripRef }),
-      }}
+      action={{ label: t('trips.report.title'), onPress: onReport }}
     />
   );
 }

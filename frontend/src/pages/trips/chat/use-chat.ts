@@ -1,29 +1,42 @@
 import type { Chat, Message } from '@humraah/contract';
-import { useIsFocused } from '@react-navigation/native';
-import { focusManager } from '@tanstack/react-query';
+import { useIsFocused, useNavigation } from '@react-navigation/native';
+import { focusManager, type UseQueryResult } from '@tanstack/react-query';
 import { useEffect, useSyncExternalStore } from 'react';
 
-import { markChatRead, useMessages } from '@/api/chat';
+import { markChatRead, useChat, useMessages } from '@/api/chat';
 import { useIsOnline } from '@/api/connection';
-import type { PagedList } from '@/api/paged-query';
+import { loadMore, type PagedList } from '@/api/paged-query';
 import { dismissChatAlert } from '@/features/notifications/receive';
 import { useOutbox, type OutgoingMessage } from '@/features/chat/chat-outbox';
 
-interface Thread {
+export interface ChatState {
+  query: UseQueryResult<Chat>;
   history: PagedList<Message>;
-  /** Newest first: what is still on its way, then what the server has. */
+  /** The newest comes first, so unsent messages come before those that the server has. */
   entries: (Message | OutgoingMessage)[];
+  loadOlder: () => void;
+  reportProblem: () => void;
 }
 
-export function useThread(tripRef: string, chat: Chat): Thread {
+export function useChatPage(tripRef: string): ChatState {
+  const navigation = useNavigation();
+  const query = useChat(tripRef);
+  const chat = query.data;
   const history = useMessages(tripRef);
   const sent = history.data ?? [];
   const unsent = useOutbox(({ messages }) => messages)
-    .filter((message) => message.tripRef === tripRef && message.recipientId === chat.otherUser?.id)
+    .filter((message) => message.tripRef === tripRef && message.recipientId === chat?.otherUser?.id)
     .filter(({ clientId }) => !sent.some((message) => message.clientId === clientId));
 
-  useMarkAsRead(tripRef, chat.unreadCount, sent[0]?.id);
-  return { history, entries: [...unsent.reverse(), ...sent] };
+  useMarkAsRead(tripRef, chat?.unreadCount ?? 0, sent[0]?.id);
+
+  return {
+    query,
+    history,
+    entries: [...unsent.reverse(), ...sent],
+    loadOlder: () => loadMore(history),
+    reportProblem: () => navigation.navigate('ReportProblem', { tripRef }),
+  };
 }
 
 function useMarkAsRead(tripRef: string, unreadCount: number, newestId: string | undefined): void {

@@ -20,8 +20,8 @@ export const SUBJECT_ICONS: Record<Subject, LucideIcon> = {
   support: Headset,
 };
 
-/** What each kind is about, and whether it is good news. */
-export const SIGNS: Record<NotificationKind, [Subject, Tone]> = {
+/** Gives each kind of notification a subject, which picks its icon, and a tone for its colour. */
+export const CATEGORIES: Record<NotificationKind, [Subject, Tone]> = {
   driver_assigned: ['taxi', 'info'],
   driver_arriving: ['taxi', 'info'],
   driver_cancelled: ['taxi', 'warning'],

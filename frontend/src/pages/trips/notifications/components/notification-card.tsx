@@ -6,7 +6,7 @@ import { t } from '@/i18n';
 import { formatAgo } from '@/i18n/format';
 import { wordNotification } from '@/features/notifications/wording';
 import { useStyles } from '../notifications.style';
-import { SIGNS, SUBJECT_ICONS } from '../categories';
+import { CATEGORIES, SUBJECT_ICONS } from '../categories';
 
 interface NotificationCardProps {
   notification: AppNotification;
@@ -16,7 +16,7 @@ interface NotificationCardProps {
 export function NotificationCard({ notification, onPress }: NotificationCardProps): ReactElement {
   const styles = useStyles();
   const { title, body } = wordNotification(notification);
-  const [subject, tone] = SIGNS[notification.kind];
+  const [subject, tone] = CATEGORIES[notification.kind];
   const isUnread = notification.readAt === null;
   const ago = formatAgo(notification.createdAt);
   const spoken = [isUnread && t('notifications.unread'), title, body, ago]

@@ -9,7 +9,9 @@ import { listTravelledStops } from '@/features/taxi/travelled-stops';
 import { TripStatusTag } from '@/features/trips';
 import { t } from '@/i18n';
 import { formatDay, formatDistance, formatDuration, formatTime } from '@/i18n/format';
-import { MAP_HEIGHT, useStyles } from '../trip-detail.style';
+import { makeStyles } from '@/theme';
+
+const MAP_HEIGHT = 180;
 
 export function JourneyCard({ trip }: { trip: TaxiTrip }): ReactElement {
   const styles = useStyles();
@@ -56,3 +58,7 @@ function describeArrival(trip: TaxiTrip, stopIdx: number): string | undefined {
   const time = formatTime(at);
   return status === 'scheduled' ? t('trips.detail.about', { time }) : time;
 }
+
+const useStyles = makeStyles(({ spacing }) => ({
+  journey: { padding: spacing.lg, gap: spacing.md },
+}));

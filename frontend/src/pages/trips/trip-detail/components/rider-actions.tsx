@@ -3,7 +3,7 @@ import { useState, type ReactElement } from 'react';
 
 import { Button, Row } from '@/components';
 import { CancelSheet } from '@/features/taxi/cancel-sheet';
-import { openQuote, openQuoteToChange } from '@/features/taxi/open-quote';
+import { openQuote, openQuoteForReturn, openQuoteToChange } from '@/features/taxi/open-quote';
 import { t } from '@/i18n';
 
 export function RiderActions({ trip }: { trip: TaxiTrip }): ReactElement {
@@ -31,7 +31,7 @@ export function RiderActions({ trip }: { trip: TaxiTrip }): ReactElement {
           grow
           variant="secondary"
           label={t('trips.detail.bookReturn')}
-          onPress={() => openQuote({ stops: [...stops].reverse(), vehicleClass })}
+          onPress={() => openQuoteForReturn(trip)}
         />
       )}
       <Button

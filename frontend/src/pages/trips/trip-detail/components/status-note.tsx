@@ -12,7 +12,7 @@ interface StatusNoteProps {
   role: 'rider' | 'driver';
 }
 
-/** What happens next to a scheduled trip, or why a trip never ran. */
+/** Says what happens next to a scheduled trip, or why a trip never ran. */
 export function StatusNote({ trip, role }: StatusNoteProps): ReactElement | null {
   const { status, dispatchAt, cancellation, endedAt } = trip;
   if (dispatchAt) {

@@ -1,18 +1,19 @@
 import type { TaxiTrip } from '@humraah/contract';
+import UserRoundX from 'lucide-react-native/icons/user-round-x';
 import { useState, type ReactElement } from 'react';
 
 import { useChat } from '@/api/chat';
 import { refreshQueries } from '@/api/query-client';
 import { useRating } from '@/api/trips';
-import { Card, DetailRow, Screen } from '@/components';
+import { Card, DetailRow, Notice, Screen } from '@/components';
 import { PaymentPanel } from '@/features/money';
 import { isUnsettled } from '@/features/money/bills';
 import { FareLines } from '@/features/taxi/fare-lines';
 import { ChatButton, PersonRow, RatingCard, ReportsSection, ShareButton } from '@/features/trips';
 import { ShareTaxiReceipt } from '@/features/taxi/share-taxi-receipt';
+import { firstNameOf } from '@/features/trips/names';
 import { t } from '@/i18n';
 import { JourneyCard } from './journey-card';
-import { LostDrivers } from './lost-drivers';
 import { RiderActions } from './rider-actions';
 import { StatusNote } from './status-note';
 
@@ -21,7 +22,7 @@ interface TaxiDetailProps {
   role: 'rider' | 'driver';
 }
 
-/** A taxi trip that is scheduled or over. What is left to do on it comes first. */
+/** Shows a taxi trip that is scheduled or over. A payment or rating that is due comes first. */
 export function TaxiDetail({ trip, role }: TaxiDetailProps): ReactElement {
   const isScheduled = trip.status === 'scheduled';
   const isUnpaid = trip.payments.some(isUnsettled);
@@ -63,7 +64,7 @@ export function TaxiDetail({ trip, role }: TaxiDetailProps): ReactElement {
   );
 }
 
-/** Stays true once the rating is given, so that its card does not jump away under the thumb. */
+/** The result stays true after the rating is sent, so that its card does not move on the screen. */
 function useCameToRate(tripRef: string): boolean {
   const canRate = useRating(tripRef).data?.canRate ?? false;
   const [cameToRate, setCameToRate] = useState(canRate);
@@ -85,4 +86,16 @@ function OtherSide({ trip, role }: TaxiDetailProps): ReactElement | null {
       )}
     </Card>
   );
+}
+
+function LostDrivers({ trip }: { trip: TaxiTrip }): ReactElement[] {
+  return trip.lostDrivers.map(({ name, reason }, idx) => (
+    <Notice
+      key={idx}
+      tone="neutral"
+      icon={UserRoundX}
+      title={t('trips.detail.lostDriver', { name: firstNameOf(name) || t('trips.detail.aDriver') })}
+      message={t(`trips.detail.reason.${reason}`)}
+    />
+  ));
 }

@@ -64,7 +64,7 @@ export function TripCard({ trip }: { trip: TripSummary }): ReactElement {
           </View>
           <Column grow>
             <Text variant="label" color="heading" numberOfLines={1}>
-              {describeCompany(trip)}
+              {describeOtherSide(trip)}
             </Text>
             <Text variant="caption" numberOfLines={1}>
               {listFacts(trip).join(' · ')}
@@ -72,7 +72,7 @@ export function TripCard({ trip }: { trip: TripSummary }): ReactElement {
           </Column>
           {trip.amountPaise > 0 && <Text variant="title">{formatRupees(trip.amountPaise)}</Text>}
         </Row>
-        <TakenBack trip={trip} />
+        <RefundTags trip={trip} />
       </View>
       {nextAction && (
         <Row gap="sm" style={styles.action}>
@@ -89,7 +89,7 @@ export function TripCard({ trip }: { trip: TripSummary }): ReactElement {
   );
 }
 
-function TakenBack({ trip }: { trip: TripSummary }): ReactElement | null {
+function RefundTags({ trip }: { trip: TripSummary }): ReactElement | null {
   const { refundedPaise, waivedPaise } = trip;
   if (!refundedPaise && !waivedPaise) return null;
   return (
@@ -107,7 +107,7 @@ function TakenBack({ trip }: { trip: TripSummary }): ReactElement | null {
   );
 }
 
-function describeCompany({ otherUser, role, seats, vehicleClass }: TripSummary): string {
+function describeOtherSide({ otherUser, role, seats, vehicleClass }: TripSummary): string {
   if (otherUser) return nameOf(otherUser);
   if (role !== 'host') return t(`common.vehicleClass.${vehicleClass}`);
   return seats ? t('trips.seatsBooked', { count: seats }) : t('trips.noSeatsBooked');
