@@ -24,12 +24,13 @@ export function useHome(): Home {
   const here = useCurrentLocation();
   const lastPlace = useRecentPlaces()[0];
   const [scheduledAt, setScheduledAt] = useState<string | null>(null);
-  // The map moves for each new object, so a copy of the position brings it back after a drag.
+  // The map recentres whenever `centre` is a new object, so recentring hands it a copy of the
+  // position.
   const [recentred, setRecentred] = useState<{ of: LatLon; copy: LatLon }>();
   const { position, place: pickup = null } = here;
 
   useEffect(() => {
-    void askTheFirstTime();
+    void askForLocationIfNeverAsked();
   }, []);
 
   function search(focus: 'pickup' | 'dropoff', dropOff: Place | null = null): void {
@@ -55,7 +56,7 @@ export function useHome(): Home {
   };
 }
 
-async function askTheFirstTime(): Promise<void> {
+async function askForLocationIfNeverAsked(): Promise<void> {
   const { status } = await device().location.getForegroundPermission();
   if (status === 'undetermined') await askForLocation();
 }

@@ -1,6 +1,6 @@
 import Plus from 'lucide-react-native/icons/plus';
-import { useEffect, useRef, type ReactElement } from 'react';
-import { View, type ScrollView } from 'react-native';
+import type { ReactElement } from 'react';
+import { View } from 'react-native';
 
 import { Button, Card, Chip, Column, Row, Screen, stopKindAt } from '@/components';
 import { PlaceChoices } from '@/features/places/place-choices';
@@ -8,7 +8,6 @@ import { RouteMap } from '@/features/places/route-map';
 import { PickupTimeChip } from '@/features/taxi/pickup-time-chip';
 import { t } from '@/i18n';
 import type { ScreenProps } from '@/router/routes';
-import { editDraft, routeOf, useBookingDraft } from '@/store/booking-store';
 import { StopRow } from './components/stop-row';
 import { useStyles } from './place-search.style';
 import { usePlaceSearch } from './use-place-search';
@@ -17,21 +16,14 @@ const MAP_HEIGHT = 280;
 
 export function PlaceSearchPage({ route: { params } }: ScreenProps<'PlaceSearch'>): ReactElement {
   const styles = useStyles();
-  const search = usePlaceSearch(params?.focus);
-  const scheduledAt = useBookingDraft((draft) => draft.scheduledAt);
-  const { stops, activeIdx, typed } = search;
-  const route = routeOf(stops);
+  const { scrollRef, ...search } = usePlaceSearch(params?.focus);
+  const { stops, route, activeIdx, typed } = search;
   // A long list of stops would push the matches under the keyboard.
   const showsOnlyActive = typed !== '' && stops.length > 2;
 
-  const scroll = useRef<ScrollView>(null);
-  useEffect(() => {
-    scroll.current?.scrollTo({ y: 0, animated: false });
-  }, [stops]);
-
   return (
     <Screen
-      scrollRef={scroll}
+      scrollRef={scrollRef}
       title={t('taxi.stops.title')}
       padded={false}
       footer={
@@ -49,10 +41,7 @@ export function PlaceSearchPage({ route: { params } }: ScreenProps<'PlaceSearch'
         )}
         {!typed && (
           <Row wrap style={styles.options}>
-            <PickupTimeChip
-              scheduledAt={scheduledAt}
-              onChange={(chosen) => editDraft({ scheduledAt: chosen })}
-            />
+            <PickupTimeChip scheduledAt={search.scheduledAt} onChange={search.setScheduledAt} />
             {search.canAddStop && (
               <Chip icon={Plus} label={t('taxi.stops.add')} onPress={search.addStop} />
             )}

@@ -1,6 +1,7 @@
 import { MAX_STOPS_BETWEEN, type Place } from '@humraah/contract';
 import { useNavigation } from '@react-navigation/native';
-import { useEffect, useEffectEvent, useState } from 'react';
+import { useEffect, useEffectEvent, useRef, useState, type Ref } from 'react';
+import type { ScrollView } from 'react-native';
 
 import { useCurrentLocation, type CurrentLocation } from '@/features/places/use-current-location';
 import { editDraft, routeOf, useBookingDraft, type BookingDraft } from '@/store/booking-store';
@@ -10,10 +11,14 @@ type Stops = BookingDraft['stops'];
 export interface PlaceSearch {
   here: CurrentLocation;
   stops: Stops;
-  /** The stop that is being chosen, if any. */
+  /** This holds the same stops once none of them is blank. */
+  route: Place[] | null;
+  scheduledAt: string | null;
+  /** This is the index of the stop that the rider is choosing, if there is one. */
   activeIdx: number | null;
   typed: string;
   canAddStop: boolean;
+  setScheduledAt: (scheduledAt: string | null) => void;
   setTyped: (typed: string) => void;
   activate: (idx: number) => void;
   choose: (place: Place) => void;
@@ -23,21 +28,25 @@ export interface PlaceSearch {
   showFares: (route: Place[]) => void;
 }
 
-function firstBlankOf(stops: Stops): number | null {
+function findFirstBlankIdx(stops: Stops): number | null {
   return stops.includes(null) ? stops.indexOf(null) : null;
 }
 
-export function usePlaceSearch(focus?: 'pickup' | 'dropoff'): PlaceSearch {
+export function usePlaceSearch(
+  focus?: 'pickup' | 'dropoff',
+): PlaceSearch & { scrollRef: Ref<ScrollView> } {
   const navigation = useNavigation();
   const here = useCurrentLocation();
   const stops = useBookingDraft((draft) => draft.stops);
+  const scheduledAt = useBookingDraft((draft) => draft.scheduledAt);
+  const scrollRef = useRef<ScrollView>(null);
   const [typed, setTyped] = useState('');
   const [tappedIdx, setTappedIdx] = useState(() => {
     if (focus === 'pickup' && stops[0]) return 0;
-    // A pickup that the phone is still finding need not be typed.
+    // The pickup fills in by itself once the phone is located, so the drop-off gets the focus.
     return focus === 'dropoff' && here.status === 'locating' ? stops.length - 1 : null;
   });
-  const activeIdx = tappedIdx ?? firstBlankOf(stops);
+  const activeIdx = tappedIdx ?? findFirstBlankIdx(stops);
 
   function activate(idx: number | null): void {
     setTyped('');
@@ -57,7 +66,7 @@ export function usePlaceSearch(focus?: 'pickup' | 'dropoff'): PlaceSearch {
   function choose(place: Place): void {
     const next = stops.map((stop, idx) => (idx === activeIdx ? place : stop));
     const route = routeOf(next);
-    // With stops on the way, the rider gets to check their order first.
+    // A route with stops in between stays on this screen, so that the rider can check their order.
     if (route && next.length === 2) showFares(route);
     else setStops(next);
   }
@@ -71,12 +80,20 @@ export function usePlaceSearch(focus?: 'pickup' | 'dropoff'): PlaceSearch {
     if (here.status === 'found') fillBlankPickup();
   }, [here.status]);
 
+  useEffect(() => {
+    scrollRef.current?.scrollTo({ y: 0, animated: false });
+  }, [stops]);
+
   return {
+    scrollRef,
     here,
     stops,
+    route: routeOf(stops),
+    scheduledAt,
     activeIdx,
     typed,
     canAddStop: stops.length < MAX_STOPS_BETWEEN + 2,
+    setScheduledAt: (chosen) => editDraft({ scheduledAt: chosen }),
     setTyped,
     activate,
     choose,

@@ -7,15 +7,15 @@ import { useQuote, useUpdatedQuote } from '@/api/taxi';
 
 const CHECK_EVERY_MS = 1000;
 
-interface FreshQuote {
+export interface FreshQuote {
   query: UseQueryResult<Quote>;
-  /** Undefined while there is none to show, also when an expired one could not be renewed. */
+  /** This is undefined while loading, and after an expired quote could not be renewed. */
   quote: Quote | undefined;
   wasRenewed: boolean;
   renew: () => void;
 }
 
-/** A quote that is replaced when it expires. Renewing never books: the rider sees the fare first. */
+/** Fetches a quote and replaces it when it expires. The rider must confirm the new fare. */
 export function useFreshQuote(stops: Place[], scheduledAt: string | null): FreshQuote {
   const query = useQuote(stops, scheduledAt);
   const [renewedId, setRenewedId] = useState<string>();
@@ -29,7 +29,7 @@ export function useFreshQuote(stops: Place[], scheduledAt: string | null): Fresh
     if (quote && query.fetchStatus === 'idle' && new Date(quote.expiresAt) <= serverNow()) renew();
   });
   useEffect(() => {
-    // One long timer would run late after the phone had slept.
+    // Timers pause while the phone sleeps, so a single timeout for the expiry would fire late.
     const timer = setInterval(() => renewIfExpired(), CHECK_EVERY_MS);
     return () => clearInterval(timer);
   }, []);

@@ -1,23 +1,75 @@
-import type { TaxiOrder, TaxiTrip } from '@humraah/contract';
-import { StackActions } from '@react-navigation/native';
+import type { Place, TaxiOrder, TaxiTrip } from '@humraah/contract';
+import { StackActions, useNavigation } from '@react-navigation/native';
 import type { UseMutationResult } from '@tanstack/react-query';
 
 import { api } from '@/api/api';
 import { isRefusal } from '@/api/api-error';
+import { useRules } from '@/api/config';
+import { useIsOnline } from '@/api/connection';
 import { showFailure } from '@/api/describe-failure';
 import { setTaxiTrip } from '@/api/taxi';
 import { useAction } from '@/api/use-action';
 import { device } from '@/device/current';
+import { usePaymentChoice } from '@/features/money';
 import { navigationRef } from '@/router/navigation-ref';
-import { useBookingDraft } from '@/store/booking-store';
+import type { ScreenProps } from '@/router/routes';
+import { editDraft, useBookingDraft, type BookingDraft } from '@/store/booking-store';
+import { useFreshQuote, type FreshQuote } from './use-fresh-quote';
 
-/** Books an order, or moves the scheduled trip that the draft is changing to it. */
-export function useBookTaxi(
-  onQuoteExpired: () => void,
-): UseMutationResult<TaxiTrip, Error, TaxiOrder> {
+export interface QuoteState extends Omit<FreshQuote, 'renew'> {
+  draft: BookingDraft;
+  farePaise: number;
+  duesPaise: number;
+  owesTooMuch: boolean;
+  payment: ReturnType<typeof usePaymentChoice>;
+  isOnline: boolean;
+  isBooking: boolean;
+  editDraft: (changes: Partial<BookingDraft>) => void;
+  editRoute: () => void;
+  book: () => void;
+}
+
+export function useQuotePage(stops: Place[]): QuoteState {
+  const navigation = useNavigation<ScreenProps<'Quote'>['navigation']>();
+  const isOnline = useIsOnline();
+  const { maxDuesPaise } = useRules().wallet;
+  const draft = useBookingDraft();
+  const { scheduledAt, vehicleClass, pickupNote } = draft;
+  const { query, quote, wasRenewed, renew } = useFreshQuote(stops, scheduledAt);
+  const farePaise =
+    quote?.fares.find((fare) => fare.vehicleClass === vehicleClass)?.fareEstimatePaise ?? 0;
+  const duesPaise = quote?.duesPaise ?? 0;
+  const payment = usePaymentChoice(farePaise, draft.payment ?? undefined, duesPaise);
+  const booking = useBookTaxi(renew);
+
+  function book(): void {
+    if (!quote) return;
+    if (!payment.isReady) return payment.open();
+    booking.mutate({ quoteId: quote.id, vehicleClass, pickupNote, ...payment.choice });
+  }
+
+  return {
+    query,
+    quote,
+    wasRenewed,
+    draft,
+    farePaise,
+    duesPaise,
+    owesTooMuch: duesPaise > maxDuesPaise,
+    payment,
+    isOnline,
+    isBooking: booking.isPending,
+    editDraft,
+    editRoute: () => navigation.popTo('PlaceSearch'),
+    book,
+  };
+}
+
+/** Books a new trip or, if the draft came from a scheduled trip, saves the changes to that trip. */
+function useBookTaxi(onQuoteExpired: () => void): UseMutationResult<TaxiTrip, Error, TaxiOrder> {
   const changingId = useBookingDraft((draft) => draft.changingId);
 
-  function explain(error: Error): void {
+  function handleError(error: Error): void {
     if (isRefusal(error, 'quote_expired')) onQuoteExpired();
     else showFailure(error);
   }
@@ -25,14 +77,14 @@ export function useBookTaxi(
   return useAction(
     (order: TaxiOrder) =>
       changingId ? api.changeTaxiTrip({ ...order, id: changingId }) : api.bookTaxi(order),
-    { onSuccess: showBookedTrip, onError: explain },
+    { onSuccess: showBookedTrip, onError: handleError },
   );
 }
 
 function showBookedTrip(trip: TaxiTrip): void {
   setTaxiTrip(trip);
   device().haptics.play('success');
-  // The way back from the trip must not lead into its finished booking.
+  // The booking screens are removed first, so that Back from the trip goes to the tabs.
   navigationRef.dispatch(StackActions.popTo('Tabs'));
   navigationRef.navigate('TaxiTrip', { tripId: trip.id });
 }

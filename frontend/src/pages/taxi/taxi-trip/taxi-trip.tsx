@@ -1,7 +1,5 @@
-import { useIsFocused } from '@react-navigation/native';
-import { useEffect, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 
-import { useTaxiTrip } from '@/api/taxi';
 import { Screen, SkeletonList } from '@/components';
 import { QueryView } from '@/features/server-data/query-view';
 import { t } from '@/i18n';
@@ -11,36 +9,36 @@ import { LiveTrip } from './components/live-trip';
 import { NoDriver } from './components/no-driver';
 import { Scheduled } from './components/scheduled';
 import { Searching } from './components/searching';
+import { useTaxiTripPage } from './use-taxi-trip';
 
-/** A taxi trip as its rider sees it. The server's status alone decides which step shows. */
-export function TaxiTripPage({ navigation, route }: ScreenProps<'TaxiTrip'>): ReactElement {
-  const { tripId } = route.params;
-  const query = useTaxiTrip(tripId);
-  const trip = query.data;
-
-  // A rider who is in the chat when the trip ends gets the receipt on coming back.
-  const isDueReceipt = useIsFocused() && trip?.status === 'completed';
-  useEffect(() => {
-    if (isDueReceipt) navigation.replace('Receipt', { tripId });
-  }, [isDueReceipt, navigation, tripId]);
+/** Shows a taxi trip to its rider. The trip's status on the server decides which step is drawn. */
+export function TaxiTripPage({ route }: ScreenProps<'TaxiTrip'>): ReactElement {
+  const page = useTaxiTripPage(route.params.tripId);
+  const trip = page.query.data;
 
   switch (trip?.status) {
     case 'scheduled':
-      return <Scheduled trip={trip} />;
+      return <Scheduled trip={trip} onChange={page.changeScheduled} onDone={page.close} />;
     case 'requested':
-      return <Searching trip={trip} />;
+      return (
+        <Searching
+          trip={trip}
+          isSwitchingClass={page.isSwitchingClass}
+          onSwitchClass={page.switchClass}
+        />
+      );
     case 'no_driver':
-      return <NoDriver trip={trip} />;
+      return <NoDriver trip={trip} onBookAgain={page.bookAgain} />;
     case 'assigned':
     case 'arriving':
     case 'in_progress':
       return <LiveTrip key={trip.driverId} trip={trip} />;
     case 'cancelled':
-      return <Cancelled trip={trip} />;
+      return <Cancelled trip={trip} onBookAgain={page.bookAgain} onDone={page.close} />;
     default:
       return (
         <Screen title={t('taxi.trip.title')}>
-          <QueryView query={query}>{() => <SkeletonList />}</QueryView>
+          <QueryView query={page.query}>{() => <SkeletonList />}</QueryView>
         </Screen>
       );
   }

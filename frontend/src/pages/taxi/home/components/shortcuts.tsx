@@ -13,7 +13,7 @@ import { t } from '@/i18n';
 import { useStyles } from '../home.style';
 
 const RECENT_PLACES_SHOWN = 2;
-/** Nobody needs a taxi to where they are standing. */
+/** A place this close to the pickup is left out, because the rider is already there. */
 const ALREADY_THERE_M = 150;
 
 interface ShortcutsProps {
@@ -21,7 +21,7 @@ interface ShortcutsProps {
   onChoose: (dropOff: Place) => void;
 }
 
-/** Saved and recent places, each one tap from its fare. */
+/** Lists saved and recent places. A tap on one opens its quote. */
 export function Shortcuts({ pickup, onChoose }: ShortcutsProps): ReactElement {
   const styles = useStyles();
   const navigation = useNavigation();

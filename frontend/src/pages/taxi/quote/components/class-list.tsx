@@ -2,12 +2,11 @@ import { formatRupees, type Quote, type VehicleClass } from '@humraah/contract';
 import type { ReactElement } from 'react';
 import { useWindowDimensions } from 'react-native';
 
-import { CarFromSide, ChoiceRow, Column, Row, Skeleton, Text } from '@/components';
-import { describeClass } from '@/features/taxi/describe-class';
+import { CarFromSide, ChoiceRow, Column, Row, Skeleton, Text, Touchable } from '@/components';
+import { describeCapacity, describeClass, describeWait } from '@/features/taxi/describe-class';
 import { t } from '@/i18n';
 import { formatDistance, formatDuration } from '@/i18n/format';
 import { useStyles } from '../quote.style';
-import { ClassTile, type ClassChoiceProps } from './class-tile';
 
 /** On a shorter screen the classes stand side by side, which leaves room for the map. */
 const HEIGHT_FOR_ROWS = 760;
@@ -46,6 +45,36 @@ export function ClassList({ quote, chosen, onChoose }: ClassListProps): ReactEle
         ))}
       </Choices>
     </Column>
+  );
+}
+
+interface ClassChoiceProps {
+  fare: Quote['fares'][number];
+  isForLater: boolean;
+  selected: boolean;
+  onPress: () => void;
+}
+
+function ClassTile({ fare, isForLater, selected, onPress }: ClassChoiceProps): ReactElement {
+  const styles = useStyles();
+  return (
+    <Touchable
+      accessibilityRole="radio"
+      aria-checked={selected}
+      onPress={onPress}
+      style={[styles.tile, selected && styles.selectedTile]}
+    >
+      <CarFromSide vehicleClass={fare.vehicleClass} width={56} />
+      <Text variant="label" weight="semibold" color="heading">
+        {t(`common.vehicleClass.${fare.vehicleClass}`)}
+      </Text>
+      <Text variant="title" numberOfLines={1} adjustsFontSizeToFit>
+        {formatRupees(fare.fareEstimatePaise)}
+      </Text>
+      <Text variant="caption" align="center">
+        {isForLater ? describeCapacity(fare) : describeWait(fare)}
+      </Text>
+    </Touchable>
   );
 }
 

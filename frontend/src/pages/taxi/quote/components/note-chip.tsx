@@ -8,12 +8,12 @@ import { t } from '@/i18n';
 
 interface NoteChipProps {
   note: string;
-  /** Only the icon, to leave room for its neighbours. */
+  /** Shows only the icon, which leaves room for the other chips. */
   compact: boolean;
   onChange: (note: string) => void;
 }
 
-/** Every letter goes straight into the draft, so closing the sheet loses nothing. */
+/** The note is saved to the draft as it is typed, so closing the sheet loses nothing. */
 export function NoteChip({ note, compact, onChange }: NoteChipProps): ReactElement {
   const [isOpen, setIsOpen] = useState(false);
   const open = (): void => setIsOpen(true);
@@ -45,7 +45,8 @@ interface NoteFieldProps {
   onSubmit: () => void;
 }
 
-// A sheet gets new props a render late, which would make the cursor jump, so the text is held here.
+// The field keeps its own copy of the text. A sheet gets new props one render late, which would
+// make the cursor jump.
 function NoteField({ initial, onChange, onSubmit }: NoteFieldProps): ReactElement {
   const [text, setText] = useState(initial);
   return (

@@ -1,16 +1,19 @@
 import type { TaxiTrip } from '@humraah/contract';
-import { useNavigation } from '@react-navigation/native';
 import CircleX from 'lucide-react-native/icons/circle-x';
 import type { ReactElement } from 'react';
 
 import { Button, Card, Outcome, Row, Screen } from '@/components';
 import { PaymentPanel } from '@/features/money';
 import { t } from '@/i18n';
-import { bookInstead } from '../book-instead';
 import { TripFacts } from './trip-facts';
 
-export function Cancelled({ trip }: { trip: TaxiTrip }): ReactElement {
-  const navigation = useNavigation();
+interface CancelledProps {
+  trip: TaxiTrip;
+  onBookAgain: () => void;
+  onDone: () => void;
+}
+
+export function Cancelled({ trip, onBookAgain, onDone }: CancelledProps): ReactElement {
   return (
     <Screen
       title={t('taxi.trip.title')}
@@ -20,9 +23,9 @@ export function Cancelled({ trip }: { trip: TaxiTrip }): ReactElement {
             grow
             variant="secondary"
             label={t('taxi.cancelled.bookAgain')}
-            onPress={() => bookInstead(trip)}
+            onPress={() => onBookAgain()}
           />
-          <Button grow label={t('common.done')} onPress={navigation.goBack} />
+          <Button grow label={t('common.done')} onPress={onDone} />
         </Row>
       }
     >

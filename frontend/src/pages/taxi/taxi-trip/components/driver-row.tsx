@@ -9,7 +9,7 @@ import { useStyles } from '../taxi-trip.style';
 interface DriverRowProps {
   driver: PublicUser;
   vehicle: Vehicle;
-  /** The rider has still to find the car, so its plate is drawn large. */
+  /** While the rider is looking for the car, its plate is drawn large. */
   isAwaited: boolean;
 }
 

@@ -10,7 +10,7 @@ import { RideProgress } from './ride-progress';
 import { PinLockNotice, StartPin } from './start-pin';
 import { TripActions } from './trip-actions';
 
-/** From a driver's accepting until the drop-off. */
+/** Shows the trip from the moment that a driver accepts it until the drop-off. */
 export function LiveTrip({ trip }: { trip: TaxiTrip }): ReactElement {
   const { id, stops, status, driver, vehicle } = trip;
   const isRiding = status === 'in_progress';
@@ -23,7 +23,7 @@ export function LiveTrip({ trip }: { trip: TaxiTrip }): ReactElement {
       )}
       footer={<TripActions trip={trip} onEnd={askToEnd} />}
     >
-      {isRiding ? <RideProgress trip={trip} onEnd={askToEnd} /> : <Approach trip={trip} />}
+      {isRiding ? <RideProgress trip={trip} onEnd={askToEnd} /> : <BeforePickup trip={trip} />}
       {isRiding && <Divider />}
       {driver && vehicle && <DriverRow driver={driver} vehicle={vehicle} isAwaited={!isRiding} />}
       {isEnding && <EndTripSheet trip={trip} onClose={() => setIsEnding(false)} />}
@@ -31,7 +31,7 @@ export function LiveTrip({ trip }: { trip: TaxiTrip }): ReactElement {
   );
 }
 
-function Approach({ trip }: { trip: TaxiTrip }): ReactElement {
+function BeforePickup({ trip }: { trip: TaxiTrip }): ReactElement {
   const { id, stops, status, pin, pinLockedUntil } = trip;
   return (
     <>

@@ -1,19 +1,23 @@
-import type { TaxiTrip } from '@humraah/contract';
+import type { TaxiTrip, VehicleClass } from '@humraah/contract';
 import SearchX from 'lucide-react-native/icons/search-x';
 import type { ReactElement } from 'react';
 
 import { Button, Card, Outcome, Screen } from '@/components';
 import { TripRail } from '@/features/taxi/trip-rail';
 import { t } from '@/i18n';
-import { bookInstead } from '../book-instead';
 import { Alternatives } from './alternatives';
 
-export function NoDriver({ trip }: { trip: TaxiTrip }): ReactElement {
+interface NoDriverProps {
+  trip: TaxiTrip;
+  onBookAgain: (vehicleClass?: VehicleClass) => void;
+}
+
+export function NoDriver({ trip, onBookAgain }: NoDriverProps): ReactElement {
   const vehicleClass = t(`common.vehicleClass.${trip.vehicleClass}`);
   return (
     <Screen
       title={t('taxi.trip.title')}
-      footer={<Button label={t('common.tryAgain')} onPress={() => bookInstead(trip)} />}
+      footer={<Button label={t('common.tryAgain')} onPress={() => onBookAgain()} />}
     >
       <Outcome
         icon={SearchX}
@@ -21,7 +25,7 @@ export function NoDriver({ trip }: { trip: TaxiTrip }): ReactElement {
         title={t('taxi.noDriver.title')}
         message={t('taxi.noDriver.body', { vehicleClass })}
       />
-      <Alternatives trip={trip} onChoose={(other) => bookInstead(trip, other)} />
+      <Alternatives trip={trip} onChoose={onBookAgain} />
       <Card>
         <TripRail trip={trip} />
       </Card>

@@ -15,13 +15,13 @@ interface RideProgressProps {
   onEnd: () => void;
 }
 
-/** The way that is left or, once the meter has stopped by itself, whether the trip is over. */
+/** Shows the arrival times or, once the meter has stopped by itself, asks if the trip is over. */
 export function RideProgress({ trip, onEnd }: RideProgressProps): ReactElement {
   if (trip.meterStop) {
     return (
       <>
         <MeterStopped meterStop={trip.meterStop} reader="rider" />
-        <Answers tripId={trip.id} />
+        <MeterStoppedButtons tripId={trip.id} />
       </>
     );
   }
@@ -35,7 +35,7 @@ export function RideProgress({ trip, onEnd }: RideProgressProps): ReactElement {
   );
 }
 
-function Answers({ tripId }: { tripId: string }): ReactElement {
+function MeterStoppedButtons({ tripId }: { tripId: string }): ReactElement {
   const keepRiding = useAction(api.keepRiding, { onSuccess: setTaxiTrip });
   const end = useAction(api.endTaxiTrip, { onSuccess: setTaxiTrip });
   return (

@@ -1,17 +1,20 @@
 import type { TaxiTrip } from '@humraah/contract';
-import { useNavigation } from '@react-navigation/native';
 import CalendarCheck from 'lucide-react-native/icons/calendar-check';
 import { useState, type ReactElement } from 'react';
 
 import { Button, Card, Outcome, Row, Screen } from '@/components';
 import { CancelSheet } from '@/features/taxi/cancel-sheet';
-import { openQuoteToChange } from '@/features/taxi/open-quote';
 import { t } from '@/i18n';
 import { formatDayTime, formatTime } from '@/i18n/format';
 import { TripFacts } from './trip-facts';
 
-export function Scheduled({ trip }: { trip: TaxiTrip }): ReactElement {
-  const navigation = useNavigation();
+interface ScheduledProps {
+  trip: TaxiTrip;
+  onChange: () => void;
+  onDone: () => void;
+}
+
+export function Scheduled({ trip, onChange, onDone }: ScheduledProps): ReactElement {
   const [isCancelling, setIsCancelling] = useState(false);
   const { scheduledAt, dispatchAt } = trip;
   return (
@@ -25,7 +28,7 @@ export function Scheduled({ trip }: { trip: TaxiTrip }): ReactElement {
               variant="secondary"
               size="small"
               label={t('taxi.scheduled.change')}
-              onPress={() => openQuoteToChange(trip)}
+              onPress={onChange}
             />
             <Button
               grow
@@ -35,7 +38,7 @@ export function Scheduled({ trip }: { trip: TaxiTrip }): ReactElement {
               onPress={() => setIsCancelling(true)}
             />
           </Row>
-          <Button label={t('common.done')} onPress={navigation.goBack} />
+          <Button label={t('common.done')} onPress={onDone} />
         </>
       }
     >

@@ -2,9 +2,7 @@ import { formatRupees, type TaxiTrip, type VehicleClass } from '@humraah/contrac
 import { useState, type ReactElement } from 'react';
 import { View } from 'react-native';
 
-import { api } from '@/api/api';
 import { useRules } from '@/api/config';
-import { useAction } from '@/api/use-action';
 import {
   AnnouncedText,
   Button,
@@ -24,17 +22,18 @@ import { DuesLine } from '@/features/taxi/fare-lines';
 import { useSecondsUntil } from '@/hooks/use-seconds-until';
 import { t } from '@/i18n';
 import { formatCountdown } from '@/i18n/format';
-import { bookInstead } from '../book-instead';
 import { useStyles } from '../taxi-trip.style';
 import { Alternatives } from './alternatives';
 
-export function Searching({ trip }: { trip: TaxiTrip }): ReactElement {
-  const { id, stops, search, vehicleClass } = trip;
+interface SearchingProps {
+  trip: TaxiTrip;
+  isSwitchingClass: boolean;
+  onSwitchClass: (vehicleClass: VehicleClass) => void;
+}
+
+export function Searching({ trip, isSwitchingClass, onSwitchClass }: SearchingProps): ReactElement {
+  const { stops, search, vehicleClass } = trip;
   const [isCancelling, setIsCancelling] = useState(false);
-  const switchClass = useAction<VehicleClass>(
-    () => api.cancelTaxiTrip({ id, reason: 'wait_too_long', acceptedFeePaise: 0 }),
-    { onSuccess: (_, other) => bookInstead(trip, other) },
-  );
 
   return (
     <MapScreen
@@ -82,7 +81,7 @@ export function Searching({ trip }: { trip: TaxiTrip }): ReactElement {
           <DuesLine duesPaise={trip.duesPaise} />
         </>
       ) : (
-        <Alternatives trip={trip} disabled={switchClass.isPending} onChoose={switchClass.mutate} />
+        <Alternatives trip={trip} disabled={isSwitchingClass} onChoose={onSwitchClass} />
       )}
       <CancelSheet trip={trip} visible={isCancelling} onClose={() => setIsCancelling(false)} />
     </MapScreen>

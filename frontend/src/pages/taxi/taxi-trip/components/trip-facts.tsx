@@ -11,7 +11,7 @@ interface TripFactsProps {
   rail?: ReactNode;
 }
 
-/** What was booked, and what it costs. */
+/** Lists what was booked and what it costs. */
 export function TripFacts({ trip, rail = <TripRail trip={trip} /> }: TripFactsProps): ReactElement {
   const isOpen = trip.endedAt === null;
   return (

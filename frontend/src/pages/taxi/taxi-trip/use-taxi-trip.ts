@@ -1,0 +1,56 @@
+import type { TaxiTrip, VehicleClass } from '@humraah/contract';
+import { StackActions, useIsFocused, useNavigation } from '@react-navigation/native';
+import type { UseQueryResult } from '@tanstack/react-query';
+import { useEffect } from 'react';
+
+import { api } from '@/api/api';
+import { useTaxiTrip } from '@/api/taxi';
+import { useAction } from '@/api/use-action';
+import { openQuote, openQuoteToChange } from '@/features/taxi/open-quote';
+import { navigationRef } from '@/router/navigation-ref';
+import type { ScreenProps } from '@/router/routes';
+
+interface TaxiTripState {
+  query: UseQueryResult<TaxiTrip>;
+  isSwitchingClass: boolean;
+  /** Cancels the search for a driver, and opens a quote in another class. */
+  switchClass: (vehicleClass: VehicleClass) => void;
+  /** Leaves this trip for a new quote with the same stops, note and payment method. */
+  bookAgain: (vehicleClass?: VehicleClass) => void;
+  changeScheduled: () => void;
+  close: () => void;
+}
+
+export function useTaxiTripPage(id: string): TaxiTripState {
+  const navigation = useNavigation<ScreenProps<'TaxiTrip'>['navigation']>();
+  const query = useTaxiTrip(id);
+  const trip = query.data;
+
+  // The receipt waits for focus, so that it does not interrupt a rider who is in the chat.
+  const shouldOpenReceipt = useIsFocused() && trip?.status === 'completed';
+  useEffect(() => {
+    if (shouldOpenReceipt) navigation.replace('Receipt', { tripId: id });
+  }, [shouldOpenReceipt, navigation, id]);
+
+  function bookAgain(otherClass?: VehicleClass): void {
+    if (!trip) return;
+    const { stops, pickupNote, paymentMethod, cardId } = trip;
+    const vehicleClass = otherClass ?? trip.vehicleClass;
+    navigationRef.dispatch(StackActions.popTo('Tabs'));
+    openQuote({ stops, pickupNote, vehicleClass, payment: { paymentMethod, cardId } });
+  }
+
+  const switchClass = useAction<VehicleClass>(
+    () => api.cancelTaxiTrip({ id, reason: 'wait_too_long', acceptedFeePaise: 0 }),
+    { onSuccess: (_, other) => bookAgain(other) },
+  );
+
+  return {
+    query,
+    isSwitchingClass: switchClass.isPending,
+    switchClass: switchClass.mutate,
+    bookAgain,
+    changeScheduled: () => trip && openQuoteToChange(trip),
+    close: () => navigation.goBack(),
+  };
+}
