@@ -1,33 +1,24 @@
 import type { DriverState } from '@humraah/contract';
-import { useNavigation } from '@react-navigation/native';
-import { useQuery } from '@tanstack/react-query';
 import CarTaxiFront from 'lucide-react-native/icons/car-taxi-front';
 import Power from 'lucide-react-native/icons/power';
 import type { ReactElement } from 'react';
 
-import { useIsOnline } from '@/api/connection';
-import { driverQuery, useFareToCollect } from '@/api/driver';
-import { useMe } from '@/api/me';
 import { Button, EmptyState, MapScreen, Screen } from '@/components';
 import { QueryView } from '@/features/server-data/query-view';
 import { UpiIdNeeded } from '@/features/money/upi-id-sheet';
 import { FareToCollect } from '@/features/driver/fare-to-collect';
 import { OwnCarMap, TrackingReminder } from '@/features/tracking';
 import { t } from '@/i18n';
-import type { ScreenProps } from '@/router/routes';
 import { DutyStatus } from './components/duty-status';
 import { Earnings } from './components/earnings';
 import { NotificationsReminder } from './components/notifications-reminder';
 import { VehicleChoice } from './components/vehicle-choice';
-import { useDuty } from './use-driver-console';
+import { useDriverConsole, type DriverConsole } from './use-driver-console';
 
-export function DriverConsolePage({ navigation }: ScreenProps<'DriverConsole'>): ReactElement {
-  const query = useQuery(driverQuery);
-  const state = query.data;
-  // Someone whose approval lapsed while they were working must still be able to finish and stop.
-  if (state && (state.vehicles.length > 0 || state.online || state.tripId)) {
-    return <Console state={state} />;
-  }
+export function DriverConsolePage(): ReactElement {
+  const page = useDriverConsole();
+  const { query } = page;
+  if (query.data && page.canDrive) return <Console state={query.data} page={page} />;
 
   return (
     <Screen title={t('driver.console.title')}>
@@ -40,7 +31,7 @@ export function DriverConsolePage({ navigation }: ScreenProps<'DriverConsole'>):
             message={t('driver.verify.body')}
             action={{
               label: t('driver.verify.action'),
-              onPress: () => navigation.navigate('Verification'),
+              onPress: page.openVerification,
             }}
           />
         )}
@@ -49,12 +40,7 @@ export function DriverConsolePage({ navigation }: ScreenProps<'DriverConsole'>):
   );
 }
 
-function Console({ state }: { state: DriverState }): ReactElement {
-  const navigation = useNavigation();
-  const hasSignal = useIsOnline();
-  const lacksUpiId = useMe().data?.upiId === null;
-  const duty = useDuty(state);
-  const unmarkedFare = useFareToCollect();
+function Console({ state, page }: { state: DriverState; page: DriverConsole }): ReactElement {
   const { online, tripId, vehicles } = state;
 
   return (
@@ -64,35 +50,32 @@ function Console({ state }: { state: DriverState }): ReactElement {
       footer={
         <>
           {tripId && (
-            <Button
-              label={t('driver.console.backToTrip')}
-              onPress={() => navigation.navigate('DriverTrip', { tripId }, { pop: true })}
-            />
+            <Button label={t('driver.console.backToTrip')} onPress={() => page.openTrip(tripId)} />
           )}
           <Button
             label={t(online ? 'driver.console.goOffline' : 'driver.console.goOnline')}
             icon={Power}
             variant={online || tripId ? 'secondary' : 'primary'}
-            loading={duty.isSwitching}
-            disabled={!hasSignal}
-            onPress={duty.toggle}
+            loading={page.isSwitching}
+            disabled={!page.hasSignal}
+            onPress={page.toggleOnline}
           />
         </>
       }
     >
       <TrackingReminder />
       {online && <NotificationsReminder />}
-      <FareToCollect fare={unmarkedFare} />
-      {!online && lacksUpiId && <UpiIdNeeded message={t('driver.console.noUpiId')} />}
+      <FareToCollect fare={page.fareToCollect} />
+      {!online && page.lacksUpiId && <UpiIdNeeded message={t('driver.console.noUpiId')} />}
       <Earnings />
-      {duty.vehicle && (
+      {page.vehicle && (
         <VehicleChoice
-          vehicle={duty.vehicle}
+          vehicle={page.vehicle}
           choices={online || tripId ? [] : vehicles}
-          onChoose={duty.chooseVehicle}
+          onChoose={page.chooseVehicle}
         />
       )}
-      {duty.permissionSheet}
+      {page.permissionSheet}
     </MapScreen>
   );
 }

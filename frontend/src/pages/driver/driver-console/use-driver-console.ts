@@ -1,28 +1,45 @@
-import type { DriverState, Vehicle } from '@humraah/contract';
+import type { DriverState, Payment, Vehicle } from '@humraah/contract';
+import { useNavigation } from '@react-navigation/native';
+import { useQuery, type UseQueryResult } from '@tanstack/react-query';
 import { useState, type ReactNode } from 'react';
 
+import { useIsOnline } from '@/api/connection';
+import { driverQuery, useFareToCollect } from '@/api/driver';
+import { useMe } from '@/api/me';
 import { emitOnceConnected } from '@/api/socket';
 import { useAction } from '@/api/use-action';
 import { usePrepareToDrive } from '@/features/tracking';
 import { device } from '@/device/current';
 
-interface Duty {
+export interface DriverConsole {
+  query: UseQueryResult<DriverState>;
+  canDrive: boolean;
   vehicle: Vehicle | undefined;
-  chooseVehicle(vehicleId: string): void;
-  toggle(): void;
+  fareToCollect: Payment | undefined;
+  lacksUpiId: boolean;
+  hasSignal: boolean;
   isSwitching: boolean;
   permissionSheet: ReactNode;
+  chooseVehicle: (vehicleId: string) => void;
+  toggleOnline: () => void;
+  openTrip: (tripId: string) => void;
+  openVerification: () => void;
 }
 
-export function useDuty(state: DriverState): Duty {
-  const { vehicles } = state;
-  const [chosenId, setChosenId] = useState(state.vehicleId);
-  const vehicleId = state.online ? state.vehicleId : chosenId;
-  const vehicle = vehicles.find(({ id }) => id === vehicleId) ?? vehicles[0];
+export function useDriverConsole(): DriverConsole {
+  const navigation = useNavigation();
+  const hasSignal = useIsOnline();
+  const me = useMe().data;
+  const fareToCollect = useFareToCollect();
+  const query = useQuery(driverQuery);
+  const { online = false, vehicles = [], vehicleId, tripId } = query.data ?? {};
+  const [chosenId, setChosenId] = useState<string>();
+  const shownId = online ? vehicleId : (chosenId ?? vehicleId);
+  const vehicle = vehicles.find(({ id }) => id === shownId) ?? vehicles[0];
   const { prepare, sheet } = usePrepareToDrive();
 
   const switching = useAction(async () => {
-    if (state.online || !vehicle) return emitOnceConnected('driver:online', { online: false });
+    if (online || !vehicle) return emitOnceConnected('driver:online', { online: false });
 
     const position = await prepare();
     if (!position) return;
@@ -32,10 +49,18 @@ export function useDuty(state: DriverState): Duty {
   });
 
   return {
+    query,
+    // A driver whose approval lapsed at work must still be able to finish and go offline.
+    canDrive: vehicles.length > 0 || online || Boolean(tripId),
     vehicle,
-    chooseVehicle: setChosenId,
-    toggle: () => switching.mutate(),
+    fareToCollect,
+    lacksUpiId: me?.upiId === null,
+    hasSignal,
     isSwitching: switching.isPending,
     permissionSheet: sheet,
+    chooseVehicle: setChosenId,
+    toggleOnline: () => switching.mutate(),
+    openTrip: (id) => navigation.navigate('DriverTrip', { tripId: id }, { pop: true }),
+    openVerification: () => navigation.navigate('Verification'),
   };
 }

@@ -7,7 +7,7 @@ import { t } from '@/i18n';
 import { formatDayTime } from '@/i18n/format';
 import type { ScreenProps } from '@/router/routes';
 
-/** What a driver keeps of a trip that they accepted and then cancelled or lost. */
+/** Shows a driver a trip that they accepted, and then cancelled or had taken away. */
 export function GivenUpTripPage({ route }: ScreenProps<'GivenUpTrip'>): ReactElement {
   const { id, startsAt, stops, otherUser, giveUpReason } = route.params.trip;
   const wasTakenAway = giveUpReason === 'driver_silent' || giveUpReason === 'driver_not_coming';

@@ -18,7 +18,7 @@ function dutyOf({ online, tripId }: DriverState, hasSignal: boolean): keyof type
   return hasSignal ? 'online' : 'noSignal';
 }
 
-/** Green while the driver is working and dark while no request can come, to be read at a glance. */
+/** The banner is green while the driver is working, and dark while no request can reach them. */
 export function DutyStatus({ state }: { state: DriverState }): ReactElement {
   const styles = useStyles();
   const duty = dutyOf(state, useIsOnline());

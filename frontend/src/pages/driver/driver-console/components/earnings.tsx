@@ -10,7 +10,7 @@ import { useStyles } from '../driver-console.style';
 type Period = keyof DriverEarnings;
 
 const PERIODS: Period[] = ['today', 'week'];
-/** What the driver already holds comes first. */
+/** Cash and UPI come first, because the driver already holds that money. */
 const METHODS: PaymentMethod[] = ['cash', 'upi', 'wallet', 'card'];
 
 export function Earnings(): ReactElement {
@@ -19,12 +19,12 @@ export function Earnings(): ReactElement {
   return (
     <Column gap="sm">
       <Tabs tabs={tabs} value={period} onChange={setPeriod} />
-      <Takings period={period} />
+      <PeriodEarnings period={period} />
     </Column>
   );
 }
 
-function Takings({ period }: { period: Period }): ReactElement {
+function PeriodEarnings({ period }: { period: Period }): ReactElement {
   const styles = useStyles();
   const { data, isFetching, refetch } = useEarnings();
   if (!data && isFetching) return <Skeleton height={116} radius={12} />;

@@ -8,7 +8,7 @@ import { device } from '@/device/current';
 import { t } from '@/i18n';
 
 export function NotificationsReminder(): ReactElement | null {
-  // As a query, it is read again when the driver comes back from Settings.
+  // The permission is a query so that it is read again when the driver returns from Settings.
   const { data: permission = 'granted' } = useQuery({
     ...notPersisted,
     queryKey: ['notification-permission'],

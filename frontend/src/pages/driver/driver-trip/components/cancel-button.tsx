@@ -6,19 +6,22 @@ import { api } from '@/api/api';
 import { useAction } from '@/api/use-action';
 import { Button, ChoiceRow, Column, IconButton, Sheet, showToast } from '@/components';
 import { t } from '@/i18n';
-import { useBackToConsole } from '../use-back-to-console';
 
-// A no-show carries a fee, and has a button of its own.
+// A no-show is left out because it charges the rider a fee, and so has a button of its own.
 const REASONS = driverCancelReasons.filter((reason) => reason !== 'rider_no_show');
 
-export function CancelButton({ trip }: { trip: TaxiTrip }): ReactElement {
-  const backToConsole = useBackToConsole();
+interface CancelButtonProps {
+  trip: TaxiTrip;
+  onCancelled: () => void;
+}
+
+export function CancelButton({ trip, onCancelled }: CancelButtonProps): ReactElement {
   const [isAsking, setIsAsking] = useState(false);
   const [chosen, setChosen] = useState<CancelReason>();
   const cancel = useAction(api.cancelTaxiTrip, {
     onSuccess: () => {
       showToast(t('driver.cancel.done'));
-      backToConsole();
+      onCancelled();
     },
   });
 

@@ -4,18 +4,22 @@ import WifiOff from 'lucide-react-native/icons/wifi-off';
 import type { ReactElement } from 'react';
 
 import { useIsOnline } from '@/api/connection';
-import { useAction } from '@/api/use-action';
 import { Button, Card, Column, DetailRow, Divider, Notice, RouteRail, Screen } from '@/components';
 import { Outcome } from '@/components/outcome';
 import { FareLines } from '@/features/taxi/fare-lines';
-import { sendBacklog } from '@/features/tracking';
 import { t } from '@/i18n';
 import { formatTime } from '@/i18n/format';
+import type { StepAction } from '../use-driver-trip';
 
-/** A trip that the driver has ended, until the server has heard of it and made the bill. */
-export function EndPending({ trip, at }: { trip: TaxiTrip; at: string }): ReactElement {
+interface EndPendingProps {
+  trip: TaxiTrip;
+  at: string;
+  send: StepAction;
+}
+
+/** Shows a trip that was ended on this phone, until the server receives that and makes the bill. */
+export function EndPending({ trip, at, send }: EndPendingProps): ReactElement {
   const isOnline = useIsOnline();
-  const send = useAction(sendBacklog);
 
   return (
     <Screen
@@ -26,7 +30,7 @@ export function EndPending({ trip, at }: { trip: TaxiTrip; at: string }): ReactE
             variant="secondary"
             label={t('driver.pending.sendNow')}
             loading={send.isPending}
-            onPress={() => send.mutate()}
+            onPress={send.run}
           />
         )
       }

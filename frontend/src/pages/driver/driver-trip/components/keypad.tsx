@@ -12,7 +12,7 @@ interface KeypadProps {
   disabled: boolean;
 }
 
-/** Larger than the phone's own, for a thumb that reaches to the dashboard. */
+/** The keys are larger than the system keyboard's, because the phone is on the dashboard. */
 export function Keypad({ onDigit, onErase, disabled }: KeypadProps): ReactElement {
   const styles = useStyles();
 

@@ -1,28 +1,28 @@
 import { hasStopsLeft, type TaxiTrip } from '@humraah/contract';
-import { useMutation } from '@tanstack/react-query';
 import Flag from 'lucide-react-native/icons/flag';
 import KeyRound from 'lucide-react-native/icons/key-round';
 import MapPinCheck from 'lucide-react-native/icons/map-pin-check';
 import { useState, type ReactElement } from 'react';
 
-import { api } from '@/api/api';
 import { useIsOnline } from '@/api/connection';
-import { showFailure } from '@/api/describe-failure';
-import { useAction } from '@/api/use-action';
 import { Button, ConfirmDialog, Row, Sheet, Text } from '@/components';
-import { endTrip } from '@/features/tracking';
 import { t } from '@/i18n';
 import { useStyles } from '../driver-trip.style';
+import type { StepActions } from '../use-driver-trip';
 import { PinEntry } from './pin-entry';
 
-interface StepProps {
+interface NextStepProps {
   trip: TaxiTrip;
+  actions: StepActions;
+}
+
+interface StepProps extends NextStepProps {
   disabled: boolean;
 }
 
-/** The one large button that takes the trip to its next step. */
-export function NextStep({ trip }: { trip: TaxiTrip }): ReactElement {
-  const step = { trip, disabled: !useIsOnline() };
+/** Draws the large button that takes the trip to its next step. */
+export function NextStep({ trip, actions }: NextStepProps): ReactElement {
+  const step = { trip, actions, disabled: !useIsOnline() };
   const isOnlyEndLeft = trip.status === 'in_progress' && !hasStopsLeft(trip);
   return (
     <>
@@ -34,23 +34,22 @@ export function NextStep({ trip }: { trip: TaxiTrip }): ReactElement {
       <Row gap="sm" align="stretch">
         {trip.status === 'assigned' && <Arrive {...step} />}
         {trip.status === 'arriving' && <Start {...step} />}
-        {trip.status === 'in_progress' && <End trip={trip} />}
+        {trip.status === 'in_progress' && <End trip={trip} actions={actions} />}
         {trip.status === 'in_progress' && hasStopsLeft(trip) && <ReachStop {...step} />}
       </Row>
     </>
   );
 }
 
-function Arrive({ trip, disabled }: StepProps): ReactElement {
+function Arrive({ actions: { arrive }, disabled }: StepProps): ReactElement {
   const styles = useStyles();
-  const arrive = useAction(api.arriveAtPickup);
   return (
     <Button
       label={t('driver.trip.arrived')}
       icon={MapPinCheck}
       loading={arrive.isPending}
       disabled={disabled}
-      onPress={() => arrive.mutate({ id: trip.id })}
+      onPress={arrive.run}
       grow
       style={styles.mainAction}
     />
@@ -82,30 +81,24 @@ function Start({ trip, disabled }: StepProps): ReactElement {
   );
 }
 
-function ReachStop({ trip, disabled }: StepProps): ReactElement {
+function ReachStop({ trip, actions: { reachStop }, disabled }: StepProps): ReactElement {
   const styles = useStyles();
-  const reach = useAction(api.reachStop);
   return (
     <Button
       label={t('driver.trip.reachedStop', { number: trip.nextStopIdx })}
-      loading={reach.isPending}
+      loading={reachStop.isPending}
       disabled={disabled}
-      onPress={() => reach.mutate({ tripId: trip.id, stopIdx: trip.nextStopIdx })}
+      onPress={reachStop.run}
       grow
       style={styles.mainAction}
     />
   );
 }
 
-function End({ trip }: { trip: TaxiTrip }): ReactElement {
+function End({ trip, actions: { end } }: NextStepProps): ReactElement {
   const styles = useStyles();
   const [isAsking, setIsAsking] = useState(false);
   const isEarly = hasStopsLeft(trip);
-  const end = useMutation({
-    mutationFn: () => endTrip(trip.id),
-    networkMode: 'always',
-    onError: (error) => showFailure(error),
-  });
 
   return (
     <>
@@ -125,7 +118,7 @@ function End({ trip }: { trip: TaxiTrip }): ReactElement {
         confirmLabel={t('driver.end.confirm')}
         cancelLabel={t('driver.end.keepDriving')}
         loading={end.isPending}
-        onConfirm={() => end.mutate()}
+        onConfirm={end.run}
         onCancel={() => setIsAsking(false)}
       />
     </>

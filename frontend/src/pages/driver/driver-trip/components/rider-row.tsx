@@ -7,7 +7,12 @@ import { ChatButton } from '@/features/trips';
 import { t } from '@/i18n';
 import { CancelButton } from './cancel-button';
 
-export function RiderRow({ trip }: { trip: TaxiTrip }): ReactElement {
+interface RiderRowProps {
+  trip: TaxiTrip;
+  onCancelled: () => void;
+}
+
+export function RiderRow({ trip, onCancelled }: RiderRowProps): ReactElement {
   const { rider } = trip;
   const method = t(`common.paymentMethod.${trip.paymentMethod}`);
   return (
@@ -25,7 +30,7 @@ export function RiderRow({ trip }: { trip: TaxiTrip }): ReactElement {
         </Row>
       </Column>
       <ChatButton tripRef={trip.id} compact />
-      {trip.status !== 'in_progress' && <CancelButton trip={trip} />}
+      {trip.status !== 'in_progress' && <CancelButton trip={trip} onCancelled={onCancelled} />}
     </Row>
   );
 }

@@ -5,12 +5,10 @@ import {
   type Payment,
   type TaxiTrip,
 } from '@humraah/contract';
-import { useNavigation } from '@react-navigation/native';
 import Check from 'lucide-react-native/icons/check';
 import X from 'lucide-react-native/icons/x';
 import type { ReactElement } from 'react';
 
-import { useDriverState } from '@/api/driver';
 import { Button, Card, Column, IconTile, RouteRail, Screen, Text } from '@/components';
 import { PaymentPanel } from '@/features/money';
 import { isUnsettled } from '@/features/money/bills';
@@ -20,13 +18,21 @@ import { FareLines } from '@/features/taxi/fare-lines';
 import { listTravelledStops } from '@/features/taxi/travelled-stops';
 import { RatingCard, ReportsSection } from '@/features/trips';
 import { t } from '@/i18n';
-import { useBackToConsole } from '../use-back-to-console';
 
 const WHO_CANCELLED = { rider: 'byRider', driver: 'byDriver', staff: 'byStaff' } as const;
 
-/** The money comes first, and has the screen to itself, since the rider is about to get out. */
-export function TripOver({ trip }: { trip: TaxiTrip }): ReactElement {
-  const leave = useWayOn(trip);
+interface TripOverProps {
+  trip: TaxiTrip;
+  hasNextTrip: boolean;
+  onLeave: () => void;
+}
+
+/** While the fare is uncollected, it is the main action, because the rider is about to get out. */
+export function TripOver({ trip, hasNextTrip, onLeave }: TripOverProps): ReactElement {
+  const leave = {
+    label: t(hasNextTrip ? 'driver.console.backToTrip' : 'driver.over.next'),
+    onPress: onLeave,
+  };
   const { bill, cancellation, payments } = trip;
   const mustCollect = bill !== null && payments.some(isToCollectNow);
 
@@ -59,21 +65,9 @@ export function TripOver({ trip }: { trip: TaxiTrip }): ReactElement {
   );
 }
 
-/** A claim waits for the rider or for staff, so it does not keep the driver here. */
+/** A disputed payment waits for the rider or staff to answer, so the driver is free to leave. */
 function isToCollectNow(payment: Payment): boolean {
   return isUnsettled(payment) && !isUndecidedClaim(paymentStateOf(payment));
-}
-
-/** To the console, unless the driver has already accepted their next trip. */
-function useWayOn({ id }: TaxiTrip): { label: string; onPress: () => void } {
-  const navigation = useNavigation();
-  const backToConsole = useBackToConsole();
-  const tripId = useDriverState().data?.tripId;
-  if (!tripId || tripId === id) return { label: t('driver.over.next'), onPress: backToConsole };
-  return {
-    label: t('driver.console.backToTrip'),
-    onPress: () => navigation.navigate('DriverTrip', { tripId }),
-  };
 }
 
 function describeFee(feePaise: number): string {

@@ -13,7 +13,7 @@ import { t } from '@/i18n';
 import { formatCountdown, formatDistance } from '@/i18n/format';
 import { useStyles } from '../driver-trip.style';
 
-/** How long the driver has waited at the pickup, and when they may give up on the rider. */
+/** Shows how long the driver has waited at the pickup, and when they may report a no-show. */
 export function Waiting({ trip }: { trip: TaxiTrip }): ReactElement {
   const styles = useStyles();
   const { arrivalRadiusM } = useRules().taxi;
@@ -49,7 +49,7 @@ function NoShowButton({ trip }: { trip: TaxiTrip }): ReactElement {
   const fee = formatRupees(useRules().taxi.cancelFeePaise);
   const [isAsking, setIsAsking] = useState(false);
   const cancel = useAction(async () => {
-    // The server judges the wait by the pings that it has.
+    // The server checks the wait against the driver's pings, so the latest ones are sent first.
     await askForFixIfOverdue();
     await flushPings();
     return api.cancelTaxiTrip({ id: trip.id, reason: 'rider_no_show' });
