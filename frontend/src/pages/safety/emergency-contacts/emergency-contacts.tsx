@@ -1,22 +1,20 @@
 import { MAX_EMERGENCY_CONTACTS } from '@humraah/contract';
 import HeartHandshake from 'lucide-react-native/icons/heart-handshake';
-import { useState, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 
-import { useContacts } from '@/api/contacts';
-import { refreshQueries } from '@/api/query-client';
 import { AddButton, EmptyState, MenuGroup, Screen, Text } from '@/components';
 import { QueryView } from '@/features/server-data/query-view';
 import { t } from '@/i18n';
 import { ContactRow } from './components/contact-row';
 import { ContactSheet } from './components/contact-sheet';
+import { useEmergencyContacts } from './use-emergency-contacts';
 
 export function EmergencyContactsPage(): ReactElement {
-  const query = useContacts();
-  const [isAdding, setIsAdding] = useState(false);
+  const { query, isAdding, setIsAdding } = useEmergencyContacts();
   const add = { label: t('profile.contacts.add'), onPress: () => setIsAdding(true) };
 
   return (
-    <Screen title={t('profile.contacts.title')} onRefresh={refreshQueries}>
+    <Screen title={t('profile.contacts.title')} onRefresh={query.refetch}>
       <QueryView query={query}>
         {(contacts) =>
           contacts.length === 0 ? (

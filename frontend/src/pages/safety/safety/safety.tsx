@@ -3,7 +3,7 @@ import MessageSquareText from 'lucide-react-native/icons/message-square-text';
 import Phone from 'lucide-react-native/icons/phone';
 import Share2 from 'lucide-react-native/icons/share-2';
 import UsersRound from 'lucide-react-native/icons/users-round';
-import { useState, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 
 import {
   Card,
@@ -28,11 +28,11 @@ import { useSafety } from './use-safety';
 
 const ADVICE = ['plate', 'pin', 'leave'] as const;
 
-export function SafetyPage({ navigation, route }: ScreenProps<'Safety'>): ReactElement {
+export function SafetyPage({ route }: ScreenProps<'Safety'>): ReactElement {
   const styles = useStyles();
   const { tripRef } = route.params;
-  const { trip, contacts, call112, textContacts } = useSafety(tripRef);
-  const [isSharing, setIsSharing] = useState(false);
+  const { trip, contacts, isSharing, setIsSharing, call112, textContacts, openContacts } =
+    useSafety(tripRef);
   const hasContacts = contacts.length > 0;
   const names = contacts.map(({ name }) => name).join(', ');
 
@@ -70,7 +70,7 @@ export function SafetyPage({ navigation, route }: ScreenProps<'Safety'>): ReactE
         <MenuRow
           icon={UsersRound}
           label={t(hasContacts ? 'trips.safety.contacts' : 'trips.safety.addContacts')}
-          onPress={() => navigation.navigate('EmergencyContacts')}
+          onPress={openContacts}
         />
       </MenuGroup>
 

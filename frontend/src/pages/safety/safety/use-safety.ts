@@ -1,4 +1,6 @@
 import { formatPlate, type EmergencyContact, type TripSummary } from '@humraah/contract';
+import { useNavigation } from '@react-navigation/native';
+import { useState } from 'react';
 
 import { useContacts } from '@/api/contacts';
 import { useLiveTrips, useShareLink, useTrips } from '@/api/trips';
@@ -10,12 +12,17 @@ import { t } from '@/i18n';
 interface Safety {
   trip: TripSummary | undefined;
   contacts: EmergencyContact[];
-  call112(): Promise<void>;
-  textContacts(): Promise<void>;
+  isSharing: boolean;
+  setIsSharing: (isSharing: boolean) => void;
+  call112: () => Promise<void>;
+  textContacts: () => Promise<void>;
+  openContacts: () => void;
 }
 
-/** Nothing here waits for the server: a text goes with whatever the phone knows by then. */
+/** No action waits for the server. The emergency text uses whatever the phone has already loaded. */
 export function useSafety(tripRef: string): Safety {
+  const navigation = useNavigation();
+  const [isSharing, setIsSharing] = useState(false);
   const trips = [...useLiveTrips(), ...(useTrips({ when: 'upcoming' }).data ?? [])];
   const trip = trips.find(({ id }) => id === tripRef);
   const contacts = useContacts().data ?? [];
@@ -29,16 +36,24 @@ export function useSafety(tripRef: string): Safety {
   async function textContacts(): Promise<void> {
     const { links } = device();
     const phones = contacts.map(({ phone }) => phone);
-    const text = wordCallForHelp(trip, url);
+    const text = formatEmergencyText(trip, url);
     if (await links.composeSms(phones, text)) return;
     await links.copy(text);
     showToast(t('trips.safety.cannotText'), { kind: 'error' });
   }
 
-  return { trip, contacts, call112, textContacts };
+  return {
+    trip,
+    contacts,
+    isSharing,
+    setIsSharing,
+    call112,
+    textContacts,
+    openContacts: () => navigation.navigate('EmergencyContacts'),
+  };
 }
 
-function wordCallForHelp(trip: TripSummary | undefined, url: string | undefined): string {
+function formatEmergencyText(trip: TripSummary | undefined, url: string | undefined): string {
   const vehicle = trip?.vehicle;
   const place = trip?.stops.at(-1)?.label;
   const sentences = [

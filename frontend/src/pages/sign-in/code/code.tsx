@@ -2,32 +2,22 @@ import { formatPhone } from '@humraah/contract';
 import type { StackScreenProps } from '@react-navigation/stack';
 import type { ReactElement } from 'react';
 
-import { Button, Column, FieldMessage, Screen } from '@/components';
+import { Button, Column, FieldMessage } from '@/components';
+import { useSecondsUntil } from '@/hooks/use-seconds-until';
 import { t } from '@/i18n';
 import type { SignInParams } from '@/router/routes';
 import { CodeBoxes } from './components/code-boxes';
-import { ResendButton } from './components/resend-button';
-import { StepHeading } from '@/features/sign-in/sign-in-screen';
-import { useStyles } from '@/features/sign-in/sign-in.style';
+import { SignInScreen } from '@/features/sign-in/sign-in-screen';
 import { useCode } from './use-code';
 
 export function CodePage({
   navigation,
   route,
 }: StackScreenProps<SignInParams, 'Code'>): ReactElement {
-  const styles = useStyles();
   const step = useCode(route.params);
   const phone = formatPhone(route.params.phone).replaceAll(' ', '\u00a0');
   return (
-    <Screen
-      contentStyle={styles.form}
-      hero={
-        <StepHeading
-          title={t('signIn.code.title')}
-          subtitle={t('signIn.code.subtitle', { phone })}
-        />
-      }
-    >
+    <SignInScreen title={t('signIn.code.title')} subtitle={t('signIn.code.subtitle', { phone })}>
       <Column gap="sm">
         <CodeBoxes
           key={step.attempt}
@@ -51,6 +41,26 @@ export function CodePage({
           onPress={navigation.goBack}
         />
       </Column>
-    </Screen>
+    </SignInScreen>
+  );
+}
+
+interface ResendButtonProps {
+  resendAt: string;
+  loading: boolean;
+  onPress: () => void;
+}
+
+function ResendButton({ resendAt, ...button }: ResendButtonProps): ReactElement {
+  const seconds = Math.ceil(useSecondsUntil(resendAt));
+  const mustWait = seconds > 0;
+  return (
+    <Button
+      variant="quiet"
+      size="small"
+      label={mustWait ? t('signIn.code.resendIn', { seconds }) : t('signIn.code.resend')}
+      disabled={mustWait}
+      {...button}
+    />
   );
 }

@@ -12,15 +12,15 @@ import { signIn } from '@/store/session-store';
 import { CODE_LENGTH } from './components/code-boxes';
 
 interface CodeStep {
-  /** Goes up whenever the boxes must start empty again. */
+  /** The code boxes use this as their key, so raising it empties them. */
   attempt: number;
   problem: string | undefined;
   resendAt: string;
   isVerifying: boolean;
   isResending: boolean;
-  change(code: string): void;
-  verify(code?: string): void;
-  resend(): void;
+  change: (code: string) => void;
+  verify: (code?: string) => void;
+  resend: () => void;
 }
 
 export function useCode({ phone, resendAt: firstResendAt }: SignInParams['Code']): CodeStep {
@@ -43,7 +43,7 @@ export function useCode({ phone, resendAt: firstResendAt }: SignInParams['Code']
     async (code: string) => signIn(await api.verifyCode({ phone, code })),
     {
       onError: (error) => {
-        // After a lost connection the code may well be right, so it stays for another try.
+        // Only a refused code is cleared. After a lost connection it stays for another try.
         if (isRefusal(error)) startOver();
         setProblem(describeFailure(error));
         device().haptics.play('error');

@@ -6,7 +6,7 @@ import { EmptyState, Screen } from '@/components';
 import { t } from '@/i18n';
 import { restoreSession } from '@/store/session-store';
 
-/** Shown when the app started while the phone's keychain was still locked. */
+/** This screen shows when the app was started while the phone's keychain was still locked. */
 export function LockedPage(): ReactElement {
   useEffect(() => onForeground(restoreSession), []);
   return (

@@ -3,14 +3,14 @@ import OtpTextInput from 'react-native-otp-textinput';
 
 import { t } from '@/i18n';
 import { useTheme } from '@/theme';
-import { useStyles } from '@/features/sign-in/sign-in.style';
+import { useStyles } from '../code.style';
 
 export const CODE_LENGTH = 6;
 
 interface CodeBoxesProps {
   isWrong: boolean;
   onChange: (code: string) => void;
-  /** Called once for each edit that leaves every box filled. */
+  /** This is called once for each edit that leaves every box filled. */
   onComplete: (code: string) => void;
 }
 
@@ -38,7 +38,7 @@ export function CodeBoxes({ isWrong, onChange, onComplete }: CodeBoxesProps): Re
     <OtpTextInput
       ref={boxes}
       inputCount={CODE_LENGTH}
-      // Room for a whole code pasted after a digit.
+      // Each box has room for a whole code that is pasted after a digit.
       maxLength={CODE_LENGTH + 1}
       autoFocus
       autoComplete="one-time-code"

@@ -5,19 +5,19 @@ import type { ReactElement } from 'react';
 
 import { Card, Column, IconTile, Row, Text } from '@/components';
 import { t } from '@/i18n';
-import { useStyles } from '@/features/sign-in/sign-in.style';
+import { useStyles } from '../phone.style';
 
-const PROMISES = [
+const BENEFITS = [
   { name: 'taxi', icon: CarTaxiFront, tone: 'brand' },
   { name: 'carpool', icon: UsersRound, tone: 'dropOff' },
   { name: 'verified', icon: ShieldCheck, tone: 'info' },
 ] as const;
 
-export function Promises(): ReactElement {
+export function Benefits(): ReactElement {
   const styles = useStyles();
   return (
-    <Card style={styles.promises}>
-      {PROMISES.map(({ name, icon, tone }) => (
+    <Card style={styles.benefits}>
+      {BENEFITS.map(({ name, icon, tone }) => (
         <Row key={name} gap="md">
           <IconTile icon={icon} tone={tone} size={44} />
           <Column grow>

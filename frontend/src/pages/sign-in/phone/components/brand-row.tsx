@@ -3,7 +3,7 @@ import type { ReactElement } from 'react';
 
 import { Icon, Mark, Row, Text, Touchable } from '@/components';
 import { chooseLanguage, t, useLanguage } from '@/i18n';
-import { useStyles } from '@/features/sign-in/sign-in.style';
+import { useStyles } from '../phone.style';
 
 export function BrandRow(): ReactElement {
   const styles = useStyles();
