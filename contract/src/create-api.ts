@@ -27,12 +27,12 @@ export type Api = { [Name in EndpointName]: Call<InputOf<Name>, ReplyOf<Name>> }
 
 /** One typed function per endpoint: `api.cancelTaxiTrip({ id, reason })`. */
 export function createApi(
-  send: (request: ApiRequest, endpoint: Endpoint) => Promise<unknown>,
+  send: (request: ApiRequest, endpoint: Endpoint, name: EndpointName) => Promise<unknown>,
 ): Api {
   const calls = Object.entries(endpoints).map(([name, endpoint]) => [
     name,
     (input: object = {}, options: CallOptions = {}): Promise<unknown> =>
-      send(toRequest(endpoint, input, options), endpoint),
+      send(toRequest(endpoint, input, options), endpoint, name as EndpointName),
   ]);
   return Object.fromEntries(calls) as Api;
 }

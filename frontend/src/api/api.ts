@@ -3,15 +3,20 @@ import { attachPhoto, createApi, type Api, type ApiRequest } from '@humraah/cont
 import type { PickedPhoto } from '@/device/device';
 import { NoAnswer } from './api-error';
 import { send, TIMEOUT_MS } from './client';
+import { refreshAfterCall } from './refresh-after-call';
 import { sendOnce } from './send-once';
 
-export const api = createApi((request, { idempotent }) =>
-  idempotent ? sendOnce(request) : send(request),
-);
+/** Has one function for each endpoint. Each call refreshes the queries that it changes. */
+export const api = createApi((request, { idempotent }, name) => {
+  const reply = idempotent ? sendOnce(request) : send(request);
+  return reply.finally(() => refreshAfterCall(name));
+});
 
 /** The same calls with a photo attached: `withPhoto(photo).setPhoto({}, { onUploadProgress })`. */
 export function withPhoto(photo: PickedPhoto): Api {
-  return createApi((request) => upload(attachPhoto(request, photo.appendTo)));
+  return createApi((request, _endpoint, name) =>
+    upload(attachPhoto(request, photo.appendTo)).finally(() => refreshAfterCall(name)),
+  );
 }
 
 /** A photo can take minutes on a weak signal, so it times out only when it stops moving. */

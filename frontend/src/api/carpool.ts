@@ -12,6 +12,7 @@ import { useInfiniteQuery, useQuery, type UseQueryResult } from '@tanstack/react
 import { api } from './api';
 import { pagedQuery, type PagedList } from './paged-query';
 import { LIVE_TRIP_POLL_MS, notPersisted, queryClient } from './query-client';
+import { carpoolKeys } from './query-keys';
 
 /** Where a passenger is going, which may be only a part of a ride. */
 export interface Journey {
@@ -39,41 +40,43 @@ function toQuery({ origin, destination }: Journey): JourneyQuery {
 export function useRideSearch(search: RideSearch): PagedList<MatchedRide> {
   const query = { ...toQuery(search), date: search.date, seats: search.seats };
   return useInfiniteQuery({
-    ...pagedQuery(['ride-search', query], (cursor) => api.searchRides({ ...query, cursor })),
+    ...pagedQuery([...carpoolKeys.search, query], (cursor) =>
+      api.searchRides({ ...query, cursor }),
+    ),
     ...notPersisted,
   });
 }
 
-/** Seats that pass at about this time, the nearest to it first. Null is now. */
+/** Lists rides that pass at about the time `at`, the closest first. A null time means now. */
 export function useSeatSuggestions(journey: Journey, at: string | null): MatchedRide[] {
   const query = { ...toQuery(journey), at: at ?? undefined };
   const suggestions = useQuery({
     ...notPersisted,
-    queryKey: ['seat-suggestions', query],
+    queryKey: [...carpoolKeys.suggestions, query],
     queryFn: () => api.suggestSeats(query),
   });
   return suggestions.data?.items ?? [];
 }
 
-/** With a journey, the ride comes with how that journey fits it. */
+/** Given a journey, the reply also says where that journey joins and leaves the ride. */
 export function useRide(id: string, journey?: Journey): UseQueryResult<CarpoolRide> {
   const query = { id, ...(journey && toQuery(journey)) };
   return useQuery({
     ...(journey && notPersisted),
-    queryKey: ['ride', query],
+    queryKey: [...carpoolKeys.ride, query],
     queryFn: () => api.getRide(query),
   });
 }
 
-/** Lets a ride from a list open at once. */
+/** Caches a ride from the search results, so that its screen opens without loading. */
 export function setMatchedRide(ride: MatchedRide, journey: Journey): void {
-  queryClient.setQueryData(['ride', { id: ride.id, ...toQuery(journey) }], ride);
+  queryClient.setQueryData([...carpoolKeys.ride, { id: ride.id, ...toQuery(journey) }], ride);
 }
 
-/** Every booking on a ride for its host, and their own for anyone else. */
+/** The host gets every booking on the ride. Anyone else gets only their own. */
 export function useRideBookings(id: string): UseQueryResult<Booking[]> {
   return useQuery({
-    queryKey: ['ride-bookings', id],
+    queryKey: [...carpoolKeys.rideBookings, id],
     queryFn: () => api.listRideBookings({ id }),
     select: (page) => page.items,
   });
@@ -91,7 +94,7 @@ export function useSeatVerdicts(
     // No event says that the car has come by, so ask again until it has.
     refetchInterval: ({ state }) =>
       state.data?.items.every(({ hasComeBy }) => hasComeBy) ? false : LIVE_TRIP_POLL_MS,
-    queryKey: ['seat-verdicts', rideId],
+    queryKey: [...carpoolKeys.seatVerdicts, rideId],
     queryFn: async () => {
       await beforeAsking?.();
       return api.listSeatVerdicts({ id: rideId });
@@ -101,19 +104,22 @@ export function useSeatVerdicts(
 }
 
 export function useBooking(id: string): UseQueryResult<Booking> {
-  return useQuery({ queryKey: ['booking', id], queryFn: () => api.getBooking({ id }) });
+  return useQuery({
+    queryKey: [...carpoolKeys.booking, id],
+    queryFn: () => api.getBooking({ id }),
+  });
 }
 
 /** Shows a booking that the server has just made, without waiting for a refetch. */
 export function setBooking(booking: Booking, ride: CarpoolRide): void {
-  queryClient.setQueryData(['booking', booking.id], booking);
-  queryClient.setQueryData(['ride', { id: ride.id }], ride);
+  queryClient.setQueryData([...carpoolKeys.booking, booking.id], booking);
+  queryClient.setQueryData([...carpoolKeys.ride, { id: ride.id }], ride);
 }
 
-/** With a ride, only the alerts that it fits. */
+/** Given a ride, this lists only the alerts that the ride matches. */
 export function useRideAlerts(rideId?: string): UseQueryResult<RideAlert[]> {
   return useQuery({
-    queryKey: ['ride-alerts', { rideId }],
+    queryKey: [...carpoolKeys.alerts, { rideId }],
     queryFn: () => api.listRideAlerts({ rideId }),
     select: (page) => page.items,
   });
@@ -128,7 +134,7 @@ export function useTaxiFares(
   const quote = useQuery({
     ...notPersisted,
     staleTime: 'static',
-    queryKey: ['taxi-fares', stops, scheduledAt],
+    queryKey: [...carpoolKeys.taxiFares, stops, scheduledAt],
     queryFn: () => api.createQuote({ stops, scheduledAt }),
   });
   return quote.data?.fares ?? [];

@@ -1,27 +1,60 @@
-import type { Chat, Message } from '@humraah/contract';
-import { useInfiniteQuery, useQuery, type UseQueryResult } from '@tanstack/react-query';
+import type { Chat, Message, Page } from '@humraah/contract';
+import {
+  useInfiniteQuery,
+  useQuery,
+  type InfiniteData,
+  type UseQueryResult,
+} from '@tanstack/react-query';
 
 import { api } from './api';
 import { pagedQuery, type PagedList } from './paged-query';
-import { queryClient, refreshQueries } from './query-client';
+import { queryClient, refreshKeys } from './query-client';
+import { tripKeys } from './query-keys';
+
+type History = InfiniteData<Page<Message>>;
 
 export function useChat(tripRef: string): UseQueryResult<Chat> {
-  return useQuery({ queryKey: ['chat', tripRef], queryFn: () => api.getChat({ tripRef }) });
+  return useQuery({
+    queryKey: [...tripKeys.chat, tripRef],
+    queryFn: () => api.getChat({ tripRef }),
+  });
 }
 
-/** Newest first. */
+/** Lists a chat's messages, newest first. */
 export function useMessages(tripRef: string): PagedList<Message> {
   return useInfiniteQuery(
-    pagedQuery(['chat', tripRef, 'messages'], (cursor) => api.listMessages({ tripRef, cursor })),
+    pagedQuery([...tripKeys.chat, tripRef, 'messages'], (cursor) =>
+      api.listMessages({ tripRef, cursor }),
+    ),
   );
 }
 
 export function refreshChat(tripRef: string): Promise<void> {
-  return queryClient.invalidateQueries({ queryKey: ['chat', tripRef] });
+  return refreshKeys([[...tripKeys.chat, tripRef]]);
 }
 
-/** Reading a chat also takes its message out of the inbox. */
+/** Shows a message that came by socket, and refetches its chat's unread count. */
+export function receiveMessage(message: Message): void {
+  const messagesKey = [...tripKeys.chat, message.tripRef, 'messages'];
+  queryClient.setQueryData<History>(
+    messagesKey,
+    (history) => history && withNewest(history, message),
+  );
+  // A reply that is already on its way may lack the message, and would replace it.
+  if (queryClient.isFetching({ queryKey: messagesKey })) void refreshKeys([messagesKey]);
+  void refreshKeys([[...tripKeys.chat, message.tripRef]], { exact: true });
+}
+
 export async function markChatRead(tripRef: string): Promise<void> {
   await api.markChatRead({ tripRef });
-  await refreshQueries();
+  queryClient.setQueryData<Chat>(
+    [...tripKeys.chat, tripRef],
+    (chat) => chat && { ...chat, unreadCount: 0 },
+  );
+}
+
+function withNewest(history: History, message: Message): History {
+  const [first, ...older] = history.pages;
+  if (!first || first.items.some(({ id }) => id === message.id)) return history;
+  return { ...history, pages: [{ ...first, items: [message, ...first.items] }, ...older] };
 }

@@ -2,12 +2,13 @@ import { standardRules, type AppConfig, type Rules } from '@humraah/contract';
 import { useQuery, type UseQueryResult } from '@tanstack/react-query';
 
 import { api } from './api';
+import { accountKeys } from './query-keys';
 
 const FRESH_FOR_MS = 10 * 60_000;
 
 export function useConfig(): UseQueryResult<AppConfig> {
   return useQuery({
-    queryKey: ['config'],
+    queryKey: accountKeys.config,
     queryFn: () => api.getConfig(),
     staleTime: FRESH_FOR_MS,
   });

@@ -9,24 +9,25 @@ import { queryOptions, useQuery, type UseQueryResult } from '@tanstack/react-que
 import { api } from './api';
 import { useMe } from './me';
 import { useWallet } from './money';
+import { driverKeys } from './query-keys';
 import { serverNow } from '@/clock/server-clock';
 
 /** For this long after a trip, its rider may still be at the car, waiting to pay. */
 const COLLECTING_MS = 10 * 60_000;
 
 export const driverQuery = queryOptions({
-  queryKey: ['driver'],
+  queryKey: driverKeys.state,
   queryFn: () => api.getDriverState(),
 });
 
-/** Stays empty for someone who has never sent a document, and so cannot have driven. */
+/** Nothing is fetched for a user who has never sent a document, since they cannot have driven. */
 export function useDriverState(): UseQueryResult<DriverState> {
   const status = useMe().data?.verificationStatus ?? 'none';
   return useQuery({ ...driverQuery, enabled: status !== 'none' });
 }
 
 export function useEarnings(): UseQueryResult<DriverEarnings> {
-  return useQuery({ queryKey: ['driver-earnings'], queryFn: () => api.getDriverEarnings() });
+  return useQuery({ queryKey: driverKeys.earnings, queryFn: () => api.getDriverEarnings() });
 }
 
 /** The latest cash or UPI fare that nobody has marked as received. */

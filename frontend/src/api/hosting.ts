@@ -10,12 +10,15 @@ import {
 import { api } from './api';
 import { pagedQuery, type PagedList } from './paged-query';
 import { notPersisted, queryClient } from './query-client';
+import { carpoolKeys, hostingKeys } from './query-keys';
 
 export type RidesWhen = InputOf<'listOfferedRides'>['when'];
 
 export function useOfferedRides(when: RidesWhen): PagedList<CarpoolRide> {
   return useInfiniteQuery(
-    pagedQuery(['offered-rides', when], (cursor) => api.listOfferedRides({ when, cursor })),
+    pagedQuery([...hostingKeys.offeredRides, when], (cursor) =>
+      api.listOfferedRides({ when, cursor }),
+    ),
   );
 }
 
@@ -25,7 +28,7 @@ interface DraftRoute {
 }
 
 function planKey({ stops, departAt }: DraftRoute): QueryKey {
-  return ['ride-plan', stops, departAt];
+  return [...hostingKeys.plan, stops, departAt];
 }
 
 /** Waits until every stop is chosen. The last plan stands in while the next one loads. */
@@ -48,5 +51,5 @@ export function readRidePlan(route: DraftRoute): RidePlan | undefined {
 
 /** Shows a ride that is already at hand, without waiting for a refetch. */
 export function setHostedRide(ride: CarpoolRide): void {
-  queryClient.setQueryData(['ride', { id: ride.id }], ride);
+  queryClient.setQueryData([...carpoolKeys.ride, { id: ride.id }], ride);
 }

@@ -5,8 +5,9 @@ import { onSignIn, signOut, useSession } from '@/store/session-store';
 import { api } from './api';
 import { revokeToken } from './ended-sessions';
 import { queryClient } from './query-client';
+import { accountKeys } from './query-keys';
 
-export const meQuery = queryOptions({ queryKey: ['me'], queryFn: () => api.getMe() });
+export const meQuery = queryOptions({ queryKey: accountKeys.me, queryFn: () => api.getMe() });
 
 onSignIn(setMe);
 

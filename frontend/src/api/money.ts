@@ -12,6 +12,7 @@ import { device } from '@/device/current';
 import { api } from './api';
 import { useConfig } from './config';
 import { pagedQuery, type PagedList } from './paged-query';
+import { moneyKeys } from './query-keys';
 
 /** Cards need both halves of a processor: its tokenizer on the phone, and its server side. */
 export function useCanUseCards(): boolean {
@@ -20,34 +21,40 @@ export function useCanUseCards(): boolean {
 }
 
 export function useCards(): UseQueryResult<Card[]> {
-  return useQuery({ queryKey: ['cards'], queryFn: async () => (await api.listCards()).items });
+  return useQuery({
+    queryKey: moneyKeys.cards,
+    queryFn: async () => (await api.listCards()).items,
+  });
 }
 
 export function useWallet(): UseQueryResult<Wallet> {
-  return useQuery({ queryKey: ['wallet'], queryFn: () => api.getWallet() });
+  return useQuery({ queryKey: moneyKeys.wallet, queryFn: () => api.getWallet() });
 }
 
 export function usePayment(id: string | undefined): UseQueryResult<Payment> {
   return useQuery(paymentQuery(id));
 }
 
-/** Those of these payments that have loaded. */
+/** Loads these payments, and returns the ones that have arrived. */
 export function usePayments(ids: string[]): Payment[] {
   return useQueries({ queries: ids.map(paymentQuery) }).flatMap(({ data }) => data ?? []);
 }
 
 export function useTransactions(): PagedList<WalletTxn> {
   return useInfiniteQuery(
-    pagedQuery(['wallet', 'transactions'], (cursor) => api.listTransactions({ cursor })),
+    pagedQuery([...moneyKeys.wallet, 'transactions'], (cursor) => api.listTransactions({ cursor })),
   );
 }
 
 export function usePayouts(): PagedList<Payout> {
   return useInfiniteQuery(
-    pagedQuery(['wallet', 'payouts'], (cursor) => api.listPayouts({ cursor })),
+    pagedQuery([...moneyKeys.wallet, 'payouts'], (cursor) => api.listPayouts({ cursor })),
   );
 }
 
 function paymentQuery(id: string | undefined): UseQueryOptions<Payment> {
-  return { queryKey: ['payment', id], queryFn: id ? () => api.getPayment({ id }) : skipToken };
+  return {
+    queryKey: [...moneyKeys.payment, id],
+    queryFn: id ? () => api.getPayment({ id }) : skipToken,
+  };
 }

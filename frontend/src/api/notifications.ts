@@ -1,19 +1,27 @@
 import type { AppNotification } from '@humraah/contract';
+import { useIsFocused } from '@react-navigation/native';
 import { useInfiniteQuery, useQuery } from '@tanstack/react-query';
 
 import { api } from './api';
 import { pagedQuery, type PagedList } from './paged-query';
-import { refreshQueries } from './query-client';
+import { notificationKeys } from './query-keys';
 
+/** While another screen covers the inbox, its pages are not refetched. */
 export function useInbox(): PagedList<AppNotification> {
-  return useInfiniteQuery(pagedQuery(['inbox'], (cursor) => api.listNotifications({ cursor })));
+  return useInfiniteQuery({
+    ...pagedQuery(notificationKeys.inbox, (cursor) => api.listNotifications({ cursor })),
+    enabled: useIsFocused(),
+  });
 }
 
 export function useUnreadCount(): number {
-  return useQuery({ queryKey: ['unread'], queryFn: () => api.countUnread() }).data?.count ?? 0;
+  return (
+    useQuery({ queryKey: notificationKeys.unreadCount, queryFn: () => api.countUnread() }).data
+      ?.count ?? 0
+  );
 }
 
-/** Quietly: with no signal, the notification just stays unread. */
+/** A failure is not shown, since the notification just stays unread. */
 export function markAsRead(id: string): void {
-  api.markNotificationsRead({ id }).then(refreshQueries, () => undefined);
+  api.markNotificationsRead({ id }).catch(() => undefined);
 }

@@ -34,7 +34,7 @@ export function loadMore(list: PagedList<unknown>): void {
   if (list.hasNextPage) void fetchNextPage(list);
 }
 
-/** A refresh that crosses the call takes its place and adds nothing, so the page is asked for again. */
+/** If the list is refetched at the same moment, no page is added, so the page is asked for again. */
 async function fetchNextPage(before: PagedList<unknown>): Promise<void> {
   const after = await before.fetchNextPage({ cancelRefetch: false });
   const wasCrossed = after.isSuccess && after.data.length === before.data?.length;

@@ -3,8 +3,9 @@ import { keepPreviousData, skipToken, useQuery, type UseQueryResult } from '@tan
 
 import { api } from './api';
 import { notPersisted } from './query-client';
+import { placeKeys } from './query-keys';
 
-/** This close to the last named position, its name stands in until the new one comes. */
+/** Within this distance of the last named position, its name is shown while the new one loads. */
 const SAME_NAME_WITHIN_M = 100;
 
 export interface NamedPosition {
@@ -17,7 +18,7 @@ export function usePlaceMatches(q: string, near?: LatLon): UseQueryResult<Place[
   const input = { q, lat: near?.lat, lon: near?.lon };
   return useQuery({
     ...notPersisted,
-    queryKey: ['places', input],
+    queryKey: [...placeKeys.matches, input],
     queryFn: async () => (await api.searchPlaces(input)).items,
     staleTime: 'static',
     placeholderData: keepPreviousData,
@@ -27,7 +28,7 @@ export function usePlaceMatches(q: string, near?: LatLon): UseQueryResult<Place[
 export function useNamedPosition(position: LatLon | undefined): UseQueryResult<NamedPosition> {
   return useQuery<NamedPosition>({
     ...notPersisted,
-    queryKey: ['place-at', position],
+    queryKey: [...placeKeys.atPosition, position],
     queryFn: position ? () => namePosition(position) : skipToken,
     staleTime: 'static',
     placeholderData: (last) =>
@@ -39,7 +40,7 @@ export function useNamedPosition(position: LatLon | undefined): UseQueryResult<N
 
 export function useSavedPlaces(): UseQueryResult<SavedPlace[]> {
   return useQuery({
-    queryKey: ['saved-places'],
+    queryKey: placeKeys.saved,
     queryFn: async () => (await api.listSavedPlaces()).items,
   });
 }

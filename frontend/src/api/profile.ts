@@ -3,9 +3,10 @@ import { useQuery, type UseQueryResult } from '@tanstack/react-query';
 
 import { api } from './api';
 import { notPersisted } from './query-client';
+import { accountKeys } from './query-keys';
 
 export function useStats(): UseQueryResult<UserStats> {
-  return useQuery({ queryKey: ['stats'], queryFn: () => api.getStats() });
+  return useQuery({ queryKey: accountKeys.stats, queryFn: () => api.getStats() });
 }
 
 /** Never shown from the cache, since the user agrees to what it says. */
@@ -13,7 +14,7 @@ export function useDeletionPlan(): UseQueryResult<DeletionPlan> {
   return useQuery({
     ...notPersisted,
     gcTime: 0,
-    queryKey: ['deletion-plan'],
+    queryKey: accountKeys.deletionPlan,
     queryFn: () => api.getDeletionPlan(),
   });
 }

@@ -1,4 +1,4 @@
-import { QueryClient } from '@tanstack/react-query';
+import { matchQuery, QueryClient, type Query, type QueryKey } from '@tanstack/react-query';
 
 export const queryClient = new QueryClient({
   defaultOptions: {
@@ -15,22 +15,32 @@ export const queryClient = new QueryClient({
   },
 });
 
-/** A server that dies between a change and its event tells nobody, so a live trip is asked for too. */
+/** A live trip is also polled, since a server that dies just after a change never sends its event. */
 export const LIVE_TRIP_POLL_MS = 15_000;
 
-/** Spread into a query that is not worth keeping on the phone, such as a search or a quote. */
+/** Spread this into a query that is not worth keeping on the phone, such as a search or a quote. */
 export const notPersisted = { meta: { persisted: false }, gcTime: 60_000 };
 
+/** Refreshes the queries whose keys begin with one of these, or with `exact`, equal one. */
+export function refreshKeys(keys: QueryKey[], { exact = false } = {}): Promise<void> {
+  return refreshWhere((query) => keys.some((queryKey) => matchQuery({ queryKey, exact }, query)));
+}
+
+/** Refreshes every query. This is for when the app cannot know what changed, as on reconnecting. */
+export function refreshQueries(): Promise<void> {
+  return refreshWhere(() => true);
+}
+
 /**
- * Refetches what is on screen, and marks the rest to be refetched when it next is.
- * A query with `staleTime: 'static'` is left alone.
+ * Refetches the matching queries that a mounted screen uses, and marks the others to be refetched
+ * on their next use. A query with `staleTime: 'static'` is left alone.
  */
-export async function refreshQueries(): Promise<void> {
-  // The library lets a first load run on, though the server may have answered it before the change.
+async function refreshWhere(predicate: (query: Query) => boolean): Promise<void> {
+  // React Query does not restart a first load, whose reply may predate the change, so it runs twice.
   const firstLoads = queryClient.getQueryCache().findAll({
     fetchStatus: 'fetching',
-    predicate: (query) => query.state.data === undefined,
+    predicate: (query) => predicate(query) && query.state.data === undefined,
   });
-  await queryClient.invalidateQueries();
+  await queryClient.invalidateQueries({ predicate });
   await queryClient.invalidateQueries({ predicate: (query) => firstLoads.includes(query) });
 }

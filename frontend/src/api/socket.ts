@@ -14,6 +14,7 @@ import { getLanguage, useLanguageStore } from '@/i18n';
 import { NoAnswer, Refusal } from './api-error';
 import { TIMEOUT_MS } from './client';
 import { noteReachability, onBackOnline, onForeground } from './connection';
+import { refreshAfterCall } from './refresh-after-call';
 import { noteServerTime } from '@/clock/server-clock';
 import { expireSession } from './session-expiry';
 
@@ -54,7 +55,8 @@ export async function emit<Name extends ClientEventName>(
     .emitWithAck(event, payload)
     .catch(() => {
       throw new NoAnswer(isSocketConnected() ? 'timeout' : 'offline');
-    });
+    })
+    .finally(() => refreshAfterCall(event));
   if (!ack.ok) throw new Refusal(ack);
 }
 

@@ -4,13 +4,18 @@ import { useInfiniteQuery, useQuery, type UseQueryResult } from '@tanstack/react
 import { api } from './api';
 import { pagedQuery, type PagedList } from './paged-query';
 import { notPersisted } from './query-client';
+import { staffKeys } from './query-keys';
 
 // All of this is about other people, so none of it is stored on the phone.
 
 export type QueueName = keyof DeskCounts;
 
 export function useDeskCounts(): UseQueryResult<DeskCounts> {
-  return useQuery({ ...notPersisted, queryKey: ['desk'], queryFn: () => api.getDeskCounts() });
+  return useQuery({
+    ...notPersisted,
+    queryKey: staffKeys.desk,
+    queryFn: () => api.getDeskCounts(),
+  });
 }
 
 export function useQueue<Item>(
@@ -18,7 +23,7 @@ export function useQueue<Item>(
   load: (input: { cursor?: string }) => Promise<Page<Item>>,
 ): PagedList<Item> {
   return useInfiniteQuery({
-    ...pagedQuery(['desk', name], (cursor) => load({ cursor })),
+    ...pagedQuery([...staffKeys.desk, name], (cursor) => load({ cursor })),
     ...notPersisted,
   });
 }
@@ -26,7 +31,7 @@ export function useQueue<Item>(
 export function useDocumentCase(id: string): UseQueryResult<DocumentCase> {
   return useQuery({
     ...notPersisted,
-    queryKey: ['desk', 'document', id],
+    queryKey: [...staffKeys.desk, 'document', id],
     queryFn: () => api.getDocumentCase({ id }),
   });
 }
@@ -34,7 +39,7 @@ export function useDocumentCase(id: string): UseQueryResult<DocumentCase> {
 export function useReportCase(id: string): UseQueryResult<ReportCase> {
   return useQuery({
     ...notPersisted,
-    queryKey: ['desk', 'report', id],
+    queryKey: [...staffKeys.desk, 'report', id],
     queryFn: () => api.getReportCase({ id }),
   });
 }

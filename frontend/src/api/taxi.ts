@@ -3,6 +3,7 @@ import { skipToken, useQuery, type UseQueryResult } from '@tanstack/react-query'
 
 import { api } from './api';
 import { LIVE_TRIP_POLL_MS, notPersisted, queryClient } from './query-client';
+import { taxiKeys } from './query-keys';
 
 const NEAREST_DRIVERS_REFRESH_MS = 15_000;
 const ALTERNATIVES_REFRESH_MS = 30_000;
@@ -12,7 +13,7 @@ const heldWhileShown = { ...notPersisted, staleTime: 'static', gcTime: 0 } as co
 
 export function useTaxiTrip(id: string): UseQueryResult<TaxiTrip> {
   return useQuery({
-    queryKey: ['taxi-trip', id],
+    queryKey: [...taxiKeys.trip, id],
     queryFn: () => api.getTaxiTrip({ id }),
     refetchInterval: ({ state }) => (state.data && isLive(state.data) ? LIVE_TRIP_POLL_MS : false),
   });
@@ -20,22 +21,22 @@ export function useTaxiTrip(id: string): UseQueryResult<TaxiTrip> {
 
 /** Shows a trip that the server has just returned, without waiting for a refetch. */
 export function setTaxiTrip(trip: TaxiTrip): void {
-  queryClient.setQueryData(['taxi-trip', trip.id], trip);
+  queryClient.setQueryData([...taxiKeys.trip, trip.id], trip);
 }
 
 export function useQuote(stops: Place[], scheduledAt: string | null): UseQueryResult<Quote> {
   return useQuery({
     ...heldWhileShown,
-    queryKey: ['quote', stops, scheduledAt],
+    queryKey: [...taxiKeys.quote, stops, scheduledAt],
     queryFn: () => api.createQuote({ stops, scheduledAt }),
   });
 }
 
-/** The same quote at the same fares, with its nearest drivers and dues kept up to date. */
+/** Keeps a quote's nearest drivers and dues up to date. Its fares stay as they were quoted. */
 export function useUpdatedQuote(quote: Quote | undefined): Quote | undefined {
   return useQuery({
     ...notPersisted,
-    queryKey: ['held-quote', quote?.id],
+    queryKey: [...taxiKeys.updatedQuote, quote?.id],
     queryFn: quote ? () => api.getQuote({ id: quote.id }) : skipToken,
     initialData: quote,
     staleTime: NEAREST_DRIVERS_REFRESH_MS,
@@ -51,7 +52,7 @@ export function useOtherFares({
 }: TaxiTrip): UseQueryResult<Quote['fares']> {
   return useQuery({
     ...heldWhileShown,
-    queryKey: ['other-fares', id],
+    queryKey: [...taxiKeys.otherFares, id],
     queryFn: () => api.createQuote({ stops }),
     select: ({ fares }) => fares.filter((fare) => fare.vehicleClass !== vehicleClass),
     refetchInterval: ALTERNATIVES_REFRESH_MS,

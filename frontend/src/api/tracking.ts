@@ -8,6 +8,7 @@ import { useNow } from '@/hooks/use-now';
 import { onSignOut } from '@/store/session-store';
 import { api } from './api';
 import { notPersisted } from './query-client';
+import { trackingKeys } from './query-keys';
 import { onSocketEvent } from './socket';
 
 /** An older ETA would promise a time that may already have passed. */
@@ -25,7 +26,7 @@ onSignOut(() => useSightings.setState({}, true));
 /** The way ahead of a car that the user is waiting for or riding in, as a polyline. */
 export function useWayAhead(tripId: string): UseQueryResult<string | null> {
   return useQuery({
-    queryKey: ['tracking', tripId],
+    queryKey: [...trackingKeys.car, tripId],
     async queryFn({ signal }) {
       const { location, eta, polyline } = await api.getTracking({ tripId }, { signal });
       if (location) noteSighting(tripId, { location, eta });
@@ -71,7 +72,7 @@ export function useSilenceS(tripId: string): number | null {
   return heardAt ? Math.max(0, Math.floor((now.getTime() - Date.parse(heardAt)) / 1000)) : null;
 }
 
-/** From wherever the car is when they are fetched, so a refetch is a reroute. */
+/** Directions start from where the car is when they are fetched, so a refetch reroutes the driver. */
 export function useDirections(
   tripId: string,
   stopIdx: number,
@@ -79,7 +80,7 @@ export function useDirections(
 ): UseQueryResult<Directions | null> {
   const hasPosition = useSyncExternalStore(car.subscribe, () => car.current() !== null);
   return useQuery({
-    queryKey: ['directions', tripId, stopIdx],
+    queryKey: [...trackingKeys.directions, tripId, stopIdx],
     queryFn() {
       const position = car.current();
       if (!position) return null;
@@ -98,7 +99,7 @@ function noteSighting(tripId: string, news: Partial<Sighting>): void {
   }));
 }
 
-/** A reply and an event can cross on their way here. */
+/** A reply can arrive after a later event, so the timestamps decide which one is kept. */
 function newer<News extends CarLocation | Eta>(
   known?: News | null,
   heard?: News | null,

@@ -4,6 +4,7 @@ import { useInfiniteQuery, useQuery, type UseQueryResult } from '@tanstack/react
 import { api } from './api';
 import { pagedQuery, type PagedList } from './paged-query';
 import { LIVE_TRIP_POLL_MS, queryClient } from './query-client';
+import { tripKeys } from './query-keys';
 
 export interface TripFilter {
   when: 'upcoming' | 'past';
@@ -11,7 +12,7 @@ export interface TripFilter {
 }
 
 function tripsQuery(filter: TripFilter): ReturnType<typeof pagedQuery<TripSummary>> {
-  return pagedQuery(['trips', filter], (cursor) => api.listTrips({ ...filter, cursor }));
+  return pagedQuery([...tripKeys.list, filter], (cursor) => api.listTrips({ ...filter, cursor }));
 }
 
 /** Stores the latest history, so that it can be read with no signal even if it was never opened. */
@@ -19,7 +20,7 @@ export function prefetchPastTrips(): Promise<void> {
   return queryClient.prefetchInfiniteQuery(tripsQuery({ when: 'past' }));
 }
 
-/** Every loaded page is refetched on each change, so a list that is out of sight should not follow. */
+/** Each change refetches every loaded page, so turn `isFollowing` off while the list is hidden. */
 export function useTrips(filter: TripFilter, { isFollowing = true } = {}): PagedList<TripSummary> {
   return useInfiniteQuery({
     ...tripsQuery(filter),
@@ -29,7 +30,7 @@ export function useTrips(filter: TripFilter, { isFollowing = true } = {}): Paged
 
 export function useLiveTrips(): TripSummary[] {
   const live = useQuery({
-    queryKey: ['live-trips'],
+    queryKey: tripKeys.live,
     queryFn: () => api.getLiveTrips(),
     refetchInterval: ({ state }) => (state.data?.items.length ? LIVE_TRIP_POLL_MS : false),
   });
@@ -37,12 +38,15 @@ export function useLiveTrips(): TripSummary[] {
 }
 
 export function useRating(tripRef: string): UseQueryResult<RatingState> {
-  return useQuery({ queryKey: ['rating', tripRef], queryFn: () => api.getRating({ tripRef }) });
+  return useQuery({
+    queryKey: [...tripKeys.rating, tripRef],
+    queryFn: () => api.getRating({ tripRef }),
+  });
 }
 
 export function useReports(tripRef: string): Report[] {
   const reports = useQuery({
-    queryKey: ['reports', tripRef],
+    queryKey: [...tripKeys.reports, tripRef],
     queryFn: () => api.listReports({ tripRef }),
   });
   return reports.data?.items ?? [];
@@ -51,7 +55,7 @@ export function useReports(tripRef: string): Report[] {
 /** A trip's link never changes, so it is asked for once and then kept on the phone. */
 export function useShareLink(tripRef: string): UseQueryResult<{ url: string }> {
   return useQuery({
-    queryKey: ['share-link', tripRef],
+    queryKey: [...tripKeys.shareLink, tripRef],
     queryFn: () => api.createShareLink({ tripRef }),
     staleTime: ({ state }) => (state.data ? 'static' : 0),
   });

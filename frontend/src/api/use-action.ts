@@ -3,7 +3,7 @@ import { useMutation, type UseMutationResult } from '@tanstack/react-query';
 import { NoAnswer } from './api-error';
 import { isOnline } from './connection';
 import { showFailure } from './describe-failure';
-import { refreshQueries } from './query-client';
+import { waitForRefreshes } from './refresh-after-call';
 
 interface ActionOptions<Input, Reply> {
   onSuccess?: (reply: Reply, input: Input) => unknown;
@@ -12,26 +12,21 @@ interface ActionOptions<Input, Reply> {
 }
 
 /**
- * Something the user does that changes the server. It fails at once when offline, shows its
- * failure, and stays pending until the screen's queries show its result.
+ * Runs something the user does that changes the server. It fails at once when offline, shows its
+ * failure, and stays pending until the queries that changed-by-call.ts lists have been refetched.
  */
 export function useAction<Input = void, Reply = unknown>(
   call: (input: Input) => Promise<Reply>,
   { onSuccess, onError = showFailure }: ActionOptions<Input, Reply> = {},
 ): UseMutationResult<Reply, Error, Input> {
   return useMutation({
-    mutationFn: async (input) => {
-      if (!isOnline()) throw new NoAnswer('offline');
-      return call(input);
-    },
-    onSuccess: async (reply, input) => {
-      await onSuccess?.(reply, input);
-      await refreshQueries();
-    },
-    onError: (error, input) => {
-      // A refusal often means that the screen is out of date.
-      void refreshQueries();
-      return onError(error, input);
-    },
+    mutationFn: (input) =>
+      waitForRefreshes(async () => {
+        if (!isOnline()) throw new NoAnswer('offline');
+        const reply = await call(input);
+        await onSuccess?.(reply, input);
+        return reply;
+      }),
+    onError: (error, input) => onError(error, input),
   });
 }

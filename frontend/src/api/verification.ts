@@ -2,6 +2,7 @@ import type { Vehicle, Verification } from '@humraah/contract';
 import { useQuery, type UseQueryResult } from '@tanstack/react-query';
 
 import { api } from './api';
+import { accountKeys } from './query-keys';
 
 export interface Papers {
   documents: Verification[];
@@ -9,7 +10,7 @@ export interface Papers {
 }
 
 export function usePapers(): UseQueryResult<Papers> {
-  return useQuery({ queryKey: ['papers'], queryFn: loadPapers });
+  return useQuery({ queryKey: accountKeys.papers, queryFn: loadPapers });
 }
 
 async function loadPapers(): Promise<Papers> {

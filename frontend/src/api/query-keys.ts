@@ -1,0 +1,78 @@
+// Each area's query keys. A query adds its id or input after the key: `[...taxiKeys.trip, id]`.
+// Phones store their cache under these keys, so renaming one loses what was readable offline.
+
+export const accountKeys = {
+  config: ['config'],
+  me: ['me'],
+  stats: ['stats'],
+  contacts: ['contacts'],
+  papers: ['papers'],
+  deletionPlan: ['deletion-plan'],
+} as const;
+
+export const placeKeys = {
+  matches: ['places'],
+  atPosition: ['place-at'],
+  saved: ['saved-places'],
+} as const;
+
+export const taxiKeys = {
+  trip: ['taxi-trip'],
+  quote: ['quote'],
+  updatedQuote: ['held-quote'],
+  otherFares: ['other-fares'],
+} as const;
+
+export const driverKeys = {
+  state: ['driver'],
+  earnings: ['driver-earnings'],
+} as const;
+
+export const trackingKeys = {
+  duty: ['duty'],
+  car: ['tracking'],
+  directions: ['directions'],
+} as const;
+
+export const carpoolKeys = {
+  search: ['ride-search'],
+  suggestions: ['seat-suggestions'],
+  ride: ['ride'],
+  rideBookings: ['ride-bookings'],
+  seatVerdicts: ['seat-verdicts'],
+  booking: ['booking'],
+  alerts: ['ride-alerts'],
+  taxiFares: ['taxi-fares'],
+} as const;
+
+export const hostingKeys = {
+  offeredRides: ['offered-rides'],
+  plan: ['ride-plan'],
+} as const;
+
+export const moneyKeys = {
+  cards: ['cards'],
+  /** The wallet's transactions and payouts are under this key too. */
+  wallet: ['wallet'],
+  payment: ['payment'],
+} as const;
+
+export const tripKeys = {
+  list: ['trips'],
+  live: ['live-trips'],
+  /** A chat's messages are under this key too. */
+  chat: ['chat'],
+  rating: ['rating'],
+  reports: ['reports'],
+  shareLink: ['share-link'],
+} as const;
+
+export const notificationKeys = {
+  inbox: ['inbox'],
+  unreadCount: ['unread'],
+} as const;
+
+export const staffKeys = {
+  /** Every queue and case is under this key too. */
+  desk: ['desk'],
+} as const;

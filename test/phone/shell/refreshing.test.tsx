@@ -1,0 +1,64 @@
+import { aCard } from '../../steps/money';
+import { launchOnTheWay } from '../driver/driving';
+import { aUser, eventually, launchApp, openScreen, phone, see, tap } from '../harness';
+
+const QUIET_MS = 400;
+
+/** Waits until the app stops making requests, and returns those made since it was last asked. */
+async function takeRequests() {
+  let count;
+  do {
+    count = phone.line.calls.length;
+    await new Promise((resolve) => setTimeout(resolve, QUIET_MS));
+  } while (phone.line.calls.length > count);
+  return phone.line.calls.splice(0).map(({ route }) => route);
+}
+
+/** The app registers for push once its socket has connected, which also refreshes everything. */
+async function untilIdle() {
+  await eventually(() => expect(phone.callsTo('PUT /me/push-token')).not.toEqual([]));
+  await takeRequests();
+}
+
+describe('one chat message', () => {
+  it('refetches only the two unread counts, and so never reroutes the driver', async () => {
+    const { rider, trip } = await launchOnTheWay();
+    await untilIdle();
+
+    await rider.emit('chat:send', { tripRef: trip.id, text: 'At gate 2' });
+
+    expect((await takeRequests()).sort()).toEqual([
+      `GET /chats/${trip.id}`,
+      'GET /notifications/unread',
+    ]);
+  });
+
+  it('makes at most four requests when it is read as it arrives', async () => {
+    const { rider, trip } = await launchOnTheWay();
+    await rider.emit('chat:send', { tripRef: trip.id, text: 'Are you near?' });
+    await tap(/^(Chat|Message)/);
+    await see('Are you near?');
+    await untilIdle();
+
+    await rider.emit('chat:send', { tripRef: trip.id, text: 'At gate 2' });
+
+    await see('At gate 2');
+    expect((await takeRequests()).length).toBeLessThanOrEqual(4);
+  });
+});
+
+it('refetches only what an action changed', async () => {
+  const user = await aUser();
+  await aCard(user, 'tok_needs_bank');
+  await launchApp({ signedInAs: user });
+  await openScreen('PaymentMethods');
+  await untilIdle();
+
+  await tap('Visa •••• 3220');
+
+  expect((await takeRequests()).sort()).toEqual([
+    'GET /me',
+    'GET /me/cards',
+    'PUT /me/default-payment',
+  ]);
+});
