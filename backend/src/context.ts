@@ -11,6 +11,7 @@ import type { RoadMap } from './map/road-map';
 import type { Metrics } from './metrics';
 import type { RateLimiter } from './service/requests/rate-limiter';
 import type { PingWriter } from './service/tracking/ping-writer';
+import type { RouteCache } from './service/tracking/route-cache';
 
 /** The outside world, as an entry point hands it in. */
 export interface Gateways {
@@ -38,6 +39,7 @@ export interface Context extends Gateways {
   events: Events;
   limiter: RateLimiter;
   pings: PingWriter;
+  routes: RouteCache;
   findSession: SessionFinder;
   log: Logger;
   metrics: Metrics;

@@ -1,15 +1,7 @@
 import type { CarpoolRide, Place, RideStatus } from '@humraah/contract';
-import type { Timeline } from '../map/timeline';
+import type { Course } from '../map/course';
 import type { DueRow } from '../sweep/deadline';
 import type { Db, Tx } from './db';
-
-/** A route, small enough to read by the dozen during a search. */
-export interface Course {
-  /** The line, as `toSteps` packs it. */
-  steps: number[];
-  stopsAlongM: number[];
-  timeline: Timeline;
-}
 
 /** What the host decides, and what follows from it. */
 export interface RideTerms {
@@ -82,7 +74,8 @@ export function insertRide(
 export async function updateRideTerms(tx: Tx, ride: RideRow): Promise<void> {
   await tx.run(
     `UPDATE carpool_rides
-     SET (${TERM_COLUMNS}, status, seats_left, due_at) = (${TERM_SLOTS}, $13, $14, $15)
+     SET (${TERM_COLUMNS}, status, seats_left, due_at) = (${TERM_SLOTS}, $13, $14, $15),
+       route_version = route_version + 1
      WHERE id = $16`,
     [...termValues(ride), ride.status, ride.seatsLeft, ride.dueAt, ride.id],
   );

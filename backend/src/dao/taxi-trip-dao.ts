@@ -92,7 +92,8 @@ export function insertTaxiTrip(tx: Tx, trip: NewTrip, order: TripOrder): Promise
 export function saveTripOrder(tx: Tx, id: string, order: TripOrder): Promise<TaxiTripRow> {
   return tx.one(
     `UPDATE taxi_trips
-     SET (${ORDER_COLUMNS}) = ($2, $3, $4, $5, $6, $7, $8, $9, $10, $11, $12, $13, $14)
+     SET (${ORDER_COLUMNS}) = ($2, $3, $4, $5, $6, $7, $8, $9, $10, $11, $12, $13, $14),
+       route_version = route_version + 1
      WHERE id = $1 RETURNING *`,
     [id, ...orderValues(order)],
   );

@@ -8,7 +8,10 @@ export interface TrackedTrip extends Progress {
   /** Null while a taxi is fetching its rider. */
   startedAtMs: number | null;
   isAtPickup: boolean;
+  /** These people are sent the car's position: the rider, or the confirmed passengers. */
   watcherIds: string[];
+  /** This number rises whenever the trip's route is rewritten. */
+  routeVersion: number;
 }
 
 export interface Progress {
@@ -41,23 +44,23 @@ export async function saveProgress(
   return changed > 0;
 }
 
-/** The part that a user has or once had in a trip, whatever its status. */
+/** Finds the role that a user has, or once had, in a trip of any status. */
 export async function findRole(
   db: Db,
   userId: string,
   tripId: string,
-): Promise<'drives' | 'rides' | undefined> {
-  const row = await db.row<{ part: 'drives' | 'rides' }>(
-    `SELECT CASE rider_id WHEN $1 THEN 'rides' ELSE 'drives' END AS part
+): Promise<'driver' | 'traveller' | undefined> {
+  const row = await db.row<{ role: 'driver' | 'traveller' }>(
+    `SELECT CASE rider_id WHEN $1 THEN 'traveller' ELSE 'driver' END AS role
      FROM taxi_trips WHERE id = $2 AND $1 IN (rider_id, driver_id)
      UNION ALL
-     SELECT 'drives' FROM carpool_rides WHERE id = $2 AND host_id = $1
+     SELECT 'driver' FROM carpool_rides WHERE id = $2 AND host_id = $1
      UNION ALL
-     SELECT 'rides' FROM bookings WHERE ride_id = $2 AND passenger_id = $1
+     SELECT 'traveller' FROM bookings WHERE ride_id = $2 AND passenger_id = $1
      UNION ALL
-     SELECT 'drives' FROM taxi_offers WHERE trip_id = $2 AND driver_id = $1 AND status = 'given_up'
+     SELECT 'driver' FROM taxi_offers WHERE trip_id = $2 AND driver_id = $1 AND status = 'given_up'
      LIMIT 1`,
     [userId, tripId],
   );
-  return row?.part;
+  return row?.role;
 }

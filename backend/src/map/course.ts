@@ -1,13 +1,19 @@
 import { measureLine, type LinePoint, type RouteLine } from '@humraah/contract';
-import { addSeconds } from 'date-fns/addSeconds';
 import simplify from 'simplify-js';
-import type { Course, RideTerms } from '../dao/ride-dao';
 import { fromSteps, toSteps } from './line-steps';
 import type { Route } from './road-map';
-import { secondsAt } from './timeline';
+import type { Timeline } from './timeline';
 
 /** About ten metres, which is nothing beside a 2 km reach. */
 const TOLERANCE_DEG = 0.0001;
+
+/** A course is a route simplified and packed, so that a carpool search can read dozens of them. */
+export interface Course {
+  /** This is the line, as `toSteps` packs it. */
+  steps: number[];
+  stopsAlongM: number[];
+  timeline: Timeline;
+}
 
 export function toCourse({
   points,
@@ -37,12 +43,4 @@ function keepCorners(line: RouteLine): LinePoint[] {
 
 export function lineOf(course: Course): RouteLine {
   return fromSteps(course.steps);
-}
-
-/** When the car is expected this far along its route. */
-export function timeAt(
-  { departAt, course }: Pick<RideTerms, 'departAt' | 'course'>,
-  alongM: number,
-): string {
-  return addSeconds(departAt, secondsAt(course.timeline, alongM)).toISOString();
 }

@@ -1,15 +1,15 @@
 import type { Context } from '../context';
-import { addContact, listContacts, removeContact } from '../service/profile/contacts';
 import { deleteMe, getDeletionPlan } from '../service/account/delete-account';
-import { replacePortrait } from '../service/profile/photos';
+import { addContact, listContacts, removeContact } from '../service/profile/contacts';
+import { removePhoto, setPhoto } from '../service/profile/photos';
 import { listSavedPlaces, removeSavedPlace, savePlace } from '../service/profile/saved-places';
 import { getStats } from '../service/profile/stats';
 import type { Serve } from './serve';
 
 export function serveProfile(ctx: Context, serve: Serve): void {
   serve('getStats', ({ userId }) => getStats(ctx, userId));
-  serve('setPhoto', ({ userId, photo }) => replacePortrait(ctx, userId, photo));
-  serve('removePhoto', ({ userId }) => replacePortrait(ctx, userId, null));
+  serve('setPhoto', ({ userId, photo }) => setPhoto(ctx, userId, photo));
+  serve('removePhoto', ({ userId }) => removePhoto(ctx, userId));
 
   serve('listSavedPlaces', ({ userId }) => listSavedPlaces(ctx, userId));
   serve('savePlace', ({ userId, input }) => savePlace(ctx, userId, input));

@@ -13,7 +13,7 @@ import { identifyCaller, openSession } from '@humraah/backend/service/user/sessi
 import { setPresence } from '@humraah/backend/service/taxi/presence';
 import { createQuote } from '@humraah/backend/service/taxi/quote-trip';
 import { startTaxiTrip } from '@humraah/backend/service/taxi/start-trip';
-import { receivePings } from '@humraah/backend/service/tracking/receive-pings';
+import { takePings } from '@humraah/backend/service/trips/take-pings';
 import { rateTrip } from '@humraah/backend/service/trips/ratings';
 import {
   addIstDays,
@@ -127,7 +127,7 @@ async function driveRoute(
   }));
   past.clock.skip(trip.durationS);
   const phone = await identifyCaller(past, await openSession(past.db, driverId, past.clock.now()));
-  await receivePings(past, phone, pings);
+  await takePings(past, phone, pings);
 }
 
 async function collect(past: Past, payeeId: string, payments: Payment[]): Promise<void> {

@@ -88,9 +88,9 @@ export async function aSeat({ amountPaise = 60_000, ...wish }: Wish = {}) {
   const { tripRef: bookingId, payer, payee, choice } = bill;
   const seatBill = { bookingId, passengerId: payer.id, hostId: payee.id, amountPaise, choice };
   const onCardOutcome = vi.fn();
-  const outcome = await inTx(chargeSeats, seatBill, async (_ctx, _tx, ...news) =>
-    onCardOutcome(...news),
-  );
+  const outcome = await inTx(chargeSeats, seatBill, {
+    onOutcome: async (_ctx, _tx, id, isPaid) => onCardOutcome(id, isPaid),
+  });
   await inTx(makeSeatsPayable, seatBill);
   return {
     ...bill,

@@ -19,13 +19,13 @@ import {
 import type { Tx } from '../../dao/db';
 import { lockRide, type RideRow } from '../../dao/ride-dao';
 import { Refusal } from '../../refusal/refusal';
-import { lockUserInGoodStanding } from '../user/standing';
 import { requireFreeToBook } from '../money/dues';
 import { checkPaymentChoice } from '../money/payment-choice';
 import { awaitSeatCharge } from '../money/seats';
 import { createOnce, type IdempotencyKey } from '../requests/create-once';
+import { lockUserInGoodStanding } from '../user/standing';
 import { notifyHost } from './booking-status';
-import { applyCardOutcome, chargeAndConfirm } from './confirm-booking';
+import { bookingCharges, chargeAndConfirm } from './confirm-booking';
 import { getBooking } from './get-bookings';
 import { matchJourney } from './match-journey';
 import { nameBoardingPoints } from './name-boarding-points';
@@ -38,18 +38,18 @@ export async function bookSeats(
   key?: IdempotencyKey,
 ): Promise<Booking> {
   const bookingId = await createOnce(ctx, key, async (tx) => {
-    const ride = await lockRide(tx, rideId);
+    let ride = await lockRide(tx, rideId);
     if (!ride) throw new Refusal('not_found');
     await checkMayBook(ctx, tx, ride, passengerId);
 
     const booking = await storeRequest(ctx, tx, ride, { ...request, passengerId });
-    if (ride.instantBook) await chargeAndConfirm(ctx, tx, { ride, booking });
+    if (ride.instantBook) ride = (await chargeAndConfirm(ctx, tx, { ride, booking })).ride;
     else await notifyHost(ctx, tx, { ride, booking }, 'seat_requested');
     emitRideStatus(ctx, tx, ride, [passengerId]);
     return booking.id;
   });
 
-  if (request.paymentMethod === 'card') await awaitSeatCharge(ctx, bookingId, applyCardOutcome);
+  if (request.paymentMethod === 'card') await awaitSeatCharge(ctx, bookingId, bookingCharges);
   const booking = await getBooking(ctx, passengerId, bookingId);
   if (booking.reason === 'payment_failed') throw new Refusal('seat_payment_failed');
   return booking;
@@ -99,7 +99,7 @@ async function storeRequest(
   if (!isEqual(match.boardAt, request.expectedBoardAt ?? match.boardAt))
     throw new Refusal('time_changed');
   await requireFreeTime(tx, passengerId, match);
-  await nameBoardingPoints(tx, [match]);
+  const [namedMatch = match] = await nameBoardingPoints(tx, [match]);
 
   const amountPaise = seats * ride.pricePerSeatPaise;
   if (amountPaise !== (request.expectedAmountPaise ?? amountPaise)) {
@@ -119,7 +119,7 @@ async function storeRequest(
     passengerId,
     seats,
     journey: { origin, destination },
-    match,
+    match: namedMatch,
     dropStop,
     amountPaise,
     commissionPercent: ctx.rules.carpool.commissionPercent,

@@ -53,31 +53,35 @@ type BookingChanges = Pick<BookingRow, 'status'> &
     >
   >;
 
-/** Changes a booking's state, and takes or returns its seats to suit. The rows in hand change too. */
+/**
+ * Changes a booking's state, takes or frees its seats to match, and returns both new rows. Seats are
+ * counted from the ride that is passed in, so give the next change the ride that this one returns.
+ */
 export async function moveBooking(
   ctx: Context,
   tx: Tx,
-  { ride, booking }: RideBooking,
+  before: RideBooking,
   changes: BookingChanges,
-): Promise<void> {
+): Promise<RideBooking> {
   const { status } = changes;
-  if (!MOVES[booking.status].includes(status)) throw new Refusal('booking_closed');
+  if (!MOVES[before.booking.status].includes(status)) throw new Refusal('booking_closed');
 
-  const heldBefore = seatsHeld(booking);
   const isLive = status === 'requested' || status === 'confirmed';
-  const endedAt = isLive ? null : (booking.endedAt ?? ctx.clock.now());
-  await updateBooking(
-    tx,
-    Object.assign(booking, { isCharging: false, expiresAt: null, endedAt }, changes),
-  );
+  const endedAt = isLive ? null : (before.booking.endedAt ?? ctx.clock.now());
+  const booking = { ...before.booking, isCharging: false, expiresAt: null, endedAt, ...changes };
+  await updateBooking(tx, booking);
 
-  const seatsLeft = ride.seatsLeft + heldBefore - seatsHeld(booking);
-  if (seatsLeft !== ride.seatsLeft) await moveRide(ctx, tx, ride, withSeatsLeft(ride, seatsLeft));
+  let { ride } = before;
+  const seatsLeft = ride.seatsLeft + seatsHeld(before.booking) - seatsHeld(booking);
+  if (seatsLeft !== ride.seatsLeft) {
+    ride = await moveRide(ctx, tx, ride, withSeatsLeft(ride, seatsLeft));
+  }
   emitTripStatus(ctx, tx, [booking.passengerId, ride.hostId], {
     kind: 'booking',
     id: booking.id,
     status,
   });
+  return { ride, booking };
 }
 
 export function notifyPassenger(

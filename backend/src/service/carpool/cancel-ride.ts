@@ -25,28 +25,29 @@ export async function cancelRide(
   return getRide(ctx, hostId, { id });
 }
 
-/** Cancels a locked ride. Those who have been carried to their stop pay, and the rest are refunded. */
+/** Passengers who have been carried to their stop still pay, and the rest are refunded. */
 export async function cancelLockedRide(
   ctx: Context,
   tx: Tx,
-  ride: RideRow,
+  locked: RideRow,
   cancellation: NonNullable<CarpoolRide['cancellation']>,
-): Promise<void> {
-  await moveRide(ctx, tx, ride, {
+): Promise<RideRow> {
+  const endedAt = ctx.clock.now();
+  let ride = await moveRide(ctx, tx, locked, {
     status: 'cancelled',
     cancellation,
-    endedAt: ctx.clock.now(),
+    endedAt,
     dueAt: null,
   });
-
-  const trace = await loadRideTrace(tx, ride, ctx.clock.now());
+  const trace = await loadRideTrace(tx, ride, endedAt);
   await completeCarriedBookings(ctx, tx, ride, trace);
 
   const reason = cancellation.by === 'not_started' ? 'ride_not_started' : 'host_cancelled';
   for (const booking of await listLiveBookings(tx, ride.id)) {
     const strandedPlace = await findStrandedPlace(tx, { ride, booking }, trace);
-    await closeBooking(ctx, tx, { ride, booking }, reason, { strandedPlace });
+    ride = (await closeBooking(ctx, tx, { ride, booking }, reason, { strandedPlace })).ride;
   }
+  return ride;
 }
 
 /** Where the car is, for a passenger whom it has already fetched. */

@@ -24,21 +24,23 @@ const ENDINGS: Record<
   did_not_ride: { status: 'cancelled', notification: 'passenger_did_not_ride' },
 };
 
-/** Every way that a booking ends short of its stop: seats back, money back, the other side told. */
+/** Ends a booking short of its stop: frees its seats, refunds it, notifies the other side, and returns the new rows. */
 export async function closeBooking(
   ctx: Context,
   tx: Tx,
   rideBooking: RideBooking,
   reason: BookingReason,
   findings: Partial<Pick<BookingRow, 'verdict' | 'strandedPlace'>> = {},
-): Promise<void> {
-  // Asked again after a lost reply, it has nothing left to do.
-  if (rideBooking.booking.reason === reason) return;
-  if (rideBooking.booking.endedAt && reason !== 'did_not_ride') throw new Refusal('booking_closed');
+): Promise<RideBooking> {
+  const { booking } = rideBooking;
+  // A phone that lost the reply asks again, and then nothing is left to do.
+  if (booking.reason === reason) return rideBooking;
+  if (booking.endedAt && reason !== 'did_not_ride') throw new Refusal('booking_closed');
 
   const { status, notification } = ENDINGS[reason];
-  await moveBooking(ctx, tx, rideBooking, { ...findings, status, reason });
-  await refundSeats(ctx, tx, rideBooking.booking.id);
+  const closed = await moveBooking(ctx, tx, rideBooking, { ...findings, status, reason });
+  await refundSeats(ctx, tx, booking.id);
   const notifyOtherSide = wasEndedByPassenger(reason) ? notifyHost : notifyPassenger;
-  await notifyOtherSide(ctx, tx, rideBooking, notification);
+  await notifyOtherSide(ctx, tx, closed, notification);
+  return closed;
 }

@@ -31,11 +31,11 @@ export async function completeBookings(
 ): Promise<void> {
   const releases: SeatRelease[] = [];
   for (const { booking, verdict } of ridden) {
-    const rideBooking = { ride, booking };
     const commissionPercent = booking.commissionPercent ?? ctx.rules.carpool.commissionPercent;
-    await moveBooking(ctx, tx, rideBooking, { status: 'completed', verdict, commissionPercent });
-    await notifyPassenger(ctx, tx, rideBooking, 'ride_completed');
-    if (verdict === 'unknown') await notifyPassenger(ctx, tx, rideBooking, 'seat_unconfirmed');
+    const changes = { status: 'completed', verdict, commissionPercent } as const;
+    const completed = await moveBooking(ctx, tx, { ride, booking }, changes);
+    await notifyPassenger(ctx, tx, completed, 'ride_completed');
+    if (verdict === 'unknown') await notifyPassenger(ctx, tx, completed, 'seat_unconfirmed');
 
     const holdUntil = verdict === 'unknown' ? denialClosesAt(ctx.rules, ctx.clock.now()) : null;
     releases.push({ bookingId: booking.id, commissionPercent, holdUntil });

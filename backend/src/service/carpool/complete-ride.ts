@@ -23,17 +23,22 @@ export async function completeRide(ctx: Context, hostId: string, id: string): Pr
 export async function completeLockedRide(
   ctx: Context,
   tx: Tx,
-  ride: RideRow,
+  locked: RideRow,
   { isForgotten } = { isForgotten: false },
-): Promise<void> {
+): Promise<RideRow> {
   const endedAt = ctx.clock.now();
   const drivenPolyline = await drawDrivenLine(tx, {
-    tripId: ride.id,
-    driverId: ride.hostId,
-    from: ride.startedAt ?? endedAt,
+    tripId: locked.id,
+    driverId: locked.hostId,
+    from: locked.startedAt ?? endedAt,
     to: endedAt,
   });
-  await moveRide(ctx, tx, ride, { status: 'completed', endedAt, drivenPolyline, dueAt: null });
+  let ride = await moveRide(ctx, tx, locked, {
+    status: 'completed',
+    endedAt,
+    drivenPolyline,
+    dueAt: null,
+  });
 
   const trace = await loadRideTrace(tx, ride, endedAt);
   const [origin] = ride.stops;
@@ -46,8 +51,9 @@ export async function completeLockedRide(
     if (verdict === 'carried' || (verdict === 'unknown' && tookPlace)) {
       ridden.push({ booking, verdict });
     } else {
-      await closeBooking(ctx, tx, { ride, booking }, 'never_came', { verdict });
+      ride = (await closeBooking(ctx, tx, { ride, booking }, 'never_came', { verdict })).ride;
     }
   }
   await completeBookings(ctx, tx, ride, ridden);
+  return ride;
 }

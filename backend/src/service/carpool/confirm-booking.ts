@@ -2,9 +2,9 @@ import { addSeconds } from 'date-fns/addSeconds';
 import type { Context } from '../../context';
 import { listLiveBookings } from '../../dao/booking-dao';
 import type { Tx } from '../../dao/db';
-import type { RideRow } from '../../dao/ride-dao';
+import { lockRideOfCharge, type RideRow } from '../../dao/ride-dao';
 import { Refusal } from '../../refusal/refusal';
-import { chargeSeats, type SeatBill } from '../money/seats';
+import { chargeSeats, type SeatBill, type SeatChargeListener } from '../money/seats';
 import {
   lockBooking,
   moveBooking,
@@ -18,30 +18,31 @@ import { closeBooking } from './close-booking';
 export async function chargeAndConfirm(
   ctx: Context,
   tx: Tx,
-  rideBooking: RideBooking,
-): Promise<void> {
-  if (rideBooking.booking.seats > rideBooking.ride.seatsLeft) throw new Refusal('not_enough_seats');
+  request: RideBooking,
+): Promise<RideBooking> {
+  if (request.booking.seats > request.ride.seatsLeft) throw new Refusal('not_enough_seats');
+  const outcome = await chargeSeats(ctx, tx, toSeatBill(request), bookingCharges);
+  if (outcome !== 'charging') return settleBooking(ctx, tx, request, outcome === 'settled');
 
-  const outcome = await chargeSeats(ctx, tx, toSeatBill(rideBooking), applyCardOutcome);
-  if (outcome === 'charging') {
-    const expiresAt = addSeconds(ctx.clock.now(), ctx.rules.carpool.seatHoldS);
-    await moveBooking(ctx, tx, rideBooking, { status: 'requested', isCharging: true, expiresAt });
-  } else {
-    await settleBooking(ctx, tx, rideBooking, outcome === 'settled');
-  }
+  const expiresAt = addSeconds(ctx.clock.now(), ctx.rules.carpool.seatHoldS);
+  return moveBooking(ctx, tx, request, { status: 'requested', isCharging: true, expiresAt });
 }
 
-export async function applyCardOutcome(
+export const bookingCharges: SeatChargeListener = {
+  lockFirst: lockRideOfCharge,
+  onOutcome: applyCardOutcome,
+};
+
+async function applyCardOutcome(
   ctx: Context,
   tx: Tx,
   bookingId: string,
   isPaid: boolean,
 ): Promise<void> {
-  const rideBooking = await lockBooking(tx, bookingId);
-  await settleBooking(ctx, tx, rideBooking, isPaid);
-  // A card can answer minutes after the host accepted the request and looked away.
-  if (!rideBooking.ride.instantBook) {
-    await notifyHost(ctx, tx, rideBooking, isPaid ? 'seat_booked' : 'passenger_payment_failed');
+  const settled = await settleBooking(ctx, tx, await lockBooking(tx, bookingId), isPaid);
+  // The host is notified too, since a card can answer minutes after they accepted the request.
+  if (!settled.ride.instantBook) {
+    await notifyHost(ctx, tx, settled, isPaid ? 'seat_booked' : 'passenger_payment_failed');
   }
 }
 
@@ -59,15 +60,16 @@ export function toSeatBill({ ride, booking }: RideBooking): SeatBill {
 async function settleBooking(
   ctx: Context,
   tx: Tx,
-  rideBooking: RideBooking,
+  request: RideBooking,
   isPaid: boolean,
-): Promise<void> {
-  if (!isPaid) return closeBooking(ctx, tx, rideBooking, 'payment_failed');
+): Promise<RideBooking> {
+  if (!isPaid) return closeBooking(ctx, tx, request, 'payment_failed');
 
-  await moveBooking(ctx, tx, rideBooking, { status: 'confirmed' });
-  await notifyPassenger(ctx, tx, rideBooking, 'booking_confirmed');
-  if (rideBooking.ride.instantBook) await notifyHost(ctx, tx, rideBooking, 'seat_booked');
-  await rejectRequestsThatNoLongerFit(ctx, tx, rideBooking.ride);
+  const confirmed = await moveBooking(ctx, tx, request, { status: 'confirmed' });
+  await notifyPassenger(ctx, tx, confirmed, 'booking_confirmed');
+  if (confirmed.ride.instantBook) await notifyHost(ctx, tx, confirmed, 'seat_booked');
+  await rejectRequestsThatNoLongerFit(ctx, tx, confirmed.ride);
+  return confirmed;
 }
 
 export async function rejectRequestsThatNoLongerFit(

@@ -8,7 +8,7 @@ import { requestExpiry } from './answer-booking';
 import { cancelLockedRide } from './cancel-ride';
 import { middleStopArrival } from './complete-bookings';
 import { completeLockedRide } from './complete-ride';
-import { applyCardOutcome } from './confirm-booking';
+import { bookingCharges } from './confirm-booking';
 
 /** A ride that its host forgot to start, or to complete. */
 const forgottenRide: Deadline = {
@@ -33,7 +33,7 @@ const forgottenRide: Deadline = {
 
 export const carpoolDeadlines = [
   requestExpiry,
-  seatChargeDeadline(applyCardOutcome),
+  seatChargeDeadline(bookingCharges),
   middleStopArrival,
   forgottenRide,
 ];

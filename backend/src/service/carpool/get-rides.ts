@@ -32,10 +32,10 @@ export async function getRide(
   const ride = await findVisibleRide(ctx, viewerId, id);
   const journey = journeyQuerySchema.safeParse(query).data;
   const match = journey ? matchJourney(ctx.rules, ride, toJourney(journey)) : null;
-  if (match) await nameBoardingPoints(ctx.db, [match]);
+  const [namedMatch = null] = await nameBoardingPoints(ctx.db, match ? [match] : []);
 
   const view = await loadRideView(ctx, [ride], viewerId);
-  return { ...view(ride), match };
+  return { ...view(ride), match: namedMatch };
 }
 
 export async function listOfferedRides(

@@ -10,8 +10,9 @@ import {
   type Rules,
 } from '@humraah/contract';
 import type { RideTerms } from '../../dao/ride-dao';
+import { lineOf } from '../../map/course';
 import { secondsAt } from '../../map/timeline';
-import { lineOf, timeAt } from '../../map/course';
+import { timeAt } from './ride-times';
 
 /** Points this close are one spot: the two sides of a road, or a stop and the kerb beside it. */
 const SAME_SPOT_M = 100;

@@ -2,20 +2,20 @@ import type { LatLon, RideMatch } from '@humraah/contract';
 import type { Db } from '../../dao/db';
 import { findPlaceNames } from '../places/reverse-place';
 
-/** Labels, in place, the boarding points that lie between stops. */
-export async function nameBoardingPoints(db: Db, matches: RideMatch[]): Promise<void> {
+/** Returns the matches, in order, with a label on each boarding point that lies between stops. */
+export async function nameBoardingPoints(db: Db, matches: RideMatch[]): Promise<RideMatch[]> {
   const unnamed = matches.filter(({ boardingPoint }) => !boardingPoint.label);
-  if (unnamed.length === 0) return;
+  if (unnamed.length === 0) return matches;
 
-  // Rides along one road pass the passenger at one spot, which is looked up once.
+  // Rides along one road pass the passenger at one spot, which should have the same name on each.
   const spots = new Map(unnamed.map(({ boardingPoint }) => [spotOf(boardingPoint), boardingPoint]));
   const places = await findPlaceNames(db, [...spots.values()]);
   const names = new Map(places.map((place) => [spotOf(place), place]));
-
-  for (const { boardingPoint } of unnamed) {
-    const { lat, lon } = boardingPoint;
-    Object.assign(boardingPoint, names.get(spotOf(boardingPoint)), { lat, lon });
-  }
+  return matches.map((match) => {
+    const { label, lat, lon } = match.boardingPoint;
+    if (label) return match;
+    return { ...match, boardingPoint: { label, ...names.get(spotOf({ lat, lon })), lat, lon } };
+  });
 }
 
 function spotOf({ lat, lon }: LatLon): string {

@@ -1,4 +1,4 @@
-import { isOnOffer, type RideStatus, type Rules, type RefusalCode } from '@humraah/contract';
+import { isOnOffer, type RefusalCode, type RideStatus, type Rules } from '@humraah/contract';
 import { addSeconds } from 'date-fns/addSeconds';
 import type { Context } from '../../context';
 import type { Tx } from '../../dao/db';
@@ -48,19 +48,20 @@ export function withSeatsLeft(
   return { seatsLeft, status: seatsLeft === 0 ? 'full' : 'open' };
 }
 
-/** Changes a locked ride's state. The row in hand changes too, so later steps see the result. */
+/** Changes a locked ride's state, and returns the new row. */
 export async function moveRide(
   ctx: Context,
   tx: Tx,
   ride: RideRow,
   changes: Partial<RideState> & Pick<RideState, 'status'>,
-): Promise<void> {
+): Promise<RideRow> {
   if (changes.status !== ride.status && !MOVES[ride.status].includes(changes.status))
     throw refusalForStatus(ride);
-
-  await updateRideState(tx, Object.assign(ride, changes));
-  if (!isOnOffer(ride)) await removeFromSearch(tx, ride.id);
-  emitRideStatus(ctx, tx, ride);
+  const moved = { ...ride, ...changes };
+  await updateRideState(tx, moved);
+  if (!isOnOffer(moved)) await removeFromSearch(tx, moved.id);
+  emitRideStatus(ctx, tx, moved);
+  return moved;
 }
 
 export function emitRideStatus(

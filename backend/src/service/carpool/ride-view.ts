@@ -6,8 +6,8 @@ import type { RideRow } from '../../dao/ride-dao';
 import { listUsers } from '../../dao/user-dao';
 import { listVehiclesById } from '../../dao/vehicle-dao';
 import { toPublicUser } from '../user/user-view';
-import { timeAt } from '../../map/course';
 import { sumEarnings } from './ride-earnings';
+import { timeAt } from './ride-times';
 
 /** Loads what these rides refer to in one go, and gives the function that shows any of them. */
 export async function loadRideView(

@@ -143,16 +143,11 @@ function compareKeys(a: SortKey, b: SortKey): number {
 
 async function toMatchedRides(ctx: Context, hits: Hit[], viewerId: string): Promise<MatchedRide[]> {
   if (hits.length === 0) return [];
-  const [view] = await Promise.all([
-    loadRideView(
-      ctx,
-      hits.map(({ ride }) => ride),
-      viewerId,
-    ),
-    nameBoardingPoints(
-      ctx.db,
-      hits.map(({ match }) => match),
-    ),
+  const rides = hits.map(({ ride }) => ride);
+  const matches = hits.map(({ match }) => match);
+  const [view, namedMatches] = await Promise.all([
+    loadRideView(ctx, rides, viewerId),
+    nameBoardingPoints(ctx.db, matches),
   ]);
-  return hits.map(({ ride, match }) => ({ ...view(ride), match }));
+  return hits.map(({ ride, match }, idx) => ({ ...view(ride), match: namedMatches[idx] ?? match }));
 }

@@ -56,9 +56,9 @@ export function changePayment(
   return updatePayment(tx, { ...payment, ...changes, ...noLongerOwed }, payment.status);
 }
 
-/** Nobody has to pay it any more. A card charge that still lands on it is refunded. */
-export async function voidPayment(ctx: Context, tx: Tx, payment: PaymentRow): Promise<void> {
-  await changePayment(ctx, tx, payment, {
+/** Closes a payment that nobody has to make any more. A card charge that still succeeds for it is refunded. */
+export function voidPayment(ctx: Context, tx: Tx, payment: PaymentRow): Promise<PaymentRow> {
+  return changePayment(ctx, tx, payment, {
     status: 'failed',
     lockedByTripId: null,
     collectorId: null,

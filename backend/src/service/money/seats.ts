@@ -8,7 +8,6 @@ import {
   type NewPayment,
   type PaymentRow,
 } from '../../dao/payment-dao';
-import { lockRideOfCharge } from '../../dao/ride-dao';
 import { lockWallet } from '../../dao/wallet-dao';
 import type { Deadline } from '../../sweep/deadline';
 import { awaitFirstAnswer, chargeDeadline, startCharge, type ChargeHandler } from './card-charges';
@@ -27,13 +26,11 @@ export interface SeatBill {
   choice: PaymentChoice;
 }
 
-/** Confirms or fails a booking, in the transaction that records its card's outcome. */
-export type SeatChargeListener = (
-  ctx: Context,
-  tx: Tx,
-  bookingId: string,
-  isPaid: boolean,
-) => Promise<void>;
+/** The caller hands this in to decide what a card's outcome means for its booking. */
+export interface SeatChargeListener extends Pick<ChargeHandler, 'lockFirst'> {
+  /** Runs in the transaction that records the card's outcome. */
+  onOutcome(ctx: Context, tx: Tx, bookingId: string, isPaid: boolean): Promise<void>;
+}
 
 /**
  * Takes and holds the price of a booking that is being confirmed. Cash and UPI have nothing to
@@ -43,7 +40,7 @@ export async function chargeSeats(
   ctx: Context,
   tx: Tx,
   bill: SeatBill,
-  onCardOutcome: SeatChargeListener,
+  listener: SeatChargeListener,
 ): Promise<'settled' | 'charging' | 'failed'> {
   const { passengerId: payerId, choice } = bill;
   if (isPaidDirectly(choice.paymentMethod)) return 'settled';
@@ -58,7 +55,7 @@ export async function chargeSeats(
   const card = await findCard(ctx, tx, payerId, choice.cardId);
   if (!card) return 'failed';
   const seatPayment = await createPayment(ctx, tx, toSeatPayment(bill));
-  await startCharge(ctx, tx, seatCharges(onCardOutcome), {
+  await startCharge(ctx, tx, seatCharges(listener), {
     payerId,
     card,
     payments: [seatPayment],
@@ -70,14 +67,14 @@ export async function chargeSeats(
 export async function awaitSeatCharge(
   ctx: Context,
   bookingId: string,
-  onCardOutcome: SeatChargeListener,
+  listener: SeatChargeListener,
 ): Promise<void> {
   const seatPayment = await findBookingPayment(ctx.db, bookingId, 'seat');
-  if (seatPayment) await awaitFirstAnswer(ctx, seatCharges(onCardOutcome), seatPayment);
+  if (seatPayment) await awaitFirstAnswer(ctx, seatCharges(listener), seatPayment);
 }
 
-export function seatChargeDeadline(onCardOutcome: SeatChargeListener): Deadline {
-  return chargeDeadline(seatCharges(onCardOutcome));
+export function seatChargeDeadline(listener: SeatChargeListener): Deadline {
+  return chargeDeadline(seatCharges(listener));
 }
 
 /** Cash and UPI seats are billed when the ride starts. */
@@ -157,25 +154,25 @@ async function payHost(
   await creditPayee(ctx, tx, seatPayment, seatPayment.amountPaise - commission.amountPaise);
 }
 
-function seatCharges(onCardOutcome: SeatChargeListener): ChargeHandler {
-  async function tell(
+function seatCharges(listener: SeatChargeListener): ChargeHandler {
+  async function reportOutcome(
     ctx: Context,
     tx: Tx,
     seatPayment: PaymentRow,
     isPaid: boolean,
   ): Promise<void> {
-    if (seatPayment.tripRef) await onCardOutcome(ctx, tx, seatPayment.tripRef, isPaid);
+    if (seatPayment.tripRef) await listener.onOutcome(ctx, tx, seatPayment.tripRef, isPaid);
   }
   return {
     purpose: 'seat',
-    lockFirst: lockRideOfCharge,
+    lockFirst: listener.lockFirst,
     async onPaid(ctx, tx, seatPayment): Promise<void> {
       await recordCollected(ctx, tx, seatPayment, 'card');
-      await tell(ctx, tx, seatPayment, true);
+      await reportOutcome(ctx, tx, seatPayment, true);
     },
     async onDeclined(ctx, tx, seatPayment): Promise<void> {
       await voidPayment(ctx, tx, seatPayment);
-      await tell(ctx, tx, seatPayment, false);
+      await reportOutcome(ctx, tx, seatPayment, false);
     },
   };
 }

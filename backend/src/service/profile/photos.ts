@@ -9,9 +9,9 @@ import {
 } from '../../dao/photo-dao';
 import { getUser } from '../../dao/user-dao';
 import { Refusal } from '../../refusal/refusal';
+import { encodePhoto } from '../user/encode-photo';
 import { isStaff, lockExistingUser } from '../user/standing';
 import { toUser } from '../user/user-view';
-import { encodePhoto } from '../user/encode-photo';
 
 /** A portrait is for anyone signed in; a document for its owner and verifiers alone. */
 export async function getPhoto(ctx: Context, viewerId: string, id: string): Promise<PhotoRow> {
@@ -23,12 +23,12 @@ export async function getPhoto(ctx: Context, viewerId: string, id: string): Prom
   return photo;
 }
 
-/** With no upload, the user is left without a photo. */
-export async function replacePortrait(
-  ctx: Context,
-  userId: string,
-  upload: Buffer | null,
-): Promise<User> {
+export function removePhoto(ctx: Context, userId: string): Promise<User> {
+  return setPhoto(ctx, userId, null);
+}
+
+/** Replaces the user's portrait. With no upload, they are left without one. */
+export async function setPhoto(ctx: Context, userId: string, upload: Buffer | null): Promise<User> {
   const jpeg = upload && (await encodePhoto(upload, 'portrait'));
 
   return ctx.db.transaction(async (tx) => {

@@ -9,11 +9,11 @@ import { billFare } from '../money/taxi-bills';
 import { CLOCK_SLACK_MS } from '../tracking/plausible';
 import { toTaxiBill } from './bill';
 import { measureTrip, pingsUntil, type EndRequest, type MeterReading } from './measure-trip';
-import { moveTrip, requireMove } from './trip-status';
 import { notifyDriver, notifyRider } from './notify-sides';
 import { requireOwnTrip, requireTrip } from './trip-access';
 import { listRidePings } from './trip-pings';
 import { dropOffOf, startOf } from './trip-rules';
+import { moveTrip, requireMove } from './trip-status';
 import { getTaxiTrip } from './trip-view';
 
 export async function endTaxiTrip(
@@ -61,25 +61,29 @@ export async function endTripAsStaff(
   });
 }
 
-/** Bills a locked trip, frees its driver and tells both people. */
+/** Bills a locked trip, frees its driver, sends the notifications, and returns the new row. */
 export async function completeTrip(
   ctx: Context,
   tx: Tx,
   trip: TaxiTripRow,
   reading: MeterReading,
-): Promise<void> {
+): Promise<TaxiTripRow> {
   const { finalFarePaise, ending } = reading;
   const { duesPaise } = await billFare(ctx, tx, toTaxiBill(trip, finalFarePaise));
-  await moveTrip(ctx, tx, trip, 'end', { ...reading, checkAt: null, meterStop: null });
+  const ended = await moveTrip(ctx, tx, trip, 'end', {
+    ...reading,
+    checkAt: null,
+    meterStop: null,
+  });
   await settleOffer(tx, trip.id, 'closed');
 
   const { label } = ending.place ?? dropOffOf(trip);
   const values = { place: label, amountPaise: finalFarePaise + duesPaise };
-  if (ending.by === 'driver') return notifyRider(ctx, tx, trip, 'trip_completed', values);
-
   const withWho = { ...values, endedBy: ending.by };
-  await notifyRider(ctx, tx, trip, 'trip_completed', ending.by === 'rider' ? values : withWho);
-  await notifyDriver(ctx, tx, trip, 'trip_completed', withWho);
+  const wasEndedInCar = ending.by === 'rider' || ending.by === 'driver';
+  await notifyRider(ctx, tx, ended, 'trip_completed', wasEndedInCar ? values : withWho);
+  if (ending.by !== 'driver') await notifyDriver(ctx, tx, ended, 'trip_completed', withWho);
+  return ended;
 }
 
 /** The meter may route across a gap in the pings, so it is read before anything is locked. */

@@ -3,11 +3,11 @@ import type { Context } from '../../context';
 import type { Tx } from '../../dao/db';
 import { findDriver, saveOnlineDriver, setDriverOffline } from '../../dao/driver-dao';
 import { findDriversOffer, holdOffOffers } from '../../dao/taxi-offer-dao';
-import { lockTaxiTrip } from '../../dao/taxi-trip-dao';
+import { lockTaxiTrip, type TaxiTripRow } from '../../dao/taxi-trip-dao';
 import { listDrivableVehicles } from '../../dao/vehicle-dao';
 import { Refusal } from '../../refusal/refusal';
-import { lockUserInGoodStanding, requireApprovedVehicle } from '../user/standing';
 import { requireDuesWithinLimit } from '../money/dues';
+import { lockUserInGoodStanding, requireApprovedVehicle } from '../user/standing';
 import { isOfferedTo } from './answer-offer';
 import { offerToNextDriver } from './dispatch';
 import { findOpenOffer } from './offer-view';
@@ -24,8 +24,7 @@ export function setPresence(
 
 /** A trip that they are driving carries on. An open offer goes to the next driver. */
 export async function takeDriverOffline(ctx: Context, tx: Tx, userId: string): Promise<void> {
-  const offer = await findDriversOffer(tx, userId);
-  const trip = offer?.status === 'open' && (await lockTaxiTrip(tx, offer.tripId));
+  const trip = await lockOfferedTrip(tx, userId);
   await setDriverOffline(tx, userId);
   if (trip && (await isOfferedTo(ctx, tx, userId, trip.id)))
     await offerToNextDriver(ctx, tx, trip, 'lapsed');
@@ -34,11 +33,16 @@ export async function takeDriverOffline(ctx: Context, tx: Tx, userId: string): P
 /** For a host whose ride has just started: an open offer goes to the next driver. */
 export async function passOnOpenOffer(ctx: Context, tx: Tx, userId: string): Promise<void> {
   await holdOffOffers(tx, userId);
-  const offer = await findDriversOffer(tx, userId);
-  const trip = offer?.status === 'open' && (await lockTaxiTrip(tx, offer.tripId));
+  const trip = await lockOfferedTrip(tx, userId);
   // The offer may have ended while we waited for its trip.
   if (trip && (await findDriversOffer(tx, userId)))
     await offerToNextDriver(ctx, tx, trip, 'lapsed');
+}
+
+/** Locks the trip that is on offer to this driver, if there is one. */
+export async function lockOfferedTrip(tx: Tx, driverId: string): Promise<TaxiTripRow | undefined> {
+  const offer = await findDriversOffer(tx, driverId);
+  return offer?.status === 'open' ? lockTaxiTrip(tx, offer.tripId) : undefined;
 }
 
 export async function getDriverState(ctx: Context, userId: string): Promise<DriverState> {

@@ -1,7 +1,6 @@
 import type { CarLocation } from '@humraah/contract';
 import type { Context } from '../../context';
 import type { Tx } from '../../dao/db';
-import { findTrackedTrip, type TrackedTrip } from '../../dao/tracked-trip-dao';
 import {
   listRecentPings,
   saveFirstPing,
@@ -10,15 +9,15 @@ import {
   type PingedTrip,
   type TimedPoint,
 } from '../../dao/ping-dao';
+import { findTrackedTrip, type TrackedTrip } from '../../dao/tracked-trip-dao';
 import { estimateArrival, locateCar } from './eta';
-import { getPlannedRoute, type PlannedRoute } from './planned-route';
+import type { PlannedRoute } from './planned-route';
 import { isStray } from './plausible';
-import { recordProgress } from './progress';
+import { recordProgress, type ProgressReport } from './progress';
 import { advance, hasGotOut } from './waypoints';
 
 /** What some pings showed of a car, for whoever runs its trip to act on. */
-export interface CarReport {
-  trip: TrackedTrip;
+export interface CarReport extends ProgressReport {
   planned: PlannedRoute;
   pings: Fix[];
   /** Where the car was last seen before these pings. */
@@ -39,35 +38,39 @@ export async function beginFollowing(
     const trip = await findTrackedTrip(ctx.db, tripId);
     const car = trip && (await findCar(ctx, trip));
     if (!trip || !car) return;
-    const planned = await getPlannedRoute(ctx, trip);
+    const planned = await ctx.routes.getPlanned(trip);
     emitLocation(ctx, trip, planned, car);
     await emitEta(ctx, trip, planned, car);
   });
 }
 
-/** Acts on a trip's stored pings, given in time order. Most ask nothing more of the database. */
-export async function followCar(ctx: Context, trip: PingedTrip, pings: Fix[]): Promise<CarReport> {
-  const [before, previous] = [trip.recent[0], trip.recent.at(-1)];
-  const moves = takeNewMoves(trip, pings);
-  const planned = await getPlannedRoute(ctx, trip);
-  const report = { trip, planned, pings, previous, moves };
+/** Saves the progress that a trip's new pings show, and emits the car's position and ETA. The pings are in time order. */
+export async function followCar(
+  ctx: Context,
+  pinged: PingedTrip,
+  pings: Fix[],
+): Promise<CarReport> {
+  const [before, previous] = [pinged.recent[0], pinged.recent.at(-1)];
+  const moves = takeNewMoves(pinged, pings);
+  const planned = await ctx.routes.getPlanned(pinged);
+  const progress = advance(planned, pinged, before, movesSinceStart(pinged, moves));
+  const { trip, advancedFrom } = await recordProgress(ctx, pinged, progress);
+
   const car = moves.at(-1);
-  if (!car) return report;
-
-  const { startedAtMs } = trip;
-  if (startedAtMs !== null) {
-    const sinceStart = moves.filter(({ atMs }) => atMs >= startedAtMs);
-    await recordProgress(ctx, trip, advance(planned, trip, before, sinceStart), sinceStart);
+  if (car) {
+    // Progress is saved first, since late pings may have passed the stop where a watcher got out.
+    emitLocation(ctx, trip, planned, car);
+    // The ETA is not awaited, so that finding a new route does not delay the acknowledgement.
+    emitEta(ctx, trip, planned, car).catch((error: unknown) =>
+      ctx.log.error({ err: error }, 'an ETA could not be worked out'),
+    );
   }
+  return { trip, advancedFrom, planned, pings, previous, moves };
+}
 
-  // After the progress, since pings that come late may have passed someone's stop.
-  emitLocation(ctx, trip, planned, car);
-
-  // Not awaited: a new route must not hold up the acknowledgement.
-  emitEta(ctx, trip, planned, car).catch((error: unknown) =>
-    ctx.log.error({ err: error }, 'an ETA could not be worked out'),
-  );
-  return report;
+/** A car makes no progress along its route while it is still on its way to the pickup. */
+export function movesSinceStart({ startedAtMs }: TrackedTrip, moves: Fix[]): Fix[] {
+  return startedAtMs === null ? [] : moves.filter(({ atMs }) => atMs >= startedAtMs);
 }
 
 export async function findCar(ctx: Context, trip: TrackedTrip): Promise<Fix | undefined> {

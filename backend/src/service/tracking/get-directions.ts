@@ -1,8 +1,7 @@
 import type { Directions, Language, ParsedInputOf } from '@humraah/contract';
 import type { Context } from '../../context';
 import { Refusal } from '../../refusal/refusal';
-import { getPlannedRoute } from './planned-route';
-import { requireDrivenTrip } from './progress';
+import { requireDrivenTrip } from './trip-access';
 import { tryRoute } from './try-route';
 import { nextWaypoint, presumeProgress } from './waypoints';
 
@@ -14,7 +13,7 @@ export async function getDirections(
   language: Language,
 ): Promise<Directions> {
   const trip = await requireDrivenTrip(ctx, driverId, car.tripId);
-  const planned = await getPlannedRoute(ctx, trip);
+  const planned = await ctx.routes.getPlanned(trip);
   const { place, stopIdx } = nextWaypoint(planned, presumeProgress(planned, trip, car));
 
   const options = { departAt: ctx.clock.now(), stepsIn: language, heading: car.heading };

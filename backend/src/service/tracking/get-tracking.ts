@@ -1,10 +1,9 @@
 import { encodePolyline, type Tracking } from '@humraah/contract';
 import type { Context } from '../../context';
-import { findTrackedTrip, findRole } from '../../dao/tracked-trip-dao';
+import { findRole, findTrackedTrip } from '../../dao/tracked-trip-dao';
 import { Refusal } from '../../refusal/refusal';
 import { estimateArrival, locateCar, traceRouteAhead } from './eta';
 import { findCar, toCarLocation } from './follow-car';
-import { getPlannedRoute } from './planned-route';
 import { hasGotOut } from './waypoints';
 
 const NOTHING_TO_SEE: Tracking = { location: null, eta: null, polyline: null };
@@ -17,7 +16,7 @@ export async function getTracking(ctx: Context, userId: string, tripId: string):
     throw new Refusal('not_found');
   }
 
-  const [planned, car] = await Promise.all([getPlannedRoute(ctx, trip), findCar(ctx, trip)]);
+  const [planned, car] = await Promise.all([ctx.routes.getPlanned(trip), findCar(ctx, trip)]);
   if (!car || hasGotOut(planned, trip, userId)) return NOTHING_TO_SEE;
 
   const carPosition = await locateCar(ctx, trip, planned, car);

@@ -6,69 +6,59 @@ import {
   type LinePosition,
   type RouteLine,
 } from '@humraah/contract';
-import { LRUCache } from 'lru-cache';
 import type { Context } from '../../context';
-import type { TrackedTrip } from '../../dao/tracked-trip-dao';
 import type { Fix } from '../../dao/ping-dao';
-import type { Timeline } from '../../map/timeline';
+import type { TrackedTrip } from '../../dao/tracked-trip-dao';
 import { lineOf, toCourse } from '../../map/course';
-import { ROUTE_CACHE_LIMITS, type PlannedRoute, type Waypoint } from './planned-route';
+import type { Timeline } from '../../map/timeline';
+import type { PlannedRoute, Waypoint } from './planned-route';
+import { routeKeyOf } from './route-cache';
 import { tryRoute } from './try-route';
 import { legTo, nextWaypoint } from './waypoints';
 
-/** A car in a lane that the map lacks is off every route. It gets a new one only this often. */
+/** A car in a lane that the map lacks is off every route, so it is rerouted only once in this distance. */
 const REROUTE_EVERY_M = 150;
 
-/** A stretch of a line that ends at the car's next waypoint. */
-interface Stretch {
+/** A live route leads a car to its next waypoint, along the planned line or a newly routed one. */
+export interface LiveRoute {
   line: RouteLine;
   timeline: Timeline;
+  /** Only the part of the line from `fromM` to `toM` is in use. */
   fromM: number;
   toM: number;
-}
-
-export interface LiveRoute extends Stretch {
   target: Waypoint;
   position: LinePosition;
-  /** Where the car was when it last needed a new route. */
+  /** The car was here when it last needed a new route. */
   reroutedAt?: LatLon;
 }
 
-/** Losing one of these costs a single routing call. */
-const ways = new LRUCache<string, LiveRoute>({
-  ...ROUTE_CACHE_LIMITS,
-  sizeCalculation: ({ line }) => line.length,
-});
-const rerouting = new Map<string, Promise<unknown>>();
-
-/** Places the car on the way that it was taking, or else on the planned route, or on a new one. */
+/** Places the car on the route that it was following, or else on the planned route, or on a new one. */
 export async function findLiveRoute(
   ctx: Context,
   trip: TrackedTrip,
   planned: PlannedRoute,
   car: Fix,
 ): Promise<LiveRoute> {
-  const key = trip.tripId + trip.driverId;
+  const { rerouting } = ctx.routes;
+  const key = routeKeyOf(trip);
   while (rerouting.has(key)) await rerouting.get(key);
 
-  const target = nextWaypoint(planned, trip);
-  let live = followKnownWay(planned, target, ways.get(key), car);
+  let live = followKnownRoute(planned, nextWaypoint(planned, trip), ctx.routes.live.get(key), car);
   const hasJustTried = live.reroutedAt && distanceM(live.reroutedAt, car) < REROUTE_EVERY_M;
-
   if (!isOn(live, car) && !hasJustTried) {
-    const routed = routeTo(ctx, target, car);
-    rerouting.set(key, routed);
+    const routing = reroute(ctx, live, car);
+    rerouting.set(key, routing);
     try {
-      live = { ...placeOn((await routed) ?? live, target, car), reroutedAt: car };
+      live = { ...(await routing), reroutedAt: car };
     } finally {
       rerouting.delete(key);
     }
   }
-  ways.set(key, live);
+  ctx.routes.live.set(key, live);
   return live;
 }
 
-function followKnownWay(
+function followKnownRoute(
   planned: PlannedRoute,
   target: Waypoint,
   last: LiveRoute | undefined,
@@ -81,22 +71,24 @@ function followKnownWay(
   if (followed && isOn(followed, car)) return followed;
 
   const { line, timeline } = planned;
-  const onPlanned = placeOn({ line, timeline, ...legTo(planned, target) }, target, car);
+  const onPlanned = placeOn({ line, timeline, target, ...legTo(planned, target) }, car);
   return followed && !isOn(onPlanned, car) ? followed : onPlanned;
 }
 
-function placeOn(stretch: Stretch, target: Waypoint, car: Fix): LiveRoute {
-  return { ...stretch, target, position: followLine(stretch.line, car, stretch.fromM, stretch) };
+/** Keeps the old line where the map has no road from the car to its target. */
+async function reroute(ctx: Context, old: LiveRoute, car: Fix): Promise<LiveRoute> {
+  const { target } = old;
+  const options = { departAt: ctx.clock.now(), heading: car.heading };
+  const route = await tryRoute(ctx, [car, target.place], options);
+  if (!route) return placeOn(old, car);
+  const line = lineOf(toCourse(route));
+  return placeOn({ line, timeline: route.timeline, target, fromM: 0, toM: route.distanceM }, car);
+}
+
+function placeOn(route: Omit<LiveRoute, 'position'>, car: Fix): LiveRoute {
+  return { ...route, position: followLine(route.line, car, route.fromM, route) };
 }
 
 function isOn({ position }: LiveRoute, car: Fix): boolean {
   return position.offM <= Math.max(OFF_ROUTE_M, car.accuracyM);
-}
-
-async function routeTo(ctx: Context, target: Waypoint, car: Fix): Promise<Stretch | null> {
-  const options = { departAt: ctx.clock.now(), heading: car.heading };
-  const route = await tryRoute(ctx, [car, target.place], options);
-  if (!route) return null;
-  const line = lineOf(toCourse(route));
-  return { line, timeline: route.timeline, fromM: 0, toM: route.distanceM };
 }

@@ -1,19 +1,7 @@
-import { decodePolyline, locateOnLine, type RideMatch, type RouteLine } from '@humraah/contract';
-import { LRUCache } from 'lru-cache';
-import type { Context } from '../../context';
-import { listLiveBookings } from '../../dao/booking-dao';
-import type { Db } from '../../dao/db';
-import type { TrackedTrip } from '../../dao/tracked-trip-dao';
-import { findRide, type Course } from '../../dao/ride-dao';
-import { findTaxiTrip } from '../../dao/taxi-trip-dao';
+import { locateOnLine, type RideMatch, type RouteLine } from '@humraah/contract';
+import { lineOf, type Course } from '../../map/course';
 import type { Timeline } from '../../map/timeline';
-import { Refusal } from '../../refusal/refusal';
-import { lineOf, toCourse } from '../../map/course';
-import { requireTrip } from '../taxi/trip-access';
-import { toStopPoints, type StopPoint } from './stop-point';
-
-/** Bounds each cache of routes by their number, and by their points at about 100 bytes each. */
-export const ROUTE_CACHE_LIMITS = { max: 20_000, maxSize: 1_000_000 };
+import type { StopPoint } from './stop-point';
 
 /** Somewhere that the car must call: a stop, or a boarding point between two stops. */
 export interface Waypoint extends StopPoint {
@@ -35,36 +23,19 @@ export interface PlannedRoute {
   waypoints: Waypoint[];
   /** By passenger. Anyone else travels from the first stop to the last. */
   passengers: Map<string, { boarding: Waypoint; dropIdx: number }>;
+  /** If true, a waypoint also counts as passed when the car drives on beyond it without calling. */
+  canSkipWaypoints: boolean;
 }
 
-const plans = new LRUCache<string, PlannedRoute, { db: Db; trip: TrackedTrip }>({
-  ...ROUTE_CACHE_LIMITS,
-  sizeCalculation: ({ line }) => line.length,
-  ignoreFetchAbort: true,
-  fetchMethod: (_tripId, _stale, { context }) => loadPlan(context.db, context.trip),
-});
-
-export function getPlannedRoute({ db }: Context, trip: TrackedTrip): Promise<PlannedRoute> {
-  return plans.forceFetch(trip.tripId, { context: { db, trip } });
+interface BookedRoute {
+  stopPoints: StopPoint[];
+  course: Course;
+  bookings: { passengerId: string; match: RideMatch }[];
+  canSkipWaypoints: boolean;
 }
 
-async function loadPlan(db: Db, { kind, tripId }: TrackedTrip): Promise<PlannedRoute> {
-  if (kind === 'taxi') {
-    const { stops, polyline, legs, timeline } = requireTrip(await findTaxiTrip(db, tripId));
-    const course = toCourse({ points: decodePolyline(polyline), legs, timeline });
-    return toPlannedRoute(toStopPoints({ stops, legs }), course, []);
-  }
-  const [ride, bookings] = await Promise.all([findRide(db, tripId), listLiveBookings(db, tripId)]);
-  if (!ride) throw new Refusal('not_found');
-  const stops = ride.stops.map((place) => ({ place }));
-  return toPlannedRoute(stops, ride.course, bookings);
-}
-
-function toPlannedRoute(
-  stopPoints: StopPoint[],
-  course: Course,
-  bookings: { passengerId: string; match: RideMatch }[],
-): PlannedRoute {
+export function toPlannedRoute(booked: BookedRoute): PlannedRoute {
+  const { stopPoints, course, bookings, canSkipWaypoints } = booked;
   const line = lineOf(course);
   const stops = stopPoints.map((stop, stopIdx): Waypoint => {
     return { ...stop, stopIdx, alongM: course.stopsAlongM[stopIdx] ?? 0 };
@@ -101,5 +72,6 @@ function toPlannedRoute(
     stops,
     waypoints: [...waypoints].sort((a, b) => a.alongM - b.alongM),
     passengers,
+    canSkipWaypoints,
   };
 }

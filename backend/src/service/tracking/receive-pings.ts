@@ -1,7 +1,7 @@
 import type { Ping } from '@humraah/contract';
 import type { Context } from '../../context';
-import { findRole } from '../../dao/tracked-trip-dao';
 import type { PingRow } from '../../dao/ping-dao';
+import { findRole } from '../../dao/tracked-trip-dao';
 import { Refusal } from '../../refusal/refusal';
 import type { Caller } from '../user/sessions';
 import { followCar, type CarReport } from './follow-car';
@@ -34,7 +34,7 @@ export async function receivePings(
     const ofTrip = pings.filter((ping) => ping.tripId === tripId);
     if (trip) {
       report.cars.push(await followCar(ctx, trip, ofTrip));
-    } else if (tripIds.size === 1 && (await findRole(ctx.db, caller.userId, tripId)) !== 'drives') {
+    } else if (tripIds.size === 1 && (await findRole(ctx.db, caller.userId, tripId)) !== 'driver') {
       throw new Refusal('not_found');
     } else {
       report.untrackedPings.push(...ofTrip.map((ping) => ({ ...ping, tripId })));

@@ -7,7 +7,7 @@ import {
   pointAlong,
   type LatLon,
 } from '@humraah/contract';
-import type { TrackedTrip, Progress } from '../../dao/tracked-trip-dao';
+import type { Progress, TrackedTrip } from '../../dao/tracked-trip-dao';
 import type { PlannedRoute, Waypoint } from './planned-route';
 import { distanceToStopM } from './stop-point';
 
@@ -72,7 +72,7 @@ export function advance(
       moved,
       (waypoint) =>
         isAt(waypoint, position) ||
-        (trip.kind === 'ride' && isDrivingOnFrom(planned, waypoint, from, position)),
+        (planned.canSkipWaypoints && isDrivingOnFrom(planned, waypoint, from, position)),
     );
   });
   return moved;
@@ -83,7 +83,7 @@ export function advance(
  * It is good for directions and ETAs, but too weak to store.
  */
 export function presumeProgress(planned: PlannedRoute, trip: TrackedTrip, car: Pose): TrackedTrip {
-  if (trip.kind === 'taxi') return trip;
+  if (!planned.canSkipWaypoints) return trip;
   return passWaypoints(planned, trip, (waypoint) => {
     const alongM = locateBeyond(planned, waypoint, car);
     if (alongM === null) return false;

@@ -1,9 +1,12 @@
-import type { Ping } from '@humraah/contract';
+import type { ParsedInputOf, Ping, ReplyOf } from '@humraah/contract';
 import type { Context } from '../../context';
-import type { Caller } from '../user/sessions';
 import { followTaxi } from '../taxi/follow-taxi';
 import { checkLatePings } from '../taxi/late-pings';
+import { findOpenOffer } from '../taxi/offer-view';
+import { movesSinceStart } from '../tracking/follow-car';
 import { receivePings } from '../tracking/receive-pings';
+import type { Caller } from '../user/sessions';
+import { actOnProgress } from './reach-stop';
 
 /** Tracking stores a phone's pings and reports on them, and the trips that they belong to act on that. */
 export async function takePings(
@@ -13,8 +16,20 @@ export async function takePings(
 ): Promise<{ isDriving: boolean }> {
   const { cars, untrackedPings } = await receivePings(ctx, caller, pings);
   for (const car of cars) {
+    await actOnProgress(ctx, car, movesSinceStart(car.trip, car.moves));
     if (car.trip.kind === 'taxi') await followTaxi(ctx, car);
   }
   if (untrackedPings.length > 0) await checkLatePings(ctx, caller.userId, untrackedPings);
   return { isDriving: cars.length > 0 };
+}
+
+/** Takes pings over HTTP. The reply carries any open offer, since a phone in the background has no socket. */
+export async function sendPings(
+  ctx: Context,
+  caller: Caller,
+  input: ParsedInputOf<'sendPings'>,
+): Promise<ReplyOf<'sendPings'>> {
+  const pings = input.pings.filter((ping) => ping !== null);
+  const { isDriving } = await takePings(ctx, caller, pings);
+  return { offer: isDriving ? null : await findOpenOffer(ctx, caller.userId) };
 }

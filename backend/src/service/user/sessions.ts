@@ -2,10 +2,9 @@ import { hash, randomBytes } from 'node:crypto';
 import { addDays } from 'date-fns/addDays';
 import type { Context } from '../../context';
 import type { Db } from '../../dao/db';
-import { fillVacantDuty, findDuty } from '../../dao/duty-dao';
-import { deleteSession, extendSession, insertSession } from '../../dao/session-dao';
+import { fillVacantDuty } from '../../dao/duty-dao';
+import { extendSession, insertSession } from '../../dao/session-dao';
 import { Refusal } from '../../refusal/refusal';
-import { takeDriverOffline } from '../taxi/presence';
 
 /** A session ends after this long unused. */
 const SESSION_DAYS = 90;
@@ -33,16 +32,6 @@ export async function identifyCaller(ctx: Context, token: unknown): Promise<Call
     await extendSession(ctx.db, session.id, addDays(now, SESSION_DAYS));
   }
   return { userId: session.userId, sessionId: session.id };
-}
-
-export async function signOut(ctx: Context, { userId, sessionId }: Caller): Promise<void> {
-  await ctx.db.transaction(async (tx) => {
-    const { isOnAnotherPhone } = await findDuty(tx, { userId, sessionId });
-    await deleteSession(tx, sessionId);
-    // Or their next sign-in would start tracking them unasked.
-    if (!isOnAnotherPhone) await takeDriverOffline(ctx, tx, userId);
-  });
-  ctx.events.disconnectSession(sessionId);
 }
 
 function hashToken(token: string): Buffer {
