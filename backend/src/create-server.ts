@@ -45,7 +45,10 @@ export async function createServer(
 ): Promise<Server> {
   const log = createLog(config.logLevel);
   const roads = await openRoadMap(config.mapDir);
-  const db = openDatabase(config.databaseUrl, log, config.databasePoolSize);
+  const metrics = createMetrics();
+  const db = openDatabase(config.databaseUrl, log, config.databasePoolSize, (cause) =>
+    metrics.databaseRetries.inc({ cause }),
+  );
   const io: SocketServer = new SocketServer({
     // Without long-polling, several servers need no sticky sessions.
     transports: ['websocket'],
@@ -66,7 +69,7 @@ export async function createServer(
     routes: createRouteCache((trip) => loadPlannedRoute(db, trip)),
     findSession: createSessionFinder(db),
     log,
-    metrics: createMetrics(),
+    metrics,
   };
   const sweeper = createSweeper(ctx, deadlines);
   const httpServer = http.createServer(createApp(ctx, extraRoutes));

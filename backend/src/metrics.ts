@@ -1,5 +1,5 @@
 import http from 'node:http';
-import { collectDefaultMetrics, Gauge, Histogram, Registry } from 'prom-client';
+import { collectDefaultMetrics, Counter, Gauge, Histogram, Registry } from 'prom-client';
 
 const BUCKETS_S = [0.005, 0.01, 0.025, 0.05, 0.1, 0.25, 0.5, 1, 2.5, 10];
 /** These default metrics walk every socket, which with 10,000 phones stalls the server for 50 ms. */
@@ -16,6 +16,7 @@ export interface Metrics {
   requestS: Histogram<'method' | 'route' | 'status'>;
   socketEventS: Histogram<'event' | 'outcome'>;
   deadlineLateS: Histogram<'deadline'>;
+  databaseRetries: Counter<'cause'>;
   openSockets: Gauge;
 }
 
@@ -47,6 +48,12 @@ export function createMetrics(): Metrics {
     deadlineLateS: seconds('deadline_late', 'How long after falling due a timer fired', [
       'deadline',
     ]),
+    databaseRetries: new Counter({
+      name: 'humraah_database_retries_total',
+      help: 'Statements and transactions that were rolled back and run again',
+      labelNames: ['cause'],
+      registers,
+    }),
     openSockets: new Gauge({
       name: 'humraah_open_sockets',
       help: 'Phones connected to this server',

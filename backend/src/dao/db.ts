@@ -1,7 +1,7 @@
 import { userInfo } from 'node:os';
 import pg from 'pg';
 import type { Logger } from 'pino';
-import { isStaleStatement, withRetries } from './retry';
+import { isStaleStatement, withRetries, type RetryCause } from './retry';
 
 /** Runs SQL. Rows come back with camelCase keys. Keep the text constant: it is prepared once. */
 export interface Db {
@@ -13,9 +13,15 @@ export interface Db {
   run(sql: string, values?: unknown[]): Promise<number>;
 }
 
+/** A task that fails after the commit is logged and not thrown, since the change already stands. */
 export interface Tx extends Db {
-  /** Runs once the transaction has committed, before it returns. A failure is logged, not thrown. */
-  afterCommit(task: () => unknown): void;
+  /** Runs an instant task, such as emitting an event, as soon as the transaction has committed. */
+  afterCommit(task: () => void): void;
+  /**
+   * Runs slow work, such as a call to the card processor, after every `afterCommit` task. Follow-ups
+   * run side by side, and `transaction` returns once they have all finished.
+   */
+  followUp(task: () => Promise<void>): void;
 }
 
 export interface Database extends Db {
@@ -42,7 +48,12 @@ pg.types.setTypeParser(pg.types.builtins.DATE, String);
 // pg looks only at $USER, which containers often lack.
 pg.defaults.user ??= userInfo().username;
 
-export function openDatabase(url: string, log: Logger, poolSize = 4): Database {
+export function openDatabase(
+  url: string,
+  log: Logger,
+  poolSize = 4,
+  countRetry?: (cause: RetryCause) => void,
+): Database {
   const pool = new pg.Pool({
     connectionString: url,
     max: poolSize,
@@ -56,28 +67,34 @@ export function openDatabase(url: string, log: Logger, poolSize = 4): Database {
   const names: StatementNames = { bySql: new Map(), issued: 0 };
 
   async function transaction<Result>(work: (tx: Tx) => Promise<Result>): Promise<Result> {
-    let tasks: (() => unknown)[] = [];
-    const result = await withRetries(log, () => {
-      tasks = [];
+    let instantTasks: (() => void)[] = [];
+    let followUps: (() => Promise<void>)[] = [];
+    const result = await withRetries({ log, countRetry }, () => {
+      instantTasks = [];
+      followUps = [];
       return inTransaction(pool, (client) =>
         work({
           ...queryWith((sql, values) => runPrepared(client, names, sql, values)),
-          afterCommit: (task) => tasks.push(task),
+          afterCommit: (task) => instantTasks.push(task),
+          followUp: (task) => followUps.push(task),
         }),
       );
     });
-    for (const task of tasks) {
-      try {
-        await task();
-      } catch (error) {
-        log.error({ err: error }, 'a task after a commit failed');
-      }
-    }
+    await Promise.all(instantTasks.map(runAndLogFailure));
+    await Promise.all(followUps.map(runAndLogFailure));
     return result;
   }
 
+  async function runAndLogFailure(task: () => unknown): Promise<void> {
+    try {
+      await task();
+    } catch (error) {
+      log.error({ err: error }, 'a task after a commit failed');
+    }
+  }
+
   const db = queryWith((sql, values) =>
-    withRetries(log, () => runPrepared(pool, names, sql, values)),
+    withRetries({ log, countRetry }, () => runPrepared(pool, names, sql, values)),
   );
   return { ...db, transaction, log, pool, close: () => pool.end() };
 }

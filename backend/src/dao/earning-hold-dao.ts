@@ -25,8 +25,14 @@ export async function insertHold(
   ]);
 }
 
-export function lockHold(tx: Tx, paymentId: string): Promise<EarningHoldRow | undefined> {
-  return tx.row('SELECT * FROM earning_holds WHERE payment_id = $1 FOR UPDATE', [paymentId]);
+/** Locks the user whose earning is held, since a user's row guards their holds. */
+export async function lockHold(tx: Tx, paymentId: string): Promise<EarningHoldRow | undefined> {
+  await tx.run(
+    `SELECT FROM users WHERE id = (SELECT user_id FROM earning_holds WHERE payment_id = $1)
+     FOR NO KEY UPDATE`,
+    [paymentId],
+  );
+  return tx.row('SELECT * FROM earning_holds WHERE payment_id = $1', [paymentId]);
 }
 
 export async function recordHeldEarning(
@@ -78,9 +84,10 @@ export function deleteHold(tx: Tx, paymentId: string): Promise<EarningHoldRow | 
 
 export function claimLapsedHold(tx: Tx, now: Date, skipIds: string[]): Promise<DueRow | undefined> {
   return tx.row(
-    `SELECT payment_id AS id, release_at AS due_at FROM earning_holds
+    `SELECT payment_id AS id, release_at AS due_at
+     FROM earning_holds hold JOIN users ON users.id = hold.user_id
      WHERE release_at <= $1 AND payment_id <> ALL($2)
-     ORDER BY release_at LIMIT 1 FOR UPDATE SKIP LOCKED`,
+     ORDER BY release_at LIMIT 1 FOR NO KEY UPDATE OF users, hold SKIP LOCKED`,
     [now, skipIds],
   );
 }

@@ -8,7 +8,7 @@ const MIGRATIONS_DIR = fileURLToPath(new URL('../../migrations', import.meta.url
 /** Applies the migrations that this database lacks, and gives their names. */
 export function migrate(db: Database): Promise<string[]> {
   // Changing several tables under running servers can deadlock with their transactions.
-  return withRetries(db.log, () => runMigrations(db, { dryRun: false }));
+  return withRetries({ log: db.log }, () => runMigrations(db, { dryRun: false }));
 }
 
 export async function hasPendingMigrations(db: Database): Promise<boolean> {

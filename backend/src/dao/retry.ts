@@ -9,21 +9,34 @@ export function isStaleStatement(error: unknown): boolean {
   return error instanceof pg.DatabaseError && error.routine === 'RevalidateCachedQuery';
 }
 
-function isDeadlock(error: unknown): boolean {
-  return error instanceof pg.DatabaseError && error.code === DEADLOCK;
+export type RetryCause = 'deadlock' | 'stale_statement';
+
+function findRetryCause(error: unknown): RetryCause | undefined {
+  if (error instanceof pg.DatabaseError && error.code === DEADLOCK) return 'deadlock';
+  return isStaleStatement(error) ? 'stale_statement' : undefined;
 }
 
-/** Runs a statement or a transaction again after a failure that rolled it back and will pass. */
+export interface RetryObserver {
+  log: Logger;
+  countRetry?(cause: RetryCause): void;
+}
+
+/** Runs a statement or a transaction again after a deadlock or a migration has rolled it back. */
 export async function withRetries<Result>(
-  log: Logger,
+  observer: RetryObserver,
   work: () => Promise<Result>,
   triesLeft = MAX_TRIES,
 ): Promise<Result> {
   try {
     return await work();
   } catch (error) {
-    if (triesLeft === 1 || !(isDeadlock(error) || isStaleStatement(error))) throw error;
-    log.warn({ reason: String(error) }, 'the database rolled work back; running it again');
-    return withRetries(log, work, triesLeft - 1);
+    const cause = findRetryCause(error);
+    if (triesLeft === 1 || !cause) throw error;
+    observer.log.warn(
+      { cause, reason: String(error) },
+      'the database rolled work back; running it again',
+    );
+    observer.countRetry?.(cause);
+    return withRetries(observer, work, triesLeft - 1);
   }
 }

@@ -103,9 +103,9 @@ export function lockRide(tx: Tx, id: string): Promise<RideRow | undefined> {
 
 export function lockUnendedRides(tx: Tx, hostId: string): Promise<RideRow[]> {
   return tx.rows(
-    `SELECT * FROM carpool_rides WHERE host_id = $1 AND (ended_at IS NULL) = $2
+    `SELECT * FROM carpool_rides WHERE host_id = $1 AND ended_at IS NULL
      ORDER BY depart_at FOR NO KEY UPDATE`,
-    [hostId, true],
+    [hostId],
   );
 }
 

@@ -1,7 +1,7 @@
 import type { Context } from '../context';
 import { getMe, updateMe } from '../service/account/me';
-import { signOut } from '../service/user/sessions';
 import { requestCode, verifyCode } from '../service/account/sign-in';
+import { signOut } from '../service/account/sign-out';
 import { getAttempt } from '../service/requests/create-once';
 import type { Serve } from './serve';
 

@@ -2,6 +2,7 @@ import { DELETED_USER_NAME, type DeletionPlan, type User } from '@humraah/contra
 import type { Context } from '../../context';
 import type { Db, Tx } from '../../dao/db';
 import { anonymiseUser, deletePersonalData, eraseDrivenLines } from '../../dao/erasure-dao';
+import { lockTripsOf } from '../../dao/lock-order';
 import { erasePings } from '../../dao/ping-dao';
 import { summarisePlans } from '../../dao/ride-dao';
 import { deleteCode } from '../../dao/sign-in-code-dao';
@@ -11,12 +12,12 @@ import { eraseTripTexts } from '../../dao/trip-texts-dao';
 import { getUser, type UserRow } from '../../dao/user-dao';
 import { listOwnVehicles, markVehicleRemoved } from '../../dao/vehicle-dao';
 import { Refusal } from '../../refusal/refusal';
-import { rememberNumber } from './returning-number';
-import { lockExistingUser } from '../user/standing';
-import { toUser } from '../user/user-view';
 import { leaveCarpools } from '../carpool/leave-carpools';
 import { closeWallet, previewWalletClosing } from '../money/close-wallet';
 import { cancelScheduledTrips, forgetDriver, hasActiveTaxiTrip } from '../taxi/leave-taxis';
+import { lockExistingUser } from '../user/standing';
+import { toUser } from '../user/user-view';
+import { rememberNumber } from './returning-number';
 
 export async function getDeletionPlan(ctx: Context, userId: string): Promise<DeletionPlan> {
   const [user, hasActiveTrip, taxiTrips, carpools, wallet] = await Promise.all([
@@ -38,6 +39,7 @@ export async function getDeletionPlan(ctx: Context, userId: string): Promise<Del
 
 export function deleteMe(ctx: Context, userId: string): Promise<User> {
   return ctx.db.transaction(async (tx) => {
+    await lockTripsOf(tx, userId);
     const user = await lockExistingUser(tx, userId);
     await requireNoTrip(tx, userId);
 

@@ -16,7 +16,7 @@ import { lockWallet } from '../../dao/wallet-dao';
 import type { CardOutcome } from '../../gateway/card-processor';
 import type { Deadline } from '../../sweep/deadline';
 import { askProcessor, nextAskAt } from './ask-processor';
-import { emitPaymentStatus, changePayment } from './payment-record';
+import { changePayment, emitPaymentStatus } from './payment-record';
 import { refundToCard } from './refunds';
 
 /** What a card is charged for, and what then becomes of each payment that waited for it. */
@@ -48,7 +48,7 @@ export async function startCharge(
   for (const payment of payments) {
     await changePayment(ctx, tx, payment, { method: 'card', chargeId, shortfall: null });
   }
-  tx.afterCommit(() => sendCharge(ctx, handler, chargeId));
+  tx.followUp(() => sendCharge(ctx, handler, chargeId));
 }
 
 /** For a repeated request, which must not answer while the first is still at the processor. */
@@ -91,7 +91,7 @@ export function chargeDeadline(handler: ChargeHandler): Deadline {
       const charge = await findUnresolvedCharge(tx, chargeId, handler.purpose);
       if (!charge) return;
       await postponeCharge(tx, chargeId, nextAskAt(charge.createdAt, ctx.clock.now()));
-      tx.afterCommit(() => sendCharge(ctx, handler, chargeId));
+      tx.followUp(() => sendCharge(ctx, handler, chargeId));
     },
   };
 }

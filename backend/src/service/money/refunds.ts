@@ -1,3 +1,4 @@
+import { setTimeout } from 'node:timers/promises';
 import type { Context } from '../../context';
 import {
   claimRefundToAskAbout,
@@ -15,6 +16,8 @@ import { askProcessor, nextAskAt } from './ask-processor';
 import { creditWallet } from './move-wallet-money';
 import { notifyPayer } from './notify-sides';
 import { changePayment, createPayment, markRefunded, repaymentOf } from './payment-record';
+
+const MAX_REFUND_WAIT_MS = 1000;
 
 /** Returns money that the operator holds. Earnings that paid for it can be withdrawn again. */
 async function returnToWallet(
@@ -52,7 +55,18 @@ export async function startCardRefund(
 ): Promise<void> {
   const now = ctx.clock.now();
   const refundId = await insertCardRefund(tx, { paymentId, amountPaise }, now, nextAskAt(now, now));
-  tx.afterCommit(() => sendRefund(ctx, refundId));
+  tx.followUp(() => sendRefundAndWaitBriefly(ctx, refundId));
+}
+
+/**
+ * A quick answer is awaited, so that the reply can say where the money went. A slow one is recorded
+ * when it comes, and the sweep asks again if it never does.
+ */
+async function sendRefundAndWaitBriefly(ctx: Context, refundId: string): Promise<void> {
+  const sending = sendRefund(ctx, refundId).catch((error: unknown) =>
+    ctx.log.error({ err: error, refundId }, 'a card refund was not settled; will ask again'),
+  );
+  await Promise.race([sending, setTimeout(MAX_REFUND_WAIT_MS, undefined, { ref: false })]);
 }
 
 /** Cash and UPI never passed through the operator, so their payee is billed to send them back. */
@@ -69,7 +83,7 @@ export const cardRefundDeadline: Deadline = {
     const refund = await findUnresolvedRefund(tx, refundId);
     if (!refund) return;
     await postponeRefund(tx, refundId, nextAskAt(refund.createdAt, ctx.clock.now()));
-    tx.afterCommit(() => sendRefund(ctx, refundId));
+    tx.followUp(() => sendRefund(ctx, refundId));
   },
 };
 

@@ -2,15 +2,23 @@ import { isOnOffer, type Vehicle } from '@humraah/contract';
 import type { Context } from '../../context';
 import type { Tx } from '../../dao/db';
 import { findDriver } from '../../dao/driver-dao';
+import { lockTripsOf } from '../../dao/lock-order';
 import { lockUnendedRides } from '../../dao/ride-dao';
 import { lockUser } from '../../dao/user-dao';
 import { findOwnVehicle, isVehicleInUse, listPlateHolders } from '../../dao/vehicle-dao';
+import type { DocumentRow } from '../../dao/verification-dao';
 import { Refusal } from '../../refusal/refusal';
 import { cancelLockedRide } from '../carpool/cancel-ride';
 import { notify } from '../notifications/notify';
 import { takeDriverOffline } from '../taxi/presence';
 import { removeLockedVehicle } from '../verification/vehicles';
 import { logAction } from './log-action';
+
+/** `releasePlate` may cancel the seller's rides, and the lock order puts those before any user. */
+export async function lockTripsOfSeller(tx: Tx, { vehicleId }: DocumentRow): Promise<void> {
+  const [seller] = vehicleId ? await listPlateHolders(tx, [vehicleId]) : [];
+  if (seller) await lockTripsOf(tx, seller.userId);
+}
 
 /** Takes a sold car off its seller's account, so that the buyer's RC can be approved. */
 export async function releasePlate(

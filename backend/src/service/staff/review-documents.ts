@@ -2,6 +2,7 @@ import { isOnOffer, type DocumentCase, type Page, type ParsedInputOf } from '@hu
 import { z } from 'zod';
 import type { Context } from '../../context';
 import { violates, type Db, type Tx } from '../../dao/db';
+import { lockTripsOf } from '../../dao/lock-order';
 import { lockUnendedRides } from '../../dao/ride-dao';
 import { getUser, listUsers } from '../../dao/user-dao';
 import { listPlateHolders, listVehiclesById } from '../../dao/vehicle-dao';
@@ -13,15 +14,15 @@ import {
   type DocumentRow,
 } from '../../dao/verification-dao';
 import { Refusal } from '../../refusal/refusal';
-import { toPublicUser } from '../user/user-view';
 import { cancelLockedRide } from '../carpool/cancel-ride';
 import { notify } from '../notifications/notify';
 import { readCursor, ROWS_TO_FETCH, toPage } from '../requests/paging';
 import { takeDriverOffline } from '../taxi/presence';
+import { toPublicUser } from '../user/user-view';
 import { toVerification } from '../verification/documents';
 import { refreshVerification } from '../verification/status';
 import { logAction } from './log-action';
-import { releasePlate } from './release-plate';
+import { lockTripsOfSeller, releasePlate } from './release-plate';
 
 export async function listPendingDocuments(
   ctx: Context,
@@ -48,6 +49,7 @@ export async function approveDocument(
 ): Promise<void> {
   try {
     await ctx.db.transaction(async (tx) => {
+      if (movesPlate) await lockTripsOfSeller(tx, requirePending(await findDocument(tx, id)));
       const { userId, docType, vehicleId } = requirePending(await lockDocument(tx, id));
       await logAction(ctx, tx, { staffId, action: 'approve_document', userId, subjectId: id });
       if (movesPlate && vehicleId) await releasePlate(ctx, tx, staffId, vehicleId);
@@ -71,6 +73,7 @@ export function rejectDocument(
   { id, reason }: { id: string; reason: string },
 ): Promise<void> {
   return ctx.db.transaction(async (tx) => {
+    await lockTripsOf(tx, requirePending(await findDocument(tx, id)).userId);
     const { userId, docType } = requirePending(await lockDocument(tx, id));
     await logAction(ctx, tx, {
       staffId,

@@ -8,16 +8,17 @@ import {
 import { z } from 'zod';
 import type { Context } from '../../context';
 import type { Tx } from '../../dao/db';
+import { lockTripsOf } from '../../dao/lock-order';
 import { listUserCasesAfter, lockUndeletedUser, saveRuling } from '../../dao/standing-dao';
 import type { UserRow } from '../../dao/user-dao';
 import { Refusal } from '../../refusal/refusal';
-import { toPublicUser } from '../user/user-view';
 import { leaveCarpools } from '../carpool/leave-carpools';
 import { waiveEarlierDebts } from '../money/earlier-debts';
 import { notify } from '../notifications/notify';
 import { readCursor, ROWS_TO_FETCH, toPage } from '../requests/paging';
 import { cancelScheduledTrips } from '../taxi/leave-taxis';
 import { takeDriverOffline } from '../taxi/presence';
+import { toPublicUser } from '../user/user-view';
 import { logAction } from './log-action';
 
 type Ruling = ParsedInputOf<'suspendUser'>;
@@ -54,6 +55,7 @@ export function clearUser(ctx: Context, staffId: string, { id, reason }: Ruling)
 /** A trip that is under way is left to finish, so that nobody is stranded. */
 export function suspendUser(ctx: Context, staffId: string, { id, reason }: Ruling): Promise<void> {
   return ctx.db.transaction(async (tx) => {
+    await lockTripsOf(tx, id);
     const user = await lockCase(tx, id);
     await logAction(ctx, tx, { staffId, action: 'suspend_user', userId: id, note: reason });
     if (user.suspendedReason) throw new Refusal('already_decided');

@@ -6,17 +6,17 @@ import { findStartedRide } from '../../dao/ride-dao';
 import { findDriversOffer, settleOffer } from '../../dao/taxi-offer-dao';
 import { lockTaxiTrip } from '../../dao/taxi-trip-dao';
 import { Refusal } from '../../refusal/refusal';
-import { lockUserInGoodStanding, requireApprovedVehicle } from '../user/standing';
 import { beginFollowing } from '../tracking/follow-car';
+import { lockUserInGoodStanding, requireApprovedVehicle } from '../user/standing';
 import { offerToNextDriver } from './dispatch';
-import { moveTrip } from './trip-status';
-import { canBeAnswered } from './offer-view';
 import { notifyRider } from './notify-sides';
+import { canBeAnswered } from './offer-view';
+import { moveTrip } from './trip-status';
 
 export function acceptOffer(ctx: Context, driverId: string, tripId: string): Promise<void> {
   return ctx.db.transaction(async (tx) => {
-    const user = await lockUserInGoodStanding(tx, driverId);
     const trip = await lockTaxiTrip(tx, tripId);
+    const user = await lockUserInGoodStanding(tx, driverId);
     // A phone that missed the acknowledgement sends its answer again.
     if (trip?.driverId === driverId && !trip.endedAt) return;
 

@@ -15,15 +15,15 @@ import {
   type TripOrder,
 } from '../../dao/taxi-trip-dao';
 import { Refusal } from '../../refusal/refusal';
-import { lockUserInGoodStanding } from '../user/standing';
 import { requireFreeToBook } from '../money/dues';
 import { checkPaymentChoice } from '../money/payment-choice';
 import { createOnce, type IdempotencyKey } from '../requests/create-once';
+import { lockUserInGoodStanding } from '../user/standing';
 import { askNextDriver, searchFrom, type SearchTimes } from './dispatch';
-import { moveTrip, requireMove } from './trip-status';
 import { emitTaxiStatus } from './notify-sides';
 import { requireOwnTrip } from './trip-access';
 import { generatePin } from './trip-rules';
+import { moveTrip, requireMove } from './trip-status';
 import { getTaxiTrip } from './trip-view';
 
 export async function bookTaxi(
@@ -60,8 +60,9 @@ export async function changeTaxiTrip(
   { id, ...input }: TaxiOrder & { id: string },
 ): Promise<TaxiTrip> {
   await ctx.db.transaction(async (tx) => {
+    const locked = await lockTaxiTrip(tx, id);
     await lockUserInGoodStanding(tx, riderId);
-    requireMove(requireOwnTrip(await lockTaxiTrip(tx, id), riderId), 'change');
+    requireMove(requireOwnTrip(locked, riderId), 'change');
     const order = await checkOrder(ctx, tx, riderId, input);
     const openTrips = await listOpenTripsOfRider(tx, riderId);
     requireRoomFor(

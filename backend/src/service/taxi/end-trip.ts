@@ -79,10 +79,13 @@ export async function completeTrip(
 
   const { label } = ending.place ?? dropOffOf(trip);
   const values = { place: label, amountPaise: finalFarePaise + duesPaise };
-  const withWho = { ...values, endedBy: ending.by };
-  const wasEndedInCar = ending.by === 'rider' || ending.by === 'driver';
-  await notifyRider(ctx, tx, ended, 'trip_completed', wasEndedInCar ? values : withWho);
-  if (ending.by !== 'driver') await notifyDriver(ctx, tx, ended, 'trip_completed', withWho);
+  if (ending.by === 'driver') {
+    await notifyRider(ctx, tx, ended, 'trip_completed', values);
+  } else {
+    const withWho = { ...values, endedBy: ending.by };
+    await notifyRider(ctx, tx, ended, 'trip_completed', ending.by === 'rider' ? values : withWho);
+    await notifyDriver(ctx, tx, ended, 'trip_completed', withWho);
+  }
   return ended;
 }
 

@@ -9,11 +9,11 @@ import { cleanTrace } from '../tracking/clean-trace';
 import { completeTrip } from './end-trip';
 import { judgeForgottenEnd } from './judge-ending';
 import { measureTrip } from './measure-trip';
-import { requireMove } from './trip-status';
 import { emitTaxiStatus, notifyDriver, notifyRider } from './notify-sides';
 import { requireOwnTrip } from './trip-access';
 import { listRidePings } from './trip-pings';
 import { dropOffOf } from './trip-rules';
+import { requireMove } from './trip-status';
 import { getTaxiTrip } from './trip-view';
 
 /** Reaching the drop-off brings the check forward. This round catches pings that came out of order. */
@@ -33,7 +33,8 @@ export async function checkForForgottenEnd(ctx: Context, tx: Tx, trip: TaxiTripR
   const endsAt = new Date(trip.meterStop?.endsAt ?? addSeconds(askedAt, ctx.rules.taxi.endAnswerS));
   if (now >= endsAt) {
     const reading = await measureTrip(ctx, tx, { trip, pings }, { by: 'server', at: now });
-    return completeTrip(ctx, tx, trip, reading);
+    await completeTrip(ctx, tx, trip, reading);
+    return;
   }
 
   const { reason, stopsAt } = forgotten;

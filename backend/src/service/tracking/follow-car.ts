@@ -34,7 +34,7 @@ export async function beginFollowing(
   driverId: string,
 ): Promise<void> {
   await saveFirstPing(tx, tripId, driverId, ctx.clock.now());
-  tx.afterCommit(async () => {
+  tx.followUp(async () => {
     const trip = await findTrackedTrip(ctx.db, tripId);
     const car = trip && (await findCar(ctx, trip));
     if (!trip || !car) return;
