@@ -2,10 +2,9 @@ import { Image, type ImageSource } from 'expo-image';
 import Check from 'lucide-react-native/icons/check';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { Avatar as PaperAvatar } from 'react-native-paper';
 import { t } from '@/i18n';
 import { makeStyles, useTheme } from '@/theme';
-import { initialsOf } from './initials';
-import { Text } from './text';
 
 const TONES = ['brand', 'info', 'seats', 'dropOff'] as const;
 
@@ -21,26 +20,23 @@ interface AvatarProps {
 /** The initials lie under the photo, so they show while it loads and if it never does. */
 export function Avatar({ name, source, size = 48, verified, square }: AvatarProps): ReactElement {
   const styles = useStyles();
-  const { colors, tones } = useTheme();
+  const { colors, fontFamilies, tones } = useTheme();
   const { main, tint } = tones[TONES[name.length % TONES.length] ?? 'brand'];
-  const box = { width: size, height: size };
   return (
-    <View style={box}>
-      <View
-        aria-hidden
-        style={[
-          styles.face,
-          box,
-          { borderRadius: size * (square ? 0.3 : 0.5), backgroundColor: tint },
-        ]}
-      >
-        <Text
-          weight="semibold"
-          allowFontScaling={false}
-          style={{ color: main, fontSize: size * 0.36, lineHeight: size * 0.6 }}
-        >
-          {initialsOf(name)}
-        </Text>
+    <View style={{ width: size, height: size }}>
+      <View aria-hidden style={[styles.face, { borderRadius: size * (square ? 0.3 : 0.5) }]}>
+        <PaperAvatar.Text
+          label={initialsOf(name)}
+          size={size}
+          color={main}
+          maxFontSizeMultiplier={1}
+          style={[styles.initials, { backgroundColor: tint }]}
+          labelStyle={{
+            fontFamily: fontFamilies.semibold,
+            fontSize: size * 0.36,
+            lineHeight: size * 0.6,
+          }}
+        />
         {source && (
           <Image source={source} recyclingKey={source.uri} style={StyleSheet.absoluteFill} />
         )}
@@ -54,8 +50,16 @@ export function Avatar({ name, source, size = 48, verified, square }: AvatarProp
   );
 }
 
+/** Returns the first letters of a name's first and last words, in any script. */
+function initialsOf(name: string): string {
+  const letters = name.split(/\s+/).flatMap((word) => word.match(/\p{L}/u) ?? []);
+  const ends = letters.length > 1 ? [letters[0], letters.at(-1)] : letters;
+  return ends.join('').toUpperCase();
+}
+
 const useStyles = makeStyles(({ colors, radii }) => ({
-  face: { alignItems: 'center', justifyContent: 'center', overflow: 'hidden' },
+  face: { overflow: 'hidden' },
+  initials: { borderRadius: 0 },
   tick: {
     position: 'absolute',
     right: -3,

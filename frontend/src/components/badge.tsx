@@ -1,32 +1,27 @@
 import type { ReactElement } from 'react';
-import { View } from 'react-native';
+import { Badge as PaperBadge } from 'react-native-paper';
 import { makeStyles } from '@/theme';
-import { Text } from './text';
 
 /** Sits on its parent's top right corner: a count, or a plain dot for `true`. */
 export function Badge({ value }: { value?: number | boolean }): ReactElement | null {
   const styles = useStyles();
   if (!value) return null;
-  if (value === true) return <View style={[styles.badge, styles.dot]} />;
+  if (value === true)
+    return <PaperBadge aria-hidden size={14} style={[styles.badge, styles.dot]} />;
   return (
-    <View aria-hidden style={[styles.badge, styles.count]}>
-      <Text variant="badge" color="onPrimary" maxFontSizeMultiplier={1}>
-        {value > 9 ? '9+' : value}
-      </Text>
-    </View>
+    <PaperBadge aria-hidden size={22} allowFontScaling={false} style={[styles.badge, styles.count]}>
+      {value > 9 ? '9+' : value}
+    </PaperBadge>
   );
 }
 
-const useStyles = makeStyles(({ colors, radii, spacing }) => ({
+const useStyles = makeStyles(({ colors, spacing, typography }) => ({
   badge: {
     position: 'absolute',
-    alignItems: 'center',
-    borderRadius: radii.full,
     borderWidth: 2,
     borderColor: colors.surface,
-    backgroundColor: colors.danger,
     pointerEvents: 'none',
   },
-  dot: { top: -2, right: -2, width: 14, height: 14 },
-  count: { top: -5, right: -5, minWidth: 22, paddingHorizontal: spacing.xs },
+  dot: { top: -2, right: -2 },
+  count: { ...typography.badge, top: -5, right: -5, paddingHorizontal: spacing.xs },
 }));

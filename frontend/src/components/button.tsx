@@ -1,6 +1,7 @@
 import type { LucideIcon } from 'lucide-react-native';
 import type { ReactElement } from 'react';
-import { ActivityIndicator, type StyleProp, type ViewStyle } from 'react-native';
+import type { StyleProp, ViewStyle } from 'react-native';
+import { ActivityIndicator } from 'react-native-paper';
 import { makeStyles, useTheme, type ColorName } from '@/theme';
 import { Icon } from './icon';
 import { Text } from './text';
@@ -71,7 +72,7 @@ export function Button({
         style,
       ]}
     >
-      {loading && <ActivityIndicator aria-hidden color={colors[color]} />}
+      {loading && <ActivityIndicator aria-hidden size={20} color={colors[color]} />}
       {!loading && icon && <Icon icon={icon} size={isLarge ? 20 : 18} color={color} />}
       <Text
         variant={isLarge ? 'section' : 'label'}

@@ -1,5 +1,6 @@
 import type { ReactElement, ReactNode } from 'react';
-import { View, type StyleProp, type ViewStyle } from 'react-native';
+import type { StyleProp, ViewStyle } from 'react-native';
+import { Surface } from 'react-native-paper';
 import { makeStyles } from '@/theme';
 import { Touchable } from './touchable';
 
@@ -29,9 +30,9 @@ export function Card({
       {children}
     </Touchable>
   ) : (
-    <View aria-label={accessibilityLabel} style={cardStyle}>
+    <Surface mode="flat" elevation={0} aria-label={accessibilityLabel} style={cardStyle}>
       {children}
-    </View>
+    </Surface>
   );
 }
 

@@ -1,10 +1,10 @@
 import type { LucideIcon } from 'lucide-react-native';
 import type { ReactElement, ReactNode } from 'react';
 import { View } from 'react-native';
+import { RadioButton } from 'react-native-paper';
 import { makeStyles, type Tone } from '@/theme';
 import { IconTile } from './icon-tile';
-import { RowText } from './row-text';
-import { Touchable } from './touchable';
+import { ListRow } from './list-row';
 
 interface ChoiceRowProps {
   label: string;
@@ -35,19 +35,29 @@ export function ChoiceRow({
   disabled,
 }: ChoiceRowProps): ReactElement {
   const styles = useStyles();
+  // The whole row is the radio button, so the mark takes no touches and screen readers skip it.
+  const mark = (
+    <View aria-hidden style={styles.radio}>
+      <RadioButton.Android value={label} status={selected ? 'checked' : 'unchecked'} />
+    </View>
+  );
   const row = (
-    <Touchable
+    <ListRow
       accessibilityRole="radio"
       aria-checked={selected}
+      label={label}
+      caption={caption}
+      leading={icon ? <IconTile icon={icon} tone={tone} solid={selected} /> : leading}
+      trailing={
+        <>
+          {action ? <View style={styles.roomForAction} /> : null}
+          {trailing ?? mark}
+        </>
+      }
       disabled={disabled}
       onPress={onPress}
       style={[styles.row, selected && styles.selected, disabled && styles.disabled]}
-    >
-      {icon ? <IconTile icon={icon} tone={tone} solid={selected} /> : leading}
-      <RowText label={label} caption={caption} />
-      {action ? <View style={styles.roomForAction} /> : null}
-      {trailing ?? <View style={[styles.radio, selected && styles.radioOn]} />}
-    </Touchable>
+    />
   );
   if (!action) return row;
 
@@ -62,12 +72,10 @@ export function ChoiceRow({
 
 const useStyles = makeStyles(({ colors, radii, sizes, spacing }) => ({
   row: {
-    flexDirection: 'row',
-    alignItems: 'center',
-    gap: spacing.md,
     minHeight: sizes.input,
     paddingVertical: 10,
-    paddingHorizontal: 14,
+    paddingLeft: 14,
+    paddingRight: 14,
     borderRadius: radii.lg,
     borderWidth: 1,
     borderColor: colors.divider,
@@ -76,7 +84,8 @@ const useStyles = makeStyles(({ colors, radii, sizes, spacing }) => ({
   // The thicker border takes its room from the padding, so that nothing moves.
   selected: {
     paddingVertical: 9,
-    paddingHorizontal: 13,
+    paddingLeft: 13,
+    paddingRight: 13,
     borderWidth: 2,
     borderColor: colors.primary,
     backgroundColor: colors.primaryTint,
@@ -85,12 +94,6 @@ const useStyles = makeStyles(({ colors, radii, sizes, spacing }) => ({
   roomForAction: { width: spacing.xxl },
   action: { position: 'absolute', right: sizes.touch + spacing.xs },
   disabled: { opacity: 0.5 },
-  radio: {
-    width: 22,
-    height: 22,
-    borderRadius: radii.full,
-    borderWidth: 1.5,
-    borderColor: colors.outline,
-  },
-  radioOn: { borderWidth: 7, borderColor: colors.primary },
+  // The negative margin takes back the room that Paper leaves around the mark for its ripple.
+  radio: { margin: -7, pointerEvents: 'none' },
 }));

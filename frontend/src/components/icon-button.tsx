@@ -1,6 +1,7 @@
 import type { LucideIcon } from 'lucide-react-native';
 import type { ReactElement } from 'react';
-import { ActivityIndicator, Pressable, View, type StyleProp, type ViewStyle } from 'react-native';
+import { Pressable, View, type StyleProp, type ViewStyle } from 'react-native';
+import { ActivityIndicator, IconButton as PaperIconButton } from 'react-native-paper';
 import { t } from '@/i18n';
 import { makeStyles, useTheme, type ColorName } from '@/theme';
 import { Badge } from './badge';
@@ -49,37 +50,57 @@ export function IconButton({
   const { colors } = useTheme();
   const color = ICON_COLORS[variant];
   const hasCount = typeof badge === 'number' && badge > 0;
+  const isBlocked = disabled || loading;
   return (
-    <Pressable
-      role="button"
-      aria-label={label}
-      aria-valuetext={hasCount ? t('common.unread', { count: badge }) : undefined}
-      aria-busy={loading}
-      disabled={disabled || loading}
-      onPress={() => onPress()}
-      style={({ pressed }) => [styles.button, (pressed || disabled) && styles.dimmed, style]}
-    >
-      <View style={[styles.circle, styles[size], variant !== 'plain' && styles[variant]]}>
-        {loading ? (
-          <ActivityIndicator aria-hidden color={colors[color]} />
-        ) : (
-          <Icon icon={icon} size={22} color={color} />
-        )}
+    <View style={[styles.button, disabled && styles.dimmed, style]}>
+      <View>
+        <PaperIconButton
+          icon={() =>
+            loading ? (
+              <ActivityIndicator aria-hidden size={20} color={colors[color]} />
+            ) : (
+              <Icon icon={icon} size={22} color={color} />
+            )
+          }
+          accessibilityLabel={label}
+          aria-valuetext={hasCount ? t('common.unread', { count: badge }) : undefined}
+          aria-busy={loading}
+          disabled={isBlocked}
+          onPress={() => onPress()}
+          rippleColor={colors.pressed}
+          style={[styles.circle, styles[size], variant !== 'plain' && styles[variant]]}
+        />
         <Badge value={badge} />
       </View>
       {caption ? (
-        <Text variant="caption" weight="medium" color="textSecondary" align="center">
-          {caption}
-        </Text>
+        // The caption can be tapped too. Screen readers skip it, because the button has the label.
+        <Pressable
+          accessible={false}
+          focusable={false}
+          disabled={isBlocked}
+          onPress={() => onPress()}
+          style={({ pressed }) => pressed && styles.dimmed}
+        >
+          <Text
+            accessible={false}
+            importantForAccessibility="no"
+            variant="caption"
+            weight="medium"
+            color="textSecondary"
+            align="center"
+          >
+            {caption}
+          </Text>
+        </Pressable>
       ) : null}
-    </Pressable>
+    </View>
   );
 }
 
 const useStyles = makeStyles(({ colors, radii, shadows, sizes, spacing, tones }) => ({
   button: { alignItems: 'center', gap: spacing.xs },
   dimmed: { opacity: 0.45 },
-  circle: { alignItems: 'center', justifyContent: 'center', borderRadius: radii.full },
+  circle: { margin: 0, borderRadius: radii.full },
   small: { width: sizes.touch, height: sizes.touch },
   large: { width: sizes.button, height: sizes.button },
   outlined: { backgroundColor: colors.surface, borderWidth: 1.5, borderColor: colors.divider },

@@ -1,8 +1,8 @@
 import { Children, isValidElement, Fragment, type ReactElement, type ReactNode } from 'react';
-import { View } from 'react-native';
 import { makeStyles } from '@/theme';
 import { Card } from './card';
 import { Column } from './column';
+import { Divider } from './divider';
 import { Text } from './text';
 
 /** Rows in one card, with a line between each two. */
@@ -31,7 +31,7 @@ export function MenuGroup({
       <Card padded={false}>
         {rows.map((row, index) => (
           <Fragment key={row.key}>
-            {index > 0 && <View style={styles.line} />}
+            {index > 0 && <Divider style={styles.line} />}
             {row}
           </Fragment>
         ))}
@@ -42,5 +42,5 @@ export function MenuGroup({
 
 const useStyles = makeStyles(({ colors, spacing }) => ({
   title: { paddingHorizontal: spacing.xs },
-  line: { height: 1, marginLeft: spacing.lg, backgroundColor: colors.border },
+  line: { marginLeft: spacing.lg, backgroundColor: colors.border },
 }));

@@ -5,9 +5,8 @@ import { View } from 'react-native';
 import { makeStyles, type Tone } from '@/theme';
 import { Icon } from './icon';
 import { IconTile } from './icon-tile';
-import { RowText } from './row-text';
+import { ListRow } from './list-row';
 import { Text } from './text';
-import { Touchable } from './touchable';
 
 interface MenuRowProps {
   label: string;
@@ -44,31 +43,28 @@ export function MenuRow({
   onPress,
 }: MenuRowProps): ReactElement {
   const styles = useStyles();
-  const rowStyle = [styles.row, action ? styles.beforeAction : null, disabled && styles.disabled];
-  const content = (
-    <>
-      {icon ? <IconTile icon={icon} tone={destructive ? 'danger' : tone} size={36} /> : leading}
-      <View style={styles.middle}>
-        <View style={styles.words}>
-          <RowText label={label} caption={caption} color={destructive ? 'danger' : undefined} />
-        </View>
-        {value ? <Text color="textMuted">{value}</Text> : null}
-        {trailing}
-      </View>
-      {onPress && !action && !destructive && !hideArrow && (
-        <Icon icon={ChevronRight} size={18} color="textMuted" />
-      )}
-    </>
-  );
+  const hasArrow = onPress && !action && !destructive && !hideArrow;
   return (
     <View style={styles.frame}>
-      {onPress ? (
-        <Touchable disabled={disabled} onPress={onPress} style={rowStyle}>
-          {content}
-        </Touchable>
-      ) : (
-        <View style={rowStyle}>{content}</View>
-      )}
+      <ListRow
+        accessibilityRole={onPress && 'button'}
+        label={label}
+        labelColor={destructive ? 'danger' : undefined}
+        caption={caption}
+        leading={
+          icon ? <IconTile icon={icon} tone={destructive ? 'danger' : tone} size={36} /> : leading
+        }
+        detail={
+          <>
+            {value ? <Text color="textMuted">{value}</Text> : null}
+            {trailing}
+          </>
+        }
+        trailing={hasArrow && <Icon icon={ChevronRight} size={18} color="textMuted" />}
+        disabled={disabled}
+        onPress={onPress}
+        style={[styles.row, action ? styles.beforeAction : null, disabled && styles.disabled]}
+      />
       {action ? <View style={styles.action}>{action}</View> : null}
     </View>
   );
@@ -78,24 +74,12 @@ const useStyles = makeStyles(({ spacing }) => ({
   frame: { flexDirection: 'row', alignItems: 'center' },
   row: {
     flex: 1,
-    flexDirection: 'row',
-    alignItems: 'center',
-    gap: spacing.md,
     minHeight: 60,
     paddingVertical: 10,
-    paddingHorizontal: spacing.lg,
+    paddingLeft: spacing.lg,
+    paddingRight: spacing.lg,
   },
   beforeAction: { paddingRight: spacing.xs },
   action: { paddingRight: spacing.sm },
-  // A value or tag that would squeeze the words drops under them instead.
-  middle: {
-    flex: 1,
-    flexDirection: 'row',
-    flexWrap: 'wrap',
-    alignItems: 'center',
-    columnGap: spacing.sm,
-    rowGap: spacing.xs,
-  },
-  words: { flexDirection: 'row', flexGrow: 1, flexShrink: 1, flexBasis: 120 },
   disabled: { opacity: 0.5 },
 }));

@@ -1,10 +1,10 @@
 import type { LucideIcon } from 'lucide-react-native';
 import type { ReactElement } from 'react';
-import { Pressable, View, type StyleProp, type ViewStyle } from 'react-native';
+import { View, type StyleProp, type ViewStyle } from 'react-native';
 import { Switch } from 'react-native-paper';
 import { makeStyles, type Tone } from '@/theme';
 import { IconTile } from './icon-tile';
-import { RowText } from './row-text';
+import { ListRow } from './list-row';
 
 interface SwitchRowProps {
   label: string;
@@ -30,26 +30,28 @@ export function SwitchRow({
 }: SwitchRowProps): ReactElement {
   const styles = useStyles();
   return (
-    <Pressable
-      role="switch"
+    <ListRow
+      accessibilityRole="switch"
       aria-label={label}
       aria-checked={value}
       accessibilityHint={caption}
+      label={label}
+      caption={caption}
+      leading={icon && <IconTile icon={icon} tone={tone} size={36} />}
+      trailing={
+        <View aria-hidden style={styles.switch}>
+          <Switch value={value} />
+        </View>
+      }
       disabled={disabled}
       onPress={() => onChange(!value)}
-      style={({ pressed }) => [styles.row, (pressed || disabled) && styles.dimmed, style]}
-    >
-      {icon && <IconTile icon={icon} tone={tone} size={36} />}
-      <RowText label={label} caption={caption} />
-      <View aria-hidden style={styles.switch}>
-        <Switch value={value} />
-      </View>
-    </Pressable>
+      style={[styles.row, disabled && styles.dimmed, style]}
+    />
   );
 }
 
-const useStyles = makeStyles(({ sizes, spacing }) => ({
-  row: { flexDirection: 'row', alignItems: 'center', gap: spacing.md, minHeight: sizes.touch },
+const useStyles = makeStyles(({ sizes }) => ({
+  row: { minHeight: sizes.touch },
   dimmed: { opacity: 0.6 },
   switch: { pointerEvents: 'none' },
 }));

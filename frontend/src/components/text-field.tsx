@@ -1,6 +1,7 @@
 import type { LucideIcon } from 'lucide-react-native';
-import { useState, type ReactElement, type ReactNode, type Ref } from 'react';
+import { useState, type ComponentProps, type ReactElement, type ReactNode } from 'react';
 import { TextInput, View, type StyleProp, type TextInputProps, type ViewStyle } from 'react-native';
+import { TextInput as PaperTextInput } from 'react-native-paper';
 import { makeStyles, useTheme } from '@/theme';
 import { Column } from './column';
 import { FieldMessage } from './field-message';
@@ -8,7 +9,10 @@ import { Icon } from './icon';
 import { Row } from './row';
 import { MAX_FONT_SCALE, Text } from './text';
 
-export interface TextFieldProps extends Omit<TextInputProps, 'style'> {
+export interface TextFieldProps extends Omit<
+  TextInputProps,
+  'style' | 'selectionColor' | 'cursorColor'
+> {
   label: string;
   /** Keeps the label for screen readers only, as in a search box or a chat. */
   hideLabel?: boolean;
@@ -22,7 +26,7 @@ export interface TextFieldProps extends Omit<TextInputProps, 'style'> {
   /** A control at the end of the box. */
   trailing?: ReactNode;
   style?: StyleProp<ViewStyle>;
-  ref?: Ref<TextInput>;
+  ref?: ComponentProps<typeof PaperTextInput>['ref'];
 }
 
 export function TextField({
@@ -50,42 +54,44 @@ export function TextField({
           {label}
         </Text>
       )}
-      <View
-        style={[
-          styles.box,
-          isFocused && styles.focused,
-          error ? styles.invalid : null,
-          trailing ? styles.withTrailing : null,
-        ]}
-      >
-        {icon && <Icon icon={icon} color={isFocused ? 'primary' : 'textMuted'} />}
-        {prefix ? (
-          <View style={styles.prefix}>
-            <Text variant="section">{prefix}</Text>
+      <PaperTextInput
+        mode="outlined"
+        dense
+        error={Boolean(error)}
+        accessibilityLabel={label}
+        accessibilityHint={error ?? hint}
+        maxFontSizeMultiplier={MAX_FONT_SCALE}
+        selectionHandleColor={colors.primary}
+        // iOS keeps the cursor of a multiline field above the keyboard only if the field cannot scroll.
+        scrollEnabled={!input.multiline}
+        outlineStyle={styles.outline}
+        onFocus={(event) => {
+          setIsFocused(true);
+          onFocus?.(event);
+        }}
+        onBlur={(event) => {
+          setIsFocused(false);
+          onBlur?.(event);
+        }}
+        {...input}
+        // Paper's `left` and `right` take only its own icons and affixes, so we lay out the inside.
+        render={(nativeProps) => (
+          <View style={[styles.box, trailing ? styles.withTrailing : null]}>
+            {icon && <Icon icon={icon} color={isFocused ? 'primary' : 'textMuted'} />}
+            {prefix ? (
+              <View style={styles.prefix}>
+                <Text variant="section">{prefix}</Text>
+              </View>
+            ) : null}
+            <TextInput
+              {...nativeProps}
+              placeholderTextColor={colors.textMuted}
+              style={[styles.input, large && styles.large, input.multiline && styles.multiline]}
+            />
+            {trailing}
           </View>
-        ) : null}
-        <TextInput
-          accessibilityLabel={label}
-          accessibilityHint={error ?? hint}
-          maxFontSizeMultiplier={MAX_FONT_SCALE}
-          placeholderTextColor={colors.textMuted}
-          cursorColor={colors.primary}
-          selectionHandleColor={colors.primary}
-          // iOS keeps the cursor of a multiline field above the keyboard only if the field cannot scroll.
-          scrollEnabled={!input.multiline}
-          style={[styles.input, large && styles.large, input.multiline && styles.multiline]}
-          onFocus={(event) => {
-            setIsFocused(true);
-            onFocus?.(event);
-          }}
-          onBlur={(event) => {
-            setIsFocused(false);
-            onBlur?.(event);
-          }}
-          {...input}
-        />
-        {trailing}
-      </View>
+        )}
+      />
       {error || hint || hasCounter ? (
         <Row align="flex-start">
           <Column grow>
@@ -107,13 +113,8 @@ const useStyles = makeStyles(({ colors, fontFamilies, radii, sizes, spacing, typ
     alignItems: 'center',
     gap: spacing.md,
     paddingHorizontal: 14,
-    borderRadius: radii.md,
-    borderWidth: 1,
-    borderColor: colors.outline,
-    backgroundColor: colors.surface,
   },
-  focused: { borderColor: colors.primary, boxShadow: `0 0 0 1px ${colors.primary}` },
-  invalid: { borderColor: colors.danger, boxShadow: `0 0 0 1px ${colors.danger}` },
+  outline: { borderRadius: radii.md, backgroundColor: colors.surface },
   withTrailing: { paddingRight: spacing.xs },
   prefix: { paddingRight: spacing.md, borderRightWidth: 1, borderRightColor: colors.divider },
   input: {
@@ -131,7 +132,6 @@ const useStyles = makeStyles(({ colors, fontFamilies, radii, sizes, spacing, typ
   large: { minHeight: 62, fontFamily: fontFamilies.bold, fontSize: typography.hero.fontSize },
   multiline: {
     minHeight: 88,
-
     paddingTop: spacing.md,
     paddingBottom: spacing.md,
     textAlignVertical: 'top',

@@ -1,10 +1,7 @@
 import type { Language } from '@humraah/contract';
-import type { ReactElement } from 'react';
-import {
-  Text as NativeText,
-  type TextProps as NativeTextProps,
-  type TextStyle,
-} from 'react-native';
+import type { ReactElement, ReactNode } from 'react';
+import { type TextProps as NativeTextProps, type TextStyle } from 'react-native';
+import { Text as PaperText } from 'react-native-paper';
 import { useLanguage } from '@/i18n';
 import { useTheme, type ColorName, type FontWeight, type TextVariant } from '@/theme';
 
@@ -36,6 +33,7 @@ const SYSTEM_FACES = {
 } satisfies Record<string, TextStyle>;
 
 interface TextProps extends NativeTextProps {
+  children: ReactNode;
   variant?: TextVariant;
   color?: ColorName;
   weight?: FontWeight;
@@ -55,7 +53,7 @@ export function Text({
   const fontFamily = weight ? fontFamilies[weight] : variantFamily;
   const face = IS_SET_IN_INTER[useLanguage()] ? { fontFamily } : SYSTEM_FACES[fontFamily];
   return (
-    <NativeText
+    <PaperText
       maxFontSizeMultiplier={MAX_FONT_SCALE}
       style={[size, { color: colors[color], textAlign: align }, face, style]}
       {...rest}

@@ -1,13 +1,12 @@
 import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import CircleCheck from 'lucide-react-native/icons/circle-check';
 import { useEffect, type ReactElement } from 'react';
-import { View } from 'react-native';
-import { Portal } from 'react-native-paper';
-import Animated, { FadeInUp } from 'react-native-reanimated';
+import { Portal, Snackbar } from 'react-native-paper';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { create } from 'zustand';
 import { makeStyles, useTheme } from '@/theme';
 import type { Action } from './button';
+import { Row } from './row';
 import { Text } from './text';
 import { Touchable } from './touchable';
 import { announce } from '@/hooks/use-announcement';
@@ -44,13 +43,7 @@ export function ToastHost(): ReactElement | null {
 
   useEffect(() => hideToast, []);
   useEffect(() => {
-    if (!toast) return undefined;
-    announce(toast.message);
-    const timer = setTimeout(
-      hideToast,
-      toast.action || toast.kind === 'error' ? LONG_MS : SHORT_MS,
-    );
-    return () => clearTimeout(timer);
+    if (toast) announce(toast.message);
   }, [toast]);
 
   // Portals stack in the order they mount, so a new one for each toast lies above any open sheet.
@@ -68,8 +61,18 @@ function ToastCard({ message, kind, action }: Toast): ReactElement {
   const { colors, paints } = useTheme();
   const { top } = useSafeAreaInsets();
   return (
-    <View style={[styles.frame, { top }, !action && styles.untouchable]}>
-      <Animated.View entering={FadeInUp} style={styles.toast}>
+    <Snackbar
+      visible
+      duration={action || kind === 'error' ? LONG_MS : SHORT_MS}
+      onDismiss={hideToast}
+      // ToastHost announces the message on both platforms, so Android must not say it again.
+      accessibilityLiveRegion="none"
+      pointerEvents={action ? 'auto' : 'none'}
+      wrapperStyle={[styles.frame, { top }]}
+      style={styles.toast}
+      contentStyle={styles.content}
+    >
+      <Row gap="md">
         {kind === 'success' && <CircleCheck size={20} color={colors.bannerAccent} />}
         {kind === 'error' && <CircleAlert size={20} color={paints.orange} />}
         <Text role="alert" variant="label" color="onBanner" style={styles.message}>
@@ -88,30 +91,20 @@ function ToastCard({ message, kind, action }: Toast): ReactElement {
             </Text>
           </Touchable>
         )}
-      </Animated.View>
-    </View>
+      </Row>
+    </Snackbar>
   );
 }
 
-const useStyles = makeStyles(({ colors, radii, shadows, sizes, spacing }) => ({
-  frame: {
-    position: 'absolute',
-    left: spacing.lg,
-    right: spacing.lg,
-    marginTop: sizes.topBar + spacing.sm,
-  },
-  untouchable: { pointerEvents: 'none' },
+const useStyles = makeStyles(({ colors, radii, sizes, spacing }) => ({
+  frame: { bottom: 'auto', marginTop: sizes.topBar },
   toast: {
-    flexDirection: 'row',
-    alignItems: 'center',
-    gap: spacing.md,
-    paddingHorizontal: spacing.lg,
+    marginHorizontal: spacing.lg,
     borderRadius: radii.lg,
     borderWidth: 1,
     borderColor: colors.outline,
-    backgroundColor: colors.banner,
-    ...shadows.floating,
   },
+  content: { marginVertical: 0 },
   message: { flex: 1, paddingVertical: spacing.lg },
   action: {
     minHeight: sizes.touch,

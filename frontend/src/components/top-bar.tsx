@@ -1,6 +1,7 @@
 import ArrowLeft from 'lucide-react-native/icons/arrow-left';
 import type { ReactElement, ReactNode } from 'react';
 import { View } from 'react-native';
+import { Appbar } from 'react-native-paper';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { t } from '@/i18n';
 import { makeStyles } from '@/theme';
@@ -22,7 +23,7 @@ export function TopBar({ title, subtitle, onBack, actions }: HeaderProps): React
   const goBack = useBackAction(onBack);
   return (
     <View style={[styles.frame, { paddingTop: top }]}>
-      <View style={styles.bar}>
+      <Appbar style={styles.bar}>
         <View style={styles.side}>
           {goBack && <IconButton icon={ArrowLeft} label={t('common.back')} onPress={goBack} />}
         </View>
@@ -37,7 +38,7 @@ export function TopBar({ title, subtitle, onBack, actions }: HeaderProps): React
           ) : null}
         </View>
         <View style={styles.side}>{actions}</View>
-      </View>
+      </Appbar>
     </View>
   );
 }
@@ -49,8 +50,8 @@ const useStyles = makeStyles(({ colors, sizes, spacing }) => ({
     borderBottomColor: colors.border,
   },
   bar: {
-    flexDirection: 'row',
-    alignItems: 'center',
+    // Paper's fixed height is cleared, so that the bar grows with a long title or large text.
+    height: null,
     minHeight: sizes.topBar,
     paddingHorizontal: spacing.sm,
   },

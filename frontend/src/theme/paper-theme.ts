@@ -1,13 +1,28 @@
-import { configureFonts, MD3DarkTheme, MD3LightTheme, type MD3Theme } from 'react-native-paper';
+import {
+  configureFonts,
+  MD3DarkTheme,
+  MD3LightTheme,
+  type MD3Theme,
+  type ProviderProps,
+} from 'react-native-paper';
 import type { Theme } from './themes';
 
 /** Every colour is listed, so that none of Paper's own can show through. */
-export function toPaperTheme({ isDark, colors, tones, fontFamilies }: Theme): MD3Theme {
+export function toPaperTheme({
+  isDark,
+  colors,
+  tones,
+  fontFamilies,
+}: Theme): ProviderProps['theme'] {
   return {
     ...(isDark ? MD3DarkTheme : MD3LightTheme),
-    fonts: configureFonts({
-      config: { fontFamily: fontFamilies.medium, fontWeight: 'normal', letterSpacing: 0 },
-    }),
+    fonts: {
+      ...configureFonts({
+        config: { fontFamily: fontFamilies.medium, fontWeight: 'normal', letterSpacing: 0 },
+      }),
+      // Our Text chooses the typeface, and for Hindi it must be able to name none.
+      default: {},
+    },
     colors: {
       primary: colors.primary,
       onPrimary: colors.onPrimary,
@@ -49,6 +64,6 @@ export function toPaperTheme({ isDark, colors, tones, fontFamilies }: Theme): MD
         level4: colors.surface,
         level5: colors.surface,
       },
-    },
+    } satisfies MD3Theme['colors'],
   };
 }
