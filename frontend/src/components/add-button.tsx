@@ -3,7 +3,7 @@ import type { ReactElement } from 'react';
 import { makeStyles } from '@/theme';
 import { Button, type Action } from './button';
 
-/** The dashed place where the next card, vehicle or stop will go. */
+/** Marks with a dashed outline where the next card, vehicle or stop will go. */
 export function AddButton(action: Action): ReactElement {
   return <Button variant="quiet" size="small" icon={Plus} style={useStyles().dashed} {...action} />;
 }

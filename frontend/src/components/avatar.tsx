@@ -13,7 +13,7 @@ interface AvatarProps {
   source?: ImageSource | null;
   size?: number;
   verified?: boolean;
-  /** A rounded square, as on Profile. */
+  /** Draws a rounded square instead of a circle. */
   square?: boolean;
 }
 

@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { Badge as PaperBadge } from 'react-native-paper';
 import { makeStyles } from '@/theme';
 
-/** Sits on its parent's top right corner: a count, or a plain dot for `true`. */
+/** Shows a count, or a dot for `true`, on its parent's top right corner. */
 export function Badge({ value }: { value?: number | boolean }): ReactElement | null {
   const styles = useStyles();
   if (!value) return null;

@@ -31,7 +31,7 @@ interface ButtonProps {
   style?: StyleProp<ViewStyle>;
 }
 
-/** What a notice, a heading or an empty state offers to do. */
+/** Describes the button that a notice, a heading or an empty state offers. */
 export interface Action {
   label: string;
   onPress: () => void;

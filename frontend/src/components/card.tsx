@@ -8,7 +8,7 @@ interface CardProps {
   children: ReactNode;
   /** `large` is for rides and trips, `floating` for over a map, `hero` for the green one. */
   variant?: 'plain' | 'large' | 'floating' | 'hero';
-  /** Off for rows and strips that run from edge to edge. */
+  /** Turn this off for rows that run from edge to edge. */
   padded?: boolean;
   onPress?: () => void;
   accessibilityLabel?: string;

@@ -2,7 +2,7 @@ import type { ReactElement, ReactNode } from 'react';
 import { View } from 'react-native';
 import { makeStyles } from '@/theme';
 
-/** Chips that wrap onto more lines. */
+/** Wraps its chips onto more lines when they do not fit on one. */
 export function ChipGroup({ children }: { children: ReactNode }): ReactElement {
   return <View style={useStyles().group}>{children}</View>;
 }

@@ -18,7 +18,7 @@ interface ChipProps {
   style?: StyleProp<ViewStyle>;
 }
 
-/** Drawn 38 high, inside a target of 44. */
+/** A chip is drawn 38 points high, inside a touch target of 44. */
 export function Chip({
   label,
   onPress,

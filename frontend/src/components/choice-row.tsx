@@ -13,11 +13,11 @@ interface ChoiceRowProps {
   onPress: () => void;
   icon?: LucideIcon;
   tone?: Tone;
-  /** In place of the icon, such as a drawing of the car. */
+  /** This replaces the icon, for example with a drawing of the car. */
   leading?: ReactNode;
-  /** In place of the radio mark, such as the fare. */
+  /** This replaces the radio mark, for example with the fare. */
   trailing?: ReactNode;
-  /** An icon button of its own, before the radio mark. */
+  /** This is a separate icon button, shown before the radio mark. */
   action?: ReactNode;
   disabled?: boolean;
 }

@@ -9,7 +9,7 @@ interface DetailRowProps {
   label: string;
   caption?: string;
   value: string | ReactElement;
-  /** For a total. */
+  /** Makes the row larger and bold, as for a total. */
   strong?: boolean;
   valueColor?: ColorName;
 }

@@ -12,7 +12,7 @@ interface EmptyStateProps {
   tone?: Tone;
   title: string;
   message?: string;
-  /** The next step. */
+  /** This button offers the user a next step. */
   action?: Action;
   children?: ReactNode;
 }

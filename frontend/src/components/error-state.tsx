@@ -5,7 +5,7 @@ import { EmptyState } from './empty-state';
 
 interface ErrorStateProps {
   title?: string;
-  /** Why, in the user's words. */
+  /** This says what went wrong, in words meant for the user. */
   message: string;
   onRetry: () => void;
   retrying?: boolean;

@@ -5,12 +5,12 @@ import { AnnouncedText } from './announced-text';
 import { Text } from './text';
 
 interface FieldMessageProps {
-  /** Words to show, or the name that a contract schema gives to a problem. */
+  /** This is either the words to show, or a contract schema's name for the problem. */
   error?: string;
   hint?: string;
 }
 
-/** The line under a field: its error if it has one, or else its hint. */
+/** Shows a field's error if it has one, and otherwise its hint. */
 export function FieldMessage({ error, hint }: FieldMessageProps): ReactElement | null {
   if (error) {
     return (

@@ -3,7 +3,7 @@ import { View } from 'react-native';
 import { makeStyles, useTheme } from '@/theme';
 import { useBottomInset } from '@/hooks/use-bottom-inset';
 
-/** The pinned strip that holds a screen's main action, clear of the home bar. */
+/** Pins a screen's main action to the bottom, clear of the home bar. */
 export function Footer({ children }: { children: ReactNode }): ReactElement {
   const styles = useStyles();
   const paddingBottom = useBottomInset() + useTheme().spacing.md;

@@ -12,7 +12,7 @@ interface FormSheetProps {
   children: ReactNode;
 }
 
-/** A sheet that asks before its typed text is lost. It is open for as long as it is mounted. */
+/** Asks before its typed text is lost. The sheet is open for as long as it is mounted. */
 export function FormSheet({ hasUnsavedText, onClose, ...sheet }: FormSheetProps): ReactElement {
   const [isAsking, setIsAsking] = useState(false);
   return (

@@ -11,7 +11,7 @@ interface FormTextFieldProps<Values extends FieldValues, Output> extends Unbound
   format?: (typed: string) => string;
 }
 
-/** A TextField bound to react-hook-form, which focuses it when a submit finds it wrong. */
+/** Binds a TextField to react-hook-form, which focuses it when a submit finds it invalid. */
 export function FormTextField<Values extends FieldValues, Output = Values>({
   control,
   name,

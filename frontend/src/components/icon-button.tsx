@@ -20,14 +20,14 @@ const ICON_COLORS = {
 
 interface IconButtonProps {
   icon: LucideIcon;
-  /** What a screen reader says. */
+  /** A screen reader says this as the button's name. */
   label: string;
   onPress: () => void;
   variant?: keyof typeof ICON_COLORS;
   size?: 'small' | 'large';
-  /** A word under the circle. */
+  /** This word is shown under the circle. */
   caption?: string;
-  /** An unread count, or `true` for a dot. */
+  /** Pass a number to show an unread count, or `true` to show a dot. */
   badge?: number | boolean;
   loading?: boolean;
   disabled?: boolean;

@@ -9,7 +9,7 @@ interface IconTileProps {
   tone?: Tone;
   size?: number;
   round?: boolean;
-  /** Filled with the tone itself, not its tint. */
+  /** Fills the tile with the tone's main colour instead of its tint. */
   solid?: boolean;
   badge?: number | boolean;
 }

@@ -20,9 +20,9 @@ interface MapScreenProps {
   onBack?: BackAction;
   /** Floats at the top, beside the back arrow. */
   top?: ReactNode;
-  /** Round buttons at the right, just above the panel. */
+  /** These round buttons float at the right, just above the panel. */
   mapButtons?: ReactNode;
-  /** The panel's content, which scrolls when it is too tall. */
+  /** The panel's content scrolls when it is too tall. */
   children: ReactNode;
   /** Stays at the bottom of the panel. */
   footer?: ReactNode;

@@ -5,7 +5,7 @@ import { Column } from './column';
 import { Divider } from './divider';
 import { Text } from './text';
 
-/** Rows in one card, with a line between each two. */
+/** Puts rows in one card, with dividers between them. */
 export function MenuGroup({
   title,
   children,

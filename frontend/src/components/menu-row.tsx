@@ -13,13 +13,13 @@ interface MenuRowProps {
   caption?: string;
   icon?: LucideIcon;
   tone?: Tone;
-  /** In place of the icon: an avatar, a drawing. */
+  /** This replaces the icon, for example with an avatar. */
   leading?: ReactNode;
-  /** The current setting, before the arrow. */
+  /** The current setting is shown before the arrow. */
   value?: string;
-  /** Something to read before the arrow: a tag, an amount. */
+  /** This is shown before the arrow, and suits a tag or an amount. */
   trailing?: ReactNode;
-  /** A button of its own at the end, in place of the arrow. */
+  /** This is a separate button that replaces the arrow. */
   action?: ReactNode;
   /** Keeps amounts in one column, in a list where only some rows open. */
   hideArrow?: boolean;

@@ -15,7 +15,7 @@ interface OutcomeProps {
   message: string;
 }
 
-/** Heads a screen with how a trip stands. */
+/** Shows the result of a trip or an action at the top of a screen. */
 export function Outcome({ icon, tone, title, highlight, message }: OutcomeProps): ReactElement {
   return (
     <Column gap="sm" align="center" style={useStyles().outcome}>

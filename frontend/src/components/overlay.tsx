@@ -5,7 +5,7 @@ import { Portal } from 'react-native-paper';
 import { create } from 'zustand';
 import { useIsInFront } from '@/hooks/use-is-in-front';
 
-/** The open overlays, back to front. */
+/** Holds the ids of the open overlays, from back to front. */
 const useOverlayIds = create<string[]>(() => []);
 
 /**
@@ -34,12 +34,12 @@ function OpenOverlay({ children }: { children: ReactNode }): ReactElement {
 }
 
 interface LayerProps {
-  /** Left out for the app itself, which lies under every overlay. */
+  /** The app itself has no id, because it lies under every overlay. */
   overlayId?: string;
   children: ReactNode;
 }
 
-/** Hidden from screen readers while an overlay covers it. On a phone `aria-modal` does nothing. */
+/** Hides its content from screen readers under an overlay, since phones ignore `aria-modal`. */
 export function Layer({ overlayId, children }: LayerProps): ReactElement {
   const isCovered = useOverlayIds((ids) => ids.at(-1) !== overlayId);
   return (

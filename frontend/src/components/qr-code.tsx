@@ -4,7 +4,7 @@ import { toQR } from 'toqr';
 
 import { useTheme } from '@/theme';
 
-/** Dark squares alone: the caller supplies the white ground and margin that scanners need. */
+/** Draws only the dark squares. The caller adds the white background and margin for scanners. */
 export function QrCode({ value, size }: { value: string; size: number }): ReactElement {
   const { paints } = useTheme();
   const squares = useMemo(() => toQR(value), [value]);

@@ -6,7 +6,7 @@ import { Row } from './row';
 import { Text } from './text';
 
 interface RatingLabelProps {
-  /** Nought or null, for someone not yet rated, reads "New". */
+  /** Zero or null means that nobody has rated the person yet, and is shown as "New". */
   rating: number | null;
   count?: number;
 }

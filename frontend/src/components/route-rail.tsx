@@ -10,17 +10,17 @@ import { Text } from './text';
 interface RailStop {
   label: string;
   caption?: string;
-  /** Already in words, such as "6:30 pm". */
+  /** The time is already formatted, such as "6:30 pm". */
   time?: string;
-  /** Passed already, or outside this passenger's part of the ride. */
+  /** Dims a stop that has been passed, or is outside this passenger's part of the ride. */
   muted?: boolean;
-  /** Shown under the stop: a tag, the people who board there. */
+  /** This is shown under the stop, for example the people who board there. */
   extra?: ReactNode;
 }
 
 interface RouteRailProps {
   stops: readonly RailStop[];
-  /** One line a stop and closer together, for a card in a list. */
+  /** Cuts each stop to one line and sets the stops closer, for a card in a list. */
   compact?: boolean;
 }
 

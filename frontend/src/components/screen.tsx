@@ -13,17 +13,17 @@ import { usePullToRefresh } from '@/hooks/use-pull-to-refresh';
 
 interface ScreenProps extends HeaderProps {
   children?: ReactNode;
-  /** A green header in place of the white bar: `true`, or what to show in it under the title. */
+  /** Replaces the top bar with a green header. Pass `true`, or what to show under its title. */
   hero?: ReactNode;
   /** Stays under the top bar while the rest scrolls: tabs, filters, a search box. */
   toolbar?: ReactNode;
   /** Stays at the bottom, above the keyboard. */
   footer?: ReactNode;
-  /** Off when the child is a list that scrolls by itself. */
+  /** Turn this off when the child is a list that scrolls by itself. */
   scroll?: boolean;
-  /** The gutter, and a gap between children. By default only a scrolling screen has them. */
+  /** Adds side margins and a gap between children. It is on by default if the screen scrolls. */
   padded?: boolean;
-  /** Pull to refresh. Return a promise to keep the spinner until it settles. */
+  /** Turns on pull to refresh. Return a promise to keep the spinner until it settles. */
   onRefresh?: () => unknown;
   scrollRef?: Ref<ScrollView>;
   contentStyle?: StyleProp<ViewStyle>;

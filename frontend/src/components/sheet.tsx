@@ -30,7 +30,7 @@ interface OpenSheetProps {
   children: ReactNode;
 }
 
-/** A modal sheet as tall as its content. It scrolls when that is too tall, and clears the keyboard. */
+/** A sheet is as tall as its content, scrolls when that is too tall, and clears the keyboard. */
 export function Sheet({
   visible,
   ...sheet

@@ -16,7 +16,7 @@ interface SkeletonProps {
   radius?: number;
 }
 
-/** A grey block where something is about to appear. */
+/** Draws a grey block where something is about to appear. */
 export function Skeleton({ width = '100%', height = 14, radius = 8 }: SkeletonProps): ReactElement {
   const { colors } = useTheme();
   const phase = useLoop(BREATH_MS);
@@ -28,7 +28,7 @@ export function Skeleton({ width = '100%', height = 14, radius = 8 }: SkeletonPr
   );
 }
 
-/** The outline of a list of cards, for a whole screen that is loading. */
+/** Draws the outline of a list of cards while a whole screen is loading. */
 export function SkeletonList({ count = 3 }: { count?: number }): ReactElement {
   return (
     <Column accessible role="progressbar" aria-label={t('common.loading')} gap="md">

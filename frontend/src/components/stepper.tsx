@@ -9,7 +9,7 @@ import { Text } from './text';
 import { announce } from '@/hooks/use-announcement';
 
 interface StepperProps {
-  /** What is counted, for screen readers. */
+  /** This tells a screen reader what is being counted. */
   label: string;
   value: number;
   min?: number;

@@ -10,7 +10,7 @@ export function stopKindAt(index: number, stopCount: number): StopKind {
   return index === stopCount - 1 ? 'dropOff' : 'stop';
 }
 
-/** A ring for the pickup and a square for the drop-off, so that colour is not the only sign. */
+/** The pickup is a ring and the drop-off is a square, so that colour is not the only sign. */
 export function StopDot({ kind, number }: { kind: StopKind; number?: number }): ReactElement {
   const styles = useStyles();
   return (

@@ -10,7 +10,7 @@ interface TabsProps<Value extends string> {
   onChange: (value: Value) => void;
 }
 
-/** Two to four tabs that share the width. For more, use a ChipRow. */
+/** Shares the width among two to four tabs. For more, use a ChipRow. */
 export function Tabs<Value extends string>({
   tabs,
   value,

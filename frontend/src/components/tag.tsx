@@ -8,7 +8,7 @@ interface TagProps {
   label: string;
   tone?: Tone;
   icon?: LucideIcon;
-  /** A round pill with a dot, for the state that something is in. */
+  /** Draws the tag as a round pill with a dot, to show a status. */
   status?: boolean;
   style?: StyleProp<ViewStyle>;
 }

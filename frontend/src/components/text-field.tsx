@@ -19,11 +19,11 @@ export interface TextFieldProps extends Omit<
   error?: string;
   hint?: string;
   icon?: LucideIcon;
-  /** Fixed text before the input, such as +91 or ₹. */
+  /** This fixed text, such as +91 or ₹, is shown before the input. */
   prefix?: string;
-  /** Big bold digits, for an amount that the screen is about. */
+  /** Uses large bold digits, for the main amount on a screen. */
   large?: boolean;
-  /** A control at the end of the box. */
+  /** This control is shown at the end of the box. */
   trailing?: ReactNode;
   style?: StyleProp<ViewStyle>;
   ref?: ComponentProps<typeof PaperTextInput>['ref'];

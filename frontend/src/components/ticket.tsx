@@ -6,12 +6,12 @@ import { makeStyles, useTheme } from '@/theme';
 const NOTCH = 24;
 
 interface TicketProps {
-  /** Centred above the tear line: the tick and the total. */
+  /** This is centred above the tear line, and usually holds the total. */
   head: ReactNode;
   children: ReactNode;
 }
 
-/** A receipt. Its notches are the page's colour, so it belongs directly on the page. */
+/** Draws a receipt. Its notches have the page's colour, so put it directly on the page. */
 export function Ticket({ head, children }: TicketProps): ReactElement {
   const styles = useStyles();
   const { colors } = useTheme();

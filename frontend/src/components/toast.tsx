@@ -37,7 +37,7 @@ function hideToast(): void {
   useToastStore.setState({ toast: null });
 }
 
-/** Mounted once. Toasts show under the top bar, clear of Back, the keyboard and the main button. */
+/** Mount this once. Toasts show under the top bar, clear of the keyboard and the buttons. */
 export function ToastHost(): ReactElement | null {
   const toast = useToastStore((state) => state.toast);
 

@@ -13,7 +13,7 @@ export interface HeaderProps {
   title?: string;
   subtitle?: string;
   onBack?: BackAction;
-  /** Buttons at the right end. */
+  /** These buttons are shown at the right end of the header. */
   actions?: ReactNode;
 }
 

@@ -10,7 +10,7 @@ interface TouchableProps extends AccessibilityProps, Pick<PressableProps, 'hitSl
   children: ReactNode;
 }
 
-/** Anything that can be tapped: a ripple on Android, a shade on iOS, both clipped to its shape. */
+/** Makes its children tappable. A press shows a ripple on Android and a shade on iOS. */
 export function Touchable({ onPress, children, ...rest }: TouchableProps): ReactElement {
   const { colors } = useTheme();
   return (

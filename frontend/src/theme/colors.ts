@@ -15,7 +15,7 @@ export const lightColors = {
 
   primary: palette.green700,
   primaryTint: palette.green50,
-  /** Reads on `primary`, and on the `main` of every tone. */
+  /** This is readable on `primary`, and on the `main` colour of every tone. */
   onPrimary: palette.white,
   danger: palette.red700,
   warning: palette.amber800,
@@ -25,7 +25,7 @@ export const lightColors = {
   hero: palette.green700,
   heroPanel: palette.green800,
   onHero: palette.white,
-  /** Dark in both themes: toasts, and the driver's next turn. */
+  /** Toasts and the driver's next turn have a dark background in both themes. */
   banner: palette.grey900,
   onBanner: palette.white,
   bannerAccent: palette.green400,
@@ -103,7 +103,7 @@ export const darkTones: Tones = {
   danger: { main: darkColors.danger, tint: palette.red950 },
 };
 
-/** For pictures of real things, which keep their colours at night. */
+/** These colours are for drawings of real things, which look the same in both themes. */
 export const paints = {
   white: palette.white,
   ink: palette.grey900,

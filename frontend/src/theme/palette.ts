@@ -1,4 +1,4 @@
-/** Raw shades. Only colors.ts reads these; everything else asks for a colour by its purpose. */
+/** Only colors.ts reads these shades. Everything else asks for a colour by its purpose. */
 export const palette = {
   white: '#FFFFFF',
   grey50: '#F9FAFB',

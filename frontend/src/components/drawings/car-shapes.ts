@@ -2,11 +2,11 @@ interface CarShape {
   paint: 'green' | 'blue' | 'orange';
   body: string;
   windows: string;
-  /** Drawn over the windows in the body's colour. */
+  /** The pillars are drawn over the windows in the body's colour. */
   pillars: string;
-  /** Door edges and handles. */
+  /** The seams are the door edges and handles. */
   seams: string;
-  /** The dark parts: sill, roof rail, spare wheel. */
+  /** The trim is the dark parts, such as the sill, roof rail and spare wheel. */
   trim: string;
   headlamp: string;
   tailLamp: string;

@@ -13,11 +13,11 @@ const MAIN_ROAD = [
 
 interface MarkProps {
   size?: number;
-  /** On a white rounded square, for a green ground. */
+  /** Puts the mark on a white rounded square, for use on a green background. */
   tile?: boolean;
 }
 
-/** Two routes that join into one, and make an h. assets/mark.svg is the same drawing. */
+/** Draws the logo: two routes that join to make an h. assets/mark.svg is the same drawing. */
 export function Mark({ size = 60, tile }: MarkProps): ReactElement {
   const { paints } = useTheme();
   return (

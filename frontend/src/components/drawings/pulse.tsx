@@ -5,10 +5,10 @@ import { makeStyles } from '@/theme';
 import { useLoop } from '@/hooks/use-loop';
 
 const WAVE_MS = 2700;
-/** Spread out, so that with reduced motion the still waves make three rings. */
+/** The waves start apart, so that they show as three rings when motion is reduced. */
 const HEAD_STARTS = [1 / 6, 3 / 6, 5 / 6];
 
-/** Waves that spread from a point while a driver is being found. */
+/** Draws waves that spread from a point while a driver is being found. */
 export function Pulse({ size = 160 }: { size?: number }): ReactElement {
   const styles = useStyles();
   const phase = useLoop(WAVE_MS);

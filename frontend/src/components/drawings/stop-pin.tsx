@@ -8,7 +8,7 @@ import { Text } from '../text';
 const WIDTH = 32;
 const HEIGHT = 42;
 
-/** A map pin. The place that it marks is at the middle of its bottom edge. */
+/** Draws a map pin, whose tip is at the middle of its bottom edge. */
 export function StopPin({ kind, number }: { kind: StopKind; number?: number }): ReactElement {
   const { colors, paints } = useTheme();
   const isNumbered = kind === 'stop' && number !== undefined;

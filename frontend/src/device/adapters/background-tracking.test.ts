@@ -9,7 +9,7 @@ jest.mock('expo-location');
 jest.mock('expo-task-manager', () => ({ defineTask: jest.fn() }));
 
 const native = jest.mocked(Location);
-// Taken before any test runs: loading the module must be enough to define the task.
+// This is read before any test runs, because loading the module must define the task.
 const [taskName, runTask] = jest.mocked(defineTask).mock.lastCall;
 const notice = { title: 'You are online', body: 'Sharing your location' };
 

@@ -4,7 +4,7 @@ import type { CrashReports } from '../device';
 
 const LINK = /\b[a-z][\w.+-]*:[^\s'"]+/gi;
 const UPI_ID_OR_EMAIL = /[\w.+-]+@[\w.-]+/g;
-/** Four digits or more, however they are grouped: phones, PINs, cards, plates and coordinates. */
+/** Matches four or more digits in any grouping, as in phones, PINs, cards, plates and coordinates. */
 const NUMBER = /\+?\d(?:[ .-]?\d){3,}/g;
 
 /** An error can quote what it failed on, such as a whole UPI link with the payee's name. */

@@ -3,7 +3,7 @@ import { Accuracy, type LocationObject, type LocationOptions } from 'expo-locati
 import type { Fix } from '../device';
 
 const FIX_INTERVAL_MS = 5000;
-/** A fix that Android delivers a moment early must not cost a whole interval. */
+/** Android can deliver a position slightly early, and dropping it would double the gap. */
 const JITTER_MS = 500;
 
 export const UPDATE_OPTIONS: LocationOptions = {

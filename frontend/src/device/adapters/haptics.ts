@@ -15,7 +15,7 @@ const OFFER_PATTERN_MS = [0, ...Array<number>(25).fill(800)];
 export const haptics: Haptics = {
   play(feel) {
     const playing = feel === 'selection' ? selectionAsync() : notificationAsync(FEEDBACK[feel]);
-    // A phone without a motor is no reason to fail a tap.
+    // The error is ignored, so that a tap still works on a phone that cannot vibrate.
     playing.catch(() => {});
   },
 

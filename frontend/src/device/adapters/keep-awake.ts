@@ -5,7 +5,7 @@ import type { Unsubscribe } from '../device';
 let holds = 0;
 
 export function keepAwake(): Unsubscribe {
-  // A tag each, so that one screen letting go does not end another's hold.
+  // Each caller gets its own tag, so the screen stays on until the last of them is done.
   const tag = `humraah-${++holds}`;
   // Android rejects both calls while the app has no window, when there is no screen to keep on.
   activateKeepAwakeAsync(tag).catch(() => {});

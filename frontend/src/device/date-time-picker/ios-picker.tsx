@@ -10,7 +10,7 @@ import { makeStyles, useTheme } from '@/theme';
 import type { DateTimePickerProps } from '../device';
 import { getStartingValue, INDIA_TIME_ZONE } from './limits';
 
-// Not a Sheet: its drag to close would take the swipes that are meant for the wheels.
+// This is not a Sheet, whose drag to close would take the swipes meant for the wheels.
 export function IosPicker(props: DateTimePickerProps): ReactElement {
   const { mode, minimumDate, maximumDate, title, language = 'en', onConfirm, onCancel } = props;
   const styles = useStyles();

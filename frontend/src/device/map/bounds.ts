@@ -1,6 +1,6 @@
 import type { Coordinates } from '../device';
 
-/** About 650 m: a few streets. Fitting one point would otherwise zoom in on a rooftop. */
+/** The map shows at least about 650 m. Fitting one point would otherwise zoom in on a rooftop. */
 const SMALLEST_SPAN_DEG = 0.006;
 
 export interface Bounds {

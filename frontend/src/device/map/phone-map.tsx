@@ -10,7 +10,7 @@ import { PulseOverlay } from './pulse-overlay';
 import { toLatLng } from './to-native';
 import { useCamera } from './use-camera';
 
-/** Google Maps on Android and Apple Maps on iOS. They draw the view and nothing else. */
+/** Uses Google Maps on Android and Apple Maps on iOS, only to draw the map. */
 function NativeMap(props: MapSurfaceProps): ReactElement {
   const { stops = [], route, pulseAt, userPosition, car, interactive } = props;
   const { colors, isDark } = useTheme();

@@ -8,18 +8,18 @@ import type { EdgePadding, MapSurfaceProps } from '../device';
 import { boundsAround, INDIA } from './bounds';
 import { toCorners, toRegion } from './to-native';
 
-/** Room for the pins at the ends of a route. Even, so that a centre lands in the very middle. */
+/** This leaves room for a route's pins. It is equal on all sides, so the centre stays centred. */
 const PIN_MARGIN = { top: 36, right: 36, bottom: 36, left: 36 };
 /** Android throws when padding leaves no map to fit into. */
 const SMALLEST_CLEAR_HEIGHT = PIN_MARGIN.top + PIN_MARGIN.bottom + 24;
-/** How long the user may look around before a changed fit, such as a moving car, takes over. */
+/** After the user moves the map, the camera waits this long before it follows the car again. */
 const LOOK_AROUND_MS = 8000;
 
 interface Camera {
   /** Android ignores a camera move before the map is ready, and throws before it has a size. */
   isReady: boolean;
   initialRegion: Region;
-  /** Undefined until ready: Android crashes on padding that comes before the map. */
+  /** This is undefined until the map is ready, because earlier padding crashes Android. */
   mapPadding: EdgePadding | undefined;
   onMapReady(): void;
   onLayout(event: LayoutChangeEvent): void;

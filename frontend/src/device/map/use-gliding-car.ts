@@ -3,11 +3,11 @@ import { useReducedMotion } from 'react-native-reanimated';
 
 import type { CarFeed, CarPosition, Coordinates } from '../device';
 
-/** As long as the gap between pings, so that a moving car never seems to stop. */
+/** A glide lasts as long as the gap between pings, so that a moving car never seems to stop. */
 const GLIDE_MS = 5000;
 const TURN_MS = 600;
 const FRAME_MS = 50;
-/** About 330 m, more than a car goes between pings. A longer glide would begin out of view. */
+/** A car moves less than this, about 330 m, between pings. A longer glide would begin out of view. */
 const LONGEST_GLIDE_DEG = 0.003;
 
 export interface CarPose extends Coordinates {

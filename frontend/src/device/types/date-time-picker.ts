@@ -9,7 +9,7 @@ export interface DateTimePickerProps {
   title: string;
   confirmLabel: string;
   cancelLabel: string;
-  /** The app's language, such as `hi`. Android's dialogs always follow the phone's. */
+  /** Pass the app's language, such as `hi`. Android's dialogs always follow the phone's. */
   language?: string;
   onConfirm(value: Date): void;
   onCancel(): void;

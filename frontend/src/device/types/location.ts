@@ -3,9 +3,9 @@ import type { Coordinates, PermissionStatus, Unsubscribe } from './common';
 export interface Fix extends Coordinates {
   heading: number | null;
   accuracyM: number | null;
-  /** When the position was measured, by the phone's clock. */
+  /** The position was measured at this time, by the phone's clock. */
   atMs: number;
-  /** Made up by another app. Only Android can tell. */
+  /** This is true if another app faked the position. Only Android can tell. */
   mocked: boolean;
 }
 
@@ -18,7 +18,7 @@ export interface LocationPermission {
 export type PositionResult =
   { status: 'found'; fix: Fix } | { status: 'no_permission' | 'services_off' | 'no_signal' };
 
-/** What Android shows in the status bar for as long as tracking runs. */
+/** Android shows this in the status bar for as long as tracking runs. */
 export interface TrackingNotice {
   title: string;
   body: string;
@@ -34,7 +34,7 @@ export interface DeviceLocation {
   areServicesOn(): Promise<boolean>;
   /** Never prompts and never rejects. */
   getPosition(): Promise<PositionResult>;
-  /** A fix about every 5 seconds while the app is open. Rejects without permission. */
+  /** Reports a position about every 5 seconds while the app is open. Rejects without permission. */
   watchPosition(onFix: (fix: Fix) => void): Promise<Unsubscribe>;
   /** False in Expo Go, where only `watchPosition` delivers. */
   canTrackInBackground: boolean;

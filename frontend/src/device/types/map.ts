@@ -8,7 +8,7 @@ export interface MapStop extends Coordinates {
 }
 
 export interface CarPosition extends Coordinates {
-  /** Degrees clockwise from north. With null the car keeps facing the way it was. */
+  /** This is in degrees clockwise from north. With null, the car keeps its last heading. */
   heading: number | null;
 }
 
@@ -28,7 +28,7 @@ export interface EdgePadding {
 export interface MapProps {
   stops?: readonly MapStop[];
   route?: readonly Coordinates[];
-  /** Where the rings of a search for a driver spread from. */
+  /** The rings of a search for a driver spread from this point. */
   pulseAt?: Coordinates | null;
   userPosition?: Coordinates | null;
   car?: CarFeed;
@@ -39,7 +39,7 @@ export interface MapProps {
    * so a locate button can set the same place again; keep it in state, not inline.
    */
   centre?: Coordinates | null;
-  /** How much of each edge lies under bars and sheets. The camera and the credit keep clear of it. */
+  /** Bars and sheets cover this much of each edge. The camera and the credit keep clear of it. */
   padding?: Partial<EdgePadding>;
   /** Called when a drag comes to rest, with the middle of the area that the padding leaves. */
   onCentreChange?: (centre: Coordinates) => void;
@@ -50,7 +50,7 @@ export interface MapProps {
   style?: StyleProp<ViewStyle>;
 }
 
-/** What a map provider draws, inside the frame that `createMap` puts around it. */
+/** A map provider draws these inside the frame that `createMap` puts around it. */
 export interface MapSurfaceProps extends Omit<
   MapProps,
   'padding' | 'interactive' | 'accessibilityLabel' | 'style'

@@ -9,7 +9,7 @@ export interface LocalNotification {
   channel: NotificationChannel;
   title: string;
   body: string;
-  /** The `humraah://` link that a tap leads to. */
+  /** A tap on the notification opens this `humraah://` link. */
   url?: string;
 }
 
@@ -36,7 +36,7 @@ export interface DeviceNotifications {
   onTap(listener: (tap: NotificationTap) => void): Unsubscribe;
 }
 
-/** A push vendor's adapter. A message is whatever the server sent, so parse it before use. */
+/** This adapts a push vendor. A message is whatever the server sent, so parse it before use. */
 export interface PushGateway {
   register(): Promise<string>;
   onMessage(listener: (message: unknown) => void): Unsubscribe;
