@@ -14,6 +14,8 @@ let serverUrl;
 function startServer() {
   const server = fork(path.join(__dirname, 'harness/server-process.ts'), {
     cwd: path.resolve(__dirname, '../..'),
+    // The database is thrown away, so a commit need not wait for the disk.
+    env: { ...process.env, PGOPTIONS: '-c synchronous_commit=off' },
     execArgv: ['--import', 'tsx'],
     silent: true,
   });

@@ -2,19 +2,27 @@ const path = require('node:path');
 
 const rootDir = path.resolve(__dirname, '../..');
 
-function projectFor(platform) {
+/** Every test runs as Android. These also run as iOS, so list here what branches on the platform. */
+const ALSO_ON_IOS = [
+  '<rootDir>/test/phone/acceptance/*.test.tsx',
+  '<rootDir>/test/phone/money/paying.test.tsx',
+  '<rootDir>/frontend/src/{components,device}/**/*.test.ts?(x)',
+];
+
+function projectFor(platform, testMatch) {
   const { watchPlugins, ...preset } = require(`jest-expo/${platform}/jest-preset`);
   return {
     ...preset,
     displayName: platform,
     rootDir,
     roots: ['<rootDir>/frontend', '<rootDir>/test/phone'],
-    testMatch: ['**/*.test.ts?(x)'],
+    testMatch,
     transform: { ...preset.transform, '\\.mjs$': preset.transform['\\.[jt]sx?$'] },
     transformIgnorePatterns: [
       '/node_modules/(?!(react-native|@react-native|expo|@expo|@react-navigation|standard-navigation|@sentry/react-native|@gorhom|lucide-react-native))',
       '/node_modules/react-native-(reanimated|worklets)/plugin/',
       '/node_modules/@react-native/babel-preset/',
+      '/node_modules/react-native-paper/lib/commonjs/.*\\.js$',
     ],
     moduleNameMapper: {
       ...preset.moduleNameMapper,
@@ -23,14 +31,18 @@ function projectFor(platform) {
       '^axios$': require.resolve('axios'),
     },
     testEnvironment: '<rootDir>/test/phone/environment.cjs',
-    setupFiles: [...preset.setupFiles, '<rootDir>/test/phone/harness/native-libraries.ts'],
+    setupFiles: [
+      ...preset.setupFiles,
+      '<rootDir>/test/phone/harness/native-libraries.ts',
+      '<rootDir>/test/phone/harness/stores.ts',
+    ],
     setupFilesAfterEnv: ['<rootDir>/test/phone/harness/strict-console.ts'],
   };
 }
 
 module.exports = {
   rootDir,
-  projects: [projectFor('ios'), projectFor('android')],
-  maxWorkers: 2,
+  projects: [projectFor('android', ['**/*.test.ts?(x)']), projectFor('ios', ALSO_ON_IOS)],
+  maxWorkers: '100%',
   testTimeout: 60_000,
 };

@@ -18,10 +18,10 @@ export function withPretendPosition(real: DeviceLocation): DeviceLocation {
       return { status: 'found', fix: toFix(pose) };
     },
 
-    async watchPosition(onFix) {
+    async watchPosition(onFix, intervalMs) {
       const stopReal = await real.watchPosition((fix) => {
         if (!isPretending()) onFix(fix);
-      });
+      }, intervalMs);
       const stopPretend = pretendFixes.subscribe(onFix);
       const pose = usePretendPose.getState();
       if (pose) onFix(toFix(pose));
@@ -31,10 +31,10 @@ export function withPretendPosition(real: DeviceLocation): DeviceLocation {
       };
     },
 
-    onBackgroundFixes(handler) {
+    onBackgroundFixes(handler, getIntervalMs) {
       const stopReal = real.onBackgroundFixes(async (fixes) => {
         if (!isPretending()) await handler(fixes);
-      });
+      }, getIntervalMs);
       const stopPretend = pretendFixes.subscribe(async (fix) => {
         if (await real.isBackgroundTracking()) await handler([fix]);
       });

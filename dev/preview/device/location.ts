@@ -11,7 +11,8 @@ import { getPermission, phoneStore, requestPermission } from './phone-store';
 
 const FIX_EVERY_MS = 5000;
 
-let isTracking = false;
+let handleFixes: ((fixes: Fix[]) => Promise<void>) | undefined;
+let stopTracking: Unsubscribe | undefined;
 
 function describePermission(status: PermissionStatus): LocationPermission {
   return { status, precise: status === 'granted' };
@@ -28,12 +29,12 @@ function locate(): PositionResult {
   };
 }
 
-function watchFixes(onFix: (fix: Fix) => void): Unsubscribe {
+function watchFixes(onFix: (fix: Fix) => void, intervalMs = FIX_EVERY_MS): Unsubscribe {
   function report(): void {
     const result = locate();
     if (result.status === 'found') onFix(result.fix);
   }
-  const timer = setInterval(report, FIX_EVERY_MS);
+  const timer = setInterval(report, intervalMs);
   const stopWatchingMoves = phoneStore.subscribe((state, before) => {
     if (state.position !== before.position) report();
   });
@@ -51,21 +52,24 @@ export const location: DeviceLocation = {
   requestBackgroundPermission: async () => requestPermission('backgroundLocation'),
   areServicesOn: async () => phoneStore.getState().locationServicesOn,
   getPosition: async () => locate(),
-  async watchPosition(onFix) {
+  async watchPosition(onFix, intervalMs) {
     if (getPermission('location') !== 'granted') throw new Error('Location is not allowed.');
-    return watchFixes(onFix);
+    return watchFixes(onFix, intervalMs);
   },
   canTrackInBackground: true,
-  async startBackgroundTracking() {
-    isTracking = getPermission('location') === 'granted';
-    return isTracking;
+  async startBackgroundTracking(_notice, intervalMs) {
+    await location.stopBackgroundTracking();
+    if (getPermission('location') !== 'granted') return false;
+    stopTracking = watchFixes((fix) => void handleFixes?.([fix]), intervalMs);
+    return true;
   },
   async stopBackgroundTracking() {
-    isTracking = false;
+    stopTracking?.();
+    stopTracking = undefined;
   },
-  isBackgroundTracking: async () => isTracking,
-  onBackgroundFixes: (handler) =>
-    watchFixes((fix) => {
-      if (isTracking) void handler([fix]);
-    }),
+  isBackgroundTracking: async () => stopTracking !== undefined,
+  onBackgroundFixes(handler) {
+    handleFixes = handler;
+    return () => void (handleFixes = undefined);
+  },
 };

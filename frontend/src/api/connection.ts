@@ -3,6 +3,7 @@ import { focusManager, onlineManager } from '@tanstack/react-query';
 import { useSyncExternalStore } from 'react';
 import { AppState } from 'react-native';
 
+import { combineStops } from '@/device/combine-stops';
 import { device } from '@/device/current';
 import type { Unsubscribe } from '@/device/device';
 
@@ -26,12 +27,17 @@ export function onForeground(listener: () => void): Unsubscribe {
   });
 }
 
-/** Calls and the socket often learn of a change first. The phone then checks for itself. */
+/** A call or the socket often notices a lost or regained signal first, so the phone rechecks. */
 export function noteReachability(reached: boolean): void {
   if (reached !== isOnline()) device().network.refresh();
 }
 
-export function watchConnection(): void {
-  device().network.onChange((online) => onlineManager.setOnline(online));
-  AppState.addEventListener('change', (state) => focusManager.setFocused(state === 'active'));
+export function watchConnection(): Unsubscribe {
+  const appState = AppState.addEventListener('change', (state) =>
+    focusManager.setFocused(state === 'active'),
+  );
+  return combineStops([
+    device().network.onChange((online) => onlineManager.setOnline(online)),
+    () => appState.remove(),
+  ]);
 }

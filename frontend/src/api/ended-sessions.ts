@@ -1,17 +1,17 @@
 // Signing out needs no signal, so the token waits here until the server has been told to forget it.
 import { createApi } from '@humraah/contract';
 
-import { device } from '@/device/current';
+import { combineStops } from '@/device/combine-stops';
+import type { Unsubscribe } from '@/device/device';
+import { keychain } from '@/store/storage';
 import { isRefusal } from './api-error';
 import { sendAs } from './client';
 import { onBackOnline, onForeground } from './connection';
 
-const ENDED_KEY = 'session.ended';
-
-export function keepRevokingTokens(): void {
-  void revokeWaitingTokens();
-  onBackOnline(revokeWaitingTokens);
-  onForeground(revokeWaitingTokens);
+export function keepRevokingTokens(): Unsubscribe {
+  const revoke = (): void => void revokeWaitingTokens();
+  revoke();
+  return combineStops([onBackOnline(revoke), onForeground(revoke)]);
 }
 
 /** Resolves once the token is stored, without waiting for the server. */
@@ -40,12 +40,9 @@ async function tellServer(token: string): Promise<void> {
 }
 
 async function readWaiting(): Promise<string[]> {
-  return JSON.parse((await device().secureStorage.getItem(ENDED_KEY)) ?? '[]');
+  return (await keychain.get('session.ended')) ?? [];
 }
 
 function storeWaiting(tokens: string[]): Promise<void> {
-  const { secureStorage } = device();
-  return tokens.length > 0
-    ? secureStorage.setItem(ENDED_KEY, JSON.stringify(tokens))
-    : secureStorage.removeItem(ENDED_KEY);
+  return keychain.set('session.ended', tokens.length > 0 ? tokens : null);
 }

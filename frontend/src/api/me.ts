@@ -1,15 +1,13 @@
 import type { User } from '@humraah/contract';
 import { queryOptions, useQuery, type UseQueryResult } from '@tanstack/react-query';
 
-import { onSignIn, signOut, useSession } from '@/store/session-store';
+import { signOut, useSession } from '@/store/session-store';
 import { api } from './api';
 import { revokeToken } from './ended-sessions';
 import { queryClient } from './query-client';
 import { accountKeys } from './query-keys';
 
 export const meQuery = queryOptions({ queryKey: accountKeys.me, queryFn: () => api.getMe() });
-
-onSignIn(setMe);
 
 export function useMe(): UseQueryResult<User> {
   return useQuery(meQuery);

@@ -4,8 +4,8 @@ import type {
   PersistQueryClientProviderProps,
 } from '@tanstack/react-query-persist-client';
 
-import { device } from '@/device/current';
-import { onSignOut, useSession } from '@/store/session-store';
+import { useSession } from '@/store/session-store';
+import { accountStorage } from '@/store/storage';
 import { queryClient } from './query-client';
 import { parseAndUpgradeCache } from './upgrade-cache';
 
@@ -15,30 +15,26 @@ const CACHE_VERSION = 1;
 /** Android cannot read back a stored value of more than 2 MB. */
 const MAX_CACHE_CHARACTERS = 1_000_000;
 
-onSignOut(eraseCache);
-
 export function eraseCache(): Promise<void> {
   queryClient.clear();
-  return device().storage.removeItem(CACHE_KEY);
+  return accountStorage.set(CACHE_KEY, null);
 }
 
 export function persistOptionsFor(
   userId: string,
 ): PersistQueryClientProviderProps['persistOptions'] {
-  const { storage } = device();
   return {
     buster: `${CACHE_VERSION}:${userId}`,
     maxAge: Infinity,
     persister: createAsyncStoragePersister({
-      key: CACHE_KEY,
       serialize: (client) => JSON.stringify(keepNewestThatFit(client)),
       deserialize: parseAndUpgradeCache,
       storage: {
-        getItem: (key) => storage.getItem(key),
-        removeItem: (key) => storage.removeItem(key),
+        getItem: () => accountStorage.get(CACHE_KEY),
+        removeItem: () => accountStorage.set(CACHE_KEY, null),
         // Writes are throttled, so the last one can fall due after the account has signed out.
-        setItem: async (key, value) => {
-          if (useSession.getState().userId === userId) await storage.setItem(key, value);
+        setItem: async (_key, value) => {
+          if (useSession.getState().userId === userId) await accountStorage.set(CACHE_KEY, value);
         },
       },
     }),

@@ -1,10 +1,12 @@
 import { Image, type ImageSource } from 'expo-image';
 
 import { device } from '@/device/current';
-import { onSignOut, useSession } from '@/store/session-store';
+import { useSession } from '@/store/session-store';
 
-// The image cache may hold photos of the account's documents.
-onSignOut(() => Promise.all([Image.clearDiskCache(), Image.clearMemoryCache()]));
+/** The image cache may hold photos of the account's documents. */
+export async function eraseCachedPhotos(): Promise<void> {
+  await Promise.all([Image.clearDiskCache(), Image.clearMemoryCache()]);
+}
 
 /** An image source for a `photoUrl` or `imageUrl`, which the server gives only to a session. */
 export function photoSource(path: string | null | undefined): ImageSource | null {

@@ -6,28 +6,20 @@ import { hashKey } from '@tanstack/react-query';
 
 import { device } from '@/device/current';
 import { navigationRef } from '@/router/navigation-ref';
-import { onSignOut } from '@/store/session-store';
+import { accountStorage } from '@/store/storage';
+import type { Attempt } from '@/store/stored-shapes';
+import { createStoredValue } from '@/store/stored-value';
 import { isRefusal } from './api-error';
 import { send } from './client';
 import { serverNow } from '@/clock/server-clock';
 
-const STORAGE_KEY = 'unanswered-calls';
 const TOO_MANY_REQUESTS = 429;
-/** This long after its last try, the same call is taken to be meant as a new one. */
+/** The same call counts as a new one when its last try was longer ago than this. */
 const RETRY_WITHIN_MS = 60 * 60_000;
 
-export interface Attempt {
-  /** The call's URL and body, as a JSON pair. */
-  call: string;
-  key: string;
-  sentAtMs: number;
-  /** The navigator's key for the screen that made the call. */
-  screenKey?: string;
-}
+export const unansweredCalls = createStoredValue(accountStorage, 'unanswered-calls', []);
 
 const callsUnderWay = new Set<string>();
-
-onSignOut(() => device().storage.removeItem(STORAGE_KEY));
 
 export function sendOnce(request: ApiRequest): Promise<unknown> {
   const call = hashKey([request.url, request.data]);
@@ -35,9 +27,9 @@ export function sendOnce(request: ApiRequest): Promise<unknown> {
   return sendUnderKey(call, request).finally(() => callsUnderWay.delete(call));
 }
 
-/** Drops a kept key. False if the user has tried again meanwhile, since that try shows the outcome. */
+/** Drops a kept key. Returns false if the user has tried again, since that try shows the outcome. */
 export async function dropAttempt({ call, key }: Attempt): Promise<boolean> {
-  const isKept = (await readUnanswered()).some((attempt) => attempt.key === key);
+  const isKept = readUnanswered().some((attempt) => attempt.key === key);
   if (!isKept || callsUnderWay.has(call)) return false;
   await replaceAttempt(call, null);
   return true;
@@ -45,7 +37,7 @@ export async function dropAttempt({ call, key }: Attempt): Promise<boolean> {
 
 async function sendUnderKey(call: string, request: ApiRequest): Promise<unknown> {
   const screenKey = navigationRef.isReady() ? navigationRef.getCurrentRoute()?.key : undefined;
-  const earlier = (await readUnanswered()).find((attempt) => attempt.call === call);
+  const earlier = readUnanswered().find((attempt) => attempt.call === call);
   const key = earlier?.key ?? device().randomId();
   await replaceAttempt(call, { call, key, screenKey, sentAtMs: serverNow().getTime() });
   try {
@@ -62,15 +54,12 @@ async function sendUnderKey(call: string, request: ApiRequest): Promise<unknown>
   }
 }
 
-export async function readUnanswered(): Promise<Attempt[]> {
-  const stored: Attempt[] = JSON.parse((await device().storage.getItem(STORAGE_KEY)) ?? '[]');
-  return stored.filter(({ sentAtMs }) => serverNow().getTime() - sentAtMs < RETRY_WITHIN_MS);
+export function readUnanswered(): Attempt[] {
+  const nowMs = serverNow().getTime();
+  return unansweredCalls.get().filter(({ sentAtMs }) => nowMs - sentAtMs < RETRY_WITHIN_MS);
 }
 
-async function replaceAttempt(call: string, latest: Attempt | null): Promise<void> {
-  const { storage, crashReports } = device();
-  const others = (await readUnanswered()).filter((attempt) => attempt.call !== call);
-  const saved = storage.setItem(STORAGE_KEY, JSON.stringify(latest ? [...others, latest] : others));
-  // A phone with no room left must still be able to book.
-  await saved.catch((error: unknown) => crashReports.capture(error));
+function replaceAttempt(call: string, latest: Attempt | null): Promise<void> {
+  const others = readUnanswered().filter((attempt) => attempt.call !== call);
+  return unansweredCalls.set(latest ? [...others, latest] : others);
 }

@@ -3,9 +3,9 @@ import { useQuery, type UseQueryResult } from '@tanstack/react-query';
 import { useMemo, useSyncExternalStore } from 'react';
 import { create } from 'zustand';
 
-import type { CarFeed } from '@/device/device';
+import { combineStops } from '@/device/combine-stops';
+import type { CarFeed, Unsubscribe } from '@/device/device';
 import { useNow } from '@/hooks/use-now';
-import { onSignOut } from '@/store/session-store';
 import { api } from './api';
 import { notPersisted } from './query-client';
 import { trackingKeys } from './query-keys';
@@ -19,9 +19,16 @@ type Sighting = Pick<Tracking, 'location' | 'eta'>;
 /** By trip. Kept out of the query cache, which is written to the phone whenever it changes. */
 const useSightings = create<Partial<Record<string, Sighting>>>(() => ({}));
 
-onSocketEvent('driver:location', (location) => noteSighting(location.tripId, { location }));
-onSocketEvent('eta', (eta) => noteSighting(eta.tripId, { eta }));
-onSignOut(() => useSightings.setState({}, true));
+export function watchCarPositions(): Unsubscribe {
+  return combineStops([
+    onSocketEvent('driver:location', (location) => noteSighting(location.tripId, { location })),
+    onSocketEvent('eta', (eta) => noteSighting(eta.tripId, { eta })),
+  ]);
+}
+
+export function forgetCarPositions(): void {
+  useSightings.setState({}, true);
+}
 
 /** The way ahead of a car that the user is waiting for or riding in, as a polyline. */
 export function useWayAhead(tripId: string): UseQueryResult<string | null> {

@@ -5,21 +5,15 @@ import { useEffect, useState, type ComponentType, type ReactElement } from 'reac
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
 
-import { onForeground, watchConnection } from '@/api/connection';
-import { keepRevokingTokens } from '@/api/ended-sessions';
 import { queryClient } from '@/api/query-client';
-import { restoreServerClock } from '@/store/clock-offset';
 import { ToastHost } from '@/components';
 import { WithOfflineBanner } from '@/features/server-data/offline-banner';
 import { Layer } from '@/components/overlay';
-import { device, installDevice } from '@/device/current';
+import { installDevice } from '@/device/current';
 import type { Device } from '@/device/device';
 import { CrashBoundary } from './crash-boundary';
-import { watchLinks } from '@/features/links/open-link';
-import { launchTasks } from './screens';
+import { startApp, startScreens } from './lifecycle';
 import { SessionGate } from './session-gate';
-import { readPhoneLanguage, restoreLanguage } from '@/store/language-choice';
-import { restoreSession } from '@/store/session-store';
 import { fonts, ThemeProvider } from '@/theme';
 
 /**
@@ -28,28 +22,22 @@ import { fonts, ThemeProvider } from '@/theme';
  */
 export function createApp(phone: Device): ComponentType {
   installDevice(phone);
-  watchConnection();
-  keepRevokingTokens();
-  // Android changes its language without restarting the app.
-  onForeground(readPhoneLanguage);
-  const restored = Promise.allSettled([restoreSession(), restoreLanguage(), restoreServerClock()]);
-  launchTasks.forEach((run) => run());
-
-  return function App(): ReactElement | null {
-    return useIsReady(restored) ? <Root /> : null;
+  const restored = startApp().untilRestored();
+  return function Root(): ReactElement {
+    return <App restored={restored} />;
   };
 }
 
-function useIsReady(restored: Promise<unknown>): boolean {
+/** Draws nothing, which leaves the splash screen up, until the fonts and stored state are read. */
+export function App({ restored }: { restored: Promise<void> }): ReactElement | null {
   const [hasFonts, fontError] = useFonts(fonts);
   const [isRestored, setIsRestored] = useState(false);
-  useEffect(() => void restored.then(() => setIsRestored(true)), [restored]);
-  return isRestored && (hasFonts || fontError !== null);
+  useEffect(() => void restored.finally(() => setIsRestored(true)), [restored]);
+  return isRestored && (hasFonts || fontError !== null) ? <Screens /> : null;
 }
 
-function Root(): ReactElement {
-  useEffect(() => device().hideSplash(), []);
-  useEffect(() => watchLinks(), []);
+function Screens(): ReactElement {
+  useEffect(() => startScreens(), []);
   return (
     <GestureHandlerRootView>
       <SafeAreaProvider>

@@ -1,8 +1,6 @@
 import type { ComponentType } from 'react';
 
 import { ResumePhoto } from '@/features/photos/resume-photo';
-import { launchLateOutcomes } from '@/features/notifications/late-outcomes';
-import { launchNotifications } from '@/features/notifications/receive';
 import { AddCardPage } from '@/pages/money/add-card/add-card';
 import { BookingPage } from '@/pages/carpool/booking/booking';
 import { CarpoolSearchPage } from '@/pages/carpool/carpool-search/carpool-search';
@@ -48,7 +46,6 @@ import { VehicleFormPage } from '@/pages/verification/vehicle-form/vehicle-form'
 import { VerificationPage } from '@/pages/verification/verification/verification';
 import { WalletPage } from '@/pages/money/wallet/wallet';
 import { WithdrawPage } from '@/pages/money/withdraw/withdraw';
-import { launchTracking } from '@/features/tracking/engine/engine';
 import type { ScreenProps, StackParams, TabParams, TabProps } from '@/router/routes';
 
 export const tabScreens: { [Name in keyof TabParams]: ComponentType<TabProps<Name>> } = {
@@ -105,22 +102,15 @@ export const stackScreens: {
   ReviewReport: ReviewReportPage,
 };
 
-/** Drawn just above the tab bar, on every tab. */
+/** These are drawn just above the tab bar, on every tab. */
 export const aboveTabs: ComponentType[] = [OnlineBar, LiveTripBars];
 
-/** Mounted over every screen for as long as someone is signed in. They use `navigationRef`. */
+/** These are mounted over every screen while someone is signed in. They use `navigationRef`. */
 export const overlays: ComponentType[] = [
-  // Back to front
+  // A later one is drawn over an earlier one.
   ResumePhoto,
   UpcomingTripsWatcher,
   RiderTripWatcher,
   DriverDutyWatcher,
   IncomingOffer,
-];
-
-/** Run once as the app loads, outside React, also when the phone starts it with no screen. */
-export const launchTasks: (() => void)[] = [
-  launchTracking,
-  launchNotifications,
-  launchLateOutcomes,
 ];

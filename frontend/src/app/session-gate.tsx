@@ -3,14 +3,13 @@ import { PersistQueryClientProvider } from '@tanstack/react-query-persist-client
 import { useEffect, useState, type ReactElement } from 'react';
 
 import { useConfig } from '@/api/config';
-import { keepQueriesLive } from '@/api/live-queries';
 import { useNeedsName } from '@/api/me';
 import { persistOptionsFor } from '@/api/persisted-cache';
 import { queryClient } from '@/api/query-client';
-import { openSocket } from '@/api/socket';
 import { LockedPage } from '@/pages/sign-in/locked/locked';
 import { NamePage } from '@/pages/sign-in/name/name';
-import { startSessionTasks, useSession } from '@/store/session-store';
+import { useSession } from '@/store/session-store';
+import { startSession } from './lifecycle';
 import { MainNavigator } from './main-navigator';
 import { SignInNavigator } from './sign-in-navigator';
 
@@ -23,9 +22,7 @@ export function SessionGate(): ReactElement {
 
 function SignedIn({ token, userId }: { token: string; userId: string }): ReactElement {
   const [persistOptions] = useState(() => persistOptionsFor(userId));
-  useEffect(() => openSocket(token), [token]);
-  useEffect(() => keepQueriesLive(), []);
-  useEffect(() => startSessionTasks(), []);
+  useEffect(() => startSession(token), [token]);
   return (
     <PersistQueryClientProvider client={queryClient} persistOptions={persistOptions}>
       <NameGate />
@@ -36,7 +33,7 @@ function SignedIn({ token, userId }: { token: string; userId: string }): ReactEl
 function NameGate(): ReactElement | null {
   const isRestoring = useIsRestoring();
   const needsName = useNeedsName();
-  // Loaded now, so that the limits and the support number are at hand when the signal goes.
+  // The config loads now, so that its limits and support number are there when the signal goes.
   useConfig();
   if (isRestoring) return null;
   return needsName ? <NamePage /> : <MainNavigator />;

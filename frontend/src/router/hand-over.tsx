@@ -4,7 +4,7 @@ import { useEffect, useEffectEvent, type ReactElement } from 'react';
 import { SkeletonList } from '@/components';
 import { isSameRoute, type Destination } from './destination';
 
-/** Gives this screen's place to another, or just leaves if that is underneath or was opened above. */
+/** Replaces this screen with another. If the other is already open next to it, this one closes. */
 export function HandOver({ to }: { to: Destination }): ReactElement {
   const navigation = useNavigation();
   const ownKey = useRoute().key;

@@ -2,5 +2,5 @@ import { createNavigationContainerRef } from '@react-navigation/native';
 
 import type { StackParams } from './routes';
 
-/** For navigating from outside a screen. `isReady()` is false until someone has signed in. */
+/** Navigates from outside a screen. `isReady()` is false until someone has signed in. */
 export const navigationRef = createNavigationContainerRef<StackParams>();

@@ -1,16 +1,14 @@
 import type { PaymentChoice, Place, VehicleClass } from '@humraah/contract';
 import { create } from 'zustand';
 
-import { onSignOut } from './session-store';
-
 /** The taxi trip that the rider is putting together, from Home to the Book button. */
 export interface BookingDraft {
-  /** Pickup first, drop-off last. Null is a stop not chosen yet. */
+  /** The pickup is first and the drop-off is last. A stop that is not chosen yet is null. */
   stops: (Place | null)[];
   scheduledAt: string | null;
   vehicleClass: VehicleClass;
   pickupNote: string;
-  /** How the quote starts out being paid, if not by the rider's default. */
+  /** The quote opens with this way to pay, or with the rider's default if it is null. */
   payment: PaymentChoice | null;
   /** The scheduled trip that this draft will change. */
   changingId: string | null;
@@ -27,8 +25,6 @@ const EMPTY_DRAFT: BookingDraft = {
 
 export const useBookingDraft = create<BookingDraft>(() => EMPTY_DRAFT);
 
-onSignOut(() => startDraft({}));
-
 export function startDraft({
   stops = EMPTY_DRAFT.stops,
   scheduledAt = null,
@@ -44,7 +40,7 @@ export function editDraft(changes: Partial<BookingDraft>): void {
   useBookingDraft.setState(changes);
 }
 
-/** The stops to quote, without any left blank on the way. Null until both ends are chosen. */
+/** Returns the chosen stops without the blank ones, or null until both ends are chosen. */
 export function routeOf(stops: BookingDraft['stops']): Place[] | null {
   return stops[0] && stops.at(-1) ? stops.filter((stop) => stop !== null) : null;
 }

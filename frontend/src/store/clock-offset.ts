@@ -1,16 +1,13 @@
+// A launch with no signal still has to date its pings, so the last known offset is kept.
 import { clockOffsetMs } from '@/clock/server-clock';
-import { device } from '@/device/current';
+import type { Unsubscribe } from '@/device/device';
+import { deviceStorage } from './storage';
 
-const OFFSET_KEY = 'clock.offsetMs';
+export async function restoreClockOffset(): Promise<void> {
+  const stored = await deviceStorage.get('clock.offsetMs');
+  if (stored !== null) clockOffsetMs.setState(stored);
+}
 
-let restored: Promise<void> | undefined;
-
-/** Restores the last known offset of the server's clock, and stores each later one. */
-export function restoreServerClock(): Promise<void> {
-  const { storage } = device();
-  restored ??= storage.getItem(OFFSET_KEY).then((stored) => {
-    clockOffsetMs.setState(Number(stored ?? 0));
-    clockOffsetMs.subscribe((offsetMs) => void storage.setItem(OFFSET_KEY, String(offsetMs)));
-  });
-  return restored;
+export function keepClockOffsetStored(): Unsubscribe {
+  return clockOffsetMs.subscribe((offsetMs) => void deviceStorage.set('clock.offsetMs', offsetMs));
 }

@@ -1,32 +1,36 @@
 import { isLanguage } from '@humraah/contract';
 
 import { device } from '@/device/current';
+import type { Unsubscribe } from '@/device/device';
 import { chooseLanguage, setPhoneLanguage, t, useLanguageStore } from '@/i18n';
+import { deviceStorage } from './storage';
 
-const LANGUAGE_KEY = 'language';
-
-/** Sets the language from the stored choice or the phone's, and stores each later choice. */
+/** Sets the language that the user chose, or else the phone's language. */
 export async function restoreLanguage(): Promise<void> {
-  const { storage } = device();
   readPhoneLanguage();
-
-  const stored = await storage.getItem(LANGUAGE_KEY);
-  if (isLanguage(stored)) chooseLanguage(stored);
-
-  useLanguageStore.subscribe(({ chosenLanguage }) => {
-    void storage.setItem(LANGUAGE_KEY, chosenLanguage ?? '');
-    void nameNotificationChannels();
-  });
-  await nameNotificationChannels();
+  const stored = await deviceStorage.get('language');
+  chooseLanguage(isLanguage(stored) ? stored : null);
 }
 
 export function readPhoneLanguage(): void {
-  const wanted = device().getLanguages();
-  setPhoneLanguage(wanted.find(isLanguage) ?? null);
+  setPhoneLanguage(device().getLanguages().find(isLanguage) ?? null);
 }
 
-function nameNotificationChannels(): Promise<void> {
-  return device().notifications.nameChannels({
+export function keepLanguageStored(): Unsubscribe {
+  return useLanguageStore.subscribe(({ chosenLanguage }, before) => {
+    if (chosenLanguage !== before.chosenLanguage)
+      void deviceStorage.set('language', chosenLanguage);
+  });
+}
+
+/** Android's Settings lists the notification channels by name, so they follow the app's language. */
+export function keepChannelsNamed(): Unsubscribe {
+  nameChannels();
+  return useLanguageStore.subscribe(nameChannels);
+}
+
+function nameChannels(): void {
+  void device().notifications.nameChannels({
     offers: t('shell.channels.offers'),
     trips: t('shell.channels.trips'),
     messages: t('shell.channels.messages'),

@@ -3,9 +3,9 @@ import { create } from 'zustand';
 
 import { device } from '@/device/current';
 
-/** A phone at rest drifts by about this much, which is not worth naming again. */
+/** A phone at rest drifts by about this much, so a smaller move is ignored. */
 const MIN_MOVE_M = 25;
-/** After this long unwatched, the phone may be somewhere else altogether. */
+/** A position older than this is not shown as current, because the phone may have moved. */
 const TRUSTED_FOR_MS = 60_000;
 
 export type PositionProblem = 'denied' | 'blocked' | 'approximate' | 'services_off' | 'no_signal';
@@ -23,7 +23,7 @@ export const usePosition = create<PositionState>(() => ({
 let notedAtMs = 0;
 let latestAttempt = 0;
 
-/** Finds the phone, or why it cannot be found. Never prompts. */
+/** Finds the phone's position, or why it cannot be found. It never asks for permission. */
 export async function locate(): Promise<void> {
   const attempt = ++latestAttempt;
   const { status } = usePosition.getState();

@@ -2,56 +2,38 @@ import type { User } from '@humraah/contract';
 import { create } from 'zustand';
 
 import { device } from '@/device/current';
-import type { Unsubscribe } from '@/device/device';
-
-const TOKEN_KEY = 'session.token';
-/**
- * Kept in ordinary storage, where it also marks that this install has signed in. An iPhone's
- * keychain outlives the app, so a token found without the marker is an earlier install's.
- */
-const USER_ID_KEY = 'session.userId';
+import { accountStorage, keychain } from './storage';
 
 type Session =
   | { status: 'signed_in'; token: string; userId: string }
-  /** `locked`: someone is signed in, but the keychain will not give the token up yet. */
+  /** The status is `locked` when someone is signed in but the keychain cannot be read yet. */
   | { status: 'unknown' | 'locked' | 'signed_out'; token: null; userId: null };
 
 export const useSession = create<Session>(() => ({ status: 'unknown', token: null, userId: null }));
 
-const signInListeners: ((user: User) => void)[] = [];
-const signOutListeners: (() => unknown)[] = [];
-const sessionTasks: (() => Unsubscribe)[] = [];
-
-/** Runs when someone signs in, and not when a launch finds them signed in already. */
-export function onSignIn(listener: (user: User) => void): void {
-  signInListeners.push(listener);
+interface SessionHandlers {
+  /** Runs when someone signs in, and not when a launch finds them signed in already. */
+  onSignIn: (user: User) => void;
+  onSignOut: () => Promise<void>;
 }
 
-/** For erasing what belongs to the account. The token is gone by then, so it cannot call the API. */
-export function onSignOut(listener: () => unknown): void {
-  signOutListeners.push(listener);
-}
+let handlers: SessionHandlers | undefined;
 
-/** Starts a task when the signed-in screens appear, and stops it when they go. */
-export function whileSignedIn(start: () => Unsubscribe): void {
-  sessionTasks.push(start);
-}
-
-export function startSessionTasks(): Unsubscribe {
-  const stops = sessionTasks.map((start) => start());
-  return () => stops.forEach((stop) => stop());
+/** app/lifecycle.ts hands these in, because what they do lies in the folders above this one. */
+export function setSessionHandlers(next: SessionHandlers): void {
+  handlers = next;
 }
 
 let lastChange: Promise<unknown> = Promise.resolve();
 
-/** One change at a time, so that a slow sign-out cannot erase the session that follows it. */
+/** Runs one change at a time, so that a slow sign-out cannot erase the session that follows it. */
 function inTurn(change: () => Promise<void>): Promise<void> {
   const result = lastChange.then(change);
   lastChange = result.catch(() => undefined);
   return result;
 }
 
-/** Reads the stored session unless it is known already. Needs no screen, and never rejects. */
+/** Reads the stored session unless it is known already. It never rejects. */
 export async function restoreSession(): Promise<Session> {
   if (isUnread()) await inTurn(readStoredSession);
   return useSession.getState();
@@ -60,9 +42,9 @@ export async function restoreSession(): Promise<Session> {
 export function signIn({ token, user }: { token: string; user: User }): Promise<void> {
   return inTurn(async () => {
     if (useSession.getState().status !== 'signed_out') await eraseSession();
-    await device().secureStorage.setItem(TOKEN_KEY, token);
-    await device().storage.setItem(USER_ID_KEY, user.id);
-    signInListeners.forEach((listener) => listener(user));
+    await keychain.set('session.token', token);
+    await accountStorage.set('session.userId', user.id);
+    handlers?.onSignIn(user);
     beginSession(token, user.id);
   });
 }
@@ -80,8 +62,9 @@ function isUnread(): boolean {
 async function readStoredSession(): Promise<void> {
   if (!isUnread()) return;
   try {
-    const userId = await device().storage.getItem(USER_ID_KEY);
-    const token = userId && (await device().secureStorage.getItem(TOKEN_KEY));
+    // An iPhone's keychain outlives the app, so a token without a user id is an earlier install's.
+    const userId = await accountStorage.get('session.userId');
+    const token = userId && (await keychain.get('session.token'));
     if (userId && token) beginSession(token, userId);
     else await eraseSession();
   } catch {
@@ -97,10 +80,5 @@ function beginSession(token: string, userId: string): void {
 async function eraseSession(): Promise<void> {
   useSession.setState({ status: 'signed_out', token: null, userId: null });
   device().crashReports.setUserId(null);
-  // One step that fails must not keep the others from erasing their part.
-  await Promise.allSettled([
-    device().storage.removeItem(USER_ID_KEY),
-    device().secureStorage.removeItem(TOKEN_KEY),
-    ...signOutListeners.map(async (listener) => listener()),
-  ]);
+  await handlers?.onSignOut();
 }

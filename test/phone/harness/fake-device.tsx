@@ -99,11 +99,17 @@ const location: Device['location'] = {
     return listenTo('fix')(onFix);
   },
   canTrackInBackground: true,
-  startBackgroundTracking: async () =>
-    (phone.isTrackingInBackground = phone.permissions.location === 'granted'),
+  async startBackgroundTracking(_notice, intervalMs) {
+    phone.isTrackingInBackground = phone.permissions.location === 'granted';
+    phone.trackingIntervalMs = intervalMs;
+    return phone.isTrackingInBackground;
+  },
   stopBackgroundTracking: async () => void (phone.isTrackingInBackground = false),
   isBackgroundTracking: async () => phone.isTrackingInBackground,
-  onBackgroundFixes: listenTo('backgroundFixes'),
+  onBackgroundFixes(handler, getIntervalMs) {
+    phone.getWantedIntervalMs = getIntervalMs;
+    return listenTo('backgroundFixes')(handler);
+  },
 };
 
 const notifications: Device['notifications'] = {

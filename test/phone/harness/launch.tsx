@@ -2,25 +2,30 @@ import { CommonActions } from '@react-navigation/native';
 import { act, render } from '@testing-library/react-native';
 import { View } from 'react-native';
 
+import { App } from '../../../frontend/src/app/create-app';
+import { forgetAccount, startApp } from '../../../frontend/src/app/lifecycle';
+import { installDevice } from '../../../frontend/src/device/current';
+import { createMap } from '../../../frontend/src/device/map/create-map';
+import { navigationRef } from '../../../frontend/src/router/navigation-ref';
 import type { StackParams } from '../../../frontend/src/router/routes';
 import { createFakeDevice, FakeMapSurface } from './fake-device';
 import { eventually } from './gestures';
-import { loadFreshApp } from './load-app';
 import { startRelay } from './network';
 import { phone, phoneEvents } from './phone';
 import { serverUrl } from './server';
+import { resetStores } from './stores';
 
 interface LaunchOptions {
   signedInAs?: { token: string; id: string };
   /** The link that the app is opened with. */
   link?: string;
-  /** With no screen, as when the phone starts the app only to hand it a position. */
+  /** Starts the app with no screen, as the phone does to hand it a position. */
   headless?: boolean;
 }
 
-type App = ReturnType<typeof loadFreshApp>;
+const FakeMap = createMap(FakeMapSurface);
 
-let running: { app: App; close(): Promise<void> } | undefined;
+let killApp: (() => Promise<void>) | undefined;
 
 /** Starts the app on the test's phone, and waits for its first screen. */
 export async function launchApp({ signedInAs, link, headless }: LaunchOptions = {}) {
@@ -35,18 +40,18 @@ export async function launchApp({ signedInAs, link, headless }: LaunchOptions = 
 
   const relay = await startRelay(serverUrl(), phone.line);
   phoneEvents.on('network', (isUp) => isUp || relay.dropConnections());
-  const app = loadFreshApp();
-  const Map = app.createMap(FakeMapSurface);
-  const Root = app.createApp(createFakeDevice({ apiUrl: relay.url, Map, link }));
-  const view = render(headless ? <View /> : <Root />);
-  running = {
-    app,
-    close() {
-      view.unmount();
-      phoneEvents.removeAllListeners();
-      app.queryClient.clear();
-      return relay.stop();
-    },
+  installDevice(createFakeDevice({ apiUrl: relay.url, Map: FakeMap, link }));
+  const app = startApp();
+  const restored = app.untilRestored();
+  const view = render(headless ? <View /> : <App restored={restored} />);
+  killApp = async () => {
+    view.unmount();
+    app.stop();
+    phoneEvents.removeAllListeners();
+    // The calls under way fail first, so that nothing writes to memory after it has been reset.
+    await relay.stop();
+    forgetAccount();
+    resetStores();
   };
   if (headless) await phone.sendAppToBackground();
   else await eventually(() => expect(phone.isSplashShown).toBe(false));
@@ -61,8 +66,8 @@ export async function closeApp() {
   // A killed app writes nothing more, so whatever it still has under way goes to the old copies.
   phone.storage = new Map(phone.storage);
   phone.keychain = new Map(phone.keychain);
-  const closing = running?.close();
-  running = undefined;
+  const closing = killApp?.();
+  killApp = undefined;
   await closing;
 }
 
@@ -71,10 +76,9 @@ export async function openScreen<Name extends keyof StackParams>(
   name: Name,
   params?: StackParams[Name],
 ) {
-  const navigationRef = running?.app.navigationRef;
-  await eventually(() => expect(navigationRef?.isReady()).toBe(true));
+  await eventually(() => expect(navigationRef.isReady()).toBe(true));
   await act(async () =>
-    navigationRef?.dispatch(CommonActions.navigate(name, params, { pop: true })),
+    navigationRef.dispatch(CommonActions.navigate(name, params, { pop: true })),
   );
 }
 

@@ -1,8 +1,15 @@
 // The phone reaches the server through this relay, so a test can really cut or spoil the line.
 import { once } from 'node:events';
-import { createServer, request, type IncomingHttpHeaders, type IncomingMessage } from 'node:http';
+import {
+  createServer,
+  globalAgent,
+  request,
+  type IncomingHttpHeaders,
+  type IncomingMessage,
+} from 'node:http';
 import { connect, type AddressInfo, type Socket } from 'node:net';
 import { pipeline, type Duplex } from 'node:stream';
+import { setTimeout as nextTurn } from 'node:timers/promises';
 
 export interface Call {
   /** Such as `POST /taxi/trips`, without the query. */
@@ -58,14 +65,17 @@ export async function startRelay(serverUrl: string, line: Line) {
 
   await once(relay.listen(0, '127.0.0.1'), 'listening');
   const dropConnections = () => connections.forEach((connection) => connection.destroy());
+  const address = { host: '127.0.0.1', port: (relay.address() as AddressInfo).port };
   return {
-    url: `http://127.0.0.1:${(relay.address() as AddressInfo).port}`,
+    url: `http://${address.host}:${address.port}`,
     dropConnections,
-    /** Waits for the server to finish what the app had already asked of it. */
+    /** Waits until the server has finished the app's calls, and the app has seen them fail. */
     async stop() {
       relay.close();
       dropConnections();
       await Promise.all(callsUnderWay);
+      do await nextTurn();
+      while (globalAgent.sockets[globalAgent.getName(address)]);
     },
   };
 }

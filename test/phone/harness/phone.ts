@@ -22,6 +22,10 @@ function newPhoneState() {
     isLocationOn: true,
     isLocationPrecise: true,
     isTrackingInBackground: false,
+    /** The app started background tracking with this interval. */
+    trackingIntervalMs: undefined as number | undefined,
+    /** Asks the running app how far apart it wants its fixes. */
+    getWantedIntervalMs: undefined as (() => number) | undefined,
     permissions: {
       location: 'granted',
       backgroundLocation: 'granted',

@@ -1,5 +1,6 @@
 // The dev server, as a child of one Jest worker. It drops its database when the worker goes.
 import { systemClock } from '@humraah/backend/gateway/clock';
+import { rulesSchema } from '@humraah/contract';
 import { databaseUrl, dropDatabase } from '@humraah/dev-server/databases';
 import { createDevClock } from '@humraah/dev-server/dev-clock';
 import { startDevServer } from '@humraah/dev-server/start-dev-server';
@@ -37,8 +38,13 @@ try {
   router.post('/test/reset', async (_request, response) => {
     // The last test's final call may still be writing, which fails the first try.
     await emptyTables().catch(emptyTables);
+    Object.assign(ctx.rules, rulesSchema.parse({}));
     clock.skip((START_MS - clock.now().getTime()) / 1000);
     response.json({ now: clock.now() });
+  });
+
+  router.post('/test/rules', (request, response) => {
+    response.json(Object.assign(ctx.rules, rulesSchema.parse(request.body)));
   });
 
   router.post('/test/announce-time', async (_request, response) => {

@@ -23,6 +23,11 @@ export async function resetServer() {
   await command('/test/reset');
 }
 
+/** Overrides the operator's settings for the rest of the test. */
+export async function setRules(rules: object) {
+  await send(url, { method: 'post', url: '/test/rules', data: rules });
+}
+
 /** For the rest of the test, the server is one that has migrated the first release's database. */
 export async function switchToUpgradedServer() {
   ({ url } = await send<{ url: string }>(url, { method: 'post', url: '/test/upgraded-server' }));

@@ -11,7 +11,6 @@ import { render } from '@testing-library/react-native';
 import { Text } from 'react-native';
 
 import { api } from '../../../frontend/src/api/api';
-import { watchConnection } from '../../../frontend/src/api/connection';
 import { describeFailure } from '../../../frontend/src/api/describe-failure';
 import { keepQueriesLive } from '../../../frontend/src/api/live-queries';
 import { endSession } from '../../../frontend/src/api/me';
@@ -22,6 +21,7 @@ import { emit, isSocketConnected, openSocket } from '../../../frontend/src/api/s
 import { QueryView } from '../../../frontend/src/features/server-data/query-view';
 import { installDevice } from '../../../frontend/src/device/current';
 import { CrashBoundary } from '../../../frontend/src/app/crash-boundary';
+import { startApp } from '../../../frontend/src/app/lifecycle';
 import { signIn, signOut } from '../../../frontend/src/store/session-store';
 import { createFakeDevice } from '../harness/fake-device';
 import { eventually, see, tap } from '../harness/gestures';
@@ -44,7 +44,7 @@ beforeEach(async () => {
   await resetServer();
   relay = await startRelay(serverUrl(), phone.line);
   pointAppAt(relay.url);
-  watchConnection();
+  stops.push(startApp().stop);
   asha = await aUser();
   await signIn(asha);
 });

@@ -19,9 +19,12 @@ function deliver(...timestamps) {
   return runTask({ data: { locations }, error: null });
 }
 
-async function track() {
+async function track(getIntervalMs?) {
   const times = [];
-  location.onBackgroundFixes(async (fixes) => times.push(...fixes.map((fix) => fix.atMs)));
+  location.onBackgroundFixes(
+    async (fixes) => times.push(...fixes.map((fix) => fix.atMs)),
+    getIntervalMs,
+  );
   await location.startBackgroundTracking(notice);
   return times;
 }
@@ -31,7 +34,21 @@ beforeEach(() => {
   native.hasServicesEnabledAsync.mockResolvedValue(true);
 });
 
+it('asks the phone for fixes at the given interval', async () => {
+  await location.startBackgroundTracking(notice, 12_000);
+
+  expect(native.startLocationUpdatesAsync.mock.lastCall[1].timeInterval).toBe(12_000);
+});
+
 describe('the task', () => {
+  it('thins its fixes to the interval that the receiver wants', async () => {
+    const times = await track(() => 2000);
+
+    await deliver(0, 1000, 2000, 3000, 4000);
+
+    expect(times).toEqual([0, 2000, 4000]);
+  });
+
   it('hands over fixes in time order', async () => {
     const times = await track();
 

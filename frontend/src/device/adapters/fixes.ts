@@ -2,13 +2,13 @@ import { Accuracy, type LocationObject, type LocationOptions } from 'expo-locati
 
 import type { Fix } from '../device';
 
-const FIX_INTERVAL_MS = 5000;
+export const DEFAULT_INTERVAL_MS = 5000;
 /** Android can deliver a position slightly early, and dropping it would double the gap. */
 const JITTER_MS = 500;
 
 export const UPDATE_OPTIONS: LocationOptions = {
   accuracy: Accuracy.High,
-  timeInterval: FIX_INTERVAL_MS,
+  timeInterval: DEFAULT_INTERVAL_MS,
   // Android otherwise waits for 50 m of movement, and a parked driver would fall silent.
   distanceInterval: 0,
   mayShowUserSettingsDialog: false,
@@ -31,10 +31,10 @@ export function toFix({ coords, timestamp, mocked }: LocationObject): Fix {
 }
 
 /** iOS ignores `timeInterval` and reports every second, and both systems can repeat a fix. */
-export function createFixThrottle(): (fix: Fix) => boolean {
+export function createFixThrottle(): (fix: Fix, intervalMs: number) => boolean {
   let lastAtMs = -Infinity;
-  return (fix) => {
-    if (fix.atMs - lastAtMs < FIX_INTERVAL_MS - JITTER_MS) return false;
+  return (fix, intervalMs) => {
+    if (fix.atMs - lastAtMs < intervalMs - JITTER_MS) return false;
     lastAtMs = fix.atMs;
     return true;
   };

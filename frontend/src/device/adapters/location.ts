@@ -15,7 +15,7 @@ import {
   startBackgroundTracking,
   stopBackgroundTracking,
 } from './background-tracking';
-import { createFixThrottle, toFix, UPDATE_OPTIONS } from './fixes';
+import { createFixThrottle, DEFAULT_INTERVAL_MS, toFix, UPDATE_OPTIONS } from './fixes';
 import { toPermissionStatus } from './permission-status';
 
 const GOOD_ENOUGH_FOR_PICKUP = { maxAge: 15_000, requiredAccuracy: 50 };
@@ -58,11 +58,15 @@ async function getPosition(): Promise<PositionResult> {
   }
 }
 
-async function watchPosition(onFix: (fix: Fix) => void): Promise<Unsubscribe> {
+async function watchPosition(
+  onFix: (fix: Fix) => void,
+  intervalMs = DEFAULT_INTERVAL_MS,
+): Promise<Unsubscribe> {
   const isDue = createFixThrottle();
-  const subscription = await Location.watchPositionAsync(UPDATE_OPTIONS, (position) => {
+  const options = { ...UPDATE_OPTIONS, timeInterval: intervalMs };
+  const subscription = await Location.watchPositionAsync(options, (position) => {
     const fix = toFix(position);
-    if (isDue(fix)) onFix(fix);
+    if (isDue(fix, intervalMs)) onFix(fix);
   });
   return () => subscription.remove();
 }

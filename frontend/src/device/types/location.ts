@@ -34,21 +34,24 @@ export interface DeviceLocation {
   areServicesOn(): Promise<boolean>;
   /** Never prompts and never rejects. */
   getPosition(): Promise<PositionResult>;
-  /** Reports a position about every 5 seconds while the app is open. Rejects without permission. */
-  watchPosition(onFix: (fix: Fix) => void): Promise<Unsubscribe>;
+  /** Reports a position at each interval while the app is open. Rejects without permission. */
+  watchPosition(onFix: (fix: Fix) => void, intervalMs?: number): Promise<Unsubscribe>;
   /** False in Expo Go, where only `watchPosition` delivers. */
   canTrackInBackground: boolean;
   /**
    * Starts tracking, or restarts it, and resolves whether it now runs. Android refuses unless the
    * app is on screen. Fixes go to `onBackgroundFixes`, also while the app is open.
    */
-  startBackgroundTracking(notice: TrackingNotice): Promise<boolean>;
+  startBackgroundTracking(notice: TrackingNotice, intervalMs?: number): Promise<boolean>;
   stopBackgroundTracking(): Promise<void>;
   isBackgroundTracking(): Promise<boolean>;
   /**
-   * Sets the one receiver of tracked fixes: in time order, once each, about 5 seconds apart. The
+   * Sets the one receiver of tracked fixes: in time order, once each, an interval apart. The
    * phone may start the app with no screen to deliver them, so call this outside React as the app
    * loads. The phone stays awake until the handler settles, for 15 seconds at most.
    */
-  onBackgroundFixes(handler: (fixes: Fix[]) => Promise<void>): Unsubscribe;
+  onBackgroundFixes(
+    handler: (fixes: Fix[]) => Promise<void>,
+    getIntervalMs?: () => number,
+  ): Unsubscribe;
 }

@@ -39,5 +39,5 @@ export interface DeviceNotifications {
 /** This adapts a push vendor. A message is whatever the server sent, so parse it before use. */
 export interface PushGateway {
   register(): Promise<string>;
-  onMessage(listener: (message: unknown) => void): Unsubscribe;
+  onMessage(listener: (message: unknown) => unknown): Unsubscribe;
 }

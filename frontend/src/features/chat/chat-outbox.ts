@@ -4,49 +4,50 @@ import { create } from 'zustand';
 import { isRefusal } from '@/api/api-error';
 import { refreshChat } from '@/api/chat';
 import { emit, isSocketConnected, onSocketEvent } from '@/api/socket';
+import { combineStops } from '@/device/combine-stops';
 import { device } from '@/device/current';
-import { onSignOut, whileSignedIn } from '@/store/session-store';
+import type { Unsubscribe } from '@/device/device';
+import { accountStorage } from '@/store/storage';
+import type { OutgoingMessage } from '@/store/stored-shapes';
+import { createStoredValue, useStoredValue } from '@/store/stored-value';
 
-const OUTBOX_KEY = 'chat-outbox';
 const RETRY_EVERY_MS = 5000;
 
-export interface OutgoingMessage {
-  clientId: string;
-  tripRef: string;
-  recipientId: string;
-  text: string;
-  /** The server's reason, once it has said no. Such a message is not sent again. */
-  refusal?: string;
-}
+export type { OutgoingMessage };
 
-interface Outbox {
-  /** Oldest first. */
-  messages: OutgoingMessage[];
-  /** What is typed and not yet sent, by trip. */
-  drafts: Record<string, string>;
-}
+/** Holds the messages that the server does not have yet, oldest first. */
+export const outbox = createStoredValue(accountStorage, 'chat-outbox', []);
 
-export const useOutbox = create<Outbox>(() => ({ messages: [], drafts: {} }));
+/** Holds what is typed and not yet sent, by trip. */
+const useDrafts = create<Partial<Record<string, string>>>(() => ({}));
 
 let isSending = false;
 
-whileSignedIn(() => {
-  void restore().then(sendWaiting);
-  const stopListening = onSocketEvent('connect', sendWaiting);
-  const timer = setInterval(sendWaiting, RETRY_EVERY_MS);
-  return () => {
-    stopListening();
-    clearInterval(timer);
-  };
-});
+export function keepSendingMessages(): Unsubscribe {
+  // A refused message is shown only until the app is closed.
+  const refused = outbox.get().filter((message) => !isWaiting(message));
+  refused.forEach(removeMessage);
+  const timer = setInterval(() => void sendWaiting(), RETRY_EVERY_MS);
+  return combineStops([
+    onSocketEvent('connect', () => void sendWaiting()),
+    () => clearInterval(timer),
+  ]);
+}
 
-onSignOut(() => {
-  useOutbox.setState(useOutbox.getInitialState());
-  return device().storage.removeItem(OUTBOX_KEY);
-});
+export function useOutbox(): OutgoingMessage[] {
+  return useStoredValue(outbox);
+}
+
+export function useDraft(tripRef: string): string {
+  return useDrafts((drafts) => drafts[tripRef] ?? '');
+}
 
 export function setDraft(tripRef: string, text: string): void {
-  useOutbox.setState(({ drafts }) => ({ drafts: { ...drafts, [tripRef]: text } }));
+  useDrafts.setState({ [tripRef]: text });
+}
+
+export function forgetChatDrafts(): void {
+  useDrafts.setState({}, true);
 }
 
 export function queueMessage(message: Omit<OutgoingMessage, 'clientId'>): void {
@@ -59,23 +60,16 @@ export function removeMessage({ clientId }: OutgoingMessage): void {
 }
 
 function change(edit: (messages: OutgoingMessage[]) => OutgoingMessage[]): void {
-  const messages = edit(useOutbox.getState().messages);
-  useOutbox.setState({ messages });
-  void device().storage.setItem(OUTBOX_KEY, JSON.stringify(messages.filter(isWaiting)));
-}
-
-async function restore(): Promise<void> {
-  const stored = await device().storage.getItem(OUTBOX_KEY);
-  if (stored) useOutbox.setState({ messages: JSON.parse(stored) });
+  void outbox.set(edit(outbox.get()));
 }
 
 function isWaiting({ refusal }: OutgoingMessage): boolean {
   return refusal === undefined;
 }
 
-/** One at a time, so that they arrive in the order they were written. */
+/** Sends one message at a time, so that they arrive in the order they were written. */
 async function sendWaiting(): Promise<void> {
-  const next = useOutbox.getState().messages.find(isWaiting);
+  const next = outbox.get().find(isWaiting);
   if (!next || isSending || !isSocketConnected()) return;
 
   isSending = true;

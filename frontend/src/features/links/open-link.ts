@@ -54,12 +54,13 @@ export function watchLinks(): Unsubscribe {
   void links.getInitialUrl().then(follow);
   const stopLinks = links.onUrl(follow);
   const stopTaps = notifications.onTap(({ id, url }) => {
-    // Only an inbox entry goes by its id; offers, reminders and chats have names.
+    // Only an inbox entry has a UUID. Offers, reminders and chats have ids such as `offer`.
     if (idSchema.safeParse(id).success) markAsRead(id);
     follow(url);
   });
   return () => {
     stopLinks();
     stopTaps();
+    waitingUrl = null;
   };
 }

@@ -6,12 +6,13 @@ import { AppState } from 'react-native';
 import { api } from '@/api/api';
 import { isOnline } from '@/api/connection';
 import { refreshQueries } from '@/api/query-client';
-import { dropAttempt, readUnanswered, type Attempt } from '@/api/send-once';
+import { dropAttempt, readUnanswered } from '@/api/send-once';
 import { serverNow } from '@/clock/server-clock';
 import { showToast } from '@/components';
+import type { Unsubscribe } from '@/device/device';
 import { t } from '@/i18n';
 import { navigationRef } from '@/router/navigation-ref';
-import { whileSignedIn } from '@/store/session-store';
+import type { Attempt } from '@/store/stored-shapes';
 
 const ASK_EVERY_MS = 3000;
 /** A call that the server has not acted on after this long never reached it. */
@@ -25,21 +26,22 @@ interface Outcome {
 }
 
 let isAsking = false;
-/** When each try that never arrived was sent. They need no more asking about. */
+/** Holds the `sentAtMs` of each try that never arrived, so that it is not asked about again. */
 const neverArrived = new Set<number>();
 
-export function launchLateOutcomes(): void {
-  whileSignedIn(() => {
-    const timer = setInterval(askAboutUnanswered, ASK_EVERY_MS);
-    return () => clearInterval(timer);
-  });
+export function watchLateOutcomes(): Unsubscribe {
+  const timer = setInterval(() => void askAboutUnanswered(), ASK_EVERY_MS);
+  return () => {
+    clearInterval(timer);
+    neverArrived.clear();
+  };
 }
 
 async function askAboutUnanswered(): Promise<void> {
   if (isAsking || !isOnline() || !canBeSeen()) return;
   isAsking = true;
   try {
-    for (const attempt of await readUnanswered()) {
+    for (const attempt of readUnanswered()) {
       // A second toast would replace the first, so the next outcome waits for the next turn.
       if (await showOutcome(attempt)) break;
     }
@@ -53,7 +55,7 @@ function canBeSeen(): boolean {
   return AppState.currentState === 'active' && navigationRef.isReady();
 }
 
-/** False while there is nothing to show. */
+/** Returns false while there is nothing to show. */
 async function showOutcome(attempt: Attempt): Promise<boolean> {
   const outcome = await findOutcome(attempt);
   if (!outcome || !canBeSeen() || !(await dropAttempt(attempt))) return false;

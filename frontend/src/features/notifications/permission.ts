@@ -2,19 +2,17 @@ import { create } from 'zustand';
 
 import { onForeground } from '@/api/connection';
 import { device } from '@/device/current';
-import type { PermissionStatus } from '@/device/device';
-import { whileSignedIn } from '@/store/session-store';
+import type { PermissionStatus, Unsubscribe } from '@/device/device';
+import { deviceStorage } from '@/store/storage';
 
-const ASKED_KEY = 'notifications.asked';
-
-/** Undefined until the phone has been asked. */
+/** The status is undefined until it has been read from the phone. */
 export const useNotificationPermission = create<PermissionStatus | undefined>(() => undefined);
 
-// The user may change it in Settings while the app is away.
-whileSignedIn(() => {
+/** The user may change the permission in Settings while the app is in the background. */
+export function watchNotificationPermission(): Unsubscribe {
   void readPermission();
-  return onForeground(readPermission);
-});
+  return onForeground(() => void readPermission());
+}
 
 export async function readPermission(): Promise<PermissionStatus> {
   const status = await device().notifications.getPermission();
@@ -22,11 +20,11 @@ export async function readPermission(): Promise<PermissionStatus> {
   return status;
 }
 
-/** The app asks unbidden only once. After that it is the user's own choice, in the inbox. */
+/** The app asks by itself only once. After that the user can turn them on in the inbox. */
 export async function askForNotificationsOnce(): Promise<void> {
-  const { storage } = device();
-  if ((await readPermission()) === 'granted' || (await storage.getItem(ASKED_KEY))) return;
-  await storage.setItem(ASKED_KEY, 'yes');
+  if ((await readPermission()) === 'granted') return;
+  if (await deviceStorage.get('notifications.asked')) return;
+  await deviceStorage.set('notifications.asked', 'yes');
   await ask();
 }
 

@@ -5,46 +5,45 @@ import { api } from '@/api/api';
 import { onSocketEvent } from '@/api/socket';
 import { showToast } from '@/components';
 import { device } from '@/device/current';
-import type { LocalNotification, PushGateway, Unsubscribe } from '@/device/device';
+import type { LocalNotification, Unsubscribe } from '@/device/device';
 import { t } from '@/i18n';
 import { isSameRoute } from '@/router/destination';
 import { openLink } from '@/features/links/open-link';
 import { navigationRef } from '@/router/navigation-ref';
-import { onSignOut, restoreSession, whileSignedIn } from '@/store/session-store';
+import { restoreSession } from '@/store/session-store';
 import { readPermission } from './permission';
 import { dropReminderIfCalledOff } from './reminders';
-import { isFirstSight } from './seen';
+import { markAsSeen, wasSeen } from './seen';
 import { linkOf, wordNotification } from './wording';
 
-onSignOut(() => device().notifications.dismissAll());
-
-/** Shows what comes by socket, and what comes by push, which may start the app with no screen. */
-export function launchNotifications(): void {
-  const { push } = device();
-  onSocketEvent('notification', showNotification);
-  if (!push) return;
-  push.onMessage(receivePush);
-  whileSignedIn(() => registerForPush(push));
+export function watchNotifications(): Unsubscribe {
+  return onSocketEvent('notification', (notification) => void showNotification(notification));
 }
 
 export function dismissChatAlert(tripRef: string): Promise<void> {
   return device().notifications.dismiss(chatAlertId(tripRef));
 }
 
-function registerForPush(push: PushGateway): Unsubscribe {
+/** Gives the server this phone's push token once the socket has connected. */
+export function registerForPush(): Unsubscribe {
+  const { push } = device();
   let isRegistered = false;
-  return onSocketEvent('connect', async () => {
-    if (isRegistered) return;
+
+  async function register(): Promise<void> {
+    if (!push || isRegistered) return;
     try {
       await api.registerPush({ token: await push.register() });
       isRegistered = true;
     } catch {
       // The socket carries the same notifications, and the next connection tries again.
     }
-  });
+  }
+
+  return onSocketEvent('connect', () => void register());
 }
 
-async function receivePush(message: unknown): Promise<void> {
+/** A push may start the app with no screen. */
+export async function receivePush(message: unknown): Promise<void> {
   const { data } = notificationSchema.safeParse(message);
   const { status } = await restoreSession();
   if (data && status !== 'signed_out') await showNotification(data);
@@ -52,7 +51,8 @@ async function receivePush(message: unknown): Promise<void> {
 
 async function showNotification(notification: AppNotification): Promise<void> {
   const { id, kind, trip } = notification;
-  if (!(await isFirstSight(id))) return;
+  if (wasSeen(id)) return;
+  markAsSeen(id);
   await dropReminderIfCalledOff(notification);
 
   const content = { url: linkOf(notification), ...wordNotification(notification) };

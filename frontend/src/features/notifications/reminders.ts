@@ -7,7 +7,6 @@ import { device } from '@/device/current';
 import type { LocalNotification } from '@/device/device';
 import { t } from '@/i18n';
 import { formatTime } from '@/i18n/format';
-import { onSignOut } from '@/store/session-store';
 import { linkToTrip } from './wording';
 
 const REMIND_BEFORE_MIN = 30;
@@ -25,18 +24,16 @@ const CALLED_OFF: NotificationKind[] = ['ride_cancelled', 'trip_cancelled_by_sta
 
 let lastChange: Promise<void> = Promise.resolve();
 
-onSignOut(() => setReminders([]));
-
-/** Makes the phone's reminders those of these trips, and no others. */
+/** Schedules a reminder for each of these trips, and cancels all other reminders. */
 export function setReminders(trips: TripSummary[]): Promise<void> {
-  // In turn, or a slow earlier call could put back what a later one has cancelled.
+  // Calls run in turn, or a slow earlier call could put back what a later one has cancelled.
   lastChange = lastChange
     .then(() => replaceReminders(trips))
     .catch((error) => device().crashReports.capture(error));
   return lastChange;
 }
 
-/** A push can bring this news to an app that is closed, and so follows no list of trips. */
+/** A closed app does not watch its trips, so the push about a cancellation drops the reminder. */
 export async function dropReminderIfCalledOff({ kind, trip }: AppNotification): Promise<void> {
   if (!trip || !CALLED_OFF.includes(kind)) return;
   await device().notifications.cancelScheduled(`${ID_PREFIX}${trip.id}`);

@@ -18,7 +18,7 @@ const MILD_PROBLEMS: TrackingProblem[] = ['noBackground', 'foregroundOnly', 'int
 export function TrackingReminder(): ReactElement | null {
   const isOnDuty = useIsOnDuty();
   const problem = useTrackingProblem();
-  const isOnAnotherPhone = useDuty((duty) => duty?.isOnAnotherPhone);
+  const { isOnAnotherPhone } = useDuty();
   if (isOnAnotherPhone) return <TakeDutyNotice />;
   if (!isOnDuty || !problem) return null;
 

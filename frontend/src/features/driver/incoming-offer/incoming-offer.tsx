@@ -20,7 +20,7 @@ import { useIncomingOffer } from './use-incoming-offer';
 /** Covers whichever screen is open while an offer waits for this driver's answer. */
 export function IncomingOffer(): ReactElement | null {
   const offer = useDriverState().data?.offer;
-  const isOnAnotherPhone = useDuty((duty) => duty?.isOnAnotherPhone);
+  const { isOnAnotherPhone } = useDuty();
   if (!offer || isOnAnotherPhone) return null;
   return <UnexpiredOffer key={offer.expiresAt} offer={offer} />;
 }

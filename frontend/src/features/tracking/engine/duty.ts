@@ -1,20 +1,20 @@
 import type { Duty } from '@humraah/contract';
 import { QueryObserver, queryOptions } from '@tanstack/react-query';
-import { create } from 'zustand';
 
 import { api } from '@/api/api';
 import { meQuery } from '@/api/me';
 import { notPersisted, queryClient } from '@/api/query-client';
-import { device } from '@/device/current';
+import { combineStops } from '@/device/combine-stops';
 import type { Unsubscribe } from '@/device/device';
+import { accountStorage } from '@/store/storage';
+import { createStoredValue, useStoredValue } from '@/store/stored-value';
 
-const DUTY_KEY = 'tracking.duty';
 const ASK_EVERY_MS = 60_000;
 
-export const OFF_DUTY: Duty = { isOnDuty: false, tripId: null };
+const OFF_DUTY: Duty = { isOnDuty: false, tripId: null };
 
-/** The server's last word on whether to send pings. Null until it is restored or fetched. */
-export const useDuty = create<Duty | null>(() => null);
+/** Holds the server's latest answer on whether this phone should send pings. */
+export const storedDuty = createStoredValue(accountStorage, 'tracking.duty', OFF_DUTY);
 
 let askedAtMs = 0;
 
@@ -23,7 +23,7 @@ const dutyQuery = queryOptions({
   async queryFn({ signal }) {
     askedAtMs = Date.now();
     const duty = await api.getDuty({}, { signal });
-    await setDuty(duty);
+    await storedDuty.set(duty);
     return duty;
   },
   // A background task must not be left waiting for the signal to return.
@@ -31,29 +31,19 @@ const dutyQuery = queryOptions({
   meta: notPersisted.meta,
 });
 
+export function useDuty(): Duty {
+  return useStoredValue(storedDuty);
+}
+
 export function useIsOnDuty(): boolean {
-  return useDuty((duty) => duty?.isOnDuty ?? false);
+  return useDuty().isOnDuty;
 }
 
-/** Needs no screen, signal or token. */
-export async function readDuty(): Promise<Duty> {
-  const known = useDuty.getState();
-  if (known) return known;
-  const stored = await device().storage.getItem(DUTY_KEY);
-  const duty: Duty = useDuty.getState() ?? (stored ? JSON.parse(stored) : OFF_DUTY);
-  useDuty.setState(duty, true);
-  return duty;
+export function forgetDutyFetch(): void {
+  askedAtMs = 0;
 }
 
-export function setDuty(duty: Duty): Promise<void> {
-  useDuty.setState(duty, true);
-  const { storage } = device();
-  return duty.isOnDuty
-    ? storage.setItem(DUTY_KEY, JSON.stringify(duty))
-    : storage.removeItem(DUTY_KEY);
-}
-
-/** Keeps the duty as fresh as anything on screen, for a user who could be driving. */
+/** Keeps the duty query active, like a query on screen, for a user who could be driving. */
 export function watchDuty(): Unsubscribe {
   const me = new QueryObserver(queryClient, { ...meQuery, enabled: false });
   const duty = new QueryObserver(queryClient, { ...dutyQuery, enabled: false });
@@ -63,7 +53,7 @@ export function watchDuty(): Unsubscribe {
   };
   const stops = [me.subscribe(followMe), duty.subscribe(() => undefined)];
   followMe();
-  return () => stops.forEach((stop) => stop());
+  return combineStops(stops);
 }
 
 /**

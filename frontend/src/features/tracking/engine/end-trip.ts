@@ -1,7 +1,7 @@
 import { toServerTime } from '@/clock/server-clock';
 import { device } from '@/device/current';
-import { readDuty } from './duty';
-import { setPendingEnd, tryToSendBacklog } from './pending-end';
+import { storedDuty } from './duty';
+import { pendingEnd, tryToSendBacklog } from './pending-end';
 import { addToQueue } from './ping-queue';
 import { toPing } from './record-fixes';
 import { isFixOverdue } from './sources';
@@ -9,13 +9,13 @@ import { isFixOverdue } from './sources';
 /** Resolves once the End is safe on the phone. It reaches the server as soon as there is a signal. */
 export async function endTrip(tripId: string): Promise<void> {
   const tappedAtMs = Date.now();
-  if (isFixOverdue() && (await readDuty()).isOnDuty) await closeSilence(tripId, tappedAtMs);
-  await setPendingEnd({ tripId, at: toServerTime(tappedAtMs).toISOString() });
+  if (isFixOverdue() && storedDuty.get().isOnDuty) await queueLastFix(tripId, tappedAtMs);
+  await pendingEnd.set({ tripId, at: toServerTime(tappedAtMs).toISOString() });
   void tryToSendBacklog();
 }
 
 /** The fix is dated at the tap, because the meter reads nothing after that. */
-async function closeSilence(tripId: string, atMs: number): Promise<void> {
+async function queueLastFix(tripId: string, atMs: number): Promise<void> {
   const result = await device().location.getPosition();
   if (result.status === 'found') await addToQueue([toPing({ ...result.fix, atMs }, tripId)]);
 }

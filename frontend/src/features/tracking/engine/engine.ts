@@ -3,53 +3,46 @@ import type { Duty } from '@humraah/contract';
 
 import { onBackOnline } from '@/api/connection';
 import { onSocketEvent } from '@/api/socket';
-import { device } from '@/device/current';
+import { combineStops } from '@/device/combine-stops';
 import type { Unsubscribe } from '@/device/device';
-import { onSignOut, whileSignedIn } from '@/store/session-store';
-import { OFF_DUTY, readDuty, setDuty, useDuty, watchDuty } from './duty';
+import { forgetDutyFetch, storedDuty, watchDuty } from './duty';
 import { ownCar } from './own-car';
-import { readPendingEnd, setPendingEnd, tryToSendBacklog } from './pending-end';
-import { eraseQueue } from './ping-queue';
-import { askForFix, stopSources, takeTaskFixes } from './sources';
+import { tryToSendBacklog } from './pending-end';
+import { watchPingSetting } from './ping-interval';
+import { forgetLastFix } from './record-fixes';
+import { askForFix, forgetSources, stopSources } from './sources';
 import { superviseTracking } from './watchdog';
 
-/** Call this as the app loads. When the phone starts it with no screen, nothing else runs. */
-export function launchTracking(): void {
-  device().location.onBackgroundFixes(takeTaskFixes);
-  whileSignedIn(followDuty);
-  onSignOut(forgetTracking);
-}
-
-function followDuty(): Unsubscribe {
+export function trackWhileOnDuty(): Unsubscribe {
   let stopSupervising: Unsubscribe | undefined;
 
-  function follow(duty: Duty | null, before?: Duty | null): void {
-    if (!duty) return;
+  function follow(duty: Duty, previous?: Duty): void {
     if (!duty.isOnDuty) {
       stopSupervising?.();
       stopSupervising = undefined;
-      if (before?.isOnDuty !== false) void stopSources();
+      // At launch there is no previous duty, and the background task may have been left running.
+      if (!previous || previous.isOnDuty) void stopSources();
     } else if (!stopSupervising) {
       stopSupervising = superviseTracking();
-    } else if (duty.tripId !== before?.tripId) {
+    } else if (duty.tripId !== previous?.tripId) {
       void askForFix();
     }
   }
 
-  follow(useDuty.getState());
-  const stops = [
-    useDuty.subscribe(follow),
+  follow(storedDuty.get());
+  return combineStops([
+    storedDuty.subscribe(follow),
     watchDuty(),
+    watchPingSetting(),
     onBackOnline(() => void tryToSendBacklog()),
     onSocketEvent('connect', () => void tryToSendBacklog()),
     () => stopSupervising?.(),
-  ];
-  void readDuty();
-  void readPendingEnd();
-  return () => stops.forEach((stop) => stop());
+  ]);
 }
 
-async function forgetTracking(): Promise<void> {
+export function forgetTracking(): void {
   ownCar.moveTo(null);
-  await Promise.all([setDuty(OFF_DUTY), stopSources(), eraseQueue(), setPendingEnd(null)]);
+  forgetDutyFetch();
+  forgetLastFix();
+  forgetSources();
 }

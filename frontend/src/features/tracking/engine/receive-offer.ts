@@ -1,11 +1,12 @@
 import { formatRupees, type Offer } from '@humraah/contract';
 import { AppState } from 'react-native';
 
+import { combineStops } from '@/device/combine-stops';
 import { device } from '@/device/current';
+import type { Unsubscribe } from '@/device/device';
 import { t } from '@/i18n';
 import { formatDistance } from '@/i18n/format';
-import { onSignOut } from '@/store/session-store';
-import { useDuty } from './duty';
+import { storedDuty } from './duty';
 import { driverQuery } from '@/api/driver';
 import { queryClient } from '@/api/query-client';
 import { serverNow } from '@/clock/server-clock';
@@ -17,9 +18,17 @@ let latestOffer: Offer | null = null;
 /** The offer whose notification is in the phone's tray. */
 let offerInTray: Offer | null = null;
 
-onSocketEvent('request:offer', (offer) => void receiveOffer(offer));
-onSocketEvent('request:withdrawn', () => void dropOffer());
-onSignOut(clearOfferFromTray);
+export function watchOffers(): Unsubscribe {
+  return combineStops([
+    onSocketEvent('request:offer', (offer) => void receiveOffer(offer)),
+    onSocketEvent('request:withdrawn', () => void dropOffer()),
+  ]);
+}
+
+export function forgetOffers(): void {
+  latestOffer = null;
+  offerInTray = null;
+}
 
 /** Takes an offer from the socket or from the reply to a ping, also when no screen is mounted. */
 export async function receiveOffer(offer: Offer | null): Promise<void> {
@@ -51,7 +60,7 @@ function showInApp(offer: Offer | null): void {
 }
 
 async function putInTray(offer: Offer): Promise<void> {
-  if (offerInTray?.expiresAt === offer.expiresAt || useDuty.getState()?.isOnAnotherPhone) return;
+  if (offerInTray?.expiresAt === offer.expiresAt || storedDuty.get().isOnAnotherPhone) return;
   offerInTray = offer;
   await device().notifications.show({
     id: OFFER_NOTIFICATION_ID,

@@ -2,22 +2,17 @@ import type { Ping } from '@humraah/contract';
 
 import { toServerTime } from '@/clock/server-clock';
 import type { Fix } from '@/device/device';
-import { restoreServerClock } from '@/store/clock-offset';
-import { readDuty, refreshOldDuty } from './duty';
+import { refreshOldDuty, storedDuty } from './duty';
 import { useHealth } from './health';
 import { ownCar } from './own-car';
-import { readPendingEnd, tryToSendBacklog } from './pending-end';
+import { pendingEnd, tryToSendBacklog } from './pending-end';
 import { addToQueue } from './ping-queue';
 
 let lastFixAtMs: number | undefined;
 
 /** Turns fixes into pings, which are stored on the phone before any is sent. */
 export async function recordFixes(delivered: Fix[]): Promise<void> {
-  const [duty, pendingEnd] = await Promise.all([
-    readDuty(),
-    readPendingEnd(),
-    restoreServerClock(),
-  ]);
+  const duty = storedDuty.get();
   const fixes = delivered.filter(({ atMs }) => atMs !== lastFixAtMs);
   const latest = fixes.at(-1);
   if (!duty.isOnDuty || !latest) return;
@@ -27,9 +22,13 @@ export async function recordFixes(delivered: Fix[]): Promise<void> {
   useHealth.setState({ isMocked: latest.mocked });
 
   // Where the driver goes after tapping End is no part of the trip, and is not shown to its rider.
-  const tripId = duty.tripId === pendingEnd?.tripId ? null : duty.tripId;
+  const tripId = duty.tripId === pendingEnd.get()?.tripId ? null : duty.tripId;
   await addToQueue(fixes.map((fix) => toPing(fix, tripId)));
   await Promise.all([tryToSendBacklog(), refreshOldDuty()]);
+}
+
+export function forgetLastFix(): void {
+  lastFixAtMs = undefined;
 }
 
 export function toPing({ atMs, ...position }: Fix, tripId: string | null): Ping {

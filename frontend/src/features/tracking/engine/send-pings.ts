@@ -5,26 +5,26 @@ import { api } from '@/api/api';
 import { isRefusal, NoAnswer } from '@/api/api-error';
 import { receiveOffer } from './receive-offer';
 import { emit } from '@/api/socket';
-import { readQueue, removeFromQueue } from './ping-queue';
+import { pingQueue, removeFromQueue } from './ping-queue';
 
 const SOCKET_TIMEOUT_MS = 4000;
 /** Android ends a background task after 15 seconds. */
 const POST_TIMEOUT_MS = 10_000;
-/** Small enough to get through a weak signal within the timeout. */
+/** A batch is small enough to get through a weak signal within the timeout. */
 const BATCH_SIZE = MAX_PINGS_PER_BATCH / 5;
 
 let sending: Promise<void> | undefined;
 
-/** Resolves once the server has every queued ping. Rejects like any call, and loses none. */
+/** Resolves once the server has every queued ping. If it rejects, the unsent pings stay queued. */
 export async function flushPings(): Promise<void> {
-  while ((await readQueue()).length > 0) {
+  while (pingQueue.get().length > 0) {
     sending ??= sendOldest().finally(() => (sending = undefined));
     await sending;
   }
 }
 
 async function sendOldest(): Promise<void> {
-  const pings = (await readQueue()).slice(0, BATCH_SIZE);
+  const pings = pingQueue.get().slice(0, BATCH_SIZE);
   const [first, second] = pings;
   if (!first) return;
 

@@ -2,11 +2,11 @@
 import { device } from '@/device/current';
 import type { Fix, Unsubscribe } from '@/device/device';
 import { t } from '@/i18n';
-import { readDuty } from './duty';
+import { storedDuty } from './duty';
+import { pingIntervalMs } from './ping-interval';
 import { recordFixes } from './record-fixes';
 
-/** By then, two fixes have gone missing. */
-const OVERDUE_MS = 10_000;
+const OVERDUE_AFTER_PINGS = 2;
 
 const heardAtMs = { task: 0, anySource: 0 };
 let startedAtMs = 0;
@@ -14,22 +14,24 @@ let isTaskRunning = false;
 let stopWatch: Unsubscribe | undefined;
 let lastChange: Promise<unknown> = Promise.resolve();
 
-export async function takeTaskFixes(fixes: Fix[]): Promise<void> {
+export async function receiveBackgroundFixes(fixes: Fix[]): Promise<void> {
   heardAtMs.task = Date.now();
-  await take(fixes);
-  if (!(await readDuty()).isOnDuty) await stopSources();
+  await receiveFixes(fixes);
+  if (!storedDuty.get().isOnDuty) await stopSources();
 }
 
-/** Also restarts them. Android starts the task only while the app is on screen. */
+/** Starts or restarts both sources. Android starts the task only while the app is on screen. */
 export function startSources(): Promise<void> {
   startedAtMs = Date.now();
   return inTurn(async () => {
     const { location } = device();
     const notice = { title: t('tracking.running.title'), body: t('tracking.running.body') };
-    isTaskRunning = await location.startBackgroundTracking(notice);
+    isTaskRunning = await location.startBackgroundTracking(notice, pingIntervalMs());
     dropWatch();
-    // It is refused without permission, which the reminder explains.
-    stopWatch = await location.watchPosition(takeWatchedFix).catch(() => undefined);
+    // The watch is refused without permission, and `TrackingReminder` tells the driver so.
+    stopWatch = await location
+      .watchPosition(receiveWatchedFix, pingIntervalMs())
+      .catch(() => undefined);
   });
 }
 
@@ -41,14 +43,20 @@ export function stopSources(): Promise<void> {
   });
 }
 
-/** For when the screens go but the duty goes on, as when Android closes the app's window. */
+/** Stops only the watch. The duty goes on when Android closes the app's window. */
 export function stopWatching(): Promise<void> {
   return inTurn(async () => dropWatch());
 }
 
+export function forgetSources(): void {
+  heardAtMs.task = 0;
+  heardAtMs.anySource = 0;
+  isTaskRunning = false;
+}
+
 export async function askForFix(): Promise<void> {
   const result = await device().location.getPosition();
-  if (result.status === 'found') await take([result.fix]);
+  if (result.status === 'found') await receiveFixes([result.fix]);
 }
 
 /** Call this before a step that the server judges by where the car now stands. */
@@ -57,7 +65,7 @@ export async function askForFixIfOverdue(): Promise<void> {
 }
 
 export function isFixOverdue(): boolean {
-  return msSinceAnyFix() > OVERDUE_MS;
+  return msSinceAnyFix() > OVERDUE_AFTER_PINGS * pingIntervalMs();
 }
 
 export function msSinceAnyFix(): number {
@@ -68,16 +76,17 @@ export function msSinceStart(): number {
   return msSince(startedAtMs);
 }
 
-/** For how long the source that claims to be running has given nothing. */
+/** Returns how long the source that should be running has given no fix. */
 export function msOfSilence(): number {
   return Math.min(msSinceStart(), msSince(isTaskRunning ? heardAtMs.task : heardAtMs.anySource));
 }
 
-function takeWatchedFix(fix: Fix): void {
-  if (!isTaskRunning || msSince(heardAtMs.task) > OVERDUE_MS) void take([fix]);
+function receiveWatchedFix(fix: Fix): void {
+  if (!isTaskRunning || msSince(heardAtMs.task) > OVERDUE_AFTER_PINGS * pingIntervalMs())
+    void receiveFixes([fix]);
 }
 
-function take(fixes: Fix[]): Promise<void> {
+function receiveFixes(fixes: Fix[]): Promise<void> {
   heardAtMs.anySource = Date.now();
   return recordFixes(fixes);
 }
@@ -92,7 +101,7 @@ function msSince(phoneMs: number): number {
   return Math.abs(Date.now() - phoneMs);
 }
 
-/** One change at a time, so that a slow start cannot outlive the stop that follows it. */
+/** Runs one change at a time, so that a slow start cannot outlive the stop that follows it. */
 function inTurn(change: () => Promise<void>): Promise<void> {
   const result = lastChange.then(change).catch((error) => device().crashReports.capture(error));
   lastChange = result;

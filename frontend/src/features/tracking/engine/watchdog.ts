@@ -3,6 +3,7 @@ import { AppState } from 'react-native';
 import { onForeground } from '@/api/connection';
 import type { Unsubscribe } from '@/device/device';
 import { checkAccess, useHealth } from './health';
+import { pingEveryS, pingIntervalMs } from './ping-interval';
 import {
   askForFix,
   msOfSilence,
@@ -13,8 +14,9 @@ import {
 } from './sources';
 
 const CHECK_EVERY_MS = 5000;
-/** Some phones stop reporting once they stand still, and must be asked. */
-const QUIET_MS = 15_000;
+/** Some phones stop reporting when they stand still, so missed pings make the app ask for a fix. */
+const QUIET_AFTER_PINGS = 3;
+/** Tracking is restarted once it has been quiet and has also given nothing for this long. */
 const SILENT_MS = 60_000;
 const WARNING_LASTS_MS = 60_000;
 
@@ -25,14 +27,16 @@ export function superviseTracking(): Unsubscribe {
     if (AppState.currentState === 'active') void check();
   }, CHECK_EVERY_MS);
   // The driver may be back from Settings, or the phone may have killed the task meanwhile.
-  const stopHearing = onForeground(() => {
+  const stopFollowingForeground = onForeground(() => {
     warnIfSilent();
     void restart();
   });
+  const stopFollowingSetting = pingEveryS.subscribe(() => void startSources());
 
   return () => {
     clearInterval(timer);
-    stopHearing();
+    stopFollowingForeground();
+    stopFollowingSetting();
     void stopWatching();
     useHealth.setState(useHealth.getInitialState());
   };
@@ -42,14 +46,18 @@ async function check(): Promise<void> {
   if (warnIfSilent()) return restart();
   if (msSinceStart() >= WARNING_LASTS_MS) useHealth.setState({ wasInterrupted: false });
 
-  const isQuiet = msSinceAnyFix() >= QUIET_MS;
+  const isQuiet = msSinceAnyFix() >= quietAfterMs();
   // Android's location switch can be flipped without leaving the app.
   if (isQuiet || useHealth.getState().access === 'servicesOff') await checkAccess();
   if (isQuiet) await askForFix();
 }
 
+function quietAfterMs(): number {
+  return QUIET_AFTER_PINGS * pingIntervalMs();
+}
+
 function warnIfSilent(): boolean {
-  const isSilent = msOfSilence() >= SILENT_MS;
+  const isSilent = msOfSilence() >= Math.max(SILENT_MS, quietAfterMs());
   if (isSilent) useHealth.setState({ wasInterrupted: true });
   return isSilent;
 }

@@ -24,7 +24,7 @@ export function useChatPage(tripRef: string): ChatState {
   const chat = query.data;
   const history = useMessages(tripRef);
   const sent = history.data ?? [];
-  const unsent = useOutbox(({ messages }) => messages)
+  const unsent = useOutbox()
     .filter((message) => message.tripRef === tripRef && message.recipientId === chat?.otherUser?.id)
     .filter(({ clientId }) => !sent.some((message) => message.clientId === clientId));
 

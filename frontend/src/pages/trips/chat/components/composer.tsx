@@ -6,7 +6,7 @@ import { TextInput } from 'react-native';
 import { Chip, ChipRow, FieldMessage, IconButton, Row } from '@/components';
 import { MAX_FONT_SCALE } from '@/components/text';
 import { t } from '@/i18n';
-import { queueMessage, setDraft, useOutbox } from '@/features/chat/chat-outbox';
+import { queueMessage, setDraft, useDraft } from '@/features/chat/chat-outbox';
 import { useTheme } from '@/theme';
 import { useStyles } from '../chat.style';
 
@@ -26,7 +26,7 @@ interface ComposerProps {
 export function Composer({ tripRef, recipientId, role }: ComposerProps): ReactElement {
   const styles = useStyles();
   const { colors } = useTheme();
-  const draft = useOutbox(({ drafts }) => drafts[tripRef] ?? '');
+  const draft = useDraft(tripRef);
   const typed = draft.trim();
   const isTooLong = typed.length > MAX_MESSAGE_LENGTH;
   const quickReplies = QUICK_REPLIES[role].map((reply) => t(`trips.chat.quick.${reply}`));

@@ -1,0 +1,38 @@
+// Released apps have stored values of these shapes, so any field that is added must be optional.
+import type { Place } from '@humraah/contract';
+
+import type { StackParams } from '@/router/routes';
+
+export interface RecentSearch {
+  origin: Place;
+  destination: Place;
+  seats: number;
+}
+
+/** A call that was sent with an Idempotency-Key and has not been answered. */
+export interface Attempt {
+  /** The call's URL and body, as a JSON pair. */
+  call: string;
+  key: string;
+  sentAtMs: number;
+  /** The navigator's key for the screen that made the call. */
+  screenKey?: string;
+}
+
+export interface OutgoingMessage {
+  clientId: string;
+  tripRef: string;
+  recipientId: string;
+  text: string;
+  /** Holds the server's reason once it has refused the message, which is then not sent again. */
+  refusal?: string;
+}
+
+/** A tap on End trip that has not reached the server. */
+export interface PendingEnd {
+  tripId: string;
+  at: string;
+}
+
+export type PhotoPurpose =
+  { subject: 'portrait' } | { subject: 'document'; document: StackParams['SendDocument'] };
