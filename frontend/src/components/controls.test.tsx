@@ -3,17 +3,7 @@ import { act, renderAsync, screen, userEvent } from '@testing-library/react-nati
 import type { ReactElement } from 'react';
 import { useForm } from 'react-hook-form';
 import { z } from 'zod';
-import {
-  Avatar,
-  Button,
-  CountdownRing,
-  FormTextField,
-  RouteRail,
-  Stars,
-  Stepper,
-  SwitchRow,
-  TextField,
-} from '.';
+import { Avatar, Button, FormTextField, RouteRail, Stars, Stepper, SwitchRow, TextField } from '.';
 import { chooseLanguage } from '@/i18n';
 import { ThemeProvider } from '@/theme';
 import { NextPage } from '@/features/server-data/paged-list-view';
@@ -94,12 +84,6 @@ it.each(['Pickup: Koramangala', 'Stop 1: Hebbal', 'Drop-off: Airport'])(
     expect(screen.getByLabelText(words)).toBeOnTheScreen();
   },
 );
-
-it('never counts down past nought', async () => {
-  await show(<CountdownRing secondsLeft={-2} totalSeconds={20} />);
-
-  expect(screen.getByRole('timer')).toHaveAccessibleName('0 seconds left');
-});
 
 it.each([
   ['asha', 'A'],

@@ -9,7 +9,6 @@ export { ChipRow } from './chip-row';
 export { ChoiceRow } from './choice-row';
 export { Column } from './column';
 export { ConfirmDialog } from './confirm-dialog';
-export { CountdownRing } from './countdown-ring';
 export { DetailRow } from './detail-row';
 export { Divider } from './divider';
 export { CarFromSide } from './drawings/car-from-side';

@@ -4,7 +4,8 @@ import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
 import { useRules } from '@/api/config';
-import { Column, CountdownRing, RatingLabel, RouteRail, Row, Tag, Text } from '@/components';
+import { Column, RatingLabel, RouteRail, Row, Tag, Text } from '@/components';
+import { CountdownRing } from './countdown-ring';
 import { t } from '@/i18n';
 import { formatDistance, formatDuration, formatTime } from '@/i18n/format';
 import { useStyles } from './incoming-offer.style';

@@ -2,7 +2,8 @@ import { formatRupees } from '@humraah/contract';
 import type { ReactElement } from 'react';
 
 import { useRules } from '@/api/config';
-import { Column, CountdownRing, Row, Text } from '@/components';
+import { Column, Row, Text } from '@/components';
+import { CountdownRing } from './countdown-ring';
 import { t } from '@/i18n';
 import { formatDistance, formatTime } from '@/i18n/format';
 import { useStyles } from './incoming-offer.style';

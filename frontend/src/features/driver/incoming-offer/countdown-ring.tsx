@@ -9,7 +9,7 @@ import Animated, {
 import Svg, { Circle, G } from 'react-native-svg';
 import { t } from '@/i18n';
 import { useTheme } from '@/theme';
-import { Text } from './text';
+import { Text } from '@/components';
 
 const RADIUS = 45;
 const LENGTH = 2 * Math.PI * RADIUS;
