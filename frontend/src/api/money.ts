@@ -11,7 +11,9 @@ import {
 import { device } from '@/device/current';
 import { api } from './api';
 import { useConfig } from './config';
+import { WALLET_KEYS } from './key-groups';
 import { pagedQuery, type PagedList } from './paged-query';
+import { refreshKeys } from './query-client';
 import { moneyKeys } from './query-keys';
 
 /** Cards need both halves of a processor: its tokenizer on the phone, and its server side. */
@@ -29,6 +31,10 @@ export function useCards(): UseQueryResult<Card[]> {
 
 export function useWallet(): UseQueryResult<Wallet> {
   return useQuery({ queryKey: moneyKeys.wallet, queryFn: () => api.getWallet() });
+}
+
+export function refreshWallet(): Promise<void> {
+  return refreshKeys(WALLET_KEYS);
 }
 
 export function usePayment(id: string | undefined): UseQueryResult<Payment> {

@@ -14,20 +14,20 @@ import { onSocketEvent } from './socket';
 /** An older ETA would promise a time that may already have passed. */
 const ETA_LASTS_MS = 120_000;
 
-type Sighting = Pick<Tracking, 'location' | 'eta'>;
+type CarPosition = Pick<Tracking, 'location' | 'eta'>;
 
-/** By trip. Kept out of the query cache, which is written to the phone whenever it changes. */
-const useSightings = create<Partial<Record<string, Sighting>>>(() => ({}));
+/** Each trip's car is kept out of the query cache, which is written to the phone on every change. */
+const useCarPositions = create<Partial<Record<string, CarPosition>>>(() => ({}));
 
 export function watchCarPositions(): Unsubscribe {
   return combineStops([
-    onSocketEvent('driver:location', (location) => noteSighting(location.tripId, { location })),
-    onSocketEvent('eta', (eta) => noteSighting(eta.tripId, { eta })),
+    onSocketEvent('driver:location', (location) => storeCarPosition(location.tripId, { location })),
+    onSocketEvent('eta', (eta) => storeCarPosition(eta.tripId, { eta })),
   ]);
 }
 
 export function forgetCarPositions(): void {
-  useSightings.setState({}, true);
+  useCarPositions.setState({}, true);
 }
 
 /** The way ahead of a car that the user is waiting for or riding in, as a polyline. */
@@ -36,8 +36,8 @@ export function useWayAhead(tripId: string): UseQueryResult<string | null> {
     queryKey: [...trackingKeys.car, tripId],
     async queryFn({ signal }) {
       const { location, eta, polyline } = await api.getTracking({ tripId }, { signal });
-      if (location) noteSighting(tripId, { location, eta });
-      else useSightings.setState({ [tripId]: undefined });
+      if (location) storeCarPosition(tripId, { location, eta });
+      else useCarPositions.setState({ [tripId]: undefined });
       return polyline;
     },
     ...notPersisted,
@@ -48,9 +48,9 @@ export function useWayAhead(tripId: string): UseQueryResult<string | null> {
 export function useCarFeed(tripId: string): CarFeed {
   return useMemo(
     () => ({
-      current: () => useSightings.getState()[tripId]?.location ?? null,
+      current: () => useCarPositions.getState()[tripId]?.location ?? null,
       subscribe: (onChange) =>
-        useSightings.subscribe((now, before) => {
+        useCarPositions.subscribe((now, before) => {
           if (now[tripId]?.location !== before[tripId]?.location) onChange();
         }),
     }),
@@ -61,7 +61,7 @@ export function useCarFeed(tripId: string): CarFeed {
 /** Changes with every ping, so use it in the smallest component that needs it. */
 export function useEta(tripId: string): Eta | null {
   useWayAhead(tripId);
-  return useSightings((sightings) => sightings[tripId]?.eta ?? null);
+  return useCarPositions((positions) => positions[tripId]?.eta ?? null);
 }
 
 /** The ETA, for as long as its times can still be believed. */
@@ -74,7 +74,7 @@ export function useFreshEta(tripId: string): Eta | null {
 /** Seconds since the car was last heard from, or null if it never was. Changes every second. */
 export function useSilenceS(tripId: string): number | null {
   useWayAhead(tripId);
-  const heardAt = useSightings((sightings) => sightings[tripId]?.location?.at);
+  const heardAt = useCarPositions((positions) => positions[tripId]?.location?.at);
   const now = useNow(1000);
   return heardAt ? Math.max(0, Math.floor((now.getTime() - Date.parse(heardAt)) / 1000)) : null;
 }
@@ -100,17 +100,20 @@ export function useDirections(
   });
 }
 
-function noteSighting(tripId: string, news: Partial<Sighting>): void {
-  useSightings.setState(({ [tripId]: known }) => ({
-    [tripId]: { location: newer(known?.location, news.location), eta: newer(known?.eta, news.eta) },
+function storeCarPosition(tripId: string, update: Partial<CarPosition>): void {
+  useCarPositions.setState(({ [tripId]: known }) => ({
+    [tripId]: {
+      location: newer(known?.location, update.location),
+      eta: newer(known?.eta, update.eta),
+    },
   }));
 }
 
 /** A reply can arrive after a later event, so the timestamps decide which one is kept. */
-function newer<News extends CarLocation | Eta>(
-  known?: News | null,
-  heard?: News | null,
-): News | null {
+function newer<Update extends CarLocation | Eta>(
+  known?: Update | null,
+  heard?: Update | null,
+): Update | null {
   if (!known || !heard) return heard ?? known ?? null;
   return heard.at >= known.at ? heard : known;
 }

@@ -1,4 +1,4 @@
-import { NavigationContext } from '@react-navigation/native';
+import { NavigationContext, NavigationRouteContext } from '@react-navigation/native';
 import { useContext, useId, useLayoutEffect, type ReactElement, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Portal } from 'react-native-paper';
@@ -14,11 +14,14 @@ const useOverlayIds = create<string[]>(() => []);
  */
 export function Overlay({ children }: { children: ReactNode }): ReactElement | null {
   const navigation = useContext(NavigationContext);
+  const route = useContext(NavigationRouteContext);
   if (!useIsInFront()) return null;
   return (
     <Portal>
       <NavigationContext value={navigation}>
-        <OpenOverlay>{children}</OpenOverlay>
+        <NavigationRouteContext value={route}>
+          <OpenOverlay>{children}</OpenOverlay>
+        </NavigationRouteContext>
       </NavigationContext>
     </Portal>
   );

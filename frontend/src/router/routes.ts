@@ -45,7 +45,8 @@ export type StackParams = {
   EmergencyContacts: undefined;
 
   TopUp: { amountPaise?: number } | undefined;
-  AddCard: undefined;
+  /** The route with the key `openerKey` gets an `AddCardResult` in its params. */
+  AddCard: { openerKey: string } | undefined;
   PaymentMethods: undefined;
   Pay: { paymentId: string };
   Withdraw: undefined;
@@ -62,6 +63,8 @@ export type StackParams = {
   ReviewDocument: { id: string };
   ReviewReport: { id: string };
 };
+
+export type AddCardResult = { newCardId?: string };
 
 export type ScreenProps<Name extends keyof StackParams> = StackScreenProps<StackParams, Name>;
 

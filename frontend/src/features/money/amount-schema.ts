@@ -1,7 +1,7 @@
 import { parseRupees } from '@humraah/contract';
 import { z } from 'zod';
 
-/** A form with one amount, typed in rupees. `findProblem` words why an amount will not do. */
+/** Reads one amount typed in rupees. `findProblem` returns the error for an amount out of range. */
 export function amountFormSchema(
   findProblem: (amountPaise: number) => string | undefined,
 ): z.ZodType<{ amount: number }, { amount: string }> {
@@ -12,7 +12,7 @@ export function amountFormSchema(
   return z.object({ amount: z.string().transform(parseRupees).pipe(paiseSchema) });
 }
 
-/** An amount as its field shows it, without the sign that the field has already. */
+/** Formats an amount for a text field, which draws the ₹ sign itself. */
 export function toTypedRupees(amountPaise: number): string {
   return (amountPaise / 100).toFixed(amountPaise % 100 === 0 ? 0 : 2);
 }

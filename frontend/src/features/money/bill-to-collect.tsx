@@ -34,7 +34,7 @@ export function BillToCollect({ bill, variant }: BillProps): ReactElement {
       {bill.state === 'charging' ? (
         <Notice icon={Hourglass} message={t('money.collect.charging')} />
       ) : (
-        // The key starts it afresh when the payer switches method.
+        // The key resets the chosen method when the payer switches theirs.
         <WaysToCollect key={lead.method} bill={bill} variant={variant} />
       )}
     </Card>
@@ -49,7 +49,7 @@ function WaysToCollect({ bill, variant }: BillProps): ReactElement {
   const otherMethod = method === 'upi' ? 'cash' : 'upi';
   const mark = useAction(api.markReceived, { onSuccess: () => device().haptics.play('success') });
   const situation = findSituation(bill, userId);
-  const isAtHand = situation === 'to_collect' || situation === 'says_paid';
+  const canCollectNow = situation === 'to_collect' || situation === 'says_paid';
 
   return (
     <>
@@ -57,7 +57,7 @@ function WaysToCollect({ bill, variant }: BillProps): ReactElement {
       {method === 'upi' && <UpiQr amountPaise={totalPaise} />}
       <OfflineReason />
       <Button
-        variant={isAtHand ? variant : 'secondary'}
+        variant={canCollectNow ? variant : 'secondary'}
         icon={Check}
         label={t(`money.collect.received.${method}`)}
         disabled={!isOnline}
@@ -76,15 +76,15 @@ function WaysToCollect({ bill, variant }: BillProps): ReactElement {
   );
 }
 
-type Situation = 'to_collect' | 'says_paid' | 'claimed' | 'disputed' | 'owed_from_afar';
+type Situation = 'to_collect' | 'says_paid' | 'claimed' | 'disputed' | 'payer_has_left';
 
 function findSituation({ lead, state }: Bill, userId: string | null): Situation {
   if (state === 'says_paid' || state === 'claimed' || state === 'disputed') return state;
   // An earlier due leads its collector's bill only once the rider has marked the fare as paid.
-  if (state === 'with_fare') return lead.collectorId === userId ? 'says_paid' : 'owed_from_afar';
+  if (state === 'with_fare') return lead.collectorId === userId ? 'says_paid' : 'payer_has_left';
   // A rider whose wallet or card has just failed may still be in the car.
   const hasJustFailed = lead.kind === 'fare' && lead.claimCause === null;
-  return state === 'due' && !hasJustFailed ? 'owed_from_afar' : 'to_collect';
+  return state === 'due' && !hasJustFailed ? 'payer_has_left' : 'to_collect';
 }
 
 function SituationNotice({
@@ -115,7 +115,7 @@ function SituationNotice({
           message={t('claims.theyObjected', { name })}
         />
       );
-    case 'owed_from_afar':
+    case 'payer_has_left':
       return <Notice message={t('money.collect.later')} />;
     case 'to_collect':
       return (

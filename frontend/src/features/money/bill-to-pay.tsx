@@ -24,7 +24,7 @@ export function BillToPay({ bill, variant }: BillProps): ReactElement {
   return (
     <Card>
       <AmountHeading
-        label={wordHeading(bill)}
+        label={headingFor(bill)}
         amountPaise={bill.totalPaise}
         caption={describeBill(bill)}
       />
@@ -33,7 +33,7 @@ export function BillToPay({ bill, variant }: BillProps): ReactElement {
   );
 }
 
-function wordHeading({ lead, state, receiverName: name }: Bill): string {
+function headingFor({ lead, state, receiverName: name }: Bill): string {
   if (lead.kind === 'topup') return t('money.topUp.adding');
   return t(isUndecidedClaim(state) ? 'claims.askedBy' : 'money.pay.to', { name });
 }
@@ -62,7 +62,7 @@ function WaysToPay({ bill, variant }: BillProps): ReactElement {
   const { method, kind, shortfall, claimCause, canSayNotReceived } = bill.lead;
   // After a cancellation or a claim, the driver is not there to be handed cash.
   const isInCash = method === 'cash' && kind !== 'cancellation_fee' && !claimCause;
-  const isUnderWay = isInCash || method === 'upi';
+  const isPayingDirectly = isInCash || method === 'upi';
 
   return (
     <>
@@ -77,14 +77,14 @@ function WaysToPay({ bill, variant }: BillProps): ReactElement {
       {method === 'upi' && <UpiSteps bill={bill} variant={variant} />}
       <OfflineReason />
       <Button
-        variant={isUnderWay ? 'quiet' : variant}
-        size={isUnderWay ? 'small' : 'large'}
-        label={t(isUnderWay ? 'money.pay.anotherWay' : 'money.payNow')}
+        variant={isPayingDirectly ? 'quiet' : variant}
+        size={isPayingDirectly ? 'small' : 'large'}
+        label={t(isPayingDirectly ? 'money.pay.anotherWay' : 'money.payNow')}
         disabled={!isOnline}
         onPress={payment.open}
       />
       {canSayNotReceived && <NotReceivedButton bill={bill} wording="neverCame" />}
-      {bill.state === 'due' && !isUnderWay && (
+      {bill.state === 'due' && !isPayingDirectly && (
         <Text variant="caption" align="center">
           {t('money.pay.laterOrNow')}
         </Text>

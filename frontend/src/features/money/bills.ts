@@ -10,9 +10,9 @@ import { nameOf } from '@/features/trips/names';
 
 /** Unsettled payments that are settled in one go: mostly one, or a fare with earlier dues. */
 export interface Bill {
-  /** The payment that stands for them all. */
+  /** The bill's main payment, such as the fare. A call about the bill names this one. */
   lead: Payment;
-  /** The lead's state. */
+  /** The state of the main payment. */
   state: PaymentState;
   payments: Payment[];
   totalPaise: number;
@@ -24,11 +24,11 @@ export interface Bill {
 
 export interface BillProps {
   bill: Bill;
-  /** Of the button that settles it. */
+  /** The look of the button that settles the bill. */
   variant: 'primary' | 'tonal';
 }
 
-/** Whether it is unpaid, or its payee can still answer the payer's word that it was paid. */
+/** A payment is unsettled while it is unpaid, or while its payee can still say that it never came. */
 export function isUnsettled({ status, canSayNotReceived }: Payment): boolean {
   return status === 'pending' || canSayNotReceived;
 }

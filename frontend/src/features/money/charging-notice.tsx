@@ -12,7 +12,7 @@ export async function openBankPage(bankUrl: string): Promise<void> {
   if (!hasOpened) showToast(t('money.bank.cannotOpen'), { kind: 'error' });
 }
 
-/** For the payer, while a card charge has no outcome. */
+/** Tells the payer that a card charge is still waiting for the bank or the processor. */
 export function ChargingNotice({ bankUrl }: { bankUrl: string | null }): ReactElement {
   if (!bankUrl) {
     return (

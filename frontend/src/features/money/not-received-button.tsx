@@ -14,7 +14,7 @@ interface NotReceivedButtonProps {
   wording: 'notReceived' | 'neverCame';
 }
 
-/** Says that cash or UPI did not come, after asking. */
+/** Asks for confirmation, and then reports that a cash or UPI payment never arrived. */
 export function NotReceivedButton({ bill, wording }: NotReceivedButtonProps): ReactElement {
   const isOnline = useIsOnline();
   const [isAsking, setIsAsking] = useState(false);

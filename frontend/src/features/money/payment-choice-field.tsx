@@ -19,7 +19,7 @@ interface PaymentChoiceFieldProps {
   children?: ReactNode;
 }
 
-/** A chip that opens the ways to pay, and what to do when the wallet is short. */
+/** Draws a chip that opens the ways to pay, and offers a top-up when the wallet is short. */
 export function PaymentChoiceField({ payment, children }: PaymentChoiceFieldProps): ReactElement {
   const styles = useStyles();
   const { card, choice, canUseCards, shortByPaise, open, close } = payment;

@@ -11,13 +11,13 @@ import { PaymentRow } from './payment-row';
 
 interface PaymentPanelProps {
   payments: Payment[];
-  /** The trip that they are shown with, which tells its own payments from earlier dues. */
+  /** The trip on screen. A payment from any other trip is labelled as an earlier due. */
   tripRef?: string;
   /** Gives the button that settles a bill the screen's one solid green. */
   isMainAction?: boolean;
 }
 
-/** Payments as this user sees them: what is left to pay or collect, then how the others stand. */
+/** Shows the bills that this user must pay or collect, followed by the state of the other payments. */
 export function PaymentPanel({
   payments,
   tripRef,

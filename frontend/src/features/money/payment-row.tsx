@@ -18,7 +18,7 @@ interface PaymentRowProps {
   isEarlier: boolean;
 }
 
-/** A payment that needs nothing from this user, and how it stands. */
+/** Shows the state of a payment that needs no action from this user. */
 export function PaymentRow({ payment, userId, isEarlier }: PaymentRowProps): ReactElement {
   const kind = nameKind(payment);
   const details = [nameMethod(payment), explain(payment, userId)].filter(Boolean).join(' · ');

@@ -5,7 +5,7 @@ import { useIsInFront } from '@/hooks/use-is-in-front';
 
 const useShownCount = create<number>(() => 0);
 
-/** Someone may be scanning it, so nothing should cover or dim it. */
+/** While a UPI QR code is shown, someone may be scanning it, so nothing should cover or dim it. */
 export function useIsQrOnScreen(): boolean {
   return useShownCount() > 0;
 }

@@ -18,7 +18,7 @@ import { Notice } from '@/components/notice';
 
 const upiFormSchema = z.object({ upiId: upiIdSchema });
 
-/** The user's own UPI ID, which a tap adds or changes. */
+/** Shows the user's own UPI ID. A tap opens a sheet to add or change it. */
 export function UpiIdRow(): ReactElement {
   const upiId = useMe().data?.upiId;
   const [isEditing, setIsEditing] = useState(false);

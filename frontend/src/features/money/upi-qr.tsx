@@ -14,7 +14,7 @@ import { buildUpiLink } from './upi-link';
 
 const QR_SIZE = 184;
 
-/** Pays the signed-in user. It is dark on white in both themes, as scanners need. */
+/** Draws a code that pays the signed-in user. Scanners need it dark on white in both themes. */
 export function UpiQr({ amountPaise }: { amountPaise: number }): ReactElement {
   const styles = useStyles();
   const me = useMe().data;

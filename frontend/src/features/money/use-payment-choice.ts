@@ -1,11 +1,11 @@
 import type { Card, PaymentChoice, PaymentMethod } from '@humraah/contract';
-import { useNavigation } from '@react-navigation/native';
-import { useState } from 'react';
+import { CommonActions, useNavigation, useRoute, type RouteProp } from '@react-navigation/native';
+import { useEffect, useState } from 'react';
 
 import { useRules } from '@/api/config';
 import { useMe } from '@/api/me';
 import { useCanUseCards, useCards } from '@/api/money';
-import { awaitNewCard } from './new-card';
+import type { AddCardResult } from '@/router/routes';
 
 export interface PaymentPicker {
   choice: PaymentChoice;
@@ -16,7 +16,7 @@ export interface PaymentPicker {
   /** What will be taken, with any dues. */
   amountPaise: number;
   balancePaise: number;
-  /** Above zero only while the wallet is chosen. */
+  /** What the balance lacks. It is zero unless the wallet is chosen. */
   shortByPaise: number;
   /** The smallest allowed top-up that covers the shortfall. */
   topUpPaise: number;
@@ -30,7 +30,7 @@ export interface PaymentPicker {
 }
 
 /**
- * How the user will pay a price. It begins as `startWith`, or else as their default. A wallet needs
+ * Holds how the user will pay a price, starting from `startWith` or their default. A wallet needs
  * to cover only the price, but the top-up that is suggested covers `duesPaise` too.
  */
 export function usePaymentChoice(
@@ -46,6 +46,7 @@ export function usePaymentChoice(
   const cards = canUseCards && savedCards ? savedCards : [];
   const [picked, setPicked] = useState<PaymentChoice>();
   const [isOpen, setIsOpen] = useState(false);
+  const addCard = useChooseNewCard(setPicked);
 
   const usual: PaymentChoice = {
     paymentMethod: usableDefault(me?.defaultPaymentMethod, canUseCards),
@@ -75,12 +76,24 @@ export function usePaymentChoice(
     open: () => setIsOpen(true),
     close: () => setIsOpen(false),
     choose: setPicked,
-    addCard(): void {
-      awaitNewCard(({ id }) => setPicked({ paymentMethod: 'card', cardId: id }));
-      navigation.navigate('AddCard');
-    },
+    addCard,
     topUp: () => navigation.navigate('TopUp', { amountPaise: topUpPaise }),
   };
+}
+
+/** Returns a function that opens Add card. The card saved there comes back as a route param. */
+function useChooseNewCard(choose: (choice: PaymentChoice) => void): () => void {
+  const navigation = useNavigation();
+  const route = useRoute<RouteProp<Record<string, AddCardResult | undefined>>>();
+  const cardId = route.params?.newCardId;
+
+  useEffect(() => {
+    if (!cardId) return;
+    choose({ paymentMethod: 'card', cardId });
+    navigation.dispatch(CommonActions.setParams({ newCardId: undefined }));
+  }, [cardId, choose, navigation]);
+
+  return () => navigation.navigate('AddCard', { openerKey: route.key });
 }
 
 function usableDefault(method: PaymentMethod = 'cash', canUseCards: boolean): PaymentMethod {

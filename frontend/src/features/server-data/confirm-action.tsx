@@ -13,7 +13,7 @@ interface ConfirmActionProps {
   onClose: () => void;
 }
 
-/** Asks, and on a yes calls the server. It is open for as long as it is mounted. */
+/** Asks the user to confirm, and then calls the server. It is open for as long as it is mounted. */
 export function ConfirmAction({ run, onClose, ...dialog }: ConfirmActionProps): ReactElement {
   const action = useAction(run, {
     onSuccess: onClose,

@@ -4,7 +4,7 @@ import { useIsOnline } from '@/api/connection';
 import { t, type TextKey } from '@/i18n';
 import { Text } from '@/components/text';
 
-/** Goes above a button, to say why it is disabled while offline. Unless told, it books or pays. */
+/** Says why the button below is disabled offline. The default text is about booking and paying. */
 export function OfflineReason({
   words = 'shell.offline.reason',
 }: {

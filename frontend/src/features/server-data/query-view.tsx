@@ -21,7 +21,7 @@ interface QueryViewProps<Data> {
   children: (data: Data) => ReactNode;
 }
 
-/** A query's content, or why there is none yet. Data that has loaded once outlasts any failure. */
+/** Draws a query's data, or why there is none yet. Data stays on screen when a refetch fails. */
 export function QueryView<Data>({
   query,
   skeleton = <SkeletonList />,

@@ -2,7 +2,6 @@ import CreditCard from 'lucide-react-native/icons/credit-card';
 import Lock from 'lucide-react-native/icons/lock';
 import type { ReactElement } from 'react';
 
-import { useIsOnline } from '@/api/connection';
 import {
   Button,
   Column,
@@ -19,14 +18,17 @@ import { LeaveQuestion } from '@/components/leave-question';
 import { device } from '@/device/current';
 import type { CardTokenizer } from '@/device/device';
 import { t } from '@/i18n';
+import type { ScreenProps } from '@/router/routes';
 import { useStyles } from './add-card.style';
 import { groupCardNumber, slashExpiry } from './card-form';
 import { CardFace } from './components/card-face';
 import { useAddCard } from './use-add-card';
 
-export function AddCardPage(): ReactElement {
+export function AddCardPage({ route }: ScreenProps<'AddCard'>): ReactElement {
   const { cardTokenizer } = device();
-  if (cardTokenizer) return <CardForm tokenizer={cardTokenizer} />;
+  if (cardTokenizer) {
+    return <CardForm tokenizer={cardTokenizer} openerKey={route.params?.openerKey} />;
+  }
   return (
     <Screen title={t('money.addCard')}>
       <EmptyState
@@ -38,10 +40,17 @@ export function AddCardPage(): ReactElement {
   );
 }
 
-function CardForm({ tokenizer }: { tokenizer: CardTokenizer }): ReactElement {
+interface CardFormProps {
+  tokenizer: CardTokenizer;
+  openerKey: string | undefined;
+}
+
+function CardForm({ tokenizer, openerKey }: CardFormProps): ReactElement {
   const styles = useStyles();
-  const isOnline = useIsOnline();
-  const { form, failure, hasUnsavedText, isSaving, submit } = useAddCard(tokenizer);
+  const { form, failure, hasUnsavedText, canSave, isSaving, submit } = useAddCard(
+    tokenizer,
+    openerKey,
+  );
   const { control, setFocus } = form;
 
   return (
@@ -53,7 +62,7 @@ function CardForm({ tokenizer }: { tokenizer: CardTokenizer }): ReactElement {
           <OfflineReason />
           <Button
             label={t('money.card.save')}
-            disabled={!isOnline}
+            disabled={!canSave}
             loading={isSaving}
             onPress={submit}
           />

@@ -1,28 +1,30 @@
 import { zodResolver } from '@hookform/resolvers/zod';
-import { useNavigation } from '@react-navigation/native';
+import { CommonActions, useNavigation } from '@react-navigation/native';
 import { useEffect } from 'react';
 import { useForm, type UseFormReturn } from 'react-hook-form';
 
 import { api } from '@/api/api';
+import { useIsOnline } from '@/api/connection';
 import { describeFailure } from '@/api/describe-failure';
 import { serverNow } from '@/clock/server-clock';
 import { useAction } from '@/api/use-action';
 import { showToast } from '@/components';
 import { nameCard } from '@/features/money/methods';
-import { handBackNewCard, stopAwaitingNewCard } from '@/features/money/new-card';
 import type { CardDetails, CardTokenizer } from '@/device/device';
 import { t } from '@/i18n';
+import type { AddCardResult } from '@/router/routes';
 import { cardFormSchema, type TypedCard } from './card-form';
 
 interface AddCard {
   form: UseFormReturn<TypedCard, unknown, CardDetails>;
   failure: string | undefined;
   hasUnsavedText: boolean;
+  canSave: boolean;
   isSaving: boolean;
   submit(): void;
 }
 
-export function useAddCard(tokenizer: CardTokenizer): AddCard {
+export function useAddCard(tokenizer: CardTokenizer, openerKey: string | undefined): AddCard {
   const navigation = useNavigation();
   const form = useForm({
     resolver: zodResolver(cardFormSchema(serverNow())),
@@ -36,13 +38,15 @@ export function useAddCard(tokenizer: CardTokenizer): AddCard {
   const saved = save.data;
   useEffect(() => {
     if (!saved) return;
-    handBackNewCard(saved);
+    if (openerKey) {
+      const result: AddCardResult = { newCardId: saved.id };
+      navigation.dispatch({ ...CommonActions.setParams(result), source: openerKey });
+    }
     showToast(t('money.card.saved', { card: nameCard(saved) }), { kind: 'success' });
     navigation.goBack();
-  }, [saved, navigation]);
-  useEffect(() => stopAwaitingNewCard, []);
+  }, [saved, openerKey, navigation]);
 
-  // Only the token goes to our server. The tokenizer words its own refusals.
+  // Only the token goes to our server. The tokenizer's errors are already written for the user.
   const submit = form.handleSubmit((card) =>
     tokenizer.tokenize(card).then(
       (token) => save.mutate({ token }),
@@ -54,6 +58,7 @@ export function useAddCard(tokenizer: CardTokenizer): AddCard {
     form,
     failure: errors.root?.message,
     hasUnsavedText: isDirty && !saved,
+    canSave: useIsOnline(),
     isSaving: isSubmitting || save.isPending || save.isSuccess,
     submit,
   };

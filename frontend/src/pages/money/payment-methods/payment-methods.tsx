@@ -1,12 +1,7 @@
-import { formatRupees, type Card, type PaymentChoice, type User } from '@humraah/contract';
-import { useNavigation } from '@react-navigation/native';
+import { formatRupees, type User } from '@humraah/contract';
 import Trash from 'lucide-react-native/icons/trash';
-import { useState, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 
-import { api } from '@/api/api';
-import { setMe, useMe } from '@/api/me';
-import { useCanUseCards, useCards } from '@/api/money';
-import { useAction } from '@/api/use-action';
 import {
   AddButton,
   ChoiceRow,
@@ -23,14 +18,17 @@ import { ConfirmAction } from '@/features/server-data/confirm-action';
 import { METHOD_ICONS, nameCard } from '@/features/money/methods';
 import { UpiIdRow } from '@/features/money/upi-id-sheet';
 import { t } from '@/i18n';
+import { usePaymentMethods, type PaymentMethods } from './use-payment-methods';
 
 export function PaymentMethodsPage(): ReactElement {
+  const methods = usePaymentMethods();
+  const { cardToRemove } = methods;
   return (
     <Screen title={t('money.methods.title')}>
-      <QueryView query={useMe()}>
+      <QueryView query={methods.me}>
         {(me) => (
           <>
-            <DefaultMethod me={me} />
+            <DefaultMethod me={me} methods={methods} />
             <Column gap="sm">
               <SectionTitle title={t('money.methods.gettingPaid')} />
               <MenuGroup>
@@ -40,21 +38,22 @@ export function PaymentMethodsPage(): ReactElement {
           </>
         )}
       </QueryView>
+      {cardToRemove && (
+        <ConfirmAction
+          destructive
+          title={t('money.methods.removeTitle', { card: nameCard(cardToRemove) })}
+          message={t('money.methods.removeMessage')}
+          confirmLabel={t('common.remove')}
+          run={() => methods.removeCard(cardToRemove)}
+          onClose={methods.closeQuestion}
+        />
+      )}
     </Screen>
   );
 }
 
-function DefaultMethod({ me }: { me: User }): ReactElement {
-  const navigation = useNavigation();
-  const canUseCards = useCanUseCards();
-  const cards = useCards();
-  const save = useAction(api.setDefaultPayment, { onSuccess: setMe });
-  const saved: PaymentChoice = {
-    paymentMethod: me.defaultPaymentMethod,
-    cardId: cards.data?.find(({ isDefault }) => isDefault)?.id,
-  };
-  const chosen = save.isPending ? save.variables : saved;
-
+function DefaultMethod({ me, methods }: { me: User; methods: PaymentMethods }): ReactElement {
+  const { cards, canUseCards, chosen, choose, addCard, askToRemove } = methods;
   return (
     <Column gap="sm">
       <Column>
@@ -72,7 +71,7 @@ function DefaultMethod({ me }: { me: User }): ReactElement {
               : t(`money.choice.${method}`)
           }
           selected={chosen.paymentMethod === method}
-          onPress={() => save.mutate({ paymentMethod: method })}
+          onPress={() => choose({ paymentMethod: method })}
         />
       ))}
       {canUseCards && (
@@ -86,42 +85,21 @@ function DefaultMethod({ me }: { me: User }): ReactElement {
                   label={nameCard(card)}
                   caption={t('money.choice.card')}
                   selected={chosen.paymentMethod === 'card' && chosen.cardId === card.id}
-                  onPress={() => save.mutate({ paymentMethod: 'card', cardId: card.id })}
-                  action={<RemoveCardButton card={card} />}
+                  onPress={() => choose({ paymentMethod: 'card', cardId: card.id })}
+                  action={
+                    <IconButton
+                      icon={Trash}
+                      label={t('money.methods.remove', { card: nameCard(card) })}
+                      onPress={() => askToRemove(card)}
+                    />
+                  }
                 />
               ))}
-              <AddButton
-                label={t('money.addCard')}
-                onPress={() => navigation.navigate('AddCard')}
-              />
+              <AddButton label={t('money.addCard')} onPress={addCard} />
             </>
           )}
         </QueryView>
       )}
     </Column>
-  );
-}
-
-function RemoveCardButton({ card }: { card: Card }): ReactElement {
-  const [isAsking, setIsAsking] = useState(false);
-  const values = { card: nameCard(card) };
-  return (
-    <>
-      <IconButton
-        icon={Trash}
-        label={t('money.methods.remove', values)}
-        onPress={() => setIsAsking(true)}
-      />
-      {isAsking && (
-        <ConfirmAction
-          destructive
-          title={t('money.methods.removeTitle', values)}
-          message={t('money.methods.removeMessage')}
-          confirmLabel={t('common.remove')}
-          run={() => api.removeCard({ id: card.id })}
-          onClose={() => setIsAsking(false)}
-        />
-      )}
-    </>
   );
 }

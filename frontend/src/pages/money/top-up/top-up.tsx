@@ -2,9 +2,6 @@ import { formatRupees, type Payment } from '@humraah/contract';
 import CreditCard from 'lucide-react-native/icons/credit-card';
 import type { ReactElement } from 'react';
 
-import { useConfig } from '@/api/config';
-import { useIsOnline } from '@/api/connection';
-import { useCanUseCards, useCards } from '@/api/money';
 import {
   Button,
   Card,
@@ -26,17 +23,18 @@ import { ChargingNotice } from '@/features/money/charging-notice';
 import { CardOptions } from '@/features/money/payment-options';
 import { t } from '@/i18n';
 import type { ScreenProps } from '@/router/routes';
-import { useStyles } from './top-up.style';
-import { useTopUp } from './use-top-up';
+import { makeStyles } from '@/theme';
+import { useTopUp, type TopUp } from './use-top-up';
 
 const QUICK_AMOUNTS_PAISE = [20_000, 50_000, 100_000];
 
 export function TopUpPage({ route, navigation }: ScreenProps<'TopUp'>): ReactElement {
-  const config = useConfig();
-  if (useCanUseCards()) return <TopUpForm startPaise={route.params?.amountPaise} />;
+  const topUp = useTopUp(route.params?.amountPaise);
+  if (topUp.payment?.isCharging) return <Waiting payment={topUp.payment} />;
+  if (topUp.picker.canUseCards) return <TopUpForm topUp={topUp} />;
   return (
     <Screen title={t('money.topUp.title')}>
-      <QueryView query={config}>
+      <QueryView query={topUp.config}>
         {() => (
           <EmptyState
             icon={CreditCard}
@@ -50,18 +48,12 @@ export function TopUpPage({ route, navigation }: ScreenProps<'TopUp'>): ReactEle
   );
 }
 
-function TopUpForm({ startPaise }: { startPaise: number | undefined }): ReactElement {
+function TopUpForm({ topUp }: { topUp: TopUp }): ReactElement {
   const styles = useStyles();
-  const isOnline = useIsOnline();
-  const cards = useCards();
-  const { control, amountPaise, setAmount, range, picker, payment, isSending, submit } =
-    useTopUp(startPaise);
-  if (payment?.isCharging) return <Waiting payment={payment} />;
-
+  const { control, amountPaise, setAmount, range, cards, needsCard, picker, payment } = topUp;
   const addLabel = amountPaise
     ? t('money.topUp.submit', { amount: formatRupees(amountPaise) })
     : t('money.topUp.submitEmpty');
-  const needsCard = cards.data?.length === 0;
 
   return (
     <Screen
@@ -75,9 +67,9 @@ function TopUpForm({ startPaise }: { startPaise: number | undefined }): ReactEle
           <OfflineReason />
           <Button
             label={needsCard ? t('money.topUp.cardFirst') : addLabel}
-            disabled={!isOnline || !cards.data}
-            loading={isSending}
-            onPress={needsCard ? picker.addCard : submit}
+            disabled={!topUp.canSubmit}
+            loading={topUp.isSending}
+            onPress={needsCard ? picker.addCard : topUp.submit}
           />
         </>
       }
@@ -129,3 +121,5 @@ function Waiting({ payment }: { payment: Payment }): ReactElement {
     </Screen>
   );
 }
+
+const useStyles = makeStyles(() => ({ quickAmount: { flexGrow: 1 } }));

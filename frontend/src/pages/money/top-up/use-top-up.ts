@@ -1,14 +1,22 @@
 import { zodResolver } from '@hookform/resolvers/zod';
-import { formatRupees, parseRupees, type Payment } from '@humraah/contract';
+import {
+  formatRupees,
+  parseRupees,
+  type AppConfig,
+  type Card,
+  type Payment,
+} from '@humraah/contract';
 import { useIsFocused, useNavigation } from '@react-navigation/native';
+import type { UseQueryResult } from '@tanstack/react-query';
 import { useEffect, useState } from 'react';
 import { useForm, useWatch, type Control } from 'react-hook-form';
 
 import { api } from '@/api/api';
 import { isRefusal } from '@/api/api-error';
-import { useRules } from '@/api/config';
+import { useConfig, useRules } from '@/api/config';
+import { useIsOnline } from '@/api/connection';
 import { showFailure } from '@/api/describe-failure';
-import { usePayment } from '@/api/money';
+import { useCards, usePayment } from '@/api/money';
 import { useAction } from '@/api/use-action';
 import { showToast } from '@/components';
 import { usePaymentChoice, type PaymentPicker } from '@/features/money';
@@ -17,20 +25,28 @@ import { openBankPage } from '@/features/money/charging-notice';
 import { device } from '@/device/current';
 import { t } from '@/i18n';
 
-interface TopUp {
+export interface TopUp {
+  /** It says whether the server takes cards at all. */
+  config: UseQueryResult<AppConfig>;
+  cards: UseQueryResult<Card[]>;
+  needsCard: boolean;
   control: Control<{ amount: string }, unknown, { amount: number }>;
-  /** Null while what is typed is no amount. */
+  /** It is null while the typed text is not an amount. */
   amountPaise: number | null;
   setAmount(amountPaise: number): void;
   range: { min: string; max: string };
   picker: PaymentPicker;
   /** The last top-up sent from this screen, as it now stands. */
   payment: Payment | undefined;
+  canSubmit: boolean;
   isSending: boolean;
   submit(): void;
 }
 
 export function useTopUp(startPaise: number | undefined): TopUp {
+  const config = useConfig();
+  const cards = useCards();
+  const isOnline = useIsOnline();
   const { minTopUpPaise, maxTopUpPaise } = useRules().wallet;
   const range = { min: formatRupees(minTopUpPaise), max: formatRupees(maxTopUpPaise) };
   const picker = usePaymentChoice(0, { paymentMethod: 'card' });
@@ -59,12 +75,16 @@ export function useTopUp(startPaise: number | undefined): TopUp {
   });
 
   return {
+    config,
+    cards,
+    needsCard: cards.data?.length === 0,
     control,
     amountPaise: parseRupees(useWatch({ control, name: 'amount' })),
     setAmount: (paise) => setValue('amount', toTypedRupees(paise), { shouldValidate: true }),
     range,
     picker,
     payment,
+    canSubmit: isOnline && cards.data !== undefined,
     isSending: send.isPending || payment?.status === 'succeeded',
     submit: handleSubmit(({ amount }) => {
       if (!picker.card) return picker.addCard();

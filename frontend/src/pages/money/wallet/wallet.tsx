@@ -1,13 +1,10 @@
-import { istMoment, type Payout, type Wallet, type WalletTxn } from '@humraah/contract';
+import { istMoment, type Wallet } from '@humraah/contract';
 import { FlashList } from '@shopify/flash-list';
 import CreditCard from 'lucide-react-native/icons/credit-card';
 import ReceiptIndianRupee from 'lucide-react-native/icons/receipt-indian-rupee';
-import { useState, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
-import { usePayouts, useTransactions, useWallet } from '@/api/money';
-import { loadMore } from '@/api/paged-query';
-import { refreshQueries } from '@/api/query-client';
 import {
   Column,
   EmptyState,
@@ -27,18 +24,16 @@ import { formatDay } from '@/i18n/format';
 import type { TabProps } from '@/router/routes';
 import { PayoutRow, TransactionRow } from './components/history-rows';
 import { WalletSummary } from './components/wallet-summary';
-import { groupByDay, type Day } from './group-by-day';
+import { HISTORY_TABS, useWalletPage, type Day, type WalletPageState } from './use-wallet-page';
 import { useStyles } from './wallet.style';
 
-const HISTORIES = ['transactions', 'payouts'] as const;
-
 export function WalletPage({ navigation }: TabProps<'Wallet'>): ReactElement {
-  const wallet = useWallet();
+  const page = useWalletPage();
   return (
     <Screen
       title={t('shell.tabs.Wallet')}
       scroll={false}
-      padded={!wallet.data}
+      padded={!page.wallet.data}
       actions={
         <IconButton
           icon={CreditCard}
@@ -48,7 +43,7 @@ export function WalletPage({ navigation }: TabProps<'Wallet'>): ReactElement {
       }
     >
       <QueryView
-        query={wallet}
+        query={page.wallet}
         skeleton={
           <>
             <Skeleton height={174} radius={24} />
@@ -56,37 +51,34 @@ export function WalletPage({ navigation }: TabProps<'Wallet'>): ReactElement {
           </>
         }
       >
-        {(data) => <WalletList wallet={data} />}
+        {(data) => <WalletList wallet={data} page={page} />}
       </QueryView>
     </Screen>
   );
 }
 
-function WalletList({ wallet }: { wallet: Wallet }): ReactElement {
+function WalletList({ wallet, page }: { wallet: Wallet; page: WalletPageState }): ReactElement {
   const styles = useStyles();
-  const refreshControl = usePullToRefresh(refreshQueries);
-  const [shown, setShown] = useState<(typeof HISTORIES)[number]>('transactions');
-  const histories = { transactions: useTransactions(), payouts: usePayouts() };
-  const history = histories[shown];
-  const payouts = histories.payouts.data ?? [];
-  const tabs = HISTORIES.map((value) => ({ value, label: t(`money.wallet.${value}`) }));
+  const { payouts, tab, setTab, history, days, loadOlder, refresh } = page;
+  const refreshControl = usePullToRefresh(refresh);
+  const tabs = HISTORY_TABS.map((value) => ({ value, label: t(`money.wallet.${value}`) }));
 
   return (
     <FlashList
-      data={groupByDay<WalletTxn | Payout>(history.data ?? [])}
+      data={days}
       keyExtractor={({ date }) => date}
       renderItem={({ item }) => <DayCard day={item} />}
       // A new day arrives at the top, and must not push the balance out of view.
       maintainVisibleContentPosition={{ disabled: true }}
       contentContainerStyle={styles.list}
       refreshControl={refreshControl}
-      onEndReached={() => loadMore(history)}
+      onEndReached={loadOlder}
       ListHeaderComponent={
         <Column gap="lg" style={styles.header}>
           <WalletSummary wallet={wallet} payouts={payouts} />
           {payouts.length > 0 ? (
             <View style={styles.tabs}>
-              <Tabs tabs={tabs} value={shown} onChange={setShown} />
+              <Tabs tabs={tabs} value={tab} onChange={setTab} />
             </View>
           ) : (
             <SectionTitle title={t('money.wallet.transactions')} />
@@ -109,7 +101,7 @@ function WalletList({ wallet }: { wallet: Wallet }): ReactElement {
   );
 }
 
-function DayCard({ day }: { day: Day<WalletTxn | Payout> }): ReactElement {
+function DayCard({ day }: { day: Day }): ReactElement {
   return (
     <View style={useStyles().day}>
       <MenuGroup title={formatDay(istMoment(day.date))}>

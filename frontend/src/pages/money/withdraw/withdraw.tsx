@@ -2,10 +2,6 @@ import { formatRupees } from '@humraah/contract';
 import HandCoins from 'lucide-react-native/icons/hand-coins';
 import type { ReactElement } from 'react';
 
-import { useRules } from '@/api/config';
-import { useIsOnline } from '@/api/connection';
-import { useMe } from '@/api/me';
-import { useWallet } from '@/api/money';
 import {
   Button,
   Card,
@@ -24,15 +20,12 @@ import { AmountHeading } from '@/features/money/amount-heading';
 import { UpiIdRow } from '@/features/money/upi-id-sheet';
 import { t } from '@/i18n';
 import type { ScreenProps } from '@/router/routes';
-import { useWithdraw } from './use-withdraw';
+import { useWithdraw, type Withdrawal } from './use-withdraw';
 
 export function WithdrawPage({ navigation }: ScreenProps<'Withdraw'>): ReactElement {
-  const wallet = useWallet();
-  const { minPayoutPaise } = useRules().wallet;
-  const min = formatRupees(minPayoutPaise);
-  if (wallet.data && wallet.data.withdrawablePaise >= minPayoutPaise) {
-    return <WithdrawForm withdrawablePaise={wallet.data.withdrawablePaise} min={min} />;
-  }
+  const withdrawal = useWithdraw();
+  const { wallet, minPayoutPaise } = withdrawal;
+  if (withdrawal.hasEnough) return <WithdrawForm withdrawal={withdrawal} />;
 
   return (
     <Screen title={t('money.withdraw.title')}>
@@ -44,7 +37,7 @@ export function WithdrawPage({ navigation }: ScreenProps<'Withdraw'>): ReactElem
             title={t('money.withdraw.notYet')}
             message={t('money.withdraw.notYetMessage', {
               amount: formatRupees(withdrawablePaise),
-              min,
+              min: formatRupees(minPayoutPaise),
             })}
             action={{
               label: t('money.withdraw.offerRide'),
@@ -57,16 +50,9 @@ export function WithdrawPage({ navigation }: ScreenProps<'Withdraw'>): ReactElem
   );
 }
 
-function WithdrawForm({
-  withdrawablePaise,
-  min,
-}: {
-  withdrawablePaise: number;
-  min: string;
-}): ReactElement {
-  const isOnline = useIsOnline();
-  const hasUpiId = Boolean(useMe().data?.upiId);
-  const { control, amountPaise, isSending, submit } = useWithdraw(withdrawablePaise);
+function WithdrawForm({ withdrawal }: { withdrawal: Withdrawal }): ReactElement {
+  const { withdrawablePaise, control, amountPaise, canSubmit, isSending, submit } = withdrawal;
+  const min = formatRupees(withdrawal.minPayoutPaise);
 
   return (
     <Screen
@@ -80,7 +66,7 @@ function WithdrawForm({
                 ? t('money.withdraw.submit', { amount: formatRupees(amountPaise) })
                 : t('money.wallet.withdraw')
             }
-            disabled={!isOnline || !hasUpiId}
+            disabled={!canSubmit}
             loading={isSending}
             onPress={submit}
           />

@@ -73,8 +73,9 @@ function describeState({ lead, state, payerName, receiverName }: Bill, isPayer: 
   if (!isPayer)
     return t(state === 'claimed' ? 'claims.asked' : 'money.wallet.fromName', { name: payerName });
 
-  const awaitsTheirWord = state === 'with_fare' || (state === 'unpaid' && lead.method === 'cash');
-  return t(awaitsTheirWord ? 'money.wallet.awaiting' : 'money.wallet.toName', {
+  const awaitsConfirmation =
+    state === 'with_fare' || (state === 'unpaid' && lead.method === 'cash');
+  return t(awaitsConfirmation ? 'money.wallet.awaiting' : 'money.wallet.toName', {
     name: receiverName,
   });
 }

@@ -9,7 +9,7 @@ import { t } from '@/i18n';
 import { BalanceCard } from './balance-card';
 import { PendingBills } from './pending-bills';
 
-/** The balance, and everything that waits on the user. */
+/** Shows the balance, any warnings, and the bills left to pay or collect. */
 export function WalletSummary({
   wallet,
   payouts,

@@ -1,3 +1,0 @@
-import { makeStyles } from '@/theme';
-
-export const useStyles = makeStyles(() => ({ quickAmount: { flexGrow: 1 } }));
