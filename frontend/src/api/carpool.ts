@@ -10,8 +10,9 @@ import type {
 import { useInfiniteQuery, useQuery, type UseQueryResult } from '@tanstack/react-query';
 
 import { api } from './api';
+import { CARPOOL_KEYS } from './key-groups';
 import { pagedQuery, type PagedList } from './paged-query';
-import { LIVE_TRIP_POLL_MS, notPersisted, queryClient } from './query-client';
+import { LIVE_TRIP_POLL_MS, notPersisted, queryClient, refreshKeys } from './query-client';
 import { carpoolKeys } from './query-keys';
 
 /** Where a passenger is going, which may be only a part of a ride. */
@@ -101,6 +102,10 @@ export function useSeatVerdicts(
     },
     select: (page) => page.items,
   });
+}
+
+export function refreshCarpool(): Promise<void> {
+  return refreshKeys(CARPOOL_KEYS);
 }
 
 export function useBooking(id: string): UseQueryResult<Booking> {

@@ -2,8 +2,13 @@ import type { DeletionPlan, UserStats } from '@humraah/contract';
 import { useQuery, type UseQueryResult } from '@tanstack/react-query';
 
 import { api } from './api';
-import { notPersisted } from './query-client';
-import { accountKeys } from './query-keys';
+import { notPersisted, refreshKeys } from './query-client';
+import { accountKeys, placeKeys, staffKeys } from './query-keys';
+
+/** Refetches what the Profile tab and the screens under it show. */
+export function refreshProfile(): Promise<void> {
+  return refreshKeys([...Object.values(accountKeys), placeKeys.saved, staffKeys.desk]);
+}
 
 export function useStats(): UseQueryResult<UserStats> {
   return useQuery({ queryKey: accountKeys.stats, queryFn: () => api.getStats() });

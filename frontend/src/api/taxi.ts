@@ -2,7 +2,8 @@ import { isLive, type Place, type Quote, type TaxiTrip } from '@humraah/contract
 import { skipToken, useQuery, type UseQueryResult } from '@tanstack/react-query';
 
 import { api } from './api';
-import { LIVE_TRIP_POLL_MS, notPersisted, queryClient } from './query-client';
+import { TAXI_KEYS } from './key-groups';
+import { LIVE_TRIP_POLL_MS, notPersisted, queryClient, refreshKeys } from './query-client';
 import { taxiKeys } from './query-keys';
 
 const NEAREST_DRIVERS_REFRESH_MS = 15_000;
@@ -22,6 +23,10 @@ export function useTaxiTrip(id: string): UseQueryResult<TaxiTrip> {
 /** Shows a trip that the server has just returned, without waiting for a refetch. */
 export function setTaxiTrip(trip: TaxiTrip): void {
   queryClient.setQueryData([...taxiKeys.trip, trip.id], trip);
+}
+
+export function refreshTaxiTrips(): Promise<void> {
+  return refreshKeys(TAXI_KEYS);
 }
 
 export function useQuote(stops: Place[], scheduledAt: string | null): UseQueryResult<Quote> {

@@ -5,7 +5,8 @@ import { AppState } from 'react-native';
 
 import { api } from '@/api/api';
 import { isOnline } from '@/api/connection';
-import { refreshQueries } from '@/api/query-client';
+import { CARPOOL_KEYS, TAXI_KEYS, WALLET_KEYS } from '@/api/key-groups';
+import { refreshKeys } from '@/api/query-client';
 import { dropAttempt, readUnanswered } from '@/api/send-once';
 import { serverNow } from '@/clock/server-clock';
 import { showToast } from '@/components';
@@ -72,7 +73,9 @@ async function showOutcome(attempt: Attempt): Promise<boolean> {
   const action =
     tab && isElsewhere ? { label: t('notifications.open'), onPress: openTab } : undefined;
   showToast(message, { kind: hasFailed ? 'error' : 'success', action });
-  void refreshQueries();
+  void refreshKeys(
+    tab === 'Wallet' ? WALLET_KEYS : [...TAXI_KEYS, ...CARPOOL_KEYS, ...WALLET_KEYS],
+  );
   return true;
 }
 

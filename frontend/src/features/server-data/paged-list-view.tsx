@@ -3,7 +3,6 @@ import type { ReactElement, Ref } from 'react';
 import { ScrollView } from 'react-native';
 
 import { loadMore, type PagedList } from '@/api/paged-query';
-import { refreshQueries } from '@/api/query-client';
 import { t } from '@/i18n';
 import { makeStyles } from '@/theme';
 import { Button } from '@/components/button';
@@ -28,7 +27,7 @@ export function PagedListView<Item extends { id: string }>({
   ref,
 }: PagedListViewProps<Item>): ReactElement {
   const styles = useStyles();
-  const refreshControl = usePullToRefresh(refreshQueries);
+  const refreshControl = usePullToRefresh(() => list.refetch());
 
   if (!list.data?.length) {
     return (

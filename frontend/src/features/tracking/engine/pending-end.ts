@@ -1,7 +1,6 @@
 // End trip works with no signal: the tap is kept on the phone, and sent after the pings before it.
 import { api } from '@/api/api';
 import { isRefusal } from '@/api/api-error';
-import { refreshQueries } from '@/api/query-client';
 import { setTaxiTrip } from '@/api/taxi';
 import { accountStorage } from '@/store/storage';
 import type { PendingEnd } from '@/store/stored-shapes';
@@ -38,5 +37,4 @@ async function sendEnd({ tripId, at }: PendingEnd): Promise<void> {
     if (!isRefusal(error, 'not_found')) throw error;
   }
   await pendingEnd.reset();
-  void refreshQueries();
 }

@@ -11,7 +11,7 @@ import UsersRound from 'lucide-react-native/icons/users-round';
 import type { ReactElement } from 'react';
 
 import { useMe } from '@/api/me';
-import { refreshQueries } from '@/api/query-client';
+import { refreshProfile } from '@/api/profile';
 import { MenuGroup, MenuRow, Notice, Screen } from '@/components';
 import { VerificationTag } from '@/features/verification/verification-tag';
 import { WaitingScreen } from '@/features/server-data/waiting-screen';
@@ -29,7 +29,7 @@ export function ProfilePage({ navigation: { navigate } }: TabProps<'Profile'>): 
     return <WaitingScreen title={t('shell.tabs.Profile')} query={query} />;
   }
   return (
-    <Screen hero={<Identity me={me} />} onRefresh={refreshQueries}>
+    <Screen hero={<Identity me={me} />} onRefresh={refreshProfile}>
       {me.suspendedReason ? (
         <Notice
           tone="danger"

@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 
-import { refreshQueries } from '@/api/query-client';
+import { refreshProfile } from '@/api/profile';
 import { AddButton, MenuGroup, MenuRow, Screen, Text } from '@/components';
 import { PlacePicker } from '@/features/places/place-picker';
 import { SAVED_PLACE_ICONS } from '@/features/places/saved-place';
@@ -17,7 +17,7 @@ export function SavedPlacesPage(): ReactElement {
   const { others, unnamed } = screen;
 
   return (
-    <Screen title={t('profile.places.title')} onRefresh={refreshQueries}>
+    <Screen title={t('profile.places.title')} onRefresh={refreshProfile}>
       <QueryView query={screen.places}>
         {(all) => (
           <>

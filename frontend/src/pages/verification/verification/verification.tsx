@@ -1,7 +1,7 @@
 import Lock from 'lucide-react-native/icons/lock';
 import type { ReactElement } from 'react';
 
-import { refreshQueries } from '@/api/query-client';
+import { refreshProfile } from '@/api/profile';
 import { AddButton, MenuGroup, Notice, Screen } from '@/components';
 import { QueryView } from '@/features/server-data/query-view';
 import { t } from '@/i18n';
@@ -21,7 +21,7 @@ export function VerificationPage(props: ScreenProps<'Verification'>): ReactEleme
   return (
     <Screen
       title={t('verification.title')}
-      onRefresh={refreshQueries}
+      onRefresh={refreshProfile}
       footer={status === 'approved' ? <StartEarningButtons /> : nextButton}
     >
       <QueryView query={query}>

@@ -2,8 +2,7 @@ import { formatRupees } from '@humraah/contract';
 import Check from 'lucide-react-native/icons/check';
 import type { ReactElement } from 'react';
 
-import type { Journey } from '@/api/carpool';
-import { refreshQueries } from '@/api/query-client';
+import { refreshCarpool, type Journey } from '@/api/carpool';
 import {
   AnnouncedText,
   Button,
@@ -52,7 +51,7 @@ export function Completed({ booking, ride, journey }: CompletedProps): ReactElem
   return (
     <Screen
       title={t('carpool.booking.title')}
-      onRefresh={refreshQueries}
+      onRefresh={refreshCarpool}
       footer={
         <Row>
           <Button

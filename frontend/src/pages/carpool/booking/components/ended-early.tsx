@@ -7,8 +7,7 @@ import IndianRupee from 'lucide-react-native/icons/indian-rupee';
 import MapPin from 'lucide-react-native/icons/map-pin';
 import type { ReactElement } from 'react';
 
-import type { Journey } from '@/api/carpool';
-import { refreshQueries } from '@/api/query-client';
+import { refreshCarpool, type Journey } from '@/api/carpool';
 import { Button, Card, Divider, Notice, Outcome, Screen, SectionTitle } from '@/components';
 import { openRideSearch } from '@/features/carpool/open-carpool';
 import { TaxiInstead } from '@/features/carpool/taxi-instead';
@@ -47,7 +46,7 @@ export function EndedEarly({ booking, ride, journey, reason }: EndedEarlyProps):
   return (
     <Screen
       title={t('carpool.booking.title')}
-      onRefresh={refreshQueries}
+      onRefresh={refreshCarpool}
       footer={
         canPayAgain ? (
           <Button

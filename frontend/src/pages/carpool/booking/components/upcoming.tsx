@@ -6,7 +6,7 @@ import Landmark from 'lucide-react-native/icons/landmark';
 import Navigation from 'lucide-react-native/icons/navigation';
 import type { ReactElement } from 'react';
 
-import { refreshQueries } from '@/api/query-client';
+import { refreshCarpool } from '@/api/carpool';
 import { Button, Card, DetailRow, Outcome, Row, Screen, Tag, Text } from '@/components';
 import { HostCard } from '@/features/carpool/host-card';
 import { SeatsLeftTag } from '@/features/carpool/ride-tags';
@@ -30,7 +30,7 @@ export function Upcoming({ booking, ride }: BookedRide): ReactElement {
     <Screen
       title={t('carpool.booking.title')}
       actions={isConfirmed && <ShareButton tripRef={booking.id} compact variant="plain" />}
-      onRefresh={refreshQueries}
+      onRefresh={refreshCarpool}
       footer={
         <Row gap="md">
           <ChatButton tripRef={booking.id} compact />

@@ -1,7 +1,7 @@
 import CircleX from 'lucide-react-native/icons/circle-x';
 import type { ReactElement } from 'react';
 
-import { refreshQueries } from '@/api/query-client';
+import { refreshCarpool } from '@/api/carpool';
 import { Card, Outcome, Screen } from '@/components';
 import { hasSeats } from '@/features/hosting/bookings';
 import { RatingCard, ReportsSection } from '@/features/trips';
@@ -22,7 +22,7 @@ export function Cancelled({ ride, bookings }: RideWithBookings): ReactElement {
   return (
     <Screen
       title={t('hosting.ride.title')}
-      onRefresh={refreshQueries}
+      onRefresh={refreshCarpool}
       footer={<OfferAgainButton rideId={ride.id} variant="tonal" />}
     >
       <Outcome

@@ -2,7 +2,7 @@ import { formatRupees } from '@humraah/contract';
 import Check from 'lucide-react-native/icons/check';
 import type { ReactElement } from 'react';
 
-import { refreshQueries } from '@/api/query-client';
+import { refreshCarpool } from '@/api/carpool';
 import { AnnouncedText, DetailRow, IconTile, Outcome, Screen, Text, Ticket } from '@/components';
 import { hasSeats, sumPaid, sumToCollect } from '@/features/hosting/bookings';
 import { RatingCard, ReportsSection } from '@/features/trips';
@@ -22,7 +22,7 @@ export function Completed({ ride, bookings }: RideWithBookings): ReactElement {
   return (
     <Screen
       title={t('hosting.ride.title')}
-      onRefresh={refreshQueries}
+      onRefresh={refreshCarpool}
       footer={<OfferAgainButton rideId={ride.id} variant="tonal" />}
     >
       <OpenPayments bookings={bookings} />

@@ -4,7 +4,7 @@ import Pencil from 'lucide-react-native/icons/pencil';
 import { useState, type ReactElement } from 'react';
 
 import { useRules } from '@/api/config';
-import { refreshQueries } from '@/api/query-client';
+import { refreshCarpool } from '@/api/carpool';
 import { Button, Card, IconButton, Notice, Screen, SectionTitle } from '@/components';
 import { BookingRequest } from '@/features/hosting/booking-request';
 import { awaitsAnswer } from '@/features/hosting/bookings';
@@ -31,7 +31,7 @@ export function Upcoming({ ride, bookings }: RideWithBookings): ReactElement {
   return (
     <Screen
       title={t('hosting.ride.title')}
-      onRefresh={refreshQueries}
+      onRefresh={refreshCarpool}
       actions={
         <IconButton
           icon={Pencil}

@@ -3,7 +3,7 @@ import UserRoundX from 'lucide-react-native/icons/user-round-x';
 import { useState, type ReactElement } from 'react';
 
 import { useChat } from '@/api/chat';
-import { refreshQueries } from '@/api/query-client';
+import { refreshTaxiTrips } from '@/api/taxi';
 import { useRating } from '@/api/trips';
 import { Card, DetailRow, Notice, Screen } from '@/components';
 import { PaymentPanel } from '@/features/money';
@@ -35,7 +35,7 @@ export function TaxiDetail({ trip, role }: TaxiDetailProps): ReactElement {
   return (
     <Screen
       title={t('trips.detail.title')}
-      onRefresh={refreshQueries}
+      onRefresh={refreshTaxiTrips}
       actions={isScheduled && <ShareButton tripRef={trip.id} variant="plain" compact />}
       footer={role === 'rider' && <RiderActions trip={trip} />}
     >
