@@ -7,8 +7,8 @@ import { describeFailure } from '@/api/describe-failure';
 import { device } from '@/device/current';
 import { t } from '@/i18n';
 import { EmptyState } from '@/components/empty-state';
-import { ErrorState } from '@/components/error-state';
 import { SkeletonList } from '@/components/skeleton';
+import { ErrorState } from './error-state';
 
 interface QueryViewProps<Data> {
   query: {

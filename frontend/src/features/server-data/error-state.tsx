@@ -1,7 +1,7 @@
 import CloudAlert from 'lucide-react-native/icons/cloud-alert';
 import type { ReactElement } from 'react';
 import { t } from '@/i18n';
-import { EmptyState } from './empty-state';
+import { EmptyState } from '@/components/empty-state';
 
 interface ErrorStateProps {
   title?: string;
