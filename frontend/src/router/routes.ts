@@ -52,9 +52,10 @@ export type StackParams = {
   Withdraw: undefined;
 
   Verification: undefined;
-  SendDocument: { docType: DocType; vehicleId?: string };
+  /** With `resumesPhoto`, the screen starts with the photo taken while the app was killed. */
+  SendDocument: { docType: DocType; vehicleId?: string; resumesPhoto?: boolean };
   VehicleForm: { vehicleId?: string } | undefined;
-  EditProfile: undefined;
+  EditProfile: { resumesPhoto?: boolean } | undefined;
   SavedPlaces: undefined;
   Help: undefined;
   DeleteAccount: undefined;

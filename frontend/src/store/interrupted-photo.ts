@@ -1,7 +1,5 @@
-import { create } from 'zustand';
-
 import { device } from '@/device/current';
-import type { PhotoResult, PhotoSource, PickedPhoto } from '@/device/device';
+import type { PhotoResult, PhotoSource } from '@/device/device';
 import { accountStorage } from './storage';
 import type { PhotoPurpose } from './stored-shapes';
 
@@ -9,9 +7,6 @@ import type { PhotoPurpose } from './stored-shapes';
 // so that the next launch can carry on with it.
 
 export type { PhotoPurpose };
-
-/** Holds a recovered photo until its screen has opened. */
-export const useRecoveredPhoto = create<{ photo: PickedPhoto | null }>(() => ({ photo: null }));
 
 export async function pickPhotoFor(
   purpose: PhotoPurpose,
@@ -23,13 +18,11 @@ export async function pickPhotoFor(
   return result;
 }
 
-/** Gives what the photo was for, if one was taken while the app was dead. */
-export async function recoverPhoto(): Promise<PhotoPurpose | null> {
-  const stored = await accountStorage.get('photo-purpose');
-  if (!stored) return null;
+/** Returns what the photo was for if the app was killed while picking it, and forgets that. */
+export async function takePhotoPurpose(): Promise<PhotoPurpose | null> {
+  const purpose = await accountStorage.get('photo-purpose');
+  if (!purpose) return null;
 
   await accountStorage.set('photo-purpose', null);
-  const photo = await device().photos.takePending();
-  useRecoveredPhoto.setState({ photo });
-  return photo && stored;
+  return purpose;
 }

@@ -1,7 +1,7 @@
 import { useEffect } from 'react';
 
 import { navigationRef } from '@/router/navigation-ref';
-import { recoverPhoto } from '@/store/interrupted-photo';
+import { takePhotoPurpose } from '@/store/interrupted-photo';
 
 /**
  * Reopens the screen that asked for a photo if Android killed the app while the camera was open.
@@ -12,9 +12,10 @@ export function ResumePhoto(): null {
 }
 
 async function resume(): Promise<void> {
-  const purpose = await recoverPhoto();
+  const purpose = await takePhotoPurpose();
   if (!purpose || !navigationRef.isReady()) return;
-  if (purpose.subject === 'portrait') return navigationRef.navigate('EditProfile');
+  if (purpose.subject === 'portrait')
+    return navigationRef.navigate('EditProfile', { resumesPhoto: true });
   navigationRef.navigate('Verification');
-  navigationRef.navigate('SendDocument', purpose.document);
+  navigationRef.navigate('SendDocument', { ...purpose.document, resumesPhoto: true });
 }

@@ -1,8 +1,9 @@
 import type { CallOptions } from '@humraah/contract';
 import { useEffect, useState } from 'react';
 
+import { device } from '@/device/current';
 import type { PhotoResult, PhotoSource, PickedPhoto } from '@/device/device';
-import { pickPhotoFor, useRecoveredPhoto, type PhotoPurpose } from '@/store/interrupted-photo';
+import { pickPhotoFor, type PhotoPurpose } from '@/store/interrupted-photo';
 
 export type PhotoProblem = Exclude<PhotoResult['status'], 'picked' | 'cancelled'>;
 
@@ -18,11 +19,14 @@ export interface PhotoDraft {
 }
 
 /** Holds a photo from when it is picked until it is uploaded. */
-export function usePhotoDraft(purpose: PhotoPurpose): PhotoDraft {
-  const [photo, setPhoto] = useState(useRecoveredPhoto((recovered) => recovered.photo));
+export function usePhotoDraft(purpose: PhotoPurpose, resumesPhoto = false): PhotoDraft {
+  const [photo, setPhoto] = useState<PickedPhoto | null>(null);
   const [problem, setProblem] = useState<PhotoProblem | null>(null);
   const [progress, setProgress] = useState(0);
-  useEffect(() => useRecoveredPhoto.setState({ photo: null }), []);
+
+  useEffect(() => {
+    if (resumesPhoto) void device().photos.takePending().then(setPhoto);
+  }, [resumesPhoto]);
 
   async function pick(source: PhotoSource): Promise<void> {
     setProblem(null);

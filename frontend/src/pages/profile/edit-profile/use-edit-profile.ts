@@ -1,6 +1,6 @@
 import { zodResolver } from '@hookform/resolvers/zod';
 import { nameSchema, type User } from '@humraah/contract';
-import { useNavigation } from '@react-navigation/native';
+import { useNavigation, useRoute } from '@react-navigation/native';
 import type { ImageSource } from 'expo-image';
 import { useEffect, useState } from 'react';
 import { useForm, type Control } from 'react-hook-form';
@@ -12,6 +12,7 @@ import { useAction } from '@/api/use-action';
 import { showToast } from '@/components';
 import { usePhotoDraft, type PhotoDraft } from '@/features/photos/use-photo-draft';
 import { t } from '@/i18n';
+import type { ScreenProps } from '@/router/routes';
 
 const formSchema = z.object({ name: nameSchema });
 
@@ -28,7 +29,8 @@ interface ProfileForm {
 
 export function useEditProfile(me: User): ProfileForm {
   const navigation = useNavigation();
-  const draft = usePhotoDraft({ subject: 'portrait' });
+  const { params } = useRoute<ScreenProps<'EditProfile'>['route']>();
+  const draft = usePhotoDraft({ subject: 'portrait' }, params?.resumesPhoto);
   const [keepsOldPhoto, setKeepsOldPhoto] = useState(true);
   const { control, handleSubmit, formState } = useForm({
     resolver: zodResolver(formSchema),
