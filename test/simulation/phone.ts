@@ -3,7 +3,7 @@ import { EventEmitter, once } from 'node:events';
 import { setTimeout as pause } from 'node:timers/promises';
 import { createApi, type CallOptions } from '@humraah/contract';
 import type { DevUserInput } from '@humraah/dev-server/client/dev-user';
-import { Refused, send } from '@humraah/dev-server/client/http';
+import { checkReply, Refused, send } from '@humraah/dev-server/client/http';
 import { actAs, createPerson, type Person } from '@humraah/dev-server/client/person';
 import { TEST_CARDS } from '../fakes/card-tokenizer';
 import type { City } from './city';
@@ -56,9 +56,11 @@ export async function openPhone(
   const emit: Person['emit'] = (name, event) =>
     insist(() => connect().then(() => person.emit(name, event)));
 
-  const api = createApi((request) => {
+  const api = createApi(async (request, endpoint) => {
     const headers = { ...request.headers, Authorization: `Bearer ${person.token}` };
-    return insist(() => send(anyServer(), { ...request, headers }));
+    const reply = await insist(() => send(anyServer(), { ...request, headers }));
+    checkReply(endpoint, reply);
+    return reply;
   });
 
   // Those who drive seldom pay, so one card each keeps signing up quick.

@@ -1,5 +1,13 @@
-import { createApi, type Api, type RefusalCode, type RefusalReply } from '@humraah/contract';
+import assert from 'node:assert';
+import {
+  createApi,
+  type Api,
+  type Endpoint,
+  type RefusalCode,
+  type RefusalReply,
+} from '@humraah/contract';
 import axios, { type AxiosRequestConfig } from 'axios';
+import { z } from 'zod';
 
 /** A refusal from the server, as a client sees it. A refused socket event has no HTTP status. */
 export class Refused extends Error {
@@ -26,9 +34,24 @@ export async function send<Reply>(serverUrl: string, request: AxiosRequestConfig
 
 export function apiAt(serverUrl: string, token?: string): Api {
   const signedIn = token ? { Authorization: `Bearer ${token}` } : {};
-  return createApi((request) =>
-    send(serverUrl, { ...request, headers: { ...request.headers, ...signedIn } }),
-  );
+  return createApi(async (request, endpoint) => {
+    const headers = { ...request.headers, ...signedIn };
+    const reply = await send(serverUrl, { ...request, headers });
+    checkReply(endpoint, reply);
+    return reply;
+  });
+}
+
+/** Throws unless the reply is exactly what the contract promises. */
+export function checkReply({ method, path, reply: schema }: Endpoint, reply: unknown): void {
+  const { data, error } = schema.safeParse(reply);
+  if (error) {
+    throw new Error(
+      `The reply to ${method} ${path} breaks the contract:\n${z.prettifyError(error)}`,
+    );
+  }
+  // Parsing drops the fields that the contract does not declare, so a leaked field shows here.
+  assert.deepEqual(reply, data);
 }
 
 /**

@@ -62,11 +62,11 @@ describe('someone signed out', () => {
   });
 
   it.each(callsFor('own', 'theirs', 'staff'))('is refused %s', async (name) => {
-    await expect(call(signedOut, name)).rejects.toMatchObject({ status: 401 });
+    await expect(call(signedOut, name)).rejects.toMatchObject({ status: 401, code: 'signed_out' });
   });
 
   it('is refused a photo', async () => {
-    expect((await fetchPhoto({ token: '' }, world.document.imageUrl)).status).toBe(401);
+    expect((await fetchPhoto({ token: '' }, world.document.imageUrl)).body.code).toBe('signed_out');
   });
 
   it('gets no socket to send any event on', async () => {
@@ -94,7 +94,7 @@ describe('a stranger who is not staff', () => {
   });
 
   it('does not find a document’s photo', async () => {
-    expect((await fetchPhoto(await aUser(), world.document.imageUrl)).status).toBe(404);
+    expect((await fetchPhoto(await aUser(), world.document.imageUrl)).body.code).toBe('not_found');
   });
 
   it.each(eventNames)('is refused the event %s', async (name) => {

@@ -96,7 +96,10 @@ describe('entering the code', () => {
   it('says how many tries are left after a wrong code', async () => {
     const code = anotherCodeThan(await aCodeFor(PHONE));
 
-    await expect(signedOut.verifyCode({ phone: PHONE, code })).rejects.toThrow('Tries left: 4');
+    await expect(signedOut.verifyCode({ phone: PHONE, code })).rejects.toMatchObject({
+      code: 'wrong_code',
+      message: expect.stringContaining('Tries left: 4'),
+    });
   });
 
   it('refuses the right code after five wrong ones, however the number was spelled', async () => {

@@ -12,6 +12,7 @@ import {
   clock,
   expectMoneyToAddUp,
   inMinutes,
+  refusalCodesOf,
   resetServer,
 } from '../harness';
 
@@ -49,7 +50,7 @@ describe('instant booking', () => {
 
     const outcomes = await Promise.allSettled(crowd.map((passenger) => bookSeats(passenger, ride)));
 
-    expect(outcomes.filter(({ status }) => status === 'fulfilled')).toHaveLength(1);
+    expect(refusalCodesOf(outcomes)).toEqual(Array(crowd.length - 1).fill('not_enough_seats'));
   });
 
   it('books once when sent twice with one key', async () => {
@@ -86,9 +87,10 @@ describe('who may book', () => {
   });
 
   it('refuses a total other than the one that the passenger saw', async () => {
-    await expect(aBookedSeat({ expectedAmountPaise: 25_000 })).rejects.toThrow(
-      'The total is now ₹300',
-    );
+    await expect(aBookedSeat({ expectedAmountPaise: 25_000 })).rejects.toMatchObject({
+      code: 'price_changed',
+      message: expect.stringContaining('The total is now ₹300'),
+    });
   });
 
   it('refuses a passenger with no verified ID when the host asks for one', async () => {

@@ -142,7 +142,10 @@ describe('repeats and returns', () => {
 
     await expect(
       offerRide(host, { departAt: inMinutes(180), repeat: { weekdays: [2], weeks: 4 } }),
-    ).rejects.toThrow('16 March');
+    ).rejects.toMatchObject({
+      code: 'ride_overlaps',
+      message: expect.stringContaining('16 March'),
+    });
   });
 
   it('publishes nothing when one repeat would overlap', async () => {

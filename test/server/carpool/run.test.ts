@@ -55,7 +55,10 @@ describe('starting', () => {
   it('hides the ride from those who did not book', async () => {
     const { ride } = await aStartedRide();
 
-    await expect((await aUser()).getRide({ id: ride.id })).rejects.toMatchObject({ status: 404 });
+    await expect((await aUser()).getRide({ id: ride.id })).rejects.toMatchObject({
+      status: 404,
+      code: 'ride_gone',
+    });
   });
 });
 

@@ -3,6 +3,7 @@ export * from './carpool';
 export * from './money';
 export * from './other-server';
 export * from './people';
+export * from './refusals';
 export * from './server';
 export * from './taxi';
 export * from './verification';

@@ -119,6 +119,7 @@ describe('the service area', () => {
 
   it('names a stop with no label by its position', async () => {
     await expect(roadMap.route([{ lat: 14, lon: 70 }, airport], night)).rejects.toMatchObject({
+      code: 'outside_service_area',
       values: { stop: '14.0000, 70.0000' },
     });
   });

@@ -63,5 +63,8 @@ it('does not remove someone else’s card', async () => {
   const { id } = await aCard(await aUser());
   const stranger = await aUser();
 
-  await expect(stranger.removeCard({ id })).rejects.toMatchObject({ status: 404 });
+  await expect(stranger.removeCard({ id })).rejects.toMatchObject({
+    status: 404,
+    code: 'not_found',
+  });
 });

@@ -90,7 +90,10 @@ describe('a claim', () => {
   it('cannot be accepted by its payee', async () => {
     const { payee, id } = await aClaimOf150();
 
-    await expect(payee.acceptClaim({ id })).rejects.toMatchObject({ status: 404 });
+    await expect(payee.acceptClaim({ id })).rejects.toMatchObject({
+      status: 404,
+      code: 'not_found',
+    });
   });
 
   it('takes no objection once it is a due', async () => {
@@ -125,7 +128,10 @@ describe('a payee’s word that money did not come', () => {
     const { payer, payee, payment } = await aFare({ by: 'upi' });
     await payee.markNotReceived({ id: payment.id });
 
-    await expect(payer.markReceived({ id: payment.id })).rejects.toMatchObject({ status: 403 });
+    await expect(payer.markReceived({ id: payment.id })).rejects.toMatchObject({
+      status: 403,
+      code: 'only_payee_confirms',
+    });
   });
 
   it('is taken back when the payee finds the money', async () => {
@@ -142,13 +148,19 @@ describe('a payee’s word that money did not come', () => {
     await payer.markReceived({ id: payment.id });
     await payee.markReceived({ id: payment.id });
 
-    await expect(payee.markNotReceived({ id: payment.id })).rejects.toMatchObject({ status: 409 });
+    await expect(payee.markNotReceived({ id: payment.id })).rejects.toMatchObject({
+      status: 409,
+      code: 'not_received_not_possible',
+    });
   });
 
   it('is refused for a fare that a card paid', async () => {
     const { payee, payment } = await aFare({ by: 'tok_succeeds' });
 
-    await expect(payee.markNotReceived({ id: payment.id })).rejects.toMatchObject({ status: 409 });
+    await expect(payee.markNotReceived({ id: payment.id })).rejects.toMatchObject({
+      status: 409,
+      code: 'not_received_not_possible',
+    });
   });
 
   it('is refused after seven days', async () => {

@@ -38,9 +38,10 @@ it('charges a card once when Pay now is sent five times at once', async () => {
 it('refuses Pay now from a wallet that is short', async () => {
   const { payer, payment } = await aFare({ balancePaise: 8000 });
 
-  await expect(payer.payNow({ id: payment.id, paymentMethod: 'wallet' })).rejects.toThrow(
-    '₹70 short',
-  );
+  await expect(payer.payNow({ id: payment.id, paymentMethod: 'wallet' })).rejects.toMatchObject({
+    code: 'wallet_short',
+    message: expect.stringContaining('₹70 short'),
+  });
 });
 
 it('does not switch method while a card charge is unresolved', async () => {
@@ -134,6 +135,7 @@ it.each(['getPayment', 'payNow', 'markReceived'] as const)(
 
     await expect(stranger[call]({ id: payment.id, paymentMethod: 'cash' })).rejects.toMatchObject({
       status: 404,
+      code: 'not_found',
     });
   },
 );

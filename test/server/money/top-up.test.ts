@@ -6,6 +6,7 @@ import {
   clock,
   db,
   expectMoneyToAddUp,
+  refusalCodesOf,
   resetServer,
   server,
   topUp,
@@ -36,7 +37,10 @@ it('adds ₹500 to an empty wallet as one transaction', async () => {
 it.each([4999, 1_000_001])('refuses a top-up of %i paise', async (amountPaise) => {
   const { add } = await aCardHolder();
 
-  await expect(add(amountPaise)).rejects.toThrow('Add between ₹50 and ₹10,000 at a time.');
+  await expect(add(amountPaise)).rejects.toMatchObject({
+    code: 'top_up_out_of_range',
+    message: expect.stringContaining('Add between ₹50 and ₹10,000 at a time.'),
+  });
 });
 
 it.each([5000, 1_000_000])('takes a top-up of %i paise', async (amountPaise) => {
@@ -77,7 +81,7 @@ it('refuses one of two top-ups that together pass the cap, before charging it', 
 
   const results = await Promise.allSettled([add(1_000_000), add(1_000_000)]);
 
-  expect(results.map(({ status }) => status).sort()).toEqual(['fulfilled', 'rejected']);
+  expect(refusalCodesOf(results)).toEqual(['wallet_cap_reached']);
   expect(await server.cards.sumTakenPaise()).toBe(1_500_000);
 });
 
@@ -86,7 +90,10 @@ it('counts a top-up that waits at the bank against the cap', async () => {
   await topUp(user, 500_000);
   await add(1_000_000);
 
-  await expect(add(600_000)).rejects.toThrow('There is room for ₹5,000 more.');
+  await expect(add(600_000)).rejects.toMatchObject({
+    code: 'wallet_cap_reached',
+    message: expect.stringContaining('There is room for ₹5,000 more.'),
+  });
 });
 
 it('leaves a top-up pending when the processor’s answer is lost', async () => {

@@ -113,9 +113,10 @@ it('does not withdraw top-ups', async () => {
   const driver = await anEarner(15_000);
   await topUp(driver, 50_000);
 
-  await expect(driver.withdraw({ amountPaise: 15_100 })).rejects.toThrow(
-    'You can withdraw up to ₹150.',
-  );
+  await expect(driver.withdraw({ amountPaise: 15_100 })).rejects.toMatchObject({
+    code: 'over_withdrawable',
+    message: expect.stringContaining('You can withdraw up to ₹150.'),
+  });
 });
 
 it('spends top-ups before earnings', async () => {

@@ -87,5 +87,8 @@ it.each(['', '  ', '%', '_', '\\', "':* & !(", '🚕', 'zzqx', 'zq xj '.repeat(3
 );
 
 it('refuses a search from someone signed out', async () => {
-  await expect(signedOut.searchPlaces({ q: 'kora' })).rejects.toMatchObject({ status: 401 });
+  await expect(signedOut.searchPlaces({ q: 'kora' })).rejects.toMatchObject({
+    status: 401,
+    code: 'signed_out',
+  });
 });

@@ -225,7 +225,10 @@ describe('a host with a paid booking tomorrow deletes the account', () => {
   });
 
   it('stops the old token', async () => {
-    await expect((await afterTheHostLeft()).host.getMe()).rejects.toMatchObject({ status: 401 });
+    await expect((await afterTheHostLeft()).host.getMe()).rejects.toMatchObject({
+      status: 401,
+      code: 'signed_out',
+    });
   });
 
   it('closes the old socket', async () => {

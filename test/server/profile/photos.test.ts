@@ -79,7 +79,7 @@ describe('a profile photo', () => {
 
     await user.setPhoto({}, asUpload());
 
-    expect((await fetchPhoto(user, photoUrl)).status).toBe(404);
+    expect((await fetchPhoto(user, photoUrl)).body.code).toBe('not_found');
   });
 
   it('can be removed', async () => {
@@ -106,6 +106,6 @@ describe('a document’s photo', () => {
 
     await (await aVerifier()).suspendUser({ id: verifier.id, reason: 'Left the company' });
 
-    expect((await fetchPhoto(verifier, imageUrl)).status).toBe(404);
+    expect((await fetchPhoto(verifier, imageUrl)).body.code).toBe('not_found');
   });
 });

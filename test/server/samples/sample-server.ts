@@ -14,7 +14,11 @@ const START = new Date('2027-03-14T23:40:00+05:30');
 /** A dev server with its samples, for the tests of one file. */
 export async function startSampleServer(database = 'samples') {
   const server = await startDevServer({
-    env: { PORT: '0', DATABASE_URL: databaseUrl(`${process.env.TEST_DATABASE_PREFIX}${database}`) },
+    env: {
+      PORT: '0',
+      DATABASE_POOL_SIZE: '4',
+      DATABASE_URL: databaseUrl(`${process.env.TEST_DATABASE_PREFIX}${database}`),
+    },
     clock: createDevClock({ now: () => START }),
     hasSamples: true,
   });

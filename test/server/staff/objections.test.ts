@@ -138,6 +138,9 @@ describe('a host who is asked to repay UPI', () => {
   it('cannot say so of money that they marked received', async () => {
     const { host, repayment } = await aRepayment('host');
 
-    await expect(host.markNotReceived({ id: repayment.id })).rejects.toMatchObject({ status: 403 });
+    await expect(host.markNotReceived({ id: repayment.id })).rejects.toMatchObject({
+      status: 403,
+      code: 'only_payee_confirms',
+    });
   });
 });

@@ -67,7 +67,10 @@ describe('a report', () => {
 
     const { id } = await report(rider, trip.id);
 
-    await expect(driver.getReportCase({ id })).rejects.toMatchObject({ status: 404 });
+    await expect(driver.getReportCase({ id })).rejects.toMatchObject({
+      status: 404,
+      code: 'not_found',
+    });
   });
 
   it('has its answer sent to the reporter', async () => {
@@ -117,7 +120,7 @@ describe('a refund', () => {
 
     await expect(
       verifier.refundReportedPayment({ id, paymentId: booking.payments[0]!.id }),
-    ).rejects.toMatchObject({ status: 404 });
+    ).rejects.toMatchObject({ status: 404, code: 'not_found' });
   });
 });
 

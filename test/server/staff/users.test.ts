@@ -59,7 +59,10 @@ describe('a suspension', () => {
 
     await suspend(rider);
 
-    await expect(bookTaxi(rider)).rejects.toThrow(reason);
+    await expect(bookTaxi(rider)).rejects.toMatchObject({
+      code: 'account_suspended',
+      message: expect.stringContaining(reason),
+    });
   });
 
   it('takes a driver offline', async () => {

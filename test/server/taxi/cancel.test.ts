@@ -188,6 +188,9 @@ describe('a driver who cancels', () => {
 
     await driver.cancelTaxiTrip({ id: trip.id });
 
-    await expect(driver.getTaxiTrip({ id: trip.id })).rejects.toMatchObject({ status: 404 });
+    await expect(driver.getTaxiTrip({ id: trip.id })).rejects.toMatchObject({
+      status: 404,
+      code: 'not_found',
+    });
   });
 });

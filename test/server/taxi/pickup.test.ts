@@ -72,7 +72,10 @@ it('says how many tries are left', async () => {
 
   const guessing = driver.startTaxiTrip({ id: trip.id, pin: wrongPinFor(trip) });
 
-  await expect(guessing).rejects.toThrow('That PIN is not right. Tries left: 4.');
+  await expect(guessing).rejects.toMatchObject({
+    code: 'wrong_pin',
+    message: expect.stringContaining('That PIN is not right. Tries left: 4.'),
+  });
 });
 
 it('takes the right PIN after four misses', async () => {

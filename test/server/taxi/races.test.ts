@@ -77,7 +77,7 @@ async function aTripWhoseEndFailed() {
   const ending = started.driver
     .endTaxiTrip({ id: started.trip.id })
     .finally(() => db.run('ALTER TABLE notifications DROP CONSTRAINT broken'));
-  await expect(ending).rejects.toMatchObject({ status: 500 });
+  await expect(ending).rejects.toMatchObject({ status: 500, code: 'server_error' });
   return started;
 }
 

@@ -74,7 +74,10 @@ describe('a ping', () => {
 
     const sending = driver.emit('ping', aPing(trip, { lat: 200, lon: 77 }));
 
-    await expect(sending).rejects.toThrow('lat');
+    await expect(sending).rejects.toMatchObject({
+      code: 'invalid_input',
+      message: expect.stringContaining('lat'),
+    });
   });
 
   it('is acknowledged, and not kept, once its carpool ride has ended', async () => {

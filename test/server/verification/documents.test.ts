@@ -53,7 +53,10 @@ describe('sending a document', () => {
   });
 
   it('needs a vehicle for an RC', async () => {
-    await expect(sendDocument(await aUser(), 'vehicle_rc')).rejects.toMatchObject({ status: 400 });
+    await expect(sendDocument(await aUser(), 'vehicle_rc')).rejects.toMatchObject({
+      status: 400,
+      code: 'invalid_input',
+    });
   });
 });
 

@@ -53,7 +53,10 @@ it('refuses the approval of a verifier who saw the old name', async () => {
 
   await user.updateMe(newName);
 
-  await expect((await aVerifier()).approveDocument({ id })).rejects.toMatchObject({ status: 404 });
+  await expect((await aVerifier()).approveDocument({ id })).rejects.toMatchObject({
+    status: 404,
+    code: 'not_found',
+  });
 });
 
 it('lets nobody start driving on a licence that was approved under another name', async () => {

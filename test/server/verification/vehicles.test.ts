@@ -99,6 +99,7 @@ describe('changing a vehicle', () => {
 
     await expect((await aVerifier()).approveDocument({ id })).rejects.toMatchObject({
       status: 404,
+      code: 'not_found',
     });
   });
 

@@ -7,18 +7,15 @@ beforeEach(resetServer);
 
 describe.each(Object.keys(clientEvents) as ClientEventName[])('%s', (name) => {
   it.each([
-    ['nothing', []],
-    ['null', [null]],
-    ['text', ['\0']],
-    ['bytes', [Buffer.from([0, 0xff])]],
-    ['many things', [1, [], {}]],
-  ])('is refused when it carries %s', async (_, payload) => {
+    ['nothing', 'unreadable_request', []],
+    ['null', 'unreadable_request', [null]],
+    ['text', 'unreadable_request', ['\0']],
+    ['bytes', 'invalid_input', [Buffer.from([0, 0xff])]],
+    ['many things', 'unreadable_request', [1, [], {}]],
+  ])('carrying %s is refused with %s', async (_, code, payload) => {
     const { socket } = await aUser();
 
-    expect(await socket.emitWithAck(name, ...payload)).toMatchObject({
-      ok: false,
-      code: expect.stringMatching(/^(unreadable_request|invalid_input)$/),
-    });
+    expect(await socket.emitWithAck(name, ...payload)).toMatchObject({ ok: false, code });
   });
 });
 

@@ -1,3 +1,4 @@
+import type { Language } from '@humraah/contract';
 import Languages from 'lucide-react-native/icons/languages';
 import type { ReactElement } from 'react';
 
@@ -5,9 +6,11 @@ import { Icon, Mark, Row, Text, Touchable } from '@/components';
 import { chooseLanguage, t, useLanguage } from '@/i18n';
 import { useStyles } from '../phone.style';
 
+const OTHER_LANGUAGE: Record<Language, Language> = { en: 'hi', hi: 'en' };
+
 export function BrandRow(): ReactElement {
   const styles = useStyles();
-  const otherLanguage = useLanguage() === 'en' ? 'hi' : 'en';
+  const otherLanguage = OTHER_LANGUAGE[useLanguage()];
   return (
     <Row justify="space-between">
       <Mark tile />
