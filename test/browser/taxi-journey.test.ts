@@ -2,7 +2,7 @@ import { afterAll, beforeAll, expect, it, vi } from 'vitest';
 
 import { startDevServerProcess } from '../dev-server-process';
 import { openPhone } from './harness';
-import { planAirportTrip, signUp, skipFromMenu } from './harness/newcomer';
+import { planAirportTrip, signUp, skipFromMenu } from './harness/new-user';
 
 let server: Awaited<ReturnType<typeof startDevServerProcess>>;
 

@@ -5,10 +5,10 @@ import { parseArgs } from 'node:util';
 
 import type { Browser } from 'playwright-core';
 
-import { SCREENSHOTS_DIR } from '../browser/harness/camera';
+import { SCREENSHOTS_DIR } from '../browser/harness/screenshot';
 import { launchChromium } from '../browser/harness/chromium';
 import { launchPhone, type PhoneOptions } from '../browser/harness/phone';
-import { setUpStage } from '../browser/harness/stage';
+import { setUpStage } from '../browser/harness/preview';
 import { drawContactSheets } from './contact-sheets';
 import type { OpenPhone, Phone, Scenes } from './scene';
 

@@ -1,1 +1,1 @@
-export { setUpStage as default } from './stage';
+export { setUpStage as default } from './preview';

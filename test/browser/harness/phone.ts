@@ -8,9 +8,9 @@ import {
 import type { PermissionStatus } from '@humraah/frontend/src/device/device';
 import type { Browser, Page } from 'playwright-core';
 
-import { aimCamera, SCREENSHOTS_DIR } from './camera';
-import { gatherComplaints } from './complaints';
-import { fingersOn } from './fingers';
+import { aimCamera, SCREENSHOTS_DIR } from './screenshot';
+import { gatherComplaints } from './console-problems';
+import { fingersOn } from './page-actions';
 import { advanceServerClock, samplePerson } from './server';
 
 const ACTION_TIMEOUT_MS = 20_000;
