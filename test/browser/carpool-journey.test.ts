@@ -2,14 +2,16 @@ import { addIstDays, istDate, istMoment, type CarpoolRide, type LatLon } from '@
 import type { Person } from '@humraah/dev-server/client/person';
 import { addMinutes } from 'date-fns/addMinutes';
 import { differenceInSeconds } from 'date-fns/differenceInSeconds';
-import { assert, expect, it } from 'vitest';
+import { assert, beforeAll, expect, it } from 'vitest';
 
 import { koramangala, whitefield } from '../places';
 import { aCard, topUp } from '../steps/money';
-import { aNewPerson, openPhone } from './harness';
+import { aNewPerson, openPhone, startServer } from './harness';
 import { choosePlace, pointOnRide } from './harness/hosting';
 import type { Phone } from './harness/phone';
 import { advanceServerClock, readServerTime } from './harness/server';
+
+beforeAll(() => startServer());
 
 /** So that the ride is today's, whenever the test runs. */
 async function skipToMorning() {

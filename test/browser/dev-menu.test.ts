@@ -1,8 +1,10 @@
 import { randomInt } from 'node:crypto';
 
-import { expect, it } from 'vitest';
+import { beforeAll, expect, it } from 'vitest';
 
-import { aNewPerson, openPhone, readServerTime } from './harness';
+import { aNewPerson, openPhone, readServerTime, startServer } from './harness';
+
+beforeAll(() => startServer());
 
 it('shows the sign-in code as a banner', async () => {
   const { page, t, type, tap, text } = await openPhone({ devMenu: true });

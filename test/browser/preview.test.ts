@@ -1,6 +1,8 @@
-import { expect, it } from 'vitest';
+import { beforeAll, expect, it } from 'vitest';
 
-import { aNewPerson, openPhone } from './harness';
+import { aNewPerson, openPhone, startServer } from './harness';
+
+beforeAll(() => startServer());
 
 it('stays signed in after a relaunch', async () => {
   const { t, relaunch, control } = await openPhone({ signedInAs: await aNewPerson() });

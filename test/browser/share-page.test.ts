@@ -1,10 +1,12 @@
-import { expect, it, onTestFinished } from 'vitest';
+import { beforeAll, expect, it, onTestFinished } from 'vitest';
 
 import { indiranagar, whitefield } from '../places';
 import { acceptTrip, bookTaxi, goOnline } from '../steps/taxi';
-import { aNewPerson } from './harness';
+import { aNewPerson, startServer } from './harness';
 import { launchChromium } from './harness/chromium';
 import { findSharePage } from './harness/server';
+
+beforeAll(() => startServer());
 
 /** A visitor who has not signed in, on the link of a taxi that has a driver. */
 async function aVisitor({ driverName = 'Ravi Kumar' } = {}) {

@@ -1,21 +1,9 @@
-import { afterAll, beforeAll, expect, it, vi } from 'vitest';
+import { beforeAll, expect, it } from 'vitest';
 
-import { startDevServerProcess } from '../dev-server-process';
-import { openPhone } from './harness';
+import { openPhone, startServer } from './harness';
 import { planAirportTrip, signUp, skipFromMenu } from './harness/new-user';
 
-let server: Awaited<ReturnType<typeof startDevServerProcess>>;
-
-// A server of its own, because simulated drivers would take the other journeys' trips.
-beforeAll(async () => {
-  server = await startDevServerProcess({ env: { SAMPLES: 'on' } });
-  vi.stubEnv('API_URL', server.url);
-}, 120_000);
-
-afterAll(async () => {
-  vi.unstubAllEnvs();
-  await server.stop();
-});
+beforeAll(() => startServer({ SAMPLES: 'on' }));
 
 it('takes a new user from sign-in, by two stops, to the airport and a paid receipt', async () => {
   const phone = await openPhone({ devMenu: true });

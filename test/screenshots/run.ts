@@ -8,7 +8,7 @@ import type { Browser } from 'playwright-core';
 import { SCREENSHOTS_DIR } from '../browser/harness/screenshot';
 import { launchChromium } from '../browser/harness/chromium';
 import { launchPhone, type PhoneOptions } from '../browser/harness/phone';
-import { setUpStage } from '../browser/harness/preview';
+import { startServers } from './start-servers';
 import { drawContactSheets } from './contact-sheets';
 import type { OpenPhone, Phone, Scenes } from './scene';
 
@@ -92,7 +92,7 @@ const areas = choose(
 );
 const looks = choose<Look>(values.look, ['light', 'dark', 'large']);
 
-const stopStage = await setUpStage();
+const stopServers = await startServers();
 const browser = await launchChromium();
 try {
   const sheets: string[] = [];
@@ -104,7 +104,7 @@ try {
   );
 } finally {
   await browser.close();
-  await stopStage();
+  await stopServers();
 }
 // The people that scenes make keep their sockets open, which would keep this process alive.
 process.exit();

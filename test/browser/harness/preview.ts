@@ -8,12 +8,10 @@ import { promisify } from 'node:util';
 
 import express from 'express';
 
-import { startDevServerProcess } from '../../dev-server-process';
-import { findChromium } from './chromium';
-
 const PREVIEW_DIR = path.resolve(import.meta.dirname, '../../../dev/preview');
 
-async function servePreview() {
+/** Builds the app for the browser and serves it on a free port. */
+export async function servePreview() {
   const dist = await mkdtemp(path.join(tmpdir(), 'humraah-preview-'));
   // A development build, because only that one prints React's warnings.
   await promisify(execFile)(
@@ -32,21 +30,5 @@ async function servePreview() {
       server.close();
       await rm(dist, { recursive: true });
     },
-  };
-}
-
-/** Starts whichever of the two the environment does not already name, and returns how to stop them. */
-export async function setUpStage() {
-  findChromium();
-  const stops: (() => Promise<void>)[] = [];
-  const starters = { PREVIEW_URL: servePreview, API_URL: startDevServerProcess };
-  for (const [setting, start] of Object.entries(starters)) {
-    if (process.env[setting]) continue;
-    const { url, stop } = await start();
-    process.env[setting] = url;
-    stops.push(stop);
-  }
-  return async () => {
-    await Promise.all(stops.map((stop) => stop()));
   };
 }
