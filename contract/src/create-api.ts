@@ -4,12 +4,14 @@ import type { Endpoint } from './endpoints/endpoint';
 export interface CallOptions {
   idempotencyKey?: string;
   signal?: AbortSignal;
-  /** For callers in Node. A phone's photo is no `Blob`, so the app uses `attachPhoto` itself. */
+  /**
+   * Only callers in Node use this. A phone's photo is not a `Blob`, so the app calls `attachPhoto`.
+   */
   photo?: Blob;
   onUploadProgress?: (event: { progress?: number }) => void;
 }
 
-/** Shaped so that it can be handed straight to axios. */
+/** This request can be handed straight to axios. */
 export interface ApiRequest extends Pick<CallOptions, 'signal' | 'onUploadProgress'> {
   method: Endpoint['method'];
   url: string;
@@ -25,7 +27,7 @@ type Call<Input, Reply> =
 
 export type Api = { [Name in EndpointName]: Call<InputOf<Name>, ReplyOf<Name>> };
 
-/** One typed function per endpoint: `api.cancelTaxiTrip({ id, reason })`. */
+/** Builds one typed function for each endpoint, such as `api.cancelTaxiTrip({ id, reason })`. */
 export function createApi(
   send: (request: ApiRequest, endpoint: Endpoint, name: EndpointName) => Promise<unknown>,
 ): Api {
@@ -54,7 +56,7 @@ function toRequest(endpoint: Endpoint, input: object, options: CallOptions): Api
   return photo ? attachPhoto(request, (form, field) => form.append(field, photo)) : request;
 }
 
-/** The same request as a multipart form, to which `appendPhoto` adds the file. */
+/** Turns a request into a multipart form, to which `appendPhoto` adds the file. */
 export function attachPhoto(
   request: ApiRequest,
   appendPhoto: (form: FormData, field: string) => void,

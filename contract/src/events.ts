@@ -9,7 +9,7 @@ import { newMessageSchema, type Message, type TripStatus } from './schemas/trips
 
 const offerAnswerSchema = z.object({ tripId: idSchema });
 
-/** What a phone may emit. Each is answered with an `Ack`. */
+/** A phone may emit these events. The server answers each with an `Ack`. */
 export const clientEvents = {
   ping: pingSchema,
   'driver:online': z.discriminatedUnion('online', [
@@ -27,14 +27,16 @@ export type ParsedClientEvent<Name extends ClientEventName> = z.output<(typeof c
 
 export type Ack = { ok: true } | ({ ok: false } & RefusalReply);
 
-/** What the server emits. These are hints: a phone that missed one learns the same over HTTP. */
+/**
+ * The server emits these events. They are hints: a phone that missed one learns the same over HTTP.
+ */
 export interface ServerEvents {
-  /** Sent on connecting, so that the phone can count by the server's clock. */
+  /** This is sent on connecting, so that the phone can count by the server's clock. */
   clock: { now: string };
   'request:offer': Offer;
   /** The offer lapsed, or its trip was cancelled. */
   'request:withdrawn': { tripId: string };
-  /** Something about this trip has changed; not always its status. */
+  /** Something about this trip has changed, though not always its status. */
   'trip:status': { tripId: string; kind: TripKind; status: TripStatus };
   'payment:status': { paymentId: string };
   /** One of the user's phones has taken the duty from another. */

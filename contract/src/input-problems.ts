@@ -1,6 +1,6 @@
 import type { Wording } from './languages';
 
-/** What can be wrong with typed input. A form and the server refuse it in the same words. */
+/** Lists what can be wrong with typed input. A form and the server refuse it in the same words. */
 export const inputProblems = {
   required: { en: 'This cannot be left empty.', hi: 'इसे खाली नहीं छोड़ सकते।' },
   text_too_long: { en: 'This text is too long.', hi: 'यह टेक्स्ट बहुत लंबा है।' },

@@ -4,7 +4,7 @@ export type Language = (typeof LANGUAGES)[number];
 
 export const DEFAULT_LANGUAGE: Language = 'en';
 
-/** One message, written in every language. */
+/** Holds one message in every language. */
 export type Wording = Record<Language, string>;
 
 export function isLanguage(code: unknown): code is Language {

@@ -1,20 +1,23 @@
 import type { z } from 'zod';
 
-/** One call of the HTTP API. The server, every client and the OpenAPI file are built from these. */
+/**
+ * Describes one call of the HTTP API. The server, the clients and the OpenAPI file are built from
+ * these.
+ */
 export interface Endpoint {
   summary: string;
   method: 'get' | 'post' | 'put' | 'patch' | 'delete';
   path: string;
-  /** Any signed-in user, unless said otherwise. */
+  /** If this is left out, any signed-in user may call the endpoint. */
   access?: 'public' | 'staff';
-  /** The path's parameters together with the query (for `get`) or the body. */
+  /** The input holds the path's parameters together with the query (for `get`) or the body. */
   input: z.ZodObject;
   reply: z.ZodType;
-  /** Sent twice with one `Idempotency-Key`, it happens once. */
+  /** A request that is sent twice with one `Idempotency-Key` takes effect once. */
   idempotent?: true;
   /** The body is a multipart form with one image, named `photo`. */
   takesPhoto?: true;
-  /** The per-user allowance that it counts against. */
+  /** Names the per-user rate limit that the call counts against. */
   limit?: 'booking' | 'money' | 'upload' | 'writing';
 }
 

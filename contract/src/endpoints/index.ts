@@ -27,8 +27,10 @@ export const endpoints = {
 
 export type EndpointName = keyof typeof endpoints;
 
-/** What a client sends. */
+/** This is the input as a client sends it. */
 export type InputOf<Name extends EndpointName> = z.input<(typeof endpoints)[Name]['input']>;
-/** The same, as a service gets it: checked, normalised and with its defaults. */
+/**
+ * This is the input as a service gets it, after it is checked, normalised and given its defaults.
+ */
 export type ParsedInputOf<Name extends EndpointName> = z.output<(typeof endpoints)[Name]['input']>;
 export type ReplyOf<Name extends EndpointName> = z.output<(typeof endpoints)[Name]['reply']>;

@@ -74,9 +74,12 @@ export const taxiEndpoints = {
     method: 'post',
     path: '/taxi/trips/:id/end',
     input: byIdSchema.extend({
-      /** From the driver: when they tapped End, which may have been with no signal. */
+      /** The driver sends the time that they tapped End, since they may have had no signal then. */
       at: timestampSchema.nullish(),
-      /** From the rider: where they got out. It counts only if the driver's phone is silent. */
+      /**
+       * The rider sends the place where they got out. It counts only if the driver's phone is
+       * silent.
+       */
       place: placeSchema.nullish(),
     }),
     reply: taxiTripSchema,

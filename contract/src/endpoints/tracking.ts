@@ -17,7 +17,7 @@ export const trackingEndpoints = {
     method: 'post',
     path: '/pings',
     input: z.object({
-      // A ping that makes no sense is read as null, so that it does not take the others with it.
+      // An invalid ping is read as null, so that the rest of its batch is still accepted.
       pings: z
         .array(pingSchema.nullable().catch(null))
         .max(MAX_PINGS_PER_BATCH)

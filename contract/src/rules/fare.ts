@@ -4,12 +4,15 @@ export interface Fare {
   basePaise: number;
   distancePaise: number;
   timePaise: number;
-  /** What takes the three lines above to a whole rupee. */
+  /** This amount rounds the sum of the three parts above up to a whole rupee. */
   roundingPaise: number;
   farePaise: number;
 }
 
-/** Base + distance + time, from exact metres and seconds, rounded up to a rupee once. */
+/**
+ * Adds the base, distance and time charges from exact metres and seconds, then rounds up to a
+ * rupee.
+ */
 export function computeFare(rates: FareRates, distanceM: number, durationS: number): Fare {
   // In 3,000ths of a paisa both rates are whole, so no floating-point error can tip a rupee.
   const exact =

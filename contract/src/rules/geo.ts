@@ -7,12 +7,12 @@ export interface LatLon {
   lon: number;
 }
 
-/** In a straight line. */
+/** Measures the distance in a straight line. */
 export function distanceM(from: LatLon, to: LatLon): number {
   return distance([from.lon, from.lat], [to.lon, to.lat], { units: 'meters' });
 }
 
-/** Clockwise from north, 0 to 360. */
+/** Returns the direction in degrees clockwise from north, from 0 to 360. */
 export function headingDeg(from: LatLon, to: LatLon): number {
   return (bearing([from.lon, from.lat], [to.lon, to.lat]) + 360) % 360;
 }

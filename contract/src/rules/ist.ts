@@ -1,4 +1,5 @@
-// A fixed offset, because India has no daylight saving and Hermes may not know the zone's name.
+// The offset is fixed, because India has no daylight saving and Hermes may not know the zone's
+// name.
 const IST_OFFSET_MS = 330 * 60_000;
 const DAY_MS = 86_400_000;
 
@@ -13,7 +14,7 @@ export interface IstParts {
   minute: number;
 }
 
-/** What a calendar and a wall clock in India show at this moment. */
+/** Returns what a calendar and a wall clock in India show at this moment. */
 export function istParts(moment: Date): IstParts {
   const shifted = new Date(moment.getTime() + IST_OFFSET_MS);
   return {
@@ -26,17 +27,17 @@ export function istParts(moment: Date): IstParts {
   };
 }
 
-/** India's date at this moment, like `2027-03-12`. */
+/** Returns India's date at this moment, like `2027-03-12`. */
 export function istDate(moment: Date): string {
   return new Date(moment.getTime() + IST_OFFSET_MS).toISOString().slice(0, 10);
 }
 
-/** The moment that India's clocks show this time on this date; midnight unless told. */
+/** Returns the moment when India's clocks show this time on this date. The default is midnight. */
 export function istMoment(date: string, hour = 0, minute = 0): Date {
   return new Date(Date.parse(date) + (hour * 60 + minute) * 60_000 - IST_OFFSET_MS);
 }
 
-/** The same Indian time of day, some days on. date-fns would follow the machine's own zone. */
+/** Adds days and keeps the Indian time of day. date-fns would follow the machine's own zone. */
 export function addIstDays(moment: Date, days: number): Date {
   return new Date(moment.getTime() + days * DAY_MS);
 }

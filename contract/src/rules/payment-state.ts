@@ -15,7 +15,7 @@ export type PaymentFlags = Pick<
   | 'remedy'
 >;
 
-/** Names how a payment stands. Server and app branch on this, and not on the flags themselves. */
+/** Returns a payment's state. The server and the app branch on this, and not on the flags. */
 export function paymentStateOf(payment: PaymentFlags): PaymentState {
   const { status, method, refundedTo } = payment;
   switch (status) {
@@ -31,7 +31,7 @@ export function paymentStateOf(payment: PaymentFlags): PaymentState {
   }
 }
 
-/** Whether it is a claim that has been neither upheld nor dropped. */
+/** Tells whether the payment is a claim that has been neither upheld nor dropped. */
 export function isUndecidedClaim(state: PaymentState): boolean {
   return state === 'claimed' || state === 'disputed';
 }

@@ -26,14 +26,17 @@ export function billKeyOf(
   return kind === 'fare' && tripRef ? tripRef : id;
 }
 
-/** The payer's word settles a UPI fare or seat. Anything else needs the receiver's. */
+/**
+ * The payer can mark a UPI fare or seat as paid. Any other payment needs its receiver to confirm
+ * it.
+ */
 export function canPayerMark(payment: PaymentFlags & Pick<Payment, 'kind'>): boolean {
   const { kind, method } = payment;
   const isFareOrSeat = kind === 'fare' || kind === 'seat';
   return isFareOrSeat && method === 'upi' && paymentStateOf(payment) === 'unpaid';
 }
 
-/** What staff can do to take a payment back, if anything. */
+/** Returns what staff can do to undo a payment, or null if they can do nothing. */
 export function remedyFor({
   kind,
   status,
@@ -43,12 +46,15 @@ export function remedyFor({
   return status === 'succeeded' && isCharge ? 'refund' : null;
 }
 
-/** The earlier debts, among a taxi trip's payments, that are on its receipt. */
+/** Picks out the earlier debts that a taxi trip collected, which appear on its receipt. */
 export function listCollectedDues(tripId: string, payments: Payment[]): Payment[] {
   return payments.filter((payment) => collectingTripOf(payment) === tripId);
 }
 
-/** The parts of a taxi trip's fare that a later trip collected, and that are on its receipt. */
+/**
+ * Picks out the parts of a taxi trip's fare that a later trip collected and shows on its own
+ * receipt.
+ */
 export function listCarriedOver(tripId: string, payments: Payment[]): Payment[] {
   return payments.filter(
     (payment) => payment.kind === 'fare' && payment.tripRef === tripId && collectingTripOf(payment),

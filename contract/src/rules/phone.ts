@@ -1,7 +1,7 @@
 import { parsePhoneNumberFromString } from 'libphonenumber-js/min';
 import { toWesternDigits } from './digits';
 
-/** An Indian mobile number in E.164, however it was typed or pasted; null if it is not one. */
+/** Returns an Indian mobile number in E.164 however it was typed, or null if it is not one. */
 export function normalisePhone(typed: string): string | null {
   // Contact apps wrap a copied number in invisible direction marks.
   const plain = toWesternDigits(typed).replace(/[\u200e\u200f\u202a-\u202e]/g, '');
@@ -9,7 +9,7 @@ export function normalisePhone(typed: string): string | null {
   return parsed && /^\+91[6-9]\d{9}$/.test(parsed.number) ? parsed.number : null;
 }
 
-/** `+91 91234 56789`. */
+/** Formats a number like `+91 91234 56789`. */
 export function formatPhone(phone: string): string {
   return `${phone.slice(0, 3)} ${phone.slice(3, 8)} ${phone.slice(8)}`;
 }

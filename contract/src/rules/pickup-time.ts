@@ -9,7 +9,7 @@ export function judgePickupTime(rules: Rules, pickupAt: Date, now: Date): Pickup
   return 'ok';
 }
 
-/** How soon and how far ahead a pickup may be, in the units that a message names them in. */
+/** Returns how soon and how far ahead a pickup may be, in the units that the messages use. */
 export function pickupTimeLimits({ taxi }: Rules): { minutes: number; days: number } {
   return {
     minutes: Math.ceil(taxi.scheduleMinAheadS / 60),

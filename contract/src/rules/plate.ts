@@ -4,7 +4,10 @@ import { toWesternDigits } from './digits';
 const STATE_PLATE = /^([A-Z]{2}) ?(\d{1,2})(?=\D|\d{4}$) ?((?:[A-Z] ?){0,3})(\d{1,4})$/;
 const BHARAT_PLATE = /^(\d{2}) ?BH ?(\d{4}) ?([A-Z]{1,2})$/;
 
-/** One spelling per number plate (`DL03CAB1234`), so that duplicates meet; null if it is not one. */
+/**
+ * Returns a number plate in one spelling (`DL03CAB1234`), so that duplicates can be found. It
+ * returns null if the text is not a plate.
+ */
 export function normalisePlate(typed: string): string | null {
   const spaced = toWesternDigits(typed)
     .toUpperCase()
@@ -17,7 +20,7 @@ export function normalisePlate(typed: string): string | null {
   return state + district.padStart(2, '0') + series.replace(/ /g, '') + number.padStart(4, '0');
 }
 
-/** As it is painted: `KA 01 AB 1234`, or in Delhi `DL 3C AB 1234`. */
+/** Formats a plate as it appears on the car: `KA 01 AB 1234`, or in Delhi `DL 3C AB 1234`. */
 export function formatPlate(plate: string): string {
   const delhi = /^(DL)0?(\d{1,2}[A-Z])([A-Z]+)(\d{4})$/.exec(plate)?.slice(1);
   return (delhi ?? plate.match(/[A-Z]+|\d{2}(?=\d{4}$)|\d+/g) ?? []).join(' ');

@@ -1,17 +1,17 @@
 import { distanceM, type LatLon } from './geo';
 
-/** A point of a route, with how far along the route it lies. */
+/** `alongM` says how far along the route this point lies. */
 export interface LinePoint extends LatLon {
   alongM: number;
 }
 
 export type RouteLine = readonly LinePoint[];
 
-/** Where a position meets a route. */
+/** Describes the point of a route that is nearest to some position. */
 export interface LinePosition extends LinePoint {
-  /** How far the position is from the route. */
+  /** The position is this far from the route. */
   offM: number;
-  /** The last point of the route before it. */
+  /** This is the index of the route's last point before it. */
   pointIdx: number;
 }
 
@@ -23,7 +23,7 @@ export function measureLine(points: readonly LatLon[]): RouteLine {
   });
 }
 
-/** The point this far along a route, held within its two ends. */
+/** Returns the point this far along a route, but never one beyond either end. */
 export function pointAlong(line: RouteLine, alongM: number): LinePoint {
   let from = startOf(line);
   for (const to of line) {
@@ -36,8 +36,8 @@ export function pointAlong(line: RouteLine, alongM: number): LinePoint {
 }
 
 /**
- * The route's nearest point to a position. A route can pass a place twice, so the caller may
- * narrow the search to a stretch of it.
+ * Finds the route's nearest point to a position. A route can pass a place twice, so the caller may
+ * narrow the search to a part of it.
  */
 export function locateOnLine(
   line: RouteLine,
@@ -77,8 +77,9 @@ const LOOK_BEHIND_M = 30;
 const LOOK_AHEAD_M = 200;
 
 /**
- * Where a car that was last `lastM` along a route is now. It looks just ahead first, so that the
- * far side of a divided road, which the route takes after a U-turn, is not mistaken for this side.
+ * Finds where a car that was last `lastM` along a route is now. It looks just ahead first, so that
+ * the far side of a divided road, which the route takes after a U-turn, is not mistaken for this
+ * side.
  */
 export function followLine(
   line: RouteLine,
@@ -95,7 +96,7 @@ export function followLine(
   return isThere ? near : locateOnLine(line, position, { fromM, toM });
 }
 
-/** The part of a route between two distances along it. */
+/** Returns the part of a route between two distances along it. */
 export function sliceLine(line: RouteLine, fromM: number, toM: number): RouteLine {
   const within = line.filter(({ alongM }) => alongM > fromM && alongM < toM);
   return [pointAlong(line, fromM), ...within, pointAlong(line, toM)];

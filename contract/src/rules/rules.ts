@@ -24,7 +24,7 @@ function fareRates(basePaise: number, perKmPaise: number): z.ZodPrefault<z.ZodTy
     .prefault({});
 }
 
-/** Every amount and time limit of the product. An operator may override any of them. */
+/** These are the product's amounts and time limits. An operator may override any of them. */
 export const rulesSchema = z.strictObject({
   fares: z
     .strictObject({

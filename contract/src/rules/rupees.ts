@@ -2,7 +2,7 @@ import { toWesternDigits } from './digits';
 
 export const indianGrouping = new Intl.NumberFormat('en-IN');
 
-/** `₹1,250`, with paise only when there are some: `₹82.40`. */
+/** Formats an amount like `₹1,250`, and shows paise only when there are some: `₹82.40`. */
 export function formatRupees(amountPaise: number): string {
   const sign = amountPaise < 0 ? '−' : '';
   const rupees = indianGrouping.format(Math.trunc(Math.abs(amountPaise) / 100));
@@ -10,7 +10,7 @@ export function formatRupees(amountPaise: number): string {
   return `${sign}₹${rupees}${paise === 0 ? '' : `.${String(paise).padStart(2, '0')}`}`;
 }
 
-/** The paise in an amount as people type it (`₹1,250`, `Rs. 99.5`, `500/-`), or null. */
+/** Reads an amount as people type it (`₹1,250`, `Rs. 99.5`, `500/-`), and returns paise or null. */
 export function parseRupees(typed: string): number | null {
   const plain = toWesternDigits(typed)
     .replace(/\s/g, '')

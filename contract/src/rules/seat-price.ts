@@ -12,7 +12,7 @@ export function seatPriceRange({ carpool }: Rules, distanceM: number): SeatPrice
   };
 }
 
-/** The operator's share of one booking. It rounds down, in the host's favour. */
+/** Returns the operator's share of one booking. It rounds down, in the host's favour. */
 export function commissionPaise(percent: number, amountPaise: number): number {
   return Math.floor((amountPaise * percent) / 100);
 }

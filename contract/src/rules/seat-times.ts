@@ -1,6 +1,6 @@
 import type { Rules } from './rules';
 
-/** From this moment a passenger whom the car has not come by may cancel, even after Start. */
+/** From this moment, a passenger who is still waiting for the car may cancel, even after Start. */
 export function hostLateAt({ carpool }: Rules, { boardAt }: { boardAt: string }): Date {
   return new Date(Date.parse(boardAt) + carpool.hostLateAfterS * 1000);
 }

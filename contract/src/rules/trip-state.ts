@@ -11,7 +11,7 @@ export function isOnOffer({ status }: { status: RideStatus }): boolean {
   return status === 'open' || status === 'full';
 }
 
-/** Whether a taxi trip or a ride has a stop to make before its last. */
+/** Tells whether a taxi trip or a ride has a stop to make before its last. */
 export function hasStopsLeft(trip: { nextStopIdx: number; stops: unknown[] }): boolean {
   return trip.nextStopIdx < trip.stops.length - 1;
 }
@@ -20,7 +20,7 @@ export function wasEndedByPassenger(reason: BookingReason): boolean {
   return reason === 'passenger_cancelled' || reason === 'host_late' || reason === 'did_not_ride';
 }
 
-/** Whether a ride has reached the stop where a passenger leaves it. */
+/** Tells whether a ride has reached the stop where a passenger gets out. */
 export function hasReachedDrop(ride: { nextStopIdx: number }, seat: { dropIdx: number }): boolean {
   return ride.nextStopIdx > seat.dropIdx;
 }

@@ -25,16 +25,16 @@ export const upiIdSchema = normalised((typed) => {
   return /^[a-z0-9._-]{2,256}@[a-z0-9]{2,63}$/.test(upiId) ? upiId : null;
 }, 'invalid_upi_id');
 
-/** The name that a deleted account has on other people's trips and receipts. */
+/** A deleted account has this name on other people's trips and receipts. */
 export const DELETED_USER_NAME = 'Deleted user';
 
-/** What one user may know of another. It never holds a phone number. */
+/** This is all that one user may know about another. It never holds a phone number. */
 export const publicUserSchema = z.object({
   id: idSchema,
   name: z.string(),
-  /** A path on the server, fetched with the session's token. */
+  /** This is a path on the server, and fetching it needs the session's token. */
   photoUrl: z.string().nullable(),
-  /** 0 until the first rating. */
+  /** The average is 0 until the first rating. */
   ratingAvg: z.number(),
   ratingCount: z.int(),
   idVerified: z.boolean(),
@@ -44,7 +44,7 @@ export type PublicUser = z.infer<typeof publicUserSchema>;
 export const verificationStatusSchema = z.enum(['none', 'pending', 'approved', 'rejected']);
 export type VerificationStatus = z.infer<typeof verificationStatusSchema>;
 
-/** The signed-in user. `name` is empty until a new user has entered one. */
+/** Describes the signed-in user. `name` is empty until a new user has entered one. */
 export const userSchema = publicUserSchema.extend({
   phone: z.string(),
   roles: z.array(z.enum(['rider', 'passenger', 'driver', 'host', 'verifier'])),
@@ -81,7 +81,7 @@ export const placeNameSchema = text(40);
 
 export const newSavedPlaceSchema = z.object({
   kind: z.enum(['home', 'work', 'other']),
-  /** What the user calls an "other" place. */
+  /** This is the user's own name for a place of the kind "other". */
   name: placeNameSchema.default(''),
   place: placeSchema,
 });
@@ -94,26 +94,29 @@ export const newContactSchema = z.object({ name: nameSchema, phone: phoneSchema 
 export const contactSchema = z.object({ id: idSchema, name: z.string(), phone: z.string() });
 export type EmergencyContact = z.infer<typeof contactSchema>;
 
-/** Money that has not finished moving. `held` is earnings that cannot be paid out yet. */
+/** Describes money that is still on its way. `held` means earnings that cannot be paid out yet. */
 const pendingMoneySchema = z.object({
   kind: z.enum(['to_receive', 'to_pay', 'top_up', 'payout', 'held']),
-  /** The other side of a payment, and otherwise empty. */
+  /** Names the other person in a payment. It is empty for any other kind of money. */
   name: z.string(),
   amountPaise: z.int(),
 });
 export type PendingMoney = z.infer<typeof pendingMoneySchema>;
 
-/** What deleting the account would do right now. */
+/** Describes what deleting the account would do right now. */
 export const deletionPlanSchema = z.object({
   hasActiveTrip: z.boolean(),
   upcomingTrips: z.int(),
   pending: z.array(pendingMoneySchema),
   duesPaidPaise: z.int(),
-  /** What the wallet cannot pay. It returns with the number for `keptForDays`, as does a suspension. */
+  /**
+   * The wallet cannot cover these dues. They come back, as does a suspension, if the same number
+   * signs up again within `keptForDays`.
+   */
   duesWrittenOffPaise: z.int(),
   isSuspended: z.boolean(),
   keptForDays: z.int(),
-  /** Unspent top-ups, by the card that they go back to. */
+  /** Unspent top-ups go back to these cards. */
   cardRefunds: z.array(z.object({ cardLast4: z.string(), amountPaise: z.int() })),
   payoutPaise: z.int(),
   upiId: z.string().nullable(),

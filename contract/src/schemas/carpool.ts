@@ -15,12 +15,12 @@ export const seatsSchema = z
   .min(1, 'invalid_seats')
   .max(MAX_SEATS, 'invalid_seats');
 
-/** What a host sees of a route before publishing it. */
+/** A host sees this plan of a route before publishing the ride. */
 export const ridePlanSchema = z.object({
   distanceM: z.int(),
   durationS: z.int(),
   polyline: z.string(),
-  /** Whole rupees, inside the allowed range. */
+  /** These prices are whole rupees inside the allowed range. */
   price: z.object({ minPaise: z.int(), maxPaise: z.int(), suggestedPaise: z.int() }),
   /** `insertAt` is the index in `stops` that keeps the route in order. */
   suggestedStops: z.array(z.object({ place: placeSchema, insertAt: z.int() })),
@@ -40,30 +40,34 @@ export const rideDetailsSchema = z.object({
 export type RideDetails = z.infer<typeof rideDetailsSchema>;
 
 export const rideOfferSchema = rideDetailsSchema.extend({
-  /** Also on these weekdays (0 is Sunday), for this many weeks from the first departure. */
+  /**
+   * Repeats the ride on these weekdays (0 is Sunday), for this many weeks from the first departure.
+   */
   repeat: z
     .object({
       weekdays: z.array(z.int().min(0).max(6)).min(1).max(7),
       weeks: z.int().min(1).max(MAX_REPEAT_WEEKS),
     })
     .optional(),
-  /** Adds the same stops in reverse. Repeated rides return after the same interval. */
+  /** Adds a return ride with the stops reversed. Repeated rides return after the same interval. */
   returnAt: timestampSchema.optional(),
 });
 export type RideOffer = z.infer<typeof rideOfferSchema>;
 
-/** How one passenger's journey fits a ride. */
+/** Describes how one passenger's journey fits a ride. */
 const rideMatchSchema = z.object({
   pickupIdx: z.int(),
   dropIdx: z.int(),
   boardingPoint: placeSchema,
   boardAt: timestampSchema,
   dropAt: timestampSchema,
-  /** From the passenger's origin to the boarding point. */
+  /** This is the distance from the passenger's origin to the boarding point. */
   toBoardingM: z.int(),
-  /** From the stop where they leave to their destination. */
+  /** This is the distance from the stop where they get out to their destination. */
   fromDropM: z.int(),
-  /** About what a Mini would charge for their stretch, without the host's detours. */
+  /**
+   * Estimates a Mini taxi's fare for the passenger's part of the route, without the host's detours.
+   */
   taxiFarePaise: z.int(),
 });
 export type RideMatch = z.infer<typeof rideMatchSchema>;
@@ -81,7 +85,7 @@ export const rideSchema = rideDetailsSchema.extend({
   distanceM: z.int(),
   durationS: z.int(),
   polyline: z.string(),
-  /** When the car is expected at each stop. */
+  /** Gives the time that the car is expected at each stop. */
   stopTimes: z.array(timestampSchema),
   nextStopIdx: z.int(),
   startedAt: timestampSchema.nullable(),
@@ -90,9 +94,9 @@ export const rideSchema = rideDetailsSchema.extend({
   cancellation: z
     .object({ by: z.enum(['host', 'staff', 'not_started']), reason: z.string() })
     .nullable(),
-  /** Given when the caller named an origin and a destination that fit. */
+  /** It is set when the caller named an origin and a destination that fit the ride. */
   match: rideMatchSchema.nullable(),
-  /** Given to the host alone. */
+  /** Only the host receives these details. */
   hosting: z
     .object({
       openRequests: z.int(),
@@ -120,9 +124,9 @@ export const seatRequestSchema = paymentChoiceSchema.extend({
   seats: seatsSchema,
   origin: placeSchema,
   destination: placeSchema,
-  /** The total that the passenger saw. The booking is refused if the host has changed it since. */
+  /** The passenger saw this total. The booking is refused if the host has changed it since. */
   expectedAmountPaise: amountPaiseSchema.optional(),
-  /** The same for the boarding time, which moves with the departure and the route. */
+  /** The passenger saw this boarding time. The booking is refused if it has changed since. */
   expectedBoardAt: timestampSchema.optional(),
 });
 export type SeatRequest = z.infer<typeof seatRequestSchema>;
@@ -136,7 +140,7 @@ export const bookingStatusSchema = z.enum([
 ]);
 export type BookingStatus = z.infer<typeof bookingStatusSchema>;
 
-/** Why a booking was rejected or cancelled. */
+/** Says why a booking was rejected or cancelled. */
 const bookingReasonSchema = z.enum([
   'host_rejected',
   'expired',
@@ -153,13 +157,13 @@ const bookingReasonSchema = z.enum([
 ]);
 export type BookingReason = z.infer<typeof bookingReasonSchema>;
 
-/** What the car's trace says about a booking. */
+/** A verdict says whether the car's pings show that a booking's passenger was carried. */
 export const seatVerdictSchema = z.enum(['carried', 'never_came', 'unknown']);
 export type SeatVerdict = z.infer<typeof seatVerdictSchema>;
 
 export const liveSeatVerdictSchema = z.object({
   bookingId: idSchema,
-  /** The verdict if the ride ended now. */
+  /** This would be the verdict if the ride ended now. */
   verdict: seatVerdictSchema,
   /** The car has been at the boarding point, whether or not it stopped. */
   hasComeBy: z.boolean(),
@@ -175,20 +179,20 @@ export const bookingSchema = rideMatchSchema.extend({
   passenger: publicUserSchema,
   seats: z.int(),
   dropStop: placeSchema,
-  /** What the passenger searched for. The host is not sent it. */
+  /** The passenger searched for this journey. The host does not receive it. */
   journey: z.object({ origin: placeSchema, destination: placeSchema }).nullable(),
-  /** Given once the booking is completed, or refunded at the ride's completion. */
+  /** It is set once the booking is completed, or refunded when the ride completes. */
   verdict: seatVerdictSchema.nullable(),
-  /** Where the car was, if the ride was cancelled after it had fetched this passenger. */
+  /** Says where the car was, if the ride was cancelled after this passenger had boarded. */
   strandedPlace: placeSchema.nullable(),
-  /** When the passenger said "I didn't ride". The host is not sent it. */
+  /** The passenger said "I didn't ride" at this time. The host does not receive it. */
   deniedAt: timestampSchema.nullable(),
   amountPaise: z.int(),
   paymentMethod: paymentMethodSchema,
   payments: z.array(paymentSchema),
-  /** Still `requested`, with its seats held, while a card charge has no outcome. */
+  /** While a card charge has no outcome, the booking stays `requested` and its seats are held. */
   isCharging: z.boolean(),
-  /** When an unanswered request, or held seats, lapse. */
+  /** An unanswered request, or a hold on seats, expires at this time. */
   expiresAt: timestampSchema.nullable(),
   createdAt: timestampSchema,
   endedAt: timestampSchema.nullable(),

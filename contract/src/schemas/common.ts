@@ -14,7 +14,7 @@ export const timestampSchema = z.iso
   .max(40)
   .regex(THIS_CENTURY)
   .refine((time) => !NO_SUCH_ZONE.test(time));
-/** A day in India, like `2027-03-12`. */
+/** A date is a calendar day in India, like `2027-03-12`. */
 export const dateSchema = z.iso.date().regex(THIS_CENTURY);
 
 export const amountPaiseSchema = z
@@ -25,7 +25,7 @@ export const amountPaiseSchema = z
 // PostgreSQL stores neither NUL nor half of a surrogate pair.
 const UNSTORABLE = /[\0\uD800-\uDFFF]/u;
 
-/** Free text from a user: trimmed, bounded and possibly empty. */
+/** Accepts free text from a user, trims it and limits its length. The text may be empty. */
 export function text(maxLength: number, tooLong: InputProblem = 'text_too_long'): z.ZodString {
   return z
     .string()
@@ -34,7 +34,9 @@ export function text(maxLength: number, tooLong: InputProblem = 'text_too_long')
     .refine((value) => !UNSTORABLE.test(value), 'unreadable_text');
 }
 
-/** Input that people spell in many ways and that we keep in one. */
+/**
+ * Accepts input that people spell in many ways, and turns it into the one spelling that we store.
+ */
 export function normalised(
   normalise: (typed: string) => string | null,
   problem: InputProblem,

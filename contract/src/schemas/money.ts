@@ -23,7 +23,7 @@ export const cardSchema = z.object({
 });
 export type Card = z.infer<typeof cardSchema>;
 
-/** How a payment stands. `paymentStateOf` names it from the payment's status and flags. */
+/** `paymentStateOf` works out a payment's state from its status and flags. */
 export const paymentStateSchema = z.enum([
   'unpaid', // Cash or UPI that nobody has marked yet.
   'charging', // A card charge has no outcome yet.
@@ -48,7 +48,7 @@ const claimCauseSchema = z.enum([
 ]);
 export type ClaimCause = z.infer<typeof claimCauseSchema>;
 
-/** A bill from a payer to a payee. */
+/** A payment is an amount that a payer owes, or has paid, to a payee. */
 export const paymentSchema = z.object({
   id: idSchema,
   /** `handover` is a due that a driver collected for someone else; `repayment` returns money. */
@@ -60,51 +60,65 @@ export const paymentSchema = z.object({
     'handover',
     'repayment',
     'topup',
-    // What a deleted account with the payer's number left unpaid.
+    // A deleted account with the payer's number left this unpaid.
     'earlier_debt',
   ]),
   tripRef: idSchema.nullable(),
   trip: tripLinkSchema.nullable(),
-  /** Where its trip went. Given for a debt: while it is pending, or once a later trip has it. */
+  /**
+   * Names the destination of a debt's trip, while the debt is pending or once a later trip collects
+   * it.
+   */
   tripDestination: z.string().nullable(),
   payerId: idSchema,
   payerName: z.string(),
-  /** Null when the operator is paid. */
+  /** It is null when the operator is paid. */
   payeeId: idSchema.nullable(),
   payeeName: z.string(),
-  /** Where UPI goes, which is to the collector if there is one. Given only while pending. */
+  /**
+   * A UPI payment goes to this ID, which is the collector's if there is one. It is set only while
+   * the payment is pending.
+   */
   payeeUpiId: z.string().nullable(),
   amountPaise: z.int(),
   refundedPaise: z.int(),
-  /** Where the refund went, which is the wallet when a card would not take it back. */
+  /** Says where the refund went. It goes to the wallet when the card refund fails. */
   refundedTo: paymentMethodSchema.nullable(),
   method: paymentMethodSchema,
   status: z.enum(['pending', 'succeeded', 'failed', 'refunded']),
   processorRef: z.string().nullable(),
   cardLast4: z.string().nullable(),
   isDue: z.boolean(),
-  /** The taxi trip that collects this due with its fare. A trip takes it on only as it ends. */
+  /**
+   * Names the taxi trip that collects this due with its fare. It is set only when that trip ends.
+   */
   lockedByTripId: idSchema.nullable(),
-  /** That trip's driver, who takes this due on the payee's behalf. */
+  /** Names that trip's driver, who collects the due on the payee's behalf. */
   collectorId: idSchema.nullable(),
   collectorName: z.string().nullable(),
-  /** A seat whose ride is not complete. What wallet or card paid has not yet reached the host. */
+  /**
+   * A seat's payment is held until the ride is complete, so wallet or card money has not yet
+   * reached the host.
+   */
   isHeld: z.boolean(),
   /** A card charge has no outcome yet, so the method cannot change. */
   isCharging: z.boolean(),
-  /** The bank's page, while a card charge waits for the payer there. */
+  /** Links to the bank's page while a card charge waits for the payer's approval there. */
   bankUrl: z.string().nullable(),
   shortfall: z.enum(['wallet_short', 'card_declined']).nullable(),
-  /** Who said that cash or UPI had arrived. */
+  /** Names the user who said that the cash or UPI money had arrived. */
   markedBy: idSchema.nullable(),
-  /** Whether this user can now say that the money did not come. */
+  /** Tells whether this user can now say that the money did not come. */
   canSayNotReceived: z.boolean(),
-  /** Set for a claim, which is money that rests on one side's word. */
+  /** It is set for a claim, which is a payment that rests on only one side's word. */
   claimCause: claimCauseSchema.nullable(),
   claimStatus: z.enum(['open', 'objected', 'upheld']).nullable(),
-  /** When a claim that is still open becomes a due. */
+  /** A claim that is still open at this time becomes a due. */
   claimEndsAt: timestampSchema.nullable(),
-  /** How it was taken back after the trip. `corrected` is a part that staff took off a fare. */
+  /**
+   * Says how the payment was undone after the trip. `corrected` is a part that staff took off a
+   * fare.
+   */
   remedy: z.enum(['waived', 'refunded', 'corrected']).nullable(),
   createdAt: timestampSchema,
 });
@@ -113,12 +127,14 @@ export type Payment = z.infer<typeof paymentSchema>;
 export const walletSchema = z.object({
   balancePaise: z.int(),
   withdrawablePaise: z.int(),
-  /** Earnings that cannot be withdrawn yet, since a passenger may still say that they did not ride. */
+  /**
+   * These earnings cannot be withdrawn yet, since a passenger may still say that they did not ride.
+   */
   heldPaise: z.int(),
   duesPaise: z.int(),
-  /** Pending payments that the user has to make, dues first. */
+  /** Lists the pending payments that the user has to make, with dues first. */
   toPay: z.array(paymentSchema),
-  /** Pending payments that others have to make to the user. */
+  /** Lists the pending payments that others have to make to the user. */
   toReceive: z.array(paymentSchema),
 });
 export type Wallet = z.infer<typeof walletSchema>;
@@ -142,7 +158,7 @@ export const payoutSchema = z.object({
   cause: z.enum(['withdrawal', 'over_cap', 'account_deleted']),
   status: z.enum(['needs_upi_id', 'pending', 'sent']),
   upiId: z.string().nullable(),
-  /** The bank's reference for the transfer. */
+  /** The bank gave the transfer this reference. */
   reference: z.string().nullable(),
   createdAt: timestampSchema,
 });

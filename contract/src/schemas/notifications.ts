@@ -4,7 +4,9 @@ import { endedBySchema } from './taxi';
 import { tripLinkSchema } from './trip-link';
 import { docTypeSchema } from './verification';
 
-/** The app words each kind. Beside it are the values that it carries. */
+/**
+ * The app has a message for each kind. The comment beside a kind lists the values that it carries.
+ */
 export const notificationKindSchema = z.enum([
   'driver_assigned', // name, plate
   'driver_arriving', // name, plate
@@ -71,9 +73,11 @@ export type NotificationKind = z.infer<typeof notificationKindSchema>;
 
 const notificationValuesSchema = z
   .object({
-    /** The other person's name, looked up on reading so that it goes when their account does. */
+    /**
+     * The other person's name is looked up on each read, so that deleting their account removes it.
+     */
     name: z.string(),
-    /** The trip's destination. */
+    /** Names the trip's destination. */
     place: z.string(),
     plate: z.string(),
     amountPaise: z.int(),

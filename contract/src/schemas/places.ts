@@ -7,7 +7,7 @@ export const latSchema = z.number().min(-90).max(90);
 export const lonSchema = z.number().min(-180).max(180);
 export const latLonSchema = z.object({ lat: latSchema, lon: lonSchema });
 
-/** A number in a query string, where an empty value must not pass for zero. */
+/** Reads a number from a query string, where an empty value must not count as zero. */
 export function inQuery(number: z.ZodNumber): z.ZodType<number, number | string> {
   return z.union([z.number(), z.string().trim().min(1).transform(Number)]).pipe(number);
 }
@@ -16,12 +16,12 @@ export const latLonQuerySchema = z.object({ lat: inQuery(latSchema), lon: inQuer
 
 export const placeSchema = latLonSchema.extend({
   label: text(200).min(1, 'required'),
-  /** The second line, which tells namesakes apart: "Indiranagar, Bengaluru". */
+  /** The area tells places with the same name apart, as in "Indiranagar, Bengaluru". */
   area: text(200).optional(),
 });
 export type Place = z.infer<typeof placeSchema>;
 
-/** Pickup first, drop-off last. */
+/** The pickup comes first and the drop-off comes last. */
 export const stopsSchema = z
   .array(placeSchema)
   .min(2, 'invalid_stops')

@@ -12,12 +12,12 @@ import { vehicleSchema, verificationSchema } from './verification';
 
 export const MAX_STAFF_NOTE_LENGTH = 500;
 
-/** What staff write: the reason for a decision, or the answer to a report. */
+/** Staff write a note to explain a decision or to answer a report. */
 export const staffNoteSchema = text(MAX_STAFF_NOTE_LENGTH).min(1, 'required');
 export const staffReasonSchema = byIdSchema.extend({ reason: staffNoteSchema });
 export const bankReferenceSchema = normalised(normaliseBankReference, 'invalid_reference');
 
-/** How much is waiting in each of the desk's queues. */
+/** Counts the items that are waiting in each staff queue. */
 export const deskCountsSchema = z.object({
   documents: z.int(),
   reports: z.int(),
@@ -29,11 +29,11 @@ export const deskCountsSchema = z.object({
 });
 export type DeskCounts = z.infer<typeof deskCountsSchema>;
 
-/** A document beside the details that it should prove. */
+/** Staff see a document together with the details that it should prove. */
 export const documentCaseSchema = verificationSchema.extend({
   user: publicUserSchema,
   vehicle: vehicleSchema.nullable(),
-  /** Who else has this plate approved, such as the car's seller. */
+  /** Names another user who has this plate approved, such as the car's seller. */
   plateHolderName: z.string().nullable(),
 });
 export type DocumentCase = z.infer<typeof documentCaseSchema>;
@@ -45,7 +45,7 @@ export type Standing = z.infer<typeof standingSchema>;
 export const userCaseSchema = publicUserSchema.extend({
   suspendedReason: z.string().nullable(),
   earlierDebtPaise: z.int(),
-  /** The latest ratings that came with a comment. */
+  /** These are the latest ratings that came with a comment. */
   comments: z.array(z.object({ stars: z.int(), comment: z.string() })),
 });
 export type UserCase = z.infer<typeof userCaseSchema>;
@@ -53,7 +53,7 @@ export type UserCase = z.infer<typeof userCaseSchema>;
 export const openReportSchema = reportSchema.extend({ reporterName: z.string() });
 export type OpenReport = z.infer<typeof openReportSchema>;
 
-/** What one side said about a payment. */
+/** Records what the payer or the payee said about a payment. */
 const paymentMarkSchema = z.object({
   name: z.string(),
   mark: z.enum(['paid', 'received', 'not_received', 'accepted', 'objected']),
@@ -80,36 +80,36 @@ export type TripStep = (typeof tripSteps)[number];
 
 const fareBasisSchema = z.object({ farePaise: z.int(), distanceM: z.int(), durationS: z.int() });
 
-/** A problem report beside its trip. */
+/** Staff see a problem report together with the facts of its trip. */
 export const reportCaseSchema = openReportSchema.extend({
   trip: tripLinkSchema.extend({
     status: tripSummarySchema.shape.status,
     startsAt: timestampSchema,
     stops: stopsSchema,
-    /** The route as it was quoted or planned, and the one that the pings drew. */
+    /** This is the quoted or planned route. The next field is the route that the pings drew. */
     polyline: z.string(),
     drivenPolyline: z.string().nullable(),
-    /** The steps that the trip has been through, in order. */
+    /** Lists the steps that the trip has been through, in order. */
     times: z.array(z.object({ step: z.enum(tripSteps), at: timestampSchema })),
-    /** Null for a whole carpool ride, which has many. */
+    /** It is null for a whole carpool ride, which has several passengers. */
     traveller: publicUserSchema.nullable(),
     driver: publicUserSchema.nullable(),
     vehicle: vehicleSchema.nullable(),
-    /** Who ended a taxi trip. */
+    /** Says who ended a taxi trip. */
     endedBy: endedBySchema.nullable(),
-    /** What the trace showed of a booked seat. */
+    /** Says whether the car's pings show that the passenger was carried. */
     seatVerdict: seatVerdictSchema.nullable(),
-    /** Given for a completed taxi trip. */
+    /** It is set only for a completed taxi trip. */
     fare: z.object({ quoted: fareBasisSchema, billed: fareBasisSchema }).nullable(),
-    /** What closing the trip would do. Null unless it is live. */
+    /** Says what happens if staff close the trip. It is null unless the trip is live. */
     closesBy: z.enum(['ending', 'cancelling']).nullable(),
   }),
-  /** The trip's fares, fees and seats, and any repayment that became a claim. */
+  /** Lists the trip's fares, fees and seats, and any repayment that became a claim. */
   payments: z.array(reportedPaymentSchema),
 });
 export type ReportCase = z.infer<typeof reportCaseSchema>;
 
-/** One person's payments of one kind and method, as far as a payout is made of them. */
+/** Sums the part of a payout that came from one person's payments of one kind and method. */
 const payoutSourceSchema = paymentSchema
   .pick({ kind: true, method: true, payerName: true, amountPaise: true })
   .extend({
@@ -120,10 +120,10 @@ const payoutSourceSchema = paymentSchema
 export type PayoutSource = z.infer<typeof payoutSourceSchema>;
 
 export const payoutCaseSchema = payoutSchema.extend({
-  /** The five largest. */
+  /** Only the five largest sources are listed. */
   sources: z.array(payoutSourceSchema),
   userName: z.string(),
-  /** Who of the staff is making the transfer. */
+  /** Names the member of staff who is making the transfer. */
   claimedBy: z.object({ id: idSchema, name: z.string() }).nullable(),
 });
 export type PayoutCase = z.infer<typeof payoutCaseSchema>;

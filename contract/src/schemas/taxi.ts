@@ -19,7 +19,7 @@ export const quoteSchema = z.object({
       nearestDriver: z.object({ distanceM: z.int(), etaS: z.int() }).nullable(),
     }),
   ),
-  /** Earlier dues that this trip will collect on top of its fare. */
+  /** This trip will collect these earlier dues on top of its fare. */
   duesPaise: z.int(),
   expiresAt: timestampSchema,
 });
@@ -63,7 +63,9 @@ export const driverCancelReasons = [
 export const cancelReasonSchema = z.enum([...riderCancelReasons, ...driverCancelReasons]);
 export type CancelReason = z.infer<typeof cancelReasonSchema>;
 
-/** Why a driver who had accepted is off the trip: their own reason, or the server's. */
+/**
+ * Says why a driver left a trip that they had accepted. The driver or the server gives the reason.
+ */
 export const giveUpReasonSchema = z.enum([
   ...cancelReasonSchema.options,
   'driver_silent',
@@ -74,7 +76,7 @@ export type GiveUpReason = z.infer<typeof giveUpReasonSchema>;
 const meterStopSchema = z.object({
   reason: z.enum(['left_drop_off', 'stayed_at_drop_off']),
   at: timestampSchema,
-  /** When the server ends the trip, unless the rider says that they are still riding. */
+  /** The server ends the trip at this time, unless the rider says that they are still riding. */
   endsAt: timestampSchema,
 });
 export type MeterStop = z.infer<typeof meterStopSchema>;
@@ -84,8 +86,9 @@ export const endedBySchema = z.enum(['driver', 'rider', 'staff', 'server']);
 const tripEndingSchema = z.object({
   by: endedBySchema,
   /**
-   * Where the bill stops. `as_asked` is where the car was when the trip was ended. With the driver's
-   * phone silent, it is where the car was `last_seen`, or the rest is `billed_by_road`.
+   * Says how far the trip is billed. `as_asked` bills up to where the car was when the trip was
+   * ended. If the driver's phone was silent, `last_seen` bills up to its last ping, and
+   * `billed_by_road` adds the road distance from there.
    */
   reason: z.enum([
     'as_asked',
@@ -93,7 +96,7 @@ const tripEndingSchema = z.object({
     'billed_by_road',
     ...meterStopSchema.shape.reason.options,
   ]),
-  /** Where the trip really ended, when that was not its drop-off. */
+  /** It is set when the trip ended somewhere other than its drop-off. */
   place: placeSchema.nullable(),
 });
 export type TripEnding = z.infer<typeof tripEndingSchema>;
@@ -103,17 +106,17 @@ const billSchema = z.object({
   distancePaise: z.int(),
   timePaise: z.int(),
   roundingPaise: z.int(),
-  /** What staff added to the metered fare, or took off it. */
+  /** Staff added this to the metered fare. It is negative when they took something off. */
   correctionPaise: z.int(),
   farePaise: z.int(),
-  /** Earlier debts that this trip collects. */
+  /** This trip collects these earlier debts with its fare. */
   duesPaise: z.int(),
-  /** The part of the fare that a later trip collects. It is in that trip's total instead. */
+  /** A later trip collects this part of the fare, so it counts in that trip's total instead. */
   carriedOverPaise: z.int(),
   totalPaise: z.int(),
-  /** `quote` when the driver's phone left no usable trace. */
+  /** It is `quote` when the driver's phone left no usable trace. */
   distanceSource: z.enum(['meter', 'quote']),
-  /** Why the fare is far from its quote, when it is. Negative means shorter and cheaper. */
+  /** Explains a fare that is far from its quote. Negative numbers mean shorter and cheaper. */
   difference: z
     .object({ distanceM: z.int(), distancePaise: z.int(), durationS: z.int(), timePaise: z.int() })
     .nullable(),
@@ -130,21 +133,21 @@ export const taxiTripSchema = z.object({
   vehicle: vehicleSchema.nullable(),
   vehicleClass: vehicleClassSchema,
   stops: stopsSchema,
-  /** For each stop: when the car was there, or on a scheduled trip when it is expected. */
+  /** Gives the time that the car reached each stop, or on a scheduled trip the expected time. */
   stopTimes: z.array(timestampSchema.nullable()),
   pickupNote: z.string(),
-  /** The stop that the car is heading for; 0 until the trip starts. */
+  /** The car is heading for this stop. It is 0 until the trip starts. */
   nextStopIdx: z.int(),
   distanceM: z.int(),
   durationS: z.int(),
   polyline: z.string(),
-  /** Only the rider is sent it. */
+  /** Only the rider receives the PIN. */
   pin: z.string().optional(),
   pinLockedUntil: timestampSchema.nullable(),
 
   createdAt: timestampSchema,
   scheduledAt: timestampSchema.nullable(),
-  /** When the search for a scheduled trip begins. */
+  /** The search for a scheduled trip's driver begins at this time. */
   dispatchAt: timestampSchema.nullable(),
   search: z
     .object({
@@ -158,12 +161,15 @@ export const taxiTripSchema = z.object({
   arrivedAt: timestampSchema.nullable(),
   startedAt: timestampSchema.nullable(),
   endedAt: timestampSchema.nullable(),
-  /** Set while the meter has stopped by itself, because End did not come at the drop-off. */
+  /**
+   * It is set once the meter has stopped by itself, because the driver did not tap End at the
+   * drop-off.
+   */
   meterStop: meterStopSchema.nullable(),
   ending: tripEndingSchema.nullable(),
 
   freeCancelUntil: timestampSchema.nullable(),
-  /** From when the waiting driver may cancel as a no-show. */
+  /** From this time, the waiting driver may cancel because the rider did not come. */
   noShowFrom: timestampSchema.nullable(),
   cancellation: z
     .object({
@@ -172,7 +178,10 @@ export const taxiTripSchema = z.object({
       feePaise: z.int(),
     })
     .nullable(),
-  /** Those who accepted and then left it. Only the rider is sent them, once the trip is over. */
+  /**
+   * These drivers accepted the trip and then left it. Only the rider sees them, once the trip is
+   * over.
+   */
   lostDrivers: z.array(z.object({ name: z.string(), reason: giveUpReasonSchema })),
 
   paymentMethod: paymentMethodSchema,
@@ -205,10 +214,10 @@ export type Offer = z.infer<typeof offerSchema>;
 export const driverStateSchema = z.object({
   online: z.boolean(),
   vehicleId: idSchema.nullable(),
-  /** What they may go online in. Empty until they are approved. */
+  /** The driver may go online in these vehicles. The list is empty until the driver is approved. */
   vehicles: z.array(vehicleSchema),
   offer: offerSchema.nullable(),
-  /** The taxi trip that they are driving. */
+  /** Names the taxi trip that the driver is on. */
   tripId: idSchema.nullable(),
 });
 export type DriverState = z.infer<typeof driverStateSchema>;

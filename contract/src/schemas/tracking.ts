@@ -7,9 +7,9 @@ import { latLonSchema, placeSchema } from './places';
 export const MAX_PINGS_PER_BATCH = 500;
 
 export const pingSchema = latLonSchema.extend({
-  /** Null for a driver who is waiting for a trip. */
+  /** It is null for a driver who is waiting for a trip. */
   tripId: idSchema.nullable().default(null),
-  /** Null, or negative as iOS has it, when unknown. */
+  /** An unknown heading is null, or negative as iOS reports it. */
   heading: z.number().min(-360).max(360).nullable().default(null),
   at: timestampSchema,
   accuracyM: z.number().min(0).max(1_000_000).nullish(),
@@ -21,7 +21,7 @@ export type Ping = z.infer<typeof pingSchema>;
 export const dutySchema = z.object({
   isOnDuty: z.boolean(),
   tripId: idSchema.nullable(),
-  /** Present when another session of the account has the duty, which leaves this one off duty. */
+  /** It is present when the account is on duty on another phone, which leaves this one off duty. */
   isOnAnotherPhone: z.literal(true).optional(),
 });
 export type Duty = z.infer<typeof dutySchema>;
@@ -33,15 +33,15 @@ export const carLocationSchema = latLonSchema.extend({
 });
 export type CarLocation = z.infer<typeof carLocationSchema>;
 
-/** When the car reaches the next place that matters to the user who is told. */
+/** Says when the car reaches the next place that matters to the user who receives it. */
 export const etaSchema = z.object({
   tripId: idSchema,
   target: z.enum(['pickup', 'stop', 'dropoff']),
   etaS: z.int(),
   distanceM: z.int(),
-  /** Every stop still ahead. */
+  /** Lists every stop that is still ahead. */
   stops: z.array(z.object({ stopIdx: z.int(), etaS: z.int() })),
-  /** The moment that the seconds count from. */
+  /** The seconds are counted from this moment. */
   at: timestampSchema,
 });
 export type Eta = z.infer<typeof etaSchema>;
@@ -49,7 +49,7 @@ export type Eta = z.infer<typeof etaSchema>;
 export const trackingSchema = z.object({
   location: carLocationSchema.nullable(),
   eta: etaSchema.nullable(),
-  /** From the car to where the user boards or, once they have, to where they leave. */
+  /** Runs from the car to where the user boards, or after boarding to where they get out. */
   polyline: z.string().nullable(),
 });
 export type Tracking = z.infer<typeof trackingSchema>;
@@ -69,15 +69,17 @@ const drivingStepSchema = z.object({
     'roundabout',
     'arrive',
   ]),
-  /** From this turn to the next. */
+  /** This is the distance from this turn to the next. */
   distanceM: z.int(),
-  /** The point of the polyline where the turn is. */
+  /** The turn is at the polyline's point with this index. */
   startIdx: z.int(),
   legIdx: z.int(),
 });
 export type DrivingStep = z.infer<typeof drivingStepSchema>;
 
-/** From the driver's position to their next stop, or to a boarding point that comes before it. */
+/**
+ * Directions lead from the driver's position to the next stop, or to a boarding point before it.
+ */
 export const directionsSchema = z.object({
   stop: placeSchema,
   stopIdx: z.int(),

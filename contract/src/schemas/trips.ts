@@ -13,29 +13,32 @@ export type TripRole = z.infer<typeof tripRoleSchema>;
 const tripStatusSchema = z.union([taxiStatusSchema, bookingStatusSchema, rideStatusSchema]);
 export type TripStatus = z.infer<typeof tripStatusSchema>;
 
-/** One card of the Trips tab. */
+/** Holds what one card on the Trips tab shows. */
 export const tripSummarySchema = tripLinkSchema.extend({
   status: tripStatusSchema,
   role: tripRoleSchema,
-  /** The carpool ride that a booking is on. */
+  /** Names the carpool ride that a booking is on. */
   rideId: idSchema.nullable(),
   isLive: z.boolean(),
   startsAt: timestampSchema,
   stops: stopsSchema,
   durationS: z.int(),
   /**
-   * The fare or its estimate, a cancelled trip's fee, the seats' price, or a host's earnings. What
-   * was refunded or waived is not in it.
+   * This is the fare or its estimate, a cancelled trip's fee, the seats' price, or a host's
+   * earnings. It leaves out anything that was refunded or waived.
    */
   amountPaise: z.int(),
   refundedPaise: z.int(),
   waivedPaise: z.int(),
-  /** The seats that are booked. */
+  /** Counts the seats that are booked. */
   seats: z.int().nullable(),
   otherUser: publicUserSchema.nullable(),
   vehicleClass: vehicleClassSchema,
   vehicle: vehicleSchema.nullable(),
-  /** Set for a driver who cancelled. The trip went on without them, and this card is all they keep. */
+  /**
+   * It is set for a driver who cancelled. The trip went on without them, so they see only this
+   * summary.
+   */
   giveUpReason: giveUpReasonSchema.nullable(),
   openRequests: z.int(),
   nextAction: z.enum(['track', 'pay', 'collect', 'rate', 'answer_requests']).nullable(),
@@ -61,7 +64,7 @@ export type Rating = z.infer<typeof ratingSchema>;
 export const ratingStateSchema = z.object({
   given: ratingSchema.nullable(),
   canRate: z.boolean(),
-  /** Null until the trip is completed. */
+  /** It is null until the trip is completed. */
   closesAt: timestampSchema.nullable(),
   ratee: publicUserSchema.nullable(),
 });
@@ -71,9 +74,12 @@ export const MAX_MESSAGE_LENGTH = 500;
 
 export const newMessageSchema = byTripRefSchema.extend({
   text: text(MAX_MESSAGE_LENGTH, 'message_too_long').min(1, 'required'),
-  /** Chosen by the phone, so that a message sent again is stored once. */
+  /** The phone chooses this id, so that a message sent twice is stored once. */
   clientId: text(64).min(1).optional(),
-  /** Who it was written to. A message that waited for a signal must not reach their replacement. */
+  /**
+   * Names the intended reader, so that a message written offline never reaches a replacement
+   * driver.
+   */
   recipientId: idSchema.optional(),
 });
 
@@ -103,10 +109,12 @@ export const newReportSchema = byTripRefSchema.extend({
   text: text(MAX_REPORT_LENGTH).min(1, 'required'),
 });
 
-/** What a payer may add to an objection. It becomes the text of the staff's case. */
+/** A payer may add this text to an objection. It becomes the text of the case that staff see. */
 export const objectionTextSchema = text(MAX_REPORT_LENGTH);
 
-/** Why the server opened a case. The app words each from its figures. */
+/**
+ * Says why the server opened a case. The app writes each cause's message from the case's figures.
+ */
 const caseCauseSchema = z.enum([
   'late_pings', // Pings that came after the end put the fare far from what was billed.
   'claim_objection', // A payer objects to a claim.
@@ -117,7 +125,7 @@ export type CaseCause = z.infer<typeof caseCauseSchema>;
 
 const caseFiguresSchema = z.object({
   billedPaise: z.int(),
-  /** The fare by the whole trace, for `late_pings`. */
+  /** For `late_pings`, this is the fare that the whole trace would have given. */
   meteredPaise: z.int().optional(),
 });
 export type CaseFigures = z.infer<typeof caseFiguresSchema>;
@@ -125,7 +133,7 @@ export type CaseFigures = z.infer<typeof caseFiguresSchema>;
 export const reportSchema = newReportSchema.extend({
   id: idSchema,
   reporterId: idSchema,
-  /** Empty once its account is deleted, and in a case whose user wrote nothing. */
+  /** The text is empty if the user wrote nothing, or once their account is deleted. */
   text: z.string(),
   /** These two are null in a report that a user wrote. */
   cause: caseCauseSchema.nullable(),

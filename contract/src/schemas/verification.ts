@@ -7,7 +7,7 @@ export const vehicleClassSchema = z.enum(['mini', 'sedan', 'suv']);
 export type VehicleClass = z.infer<typeof vehicleClassSchema>;
 
 export const MAX_VEHICLES = 5;
-/** Including the driver's. */
+/** These counts include the driver's seat. */
 export const VEHICLE_SEATS = { min: 2, max: 8 };
 
 export const vehicleDetailsSchema = z.object({
@@ -23,7 +23,10 @@ export type VehicleDetails = z.infer<typeof vehicleDetailsSchema>;
 export const vehicleSchema = vehicleDetailsSchema.extend({
   id: idSchema,
   ownerId: idSchema,
-  /** Where its registration certificate stands. Only an approved vehicle carries people. */
+  /**
+   * This follows the review of its registration certificate. Only an approved vehicle carries
+   * people.
+   */
   status: verificationStatusSchema,
 });
 export type Vehicle = z.infer<typeof vehicleSchema>;
