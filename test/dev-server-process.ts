@@ -8,7 +8,7 @@ import getPort from 'get-port';
 import pWaitFor from 'p-wait-for';
 
 interface Options {
-  /** Another entry point than the dev server's own. */
+  /** Runs this entry point in place of the dev server's own. */
   mainFile?: string;
   env?: Record<string, string>;
   onLogLine?: (line: string) => void;
@@ -16,7 +16,7 @@ interface Options {
 
 export type ServerProcess = Awaited<ReturnType<typeof startProcess>>;
 
-/** `npm run dev:server` on a free port and a database of its own, with no samples unless told. */
+/** Starts a dev server on a free port with its own database. By default it has no samples. */
 export async function startDevServerProcess(options: Options = {}) {
   const port = await getPort();
   const database = databaseUrl(`humraah_test_${process.pid}_${port}`);
@@ -26,7 +26,7 @@ export async function startDevServerProcess(options: Options = {}) {
   return {
     ...server,
     databaseUrl: database,
-    /** Another server, with the same settings and database. */
+    /** Starts another server with the same settings and database. */
     async startPeer() {
       const peer = await startProcess(await getPort(), database, options);
       servers.push(peer);

@@ -37,18 +37,18 @@ async function publish(phone: Phone, departAt: Date) {
   await see('No bookings yet');
 }
 
-async function request(
+async function requestSeat(
   passenger: Person,
-  wish: { from: LatLon; to: string; method: string | RegExp; seats?: number },
+  seat: { from: LatLon; to: string; method: string | RegExp; seats?: number },
 ) {
-  const phone = await openPhone({ signedInAs: passenger, at: wish.from });
+  const phone = await openPhone({ signedInAs: passenger, at: seat.from });
   const { tap, see } = phone;
   await tap('Carpool');
-  for (let seats = 1; seats < (wish.seats ?? 1); seats++) await tap('Increase Seats');
-  await choosePlace(phone, 'Going to', wish.to);
+  for (let seats = 1; seats < (seat.seats ?? 1); seats++) await tap('Increase Seats');
+  await choosePlace(phone, 'Going to', seat.to);
   await tap('Meera Nair');
   await tap(/^Payment method:/);
-  await tap(wish.method);
+  await tap(seat.method);
   await tap(/^Request \d/);
   await see('Request sent to Meera');
   return phone;
@@ -113,22 +113,22 @@ it('takes three passengers from publishing to ratings, and accounts for every pa
   ]);
   await Promise.all([topUp(asha, 50_000), aCard(lakshmi)]);
 
-  const meeras = await openPhone({ signedInAs: meera });
-  await publish(meeras, addMinutes(morning, 20));
+  const hostPhone = await openPhone({ signedInAs: meera });
+  await publish(hostPhone, addMinutes(morning, 20));
   const [ride] = (await meera.listOfferedRides({ when: 'upcoming' })).items;
   assert(ride?.stops[1]);
   const imransCorner = pointOnRide(ride, 2500);
   const passengers = await Promise.all([
-    request(asha, { from: koramangala, to: 'Indiranagar', method: 'Wallet' }),
-    request(imran, { from: imransCorner, to: 'Whitefield', method: 'Cash', seats: 2 }),
-    request(lakshmi, { from: ride.stops[1], to: 'Whitefield', method: /••••/ }),
+    requestSeat(asha, { from: koramangala, to: 'Indiranagar', method: 'Wallet' }),
+    requestSeat(imran, { from: imransCorner, to: 'Whitefield', method: 'Cash', seats: 2 }),
+    requestSeat(lakshmi, { from: ride.stops[1], to: 'Whitefield', method: /••••/ }),
   ]);
   for (const name of ['Asha', 'Imran', 'Lakshmi']) {
-    await meeras.tap(`Accept ${name}`);
-    await meeras.control(`Accept ${name}`).waitFor({ state: 'detached' });
+    await hostPhone.tap(`Accept ${name}`);
+    await hostPhone.control(`Accept ${name}`).waitFor({ state: 'detached' });
   }
-  await runRide(meeras, imransCorner, ride.stops[1]);
-  for (const name of ['Asha', 'Imran', 'Lakshmi']) await rate(meeras, name, 4);
+  await runRide(hostPhone, imransCorner, ride.stops[1]);
+  for (const name of ['Asha', 'Imran', 'Lakshmi']) await rate(hostPhone, name, 4);
   await Promise.all(passengers.map((phone) => rate(phone, 'Meera', 5)));
 
   const { hosting } = await meera.getRide({ id: ride.id });
@@ -137,7 +137,7 @@ it('takes three passengers from publishing to ratings, and accounts for every pa
     commissionPaise: 2680,
     earningsPaise: 24_120,
   });
-  await meeras.see('₹107.20');
+  await hostPhone.see('₹107.20');
   const settled = { duesPaise: 0, open: [] };
   const accounts = [meera, asha, imran, lakshmi].map((person) => readAccount(person, ride));
   expect(await Promise.all(accounts)).toEqual([

@@ -2,7 +2,7 @@ import { apiAt } from '@humraah/dev-server/client/http';
 import { actAs } from '@humraah/dev-server/client/person';
 import contents from './contents.json';
 
-/** Someone in the first release's database, using the session that it gave them. */
+/** Acts as someone in the first release's database, using the session that they had then. */
 export async function releasedPerson(serverUrl: string, key: string) {
   const { token } = contents.people[key as keyof typeof contents.people];
   const api = apiAt(serverUrl, token);

@@ -1,6 +1,6 @@
 import { inMinutes } from '../browser/harness/server';
 import { indiranagar, koramangala, whitefield } from '../places';
-import { offerRide, type RideWish } from '../steps/carpool';
+import { offerRide, type RideOverrides } from '../steps/carpool';
 import { topUp } from '../steps/money';
 import { aNewPerson } from './scene';
 
@@ -12,8 +12,8 @@ export async function aPassenger() {
   return passenger;
 }
 
-export async function aRide(wish: RideWish = {}, name = 'Ravi Kumar') {
+export async function aRide(overrides: RideOverrides = {}, name = 'Ravi Kumar') {
   const host = await aNewPerson({ name, vehicleClass: 'sedan' });
-  const ride = await offerRide(host, { departAt: await inMinutes(25), ...wish });
+  const ride = await offerRide(host, { departAt: await inMinutes(25), ...overrides });
   return { host, ride, withdraw: () => host.cancelRide({ id: ride.id }) };
 }

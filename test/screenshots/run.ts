@@ -54,7 +54,7 @@ async function play(scene: Scenes[string], browser: Browser, look: PhoneOptions,
     faults.push(error instanceof Error ? error.stack : error);
     await Promise.allSettled(phones.map((phone, idx) => phone.shot(`FAILED ${title} ${idx + 1}`)));
   }
-  faults.push(...phones.flatMap((phone) => [...phone.complaints]));
+  faults.push(...phones.flatMap((phone) => [...phone.consoleProblems]));
   await Promise.all(browser.contexts().map((context) => context.close()));
   return { pictures, faults };
 }

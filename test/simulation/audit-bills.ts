@@ -2,7 +2,9 @@ import type { Db } from '@humraah/backend/dao/db';
 import { findBroken } from '@humraah/backend/dao/find-broken';
 import type { City } from './city';
 
-/** The trips whose fare is over 5% and over ₹10 away from that of what the car truly drove. */
+/**
+ * Lists the trips whose fare is over 5% and over ₹10 away from the fare for what was really driven.
+ */
 export function listWrongFares(db: Db, { truth }: City) {
   return db.rows<object>(
     `SELECT id, final_fare_paise, "farePaise" AS true_fare_paise, ending
@@ -12,7 +14,7 @@ export function listWrongFares(db: Db, { truth }: City) {
   );
 }
 
-/** Holds the bills against what the city's people truly did. */
+/** Compares the bills with what the simulated people really did. */
 export async function findUnfairBills(db: Db, city: City) {
   const { fares, undrivenRideIds, drivenRideIds, unpaidUpiIds } = city.truth;
   const ofUndrivenRides = {

@@ -2,13 +2,13 @@ import type { Db } from '@humraah/backend/dao/db';
 import { findBroken } from '@humraah/backend/dao/find-broken';
 import type { City } from './city';
 
-/** What a server logs when its database connection is cut. */
+/** A server logs one of these errors when its database connection is cut. */
 const CUT_CONNECTION =
   /terminating connection|Connection terminated|connection error and is not queryable|ECONNRESET|EPIPE/;
 const ERROR_LEVEL = /^\{"level":[56]0/;
 
 const ACKNOWLEDGED = 'json_to_recordset($1) AS told (key text, id uuid)';
-/** A declined card leaves a row behind, though the phone was told no. */
+/** A declined card leaves a row behind, even though the request was refused. */
 const CREATED = `(
   SELECT id, false AS was_declined FROM taxi_trips
   UNION ALL SELECT id, false FROM carpool_rides
@@ -33,7 +33,7 @@ export function findUnfinished(db: Db) {
   });
 }
 
-/** Holds the database against two outside witnesses: the card processor and the phones. */
+/** Compares the database with what the card processor recorded and what the phones were told. */
 export async function findDisagreements(db: Db, { acknowledged }: City) {
   const withProcessor = {
     'the card processor moved exactly the money that we recorded': `
@@ -73,8 +73,8 @@ export async function findDisagreements(db: Db, { acknowledged }: City) {
   ];
 }
 
-/** What happened, which shows that a clean run was not an idle one. */
-export async function tally(db: Db) {
+/** Counts what happened, to show that a run with no faults was not simply idle. */
+export async function countOutcomes(db: Db) {
   const rows = await db.rows<{ what: string; count: number }>(
     `SELECT what, count(*) FROM (
        SELECT 'taxi trips: ' || status AS what FROM taxi_trips

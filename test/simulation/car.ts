@@ -2,7 +2,7 @@ import { decodePolyline, measureLine, pointAlong, type LatLon } from '@humraah/c
 import type { City } from './city';
 import type { Phone } from './phone';
 
-/** A third as often as a real phone, which keeps a run cheap. */
+/** Cars ping a third as often as a real phone does, which keeps a run cheap. */
 const PING_EVERY_S = 15;
 const GPS_ERROR_M = 5;
 const METRES_PER_DEGREE = 111_195;
@@ -16,8 +16,8 @@ interface Started {
 }
 
 /**
- * A car at the start of a route. Its moves are worked out ahead, so a slow server never changes
- * what it truly drove. Its pings wait in a queue, as on a phone.
+ * Puts a car at the start of a route. Its moves are worked out ahead, so a slow server never
+ * changes what it really drove. Its pings wait in a queue, as they do on a phone.
  */
 export function startCar(city: City, driver: Phone, { id: tripId, polyline, startedAt }: Started) {
   const { dice } = driver;
@@ -53,9 +53,9 @@ export function startCar(city: City, driver: Phone, { id: tripId, polyline, star
         ping({ lat: lat + (afterS * metresPerS) / METRES_PER_DEGREE, lon });
       }
     },
-    /** Waits until the car has made its moves so far. */
+    /** Waits until the clock has caught up with the car's moves. */
     arrive: () => city.clock.waitUntil(car.atMs),
-    /** Waits likewise, and then sends the backlog in a batch and the newest ping by socket. */
+    /** Waits for the clock, then sends the queued pings in a batch and the newest by socket. */
     async report() {
       await city.clock.waitUntil(car.atMs);
       const pings = queue.splice(0);

@@ -6,26 +6,30 @@ export interface City {
   clock: CityClock;
   /** While `closing`, nobody books but drivers finish what is under way. */
   phase: 'busy' | 'closing' | 'closed';
-  /** Gives up every retry and wait. */
+  /** Aborting this signal ends every retry and wait. */
   signal: AbortSignal;
   riders: Phone[];
-  /** By driver, for those who are also signed in on a phone that lies at home. */
+  /**
+   * Some drivers are also signed in on a phone that they left at home. The key is the driver's id.
+   */
   secondPhones: Map<string, Phone>;
-  /** Taxi trips and seat bookings that have come to an end. */
+  /** Counts the taxi trips and seat bookings that have ended. */
   tripsEnded: number;
   retries: number;
-  /** What the servers told a phone was done, to be looked for in the database afterwards. */
+  /**
+   * Records what the servers told a phone was done. The audit looks for each item in the database.
+   */
   acknowledged: {
-    /** What each idempotency key was answered with. */
+    /** Pairs each idempotency key with the id that the server returned for it. */
     creations: { key: string; id: string }[];
     pings: { tripId: string; at: string }[];
     completedIds: string[];
   };
-  /** What really happened, which the servers have to work out from pings and taps. */
+  /** Records what really happened, which the servers have to work out from pings and taps. */
   truth: {
     fares: { id: string; farePaise: number }[];
     drivenRideIds: string[];
-    /** Their hosts pinged from far away throughout. */
+    /** The hosts of these rides pinged from far away the whole time. */
     undrivenRideIds: string[];
     unpaidUpiIds: string[];
   };

@@ -1,6 +1,6 @@
 import { setTimeout as pause } from 'node:timers/promises';
 
-/** City seconds to a real one, so that a five-minute drive takes a second. */
+/** This many simulated seconds pass in a real one, so a five-minute drive takes a second. */
 export const SPEED = 300;
 
 export type CityClock = ReturnType<typeof createCityClock>;

@@ -7,7 +7,7 @@ import { driveRider } from './taxi-ride';
 import { visitWallet } from './wallet';
 
 /** Drives a taxi, and now and then hosts a carpool without going offline. */
-export async function liveAsDriver(city: City, driver: Phone) {
+export async function playDriver(city: City, driver: Phone) {
   while (city.phase !== 'closed') {
     const { online, offer, tripId } = await driver.getDriverState();
     if (tripId) await driveTrip(city, driver, tripId);
@@ -20,17 +20,21 @@ export async function liveAsDriver(city: City, driver: Phone) {
 
 async function goOnline(driver: Phone) {
   await visitWallet(driver);
-  const wish = { ...chooseStand(driver), online: true, vehicleId: driver.vehicleId } as const;
-  await unlessRefused(driver.emit('driver:online', wish));
+  const input = {
+    ...chooseWaitingPlace(driver),
+    online: true,
+    vehicleId: driver.vehicleId,
+  } as const;
+  await unlessRefused(driver.emit('driver:online', input));
 }
 
 async function waitForWork(city: City, driver: Phone) {
-  const ping = { ...chooseStand(driver), at: city.clock.now().toISOString() };
+  const ping = { ...chooseWaitingPlace(driver), at: city.clock.now().toISOString() };
   await driver.emit('ping', ping);
-  await driver.awaitNews();
+  await driver.waitForEvent();
 }
 
-function chooseStand({ dice }: Phone) {
+function chooseWaitingPlace({ dice }: Phone) {
   return northOf(koramangala, dice.below(3000));
 }
 

@@ -7,17 +7,17 @@ import { unlessRefused, type Phone } from './phone';
 import { driveRide } from './shared-ride';
 import { choosePayment, visitWallet } from './wallet';
 
-/** More than there are seats, so that they race for the last one. */
+/** More passengers ask than there are seats, so that they race for the last one. */
 const PASSENGERS_ASKING = 5;
 const STOPS = [northOf(koramangala, 2000), northOf(indiranagar, -1200), indiranagar];
-/** The stops where a passenger gets in and out. */
+/** Each pair holds the stops where a passenger gets in and out. */
 const LEGS = [
   [0, 2],
   [0, 1],
   [1, 2],
 ];
 
-export async function liveAsHost(city: City, host: Phone) {
+export async function playHost(city: City, host: Phone) {
   while (city.phase === 'busy') await hostRide(city, host);
 }
 
@@ -56,14 +56,14 @@ function offerRide(city: City, host: Phone) {
 
 async function askForSeat(host: Phone, passenger: Phone, ride: CarpoolRide) {
   const [origin, destination] = passenger.dice.pick(LEGS).map((stopIdx) => STOPS[stopIdx]);
-  const wish = {
+  const input = {
     origin,
     destination,
     seats: passenger.dice.pick([1, 1, 2]),
     ...choosePayment(passenger),
   };
   const booking = await passenger.create((options) =>
-    passenger.bookSeats(aSeatRequest(ride, wish), options),
+    passenger.bookSeats(aSeatRequest(ride, input), options),
   );
   if (!booking) return undefined;
 

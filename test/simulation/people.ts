@@ -3,10 +3,10 @@ import type { Db } from '@humraah/backend/dao/db';
 import { vehicleClassSchema } from '@humraah/contract';
 import type { DevUserInput } from '@humraah/dev-server/client/dev-user';
 import type { City } from './city';
-import { liveAsDriver } from './driver';
-import { liveAsHost } from './host';
+import { playDriver } from './driver';
+import { playHost } from './host';
 import { openPhone, type Phone } from './phone';
-import { liveAsRider } from './rider';
+import { playRider } from './rider';
 import { topUp } from './wallet';
 
 const RIDERS = 60;
@@ -15,9 +15,9 @@ const HOSTS = 12;
 const SECOND_PHONES = 4;
 
 export async function signUpPeople(city: City, seed: string) {
-  function signUp(count: number, role: string, wish?: DevUserInput) {
+  function signUp(count: number, role: string, input?: DevUserInput) {
     return Array.from({ length: count }, (_, idx) =>
-      openPhone(city, `${seed} ${role} ${idx}`, wish),
+      openPhone(city, `${seed} ${role} ${idx}`, input),
     );
   }
 
@@ -36,12 +36,12 @@ export async function signUpPeople(city: City, seed: string) {
   city.signal.addEventListener('abort', () => phones.forEach((phone) => phone.switchOff()));
 
   /** Resolves once the city has closed and the last driver has gone home. */
-  return async function live() {
+  return async function playEveryone() {
     const travelling = Promise.all([
-      ...city.riders.map((rider) => liveAsRider(city, rider)),
-      ...hosts.map((host) => liveAsHost(city, host)),
+      ...city.riders.map((rider) => playRider(city, rider)),
+      ...hosts.map((host) => playHost(city, host)),
     ]).then(() => (city.phase = 'closed'));
-    await Promise.all([travelling, ...drivers.map((driver) => liveAsDriver(city, driver))]);
+    await Promise.all([travelling, ...drivers.map((driver) => playDriver(city, driver))]);
   };
 }
 
@@ -53,7 +53,7 @@ async function signInAgain(city: City, seed: string, driver: Phone) {
   return second;
 }
 
-/** Stands for the payers at their banks' pages, who approve three charges in four. */
+/** Plays the payers on their banks' pages, who approve three charges in four. */
 export async function answerAtBanks(db: Db, signal: AbortSignal) {
   while (!signal.aborted) {
     await db.run(

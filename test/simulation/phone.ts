@@ -15,20 +15,23 @@ const ENDINGS = ['completed', 'cancelled', 'no_driver'];
 
 export type Phone = Awaited<ReturnType<typeof openPhone>>;
 
-/** A person with test cards, whose phone tries again, on either server, until it has a yes or a no. */
+/**
+ * Creates a person with test cards. Their phone retries each call, on either server, until it
+ * succeeds or is refused.
+ */
 export async function openPhone(
   city: Omit<City, 'riders' | 'secondPhones'>,
   seed: string,
-  wish?: DevUserInput,
+  input?: DevUserInput,
 ) {
   const balancer = createDice(`${seed} balancer`);
   const anyServer = () => balancer.pick(city.serverUrls);
-  let person = await createPerson(anyServer(), wish);
-  // News is an offer, the end of a trip, or a change of connection.
-  const news = new EventEmitter();
-  let nextNews = once(news, 'news');
+  let person = await createPerson(anyServer(), input);
+  // The phone wakes for an offer, the end of a trip, or a change of connection.
+  const events = new EventEmitter();
+  let nextEvent = once(events, 'event');
 
-  async function insist<Reply>(attempt: () => Promise<Reply>): Promise<Reply> {
+  async function retryUntilAnswered<Reply>(attempt: () => Promise<Reply>): Promise<Reply> {
     for (;;) {
       city.signal.throwIfAborted();
       try {
@@ -46,25 +49,25 @@ export async function openPhone(
     person.socket.close();
     person = actAs(anyServer(), person);
     person.socket
-      .on('connect', () => news.emit('news'))
-      .on('disconnect', () => news.emit('news'))
-      .on('request:offer', () => news.emit('news'))
-      .on('trip:status', ({ status }) => ENDINGS.includes(status) && news.emit('news'));
+      .on('connect', () => events.emit('event'))
+      .on('disconnect', () => events.emit('event'))
+      .on('request:offer', () => events.emit('event'))
+      .on('trip:status', ({ status }) => ENDINGS.includes(status) && events.emit('event'));
     await person.connect();
   }
 
   const emit: Person['emit'] = (name, event) =>
-    insist(() => connect().then(() => person.emit(name, event)));
+    retryUntilAnswered(() => connect().then(() => person.emit(name, event)));
 
   const api = createApi(async (request, endpoint) => {
     const headers = { ...request.headers, Authorization: `Bearer ${person.token}` };
-    const reply = await insist(() => send(anyServer(), { ...request, headers }));
+    const reply = await retryUntilAnswered(() => send(anyServer(), { ...request, headers }));
     checkReply(endpoint, reply);
     return reply;
   });
 
   // Those who drive seldom pay, so one card each keeps signing up quick.
-  const ownCards = wish ? TEST_CARDS.slice(0, 1) : TEST_CARDS;
+  const ownCards = input ? TEST_CARDS.slice(0, 1) : TEST_CARDS;
   const cards = await Promise.all(ownCards.map(({ token }) => api.addCard({ token })));
 
   return {
@@ -76,14 +79,20 @@ export async function openPhone(
     emit,
     switchOff: () => person.socket.close(),
 
-    /** Waits for news since the last wait, but not for long: a killed server takes its events with it. */
-    async awaitNews() {
-      await insist(connect);
-      await Promise.race([nextNews, pause(POLL_EVERY_MS)]);
-      nextNews = once(news.removeAllListeners(), 'news');
+    /**
+     * Waits for an event since the last wait. It gives up soon, because a killed server loses its
+     * events.
+     */
+    async waitForEvent() {
+      await retryUntilAnswered(connect);
+      await Promise.race([nextEvent, pause(POLL_EVERY_MS)]);
+      nextEvent = once(events.removeAllListeners(), 'event');
     },
 
-    /** Calls with an idempotency key, now and then twice at once. Undefined if refused. */
+    /**
+     * Calls with an idempotency key, sometimes twice at once. Returns undefined if the call is
+     * refused.
+     */
     async create<Made extends { id: string }>(call: (options: CallOptions) => Promise<Made>) {
       const key = randomUUID();
       const taps = Array.from({ length: balancer.chance(0.2) ? 2 : 1 }, () =>
@@ -96,7 +105,7 @@ export async function openPhone(
   };
 }
 
-/** With everyone acting at once, a "no" is an ordinary answer. */
+/** Returns undefined for a refusal, which is an ordinary answer when everyone acts at once. */
 export async function unlessRefused<Reply>(call: Promise<Reply>) {
   try {
     return await call;

@@ -7,7 +7,7 @@ import { SPEED } from './clock';
 import { unlessRefused, type Phone } from './phone';
 import { choosePayment, settle, topUp, visitWallet } from './wallet';
 
-export async function liveAsRider(city: City, rider: Phone) {
+export async function playRider(city: City, rider: Phone) {
   const { dice } = rider;
   while (city.phase === 'busy') {
     if (dice.chance(0.2)) await topUp(rider);
@@ -20,7 +20,7 @@ export async function liveAsRider(city: City, rider: Phone) {
       await unlessRefused(rider.cancelTaxiTrip({ id: booked.id }));
     }
 
-    const ended = await awaitEnd(rider, booked);
+    const ended = await waitForEnd(rider, booked);
     if (dice.chance(0.4)) await settle(rider, ended.payments);
     city.tripsEnded++;
   }
@@ -44,9 +44,9 @@ async function bookTaxi(city: City, rider: Phone) {
   return rider.create((options) => rider.bookTaxi(order, options));
 }
 
-async function awaitEnd(rider: Phone, { id }: TaxiTrip) {
+async function waitForEnd(rider: Phone, { id }: TaxiTrip) {
   for (;;) {
-    await rider.awaitNews();
+    await rider.waitForEvent();
     const trip = await rider.getTaxiTrip({ id });
     if (trip.endedAt) return trip;
   }

@@ -1,4 +1,4 @@
-// A dev server that runs by the city's fast clock.
+// This entry point starts a dev server that runs by the simulation's fast clock.
 import { stopOnSignal } from '@humraah/backend/stop-on-signal';
 import { createDevClock } from '@humraah/dev-server/dev-clock';
 import { startDevServer } from '@humraah/dev-server/start-dev-server';

@@ -6,8 +6,9 @@ const UNLIMITED = 1_000_000;
 export const SILENT_AFTER_S = 5 * SPEED;
 
 /**
- * A limit on how long a phone takes to answer is so many real seconds, and those of the road stay
- * standard. The low cap makes wallets overflow, and the short windows let holds and claims lapse.
+ * Limits on how long a phone may take to answer are scaled to real seconds, and limits on driving
+ * stay standard. The low cap makes wallets overflow, and the short windows let holds and claims
+ * expire.
  */
 export const SETTINGS = {
   RULES: JSON.stringify({

@@ -1,11 +1,12 @@
-// The ways that a carpool ride goes from Start to its end.
+// This file plays a carpool ride from Start to its end, with the mishaps that can happen on the
+// way.
 import { encodePolyline, locateOnLine, type Booking, type CarpoolRide } from '@humraah/contract';
 import { airport } from '../places';
 import { startCar, type Car } from './car';
 import { noteMishap, type City } from './city';
 import { unlessRefused, type Phone } from './phone';
 
-/** Too short for any car to get from the airport to town. */
+/** No car could get from the airport to town in this time. */
 const SHORT_SILENCE_MS = 480_000;
 
 export interface BookedSeat {
@@ -78,7 +79,10 @@ export async function driveRide(city: City, host: Phone, id: string, seats: Book
   city.truth.drivenRideIds.push(id);
 }
 
-/** From the start, waiting at each stop on the way until a few minutes before its time. */
+/**
+ * Drives from the start to a stop. It leaves each earlier stop no sooner than a few minutes before
+ * its time.
+ */
 function driveToStop(car: Car, { stops, stopTimes }: CarpoolRide, untilIdx: number) {
   for (let idx = 0; idx < untilIdx; idx++) {
     car.stand(Math.max(30, (Date.parse(stopTimes[idx]) - car.atMs) / 1000 - 240));

@@ -7,7 +7,7 @@ import { subSeconds } from 'date-fns/subSeconds';
 import pWaitFor from 'p-wait-for';
 import { cutConnections } from '../cut-connections';
 import { startDevServerProcess, type ServerProcess } from '../dev-server-process';
-import { findDisagreements, findUnfinished, isUnexplainedError, tally } from './audit';
+import { findDisagreements, findUnfinished, isUnexplainedError, countOutcomes } from './audit';
 import { findUnfairBills, listWrongFares } from './audit-bills';
 import { createCity, type City } from './city';
 import { createCityClock, SPEED } from './clock';
@@ -27,7 +27,9 @@ interface Plan {
   onProgress?: (message: string) => void;
 }
 
-/** Runs a city through its faults on two servers and a database of its own, and audits it. */
+/**
+ * Runs the simulation on two servers and their own database, causes faults, and audits the result.
+ */
 export async function simulate(plan: Plan) {
   const errors: object[] = [];
   const startMs = Date.now();
@@ -36,7 +38,7 @@ export async function simulate(plan: Plan) {
     env: { ...SETTINGS, CITY_START_MS: String(startMs) },
     onLogLine: (line) => isUnexplainedError(line) && errors.push(JSON.parse(line)),
   });
-  // One connection, which is the one that a cut spares.
+  // This pool has one connection, because `cutConnections` spares only the one that it runs on.
   const db = openDatabase(first.databaseUrl, createLog('error'), 1);
   const ending = new AbortController();
 
@@ -48,7 +50,11 @@ export async function simulate(plan: Plan) {
       ending.signal,
     );
     const running = runCity(city, servers, db, plan);
-    await Promise.race([running, keepWatch(city, servers), answerAtBanks(db, ending.signal)]);
+    await Promise.race([
+      running,
+      watchForStandstill(city, servers),
+      answerAtBanks(db, ending.signal),
+    ]);
 
     const { broken, counts } = await running;
     if (errors.length > 0) {
@@ -63,15 +69,15 @@ export async function simulate(plan: Plan) {
 }
 
 async function runCity(city: City, servers: ServerProcess[], db: Database, plan: Plan) {
-  const live = await signUpPeople(city, plan.seed);
-  const [brokenMidway] = await Promise.all([causeFaults(city, servers, db, plan), live()]);
+  const playEveryone = await signUpPeople(city, plan.seed);
+  const [brokenMidway] = await Promise.all([causeFaults(city, servers, db, plan), playEveryone()]);
 
   await pWaitFor(async () => (await findUnfinished(db)).length === 0, {
     interval: 250,
     timeout: { milliseconds: SETTLING_MS, fallback: () => undefined },
   });
   const counts: Record<string, number> = {
-    ...(await tally(db)),
+    ...(await countOutcomes(db)),
     ...city.mishaps,
     'fares checked': city.truth.fares.length,
     'fares out by over 5% and ₹10': (await listWrongFares(db, city)).length,
@@ -93,35 +99,38 @@ function checkInvariants(db: Database, { clock }: City) {
   return findBrokenInvariants(db, subSeconds(clock.now(), STUCK_AFTER_S * SPEED));
 }
 
-/** Takes turns between a cut and a kill, spread over the trips, and then closes the city. */
+/**
+ * Cuts the database connections and kills a server by turns, spread over the run, then closes the
+ * city.
+ */
 async function causeFaults(city: City, servers: ServerProcess[], db: Database, plan: Plan) {
   const dice = createDice(`${plan.seed} faults`);
-  const stretches = 2 * plan.kills + 1;
+  const stageCount = 2 * plan.kills + 1;
   const broken: BrokenInvariant[] = [];
 
-  async function awaitStretch(stretch: number) {
-    const trips = (plan.trips * stretch) / stretches;
+  async function waitForStage(stage: number) {
+    const trips = (plan.trips * stage) / stageCount;
     do await pause(500, undefined, { signal: city.signal });
     while (city.tripsEnded < trips);
   }
 
   for (let kill = 1; kill <= plan.kills; kill++) {
-    await awaitStretch(2 * kill - 1);
+    await waitForStage(2 * kill - 1);
     await cutConnections(db);
-    await awaitStretch(2 * kill);
+    await waitForStage(2 * kill);
     await dice.pick(servers).crashAndRestart();
     broken.push(...(await checkInvariants(db, city)));
     plan.onProgress?.(
       `Kill ${kill} of ${plan.kills}: ${city.tripsEnded} trips, ${broken.length} broken`,
     );
   }
-  await awaitStretch(stretches);
+  await waitForStage(stageCount);
   city.phase = 'closing';
   return broken;
 }
 
 /** Fails the run if a server dies by itself or no trip ends for a long time. */
-async function keepWatch(city: City, servers: ServerProcess[]) {
+async function watchForStandstill(city: City, servers: ServerProcess[]) {
   let latest = { trips: 0, atMs: Date.now() };
   while (!city.signal.aborted) {
     if (servers.some((each) => each.hasDiedByItself())) throw new Error('A server died by itself.');

@@ -1,4 +1,5 @@
-// The ways that a taxi trip goes from its PIN to its bill.
+// This file plays a taxi trip from its PIN to its bill, with the mishaps that can happen on the
+// way.
 import { computeFare, standardRules, type TaxiTrip } from '@humraah/contract';
 import { hebbal } from '../places';
 import { startCar, type Car } from './car';
@@ -24,7 +25,7 @@ const MISHAPS: Record<string, (ride: Ride) => Promise<unknown>> = {
   async 'End never tapped'(ride) {
     const { driver, trip } = ride;
     await driveOnAfterDropOff(ride);
-    while (!(await driver.getTaxiTrip({ id: trip.id })).endedAt) await driver.awaitNews();
+    while (!(await driver.getTaxiTrip({ id: trip.id })).endedAt) await driver.waitForEvent();
   },
 
   async 'End tapped with no signal'(ride) {

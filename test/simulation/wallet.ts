@@ -10,11 +10,11 @@ export function choosePayment(phone: Phone) {
 }
 
 export async function topUp(phone: Phone) {
-  const wish = {
+  const input = {
     amountPaise: 5000 + phone.dice.below(40_000),
     cardId: phone.dice.pick(phone.cards).id,
   };
-  await phone.create((options) => phone.topUp(wish, options));
+  await phone.create((options) => phone.topUp(input, options));
 }
 
 /** Pays the first of these that the user owes, and confirms the first that they are owed. */

@@ -12,29 +12,31 @@ import { advanceClock } from '@humraah/dev-server/client/http';
 import type { Person } from '@humraah/dev-server/client/person';
 import { koramangala, mandya, mysuru } from '../places';
 
-export type RideWish = Partial<InputOf<'offerRide'>>;
-export type SeatWish = Partial<InputOf<'bookSeats'>>;
+export type RideOverrides = Partial<InputOf<'offerRide'>>;
+export type SeatOverrides = Partial<InputOf<'bookSeats'>>;
 
-/** Koramangala to Mysuru by Mandya, with three instant seats at ₹300, unless told. */
-export function aRideOffer(host: Person, wish: RideWish & { departAt: string }) {
+/**
+ * By default the ride goes from Koramangala to Mysuru by Mandya, with three instant seats at ₹300.
+ */
+export function aRideOffer(host: Person, overrides: RideOverrides & { departAt: string }) {
   return {
     stops: [koramangala, mandya, mysuru],
     seatsTotal: 3,
     pricePerSeatPaise: 30_000,
     vehicleId: host.vehicle?.id ?? '',
     instantBook: true,
-    ...wish,
+    ...overrides,
   };
 }
 
-export function offerRide(host: Person, wish: RideWish & { departAt: string }) {
-  return host.offerRide(aRideOffer(host, wish));
+export function offerRide(host: Person, overrides: RideOverrides & { departAt: string }) {
+  return host.offerRide(aRideOffer(host, overrides));
 }
 
-/** One seat for cash, from the first stop to the last, unless told. */
+/** By default the request is for one seat, paid in cash, from the first stop to the last. */
 export function aSeatRequest(
   { id, stops }: CarpoolRide,
-  wish: SeatWish = {},
+  overrides: SeatOverrides = {},
 ): InputOf<'bookSeats'> {
   return {
     id,
@@ -42,12 +44,12 @@ export function aSeatRequest(
     origin: stops[0],
     destination: stops[stops.length - 1],
     paymentMethod: 'cash',
-    ...wish,
+    ...overrides,
   };
 }
 
-export function bookSeats(passenger: Person, ride: CarpoolRide, wish: SeatWish = {}) {
-  return passenger.bookSeats(aSeatRequest(ride, wish));
+export function bookSeats(passenger: Person, ride: CarpoolRide, overrides: SeatOverrides = {}) {
+  return passenger.bookSeats(aSeatRequest(ride, overrides));
 }
 
 /**

@@ -1,7 +1,9 @@
 import { createPerson, type Person } from '@humraah/dev-server/client/person';
 import { runUpFee } from './money';
 
-/** The rider leaves a ₹30 fee unpaid and deletes the account. Gives their number's new account. */
+/**
+ * The rider leaves a ₹30 fee unpaid and deletes the account. Returns their number's new account.
+ */
 export async function returnWithDebt(serverUrl: string, rider: Person, driver: Person) {
   await runUpFee(serverUrl, rider, driver);
   await rider.deleteMe();

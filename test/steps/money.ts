@@ -2,7 +2,7 @@ import type { Api, Payment } from '@humraah/contract';
 import { advanceClock, send } from '@humraah/dev-server/client/http';
 import type { Person } from '@humraah/dev-server/client/person';
 import type { TEST_CARDS } from '../fakes/card-tokenizer';
-import { acceptTrip, bookTaxi, completeTrip, goOnline, type TaxiWish } from './taxi';
+import { acceptTrip, bookTaxi, completeTrip, goOnline, type TaxiOverrides } from './taxi';
 
 export type CardToken = (typeof TEST_CARDS)[number]['token'];
 
@@ -20,7 +20,7 @@ export async function topUp(person: Api, amountPaise: number) {
   if (!saved.some(({ id }) => id === card.id)) await person.removeCard({ id: card.id });
 }
 
-/** Answers on the bank's page, then lets a minute pass, in which the server hears of it. */
+/** Answers on the bank's page, and lets a minute pass so that the server learns the outcome. */
 export async function answerAtBank(
   serverUrl: string,
   bankUrl: Payment['bankUrl'] | undefined,
@@ -31,9 +31,9 @@ export async function answerAtBank(
   await advanceClock(serverUrl, 60);
 }
 
-async function assignTaxi(rider: Person, driver: Person, wish?: TaxiWish) {
+async function assignTaxi(rider: Person, driver: Person, overrides?: TaxiOverrides) {
   await goOnline(driver);
-  const trip = await bookTaxi(rider, wish);
+  const trip = await bookTaxi(rider, overrides);
   await acceptTrip(driver, trip);
   return trip;
 }
@@ -46,19 +46,19 @@ async function finish(rider: Person, driver: Person, { id }: { id: string }) {
   return payment;
 }
 
-/** Takes a taxi trip and gives its fare's payment. With the server's address it is driven. */
+/** Takes a taxi trip and returns its fare's payment. With `serverUrl`, the car drives the route. */
 export async function runUpFare(
   rider: Person,
   driver: Person,
-  wish?: TaxiWish,
+  overrides?: TaxiOverrides,
   serverUrl?: string,
 ) {
-  const trip = await assignTaxi(rider, driver, wish);
+  const trip = await assignTaxi(rider, driver, overrides);
   await completeTrip(driver, trip, serverUrl);
   return finish(rider, driver, trip);
 }
 
-/** Cancels a cash trip too late, and gives the ₹30 due. */
+/** Cancels a cash trip after the free period, and returns the ₹30 fee that the rider now owes. */
 export async function runUpFee(serverUrl: string, rider: Person, driver: Person) {
   const trip = await assignTaxi(rider, driver);
   await advanceClock(serverUrl, 200);
@@ -66,7 +66,7 @@ export async function runUpFee(serverUrl: string, rider: Person, driver: Person)
   return finish(rider, driver, trip);
 }
 
-/** An unpaid payment is waived instead. */
+/** The payer reports a payment and staff refund it, or waive it if it is unpaid. */
 export async function refundOnReport(verifier: Api, payer: Api, payment: Payment) {
   const report = { tripRef: String(payment.tripRef), topic: 'fare', text: 'Too much.' } as const;
   const { id } = await payer.reportProblem(report);

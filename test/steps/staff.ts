@@ -8,7 +8,7 @@ const COMPLAINTS = [
   'Asked for extra cash.',
 ];
 
-/** Ten trips of two stars each, which flags the driver. */
+/** Rates the driver two stars on ten trips, which flags them for review. */
 export async function earnFlag(driver: Person, rider: Person) {
   for (let count = 0; count < 10; count++) {
     await goOnline(driver);
@@ -20,7 +20,10 @@ export async function earnFlag(driver: Person, rider: Person) {
   await driver.emit('driver:online', { online: false });
 }
 
-/** Carries a cash passenger, then chooses UPI for the ₹30 commission. Leaves within half an hour. */
+/**
+ * The host carries a cash passenger, then chooses UPI for the ₹30 commission. `departAt` must be
+ * within half an hour, so that the ride can start.
+ */
 export async function oweCommissionByUpi(host: Person, passenger: Person, departAt: string) {
   const ride = await offerRide(host, { departAt });
   await bookSeats(passenger, ride);

@@ -11,12 +11,12 @@ import { advanceClock } from '@humraah/dev-server/client/http';
 import type { Person } from '@humraah/dev-server/client/person';
 import { indiranagar, koramangala, northOf } from '../places';
 
-export interface TaxiWish extends Partial<Omit<TaxiOrder, 'quoteId'>> {
+export interface TaxiOverrides extends Partial<Omit<TaxiOrder, 'quoteId'>> {
   stops?: Place[];
   scheduledAt?: string;
 }
 
-/** Two kilometres from Koramangala unless told. */
+/** By default the driver waits two kilometres from Koramangala. */
 export function goOnline(driver: Person, { lat, lon }: LatLon = northOf(koramangala, 2000)) {
   return driver.emit('driver:online', {
     online: true,
@@ -26,15 +26,17 @@ export function goOnline(driver: Person, { lat, lon }: LatLon = northOf(koramang
   });
 }
 
-/** A quoted order for a cash Mini from Koramangala to Indiranagar now, unless told. */
-export async function anOrder(rider: Person, wish: TaxiWish = {}): Promise<TaxiOrder> {
-  const { stops = [koramangala, indiranagar], scheduledAt, ...order } = wish;
+/**
+ * Gets a quote and builds its order: by default a cash Mini from Koramangala to Indiranagar, now.
+ */
+export async function anOrder(rider: Person, overrides: TaxiOverrides = {}): Promise<TaxiOrder> {
+  const { stops = [koramangala, indiranagar], scheduledAt, ...order } = overrides;
   const quote = await rider.createQuote({ stops, scheduledAt });
   return { quoteId: quote.id, vehicleClass: 'mini', paymentMethod: 'cash', ...order };
 }
 
-export async function bookTaxi(rider: Person, wish: TaxiWish = {}) {
-  return rider.bookTaxi(await anOrder(rider, wish));
+export async function bookTaxi(rider: Person, overrides: TaxiOverrides = {}) {
+  return rider.bookTaxi(await anOrder(rider, overrides));
 }
 
 /** The driver must hold the offer: the nearest online driver does, as soon as the trip is booked. */
@@ -70,7 +72,9 @@ export async function driveTrip(
   while (pings.length > 0) await driver.sendPings({ pings: pings.splice(0, 500) });
 }
 
-/** Takes an accepted trip to its end. With the server's address it is driven, in its quoted time. */
+/**
+ * Takes an accepted trip to its end. With `serverUrl`, the car drives the route in its quoted time.
+ */
 export async function completeTrip(driver: Person, trip: TaxiTrip, serverUrl?: string) {
   await startTrip(driver, trip);
   if (serverUrl) await driveTrip(serverUrl, driver, trip);

@@ -1,6 +1,6 @@
 import type { Page } from 'playwright-core';
 
-/** Said by the browser or by react-native-web, about things that are in order on a phone. */
+/** The browser or react-native-web logs these about things that are fine on a phone. */
 const BROWSER_ONLY = [
   /^Failed to load resource/,
   /^WebSocket connection to .* failed/,
@@ -12,14 +12,14 @@ const BROWSER_ONLY = [
 ];
 
 /** Gathers the page's warnings, errors and crashes as they happen. */
-export function gatherComplaints(page: Page) {
-  const complaints = new Set<string>();
-  page.on('pageerror', (error) => complaints.add(error.message));
+export function collectConsoleProblems(page: Page) {
+  const consoleProblems = new Set<string>();
+  page.on('pageerror', (error) => consoleProblems.add(error.message));
   page.on('console', (message) => {
-    const isComplaint = message.type() === 'warning' || message.type() === 'error';
-    if (isComplaint && !BROWSER_ONLY.some((known) => known.test(message.text()))) {
-      complaints.add(message.text());
+    const isProblem = message.type() === 'warning' || message.type() === 'error';
+    if (isProblem && !BROWSER_ONLY.some((known) => known.test(message.text()))) {
+      consoleProblems.add(message.text());
     }
   });
-  return complaints;
+  return consoleProblems;
 }

@@ -21,6 +21,6 @@ export async function openPhone(options: PhoneOptions = {}) {
   const browser = await launchChromium();
   onTestFinished(() => browser.close());
   const phone = await launchPhone(browser, options);
-  onTestFinished(() => expect([...phone.complaints]).toEqual([]));
+  onTestFinished(() => expect([...phone.consoleProblems]).toEqual([]));
   return phone;
 }

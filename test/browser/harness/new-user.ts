@@ -1,4 +1,4 @@
-// What someone does who tries the app alone, on a phone with the dev menu.
+// A new user takes these steps when trying the app alone, on a phone with the dev menu.
 import { randomInt } from 'node:crypto';
 
 import type { Phone } from './phone';

@@ -15,8 +15,11 @@ const SPECIMEN_CARD = `<svg xmlns="http://www.w3.org/2000/svg" width="856" heigh
 
 type Words = string | RegExp;
 
-/** What a person does on the screen. Only what is in front can be found. */
-export function fingersOn(page: Page, language: Language) {
+/**
+ * Returns the actions that a test can take on a page. They find only what is on the frontmost
+ * screen.
+ */
+export function createPageActions(page: Page, language: Language) {
   function control(name: Words) {
     return CONTROL_ROLES.map((role) => page.getByRole(role, { name, exact: true }))
       .reduce((any, next) => any.or(next))
@@ -43,7 +46,7 @@ export function fingersOn(page: Page, language: Language) {
   }
 
   return {
-    /** The app's own wording, in this phone's language. */
+    /** Returns the app's own wording, in this phone's language. */
     t(key: TextKey, values?: Record<string, string | number>) {
       setPhoneLanguage(language);
       return t(key, values);

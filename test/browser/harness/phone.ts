@@ -8,9 +8,9 @@ import {
 import type { PermissionStatus } from '@humraah/frontend/src/device/device';
 import type { Browser, Page } from 'playwright-core';
 
-import { aimCamera, SCREENSHOTS_DIR } from './screenshot';
-import { gatherComplaints } from './console-problems';
-import { fingersOn } from './page-actions';
+import { prepareScreenshots, SCREENSHOTS_DIR } from './screenshot';
+import { collectConsoleProblems } from './console-problems';
+import { createPageActions } from './page-actions';
 import { advanceServerClock, samplePerson } from './server';
 
 const ACTION_TIMEOUT_MS = 20_000;
@@ -19,7 +19,9 @@ const LAUNCH_TIMEOUT_MS = 120_000;
 export interface PhoneOptions extends Partial<
   Pick<PhoneState, 'permissions' | 'locationServicesOn' | 'hasUpiApp'>
 > {
-  /** A person, or the key of a sample person such as `rider`. Left out, nobody is signed in. */
+  /**
+   * Takes a person, or the key of a sample person such as `rider`. By default nobody is signed in.
+   */
   signedInAs?: Session | string;
   at?: LatLon;
   scheme?: 'light' | 'dark';
@@ -88,8 +90,8 @@ export async function launchPhone(browser: Browser, options: PhoneOptions) {
   }, textScale);
 
   const page = await context.newPage();
-  const complaints = gatherComplaints(page);
-  const shot = aimCamera(page, shotsDir);
+  const consoleProblems = collectConsoleProblems(page);
+  const shot = prepareScreenshots(page, shotsDir);
 
   async function signInAs(who: Session | string) {
     const { token, user } = typeof who === 'string' ? await samplePerson(who) : who;
@@ -100,9 +102,9 @@ export async function launchPhone(browser: Browser, options: PhoneOptions) {
   if (signedInAs) await signInAs(signedInAs);
 
   return {
-    ...fingersOn(page, language),
+    ...createPageActions(page, language),
     page,
-    complaints,
+    consoleProblems,
     shot,
     signInAs,
     moveTo: (to: PhoneState['position']) =>
@@ -125,7 +127,7 @@ export async function launchPhone(browser: Browser, options: PhoneOptions) {
       await load(page, preview.href);
     },
     openLink: (url: string) => page.evaluate((link) => window.phone.openLink(link), url),
-    /** Among other things, the links that the app opened and the notifications that it showed. */
+    /** Returns the phone's state, including the links that the app opened and its notifications. */
     readState: () => page.evaluate(() => window.phone.getState()),
     async skipAhead(seconds: number) {
       await advanceServerClock(seconds);

@@ -6,18 +6,20 @@ import type { Page, Request } from 'playwright-core';
 
 export const SCREENSHOTS_DIR = path.resolve(import.meta.dirname, '../../../screenshots');
 
-/** A pulse or a countdown never comes to rest, and is taken as it is after this long. */
+/** A pulse or a countdown never stops moving, so the screenshot is taken anyway after this long. */
 const LONGEST_SETTLE_MS = 3000;
 
-/** Returns a function that saves a picture once the page has its answers and has stopped moving. */
-export function aimCamera(page: Page, dir: string) {
+/**
+ * Returns a function that saves a screenshot once the page has finished loading and stopped moving.
+ */
+export function prepareScreenshots(page: Page, dir: string) {
   const unanswered = new Set<Request>();
   page.on('request', (request) => unanswered.add(request));
   page.on('requestfinished', (request) => unanswered.delete(request));
   page.on('requestfailed', (request) => unanswered.delete(request));
 
   return async function shot(name: string) {
-    // A finger leaves no hover shade on what it has tapped.
+    // The mouse moves away, because a phone shows no hover shade on what was tapped.
     await page.mouse.move(0, 0);
     const deadlineMs = Date.now() + LONGEST_SETTLE_MS;
     let picture: Buffer = Buffer.of();

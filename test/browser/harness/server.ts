@@ -8,8 +8,8 @@ export function serverUrl() {
   return String(process.env.API_URL);
 }
 
-export function aNewPerson(wish?: DevUserInput) {
-  return createPerson(serverUrl(), wish);
+export function aNewPerson(overrides?: DevUserInput) {
+  return createPerson(serverUrl(), overrides);
 }
 
 export async function samplePerson(key: string) {
@@ -22,7 +22,7 @@ export async function readSignInCode(phone: string) {
   return String(/\d{6}/.exec(sms.text));
 }
 
-/** A trip's share link, by the address that the tests reach the server at. */
+/** Returns a trip's share link, rewritten to the address at which the tests reach the server. */
 export async function findSharePage(person: Person, tripRef: string) {
   const { url } = await person.createShareLink({ tripRef });
   return `${serverUrl()}${new URL(url).pathname}`;

@@ -9,15 +9,19 @@ import type { Person } from '@humraah/dev-server/client/person';
 
 import { inMinutes } from '../../browser/harness/server';
 import { indiranagar, mandya, mgRoad } from '../../places';
-import { bookSeats, type RideWish, type SeatWish } from '../../steps/carpool';
+import { bookSeats, type RideOverrides, type SeatOverrides } from '../../steps/carpool';
 import { aCard } from '../../steps/money';
 import { aPassenger, aRide, commute } from '../carpoolers';
 import type { OpenPhone, Phone, Scenes } from '../scene';
 
-async function anOpenBooking(openPhone: OpenPhone, seatWish: SeatWish, rideWish?: RideWish) {
-  const offered = await aRide(rideWish);
+async function anOpenBooking(
+  openPhone: OpenPhone,
+  seatOverrides: SeatOverrides,
+  rideOverrides?: RideOverrides,
+) {
+  const offered = await aRide(rideOverrides);
   const passenger = await aPassenger();
-  const booking = await bookSeats(passenger, offered.ride, seatWish);
+  const booking = await bookSeats(passenger, offered.ride, seatOverrides);
   const phone = await openPhone({ signedInAs: passenger });
   await openBooking(phone, offered.ride);
   return { ...offered, booking, phone };

@@ -12,7 +12,7 @@ import {
   goOnline,
   startTrip,
   wrongPinFor,
-  type TaxiWish,
+  type TaxiOverrides,
 } from '../../steps/taxi';
 import { approvePending, sendRc } from '../../steps/verification';
 import { aNewPerson, type OpenPhone, type Phone, type Scenes } from '../scene';
@@ -25,16 +25,20 @@ const stops = [
 
 const aDriver = () => aNewPerson({ name: 'Ravi Kumar', vehicleClass: 'sedan' });
 
-async function aRiderBooks(wish: TaxiWish = {}) {
+async function aRiderBooks(overrides: TaxiOverrides = {}) {
   const rider = await aNewPerson({ name: 'Asha Rao', idVerified: true });
-  return { rider, trip: await bookTaxi(rider, { stops, vehicleClass: 'sedan', ...wish }) };
+  return { rider, trip: await bookTaxi(rider, { stops, vehicleClass: 'sedan', ...overrides }) };
 }
 
 /** The driver is offline again, so that no later scene's trip is offered to them. */
-async function aDriverOnTheWay(openPhone: OpenPhone, wish?: TaxiWish, options?: PhoneOptions) {
+async function aDriverOnTheWay(
+  openPhone: OpenPhone,
+  overrides?: TaxiOverrides,
+  options?: PhoneOptions,
+) {
   const driver = await aDriver();
   await goOnline(driver, nearby);
-  const booked = await aRiderBooks(wish);
+  const booked = await aRiderBooks(overrides);
   await acceptTrip(driver, booked.trip);
   await driver.emit('driver:online', { online: false });
   const phone = await openPhone({ signedInAs: driver, at: nearby, ...options });

@@ -3,7 +3,7 @@ import type { CarpoolRide } from '@humraah/contract';
 import { choosePlace, pointOnRide } from '../../browser/harness/hosting';
 import { inMinutes, tomorrowAt } from '../../browser/harness/server';
 import { koramangala, mandya, mysuru, northOf } from '../../places';
-import { bookSeats, offerRide, type RideWish } from '../../steps/carpool';
+import { bookSeats, offerRide, type RideOverrides } from '../../steps/carpool';
 import { aCard, topUp } from '../../steps/money';
 import { commute } from '../carpoolers';
 import { aNewPerson, type Phone, type Scenes } from '../scene';
@@ -11,14 +11,14 @@ import { aNewPerson, type Phone, type Scenes } from '../scene';
 const aHost = () => aNewPerson({ name: 'Ravi Kumar', vehicleClass: 'sedan' });
 
 /** Asha boards at the start, Imran on the way and Lakshmi at the stop. */
-async function aRideWithThree(wish: RideWish = {}) {
+async function aRideWithThree(overrides: RideOverrides = {}) {
   const host = await aHost();
   const ride = await offerRide(host, {
     ...commute,
     departAt: await inMinutes(20),
     seatsTotal: 4,
     note: 'I wait outside the bank. One small bag each.',
-    ...wish,
+    ...overrides,
   });
   const asha = await aNewPerson({ name: 'Asha Rao', idVerified: true });
   const imran = await aNewPerson({ name: 'Imran Shaikh' });

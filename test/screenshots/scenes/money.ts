@@ -111,8 +111,8 @@ export const scenes: Scenes = {
     const rider = await aRider();
     await rider.savePlace({ kind: 'home', place: indiranagar });
     await aCard(rider, 'tok_declines');
-    const wish = { paymentMethod: 'card' as const, stops: [koramangala, mandya] };
-    await runUpFare(rider, await aDriver(), wish, serverUrl());
+    const overrides = { paymentMethod: 'card' as const, stops: [koramangala, mandya] };
+    await runUpFare(rider, await aDriver(), overrides, serverUrl());
     const { t, tap, see, shot } = await openPhone({ signedInAs: rider });
     await see(t('taxi.home.change'));
     await tap(t('taxi.home.taxiTo', { place: t('places.home') }));

@@ -1,7 +1,7 @@
 import { choosePlace } from '../../browser/harness/hosting';
 import { tomorrowAt } from '../../browser/harness/server';
 import { hebbal, indiranagar, koramangala, mysuru, northOf, whitefield } from '../../places';
-import { aRideOffer, bookSeats, type RideWish } from '../../steps/carpool';
+import { aRideOffer, bookSeats, type RideOverrides } from '../../steps/carpool';
 import { aPassenger, aRide, commute } from '../carpoolers';
 import { aNewPerson, type Scenes } from '../scene';
 
@@ -91,10 +91,10 @@ export const scenes: Scenes = {
     });
     const { host, ride, withdraw } = await aRide(commute);
     const openRide = () => openLink(`humraah://ride/${ride.id}`);
-    const changeRide = (wish: RideWish) =>
+    const changeRide = (overrides: RideOverrides) =>
       host.changeRide({
         id: ride.id,
-        ...aRideOffer(host, { ...commute, departAt: ride.departAt, ...wish }),
+        ...aRideOffer(host, { ...commute, departAt: ride.departAt, ...overrides }),
       });
 
     await openRide();

@@ -1,16 +1,16 @@
 import { inMinutes, serverUrl } from '../../browser/harness/server';
 import { koramangala, mandya } from '../../places';
-import { bookSeats, driveRide, type SeatWish } from '../../steps/carpool';
+import { bookSeats, driveRide, type SeatOverrides } from '../../steps/carpool';
 import { aPassenger, aRide } from '../carpoolers';
 import { aNewPerson, type OpenPhone, type Scenes } from '../scene';
 
 /** Asha has paid from her wallet for the whole way, and Imran pays cash. The ride has started. */
-async function aRideWithTwo(imransWish: SeatWish) {
+async function aRideWithTwo(imransSeat: SeatOverrides) {
   const { host, ride } = await aRide();
   const asha = await aPassenger();
   const imran = await aNewPerson({ name: 'Imran Shaikh' });
   const ashas = await bookSeats(asha, ride, { paymentMethod: 'wallet' });
-  const imrans = await bookSeats(imran, ride, imransWish);
+  const imrans = await bookSeats(imran, ride, imransSeat);
   await host.startRide({ id: ride.id });
   return { host, ride, asha, ashas, imran, imrans };
 }

@@ -25,9 +25,9 @@ async function pingFrom(driver: Person, tripId: string, { lat, lon }: LatLon) {
   await driver.sendPings({ pings: [{ tripId, lat, lon, heading: 180, at }] });
 }
 
-async function anAssignedTrip(rider: Person, wish?: Parameters<typeof bookTaxi>[1]) {
+async function anAssignedTrip(rider: Person, overrides?: Parameters<typeof bookTaxi>[1]) {
   const driver = await anOnlineDriver();
-  const trip = await bookTaxi(rider, wish);
+  const trip = await bookTaxi(rider, overrides);
   await acceptTrip(driver, trip);
   await pingFrom(driver, trip.id, northOf(koramangala, 1500));
   return { driver, trip };

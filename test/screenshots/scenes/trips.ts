@@ -15,7 +15,7 @@ import {
   driveTrip,
   goOnline,
   startTrip,
-  type TaxiWish,
+  type TaxiOverrides,
 } from '../../steps/taxi';
 import { aNewPerson, type Scenes } from '../scene';
 
@@ -30,9 +30,9 @@ async function aRiderAndDriver() {
   };
 }
 
-async function assign(rider: Person, driver: Person, wish: TaxiWish = {}) {
-  await goOnline(driver, wish.stops?.[0] ?? koramangala);
-  const trip = await bookTaxi(rider, wish);
+async function assign(rider: Person, driver: Person, overrides: TaxiOverrides = {}) {
+  await goOnline(driver, overrides.stops?.[0] ?? koramangala);
+  const trip = await bookTaxi(rider, overrides);
   await acceptTrip(driver, trip);
   return trip;
 }

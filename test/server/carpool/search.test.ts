@@ -136,8 +136,8 @@ describe('the search index', () => {
   }
 
   it('gives exactly what applying the rule to every ride would, in order, across pages', async () => {
-    for (const wish of sample(anyRide, { seed: 7, numRuns: 150 }))
-      await anOfferedRide({ ...wish, pricePerSeatPaise: 4000 });
+    for (const overrides of sample(anyRide, { seed: 7, numRuns: 150 }))
+      await anOfferedRide({ ...overrides, pricePerSeatPaise: 4000 });
     const rides = await db.rows<RideRow>('SELECT * FROM carpool_rides');
     const passenger = await aUser();
     let mostFound = 0;
@@ -221,11 +221,11 @@ describe('alerts', () => {
     ['going the other way', { stops: [mysuru, koramangala] }],
     ['on another day', { departAt: '2027-03-10T08:00:00+05:30' }],
     ['with too few seats', { seatsTotal: 1 }],
-  ])('stays quiet for a ride %s', async (_how, wish) => {
+  ])('stays quiet for a ride %s', async (_how, overrides) => {
     const passenger = await aUser();
     await passenger.addRideAlert(alert);
 
-    await anOfferedRide(wish);
+    await anOfferedRide(overrides);
 
     expect(await passenger.notificationKinds()).toEqual([]);
   });

@@ -12,7 +12,7 @@ import {
   pingFrom,
   resetServer,
   server,
-  type SeatWish,
+  type SeatOverrides,
 } from '../harness';
 
 beforeEach(resetServer);
@@ -26,8 +26,8 @@ async function aHostAtHome() {
 }
 
 /** A ₹300 wallet seat on a ride that has been driven as far as its middle stop. */
-async function aCarAtMandya(wish: SeatWish = {}) {
-  const seat = await aStartedRide({ paymentMethod: 'wallet', ...wish });
+async function aCarAtMandya(overrides: SeatOverrides = {}) {
+  const seat = await aStartedRide({ paymentMethod: 'wallet', ...overrides });
   await driveRide(server.url, seat.host, seat.ride, { untilStopIdx: 1 });
   return seat;
 }

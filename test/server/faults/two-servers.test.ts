@@ -13,7 +13,7 @@ import {
   koramangala,
   northOf,
   topUp,
-  type TaxiWish,
+  type TaxiOverrides,
   type TestPerson,
 } from '../harness';
 
@@ -38,8 +38,8 @@ afterAll(async () => {
   await first.stop();
 });
 
-async function assignTrip(wish?: TaxiWish) {
-  const trip = await bookTaxi(rider, wish);
+async function assignTrip(overrides?: TaxiOverrides) {
+  const trip = await bookTaxi(rider, overrides);
   await acceptTrip(driver, trip);
   return trip;
 }

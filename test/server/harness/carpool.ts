@@ -1,17 +1,23 @@
-import { bookSeats, driveRide, offerRide, type RideWish, type SeatWish } from '../../steps/carpool';
+import {
+  bookSeats,
+  driveRide,
+  offerRide,
+  type RideOverrides,
+  type SeatOverrides,
+} from '../../steps/carpool';
 import { aCard, topUp, type CardToken } from './money';
 import { anApprovedUser, aUser } from './people';
 import { clock, inMinutes, server } from './server';
 
 export * from '../../steps/carpool';
 
-/** Leaves in three hours, at noon, unless told. */
-export async function anOfferedRide(wish: RideWish = {}) {
+/** By default the ride leaves in three hours, at noon. */
+export async function anOfferedRide(overrides: RideOverrides = {}) {
   const host = await anApprovedUser();
-  return { host, ride: await offerRide(host, { departAt: inMinutes(180), ...wish }) };
+  return { host, ride: await offerRide(host, { departAt: inMinutes(180), ...overrides }) };
 }
 
-/** Has ₹1,000 in the wallet, and a card. */
+/** The passenger has ₹1,000 in the wallet, and a card. */
 export async function aPassenger(card: CardToken = 'tok_succeeds') {
   const passenger = await aUser();
   await topUp(passenger, 100_000);
@@ -19,34 +25,38 @@ export async function aPassenger(card: CardToken = 'tok_succeeds') {
   return passenger;
 }
 
-type BookingWish = SeatWish & { ride?: RideWish; card?: CardToken };
+type BookingOverrides = SeatOverrides & { ride?: RideOverrides; card?: CardToken };
 
-export async function aBookedSeat({ ride: rideWish, card, ...wish }: BookingWish = {}) {
-  const { host, ride } = await anOfferedRide(rideWish);
+export async function aBookedSeat({
+  ride: rideOverrides,
+  card,
+  ...overrides
+}: BookingOverrides = {}) {
+  const { host, ride } = await anOfferedRide(rideOverrides);
   const passenger = await aPassenger(card);
-  return { host, ride, passenger, booking: await bookSeats(passenger, ride, wish) };
+  return { host, ride, passenger, booking: await bookSeats(passenger, ride, overrides) };
 }
 
-export function aRequestedSeat(wish: BookingWish = {}) {
-  return aBookedSeat({ ...wish, ride: { instantBook: false, ...wish.ride } });
+export function aRequestedSeat(overrides: BookingOverrides = {}) {
+  return aBookedSeat({ ...overrides, ride: { instantBook: false, ...overrides.ride } });
 }
 
-export async function aStartedRide(wish: BookingWish = {}) {
-  const seat = await aBookedSeat(wish);
+export async function aStartedRide(overrides: BookingOverrides = {}) {
+  const seat = await aBookedSeat(overrides);
   await clock.advanceTo(seat.ride.departAt);
   return { ...seat, ride: await seat.host.startRide({ id: seat.ride.id }) };
 }
 
-/** The car is seen to drive the whole route. */
-export async function aCompletedRide(wish: BookingWish = {}) {
-  const seat = await aStartedRide(wish);
+/** The host's phone pings along the whole route. */
+export async function aCompletedRide(overrides: BookingOverrides = {}) {
+  const seat = await aStartedRide(overrides);
   await driveRide(server.url, seat.host, seat.ride);
   return complete(seat);
 }
 
-/** Completed without a single ping, so nothing is known of its seat. */
-export async function anUntrackedRide(wish: BookingWish = {}) {
-  return complete(await aStartedRide(wish));
+/** The ride is completed without a single ping, so nothing shows whether the passenger rode. */
+export async function anUntrackedRide(overrides: BookingOverrides = {}) {
+  return complete(await aStartedRide(overrides));
 }
 
 async function complete(seat: Awaited<ReturnType<typeof aStartedRide>>) {

@@ -6,7 +6,7 @@ import { db, server } from './server';
 
 export { aCard, topUp, type CardToken } from '../../steps/money';
 
-/** A minute passes too, in which the server hears of the answer. */
+/** Answers on the bank's page, and lets a minute pass so that the server learns the outcome. */
 export function answerBank(payment: Payment | undefined, answer: 'approve' | 'decline') {
   return answerAtBank(server.url, payment?.bankUrl, answer);
 }

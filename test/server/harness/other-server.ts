@@ -1,7 +1,9 @@
 import { startDevServer } from '@humraah/dev-server/start-dev-server';
 import { server } from './server';
 
-/** A second server in this process, which shares only the database and the clock with the first. */
+/**
+ * Starts a second server in this process. It shares only the database and the clock with the first.
+ */
 export function startOtherServer(env: Record<string, string> = {}) {
   return startDevServer({
     env: {

@@ -9,22 +9,22 @@ export const signedOut = apiAt(server.url);
 
 export type TestPerson = Awaited<ReturnType<typeof aUser>>;
 
-/** A signed-in user whose socket is open. */
-export async function aUser(wish: DevUserInput = {}, serverUrl = server.url) {
-  const person = await createPerson(serverUrl, wish);
+/** Creates a signed-in user and opens their socket. */
+export async function aUser(overrides: DevUserInput = {}, serverUrl = server.url) {
+  const person = await createPerson(serverUrl, overrides);
   const events: { name: string; payload: unknown }[] = [];
   person.socket.onAny((name, payload) => events.push({ name, payload }));
   onTestFinished(() => void person.socket.close());
   await person.connect();
 
-  /** The events of one name that have arrived so far. */
+  /** Lists the events of one name that have arrived so far. */
   function heard<Name extends ServerEventName>(name: Name) {
     return events
       .filter((event) => event.name === name)
       .map((event) => event.payload as ServerEvents[Name]);
   }
 
-  /** The latest event that has these fields, waiting for one if need be. */
+  /** Returns the latest event that has these fields, and waits for one if none has arrived. */
   function hears<Name extends ServerEventName>(
     name: Name,
     fields: Partial<ServerEvents[Name]> = {},
@@ -45,9 +45,9 @@ export async function aUser(wish: DevUserInput = {}, serverUrl = server.url) {
   };
 }
 
-/** Someone who may drive and host: approved, with a UPI ID and a seven-seat Mini unless told. */
-export async function anApprovedUser(wish: DevUserInput = {}) {
-  const person = await aUser({ vehicleClass: 'mini', ...wish });
+/** Creates a user who may drive and host. They have a UPI ID, and by default a seven-seat Mini. */
+export async function anApprovedUser(overrides: DevUserInput = {}) {
+  const person = await aUser({ vehicleClass: 'mini', ...overrides });
   return { ...person, vehicle: person.vehicle as Vehicle };
 }
 

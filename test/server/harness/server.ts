@@ -21,7 +21,7 @@ export const { db } = server.ctx;
 
 export const clock = {
   now: server.clock.now,
-  /** Moves time on, and waits for all that falls due. */
+  /** Moves the clock forward, and waits until every deadline that passed has been handled. */
   async advance(duration: Duration) {
     server.clock.skip(milliseconds(duration) / 1000);
     await server.sweeper.sweepNow();
@@ -39,10 +39,10 @@ const tables = await db.rows<{ tablename: string }>(
   `SELECT tablename FROM pg_tables
    WHERE schemaname = 'public' AND tablename <> 'migrations' AND tablename NOT LIKE 'place%'`,
 );
-// In one statement, so that foreign keys are checked only once every table is empty.
+// This is one statement, so that foreign keys are checked only once every table is empty.
 const EMPTY_TABLES = `WITH ${tables.map(({ tablename }, idx) => `t${idx} AS (DELETE FROM ${tablename})`).join()} SELECT`;
 
-/** For `beforeEach`: leaves nothing but the map, and turns the clock back. */
+/** Deletes everything but the map, and turns the clock back. Pass it to `beforeEach`. */
 export async function resetServer() {
   await db.run(EMPTY_TABLES);
   server.sms.sent.length = 0;

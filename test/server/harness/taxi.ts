@@ -8,7 +8,7 @@ import {
   driveTrip,
   goOnline,
   startTrip,
-  type TaxiWish,
+  type TaxiOverrides,
 } from '../../steps/taxi';
 import { topUp } from './money';
 import { anApprovedUser, aUser, type TestPerson } from './people';
@@ -16,72 +16,73 @@ import { clock, inMinutes, server } from './server';
 
 export * from '../../steps/taxi';
 
-interface TripWish extends TaxiWish {
+interface TripOverrides extends TaxiOverrides {
   rider?: TestPerson;
   driver?: TestPerson;
   /** Added to the rider's wallet before booking. */
   balancePaise?: number;
 }
 
-/** A Mini two kilometres from Koramangala unless told. */
-export async function anOnlineDriver({ at, ...wish }: DevUserInput & { at?: LatLon } = {}) {
-  const driver = await anApprovedUser(wish);
+/** By default the driver has a Mini and waits two kilometres from Koramangala. */
+export async function anOnlineDriver({ at, ...overrides }: DevUserInput & { at?: LatLon } = {}) {
+  const driver = await anApprovedUser(overrides);
   await goOnline(driver, at);
   return driver;
 }
 
-/** One ping, now. Without a trip it is a waiting driver's. */
+/** Sends one ping, dated now. Leave out the trip for a driver who is waiting for one. */
 export function pingFrom(driver: Person, { lat, lon }: LatLon, tripId: string | null = null) {
   return driver.sendPings({ pings: [{ tripId, lat, lon, at: clock.now().toISOString() }] });
 }
 
-// In what follows, `trip` is the rider's copy.
+// The builders below return the rider's view of the trip, which includes the PIN.
 
 export async function aRequestedTrip({
   rider: given,
   balancePaise,
-  ...wish
-}: Omit<TripWish, 'driver'> = {}) {
+  ...overrides
+}: Omit<TripOverrides, 'driver'> = {}) {
   const rider = given ?? (await aUser());
   if (balancePaise) await topUp(rider, balancePaise);
-  return { rider, trip: await bookTaxi(rider, wish) };
+  return { rider, trip: await bookTaxi(rider, overrides) };
 }
 
-/** An hour ahead unless told. */
-export function aScheduledTrip(wish: Omit<TripWish, 'driver'> = {}) {
-  return aRequestedTrip({ scheduledAt: inMinutes(60), ...wish });
+/** By default the pickup is an hour ahead. */
+export function aScheduledTrip(overrides: Omit<TripOverrides, 'driver'> = {}) {
+  return aRequestedTrip({ scheduledAt: inMinutes(60), ...overrides });
 }
 
 /** Other drivers of the class must be farther than 2 km from the pickup, busy or offline. */
-export async function anOfferedTrip({ driver: given, ...wish }: TripWish = {}) {
-  const driver = given ?? (await anApprovedUser({ vehicleClass: wish.vehicleClass ?? 'mini' }));
-  await goOnline(driver, northOf(wish.stops?.[0] ?? koramangala, 2000));
-  return { driver, ...(await aRequestedTrip(wish)) };
+export async function anOfferedTrip({ driver: given, ...overrides }: TripOverrides = {}) {
+  const driver =
+    given ?? (await anApprovedUser({ vehicleClass: overrides.vehicleClass ?? 'mini' }));
+  await goOnline(driver, northOf(overrides.stops?.[0] ?? koramangala, 2000));
+  return { driver, ...(await aRequestedTrip(overrides)) };
 }
 
-export async function anAssignedTrip(wish: TripWish = {}) {
-  const offered = await anOfferedTrip(wish);
+export async function anAssignedTrip(overrides: TripOverrides = {}) {
+  const offered = await anOfferedTrip(overrides);
   await acceptTrip(offered.driver, offered.trip);
   return refreshed(offered);
 }
 
 /** The car is at the pickup. */
-export async function anArrivingTrip(wish: TripWish = {}) {
-  const assigned = await anAssignedTrip(wish);
-  await pingFrom(assigned.driver, wish.stops?.[0] ?? koramangala, assigned.trip.id);
+export async function anArrivingTrip(overrides: TripOverrides = {}) {
+  const assigned = await anAssignedTrip(overrides);
+  await pingFrom(assigned.driver, overrides.stops?.[0] ?? koramangala, assigned.trip.id);
   await assigned.driver.arriveAtPickup({ id: assigned.trip.id });
   return refreshed(assigned);
 }
 
-export async function aTripInProgress(wish: TripWish = {}) {
-  const assigned = await anAssignedTrip(wish);
+export async function aTripInProgress(overrides: TripOverrides = {}) {
+  const assigned = await anAssignedTrip(overrides);
   await startTrip(assigned.driver, assigned.trip);
   return refreshed(assigned);
 }
 
-/** Driven along its route in its quoted time, by which the clock moves on. */
-export async function aCompletedTrip(wish: TripWish = {}) {
-  const started = await aTripInProgress(wish);
+/** The trip is driven along its route, and the clock moves forward by its quoted time. */
+export async function aCompletedTrip(overrides: TripOverrides = {}) {
+  const started = await aTripInProgress(overrides);
   await driveTrip(server.url, started.driver, started.trip);
   await started.driver.endTaxiTrip({ id: started.trip.id });
   return refreshed(started);

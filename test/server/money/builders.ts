@@ -22,7 +22,7 @@ import {
   type TestPerson,
 } from '../harness';
 
-interface Wish {
+interface BillOverrides {
   payer?: TestPerson;
   payee?: TestPerson;
   /** A method, or the token of the card to pay with. */
@@ -47,9 +47,9 @@ export function first<Item>([item]: Item[]) {
   return item;
 }
 
-async function aBill({ by = 'cash', balancePaise, ...wish }: Wish) {
-  const payer = wish.payer ?? (await aUser());
-  const payee = wish.payee ?? (await anApprovedUser());
+async function aBill({ by = 'cash', balancePaise, ...overrides }: BillOverrides) {
+  const payer = overrides.payer ?? (await aUser());
+  const payee = overrides.payee ?? (await anApprovedUser());
   if (balancePaise) await topUp(payer, balancePaise);
   const choice: PaymentChoice =
     by === 'cash' || by === 'upi' || by === 'wallet'
@@ -63,28 +63,28 @@ async function aBill({ by = 'cash', balancePaise, ...wish }: Wish) {
 }
 
 /** A taxi trip that has not ended. Its fare is ₹150 unless told. */
-export async function aBookedTaxi({ amountPaise = 15_000, ...wish }: Wish = {}) {
-  const bill = await aBill(wish);
-  const { estimatePaise = amountPaise } = wish;
+export async function aBookedTaxi({ amountPaise = 15_000, ...overrides }: BillOverrides = {}) {
+  const bill = await aBill(overrides);
+  const { estimatePaise = amountPaise } = overrides;
   return { ...bill, end: () => inTx(billFare, { ...bill.taxi, amountPaise, estimatePaise }) };
 }
 
-export async function aFare(wish: Wish = {}) {
-  const trip = await aBookedTaxi(wish);
+export async function aFare(overrides: BillOverrides = {}) {
+  const trip = await aBookedTaxi(overrides);
   const { duesPaise } = await trip.end();
   return { ...trip, duesPaise, payment: first(await trip.payments()) };
 }
 
 /** A cancellation fee of ₹30 unless told. By cash, it is a due. */
-export async function aFee({ amountPaise = 3000, ...wish }: Wish = {}) {
-  const bill = await aBill(wish);
+export async function aFee({ amountPaise = 3000, ...overrides }: BillOverrides = {}) {
+  const bill = await aBill(overrides);
   await inTx(billCancellationFee, { ...bill.taxi, amountPaise, estimatePaise: 15_000 });
   return { ...bill, payment: first(await bill.payments()) };
 }
 
 /** Seats worth ₹600 unless told, on a ride that has started. */
-export async function aSeat({ amountPaise = 60_000, ...wish }: Wish = {}) {
-  const bill = await aBill(wish);
+export async function aSeat({ amountPaise = 60_000, ...overrides }: BillOverrides = {}) {
+  const bill = await aBill(overrides);
   const { tripRef: bookingId, payer, payee, choice } = bill;
   const seatBill = { bookingId, passengerId: payer.id, hostId: payee.id, amountPaise, choice };
   const onCardOutcome = vi.fn();
@@ -102,8 +102,8 @@ export async function aSeat({ amountPaise = 60_000, ...wish }: Wish = {}) {
   };
 }
 
-export async function aCompletedSeat(wish: Wish = {}) {
-  const seat = await aSeat(wish);
+export async function aCompletedSeat(overrides: BillOverrides = {}) {
+  const seat = await aSeat(overrides);
   await seat.complete();
   return seat;
 }

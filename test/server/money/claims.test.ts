@@ -7,16 +7,16 @@ afterEach(expectMoneyToAddUp);
 
 /** A fare of ₹350 on an estimate of ₹100, paid from a wallet of ₹1,000. */
 async function aClaimOf150() {
-  const wish = { amountPaise: 35_000, estimatePaise: 10_000, balancePaise: 100_000 };
-  const fare = await aFare({ by: 'wallet', ...wish });
+  const overrides = { amountPaise: 35_000, estimatePaise: 10_000, balancePaise: 100_000 };
+  const fare = await aFare({ by: 'wallet', ...overrides });
   return { ...fare, id: first((await fare.payer.getWallet()).toPay).id };
 }
 
 describe('a fare above twice its estimate', () => {
   it.each(['wallet', 'tok_succeeds'] as const)('is charged to %s only up to that', async (by) => {
-    const wish = { amountPaise: 35_000, estimatePaise: 10_000, balancePaise: 100_000 };
+    const overrides = { amountPaise: 35_000, estimatePaise: 10_000, balancePaise: 100_000 };
 
-    const { payments } = await aFare({ by, ...wish });
+    const { payments } = await aFare({ by, ...overrides });
 
     expect(await payments()).toMatchObject([
       { amountPaise: 20_000, status: 'succeeded' },

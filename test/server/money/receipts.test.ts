@@ -10,7 +10,7 @@ import {
   indiranagar,
   resetServer,
   server,
-  type TaxiWish,
+  type TaxiOverrides,
   type TestPerson,
 } from '../harness';
 
@@ -22,8 +22,8 @@ async function oweAFee(rider: TestPerson) {
 }
 
 /** Takes a trip of ₹40, and gives a way to read it. */
-async function ride(rider: TestPerson, wish?: TaxiWish) {
-  const { tripRef } = await runUpFare(rider, await anApprovedUser(), wish);
+async function ride(rider: TestPerson, overrides?: TaxiOverrides) {
+  const { tripRef } = await runUpFare(rider, await anApprovedUser(), overrides);
   return () => rider.getTaxiTrip({ id: String(tripRef) });
 }
 

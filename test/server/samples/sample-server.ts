@@ -8,10 +8,10 @@ import type { Duration } from 'date-fns';
 import { milliseconds } from 'date-fns/milliseconds';
 import { afterAll, onTestFinished } from 'vitest';
 
-/** Late on a Sunday, when no commuter's ride is left. Time moves only by `skip`. */
+/** The tests begin late on a Sunday, after the last commuter's ride. Time moves only by `skip`. */
 const START = new Date('2027-03-14T23:40:00+05:30');
 
-/** A dev server with its samples, for the tests of one file. */
+/** Starts a dev server with its samples, for the tests of one file. */
 export async function startSampleServer(database = 'samples') {
   const server = await startDevServer({
     env: {
@@ -33,8 +33,8 @@ export async function startSampleServer(database = 'samples') {
       const url = `/dev/people/${key}/session`;
       return actAs(server.url, await send(server.url, { method: 'post', url }));
     },
-    async aPerson(wish?: DevUserInput) {
-      const person = await createPerson(server.url, wish);
+    async aPerson(overrides?: DevUserInput) {
+      const person = await createPerson(server.url, overrides);
       onTestFinished(async () => {
         await person.emit('driver:online', { online: false });
         person.socket.close();

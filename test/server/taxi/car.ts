@@ -59,8 +59,8 @@ export function aCar(
 }
 
 /** A trip that has just started, with its car at the pickup. */
-export async function aTripWithCar(wish?: Parameters<typeof aTripInProgress>[0]) {
-  const { rider, driver, trip } = await aTripInProgress(wish);
+export async function aTripWithCar(overrides?: Parameters<typeof aTripInProgress>[0]) {
+  const { rider, driver, trip } = await aTripInProgress(overrides);
   const { id } = trip;
   return {
     rider,

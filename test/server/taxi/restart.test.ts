@@ -15,8 +15,8 @@ beforeEach(async () => {
   return () => server.stop();
 });
 
-async function aPerson(wish?: DevUserInput) {
-  const person = await createPerson(server.url, wish);
+async function aPerson(overrides?: DevUserInput) {
+  const person = await createPerson(server.url, overrides);
   onTestFinished(() => void person.socket.close());
   return person;
 }
