@@ -1,7 +1,7 @@
 import type { CarpoolRide } from '@humraah/contract';
 import type { Person } from '@humraah/dev-server/client/person';
 
-import { bookSeats, offerRide, type RideWish, type SeatWish } from '../../steps/carpool';
+import { bookSeats, offerRide, type RideOverrides, type SeatOverrides } from '../../steps/carpool';
 import { topUp } from '../../steps/money';
 import {
   anApprovedUser,
@@ -49,11 +49,14 @@ export async function ridesOf(host: Person) {
 }
 
 /** A ride that Asha, who has ₹1,000 in her wallet, has booked or asked for. */
-export async function aRideWithAsha(seatWish: SeatWish = {}, rideWish: RideWish = {}) {
-  const { host, ride } = await aRide(rideWish);
+export async function aRideWithAsha(
+  seatOverrides: SeatOverrides = {},
+  rideOverrides: RideOverrides = {},
+) {
+  const { host, ride } = await aRide(rideOverrides);
   const asha = await aUser({ name: 'Asha Rao' });
   await topUp(asha, 100_000);
-  const { id } = await bookSeats(asha, ride, seatWish);
+  const { id } = await bookSeats(asha, ride, seatOverrides);
   return { host, ride, asha, readBooking: () => asha.getBooking({ id }) };
 }
 
@@ -70,8 +73,8 @@ export async function openOfferedRides(host: Person) {
   await openScreen('OfferedRides', undefined);
 }
 
-export async function aRunningRide(seatWish: SeatWish = {}) {
-  const booked = await aRideWithAsha(seatWish);
+export async function aRunningRide(seatOverrides: SeatOverrides = {}) {
+  const booked = await aRideWithAsha(seatOverrides);
   await booked.host.startRide({ id: booked.ride.id });
   await openAsHost('HostedRide', booked);
   return booked;

@@ -1,6 +1,6 @@
 import type { Person } from '@humraah/dev-server/client/person';
 
-import { bookSeats, offerRide, type RideWish, type SeatWish } from '../../steps/carpool';
+import { bookSeats, offerRide, type RideOverrides, type SeatOverrides } from '../../steps/carpool';
 import { aCard, topUp } from '../../steps/money';
 import {
   anApprovedUser,
@@ -16,9 +16,9 @@ import {
 export const toMysuru = { origin: koramangala, destination: mysuru };
 
 /** Ravi's three instant seats at ₹300, from Koramangala to Mysuru in 20 minutes, unless told. */
-export async function aRide(wish: RideWish = {}, name = 'Ravi Kumar') {
+export async function aRide(overrides: RideOverrides = {}, name = 'Ravi Kumar') {
   const host = await anApprovedUser({ name });
-  const ride = await offerRide(host, { departAt: inMinutes(20), ...wish });
+  const ride = await offerRide(host, { departAt: inMinutes(20), ...overrides });
   return { host, ride };
 }
 
@@ -36,12 +36,15 @@ export async function openRide({ id }: { id: string }, viewer?: Person) {
 }
 
 /** A passenger with ₹1,000 in the wallet and a card books, and has the booking open. */
-export async function anOpenBooking(seatWish: SeatWish = {}, rideWish: RideWish = {}) {
-  const { host, ride } = await aRide(rideWish);
+export async function anOpenBooking(
+  seatOverrides: SeatOverrides = {},
+  rideOverrides: RideOverrides = {},
+) {
+  const { host, ride } = await aRide(rideOverrides);
   const passenger = await aUser();
   await topUp(passenger, 100_000);
   await aCard(passenger);
-  const booking = await bookSeats(passenger, ride, seatWish);
+  const booking = await bookSeats(passenger, ride, seatOverrides);
   await launchApp({ signedInAs: passenger });
   await openScreen('Booking', { bookingId: booking.id });
   await see('Payment method');

@@ -1,4 +1,4 @@
-import { acceptTrip, bookTaxi, goOnline, type TaxiWish } from '../../steps/taxi';
+import { acceptTrip, bookTaxi, goOnline, type TaxiOverrides } from '../../steps/taxi';
 import {
   anApprovedUser,
   aUser,
@@ -12,9 +12,9 @@ import {
 
 const twoKmAway = northOf(koramangala, 2000);
 
-export async function aRiderBooks(wish?: TaxiWish) {
+export async function aRiderBooks(overrides?: TaxiOverrides) {
   const rider = await aUser({ name: 'Asha Rao' });
-  return { rider, trip: await bookTaxi(rider, wish) };
+  return { rider, trip: await bookTaxi(rider, overrides) };
 }
 
 /** The app is on Home, two kilometres from Koramangala. */
@@ -28,11 +28,11 @@ export async function launchAsDriver({ online = true } = {}) {
 }
 
 /** The app shows the way to the pickup. */
-export async function launchOnTheWay(wish?: TaxiWish) {
+export async function launchOnTheWay(overrides?: TaxiOverrides) {
   const driver = await anApprovedUser();
   phone.position = twoKmAway;
   await goOnline(driver, twoKmAway);
-  const booked = await aRiderBooks(wish);
+  const booked = await aRiderBooks(overrides);
   await acceptTrip(driver, booked.trip);
   await launchApp({ signedInAs: driver });
   await see('I’ve arrived');

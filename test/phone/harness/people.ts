@@ -7,15 +7,15 @@ import { serverUrl } from './server';
 const people: Person[] = [];
 
 /** Someone who acts through the API and the socket, or whom the app is launched as. */
-export async function aUser(wish: DevUserInput = {}) {
-  const person = await createPerson(serverUrl(), wish);
+export async function aUser(overrides: DevUserInput = {}) {
+  const person = await createPerson(serverUrl(), overrides);
   people.push(person);
   return person;
 }
 
 /** Someone who may drive and host: approved, with a UPI ID and a seven-seat Mini unless told. */
-export async function anApprovedUser(wish: DevUserInput = {}) {
-  const person = await aUser({ vehicleClass: 'mini', ...wish });
+export async function anApprovedUser(overrides: DevUserInput = {}) {
+  const person = await aUser({ vehicleClass: 'mini', ...overrides });
   return { ...person, vehicle: person.vehicle as Vehicle };
 }
 

@@ -2,7 +2,7 @@ import { formatRupees } from '@humraah/contract';
 import { Platform } from 'react-native';
 
 import { aCard, runUpFare, runUpFee } from '../../steps/money';
-import type { TaxiWish } from '../../steps/taxi';
+import type { TaxiOverrides } from '../../steps/taxi';
 import {
   anApprovedUser,
   aUser,
@@ -28,7 +28,7 @@ async function openUpiApp() {
   for (const words of upiApp.taps) await tap(words);
 }
 
-async function openFareAs(side: 'rider' | 'driver', paymentMethod: TaxiWish['paymentMethod']) {
+async function openFareAs(side: 'rider' | 'driver', paymentMethod: TaxiOverrides['paymentMethod']) {
   const people = { rider: await aUser(), driver: await anApprovedUser() };
   await aCard(people.rider, 'tok_declines');
   const fare = await runUpFare(people.rider, people.driver, { paymentMethod });

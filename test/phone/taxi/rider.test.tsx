@@ -8,7 +8,7 @@ import {
   driveTrip,
   goOnline,
   startTrip,
-  type TaxiWish,
+  type TaxiOverrides,
 } from '../../steps/taxi';
 import {
   anApprovedUser,
@@ -42,9 +42,9 @@ async function launchAsReturningRider(given?: Person) {
   return rider;
 }
 
-async function launchOnScheduledTrip(wish: TaxiWish = {}) {
+async function launchOnScheduledTrip(overrides: TaxiOverrides = {}) {
   const rider = await aUser();
-  const trip = await bookTaxi(rider, { scheduledAt: inMinutes(120), ...wish });
+  const trip = await bookTaxi(rider, { scheduledAt: inMinutes(120), ...overrides });
   await launchApp({ signedInAs: rider });
   await openScreen('TaxiTrip', { tripId: trip.id });
   return { rider, trip };
@@ -135,8 +135,8 @@ describe('booking', () => {
   it('asks for dues above the limit to be paid, in place of Book', async () => {
     const rider = await aUser();
     await aCard(rider, 'tok_declines');
-    const wish = { paymentMethod: 'card' as const, stops: [koramangala, mandya] };
-    await runUpFare(rider, await anApprovedUser(), wish, serverUrl());
+    const overrides = { paymentMethod: 'card' as const, stops: [koramangala, mandya] };
+    await runUpFare(rider, await anApprovedUser(), overrides, serverUrl());
     await launchAsReturningRider(rider);
 
     await tap('Taxi to Home');
