@@ -20,12 +20,12 @@ import { expireSession } from './session-expiry';
 
 const RECONNECT_AFTER_MS = 2000;
 const RECONNECTING_MS = 4000;
-/** How long a `clock` event is assumed to have been on its way, at most. */
+/** A `clock` event is assumed to have been on its way for at most this long. */
 const CLOCK_DELAY_MS = 1000;
 
 type SocketEvents = ServerEvents & { connect: undefined };
 
-/** Kept apart from the socket, so that a subscription outlives reconnections and sessions. */
+/** Subscriptions are kept apart from the socket, so that they can be made before it opens. */
 const subscriptions = new Set<{ event: keyof SocketEvents; hear(payload: unknown): void }>();
 let current: Socket | undefined;
 
@@ -60,7 +60,7 @@ export async function emit<Name extends ClientEventName>(
   if (!ack.ok) throw new Refusal(ack);
 }
 
-/** For a tap just after the app has come to the front, while the socket may still be reconnecting. */
+/** Waits briefly for the socket, which may still be reconnecting when the app comes to the front. */
 export async function emitOnceConnected<Name extends ClientEventName>(
   event: Name,
   payload: ClientEvent<Name>,

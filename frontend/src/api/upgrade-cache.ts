@@ -12,7 +12,7 @@ import {
 import type { PersistedClient } from '@tanstack/react-query-persist-client';
 
 interface AddedFields {
-  /** Fields that no other kind of object has together. */
+  /** An object is of this kind if it has all these fields, which no other kind has together. */
   knownBy: PropertyKey[];
   defaults: object;
 }
