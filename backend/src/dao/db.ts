@@ -170,13 +170,6 @@ function queryWith(query: (sql: string, values?: unknown[]) => Promise<pg.QueryA
   };
 }
 
-const keysByColumn = new Map<string, string>();
-
 function toCamelCase(column: string): string {
-  let key = keysByColumn.get(column);
-  if (key === undefined) {
-    key = column.replace(/_(.)/g, (_, letter: string) => letter.toUpperCase());
-    keysByColumn.set(column, key);
-  }
-  return key;
+  return column.replace(/_(.)/g, (_, letter: string) => letter.toUpperCase());
 }

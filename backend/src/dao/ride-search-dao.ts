@@ -49,12 +49,9 @@ export function findCandidateRides(
        WHERE day BETWEEN $1 AND $2 AND depart_at > $3 AND depart_at <= $4
          AND approach && $5::box AND stop <@ $6::box
        ORDER BY depart_at
-     ) candidate,
-     -- The LIMIT makes PostgreSQL look rides up one by one, and so stop when it has enough.
-     LATERAL (
-       SELECT * FROM carpool_rides
-       WHERE id = ride_id AND status = 'open' AND seats_left >= $7 AND host_id <> $8 LIMIT 1
-     ) ride
+     ) candidate
+     JOIN carpool_rides ride ON ride.id = candidate.ride_id
+     WHERE status = 'open' AND seats_left >= $7 AND host_id <> $8
      ORDER BY candidate.depart_at FETCH FIRST $9 ROWS WITH TIES`,
     [
       istDate(new Date(departsAfter.getTime() + 1)),

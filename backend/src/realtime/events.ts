@@ -27,12 +27,13 @@ function createStream(io: Server): Events['stream'] {
       io.sockets.sockets.get(socketId)?.emit(name, payload);
     }
   }
-  io.on('deliveries', (json: string) => (JSON.parse(json) as Delivery[]).forEach(deliverHere));
+  io.on('deliveries', (deliveries: Delivery[]) => deliveries.forEach(deliverHere));
 
   return (...delivery) => {
     deliverHere(delivery);
-    if (unshared.push(delivery) > 1) return;
-    // As one string, which spares the adapter three walks through every object.
-    setImmediate(() => io.serverSideEmit('deliveries', JSON.stringify(unshared.splice(0))));
+    if (unshared.length === 0) {
+      setImmediate(() => io.serverSideEmit('deliveries', unshared.splice(0)));
+    }
+    unshared.push(delivery);
   };
 }
