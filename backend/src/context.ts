@@ -13,7 +13,7 @@ import type { RateLimiter } from './service/requests/rate-limiter';
 import type { PingWriter } from './service/tracking/ping-writer';
 import type { RouteCache } from './service/tracking/route-cache';
 
-/** The outside world, as an entry point hands it in. */
+/** An entry point hands in these connections to the outside world. */
 export interface Gateways {
   clock: Clock;
   sms: SmsGateway;
@@ -24,13 +24,18 @@ export interface Gateways {
 /** Reaches a user's phones, on whichever server they are connected to. */
 export interface Events {
   emit<Name extends ServerEventName>(userId: string, name: Name, payload: ServerEvents[Name]): void;
-  /** The same for events that come by the thousand: other servers are told of many at once. */
+  /**
+   * Works like `emit` for events that come by the thousand, and passes them to other servers in
+   * batches.
+   */
   stream: Events['emit'];
   disconnectSession(sessionId: string): void;
   disconnectUser(userId: string): void;
 }
 
-/** Everything that a service works with. It is each service's first parameter. */
+/**
+ * The context holds everything that a service works with, and is each service's first parameter.
+ */
 export interface Context extends Gateways {
   config: Config;
   rules: Rules;

@@ -32,7 +32,7 @@ export interface Server {
   ctx: Context;
   sweeper: Sweeper;
   io: SocketServer;
-  /** Gives the port that it took. */
+  /** Starts listening, and returns the port. */
   listen(): Promise<number>;
   close(): Promise<void>;
 }

@@ -2,7 +2,9 @@ import http from 'node:http';
 import { collectDefaultMetrics, Counter, Gauge, Histogram, Registry } from 'prom-client';
 
 const BUCKETS_S = [0.005, 0.01, 0.025, 0.05, 0.1, 0.25, 0.5, 1, 2.5, 10];
-/** These default metrics walk every socket, which with 10,000 phones stalls the server for 50 ms. */
+/**
+ * These default metrics walk every socket, which with 10,000 phones stalls the server for 50 ms.
+ */
 const TOO_COSTLY = [
   'process_open_fds',
   'nodejs_active_handles',
@@ -62,7 +64,7 @@ export function createMetrics(): Metrics {
   };
 }
 
-/** A server of its own, so that the public port cannot leak the figures. */
+/** Metrics are served on a port of their own, so that the public port cannot leak them. */
 export function createMetricsServer({ registry }: Metrics): http.Server {
   collectDefaultMetrics({ register: registry });
   for (const name of TOO_COSTLY) registry.removeSingleMetric(name);

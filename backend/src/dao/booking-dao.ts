@@ -17,7 +17,10 @@ interface NewBooking {
   match: RideMatch;
   dropStop: Place;
   amountPaise: number;
-  /** Null on a live booking from before rates were kept, which takes the rate at its completion. */
+  /**
+   * This is null on a live booking that was made before rates were stored. It takes the rate at its
+   * completion.
+   */
   commissionPercent: number | null;
   paymentMethod: PaymentMethod;
   cardId?: string | null;
@@ -79,7 +82,7 @@ export async function setDeniedAt(tx: Tx, id: string, deniedAt: Date): Promise<v
   await tx.run('UPDATE bookings SET denied_at = $2 WHERE id = $1', [id, deniedAt]);
 }
 
-/** Whether this passenger has said "I didn't ride" about any booking after that moment. */
+/** Tells whether this passenger has said "I didn't ride" about any booking after that moment. */
 export async function hasDeniedSince(db: Db, passengerId: string, since: Date): Promise<boolean> {
   const row = await db.row(
     'SELECT id FROM bookings WHERE passenger_id = $1 AND denied_at > $2 LIMIT 1',
@@ -99,14 +102,17 @@ export function findBooking(
   );
 }
 
-/** Oldest first. */
+/** Lists the bookings oldest first. */
 export function listBookingsOfRides(db: Db, rideIds: string[]): Promise<BookingRow[]> {
   return db.rows('SELECT * FROM bookings WHERE ride_id = ANY($1) ORDER BY seq', [rideIds]);
 }
 
 export type PaidBooking = Pick<BookingRow, 'amountPaise' | 'commissionPercent'>;
 
-/** SQL for a ride's `PaidBooking[]`: the bookings that hold seats and were not refunded or waived. */
+/**
+ * Returns SQL for a ride's `PaidBooking[]`: the bookings that hold seats and were not refunded or
+ * waived.
+ */
 export function paidBookingsAsJson(rideId: string): string {
   return `(
     SELECT coalesce(json_agg(json_build_object(
@@ -139,7 +145,7 @@ export function summariseBookings(db: Db, rideIds: string[]): Promise<HostingRow
   );
 }
 
-/** Requested and confirmed ones. */
+/** Lists the bookings that are requested or confirmed. */
 export function listLiveBookings(db: Db, rideId: string): Promise<BookingRow[]> {
   return db.rows('SELECT * FROM bookings WHERE ride_id = $1 AND ended_at IS NULL ORDER BY seq', [
     rideId,

@@ -1,9 +1,9 @@
 import type { LatLon } from '@humraah/contract';
 
-// A little under the true figure, so that a box errs on the large side.
+// This is a little under the true figure, so that a box errs on the large side.
 const METRES_PER_DEGREE = 110_000;
 
-/** A PostgreSQL `box` that encloses the points, with at least this margin on every side. */
+/** Returns a PostgreSQL `box` that encloses the points, with at least this margin on every side. */
 export function boxAround(points: readonly LatLon[], marginM = 0): string {
   const lats = points.map(({ lat }) => lat);
   const lons = points.map(({ lon }) => lon);

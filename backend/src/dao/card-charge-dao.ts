@@ -41,7 +41,7 @@ export function findUnresolvedCharge(
   );
 }
 
-/** False when the charge already had its outcome, or the answer holds nothing new. */
+/** Returns false when the charge already had its outcome, or the answer holds nothing new. */
 export async function recordChargeAnswer(
   tx: Tx,
   id: string,

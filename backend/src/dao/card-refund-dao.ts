@@ -32,7 +32,7 @@ export function findUnresolvedRefund(db: Db, id: string): Promise<UnresolvedRefu
   );
 }
 
-/** False when the refund already had its outcome. */
+/** Returns false when the refund already had its outcome. */
 export async function recordRefundOutcome(
   tx: Tx,
   id: string,

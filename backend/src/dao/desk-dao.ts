@@ -14,7 +14,8 @@ export interface ReportCaseRow extends ReportRow, Pick<ReportCase['trip'], 'fare
   vehicleId: string | null;
 }
 
-// Reports with their trips, less any that the member of staff in $1 had a part in.
+// This joins reports to their trips, and leaves out any trip that the member of staff in $1 had a
+// part in.
 const OTHERS_REPORTS = `reports report
   LEFT JOIN taxi_trips taxi ON taxi.id = report.trip_ref
   LEFT JOIN bookings booking ON booking.id = report.trip_ref
@@ -71,7 +72,9 @@ export function listOpenReportsAfter(
 export type TripHistoryRow = Record<TripStep, Date | null> &
   Pick<ReportCase['trip'], 'polyline' | 'drivenPolyline' | 'endedBy' | 'seatVerdict'>;
 
-/** The lines and times of a taxi trip or a carpool ride. A booking has those of its ride. */
+/**
+ * Returns the lines and times of a taxi trip or a carpool ride. A booking has those of its ride.
+ */
 export function getTripHistory(
   db: Db,
   tripRef: string,
@@ -90,7 +93,7 @@ export function getTripHistory(
   );
 }
 
-/** False when it has an answer already. */
+/** Returns false when it has an answer already. */
 export async function saveAnswer(tx: Tx, id: string, answer: string, now: Date): Promise<boolean> {
   const changed = await tx.run(
     'UPDATE reports SET answer = $2, answered_at = $3 WHERE id = $1 AND answered_at IS NULL',

@@ -6,7 +6,7 @@ interface Phone {
   sessionId: string;
 }
 
-/** The account's duty, and whether it belongs to some other session than this one. */
+/** Returns the account's duty, and whether it belongs to another session than this one. */
 export function findDuty(
   db: Db,
   { userId, sessionId }: Phone,
@@ -22,7 +22,7 @@ export function findDuty(
   );
 }
 
-/** Gives whether the duty was taken from another session. */
+/** Returns whether the duty was taken from another session. */
 export async function saveDutySession(
   db: Db,
   { userId, sessionId }: Phone,

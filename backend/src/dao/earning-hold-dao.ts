@@ -4,9 +4,9 @@ import type { Db, Tx } from './db';
 export interface EarningHoldRow {
   paymentId: string;
   userId: string;
-  /** What the payment has put into the wallet. */
+  /** The payment has put this much into the wallet. */
   creditedPaise: number;
-  /** What did not fit under the wallet's cap, and is credited when the hold ends. */
+  /** This much did not fit under the wallet's cap, and is credited when the hold ends. */
   deferredPaise: number;
   upiId: string | null;
   releaseAt: Date;
@@ -57,7 +57,10 @@ export function sumHeldEarnings(db: Db, userId: string): Promise<HeldEarnings> {
   );
 }
 
-/** How much of a payment's refund its payee's wallet paid out of top-ups, for want of earnings. */
+/**
+ * Returns how much of a payment's refund came out of its payee's top-ups because their earnings
+ * fell short.
+ */
 export async function sumTopUpsRepaidFor(db: Db, paymentId: string): Promise<number> {
   const { paise } = await db.one<{ paise: number }>(
     `SELECT coalesce(sum(t.withdrawable_change_paise - t.amount_paise), 0) AS paise

@@ -1,7 +1,10 @@
 import type { Tx } from './db';
 import type { UserRow } from './user-dao';
 
-/** Everything that is kept for one user alone. Documents go with their photos. */
+/**
+ * Deletes everything that is kept for this user alone. Deleting their photos also deletes their
+ * documents.
+ */
 export async function deletePersonalData(tx: Tx, userId: string): Promise<void> {
   await tx.run('DELETE FROM duty_sessions WHERE user_id = $1', [userId]);
   await tx.run('DELETE FROM sessions WHERE user_id = $1', [userId]);
@@ -13,7 +16,10 @@ export async function deletePersonalData(tx: Tx, userId: string): Promise<void> 
   await tx.run('DELETE FROM idempotency_keys WHERE user_id = $1', [userId]);
 }
 
-/** A taxi's trace is its rider's movements as much as its driver's, so it goes when either does. */
+/**
+ * A taxi's trace shows its rider's movements as much as its driver's, so it is erased when either
+ * account is deleted.
+ */
 export async function eraseDrivenLines(tx: Tx, userId: string): Promise<void> {
   const statements = [
     `DELETE FROM pings WHERE (user_id, trip_id) IN (

@@ -1,11 +1,11 @@
 import type { Db } from './db';
 
-/** By what must hold: the statement that gives the rows where it does not. */
+/** Maps each rule that must hold to the statement that selects the rows which break it. */
 export type Checks = Record<string, string>;
 
 export interface BrokenInvariant {
   name: string;
-  /** Some of the rows that break it. */
+  /** These are some of the rows that break it. */
   examples: object[];
 }
 

@@ -8,7 +8,7 @@ export interface IdempotencyKey {
 
 export interface ClaimedKey {
   requestHash: Buffer;
-  /** Null for the first caller. */
+  /** This is null for the first caller. */
   createdId: string | null;
 }
 

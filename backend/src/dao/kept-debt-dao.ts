@@ -4,7 +4,7 @@ import type { PaymentRow } from './payment-dao';
 
 type KeptDebt = Pick<PaymentRow, 'payeeId' | 'amountPaise'>;
 
-/** Keeps the amount and whom it is owed to, which for a returned debt is its first payee. */
+/** Keeps a debt's amount and payee. A debt that was itself inherited keeps its original payee. */
 export async function insertKeptDebt(tx: Tx, debt: PaymentRow, expiresAt: Date): Promise<void> {
   await tx.run(
     `INSERT INTO kept_debts (user_id, payee_id, amount_paise, expires_at)
@@ -13,7 +13,7 @@ export async function insertKeptDebt(tx: Tx, debt: PaymentRow, expiresAt: Date):
   );
 }
 
-/** Removes what the earlier accounts of this user's number left unpaid, and gives it by payee. */
+/** Removes what the earlier accounts of this user's number left unpaid, and returns it by payee. */
 export function takeKeptDebts(tx: Tx, successorId: string, now: Date): Promise<KeptDebt[]> {
   return tx.rows(
     `WITH taken AS (

@@ -14,7 +14,10 @@ export async function insertKeptNumber(tx: Tx, kept: KeptNumber): Promise<void> 
   );
 }
 
-/** Whether a closed wallet left a debt, or a payment that neither its payee nor a bank has confirmed. */
+/**
+ * Tells whether a closed wallet left a debt, or a payment that neither its payee nor a bank has
+ * confirmed.
+ */
 export async function mayOweMoney(db: Db, userId: string, since: Date): Promise<boolean> {
   const { mayOwe } = await db.one<{ mayOwe: boolean }>(
     `SELECT EXISTS (SELECT FROM kept_debts WHERE user_id = $1)
@@ -31,7 +34,7 @@ export async function mayOweMoney(db: Db, userId: string, since: Date): Promise<
   return mayOwe;
 }
 
-/** Ties a number's deleted accounts to its new one. False when there was nothing to tie. */
+/** Ties a number's deleted accounts to its new one. Returns false when there was nothing to tie. */
 export async function setSuccessor(
   tx: Tx,
   phoneHash: Buffer,
@@ -57,7 +60,9 @@ export async function lockSuccessor(tx: Tx, userId: string): Promise<string | un
   return successor?.id;
 }
 
-/** True once for each kept suspension, so that one which staff have since ended stays ended. */
+/**
+ * Returns true once for each kept suspension, so that one which staff have since ended stays ended.
+ */
 export async function takeKeptSuspension(tx: Tx, successorId: string): Promise<boolean> {
   const sql =
     'UPDATE kept_numbers SET is_suspended = false WHERE successor_id = $1 AND is_suspended';

@@ -23,7 +23,7 @@ function threadValues({ tripRef, userId, otherUserId }: Thread): string[] {
   return [tripRef, userId, otherUserId];
 }
 
-/** Gives nothing when a message with this `clientId` is stored already. */
+/** Returns nothing when a message with this `clientId` is stored already. */
 export function insertMessage(
   db: Db,
   thread: Thread,

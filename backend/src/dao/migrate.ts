@@ -5,7 +5,7 @@ import { withRetries } from './retry';
 
 const MIGRATIONS_DIR = fileURLToPath(new URL('../../migrations', import.meta.url));
 
-/** Applies the migrations that this database lacks, and gives their names. */
+/** Applies the migrations that this database lacks, and returns their names. */
 export function migrate(db: Database): Promise<string[]> {
   // Changing several tables under running servers can deadlock with their transactions.
   return withRetries({ log: db.log }, () => runMigrations(db, { dryRun: false }));

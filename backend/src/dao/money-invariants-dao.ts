@@ -107,9 +107,9 @@ const CHECKS: Checks = {
     LEFT JOIN wallet_txns t ON t.payment_id = p.id AND t.user_id = p.payer_id AND t.type = 'refund'
     WHERE coalesce(r.amount_paise, 0) + coalesce(t.amount_paise, 0) > p.refunded_paise`,
 
-  // A payee returns cash and UPI by a repayment to the payer. The first release's staff refunds have
-  // no remedy, and came by a repayment that was paid, or that the operator advanced at the upgrade.
-  // What a wallet cannot take becomes a payout.
+  // A payee returns cash and UPI by a repayment to the payer. The first release's staff refunds
+  // have no remedy, and came by a repayment that was paid, or that the operator advanced at the
+  // upgrade. What a wallet cannot take becomes a payout.
   'a refunded payment has reached its payer in full': `
     SELECT p.id FROM payments p
     WHERE p.status = 'refunded' AND p.kind <> 'commission' AND p.refunded_paise >

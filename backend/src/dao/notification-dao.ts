@@ -4,10 +4,10 @@ import type { Db } from './db';
 export interface NewNotification {
   userId: string;
   kind: NotificationKind;
-  /** Whose name the wording shows. */
+  /** The wording shows this user's name. */
   aboutUserId?: string | null;
   values?: Omit<NotificationValues, 'name'>;
-  /** What a tap opens. */
+  /** A tap opens this trip. */
   trip?: TripLink | null;
 }
 
@@ -58,7 +58,7 @@ export function countUnreadNotifications(db: Db, userId: string): Promise<{ coun
   ]);
 }
 
-/** One notification, or all of the user's without an id. */
+/** Marks one notification as read, or all of the user's if no id is given. */
 export async function markRead(
   db: Db,
   userId: string,

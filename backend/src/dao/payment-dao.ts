@@ -13,7 +13,7 @@ export interface PaymentRow {
   amountPaise: number;
   method: PaymentMethod;
   status: Payment['status'];
-  /** The card charge that paid it or, while it is pending, that has no outcome yet. */
+  /** This card charge paid it or, while the payment is pending, is still waiting for an outcome. */
   chargeId: string | null;
   shortfall: Payment['shortfall'];
   isDue: boolean;
@@ -80,7 +80,7 @@ export function updatePayment(
   );
 }
 
-/** Moves part of a payment's amount to a new payment that stands just as it does, and gives that. */
+/** Moves part of a payment's amount to a new payment in the same state, and returns the new one. */
 export function splitPayment(tx: Tx, id: string, partPaise: number): Promise<PaymentRow> {
   const copied = `kind, trip_kind, trip_ref, payer_id, payee_id, method, status, charge_id, is_due,
     locked_by_trip_id, collector_id, marked_by, created_at`;
@@ -111,7 +111,7 @@ export async function lockPayment(tx: Tx, id: string): Promise<PaymentRow | unde
   return tx.row('SELECT * FROM payments WHERE id = $1', [id]);
 }
 
-/** A booking's seat or commission, unless it has failed. */
+/** Finds a booking's seat payment or commission, unless it has failed. */
 export function findBookingPayment(
   db: Db,
   bookingId: string,
@@ -136,19 +136,19 @@ export function listPaymentsOfCharge(db: Db, chargeId: string): Promise<PaymentR
   return db.rows('SELECT * FROM payments WHERE charge_id = $1 ORDER BY seq', [chargeId]);
 }
 
-/** Oldest first. */
+/** Lists the payments oldest first. */
 export function listPendingPaymentsBy(db: Db, payerId: string): Promise<PaymentRow[]> {
   return db.rows("SELECT * FROM payments WHERE payer_id = $1 AND status = 'pending' ORDER BY seq", [
     payerId,
   ]);
 }
 
-/** A trip's own payments, without the dues that it collects. Oldest first. */
+/** Lists a trip's own payments, oldest first, without the dues that it collects. */
 export function listPaymentsOfTrip(db: Db, tripRef: string): Promise<PaymentRow[]> {
   return db.rows('SELECT * FROM payments WHERE trip_ref = $1 ORDER BY seq', [tripRef]);
 }
 
-/** Gives the claim whose time to answer ran out first, and locks its payer. */
+/** Returns the claim whose time to answer ran out first, and locks its payer. */
 export function lockUnansweredClaim(
   tx: Tx,
   now: Date,

@@ -19,7 +19,7 @@ export async function insertPaymentMark(tx: Tx, mark: NewMark, now: Date): Promi
   );
 }
 
-/** Oldest first. */
+/** Lists the marks oldest first. */
 export function listPaymentMarks(db: Db, paymentIds: string[]): Promise<PaymentMarkRow[]> {
   return db.rows(
     `SELECT m.payment_id, m.mark, m.at, u.name

@@ -1,7 +1,7 @@
 import { unsized, type Db } from './db';
 import type { PaymentRow } from './payment-dao';
 
-/** A payment with what people are shown beside it. */
+/** This adds the names and details that are shown beside a payment. */
 export interface PaymentViewRow extends PaymentRow {
   payerName: string;
   payeeName: string | null;
@@ -45,7 +45,10 @@ export function findPaymentView(
   ]);
 }
 
-/** Each trip's own payments, then the dues that it collects. Commission is no part of a bill. */
+/**
+ * Lists each trip's own payments, and then the dues that it collects. Commission is no part of a
+ * bill.
+ */
 export function listPaymentViewsOfTrips(
   db: Db,
   tripRefs: string[],
@@ -69,7 +72,9 @@ export function listPaymentViewsOfTrips(
   );
 }
 
-/** The fares, fees and seats of these trips, and any repayment that became a claim. */
+/**
+ * Lists the fares, fees and seat payments of these trips, and any repayment that became a claim.
+ */
 export function listTripCharges(db: Db, tripRefs: string[]): Promise<PaymentViewRow[]> {
   return db.rows(
     `${VIEW} WHERE p.trip_ref = ANY($1)
@@ -105,7 +110,7 @@ export function listPaymentViewsToReceive(
   );
 }
 
-/** What payers have chosen to send to the operator's UPI ID, oldest first. */
+/** Lists what payers have chosen to send to the operator's UPI ID, oldest first. */
 export function listOperatorUpiViewsAfter(
   db: Db,
   afterSeq: number,

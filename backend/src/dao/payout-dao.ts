@@ -15,7 +15,10 @@ const PAYOUTS = `SELECT o.id, o.seq, o.user_id, o.amount_paise, o.cause, o.refer
   FROM payouts o JOIN users u ON u.id = o.user_id`;
 
 interface NewPayout extends Pick<Payout, 'userId' | 'amountPaise' | 'cause'> {
-  /** The payment that it is made of. Without one, it is made of the wallet's latest transaction. */
+  /**
+   * The payout's money comes from this payment. Without one, it comes from the wallet's latest
+   * transaction.
+   */
   paymentId?: string;
 }
 
@@ -103,7 +106,9 @@ export async function setPayoutClaim(
   ]);
 }
 
-/** Drops any UPI ID that staff set on a user's unclaimed payouts, so that they follow the user's. */
+/**
+ * Drops any UPI ID that staff set on a user's unclaimed payouts, so that they follow the user's.
+ */
 export async function resetUnclaimedPayouts(tx: Tx, userId: string): Promise<void> {
   await tx.run(
     'UPDATE payouts SET upi_id = NULL WHERE user_id = $1 AND sent_at IS NULL AND claimed_by IS NULL',
@@ -125,8 +130,8 @@ export async function keepUpiIdOnUnsentPayouts(
 }
 
 /**
- * The payments that these payouts are made of, largest first. Earnings leave a wallet oldest first,
- * so a payout holds those that follow what had been spent or paid out before it.
+ * Lists the payments whose money is in these payouts, largest first. Earnings leave a wallet oldest
+ * first, so a payout holds those that follow what had been spent or paid out before it.
  */
 export function listPayoutSources(
   db: Db,
@@ -162,7 +167,7 @@ export function listPayoutSources(
   );
 }
 
-/** False when this bank reference has been recorded before. */
+/** Returns false when this bank reference has been recorded before. */
 export async function insertBankReference(tx: Tx, reference: string): Promise<boolean> {
   const sql = 'INSERT INTO bank_references (reference) VALUES ($1) ON CONFLICT DO NOTHING';
   return (await tx.run(sql, [reference])) > 0;

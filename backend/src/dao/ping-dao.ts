@@ -22,9 +22,9 @@ export interface PingRow extends Fix {
 }
 
 export interface PingedTrip extends TrackedTrip {
-  /** The session whose pings were taken for this trip. */
+  /** The pings of this session were accepted for the trip. */
   sessionId: string;
-  /** The two newest positions that are fit to show, oldest first. */
+  /** These are the two newest positions that are fit to show, oldest first. */
   recent: TimedPoint[];
 }
 
@@ -33,10 +33,10 @@ const FIX_COLUMNS = `lat, lon, heading, accuracy_m, mocked, ${AT_MS} AS at_ms`;
 const IS_FIT_TO_SHOW = `NOT mocked AND accuracy_m <= ${SHOWN_ACCURACY_M}`;
 
 /**
- * In one statement: keeps the pings that a phone on duty sends for its own trip, notes where each
- * driver was last heard, and gives the live trips as they stood before these pings. A completed
- * taxi trip still takes pings, since a phone with no signal may deliver them long after, unless
- * its trace was erased with its rider's account.
+ * Stores the pings that a phone on duty sends for its own trip, updates each driver's last
+ * position, and returns the tracked trips as they stood before these pings. A completed taxi trip
+ * still takes pings, since a phone with no signal may deliver them long afterwards, unless its
+ * trace was erased with its rider's account.
  */
 export function savePings(db: Db, pings: PingRow[]): Promise<PingedTrip[]> {
   return db.rows(
@@ -86,7 +86,10 @@ export function savePings(db: Db, pings: PingRow[]): Promise<PingedTrip[]> {
   );
 }
 
-/** Begins a trip's pings with where its driver was last heard, dated just before any of its own. */
+/**
+ * Starts a trip's trace with its driver's last position, dated just before any ping of the trip
+ * itself.
+ */
 export async function saveFirstPing(
   db: Db,
   tripId: string,
@@ -101,7 +104,7 @@ export async function saveFirstPing(
   );
 }
 
-/** In time order. */
+/** Lists the pings in time order. */
 export function listPings(
   db: Db,
   { tripId, driverId, from, to }: { tripId: string; driverId: string; from: Date; to: Date },
@@ -113,7 +116,7 @@ export function listPings(
   );
 }
 
-/** The last few that are fit to show, oldest first. */
+/** Lists the last few pings that are fit to show, oldest first. */
 export async function listRecentPings(db: Db, { tripId, driverId }: TrackedTrip): Promise<Fix[]> {
   const newestFirst = await db.rows<Fix>(
     `SELECT ${FIX_COLUMNS} FROM pings

@@ -10,7 +10,7 @@ export type Neighbour = Omit<StoredPlace, 'otherNames'>;
 
 export interface Candidate extends StoredPlace {
   id: number;
-  /** Its importance, less a share for its distance from the person who searches. */
+  /** This is the place's importance, less a share for its distance from the person who searches. */
   appeal: number;
 }
 
@@ -20,13 +20,13 @@ export interface Correction {
   edits: number;
 }
 
-/** How many places each step of a search hands over for ranking. */
+/** Each step of a search hands over this many places for ranking. */
 const CANDIDATE_LIMIT = 40;
 
 /** A single letter, or a part of an address, is too little to suggest a lesser place by. */
 const LANDMARK_IMPORTANCE = 0.41;
 
-/** "5" does not begin "50", and the commonest words are far quicker to look up whole. */
+/** Numbers and these common words are matched whole, so that "5" does not find "50". */
 const FINISHED_WORD = /^(\d+|road|main|cross|nagar|layout|railway|station|stop)$/;
 
 const LAST_CHARACTER = 'chr(1114111)';
@@ -36,7 +36,7 @@ const COLUMNS = 'label, other_names, area, kind, importance, lat, lon';
 /** $1 and $2 are the searcher's position. */
 const KM_AWAY = '110 * (point(lon, lat) <-> point($2, $1))';
 
-/** 2 km costs 0.09, 20 km 0.24, 2,000 km 0.6. */
+/** A distance of 2 km lowers a place's appeal by 0.09, 20 km by 0.24, and 2,000 km by 0.6. */
 const APPEAL = `importance - 0.08 * ln(1 + ${KM_AWAY})`;
 
 /** Beyond a city's 45 km, each doubling of the distance costs 0.2 more. */
@@ -94,12 +94,12 @@ export async function vacuumPlaces(db: Db): Promise<void> {
   await db.run('VACUUM (ANALYZE, TRUNCATE false) places, place_keys, place_words');
 }
 
-/** Undefined until a map has been imported. */
+/** Returns undefined until a map has been imported. */
 export function findMapCentre(db: Db): Promise<LatLon | undefined> {
   return db.row<LatLon>('SELECT lat, lon FROM place_centre');
 }
 
-/** Places with a name, or a word of their label, that begins with the key. */
+/** Finds places that have a name, or a word in their label, that begins with the key. */
 export function findPlacesByPrefix(
   db: Db,
   { text, key, spellings }: PlaceQuery,
@@ -120,7 +120,10 @@ export function findPlacesByPrefix(
   );
 }
 
-/** Places that have a spelling of every word, with the first or the last in their own name. */
+/**
+ * Finds places that match a spelling of every word, with the first or the last word in their own
+ * name.
+ */
 export function findPlacesByWords(
   db: Db,
   spellingsOfEachWord: string[][],
@@ -147,8 +150,9 @@ function toTerm(word: string): string {
 }
 
 /**
- * Known words that are, or begin with, something one or two edits from a typed word. One slip can
- * spoil most trigrams of a short word, so those and swapped letters are also looked up directly.
+ * Finds known words that are, or begin with, something one or two edits from a typed word. One typo
+ * can spoil most trigrams of a short word, so short words and swapped letters are also looked up
+ * directly.
  */
 export function findCorrections(db: Db, typedWords: string[]): Promise<Correction[]> {
   return db.rows<Correction>(
@@ -176,7 +180,7 @@ export function findCorrections(db: Db, typedWords: string[]): Promise<Correctio
   );
 }
 
-/** Landmarks and settlements whose whole name is one of the keys. */
+/** Finds the landmarks and settlements whose whole name is one of the keys. */
 export function findLandmarksByKeys(db: Db, keys: string[], near: LatLon): Promise<Candidate[]> {
   return db.rows<Candidate>(
     `SELECT id, ${COLUMNS}, ${APPEAL} AS appeal FROM places
@@ -189,7 +193,7 @@ export function findLandmarksByKeys(db: Db, keys: string[], near: LatLon): Promi
   );
 }
 
-/** The places nearest to each of the points. */
+/** Finds the places nearest to each of the points. */
 export async function findNearestPlaces(
   db: Db,
   points: LatLon[],
@@ -208,7 +212,7 @@ export async function findNearestPlaces(
   return found.map(({ places }) => places ?? []);
 }
 
-/** Cities, towns and localities within about ten kilometres of any of the points. */
+/** Finds the cities, towns and localities within about ten kilometres of any of the points. */
 export function findSettlementsAround(db: Db, points: LatLon[]): Promise<StoredPlace[]> {
   return db.rows<StoredPlace>(
     `SELECT DISTINCT ${COLUMNS}

@@ -3,7 +3,7 @@ import type { Db, Tx } from './db';
 
 const COLUMNS = 'id, trip_ref, rater_id, ratee_id, stars, comment';
 
-/** Gives nothing when this side has rated the trip already. */
+/** Returns nothing when this side has rated the trip already. */
 export function insertRating(
   tx: Tx,
   rating: Omit<Rating, 'id'>,

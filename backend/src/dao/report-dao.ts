@@ -42,7 +42,7 @@ export function getReport(db: Db, id: string): Promise<ReportRow> {
   return db.one('SELECT * FROM reports WHERE id = $1', [id]);
 }
 
-/** Newest first. */
+/** Lists the reports newest first. */
 export function listOwnReports(db: Db, reporterId: string, tripRef: string): Promise<ReportRow[]> {
   return db.rows(
     'SELECT * FROM reports WHERE reporter_id = $1 AND trip_ref = $2 ORDER BY seq DESC',

@@ -3,7 +3,7 @@ import type { Course } from '../map/course';
 import type { DueRow } from '../sweep/deadline';
 import type { Db, Tx } from './db';
 
-/** What the host decides, and what follows from it. */
+/** The host decides these, or they follow from what the host decides. */
 export interface RideTerms {
   vehicleId: string;
   seatsTotal: number;
@@ -19,7 +19,7 @@ export interface RideTerms {
   course: Course;
 }
 
-/** What changes as the ride is booked and driven. */
+/** These change as the ride is booked and driven. */
 export interface RideState {
   status: RideStatus;
   seatsLeft: number;
@@ -96,7 +96,7 @@ export function findRide(db: Db, id: string): Promise<RideRow | undefined> {
   return db.row('SELECT * FROM carpool_rides WHERE id = $1', [id]);
 }
 
-/** This lock guards the ride's bookings too. Take it before any user's. */
+/** This lock guards the ride's bookings too. `lock-order.ts` says when to take it. */
 export function lockRide(tx: Tx, id: string): Promise<RideRow | undefined> {
   return tx.row('SELECT * FROM carpool_rides WHERE id = $1 FOR NO KEY UPDATE', [id]);
 }
@@ -131,12 +131,12 @@ export function listRidesOfHost(
 }
 
 export interface CarpoolPlans {
-  /** Rides and bookings that have yet to start. */
+  /** This counts the rides and bookings that have yet to start. */
   upcoming: number;
   isOnStartedRide: boolean;
 }
 
-/** What a user is committed to, as host and as passenger. */
+/** Sums up what a user is committed to, as a host and as a passenger. */
 export function summarisePlans(db: Db, userId: string): Promise<CarpoolPlans> {
   return db.one(
     `SELECT count(*) FILTER (WHERE status <> 'started') AS upcoming,

@@ -33,8 +33,8 @@ export interface RideSearch {
 }
 
 /**
- * Open rides that may fit, by departure; never fewer than do fit. Rides that leave together are
- * not split by the limit, because their order is only known once they are matched.
+ * Finds the open rides that may fit, by departure, and misses none that does fit. Rides that leave
+ * together are not split by the limit, because their order is only known once they are matched.
  */
 export function findCandidateRides(
   db: Db,

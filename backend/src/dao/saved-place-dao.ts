@@ -1,7 +1,7 @@
 import type { SavedPlace } from '@humraah/contract';
 import type { Db, Tx } from './db';
 
-/** Home, Work, and then the others as they were added. */
+/** Lists Home, Work, and then the others in the order that they were added. */
 export function listPlacesSavedBy(db: Db, userId: string): Promise<SavedPlace[]> {
   return db.rows(
     `SELECT id, kind, name, place FROM saved_places WHERE user_id = $1

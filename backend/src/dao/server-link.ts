@@ -3,7 +3,10 @@ import type pg from 'pg';
 import type { Logger } from 'pino';
 import type { Database } from './db';
 
-/** Socket.IO's adapter. `onRestored` is called when it can hear the other servers again. */
+/**
+ * Creates the Socket.IO adapter that carries events between servers. `onRestored` is called when a
+ * lost connection is back.
+ */
 export function createServerLink(
   { pool }: Database,
   log: Logger,

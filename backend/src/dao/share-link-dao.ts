@@ -6,7 +6,10 @@ interface ShareLinkRow {
   userId: string;
 }
 
-/** A user has one link for a trip. If it exists, that one is given and the new token is not used. */
+/**
+ * A user has one link for a trip. If it exists already, it is returned and the new token is not
+ * used.
+ */
 export function findOrInsertShareLink(db: Db, link: ShareLinkRow): Promise<ShareLinkRow> {
   return db.one(
     `INSERT INTO share_links (token, trip_ref, user_id) VALUES ($1, $2, $3)

@@ -8,7 +8,7 @@ export interface SignInCodeRow {
   expiresAt: Date;
 }
 
-/** Replaces the number's last code. False if that one is still too fresh to replace. */
+/** Replaces the number's last code. Returns false if that one is still too fresh to replace. */
 export async function saveCode(db: Db, code: SignInCodeRow, now: Date): Promise<boolean> {
   const saved = await db.run(
     `INSERT INTO sign_in_codes (phone, code_hash, attempts_left, resend_at, expires_at)

@@ -1,7 +1,7 @@
 import type { Tx } from './db';
 
 export interface StaffAction {
-  /** Null for a command that was run on the server. */
+  /** This is null for a command that was run on the server. */
   staffId: string | null;
   action:
     | 'grant_role'
@@ -22,7 +22,7 @@ export interface StaffAction {
     | 'send_payout'
     | 'redirect_payout'
     | 'confirm_commission';
-  /** Whose case it was. */
+  /** The action concerned this user. */
   userId: string;
   subjectId?: string;
   note?: string | null;

@@ -43,7 +43,7 @@ export function lockUndeletedUser(tx: Tx, id: string): Promise<UserRow | undefin
   return tx.row('SELECT * FROM users WHERE id = $1 AND deleted_at IS NULL FOR NO KEY UPDATE', [id]);
 }
 
-/** Any ruling answers the flag. A null reason leaves the user free to travel. */
+/** Clears the user's flag and sets their suspension. A null reason leaves them free to travel. */
 export async function saveRuling(
   tx: Tx,
   id: string,

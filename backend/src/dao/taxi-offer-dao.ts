@@ -11,12 +11,13 @@ export interface OfferRow {
   expiresAt: Date;
 }
 
-/** Gives nothing when another search has just taken the driver, or they have started a ride. */
+/** Returns nothing when another search has just taken the driver, or they have started a ride. */
 export async function insertOffer(
   tx: Tx,
   { tripId, driverId, pickupDistanceM, expiresAt }: Omit<OfferRow, 'status'>,
 ): Promise<OfferRow | undefined> {
-  // Waits for `holdOffOffers`, and for no ping, so that the next statement sees its outcome.
+  // This lock waits for `holdOffOffers` but not for pings, so the next statement sees a ride that
+  // has just started.
   await tx.run('SELECT FROM drivers WHERE user_id = $1 FOR KEY SHARE', [driverId]);
   return tx.row(
     `INSERT INTO taxi_offers (trip_id, driver_id, pickup_distance_m, expires_at)
@@ -36,7 +37,7 @@ export function listOffers(db: Db, tripId: string): Promise<OfferRow[]> {
   return db.rows('SELECT * FROM taxi_offers WHERE trip_id = $1 ORDER BY seq', [tripId]);
 }
 
-/** What occupies a driver: an open offer, or the accepted one whose trip they are driving. */
+/** Finds a driver's open offer, or the accepted one whose trip they are driving. */
 export function findDriversOffer(db: Db, driverId: string): Promise<OfferRow | undefined> {
   return db.row(
     "SELECT * FROM taxi_offers WHERE driver_id = $1 AND status IN ('open', 'accepted')",

@@ -3,7 +3,7 @@ import type { Route } from '../map/route';
 import type { DueRow } from '../sweep/deadline';
 import type { Db, Tx } from './db';
 
-/** The journey that a quote prices, and that a trip booked from it keeps. */
+/** A quote prices this journey, and a trip that is booked from the quote keeps it. */
 export interface QuotedJourney extends Pick<
   Route,
   'distanceM' | 'durationS' | 'polyline' | 'legs' | 'timeline'
@@ -22,7 +22,10 @@ export interface QuoteRow extends QuotedJourney {
 export const JOURNEY_COLUMNS =
   'stops, scheduled_at, distance_m, duration_s, polyline, legs, timeline';
 
-/** In the order of `JOURNEY_COLUMNS`. pg would send a bare array as a PostgreSQL array. */
+/**
+ * The values are in the order of `JOURNEY_COLUMNS`. Arrays go as JSON text, since pg would send
+ * them as PostgreSQL arrays.
+ */
 export function journeyValues(journey: QuotedJourney): unknown[] {
   return [
     JSON.stringify(journey.stops),

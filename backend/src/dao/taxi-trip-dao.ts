@@ -12,7 +12,7 @@ import type { DueRow } from '../sweep/deadline';
 import type { Db, Tx } from './db';
 import { JOURNEY_COLUMNS, journeyValues, type QuotedJourney } from './taxi-quote-dao';
 
-/** What the rider asked for. */
+/** This is what the rider booked. */
 export interface TripOrder extends QuotedJourney {
   vehicleClass: VehicleClass;
   pickupNote: string;
@@ -22,7 +22,7 @@ export interface TripOrder extends QuotedJourney {
   cardId: string | null;
 }
 
-/** What changes as the trip goes on. */
+/** These change as the trip goes on. */
 export interface TripProgress {
   status: TaxiStatus;
   driverId: string | null;
@@ -52,7 +52,7 @@ export interface TripProgress {
   lateFarePaise: number | null;
 }
 
-/** Timestamps, by the index of a stop. */
+/** Maps a stop's index to the time at which it was reached. */
 export type StopTimes = Partial<Record<number, string>>;
 
 export interface TaxiTripRow extends TripOrder, TripProgress {
@@ -165,7 +165,7 @@ export function lockTaxiTrip(tx: Tx, id: string): Promise<TaxiTripRow | undefine
   return tx.row('SELECT * FROM taxi_trips WHERE id = $1 FOR NO KEY UPDATE', [id]);
 }
 
-/** Scheduled and live trips. */
+/** Lists the rider's scheduled and live trips. */
 export function listOpenTripsOfRider(db: Db, riderId: string): Promise<TaxiTripRow[]> {
   return db.rows('SELECT * FROM taxi_trips WHERE rider_id = $1 AND ended_at IS NULL ORDER BY seq', [
     riderId,
@@ -186,8 +186,8 @@ export function claimTripToDispatch(
 }
 
 /**
- * Those of these trips that the driver has completed since a given time. A deleted rider's are left
- * out, since their traces are erased.
+ * Lists those of these trips that the driver has completed since a given time. A deleted rider's
+ * are left out, since their traces are erased.
  */
 export function listCompletedTrips(
   db: Db,

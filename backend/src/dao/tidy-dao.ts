@@ -1,7 +1,7 @@
 import type { DueRow } from '../sweep/deadline';
 import type { Db, Tx } from './db';
 
-/** For each table that is tidied, the column that tells a row's age. */
+/** In each table that is tidied, this column tells a row's age. */
 const AGE_COLUMNS = {
   pings: 'at',
   sign_in_codes: 'expires_at',
@@ -14,7 +14,7 @@ const AGE_COLUMNS = {
 
 export type TidiedTable = keyof typeof AGE_COLUMNS;
 
-/** Gives the number of rows deleted, which is at most `limit`. */
+/** Returns the number of rows deleted, which is at most `limit`. */
 export function deleteOlderThan(
   db: Db,
   table: TidiedTable,
@@ -29,7 +29,7 @@ export function deleteOlderThan(
   );
 }
 
-/** Gives the number of lines erased, which is at most `limit`. */
+/** Returns the number of lines erased, which is at most `limit`. */
 export function eraseLinesOlderThan(
   db: Db,
   table: 'taxi_trips' | 'carpool_rides',

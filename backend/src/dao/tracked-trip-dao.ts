@@ -1,11 +1,14 @@
 import type { Db } from './db';
 
-/** A taxi trip that has a driver, or a carpool ride that has started. */
+/**
+ * A tracked trip is a taxi trip that has a driver, or a carpool ride that has started. The view
+ * `drives` lists them.
+ */
 export interface TrackedTrip extends Progress {
   tripId: string;
   kind: 'taxi' | 'ride';
   driverId: string;
-  /** Null while a taxi is fetching its rider. */
+  /** This is null while a taxi is on its way to the pickup. */
   startedAtMs: number | null;
   isAtPickup: boolean;
   /** These people are sent the car's position: the rider, or the confirmed passengers. */
@@ -23,7 +26,7 @@ export function findTrackedTrip(db: Db, tripId: string): Promise<TrackedTrip | u
   return db.row('SELECT * FROM drives WHERE trip_id = $1', [tripId]);
 }
 
-/** Only ever moves forwards. Gives whether anything changed. */
+/** Saves the progress only if it is beyond what is stored, and returns whether it was. */
 export async function saveProgress(
   db: Db,
   { kind, tripId }: TrackedTrip,

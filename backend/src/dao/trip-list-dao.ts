@@ -24,7 +24,7 @@ export interface TripListRow {
   endedAt: Date | null;
   stops: Place[];
   durationS: number;
-  /** Zero for a host, whose amount comes from `paidBookings`. */
+  /** This is zero for a host, whose amount comes from `paidBookings`. */
   amountPaise: number;
   paidBookings: PaidBooking[];
   refundedPaise: number;
@@ -44,7 +44,10 @@ export type TripKey = [startsAt: string, seq: number, id: string];
 
 const NO_ID = '00000000-0000-0000-0000-000000000000';
 const LIVE_TAXI = "status IN ('requested', 'assigned', 'arriving', 'in_progress')";
-/** A taxi trip that ended away from its drop-off lists the stops that it reached, and then that place. */
+/**
+ * A taxi trip that ended away from its drop-off lists the stops that it reached, and then that
+ * place.
+ */
 const TRAVELLED_STOPS = `CASE WHEN ending ->> 'place' IS NULL THEN stops
   ELSE jsonb_path_query_array(stops, '$[0 to $idx]', jsonb_build_object('idx', next_stop_idx - 1))
     || (ending -> 'place') END`;
@@ -57,8 +60,8 @@ const HISTORIES = [
   { role: 'host', table: 'carpool_rides', time: 'depart_at', seq: '0::bigint' },
 ];
 
-// The next four describe one `listed` trip alike. `refs` are the tripRefs that its payments are
-// filed under, and `completed_refs` those that can be rated.
+// The next four queries describe one `listed` trip in the same columns. `refs` are the tripRefs
+// that its payments are stored under, and `completed_refs` are those that can be rated.
 const TAXI = `
   SELECT 'taxi' AS kind, status, NULL::uuid AS ride_id, ${LIVE_TAXI} AS is_live, ended_at,
     ${TRAVELLED_STOPS} AS stops,
@@ -150,7 +153,7 @@ export function listTripRows(db: Db, userId: string, query: TripListQuery): Prom
   const [ended, beyond, order, start] = query.isUpcoming
     ? ['IS NULL', '>', 'starts_at, seq, id', '-infinity']
     : ['IS NOT NULL', '<', 'starts_at DESC, seq DESC, id DESC', 'infinity'];
-  // Role and limit are part of the text, so that PostgreSQL plans each statement once.
+  // Each history gives its own next page, and those pages are then merged into one.
   const pages = HISTORIES.filter(({ role }) => role === (query.role ?? role)).map(
     ({ role, table, time, seq }) => `(
       SELECT '${role}' AS role, ${time} AS starts_at, ${seq} AS seq, id FROM ${table}

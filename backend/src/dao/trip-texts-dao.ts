@@ -1,9 +1,9 @@
 import type { Tx } from './db';
 
 /**
- * For deleting an account, once all its trips have ended: removes the user's chats and share links,
- * and blanks what they typed on their trips. Stars and the fact of a report stay, since other
- * people's records rest on them.
+ * Removes a deleted user's chats and share links, and blanks what they typed on their trips, all of
+ * which must have ended. Stars and the fact of a report stay, since other people's records rest on
+ * them.
  */
 export async function eraseTripTexts(tx: Tx, userId: string): Promise<void> {
   const statements = [

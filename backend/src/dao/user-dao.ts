@@ -1,7 +1,7 @@
 import type { PaymentMethod, VerificationStatus } from '@humraah/contract';
 import { unsized, type Db, type Tx } from './db';
 
-/** What other users may see. */
+/** Other users may see these fields. */
 export interface PublicUserRow {
   id: string;
   name: string;
@@ -24,7 +24,7 @@ export interface UserRow extends PublicUserRow {
   deletedAt: Date | null;
 }
 
-/** SQL for a `PublicUserRow` as one column, which spares a busy list a second query. */
+/** Returns SQL that selects a `PublicUserRow` as one column of another query. */
 export function publicUserAsJson(idSql: string): string {
   return `(SELECT to_json(person) FROM (
     SELECT id, name, photo_id AS "photoId", id_verified AS "idVerified",
@@ -36,7 +36,9 @@ export function getUser(db: Db, id: string): Promise<UserRow> {
   return db.one('SELECT * FROM users WHERE id = $1', [id]);
 }
 
-/** Makes this user's other changes wait. Rows that merely refer to the user do not. */
+/**
+ * Makes other changes to this user wait. Rows that merely refer to the user can still be inserted.
+ */
 export function lockUser(tx: Tx, id: string): Promise<UserRow> {
   return tx.one('SELECT * FROM users WHERE id = $1 FOR NO KEY UPDATE', [id]);
 }

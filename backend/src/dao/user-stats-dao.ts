@@ -1,9 +1,9 @@
 import type { UserStats } from '@humraah/contract';
 import type { Db } from './db';
 
-/** Completed trips in any role, and what booked seats cost less than a taxi would have. */
+/** Counts completed trips in any role, and adds up what booked seats saved against a taxi. */
 export function getUserStats(db: Db, userId: string): Promise<UserStats> {
-  // Every completed trip has ended. Saying so lets the histories' indexes serve.
+  // The conditions include `ended_at` because the indexes of the trip histories are built on it.
   return db.one(
     `SELECT count(*)
          + (SELECT count(*) FROM taxi_trips

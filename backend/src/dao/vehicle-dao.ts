@@ -3,12 +3,12 @@ import { unsized, type Db, type Tx } from './db';
 
 const COLUMNS = 'id, owner_id AS "ownerId", make, model, plate, colour, seats, class, status';
 
-/** SQL for a `Vehicle` as one column, which spares a busy list a second query. */
+/** Returns SQL that selects a `Vehicle` as one column of another query. */
 export function vehicleAsJson(idSql: string): string {
   return `(SELECT to_json(vehicle) FROM (SELECT ${COLUMNS} FROM vehicles WHERE id = ${idSql}) vehicle)`;
 }
 
-/** Removed vehicles too, since past trips show them. */
+/** Includes removed vehicles, since past trips show them. */
 export function listVehiclesById(db: Db, ids: string[]): Promise<Vehicle[]> {
   return db.rows(`SELECT ${COLUMNS} FROM vehicles WHERE id = ANY(${unsized('$1::uuid[]')})`, [ids]);
 }
@@ -27,7 +27,7 @@ export function listOwnVehicles(db: Db, ownerId: string): Promise<Vehicle[]> {
   );
 }
 
-/** Approved vehicles, and none unless their owner is approved too. */
+/** Lists the owner's approved vehicles, or none unless the owner is approved too. */
 export function listDrivableVehicles(db: Db, ownerId: string): Promise<Vehicle[]> {
   return db.rows(
     `SELECT ${COLUMNS} FROM vehicles
@@ -60,7 +60,7 @@ interface PlateHolder {
   vehicleId: string;
 }
 
-/** The other accounts on which these vehicles' plates are approved. */
+/** Lists the other accounts on which these vehicles' plates are approved. */
 export function listPlateHolders(db: Db, claimingVehicleIds: string[]): Promise<PlateHolder[]> {
   return db.rows(
     `SELECT claiming.id AS claiming_vehicle_id, u.id AS user_id, u.name, held.id AS vehicle_id
@@ -72,7 +72,10 @@ export function listPlateHolders(db: Db, claimingVehicleIds: string[]): Promise<
   );
 }
 
-/** Whether its owner is online in it, or it has a taxi trip or a ride that has not ended. */
+/**
+ * Tells whether the owner is online in this vehicle, or it has a taxi trip or a ride that has not
+ * ended.
+ */
 export async function isVehicleInUse(db: Db, { id, ownerId }: Vehicle): Promise<boolean> {
   const { isInUse } = await db.one<{ isInUse: boolean }>(
     `SELECT EXISTS (SELECT FROM drivers WHERE user_id = $2 AND vehicle_id = $1 AND online)

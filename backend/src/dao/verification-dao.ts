@@ -75,7 +75,7 @@ export async function requeueDocuments(
   );
 }
 
-/** Gives the RC, if one was sent. Its photo stays. */
+/** Deletes a vehicle's RC and returns it, if one was sent. Its photo stays. */
 export function deleteRcOf(tx: Tx, vehicleId: string): Promise<DocumentRow | undefined> {
   return tx.row('DELETE FROM verifications WHERE vehicle_id = $1 RETURNING *', [vehicleId]);
 }

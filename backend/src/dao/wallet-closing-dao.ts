@@ -6,7 +6,7 @@ export interface TopUpRow extends PaymentRow {
   cardLast4: string;
 }
 
-/** Newest first. */
+/** Lists the top-ups newest first. */
 export function listCardTopUps(db: Db, userId: string): Promise<TopUpRow[]> {
   return db.rows(
     `SELECT p.*, c.last4 AS card_last4 FROM payments p JOIN card_charges c ON c.id = p.charge_id
@@ -15,7 +15,7 @@ export function listCardTopUps(db: Db, userId: string): Promise<TopUpRow[]> {
   );
 }
 
-/** The earnings that paid for seats on rides that are still to come. */
+/** Adds up the earnings that paid for seats on rides that are still to come. */
 export async function sumEarningsInHeldSeats(db: Db, userId: string): Promise<number> {
   const { earnedPaise } = await db.one<{ earnedPaise: number }>(
     `SELECT coalesce(-sum(t.withdrawable_change_paise), 0) AS earned_paise
@@ -26,7 +26,10 @@ export async function sumEarningsInHeldSeats(db: Db, userId: string): Promise<nu
   return earnedPaise;
 }
 
-/** What others have yet to pay the user, by person, and then the payouts that staff have yet to send. */
+/**
+ * Lists what others have yet to pay the user, by person, and then the payouts that staff have yet
+ * to send.
+ */
 export function listMoneyToCome(db: Db, userId: string): Promise<PendingMoney[]> {
   return db.rows(
     `SELECT 'to_receive' AS kind, payer.name, sum(p.amount_paise) AS amount_paise

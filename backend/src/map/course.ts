@@ -4,7 +4,7 @@ import { fromSteps, toSteps } from './line-steps';
 import type { Route } from './road-map';
 import type { Timeline } from './timeline';
 
-/** About ten metres, which is nothing beside a 2 km reach. */
+/** This is about ten metres, which is negligible beside the 2 km within which rides match. */
 const TOLERANCE_DEG = 0.0001;
 
 /** A course is a route simplified and packed, so that a carpool search can read dozens of them. */
@@ -23,7 +23,7 @@ export function toCourse({
   const measured = measureLine(points);
   const stopIdxs = [0, ...legs.map(({ endIdx }) => endIdx)];
 
-  // Leg by leg, so that every stop stays on the line.
+  // Each leg is simplified by itself, so that every stop stays on the line.
   const kept: LinePoint[] = measured.slice(0, 1);
   legs.forEach(({ endIdx }, legIdx) => {
     kept.push(...keepCorners(measured.slice(stopIdxs[legIdx], endIdx + 1)).slice(1));

@@ -10,7 +10,7 @@ export function acceptSockets(ctx: Context, io: Server): void {
       socket.data = await identifyCaller(ctx, socket.handshake.auth.token);
       next();
     } catch (error) {
-      // The code lets the phone tell a dead token from a passing fault.
+      // The refusal's code lets the phone tell an ended session from a temporary fault.
       const data = toRefusalReply(ctx, socket, error);
       next(Object.assign(new Error(data.message), { data }));
     }

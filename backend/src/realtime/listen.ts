@@ -16,7 +16,9 @@ export type Listen = <Name extends ClientEventName>(
   handle: (event: ParsedClientEvent<Name>) => Promise<unknown>,
 ) => void;
 
-/** Gives `listen`, which takes one of a socket's events: parse, handle, acknowledge. */
+/**
+ * Returns `listen`, which parses one of a socket's events, runs its handler and acknowledges it.
+ */
 export function createListen(ctx: Context, socket: Socket): Listen {
   return (name, handle) => {
     socket.on<string>(name, async (...sent: unknown[]) => {

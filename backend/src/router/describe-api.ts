@@ -3,7 +3,7 @@ import { z } from 'zod';
 
 type JsonSchema = z.core.JSONSchema.BaseSchema;
 
-/** The shapes that many replies share, written once and referred to by name. */
+/** Many replies share these shapes, so each is written once and referred to by name. */
 const NAMED_SHAPES = {
   Place: contract.placeSchema,
   User: contract.userSchema,
@@ -21,7 +21,7 @@ const NAMED_SHAPES = {
   Refusal: contract.refusalSchema,
 };
 
-/** The contract as an OpenAPI document. */
+/** Describes the contract as an OpenAPI document. */
 export function describeApi(): object {
   const paths: Record<string, Record<string, object>> = {};
   const shapes = z.registry<{ id: string }>();

@@ -5,7 +5,7 @@ import { authenticate } from '../middleware/authenticate';
 import { parseInput } from '../refusal/parse-input';
 import { getPhoto } from '../service/profile/photos';
 
-// A new portrait gets a new id, so a phone may keep the old. A document must be kept nowhere.
+// A new portrait gets a new id, so phones may cache portraits. A document must never be cached.
 const CACHING = { portrait: 'private, max-age=2592000, immutable', document: 'no-store' };
 
 /** Replies with an image and not with JSON, so it is not one of the contract's endpoints. */

@@ -23,7 +23,7 @@ const MAX_KEY_LENGTH = 200;
 
 type Declared<Name extends EndpointName> = (typeof endpoints)[Name];
 
-/** What a handler is given. A public call has an address where the others have a caller. */
+/** A handler is given this. A public call has a network address where the others have a caller. */
 type Call<Name extends EndpointName> = {
   input: ParsedInputOf<Name>;
   language: Language;
@@ -40,7 +40,10 @@ export type Serve = <Name extends EndpointName>(
   handle: (call: Call<Name>) => Answer<Name> | Promise<Answer<Name>>,
 ) => void;
 
-/** Gives `serve`, which mounts an endpoint of the contract: guard, parse, handle, reply. */
+/**
+ * Returns `serve`, which mounts an endpoint of the contract. The route checks access, parses the
+ * input, runs the handler and replies.
+ */
 export function createServe(ctx: Context, router: Router): Serve {
   return (name, handle) => {
     const endpoint: Endpoint = endpoints[name];

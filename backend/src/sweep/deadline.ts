@@ -1,7 +1,9 @@
 import type { Context } from '../context';
 import type { Tx } from '../dao/db';
 
-/** A kind of timer: a column that says when a row falls due, and what happens then. */
+/**
+ * A deadline is a kind of timer: a column says when a row falls due, and `fire` then acts on it.
+ */
 export interface Deadline {
   name: string;
   /** Locks the longest-due row with `FOR UPDATE SKIP LOCKED`, leaving out `skipIds`. */

@@ -7,7 +7,7 @@ import { taxiDispatch } from '../service/taxi/dispatch';
 import { quoteExpiry } from '../service/taxi/quote-trip';
 import type { Deadline } from './deadline';
 
-/** Every timer in the product. */
+/** The sweeper fires these, which are all the timers in the product. */
 export const deadlines: Deadline[] = [
   ...carpoolDeadlines,
   ...moneyDeadlines,

@@ -12,7 +12,7 @@ export interface Sweeper {
 }
 
 export function createSweeper(ctx: Context, deadlines: Deadline[]): Sweeper {
-  // Each kind has a lane of its own, so a slow card processor cannot delay dispatch.
+  // Each kind of deadline has its own queue, so a slow card processor cannot delay dispatch.
   const lanes = deadlines.map((deadline) => ({ deadline, inTurn: pLimit(1) }));
   let timer: NodeJS.Timeout | undefined;
 
@@ -41,7 +41,10 @@ export function createSweeper(ctx: Context, deadlines: Deadline[]): Sweeper {
   };
 }
 
-/** One transaction per row. A row that fails waits for the next sweep and holds up no other. */
+/**
+ * Each row gets its own transaction, so one that fails waits for the next sweep and holds up no
+ * other.
+ */
 async function fireDueRows(ctx: Context, deadline: Deadline): Promise<number> {
   const failedIds: string[] = [];
   let fired = 0;

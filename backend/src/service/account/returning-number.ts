@@ -14,13 +14,16 @@ import { keptUntil, returnDebts } from '../money/earlier-debts';
 import { notify } from '../notifications/notify';
 import { keyedHash } from './keyed-hash';
 
-/** The first reason is erased with its account, since it may name people and places. */
+/** The original reason is erased with its account, since it may name people and places. */
 const RETURNED_SUSPENSION: Wording = {
   en: 'An earlier account with this number was suspended. If that was not you, contact support.',
   hi: 'इस नंबर का पिछला खाता निलंबित था। अगर वह आपका नहीं था, तो सहायता टीम से संपर्क करें।',
 };
 
-/** Keeps a hash of a leaving user's number, but only if something may have to return with it. */
+/**
+ * Keeps a hash of a deleted user's number, but only if a debt or a suspension may have to follow
+ * the number to a new account.
+ */
 export async function rememberNumber(ctx: Context, tx: Tx, user: UserRow): Promise<void> {
   const isSuspended = user.suspendedReason !== null;
   const disputableSince = subSeconds(ctx.clock.now(), ctx.rules.claims.notReceivedWithinS);
@@ -34,7 +37,10 @@ export async function rememberNumber(ctx: Context, tx: Tx, user: UserRow): Promi
   });
 }
 
-/** Finds a number's account or makes one, which takes on what the number's last one left. */
+/**
+ * Finds or creates the account for a number. A new account inherits any debt or suspension from the
+ * number's deleted ones.
+ */
 export async function openAccount(
   ctx: Context,
   tx: Tx,

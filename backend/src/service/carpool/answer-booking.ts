@@ -27,7 +27,7 @@ export async function rejectBooking(ctx: Context, hostId: string, id: string): P
   return getBooking(ctx, hostId, id);
 }
 
-/** A request that the host, or the passenger's bank, did not answer in time. */
+/** Closes a request that the host, or the passenger's bank, did not answer in time. */
 export const requestExpiry: Deadline = {
   name: 'seat request',
   claim: claimLapsedRequest,

@@ -73,7 +73,10 @@ async function checkMayBook(
   await requireFreeToBook(ctx, tx, passengerId);
 }
 
-/** A request counts too, since its host can accept it at any moment. The passenger is locked. */
+/**
+ * Refuses a booking that overlaps another of the locked passenger's. A request counts too, since
+ * its host can accept it at any moment.
+ */
 async function requireFreeTime(tx: Tx, passengerId: string, wanted: RideMatch): Promise<void> {
   const clash = (await listLiveBookingsOfPassenger(tx, passengerId)).find(({ match }) =>
     areIntervalsOverlapping(

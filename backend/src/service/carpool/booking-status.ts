@@ -17,7 +17,9 @@ const MOVES: Record<BookingStatus, BookingStatus[]> = {
   completed: ['cancelled'],
 };
 
-/** A booking with its ride, under the ride's lock. */
+/**
+ * This pairs a booking with its ride. Both are read under the ride's lock before they are changed.
+ */
 export interface RideBooking {
   ride: RideRow;
   booking: BookingRow;
@@ -26,7 +28,7 @@ export interface RideBooking {
 export async function lockBooking(tx: Tx, bookingId: string): Promise<RideBooking> {
   const rideId = (await findBooking(tx, bookingId))?.rideId;
   const ride = rideId && (await lockRide(tx, rideId));
-  // Read again, since it may have changed while we waited for the lock.
+  // The booking is read again, since it may have changed while we waited for the lock.
   const booking = ride && (await findBooking(tx, bookingId));
   if (!ride || !booking) throw new Refusal('not_found');
   return { ride, booking };
@@ -54,8 +56,9 @@ type BookingChanges = Pick<BookingRow, 'status'> &
   >;
 
 /**
- * Changes a booking's state, takes or frees its seats to match, and returns both new rows. Seats are
- * counted from the ride that is passed in, so give the next change the ride that this one returns.
+ * Changes a booking's state, takes or frees its seats to match, and returns both new rows. Seats
+ * are counted from the ride that is passed in, so give the next change the ride that this one
+ * returns.
  */
 export async function moveBooking(
   ctx: Context,

@@ -50,7 +50,7 @@ export async function cancelLockedRide(
   return ride;
 }
 
-/** Where the car is, for a passenger whom it has already fetched. */
+/** Returns where the car is, if it has already picked this passenger up. */
 async function findStrandedPlace(
   tx: Tx,
   rideBooking: RideBooking,

@@ -24,7 +24,10 @@ const ENDINGS: Record<
   did_not_ride: { status: 'cancelled', notification: 'passenger_did_not_ride' },
 };
 
-/** Ends a booking short of its stop: frees its seats, refunds it, notifies the other side, and returns the new rows. */
+/**
+ * Ends a booking short of its stop: frees its seats, refunds it, notifies the other side, and
+ * returns the new rows.
+ */
 export async function closeBooking(
   ctx: Context,
   tx: Tx,

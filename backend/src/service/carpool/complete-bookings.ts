@@ -22,7 +22,10 @@ export interface RiddenBooking {
   verdict: 'carried' | 'unknown';
 }
 
-/** Pays the host for these bookings. An unknown one's money is held while its passenger is asked. */
+/**
+ * Completes these bookings and pays the host. Where the verdict is unknown, the earning is held
+ * while the passenger is asked.
+ */
 export async function completeBookings(
   ctx: Context,
   tx: Tx,
@@ -43,7 +46,7 @@ export async function completeBookings(
   await releaseSeats(ctx, tx, releases);
 }
 
-/** Completes the bookings of those who have been brought to their stop, and gives their ids. */
+/** Completes the bookings of those who have been brought to their stop, and returns their ids. */
 export async function completeCarriedBookings(
   ctx: Context,
   tx: Tx,

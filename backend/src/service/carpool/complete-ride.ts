@@ -19,7 +19,9 @@ export async function completeRide(ctx: Context, hostId: string, id: string): Pr
   return getRide(ctx, hostId, { id });
 }
 
-/** Completes a locked ride. Its trace decides which bookings pay the host and which are refunded. */
+/**
+ * Completes a locked ride. Its trace decides which bookings pay the host and which are refunded.
+ */
 export async function completeLockedRide(
   ctx: Context,
   tx: Tx,
@@ -42,7 +44,8 @@ export async function completeLockedRide(
 
   const trace = await loadRideTrace(tx, ride, endedAt);
   const [origin] = ride.stops;
-  // With neither anyone's word nor a moving car, nothing says that the ride took place.
+  // If the host never tapped Complete and the car was never seen to move, nothing shows that the
+  // ride took place.
   const tookPlace = !isForgotten || (origin !== undefined && wasSeenToLeave(origin, trace));
 
   const ridden: RiddenBooking[] = [];

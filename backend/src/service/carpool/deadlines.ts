@@ -10,7 +10,7 @@ import { middleStopArrival } from './complete-bookings';
 import { completeLockedRide } from './complete-ride';
 import { bookingCharges } from './confirm-booking';
 
-/** A ride that its host forgot to start, or to complete. */
+/** Cancels a ride that its host forgot to start, or completes one that they forgot to complete. */
 const forgottenRide: Deadline = {
   name: 'forgotten ride',
   claim: claimOverdueRide,

@@ -11,7 +11,10 @@ import { lockBookingAs } from './booking-status';
 import { closeBooking } from './close-booking';
 import { getBooking } from './get-bookings';
 
-/** "I didn't ride". It is believed at once where the trace cannot say, and otherwise staff decide. */
+/**
+ * Handles "I didn't ride". The passenger is believed at once if the trace cannot tell, and
+ * otherwise staff decide.
+ */
 export async function reportDidNotRide(
   ctx: Context,
   passengerId: string,

@@ -53,7 +53,10 @@ export async function listOfferedRides(
   return { ...page, items: page.items.map(await loadRideView(ctx, page.items, hostId)) };
 }
 
-/** Anyone sees a ride on offer. After that it is for those who booked, and its trace for those who rode. */
+/**
+ * Anyone may see a ride that is on offer. Afterwards only those who booked may see it, and only
+ * those who rode may see its trace.
+ */
 async function findVisibleRide(ctx: Context, viewerId: string, id: string): Promise<RideRow> {
   const ride = await findRide(ctx.db, id);
   if (!ride) throw new Refusal('not_found');
@@ -67,7 +70,10 @@ async function findVisibleRide(ctx: Context, viewerId: string, id: string): Prom
   return { ...ride, drivenPolyline: ridden ? traceOwnStretch(ride, ridden.match) : null };
 }
 
-/** Where the host drove before and after a passenger's part of the ride is the host's own affair. */
+/**
+ * Cuts the driven line to the passenger's own part, since where the host drove before and after is
+ * private.
+ */
 function traceOwnStretch({ drivenPolyline, stops }: RideRow, match: RideMatch): string | null {
   const drop = stops[match.dropIdx];
   if (!drivenPolyline || !drop) return null;

@@ -10,39 +10,48 @@ const STANDING_M = 30;
 const STANDING_MS = 15_000;
 /** A first ping this soon after Start shows where the host tapped it. */
 const FIRST_PING_MS = 60_000;
-/** More than moving the car out of its parking place. */
+/** A car that has gone this far has done more than leave its parking place. */
 const LEFT_M = 500;
 
-/** A place as it was pinned, and where the route meets the road beside it. Either will do. */
+/**
+ * A spot is a pinned place together with the point where the route meets the road beside it. A car
+ * at either is at the spot.
+ */
 export type Spot = [pin: LatLon, roadside: LatLon];
 
-/** A passenger's part of a ride. */
+/** This is the part of a ride that one passenger booked. */
 export interface BookingLeg {
   boarding: Spot;
   drop: Spot;
   boardAtMs: number;
 }
 
-/** A ride's usable pings in time order, from its Start until the moment of judging. */
+/** This holds a ride's usable pings in time order, from its Start until the moment of judging. */
 export interface RideTrace {
   pings: MeterPing[];
   fromMs: number;
   toMs: number;
 }
 
-/** What the car's pings say about one booking. A tap, such as "Reached stop", is no evidence. */
+/**
+ * Decides from the car's pings whether a passenger was carried. A tap, such as "Reached stop", is
+ * no evidence.
+ */
 export function judgeBooking({ carpool }: Rules, leg: BookingLeg, trace: RideTrace): SeatVerdict {
   if (wasCarried(leg, trace, carpool.leaveEarlyS * 1000)) return 'carried';
   if (stayedAway(leg, trace, carpool.neverCameBeyondM)) return 'never_came';
   return 'unknown';
 }
 
-/** Whether the car has been at the boarding point at all, even without stopping. */
+/** Tells whether the car has been at the boarding point at all, even without stopping. */
 export function hasComeBy({ boarding }: BookingLeg, { pings }: RideTrace): boolean {
   return pings.some((ping) => isAt(boarding, ping));
 }
 
-/** Whether the car was seen away from where the ride began, which is `origin` if no ping says. */
+/**
+ * Tells whether the car was seen away from where the ride began. That place is `origin` unless an
+ * early ping shows otherwise.
+ */
 export function wasSeenToLeave(origin: LatLon, trace: RideTrace): boolean {
   const start = findPingAtStart(trace) ?? origin;
   return trace.pings.some((ping) => distanceM(start, ping) > LEFT_M);
@@ -75,7 +84,10 @@ function stayedAway(leg: BookingLeg, { pings, fromMs, toMs }: RideTrace, beyondM
   );
 }
 
-/** Between two pings a car has to get there and back. Before or after them all, one way will do. */
+/**
+ * Tells whether the car had time to visit a spot without a ping showing it. Between two pings it
+ * has to get there and back, while before the first or after the last it needs only one way.
+ */
 function couldVisitUnseen(spot: Spot, { pings, fromMs, toMs }: RideTrace): boolean {
   const [first, last] = [pings[0], pings.at(-1)];
   if (!first || !last) return true;

@@ -7,7 +7,10 @@ import { onePage } from '../requests/paging';
 import { hasComeBy, judgeBooking } from './judge-booking';
 import { legOf, loadRideTrace } from './ride-trace';
 
-/** How each live booking would be judged if the ride ended now. A passenger gets only their own. */
+/**
+ * Lists how each live booking would be judged if the ride ended now. A passenger gets only their
+ * own.
+ */
 export async function listSeatVerdicts(
   ctx: Context,
   viewerId: string,

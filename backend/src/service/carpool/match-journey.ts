@@ -18,7 +18,10 @@ import { timeAt } from './ride-times';
 const SAME_SPOT_M = 100;
 /** A car that is at one spot again after this far has been away and come back. */
 const SIDE_TRIP_M = 1000;
-/** A taxi takes none of the host's detours, and its road is seldom longer than this many straight lines. */
+/**
+ * A taxi takes none of the host's detours, and its road is seldom longer than this many straight
+ * lines.
+ */
 const TAXI_ROAD_FACTOR = 1.4;
 
 export interface Journey {
@@ -29,8 +32,9 @@ export interface Journey {
 export type MatchableRide = Pick<RideTerms, 'stops' | 'departAt' | 'course'>;
 
 /**
- * The one rule for search, booking and alerts: how a journey fits a ride with the least walking,
- * or null. A boarding point between stops has no label yet; `nameBoardingPoints` gives it one.
+ * Finds how a journey fits a ride with the least walking, or returns null. Search, booking and
+ * alerts all use this rule. A boarding point between stops has no label until `nameBoardingPoints`
+ * gives it one.
  */
 export function matchJourney(
   rules: Rules,

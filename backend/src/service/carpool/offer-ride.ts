@@ -49,7 +49,10 @@ export async function offerRide(
   return getRide(ctx, hostId, { id });
 }
 
-/** A route's later runs. A return follows the weekdays of the outward ride, which sets off at `firstDay`. */
+/**
+ * Lists the repeats of a route. A return follows the weekdays of the outward ride, which sets off
+ * at `firstDay`.
+ */
 async function repeatRoute(
   ctx: Context,
   { stops, departAt }: RideRoute,

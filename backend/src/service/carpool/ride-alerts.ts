@@ -51,7 +51,7 @@ export async function removeRideAlert(ctx: Context, userId: string, id: string):
   if (!(await deleteAlert(ctx.db, userId, id))) throw new Refusal('not_found');
 }
 
-/** Tells each person whose alert this ride fits, once however many of their alerts it fits. */
+/** Notifies each person who has an alert that this ride fits, and only once if it fits several. */
 export async function notifyMatchingAlerts(ctx: Context, tx: Tx, ride: RideRow): Promise<void> {
   const alerts = await findAlertsNear(
     tx,

@@ -1,7 +1,9 @@
 import { commissionPaise, sumPaise, type Rules } from '@humraah/contract';
 import type { PaidBooking } from '../../dao/booking-dao';
 
-/** What a ride's bookings earn its host, each at the commission rate that it was made at. */
+/**
+ * Adds up what a ride's bookings earn its host, each at the commission rate that it was made at.
+ */
 export function sumEarnings(
   { carpool }: Rules,
   bookings: PaidBooking[],

@@ -15,7 +15,7 @@ const MOVES: Record<RideStatus, RideStatus[]> = {
   cancelled: [],
 };
 
-/** What to say when a ride's status is in the way. */
+/** When a ride's status forbids an action, the action is refused with this code. */
 const REFUSALS: Record<RideStatus, RefusalCode> = {
   open: 'ride_not_started',
   full: 'ride_not_started',
@@ -34,7 +34,7 @@ export async function lockHostedRide(tx: Tx, hostId: string, id: string): Promis
   return ride;
 }
 
-/** When a ride that nobody has started cancels itself. */
+/** Returns when a ride is cancelled if nobody has started it. */
 export function startDeadline({ carpool }: Rules, departAt: Date): Date {
   return addSeconds(departAt, carpool.cancelUnstartedAfterS);
 }

@@ -31,7 +31,7 @@ export async function routeRide(ctx: Context, stops: Place[], departAt: Date): P
     departAt,
     arriveAt: addSeconds(departAt, durationS),
     distanceM,
-    // The simplified line, since a page of search results carries twenty of them.
+    // The line is simplified, since a page of search results carries twenty of them.
     polyline: encodePolyline(lineOf(course)),
     course,
   };
@@ -66,7 +66,7 @@ export function checkPrice(
   throw new Refusal(code, { min: formatRupees(minPaise), max: formatRupees(maxPaise) });
 }
 
-/** The allowed prices as people are shown them. */
+/** Returns the allowed prices as people are shown them, in whole rupees. */
 export function wholeRupeeRange(
   rules: Rules,
   distanceM: number,
@@ -75,7 +75,10 @@ export function wholeRupeeRange(
   return { minPaise: Math.ceil(minPaise / 100) * 100, maxPaise: Math.floor(maxPaise / 100) * 100 };
 }
 
-/** The database is what keeps a host's rides apart. This puts its "no" into words. */
+/**
+ * A database constraint keeps a host's rides from overlapping, and this turns its error into a
+ * refusal.
+ */
 export async function refuseOverlap<Result>(
   departAt: Date,
   write: Promise<Result>,

@@ -9,7 +9,7 @@ import { toPublicUser } from '../user/user-view';
 import { sumEarnings } from './ride-earnings';
 import { timeAt } from './ride-times';
 
-/** Loads what these rides refer to in one go, and gives the function that shows any of them. */
+/** Loads what these rides refer to in one go, and returns the function that shows any of them. */
 export async function loadRideView(
   ctx: Context,
   rides: RideRow[],

@@ -25,7 +25,7 @@ const SPARE_CANDIDATES = 3;
 const SUGGESTION_COUNT = 3;
 /** A suggested seat passes within an hour of the wanted time. */
 const SUGGESTION_SLACK_MS = 3_600_000;
-/** How long before it passes the passenger a suggested ride may have set off. */
+/** A suggested ride may have set off this long before it passes the passenger. */
 const SUGGESTION_LOOKBACK_HOURS = 3;
 
 const sortKeySchema = z.object({ departAt: timestampSchema, toBoardingM: z.int(), id: idSchema });
@@ -64,7 +64,7 @@ export async function searchRides(
   return { ...page, items: await toMatchedRides(ctx, page.items, passengerId) };
 }
 
-/** Single seats that beat a taxi's fare, the nearest to the wanted time first. */
+/** Suggests single seats that cost less than a taxi, with the nearest to the wanted time first. */
 export async function suggestSeats(
   ctx: Context,
   passengerId: string,
@@ -79,7 +79,8 @@ export async function suggestSeats(
   const search = { ...toJourney(query), passengerId, seats: 1 };
   const from = addHours(wantedAt, -SUGGESTION_LOOKBACK_HOURS);
   const until = new Date(wantedAt.getTime() + SUGGESTION_SLACK_MS);
-  // Any ride that sets off earlier may pass at the wanted time. Of the later ones, the first will do.
+  // Any ride that sets off earlier may pass at the wanted time. Of the later ones, the first will
+  // do.
   const [earlier, later] = await Promise.all([
     findHits(ctx, { ...search, departsAfter: from, departsUntil: wantedAt }, Infinity, isWanted),
     findHits(
@@ -105,7 +106,10 @@ export function toJourney(
   };
 }
 
-/** Goes through the rides that have yet to leave, by departure, until `enough` are wanted. */
+/**
+ * Goes through the rides that have yet to leave, by departure, until it has found `enough` wanted
+ * matches.
+ */
 async function findHits(
   ctx: Context,
   search: RideSearch,

@@ -12,17 +12,23 @@ const TOPICS: Record<CaseCause, Report['topic']> = {
 
 interface NewCase {
   trip: TripLink;
-  /** Whose case it is. If their own word raised it, they see it and are sent the answer. */
+  /**
+   * The case belongs to this user. If they raised it themselves, they see it and are sent the
+   * answer.
+   */
   userId: string;
   cause: CaseCause;
   figures: CaseFigures;
-  /** What that user wrote, if anything. */
+  /** This is what the user wrote, if anything. */
   text?: string;
-  /** Given when the case is about one of the trip's payments. */
+  /** This is set when the case is about one of the trip's payments. */
   paymentId?: string;
 }
 
-/** Puts a trip in the staff's queue of reports. While that case is open, only its figures change. */
+/**
+ * Puts a trip in the staff's queue of reports. If the same case is already open, only its figures
+ * change.
+ */
 export async function openCase(ctx: Context, tx: Tx, input: NewCase): Promise<void> {
   const { trip, userId, cause, figures, text = '', paymentId = null } = input;
   await upsertCase(tx, {

@@ -2,7 +2,7 @@ import type { Context } from '../../context';
 import type { CardProcessor } from '../../gateway/card-processor';
 import { Refusal } from '../../refusal/refusal';
 
-/** Well inside the 15 s that a phone waits for our own answer. */
+/** This is well inside the 15 s that a phone waits for our own answer. */
 export const PROCESSOR_TIMEOUT_MS = 8000;
 
 const MIN_WAIT_MS = 2000;
@@ -13,7 +13,7 @@ export function requireProcessor(ctx: Context): CardProcessor {
   return ctx.cards;
 }
 
-/** Undefined when no answer came, which says nothing about whether the money moved. */
+/** Returns undefined when no answer came, which says nothing about whether the money moved. */
 export async function askProcessor<Answer>(
   ctx: Context,
   ask: (cards: CardProcessor, signal: AbortSignal) => Promise<Answer>,
@@ -26,7 +26,10 @@ export async function askProcessor<Answer>(
   }
 }
 
-/** Often while the payer is likely to be watching, then less and less. */
+/**
+ * Returns when to ask the processor again: soon while the payer is likely to be watching, and then
+ * less and less often.
+ */
 export function nextAskAt(startedAt: Date, now: Date): Date {
   const ageMs = now.getTime() - startedAt.getTime();
   return new Date(now.getTime() + Math.min(Math.max(ageMs / 20, MIN_WAIT_MS), MAX_WAIT_MS));

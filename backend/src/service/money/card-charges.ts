@@ -19,10 +19,13 @@ import { askProcessor, nextAskAt } from './ask-processor';
 import { changePayment, emitPaymentStatus } from './payment-record';
 import { refundToCard } from './refunds';
 
-/** What a card is charged for, and what then becomes of each payment that waited for it. */
+/**
+ * A handler says what a card is charged for, and what happens to each payment when the outcome
+ * comes.
+ */
 export interface ChargeHandler {
   purpose: ChargePurpose;
-  /** Takes a lock that everyone else takes before a wallet's, so that no deadlock arises. */
+  /** Takes the locks that come before the payer's in the lock order (see `dao/lock-order.ts`). */
   lockFirst?(tx: Tx, chargeId: string): Promise<void>;
   onPaid(ctx: Context, tx: Tx, payment: PaymentRow): Promise<void>;
   onDeclined(ctx: Context, tx: Tx, payment: PaymentRow): Promise<void>;
@@ -51,7 +54,7 @@ export async function startCharge(
   tx.followUp(() => sendCharge(ctx, handler, chargeId));
 }
 
-/** For a repeated request, which must not answer while the first is still at the processor. */
+/** Makes a repeated request wait for the processor's first answer, as the original request does. */
 export async function awaitFirstAnswer(
   ctx: Context,
   handler: ChargeHandler,

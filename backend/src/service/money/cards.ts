@@ -63,7 +63,10 @@ export function setDefaultPayment(
   });
 }
 
-/** This card of the user's, or their default, provided that it can be charged. */
+/**
+ * Finds this card of the user's, or else their default card. Finds none on a server that takes no
+ * cards.
+ */
 export async function findCard(
   ctx: Context,
   db: Db,

@@ -47,7 +47,7 @@ export const claimDeadline: Deadline = {
   },
 };
 
-/** Safe to repeat. It also withdraws an objection. */
+/** Accepting a claim also withdraws any objection to it. The call is safe to repeat. */
 export async function acceptClaim(ctx: Context, userId: string, id: string): Promise<Payment> {
   await ctx.db.transaction(async (tx) => {
     const payment = await lockPaymentBy(tx, userId, id);
@@ -66,7 +66,7 @@ export async function recordAcceptance(
   return changePayment(ctx, tx, claim, { claimStatus: 'upheld', isDue: true });
 }
 
-/** Safe to repeat. */
+/** The call is safe to repeat. */
 export async function objectToClaim(
   ctx: Context,
   userId: string,

@@ -65,7 +65,7 @@ export async function closeWallet(ctx: Context, tx: Tx, userId: string): Promise
   await deleteCardsOf(tx, userId);
 }
 
-/** Paying one debt can settle another, so each turn reads afresh. */
+/** Paying one debt can settle another, so the debts are read again after each payment. */
 async function clearDebts(ctx: Context, tx: Tx, userId: string): Promise<void> {
   const debt = (await listPendingPaymentsBy(tx, userId)).find(isDebt);
   if (!debt) return;

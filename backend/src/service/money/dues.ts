@@ -5,27 +5,30 @@ import { listPendingPaymentsBy, type PaymentRow } from '../../dao/payment-dao';
 import { Refusal } from '../../refusal/refusal';
 import { stateOf } from './payment-record';
 
-/** All that a user owes, including what a trip or a card is collecting. */
+/** Lists all that a user owes, including what a trip or a card is collecting. */
 export async function listDues(db: Db, userId: string): Promise<PaymentRow[]> {
   return (await listPendingPaymentsBy(db, userId)).filter(({ isDue }) => isDue);
 }
 
-/** The dues that no trip and no card is already collecting, oldest first. */
+/** Lists the dues that no trip and no card is already collecting, oldest first. */
 export async function listOpenDues(db: Db, userId: string): Promise<PaymentRow[]> {
   return (await listPendingPaymentsBy(db, userId)).filter((payment) => stateOf(payment) === 'due');
 }
 
-/** What a taxi trip that ended now would collect on top of its fare. */
+/** Returns what a taxi trip that ended now would collect on top of its fare. */
 export async function sumOpenDues(db: Db, userId: string): Promise<number> {
   return sumPaise(await listOpenDues(db, userId));
 }
 
-/** For going online and offering a ride. */
+/** Refuses a user who owes too much to go online or to offer a ride. */
 export async function requireDuesWithinLimit(ctx: Context, db: Db, userId: string): Promise<void> {
   requireWithinLimit(ctx.rules, await listPendingPaymentsBy(db, userId));
 }
 
-/** For booking a taxi or a seat. Objections count too, since each keeps a claim from being due. */
+/**
+ * Refuses a booking by a user who owes too much. Open objections are limited too, since each one
+ * keeps a claim from becoming a due.
+ */
 export async function requireFreeToBook(ctx: Context, db: Db, userId: string): Promise<void> {
   const pending = await listPendingPaymentsBy(db, userId);
   requireWithinLimit(ctx.rules, pending);

@@ -26,8 +26,9 @@ import {
 } from './payment-record';
 
 /**
- * What deletion settles at once, which includes a claim that the user can no longer answer. An
- * unmarked cash or UPI fare waits for its payee, an objection for staff, and a card for its bank.
+ * Tells whether deleting the account settles this payment at once, as it does a claim that the user
+ * can no longer answer. An unmarked cash or UPI fare waits for its payee, an objection for staff,
+ * and a card charge for its bank.
  */
 export function isDebt(payment: PaymentRow): boolean {
   const state = stateOf(payment);
@@ -35,7 +36,7 @@ export function isDebt(payment: PaymentRow): boolean {
   return state === 'due' || state === 'with_fare' || state === 'claimed';
 }
 
-/** Until when anything that is kept of a deleted account from now on may be kept. */
+/** Returns when a record that is kept now about a deleted account must be erased. */
 export function keptUntil(ctx: Context): Date {
   return addHours(ctx.clock.now(), 24 * ctx.rules.deletion.keptForDays);
 }
@@ -80,7 +81,7 @@ export async function returnDebts(ctx: Context, tx: Tx, userId: string): Promise
   });
 }
 
-/** Writes off for good what returned with a locked user's number. */
+/** Writes off for good the debts that a locked user inherited with their number. */
 export async function waiveEarlierDebts(ctx: Context, tx: Tx, userId: string): Promise<void> {
   const pending = await listPendingPaymentsBy(tx, userId);
   const debts = pending.filter(({ kind }) => kind === 'earlier_debt');
@@ -91,7 +92,10 @@ export async function waiveEarlierDebts(ctx: Context, tx: Tx, userId: string): P
   await notify(ctx, tx, { userId, kind: 'debt_cleared', values: { amountPaise: sumPaise(debts) } });
 }
 
-/** However a returned debt reached the operator, its first payee gets it as earnings. */
+/**
+ * Once an inherited debt has been paid to the operator, this credits it to its original payee as
+ * earnings.
+ */
 export const repaidDebtDeadline: Deadline = {
   name: 'repaid debt',
   claim: claimDebtToPassOn,

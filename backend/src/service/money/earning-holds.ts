@@ -30,7 +30,10 @@ export async function splitEarnings(
   };
 }
 
-/** Makes no payout: even a closed wallet takes the earning, and one that would overflow waits. */
+/**
+ * Credits an earning without causing a payout. Even a closed wallet takes it, and an earning that
+ * would exceed the cap is deferred.
+ */
 export async function creditHeldEarning(
   ctx: Context,
   tx: Tx,
@@ -50,7 +53,7 @@ export async function creditHeldEarning(
   );
 }
 
-/** Makes the payouts that the hold had kept back. Safe to call for a payment with no hold. */
+/** Makes the payouts that the hold had kept back. It does nothing for a payment with no hold. */
 export async function endHold(ctx: Context, tx: Tx, paymentId: string): Promise<void> {
   const hold = await deleteHold(tx, paymentId);
   if (!hold) return;
@@ -58,7 +61,8 @@ export async function endHold(ctx: Context, tx: Tx, paymentId: string): Promise<
 
   const { isClosed } = await lockWallet(tx, userId);
   if (amountPaise > 0) {
-    // After a refund this only replaces what the refund took, which must not turn top-ups into cash.
+    // After a refund this only replaces what the refund took, which must not turn top-ups into
+    // cash.
     const earnedPaise = amountPaise - (await sumTopUpsRepaidFor(tx, paymentId));
     await creditWallet(ctx, tx, userId, { type: 'earning', amountPaise, earnedPaise, paymentId });
   }

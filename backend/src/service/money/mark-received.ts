@@ -8,7 +8,7 @@ import { changePayment, recordMark, repaymentOf, stateOf, withFlags } from './pa
 import { getPayment } from './payment-view';
 import { billWallet } from './settle';
 
-/** Records that cash or UPI has passed. The receiver's word settles the whole bill. */
+/** Records that cash or UPI was paid. A mark by the receiver settles the whole bill. */
 export async function markReceived(
   ctx: Context,
   userId: string,
@@ -37,13 +37,19 @@ async function markAsPayer(ctx: Context, tx: Tx, payment: PaymentRow): Promise<v
   await recordMark(ctx, tx, payment, payment.payerId, 'paid');
 }
 
-/** Whether another driver's trip has collected this due, which its payee has not yet confirmed. */
+/**
+ * Tells whether another driver's trip has collected this due, which its payee has not yet
+ * confirmed.
+ */
 function wasCollectedFor({ status, collectorId, markedBy }: PaymentRow, payeeId: string): boolean {
   const isAnothersTrip = collectorId !== null && collectorId !== payeeId;
   return status === 'succeeded' && isAnothersTrip && markedBy !== payeeId;
 }
 
-/** The payee has had a due both from its payer and through a later trip, so one goes back. */
+/**
+ * The payee has received a due both from its payer and through a later trip, so they repay one of
+ * the two.
+ */
 async function returnSecondPayment(
   ctx: Context,
   tx: Tx,
@@ -55,7 +61,7 @@ async function returnSecondPayment(
   await billWallet(ctx, tx, repaymentOf(due, due.amountPaise));
 }
 
-/** The lines of this payment's bill that only the payer has marked so far. */
+/** Lists the lines of this payment's bill that only the payer has marked so far. */
 async function listSaidPaid(tx: Tx, payment: PaymentRow): Promise<PaymentRow[]> {
   const tripRef = payment.collectorId ? payment.lockedByTripId : payment.tripRef;
   if (!tripRef) return [];

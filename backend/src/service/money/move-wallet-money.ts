@@ -9,7 +9,7 @@ import { notify } from '../notifications/notify';
 interface Credit {
   type: 'topup' | 'earning' | 'refund';
   amountPaise: number;
-  /** How much of it may be withdrawn. */
+  /** This much of the amount may be withdrawn. */
   earnedPaise: number;
   paymentId: string;
 }
@@ -78,7 +78,7 @@ export async function debitWallet(
   });
 }
 
-/** Turns part of a balance into a payout, and gives its id. */
+/** Turns part of a balance into a payout, and returns its id. */
 export async function payOut(
   ctx: Context,
   tx: Tx,
@@ -109,7 +109,9 @@ export async function debitReturnedTopUp(
   });
 }
 
-/** Every change of a locked wallet. The withdrawable part stays between nothing and the balance. */
+/**
+ * Changes a locked wallet's balance, and keeps the withdrawable part between zero and the balance.
+ */
 async function moveWalletMoney(
   ctx: Context,
   tx: Tx,

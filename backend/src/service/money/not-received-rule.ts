@@ -4,9 +4,9 @@ import type { PaymentViewRow } from '../../dao/payment-view-dao';
 import { stateOf } from './payment-record';
 
 /**
- * What it means when this user says that the money of this payment did not come.
- * - `claim`: they are its payee, and the payer is now asked for it.
- * - `objection`: they are asked to repay money that only its sender ever marked as paid.
+ * Decides what it means when this user says that a payment's money did not come. From the payee it
+ * is a `claim`, and the payer is asked for the money. From someone who is asked to repay money that
+ * only its sender ever marked as paid, it is an `objection`.
  */
 export function judgeNotReceived(
   rules: Rules,

@@ -23,7 +23,7 @@ export function notifyPayer(
   });
 }
 
-/** The same for the payee, with the payer's name. It does nothing when the operator is paid. */
+/** The notification carries the payer's name. None is sent when the payee is the operator. */
 export async function notifyPayee(
   ctx: Context,
   tx: Tx,

@@ -9,7 +9,7 @@ import { readCursor, ROWS_TO_FETCH, toPage } from '../requests/paging';
 import { changePayment, stateOf } from './payment-record';
 import { toPayment } from './payment-view';
 
-/** What payers owe the operator and have chosen to send to its UPI ID, oldest first. */
+/** Lists what payers owe the operator and have chosen to send to its UPI ID, oldest first. */
 export async function listCommissionToConfirm(
   ctx: Context,
   cursor?: string,
@@ -20,7 +20,7 @@ export async function listCommissionToConfirm(
   return { items: items.map((row) => toPayment(ctx, row, row.payerId)), nextCursor };
 }
 
-/** Staff have seen the money arrive. */
+/** Records that staff have seen the money arrive. */
 export async function confirmOperatorUpiPayment(
   ctx: Context,
   tx: Tx,

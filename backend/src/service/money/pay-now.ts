@@ -51,7 +51,9 @@ export async function payNow(
   return getPayment(ctx, userId, id);
 }
 
-/** What is still pending of a locked payment's bill, if it can be settled now. */
+/**
+ * Lists the pending lines of a locked payment's bill, and refuses if they cannot be settled now.
+ */
 export async function listPayableBill(tx: Tx, payment: PaymentRow): Promise<PaymentRow[]> {
   if (payment.status === 'failed' || payment.status === 'refunded') {
     throw new Refusal('payment_closed');

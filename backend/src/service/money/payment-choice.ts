@@ -8,13 +8,16 @@ import { requireCard } from './cards';
 
 interface Purchase {
   payerId: string;
-  /** Left out while nobody knows who will be paid. */
+  /** This is left out while nobody knows who will be paid. */
   payeeId?: string | null;
   amountPaise: number;
   choice: PaymentChoice;
 }
 
-/** Refuses a way to pay that cannot work. Gives it back with "my default card" made exact. */
+/**
+ * Refuses a payment choice that cannot work. Otherwise returns it, with the default card resolved
+ * to its id.
+ */
 export async function checkPaymentChoice(
   ctx: Context,
   db: Db,

@@ -41,7 +41,10 @@ export async function lockPaymentBy(tx: Tx, payerId: string, id: string): Promis
   return payment;
 }
 
-/** The caller holds the payer's lock, and read `payment` after taking it. */
+/**
+ * Changes a payment and returns the new row. The caller must have locked the payer before reading
+ * `payment`.
+ */
 export function changePayment(
   ctx: Context,
   tx: Tx,
@@ -56,7 +59,10 @@ export function changePayment(
   return updatePayment(tx, { ...payment, ...changes, ...noLongerOwed }, payment.status);
 }
 
-/** Closes a payment that nobody has to make any more. A card charge that still succeeds for it is refunded. */
+/**
+ * Closes a payment that nobody has to make any more. A card charge that still succeeds for it is
+ * refunded.
+ */
 export function voidPayment(ctx: Context, tx: Tx, payment: PaymentRow): Promise<PaymentRow> {
   return changePayment(ctx, tx, payment, {
     status: 'failed',
@@ -117,18 +123,18 @@ export function stateOf(payment: PaymentRow): PaymentState {
   return paymentStateOf(withFlags(payment));
 }
 
-/** Whether it is owed or paid, and has not been voided or refunded. */
+/** Tells whether a payment is owed or paid, and has not been voided or refunded. */
 export function isStanding({ status }: PaymentRow): boolean {
   return status === 'pending' || status === 'succeeded';
 }
 
-/** For a fare, a fee or a seat, which a person always receives. */
+/** Returns the payee of a fare, a fee or a seat payment, which always goes to a person. */
 export function payeeOf({ id, payeeId }: PaymentRow): string {
   if (!payeeId) throw new Error(`Payment ${id} goes to the operator`);
   return payeeId;
 }
 
-/** A bill that sends money back from a payment's payee to its payer. */
+/** Builds a bill that sends money back from a payment's payee to its payer. */
 export function repaymentOf(payment: PaymentRow, amountPaise: number): NewPayment {
   const { tripKind, tripRef, payerId, method } = payment;
   return {

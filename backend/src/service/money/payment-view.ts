@@ -18,7 +18,7 @@ export async function getPayment(ctx: Context, viewerId: string, id: string): Pr
   return toPayment(ctx, row, viewerId);
 }
 
-/** A taxi trip's include the dues that it collects. */
+/** A taxi trip's payments include the dues that it collects. */
 export async function listTripPayments(
   ctx: Context,
   db: Db,
@@ -41,7 +41,10 @@ export async function listPaymentsByTrip(
   return byTrip;
 }
 
-/** Only the payer learns anything of the card, and a collector nothing of the earlier trip. */
+/**
+ * Only the payer is shown the card's details, and a driver who collects a due is shown nothing
+ * about its trip.
+ */
 export function toPayment(ctx: Context, row: PaymentViewRow, viewerId: string): Payment {
   const isPayer = viewerId === row.payerId;
   const isParty = isPayer || viewerId === row.payeeId;

@@ -63,7 +63,7 @@ export async function listPayouts(
   return { items: items.map(toPayout), nextCursor };
 }
 
-/** The transfers that staff have to make, oldest first. */
+/** Lists the transfers that staff have to make, oldest first. */
 export async function listPayoutsToSend(ctx: Context, cursor?: string): Promise<Page<PayoutCase>> {
   const rows = await listUnsentPayoutsAfter(
     ctx.db,
@@ -81,8 +81,8 @@ export async function listPayoutsToSend(ctx: Context, cursor?: string): Promise<
 }
 
 /**
- * A claim fixes the payout's UPI ID and never lapses, since its holder may have sent the money and
- * not yet recorded it.
+ * Assigns a payout to the member of staff who will send it, and fixes its UPI ID. The assignment
+ * never lapses, since they may have sent the money and not yet recorded it.
  */
 export async function assignPayout(
   ctx: Context,
@@ -102,7 +102,7 @@ export async function assignPayout(
   return toPayout(payout);
 }
 
-/** A deleted user's UPI ID was kept only for this transfer, and goes with it. */
+/** A deleted user's UPI ID was kept only for this transfer, so it is erased here. */
 export async function recordPayoutSent(
   ctx: Context,
   tx: Tx,
@@ -126,7 +126,7 @@ export async function recordPayoutSent(
   return toPayout(sent);
 }
 
-/** For a mistyped UPI ID, or a deleted user who gives theirs to support. */
+/** Staff use this when a UPI ID was mistyped, or when a deleted user gives theirs to support. */
 export async function changePayoutUpiId(
   tx: Tx,
   staffId: string,

@@ -7,7 +7,10 @@ import { OPERATOR_NAME } from './payment-view';
 
 const MAX_PAYMENTS_LISTED = 50;
 
-/** Money that is still moving to or from a user. Debts are left out, since deletion settles them. */
+/**
+ * Lists the money that is still moving to or from a user. Debts are left out, since deletion
+ * settles them.
+ */
 export async function listPendingMoney(db: Db, userId: string): Promise<PendingMoney[]> {
   const payments = await listPaymentViewsToPay(db, userId, MAX_PAYMENTS_LISTED);
   const outgoing = payments

@@ -78,7 +78,10 @@ async function returnCommission(ctx: Context, tx: Tx, payment: PaymentRow): Prom
   if (commission) await refundToWallet(ctx, tx, commission);
 }
 
-/** Waives a seat's commission if it is unpaid, and otherwise gives it to be returned. */
+/**
+ * Waives a seat payment's commission if it is unpaid. A paid commission is returned, for the caller
+ * to refund.
+ */
 async function dropCommission(
   ctx: Context,
   tx: Tx,

@@ -87,7 +87,10 @@ export const cardRefundDeadline: Deadline = {
   },
 };
 
-/** The wallet steps in only on a definite failure: after a timeout the card may have it already. */
+/**
+ * Sends a refund to the card. The wallet is credited instead only on a definite failure, since
+ * after a timeout the card may already have the money.
+ */
 async function sendRefund(ctx: Context, refundId: string): Promise<void> {
   const refund = await findUnresolvedRefund(ctx.db, refundId);
   if (!refund) return;

@@ -82,7 +82,10 @@ export async function makeSeatsPayable(ctx: Context, tx: Tx, bill: SeatBill): Pr
   if (isPaidDirectly(bill.choice.paymentMethod)) await createPayment(ctx, tx, toSeatPayment(bill));
 }
 
-/** Undoes whatever a booking has paid or is paying, the way it came. Safe to repeat. */
+/**
+ * Refunds whatever a booking has paid, by the method that paid it, or voids what is still pending.
+ * It is safe to repeat.
+ */
 export async function refundSeats(ctx: Context, tx: Tx, bookingId: string): Promise<void> {
   const seatPayment = await lockBookingPayment(tx, bookingId, 'seat');
   if (!seatPayment || !isStillHeld(seatPayment)) return;
@@ -121,7 +124,7 @@ export async function releaseSeats(ctx: Context, tx: Tx, releases: SeatRelease[]
     if (isWithOperator) await payHost(ctx, tx, seatPayment, commission);
     else commissionsToBill.push(commission);
   }
-  // Last, so that this ride's own earnings can pay it.
+  // Commission is billed last, so that this ride's own earnings can pay it.
   for (const commission of commissionsToBill) await billWallet(ctx, tx, commission);
 }
 

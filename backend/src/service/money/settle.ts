@@ -11,7 +11,7 @@ import { creditHeldEarning } from './earning-holds';
 import { creditWallet, debitWallet } from './move-wallet-money';
 import { changePayment, createPayment, stateOf, tripOf } from './payment-record';
 
-/** Pays all of it from the payer's wallet, or gives false and changes nothing. */
+/** Pays all of it from the payer's wallet, or returns false and changes nothing. */
 export async function payFromWallet(ctx: Context, tx: Tx, payment: PaymentRow): Promise<boolean> {
   const wallet = await lockWallet(tx, payment.payerId);
   if (wallet.balancePaise < payment.amountPaise) return false;
@@ -20,7 +20,7 @@ export async function payFromWallet(ctx: Context, tx: Tx, payment: PaymentRow): 
   return true;
 }
 
-/** Pays what the wallet holds, and gives the rest as a pending payment if there is any. */
+/** Pays what the wallet holds, and returns the rest as a pending payment if there is any. */
 export async function payPartFromWallet(
   ctx: Context,
   tx: Tx,
@@ -38,7 +38,9 @@ export async function payPartFromWallet(
   return createPayment(ctx, tx, { ...payment, amountPaise: payment.amountPaise - balancePaise });
 }
 
-/** A new bill that the payer's wallet pays at once, or that becomes their due. */
+/**
+ * Creates a bill and pays it from the payer's wallet, or leaves it as a due if the wallet is short.
+ */
 export async function billWallet(
   ctx: Context,
   tx: Tx,
@@ -91,7 +93,9 @@ export async function creditPayee(
   if (isEarning) await payDuesFromEarnings(ctx, tx, payeeId);
 }
 
-/** Leaves a payment owed, and free for whatever comes first to settle it. */
+/**
+ * Turns a payment into a due, which the payer, their next trip or their next earnings may settle.
+ */
 export async function leaveDue(
   ctx: Context,
   tx: Tx,
@@ -117,7 +121,10 @@ export async function leaveDue(
   });
 }
 
-/** For a fare that will not be paid as billed: the dues on its bill can be settled in any way again. */
+/**
+ * Takes the dues off the bill of a fare that will not be paid as billed, so that they can be
+ * settled in any way again.
+ */
 export async function freeDuesBilledWith(ctx: Context, tx: Tx, fare: PaymentRow): Promise<void> {
   for (const due of await listDues(tx, fare.payerId)) {
     const isOnThisBill = stateOf(due) === 'with_fare' && due.lockedByTripId === fare.tripRef;
@@ -125,7 +132,10 @@ export async function freeDuesBilledWith(ctx: Context, tx: Tx, fare: PaymentRow)
   }
 }
 
-/** Oldest first. Paying one can set off a chain that comes back here, so each turn reads afresh. */
+/**
+ * Pays a user's dues from their earnings, oldest first. Paying one can set off a chain that comes
+ * back to this user, so the dues are read again each time.
+ */
 async function payDuesFromEarnings(ctx: Context, tx: Tx, userId: string): Promise<void> {
   const dues = await listOpenDues(tx, userId);
   if (dues.length === 0) return;

@@ -26,7 +26,7 @@ export async function refundPayment(
   await refundInFull(ctx, tx, payment);
 }
 
-/** Staff find that a claim is right, so it becomes a due. */
+/** Turns a claim into a due, because staff have found it to be right. */
 export async function upholdClaimAsStaff(
   ctx: Context,
   tx: Tx,

@@ -26,7 +26,7 @@ export interface TaxiBill {
 }
 
 /**
- * Bills the fare together with the rider's open dues, and gives the sum of the dues on the bill.
+ * Bills the fare together with the rider's open dues, and returns the sum of the dues on the bill.
  * Cash and UPI wait to be marked.
  */
 export async function billFare(
@@ -69,7 +69,7 @@ export async function billCancellationFee(ctx: Context, tx: Tx, bill: TaxiBill):
   else await leaveDue(ctx, tx, fee, null);
 }
 
-/** A driver's fares and fees, by how they were paid. */
+/** Adds up a driver's fares and fees by how they were paid. */
 export async function sumTakings(
   db: Db,
   driverId: string,
@@ -80,7 +80,10 @@ export async function sumTakings(
   return { trips, totalPaise, byMethod };
 }
 
-/** A wallet or a card is charged unasked, so the part far above the estimate is kept back. */
+/**
+ * A wallet or a card is charged without asking, so any part of a fare that is far above the
+ * estimate becomes a claim instead.
+ */
 function excessOverEstimatePaise(rules: Rules, bill: TaxiBill): number {
   if (isPaidDirectly(bill.choice.paymentMethod)) return 0;
   const limitPaise = Math.floor((bill.estimatePaise * rules.claims.fareAbovePercent) / 100);
@@ -101,7 +104,10 @@ async function addDuesToBill(ctx: Context, tx: Tx, bill: TaxiBill): Promise<Paym
   return dues;
 }
 
-/** Pays the fare first, in part if need be, then each due that fits whole. Gives the paid dues. */
+/**
+ * Pays the fare first, in part if need be, and then each due that fits whole. Returns the dues that
+ * were paid.
+ */
 async function payWhatWalletHolds(
   ctx: Context,
   tx: Tx,

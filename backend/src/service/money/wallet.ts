@@ -8,7 +8,10 @@ import { splitEarnings } from './earning-holds';
 import { tripOf } from './payment-record';
 import { toPayment } from './payment-view';
 
-/** Cash fares that nobody marks stay pending for ever. Older ones are still on their trips. */
+/**
+ * The list is limited because cash fares that nobody marks stay pending for ever. Older ones are
+ * still shown on their trips.
+ */
 const MAX_PENDING_SHOWN = 50;
 
 export async function getWallet(ctx: Context, userId: string): Promise<Wallet> {

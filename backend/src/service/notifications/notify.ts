@@ -10,14 +10,16 @@ export async function notify(ctx: Context, tx: Tx, input: NewNotification): Prom
   const notification = toNotification(await insertNotification(tx, input, ctx.clock.now()));
   tx.afterCommit(() => {
     ctx.events.emit(input.userId, 'notification', notification);
-    // Not awaited: a slow push service must not hold up the reply.
+    // The push is not awaited, so that a slow push service cannot hold up the reply.
     push(ctx, input.userId, notification).catch((error: unknown) =>
       ctx.log.warn({ err: error }, 'push failed'),
     );
   });
 }
 
-/** Tells these people's phones, after the commit, to look at a trip again. */
+/**
+ * Emits a trip's status to these people after the commit, so that their phones load the trip again.
+ */
 export function emitTripStatus(
   ctx: Context,
   tx: Tx,

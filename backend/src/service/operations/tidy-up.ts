@@ -12,11 +12,11 @@ import {
 import type { Deadline } from '../../sweep/deadline';
 
 const TIDY_EVERY_S = 3600;
-/** Keeps each transaction short. A backlog is worked off a batch a second. */
+/** Batches keep each transaction short. A backlog is deleted at one batch a second. */
 const BATCH_ROWS = 20_000;
 const IDEMPOTENCY_KEY_DAYS = 7;
 
-/** Deletes what is of no more use. */
+/** Deletes expired rows and old traces every hour. */
 export const tidyUp: Deadline = {
   name: 'tidy up',
   claim: claimChore,

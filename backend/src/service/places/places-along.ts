@@ -6,7 +6,7 @@ import { toPlace } from './to-place';
 
 const SAMPLE_EVERY_M = 5000;
 
-/** The towns or localities that a route passes between its two ends, in order. */
+/** Lists the towns or localities that a route passes between its two ends, in order. */
 export async function findPlacesAlong(
   { db }: Context,
   points: LatLon[],

@@ -4,7 +4,7 @@ import { findNearestPlaces } from '../../dao/place-dao';
 import { namePosition } from '../../map/places/name-position';
 import type { Context } from '../../context';
 
-/** Enough to reach past a row of shops to the landmark beside them. */
+/** This many neighbours are enough to reach past a row of shops to the landmark beside them. */
 const NEIGHBOUR_COUNT = 25;
 
 export async function reversePlace(

@@ -5,7 +5,10 @@ import { Refusal } from '../../refusal/refusal';
 
 const SAME_PLACE_M = 30;
 
-/** The route through a trip's stops, each of which must lead somewhere new. */
+/**
+ * Finds the route through a trip's stops, and refuses two stops in a row that are at the same
+ * place.
+ */
 export async function routeTrip(ctx: Context, stops: Place[], departAt: Date): Promise<Route> {
   const repeated = stops.find((stop, idx) => {
     const previous = stops[idx - 1];

@@ -9,7 +9,7 @@ export async function listContacts(ctx: Context, userId: string): Promise<Page<E
   return onePage(await listContactsOf(ctx.db, userId));
 }
 
-/** A number that is already there takes the new name. */
+/** Adding a number that is already a contact changes that contact's name. */
 export function addContact(
   ctx: Context,
   userId: string,

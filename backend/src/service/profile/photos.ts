@@ -13,7 +13,7 @@ import { encodePhoto } from '../user/encode-photo';
 import { isStaff, lockExistingUser } from '../user/standing';
 import { toUser } from '../user/user-view';
 
-/** A portrait is for anyone signed in; a document for its owner and verifiers alone. */
+/** Anyone who is signed in may see a portrait. Only its owner and verifiers may see a document. */
 export async function getPhoto(ctx: Context, viewerId: string, id: string): Promise<PhotoRow> {
   const photo = await findPhoto(ctx.db, id);
   if (!photo) throw new Refusal('not_found');

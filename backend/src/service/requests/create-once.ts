@@ -11,7 +11,7 @@ import { Refusal } from '../../refusal/refusal';
 export type { IdempotencyKey };
 
 /**
- * Runs `create` in a transaction and gives the id that it made. A repeat of the key gets the same
+ * Runs `create` in a transaction and returns the id that it made. A repeat of the key gets the same
  * id and runs nothing, so every check that a repeat could fail belongs inside `create`.
  */
 export function createOnce(

@@ -16,12 +16,12 @@ export function toPage<Row>(rows: Row[], sortKeyOf: (row: Row) => unknown): Page
   return { items: rows.slice(0, PAGE_SIZE), nextCursor };
 }
 
-/** For a list that is always short. */
+/** Wraps a list that is always short enough for one page. */
 export function onePage<Item>(items: Item[]): Page<Item> {
   return { items, nextCursor: null };
 }
 
-/** The sort key in a cursor; undefined for the first page. */
+/** Returns the sort key in a cursor, or undefined for the first page. */
 export function readCursor<Key>(
   cursor: string | undefined,
   schema: z.ZodType<Key>,
@@ -34,7 +34,7 @@ export function readCursor<Key>(
   }
 }
 
-/** For a newest-first list ordered by a `seq` column: the `seq` that the page starts below. */
+/** Returns the `seq` below which a page starts, in a list that is ordered newest first. */
 export function readSeqCursor(cursor: string | undefined): number {
   return readCursor(cursor, z.int()) ?? Number.MAX_SAFE_INTEGER;
 }

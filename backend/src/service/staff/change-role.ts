@@ -3,7 +3,10 @@ import { insertStaffAction } from '../../dao/staff-action-dao';
 import { setVerifierRole } from '../../dao/standing-dao';
 import type { UserRow } from '../../dao/user-dao';
 
-/** Gives nothing for a number without an account, so a typo cannot hand the role to whoever signs up. */
+/**
+ * Returns nothing for a number without an account, so a typo cannot hand the role to whoever signs
+ * up.
+ */
 export function changeRole(
   db: Database,
   phone: string,

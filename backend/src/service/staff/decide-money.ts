@@ -32,7 +32,10 @@ export function upholdReportedClaim(
   });
 }
 
-/** Sets a completed taxi trip's fare. Safe to repeat, since it names the fare and not the change. */
+/**
+ * Sets a completed taxi trip's fare. It is safe to repeat, since the input is the new fare and not
+ * a difference.
+ */
 export function correctReportedFare(
   ctx: Context,
   staffId: string,

@@ -79,7 +79,9 @@ export function restoreUser(ctx: Context, staffId: string, { id, reason }: Rulin
   });
 }
 
-/** For a number that has passed to someone else, or a debt that was never really owed. */
+/**
+ * Staff use this when a number has passed to someone else, or when its debt was never really owed.
+ */
 export function clearEarlierDebt(
   ctx: Context,
   staffId: string,

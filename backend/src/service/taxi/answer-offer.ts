@@ -49,7 +49,7 @@ export function declineOffer(ctx: Context, driverId: string, tripId: string): Pr
   });
 }
 
-/** Holds for as long as the trip stays locked. */
+/** The answer stays true for as long as the trip is locked. */
 export async function isOfferedTo(
   ctx: Context,
   tx: Tx,

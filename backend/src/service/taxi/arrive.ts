@@ -9,7 +9,10 @@ import { requireDriversTrip } from './trip-access';
 import { listApproachPings } from './trip-pings';
 import { findTripsVehicle, getTaxiTrip } from './trip-view';
 
-/** "I've arrived". It is believed from anywhere, since a pickup can be out of a car's reach. */
+/**
+ * Handles "I've arrived". The tap is accepted from anywhere, since a pickup can be out of a car's
+ * reach.
+ */
 export async function arriveAtPickup(
   ctx: Context,
   driverId: string,
@@ -24,7 +27,10 @@ export async function arriveAtPickup(
   return getTaxiTrip(ctx, driverId, id);
 }
 
-/** Brings the wait at the pickup into line with the trace. The start of a wait is an arrival. */
+/**
+ * Updates from the trace how long the car has waited at the pickup. When a wait begins, the trip is
+ * marked as arriving.
+ */
 export function updateWait(ctx: Context, tripId: string, driverId: string): Promise<void> {
   return ctx.db.transaction(async (tx) => {
     const trip = await lockTaxiTrip(tx, tripId);

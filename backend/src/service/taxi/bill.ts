@@ -17,20 +17,23 @@ type Metered = Pick<
   'trackedDistanceM' | 'trackedDurationS' | 'distanceSource' | 'finalFarePaise'
 >;
 
-/** A fare or a fee, from the trip's rider to its driver, by the method that was booked. */
+/** Builds the bill for a fare or a fee, which the rider pays to the driver by the booked method. */
 export function toTaxiBill(trip: TaxiTripRow, amountPaise: number): TaxiBill {
   const { id: tripId, riderId, paymentMethod, cardId, fareEstimatePaise: estimatePaise } = trip;
   const choice = { paymentMethod, cardId };
   return { tripId, riderId, driverId: driverOf(trip), amountPaise, estimatePaise, choice };
 }
 
-/** What is billed when the meter has nothing: the quoted distance, or less for a quicker trip. */
+/**
+ * Returns the distance to bill when the meter has no reading: the quoted distance, or less for a
+ * quicker trip.
+ */
 export function estimateDistanceM(quoted: Quoted, durationS: number): number {
   if (durationS >= quoted.durationS) return quoted.distanceM;
   return Math.round((quoted.distanceM * durationS) / quoted.durationS);
 }
 
-/** The lines of a receipt, or null until the trip is completed. */
+/** Returns the lines of a receipt, or null until the trip is completed. */
 export function toBill(
   rules: Rules,
   trip: Quoted & Metered & { id: string },

@@ -53,7 +53,7 @@ export async function bookTaxi(
   return getTaxiTrip(ctx, riderId, id);
 }
 
-/** Moves a scheduled trip to a fresh quote. One for now starts the search at once. */
+/** Moves a scheduled trip to a new quote. If that quote is for now, the search starts at once. */
 export async function changeTaxiTrip(
   ctx: Context,
   riderId: string,

@@ -98,7 +98,7 @@ async function cancelAsNoShow(ctx: Context, tx: Tx, trip: TaxiTripRow): Promise<
   return cancelled;
 }
 
-/** The driver leaves, and the trip starts a new search as if they had never accepted. */
+/** Takes the driver off the trip, and starts a new search as if they had never accepted. */
 export async function giveUpTrip(
   ctx: Context,
   tx: Tx,

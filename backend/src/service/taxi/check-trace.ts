@@ -19,7 +19,7 @@ import { requireTrip } from './trip-access';
 import { listApproachPings } from './trip-pings';
 import { driverOf, pickupOf } from './trip-rules';
 
-/** Reads a live trip's trace for what no tap will report: a driver who is not coming, or forgot End. */
+/** Checks a live trip's trace for a driver who is not coming, or who forgot to tap End. */
 export const taxiTraceCheck: Deadline = {
   name: 'taxi trace check',
   claim: claimTripToCheck,
@@ -42,7 +42,7 @@ async function checkApproach(ctx: Context, tx: Tx, trip: TaxiTripRow): Promise<v
     await saveTripProgress(tx, trip, { checkAt: max([approach.checkAt, addSeconds(now, 1)]) });
   } else {
     await giveUpTrip(ctx, tx, trip, approach.reason);
-    // It links to no trip, since the driver can no longer open this one.
+    // The notification links to no trip, since the driver can no longer open this one.
     await notify(ctx, tx, {
       userId: driverOf(trip),
       aboutUserId: trip.riderId,
@@ -51,7 +51,7 @@ async function checkApproach(ctx: Context, tx: Tx, trip: TaxiTripRow): Promise<v
   }
 }
 
-/** The later of any booked time and the ETA from where the driver accepted. */
+/** A driver is late after both the booked time and the ETA from where they accepted. */
 async function findLateAt(ctx: Context, trip: TaxiTripRow, acceptedFrom?: Fix): Promise<Date> {
   const departAt = trip.assignedAt ?? trip.startsAt;
   const route = acceptedFrom && (await tryRoute(ctx, [acceptedFrom, pickupOf(trip)], { departAt }));

@@ -64,7 +64,10 @@ export async function withdrawOffer(
   return offer;
 }
 
-/** One step in the search of a locked trip that has no open offer. */
+/**
+ * Offers a locked trip, which must have no open offer, to the next driver. With no driver it sets a
+ * time to look again, or ends a search that has run out.
+ */
 export async function askNextDriver(
   ctx: Context,
   tx: Tx,
@@ -100,7 +103,10 @@ export async function askNextDriver(
   return 'asked';
 }
 
-/** The nearest driver not yet asked; failing that, the nearest who let one offer lapse. */
+/**
+ * Chooses the nearest driver who has not been asked, or else the nearest who has let only one offer
+ * lapse.
+ */
 async function chooseDriver(
   ctx: Context,
   tx: Tx,

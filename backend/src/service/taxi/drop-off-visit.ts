@@ -10,19 +10,22 @@ const STAND_MS = 15_000;
 const WALKING_M_PER_S = 1;
 /** A parked car's position wanders by less than this. */
 const SAME_SPOT_M = 30;
-/** A car that halts as briefly as at a red light, stays near and is soon back, was coming round. */
+/**
+ * A car that halts as briefly as at a red light, stays near and soon comes back was only driving
+ * round to the entrance.
+ */
 const COMING_ROUND = { haltMs: 120_000, awayM: 1500, backMs: 600_000 };
 
 export type StartedTrip = Pick<TaxiTripRow, 'stops' | 'legs' | 'stopsReachedAt' | 'stillRidingAt'>;
 
 interface Visit {
   arrivedAtMs: number;
-  /** The last ping at the spot where the car stood. */
+  /** This is the time of the last ping at the spot where the car stood. */
   stoodUntilMs: number;
   hasLeft: boolean;
 }
 
-/** When the car stood at the drop-off with its stops behind it, if it has. */
+/** Finds when the car stood at the drop-off after passing all its stops, if it has. */
 export function findDropOffVisit(
   rules: Rules,
   trip: StartedTrip,
@@ -39,7 +42,7 @@ export function findDropOffVisit(
     distanceToStopM(dropOff, ping) < distanceToStopM(stopBefore, ping);
 
   const [first, second] = splitIntoStays(lastLeg, isThere)
-    // "Still riding" answers for the stay that it was said in, and for all before it.
+    // A tap on "Still riding" rules out the stay during which it came, and all earlier ones.
     .filter((stay) => stay.every(({ atMs }) => atMs > Number(trip.stillRidingAt)))
     .flatMap((stay) => toVisit(dropOff, stay, lastLeg) ?? []);
   return first && second && wasComingRound(dropOff, lastLeg, first, second) ? second : first;

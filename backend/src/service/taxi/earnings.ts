@@ -2,7 +2,7 @@ import { addIstDays, istDate, istMoment, istParts, type DriverEarnings } from '@
 import type { Context } from '../../context';
 import { sumTakings } from '../money/taxi-bills';
 
-/** By India's calendar, with weeks that begin on Monday. */
+/** Days and weeks follow India's calendar, and a week begins on Monday. */
 export async function getDriverEarnings(ctx: Context, driverId: string): Promise<DriverEarnings> {
   const now = ctx.clock.now();
   const midnight = istMoment(istDate(now));

@@ -6,7 +6,10 @@ import type { CarReport } from '../tracking/follow-car';
 import { updateWait } from './arrive';
 import { hasArrived } from './trip-rules';
 
-/** Acts on a taxi's pings. Only those that may change something ask anything of the database. */
+/**
+ * Acts on a taxi's pings. It queries the database only when they may change the wait at the pickup
+ * or the end of the trip.
+ */
 export async function followTaxi(ctx: Context, report: CarReport): Promise<void> {
   const { tripId, driverId, startedAtMs } = report.trip;
   if (startedAtMs === null) {

@@ -16,10 +16,16 @@ import { dropOffOf } from './trip-rules';
 import { requireMove } from './trip-status';
 import { getTaxiTrip } from './trip-view';
 
-/** Reaching the drop-off brings the check forward. This round catches pings that came out of order. */
+/**
+ * Reaching the drop-off triggers a check at once. This regular check catches pings that came out of
+ * order.
+ */
 const CHECK_EVERY_S = 300;
 
-/** Stops the meter of a locked trip whose End is overdue, and ends the trip once nobody has answered. */
+/**
+ * Stops the meter of a locked trip whose End is overdue, and ends the trip once nobody has
+ * answered.
+ */
 export async function checkForForgottenEnd(ctx: Context, tx: Tx, trip: TaxiTripRow): Promise<void> {
   const now = ctx.clock.now();
   const pings = await listRidePings(tx, trip, now);
@@ -28,7 +34,7 @@ export async function checkForForgottenEnd(ctx: Context, tx: Tx, trip: TaxiTripR
     return saveMeterStop(ctx, tx, trip, null, forgotten?.dueAt ?? addSeconds(now, CHECK_EVERY_S));
   }
 
-  // When the pings come late, the time to answer runs from the check that they brought about.
+  // When the pings come late, the time to answer counts from the check that they triggered.
   const askedAt = max([forgotten.dueAt, trip.checkAt ?? now]);
   const endsAt = new Date(trip.meterStop?.endsAt ?? addSeconds(askedAt, ctx.rules.taxi.endAnswerS));
   if (now >= endsAt) {
@@ -47,7 +53,7 @@ export async function checkForForgottenEnd(ctx: Context, tx: Tx, trip: TaxiTripR
   await notifyDriver(ctx, tx, trip, 'meter_stopped', values);
 }
 
-/** "Still riding". The meter runs on as if it had never stopped. */
+/** Handles "Still riding". The meter runs on as if it had never stopped. */
 export async function keepRiding(ctx: Context, riderId: string, id: string): Promise<TaxiTrip> {
   await ctx.db.transaction(async (tx) => {
     const trip = requireOwnTrip(await lockTaxiTrip(tx, id), riderId);

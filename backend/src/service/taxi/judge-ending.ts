@@ -1,4 +1,4 @@
-// Where a trip's meter stops, from its trace and the clock.
+// These rules decide from a trip's trace and the clock where its meter stops.
 import type { MeterStop, Rules, TripEnding } from '@humraah/contract';
 import type { TimedPoint } from '../../dao/ping-dao';
 import type { TaxiTripRow } from '../../dao/taxi-trip-dao';
@@ -11,7 +11,10 @@ interface ForgottenEnd {
   dueAt: Date;
 }
 
-/** Where the meter stops if End does not come in time. Null until the car stands at the drop-off. */
+/**
+ * Decides where the meter stops if End is not tapped in time. Returns null until the car has stood
+ * at the drop-off.
+ */
 export function judgeForgottenEnd(
   rules: Rules,
   trip: StartedTrip,
@@ -27,7 +30,10 @@ export function judgeForgottenEnd(
     : { reason: 'stayed_at_drop_off', stopsAt: dueAt, dueAt };
 }
 
-/** How to bill a trip that someone ends at a given moment. Nothing after `stopsAt` is billed. */
+/**
+ * Decides how to bill a trip that someone ends at a given moment. Nothing after `stopsAt` is
+ * billed.
+ */
 export function judgeEnding(
   rules: Rules,
   trip: StartedTrip & Pick<TaxiTripRow, 'startedAt'>,
@@ -39,6 +45,7 @@ export function judgeEnding(
 
   const silenceMs = at.getTime() - (trace.at(-1)?.atMs ?? Number(trip.startedAt));
   if (silenceMs < rules.tracking.silentAfterS * 1000) return { reason: 'as_asked', stopsAt: at };
-  // A driver's word alone does not move the car to the drop-off, since the fare is theirs.
+  // The driver receives the fare, so their tap alone is no evidence that the car reached the
+  // drop-off.
   return { reason: by === 'driver' ? 'last_seen' : 'billed_by_road', stopsAt: at };
 }

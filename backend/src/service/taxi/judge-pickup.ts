@@ -1,4 +1,5 @@
-// What a driver's pings say about their coming to the pickup and waiting there.
+// These rules decide from a driver's pings whether they are coming to the pickup, and how long they
+// have waited there.
 import type { Rules } from '@humraah/contract';
 import type { TimedPoint } from '../../dao/ping-dao';
 import type { TaxiTripRow } from '../../dao/taxi-trip-dao';
@@ -19,7 +20,7 @@ type Approach =
   | { reason: 'driver_silent' | 'driver_not_coming' }
   | { reason: 'at_pickup' | 'coming'; checkAt: Date };
 
-/** Whether a driver keeps the trip. They are late from `lateAt`. */
+/** Decides whether a driver keeps the trip. They count as late from `lateAt`. */
 export function judgeApproach(
   rules: Rules,
   trip: AssignedTrip,
@@ -60,8 +61,8 @@ export function judgeNoShow(
 }
 
 /**
- * The start of the car's wait at the pickup, moved later by any time that it went unseen there.
- * Null if it has not come, or has driven off.
+ * Returns when the car began to wait at the pickup, moved later by any time for which it sent no
+ * pings there. Returns null if it has not come, or has driven off.
  */
 export function findWaitingSince(
   rules: Rules,
@@ -88,7 +89,9 @@ export function findWaitingSince(
   return wait ? new Date(Math.max(wait.last.atMs - wait.seenMs, countsFromMs)) : null;
 }
 
-/** When the car last came closer to the pickup than it had lately been, or was at it. */
+/**
+ * Returns when the car was last at the pickup, or last came closer to it than it had recently been.
+ */
 function findLastAdvanceMs(rules: Rules, trip: AssignedTrip, trace: TimedPoint[]): number {
   const pickup = stopPointAt(trip, 0);
   let nearest: { awayM: number; atMs: number } | undefined;

@@ -17,7 +17,9 @@ import { listRidePings } from './trip-pings';
 /** Pings are kept for at least this long, so the rest of the trace is still there to be read. */
 const RECHECK_DAYS = 7;
 
-/** Meters completed trips again with the pings that came after their end. The bill stays as it is. */
+/**
+ * Meters completed trips again with the pings that came after their end. The bill stays as it is.
+ */
 export async function checkLatePings(
   ctx: Context,
   driverId: string,

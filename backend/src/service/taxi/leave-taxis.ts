@@ -7,9 +7,9 @@ import { listOpenTripsOfRider, lockTaxiTrip } from '../../dao/taxi-trip-dao';
 import { cancelTripAsStaff, closeAsCancelled } from './cancel-trip';
 import { takeDriverOffline } from './presence';
 
-// What deleting or suspending an account does to a user's taxis, inside the caller's transaction.
+// Deleting or suspending an account calls these, inside its own transaction.
 
-/** As its rider or as its driver. */
+/** Tells whether the user is on a live taxi trip, as its rider or its driver. */
 export async function hasActiveTaxiTrip(db: Db, userId: string): Promise<boolean> {
   if ((await findDriversOffer(db, userId))?.status === 'accepted') return true;
   return (await listOpenTripsOfRider(db, userId)).some(isLive);

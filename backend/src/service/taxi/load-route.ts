@@ -6,7 +6,9 @@ import { toPlannedRoute, type PlannedRoute } from '../tracking/planned-route';
 import { toStopPoints } from '../tracking/stop-point';
 import { requireTrip } from './trip-access';
 
-/** Loads a taxi trip's route for tracking. A taxi has to call at every stop that its rider booked. */
+/**
+ * Loads a taxi trip's route for tracking. A taxi has to call at every stop that its rider booked.
+ */
 export async function loadTaxiRoute(db: Db, tripId: string): Promise<PlannedRoute> {
   const { stops, polyline, legs, timeline } = requireTrip(await findTaxiTrip(db, tripId));
   return toPlannedRoute({

@@ -18,7 +18,7 @@ import { dropOffOf, hasArrived, pickupOf, startOf, stopPointAt } from './trip-ru
 export interface EndRequest {
   by: TripEnding['by'];
   at: Date;
-  /** Where the rider says that they got out. */
+  /** The rider says that they got out here. */
   place?: Place | null;
 }
 
@@ -31,9 +31,8 @@ export interface MeterReading extends Pick<TaxiTripRow, 'distanceSource' | 'driv
   finalFarePaise: number;
 }
 
-/** The way that is billed. */
 interface BilledPath {
-  /** Null when nothing is known of it. */
+  /** This is null when nothing is known about where the car went. */
   paths: Path[] | null;
   endedAt: Date;
   end: LatLon | Place;
@@ -44,7 +43,10 @@ interface TrackedPath extends BilledPath {
   passedStops: PassedStop[];
 }
 
-/** What a trip comes to if it ends as requested, given its pings up to then. It may route. */
+/**
+ * Works out a trip's distance, time and fare if it ends as requested, from its pings up to then. It
+ * may have to find routes across gaps.
+ */
 export async function measureTrip(
   ctx: Context,
   db: Db,

@@ -1,4 +1,4 @@
-// Which of a trip's middle stops lie behind the car, and which an unseen car went on through.
+// These rules work out which middle stops a car has passed, with pings or without them.
 import {
   decodePolyline,
   locateOnLine,
@@ -11,7 +11,10 @@ import type { TaxiTripRow } from '../../dao/taxi-trip-dao';
 import { toStopPoints } from '../tracking/stop-point';
 import { isSeenAt, type PassedStop } from '../tracking/stops-in-gaps';
 
-/** The middle stops that the trace shows or the driver confirmed, up to the first that is neither. */
+/**
+ * Lists the middle stops that the trace shows or the driver confirmed, up to the first that is
+ * neither.
+ */
 export function listPassedStops(
   trip: Pick<TaxiTripRow, 'stops' | 'legs' | 'stopsReachedAt'>,
   trace: TimedPoint[],
@@ -32,8 +35,8 @@ export function listPassedStops(
 }
 
 /**
- * The middle stops that a car made after its last ping: those that the driver confirmed, and those
- * that the booked route passes before the place where the rider got out.
+ * Lists the middle stops that a car made after its last ping: those that the driver confirmed, and
+ * those that the booked route passes before the place where the rider got out.
  */
 export function listUnseenStops(
   trip: TaxiTripRow,

@@ -30,7 +30,10 @@ export async function takeDriverOffline(ctx: Context, tx: Tx, userId: string): P
     await offerToNextDriver(ctx, tx, trip, 'lapsed');
 }
 
-/** For a host whose ride has just started: an open offer goes to the next driver. */
+/**
+ * Passes any open offer to the next driver, and makes new offers to this user wait until the
+ * commit.
+ */
 export async function passOnOpenOffer(ctx: Context, tx: Tx, userId: string): Promise<void> {
   await holdOffOffers(tx, userId);
   const trip = await lockOfferedTrip(tx, userId);

@@ -29,7 +29,9 @@ const ROAD_PER_STRAIGHT_LINE = 1.35;
 // Exact distances from three quotes would tell anyone where a waiting driver is parked.
 const DISTANCE_STEP_M = 100;
 
-/** What a quote shows as of now, beside the route and the fares that it holds. */
+/**
+ * A quote's route and fares are fixed, while these details are loaded again each time it is shown.
+ */
 interface LiveDetails {
   nearest: FreeDriver[];
   duesPaise: number;
@@ -108,7 +110,10 @@ function toQuote(quote: QuoteRow, { nearest, duesPaise }: LiveDetails): Quote {
   };
 }
 
-/** Spares a route per class: the driver is taken to come at the pace of the trip's first stretch. */
+/**
+ * Estimates the driver's time to the pickup without routing, at the pace of the first part of the
+ * trip.
+ */
 function estimateApproach(
   driver: FreeDriver,
   quote: QuoteRow,

@@ -5,8 +5,8 @@ import type { TrackedTrip } from '../../dao/tracked-trip-dao';
 import { isAt } from '../tracking/waypoints';
 
 /**
- * Saves when the taxi reached each stop that it has just passed. Pings may come late, so the time is
- * that of the ping at the stop, and the server's own only when no ping shows the car there.
+ * Saves when the taxi reached each stop that it has just passed. Pings may come late, so the time
+ * is that of the ping at the stop, and the server's own only when no ping shows the car there.
  */
 export async function recordStopTimes(
   ctx: Context,

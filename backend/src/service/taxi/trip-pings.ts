@@ -5,13 +5,13 @@ import type { TaxiTripRow } from '../../dao/taxi-trip-dao';
 import { CLOCK_SLACK_MS } from '../tracking/plausible';
 import { driverOf, startOf } from './trip-rules';
 
-/** The driver's way to the pickup as the rider was shown it, from where they accepted. */
+/** Lists the driver's pings on the way to the pickup, as the rider was shown them. */
 export async function listApproachPings(db: Db, trip: TaxiTripRow, now: Date): Promise<Fix[]> {
   const pings = await listPingsSince(db, trip, new Date(0), now);
   return pings.filter(({ mocked, accuracyM }) => !mocked && accuracyM <= SHOWN_ACCURACY_M);
 }
 
-/** Every ping since the PIN was entered. */
+/** Lists every ping since the PIN was entered. */
 export function listRidePings(db: Db, trip: TaxiTripRow, now: Date): Promise<Fix[]> {
   return listPingsSince(db, trip, startOf(trip), now);
 }

@@ -33,7 +33,7 @@ export function hasArrived(rules: Rules, stop: StopPoint, position: LatLon): boo
   return distanceToStopM(stop, position) <= rules.taxi.arrivalRadiusM;
 }
 
-/** Never the previous PIN, which an earlier driver may have been told. */
+/** The new PIN always differs from the previous one, which an earlier driver may have been told. */
 export function generatePin(previous?: string): string {
   const pin = String(randomInt(10_000)).padStart(4, '0');
   return pin === previous ? generatePin(previous) : pin;
@@ -43,7 +43,7 @@ export function freeCancelUntil(rules: Rules, { assignedAt }: TaxiTripRow): Date
   return assignedAt && addSeconds(assignedAt, rules.taxi.freeCancelS);
 }
 
-/** The whole of the last second is free. */
+/** Cancelling stays free until the last free second has fully passed. */
 export function cancelFeePaise(rules: Rules, trip: TaxiTripRow, now: Date): number {
   const freeUntil = freeCancelUntil(rules, trip);
   return freeUntil && differenceInSeconds(now, freeUntil) > 0 ? rules.taxi.cancelFeePaise : 0;

@@ -5,7 +5,7 @@ import { saveTripProgress, type TaxiTripRow, type TripProgress } from '../../dao
 import { Refusal } from '../../refusal/refusal';
 import { emitTaxiStatus } from './notify-sides';
 
-/** Every way in which a taxi trip's status may change. */
+/** A taxi trip's status may change only in these ways. */
 const moves = {
   change: { from: ['scheduled'], to: 'scheduled' },
   beginSearch: { from: ['scheduled'], to: 'requested' },
@@ -25,7 +25,9 @@ export function requireMove(trip: TaxiTripRow, move: Move): void {
   if (!from.includes(trip.status)) throw new Refusal(`taxi_is_${trip.status}`);
 }
 
-/** Changes the status of a locked trip, and tells the phones of the people on it. */
+/**
+ * Changes the status of a locked trip, emits it to the people on the trip, and returns the new row.
+ */
 export async function moveTrip(
   ctx: Context,
   tx: Tx,
@@ -35,7 +37,7 @@ export async function moveTrip(
 ): Promise<TaxiTripRow> {
   requireMove(trip, move);
   const moved = await saveTripProgress(tx, trip, { ...changes, status: moves[move].to });
-  // A driver who has just left the trip hears of it too.
+  // The event also goes to a driver who has just left the trip.
   emitTaxiStatus(ctx, tx, { ...moved, driverId: moved.driverId ?? trip.driverId });
   return moved;
 }

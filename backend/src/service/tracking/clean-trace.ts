@@ -4,9 +4,9 @@ import { reachM } from './plausible';
 
 const WORST_ACCURACY_M = 50;
 const LONGEST_STEP_MS = 60_000;
-/** What two good fixes may be out by, together. */
+/** The errors of two good fixes may add up to this distance. */
 const NOISE_M = 40;
-/** Harder than anyone brakes or corners with a passenger. */
+/** No driver brakes or corners this hard with a passenger on board. */
 const TOP_ACCELERATION_M_PER_S2 = 5;
 /** It takes more pings than this on the far side of a jump to believe that the car was there. */
 const JUMP_COST_PINGS = 8;
@@ -14,14 +14,17 @@ const RUNS_LOOKED_BACK = 30;
 
 export type MeterPing = Omit<Fix, 'heading'>;
 
-/** Pings that follow one another with no gap and no jump. */
+/** A run is a series of pings with no gap and no jump between them. */
 interface Run {
   pings: TimedPoint[];
   first: TimedPoint;
   last: TimedPoint;
 }
 
-/** A choice of runs that ends with `run`, scored by its pings less the cost of its jumps. */
+/**
+ * A candidate path is a chain of runs that ends with `run`. Its score is the number of its pings,
+ * less a cost for each jump.
+ */
 interface CandidatePath {
   run: Run;
   score: number;
@@ -36,7 +39,7 @@ export function isJump(from: TimedPoint, to: TimedPoint): boolean {
   return distanceM(from, to) > reachM(from, to) + NOISE_M;
 }
 
-/** The pings that can be believed, in time order and once each. */
+/** Returns the pings that can be trusted, in time order and without duplicates. */
 export function cleanTrace(pings: MeterPing[]): TimedPoint[] {
   const good = pings
     .filter(({ accuracyM, mocked }) => accuracyM <= WORST_ACCURACY_M && !mocked)
@@ -58,7 +61,10 @@ function dropSpikes(pings: TimedPoint[]): TimedPoint[] {
   });
 }
 
-/** The distance that a ping adds between its neighbours, or zero if a car could have done that. */
+/**
+ * Returns the distance that a ping adds between its neighbours, or zero if a car could have driven
+ * that way.
+ */
 function impossibleSwerveM(before: TimedPoint, ping: TimedPoint, after: TimedPoint): number {
   const [inS, outS] = [(ping.atMs - before.atMs) / 1000, (after.atMs - ping.atMs) / 1000];
   const share = inS / (inS + outS);
@@ -87,7 +93,10 @@ function splitIntoRuns(pings: TimedPoint[]): Run[] {
   return runs;
 }
 
-/** Keeps the most pings for the fewest jumps. No ping is taken on trust, not even the first. */
+/**
+ * Chooses the chain of runs with the most pings for the fewest jumps. Even the first run may be
+ * dropped.
+ */
 function chooseRuns(runs: Run[]): Run[] {
   const paths: CandidatePath[] = [];
   let best: CandidatePath | undefined;

@@ -9,13 +9,16 @@ export async function getDuty(ctx: Context, caller: Caller): Promise<Duty> {
   return { isOnDuty, tripId };
 }
 
-/** From now on, only this session's pings count. */
+/** Makes this session the one whose pings count for the user. */
 export async function takeDuty(ctx: Context, caller: Caller): Promise<void> {
   const hasMoved = await saveDutySession(ctx.db, caller, ctx.clock.now());
   if (hasMoved) ctx.events.emit(caller.userId, 'duty:moved', {});
 }
 
-/** For a step that is taken in the car: once it succeeds, the phone that took it has the duty. */
+/**
+ * Waits for a step that a driver takes in the car, and then gives the duty to the phone that took
+ * it.
+ */
 export async function takeDutyAfter<Result>(
   ctx: Context,
   caller: Caller,

@@ -7,7 +7,7 @@ import type { PlannedRoute, Waypoint } from './planned-route';
 import { findLiveRoute, type LiveRoute } from './live-route';
 import { isAhead, presumeProgress } from './waypoints';
 
-/** From a car to the route that it is off: 20 km/h. */
+/** A car that is off its route is assumed to get back to it at 20 km/h. */
 const LANE_S_PER_M = 0.18;
 /** A car this near a passenger's boarding point has yet to leave with them. */
 const BOARDING_M = 150;
@@ -19,9 +19,9 @@ interface CarPosition {
   car: Fix;
 }
 
-/** The part of a trip that one traveller still has before them. */
+/** These are the stops that one traveller still has ahead of them. */
 interface RemainingStops {
-  /** Absent once they are on board. */
+  /** This is absent once they are on board. */
   boarding?: Waypoint;
   stops: Waypoint[];
 }
@@ -52,7 +52,10 @@ export function estimateArrival(carPosition: CarPosition, userId: string): Eta {
   };
 }
 
-/** From the car to where this traveller boards or, once they have, to where they leave. */
+/**
+ * Returns the line from the car to where this traveller boards or, once they have boarded, to where
+ * they get out.
+ */
 export function traceRouteAhead(carPosition: CarPosition, userId: string): LatLon[] {
   const { trip, planned, live } = carPosition;
   const { boarding, stops } = findRemainingStops(carPosition, userId);
@@ -79,7 +82,7 @@ function findRemainingStops({ trip, planned, car }: CarPosition, userId: string)
   return isAhead(boarding, trip) || isBoardingNow ? { boarding, stops } : { stops };
 }
 
-/** By the car's way to its next waypoint, and by the planned route from there. */
+/** Adds the live route to the next waypoint and the planned route after it. */
 function measureTo(
   { trip, planned, live }: CarPosition,
   waypoint: Waypoint | undefined,

@@ -16,17 +16,23 @@ import { isStray } from './plausible';
 import { recordProgress, type ProgressReport } from './progress';
 import { advance, hasGotOut } from './waypoints';
 
-/** What some pings showed of a car, for whoever runs its trip to act on. */
+/**
+ * Tracking reports this about a car's new pings, and the trip's own area decides what to do about
+ * it.
+ */
 export interface CarReport extends ProgressReport {
   planned: PlannedRoute;
   pings: Fix[];
-  /** Where the car was last seen before these pings. */
+  /** The car was last seen here before these pings. */
   previous: TimedPoint | undefined;
-  /** The pings that moved the car on the map. */
+  /** These pings moved the car on the map. */
   moves: Fix[];
 }
 
-/** Shows a taxi to its rider from the moment that its driver accepts. */
+/**
+ * Starts a trip's trace at the driver's last position, and emits that position and an ETA after the
+ * commit.
+ */
 export async function beginFollowing(
   ctx: Context,
   tx: Tx,
@@ -44,7 +50,10 @@ export async function beginFollowing(
   });
 }
 
-/** Saves the progress that a trip's new pings show, and emits the car's position and ETA. The pings are in time order. */
+/**
+ * Saves the progress that a trip's new pings show, and emits the car's position and ETA. The pings
+ * are in time order.
+ */
 export async function followCar(
   ctx: Context,
   pinged: PingedTrip,
@@ -85,7 +94,10 @@ export function toCarLocation(
   return { tripId, lat, lon, heading, at: new Date(atMs).toISOString() };
 }
 
-/** Calls in one batch share `drive.recent`, so none of them can move the car back in time. */
+/**
+ * Picks the pings that should move the car on the map. It adds them to `recent`, which all calls in
+ * one batch share, so that none of them can move the car back in time.
+ */
 function takeNewMoves({ recent }: PingedTrip, pings: Fix[]): Fix[] {
   const moves: Fix[] = [];
   for (const ping of pings) {

@@ -5,7 +5,7 @@ import { requireDrivenTrip } from './trip-access';
 import { tryRoute } from './try-route';
 import { nextWaypoint, presumeProgress } from './waypoints';
 
-/** To the next stop, or to a passenger's boarding point that comes before it. */
+/** Routes the driver to the next stop, or to a passenger's boarding point that comes before it. */
 export async function getDirections(
   ctx: Context,
   driverId: string,

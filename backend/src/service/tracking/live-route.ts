@@ -16,7 +16,10 @@ import { routeKeyOf } from './route-cache';
 import { tryRoute } from './try-route';
 import { legTo, nextWaypoint } from './waypoints';
 
-/** A car in a lane that the map lacks is off every route, so it is rerouted only once in this distance. */
+/**
+ * A car in a lane that the map lacks is off every route, so it is rerouted only once in this
+ * distance.
+ */
 const REROUTE_EVERY_M = 150;
 
 /** A live route leads a car to its next waypoint, along the planned line or a newly routed one. */
@@ -32,7 +35,9 @@ export interface LiveRoute {
   reroutedAt?: LatLon;
 }
 
-/** Places the car on the route that it was following, or else on the planned route, or on a new one. */
+/**
+ * Places the car on the route that it was following, or else on the planned route, or on a new one.
+ */
 export async function findLiveRoute(
   ctx: Context,
   trip: TrackedTrip,

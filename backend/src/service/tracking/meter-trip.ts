@@ -27,14 +27,17 @@ export interface Path {
   points: LatLon[];
 }
 
-/** The way that the meter's hops took, with gaps bridged by road. */
+/** Turns the meter's hops into paths, and fills each gap in the pings with a route by road. */
 export async function followHops(ctx: Context, hops: Hop[]): Promise<Path[]> {
   const paths: Path[] = [];
   for (const hop of hops) paths.push(hop.isGap ? await bridgeByRoad(ctx, hop) : straight(hop));
   return paths;
 }
 
-/** The road from a car's last ping through some places, cut short where the time runs out. */
+/**
+ * Estimates the path from a car's last ping through some places, and cuts it short where the time
+ * runs out.
+ */
 export async function estimateUnseenPath(
   ctx: Context,
   from: TimedPoint,
@@ -60,7 +63,9 @@ export async function estimateUnseenPath(
   };
 }
 
-/** The line that a car drove, with gaps drawn straight. Null when it was not seen to move. */
+/**
+ * Returns the line that a car drove, with gaps drawn straight, or null if it was not seen to move.
+ */
 export async function drawDrivenLine(db: Db, range: PingRange): Promise<string | null> {
   const { from, to } = range;
   const pings = await listPings(db, { ...range, to: addMilliseconds(to, CLOCK_SLACK_MS) });

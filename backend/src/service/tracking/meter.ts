@@ -6,21 +6,22 @@ import { findStopsInGaps, lengthM, type PassedStop, type StopsInGaps } from './s
 /** A parked car's position wanders, but by less than this. */
 const MOVEMENT_M = 50;
 
-/** A movement that is billed. */
+/** A hop is one movement that the meter bills. */
 export interface Hop {
   from: TimedPoint;
   to: TimedPoint;
-  /** The stops that the car made unseen, in a gap. */
+  /** The car made these stops during a gap in its pings. */
   via: LatLon[];
-  /** In straight lines. */
+  /** The distance is measured in straight lines. */
   distanceM: number;
   /** No ping came on the way, so the car's path is unknown. */
   isGap: boolean;
 }
 
 /**
- * The movements in a trip's pings, given in any order. Null when they tell nothing of the trip.
- * `start` is where and when it began, for a phone that was silent at first.
+ * Finds the hops in a trip's pings, which may be in any order, or returns null if the pings tell
+ * nothing about the trip. `start` says where and when the trip began, in case the phone was silent
+ * at first.
  */
 export function readMeter(
   pings: MeterPing[],

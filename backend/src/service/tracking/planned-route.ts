@@ -3,25 +3,31 @@ import { lineOf, type Course } from '../../map/course';
 import type { Timeline } from '../../map/timeline';
 import type { StopPoint } from './stop-point';
 
-/** Somewhere that the car must call: a stop, or a boarding point between two stops. */
+/** A waypoint is a place where the car must call: a stop, or a boarding point between two stops. */
 export interface Waypoint extends StopPoint {
   alongM: number;
-  /** For a boarding point, the stop that follows it. */
+  /** A boarding point has the index of the stop that follows it. */
   stopIdx: number;
-  /** Who boards here, if it is not a stop. */
+  /** This passenger boards here. It is set only on a boarding point between stops. */
   passengerId?: string;
 }
 
-/** What cannot change while a trip is driven. */
+/**
+ * A planned route is a trip's booked line with its waypoints. It does not depend on where the car
+ * is.
+ */
 export interface PlannedRoute {
   line: RouteLine;
   timeline: Timeline;
   origin: Waypoint;
   destination: Waypoint;
   stops: Waypoint[];
-  /** Stops and boarding points, in the order that they are passed. */
+  /** These are the stops and boarding points, in the order that the car passes them. */
   waypoints: Waypoint[];
-  /** By passenger. Anyone else travels from the first stop to the last. */
+  /**
+   * Holds where each passenger boards and gets out. Anyone else travels from the first stop to the
+   * last.
+   */
   passengers: Map<string, { boarding: Waypoint; dropIdx: number }>;
   /** If true, a waypoint also counts as passed when the car drives on beyond it without calling. */
   canSkipWaypoints: boolean;

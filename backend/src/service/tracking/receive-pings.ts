@@ -7,16 +7,16 @@ import type { Caller } from '../user/sessions';
 import { followCar, type CarReport } from './follow-car';
 import { CLOCK_SLACK_MS } from './plausible';
 
-/** What one call's pings showed. */
+/** This reports what the pings of one call showed. */
 interface PingsReport {
   cars: CarReport[];
-  /** The pings that name a trip which this phone is not driving, such as one that has ended. */
+  /** These pings name a trip that this phone is not driving, such as one that has ended. */
   untrackedPings: (PingRow & { tripId: string })[];
 }
 
 /**
- * Resolves once the pings are safe in the database. A ping that cannot be used, such as one from a
- * phone that is not on duty, is let go without a refusal, so that it holds up none of the others.
+ * Resolves once the pings are stored. A ping that cannot be used, such as one from a phone that is
+ * not on duty, is dropped without a refusal, so that it holds up none of the others.
  */
 export async function receivePings(
   ctx: Context,
@@ -43,12 +43,13 @@ export async function receivePings(
   return report;
 }
 
-/** In time order. */
+/** Returns the usable pings in time order. */
 function toRows(caller: Caller, sent: Ping[], nowMs: number): PingRow[] {
   const rows = sent.map((ping) => toRow(caller, ping));
   const isFromFuture = ({ atMs }: PingRow): boolean => atMs > nowMs + CLOCK_SLACK_MS;
 
-  // Whatever a phone's clock says, its last word tells where it is now. The rest cannot be dated.
+  // When a phone's clock runs ahead, its last ping still says where it is now. Its other pings
+  // cannot be dated, and are dropped.
   const last = rows.at(-1);
   if (last && isFromFuture(last)) last.atMs = nowMs;
 

@@ -1,7 +1,10 @@
 import { distanceM, type LatLon, type Place } from '@humraah/contract';
 import type { RouteLeg } from '../../map/road-map';
 
-/** A stop's pin can lie in a park or a campus, so a car is also at it where its route meets the road. */
+/**
+ * A stop's pin can lie in a park or a campus, so a car is also at it where its route meets the
+ * road.
+ */
 export interface StopPoint {
   place: Place;
   roadside?: LatLon;

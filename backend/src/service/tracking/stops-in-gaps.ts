@@ -10,11 +10,11 @@ const SEEN_M = 200;
 const EARLY_TAP_MS = 60_000;
 
 export interface PassedStop extends StopPoint {
-  /** When it was seen or confirmed, which can be long after the car was there. */
+  /** The stop was seen or confirmed at this time, which can be long after the car was there. */
   passedAtMs: number;
 }
 
-/** The stops inside each gap, by the ping that ends the gap. */
+/** Maps the ping that ends a gap to the stops that were made during the gap. */
 export type StopsInGaps = Map<TimedPoint, LatLon[]>;
 
 export function isSeenAt(stop: StopPoint, ping: LatLon): boolean {
@@ -25,7 +25,10 @@ export function lengthM(points: LatLon[]): number {
   return measureLine(points).at(-1)?.alongM ?? 0;
 }
 
-/** Puts each confirmed stop that no ping shows into the gap that it lengthens least, keeping their order. */
+/**
+ * Puts each confirmed stop that no ping shows into the gap that it lengthens least, keeping their
+ * order.
+ */
 export function findStopsInGaps(trace: TimedPoint[], stops: PassedStop[]): StopsInGaps {
   const found: StopsInGaps = new Map();
   let rest = trace;
@@ -43,7 +46,10 @@ export function findStopsInGaps(trace: TimedPoint[], stops: PassedStop[]): Stops
   return found;
 }
 
-/** The gaps that began before a stop was confirmed, and that lasted long enough to drive through it. */
+/**
+ * Lists the gaps that began before a stop was confirmed, and that lasted long enough to drive
+ * through it.
+ */
 function listDetours(
   trace: TimedPoint[],
   stop: PassedStop,

@@ -3,7 +3,9 @@ import type { Context } from '../../context';
 import type { Route, RouteOptions } from '../../map/road-map';
 import { Refusal } from '../../refusal/refusal';
 
-/** Null where the map has no road. A car may well drive there, and its trip must carry on. */
+/**
+ * Returns null where the map has no road. A car may well drive there, and its trip must carry on.
+ */
 export async function tryRoute(
   ctx: Context,
   points: LatLon[],

@@ -11,13 +11,13 @@ import type { Progress, TrackedTrip } from '../../dao/tracked-trip-dao';
 import type { PlannedRoute, Waypoint } from './planned-route';
 import { distanceToStopM } from './stop-point';
 
-/** Wide enough that a car at highway speed leaves a ping inside it. */
+/** The circle is wide enough that a car at highway speed leaves a ping inside it. */
 const REACHED_M = 100;
-/** Nearer than this, a host may still be circling the block to get there. */
+/** A driver who is nearer than this may still be circling the block to get there. */
 const LEFT_BEHIND_M = 300;
-/** More than a parked car's position wanders. */
+/** A parked car's position wanders by less than this. */
 const MOVED_M = 25;
-/** A host who stands this near to where a passenger boards may be about to fetch them. */
+/** A driver who crosses the route, or drives back along it to fetch someone, has passed nothing. */
 const FETCHING_M = 3000;
 
 type Pose = LatLon & { heading?: number | null };
@@ -28,7 +28,9 @@ export function isAhead(waypoint: Waypoint, trip: TrackedTrip): boolean {
   return !passengerId || (alongM > trip.passedM && trip.watcherIds.includes(passengerId));
 }
 
-/** Where a host drives on to, such as their home, is not for a passenger who has got out. */
+/**
+ * A passenger who has got out must not see where the car goes next, which may be the driver's home.
+ */
 export function hasGotOut(planned: PlannedRoute, trip: TrackedTrip, userId: string): boolean {
   const passenger = planned.passengers.get(userId);
   return passenger !== undefined && hasReachedDrop(trip, passenger);
@@ -42,7 +44,7 @@ export function nextWaypoint(planned: PlannedRoute, trip: TrackedTrip): Waypoint
   return planned.waypoints.find((waypoint) => isAhead(waypoint, trip)) ?? planned.destination;
 }
 
-/** The stretch of the planned route that leads from the stop before a waypoint to it. */
+/** Returns the part of the planned route that leads to a waypoint from the stop before it. */
 export function legTo(
   planned: PlannedRoute,
   { stopIdx, alongM }: Waypoint,
@@ -50,13 +52,16 @@ export function legTo(
   return { fromM: planned.stops[stopIdx - 1]?.alongM ?? 0, toM: alongM };
 }
 
-/** With everything up to here done. The last stop stays ahead until the trip is ended. */
+/**
+ * Returns the progress of a car that has come this far. The last stop stays ahead until the trip is
+ * ended.
+ */
 export function progressAt(planned: PlannedRoute, passedM: number): Progress {
   const nextStop = planned.stops.find(({ alongM }) => alongM > passedM) ?? planned.destination;
   return { nextStopIdx: nextStop.stopIdx, passedM };
 }
 
-/** The progress of a car that was last at `before` and has since made these moves. */
+/** Returns the progress of a car that was last at `before` and has since made these moves. */
 export function advance(
   planned: PlannedRoute,
   trip: TrackedTrip,
@@ -65,7 +70,7 @@ export function advance(
 ): Progress {
   let moved = trip;
   moves.forEach((position, idx) => {
-    // Two pings back, so that a crawl in traffic still shows as movement.
+    // Comparing with two pings back lets a crawl in traffic still show as movement.
     const from = moves[idx - 2] ?? before ?? moves[0] ?? position;
     moved = passWaypoints(
       planned,
@@ -79,8 +84,8 @@ export function advance(
 }
 
 /**
- * What one position suggests, for a host who taps Start on the road and has yet to be seen moving.
- * It is good for directions and ETAs, but too weak to store.
+ * Guesses the progress from a single position, for a driver who taps Start on the road and has not
+ * yet been seen moving. The guess serves directions and ETAs, but is too weak to store.
  */
 export function presumeProgress(planned: PlannedRoute, trip: TrackedTrip, car: Pose): TrackedTrip {
   if (!planned.canSkipWaypoints) return trip;
@@ -95,7 +100,7 @@ export function presumeProgress(planned: PlannedRoute, trip: TrackedTrip, car: P
   });
 }
 
-/** Ticks off one waypoint after another, for as long as they count as passed. */
+/** Marks waypoints as passed in order, and stops at the first one that is not. */
 function passWaypoints(
   planned: PlannedRoute,
   trip: TrackedTrip,
@@ -110,7 +115,10 @@ function passWaypoints(
   return moved;
 }
 
-/** How far along the route a position is, if it is on the route only well beyond a waypoint. */
+/**
+ * Returns how far along the route a position is, or null unless it lies only on the part well
+ * beyond the waypoint.
+ */
 function locateBeyond(planned: PlannedRoute, waypoint: Waypoint, position: LatLon): number | null {
   if (locateOnLine(planned.line, position, legTo(planned, waypoint)).offM <= OFF_ROUTE_M)
     return null;
@@ -118,7 +126,7 @@ function locateBeyond(planned: PlannedRoute, waypoint: Waypoint, position: LatLo
   return beyond.offM <= OFF_ROUTE_M ? beyond.alongM : null;
 }
 
-/** A host who crosses the route, or drives back along it to fetch someone, has passed nothing. */
+/** A driver who crosses the route, or drives back along it to fetch someone, has passed nothing. */
 function isDrivingOnFrom(
   planned: PlannedRoute,
   waypoint: Waypoint,

@@ -3,7 +3,7 @@ import type { Db } from '../../dao/db';
 import { findTripSides, type TripSides } from '../../dao/trip-sides-dao';
 import { Refusal } from '../../refusal/refusal';
 
-/** A trip as one of its sides sees it. */
+/** This is a trip as one of its two sides sees it. */
 export interface OwnTrip extends TripSides {
   myRole: TripRole;
   otherUserId: string | null;

@@ -8,7 +8,7 @@ import { Refusal } from '../../refusal/refusal';
 import { toPublicUser } from '../user/user-view';
 import { getOwnTrip } from './own-trip';
 
-/** Null for a trip that is not completed. */
+/** Returns null for a trip that is not completed. */
 export function ratingClosesAt(
   rules: Rules,
   { status, endedAt }: Pick<TripSides, 'status' | 'endedAt'>,

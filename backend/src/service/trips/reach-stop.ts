@@ -6,7 +6,10 @@ import { recordProgress, type ProgressReport } from '../tracking/progress';
 import { requireDrivenTrip } from '../tracking/trip-access';
 import { progressAt } from '../tracking/waypoints';
 
-/** Handles "Reached stop". The tap is accepted from anywhere, since a stop can be out of a car's reach. */
+/**
+ * Handles "Reached stop". The tap is accepted from anywhere, since a stop can be out of a car's
+ * reach.
+ */
 export async function reachStop(
   ctx: Context,
   driverId: string,
@@ -20,7 +23,10 @@ export async function reachStop(
   await actOnProgress(ctx, await recordProgress(ctx, trip, progressAt(planned, stop.alongM)), []);
 }
 
-/** If the car has passed a waypoint, saves a taxi's stop times and emits the change to everyone on the trip. */
+/**
+ * If the car has passed a waypoint, saves a taxi's stop times and emits the change to everyone on
+ * the trip.
+ */
 export async function actOnProgress(
   ctx: Context,
   { trip, advancedFrom }: ProgressReport,

@@ -22,21 +22,23 @@ import { findJourney, type SharedJourney } from './shared-journey';
 export const SHARE_PATH = '/share';
 const TOKEN_BYTES = 18;
 const TOKEN_SHAPE = /^[\w-]{24}$/;
-/** How far along the route the map looks for the names of neighbourhoods and towns. */
+/**
+ * The map looks for the names of neighbourhoods and towns at these shares of the route's length.
+ */
 const LANDMARK_SHARES = [0.1, 0.3, 0.5, 0.7, 0.9];
 
-/** All that someone with the link may know. */
+/** This is all that someone with the link may know. */
 export interface SharedTrip extends SharedJourney {
   isTaxi: boolean;
   driverFirstName: string | null;
   vehicle: Pick<Vehicle, 'colour' | 'make' | 'model' | 'plate'> | null;
   car: (LatLon & { heading: number | null; at: string; placeName: string }) | null;
   eta: Eta | null;
-  /** Named places around the route, the best known first. */
+  /** These are named places around the route, with the best known first. */
   landmarks: Place[];
 }
 
-/** Why a link shows no trip. */
+/** A link shows no trip for one of these reasons. */
 export type NoTrip = 'ended' | 'unknown' | 'busy';
 
 export async function createShareLink(

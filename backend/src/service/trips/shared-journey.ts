@@ -15,7 +15,7 @@ import { findRide, type RideRow } from '../../dao/ride-dao';
 import { findTaxiTrip } from '../../dao/taxi-trip-dao';
 import { lineOf } from '../../map/course';
 
-/** A taxi trip, a booking or a ride, in the terms that the share page has for all three. */
+/** The share page describes a taxi trip, a booking and a ride in this one shape. */
 export interface SharedJourney {
   stage: 'planned' | 'searching' | 'coming' | 'at_pickup' | 'under_way';
   startsAt: Date;
@@ -24,7 +24,7 @@ export interface SharedJourney {
 }
 
 interface DrivenJourney extends SharedJourney {
-  /** What the car's pings are filed under. */
+  /** The car's pings are stored under this id. */
   drivenId: string;
   vehicleId: string | null;
 }
@@ -55,7 +55,7 @@ async function findTaxiJourney(db: Db, id: string): Promise<DrivenJourney | unde
   return { stage, startsAt, stops, route: decodePolyline(trip.polyline), drivenId: id, vehicleId };
 }
 
-/** A passenger's own stretch of a ride. It is over once the car has passed their stop. */
+/** Finds a passenger's own part of a ride, which is over once the car has passed their stop. */
 async function findBookedJourney(db: Db, id: string): Promise<DrivenJourney | undefined> {
   const booking = await findBooking(db, id);
   const ride = booking && (await findRide(db, booking.rideId));

@@ -5,7 +5,10 @@ import { lockHostedRide } from '../carpool/ride-status';
 import { startLockedRide } from '../carpool/set-off';
 import { lockOfferedTrip, passOnOpenOffer } from '../taxi/presence';
 
-/** A host may also be online as a taxi driver, so starting a ride passes on any taxi offer that they hold. */
+/**
+ * A host may also be online as a taxi driver, so starting a ride passes on any taxi offer that they
+ * hold.
+ */
 export async function startRide(ctx: Context, hostId: string, id: string): Promise<CarpoolRide> {
   await ctx.db.transaction(async (tx) => {
     const ride = await lockHostedRide(tx, hostId, id);

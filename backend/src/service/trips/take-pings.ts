@@ -8,7 +8,10 @@ import { receivePings } from '../tracking/receive-pings';
 import type { Caller } from '../user/sessions';
 import { actOnProgress } from './reach-stop';
 
-/** Tracking stores a phone's pings and reports on them, and the trips that they belong to act on that. */
+/**
+ * Tracking stores a phone's pings and reports on them, and the trips that they belong to act on
+ * that.
+ */
 export async function takePings(
   ctx: Context,
   caller: Caller,
@@ -23,7 +26,10 @@ export async function takePings(
   return { isDriving: cars.length > 0 };
 }
 
-/** Takes pings over HTTP. The reply carries any open offer, since a phone in the background has no socket. */
+/**
+ * Takes pings over HTTP. The reply carries any open offer, since a phone in the background has no
+ * socket.
+ */
 export async function sendPings(
   ctx: Context,
   caller: Caller,

@@ -7,14 +7,15 @@ const MAX_MEGAPIXELS = 70;
 
 const SIZES: Record<PhotoRow['kind'], ResizeOptions> = {
   portrait: { width: 384, height: 384, fit: 'cover' },
-  // Large enough for a verifier to zoom in on the small print.
+  // A document stays large enough for a verifier to zoom in on the small print.
   document: { width: 2048, height: 2048, fit: 'inside', withoutEnlargement: true },
 };
 
-/** Gives an upright JPEG without the upload's metadata, which can say where it was taken. */
+/** Returns an upright JPEG without the upload's metadata, which can say where it was taken. */
 export async function encodePhoto(upload: Buffer, kind: PhotoRow['kind']): Promise<Buffer> {
   if (upload.length === 0) refuseFile();
-  // Some phones' JPEGs draw harmless warnings. Pixels are counted below, to name that cause.
+  // Some phones' JPEGs cause harmless warnings. The pixel limit is checked below, so that its
+  // refusal can name the cause.
   const image = sharp(upload, { autoOrient: true, failOn: 'truncated', limitInputPixels: false });
 
   const { format, width, height } = await image.metadata().catch(refuseFile);

@@ -6,7 +6,7 @@ import { fillVacantDuty } from '../../dao/duty-dao';
 import { extendSession, insertSession } from '../../dao/session-dao';
 import { Refusal } from '../../refusal/refusal';
 
-/** A session ends after this long unused. */
+/** A session ends when it has not been used for this long. */
 const SESSION_DAYS = 90;
 
 export interface Caller {
@@ -27,7 +27,7 @@ export async function identifyCaller(ctx: Context, token: unknown): Promise<Call
   const session = typeof token === 'string' && (await ctx.findSession(hashToken(token)));
   if (!session || session.expiresAt <= now) throw new Refusal('signed_out');
 
-  // Extended at most once a day, so that reading seldom writes.
+  // A session is extended at most once a day, so that most requests write nothing.
   if (session.expiresAt < addDays(now, SESSION_DAYS - 1)) {
     await extendSession(ctx.db, session.id, addDays(now, SESSION_DAYS));
   }

@@ -5,14 +5,20 @@ import { getUser, lockUser, type UserRow } from '../../dao/user-dao';
 import { findOwnVehicle } from '../../dao/vehicle-dao';
 import { Refusal } from '../../refusal/refusal';
 
-/** Locks the caller, so that nothing new can slip in beside the deletion of their account. */
+/**
+ * Locks the caller and refuses a deleted one, so that nothing is created while an account is being
+ * deleted.
+ */
 export async function lockExistingUser(tx: Tx, userId: string): Promise<UserRow> {
   const user = await lockUser(tx, userId);
   if (user.deletedAt) throw new Refusal('signed_out');
   return user;
 }
 
-/** The first step of booking, publishing and going online. */
+/**
+ * Locks the caller and refuses a suspended one. Booking, publishing and going online all require
+ * this.
+ */
 export async function lockUserInGoodStanding(tx: Tx, userId: string): Promise<UserRow> {
   const user = await lockExistingUser(tx, userId);
   if (user.suspendedReason)

@@ -6,8 +6,8 @@ import { requeueDocuments } from '../../dao/verification-dao';
 import { refreshVerification } from './status';
 
 /**
- * The tick vouches for a name, so a new name sends the ID back to the verifiers. Until the user
- * may drive, the licence goes too, or the two could be approved under different names.
+ * The verified badge vouches for a name, so a new name sends the ID back for review. Until the user
+ * may drive, the licence goes back too, or the two could be approved under different names.
  */
 export async function reviewNewName(ctx: Context, tx: Tx, user: UserRow): Promise<void> {
   const docTypes: DocType[] = user.verificationStatus === 'approved' ? ['id'] : ['id', 'licence'];

@@ -74,7 +74,10 @@ export async function removeLockedVehicle(ctx: Context, tx: Tx, vehicle: Vehicle
   await refreshVerification(tx, vehicle.ownerId);
 }
 
-/** Going online, accepting and publishing take the same lock, so none can slip in beside a change. */
+/**
+ * Going online, accepting and publishing lock the user too, so none of them can happen while a
+ * vehicle is being changed.
+ */
 async function lockOwnVehicle(tx: Tx, userId: string, id: string): Promise<Vehicle> {
   await lockExistingUser(tx, userId);
   const vehicle = await findOwnVehicle(tx, userId, id);
