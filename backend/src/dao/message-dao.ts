@@ -1,6 +1,6 @@
 import type { Db } from './db';
 
-/** One trip's messages between two people. */
+/** A thread holds one trip's messages between two people. */
 export interface Thread {
   tripRef: string;
   userId: string;

@@ -23,7 +23,7 @@ export function listAlertsFrom(db: Db, userId: string, date: string): Promise<Ri
   );
 }
 
-/** The day's alerts whose destination may be within reach of one of these stops. */
+/** Finds the day's alerts whose destination may be within reach of one of these stops. */
 export function findAlertsNear(
   db: Db,
   date: string,

@@ -5,14 +5,14 @@ export interface TripSides {
   kind: TripKind;
   id: string;
   status: TripStatus;
-  /** The rider or the passenger. A whole carpool ride has none. */
+  /** This is the rider or the passenger. A whole carpool ride has none. */
   travellerId: string | null;
-  /** The driver or the host. A taxi has none until someone accepts it. */
+  /** This is the driver or the host. A taxi has none until someone accepts it. */
   driverId: string | null;
   endedAt: Date | null;
 }
 
-/** Who is on the taxi trip, booking or carpool ride that has this id. */
+/** Finds who is on the taxi trip, booking or carpool ride that has this id. */
 export function findTripSides(db: Db, tripRef: string): Promise<TripSides | undefined> {
   return db.row(
     `SELECT 'taxi' AS kind, id, status, rider_id AS traveller_id, driver_id, ended_at

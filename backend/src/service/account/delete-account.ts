@@ -46,7 +46,7 @@ export function deleteMe(ctx: Context, userId: string): Promise<User> {
     await forgetDriver(ctx, tx, userId);
     await cancelScheduledTrips(ctx, tx, userId, 'rider');
     await leaveCarpools(ctx, tx, userId, 'host');
-    // A host or a driver may have set off before those cancellations got their locks.
+    // A trip that was created after `lockTripsOf` may have started before it could be cancelled.
     await requireNoTrip(tx, userId);
 
     await closeWallet(ctx, tx, userId);

@@ -7,12 +7,12 @@ import type { Tx } from '../../dao/db';
 import { findStartedRide, type RideRow } from '../../dao/ride-dao';
 import { findDriversOffer } from '../../dao/taxi-offer-dao';
 import { Refusal } from '../../refusal/refusal';
-import { notifyPassenger } from '../carpool/booking-status';
-import { closeBooking } from '../carpool/close-booking';
-import { toSeatBill } from '../carpool/confirm-booking';
-import { emitRideStatus, moveRide, refusalForStatus } from '../carpool/ride-status';
 import { makeSeatsPayable } from '../money/seats';
 import { lockUserInGoodStanding, requireApprovedVehicle } from '../user/standing';
+import { notifyPassenger } from './booking-status';
+import { closeBooking } from './close-booking';
+import { toSeatBill } from './confirm-booking';
+import { emitRideStatus, moveRide, refusalForStatus } from './ride-status';
 
 /** Starts a locked ride, rejects its open requests, and bills its cash and UPI bookings. */
 export async function startLockedRide(ctx: Context, tx: Tx, ride: RideRow): Promise<RideRow> {
@@ -57,3 +57,5 @@ async function setOffWithPassengers(ctx: Context, tx: Tx, started: RideRow): Pro
   emitRideStatus(ctx, tx, ride, passengerIds);
   return ride;
 }
+
+

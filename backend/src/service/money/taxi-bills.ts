@@ -20,7 +20,7 @@ export interface TaxiBill {
   riderId: string;
   driverId: string;
   amountPaise: number;
-  /** The fare that the rider agreed to when they booked. */
+  /** The rider agreed to this fare when they booked. */
   estimatePaise: number;
   choice: PaymentChoice;
 }

@@ -2,7 +2,7 @@ import { standardRules } from '@humraah/contract';
 import { expect, it } from 'vitest';
 import { estimateDistanceM, toBill } from './bill';
 
-/** A Mini for 10 km and 30 minutes: ₹170. */
+/** A Mini costs ₹170 for 10 km and 30 minutes. */
 const quoted = {
   rates: standardRules.fares.mini,
   distanceM: 10_000,

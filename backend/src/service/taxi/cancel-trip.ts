@@ -118,7 +118,7 @@ export async function giveUpTrip(
     pinLockedUntil: null,
   });
   await giveUpOffer(tx, trip.id, reason);
-  // Neither of them can open their chat any more.
+  // The rider and this driver can no longer open their chat, so its notifications are removed.
   await deleteMessageNotification(tx, trip.riderId, trip.id);
   await deleteMessageNotification(tx, driverOf(trip), trip.id);
   await askNextDriver(ctx, tx, searching);

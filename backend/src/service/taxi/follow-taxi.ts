@@ -25,7 +25,7 @@ function mayChangeWait(
 ): boolean {
   const car = moves.at(-1);
   if (car && hasArrived(ctx.rules, planned.origin, car) !== trip.isAtPickup) return true;
-  // A silence is taken out of the wait, and pings that come late put it back.
+  // Time without pings does not count as waiting, so a gap or a late ping can change the wait.
   const isSteady = pings.length === 1 && car && previous && !isGap(previous, car);
   return trip.isAtPickup && !isSteady;
 }

@@ -15,7 +15,7 @@ export async function startTaxiTrip(
   driverId: string,
   { id, pin }: { id: string; pin: string },
 ): Promise<TaxiTrip> {
-  // A miss is thrown only after the commit, or its count would roll back with it.
+  // A wrong PIN is refused only after the commit, or the count of wrong tries would roll back.
   const miss = await ctx.db.transaction(async (tx) => {
     const trip = requireDriversTrip(await lockTaxiTrip(tx, id), driverId);
     const now = ctx.clock.now();

@@ -15,7 +15,7 @@ function pingAt(second: number, northM: number, eastM = 0): MeterPing {
   };
 }
 
-/** Ten kilometres north in thirty minutes, with a ping every five seconds. */
+/** Drives ten kilometres north in thirty minutes, with a ping every five seconds. */
 const trip = Array.from({ length: 361 }, (_, idx) => pingAt(idx * 5, (10_000 * idx) / 360));
 
 function thrownEast(pings: MeterPing[], eastM: number, isThrown: (idx: number) => boolean) {

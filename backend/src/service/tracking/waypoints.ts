@@ -17,7 +17,7 @@ const REACHED_M = 100;
 const LEFT_BEHIND_M = 300;
 /** A parked car's position wanders by less than this. */
 const MOVED_M = 25;
-/** A driver who crosses the route, or drives back along it to fetch someone, has passed nothing. */
+/** A driver who stands this near to a boarding point may be about to fetch its passenger. */
 const FETCHING_M = 3000;
 
 type Pose = LatLon & { heading?: number | null };

@@ -62,7 +62,7 @@ function summarise(ctx: Context, trips: TripListRow[]): TripSummary[] {
 function sumAmounts(rules: Rules, trip: TripListRow): number {
   const { role, amountPaise, paidBookings, refundedPaise, waivedPaise } = trip;
   if (role === 'host') return sumEarnings(rules, paidBookings).earningsPaise;
-  // A cancelled seat has a refund, and already no amount.
+  // A cancelled booking has a refund although its amount is already zero.
   return Math.max(0, amountPaise - refundedPaise - waivedPaise);
 }
 
