@@ -27,6 +27,7 @@ export { MenuRow } from './menu-row';
 export { Notice } from './notice';
 export { NumberPlate } from './number-plate';
 export { Outcome } from './outcome';
+export { ProgressBar } from './progress-bar';
 export { RatingLabel } from './rating-label';
 export { RouteRail } from './route-rail';
 export { Row } from './row';

@@ -1,14 +1,6 @@
 import { makeStyles } from '@/theme';
 
 export const useStyles = makeStyles(({ colors, radii, spacing }) => ({
-  track: {
-    flex: 1,
-    height: 6,
-    borderRadius: radii.full,
-    overflow: 'hidden',
-    backgroundColor: colors.divider,
-  },
-  progress: { height: '100%', borderRadius: radii.full, backgroundColor: colors.primary },
   figures: { fontVariant: ['tabular-nums'] },
   driver: { flexGrow: 1, flexBasis: 136 },
   vehicle: { flexShrink: 1 },

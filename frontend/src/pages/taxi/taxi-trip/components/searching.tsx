@@ -1,6 +1,5 @@
 import { formatRupees, type TaxiTrip, type VehicleClass } from '@humraah/contract';
 import { useState, type ReactElement } from 'react';
-import { View } from 'react-native';
 
 import { useRules } from '@/api/config';
 import {
@@ -12,6 +11,7 @@ import {
   Divider,
   MapScreen,
   Notice,
+  ProgressBar,
   RouteRail,
   Row,
   Text,
@@ -100,9 +100,7 @@ function SearchProgress({ endsAt }: { endsAt: string }): ReactElement {
       aria-valuetext={formatCountdown(leftS)}
       gap="md"
     >
-      <View style={styles.track}>
-        <View style={[styles.progress, { width: `${(100 * leftS) / searchWindowS}%` }]} />
-      </View>
+      <ProgressBar grow progress={leftS / searchWindowS} />
       <Text variant="badge" style={styles.figures}>
         {formatCountdown(leftS)}
       </Text>
