@@ -7,7 +7,7 @@ import type {
   Quote,
   RideAlert,
 } from '@humraah/contract';
-import { useInfiniteQuery, useQuery, type UseQueryResult } from '@tanstack/react-query';
+import { useInfiniteQuery, skipToken, useQuery, type UseQueryResult } from '@tanstack/react-query';
 
 import { api } from './api';
 import { CARPOOL_KEYS } from './key-groups';
@@ -60,12 +60,12 @@ export function useSeatSuggestions(journey: Journey, at: string | null): Matched
 }
 
 /** Given a journey, the reply also says where that journey joins and leaves the ride. */
-export function useRide(id: string, journey?: Journey): UseQueryResult<CarpoolRide> {
-  const query = { id, ...(journey && toQuery(journey)) };
+export function useRide(id: string | undefined, journey?: Journey): UseQueryResult<CarpoolRide> {
+  const query = journey && toQuery(journey);
   return useQuery({
     ...(journey && notPersisted),
-    queryKey: [...carpoolKeys.ride, query],
-    queryFn: () => api.getRide(query),
+    queryKey: [...carpoolKeys.ride, { id, ...query }],
+    queryFn: id === undefined ? skipToken : () => api.getRide({ id, ...query }),
   });
 }
 

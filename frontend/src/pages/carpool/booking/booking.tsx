@@ -1,10 +1,7 @@
-import type { Booking } from '@humraah/contract';
-import type { UseQueryResult } from '@tanstack/react-query';
 import type { ReactElement } from 'react';
 
-import { useBooking, useRide, type Journey } from '@/api/carpool';
-import { Screen, SkeletonList } from '@/components';
-import { QueryView } from '@/features/server-data/query-view';
+import { Screen } from '@/components';
+import { WaitingScreen } from '@/features/server-data/waiting-screen';
 import { t } from '@/i18n';
 import { HandOver } from '@/router/hand-over';
 import type { ScreenProps } from '@/router/routes';
@@ -12,40 +9,27 @@ import { Completed } from './components/completed';
 import { EndedEarly } from './components/ended-early';
 import { Live } from './components/live';
 import { Upcoming } from './components/upcoming';
+import { useBookingPage } from './use-booking';
 
 export function BookingPage({ route }: ScreenProps<'Booking'>): ReactElement {
-  const query = useBooking(route.params.bookingId);
-  const booking = query.data;
-
-  if (!booking) return <Loading query={query} />;
-  if (booking.journey) return <BookingStage booking={booking} journey={booking.journey} />;
+  const { booking, ride, awaitedQuery, detailsSheet } = useBookingPage(route.params.bookingId);
+  const title = t('carpool.booking.title');
 
   // Only the passenger is sent the journey. A host sees their bookings on the ride's own screen.
-  return (
-    <Screen title={t('carpool.booking.title')}>
-      <HandOver to={{ name: 'HostedRide', params: { rideId: booking.rideId } }} />
-    </Screen>
-  );
-}
+  if (booking && !booking.journey) {
+    return (
+      <Screen title={title}>
+        <HandOver to={{ name: 'HostedRide', params: { rideId: booking.rideId } }} />
+      </Screen>
+    );
+  }
+  if (!booking?.journey || !ride) return <WaitingScreen title={title} query={awaitedQuery} />;
 
-function BookingStage({ booking, journey }: { booking: Booking; journey: Journey }): ReactElement {
-  const query = useRide(booking.rideId);
-  const ride = query.data;
-  if (!ride) return <Loading query={query} />;
-
-  if (booking.reason)
-    return <EndedEarly booking={booking} ride={ride} journey={journey} reason={booking.reason} />;
-  if (booking.status === 'completed')
-    return <Completed booking={booking} ride={ride} journey={journey} />;
-  if (booking.status === 'confirmed' && ride.startedAt)
-    return <Live booking={booking} ride={ride} />;
+  const { journey, reason, status } = booking;
+  if (reason) return <EndedEarly booking={booking} ride={ride} journey={journey} reason={reason} />;
+  if (status === 'completed') return <Completed booking={booking} ride={ride} journey={journey} />;
+  if (status === 'confirmed' && ride.startedAt) {
+    return <Live booking={booking} ride={ride} detailsSheet={detailsSheet} />;
+  }
   return <Upcoming booking={booking} ride={ride} />;
-}
-
-function Loading({ query }: { query: UseQueryResult }): ReactElement {
-  return (
-    <Screen title={t('carpool.booking.title')}>
-      <QueryView query={query}>{() => <SkeletonList />}</QueryView>
-    </Screen>
-  );
 }

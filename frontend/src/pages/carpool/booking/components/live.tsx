@@ -1,6 +1,6 @@
 import { formatRupees, hasReachedDrop } from '@humraah/contract';
 import ReceiptIndianRupee from 'lucide-react-native/icons/receipt-indian-rupee';
-import { useMemo, useState, type ReactElement } from 'react';
+import { useMemo, type ReactElement } from 'react';
 
 import {
   AnnouncedText,
@@ -20,13 +20,17 @@ import { ChatButton, PersonRow, SafetyButton, ShareButton } from '@/features/tri
 import { nameOf } from '@/features/trips/names';
 import { t } from '@/i18n';
 import type { BookedRide } from '../booked-ride';
+import type { DetailsSheet } from '../use-booking';
 import { LateHost } from './late-host';
 import { OwnStop } from './own-stop';
 import { BookingTotal } from './booking-total';
 
+interface LiveProps extends BookedRide {
+  detailsSheet: DetailsSheet;
+}
+
 /** Shows a booking from the start of its ride until it is completed. */
-export function Live({ booking, ride }: BookedRide): ReactElement {
-  const [showsDetails, setShowsDetails] = useState(false);
+export function Live({ booking, ride, detailsSheet }: LiveProps): ReactElement {
   const stops = useMemo(() => stopsOfLeg(ride, booking), [ride, booking]);
   const polyline = useMemo(() => traceLeg(ride, booking), [ride, booking]);
   const name = nameOf(ride.host);
@@ -50,7 +54,7 @@ export function Live({ booking, ride }: BookedRide): ReactElement {
             icon={ReceiptIndianRupee}
             label={detailsLabel}
             caption={detailsLabel}
-            onPress={() => setShowsDetails(true)}
+            onPress={detailsSheet.open}
           />
         </Row>
       }
@@ -73,9 +77,9 @@ export function Live({ booking, ride }: BookedRide): ReactElement {
       <Divider />
       <PersonRow user={ride.host} role="host" vehicle={ride.vehicle} />
       <Sheet
-        visible={showsDetails}
+        visible={detailsSheet.isOpen}
         title={t('carpool.booking.detailsTitle')}
-        onClose={() => setShowsDetails(false)}
+        onClose={detailsSheet.close}
       >
         <PaymentPanel tripRef={booking.id} payments={booking.payments} isMainAction />
         <StopTimes tripId={ride.id} stops={stops} firstStopIdx={booking.pickupIdx} />

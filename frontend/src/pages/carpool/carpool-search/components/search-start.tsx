@@ -3,18 +3,17 @@ import CalendarDays from 'lucide-react-native/icons/calendar-days';
 import Route from 'lucide-react-native/icons/route';
 import ShieldCheck from 'lucide-react-native/icons/shield-check';
 import Undo2 from 'lucide-react-native/icons/undo-2';
-import { useEffect, useState, type ReactElement } from 'react';
+import { useState, type ReactElement } from 'react';
 
 import { Card, Chip, Divider, MenuGroup, MenuRow, Row, Screen } from '@/components';
 import { SeatStepper } from '@/features/carpool/seat-stepper';
-import { useCurrentLocation } from '@/features/places/use-current-location';
 import { NotificationBell } from '@/features/trips';
 import { t } from '@/i18n';
 import { formatDay } from '@/i18n/format';
-import { isSamePlace } from '@/store/recent-places-store';
 import { useRecentSearches } from '@/store/recent-searches-store';
 import { useStyles } from '../carpool-search.style';
 import type { SearchForm } from '../use-carpool-search';
+import { useSearchOrigin } from '../use-search-origin';
 import { AlertList } from './alert-list';
 import { DayPicker } from './day-picker';
 import { HostShortcuts } from './host-shortcuts';
@@ -40,42 +39,40 @@ export function SearchStart({ form }: { form: SearchForm }): ReactElement {
 
 function SearchCard({ form }: { form: SearchForm }): ReactElement {
   const styles = useStyles();
-  const [isPicking, setIsPicking] = useState(false);
-  const { status, place: here } = useCurrentLocation();
-  const { destination, change } = form;
-  // After a swap, the phone's position is the journey's end and no longer its start.
-  const isGoingHere = here && destination && isSamePlace(here, destination);
-  const origin = form.origin ?? (isGoingHere ? undefined : here);
-  const day = formatDay(istMoment(form.date));
-
-  // The position may be found only after the destination has been chosen.
-  useEffect(() => {
-    if (origin && destination) change({ origin });
-  }, [origin, destination, change]);
-
+  const { origin, isLocating } = useSearchOrigin(form);
   return (
     <Card variant="floating" style={styles.searchCard}>
       <JourneyFields
         origin={origin}
-        destination={destination}
-        isLocating={status === 'locating'}
-        onChange={change}
+        destination={form.destination}
+        isLocating={isLocating}
+        onChange={form.change}
       />
       <Divider />
       <Row justify="space-between" wrap style={styles.dateAndSeats}>
-        <Chip
-          icon={CalendarDays}
-          label={day}
-          accessibilityLabel={t('carpool.search.chosen', {
-            field: t('carpool.search.date'),
-            value: day,
-          })}
-          onPress={() => setIsPicking(true)}
-        />
-        <SeatStepper seats={form.seats} onChange={(seats) => change({ seats })} />
+        <DayChip form={form} />
+        <SeatStepper seats={form.seats} onChange={(seats) => form.change({ seats })} />
       </Row>
-      {isPicking && <DayPicker form={form} onClose={() => setIsPicking(false)} />}
     </Card>
+  );
+}
+
+function DayChip({ form }: { form: SearchForm }): ReactElement {
+  const [isPicking, setIsPicking] = useState(false);
+  const day = formatDay(istMoment(form.date));
+  return (
+    <>
+      <Chip
+        icon={CalendarDays}
+        label={day}
+        accessibilityLabel={t('carpool.search.chosen', {
+          field: t('carpool.search.date'),
+          value: day,
+        })}
+        onPress={() => setIsPicking(true)}
+      />
+      {isPicking && <DayPicker form={form} onClose={() => setIsPicking(false)} />}
+    </>
   );
 }
 

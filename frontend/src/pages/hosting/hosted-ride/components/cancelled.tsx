@@ -6,15 +6,14 @@ import { Card, Outcome, Screen } from '@/components';
 import { hasSeats } from '@/features/hosting/bookings';
 import { RatingCard, ReportsSection } from '@/features/trips';
 import { t } from '@/i18n';
-import { wasCalledOff, type RideWithBookings } from '../ride-with-bookings';
+import { wasCalledOff } from '../ride-with-bookings';
+import type { StatusViewProps } from '../use-hosted-ride';
 import { EarningsLines } from './earnings-lines';
 import { OfferAgainButton } from './offer-again-button';
 import { OpenPayments } from './open-payments';
-import { usePassengerSheet } from './passenger-sheet';
 import { RideCard } from './ride-card';
 
-export function Cancelled({ ride, bookings }: RideWithBookings): ReactElement {
-  const passengerSheet = usePassengerSheet({ ride, bookings });
+export function Cancelled({ ride, bookings, onOpenPassenger }: StatusViewProps): ReactElement {
   const { by = 'host', reason } = ride.cancellation ?? {};
   const carried = bookings.filter(hasSeats);
   const nobodyLeft = carried.length > 0 ? 'allCarried' : 'nobody';
@@ -40,9 +39,8 @@ export function Cancelled({ ride, bookings }: RideWithBookings): ReactElement {
       {carried.map(({ id }) => (
         <RatingCard key={id} tripRef={id} />
       ))}
-      <RideCard ride={ride} bookings={bookings} onOpenPassenger={passengerSheet.open} />
+      <RideCard ride={ride} bookings={bookings} onOpenPassenger={onOpenPassenger} />
       <ReportsSection tripRef={ride.id} />
-      {passengerSheet.sheet}
     </Screen>
   );
 }

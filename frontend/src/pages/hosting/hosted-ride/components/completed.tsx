@@ -9,15 +9,14 @@ import { RatingCard, ReportsSection } from '@/features/trips';
 import { t } from '@/i18n';
 import { formatFullDate } from '@/i18n/format';
 import type { RideWithBookings } from '../ride-with-bookings';
+import type { StatusViewProps } from '../use-hosted-ride';
 import { EarningsLines } from './earnings-lines';
 import { HeldNotice } from './held-notice';
 import { OfferAgainButton } from './offer-again-button';
 import { OpenPayments } from './open-payments';
-import { usePassengerSheet } from './passenger-sheet';
 import { RideCard } from './ride-card';
 
-export function Completed({ ride, bookings }: RideWithBookings): ReactElement {
-  const passengerSheet = usePassengerSheet({ ride, bookings });
+export function Completed({ ride, bookings, onOpenPassenger }: StatusViewProps): ReactElement {
   const rode = bookings.filter(hasSeats);
   return (
     <Screen
@@ -40,9 +39,8 @@ export function Completed({ ride, bookings }: RideWithBookings): ReactElement {
       {rode.map(({ id }) => (
         <RatingCard key={id} tripRef={id} />
       ))}
-      <RideCard ride={ride} bookings={bookings} onOpenPassenger={passengerSheet.open} />
+      <RideCard ride={ride} bookings={bookings} onOpenPassenger={onOpenPassenger} />
       <ReportsSection tripRef={ride.id} />
-      {passengerSheet.sheet}
     </Screen>
   );
 }

@@ -1,4 +1,4 @@
-import type { Booking } from '@humraah/contract';
+import type { Booking, CarpoolRide } from '@humraah/contract';
 import UserX from 'lucide-react-native/icons/user-x';
 import { useState, type ReactElement } from 'react';
 
@@ -11,25 +11,21 @@ import { describeBooking, namePassengers } from '@/features/hosting/wording';
 import { PaymentPanel } from '@/features/money';
 import { ChatButton, PersonRow, ReportsSection } from '@/features/trips';
 import { t } from '@/i18n';
-import type { RideWithBookings } from '../ride-with-bookings';
 
-interface PassengerSheet {
-  open: (booking: Booking) => void;
-  /** The caller renders this element anywhere on its screen. */
-  sheet: ReactElement | null;
+interface PassengerSheetProps {
+  ride: CarpoolRide;
+  booking: Booking;
+  onClose: () => void;
 }
 
-/** Provides a sheet with one passenger's journey and payment, and the host's actions on them. */
-export function usePassengerSheet({ ride, bookings }: RideWithBookings): PassengerSheet {
-  const [openId, setOpenId] = useState<string>();
-  const booking = bookings.find(({ id }) => id === openId);
-
-  const sheet = booking ? (
+/** Shows one passenger's journey and payment, and the host's actions on them. */
+export function PassengerSheet({ ride, booking, onClose }: PassengerSheetProps): ReactElement {
+  return (
     <Sheet
       visible
       title={t('hosting.passenger.title', { name: namePassengers(booking) })}
       subtitle={describeBooking(booking)}
-      onClose={() => setOpenId(undefined)}
+      onClose={onClose}
     >
       <PaymentPanel tripRef={booking.id} payments={booking.payments} isMainAction />
       <PersonRow
@@ -44,8 +40,7 @@ export function usePassengerSheet({ ride, bookings }: RideWithBookings): Passeng
       {ride.startedAt && !booking.endedAt ? <NotPickedUpButton booking={booking} /> : null}
       {booking.endedAt ? <ReportsSection tripRef={booking.id} /> : null}
     </Sheet>
-  ) : null;
-  return { open: ({ id }) => setOpenId(id), sheet };
+  );
 }
 
 function NotPickedUpButton({ booking }: { booking: Booking }): ReactElement {

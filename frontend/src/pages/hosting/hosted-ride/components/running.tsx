@@ -9,16 +9,14 @@ import { namePassengers } from '@/features/hosting/wording';
 import { GuidanceMap, TrackingReminder, TurnBanner, useGuidance } from '@/features/tracking';
 import { SafetyButton, ShareButton } from '@/features/trips';
 import { t } from '@/i18n';
-import type { RideWithBookings } from '../ride-with-bookings';
+import type { StatusViewProps } from '../use-hosted-ride';
 import { findNextWaypoint } from '../next-waypoint';
 import { HereNotice } from './here-notice';
 import { NextWaypointHeading } from './next-waypoint-heading';
-import { usePassengerSheet } from './passenger-sheet';
 import { RunningSteps } from './running-steps';
 
-export function Running({ ride, bookings }: RideWithBookings): ReactElement {
+export function Running({ ride, bookings, onOpenPassenger }: StatusViewProps): ReactElement {
   const guidance = useGuidance({ tripId: ride.id, stopIdx: ride.nextStopIdx });
-  const passengerSheet = usePassengerSheet({ ride, bookings });
   const riding = bookings.filter(hasSeats);
   const waypoint = findNextWaypoint(ride, riding, guidance.directions);
   const atWaypoint = waypoint ? [...waypoint.boarding, ...waypoint.leaving] : [];
@@ -41,7 +39,7 @@ export function Running({ ride, bookings }: RideWithBookings): ReactElement {
           bookings={bookings}
           guidance={guidance}
           isStopNext={waypoint?.isStop ?? true}
-          onOpenPassenger={passengerSheet.open}
+          onOpenPassenger={onOpenPassenger}
         />
       }
     >
@@ -53,13 +51,12 @@ export function Running({ ride, bookings }: RideWithBookings): ReactElement {
             <PassengerChip
               key={booking.id}
               booking={booking}
-              onPress={() => passengerSheet.open(booking)}
+              onPress={() => onOpenPassenger(booking)}
             />
           ))}
         </ChipRow>
       )}
       <TrackingReminder />
-      {passengerSheet.sheet}
     </MapScreen>
   );
 }

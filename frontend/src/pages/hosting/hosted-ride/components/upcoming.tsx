@@ -1,4 +1,3 @@
-import { useNavigation } from '@react-navigation/native';
 import { addSeconds } from 'date-fns/addSeconds';
 import Pencil from 'lucide-react-native/icons/pencil';
 import { useState, type ReactElement } from 'react';
@@ -15,30 +14,25 @@ import { ReportsSection } from '@/features/trips';
 import { useNow } from '@/hooks/use-now';
 import { t } from '@/i18n';
 import { formatTime } from '@/i18n/format';
-import type { RideWithBookings } from '../ride-with-bookings';
+import type { StatusViewProps } from '../use-hosted-ride';
 import { EarningsLines } from './earnings-lines';
 import { OfferAgainButton } from './offer-again-button';
-import { usePassengerSheet } from './passenger-sheet';
 import { RideCard } from './ride-card';
 import { TermsCard } from './terms-card';
 
-export function Upcoming({ ride, bookings }: RideWithBookings): ReactElement {
-  const navigation = useNavigation();
-  const passengerSheet = usePassengerSheet({ ride, bookings });
-  const [isCancelling, setIsCancelling] = useState(false);
+export function Upcoming({
+  ride,
+  bookings,
+  onEdit,
+  onOpenPassenger,
+}: StatusViewProps): ReactElement {
   const requests = bookings.filter(awaitsAnswer);
 
   return (
     <Screen
       title={t('hosting.ride.title')}
       onRefresh={refreshCarpool}
-      actions={
-        <IconButton
-          icon={Pencil}
-          label={t('hosting.edit.title')}
-          onPress={() => navigation.navigate('OfferRide', { rideId: ride.id })}
-        />
-      }
+      actions={<IconButton icon={Pencil} label={t('hosting.edit.title')} onPress={onEdit} />}
       footer={
         <>
           <OfflineReason words="hosting.offline" />
@@ -56,7 +50,7 @@ export function Upcoming({ ride, bookings }: RideWithBookings): ReactElement {
           <BookingRequest booking={booking} />
         </Card>
       ))}
-      <RideCard ride={ride} bookings={bookings} onOpenPassenger={passengerSheet.open} />
+      <RideCard ride={ride} bookings={bookings} onOpenPassenger={onOpenPassenger} />
       {ride.hosting?.grossPaise ? (
         <Card>
           <EarningsLines ride={ride} />
@@ -65,18 +59,22 @@ export function Upcoming({ ride, bookings }: RideWithBookings): ReactElement {
       <TermsCard ride={ride} />
       <ReportsSection tripRef={ride.id} />
       <OfferAgainButton rideId={ride.id} variant="secondary" />
+      <CancelRideButton rideId={ride.id} />
+    </Screen>
+  );
+}
+
+function CancelRideButton({ rideId }: { rideId: string }): ReactElement {
+  const [isAsking, setIsAsking] = useState(false);
+  return (
+    <>
       <Button
         variant="quietDanger"
         label={t('hosting.cancel.open')}
-        onPress={() => setIsCancelling(true)}
+        onPress={() => setIsAsking(true)}
       />
-      <CancelRideSheet
-        visible={isCancelling}
-        rideId={ride.id}
-        onClose={() => setIsCancelling(false)}
-      />
-      {passengerSheet.sheet}
-    </Screen>
+      <CancelRideSheet visible={isAsking} rideId={rideId} onClose={() => setIsAsking(false)} />
+    </>
   );
 }
 
