@@ -3,6 +3,8 @@ import type { BottomTabScreenProps } from '@react-navigation/bottom-tabs';
 import type { CompositeScreenProps, NavigatorScreenParams } from '@react-navigation/native';
 import type { StackScreenProps } from '@react-navigation/stack';
 
+import type { PhotoFile } from '@/device/device';
+
 export type SignInParams = {
   Phone: undefined;
   Code: { phone: string; resendAt: string };
@@ -52,10 +54,10 @@ export type StackParams = {
   Withdraw: undefined;
 
   Verification: undefined;
-  /** With `resumesPhoto`, the screen starts with the photo taken while the app was killed. */
-  SendDocument: { docType: DocType; vehicleId?: string; resumesPhoto?: boolean };
+  /** A `recoveredPhoto` was taken while the app was killed, and the screen starts with it. */
+  SendDocument: { docType: DocType; vehicleId?: string; recoveredPhoto?: PhotoFile };
   VehicleForm: { vehicleId?: string } | undefined;
-  EditProfile: { resumesPhoto?: boolean } | undefined;
+  EditProfile: { recoveredPhoto?: PhotoFile } | undefined;
   SavedPlaces: undefined;
   Help: undefined;
   DeleteAccount: undefined;

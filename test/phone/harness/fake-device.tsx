@@ -168,7 +168,9 @@ export function createFakeDevice({ apiUrl, Map, link }: Launch): Device {
         return new Promise(() => undefined);
       },
       async takePending() {
-        const pending = phone.hasPendingPhoto ? photo : null;
+        const pending = phone.hasPendingPhoto
+          ? { uri: photo.previewUri, type: 'image/jpeg' }
+          : null;
         phone.hasPendingPhoto = false;
         return pending;
       },

@@ -8,6 +8,7 @@ import {
   phone,
   relaunchApp,
   see,
+  seeNo,
   tap,
   type,
 } from '../harness';
@@ -137,6 +138,19 @@ it('carries on with a photo that was taken while the app was killed', async () =
   await relaunchApp();
 
   expect(await see('Can you read every word?')).toBeTruthy();
+});
+
+it('does not reopen the camera screen if the app was killed before a photo was taken', async () => {
+  await openCameraForId();
+  phone.photoOutcome = 'app_killed';
+  await tap('Take photo');
+  await eventually(() => expect(phone.hasPendingPhoto).toBe(true));
+  phone.hasPendingPhoto = false;
+
+  await relaunchApp();
+  await eventually(() => expect([...phone.storage.keys()].join()).not.toContain('photo-purpose'));
+
+  await seeNo('Take photo');
 });
 
 it('says beside the plate that it is a duplicate', async () => {

@@ -76,7 +76,7 @@ it('reports a phone with no camera app', async () => {
 it('recovers the photo that was taken while Android had killed the app', async () => {
   native.getPendingResultAsync.mockResolvedValue(licence);
 
-  expect(await photos.takePending()).toMatchObject({ previewUri: 'file:///licence.png' });
+  expect(await photos.takePending()).toEqual({ uri: 'file:///licence.png', type: 'image/png' });
 });
 
 it.each([null, { code: 'ERR_FAILED', message: 'Failed' }])(

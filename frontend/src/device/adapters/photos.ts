@@ -1,6 +1,7 @@
 import * as ImagePicker from 'expo-image-picker';
 
-import type { DevicePhotos, PhotoResult, PickedPhoto } from '../device';
+import type { DevicePhotos, PhotoFile, PhotoResult } from '../device';
+import { photoFromFile } from '../photo-file';
 
 const OPTIONS: ImagePicker.ImagePickerOptions = {
   mediaTypes: 'images',
@@ -17,20 +18,14 @@ const PORTRAIT_OPTIONS: ImagePicker.ImagePickerOptions = {
   aspect: [1, 1],
 };
 
-function toPhoto({ assets }: ImagePicker.ImagePickerResult): PickedPhoto | null {
+function toFile({ assets }: ImagePicker.ImagePickerResult): PhotoFile | null {
   const asset = assets?.[0];
-  if (!asset) return null;
-  const file = { uri: asset.uri, name: 'photo', type: asset.mimeType ?? 'image/jpeg' };
-  return {
-    previewUri: asset.uri,
-    // React Native streams a part described like this from disk. The web's types know only Blob.
-    appendTo: (form, field) => form.append(field, file as unknown as Blob),
-  };
+  return asset ? { uri: asset.uri, type: asset.mimeType ?? 'image/jpeg' } : null;
 }
 
 function toResult(picked: ImagePicker.ImagePickerResult): PhotoResult {
-  const photo = toPhoto(picked);
-  return photo ? { status: 'picked', photo } : { status: 'cancelled' };
+  const file = toFile(picked);
+  return file ? { status: 'picked', photo: photoFromFile(file) } : { status: 'cancelled' };
 }
 
 async function takePhoto(options: ImagePicker.ImagePickerOptions): Promise<PhotoResult> {
@@ -53,6 +48,6 @@ export const photos: DevicePhotos = {
 
   async takePending() {
     const pending = await ImagePicker.getPendingResultAsync().catch(() => null);
-    return pending && 'assets' in pending ? toPhoto(pending) : null;
+    return pending && 'assets' in pending ? toFile(pending) : null;
   },
 };

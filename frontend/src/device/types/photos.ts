@@ -1,5 +1,11 @@
 export type PhotoSource = 'camera' | 'library';
 
+/** A photo on the phone's disk is plain data, so it can be passed to a screen as a param. */
+export interface PhotoFile {
+  uri: string;
+  type: string;
+}
+
 export interface PickedPhoto {
   previewUri: string;
   /** Adds the file to an upload. */
@@ -17,5 +23,5 @@ export interface DevicePhotos {
    * Android may kill the app while the camera is open. Store what the photo was for before
    * picking, and ask here after the restart. Each photo is returned once.
    */
-  takePending(): Promise<PickedPhoto | null>;
+  takePending(): Promise<PhotoFile | null>;
 }

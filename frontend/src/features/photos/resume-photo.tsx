@@ -1,10 +1,12 @@
 import { useEffect } from 'react';
 
+import { device } from '@/device/current';
 import { navigationRef } from '@/router/navigation-ref';
 import { takePhotoPurpose } from '@/store/interrupted-photo';
 
 /**
- * Reopens the screen that asked for a photo if Android killed the app while the camera was open.
+ * Android may kill the app while the camera is open. If the user went on to take a photo, this
+ * reopens the screen that asked for it.
  */
 export function ResumePhoto(): null {
   useEffect(() => void resume(), []);
@@ -13,9 +15,12 @@ export function ResumePhoto(): null {
 
 async function resume(): Promise<void> {
   const purpose = await takePhotoPurpose();
-  if (!purpose || !navigationRef.isReady()) return;
+  if (!purpose) return;
+  const recoveredPhoto = await device().photos.takePending();
+  if (!recoveredPhoto || !navigationRef.isReady()) return;
+
   if (purpose.subject === 'portrait')
-    return navigationRef.navigate('EditProfile', { resumesPhoto: true });
+    return navigationRef.navigate('EditProfile', { recoveredPhoto });
   navigationRef.navigate('Verification');
-  navigationRef.navigate('SendDocument', { ...purpose.document, resumesPhoto: true });
+  navigationRef.navigate('SendDocument', { ...purpose.document, recoveredPhoto });
 }

@@ -1,8 +1,8 @@
 import type { CallOptions } from '@humraah/contract';
-import { useEffect, useState } from 'react';
+import { useState } from 'react';
 
-import { device } from '@/device/current';
-import type { PhotoResult, PhotoSource, PickedPhoto } from '@/device/device';
+import type { PhotoFile, PhotoResult, PhotoSource, PickedPhoto } from '@/device/device';
+import { photoFromFile } from '@/device/photo-file';
 import { pickPhotoFor, type PhotoPurpose } from '@/store/interrupted-photo';
 
 export type PhotoProblem = Exclude<PhotoResult['status'], 'picked' | 'cancelled'>;
@@ -19,14 +19,10 @@ export interface PhotoDraft {
 }
 
 /** Holds a photo from when it is picked until it is uploaded. */
-export function usePhotoDraft(purpose: PhotoPurpose, resumesPhoto = false): PhotoDraft {
-  const [photo, setPhoto] = useState<PickedPhoto | null>(null);
+export function usePhotoDraft(purpose: PhotoPurpose, recovered?: PhotoFile): PhotoDraft {
+  const [photo, setPhoto] = useState(recovered ? photoFromFile(recovered) : null);
   const [problem, setProblem] = useState<PhotoProblem | null>(null);
   const [progress, setProgress] = useState(0);
-
-  useEffect(() => {
-    if (resumesPhoto) void device().photos.takePending().then(setPhoto);
-  }, [resumesPhoto]);
 
   async function pick(source: PhotoSource): Promise<void> {
     setProblem(null);

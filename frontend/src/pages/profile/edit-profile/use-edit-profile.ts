@@ -30,7 +30,7 @@ interface ProfileForm {
 export function useEditProfile(me: User): ProfileForm {
   const navigation = useNavigation();
   const { params } = useRoute<ScreenProps<'EditProfile'>['route']>();
-  const draft = usePhotoDraft({ subject: 'portrait' }, params?.resumesPhoto);
+  const draft = usePhotoDraft({ subject: 'portrait' }, params?.recoveredPhoto);
   const [keepsOldPhoto, setKeepsOldPhoto] = useState(true);
   const { control, handleSubmit, formState } = useForm({
     resolver: zodResolver(formSchema),

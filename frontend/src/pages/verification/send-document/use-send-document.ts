@@ -30,9 +30,9 @@ export function useSendDocument({
   navigation,
   route,
 }: ScreenProps<'SendDocument'>): SendDocumentScreen {
-  const { resumesPhoto, ...slot } = route.params;
+  const { recoveredPhoto, ...slot } = route.params;
   const papers = usePapers();
-  const draft = usePhotoDraft({ subject: 'document', document: slot }, resumesPhoto);
+  const draft = usePhotoDraft({ subject: 'document', document: slot }, recoveredPhoto);
   const sent = papers.data && findDocument(papers.data, slot);
 
   async function upload(photo: PickedPhoto): Promise<void> {
