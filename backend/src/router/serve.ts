@@ -61,9 +61,10 @@ export function createServe(ctx: Context, router: Router): Serve {
         language: languageOf(request),
         idempotencyKey: caller && endpoint.idempotent && readKey(request, caller, [name, input]),
       };
+      // The time is set before the handler runs, so that a refusal carries it too.
+      response.setHeader('X-Server-Time', ctx.clock.now().getTime());
       const reply = await handle(call as Call<typeof name>);
 
-      response.setHeader('X-Server-Time', ctx.clock.now().getTime());
       response.setHeader('Cache-Control', 'no-store');
       response.json(reply ?? {});
     });
