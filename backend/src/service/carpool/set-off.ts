@@ -57,5 +57,3 @@ async function setOffWithPassengers(ctx: Context, tx: Tx, started: RideRow): Pro
   emitRideStatus(ctx, tx, ride, passengerIds);
   return ride;
 }
-
-
