@@ -6,7 +6,7 @@ import { Touchable } from './touchable';
 
 interface CardProps {
   children: ReactNode;
-  /** `large` is for rides and trips, `floating` for over a map, `hero` for the green one. */
+  /** Rides and trips use `large`, a card over a map uses `floating`, and `hero` is green. */
   variant?: 'plain' | 'large' | 'floating' | 'hero';
   /** Turn this off for rows that run from edge to edge. */
   padded?: boolean;
@@ -15,6 +15,7 @@ interface CardProps {
   style?: StyleProp<ViewStyle>;
 }
 
+// Paper's Card cannot give its tappable part a role or a label, so this uses its Surface.
 export function Card({
   children,
   variant = 'plain',

@@ -18,7 +18,7 @@ interface ChipProps {
   style?: StyleProp<ViewStyle>;
 }
 
-/** A chip is drawn 38 points high, inside a touch target of 44. */
+/** A chip is drawn 38 points high, inside a touch target of 44, which Paper's Chip cannot do. */
 export function Chip({
   label,
   onPress,

@@ -11,20 +11,20 @@ import { useBackAction, type BackAction } from '@/hooks/use-back-action';
 import { useBottomInset } from '@/hooks/use-bottom-inset';
 import { useKeyboardTop } from '@/hooks/use-keyboard-top';
 
-/** However tall the panel's content, this much map stays in view, unless the keyboard is up. */
+/** At least this much of the map stays in view, unless the keyboard is up. */
 const MIN_MAP_HEIGHT = 120;
 
 interface MapScreenProps {
-  /** Fills the screen. It is told how much the controls and the panel cover, to fit the route between. */
+  /** The map fills the screen, and is told how much of it the controls and the panel cover. */
   renderMap: (covered: { top: number; bottom: number }) => ReactNode;
   onBack?: BackAction;
-  /** Floats at the top, beside the back arrow. */
+  /** This floats at the top, beside the back arrow. */
   top?: ReactNode;
   /** These round buttons float at the right, just above the panel. */
   mapButtons?: ReactNode;
   /** The panel's content scrolls when it is too tall. */
   children: ReactNode;
-  /** Stays at the bottom of the panel. */
+  /** This stays at the bottom of the panel. */
   footer?: ReactNode;
   /** Makes the panel a card with the map all around it, as on Home. */
   floating?: boolean;

@@ -15,9 +15,9 @@ interface ScreenProps extends HeaderProps {
   children?: ReactNode;
   /** Replaces the top bar with a green header. Pass `true`, or what to show under its title. */
   hero?: ReactNode;
-  /** Stays under the top bar while the rest scrolls: tabs, filters, a search box. */
+  /** This stays under the top bar while the rest scrolls, and suits tabs or a search box. */
   toolbar?: ReactNode;
-  /** Stays at the bottom, above the keyboard. */
+  /** This stays at the bottom, above the keyboard. */
   footer?: ReactNode;
   /** Turn this off when the child is a list that scrolls by itself. */
   scroll?: boolean;

@@ -23,9 +23,9 @@ const FADE_MS = 160;
 interface OpenSheetProps {
   title: string;
   subtitle?: string;
-  /** Called for the cross, a tap outside, a drag down and Android's back button. */
+  /** This is called for the cross, a tap outside, a drag down and Android's back button. */
   onClose: () => void;
-  /** Turn it off while `onClose` may keep the sheet open: a drag has moved it away by then. */
+  /** Turn this off while `onClose` may keep the sheet open, because a drag cannot be undone. */
   closesOnDrag?: boolean;
   children: ReactNode;
 }
@@ -78,7 +78,7 @@ function OpenSheet({
       <Pressable aria-hidden onPress={() => onClose()} style={StyleSheet.absoluteFill} />
       <KeyboardSafeView>
         <BottomSheet
-          // Left accessible, the sheet reads as one element on iOS and hides its controls.
+          // Otherwise iOS reads the sheet as one element and hides its controls.
           accessible={false}
           enablePanDownToClose={closesOnDrag}
           onClose={onClose}

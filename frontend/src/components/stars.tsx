@@ -9,7 +9,7 @@ const SCORES = [1, 2, 3, 4, 5];
 
 interface StarsProps {
   value: number;
-  /** Without it, the stars only show a rating. */
+  /** If this is left out, the stars show a rating and cannot be tapped. */
   onChange?: (stars: number) => void;
   size?: number;
 }

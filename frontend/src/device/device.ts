@@ -64,8 +64,8 @@ export interface Device {
   DateTimePicker: ComponentType<DateTimePickerProps>;
   location: DeviceLocation;
   /**
-   * For session tokens alone; keys take letters, digits and `._-`. A read rejects while the
-   * keychain is locked, which does not mean that the user is signed out: only null does.
+   * This holds only session tokens, under keys made of letters, digits and `._-`. A read rejects
+   * while the keychain is locked. Only a null result means that the user is signed out.
    */
   secureStorage: KeyValueStorage;
   storage: KeyValueStorage;
@@ -73,7 +73,7 @@ export interface Device {
   links: DeviceLinks;
   notifications: DeviceNotifications;
   push?: PushGateway;
-  /** Without one, paying by card is not offered. */
+  /** If this is missing, paying by card is not offered. */
   cardTokenizer?: CardTokenizer;
   crashReports: CrashReports;
   haptics: Haptics;

@@ -21,7 +21,7 @@ export interface PhoneSettings {
   sentryDsn?: string;
 }
 
-/** Call once, as the entry file loads: the splash screen can be held only before the first draw. */
+/** Call this once as the entry file loads, since the splash screen cannot be held any later. */
 export function createPhoneDevice({ apiUrl, sentryDsn }: PhoneSettings): Device {
   const crashReports = startCrashReports(sentryDsn);
   void SplashScreen.preventAutoHideAsync();

@@ -4,7 +4,7 @@ import { useTheme } from '@/theme';
 
 const BODY = 'M50 7C61 7 68 10 69 22V78C69 89 63 92 50 92S31 89 31 78V22C32 10 39 7 50 7Z';
 
-/** Points north, in a square that it can turn in without being clipped. */
+/** Draws a car that points north, in a square that it can turn in without being clipped. */
 export function CarFromAbove({ size = 44 }: { size?: number }): ReactElement {
   const { paints } = useTheme();
   return (

@@ -7,7 +7,7 @@ const ROAD_Y = 74;
 
 interface CarFromSideProps {
   vehicleClass: keyof typeof CAR_SHAPES;
-  /** The drawing is half as high. */
+  /** The drawing is half as high as it is wide. */
   width?: number;
 }
 

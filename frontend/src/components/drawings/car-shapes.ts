@@ -14,7 +14,7 @@ interface CarShape {
   wheelRadius: number;
 }
 
-/** Each faces right on a canvas of 160 by 80, with the road at y = 74. */
+/** Each car faces right on a canvas of 160 by 80, with the road at y = 74. */
 export const CAR_SHAPES = {
   mini: {
     paint: 'green',

@@ -9,7 +9,7 @@ const FEEDBACK = {
   error: NotificationFeedbackType.Error,
 };
 
-// It ends by itself after 20 seconds: in the background, Android pauses the timer that would end it.
+// The vibration ends by itself after 20 seconds, because Android pauses timers in the background.
 const OFFER_PATTERN_MS = [0, ...Array<number>(25).fill(800)];
 
 export const haptics: Haptics = {

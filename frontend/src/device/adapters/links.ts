@@ -9,7 +9,7 @@ function isOurLink(url: string | null): url is string {
   return url?.startsWith('humraah://') ?? false;
 }
 
-/** Tries instead of asking `canOpenURL`, which knows only the schemes declared in the build. */
+/** Opens a link without asking `canOpenURL`, which knows only the schemes in the build. */
 async function open(url: string): Promise<boolean> {
   try {
     await Linking.openURL(url);

@@ -50,7 +50,7 @@ export function createMap(Surface: ComponentType<MapSurfaceProps>): ComponentTyp
 }
 
 const useStyles = makeStyles(({ colors, spacing }) => ({
-  // Not `flex: 1`, whose zero basis would override a height given in `style`.
+  // This avoids `flex: 1`, whose zero basis would override a height given in `style`.
   frame: { flexGrow: 1, overflow: 'hidden', backgroundColor: colors.surfaceMuted },
   still: { pointerEvents: 'none' },
   credit: {

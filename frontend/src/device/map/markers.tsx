@@ -12,7 +12,7 @@ import { UserDot } from './user-dot';
 const FIRST_DRAW_MS = 1000;
 const MIDDLE = { x: 0.5, y: 0.5 };
 const PIN_HEIGHT = 42;
-/** Google Maps reads `anchor`, and Apple Maps `centerOffset`. */
+/** Google Maps reads `anchor`, and Apple Maps reads `centerOffset`. */
 const ON_ITS_TIP = { anchor: { x: 0.5, y: 1 }, centerOffset: { x: 0, y: -PIN_HEIGHT / 2 } };
 
 const StillCar = memo(CarFromAbove);
@@ -36,7 +36,7 @@ export function StopMarkers({ stops }: { stops: readonly MapStop[] }): ReactElem
   return stops.map((stop, index) => {
     const number = stops.slice(0, index + 1).filter(({ kind }) => kind === stop.kind).length;
     return (
-      // Keyed by what it shows, because a drawn marker's picture never changes.
+      // A marker is keyed by what it shows, because a drawn marker's picture never changes.
       <DrawnMarker
         key={`${stop.kind} ${number}`}
         coordinate={toLatLng(stop)}

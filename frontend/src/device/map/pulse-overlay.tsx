@@ -14,7 +14,7 @@ interface PulseOverlayProps {
   at: Coordinates;
 }
 
-/** Lies over a map at rest. As a marker it would not move: Android draws those as still bitmaps. */
+/** The pulse lies over the map, because Android draws a marker as a still picture. */
 export function PulseOverlay({ map, at: { lat, lon } }: PulseOverlayProps): ReactElement | null {
   const [point, setPoint] = useState<Point | null>(null);
   useEffect(() => {

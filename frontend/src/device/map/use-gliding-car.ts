@@ -42,8 +42,8 @@ function poseAfter(elapsedMs: number, from: CarPose, to: CarPose): CarPose {
 }
 
 /**
- * Where to draw the car now. It changes every frame, so call it in the marker and nowhere above.
- * The map library's own animation won't do: on iOS it drops a move that comes during another.
+ * Returns where to draw the car now. That changes every frame, so call this only in the marker.
+ * The map library's own animation is not used, because on iOS it drops a move made during another.
  */
 export function useGlidingCar(feed: CarFeed): CarPose | null {
   const prefersStill = useReducedMotion();

@@ -11,7 +11,7 @@ export interface Fix extends Coordinates {
 
 export interface LocationPermission {
   status: PermissionStatus;
-  /** False when the user shares only an approximate position, or none. */
+  /** This is false when the user shares only an approximate position, or none. */
   precise: boolean;
 }
 
@@ -30,13 +30,13 @@ export interface DeviceLocation {
   getBackgroundPermission(): Promise<PermissionStatus>;
   /** Ask after the foreground permission and our own explanation: Android goes straight to Settings. */
   requestBackgroundPermission(): Promise<PermissionStatus>;
-  /** Whether the phone's own location switch is on. */
+  /** Tells whether the phone's own location switch is on. */
   areServicesOn(): Promise<boolean>;
-  /** Never prompts and never rejects. */
+  /** This never asks for permission, and never rejects. */
   getPosition(): Promise<PositionResult>;
   /** Reports a position at each interval while the app is open. Rejects without permission. */
   watchPosition(onFix: (fix: Fix) => void, intervalMs?: number): Promise<Unsubscribe>;
-  /** False in Expo Go, where only `watchPosition` delivers. */
+  /** This is false in Expo Go, where fixes come only from `watchPosition`. */
   canTrackInBackground: boolean;
   /**
    * Starts tracking, or restarts it, and resolves whether it now runs. Android refuses unless the

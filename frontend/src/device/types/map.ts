@@ -35,15 +35,15 @@ export interface MapProps {
   /** Keeps these in view, moving again only when their values or the padding change. */
   fitTo?: readonly Coordinates[];
   /**
-   * Shown at street level while there is nothing to fit. The map moves there for each new object,
-   * so a locate button can set the same place again; keep it in state, not inline.
+   * This point is shown at street level while there is nothing to fit. Keep it in state, because
+   * the map moves for each new object. That lets a locate button return to the same place.
    */
   centre?: Coordinates | null;
   /** Bars and sheets cover this much of each edge. The camera and the credit keep clear of it. */
   padding?: Partial<EdgePadding>;
-  /** Called when a drag comes to rest, with the middle of the area that the padding leaves. */
+  /** This is called when a drag comes to rest, with the middle of the uncovered area. */
   onCentreChange?: (centre: Coordinates) => void;
-  /** False makes a still picture for a card, which lets touches through. */
+  /** Pass false to make a still picture for a card, which lets touches through. */
   interactive?: boolean;
   accessibilityLabel?: string;
   /** The map fills its parent unless this says otherwise. */

@@ -19,7 +19,7 @@ export interface NotificationTap {
 }
 
 export interface DeviceNotifications {
-  /** Call at start, before anything else here, and again when the language changes. */
+  /** Call this at launch, before anything else here, and again when the language changes. */
   nameChannels(names: Record<NotificationChannel, string>): Promise<void>;
   getPermission(): Promise<PermissionStatus>;
   requestPermission(): Promise<PermissionStatus>;

@@ -24,7 +24,7 @@ export async function sendBacklog(): Promise<void> {
   await sending;
 }
 
-/** Never rejects, because whatever fails to go now is sent with the next ping. */
+/** This never rejects, because whatever fails to go now is sent with the next ping. */
 export function tryToSendBacklog(): Promise<void> {
   return sendBacklog().catch(() => undefined);
 }

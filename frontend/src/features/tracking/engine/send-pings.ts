@@ -3,9 +3,9 @@ import { AppState } from 'react-native';
 
 import { api } from '@/api/api';
 import { isRefusal, NoAnswer } from '@/api/api-error';
-import { receiveOffer } from './receive-offer';
 import { emit } from '@/api/socket';
 import { pingQueue, removeFromQueue } from './ping-queue';
+import { receiveOffer } from './receive-offer';
 
 const SOCKET_TIMEOUT_MS = 4000;
 /** Android ends a background task after 15 seconds. */
@@ -25,11 +25,12 @@ export async function flushPings(): Promise<void> {
 
 async function sendOldest(): Promise<void> {
   const pings = pingQueue.get().slice(0, BATCH_SIZE);
-  const [first, second] = pings;
+  const [first] = pings;
   if (!first) return;
 
-  // In the background a socket can look connected long after it has died.
-  if (second || AppState.currentState !== 'active') await post(pings);
+  // The socket takes one ping at a time, and in the background it can look connected long after it
+  // has died. A backlog or a background ping therefore goes over HTTP.
+  if (pings.length > 1 || AppState.currentState !== 'active') await post(pings);
   else await emit('ping', first, SOCKET_TIMEOUT_MS).catch(() => post(pings));
   await removeFromQueue(pings);
 }
@@ -38,6 +39,7 @@ async function post(pings: Ping[]): Promise<void> {
   const timeout = new AbortController();
   const timer = setTimeout(() => timeout.abort(), POST_TIMEOUT_MS);
   try {
+    // A phone in the background has no socket, so its offers come in this reply.
     const { offer } = await api.sendPings({ pings }, { signal: timeout.signal });
     await receiveOffer(offer);
   } catch (error) {
