@@ -65,7 +65,10 @@ export async function awaitFirstAnswer(
   if (charge && !charge.wasSent) await sendCharge(ctx, handler, charge.id);
 }
 
-/** Sends a charge, or asks how it stands, and records the answer. Safe to repeat, also at once. */
+/**
+ * Sends a charge and records the answer. The charge's id is its idempotency key, so a repeated or
+ * simultaneous call only asks how the charge stands.
+ */
 async function sendCharge(ctx: Context, handler: ChargeHandler, chargeId: string): Promise<void> {
   const charge = await findUnresolvedCharge(ctx.db, chargeId, handler.purpose);
   if (!charge) return;
@@ -106,6 +109,7 @@ async function applyOutcome(
   payment: PaymentRow,
   outcome: CardOutcome,
 ): Promise<void> {
+  // A payment can be cancelled while its charge is open. If the charge succeeds, it is refunded.
   const wasGivenUp = payment.status === 'failed';
   if (outcome === 'pending') emitPaymentStatus(ctx, tx, payment);
   else if (outcome === 'succeeded' && wasGivenUp) await refundToCard(ctx, tx, payment);

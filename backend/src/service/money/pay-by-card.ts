@@ -11,6 +11,7 @@ const billCharges: ChargeHandler = {
   purpose: 'bill',
   onPaid: (ctx, tx, payment) => recordCollected(ctx, tx, payment, 'card'),
   async onDeclined(ctx, tx, payment) {
+    // A taxi bill or an earlier due is owed now. Any other payment stays pending, to be tried again.
     const isOwed = payment.isDue || payment.tripKind === 'taxi';
     if (isOwed) await leaveDue(ctx, tx, payment, 'card_declined');
     else await changePayment(ctx, tx, payment, { chargeId: null, shortfall: 'card_declined' });
@@ -19,7 +20,7 @@ const billCharges: ChargeHandler = {
 
 export const billChargeDeadline = chargeDeadline(billCharges);
 
-/** Charges payments that stay owed if the card fails. A card removed since counts as declined. */
+/** Charges payments that stay owed if the card fails. A removed card counts as declined. */
 export async function payByCard(
   ctx: Context,
   tx: Tx,

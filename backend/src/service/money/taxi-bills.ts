@@ -27,7 +27,7 @@ export interface TaxiBill {
 
 /**
  * Bills the fare together with the rider's open dues, and returns the sum of the dues on the bill.
- * Cash and UPI wait to be marked.
+ * A cash or UPI payment stays pending until it is marked as received.
  */
 export async function billFare(
   ctx: Context,

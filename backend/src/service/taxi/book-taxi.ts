@@ -35,7 +35,7 @@ export async function bookTaxi(
   const id = await createOnce(ctx, key, async (tx) => {
     await lockUserInGoodStanding(tx, riderId);
     const order = await checkOrder(ctx, tx, riderId, input);
-    requireRoomFor(order, await listOpenTripsOfRider(tx, riderId));
+    requireNoOverlap(order, await listOpenTripsOfRider(tx, riderId));
 
     const createdAt = ctx.clock.now();
     const status = order.scheduledAt ? 'scheduled' : 'requested';
@@ -65,7 +65,7 @@ export async function changeTaxiTrip(
     requireMove(requireOwnTrip(locked, riderId), 'change');
     const order = await checkOrder(ctx, tx, riderId, input);
     const openTrips = await listOpenTripsOfRider(tx, riderId);
-    requireRoomFor(
+    requireNoOverlap(
       order,
       openTrips.filter((open) => open.id !== id),
     );
@@ -95,7 +95,7 @@ async function checkOrder(
   return { ...quote, ...payment, vehicleClass, pickupNote, rates, fareEstimatePaise: amountPaise };
 }
 
-function requireRoomFor({ scheduledAt, durationS }: TripOrder, openTrips: TaxiTripRow[]): void {
+function requireNoOverlap({ scheduledAt, durationS }: TripOrder, openTrips: TaxiTripRow[]): void {
   if (!scheduledAt) {
     if (openTrips.some(isLive)) throw new Refusal('already_on_trip');
     return;

@@ -30,6 +30,7 @@ export function searchFrom(rules: Rules, start: Date): SearchTimes {
   return { dispatchAt: start, searchEndsAt: addSeconds(start, rules.taxi.searchWindowS) };
 }
 
+/** The sweeper fires this at a trip's `dispatchAt`, to begin its search or ask the next driver. */
 export const taxiDispatch: Deadline = {
   name: 'taxi dispatch',
   claim: claimTripToDispatch,
@@ -81,7 +82,7 @@ export async function askNextDriver(
     return 'ended';
   }
 
-  const waitFor = async (seconds: number): Promise<Date> => {
+  const dispatchAgainIn = async (seconds: number): Promise<Date> => {
     const dispatchAt = min([addSeconds(now, seconds), searchEndsAt]);
     await saveTripProgress(tx, trip, { dispatchAt });
     return dispatchAt;
@@ -89,13 +90,14 @@ export async function askNextDriver(
 
   const driver = await chooseDriver(ctx, tx, trip);
   if (!driver || driver.driverId === justAskedId) {
-    await waitFor(driver ? GAP_BETWEEN_OFFERS_S : LOOK_AGAIN_AFTER_S);
+    await dispatchAgainIn(driver ? GAP_BETWEEN_OFFERS_S : LOOK_AGAIN_AFTER_S);
     return 'waiting';
   }
 
   const { driverId, distanceM: pickupDistanceM } = driver;
-  const expiresAt = await waitFor(ctx.rules.taxi.offerWindowS);
+  const expiresAt = await dispatchAgainIn(ctx.rules.taxi.offerWindowS);
   const offer = await insertOffer(tx, { tripId: trip.id, driverId, pickupDistanceM, expiresAt });
+  // The insert fails if another trip has just made this driver an offer, so we choose again.
   if (!offer) return askNextDriver(ctx, tx, trip, justAskedId);
 
   const rider = await getUser(tx, trip.riderId);
@@ -120,6 +122,7 @@ async function chooseDriver(
 
   const offers = await listOffers(tx, trip.id);
   const unwilling = [...driversWho('declined', offers), ...driversWho('given_up', offers)];
+  // A new search begins each time that a driver gives the trip up.
   const thisSearch = offers.slice(offers.findLastIndex(({ status }) => status === 'given_up') + 1);
   const lapsed = driversWho('lapsed', thisSearch);
   const lapsedTwice = lapsed.filter((driverId, idx) => lapsed.indexOf(driverId) < idx);

@@ -59,10 +59,11 @@ export async function followCar(
   pinged: PingedTrip,
   pings: Fix[],
 ): Promise<CarReport> {
-  const [before, previous] = [pinged.recent[0], pinged.recent.at(-1)];
+  const oldestRecent = pinged.recent[0];
+  const previous = pinged.recent.at(-1);
   const moves = takeNewMoves(pinged, pings);
   const planned = await ctx.routes.getPlanned(pinged);
-  const progress = advance(planned, pinged, before, movesSinceStart(pinged, moves));
+  const progress = advance(planned, pinged, oldestRecent, movesSinceStart(pinged, moves));
   const { trip, advancedFrom } = await recordProgress(ctx, pinged, progress);
 
   const car = moves.at(-1);

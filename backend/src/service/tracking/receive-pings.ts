@@ -35,6 +35,7 @@ export async function receivePings(
     if (trip) {
       report.cars.push(await followCar(ctx, trip, ofTrip));
     } else if (tripIds.size === 1 && (await findRole(ctx.db, caller.userId, tripId)) !== 'driver') {
+      // A call that is only about someone else's trip has no usable pings to hold up.
       throw new Refusal('not_found');
     } else {
       report.untrackedPings.push(...ofTrip.map((ping) => ({ ...ping, tripId })));

@@ -8,10 +8,7 @@ import { receivePings } from '../tracking/receive-pings';
 import type { Caller } from '../user/sessions';
 import { actOnProgress } from './reach-stop';
 
-/**
- * Tracking stores a phone's pings and reports on them, and the trips that they belong to act on
- * that.
- */
+/** Hands a phone's pings to tracking, and then lets each trip act on what its car has done. */
 export async function takePings(
   ctx: Context,
   caller: Caller,
