@@ -4,6 +4,29 @@ import typescript from 'typescript-eslint';
 
 const TESTS = ['**/*.test.{ts,tsx}', 'test/**'];
 
+// A folder imports only from the rows below its own.
+const APP_ORDER = [
+  ['app'],
+  ['pages'],
+  ['features'],
+  ['api'],
+  ['store'],
+  ['router'],
+  ['device'],
+  ['components'],
+  ['hooks'],
+  ['i18n', 'theme'],
+  ['clock'],
+];
+const SERVICE_ORDER = [
+  ['staff'],
+  ['trips', 'account', 'operations'],
+  ['taxi', 'carpool', 'verification', 'profile'],
+  ['tracking', 'money'],
+  ['cases', 'notifications', 'user', 'places'],
+  ['requests'],
+];
+
 const devAndTestCode = {
   regex: '^@humraah/(dev-|test|bench)|^(\\.\\./)+(dev|test|bench)/',
   message: 'Production code imports nothing from dev/ or test/. Let a dev entry hand it in.',
@@ -42,6 +65,10 @@ const daos = {
   allowTypeImports: true,
   message: 'A route calls a service, and the service calls the dao.',
 };
+const tripDaos = {
+  regex: '/dao/(taxi|ride|booking)-',
+  message: 'Tracking and money know neither taxis nor carpools. Let the caller pass the facts in.',
+};
 
 const matchText = (pattern) =>
   `:matches(Literal[value=${pattern}], TemplateElement[value.raw=${pattern}])`;
@@ -63,6 +90,12 @@ const environmentChecks = {
   selector: 'Identifier[name="__DEV__"], Literal[value="web"], Property[key.name="web"]',
   message: 'The app is the same everywhere. Let an entry point hand in what differs.',
 };
+// Jest's global `expect` has no types here, so no-floating-promises cannot see this mistake.
+const unawaitedExpects = {
+  selector:
+    'ExpressionStatement > CallExpression:matches([callee.object.property.name=/^(rejects|resolves)$/], [callee.object.object.property.name=/^(rejects|resolves)$/])',
+  message: 'Await this assertion, or the test ends before it is checked.',
+};
 
 /** ESLint replaces a rule's options rather than adding to them, so each area lists all its bans. */
 function restrict(folder, { imports, syntax = [] }) {
@@ -77,6 +110,27 @@ function restrict(folder, { imports, syntax = [] }) {
       'no-restricted-syntax': syntax.length > 0 ? ['error', ...syntax] : 'off',
     },
   };
+}
+
+/** Bans each folder under `root` from importing the folders in its own row or in a higher one. */
+function keepOrder(root, rows) {
+  return rows.flatMap((row, rowIdx) =>
+    row.map((folder) => {
+      const banned = rows
+        .slice(0, rowIdx + 1)
+        .flat()
+        .filter((other) => other !== folder);
+      const patterns = banned.map((other) => ({
+        regex: `^(@/|(\\.\\./)+)${other}(/|$)`,
+        message: `${folder}/ imports only from the folders below it. See eslint.config.mjs.`,
+      }));
+      return {
+        files: [`${root}/${folder}/**/*.{ts,tsx}`],
+        ignores: TESTS,
+        rules: { 'no-restricted-imports': ['error', { patterns }] },
+      };
+    }),
+  );
 }
 
 export default defineConfig(
@@ -107,6 +161,19 @@ export default defineConfig(
     },
   },
   {
+    // These rules need type information, and between them they catch a missing `await`.
+    files: ['**/*.{ts,tsx}'],
+    languageOptions: {
+      parserOptions: { project: 'tsconfig.lint.json', tsconfigRootDir: import.meta.dirname },
+    },
+    rules: {
+      '@typescript-eslint/no-floating-promises': 'error',
+      '@typescript-eslint/no-misused-promises': ['error', { checksVoidReturn: false }],
+      '@typescript-eslint/return-await': ['error', 'error-handling-correctness-only'],
+    },
+  },
+  { files: TESTS, rules: { 'no-restricted-syntax': ['error', unawaitedExpects] } },
+  {
     files: ['**/*.{ts,tsx}'],
     ignores: TESTS,
     rules: {
@@ -121,10 +188,17 @@ export default defineConfig(
     rules: { 'react/jsx-no-literals': 'error' },
   },
 
+  keepOrder('frontend/src', APP_ORDER),
+  keepOrder('backend/src/service', SERVICE_ORDER),
+
   restrict('contract', { imports: [wholePackages, nativeModules, axios, pg] }),
 
   restrict('backend', { imports: [pg], syntax: [sql, queries] }),
   restrict('backend/src/{router,realtime}', { imports: [pg, daos], syntax: [sql, queries] }),
+  restrict('backend/src/service/{tracking,money}', {
+    imports: [pg, tripDaos],
+    syntax: [sql, queries],
+  }),
   restrict('backend/src/dao', { imports: [] }),
 
   restrict('frontend', { imports: [wholePackages, nativeModules], syntax: [environmentChecks] }),
