@@ -94,7 +94,7 @@ it('takes a toast away by itself', async () => {
   await showOnQuote(<ToastHost />);
   act(() => showToast('Link copied'));
 
-  act(() => jest.advanceTimersByTime(4000));
+  act(() => void jest.advanceTimersByTime(4000));
 
   expect(screen.queryByText('Link copied')).toBeNull();
 });

@@ -38,7 +38,7 @@ const airport = { lat: 13.199, lon: 77.706 };
 const Map = (props) => <PhoneMap accessibilityLabel="Map" {...props} />;
 const map = () => screen.getByTestId('map');
 const marker = () => screen.getByTestId('marker').props;
-const wait = (ms) => act(() => jest.advanceTimersByTime(ms));
+const wait = (ms) => act(() => void jest.advanceTimersByTime(ms));
 const comeToRest = () => act(async () => map().props.onRegionChangeComplete());
 const layOut = () =>
   fireEvent(map(), 'layout', { nativeEvent: { layout: { width: 360, height: 640 } } });
