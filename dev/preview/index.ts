@@ -4,6 +4,7 @@ import { registerRootComponent } from 'expo';
 import { AccessibilityInfo } from 'react-native';
 
 import { controls } from './controls';
+import { addDevanagariFont } from './devanagari-font';
 import { previewDevice } from './device';
 
 const hasMenu = new URLSearchParams(window.location.search).get('menu') !== 'off';
@@ -11,6 +12,7 @@ const hasMenu = new URLSearchParams(window.location.search).get('menu') !== 'off
 // React Native for Web lacks this one.
 AccessibilityInfo.announceForAccessibilityWithOptions = AccessibilityInfo.announceForAccessibility;
 
+addDevanagariFont();
 window.phone = controls;
 registerRootComponent(
   createDevApp(previewDevice, { hasMenu, pretendAt: hasMenu ? PRETEND_PLACES.Koramangala : null }),

@@ -10,6 +10,7 @@ import { databaseUrl, ensureDatabase } from './databases';
 import { openDevCards, type DevCards } from './dev-cards';
 import type { DevClock } from './dev-clock';
 import { addDevRoutes } from './dev-routes';
+import { linksByHost } from './links-by-host';
 import { findMapFile } from './map-file';
 import { addMishapRoutes } from './mishap-routes';
 import { preparePlaces, prepareRoads } from './prepare-map';
@@ -30,7 +31,7 @@ const DEV_SETTINGS = {
 export interface DevServerOptions {
   env: Environment;
   clock: DevClock;
-  /** The host name by which other devices reach this computer. Share links use it. */
+  /** The host name by which other devices reach this computer, for links outside any reply. */
   host?: string;
   /** Adds the sample people and rides, and the simulated people. */
   hasSamples?: boolean;
@@ -74,6 +75,7 @@ export async function startDevServer({
   const gateways = { clock, cards, sms: createSmsOutbox(clock, onSms) };
   // CORS is needed because the browser preview is served from another port.
   const router = Router().use(cors({ exposedHeaders: ['X-Server-Time'], maxAge: 600 }));
+  if (!env.PUBLIC_URL) router.use(linksByHost(config));
   const server = await createServer(config, gateways, [router, cards.bankPage]);
   const cast = hasSamples ? await addSamples(server.ctx) : undefined;
 
