@@ -1,5 +1,5 @@
 import { z } from 'zod';
-import { emptySchema, idSchema } from '../schemas/common';
+import { emptySchema, idSchema, timestampSchema } from '../schemas/common';
 import { inQuery, latLonQuerySchema, MAX_STOPS_BETWEEN } from '../schemas/places';
 import { offerSchema } from '../schemas/taxi';
 import {
@@ -60,7 +60,12 @@ export const trackingEndpoints = {
     summary: 'The driver or host has reached a stop',
     method: 'post',
     path: '/tracking/:tripId/reached',
-    input: z.object({ tripId: idSchema, stopIdx: z.int().min(0).max(MAX_STOPS_BETWEEN) }),
+    input: z.object({
+      tripId: idSchema,
+      stopIdx: z.int().min(0).max(MAX_STOPS_BETWEEN),
+      /** A phone that had no signal at the stop says when it was there. */
+      at: timestampSchema.optional(),
+    }),
     reply: emptySchema,
   },
 } satisfies Endpoints;

@@ -7,7 +7,7 @@ import { combineStops } from '@/device/combine-stops';
 import type { CarFeed, Unsubscribe } from '@/device/device';
 import { useNow } from '@/hooks/use-now';
 import { api } from './api';
-import { notPersisted } from './query-client';
+import { notPersisted, queryClient } from './query-client';
 import { trackingKeys } from './query-keys';
 import { onSocketEvent } from './socket';
 
@@ -98,6 +98,11 @@ export function useDirections(
     // Kept on the phone while in use, for a relaunch with no signal, and not for long after.
     gcTime: notPersisted.gcTime,
   });
+}
+
+/** The last directions to this stop, if any have loaded. */
+export function readDirections(tripId: string, stopIdx: number): Directions | null | undefined {
+  return queryClient.getQueryData([...trackingKeys.directions, tripId, stopIdx]);
 }
 
 function storeCarPosition(tripId: string, update: Partial<CarPosition>): void {

@@ -24,6 +24,7 @@ import { forgetTracking, trackWhileOnDuty } from '@/features/tracking/engine/eng
 import { pendingEnd } from '@/features/tracking/engine/pending-end';
 import { pingEveryS, pingIntervalMs } from '@/features/tracking/engine/ping-interval';
 import { pingQueue } from '@/features/tracking/engine/ping-queue';
+import { reachedStops } from '@/features/tracking/engine/reached-stops';
 import { forgetOffers, watchOffers } from '@/features/tracking/engine/receive-offer';
 import { receiveBackgroundFixes, stopSources } from '@/features/tracking/engine/sources';
 import { startDraft } from '@/store/booking-store';
@@ -49,6 +50,7 @@ const STORED_VALUES = [
   storedDuty,
   pingEveryS,
   pingQueue,
+  reachedStops,
   pendingEnd,
 ];
 

@@ -8,6 +8,7 @@ import type {
   OutgoingMessage,
   PendingEnd,
   PhotoPurpose,
+  ReachedStop,
   RecentSearch,
 } from './stored-shapes';
 
@@ -54,6 +55,7 @@ export const accountStorage = createScope('storage', {
   'tracking.duty': json<Duty>(),
   'tracking.pingEveryS': json<number>(),
   'tracking.pings': json<Ping[]>(),
+  'tracking.reachedStops': json<ReachedStop[]>(),
   'tracking.pendingEnd': json<PendingEnd | null>(),
 });
 

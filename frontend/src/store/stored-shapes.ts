@@ -34,5 +34,13 @@ export interface PendingEnd {
   at: string;
 }
 
+/** A stop that the driver or host has passed, as their own phone recorded it. */
+export interface ReachedStop {
+  tripId: string;
+  stopIdx: number;
+  at: string;
+  isSent: boolean;
+}
+
 export type PhotoPurpose =
   { subject: 'portrait' } | { subject: 'document'; document: StackParams['SendDocument'] };

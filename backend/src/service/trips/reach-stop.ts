@@ -1,3 +1,5 @@
+import type { ParsedInputOf } from '@humraah/contract';
+import { clamp } from 'date-fns/clamp';
 import type { Context } from '../../context';
 import type { Fix } from '../../dao/ping-dao';
 import { Refusal } from '../../refusal/refusal';
@@ -13,14 +15,18 @@ import { progressAt } from '../tracking/waypoints';
 export async function reachStop(
   ctx: Context,
   driverId: string,
-  { tripId, stopIdx }: { tripId: string; stopIdx: number },
+  { tripId, stopIdx, at }: ParsedInputOf<'reachStop'>,
 ): Promise<void> {
   const trip = await requireDrivenTrip(ctx, driverId, tripId);
   if (trip.startedAtMs === null) throw new Refusal('pin_comes_first');
   const planned = await ctx.routes.getPlanned(trip);
   const stop = planned.stops[stopIdx];
   if (!stop) throw new Refusal('invalid_input', { field: 'stopIdx' });
-  await actOnProgress(ctx, await recordProgress(ctx, trip, progressAt(planned, stop.alongM)), []);
+
+  const now = ctx.clock.now();
+  const tappedAt = clamp(at ?? now, { start: trip.startedAtMs, end: now });
+  const report = await recordProgress(ctx, trip, progressAt(planned, stop.alongM));
+  await actOnProgress(ctx, report, [], tappedAt);
 }
 
 /**
@@ -31,10 +37,11 @@ export async function actOnProgress(
   ctx: Context,
   { trip, advancedFrom }: ProgressReport,
   moves: Fix[],
+  reportedAt: Date = ctx.clock.now(),
 ): Promise<void> {
   if (!advancedFrom) return;
   const { tripId, kind } = trip;
-  if (kind === 'taxi') await recordStopTimes(ctx, trip, advancedFrom.nextStopIdx, moves);
+  if (kind === 'taxi') await recordStopTimes(ctx, trip, advancedFrom.nextStopIdx, moves, reportedAt);
 
   const status = kind === 'taxi' ? 'in_progress' : 'started';
   for (const userId of [trip.driverId, ...trip.watcherIds]) {

@@ -1,5 +1,5 @@
-import { sliceLine, type LatLon } from '@humraah/contract';
-import type { ReactElement } from 'react';
+import { decodePolyline, sliceLine, type LatLon } from '@humraah/contract';
+import { useMemo, type ReactElement } from 'react';
 
 import { device } from '@/device/current';
 import type { MapProps } from '@/device/device';
@@ -17,13 +17,16 @@ const BEHIND_M = 100;
 interface GuidanceMapProps extends Pick<MapProps, 'padding'> {
   guidance: Guidance;
   stops: readonly LatLon[];
+  /** This line is drawn while there are no directions, as with no signal. */
+  plannedPolyline?: string;
 }
 
-export function GuidanceMap({ guidance, stops, padding }: GuidanceMapProps): ReactElement {
+export function GuidanceMap({ guidance, stops, plannedPolyline = '', padding }: GuidanceMapProps): ReactElement {
   const { Map } = device();
   const progress = useProgress(guidance);
+  const planned = useMemo(() => decodePolyline(plannedPolyline), [plannedPolyline]);
 
-  let inView = stops.slice(guidance.stopIdx);
+  let inView = stops.slice(Math.max(0, guidance.stopIdx - 1), guidance.stopIdx + 1);
   if (progress) {
     const { line, alongM, toTurnM, car } = progress;
     const aheadM = Math.min(toTurnM + PAST_TURN_M, FARTHEST_VIEW_M);
@@ -42,7 +45,7 @@ export function GuidanceMap({ guidance, stops, padding }: GuidanceMapProps): Rea
       accessibilityLabel={t('tracking.maps.guidance')}
       car={ownCar}
       stops={pins}
-      route={progress?.line}
+      route={progress?.line ?? planned}
       fitTo={inView}
       padding={padding}
     />

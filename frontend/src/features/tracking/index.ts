@@ -13,5 +13,6 @@ export { TrackingReminder } from './tracking-reminder';
 export { TurnBanner } from './turn-banner';
 export { useGuidance, type Guidance } from './use-guidance';
 export { useKeepAwake } from './use-keep-awake';
+export { useNextStop, type StopProgress } from './use-next-stop';
 export { usePrepareToDrive } from './use-prepare-to-drive';
 export { TimeAndDistanceLeft } from './time-and-distance-left';

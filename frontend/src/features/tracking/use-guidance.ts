@@ -32,7 +32,9 @@ export interface Guidance {
 /** Leads a driver or a host to their next stop, and keeps the screen on meanwhile. */
 export function useGuidance({ tripId, stopIdx }: { tripId: string; stopIdx: number }): Guidance {
   useKeepAwake();
-  const { data: directions = null, error, refetch } = useDirections(tripId, stopIdx, ownCar);
+  const { data, error, refetch } = useDirections(tripId, stopIdx, ownCar);
+  // Until the server hears that a stop was passed, its directions lead back to that stop.
+  const directions = data && data.stopIdx >= stopIdx ? data : null;
   const [progress] = useState(() => createStore<Progress | null>(() => null));
 
   useEffect(() => {

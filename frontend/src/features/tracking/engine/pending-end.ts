@@ -5,6 +5,7 @@ import { setTaxiTrip } from '@/api/taxi';
 import { accountStorage } from '@/store/storage';
 import type { PendingEnd } from '@/store/stored-shapes';
 import { createStoredValue, useStoredValue } from '@/store/stored-value';
+import { sendReachedStops } from './reached-stops';
 import { flushPings } from './send-pings';
 
 export const pendingEnd = createStoredValue(accountStorage, 'tracking.pendingEnd', null);
@@ -15,10 +16,11 @@ export function usePendingEnd(): PendingEnd | null {
   return useStoredValue(pendingEnd);
 }
 
-/** Sends the queued pings and then any End, since the meter counts only the pings that it has. */
+/** Sends the queued pings and stops before any End, since the meter counts only what it has. */
 export async function sendBacklog(): Promise<void> {
   const end = pendingEnd.get();
   await flushPings();
+  await sendReachedStops();
   if (!end) return;
   sending ??= sendEnd(end).finally(() => (sending = undefined));
   await sending;

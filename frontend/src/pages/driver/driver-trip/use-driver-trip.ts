@@ -16,7 +16,7 @@ export interface StepAction {
   isPending: boolean;
 }
 
-export type StepActions = Record<'arrive' | 'reachStop' | 'end' | 'sendEnd', StepAction>;
+export type StepActions = Record<'arrive' | 'end' | 'sendEnd', StepAction>;
 
 interface DriverTrip {
   query: UseQueryResult<TaxiTrip>;
@@ -34,13 +34,11 @@ interface DriverTrip {
 export function useDriverTrip(tripId: string): DriverTrip {
   const navigation = useNavigation<ScreenProps<'DriverTrip'>['navigation']>();
   const query = useTaxiTrip(tripId);
-  const trip = query.data;
   const pendingEnd = usePendingEnd();
   const currentTripId = useDriverState().data?.tripId;
   const nextTripId = currentTripId === tripId ? null : currentTripId;
 
   const arrive = useAction(api.arriveAtPickup);
-  const reach = useAction(api.reachStop);
   // Ending is saved on the phone first and must work offline, which `useAction` would refuse.
   const end = useMutation({
     mutationFn: () => endTrip(tripId),
@@ -66,10 +64,6 @@ export function useDriverTrip(tripId: string): DriverTrip {
     hasNextTrip: Boolean(nextTripId),
     actions: {
       arrive: { run: () => arrive.mutate({ id: tripId }), isPending: arrive.isPending },
-      reachStop: {
-        run: () => trip && reach.mutate({ tripId, stopIdx: trip.nextStopIdx }),
-        isPending: reach.isPending,
-      },
       end: { run: () => end.mutate(), isPending: end.isPending },
       sendEnd: { run: () => send.mutate(), isPending: send.isPending },
     },

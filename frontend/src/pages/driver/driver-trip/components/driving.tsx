@@ -6,7 +6,7 @@ import { useFareBeingPaid } from '@/api/driver';
 import { MapScreen, Notice } from '@/components';
 import { FareToCollect } from '@/features/driver/fare-to-collect';
 import { MeterStopped } from '@/features/taxi/meter-stopped';
-import { GuidanceMap, TrackingReminder, TurnBanner, useGuidance } from '@/features/tracking';
+import { GuidanceMap, TrackingReminder, TurnBanner, useGuidance, useNextStop } from '@/features/tracking';
 import { SafetyButton } from '@/features/trips';
 import type { StepActions } from '../use-driver-trip';
 import { NextStep } from './next-step';
@@ -20,7 +20,9 @@ interface DrivingProps {
   onCancelled: () => void;
 }
 
-export function Driving({ trip, actions, onCancelled }: DrivingProps): ReactElement {
+export function Driving({ trip: fetchedTrip, actions, onCancelled }: DrivingProps): ReactElement {
+  const progress = useNextStop(fetchedTrip, { isStopNext: fetchedTrip.status === 'in_progress' });
+  const trip = { ...fetchedTrip, nextStopIdx: progress.nextStopIdx };
   const lastFare = useFareBeingPaid();
   const guidance = useGuidance({ tripId: trip.id, stopIdx: trip.nextStopIdx });
   const hasNote = trip.pickupNote !== '' && trip.status !== 'in_progress';
@@ -28,11 +30,11 @@ export function Driving({ trip, actions, onCancelled }: DrivingProps): ReactElem
   return (
     <MapScreen
       renderMap={(covered) => (
-        <GuidanceMap guidance={guidance} stops={trip.stops} padding={covered} />
+        <GuidanceMap guidance={guidance} stops={trip.stops} plannedPolyline={trip.polyline} padding={covered} />
       )}
       top={<TurnBanner guidance={guidance} />}
       mapButtons={<SafetyButton tripRef={trip.id} variant="floating" compact />}
-      footer={<NextStep trip={trip} actions={actions} />}
+      footer={<NextStep trip={trip} actions={actions} progress={progress} />}
     >
       {trip.status === 'assigned' && <FareToCollect fare={lastFare} />}
       {trip.meterStop ? (

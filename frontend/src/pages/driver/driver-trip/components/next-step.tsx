@@ -6,6 +6,7 @@ import { useState, type ReactElement } from 'react';
 
 import { useIsOnline } from '@/api/connection';
 import { Button, ConfirmDialog, Row, Sheet, Text } from '@/components';
+import type { StopProgress } from '@/features/tracking';
 import { t } from '@/i18n';
 import { useStyles } from '../driver-trip.style';
 import type { StepActions } from '../use-driver-trip';
@@ -14,6 +15,7 @@ import { PinEntry } from './pin-entry';
 interface NextStepProps {
   trip: TaxiTrip;
   actions: StepActions;
+  progress: StopProgress;
 }
 
 interface StepProps extends NextStepProps {
@@ -21,12 +23,13 @@ interface StepProps extends NextStepProps {
 }
 
 /** Draws the large button that takes the trip to its next step. */
-export function NextStep({ trip, actions }: NextStepProps): ReactElement {
-  const step = { trip, actions, disabled: !useIsOnline() };
-  const isOnlyEndLeft = trip.status === 'in_progress' && !hasStopsLeft(trip);
+export function NextStep({ trip, actions, progress }: NextStepProps): ReactElement {
+  // Once the ride has started, every step is saved on the phone first.
+  const lacksConnection = !useIsOnline() && trip.status !== 'in_progress';
+  const step = { trip, actions, progress, disabled: lacksConnection || progress.hasJustMovedOn };
   return (
     <>
-      {step.disabled && !isOnlyEndLeft && (
+      {lacksConnection && (
         <Text variant="caption" weight="medium" color="warning" align="center">
           {t('driver.trip.needsConnection')}
         </Text>
@@ -34,7 +37,7 @@ export function NextStep({ trip, actions }: NextStepProps): ReactElement {
       <Row gap="sm" align="stretch">
         {trip.status === 'assigned' && <Arrive {...step} />}
         {trip.status === 'arriving' && <Start {...step} />}
-        {trip.status === 'in_progress' && <End trip={trip} actions={actions} />}
+        {trip.status === 'in_progress' && <End {...step} />}
         {trip.status === 'in_progress' && hasStopsLeft(trip) && <ReachStop {...step} />}
       </Row>
     </>
@@ -81,21 +84,20 @@ function Start({ trip, disabled }: StepProps): ReactElement {
   );
 }
 
-function ReachStop({ trip, actions: { reachStop }, disabled }: StepProps): ReactElement {
+function ReachStop({ trip, progress, disabled }: StepProps): ReactElement {
   const styles = useStyles();
   return (
     <Button
       label={t('driver.trip.reachedStop', { number: trip.nextStopIdx })}
-      loading={reachStop.isPending}
       disabled={disabled}
-      onPress={reachStop.run}
+      onPress={progress.reachStop}
       grow
       style={styles.mainAction}
     />
   );
 }
 
-function End({ trip, actions: { end } }: NextStepProps): ReactElement {
+function End({ trip, actions: { end }, disabled }: StepProps): ReactElement {
   const styles = useStyles();
   const [isAsking, setIsAsking] = useState(false);
   const isEarly = hasStopsLeft(trip);
@@ -106,6 +108,7 @@ function End({ trip, actions: { end } }: NextStepProps): ReactElement {
         label={t('driver.end.open')}
         icon={isEarly ? undefined : Flag}
         variant={isEarly ? 'secondary' : 'primary'}
+        disabled={disabled}
         onPress={() => setIsAsking(true)}
         grow={!isEarly}
         style={[styles.mainAction, isEarly && styles.sideAction]}
