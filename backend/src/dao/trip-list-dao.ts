@@ -21,6 +21,7 @@ export interface TripListRow {
   rideId: string | null;
   isLive: boolean;
   startsAt: Date;
+  listedAt: Date;
   endedAt: Date | null;
   stops: Place[];
   durationS: number;
@@ -40,7 +41,8 @@ export interface TripListRow {
   giveUpReason: GiveUpReason | null;
 }
 
-export type TripKey = [startsAt: string, seq: number, id: string];
+/** `listedAt` is when an upcoming trip starts, or when a past trip ended. */
+export type TripKey = [listedAt: string, seq: number, id: string];
 
 const NO_ID = '00000000-0000-0000-0000-000000000000';
 const LIVE_TAXI = "status IN ('requested', 'assigned', 'arriving', 'in_progress')";
@@ -119,7 +121,7 @@ function selectSummaries(listed: string, order: string): string {
       coalesce(cardinality(completed_refs) > (
         SELECT count(*) FROM ratings WHERE trip_ref = ANY(completed_refs) AND rater_id = $1
       ), false) AS is_unrated
-    FROM (${listed}) listed (role, starts_at, seq, id),
+    FROM (${listed}) listed (role, starts_at, listed_at, seq, id),
       LATERAL (${TAXI} UNION ALL ${BOOKING} UNION ALL ${RIDE} UNION ALL ${GIVEN_UP} LIMIT 1) trip,
       LATERAL (
         SELECT
@@ -148,17 +150,22 @@ interface TripListQuery {
   limit: number;
 }
 
-/** Upcoming trips come soonest first, and past ones latest first. */
+/** Upcoming trips come soonest first, and past ones with the latest to end first. */
 export function listTripRows(db: Db, userId: string, query: TripListQuery): Promise<TripListRow[]> {
   const [ended, beyond, order, start] = query.isUpcoming
-    ? ['IS NULL', '>', 'starts_at, seq, id', '-infinity']
-    : ['IS NOT NULL', '<', 'starts_at DESC, seq DESC, id DESC', 'infinity'];
+    ? ['IS NULL', '>', 'listed_at, seq, id', '-infinity']
+    : ['IS NOT NULL', '<', 'listed_at DESC, seq DESC, id DESC', 'infinity'];
   // Each history gives its own next page, and those pages are then merged into one.
   const pages = HISTORIES.filter(({ role }) => role === (query.role ?? role)).map(
-    ({ role, table, time, seq }) => `(
-      SELECT '${role}' AS role, ${time} AS starts_at, ${seq} AS seq, id FROM ${table}
-      WHERE ${role}_id = $1 AND ended_at ${ended} AND (${time}, ${seq}, id) ${beyond} ($2, $3, $4)
-      ORDER BY ${order} LIMIT ${query.limit})`,
+    ({ role, table, time, seq }) => {
+      const listedAt = query.isUpcoming ? time : 'ended_at';
+      return `(
+        SELECT '${role}' AS role, ${time} AS starts_at, ${listedAt} AS listed_at, ${seq} AS seq, id
+        FROM ${table}
+        WHERE ${role}_id = $1 AND ended_at ${ended}
+          AND (${listedAt}, ${seq}, id) ${beyond} ($2, $3, $4)
+        ORDER BY ${order} LIMIT ${query.limit})`;
+    },
   );
   const merged = `SELECT * FROM (${pages.join(' UNION ALL ')}) pages ORDER BY ${order} LIMIT ${query.limit}`;
   return db.rows(selectSummaries(merged, order), [userId, ...(query.after ?? [start, 0, NO_ID])]);
@@ -166,15 +173,17 @@ export function listTripRows(db: Db, userId: string, query: TripListQuery): Prom
 
 export function listLiveTripRows(db: Db, userId: string): Promise<TripListRow[]> {
   const live = `
-    SELECT 'rider', starts_at, seq, id FROM taxi_trips
+    SELECT 'rider', starts_at, starts_at, seq, id FROM taxi_trips
     WHERE rider_id = $1 AND ended_at IS NULL AND ${LIVE_TAXI}
     UNION ALL
-    SELECT 'driver', starts_at, seq, id FROM taxi_trips WHERE driver_id = $1 AND ended_at IS NULL
+    SELECT 'driver', starts_at, starts_at, seq, id FROM taxi_trips
+    WHERE driver_id = $1 AND ended_at IS NULL
     UNION ALL
-    SELECT 'passenger', board_at, seq, id FROM bookings
+    SELECT 'passenger', board_at, board_at, seq, id FROM bookings
     WHERE passenger_id = $1 AND ended_at IS NULL
       AND (SELECT status FROM carpool_rides WHERE id = ride_id) = 'started'
     UNION ALL
-    SELECT 'host', depart_at, 0, id FROM carpool_rides WHERE host_id = $1 AND status = 'started'`;
+    SELECT 'host', depart_at, depart_at, 0, id FROM carpool_rides
+    WHERE host_id = $1 AND status = 'started'`;
   return db.rows(selectSummaries(live, 'starts_at, seq'), [userId]);
 }

@@ -21,6 +21,7 @@ export const tripSummarySchema = tripLinkSchema.extend({
   rideId: idSchema.nullable(),
   isLive: z.boolean(),
   startsAt: timestampSchema,
+  endedAt: timestampSchema.nullable(),
   stops: stopsSchema,
   durationS: z.int(),
   /**

@@ -37,7 +37,7 @@ const ADDED_FIELDS = [
     correctionPaise: 0,
     carriedOverPaise: 0,
   }),
-  added<TripSummary>(['nextAction'], { refundedPaise: 0, waivedPaise: 0 }),
+  added<TripSummary>(['nextAction'], { refundedPaise: 0, waivedPaise: 0, endedAt: null }),
   added<Report>(['topic', 'answer'], { cause: null, figures: null }),
 ];
 

@@ -64,6 +64,19 @@ describe('the list of trips', () => {
     expect((await rider.listTrips()).items).toEqual([]);
   });
 
+  it('orders past trips by when they ended, and not by when they were booked for', async () => {
+    const rider = await aUser();
+    const tomorrows = await bookTaxi(rider, { scheduledAt: inMinutes(24 * 60) });
+    await rider.cancelTaxiTrip({ id: tomorrows.id });
+    const todays = await bookTaxi(rider, { scheduledAt: inMinutes(60) });
+    await clock.advance({ minutes: 1 });
+    await rider.cancelTaxiTrip({ id: todays.id });
+
+    const { items } = await rider.listTrips({ when: 'past' });
+
+    expect(items.map(({ id }) => id)).toEqual([todays.id, tomorrows.id]);
+  });
+
   it('shows a driver the rider and the final fare', async () => {
     const { rider, driver, trip } = await aCompletedTrip();
 

@@ -27,7 +27,7 @@ export async function listTrips(
     after: readCursor(cursor, tripKeySchema),
     limit: ROWS_TO_FETCH,
   });
-  const page = toPage(rows, ({ startsAt, seq, id }) => [startsAt, seq, id]);
+  const page = toPage(rows, ({ listedAt, seq, id }) => [listedAt, seq, id]);
   return { ...page, items: summarise(ctx, page.items) };
 }
 
@@ -44,6 +44,7 @@ function summarise(ctx: Context, trips: TripListRow[]): TripSummary[] {
     rideId: trip.rideId,
     isLive: trip.isLive,
     startsAt: trip.startsAt.toISOString(),
+    endedAt: trip.endedAt?.toISOString() ?? null,
     stops: trip.stops,
     durationS: trip.durationS,
     amountPaise: sumAmounts(ctx.rules, trip),

@@ -41,7 +41,8 @@ export async function actOnProgress(
 ): Promise<void> {
   if (!advancedFrom) return;
   const { tripId, kind } = trip;
-  if (kind === 'taxi') await recordStopTimes(ctx, trip, advancedFrom.nextStopIdx, moves, reportedAt);
+  if (kind === 'taxi')
+    await recordStopTimes(ctx, trip, advancedFrom.nextStopIdx, moves, reportedAt);
 
   const status = kind === 'taxi' ? 'in_progress' : 'started';
   for (const userId of [trip.driverId, ...trip.watcherIds]) {

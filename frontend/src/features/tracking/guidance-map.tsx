@@ -21,7 +21,12 @@ interface GuidanceMapProps extends Pick<MapProps, 'padding'> {
   plannedPolyline?: string;
 }
 
-export function GuidanceMap({ guidance, stops, plannedPolyline = '', padding }: GuidanceMapProps): ReactElement {
+export function GuidanceMap({
+  guidance,
+  stops,
+  plannedPolyline = '',
+  padding,
+}: GuidanceMapProps): ReactElement {
   const { Map } = device();
   const progress = useProgress(guidance);
   const planned = useMemo(() => decodePolyline(plannedPolyline), [plannedPolyline]);

@@ -1,4 +1,3 @@
-import { istDate, type TripSummary } from '@humraah/contract';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
@@ -9,6 +8,7 @@ import { t } from '@/i18n';
 import { formatDay } from '@/i18n/format';
 import { NoTrips } from './components/no-trips';
 import { TripCard } from './components/trip-card';
+import { listedAtOf, listedDayOf } from './listed-day';
 import { useStyles } from './trips.style';
 import { useTripsPage } from './use-trips';
 
@@ -44,9 +44,9 @@ export function TripsPage(): ReactElement {
         empty={<NoTrips filter={filter} onFilter={setFilter} />}
         renderItem={({ item, index }) => (
           <View style={styles.item}>
-            {dayOf(item) !== dayOf(trips.data?.[index - 1]) && (
+            {listedDayOf(item) !== listedDayOf(trips.data?.[index - 1]) && (
               <Text role="heading" variant="section" style={styles.day}>
-                {formatDay(item.startsAt)}
+                {formatDay(listedAtOf(item))}
               </Text>
             )}
             <TripCard trip={item} />
@@ -55,8 +55,4 @@ export function TripsPage(): ReactElement {
       />
     </Screen>
   );
-}
-
-function dayOf(trip: TripSummary | undefined): string | undefined {
-  return trip && istDate(new Date(trip.startsAt));
 }

@@ -6,7 +6,13 @@ import { useFareBeingPaid } from '@/api/driver';
 import { MapScreen, Notice } from '@/components';
 import { FareToCollect } from '@/features/driver/fare-to-collect';
 import { MeterStopped } from '@/features/taxi/meter-stopped';
-import { GuidanceMap, TrackingReminder, TurnBanner, useGuidance, useNextStop } from '@/features/tracking';
+import {
+  GuidanceMap,
+  TrackingReminder,
+  TurnBanner,
+  useGuidance,
+  useNextStop,
+} from '@/features/tracking';
 import { SafetyButton } from '@/features/trips';
 import type { StepActions } from '../use-driver-trip';
 import { NextStep } from './next-step';
@@ -30,7 +36,12 @@ export function Driving({ trip: fetchedTrip, actions, onCancelled }: DrivingProp
   return (
     <MapScreen
       renderMap={(covered) => (
-        <GuidanceMap guidance={guidance} stops={trip.stops} plannedPolyline={trip.polyline} padding={covered} />
+        <GuidanceMap
+          guidance={guidance}
+          stops={trip.stops}
+          plannedPolyline={trip.polyline}
+          padding={covered}
+        />
       )}
       top={<TurnBanner guidance={guidance} />}
       mapButtons={<SafetyButton tripRef={trip.id} variant="floating" compact />}

@@ -1,4 +1,4 @@
-import { formatPlate, formatRupees, type TripSummary } from '@humraah/contract';
+import { formatPlate, formatRupees, istDate, type TripSummary } from '@humraah/contract';
 import type { LucideIcon } from 'lucide-react-native';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import HandCoins from 'lucide-react-native/icons/hand-coins';
@@ -25,8 +25,9 @@ import {
 import { TripStatusTag } from '@/features/trips';
 import { nameOf } from '@/features/trips/names';
 import { t } from '@/i18n';
-import { formatDuration, formatTime } from '@/i18n/format';
+import { formatDayTime, formatDuration, formatTime } from '@/i18n/format';
 import { openTrip } from '@/features/trips/open-trip';
+import { listedDayOf } from '../listed-day';
 import { useStyles } from '../trips.style';
 
 const ACTION_ICONS: Record<NonNullable<TripSummary['nextAction']>, LucideIcon> = {
@@ -47,7 +48,7 @@ export function TripCard({ trip }: { trip: TripSummary }): ReactElement {
       <View style={styles.body}>
         <Row gap="sm" align="flex-start">
           <Column grow>
-            <Text variant="section">{formatTime(trip.startsAt)}</Text>
+            <Text variant="section">{describeStart(trip)}</Text>
             <Text variant="caption">{t(`trips.kind.${trip.role}`)}</Text>
           </Column>
           <TripStatusTag kind={trip.kind} status={trip.status} isLive={trip.isLive} />
@@ -105,6 +106,12 @@ function RefundTags({ trip }: { trip: TripSummary }): ReactElement | null {
       )}
     </Row>
   );
+}
+
+/** A trip that was cancelled ahead of its day is listed under another day, so it names its own. */
+function describeStart(trip: TripSummary): string {
+  const isUnderItsOwnDay = istDate(new Date(trip.startsAt)) === listedDayOf(trip);
+  return isUnderItsOwnDay ? formatTime(trip.startsAt) : formatDayTime(trip.startsAt);
 }
 
 function describeOtherSide({ otherUser, role, seats, vehicleClass }: TripSummary): string {
