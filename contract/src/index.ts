@@ -33,3 +33,6 @@ export * from './schemas/tracking';
 export * from './schemas/trip-link';
 export * from './schemas/trips';
 export * from './schemas/verification';
+export { sharedWords, type PhraseKeys } from './words/shared-words';
+export * from './words/word-dates';
+export * from './words/word-notification';

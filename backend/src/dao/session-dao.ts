@@ -1,3 +1,4 @@
+import type { Language } from '@humraah/contract';
 import DataLoader from 'dataloader';
 import { unsized, type Db, type Tx } from './db';
 
@@ -5,6 +6,7 @@ export interface SessionRow {
   id: string;
   userId: string;
   expiresAt: Date;
+  language: Language | null;
 }
 
 export async function insertSession(
@@ -40,7 +42,7 @@ async function findSessions(
   tokenHashes: readonly Buffer[],
 ): Promise<(SessionRow | undefined)[]> {
   const sessions = await db.rows<SessionRow & { tokenHash: Buffer }>(
-    `SELECT id, user_id, expires_at, token_hash FROM sessions
+    `SELECT id, user_id, expires_at, language, token_hash FROM sessions
      WHERE token_hash = ANY(${unsized('$1::bytea[]')})`,
     [tokenHashes],
   );
@@ -49,6 +51,10 @@ async function findSessions(
 
 export async function extendSession(db: Db, id: string, expiresAt: Date): Promise<void> {
   await db.run('UPDATE sessions SET expires_at = $2 WHERE id = $1', [id, expiresAt]);
+}
+
+export async function saveSessionLanguage(db: Db, id: string, language: Language): Promise<void> {
+  await db.run('UPDATE sessions SET language = $2 WHERE id = $1', [id, language]);
 }
 
 export async function deleteSession(db: Db, id: string): Promise<void> {
@@ -61,11 +67,15 @@ export async function movePushToken(tx: Tx, sessionId: string, token: string): P
   await tx.run('UPDATE sessions SET push_token = $2 WHERE id = $1', [sessionId, token]);
 }
 
-export async function listPushTokens(db: Db, userId: string, now: Date): Promise<string[]> {
-  const sessions = await db.rows<{ pushToken: string }>(
-    `SELECT push_token FROM sessions
-     WHERE user_id = $1 AND push_token IS NOT NULL AND expires_at > $2`,
+export function listPushTargets(
+  db: Db,
+  userId: string,
+  now: Date,
+): Promise<{ token: string; language: Language }[]> {
+  return db.rows(
+    `SELECT s.push_token AS token, coalesce(s.language, u.language) AS language
+     FROM sessions s JOIN users u ON u.id = s.user_id
+     WHERE s.user_id = $1 AND s.push_token IS NOT NULL AND s.expires_at > $2`,
     [userId, now],
   );
-  return sessions.map(({ pushToken }) => pushToken);
 }

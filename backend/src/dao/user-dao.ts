@@ -1,4 +1,4 @@
-import type { PaymentMethod, VerificationStatus } from '@humraah/contract';
+import type { Language, PaymentMethod, VerificationStatus } from '@humraah/contract';
 import { unsized, type Db, type Tx } from './db';
 
 /** Other users may see these fields. */
@@ -13,6 +13,7 @@ export interface PublicUserRow {
 
 export interface UserRow extends PublicUserRow {
   phone: string | null;
+  language: Language;
   upiId: string | null;
   defaultPaymentMethod: PaymentMethod;
   walletBalancePaise: number;
@@ -65,4 +66,8 @@ export function updateProfile(
     name,
     upiId,
   ]);
+}
+
+export async function saveUserLanguage(db: Db, id: string, language: Language): Promise<void> {
+  await db.run('UPDATE users SET language = $2 WHERE id = $1 AND language <> $2', [id, language]);
 }

@@ -10,7 +10,7 @@ import {
 import type { Request, Router } from 'express';
 import type { Context } from '../context';
 import { authenticate } from '../middleware/authenticate';
-import { languageOf } from '../middleware/language';
+import { languageOf, statedLanguageOf } from '../middleware/language';
 import { networkOf } from '../middleware/network-of';
 import { receivePhoto } from '../middleware/receive-photo';
 import { parseInput } from '../refusal/parse-input';
@@ -77,7 +77,7 @@ async function checkAccess(
   request: Request,
 ): Promise<Caller | undefined> {
   if (endpoint.access === 'public') return undefined;
-  const caller = await authenticate(ctx, request);
+  const caller = await authenticate(ctx, request, statedLanguageOf(request));
   if (endpoint.access === 'staff') await requireStaff(ctx, caller.userId);
   if (endpoint.limit) await ctx.limiter.spend(endpoint.limit, caller.userId);
   return caller;

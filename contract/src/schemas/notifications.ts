@@ -1,11 +1,11 @@
 import { z } from 'zod';
-import { idSchema, timestampSchema } from './common';
+import { dateSchema, idSchema, timestampSchema } from './common';
 import { endedBySchema } from './taxi';
 import { tripLinkSchema } from './trip-link';
 import { docTypeSchema } from './verification';
 
 /**
- * The app has a message for each kind. The comment beside a kind lists the values that it carries.
+ * `words/` has a message for each kind. The comment beside a kind lists the values that it carries.
  */
 export const notificationKindSchema = z.enum([
   'driver_assigned', // name, plate
@@ -53,6 +53,7 @@ export const notificationKindSchema = z.enum([
   'fare_corrected', // amountPaise, reason
   'topup_succeeded', // amountPaise
   'topup_failed', // amountPaise
+  'topup_rejected', // amountPaise, reason
   'payout_created', // amountPaise
   'payout_sent', // amountPaise
   'payout_taken_over', // amountPaise; to staff
@@ -63,6 +64,8 @@ export const notificationKindSchema = z.enum([
 
   'document_approved', // docType
   'document_rejected', // docType, reason
+  'document_expiring', // docType, date
+  'document_expired', // docType
   'verification_approved',
   'vehicle_transferred', // plate
   'report_answered', // reason
@@ -83,6 +86,7 @@ const notificationValuesSchema = z
     amountPaise: z.int(),
     seats: z.int(),
     at: timestampSchema,
+    date: dateSchema,
     docType: docTypeSchema,
     endedBy: endedBySchema.exclude(['driver']),
     reason: z.string(),

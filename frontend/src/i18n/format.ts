@@ -1,68 +1,47 @@
-// Days and times are always India's, whatever zone the phone is set to.
-import { indianGrouping, istDate, istParts } from '@humraah/contract';
+import {
+  indianGrouping,
+  wordDate,
+  wordDay,
+  wordDayTime,
+  wordFullDate,
+  wordTime,
+  wordWeekday,
+  type Moment,
+} from '@humraah/contract';
+
 import { serverNow } from '@/clock/server-clock';
-import { t, type TextKey } from './translate';
 
-const DAY_MS = 86_400_000;
-
-/** A Date, an ISO timestamp or, where only the day matters, a date like `2027-03-12`. */
-type Moment = Date | string;
-
-const NEAR_DAYS: Partial<Record<number, TextKey>> = {
-  [-1]: 'format.yesterday',
-  0: 'format.today',
-  1: 'format.tomorrow',
-};
-
-function padTwo(value: number): string {
-  return String(value).padStart(2, '0');
-}
-
-/** Hindi names the part of the day where English says am or pm. */
-function timeKeyAt(hour: number): TextKey {
-  if (hour < 4) return 'format.time.smallHours';
-  if (hour < 12) return 'format.time.morning';
-  if (hour < 16) return 'format.time.afternoon';
-  return hour < 20 ? 'format.time.evening' : 'format.time.night';
-}
+import { getLanguage } from './language-store';
+import { t } from './translate';
 
 /** "6:30 pm" */
 export function formatTime(moment: Moment): string {
-  const { hour, minute } = istParts(new Date(moment));
-  return t(timeKeyAt(hour), { clock: `${hour % 12 || 12}:${padTwo(minute)}` });
+  return wordTime(getLanguage(), moment);
 }
 
 /** "Fri", for a weekday counted from 0 on Sunday. */
 export function formatWeekday(weekday: number): string {
-  return t('format.weekdays').split(' ')[weekday] ?? '';
+  return wordWeekday(getLanguage(), weekday);
 }
 
 /** "12 Mar 2027", for what is kept or shared, such as a receipt. */
 export function formatFullDate(moment: Moment): string {
-  return `${formatDayAndMonth(moment)} ${istParts(new Date(moment)).year}`;
-}
-
-function formatDayAndMonth(moment: Moment): string {
-  const { day, month } = istParts(new Date(moment));
-  return `${day} ${t('format.months').split(' ')[month - 1]}`;
+  return wordFullDate(getLanguage(), moment);
 }
 
 /** "12 Mar", with the year when it is not this one. */
 export function formatDate(moment: Moment, now: Date = serverNow()): string {
-  const isThisYear = istParts(new Date(moment)).year === istParts(now).year;
-  return isThisYear ? formatDayAndMonth(moment) : formatFullDate(moment);
+  return wordDate(getLanguage(), moment, now);
 }
 
 /** "Today", "Tomorrow", "Yesterday" or "Fri 12 Mar". */
 export function formatDay(moment: Moment, now: Date = serverNow()): string {
-  const date = new Date(moment);
-  const nearDay = NEAR_DAYS[(Date.parse(istDate(date)) - Date.parse(istDate(now))) / DAY_MS];
-  return nearDay ? t(nearDay) : `${formatWeekday(istParts(date).weekday)} ${formatDate(date, now)}`;
+  return wordDay(getLanguage(), moment, now);
 }
 
 /** "Today, 6:30 pm" */
 export function formatDayTime(moment: Moment, now: Date = serverNow()): string {
-  return `${formatDay(moment, now)}, ${formatTime(moment)}`;
+  return wordDayTime(getLanguage(), moment, now);
 }
 
 /** "Just now" or "5 min ago", and after an hour the day and time. */
@@ -94,5 +73,5 @@ export function formatDuration(durationS: number): string {
 export function formatCountdown(secondsLeft: number): string {
   const seconds = Math.max(0, Math.ceil(secondsLeft));
   if (seconds >= 3600) return formatDuration(seconds);
-  return `${Math.floor(seconds / 60)}:${padTwo(seconds % 60)}`;
+  return `${Math.floor(seconds / 60)}:${String(seconds % 60).padStart(2, '0')}`;
 }

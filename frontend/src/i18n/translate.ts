@@ -1,16 +1,10 @@
-import type { Language } from '@humraah/contract';
+import type { Language, PhraseKeys } from '@humraah/contract';
 import { I18n } from 'i18n-js';
 import { en } from './en';
 import { hi } from './hi';
 import { getLanguage } from './language-store';
 
-type Phrase = string | { one: string; other: string };
-
-type PathsOf<Tree> = {
-  [Key in keyof Tree & string]: Tree[Key] extends Phrase ? Key : `${Key}.${PathsOf<Tree[Key]>}`;
-}[keyof Tree & string];
-
-export type TextKey = PathsOf<typeof en>;
+export type TextKey = PhraseKeys<typeof en>;
 
 const catalogues: Record<Language, typeof en> = { en, hi };
 const i18n = new I18n(catalogues);

@@ -9,6 +9,7 @@ import {
   server,
   type TestPerson,
 } from '../harness';
+import { send } from '@humraah/dev-server/client/http';
 
 beforeEach(resetServer);
 
@@ -109,6 +110,24 @@ describe('push', () => {
     await expect
       .poll(() => sent)
       .toMatchObject([['riders-phone', { values: { text: 'Which gate?' } }]]);
+  });
+
+  it.each([
+    ['en', 'Your driver is on the way'],
+    ['hi', 'आपके ड्राइवर रास्ते में हैं'],
+  ])('is worded in the language that the phone last asked for: %s', async (language, title) => {
+    const { rider, driver, trip } = await anOfferedTrip();
+    await rider.registerPush({ token: 'riders-phone' });
+    await send(server.url, {
+      url: '/me',
+      headers: { Authorization: `Bearer ${rider.token}`, 'Accept-Language': language },
+    });
+    const sent = [];
+    server.ctx.push = { send: async (_token, message) => void sent.push(message) };
+
+    await acceptTrip(driver, trip);
+
+    await expect.poll(() => sent).toMatchObject([{ title, body: expect.stringMatching(/KA /) }]);
   });
 
   it('leaves the socket to bring the news when it fails', async () => {

@@ -3,6 +3,7 @@ import type { Language, Session } from '@humraah/contract';
 import { addSeconds } from 'date-fns/addSeconds';
 import type { Context } from '../../context';
 import { deleteCode, lockCode, saveCode, spendAttempt } from '../../dao/sign-in-code-dao';
+import { saveUserLanguage } from '../../dao/user-dao';
 import { Refusal } from '../../refusal/refusal';
 import { keyedHash } from './keyed-hash';
 import { openAccount } from './returning-number';
@@ -63,6 +64,7 @@ export async function verifyCode(
 
     await deleteCode(tx, phone);
     const user = await openAccount(ctx, tx, phone, language);
+    await saveUserLanguage(tx, user.id, language);
     return { token: await openSession(tx, user.id, now), user: toUser(user) };
   });
   if (outcome instanceof Refusal) throw outcome;

@@ -1,8 +1,13 @@
-import type { AppNotification, TripLink, TripStatus } from '@humraah/contract';
+import {
+  wordNotificationIn,
+  type AppNotification,
+  type TripLink,
+  type TripStatus,
+} from '@humraah/contract';
 import type { Context } from '../../context';
 import type { Tx } from '../../dao/db';
 import { insertNotification, type NewNotification } from '../../dao/notification-dao';
-import { listPushTokens } from '../../dao/session-dao';
+import { listPushTargets } from '../../dao/session-dao';
 import { toNotification } from './notification-view';
 
 /** Stores a notification with the change that caused it, and delivers it after the commit. */
@@ -36,6 +41,11 @@ export function emitTripStatus(
 async function push(ctx: Context, userId: string, notification: AppNotification): Promise<void> {
   const sender = ctx.push;
   if (!sender) return;
-  const tokens = await listPushTokens(ctx.db, userId, ctx.clock.now());
-  await Promise.all(tokens.map((token) => sender.send(token, notification)));
+  const now = ctx.clock.now();
+  const targets = await listPushTargets(ctx.db, userId, now);
+  await Promise.all(
+    targets.map(({ token, language }) =>
+      sender.send(token, { ...notification, ...wordNotificationIn(language, notification, now) }),
+    ),
+  );
 }

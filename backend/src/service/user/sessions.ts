@@ -1,9 +1,11 @@
 import { hash, randomBytes } from 'node:crypto';
+import type { Language } from '@humraah/contract';
 import { addDays } from 'date-fns/addDays';
 import type { Context } from '../../context';
 import type { Db } from '../../dao/db';
 import { fillVacantDuty } from '../../dao/duty-dao';
-import { extendSession, insertSession } from '../../dao/session-dao';
+import { extendSession, insertSession, saveSessionLanguage } from '../../dao/session-dao';
+import { saveUserLanguage } from '../../dao/user-dao';
 import { Refusal } from '../../refusal/refusal';
 
 /** A session ends when it has not been used for this long. */
@@ -22,7 +24,12 @@ export async function openSession(db: Db, userId: string, now: Date): Promise<st
   return token;
 }
 
-export async function identifyCaller(ctx: Context, token: unknown): Promise<Caller> {
+/** The caller's language is stored, so that messages that the server sends later can be in it. */
+export async function identifyCaller(
+  ctx: Context,
+  token: unknown,
+  language?: Language,
+): Promise<Caller> {
   const now = ctx.clock.now();
   const session = typeof token === 'string' && (await ctx.findSession(hashToken(token)));
   if (!session || session.expiresAt <= now) throw new Refusal('signed_out');
@@ -30,6 +37,10 @@ export async function identifyCaller(ctx: Context, token: unknown): Promise<Call
   // A session is extended at most once a day, so that most requests write nothing.
   if (session.expiresAt < addDays(now, SESSION_DAYS - 1)) {
     await extendSession(ctx.db, session.id, addDays(now, SESSION_DAYS));
+  }
+  if (language && language !== session.language) {
+    await saveUserLanguage(ctx.db, session.userId, language);
+    await saveSessionLanguage(ctx.db, session.id, language);
   }
   return { userId: session.userId, sessionId: session.id };
 }

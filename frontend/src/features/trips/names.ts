@@ -2,6 +2,8 @@ import { DELETED_USER_NAME, type PublicUser, type TripRole, type Vehicle } from 
 
 import { t } from '@/i18n';
 
+export { firstNameOf } from '@humraah/contract';
+
 export const OTHER_ROLES: Record<TripRole, TripRole> = {
   rider: 'driver',
   driver: 'rider',
@@ -12,11 +14,6 @@ export const OTHER_ROLES: Record<TripRole, TripRole> = {
 /** Returns the user's name, translating the placeholder that a deleted account has. */
 export function nameOf({ name }: Pick<PublicUser, 'name'>): string {
   return name === DELETED_USER_NAME ? t('trips.deletedUser') : name;
-}
-
-/** Returns an empty string for a deleted account, so that a sentence can leave the name out. */
-export function firstNameOf(name = ''): string {
-  return name === DELETED_USER_NAME ? '' : name.replace(/ .*/, '');
 }
 
 export function nameVehicle({ make, model }: Vehicle): string {

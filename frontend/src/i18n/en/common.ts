@@ -1,3 +1,5 @@
+import { sharedWords } from '@humraah/contract';
+
 export const common = {
   appName: 'Humraah',
   back: 'Back',
@@ -25,7 +27,7 @@ export const common = {
   notRated: 'New',
   rated: 'Rated %{rating} out of 5',
   stars: { one: '%{count} star', other: '%{count} stars' },
-  seats: { one: '%{count} seat', other: '%{count} seats' },
+  seats: sharedWords.en.notifications.seats,
   secondsLeft: { one: '%{count} second left', other: '%{count} seconds left' },
   vehicleClass: { mini: 'Mini', sedan: 'Sedan', suv: 'SUV' },
   paymentMethod: { cash: 'Cash', card: 'Card', upi: 'UPI', wallet: 'Wallet' },

@@ -1,16 +1,7 @@
+import { sharedWords } from '@humraah/contract';
+
 export const format = {
-  today: 'Today',
-  tomorrow: 'Tomorrow',
-  yesterday: 'Yesterday',
-  weekdays: 'Sun Mon Tue Wed Thu Fri Sat',
-  months: 'Jan Feb Mar Apr May Jun Jul Aug Sep Oct Nov Dec',
-  time: {
-    smallHours: '%{clock} am',
-    morning: '%{clock} am',
-    afternoon: '%{clock} pm',
-    evening: '%{clock} pm',
-    night: '%{clock} pm',
-  },
+  ...sharedWords.en.dates,
   metres: '%{value} m',
   kilometres: '%{value} km',
   minutes: '%{value} min',

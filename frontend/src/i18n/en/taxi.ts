@@ -1,3 +1,5 @@
+import { sharedWords } from '@humraah/contract';
+
 export const taxi = {
   home: {
     morning: 'Good morning',
@@ -136,12 +138,7 @@ export const taxi = {
     over: 'Yes, it’s over',
   },
   ending: {
-    by: {
-      driver: 'Ended by the driver',
-      rider: 'Ended by the rider',
-      staff: 'Ended by Humraah support',
-      server: 'Ended automatically',
-    },
+    by: sharedWords.en.notifications.endedBy,
     elsewhere: 'The trip did not end at %{dropOff}, its booked drop-off.',
     reasons: {
       as_asked: 'The meter stopped at %{time}, where the car then was.',

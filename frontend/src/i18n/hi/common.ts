@@ -1,3 +1,5 @@
+import { sharedWords } from '@humraah/contract';
+
 import type { common as english } from '../en/common';
 
 export const common: typeof english = {
@@ -27,7 +29,7 @@ export const common: typeof english = {
   notRated: 'नए',
   rated: '5 में से %{rating} रेटिंग',
   stars: { one: '%{count} स्टार', other: '%{count} स्टार' },
-  seats: { one: '%{count} सीट', other: '%{count} सीटें' },
+  seats: sharedWords.hi.notifications.seats,
   secondsLeft: { one: '%{count} सेकंड बाकी', other: '%{count} सेकंड बाकी' },
   vehicleClass: { mini: 'मिनी', sedan: 'सेडान', suv: 'SUV' },
   paymentMethod: { cash: 'नकद', card: 'कार्ड', upi: 'UPI', wallet: 'वॉलेट' },

@@ -1,3 +1,5 @@
+import { sharedWords } from '@humraah/contract';
+
 import type { taxi as english } from '../en/taxi';
 
 export const taxi: typeof english = {
@@ -137,12 +139,7 @@ export const taxi: typeof english = {
     over: 'हाँ, पूरी हो गई',
   },
   ending: {
-    by: {
-      driver: 'ड्राइवर ने यात्रा खत्म की',
-      rider: 'सवारी ने यात्रा खत्म की',
-      staff: 'हमराह की सहायता टीम ने यात्रा खत्म की',
-      server: 'यात्रा अपने आप खत्म हुई',
-    },
+    by: sharedWords.hi.notifications.endedBy,
     elsewhere: 'यात्रा बुक किए गए ड्रॉप (%{dropOff}) पर खत्म नहीं हुई।',
     reasons: {
       as_asked: 'मीटर %{time} पर वहीं रुका जहाँ गाड़ी तब थी।',

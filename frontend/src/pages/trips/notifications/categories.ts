@@ -67,6 +67,7 @@ export const CATEGORIES: Record<NotificationKind, [Subject, Tone]> = {
   fare_corrected: ['support', 'info'],
   topup_succeeded: ['money', 'brand'],
   topup_failed: ['money', 'danger'],
+  topup_rejected: ['money', 'danger'],
   payout_created: ['money', 'info'],
   payout_sent: ['money', 'brand'],
   payout_taken_over: ['money', 'danger'],
@@ -77,6 +78,8 @@ export const CATEGORIES: Record<NotificationKind, [Subject, Tone]> = {
 
   document_approved: ['documents', 'brand'],
   document_rejected: ['documents', 'danger'],
+  document_expiring: ['documents', 'warning'],
+  document_expired: ['documents', 'danger'],
   verification_approved: ['documents', 'brand'],
   vehicle_transferred: ['documents', 'warning'],
   report_answered: ['support', 'info'],
