@@ -1,4 +1,5 @@
-import { useMutation, type UseMutationResult } from '@tanstack/react-query';
+import { hashKey, useMutation, type UseMutationResult } from '@tanstack/react-query';
+import { useCallback, useRef } from 'react';
 
 import { NoAnswer } from './api-error';
 import { isOnline } from './connection';
@@ -14,19 +15,34 @@ interface ActionOptions<Input, Reply> {
 /**
  * Runs something the user does that changes the server. It fails at once when offline, shows its
  * failure, and stays pending until the queries that changed-by-call.ts lists have been refetched.
+ * Until then, a second `mutate` with the same input does nothing.
  */
 export function useAction<Input = void, Reply = unknown>(
   call: (input: Input) => Promise<Reply>,
   { onSuccess, onError = showFailure }: ActionOptions<Input, Reply> = {},
 ): UseMutationResult<Reply, Error, Input> {
-  return useMutation({
+  // `isPending` reaches a button one render late, which on a slow phone leaves time for a second tap.
+  const inputsUnderWay = useRef(new Set<string>());
+  const mutation = useMutation<Reply, Error, Input>({
     mutationFn: (input) =>
       waitForRefreshes(async () => {
         if (!isOnline()) throw new NoAnswer('offline');
         const reply = await call(input);
         await onSuccess?.(reply, input);
         return reply;
-      }),
+      }).finally(() => inputsUnderWay.current.delete(hashKey([input]))),
     onError: (error, input) => onError(error, input),
   });
+
+  const { mutate } = mutation;
+  const mutateOnce = useCallback<typeof mutate>(
+    (...args) => {
+      const key = hashKey([args[0]]);
+      if (inputsUnderWay.current.has(key)) return;
+      inputsUnderWay.current.add(key);
+      mutate(...args);
+    },
+    [mutate],
+  );
+  return { ...mutation, mutate: mutateOnce };
 }
