@@ -23,7 +23,7 @@ export function FormTextField<Values extends FieldValues, Output = Values>({
     <Controller
       control={control}
       name={name}
-      render={({ field, fieldState }) => (
+      render={({ field, fieldState, formState }) => (
         <TextField
           {...rest}
           ref={field.ref}
@@ -31,6 +31,7 @@ export function FormTextField<Values extends FieldValues, Output = Values>({
           onChangeText={(typed) => field.onChange(format ? format(typed) : typed)}
           onBlur={field.onBlur}
           error={fieldState.error?.message ?? error}
+          submitCount={formState.submitCount}
         />
       )}
     />

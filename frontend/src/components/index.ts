@@ -32,6 +32,7 @@ export { RatingLabel } from './rating-label';
 export { RouteRail } from './route-rail';
 export { Row } from './row';
 export { Screen } from './screen';
+export { ScrollIntoView } from './scroll-into-view';
 export { SectionTitle } from './section-title';
 export { Sheet } from './sheet';
 export { Skeleton, SkeletonList } from './skeleton';

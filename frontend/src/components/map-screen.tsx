@@ -1,5 +1,5 @@
 import ArrowLeft from 'lucide-react-native/icons/arrow-left';
-import { useMemo, useState, type ReactElement, type ReactNode } from 'react';
+import { useMemo, useRef, useState, type ReactElement, type ReactNode } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { t } from '@/i18n';
@@ -7,11 +7,11 @@ import { makeStyles, useTheme } from '@/theme';
 import { Footer } from './footer';
 import { IconButton } from './icon-button';
 import { KeyboardSafeView } from './keyboard-safe-view';
+import { RevealContext, useRevealingScroll } from './scroll-into-view';
 import { useBackAction, type BackAction } from '@/hooks/use-back-action';
 import { useBottomInset } from '@/hooks/use-bottom-inset';
 import { useKeyboardTop } from '@/hooks/use-keyboard-top';
 
-/** At least this much of the map stays in view, unless the keyboard is up. */
 const MIN_MAP_HEIGHT = 120;
 
 interface MapScreenProps {
@@ -28,6 +28,8 @@ interface MapScreenProps {
   footer?: ReactNode;
   /** Makes the panel a card with the map all around it, as on Home. */
   floating?: boolean;
+  /** At least this much of the map stays in view, unless the keyboard is up. */
+  minMapHeight?: number;
 }
 
 export function MapScreen({
@@ -38,6 +40,7 @@ export function MapScreen({
   children,
   footer,
   floating,
+  minMapHeight = MIN_MAP_HEIGHT,
 }: MapScreenProps): ReactElement {
   const styles = useStyles();
   const { spacing } = useTheme();
@@ -45,6 +48,8 @@ export function MapScreen({
   const bottomInset = useBottomInset();
   const isTyping = useKeyboardTop() !== undefined;
   const goBack = useBackAction(onBack);
+  const scrollRef = useRef<ScrollView>(null);
+  const { contentRef, scrollProps, reveal } = useRevealingScroll(scrollRef);
   const [topHeight, setTopHeight] = useState(0);
   const [panelHeight, setPanelHeight] = useState(0);
   const covered = useMemo(
@@ -70,7 +75,7 @@ export function MapScreen({
           )}
           <View style={styles.topContent}>{top}</View>
         </View>
-        <View style={[styles.window, isTyping && styles.shutWindow]}>
+        <View style={[styles.window, { flexBasis: minMapHeight }, isTyping && styles.shutWindow]}>
           {!isTyping && mapButtons}
         </View>
         <View
@@ -79,14 +84,22 @@ export function MapScreen({
         >
           <View style={[styles.panel, floating && styles.floatingPanel]}>
             <ScrollView
+              {...scrollProps}
+              ref={scrollRef}
+              scrollEventThrottle={100}
               alwaysBounceVertical={false}
               keyboardShouldPersistTaps="handled"
-              contentContainerStyle={[
-                styles.content,
-                { paddingBottom: footer ? spacing.md : spacing.lg + bottomInset },
-              ]}
             >
-              {children}
+              <View
+                ref={contentRef}
+                collapsable={false}
+                style={[
+                  styles.content,
+                  { paddingBottom: footer ? spacing.md : spacing.lg + bottomInset },
+                ]}
+              >
+                <RevealContext value={reveal}>{children}</RevealContext>
+              </View>
             </ScrollView>
             {footer ? <Footer>{footer}</Footer> : null}
           </View>
@@ -108,7 +121,6 @@ const useStyles = makeStyles(({ colors, radii, shadows, spacing }) => ({
   topContent: { flex: 1, gap: spacing.sm, pointerEvents: 'box-none' },
   window: {
     flexGrow: 1,
-    flexBasis: MIN_MAP_HEIGHT,
     alignItems: 'flex-end',
     justifyContent: 'flex-end',
     gap: spacing.sm,

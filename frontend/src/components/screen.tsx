@@ -1,11 +1,12 @@
 import { StatusBar } from 'expo-status-bar';
-import type { ReactElement, ReactNode, Ref } from 'react';
+import { useRef, type ReactElement, type ReactNode, type RefObject } from 'react';
 import { ScrollView, View, type StyleProp, type ViewStyle } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { makeStyles } from '@/theme';
 import { Footer } from './footer';
 import { Hero } from './hero';
 import { KeyboardSafeView } from './keyboard-safe-view';
+import { RevealContext, useRevealingScroll } from './scroll-into-view';
 import { TopBar, type HeaderProps } from './top-bar';
 import { useBottomInset } from '@/hooks/use-bottom-inset';
 import { useIsInFront } from '@/hooks/use-is-in-front';
@@ -25,7 +26,7 @@ interface ScreenProps extends HeaderProps {
   padded?: boolean;
   /** Turns on pull to refresh. Return a promise to keep the spinner until it settles. */
   onRefresh?: () => unknown;
-  scrollRef?: Ref<ScrollView>;
+  scrollRef?: RefObject<ScrollView | null>;
   contentStyle?: StyleProp<ViewStyle>;
 }
 
@@ -37,7 +38,7 @@ export function Screen({
   scroll = true,
   padded = scroll,
   onRefresh,
-  scrollRef,
+  scrollRef: givenScrollRef,
   contentStyle,
   ...header
 }: ScreenProps): ReactElement {
@@ -46,6 +47,9 @@ export function Screen({
   const bottomInset = useBottomInset();
   const isInFront = useIsInFront();
   const refreshControl = usePullToRefresh(onRefresh);
+  const ownScrollRef = useRef<ScrollView>(null);
+  const scrollRef = givenScrollRef ?? ownScrollRef;
+  const { contentRef, scrollProps, reveal } = useRevealingScroll(scrollRef);
   const clearOfHomeBar = { paddingBottom: footer ? 0 : bottomInset };
 
   const body = (
@@ -70,12 +74,16 @@ export function Screen({
         {hero ? null : toolbar}
         {scroll ? (
           <ScrollView
+            {...scrollProps}
             ref={scrollRef}
+            scrollEventThrottle={100}
             keyboardShouldPersistTaps="handled"
             refreshControl={refreshControl}
             contentContainerStyle={[styles.grow, clearOfHomeBar]}
           >
-            {body}
+            <View ref={contentRef} collapsable={false} style={styles.grow}>
+              <RevealContext value={reveal}>{body}</RevealContext>
+            </View>
           </ScrollView>
         ) : (
           <View style={[styles.fill, clearOfHomeBar]}>{body}</View>

@@ -1,9 +1,10 @@
 import BottomSheet, {
   BottomSheetScrollView,
   type BottomSheetBackgroundProps,
+  type BottomSheetScrollViewMethods,
 } from '@gorhom/bottom-sheet';
 import X from 'lucide-react-native/icons/x';
-import { useEffect, useEffectEvent, type ReactElement, type ReactNode } from 'react';
+import { useEffect, useEffectEvent, useRef, type ReactElement, type ReactNode } from 'react';
 import { BackHandler, Keyboard, Pressable, StyleSheet, View } from 'react-native';
 import Animated, { FadeIn, FadeOut } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -15,6 +16,7 @@ import { IconButton } from './icon-button';
 import { KeyboardSafeView } from './keyboard-safe-view';
 import { Overlay } from './overlay';
 import { Row } from './row';
+import { RevealContext, useRevealingScroll } from './scroll-into-view';
 import { Text } from './text';
 import { useBottomInset } from '@/hooks/use-bottom-inset';
 
@@ -54,6 +56,8 @@ function OpenSheet({
   const { spacing } = useTheme();
   const { top } = useSafeAreaInsets();
   const paddingBottom = useBottomInset() + spacing.lg;
+  const scrollRef = useRef<BottomSheetScrollViewMethods>(null);
+  const { contentRef, scrollProps, reveal } = useRevealingScroll(scrollRef);
 
   const closeOnBack = useEffectEvent(() => {
     onClose();
@@ -86,8 +90,12 @@ function OpenSheet({
           backgroundComponent={Background}
           handleComponent={Handle}
         >
-          <BottomSheetScrollView keyboardShouldPersistTaps="handled">
-            <Column gap="md" style={[styles.content, { paddingBottom }]}>
+          <BottomSheetScrollView
+            {...scrollProps}
+            ref={scrollRef}
+            keyboardShouldPersistTaps="handled"
+          >
+            <View ref={contentRef} collapsable={false} style={[styles.content, { paddingBottom }]}>
               <Row>
                 <Column grow>
                   <AnnouncedText role="heading" variant="headline">
@@ -102,8 +110,8 @@ function OpenSheet({
                   style={styles.close}
                 />
               </Row>
-              {children}
-            </Column>
+              <RevealContext value={reveal}>{children}</RevealContext>
+            </View>
           </BottomSheetScrollView>
         </BottomSheet>
       </KeyboardSafeView>
@@ -135,6 +143,6 @@ const useStyles = makeStyles(({ colors, radii, spacing }) => ({
     borderRadius: radii.full,
     backgroundColor: colors.divider,
   },
-  content: { paddingHorizontal: spacing.lg },
+  content: { gap: spacing.md, paddingHorizontal: spacing.lg },
   close: { alignSelf: 'flex-start', marginRight: -spacing.sm },
 }));

@@ -17,6 +17,8 @@ export interface TextFieldProps extends Omit<
   /** Keeps the label for screen readers only, as in a search box or a chat. */
   hideLabel?: boolean;
   error?: string;
+  /** Each new try at submitting brings the error into view again, even if it has not changed. */
+  submitCount?: number;
   hint?: string;
   icon?: LucideIcon;
   /** This fixed text, such as +91 or ₹, is shown before the input. */
@@ -33,6 +35,7 @@ export function TextField({
   label,
   hideLabel,
   error,
+  submitCount,
   hint,
   icon,
   prefix,
@@ -95,7 +98,7 @@ export function TextField({
       {error || hint || hasCounter ? (
         <Row align="flex-start">
           <Column grow>
-            <FieldMessage error={error} hint={hint} />
+            <FieldMessage key={submitCount} error={error} hint={hint} />
           </Column>
           {hasCounter && (
             <Text variant="caption">{`${input.value?.length ?? 0}/${input.maxLength}`}</Text>

@@ -1,6 +1,6 @@
 import { MAX_STOPS_BETWEEN, type Place } from '@humraah/contract';
 import { useNavigation } from '@react-navigation/native';
-import { useEffect, useEffectEvent, useRef, useState, type Ref } from 'react';
+import { useEffect, useEffectEvent, useRef, useState, type RefObject } from 'react';
 import type { ScrollView } from 'react-native';
 
 import { useCurrentLocation, type CurrentLocation } from '@/features/places/use-current-location';
@@ -34,7 +34,7 @@ function findFirstBlankIdx(stops: Stops): number | null {
 
 export function usePlaceSearch(
   focus?: 'pickup' | 'dropoff',
-): PlaceSearch & { scrollRef: Ref<ScrollView> } {
+): PlaceSearch & { scrollRef: RefObject<ScrollView | null> } {
   const navigation = useNavigation();
   const here = useCurrentLocation();
   const stops = useBookingDraft((draft) => draft.stops);
