@@ -32,11 +32,13 @@ export interface PaymentPicker {
 /**
  * Holds how the user will pay a price, starting from `startWith` or their default. A wallet needs
  * to cover only the price, but the top-up that is suggested covers `duesPaise` too.
+ * With `onChoose`, the caller keeps the choice instead, and passes it back as `startWith`.
  */
 export function usePaymentChoice(
   pricePaise: number,
   startWith?: PaymentChoice,
   duesPaise = 0,
+  onChoose?: (choice: PaymentChoice) => void,
 ): PaymentPicker {
   const navigation = useNavigation();
   const me = useMe().data;
@@ -46,7 +48,8 @@ export function usePaymentChoice(
   const cards = canUseCards && savedCards ? savedCards : [];
   const [picked, setPicked] = useState<PaymentChoice>();
   const [isOpen, setIsOpen] = useState(false);
-  const addCard = useChooseNewCard(setPicked);
+  const choose = onChoose ?? setPicked;
+  const addCard = useChooseNewCard(choose);
 
   const usual: PaymentChoice = {
     paymentMethod: usableDefault(me?.defaultPaymentMethod, canUseCards),
@@ -75,7 +78,7 @@ export function usePaymentChoice(
     isOpen,
     open: () => setIsOpen(true),
     close: () => setIsOpen(false),
-    choose: setPicked,
+    choose,
     addCard,
     topUp: () => navigation.navigate('TopUp', { amountPaise: topUpPaise }),
   };
