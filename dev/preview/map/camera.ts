@@ -8,12 +8,12 @@ const PIN_MARGIN = 44;
 const STREET_ZOOM = 14.5;
 
 export function Camera(props: MapSurfaceProps & { map: L.Map }): null {
-  const { map, fitTo = [], centre, padding, onCentreChange } = props;
+  const { map, fitTo = [], centre, centreSpanM, padding, onCentreChange } = props;
   const fitBounds = boundsAround(fitTo);
 
   const moveToTarget = useEffectEvent(() => {
     map.invalidateSize();
-    const target = fitBounds ?? boundsAround(centre ? [centre] : []);
+    const target = fitBounds ?? boundsAround(centre ? [centre] : [], centreSpanM);
     const clearHeight = map.getSize().y - padding.top - padding.bottom;
     if (!target || clearHeight <= 0) return;
 

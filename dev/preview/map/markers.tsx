@@ -1,5 +1,9 @@
 import { Pulse, StopPin } from '@humraah/frontend/src/components';
-import { CarFromAbove } from '@humraah/frontend/src/components/drawings/car-from-above';
+import {
+  CarFromAbove,
+  NEARBY_CAR_SIZE,
+} from '@humraah/frontend/src/components/drawings/car-from-above';
+import { SmallStopMarker } from '@humraah/frontend/src/components/drawings/small-stop-marker';
 import type { CarFeed, Coordinates, MapSurfaceProps } from '@humraah/frontend/src/device/device';
 import { useGlidingCar } from '@humraah/frontend/src/device/map/use-gliding-car';
 import { UserDot } from '@humraah/frontend/src/device/map/user-dot';
@@ -11,7 +15,14 @@ import { toLatLng } from './sketch';
 
 const CENTRED = 'translate(-50%, -50%)';
 const STANDING = 'translate(-50%, -100%)';
-const LAYERS = { pulse: 0, user: 10_000, stop: 20_000, car: 30_000 };
+const LAYERS = {
+  pulse: 0,
+  nearbyCar: 5000,
+  user: 10_000,
+  smallStop: 15_000,
+  stop: 20_000,
+  car: 30_000,
+};
 
 interface MarkerProps {
   map: L.Map;
@@ -64,7 +75,7 @@ function Car({ map, feed }: { map: L.Map; feed: CarFeed }): ReactElement | null 
 }
 
 export function Markers(props: MapSurfaceProps & { map: L.Map }): ReactElement {
-  const { map, stops = [], pulseAt, userPosition, car } = props;
+  const { map, stops = [], pulseAt, userPosition, car, nearbyCars = [] } = props;
   const numbered = stops.filter(({ kind }) => kind === 'stop');
   return (
     <>
@@ -78,11 +89,28 @@ export function Markers(props: MapSurfaceProps & { map: L.Map }): ReactElement {
           <UserDot />
         </Marker>
       )}
-      {stops.map((stop, idx) => (
-        <Marker key={idx} map={map} kind="stop" at={stop} transform={STANDING}>
-          <StopPin kind={stop.kind} number={numbered.indexOf(stop) + 1} />
+      {nearbyCars.map((nearby, idx) => (
+        <Marker
+          key={idx}
+          map={map}
+          kind="nearbyCar"
+          at={nearby}
+          transform={`${CENTRED} rotate(${nearby.heading}deg)`}
+        >
+          <CarFromAbove size={NEARBY_CAR_SIZE} />
         </Marker>
       ))}
+      {stops.map((stop, idx) =>
+        stop.isSmall ? (
+          <Marker key={`small ${idx}`} map={map} kind="smallStop" at={stop}>
+            <SmallStopMarker kind={stop.kind} number={numbered.indexOf(stop) + 1} />
+          </Marker>
+        ) : (
+          <Marker key={idx} map={map} kind="stop" at={stop} transform={STANDING}>
+            <StopPin kind={stop.kind} number={numbered.indexOf(stop) + 1} />
+          </Marker>
+        ),
+      )}
       {car && <Car map={map} feed={car} />}
     </>
   );

@@ -7,6 +7,7 @@ import { combineStops } from '@/device/combine-stops';
 import type { CarFeed, Unsubscribe } from '@/device/device';
 import { useNow } from '@/hooks/use-now';
 import { api } from './api';
+import { useRules } from './config';
 import { notPersisted, queryClient } from './query-client';
 import { trackingKeys } from './query-keys';
 import { onSocketEvent } from './socket';
@@ -46,6 +47,7 @@ export function useWayAhead(tripId: string): UseQueryResult<string | null> {
 
 /** Moves a map's car without redrawing the component that asks for it. */
 export function useCarFeed(tripId: string): CarFeed {
+  const { pingEveryS } = useRules().tracking;
   return useMemo(
     () => ({
       current: () => useCarPositions.getState()[tripId]?.location ?? null,
@@ -53,8 +55,9 @@ export function useCarFeed(tripId: string): CarFeed {
         useCarPositions.subscribe((now, before) => {
           if (now[tripId]?.location !== before[tripId]?.location) onChange();
         }),
+      intervalMs: () => pingEveryS * 1000,
     }),
-    [tripId],
+    [tripId, pingEveryS],
   );
 }
 

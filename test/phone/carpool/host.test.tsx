@@ -183,7 +183,12 @@ describe('before the ride', () => {
     await openAsHost('HostedRide', asked);
 
     await see('Start ride');
-    expect(screen.getByTestId('map').props.stops).toContainEqual({ lat, lon, kind: 'pickup' });
+    expect(screen.getByTestId('map').props.stops).toContainEqual({
+      lat,
+      lon,
+      kind: 'pickup',
+      isSmall: true,
+    });
   });
 
   it('warns that starting rejects an unanswered request', async () => {

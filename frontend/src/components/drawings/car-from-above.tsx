@@ -4,6 +4,9 @@ import { useTheme } from '@/theme';
 
 const BODY = 'M50 7C61 7 68 10 69 22V78C69 89 63 92 50 92S31 89 31 78V22C32 10 39 7 50 7Z';
 
+/** A free taxi on Home is drawn smaller than a car that the user is following. */
+export const NEARBY_CAR_SIZE = 32;
+
 /** Draws a car that points north, in a square that it can turn in without being clipped. */
 export function CarFromAbove({ size = 44 }: { size?: number }): ReactElement {
   const { paints } = useTheme();

@@ -7,11 +7,15 @@ export interface MovableCarFeed extends CarFeed {
   moveTo(position: CarPosition | null): void;
 }
 
-export function createCarFeed(first: CarPosition | null = null): MovableCarFeed {
+export function createCarFeed(
+  intervalMs: () => number,
+  first: CarPosition | null = null,
+): MovableCarFeed {
   const store = createStore<CarPosition | null>(() => first);
   return {
     current: store.getState,
     subscribe: store.subscribe,
+    intervalMs,
     moveTo: (position) => store.setState(position, true),
   };
 }

@@ -2,9 +2,10 @@ import { memo, useEffect, useState, type ReactElement } from 'react';
 import { Platform, View } from 'react-native';
 import { Marker, type MapMarkerProps } from 'react-native-maps';
 
-import { CarFromAbove } from '@/components/drawings/car-from-above';
+import { CarFromAbove, NEARBY_CAR_SIZE } from '@/components/drawings/car-from-above';
+import { SmallStopMarker } from '@/components/drawings/small-stop-marker';
 import { StopPin } from '@/components/drawings/stop-pin';
-import type { CarFeed, Coordinates, MapStop } from '../device';
+import type { CarFeed, CarPosition, Coordinates, MapStop } from '../device';
 import { toLatLng } from './to-native';
 import { useGlidingCar } from './use-gliding-car';
 import { UserDot } from './user-dot';
@@ -35,15 +36,16 @@ function DrawnMarker({ children, ...marker }: MapMarkerProps): ReactElement {
 export function StopMarkers({ stops }: { stops: readonly MapStop[] }): ReactElement[] {
   return stops.map((stop, index) => {
     const number = stops.slice(0, index + 1).filter(({ kind }) => kind === stop.kind).length;
+    const Drawing = stop.isSmall ? SmallStopMarker : StopPin;
     return (
       // A marker is keyed by what it shows, because a drawn marker's picture never changes.
       <DrawnMarker
-        key={`${stop.kind} ${number}`}
+        key={`${stop.kind} ${number} ${stop.isSmall}`}
         coordinate={toLatLng(stop)}
-        zIndex={2}
-        {...ON_ITS_TIP}
+        zIndex={stop.isSmall ? 1 : 2}
+        {...(stop.isSmall ? null : ON_ITS_TIP)}
       >
-        <StopPin kind={stop.kind} number={number} />
+        <Drawing kind={stop.kind} number={number} />
       </DrawnMarker>
     );
   });
@@ -59,14 +61,30 @@ export function UserMarker({ position }: { position: Coordinates }): ReactElemen
 
 export function CarMarker({ feed }: { feed: CarFeed }): ReactElement | null {
   const pose = useGlidingCar(feed);
-  if (!pose) return null;
+  return pose && <TurnedCar position={pose} zIndex={3} />;
+}
 
+export function NearbyCarMarkers({ cars }: { cars: readonly CarPosition[] }): ReactElement[] {
+  // Keyed by index, markers come and go only at the end of the map's children, as Android needs.
+  return cars.map((car, index) => (
+    <TurnedCar key={index} position={car} size={NEARBY_CAR_SIZE} zIndex={0} />
+  ));
+}
+
+interface TurnedCarProps {
+  position: CarPosition;
+  size?: number;
+  zIndex: number;
+}
+
+function TurnedCar({ position, size, zIndex }: TurnedCarProps): ReactElement {
+  const heading = position.heading ?? 0;
   // Google Maps turns the marker's bitmap. Apple Maps ignores `rotation`, so there the view turns.
-  const viewTurn = Platform.OS === 'ios' ? pose.heading : 0;
+  const viewTurn = Platform.OS === 'ios' ? heading : 0;
   return (
-    <DrawnMarker flat coordinate={toLatLng(pose)} rotation={pose.heading} zIndex={3}>
+    <DrawnMarker flat coordinate={toLatLng(position)} rotation={heading} zIndex={zIndex}>
       <View style={{ transform: [{ rotate: `${viewTurn}deg` }] }}>
-        <StillCar />
+        <StillCar size={size} />
       </View>
     </DrawnMarker>
   );

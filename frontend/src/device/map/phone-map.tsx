@@ -5,14 +5,14 @@ import MapView, { Polyline } from 'react-native-maps';
 import { useTheme } from '@/theme';
 import type { MapSurfaceProps } from '../device';
 import { createMap } from './create-map';
-import { CarMarker, StopMarkers, UserMarker } from './markers';
+import { CarMarker, NearbyCarMarkers, StopMarkers, UserMarker } from './markers';
 import { PulseOverlay } from './pulse-overlay';
 import { toLatLng } from './to-native';
 import { useCamera } from './use-camera';
 
 /** Uses Google Maps on Android and Apple Maps on iOS, only to draw the map. */
 function NativeMap(props: MapSurfaceProps): ReactElement {
-  const { stops = [], route, pulseAt, userPosition, car, interactive } = props;
+  const { stops = [], route, pulseAt, userPosition, car, nearbyCars = [], interactive } = props;
   const { colors, isDark } = useTheme();
   const map = useRef<MapView>(null);
   const camera = useCamera(map, props);
@@ -23,7 +23,7 @@ function NativeMap(props: MapSurfaceProps): ReactElement {
   const contents = [
     line.length > 1,
     Boolean(userPosition),
-    ...stops.map(({ kind }) => kind),
+    ...stops.map(({ kind, isSmall }) => `${kind} ${isSmall}`),
   ].join();
 
   return (
@@ -60,6 +60,7 @@ function NativeMap(props: MapSurfaceProps): ReactElement {
           {userPosition && <UserMarker position={userPosition} />}
           <StopMarkers stops={stops} />
           {car && <CarMarker feed={car} />}
+          <NearbyCarMarkers cars={nearbyCars} />
         </Fragment>
       </MapView>
       {pulseAt && camera.isReady && !isMoving && <PulseOverlay map={map} at={pulseAt} />}

@@ -35,7 +35,14 @@ function leaveRoom(padding: EdgePadding, height: number): EdgePadding {
 
 export function useCamera(
   map: RefObject<MapView | null>,
-  { fitTo, centre, padding: wantedPadding, interactive, onCentreChange }: MapSurfaceProps,
+  {
+    fitTo,
+    centre,
+    centreSpanM,
+    padding: wantedPadding,
+    interactive,
+    onCentreChange,
+  }: MapSurfaceProps,
 ): Camera {
   const prefersStill = useReducedMotion();
   const [isLoaded, setIsLoaded] = useState(false);
@@ -48,15 +55,22 @@ export function useCamera(
   const isReady = isLoaded && width > 0 && height >= SMALLEST_CLEAR_HEIGHT;
   const padding = leaveRoom(wantedPadding, height);
   const fitBounds = useMemo(() => boundsAround(fitTo ?? []), [fitTo]);
-  const target = fitBounds ?? boundsAround(centre ? [centre] : []);
+  const target = fitBounds ?? boundsAround(centre ? [centre] : [], centreSpanM);
   const [initialRegion] = useState(() => toRegion(target ?? INDIA));
+
+  const nextFrame = useRef(0);
+  useEffect(() => () => cancelAnimationFrame(nextFrame.current), []);
 
   const moveToTarget = useEffectEvent(() => {
     if (!target) return;
     const animated = hasMoved.current && interactive && !prefersStill;
     hasMoved.current = true;
     isUsersMove.current = false;
-    map.current?.fitToCoordinates(toCorners(target), { edgePadding: PIN_MARGIN, animated });
+    // Android runs a frame's commands before its props, so a move sent now would use the old padding.
+    cancelAnimationFrame(nextFrame.current);
+    nextFrame.current = requestAnimationFrame(() => {
+      map.current?.fitToCoordinates(toCorners(target), { edgePadding: PIN_MARGIN, animated });
+    });
   });
 
   const fit = fitBounds && JSON.stringify([fitBounds, padding, width, height]);

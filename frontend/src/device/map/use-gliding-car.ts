@@ -3,12 +3,10 @@ import { useReducedMotion } from 'react-native-reanimated';
 
 import type { CarFeed, CarPosition, Coordinates } from '../device';
 
-/** A glide lasts as long as the gap between pings, so that a moving car never seems to stop. */
-const GLIDE_MS = 5000;
 const TURN_MS = 600;
 const FRAME_MS = 50;
-/** A car moves less than this, about 330 m, between pings. A longer glide would begin out of view. */
-const LONGEST_GLIDE_DEG = 0.003;
+/** No car moves this far, about 66 m, in a second. A faster glide would begin out of view. */
+const FASTEST_GLIDE_DEG_PER_S = 0.0006;
 
 export interface CarPose extends Coordinates {
   heading: number;
@@ -24,14 +22,14 @@ function toPose(position: CarPosition | null, before: CarPose | null): CarPose |
   );
 }
 
-function isWorthGliding(from: CarPose, to: CarPose): boolean {
+function isWorthGliding(from: CarPose, to: CarPose, glideMs: number): boolean {
   const distanceDeg = Math.hypot(to.lat - from.lat, to.lon - from.lon);
-  return distanceDeg > 0 && distanceDeg <= LONGEST_GLIDE_DEG;
+  return distanceDeg > 0 && distanceDeg <= (FASTEST_GLIDE_DEG_PER_S * glideMs) / 1000;
 }
 
-function poseAfter(elapsedMs: number, from: CarPose, to: CarPose): CarPose {
-  if (elapsedMs >= GLIDE_MS) return to;
-  const moved = elapsedMs / GLIDE_MS;
+function poseAfter(elapsedMs: number, from: CarPose, to: CarPose, glideMs: number): CarPose {
+  if (elapsedMs >= glideMs) return to;
+  const moved = elapsedMs / glideMs;
   const turned = Math.min(1, elapsedMs / TURN_MS);
   const shortestTurn = ((to.heading - from.heading + 540) % 360) - 180;
   return {
@@ -62,13 +60,15 @@ export function useGlidingCar(feed: CarFeed): CarPose | null {
       clearInterval(frames);
       const from = shown;
       const to = toPose(feed.current(), from);
-      if (!from || !to || prefersStill || !isWorthGliding(from, to)) return show(to);
+      // A glide lasts as long as the gap between pings, so that a moving car never seems to stop.
+      const glideMs = feed.intervalMs();
+      if (!from || !to || prefersStill || !isWorthGliding(from, to, glideMs)) return show(to);
 
       const startedAtMs = performance.now();
       frames = setInterval(() => {
         const elapsedMs = performance.now() - startedAtMs;
-        show(poseAfter(elapsedMs, from, to));
-        if (elapsedMs >= GLIDE_MS) clearInterval(frames);
+        show(poseAfter(elapsedMs, from, to, glideMs));
+        if (elapsedMs >= glideMs) clearInterval(frames);
       }, FRAME_MS);
     }
 

@@ -5,6 +5,8 @@ import type { Coordinates, Unsubscribe } from './common';
 export interface MapStop extends Coordinates {
   /** Each `stop` is numbered by its order among the stops. */
   kind: 'pickup' | 'stop' | 'dropOff';
+  /** A small marker is a dot, which leaves the pins to the stops that matter most. */
+  isSmall?: boolean;
 }
 
 export interface CarPosition extends Coordinates {
@@ -16,6 +18,8 @@ export interface CarPosition extends Coordinates {
 export interface CarFeed {
   current(): CarPosition | null;
   subscribe(onChange: () => void): Unsubscribe;
+  /** Gives the usual gap between positions. The marker takes this long to glide to each one. */
+  intervalMs(): number;
 }
 
 export interface EdgePadding {
@@ -32,6 +36,8 @@ export interface MapProps {
   pulseAt?: Coordinates | null;
   userPosition?: Coordinates | null;
   car?: CarFeed;
+  /** These free taxis are drawn small and still. */
+  nearbyCars?: readonly CarPosition[];
   /** Keeps these in view, moving again only when their values or the padding change. */
   fitTo?: readonly Coordinates[];
   /**
@@ -39,6 +45,8 @@ export interface MapProps {
    * the map moves for each new object. That lets a locate button return to the same place.
    */
   centre?: Coordinates | null;
+  /** Shows this much ground around `centre`, from side to side, instead of street level. */
+  centreSpanM?: number;
   /** Bars and sheets cover this much of each edge. The camera and the credit keep clear of it. */
   padding?: Partial<EdgePadding>;
   /** This is called when a drag comes to rest, with the middle of the uncovered area. */

@@ -15,15 +15,21 @@ interface EtaHeadlineProps {
   tripId: string;
   /** This text is shown while there is no ETA. */
   fallback: string;
+  /** Use `row` when a booked time leads above it. */
+  variant?: 'headline' | 'row';
 }
 
-export function EtaHeadline({ tripId, fallback }: EtaHeadlineProps): ReactElement {
+export function EtaHeadline({
+  tripId,
+  fallback,
+  variant = 'headline',
+}: EtaHeadlineProps): ReactElement {
   const eta = useFreshEta(tripId);
   // A screen reader announces each stage of the trip, but not each change of the ETA.
   useAnnouncement(eta && eta.distanceM <= ARRIVED_WITHIN_M ? formatHeadline(eta) : fallback);
   return (
     <Column>
-      <Text role="heading" variant="headline">
+      <Text role="heading" variant={variant}>
         {eta ? formatHeadline(eta) : fallback}
       </Text>
       {eta && eta.distanceM > ARRIVED_WITHIN_M ? (

@@ -1,12 +1,12 @@
 import { decodePolyline, distanceM, measureLine, sliceLine, type LatLon } from '@humraah/contract';
-import { useEffect, useMemo, useState, type ReactElement } from 'react';
+import { useEffect, useMemo, useState, useSyncExternalStore, type ReactElement } from 'react';
 
 import { useCarFeed, useWayAhead } from '@/api/tracking';
 import { device } from '@/device/current';
 import type { MapProps } from '@/device/device';
 import { t } from '@/i18n';
 import { followRoute } from './engine/follow-route';
-import { toMapStops } from '@/features/places/route-map';
+import { toEndsAndSmallStops } from '@/features/places/route-map';
 
 /** The line is trimmed, and the camera moved, each time the car has gone this far. */
 const REFRAME_EVERY_M = 150;
@@ -19,14 +19,29 @@ interface LiveMapProps extends Pick<MapProps, 'padding'> {
   stops: readonly LatLon[];
   /** This planned route is shown until the car's live route has loaded. */
   polyline: string;
+  /** While the user waits for a car that has sent no position, the map frames their pickup. */
+  isAwaited?: boolean;
 }
 
-export function LiveMap({ tripId, stops, polyline, padding }: LiveMapProps): ReactElement {
+export function LiveMap({
+  tripId,
+  stops,
+  polyline,
+  isAwaited,
+  padding,
+}: LiveMapProps): ReactElement {
   const { Map } = device();
   const feed = useCarFeed(tripId);
   const { data: way, refetch } = useWayAhead(tripId);
   const planned = useMemo(() => decodePolyline(polyline), [polyline]);
   const [frame, setFrame] = useState<Pick<MapProps, 'route' | 'fitTo'>>();
+
+  // The server has no way ahead until the car's first ping, so that ping makes the map ask again.
+  const hasCar = useSyncExternalStore(feed.subscribe, () => feed.current() !== null);
+  const lacksWay = hasCar && way === null;
+  useEffect(() => {
+    if (lacksWay) void refetch({ cancelRefetch: false });
+  }, [lacksWay, refetch]);
 
   useEffect(() => {
     if (!way) return;
@@ -47,9 +62,11 @@ export function LiveMap({ tripId, stops, polyline, padding }: LiveMapProps): Rea
     <Map
       accessibilityLabel={t('tracking.maps.live')}
       car={feed}
-      stops={toMapStops(stops)}
+      stops={toEndsAndSmallStops(stops)}
       padding={padding}
-      {...(way && frame ? frame : { route: planned, fitTo: planned })}
+      {...(way && frame
+        ? frame
+        : { route: planned, fitTo: isAwaited ? stops.slice(0, 1) : planned })}
     />
   );
 }
