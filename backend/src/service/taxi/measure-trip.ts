@@ -1,6 +1,7 @@
 import { computeFare, type LatLon, type Place, type TripEnding } from '@humraah/contract';
 import { addSeconds } from 'date-fns/addSeconds';
 import { differenceInSeconds } from 'date-fns/differenceInSeconds';
+import { subSeconds } from 'date-fns/subSeconds';
 import type { Context } from '../../context';
 import type { Db } from '../../dao/db';
 import type { Fix, TimedPoint } from '../../dao/ping-dao';
@@ -12,8 +13,15 @@ import { drawPaths, estimateUnseenPath, followHops, type Path } from '../trackin
 import type { PassedStop } from '../tracking/stops-in-gaps';
 import { estimateDistanceM } from './bill';
 import { judgeEnding } from './judge-ending';
+import {
+  findSilenceOverEnd,
+  listStopsLeft,
+  measureUnbilledS,
+  startPointOf,
+  sumUnbilledS,
+} from './long-silences';
 import { listPassedStops, listUnseenStops } from './passed-stops';
-import { dropOffOf, hasArrived, pickupOf, startOf, stopPointAt } from './trip-rules';
+import { dropOffOf, hasArrived, startOf, stopPointAt } from './trip-rules';
 
 export interface EndRequest {
   by: TripEnding['by'];
@@ -41,6 +49,8 @@ interface BilledPath {
 interface TrackedPath extends BilledPath {
   end: TimedPoint;
   passedStops: PassedStop[];
+  /** This much of the time before `end` passed in silences that the road does not explain. */
+  unbilledS: number;
 }
 
 /**
@@ -53,24 +63,28 @@ export async function measureTrip(
   { trip, pings }: { trip: TaxiTripRow; pings: Fix[] },
   request: EndRequest,
 ): Promise<MeterReading> {
-  const { reason, stopsAt } = judgeEnding(ctx.rules, trip, cleanTrace(pings), request);
-  const billedPings = reason === 'as_asked' ? pings : pingsUntil(pings, stopsAt);
+  const { reason, stopsAt, billedPings } = await findMeterStop(ctx, trip, pings, request);
   const seen = await measureTrackedPath(ctx, trip, billedPings, stopsAt);
 
   let driven: BilledPath = seen;
   if (reason === 'billed_by_road') driven = await addRoadToEnd(ctx, trip, seen, request.place);
   if (reason === 'last_seen') driven = await addConfirmedStops(ctx, trip, seen);
-  const { paths, endedAt, end } = driven;
+  const { paths, end } = driven;
+
+  const stopsLeft = listStopsLeft(trip, seen.passedStops, seen.end);
+  const unbilledAtEndS =
+    reason === 'billed_by_road' ? 0 : await measureUnbilledS(ctx, seen.end, stopsLeft, stopsAt);
 
   // Another server, whose clock is a moment ahead, may have started the trip.
-  const trackedDurationS = Math.max(0, differenceInSeconds(endedAt, startOf(trip)));
+  const elapsedS = Math.max(0, differenceInSeconds(driven.endedAt, startOf(trip)));
+  const trackedDurationS = Math.max(0, elapsedS - seen.unbilledS - unbilledAtEndS);
   const trackedDistanceM = paths
     ? Math.round(paths.reduce((sumM, path) => sumM + path.distanceM, 0))
-    : estimateDistanceM(trip, trackedDurationS);
+    : estimateDistanceM(trip, elapsedS);
   const isElsewhere = paths && !hasArrived(ctx.rules, stopPointAt(trip, -1), end);
 
   return {
-    endedAt,
+    endedAt: subSeconds(driven.endedAt, unbilledAtEndS),
     endAskedAt: request.at,
     ending: { by: request.by, reason, place: isElsewhere ? await toPlace(db, end) : null },
     trackedDurationS,
@@ -85,6 +99,21 @@ export function pingsUntil(pings: Fix[], moment: Date): Fix[] {
   return pings.filter(({ atMs }) => atMs <= moment.getTime());
 }
 
+/** Decides why and when the meter stops, and which pings belong to the trip. */
+async function findMeterStop(
+  ctx: Context,
+  trip: TaxiTripRow,
+  pings: Fix[],
+  request: EndRequest,
+): Promise<{ reason: TripEnding['reason']; stopsAt: Date; billedPings: Fix[] }> {
+  const { reason, stopsAt } = judgeEnding(ctx.rules, trip, cleanTrace(pings), request);
+  const billedPings = reason === 'as_asked' ? pings : pingsUntil(pings, stopsAt);
+
+  const silentFrom = await findSilenceOverEnd(ctx, trip, cleanTrace(billedPings));
+  if (!silentFrom) return { reason, stopsAt, billedPings };
+  return { reason: 'billed_by_road', stopsAt, billedPings: pingsUntil(pings, silentFrom) };
+}
+
 async function measureTrackedPath(
   ctx: Context,
   trip: TaxiTripRow,
@@ -93,10 +122,16 @@ async function measureTrackedPath(
 ): Promise<TrackedPath> {
   const trace = cleanTrace(pings);
   const passedStops = listPassedStops(trip, trace);
-  const start = { ...pickupOf(trip), atMs: startOf(trip).getTime() };
+  const start = startPointOf(trip);
   const hops = readMeter(pings, endedAt.getTime() - start.atMs, start, passedStops);
-  if (!hops) return { paths: null, end: start, endedAt, passedStops };
-  return { paths: await followHops(ctx, hops), end: trace.at(-1) ?? start, endedAt, passedStops };
+  if (!hops) return { paths: null, end: start, endedAt, passedStops, unbilledS: 0 };
+  return {
+    paths: await followHops(ctx, hops),
+    end: trace.at(-1) ?? start,
+    endedAt,
+    passedStops,
+    unbilledS: await sumUnbilledS(ctx, hops, trace),
+  };
 }
 
 async function addRoadToEnd(
