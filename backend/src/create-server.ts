@@ -21,7 +21,7 @@ import { createRouter } from './router/create-router';
 import { createRateLimiter } from './service/requests/rate-limiter';
 import { createPingWriter } from './service/tracking/ping-writer';
 import { createRouteCache } from './service/tracking/route-cache';
-import { loadPlannedRoute } from './service/trips/load-route';
+import { createRouteLoader } from './service/trips/load-route';
 import { deadlines } from './sweep/deadlines';
 import { createSweeper, type Sweeper } from './sweep/sweeper';
 
@@ -66,7 +66,7 @@ export async function createServer(
     events: createEvents(io),
     limiter: createRateLimiter(db, config.rateLimits),
     pings: createPingWriter(db),
-    routes: createRouteCache((trip) => loadPlannedRoute(db, trip)),
+    routes: createRouteCache(createRouteLoader(db)),
     findSession: createSessionFinder(db),
     log,
     metrics,
