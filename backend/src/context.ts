@@ -10,6 +10,7 @@ import type { SmsGateway } from './gateway/sms-gateway';
 import type { RoadMap } from './map/road-map';
 import type { Metrics } from './metrics';
 import type { RateLimiter } from './service/requests/rate-limiter';
+import type { RoutingQueue } from './service/requests/routing-queue';
 import type { PingWriter } from './service/tracking/ping-writer';
 import type { RouteCache } from './service/tracking/route-cache';
 
@@ -41,6 +42,7 @@ export interface Context extends Gateways {
   rules: Rules;
   db: Database;
   roads: RoadMap;
+  routing: RoutingQueue;
   events: Events;
   limiter: RateLimiter;
   pings: PingWriter;

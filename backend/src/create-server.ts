@@ -19,6 +19,7 @@ import { createEvents, makePhonesReconnect } from './realtime/events';
 import { Refusal } from './refusal/refusal';
 import { createRouter } from './router/create-router';
 import { createRateLimiter } from './service/requests/rate-limiter';
+import { createRoutingQueue } from './service/requests/routing-queue';
 import { createPingWriter } from './service/tracking/ping-writer';
 import { createRouteCache } from './service/tracking/route-cache';
 import { createRouteLoader } from './service/trips/load-route';
@@ -63,6 +64,7 @@ export async function createServer(
     rules: config.rules,
     db,
     roads,
+    routing: createRoutingQueue(),
     events: createEvents(io),
     limiter: createRateLimiter(db, config.rateLimits),
     pings: createPingWriter(db),

@@ -29,6 +29,7 @@ export type GeneralRefusalCode =
   | 'server_error'
   | 'outside_service_area'
   | 'no_route'
+  | 'too_many_routes'
   | 'stops_too_close';
 
 export type AccountRefusalCode =

@@ -1,5 +1,5 @@
 import type { Context } from '@humraah/backend/context';
-import { taxiDispatch } from '@humraah/backend/service/taxi/dispatch';
+import { dispatchDeadlines } from '@humraah/backend/service/taxi/dispatch-deadlines';
 import { createSweeper } from '@humraah/backend/sweep/sweeper';
 import type { DevClock } from './dev-clock';
 
@@ -11,6 +11,6 @@ import type { DevClock } from './dev-clock';
 export async function jumpAhead(ctx: Context, clock: DevClock, seconds: number): Promise<void> {
   const lastStretchS = Math.min(seconds, ctx.rules.taxi.searchWindowS);
   clock.skip(seconds - lastStretchS);
-  await createSweeper(ctx, [taxiDispatch]).sweepNow();
+  await createSweeper(ctx, dispatchDeadlines).sweepNow();
   clock.skip(lastStretchS);
 }

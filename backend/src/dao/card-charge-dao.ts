@@ -59,12 +59,12 @@ export async function recordChargeAnswer(
 }
 
 export function claimChargeToAskAbout(
-  tx: Tx,
+  db: Db,
   purpose: ChargePurpose,
   now: Date,
   skipIds: string[],
 ): Promise<DueRow | undefined> {
-  return tx.row(
+  return db.row(
     `SELECT id, ask_at AS due_at FROM card_charges
      WHERE purpose = $1 AND ask_at <= $2 AND id <> ALL($3)
      ORDER BY ask_at LIMIT 1 FOR NO KEY UPDATE SKIP LOCKED`,

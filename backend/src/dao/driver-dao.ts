@@ -1,5 +1,12 @@
 import type { LatLon, VehicleClass } from '@humraah/contract';
 import { unsized, type Db } from './db';
+import {
+  distanceFrom,
+  HAS_NO_OFFER_OR_TRIP,
+  MAY_DRIVE,
+  mayBeAsked,
+  METRES_PER_DEGREE,
+} from './free-driver-sql';
 
 export interface DriverRow extends LatLon {
   userId: string;
@@ -9,21 +16,25 @@ export interface DriverRow extends LatLon {
   heardAt: Date;
 }
 
-export interface FreeDriver {
+export interface FreeDriver extends LatLon {
   driverId: string;
   vehicleClass: VehicleClass;
-  distanceM: number;
 }
 
-interface DriverSearch {
+export interface WantedDrivers {
+  riderId: string;
+  classes: VehicleClass[];
+  perClass: number;
+  /** Leaves out drivers who have turned this trip down, or let too many offers of it lapse. */
+  trip?: { id: string; lapsesUnder: number };
+}
+
+interface DriverSearch extends WantedDrivers {
   centre: LatLon;
   radiusM: number;
-  classes: VehicleClass[];
+  now: Date;
   heardSince: Date;
-  exceptIds: string[];
 }
-
-const METRES_PER_DEGREE = 111_195;
 
 export function findDriver(db: Db, userId: string): Promise<DriverRow | undefined> {
   return db.row('SELECT * FROM drivers WHERE user_id = $1', [userId]);
@@ -50,49 +61,37 @@ export async function deleteDriver(db: Db, userId: string): Promise<void> {
   await db.run('DELETE FROM drivers WHERE user_id = $1', [userId]);
 }
 
-/** Finds the nearest driver of each class who is within the circle and may be offered a trip. */
+/** Finds the nearest drivers of each class who are within the circle and may be offered a trip. */
 export function listNearestFreeDrivers(db: Db, search: DriverSearch): Promise<FreeDriver[]> {
-  const { centre, radiusM, classes, heardSince, exceptIds } = search;
-  // OFFSET 0 makes PostgreSQL sort first, so the costly checks stop at the first driver to pass.
+  const { centre, radiusM, classes, perClass, riderId, trip, now, heardSince } = search;
+  // OFFSET 0 makes PostgreSQL sort first, so the costly checks stop once enough drivers have passed.
   // Among 5,000 drivers this measured 14 times as fast.
   return db.rows(
-    `SELECT wanted.vehicle_class, nearest.user_id AS driver_id, round(distance_m) AS distance_m
+    `SELECT nearest.vehicle_class, user_id AS driver_id, lat, lon
      FROM unnest(${unsized('$1::text[]')}) AS wanted (vehicle_class), LATERAL (
        SELECT * FROM (
-         SELECT user_id, vehicle_id, distance_m
-         FROM drivers, LATERAL (
-           SELECT ${METRES_PER_DEGREE} * (point(lat - $3, (lon - $4) * $5) <-> point(0, 0))
-         ) AS straight_line (distance_m)
+         SELECT user_id, vehicle_id, vehicle_class, lat, lon, distance_m
+         FROM drivers driver, LATERAL (SELECT ${distanceFrom('$3', '$4')}) AS line (distance_m)
          WHERE online AND vehicle_class = wanted.vehicle_class
            AND cell = ANY(${unsized('$2::int[]')})
-           AND distance_m <= $6 AND heard_at >= $7 AND user_id <> ALL($8)
+           AND distance_m <= $5 AND heard_at >= $6 AND user_id <> $7
          ORDER BY distance_m OFFSET 0
-       ) AS near
-       WHERE (
-         SELECT users.verification_status = 'approved' AND users.suspended_reason IS NULL
-           AND vehicles.status = 'approved' AND vehicles.removed_at IS NULL
-           AND vehicles.class = wanted.vehicle_class
-           AND NOT EXISTS (
-             SELECT FROM taxi_offers
-             WHERE driver_id = near.user_id AND status IN ('open', 'accepted')
-           )
-           AND NOT EXISTS (
-             SELECT FROM carpool_rides WHERE host_id = near.user_id AND status = 'started'
-           )
-         FROM vehicles JOIN users ON users.id = vehicles.owner_id
-         WHERE vehicles.id = near.vehicle_id
-       )
-       ORDER BY distance_m LIMIT 1
+       ) AS driver
+       WHERE ${HAS_NO_OFFER_OR_TRIP} AND ${mayBeAsked('(SELECT $8::uuid)', '$9', '$10')} AND ${MAY_DRIVE}
+       ORDER BY distance_m LIMIT (SELECT $11::int)
      ) AS nearest`,
     [
       classes,
       cellsAround(centre, radiusM),
       centre.lat,
       centre.lon,
-      lonScaleAt(centre),
       radiusM,
       heardSince,
-      exceptIds,
+      riderId,
+      trip?.id,
+      now,
+      trip?.lapsesUnder ?? 1,
+      perClass,
     ],
   );
 }

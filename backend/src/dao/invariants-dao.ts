@@ -38,6 +38,10 @@ const STUCK_CHECKS: Checks = {
   'no taxi trip is stuck in its search': `
     SELECT id, dispatch_at FROM taxi_trips WHERE dispatch_at < ${LONG_OVERDUE}`,
 
+  'no offer is stuck past its expiry': `
+    SELECT trip_id, expires_at FROM taxi_offers
+    WHERE status = 'open' AND expires_at < ${LONG_OVERDUE}`,
+
   'no live taxi trip is stuck with its trace unread': `
     SELECT id, check_at FROM taxi_trips WHERE ended_at IS NULL AND check_at < ${LONG_OVERDUE}`,
 

@@ -1,5 +1,6 @@
 import type { GiveUpReason, TaxiTrip } from '@humraah/contract';
 import type { Db, Tx } from './db';
+import { MAY_DRIVE, mayBeAsked } from './free-driver-sql';
 
 type OfferStatus = 'open' | 'accepted' | 'declined' | 'lapsed' | 'given_up' | 'closed';
 
@@ -8,23 +9,26 @@ export interface OfferRow {
   driverId: string;
   status: OfferStatus;
   pickupDistanceM: number;
+  pickupDurationS: number | null;
   expiresAt: Date;
 }
 
-/** Returns nothing when another search has just taken the driver, or they have started a ride. */
+/** Returns nothing when another search has just taken the driver, or they may no longer be asked. */
 export async function insertOffer(
   tx: Tx,
-  { tripId, driverId, pickupDistanceM, expiresAt }: Omit<OfferRow, 'status'>,
+  { tripId, driverId, pickupDistanceM, pickupDurationS, expiresAt }: Omit<OfferRow, 'status'>,
+  now: Date,
 ): Promise<OfferRow | undefined> {
   // This lock waits for `holdOffOffers` but not for pings, so the next statement sees a ride that
   // has just started.
   await tx.run('SELECT FROM drivers WHERE user_id = $1 FOR KEY SHARE', [driverId]);
   return tx.row(
-    `INSERT INTO taxi_offers (trip_id, driver_id, pickup_distance_m, expires_at)
-     SELECT $1, $2, $3, $4
-     WHERE NOT EXISTS (SELECT FROM carpool_rides WHERE host_id = $2 AND status = 'started')
+    `INSERT INTO taxi_offers (trip_id, driver_id, pickup_distance_m, pickup_duration_s, expires_at)
+     SELECT $1, $2, $3, $4, $5 FROM drivers driver
+     WHERE user_id = $2 AND online AND ${mayBeAsked('$1', '$6')} AND ${MAY_DRIVE}
+       AND vehicle_class = (SELECT vehicle_class FROM taxi_trips WHERE id = $1)
      ON CONFLICT DO NOTHING RETURNING *`,
-    [tripId, driverId, pickupDistanceM, expiresAt],
+    [tripId, driverId, pickupDistanceM, pickupDurationS, expiresAt, now],
   );
 }
 
@@ -35,6 +39,11 @@ export async function holdOffOffers(tx: Tx, driverId: string): Promise<void> {
 
 export function listOffers(db: Db, tripId: string): Promise<OfferRow[]> {
   return db.rows('SELECT * FROM taxi_offers WHERE trip_id = $1 ORDER BY seq', [tripId]);
+}
+
+export async function hasOpenOffer(db: Db, tripId: string): Promise<boolean> {
+  const sql = "SELECT FROM taxi_offers WHERE trip_id = $1 AND status = 'open'";
+  return (await db.row(sql, [tripId])) !== undefined;
 }
 
 /** Finds a driver's open offer, or the accepted one whose trip they are driving. */
@@ -50,11 +59,12 @@ export function settleOffer(
   tx: Tx,
   tripId: string,
   status: Exclude<OfferStatus, 'open' | 'given_up'>,
+  lapsedAt: Date | null = null,
 ): Promise<OfferRow | undefined> {
   return tx.row(
-    `UPDATE taxi_offers SET status = $2
+    `UPDATE taxi_offers SET status = $2, lapsed_at = $3
      WHERE trip_id = $1 AND status IN ('open', 'accepted') RETURNING *`,
-    [tripId, status],
+    [tripId, status, lapsedAt],
   );
 }
 

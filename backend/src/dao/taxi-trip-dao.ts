@@ -172,19 +172,6 @@ export function listOpenTripsOfRider(db: Db, riderId: string): Promise<TaxiTripR
   ]);
 }
 
-export function claimTripToDispatch(
-  tx: Tx,
-  now: Date,
-  skipIds: string[],
-): Promise<DueRow | undefined> {
-  return tx.row(
-    `SELECT id, dispatch_at AS due_at FROM taxi_trips
-     WHERE dispatch_at <= $1 AND id <> ALL($2)
-     ORDER BY dispatch_at, seq LIMIT 1 FOR NO KEY UPDATE SKIP LOCKED`,
-    [now, skipIds],
-  );
-}
-
 /**
  * Lists those of these trips that the driver has completed since a given time. A deleted rider's
  * are left out, since their traces are erased.

@@ -1,5 +1,6 @@
 import type { LatLon } from '@humraah/contract';
 import { Refusal } from '../refusal/refusal';
+import { measureApproaches, type Approach } from './approaches';
 import { assembleRoute } from './assemble-route';
 import { findTilesInService } from './map-dir';
 import { routeProbe } from './probe';
@@ -16,6 +17,8 @@ export interface RoadMap {
   route(stops: RouteStop[], options: RouteOptions): Promise<Route>;
   /** Whether a road lies within 2 km. */
   isServed(point: LatLon): Promise<boolean>;
+  /** Measures each car's drive to a target. It gives null for no road, or if the router is busy. */
+  measureApproaches(cars: LatLon[], target: LatLon, departAt: Date): Promise<(Approach | null)[]>;
   /** Throws unless the map can route. */
   check(): Promise<void>;
 }
@@ -34,6 +37,7 @@ export async function openRoadMap(mapDir: string): Promise<RoadMap> {
     async isServed(point: LatLon): Promise<boolean> {
       return (await findRoadNear(findTilesInService(mapDir), point)) !== null;
     },
+    measureApproaches: (...args) => measureApproaches(findTilesInService(mapDir), ...args),
     async check(): Promise<void> {
       await routeProbe(findTilesInService(mapDir));
     },

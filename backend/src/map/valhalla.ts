@@ -1,7 +1,7 @@
 import { DEFAULT_LANGUAGE, type Language, type LatLon } from '@humraah/contract';
 import { Actor } from '@valhallajs/valhallajs';
-import pLimit from 'p-limit';
 import type { RouteOptions } from './route';
+import { onRouterThread } from './router-threads';
 import settings from './valhalla.json';
 
 const MAX_DISTANCE_TO_ROAD_M = 2000;
@@ -9,16 +9,14 @@ const MAX_DISTANCE_TO_ROAD_M = 2000;
  * Distance counts in the choice of route. Riders pay by the kilometre, so a long detour must save
  * more than a few minutes.
  */
-const DISTANCE_WEIGHT = 0.15;
+export const DISTANCE_WEIGHT = 0.15;
 const LOCALES: Record<Language, string> = { en: 'en-GB', hi: 'hi-IN' };
 /**
  * These Valhalla errors mean, in order, that the stops are too far apart, that their regions are
  * not connected, that a stop has no road near it, and that there is no path.
  */
-const NO_ROUTE_CODES = [154, 170, 171, 442];
+export const NO_ROUTE_CODES = [154, 170, 171, 442];
 
-// Valhalla works in libuv's pool of four threads. One stays free for files, DNS and crypto.
-const limitConcurrency = pLimit(3);
 const actors = new Map<string, Actor>();
 
 export interface Maneuver {
@@ -56,7 +54,7 @@ export async function findLegs(
     language: LOCALES[options.stepsIn ?? DEFAULT_LANGUAGE],
   };
   try {
-    const reply = await limitConcurrency(() => actorFor(tileDir).route(query));
+    const reply = await onRouterThread(() => actorFor(tileDir).route(query));
     return reply.trip.legs;
   } catch (error) {
     if (NO_ROUTE_CODES.includes((error as { code: number }).code)) return null;
@@ -72,7 +70,7 @@ export async function findRoadNear(
 ): Promise<LatLon | null> {
   if (!isInRange(point)) return null;
   const query = { costing: 'auto', locations: [{ ...toLocation(point), search_cutoff: withinM }] };
-  const reply = await limitConcurrency(() => actorFor(tileDir).locate(query));
+  const reply = await onRouterThread(() => actorFor(tileDir).locate(query));
   const edge = reply[0].edges?.[0];
   return edge ? { lat: edge.correlated_lat, lon: edge.correlated_lon } : null;
 }

@@ -49,6 +49,11 @@ export const generalRefusals: RefusalTexts<GeneralRefusalCode> = {
     en: 'We could not find a road between these places.',
     hi: 'इन जगहों के बीच हमें कोई रास्ता नहीं मिला।',
   },
+  too_many_routes: {
+    status: 429,
+    en: 'Too many routes were asked for at once. Please try again in a moment.',
+    hi: 'एक साथ बहुत सारे रास्ते पूछे गए हैं। कृपया थोड़ी देर में फिर कोशिश करें।',
+  },
   stops_too_close: {
     status: 422,
     en: '{stop} is the same place as the stop before it.',

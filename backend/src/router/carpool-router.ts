@@ -22,12 +22,14 @@ export function serveCarpool(ctx: Context, serve: Serve): void {
   serve('suggestSeats', ({ userId, input }) => suggestSeats(ctx, userId, input));
   serve('getRide', ({ userId, input }) => getRide(ctx, userId, input));
 
-  serve('planRide', ({ input }) => planRide(ctx, input));
-  serve('offerRide', ({ userId, input, idempotencyKey }) =>
-    offerRide(ctx, userId, input, idempotencyKey),
+  serve('planRide', (call) => planRide(ctx.routing.forPlanning(ctx, call), call.input));
+  serve('offerRide', (call) =>
+    offerRide(ctx.routing.forPlanning(ctx, call), call.userId, call.input, call.idempotencyKey),
   );
   serve('listOfferedRides', ({ userId, input }) => listOfferedRides(ctx, userId, input));
-  serve('changeRide', ({ userId, input }) => changeRide(ctx, userId, input));
+  serve('changeRide', (call) =>
+    changeRide(ctx.routing.forPlanning(ctx, call), call.userId, call.input),
+  );
   serve('startRide', (call) =>
     takeDutyAfter(ctx, call, startRide(ctx, call.userId, call.input.id)),
   );

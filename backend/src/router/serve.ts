@@ -28,6 +28,7 @@ type Call<Name extends EndpointName> = {
   input: ParsedInputOf<Name>;
   language: Language;
   idempotencyKey?: IdempotencyKey;
+  hasHungUp(): boolean;
   photo: Declared<Name> extends { takesPhoto: true } ? Buffer : undefined;
 } & (Declared<Name> extends { access: 'public' } ? { address: string } : Caller);
 
@@ -58,6 +59,7 @@ export function createServe(ctx: Context, router: Router): Serve {
         ...(caller ?? { address: networkOf(request) }),
         input,
         photo,
+        hasHungUp: () => request.socket.destroyed,
         language: languageOf(request),
         idempotencyKey: caller && endpoint.idempotent && readKey(request, caller, [name, input]),
       };

@@ -1,4 +1,5 @@
 import type { Context } from '../context';
+import { acceptOffer, declineOffer } from '../service/taxi/answer-offer';
 import { arriveAtPickup } from '../service/taxi/arrive';
 import { bookTaxi, changeTaxiTrip } from '../service/taxi/book-taxi';
 import { cancelTaxiTrip } from '../service/taxi/cancel-trip';
@@ -13,18 +14,28 @@ import { takeDutyAfter } from '../service/tracking/duty';
 import type { Serve } from './serve';
 
 export function serveTaxi(ctx: Context, serve: Serve): void {
-  serve('createQuote', ({ userId, input }) => createQuote(ctx, userId, input));
-  serve('getQuote', ({ userId, input }) => getQuote(ctx, userId, input.id));
+  serve('createQuote', (call) =>
+    createQuote(ctx.routing.forPlanning(ctx, call), call.userId, call.input),
+  );
+  serve('getQuote', (call) =>
+    getQuote(ctx.routing.forPlanning(ctx, call), call.userId, call.input.id),
+  );
   serve('bookTaxi', ({ userId, input, idempotencyKey }) =>
     bookTaxi(ctx, userId, input, idempotencyKey),
   );
   serve('getTaxiTrip', ({ userId, input }) => getTaxiTrip(ctx, userId, input.id));
   serve('changeTaxiTrip', ({ userId, input }) => changeTaxiTrip(ctx, userId, input));
+  serve('acceptOffer', (call) =>
+    takeDutyAfter(ctx, call, acceptOffer(ctx, call.userId, call.input.id)),
+  );
+  serve('declineOffer', ({ userId, input }) => declineOffer(ctx, userId, input.id));
   serve('arriveAtPickup', ({ userId, input }) => arriveAtPickup(ctx, userId, input.id));
   serve('startTaxiTrip', (call) =>
     takeDutyAfter(ctx, call, startTaxiTrip(ctx, call.userId, call.input)),
   );
-  serve('endTaxiTrip', ({ userId, input }) => endTaxiTrip(ctx, userId, input));
+  serve('endTaxiTrip', (call) =>
+    endTaxiTrip(ctx.routing.forLiveTrip(ctx, call), call.userId, call.input),
+  );
   serve('keepRiding', ({ userId, input }) => keepRiding(ctx, userId, input.id));
   serve('cancelTaxiTrip', ({ userId, input }) => cancelTaxiTrip(ctx, userId, input));
   serve('getDriverState', ({ userId }) => getDriverState(ctx, userId));

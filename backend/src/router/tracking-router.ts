@@ -13,8 +13,8 @@ export function serveTracking(ctx: Context, serve: Serve): void {
   serve('getDuty', (caller) => getDuty(ctx, caller));
   serve('takeDuty', (caller) => takeDuty(ctx, caller));
   serve('getTracking', ({ userId, input }) => getTracking(ctx, userId, input.tripId));
-  serve('getDirections', ({ userId, input, language }) =>
-    getDirections(ctx, userId, input, language),
+  serve('getDirections', (call) =>
+    getDirections(ctx.routing.forLiveTrip(ctx, call), call.userId, call.input, call.language),
   );
   serve('reachStop', ({ userId, input }) => reachStop(ctx, userId, input));
 }

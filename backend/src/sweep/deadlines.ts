@@ -3,16 +3,16 @@ import { moneyDeadlines } from '../service/money/deadlines';
 import { repaidDebtDeadline } from '../service/money/earlier-debts';
 import { tidyUp } from '../service/operations/tidy-up';
 import { taxiTraceCheck } from '../service/taxi/check-trace';
-import { taxiDispatch } from '../service/taxi/dispatch';
+import { dispatchDeadlines } from '../service/taxi/dispatch-deadlines';
 import { quoteExpiry } from '../service/taxi/quote-trip';
-import type { Deadline } from './deadline';
+import type { Deadline, Poll } from './deadline';
 
 /** The sweeper fires these, which are all the timers in the product. */
-export const deadlines: Deadline[] = [
+export const deadlines: (Deadline | Poll)[] = [
   ...carpoolDeadlines,
   ...moneyDeadlines,
   repaidDebtDeadline,
-  taxiDispatch,
+  ...dispatchDeadlines,
   taxiTraceCheck,
   quoteExpiry,
   tidyUp,

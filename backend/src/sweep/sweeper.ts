@@ -1,6 +1,7 @@
 import pLimit from 'p-limit';
 import type { Context } from '../context';
-import type { Deadline } from './deadline';
+import type { Deadline, Poll } from './deadline';
+import { fireDueRows } from './fire-due-rows';
 
 const SWEEP_EVERY_MS = 500;
 
@@ -8,62 +9,53 @@ export interface Sweeper {
   start(): void;
   /** Fires all that is due, and all that this makes due, before it resolves. */
   sweepNow(): Promise<void>;
+  /** Finishes the rows in hand, and leaves any backlog to another server. */
   stop(): Promise<void>;
 }
 
-export function createSweeper(ctx: Context, deadlines: Deadline[]): Sweeper {
-  // Each kind of deadline has its own queue, so a slow card processor cannot delay dispatch.
-  const lanes = deadlines.map((deadline) => ({ deadline, inTurn: pLimit(1) }));
-  let timer: NodeJS.Timeout | undefined;
+export function createSweeper(ctx: Context, kinds: (Deadline | Poll)[]): Sweeper {
+  // Each kind has its own lane, so a slow card processor cannot delay dispatch.
+  const lanes = kinds.map((kind) => ({ kind, inTurn: pLimit(1) }));
+  const stopping = new AbortController();
+  const timers: NodeJS.Timeout[] = [];
+  let changeCount = 0;
 
-  function sweepIdleLanes(): void {
-    for (const { deadline, inTurn } of lanes) {
-      if (inTurn.activeCount === 0) void inTurn(fireDueRows, ctx, deadline);
+  async function sweep(kind: Deadline | Poll): Promise<void> {
+    const { signal } = stopping;
+    if (signal.aborted) return;
+    try {
+      const sweeping = 'run' in kind ? kind.run(ctx, signal) : fireDueRows(ctx, kind, signal);
+      if (await sweeping) changeCount++;
+    } catch (error) {
+      ctx.log.error({ err: error, deadline: kind.name }, 'a deadline failed');
     }
   }
 
+  function startLane({ kind, inTurn }: (typeof lanes)[number]): void {
+    function sweepIfIdle(): void {
+      if (inTurn.activeCount === 0) void inTurn(sweep, kind);
+    }
+    timers.push(setInterval(sweepIfIdle, SWEEP_EVERY_MS));
+  }
+
   async function sweepNow(): Promise<void> {
-    const fired = await Promise.all(
-      lanes.map(({ deadline, inTurn }) => inTurn(fireDueRows, ctx, deadline)),
-    );
-    if (fired.some((count) => count > 0)) await sweepNow();
+    // The count includes sweeps that the timer began, since they too can make more fall due.
+    const countBefore = changeCount;
+    await Promise.all(lanes.map(({ kind, inTurn }) => inTurn(sweep, kind)));
+    if (changeCount > countBefore) await sweepNow();
   }
 
   return {
     start(): void {
-      timer = setInterval(sweepIdleLanes, SWEEP_EVERY_MS);
+      // The lanes are spread over the interval, so that idle sweeps do not take the whole pool.
+      const apartMs = SWEEP_EVERY_MS / lanes.length;
+      timers.push(...lanes.map((lane, idx) => setTimeout(startLane, idx * apartMs, lane)));
     },
     sweepNow,
     async stop(): Promise<void> {
-      clearInterval(timer);
+      timers.forEach(clearTimeout);
+      stopping.abort();
       await Promise.all(lanes.map(({ inTurn }) => inTurn(() => undefined)));
     },
   };
-}
-
-/**
- * Each row gets its own transaction, so one that fails waits for the next sweep and holds up no
- * other.
- */
-async function fireDueRows(ctx: Context, deadline: Deadline): Promise<number> {
-  const failedIds: string[] = [];
-  let fired = 0;
-  for (;;) {
-    let id: string | undefined;
-    try {
-      await ctx.db.transaction(async (tx) => {
-        const row = await deadline.claim(tx, ctx.clock.now(), failedIds);
-        id = row?.id;
-        if (!row) return;
-        await deadline.fire(ctx, tx, row.id);
-        const lateMs = ctx.clock.now().getTime() - row.dueAt.getTime();
-        ctx.metrics.deadlineLateS.observe({ deadline: deadline.name }, lateMs / 1000);
-      });
-      if (id) fired++;
-    } catch (error) {
-      ctx.log.error({ err: error, deadline: deadline.name, id }, 'a deadline failed');
-      if (id) failedIds.push(id);
-    }
-    if (!id) return fired;
-  }
 }

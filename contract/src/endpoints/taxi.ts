@@ -50,6 +50,20 @@ export const taxiEndpoints = {
     reply: taxiTripSchema,
     limit: 'booking',
   },
+  acceptOffer: {
+    summary: 'The driver accepts the trip that is on offer to them',
+    method: 'post',
+    path: '/taxi/trips/:id/accept',
+    input: byIdSchema,
+    reply: emptySchema,
+  },
+  declineOffer: {
+    summary: 'The driver declines the trip that is on offer to them',
+    method: 'post',
+    path: '/taxi/trips/:id/decline',
+    input: byIdSchema,
+    reply: emptySchema,
+  },
   arriveAtPickup: {
     summary: 'The driver has reached the pickup',
     method: 'post',

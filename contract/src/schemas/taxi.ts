@@ -203,7 +203,10 @@ export const offerSchema = z.object({
   rider: publicUserSchema,
   stops: stopsSchema,
   scheduledAt: timestampSchema.nullable(),
+  /** This is by road, or in a straight line if the router was busy or found no road. */
   pickupDistanceM: z.int(),
+  /** This is null only in an offer that was made before an upgrade. */
+  pickupDurationS: z.int().nullable(),
   distanceM: z.int(),
   durationS: z.int(),
   fareEstimatePaise: z.int(),

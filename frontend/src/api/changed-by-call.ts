@@ -55,6 +55,8 @@ export const CHANGED_BY_CALL: KeysByCall = {
   createQuote: [],
   bookTaxi: [...TAXI_KEYS, ...WALLET_KEYS, moneyKeys.cards],
   changeTaxiTrip: [...TAXI_KEYS, ...WALLET_KEYS, moneyKeys.cards],
+  acceptOffer: TAXI_KEYS,
+  declineOffer: [driverKeys.state],
   arriveAtPickup: TAXI_KEYS,
   startTaxiTrip: TAXI_KEYS,
   keepRiding: TAXI_KEYS,

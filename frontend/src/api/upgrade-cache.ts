@@ -3,6 +3,7 @@
 import {
   rulesSchema,
   type Booking,
+  type Offer,
   type Payment,
   type Report,
   type TaxiTrip,
@@ -38,6 +39,7 @@ const ADDED_FIELDS = [
     carriedOverPaise: 0,
   }),
   added<TripSummary>(['nextAction'], { refundedPaise: 0, waivedPaise: 0, endedAt: null }),
+  added<Offer>(['pickupDistanceM', 'rider'], { pickupDurationS: null }),
   added<Report>(['topic', 'answer'], { cause: null, figures: null }),
 ];
 

@@ -62,6 +62,8 @@ export const CALLS: { [Name in EndpointName]: Row<InputOf<Name>> } = {
   bookTaxi: ['own', order],
   getTaxiTrip: ['theirs', trip],
   changeTaxiTrip: ['theirs', (world) => ({ ...order(world), ...trip(world) })],
+  acceptOffer: ['theirs', ({ offeredTrip }) => ({ id: offeredTrip.id }), 'offer_gone'],
+  declineOffer: ['theirs', ({ offeredTrip }) => ({ id: offeredTrip.id }), 'offer_gone'],
   arriveAtPickup: ['theirs', trip],
   startTaxiTrip: ['theirs', (world) => ({ ...trip(world), pin: String(world.trip.pin) })],
   endTaxiTrip: ['theirs', trip],

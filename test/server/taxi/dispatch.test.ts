@@ -149,11 +149,12 @@ describe('who is asked', () => {
 });
 
 describe('an offer', () => {
-  it('shows the pickup distance, the stops, the fare and the method for twenty seconds', async () => {
+  it('shows the road to the pickup, the stops, the fare and the method for twenty seconds', async () => {
     const { driver, trip } = await anOfferedTrip();
 
     expect(await driver.hears('request:offer')).toMatchObject({
-      pickupDistanceM: 2000,
+      pickupDistanceM: expect.closeTo(3100, -2),
+      pickupDurationS: expect.closeTo(600, -2),
       stops: trip.stops,
       fareEstimatePaise: trip.fareEstimatePaise,
       paymentMethod: 'cash',

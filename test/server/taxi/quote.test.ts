@@ -45,7 +45,7 @@ it('routes through a stop on the way', async () => {
   expect(locateOnLine(measureLine(decodePolyline(polyline)), indiranagar).offM).toBeLessThan(5);
 });
 
-it('says how far the nearest driver of each class is', async () => {
+it('says how far the nearest driver of each class is by road', async () => {
   await anOnlineDriver({ vehicleClass: 'sedan' });
   const rider = await aUser();
 
@@ -53,7 +53,7 @@ it('says how far the nearest driver of each class is', async () => {
 
   expect(fares.map(({ nearestDriver }) => nearestDriver?.distanceM)).toEqual([
     undefined,
-    2000,
+    3100,
     undefined,
   ]);
 });
@@ -65,7 +65,7 @@ it('shows on a held quote a driver who has since come near', async () => {
 
   const held = await rider.getQuote({ id });
 
-  expect(held.fares[0]).toMatchObject({ ...fares[0], nearestDriver: { distanceM: 2000 } });
+  expect(held.fares[0]).toMatchObject({ ...fares[0], nearestDriver: { distanceM: 3100 } });
 });
 
 it('does not count a driver who is on a trip as near', async () => {

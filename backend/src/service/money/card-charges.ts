@@ -92,7 +92,7 @@ async function sendCharge(ctx: Context, handler: ChargeHandler, chargeId: string
 export function chargeDeadline(handler: ChargeHandler): Deadline {
   return {
     name: `${handler.purpose} card charge`,
-    claim: (tx, now, skipIds) => claimChargeToAskAbout(tx, handler.purpose, now, skipIds),
+    claim: (db, now, skipIds) => claimChargeToAskAbout(db, handler.purpose, now, skipIds),
     async fire(ctx, tx, chargeId): Promise<void> {
       const charge = await findUnresolvedCharge(tx, chargeId, handler.purpose);
       if (!charge) return;

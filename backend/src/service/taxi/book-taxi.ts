@@ -19,7 +19,7 @@ import { requireFreeToBook } from '../money/dues';
 import { checkPaymentChoice } from '../money/payment-choice';
 import { createOnce, type IdempotencyKey } from '../requests/create-once';
 import { lockUserInGoodStanding } from '../user/standing';
-import { askNextDriver, searchFrom, type SearchTimes } from './dispatch';
+import { askNextDriverAfterCommit, searchFrom, type SearchTimes } from './dispatch';
 import { emitTaxiStatus } from './notify-sides';
 import { requireOwnTrip } from './trip-access';
 import { generatePin } from './trip-rules';
@@ -46,7 +46,7 @@ export async function bookTaxi(
       order,
     );
 
-    if (status === 'requested') await askNextDriver(ctx, tx, trip);
+    if (status === 'requested') askNextDriverAfterCommit(ctx, tx, trip);
     emitTaxiStatus(ctx, tx, trip);
     return trip.id;
   });
@@ -74,7 +74,7 @@ export async function changeTaxiTrip(
     const changes = planSearch(ctx.rules, order, ctx.clock.now());
     const trip = await moveTrip(ctx, tx, await saveTripOrder(tx, id, order), move, changes);
 
-    if (trip.status === 'requested') await askNextDriver(ctx, tx, trip);
+    if (trip.status === 'requested') askNextDriverAfterCommit(ctx, tx, trip);
   });
   return getTaxiTrip(ctx, riderId, id);
 }

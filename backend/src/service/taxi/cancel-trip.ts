@@ -12,7 +12,7 @@ import { lockTaxiTrip, type TaxiTripRow } from '../../dao/taxi-trip-dao';
 import { Refusal } from '../../refusal/refusal';
 import { billCancellationFee } from '../money/taxi-bills';
 import { toTaxiBill } from './bill';
-import { askNextDriver, searchFrom, withdrawOffer } from './dispatch';
+import { askNextDriverAfterCommit, searchFrom, withdrawOffer } from './dispatch';
 import { judgeNoShow } from './judge-pickup';
 import { moveTrip, requireMove } from './trip-status';
 import { notifyDriver, notifyRider } from './notify-sides';
@@ -121,7 +121,7 @@ export async function giveUpTrip(
   // The rider and this driver can no longer open their chat, so its notifications are removed.
   await deleteMessageNotification(tx, trip.riderId, trip.id);
   await deleteMessageNotification(tx, driverOf(trip), trip.id);
-  await askNextDriver(ctx, tx, searching);
+  askNextDriverAfterCommit(ctx, tx, searching);
   await notifyRider(ctx, tx, trip, 'driver_cancelled');
   return searching;
 }

@@ -3,54 +3,45 @@ import { addSeconds } from 'date-fns/addSeconds';
 import { min } from 'date-fns/min';
 import type { Context } from '../../context';
 import type { Tx } from '../../dao/db';
-import type { FreeDriver } from '../../dao/driver-dao';
-import { insertOffer, listOffers, settleOffer, type OfferRow } from '../../dao/taxi-offer-dao';
-import {
-  claimTripToDispatch,
-  lockTaxiTrip,
-  saveTripProgress,
-  type TaxiTripRow,
-} from '../../dao/taxi-trip-dao';
+import { MAX_LAPSES } from '../../dao/free-driver-sql';
+import { hasOpenOffer, insertOffer, settleOffer } from '../../dao/taxi-offer-dao';
+import { lockTaxiTrip, type TaxiTripRow } from '../../dao/taxi-trip-dao';
 import { getUser } from '../../dao/user-dao';
-import type { Deadline } from '../../sweep/deadline';
-import { moveTrip } from './trip-status';
-import { findNearestDrivers } from './nearest-drivers';
+import { findNearestDrivers, type NearDriver } from './nearest-drivers';
+import { emitTaxiStatus } from './notify-sides';
 import { toOffer } from './offer-view';
-import { emitTaxiStatus, notifyRider } from './notify-sides';
-import { requireTrip } from './trip-access';
-import { dropOffOf, pickupOf } from './trip-rules';
+import { stopPointAt } from './trip-rules';
 
-const LOOK_AGAIN_AFTER_S = 1;
-// Without a gap, a late tap on a lapsed offer would accept that driver's second one.
-const GAP_BETWEEN_OFFERS_S = 2;
+/** Measuring five drivers' roads takes 10 ms in a busy city, and 37 ms when they are far apart. */
+const DRIVERS_COMPARED = 5;
 
 export type SearchTimes = Pick<TaxiTripRow, 'dispatchAt' | 'searchEndsAt'>;
 
 export function searchFrom(rules: Rules, start: Date): SearchTimes {
-  return { dispatchAt: start, searchEndsAt: addSeconds(start, rules.taxi.searchWindowS) };
+  const searchEndsAt = addSeconds(start, rules.taxi.searchWindowS);
+  return { dispatchAt: searchEndsAt, searchEndsAt };
 }
 
-/** The sweeper fires this at a trip's `dispatchAt`, to begin its search or ask the next driver. */
-export const taxiDispatch: Deadline = {
-  name: 'taxi dispatch',
-  claim: claimTripToDispatch,
-  async fire(ctx: Context, tx: Tx, id: string): Promise<void> {
-    const trip = requireTrip(await lockTaxiTrip(tx, id));
-    if (trip.status === 'scheduled') await beginScheduledSearch(ctx, tx, trip);
-    else await offerToNextDriver(ctx, tx, trip, 'lapsed');
-  },
-};
+/**
+ * Choosing a driver needs the router, so it follows the commit, and the transaction's caller waits
+ * for it. If the server dies in between, the sweeper finds the trip among the waiting searches.
+ */
+export function askNextDriverAfterCommit(ctx: Context, tx: Tx, trip: TaxiTripRow): void {
+  tx.followUp(async () => {
+    await askNextDriver(ctx, trip);
+  });
+}
 
-/** Ends the open offer of a locked trip, if it has one, and asks the next driver. */
+/** Ends the open offer of a locked trip, and asks the next driver. */
 export async function offerToNextDriver(
   ctx: Context,
   tx: Tx,
   trip: TaxiTripRow,
   outcome: 'declined' | 'lapsed',
 ): Promise<void> {
-  const withdrawn = await withdrawOffer(ctx, tx, trip.id, outcome);
-  const step = await askNextDriver(ctx, tx, trip, withdrawn?.driverId);
-  if (step === 'asked' || (step === 'waiting' && withdrawn)) emitTaxiStatus(ctx, tx, trip);
+  await withdrawOffer(ctx, tx, trip.id, outcome);
+  emitTaxiStatus(ctx, tx, trip);
+  askNextDriverAfterCommit(ctx, tx, trip);
 }
 
 /** Takes the trip's open offer, if it has one, off its driver's screen. */
@@ -59,91 +50,61 @@ export async function withdrawOffer(
   tx: Tx,
   tripId: string,
   outcome: 'declined' | 'lapsed' | 'closed',
-): Promise<OfferRow | undefined> {
-  const offer = await settleOffer(tx, tripId, outcome);
+): Promise<void> {
+  const lapsedAt = outcome === 'lapsed' ? ctx.clock.now() : null;
+  const offer = await settleOffer(tx, tripId, outcome, lapsedAt);
   if (offer) tx.afterCommit(() => ctx.events.emit(offer.driverId, 'request:withdrawn', { tripId }));
-  return offer;
 }
 
 /**
- * Offers a locked trip, which must have no open offer, to the next driver. With no driver it sets a
- * time to look again, or ends a search that has run out.
+ * Offers a searching trip to the next driver, and resolves to whether it did. It makes no offer if
+ * nobody is near, or if the trip has an offer or a driver by now.
  */
-export async function askNextDriver(
+export async function askNextDriver(ctx: Context, trip: TaxiTripRow): Promise<boolean> {
+  const drivers = await chooseDrivers(ctx, trip);
+  if (drivers.length === 0) return false;
+  const outcome = await ctx.db.transaction((tx) => offerToFirstFree(ctx, tx, trip.id, drivers));
+  return outcome === 'all_taken' ? askNextDriver(ctx, trip) : outcome === 'offered';
+}
+
+/** A driver who has let an offer lapse is asked again only when nobody else is left. */
+async function chooseDrivers(ctx: Context, trip: TaxiTripRow): Promise<NearDriver[]> {
+  const { id, riderId, vehicleClass } = trip;
+  const findWithLapsesUnder = (lapses: number): Promise<NearDriver[]> =>
+    findNearestDrivers(ctx, stopPointAt(trip, 0), {
+      riderId,
+      classes: [vehicleClass],
+      perClass: DRIVERS_COMPARED,
+      trip: { id, lapsesUnder: lapses },
+    });
+
+  const unasked = await findWithLapsesUnder(1);
+  return unasked.length > 0 ? unasked : findWithLapsesUnder(MAX_LAPSES);
+}
+
+/** The drivers were chosen with no lock held, so the trip and each driver are checked again. */
+async function offerToFirstFree(
   ctx: Context,
   tx: Tx,
-  trip: TaxiTripRow,
-  justAskedId?: string,
-): Promise<'asked' | 'waiting' | 'ended'> {
+  tripId: string,
+  drivers: NearDriver[],
+): Promise<'offered' | 'not_needed' | 'all_taken'> {
+  const trip = await lockTaxiTrip(tx, tripId);
   const now = ctx.clock.now();
-  const { searchEndsAt } = trip;
-  if (!searchEndsAt || now >= searchEndsAt) {
-    await endSearch(ctx, tx, trip);
-    return 'ended';
+  if (trip?.status !== 'requested' || !trip.searchEndsAt) return 'not_needed';
+  if (now >= trip.searchEndsAt || (await hasOpenOffer(tx, tripId))) return 'not_needed';
+
+  const expiresAt = min([addSeconds(now, ctx.rules.taxi.offerWindowS), trip.searchEndsAt]);
+  for (const { driverId, approach } of drivers) {
+    const { distanceM: pickupDistanceM, durationS: pickupDurationS } = approach;
+    const terms = { tripId, driverId, pickupDistanceM, pickupDurationS, expiresAt };
+    const offer = await insertOffer(tx, terms, now);
+    if (!offer) continue;
+
+    const shown = toOffer(offer, trip, await getUser(tx, trip.riderId));
+    tx.afterCommit(() => ctx.events.emit(driverId, 'request:offer', shown));
+    emitTaxiStatus(ctx, tx, trip);
+    return 'offered';
   }
-
-  const dispatchAgainIn = async (seconds: number): Promise<Date> => {
-    const dispatchAt = min([addSeconds(now, seconds), searchEndsAt]);
-    await saveTripProgress(tx, trip, { dispatchAt });
-    return dispatchAt;
-  };
-
-  const driver = await chooseDriver(ctx, tx, trip);
-  if (!driver || driver.driverId === justAskedId) {
-    await dispatchAgainIn(driver ? GAP_BETWEEN_OFFERS_S : LOOK_AGAIN_AFTER_S);
-    return 'waiting';
-  }
-
-  const { driverId, distanceM: pickupDistanceM } = driver;
-  const expiresAt = await dispatchAgainIn(ctx.rules.taxi.offerWindowS);
-  const offer = await insertOffer(tx, { tripId: trip.id, driverId, pickupDistanceM, expiresAt });
-  // The insert fails if another trip has just made this driver an offer, so we choose again.
-  if (!offer) return askNextDriver(ctx, tx, trip, justAskedId);
-
-  const rider = await getUser(tx, trip.riderId);
-  tx.afterCommit(() => ctx.events.emit(driverId, 'request:offer', toOffer(offer, trip, rider)));
-  return 'asked';
-}
-
-/**
- * Chooses the nearest driver who has not been asked, or else the nearest who has let only one offer
- * lapse.
- */
-async function chooseDriver(
-  ctx: Context,
-  tx: Tx,
-  trip: TaxiTripRow,
-): Promise<FreeDriver | undefined> {
-  async function nearestExcept(driverIds: string[]): Promise<FreeDriver | undefined> {
-    const exceptIds = [trip.riderId, ...driverIds];
-    const wanted = { centre: pickupOf(trip), classes: [trip.vehicleClass], exceptIds };
-    return (await findNearestDrivers(ctx, tx, wanted))[0];
-  }
-
-  const offers = await listOffers(tx, trip.id);
-  const unwilling = [...driversWho('declined', offers), ...driversWho('given_up', offers)];
-  // A new search begins each time that a driver gives the trip up.
-  const thisSearch = offers.slice(offers.findLastIndex(({ status }) => status === 'given_up') + 1);
-  const lapsed = driversWho('lapsed', thisSearch);
-  const lapsedTwice = lapsed.filter((driverId, idx) => lapsed.indexOf(driverId) < idx);
-
-  const unasked = await nearestExcept([...unwilling, ...lapsed]);
-  if (unasked || lapsed.length === 0) return unasked;
-  return nearestExcept([...unwilling, ...lapsedTwice]);
-}
-
-function driversWho(status: OfferRow['status'], offers: OfferRow[]): string[] {
-  return offers.filter((offer) => offer.status === status).map(({ driverId }) => driverId);
-}
-
-async function beginScheduledSearch(ctx: Context, tx: Tx, trip: TaxiTripRow): Promise<void> {
-  // After an outage, a trip whose time has long passed must not send a car.
-  const search = searchFrom(ctx.rules, min([ctx.clock.now(), trip.startsAt]));
-  await askNextDriver(ctx, tx, await moveTrip(ctx, tx, trip, 'beginSearch', search));
-}
-
-async function endSearch(ctx: Context, tx: Tx, trip: TaxiTripRow): Promise<void> {
-  const changes = { dispatchAt: null, endedAt: ctx.clock.now() };
-  await moveTrip(ctx, tx, trip, 'endSearch', changes);
-  await notifyRider(ctx, tx, trip, 'no_driver', { place: dropOffOf(trip).label });
+  return 'all_taken';
 }

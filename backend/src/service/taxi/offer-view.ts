@@ -14,6 +14,7 @@ export function toOffer(offer: OfferRow, trip: TaxiTripRow, rider: UserRow): Off
     stops: trip.stops,
     scheduledAt: trip.scheduledAt?.toISOString() ?? null,
     pickupDistanceM: offer.pickupDistanceM,
+    pickupDurationS: offer.pickupDurationS,
     distanceM: trip.distanceM,
     durationS: trip.durationS,
     fareEstimatePaise: trip.fareEstimatePaise,

@@ -9,7 +9,6 @@ import {
 } from '@humraah/contract';
 import { addSeconds } from 'date-fns/addSeconds';
 import type { Context } from '../../context';
-import type { FreeDriver } from '../../dao/driver-dao';
 import {
   claimExpiredQuote,
   deleteExpiredQuotes,
@@ -17,23 +16,25 @@ import {
   insertQuote,
   type QuoteRow,
 } from '../../dao/taxi-quote-dao';
-import { secondsAt } from '../../map/timeline';
+import type { Approach } from '../../map/approaches';
 import { Refusal } from '../../refusal/refusal';
 import type { Deadline } from '../../sweep/deadline';
 import { sumOpenDues } from '../money/dues';
 import { routeTrip } from '../places/route-trip';
-import { findNearestDrivers } from './nearest-drivers';
-import { pickupOf } from './trip-rules';
+import { findNearestDrivers, type NearDriver } from './nearest-drivers';
+import { stopPointAt } from './trip-rules';
 
-const ROAD_PER_STRAIGHT_LINE = 1.35;
-// Exact distances from three quotes would tell anyone where a waiting driver is parked.
+/** A quote covers every class, so it compares fewer drivers of each than dispatch does. */
+const DRIVERS_COMPARED = 3;
+// Exact figures from three quotes would tell anyone where a waiting driver is parked.
 const DISTANCE_STEP_M = 100;
+const TIME_STEP_S = 30;
 
 /**
  * A quote's route and fares are fixed, while these details are loaded again each time it is shown.
  */
 interface LiveDetails {
-  nearest: FreeDriver[];
+  nearest: NearDriver[];
   duesPaise: number;
 }
 
@@ -47,13 +48,14 @@ export async function createQuote(
   const scheduledAt = input.scheduledAt ? new Date(input.scheduledAt) : null;
   if (scheduledAt) requirePickupTime(ctx.rules, scheduledAt, now);
 
-  const [route, liveDetails] = await Promise.all([
-    routeTrip(ctx, stops, scheduledAt ?? now),
-    loadLiveDetails(ctx, { riderId, stops, scheduledAt }),
-  ]);
+  const route = await routeTrip(ctx, stops, scheduledAt ?? now);
   const expiresAt = addSeconds(now, ctx.rules.taxi.quoteHoldS);
   const quote = { ...route, riderId, stops, scheduledAt, rates: ctx.rules.fares, expiresAt };
-  return toQuote({ ...quote, id: await insertQuote(ctx.db, quote) }, liveDetails);
+  const [id, liveDetails] = await Promise.all([
+    insertQuote(ctx.db, quote),
+    loadLiveDetails(ctx, quote),
+  ]);
+  return toQuote({ ...quote, id }, liveDetails);
 }
 
 export async function getQuote(ctx: Context, riderId: string, id: string): Promise<Quote> {
@@ -76,13 +78,12 @@ function requirePickupTime(rules: Rules, pickupAt: Date, now: Date): void {
 
 async function loadLiveDetails(
   ctx: Context,
-  quote: Pick<QuoteRow, 'riderId' | 'stops' | 'scheduledAt'>,
+  quote: Pick<QuoteRow, 'riderId' | 'stops' | 'legs' | 'scheduledAt'>,
 ): Promise<LiveDetails> {
   const { riderId, scheduledAt } = quote;
-  const classes = vehicleClassSchema.options;
-  const wanted = { centre: pickupOf(quote), classes, exceptIds: [riderId] };
+  const wanted = { riderId, classes: vehicleClassSchema.options, perClass: DRIVERS_COMPARED };
   const [nearest, duesPaise] = await Promise.all([
-    scheduledAt ? [] : findNearestDrivers(ctx, ctx.db, wanted),
+    scheduledAt ? [] : findNearestDrivers(ctx, stopPointAt(quote, 0), wanted),
     sumOpenDues(ctx.db, riderId),
   ]);
   return { nearest, duesPaise };
@@ -102,7 +103,7 @@ function toQuote(quote: QuoteRow, { nearest, duesPaise }: LiveDetails): Quote {
       return {
         vehicleClass,
         fareEstimatePaise: computeFare(rates[vehicleClass], distanceM, durationS).farePaise,
-        nearestDriver: driver ? estimateApproach(driver, quote) : null,
+        nearestDriver: driver ? roundApproach(driver.approach) : null,
       };
     }),
     duesPaise,
@@ -110,17 +111,8 @@ function toQuote(quote: QuoteRow, { nearest, duesPaise }: LiveDetails): Quote {
   };
 }
 
-/**
- * Estimates the driver's time to the pickup without routing, at the pace of the first part of the
- * trip.
- */
-function estimateApproach(
-  driver: FreeDriver,
-  quote: QuoteRow,
-): { distanceM: number; etaS: number } {
-  const distanceM = Math.max(1, Math.round(driver.distanceM / DISTANCE_STEP_M)) * DISTANCE_STEP_M;
-  const roadM = distanceM * ROAD_PER_STRAIGHT_LINE;
-  const stretchM = Math.min(roadM, quote.distanceM);
-  const etaS = Math.round((secondsAt(quote.timeline, stretchM) * roadM) / stretchM);
-  return { distanceM, etaS };
+function roundApproach({ distanceM, durationS }: Approach): { distanceM: number; etaS: number } {
+  const roundTo = (step: number, value: number): number =>
+    Math.max(1, Math.round(value / step)) * step;
+  return { distanceM: roundTo(DISTANCE_STEP_M, distanceM), etaS: roundTo(TIME_STEP_S, durationS) };
 }

@@ -150,6 +150,8 @@ const SCENES: Partial<Record<EndpointName | ClientEventName, SetUp>> = {
   'driver:online': ownVehicle,
   'request:accept': driverOf(anOfferedTrip),
   'request:decline': driverOf(anOfferedTrip),
+  acceptOffer: driverOf(anOfferedTrip),
+  declineOffer: driverOf(anOfferedTrip),
   arriveAtPickup: driverOf(anAssignedTrip),
   cancelTaxiTrip: async () => anAssignedTrip().then(({ rider, trip }) => [rider, { id: trip.id }]),
   startTaxiTrip: driverOf(anArrivingTrip),

@@ -18,7 +18,10 @@ export interface OfferDetailsProps {
 export function OfferDetails({ offer, secondsLeft }: OfferDetailsProps): ReactElement {
   const styles = useStyles();
   const { offerWindowS } = useRules().taxi;
-  const { rider, scheduledAt } = offer;
+  const { rider, scheduledAt, pickupDurationS } = offer;
+  const toPickup = pickupDurationS
+    ? t('driver.offer.toPickupIn', { duration: formatDuration(pickupDurationS) })
+    : t('driver.offer.toPickup');
 
   return (
     <>
@@ -54,7 +57,7 @@ export function OfferDetails({ offer, secondsLeft }: OfferDetailsProps): ReactEl
         </Row>
       </Column>
       <Row gap="sm" align="stretch">
-        <Figure value={formatDistance(offer.pickupDistanceM)} label={t('driver.offer.toPickup')} />
+        <Figure value={formatDistance(offer.pickupDistanceM)} label={toPickup} />
         <Figure
           value={formatDistance(offer.distanceM)}
           label={t('driver.offer.trip', { duration: formatDuration(offer.durationS) })}

@@ -2,7 +2,7 @@ import { useEffect } from 'react';
 import { AccessibilityInfo, BackHandler, Keyboard } from 'react-native';
 
 import { clearOfferFromTray } from '@/features/tracking/engine/receive-offer';
-import { emitOnceConnected } from '@/api/socket';
+import { api } from '@/api/api';
 import { useAction } from '@/api/use-action';
 import { device } from '@/device/current';
 import { t } from '@/i18n';
@@ -15,8 +15,8 @@ interface OfferAnswers {
 }
 
 export function useIncomingOffer(tripId: string): OfferAnswers {
-  const accepting = useAction(() => emitOnceConnected('request:accept', { tripId }));
-  const declining = useAction(() => emitOnceConnected('request:decline', { tripId }));
+  const accepting = useAction(() => api.acceptOffer({ id: tripId }));
+  const declining = useAction(() => api.declineOffer({ id: tripId }));
   const isUnanswered = accepting.isIdle && declining.isIdle;
 
   useEffect(

@@ -1,0 +1,87 @@
+import { distanceM, type LatLon } from '@humraah/contract';
+import { onRouterThreadWithin } from './router-threads';
+import { cityDelaySPerKm, paceSPerKm } from './traffic';
+import { actorFor, DISTANCE_WEIGHT, NO_ROUTE_CODES } from './valhalla';
+
+/** A longer wait for the router would make an offer late. */
+const MAX_WAIT_MS = 50;
+/** This reaches the target's own road, since one car with no road near it would fail them all. */
+const MAX_DISTANCE_TO_ROAD_M = 10_000;
+/** A stretch with no mapped road is timed as a lane, at 25 km/h when empty. */
+const LANE_S_PER_M = 3.6 / 25;
+const ROAD_PER_STRAIGHT_LINE = 1.35;
+
+/** An approach is the drive from a free car to a pickup. */
+export interface Approach {
+  distanceM: number;
+  durationS: number;
+}
+
+interface MatrixCell {
+  /** The length in kilometres, or null if there is no road. */
+  distance: number | null;
+  /** The time in seconds on an empty road. */
+  time: number;
+  /** The car joins the road here. It is left out if that is at the target. */
+  begin_lat?: number;
+  begin_lon?: number;
+}
+
+/**
+ * Measures each car's road to one target, in a single call. A car that no road joins to it gets
+ * null, and so does every car when the router is busy.
+ */
+export async function measureApproaches(
+  tileDir: string,
+  cars: LatLon[],
+  target: LatLon,
+  departAt: Date,
+): Promise<(Approach | null)[]> {
+  const cells = await findMatrix(tileDir, cars, target);
+  return cars.map((car, idx) => {
+    const cell = cells[idx];
+    if (!cell || cell.distance === null) return null;
+    const { begin_lat: lat = target.lat, begin_lon: lon = target.lon } = cell;
+    const toRoadM = distanceM(car, { lat, lon });
+    const wholeM = toRoadM + cell.distance * 1000;
+    const emptyS = toRoadM * LANE_S_PER_M + cell.time;
+    const halfway = { lat: (car.lat + target.lat) / 2, lon: (car.lon + target.lon) / 2 };
+    return {
+      distanceM: Math.round(wholeM),
+      durationS: timeInTraffic(wholeM, emptyS, halfway, departAt),
+    };
+  });
+}
+
+/** Estimates an approach without the router, from its length in a straight line. */
+export function estimateApproach(straightM: number, target: LatLon, departAt: Date): Approach {
+  const roadM = straightM * ROAD_PER_STRAIGHT_LINE;
+  return {
+    distanceM: Math.round(straightM),
+    durationS: timeInTraffic(roadM, roadM * LANE_S_PER_M, target, departAt),
+  };
+}
+
+async function findMatrix(tileDir: string, cars: LatLon[], target: LatLon): Promise<MatrixCell[]> {
+  const toLocation = ({ lat, lon }: LatLon): object => {
+    return { lat, lon, search_cutoff: MAX_DISTANCE_TO_ROAD_M };
+  };
+  const query = {
+    costing: 'auto',
+    costing_options: { auto: { use_distance: DISTANCE_WEIGHT } },
+    sources: cars.map(toLocation),
+    targets: [toLocation(target)],
+  };
+  try {
+    const reply = await onRouterThreadWithin(MAX_WAIT_MS, () => actorFor(tileDir).matrix(query));
+    return reply?.sources_to_targets.flat() ?? [];
+  } catch (error) {
+    if (NO_ROUTE_CODES.includes((error as { code: number }).code)) return [];
+    throw error;
+  }
+}
+
+function timeInTraffic(roadM: number, emptyS: number, near: LatLon, departAt: Date): number {
+  const km = Math.max(roadM, 1) / 1000;
+  return Math.round(km * paceSPerKm(near, emptyS / km, cityDelaySPerKm(departAt)));
+}

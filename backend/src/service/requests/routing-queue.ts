@@ -1,0 +1,76 @@
+import pLimit, { type LimitFunction } from 'p-limit';
+import type { Context } from '../../context';
+import type { RoadMap } from '../../map/road-map';
+import { ROUTER_THREADS } from '../../map/router-threads';
+import { Refusal } from '../../refusal/refusal';
+
+/** The app asks for one route at a time, or a few when the stops are changed quickly. */
+const MAX_IN_HAND_PER_USER = 10;
+/** This many city routes take a few seconds, so a longer queue would only make phones time out. */
+const MAX_WAITING_PLANS = 200;
+
+export interface RoutingCaller {
+  userId: string;
+  hasHungUp(): boolean;
+}
+
+/**
+ * Shares the router among callers. Each function returns a context whose routing waits its turn.
+ * The server's own routing, for dispatch and ETAs, goes straight to the router.
+ */
+export interface RoutingQueue {
+  /** A user's routes are found one at a time. */
+  forLiveTrip(ctx: Context, caller: RoutingCaller): Context;
+  /** Quotes and carpool plans also leave one of the router's threads to live trips. */
+  forPlanning(ctx: Context, caller: RoutingCaller): Context;
+}
+
+type Routing<Result> = () => Promise<Result>;
+
+export function createRoutingQueue(): RoutingQueue {
+  const planning = pLimit(ROUTER_THREADS - 1);
+  const shares = new Map<string, { inTurn: LimitFunction; inHand: number }>();
+
+  async function inShare<Result>(caller: RoutingCaller, work: Routing<Result>): Promise<Result> {
+    const share = shares.get(caller.userId) ?? { inTurn: pLimit(1), inHand: 0 };
+    if (share.inHand >= MAX_IN_HAND_PER_USER) throw new Refusal('too_many_routes');
+    shares.set(caller.userId, share);
+    share.inHand++;
+    try {
+      return await share.inTurn(() => unlessHungUp(caller, work));
+    } finally {
+      if (--share.inHand === 0) shares.delete(caller.userId);
+    }
+  }
+
+  function plan<Result>(caller: RoutingCaller, work: Routing<Result>): Promise<Result> {
+    return inShare(caller, () => {
+      if (planning.pendingCount >= MAX_WAITING_PLANS) throw new Refusal('too_many_routes');
+      return planning(() => unlessHungUp(caller, work));
+    });
+  }
+
+  return {
+    forLiveTrip: (ctx, caller) =>
+      withRoads(ctx, { route: (...args) => inShare(caller, () => ctx.roads.route(...args)) }),
+    forPlanning: (ctx, caller) =>
+      withRoads(ctx, {
+        route: (...args) => plan(caller, () => ctx.roads.route(...args)),
+        // A quote can do without its drivers' roads, so it joins no queue of others for them.
+        measureApproaches: async (cars, ...args) =>
+          planning.pendingCount > 0
+            ? cars.map(() => null)
+            : plan(caller, () => ctx.roads.measureApproaches(cars, ...args)),
+      }),
+  };
+}
+
+/** Nobody is left to read this refusal. It only ends the call. */
+function unlessHungUp<Result>(caller: RoutingCaller, work: Routing<Result>): Promise<Result> {
+  if (caller.hasHungUp()) throw new Refusal('too_many_routes');
+  return work();
+}
+
+function withRoads(ctx: Context, queued: Partial<RoadMap>): Context {
+  return { ...ctx, roads: { ...ctx.roads, ...queued } };
+}

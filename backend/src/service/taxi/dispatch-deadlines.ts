@@ -1,0 +1,84 @@
+import { min } from 'date-fns/min';
+import pLimit from 'p-limit';
+import type { Context } from '../../context';
+import type { Tx } from '../../dao/db';
+import {
+  claimScheduledTrip,
+  claimTripWithEndedSearch,
+  claimTripWithLapsedOffer,
+  listTripsWithDriverToAsk,
+} from '../../dao/taxi-search-dao';
+import { findTaxiTrip, lockTaxiTrip } from '../../dao/taxi-trip-dao';
+import type { Deadline, Poll } from '../../sweep/deadline';
+import { askNextDriver, offerToNextDriver, searchFrom, withdrawOffer } from './dispatch';
+import { heardSince } from './nearest-drivers';
+import { notifyRider } from './notify-sides';
+import { requireTrip } from './trip-access';
+import { dropOffOf } from './trip-rules';
+import { moveTrip } from './trip-status';
+
+/** Many riders schedule for the same round hour, so each step of a search comes in bursts. */
+const TRIPS_AT_ONCE = 6;
+
+const scheduledStart: Deadline = {
+  name: 'taxi scheduled start',
+  claim: claimScheduledTrip,
+  rowsAtOnce: TRIPS_AT_ONCE,
+  async fire(ctx: Context, tx: Tx, id: string): Promise<void> {
+    const trip = requireTrip(await lockTaxiTrip(tx, id));
+    // After an outage, a trip whose time has long passed must not send a car.
+    const search = searchFrom(ctx.rules, min([ctx.clock.now(), trip.startsAt]));
+    await moveTrip(ctx, tx, trip, 'beginSearch', search);
+  },
+};
+
+/** One query looks over every search that has no offer out, so one with nobody near writes nothing. */
+const waitingSearches: Poll = {
+  name: 'taxi waiting searches',
+  async run(ctx: Context, stopping: AbortSignal): Promise<boolean> {
+    const ids = await listTripsWithDriverToAsk(ctx.db, {
+      now: ctx.clock.now(),
+      heardSince: heardSince(ctx),
+      radiusM: ctx.rules.taxi.searchRadiusM,
+    });
+    const asked = await pLimit(TRIPS_AT_ONCE).map(
+      ids,
+      (id) => !stopping.aborted && tryToAsk(ctx, id),
+    );
+    return asked.includes(true);
+  },
+};
+
+const offerExpiry: Deadline = {
+  name: 'taxi dispatch',
+  claim: claimTripWithLapsedOffer,
+  rowsAtOnce: TRIPS_AT_ONCE,
+  async fire(ctx: Context, tx: Tx, id: string): Promise<void> {
+    await offerToNextDriver(ctx, tx, requireTrip(await lockTaxiTrip(tx, id)), 'lapsed');
+  },
+};
+
+const searchEnd: Deadline = {
+  name: 'taxi search end',
+  claim: claimTripWithEndedSearch,
+  rowsAtOnce: TRIPS_AT_ONCE,
+  async fire(ctx: Context, tx: Tx, id: string): Promise<void> {
+    const trip = requireTrip(await lockTaxiTrip(tx, id));
+    await withdrawOffer(ctx, tx, id, 'lapsed');
+    await moveTrip(ctx, tx, trip, 'endSearch', { dispatchAt: null, endedAt: ctx.clock.now() });
+    await notifyRider(ctx, tx, trip, 'no_driver', { place: dropOffOf(trip).label });
+  },
+};
+
+/** They are swept in this order, so a search that has just begun is the next thing looked at. */
+export const dispatchDeadlines = [scheduledStart, waitingSearches, offerExpiry, searchEnd];
+
+/** A trip that fails waits for the next sweep, and holds up no other. */
+async function tryToAsk(ctx: Context, id: string): Promise<boolean> {
+  try {
+    return await askNextDriver(ctx, requireTrip(await findTaxiTrip(ctx.db, id)));
+  } catch (error) {
+    ctx.log.error({ err: error, deadline: waitingSearches.name, id }, 'a deadline failed');
+    return false;
+  }
+}
