@@ -4,6 +4,7 @@ import type { Db, Tx } from './db';
 /** In each table that is tidied, this column tells a row's age. */
 const AGE_COLUMNS = {
   pings: 'at',
+  notifications: 'created_at',
   sign_in_codes: 'expires_at',
   sessions: 'expires_at',
   idempotency_keys: 'created_at',
@@ -14,7 +15,7 @@ const AGE_COLUMNS = {
 
 export type TidiedTable = keyof typeof AGE_COLUMNS;
 
-/** Returns the number of rows deleted, which is at most `limit`. */
+/** Deletes the oldest rows that nobody has locked, up to `limit`, and returns their number. */
 export function deleteOlderThan(
   db: Db,
   table: TidiedTable,
@@ -23,7 +24,8 @@ export function deleteOlderThan(
 ): Promise<number> {
   return db.run(
     `DELETE FROM ${table} WHERE ctid = ANY(ARRAY(
-       SELECT ctid FROM ${table} WHERE ${AGE_COLUMNS[table]} < $1::timestamptz LIMIT $2
+       SELECT ctid FROM ${table} WHERE ${AGE_COLUMNS[table]} < $1::timestamptz
+       ORDER BY ${AGE_COLUMNS[table]} LIMIT $2 FOR UPDATE SKIP LOCKED
      ))`,
     [cutOff, limit],
   );
@@ -38,7 +40,8 @@ export function eraseLinesOlderThan(
 ): Promise<number> {
   return db.run(
     `UPDATE ${table} SET driven_polyline = NULL WHERE id = ANY(ARRAY(
-       SELECT id FROM ${table} WHERE driven_polyline IS NOT NULL AND ended_at < $1 LIMIT $2
+       SELECT id FROM ${table} WHERE driven_polyline IS NOT NULL AND ended_at < $1
+       ORDER BY ended_at LIMIT $2 FOR NO KEY UPDATE SKIP LOCKED
      ))`,
     [cutOff, limit],
   );

@@ -1,4 +1,4 @@
-import { beforeEach, expect, it } from 'vitest';
+import { beforeEach, describe, expect, it } from 'vitest';
 import { aCompletedTrip, clock, db, resetServer, signedOut } from '../harness';
 
 beforeEach(async () => {
@@ -12,7 +12,7 @@ async function countRows(table: string) {
   return (await db.one<{ count: number }>(`SELECT count(*) FROM ${table}`)).count;
 }
 
-it.each(['pings', 'sign_in_codes', 'sessions', 'taxi_quotes'])(
+it.each(['pings', 'notifications', 'sign_in_codes', 'sessions', 'taxi_quotes'])(
   'sweeps old %s away',
   async (table) => {
     await clock.advance({ days: 91 });
@@ -21,7 +21,7 @@ it.each(['pings', 'sign_in_codes', 'sessions', 'taxi_quotes'])(
   },
 );
 
-it.each(['pings', 'sessions'])('keeps %s for 90 days', async (table) => {
+it.each(['pings', 'notifications', 'sessions'])('keeps %s for 90 days', async (table) => {
   await clock.advance({ days: 89 });
 
   expect(await countRows(table)).toBeGreaterThan(0);
@@ -34,4 +34,29 @@ it.each([
   await clock.advance({ days });
 
   expect(await countRows('taxi_trips WHERE driven_polyline IS NOT NULL')).toBe(count);
+});
+
+describe('with a backlog of 5,001 old pings', () => {
+  const OLD_PINGS = "pings WHERE at < '2021-01-01'";
+
+  beforeEach(async () => {
+    await db.run(
+      `INSERT INTO pings (user_id, trip_id, at, lat, lon, accuracy_m, mocked)
+       SELECT gen_random_uuid(), gen_random_uuid(), '2020-01-01', 13, 77, 5, false
+       FROM generate_series(1, 5001)`,
+    );
+  });
+
+  it('deletes only one batch in a sweep', async () => {
+    await clock.advance({ seconds: 1 });
+
+    expect(await countRows(OLD_PINGS)).toBe(1);
+  });
+
+  it('goes on in the next sweep', async () => {
+    await clock.advance({ seconds: 1 });
+    await clock.advance({ seconds: 1 });
+
+    expect(await countRows(OLD_PINGS)).toBe(0);
+  });
 });

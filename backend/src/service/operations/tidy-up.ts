@@ -1,4 +1,4 @@
-import { addSeconds } from 'date-fns/addSeconds';
+import { addMilliseconds } from 'date-fns/addMilliseconds';
 import { subDays } from 'date-fns/subDays';
 import type { Context } from '../../context';
 import type { Tx } from '../../dao/db';
@@ -11,9 +11,11 @@ import {
 } from '../../dao/tidy-dao';
 import type { Deadline } from '../../sweep/deadline';
 
-const TIDY_EVERY_S = 3600;
-/** Batches keep each transaction short. A backlog is deleted at one batch a second. */
-const BATCH_ROWS = 20_000;
+const TIDY_EVERY_MS = 3_600_000;
+/** Batches keep each transaction short. A backlog is deleted at one batch a sweep. */
+const BATCH_ROWS = 5000;
+const NEXT_BATCH_MS = 250;
+const NOTIFICATION_DAYS = 90;
 const IDEMPOTENCY_KEY_DAYS = 7;
 
 /** Deletes expired rows and old traces every hour. */
@@ -24,6 +26,7 @@ export const tidyUp: Deadline = {
     const now = ctx.clock.now();
     const daysKept: [TidiedTable, number][] = [
       ['pings', ctx.config.pingRetentionDays],
+      ['notifications', NOTIFICATION_DAYS],
       ['sign_in_codes', 0],
       ['sessions', 0],
       ['idempotency_keys', IDEMPOTENCY_KEY_DAYS],
@@ -40,6 +43,7 @@ export const tidyUp: Deadline = {
     for (const table of ['taxi_trips', 'carpool_rides'] as const) {
       deleted.push(await eraseLinesOlderThan(tx, table, pingsKeptFrom, BATCH_ROWS));
     }
-    await postponeChore(tx, id, addSeconds(now, deleted.includes(BATCH_ROWS) ? 1 : TIDY_EVERY_S));
+    const waitMs = deleted.includes(BATCH_ROWS) ? NEXT_BATCH_MS : TIDY_EVERY_MS;
+    await postponeChore(tx, id, addMilliseconds(ctx.clock.now(), waitMs));
   },
 };
