@@ -9,6 +9,7 @@ import type { PushSender } from './gateway/push-sender';
 import type { SmsGateway } from './gateway/sms-gateway';
 import type { RoadMap } from './map/road-map';
 import type { Metrics } from './metrics';
+import type { HealthCheck } from './service/operations/health';
 import type { RateLimiter } from './service/requests/rate-limiter';
 import type { RoutingQueue } from './service/requests/routing-queue';
 import type { PingWriter } from './service/tracking/ping-writer';
@@ -48,6 +49,7 @@ export interface Context extends Gateways {
   pings: PingWriter;
   routes: RouteCache;
   findSession: SessionFinder;
+  checkHealth: HealthCheck;
   log: Logger;
   metrics: Metrics;
 }

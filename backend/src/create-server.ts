@@ -18,6 +18,7 @@ import { acceptSockets } from './realtime/accept-sockets';
 import { createEvents, makePhonesReconnect } from './realtime/events';
 import { Refusal } from './refusal/refusal';
 import { createRouter } from './router/create-router';
+import { createHealthCheck } from './service/operations/health';
 import { createRateLimiter } from './service/requests/rate-limiter';
 import { createRoutingQueue } from './service/requests/routing-queue';
 import { createPingWriter } from './service/tracking/ping-writer';
@@ -28,6 +29,7 @@ import { createSweeper, type Sweeper } from './sweep/sweeper';
 
 const MAX_BODY_BYTES = 200_000;
 const MAX_EVENT_BYTES = 200_000;
+const CLOSE_IDLE_EVERY_MS = 50;
 
 export interface Server {
   ctx: Context;
@@ -47,15 +49,18 @@ export async function createServer(
   const log = createLog(config.logLevel);
   const roads = await openRoadMap(config.mapDir);
   const metrics = createMetrics();
-  const db = openDatabase(config.databaseUrl, log, config.databasePoolSize, (cause) =>
-    metrics.databaseRetries.inc({ cause }),
-  );
+  const { timeLimits } = config;
+  const db = openDatabase(config.databaseUrl, log, config.databasePoolSize, {
+    timeLimits,
+    countRetry: (cause) => metrics.databaseRetries.inc({ cause }),
+  });
+  const link = createServerLink(db, timeLimits, () => makePhonesReconnect(io));
   const io: SocketServer = new SocketServer({
     // Without long-polling, several servers need no sticky sessions.
     transports: ['websocket'],
     serveClient: false,
     maxHttpBufferSize: MAX_EVENT_BYTES,
-    adapter: createServerLink(db, log, () => makePhonesReconnect(io)),
+    adapter: link.adapter,
   });
 
   const ctx: Context = {
@@ -66,15 +71,17 @@ export async function createServer(
     roads,
     routing: createRoutingQueue(),
     events: createEvents(io),
-    limiter: createRateLimiter(db, config.rateLimits),
-    pings: createPingWriter(db),
+    limiter: createRateLimiter(db, gateways.clock, config.rateLimits),
+    pings: createPingWriter(db, timeLimits.pingBatchMs),
     routes: createRouteCache(createRouteLoader(db)),
     findSession: createSessionFinder(db),
+    checkHealth: createHealthCheck(link, timeLimits.checkEveryMs),
     log,
     metrics,
   };
   const sweeper = createSweeper(ctx, deadlines);
   const httpServer = http.createServer(createApp(ctx, extraRoutes));
+  httpServer.keepAliveTimeout = timeLimits.keepAliveMs;
   const metricsServer = config.metrics.port ? createMetricsServer(ctx.metrics) : undefined;
   acceptSockets(ctx, io);
   io.attach(httpServer);
@@ -93,7 +100,10 @@ export async function createServer(
       httpServer.prependListener('request', (_, reply) => reply.setHeader('Connection', 'close'));
       metricsServer?.close();
       await sweeper.stop();
+      // A request that began before now leaves its connection open when it finishes.
+      const closingIdle = setInterval(() => httpServer.closeIdleConnections(), CLOSE_IDLE_EVERY_MS);
       await io.close();
+      clearInterval(closingIdle);
       await ctx.pings.flush();
       await db.close();
     },

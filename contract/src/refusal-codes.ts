@@ -27,6 +27,8 @@ export type GeneralRefusalCode =
   | 'key_reused'
   | 'too_many_requests'
   | 'server_error'
+  | 'server_busy'
+  | 'unhealthy'
   | 'outside_service_area'
   | 'no_route'
   | 'too_many_routes'

@@ -28,7 +28,9 @@ export async function openDevCards(
   env: Environment,
 ): Promise<DevCards> {
   const { LOST_CARD_ANSWERS: lostAnswerShare } = readSettings(cardSettings, env);
-  const db = openDatabase(config.databaseUrl, createLog('error'));
+  const db = openDatabase(config.databaseUrl, createLog('error'), 4, {
+    timeLimits: config.timeLimits,
+  });
   const cards = await createFakeCardProcessor({
     db,
     clock,

@@ -2,6 +2,7 @@ import { rulesSchema, upiIdSchema, type Rules } from '@humraah/contract';
 import { z } from 'zod';
 import { rateLimitsSchema, type RateLimits } from './rate-limits';
 import { jsonSetting, readSettings, type Environment } from './read-settings';
+import { timeLimitsSchema, type TimeLimits } from './time-limits';
 
 export interface Config {
   port: number;
@@ -25,6 +26,7 @@ export interface Config {
   operatorUpiId: string;
   rules: Rules;
   rateLimits: RateLimits;
+  timeLimits: TimeLimits;
 }
 
 export const databaseSettings = z.object({ DATABASE_URL: z.string().regex(/^postgres(ql)?:\/\//) });
@@ -48,6 +50,7 @@ const serverSettings = mapSettings.extend({
   OPERATOR_UPI_ID: upiIdSchema,
   RULES: jsonSetting(rulesSchema),
   RATE_LIMITS: jsonSetting(rateLimitsSchema),
+  TIME_LIMITS: jsonSetting(timeLimitsSchema),
 });
 
 export function loadConfig(env: Environment): Config {
@@ -67,5 +70,6 @@ export function loadConfig(env: Environment): Config {
     operatorUpiId: settings.OPERATOR_UPI_ID,
     rules: settings.RULES,
     rateLimits: settings.RATE_LIMITS,
+    timeLimits: settings.TIME_LIMITS,
   };
 }

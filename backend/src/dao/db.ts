@@ -1,6 +1,8 @@
-import { userInfo } from 'node:os';
 import pg from 'pg';
 import type { Logger } from 'pino';
+import type { TimeLimits } from '../config/time-limits';
+import { createLockQueue, isLockTimeout } from './lock-queue';
+import { inTransaction, openPool, type DatabaseLimits } from './pool';
 import { isStaleStatement, withRetries, type RetryCause } from './retry';
 
 /** Runs SQL. Rows come back with camelCase keys. Keep the text constant: it is prepared once. */
@@ -25,9 +27,11 @@ export interface Tx extends Db {
 }
 
 export interface Database extends Db {
-  /** `work` runs again after a deadlock or a migration, so it must touch nothing but `tx`. */
+  /** `work` may run again after a lock wait or a migration, so it must touch nothing but `tx`. */
   transaction<Result>(work: (tx: Tx) => Promise<Result>): Promise<Result>;
-  /** The pool is exposed for the libraries that keep their own tables. */
+  /** Runs one statement as pg does, for the libraries that keep their own tables. */
+  query(statement: string | pg.QueryConfig, values?: unknown[]): Promise<pg.QueryResult>;
+  /** The pool is exposed for work that needs a connection to itself. */
   pool: pg.Pool;
   log: Logger;
   close(): Promise<void>;
@@ -40,46 +44,59 @@ interface StatementNames {
   issued: number;
 }
 
-// Counts and sums of paise stay far below 2^53, so they can be numbers and not strings.
-pg.types.setTypeParser(pg.types.builtins.INT8, Number);
-pg.types.setTypeParser(pg.types.builtins.NUMERIC, Number);
-// A date is an Indian calendar day; pg would read it in the machine's zone.
-pg.types.setTypeParser(pg.types.builtins.DATE, String);
-// pg looks only at $USER, which containers often lack.
-pg.defaults.user ??= userInfo().username;
+interface ServerOptions {
+  timeLimits?: TimeLimits;
+  countRetry?(cause: RetryCause): void;
+}
 
+const BRIEF_LOCK_MS = 50;
+const DAY_MS = 86_400_000;
+/** A migration, an import or a check of the whole database may rightly take hours. */
+const COMMAND_LIMITS: DatabaseLimits = {
+  queryMs: DAY_MS,
+  lockMs: DAY_MS,
+  briefLockMs: DAY_MS,
+  idleTransactionMs: 60_000,
+};
+
+/** Opens a pool of connections. A server passes its time limits, and a command passes none. */
 export function openDatabase(
   url: string,
   log: Logger,
   poolSize = 4,
-  countRetry?: (cause: RetryCause) => void,
+  { timeLimits, countRetry }: ServerOptions = {},
 ): Database {
-  const pool = new pg.Pool({
-    connectionString: url,
-    max: poolSize,
-    connectionTimeoutMillis: 10_000,
-  });
-  // An error event with no listener would stop the process. The query in flight fails by itself.
-  const noteLoss = (error: Error): void => log.warn({ err: error }, 'database connection lost');
-  pool.on('error', noteLoss);
-  pool.on('connect', (client) => client.on('error', noteLoss));
-
+  const limits = timeLimits ? { ...timeLimits, briefLockMs: BRIEF_LOCK_MS } : COMMAND_LIMITS;
+  const pool = openPool(url, log, poolSize, limits);
+  const lockQueue = createLockQueue(poolSize, limits);
   const names: StatementNames = { bySql: new Map(), issued: 0 };
+
+  function inQueuedTransaction<Result>(
+    work: (client: pg.PoolClient) => Promise<Result>,
+  ): Promise<Result> {
+    return lockQueue((lockMs) => inTransaction(pool, lockMs, work));
+  }
+
+  const query: Database['query'] = (statement, values) =>
+    pool.query(statement, values).catch((error: unknown) => {
+      if (!isLockTimeout(error)) throw error;
+      return inQueuedTransaction((client) => client.query(statement, values));
+    });
 
   async function transaction<Result>(work: (tx: Tx) => Promise<Result>): Promise<Result> {
     let instantTasks: (() => void)[] = [];
     let followUps: (() => Promise<void>)[] = [];
-    const result = await withRetries({ log, countRetry }, () => {
-      instantTasks = [];
-      followUps = [];
-      return inTransaction(pool, (client) =>
-        work({
+    const result = await withRetries({ log, countRetry }, () =>
+      inQueuedTransaction((client) => {
+        instantTasks = [];
+        followUps = [];
+        return work({
           ...queryWith((sql, values) => runPrepared(client, names, sql, values)),
           afterCommit: (task) => instantTasks.push(task),
           followUp: (task) => followUps.push(task),
-        }),
-      );
-    });
+        });
+      }),
+    );
     await Promise.all(instantTasks.map(runAndLogFailure));
     await Promise.all(followUps.map(runAndLogFailure));
     return result;
@@ -94,9 +111,9 @@ export function openDatabase(
   }
 
   const db = queryWith((sql, values) =>
-    withRetries({ log, countRetry }, () => runPrepared(pool, names, sql, values)),
+    withRetries({ log, countRetry }, () => runPrepared({ query }, names, sql, values)),
   );
-  return { ...db, transaction, log, pool, close: () => pool.end() };
+  return { ...db, transaction, query, log, pool, close: () => pool.end() };
 }
 
 /** Tells whether PostgreSQL refused a write because of this constraint or unique index. */
@@ -113,34 +130,16 @@ export function unsized(array: string): string {
   return `ARRAY(SELECT unnest(${array}))`;
 }
 
-async function inTransaction<Result>(
-  pool: pg.Pool,
-  work: (client: pg.PoolClient) => Promise<Result>,
-): Promise<Result> {
-  const client = await pool.connect();
-  try {
-    // A server that freezes or drops off the network must not keep its locks for ever.
-    await client.query("BEGIN; SET LOCAL idle_in_transaction_session_timeout = '1min'");
-    const result = await work(client);
-    await client.query('COMMIT');
-    client.release();
-    return result;
-  } catch (error) {
-    // A connection that cannot roll back is thrown away, which rolls back too.
-    await client.query('ROLLBACK').then(() => client.release(), client.release);
-    throw error;
-  }
-}
-
 async function runPrepared(
-  client: pg.Pool | pg.PoolClient,
+  client: Pick<Database, 'query'>,
   names: StatementNames,
   text: string,
   values: unknown[] = [],
 ): Promise<pg.QueryArrayResult> {
   if (!names.bySql.has(text)) names.bySql.set(text, `s${names.issued++}`);
   try {
-    return await client.query({ name: names.bySql.get(text), text, values, rowMode: 'array' });
+    const statement = { name: names.bySql.get(text), text, values, rowMode: 'array' };
+    return await client.query(statement);
   } catch (error) {
     // One migration can spoil many statements, so every connection prepares them all afresh.
     if (isStaleStatement(error)) names.bySql.clear();

@@ -28,18 +28,30 @@ export interface PingedTrip extends TrackedTrip {
   recent: TimedPoint[];
 }
 
+export interface DriverPosition extends TimedPoint {
+  userId: string;
+}
+
+interface SavedPings {
+  /** These are the tracked trips as they stood before the pings. */
+  trips: PingedTrip[];
+  /** Other work held these drivers' rows, so their last positions are still to be saved. */
+  unsavedPositions: DriverPosition[];
+}
+
 const AT_MS = '(extract(epoch FROM at) * 1000)::bigint';
 const FIX_COLUMNS = `lat, lon, heading, accuracy_m, mocked, ${AT_MS} AS at_ms`;
 const IS_FIT_TO_SHOW = `NOT mocked AND accuracy_m <= ${SHOWN_ACCURACY_M}`;
 
 /**
- * Stores the pings that a phone on duty sends for its own trip, updates each driver's last
- * position, and returns the tracked trips as they stood before these pings. A completed taxi trip
+ * Stores the pings that a phone on duty sends for its own trip, and updates each driver's last
+ * position. It skips a locked driver, who would hold up everyone else. A completed taxi trip
  * still takes pings, since a phone with no signal may deliver them long afterwards, unless its
  * trace was erased with its rider's account.
  */
-export function savePings(db: Db, pings: PingRow[]): Promise<PingedTrip[]> {
-  return db.rows(
+export async function savePings(db: Db, pings: PingRow[]): Promise<SavedPings> {
+  // Each row is either a trip or an unsaved position.
+  const rows = await db.rows<PingedTrip & { unsaved: DriverPosition | null }>(
     `WITH sent AS (
        SELECT "userId" AS user_id, "sessionId" AS session_id, "tripId" AS trip_id,
          to_timestamp("atMs" / 1000) AS at, lat, lon, "accuracyM" AS accuracy_m, heading, mocked
@@ -67,22 +79,44 @@ export function savePings(db: Db, pings: PingRow[]): Promise<PingedTrip[]> {
          FROM taxi_trips WHERE id = sent.trip_id
        )
        ON CONFLICT DO NOTHING
+     ), latest AS (
+       SELECT DISTINCT ON (user_id) user_id, lat, lon, at FROM sent
+       WHERE NOT mocked ORDER BY user_id, at DESC
      ), heard AS (
-       UPDATE drivers SET lat = newest.lat, lon = newest.lon, heard_at = newest.at
-       FROM (
-         SELECT DISTINCT ON (user_id) * FROM sent WHERE NOT mocked ORDER BY user_id, at DESC
-       ) AS newest
-       WHERE drivers.user_id = newest.user_id AND heard_at <= newest.at
+       UPDATE drivers SET lat = latest.lat, lon = latest.lon, heard_at = latest.at
+       FROM latest, LATERAL (
+         SELECT user_id FROM drivers WHERE user_id = latest.user_id FOR NO KEY UPDATE SKIP LOCKED
+       ) AS unlocked
+       WHERE drivers.user_id = unlocked.user_id AND heard_at <= latest.at
+       RETURNING drivers.user_id
+     ), unsaved AS (
+       SELECT user_id AS "userId", lat, lon, ${AT_MS} AS "atMs" FROM latest
+       WHERE user_id NOT IN (SELECT user_id FROM heard)
+         AND at >= (SELECT heard_at FROM drivers WHERE user_id = latest.user_id)
      )
-     SELECT driven.*, (
+     SELECT driven.*, to_json(unsaved) AS unsaved, (
        SELECT coalesce(json_agg(newest ORDER BY "atMs"), '[]') FROM (
          SELECT lat, lon, ${AT_MS} AS "atMs" FROM pings
          WHERE user_id = driven.driver_id AND trip_id = driven.trip_id AND ${IS_FIT_TO_SHOW}
          ORDER BY at DESC LIMIT 2
        ) AS newest
      ) AS recent
-     FROM driven`,
+     FROM driven FULL JOIN unsaved ON false`,
     [JSON.stringify(pings)],
+  );
+  return {
+    trips: rows.filter(({ unsaved }) => !unsaved),
+    unsavedPositions: rows.flatMap(({ unsaved }) => unsaved ?? []),
+  };
+}
+
+export async function saveDriverPosition(
+  db: Db,
+  { userId, lat, lon, atMs }: DriverPosition,
+): Promise<void> {
+  await db.run(
+    'UPDATE drivers SET lat = $2, lon = $3, heard_at = $4 WHERE user_id = $1 AND heard_at <= $4',
+    [userId, lat, lon, new Date(atMs)],
   );
 }
 

@@ -1,31 +1,72 @@
+import { EventEmitter } from 'node:events';
+import { setTimeout as pause } from 'node:timers/promises';
 import { createAdapter } from '@socket.io/postgres-adapter';
 import type pg from 'pg';
-import type { Logger } from 'pino';
+import type { TimeLimits } from '../config/time-limits';
 import type { Database } from './db';
 
-/**
- * Creates the Socket.IO adapter that carries events between servers. `onRestored` is called when a
- * lost connection is back.
- */
-export function createServerLink(
-  { pool }: Database,
-  log: Logger,
-  onRestored: () => void,
-): ReturnType<typeof createAdapter> {
-  let wasCut = false;
+export interface ServerLink {
+  /** This Socket.IO adapter carries events between servers. */
+  adapter: ReturnType<typeof createAdapter>;
+  /** Tells whether the connection that hears other servers has answered lately. */
+  isListening(): boolean;
+}
 
-  // The adapter never gives back a connection that is cut, which would drain the pool in time.
-  async function connect(): Promise<pg.PoolClient> {
-    const listener = await pool.connect();
-    listener.once('end', () => {
-      wasCut = true;
-      listener.release(true);
-    });
-    if (wasCut) onRestored();
-    return listener;
+/** `onRestored` is called when the link is back after a time in which events may have been lost. */
+export function createServerLink(
+  db: Database,
+  { checkEveryMs, healthMs }: TimeLimits,
+  onRestored: () => void,
+): ServerLink {
+  const closing = new AbortController();
+  let answeredAtMs = performance.now();
+  let isLost = false;
+
+  // The adapter would never notice a silent connection, and never gives back one that is cut. It is
+  // therefore handed this listener, which lasts while the connections behind it are replaced.
+  const listener = Object.assign(new EventEmitter(), {
+    query: async (listenSql: string) => void keepListening(listenSql),
+    release: () => closing.abort(),
+  });
+
+  async function keepListening(listenSql: string): Promise<void> {
+    while (!closing.signal.aborted) {
+      try {
+        await listenOnOneConnection(listenSql);
+      } catch (error) {
+        isLost = true;
+        db.log.warn({ err: error }, 'events are not arriving from other servers');
+        await untilNextCheck();
+      }
+    }
   }
 
-  return createAdapter({ connect, query: pool.query.bind(pool) } as pg.Pool, {
-    errorHandler: (error) => log.warn({ err: error }, 'events are not reaching other servers'),
-  });
+  async function listenOnOneConnection(listenSql: string): Promise<void> {
+    const client = await db.pool.connect();
+    client.on('notification', (notification) => listener.emit('notification', notification));
+    try {
+      while (!closing.signal.aborted) {
+        // Listening again changes nothing, and fails if the connection is cut or silent.
+        await client.query(listenSql);
+        answeredAtMs = performance.now();
+        if (isLost) onRestored();
+        isLost = false;
+        await untilNextCheck();
+      }
+    } finally {
+      client.release(true);
+    }
+  }
+
+  async function untilNextCheck(): Promise<void> {
+    await pause(checkEveryMs, undefined, { signal: closing.signal }).catch(() => undefined);
+  }
+
+  const pool = { connect: async () => listener, query: db.query };
+  return {
+    adapter: createAdapter(pool as unknown as pg.Pool, {
+      errorHandler: (error) => db.log.warn({ err: error }, 'events are not reaching other servers'),
+    }),
+    isListening: () => !isLost && performance.now() - answeredAtMs < checkEveryMs + healthMs,
+  };
 }

@@ -31,6 +31,6 @@ export async function spendAttempt(db: Db, phone: string): Promise<void> {
   ]);
 }
 
-export async function deleteCode(db: Db, phone: string): Promise<void> {
-  await db.run('DELETE FROM sign_in_codes WHERE phone = $1', [phone]);
+export function deleteCode(db: Db, phone: string): Promise<SignInCodeRow | undefined> {
+  return db.row('DELETE FROM sign_in_codes WHERE phone = $1 RETURNING *', [phone]);
 }

@@ -2,12 +2,16 @@ import type { Server } from 'socket.io';
 import type { Context } from '../context';
 import { identifyCaller, type Caller } from '../service/user/sessions';
 import { routeEvents } from './event-router';
+import { createSocketLimit } from './limit-sockets';
 import { createListen, toRefusalReply } from './listen';
 
 export function acceptSockets(ctx: Context, io: Server): void {
+  const countSocket = createSocketLimit(ctx.config.rateLimits.socketsAtOnce);
+
   io.use(async (socket, next) => {
     try {
       socket.data = await identifyCaller(ctx, socket.handshake.auth.token);
+      countSocket(socket, socket.data.userId);
       next();
     } catch (error) {
       // The refusal's code lets the phone tell an ended session from a temporary fault.

@@ -39,6 +39,16 @@ export const generalRefusals: RefusalTexts<GeneralRefusalCode> = {
     en: 'Something went wrong on our side. Please try again.',
     hi: 'हमारी ओर से कुछ गड़बड़ हो गई। कृपया फिर कोशिश करें।',
   },
+  server_busy: {
+    status: 503,
+    en: 'We are busy just now. Please try again in a moment.',
+    hi: 'हम अभी व्यस्त हैं। कृपया थोड़ी देर में फिर कोशिश करें।',
+  },
+  unhealthy: {
+    status: 503,
+    en: 'These parts of the server are failing: {parts}.',
+    hi: 'सर्वर के ये हिस्से काम नहीं कर रहे हैं: {parts}।',
+  },
   outside_service_area: {
     status: 422,
     en: '{stop} is outside the area that Humraah serves.',

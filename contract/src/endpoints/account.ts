@@ -10,13 +10,32 @@ import {
 import { emptySchema, idSchema, text, timestampSchema } from '../schemas/common';
 import type { Endpoints } from './endpoint';
 
+const checkSchema = z.enum(['ok', 'failing']);
+
 export const accountEndpoints = {
   getHealth: {
-    summary: 'Answers once the database and the map do',
+    summary: 'Whether each part of this server is working',
     method: 'get',
     path: '/health',
     input: emptySchema,
-    reply: z.object({ status: z.literal('ok') }),
+    reply: z.object({
+      status: z.literal('ok'),
+      checks: z.object({
+        queries: checkSchema,
+        locks: checkSchema,
+        listener: checkSchema,
+        pingWriter: checkSchema,
+        map: checkSchema,
+      }),
+    }),
+    access: 'public',
+  },
+  getAlive: {
+    summary: 'Answers at once, so that a phone can tell whether it is online',
+    method: 'get',
+    path: '/alive',
+    input: emptySchema,
+    reply: emptySchema,
     access: 'public',
   },
   getConfig: {

@@ -38,6 +38,7 @@ export const carpoolEndpoints = {
       seats: inQuery(seatsSchema).default(1),
     }),
     reply: pageOf(matchedRideSchema),
+    limit: 'searches',
   },
   suggestSeats: {
     summary: 'The best few seats that pass at about a time, now unless told',
@@ -45,6 +46,7 @@ export const carpoolEndpoints = {
     path: '/carpool/suggestions',
     input: journeyQuerySchema.extend({ at: timestampSchema.optional() }),
     reply: pageOf(matchedRideSchema),
+    limit: 'searches',
   },
   planRide: {
     summary: 'The route, price range and likely stops of a ride to offer',
@@ -52,6 +54,7 @@ export const carpoolEndpoints = {
     path: '/carpool/plans',
     input: z.object({ stops: stopsSchema, departAt: timestampSchema.optional() }),
     reply: ridePlanSchema,
+    limit: 'quotes',
   },
   offerRide: {
     summary: 'Publish a ride with its repeats and returns, and get the first',

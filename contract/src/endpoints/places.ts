@@ -10,6 +10,7 @@ export const placeEndpoints = {
     path: '/places',
     input: latLonQuerySchema.partial().extend({ q: text(200) }),
     reply: pageOf(placeSchema),
+    limit: 'searches',
   },
   reversePlace: {
     summary: 'Name a position',
@@ -17,5 +18,6 @@ export const placeEndpoints = {
     path: '/places/reverse',
     input: latLonQuerySchema,
     reply: placeSchema.extend({ isServed: z.boolean() }),
+    limit: 'searches',
   },
 } satisfies Endpoints;

@@ -18,6 +18,7 @@ export const taxiEndpoints = {
     path: '/taxi/quotes',
     input: z.object({ stops: stopsSchema, scheduledAt: timestampSchema.nullish() }),
     reply: quoteSchema,
+    limit: 'quotes',
   },
   getQuote: {
     summary: 'A quote that still holds, with the drivers who are near now',

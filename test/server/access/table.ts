@@ -27,6 +27,7 @@ const order = ({ quoteId }: World) => ({ ...cash, quoteId, vehicleClass: 'mini' 
 
 export const CALLS: { [Name in EndpointName]: Row<InputOf<Name>> } = {
   getHealth: ['public'],
+  getAlive: ['public'],
   getConfig: ['public'],
   requestCode: ['public'],
   verifyCode: ['public'],

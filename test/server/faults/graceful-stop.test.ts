@@ -1,8 +1,18 @@
 import { once } from 'node:events';
+import { Agent } from 'node:http';
+import { lockUser } from '@humraah/backend/dao/user-dao';
 import { identifyCaller } from '@humraah/backend/service/user/sessions';
-import { apiAt } from '@humraah/dev-server/client/http';
+import { apiAt, send } from '@humraah/dev-server/client/http';
 import { beforeEach, expect, it, vi } from 'vitest';
-import { aTripInProgress, clock, db, koramangala, resetServer, startOtherServer } from '../harness';
+import {
+  aTripInProgress,
+  aUser,
+  clock,
+  db,
+  koramangala,
+  resetServer,
+  startOtherServer,
+} from '../harness';
 import { untilSomeoneWaitsFor } from './until-waiting';
 
 beforeEach(resetServer);
@@ -48,4 +58,27 @@ it('stops while a client keeps its connections busy, and fails none of its calls
 
   await calling;
   expect(logError).not.toHaveBeenCalled();
+});
+
+it('stops once a call in progress has finished, although its connection is kept alive', async () => {
+  const other = await startOtherServer();
+  const user = await aUser();
+
+  const { changing, closing } = await db.transaction(async (tx) => {
+    await lockUser(tx, user.id);
+    const changing = send(other.url, {
+      method: 'patch',
+      url: '/me',
+      headers: { Authorization: `Bearer ${user.token}` },
+      data: { name: 'Asha' },
+      httpAgent: new Agent({ keepAlive: true }),
+    });
+    await untilSomeoneWaitsFor(tx);
+    const closing = other.close();
+    await vi.waitUntil(() => !other.io.httpServer.listening);
+    return { changing, closing };
+  });
+  await closing;
+
+  expect(await changing).toMatchObject({ name: 'Asha' });
 });

@@ -1,4 +1,4 @@
-import type { LatLon, TaxiTrip } from '@humraah/contract';
+import type { Api, LatLon, TaxiTrip } from '@humraah/contract';
 import type { DevUserInput } from '@humraah/dev-server/client/dev-user';
 import type { Person } from '@humraah/dev-server/client/person';
 import { koramangala, northOf } from '../../places';
@@ -31,7 +31,7 @@ export async function anOnlineDriver({ at, ...overrides }: DevUserInput & { at?:
 }
 
 /** Sends one ping, dated now. Leave out the trip for a driver who is waiting for one. */
-export function pingFrom(driver: Person, { lat, lon }: LatLon, tripId: string | null = null) {
+export function pingFrom(driver: Api, { lat, lon }: LatLon, tripId: string | null = null) {
   return driver.sendPings({ pings: [{ tripId, lat, lon, at: clock.now().toISOString() }] });
 }
 

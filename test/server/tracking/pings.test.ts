@@ -125,7 +125,7 @@ describe('a ping', () => {
 
   it('is written by a flush, as when the server closes', async () => {
     const { host, ride } = await aStartedRide();
-    const writer = createPingWriter(db);
+    const writer = createPingWriter(db, 1000);
     const fix = { ...koramangala, atMs: 0, heading: null, accuracyM: 5, mocked: false };
     const caller = await identifyCaller(server.ctx, host.token);
     void writer.write([{ ...fix, ...caller, tripId: ride.id }]);

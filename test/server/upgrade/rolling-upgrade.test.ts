@@ -6,7 +6,7 @@ beforeEach(resetServer);
 const TABLES = ['users', 'vehicles', 'taxi_quotes', 'taxi_trips', 'taxi_offers', 'payments'];
 
 async function alterTables(change: string) {
-  await db.pool.query(TABLES.map((table) => `ALTER TABLE ${table} ${change};`).join(''));
+  await db.query(TABLES.map((table) => `ALTER TABLE ${table} ${change};`).join(''));
 }
 
 async function addColumnsUnderTheServer() {

@@ -5,6 +5,7 @@ import type { Context } from '../../context';
 import { deleteCode, lockCode, saveCode, spendAttempt } from '../../dao/sign-in-code-dao';
 import { saveUserLanguage } from '../../dao/user-dao';
 import { Refusal } from '../../refusal/refusal';
+import { refundAllowances, spendCodeAllowances } from './code-allowances';
 import { keyedHash } from './keyed-hash';
 import { openAccount } from './returning-number';
 import { openSession } from '../user/sessions';
@@ -15,8 +16,8 @@ export async function requestCode(
   phone: string,
   address: string,
 ): Promise<{ resendAt: string }> {
-  await ctx.limiter.spend('signInsPerAddress', address);
-  await ctx.limiter.spend('codesPerPhone', keyedHash(ctx, phone).toString('hex'));
+  await ctx.limiter.spend('codesPerAddressPerMinute', address);
+  const spent = await spendCodeAllowances(ctx, phone, address);
 
   const { codeAttempts, codeExpiryS, resendAfterS } = ctx.rules.signIn;
   const now = ctx.clock.now();
@@ -28,14 +29,18 @@ export async function requestCode(
     resendAt: addSeconds(now, resendAfterS),
     expiresAt: addSeconds(now, codeExpiryS),
   };
-  if (!(await saveCode(ctx.db, stored, now)))
+  if (!(await saveCode(ctx.db, stored, now))) {
+    await refundAllowances(ctx, spent);
     throw new Refusal('code_just_sent', { seconds: resendAfterS });
+  }
 
   try {
     await ctx.sms.sendSignInCode(phone, code);
   } catch (error) {
     ctx.log.error({ err: error }, 'the SMS gateway did not take a sign-in code');
-    await deleteCode(ctx.db, phone);
+    const unsent = await deleteCode(ctx.db, phone);
+    // A code that someone guessed at still counts, or an outage would allow unlimited guesses.
+    if (unsent?.attemptsLeft === codeAttempts) await refundAllowances(ctx, spent);
     throw new Refusal('sms_unavailable');
   }
   return { resendAt: stored.resendAt.toISOString() };

@@ -1,6 +1,6 @@
 import type { Ping } from '@humraah/contract';
 import type { Context } from '../../context';
-import type { PingRow } from '../../dao/ping-dao';
+import { saveDriverPosition, type PingRow } from '../../dao/ping-dao';
 import { findRole } from '../../dao/tracked-trip-dao';
 import { Refusal } from '../../refusal/refusal';
 import type { Caller } from '../user/sessions';
@@ -23,14 +23,15 @@ export async function receivePings(
   caller: Caller,
   sent: Ping[],
 ): Promise<PingsReport> {
+  await ctx.limiter.spend('pingsPerMinute', caller.userId, Math.max(1, sent.length));
   const pings = toRows(caller, sent, ctx.clock.now().getTime());
-  const findPingedTrip = await ctx.pings.write(pings);
+  const batch = await ctx.pings.write(pings);
 
   const tripIds = new Set(pings.map(({ tripId }) => tripId));
   const report: PingsReport = { cars: [], untrackedPings: [] };
   for (const tripId of tripIds) {
     if (!tripId) continue;
-    const trip = findPingedTrip(caller.sessionId, tripId);
+    const trip = batch.findTrip(caller.sessionId, tripId);
     const ofTrip = pings.filter((ping) => ping.tripId === tripId);
     if (trip) {
       report.cars.push(await followCar(ctx, trip, ofTrip));
@@ -41,6 +42,10 @@ export async function receivePings(
       report.untrackedPings.push(...ofTrip.map((ping) => ({ ...ping, tripId })));
     }
   }
+
+  // This comes last, so that a rider sees the car move while its driver's row is locked.
+  const unsaved = batch.unsavedPositions.find(({ userId }) => userId === caller.userId);
+  if (unsaved) await saveDriverPosition(ctx.db, unsaved);
   return report;
 }
 

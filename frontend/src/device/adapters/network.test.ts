@@ -21,7 +21,7 @@ it('asks our own server, on both systems', () => {
   watchNetwork('https://api.example.com');
 
   expect(native.configure.mock.lastCall[0]).toMatchObject({
-    reachabilityUrl: 'https://api.example.com/health',
+    reachabilityUrl: 'https://api.example.com/alive',
     useNativeReachability: false,
   });
 });

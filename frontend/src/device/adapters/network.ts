@@ -5,7 +5,7 @@ import type { Network } from '../device';
 
 export function watchNetwork(apiUrl: string): Network {
   NetInfo.configure({
-    reachabilityUrl: `${apiUrl}/health`,
+    reachabilityUrl: `${apiUrl}/alive`,
     reachabilityTest: async (response) => response.status === 200,
     // Otherwise Android answers for the internet at large and our server is never asked.
     useNativeReachability: false,
