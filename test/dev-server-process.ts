@@ -2,6 +2,7 @@ import { spawn } from 'node:child_process';
 import { once } from 'node:events';
 import path from 'node:path';
 import { createInterface } from 'node:readline';
+import { setTimeout as pause } from 'node:timers/promises';
 
 import { databaseUrl, dropDatabase } from '@humraah/dev-server/databases';
 import getPort from 'get-port';
@@ -11,6 +12,8 @@ interface Options {
   /** Runs this entry point in place of the dev server's own. */
   mainFile?: string;
   env?: Record<string, string>;
+  /** Gives the address at which the process reaches its database, such as through a relay. */
+  routeDatabase?: (url: string) => string;
   onLogLine?: (line: string) => void;
 }
 
@@ -44,7 +47,7 @@ async function startProcess(port: number, database: string, options: Options) {
   const url = `http://127.0.0.1:${port}`;
   const env = {
     PORT: String(port),
-    DATABASE_URL: database,
+    DATABASE_URL: options.routeDatabase?.(database) ?? database,
     // A whole test run has to fit in PostgreSQL's stock 100 connections.
     DATABASE_POOL_SIZE: '8',
     PUBLIC_URL: url,
@@ -62,6 +65,8 @@ async function startProcess(port: number, database: string, options: Options) {
       await running.kill('SIGKILL');
       running = await launch(url, { ...options, env });
     },
+    /** Suspends the process for a while. Its connections and transactions stay open. */
+    freeze: (ms: number) => running.freeze(ms),
     /** Asks the process to stop, and gives its exit code. */
     shutDown: () => running.kill('SIGTERM'),
   };
@@ -89,6 +94,11 @@ async function launch(url: string, { mainFile = 'dev/server/main.ts', env, onLog
 
   return {
     hasDiedByItself,
+    async freeze(ms: number) {
+      process.kill(Number(server.pid), 'SIGSTOP');
+      await pause(ms);
+      process.kill(Number(server.pid), 'SIGCONT');
+    },
     async kill(signal: NodeJS.Signals) {
       server.kill(signal);
       await exited;

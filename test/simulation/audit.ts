@@ -5,6 +5,8 @@ import type { City } from './city';
 /** A server logs one of these errors when its database connection is cut. */
 const CUT_CONNECTION =
   /terminating connection|Connection terminated|connection error and is not queryable|ECONNRESET|EPIPE/;
+/** It logs one of these when a connection is silent, or a frozen server holds a lock. */
+const TIME_LIMIT = /Query read timeout|canceling statement due to (lock|statement) timeout/;
 const ERROR_LEVEL = /^\{"level":[56]0/;
 
 const ACKNOWLEDGED = 'json_to_recordset($1) AS told (key text, id uuid)';
@@ -18,7 +20,7 @@ const CREATED = `(
 ) AS created`;
 
 export function isUnexplainedError(logLine: string) {
-  return ERROR_LEVEL.test(logLine) && !CUT_CONNECTION.test(logLine);
+  return ERROR_LEVEL.test(logLine) && !CUT_CONNECTION.test(logLine) && !TIME_LIMIT.test(logLine);
 }
 
 export function findUnfinished(db: Db) {

@@ -116,5 +116,5 @@ export async function unlessRefused<Reply>(call: Promise<Reply>) {
 }
 
 function isRefusal(error: unknown) {
-  return error instanceof Refused && error.code !== 'server_error';
+  return error instanceof Refused && !['server_error', 'server_busy'].includes(error.code);
 }

@@ -19,6 +19,7 @@ const { broken, counts } = await simulate({
   seed: values.seed,
   trips: readCount('trips'),
   kills: readCount('kills'),
+  hasStalls: true,
   onProgress: console.log,
 });
 console.table(counts);

@@ -5,6 +5,17 @@ const UNLIMITED = 1_000_000;
 /** A waiting driver pings only every four real seconds, and must not pass for silent meanwhile. */
 export const SILENT_AFTER_S = 5 * SPEED;
 
+/** A server is frozen, or its connections are silent, for longer than each of the limits below. */
+export const STALL_MS = 3000;
+export const STALL_SETTINGS = {
+  TIME_LIMITS: JSON.stringify({
+    queryMs: 2000,
+    lockMs: 1500,
+    idleTransactionMs: 2000,
+    checkEveryMs: 250,
+  }),
+};
+
 /**
  * Limits on how long a phone may take to answer are scaled to real seconds, and limits on driving
  * stay standard. The low cap makes wallets overflow, and the short windows let holds and claims

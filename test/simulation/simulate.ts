@@ -3,9 +3,11 @@ import { createLog } from '@humraah/backend/create-log';
 import { openDatabase, type Database } from '@humraah/backend/dao/db';
 import type { BrokenInvariant } from '@humraah/backend/dao/find-broken';
 import { findBrokenInvariants } from '@humraah/backend/dao/invariants-dao';
+import { databaseUrl } from '@humraah/dev-server/databases';
 import { subSeconds } from 'date-fns/subSeconds';
 import pWaitFor from 'p-wait-for';
 import { cutConnections } from '../cut-connections';
+import { startDatabaseRelay, type DatabaseRelay } from '../database-relay';
 import { startDevServerProcess, type ServerProcess } from '../dev-server-process';
 import { findDisagreements, findUnfinished, isUnexplainedError, countOutcomes } from './audit';
 import { findUnfairBills, listWrongFares } from './audit-bills';
@@ -13,7 +15,7 @@ import { createCity, type City } from './city';
 import { createCityClock, SPEED } from './clock';
 import { createDice } from './dice';
 import { answerAtBanks, signUpPeople } from './people';
-import { SETTINGS } from './settings';
+import { SETTINGS, STALL_MS, STALL_SETTINGS } from './settings';
 
 const STANDSTILL_MS = 90_000;
 const SETTLING_MS = 30_000;
@@ -24,7 +26,15 @@ interface Plan {
   seed: string;
   trips: number;
   kills: number;
+  /** Also silences every database connection, and freezes a server, before each kill. */
+  hasStalls?: boolean;
   onProgress?: (message: string) => void;
+}
+
+interface Deployment {
+  servers: ServerProcess[];
+  relay: DatabaseRelay;
+  db: Database;
 }
 
 /**
@@ -33,9 +43,11 @@ interface Plan {
 export async function simulate(plan: Plan) {
   const errors: object[] = [];
   const startMs = Date.now();
+  const relay = await startDatabaseRelay(databaseUrl());
   const first = await startDevServerProcess({
     mainFile: 'test/simulation/server-main.ts',
-    env: { ...SETTINGS, CITY_START_MS: String(startMs) },
+    env: { ...SETTINGS, ...(plan.hasStalls && STALL_SETTINGS), CITY_START_MS: String(startMs) },
+    routeDatabase: plan.hasStalls ? relay.route : undefined,
     onLogLine: (line) => isUnexplainedError(line) && errors.push(JSON.parse(line)),
   });
   // This pool has one connection, because `cutConnections` spares only the one that it runs on.
@@ -49,7 +61,7 @@ export async function simulate(plan: Plan) {
       createCityClock(startMs),
       ending.signal,
     );
-    const running = runCity(city, servers, db, plan);
+    const running = runCity(city, { servers, relay, db }, plan);
     await Promise.race([
       running,
       watchForStandstill(city, servers),
@@ -58,19 +70,21 @@ export async function simulate(plan: Plan) {
 
     const { broken, counts } = await running;
     if (errors.length > 0) {
-      broken.push({ name: 'only a cut connection causes an error', examples: errors.slice(0, 20) });
+      broken.push({ name: 'only a fault causes an error', examples: errors.slice(0, 20) });
     }
     return { broken, counts };
   } finally {
     ending.abort();
     await db.close();
     await first.stop();
+    relay.close();
   }
 }
 
-async function runCity(city: City, servers: ServerProcess[], db: Database, plan: Plan) {
+async function runCity(city: City, deployment: Deployment, plan: Plan) {
+  const { db } = deployment;
   const playEveryone = await signUpPeople(city, plan.seed);
-  const [brokenMidway] = await Promise.all([causeFaults(city, servers, db, plan), playEveryone()]);
+  const [brokenMidway] = await Promise.all([causeFaults(city, deployment, plan), playEveryone()]);
 
   await pWaitFor(async () => (await findUnfinished(db)).length === 0, {
     interval: 250,
@@ -99,34 +113,44 @@ function checkInvariants(db: Database, { clock }: City) {
   return findBrokenInvariants(db, subSeconds(clock.now(), STUCK_AFTER_S * SPEED));
 }
 
-/**
- * Cuts the database connections and kills a server by turns, spread over the run, then closes the
- * city.
- */
-async function causeFaults(city: City, servers: ServerProcess[], db: Database, plan: Plan) {
+/** Causes each kind of fault by turns, spread over the run, and then closes the city. */
+async function causeFaults(city: City, { servers, relay, db }: Deployment, plan: Plan) {
   const dice = createDice(`${plan.seed} faults`);
-  const stageCount = 2 * plan.kills + 1;
+  const stalls = [() => silenceConnections(relay), () => dice.pick(servers).freeze(STALL_MS)];
+  const faults = [
+    () => cutConnections(db),
+    ...(plan.hasStalls ? stalls : []),
+    () => dice.pick(servers).crashAndRestart(),
+  ];
+  const stageCount = faults.length * plan.kills + 1;
+  let stage = 0;
   const broken: BrokenInvariant[] = [];
 
-  async function waitForStage(stage: number) {
-    const trips = (plan.trips * stage) / stageCount;
+  async function waitForNextStage() {
+    const trips = (plan.trips * ++stage) / stageCount;
     do await pause(500, undefined, { signal: city.signal });
     while (city.tripsEnded < trips);
   }
 
   for (let kill = 1; kill <= plan.kills; kill++) {
-    await waitForStage(2 * kill - 1);
-    await cutConnections(db);
-    await waitForStage(2 * kill);
-    await dice.pick(servers).crashAndRestart();
+    for (const causeFault of faults) {
+      await waitForNextStage();
+      await causeFault();
+    }
     broken.push(...(await checkInvariants(db, city)));
     plan.onProgress?.(
       `Kill ${kill} of ${plan.kills}: ${city.tripsEnded} trips, ${broken.length} broken`,
     );
   }
-  await waitForStage(stageCount);
+  await waitForNextStage();
   city.phase = 'closing';
   return broken;
+}
+
+async function silenceConnections(relay: DatabaseRelay) {
+  relay.silenceAll();
+  await pause(STALL_MS);
+  relay.dropSilenced();
 }
 
 /** Fails the run if a server dies by itself or no trip ends for a long time. */
