@@ -47,7 +47,7 @@ export async function createServer(
   extraRoutes: RequestHandler[] = [],
 ): Promise<Server> {
   const log = createLog(config.logLevel);
-  const roads = await openRoadMap(config.mapDir);
+  const roads = await openRoadMap(config.mapDir, log);
   const metrics = createMetrics();
   const { timeLimits } = config;
   const db = openDatabase(config.databaseUrl, log, config.databasePoolSize, {

@@ -2,10 +2,6 @@ import type { RoadsByKind } from './road-source';
 
 export const HIGHWAYS: RoadsByKind = {
   motorway: {
-    // It passes Bidadi, Ramanagara, Channapatna, Maddur, Mandya and Srirangapatna.
-    'Bengaluru–Mysuru Expressway': `niceMysuru 12.878,77.446 12.838,77.414 12.798,77.388 12.762,77.335
-      12.724,77.280 12.688,77.245 12.652,77.205 12.622,77.130 12.586,77.048 12.560,76.970
-      12.528,76.896 12.500,76.815 12.462,76.745 12.420,76.692 12.385,76.668 mysuruRing`,
     // It passes Talegaon, Lonavala, Khopoli and Panvel.
     'Mumbai–Pune Expressway': `wakad 18.655,73.728 18.712,73.660 18.735,73.555 18.735,73.470 18.752,73.405
       18.770,73.355 18.795,73.300 18.860,73.225 18.930,73.165 18.990,73.128 kalamboli`,
@@ -15,6 +11,10 @@ export const HIGHWAYS: RoadsByKind = {
       27.210,78.060 agraCentre`,
   },
   trunk: {
+    // It passes Bidadi, Ramanagara, Channapatna, Maddur, Mandya and Srirangapatna.
+    'Mysuru Highway': `niceMysuru 12.878,77.446 12.838,77.414 12.798,77.388 12.762,77.335
+      12.724,77.280 12.688,77.245 12.652,77.205 12.622,77.130 12.586,77.048 12.560,76.970
+      12.528,76.896 12.500,76.815 12.462,76.745 12.420,76.692 12.385,76.668 mysuruRing`,
     // It passes Shoolagiri, Krishnagiri, Vaniyambadi, Ambur, Vellore, Ranipet, Kanchipuram and
     // Sriperumbudur.
     'Chennai Highway': `hosur 12.705,77.910 12.665,78.010 12.610,78.120 12.532,78.212 12.542,78.357

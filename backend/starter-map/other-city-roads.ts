@@ -68,5 +68,10 @@ export const OTHER_CITY_ROADS: RoadsByKind = {
     // Agra
     'Yamuna Kinara Road': 'agraCentre 27.182,78.024 27.166,78.037 27.160,78.050',
     'Mall Road': '27.166,78.037 27.160,78.012 27.158,77.991',
+    // A car may not stop on an expressway, so each town beside one has a road of its own.
+    'Lonavala Bazaar Road': '18.752,73.405 18.755,73.411',
+    'Panvel Station Road': '18.990,73.128 18.990,73.110',
+    'Dadri Road': '28.568,77.323 28.576,77.333',
+    'Surajpur Road': '28.465,77.503 28.479,77.513',
   },
 };

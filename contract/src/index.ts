@@ -14,6 +14,7 @@ export * from './rules/payments';
 export * from './rules/phone';
 export * from './rules/pickup-time';
 export * from './rules/plate';
+export * from './rules/roadside';
 export * from './rules/route-line';
 export * from './rules/repeat-days';
 export * from './rules/rules';

@@ -5,8 +5,8 @@ import path from 'node:path';
 import { fileURLToPath } from 'node:url';
 import type { Database } from '@humraah/backend/dao/db';
 import { buildRoads } from '@humraah/backend/map/build-roads';
+import { TILE_SETTINGS } from '@humraah/backend/map/build-tiles';
 import { hasMap } from '@humraah/backend/map/map-dir';
-import { OPEN_ROAD_SPEEDS } from '@humraah/backend/map/open-road-speeds';
 import type { MapPlace } from '@humraah/backend/map/places/map-place';
 import { readPlaces } from '@humraah/backend/map/places/read-places';
 import { replacePlaces } from '@humraah/backend/map/places/replace-places';
@@ -28,7 +28,7 @@ export async function prepareRoads(
   onProgress?: (message: string) => void,
 ): Promise<string> {
   const source = file ? await hashFiles([file]) : [starterRoads(), await hashFiles([STARTER_CODE])];
-  const mapDir = path.join(MAPS_DIR, `roads-${hashValue([source, OPEN_ROAD_SPEEDS])}`);
+  const mapDir = path.join(MAPS_DIR, `roads-${hashValue([source, TILE_SETTINGS])}`);
   if (hasMap(mapDir)) return mapDir;
 
   await withFileLock(mapDir, async () => {

@@ -8,9 +8,10 @@ import type { RideRow } from './ride-dao';
 export async function addToSearch(db: Db, { id, departAt, stops, course }: RideRow): Promise<void> {
   const exits = stops.slice(1).map(({ lat, lon }) => `(${lon},${lat})`);
   const line = fromSteps(course.steps);
-  const approaches = course.stopsAlongM
-    .slice(1)
-    .map((stopAlongM) => boxAround(line.filter(({ alongM }) => alongM <= stopAlongM)));
+  const approaches = course.stopsAlongM.slice(1).map((exitM, idx) => {
+    // A stop's pin can lie off the line, and a passenger matches by either.
+    return boxAround([...stops.slice(0, idx + 1), ...line.filter(({ alongM }) => alongM <= exitM)]);
+  });
   await db.run(
     `INSERT INTO ride_exits (ride_id, day, depart_at, stop, approach)
      SELECT $1, $2, $3, stop::point, approach::box

@@ -1,7 +1,8 @@
 import { distanceM, type LatLon } from '@humraah/contract';
+import { DISTANCE_WEIGHT } from './choose-legs';
 import { onRouterThreadWithin } from './router-threads';
 import { cityDelaySPerKm, paceSPerKm } from './traffic';
-import { actorFor, DISTANCE_WEIGHT, NO_ROUTE_CODES } from './valhalla';
+import { actorFor, NO_ROUTE_CODES } from './valhalla';
 
 /** A longer wait for the router would make an offer late. */
 const MAX_WAIT_MS = 50;
@@ -68,7 +69,7 @@ async function findMatrix(tileDir: string, cars: LatLon[], target: LatLon): Prom
   };
   const query = {
     costing: 'auto',
-    costing_options: { auto: { use_distance: DISTANCE_WEIGHT } },
+    costing_options: { auto: { use_distance: DISTANCE_WEIGHT.city } },
     sources: cars.map(toLocation),
     targets: [toLocation(target)],
   };

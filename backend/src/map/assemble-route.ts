@@ -1,11 +1,16 @@
-import { distanceM, encodePolyline, type DrivingStep, type LatLon } from '@humraah/contract';
-import polyline from '@mapbox/polyline';
+import {
+  distanceM,
+  encodePolyline,
+  meetingPoint,
+  type DrivingStep,
+  type LatLon,
+} from '@humraah/contract';
 import { MOTORWAY_KMH } from './open-road-speeds';
-import type { Route, RouteLeg, RouteOptions } from './route';
+import type { Route, RouteLeg, RouteOptions, RouteStop } from './route';
 import { compactTimeline, type Timeline } from './timeline';
 import { cityDelaySPerKm, paceSPerKm } from './traffic';
 import { toTurn } from './turns';
-import type { Maneuver, ValhallaLeg } from './valhalla';
+import { decodeShape, type Maneuver, type ValhallaLeg } from './valhalla';
 
 interface Road {
   openSPerKm: number;
@@ -13,9 +18,7 @@ interface Road {
   isExpressway: boolean;
 }
 
-/**
- * The stretch between a stop and the nearest mapped road is timed as a lane, at 25 km/h when empty.
- */
+/** Where a car drives off the mapped roads, it is timed as on a lane, at 25 km/h when empty. */
 const LANE: Road = { openSPerKm: 3600 / 25, isExpressway: false };
 /**
  * Two stops that meet the road within this distance of each other are joined directly, without
@@ -51,12 +54,9 @@ class RouteBuilder {
   }
 }
 
-/**
- * Builds a route by extending Valhalla's legs to the exact stops, and times it for the hour of
- * departure.
- */
+/** Builds a route from Valhalla's legs, and times it for the hour of departure. */
 export function assembleRoute(
-  stops: LatLon[],
+  stops: RouteStop[],
   roadLegs: ValhallaLeg[],
   { departAt, stepsIn }: RouteOptions,
 ): Route {
@@ -64,20 +64,24 @@ export function assembleRoute(
   const legs: RouteLeg[] = [];
   const steps: DrivingStep[] = [];
 
-  stops.forEach((stop, stopIdx) => {
-    const legIdx = stopIdx - 1;
-    const legToStop = roadLegs[legIdx];
-    if (!legToStop) return builder.goTo(stop, LANE);
+  roadLegs.forEach(({ shape: encoded, summary, maneuvers }, legIdx) => {
+    const shape = decodeShape(encoded);
+    const [origin, stop, from, to] = [stops[legIdx], stops[legIdx + 1], shape[0], shape.at(-1)];
+    if (!origin || !stop || !from || !to) throw new Error('A leg has two ends');
+    const line =
+      summary.length < SAME_SPOT_KM
+        ? { start: origin, shape: [], end: stop }
+        : { start: endOfLine(origin, from), shape, end: endOfLine(stop, to) };
 
+    if (legIdx === 0) builder.goTo(line.start, LANE);
     const [startM, startS] = [Math.round(builder.alongM), Math.round(builder.elapsedS)];
-    const shape = decodeShape(legToStop);
-    const [from, to] = [shape[0], shape.at(-1)];
-    steps.push(...addLeg(builder, { shape, maneuvers: legToStop.maneuvers }, stop, legIdx));
+    steps.push(...addLeg(builder, { shape: line.shape, maneuvers }, line.end, legIdx));
     legs.push({
       distanceM: Math.round(builder.alongM) - startM,
       durationS: Math.round(builder.elapsedS) - startS,
       endIdx: builder.lastIdx,
-      road: from && to && { from, to },
+      road: { from, to },
+      hasTolls: summary.has_toll,
     });
   });
 
@@ -92,14 +96,14 @@ export function assembleRoute(
   };
 }
 
-function decodeShape({ summary, shape }: ValhallaLeg): LatLon[] {
-  if (summary.length < SAME_SPOT_KM) return [];
-  return polyline.decode(shape, 6).map(([lat, lon]) => ({ lat, lon }));
+/** A car that is off the mapped road has to drive to it, while a rider walks. */
+function endOfLine(stop: RouteStop, roadside: LatLon): LatLon {
+  return stop.role === 'car' ? stop : meetingPoint(stop, roadside);
 }
 
 /**
- * Adds one leg to the route. Its first driving step includes the stretch from the stop to the road,
- * and its last step includes the stretch from the road to the next stop.
+ * Adds one leg to the route. Its first driving step includes any lane that leads to the road, and
+ * its last step includes any lane from the road to the next stop.
  */
 function addLeg(
   builder: RouteBuilder,

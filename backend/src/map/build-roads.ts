@@ -4,8 +4,10 @@ import path from 'node:path';
 import { toOsmXml } from '../../starter-map/osm-xml';
 import { starterRoads } from '../../starter-map/roads';
 import { buildTiles, type OnProgress } from './build-tiles';
+import { saveFlyovers } from './flyovers';
 import { replaceTiles } from './map-dir';
 import { MapError } from './map-error';
+import { saveChecksums } from './tile-checksums';
 
 export interface RoadBuild {
   /** The path of an .osm.pbf extract. If it is left out, the starter map is built. */
@@ -25,7 +27,10 @@ export async function buildRoads({
   await replaceTiles(mapDir, async (tileDir) => {
     const osmFile =
       file === undefined ? await writeStarterMap(tileDir) : await linkExtract(file, tileDir);
+    // This comes first because it reads the whole file, and so finds a bad one within seconds.
+    if (file !== undefined) await saveFlyovers(file, tileDir);
     await buildTiles(osmFile, tileDir, onProgress);
+    await saveChecksums(tileDir);
     await rm(osmFile);
     await beforeSwitch?.();
   });

@@ -20,6 +20,12 @@ const BUILDER = path.join(
   'valhalla_build_tiles',
 );
 
+/**
+ * These settings are built into the tiles, so changing one needs a new import. `use_admin_db` is on
+ * although there is no such database, because that is what makes Valhalla drive on the left.
+ */
+export const TILE_SETTINGS = { mjolnir: settings.mjolnir, speeds: OPEN_ROAD_SPEEDS };
+
 const NO_ROADS = 'The file holds no roads that a car can use.';
 
 /**
@@ -44,9 +50,13 @@ export async function buildTiles(
   onProgress?: OnProgress,
 ): Promise<void> {
   const speedsFile = path.join(tileDir, 'speeds.json');
-  await writeFile(speedsFile, JSON.stringify(OPEN_ROAD_SPEEDS));
+  await writeFile(speedsFile, JSON.stringify(TILE_SETTINGS.speeds));
 
-  const mjolnir = { ...settings.mjolnir, tile_dir: tileDir, default_speeds_config: speedsFile };
+  const mjolnir = {
+    ...TILE_SETTINGS.mjolnir,
+    tile_dir: tileDir,
+    default_speeds_config: speedsFile,
+  };
   const config = { ...settings, mjolnir, logging: { type: 'std_out', color: false } };
   const builder = spawn(BUILDER, ['--inline-config', JSON.stringify(config), osmFile]);
   createInterface(builder.stdout).on('line', (line) => {

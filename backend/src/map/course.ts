@@ -1,7 +1,7 @@
 import { measureLine, type LinePoint, type RouteLine } from '@humraah/contract';
 import simplify from 'simplify-js';
 import { fromSteps, toSteps } from './line-steps';
-import type { Route } from './road-map';
+import type { Route, Stretch } from './route';
 import type { Timeline } from './timeline';
 
 /** This is about ten metres, which is negligible beside the 2 km within which rides match. */
@@ -13,13 +13,16 @@ export interface Course {
   steps: number[];
   stopsAlongM: number[];
   timeline: Timeline;
+  /** A passenger can board on these stretches. Rides that the first release stored lack them. */
+  stoppable?: Stretch[];
 }
 
 export function toCourse({
   points,
   legs,
   timeline,
-}: Pick<Route, 'points' | 'legs' | 'timeline'>): Course {
+  stoppable,
+}: Pick<Route, 'points' | 'legs' | 'timeline' | 'stoppable'>): Course {
   const measured = measureLine(points);
   const stopIdxs = [0, ...legs.map(({ endIdx }) => endIdx)];
 
@@ -33,6 +36,7 @@ export function toCourse({
     steps: toSteps(kept),
     stopsAlongM: stopIdxs.map((idx) => Math.round(measured[idx]?.alongM ?? 0)),
     timeline,
+    stoppable,
   };
 }
 

@@ -1,7 +1,7 @@
 import { readdir, readFile, writeFile } from 'node:fs/promises';
 import path from 'node:path';
 import type { LatLon } from '@humraah/contract';
-import { findLegs, findRoadNear } from './valhalla';
+import { findLegs, findRoadsNear } from './valhalla';
 
 // Valhalla reports that it is healthy even when it has no tiles. Each map therefore stores a point
 // on one of its roads, called the probe, and counts as healthy only if it can route there.
@@ -37,7 +37,7 @@ export async function routeProbe(tileDir: string): Promise<void> {
  * A tile's path gives its level and then its number. Tiles are numbered row by row from the
  * south-west corner of the globe.
  */
-function findRoadInTile(tileDir: string, tileFile: string): Promise<LatLon | null> {
+async function findRoadInTile(tileDir: string, tileFile: string): Promise<LatLon | undefined> {
   const [level, ...digits] = tileFile.split(path.sep);
   const sizeDeg = TILE_DEG_BY_LEVEL[Number(level)] ?? 0.25;
   const [tileNumber, perRow] = [parseInt(digits.join(''), 10), 360 / sizeDeg];
@@ -45,5 +45,6 @@ function findRoadInTile(tileDir: string, tileFile: string): Promise<LatLon | nul
     lat: (Math.floor(tileNumber / perRow) + 0.5) * sizeDeg - 90,
     lon: ((tileNumber % perRow) + 0.5) * sizeDeg - 180,
   };
-  return findRoadNear(tileDir, centre, sizeDeg * M_PER_DEG);
+  const [road] = await findRoadsNear(tileDir, centre, sizeDeg * M_PER_DEG);
+  return road;
 }

@@ -1,11 +1,13 @@
 import type { LatLon } from '@humraah/contract';
-import { Refusal } from '../refusal/refusal';
+import type { Logger } from 'pino';
 import { measureApproaches, type Approach } from './approaches';
 import { assembleRoute } from './assemble-route';
-import { findTilesInService } from './map-dir';
+import { chooseLegs } from './choose-legs';
 import { routeProbe } from './probe';
+import { findRoadside } from './roadside';
 import type { Route, RouteOptions, RouteStop } from './route';
-import { findLegs, findRoadNear } from './valhalla';
+import { findStoppable } from './stoppable';
+import { openTilesInService } from './tiles-in-service';
 
 export type { Route, RouteLeg, RouteOptions, RouteStop } from './route';
 
@@ -15,42 +17,42 @@ export interface RoadMap {
    * with `no_route`.
    */
   route(stops: RouteStop[], options: RouteOptions): Promise<Route>;
-  /** Whether a road lies within 2 km. */
+  /** Finds the nearest place where a car may stop, or null if there is none within 2 km. */
+  findRoadside(point: LatLon): Promise<LatLon | null>;
+  /** Whether a car may stop within 2 km. */
   isServed(point: LatLon): Promise<boolean>;
   /** Measures each car's drive to a target. It gives null for no road, or if the router is busy. */
   measureApproaches(cars: LatLon[], target: LatLon, departAt: Date): Promise<(Approach | null)[]>;
-  /** Throws unless the map can route. */
+  /** Throws unless the map can route, and its tiles were whole when they were last checked. */
   check(): Promise<void>;
 }
 
 /**
- * Opens the map in a folder. Each call looks up the tiles in service, so an import takes effect
- * without a restart.
+ * Opens the map in a folder, and throws if a tile is missing or damaged. Each call looks up the
+ * tiles in service, so an import takes effect without a restart.
  */
-export async function openRoadMap(mapDir: string): Promise<RoadMap> {
+export async function openRoadMap(mapDir: string, log?: Logger): Promise<RoadMap> {
+  const tiles = await openTilesInService(mapDir, log);
   const roadMap: RoadMap = {
     async route(stops: RouteStop[], options: RouteOptions): Promise<Route> {
-      const legs = await findLegs(findTilesInService(mapDir), stops, options);
-      if (!legs) throw await explainNoRoute(roadMap, stops);
-      return assembleRoute(stops, legs, options);
+      const current = await tiles.current();
+      const legs = await chooseLegs(current, stops, options);
+      const route = assembleRoute(stops, legs, options);
+      if (!options.withStoppable) return route;
+      return { ...route, stoppable: await findStoppable(current, route, legs) };
+    },
+    async findRoadside(point: LatLon): Promise<LatLon | null> {
+      return findRoadside(await tiles.current(), point);
     },
     async isServed(point: LatLon): Promise<boolean> {
-      return (await findRoadNear(findTilesInService(mapDir), point)) !== null;
+      return (await roadMap.findRoadside(point)) !== null;
     },
-    measureApproaches: (...args) => measureApproaches(findTilesInService(mapDir), ...args),
+    measureApproaches: async (...args) => measureApproaches((await tiles.current()).dir, ...args),
     async check(): Promise<void> {
-      await routeProbe(findTilesInService(mapDir));
+      tiles.startCheck();
+      await routeProbe((await tiles.current()).dir);
     },
   };
   await roadMap.check();
   return roadMap;
-}
-
-async function explainNoRoute(roadMap: RoadMap, stops: RouteStop[]): Promise<Refusal> {
-  for (const stop of stops) {
-    if (await roadMap.isServed(stop)) continue;
-    const label = stop.label || `${stop.lat.toFixed(4)}, ${stop.lon.toFixed(4)}`;
-    return new Refusal('outside_service_area', { stop: label });
-  }
-  return new Refusal('no_route');
 }

@@ -57,7 +57,7 @@ const circles = CITIES.map(([, lat, lon, radiusKm]) => ({
  * Returns 1 in a city, falling to 0 in the country. It uses flat geometry because it runs for every
  * point of a route.
  */
-function cityShare(point: LatLon): number {
+export function cityShare(point: LatLon): number {
   let radiiAway = FADED_AT_RADII;
   for (const { lat, lon, radiusDeg, lonScale } of circles) {
     if (Math.abs(point.lat - lat) > radiiAway * radiusDeg) continue;

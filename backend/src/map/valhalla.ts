@@ -1,15 +1,17 @@
 import { DEFAULT_LANGUAGE, type Language, type LatLon } from '@humraah/contract';
 import { Actor } from '@valhallajs/valhallajs';
-import type { RouteOptions } from './route';
+import polyline from '@mapbox/polyline';
 import { onRouterThread } from './router-threads';
 import settings from './valhalla.json';
 
-const MAX_DISTANCE_TO_ROAD_M = 2000;
-/**
- * Distance counts in the choice of route. Riders pay by the kilometre, so a long detour must save
- * more than a few minutes.
- */
-export const DISTANCE_WEIGHT = 0.15;
+export const MAX_DISTANCE_TO_ROAD_M = 2000;
+/** This leaves out motorways, ramps, tunnels, and the bridges that flyovers are mapped as. */
+const WHERE_A_CAR_MAY_STOP = {
+  max_road_class: 'trunk',
+  exclude_ramp: true,
+  exclude_tunnel: true,
+  exclude_bridge: true,
+};
 const LOCALES: Record<Language, string> = { en: 'en-GB', hi: 'hi-IN' };
 /**
  * These Valhalla errors mean, in order, that the stops are too far apart, that their regions are
@@ -18,6 +20,31 @@ const LOCALES: Record<Language, string> = { en: 'en-GB', hi: 'hi-IN' };
 export const NO_ROUTE_CODES = [154, 170, 171, 442];
 
 const actors = new Map<string, Actor>();
+
+/** A point, with the rules by which Valhalla joins it to a road. */
+export interface Location extends LatLon {
+  heading?: number | null;
+  /** Whether the road must be one on which a car may stop. */
+  isStop?: boolean;
+  /** Any road within this distance will do. If there is none, the nearest is taken. */
+  radiusM?: number;
+}
+
+export interface RoadPoint extends LatLon {
+  /** This is the road's id in OpenStreetMap. */
+  wayId: number;
+}
+
+/** An edge is a piece of road between two junctions. */
+export interface Edge {
+  way_id: number;
+  /** The length in kilometres. */
+  length: number;
+  road_class: string;
+  use: string;
+  bridge?: boolean;
+  tunnel?: boolean;
+}
 
 export interface Maneuver {
   type: number;
@@ -35,21 +62,21 @@ export interface Maneuver {
 export interface ValhallaLeg {
   /** A polyline of precision 6. */
   shape: string;
-  summary: { length: number };
+  summary: { length: number; has_toll: boolean };
   maneuvers: Maneuver[];
 }
 
 /** Resolves to null when no road joins the stops. */
 export async function findLegs(
   tileDir: string,
-  stops: LatLon[],
-  options: Omit<RouteOptions, 'departAt'> = {},
+  stops: Location[],
+  options: { stepsIn?: Language; distanceWeight?: number } = {},
 ): Promise<ValhallaLeg[] | null> {
   if (!stops.every(isInRange)) return null;
   const query = {
     costing: 'auto',
-    costing_options: { auto: { use_distance: DISTANCE_WEIGHT } },
-    locations: stops.map((stop, idx) => toLocation(stop, idx === 0 ? options.heading : null)),
+    costing_options: { auto: { use_distance: options.distanceWeight } },
+    locations: stops.map(toLocation),
     directions_type: options.stepsIn ? 'instructions' : 'maneuvers',
     language: LOCALES[options.stepsIn ?? DEFAULT_LANGUAGE],
   };
@@ -62,17 +89,39 @@ export async function findLegs(
   }
 }
 
-/** Finds the nearest point on a road that a car can use. */
-export async function findRoadNear(
+/** Finds the nearest point of each road that a location could be joined to. */
+export async function findRoadsNear(
   tileDir: string,
-  point: LatLon,
+  point: Location,
   withinM: number = MAX_DISTANCE_TO_ROAD_M,
-): Promise<LatLon | null> {
-  if (!isInRange(point)) return null;
+): Promise<RoadPoint[]> {
+  if (!isInRange(point)) return [];
   const query = { costing: 'auto', locations: [{ ...toLocation(point), search_cutoff: withinM }] };
   const reply = await onRouterThread(() => actorFor(tileDir).locate(query));
-  const edge = reply[0].edges?.[0];
-  return edge ? { lat: edge.correlated_lat, lon: edge.correlated_lon } : null;
+  const edges: Record<'correlated_lat' | 'correlated_lon' | 'way_id', number>[] =
+    reply[0].edges ?? [];
+  return edges.map((edge) => ({
+    lat: edge.correlated_lat,
+    lon: edge.correlated_lon,
+    wayId: edge.way_id,
+  }));
+}
+
+/** Lists the edges that a leg runs along, in order. */
+export async function findEdges(tileDir: string, { shape }: ValhallaLeg): Promise<Edge[]> {
+  const fields: (keyof Edge)[] = ['way_id', 'length', 'road_class', 'use', 'bridge', 'tunnel'];
+  const query = {
+    costing: 'auto',
+    encoded_polyline: shape,
+    shape_match: 'walk_or_snap',
+    filters: { action: 'include', attributes: fields.map((field) => `edge.${field}`) },
+  };
+  const reply = await onRouterThread(() => actorFor(tileDir).traceAttributes(query));
+  return reply.edges;
+}
+
+export function decodeShape(shape: string): LatLon[] {
+  return polyline.decode(shape, 6).map(([lat, lon]) => ({ lat, lon }));
 }
 
 export function actorFor(tileDir: string): Actor {
@@ -83,13 +132,17 @@ export function actorFor(tileDir: string): Actor {
   return actor;
 }
 
-function toLocation({ lat, lon }: LatLon, heading?: number | null): object {
+function toLocation({ lat, lon, heading, isStop, radiusM }: Location): object {
   return {
     lat,
     lon,
     // Without a cutoff Valhalla silently moves a point as far as 35 km.
     search_cutoff: MAX_DISTANCE_TO_ROAD_M,
     heading: typeof heading === 'number' ? Math.round(heading) : undefined,
+    radius: radiusM,
+    // Ranking would have the car drive kilometres to start a few metres nearer to the point.
+    rank_candidates: !radiusM,
+    search_filter: isStop ? WHERE_A_CAR_MAY_STOP : undefined,
   };
 }
 

@@ -73,6 +73,8 @@ export function locateOnLine(
 
 /** A car farther than this from a route has left it. */
 export const OFF_ROUTE_M = 75;
+/** A car that has gone back this far along a route has turned round, and needs a new one. */
+export const TURNED_BACK_M = 75;
 const LOOK_BEHIND_M = 30;
 const LOOK_AHEAD_M = 200;
 

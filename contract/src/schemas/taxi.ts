@@ -2,8 +2,11 @@ import { z } from 'zod';
 import { publicUserSchema } from './account';
 import { idSchema, text, timestampSchema } from './common';
 import { paymentChoiceSchema, paymentMethodSchema, paymentSchema } from './money';
-import { placeSchema, stopsSchema } from './places';
+import { latLonSchema, placeSchema, stopsSchema } from './places';
 import { vehicleClassSchema, vehicleSchema } from './verification';
+
+/** Gives, for each stop, the nearest place where a car may stop. */
+const roadsidePointsSchema = z.array(latLonSchema);
 
 export const quoteSchema = z.object({
   id: idSchema,
@@ -12,6 +15,9 @@ export const quoteSchema = z.object({
   distanceM: z.int(),
   durationS: z.int(),
   polyline: z.string(),
+  roadsidePoints: roadsidePointsSchema,
+  /** Whether the route uses a toll road. Tolls are not part of the fares. */
+  hasTolls: z.boolean(),
   fares: z.array(
     z.object({
       vehicleClass: vehicleClassSchema,
@@ -133,6 +139,7 @@ export const taxiTripSchema = z.object({
   vehicle: vehicleSchema.nullable(),
   vehicleClass: vehicleClassSchema,
   stops: stopsSchema,
+  roadsidePoints: roadsidePointsSchema,
   /** Gives the time that the car reached each stop, or on a scheduled trip the expected time. */
   stopTimes: z.array(timestampSchema.nullable()),
   pickupNote: z.string(),
@@ -159,6 +166,8 @@ export const taxiTripSchema = z.object({
     .nullable(),
   assignedAt: timestampSchema.nullable(),
   arrivedAt: timestampSchema.nullable(),
+  /** Whether the car's position shows it at the pickup. A tap on "I've arrived" does not. */
+  isDriverAtPickup: z.boolean(),
   startedAt: timestampSchema.nullable(),
   endedAt: timestampSchema.nullable(),
   /**

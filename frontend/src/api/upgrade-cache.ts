@@ -33,7 +33,12 @@ const ADDED_FIELDS = [
   }),
   added<Wallet>(['withdrawablePaise'], { heldPaise: 0 }),
   added<Booking>(['rideId', 'passengerId'], { verdict: null, strandedPlace: null, deniedAt: null }),
-  added<TaxiTrip>(['lostDrivers'], { meterStop: null, ending: null }),
+  added<TaxiTrip>(['lostDrivers'], {
+    meterStop: null,
+    ending: null,
+    roadsidePoints: [],
+    isDriverAtPickup: false,
+  }),
   added<NonNullable<TaxiTrip['bill']>>(['roundingPaise', 'duesPaise'], {
     correctionPaise: 0,
     carriedOverPaise: 0,

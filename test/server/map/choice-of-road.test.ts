@@ -1,11 +1,16 @@
 import path from 'node:path';
 import { buildRoads } from '@humraah/backend/map/build-roads';
 import { openRoadMap } from '@humraah/backend/map/road-map';
+import type { LatLon } from '@humraah/contract';
 import { expect, it } from 'vitest';
 import { aFileOf, encodeExtract } from '../places/write-extract';
+import { aDrawnMap, at } from './drawn-map';
 
 const gadag = { lat: 15.35, lon: 75.65 };
 const koppal = { lat: 15.35, lon: 76.15 };
+
+/** Unlike a stop, a car at a junction may set off along the expressway. */
+const asCar = (position: LatLon) => ({ ...position, role: 'car' as const });
 
 /** A straight main road of 54 km joins the towns, and so does an expressway with one bend. */
 async function routedKm({ bendLat }: { bendLat: number }) {
@@ -21,7 +26,9 @@ async function routedKm({ bendLat }: { bendLat: number }) {
   const mapDir = path.dirname(file);
   await buildRoads({ file, mapDir });
   const roadMap = await openRoadMap(mapDir);
-  const route = await roadMap.route([gadag, koppal], { departAt: new Date('2027-03-12') });
+  const route = await roadMap.route([gadag, koppal].map(asCar), {
+    departAt: new Date('2027-03-12'),
+  });
   return Math.round(route.distanceM / 1000);
 }
 
@@ -31,4 +38,23 @@ it('takes an expressway that adds 4 km to save 18 minutes', async () => {
 
 it('leaves an expressway that adds 25 km to save 2 minutes', async () => {
   expect(await routedKm({ bendLat: 15.61 })).toBe(54);
+});
+
+/** A straight street of 9 km crosses the city, and a bigger road of 11 km bends round it. */
+async function routedCityKm(highway: string) {
+  const [west, east] = [at(-5000, 0), at(4000, 0)];
+  const roadMap = await aDrawnMap([
+    { through: [west, east], tags: { highway: 'unclassified' } },
+    { through: [west, at(-500, 3200), east], tags: { highway, oneway: 'no' } },
+  ]);
+  const route = await roadMap.route([west, east].map(asCar), { departAt: new Date('2027-03-12') });
+  return Math.round(route.distanceM / 1000);
+}
+
+it('leaves a longer main road in a city, where traffic slows it like any street', async () => {
+  expect(await routedCityKm('trunk')).toBe(9);
+});
+
+it('takes a longer expressway in a city, where it passes the traffic', async () => {
+  expect(await routedCityKm('motorway')).toBe(11);
 });

@@ -54,8 +54,18 @@ async function aServerOnHampi() {
 
 const badFiles = [
   { fault: 'is cut short', content: extractOf(badami).subarray(0, -10), says: /cut short/ },
-  { fault: 'is a web page', content: '<html>404 Not Found</html>', says: /not an .osm.pbf/ },
-  { fault: 'is empty', content: '', says: /cut short/ },
+  { fault: 'is a web page', content: '<html>404 Not Found</html>', says: /not an OpenStreetMap/ },
+  { fault: 'is empty', content: '', says: /not an OpenStreetMap/ },
+  {
+    fault: 'is an export from openstreetmap.org',
+    content: '<?xml version="1.0" encoding="UTF-8"?>\n<osm version="0.6"></osm>',
+    says: /is OpenStreetMap XML.*osmium sort/,
+  },
+  {
+    fault: 'is not compressed',
+    content: encodeExtract([{ type: 'node', id: 1, ...badami }], { isCompressed: false }),
+    says: /is uncompressed.*osmium sort/,
+  },
   { fault: 'has no roads', content: extractOf(badami, { waterway: 'river' }), says: /no roads/ },
   {
     fault: 'has only footpaths',

@@ -21,8 +21,8 @@ const delhi = { lat: 28.6315, lon: 77.2195 };
 const delhiAirport = { lat: 28.555, lon: 77.087 };
 const krishnagiri = { lat: 12.532, lon: 78.212 };
 const vellore = { lat: 12.93, lon: 79.135 };
-const niceRoadAtGottigere = { lat: 12.849, lon: 77.57 };
-const niceRoadAtKengeri = { lat: 12.88, lon: 77.495 };
+const niceRoadAtGottigere = { lat: 12.849, lon: 77.57, role: 'car' };
+const niceRoadAtKengeri = { lat: 12.88, lon: 77.495, role: 'car' };
 const northEndOfRoad = { label: 'The farm', lat: 13.175, lon: 77.564 };
 
 const at = (hour: number) => ({ departAt: istMoment('2027-03-10', hour, 30) });
@@ -37,16 +37,18 @@ async function eveningSlowdown(stops: LatLon[]) {
 }
 
 describe('a route', () => {
-  it('starts at the first stop itself', async () => {
-    const { points } = await roadMap.route(withTwoStops, night);
+  it('starts at the roadside point of the first stop', async () => {
+    const { points } = await roadMap.route([northOf(northEndOfRoad, 300), hebbal], night);
 
-    expect(points[0]).toEqual(position(koramangala));
+    expect(points[0]).toEqual(position(northEndOfRoad));
   });
 
-  it('ends each leg at its stop, in order', async () => {
-    const { points, legs } = await roadMap.route(withTwoStops, night);
+  it('ends a leg at the roadside point of its stop', async () => {
+    const stops = [koramangala, northOf(northEndOfRoad, 300), hebbal];
 
-    expect(legs.map((leg) => points[leg.endIdx])).toEqual(withTwoStops.slice(1).map(position));
+    const { points, legs } = await roadMap.route(stops, night);
+
+    expect(points[legs[0].endIdx]).toEqual(position(northEndOfRoad));
   });
 
   it('has legs that add up to the whole', async () => {
@@ -64,7 +66,7 @@ describe('a route', () => {
     expect(measureLine(decodePolyline(polyline)).at(-1)?.alongM).toBeCloseTo(distanceM, 0);
   });
 
-  it('counts the stretch from the road to a stop', async () => {
+  it('counts the stretch from the road to a stop that is too far to walk', async () => {
     const toRoad = await roadMap.route([hebbal, northEndOfRoad], night);
 
     const toFarm = await roadMap.route([hebbal, northOf(northEndOfRoad, 1500)], night);

@@ -28,7 +28,7 @@ describe('the starter map', () => {
   it('joins every road to the rest', async () => {
     const cutOff = await Promise.all(
       starterRoads().map(async ({ name, points }) => {
-        const ends = points.slice(1, 2).map((point) => ({ label: name, ...point }));
+        const ends = points.slice(1, 2).map((point) => ({ ...point, role: 'car' as const }));
         const stops = ends.flatMap((end) => [hubOf(end), end]);
         const { steps } = await roadMap.route(stops, { departAt, stepsIn: 'en' });
         return steps

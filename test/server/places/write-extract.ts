@@ -19,10 +19,10 @@ export async function aFileOf(content: Buffer | string) {
   return file;
 }
 
-export function encodeExtract(elements: OsmElement[]) {
+export function encodeExtract(elements: OsmElement[], { isCompressed = true } = {}) {
   const header = message((pbf) => pbf.writeStringField(4, 'OsmSchema-V0.6'));
-  const blocks = elements.map((element) => frame('OSMData', encodeBlock(element)));
-  return Buffer.concat([frame('OSMHeader', header), ...blocks]);
+  const blocks = elements.map((element) => frame('OSMData', encodeBlock(element), isCompressed));
+  return Buffer.concat([frame('OSMHeader', header, isCompressed), ...blocks]);
 }
 
 function message(write: (pbf: Pbf) => void) {
@@ -31,8 +31,9 @@ function message(write: (pbf: Pbf) => void) {
   return Buffer.from(pbf.finish());
 }
 
-function frame(type: string, block: Buffer) {
+function frame(type: string, block: Buffer, isCompressed: boolean) {
   const blob = message((pbf) => {
+    if (!isCompressed) return pbf.writeBytesField(1, block);
     // The unpacked size, which Valhalla insists on.
     pbf.writeVarintField(2, block.length);
     pbf.writeBytesField(3, deflateSync(block));

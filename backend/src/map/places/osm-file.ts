@@ -34,10 +34,8 @@ export async function forEachElement(
 ): Promise<void> {
   // The header is checked first, because the parser would load all of a wrong kind of file into
   // memory before it failed.
-  const opening = await text(createReadStream(file, { end: 32 }));
-  if (!opening.includes('OSMHeader')) {
-    throw new MapError(`${file} is not an OpenStreetMap extract in the .osm.pbf format.`);
-  }
+  const opening = await text(createReadStream(file, { end: 255 }));
+  if (!opening.includes('OSMHeader')) throw explainWrongFormat(file, opening);
 
   try {
     await pipeline(
@@ -48,6 +46,22 @@ export async function forEachElement(
       },
     );
   } catch (cause) {
+    if (/inflating \w+ not implemented/.test(String(cause))) {
+      const fault = 'is uncompressed, or is compressed with something other than zlib';
+      throw new MapError(`${file} ${fault}. ${explainConversion(file)}`, { cause });
+    }
     throw new MapError(`${file} is cut short or damaged. Download it again.`, { cause });
   }
+}
+
+function explainWrongFormat(file: string, opening: string): MapError {
+  if (/<osm\b/.test(opening) || /\.osm\.(bz2|gz)$/.test(file)) {
+    return new MapError(`${file} is OpenStreetMap XML. ${explainConversion(file)}`);
+  }
+  return new MapError(`${file} is not an OpenStreetMap extract in the .osm.pbf format.`);
+}
+
+/** `osmium sort` also puts an export's elements in the order that the road builder needs. */
+function explainConversion(file: string): string {
+  return `Convert it, and import the result: osmium sort "${file}" -o converted.osm.pbf`;
 }

@@ -3,6 +3,7 @@ import type { Db } from '../../dao/db';
 import { findRide } from '../../dao/ride-dao';
 import { Refusal } from '../../refusal/refusal';
 import { toPlannedRoute, type PlannedRoute } from '../tracking/planned-route';
+import { listRideStopPoints } from './where-to-stop';
 
 /**
  * Loads a ride's route for tracking. A host may bypass a stop, or tap Start when already beyond it.
@@ -11,7 +12,7 @@ export async function loadRideRoute(db: Db, rideId: string): Promise<PlannedRout
   const [ride, bookings] = await Promise.all([findRide(db, rideId), listLiveBookings(db, rideId)]);
   if (!ride) throw new Refusal('not_found');
   return toPlannedRoute({
-    stopPoints: ride.stops.map((place) => ({ place })),
+    stopPoints: listRideStopPoints(ride),
     course: ride.course,
     bookings,
     canSkipWaypoints: true,

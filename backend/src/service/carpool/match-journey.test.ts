@@ -85,3 +85,29 @@ it('matches a U-shaped route on its way back', () => {
 
   expect(match(km(8, 1), km(0, 1), uShaped)).toMatchObject({ boardAt: '2027-03-09T08:13:00.000Z' });
 });
+
+it('boards at the nearest place where the car may stop', () => {
+  const ride = aRide([km(0), km(20)]);
+  ride.course.stoppable = [[0, 9000]];
+
+  expect(match(km(10), km(20), ride)).toMatchObject({ boardAt: '2027-03-09T08:09:00.000Z' });
+});
+
+it('does not match where the car may not stop for over 2 km', () => {
+  const ride = aRide([km(0), km(20)]);
+  ride.course.stoppable = [[0, 7900]];
+
+  expect(match(km(10), km(20), ride)).toBeNull();
+});
+
+it('matches within 2 km of a stop whose roadside point is farther', () => {
+  const fromAPark = { ...aRide([km(0), km(20)]), stops: [km(0, 0.3), km(20)] };
+
+  expect(match(km(0, 2.2), km(20), fromAPark)).toMatchObject({ pickupIdx: 0 });
+});
+
+it('boards at the roadside point of a stop that is far from the road', () => {
+  const fromAPark = { ...aRide([km(0), km(20)]), stops: [km(0, 0.3), km(20)] };
+
+  expect(match(km(0, 0.3), km(20), fromAPark)).toMatchObject({ boardingPoint: km(0) });
+});

@@ -1,6 +1,6 @@
 import type { LatLon, RideMatch } from '@humraah/contract';
 import type { Db } from '../../dao/db';
-import { findPlaceNames } from '../places/reverse-place';
+import { findNeighbours, nameKerb } from './name-kerb';
 
 /** Returns the matches, in order, with a label on each boarding point that lies between stops. */
 export async function nameBoardingPoints(db: Db, matches: RideMatch[]): Promise<RideMatch[]> {
@@ -9,8 +9,11 @@ export async function nameBoardingPoints(db: Db, matches: RideMatch[]): Promise<
 
   // Rides along one road pass the passenger at one spot, which should have the same name on each.
   const spots = new Map(unnamed.map(({ boardingPoint }) => [spotOf(boardingPoint), boardingPoint]));
-  const places = await findPlaceNames(db, [...spots.values()]);
-  const names = new Map(places.map((place) => [spotOf(place), place]));
+  const points = [...spots.values()];
+  const neighbours = await findNeighbours(db, points);
+  const names = new Map(
+    points.map((point, idx) => [spotOf(point), nameKerb(point, neighbours[idx])]),
+  );
   return matches.map((match) => {
     const { label, lat, lon } = match.boardingPoint;
     if (label) return match;

@@ -1,8 +1,8 @@
 import { measureLine, type ParsedInputOf, type RidePlan, type Rules } from '@humraah/contract';
 import type { Context } from '../../context';
 import type { Route } from '../../map/road-map';
-import { findPlacesAlong } from '../places/places-along';
 import { routeTrip } from '../places/route-trip';
+import { findPlacesAlong } from './places-along';
 import { wholeRupeeRange } from './ride-terms';
 
 /** Beyond this a ride competes with the bus, and not with the taxi. */
@@ -16,7 +16,8 @@ export async function planRide(
   ctx: Context,
   { stops, departAt }: ParsedInputOf<'planRide'>,
 ): Promise<RidePlan> {
-  const route = await routeTrip(ctx, stops, departAt ? new Date(departAt) : ctx.clock.now());
+  const leavesAt = departAt ? new Date(departAt) : ctx.clock.now();
+  const route = await routeTrip(ctx, stops, leavesAt, { withStoppable: true });
   const { distanceM, durationS, polyline } = route;
   return {
     distanceM,
@@ -37,11 +38,11 @@ function suggestPrice(rules: Rules, distanceM: number): RidePlan['price'] {
 
 async function suggestStops(
   ctx: Context,
-  { points, legs }: Route,
+  { points, legs, stoppable }: Route,
 ): Promise<RidePlan['suggestedStops']> {
   const line = measureLine(points);
   const legEndsM = legs.map(({ endIdx }) => line[endIdx]?.alongM ?? 0);
-  const passed = await findPlacesAlong(ctx, points);
+  const passed = await findPlacesAlong(ctx, points, stoppable);
 
   return passed
     .filter(({ alongM }) => legEndsM.every((endM) => Math.abs(endM - alongM) > ALREADY_A_STOP_M))

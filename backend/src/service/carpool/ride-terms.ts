@@ -23,7 +23,7 @@ export type RideRoute = Pick<
 >;
 
 export async function routeRide(ctx: Context, stops: Place[], departAt: Date): Promise<RideRoute> {
-  const route = await routeTrip(ctx, stops, departAt);
+  const route = await routeTrip(ctx, stops, departAt, { withStoppable: true });
   const { distanceM, durationS } = route;
   const course = toCourse(route);
   return {

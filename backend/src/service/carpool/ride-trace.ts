@@ -1,12 +1,12 @@
-import { pointAlong } from '@humraah/contract';
 import { addMilliseconds } from 'date-fns/addMilliseconds';
 import type { Db } from '../../dao/db';
 import { listPings, SHOWN_ACCURACY_M } from '../../dao/ping-dao';
 import type { RideRow } from '../../dao/ride-dao';
 import { CLOCK_SLACK_MS } from '../tracking/plausible';
+import { distanceToStopM } from '../tracking/stop-point';
 import type { RideBooking } from './booking-status';
-import { lineOf } from '../../map/course';
 import type { RideTrace, BookingLeg } from './judge-booking';
+import { listRideStopPoints } from './where-to-stop';
 
 /** Mocked and vague fixes are left out, so they count as silence. */
 export async function loadRideTrace(db: Db, ride: RideRow, now: Date): Promise<RideTrace> {
@@ -24,20 +24,15 @@ export async function loadRideTrace(db: Db, ride: RideRow, now: Date): Promise<R
   };
 }
 
-export function legOf({
-  ride: { stops, course },
-  booking: { match, dropStop },
-}: RideBooking): BookingLeg {
+export function legOf({ ride, booking: { match, dropStop } }: RideBooking): BookingLeg {
   const { boardingPoint, pickupIdx, dropIdx } = match;
-  const line = lineOf(course);
-  const roadsides = course.stopsAlongM.map((alongM) => pointAlong(line, alongM));
+  const stops = listRideStopPoints(ride);
   const pickup = stops[pickupIdx];
   // A boarding point between two stops lies on the route already.
-  const boardsAtStop = boardingPoint.lat === pickup?.lat && boardingPoint.lon === pickup.lon;
-  const boardingRoadside = boardsAtStop ? roadsides[pickupIdx] : undefined;
+  const boardsAtStop = pickup && distanceToStopM(pickup, boardingPoint) === 0;
   return {
-    boarding: [boardingPoint, boardingRoadside ?? boardingPoint],
-    drop: [dropStop, roadsides[dropIdx] ?? dropStop],
+    boarding: boardsAtStop ? [pickup.place, pickup.roadside] : [boardingPoint, boardingPoint],
+    drop: [dropStop, stops[dropIdx]?.roadside ?? dropStop],
     boardAtMs: Date.parse(match.boardAt),
   };
 }

@@ -22,8 +22,3 @@ export async function findPlaceName(db: Db, position: LatLon): Promise<Place> {
   const [neighbours = []] = await findNearestPlaces(db, [position], NEIGHBOUR_COUNT);
   return namePosition(position, neighbours);
 }
-
-export async function findPlaceNames(db: Db, positions: LatLon[]): Promise<Place[]> {
-  const neighbours = await findNearestPlaces(db, positions, NEIGHBOUR_COUNT);
-  return positions.map((position, idx) => namePosition(position, neighbours[idx] ?? []));
-}

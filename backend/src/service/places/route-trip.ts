@@ -1,6 +1,6 @@
 import { distanceM, type Place } from '@humraah/contract';
 import type { Context } from '../../context';
-import type { Route } from '../../map/road-map';
+import type { Route, RouteOptions } from '../../map/road-map';
 import { Refusal } from '../../refusal/refusal';
 
 const SAME_PLACE_M = 30;
@@ -9,11 +9,16 @@ const SAME_PLACE_M = 30;
  * Finds the route through a trip's stops, and refuses two stops in a row that are at the same
  * place.
  */
-export async function routeTrip(ctx: Context, stops: Place[], departAt: Date): Promise<Route> {
+export async function routeTrip(
+  ctx: Context,
+  stops: Place[],
+  departAt: Date,
+  options: Pick<RouteOptions, 'withStoppable'> = {},
+): Promise<Route> {
   const repeated = stops.find((stop, idx) => {
     const previous = stops[idx - 1];
     return previous && distanceM(previous, stop) < SAME_PLACE_M;
   });
   if (repeated) throw new Refusal('stops_too_close', { stop: repeated.label });
-  return ctx.roads.route(stops, { departAt });
+  return ctx.roads.route(stops, { ...options, departAt });
 }

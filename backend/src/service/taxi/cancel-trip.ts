@@ -8,7 +8,7 @@ import type { Context } from '../../context';
 import type { Tx } from '../../dao/db';
 import { deleteMessageNotification } from '../../dao/notification-dao';
 import { giveUpOffer, settleOffer } from '../../dao/taxi-offer-dao';
-import { lockTaxiTrip, type TaxiTripRow } from '../../dao/taxi-trip-dao';
+import { findTaxiTrip, lockTaxiTrip, type TaxiTripRow } from '../../dao/taxi-trip-dao';
 import { Refusal } from '../../refusal/refusal';
 import { billCancellationFee } from '../money/taxi-bills';
 import { toTaxiBill } from './bill';
@@ -16,9 +16,9 @@ import { askNextDriverAfterCommit, searchFrom, withdrawOffer } from './dispatch'
 import { judgeNoShow } from './judge-pickup';
 import { moveTrip, requireMove } from './trip-status';
 import { notifyDriver, notifyRider } from './notify-sides';
+import { readApproach, type ApproachPing } from './read-approach';
 import { requireOwnTrip, requireTrip } from './trip-access';
-import { listApproachPings } from './trip-pings';
-import { cancelFeePaise, generatePin, driverOf, dropOffOf } from './trip-rules';
+import { cancelFeePaise, generatePin, driverOf, dropOffOf, isFetchedBy } from './trip-rules';
 import { toTaxiTrip } from './trip-view';
 
 type CancelInput = ParsedInputOf<'cancelTaxiTrip'>;
@@ -28,11 +28,13 @@ export async function cancelTaxiTrip(
   userId: string,
   input: CancelInput,
 ): Promise<TaxiTrip> {
+  const trace =
+    input.reason === 'rider_no_show' ? await readOwnApproach(ctx, userId, input.id) : [];
   const left = await ctx.db.transaction(async (tx) => {
     const trip = requireOwnTrip(await lockTaxiTrip(tx, input.id), userId);
     if (trip.status === 'cancelled') return trip;
     if (trip.riderId === userId) return cancelAsRider(ctx, tx, trip, input);
-    if (input.reason === 'rider_no_show') return cancelAsNoShow(ctx, tx, trip);
+    if (input.reason === 'rider_no_show') return cancelAsNoShow(ctx, tx, trip, trace);
     return giveUpTrip(ctx, tx, trip, input.reason);
   });
   return toTaxiTrip(ctx, left, userId);
@@ -83,11 +85,24 @@ async function cancelAsRider(
   return cancelled;
 }
 
-async function cancelAsNoShow(ctx: Context, tx: Tx, trip: TaxiTripRow): Promise<TaxiTripRow> {
+async function readOwnApproach(
+  ctx: Context,
+  driverId: string,
+  id: string,
+): Promise<ApproachPing[]> {
+  const trip = await findTaxiTrip(ctx.db, id);
+  return trip && isFetchedBy(trip, driverId) ? readApproach(ctx, trip) : [];
+}
+
+async function cancelAsNoShow(
+  ctx: Context,
+  tx: Tx,
+  trip: TaxiTripRow,
+  trace: ApproachPing[],
+): Promise<TaxiTripRow> {
   requireMove(trip, 'cancel');
   const { cancelFeePaise: feePaise, noShowWaitS } = ctx.rules.taxi;
-  const now = ctx.clock.now();
-  const reason = judgeNoShow(ctx.rules, trip, await listApproachPings(tx, trip, now), now);
+  const reason = judgeNoShow(ctx.rules, trip, trace, ctx.clock.now());
   if (reason !== 'rider_no_show') {
     throw new Refusal('no_show_too_early', { minutes: Math.ceil(noShowWaitS / 60) });
   }

@@ -98,7 +98,7 @@ async function takeMeterReading(
   const now = ctx.clock.now();
   const all = await listRidePings(ctx.db, trip, now);
   const pings = at ? pingsUntil(all, at) : all;
-  return measureTrip(ctx, ctx.db, { trip, pings }, { ...request, at: at ?? now });
+  return measureTrip(ctx, { trip, pings }, { ...request, at: at ?? now });
 }
 
 /** A moment outside the trip comes from a wrong clock, and is ignored so that End still works. */

@@ -3,14 +3,16 @@ import { addSeconds } from 'date-fns/addSeconds';
 import { max } from 'date-fns/max';
 import type { Context } from '../../context';
 import type { Tx } from '../../dao/db';
+import type { Fix } from '../../dao/ping-dao';
 import { lockTaxiTrip, saveTripProgress, type TaxiTripRow } from '../../dao/taxi-trip-dao';
 import { Refusal } from '../../refusal/refusal';
 import { cleanTrace } from '../tracking/clean-trace';
 import { completeTrip } from './end-trip';
+import { finishAfterCommit } from './finish-after-commit';
 import { judgeForgottenEnd } from './judge-ending';
 import { measureTrip } from './measure-trip';
 import { emitTaxiStatus, notifyDriver, notifyRider } from './notify-sides';
-import { requireOwnTrip } from './trip-access';
+import { requireOwnTrip, requireTrip } from './trip-access';
 import { listRidePings } from './trip-pings';
 import { dropOffOf } from './trip-rules';
 import { requireMove } from './trip-status';
@@ -37,11 +39,7 @@ export async function checkForForgottenEnd(ctx: Context, tx: Tx, trip: TaxiTripR
   // When the pings come late, the time to answer counts from the check that they triggered.
   const askedAt = max([forgotten.dueAt, trip.checkAt ?? now]);
   const endsAt = new Date(trip.meterStop?.endsAt ?? addSeconds(askedAt, ctx.rules.taxi.endAnswerS));
-  if (now >= endsAt) {
-    const reading = await measureTrip(ctx, tx, { trip, pings }, { by: 'server', at: now });
-    await completeTrip(ctx, tx, trip, reading);
-    return;
-  }
+  if (now >= endsAt) return finishAfterCommit(ctx, tx, trip, () => endAsServer(ctx, trip, pings));
 
   const { reason, stopsAt } = forgotten;
   const meterStop = { reason, at: stopsAt.toISOString(), endsAt: endsAt.toISOString() };
@@ -51,6 +49,17 @@ export async function checkForForgottenEnd(ctx: Context, tx: Tx, trip: TaxiTripR
   const values = { place: dropOffOf(trip).label };
   await notifyRider(ctx, tx, trip, 'meter_stopped', values);
   await notifyDriver(ctx, tx, trip, 'meter_stopped', values);
+}
+
+async function endAsServer(ctx: Context, seen: TaxiTripRow, pings: Fix[]): Promise<void> {
+  const request = { by: 'server', at: ctx.clock.now() } as const;
+  const reading = await measureTrip(ctx, { trip: seen, pings }, request);
+
+  await ctx.db.transaction(async (tx) => {
+    const trip = requireTrip(await lockTaxiTrip(tx, seen.id));
+    const isStillRiding = Number(trip.stillRidingAt) > Number(seen.stillRidingAt);
+    if (!trip.endedAt && !isStillRiding) await completeTrip(ctx, tx, trip, reading);
+  });
 }
 
 /** Handles "Still riding". The meter runs on as if it had never stopped. */

@@ -1,11 +1,11 @@
 // These rules decide from a driver's pings whether they are coming to the pickup, and how long they
 // have waited there.
 import type { Rules } from '@humraah/contract';
-import type { TimedPoint } from '../../dao/ping-dao';
 import type { TaxiTripRow } from '../../dao/taxi-trip-dao';
 import { isJump } from '../tracking/clean-trace';
 import { distanceToStopM } from '../tracking/stop-point';
-import { hasArrived, noShowFrom, stopPointAt } from './trip-rules';
+import type { ApproachPing } from './read-approach';
+import { noShowFrom, stopPointAt } from './trip-rules';
 
 /** A parked car's position wanders by less than this. */
 const CLOSER_M = 50;
@@ -24,7 +24,7 @@ type Approach =
 export function judgeApproach(
   rules: Rules,
   trip: AssignedTrip,
-  trace: TimedPoint[],
+  trace: ApproachPing[],
   { now, lateAt }: { now: Date; lateAt: Date },
 ): Approach {
   const nowMs = now.getTime();
@@ -48,12 +48,12 @@ export function judgeApproach(
 export function judgeNoShow(
   rules: Rules,
   trip: AssignedTrip,
-  trace: TimedPoint[],
+  trace: ApproachPing[],
   now: Date,
 ): 'rider_no_show' | 'not_seen_there' | 'too_early' {
   const car = trace.at(-1);
   const isFresh = car && now.getTime() - car.atMs <= rules.tracking.silentAfterS * 1000;
-  if (!isFresh || !hasArrived(rules, stopPointAt(trip, 0), car)) return 'not_seen_there';
+  if (!isFresh || !car.isAtPickup) return 'not_seen_there';
 
   const waitingSince = findWaitingSince(rules, trip, trace);
   const allowedFrom = noShowFrom(rules, { ...trip, waitingSince });
@@ -67,14 +67,14 @@ export function judgeNoShow(
 export function findWaitingSince(
   rules: Rules,
   trip: AssignedTrip,
-  trace: TimedPoint[],
+  trace: ApproachPing[],
 ): Date | null {
   const pickup = stopPointAt(trip, 0);
   const countsFromMs = Math.max(Number(trip.assignedAt), trip.startsAt.getTime());
-  let wait: { last: TimedPoint; seenMs: number; outSinceMs?: number } | undefined;
+  let wait: { last: ApproachPing; seenMs: number; outSinceMs?: number } | undefined;
 
   for (const ping of trace) {
-    if (hasArrived(rules, pickup, ping)) {
+    if (ping.isAtPickup) {
       const lastMs = wait?.last.atMs ?? ping.atMs;
       const wasSeen = ping.atMs - lastMs <= LONGEST_UNSEEN_WAIT_MS;
       const stepMs = wasSeen ? Math.max(0, ping.atMs - Math.max(lastMs, countsFromMs)) : 0;
@@ -92,7 +92,7 @@ export function findWaitingSince(
 /**
  * Returns when the car was last at the pickup, or last came closer to it than it had recently been.
  */
-function findLastAdvanceMs(rules: Rules, trip: AssignedTrip, trace: TimedPoint[]): number {
+function findLastAdvanceMs(rules: Rules, trip: AssignedTrip, trace: ApproachPing[]): number {
   const pickup = stopPointAt(trip, 0);
   let nearest: { awayM: number; atMs: number } | undefined;
   let advancedAtMs = 0;
@@ -100,7 +100,7 @@ function findLastAdvanceMs(rules: Rules, trip: AssignedTrip, trace: TimedPoint[]
   for (const ping of trace) {
     const here = { awayM: distanceToStopM(pickup, ping), atMs: ping.atMs };
     nearest ??= here;
-    const isCloser = here.awayM <= Math.max(nearest.awayM - CLOSER_M, rules.taxi.arrivalRadiusM);
+    const isCloser = ping.isAtPickup || here.awayM <= nearest.awayM - CLOSER_M;
     if (isCloser) advancedAtMs = here.atMs;
     // A driver who came early and went for tea is measured from there, and not from the pickup.
     const isOutdated = here.atMs - nearest.atMs > rules.taxi.abandonedAfterS * 1000;

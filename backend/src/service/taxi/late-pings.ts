@@ -45,7 +45,7 @@ async function meterAgain(ctx: Context, trip: TaxiTripRow, request: EndRequest):
   const at = max([request.at, visit?.arrivedAtMs ?? 0]);
 
   const pings = pingsUntil(all, at);
-  return (await measureTrip(ctx, ctx.db, { trip, pings }, { ...request, at })).finalFarePaise;
+  return (await measureTrip(ctx, { trip, pings }, { ...request, at })).finalFarePaise;
 }
 
 function recordLateFare(ctx: Context, id: string, meteredPaise: number): Promise<void> {

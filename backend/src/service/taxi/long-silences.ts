@@ -6,16 +6,17 @@ import type { TimedPoint } from '../../dao/ping-dao';
 import type { TaxiTripRow } from '../../dao/taxi-trip-dao';
 import type { Hop } from '../tracking/meter';
 import { estimateUnseenPath } from '../tracking/meter-trip';
+import { toRouteStop } from '../tracking/stop-point';
 import type { PassedStop } from '../tracking/stops-in-gaps';
 import { listPassedStops, listUnseenStops } from './passed-stops';
-import { dropOffOf, pickupOf, startOf } from './trip-rules';
+import { startOf, stopPointAt } from './trip-rules';
 
 /** With a jam and a wait, a road may take twice its usual time and an hour more. */
 const SLOWEST_SHARE = 2;
 const LONGEST_WAIT_S = 3600;
 
 export function startPointOf(trip: TaxiTripRow): TimedPoint {
-  return { ...pickupOf(trip), atMs: startOf(trip).getTime() };
+  return { ...toRouteStop(stopPointAt(trip, 0)), atMs: startOf(trip).getTime() };
 }
 
 /** Adds up the seconds that are not billed in the silences over which the car moved. */
@@ -83,5 +84,8 @@ export function listStopsLeft(
   passed: PassedStop[],
   lastSeen: TimedPoint,
 ): LatLon[] {
-  return [...listUnseenStops(trip, passed, lastSeen, 'at_drop_off'), dropOffOf(trip)];
+  return [
+    ...listUnseenStops(trip, passed, lastSeen, 'at_drop_off'),
+    toRouteStop(stopPointAt(trip, -1)),
+  ];
 }

@@ -10,6 +10,7 @@ import { findPlaceName } from '../places/reverse-place';
 import { cleanTrace } from '../tracking/clean-trace';
 import { readMeter } from '../tracking/meter';
 import { drawPaths, estimateUnseenPath, followHops, type Path } from '../tracking/meter-trip';
+import { toRouteStop } from '../tracking/stop-point';
 import type { PassedStop } from '../tracking/stops-in-gaps';
 import { estimateDistanceM } from './bill';
 import { judgeEnding } from './judge-ending';
@@ -55,11 +56,10 @@ interface TrackedPath extends BilledPath {
 
 /**
  * Works out a trip's distance, time and fare if it ends as requested, from its pings up to then. It
- * may have to find routes across gaps.
+ * may have to find routes across gaps, so it must not be called inside a transaction.
  */
 export async function measureTrip(
   ctx: Context,
-  db: Db,
   { trip, pings }: { trip: TaxiTripRow; pings: Fix[] },
   request: EndRequest,
 ): Promise<MeterReading> {
@@ -86,7 +86,7 @@ export async function measureTrip(
   return {
     endedAt: subSeconds(driven.endedAt, unbilledAtEndS),
     endAskedAt: request.at,
-    ending: { by: request.by, reason, place: isElsewhere ? await toPlace(db, end) : null },
+    ending: { by: request.by, reason, place: isElsewhere ? await toPlace(ctx.db, end) : null },
     trackedDurationS,
     trackedDistanceM,
     finalFarePaise: computeFare(trip.rates, trackedDistanceM, trackedDurationS).farePaise,
@@ -141,9 +141,11 @@ async function addRoadToEnd(
   saidPlace?: Place | null,
 ): Promise<BilledPath> {
   const place = saidPlace ?? dropOffOf(trip);
-  const gotOut = hasArrived(ctx.rules, stopPointAt(trip, -1), place) ? 'at_drop_off' : place;
+  const dropOff = stopPointAt(trip, -1);
+  const gotOut = hasArrived(ctx.rules, dropOff, place) ? 'at_drop_off' : place;
+  const end = toRouteStop(gotOut === 'at_drop_off' ? dropOff : { place });
   const stops = listUnseenStops(trip, seen.passedStops, seen.end, gotOut);
-  const road = await estimateUnseenPath(ctx, seen.end, [...stops, place], seen.endedAt);
+  const road = await estimateUnseenPath(ctx, seen.end, [...stops, end], seen.endedAt);
   return {
     paths: [...(seen.paths ?? []), road],
     endedAt: addSeconds(seen.end.atMs, road.durationS),

@@ -8,7 +8,7 @@ import {
 } from '@humraah/contract';
 import type { TimedPoint } from '../../dao/ping-dao';
 import type { TaxiTripRow } from '../../dao/taxi-trip-dao';
-import { toStopPoints } from '../tracking/stop-point';
+import { toRouteStop, toStopPoints } from '../tracking/stop-point';
 import { isSeenAt, type PassedStop } from '../tracking/stops-in-gaps';
 
 /**
@@ -45,8 +45,9 @@ export function listUnseenStops(
   gotOut?: LatLon | 'at_drop_off',
 ): LatLon[] {
   const line = measureLine(decodePolyline(trip.polyline));
+  const middleStops = toStopPoints(trip).slice(1, -1).map(toRouteStop);
 
-  return trip.stops.slice(1, -1).filter((_, idx) => {
+  return middleStops.filter((_, idx) => {
     const stopM = line[trip.legs[idx]?.endIdx ?? 0]?.alongM;
     const isBeyondStop = (position: LatLon): boolean =>
       locateOnLine(line, position, { fromM: stopM }).offM + OFF_ROUTE_M <

@@ -21,6 +21,7 @@ import { Refusal } from '../../refusal/refusal';
 import type { Deadline } from '../../sweep/deadline';
 import { sumOpenDues } from '../money/dues';
 import { routeTrip } from '../places/route-trip';
+import { listRoadsidePoints } from '../tracking/stop-point';
 import { findNearestDrivers, type NearDriver } from './nearest-drivers';
 import { stopPointAt } from './trip-rules';
 
@@ -98,6 +99,8 @@ function toQuote(quote: QuoteRow, { nearest, duesPaise }: LiveDetails): Quote {
     distanceM,
     durationS,
     polyline,
+    roadsidePoints: listRoadsidePoints(quote),
+    hasTolls: quote.legs.some((leg) => leg.hasTolls),
     fares: vehicleClassSchema.options.map((vehicleClass) => {
       const driver = nearest.find((free) => free.vehicleClass === vehicleClass);
       return {

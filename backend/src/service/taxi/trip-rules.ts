@@ -24,6 +24,11 @@ export function startOf({ startedAt }: TaxiTripRow): Date {
   return startedAt;
 }
 
+/** Whether this driver is on the way to the trip's pickup, or waiting there. */
+export function isFetchedBy(trip: TaxiTripRow, driverId: string): boolean {
+  return trip.driverId === driverId && !trip.startedAt && !trip.endedAt;
+}
+
 /** A negative index counts from the end, so the drop-off is -1. */
 export function stopPointAt(trip: Pick<TaxiTripRow, 'stops' | 'legs'>, idx: number): StopPoint {
   return stopAt(toStopPoints(trip), idx);

@@ -9,6 +9,7 @@ import { listVehiclesById } from '../../dao/vehicle-dao';
 import { toPublicUser } from '../user/user-view';
 import { sumOpenDues } from '../money/dues';
 import { listTripPayments } from '../money/payment-view';
+import { listRoadsidePoints } from '../tracking/stop-point';
 import { toBill } from './bill';
 import { requireOwnTrip } from './trip-access';
 import { freeCancelUntil, noShowFrom } from './trip-rules';
@@ -46,6 +47,7 @@ export async function toTaxiTrip(
     vehicle,
     vehicleClass: trip.vehicleClass,
     stops: trip.stops,
+    roadsidePoints: listRoadsidePoints(trip),
     stopTimes: listStopTimes(trip),
     pickupNote: trip.pickupNote,
     nextStopIdx: trip.nextStopIdx,
@@ -61,6 +63,7 @@ export async function toTaxiTrip(
     search,
     assignedAt: toTimestamp(trip.assignedAt),
     arrivedAt: toTimestamp(trip.arrivedAt),
+    isDriverAtPickup: isBeforeRide && trip.waitingSince !== null,
     startedAt: toTimestamp(trip.startedAt),
     endedAt: toTimestamp(trip.endedAt),
     meterStop: trip.endedAt ? null : trip.meterStop,

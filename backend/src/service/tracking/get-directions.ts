@@ -1,6 +1,7 @@
 import type { Directions, Language, ParsedInputOf } from '@humraah/contract';
 import type { Context } from '../../context';
 import { Refusal } from '../../refusal/refusal';
+import { toRouteStop } from './stop-point';
 import { requireDrivenTrip } from './trip-access';
 import { tryRoute } from './try-route';
 import { nextWaypoint, presumeProgress } from './waypoints';
@@ -14,12 +15,12 @@ export async function getDirections(
 ): Promise<Directions> {
   const trip = await requireDrivenTrip(ctx, driverId, car.tripId);
   const planned = await ctx.routes.getPlanned(trip);
-  const { place, stopIdx } = nextWaypoint(planned, presumeProgress(planned, trip, car));
+  const target = nextWaypoint(planned, presumeProgress(planned, trip, car));
 
   const options = { departAt: ctx.clock.now(), stepsIn: language, heading: car.heading };
-  const route = await tryRoute(ctx, [car, place], options);
+  const route = await tryRoute(ctx, [car, toRouteStop(target)], options);
   if (!route) throw new Refusal('no_directions');
 
   const { distanceM, durationS, polyline, steps } = route;
-  return { stop: place, stopIdx, distanceM, durationS, polyline, steps };
+  return { stop: target.place, stopIdx: target.stopIdx, distanceM, durationS, polyline, steps };
 }

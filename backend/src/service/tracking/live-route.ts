@@ -1,7 +1,9 @@
 import {
   distanceM,
   followLine,
+  headingDeg,
   OFF_ROUTE_M,
+  TURNED_BACK_M,
   type LatLon,
   type LinePosition,
   type RouteLine,
@@ -13,14 +15,20 @@ import { lineOf, toCourse } from '../../map/course';
 import type { Timeline } from '../../map/timeline';
 import type { PlannedRoute, Waypoint } from './planned-route';
 import { routeKeyOf } from './route-cache';
+import { toRouteStop } from './stop-point';
 import { tryRoute } from './try-route';
-import { legTo, nextWaypoint } from './waypoints';
+import { isSameDirection, legTo, nextWaypoint } from './waypoints';
 
 /**
  * A car in a lane that the map lacks is off every route, so it is rerouted only once in this
  * distance.
  */
 const REROUTE_EVERY_M = 150;
+/**
+ * A step along the route within these limits shows that the car stands or drives on, whatever its
+ * heading says.
+ */
+const STEADY_STEP_M = { min: -10, max: 300 };
 
 /** A live route leads a car to its next waypoint, along the planned line or a newly routed one. */
 export interface LiveRoute {
@@ -31,6 +39,10 @@ export interface LiveRoute {
   toM: number;
   target: Waypoint;
   position: LinePosition;
+  /** The car's last move took it this far along the line. It is negative if the car went back. */
+  stepM: number;
+  /** This is the farthest along the line that the car has been. */
+  farthestM: number;
   /** The car was here when it last needed a new route. */
   reroutedAt?: LatLon;
 }
@@ -50,8 +62,9 @@ export async function findLiveRoute(
 
   let live = followKnownRoute(planned, nextWaypoint(planned, trip), ctx.routes.live.get(key), car);
   const hasJustTried = live.reroutedAt && distanceM(live.reroutedAt, car) < REROUTE_EVERY_M;
-  if (!isOn(live, car) && !hasJustTried) {
-    const routing = reroute(ctx, live, car);
+  const backDeg = isOn(live, car) ? findHeadingBack(live, car) : null;
+  if ((!isOn(live, car) || backDeg !== null) && !hasJustTried) {
+    const routing = reroute(ctx, live, { ...car, heading: backDeg ?? car.heading });
     rerouting.set(key, routing);
     try {
       live = { ...(await routing), reroutedAt: car };
@@ -69,10 +82,7 @@ function followKnownRoute(
   last: LiveRoute | undefined,
   car: Fix,
 ): LiveRoute {
-  const followed = last?.target.alongM === target.alongM && {
-    ...last,
-    position: followLine(last.line, car, last.position.alongM, last),
-  };
+  const followed = last?.target.alongM === target.alongM && moveAlong(last, car);
   if (followed && isOn(followed, car)) return followed;
 
   const { line, timeline } = planned;
@@ -84,14 +94,33 @@ function followKnownRoute(
 async function reroute(ctx: Context, old: LiveRoute, car: Fix): Promise<LiveRoute> {
   const { target } = old;
   const options = { departAt: ctx.clock.now(), heading: car.heading };
-  const route = await tryRoute(ctx, [car, target.place], options);
+  const route = await tryRoute(ctx, [car, toRouteStop(target)], options);
   if (!route) return placeOn(old, car);
   const line = lineOf(toCourse(route));
   return placeOn({ line, timeline: route.timeline, target, fromM: 0, toM: route.distanceM }, car);
 }
 
-function placeOn(route: Omit<LiveRoute, 'position'>, car: Fix): LiveRoute {
-  return { ...route, position: followLine(route.line, car, route.fromM, route) };
+function placeOn(route: Omit<LiveRoute, 'position' | 'stepM' | 'farthestM'>, car: Fix): LiveRoute {
+  const position = followLine(route.line, car, route.fromM, route);
+  return { ...route, position, stepM: position.alongM - route.fromM, farthestM: position.alongM };
+}
+
+function moveAlong(last: LiveRoute, car: Fix): LiveRoute {
+  const position = followLine(last.line, car, last.position.alongM, last);
+  const stepM = position.alongM - last.position.alongM;
+  return { ...last, position, stepM, farthestM: Math.max(last.farthestM, position.alongM) };
+}
+
+/** Returns the direction of a car that is going back along its route, and otherwise null. */
+function findHeadingBack({ line, position, stepM, farthestM }: LiveRoute, car: Fix): number | null {
+  const [behind, ahead] = [line[position.pointIdx], line[position.pointIdx + 1]];
+  if (!behind || !ahead) return null;
+  const backDeg = headingDeg(ahead, behind);
+  if (farthestM - position.alongM > Math.max(TURNED_BACK_M, car.accuracyM)) return backDeg;
+
+  const isSteady = stepM >= STEADY_STEP_M.min && stepM <= STEADY_STEP_M.max;
+  // Android reports a heading of 0 when it has none.
+  return !isSteady && car.heading && isSameDirection(car.heading, backDeg) ? backDeg : null;
 }
 
 function isOn({ position }: LiveRoute, car: Fix): boolean {

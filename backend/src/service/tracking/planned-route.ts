@@ -1,7 +1,7 @@
 import { locateOnLine, type RideMatch, type RouteLine } from '@humraah/contract';
 import { lineOf, type Course } from '../../map/course';
 import type { Timeline } from '../../map/timeline';
-import type { StopPoint } from './stop-point';
+import { distanceToStopM, type StopPoint } from './stop-point';
 
 /** A waypoint is a place where the car must call: a stop, or a boarding point between two stops. */
 export interface Waypoint extends StopPoint {
@@ -55,8 +55,7 @@ export function toPlannedRoute(booked: BookedRoute): PlannedRoute {
 
   function findBoarding(passengerId: string, { boardingPoint, pickupIdx }: RideMatch): Waypoint {
     const [before, after] = [stopAt(pickupIdx), stopAt(pickupIdx + 1)];
-    const { lat, lon } = boardingPoint;
-    if (lat === before.place.lat && lon === before.place.lon) return before;
+    if (distanceToStopM(before, boardingPoint) === 0) return before;
     const leg = { fromM: before.alongM, toM: after.alongM };
     const alongM = Math.round(locateOnLine(line, boardingPoint, leg).alongM);
     return { place: boardingPoint, alongM, stopIdx: after.stopIdx, passengerId };

@@ -18,6 +18,8 @@ export interface RouteCache {
   live: LRUCache<string, LiveRoute>;
   /** Holds the routing calls in flight, by `routeKeyOf`, so that a car has one at a time. */
   rerouting: Map<string, Promise<unknown>>;
+  /** Holds whether little road is left from a position to a trip's pickup. */
+  nearPickup: LRUCache<string, boolean>;
 }
 
 export function createRouteCache(load: (trip: TrackedTrip) => Promise<PlannedRoute>): RouteCache {
@@ -30,6 +32,7 @@ export function createRouteCache(load: (trip: TrackedTrip) => Promise<PlannedRou
     getPlanned: (trip) => planned.forceFetch(routeKeyOf(trip), { context: trip }),
     live: new LRUCache<string, LiveRoute>(LIMITS),
     rerouting: new Map(),
+    nearPickup: new LRUCache({ max: 100_000 }),
   };
 }
 

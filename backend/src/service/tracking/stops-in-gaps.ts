@@ -2,7 +2,7 @@ import { distanceM, measureLine, type LatLon } from '@humraah/contract';
 import type { TimedPoint } from '../../dao/ping-dao';
 import { isGap } from './clean-trace';
 import { maxUnseenDistanceM } from './plausible';
-import { distanceToStopM, type StopPoint } from './stop-point';
+import { distanceToStopM, toRouteStop, type StopPoint } from './stop-point';
 
 /** A trace that comes this near to a stop already holds the way there. */
 const SEEN_M = 200;
@@ -60,7 +60,7 @@ function listDetours(
     if (!from || !isGap(from, to) || from.atMs > stop.passedAtMs + EARLY_TAP_MS) return [];
 
     const earlier = found.get(to) ?? [];
-    const via = [...earlier, stop.place];
+    const via = [...earlier, toRouteStop(stop)];
     const throughM = lengthM([from, ...via, to]);
     if (throughM > maxUnseenDistanceM((to.atMs - from.atMs) / 1000, distanceM(from, to))) return [];
     return [{ to, via, addedM: throughM - lengthM([from, ...earlier, to]) }];

@@ -1,5 +1,4 @@
 import {
-  distanceM,
   hasReachedDrop,
   headingDeg,
   locateOnLine,
@@ -133,12 +132,16 @@ function isDrivingOnFrom(
   from: LatLon,
   to: LatLon,
 ): boolean {
-  if (distanceM(to, waypoint.place) <= distanceM(from, waypoint.place)) return false;
+  if (distanceToStopM(waypoint, to) <= distanceToStopM(waypoint, from)) return false;
   const toM = locateBeyond(planned, waypoint, to);
   return toM !== null && toM - locateOnLine(planned.line, from).alongM >= MOVED_M;
 }
 
 function isFacingOnwards({ line }: PlannedRoute, alongM: number, heading: number): boolean {
   const onwardDeg = headingDeg(pointAlong(line, alongM - 20), pointAlong(line, alongM));
-  return Math.abs(((heading - onwardDeg + 540) % 360) - 180) < 60;
+  return isSameDirection(heading, onwardDeg);
+}
+
+export function isSameDirection(aDeg: number, bDeg: number): boolean {
+  return Math.abs(((aDeg - bDeg + 540) % 360) - 180) < 60;
 }

@@ -1,5 +1,5 @@
-import { findPlacesAlong } from '@humraah/backend/service/places/places-along';
-import { locateOnLine, measureLine, type LatLon } from '@humraah/contract';
+import { findPlacesAlong } from '@humraah/backend/service/carpool/places-along';
+import { distanceM, locateOnLine, measureLine, type LatLon } from '@humraah/contract';
 import { expect, it } from 'vitest';
 import { koramangala, mandya, mysuru, server, whitefield } from '../harness';
 
@@ -49,4 +49,17 @@ it('lists at most eight places', async () => {
 
 it('lists nothing for a route of no length', async () => {
   expect(await labelsAlong([koramangala, koramangala])).toEqual([]);
+});
+
+it('leaves out a locality that is passed where no car may stop', async () => {
+  expect(await findPlacesAlong(server.ctx, [koramangala, marathahalli, whitefield], [])).toEqual(
+    [],
+  );
+});
+
+it('puts a stop in the town itself where no car may stop on its bypass', async () => {
+  const stops = await findPlacesAlong(server.ctx, toMysuru, []);
+
+  const stop = stops.find(({ label }) => label.includes('Ramanagara'));
+  expect(distanceM(stop, await server.ctx.roads.findRoadside(stop))).toBeLessThan(1);
 });
