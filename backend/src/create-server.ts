@@ -1,6 +1,7 @@
 import { once } from 'node:events';
 import http from 'node:http';
 import type { AddressInfo } from 'node:net';
+import compression from 'compression';
 import express, { json, type Express, type RequestHandler } from 'express';
 import helmet from 'helmet';
 import { Server as SocketServer } from 'socket.io';
@@ -114,7 +115,7 @@ function createApp(ctx: Context, extraRoutes: RequestHandler[]): Express {
   const app = express();
   app.set('trust proxy', ctx.config.proxyHops);
   app.set('etag', false);
-  app.use(logRequests(ctx), helmet(), json({ limit: MAX_BODY_BYTES }));
+  app.use(logRequests(ctx), helmet(), compression(), json({ limit: MAX_BODY_BYTES }));
   app.use(...extraRoutes, createRouter(ctx));
   app.use(() => {
     throw new Refusal('not_found');

@@ -7,6 +7,7 @@ import { getLiveTrips, listTrips } from '../service/trips/list-trips';
 import { getRating, rateTrip } from '../service/trips/ratings';
 import { listReports, reportProblem } from '../service/trips/reports';
 import { createShareLink, followShareLink, SHARE_PATH } from '../service/trips/share-trip';
+import { listTripDetails } from '../service/trips/trip-details';
 import { CONTENT_POLICY, renderPage } from '../share-page/render-page';
 import type { Serve } from './serve';
 
@@ -15,6 +16,7 @@ const NO_TRIP_STATUSES = { ended: 200, unknown: 404, busy: 429 };
 export function serveTrips(ctx: Context, serve: Serve): void {
   serve('listTrips', ({ userId, input }) => listTrips(ctx, userId, input));
   serve('getLiveTrips', ({ userId }) => getLiveTrips(ctx, userId));
+  serve('listTripDetails', ({ userId, input }) => listTripDetails(ctx, userId, input.ids));
   serve('rateTrip', ({ userId, input }) => rateTrip(ctx, userId, input));
   serve('getRating', ({ userId, input }) => getRating(ctx, userId, input.tripRef));
   serve('getChat', ({ userId, input }) => getChat(ctx, userId, input.tripRef));

@@ -1,14 +1,16 @@
 import { z } from 'zod';
-import { emptySchema, pageOf, pageQuerySchema } from '../schemas/common';
+import { emptySchema, idSchema, pageOf, pageQuerySchema } from '../schemas/common';
 import { byTripRefSchema } from '../schemas/trip-link';
 import {
   chatSchema,
+  MAX_DETAILED_TRIPS,
   messageSchema,
   newRatingSchema,
   newReportSchema,
   ratingSchema,
   ratingStateSchema,
   reportSchema,
+  tripDetailsSchema,
   tripRoleSchema,
   tripSummarySchema,
 } from '../schemas/trips';
@@ -31,6 +33,13 @@ export const tripEndpoints = {
     path: '/trips/live',
     input: emptySchema,
     reply: pageOf(tripSummarySchema),
+  },
+  listTripDetails: {
+    summary: 'Several of the user’s trips in full, for reading offline; other ids are left out',
+    method: 'post',
+    path: '/trips/details',
+    input: z.object({ ids: z.array(idSchema).max(MAX_DETAILED_TRIPS) }),
+    reply: pageOf(tripDetailsSchema),
   },
   rateTrip: {
     summary: 'Rate the other side of a completed trip',

@@ -1,9 +1,9 @@
 import { z } from 'zod';
 import { publicUserSchema } from './account';
-import { bookingStatusSchema, rideStatusSchema } from './carpool';
+import { bookingSchema, bookingStatusSchema, rideSchema, rideStatusSchema } from './carpool';
 import { idSchema, text, timestampSchema } from './common';
 import { stopsSchema } from './places';
-import { giveUpReasonSchema, taxiStatusSchema } from './taxi';
+import { giveUpReasonSchema, taxiStatusSchema, taxiTripSchema } from './taxi';
 import { byTripRefSchema, tripLinkSchema } from './trip-link';
 import { vehicleClassSchema, vehicleSchema } from './verification';
 
@@ -144,3 +144,19 @@ export const reportSchema = newReportSchema.extend({
   createdAt: timestampSchema,
 });
 export type Report = z.infer<typeof reportSchema>;
+
+export const MAX_DETAILED_TRIPS = 20;
+
+/** Holds all that one trip's screen shows, each part as its own endpoint gives it. */
+export const tripDetailsSchema = z.object({
+  id: idSchema,
+  /** A driver who gave the trip up gets only their reports. */
+  taxiTrip: taxiTripSchema.optional(),
+  booking: bookingSchema.optional(),
+  ride: rideSchema.optional(),
+  /** Only a ride's host gets these. */
+  rideBookings: z.array(bookingSchema).optional(),
+  ratings: z.array(ratingStateSchema.extend(byTripRefSchema.shape)),
+  reports: z.array(reportSchema),
+});
+export type TripDetails = z.infer<typeof tripDetailsSchema>;

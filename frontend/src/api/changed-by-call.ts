@@ -97,7 +97,8 @@ export const CHANGED_BY_CALL: KeysByCall = {
   acceptClaim: PAYMENT_KEYS,
   objectToClaim: PAYMENT_KEYS,
 
-  rateTrip: [tripKeys.rating, tripKeys.list, tripKeys.live],
+  listTripDetails: [],
+  rateTrip: [tripKeys.rating, tripKeys.list],
   reportProblem: [tripKeys.reports],
   createShareLink: [],
   // For these two, chat.ts updates the one chat that changed.

@@ -10,16 +10,19 @@ import {
 } from './key-groups';
 import { staffKeys, tripKeys } from './query-keys';
 
+/** A taxi's chat is with whoever drives it now. */
+const NEW_DRIVER_KEYS = [...TAXI_KEYS, tripKeys.chat];
+
 /** The queries, besides the inbox, that are out of date when each kind of notification comes. */
 export const CHANGED_BY_NOTIFICATION: Record<NotificationKind, QueryKey[]> = {
-  driver_assigned: TAXI_KEYS,
+  driver_assigned: NEW_DRIVER_KEYS,
   driver_arriving: TAXI_KEYS,
-  driver_cancelled: TAXI_KEYS,
+  driver_cancelled: NEW_DRIVER_KEYS,
   rider_cancelled: TAXI_KEYS,
   rider_no_show: TAXI_KEYS,
   no_driver: TAXI_KEYS,
   pin_locked: TAXI_KEYS,
-  trip_taken_away: TAXI_KEYS,
+  trip_taken_away: NEW_DRIVER_KEYS,
   meter_stopped: TAXI_KEYS,
   trip_completed: [...TAXI_KEYS, ...WALLET_KEYS],
   trip_cancelled_by_staff: [...TAXI_KEYS, ...WALLET_KEYS],

@@ -15,8 +15,6 @@ import {
 
 const ANY_TRIP_KEYS: QueryKey[] = [
   tripKeys.list,
-  tripKeys.live,
-  tripKeys.chat,
   tripKeys.rating,
   tripKeys.reports,
   trackingKeys.duty,
@@ -30,6 +28,7 @@ export const TAXI_KEYS: QueryKey[] = [...ANY_TRIP_KEYS, taxiKeys.trip, driverKey
 
 export const CARPOOL_KEYS: QueryKey[] = [
   ...ANY_TRIP_KEYS,
+  tripKeys.chat,
   carpoolKeys.search,
   carpoolKeys.suggestions,
   carpoolKeys.ride,
@@ -53,7 +52,6 @@ export const WALLET_KEYS: QueryKey[] = [
 export const PAYMENT_KEYS: QueryKey[] = [
   ...WALLET_KEYS,
   tripKeys.list,
-  tripKeys.live,
   tripKeys.reports,
   taxiKeys.trip,
   driverKeys.earnings,

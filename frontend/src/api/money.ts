@@ -9,6 +9,7 @@ import {
 } from '@tanstack/react-query';
 
 import { device } from '@/device/current';
+import { useIsInFront } from '@/hooks/use-is-in-front';
 import { api } from './api';
 import { useConfig } from './config';
 import { WALLET_KEYS } from './key-groups';
@@ -46,16 +47,21 @@ export function usePayments(ids: string[]): Payment[] {
   return useQueries({ queries: ids.map(paymentQuery) }).flatMap(({ data }) => data ?? []);
 }
 
+/** The wallet's two lists are not refetched while another screen is in front of them. */
 export function useTransactions(): PagedList<WalletTxn> {
-  return useInfiniteQuery(
-    pagedQuery([...moneyKeys.wallet, 'transactions'], (cursor) => api.listTransactions({ cursor })),
-  );
+  return useInfiniteQuery({
+    ...pagedQuery([...moneyKeys.wallet, 'transactions'], (cursor) =>
+      api.listTransactions({ cursor }),
+    ),
+    enabled: useIsInFront(),
+  });
 }
 
 export function usePayouts(): PagedList<Payout> {
-  return useInfiniteQuery(
-    pagedQuery([...moneyKeys.wallet, 'payouts'], (cursor) => api.listPayouts({ cursor })),
-  );
+  return useInfiniteQuery({
+    ...pagedQuery([...moneyKeys.wallet, 'payouts'], (cursor) => api.listPayouts({ cursor })),
+    enabled: useIsInFront(),
+  });
 }
 
 function paymentQuery(id: string | undefined): UseQueryOptions<Payment> {

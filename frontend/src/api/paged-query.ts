@@ -26,7 +26,7 @@ export function pagedQuery<Item>(
   };
 }
 
-function joinPages<Item>({ pages }: InfiniteData<Page<Item>>): Item[] {
+export function joinPages<Item>({ pages }: InfiniteData<Page<Item>>): Item[] {
   return pages.flatMap((page) => page.items);
 }
 

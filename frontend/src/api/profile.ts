@@ -1,6 +1,7 @@
 import type { DeletionPlan, UserStats } from '@humraah/contract';
 import { useQuery, type UseQueryResult } from '@tanstack/react-query';
 
+import { useIsInFront } from '@/hooks/use-is-in-front';
 import { api } from './api';
 import { notPersisted, refreshKeys } from './query-client';
 import { accountKeys, placeKeys, staffKeys } from './query-keys';
@@ -11,7 +12,11 @@ export function refreshProfile(): Promise<void> {
 }
 
 export function useStats(): UseQueryResult<UserStats> {
-  return useQuery({ queryKey: accountKeys.stats, queryFn: () => api.getStats() });
+  return useQuery({
+    queryKey: accountKeys.stats,
+    queryFn: () => api.getStats(),
+    enabled: useIsInFront(),
+  });
 }
 
 /** Never shown from the cache, since the user agrees to what it says. */

@@ -1,5 +1,7 @@
 import { matchQuery, QueryClient, type Query, type QueryKey } from '@tanstack/react-query';
 
+import { NoAnswer } from './api-error';
+
 export const queryClient = new QueryClient({
   defaultOptions: {
     queries: {
@@ -15,8 +17,14 @@ export const queryClient = new QueryClient({
   },
 });
 
-/** A live trip is also polled, since a server that dies just after a change never sends its event. */
+/** A live trip is asked about this often, whenever no event can be relied on to bring the news. */
 export const LIVE_TRIP_POLL_MS = 15_000;
+
+/** Spread this into a query that a live trip depends on, so that it recovers with no tap. */
+export const retriedUntilAnswered = {
+  refetchInterval: ({ state }: { state: { error: Error | null } }): number | false =>
+    state.error instanceof NoAnswer && LIVE_TRIP_POLL_MS,
+};
 
 /** Spread this into a query that is not worth keeping on the phone, such as a search or a quote. */
 export const notPersisted = { meta: { persisted: false }, gcTime: 60_000 };

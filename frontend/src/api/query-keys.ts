@@ -59,7 +59,8 @@ export const moneyKeys = {
 
 export const tripKeys = {
   list: ['trips'],
-  live: ['live-trips'],
+  /** Holds what a trip's card said when a list last showed it. */
+  card: ['trip-card'],
   /** A chat's messages are under this key too. */
   chat: ['chat'],
   rating: ['rating'],

@@ -1,13 +1,15 @@
-import { isLive, type Place, type Quote, type TaxiTrip } from '@humraah/contract';
+import type { Place, Quote, TaxiTrip } from '@humraah/contract';
 import { skipToken, useQuery, type UseQueryResult } from '@tanstack/react-query';
 
 import { api } from './api';
 import { TAXI_KEYS } from './key-groups';
-import { LIVE_TRIP_POLL_MS, notPersisted, queryClient, refreshKeys } from './query-client';
+import { notPersisted, queryClient, refreshKeys, retriedUntilAnswered } from './query-client';
 import { taxiKeys } from './query-keys';
 
 const NEAREST_DRIVERS_REFRESH_MS = 15_000;
 const ALTERNATIVES_REFRESH_MS = 30_000;
+/** A screen that opens because of a reply, such as the receipt, need not ask for it again. */
+const TRIP_FRESH_FOR_MS = 2000;
 
 /** A quote changes only when its screen asks, and is forgotten when that screen closes. */
 const heldWhileShown = { ...notPersisted, staleTime: 'static', gcTime: 0 } as const;
@@ -16,7 +18,8 @@ export function useTaxiTrip(id: string): UseQueryResult<TaxiTrip> {
   return useQuery({
     queryKey: [...taxiKeys.trip, id],
     queryFn: () => api.getTaxiTrip({ id }),
-    refetchInterval: ({ state }) => (state.data && isLive(state.data) ? LIVE_TRIP_POLL_MS : false),
+    staleTime: TRIP_FRESH_FOR_MS,
+    ...retriedUntilAnswered,
   });
 }
 

@@ -1,15 +1,31 @@
-import type { RatingState, Report, TripRole, TripSummary } from '@humraah/contract';
-import { useInfiniteQuery, useQuery, type UseQueryResult } from '@tanstack/react-query';
+import type { Page, RatingState, Report, TripRole, TripSummary } from '@humraah/contract';
+import {
+  matchQuery,
+  useInfiniteQuery,
+  useQuery,
+  type InfiniteData,
+  type UseQueryResult,
+} from '@tanstack/react-query';
 
+import type { Unsubscribe } from '@/device/device';
 import { api } from './api';
-import { pagedQuery, type PagedList } from './paged-query';
-import { LIVE_TRIP_POLL_MS, queryClient } from './query-client';
+import { useIsOnline } from './connection';
+import { joinPages, pagedQuery, type PagedList } from './paged-query';
+import { queryClient, retriedUntilAnswered } from './query-client';
 import { tripKeys } from './query-keys';
 
 export interface TripFilter {
   when: 'upcoming' | 'past';
   role?: TripRole;
 }
+
+export interface FetchedTrips extends TripFilter {
+  trips: TripSummary[];
+  /** This is false while the list has pages that are not loaded. */
+  isWhole: boolean;
+}
+
+type TripPages = InfiniteData<Page<TripSummary>>;
 
 function tripsQuery(filter: TripFilter): ReturnType<typeof pagedQuery<TripSummary>> {
   return pagedQuery([...tripKeys.list, filter], (cursor) => api.listTrips({ ...filter, cursor }));
@@ -21,20 +37,39 @@ export function prefetchPastTrips(): Promise<void> {
 }
 
 /** Each change refetches every loaded page, so turn `isFollowing` off while the list is hidden. */
-export function useTrips(filter: TripFilter, { isFollowing = true } = {}): PagedList<TripSummary> {
+export function useTrips(
+  { when, role }: TripFilter,
+  { isFollowing = true } = {},
+): PagedList<TripSummary> {
+  // The phone has every upcoming trip and the latest past ones, so it can filter those by itself.
+  const serverFilters = useIsOnline() && when === 'past';
   return useInfiniteQuery({
-    ...tripsQuery(filter),
+    ...tripsQuery(serverFilters ? { when, role } : { when }),
+    ...retriedUntilAnswered,
     enabled: isFollowing,
+    select: (pages) => joinPages(pages).filter((trip) => !role || trip.role === role),
   });
 }
 
+/** A trip counts as upcoming until it ends, so that list has the live ones too. */
 export function useLiveTrips(): TripSummary[] {
-  const live = useQuery({
-    queryKey: tripKeys.live,
-    queryFn: () => api.getLiveTrips(),
-    refetchInterval: ({ state }) => (state.data?.items.length ? LIVE_TRIP_POLL_MS : false),
+  return useTrips({ when: 'upcoming' }).data?.filter(({ isLive }) => isLive) ?? [];
+}
+
+export function readLiveTrips(): TripSummary[] {
+  const pages = queryClient.getQueryData<TripPages>(tripsQuery({ when: 'upcoming' }).queryKey);
+  return pages ? joinPages(pages).filter(({ isLive }) => isLive) : [];
+}
+
+/** Calls the listener whenever the server has sent a list, with every trip loaded in it so far. */
+export function onTripsFetched(listener: (list: FetchedTrips) => void): Unsubscribe {
+  return queryClient.getQueryCache().subscribe((event) => {
+    if (event.type !== 'updated' || event.action.type !== 'success') return;
+    if (!matchQuery({ queryKey: tripKeys.list }, event.query)) return;
+    const filter: TripFilter = event.query.queryKey[1];
+    const data: TripPages = event.query.state.data;
+    listener({ ...filter, trips: joinPages(data), isWhole: !data.pages.at(-1)?.nextCursor });
   });
-  return live.data?.items ?? [];
 }
 
 export function useRating(tripRef: string): UseQueryResult<RatingState> {
@@ -44,12 +79,12 @@ export function useRating(tripRef: string): UseQueryResult<RatingState> {
   });
 }
 
-export function useReports(tripRef: string): Report[] {
-  const reports = useQuery({
+export function useReports(tripRef: string): UseQueryResult<Report[]> {
+  return useQuery({
     queryKey: [...tripKeys.reports, tripRef],
     queryFn: () => api.listReports({ tripRef }),
+    select: (page) => page.items,
   });
-  return reports.data?.items ?? [];
 }
 
 /** A trip's link never changes, so it is asked for once and then kept on the phone. */

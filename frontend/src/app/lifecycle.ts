@@ -4,10 +4,12 @@ import { onForeground, watchConnection } from '@/api/connection';
 import { keepRevokingTokens } from '@/api/ended-sessions';
 import { keepQueriesLive } from '@/api/live-queries';
 import { setMe } from '@/api/me';
+import { watchForMissedChanges } from '@/api/missed-changes';
 import { eraseCachedPhotos } from '@/api/photo-source';
 import { queryClient } from '@/api/query-client';
 import { unansweredCalls } from '@/api/send-once';
 import { openSocket } from '@/api/socket';
+import { keepTripsStored } from '@/api/stored-trips';
 import { forgetCarPositions, watchCarPositions } from '@/api/tracking';
 import { combineStops } from '@/device/combine-stops';
 import { device } from '@/device/current';
@@ -104,6 +106,8 @@ export function startSession(token: string): Unsubscribe {
   return combineStops([
     openSocket(token),
     keepQueriesLive(),
+    watchForMissedChanges(),
+    keepTripsStored(),
     watchCarPositions(),
     watchOffers(),
     trackWhileOnDuty(),

@@ -121,6 +121,7 @@ export const CALLS: { [Name in EndpointName]: Row<InputOf<Name>> } = {
 
   listTrips: ['own', () => ({ when: 'past' })],
   getLiveTrips: ['own'],
+  listTripDetails: ['own', (world) => ({ ids: [tripRef(world).tripRef] })],
   rateTrip: ['theirs', ({ fare }) => ({ tripRef: String(fare.tripRef), stars: 1 })],
   getRating: ['theirs', tripRef],
   getChat: ['theirs', tripRef],

@@ -1,18 +1,22 @@
-import { useEffect } from 'react';
+import { useEffect, useEffectEvent } from 'react';
 
-import { prefetchPastTrips, useTrips } from '@/api/trips';
+import { loadMore } from '@/api/paged-query';
+import { useTrips } from '@/api/trips';
 import { useLanguage } from '@/i18n';
 import { askForNotificationsOnce, useNotificationPermission } from './permission';
 import { setReminders } from './reminders';
 
-/** Updates the reminders and the stored trip history whenever the upcoming trips change. */
+/** Keeps every upcoming trip loaded, and updates the reminders whenever those trips change. */
 export function UpcomingTripsWatcher(): null {
-  const upcoming = useTrips({ when: 'upcoming' }).data;
+  const list = useTrips({ when: 'upcoming' });
+  const upcoming = list.data;
   const permission = useNotificationPermission();
   const language = useLanguage();
   // A driver is asked to allow notifications on going online, so that no prompt comes mid-trip.
   const shouldAskPermission = upcoming?.some(({ role }) => role !== 'driver') ?? false;
-  const upcomingIds = upcoming?.map(({ id }) => id).join();
+
+  const loadNextPage = useEffectEvent(() => loadMore(list));
+  useEffect(() => loadNextPage(), [upcoming, list.hasNextPage]);
 
   useEffect(() => {
     if (upcoming) void setReminders(upcoming);
@@ -21,10 +25,6 @@ export function UpcomingTripsWatcher(): null {
   useEffect(() => {
     if (shouldAskPermission) void askForNotificationsOnce();
   }, [shouldAskPermission]);
-
-  useEffect(() => {
-    if (upcomingIds !== undefined) void prefetchPastTrips();
-  }, [upcomingIds]);
 
   return null;
 }

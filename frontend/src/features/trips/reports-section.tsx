@@ -12,7 +12,7 @@ import { formatDayTime } from '@/i18n/format';
 /** Lists the user's reports about a trip, with a row that opens a new one. */
 export function ReportsSection({ tripRef }: { tripRef: string }): ReactElement {
   const navigation = useNavigation();
-  const reports = useReports(tripRef);
+  const reports = useReports(tripRef).data ?? [];
   return (
     <Column gap="lg">
       {reports.map((report) => (
@@ -31,7 +31,7 @@ export function ReportsSection({ tripRef }: { tripRef: string }): ReactElement {
   );
 }
 
-function ReportCard({ report }: { report: Report }): ReactElement {
+export function ReportCard({ report }: { report: Report }): ReactElement {
   return (
     <Card>
       <Column gap="md">

@@ -45,6 +45,7 @@ export const trips = {
     past: 'No past trips',
     pastBody: 'A trip moves here once it is over.',
     filtered: 'No trips in this role',
+    notAmongLatest: 'None among your latest trips',
     book: 'Book a taxi',
     seePast: 'See past trips',
     showAll: 'Show all trips',

@@ -199,6 +199,7 @@ const SCENES: Partial<Record<EndpointName | ClientEventName, SetUp>> = {
   objectToClaim: claimed,
 
   listTrips: driving,
+  listTripDetails: driving,
   rateTrip: afterFare('rider'),
   getRating: afterFare('rider'),
   'chat:send': driving,

@@ -41,7 +41,7 @@ export function TripsPage(): ReactElement {
         key={`${filter.when} ${filter.role}`}
         ref={listRef}
         list={trips}
-        empty={<NoTrips filter={filter} onFilter={setFilter} />}
+        empty={<NoTrips filter={filter} hasOlderTrips={trips.hasNextPage} onFilter={setFilter} />}
         renderItem={({ item, index }) => (
           <View style={styles.item}>
             {listedDayOf(item) !== listedDayOf(trips.data?.[index - 1]) && (

@@ -10,10 +10,16 @@ import type { TabProps } from '@/router/routes';
 
 interface NoTripsProps {
   filter: TripFilter;
+  /** With no signal a filter sees only the latest trips, and older ones may still match. */
+  hasOlderTrips: boolean;
   onFilter: (filter: TripFilter) => void;
 }
 
-export function NoTrips({ filter: { when, role }, onFilter }: NoTripsProps): ReactElement {
+export function NoTrips({
+  filter: { when, role },
+  hasOlderTrips,
+  onFilter,
+}: NoTripsProps): ReactElement {
   const navigation = useNavigation<TabProps<'Trips'>['navigation']>();
   const others = useTrips(
     { when: when === 'past' ? 'upcoming' : 'past' },
@@ -23,7 +29,13 @@ export function NoTrips({ filter: { when, role }, onFilter }: NoTripsProps): Rea
 
   if (role) {
     const showAll = { label: t('trips.empty.showAll'), onPress: () => onFilter({ when }) };
-    return <EmptyState icon={Route} title={t('trips.empty.filtered')} action={showAll} />;
+    return (
+      <EmptyState
+        icon={Route}
+        title={t(hasOlderTrips ? 'trips.empty.notAmongLatest' : 'trips.empty.filtered')}
+        action={showAll}
+      />
+    );
   }
   if (others.isLoading) return <SkeletonList />;
   if (others.data?.length === 0) {
