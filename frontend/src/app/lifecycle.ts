@@ -29,6 +29,7 @@ import { pingQueue } from '@/features/tracking/engine/ping-queue';
 import { reachedStops } from '@/features/tracking/engine/reached-stops';
 import { forgetOffers, watchOffers } from '@/features/tracking/engine/receive-offer';
 import { receiveBackgroundFixes, stopSources } from '@/features/tracking/engine/sources';
+import { awaitedTripIds, watchForMissedEndings } from '@/features/trips/missed-endings';
 import { startDraft } from '@/store/booking-store';
 import { keepClockOffsetStored, restoreClockOffset } from '@/store/clock-offset';
 import {
@@ -49,6 +50,7 @@ const STORED_VALUES = [
   unansweredCalls,
   outbox,
   seenNotificationIds,
+  awaitedTripIds,
   storedDuty,
   pingEveryS,
   pingQueue,
@@ -116,6 +118,7 @@ export function startSession(token: string): Unsubscribe {
     watchNotificationPermission(),
     registerForPush(),
     watchLateOutcomes(),
+    watchForMissedEndings(),
   ]);
 }
 

@@ -39,6 +39,8 @@ import { RiderTripWatcher } from '@/features/taxi/rider-trip-watcher';
 import { TaxiTripPage } from '@/pages/taxi/taxi-trip/taxi-trip';
 import { TopUpPage } from '@/pages/money/top-up/top-up';
 import { TripDetailPage } from '@/pages/trips/trip-detail/trip-detail';
+import { TripPaymentsPage } from '@/pages/trips/trip-payments/trip-payments';
+import { TripReportsPage } from '@/pages/trips/trip-reports/trip-reports';
 import { LiveTripBars } from '@/features/trips/live-trip-bars';
 import { UpcomingTripsWatcher } from '@/features/notifications/upcoming-trips-watcher';
 import { TripsPage } from '@/pages/trips/trips/trips';
@@ -76,6 +78,8 @@ export const stackScreens: {
   HostedRide: HostedRidePage,
   // Trips
   TripDetail: TripDetailPage,
+  TripPayments: TripPaymentsPage,
+  TripReports: TripReportsPage,
   GivenUpTrip: GivenUpTripPage,
   Chat: ChatPage,
   Notifications: NotificationsPage,

@@ -1,4 +1,11 @@
-import type { DeskCounts, DocType, Place, TripKind, TripSummary } from '@humraah/contract';
+import type {
+  DeskCounts,
+  DocType,
+  Place,
+  TripKind,
+  TripRole,
+  TripSummary,
+} from '@humraah/contract';
 import type { BottomTabScreenProps } from '@react-navigation/bottom-tabs';
 import type { CompositeScreenProps, NavigatorScreenParams } from '@react-navigation/native';
 import type { StackScreenProps } from '@react-navigation/stack';
@@ -14,7 +21,7 @@ export type TabParams = {
   Taxi: undefined;
   /** `date` is a day in India, such as `2027-03-12`. */
   Carpool: { origin?: Place; destination?: Place; date?: string; seats?: number } | undefined;
-  Trips: undefined;
+  Trips: { when: 'upcoming' | 'past'; role?: TripRole } | undefined;
   Wallet: undefined;
   Profile: undefined;
 };
@@ -40,6 +47,8 @@ export type StackParams = {
 
   GivenUpTrip: { trip: TripSummary };
   TripDetail: { kind: TripKind; id: string };
+  TripPayments: { kind: Exclude<TripKind, 'ride'>; id: string };
+  TripReports: { kind: TripKind; id: string };
   Notifications: undefined;
   Safety: { tripRef: string };
   /** With a topic and a text, the report is ready to send. */

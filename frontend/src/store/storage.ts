@@ -52,6 +52,7 @@ export const accountStorage = createScope('storage', {
   'chat-outbox': json<OutgoingMessage[]>(),
   'photo-purpose': json<PhotoPurpose>(),
   'notifications.seen': commaSeparated,
+  'trips.awaited': json<string[]>(),
   'tracking.duty': json<Duty>(),
   'tracking.pingEveryS': json<number>(),
   'tracking.pings': json<Ping[]>(),

@@ -12,7 +12,6 @@ import { stateOf } from '../money/payment-record';
 import { notify } from '../notifications/notify';
 import { cancelTripAsStaff } from '../taxi/cancel-trip';
 import { endTripAsStaff } from '../taxi/end-trip';
-import { findOwnTrip } from '../trips/own-trip';
 import { logAction } from './log-action';
 import { requireReportCase } from './report-cases';
 
@@ -36,8 +35,7 @@ export function answerReport(
     if (!isFirstAnswer) throw new Refusal('already_decided');
     if (deletedAt || !wasRaisedByUser(report)) return;
 
-    // A driver who has given the trip up can no longer open it.
-    const trip = (await findOwnTrip(tx, userId, tripRef)) && { kind: tripKind, id: tripRef };
+    const trip = { kind: tripKind, id: tripRef };
     await notify(ctx, tx, { userId, kind: 'report_answered', values: { reason: answer }, trip });
   });
 }

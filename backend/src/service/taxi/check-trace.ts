@@ -56,11 +56,11 @@ async function takeTripAway(
   reason: GiveUpReason,
 ): Promise<void> {
   await giveUpTrip(ctx, tx, trip, reason);
-  // The notification links to no trip, since the driver can no longer open this one.
   await notify(ctx, tx, {
     userId: driverOf(trip),
     aboutUserId: trip.riderId,
     kind: 'trip_taken_away',
+    trip: { kind: 'taxi', id: trip.id },
   });
 }
 

@@ -1,5 +1,5 @@
 // When a call's reply is lost, the app asks the server what became of it and tells the user.
-import { formatRupees } from '@humraah/contract';
+import { formatRupees, type TripRole } from '@humraah/contract';
 import { StackActions } from '@react-navigation/native';
 import { AppState } from 'react-native';
 
@@ -11,8 +11,10 @@ import { dropAttempt, readUnanswered } from '@/api/send-once';
 import { serverNow } from '@/clock/server-clock';
 import { showToast } from '@/components';
 import type { Unsubscribe } from '@/device/device';
+import { openTripScreen } from '@/features/trips/open-trip';
 import { t } from '@/i18n';
 import { navigationRef } from '@/router/navigation-ref';
+import { hasScreenOpenFor, isOnHome } from '@/router/open-screens';
 import type { Attempt } from '@/store/stored-shapes';
 
 const ASK_EVERY_MS = 3000;
@@ -24,6 +26,8 @@ interface Outcome {
   hasFailed?: boolean;
   /** The tab that lists what the call made. */
   tab?: 'Wallet' | 'Trips';
+  /** The taxi or the seat that the call booked. */
+  trip?: { role: TripRole; id: string };
 }
 
 let isAsking = false;
@@ -61,17 +65,23 @@ async function showOutcome(attempt: Attempt): Promise<boolean> {
   const outcome = await findOutcome(attempt);
   if (!outcome || !canBeSeen() || !(await dropAttempt(attempt))) return false;
 
-  const { message, hasFailed, tab } = outcome;
+  const { message, hasFailed, tab, trip } = outcome;
   const screen = navigationRef.getCurrentRoute();
-  const openTab = (): void => navigationRef.dispatch(StackActions.popTo('Tabs', { screen: tab }));
+  const isOnForm = screen?.key === attempt.screenKey;
+  const opensItself = trip !== undefined && (isOnForm || isOnHome());
+  const open = (): void => {
+    navigationRef.dispatch(StackActions.popTo('Tabs', tab && { screen: tab }));
+    if (trip) openTripScreen(trip.role, trip.id);
+  };
   // The form has done its job, and another tap on its button would now do it twice.
-  if (!hasFailed && screen?.key === attempt.screenKey) {
-    if (tab === 'Trips') openTab();
-    else navigationRef.goBack();
-  }
-  const isElsewhere = screen?.key !== attempt.screenKey && screen?.name !== tab;
+  if (opensItself || (isOnForm && tab === 'Trips')) open();
+  else if (isOnForm && !hasFailed) navigationRef.goBack();
+
+  const isInView = trip
+    ? opensItself || hasScreenOpenFor(trip.id)
+    : isOnForm || screen?.name === tab;
   const action =
-    tab && isElsewhere ? { label: t('notifications.open'), onPress: openTab } : undefined;
+    (trip || tab) && !isInView ? { label: t('notifications.open'), onPress: open } : undefined;
   showToast(message, { kind: hasFailed ? 'error' : 'success', action });
   void refreshKeys(
     tab === 'Wallet' ? WALLET_KEYS : [...TAXI_KEYS, ...CARPOOL_KEYS, ...WALLET_KEYS],
@@ -94,8 +104,9 @@ async function findOutcome({ call, key, sentAtMs }: Attempt): Promise<Outcome | 
     return { message: t('shell.lateOutcome.withdrawal', { amount }), tab: 'Wallet' };
   }
   if (url === '/reports') return { message: t('shell.lateOutcome.report') };
-  const made = url === '/carpool/rides' ? 'ride' : 'booking';
-  return { message: t(`shell.lateOutcome.${made}`), tab: 'Trips' };
+  if (url === '/carpool/rides') return { message: t('shell.lateOutcome.ride'), tab: 'Trips' };
+  const role = url === '/taxi/trips' ? 'rider' : 'passenger';
+  return { message: t('shell.lateOutcome.booking'), trip: { role, id: createdId } };
 }
 
 /** A top-up that waits at the bank has no outcome yet, so trying again must still lead to it. */

@@ -8,13 +8,14 @@ import { device } from '@/device/current';
 import type { LocalNotification, Unsubscribe } from '@/device/device';
 import { t } from '@/i18n';
 import { isSameRoute } from '@/router/destination';
-import { openLink } from '@/features/links/open-link';
+import { openNotification } from '@/features/links/open-link';
 import { navigationRef } from '@/router/navigation-ref';
 import { restoreSession } from '@/store/session-store';
 import { readPermission } from './permission';
 import { dropReminderIfCalledOff } from './reminders';
 import { markAsSeen, wasSeen } from './seen';
-import { linkOf, wordNotification } from './wording';
+import { linkOf } from './subjects';
+import { wordNotification } from './wording';
 
 export function watchNotifications(): Unsubscribe {
   return onSocketEvent('notification', (notification) => void showNotification(notification));
@@ -75,11 +76,14 @@ function isReadingChat(tripRef: string): boolean {
 
 /** Without permission for the phone's tray, an open app says it in a toast. */
 async function alert(notification: Required<LocalNotification>): Promise<void> {
-  const { title, body, url } = notification;
+  const { title, body } = notification;
   if ((await readPermission()) === 'granted') {
     await device().notifications.show(notification);
   } else if (isAppInFront()) {
-    const action = { label: t('notifications.open'), onPress: () => openLink(url) };
+    const action = {
+      label: t('notifications.open'),
+      onPress: () => openNotification(notification),
+    };
     showToast(`${title}\n${body}`, { action });
   }
 }

@@ -7,7 +7,7 @@ import { device } from '@/device/current';
 import type { LocalNotification } from '@/device/device';
 import { t } from '@/i18n';
 import { formatTime } from '@/i18n/format';
-import { linkToTrip } from './wording';
+import { linkToTrip } from './subjects';
 
 const REMIND_BEFORE_MIN = 30;
 const ID_PREFIX = 'reminder:';

@@ -3,6 +3,7 @@ import { useEffect, useState, type ReactElement } from 'react';
 import { useTaxiTrip } from '@/api/taxi';
 import { useLiveTrips } from '@/api/trips';
 import { navigationRef } from '@/router/navigation-ref';
+import { isOnHome } from '@/router/open-screens';
 
 /**
  * Opens a rider's live taxi trip if they are on Home, as they are after a relaunch. It also opens
@@ -20,19 +21,18 @@ function WatchedTrip({ tripId }: { tripId: string }): null {
   const isComplete = useTaxiTrip(tripId).data?.status === 'completed';
 
   useEffect(() => {
-    if (navigationRef.getCurrentRoute()?.name === 'Taxi')
-      navigationRef.navigate('TaxiTrip', { tripId });
+    if (isOnHome()) navigationRef.navigate('TaxiTrip', { tripId });
   }, [tripId]);
 
   useEffect(() => {
-    if (isComplete && !hasScreenOpenFor(tripId)) navigationRef.navigate('Receipt', { tripId });
+    if (isComplete && !isTripScreenOpen(tripId)) navigationRef.navigate('Receipt', { tripId });
   }, [isComplete, tripId]);
 
   return null;
 }
 
 /** If the trip's own screen is open, that screen opens the receipt instead. */
-function hasScreenOpenFor(tripId: string): boolean {
+function isTripScreenOpen(tripId: string): boolean {
   const routes = navigationRef.getRootState()?.routes ?? [];
   return routes.some(({ params }) => params && 'tripId' in params && params.tripId === tripId);
 }

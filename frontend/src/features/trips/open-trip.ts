@@ -22,6 +22,10 @@ export function openTrip(trip: TripSummary): void {
   const { kind, id, role, isLive, giveUpReason } = trip;
   if (giveUpReason) return navigationRef.navigate('GivenUpTrip', { trip });
   if (kind === 'taxi' && !isLive) return navigationRef.navigate('TripDetail', { kind, id });
+  openTripScreen(role, id);
+}
+
+export function openTripScreen(role: TripRole, id: string): void {
   const { name, params } = tripScreenFor(role, id);
   navigationRef.dispatch(CommonActions.navigate(name, params));
 }

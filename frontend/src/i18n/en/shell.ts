@@ -15,7 +15,7 @@ export const shell = {
   lateOutcome: {
     topUp: 'Your top-up of %{amount} went through.',
     withdrawal: 'Your withdrawal of %{amount} went through.',
-    booking: 'Your booking did reach us. It is in Trips.',
+    booking: 'Your booking went through.',
     ride: 'Your ride was published. It is in Trips.',
     report: 'Your report did reach us.',
   },

@@ -37,6 +37,12 @@ export const trips = {
   to: 'To %{place}',
   openLive: 'Opens your live trip',
   goToPickup: 'Go to the pickup',
+  viewTrip: 'View trip',
+  payments: 'Trip payments',
+  missed: {
+    single: 'Your trip to %{place}: %{status}',
+    several: '%{number} trips ended while you were away.',
+  },
   empty: {
     title: 'No trips yet',
     body: 'Your taxis and carpools will be kept here, even when you have no signal.',
@@ -124,6 +130,8 @@ export const trips = {
     title: 'Report a problem',
     caption: 'Safety, fare, payment or a lost item',
     yours: 'Your report: %{topic}',
+    listTitle: 'Your reports',
+    none: 'You have not reported anything on this trip',
     topicLabel: 'What is it about?',
     chooseTopic: 'Choose what it is about.',
     topic: { safety: 'Safety', fare: 'Fare', payment: 'Payment', lost_item: 'Lost item' },

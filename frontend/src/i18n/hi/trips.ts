@@ -39,6 +39,12 @@ export const trips: typeof english = {
   to: '%{place} तक',
   openLive: 'आपकी चल रही यात्रा खोलता है',
   goToPickup: 'पिकअप पर पहुँचें',
+  viewTrip: 'यात्रा देखें',
+  payments: 'यात्रा के भुगतान',
+  missed: {
+    single: '%{place} की आपकी यात्रा: %{status}',
+    several: 'इस बीच आपकी %{number} यात्राएँ खत्म हुईं।',
+  },
   empty: {
     title: 'अभी कोई यात्रा नहीं',
     body: 'आपकी टैक्सी और कारपूल यात्राएँ यहाँ दिखेंगी, इंटरनेट न होने पर भी।',
@@ -126,6 +132,8 @@ export const trips: typeof english = {
     title: 'समस्या बताएँ',
     caption: 'सुरक्षा, किराया, भुगतान या छूटा सामान',
     yours: 'आपकी शिकायत: %{topic}',
+    listTitle: 'आपकी शिकायतें',
+    none: 'इस यात्रा पर आपकी कोई शिकायत नहीं है',
     topicLabel: 'समस्या किस बारे में है?',
     chooseTopic: 'चुनें कि समस्या किस बारे में है।',
     topic: { safety: 'सुरक्षा', fare: 'किराया', payment: 'भुगतान', lost_item: 'छूटा सामान' },

@@ -26,8 +26,19 @@ export function TripDetailPage({ route }: ScreenProps<'TripDetail'>): ReactEleme
 }
 
 function TaxiTripDetail({ id }: { id: string }): ReactElement {
-  const { query, role, trip, liveScreen } = useTripDetail(id);
+  const { query, role, trip, givenUp, isSearchingHistory, liveScreen } = useTripDetail(id);
   if (trip) return <TaxiDetail trip={trip} role={role} />;
+  if (givenUp || isSearchingHistory) {
+    return (
+      <Screen title={t('trips.detail.title')}>
+        {givenUp ? (
+          <HandOver to={{ name: 'GivenUpTrip', params: { trip: givenUp } }} />
+        ) : (
+          <SkeletonList />
+        )}
+      </Screen>
+    );
+  }
 
   return (
     <Screen title={t('trips.detail.title')}>

@@ -1,7 +1,9 @@
-import { isLive, type TaxiTrip } from '@humraah/contract';
+import { isLive, type TaxiTrip, type TripSummary } from '@humraah/contract';
 import type { UseQueryResult } from '@tanstack/react-query';
 
+import { isRefusal } from '@/api/api-error';
 import { useTaxiTrip } from '@/api/taxi';
+import { useTrips } from '@/api/trips';
 import { tripScreenFor } from '@/features/trips/open-trip';
 import type { Destination } from '@/router/destination';
 import { useSession } from '@/store/session-store';
@@ -11,6 +13,9 @@ interface TripDetail {
   role: 'rider' | 'driver';
   /** This is set only for a trip that is scheduled or over. */
   trip: TaxiTrip | undefined;
+  /** A driver who gave the trip up can see only its card in their own history. */
+  givenUp: TripSummary | undefined;
+  isSearchingHistory: boolean;
   /** A live trip is redirected to this screen. */
   liveScreen: Destination | undefined;
 }
@@ -21,11 +26,15 @@ export function useTripDetail(taxiTripId: string): TripDetail {
   const role = query.data?.riderId === userId ? 'rider' : 'driver';
   // The cached trip may have ended since it was stored, so a redirect waits for the first fetch.
   const isChecking = query.isFetching && !query.isFetchedAfterMount;
+  const isNotTheirs = isRefusal(query.error, 'not_found');
+  const history = useTrips({ when: 'past' }, { isFollowing: isNotTheirs });
 
   return {
     query,
     role,
     trip: query.data && !isLive(query.data) ? query.data : undefined,
+    givenUp: history.data?.find(({ id, giveUpReason }) => id === taxiTripId && giveUpReason),
+    isSearchingHistory: isNotTheirs && history.isFetching,
     liveScreen: isChecking ? undefined : tripScreenFor(role, taxiTripId),
   };
 }

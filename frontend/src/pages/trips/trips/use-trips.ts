@@ -1,11 +1,12 @@
 import { tripRoleSchema, type TripRole, type TripSummary } from '@humraah/contract';
-import { useIsFocused, useScrollToTop } from '@react-navigation/native';
+import { useIsFocused, useNavigation, useRoute, useScrollToTop } from '@react-navigation/native';
 import type { FlashListRef } from '@shopify/flash-list';
-import { useRef, useState, type Ref } from 'react';
+import { useRef, type Ref } from 'react';
 
 import { useMe } from '@/api/me';
 import type { PagedList } from '@/api/paged-query';
 import { useTrips, type TripFilter } from '@/api/trips';
+import type { TabProps } from '@/router/routes';
 
 const TRAVELLER_ROLES: TripRole[] = ['rider', 'passenger'];
 
@@ -19,7 +20,9 @@ interface TripsState {
 }
 
 export function useTripsPage(): TripsState {
-  const [filter, setFilter] = useState<TripFilter>({ when: 'upcoming' });
+  const navigation = useNavigation<TabProps<'Trips'>['navigation']>();
+  const filter = useRoute<TabProps<'Trips'>['route']>().params ?? { when: 'upcoming' };
+  const setFilter = ({ when, role }: TripFilter): void => navigation.setParams({ when, role });
   const trips = useTrips(filter, { isFollowing: useIsFocused() });
   const mayHaveDriven = useMe().data?.verificationStatus !== 'none';
   const roles = mayHaveDriven ? tripRoleSchema.options : TRAVELLER_ROLES;
