@@ -50,6 +50,16 @@ it('says when it has lost its connection', async () => {
   await expect.poll(() => page.getByText('No connection').isVisible()).toBe(true);
 });
 
+it('stops saying that it is live when it has lost its connection', async () => {
+  const { page } = await aVisitor();
+  const live = page.getByText('Live', { exact: true });
+  await live.waitFor();
+
+  await page.context().setOffline(true);
+
+  await expect.poll(() => live.isVisible()).toBe(false);
+});
+
 it('loads nothing but itself', async () => {
   const { page, requested } = await aVisitor();
 

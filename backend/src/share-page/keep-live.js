@@ -21,3 +21,5 @@ async function fetchMain() {
 
 setInterval(refresh, REFRESH_EVERY_MS);
 document.addEventListener('visibilitychange', refresh);
+window.addEventListener('offline', refresh);
+window.addEventListener('online', refresh);

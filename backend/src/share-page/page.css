@@ -102,6 +102,9 @@ header {
   text-align: center;
   font-size: 0.875rem;
 }
+/* With no connection, the page stops saying "Live" and counting minutes that it cannot update. */
+#reconnecting[hidden] ~ main .if-disconnected,
+#reconnecting:not([hidden]) ~ main .if-connected,
 [hidden] {
   display: none;
 }

@@ -72,15 +72,20 @@ function renderTrip(trip: SharedTrip, options: PageOptions): Html {
   const silenceS = trip.car ? differenceInSeconds(options.now, trip.car.at) : 0;
   const isSilent = silenceS > options.rules.tracking.silentAfterS;
   const signal = isSilent
-    ? html`<span class="pill silent">${words.lastSeen(formatDuration(silenceS, words))}</span>`
-    : html`<span class="pill">${words.live}</span>`;
+    ? html`<span class="pill silent if-connected"
+        >${words.lastSeen(formatDuration(silenceS, words))}</span
+      >`
+    : html`<span class="pill if-connected">${words.live}</span>`;
+  const notLive = html`<span class="pill silent if-disconnected">${words.notLive}</span>`;
   // The ETA is hidden while the car is silent, because a time worked out from an old position would
   // mislead.
   const { headline, detail } = describeProgress(isSilent ? { ...trip, eta: null } : trip, options);
+  const updatedAt = options.now.toLocaleString(`${options.language}-IN`, TIME);
 
   return html`<main>
-    <header>${MARK}<b>${words.brand}</b>${trip.car && signal}</header>
-    <h1>${headline}</h1>
+    <header>${MARK}<b>${words.brand}</b>${trip.car && signal}${notLive}</header>
+    <div class="if-connected"><h1>${headline}</h1></div>
+    <div class="if-disconnected"><h1>${words.lastUpdate(updatedAt)}</h1></div>
     <p>${detail}</p>
     <p>${trip.car?.placeName}</p>
     <figure>

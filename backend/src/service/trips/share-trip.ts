@@ -73,8 +73,12 @@ export async function followShareLink(
     getTracking(ctx, trip.travellerId ?? link.userId, drivenId),
     listLandmarks(ctx.db, journey.route),
   ]);
+  // A ride that has started is under way for a passenger only once the car has been seen to come.
+  const hasBoarded = eta !== null && eta.target !== 'pickup';
+  const isWaitingToBoard = trip.kind === 'booking' && journey.stage === 'under_way' && !hasBoarded;
   return {
     ...journey,
+    stage: isWaitingToBoard ? 'carpool_coming' : journey.stage,
     isTaxi: trip.kind === 'taxi',
     driverFirstName: driver?.name.split(' ')[0] ?? null,
     vehicle,

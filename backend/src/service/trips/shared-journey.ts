@@ -17,7 +17,7 @@ import { lineOf } from '../../map/course';
 
 /** The share page describes a taxi trip, a booking and a ride in this one shape. */
 export interface SharedJourney {
-  stage: 'planned' | 'searching' | 'coming' | 'at_pickup' | 'under_way';
+  stage: 'planned' | 'searching' | 'coming' | 'carpool_coming' | 'at_pickup' | 'under_way';
   startsAt: Date;
   stops: Place[];
   route: readonly LatLon[];
