@@ -1,4 +1,5 @@
 import {
+  istDate,
   paymentStateOf,
   type DriverEarnings,
   type DriverState,
@@ -6,6 +7,7 @@ import {
 } from '@humraah/contract';
 import { queryOptions, useQuery, type UseQueryResult } from '@tanstack/react-query';
 
+import { useNow } from '@/hooks/use-now';
 import { api } from './api';
 import { useMe } from './me';
 import { useWallet } from './money';
@@ -26,8 +28,13 @@ export function useDriverState(): UseQueryResult<DriverState> {
   return useQuery({ ...driverQuery, enabled: status !== 'none' });
 }
 
+/** The day is in the key, so that yesterday's takings are never shown as today's. */
 export function useEarnings(): UseQueryResult<DriverEarnings> {
-  return useQuery({ queryKey: driverKeys.earnings, queryFn: () => api.getDriverEarnings() });
+  const today = istDate(useNow(30_000));
+  return useQuery({
+    queryKey: [...driverKeys.earnings, today],
+    queryFn: () => api.getDriverEarnings(),
+  });
 }
 
 /** The latest cash or UPI fare that nobody has marked as received. */

@@ -18,7 +18,9 @@ export type { OutgoingMessage };
 /** Holds the messages that the server does not have yet, oldest first. */
 export const outbox = createStoredValue(accountStorage, 'chat-outbox', []);
 
-/** Holds what is typed and not yet sent, by trip. */
+type Thread = Pick<OutgoingMessage, 'tripRef' | 'recipientId'>;
+
+/** Holds what is typed and not yet sent, by trip and reader, so a new driver starts with nothing. */
 const useDrafts = create<Partial<Record<string, string>>>(() => ({}));
 
 let isSending = false;
@@ -38,12 +40,12 @@ export function useOutbox(): OutgoingMessage[] {
   return useStoredValue(outbox);
 }
 
-export function useDraft(tripRef: string): string {
-  return useDrafts((drafts) => drafts[tripRef] ?? '');
+export function useDraft({ tripRef, recipientId }: Thread): string {
+  return useDrafts((drafts) => drafts[`${tripRef} ${recipientId}`] ?? '');
 }
 
-export function setDraft(tripRef: string, text: string): void {
-  useDrafts.setState({ [tripRef]: text });
+export function setDraft({ tripRef, recipientId }: Thread, text: string): void {
+  useDrafts.setState({ [`${tripRef} ${recipientId}`]: text });
 }
 
 export function forgetChatDrafts(): void {

@@ -17,6 +17,11 @@ export const profile = {
     label: 'Sign out',
     question: 'Sign out of Humraah?',
     message: 'Your trips and wallet stay with your number. You will need a new code to come back.',
+    midTrip: 'Sign out during your trip?',
+    whileDriving:
+      'Your trip to %{place} is not over. If you sign out, this phone stops recording the route and nobody can follow your car. Finish the trip first.',
+    whileRiding:
+      'Your trip to %{place} will not be cancelled, but you can’t follow it or use Safety until you sign in again.',
   },
   unsaved: { title: 'Leave without saving?', discard: 'Discard changes', keep: 'Keep editing' },
   photo: {

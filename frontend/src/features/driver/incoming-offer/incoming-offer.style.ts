@@ -2,6 +2,7 @@ import { makeStyles } from '@/theme';
 
 export const useStyles = makeStyles(({ colors, radii, shadows, spacing }) => ({
   layer: { position: 'absolute', inset: 0, justifyContent: 'flex-end' },
+  passesTouches: { pointerEvents: 'box-none' },
   scrim: { backgroundColor: colors.scrim },
   card: {
     flexShrink: 1,

@@ -1,6 +1,7 @@
 import type { Offer } from '@humraah/contract';
 import type { ReactElement } from 'react';
 import { ScrollView, View } from 'react-native';
+import { Portal } from 'react-native-paper';
 import Animated, { SlideInDown } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
@@ -28,55 +29,57 @@ export function IncomingOffer(): ReactElement | null {
 function UnexpiredOffer({ offer }: { offer: Offer }): ReactElement | null {
   const secondsLeft = useSecondsUntil(offer.expiresAt);
   if (secondsLeft <= 0) return null;
-  return (
-    <Overlay>
-      <OfferCard offer={offer} secondsLeft={secondsLeft} />
-    </Overlay>
-  );
+  return <OfferCard offer={offer} secondsLeft={secondsLeft} />;
 }
 
 function OfferCard({ offer, secondsLeft }: { offer: Offer; secondsLeft: number }): ReactElement {
   const styles = useStyles();
   const { top } = useSafeAreaInsets();
   const { accept, decline, isAccepting, isDeclining } = useIncomingOffer(offer.tripId);
-  // A compact card leaves the UPI QR code visible to a rider who is still paying.
+  // A compact card leaves the screen in use, so the rider can scan and the driver can confirm.
   const isCompact = useIsQrOnScreen();
+  const Layer = isCompact ? Portal : Overlay;
 
   return (
-    <View
-      role="dialog"
-      aria-modal
-      style={[styles.layer, !isCompact && styles.scrim, { paddingTop: top }]}
-    >
-      <Animated.View entering={SlideInDown} style={[styles.card, isCompact && styles.compactCard]}>
-        {isCompact ? (
-          <OfferSummary offer={offer} secondsLeft={secondsLeft} />
-        ) : (
-          <ScrollView alwaysBounceVertical={false} contentContainerStyle={styles.content}>
-            <OfferDetails offer={offer} secondsLeft={secondsLeft} />
-          </ScrollView>
-        )}
-        <Footer>
-          <Row gap="md">
-            <Button
-              label={t('driver.offer.decline')}
-              variant="secondary"
-              loading={isDeclining}
-              disabled={isAccepting}
-              onPress={decline}
-              style={[styles.answer, !isCompact && styles.tallAnswer]}
-            />
-            <Button
-              label={t('driver.offer.accept')}
-              loading={isAccepting}
-              disabled={isDeclining}
-              onPress={accept}
-              grow
-              style={[styles.answer, !isCompact && styles.tallAnswer]}
-            />
-          </Row>
-        </Footer>
-      </Animated.View>
-    </View>
+    <Layer>
+      <View
+        role="dialog"
+        aria-modal={!isCompact}
+        style={[styles.layer, isCompact ? styles.passesTouches : styles.scrim, { paddingTop: top }]}
+      >
+        <Animated.View
+          entering={SlideInDown}
+          style={[styles.card, isCompact && styles.compactCard]}
+        >
+          {isCompact ? (
+            <OfferSummary offer={offer} secondsLeft={secondsLeft} />
+          ) : (
+            <ScrollView alwaysBounceVertical={false} contentContainerStyle={styles.content}>
+              <OfferDetails offer={offer} secondsLeft={secondsLeft} />
+            </ScrollView>
+          )}
+          <Footer>
+            <Row gap="md">
+              <Button
+                label={t('driver.offer.decline')}
+                variant="secondary"
+                loading={isDeclining}
+                disabled={isAccepting}
+                onPress={decline}
+                style={[styles.answer, !isCompact && styles.tallAnswer]}
+              />
+              <Button
+                label={t('driver.offer.accept')}
+                loading={isAccepting}
+                disabled={isDeclining}
+                onPress={accept}
+                grow
+                style={[styles.answer, !isCompact && styles.tallAnswer]}
+              />
+            </Row>
+          </Footer>
+        </Animated.View>
+      </View>
+    </Layer>
   );
 }

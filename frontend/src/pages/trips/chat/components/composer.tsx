@@ -1,6 +1,6 @@
 import { MAX_MESSAGE_LENGTH, type TripRole } from '@humraah/contract';
 import SendHorizontal from 'lucide-react-native/icons/send-horizontal';
-import type { ReactElement } from 'react';
+import { useRef, type ReactElement } from 'react';
 import { TextInput } from 'react-native';
 
 import { Chip, ChipRow, FieldMessage, IconButton, Row } from '@/components';
@@ -17,6 +17,9 @@ const QUICK_REPLIES = {
   host: ['onMyWay', 'arrived', 'late', 'whereToMeet', 'okay'],
 } as const;
 
+/** The same words sent again this soon are a second tap, and not a second message. */
+const SECOND_TAP_MS = 2000;
+
 interface ComposerProps {
   tripRef: string;
   recipientId: string;
@@ -26,14 +29,19 @@ interface ComposerProps {
 export function Composer({ tripRef, recipientId, role }: ComposerProps): ReactElement {
   const styles = useStyles();
   const { colors } = useTheme();
-  const draft = useDraft(tripRef);
+  const thread = { tripRef, recipientId };
+  const draft = useDraft(thread);
+  const lastSent = useRef({ text: '', atMs: 0 });
   const typed = draft.trim();
   const isTooLong = typed.length > MAX_MESSAGE_LENGTH;
   const quickReplies = QUICK_REPLIES[role].map((reply) => t(`trips.chat.quick.${reply}`));
 
   function send(text: string): void {
-    queueMessage({ tripRef, recipientId, text });
-    setDraft(tripRef, '');
+    const last = lastSent.current;
+    if (text === last.text && Date.now() - last.atMs < SECOND_TAP_MS) return;
+    lastSent.current = { text, atMs: Date.now() };
+    queueMessage({ ...thread, text });
+    setDraft(thread, '');
   }
 
   return (
@@ -54,7 +62,7 @@ export function Composer({ tripRef, recipientId, role }: ComposerProps): ReactEl
           cursorColor={colors.primary}
           maxFontSizeMultiplier={MAX_FONT_SCALE}
           value={draft}
-          onChangeText={(text) => setDraft(tripRef, text)}
+          onChangeText={(text) => setDraft(thread, text)}
           style={[styles.input, draft === '' && styles.emptyInput]}
         />
         <IconButton
