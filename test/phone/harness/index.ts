@@ -7,7 +7,7 @@ import { resetServer } from './server';
 export { screen, within } from '@testing-library/react-native';
 export * from '../../places';
 export * from './gestures';
-export { launchApp, openScreen, relaunchApp, untilStored } from './launch';
+export { closeApp, launchApp, openScreen, relaunchApp, untilStored } from './launch';
 export { anApprovedUser, aUser, aVerifier } from './people';
 export { phone } from './phone';
 export { clock, codeSentTo, inMinutes, serverUrl, setRules } from './server';

@@ -1,5 +1,17 @@
-import { acceptTrip, completeTrip } from '../../steps/taxi';
-import { eventually, launchApp, phone, relaunchApp, screen, see, tap, type } from '../harness';
+import { fireEvent } from '@testing-library/react-native';
+
+import { acceptTrip, completeTrip, goOnline } from '../../steps/taxi';
+import {
+  anApprovedUser,
+  eventually,
+  launchApp,
+  phone,
+  relaunchApp,
+  screen,
+  see,
+  tap,
+  type,
+} from '../harness';
 import { aBookedSeat, anAssignedTrip, aRequestedTrip, aScheduledTrip, linkTo } from './builders';
 
 /** The app registers for push as soon as its socket has connected. */
@@ -131,6 +143,32 @@ describe('chat', () => {
     await eventually(() => screen.getByLabelText('You: Gate 2'));
     expect(screen.getAllByText('Gate 2')).toHaveLength(1);
     expect((await driver.listMessages({ tripRef: trip.id })).items).toHaveLength(1);
+  });
+
+  it('sends a quick reply once for two taps', async () => {
+    await launchApp({ signedInAs: (await anAssignedTrip()).rider });
+    await tap('Chat');
+    const quickReply = await see('Where are you?');
+    await phone.goOffline();
+
+    fireEvent.press(quickReply);
+    fireEvent.press(quickReply);
+
+    expect(screen.getAllByText('Waiting for a connection')).toHaveLength(1);
+  });
+
+  it('does not keep a draft for the driver who replaces another', async () => {
+    const { rider, driver, trip } = await anAssignedTrip();
+    const replacement = await anApprovedUser({ name: 'Manoj Gowda' });
+    await goOnline(replacement);
+    await launchApp({ signedInAs: rider, link: `humraah://chat/${trip.id}` });
+    await type('Message', 'Ravi, you are late');
+
+    await driver.cancelTaxiTrip({ id: trip.id });
+    await acceptTrip(replacement, trip);
+
+    await see('Manoj Gowda');
+    expect(screen.getByLabelText('Message')).toHaveDisplayValue('');
   });
 
   it('marks a message that arrives on screen as read', async () => {

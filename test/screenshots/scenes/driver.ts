@@ -164,7 +164,8 @@ export const scenes: Scenes = {
     await shot('to-a-stop');
 
     await phone.goOffline();
-    await see(t('driver.trip.needsConnection'));
+    await tap(t('driver.trip.reachedStop', { number: 1 }));
+    await see(t('tracking.guidance.offline'));
     await shot('no-signal');
     await phone.goOnline();
 

@@ -35,6 +35,24 @@ describe('a taxi trip’s stop times', () => {
     expect(trip.stopTimes).toEqual([trip.startedAt, trip.endedAt]);
   });
 
+  it('are when the driver tapped, for a tap that waited for a signal', async () => {
+    const { rider, driver, trip } = await aTripInProgress({ stops });
+    const at = inMinutes(4);
+    await clock.advance({ minutes: 9 });
+
+    await driver.reachStop({ tripId: trip.id, stopIdx: 1, at });
+
+    expect((await rider.getTaxiTrip({ id: trip.id })).stopTimes[1]).toBe(at);
+  });
+
+  it('are never in the future, whatever the driver’s phone says', async () => {
+    const { rider, driver, trip } = await aTripInProgress({ stops });
+
+    await driver.reachStop({ tripId: trip.id, stopIdx: 1, at: inMinutes(30) });
+
+    expect((await rider.getTaxiTrip({ id: trip.id })).stopTimes[1]).toBe(inMinutes(0));
+  });
+
   it('are when the car was there, also when its pings come late', async () => {
     const { rider, driver, trip } = await aTripInProgress({ stops });
     const pings = [koramangala, indiranagar, mgRoad].map(({ lat, lon }, idx) => ({

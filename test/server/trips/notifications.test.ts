@@ -84,14 +84,14 @@ describe('a chat in the inbox', () => {
   });
 });
 
-it('does not link an answer to a trip that its reporter has given up', async () => {
+it('links an answer to its trip, even one that the reporter has given up', async () => {
   const { driver, trip } = await anAssignedTrip();
   const { id } = await driver.reportProblem({ tripRef: trip.id, topic: 'safety', text: 'Threats' });
   await driver.cancelTaxiTrip({ id: trip.id });
 
   await (await aVerifier()).answerReport({ id, answer: 'We have warned them' });
 
-  expect(await inboxOf(driver)).toMatchObject([{ kind: 'report_answered', trip: null }]);
+  expect(await inboxOf(driver)).toMatchObject([{ kind: 'report_answered', trip: { id: trip.id } }]);
 });
 
 describe('push', () => {

@@ -37,7 +37,19 @@ async function read(url: string, language = 'en') {
 
 const ENDED = 'This trip has ended Humraah';
 
+it('says that the car is coming for a passenger until it has been seen to fetch them', async () => {
+  const { passenger, booking } = await aStartedRide();
+
+  expect(await read(await linkTo(booking, passenger))).toContain('The car is coming');
+});
+
 describe('a share link', () => {
+  it('uses, in development, the address by which the app reached the server', async () => {
+    const { rider, trip } = await anAssignedTrip();
+
+    expect(new URL(await linkTo(trip, rider)).origin).toBe(server.url);
+  });
+
   it('is the same each time that one person asks', async () => {
     const { rider, trip } = await anAssignedTrip();
 
