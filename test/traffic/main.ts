@@ -27,7 +27,6 @@ Object.assign(process.env, { API_URL: server.url, PREVIEW_URL: preview.url });
 try {
   const openPhone: OpenMeteredPhone = (options) => openMeteredPhone(browser, server, options);
   const rider = await measureRider(openPhone);
-  console.error(JSON.stringify(rider)); // DEBUG
   console.log(JSON.stringify({ ...rider, driversHour: await measureDriver(openPhone) }));
 } finally {
   await browser.close();

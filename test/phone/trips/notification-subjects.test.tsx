@@ -37,6 +37,7 @@ const KINDS_BY_SCREEN: Record<string, NotificationKind[]> = {
   Wallet: [
     'topup_succeeded',
     'topup_failed',
+    'topup_rejected',
     'payout_created',
     'payout_sent',
     'debt_returned',
@@ -46,6 +47,8 @@ const KINDS_BY_SCREEN: Record<string, NotificationKind[]> = {
   Verification: [
     'document_approved',
     'document_rejected',
+    'document_expiring',
+    'document_expired',
     'verification_approved',
     'vehicle_transferred',
   ],

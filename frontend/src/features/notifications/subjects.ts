@@ -59,6 +59,7 @@ const SUBJECTS: Record<NotificationKind, keyof typeof LINKS> = {
   fare_corrected: 'payments',
   topup_succeeded: 'wallet',
   topup_failed: 'wallet',
+  topup_rejected: 'wallet',
   payout_created: 'wallet',
   payout_sent: 'wallet',
   payout_taken_over: 'staffPayouts',
@@ -69,6 +70,8 @@ const SUBJECTS: Record<NotificationKind, keyof typeof LINKS> = {
 
   document_approved: 'verification',
   document_rejected: 'verification',
+  document_expiring: 'verification',
+  document_expired: 'verification',
   verification_approved: 'verification',
   vehicle_transferred: 'verification',
   report_answered: 'reports',

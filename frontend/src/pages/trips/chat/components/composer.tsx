@@ -1,10 +1,11 @@
 import { MAX_MESSAGE_LENGTH, type TripRole } from '@humraah/contract';
 import SendHorizontal from 'lucide-react-native/icons/send-horizontal';
-import { useRef, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { TextInput } from 'react-native';
 
 import { Chip, ChipRow, FieldMessage, IconButton, Row } from '@/components';
 import { MAX_FONT_SCALE } from '@/components/text';
+import { useSingleTap } from '@/hooks/use-single-tap';
 import { t } from '@/i18n';
 import { queueMessage, setDraft, useDraft } from '@/features/chat/chat-outbox';
 import { useTheme } from '@/theme';
@@ -17,9 +18,6 @@ const QUICK_REPLIES = {
   host: ['onMyWay', 'arrived', 'late', 'whereToMeet', 'okay'],
 } as const;
 
-/** The same words sent again this soon are a second tap, and not a second message. */
-const SECOND_TAP_MS = 2000;
-
 interface ComposerProps {
   tripRef: string;
   recipientId: string;
@@ -31,18 +29,14 @@ export function Composer({ tripRef, recipientId, role }: ComposerProps): ReactEl
   const { colors } = useTheme();
   const thread = { tripRef, recipientId };
   const draft = useDraft(thread);
-  const lastSent = useRef({ text: '', atMs: 0 });
   const typed = draft.trim();
   const isTooLong = typed.length > MAX_MESSAGE_LENGTH;
   const quickReplies = QUICK_REPLIES[role].map((reply) => t(`trips.chat.quick.${reply}`));
 
-  function send(text: string): void {
-    const last = lastSent.current;
-    if (text === last.text && Date.now() - last.atMs < SECOND_TAP_MS) return;
-    lastSent.current = { text, atMs: Date.now() };
+  const send = useSingleTap((text: string) => {
     queueMessage({ ...thread, text });
     setDraft(thread, '');
-  }
+  });
 
   return (
     <>
