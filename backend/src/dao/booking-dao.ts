@@ -158,6 +158,20 @@ export function listLiveBookingsOfPassenger(db: Db, passengerId: string): Promis
   ]);
 }
 
+interface BlockingBooking {
+  rideId: string;
+  status: 'requested' | 'confirmed' | 'rejected';
+}
+
+/** A passenger cannot book a ride on which they have a live booking, or whose host rejected them. */
+export function listBlockingBookings(db: Db, passengerId: string): Promise<BlockingBooking[]> {
+  return db.rows(
+    `SELECT ride_id, status FROM bookings
+     WHERE passenger_id = $1 AND (ended_at IS NULL OR reason = 'host_rejected') ORDER BY seq DESC`,
+    [passengerId],
+  );
+}
+
 /** Locks the booking's ride, which is the lock that guards a booking. */
 export function claimLapsedRequest(
   tx: Tx,

@@ -109,23 +109,31 @@ export function lockUnendedRides(tx: Tx, hostId: string): Promise<RideRow[]> {
   );
 }
 
+export function countUnendedRides(db: Db, hostId: string): Promise<{ count: number }> {
+  return db.one('SELECT count(*) FROM carpool_rides WHERE host_id = $1 AND ended_at IS NULL', [
+    hostId,
+  ]);
+}
+
 export function findStartedRide(db: Db, hostId: string): Promise<RideRow | undefined> {
   return db.row("SELECT * FROM carpool_rides WHERE host_id = $1 AND status = 'started'", [hostId]);
 }
 
-type RideKey = [departAt: string, id: string];
+type RideKey = [at: string, id: string];
 
-/** Upcoming rides come soonest first, and past ones latest first. */
+/** Upcoming rides come soonest first, and past ones by when they ended, the latest first. */
 export function listRidesOfHost(
   db: Db,
   hostId: string,
   { isUpcoming, after, limit }: { isUpcoming: boolean; after?: RideKey; limit: number },
 ): Promise<RideRow[]> {
-  const [beyond, order, start] = isUpcoming ? ['>', 'ASC', '-infinity'] : ['<', 'DESC', 'infinity'];
+  const [at, beyond, order, start] = isUpcoming
+    ? ['depart_at', '>', 'ASC', '-infinity']
+    : ['ended_at', '<', 'DESC', 'infinity'];
   return db.rows(
     `SELECT * FROM carpool_rides
-     WHERE host_id = $1 AND (ended_at IS NULL) = $2 AND (depart_at, id) ${beyond} ($3, $4)
-     ORDER BY depart_at ${order}, id ${order} LIMIT $5`,
+     WHERE host_id = $1 AND (ended_at IS NULL) = $2 AND (${at}, id) ${beyond} ($3, $4)
+     ORDER BY ${at} ${order}, id ${order} LIMIT $5`,
     [hostId, isUpcoming, ...(after ?? [start, hostId]), limit],
   );
 }

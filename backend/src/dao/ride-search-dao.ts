@@ -31,6 +31,7 @@ export interface RideSearch {
   seats: number;
   departsAfter: Date;
   departsUntil: Date;
+  arrivesAfter?: Date;
 }
 
 /**
@@ -52,7 +53,7 @@ export function findCandidateRides(
        ORDER BY depart_at
      ) candidate
      JOIN carpool_rides ride ON ride.id = candidate.ride_id
-     WHERE status = 'open' AND seats_left >= $7 AND host_id <> $8
+     WHERE status = 'open' AND seats_left >= $7 AND host_id <> $8 AND arrive_at > $10
      ORDER BY candidate.depart_at FETCH FIRST $9 ROWS WITH TIES`,
     [
       istDate(new Date(departsAfter.getTime() + 1)),
@@ -64,6 +65,20 @@ export function findCandidateRides(
       search.seats,
       search.passengerId,
       limit,
+      search.arrivesAfter ?? departsAfter,
     ],
   );
+}
+
+/** Lists the days on which a ride that may fit leaves, and misses none on which one does fit. */
+export async function listCandidateDays(
+  db: Db,
+  { origin, destination }: Pick<RideSearch, 'origin' | 'destination'>,
+  radiusM: number,
+): Promise<string[]> {
+  const rows = await db.rows<{ day: string }>(
+    'SELECT DISTINCT day FROM ride_exits WHERE approach && $1::box AND stop <@ $2::box',
+    [boxAround([origin], radiusM), boxAround([destination], radiusM)],
+  );
+  return rows.map(({ day }) => day);
 }

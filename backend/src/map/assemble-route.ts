@@ -8,7 +8,7 @@ import {
 import { MOTORWAY_KMH } from './open-road-speeds';
 import type { Route, RouteLeg, RouteOptions, RouteStop } from './route';
 import { compactTimeline, type Timeline } from './timeline';
-import { cityDelaySPerKm, paceSPerKm } from './traffic';
+import { cityDelaySPerKm, cityShare, paceSPerKm } from './traffic';
 import { toTurn } from './turns';
 import { decodeShape, type Maneuver, type ValhallaLeg } from './valhalla';
 
@@ -32,6 +32,7 @@ class RouteBuilder {
   readonly marks: Timeline = [];
   alongM = 0;
   elapsedS = 0;
+  cityKm = 0;
 
   constructor(private readonly delaySPerKm: number) {}
 
@@ -49,6 +50,7 @@ class RouteBuilder {
     const sPerKm = isExpressway ? openSPerKm : paceSPerKm(point, openSPerKm, this.delaySPerKm);
     this.alongM += stretchM;
     this.elapsedS += (stretchM / 1000) * sPerKm;
+    if (!isExpressway) this.cityKm += (stretchM / 1000) * cityShare(point);
     this.points.push(point);
     this.marks.push([this.alongM, this.elapsedS]);
   }
@@ -88,6 +90,7 @@ export function assembleRoute(
   return {
     distanceM: Math.round(builder.alongM),
     durationS: Math.round(builder.elapsedS),
+    cityKm: builder.cityKm,
     polyline: encodePolyline(builder.points),
     points: builder.points,
     legs,

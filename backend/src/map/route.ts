@@ -47,6 +47,8 @@ export interface RouteLeg {
 export interface Route {
   distanceM: number;
   durationS: number;
+  /** Traffic delays the car for this many kilometres, which gives its time at any other hour. */
+  cityKm: number;
   /** The points as an encoded polyline of precision 5. */
   polyline: string;
   /**

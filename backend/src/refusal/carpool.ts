@@ -37,6 +37,16 @@ export const carpoolRefusals: RefusalTexts<CarpoolRefusalCode> = {
     en: 'This overlaps another of your rides on {date}, so nothing was saved.',
     hi: '{date} को इसी समय आपकी एक और राइड है, इसलिए कुछ भी सेव नहीं हुआ।',
   },
+  return_overlaps: {
+    status: 409,
+    en: 'The return overlaps another of your rides on {date}, so nothing was saved.',
+    hi: '{date} को वापसी के समय आपकी एक और राइड है, इसलिए कुछ भी सेव नहीं हुआ।',
+  },
+  too_many_rides: {
+    status: 409,
+    en: 'You can have {count} upcoming rides at a time. Offer fewer, or cancel some first.',
+    hi: 'एक समय में आपकी {count} आने वाली राइड हो सकती हैं। कम राइड ऑफ़र करें, या पहले कुछ रद्द करें।',
+  },
   ride_has_bookings: {
     status: 409,
     en: 'Route, time and price cannot change while someone has a booking.',
@@ -100,6 +110,11 @@ export const carpoolRefusals: RefusalTexts<CarpoolRefusalCode> = {
     en: 'You already have a booking on this ride.',
     hi: 'इस राइड में आपकी बुकिंग पहले से है।',
   },
+  already_rejected: {
+    status: 409,
+    en: 'The host has declined your request for this ride. Choose another ride.',
+    hi: 'होस्ट इस राइड के लिए आपका अनुरोध नामंज़ूर कर चुके हैं। कोई दूसरी राइड चुनें।',
+  },
   seats_overlap: {
     status: 409,
     en: 'You have already booked or requested a seat to {place} at this time. Cancel that first.',
@@ -124,6 +139,11 @@ export const carpoolRefusals: RefusalTexts<CarpoolRefusalCode> = {
     status: 409,
     en: 'The host has changed this ride’s time. Check it, then book again.',
     hi: 'होस्ट ने इस राइड का समय बदल दिया है। उसे देखकर फिर बुक करें।',
+  },
+  route_changed: {
+    status: 409,
+    en: 'The host has changed this ride’s route. Check it, then book again.',
+    hi: 'होस्ट ने इस राइड का रास्ता बदल दिया है। उसे देखकर फिर बुक करें।',
   },
   seat_payment_failed: {
     status: 402,

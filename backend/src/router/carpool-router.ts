@@ -4,6 +4,7 @@ import { bookSeats } from '../service/carpool/book-seats';
 import { cancelBooking, markNotPickedUp } from '../service/carpool/cancel-booking';
 import { cancelRide } from '../service/carpool/cancel-ride';
 import { changeRide } from '../service/carpool/change-ride';
+import { compareTaxi } from '../service/carpool/compare-taxi';
 import { completeRide } from '../service/carpool/complete-ride';
 import { reportDidNotRide } from '../service/carpool/did-not-ride';
 import { getBooking, listRideBookings } from '../service/carpool/get-bookings';
@@ -12,32 +13,37 @@ import { listSeatVerdicts } from '../service/carpool/list-verdicts';
 import { offerRide } from '../service/carpool/offer-ride';
 import { planRide } from '../service/carpool/plan-ride';
 import { addRideAlert, listRideAlerts, removeRideAlert } from '../service/carpool/ride-alerts';
+import { searchOtherDays } from '../service/carpool/search-other-days';
 import { searchRides, suggestSeats } from '../service/carpool/search-rides';
+import type { RoutingCaller } from '../service/requests/routing-queue';
 import { startRide } from '../service/trips/start-ride';
 import { takeDutyAfter } from '../service/tracking/duty';
 import type { Serve } from './serve';
 
 export function serveCarpool(ctx: Context, serve: Serve): void {
-  serve('searchRides', ({ userId, input }) => searchRides(ctx, userId, input));
-  serve('suggestSeats', ({ userId, input }) => suggestSeats(ctx, userId, input));
-  serve('getRide', ({ userId, input }) => getRide(ctx, userId, input));
+  // A call that routes a ride, or the taxi that a seat is compared with, waits its turn to do so.
+  const inTurn = (caller: RoutingCaller): Context => ctx.routing.forPlanning(ctx, caller);
 
-  serve('planRide', (call) => planRide(ctx.routing.forPlanning(ctx, call), call.input));
+  serve('searchRides', (call) => searchRides(inTurn(call), call.userId, call.input));
+  serve('searchOtherDays', (call) => searchOtherDays(inTurn(call), call.userId, call.input));
+  serve('compareTaxi', (call) => compareTaxi(inTurn(call), call.input));
+  serve('suggestSeats', (call) => suggestSeats(inTurn(call), call.userId, call.input));
+  serve('getRide', (call) => getRide(inTurn(call), call.userId, call.input));
+
+  serve('planRide', (call) => planRide(inTurn(call), call.input));
   serve('offerRide', (call) =>
-    offerRide(ctx.routing.forPlanning(ctx, call), call.userId, call.input, call.idempotencyKey),
+    offerRide(inTurn(call), call.userId, call.input, call.idempotencyKey),
   );
   serve('listOfferedRides', ({ userId, input }) => listOfferedRides(ctx, userId, input));
-  serve('changeRide', (call) =>
-    changeRide(ctx.routing.forPlanning(ctx, call), call.userId, call.input),
-  );
+  serve('changeRide', (call) => changeRide(inTurn(call), call.userId, call.input));
   serve('startRide', (call) =>
     takeDutyAfter(ctx, call, startRide(ctx, call.userId, call.input.id)),
   );
   serve('completeRide', ({ userId, input }) => completeRide(ctx, userId, input.id));
   serve('cancelRide', ({ userId, input }) => cancelRide(ctx, userId, input));
 
-  serve('bookSeats', ({ userId, input, idempotencyKey }) =>
-    bookSeats(ctx, userId, input, idempotencyKey),
+  serve('bookSeats', (call) =>
+    bookSeats(inTurn(call), call.userId, call.input, call.idempotencyKey),
   );
   serve('listRideBookings', ({ userId, input }) => listRideBookings(ctx, userId, input.id));
   serve('getBooking', ({ userId, input }) => getBooking(ctx, userId, input.id));

@@ -5,7 +5,9 @@ import {
   liveSeatVerdictSchema,
   matchedRideSchema,
   MAX_RIDE_CANCEL_REASON_LENGTH,
+  MAX_TAXI_FARE_TIMES,
   newRideAlertSchema,
+  otherRideDaysSchema,
   rideAlertSchema,
   rideDetailsSchema,
   rideOfferSchema,
@@ -24,21 +26,46 @@ import {
   text,
   timestampSchema,
 } from '../schemas/common';
-import { inQuery, stopsSchema } from '../schemas/places';
+import { inQuery, latLonSchema, stopsSchema } from '../schemas/places';
 import type { Endpoints } from './endpoint';
+
+const rideSearchSchema = journeyQuerySchema.extend({
+  date: dateSchema,
+  seats: inQuery(seatsSchema).default(1),
+});
 
 export const carpoolEndpoints = {
   searchRides: {
     summary: 'Rides that fit a journey on a day',
     method: 'get',
     path: '/carpool/rides',
-    input: journeyQuerySchema.extend({
+    input: rideSearchSchema.extend({
       ...pageQuerySchema.shape,
-      date: dateSchema,
-      seats: inQuery(seatsSchema).default(1),
+      /** Routing the taxi takes longer than the search, so a caller can leave it to `compareTaxi`. */
+      taxiFares: z.enum(['include', 'skip']).default('include'),
     }),
     reply: pageOf(matchedRideSchema),
     limit: 'searches',
+  },
+  searchOtherDays: {
+    summary: 'The nearest day that has rides for a journey, and rides that pass after midnight',
+    method: 'get',
+    path: '/carpool/other-days',
+    input: rideSearchSchema,
+    reply: otherRideDaysSchema,
+    limit: 'searches',
+  },
+  compareTaxi: {
+    summary: 'What a Mini taxi is quoted for a journey at each of several times',
+    method: 'post',
+    path: '/carpool/taxi-fares',
+    input: z.object({
+      origin: latLonSchema,
+      destination: latLonSchema,
+      times: z.array(timestampSchema).max(MAX_TAXI_FARE_TIMES),
+    }),
+    reply: pageOf(z.object({ at: timestampSchema, taxiFarePaise: z.int() })),
+    limit: 'quotes',
   },
   suggestSeats: {
     summary: 'The best few seats that pass at about a time, now unless told',

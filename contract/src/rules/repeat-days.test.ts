@@ -4,10 +4,10 @@ import { listRepeatDays } from './repeat-days';
 
 const wednesday = '2027-03-10';
 
-it('counts the weeks from the first departure, and does not repeat that one', () => {
+it('counts the weeks from the first departure', () => {
   const mondaysAndWednesdays = { weekdays: [1, 3], weeks: 2 };
 
-  expect(listRepeatDays(istMoment(wednesday, 9), mondaysAndWednesdays)).toEqual([5, 7, 12]);
+  expect(listRepeatDays(istMoment(wednesday, 9), mondaysAndWednesdays)).toEqual([0, 5, 7, 12]);
 });
 
 it('goes by the weekday in India just after midnight', () => {

@@ -67,6 +67,7 @@ export const rulesSchema = z.strictObject({
       cancelUnstartedAfterS: setting(2 * HOUR_S),
       completeOverdueAfterS: setting(6 * HOUR_S),
       publishMaxAheadS: setting(90 * DAY_S),
+      maxUpcomingRides: setting(400),
       leaveEarlyS: setting(5 * MINUTE_S),
       neverCameBeyondM: setting(2000),
       hostLateAfterS: setting(15 * MINUTE_S),

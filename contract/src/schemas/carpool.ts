@@ -2,11 +2,12 @@ import { z } from 'zod';
 import { publicUserSchema } from './account';
 import { amountPaiseSchema, dateSchema, idSchema, text, timestampSchema } from './common';
 import { paymentChoiceSchema, paymentMethodSchema, paymentSchema } from './money';
-import { inQuery, latSchema, lonSchema, placeSchema, stopsSchema } from './places';
+import { inQuery, latLonSchema, latSchema, lonSchema, placeSchema, stopsSchema } from './places';
 import { vehicleSchema } from './verification';
 
 export const MAX_SEATS = 6;
 export const MAX_REPEAT_WEEKS = 4;
+export const MAX_TAXI_FARE_TIMES = 200;
 export const MAX_RIDE_NOTE_LENGTH = 300;
 export const MAX_RIDE_CANCEL_REASON_LENGTH = 200;
 
@@ -41,7 +42,7 @@ export type RideDetails = z.infer<typeof rideDetailsSchema>;
 
 export const rideOfferSchema = rideDetailsSchema.extend({
   /**
-   * Repeats the ride on these weekdays (0 is Sunday), for this many weeks from the first departure.
+   * Runs the ride on these weekdays only (0 is Sunday), for this many weeks from `departAt`.
    */
   repeat: z
     .object({
@@ -66,7 +67,8 @@ const rideMatchSchema = z.object({
   /** This is the distance from the stop where they get out to their destination. */
   fromDropM: z.int(),
   /**
-   * Estimates a Mini taxi's fare for the passenger's part of the route, without the host's detours.
+   * This is what a Mini taxi is quoted for the passenger's journey at `boardAt`. It is 0 when no
+   * taxi can be quoted, or the search skipped it.
    */
   taxiFarePaise: z.int(),
 });
@@ -82,6 +84,8 @@ export const rideSchema = rideDetailsSchema.extend({
   host: publicUserSchema,
   vehicle: vehicleSchema,
   seatsLeft: z.int(),
+  /** A seat can be paid by UPI only if the host has a UPI ID. */
+  acceptsUpi: z.boolean(),
   distanceM: z.int(),
   durationS: z.int(),
   polyline: z.string(),
@@ -110,8 +114,21 @@ export const rideSchema = rideDetailsSchema.extend({
 });
 export type CarpoolRide = z.infer<typeof rideSchema>;
 
-export const matchedRideSchema = rideSchema.extend({ match: rideMatchSchema });
+export const matchedRideSchema = rideSchema.extend({
+  match: rideMatchSchema,
+  /** Says whether the caller has asked for a seat on this ride, has one, or was turned down. */
+  ownBooking: z.enum(['requested', 'confirmed', 'rejected']).nullable(),
+});
 export type MatchedRide = z.infer<typeof matchedRideSchema>;
+
+/** A search lists the rides that leave on its day. This says what it leaves out. */
+export const otherRideDaysSchema = z.object({
+  /** This is the nearest day on which a fitting ride leaves, which may be the searched day. */
+  nearestDate: dateSchema.nullable(),
+  /** These rides leave before the searched day, and reach the passenger on it. */
+  overnightRides: z.array(matchedRideSchema),
+});
+export type OtherRideDays = z.infer<typeof otherRideDaysSchema>;
 
 export const journeyQuerySchema = z.object({
   fromLat: inQuery(latSchema),
@@ -128,6 +145,8 @@ export const seatRequestSchema = paymentChoiceSchema.extend({
   expectedAmountPaise: amountPaiseSchema.optional(),
   /** The passenger saw this boarding time. The booking is refused if it has changed since. */
   expectedBoardAt: timestampSchema.optional(),
+  /** The passenger saw these two ends. The booking is refused if either has moved since. */
+  expectedEnds: z.object({ boardingPoint: latLonSchema, dropStop: latLonSchema }).optional(),
 });
 export type SeatRequest = z.infer<typeof seatRequestSchema>;
 
@@ -148,6 +167,7 @@ const bookingReasonSchema = z.enum([
   'payment_failed',
   'ride_started',
   'passenger_cancelled',
+  'staff_cancelled',
   'host_cancelled',
   'ride_not_started',
   'not_picked_up',

@@ -25,6 +25,7 @@ export const notificationKindSchema = z.enum([
   'booking_confirmed', // name, place, at
   'booking_rejected', // place
   'booking_expired', // place
+  'request_expired', // name, place
   'booking_payment_failed', // place
   'passenger_payment_failed', // name, place
   'passenger_cancelled', // name, place
@@ -32,7 +33,7 @@ export const notificationKindSchema = z.enum([
   'ride_cancelled', // name, place
   'ride_not_started', // place
   'ride_vehicle_changed', // name, place
-  'ride_started', // name, place
+  'ride_started', // name, place, at
   'ride_completed', // place
   'seat_unconfirmed', // name, place
   'host_never_came', // name, place

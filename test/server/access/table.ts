@@ -81,6 +81,8 @@ export const CALLS: { [Name in EndpointName]: Row<InputOf<Name>> } = {
   reachStop: ['theirs', (world) => ({ ...tripId(world), stopIdx: 1 })],
 
   searchRides: ['own', () => ({ ...elsewhere, date: '2027-03-09', seats: 1 })],
+  searchOtherDays: ['own', () => ({ ...elsewhere, date: '2027-03-09', seats: 1 })],
+  compareTaxi: ['own', () => ({ origin: koramangala, destination: koramangala, times: [] })],
   suggestSeats: ['own', () => elsewhere],
   planRide: ['own', offer],
   offerRide: ['own', offer],

@@ -4,10 +4,16 @@ import {
   aCompletedRide,
   anOfferedRide,
   aRequestedSeat,
+  aRideOffer,
   aStartedRide,
   aUser,
+  aVerifier,
   bookSeats,
+  clock,
+  koramangala,
   mandya,
+  mysuru,
+  northOf,
   resetServer,
   server,
 } from '../harness';
@@ -72,5 +78,50 @@ describe('after the commission rate changes', () => {
     await host.completeRide({ id: ride.id });
 
     expect(await host.balancePaise()).toBe(27_000);
+  });
+});
+
+describe('a request', () => {
+  it('that expires is reported to the host', async () => {
+    const { host } = await aRequestedSeat();
+
+    await clock.advance({ hours: 2 });
+
+    expect(await host.notificationKinds()).toContain('request_expired');
+  });
+
+  it('that expired can be made again', async () => {
+    const { passenger, ride } = await aRequestedSeat();
+    await clock.advance({ hours: 2 });
+
+    expect(await bookSeats(passenger, ride)).toMatchObject({ status: 'requested' });
+  });
+
+  it('that the host rejected cannot be made again', async () => {
+    const { host, passenger, ride, booking } = await aRequestedSeat();
+    await host.rejectBooking({ id: booking.id });
+
+    await expect(bookSeats(passenger, ride)).rejects.toMatchObject({ code: 'already_rejected' });
+  });
+});
+
+it('refuses a booking whose stop has moved since the passenger saw it', async () => {
+  const { host, ride } = await anOfferedRide();
+  const stops = [koramangala, mandya, northOf(mysuru, 1800)];
+  await host.changeRide({ id: ride.id, ...aRideOffer(host, { departAt: ride.departAt, stops }) });
+  const expectedEnds = { boardingPoint: koramangala, dropStop: mysuru };
+
+  await expect(bookSeats(await aUser(), ride, { expectedEnds })).rejects.toMatchObject({
+    code: 'route_changed',
+  });
+});
+
+it('says that staff cancelled the booking of a suspended passenger', async () => {
+  const { passenger, booking } = await aBookedSeat();
+
+  await (await aVerifier()).suspendUser({ id: passenger.id, reason: 'Abusive messages' });
+
+  expect(await passenger.getBooking({ id: booking.id })).toMatchObject({
+    reason: 'staff_cancelled',
   });
 });

@@ -1,6 +1,6 @@
 import { istParts } from '@humraah/contract';
 import { addSeconds } from 'date-fns/addSeconds';
-import { beforeEach, describe, expect, it } from 'vitest';
+import { beforeEach, describe, expect, it, onTestFinished } from 'vitest';
 import {
   aBookedSeat,
   anApprovedUser,
@@ -19,6 +19,7 @@ import {
   mysuru,
   offerRide,
   resetServer,
+  server,
   sendRc,
 } from '../harness';
 
@@ -108,6 +109,38 @@ describe('repeats and returns', () => {
     const { items } = await host.listOfferedRides({ when: 'upcoming' });
 
     expect(items.map(dayOf)).toEqual(['2027-03-09', '2027-03-12', '2027-03-16', '2027-03-19']);
+  });
+
+  it('leaves out the first day when it is not a chosen weekday', async () => {
+    const { host } = await anOfferedRide({
+      departAt: '2027-03-13T08:00:00+05:30',
+      returnAt: '2027-03-13T18:00:00+05:30',
+      repeat: { weekdays: [1, 5], weeks: 1 },
+    });
+
+    const { items } = await host.listOfferedRides({ when: 'upcoming' });
+
+    expect(items.map(dayOf)).toEqual(['2027-03-15', '2027-03-15', '2027-03-19', '2027-03-19']);
+  });
+
+  it('says when it is the return that would overlap', async () => {
+    const { host } = await anOfferedRide({ departAt: inMinutes(600) });
+
+    await expect(
+      offerRide(host, { departAt: inMinutes(60), returnAt: inMinutes(620) }),
+    ).rejects.toMatchObject({ code: 'return_overlaps' });
+  });
+
+  it('refuses more upcoming rides than the limit', async () => {
+    const { rules } = server.ctx;
+    const before = rules.carpool;
+    rules.carpool = { ...before, maxUpcomingRides: 2 };
+    onTestFinished(() => void (rules.carpool = before));
+    const { host } = await anOfferedRide();
+
+    await expect(
+      offerRide(host, { departAt: inMinutes(1500), returnAt: inMinutes(2000) }),
+    ).rejects.toMatchObject({ code: 'too_many_rides' });
   });
 
   it('returns through the same stops in reverse', async () => {

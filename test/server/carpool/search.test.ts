@@ -14,6 +14,7 @@ import { beforeEach, describe, expect, it } from 'vitest';
 import {
   aBookedSeat,
   anOfferedRide,
+  aRequestedSeat,
   aUser,
   clock,
   db,
@@ -202,61 +203,30 @@ describe('seats beside a taxi quote', () => {
   });
 });
 
-describe('alerts', () => {
-  const alert = { origin: koramangala, destination: mysuru, date: '2027-03-09', seats: 2 };
-
-  it('tells the passenger when a matching ride is published', async () => {
-    const passenger = await aUser();
-    await passenger.addRideAlert(alert);
-
-    const { ride } = await anOfferedRide();
-
-    expect(await passenger.hears('notification')).toMatchObject({
-      kind: 'ride_alert',
-      trip: { id: ride.id },
-    });
-  });
-
+describe('a ride that the searcher has asked for', () => {
   it.each([
-    ['going the other way', { stops: [mysuru, koramangala] }],
-    ['on another day', { departAt: '2027-03-10T08:00:00+05:30' }],
-    ['with too few seats', { seatsTotal: 1 }],
-  ])('stays quiet for a ride %s', async (_how, overrides) => {
-    const passenger = await aUser();
-    await passenger.addRideAlert(alert);
+    ['confirmed', aBookedSeat],
+    ['requested', aRequestedSeat],
+  ])('is marked as %s', async (ownBooking, arrange) => {
+    const { passenger } = await arrange();
 
-    await anOfferedRide(overrides);
-
-    expect(await passenger.notificationKinds()).toEqual([]);
+    expect((await passenger.searchRides(toMysuruToday)).items).toMatchObject([{ ownBooking }]);
   });
 
-  it('lists only the alerts that a ride fits, when asked about that ride', async () => {
-    const passenger = await aUser();
-    const fitting = await passenger.addRideAlert(alert);
-    await passenger.addRideAlert({ ...alert, date: '2027-03-10' });
-    await passenger.addRideAlert({ ...alert, destination: hebbal });
-    const { ride } = await anOfferedRide();
+  it('is not marked for anyone else', async () => {
+    await aBookedSeat();
 
-    const { items } = await passenger.listRideAlerts({ rideId: ride.id });
-
-    expect(items).toEqual([fitting]);
+    expect(await search()).toMatchObject([{ ownBooking: null }]);
   });
 
-  it('stays quiet once removed', async () => {
-    const passenger = await aUser();
-    await passenger.removeRideAlert(await passenger.addRideAlert(alert));
+  it('is not suggested beside a taxi quote', async () => {
+    const { passenger, ride } = await aBookedSeat();
 
-    await anOfferedRide();
+    const { items } = await passenger.suggestSeats({
+      ...journey(koramangala, mysuru),
+      at: ride.departAt,
+    });
 
-    expect(await passenger.notificationKinds()).toEqual([]);
-  });
-
-  it('keeps one alert for a search that is saved twice', async () => {
-    const passenger = await aUser();
-    await passenger.addRideAlert(alert);
-
-    await passenger.addRideAlert(alert);
-
-    expect((await passenger.listRideAlerts()).items).toHaveLength(1);
+    expect(items).toEqual([]);
   });
 });

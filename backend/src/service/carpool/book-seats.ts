@@ -1,8 +1,9 @@
 import {
+  distanceM,
   formatRupees,
   isOnOffer,
   type Booking,
-  type RideMatch,
+  type Place,
   type SeatRequest,
 } from '@humraah/contract';
 import { addSeconds } from 'date-fns/addSeconds';
@@ -12,12 +13,12 @@ import { min } from 'date-fns/min';
 import type { Context } from '../../context';
 import {
   insertBooking,
-  listLiveBookings,
+  listBlockingBookings,
   listLiveBookingsOfPassenger,
   type BookingRow,
 } from '../../dao/booking-dao';
 import type { Tx } from '../../dao/db';
-import { lockRide, type RideRow } from '../../dao/ride-dao';
+import { findRide, lockRide, type RideRow } from '../../dao/ride-dao';
 import { Refusal } from '../../refusal/refusal';
 import { requireFreeToBook } from '../money/dues';
 import { checkPaymentChoice } from '../money/payment-choice';
@@ -25,11 +26,15 @@ import { awaitSeatCharge } from '../money/seats';
 import { createOnce, type IdempotencyKey } from '../requests/create-once';
 import { lockUserInGoodStanding } from '../user/standing';
 import { notifyHost } from './booking-status';
+import { quoteMini } from './compare-taxi';
 import { bookingCharges, chargeAndConfirm } from './confirm-booking';
 import { getBooking } from './get-bookings';
-import { matchJourney } from './match-journey';
+import { matchJourney, type JourneyMatch } from './match-journey';
 import { nameBoardingPoints } from './name-boarding-points';
 import { emitRideStatus, refusalForStatus } from './ride-status';
+
+/** An end that has moved by less than this is still the place that the passenger saw. */
+const SAME_END_M = 50;
 
 export async function bookSeats(
   ctx: Context,
@@ -37,12 +42,17 @@ export async function bookSeats(
   { id: rideId, ...request }: SeatRequest & { id: string },
   key?: IdempotencyKey,
 ): Promise<Booking> {
+  // The taxi is routed first, because routing is too slow to do under the ride's lock.
+  const unlocked = await findRide(ctx.db, rideId);
+  const boardAt = unlocked && matchJourney(ctx.rules, unlocked, request)?.boardAt;
+  const taxiFareAt = await quoteMini(ctx, request, boardAt);
+
   const bookingId = await createOnce(ctx, key, async (tx) => {
     let ride = await lockRide(tx, rideId);
     if (!ride) throw new Refusal('not_found');
     await checkMayBook(ctx, tx, ride, passengerId);
 
-    const booking = await storeRequest(ctx, tx, ride, { ...request, passengerId });
+    const booking = await storeRequest(ctx, tx, ride, { ...request, passengerId }, taxiFareAt);
     if (ride.instantBook) ride = (await chargeAndConfirm(ctx, tx, { ride, booking })).ride;
     else await notifyHost(ctx, tx, { ride, booking }, 'seat_requested');
     emitRideStatus(ctx, tx, ride, [passengerId]);
@@ -67,9 +77,10 @@ async function checkMayBook(
   if (ride.departAt <= ctx.clock.now()) throw new Refusal('ride_has_left');
   if (ride.verifiedOnly && !passenger.idVerified) throw new Refusal('id_needed');
 
-  const bookings = await listLiveBookings(tx, ride.id);
-  if (bookings.some((booking) => booking.passengerId === passengerId))
-    throw new Refusal('already_booked');
+  const own = (await listBlockingBookings(tx, passengerId)).find(
+    ({ rideId }) => rideId === ride.id,
+  );
+  if (own) throw new Refusal(own.status === 'rejected' ? 'already_rejected' : 'already_booked');
   await requireFreeToBook(ctx, tx, passengerId);
 }
 
@@ -77,7 +88,7 @@ async function checkMayBook(
  * Refuses a booking that overlaps another of the locked passenger's. A request counts too, since
  * its host can accept it at any moment.
  */
-async function requireFreeTime(tx: Tx, passengerId: string, wanted: RideMatch): Promise<void> {
+async function requireFreeTime(tx: Tx, passengerId: string, wanted: JourneyMatch): Promise<void> {
   const clash = (await listLiveBookingsOfPassenger(tx, passengerId)).find(({ match }) =>
     areIntervalsOverlapping(
       { start: match.boardAt, end: match.dropAt },
@@ -87,11 +98,24 @@ async function requireFreeTime(tx: Tx, passengerId: string, wanted: RideMatch): 
   if (clash) throw new Refusal('seats_overlap', { place: clash.dropStop.label });
 }
 
+/** Refuses a booking if the host has moved its ends or its time since the passenger saw them. */
+function requireAsSeen(request: SeatRequest, match: JourneyMatch, dropStop: Place): void {
+  const { boardingPoint, boardAt } = match;
+  const seen = request.expectedEnds ?? { boardingPoint, dropStop };
+  const movedM = Math.max(
+    distanceM(seen.boardingPoint, boardingPoint),
+    distanceM(seen.dropStop, dropStop),
+  );
+  if (movedM > SAME_END_M) throw new Refusal('route_changed');
+  if (!isEqual(boardAt, request.expectedBoardAt ?? boardAt)) throw new Refusal('time_changed');
+}
+
 async function storeRequest(
   ctx: Context,
   tx: Tx,
   ride: RideRow,
   request: SeatRequest & { passengerId: string },
+  taxiFareAt: (at: string) => number,
 ): Promise<BookingRow> {
   const { passengerId, seats, origin, destination } = request;
   if (seats > ride.seatsLeft) throw new Refusal('not_enough_seats');
@@ -99,8 +123,7 @@ async function storeRequest(
   const match = matchJourney(ctx.rules, ride, request);
   const dropStop = match && ride.stops[match.dropIdx];
   if (!match || !dropStop) throw new Refusal('not_on_the_way');
-  if (!isEqual(match.boardAt, request.expectedBoardAt ?? match.boardAt))
-    throw new Refusal('time_changed');
+  requireAsSeen(request, match, dropStop);
   await requireFreeTime(tx, passengerId, match);
   const [namedMatch = match] = await nameBoardingPoints(tx, [match]);
 
@@ -122,7 +145,7 @@ async function storeRequest(
     passengerId,
     seats,
     journey: { origin, destination },
-    match: namedMatch,
+    match: { ...namedMatch, taxiFarePaise: taxiFareAt(match.boardAt) },
     dropStop,
     amountPaise,
     commissionPercent: ctx.rules.carpool.commissionPercent,

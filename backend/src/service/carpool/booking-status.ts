@@ -5,6 +5,7 @@ import type { Tx } from '../../dao/db';
 import { lockRide, type RideRow } from '../../dao/ride-dao';
 import { Refusal } from '../../refusal/refusal';
 import { emitTripStatus, notify } from '../notifications/notify';
+import { notifyMatchingAlerts } from './notify-alerts';
 import { moveRide, withSeatsLeft } from './ride-status';
 
 const MOVES: Record<BookingStatus, BookingStatus[]> = {
@@ -78,6 +79,7 @@ export async function moveBooking(
   const seatsLeft = ride.seatsLeft + seatsHeld(before.booking) - seatsHeld(booking);
   if (seatsLeft !== ride.seatsLeft) {
     ride = await moveRide(ctx, tx, ride, withSeatsLeft(ride, seatsLeft));
+    await notifyMatchingAlerts(ctx, tx, ride, before.ride.seatsLeft);
   }
   emitTripStatus(ctx, tx, [booking.passengerId, ride.hostId], {
     kind: 'booking',

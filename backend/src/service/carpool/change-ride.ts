@@ -8,7 +8,7 @@ import { lockUserInGoodStanding } from '../user/standing';
 import { notifyPassenger } from './booking-status';
 import { rejectRequestsThatNoLongerFit } from './confirm-booking';
 import { getRide } from './get-rides';
-import { notifyMatchingAlerts } from './ride-alerts';
+import { notifyMatchingAlerts } from './notify-alerts';
 import {
   emitRideStatus,
   lockHostedRide,
@@ -65,8 +65,8 @@ export async function changeRide(
     if (isRerouted) {
       await removeFromSearch(tx, id);
       await addToSearch(tx, ride);
-      await notifyMatchingAlerts(ctx, tx, ride);
     }
+    await notifyMatchingAlerts(ctx, tx, ride, isRerouted ? 0 : before.seatsLeft);
     emitRideStatus(
       ctx,
       tx,

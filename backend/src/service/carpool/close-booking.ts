@@ -1,4 +1,4 @@
-import { wasEndedByPassenger, type BookingReason, type NotificationKind } from '@humraah/contract';
+import type { BookingReason, NotificationKind } from '@humraah/contract';
 import type { Context } from '../../context';
 import type { BookingRow } from '../../dao/booking-dao';
 import type { Tx } from '../../dao/db';
@@ -6,27 +6,32 @@ import { Refusal } from '../../refusal/refusal';
 import { refundSeats } from '../money/seats';
 import { moveBooking, notifyHost, notifyPassenger, type RideBooking } from './booking-status';
 
-const ENDINGS: Record<
-  BookingReason,
-  { status: 'rejected' | 'cancelled'; notification: NotificationKind }
-> = {
-  host_rejected: { status: 'rejected', notification: 'booking_rejected' },
-  no_seats: { status: 'rejected', notification: 'booking_rejected' },
-  ride_started: { status: 'rejected', notification: 'booking_rejected' },
-  expired: { status: 'rejected', notification: 'booking_expired' },
-  payment_failed: { status: 'rejected', notification: 'booking_payment_failed' },
-  passenger_cancelled: { status: 'cancelled', notification: 'passenger_cancelled' },
-  host_cancelled: { status: 'cancelled', notification: 'ride_cancelled' },
-  ride_not_started: { status: 'cancelled', notification: 'ride_not_started' },
-  not_picked_up: { status: 'cancelled', notification: 'not_picked_up' },
-  never_came: { status: 'cancelled', notification: 'host_never_came' },
-  host_late: { status: 'cancelled', notification: 'passenger_cancelled' },
-  did_not_ride: { status: 'cancelled', notification: 'passenger_did_not_ride' },
+interface Ending {
+  status: 'rejected' | 'cancelled';
+  toPassenger?: NotificationKind;
+  toHost?: NotificationKind;
+}
+
+const ENDINGS: Record<BookingReason, Ending> = {
+  host_rejected: { status: 'rejected', toPassenger: 'booking_rejected' },
+  no_seats: { status: 'rejected', toPassenger: 'booking_rejected' },
+  ride_started: { status: 'rejected', toPassenger: 'booking_rejected' },
+  expired: { status: 'rejected', toPassenger: 'booking_expired', toHost: 'request_expired' },
+  payment_failed: { status: 'rejected', toPassenger: 'booking_payment_failed' },
+  passenger_cancelled: { status: 'cancelled', toHost: 'passenger_cancelled' },
+  // The passenger is notified of their suspension instead.
+  staff_cancelled: { status: 'cancelled', toHost: 'passenger_cancelled' },
+  host_cancelled: { status: 'cancelled', toPassenger: 'ride_cancelled' },
+  ride_not_started: { status: 'cancelled', toPassenger: 'ride_not_started' },
+  not_picked_up: { status: 'cancelled', toPassenger: 'not_picked_up' },
+  never_came: { status: 'cancelled', toPassenger: 'host_never_came' },
+  host_late: { status: 'cancelled', toHost: 'passenger_cancelled' },
+  did_not_ride: { status: 'cancelled', toHost: 'passenger_did_not_ride' },
 };
 
 /**
- * Ends a booking short of its stop: frees its seats, refunds it, notifies the other side, and
- * returns the new rows.
+ * Ends a booking short of its stop: frees its seats, refunds it, notifies whoever did not end it,
+ * and returns the new rows.
  */
 export async function closeBooking(
   ctx: Context,
@@ -40,10 +45,10 @@ export async function closeBooking(
   if (booking.reason === reason) return rideBooking;
   if (booking.endedAt && reason !== 'did_not_ride') throw new Refusal('booking_closed');
 
-  const { status, notification } = ENDINGS[reason];
+  const { status, toPassenger, toHost } = ENDINGS[reason];
   const closed = await moveBooking(ctx, tx, rideBooking, { ...findings, status, reason });
   await refundSeats(ctx, tx, booking.id);
-  const notifyOtherSide = wasEndedByPassenger(reason) ? notifyHost : notifyPassenger;
-  await notifyOtherSide(ctx, tx, closed, notification);
+  if (toPassenger) await notifyPassenger(ctx, tx, closed, toPassenger);
+  if (toHost) await notifyHost(ctx, tx, closed, toHost);
   return closed;
 }

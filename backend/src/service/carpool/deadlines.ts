@@ -9,6 +9,7 @@ import { cancelLockedRide } from './cancel-ride';
 import { middleStopArrival } from './complete-bookings';
 import { completeLockedRide } from './complete-ride';
 import { bookingCharges } from './confirm-booking';
+import { remainingAlerts } from './notify-alerts';
 
 /** Cancels a ride that its host forgot to start, or completes one that they forgot to complete. */
 const forgottenRide: Deadline = {
@@ -36,4 +37,5 @@ export const carpoolDeadlines = [
   seatChargeDeadline(bookingCharges),
   middleStopArrival,
   forgottenRide,
+  remainingAlerts,
 ];

@@ -19,10 +19,11 @@ import { listBookingsOfRides } from '../../dao/booking-dao';
 import { findRide, listRidesOfHost, type RideRow } from '../../dao/ride-dao';
 import { Refusal } from '../../refusal/refusal';
 import { readCursor, ROWS_TO_FETCH, toPage } from '../requests/paging';
-import { matchJourney } from './match-journey';
+import { quoteMini } from './compare-taxi';
+import { toJourney } from './find-hits';
+import { matchJourney, type Journey } from './match-journey';
 import { nameBoardingPoints } from './name-boarding-points';
 import { loadRideView } from './ride-view';
-import { toJourney } from './search-rides';
 
 export async function getRide(
   ctx: Context,
@@ -31,11 +32,21 @@ export async function getRide(
 ): Promise<CarpoolRide> {
   const ride = await findVisibleRide(ctx, viewerId, id);
   const journey = journeyQuerySchema.safeParse(query).data;
-  const match = journey ? matchJourney(ctx.rules, ride, toJourney(journey)) : null;
-  const [namedMatch = null] = await nameBoardingPoints(ctx.db, match ? [match] : []);
+  const [view, match] = await Promise.all([
+    loadRideView(ctx, [ride], viewerId),
+    journey ? loadMatch(ctx, ride, toJourney(journey)) : null,
+  ]);
+  return { ...view(ride), match };
+}
 
-  const view = await loadRideView(ctx, [ride], viewerId);
-  return { ...view(ride), match: namedMatch };
+async function loadMatch(ctx: Context, ride: RideRow, journey: Journey): Promise<RideMatch | null> {
+  const match = matchJourney(ctx.rules, ride, journey);
+  if (!match) return null;
+  const [[namedMatch = match], fareAt] = await Promise.all([
+    nameBoardingPoints(ctx.db, [match]),
+    quoteMini(ctx, journey, match.boardAt),
+  ]);
+  return { ...namedMatch, taxiFarePaise: fareAt(match.boardAt) };
 }
 
 export async function listOfferedRides(
@@ -49,7 +60,7 @@ export async function listOfferedRides(
     after,
     limit: ROWS_TO_FETCH,
   });
-  const page = toPage(rides, ({ departAt, id }) => [departAt, id]);
+  const page = toPage(rides, ({ endedAt, departAt, id }) => [endedAt ?? departAt, id]);
   return { ...page, items: page.items.map(await loadRideView(ctx, page.items, hostId)) };
 }
 

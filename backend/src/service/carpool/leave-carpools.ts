@@ -18,10 +18,11 @@ export async function leaveCarpools(
   for (const ride of await lockUnendedRides(tx, userId)) {
     if (isOnOffer(ride)) await cancelLockedRide(ctx, tx, ride, { by, reason: '' });
   }
+  const reason = by === 'staff' ? 'staff_cancelled' : 'passenger_cancelled';
   for (const { id } of await listLiveBookingsOfPassenger(tx, userId)) {
     const rideBooking = await lockBooking(tx, id);
     if (isOnOffer(rideBooking.ride) && !rideBooking.booking.endedAt)
-      await closeBooking(ctx, tx, rideBooking, 'passenger_cancelled');
+      await closeBooking(ctx, tx, rideBooking, reason);
   }
   await deleteAlertsOfUser(tx, userId);
 }

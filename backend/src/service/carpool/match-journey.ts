@@ -1,19 +1,15 @@
-import { computeFare, distanceM, type LatLon, type RideMatch, type Rules } from '@humraah/contract';
+import { distanceM, type LatLon, type RideMatch, type Rules } from '@humraah/contract';
 import type { RideTerms } from '../../dao/ride-dao';
-import { secondsAt } from '../../map/timeline';
 import { chooseBoarding } from './choose-boarding';
 import { timeAt } from './ride-times';
-
-/**
- * A taxi takes none of the host's detours, and its road is seldom longer than this many straight
- * lines.
- */
-const TAXI_ROAD_FACTOR = 1.4;
 
 export interface Journey {
   origin: LatLon;
   destination: LatLon;
 }
+
+/** Matching leaves out the taxi's fare, because that takes routing. */
+export type JourneyMatch = Omit<RideMatch, 'taxiFarePaise'>;
 
 export type MatchableRide = Pick<RideTerms, 'stops' | 'departAt' | 'course'>;
 
@@ -26,8 +22,8 @@ export function matchJourney(
   rules: Rules,
   ride: MatchableRide,
   journey: Journey,
-): RideMatch | null {
-  let best: RideMatch | null = null;
+): JourneyMatch | null {
+  let best: JourneyMatch | null = null;
   for (let dropIdx = 1; dropIdx < ride.stops.length; dropIdx++) {
     const match = matchLeavingAt(rules, ride, journey, dropIdx);
     if (match && (!best || walkM(match) < walkM(best))) best = match;
@@ -40,8 +36,8 @@ function matchLeavingAt(
   ride: MatchableRide,
   { origin, destination }: Journey,
   dropIdx: number,
-): RideMatch | null {
-  const { stopsAlongM, timeline } = ride.course;
+): JourneyMatch | null {
+  const { stopsAlongM } = ride.course;
   const dropStop = ride.stops[dropIdx];
   const dropM = stopsAlongM[dropIdx] ?? 0;
   const fromDropM = dropStop ? distanceM(dropStop, destination) : Infinity;
@@ -55,11 +51,6 @@ function matchLeavingAt(
   const pickupIdx = stopsAlongM.findLastIndex((stopM) => stopM <= boardM);
   if (pickupIdx >= dropIdx) return null;
 
-  const ridingM = dropM - boardM;
-  const ridingS = secondsAt(timeline, dropM) - secondsAt(timeline, boardM);
-  const taxiM = Math.min(ridingM, Math.round(distanceM(origin, destination) * TAXI_ROAD_FACTOR));
-  const taxiS = Math.round((ridingS * taxiM) / ridingM);
-
   return {
     pickupIdx,
     dropIdx,
@@ -68,10 +59,9 @@ function matchLeavingAt(
     dropAt: timeAt(ride, dropM),
     toBoardingM: Math.round(distanceM(origin, boardingPoint)),
     fromDropM: Math.round(fromDropM),
-    taxiFarePaise: computeFare(rules.fares.mini, taxiM, taxiS).farePaise,
   };
 }
 
-function walkM({ toBoardingM, fromDropM }: RideMatch): number {
+function walkM({ toBoardingM, fromDropM }: JourneyMatch): number {
   return toBoardingM + fromDropM;
 }

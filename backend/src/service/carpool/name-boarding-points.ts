@@ -1,9 +1,10 @@
-import type { LatLon, RideMatch } from '@humraah/contract';
+import type { LatLon } from '@humraah/contract';
 import type { Db } from '../../dao/db';
+import type { JourneyMatch } from './match-journey';
 import { findNeighbours, nameKerb } from './name-kerb';
 
 /** Returns the matches, in order, with a label on each boarding point that lies between stops. */
-export async function nameBoardingPoints(db: Db, matches: RideMatch[]): Promise<RideMatch[]> {
+export async function nameBoardingPoints(db: Db, matches: JourneyMatch[]): Promise<JourneyMatch[]> {
   const unnamed = matches.filter(({ boardingPoint }) => !boardingPoint.label);
   if (unnamed.length === 0) return matches;
 

@@ -1,14 +1,21 @@
-import { addIstDays, listRepeatDays, type CarpoolRide, type RideOffer } from '@humraah/contract';
+import {
+  addIstDays,
+  listRepeatDays,
+  type CarpoolRide,
+  type Place,
+  type RefusalCode,
+  type RideOffer,
+} from '@humraah/contract';
 import type { Context } from '../../context';
 import type { Tx } from '../../dao/db';
-import { insertRide, type RideTerms } from '../../dao/ride-dao';
+import { countUnendedRides, insertRide, type RideTerms } from '../../dao/ride-dao';
 import { addToSearch } from '../../dao/ride-search-dao';
 import { Refusal } from '../../refusal/refusal';
 import { lockUserInGoodStanding } from '../user/standing';
 import { requireDuesWithinLimit } from '../money/dues';
 import { createOnce, type IdempotencyKey } from '../requests/create-once';
 import { getRide } from './get-rides';
-import { notifyMatchingAlerts } from './ride-alerts';
+import { notifyMatchingAlerts } from './notify-alerts';
 import { emitRideStatus, startDeadline } from './ride-status';
 import {
   checkDeparture,
@@ -26,14 +33,19 @@ export async function offerRide(
   { repeat, returnAt, ...details }: RideOffer,
   key?: IdempotencyKey,
 ): Promise<CarpoolRide> {
-  const outward = await routeRide(ctx, details.stops, new Date(details.departAt));
-  const back = returnAt && (await routeRide(ctx, details.stops.toReversed(), new Date(returnAt)));
-  const others = await repeatRoute(ctx, outward, repeat);
-  if (back) others.push(back, ...(await repeatRoute(ctx, back, repeat, outward.departAt)));
+  const departAt = new Date(details.departAt);
+  const days = listRepeatDays(departAt, repeat);
+  const outwards = await routeRuns(ctx, details.stops, departAt, days);
+  const returns = returnAt
+    ? await routeRuns(ctx, details.stops.toReversed(), new Date(returnAt), days)
+    : [];
+  const [[outward, ...repeats], [back]] = [outwards, returns];
+  if (!outward) throw new Error('A ride must run on at least one day');
 
   const id = await createOnce(ctx, key, async (tx) => {
     await checkVehicle(tx, await lockUserInGoodStanding(tx, hostId), details);
     await requireDuesWithinLimit(ctx, tx, hostId);
+    await requireRoomFor(ctx, tx, hostId, outwards.length + returns.length);
     checkDeparture(ctx.rules, outward.departAt, ctx.clock.now());
     checkPrice(ctx.rules, details.pricePerSeatPaise, outward.distanceM);
     if (back) {
@@ -42,30 +54,42 @@ export async function offerRide(
       checkPrice(ctx.rules, details.pricePerSeatPaise, back.distanceM, 'return_price_out_of_range');
     }
 
-    const firstId = await publish(ctx, tx, hostId, { ...details, ...outward });
-    for (const route of others) await publish(ctx, tx, hostId, { ...details, ...route });
+    const publishRun = (route: RideRoute, code: RefusalCode): Promise<string> =>
+      refuseOverlap(route.departAt, publish(ctx, tx, hostId, { ...details, ...route }), code);
+    const firstId = await publishRun(outward, 'ride_overlaps');
+    for (const route of repeats) await publishRun(route, 'ride_overlaps');
+    for (const route of returns) await publishRun(route, 'return_overlaps');
     return firstId;
   });
   return getRide(ctx, hostId, { id });
 }
 
-/**
- * Lists the repeats of a route. A return follows the weekdays of the outward ride, which sets off
- * at `firstDay`.
- */
-async function repeatRoute(
+async function requireRoomFor(
   ctx: Context,
-  { stops, departAt }: RideRoute,
-  repeat: RideOffer['repeat'],
-  firstDay = departAt,
+  tx: Tx,
+  hostId: string,
+  rideCount: number,
+): Promise<void> {
+  const { maxUpcomingRides } = ctx.rules.carpool;
+  const { count } = await countUnendedRides(tx, hostId);
+  if (count + rideCount > maxUpcomingRides)
+    throw new Refusal('too_many_rides', { count: maxUpcomingRides });
+}
+
+/** Routes the runs that leave each of these numbers of days after `fromAt`. */
+async function routeRuns(
+  ctx: Context,
+  stops: Place[],
+  fromAt: Date,
+  days: number[],
 ): Promise<RideRoute[]> {
   const runsByDay = new Map<number, RideRoute>();
-  for (const day of listRepeatDays(firstDay, repeat)) {
+  for (const day of days) {
     // Travel time differs by weekday but not by week, so each weekday is routed once.
     const weekBefore = runsByDay.get(day - 7);
     runsByDay.set(
       day,
-      weekBefore ? moveOnAWeek(weekBefore) : await routeRide(ctx, stops, addIstDays(departAt, day)),
+      weekBefore ? moveOnAWeek(weekBefore) : await routeRide(ctx, stops, addIstDays(fromAt, day)),
     );
   }
   return [...runsByDay.values()];
@@ -81,10 +105,7 @@ function moveOnAWeek(route: RideRoute): RideRoute {
 
 async function publish(ctx: Context, tx: Tx, hostId: string, terms: RideTerms): Promise<string> {
   const dueAt = startDeadline(ctx.rules, terms.departAt);
-  const ride = await refuseOverlap(
-    terms.departAt,
-    insertRide(tx, { ...terms, hostId, dueAt, createdAt: ctx.clock.now() }),
-  );
+  const ride = await insertRide(tx, { ...terms, hostId, dueAt, createdAt: ctx.clock.now() });
   await addToSearch(tx, ride);
   await notifyMatchingAlerts(ctx, tx, ride);
   emitRideStatus(ctx, tx, ride);

@@ -1,14 +1,12 @@
 import { isDeepStrictEqual } from 'node:util';
-import { isOnOffer, istDate, type Page, type RideAlert } from '@humraah/contract';
+import { isOnOffer, istDate, type Page, type RideAlert, type Rules } from '@humraah/contract';
 import type { Context } from '../../context';
-import type { Tx } from '../../dao/db';
-import { deleteAlert, findAlertsNear, insertAlert, listAlertsFrom } from '../../dao/ride-alert-dao';
+import { deleteAlert, insertAlert, listAlertsFrom } from '../../dao/ride-alert-dao';
 import { findRide, type RideRow } from '../../dao/ride-dao';
 import { Refusal } from '../../refusal/refusal';
 import { lockExistingUser } from '../user/standing';
-import { notify } from '../notifications/notify';
 import { onePage } from '../requests/paging';
-import { matchJourney } from './match-journey';
+import { matchJourney, type JourneyMatch } from './match-journey';
 
 const MAX_ALERTS = 10;
 
@@ -22,11 +20,7 @@ export async function listRideAlerts(
 
   const ride = await findRide(ctx.db, rideId);
   if (!ride || !isOnOffer(ride)) return onePage([]);
-  return onePage(
-    alerts.filter(
-      (alert) => alert.date === istDate(ride.departAt) && matchJourney(ctx.rules, ride, alert),
-    ),
-  );
+  return onePage(alerts.filter((alert) => matchAlert(ctx.rules, ride, alert)));
 }
 
 export function addRideAlert(
@@ -51,25 +45,10 @@ export async function removeRideAlert(ctx: Context, userId: string, id: string):
   if (!(await deleteAlert(ctx.db, userId, id))) throw new Refusal('not_found');
 }
 
-/** Notifies each person who has an alert that this ride fits, and only once if it fits several. */
-export async function notifyMatchingAlerts(ctx: Context, tx: Tx, ride: RideRow): Promise<void> {
-  const alerts = await findAlertsNear(
-    tx,
-    istDate(ride.departAt),
-    ride.stops.slice(1),
-    ctx.rules.carpool.matchRadiusM,
-  );
-  const notifiedIds = new Set([ride.hostId]);
-
-  for (const { userId, origin, destination, seats } of alerts) {
-    const match = matchJourney(ctx.rules, ride, { origin, destination });
-    if (!match || seats > ride.seatsLeft || notifiedIds.has(userId)) continue;
-    notifiedIds.add(userId);
-    await notify(ctx, tx, {
-      userId,
-      kind: 'ride_alert',
-      values: { place: destination.label, at: match.boardAt },
-      trip: { kind: 'ride', id: ride.id },
-    });
-  }
+/** An alert's day can be the one on which the ride leaves, or on which it reaches the passenger. */
+export function matchAlert(rules: Rules, ride: RideRow, alert: RideAlert): JourneyMatch | null {
+  const match = matchJourney(rules, ride, alert);
+  if (!match) return null;
+  const dates = [istDate(ride.departAt), istDate(new Date(match.boardAt))];
+  return dates.includes(alert.date) ? match : null;
 }

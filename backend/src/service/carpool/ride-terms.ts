@@ -82,11 +82,12 @@ export function wholeRupeeRange(
 export async function refuseOverlap<Result>(
   departAt: Date,
   write: Promise<Result>,
+  code: RefusalCode = 'ride_overlaps',
 ): Promise<Result> {
   try {
     return await write;
   } catch (error) {
     if (!violates(error, 'rides_of_a_host_do_not_overlap')) throw error;
-    throw new Refusal('ride_overlaps', { date: departAt });
+    throw new Refusal(code, { date: departAt });
   }
 }

@@ -43,6 +43,7 @@ export async function loadRideView(
       vehicle,
       seatsTotal: ride.seatsTotal,
       seatsLeft: ride.seatsLeft,
+      acceptsUpi: Boolean(host.upiId),
       pricePerSeatPaise: ride.pricePerSeatPaise,
       instantBook: ride.instantBook,
       verifiedOnly: ride.verifiedOnly,

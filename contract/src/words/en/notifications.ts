@@ -51,6 +51,10 @@ const kinds: Record<NotificationKind, { title: string; body: string }> = {
     title: 'Request expired',
     body: 'The host did not answer your request to %{place} in time.',
   },
+  request_expired: {
+    title: 'A request expired',
+    body: '%{name}’s request to %{place} expired before you answered.',
+  },
   booking_payment_failed: {
     title: 'Payment failed',
     body: 'Your seat to %{place} was not booked. Try another way to pay.',
@@ -60,7 +64,7 @@ const kinds: Record<NotificationKind, { title: string; body: string }> = {
     body: '%{name} is not booked to %{place}, and the seats are on offer again.',
   },
   passenger_cancelled: {
-    title: 'A passenger cancelled',
+    title: 'A booking was cancelled',
     body: '%{name} is no longer riding to %{place}.',
   },
   not_picked_up: {
@@ -80,8 +84,8 @@ const kinds: Record<NotificationKind, { title: string; body: string }> = {
     body: '%{name} is taking another car to %{place}. Check its number plate before you board.',
   },
   ride_started: {
-    title: 'Your carpool has set off',
-    body: '%{name} has started the ride to %{place}. Follow it live.',
+    title: 'Your carpool has started',
+    body: '%{name} has started the ride to %{place}. Your pickup: %{when}.',
   },
   ride_completed: { title: 'Ride completed', body: 'The ride to %{place} is over. How did it go?' },
   seat_unconfirmed: {

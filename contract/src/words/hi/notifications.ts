@@ -45,6 +45,10 @@ const kinds: typeof english.kinds = {
     title: 'अनुरोध का समय खत्म',
     body: 'होस्ट ने %{place} के आपके अनुरोध का समय पर जवाब नहीं दिया।',
   },
+  request_expired: {
+    title: 'एक अनुरोध का समय खत्म',
+    body: '%{name} के %{place} के अनुरोध का समय आपके जवाब से पहले निकल गया।',
+  },
   booking_payment_failed: {
     title: 'भुगतान नहीं हुआ',
     body: '%{place} की सीट बुक नहीं हुई। किसी और तरीके से भुगतान करें।',
@@ -54,7 +58,7 @@ const kinds: typeof english.kinds = {
     body: '%{place} के लिए %{name} की बुकिंग नहीं हुई। सीटें फिर से खाली हैं।',
   },
   passenger_cancelled: {
-    title: 'यात्री ने बुकिंग रद्द की',
+    title: 'एक बुकिंग रद्द हुई',
     body: '%{name} को अब %{place} नहीं जाना है।',
   },
   not_picked_up: {
@@ -75,7 +79,7 @@ const kinds: typeof english.kinds = {
   },
   ride_started: {
     title: 'आपकी कारपूल राइड निकल चुकी है',
-    body: '%{name} ने %{place} की राइड शुरू कर दी है। इसे लाइव देखें।',
+    body: '%{name} ने %{place} की राइड शुरू कर दी है। आपका पिकअप: %{when}।',
   },
   ride_completed: { title: 'राइड पूरी हुई', body: '%{place} की राइड पूरी हुई। सफ़र कैसा रहा?' },
   seat_unconfirmed: {
