@@ -1,13 +1,21 @@
-import type {
-  Booking,
-  CarpoolRide,
-  LiveSeatVerdict,
-  MatchedRide,
-  Place,
-  Quote,
-  RideAlert,
+import {
+  MAX_TAXI_FARE_TIMES,
+  type Booking,
+  type CarpoolRide,
+  type LiveSeatVerdict,
+  type MatchedRide,
+  type OtherRideDays,
+  type Place,
+  type Quote,
+  type RideAlert,
 } from '@humraah/contract';
-import { useInfiniteQuery, skipToken, useQuery, type UseQueryResult } from '@tanstack/react-query';
+import {
+  partialMatchKey,
+  skipToken,
+  useInfiniteQuery,
+  useQuery,
+  type UseQueryResult,
+} from '@tanstack/react-query';
 
 import { api } from './api';
 import { CARPOOL_KEYS } from './key-groups';
@@ -38,13 +46,46 @@ function toQuery({ origin, destination }: Journey): JourneyQuery {
   };
 }
 
+/** The rides come with no taxi fare, so that they show sooner. `useWithTaxiFares` adds it. */
 export function useRideSearch(search: RideSearch): PagedList<MatchedRide> {
   const query = { ...toQuery(search), date: search.date, seats: search.seats };
   return useInfiniteQuery({
     ...pagedQuery([...carpoolKeys.search, query], (cursor) =>
-      api.searchRides({ ...query, cursor }),
+      api.searchRides({ ...query, cursor, taxiFares: 'skip' }),
     ),
     ...notPersisted,
+  });
+}
+
+/** Loads a Mini's fare at each ride's boarding time, and returns a function that adds it to a ride. */
+export function useWithTaxiFares(
+  { origin, destination }: Journey,
+  rides: MatchedRide[],
+): (ride: MatchedRide) => MatchedRide {
+  const times = [...new Set(rides.map(({ match }) => match.boardAt))].slice(-MAX_TAXI_FARE_TIMES);
+  const journeyKey = [...carpoolKeys.taxiComparison, toQuery({ origin, destination })];
+  const fares = useQuery({
+    ...notPersisted,
+    staleTime: 'static',
+    enabled: times.length > 0,
+    queryKey: [...journeyKey, times],
+    queryFn: () => api.compareTaxi({ origin, destination, times }),
+    // The fares on screen stay while those of the next page load, but not for another journey.
+    placeholderData: (previous, query) =>
+      query && partialMatchKey(query.queryKey, journeyKey) ? previous : undefined,
+  });
+  return (ride) => {
+    const fare = fares.data?.items.find(({ at }) => at === ride.match.boardAt);
+    return fare ? { ...ride, match: { ...ride.match, taxiFarePaise: fare.taxiFarePaise } } : ride;
+  };
+}
+
+export function useOtherRideDays(search: RideSearch): UseQueryResult<OtherRideDays> {
+  const query = { ...toQuery(search), date: search.date, seats: search.seats };
+  return useQuery({
+    ...notPersisted,
+    queryKey: [...carpoolKeys.otherDays, query],
+    queryFn: () => api.searchOtherDays(query),
   });
 }
 

@@ -71,6 +71,7 @@ export const CHANGED_BY_CALL: KeysByCall = {
   takeDuty: [driverKeys.state, trackingKeys.duty],
   reachStop: [...TAXI_KEYS, ...CARPOOL_KEYS],
 
+  compareTaxi: [],
   planRide: [],
   offerRide: CARPOOL_KEYS,
   changeRide: CARPOOL_KEYS,

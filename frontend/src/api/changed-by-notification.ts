@@ -32,6 +32,7 @@ export const CHANGED_BY_NOTIFICATION: Record<NotificationKind, QueryKey[]> = {
   booking_confirmed: CARPOOL_KEYS,
   booking_rejected: CARPOOL_KEYS,
   booking_expired: CARPOOL_KEYS,
+  request_expired: CARPOOL_KEYS,
   booking_payment_failed: CARPOOL_KEYS,
   passenger_payment_failed: CARPOOL_KEYS,
   ride_vehicle_changed: CARPOOL_KEYS,

@@ -30,6 +30,7 @@ export const CARPOOL_KEYS: QueryKey[] = [
   ...ANY_TRIP_KEYS,
   tripKeys.chat,
   carpoolKeys.search,
+  carpoolKeys.otherDays,
   carpoolKeys.suggestions,
   carpoolKeys.ride,
   carpoolKeys.rideBookings,

@@ -36,6 +36,8 @@ export const trackingKeys = {
 
 export const carpoolKeys = {
   search: ['ride-search'],
+  otherDays: ['other-ride-days'],
+  taxiComparison: ['taxi-comparison'],
   suggestions: ['seat-suggestions'],
   ride: ['ride'],
   rideBookings: ['ride-bookings'],

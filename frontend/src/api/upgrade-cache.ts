@@ -4,6 +4,7 @@ import {
   rulesSchema,
   type Booking,
   type Offer,
+  type CarpoolRide,
   type Payment,
   type Report,
   type TaxiTrip,
@@ -33,6 +34,7 @@ const ADDED_FIELDS = [
   }),
   added<Wallet>(['withdrawablePaise'], { heldPaise: 0 }),
   added<Booking>(['rideId', 'passengerId'], { verdict: null, strandedPlace: null, deniedAt: null }),
+  added<CarpoolRide>(['stopTimes', 'hostId'], { acceptsUpi: true }),
   added<TaxiTrip>(['lostDrivers'], {
     meterStop: null,
     ending: null,

@@ -15,6 +15,7 @@ import { combineStops } from '@/device/combine-stops';
 import { device } from '@/device/current';
 import type { Unsubscribe } from '@/device/device';
 import { forgetChatDrafts, keepSendingMessages, outbox } from '@/features/chat/chat-outbox';
+import { doneStepIds } from '@/features/hosting/done-steps';
 import { watchLinks } from '@/features/links/open-link';
 import { watchLateOutcomes } from '@/features/notifications/late-outcomes';
 import { watchNotificationPermission } from '@/features/notifications/permission';
@@ -23,6 +24,7 @@ import { setReminders } from '@/features/notifications/reminders';
 import { seenNotificationIds } from '@/features/notifications/seen';
 import { storedDuty } from '@/features/tracking/engine/duty';
 import { forgetTracking, trackWhileOnDuty } from '@/features/tracking/engine/engine';
+import { missedPickups } from '@/features/tracking/engine/missed-pickups';
 import { pendingEnd } from '@/features/tracking/engine/pending-end';
 import { pingEveryS, pingIntervalMs } from '@/features/tracking/engine/ping-interval';
 import { pingQueue } from '@/features/tracking/engine/ping-queue';
@@ -40,6 +42,8 @@ import {
 } from '@/store/language-choice';
 import { recentPlaces } from '@/store/recent-places-store';
 import { recentSearches } from '@/store/recent-searches-store';
+import { storedRideDraft } from '@/store/ride-draft-store';
+import { forgetSeatPayment } from '@/store/seat-payment-store';
 import { restoreSession, setSessionHandlers } from '@/store/session-store';
 import { accountStorage, keychain } from '@/store/storage';
 
@@ -47,6 +51,9 @@ import { accountStorage, keychain } from '@/store/storage';
 const STORED_VALUES = [
   recentPlaces,
   recentSearches,
+  storedRideDraft,
+  doneStepIds,
+  missedPickups,
   unansweredCalls,
   outbox,
   seenNotificationIds,
@@ -127,6 +134,7 @@ export function forgetAccount(): void {
   STORED_VALUES.forEach((value) => void value.reset());
   queryClient.clear();
   startDraft({});
+  forgetSeatPayment();
   forgetChatDrafts();
   forgetCarPositions();
   forgetOffers();

@@ -9,10 +9,11 @@ interface LeaveQuestionProps {
   message?: string;
   confirmLabel: string;
   cancelLabel: string;
+  onLeave?: () => void;
 }
 
 /** Asks before a screen with unsaved text is left, by its arrow, a swipe or Android's back button. */
-export function LeaveQuestion({ isNeeded, ...words }: LeaveQuestionProps): ReactElement {
+export function LeaveQuestion({ isNeeded, onLeave, ...words }: LeaveQuestionProps): ReactElement {
   const navigation = useNavigation();
   const [leaving, setLeaving] = useState<NavigationAction>();
   usePreventRemove(isNeeded, ({ data }) => setLeaving(data.action));
@@ -21,7 +22,10 @@ export function LeaveQuestion({ isNeeded, ...words }: LeaveQuestionProps): React
       {...words}
       visible={leaving !== undefined}
       destructive
-      onConfirm={() => leaving && navigation.dispatch(leaving)}
+      onConfirm={() => {
+        onLeave?.();
+        if (leaving) navigation.dispatch(leaving);
+      }}
       onCancel={() => setLeaving(undefined)}
     />
   );

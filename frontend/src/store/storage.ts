@@ -10,6 +10,7 @@ import type {
   PhotoPurpose,
   ReachedStop,
   RecentSearch,
+  RideDraft,
 } from './stored-shapes';
 
 interface Format<Value> {
@@ -48,6 +49,9 @@ export const accountStorage = createScope('storage', {
   'query-cache': text,
   'recent-places': json<Place[]>(),
   'recent-carpool-searches': json<RecentSearch[]>(),
+  'hosting.draft': json<RideDraft | null>(),
+  'hosting.doneSteps': json<string[]>(),
+  'hosting.missedPickups': json<string[]>(),
   'unanswered-calls': json<Attempt[]>(),
   'chat-outbox': json<OutgoingMessage[]>(),
   'photo-purpose': json<PhotoPurpose>(),

@@ -1,5 +1,5 @@
 // Released apps have stored values of these shapes, so any field that is added must be optional.
-import type { Place } from '@humraah/contract';
+import type { Place, RideOffer } from '@humraah/contract';
 
 import type { StackParams } from '@/router/routes';
 
@@ -7,6 +7,25 @@ export interface RecentSearch {
   origin: Place;
   destination: Place;
   seats: number;
+}
+
+/** The form holds these values while a ride is being offered or edited. */
+export interface RideDraft {
+  /** An end of the route is null until it is chosen. */
+  stops: (Place | null)[];
+  departAt: string;
+  repeat: NonNullable<RideOffer['repeat']> | null;
+  returnAt: string | null;
+  vehicleId: string;
+  seatsTotal: number;
+  /**
+   * The price is in rupees, as typed. It is null until the host types, and the route's suggestion
+   * is used.
+   */
+  price: string | null;
+  instantBook: boolean;
+  verifiedOnly: boolean;
+  note: string;
 }
 
 /** A call that was sent with an Idempotency-Key and has not been answered. */

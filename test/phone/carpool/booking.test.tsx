@@ -61,6 +61,23 @@ describe('a booking', () => {
     expect(await see(/^Arriving in \d h/)).toBeOnTheScreen();
   });
 
+  it('leads with the booked time when the host starts early', async () => {
+    const { host, ride } = await anOpenBooking();
+
+    await host.startRide({ id: ride.id });
+
+    expect(await see('Pickup booked for 9:20 am')).toBeOnTheScreen();
+  });
+
+  it('says that a host who has not started is late, and offers a taxi', async () => {
+    await anOpenBooking();
+
+    await clock.advance({ minutes: 110 });
+
+    await see('Ravi Kumar is late');
+    expect(await see(/^Book a taxi · ₹/)).toBeOnTheScreen();
+  });
+
   it('searches for the return from its receipt', async () => {
     await aRide({ stops: [mysuru, koramangala] }, 'Deepa Shetty');
     const { host, ride } = await anOpenBooking({ paymentMethod: 'wallet' });

@@ -136,23 +136,25 @@ export const scenes: Scenes = {
     await tap(t('hosting.start.open'));
     await shot('21-start');
     await tap(t('hosting.start.confirm'));
-    await see(t('hosting.run.pickUp', { names: 'Asha', time: '' }));
+    await see(t('hosting.run.goTo', { names: 'Asha' }));
     await shot('22-to-the-start');
     await moveTo(koramangala);
-    await see(t('hosting.run.pickUp', { names: 'Imran', time: '' }));
+    await see(t('hosting.run.pickUp', { names: 'Asha' }));
+    await shot('22-at-the-start');
+    await tap(t('hosting.run.pickedUp'));
+    await see(t('hosting.run.goTo', { names: 'Imran' }));
     await shot('23-pickup-on-the-way');
     await tap(t('hosting.run.owes', { name: 'Imran', amount: '₹140' }));
     await shot('24-collect');
     await tap(t('common.close'));
     await moveTo(pointOnRide(ride, 2500));
+    await tap(t('hosting.run.pickedUp'));
     await see(t('hosting.run.dropOff', { names: 'Asha' }));
-    await shot('25-in-and-out');
-    await tap(t('hosting.run.paid', { name: 'Lakshmi' }));
-    await tap(t('hosting.passenger.missed'));
+    await shot('25-drop-off');
+    await tap(t('hosting.run.droppedOff'));
+    await tap(t('hosting.run.notHere'));
     await shot('26-not-picked-up');
     await tap(t('hosting.passenger.missedConfirm'));
-    await see(t('money.states.refunded'));
-    await tap(t('common.close'));
     await tap(t('hosting.run.stops'));
     await shot('27-stops');
     await tap(t('common.close'));
@@ -207,8 +209,13 @@ export const scenes: Scenes = {
     await shot('37-collect-upi');
     await tap(t('common.close'));
     await phone.goOffline();
-    await see(t('hosting.offline'));
+    await tap(t('hosting.run.reachedStop', { number: 1 }));
+    await see(t('hosting.run.goTo', { names: 'Imran' }));
     await shot('38-no-signal');
+    await tap(t('hosting.run.notHere'));
+    await tap(t('hosting.passenger.missedConfirm'));
+    await see(t('hosting.run.completeOffline'));
+    await shot('38-not-here-with-no-signal');
   },
 
   async 'an unverified user'(openPhone) {

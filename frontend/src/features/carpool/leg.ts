@@ -3,6 +3,7 @@ import { formatRupees, type CarpoolRide, type Place, type RideMatch } from '@hum
 import type { Journey } from '@/api/carpool';
 import { t } from '@/i18n';
 import { formatDistance, formatTime } from '@/i18n/format';
+import { formatTimeOn } from './format-time-on';
 
 /** A walk shorter than this is not mentioned. */
 const NO_WALK_M = 50;
@@ -29,7 +30,8 @@ export function describeJourney({ origin, destination }: Journey): string {
 /** Says where and when the car sets off, for a passenger who joins it on the way. */
 export function describeDeparture({ stops, departAt }: CarpoolRide, leg: RideMatch): string | null {
   if (formatTime(leg.boardAt) === formatTime(departAt)) return null;
-  return t('carpool.leg.startsFrom', { place: stops[0]?.label ?? '', time: formatTime(departAt) });
+  const time = formatTimeOn(leg.boardAt, departAt);
+  return t('carpool.leg.startsFrom', { place: stops[0]?.label ?? '', time });
 }
 
 /** Returns text such as "2 seats × ₹300". */

@@ -1,15 +1,15 @@
-import { formatRupees, type MatchedRide } from '@humraah/contract';
+import { formatRupees, istMoment, type MatchedRide } from '@humraah/contract';
 import type { ReactElement } from 'react';
 
-import { Card, Column, RatingLabel, RouteRail, Row, Text } from '@/components';
+import { Card, Column, RatingLabel, Row, Text } from '@/components';
 import { UserAvatar } from '@/features/photos/user-avatar';
 import type { RideSearch } from '@/api/carpool';
 import { t } from '@/i18n';
-import { formatTime } from '@/i18n/format';
 import { nameVehicle } from '@/features/trips/names';
-import { describeBoarding, describeDeparture, describeLeaving } from './leg';
+import { describeDeparture } from './leg';
 import { openRide } from './open-carpool';
-import { SavingTag, SeatTags } from './ride-tags';
+import { LegEnds } from './ride-stops';
+import { OwnBookingTag, SavingTag, SeatTags } from './ride-tags';
 
 /** Shows a ride in the search results, with the leg that matches the search. */
 export function RideCard({
@@ -21,18 +21,6 @@ export function RideCard({
 }): ReactElement {
   const { host, vehicle, match } = ride;
   const departure = describeDeparture(ride, match);
-  const ends = [
-    {
-      label: match.boardingPoint.label,
-      time: formatTime(match.boardAt),
-      caption: describeBoarding(match),
-    },
-    {
-      label: ride.stops[match.dropIdx]?.label ?? '',
-      time: formatTime(match.dropAt),
-      caption: describeLeaving(match),
-    },
-  ];
   return (
     <Card variant="large" onPress={() => openRide(ride, search, search.seats)}>
       <Row gap="md">
@@ -55,10 +43,14 @@ export function RideCard({
           <Text variant="caption">{t('carpool.perSeat')}</Text>
         </Column>
       </Row>
-      <RouteRail compact stops={ends} />
+      <LegEnds compact ride={ride} leg={match} day={istMoment(search.date)} />
       {departure ? <Text variant="caption">{departure}</Text> : null}
       <Row wrap>
-        <SavingTag leg={match} amountPaise={search.seats * ride.pricePerSeatPaise} />
+        {ride.ownBooking ? (
+          <OwnBookingTag status={ride.ownBooking} />
+        ) : (
+          <SavingTag leg={match} amountPaise={search.seats * ride.pricePerSeatPaise} />
+        )}
         <SeatTags ride={ride} />
       </Row>
     </Card>

@@ -2,7 +2,7 @@ import type { CarpoolRide, RideMatch } from '@humraah/contract';
 import type { ReactElement, ReactNode } from 'react';
 
 import { RouteRail } from '@/components';
-import { formatTime } from '@/i18n/format';
+import { formatTimeOn } from './format-time-on';
 import { describeBoarding, describeLeaving, stopsOfLeg } from './leg';
 
 interface RideStopsProps {
@@ -14,7 +14,7 @@ interface RideStopsProps {
 
 /** Lists all of a ride's stops, with the time at which the car is expected at each. */
 export function RideStops({ ride, compact, renderExtra }: RideStopsProps): ReactElement {
-  const times = ride.stopTimes.map((at) => formatTime(at));
+  const times = ride.stopTimes.map((at) => formatTimeOn(ride.departAt, at));
   const stops = ride.stops.map(({ label }, idx) => ({
     label,
     time: times[idx],
@@ -27,7 +27,7 @@ export function RideStops({ ride, compact, renderExtra }: RideStopsProps): React
 export function LegStops({ ride, leg }: { ride: CarpoolRide; leg: RideMatch }): ReactElement {
   const places = stopsOfLeg(ride, leg);
   const times = [leg.boardAt, ...ride.stopTimes.slice(leg.pickupIdx + 1)].map((at) =>
-    formatTime(at),
+    formatTimeOn(leg.boardAt, at),
   );
   const captions = { 0: describeBoarding(leg), [places.length - 1]: describeLeaving(leg) };
   return (
@@ -35,4 +35,29 @@ export function LegStops({ ride, leg }: { ride: CarpoolRide; leg: RideMatch }): 
       stops={places.map(({ label }, idx) => ({ label, time: times[idx], caption: captions[idx] }))}
     />
   );
+}
+
+interface LegEndsProps {
+  ride: CarpoolRide;
+  leg: RideMatch;
+  /** The passenger expects to travel on this day, so a time on any other names its day. */
+  day: Date | string;
+  compact?: boolean;
+}
+
+/** Shows only where and when a passenger boards and gets off. */
+export function LegEnds({ ride, leg, day, compact }: LegEndsProps): ReactElement {
+  const ends = [
+    {
+      label: leg.boardingPoint.label,
+      time: formatTimeOn(day, leg.boardAt),
+      caption: describeBoarding(leg),
+    },
+    {
+      label: ride.stops[leg.dropIdx]?.label ?? '',
+      time: formatTimeOn(day, leg.dropAt),
+      caption: describeLeaving(leg),
+    },
+  ];
+  return <RouteRail compact={compact} stops={ends} />;
 }

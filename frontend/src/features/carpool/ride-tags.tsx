@@ -1,4 +1,9 @@
-import { formatRupees, type CarpoolRide, type RideMatch } from '@humraah/contract';
+import {
+  formatRupees,
+  type CarpoolRide,
+  type MatchedRide,
+  type RideMatch,
+} from '@humraah/contract';
 import { differenceInSeconds } from 'date-fns/differenceInSeconds';
 import Clock from 'lucide-react-native/icons/clock';
 import PiggyBank from 'lucide-react-native/icons/piggy-bank';
@@ -38,6 +43,16 @@ export function SavingTag({
       label={t('carpool.saving', { amount: formatRupees(savingPaise) })}
     />
   );
+}
+
+const OWN_BOOKING_TONES = { requested: 'warning', confirmed: 'brand', rejected: 'danger' } as const;
+
+export function OwnBookingTag({
+  status,
+}: {
+  status: NonNullable<MatchedRide['ownBooking']>;
+}): ReactElement {
+  return <Tag status tone={OWN_BOOKING_TONES[status]} label={t(`carpool.ownBooking.${status}`)} />;
 }
 
 export function SeatsLeftTag({ ride }: { ride: CarpoolRide }): ReactElement {

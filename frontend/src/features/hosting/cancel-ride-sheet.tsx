@@ -14,7 +14,7 @@ import { useRideBookings, useSeatVerdicts } from '@/api/carpool';
 import { useIsOnline } from '@/api/connection';
 import { useAction } from '@/api/use-action';
 import { t } from '@/i18n';
-import { flushPings } from '@/features/tracking';
+import { sendBacklog } from '@/features/tracking';
 import { filterByVerdict } from './bookings';
 import { RefundNotice } from './refund-notice';
 import { namePassengers } from './wording';
@@ -48,7 +48,7 @@ function CancelRide({
 }: CancelRideProps & { reason: string; setReason: (reason: string) => void }): ReactElement {
   const isOnline = useIsOnline();
   const bookings = useRideBookings(rideId);
-  const verdicts = useSeatVerdicts(rideId, flushPings);
+  const verdicts = useSeatVerdicts(rideId, sendBacklog);
   const cancel = useAction(cancelAfterPings, {
     onSuccess: () => {
       showToast(t('hosting.cancel.done'));
@@ -103,7 +103,7 @@ function CancelRide({
 
 /** Sends the queued pings first, because the server uses them to judge who has been carried. */
 async function cancelAfterPings(input: InputOf<'cancelRide'>): Promise<CarpoolRide> {
-  await flushPings();
+  await sendBacklog();
   return api.cancelRide(input);
 }
 

@@ -7,7 +7,12 @@ import { t } from '@/i18n';
 import { CompleteRideDialog } from './complete-ride-dialog';
 import type { RideButtonProps } from './start-ride-button';
 
-export function CompleteRideButton({ ride, onDone, ...button }: RideButtonProps): ReactElement {
+export function CompleteRideButton({
+  ride,
+  onDone,
+  disabled,
+  ...button
+}: RideButtonProps & { disabled?: boolean }): ReactElement {
   const isOnline = useIsOnline();
   const [isAsking, setIsAsking] = useState(false);
   return (
@@ -16,7 +21,7 @@ export function CompleteRideButton({ ride, onDone, ...button }: RideButtonProps)
         {...button}
         icon={Flag}
         label={t('hosting.complete.open')}
-        disabled={!isOnline}
+        disabled={disabled || !isOnline}
         onPress={() => setIsAsking(true)}
       />
       {isAsking && (

@@ -10,7 +10,7 @@ import { useRules } from '@/api/config';
 import { useAction } from '@/api/use-action';
 import { t } from '@/i18n';
 import { formatDuration } from '@/i18n/format';
-import { flushPings } from '@/features/tracking';
+import { sendBacklog } from '@/features/tracking';
 import { filterByVerdict, sumToCollect } from './bookings';
 import type { RideButtonProps } from './start-ride-button';
 import { namePassengers } from './wording';
@@ -26,10 +26,10 @@ export function CompleteRideDialog({
   const { denialWindowS } = useRules().carpool;
   const bookings = useRideBookings(ride.id).data ?? [];
   // The server judges each booking by the pings that it has, so the queued pings are sent first.
-  const verdicts = useSeatVerdicts(ride.id, flushPings);
+  const verdicts = useSeatVerdicts(ride.id, sendBacklog);
   const complete = useAction(
     async () => {
-      await flushPings();
+      await sendBacklog();
       return api.completeRide({ id: ride.id });
     },
     { onSuccess: onDone },

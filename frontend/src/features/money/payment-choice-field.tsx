@@ -1,4 +1,4 @@
-import { formatRupees } from '@humraah/contract';
+import { formatRupees, type DirectMethod } from '@humraah/contract';
 import type { ReactElement, ReactNode } from 'react';
 
 import { t } from '@/i18n';
@@ -15,12 +15,18 @@ import type { PaymentPicker } from './use-payment-choice';
 
 interface PaymentChoiceFieldProps {
   payment: PaymentPicker;
+  /** Which of cash and UPI the payee can take. */
+  directMethods?: DirectMethod[];
   /** Other chips, for the same row. */
   children?: ReactNode;
 }
 
 /** Draws a chip that opens the ways to pay, and offers a top-up when the wallet is short. */
-export function PaymentChoiceField({ payment, children }: PaymentChoiceFieldProps): ReactElement {
+export function PaymentChoiceField({
+  payment,
+  directMethods,
+  children,
+}: PaymentChoiceFieldProps): ReactElement {
   const styles = useStyles();
   const { card, choice, canUseCards, shortByPaise, open, close } = payment;
   const method = card ? nameCard(card) : t(`common.paymentMethod.${choice.paymentMethod}`);
@@ -74,6 +80,7 @@ export function PaymentChoiceField({ payment, children }: PaymentChoiceFieldProp
         onClose={close}
       >
         <PaymentOptions
+          directMethods={directMethods}
           payment={{
             ...payment,
             choose: thenClose(payment.choose),

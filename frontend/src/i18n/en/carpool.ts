@@ -9,6 +9,11 @@ export const carpool = {
   seatsAtPrice: { one: '%{count} seat × %{price}', other: '%{count} seats × %{price}' },
   total: 'Total',
   hostNote: 'Note from the host',
+  ownBooking: {
+    requested: 'You’ve requested this ride',
+    confirmed: 'You’ve booked this ride',
+    rejected: 'Your request was declined',
+  },
   leg: {
     atPickup: 'Board at your pickup',
     fromPickup: 'Board %{distance} from your pickup',
@@ -42,7 +47,10 @@ export const carpool = {
     found: { one: '%{count} ride', other: '%{count} rides' },
     foundMore: '%{count}+ rides',
     empty: 'No rides match — try another date',
+    nearestDay: 'The nearest day with rides',
+    overnight: 'Overnight ride at %{time}',
     offer: 'Offer a ride',
+    draftHint: 'Continue your draft',
     offerHint: 'Earn from spare seats',
     offered: 'My offered rides',
     offeredHint: 'Requests and earnings',
@@ -59,7 +67,7 @@ export const carpool = {
   alert: {
     add: 'Tell me when one appears',
     on: 'Alert is on',
-    onHint: 'We’ll tell you as soon as a matching ride is published.',
+    onHint: 'We’ll tell you as soon as a matching ride has room for you.',
     remove: 'Remove alert',
     removeFor: 'Remove the alert for %{route}',
     list: 'Your alerts',
@@ -82,6 +90,8 @@ export const carpool = {
     chargedOnAccept: 'You pay only if the host accepts.',
     paidToHost: 'You pay the host once the ride has started.',
     priceChanged: 'The host changed the price from %{before} to %{now} per seat.',
+    changedTitle: 'This ride has changed',
+    changedConfirm: 'Go ahead · %{total}',
     gone: 'This ride is no longer on offer',
     goneHint: 'It has left or was cancelled.',
     findAnother: 'Find another ride',
@@ -91,6 +101,7 @@ export const carpool = {
     obstacle: {
       own: 'This is your own ride, as passengers see it.',
       booked: 'You already have a booking on this ride.',
+      rejected: 'The host declined your request for this ride.',
       full: 'This ride is full.',
       id_needed: 'This host takes only passengers with a verified ID.',
       off_route: 'This ride doesn’t go that way. Change your pickup or drop-off.',
@@ -108,10 +119,14 @@ export const carpool = {
     confirmed: { one: 'Your seat is booked', other: 'Your %{count} seats are booked' },
     confirmedHint: 'Reach your boarding point a few minutes early.',
     directions: 'Directions to the boarding point',
-    onTheWay: '%{name} has set off',
+    dueHint: 'The ride is due to leave, but %{name} hasn’t started it yet.',
+    bookedFor: 'Pickup booked for %{time}',
+    passedEarly:
+      'The car passed your boarding point before your %{time} pickup. If you aren’t in it, message %{name}.',
+    onTheWay: '%{name} has started the ride',
     boardAt: 'Boarding point: %{place}',
     leaveAt: 'Get off at %{place}',
-    arrived: 'You’ve reached your stop',
+    arrived: 'The ride has reached your stop',
     arrivedHint: 'Your receipt comes when %{name} completes the ride.',
     completed: 'Ride complete',
     paymentMethod: 'Payment method',
@@ -139,7 +154,11 @@ export const carpool = {
     ride_started: { title: 'The ride has left', why: '%{name} set off without answering.' },
     passenger_cancelled: { title: 'You cancelled this booking', why: 'We’ve told %{name}.' },
     host_cancelled: { title: 'Ride cancelled', why: '%{name} cancelled this ride.' },
-    staff_cancelled: { title: 'Ride cancelled', why: 'Humraah cancelled this ride.' },
+    staff_cancelled: {
+      title: 'Humraah cancelled this booking',
+      why: 'It was cancelled when your account was suspended.',
+    },
+    staff_cancelled_ride: { title: 'Ride cancelled', why: 'Humraah cancelled this ride.' },
     ride_not_started: { title: 'Ride cancelled', why: '%{name} never started this ride.' },
     not_picked_up: { title: 'Not picked up', why: '%{name} marked that you did not board.' },
     never_came: { title: 'The car never came', why: 'We didn’t see %{name}’s car come for you.' },
@@ -152,6 +171,8 @@ export const carpool = {
   late: {
     title: '%{name} is late',
     body: 'The car was due at %{time} and hasn’t come by. You can wait, or cancel at no cost.',
+    notStarted:
+      'The ride was due at %{time} and hasn’t started. To go another way, first cancel at no cost. If it hasn’t started by %{deadline}, we’ll cancel it.',
   },
   stranded: 'The car stopped at %{place}. These rides and taxis start from there.',
   verdict: {

@@ -11,6 +11,11 @@ export const carpool: typeof english = {
   seatsAtPrice: { one: '%{count} सीट × %{price}', other: '%{count} सीटें × %{price}' },
   total: 'कुल',
   hostNote: 'होस्ट का नोट',
+  ownBooking: {
+    requested: 'आपका अनुरोध भेजा जा चुका है',
+    confirmed: 'आपने यह राइड बुक की है',
+    rejected: 'आपका अनुरोध मंज़ूर नहीं हुआ',
+  },
   leg: {
     atPickup: 'अपने पिकअप पर ही बैठें',
     fromPickup: 'अपने पिकअप से %{distance} दूर बैठें',
@@ -44,7 +49,10 @@ export const carpool: typeof english = {
     found: { one: '%{count} राइड', other: '%{count} राइड' },
     foundMore: '%{count}+ राइड',
     empty: 'कोई राइड नहीं मिली — दूसरी तारीख देखें',
+    nearestDay: 'राइड वाला सबसे नज़दीकी दिन',
+    overnight: 'रात की राइड, %{time}',
     offer: 'राइड ऑफ़र करें',
+    draftHint: 'अपना ड्राफ़्ट पूरा करें',
     offerHint: 'खाली सीटों से कमाएँ',
     offered: 'मेरी ऑफ़र की गई राइड',
     offeredHint: 'अनुरोध और कमाई',
@@ -61,7 +69,7 @@ export const carpool: typeof english = {
   alert: {
     add: 'राइड आने पर मुझे बताएँ',
     on: 'अलर्ट चालू है',
-    onHint: 'आपके रास्ते की राइड आते ही हम बता देंगे।',
+    onHint: 'आपके रास्ते की किसी राइड में जगह होते ही हम बता देंगे।',
     remove: 'अलर्ट हटाएँ',
     removeFor: '%{route} का अलर्ट हटाएँ',
     list: 'आपके अलर्ट',
@@ -81,6 +89,8 @@ export const carpool: typeof english = {
     chargedOnAccept: 'होस्ट के मंज़ूर करने पर ही पैसा कटेगा।',
     paidToHost: 'राइड शुरू होने के बाद आप होस्ट को पैसे देंगे।',
     priceChanged: 'होस्ट ने एक सीट की कीमत %{before} से बदलकर %{now} कर दी है।',
+    changedTitle: 'यह राइड बदल गई है',
+    changedConfirm: 'आगे बढ़ें · %{total}',
     gone: 'यह राइड अब उपलब्ध नहीं है',
     goneHint: 'यह निकल चुकी है या रद्द हो गई है।',
     findAnother: 'दूसरी राइड ढूँढें',
@@ -90,6 +100,7 @@ export const carpool: typeof english = {
     obstacle: {
       own: 'यह आपकी अपनी राइड है, जैसी यात्रियों को दिखती है।',
       booked: 'इस राइड में आपकी बुकिंग पहले से है।',
+      rejected: 'होस्ट ने इस राइड के लिए आपका अनुरोध मंज़ूर नहीं किया।',
       full: 'इस राइड की सभी सीटें भर चुकी हैं।',
       id_needed: 'यह होस्ट सिर्फ़ सत्यापित आईडी वाले यात्रियों को लेते हैं।',
       off_route: 'यह राइड उस तरफ़ नहीं जाती। अपना पिकअप या ड्रॉप बदलें।',
@@ -107,10 +118,14 @@ export const carpool: typeof english = {
     confirmed: { one: 'आपकी सीट बुक हो गई', other: 'आपकी %{count} सीटें बुक हो गईं' },
     confirmedHint: 'बैठने की जगह पर कुछ मिनट पहले पहुँचें।',
     directions: 'बैठने की जगह का रास्ता',
-    onTheWay: '%{name} की गाड़ी निकल चुकी है',
+    dueHint: 'रवानगी का समय हो गया है, पर %{name} ने अभी राइड शुरू नहीं की।',
+    bookedFor: 'पिकअप का तय समय: %{time}',
+    passedEarly:
+      'गाड़ी आपके तय समय (%{time}) से पहले बैठने की जगह से आगे निकल गई। आप उसमें नहीं हैं, तो %{name} को मैसेज करें।',
+    onTheWay: '%{name} ने राइड शुरू कर दी है',
     boardAt: 'बैठने की जगह: %{place}',
     leaveAt: '%{place} पर उतरें',
-    arrived: 'आपका स्टॉप आ गया',
+    arrived: 'राइड आपके स्टॉप पर पहुँच गई',
     arrivedHint: '%{name} के राइड पूरी करने पर आपको रसीद मिलेगी।',
     completed: 'राइड पूरी हुई',
     paymentMethod: 'भुगतान का तरीका',
@@ -138,7 +153,11 @@ export const carpool: typeof english = {
     ride_started: { title: 'राइड निकल चुकी है', why: '%{name} ने जवाब दिए बिना राइड शुरू कर दी।' },
     passenger_cancelled: { title: 'आपने यह बुकिंग रद्द की', why: 'हमने %{name} को बता दिया है।' },
     host_cancelled: { title: 'राइड रद्द हो गई', why: '%{name} ने यह राइड रद्द कर दी।' },
-    staff_cancelled: { title: 'राइड रद्द हो गई', why: 'हमराह ने यह राइड रद्द कर दी।' },
+    staff_cancelled: {
+      title: 'हमराह ने यह बुकिंग रद्द की',
+      why: 'आपका खाता निलंबित होने पर यह रद्द हो गई।',
+    },
+    staff_cancelled_ride: { title: 'राइड रद्द हो गई', why: 'हमराह ने यह राइड रद्द कर दी।' },
     ride_not_started: { title: 'राइड रद्द हो गई', why: '%{name} ने यह राइड शुरू ही नहीं की।' },
     not_picked_up: { title: 'पिकअप नहीं हुआ', why: '%{name} ने बताया कि आप गाड़ी में नहीं बैठे।' },
     never_came: { title: 'गाड़ी नहीं आई', why: '%{name} की गाड़ी आपको लेने आती नहीं दिखी।' },
@@ -148,6 +167,8 @@ export const carpool: typeof english = {
   late: {
     title: '%{name} को देर हो रही है',
     body: 'गाड़ी का समय %{time} था, पर वह नहीं आई। आप इंतज़ार कर सकते हैं, या बिना शुल्क रद्द कर सकते हैं।',
+    notStarted:
+      'राइड का समय %{time} था, पर वह शुरू नहीं हुई। दूसरे तरीके से जाना हो, तो पहले इसे बिना शुल्क रद्द करें। %{deadline} तक शुरू न हुई, तो हम इसे रद्द कर देंगे।',
   },
   stranded: 'गाड़ी यहाँ रुकी: %{place}। ये राइड और टैक्सी वहीं से हैं।',
   verdict: {

@@ -5,6 +5,7 @@ import { setTaxiTrip } from '@/api/taxi';
 import { accountStorage } from '@/store/storage';
 import type { PendingEnd } from '@/store/stored-shapes';
 import { createStoredValue, useStoredValue } from '@/store/stored-value';
+import { sendMissedPickups } from './missed-pickups';
 import { sendReachedStops } from './reached-stops';
 import { flushPings } from './send-pings';
 
@@ -19,6 +20,7 @@ export function usePendingEnd(): PendingEnd | null {
 /** Sends the queued pings and stops before any End, since the meter counts only what it has. */
 export async function sendBacklog(): Promise<void> {
   const end = pendingEnd.get();
+  await sendMissedPickups();
   await flushPings();
   await sendReachedStops();
   if (!end) return;

@@ -13,6 +13,7 @@ export interface SearchForm extends Partial<RideSearch> {
   seats: number;
   today: string;
   change: (changes: Partial<RideSearch>) => void;
+  /** Leaves the results. The day and the number of seats stay chosen. */
   clear: () => void;
 }
 
@@ -20,7 +21,10 @@ export interface SearchForm extends Partial<RideSearch> {
 export function useCarpoolSearch({ navigation, route }: TabProps<'Carpool'>): SearchForm {
   const today = istDate(useNow(60_000));
   const { origin, destination, date = today, seats = 1 } = route.params ?? {};
-  const clear = useCallback(() => navigation.replaceParams({}), [navigation]);
+  const clear = useCallback(
+    () => navigation.replaceParams({ date, seats }),
+    [navigation, date, seats],
+  );
   const showsResults = Boolean(origin && destination);
 
   useEffect(() => {

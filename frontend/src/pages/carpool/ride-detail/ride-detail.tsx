@@ -9,7 +9,7 @@ import { RideOnOffer } from './components/ride-on-offer';
 import { useRideDetail } from './use-ride-detail';
 
 export function RideDetailPage(props: ScreenProps<'RideDetail'>): ReactElement {
-  const { query, input, bookingId, isGone, findAnother } = useRideDetail(props);
+  const { query, input, booking, isGone, findAnother } = useRideDetail(props);
   const ride = query.data;
 
   if (isGone) {
@@ -33,10 +33,11 @@ export function RideDetailPage(props: ScreenProps<'RideDetail'>): ReactElement {
   }
   return (
     <RideOnOffer
-      key={ride.id}
+      // A new key tells the passenger's own change of journey from a change that the host made.
+      key={JSON.stringify([ride.id, input.origin, input.destination])}
       ride={ride}
       input={input}
-      bookingId={bookingId}
+      booking={booking}
       onChange={props.navigation.setParams}
       onFindAnother={findAnother}
       onRefresh={query.refetch}

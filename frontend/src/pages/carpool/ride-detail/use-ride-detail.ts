@@ -1,4 +1,4 @@
-import { istDate, type CarpoolRide } from '@humraah/contract';
+import { istDate, type Booking, type CarpoolRide } from '@humraah/contract';
 import type { UseQueryResult } from '@tanstack/react-query';
 import { useEffect } from 'react';
 
@@ -19,8 +19,8 @@ interface RideDetail {
   query: UseQueryResult<CarpoolRide>;
   /** This is undefined for a moment when the ride was opened from a link. */
   input: BookingInput | undefined;
-  /** This is set when the user already has a booking on the ride. */
-  bookingId: string | undefined;
+  /** This is set when the user has a live booking on the ride, or one that its host rejected. */
+  booking: Booking | undefined;
   isGone: boolean;
   findAnother: () => void;
 }
@@ -33,9 +33,10 @@ export function useRideDetail({ navigation, route }: ScreenProps<'RideDetail'>):
   const query = useRide(rideId, input);
   const ride = query.data;
   const alerts = useRideAlerts(rideId);
-  const booking = useRideBookings(rideId).data?.find(
-    ({ passengerId, endedAt }) => passengerId === userId && !endedAt,
-  );
+  const booking = useRideBookings(rideId)
+    .data?.filter(({ passengerId }) => passengerId === userId)
+    .filter(({ endedAt, reason }) => !endedAt || reason === 'host_rejected')
+    .at(-1);
 
   // A link names no journey, so it is taken from a matching ride alert, or else is the whole ride.
   const needsJourney = !input && !alerts.isFetching;
@@ -53,5 +54,5 @@ export function useRideDetail({ navigation, route }: ScreenProps<'RideDetail'>):
   const isOver = ride !== undefined && !isYetToLeave(ride, now) && !ride.hosting && !booking;
   const findAnother = (): void =>
     openRideSearch({ ...input, date: ride && istDate(new Date(ride.departAt)) });
-  return { query, input, bookingId: booking?.id, isGone: isRefused || isOver, findAnother };
+  return { query, input, booking, isGone: isRefused || isOver, findAnother };
 }

@@ -3,7 +3,6 @@ import { makeStyles } from '@/theme';
 export const MAP_HEIGHT = 180;
 
 export const useStyles = makeStyles(({ colors, radii, sizes, spacing }) => ({
-  fields: { gap: spacing.lg },
   cardBody: { padding: spacing.lg },
   fill: { flex: 1 },
   stop: { flex: 1, minHeight: sizes.input },

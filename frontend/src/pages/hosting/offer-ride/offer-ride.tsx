@@ -1,13 +1,16 @@
-import type { Vehicle } from '@humraah/contract';
-import type { ReactElement } from 'react';
+import type { CarpoolRide, Vehicle } from '@humraah/contract';
+import { useState, type ReactElement } from 'react';
 
 import { useRide } from '@/api/carpool';
+import { Screen, SkeletonList } from '@/components';
 import { useCurrentLocation } from '@/features/places/use-current-location';
 import { WaitingScreen } from '@/features/server-data/waiting-screen';
 import { t } from '@/i18n';
 import type { ScreenProps } from '@/router/routes';
+import { storedRideDraft } from '@/store/ride-draft-store';
 import { RideForm } from './components/ride-form';
-import { copyRide, startDraft, toDraft } from './ride-draft';
+import { resumeDraft, startDraft, toDraft } from './ride-draft';
+import { useFreeDeparture } from './use-free-departure';
 import { useOfferRide } from './use-offer-ride';
 
 export function OfferRidePage(props: ScreenProps<'OfferRide'>): ReactElement {
@@ -22,8 +25,24 @@ export function OfferRidePage(props: ScreenProps<'OfferRide'>): ReactElement {
   );
 }
 
+/** Carries on with the draft that the phone has kept, or starts one from where the phone is. */
 function FromHere({ vehicles }: { vehicles: Vehicle[] }): ReactElement {
-  return <RideForm vehicles={vehicles} draft={startDraft(vehicles, useCurrentLocation().place)} />;
+  const { place } = useCurrentLocation();
+  const [kept, setKept] = useState(storedRideDraft.get);
+  if (!kept) return <RideForm vehicles={vehicles} draft={startDraft(vehicles, place)} />;
+
+  function startOver(): void {
+    void storedRideDraft.reset();
+    setKept(null);
+  }
+  return (
+    <RideForm
+      key="kept"
+      vehicles={vehicles}
+      draft={resumeDraft(vehicles, kept)}
+      onStartOver={startOver}
+    />
+  );
 }
 
 interface FromRideProps {
@@ -43,6 +62,18 @@ function FromRide({ rideId, isCopy, vehicles }: FromRideProps): ReactElement {
       />
     );
   }
-  if (isCopy) return <RideForm vehicles={vehicles} draft={copyRide(vehicles, ride)} />;
+  if (isCopy) return <CopyOfRide ride={ride} vehicles={vehicles} />;
   return <RideForm vehicles={vehicles} draft={toDraft(vehicles, ride)} edited={ride} />;
+}
+
+function CopyOfRide({ ride, vehicles }: { ride: CarpoolRide; vehicles: Vehicle[] }): ReactElement {
+  const departAt = useFreeDeparture(ride);
+  if (!departAt) {
+    return (
+      <Screen title={t('hosting.offer.title')}>
+        <SkeletonList />
+      </Screen>
+    );
+  }
+  return <RideForm vehicles={vehicles} draft={{ ...toDraft(vehicles, ride), departAt }} />;
 }

@@ -1,7 +1,7 @@
 import { formatRupees, type RidePlan } from '@humraah/contract';
 
 import { toTypedRupees } from '@/features/money/amount-schema';
-import type { RideDraft } from './ride-draft';
+import type { RideDraft } from '@/store/stored-shapes';
 
 export function showPrice(price: RideDraft['price'], range: RidePlan['price'] | undefined): string {
   return price ?? (range ? toTypedRupees(range.suggestedPaise) : '');

@@ -2,8 +2,8 @@ import { parseRupees, rideOfferSchema, type RideOffer, type RidePlan } from '@hu
 import { z } from 'zod';
 
 import { t } from '@/i18n';
+import type { RideDraft } from '@/store/stored-shapes';
 import { describeRange, isInRange, showPrice } from './price-range';
-import type { RideDraft } from './ride-draft';
 
 /** Turns a draft into an offer. With a `range`, the price must lie in it. */
 export function rideDraftSchema(

@@ -1,8 +1,5 @@
 import {
   addIstDays,
-  istDate,
-  istMoment,
-  istParts,
   listRepeatDays,
   MAX_SEATS,
   type CarpoolRide,
@@ -14,31 +11,14 @@ import { addHours } from 'date-fns/addHours';
 
 import { serverNow } from '@/clock/server-clock';
 import { toTypedRupees } from '@/features/money/amount-schema';
+import type { RideDraft } from '@/store/stored-shapes';
 
 /** Three passengers leave the middle of the back seat free. */
 const USUAL_SEATS = 3;
 const HALF_HOUR_MS = 1_800_000;
+const DAY_MS = 86_400_000;
 
 export type Repeat = NonNullable<RideOffer['repeat']>;
-
-/** The form holds these values while a ride is being offered or edited. */
-export interface RideDraft {
-  /** An end of the route is null until it is chosen. */
-  stops: (Place | null)[];
-  departAt: string;
-  repeat: Repeat | null;
-  returnAt: string | null;
-  vehicleId: string;
-  seatsTotal: number;
-  /**
-   * The price is in rupees, as typed. It is null until the host types, and the route's suggestion
-   * is used.
-   */
-  price: string | null;
-  instantBook: boolean;
-  verifiedOnly: boolean;
-  note: string;
-}
 
 export function startDraft(vehicles: Vehicle[], origin: Place | null = null): RideDraft {
   return {
@@ -70,11 +50,23 @@ export function toDraft(vehicles: Vehicle[], ride: CarpoolRide): RideDraft {
   };
 }
 
-/** Returns a draft of the same ride at the same time tomorrow. */
-export function copyRide(vehicles: Vehicle[], ride: CarpoolRide): RideDraft {
-  const { hour, minute } = istParts(new Date(ride.departAt));
-  const tomorrow = istDate(addIstDays(serverNow(), 1));
-  return { ...toDraft(vehicles, ride), departAt: istMoment(tomorrow, hour, minute).toISOString() };
+/**
+ * Brings a stored draft up to date. If its time has passed, it moves on by whole days, and a vehicle
+ * that is no longer approved is replaced.
+ */
+export function resumeDraft(vehicles: Vehicle[], draft: RideDraft): RideDraft {
+  const daysOld = Math.max(
+    0,
+    Math.ceil((serverNow().getTime() - Date.parse(draft.departAt)) / DAY_MS),
+  );
+  const moveOn = (at: string): string => addIstDays(new Date(at), daysOld).toISOString();
+  const vehicle = vehicles.find(({ id }) => id === draft.vehicleId) ?? vehicles[0];
+  return {
+    ...draft,
+    departAt: moveOn(draft.departAt),
+    returnAt: draft.returnAt && moveOn(draft.returnAt),
+    ...fitSeats(vehicle, draft.seatsTotal),
+  };
 }
 
 function fitSeats(
@@ -93,10 +85,8 @@ export function roundUpToHalfHour(moment: Date): string {
   return new Date(Math.ceil(moment.getTime() / HALF_HOUR_MS) * HALF_HOUR_MS).toISOString();
 }
 
-/** Lists the departure time of every outward ride, including the first. */
+/** Lists the departure time of every outward ride. */
 export function listDepartures(departAt: string, repeat: Repeat | null): Date[] {
-  const firstAt = new Date(departAt);
-  return [0, ...listRepeatDays(firstAt, repeat ?? undefined)].map((day) =>
-    addIstDays(firstAt, day),
-  );
+  const fromAt = new Date(departAt);
+  return listRepeatDays(fromAt, repeat ?? undefined).map((day) => addIstDays(fromAt, day));
 }

@@ -1,6 +1,6 @@
 import { distanceM, type Place } from '@humraah/contract';
 
-import type { RideDraft } from './ride-draft';
+import type { RideDraft } from '@/store/stored-shapes';
 
 export function insertStop(
   stops: RideDraft['stops'],

@@ -2,7 +2,7 @@ import { zodResolver } from '@hookform/resolvers/zod';
 import type { CarpoolRide, RefusalCode, RideOffer, RidePlan } from '@humraah/contract';
 import { StackActions, useNavigation } from '@react-navigation/native';
 import type { UseQueryResult } from '@tanstack/react-query';
-import { useEffect } from 'react';
+import { useEffect, useState } from 'react';
 import { useForm, useWatch, type Control } from 'react-hook-form';
 
 import { api } from '@/api/api';
@@ -14,7 +14,9 @@ import { useAction } from '@/api/use-action';
 import { showToast } from '@/components';
 import { device } from '@/device/current';
 import { t } from '@/i18n';
-import { listDepartures, type RideDraft } from './ride-draft';
+import { storedRideDraft } from '@/store/ride-draft-store';
+import type { RideDraft } from '@/store/stored-shapes';
+import { listDepartures } from './ride-draft';
 import { rideDraftSchema } from './ride-draft-schema';
 
 const FIXED_BY_BOOKINGS = ['stops', 'departAt', 'price'] as const;
@@ -24,6 +26,7 @@ const REFUSED_FIELDS: Partial<Record<RefusalCode, keyof RideDraft>> = {
   departure_past: 'departAt',
   departure_too_far: 'departAt',
   ride_overlaps: 'departAt',
+  return_overlaps: 'returnAt',
   return_too_early: 'returnAt',
   too_many_seats: 'seatsTotal',
   seats_already_taken: 'seatsTotal',
@@ -47,13 +50,24 @@ interface RideFormState extends SectionProps {
   isSaving: boolean;
   canSubmit: boolean;
   submit: () => void;
+  forgetDraft: () => void;
 }
 
-export function useRideForm(draft: RideDraft, edited?: CarpoolRide): RideFormState {
+interface RideFormOptions {
+  edited?: CarpoolRide;
+  /** The draft was kept from before, so it is unsaved even if nothing in it is changed. */
+  isResumed: boolean;
+}
+
+export function useRideForm(
+  draft: RideDraft,
+  { edited, isResumed }: RideFormOptions,
+): RideFormState {
   const navigation = useNavigation();
   const isOnline = useIsOnline();
+  const isEdit = edited !== undefined;
   const isFixed = edited?.hosting?.canEditRoute === false;
-  const { control, handleSubmit, setError, resetField, trigger, formState } = useForm<
+  const { control, handleSubmit, setError, resetField, trigger, subscribe, formState } = useForm<
     RideDraft,
     unknown,
     RideOffer
@@ -84,6 +98,22 @@ export function useRideForm(draft: RideDraft, edited?: CarpoolRide): RideFormSta
     if (isFixed) FIXED_BY_BOOKINGS.forEach((field) => resetField(field));
   }, [isFixed, resetField]);
 
+  // A new ride is stored as it is filled in, so that it survives the app being killed.
+  const [isStored, setIsStored] = useState(!isEdit);
+  useEffect(() => {
+    if (!isStored) return;
+    return subscribe({
+      formState: { values: true, isDirty: true },
+      callback: ({ values, isDirty }) =>
+        void storedRideDraft.set(isDirty || isResumed ? values : null),
+    });
+  }, [isStored, isResumed, subscribe]);
+
+  function forgetDraft(): void {
+    if (isStored) void storedRideDraft.reset();
+    setIsStored(false);
+  }
+
   function showError(error: Error): void {
     const field = isRefusal(error) ? REFUSED_FIELDS[error.code] : undefined;
     if (field) setError(field, { message: describeFailure(error) }, { shouldFocus: true });
@@ -96,6 +126,7 @@ export function useRideForm(draft: RideDraft, edited?: CarpoolRide): RideFormSta
       onError: showError,
       onSuccess: (ride) => {
         setHostedRide(ride);
+        forgetDraft();
         device().haptics.play('success');
         showToast(
           edited ? t('hosting.edit.saved') : t('hosting.offer.published', { count: rideCount }),
@@ -107,7 +138,6 @@ export function useRideForm(draft: RideDraft, edited?: CarpoolRide): RideFormSta
 
   // Navigating from an effect lets the unsaved-changes guard switch off first.
   const rideId = save.data?.id;
-  const isEdit = edited !== undefined;
   useEffect(() => {
     if (!rideId) return;
     if (isEdit) navigation.goBack();
@@ -121,9 +151,10 @@ export function useRideForm(draft: RideDraft, edited?: CarpoolRide): RideFormSta
     plan,
     isFixed,
     rideCount,
-    hasUnsavedChanges: formState.isDirty && !rideId,
+    hasUnsavedChanges: (formState.isDirty || isResumed) && !rideId,
     isSaving: save.isPending || save.isSuccess,
     canSubmit: isOnline && !plan.isFetching && !plan.isError,
     submit: handleSubmit((offer) => save.mutate(offer)),
+    forgetDraft,
   };
 }

@@ -41,6 +41,7 @@ export const CATEGORIES: Record<NotificationKind, [Subject, Tone]> = {
   booking_expired: ['carpool', 'warning'],
   booking_payment_failed: ['carpool', 'danger'],
   passenger_payment_failed: ['carpool', 'warning'],
+  request_expired: ['carpool', 'warning'],
   passenger_cancelled: ['carpool', 'warning'],
   not_picked_up: ['carpool', 'danger'],
   ride_cancelled: ['carpool', 'danger'],

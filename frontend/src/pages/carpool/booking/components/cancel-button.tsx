@@ -9,7 +9,11 @@ import { nameOf } from '@/features/trips/names';
 import { t } from '@/i18n';
 import type { BookedRide } from '../booked-ride';
 
-export function CancelButton({ booking, ride }: BookedRide): ReactElement {
+export function CancelButton({
+  booking,
+  ride,
+  isMainAction,
+}: BookedRide & { isMainAction?: boolean }): ReactElement {
   const [isAsking, setIsAsking] = useState(false);
   const cancel = useAction(api.cancelBooking, {
     onError(error) {
@@ -22,8 +26,9 @@ export function CancelButton({ booking, ride }: BookedRide): ReactElement {
   return (
     <>
       <Button
-        variant="quietDanger"
-        size="small"
+        {...(isMainAction
+          ? { grow: true, variant: 'secondary' }
+          : { variant: 'quietDanger', size: 'small' })}
         label={t(`carpool.cancel.${stage}.open`)}
         onPress={() => setIsAsking(true)}
       />

@@ -41,7 +41,9 @@ export function EndedEarly({ booking, ride, journey, reason }: EndedEarlyProps):
   const leaveAt = strandedPlace && booking.endedAt ? booking.endedAt : booking.boardAt;
   const input = { ...remaining, seats: booking.seats };
   const search = { ...input, date: istDate(max([leaveAt, now])) };
-  const needsAlternatives = now < addHours(leaveAt, STILL_TRAVELLING_HOURS);
+  // Staff cancel a booking by suspending its passenger, who then cannot book anything else.
+  const needsAlternatives =
+    reason !== 'staff_cancelled' && now < addHours(leaveAt, STILL_TRAVELLING_HOURS);
   const canPayAgain = reason === 'payment_failed' && ride.status === 'open';
   return (
     <Screen
@@ -88,7 +90,7 @@ export function EndedEarly({ booking, ride, journey, reason }: EndedEarlyProps):
 
 function Ending({ ride, reason }: Pick<EndedEarlyProps, 'ride' | 'reason'>): ReactElement {
   const cancellation = reason === 'host_cancelled' ? ride.cancellation : null;
-  const ending = cancellation?.by === 'staff' ? 'staff_cancelled' : reason;
+  const ending = cancellation?.by === 'staff' ? 'staff_cancelled_ride' : reason;
   const why = t(`carpool.ended.${ending}.why`, { name: nameOf(ride.host) });
   return (
     <Outcome

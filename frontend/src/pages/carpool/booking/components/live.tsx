@@ -15,13 +15,14 @@ import {
 import { stopsOfLeg } from '@/features/carpool/leg';
 import { traceLeg } from '@/features/carpool/leg-map';
 import { PaymentPanel } from '@/features/money';
-import { EtaHeadline, LastSeen, LiveMap, StopTimes } from '@/features/tracking';
+import { LastSeen, LiveMap, StopTimes } from '@/features/tracking';
 import { ChatButton, PersonRow, SafetyButton, ShareButton } from '@/features/trips';
 import { nameOf } from '@/features/trips/names';
 import { t } from '@/i18n';
 import type { BookedRide } from '../booked-ride';
 import type { DetailsSheet } from '../use-booking';
 import { LateHost } from './late-host';
+import { LiveHeading } from './live-heading';
 import { OwnStop } from './own-stop';
 import { BookingTotal } from './booking-total';
 
@@ -42,7 +43,13 @@ export function Live({ booking, ride, detailsSheet }: LiveProps): ReactElement {
   return (
     <MapScreen
       renderMap={(covered) => (
-        <LiveMap tripId={ride.id} stops={stops} polyline={polyline} padding={covered} />
+        <LiveMap
+          tripId={ride.id}
+          stops={stops}
+          polyline={polyline}
+          isAwaited={!hasArrived}
+          padding={covered}
+        />
       )}
       footer={
         <Row gap="xs" align="flex-start" justify="space-around">
@@ -68,7 +75,7 @@ export function Live({ booking, ride, detailsSheet }: LiveProps): ReactElement {
         </Column>
       ) : (
         <>
-          <EtaHeadline tripId={ride.id} fallback={t('carpool.booking.onTheWay', { name })} />
+          <LiveHeading booking={booking} ride={ride} />
           <LastSeen tripId={ride.id} />
           <OwnStop booking={booking} />
           <LateHost booking={booking} ride={ride} />

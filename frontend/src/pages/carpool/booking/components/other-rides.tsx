@@ -1,7 +1,7 @@
 import type { Booking, MatchedRide } from '@humraah/contract';
 import { useEffect, type ReactElement } from 'react';
 
-import { useRideSearch, type RideSearch } from '@/api/carpool';
+import { useRideSearch, useWithTaxiFares, type RideSearch } from '@/api/carpool';
 import { loadMore } from '@/api/paged-query';
 import { Column, SectionTitle, Skeleton, Text } from '@/components';
 import { QueryView } from '@/features/server-data/query-view';
@@ -13,7 +13,7 @@ const SHOWN_COUNT = 2;
 
 interface OtherRidesProps {
   search: RideSearch;
-  /** This is the booking that was rejected or cancelled. */
+  /** This is the booking that was rejected or cancelled, or whose host is late. */
   lost: Pick<Booking, 'rideId' | 'boardAt'>;
 }
 
@@ -29,16 +29,19 @@ export function OtherRides({ search, lost }: OtherRidesProps): ReactElement {
   const gapMs = ({ match }: MatchedRide): number =>
     Math.abs(Date.parse(match.boardAt) - Date.parse(lost.boardAt));
   const nearestInTime = (query.data ?? [])
-    .filter(({ id }) => id !== lost.rideId)
+    .filter(({ id, ownBooking }) => id !== lost.rideId && ownBooking !== 'rejected')
     .sort((one, other) => gapMs(one) - gapMs(other))
     .slice(0, SHOWN_COUNT);
+  const withTaxiFare = useWithTaxiFares(search, nearestInTime);
   return (
     <Column gap="sm">
       <SectionTitle title={t('carpool.booking.otherRides')} />
       <QueryView query={query} skeleton={<Skeleton height={120} />}>
         {() =>
           nearestInTime.length > 0 ? (
-            nearestInTime.map((ride) => <RideCard key={ride.id} ride={ride} search={search} />)
+            nearestInTime.map((ride) => (
+              <RideCard key={ride.id} ride={withTaxiFare(ride)} search={search} />
+            ))
           ) : (
             <>
               <Text color="textSecondary">{t('carpool.booking.noOtherRides')}</Text>

@@ -1,3 +1,4 @@
+import { hostLateAt } from '@humraah/contract';
 import { useNavigation } from '@react-navigation/native';
 import { differenceInSeconds } from 'date-fns/differenceInSeconds';
 import Check from 'lucide-react-native/icons/check';
@@ -7,6 +8,7 @@ import Navigation from 'lucide-react-native/icons/navigation';
 import type { ReactElement } from 'react';
 
 import { refreshCarpool } from '@/api/carpool';
+import { useRules } from '@/api/config';
 import { Button, Card, DetailRow, Outcome, Row, Screen, Tag, Text } from '@/components';
 import { HostCard } from '@/features/carpool/host-card';
 import { SeatsLeftTag } from '@/features/carpool/ride-tags';
@@ -21,11 +23,15 @@ import { formatCountdown, formatDayTime } from '@/i18n/format';
 import type { BookedRide } from '../booked-ride';
 import { CancelButton } from './cancel-button';
 import { BookingTotal } from './booking-total';
+import { NotStarted } from './not-started';
 
 /** Shows a request or a confirmed booking until its ride starts. */
 export function Upcoming({ booking, ride }: BookedRide): ReactElement {
   const navigation = useNavigation();
   const isConfirmed = booking.status === 'confirmed';
+  const now = useNow(10_000);
+  const lateAt = hostLateAt(useRules(), { boardAt: ride.departAt });
+  const isHostLate = isConfirmed && now >= lateAt;
   return (
     <Screen
       title={t('carpool.booking.title')}
@@ -34,16 +40,24 @@ export function Upcoming({ booking, ride }: BookedRide): ReactElement {
       footer={
         <Row gap="md">
           <ChatButton tripRef={booking.id} compact />
-          <Button
-            grow
-            variant={booking.isCharging ? 'secondary' : 'primary'}
-            label={t('common.done')}
-            onPress={navigation.goBack}
-          />
+          {isHostLate ? (
+            <CancelButton booking={booking} ride={ride} isMainAction />
+          ) : (
+            <Button
+              grow
+              variant={booking.isCharging ? 'secondary' : 'primary'}
+              label={t('common.done')}
+              onPress={navigation.goBack}
+            />
+          )}
         </Row>
       }
     >
-      <StatusHeading booking={booking} ride={ride} />
+      {isHostLate ? (
+        <NotStarted booking={booking} ride={ride} />
+      ) : (
+        <StatusHeading booking={booking} ride={ride} isDue={now >= new Date(ride.departAt)} />
+      )}
       <RouteCard ride={ride} leg={booking}>
         {isConfirmed && (
           <Button
@@ -66,12 +80,12 @@ export function Upcoming({ booking, ride }: BookedRide): ReactElement {
       </Card>
       {isConfirmed && <PaymentPanel tripRef={booking.id} payments={booking.payments} />}
       <ReportsSection tripRef={booking.id} />
-      <CancelButton booking={booking} ride={ride} />
+      {!isHostLate && <CancelButton booking={booking} ride={ride} />}
     </Screen>
   );
 }
 
-function StatusHeading({ booking, ride }: BookedRide): ReactElement {
+function StatusHeading({ booking, ride, isDue }: BookedRide & { isDue: boolean }): ReactElement {
   if (booking.status === 'confirmed') {
     return (
       <Outcome
@@ -79,7 +93,11 @@ function StatusHeading({ booking, ride }: BookedRide): ReactElement {
         tone="brand"
         title={t('carpool.booking.confirmed', { count: booking.seats })}
         highlight={formatDayTime(booking.boardAt)}
-        message={t('carpool.booking.confirmedHint')}
+        message={
+          isDue
+            ? t('carpool.booking.dueHint', { name: nameOf(ride.host) })
+            : t('carpool.booking.confirmedHint')
+        }
       />
     );
   }

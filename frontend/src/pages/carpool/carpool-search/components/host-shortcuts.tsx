@@ -5,6 +5,8 @@ import type { ReactElement } from 'react';
 
 import { Card, Column, IconTile, Row, Text } from '@/components';
 import { t } from '@/i18n';
+import { storedRideDraft } from '@/store/ride-draft-store';
+import { useStoredValue } from '@/store/stored-value';
 import { useStyles } from '../carpool-search.style';
 
 const SHORTCUTS = [
@@ -15,6 +17,8 @@ const SHORTCUTS = [
 export function HostShortcuts(): ReactElement {
   const styles = useStyles();
   const navigation = useNavigation();
+  const hasDraft = useStoredValue(storedRideDraft) !== null;
+  const hints = { offer: hasDraft ? 'draftHint' : 'offerHint', offered: 'offeredHint' } as const;
   return (
     <Row gap="md" align="stretch">
       {SHORTCUTS.map(({ screen, words, icon, tone }) => (
@@ -22,7 +26,7 @@ export function HostShortcuts(): ReactElement {
           <IconTile icon={icon} tone={tone} />
           <Column>
             <Text variant="row">{t(`carpool.search.${words}`)}</Text>
-            <Text variant="caption">{t(`carpool.search.${words}Hint`)}</Text>
+            <Text variant="caption">{t(`carpool.search.${hints[words]}`)}</Text>
           </Column>
         </Card>
       ))}

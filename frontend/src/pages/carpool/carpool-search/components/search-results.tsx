@@ -37,7 +37,7 @@ export function SearchResults({
         </View>
       }
     >
-      <RideList search={search} onChangeSeats={(count) => change({ seats: count })} />
+      <RideList search={search} onChange={change} />
     </Screen>
   );
 }

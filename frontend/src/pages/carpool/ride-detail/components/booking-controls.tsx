@@ -45,7 +45,10 @@ export function BookingControls({
           })}
         />
       )}
-      <PaymentChoiceField payment={payment}>
+      <PaymentChoiceField
+        payment={payment}
+        directMethods={ride.acceptsUpi ? ['cash', 'upi'] : ['cash']}
+      >
         <View style={styles.seats}>
           <SeatStepper seats={seats} max={ride.seatsLeft} onChange={onChangeSeats} />
         </View>

@@ -4,9 +4,10 @@ import { useState, type ReactElement } from 'react';
 import type { Journey } from '@/api/carpool';
 import { useRules } from '@/api/config';
 import { Button, ChoiceRow, Row, Sheet } from '@/components';
+import { formatTimeOn } from '@/features/carpool/format-time-on';
 import { PlacePicker } from '@/features/places/place-picker';
 import { t } from '@/i18n';
-import { formatDistance, formatTime } from '@/i18n/format';
+import { formatDistance } from '@/i18n/format';
 import { isSamePlace } from '@/store/recent-places-store';
 
 interface JourneyChooserProps {
@@ -20,7 +21,7 @@ export function JourneyChooser({ ride, journey, onChange }: JourneyChooserProps)
   const { matchRadiusM } = useRules().carpool;
   const [choosing, setChoosing] = useState<'boarding' | 'elsewhere' | 'leaving'>();
   const close = (): void => setChoosing(undefined);
-  const times = ride.stopTimes.map((at) => formatTime(at));
+  const times = ride.stopTimes.map((at) => formatTimeOn(ride.departAt, at));
   const stops = ride.stops.map((place, idx) => ({ place, idx, time: times[idx] }));
   const isOrigin = (place: Place): boolean => isSamePlace(place, journey.origin);
 

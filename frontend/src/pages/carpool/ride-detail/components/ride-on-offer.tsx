@@ -1,4 +1,4 @@
-import type { CarpoolRide } from '@humraah/contract';
+import type { Booking, CarpoolRide } from '@humraah/contract';
 import type { ReactElement } from 'react';
 
 import { Button, Notice, Screen, Text } from '@/components';
@@ -11,11 +11,12 @@ import type { BookingInput } from '../use-ride-detail';
 import { BookingControls } from './booking-controls';
 import { JourneyChooser } from './journey-chooser';
 import { PriceCard } from './price-card';
+import { RideChangedDialog } from './ride-changed-dialog';
 
 interface RideOnOfferProps {
   ride: CarpoolRide;
   input: BookingInput;
-  bookingId: string | undefined;
+  booking: Booking | undefined;
   onChange: (changes: Partial<BookingInput>) => void;
   onFindAnother: () => void;
   onRefresh: () => unknown;
@@ -24,15 +25,15 @@ interface RideOnOfferProps {
 export function RideOnOffer({
   ride,
   input,
-  bookingId,
+  booking,
   onChange,
   onFindAnother,
   onRefresh,
 }: RideOnOfferProps): ReactElement {
-  const { payment, obstacle, alternative, isBooking, book } = useBookSeats({
+  const { payment, obstacle, alternative, isBooking, book, changeQuestion } = useBookSeats({
     ride,
     input,
-    bookingId,
+    ownBooking: booking,
     onFindAnother,
   });
   const restOfRide = ride.match && describeRestOfRide(ride, ride.match);
@@ -70,8 +71,11 @@ export function RideOnOffer({
         {!alternative && <JourneyChooser ride={ride} journey={input} onChange={onChange} />}
       </RouteCard>
       <HostCard ride={ride} />
-      {!bookingId && (
+      {!booking && (
         <PriceCard ride={ride} seats={input.seats} paymentMethod={payment.choice.paymentMethod} />
+      )}
+      {changeQuestion && (
+        <RideChangedDialog ride={ride} amountPaise={payment.amountPaise} {...changeQuestion} />
       )}
     </Screen>
   );

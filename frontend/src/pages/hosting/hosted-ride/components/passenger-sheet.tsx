@@ -2,15 +2,15 @@ import type { Booking, CarpoolRide } from '@humraah/contract';
 import UserX from 'lucide-react-native/icons/user-x';
 import { useState, type ReactElement } from 'react';
 
-import { api } from '@/api/api';
-import { useAction } from '@/api/use-action';
-import { Button, ConfirmDialog, Sheet, Text } from '@/components';
+import { Button, Notice, Sheet, Text } from '@/components';
 import { PassengerEnds } from '@/features/hosting/passenger-ends';
-import { RefundNotice } from '@/features/hosting/refund-notice';
 import { describeBooking, namePassengers } from '@/features/hosting/wording';
 import { PaymentPanel } from '@/features/money';
+import { missedPickups } from '@/features/tracking/engine/missed-pickups';
 import { ChatButton, PersonRow, ReportsSection } from '@/features/trips';
 import { t } from '@/i18n';
+import { useStoredValue } from '@/store/stored-value';
+import { MissedPickupDialog } from './missed-pickup-dialog';
 
 interface PassengerSheetProps {
   ride: CarpoolRide;
@@ -45,7 +45,11 @@ export function PassengerSheet({ ride, booking, onClose }: PassengerSheetProps):
 
 function NotPickedUpButton({ booking }: { booking: Booking }): ReactElement {
   const [isAsking, setIsAsking] = useState(false);
-  const mark = useAction(api.markNotPickedUp);
+  if (useStoredValue(missedPickups).includes(booking.id)) {
+    return (
+      <Notice message={t('hosting.passenger.missedUnsent', { names: namePassengers(booking) })} />
+    );
+  }
   return (
     <>
       <Button
@@ -55,20 +59,7 @@ function NotPickedUpButton({ booking }: { booking: Booking }): ReactElement {
         label={t('hosting.passenger.missed')}
         onPress={() => setIsAsking(true)}
       />
-      <ConfirmDialog
-        visible={isAsking}
-        destructive
-        icon={UserX}
-        title={t('hosting.passenger.missedTitle', { name: namePassengers(booking) })}
-        message={t('hosting.passenger.missedBody')}
-        confirmLabel={t('hosting.passenger.missedConfirm')}
-        cancelLabel={t('common.notNow')}
-        loading={mark.isPending}
-        onConfirm={() => mark.mutate({ id: booking.id })}
-        onCancel={() => setIsAsking(false)}
-      >
-        <RefundNotice bookings={[booking]} />
-      </ConfirmDialog>
+      {isAsking && <MissedPickupDialog booking={booking} onClose={() => setIsAsking(false)} />}
     </>
   );
 }

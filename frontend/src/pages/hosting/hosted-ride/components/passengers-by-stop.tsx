@@ -3,13 +3,13 @@ import type { ReactElement } from 'react';
 
 import { Column, Row, Text, Touchable } from '@/components';
 import { UserAvatar } from '@/features/photos/user-avatar';
+import { formatTimeOn } from '@/features/carpool/format-time-on';
 import { RideStops } from '@/features/carpool/ride-stops';
 import { hasSeats, sumToCollect, sumToReturn } from '@/features/hosting/bookings';
 import { describeBooking, namePassengers } from '@/features/hosting/wording';
 import { ChatButton } from '@/features/trips';
 import { nameOf } from '@/features/trips/names';
 import { t } from '@/i18n';
-import { formatTime } from '@/i18n/format';
 import {
   boardsAt,
   describeOutcome,
@@ -45,6 +45,7 @@ export function PassengersByStop({
             key={booking.id}
             booking={booking}
             stop={ride.stops[stopIdx]}
+            departAt={ride.departAt}
             onPress={() => onOpenPassenger(booking)}
           />
         ))}
@@ -66,10 +67,11 @@ interface PassengerRowProps {
   booking: Booking;
   /** The row is shown under this stop. */
   stop: LatLon | undefined;
+  departAt: string;
   onPress: () => void;
 }
 
-function PassengerRow({ booking, stop, onPress }: PassengerRowProps): ReactElement {
+function PassengerRow({ booking, stop, departAt, onPress }: PassengerRowProps): ReactElement {
   const styles = useStyles();
   const { passenger, boardingPoint, boardAt } = booking;
   const outcome = describeOutcome(booking);
@@ -87,7 +89,7 @@ function PassengerRow({ booking, stop, onPress }: PassengerRowProps): ReactEleme
             <Text variant="caption" color="info">
               {t('hosting.passenger.onTheWay', {
                 place: boardingPoint.label,
-                time: formatTime(boardAt),
+                time: formatTimeOn(departAt, boardAt),
               })}
             </Text>
           )}

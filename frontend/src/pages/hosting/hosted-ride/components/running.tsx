@@ -3,28 +3,37 @@ import Banknote from 'lucide-react-native/icons/banknote';
 import Check from 'lucide-react-native/icons/check';
 import type { ReactElement } from 'react';
 
-import { Chip, ChipRow, MapScreen, Row } from '@/components';
+import { Chip, ChipRow, MapScreen, Row, Text } from '@/components';
 import { hasSeats, sumToCollect } from '@/features/hosting/bookings';
 import { namePassengers } from '@/features/hosting/wording';
-import { GuidanceMap, TrackingReminder, TurnBanner, useGuidance } from '@/features/tracking';
+import { GuidanceMap, TrackingReminder, TurnBanner } from '@/features/tracking';
+import { missedPickups } from '@/features/tracking/engine/missed-pickups';
 import { SafetyButton, ShareButton } from '@/features/trips';
 import { t } from '@/i18n';
+import { useStoredValue } from '@/store/stored-value';
 import type { StatusViewProps } from '../use-hosted-ride';
-import { findNextWaypoint } from '../next-waypoint';
-import { HereNotice } from './here-notice';
-import { NextWaypointHeading } from './next-waypoint-heading';
-import { RunningSteps } from './running-steps';
+import { useRideStep } from '../use-ride-step';
+import { StepButtons } from './step-buttons';
+import { StepHeading } from './step-heading';
+import { StopsChip } from './stops-chip';
 
-export function Running({ ride, bookings, onOpenPassenger }: StatusViewProps): ReactElement {
-  const guidance = useGuidance({ tripId: ride.id, stopIdx: ride.nextStopIdx });
-  const riding = bookings.filter(hasSeats);
-  const waypoint = findNextWaypoint(ride, riding, guidance.directions);
-  const atWaypoint = waypoint ? [...waypoint.boarding, ...waypoint.leaving] : [];
+export function Running({ onOpenPassenger, ...loaded }: StatusViewProps): ReactElement {
+  const { step, guidance, ...current } = useRideStep(loaded);
+  const { ride, isCarThere } = current;
+  const { bookings } = loaded;
+  const missedIds = useStoredValue(missedPickups);
+  const missed = bookings.filter(({ id }) => missedIds.includes(id));
+  const riding = bookings.filter((booking) => hasSeats(booking) && !missed.includes(booking));
 
   return (
     <MapScreen
       renderMap={(covered) => (
-        <GuidanceMap guidance={guidance} stops={ride.stops} padding={covered} />
+        <GuidanceMap
+          guidance={guidance}
+          stops={ride.stops}
+          plannedPolyline={ride.polyline}
+          padding={covered}
+        />
       )}
       top={<TurnBanner guidance={guidance} />}
       mapButtons={
@@ -33,28 +42,23 @@ export function Running({ ride, bookings, onOpenPassenger }: StatusViewProps): R
           <SafetyButton tripRef={ride.id} variant="floating" compact />
         </Row>
       }
-      footer={
-        <RunningSteps
-          ride={ride}
-          bookings={bookings}
-          guidance={guidance}
-          isStopNext={waypoint?.isStop ?? true}
-          onOpenPassenger={onOpenPassenger}
-        />
-      }
+      footer={step && <StepButtons key={step.id} step={step} {...current} />}
     >
-      <HereNotice riding={riding} guidance={guidance} />
-      {waypoint && <NextWaypointHeading waypoint={waypoint} guidance={guidance} />}
-      {riding.length > 0 && (
-        <ChipRow>
-          {[...new Set([...atWaypoint, ...riding])].map((booking) => (
-            <PassengerChip
-              key={booking.id}
-              booking={booking}
-              onPress={() => onOpenPassenger(booking)}
-            />
-          ))}
-        </ChipRow>
+      {step && <StepHeading step={step} isCarThere={isCarThere} guidance={guidance} />}
+      <ChipRow>
+        <StopsChip ride={ride} bookings={bookings} onOpenPassenger={onOpenPassenger} />
+        {[...new Set([...(step?.bookings ?? []), ...riding])].map((booking) => (
+          <PassengerChip
+            key={booking.id}
+            booking={booking}
+            onPress={() => onOpenPassenger(booking)}
+          />
+        ))}
+      </ChipRow>
+      {missed.length > 0 && (
+        <Text variant="caption">
+          {t('hosting.passenger.missedUnsent', { names: namePassengers(...missed) })}
+        </Text>
       )}
       <TrackingReminder />
     </MapScreen>

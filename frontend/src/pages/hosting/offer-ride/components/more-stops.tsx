@@ -6,7 +6,7 @@ import { useState, type ReactElement } from 'react';
 import { Chip, ChipRow, Text } from '@/components';
 import { PlacePicker } from '@/features/places/place-picker';
 import { t } from '@/i18n';
-import type { RideDraft } from '../ride-draft';
+import type { RideDraft } from '@/store/stored-shapes';
 import { findBestStopIdx, insertStop } from '../stop-order';
 
 interface MoreStopsProps {

@@ -10,7 +10,6 @@ import { formatDate, formatWeekday } from '@/i18n/format';
 import { useStyles } from '../offer-ride.style';
 import { listDepartures, type Repeat } from '../ride-draft';
 import type { RideControl } from '../use-ride-form';
-import { FieldAnchor } from './form-screen';
 
 const WORKING_DAYS = [1, 2, 3, 4, 5];
 const WEEK = [...WORKING_DAYS, 6, 0];
@@ -24,12 +23,13 @@ export function RepeatFields({
 }): ReactElement {
   const styles = useStyles();
   const {
-    field: { value: repeat, onChange, ref },
+    field: { value: repeat, onChange },
     fieldState,
+    formState: { submitCount },
   } = useController({ control, name: 'repeat', rules: { deps: 'departAt' } });
 
   return (
-    <FieldAnchor ref={ref}>
+    <Column gap="sm">
       <SwitchRow
         icon={RepeatIcon}
         tone="info"
@@ -50,7 +50,7 @@ export function RepeatFields({
               />
             ))}
           </View>
-          <FieldMessage error={fieldState.error?.message} />
+          <FieldMessage key={submitCount} error={fieldState.error?.message} />
           <Row gap="md">
             <Column grow>
               <Text variant="row">{t('hosting.when.weeks')}</Text>
@@ -65,7 +65,7 @@ export function RepeatFields({
           </Row>
         </>
       )}
-    </FieldAnchor>
+    </Column>
   );
 }
 
@@ -113,9 +113,10 @@ function toggleWeekday({ weekdays, weeks }: Repeat, weekday: number): Repeat {
 
 function describeDays(departAt: string, repeat: Repeat): string {
   const departures = listDepartures(departAt, repeat);
+  if (departures.length === 0) return '';
   return t('hosting.when.days', {
     count: departures.length,
-    first: formatDate(departAt),
+    first: formatDate(departures[0] ?? departAt),
     last: formatDate(departures.at(-1) ?? departAt),
   });
 }

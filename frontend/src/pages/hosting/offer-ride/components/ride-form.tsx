@@ -1,13 +1,12 @@
 import type { CarpoolRide, Vehicle } from '@humraah/contract';
 import type { ReactElement } from 'react';
 
-import { Button } from '@/components';
+import { Button, Notice, Screen } from '@/components';
 import { LeaveQuestion } from '@/components/leave-question';
 import { OfflineReason } from '@/features/server-data/offline-reason';
 import { t } from '@/i18n';
-import type { RideDraft } from '../ride-draft';
+import type { RideDraft } from '@/store/stored-shapes';
 import { useRideForm } from '../use-ride-form';
-import { FormScreen } from './form-screen';
 import { NoteSection } from './note-section';
 import { RouteSection } from './route-section';
 import { SeatsSection } from './seats-section';
@@ -19,25 +18,27 @@ interface RideFormProps {
   draft: RideDraft;
   vehicles: Vehicle[];
   edited?: CarpoolRide;
+  /** This is given when the draft was kept from before. */
+  onStartOver?: () => void;
 }
 
-export function RideForm({ draft, vehicles, edited }: RideFormProps): ReactElement {
-  const { rideCount, hasUnsavedChanges, isSaving, canSubmit, submit, ...section } = useRideForm(
-    draft,
-    edited,
-  );
+export function RideForm({ draft, vehicles, edited, onStartOver }: RideFormProps): ReactElement {
+  const { rideCount, hasUnsavedChanges, isSaving, canSubmit, submit, forgetDraft, ...section } =
+    useRideForm(draft, { edited, isResumed: onStartOver !== undefined });
   const { control } = section;
   const words = edited ? 'edit' : 'offer';
 
   return (
-    <FormScreen
+    <Screen
       title={t(`hosting.${words}.title`)}
       footer={
         <>
           <OfflineReason words="hosting.offline" />
           <Button
             label={
-              edited ? t('hosting.edit.save') : t('hosting.offer.publish', { count: rideCount })
+              edited
+                ? t('hosting.edit.save')
+                : t('hosting.offer.publish', { count: Math.max(1, rideCount) })
             }
             loading={isSaving}
             disabled={!canSubmit}
@@ -46,6 +47,12 @@ export function RideForm({ draft, vehicles, edited }: RideFormProps): ReactEleme
         </>
       }
     >
+      {onStartOver && (
+        <Notice
+          message={t('hosting.offer.resumed')}
+          action={{ label: t('hosting.offer.startOver'), onPress: onStartOver }}
+        />
+      )}
       <RouteSection {...section} />
       <WhenSection {...section} canRepeat={!edited} />
       <SeatsSection
@@ -60,7 +67,8 @@ export function RideForm({ draft, vehicles, edited }: RideFormProps): ReactEleme
         title={t(`hosting.${words}.leave`)}
         confirmLabel={t(`hosting.${words}.discard`)}
         cancelLabel={t('hosting.offer.keepEditing')}
+        onLeave={forgetDraft}
       />
-    </FormScreen>
+    </Screen>
   );
 }

@@ -23,15 +23,15 @@ import { t } from '@/i18n';
 import { MAP_HEIGHT, useStyles } from '../offer-ride.style';
 import type { SectionProps } from '../use-ride-form';
 import { FixedReason } from './fixed-reason';
-import { FieldAnchor } from './form-screen';
 import { MoreStops } from './more-stops';
 import { StopFields } from './stop-fields';
 
 export function RouteSection({ control, plan, isFixed }: SectionProps): ReactElement {
   const styles = useStyles();
   const {
-    field: { value, onChange, ref },
+    field: { value, onChange },
     fieldState,
+    formState: { submitCount },
   } = useController({ control, name: 'stops' });
   const stops = value.filter((stop) => stop !== null);
   const isComplete = !value.includes(null);
@@ -41,7 +41,7 @@ export function RouteSection({ control, plan, isFixed }: SectionProps): ReactEle
     <Card padded={false}>
       {value[0] && <RouteMap stops={stops} polyline={plan.data?.polyline} height={MAP_HEIGHT} />}
       <Column style={styles.cardBody}>
-        <FieldAnchor ref={ref}>
+        <Column gap="sm">
           <Row justify="space-between" wrap>
             <Text role="heading" variant="section">
               {t('hosting.route.title')}
@@ -50,7 +50,7 @@ export function RouteSection({ control, plan, isFixed }: SectionProps): ReactEle
             {!route && plan.isFetching && <Skeleton width={120} height={20} />}
           </Row>
           {isFixed ? <RouteRail stops={stops} /> : <StopFields stops={value} onChange={onChange} />}
-          <FieldMessage error={fieldState.error?.message} />
+          <FieldMessage key={submitCount} error={fieldState.error?.message} />
           {plan.isError && <PlanFailure plan={plan} />}
           {isFixed && <FixedReason of="route" />}
           {!isFixed && isComplete && (
@@ -60,7 +60,7 @@ export function RouteSection({ control, plan, isFixed }: SectionProps): ReactEle
               onChange={onChange}
             />
           )}
-        </FieldAnchor>
+        </Column>
       </Column>
     </Card>
   );

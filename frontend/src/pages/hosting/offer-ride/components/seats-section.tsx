@@ -18,7 +18,6 @@ import { describeVehicle } from '@/features/trips/names';
 import { t } from '@/i18n';
 import { countSeatsIn } from '../ride-draft';
 import type { SectionProps } from '../use-ride-form';
-import { FieldAnchor } from './form-screen';
 import { PriceField } from './price-field';
 
 interface SeatsSectionProps extends SectionProps {
@@ -37,8 +36,9 @@ export function SeatsSection({
     name: 'vehicleId',
   }).field;
   const {
-    field: { value: seats, onChange: setSeats, ref },
+    field: { value: seats, onChange: setSeats },
     fieldState,
+    formState: { submitCount },
   } = useController({ control, name: 'seatsTotal' });
   const maxSeats = countSeatsIn(vehicles.find(({ id }) => id === vehicleId));
 
@@ -63,11 +63,12 @@ export function SeatsSection({
           />
         ))}
       </Column>
-      <FieldAnchor ref={ref}>
+      <Column gap="sm">
         <Row gap="md">
           <Column grow>
             <Text variant="row">{t('hosting.seats.label')}</Text>
             <FieldMessage
+              key={submitCount}
               error={fieldState.error?.message}
               hint={t(seatsTaken > 0 ? 'hosting.seats.taken' : 'hosting.seats.room', {
                 max: maxSeats,
@@ -83,7 +84,7 @@ export function SeatsSection({
             onChange={setSeats}
           />
         </Row>
-      </FieldAnchor>
+      </Column>
       <Divider />
       <PriceField {...section} seats={seats} />
     </Card>

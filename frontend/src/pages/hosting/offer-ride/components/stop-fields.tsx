@@ -8,7 +8,7 @@ import { Column, Divider, IconButton, Row, stopKindAt } from '@/components';
 import { PlaceField } from '@/features/places/place-field';
 import { t } from '@/i18n';
 import { useStyles } from '../offer-ride.style';
-import type { RideDraft } from '../ride-draft';
+import type { RideDraft } from '@/store/stored-shapes';
 import { insertStop } from '../stop-order';
 
 interface StopFieldsProps {

@@ -5,13 +5,13 @@ import Undo2 from 'lucide-react-native/icons/undo-2';
 import type { ReactElement } from 'react';
 import { useController } from 'react-hook-form';
 
-import { Card, Divider, SectionTitle, SwitchRow, Text } from '@/components';
+import { Card, Column, Divider, SectionTitle, SwitchRow, Text } from '@/components';
+import { formatTimeOn } from '@/features/carpool/format-time-on';
 import { t } from '@/i18n';
-import { formatDayTime, formatTime } from '@/i18n/format';
+import { formatDayTime } from '@/i18n/format';
 import { roundUpToHalfHour } from '../ride-draft';
 import type { SectionProps } from '../use-ride-form';
 import { FixedReason } from './fixed-reason';
-import { FieldAnchor } from './form-screen';
 import { MomentFields } from './moment-fields';
 import { RepeatFields } from './repeat-fields';
 
@@ -25,11 +25,12 @@ export function WhenSection({
   canRepeat,
 }: SectionProps & { canRepeat: boolean }): ReactElement {
   const {
-    field: { value: departAt, onChange: setDepartAt, ref: departRef },
+    field: { value: departAt, onChange: setDepartAt },
     fieldState: departState,
+    formState: { submitCount },
   } = useController({ control, name: 'departAt', rules: { deps: 'returnAt' } });
   const {
-    field: { value: returnAt, onChange: setReturnAt, ref: returnRef },
+    field: { value: returnAt, onChange: setReturnAt },
     fieldState: returnState,
   } = useController({ control, name: 'returnAt', rules: { deps: 'departAt' } });
   const arriveAt = addSeconds(departAt, plan.data?.durationS ?? 0);
@@ -44,7 +45,7 @@ export function WhenSection({
   return (
     <Card>
       <SectionTitle title={t('hosting.when.title')} />
-      <FieldAnchor ref={departRef}>
+      <Column gap="sm">
         {isFixed ? (
           <>
             <Text variant="row" weight="medium">
@@ -54,18 +55,21 @@ export function WhenSection({
           </>
         ) : (
           <MomentFields
+            key={submitCount}
             of="departure"
             value={departAt}
             error={departState.error?.message}
-            hint={plan.data && t('hosting.when.arrival', { time: formatTime(arriveAt) })}
+            hint={
+              plan.data && t('hosting.when.arrival', { time: formatTimeOn(departAt, arriveAt) })
+            }
             onChange={moveDeparture}
           />
         )}
-      </FieldAnchor>
+      </Column>
       {canRepeat && (
         <>
           <Divider />
-          <FieldAnchor ref={returnRef}>
+          <Column gap="sm">
             <SwitchRow
               icon={Undo2}
               tone="dropOff"
@@ -78,13 +82,14 @@ export function WhenSection({
             />
             {returnAt !== null && (
               <MomentFields
+                key={submitCount}
                 of="return"
                 value={returnAt}
                 error={returnState.error?.message}
                 onChange={setReturnAt}
               />
             )}
-          </FieldAnchor>
+          </Column>
           <Divider />
           <RepeatFields control={control} departAt={departAt} />
         </>
