@@ -31,6 +31,7 @@ const SUBJECTS: Record<NotificationKind, keyof typeof LINKS> = {
   booking_confirmed: 'trip',
   booking_rejected: 'trip',
   booking_expired: 'trip',
+  request_expired: 'trip',
   booking_payment_failed: 'trip',
   passenger_payment_failed: 'trip',
   passenger_cancelled: 'trip',
