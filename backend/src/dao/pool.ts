@@ -30,9 +30,11 @@ export function openPool(url: string, log: Logger, size: number, limits: Databas
     connectionTimeoutMillis: CONNECT_MS,
     query_timeout: limits.queryMs * SILENT_AFTER_SHARE,
     // The limits are set by statements, because PgBouncer refuses them as connection parameters.
+    // JIT is off because our queries are short, and compiling one was measured to take a second.
     onConnect: (client) =>
       client.query(
-        `SET statement_timeout = ${limits.queryMs};
+        `SET jit = off;
+         SET statement_timeout = ${limits.queryMs};
          SET lock_timeout = ${limits.briefLockMs};
          SET idle_in_transaction_session_timeout = ${limits.idleTransactionMs}`,
       ),
