@@ -174,11 +174,11 @@ export function listBlockingBookings(db: Db, passengerId: string): Promise<Block
 
 /** Locks the booking's ride, which is the lock that guards a booking. */
 export function claimLapsedRequest(
-  tx: Tx,
+  db: Db,
   now: Date,
   skipIds: string[],
 ): Promise<DueRow | undefined> {
-  return tx.row(
+  return db.row(
     `SELECT bookings.id, expires_at AS due_at
      FROM bookings JOIN carpool_rides ride ON ride.id = ride_id
      WHERE expires_at <= $1 AND bookings.id <> ALL($2)
@@ -189,11 +189,11 @@ export function claimLapsedRequest(
 
 /** Locks the booking's ride too. */
 export function claimBookingToJudge(
-  tx: Tx,
+  db: Db,
   now: Date,
   skipIds: string[],
 ): Promise<DueRow | undefined> {
-  return tx.row(
+  return db.row(
     `SELECT bookings.id, judge_at AS due_at
      FROM bookings JOIN carpool_rides ride ON ride.id = ride_id
      WHERE judge_at <= $1 AND bookings.id <> ALL($2)

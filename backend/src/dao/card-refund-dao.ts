@@ -46,11 +46,11 @@ export async function recordRefundOutcome(
 }
 
 export function claimRefundToAskAbout(
-  tx: Tx,
+  db: Db,
   now: Date,
   skipIds: string[],
 ): Promise<DueRow | undefined> {
-  return tx.row(
+  return db.row(
     `SELECT id, ask_at AS due_at FROM card_refunds WHERE ask_at <= $1 AND id <> ALL($2)
      ORDER BY ask_at LIMIT 1 FOR UPDATE SKIP LOCKED`,
     [now, skipIds],

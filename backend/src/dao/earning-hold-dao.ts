@@ -85,8 +85,8 @@ export function deleteHold(tx: Tx, paymentId: string): Promise<EarningHoldRow | 
   return tx.row('DELETE FROM earning_holds WHERE payment_id = $1 RETURNING *', [paymentId]);
 }
 
-export function claimLapsedHold(tx: Tx, now: Date, skipIds: string[]): Promise<DueRow | undefined> {
-  return tx.row(
+export function claimLapsedHold(db: Db, now: Date, skipIds: string[]): Promise<DueRow | undefined> {
+  return db.row(
     `SELECT payment_id AS id, release_at AS due_at
      FROM earning_holds hold JOIN users ON users.id = hold.user_id
      WHERE release_at <= $1 AND payment_id <> ALL($2)

@@ -1,5 +1,5 @@
 import type { DueRow } from '../sweep/deadline';
-import type { Tx } from './db';
+import type { Db, Tx } from './db';
 import type { PaymentRow } from './payment-dao';
 
 type KeptDebt = Pick<PaymentRow, 'payeeId' | 'amountPaise'>;
@@ -47,11 +47,11 @@ export async function copyReturnedDebt(tx: Tx, paymentId: string, partId: string
 }
 
 export function claimDebtToPassOn(
-  tx: Tx,
+  db: Db,
   now: Date,
   skipIds: string[],
 ): Promise<DueRow | undefined> {
-  return tx.row(
+  return db.row(
     `SELECT p.id, $1::timestamptz AS due_at
      FROM returned_debts debt JOIN payments p ON p.id = debt.payment_id
      WHERE NOT debt.is_passed_on AND p.status = 'succeeded' AND p.id <> ALL($2)

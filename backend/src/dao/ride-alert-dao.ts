@@ -88,8 +88,8 @@ export async function saveAlertRound(tx: Tx, round: AlertRound, dueAt: Date): Pr
   );
 }
 
-export function claimAlertRound(tx: Tx, now: Date, skipIds: string[]): Promise<DueRow | undefined> {
-  return tx.row(
+export function claimAlertRound(db: Db, now: Date, skipIds: string[]): Promise<DueRow | undefined> {
+  return db.row(
     `SELECT ride_id AS id, due_at FROM alert_rounds WHERE due_at <= $1 AND ride_id <> ALL($2)
      ORDER BY due_at LIMIT 1 FOR UPDATE SKIP LOCKED`,
     [now, skipIds],

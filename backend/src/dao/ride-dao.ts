@@ -160,11 +160,11 @@ export function summarisePlans(db: Db, userId: string): Promise<CarpoolPlans> {
 }
 
 export function claimOverdueRide(
-  tx: Tx,
+  db: Db,
   now: Date,
   skipIds: string[],
 ): Promise<DueRow | undefined> {
-  return tx.row(
+  return db.row(
     `SELECT id, due_at FROM carpool_rides WHERE due_at <= $1 AND id <> ALL($2)
      ORDER BY due_at LIMIT 1 FOR NO KEY UPDATE SKIP LOCKED`,
     [now, skipIds],

@@ -62,11 +62,11 @@ export function findHeldQuote(
 }
 
 export function claimExpiredQuote(
-  tx: Tx,
+  db: Db,
   now: Date,
   skipIds: string[],
 ): Promise<DueRow | undefined> {
-  return tx.row(
+  return db.row(
     `SELECT id, expires_at AS due_at FROM taxi_quotes
      WHERE expires_at < $1 AND id <> ALL($2)
      ORDER BY expires_at LIMIT 1 FOR UPDATE SKIP LOCKED`,

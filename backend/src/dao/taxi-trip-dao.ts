@@ -193,11 +193,11 @@ export async function bringCheckForward(db: Db, id: string, checkAt: Date): Prom
 }
 
 export function claimTripToCheck(
-  tx: Tx,
+  db: Db,
   now: Date,
   skipIds: string[],
 ): Promise<DueRow | undefined> {
-  return tx.row(
+  return db.row(
     `SELECT id, check_at AS due_at FROM taxi_trips WHERE check_at <= $1 AND id <> ALL($2)
      ORDER BY check_at LIMIT 1 FOR NO KEY UPDATE SKIP LOCKED`,
     [now, skipIds],

@@ -47,8 +47,8 @@ export function eraseLinesOlderThan(
   );
 }
 
-export function claimChore(tx: Tx, now: Date, skipIds: string[]): Promise<DueRow | undefined> {
-  return tx.row(
+export function claimChore(db: Db, now: Date, skipIds: string[]): Promise<DueRow | undefined> {
+  return db.row(
     'SELECT id, due_at FROM chores WHERE due_at <= $1 AND id <> ALL($2) FOR UPDATE SKIP LOCKED',
     [now, skipIds],
   );

@@ -2,8 +2,19 @@ import { once } from 'node:events';
 import http from 'node:http';
 import { onRouterThread } from '@humraah/backend/map/router-threads';
 import { beforeEach, expect, it, vi } from 'vitest';
-import { aUser, db, koramangala, mysuru, resetServer, server, type TestPerson } from '../harness';
+import {
+  anAssignedTrip,
+  aUser,
+  clock,
+  db,
+  koramangala,
+  mysuru,
+  resetServer,
+  server,
+  type TestPerson,
+} from '../harness';
 import { occupyRouter, untilWaitingForRouter } from '../harness/router';
+import { aTripWithCar } from '../taxi/car';
 
 beforeEach(resetServer);
 
@@ -63,4 +74,31 @@ it('drops the quote of a caller who hung up while it waited', async () => {
   await user.createQuote({ stops });
 
   expect(await db.rows('SELECT FROM taxi_quotes')).toHaveLength(2);
+});
+
+/** The trace has a gap, which the meter must find a road across. */
+async function aTripWithForgottenEnd() {
+  const scene = await aTripWithCar();
+  scene.car.isAppOpen = false;
+  await scene.car.driveRoute(2000);
+  scene.car.isAppOpen = true;
+  await scene.car.driveRoute();
+  await scene.car.stand(60);
+  return scene;
+}
+
+it.each([
+  ['a driver who is not coming', anAssignedTrip],
+  ['a driver who forgot to tap End', aTripWithForgottenEnd],
+])('holds no lock on the trip of %s while waiting for the router', async (_, aScene) => {
+  await aScene();
+  const release = occupyRouter();
+
+  const sweeping = clock.advance({ minutes: 30 });
+  await untilWaitingForRouter(1);
+  const unlocked = await db.rows('SELECT FROM taxi_trips FOR UPDATE SKIP LOCKED');
+  release();
+  await sweeping;
+
+  expect(unlocked).toHaveLength(1);
 });

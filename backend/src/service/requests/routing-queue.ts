@@ -21,7 +21,7 @@ export interface RoutingCaller {
 export interface RoutingQueue {
   /** A user's routes are found one at a time. */
   forLiveTrip(ctx: Context, caller: RoutingCaller): Context;
-  /** Quotes and carpool plans also leave one of the router's threads to live trips. */
+  /** Quotes and carpool plans also wait in a queue of their own, which live trips go ahead of. */
   forPlanning(ctx: Context, caller: RoutingCaller): Context;
 }
 
@@ -45,7 +45,7 @@ export function createRoutingQueue(): RoutingQueue {
 
   function plan<Result>(caller: RoutingCaller, work: Routing<Result>): Promise<Result> {
     return inShare(caller, () => {
-      if (planning.pendingCount >= MAX_WAITING_PLANS) throw new Refusal('too_many_routes');
+      if (planning.pendingCount >= MAX_WAITING_PLANS) throw new Refusal('server_busy');
       return planning(() => unlessHungUp(caller, work));
     });
   }
