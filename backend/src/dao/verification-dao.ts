@@ -45,11 +45,14 @@ export function listPendingDocumentsAfter(
   staffId: string,
   afterSeq: number,
   limit: number,
+  ownerId?: string,
 ): Promise<DocumentRow[]> {
   return db.rows(
     `SELECT * FROM verifications
-     WHERE status = 'pending' AND user_id <> $1 AND seq > $2 ORDER BY seq LIMIT $3`,
-    [staffId, afterSeq, limit],
+     WHERE status = 'pending' AND user_id <> $1 AND seq > $2
+       AND ($4::uuid IS NULL OR user_id = $4)
+     ORDER BY seq LIMIT $3`,
+    [staffId, afterSeq, limit, ownerId],
   );
 }
 

@@ -33,9 +33,7 @@ import type { Serve } from './serve';
 export function serveStaff(ctx: Context, serve: Serve): void {
   serve('getDeskCounts', ({ userId }) => getDeskCounts(ctx, userId));
 
-  serve('listPendingDocuments', ({ userId, input }) =>
-    listPendingDocuments(ctx, userId, input.cursor),
-  );
+  serve('listPendingDocuments', ({ userId, input }) => listPendingDocuments(ctx, userId, input));
   serve('getDocumentCase', ({ input }) => getDocumentCase(ctx, input.id));
   serve('approveDocument', ({ userId, input }) => approveDocument(ctx, userId, input));
   serve('rejectDocument', ({ userId, input }) => rejectDocument(ctx, userId, input));

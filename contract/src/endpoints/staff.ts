@@ -33,10 +33,10 @@ export const staffEndpoints = {
     access: 'staff',
   },
   listPendingDocuments: {
-    summary: 'Documents to review, oldest first',
+    summary: 'Documents to review, oldest first, of everyone or of one user',
     method: 'get',
     path: '/staff/verifications',
-    input: pageQuerySchema,
+    input: pageQuerySchema.extend({ userId: idSchema.optional() }),
     reply: pageOf(documentCaseSchema),
     access: 'staff',
   },

@@ -80,6 +80,11 @@ export type TripStep = (typeof tripSteps)[number];
 
 const fareBasisSchema = z.object({ farePaise: z.int(), distanceM: z.int(), durationS: z.int() });
 
+const reportedUserSchema = publicUserSchema.extend({
+  accountState: z.enum(['active', 'suspended', 'deleted']),
+});
+export type ReportedUser = z.infer<typeof reportedUserSchema>;
+
 /** Staff see a problem report together with the facts of its trip. */
 export const reportCaseSchema = openReportSchema.extend({
   trip: tripLinkSchema.extend({
@@ -92,8 +97,8 @@ export const reportCaseSchema = openReportSchema.extend({
     /** Lists the steps that the trip has been through, in order. */
     times: z.array(z.object({ step: z.enum(tripSteps), at: timestampSchema })),
     /** It is null for a whole carpool ride, which has several passengers. */
-    traveller: publicUserSchema.nullable(),
-    driver: publicUserSchema.nullable(),
+    traveller: reportedUserSchema.nullable(),
+    driver: reportedUserSchema.nullable(),
     vehicle: vehicleSchema.nullable(),
     /** Says who ended a taxi trip. */
     endedBy: endedBySchema.nullable(),

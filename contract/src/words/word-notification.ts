@@ -1,4 +1,5 @@
 import type { Language } from '../languages';
+import { translateReason } from '../ready-reasons';
 import { formatPlate } from '../rules/plate';
 import { formatRupees } from '../rules/rupees';
 import { DELETED_USER_NAME } from '../schemas/account';
@@ -26,7 +27,7 @@ export function wordNotificationIn(
     when: values.at ? wordDayTime(language, values.at, now) : '',
     date: values.date ? wordFullDate(language, values.date) : '',
     document: translate(language, `notifications.document.${values.docType ?? 'id'}`),
-    reason: values.reason ?? '',
+    reason: translateReason(values.reason ?? '', language),
     text: values.text ?? '',
   };
   return {

@@ -1,12 +1,13 @@
 import { returnWithDebt } from '../../steps/leaving';
 import { aCard, runUpFare, topUp } from '../../steps/money';
-import { sendAllDocuments, sendRc } from '../../steps/verification';
+import { sendAllDocuments, sendDocument, sendRc } from '../../steps/verification';
 import {
   anApprovedUser,
   aUser,
   aVerifier,
   launchApp,
   openScreen,
+  phone,
   screen,
   see,
   seeNo,
@@ -47,6 +48,43 @@ it('rejects a document with a ready-made reason', async () => {
 
   await see('Document rejected');
   expect((await user.listDocuments()).items[0]?.reason).toBe('The photo is too blurred to read.');
+});
+
+it('gives a Hindi user the ready reason in Hindi', async () => {
+  const user = await aUser();
+  const { id } = await sendDocument(user);
+  await (await aVerifier()).rejectDocument({ id, reason: 'The document has expired.' });
+  phone.languages = ['hi'];
+  await launchApp({ signedInAs: user });
+
+  await openScreen('Verification');
+
+  expect(await see('दस्तावेज़ की वैधता खत्म हो चुकी है।')).toBeOnTheScreen();
+});
+
+async function openPendingId() {
+  const user = await aUser();
+  const { id } = await sendDocument(user);
+  await launchApp({ signedInAs: await aVerifier() });
+  await openScreen('ReviewDocument', { id });
+  await see('Approve');
+  return user;
+}
+
+it('shows the new case when the user renames while their ID is open', async () => {
+  await (await openPendingId()).updateMe({ name: 'Kiran Shetty' });
+
+  await tap('Approve');
+
+  expect(await see(/changed their name to Kiran Shetty/)).toBeOnTheScreen();
+});
+
+it('says that the case is gone when the user leaves while their ID is open', async () => {
+  await (await openPendingId()).deleteMe();
+
+  await tap('Approve');
+
+  expect(await see('This case is no longer in the queue')).toBeOnTheScreen();
 });
 
 it('keeps a half-written answer while the sheet is closed', async () => {

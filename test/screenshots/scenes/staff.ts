@@ -40,7 +40,7 @@ export const scenes: Scenes = {
     await tap(t('verification.document.vehicle_rc'));
     await shot('05-rc');
     await tap(t('staff.document.reject'));
-    await tap(t('staff.document.reasons.blurred.label'));
+    await tap(t('staff.document.reasons.blurred'));
     await shot('06-reject');
     await tap(t('staff.document.confirmReject'));
     await see(t('staff.document.rejected'));

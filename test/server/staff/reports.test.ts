@@ -39,6 +39,18 @@ describe('a report', () => {
     });
   });
 
+  it('says who is suspended and who has deleted their account', async () => {
+    const { verifier, id, trip, rider } = await aReportedFare();
+    await verifier.suspendUser({ id: String(trip.driverId), reason: 'Overcharging' });
+    await rider.updateMe({ upiId: 'asha@okaxis' });
+    await rider.deleteMe();
+
+    expect((await verifier.getReportCase({ id })).trip).toMatchObject({
+      traveller: { accountState: 'deleted' },
+      driver: { accountState: 'suspended' },
+    });
+  });
+
   it('shows the quoted and driven lines, the times and who ended the trip', async () => {
     const { verifier, id, trip } = await aReportedFare();
 

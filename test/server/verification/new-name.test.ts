@@ -68,3 +68,13 @@ it('lets nobody start driving on a licence that was approved under another name'
 
   expect((await user.listDocuments()).items).toMatchObject([{ status: 'pending' }]);
 });
+
+it('lists one user’s pending documents, so that a verifier can find the new case', async () => {
+  const user = await aUser();
+  await sendDocument(await aUser());
+  const { id } = await sendDocument(user);
+
+  const { items } = await (await aVerifier()).listPendingDocuments({ userId: user.id });
+
+  expect(items).toMatchObject([{ id }]);
+});

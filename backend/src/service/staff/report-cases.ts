@@ -2,9 +2,9 @@ import {
   tripSteps,
   type OpenReport,
   type Page,
-  type PublicUser,
   type ReportCase,
   type ReportedPayment,
+  type ReportedUser,
 } from '@humraah/contract';
 import { z } from 'zod';
 import type { Context } from '../../context';
@@ -18,7 +18,7 @@ import {
 } from '../../dao/desk-dao';
 import { listPaymentMarks } from '../../dao/payment-mark-dao';
 import { listTripCharges, type PaymentViewRow } from '../../dao/payment-view-dao';
-import { getUser } from '../../dao/user-dao';
+import { getUser, type UserRow } from '../../dao/user-dao';
 import { listVehiclesById } from '../../dao/vehicle-dao';
 import { Refusal } from '../../refusal/refusal';
 import { toPublicUser } from '../user/user-view';
@@ -44,8 +44,8 @@ export async function getReportCase(
 ): Promise<ReportCase> {
   const report = await requireReportCase(ctx.db, staffId, id);
   const [traveller, driver, [vehicle = null], history, payments] = await Promise.all([
-    findPublicUser(ctx.db, report.travellerId),
-    findPublicUser(ctx.db, report.driverId),
+    findReportedUser(ctx.db, report.travellerId),
+    findReportedUser(ctx.db, report.driverId),
     listVehiclesById(ctx.db, report.vehicleId ? [report.vehicleId] : []),
     getTripHistory(ctx.db, report.tripRef, report.rideId),
     listReportedPayments(ctx.db, report),
@@ -117,6 +117,13 @@ function toOpenReport(row: ReportCaseRow): OpenReport {
   return { ...toReport(row), reporterName: row.reporterName };
 }
 
-async function findPublicUser(db: Db, id: string | null): Promise<PublicUser | null> {
-  return id === null ? null : toPublicUser(await getUser(db, id));
+async function findReportedUser(db: Db, id: string | null): Promise<ReportedUser | null> {
+  if (id === null) return null;
+  const user = await getUser(db, id);
+  return { ...toPublicUser(user), accountState: accountStateOf(user) };
+}
+
+function accountStateOf({ deletedAt, suspendedReason }: UserRow): ReportedUser['accountState'] {
+  if (deletedAt) return 'deleted';
+  return suspendedReason ? 'suspended' : 'active';
 }

@@ -27,10 +27,10 @@ import { lockTripsOfSeller, releasePlate } from './release-plate';
 export async function listPendingDocuments(
   ctx: Context,
   staffId: string,
-  cursor?: string,
+  { cursor, userId }: ParsedInputOf<'listPendingDocuments'>,
 ): Promise<Page<DocumentCase>> {
   const afterSeq = readCursor(cursor, z.int()) ?? 0;
-  const rows = await listPendingDocumentsAfter(ctx.db, staffId, afterSeq, ROWS_TO_FETCH);
+  const rows = await listPendingDocumentsAfter(ctx.db, staffId, afterSeq, ROWS_TO_FETCH, userId);
   const { items, nextCursor } = toPage(rows, ({ seq }) => seq);
   return { items: await toCases(ctx.db, items), nextCursor };
 }

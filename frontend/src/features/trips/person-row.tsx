@@ -33,10 +33,8 @@ export function PersonRow({ user, role, vehicle, trailing }: PersonRowProps): Re
       {vehicle && (
         <>
           <Divider />
-          <Row gap="md">
-            <Column grow>
-              <Text color="textSecondary">{describeVehicle(vehicle)}</Text>
-            </Column>
+          <Row wrap justify="space-between">
+            <Text color="textSecondary">{describeVehicle(vehicle)}</Text>
             <NumberPlate plate={vehicle.plate} taxi={role === 'driver'} size="small" />
           </Row>
         </>

@@ -48,6 +48,11 @@ export const staff = {
     reject: 'Reject',
     approved: 'Document approved',
     rejected: 'Document rejected',
+    renamed:
+      'They have just changed their name to %{name}. Check the document against it, then decide.',
+    gone: 'This case is no longer in the queue',
+    goneHint: 'Its owner has changed their details or deleted their account.',
+    backToQueue: 'Back to the queue',
     rejectTitle: 'Why is it rejected?',
     rejectHint: '%{name} will read this, and can then send it again.',
     confirmReject: 'Reject document',
@@ -59,13 +64,14 @@ export const staff = {
       confirm: 'Move and approve',
     },
     reasons: {
-      blurred: { label: 'Blurred', text: 'The photo is too blurred to read.' },
-      cutOff: { label: 'Cut off', text: 'Part of the document is outside the photo.' },
-      mismatch: { label: 'Mismatch', text: 'The details do not match the ones you entered.' },
-      expired: { label: 'Expired', text: 'The document has expired.' },
+      blurred: 'Blurred',
+      cutOff: 'Cut off',
+      mismatch: 'Mismatch',
+      expired: 'Expired',
     },
   },
   user: {
+    state: { suspended: 'Suspended', deleted: 'Account deleted' },
     noComments: 'None of their ratings has a comment.',
     clear: {
       action: 'Clear',

@@ -1,8 +1,9 @@
+import FileX from 'lucide-react-native/icons/file-x';
 import type { ReactElement } from 'react';
 
 import { photoSource } from '@/api/photo-source';
 import { useDocumentCase } from '@/api/staff';
-import { Notice, Screen } from '@/components';
+import { EmptyState, Notice, Screen, ScrollIntoView } from '@/components';
 import { ZoomablePhoto } from '@/features/photos/zoomable-photo';
 import { WaitingScreen } from '@/features/server-data/waiting-screen';
 import { t } from '@/i18n';
@@ -10,10 +11,25 @@ import type { ScreenProps } from '@/router/routes';
 import { ClaimedDetails } from './components/claimed-details';
 import { Decision } from './components/decision';
 
-export function ReviewDocumentPage({ route }: ScreenProps<'ReviewDocument'>): ReactElement {
+export function ReviewDocumentPage({
+  route,
+  navigation,
+}: ScreenProps<'ReviewDocument'>): ReactElement {
   const query = useDocumentCase(route.params.id);
   const document = query.data;
 
+  if (document === null) {
+    return (
+      <Screen title={t('staff.queues.documents.title')}>
+        <EmptyState
+          icon={FileX}
+          title={t('staff.document.gone')}
+          message={t('staff.document.goneHint')}
+          action={{ label: t('staff.document.backToQueue'), onPress: navigation.goBack }}
+        />
+      </Screen>
+    );
+  }
   if (!document) {
     return <WaitingScreen title={t('staff.queues.documents.title')} query={query} />;
   }
@@ -24,12 +40,20 @@ export function ReviewDocumentPage({ route }: ScreenProps<'ReviewDocument'>): Re
       toolbar={<ZoomablePhoto source={photoSource(document.imageUrl)} label={title} />}
       footer={
         document.status === 'pending' ? (
-          <Decision document={document} />
+          <Decision key={document.id} document={document} />
         ) : (
           <Notice tone="neutral" message={t(`staff.document.${document.status}`)} />
         )
       }
     >
+      {document.id !== route.params.id && (
+        <ScrollIntoView key={document.id}>
+          <Notice
+            tone="warning"
+            message={t('staff.document.renamed', { name: document.user.name })}
+          />
+        </ScrollIntoView>
+      )}
       {document.plateHolderName !== null && (
         <Notice
           tone="warning"

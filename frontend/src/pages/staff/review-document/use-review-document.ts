@@ -3,6 +3,7 @@ import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 
 import { api } from '@/api/api';
+import { isRefusal } from '@/api/api-error';
 import { showFailure } from '@/api/describe-failure';
 import { useAction } from '@/api/use-action';
 import { showToast } from '@/components';
@@ -37,7 +38,8 @@ export function useReviewDocument({ id, plateHolderName }: DocumentCase): Docume
     },
     onError: (error) => {
       setIsMovingPlate(false);
-      showFailure(error);
+      // If the case has been replaced or withdrawn, the screen says so.
+      if (!isRefusal(error, 'not_found')) showFailure(error);
     },
   });
 

@@ -1,9 +1,10 @@
 import Camera from 'lucide-react-native/icons/camera';
 import type { ReactElement } from 'react';
 
-import { Button, Notice, Screen } from '@/components';
+import { Button, Screen } from '@/components';
 import { PhotoProblemNotice } from '@/features/photos/photo-problem-notice';
 import { QueryView } from '@/features/server-data/query-view';
+import { RejectionNotice } from '@/features/verification/rejection-notice';
 import { t } from '@/i18n';
 import type { ScreenProps } from '@/router/routes';
 import { CheckPhoto } from './components/check-photo';
@@ -39,9 +40,7 @@ export function SendDocumentPage(props: ScreenProps<'SendDocument'>): ReactEleme
       }
     >
       {draft.problem && <PhotoProblemNotice problem={draft.problem} />}
-      {sent?.reason ? (
-        <Notice tone="danger" title={t('verification.whyRejected')} message={sent.reason} />
-      ) : null}
+      {sent?.reason ? <RejectionNotice reason={sent.reason} /> : null}
       <QueryView query={papers}>{() => <Guide docType={slot.docType} />}</QueryView>
     </Screen>
   );

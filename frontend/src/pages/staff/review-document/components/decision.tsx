@@ -1,9 +1,9 @@
-import type { DocumentCase } from '@humraah/contract';
+import { readyReasons, type DocumentCase } from '@humraah/contract';
 import type { ReactElement } from 'react';
 
 import { Button, ConfirmDialog, Row } from '@/components';
 import { NoteSheet } from '@/features/server-data/note-sheet';
-import { t } from '@/i18n';
+import { getLanguage, t } from '@/i18n';
 import { useReviewDocument } from '../use-review-document';
 
 const COMMON_REASONS = ['blurred', 'cutOff', 'mismatch', 'expired'] as const;
@@ -45,8 +45,8 @@ export function Decision({ document }: { document: DocumentCase }): ReactElement
           subtitle={t('staff.document.rejectHint', { name: user.name })}
           field={{ label: t('staff.reason'), multiline: true }}
           suggestions={COMMON_REASONS.map((reason) => ({
-            label: t(`staff.document.reasons.${reason}.label`),
-            text: t(`staff.document.reasons.${reason}.text`),
+            label: t(`staff.document.reasons.${reason}`),
+            text: readyReasons[reason][getLanguage()],
           }))}
           confirmLabel={t('staff.document.confirmReject')}
           destructive

@@ -1,7 +1,7 @@
-import type { PublicUser, ReportCase } from '@humraah/contract';
+import type { ReportCase, ReportedUser } from '@humraah/contract';
 import { useState, type ReactElement } from 'react';
 
-import { Button, Card } from '@/components';
+import { Button, Card, Tag } from '@/components';
 import { RulingSheet } from '@/features/staff/ruling-sheet';
 import { PersonRow } from '@/features/trips';
 import { t } from '@/i18n';
@@ -9,9 +9,14 @@ import { t } from '@/i18n';
 export function People({ trip }: Pick<ReportCase, 'trip'>): ReactElement {
   const { traveller, driver, vehicle } = trip;
   const isTaxi = trip.kind === 'taxi';
-  const [suspect, setSuspect] = useState<PublicUser>();
+  const [suspect, setSuspect] = useState<ReportedUser>();
 
-  function suspendButton(user: PublicUser): ReactElement {
+  function stateOrSuspend(user: ReportedUser): ReactElement {
+    const { accountState } = user;
+    if (accountState !== 'active') {
+      const tone = accountState === 'suspended' ? 'danger' : 'neutral';
+      return <Tag status tone={tone} label={t(`staff.user.state.${accountState}`)} />;
+    }
     return (
       <Button
         variant="quietDanger"
@@ -26,21 +31,14 @@ export function People({ trip }: Pick<ReportCase, 'trip'>): ReactElement {
     <>
       {traveller && (
         <Card>
-          <PersonRow
-            user={traveller}
-            role={isTaxi ? 'rider' : 'passenger'}
-            trailing={suspendButton(traveller)}
-          />
+          <PersonRow user={traveller} role={isTaxi ? 'rider' : 'passenger'} />
+          {stateOrSuspend(traveller)}
         </Card>
       )}
       {driver && (
         <Card>
-          <PersonRow
-            user={driver}
-            role={isTaxi ? 'driver' : 'host'}
-            vehicle={vehicle}
-            trailing={suspendButton(driver)}
-          />
+          <PersonRow user={driver} role={isTaxi ? 'driver' : 'host'} vehicle={vehicle} />
+          {stateOrSuspend(driver)}
         </Card>
       )}
       {suspect && (

@@ -1,10 +1,11 @@
 import type { ReactElement } from 'react';
 
 import type { Papers } from '@/api/verification';
-import { MenuRow, Notice } from '@/components';
+import { MenuRow } from '@/components';
 import { findDocument, type DocumentSlot } from '@/features/verification/checklist';
 import { DOCUMENT_ICONS, STATUS_TONES } from '@/features/verification/signs';
 import { VerificationTag } from '@/features/verification/verification-tag';
+import { RejectionNotice } from '@/features/verification/rejection-notice';
 import { t } from '@/i18n';
 import { useOpenSlot } from '../use-open-slot';
 import { useStyles } from '../verification.style';
@@ -31,14 +32,7 @@ export function DocumentRow({
         trailing={<VerificationTag status={status} />}
         onPress={open}
       />
-      {document?.reason ? (
-        <Notice
-          tone="danger"
-          title={t('verification.whyRejected')}
-          message={document.reason}
-          style={styles.reason}
-        />
-      ) : null}
+      {document?.reason ? <RejectionNotice reason={document.reason} style={styles.reason} /> : null}
     </>
   );
 }

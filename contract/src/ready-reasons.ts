@@ -1,0 +1,26 @@
+import { LANGUAGES, type Language, type Wording } from './languages';
+
+/** A verifier can reject a document with one of these sentences instead of typing a reason. */
+export const readyReasons = {
+  blurred: { en: 'The photo is too blurred to read.', hi: 'फ़ोटो इतनी धुँधली है कि पढ़ी नहीं जा रही।' },
+  cutOff: {
+    en: 'Part of the document is outside the photo.',
+    hi: 'दस्तावेज़ का कुछ हिस्सा फ़ोटो से बाहर है।',
+  },
+  mismatch: {
+    en: 'The details do not match the ones you entered.',
+    hi: 'जानकारी आपकी भरी हुई जानकारी से मेल नहीं खाती।',
+  },
+  expired: { en: 'The document has expired.', hi: 'दस्तावेज़ की वैधता खत्म हो चुकी है।' },
+} satisfies Record<string, Wording>;
+
+/** Puts each ready sentence in the reader's language. The verifier's own words stay as typed. */
+export function translateReason(reason: string, language: Language): string {
+  let translated = reason;
+  for (const wording of Object.values(readyReasons)) {
+    for (const written of LANGUAGES) {
+      translated = translated.replace(wording[written], wording[language]);
+    }
+  }
+  return translated;
+}
