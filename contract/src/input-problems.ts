@@ -15,6 +15,10 @@ export const inputProblems = {
   invalid_code: { en: 'Enter the 6-digit code.', hi: '6 अंकों का कोड डालें।' },
   invalid_pin: { en: 'Enter the 4-digit PIN.', hi: '4 अंकों का पिन डालें।' },
   invalid_name: { en: 'Enter a name of up to 60 characters.', hi: '60 अक्षरों तक का नाम डालें।' },
+  reserved_name: {
+    en: 'That name is kept for deleted accounts. Enter a real name.',
+    hi: 'यह नाम हटाए गए खातों के लिए है। असली नाम डालें।',
+  },
   invalid_upi_id: { en: 'Enter a UPI ID like name@bank.', hi: 'name@bank जैसी UPI आईडी डालें।' },
   invalid_reference: {
     en: 'Enter the UTR from the bank’s receipt. For UPI it has 12 digits.',

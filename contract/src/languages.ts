@@ -15,3 +15,8 @@ export function isLanguage(code: unknown): code is Language {
 export function toLanguage(code: unknown): Language {
   return isLanguage(code) ? code : DEFAULT_LANGUAGE;
 }
+
+/** Tells whether a text is these words in any language, whatever its capitals. */
+export function matchesWording(text: string, wording: Wording): boolean {
+  return LANGUAGES.some((language) => wording[language].toLowerCase() === text.toLowerCase());
+}

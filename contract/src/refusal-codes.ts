@@ -52,6 +52,8 @@ export type ProfileRefusalCode =
   | 'too_many_saved_places'
   | 'too_many_contacts'
   | 'contact_is_self'
+  | 'contact_exists'
+  | 'place_name_reserved'
   | 'trip_is_active';
 
 export type VerificationRefusalCode =

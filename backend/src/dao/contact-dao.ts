@@ -7,14 +7,13 @@ export function listContactsOf(db: Db, userId: string): Promise<EmergencyContact
   ]);
 }
 
-export function upsertContact(
+export function insertContact(
   tx: Tx,
   userId: string,
   { name, phone }: Omit<EmergencyContact, 'id'>,
 ): Promise<EmergencyContact> {
   return tx.one(
     `INSERT INTO emergency_contacts (user_id, name, phone) VALUES ($1, $2, $3)
-     ON CONFLICT (user_id, phone) DO UPDATE SET name = excluded.name
      RETURNING id, name, phone`,
     [userId, name, phone],
   );

@@ -27,6 +27,16 @@ export const profileRefusals: RefusalTexts<ProfileRefusalCode> = {
     en: 'That is your own number. Add someone who could help you.',
     hi: 'यह आपका अपना नंबर है। किसी ऐसे व्यक्ति को जोड़ें जो आपकी मदद कर सके।',
   },
+  contact_exists: {
+    status: 409,
+    en: 'This number is already saved for {name}.',
+    hi: 'यह नंबर पहले से {name} के नाम पर सेव है।',
+  },
+  place_name_reserved: {
+    status: 422,
+    en: 'Home and Work have their own rows in your saved places. Choose another name.',
+    hi: 'घर और ऑफ़िस के लिए सूची में अलग जगह है। कोई दूसरा नाम चुनें।',
+  },
   trip_is_active: {
     status: 409,
     en: 'You are on a trip. You can delete your account once it has ended.',

@@ -1,4 +1,5 @@
 import { z } from 'zod';
+import { matchesWording, type Wording } from '../languages';
 import { toWesternDigits } from '../rules/digits';
 import { normalisePhone } from '../rules/phone';
 import { rulesSchema } from '../rules/rules';
@@ -13,9 +14,14 @@ export const signInCodeSchema = normalised((typed) => {
   return /^\d{6}$/.test(digits) ? digits : null;
 }, 'invalid_code');
 
+/** A deleted account has this name on other people's trips and receipts. */
+export const DELETED_USER_NAME = 'Deleted user';
+export const deletedUserWording: Wording = { en: DELETED_USER_NAME, hi: 'हटाया गया खाता' };
+
 export const nameSchema = text(60, 'invalid_name')
   .min(1, 'invalid_name')
-  .overwrite((name) => name.replace(/\s+/g, ' '));
+  .overwrite((name) => name.replace(/\s+/g, ' '))
+  .refine((name) => !matchesWording(name, deletedUserWording), 'reserved_name');
 
 export const upiIdSchema = normalised((typed) => {
   const upiId = typed
@@ -24,9 +30,6 @@ export const upiIdSchema = normalised((typed) => {
     .toLowerCase();
   return /^[a-z0-9._-]{2,256}@[a-z0-9]{2,63}$/.test(upiId) ? upiId : null;
 }, 'invalid_upi_id');
-
-/** A deleted account has this name on other people's trips and receipts. */
-export const DELETED_USER_NAME = 'Deleted user';
 
 /** This is all that one user may know about another. It never holds a phone number. */
 export const publicUserSchema = z.object({

@@ -30,12 +30,25 @@ export function seeNo(words: Words) {
 
 /** Waits for an enabled control with this text or label, and taps the frontmost one. */
 export async function tap(words: Words) {
-  const control = await eventually(() => {
+  const control = await findControl(words);
+  await act(async () => fireEvent.press(control));
+}
+
+/** Taps twice before the screen can redraw, as happens on a slow phone. */
+export async function doubleTap(words: Words) {
+  const control = await findControl(words);
+  await act(async () => {
+    fireEvent.press(control);
+    fireEvent.press(control);
+  });
+}
+
+function findControl(words: Words) {
+  return eventually(() => {
     const named = [...screen.queryAllByLabelText(words), ...screen.queryAllByText(words)];
     const inDrawingOrder = screen.UNSAFE_root.findAll((element) => named.includes(element));
     return lastOf(inDrawingOrder.filter(canBeTapped), `No enabled control says ${words}`);
   });
-  await act(async () => fireEvent.press(control));
 }
 
 /** Replaces what is in the field with this label. */

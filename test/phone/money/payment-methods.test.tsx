@@ -41,6 +41,18 @@ it('removes a card after asking', async () => {
   await seeNo(/3220/);
 });
 
+it('names the card that will take a removed default card’s place', async () => {
+  const user = await aUser();
+  await aCard(user, 'tok_needs_bank');
+  const { last4 } = await aCard(user);
+  await launchApp({ signedInAs: user });
+  await openScreen('PaymentMethods');
+
+  await tap('Remove Visa •••• 3220');
+
+  expect(await see(new RegExp(`${last4} will become your default card`))).toBeOnTheScreen();
+});
+
 it('saves a UPI ID however it is typed', async () => {
   await openMethods();
   await tap('Add your UPI ID');

@@ -1,20 +1,56 @@
 import { koramangala, mysuru } from '../../places';
 import { goOnline } from '../../steps/taxi';
-import { anApprovedUser, aUser, eventually, goBack, screen, see, tap, type } from '../harness';
+import {
+  anApprovedUser,
+  aUser,
+  eventually,
+  goBack,
+  phone,
+  screen,
+  see,
+  tap,
+  type,
+} from '../harness';
 import { openProfileAs } from './open-profile';
 
-it('saves a new name and photo', async () => {
-  const user = await aUser();
+async function editNameAndPhoto(user: Awaited<ReturnType<typeof aUser>>) {
   await openProfileAs(user);
   await tap('Edit profile');
   await type('Full name', 'Asha Iyer');
   await tap('Choose from gallery');
   await see('Remove photo');
+}
+
+it('saves a new name and photo', async () => {
+  const user = await aUser();
+  await editNameAndPhoto(user);
 
   await tap('Save');
 
   await see('Profile saved');
   expect(await user.getMe()).toMatchObject({ name: 'Asha Iyer', photoUrl: expect.any(String) });
+});
+
+it('changes nothing when the photo of a new name and photo fails to upload', async () => {
+  const user = await aUser({ idVerified: true });
+  await editNameAndPhoto(user);
+  phone.failNextCall('PUT /me/photo');
+
+  await tap('Save');
+
+  await eventually(() => expect(phone.callsTo('PUT /me/photo')).toHaveLength(1));
+  await goBack();
+  await tap('Discard changes');
+  expect(await user.getMe()).toMatchObject({ name: user.user.name, idVerified: true });
+});
+
+it('says that only the photo was saved when the new name fails to upload', async () => {
+  await editNameAndPhoto(await aUser());
+  phone.failNextCall('PATCH /me');
+
+  await tap('Save');
+
+  expect(await see(/^Your photo was saved, but your name was not/)).toBeOnTheScreen();
 });
 
 it('asks before a changed name is thrown away', async () => {

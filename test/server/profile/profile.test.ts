@@ -12,7 +12,22 @@ import {
 
 beforeEach(resetServer);
 
+it.each(['Deleted user', ' deleted  USER', 'हटाया गया खाता'])(
+  'refuses the name “%s”',
+  async (name) => {
+    await expect((await aUser()).updateMe({ name })).rejects.toMatchObject({
+      code: 'reserved_name',
+    });
+  },
+);
+
 describe('saved places', () => {
+  it.each(['Home', ' work ', 'घर'])('refuses another place named “%s”', async (name) => {
+    const saving = (await aUser()).savePlace({ kind: 'other', name, place: hebbal });
+
+    await expect(saving).rejects.toMatchObject({ code: 'place_name_reserved' });
+  });
+
   it('lists Home and Work before the others', async () => {
     const user = await aUser();
     await user.savePlace({ kind: 'other', name: 'Gym', place: hebbal });
@@ -50,11 +65,23 @@ describe('emergency contacts', () => {
     const user = await aUser();
     await user.addContact({ name: 'Amma', phone: '9845012345' });
 
-    await user.addContact({ name: 'Lakshmi', phone: '+91 98450-12345' });
+    await user.addContact({ name: 'Amma', phone: '+91 98450-12345' });
 
     expect((await user.listContacts()).items).toMatchObject([
-      { name: 'Lakshmi', phone: '+919845012345' },
+      { name: 'Amma', phone: '+919845012345' },
     ]);
+  });
+
+  it('refuses a second contact with the first one’s number, and names the first', async () => {
+    const user = await aUser();
+    await user.addContact({ name: 'Amma', phone: '9845012345' });
+
+    const adding = user.addContact({ name: 'Lakshmi', phone: '+91 98450-12345' });
+
+    await expect(adding).rejects.toMatchObject({
+      code: 'contact_exists',
+      message: expect.stringContaining('Amma'),
+    });
   });
 
   it('refuses the user’s own number', async () => {

@@ -1,6 +1,6 @@
 import { MAX_EMERGENCY_CONTACTS, type EmergencyContact, type Page } from '@humraah/contract';
 import type { Context } from '../../context';
-import { deleteContact, listContactsOf, upsertContact } from '../../dao/contact-dao';
+import { deleteContact, insertContact, listContactsOf } from '../../dao/contact-dao';
 import { Refusal } from '../../refusal/refusal';
 import { lockExistingUser } from '../user/standing';
 import { onePage } from '../requests/paging';
@@ -9,7 +9,7 @@ export async function listContacts(ctx: Context, userId: string): Promise<Page<E
   return onePage(await listContactsOf(ctx.db, userId));
 }
 
-/** Adding a number that is already a contact changes that contact's name. */
+/** Adding the same name and number again changes nothing, so a phone can repeat a lost call. */
 export function addContact(
   ctx: Context,
   userId: string,
@@ -19,11 +19,14 @@ export function addContact(
     const user = await lockExistingUser(tx, userId);
     if (contact.phone === user.phone) throw new Refusal('contact_is_self');
 
-    const added = await upsertContact(tx, userId, contact);
-    if ((await listContactsOf(tx, userId)).length > MAX_EMERGENCY_CONTACTS) {
+    const contacts = await listContactsOf(tx, userId);
+    const sameNumber = contacts.find(({ phone }) => phone === contact.phone);
+    if (sameNumber?.name === contact.name) return sameNumber;
+    if (sameNumber) throw new Refusal('contact_exists', { name: sameNumber.name });
+    if (contacts.length >= MAX_EMERGENCY_CONTACTS) {
       throw new Refusal('too_many_contacts', { count: MAX_EMERGENCY_CONTACTS });
     }
-    return added;
+    return insertContact(tx, userId, contact);
   });
 }
 

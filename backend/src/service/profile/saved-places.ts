@@ -1,4 +1,4 @@
-import type { Page, SavedPlace } from '@humraah/contract';
+import { matchesWording, type Page, type SavedPlace, type Wording } from '@humraah/contract';
 import type { Context } from '../../context';
 import { deleteSavedPlace, listPlacesSavedBy, upsertSavedPlace } from '../../dao/saved-place-dao';
 import { Refusal } from '../../refusal/refusal';
@@ -6,6 +6,11 @@ import { lockExistingUser } from '../user/standing';
 import { onePage } from '../requests/paging';
 
 const MAX_SAVED_PLACES = 20;
+/** Another place with one of these names would look like a second Home or Work. */
+const RESERVED_NAMES: Wording[] = [
+  { en: 'Home', hi: 'घर' },
+  { en: 'Work', hi: 'ऑफ़िस' },
+];
 
 export async function listSavedPlaces(ctx: Context, userId: string): Promise<Page<SavedPlace>> {
   return onePage(await listPlacesSavedBy(ctx.db, userId));
@@ -17,6 +22,9 @@ export function savePlace(
   input: Omit<SavedPlace, 'id'>,
 ): Promise<SavedPlace> {
   const name = input.kind === 'other' ? input.name || input.place.label : '';
+  if (RESERVED_NAMES.some((reserved) => matchesWording(name, reserved))) {
+    throw new Refusal('place_name_reserved');
+  }
 
   return ctx.db.transaction(async (tx) => {
     await lockExistingUser(tx, userId);

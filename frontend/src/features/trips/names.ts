@@ -1,6 +1,12 @@
-import { DELETED_USER_NAME, type PublicUser, type TripRole, type Vehicle } from '@humraah/contract';
+import {
+  DELETED_USER_NAME,
+  deletedUserWording,
+  type PublicUser,
+  type TripRole,
+  type Vehicle,
+} from '@humraah/contract';
 
-import { t } from '@/i18n';
+import { getLanguage } from '@/i18n';
 
 export { firstNameOf } from '@humraah/contract';
 
@@ -13,7 +19,7 @@ export const OTHER_ROLES: Record<TripRole, TripRole> = {
 
 /** Returns the user's name, translating the placeholder that a deleted account has. */
 export function nameOf({ name }: Pick<PublicUser, 'name'>): string {
-  return name === DELETED_USER_NAME ? t('trips.deletedUser') : name;
+  return name === DELETED_USER_NAME ? deletedUserWording[getLanguage()] : name;
 }
 
 export function nameVehicle({ make, model }: Vehicle): string {

@@ -203,6 +203,8 @@ export const money = {
     remove: 'Remove %{card}',
     removeTitle: 'Remove %{card}?',
     removeMessage: 'A trip that is booked on this card will need another way to pay.',
+    nextCard: '%{card} will become your default card.',
+    nextCash: 'Cash will become your default way to pay.',
     gettingPaid: 'Getting paid',
   },
   withdraw: {

@@ -40,6 +40,7 @@ export const profile = {
     photoHint: 'A clear photo helps people find you.',
     name: 'Full name',
     nameHint: 'Write it as it is on your ID.',
+    onlyPhotoSaved: 'Your photo was saved, but your name was not.',
     verifiedNameHint:
       'If you change it, your tick is off until we have checked it against your ID.',
     phone: 'Your number is never shown to other users.',

@@ -1,5 +1,4 @@
 export const trips = {
-  deletedUser: 'Deleted user',
   when: { upcoming: 'Upcoming', past: 'Past' },
   allRoles: 'All',
   role: { rider: 'Rider', passenger: 'Passenger', driver: 'Driver', host: 'Host' },

@@ -202,6 +202,8 @@ export const money: typeof english = {
     remove: '%{card} हटाएँ',
     removeTitle: '%{card} हटाएँ?',
     removeMessage: 'इस कार्ड पर बुक की गई यात्रा का भुगतान दूसरे तरीके से करना होगा।',
+    nextCard: '%{card} आपका डिफ़ॉल्ट कार्ड बन जाएगा।',
+    nextCash: 'भुगतान का डिफ़ॉल्ट तरीका नकद हो जाएगा।',
     gettingPaid: 'पैसे पाने के लिए',
   },
   withdraw: {

@@ -1,7 +1,6 @@
 import type { trips as english } from '../en/trips';
 
 export const trips: typeof english = {
-  deletedUser: 'हटाया गया खाता',
   when: { upcoming: 'आने वाली', past: 'पिछली' },
   allRoles: 'सभी',
   role: { rider: 'सवारी', passenger: 'यात्री', driver: 'ड्राइवर', host: 'होस्ट' },

@@ -18,6 +18,7 @@ import { ConfirmAction } from '@/features/server-data/confirm-action';
 import { METHOD_ICONS, nameCard } from '@/features/money/methods';
 import { UpiIdRow } from '@/features/money/upi-id-sheet';
 import { t } from '@/i18n';
+import { describeRemoval } from './describe-removal';
 import { usePaymentMethods, type PaymentMethods } from './use-payment-methods';
 
 export function PaymentMethodsPage(): ReactElement {
@@ -42,7 +43,11 @@ export function PaymentMethodsPage(): ReactElement {
         <ConfirmAction
           destructive
           title={t('money.methods.removeTitle', { card: nameCard(cardToRemove) })}
-          message={t('money.methods.removeMessage')}
+          message={describeRemoval(
+            cardToRemove,
+            methods.cards.data ?? [],
+            methods.chosen.paymentMethod,
+          )}
           confirmLabel={t('common.remove')}
           run={() => methods.removeCard(cardToRemove)}
           onClose={methods.closeQuestion}

@@ -2,11 +2,13 @@ import { zodResolver } from '@hookform/resolvers/zod';
 import { nameSchema, type User } from '@humraah/contract';
 import { useNavigation, useRoute } from '@react-navigation/native';
 import type { ImageSource } from 'expo-image';
-import { useEffect, useState } from 'react';
+import { useEffect, useRef, useState } from 'react';
 import { useForm, type Control } from 'react-hook-form';
 import { z } from 'zod';
 
 import { api, withPhoto } from '@/api/api';
+import { describeFailure, showFailure } from '@/api/describe-failure';
+import { setMe } from '@/api/me';
 import { photoSource } from '@/api/photo-source';
 import { useAction } from '@/api/use-action';
 import { showToast } from '@/components';
@@ -32,16 +34,33 @@ export function useEditProfile(me: User): ProfileForm {
   const { params } = useRoute<ScreenProps<'EditProfile'>['route']>();
   const draft = usePhotoDraft({ subject: 'portrait' }, params?.recoveredPhoto);
   const [keepsOldPhoto, setKeepsOldPhoto] = useState(true);
-  const { control, handleSubmit, formState } = useForm({
+  const isPhotoSaved = useRef(false);
+  const { control, handleSubmit, formState, setError } = useForm({
     resolver: zodResolver(formSchema),
     defaultValues: { name: me.name },
   });
 
-  const save = useAction(async (changes: { name: string }) => {
-    await api.updateMe(changes);
-    if (draft.photo) await withPhoto(draft.photo).setPhoto({}, draft.trackUpload());
-    else if (!keepsOldPhoto) await api.removePhoto();
-  });
+  async function savePhoto(): Promise<void> {
+    const { photo } = draft;
+    setMe(await (photo ? withPhoto(photo).setPhoto({}, draft.trackUpload()) : api.removePhoto()));
+    draft.discard();
+    setKeepsOldPhoto(true);
+    isPhotoSaved.current = true;
+  }
+
+  async function saveChanges(changes: { name: string }): Promise<void> {
+    isPhotoSaved.current = false;
+    // The photo goes first. It is the likelier to fail, and a new name costs the verified tick.
+    if (draft.photo || !keepsOldPhoto) await savePhoto();
+    if (changes.name !== me.name) await api.updateMe(changes);
+  }
+
+  function explainFailure(error: Error): void {
+    if (!isPhotoSaved.current) return showFailure(error);
+    setError('name', { message: `${t('profile.edit.onlyPhotoSaved')} ${describeFailure(error)}` });
+  }
+
+  const save = useAction(saveChanges, { onError: explainFailure });
 
   // Navigating from an effect lets the unsaved-changes guard switch off first.
   useEffect(() => {

@@ -5,6 +5,7 @@ import { useForm } from 'react-hook-form';
 import { z } from 'zod';
 
 import { api } from '@/api/api';
+import { describeFailure } from '@/api/describe-failure';
 import { useAction } from '@/api/use-action';
 import { Button, FormTextField } from '@/components';
 import { FormSheet } from '@/components/form-sheet';
@@ -20,12 +21,18 @@ interface NameSheetProps {
 export function NameSheet({ place, takenNames, onClose }: NameSheetProps): ReactElement {
   const freeName = placeNameSchema
     .min(1, 'required')
-    .refine((name) => !takenNames.includes(name), t('profile.places.nameTaken'));
-  const { control, formState, handleSubmit } = useForm({
+    .refine(
+      (name) => takenNames.every((taken) => taken.toLowerCase() !== name.toLowerCase()),
+      t('profile.places.nameTaken'),
+    );
+  const { control, formState, handleSubmit, setError } = useForm({
     resolver: zodResolver(z.object({ name: freeName })),
     defaultValues: { name: '' },
   });
-  const save = useAction(api.savePlace, { onSuccess: onClose });
+  const save = useAction(api.savePlace, {
+    onSuccess: onClose,
+    onError: (error) => setError('name', { message: describeFailure(error) }),
+  });
   const submit = handleSubmit(({ name }) => save.mutate({ kind: 'other', name, place }));
 
   return (
