@@ -1,7 +1,7 @@
 import type { Server } from '@humraah/backend/create-server';
 import { parseInput } from '@humraah/backend/refusal/parse-input';
 import { Refusal } from '@humraah/backend/refusal/refusal';
-import { phoneSchema, stopsSchema } from '@humraah/contract';
+import { phoneSchema, latLonQuerySchema, stopsSchema } from '@humraah/contract';
 import type { Router } from 'express';
 import { z } from 'zod';
 import { devUserInputSchema } from './client/dev-user';
@@ -55,6 +55,12 @@ export function addDevRoutes(
   router.post('/taxi/quotes', async (request, _response, next) => {
     const stops = stopsSchema.safeParse(request.body?.stops);
     if (stops.success) await simulation?.expectBooking(stops.data);
+    next();
+  });
+
+  router.get('/taxi/nearby-cars', async (request, _response, next) => {
+    const position = latLonQuerySchema.safeParse(request.query);
+    if (position.success) await simulation?.parkDriversAround(position.data);
     next();
   });
 

@@ -97,7 +97,7 @@ export function listNearestFreeDrivers(db: Db, search: DriverSearch): Promise<Fr
 }
 
 /** Lists the values of `drivers.cell` that cover a circle. */
-function cellsAround(centre: LatLon, radiusM: number): number[] {
+export function cellsAround(centre: LatLon, radiusM: number): number[] {
   const reachDeg = radiusM / METRES_PER_DEGREE;
   const columns = hundredthsAround(centre.lon, reachDeg / lonScaleAt(centre));
   return hundredthsAround(centre.lat, reachDeg).flatMap((row) =>

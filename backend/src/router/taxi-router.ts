@@ -6,14 +6,20 @@ import { cancelTaxiTrip } from '../service/taxi/cancel-trip';
 import { getDriverEarnings } from '../service/taxi/earnings';
 import { endTaxiTrip } from '../service/taxi/end-trip';
 import { keepRiding } from '../service/taxi/forgotten-end';
+import { listNearbyCars } from '../service/taxi/nearby-cars';
 import { getDriverState } from '../service/taxi/presence';
 import { getQuote, createQuote } from '../service/taxi/quote-trip';
+import { listSavedPlaceFares } from '../service/taxi/saved-place-fares';
 import { startTaxiTrip } from '../service/taxi/start-trip';
 import { getTaxiTrip } from '../service/taxi/trip-view';
 import { takeDutyAfter } from '../service/tracking/duty';
 import type { Serve } from './serve';
 
 export function serveTaxi(ctx: Context, serve: Serve): void {
+  serve('listNearbyCars', ({ userId, input }) => listNearbyCars(ctx, userId, input));
+  serve('listSavedPlaceFares', (call) =>
+    listSavedPlaceFares(ctx.routing.forPlanning(ctx, call), call.userId, call.input),
+  );
   serve('createQuote', (call) =>
     createQuote(ctx.routing.forPlanning(ctx, call), call.userId, call.input),
   );

@@ -1,17 +1,37 @@
 import { z } from 'zod';
-import { byIdSchema, emptySchema, idSchema, timestampSchema } from '../schemas/common';
-import { placeSchema, stopsSchema } from '../schemas/places';
+import { byIdSchema, emptySchema, idSchema, pageOf, timestampSchema } from '../schemas/common';
+import { latLonQuerySchema, placeSchema, stopsSchema } from '../schemas/places';
 import {
   cancelReasonSchema,
   driverEarningsSchema,
   driverStateSchema,
+  nearbyCarSchema,
   quoteSchema,
+  savedPlaceFareSchema,
   taxiOrderSchema,
   taxiTripSchema,
 } from '../schemas/taxi';
+import { vehicleClassSchema } from '../schemas/verification';
 import type { Endpoints } from './endpoint';
 
 export const taxiEndpoints = {
+  listNearbyCars: {
+    summary: 'Roughly where the free taxis near a position are',
+    method: 'get',
+    path: '/taxi/nearby-cars',
+    input: latLonQuerySchema,
+    reply: pageOf(nearbyCarSchema),
+  },
+  listSavedPlaceFares: {
+    summary: 'The time and fare from a position to Home and to Work',
+    method: 'get',
+    path: '/taxi/saved-place-fares',
+    input: latLonQuerySchema.extend({
+      vehicleClass: vehicleClassSchema.default('mini'),
+      scheduledAt: timestampSchema.optional(),
+    }),
+    reply: pageOf(savedPlaceFareSchema),
+  },
   createQuote: {
     summary: 'Route a trip and price it in each class',
     method: 'post',

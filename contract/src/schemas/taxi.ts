@@ -31,6 +31,17 @@ export const quoteSchema = z.object({
 });
 export type Quote = z.infer<typeof quoteSchema>;
 
+/** The position and the heading stand for a square of the map, and are not the car's own. */
+export const nearbyCarSchema = latLonSchema.extend({ heading: z.int() });
+export type NearbyCar = z.infer<typeof nearbyCarSchema>;
+
+export const savedPlaceFareSchema = z.object({
+  savedPlaceId: idSchema,
+  durationS: z.int(),
+  fareEstimatePaise: z.int(),
+});
+export type SavedPlaceFare = z.infer<typeof savedPlaceFareSchema>;
+
 export const MAX_PICKUP_NOTE_LENGTH = 120;
 
 export const taxiOrderSchema = paymentChoiceSchema.extend({

@@ -7,11 +7,13 @@ import {
   type VehicleClass,
 } from '@humraah/contract';
 import { subSeconds } from 'date-fns/subSeconds';
-import type { Turn } from './turn';
+import { logFailure, type Turn } from './turn';
 import type { World } from './world';
 
 const NEAREST_M = 700;
 const SPACING_M = 180;
+/** An idle driver parks on the way to a point this far off, which is about a kilometre. */
+const PARKING_REACH_DEG = 0.009;
 
 export interface RealDriverOnline extends LatLon {
   userId: string;
@@ -53,6 +55,38 @@ export async function bringFleetOnline(world: World, stops: Place[]): Promise<vo
       await driver.emit('driver:online', { online: true, vehicleId, lat, lon });
     }),
   );
+}
+
+/**
+ * Parks the simulated drivers on roads in every direction. One who was heard from lately stays put,
+ * since they may be waiting for a booking somewhere else.
+ */
+export async function parkFleetAround(world: World, centre: LatLon): Promise<void> {
+  const { ctx, ids } = world;
+  if ((await listRealDriversOnline(world)).length > 0) return takeFleetOffline(world);
+
+  const idle = await ctx.db.rows<{ ownerId: string; id: string }>(
+    `SELECT owner_id, id FROM vehicles WHERE owner_id = ANY($1) AND NOT EXISTS (
+       SELECT FROM taxi_offers WHERE driver_id = owner_id AND status IN ('open', 'accepted')
+       UNION ALL SELECT FROM drivers WHERE user_id = owner_id AND online AND heard_at > $2
+     )`,
+    [ids.drivers, subSeconds(ctx.clock.now(), ctx.rules.tracking.silentAfterS - 1)],
+  );
+  for (const { ownerId, id: vehicleId } of idle) {
+    const angle = (2 * Math.PI * ids.drivers.indexOf(ownerId)) / ids.drivers.length;
+    const farEnd = {
+      lat: centre.lat + PARKING_REACH_DEG * Math.sin(angle),
+      lon: centre.lon + PARKING_REACH_DEG * Math.cos(angle),
+    };
+    const stops = [centre, farEnd].map((point) => ({ ...point, label: '' }));
+    const wayOut = await routeTrip(ctx, stops, ctx.clock.now()).catch((error) =>
+      logFailure(ctx, error),
+    );
+    if (!wayOut) continue;
+    const { lat, lon } = pointAlong(measureLine(wayOut.points), NEAREST_M);
+    const driver = await world.phoneOf(ownerId);
+    await driver.emit('driver:online', { online: true, vehicleId, lat, lon });
+  }
 }
 
 /**

@@ -1,12 +1,12 @@
 import type { Server } from '@humraah/backend/create-server';
-import type { Place } from '@humraah/contract';
+import type { LatLon, Place } from '@humraah/contract';
 import pLimit from 'p-limit';
 import type { DevClock } from '../dev-clock';
 import type { Cast } from '../samples/cast';
 import { topUpRides } from '../samples/rides';
 import { answerClaims, claimUnpaidUpi } from './claims';
 import { acceptOffers, driveTaxis, regainSignal } from './drivers';
-import { answerSearches, bringFleetOnline } from './fleet';
+import { answerSearches, bringFleetOnline, parkFleetAround } from './fleet';
 import { acceptRequests, driveRides } from './hosts';
 import { answerChat, rateTrips, takeCash } from './manners';
 import { askForSeats } from './passengers';
@@ -46,6 +46,8 @@ export interface Simulation extends Pick<World, 'taxiDrivers'> {
   start(): void;
   /** Puts simulated drivers near the first of these stops. */
   expectBooking(stops: Place[]): Promise<void>;
+  /** Puts idle simulated drivers on the roads around this position, for Home's map. */
+  parkDriversAround(position: LatLon): Promise<void>;
   /** Moves the clock on, stopping wherever someone has something to do, such as ending a trip. */
   liveThrough(seconds: number): Promise<void>;
   stop(): Promise<void>;
@@ -105,6 +107,8 @@ export function createSimulation(
     start: () => void withFileLock(tick),
     expectBooking: (stops) =>
       bringFleetOnline(world, stops).catch((error) => logFailure(ctx, error)),
+    parkDriversAround: (position) =>
+      parkFleetAround(world, position).catch((error) => logFailure(ctx, error)),
     liveThrough: (seconds) => withFileLock(liveThrough, seconds),
     stop: () =>
       withFileLock(() => {

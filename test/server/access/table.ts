@@ -58,6 +58,8 @@ export const CALLS: { [Name in EndpointName]: Row<InputOf<Name>> } = {
   searchPlaces: ['own', () => ({ q: 'Mysuru' })],
   reversePlace: ['own', () => mysuru],
 
+  listNearbyCars: ['own', () => ({ lat: koramangala.lat, lon: koramangala.lon })],
+  listSavedPlaceFares: ['own', () => ({ lat: koramangala.lat, lon: koramangala.lon })],
   createQuote: ['own', () => ({ stops: [koramangala, indiranagar] })],
   getQuote: ['theirs', ({ quote }) => ({ id: quote.id })],
   bookTaxi: ['own', order],

@@ -29,6 +29,14 @@ describe('the samples', () => {
     expect(Object.values(counts)).not.toContain(0);
   });
 
+  it('put free cars on the map of Home', async () => {
+    const { items } = await (
+      await aPerson()
+    ).listNearbyCars({ lat: koramangala.lat, lon: koramangala.lon });
+
+    expect(items.length).toBeGreaterThanOrEqual(3);
+  });
+
   it('keep the money adding up', async () => {
     expect(await findBrokenMoneyInvariants(server.ctx.db)).toEqual([]);
   });
