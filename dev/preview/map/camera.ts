@@ -1,7 +1,7 @@
 import type { MapSurfaceProps } from '@humraah/frontend/src/device/device';
 import { boundsAround } from '@humraah/frontend/src/device/map/bounds';
 import * as L from 'leaflet';
-import { useEffect, useEffectEvent, useLayoutEffect } from 'react';
+import { useEffect, useEffectEvent, useLayoutEffect, useRef } from 'react';
 
 const PIN_MARGIN = 44;
 /** The sketch has few side streets, so it looks empty from any closer. */
@@ -10,6 +10,7 @@ const STREET_ZOOM = 14.5;
 export function Camera(props: MapSurfaceProps & { map: L.Map }): null {
   const { map, fitTo = [], centre, centreSpanM, padding, onCentreChange } = props;
   const fitBounds = boundsAround(fitTo);
+  const isDragged = useRef(false);
 
   const moveToTarget = useEffectEvent(() => {
     map.invalidateSize();
@@ -17,6 +18,7 @@ export function Camera(props: MapSurfaceProps & { map: L.Map }): null {
     const clearHeight = map.getSize().y - padding.top - padding.bottom;
     if (!target || clearHeight <= 0) return;
 
+    isDragged.current = false;
     const margin = Math.min(PIN_MARGIN, clearHeight / 3);
     map.fitBounds(L.latLngBounds([target.south, target.west], [target.north, target.east]), {
       paddingTopLeft: [padding.left + margin, padding.top + margin],
@@ -27,6 +29,7 @@ export function Camera(props: MapSurfaceProps & { map: L.Map }): null {
   });
 
   const reportCentre = useEffectEvent(() => {
+    isDragged.current = true;
     const { x, y } = map.getSize();
     const { lat, lng } = map.containerPointToLatLng([
       (padding.left + x - padding.right) / 2,
@@ -37,6 +40,9 @@ export function Camera(props: MapSurfaceProps & { map: L.Map }): null {
 
   const reasonToMove = fitBounds ? JSON.stringify([fitBounds, padding]) : centre;
   useEffect(() => moveToTarget(), [map, reasonToMove]);
+  useEffect(() => {
+    if (!isDragged.current) moveToTarget();
+  }, [padding.top, padding.bottom]);
 
   // A layout effect, so that the observer stops before the removed map's last resize reaches it.
   useLayoutEffect(() => {

@@ -21,6 +21,8 @@ export const taxiKeys = {
   quote: ['quote'],
   updatedQuote: ['held-quote'],
   otherFares: ['other-fares'],
+  nearbyCars: ['nearby-cars'],
+  savedPlaceFares: ['saved-place-fares'],
 } as const;
 
 export const driverKeys = {

@@ -8,10 +8,12 @@ export interface BookingDraft {
   scheduledAt: string | null;
   vehicleClass: VehicleClass;
   pickupNote: string;
-  /** The quote opens with this way to pay, or with the rider's default if it is null. */
+  /** The rider's default way to pay applies while this is null. */
   payment: PaymentChoice | null;
   /** The scheduled trip that this draft will change. */
   changingId: string | null;
+  /** Home carries on with a draft that was begun there, until it is booked. */
+  isKeptOnHome: boolean;
 }
 
 const EMPTY_DRAFT: BookingDraft = {
@@ -21,6 +23,7 @@ const EMPTY_DRAFT: BookingDraft = {
   pickupNote: '',
   payment: null,
   changingId: null,
+  isKeptOnHome: false,
 };
 
 export const useBookingDraft = create<BookingDraft>(() => EMPTY_DRAFT);
@@ -33,11 +36,33 @@ export function startDraft({
   payment = null,
   changingId = null,
 }: Partial<BookingDraft>): void {
-  useBookingDraft.setState({ stops, scheduledAt, vehicleClass, pickupNote, payment, changingId });
+  useBookingDraft.setState({
+    stops,
+    scheduledAt,
+    vehicleClass,
+    pickupNote,
+    payment,
+    changingId,
+    isKeptOnHome: false,
+  });
 }
 
 export function editDraft(changes: Partial<BookingDraft>): void {
   useBookingDraft.setState(changes);
+}
+
+/** Makes Home start afresh. The draft itself stays, because its quote is still sliding away. */
+export function finishDraft(): void {
+  editDraft({ isKeptOnHome: false });
+}
+
+export function homeDraftOf(draft: BookingDraft): BookingDraft {
+  return draft.isKeptOnHome ? draft : EMPTY_DRAFT;
+}
+
+/** Changes the draft that was begun on Home, or begins one. */
+export function editHomeDraft(changes: Partial<BookingDraft>): void {
+  useBookingDraft.setState((draft) => ({ ...homeDraftOf(draft), ...changes, isKeptOnHome: true }));
 }
 
 /** Returns the chosen stops without the blank ones, or null until both ends are chosen. */

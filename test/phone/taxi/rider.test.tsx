@@ -1,5 +1,4 @@
 import { advanceClock } from '@humraah/dev-server/client/http';
-import type { Person } from '@humraah/dev-server/client/person';
 
 import { aCard, refundOnReport, runUpFare } from '../../steps/money';
 import {
@@ -33,14 +32,7 @@ import {
   tap,
   type,
 } from '../harness';
-
-async function launchAsReturningRider(given?: Person) {
-  const rider = given ?? (await aUser());
-  await rider.savePlace({ kind: 'home', place: indiranagar });
-  await launchApp({ signedInAs: rider });
-  await screen.findByLabelText(/^Pickup: /);
-  return rider;
-}
+import { launchAsReturningRider } from './launch-on-home';
 
 async function launchOnScheduledTrip(overrides: TaxiOverrides = {}) {
   const rider = await aUser();

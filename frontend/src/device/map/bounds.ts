@@ -23,16 +23,16 @@ function spanOf(degrees: number[], smallestSpanM: number): [number, number] {
 
 export function boundsAround(
   points: readonly Coordinates[],
-  smallestSpanM = STREET_LEVEL_SPAN_M,
+  smallestWidthM = STREET_LEVEL_SPAN_M,
 ): Bounds | null {
   if (points.length === 0) return null;
   const [south, north] = spanOf(
     points.map(({ lat }) => lat),
-    smallestSpanM,
+    STREET_LEVEL_SPAN_M,
   );
   const [west, east] = spanOf(
     points.map(({ lon }) => lon),
-    smallestSpanM,
+    smallestWidthM,
   );
   return { south, west, north, east };
 }

@@ -225,6 +225,25 @@ describe('the camera', () => {
     expect(mockNative.fitToCoordinates).toHaveBeenCalledTimes(2);
   });
 
+  it('keeps its centre in the middle as a panel grows', async () => {
+    await show({ centre: koramangala });
+
+    screen.rerender(<Map centre={koramangala} padding={{ bottom: 240 }} />);
+    nextFrame();
+
+    expect(mockNative.fitToCoordinates).toHaveBeenCalledTimes(2);
+  });
+
+  it('does not undo a drag as a panel grows', async () => {
+    await show({ centre: koramangala });
+    fireEvent(map(), 'touchStart');
+
+    screen.rerender(<Map centre={koramangala} padding={{ bottom: 240 }} />);
+    nextFrame();
+
+    expect(mockNative.fitToCoordinates).toHaveBeenCalledTimes(1);
+  });
+
   it('keeps some map to fit into under a sheet that covers it all', async () => {
     await show({ fitTo: [koramangala], padding: { top: 80, bottom: 640 } });
 

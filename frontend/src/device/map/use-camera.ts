@@ -86,11 +86,16 @@ export function useCamera(
     return () => clearTimeout(timer);
   }, [isReady, fit]);
 
-  // A centre ignores changes of padding, or a growing sheet would undo a drag.
   const shownCentre = fit ? null : centre;
   useEffect(() => {
     if (isReady && shownCentre) moveToTarget();
   }, [isReady, shownCentre]);
+
+  // A centre stays in the middle as a panel grows, unless that would undo the user's drag.
+  const keepCentred = useEffectEvent(() => {
+    if (isReady && shownCentre && !isUsersMove.current) moveToTarget();
+  });
+  useEffect(() => keepCentred(), [padding.top, padding.bottom]);
 
   async function reportCentre(): Promise<void> {
     const middle = {

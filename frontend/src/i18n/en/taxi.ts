@@ -14,6 +14,13 @@ export const taxi = {
     change: 'Change',
     savePlaces: 'Save Home and Work',
     addPlace: 'Save a place',
+    next: {
+      open: 'Opens your next trip',
+      taxi: 'Your taxi to %{place}',
+      booking: 'Your carpool seat to %{place}',
+      request: 'Seat requested to %{place}, not confirmed yet',
+      ride: 'The ride you offered to %{place}',
+    },
     taxiTo: 'Taxi to %{place}',
   },
   time: {
@@ -46,6 +53,17 @@ export const taxi = {
     book: 'Book %{vehicleClass} · %{fare}',
     schedule: 'Schedule %{vehicleClass} · %{fare}',
     change: 'Save changes · %{vehicleClass} · %{fare}',
+    notSaved: 'Your changes were not saved',
+    tooLate:
+      'A trip can’t be changed once the search for a driver has begun, or after it is cancelled.',
+    seeTrip: 'See your trip',
+    clash: {
+      taxi: 'You already have a taxi booked',
+      carpool: 'You already have a carpool planned',
+      message:
+        'This trip overlaps your %{time} trip to %{place}, which stays booked unless you cancel it.',
+      confirm: 'Book this taxi too',
+    },
     renewed: 'The fares were updated. Check yours.',
   },
   note: {
@@ -107,6 +125,7 @@ export const taxi = {
     assigned: 'Driver assigned',
     arriving: 'Your driver is here',
     in_progress: 'On your way',
+    bookedFor: 'Booked for %{time}',
     meetAt: 'Meet at %{place}',
     pin: 'Start PIN',
     pinHint: 'Say it in the car',

@@ -16,6 +16,13 @@ export const taxi: typeof english = {
     change: 'बदलें',
     savePlaces: 'घर और ऑफ़िस सेव करें',
     addPlace: 'जगह सेव करें',
+    next: {
+      open: 'आपकी अगली यात्रा खोलता है',
+      taxi: '%{place} के लिए आपकी टैक्सी',
+      booking: '%{place} के लिए आपकी कारपूल सीट',
+      request: '%{place} के लिए सीट माँगी है, अभी पक्की नहीं',
+      ride: '%{place} के लिए आपकी ऑफ़र की हुई राइड',
+    },
     taxiTo: '%{place} के लिए टैक्सी',
   },
   time: {
@@ -48,6 +55,16 @@ export const taxi: typeof english = {
     book: '%{vehicleClass} बुक करें · %{fare}',
     schedule: '%{vehicleClass} शेड्यूल करें · %{fare}',
     change: 'बदलाव सेव करें · %{vehicleClass} · %{fare}',
+    notSaved: 'आपके बदलाव सेव नहीं हुए',
+    tooLate: 'ड्राइवर की खोज शुरू होने या यात्रा रद्द होने के बाद उसे बदला नहीं जा सकता।',
+    seeTrip: 'अपनी यात्रा देखें',
+    clash: {
+      taxi: 'आपकी एक टैक्सी पहले से बुक है',
+      carpool: 'आपका एक कारपूल पहले से तय है',
+      message:
+        'इस यात्रा का समय %{place} वाली यात्रा (%{time}) से टकराता है। आप रद्द न करें, तो वह बुक रहेगी।',
+      confirm: 'यह टैक्सी भी बुक करें',
+    },
     renewed: 'किराया अपडेट हुआ है। एक बार देख लें।',
   },
   note: {
@@ -108,6 +125,7 @@ export const taxi: typeof english = {
     assigned: 'ड्राइवर मिल गया',
     arriving: 'आपके ड्राइवर आ गए हैं',
     in_progress: 'यात्रा जारी है',
+    bookedFor: '%{time} की बुकिंग',
     meetAt: 'मिलने की जगह: %{place}',
     pin: 'स्टार्ट पिन',
     pinHint: 'गाड़ी में बैठकर बताएँ',

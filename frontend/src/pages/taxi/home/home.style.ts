@@ -2,6 +2,7 @@ import { makeStyles } from '@/theme';
 
 export const useStyles = makeStyles(({ colors, radii, shadows, sizes, spacing }) => ({
   header: { pointerEvents: 'box-none' },
+  wrapping: { flex: 1, pointerEvents: 'box-none' },
   greeting: {
     flexShrink: 1,
     marginRight: 'auto',
@@ -43,5 +44,21 @@ export const useStyles = makeStyles(({ colors, radii, shadows, sizes, spacing })
     borderRadius: radii.lg,
   },
   time: { paddingHorizontal: spacing.sm, paddingVertical: spacing.xs },
+  tile: {
+    flex: 1,
+    paddingVertical: spacing.sm,
+    paddingHorizontal: spacing.md,
+    borderRadius: radii.lg,
+    backgroundColor: colors.surfaceMuted,
+  },
+  nextTrip: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.md,
+    paddingVertical: spacing.sm,
+    paddingHorizontal: spacing.md,
+    borderRadius: radii.lg,
+    backgroundColor: colors.primaryTint,
+  },
   recent: { marginHorizontal: -spacing.lg, marginVertical: -spacing.sm },
 }));

@@ -9,24 +9,33 @@ import { PickupTimeChip } from '@/features/taxi/pickup-time-chip';
 import { device } from '@/device/current';
 import { t } from '@/i18n';
 import { Greeting } from './components/greeting';
+import { NextTrip } from './components/next-trip';
 import { PickupRow } from './components/pickup-row';
 import { Shortcuts } from './components/shortcuts';
 import { useStyles } from './home.style';
 import { useHome } from './use-home';
 
+/** The map shows this much ground, so that the nearest free cars are in view. */
+const MAP_SPAN_M = 2200;
+const MIN_MAP_HEIGHT = 160;
+
 export function HomePage(): ReactElement {
   const { Map } = device();
   const styles = useStyles();
-  const { here, centre, recentre, scheduledAt, setScheduledAt, search, goTo } = useHome();
+  const { here, centre, recentre, scheduledAt, setScheduledAt, search, goTo, ...details } =
+    useHome();
   return (
     <MapScreen
       floating
+      minMapHeight={MIN_MAP_HEIGHT}
       top={<Greeting />}
       renderMap={(covered) =>
-        // The map centres itself once, so it waits until the card has been measured.
+        // The map waits until the card has been measured, so that it does not open with a jump.
         covered.bottom > 0 && (
           <Map
             centre={centre}
+            centreSpanM={MAP_SPAN_M}
+            nearbyCars={details.nearbyCars}
             userPosition={here.position}
             padding={covered}
             accessibilityLabel={t('taxi.home.map')}
@@ -55,7 +64,9 @@ export function HomePage(): ReactElement {
           <PickupTimeChip scheduledAt={scheduledAt} onChange={setScheduledAt} />
         </View>
       </View>
-      <Shortcuts pickup={here.place} onChoose={goTo} />
+      <Shortcuts pickup={here.place} fares={details.fares} onChoose={goTo}>
+        {details.nextTrip && <NextTrip trip={details.nextTrip} />}
+      </Shortcuts>
     </MapScreen>
   );
 }

@@ -3,13 +3,13 @@ import { useNavigation } from '@react-navigation/native';
 import { useEffect, useState } from 'react';
 
 import { useCurrentLocation, type CurrentLocation } from '@/features/places/use-current-location';
-import { openQuote } from '@/features/taxi/open-quote';
 import { device } from '@/device/current';
-import { startDraft } from '@/store/booking-store';
+import { editHomeDraft, homeDraftOf, useBookingDraft } from '@/store/booking-store';
 import { askForLocation } from '@/store/position-store';
 import { useRecentPlaces } from '@/store/recent-places-store';
+import { useHomeDetails, type HomeDetails } from './use-home-details';
 
-interface Home {
+interface Home extends HomeDetails {
   here: CurrentLocation;
   centre: LatLon | undefined;
   recentre: () => void;
@@ -23,7 +23,8 @@ export function useHome(): Home {
   const navigation = useNavigation();
   const here = useCurrentLocation();
   const lastPlace = useRecentPlaces()[0];
-  const [scheduledAt, setScheduledAt] = useState<string | null>(null);
+  const draft = useBookingDraft(homeDraftOf);
+  const details = useHomeDetails(here, draft);
   // The map recentres whenever `centre` is a new object, so recentring hands it a copy of the
   // position.
   const [recentred, setRecentred] = useState<{ of: LatLon; copy: LatLon }>();
@@ -34,23 +35,23 @@ export function useHome(): Home {
   }, []);
 
   function search(focus: 'pickup' | 'dropoff', dropOff: Place | null = null): void {
-    startDraft({ stops: [pickup, dropOff], scheduledAt });
-    setScheduledAt(null);
+    editHomeDraft({ stops: [pickup, dropOff] });
     navigation.navigate('PlaceSearch', { focus });
   }
 
   function goTo(dropOff: Place): void {
     if (!pickup) return search('pickup', dropOff);
-    openQuote({ stops: [pickup, dropOff], scheduledAt });
-    setScheduledAt(null);
+    editHomeDraft({ stops: [pickup, dropOff] });
+    navigation.navigate('Quote');
   }
 
   return {
+    ...details,
     here,
     centre: recentred && recentred.of === position ? recentred.copy : (position ?? lastPlace),
     recentre: () => setRecentred(position && { of: position, copy: { ...position } }),
-    scheduledAt,
-    setScheduledAt,
+    scheduledAt: draft.scheduledAt,
+    setScheduledAt: (scheduledAt) => editHomeDraft({ scheduledAt }),
     search,
     goTo,
   };

@@ -1,6 +1,6 @@
 import { MAX_STOPS_BETWEEN, type Place } from '@humraah/contract';
 import { useNavigation } from '@react-navigation/native';
-import { useEffect, useEffectEvent, useRef, useState, type RefObject } from 'react';
+import { useEffect, useRef, useState, type RefObject } from 'react';
 import type { ScrollView } from 'react-native';
 
 import { useCurrentLocation, type CurrentLocation } from '@/features/places/use-current-location';
@@ -37,9 +37,13 @@ export function usePlaceSearch(
 ): PlaceSearch & { scrollRef: RefObject<ScrollView | null> } {
   const navigation = useNavigation();
   const here = useCurrentLocation();
-  const stops = useBookingDraft((draft) => draft.stops);
+  const draftStops = useBookingDraft((draft) => draft.stops);
+  // A route with a blank stop stays on this screen, so that Back always finds a quote that is whole.
+  const [unfinishedStops, setUnfinishedStops] = useState<Stops | null>(null);
+  const stops = unfinishedStops ?? draftStops;
   const scheduledAt = useBookingDraft((draft) => draft.scheduledAt);
   const scrollRef = useRef<ScrollView>(null);
+  const [wasLocated, setWasLocated] = useState(false);
   const [typed, setTyped] = useState('');
   const [tappedIdx, setTappedIdx] = useState(() => {
     if (focus === 'pickup' && stops[0]) return 0;
@@ -53,14 +57,20 @@ export function usePlaceSearch(
     setTappedIdx(idx);
   }
 
+  function keepStops(next: Stops): void {
+    const isFinished = !next.includes(null);
+    setUnfinishedStops(isFinished ? null : next);
+    if (isFinished) editDraft({ stops: next });
+  }
+
   function setStops(next: Stops): void {
-    editDraft({ stops: next });
+    keepStops(next);
     activate(null);
   }
 
   function showFares(route: Place[]): void {
     setStops(route);
-    navigation.navigate('Quote');
+    navigation.navigate('Quote', undefined, { pop: true });
   }
 
   function choose(place: Place): void {
@@ -71,14 +81,15 @@ export function usePlaceSearch(
     else setStops(next);
   }
 
-  const fillBlankPickup = useEffectEvent(() => {
+  // A blank pickup is filled once, at the moment that the phone is located.
+  const isLocated = here.place !== undefined;
+  if (isLocated !== wasLocated) {
+    setWasLocated(isLocated);
     const isTypingPickup = activeIdx === 0 && typed !== '';
-    if (here.place && !stops[0] && !isTypingPickup)
-      editDraft({ stops: [here.place, ...stops.slice(1)] });
-  });
-  useEffect(() => {
-    if (here.status === 'found') fillBlankPickup();
-  }, [here.status]);
+    if (here.place && !stops[0] && !isTypingPickup) {
+      setUnfinishedStops([here.place, ...stops.slice(1)]);
+    }
+  }
 
   useEffect(() => {
     scrollRef.current?.scrollTo({ y: 0, animated: false });

@@ -9,12 +9,14 @@ import { RouteMap } from '@/features/places/route-map';
 import { t } from '@/i18n';
 import { routeOf, useBookingDraft } from '@/store/booking-store';
 import { BookingFooter } from './components/booking-footer';
-import { ClassList, ClassListSkeleton } from './components/class-list';
+import { ClashQuestion } from './components/clash-question';
+import { ClassList, ClassListSkeleton, useIsScreenShort } from './components/class-list';
 import { RouteSummary } from './components/route-summary';
 import { useQuotePage, type QuoteState } from './use-quote';
 
 const TIME_REFUSALS = ['pickup_too_soon', 'pickup_too_far'] as const;
 const ROUTE_REFUSALS = ['outside_service_area', 'no_route', 'stops_too_close'] as const;
+const CROWDED_MAP_HEIGHT = 32;
 
 export function QuotePage(): ReactElement | null {
   const stops = routeOf(useBookingDraft((draft) => draft.stops));
@@ -24,17 +26,30 @@ export function QuotePage(): ReactElement | null {
 function RouteQuote({ stops }: { stops: Place[] }): ReactElement {
   const page = useQuotePage(stops);
   const { quote, draft } = page;
+  // With dues or a short wallet to explain, a pinned footer would cover the fares on a small phone.
+  // The map gives way instead, and the footer scrolls under the fares.
+  const isCrowded = useIsScreenShort() && (page.duesPaise > 0 || page.payment.shortByPaise > 0);
+  const footer = <BookingFooter page={page} />;
   return (
     <MapScreen
       top={<RouteSummary stops={stops} onPress={page.editRoute} />}
       renderMap={(covered) => (
         <RouteMap stops={stops} polyline={quote?.polyline} padding={covered} />
       )}
-      footer={<BookingFooter page={page} />}
+      footer={!isCrowded && footer}
+      minMapHeight={isCrowded ? CROWDED_MAP_HEIGHT : undefined}
     >
       <Fares page={page} />
+      {isCrowded && footer}
       {quote && !draft.changingId && (
         <SeatSuggestions stops={stops} at={draft.scheduledAt} farePaise={page.farePaise} />
+      )}
+      {page.clash && (
+        <ClashQuestion
+          trip={page.clash}
+          onConfirm={page.bookDespiteClash}
+          onCancel={page.closeClash}
+        />
       )}
     </MapScreen>
   );

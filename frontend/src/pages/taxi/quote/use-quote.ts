@@ -1,6 +1,7 @@
-import type { Place, TaxiOrder, TaxiTrip } from '@humraah/contract';
+import type { PaymentChoice, Place, TaxiOrder, TaxiTrip, TripSummary } from '@humraah/contract';
 import { StackActions, useNavigation } from '@react-navigation/native';
 import type { UseMutationResult } from '@tanstack/react-query';
+import { useState } from 'react';
 
 import { api } from '@/api/api';
 import { isRefusal } from '@/api/api-error';
@@ -8,12 +9,15 @@ import { useRules } from '@/api/config';
 import { useIsOnline } from '@/api/connection';
 import { showFailure } from '@/api/describe-failure';
 import { setTaxiTrip } from '@/api/taxi';
+import { useTrips } from '@/api/trips';
 import { useAction } from '@/api/use-action';
+import { serverNow } from '@/clock/server-clock';
 import { device } from '@/device/current';
 import { usePaymentChoice } from '@/features/money';
 import { navigationRef } from '@/router/navigation-ref';
 import type { ScreenProps } from '@/router/routes';
-import { editDraft, useBookingDraft, type BookingDraft } from '@/store/booking-store';
+import { editDraft, finishDraft, useBookingDraft, type BookingDraft } from '@/store/booking-store';
+import { findClash } from './find-clash';
 import { useFreshQuote, type FreshQuote } from './use-fresh-quote';
 
 export interface QuoteState extends Omit<FreshQuote, 'renew'> {
@@ -24,9 +28,16 @@ export interface QuoteState extends Omit<FreshQuote, 'renew'> {
   payment: ReturnType<typeof usePaymentChoice>;
   isOnline: boolean;
   isBooking: boolean;
+  /** This is set while the rider is asked whether to book over another trip of theirs. */
+  clash: TripSummary | undefined;
+  /** The trip that was being changed is no longer scheduled, so the changes were not saved. */
+  isTooLateToChange: boolean;
   editDraft: (changes: Partial<BookingDraft>) => void;
   editRoute: () => void;
   book: () => void;
+  bookDespiteClash: () => void;
+  closeClash: () => void;
+  openUnchangedTrip: () => void;
 }
 
 export function useQuotePage(stops: Place[]): QuoteState {
@@ -34,18 +45,28 @@ export function useQuotePage(stops: Place[]): QuoteState {
   const isOnline = useIsOnline();
   const { maxDuesPaise } = useRules().wallet;
   const draft = useBookingDraft();
-  const { scheduledAt, vehicleClass, pickupNote } = draft;
+  const { scheduledAt, vehicleClass, pickupNote, changingId } = draft;
   const { query, quote, wasRenewed, renew } = useFreshQuote(stops, scheduledAt);
   const farePaise =
     quote?.fares.find((fare) => fare.vehicleClass === vehicleClass)?.fareEstimatePaise ?? 0;
   const duesPaise = quote?.duesPaise ?? 0;
-  const payment = usePaymentChoice(farePaise, draft.payment ?? undefined, duesPaise);
+  const payment = usePaymentChoice(farePaise, draft.payment ?? undefined, duesPaise, choosePayment);
   const booking = useBookTaxi(renew);
+  const upcoming = useTrips({ when: 'upcoming' }).data ?? [];
+  const [clash, setClash] = useState<TripSummary>();
 
   function book(): void {
     if (!quote) return;
     if (!payment.isReady) return payment.open();
-    booking.mutate({ quoteId: quote.id, vehicleClass, pickupNote, ...payment.choice });
+    const otherTrips = upcoming.filter(({ id }) => id !== changingId);
+    const found = findClash(quote, otherTrips, serverNow());
+    if (found) setClash(found);
+    else sendOrder();
+  }
+
+  function sendOrder(): void {
+    setClash(undefined);
+    if (quote) booking.mutate({ quoteId: quote.id, vehicleClass, pickupNote, ...payment.choice });
   }
 
   return {
@@ -59,10 +80,23 @@ export function useQuotePage(stops: Place[]): QuoteState {
     payment,
     isOnline,
     isBooking: booking.isPending,
+    clash,
+    isTooLateToChange: isNoLongerScheduled(booking.error),
     editDraft,
-    editRoute: () => navigation.popTo('PlaceSearch'),
+    editRoute: () => navigation.navigate('PlaceSearch'),
     book,
+    bookDespiteClash: sendOrder,
+    closeClash: () => setClash(undefined),
+    openUnchangedTrip: () => changingId && openTripOverTabs(changingId),
   };
+}
+
+function choosePayment(payment: PaymentChoice): void {
+  editDraft({ payment });
+}
+
+function isNoLongerScheduled(error: Error | null): boolean {
+  return isRefusal(error) && error.code.startsWith('taxi_is_');
 }
 
 /** Books a new trip or, if the draft came from a scheduled trip, saves the changes to that trip. */
@@ -71,7 +105,7 @@ function useBookTaxi(onQuoteExpired: () => void): UseMutationResult<TaxiTrip, Er
 
   function handleError(error: Error): void {
     if (isRefusal(error, 'quote_expired')) onQuoteExpired();
-    else showFailure(error);
+    else if (!isNoLongerScheduled(error)) showFailure(error);
   }
 
   return useAction(
@@ -83,8 +117,13 @@ function useBookTaxi(onQuoteExpired: () => void): UseMutationResult<TaxiTrip, Er
 
 function showBookedTrip(trip: TaxiTrip): void {
   setTaxiTrip(trip);
+  finishDraft();
   device().haptics.play('success');
+  openTripOverTabs(trip.id);
+}
+
+function openTripOverTabs(tripId: string): void {
   // The booking screens are removed first, so that Back from the trip goes to the tabs.
   navigationRef.dispatch(StackActions.popTo('Tabs'));
-  navigationRef.navigate('TaxiTrip', { tripId: trip.id });
+  navigationRef.navigate('TaxiTrip', { tripId });
 }

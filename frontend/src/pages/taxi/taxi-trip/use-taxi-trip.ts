@@ -1,7 +1,7 @@
-import type { TaxiTrip, VehicleClass } from '@humraah/contract';
+import type { TaxiStatus, TaxiTrip, VehicleClass } from '@humraah/contract';
 import { StackActions, useIsFocused, useNavigation } from '@react-navigation/native';
 import type { UseQueryResult } from '@tanstack/react-query';
-import { useEffect } from 'react';
+import { useEffect, useState } from 'react';
 
 import { api } from '@/api/api';
 import { useTaxiTrip } from '@/api/taxi';
@@ -10,8 +10,13 @@ import { openQuote, openQuoteToChange } from '@/features/taxi/open-quote';
 import { navigationRef } from '@/router/navigation-ref';
 import type { ScreenProps } from '@/router/routes';
 
-interface TaxiTripState {
+const CANCELLABLE: TaxiStatus[] = ['scheduled', 'requested', 'assigned', 'arriving'];
+
+export interface TaxiTripState {
   query: UseQueryResult<TaxiTrip>;
+  isCancelling: boolean;
+  askToCancel: () => void;
+  stopCancelling: () => void;
   isSwitchingClass: boolean;
   /** Cancels the search for a driver, and opens a quote in another class. */
   switchClass: (vehicleClass: VehicleClass) => void;
@@ -25,6 +30,7 @@ export function useTaxiTripPage(id: string): TaxiTripState {
   const navigation = useNavigation<ScreenProps<'TaxiTrip'>['navigation']>();
   const query = useTaxiTrip(id);
   const trip = query.data;
+  const [wantsToCancel, setWantsToCancel] = useState(false);
 
   // The receipt waits for focus, so that it does not interrupt a rider who is in the chat.
   const shouldOpenReceipt = useIsFocused() && trip?.status === 'completed';
@@ -47,6 +53,9 @@ export function useTaxiTripPage(id: string): TaxiTripState {
 
   return {
     query,
+    isCancelling: wantsToCancel && trip !== undefined && CANCELLABLE.includes(trip.status),
+    askToCancel: () => setWantsToCancel(true),
+    stopCancelling: () => setWantsToCancel(false),
     isSwitchingClass: switchClass.isPending,
     switchClass: switchClass.mutate,
     bookAgain,

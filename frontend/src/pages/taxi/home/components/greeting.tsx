@@ -7,6 +7,7 @@ import { useMe } from '@/api/me';
 import { photoSource } from '@/api/photo-source';
 import { Avatar, Button, Column, Row, Text } from '@/components';
 import { NotificationBell } from '@/features/trips';
+import { firstNameOf } from '@/features/trips/names';
 import { useNow } from '@/hooks/use-now';
 import { t, type TextKey } from '@/i18n';
 import { useStyles } from '../home.style';
@@ -23,28 +24,31 @@ export function Greeting(): ReactElement {
   const { hour } = istParts(useNow(60_000));
   const name = me?.name ?? '';
   return (
-    <Row style={styles.header}>
-      <Row accessible style={styles.greeting}>
-        <Avatar name={name} source={photoSource(me?.photoUrl)} size={40} />
-        <Column style={styles.greetingWords}>
-          <Text variant="caption" numberOfLines={1}>
-            {t(greetingAt(hour))}
-          </Text>
-          <Text variant="row" numberOfLines={1}>
-            {name}
-          </Text>
-        </Column>
+    <Row align="flex-start" style={styles.header}>
+      {/* Drive moves to a second line when it would squeeze the greeting. */}
+      <Row wrap style={styles.wrapping}>
+        <Row accessible style={styles.greeting}>
+          <Avatar name={name} source={photoSource(me?.photoUrl)} size={40} />
+          <Column style={styles.greetingWords}>
+            <Text variant="caption" numberOfLines={1}>
+              {t(greetingAt(hour))}
+            </Text>
+            <Text variant="row" numberOfLines={1}>
+              {firstNameOf(name)}
+            </Text>
+          </Column>
+        </Row>
+        {me?.verificationStatus === 'approved' && (
+          <Button
+            variant="secondary"
+            size="small"
+            icon={CarTaxiFront}
+            label={t('taxi.home.drive')}
+            onPress={() => navigation.navigate('DriverConsole')}
+            style={styles.drive}
+          />
+        )}
       </Row>
-      {me?.verificationStatus === 'approved' && (
-        <Button
-          variant="secondary"
-          size="small"
-          icon={CarTaxiFront}
-          label={t('taxi.home.drive')}
-          onPress={() => navigation.navigate('DriverConsole')}
-          style={styles.drive}
-        />
-      )}
       <NotificationBell variant="floating" />
     </Row>
   );

@@ -18,6 +18,7 @@ const THREE_CHIPS_WIDTH = 375;
 export function BookingFooter({ page }: { page: QuoteState }): ReactElement {
   const { width, fontScale } = useWindowDimensions();
   const { draft, farePaise, duesPaise, editDraft } = page;
+  if (page.isTooLateToChange) return <ChangesNotSaved onOpenTrip={page.openUnchangedTrip} />;
   if (page.owesTooMuch) return <PayDuesFirst duesPaise={duesPaise} />;
 
   return (
@@ -54,6 +55,15 @@ function bookButtonLabel({ quote, draft, farePaise }: QuoteState): string {
   };
   if (draft.changingId) return t('taxi.quote.change', choice);
   return t(draft.scheduledAt ? 'taxi.quote.schedule' : 'taxi.quote.book', choice);
+}
+
+function ChangesNotSaved({ onOpenTrip }: { onOpenTrip: () => void }): ReactElement {
+  return (
+    <>
+      <Notice tone="danger" title={t('taxi.quote.notSaved')} message={t('taxi.quote.tooLate')} />
+      <Button label={t('taxi.quote.seeTrip')} onPress={onOpenTrip} />
+    </>
+  );
 }
 
 function PayDuesFirst({ duesPaise }: { duesPaise: number }): ReactElement {

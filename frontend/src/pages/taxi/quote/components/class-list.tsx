@@ -103,6 +103,6 @@ export function ClassListSkeleton(): ReactElement {
   );
 }
 
-function useIsScreenShort(): boolean {
+export function useIsScreenShort(): boolean {
   return useWindowDimensions().height < HEIGHT_FOR_ROWS;
 }

@@ -4,6 +4,7 @@ import { useState, type ReactElement } from 'react';
 import { AnnouncedText, Column, Divider, MapScreen, Text } from '@/components';
 import { EtaHeadline, LastSeen, LiveMap } from '@/features/tracking';
 import { t } from '@/i18n';
+import { BookedTime } from './booked-time';
 import { DriverRow } from './driver-row';
 import { EndTripSheet } from './end-trip-sheet';
 import { RideProgress } from './ride-progress';
@@ -11,7 +12,13 @@ import { PinLockNotice, StartPin } from './start-pin';
 import { TripActions } from './trip-actions';
 
 /** Shows the trip from the moment that a driver accepts it until the drop-off. */
-export function LiveTrip({ trip }: { trip: TaxiTrip }): ReactElement {
+export function LiveTrip({
+  trip,
+  onCancel,
+}: {
+  trip: TaxiTrip;
+  onCancel: () => void;
+}): ReactElement {
   const { id, stops, status, driver, vehicle } = trip;
   const isRiding = status === 'in_progress';
   const [isEnding, setIsEnding] = useState(false);
@@ -19,9 +26,15 @@ export function LiveTrip({ trip }: { trip: TaxiTrip }): ReactElement {
   return (
     <MapScreen
       renderMap={(covered) => (
-        <LiveMap tripId={id} stops={stops} polyline={trip.polyline} padding={covered} />
+        <LiveMap
+          tripId={id}
+          stops={stops}
+          polyline={trip.polyline}
+          isAwaited={!isRiding}
+          padding={covered}
+        />
       )}
-      footer={<TripActions trip={trip} onEnd={askToEnd} />}
+      footer={<TripActions trip={trip} onCancel={onCancel} onEnd={askToEnd} />}
     >
       {isRiding ? <RideProgress trip={trip} onEnd={askToEnd} /> : <BeforePickup trip={trip} />}
       {isRiding && <Divider />}
@@ -32,12 +45,14 @@ export function LiveTrip({ trip }: { trip: TaxiTrip }): ReactElement {
 }
 
 function BeforePickup({ trip }: { trip: TaxiTrip }): ReactElement {
-  const { id, stops, status, pin, pinLockedUntil } = trip;
+  const { id, stops, status, pin, pinLockedUntil, scheduledAt } = trip;
+  const variant = scheduledAt ? 'row' : 'headline';
   return (
     <>
+      {scheduledAt && <BookedTime at={scheduledAt} />}
       {status === 'arriving' ? (
         <Column>
-          <AnnouncedText role="heading" variant="headline">
+          <AnnouncedText role="heading" variant={variant}>
             {t('taxi.live.arriving')}
           </AnnouncedText>
           <Text color="textSecondary">
@@ -45,7 +60,7 @@ function BeforePickup({ trip }: { trip: TaxiTrip }): ReactElement {
           </Text>
         </Column>
       ) : (
-        <EtaHeadline tripId={id} fallback={t('taxi.live.assigned')} />
+        <EtaHeadline tripId={id} variant={variant} fallback={t('taxi.live.assigned')} />
       )}
       <LastSeen tripId={id} />
       {pinLockedUntil ? <PinLockNotice until={pinLockedUntil} /> : null}

@@ -1,9 +1,8 @@
 import type { TaxiTrip } from '@humraah/contract';
 import CalendarCheck from 'lucide-react-native/icons/calendar-check';
-import { useState, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 
 import { Button, Card, Outcome, Row, Screen } from '@/components';
-import { CancelSheet } from '@/features/taxi/cancel-sheet';
 import { t } from '@/i18n';
 import { formatDayTime, formatTime } from '@/i18n/format';
 import { TripFacts } from './trip-facts';
@@ -12,10 +11,10 @@ interface ScheduledProps {
   trip: TaxiTrip;
   onChange: () => void;
   onDone: () => void;
+  onCancel: () => void;
 }
 
-export function Scheduled({ trip, onChange, onDone }: ScheduledProps): ReactElement {
-  const [isCancelling, setIsCancelling] = useState(false);
+export function Scheduled({ trip, onChange, onDone, onCancel }: ScheduledProps): ReactElement {
   const { scheduledAt, dispatchAt } = trip;
   return (
     <Screen
@@ -35,7 +34,7 @@ export function Scheduled({ trip, onChange, onDone }: ScheduledProps): ReactElem
               variant="quietDanger"
               size="small"
               label={t('taxi.cancel.open')}
-              onPress={() => setIsCancelling(true)}
+              onPress={onCancel}
             />
           </Row>
           <Button label={t('common.done')} onPress={onDone} />
@@ -54,7 +53,6 @@ export function Scheduled({ trip, onChange, onDone }: ScheduledProps): ReactElem
       <Card>
         <TripFacts trip={trip} />
       </Card>
-      <CancelSheet trip={trip} visible={isCancelling} onClose={() => setIsCancelling(false)} />
     </Screen>
   );
 }

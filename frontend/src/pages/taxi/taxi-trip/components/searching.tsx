@@ -1,5 +1,5 @@
 import { formatRupees, type TaxiTrip, type VehicleClass } from '@humraah/contract';
-import { useState, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 
 import { useRules } from '@/api/config';
 import {
@@ -17,23 +17,28 @@ import {
   Text,
 } from '@/components';
 import { RouteMap } from '@/features/places/route-map';
-import { CancelSheet } from '@/features/taxi/cancel-sheet';
 import { DuesLine } from '@/features/taxi/fare-lines';
 import { useSecondsUntil } from '@/hooks/use-seconds-until';
 import { t } from '@/i18n';
 import { formatCountdown } from '@/i18n/format';
 import { useStyles } from '../taxi-trip.style';
 import { Alternatives } from './alternatives';
+import { BookedTime } from './booked-time';
 
 interface SearchingProps {
   trip: TaxiTrip;
   isSwitchingClass: boolean;
   onSwitchClass: (vehicleClass: VehicleClass) => void;
+  onCancel: () => void;
 }
 
-export function Searching({ trip, isSwitchingClass, onSwitchClass }: SearchingProps): ReactElement {
+export function Searching({
+  trip,
+  isSwitchingClass,
+  onSwitchClass,
+  onCancel,
+}: SearchingProps): ReactElement {
   const { stops, search, vehicleClass } = trip;
-  const [isCancelling, setIsCancelling] = useState(false);
 
   return (
     <MapScreen
@@ -47,17 +52,13 @@ export function Searching({ trip, isSwitchingClass, onSwitchClass }: SearchingPr
         />
       )}
       footer={
-        <Button
-          variant="secondary"
-          size="small"
-          label={t('taxi.cancel.open')}
-          onPress={() => setIsCancelling(true)}
-        />
+        <Button variant="secondary" size="small" label={t('taxi.cancel.open')} onPress={onCancel} />
       }
     >
+      {trip.scheduledAt && <BookedTime at={trip.scheduledAt} />}
       <Row gap="md">
         <Column grow>
-          <AnnouncedText role="heading" variant="headline">
+          <AnnouncedText role="heading" variant={trip.scheduledAt ? 'row' : 'headline'}>
             {t('taxi.searching.title', { vehicleClass: t(`common.vehicleClass.${vehicleClass}`) })}
           </AnnouncedText>
           <Text color="textSecondary">
@@ -83,7 +84,6 @@ export function Searching({ trip, isSwitchingClass, onSwitchClass }: SearchingPr
       ) : (
         <Alternatives trip={trip} disabled={isSwitchingClass} onChoose={onSwitchClass} />
       )}
-      <CancelSheet trip={trip} visible={isCancelling} onClose={() => setIsCancelling(false)} />
     </MapScreen>
   );
 }

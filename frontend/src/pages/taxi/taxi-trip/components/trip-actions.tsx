@@ -5,7 +5,6 @@ import X from 'lucide-react-native/icons/x';
 import { useState, type ReactElement } from 'react';
 
 import { IconButton, Row, Sheet, Text } from '@/components';
-import { CancelSheet } from '@/features/taxi/cancel-sheet';
 import { useCancelTerms } from '@/features/taxi/use-cancel-terms';
 import { StopTimes } from '@/features/tracking';
 import { ChatButton, SafetyButton, ShareButton } from '@/features/trips';
@@ -13,9 +12,14 @@ import { t } from '@/i18n';
 import { useStyles } from '../taxi-trip.style';
 import { TripFacts } from './trip-facts';
 
-export function TripActions({ trip, onEnd }: { trip: TaxiTrip; onEnd: () => void }): ReactElement {
-  const [sheet, setSheet] = useState<'details' | 'cancel'>();
-  const close = (): void => setSheet(undefined);
+interface TripActionsProps {
+  trip: TaxiTrip;
+  onCancel: () => void;
+  onEnd: () => void;
+}
+
+export function TripActions({ trip, onCancel, onEnd }: TripActionsProps): ReactElement {
+  const [areDetailsOpen, setAreDetailsOpen] = useState(false);
   const canCancel = trip.status !== 'in_progress';
   return (
     <>
@@ -28,7 +32,7 @@ export function TripActions({ trip, onEnd }: { trip: TaxiTrip; onEnd: () => void
           icon={ReceiptIndianRupee}
           label={t('taxi.trip.detailsTitle')}
           caption={t('taxi.trip.details')}
-          onPress={() => setSheet('details')}
+          onPress={() => setAreDetailsOpen(true)}
         />
         {canCancel && (
           <IconButton
@@ -36,7 +40,7 @@ export function TripActions({ trip, onEnd }: { trip: TaxiTrip; onEnd: () => void
             icon={X}
             label={t('taxi.cancel.open')}
             caption={t('common.cancel')}
-            onPress={() => setSheet('cancel')}
+            onPress={onCancel}
           />
         )}
         {!canCancel && !trip.meterStop && (
@@ -50,10 +54,13 @@ export function TripActions({ trip, onEnd }: { trip: TaxiTrip; onEnd: () => void
         )}
       </Row>
       {canCancel && <CancelTerms trip={trip} />}
-      <Sheet visible={sheet === 'details'} title={t('taxi.trip.detailsTitle')} onClose={close}>
+      <Sheet
+        visible={areDetailsOpen}
+        title={t('taxi.trip.detailsTitle')}
+        onClose={() => setAreDetailsOpen(false)}
+      >
         <TripFacts trip={trip} rail={<StopTimes tripId={trip.id} stops={trip.stops} />} />
       </Sheet>
-      <CancelSheet trip={trip} visible={canCancel && sheet === 'cancel'} onClose={close} />
     </>
   );
 }
