@@ -25,7 +25,7 @@ function measureHome() {
   screen
     .UNSAFE_getByType(MapScreen)
     .findAll(({ props }) => props.onLayout)
-    .forEach((view) => fireEvent(view, 'layout', { nativeEvent: { layout } }));
+    .forEach((view) => fireEvent(view, 'layout', { nativeEvent: { layout }, persist() {} }));
 }
 
 it('draws a free car that is near', async () => {

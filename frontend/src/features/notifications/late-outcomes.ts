@@ -15,6 +15,7 @@ import { openTripScreen } from '@/features/trips/open-trip';
 import { t } from '@/i18n';
 import { navigationRef } from '@/router/navigation-ref';
 import { hasScreenOpenFor, isOnHome } from '@/router/open-screens';
+import { finishDraft } from '@/store/booking-store';
 import type { Attempt } from '@/store/stored-shapes';
 
 const ASK_EVERY_MS = 3000;
@@ -66,6 +67,7 @@ async function showOutcome(attempt: Attempt): Promise<boolean> {
   if (!outcome || !canBeSeen() || !(await dropAttempt(attempt))) return false;
 
   const { message, hasFailed, tab, trip } = outcome;
+  if (trip?.role === 'rider') finishDraft();
   const screen = navigationRef.getCurrentRoute();
   const isOnForm = screen?.key === attempt.screenKey;
   const opensItself = trip !== undefined && (isOnForm || isOnHome());
