@@ -51,7 +51,7 @@ describe('search results', () => {
   });
 
   it.each([
-    ['2027-03-12', /^Sat 1:\d\d am$/],
+    ['2027-03-12', /^1:\d\d am \(Sat\)$/],
     ['2027-03-13', /^Overnight ride at 1:\d\d am$/],
   ])('for %s show a Friday night ride that passes on Saturday', async (date, words) => {
     await aRide({ departAt: '2027-03-12T23:30:00+05:30' });

@@ -158,7 +158,6 @@ export const scenes: Scenes = {
     await tap(t('hosting.run.stops'));
     await shot('27-stops');
     await tap(t('common.close'));
-    await tap(t('hosting.run.reachedStop', { number: 1 }));
     await tap(t('hosting.complete.open'));
     await shot('28-complete');
     await tap(t('hosting.complete.confirm'));

@@ -163,6 +163,7 @@ export const hosting = {
     lastStop: 'Last stop',
     goTo: 'Go to %{names}',
     pickUp: 'Pick up %{names}',
+    due: 'Due %{time} · %{place}',
     pickedUp: 'Picked up',
     notHere: 'Not here',
     droppedOff: 'Dropped off',

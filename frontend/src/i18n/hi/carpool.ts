@@ -50,7 +50,7 @@ export const carpool: typeof english = {
     foundMore: '%{count}+ राइड',
     empty: 'कोई राइड नहीं मिली — दूसरी तारीख देखें',
     nearestDay: 'राइड वाला सबसे नज़दीकी दिन',
-    overnight: 'रात की राइड, %{time}',
+    overnight: 'एक राइड %{time} पर गुज़रेगी',
     offer: 'राइड ऑफ़र करें',
     draftHint: 'अपना ड्राफ़्ट पूरा करें',
     offerHint: 'खाली सीटों से कमाएँ',

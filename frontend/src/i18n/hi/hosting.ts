@@ -162,6 +162,7 @@ export const hosting: typeof english = {
     lastStop: 'आखिरी स्टॉप',
     goTo: '%{names} को लेने जाएँ',
     pickUp: '%{names} को बिठाएँ',
+    due: 'तय समय %{time} · %{place}',
     pickedUp: 'बिठा लिया',
     notHere: 'यहाँ नहीं हैं',
     droppedOff: 'उतार दिया',

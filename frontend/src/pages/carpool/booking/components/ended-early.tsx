@@ -42,8 +42,8 @@ export function EndedEarly({ booking, ride, journey, reason }: EndedEarlyProps):
   const input = { ...remaining, seats: booking.seats };
   const search = { ...input, date: istDate(max([leaveAt, now])) };
   // Staff cancel a booking by suspending its passenger, who then cannot book anything else.
-  const needsAlternatives =
-    reason !== 'staff_cancelled' && now < addHours(leaveAt, STILL_TRAVELLING_HOURS);
+  const canBook = reason !== 'staff_cancelled';
+  const needsAlternatives = canBook && now < addHours(leaveAt, STILL_TRAVELLING_HOURS);
   const canPayAgain = reason === 'payment_failed' && ride.status === 'open';
   return (
     <Screen
@@ -56,7 +56,9 @@ export function EndedEarly({ booking, ride, journey, reason }: EndedEarlyProps):
             onPress={() => navigation.navigate('RideDetail', { rideId: ride.id, ...input })}
           />
         ) : (
-          <Button label={t('carpool.ride.findAnother')} onPress={() => openRideSearch(search)} />
+          canBook && (
+            <Button label={t('carpool.ride.findAnother')} onPress={() => openRideSearch(search)} />
+          )
         )
       }
     >

@@ -30,8 +30,8 @@ export function NotStarted({ booking, ride }: BookedRide): ReactElement {
       />
       {journey && (
         <>
-          <TaxiInstead journey={journey} seats={seats} at={new Date(boardAt)} />
           <OtherRides search={{ ...journey, seats, date: istDate(serverNow()) }} lost={booking} />
+          <TaxiInstead journey={journey} seats={seats} at={new Date(boardAt)} />
         </>
       )}
       <SectionTitle title={t('carpool.booking.detailsTitle')} />

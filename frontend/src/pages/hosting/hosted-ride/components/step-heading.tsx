@@ -47,7 +47,7 @@ function describeStep(step: RideStep, isCarThere: boolean): { title: string; cap
   if (step.kind === 'pickUp') {
     return {
       title: t(isCarThere ? 'hosting.run.pickUp' : 'hosting.run.goTo', { names }),
-      caption: `${formatTime(step.bookings[0].boardAt)} · ${label}`,
+      caption: t('hosting.run.due', { time: formatTime(step.bookings[0].boardAt), place: label }),
     };
   }
   if (names) return { title: t('hosting.run.dropOff', { names }), caption: label };
