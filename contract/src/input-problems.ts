@@ -24,6 +24,14 @@ export const inputProblems = {
     en: 'Enter the UTR from the bank’s receipt. For UPI it has 12 digits.',
     hi: 'बैंक की रसीद पर लिखा UTR डालें। UPI में यह 12 अंकों का होता है।',
   },
+  invalid_upi_reference: {
+    en: 'Enter the 12-digit reference from your UPI app’s receipt.',
+    hi: 'अपने UPI ऐप की रसीद पर लिखा 12 अंकों का रेफ़रेंस डालें।',
+  },
+  invalid_date: {
+    en: 'Enter the day, month and year, like 31/03/2030.',
+    hi: 'दिन, महीना और साल डालें, जैसे 31/03/2030।',
+  },
   invalid_plate: {
     en: 'Enter the number as it is on the plate, like KA 01 AB 1234.',
     hi: 'नंबर वैसे ही डालें जैसे प्लेट पर है, जैसे KA 01 AB 1234।',

@@ -59,6 +59,7 @@ export type ProfileRefusalCode =
 export type VerificationRefusalCode =
   | 'document_in_review'
   | 'document_already_approved'
+  | 'document_has_expired'
   | 'vehicle_already_added'
   | 'too_many_vehicles'
   | 'vehicle_in_use';
@@ -135,6 +136,8 @@ export type MoneyRefusalCode =
   | 'card_not_recognised'
   | 'too_many_cards'
   | 'top_up_out_of_range'
+  | 'top_up_with_staff'
+  | 'too_many_top_ups'
   | 'wallet_cap_reached'
   | 'payout_too_small'
   | 'over_withdrawable'

@@ -42,7 +42,13 @@ export function createUser(ctx: Context, input: DevUserInput): Promise<DevUser> 
     async function approve(docType: DocType, vehicleId: string | null = null): Promise<void> {
       const photoId = await insertPhoto(tx, { ownerId: id, kind: 'document', jpeg: specimen });
       const sent = await insertDocument(tx, { userId: id, docType, vehicleId, photoId }, now);
-      await saveDecision(tx, sent.id, { status: 'approved', reason: null, reviewedBy: null });
+      await saveDecision(tx, sent.id, {
+        status: 'approved',
+        reason: null,
+        reviewedBy: null,
+        expiresOn: null,
+        expiryCheckAt: null,
+      });
       await refreshVerification(tx, id);
     }
     if (input.idVerified || vehicleClass) await approve('id');

@@ -1,8 +1,9 @@
-import type { Api, Payment } from '@humraah/contract';
+import type { Api, Payment, InputOf } from '@humraah/contract';
 import { advanceClock, send } from '@humraah/dev-server/client/http';
 import type { Person } from '@humraah/dev-server/client/person';
 import type { TEST_CARDS } from '../fakes/card-tokenizer';
 import { acceptTrip, bookTaxi, completeTrip, goOnline, type TaxiOverrides } from './taxi';
+import { randomInt } from 'node:crypto';
 
 export type CardToken = (typeof TEST_CARDS)[number]['token'];
 
@@ -75,4 +76,19 @@ export async function refundOnReport(verifier: Api, payer: Api, payment: Payment
     paymentId: payment.id,
     reason: 'It was charged by mistake.',
   });
+}
+
+/** Says that ₹500 was sent by UPI, under a new reference unless told. */
+export function claimTopUp(person: Person, overrides: Partial<InputOf<'claimUpiTopUp'>> = {}) {
+  const reference = String(randomInt(1e11, 1e12));
+  return person.claimUpiTopUp({ amountPaise: 50_000, reference, ...overrides });
+}
+
+/** The rider chooses UPI for a ₹30 fee, and their next trip with that driver collects it too. */
+export async function payFeeTwice(rider: Person, driver: Person, serverUrl: string) {
+  await runUpFee(serverUrl, rider, driver);
+  const [fee] = (await rider.getWallet()).toPay;
+  await rider.payNow({ id: String(fee?.id), paymentMethod: 'upi' });
+  await topUp(rider, 50_000);
+  await runUpFare(rider, driver, { paymentMethod: 'wallet' }, serverUrl);
 }

@@ -2,6 +2,7 @@ import type { DeskCounts, Place, ReportCase, TripStatus, TripStep } from '@humra
 import type { Db, Tx } from './db';
 import type { ReportRow } from './report-dao';
 import { UNPAID_EARLIER_DEBTS } from './standing-dao';
+import { selectOperatorUpiIds } from './payment-view-dao';
 
 export interface ReportCaseRow extends ReportRow, Pick<ReportCase['trip'], 'fare' | 'closesBy'> {
   reporterName: string;
@@ -102,7 +103,7 @@ export async function saveAnswer(tx: Tx, id: string, answer: string, now: Date):
   return changed > 0;
 }
 
-export function countQueues(db: Db, staffId: string): Promise<DeskCounts> {
+export function countQueues(db: Db, staffId: string, overtakenSince: Date): Promise<DeskCounts> {
   return db.one(
     `SELECT
        (SELECT count(*) FROM verifications WHERE status = 'pending' AND user_id <> $1) AS documents,
@@ -112,8 +113,7 @@ export function countQueues(db: Db, staffId: string): Promise<DeskCounts> {
        (SELECT count(*) FROM users WHERE suspended_reason IS NOT NULL AND id <> $1) AS suspended,
        (SELECT count(DISTINCT payer_id) FROM ${UNPAID_EARLIER_DEBTS} AND payer_id <> $1) AS indebted,
        (SELECT count(*) FROM payouts WHERE sent_at IS NULL) AS payouts,
-       (SELECT count(*) FROM payments WHERE payee_id IS NULL AND status = 'pending'
-          AND method = 'upi' AND collector_id IS NULL) AS commission`,
-    [staffId],
+       (SELECT count(*) FROM (${selectOperatorUpiIds('$2')}) AS upi) AS commission`,
+    [staffId, overtakenSince],
   );
 }

@@ -13,6 +13,12 @@ export async function deletePersonalData(tx: Tx, userId: string): Promise<void> 
   await tx.run('DELETE FROM emergency_contacts WHERE user_id = $1', [userId]);
   await tx.run('DELETE FROM notifications WHERE user_id = $1', [userId]);
   await tx.run('DELETE FROM taxi_quotes WHERE rider_id = $1', [userId]);
+  await tx.run('DELETE FROM started_top_ups WHERE user_id = $1', [userId]);
+  await tx.run(
+    `UPDATE upi_top_ups SET rejection_reason = NULL FROM payments p
+     WHERE p.id = payment_id AND p.payer_id = $1 AND p.kind = 'topup' AND p.method = 'upi'`,
+    [userId],
+  );
   await tx.run('DELETE FROM idempotency_keys WHERE user_id = $1', [userId]);
 }
 

@@ -23,7 +23,7 @@ const CHECKS: Checks = {
       (SELECT coalesce(sum(amount_paise), 0) FROM card_charges WHERE status = 'succeeded') AS charged,
       (SELECT coalesce(sum(amount_paise), 0) FROM card_refunds WHERE status <> 'failed') AS refunded,
       (SELECT coalesce(sum(amount_paise), 0) FROM payments
-       WHERE payee_id IS NULL AND status IN ('succeeded', 'refunded')
+       WHERE (payee_id IS NULL OR kind = 'topup') AND status IN ('succeeded', 'refunded')
          AND method = 'upi' AND collector_id IS NULL) AS upi_to_operator,
       (SELECT coalesce(sum(covered_paise), 0) FROM payments) AS covered,
       (SELECT coalesce(sum(wallet_balance_paise), 0) FROM users) AS wallets,
@@ -41,6 +41,10 @@ const CHECKS: Checks = {
     ) AS totals
     WHERE charged - refunded + upi_to_operator
       <> wallets + payouts + held + deferred + commission - covered - passed_on`,
+
+  'no UPI reference has been credited twice': `
+    SELECT t.reference FROM upi_top_ups t JOIN payments p ON p.id = t.payment_id
+    WHERE p.status = 'succeeded' GROUP BY t.reference HAVING count(*) > 1`,
 
   'a card charge that has not failed adds up to its payments': `
     SELECT c.id FROM card_charges c LEFT JOIN payments p ON p.charge_id = c.id

@@ -21,6 +21,8 @@ export interface PaymentRow {
   collectorId: string | null;
   isHeld: boolean;
   markedBy: string | null;
+  /** A due was collected at this time, although its payer may have sent it by UPI already. */
+  upiOvertakenAt: Date | null;
   claimCause: Payment['claimCause'];
   claimStatus: Payment['claimStatus'];
   claimEndsAt: Date | null;
@@ -55,7 +57,7 @@ export function updatePayment(
     `UPDATE payments SET amount_paise = $3, method = $4, status = $5, charge_id = $6,
        shortfall = $7, is_due = $8, locked_by_trip_id = $9, collector_id = $10, is_held = $11,
        marked_by = $12, refunded_paise = $13, refunded_to = $14, claim_cause = $15,
-       claim_status = $16, claim_ends_at = $17, remedy = $18
+       claim_status = $16, claim_ends_at = $17, remedy = $18, upi_overtaken_at = $19
      WHERE id = $1 AND status = $2 RETURNING *`,
     [
       payment.id,
@@ -76,6 +78,7 @@ export function updatePayment(
       payment.claimStatus,
       payment.claimEndsAt,
       payment.remedy,
+      payment.upiOvertakenAt,
     ],
   );
 }

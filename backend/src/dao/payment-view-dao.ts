@@ -110,16 +110,43 @@ export function listPaymentViewsToReceive(
   );
 }
 
-/** Lists what payers have chosen to send to the operator's UPI ID, oldest first. */
+/** Lists the dues to this user whose UPI payment was overtaken since this time, newest first. */
+export function listOvertakenUpiViews(
+  db: Db,
+  payeeId: string,
+  since: Date,
+): Promise<PaymentViewRow[]> {
+  return db.rows(
+    `${VIEW} WHERE p.payee_id = $1 AND p.status = 'succeeded' AND p.upi_overtaken_at > $2
+     ORDER BY p.seq DESC`,
+    [payeeId, since],
+  );
+}
+
+/**
+ * Returns SQL that selects the ids of what payers may have sent to the operator's UPI ID: dues,
+ * top-ups, and dues whose UPI payment was overtaken since the time in `sinceSql`.
+ */
+export function selectOperatorUpiIds(sinceSql: string): string {
+  return `SELECT id FROM payments
+    WHERE payee_id IS NULL AND status = 'pending' AND method = 'upi' AND collector_id IS NULL
+    UNION ALL
+    SELECT id FROM payments WHERE kind = 'topup' AND status = 'pending' AND method = 'upi'
+    UNION ALL
+    SELECT id FROM payments
+    WHERE payee_id IS NULL AND status = 'succeeded' AND upi_overtaken_at > ${sinceSql}`;
+}
+
+/** Lists those payments, oldest first. */
 export function listOperatorUpiViewsAfter(
   db: Db,
   afterSeq: number,
+  overtakenSince: Date,
   limit: number,
 ): Promise<PaymentViewRow[]> {
   return db.rows(
-    `${VIEW} WHERE p.payee_id IS NULL AND p.status = 'pending' AND p.method = 'upi'
-       AND p.collector_id IS NULL AND p.seq > $1
-     ORDER BY p.seq LIMIT $2`,
-    [afterSeq, limit],
+    `${VIEW} WHERE p.id = ANY(ARRAY(${selectOperatorUpiIds('$2')})) AND p.seq > $1
+     ORDER BY p.seq LIMIT $3`,
+    [afterSeq, overtakenSince, limit],
   );
 }

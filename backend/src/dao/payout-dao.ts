@@ -172,3 +172,7 @@ export async function insertBankReference(tx: Tx, reference: string): Promise<bo
   const sql = 'INSERT INTO bank_references (reference) VALUES ($1) ON CONFLICT DO NOTHING';
   return (await tx.run(sql, [reference])) > 0;
 }
+
+export async function isBankReferenceUsed(db: Db, reference: string): Promise<boolean> {
+  return (await db.run('SELECT FROM bank_references WHERE reference = $1', [reference])) > 0;
+}

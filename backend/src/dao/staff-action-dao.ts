@@ -21,7 +21,9 @@ export interface StaffAction {
     | 'claim_payout'
     | 'send_payout'
     | 'redirect_payout'
-    | 'confirm_commission';
+    | 'confirm_commission'
+    | 'confirm_top_up'
+    | 'reject_top_up';
   /** The action concerned this user. */
   userId: string;
   subjectId?: string;

@@ -1,24 +1,39 @@
 import type { DocType, Verification } from '@humraah/contract';
 import type { Db, Tx } from './db';
 import type { UserRow } from './user-dao';
+import type { DueRow } from '../sweep/deadline';
 
 export interface DocumentRow extends Omit<Verification, 'imageUrl' | 'createdAt'> {
   seq: number;
   photoId: string;
+  /** An approved document's owner is reminded at this time, or the document expires. */
+  expiryCheckAt: Date | null;
   createdAt: Date;
 }
 
-export type Decision = Pick<DocumentRow, 'status' | 'reason' | 'reviewedBy'>;
+export type Decision = Pick<
+  DocumentRow,
+  'status' | 'reason' | 'reviewedBy' | 'expiresOn' | 'expiryCheckAt'
+>;
 
 export function insertDocument(
   tx: Tx,
-  document: Pick<DocumentRow, 'userId' | 'docType' | 'vehicleId' | 'photoId'>,
+  document: Pick<DocumentRow, 'userId' | 'docType' | 'vehicleId' | 'photoId'> & {
+    expiresOn?: string | null;
+  },
   now: Date,
 ): Promise<DocumentRow> {
   return tx.one(
-    `INSERT INTO verifications (user_id, doc_type, vehicle_id, photo_id, created_at)
-     VALUES ($1, $2, $3, $4, $5) RETURNING *`,
-    [document.userId, document.docType, document.vehicleId, document.photoId, now],
+    `INSERT INTO verifications (user_id, doc_type, vehicle_id, photo_id, expires_on, created_at)
+     VALUES ($1, $2, $3, $4, $5, $6) RETURNING *`,
+    [
+      document.userId,
+      document.docType,
+      document.vehicleId,
+      document.photoId,
+      document.expiresOn,
+      now,
+    ],
   );
 }
 
@@ -58,8 +73,17 @@ export function listPendingDocumentsAfter(
 
 export async function saveDecision(tx: Tx, id: string, decision: Decision): Promise<void> {
   await tx.run(
-    'UPDATE verifications SET status = $2, reason = $3, reviewed_by = $4 WHERE id = $1',
-    [id, decision.status, decision.reason, decision.reviewedBy],
+    `UPDATE verifications
+     SET status = $2, reason = $3, reviewed_by = $4, expires_on = $5, expiry_check_at = $6
+     WHERE id = $1`,
+    [
+      id,
+      decision.status,
+      decision.reason,
+      decision.reviewedBy,
+      decision.expiresOn,
+      decision.expiryCheckAt,
+    ],
   );
 }
 
@@ -92,4 +116,18 @@ export async function saveVerifiedState(
     verificationStatus,
     idVerified,
   ]);
+}
+
+/** The row is not locked, because the lock order puts its owner's trips first. */
+export function findDueExpiryCheck(
+  db: Db,
+  now: Date,
+  skipIds: string[],
+): Promise<DueRow | undefined> {
+  return db.row(
+    `SELECT id, expiry_check_at AS due_at FROM verifications
+     WHERE status = 'approved' AND expiry_check_at <= $1 AND id <> ALL($2)
+     ORDER BY expiry_check_at LIMIT 1`,
+    [now, skipIds],
+  );
 }

@@ -37,6 +37,16 @@ export const moneyRefusals: RefusalTexts<MoneyRefusalCode> = {
     en: 'Add between {min} and {max} at a time.',
     hi: 'एक बार में {min} से {max} तक जोड़ें।',
   },
+  top_up_with_staff: {
+    status: 409,
+    en: 'Our staff are checking this top-up with the bank. There is nothing more to do.',
+    hi: 'हमारी टीम इस टॉप-अप को बैंक से मिला रही है। आपको और कुछ नहीं करना है।',
+  },
+  too_many_top_ups: {
+    status: 422,
+    en: 'You have {count} top-ups waiting to be checked. Add more once we have checked them.',
+    hi: 'आपके {count} टॉप-अप की जाँच बाकी है। उनकी जाँच के बाद और पैसे जोड़ें।',
+  },
   wallet_cap_reached: {
     status: 422,
     en: 'A wallet holds up to {cap}. There is room for {room} more.',

@@ -12,6 +12,11 @@ export const verificationRefusals: RefusalTexts<VerificationRefusalCode> = {
     en: 'This document is already approved.',
     hi: 'यह दस्तावेज़ पहले ही मंज़ूर हो चुका है।',
   },
+  document_has_expired: {
+    status: 422,
+    en: 'That date has passed. Check it, or reject the document as expired.',
+    hi: 'यह तारीख निकल चुकी है। इसे जाँचें, या वैधता खत्म होने की वजह से दस्तावेज़ नामंज़ूर करें।',
+  },
   vehicle_already_added: {
     status: 409,
     en: 'You have already added {plate}.',

@@ -9,6 +9,7 @@ import { listPayouts, withdraw } from '../service/money/payouts';
 import { topUp } from '../service/money/top-up';
 import { getWallet, listTransactions } from '../service/money/wallet';
 import type { Serve } from './serve';
+import { claimUpiTopUp, startUpiTopUp } from '../service/money/upi-top-up';
 
 export function serveMoney(ctx: Context, serve: Serve): void {
   serve('listCards', ({ userId }) => listCards(ctx, userId));
@@ -19,6 +20,8 @@ export function serveMoney(ctx: Context, serve: Serve): void {
   serve('getWallet', ({ userId }) => getWallet(ctx, userId));
   serve('listTransactions', ({ userId, input }) => listTransactions(ctx, userId, input.cursor));
   serve('topUp', ({ userId, input, idempotencyKey }) => topUp(ctx, userId, input, idempotencyKey));
+  serve('startUpiTopUp', ({ userId, input }) => startUpiTopUp(ctx, userId, input.amountPaise));
+  serve('claimUpiTopUp', ({ userId, input }) => claimUpiTopUp(ctx, userId, input));
   serve('listPayouts', ({ userId, input }) => listPayouts(ctx, userId, input.cursor));
   serve('withdraw', ({ userId, input, idempotencyKey }) =>
     withdraw(ctx, userId, input.amountPaise, idempotencyKey),

@@ -29,6 +29,7 @@ import {
   claimPayout,
 } from '../service/staff/transfers';
 import type { Serve } from './serve';
+import { confirmUpiTopUp, rejectUpiTopUp } from '../service/staff/decide-top-ups';
 
 export function serveStaff(ctx: Context, serve: Serve): void {
   serve('getDeskCounts', ({ userId }) => getDeskCounts(ctx, userId));
@@ -59,4 +60,6 @@ export function serveStaff(ctx: Context, serve: Serve): void {
 
   serve('listCommissionToConfirm', ({ input }) => listCommissionToConfirm(ctx, input.cursor));
   serve('confirmCommission', ({ userId, input }) => confirmCommission(ctx, userId, input.id));
+  serve('confirmUpiTopUp', ({ userId, input }) => confirmUpiTopUp(ctx, userId, input.id));
+  serve('rejectUpiTopUp', ({ userId, input }) => rejectUpiTopUp(ctx, userId, input));
 }

@@ -6,6 +6,7 @@ import { taxiTraceCheck } from '../service/taxi/check-trace';
 import { dispatchDeadlines } from '../service/taxi/dispatch-deadlines';
 import { quoteExpiry } from '../service/taxi/quote-trip';
 import type { Deadline, Poll } from './deadline';
+import { documentExpiry } from '../service/account/document-expiry';
 
 /** The sweeper fires these, which are all the timers in the product. */
 export const deadlines: (Deadline | Poll)[] = [
@@ -13,6 +14,7 @@ export const deadlines: (Deadline | Poll)[] = [
   ...moneyDeadlines,
   repaidDebtDeadline,
   ...dispatchDeadlines,
+  documentExpiry,
   taxiTraceCheck,
   quoteExpiry,
   tidyUp,

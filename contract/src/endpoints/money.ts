@@ -15,6 +15,8 @@ import {
   paymentChoiceSchema,
   paymentSchema,
   payoutSchema,
+  upiReferenceSchema,
+  upiTopUpSchema,
   walletSchema,
   walletTxnSchema,
 } from '../schemas/money';
@@ -74,6 +76,26 @@ export const moneyEndpoints = {
     idempotent: true,
     limit: 'money',
   },
+  startUpiTopUp: {
+    summary: 'Check an amount against the wallet’s limits, and get the code for its UPI note',
+    method: 'post',
+    path: '/wallet/upi-topups/start',
+    input: z.object({ amountPaise: amountPaiseSchema }),
+    reply: upiTopUpSchema,
+    limit: 'money',
+  },
+  claimUpiTopUp: {
+    summary: 'Give a UPI top-up’s reference to staff; `code` sends a rejected top-up again',
+    method: 'post',
+    path: '/wallet/upi-topups',
+    input: z.object({
+      amountPaise: amountPaiseSchema,
+      reference: upiReferenceSchema,
+      code: text(5).optional(),
+    }),
+    reply: paymentSchema,
+    limit: 'money',
+  },
   listPayouts: {
     summary: 'Payouts, newest first',
     method: 'get',
@@ -106,10 +128,13 @@ export const moneyEndpoints = {
     limit: 'money',
   },
   markReceived: {
-    summary: 'Record that cash or UPI has arrived',
+    summary: 'Record that cash or UPI has arrived; `paidTwice` returns a due that came twice',
     method: 'post',
     path: '/payments/:id/received',
-    input: byIdSchema.extend({ method: directMethodSchema.optional() }),
+    input: byIdSchema.extend({
+      method: directMethodSchema.optional(),
+      paidTwice: z.boolean().optional(),
+    }),
     reply: paymentSchema,
     limit: 'money',
   },

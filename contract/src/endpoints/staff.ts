@@ -8,7 +8,7 @@ import {
   pageOf,
   pageQuerySchema,
 } from '../schemas/common';
-import { paymentSchema, payoutSchema } from '../schemas/money';
+import { payoutSchema } from '../schemas/money';
 import {
   bankReferenceSchema,
   deskCountsSchema,
@@ -19,9 +19,11 @@ import {
   staffNoteSchema,
   staffReasonSchema,
   standingSchema,
+  upiCaseSchema,
   userCaseSchema,
 } from '../schemas/staff';
 import type { Endpoints } from './endpoint';
+import { expiryDateSchema } from '../schemas/verification';
 
 export const staffEndpoints = {
   getDeskCounts: {
@@ -52,7 +54,10 @@ export const staffEndpoints = {
     summary: 'Approve a document; `movesPlate` takes an RC’s plate from the account that has it',
     method: 'post',
     path: '/staff/verifications/:id/approve',
-    input: byIdSchema.extend({ movesPlate: z.boolean().default(false) }),
+    input: byIdSchema.extend({
+      movesPlate: z.boolean().default(false),
+      expiresOn: expiryDateSchema.optional(),
+    }),
     reply: emptySchema,
     access: 'staff',
   },
@@ -193,11 +198,11 @@ export const staffEndpoints = {
     access: 'staff',
   },
   listCommissionToConfirm: {
-    summary: 'Commission being paid to the operator’s UPI ID, oldest first',
+    summary: 'Dues and top-ups being paid to the operator’s UPI ID, oldest first',
     method: 'get',
     path: '/staff/commission',
     input: pageQuerySchema,
-    reply: pageOf(paymentSchema),
+    reply: pageOf(upiCaseSchema),
     access: 'staff',
   },
   confirmCommission: {
@@ -205,6 +210,22 @@ export const staffEndpoints = {
     method: 'post',
     path: '/staff/commission/:id/confirm',
     input: byIdSchema,
+    reply: emptySchema,
+    access: 'staff',
+  },
+  confirmUpiTopUp: {
+    summary: 'Credit a UPI top-up that is in the bank, and reject its rivals',
+    method: 'post',
+    path: '/staff/upi-topups/:id/confirm',
+    input: byIdSchema,
+    reply: emptySchema,
+    access: 'staff',
+  },
+  rejectUpiTopUp: {
+    summary: 'Reject a UPI top-up, with a reason that its user reads',
+    method: 'post',
+    path: '/staff/upi-topups/:id/reject',
+    input: staffReasonSchema,
     reply: emptySchema,
     access: 'staff',
   },

@@ -15,3 +15,9 @@ export function normaliseBankReference(typed: string): string | null {
     .replace(LABEL, '');
   return UTR.test(reference) ? reference : null;
 }
+
+/** Returns a UPI transfer's 12-digit reference, or null if the text is not one. */
+export function normaliseUpiReference(typed: string): string | null {
+  const reference = normaliseBankReference(typed);
+  return reference && /^\d{12}$/.test(reference) ? reference : null;
+}

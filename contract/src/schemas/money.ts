@@ -1,5 +1,6 @@
 import { z } from 'zod';
-import { idSchema, timestampSchema } from './common';
+import { normaliseUpiReference } from '../rules/bank-reference';
+import { idSchema, normalised, timestampSchema } from './common';
 import { tripLinkSchema } from './trip-link';
 
 export const paymentMethodSchema = z.enum(['cash', 'card', 'upi', 'wallet']);
@@ -110,6 +111,11 @@ export const paymentSchema = z.object({
   markedBy: idSchema.nullable(),
   /** Tells whether this user can now say that the money did not come. */
   canSayNotReceived: z.boolean(),
+  /**
+   * This user's due was collected in another way after its payer chose to send it by UPI, so they
+   * can say that the UPI money came too.
+   */
+  canSayPaidTwice: z.boolean(),
   /** It is set for a claim, which is a payment that rests on only one side's word. */
   claimCause: claimCauseSchema.nullable(),
   claimStatus: z.enum(['open', 'objected', 'upheld']).nullable(),
@@ -124,6 +130,20 @@ export const paymentSchema = z.object({
 });
 export type Payment = z.infer<typeof paymentSchema>;
 
+export const upiReferenceSchema = normalised(normaliseUpiReference, 'invalid_upi_reference');
+
+/** A user sends a UPI top-up to the operator's UPI ID, and staff find it in the bank statement. */
+export const upiTopUpSchema = z.object({
+  /** The transfer's note carries these five characters, which tie it to the user who made it. */
+  code: z.string(),
+  amountPaise: z.int(),
+  /** A top-up is `started` until the user enters its reference, and then `pending` with staff. */
+  status: z.enum(['started', 'pending', 'rejected']),
+  reference: z.string().nullable(),
+  rejectionReason: z.string().nullable(),
+});
+export type UpiTopUp = z.infer<typeof upiTopUpSchema>;
+
 export const walletSchema = z.object({
   balancePaise: z.int(),
   withdrawablePaise: z.int(),
@@ -136,6 +156,10 @@ export const walletSchema = z.object({
   toPay: z.array(paymentSchema),
   /** Lists the pending payments that others have to make to the user. */
   toReceive: z.array(paymentSchema),
+  /** Lists the payments for which `canSayPaidTwice` is true. */
+  maybePaidTwice: z.array(paymentSchema),
+  /** Lists the recent UPI top-ups that have not been credited. A pending one is in `toPay` too. */
+  upiTopUps: z.array(upiTopUpSchema),
 });
 export type Wallet = z.infer<typeof walletSchema>;
 

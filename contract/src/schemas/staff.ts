@@ -132,3 +132,20 @@ export const payoutCaseSchema = payoutSchema.extend({
   claimedBy: z.object({ id: idSchema, name: z.string() }).nullable(),
 });
 export type PayoutCase = z.infer<typeof payoutCaseSchema>;
+
+const topUpClaimSchema = paymentSchema
+  .pick({ id: true, payerName: true, amountPaise: true })
+  .extend({ code: z.string() });
+
+/** Staff look for this payment, which is a due or a top-up, in the operator's bank statement. */
+export const upiCaseSchema = paymentSchema.extend({
+  topUp: z
+    .object({
+      code: z.string(),
+      reference: z.string(),
+      /** Lists the other pending top-ups that give the same reference. */
+      rivals: z.array(topUpClaimSchema),
+    })
+    .nullable(),
+});
+export type UpiCase = z.infer<typeof upiCaseSchema>;

@@ -1,7 +1,8 @@
 import { z } from 'zod';
 import { normalisePlate } from '../rules/plate';
 import { verificationStatusSchema } from './account';
-import { idSchema, normalised, text, timestampSchema } from './common';
+import { dateSchema, idSchema, normalised, text, timestampSchema } from './common';
+import { toIsoDate } from '../rules/typed-date';
 
 export const vehicleClassSchema = z.enum(['mini', 'sedan', 'suv']);
 export type VehicleClass = z.infer<typeof vehicleClassSchema>;
@@ -34,6 +35,14 @@ export type Vehicle = z.infer<typeof vehicleSchema>;
 export const docTypeSchema = z.enum(['id', 'licence', 'vehicle_rc']);
 export type DocType = z.infer<typeof docTypeSchema>;
 
+/** A document's owner is reminded this many days before it expires. */
+export const EXPIRY_REMINDER_DAYS = [30, 7] as const;
+
+export const expiryDateSchema = normalised(
+  (typed) => dateSchema.safeParse(toIsoDate(typed)).data ?? null,
+  'invalid_date',
+);
+
 export const verificationSchema = z.object({
   id: idSchema,
   userId: idSchema,
@@ -43,6 +52,8 @@ export const verificationSchema = z.object({
   status: z.enum(['pending', 'approved', 'rejected']),
   reason: z.string().nullable(),
   reviewedBy: idSchema.nullable(),
+  /** A licence or RC is valid to the end of this day. A rejected one with a date has expired. */
+  expiresOn: dateSchema.nullable(),
   createdAt: timestampSchema,
 });
 export type Verification = z.infer<typeof verificationSchema>;

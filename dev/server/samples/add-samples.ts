@@ -7,6 +7,7 @@ import { topUpRides } from './rides';
 import {
   applyToDrive,
   askForTransfers,
+  claimOneTransferTwice,
   addFlaggedUser,
   reportLostItem,
   returnWithDebt,
@@ -23,7 +24,7 @@ const JOINED_DAYS_AGO = 80;
 const HISTORY = [
   [setUpSampleRider],
   [takePastTaxis, sharePastRides, addFlaggedUser, applyToDrive, suspendRider],
-  [reportLostItem, askForTransfers, returnWithDebt],
+  [reportLostItem, askForTransfers, claimOneTransferTwice, returnWithDebt],
   [readOldNotifications],
 ];
 

@@ -13,6 +13,7 @@ import { drawDocument } from '../draw-document';
 import type { Cast } from './cast';
 import { daysAgo, takePastTaxi } from './past';
 import { places } from './places';
+import { claimUpiTopUp } from '@humraah/backend/service/money/upi-top-up';
 
 const COMPLAINTS = [
   'Drove while on the phone.',
@@ -104,4 +105,11 @@ export async function askForTransfers(ctx: Context, cast: Cast): Promise<void> {
   await withdraw(past, cast.driver, 50_000);
   const [commission] = (await getWallet(past, cast.raghav)).toPay;
   if (commission) await payNow(past, cast.raghav, commission.id, { paymentMethod: 'upi' });
+}
+
+/** Two riders claim one UPI transfer, so that staff see rival top-ups. */
+export async function claimOneTransferTwice(ctx: Context, cast: Cast): Promise<void> {
+  const claim = { amountPaise: 50_000, reference: '400812345678' };
+  await claimUpiTopUp(daysAgo(ctx, 1, 20, 5), cast.tanvi, claim);
+  await claimUpiTopUp(daysAgo(ctx, 1, 20, 40), cast.flagged, claim);
 }

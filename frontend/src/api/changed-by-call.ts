@@ -91,6 +91,8 @@ export const CHANGED_BY_CALL: KeysByCall = {
   removeCard: [moneyKeys.cards, accountKeys.me],
   setDefaultPayment: [moneyKeys.cards, accountKeys.me],
   topUp: [...WALLET_KEYS, moneyKeys.cards],
+  startUpiTopUp: [moneyKeys.wallet],
+  claimUpiTopUp: WALLET_KEYS,
   withdraw: WALLET_KEYS,
   payNow: [...PAYMENT_KEYS, moneyKeys.cards],
   markReceived: PAYMENT_KEYS,
@@ -124,4 +126,6 @@ export const CHANGED_BY_CALL: KeysByCall = {
   markPayoutSent: [staffKeys.desk],
   redirectPayout: [staffKeys.desk],
   confirmCommission: [staffKeys.desk],
+  confirmUpiTopUp: [staffKeys.desk],
+  rejectUpiTopUp: [staffKeys.desk],
 };

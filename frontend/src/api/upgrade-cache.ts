@@ -9,6 +9,7 @@ import {
   type Report,
   type TaxiTrip,
   type TripSummary,
+  type Verification,
   type Wallet,
 } from '@humraah/contract';
 import type { PersistedClient } from '@tanstack/react-query-persist-client';
@@ -27,12 +28,14 @@ const ADDED_FIELDS = [
   added<Payment>(['payeeUpiId'], {
     tripDestination: null,
     canSayNotReceived: false,
+    canSayPaidTwice: false,
     claimCause: null,
     claimStatus: null,
     claimEndsAt: null,
     remedy: null,
   }),
-  added<Wallet>(['withdrawablePaise'], { heldPaise: 0 }),
+  added<Wallet>(['withdrawablePaise'], { heldPaise: 0, maybePaidTwice: [], upiTopUps: [] }),
+  added<Verification>(['docType', 'imageUrl'], { expiresOn: null }),
   added<Booking>(['rideId', 'passengerId'], { verdict: null, strandedPlace: null, deniedAt: null }),
   added<CarpoolRide>(['stopTimes', 'hostId'], { acceptsUpi: true }),
   added<TaxiTrip>(['lostDrivers'], {

@@ -38,6 +38,7 @@ import { StaffQueuePage } from '@/pages/staff/staff-queue/staff-queue';
 import { RiderTripWatcher } from '@/features/taxi/rider-trip-watcher';
 import { TaxiTripPage } from '@/pages/taxi/taxi-trip/taxi-trip';
 import { TopUpPage } from '@/pages/money/top-up/top-up';
+import { UpiTopUpPage } from '@/pages/money/upi-top-up/upi-top-up';
 import { TripDetailPage } from '@/pages/trips/trip-detail/trip-detail';
 import { TripPaymentsPage } from '@/pages/trips/trip-payments/trip-payments';
 import { TripReportsPage } from '@/pages/trips/trip-reports/trip-reports';
@@ -87,6 +88,7 @@ export const stackScreens: {
   ReportProblem: ReportProblemPage,
   // Money
   TopUp: TopUpPage,
+  UpiTopUp: UpiTopUpPage,
   AddCard: AddCardPage,
   PaymentMethods: PaymentMethodsPage,
   Pay: PayPage,

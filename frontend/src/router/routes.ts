@@ -5,6 +5,7 @@ import type {
   TripKind,
   TripRole,
   TripSummary,
+  UpiTopUp,
 } from '@humraah/contract';
 import type { BottomTabScreenProps } from '@react-navigation/bottom-tabs';
 import type { CompositeScreenProps, NavigatorScreenParams } from '@react-navigation/native';
@@ -56,6 +57,7 @@ export type StackParams = {
   EmergencyContacts: undefined;
 
   TopUp: { amountPaise?: number } | undefined;
+  UpiTopUp: { topUp: UpiTopUp };
   /** The route with the key `openerKey` gets an `AddCardResult` in its params. */
   AddCard: { openerKey: string } | undefined;
   PaymentMethods: undefined;

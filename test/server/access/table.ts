@@ -114,6 +114,8 @@ export const CALLS: { [Name in EndpointName]: Row<InputOf<Name>> } = {
   getWallet: ['own'],
   listTransactions: ['own'],
   topUp: ['theirs', ({ card }) => ({ amountPaise: 5000, cardId: card.id }), 'card_needed'],
+  startUpiTopUp: ['own', () => ({ amountPaise: 5000 })],
+  claimUpiTopUp: ['own', () => ({ amountPaise: 5000, reference: '412345678901' })],
   listPayouts: ['own'],
   withdraw: ['own', () => ({ amountPaise: 10_000 })],
   getPayment: ['theirs', ({ fare }) => ({ id: fare.id })],
@@ -163,6 +165,8 @@ export const CALLS: { [Name in EndpointName]: Row<InputOf<Name>> } = {
   redirectPayout: ['staff'],
   listCommissionToConfirm: ['staff'],
   confirmCommission: ['staff'],
+  confirmUpiTopUp: ['staff'],
+  rejectUpiTopUp: ['staff'],
 };
 
 /** Each event aimed at something of other people's, with the refusal that a stranger gets. */

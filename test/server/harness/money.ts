@@ -4,7 +4,7 @@ import { expect } from 'vitest';
 import { answerAtBank } from '../../steps/money';
 import { db, server } from './server';
 
-export { aCard, topUp, type CardToken } from '../../steps/money';
+export { aCard, claimTopUp, topUp, type CardToken } from '../../steps/money';
 
 /** Answers on the bank's page, and lets a minute pass so that the server learns the outcome. */
 export function answerBank(payment: Payment | undefined, answer: 'approve' | 'decline') {

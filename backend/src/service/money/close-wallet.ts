@@ -57,7 +57,8 @@ export async function closeWallet(ctx: Context, tx: Tx, userId: string): Promise
   const user = await lockUser(tx, userId);
   await clearDebts(ctx, tx, userId);
   for (const payment of await listPendingPaymentsBy(tx, userId)) {
-    if (payment.kind === 'topup') await voidPayment(ctx, tx, payment);
+    // A UPI top-up has already left the user's bank, so it stays for staff to turn into a payout.
+    if (payment.kind === 'topup' && payment.method === 'card') await voidPayment(ctx, tx, payment);
   }
   await returnTopUps(ctx, tx, userId);
   await payOutClosedWallet(ctx, tx, userId, user.upiId);

@@ -1,4 +1,10 @@
-import { billKeyOf, canPayerMark, type DirectMethod, type Payment } from '@humraah/contract';
+import {
+  billKeyOf,
+  canPayerMark,
+  type DirectMethod,
+  type ParsedInputOf,
+  type Payment,
+} from '@humraah/contract';
 import type { Context } from '../../context';
 import type { Tx } from '../../dao/db';
 import { listPaymentsOfTrip, lockPayment, type PaymentRow } from '../../dao/payment-dao';
@@ -12,8 +18,9 @@ import { billWallet } from './settle';
 export async function markReceived(
   ctx: Context,
   userId: string,
-  { id, method }: { id: string; method?: DirectMethod },
+  input: ParsedInputOf<'markReceived'>,
 ): Promise<Payment> {
+  const { id, method, paidTwice } = input;
   await ctx.db.transaction(async (tx) => {
     const payment = await lockPayment(tx, id);
     if (!payment || ![payment.payerId, payment.payeeId, payment.collectorId].includes(userId)) {
@@ -21,7 +28,11 @@ export async function markReceived(
     }
     const isReceiver = userId === payment.payeeId || userId === payment.collectorId;
     if (!isReceiver) return markAsPayer(ctx, tx, payment);
-    if (wasCollectedFor(payment, userId)) return returnSecondPayment(ctx, tx, payment, userId);
+    if (isSecondPayment(payment, userId, input)) {
+      return returnSecondPayment(ctx, tx, payment, userId);
+    }
+    // It has been returned already, or there is nothing to return.
+    if (paidTwice) return;
 
     const receivedAs = method ?? (payment.method === 'upi' ? 'upi' : 'cash');
     const bill = [...(await listSaidPaid(tx, payment)), ...(await listPayableBill(tx, payment))];
@@ -37,13 +48,21 @@ async function markAsPayer(ctx: Context, tx: Tx, payment: PaymentRow): Promise<v
   await recordMark(ctx, tx, payment, payment.payerId, 'paid');
 }
 
-/**
- * Tells whether another driver's trip has collected this due, which its payee has not yet
- * confirmed.
- */
-function wasCollectedFor({ status, collectorId, markedBy }: PaymentRow, payeeId: string): boolean {
-  const isAnothersTrip = collectorId !== null && collectorId !== payeeId;
-  return status === 'succeeded' && isAnothersTrip && markedBy !== payeeId;
+/** Tells whether a payee is confirming money for a due that has been collected in another way. */
+function isSecondPayment(
+  due: PaymentRow,
+  userId: string,
+  { method, paidTwice = false }: ParsedInputOf<'markReceived'>,
+): boolean {
+  if (due.status !== 'succeeded' || userId !== due.payeeId) return false;
+  const wasUpiOvertaken = due.upiOvertakenAt !== null;
+  if (due.markedBy !== userId) {
+    const wasOnAnothersTrip = due.collectorId !== null && due.collectorId !== userId;
+    const wasOnOwnTrip = due.collectorId === userId;
+    return wasOnAnothersTrip || wasUpiOvertaken || (wasOnOwnTrip && method === 'upi');
+  }
+  // The payee took this due by hand with a fare, so a plain mark may only be a second tap.
+  return wasUpiOvertaken && (paidTwice || (method === 'upi' && due.method === 'cash'));
 }
 
 /**
@@ -56,7 +75,7 @@ async function returnSecondPayment(
   due: PaymentRow,
   payeeId: string,
 ): Promise<void> {
-  await changePayment(ctx, tx, due, { markedBy: payeeId });
+  await changePayment(ctx, tx, due, { markedBy: payeeId, upiOvertakenAt: null });
   await recordMark(ctx, tx, due, payeeId, 'received');
   await billWallet(ctx, tx, repaymentOf(due, due.amountPaise));
 }
@@ -84,7 +103,7 @@ async function confirmLine(
   await changePayment(ctx, tx, line, {
     ...(line.status === 'pending' && { status: 'succeeded' }),
     // A due that reached its own payee comes off the bill of the trip that was collecting it.
-    ...(!isCollector && { lockedByTripId: null, collectorId: null }),
+    ...(!isCollector && { lockedByTripId: null, collectorId: null, upiOvertakenAt: null }),
     method,
     markedBy: userId,
   });

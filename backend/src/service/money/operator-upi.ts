@@ -1,23 +1,37 @@
-import type { Page, Payment } from '@humraah/contract';
+import type { Page, UpiCase } from '@humraah/contract';
 import { z } from 'zod';
 import type { Context } from '../../context';
 import type { Tx } from '../../dao/db';
-import { lockPayment } from '../../dao/payment-dao';
+import { lockPayment, type PaymentRow } from '../../dao/payment-dao';
 import { listOperatorUpiViewsAfter } from '../../dao/payment-view-dao';
 import { Refusal } from '../../refusal/refusal';
 import { readCursor, ROWS_TO_FETCH, toPage } from '../requests/paging';
 import { changePayment, stateOf } from './payment-record';
 import { toPayment } from './payment-view';
+import { listPendingClaims, listReferencesOf, type TopUpClaimRow } from '../../dao/upi-top-up-dao';
+import { paidTwiceSince } from './paid-twice';
+import { createTopUp, creditTopUp } from './top-up';
 
-/** Lists what payers owe the operator and have chosen to send to its UPI ID, oldest first. */
+/** Lists the dues and top-ups that payers are sending to the operator's UPI ID, oldest first. */
 export async function listCommissionToConfirm(
   ctx: Context,
   cursor?: string,
-): Promise<Page<Payment>> {
+): Promise<Page<UpiCase>> {
   const afterSeq = readCursor(cursor, z.int()) ?? 0;
-  const rows = await listOperatorUpiViewsAfter(ctx.db, afterSeq, ROWS_TO_FETCH);
+  const rows = await listOperatorUpiViewsAfter(
+    ctx.db,
+    afterSeq,
+    paidTwiceSince(ctx),
+    ROWS_TO_FETCH,
+  );
   const { items, nextCursor } = toPage(rows, ({ seq }) => seq);
-  return { items: items.map((row) => toPayment(ctx, row, row.payerId)), nextCursor };
+  const ids = items.map(({ id }) => id);
+  const claims = await listPendingClaims(ctx.db, await listReferencesOf(ctx.db, ids));
+  const cases = items.map((row) => ({
+    ...toPayment(ctx, row, row.payerId),
+    topUp: describeTopUp(row.id, claims),
+  }));
+  return { items: cases, nextCursor };
 }
 
 /** Records that staff have seen the money arrive. */
@@ -30,6 +44,9 @@ export async function confirmOperatorUpiPayment(
   const payment = await lockPayment(tx, paymentId);
   if (!payment || payment.payeeId) throw new Refusal('not_found');
   if (payment.payerId === staffId) throw new Refusal('only_payee_confirms');
+  if (payment.status === 'succeeded' && payment.upiOvertakenAt) {
+    return returnSecondPayment(ctx, tx, payment);
+  }
   if (payment.status !== 'pending') throw new Refusal('payment_closed');
   if (stateOf(payment) === 'with_fare') throw new Refusal('due_locked');
   if (stateOf(payment) === 'charging') throw new Refusal('card_charge_unresolved');
@@ -38,5 +55,21 @@ export async function confirmOperatorUpiPayment(
     status: 'succeeded',
     method: 'upi',
     markedBy: staffId,
+    upiOvertakenAt: null,
   });
+}
+
+/** The due has been collected in another way, so the UPI money goes to its payer's wallet. */
+async function returnSecondPayment(ctx: Context, tx: Tx, due: PaymentRow): Promise<void> {
+  const { payerId, amountPaise } = await changePayment(ctx, tx, due, { upiOvertakenAt: null });
+  await creditTopUp(ctx, tx, await createTopUp(ctx, tx, payerId, { amountPaise, method: 'upi' }));
+}
+
+function describeTopUp(paymentId: string, claims: TopUpClaimRow[]): UpiCase['topUp'] {
+  const own = claims.find(({ id }) => id === paymentId);
+  if (!own) return null;
+  const rivals = claims
+    .filter((claim) => claim !== own && claim.reference === own.reference)
+    .map(({ id, payerName, amountPaise, code }) => ({ id, payerName, amountPaise, code }));
+  return { code: own.code, reference: own.reference, rivals };
 }

@@ -62,6 +62,7 @@ export async function listPayableBill(tx: Tx, payment: PaymentRow): Promise<Paym
   const pending = await listPendingPaymentsBy(tx, payment.payerId);
   const bill = pending.filter((other) => billKeyOf(other) === billKeyOf(payment));
   if (bill.some(isCharging)) throw new Refusal('card_charge_unresolved');
+  if (bill.some(({ kind }) => kind === 'topup')) throw new Refusal('top_up_with_staff');
   return bill;
 }
 

@@ -9,6 +9,7 @@ import {
 import { Refusal } from '../../refusal/refusal';
 import { judgeNotReceived } from './not-received-rule';
 import { isCharging, tripOf } from './payment-record';
+import { canSayPaidTwice } from './paid-twice';
 
 export const OPERATOR_NAME = 'Humraah';
 
@@ -77,6 +78,7 @@ export function toPayment(ctx: Context, row: PaymentViewRow, viewerId: string): 
     shortfall: row.shortfall,
     markedBy: row.markedBy,
     canSayNotReceived: notReceived === 'claim' || notReceived === 'objection',
+    canSayPaidTwice: canSayPaidTwice(ctx, row, viewerId),
     claimCause: row.claimCause,
     claimStatus: row.claimStatus,
     claimEndsAt: row.claimEndsAt?.toISOString() ?? null,

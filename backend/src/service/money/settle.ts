@@ -10,6 +10,7 @@ import { writeOffDebt } from './earlier-debts';
 import { creditHeldEarning } from './earning-holds';
 import { creditWallet, debitWallet } from './move-wallet-money';
 import { changePayment, createPayment, stateOf, tripOf } from './payment-record';
+import { overtakeUpi } from './paid-twice';
 
 /** Pays all of it from the payer's wallet, or returns false and changes nothing. */
 export async function payFromWallet(ctx: Context, tx: Tx, payment: PaymentRow): Promise<boolean> {
@@ -143,6 +144,6 @@ async function payDuesFromEarnings(ctx: Context, tx: Tx, userId: string): Promis
   const due = dues.find(({ amountPaise }) => amountPaise <= withdrawablePaise);
   if (!due) return;
 
-  await payFromWallet(ctx, tx, due);
+  await payFromWallet(ctx, tx, await changePayment(ctx, tx, due, overtakeUpi(ctx, due)));
   await payDuesFromEarnings(ctx, tx, userId);
 }

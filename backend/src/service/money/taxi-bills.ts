@@ -14,6 +14,7 @@ import { listOpenDues } from './dues';
 import { payByCard } from './pay-by-card';
 import { changePayment, createPayment } from './payment-record';
 import { billWallet, leaveDue, payFromWallet, payPartFromWallet } from './settle';
+import { overtakeUpi } from './paid-twice';
 
 export interface TaxiBill {
   tripId: string;
@@ -99,7 +100,7 @@ async function addDuesToBill(ctx: Context, tx: Tx, bill: TaxiBill): Promise<Paym
   };
   const dues: PaymentRow[] = [];
   for (const due of await listOpenDues(tx, bill.riderId)) {
-    dues.push(await changePayment(ctx, tx, due, collected));
+    dues.push(await changePayment(ctx, tx, due, { ...collected, ...overtakeUpi(ctx, due) }));
   }
   return dues;
 }

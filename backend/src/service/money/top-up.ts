@@ -1,8 +1,8 @@
 import { formatRupees, sumPaise, type Payment } from '@humraah/contract';
 import type { Context } from '../../context';
 import type { Tx } from '../../dao/db';
-import { getPaymentRow, listPendingPaymentsBy } from '../../dao/payment-dao';
-import type { UserRow } from '../../dao/user-dao';
+import { getPaymentRow, listPendingPaymentsBy, type PaymentRow } from '../../dao/payment-dao';
+import { getUser, type UserRow } from '../../dao/user-dao';
 import { Refusal } from '../../refusal/refusal';
 import { lockExistingUser } from '../user/standing';
 import { notify } from '../notifications/notify';
@@ -15,12 +15,7 @@ import { getPayment } from './payment-view';
 
 const topUpCharges: ChargeHandler = {
   purpose: 'topup',
-  async onPaid(ctx, tx, payment) {
-    const { id: paymentId, payerId: userId, amountPaise } = payment;
-    await changePayment(ctx, tx, payment, { status: 'succeeded' });
-    await creditWallet(ctx, tx, userId, { type: 'topup', amountPaise, earnedPaise: 0, paymentId });
-    await notify(ctx, tx, { userId, kind: 'topup_succeeded', values: { amountPaise } });
-  },
+  onPaid: creditTopUp,
   async onDeclined(ctx, tx, payment) {
     const { payerId: userId, amountPaise } = payment;
     await voidPayment(ctx, tx, payment);
@@ -39,15 +34,7 @@ export async function topUp(
   const id = await createOnce(ctx, key, async (tx) => {
     await requireRoomFor(ctx, tx, await lockExistingUser(tx, userId), amountPaise);
     const card = await requireCard(ctx, tx, userId, cardId);
-    const payment = await createPayment(ctx, tx, {
-      kind: 'topup',
-      tripKind: null,
-      tripRef: null,
-      payerId: userId,
-      payeeId: userId,
-      amountPaise,
-      method: 'card',
-    });
+    const payment = await createTopUp(ctx, tx, userId, { amountPaise, method: 'card' });
     await startCharge(ctx, tx, topUpCharges, { payerId: userId, card, payments: [payment] });
     return payment.id;
   });
@@ -55,7 +42,33 @@ export async function topUp(
   return getPayment(ctx, userId, id);
 }
 
-async function requireRoomFor(
+export function createTopUp(
+  ctx: Context,
+  tx: Tx,
+  userId: string,
+  { amountPaise, method }: Pick<Payment, 'amountPaise' | 'method'>,
+): Promise<PaymentRow> {
+  return createPayment(ctx, tx, {
+    kind: 'topup',
+    tripKind: null,
+    tripRef: null,
+    payerId: userId,
+    payeeId: userId,
+    amountPaise,
+    method,
+  });
+}
+
+/** Adds a top-up whose money has arrived to its user's wallet. */
+export async function creditTopUp(ctx: Context, tx: Tx, payment: PaymentRow): Promise<void> {
+  const { id: paymentId, payerId: userId, amountPaise } = payment;
+  await changePayment(ctx, tx, payment, { status: 'succeeded' });
+  await creditWallet(ctx, tx, userId, { type: 'topup', amountPaise, earnedPaise: 0, paymentId });
+  if ((await getUser(tx, userId)).deletedAt) return;
+  await notify(ctx, tx, { userId, kind: 'topup_succeeded', values: { amountPaise } });
+}
+
+export async function requireRoomFor(
   ctx: Context,
   tx: Tx,
   user: UserRow,

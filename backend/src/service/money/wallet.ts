@@ -1,21 +1,34 @@
 import { sumPaise, type Page, type Wallet, type WalletTxn } from '@humraah/contract';
 import type { Context } from '../../context';
-import { listPaymentViewsToPay, listPaymentViewsToReceive } from '../../dao/payment-view-dao';
+import {
+  listOvertakenUpiViews,
+  listPaymentViewsToPay,
+  listPaymentViewsToReceive,
+} from '../../dao/payment-view-dao';
 import { getWalletSummary, listWalletTxnsBefore, type WalletTxnRow } from '../../dao/wallet-dao';
 import { readSeqCursor, ROWS_TO_FETCH, toPage } from '../requests/paging';
 import { listDues } from './dues';
 import { splitEarnings } from './earning-holds';
 import { tripOf } from './payment-record';
 import { toPayment } from './payment-view';
+import { subDays } from 'date-fns/subDays';
+import { listOpenTopUps } from '../../dao/upi-top-up-dao';
+import { paidTwiceSince } from './paid-twice';
 
 /**
  * The list is limited because cash fares that nobody marks stay pending for ever. Older ones are
  * still shown on their trips.
  */
 const MAX_PENDING_SHOWN = 50;
+/** A UPI top-up that was started or rejected is shown for this long, for its user to finish. */
+const OPEN_TOP_UP_DAYS = 3;
 
 export async function getWallet(ctx: Context, userId: string): Promise<Wallet> {
-  const wallet = await getWalletSummary(ctx.db, userId);
+  const since = {
+    topUps: subDays(ctx.clock.now(), OPEN_TOP_UP_DAYS),
+    overtakenUpi: paidTwiceSince(ctx),
+  };
+  const wallet = await getWalletSummary(ctx.db, userId, since);
   const { balancePaise, withdrawablePaise, hasPending } = wallet;
   if (!hasPending)
     return {
@@ -25,13 +38,17 @@ export async function getWallet(ctx: Context, userId: string): Promise<Wallet> {
       duesPaise: 0,
       toPay: [],
       toReceive: [],
+      maybePaidTwice: [],
+      upiTopUps: [],
     };
 
-  const [earnings, dues, toPay, toReceive] = await Promise.all([
+  const [earnings, dues, toPay, toReceive, overtaken, upiTopUps] = await Promise.all([
     splitEarnings(ctx.db, wallet),
     listDues(ctx.db, userId),
     listPaymentViewsToPay(ctx.db, userId, MAX_PENDING_SHOWN),
     listPaymentViewsToReceive(ctx.db, userId, MAX_PENDING_SHOWN),
+    listOvertakenUpiViews(ctx.db, userId, since.overtakenUpi),
+    listOpenTopUps(ctx.db, userId, since.topUps),
   ]);
   return {
     balancePaise,
@@ -40,6 +57,8 @@ export async function getWallet(ctx: Context, userId: string): Promise<Wallet> {
     duesPaise: sumPaise(dues),
     toPay: toPay.map((row) => toPayment(ctx, row, userId)),
     toReceive: toReceive.map((row) => toPayment(ctx, row, userId)),
+    maybePaidTwice: overtaken.map((row) => toPayment(ctx, row, userId)),
+    upiTopUps,
   };
 }
 

@@ -1,18 +1,14 @@
-import { isOnOffer, type Vehicle } from '@humraah/contract';
 import type { Context } from '../../context';
 import type { Tx } from '../../dao/db';
-import { findDriver } from '../../dao/driver-dao';
 import { lockTripsOf } from '../../dao/lock-order';
-import { lockUnendedRides } from '../../dao/ride-dao';
 import { lockUser } from '../../dao/user-dao';
 import { findOwnVehicle, isVehicleInUse, listPlateHolders } from '../../dao/vehicle-dao';
 import type { DocumentRow } from '../../dao/verification-dao';
 import { Refusal } from '../../refusal/refusal';
-import { cancelLockedRide } from '../carpool/cancel-ride';
 import { notify } from '../notifications/notify';
-import { takeDriverOffline } from '../taxi/presence';
 import { removeLockedVehicle } from '../verification/vehicles';
 import { logAction } from './log-action';
+import { stopDrivingAndHosting } from '../account/stop-driving';
 
 /** `releasePlate` may cancel the seller's rides, and the lock order puts those before any user. */
 export async function lockTripsOfSeller(tx: Tx, { vehicleId }: DocumentRow): Promise<void> {
@@ -36,18 +32,8 @@ export async function releasePlate(
   if (!sold) return;
 
   await logAction(ctx, tx, { staffId, action: 'release_plate', userId, subjectId: sold.id });
-  await takeOutOfService(ctx, tx, sold);
+  await stopDrivingAndHosting(ctx, tx, { userId, vehicleId: sold.id });
+  if (await isVehicleInUse(tx, sold)) throw new Refusal('plate_on_trip');
   await removeLockedVehicle(ctx, tx, sold);
   await notify(ctx, tx, { userId, kind: 'vehicle_transferred', values: { plate: sold.plate } });
-}
-
-async function takeOutOfService(ctx: Context, tx: Tx, vehicle: Vehicle): Promise<void> {
-  const { id, ownerId } = vehicle;
-  if ((await findDriver(tx, ownerId))?.vehicleId === id) await takeDriverOffline(ctx, tx, ownerId);
-  for (const ride of await lockUnendedRides(tx, ownerId)) {
-    if (ride.vehicleId === id && isOnOffer(ride)) {
-      await cancelLockedRide(ctx, tx, ride, { by: 'staff', reason: '' });
-    }
-  }
-  if (await isVehicleInUse(tx, vehicle)) throw new Refusal('plate_on_trip');
 }

@@ -1,9 +1,8 @@
-import { isOnOffer, type DocumentCase, type Page, type ParsedInputOf } from '@humraah/contract';
+import type { DocumentCase, Page, ParsedInputOf } from '@humraah/contract';
 import { z } from 'zod';
 import type { Context } from '../../context';
-import { violates, type Db, type Tx } from '../../dao/db';
+import { violates, type Db } from '../../dao/db';
 import { lockTripsOf } from '../../dao/lock-order';
-import { lockUnendedRides } from '../../dao/ride-dao';
 import { getUser, listUsers } from '../../dao/user-dao';
 import { listPlateHolders, listVehiclesById } from '../../dao/vehicle-dao';
 import {
@@ -14,15 +13,17 @@ import {
   type DocumentRow,
 } from '../../dao/verification-dao';
 import { Refusal } from '../../refusal/refusal';
-import { cancelLockedRide } from '../carpool/cancel-ride';
 import { notify } from '../notifications/notify';
 import { readCursor, ROWS_TO_FETCH, toPage } from '../requests/paging';
-import { takeDriverOffline } from '../taxi/presence';
 import { toPublicUser } from '../user/user-view';
 import { toVerification } from '../verification/documents';
 import { refreshVerification } from '../verification/status';
 import { logAction } from './log-action';
 import { lockTripsOfSeller, releasePlate } from './release-plate';
+import { max } from 'date-fns/max';
+import { min } from 'date-fns/min';
+import { stopDrivingAndHosting } from '../account/stop-driving';
+import { deleteOtherCopies, expiryTimeOf, listReminderTimes } from '../verification/renewals';
 
 export async function listPendingDocuments(
   ctx: Context,
@@ -45,17 +46,25 @@ export async function getDocumentCase(ctx: Context, id: string): Promise<Documen
 export async function approveDocument(
   ctx: Context,
   staffId: string,
-  { id, movesPlate }: ParsedInputOf<'approveDocument'>,
+  { id, movesPlate, expiresOn }: ParsedInputOf<'approveDocument'>,
 ): Promise<void> {
   try {
     await ctx.db.transaction(async (tx) => {
       if (movesPlate) await lockTripsOfSeller(tx, requirePending(await findDocument(tx, id)));
-      const { userId, docType, vehicleId } = requirePending(await lockDocument(tx, id));
+      const document = requirePending(await lockDocument(tx, id));
+      const { userId, docType, vehicleId } = document;
+      const expiry = checkExpiry(ctx, document, expiresOn);
       await logAction(ctx, tx, { staffId, action: 'approve_document', userId, subjectId: id });
       if (movesPlate && vehicleId) await releasePlate(ctx, tx, staffId, vehicleId);
 
       const before = (await getUser(tx, userId)).verificationStatus;
-      await saveDecision(tx, id, { status: 'approved', reason: null, reviewedBy: staffId });
+      await deleteOtherCopies(tx, document);
+      await saveDecision(tx, id, {
+        status: 'approved',
+        reason: null,
+        reviewedBy: staffId,
+        ...expiry,
+      });
       const after = await refreshVerification(tx, userId);
 
       const unlocksDriving = after === 'approved' && before !== 'approved';
@@ -83,19 +92,31 @@ export function rejectDocument(
       note: reason,
     });
 
-    await saveDecision(tx, id, { status: 'rejected', reason, reviewedBy: staffId });
+    await saveDecision(tx, id, {
+      status: 'rejected',
+      reason,
+      reviewedBy: staffId,
+      expiresOn: null,
+      expiryCheckAt: null,
+    });
     await refreshVerification(tx, userId);
-    if (docType === 'id') await stopDrivingAndHosting(ctx, tx, userId);
+    if (docType === 'id') await stopDrivingAndHosting(ctx, tx, { userId, vehicleId: null });
     await notify(ctx, tx, { userId, kind: 'document_rejected', values: { docType, reason } });
   });
 }
 
-/** A trip that is under way is left to finish, so that nobody is stranded. */
-async function stopDrivingAndHosting(ctx: Context, tx: Tx, userId: string): Promise<void> {
-  await takeDriverOffline(ctx, tx, userId);
-  for (const ride of await lockUnendedRides(tx, userId)) {
-    if (isOnOffer(ride)) await cancelLockedRide(ctx, tx, ride, { by: 'staff', reason: '' });
-  }
+/** A document that is back for review keeps the date that it had, unless a new one is given. */
+function checkExpiry(
+  ctx: Context,
+  document: DocumentRow,
+  givenDate?: string,
+): Pick<DocumentRow, 'expiresOn' | 'expiryCheckAt'> {
+  const expiresOn = givenDate ?? document.expiresOn;
+  if (!expiresOn) return { expiresOn: null, expiryCheckAt: null };
+  if (document.docType === 'id') throw new Refusal('invalid_input', { field: 'expiresOn' });
+  const now = ctx.clock.now();
+  if (expiryTimeOf(expiresOn) <= now) throw new Refusal('document_has_expired');
+  return { expiresOn, expiryCheckAt: max([min(listReminderTimes(expiresOn)), now]) };
 }
 
 function requirePending(document: DocumentRow | undefined): DocumentRow {

@@ -8,6 +8,7 @@ import { lockExistingUser } from '../user/standing';
 import { encodePhoto } from '../user/encode-photo';
 import { onePage } from '../requests/paging';
 import { refreshVerification } from './status';
+import { listCopies } from './renewals';
 
 export async function listDocuments(ctx: Context, userId: string): Promise<Page<Verification>> {
   return onePage((await listDocumentsOf(ctx.db, userId)).map(toVerification));
@@ -29,13 +30,11 @@ export async function sendDocument(
     await lockExistingUser(tx, userId);
     if (vehicleId && !(await findOwnVehicle(tx, userId, vehicleId))) throw new Refusal('not_found');
 
-    const documents = await listDocumentsOf(tx, userId);
-    const earlier = documents.find(
-      (sent) => sent.docType === docType && sent.vehicleId === vehicleId,
-    );
-    if (earlier?.status === 'pending') throw new Refusal('document_in_review');
-    if (earlier?.status === 'approved') throw new Refusal('document_already_approved');
-    if (earlier) await deletePhoto(tx, earlier.photoId);
+    for (const earlier of await listCopies(tx, { userId, docType, vehicleId })) {
+      if (earlier.status === 'pending') throw new Refusal('document_in_review');
+      if (earlier.status === 'rejected') await deletePhoto(tx, earlier.photoId);
+      else if (!earlier.expiresOn) throw new Refusal('document_already_approved');
+    }
 
     const photoId = await insertPhoto(tx, { ownerId: userId, kind: 'document', jpeg });
     const sent = await insertDocument(tx, { userId, docType, vehicleId, photoId }, ctx.clock.now());
@@ -54,6 +53,7 @@ export function toVerification(row: DocumentRow): Verification {
     status: row.status,
     reason: row.reason,
     reviewedBy: row.reviewedBy,
+    expiresOn: row.expiresOn,
     createdAt: row.createdAt.toISOString(),
   };
 }

@@ -18,8 +18,9 @@ const NEEDED_TO_STAY_APPROVED: DocType[] = ['licence', 'vehicle_rc'];
 /** Brings a user's status, badge and vehicles into line with their documents. */
 export async function refreshVerification(tx: Tx, userId: string): Promise<VerificationStatus> {
   const documents = await listDocumentsOf(tx, userId);
-  for (const { vehicleId, status } of documents) {
-    if (vehicleId) await setVehicleStatus(tx, vehicleId, status);
+  for (const vehicleId of new Set(documents.flatMap((sent) => sent.vehicleId ?? []))) {
+    const copies = documents.filter((sent) => sent.vehicleId === vehicleId);
+    await setVehicleStatus(tx, vehicleId, bestStatus(copies, 'vehicle_rc'));
   }
   const wasApproved = (await getUser(tx, userId)).verificationStatus === 'approved';
   const idStatus = bestStatus(documents, 'id');

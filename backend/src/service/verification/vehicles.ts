@@ -21,6 +21,7 @@ import { Refusal } from '../../refusal/refusal';
 import { lockExistingUser } from '../user/standing';
 import { onePage } from '../requests/paging';
 import { refreshVerification } from './status';
+import { keepOneCopy } from './renewals';
 
 export async function listVehicles(ctx: Context, userId: string): Promise<Page<Vehicle>> {
   return onePage(await listOwnVehicles(ctx.db, userId));
@@ -102,4 +103,5 @@ async function register(
 async function retire(ctx: Context, tx: Tx, vehicle: Vehicle): Promise<void> {
   if (await isVehicleInUse(tx, vehicle)) throw new Refusal('vehicle_in_use');
   await markVehicleRemoved(tx, vehicle.id, ctx.clock.now());
+  await keepOneCopy(tx, { userId: vehicle.ownerId, docType: 'vehicle_rc', vehicleId: vehicle.id });
 }

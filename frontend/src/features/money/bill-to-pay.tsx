@@ -19,6 +19,7 @@ import { NotReceivedButton } from './not-received-button';
 import { PayByUpi } from './pay-by-upi';
 import { PaySheet } from './pay-sheet';
 import { usePaymentChoice } from './use-payment-choice';
+import { ScanTheirQrButton, ShowQrButton } from './qr-buttons';
 
 export function BillToPay({ bill, variant }: BillProps): ReactElement {
   return (
@@ -102,12 +103,15 @@ function UpiSteps({ bill, variant }: BillProps): ReactElement {
     return <Notice tone="warning" message={t('money.upi.payeeHasNone', { name })} />;
 
   const isToPerson = (lead.collectorId ?? lead.payeeId) !== null;
+  const request = { upiId: lead.payeeUpiId, name, amountPaise: totalPaise };
+  const QrButton = isToPerson ? ScanTheirQrButton : ShowQrButton;
   return (
     <>
       <PayByUpi
-        request={{ upiId: lead.payeeUpiId, name, amountPaise: totalPaise }}
+        request={request}
         advice={t(isToPerson ? 'money.upi.scanOrCopy' : 'money.upi.copyOnly')}
         variant={variant}
+        qrButton={<QrButton request={request} />}
       />
       {canPayerMark(lead) ? (
         <Button

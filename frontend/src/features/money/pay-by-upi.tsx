@@ -1,22 +1,13 @@
-import Copy from 'lucide-react-native/icons/copy';
 import Smartphone from 'lucide-react-native/icons/smartphone';
-import { useState, type ReactElement } from 'react';
+import { useState, type ReactElement, type ReactNode } from 'react';
 import { Platform } from 'react-native';
 
 import { useIsOnline } from '@/api/connection';
+import { Button, MenuGroup, MenuRow, Notice, Row, Sheet, Text } from '@/components';
 import { device } from '@/device/current';
 import { t } from '@/i18n';
-import { makeStyles } from '@/theme';
-import { Button } from '@/components/button';
-import { Column } from '@/components/column';
-import { IconButton } from '@/components/icon-button';
-import { MenuGroup } from '@/components/menu-group';
-import { MenuRow } from '@/components/menu-row';
-import { Notice } from '@/components/notice';
-import { Row } from '@/components/row';
-import { Sheet } from '@/components/sheet';
-import { Text } from '@/components/text';
-import { showToast } from '@/components/toast';
+
+import { CopyableValue } from './copyable-value';
 import { ANY_UPI_APP, buildUpiLink, IOS_UPI_APPS, type UpiRequest } from './upi-link';
 
 interface PayByUpiProps {
@@ -24,11 +15,12 @@ interface PayByUpiProps {
   /** What to do when the link does not work, as banks often refuse one to a personal ID. */
   advice: string;
   variant: 'primary' | 'tonal';
+  /** This button, for paying by QR code, stands beside the one that opens a UPI app. */
+  qrButton: ReactNode;
 }
 
 /** No result comes back from a UPI app, so opening one marks nothing as paid. */
-export function PayByUpi({ request, advice, variant }: PayByUpiProps): ReactElement {
-  const styles = useStyles();
+export function PayByUpi({ request, advice, variant, qrButton }: PayByUpiProps): ReactElement {
   const isOnline = useIsOnline();
   const [isChoosingApp, setIsChoosingApp] = useState(false);
   const [hasFailed, setHasFailed] = useState(false);
@@ -39,34 +31,40 @@ export function PayByUpi({ request, advice, variant }: PayByUpiProps): ReactElem
     setHasFailed(!(await device().links.open(buildUpiLink(request, address))));
   }
 
-  async function copyId(): Promise<void> {
-    await device().links.copy(request.upiId);
-    showToast(t('money.upi.copied'), { kind: 'success' });
-  }
-
   return (
     <>
-      <Row style={styles.well}>
-        <Column grow>
-          <Text variant="caption">{t('money.upi.id')}</Text>
-          <Text variant="row" selectable>
-            {request.upiId}
-          </Text>
-        </Column>
-        <IconButton icon={Copy} label={t('money.upi.copy')} onPress={copyId} />
-      </Row>
+      <CopyableValue
+        label={t('money.upi.id')}
+        value={request.upiId}
+        copyLabel={t('money.upi.copy')}
+        copiedMessage={t('money.upi.copied')}
+      />
+      {request.note ? (
+        <CopyableValue
+          label={t('money.upi.note')}
+          value={request.note}
+          copyLabel={t('money.upi.copyNote')}
+          copiedMessage={t('money.upi.noteCopied')}
+        />
+      ) : null}
       {hasFailed ? (
         <Notice tone="warning" title={t('money.upi.noApp')} message={advice} />
       ) : (
         <Text variant="caption">{t('money.upi.ifRefused', { advice })}</Text>
       )}
-      <Button
-        variant={variant}
-        icon={Smartphone}
-        label={t('money.upi.open')}
-        disabled={!isOnline}
-        onPress={() => (Platform.OS === 'android' ? openApp(ANY_UPI_APP) : setIsChoosingApp(true))}
-      />
+      <Row align="stretch">
+        <Button
+          grow
+          variant={variant}
+          size="small"
+          label={t('money.upi.open')}
+          disabled={!isOnline}
+          onPress={() =>
+            Platform.OS === 'android' ? openApp(ANY_UPI_APP) : setIsChoosingApp(true)
+          }
+        />
+        {qrButton}
+      </Row>
       <Sheet
         visible={isChoosingApp}
         title={t('money.upi.chooseApp')}
@@ -86,13 +84,3 @@ export function PayByUpi({ request, advice, variant }: PayByUpiProps): ReactElem
     </>
   );
 }
-
-const useStyles = makeStyles(({ colors, radii, spacing }) => ({
-  well: {
-    paddingVertical: spacing.sm,
-    paddingLeft: spacing.md,
-    paddingRight: spacing.xs,
-    borderRadius: radii.md,
-    backgroundColor: colors.surfaceMuted,
-  },
-}));

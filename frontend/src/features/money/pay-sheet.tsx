@@ -35,7 +35,7 @@ export function PaySheet({ bill, payment }: { bill: Bill; payment: PaymentPicker
     <Sheet visible={payment.isOpen} title={t('money.choice.title')} onClose={payment.close}>
       <PaymentOptions payment={payment} directMethods={listDirectMethods(bill.lead)} />
       <OfflineReason />
-      {payment.shortByPaise > 0 && payment.canUseCards ? (
+      {payment.shortByPaise > 0 ? (
         <Button
           label={t('money.topUpBy', { amount: formatRupees(payment.topUpPaise) })}
           disabled={!isOnline}

@@ -28,7 +28,7 @@ export function PaymentChoiceField({
   children,
 }: PaymentChoiceFieldProps): ReactElement {
   const styles = useStyles();
-  const { card, choice, canUseCards, shortByPaise, open, close } = payment;
+  const { card, choice, shortByPaise, open, close } = payment;
   const method = card ? nameCard(card) : t(`common.paymentMethod.${choice.paymentMethod}`);
   const isShort = shortByPaise > 0;
   const shortfall = t(payment.isReady ? 'money.choice.shortOfDues' : 'money.choice.short', {
@@ -61,9 +61,7 @@ export function PaymentChoiceField({
             {shortfall}
           </AnnouncedText>
           <Row wrap>
-            {canUseCards && (
-              <Button variant="secondary" size="small" label={topUpLabel} onPress={payment.topUp} />
-            )}
+            <Button variant="secondary" size="small" label={topUpLabel} onPress={payment.topUp} />
             <Button
               variant="secondary"
               size="small"
@@ -87,7 +85,7 @@ export function PaymentChoiceField({
             addCard: thenClose(payment.addCard),
           }}
         />
-        {isShort && canUseCards && <Button label={topUpLabel} onPress={thenClose(payment.topUp)} />}
+        {isShort && <Button label={topUpLabel} onPress={thenClose(payment.topUp)} />}
       </Sheet>
     </Column>
   );

@@ -8,6 +8,7 @@ import { BillToCollect } from './bill-to-collect';
 import { BillToPay } from './bill-to-pay';
 import { canSettle, groupIntoBills, isUnsettled } from './bills';
 import { PaymentRow } from './payment-row';
+import { PaidTwiceNotice } from './paid-twice-notice';
 
 interface PaymentPanelProps {
   payments: Payment[];
@@ -53,6 +54,11 @@ export function PaymentPanel({
           ))}
         </MenuGroup>
       )}
+      {payments
+        .filter(({ canSayPaidTwice }) => canSayPaidTwice)
+        .map((due) => (
+          <PaidTwiceNotice key={due.id} due={due} />
+        ))}
     </Column>
   );
 }

@@ -12,11 +12,16 @@ export interface UpiRequest {
   upiId: string;
   name: string;
   amountPaise: number;
+  /** The payee sees this in their bank statement. */
+  note?: string;
 }
 
 /** Built by hand, because some apps misread the `%40` and `+` that URLSearchParams writes. */
-export function buildUpiLink({ upiId, name, amountPaise }: UpiRequest, app = ANY_UPI_APP): string {
+export function buildUpiLink(
+  { upiId, name, amountPaise, note = 'Humraah' }: UpiRequest,
+  app = ANY_UPI_APP,
+): string {
   const address = upiId.split('@').map(encodeURIComponent).join('@');
   const rupees = (amountPaise / 100).toFixed(2);
-  return `${app}?pa=${address}&pn=${encodeURIComponent(name)}&am=${rupees}&cu=INR&tn=Humraah`;
+  return `${app}?pa=${address}&pn=${encodeURIComponent(name)}&am=${rupees}&cu=INR&tn=${encodeURIComponent(note)}`;
 }

@@ -10,35 +10,44 @@ import { Text } from '@/components/text';
 import { QrCode } from './qr-code';
 import { useNoteQrOnScreen } from './qr-on-screen';
 import { UpiIdNeeded } from './upi-id-sheet';
-import { buildUpiLink } from './upi-link';
+import { buildUpiLink, type UpiRequest } from './upi-link';
 
 const QR_SIZE = 184;
 
-/** Draws a code that pays the signed-in user. Scanners need it dark on white in both themes. */
+/** Draws a code that pays the signed-in user. */
 export function UpiQr({ amountPaise }: { amountPaise: number }): ReactElement {
-  const styles = useStyles();
   const me = useMe().data;
   useNoteQrOnScreen();
   if (!me?.upiId) return <UpiIdNeeded message={t('money.upi.neededForQr')} />;
 
+  const request = { upiId: me.upiId, name: me.name, amountPaise };
+  return <UpiRequestQr request={request} caption={t('money.upi.askToScan')} />;
+}
+
+/** Scanners need the code dark on white in both themes. */
+export function UpiRequestQr({
+  request,
+  caption,
+}: {
+  request: UpiRequest;
+  caption: string;
+}): ReactElement {
+  const styles = useStyles();
   return (
     <Column align="center" gap="xs">
       <View
         accessible
         role="img"
-        aria-label={t('money.upi.qr', { amount: formatRupees(amountPaise) })}
+        aria-label={t('money.upi.qr', { amount: formatRupees(request.amountPaise) })}
         style={styles.quietZone}
       >
-        <QrCode
-          value={buildUpiLink({ upiId: me.upiId, name: me.name, amountPaise })}
-          size={QR_SIZE}
-        />
+        <QrCode value={buildUpiLink(request)} size={QR_SIZE} />
       </View>
       <Text variant="row" align="center" selectable>
-        {me.upiId}
+        {request.upiId}
       </Text>
       <Text variant="caption" align="center">
-        {t('money.upi.askToScan')}
+        {caption}
       </Text>
     </Column>
   );

@@ -14,6 +14,7 @@ import { staff } from './staff';
 import { tracking } from './tracking';
 import { trips } from './trips';
 import { taxi } from './taxi';
+import { upiTopUp } from './upi-top-up';
 import { verification } from './verification';
 
 export const en = {
@@ -33,5 +34,6 @@ export const en = {
   tracking,
   trips,
   taxi,
+  upiTopUp,
   verification,
 };

@@ -111,7 +111,10 @@ export const profile = {
         hint: 'Collect it first. Afterwards only support can send it to you.',
       },
       to_pay: { label: 'To %{name}', hint: 'If it is not paid, it counts as a debt.' },
-      top_up: { label: 'Top-up at the bank', hint: 'If it goes through, it returns to your card.' },
+      top_up: {
+        label: 'Top-up at the bank',
+        hint: 'If it goes through, it returns to your card. A UPI top-up becomes a payout.',
+      },
       payout: { label: 'Payouts on their way', hint: 'We will still send them.' },
       held: {
         label: 'Earnings on hold',

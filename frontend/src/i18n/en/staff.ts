@@ -35,15 +35,17 @@ export const staff = {
     },
     payouts: { title: 'Payouts', hint: 'Transfers to make by UPI', empty: 'No payouts to send' },
     commission: {
-      title: 'Dues by UPI',
+      title: 'Top-ups and dues by UPI',
       hint: 'Check that it has arrived',
-      empty: 'No dues to confirm',
+      empty: 'No top-ups or dues to confirm',
     },
   },
   document: {
     claimed: 'It should show',
     name: 'Name',
     owner: 'Sent by',
+    expiresOn: 'Valid until (optional)',
+    dateFormat: 'DD/MM/YYYY',
     approve: 'Approve',
     reject: 'Reject',
     approved: 'Document approved',
@@ -222,5 +224,7 @@ export const staff = {
     question: 'Has %{amount} arrived from %{name}?',
     message: 'Find it in the bank statement first. Confirming settles their due.',
     confirm: 'Yes, it has arrived',
+    paidTwice:
+      'This due has since been collected another way. If the UPI money came too, confirming puts it in their wallet.',
   },
 };

@@ -40,6 +40,14 @@ export const verification = {
     vehicle_rc: 'Send the RC again',
   },
   whyRejected: 'Why it was rejected',
+  expiry: {
+    validUntil: 'Valid until',
+    validUntilDate: 'Valid until %{date}',
+    soon: 'It expires soon. Get the new one approved before then to keep driving.',
+    renew: 'Send the new one',
+    expired: 'Expired',
+    expiredOn: 'It was valid until %{date}. Send the new one.',
+  },
   privacy: 'Only you and Humraah’s verifiers can see these. They are erased with your account.',
   offerRide: 'Offer a ride',
   send: {

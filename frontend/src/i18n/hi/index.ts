@@ -15,6 +15,7 @@ import { staff } from './staff';
 import { tracking } from './tracking';
 import { trips } from './trips';
 import { taxi } from './taxi';
+import { upiTopUp } from './upi-top-up';
 import { verification } from './verification';
 
 export const hi: typeof en = {
@@ -34,5 +35,6 @@ export const hi: typeof en = {
   tracking,
   trips,
   taxi,
+  upiTopUp,
   verification,
 };

@@ -33,6 +33,14 @@ export const verification: typeof english = {
   photograph: { id: 'आईडी की फ़ोटो लें', licence: 'लाइसेंस की फ़ोटो लें', vehicle_rc: 'RC की फ़ोटो लें' },
   sendAgain: { id: 'आईडी दोबारा भेजें', licence: 'लाइसेंस दोबारा भेजें', vehicle_rc: 'RC दोबारा भेजें' },
   whyRejected: 'नामंज़ूर होने की वजह',
+  expiry: {
+    validUntil: 'कब तक वैध',
+    validUntilDate: '%{date} तक वैध',
+    soon: 'इसकी वैधता जल्द खत्म होगी। गाड़ी चलाते रहने के लिए उससे पहले नया दस्तावेज़ मंज़ूर करा लें।',
+    renew: 'नया दस्तावेज़ भेजें',
+    expired: 'वैधता खत्म',
+    expiredOn: 'इसकी वैधता %{date} तक थी। नया दस्तावेज़ भेजें।',
+  },
   privacy: 'इन्हें सिर्फ़ आप और हमराह के जाँचकर्ता देख सकते हैं। खाता हटाने पर ये मिट जाते हैं।',
   offerRide: 'राइड ऑफ़र करें',
   send: {

@@ -24,6 +24,7 @@ import {
   koramangala,
   mgRoad,
   mysuru,
+  claimTopUp,
   oweCommissionByUpi,
   sendDocument,
   server,
@@ -238,6 +239,8 @@ const SCENES: Partial<Record<EndpointName | ClientEventName, SetUp>> = {
     const due = await oweCommissionByUpi(await anApprovedUser(), await aUser(), inMinutes(20));
     return { id: due.id };
   }),
+  confirmUpiTopUp: atDesk(async () => ({ id: (await claimTopUp(await aUser())).id })),
+  rejectUpiTopUp: atDesk(async () => ({ id: (await claimTopUp(await aUser())).id })),
 };
 
 /** A call that names nothing needs no scene of its own: a verifier may make any of those. */

@@ -34,7 +34,7 @@ export function AddCardPage({ route }: ScreenProps<'AddCard'>): ReactElement {
       <EmptyState
         icon={CreditCard}
         title={t('money.card.unavailable')}
-        message={t('money.topUp.unavailableMessage')}
+        message={t('money.card.unavailableMessage')}
       />
     </Screen>
   );

@@ -1,13 +1,12 @@
 import { formatRupees, type Payment } from '@humraah/contract';
-import CreditCard from 'lucide-react-native/icons/credit-card';
 import type { ReactElement } from 'react';
 
 import {
   Button,
   Card,
   Chip,
+  ChoiceRow,
   Column,
-  EmptyState,
   FormTextField,
   Notice,
   Row,
@@ -25,35 +24,23 @@ import { t } from '@/i18n';
 import type { ScreenProps } from '@/router/routes';
 import { makeStyles } from '@/theme';
 import { useTopUp, type TopUp } from './use-top-up';
+import { METHOD_ICONS } from '@/features/money/methods';
+import { WaitingScreen } from '@/features/server-data/waiting-screen';
 
 const QUICK_AMOUNTS_PAISE = [20_000, 50_000, 100_000];
 
-export function TopUpPage({ route, navigation }: ScreenProps<'TopUp'>): ReactElement {
+export function TopUpPage({ route }: ScreenProps<'TopUp'>): ReactElement {
   const topUp = useTopUp(route.params?.amountPaise);
   if (topUp.payment?.isCharging) return <Waiting payment={topUp.payment} />;
-  if (topUp.picker.canUseCards) return <TopUpForm topUp={topUp} />;
-  return (
-    <Screen title={t('money.topUp.title')}>
-      <QueryView query={topUp.config}>
-        {() => (
-          <EmptyState
-            icon={CreditCard}
-            title={t('money.topUp.unavailable')}
-            message={t('money.topUp.unavailableMessage')}
-            action={{ label: t('common.back'), onPress: navigation.goBack }}
-          />
-        )}
-      </QueryView>
-    </Screen>
-  );
+  if (!topUp.config.data)
+    return <WaitingScreen title={t('money.topUp.title')} query={topUp.config} />;
+  return <TopUpForm topUp={topUp} />;
 }
 
 function TopUpForm({ topUp }: { topUp: TopUp }): ReactElement {
   const styles = useStyles();
-  const { control, amountPaise, setAmount, range, cards, needsCard, picker, payment } = topUp;
-  const addLabel = amountPaise
-    ? t('money.topUp.submit', { amount: formatRupees(amountPaise) })
-    : t('money.topUp.submitEmpty');
+  const { control, amountPaise, setAmount, range, cards, isByUpi, needsCard, picker, payment } =
+    topUp;
 
   return (
     <Screen
@@ -66,7 +53,7 @@ function TopUpForm({ topUp }: { topUp: TopUp }): ReactElement {
           )}
           <OfflineReason />
           <Button
-            label={needsCard ? t('money.topUp.cardFirst') : addLabel}
+            label={submitLabelFor(topUp)}
             disabled={!topUp.canSubmit}
             loading={topUp.isSending}
             onPress={needsCard ? picker.addCard : topUp.submit}
@@ -99,13 +86,29 @@ function TopUpForm({ topUp }: { topUp: TopUp }): ReactElement {
       </Card>
       <Column gap="sm">
         <SectionTitle title={t('money.topUp.payWith')} />
-        {needsCard && <Text color="textSecondary">{t('money.topUp.noCard')}</Text>}
-        <QueryView query={cards} skeleton={<Skeleton height={62} radius={16} />}>
-          {() => <CardOptions payment={picker} />}
-        </QueryView>
+        <ChoiceRow
+          icon={METHOD_ICONS.upi}
+          label={t('common.paymentMethod.upi')}
+          caption={t('upiTopUp.caption')}
+          selected={isByUpi}
+          onPress={() => picker.choose({ paymentMethod: 'upi' })}
+        />
+        {picker.canUseCards && (
+          <QueryView query={cards} skeleton={<Skeleton height={62} radius={16} />}>
+            {() => <CardOptions payment={picker} />}
+          </QueryView>
+        )}
       </Column>
     </Screen>
   );
+}
+
+function submitLabelFor({ isByUpi, needsCard, amountPaise }: TopUp): string {
+  if (isByUpi) return t('common.continue');
+  if (needsCard) return t('money.topUp.cardFirst');
+  return amountPaise
+    ? t('money.topUp.submit', { amount: formatRupees(amountPaise) })
+    : t('money.topUp.submitEmpty');
 }
 
 function Waiting({ payment }: { payment: Payment }): ReactElement {

@@ -6,7 +6,7 @@ import {
   type Card,
   type Payment,
 } from '@humraah/contract';
-import { useIsFocused, useNavigation } from '@react-navigation/native';
+import { StackActions, useIsFocused, useNavigation } from '@react-navigation/native';
 import type { UseQueryResult } from '@tanstack/react-query';
 import { useEffect, useState } from 'react';
 import { useForm, useWatch, type Control } from 'react-hook-form';
@@ -16,7 +16,7 @@ import { isRefusal } from '@/api/api-error';
 import { useConfig, useRules } from '@/api/config';
 import { useIsOnline } from '@/api/connection';
 import { showFailure } from '@/api/describe-failure';
-import { useCards, usePayment } from '@/api/money';
+import { useCanUseCards, useCards, usePayment } from '@/api/money';
 import { useAction } from '@/api/use-action';
 import { showToast } from '@/components';
 import { usePaymentChoice, type PaymentPicker } from '@/features/money';
@@ -29,6 +29,7 @@ export interface TopUp {
   /** It says whether the server takes cards at all. */
   config: UseQueryResult<AppConfig>;
   cards: UseQueryResult<Card[]>;
+  isByUpi: boolean;
   needsCard: boolean;
   control: Control<{ amount: string }, unknown, { amount: number }>;
   /** It is null while the typed text is not an amount. */
@@ -44,12 +45,14 @@ export interface TopUp {
 }
 
 export function useTopUp(startPaise: number | undefined): TopUp {
+  const navigation = useNavigation();
   const config = useConfig();
   const cards = useCards();
   const isOnline = useIsOnline();
   const { minTopUpPaise, maxTopUpPaise } = useRules().wallet;
   const range = { min: formatRupees(minTopUpPaise), max: formatRupees(maxTopUpPaise) };
-  const picker = usePaymentChoice(0, { paymentMethod: 'card' });
+  const picker = usePaymentChoice(0, { paymentMethod: useCanUseCards() ? 'card' : 'upi' });
+  const isByUpi = picker.choice.paymentMethod === 'upi';
   // The cap is left to the server: the balance here may already hold a top-up whose reply was lost.
   const schema = amountFormSchema((paise) =>
     paise < minTopUpPaise || paise > maxTopUpPaise ? t('money.topUp.outOfRange', range) : undefined,
@@ -63,30 +66,39 @@ export function useTopUp(startPaise: number | undefined): TopUp {
   const payment = usePayment(sent?.isCharging ? sent.id : undefined).data ?? sent;
   useLeaveOnceAdded(payment?.status === 'succeeded' ? payment.amountPaise : undefined);
 
+  function showRefusal(error: Error): void {
+    if (!isRefusal(error, 'wallet_cap_reached')) return showFailure(error);
+    setError('amount', { type: 'server', message: error.message });
+  }
+  const startUpi = useAction(api.startUpiTopUp, {
+    onSuccess: (topUp) => {
+      if (navigation.isFocused()) navigation.dispatch(StackActions.replace('UpiTopUp', { topUp }));
+    },
+    onError: showRefusal,
+  });
   const send = useAction(api.topUp, {
     onSuccess: (reply) => {
       setSent(reply);
       if (reply.bankUrl) void openBankPage(reply.bankUrl);
     },
-    onError: (error) => {
-      if (!isRefusal(error, 'wallet_cap_reached')) return showFailure(error);
-      setError('amount', { type: 'server', message: error.message });
-    },
+    onError: showRefusal,
   });
 
   return {
     config,
     cards,
-    needsCard: cards.data?.length === 0,
+    isByUpi,
+    needsCard: !isByUpi && cards.data?.length === 0,
     control,
     amountPaise: parseRupees(useWatch({ control, name: 'amount' })),
     setAmount: (paise) => setValue('amount', toTypedRupees(paise), { shouldValidate: true }),
     range,
     picker,
     payment,
-    canSubmit: isOnline && cards.data !== undefined,
-    isSending: send.isPending || payment?.status === 'succeeded',
+    canSubmit: isOnline && (isByUpi || cards.data !== undefined),
+    isSending: send.isPending || startUpi.isPending || payment?.status === 'succeeded',
     submit: handleSubmit(({ amount }) => {
+      if (isByUpi) return startUpi.mutate({ amountPaise: amount });
       if (!picker.card) return picker.addCard();
       setSent(undefined);
       send.mutate({ amountPaise: amount, cardId: picker.card.id });

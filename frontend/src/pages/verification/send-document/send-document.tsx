@@ -4,20 +4,20 @@ import type { ReactElement } from 'react';
 import { Button, Screen } from '@/components';
 import { PhotoProblemNotice } from '@/features/photos/photo-problem-notice';
 import { QueryView } from '@/features/server-data/query-view';
-import { RejectionNotice } from '@/features/verification/rejection-notice';
 import { t } from '@/i18n';
 import type { ScreenProps } from '@/router/routes';
 import { CheckPhoto } from './components/check-photo';
 import { Guide } from './components/guide';
 import { SentDocument } from './components/sent-document';
 import { useSendDocument } from './use-send-document';
+import { RejectionNotice } from '@/features/verification/rejection-notice';
 
 export function SendDocumentPage(props: ScreenProps<'SendDocument'>): ReactElement {
-  const { slot, papers, draft, sent, ...upload } = useSendDocument(props);
+  const { slot, papers, draft, sent, needsPhoto, renew, ...upload } = useSendDocument(props);
 
   if (draft.photo)
     return <CheckPhoto slot={slot} photo={draft.photo} progress={draft.progress} upload={upload} />;
-  if (sent && sent.status !== 'rejected') return <SentDocument document={sent} />;
+  if (sent && !needsPhoto) return <SentDocument document={sent} onRenew={renew} />;
   return (
     <Screen
       title={t(`verification.document.${slot.docType}`)}
@@ -40,7 +40,7 @@ export function SendDocumentPage(props: ScreenProps<'SendDocument'>): ReactEleme
       }
     >
       {draft.problem && <PhotoProblemNotice problem={draft.problem} />}
-      {sent?.reason ? <RejectionNotice reason={sent.reason} /> : null}
+      <RejectionNotice document={sent} />
       <QueryView query={papers}>{() => <Guide docType={slot.docType} />}</QueryView>
     </Screen>
   );

@@ -1,5 +1,5 @@
 import type { UseQueryResult } from '@tanstack/react-query';
-import { useEffect } from 'react';
+import { useEffect, useState } from 'react';
 
 import { withPhoto } from '@/api/api';
 import { isRefusal } from '@/api/api-error';
@@ -8,7 +8,7 @@ import { usePapers, type Papers } from '@/api/verification';
 import { showToast } from '@/components';
 import type { PickedPhoto } from '@/device/device';
 import { usePhotoDraft, type PhotoDraft } from '@/features/photos/use-photo-draft';
-import { findDocument, type DocumentSlot } from '@/features/verification/checklist';
+import { expiresSoon, findDocument, type DocumentSlot } from '@/features/verification/checklist';
 import { t } from '@/i18n';
 import type { ScreenProps } from '@/router/routes';
 
@@ -24,6 +24,9 @@ interface SendDocumentScreen extends DocumentUpload {
   papers: UseQueryResult<Papers>;
   draft: PhotoDraft;
   sent: ReturnType<typeof findDocument>;
+  /** The screen asks for a photo, instead of showing the one that was sent. */
+  needsPhoto: boolean;
+  renew: () => void;
 }
 
 export function useSendDocument({
@@ -34,6 +37,7 @@ export function useSendDocument({
   const papers = usePapers();
   const draft = usePhotoDraft({ subject: 'document', document: slot }, recoveredPhoto);
   const sent = papers.data && findDocument(papers.data, slot);
+  const [isRenewing, setIsRenewing] = useState(false);
 
   async function upload(photo: PickedPhoto): Promise<void> {
     try {
@@ -62,6 +66,8 @@ export function useSendDocument({
     papers,
     draft,
     sent,
+    needsPhoto: !sent || sent.status === 'rejected' || expiresSoon(sent) || isRenewing,
+    renew: () => setIsRenewing(true),
     isSending: send.isPending,
     error: send.error,
     send: send.mutate,

@@ -7,7 +7,6 @@ import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
 import { useMe } from '@/api/me';
-import { useCanUseCards } from '@/api/money';
 import { Card, Column, Icon, Text, Touchable } from '@/components';
 import { t } from '@/i18n';
 import { useStyles } from '../wallet.style';
@@ -15,7 +14,6 @@ import { useStyles } from '../wallet.style';
 export function BalanceCard({ wallet }: { wallet: Wallet }): ReactElement {
   const styles = useStyles();
   const navigation = useNavigation();
-  const canUseCards = useCanUseCards();
   const canEarn = useMe().data?.verificationStatus === 'approved';
   const hasEarnings = wallet.withdrawablePaise > 0;
 
@@ -36,13 +34,11 @@ export function BalanceCard({ wallet }: { wallet: Wallet }): ReactElement {
         )}
       </Column>
       <View style={styles.strip}>
-        {canUseCards && (
-          <StripAction
-            icon={Plus}
-            label={t('money.wallet.topUp')}
-            onPress={() => navigation.navigate('TopUp')}
-          />
-        )}
+        <StripAction
+          icon={Plus}
+          label={t('money.wallet.topUp')}
+          onPress={() => navigation.navigate('TopUp')}
+        />
         {(canEarn || hasEarnings) && (
           <StripAction
             icon={ArrowUpRight}

@@ -11,7 +11,7 @@ import { KIND_ICONS } from '../kind-icons';
 const SHOWN_AT_FIRST = 3;
 
 interface PendingBillsProps {
-  side: 'toPay' | 'toReceive';
+  side: 'toPay' | 'toReceive' | 'maybePaidTwice';
   payments: Payment[];
 }
 

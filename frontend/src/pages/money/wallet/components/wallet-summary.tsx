@@ -8,6 +8,7 @@ import { UpiIdNeeded } from '@/features/money/upi-id-sheet';
 import { t } from '@/i18n';
 import { BalanceCard } from './balance-card';
 import { PendingBills } from './pending-bills';
+import { OpenTopUps } from './open-top-ups';
 
 /** Shows the balance, any warnings, and the bills left to pay or collect. */
 export function WalletSummary({
@@ -19,6 +20,7 @@ export function WalletSummary({
 }): ReactElement {
   const { maxDuesPaise } = useRules().wallet;
   const stuckPaise = sumPaise(payouts.filter(({ status }) => status === 'needs_upi_id'));
+  const toPay = wallet.toPay.filter(({ kind, method }) => !(kind === 'topup' && method === 'upi'));
   return (
     <>
       <BalanceCard wallet={wallet} />
@@ -33,8 +35,10 @@ export function WalletSummary({
       {stuckPaise > 0 && (
         <UpiIdNeeded message={t('money.payout.waiting', { amount: formatRupees(stuckPaise) })} />
       )}
-      <PendingBills side="toPay" payments={wallet.toPay} />
+      <OpenTopUps topUps={wallet.upiTopUps} />
+      <PendingBills side="toPay" payments={toPay} />
       <PendingBills side="toReceive" payments={wallet.toReceive} />
+      <PendingBills side="maybePaidTwice" payments={wallet.maybePaidTwice} />
     </>
   );
 }

@@ -1,47 +1,86 @@
-import { formatRupees, type Payment } from '@humraah/contract';
+import { formatRupees, type UpiCase } from '@humraah/contract';
 import { useState, type ReactElement } from 'react';
 
 import { api } from '@/api/api';
-import { Button } from '@/components';
 import { ConfirmAction } from '@/features/server-data/confirm-action';
+import { NoteSheet } from '@/features/server-data/note-sheet';
+import { nameOf } from '@/features/trips/names';
 import { t } from '@/i18n';
-import { formatAgo } from '@/i18n/format';
-import { QueueList } from './queue-list';
-import { TransferCard } from './transfer-card';
 
+import { QueueList } from './queue-list';
+import { UpiCaseCard } from './upi-case-card';
+
+const COMMON_REASONS = ['notFound', 'amount', 'code'] as const;
+
+interface DecisionProps {
+  payment: UpiCase;
+  onClose: () => void;
+}
+
+/** Lists the dues and top-ups that staff must find in the operator's bank statement. */
 export function CommissionQueue(): ReactElement {
-  const [confirming, setConfirming] = useState<Payment>();
+  const [confirming, setConfirming] = useState<UpiCase>();
+  const [rejecting, setRejecting] = useState<UpiCase>();
   return (
     <>
       <QueueList queue="commission" load={api.listCommissionToConfirm}>
         {(payment) => (
-          <TransferCard
-            userId={payment.payerId}
-            name={payment.payerName}
-            caption={`${t(`money.kind.${payment.kind}`)} · ${formatAgo(payment.createdAt)}`}
-            amountPaise={payment.amountPaise}
-          >
-            <Button
-              variant="tonal"
-              size="small"
-              label={t('staff.commission.action')}
-              onPress={() => setConfirming(payment)}
-            />
-          </TransferCard>
+          <UpiCaseCard
+            payment={payment}
+            onConfirm={() => setConfirming(payment)}
+            onReject={() => setRejecting(payment)}
+          />
         )}
       </QueueList>
-      {confirming && (
-        <ConfirmAction
-          title={t('staff.commission.question', {
-            amount: formatRupees(confirming.amountPaise),
-            name: confirming.payerName,
-          })}
-          message={t('staff.commission.message')}
-          confirmLabel={t('staff.commission.confirm')}
-          run={() => api.confirmCommission({ id: confirming.id })}
-          onClose={() => setConfirming(undefined)}
-        />
-      )}
+      {confirming && <Confirmation payment={confirming} onClose={() => setConfirming(undefined)} />}
+      {rejecting && <Rejection payment={rejecting} onClose={() => setRejecting(undefined)} />}
     </>
+  );
+}
+
+function Confirmation({ payment, onClose }: DecisionProps): ReactElement {
+  const { id, topUp, status } = payment;
+  const values = {
+    amount: formatRupees(payment.amountPaise),
+    name: nameOf({ name: payment.payerName }),
+  };
+  if (topUp) {
+    return (
+      <ConfirmAction
+        title={t('upiTopUp.staff.question', values)}
+        message={t('upiTopUp.staff.message', { code: topUp.code, reference: topUp.reference })}
+        confirmLabel={t('staff.commission.confirm')}
+        run={() => api.confirmUpiTopUp({ id })}
+        onClose={onClose}
+      />
+    );
+  }
+  return (
+    <ConfirmAction
+      title={t('staff.commission.question', values)}
+      message={t(status === 'pending' ? 'staff.commission.message' : 'staff.commission.paidTwice')}
+      confirmLabel={t('staff.commission.confirm')}
+      run={() => api.confirmCommission({ id })}
+      onClose={onClose}
+    />
+  );
+}
+
+function Rejection({ payment: { id, payerName }, onClose }: DecisionProps): ReactElement {
+  return (
+    <NoteSheet
+      title={t('upiTopUp.staff.rejectTitle')}
+      subtitle={t('upiTopUp.staff.rejectHint', { name: nameOf({ name: payerName }) })}
+      field={{ label: t('staff.reason'), multiline: true }}
+      suggestions={COMMON_REASONS.map((reason) => ({
+        label: t(`upiTopUp.staff.reasons.${reason}.label`),
+        text: t(`upiTopUp.staff.reasons.${reason}.text`),
+      }))}
+      confirmLabel={t('upiTopUp.staff.confirmReject')}
+      destructive
+      send={(reason) => api.rejectUpiTopUp({ id, reason })}
+      doneMessage={t('upiTopUp.staff.rejected')}
+      onClose={onClose}
+    />
   );
 }

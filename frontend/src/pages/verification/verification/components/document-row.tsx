@@ -1,14 +1,21 @@
 import type { ReactElement } from 'react';
 
 import type { Papers } from '@/api/verification';
-import { MenuRow } from '@/components';
-import { findDocument, type DocumentSlot } from '@/features/verification/checklist';
+import { MenuRow, Notice, Tag } from '@/components';
+import {
+  expiresSoon,
+  findDocument,
+  findValidUntil,
+  hasExpired,
+  type DocumentSlot,
+} from '@/features/verification/checklist';
 import { DOCUMENT_ICONS, STATUS_TONES } from '@/features/verification/signs';
 import { VerificationTag } from '@/features/verification/verification-tag';
-import { RejectionNotice } from '@/features/verification/rejection-notice';
 import { t } from '@/i18n';
 import { useOpenSlot } from '../use-open-slot';
 import { useStyles } from '../verification.style';
+import { RejectionNotice } from '@/features/verification/rejection-notice';
+import { formatFullDate } from '@/i18n/format';
 
 export function DocumentRow({
   papers,
@@ -21,6 +28,7 @@ export function DocumentRow({
   const open = useOpenSlot(slot);
   const document = findDocument(papers, slot);
   const status = document?.status ?? 'none';
+  const validUntil = findValidUntil(papers, slot);
 
   return (
     <>
@@ -28,11 +36,29 @@ export function DocumentRow({
         icon={DOCUMENT_ICONS[slot.docType]}
         tone={STATUS_TONES[status]}
         label={t(`verification.document.${slot.docType}`)}
-        caption={t(`verification.unlocks.${slot.docType}`)}
-        trailing={<VerificationTag status={status} />}
+        caption={
+          validUntil
+            ? t('verification.expiry.validUntilDate', { date: formatFullDate(validUntil) })
+            : t(`verification.unlocks.${slot.docType}`)
+        }
+        trailing={
+          document && hasExpired(document) ? (
+            <Tag status tone="danger" label={t('verification.expiry.expired')} />
+          ) : (
+            <VerificationTag status={status} />
+          )
+        }
         onPress={open}
       />
-      {document?.reason ? <RejectionNotice reason={document.reason} style={styles.reason} /> : null}
+      <RejectionNotice document={document} style={styles.reason} />
+      {document && expiresSoon(document) && (
+        <Notice
+          tone="warning"
+          message={t('verification.expiry.soon')}
+          action={{ label: t('verification.expiry.renew'), onPress: open }}
+          style={styles.reason}
+        />
+      )}
     </>
   );
 }
