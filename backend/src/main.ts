@@ -1,5 +1,5 @@
 import { runCommand, withDatabase } from './command/run-command';
-import { loadConfig } from './config/config';
+import { loadConfig, serverSettings } from './config/config';
 import { readSettings } from './config/read-settings';
 import { createServer } from './create-server';
 import { hasPendingMigrations } from './dao/migrate';
@@ -9,11 +9,10 @@ import { hasMap } from './map/map-dir';
 import { stopOnSignal } from './stop-on-signal';
 
 await runCommand('Humraah did not start.', async () => {
+  // Both groups are read together, so that one message names every setting that is missing.
+  const settings = readSettings(serverSettings.and(kannelSettings), process.env);
   const config = loadConfig(process.env);
-  const sms = createKannelGateway(
-    readSettings(kannelSettings, process.env),
-    config.rules.signIn.codeExpiryS,
-  );
+  const sms = createKannelGateway(settings, config.rules.signIn.codeExpiryS);
   if (await withDatabase(hasPendingMigrations)) {
     throw new Error('The database at DATABASE_URL is out of date. Run `npm run migrate`.');
   }

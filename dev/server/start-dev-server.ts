@@ -26,6 +26,9 @@ const DEV_SETTINGS = {
   SUPPORT_PHONE: '1800 000 0000',
   SUPPORT_EMAIL: 'help@humraah.example',
   OPERATOR_UPI_ID: 'humraah@example',
+  GRIEVANCE_OFFICER: 'Kavita Menon',
+  GRIEVANCE_EMAIL: 'grievance@humraah.example',
+  PROXY_HOPS: '0',
 };
 
 export interface DevServerOptions {

@@ -1,5 +1,7 @@
 import { expect, it } from 'vitest';
-import { loadConfig } from './config';
+import { loadConfig, serverSettings } from './config';
+import { readFileSync } from 'node:fs';
+import { kannelSettings } from '../gateway/kannel';
 
 const SETTINGS = {
   DATABASE_URL: 'postgres://localhost/humraah',
@@ -8,6 +10,7 @@ const SETTINGS = {
   SUPPORT_PHONE: '080 4000 0000',
   SUPPORT_EMAIL: 'care@humraah.example',
   OPERATOR_UPI_ID: 'operator@example',
+  PROXY_HOPS: '0',
 };
 
 it.each([
@@ -24,4 +27,12 @@ it('changes only the rule that is overridden', () => {
   const { rules } = loadConfig({ ...SETTINGS, RULES: '{"fares": {"mini": {"basePaise": 5000}}}' });
 
   expect(rules.fares.mini).toEqual({ basePaise: 5000, perKmPaise: 1000, perMinPaise: 100 });
+});
+
+it('has every setting in .env.example', () => {
+  const example = readFileSync(new URL('../../.env.example', import.meta.url), 'utf8');
+
+  const names = Object.keys({ ...serverSettings.shape, ...kannelSettings.shape });
+
+  expect(names.filter((name) => !example.includes(`${name}=`))).toEqual([]);
 });

@@ -3,6 +3,7 @@ import { z } from 'zod';
 import { rateLimitsSchema, type RateLimits } from './rate-limits';
 import { jsonSetting, readSettings, type Environment } from './read-settings';
 import { timeLimitsSchema, type TimeLimits } from './time-limits';
+import path from 'node:path';
 
 export interface Config {
   port: number;
@@ -24,6 +25,10 @@ export interface Config {
   pingRetentionDays: number;
   support: { phone: string; email: string };
   operatorUpiId: string;
+  operatorName: string;
+  grievance: { name: string | null; email: string };
+  /** This folder holds the templates of the privacy, terms and account-deletion pages. */
+  legalPagesDir: string;
   rules: Rules;
   rateLimits: RateLimits;
   timeLimits: TimeLimits;
@@ -35,12 +40,13 @@ export const mapSettings = databaseSettings.extend({ MAP_DIR: z.string().default
 
 const port = z.coerce.number().int().min(0).max(65_535);
 
-const serverSettings = mapSettings.extend({
+export const serverSettings = mapSettings.extend({
   PORT: port.default(4000),
   DATABASE_POOL_SIZE: z.coerce.number().int().min(2).default(16),
   PUBLIC_URL: z.url({ protocol: /^https?$/ }),
   CODE_SECRET: z.string().min(32),
-  PROXY_HOPS: z.coerce.number().int().min(0).default(0),
+  // It has no default, because a wrong one gives everyone behind the proxy one allowance.
+  PROXY_HOPS: z.coerce.number().int().min(0),
   LOG_LEVEL: z.enum(['debug', 'info', 'warn', 'error', 'silent']).default('info'),
   METRICS_HOST: z.string().default('127.0.0.1'),
   METRICS_PORT: port.optional(),
@@ -48,6 +54,10 @@ const serverSettings = mapSettings.extend({
   SUPPORT_PHONE: z.string().min(3),
   SUPPORT_EMAIL: z.email(),
   OPERATOR_UPI_ID: upiIdSchema,
+  OPERATOR_NAME: z.string().default('Humraah'),
+  GRIEVANCE_OFFICER: z.string().optional(),
+  GRIEVANCE_EMAIL: z.email().optional(),
+  LEGAL_PAGES_DIR: z.string().default(path.join(import.meta.dirname, '../../legal')),
   RULES: jsonSetting(rulesSchema),
   RATE_LIMITS: jsonSetting(rateLimitsSchema),
   TIME_LIMITS: jsonSetting(timeLimitsSchema),
@@ -68,6 +78,12 @@ export function loadConfig(env: Environment): Config {
     pingRetentionDays: settings.PING_RETENTION_DAYS,
     support: { phone: settings.SUPPORT_PHONE, email: settings.SUPPORT_EMAIL },
     operatorUpiId: settings.OPERATOR_UPI_ID,
+    operatorName: settings.OPERATOR_NAME,
+    grievance: {
+      name: settings.GRIEVANCE_OFFICER ?? null,
+      email: settings.GRIEVANCE_EMAIL ?? settings.SUPPORT_EMAIL,
+    },
+    legalPagesDir: settings.LEGAL_PAGES_DIR,
     rules: settings.RULES,
     rateLimits: settings.RATE_LIMITS,
     timeLimits: settings.TIME_LIMITS,

@@ -14,6 +14,7 @@ import { serveTaxi } from './taxi-router';
 import { serveTracking } from './tracking-router';
 import { serveSharePage, serveTrips } from './trips-router';
 import { serveVerification } from './verification-router';
+import { serveLegalPages } from './legal-router';
 
 export function createRouter(ctx: Context): Router {
   const router = Router();
@@ -32,5 +33,6 @@ export function createRouter(ctx: Context): Router {
   serveStaff(ctx, serve);
   servePhotos(ctx, router);
   serveSharePage(ctx, router);
+  serveLegalPages(ctx, router);
   return router;
 }

@@ -69,9 +69,15 @@ export type UserChanges = z.infer<typeof userChangesSchema>;
 export const sessionSchema = z.object({ token: z.string(), user: userSchema });
 export type Session = z.infer<typeof sessionSchema>;
 
+/** The server has a web page at each of these paths, which anyone may read. */
+export const LEGAL_PAGES = ['privacy', 'terms', 'delete-account'] as const;
+export type LegalPage = (typeof LEGAL_PAGES)[number];
+
 export const appConfigSchema = z.object({
   rules: rulesSchema,
   support: z.object({ phone: z.string(), email: z.string() }),
+  /** This contact hears complaints about personal data, and those that support did not settle. */
+  grievance: z.object({ name: z.string().nullable(), email: z.string() }).nullable(),
   operatorUpiId: z.string(),
   acceptsCards: z.boolean(),
 });

@@ -2,6 +2,7 @@
 // must still be readable. They get a default for each field that has been added since.
 import {
   rulesSchema,
+  type AppConfig,
   type Booking,
   type Offer,
   type CarpoolRide,
@@ -35,6 +36,7 @@ const ADDED_FIELDS = [
     remedy: null,
   }),
   added<Wallet>(['withdrawablePaise'], { heldPaise: 0, maybePaidTwice: [], upiTopUps: [] }),
+  added<AppConfig>(['operatorUpiId'], { grievance: null }),
   added<Verification>(['docType', 'imageUrl'], { expiresOn: null }),
   added<Booking>(['rideId', 'passengerId'], { verdict: null, strandedPlace: null, deniedAt: null }),
   added<CarpoolRide>(['stopTimes', 'hostId'], { acceptsUpi: true }),

@@ -45,8 +45,17 @@ describe('the table', () => {
     );
     const listed = callNames.map((name) => `${endpoints[name].method} ${endpoints[name].path}`);
 
-    // The share page is public by design, and photos are tried below.
-    expect(served.sort()).toEqual([...listed, 'get /photos/:id', 'get /share/:token'].sort());
+    // The share page and the legal pages are public by design, and photos are tried below.
+    expect(served.sort()).toEqual(
+      [
+        ...listed,
+        'get /photos/:id',
+        'get /share/:token',
+        'get /privacy',
+        'get /terms',
+        'get /delete-account',
+      ].sort(),
+    );
   });
 
   it('has every socket event', () => {

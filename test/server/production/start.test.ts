@@ -18,6 +18,7 @@ const SETTINGS = {
   SUPPORT_PHONE: '1800 000 0000',
   SUPPORT_EMAIL: 'help@humraah.example',
   OPERATOR_UPI_ID: 'humraah@example',
+  PROXY_HOPS: '0',
 };
 
 function runProductionServer(settings: Record<string, string>) {
@@ -30,12 +31,15 @@ function runProductionServer(settings: Record<string, string>) {
   return run;
 }
 
-it('stops with the name of a missing setting', async () => {
-  const run = runProductionServer({ CODE_SECRET: '' });
+it('stops with the names of all missing settings', async () => {
+  const run = runProductionServer({ CODE_SECRET: '', PROXY_HOPS: '', KANNEL_URL: '' });
 
   const [exitCode] = await run.closed;
 
-  expect([exitCode, run.output]).toEqual([1, 'Humraah did not start. CODE_SECRET is not set\n']);
+  expect([exitCode, run.output]).toEqual([
+    1,
+    'Humraah did not start. CODE_SECRET is not set; PROXY_HOPS is not set; KANNEL_URL is not set\n',
+  ]);
 });
 
 describe('once started', () => {

@@ -2,6 +2,6 @@ import type { AppConfig } from '@humraah/contract';
 import type { Context } from '../../context';
 
 export function getConfig(ctx: Context): AppConfig {
-  const { rules, support, operatorUpiId } = ctx.config;
-  return { rules, support, operatorUpiId, acceptsCards: ctx.cards !== undefined };
+  const { rules, support, grievance, operatorUpiId } = ctx.config;
+  return { rules, support, grievance, operatorUpiId, acceptsCards: ctx.cards !== undefined };
 }

@@ -80,6 +80,13 @@ export const profile = {
     copied: 'No app could open it, so we copied %{text}.',
     tripProblem: 'Problem with a trip?',
     tripProblemHint: 'Open it in Trips and report it there',
+    grievance: 'Grievance officer',
+    legal: 'Privacy and terms',
+    pages: {
+      privacy: 'Privacy policy',
+      terms: 'Terms of use',
+      'delete-account': 'About deleting your account',
+    },
     fares: 'Taxi fares',
     base: '%{amount} base fare',
     rates: '+ %{perKm} a km + %{perMin} a minute',

@@ -6,6 +6,7 @@ export const signIn = {
     label: 'Mobile number',
     hint: 'We’ll text you a 6-digit code. No password needed.',
     submit: 'Send code',
+    agreement: 'By signing in, you agree to these:',
   },
   promises: {
     taxi: { title: 'A taxi, now or later', body: 'See the fare before you book.' },

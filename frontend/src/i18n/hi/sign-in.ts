@@ -8,6 +8,7 @@ export const signIn: typeof english = {
     label: 'मोबाइल नंबर',
     hint: 'हम SMS से 6 अंकों का कोड भेजेंगे। पासवर्ड की ज़रूरत नहीं।',
     submit: 'कोड भेजें',
+    agreement: 'साइन इन करके आप इन्हें मानते हैं:',
   },
   promises: {
     taxi: { title: 'टैक्सी, अभी या बाद में', body: 'बुक करने से पहले किराया देखें।' },

@@ -10,14 +10,17 @@ import { t } from '@/i18n';
 import type { ScreenProps } from '@/router/routes';
 import { RulesInForce } from './components/rules-in-force';
 import { useHelp } from './use-help';
+import { LEGAL_PAGES } from '@humraah/contract';
+import FileText from 'lucide-react-native/icons/file-text';
+import Scale from 'lucide-react-native/icons/scale';
 
 export function HelpPage(props: ScreenProps<'Help'>): ReactElement {
-  const { config, call, writeTo, openTrips, openMapCredits } = useHelp(props);
+  const { config, call, writeTo, openTrips, openLegalPage, openMapCredits } = useHelp(props);
 
   return (
     <Screen title={t('profile.help.title')} onRefresh={config.refetch}>
       <QueryView query={config}>
-        {({ support: { phone, email }, rules }) => (
+        {({ support: { phone, email }, grievance, rules }) => (
           <>
             <MenuGroup title={t('profile.help.contact')}>
               <MenuRow
@@ -40,8 +43,28 @@ export function HelpPage(props: ScreenProps<'Help'>): ReactElement {
                 caption={t('profile.help.tripProblemHint')}
                 onPress={openTrips}
               />
+              {grievance && (
+                <MenuRow
+                  icon={Scale}
+                  tone="seats"
+                  label={t('profile.help.grievance')}
+                  caption={[grievance.name, grievance.email].filter(Boolean).join('\n')}
+                  onPress={() => writeTo(grievance.email)}
+                />
+              )}
             </MenuGroup>
             <RulesInForce rules={rules} />
+            <MenuGroup title={t('profile.help.legal')}>
+              {LEGAL_PAGES.map((page) => (
+                <MenuRow
+                  key={page}
+                  icon={FileText}
+                  tone="neutral"
+                  label={t(`profile.help.pages.${page}`)}
+                  onPress={() => openLegalPage(page)}
+                />
+              ))}
+            </MenuGroup>
             <MenuGroup title={t('profile.help.credits')}>
               <MenuRow
                 icon={MapIcon}

@@ -1,7 +1,5 @@
 import { useConfig } from '@/api/config';
-import { showToast } from '@/components';
-import { device } from '@/device/current';
-import { t } from '@/i18n';
+import { openLegalPage, openOrCopy } from '@/features/links/open-outside';
 import type { ScreenProps } from '@/router/routes';
 
 const OSM_COPYRIGHT_URL = 'https://www.openstreetmap.org/copyright';
@@ -11,6 +9,7 @@ interface HelpScreen {
   call: (phone: string) => void;
   writeTo: (email: string) => void;
   openTrips: () => void;
+  openLegalPage: typeof openLegalPage;
   openMapCredits: () => void;
 }
 
@@ -20,13 +19,7 @@ export function useHelp({ navigation }: ScreenProps<'Help'>): HelpScreen {
     call: (phone) => void openOrCopy(`tel:${phone.replace(/[^\d+]/g, '')}`, phone),
     writeTo: (email) => void openOrCopy(`mailto:${email}`, email),
     openTrips: () => navigation.popTo('Tabs', { screen: 'Trips' }),
+    openLegalPage,
     openMapCredits: () => void openOrCopy(OSM_COPYRIGHT_URL, OSM_COPYRIGHT_URL),
   };
-}
-
-async function openOrCopy(url: string, text: string): Promise<void> {
-  const { links } = device();
-  if (await links.open(url)) return;
-  await links.copy(text);
-  showToast(t('profile.help.copied', { text }), { kind: 'success' });
 }

@@ -6,6 +6,7 @@ import { BrandRow } from './components/brand-row';
 import { Benefits } from './components/benefits';
 import { SignInScreen } from '@/features/sign-in/sign-in-screen';
 import { usePhone } from './use-phone';
+import { LegalLinks } from './components/legal-links';
 
 export function PhonePage(): ReactElement {
   // A change of language redraws this screen without remounting it, which keeps the typed number.
@@ -30,6 +31,7 @@ export function PhonePage(): ReactElement {
         onSubmitEditing={() => void submit()}
       />
       <Button label={t('signIn.phone.submit')} loading={isSending} onPress={submit} />
+      <LegalLinks />
       <Benefits />
     </SignInScreen>
   );

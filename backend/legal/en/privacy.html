@@ -1,0 +1,56 @@
+<h1>Privacy policy</h1>
+<p>
+  This page says what {{operator}} keeps about you when you use the Humraah app, why, and for how
+  long.
+</p>
+
+<h2>What we keep, and why</h2>
+<ul>
+  <li>
+    Your mobile number, name, language and photo, to sign you in and introduce you to the people you
+    travel with.
+  </li>
+  <li>Your trips with their stops, chats, ratings and reports, to run them and settle disputes.</li>
+  <li>
+    Your location, to set your pickup. While you are online as a driver or hosting a ride, we record
+    it even with the screen locked, to send you requests, show your car and measure the fare.
+  </li>
+  <li>
+    Photos of your ID, licence and vehicle papers, and your vehicle’s details, if you send them for
+    verification.
+  </li>
+  <li>
+    Your payments, wallet, UPI ID and bank references. Of a card we keep only its brand, last four
+    digits and a token.
+  </li>
+  <li>The places, ride alerts and emergency contacts that you save.</li>
+</ul>
+
+<h2>Who sees it</h2>
+<ul>
+  <li>
+    People you may travel with see your name, photo, rating and vehicle, and your UPI ID when they
+    pay you. They never see your number in the app.
+  </li>
+  <li>Anyone with a trip’s share link sees its route, driver and car until the trip is over.</li>
+  <li>
+    Our staff see your documents, the trips that are reported, and the payments that they check.
+  </li>
+  <li>
+    Our SMS carrier gets your number. Google or Apple draws the map, and so learns which area you
+    look at. Crash reports may go to Sentry with your account’s id, and without your number.
+  </li>
+</ul>
+
+<h2>How long we keep it</h2>
+<p>
+  Recorded locations are erased after {{locationDays}} days. The rest stays at most until you
+  <a href="delete-account?lang=en">delete your account</a>. Records of trips and payments remain
+  after that, without your name or number.
+</p>
+
+<h2>Your choices</h2>
+<p>
+  You can correct your details in Profile, and withdraw the location permission in your phone’s
+  Settings. For a copy of your data, or to complain, write to our grievance officer.
+</p>
