@@ -1,7 +1,12 @@
 import type { Language } from '@humraah/contract';
 import type { ExpoConfig } from 'expo/config';
 
-import { withAccentColour, withOnlyLocationInBackground, withUpiQuery } from './native-edits';
+import {
+  TIME_SENSITIVE_ENTITLEMENT,
+  withAccentColour,
+  withOnlyLocationInBackground,
+  withUpiQuery,
+} from './native-edits';
 import { englishPrompts, hindiPrompts } from './permission-prompts';
 
 const BRAND_GREEN = '#047857';
@@ -49,11 +54,24 @@ function listPlugins({ assetsDir, androidMapsKey }: AppConfigOptions): ExpoConfi
       {
         cameraPermission: englishPrompts.NSCameraUsageDescription,
         photosPermission: englishPrompts.NSPhotoLibraryUsageDescription,
-        microphonePermission: false,
+        microphonePermission: englishPrompts.NSMicrophoneUsageDescription,
       },
     ],
     ['expo-secure-store', { faceIDPermission: false }],
-    ['expo-notifications', { icon: notificationIcon, color: BRAND_GREEN }],
+    [
+      'expo-notifications',
+      { icon: notificationIcon, color: BRAND_GREEN, sounds: [`${assetsDir}/offer_ring.wav`] },
+    ],
+    [
+      'expo-audio',
+      {
+        microphonePermission: englishPrompts.NSMicrophoneUsageDescription,
+        recordAudioAndroid: false,
+        enableBackgroundPlayback: false,
+      },
+    ],
+    // Without scenes, an app that is built with Xcode 27 stops at launch on iOS 27.
+    ['expo-build-properties', { ios: { enableSceneSupport: true } }],
     ['expo-localization', { supportedLocales: Object.keys(NATIVE_WORDS) }],
     [
       'expo-splash-screen',
@@ -86,6 +104,7 @@ export function createAppConfig(options: AppConfigOptions): ExpoConfig {
       bundleIdentifier: appId,
       buildNumber: '1',
       config: { usesNonExemptEncryption: false },
+      entitlements: { [TIME_SENSITIVE_ENTITLEMENT]: true },
       infoPlist: {
         NSAppTransportSecurity: { NSAllowsArbitraryLoads: false, NSAllowsLocalNetworking: true },
         CFBundleAllowMixedLocalizations: true,
@@ -107,6 +126,7 @@ export function createAppConfig(options: AppConfigOptions): ExpoConfig {
       // WRITE_EXTERNAL_STORAGE is not blocked: the camera refuses without it up to Android 9.
       blockedPermissions: [
         'android.permission.READ_EXTERNAL_STORAGE',
+        'android.permission.RECORD_AUDIO',
         'android.permission.SYSTEM_ALERT_WINDOW',
       ],
     },

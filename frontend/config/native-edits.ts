@@ -5,8 +5,21 @@ import {
   withAndroidColorsNight,
   withAndroidManifest,
   withAndroidStyles,
+  withEntitlementsPlist,
   withInfoPlist,
 } from 'expo/config-plugins';
+
+/** This lets an offer's notification through an iOS Focus. */
+export const TIME_SENSITIVE_ENTITLEMENT = 'com.apple.developer.usernotifications.time-sensitive';
+
+/** Removes the entitlements that a free Apple account cannot sign. */
+export function withoutPaidEntitlements(config: ExpoConfig): ExpoConfig {
+  return withEntitlementsPlist(config, (mod) => {
+    delete mod.modResults['aps-environment'];
+    delete mod.modResults[TIME_SENSITIVE_ENTITLEMENT];
+    return mod;
+  });
+}
 
 /** From Android 11 on, an app sees only the kinds of app that it declares an interest in. */
 export function withUpiQuery(config: ExpoConfig): ExpoConfig {

@@ -8,7 +8,8 @@ export const englishPrompts = {
     'Humraah uses the camera to take your profile photo and to photograph your ID, licence and vehicle papers for verification.',
   NSPhotoLibraryUsageDescription:
     'Humraah uses only the photos that you choose, as your profile photo or for verification.',
-  // Never shown. expo-location links the motion API, and the App Store refuses a build without this.
+  // These are never shown. Libraries link both APIs, so the App Store refuses a build without them.
+  NSMicrophoneUsageDescription: 'Humraah does not record sound.',
   NSMotionUsageDescription: 'Humraah does not read your motion or fitness activity.',
 };
 
@@ -21,5 +22,6 @@ export const hindiPrompts: typeof englishPrompts = {
     'हमराह कैमरे से आपकी प्रोफ़ाइल फ़ोटो और वेरिफ़िकेशन के लिए आईडी, लाइसेंस और गाड़ी के काग़ज़ों की फ़ोटो लेता है।',
   NSPhotoLibraryUsageDescription:
     'हमराह सिर्फ़ आपकी चुनी हुई फ़ोटो इस्तेमाल करता है, प्रोफ़ाइल फ़ोटो या वेरिफ़िकेशन के लिए।',
+  NSMicrophoneUsageDescription: 'हमराह आवाज़ रिकॉर्ड नहीं करता।',
   NSMotionUsageDescription: 'हमराह आपकी मोशन या फ़िटनेस गतिविधि नहीं पढ़ता।',
 };

@@ -5,6 +5,7 @@ const rootDir = path.resolve(__dirname, '../..');
 /** Every test runs as Android. These also run as iOS, so list here what branches on the platform. */
 const ALSO_ON_IOS = [
   '<rootDir>/test/phone/acceptance/*.test.tsx',
+  '<rootDir>/test/phone/driver/background-permission.test.tsx',
   '<rootDir>/test/phone/money/paying.test.tsx',
   '<rootDir>/frontend/src/{components,device}/**/*.test.ts?(x)',
 ];

@@ -1,7 +1,7 @@
 import { execFile } from 'node:child_process';
-import { existsSync } from 'node:fs';
+import { existsSync, readFileSync } from 'node:fs';
 import path from 'node:path';
-import { promisify } from 'node:util';
+import { parseEnv, promisify } from 'node:util';
 import { describe, expect, it } from 'vitest';
 
 import { readReleaseSettings } from '../../frontend/config/release-settings';
@@ -13,11 +13,11 @@ const release = {
   SENTRY_DSN: '',
 };
 
-async function introspect(settings) {
+async function introspect(settings, cwd = frontend) {
   const { stdout } = await promisify(execFile)(
     'npx',
     ['expo', 'config', '--type', 'introspect', '--json'],
-    { cwd: frontend, env: { ...process.env, EXPO_OFFLINE: '1', EXPO_NO_DOTENV: '1', ...settings } },
+    { cwd, env: { ...process.env, EXPO_OFFLINE: '1', EXPO_NO_DOTENV: '1', ...settings } },
   );
   return JSON.parse(stdout);
 }
@@ -44,12 +44,18 @@ describe('a release', () => {
     expect(() => readReleaseSettings({ ...release, [name]: value })).toThrow(`${name} must be`);
   });
 
+  it('has an example of each of its settings', () => {
+    const example = parseEnv(readFileSync(path.join(frontend, '.env.example'), 'utf8'));
+
+    expect(Object.keys(example).sort()).toEqual(Object.keys(release).sort());
+  });
+
   it("gives the app the server's address without its last slash", () => {
     expect(config.extra).toEqual({ apiUrl: 'https://api.example.com' });
   });
 
-  it('has every picture that it names', () => {
-    const pictures = JSON.stringify(config).match(/\.\/assets\/[\w-]+\.png/g);
+  it('has every picture and sound that it names', () => {
+    const pictures = JSON.stringify(config).match(/\.\/assets\/[\w-]+\.(png|wav)/g);
 
     expect(pictures.filter((picture) => !existsSync(path.join(frontend, picture)))).toEqual([]);
   });
@@ -69,6 +75,7 @@ describe('on Android', () => {
       'FOREGROUND_SERVICE',
       'FOREGROUND_SERVICE_LOCATION',
       'INTERNET',
+      'MODIFY_AUDIO_SETTINGS',
       'RECEIVE_BOOT_COMPLETED',
       'VIBRATE',
       'WRITE_EXTERNAL_STORAGE',
@@ -102,6 +109,7 @@ describe('on iOS', () => {
       'NSCameraUsageDescription',
       'NSLocationAlwaysAndWhenInUseUsageDescription',
       'NSLocationWhenInUseUsageDescription',
+      'NSMicrophoneUsageDescription',
       'NSMotionUsageDescription',
       'NSPhotoLibraryUsageDescription',
     ]);
@@ -131,6 +139,22 @@ describe('on iOS', () => {
 
   it('opens humraah:// links', () => {
     expect(infoPlist.CFBundleURLTypes[0].CFBundleURLSchemes).toContain('humraah');
+  });
+
+  it('starts in a scene, as iOS 27 requires', () => {
+    expect(infoPlist).toHaveProperty('UIApplicationSceneManifest');
+  });
+
+  it('may send time-sensitive notifications', () => {
+    expect(config._internal.modResults.ios.entitlements).toMatchObject({
+      'com.apple.developer.usernotifications.time-sensitive': true,
+    });
+  });
+
+  it('has a development build that a free Apple account can sign', async () => {
+    const development = await introspect({}, path.join(frontend, '../dev/phone'));
+
+    expect(development._internal.modResults.ios.entitlements).toEqual({});
   });
 
   it('allows no plain http beyond the local network', () => {

@@ -8,6 +8,7 @@ import { links } from './links';
 import { location } from './location';
 import { notifications } from './notifications';
 import { photos } from './photos';
+import { startOfferRing } from './offer-ring';
 
 function doNothing(): void {}
 
@@ -45,6 +46,7 @@ export const previewDevice: Device = {
   network,
   crashReports: { setUserId: doNothing, capture: console.error },
   haptics: { play: doNothing, startOfferVibration: () => doNothing },
+  startOfferRing,
   keepAwake: () => doNothing,
   getLanguages: () => navigator.languages.map((tag) => new Intl.Locale(tag).language),
   randomId: () => crypto.randomUUID(),

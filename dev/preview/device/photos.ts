@@ -29,4 +29,6 @@ export const photos: DevicePhotos = {
     };
   },
   takePending: async () => null,
+  // A browser makes no copy of a chosen file.
+  deleteAll() {},
 };

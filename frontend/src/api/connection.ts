@@ -21,6 +21,10 @@ export function onBackOnline(listener: () => void): Unsubscribe {
   });
 }
 
+export function useIsAppInFront(): boolean {
+  return useSyncExternalStore(focusManager.subscribe, () => AppState.currentState === 'active');
+}
+
 export function onForeground(listener: () => void): Unsubscribe {
   return focusManager.subscribe((focused) => {
     if (focused) listener();

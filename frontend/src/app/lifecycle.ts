@@ -29,7 +29,11 @@ import { pendingEnd } from '@/features/tracking/engine/pending-end';
 import { pingEveryS, pingIntervalMs } from '@/features/tracking/engine/ping-interval';
 import { pingQueue } from '@/features/tracking/engine/ping-queue';
 import { reachedStops } from '@/features/tracking/engine/reached-stops';
-import { forgetOffers, watchOffers } from '@/features/tracking/engine/receive-offer';
+import {
+  clearOfferFromTray,
+  forgetOffers,
+  watchOffers,
+} from '@/features/tracking/engine/receive-offer';
 import { receiveBackgroundFixes, stopSources } from '@/features/tracking/engine/sources';
 import { awaitedTripIds, watchForMissedEndings } from '@/features/trips/missed-endings';
 import { startDraft } from '@/store/booking-store';
@@ -84,6 +88,8 @@ export function startApp(): RunningApp {
     return restoring;
   }
 
+  // An app that was killed during an offer has left it in the tray.
+  void clearOfferFromTray();
   setSessionHandlers({ onSignIn: setMe, onSignOut: eraseAccount });
   const stop = combineStops([
     watchConnection(),

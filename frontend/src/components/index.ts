@@ -21,6 +21,7 @@ export { FormTextField } from './form-text-field';
 export { Icon } from './icon';
 export { IconButton } from './icon-button';
 export { IconTile } from './icon-tile';
+export { LongList } from './long-list';
 export { MapScreen } from './map-screen';
 export { MenuGroup } from './menu-group';
 export { MenuRow } from './menu-row';

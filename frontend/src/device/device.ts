@@ -78,6 +78,8 @@ export interface Device {
   crashReports: CrashReports;
   haptics: Haptics;
   network: Network;
+  /** Plays an offer's ring for 20 seconds, or until the returned function is called. */
+  startOfferRing(): Unsubscribe;
   /** Keeps the screen on until the returned function is called. */
   keepAwake(): Unsubscribe;
   /** Returns the phone's languages in order of preference, as codes such as `hi` and `en`. */

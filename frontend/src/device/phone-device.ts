@@ -15,6 +15,7 @@ import { secureStorage } from './adapters/secure-storage';
 import { DateTimePicker } from './date-time-picker/date-time-picker';
 import type { Device } from './device';
 import { PhoneMap } from './map/phone-map';
+import { startOfferRing } from './adapters/offer-ring';
 
 export interface PhoneSettings {
   apiUrl: string;
@@ -39,6 +40,7 @@ export function createPhoneDevice({ apiUrl, sentryDsn }: PhoneSettings): Device 
     crashReports,
     haptics,
     network: watchNetwork(apiUrl),
+    startOfferRing,
     keepAwake,
     getLanguages: () => getLocales().flatMap(({ languageCode }) => languageCode ?? []),
     randomId: randomUUID,

@@ -68,7 +68,7 @@ async function openLink(url: string) {
   return phone.canOpenLinks;
 }
 
-function switchOn(flag: 'isVibrating' | 'isKeptAwake') {
+function switchOn(flag: 'isRinging' | 'isVibrating' | 'isKeptAwake') {
   phone[flag] = true;
   return () => void (phone[flag] = false);
 }
@@ -162,6 +162,7 @@ export function createFakeDevice({ apiUrl, Map, link }: Launch): Device {
     photos: {
       async pick() {
         const status = phone.photoOutcome;
+        phone.hasPhotoOnDisk = status === 'picked' || status === 'app_killed';
         if (status === 'picked') return { status, photo };
         if (status !== 'app_killed') return { status };
         phone.hasPendingPhoto = true;
@@ -174,6 +175,7 @@ export function createFakeDevice({ apiUrl, Map, link }: Launch): Device {
         phone.hasPendingPhoto = false;
         return pending;
       },
+      deleteAll: () => void (phone.hasPhotoOnDisk = false),
     },
     links: {
       open: openLink,
@@ -203,6 +205,7 @@ export function createFakeDevice({ apiUrl, Map, link }: Launch): Device {
       },
       refresh: () => undefined,
     },
+    startOfferRing: () => switchOn('isRinging'),
     keepAwake: () => switchOn('isKeptAwake'),
     getLanguages: () => phone.languages,
     randomId: () => randomUUID(),

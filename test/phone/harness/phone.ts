@@ -42,6 +42,7 @@ function newPhoneState() {
     /** With `app_killed` the camera never answers, and its photo waits for the next launch. */
     photoOutcome: 'picked' as PhotoResult['status'] | 'app_killed',
     hasPendingPhoto: false,
+    hasPhotoOnDisk: false,
     hasCardTokenizer: true,
     canOpenLinks: true,
     languages: ['en'],
@@ -56,6 +57,7 @@ function newPhoneState() {
     clipboard: '',
     shownNotifications: [] as LocalNotification[],
     scheduledNotifications: [] as (LocalNotification & { at: Date })[],
+    isRinging: false,
     isVibrating: false,
     isKeptAwake: false,
     isSplashShown: true,

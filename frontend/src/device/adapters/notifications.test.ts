@@ -3,11 +3,14 @@ import { Platform } from 'react-native';
 
 import { notifications } from './notifications';
 
+jest.mock('expo', () => ({ isRunningInExpoGo: () => false }));
 jest.mock('expo-notifications', () => ({
+  AndroidAudioUsage: { NOTIFICATION_RINGTONE: 6 },
   AndroidImportance: { HIGH: 6, MAX: 7 },
   SchedulableTriggerInputTypes: { DATE: 'date' },
   addNotificationResponseReceivedListener: jest.fn(),
   clearLastNotificationResponse: jest.fn(),
+  deleteNotificationChannelAsync: jest.fn(),
   getAllScheduledNotificationsAsync: jest.fn(),
   getLastNotificationResponse: jest.fn(),
   getPermissionsAsync: jest.fn(),
@@ -53,12 +56,16 @@ it('shows notifications while the app is open', async () => {
   expect(await foregroundHandler.handleNotification()).toMatchObject({ shouldShowBanner: true });
 });
 
-it('gives offers the most urgent channel, on the one system that has channels', async () => {
+it('gives offers an urgent channel with their own sound, on the one system that has channels', async () => {
   await notifications.nameChannels({ offers: 'Ride requests' });
 
-  const urgent = { name: 'Ride requests', importance: Notifications.AndroidImportance.MAX };
+  const urgent = {
+    name: 'Ride requests',
+    importance: Notifications.AndroidImportance.MAX,
+    sound: 'offer_ring.wav',
+  };
   expect(native.setNotificationChannelAsync.mock.calls).toMatchObject(
-    Platform.select({ ios: [], android: [['offers', urgent]] }),
+    Platform.select({ ios: [], android: [['offers-ringing', urgent]] }),
   );
 });
 
@@ -75,6 +82,15 @@ it('shows one at once, under its id and on its channel', async () => {
     identifier: 'reminder-1',
     content: expect.objectContaining({ title: reminder.title, data: { url: reminder.url } }),
     trigger: { channelId: 'reminders' },
+  });
+});
+
+it('rings for an offer, even through a Focus', async () => {
+  await notifications.show({ ...reminder, channel: 'offers' });
+
+  expect(native.scheduleNotificationAsync.mock.lastCall[0]).toMatchObject({
+    content: { sound: 'offer_ring.wav', interruptionLevel: 'timeSensitive' },
+    trigger: { channelId: 'offers-ringing' },
   });
 });
 

@@ -1,3 +1,4 @@
+import { isRunningInExpoGo } from 'expo';
 import * as Notifications from 'expo-notifications';
 import { Platform } from 'react-native';
 
@@ -10,6 +11,12 @@ import type {
 } from '../device';
 import { toPermissionStatus } from './permission-status';
 
+/** Android fixes a channel's sound and importance when it is created. To change them, change its id. */
+const OFFERS_CHANNEL_ID = 'offers-ringing';
+const RETIRED_OFFERS_CHANNEL_ID = 'offers';
+/** The app config copies this file into the native build. */
+const OFFER_SOUND = 'offer_ring.wav';
+
 // Without a handler, nothing is shown while the app is open.
 Notifications.setNotificationHandler({
   handleNotification: async () => ({
@@ -20,30 +27,53 @@ Notifications.setNotificationHandler({
   }),
 });
 
-async function nameChannels(names: Record<NotificationChannel, string>): Promise<void> {
+async function nameChannels({
+  offers,
+  ...others
+}: Record<NotificationChannel, string>): Promise<void> {
   if (Platform.OS !== 'android') return;
   const { MAX, HIGH } = Notifications.AndroidImportance;
-  await Promise.all(
-    Object.entries(names).map(([channel, name]) =>
-      // Android fixes a channel's importance when it is first created.
-      Notifications.setNotificationChannelAsync(channel, {
+  await Promise.all([
+    Notifications.deleteNotificationChannelAsync(RETIRED_OFFERS_CHANNEL_ID),
+    Notifications.setNotificationChannelAsync(OFFERS_CHANNEL_ID, {
+      name: offers,
+      importance: MAX,
+      // Expo Go lacks our sound, and a channel whose `sound` is present but empty is silent.
+      ...(!isRunningInExpoGo() && { sound: OFFER_SOUND }),
+      audioAttributes: { usage: Notifications.AndroidAudioUsage.NOTIFICATION_RINGTONE },
+      enableVibrate: true,
+    }),
+    ...Object.entries(others).map(([id, name]) =>
+      Notifications.setNotificationChannelAsync(id, {
         name,
-        importance: channel === 'offers' ? MAX : HIGH,
+        importance: HIGH,
         enableVibrate: true,
       }),
     ),
-  );
+  ]);
+}
+
+function channelIdOf({ channel }: LocalNotification): string {
+  return channel === 'offers' ? OFFERS_CHANNEL_ID : channel;
 }
 
 async function post(
-  { id, title, body, url }: LocalNotification,
+  { id, channel, title, body, url }: LocalNotification,
   trigger: Notifications.NotificationTriggerInput,
 ): Promise<void> {
   const permission = await Notifications.getPermissionsAsync();
   if (!permission.granted) return;
   await Notifications.scheduleNotificationAsync({
     identifier: id,
-    content: { title, body, sound: true, data: url ? { url } : {} },
+    content: {
+      title,
+      body,
+      sound: channel === 'offers' ? OFFER_SOUND : true,
+      // An iOS Focus, such as Driving, hides any notification that is not time-sensitive.
+      interruptionLevel:
+        channel === 'offers' || channel === 'reminders' ? 'timeSensitive' : 'active',
+      data: url ? { url } : {},
+    },
     trigger,
   });
 }
@@ -54,7 +84,7 @@ async function schedule(notification: LocalNotification, at: Date): Promise<void
   await post(notification, {
     type: Notifications.SchedulableTriggerInputTypes.DATE,
     date: at,
-    channelId: notification.channel,
+    channelId: channelIdOf(notification),
   });
 }
 
@@ -76,7 +106,7 @@ export const notifications: DeviceNotifications = {
   nameChannels,
   getPermission: () => Notifications.getPermissionsAsync().then(toPermissionStatus),
   requestPermission: () => Notifications.requestPermissionsAsync().then(toPermissionStatus),
-  show: (notification) => post(notification, { channelId: notification.channel }),
+  show: (notification) => post(notification, { channelId: channelIdOf(notification) }),
   dismiss: Notifications.dismissNotificationAsync,
   dismissAll: Notifications.dismissAllNotificationsAsync,
   schedule,

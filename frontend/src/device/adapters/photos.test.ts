@@ -1,8 +1,19 @@
+import { Directory, File } from 'expo-file-system';
+import { ImageManipulator } from 'expo-image-manipulator';
 import * as ImagePicker from 'expo-image-picker';
 
 import { photos } from './photos';
 
 jest.mock('expo-image-picker');
+jest.mock('expo-image-manipulator', () => ({
+  ImageManipulator: { manipulate: jest.fn() },
+  SaveFormat: { JPEG: 'jpeg' },
+}));
+jest.mock('expo-file-system', () => ({
+  Directory: jest.fn(),
+  File: jest.fn(),
+  Paths: { cache: 'cache' },
+}));
 
 const native = jest.mocked(ImagePicker);
 const licence = {
@@ -10,24 +21,65 @@ const licence = {
   assets: [{ uri: 'file:///licence.png', mimeType: 'image/png' }],
 };
 
+const editor = { renderAsync: jest.fn(), resize: jest.fn(), release: jest.fn() };
+let deleted;
+
+function givePhotoSize(width, height) {
+  const saveAsync = async () => ({ uri: 'file:///small.jpg' });
+  editor.renderAsync.mockResolvedValue({ width, height, saveAsync, release: jest.fn() });
+}
+
+function onDisk(...path) {
+  return { exists: true, delete: () => deleted.push(path.join('/')) };
+}
+
 beforeEach(() => {
   jest.resetAllMocks();
+  deleted = [];
+  jest.mocked(File).mockImplementation(onDisk);
+  jest.mocked(Directory).mockImplementation(onDisk);
+  jest.mocked(ImageManipulator.manipulate).mockReturnValue(editor);
+  givePhotoSize(4000, 3000);
   native.requestCameraPermissionsAsync.mockResolvedValue({ granted: true });
   native.launchCameraAsync.mockResolvedValue(licence);
   native.launchImageLibraryAsync.mockResolvedValue(licence);
 });
 
-it('adds a photo to an upload as a file on disk', async () => {
+it('adds the shrunken photo to an upload as a file on disk', async () => {
   const form = { append: jest.fn() };
   const { photo } = await photos.pick('camera', 'document');
 
   photo.appendTo(form, 'image');
 
   expect(form.append).toHaveBeenCalledWith('image', {
-    uri: 'file:///licence.png',
+    uri: 'file:///small.jpg',
     name: 'photo',
-    type: 'image/png',
+    type: 'image/jpeg',
   });
+});
+
+it.each([
+  [4000, 3000, [[{ width: 2048 }]]],
+  [3000, 4000, [[{ height: 2048 }]]],
+  [1600, 1200, []],
+])('fits a photo of %i by %i into 2,048 pixels', async (width, height, resizes) => {
+  givePhotoSize(width, height);
+
+  await photos.pick('camera', 'document');
+
+  expect(editor.resize.mock.calls).toEqual(resizes);
+});
+
+it('deletes the picker’s copy once it is shrunk', async () => {
+  await photos.pick('library', 'document');
+
+  expect(deleted).toEqual(['file:///licence.png']);
+});
+
+it('deletes the folders of both libraries', () => {
+  photos.deleteAll();
+
+  expect(deleted).toEqual(['cache/ImagePicker', 'cache/ImageManipulator']);
 });
 
 it.each([
@@ -45,7 +97,7 @@ it('opens the library even when the camera is refused', async () => {
   expect(await photos.pick('library', 'document')).toMatchObject({ status: 'picked' });
 });
 
-it('asks the library for a format that the server can read', async () => {
+it('asks the library for a common format', async () => {
   await photos.pick('library', 'document');
 
   expect(native.launchImageLibraryAsync).toHaveBeenCalledWith(
@@ -76,7 +128,7 @@ it('reports a phone with no camera app', async () => {
 it('recovers the photo that was taken while Android had killed the app', async () => {
   native.getPendingResultAsync.mockResolvedValue(licence);
 
-  expect(await photos.takePending()).toEqual({ uri: 'file:///licence.png', type: 'image/png' });
+  expect(await photos.takePending()).toEqual({ uri: 'file:///small.jpg', type: 'image/jpeg' });
 });
 
 it.each([null, { code: 'ERR_FAILED', message: 'Failed' }])(

@@ -2,11 +2,11 @@ import * as ImagePicker from 'expo-image-picker';
 
 import type { DevicePhotos, PhotoFile, PhotoResult } from '../device';
 import { photoFromFile } from '../photo-file';
+import { deletePhotoFiles, shrinkPhoto } from './photo-files';
 
 const OPTIONS: ImagePicker.ImagePickerOptions = {
   mediaTypes: 'images',
-  quality: 0.7,
-  // Without this an iPhone hands over HEIC, which the server cannot read.
+  // An iPhone then converts HEIC and RAW photos itself.
   preferredAssetRepresentationMode:
     ImagePicker.UIImagePickerPreferredAssetRepresentationMode.Compatible,
 };
@@ -18,13 +18,13 @@ const PORTRAIT_OPTIONS: ImagePicker.ImagePickerOptions = {
   aspect: [1, 1],
 };
 
-function toFile({ assets }: ImagePicker.ImagePickerResult): PhotoFile | null {
+async function toFile({ assets }: ImagePicker.ImagePickerResult): Promise<PhotoFile | null> {
   const asset = assets?.[0];
-  return asset ? { uri: asset.uri, type: asset.mimeType ?? 'image/jpeg' } : null;
+  return asset ? shrinkPhoto(asset.uri) : null;
 }
 
-function toResult(picked: ImagePicker.ImagePickerResult): PhotoResult {
-  const file = toFile(picked);
+async function toResult(picked: ImagePicker.ImagePickerResult): Promise<PhotoResult> {
+  const file = await toFile(picked);
   return file ? { status: 'picked', photo: photoFromFile(file) } : { status: 'cancelled' };
 }
 
@@ -48,6 +48,8 @@ export const photos: DevicePhotos = {
 
   async takePending() {
     const pending = await ImagePicker.getPendingResultAsync().catch(() => null);
-    return pending && 'assets' in pending ? toFile(pending) : null;
+    return pending && 'assets' in pending ? toFile(pending).catch(() => null) : null;
   },
+
+  deleteAll: deletePhotoFiles,
 };

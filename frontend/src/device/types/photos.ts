@@ -24,4 +24,6 @@ export interface DevicePhotos {
    * picking, and ask here after the restart. Each photo is returned once.
    */
   takePending(): Promise<PhotoFile | null>;
+  /** Deletes the app's copies of all picked photos. The user's gallery is not touched. */
+  deleteAll(): void;
 }

@@ -15,9 +15,9 @@ export function ResumePhoto(): null {
 
 async function resume(): Promise<void> {
   const purpose = await takePhotoPurpose();
-  if (!purpose) return;
-  const recoveredPhoto = await device().photos.takePending();
-  if (!recoveredPhoto || !navigationRef.isReady()) return;
+  const recoveredPhoto = purpose && (await device().photos.takePending());
+  // An app that was killed at any other moment may have left a photo that was never sent.
+  if (!recoveredPhoto || !navigationRef.isReady()) return device().photos.deleteAll();
 
   if (purpose.subject === 'portrait')
     return navigationRef.navigate('EditProfile', { recoveredPhoto });

@@ -1,9 +1,10 @@
 import type { CallOptions } from '@humraah/contract';
-import { useState } from 'react';
+import { useEffect, useState } from 'react';
 
 import type { PhotoFile, PhotoResult, PhotoSource, PickedPhoto } from '@/device/device';
 import { photoFromFile } from '@/device/photo-file';
 import { pickPhotoFor, type PhotoPurpose } from '@/store/interrupted-photo';
+import { device } from '@/device/current';
 
 export type PhotoProblem = Exclude<PhotoResult['status'], 'picked' | 'cancelled'>;
 
@@ -18,11 +19,13 @@ export interface PhotoDraft {
   trackUpload: () => CallOptions;
 }
 
-/** Holds a photo from when it is picked until it is uploaded. */
+/** Holds a photo from when it is picked until its screen closes, and then deletes it. */
 export function usePhotoDraft(purpose: PhotoPurpose, recovered?: PhotoFile): PhotoDraft {
   const [photo, setPhoto] = useState(recovered ? photoFromFile(recovered) : null);
   const [problem, setProblem] = useState<PhotoProblem | null>(null);
   const [progress, setProgress] = useState(0);
+
+  useEffect(() => () => device().photos.deleteAll(), []);
 
   async function pick(source: PhotoSource): Promise<void> {
     setProblem(null);

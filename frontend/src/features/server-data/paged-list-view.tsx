@@ -1,4 +1,4 @@
-import { FlashList, type FlashListProps, type FlashListRef } from '@shopify/flash-list';
+import type { FlashListProps, FlashListRef } from '@shopify/flash-list';
 import type { ReactElement, Ref } from 'react';
 import { ScrollView } from 'react-native';
 
@@ -10,6 +10,7 @@ import { Notice } from '@/components/notice';
 import { QueryView } from './query-view';
 import { SkeletonList } from '@/components/skeleton';
 import { usePullToRefresh } from '@/hooks/use-pull-to-refresh';
+import { LongList } from '@/components/long-list';
 
 interface PagedListViewProps<Item> extends Pick<FlashListProps<Item>, 'renderItem'> {
   list: PagedList<Item>;
@@ -41,7 +42,7 @@ export function PagedListView<Item extends { id: string }>({
     );
   }
   return (
-    <FlashList
+    <LongList
       ref={ref}
       data={list.data}
       keyExtractor={({ id }) => id}

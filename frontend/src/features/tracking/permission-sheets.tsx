@@ -3,7 +3,6 @@ import EyeOff from 'lucide-react-native/icons/eye-off';
 import MapPin from 'lucide-react-native/icons/map-pin';
 import Route from 'lucide-react-native/icons/route';
 import type { ReactElement } from 'react';
-import { Platform } from 'react-native';
 
 import { device } from '@/device/current';
 import { t } from '@/i18n';
@@ -18,7 +17,7 @@ import { Text } from '@/components/text';
 
 export type BackgroundAnswer = 'ask' | 'skip' | 'cancel';
 
-/** Explains background location, as the app stores require before the system's own prompt. */
+/** Explains background location, as Google Play requires before Android's own prompt. */
 export function BackgroundSheet({
   onAnswer,
 }: {
@@ -34,9 +33,7 @@ export function BackgroundSheet({
       <Reason icon={MapPin} text={t('tracking.explain.seen')} />
       <Reason icon={Route} text={t('tracking.explain.recorded')} />
       <Reason icon={EyeOff} text={t('tracking.explain.stops')} />
-      <Notice
-        message={t(Platform.OS === 'ios' ? 'tracking.explain.onIos' : 'tracking.explain.onAndroid')}
-      />
+      <Notice message={t('tracking.explain.onAndroid')} />
       <Button label={t('common.continue')} onPress={() => onAnswer('ask')} />
       <Button variant="quiet" label={t('common.notNow')} onPress={() => onAnswer('skip')} />
     </Sheet>

@@ -7,6 +7,7 @@ import { findObstacle } from './engine/health';
 import { ownCar } from './engine/own-car';
 import { showToast } from '@/components/toast';
 import { BackgroundSheet, ObstacleSheet, type BackgroundAnswer } from './permission-sheets';
+import { Platform } from 'react-native';
 
 interface Preparation {
   /** Returns the car's position, or null if the user cancelled or the phone could not be located. */
@@ -32,14 +33,21 @@ export function usePrepareToDrive(): Preparation {
     }
 
     if (await canAskForBackground()) {
-      const answer = await new Promise<BackgroundAnswer>((resolve) =>
-        setSheet(<BackgroundSheet onAnswer={resolve} />),
-      );
-      setSheet(null);
+      const answer = await explainBackground();
       if (answer === 'cancel') return null;
       if (answer === 'ask') await location.requestBackgroundPermission();
     }
     return locateCar();
+  }
+
+  async function explainBackground(): Promise<BackgroundAnswer> {
+    // Apple rejects a sheet that can be dismissed before its prompt, and shows our reason itself.
+    if (Platform.OS === 'ios') return 'ask';
+    const answer = await new Promise<BackgroundAnswer>((resolve) =>
+      setSheet(<BackgroundSheet onAnswer={resolve} />),
+    );
+    setSheet(null);
+    return answer;
   }
 
   return { prepare, sheet };

@@ -10,7 +10,6 @@ export const tracking = {
     recorded: 'Your trip is recorded while you use a maps app or take a call.',
     stops: 'Sharing stops when you are offline and your trip is over.',
     onAndroid: 'On the next screen, choose “Allow all the time”.',
-    onIos: 'When your phone asks, choose “Change to Always Allow”.',
   },
   allowAlways: 'Allow all the time',
   noFix: 'We couldn’t find where you are. Move into the open and try again.',

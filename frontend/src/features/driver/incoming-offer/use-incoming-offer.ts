@@ -4,8 +4,8 @@ import { AccessibilityInfo, BackHandler, Keyboard } from 'react-native';
 import { clearOfferFromTray } from '@/features/tracking/engine/receive-offer';
 import { api } from '@/api/api';
 import { useAction } from '@/api/use-action';
-import { device } from '@/device/current';
 import { t } from '@/i18n';
+import { useRinging } from './use-ringing';
 
 interface OfferAnswers {
   accept: () => void;
@@ -19,10 +19,7 @@ export function useIncomingOffer(tripId: string): OfferAnswers {
   const declining = useAction(() => api.declineOffer({ id: tripId }));
   const isUnanswered = accepting.isIdle && declining.isIdle;
 
-  useEffect(
-    () => (isUnanswered ? device().haptics.startOfferVibration() : undefined),
-    [isUnanswered],
-  );
+  useRinging(isUnanswered);
 
   useEffect(() => {
     Keyboard.dismiss();

@@ -17,6 +17,7 @@ const OFFER_NOTIFICATION_ID = 'offer';
 let latestOffer: Offer | null = null;
 /** The offer whose notification is in the phone's tray. */
 let offerInTray: Offer | null = null;
+let trayTimer: ReturnType<typeof setTimeout> | undefined;
 
 export function watchOffers(): Unsubscribe {
   return combineStops([
@@ -28,6 +29,7 @@ export function watchOffers(): Unsubscribe {
 export function forgetOffers(): void {
   latestOffer = null;
   offerInTray = null;
+  clearTimeout(trayTimer);
 }
 
 /** Takes an offer from the socket or from the reply to a ping, also when no screen is mounted. */
@@ -36,14 +38,19 @@ export async function receiveOffer(offer: Offer | null): Promise<void> {
     // The reply to every ping repeats an open offer.
     if (offer.expiresAt !== latestOffer?.expiresAt) showInApp(offer);
     if (AppState.currentState !== 'active') await putInTray(offer);
-  } else if (latestOffer && new Date(latestOffer.expiresAt) <= serverNow()) {
-    // In the background there may be no socket and no timer to stop the vibration.
-    await dropOffer();
+  } else {
+    await dropLapsedOffer();
   }
+}
+
+/** Android pauses timers in the background and there may be no signal, so each fix calls this too. */
+export async function dropLapsedOffer(): Promise<void> {
+  if (latestOffer && new Date(latestOffer.expiresAt) <= serverNow()) await dropOffer();
 }
 
 export async function clearOfferFromTray(): Promise<void> {
   offerInTray = null;
+  clearTimeout(trayTimer);
   await device().notifications.dismiss(OFFER_NOTIFICATION_ID);
 }
 
@@ -62,6 +69,8 @@ function showInApp(offer: Offer | null): void {
 async function putInTray(offer: Offer): Promise<void> {
   if (offerInTray?.expiresAt === offer.expiresAt || storedDuty.get().isOnAnotherPhone) return;
   offerInTray = offer;
+  clearTimeout(trayTimer);
+  trayTimer = setTimeout(clearOfferFromTray, Date.parse(offer.expiresAt) - serverNow().getTime());
   await device().notifications.show({
     id: OFFER_NOTIFICATION_ID,
     channel: 'offers',

@@ -5,6 +5,7 @@ import { t } from '@/i18n';
 import { storedDuty } from './duty';
 import { pingIntervalMs } from './ping-interval';
 import { recordFixes } from './record-fixes';
+import { dropLapsedOffer } from './receive-offer';
 
 const OVERDUE_AFTER_PINGS = 2;
 
@@ -16,6 +17,7 @@ let lastChange: Promise<unknown> = Promise.resolve();
 
 export async function receiveBackgroundFixes(fixes: Fix[]): Promise<void> {
   heardAtMs.task = Date.now();
+  await dropLapsedOffer();
   await receiveFixes(fixes);
   if (!storedDuty.get().isOnDuty) await stopSources();
 }

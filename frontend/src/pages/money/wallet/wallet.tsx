@@ -1,5 +1,4 @@
 import { istMoment, type Wallet } from '@humraah/contract';
-import { FlashList } from '@shopify/flash-list';
 import CreditCard from 'lucide-react-native/icons/credit-card';
 import ReceiptIndianRupee from 'lucide-react-native/icons/receipt-indian-rupee';
 import type { ReactElement } from 'react';
@@ -9,6 +8,7 @@ import {
   Column,
   EmptyState,
   IconButton,
+  LongList,
   MenuGroup,
   Screen,
   SectionTitle,
@@ -64,7 +64,7 @@ function WalletList({ wallet, page }: { wallet: Wallet; page: WalletPageState })
   const tabs = HISTORY_TABS.map((value) => ({ value, label: t(`money.wallet.${value}`) }));
 
   return (
-    <FlashList
+    <LongList
       data={days}
       keyExtractor={({ date }) => date}
       renderItem={({ item }) => <DayCard day={item} />}
