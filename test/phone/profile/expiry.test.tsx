@@ -32,7 +32,8 @@ it('records the date that a verifier types', async () => {
   await launchApp({ signedInAs: await aVerifier() });
   await openScreen('ReviewDocument', { id });
 
-  await type('Valid until (optional)', '5/3/2040');
+  await tap('Approve with an expiry date');
+  await type('Valid until (DD/MM/YYYY)', '5/3/2040');
   await tap('Approve');
 
   await see('Document approved');

@@ -15,7 +15,9 @@ export const scenes: Scenes = {
     await desk.tap(t('staff.title'));
     await desk.tap(t('staff.queues.documents.title'));
     await desk.tap('Imran Sheikh');
-    await desk.type(t('staff.document.expiresOn'), '31/02/2040');
+    await desk.shot('00-review');
+    await desk.tap(t('staff.document.expiry.open'));
+    await desk.type(t('staff.document.expiry.label'), '31/02/2040');
     await desk.tap(t('staff.document.approve'));
     await desk.shot('01-wrong-date');
 

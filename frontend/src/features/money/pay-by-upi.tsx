@@ -47,11 +47,6 @@ export function PayByUpi({ request, advice, variant, qrButton }: PayByUpiProps):
           copiedMessage={t('money.upi.noteCopied')}
         />
       ) : null}
-      {hasFailed ? (
-        <Notice tone="warning" title={t('money.upi.noApp')} message={advice} />
-      ) : (
-        <Text variant="caption">{t('money.upi.ifRefused', { advice })}</Text>
-      )}
       <Row align="stretch">
         <Button
           grow
@@ -65,6 +60,11 @@ export function PayByUpi({ request, advice, variant, qrButton }: PayByUpiProps):
         />
         {qrButton}
       </Row>
+      {hasFailed ? (
+        <Notice tone="warning" title={t('money.upi.noApp')} message={advice} />
+      ) : (
+        <Text variant="caption">{t('money.upi.ifRefused', { advice })}</Text>
+      )}
       <Sheet
         visible={isChoosingApp}
         title={t('money.upi.chooseApp')}

@@ -1,5 +1,5 @@
 import FileX from 'lucide-react-native/icons/file-x';
-import type { ReactElement } from 'react';
+import { Fragment, type ReactElement } from 'react';
 
 import { photoSource } from '@/api/photo-source';
 import { useDocumentCase } from '@/api/staff';
@@ -8,6 +8,7 @@ import { ZoomablePhoto } from '@/features/photos/zoomable-photo';
 import { WaitingScreen } from '@/features/server-data/waiting-screen';
 import { t } from '@/i18n';
 import type { ScreenProps } from '@/router/routes';
+import { ApproveWithExpiry } from './components/approve-with-expiry';
 import { ClaimedDetails } from './components/claimed-details';
 import { Decision } from './components/decision';
 
@@ -40,7 +41,10 @@ export function ReviewDocumentPage({
       toolbar={<ZoomablePhoto source={photoSource(document.imageUrl)} label={title} />}
       footer={
         document.status === 'pending' ? (
-          <Decision key={document.id} document={document} />
+          <Fragment key={document.id}>
+            {document.docType !== 'id' && <ApproveWithExpiry document={document} />}
+            <Decision document={document} />
+          </Fragment>
         ) : (
           <Notice tone="neutral" message={t(`staff.document.${document.status}`)} />
         )
