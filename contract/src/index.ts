@@ -4,6 +4,7 @@ export * from './endpoints/endpoint';
 export * from './events';
 export * from './input-problems';
 export * from './languages';
+export * from './notification-links';
 export * from './ready-reasons';
 export * from './refusal-codes';
 export * from './rules/digits';

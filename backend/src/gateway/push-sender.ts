@@ -1,7 +1,7 @@
 import type { AppNotification, NotificationText } from '@humraah/contract';
 
-/** The title and body are in the language of the phone that gets the push. */
-export type PushMessage = AppNotification & NotificationText;
+/** The title and body are in the language of the phone that gets the push. A tap opens `url`. */
+export type PushMessage = AppNotification & NotificationText & { url: string };
 
 /** The server's half of push. The app's `PushGateway` hands out the token and gets the message. */
 export interface PushSender {

@@ -109,7 +109,9 @@ describe('push', () => {
 
     await expect
       .poll(() => sent)
-      .toMatchObject([['riders-phone', { values: { text: 'Which gate?' } }]]);
+      .toMatchObject([
+        ['riders-phone', { values: { text: 'Which gate?' }, url: `humraah://chat/${trip.id}` }],
+      ]);
   });
 
   it.each([

@@ -1,4 +1,5 @@
 import {
+  linkOf,
   wordNotificationIn,
   type AppNotification,
   type TripLink,
@@ -42,10 +43,15 @@ async function push(ctx: Context, userId: string, notification: AppNotification)
   const sender = ctx.push;
   if (!sender) return;
   const now = ctx.clock.now();
+  const url = linkOf(notification);
   const targets = await listPushTargets(ctx.db, userId, now);
   await Promise.all(
     targets.map(({ token, language }) =>
-      sender.send(token, { ...notification, ...wordNotificationIn(language, notification, now) }),
+      sender.send(token, {
+        ...notification,
+        ...wordNotificationIn(language, notification, now),
+        url,
+      }),
     ),
   );
 }

@@ -1,4 +1,4 @@
-import { notificationSchema, type AppNotification } from '@humraah/contract';
+import { linkOf, notificationSchema, type AppNotification } from '@humraah/contract';
 import { AppState } from 'react-native';
 
 import { api } from '@/api/api';
@@ -14,7 +14,6 @@ import { restoreSession } from '@/store/session-store';
 import { readPermission } from './permission';
 import { dropReminderIfCalledOff } from './reminders';
 import { markAsSeen, wasSeen } from './seen';
-import { linkOf } from './subjects';
 import { wordNotification } from './wording';
 
 export function watchNotifications(): Unsubscribe {

@@ -1,5 +1,11 @@
 // Reminders are scheduled on the phone, so they need neither push nor a signal.
-import type { AppNotification, NotificationKind, TripStatus, TripSummary } from '@humraah/contract';
+import {
+  linkToTrip,
+  type AppNotification,
+  type NotificationKind,
+  type TripStatus,
+  type TripSummary,
+} from '@humraah/contract';
 import { subMinutes } from 'date-fns/subMinutes';
 
 import { serverNow, toPhoneTime } from '@/clock/server-clock';
@@ -7,7 +13,6 @@ import { device } from '@/device/current';
 import type { LocalNotification } from '@/device/device';
 import { t } from '@/i18n';
 import { formatTime } from '@/i18n/format';
-import { linkToTrip } from './subjects';
 
 const REMIND_BEFORE_MIN = 30;
 const ID_PREFIX = 'reminder:';

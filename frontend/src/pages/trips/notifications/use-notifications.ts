@@ -1,4 +1,4 @@
-import type { AppNotification } from '@humraah/contract';
+import { linkOf, type AppNotification } from '@humraah/contract';
 
 import { api } from '@/api/api';
 import { useInbox, useUnreadCount } from '@/api/notifications';
@@ -8,7 +8,6 @@ import {
   turnOnNotifications,
   useNotificationPermission,
 } from '@/features/notifications/permission';
-import { linkOf } from '@/features/notifications/subjects';
 import { openNotification } from '@/features/links/open-link';
 
 interface Notifications {

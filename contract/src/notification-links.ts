@@ -1,5 +1,6 @@
-// This table alone decides where a notification leads, from the inbox, the tray and a toast.
-import type { AppNotification, NotificationKind, TripLink } from '@humraah/contract';
+// This table alone decides where a notification leads, from the inbox, the tray, a toast or a push.
+import type { AppNotification, NotificationKind } from './schemas/notifications';
+import type { TripLink } from './schemas/trip-link';
 
 /** Gives the link to each subject. A notification that names no trip opens the nearest list. */
 const LINKS = {
