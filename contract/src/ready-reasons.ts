@@ -14,10 +14,30 @@ export const readyReasons = {
   expired: { en: 'The document has expired.', hi: 'दस्तावेज़ की वैधता खत्म हो चुकी है।' },
 } satisfies Record<string, Wording>;
 
+/** These do the same for a UPI top-up. The server gives `taken` when a rival's is confirmed. */
+export const readyTopUpReasons = {
+  notFound: {
+    en: 'We found no payment with this reference.',
+    hi: 'इस रेफ़रेंस का कोई भुगतान हमें नहीं मिला।',
+  },
+  amount: {
+    en: 'The payment with this reference is for another amount.',
+    hi: 'इस रेफ़रेंस वाले भुगतान की रकम अलग है।',
+  },
+  code: {
+    en: 'The note on this payment does not have your code.',
+    hi: 'इस भुगतान के नोट में आपका कोड नहीं है।',
+  },
+  taken: {
+    en: 'That reference belongs to another top-up. Check the receipt in your UPI app.',
+    hi: 'यह रेफ़रेंस किसी और टॉप-अप का है। अपने UPI ऐप में रसीद जाँचें।',
+  },
+} satisfies Record<string, Wording>;
+
 /** Puts each ready sentence in the reader's language. The verifier's own words stay as typed. */
 export function translateReason(reason: string, language: Language): string {
   let translated = reason;
-  for (const wording of Object.values(readyReasons)) {
+  for (const wording of [...Object.values(readyReasons), ...Object.values(readyTopUpReasons)]) {
     for (const written of LANGUAGES) {
       translated = translated.replace(wording[written], wording[language]);
     }

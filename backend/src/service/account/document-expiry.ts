@@ -1,4 +1,4 @@
-import { wordNotificationIn } from '@humraah/contract';
+import { readyReasons } from '@humraah/contract';
 
 import type { Context } from '../../context';
 import type { Tx } from '../../dao/db';
@@ -57,19 +57,18 @@ async function remind(ctx: Context, tx: Tx, document: DocumentRow, date: string)
 
 async function expire(ctx: Context, tx: Tx, document: DocumentRow): Promise<void> {
   const { id, userId, docType } = document;
-  const notification = { kind: 'document_expired', values: { docType } } as const;
 
   const renewal = await findRenewal(tx, document);
   if (renewal) {
     await deleteOtherCopies(tx, renewal);
   } else {
     const { language } = await getUser(tx, userId);
-    const reason = wordNotificationIn(language, notification, ctx.clock.now()).title;
+    const reason = readyReasons.expired[language];
     await saveDecision(tx, id, { ...document, status: 'rejected', reason, expiryCheckAt: null });
   }
   await refreshVerification(tx, userId);
   await stopDrivingAndHosting(ctx, tx, document);
-  await notify(ctx, tx, { userId, ...notification });
+  await notify(ctx, tx, { userId, kind: 'document_expired', values: { docType } });
 }
 
 async function findRenewal(tx: Tx, document: DocumentRow): Promise<DocumentRow | undefined> {

@@ -1,4 +1,4 @@
-import type { ParsedInputOf, Wording } from '@humraah/contract';
+import { readyTopUpReasons, type ParsedInputOf } from '@humraah/contract';
 
 import type { Context } from '../../context';
 import type { Tx } from '../../dao/db';
@@ -17,11 +17,6 @@ import { creditTopUp } from '../money/top-up';
 import { notify } from '../notifications/notify';
 import { logAction } from './log-action';
 
-const LOST_TO_RIVAL: Wording = {
-  en: 'That reference belongs to another top-up. Check the receipt in your UPI app.',
-  hi: 'यह रेफ़रेंस किसी और टॉप-अप का है। अपने UPI ऐप में रसीद जाँचें।',
-};
-
 export function confirmUpiTopUp(ctx: Context, staffId: string, id: string): Promise<void> {
   return ctx.db.transaction(async (tx) => {
     const { payment, reference } = await lockPendingTopUp(tx, id);
@@ -32,7 +27,7 @@ export function confirmUpiTopUp(ctx: Context, staffId: string, id: string): Prom
     await creditTopUp(ctx, tx, payment);
     for (const rival of await listPendingClaims(tx, [reference])) {
       const { language } = await lockUser(tx, rival.payerId);
-      await reject(ctx, tx, await getPaymentRow(tx, rival.id), LOST_TO_RIVAL[language]);
+      await reject(ctx, tx, await getPaymentRow(tx, rival.id), readyTopUpReasons.taken[language]);
     }
   });
 }

@@ -36,12 +36,9 @@ export const upiTopUp = {
     confirmReject: 'Reject top-up',
     rejected: 'Top-up rejected',
     reasons: {
-      notFound: { label: 'Not in the bank', text: 'We found no payment with this reference.' },
-      amount: {
-        label: 'Other amount',
-        text: 'The payment with this reference is for another amount.',
-      },
-      code: { label: 'Other code', text: 'The note on this payment does not have your code.' },
+      notFound: 'Not in the bank',
+      amount: 'Other amount',
+      code: 'Other code',
     },
   },
 };

@@ -37,9 +37,9 @@ export const upiTopUp: typeof english = {
     confirmReject: 'टॉप-अप नामंज़ूर करें',
     rejected: 'टॉप-अप नामंज़ूर हुआ',
     reasons: {
-      notFound: { label: 'बैंक में नहीं है', text: 'इस रेफ़रेंस का कोई भुगतान हमें नहीं मिला।' },
-      amount: { label: 'रकम अलग है', text: 'इस रेफ़रेंस वाले भुगतान की रकम अलग है।' },
-      code: { label: 'कोड अलग है', text: 'इस भुगतान के नोट में आपका कोड नहीं है।' },
+      notFound: 'बैंक में नहीं है',
+      amount: 'रकम अलग है',
+      code: 'कोड अलग है',
     },
   },
 };

@@ -1,11 +1,11 @@
-import { formatRupees, type UpiCase } from '@humraah/contract';
+import { formatRupees, readyTopUpReasons, type UpiCase } from '@humraah/contract';
 import { useState, type ReactElement } from 'react';
 
 import { api } from '@/api/api';
 import { ConfirmAction } from '@/features/server-data/confirm-action';
 import { NoteSheet } from '@/features/server-data/note-sheet';
 import { nameOf } from '@/features/trips/names';
-import { t } from '@/i18n';
+import { getLanguage, t } from '@/i18n';
 
 import { QueueList } from './queue-list';
 import { UpiCaseCard } from './upi-case-card';
@@ -73,8 +73,8 @@ function Rejection({ payment: { id, payerName }, onClose }: DecisionProps): Reac
       subtitle={t('upiTopUp.staff.rejectHint', { name: nameOf({ name: payerName }) })}
       field={{ label: t('staff.reason'), multiline: true }}
       suggestions={COMMON_REASONS.map((reason) => ({
-        label: t(`upiTopUp.staff.reasons.${reason}.label`),
-        text: t(`upiTopUp.staff.reasons.${reason}.text`),
+        label: t(`upiTopUp.staff.reasons.${reason}`),
+        text: readyTopUpReasons[reason][getLanguage()],
       }))}
       confirmLabel={t('upiTopUp.staff.confirmReject')}
       destructive
