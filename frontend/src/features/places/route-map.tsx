@@ -10,8 +10,6 @@ interface RouteMapProps extends Omit<MapProps, 'stops' | 'route'> {
   stops: readonly Place[];
   /** Passengers board at these points between the stops. */
   boardingPoints?: readonly LatLon[];
-  /** A passenger's own two ends take the pins, and every stop of the ride becomes small. */
-  ownEnds?: readonly [boarding: LatLon, drop: LatLon];
   polyline?: string | null;
   /** With a height, the map cannot be moved, which suits a card. */
   height?: number;
@@ -23,18 +21,15 @@ export function toMapStops(stops: readonly LatLon[]): MapStop[] {
 
 /** The two ends keep their pins, and the stops between them are small. */
 export function toEndsAndSmallStops(stops: readonly LatLon[]): MapStop[] {
-  return toMapStops(stops).map((stop) => (stop.kind === 'stop' ? shrink(stop) : stop));
-}
-
-function shrink(stop: MapStop): MapStop {
-  return { ...stop, isSmall: true };
+  return toMapStops(stops).map((stop) =>
+    stop.kind === 'stop' ? { ...stop, isSmall: true } : stop,
+  );
 }
 
 /** Draws the stops and the route between them, zoomed so that all of it is in view. */
 export function RouteMap({
   stops,
   boardingPoints,
-  ownEnds,
   polyline,
   height,
   style,
@@ -49,9 +44,8 @@ export function RouteMap({
       kind: 'pickup',
       isSmall: true,
     }));
-    if (!ownEnds) return [...toEndsAndSmallStops(stops), ...boarding];
-    return [...toMapStops(stops).map(shrink), ...boarding, ...toMapStops(ownEnds)];
-  }, [stops, boardingPoints, ownEnds]);
+    return [...toEndsAndSmallStops(stops), ...boarding];
+  }, [stops, boardingPoints]);
   const everything = useMemo(() => [...pins, ...route], [pins, route]);
   const isStill = height !== undefined;
   return (
