@@ -8,8 +8,8 @@ export function describeRemoval(card: Card, cards: Card[], defaultMethod?: Payme
   const bookedTrips = t('money.methods.removeMessage');
   const nextCard = cards.find(({ id }) => id !== card.id);
   if (card.isDefault && nextCard) {
-    return `${t('money.methods.nextCard', { card: nameCard(nextCard) })} ${bookedTrips}`;
+    return `${bookedTrips} ${t('money.methods.nextCard', { card: nameCard(nextCard) })}`;
   }
-  if (!nextCard && defaultMethod === 'card') return `${t('money.methods.nextCash')} ${bookedTrips}`;
+  if (!nextCard && defaultMethod === 'card') return `${bookedTrips} ${t('money.methods.nextCash')}`;
   return bookedTrips;
 }

@@ -2,6 +2,8 @@ import { makeStyles } from '@/theme';
 
 export const useStyles = makeStyles(({ colors, radii, spacing }) => ({
   figures: { fontVariant: ['tabular-nums'] },
+  // When large text wraps the row, the plate goes above the driver so that it stays in view.
+  plateFirst: { flexWrap: 'wrap-reverse' },
   driver: { flexGrow: 1, flexBasis: 136 },
   vehicle: { flexShrink: 1 },
   pin: {

@@ -7,7 +7,6 @@ import { useMe } from '@/api/me';
 import { photoSource } from '@/api/photo-source';
 import { Avatar, Button, Column, Row, Text } from '@/components';
 import { NotificationBell } from '@/features/trips';
-import { firstNameOf } from '@/features/trips/names';
 import { useNow } from '@/hooks/use-now';
 import { t, type TextKey } from '@/i18n';
 import { useStyles } from '../home.style';
@@ -34,7 +33,7 @@ export function Greeting(): ReactElement {
               {t(greetingAt(hour))}
             </Text>
             <Text variant="row" numberOfLines={1}>
-              {firstNameOf(name)}
+              {name}
             </Text>
           </Column>
         </Row>

@@ -16,7 +16,7 @@ interface DriverRowProps {
 export function DriverRow({ driver, vehicle, isAwaited }: DriverRowProps): ReactElement {
   const styles = useStyles();
   return (
-    <Row wrap>
+    <Row wrap style={isAwaited && styles.plateFirst}>
       <Row style={styles.driver}>
         <UserAvatar user={driver} size={44} />
         <Column grow align="flex-start">
