@@ -66,7 +66,7 @@ describe('a booking', () => {
 
     await host.startRide({ id: ride.id });
 
-    expect(await see('Pickup booked for 9:20 am')).toBeOnTheScreen();
+    expect(await see('Booked for 9:20 am')).toBeOnTheScreen();
   });
 
   it('says that a host who has not started is late, and offers a taxi', async () => {

@@ -120,7 +120,7 @@ export const carpool = {
     confirmedHint: 'Reach your boarding point a few minutes early.',
     directions: 'Directions to the boarding point',
     dueHint: 'The ride is due to leave, but %{name} hasn’t started it yet.',
-    bookedFor: 'Pickup booked for %{time}',
+    bookedFor: 'Booked for %{time}',
     passedEarly:
       'The car passed your boarding point before your %{time} pickup. If you aren’t in it, message %{name}.',
     onTheWay: '%{name} has started the ride',
