@@ -33,6 +33,17 @@ export interface Location extends LatLon {
 export interface RoadPoint extends LatLon {
   /** This is the road's id in OpenStreetMap. */
   wayId: number;
+  /** Traffic passes the point in this direction. A two-way road is listed once for each. */
+  heading: number;
+  awayM: number;
+}
+
+interface LocatedEdge {
+  correlated_lat: number;
+  correlated_lon: number;
+  heading: number;
+  distance: number;
+  edge_info: { way_id: number };
 }
 
 /** An edge is a piece of road between two junctions. */
@@ -89,22 +100,26 @@ export async function findLegs(
   }
 }
 
-/** Finds the nearest point of each road that a location could be joined to. */
+/** Finds the nearest point of each road that a location could be joined to, nearest first. */
 export async function findRoadsNear(
   tileDir: string,
   point: Location,
   withinM: number = MAX_DISTANCE_TO_ROAD_M,
 ): Promise<RoadPoint[]> {
   if (!isInRange(point)) return [];
-  const query = { costing: 'auto', locations: [{ ...toLocation(point), search_cutoff: withinM }] };
+  const location = { ...toLocation(point), search_cutoff: withinM };
+  const query = { costing: 'auto', verbose: true, locations: [location] };
   const reply = await onRouterThread(() => actorFor(tileDir).locate(query));
-  const edges: Record<'correlated_lat' | 'correlated_lon' | 'way_id', number>[] =
-    reply[0].edges ?? [];
-  return edges.map((edge) => ({
-    lat: edge.correlated_lat,
-    lon: edge.correlated_lon,
-    wayId: edge.way_id,
-  }));
+  const edges: LocatedEdge[] = reply[0].edges ?? [];
+  return edges
+    .sort((a, b) => a.distance - b.distance)
+    .map((edge) => ({
+      lat: edge.correlated_lat,
+      lon: edge.correlated_lon,
+      wayId: edge.edge_info.way_id,
+      heading: edge.heading,
+      awayM: edge.distance,
+    }));
 }
 
 /** Lists the edges that a leg runs along, in order. */

@@ -24,3 +24,8 @@ export function encodePolyline(points: readonly LatLon[]): string {
 export function decodePolyline(encoded: string): LatLon[] {
   return polyline.decode(encoded).map(([lat, lon]) => ({ lat, lon }));
 }
+
+/** Whether two headings are less than 60° apart. */
+export function isSameDirection(aDeg: number, bDeg: number): boolean {
+  return Math.abs(((aDeg - bDeg + 540) % 360) - 180) < 60;
+}

@@ -15,7 +15,7 @@ const LONGEST_MOVE_M = 500;
 
 /** Lists a place to stop in the towns or localities that a route passes, in order. */
 export async function findPlacesAlong(
-  { db, roads }: Context,
+  { db, roads }: Pick<Context, 'db' | 'roads'>,
   points: LatLon[],
   stoppable?: Stretch[],
 ): Promise<(Place & { alongM: number })[]> {

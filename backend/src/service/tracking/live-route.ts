@@ -2,6 +2,7 @@ import {
   distanceM,
   followLine,
   headingDeg,
+  isSameDirection,
   OFF_ROUTE_M,
   TURNED_BACK_M,
   type LatLon,
@@ -17,7 +18,7 @@ import type { PlannedRoute, Waypoint } from './planned-route';
 import { routeKeyOf } from './route-cache';
 import { toRouteStop } from './stop-point';
 import { tryRoute } from './try-route';
-import { isSameDirection, legTo, nextWaypoint } from './waypoints';
+import { legTo, nextWaypoint } from './waypoints';
 
 /**
  * A car in a lane that the map lacks is off every route, so it is rerouted only once in this

@@ -1,6 +1,7 @@
 import {
   hasReachedDrop,
   headingDeg,
+  isSameDirection,
   locateOnLine,
   OFF_ROUTE_M,
   pointAlong,
@@ -140,8 +141,4 @@ function isDrivingOnFrom(
 function isFacingOnwards({ line }: PlannedRoute, alongM: number, heading: number): boolean {
   const onwardDeg = headingDeg(pointAlong(line, alongM - 20), pointAlong(line, alongM));
   return isSameDirection(heading, onwardDeg);
-}
-
-export function isSameDirection(aDeg: number, bDeg: number): boolean {
-  return Math.abs(((aDeg - bDeg + 540) % 360) - 180) < 60;
 }

@@ -49,7 +49,9 @@ export async function findJourney(
 
 async function findTaxiJourney(db: Db, id: string): Promise<DrivenJourney | undefined> {
   const trip = await findTaxiTrip(db, id);
-  const stage = trip && TAXI_STAGES[trip.status];
+  // A driver can tap "I've arrived" from afar, so only the car's position puts it at the pickup.
+  const isStillComing = trip?.status === 'arriving' && !trip.waitingSince;
+  const stage = isStillComing ? 'coming' : trip && TAXI_STAGES[trip.status];
   if (!trip || !stage) return undefined;
   const { startsAt, stops, vehicleId } = trip;
   return { stage, startsAt, stops, route: decodePolyline(trip.polyline), drivenId: id, vehicleId };
