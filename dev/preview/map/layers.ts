@@ -51,3 +51,20 @@ export function RouteLayer({ map, route }: { map: L.Map; route: readonly Coordin
   }, [map, route, colors]);
   return null;
 }
+
+export function WalkLayer({ map, walk }: { map: L.Map; walk: readonly Coordinates[] }): null {
+  const { colors } = useTheme();
+  useEffect(() => {
+    const dashes = { color: colors.text, weight: 3, dashArray: '2 8' };
+    const line = L.polyline(walk.map(toLatLng), {
+      ...dashes,
+      pane: 'shadowPane',
+      interactive: false,
+    });
+    line.addTo(map);
+    return () => {
+      line.remove();
+    };
+  }, [map, walk, colors]);
+  return null;
+}

@@ -5,7 +5,7 @@ import { useCallback, useState, type ReactElement } from 'react';
 
 import { Camera } from './camera';
 import { dayColours, nightColours } from './colours';
-import { RouteLayer, SketchLayer } from './layers';
+import { RouteLayer, SketchLayer, WalkLayer } from './layers';
 import { Markers } from './markers';
 
 const ALL_OF_INDIA: L.MapOptions = { center: [21, 79], zoom: 4.5 };
@@ -40,6 +40,7 @@ export function LeafletSurface(props: MapSurfaceProps): ReactElement {
           <Camera {...props} map={map} />
           <SketchLayer map={map} colours={colours} />
           {props.route && <RouteLayer map={map} route={props.route} />}
+          {props.walk && <WalkLayer map={map} walk={props.walk} />}
           <Markers {...props} map={map} />
         </>
       )}

@@ -5,6 +5,7 @@
 export const TAXI_MISHAPS = {
   none: 'Drive well',
   never_comes: 'Never come',
+  arrives_early: 'Tap Arrived from afar',
   loses_signal: 'Lose signal',
   forgets_end: 'Forget End',
 };

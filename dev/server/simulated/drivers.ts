@@ -42,6 +42,7 @@ export async function driveTaxis(world: World, turn: Turn): Promise<void> {
     const driver = await world.phoneOf(trip.driverId);
     const { mishap } = world.taxiDrivers;
     if (mishap === (startedAt ? 'loses_signal' : 'never_comes')) return;
+    if (mishap === 'arrives_early' && !arrivedAt) await driver.arriveAtPickup({ id });
     // The driver must ping during a long skip, or the server would take the trip away for silence.
     if (!startedAt) turn.comeBackAt(turn.now.getTime() + LONGEST_SILENCE_MS);
     if ((await driveOn(world, turn, driver, trip)) === 'driving') return;
@@ -49,7 +50,7 @@ export async function driveTaxis(world: World, turn: Turn): Promise<void> {
 
     if (startedAt) await driver.endTaxiTrip({ id });
     else if (!arrivedAt) await driver.arriveAtPickup({ id });
-    else if (turn.isTime(max([arrivedAt, startsAt]), BOARDING_S))
+    else if (turn.isTime(max([trip.waitingSince ?? arrivedAt, startsAt]), BOARDING_S))
       await driver.startTaxiTrip({ id, pin });
     else return;
     // The car is started afresh, so that the next leg begins now and not when the car pulled up.

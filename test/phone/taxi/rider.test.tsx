@@ -229,7 +229,8 @@ describe('a trip', () => {
 
   it('opens at the same step after a relaunch with nothing stored', async () => {
     const { rider, driver, trip } = await launchOnAssignedTrip();
-    await driver.arriveAtPickup({ id: trip.id });
+    const at = (await advanceClock(serverUrl(), 120)).toISOString();
+    await driver.sendPings({ pings: [{ tripId: trip.id, ...trip.roadsidePoints[0], at }] });
 
     phone.storage.clear();
     await launchApp({ signedInAs: rider });

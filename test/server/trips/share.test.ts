@@ -158,3 +158,13 @@ describe('the share page', () => {
     expect(await read(await linkTo(trip, rider))).toContain('&#60;img src=x&#62;');
   });
 });
+
+it('does not put a taxi at the pickup because its driver said so from afar', async () => {
+  const { rider, driver, trip } = await anAssignedTrip();
+  const link = await linkTo(trip, rider);
+  const before = await read(link);
+
+  await driver.arriveAtPickup({ id: trip.id });
+
+  expect(await read(link)).toBe(before);
+});

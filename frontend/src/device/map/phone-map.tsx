@@ -10,6 +10,8 @@ import { PulseOverlay } from './pulse-overlay';
 import { toLatLng } from './to-native';
 import { useCamera } from './use-camera';
 
+const WALK_DASHES = [2, 8];
+
 /** Uses Google Maps on Android and Apple Maps on iOS, only to draw the map. */
 function NativeMap(props: MapSurfaceProps): ReactElement {
   const { stops = [], route, pulseAt, userPosition, car, nearbyCars = [], interactive } = props;
@@ -22,6 +24,7 @@ function NativeMap(props: MapSurfaceProps): ReactElement {
   // can never be removed. So all are added afresh, in order, whenever one comes or goes.
   const contents = [
     line.length > 1,
+    Boolean(props.walk),
     Boolean(userPosition),
     ...stops.map(({ kind, isSmall }) => `${kind} ${isSmall}`),
   ].join();
@@ -55,6 +58,14 @@ function NativeMap(props: MapSurfaceProps): ReactElement {
               strokeColor={colors.route}
               strokeWidth={5}
               lineJoin="round"
+            />
+          )}
+          {props.walk && (
+            <Polyline
+              coordinates={props.walk.map(toLatLng)}
+              strokeColor={colors.text}
+              strokeWidth={3}
+              lineDashPattern={WALK_DASHES}
             />
           )}
           {userPosition && <UserMarker position={userPosition} />}

@@ -1,4 +1,5 @@
 export { endTrip } from './engine/end-trip';
+export { ownCar } from './engine/own-car';
 export { sendBacklog, usePendingEnd } from './engine/pending-end';
 export { flushPings } from './engine/send-pings';
 export { askForFixIfOverdue } from './engine/sources';

@@ -1,4 +1,4 @@
-import type { LatLon } from '@humraah/contract';
+import { decodePolyline, type LatLon } from '@humraah/contract';
 import Navigation from 'lucide-react-native/icons/navigation';
 import type { ReactElement } from 'react';
 
@@ -14,13 +14,15 @@ interface MapsAppButtonProps {
 }
 
 export function MapsAppButton({ guidance, stop }: MapsAppButtonProps): ReactElement {
+  // Our directions end at the stop's roadside point, which is where the rider is told to wait.
+  const findGoal = (): LatLon => decodePolyline(guidance.directions?.polyline ?? '').at(-1) ?? stop;
   return (
     <IconButton
       variant="floating"
       size="large"
       icon={Navigation}
       label={t('tracking.guidance.openMapsApp')}
-      onPress={() => void openDirections(guidance.directions?.stop ?? stop, 'driving')}
+      onPress={() => void openDirections(findGoal(), 'driving')}
     />
   );
 }

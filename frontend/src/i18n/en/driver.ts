@@ -52,7 +52,7 @@ export const driver = {
   waiting: {
     title: 'Waiting for %{name}',
     noShowIn: 'You can report a no-show in %{time}',
-    moveCloser: 'Waiting counts only within %{distance} of the pickup',
+    moveCloser: 'Waiting time starts when your car is at the pickup.',
     noShow: 'Rider didn’t come',
     noShowTitle: 'Report a no-show?',
     noShowBody: 'The trip is cancelled, and %{name} owes you a %{fee} fee.',

@@ -8,6 +8,7 @@ import { money } from './money';
 import { places } from './places';
 import { notifications } from './notifications';
 import { profile } from './profile';
+import { roadside } from './roadside';
 import { shell } from './shell';
 import { signIn } from './sign-in';
 import { staff } from './staff';
@@ -28,6 +29,7 @@ export const en = {
   places,
   notifications,
   profile,
+  roadside,
   shell,
   signIn,
   staff,

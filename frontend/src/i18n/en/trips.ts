@@ -13,7 +13,7 @@ export const trips = {
     requested: 'Requested',
     scheduled: 'Scheduled',
     assigned: 'Driver on the way',
-    arriving: 'At the pickup',
+    arriving: 'Taxi arriving',
     in_progress: 'On the way',
     started: 'On the way',
     confirmed: 'Confirmed',

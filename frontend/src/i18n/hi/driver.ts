@@ -54,7 +54,7 @@ export const driver: typeof english = {
   waiting: {
     title: '%{name} का इंतज़ार',
     noShowIn: 'सवारी न आए तो %{time} बाद बता सकते हैं',
-    moveCloser: 'इंतज़ार पिकअप के %{distance} के भीतर ही गिना जाता है',
+    moveCloser: 'इंतज़ार का समय गाड़ी के पिकअप पर पहुँचने से गिना जाएगा।',
     noShow: 'सवारी नहीं आई',
     noShowTitle: 'सवारी के न आने की सूचना दें?',
     noShowBody: 'यात्रा रद्द हो जाएगी और %{name} पर आपका %{fee} शुल्क बनेगा।',

@@ -9,6 +9,7 @@ import { money } from './money';
 import { places } from './places';
 import { notifications } from './notifications';
 import { profile } from './profile';
+import { roadside } from './roadside';
 import { shell } from './shell';
 import { signIn } from './sign-in';
 import { staff } from './staff';
@@ -29,6 +30,7 @@ export const hi: typeof en = {
   places,
   notifications,
   profile,
+  roadside,
   shell,
   signIn,
   staff,

@@ -15,7 +15,7 @@ export const trips: typeof english = {
     requested: 'अनुरोध भेजा',
     scheduled: 'तय है',
     assigned: 'ड्राइवर रास्ते में',
-    arriving: 'पिकअप पर',
+    arriving: 'टैक्सी पहुँच रही है',
     in_progress: 'सफ़र जारी',
     started: 'सफ़र जारी',
     confirmed: 'पक्की',

@@ -2,6 +2,7 @@ import {
   distanceM,
   followLine,
   OFF_ROUTE_M,
+  TURNED_BACK_M,
   type LatLon,
   type LinePosition,
   type RouteLine,
@@ -11,7 +12,7 @@ import type { CarFeed, Unsubscribe } from '@/device/device';
 
 interface RouteListeners {
   onMove(position: LinePosition, car: LatLon): void;
-  /** The car has left the route. Called again only once it has driven on. */
+  /** The car has left the route, or gone back along it. Called again only once it has driven on. */
   onLeave(): void;
 }
 
@@ -21,6 +22,7 @@ export function followRoute(
   { onMove, onLeave }: RouteListeners,
 ): Unsubscribe {
   let lastM = 0;
+  let farthestM = 0;
   let leftAt: LatLon | undefined;
 
   function follow(): void {
@@ -28,9 +30,11 @@ export function followRoute(
     if (!car) return;
     const position = followLine(line, car, lastM);
     lastM = position.alongM;
+    farthestM = Math.max(farthestM, lastM);
     onMove(position, car);
 
-    if (position.offM <= OFF_ROUTE_M || (leftAt && distanceM(leftAt, car) < OFF_ROUTE_M)) return;
+    const isFollowing = position.offM <= OFF_ROUTE_M && farthestM - lastM <= TURNED_BACK_M;
+    if (isFollowing || (leftAt && distanceM(leftAt, car) < OFF_ROUTE_M)) return;
     leftAt = car;
     onLeave();
   }

@@ -3,9 +3,10 @@ import type { ReactElement } from 'react';
 
 import { isRefusal } from '@/api/api-error';
 import { describeFailure } from '@/api/describe-failure';
-import { MapScreen, Notice } from '@/components';
+import { MapScreen, Notice, Text } from '@/components';
 import { SeatSuggestions } from '@/features/carpool/seat-suggestions';
 import { RouteMap } from '@/features/places/route-map';
+import { findWalk, WalkToPickup } from '@/features/taxi/walk-to-pickup';
 import { t } from '@/i18n';
 import { routeOf, useBookingDraft } from '@/store/booking-store';
 import { BookingFooter } from './components/booking-footer';
@@ -29,17 +30,24 @@ function RouteQuote({ stops }: { stops: Place[] }): ReactElement {
   // With dues or a short wallet to explain, a pinned footer would cover the fares on a small phone.
   // The map gives way instead, and the footer scrolls under the fares.
   const isCrowded = useIsScreenShort() && (page.duesPaise > 0 || page.payment.shortByPaise > 0);
+  const walk = quote && findWalk(quote);
   const footer = <BookingFooter page={page} />;
   return (
     <MapScreen
       top={<RouteSummary stops={stops} onPress={page.editRoute} />}
       renderMap={(covered) => (
-        <RouteMap stops={stops} polyline={quote?.polyline} padding={covered} />
+        <RouteMap stops={stops} polyline={quote?.polyline} walk={walk} padding={covered} />
       )}
       footer={!isCrowded && footer}
       minMapHeight={isCrowded ? CROWDED_MAP_HEIGHT : undefined}
     >
+      {walk && <WalkToPickup walk={walk} />}
       <Fares page={page} />
+      {quote?.hasTolls && (
+        <Text variant="caption" color="textSecondary">
+          {t('roadside.tolls')}
+        </Text>
+      )}
       {isCrowded && footer}
       {quote && !draft.changingId && (
         <SeatSuggestions stops={stops} at={draft.scheduledAt} farePaise={page.farePaise} />

@@ -1,7 +1,6 @@
 import { hasStopsLeft, type TaxiTrip } from '@humraah/contract';
 import Flag from 'lucide-react-native/icons/flag';
 import KeyRound from 'lucide-react-native/icons/key-round';
-import MapPinCheck from 'lucide-react-native/icons/map-pin-check';
 import { useState, type ReactElement } from 'react';
 
 import { useIsOnline } from '@/api/connection';
@@ -10,6 +9,7 @@ import type { StopProgress } from '@/features/tracking';
 import { t } from '@/i18n';
 import { useStyles } from '../driver-trip.style';
 import type { StepActions } from '../use-driver-trip';
+import { ArriveButton } from './arrive-button';
 import { PinEntry } from './pin-entry';
 
 interface NextStepProps {
@@ -35,27 +35,14 @@ export function NextStep({ trip, actions, progress }: NextStepProps): ReactEleme
         </Text>
       )}
       <Row gap="sm" align="stretch">
-        {trip.status === 'assigned' && <Arrive {...step} />}
+        {trip.status === 'assigned' && (
+          <ArriveButton trip={trip} arrive={actions.arrive} disabled={step.disabled} />
+        )}
         {trip.status === 'arriving' && <Start {...step} />}
         {trip.status === 'in_progress' && <End {...step} />}
         {trip.status === 'in_progress' && hasStopsLeft(trip) && <ReachStop {...step} />}
       </Row>
     </>
-  );
-}
-
-function Arrive({ actions: { arrive }, disabled }: StepProps): ReactElement {
-  const styles = useStyles();
-  return (
-    <Button
-      label={t('driver.trip.arrived')}
-      icon={MapPinCheck}
-      loading={arrive.isPending}
-      disabled={disabled}
-      onPress={arrive.run}
-      grow
-      style={styles.mainAction}
-    />
   );
 }
 

@@ -6,20 +6,22 @@ import { View } from 'react-native';
 import { api } from '@/api/api';
 import { useRules } from '@/api/config';
 import { useAction } from '@/api/use-action';
-import { Button, Column, ConfirmDialog, Row, Text } from '@/components';
+import { Button, Column, ConfirmDialog, Notice, Row, Text } from '@/components';
 import { askForFixIfOverdue, flushPings } from '@/features/tracking';
 import { useNow } from '@/hooks/use-now';
 import { t } from '@/i18n';
-import { formatCountdown, formatDistance } from '@/i18n/format';
+import { formatCountdown } from '@/i18n/format';
 import { useStyles } from '../driver-trip.style';
 
 /** Shows how long the driver has waited at the pickup, and when they may report a no-show. */
 export function Waiting({ trip }: { trip: TaxiTrip }): ReactElement {
   const styles = useStyles();
-  const { arrivalRadiusM } = useRules().taxi;
+  const { noShowWaitS } = useRules().taxi;
   const nowMs = useNow(1000).getTime();
-  const waitedS = trip.arrivedAt ? Math.floor((nowMs - Date.parse(trip.arrivedAt)) / 1000) : 0;
-  const noShowInS = trip.noShowFrom ? (Date.parse(trip.noShowFrom) - nowMs) / 1000 : Infinity;
+  if (!trip.noShowFrom) return <Notice tone="warning" message={t('driver.waiting.moveCloser')} />;
+
+  const noShowInS = (Date.parse(trip.noShowFrom) - nowMs) / 1000;
+  const waitedS = Math.max(0, Math.floor(noShowWaitS - noShowInS));
 
   return (
     <View style={styles.waiting}>
@@ -30,9 +32,7 @@ export function Waiting({ trip }: { trip: TaxiTrip }): ReactElement {
           </Text>
           {noShowInS > 0 && (
             <Text variant="caption" color="text">
-              {trip.noShowFrom
-                ? t('driver.waiting.noShowIn', { time: formatCountdown(noShowInS) })
-                : t('driver.waiting.moveCloser', { distance: formatDistance(arrivalRadiusM) })}
+              {t('driver.waiting.noShowIn', { time: formatCountdown(noShowInS) })}
             </Text>
           )}
         </Column>

@@ -2,6 +2,7 @@ import type { TaxiTrip } from '@humraah/contract';
 import { useState, type ReactElement } from 'react';
 
 import { AnnouncedText, Column, Divider, MapScreen, Text } from '@/components';
+import { findWalk, WalkToPickup } from '@/features/taxi/walk-to-pickup';
 import { EtaHeadline, LastSeen, LiveMap } from '@/features/tracking';
 import { t } from '@/i18n';
 import { BookedTime } from './booked-time';
@@ -31,6 +32,7 @@ export function LiveTrip({
           stops={stops}
           polyline={trip.polyline}
           isAwaited={!isRiding}
+          walk={isRiding ? undefined : findWalk(trip)}
           padding={covered}
         />
       )}
@@ -45,12 +47,13 @@ export function LiveTrip({
 }
 
 function BeforePickup({ trip }: { trip: TaxiTrip }): ReactElement {
-  const { id, stops, status, pin, pinLockedUntil, scheduledAt } = trip;
+  const { id, stops, isDriverAtPickup, pin, pinLockedUntil, scheduledAt } = trip;
+  const walk = findWalk(trip);
   const variant = scheduledAt ? 'row' : 'headline';
   return (
     <>
       {scheduledAt && <BookedTime at={scheduledAt} />}
-      {status === 'arriving' ? (
+      {isDriverAtPickup ? (
         <Column>
           <AnnouncedText role="heading" variant={variant}>
             {t('taxi.live.arriving')}
@@ -63,6 +66,7 @@ function BeforePickup({ trip }: { trip: TaxiTrip }): ReactElement {
         <EtaHeadline tripId={id} variant={variant} fallback={t('taxi.live.assigned')} />
       )}
       <LastSeen tripId={id} />
+      {walk && <WalkToPickup walk={walk} />}
       {pinLockedUntil ? <PinLockNotice until={pinLockedUntil} /> : null}
       {pin ? <StartPin pin={pin} /> : null}
     </>

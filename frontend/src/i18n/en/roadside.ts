@@ -1,0 +1,14 @@
+export const roadside = {
+  walk: 'Walk %{distance} to meet your taxi',
+  show: 'Show',
+  title: 'Where to meet your taxi',
+  why: 'The nearest place where a car can stop is %{distance} from %{place}.',
+  map: 'Map of the walk to your taxi',
+  directions: 'Get walking directions',
+  tolls: 'This route has tolls, which are not included in the fare.',
+  farFromPickup: {
+    title: 'You’re not at the pickup yet',
+    body: 'You are %{distance} away. We tell %{name} that you are there, and start the waiting time, only when your car gets there.',
+    confirm: 'Continue to the PIN',
+  },
+};

@@ -1,0 +1,65 @@
+import { distanceM, type TaxiTrip } from '@humraah/contract';
+import MapPinCheck from 'lucide-react-native/icons/map-pin-check';
+import { useState, type ReactElement } from 'react';
+
+import { useRules } from '@/api/config';
+import { Button, ConfirmDialog } from '@/components';
+import { ownCar } from '@/features/tracking';
+import { t } from '@/i18n';
+import { formatDistance } from '@/i18n/format';
+import { useStyles } from '../driver-trip.style';
+import type { StepAction } from '../use-driver-trip';
+
+interface ArriveButtonProps {
+  trip: TaxiTrip;
+  arrive: StepAction;
+  disabled: boolean;
+}
+
+/** Draws "I've arrived", which asks first if the phone is far from the pickup. */
+export function ArriveButton({ trip, arrive, disabled }: ArriveButtonProps): ReactElement {
+  const styles = useStyles();
+  const { arrivalRadiusM } = useRules().taxi;
+  const [question, setQuestion] = useState({ isOpen: false, awayM: 0 });
+
+  function arriveOrAsk(): void {
+    const awayM = measureToPickupM(trip);
+    if (awayM <= arrivalRadiusM) arrive.run();
+    else setQuestion({ isOpen: true, awayM });
+  }
+
+  return (
+    <>
+      <Button
+        label={t('driver.trip.arrived')}
+        icon={MapPinCheck}
+        loading={arrive.isPending}
+        disabled={disabled}
+        onPress={arriveOrAsk}
+        grow
+        style={styles.mainAction}
+      />
+      <ConfirmDialog
+        visible={question.isOpen}
+        icon={MapPinCheck}
+        title={t('roadside.farFromPickup.title')}
+        message={t('roadside.farFromPickup.body', {
+          distance: formatDistance(question.awayM),
+          name: trip.rider.name,
+        })}
+        confirmLabel={t('roadside.farFromPickup.confirm')}
+        cancelLabel={t('driver.end.keepDriving')}
+        loading={arrive.isPending}
+        onConfirm={arrive.run}
+        onCancel={() => setQuestion({ ...question, isOpen: false })}
+      />
+    </>
+  );
+}
+
+/** A phone with no position has no reason to doubt its driver, so that counts as 0. */
+function measureToPickupM({ stops: [pickup], roadsidePoints: [roadside] }: TaxiTrip): number {
+  const car = ownCar.current();
+  if (!car || !pickup) return 0;
+  return Math.min(distanceM(car, pickup), distanceM(car, roadside ?? pickup));
+}
