@@ -22,6 +22,7 @@ export interface Config {
   logLevel: string;
   /** The address that Prometheus scrapes. Metrics are not served unless a port is set. */
   metrics: { host: string; port?: number };
+  notificationRetentionDays: number;
   pingRetentionDays: number;
   support: { phone: string; email: string };
   operatorUpiId: string;
@@ -50,6 +51,7 @@ export const serverSettings = mapSettings.extend({
   LOG_LEVEL: z.enum(['debug', 'info', 'warn', 'error', 'silent']).default('info'),
   METRICS_HOST: z.string().default('127.0.0.1'),
   METRICS_PORT: port.optional(),
+  NOTIFICATION_RETENTION_DAYS: z.coerce.number().int().min(7).default(90),
   PING_RETENTION_DAYS: z.coerce.number().int().min(7).default(90),
   SUPPORT_PHONE: z.string().min(3),
   SUPPORT_EMAIL: z.email(),
@@ -75,6 +77,7 @@ export function loadConfig(env: Environment): Config {
     proxyHops: settings.PROXY_HOPS,
     logLevel: settings.LOG_LEVEL,
     metrics: { host: settings.METRICS_HOST, port: settings.METRICS_PORT },
+    notificationRetentionDays: settings.NOTIFICATION_RETENTION_DAYS,
     pingRetentionDays: settings.PING_RETENTION_DAYS,
     support: { phone: settings.SUPPORT_PHONE, email: settings.SUPPORT_EMAIL },
     operatorUpiId: settings.OPERATOR_UPI_ID,

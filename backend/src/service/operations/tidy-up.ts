@@ -15,7 +15,6 @@ const TIDY_EVERY_MS = 3_600_000;
 /** Batches keep each transaction short. A backlog is deleted at one batch a sweep. */
 const BATCH_ROWS = 5000;
 const NEXT_BATCH_MS = 250;
-const NOTIFICATION_DAYS = 90;
 const IDEMPOTENCY_KEY_DAYS = 7;
 
 /** Deletes expired rows and old traces every hour. */
@@ -26,7 +25,7 @@ export const tidyUp: Deadline = {
     const now = ctx.clock.now();
     const daysKept: [TidiedTable, number][] = [
       ['pings', ctx.config.pingRetentionDays],
-      ['notifications', NOTIFICATION_DAYS],
+      ['notifications', ctx.config.notificationRetentionDays],
       ['sign_in_codes', 0],
       ['sessions', 0],
       ['idempotency_keys', IDEMPOTENCY_KEY_DAYS],
