@@ -30,12 +30,13 @@ function createStream(io: Server): Events['stream'] {
       io.sockets.sockets.get(socketId)?.emit(name, payload);
     }
   }
-  io.on('deliveries', (deliveries: Delivery[]) => deliveries.forEach(deliverHere));
+  io.on('deliveries', (json: string) => JSON.parse(json).forEach(deliverHere));
 
   return (...delivery) => {
     deliverHere(delivery);
     if (unshared.length === 0) {
-      setImmediate(() => io.serverSideEmit('deliveries', unshared.splice(0)));
+      // The adapter walks through objects several times. Text took it a third as long.
+      setImmediate(() => io.serverSideEmit('deliveries', JSON.stringify(unshared.splice(0))));
     }
     unshared.push(delivery);
   };

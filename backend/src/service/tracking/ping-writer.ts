@@ -1,12 +1,14 @@
+import { setImmediate as nextLoop } from 'node:timers/promises';
+import pLimit from 'p-limit';
 import pTimeout from 'p-timeout';
 import type { Db } from '../../dao/db';
 import { savePings, type DriverPosition, type PingedTrip, type PingRow } from '../../dao/ping-dao';
 
 const GATHER_MS = 25;
-/** A batch this large gains nothing by waiting for more. */
-const FULL_BATCH = 200;
+/** A batch this large takes no more, so that we answer one while PostgreSQL writes the next. */
+const FULL_BATCH = 300;
 /** Phones keep a ping until it is acknowledged, so a stalled database need not fill our memory. */
-const MAX_UNWRITTEN = 50_000;
+const MAX_UNWRITTEN_BATCHES = 150;
 
 export interface PingWriter {
   /** Resolves after the commit of the batch that these pings joined. */
@@ -34,8 +36,8 @@ interface Batch {
  */
 export function createPingWriter(db: Db, patienceMs: number): PingWriter {
   let gathering: Batch | undefined;
-  let lastWrite: Promise<unknown> = Promise.resolve();
-  let allWrites = lastWrite;
+  const inTurn = pLimit(1);
+  const unwritten = new Set<Promise<WrittenBatch>>();
 
   function openBatch(): Batch {
     const pings: PingRow[] = [];
@@ -44,29 +46,39 @@ export function createPingWriter(db: Db, patienceMs: number): PingWriter {
       stopGathering = resolve;
       setTimeout(resolve, GATHER_MS);
     });
-    const turn = pTimeout(lastWrite, { milliseconds: patienceMs, message: false });
-    const written = Promise.all([gathered, turn]).then(() => {
-      gathering = undefined;
-      return writeBatch(db, pings);
-    });
-    const settled = written.catch(() => undefined);
-    lastWrite = settled;
-    allWrites = allWrites.then(() => settled);
+    const written = writeInTurn(pings, gathered).finally(() => unwritten.delete(written));
+    unwritten.add(written);
     return { pings, written, stopGathering };
+  }
+
+  async function writeInTurn(pings: PingRow[], gathered: Promise<void>): Promise<WrittenBatch> {
+    const { writing } = await inTurn(async () => {
+      await gathered;
+      if (gathering?.pings === pings) gathering = undefined;
+      const writing = writeBatch(db, pings);
+      await pTimeout(Promise.allSettled([writing]), { milliseconds: patienceMs, message: false });
+      return { writing };
+    });
+    // The next batch is sent first, since this one's callers will keep the server busy for a while.
+    await nextLoop();
+    return writing;
   }
 
   return {
     write(pings: PingRow[]): Promise<WrittenBatch> {
-      gathering ??= openBatch();
-      if (gathering.pings.length > MAX_UNWRITTEN) {
+      if (unwritten.size > MAX_UNWRITTEN_BATCHES) {
         return Promise.reject(new Error('Too many pings are unwritten'));
       }
-      if (gathering.pings.push(...pings) >= FULL_BATCH) gathering.stopGathering();
-      return gathering.written;
+      const batch = (gathering ??= openBatch());
+      if (batch.pings.push(...pings) >= FULL_BATCH) {
+        batch.stopGathering();
+        gathering = undefined;
+      }
+      return batch.written;
     },
     async flush(): Promise<void> {
       gathering?.stopGathering();
-      await allWrites;
+      await Promise.allSettled(unwritten);
     },
   };
 }
