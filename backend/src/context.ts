@@ -14,6 +14,7 @@ import type { RateLimiter } from './service/requests/rate-limiter';
 import type { RoutingQueue } from './service/requests/routing-queue';
 import type { PingWriter } from './service/tracking/ping-writer';
 import type { RouteCache } from './service/tracking/route-cache';
+import type { TripPageLoader } from './service/trips/trip-page-loader';
 
 /** An entry point hands in these connections to the outside world. */
 export interface Gateways {
@@ -49,6 +50,7 @@ export interface Context extends Gateways {
   pings: PingWriter;
   routes: RouteCache;
   findSession: SessionFinder;
+  loadTripPage: TripPageLoader;
   checkHealth: HealthCheck;
   log: Logger;
   metrics: Metrics;

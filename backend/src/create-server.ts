@@ -25,6 +25,7 @@ import { createRoutingQueue } from './service/requests/routing-queue';
 import { createPingWriter } from './service/tracking/ping-writer';
 import { createRouteCache } from './service/tracking/route-cache';
 import { createRouteLoader } from './service/trips/load-route';
+import { createTripPageLoader } from './service/trips/trip-page-loader';
 import { deadlines } from './sweep/deadlines';
 import { createSweeper, type Sweeper } from './sweep/sweeper';
 
@@ -76,6 +77,7 @@ export async function createServer(
     pings: createPingWriter(db, timeLimits.pingBatchMs),
     routes: createRouteCache(createRouteLoader(db)),
     findSession: createSessionFinder(db),
+    loadTripPage: createTripPageLoader(db),
     checkHealth: createHealthCheck(link, timeLimits.checkEveryMs),
     log,
     metrics,

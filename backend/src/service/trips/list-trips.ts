@@ -6,13 +6,14 @@ import {
   type Rules,
   type TripSummary,
 } from '@humraah/contract';
+import { subSeconds } from 'date-fns/subSeconds';
 import { z } from 'zod';
 import type { Context } from '../../context';
-import { listLiveTripRows, listTripRows, type TripListRow } from '../../dao/trip-list-dao';
+import { summariseBookings, type HostingRow } from '../../dao/booking-dao';
+import { listLiveTripRows, type TripListRow } from '../../dao/trip-list-dao';
 import { toPublicUser } from '../user/user-view';
 import { sumEarnings } from '../carpool/ride-earnings';
 import { onePage, readCursor, ROWS_TO_FETCH, toPage } from '../requests/paging';
-import { ratingClosesAt } from './ratings';
 
 const tripKeySchema = z.tuple([timestampSchema, z.int(), idSchema]);
 
@@ -21,22 +22,35 @@ export async function listTrips(
   userId: string,
   { when, role, cursor }: ParsedInputOf<'listTrips'>,
 ): Promise<Page<TripSummary>> {
-  const rows = await listTripRows(ctx.db, userId, {
-    isUpcoming: when === 'upcoming',
-    role,
-    after: readCursor(cursor, tripKeySchema),
-    limit: ROWS_TO_FETCH,
-  });
+  const rows = await ctx.loadTripPage(
+    { isUpcoming: when === 'upcoming', role, limit: ROWS_TO_FETCH },
+    { userId, after: readCursor(cursor, tripKeySchema), rateableSince: rateableSince(ctx) },
+  );
   const page = toPage(rows, ({ listedAt, seq, id }) => [listedAt, seq, id]);
-  return { ...page, items: summarise(ctx, page.items) };
+  return { ...page, items: await summarise(ctx, page.items) };
 }
 
 export async function getLiveTrips(ctx: Context, userId: string): Promise<Page<TripSummary>> {
-  return onePage(summarise(ctx, await listLiveTripRows(ctx.db, userId)));
+  const rows = await listLiveTripRows(ctx.db, userId, rateableSince(ctx));
+  return onePage(await summarise(ctx, rows));
 }
 
-function summarise(ctx: Context, trips: TripListRow[]): TripSummary[] {
-  return trips.map((trip) => ({
+function rateableSince(ctx: Context): Date {
+  return subSeconds(ctx.clock.now(), ctx.rules.ratings.windowS);
+}
+
+async function summarise(ctx: Context, trips: TripListRow[]): Promise<TripSummary[]> {
+  const hostedIds = trips.filter(({ role }) => role === 'host').map(({ id }) => id);
+  const hostings = hostedIds.length > 0 ? await summariseBookings(ctx.db, hostedIds) : [];
+  return trips.map((trip) => {
+    const hosting = hostings.find(({ rideId }) => rideId === trip.id);
+    return toSummary(ctx.rules, trip, hosting);
+  });
+}
+
+function toSummary(rules: Rules, trip: TripListRow, hosting?: HostingRow): TripSummary {
+  const openRequests = hosting?.openRequests ?? 0;
+  return {
     id: trip.id,
     kind: trip.kind,
     status: trip.status,
@@ -47,7 +61,7 @@ function summarise(ctx: Context, trips: TripListRow[]): TripSummary[] {
     endedAt: trip.endedAt?.toISOString() ?? null,
     stops: trip.stops,
     durationS: trip.durationS,
-    amountPaise: sumAmounts(ctx.rules, trip),
+    amountPaise: sumAmounts(rules, trip, hosting),
     refundedPaise: trip.refundedPaise,
     waivedPaise: trip.waivedPaise,
     seats: trip.seats,
@@ -55,24 +69,22 @@ function summarise(ctx: Context, trips: TripListRow[]): TripSummary[] {
     vehicleClass: trip.vehicleClass,
     vehicle: trip.vehicle,
     giveUpReason: trip.giveUpReason,
-    openRequests: trip.openRequests,
-    nextAction: chooseNextAction(ctx, trip),
-  }));
+    openRequests,
+    nextAction: chooseNextAction(trip, openRequests),
+  };
 }
 
-function sumAmounts(rules: Rules, trip: TripListRow): number {
-  const { role, amountPaise, paidBookings, refundedPaise, waivedPaise } = trip;
-  if (role === 'host') return sumEarnings(rules, paidBookings).earningsPaise;
+function sumAmounts(rules: Rules, trip: TripListRow, hosting?: HostingRow): number {
+  const { amountPaise, refundedPaise, waivedPaise } = trip;
+  if (hosting) return sumEarnings(rules, hosting.paidBookings).earningsPaise;
   // A cancelled booking has a refund although its amount is already zero.
   return Math.max(0, amountPaise - refundedPaise - waivedPaise);
 }
 
-function chooseNextAction(ctx: Context, trip: TripListRow): TripSummary['nextAction'] {
+function chooseNextAction(trip: TripListRow, openRequests: number): TripSummary['nextAction'] {
   if (trip.isLive) return 'track';
-  if (trip.openRequests > 0) return 'answer_requests';
+  if (openRequests > 0) return 'answer_requests';
   if (trip.endedAt && trip.hasBillToPay) return 'pay';
   if (trip.endedAt && trip.hasBillToCollect) return 'collect';
-
-  const closesAt = ratingClosesAt(ctx.rules, trip);
-  return trip.isUnrated && closesAt && ctx.clock.now() <= closesAt ? 'rate' : null;
+  return trip.canBeRated ? 'rate' : null;
 }
