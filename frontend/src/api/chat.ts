@@ -29,8 +29,8 @@ export function useMessages(tripRef: string): PagedList<Message> {
   );
 }
 
-export function refreshChat(tripRef: string): Promise<void> {
-  return refreshKeys([[...tripKeys.chat, tripRef]]);
+export function refreshMessages(tripRef: string): Promise<void> {
+  return refreshKeys([[...tripKeys.chat, tripRef, 'messages']]);
 }
 
 /** Shows a message that came by socket, and refetches its chat's unread count. */

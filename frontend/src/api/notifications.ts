@@ -14,11 +14,14 @@ export function useInbox(): PagedList<AppNotification> {
   });
 }
 
+/** A bell that is covered by another screen catches up when it is next in front. */
 export function useUnreadCount(): number {
-  return (
-    useQuery({ queryKey: notificationKeys.unreadCount, queryFn: () => api.countUnread() }).data
-      ?.count ?? 0
-  );
+  const unread = useQuery({
+    queryKey: notificationKeys.unreadCount,
+    queryFn: () => api.countUnread(),
+    enabled: useIsFocused(),
+  });
+  return unread.data?.count ?? 0;
 }
 
 /** A failure is not shown, since the notification just stays unread. */

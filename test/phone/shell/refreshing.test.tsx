@@ -21,16 +21,13 @@ async function untilIdle() {
 }
 
 describe('one chat message', () => {
-  it('refetches only the two unread counts, and so never reroutes the driver', async () => {
+  it('refetches only the chat’s unread count, and so never reroutes the driver', async () => {
     const { rider, trip } = await launchOnTheWay();
     await untilIdle();
 
     await rider.emit('chat:send', { tripRef: trip.id, text: 'At gate 2' });
 
-    expect((await takeRequests()).sort()).toEqual([
-      `GET /chats/${trip.id}`,
-      'GET /notifications/unread',
-    ]);
+    expect(await takeRequests()).toEqual([`GET /chats/${trip.id}`]);
   });
 
   it('makes at most four requests when it is read as it arrives', async () => {

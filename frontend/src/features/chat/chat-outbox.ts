@@ -2,7 +2,7 @@
 import { create } from 'zustand';
 
 import { isRefusal } from '@/api/api-error';
-import { refreshChat } from '@/api/chat';
+import { refreshMessages } from '@/api/chat';
 import { emit, isSocketConnected, onSocketEvent } from '@/api/socket';
 import { combineStops } from '@/device/combine-stops';
 import { device } from '@/device/current';
@@ -90,7 +90,7 @@ async function send(message: OutgoingMessage): Promise<boolean> {
     return true;
   }
   // The server's copy is on screen before this one goes, so the bubble never blinks.
-  await refreshChat(message.tripRef);
+  await refreshMessages(message.tripRef);
   removeMessage(message);
   return true;
 }
