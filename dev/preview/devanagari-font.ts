@@ -9,17 +9,21 @@ import { Asset } from 'expo-asset';
 /** These are the Devanagari letters, and the two joiners that shape them. */
 const DEVANAGARI = 'U+0900-097F, U+200C-200D';
 
-const FILES = {
-  [fontFamilies.regular]: NotoSansDevanagari_400Regular,
-  [fontFamilies.medium]: NotoSansDevanagari_500Medium,
-  [fontFamilies.semibold]: NotoSansDevanagari_600SemiBold,
-  [fontFamilies.bold]: NotoSansDevanagari_700Bold,
-};
+/** An app in Hindi asks for the system's font, and react-native-web's list for that ends in this. */
+const SYSTEM_FAMILY = 'Arial';
 
-/** Adds the letters to the app's own font families, so that the app needs no change to use them. */
+const FACES = [
+  { weight: '400', appFamily: fontFamilies.regular, file: NotoSansDevanagari_400Regular },
+  { weight: '500', appFamily: fontFamilies.medium, file: NotoSansDevanagari_500Medium },
+  { weight: '600', appFamily: fontFamilies.semibold, file: NotoSansDevanagari_600SemiBold },
+  { weight: '700', appFamily: fontFamilies.bold, file: NotoSansDevanagari_700Bold },
+];
+
+/** Adds the letters to the families that the app asks for, so that the app needs no change. */
 export function addDevanagariFont(): void {
-  for (const [family, file] of Object.entries(FILES)) {
+  for (const { weight, appFamily, file } of FACES) {
     const source = `url("${Asset.fromModule(file).uri}")`;
-    document.fonts.add(new FontFace(family, source, { unicodeRange: DEVANAGARI }));
+    document.fonts.add(new FontFace(appFamily, source, { unicodeRange: DEVANAGARI }));
+    document.fonts.add(new FontFace(SYSTEM_FAMILY, source, { unicodeRange: DEVANAGARI, weight }));
   }
 }

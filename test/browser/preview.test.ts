@@ -29,3 +29,18 @@ it('treats a second tab as another phone', async () => {
 
   await expect.poll(() => secondTab.getByText(t('signIn.phone.title')).isVisible()).toBe(true);
 });
+
+it.each(['en', 'hi'] as const)(
+  'draws Hindi with its own font on a phone in %s',
+  async (language) => {
+    const { page } = await openPhone({ language });
+
+    const hasUsedFont = () =>
+      page.evaluate(() =>
+        [...document.fonts].some(
+          (face) => face.unicodeRange.includes('U+900') && face.status === 'loaded',
+        ),
+      );
+    await expect.poll(hasUsedFont).toBe(true);
+  },
+);

@@ -1,4 +1,9 @@
-import { advanceServerClock, findSharePage, inMinutes } from '../../browser/harness/server';
+import {
+  advanceServerClock,
+  findSharePage,
+  inMinutes,
+  serverUrl,
+} from '../../browser/harness/server';
 import { hebbal, indiranagar, koramangala, mgRoad } from '../../places';
 import { bookSeats, offerRide } from '../../steps/carpool';
 import {
@@ -26,7 +31,7 @@ export const scenes: Scenes = {
   async 'a rider catches up, and then loses the signal'(openPhone) {
     const { rider, driver, trip } = await anAssignedTrip();
     await rider.cancelTaxiTrip(await bookTaxi(rider, { scheduledAt: await inMinutes(26 * 60) }));
-    const { payments } = await completeTrip(driver, trip);
+    const { payments } = await completeTrip(driver, trip, serverUrl());
     await driver.markReceived({ id: payments[0]?.id ?? '' });
     const report = {
       tripRef: trip.id,
@@ -85,7 +90,7 @@ export const scenes: Scenes = {
     await tap(t('profile.signOut.label'));
     await see(t('profile.signOut.midTrip'));
     await shot('sign-out-mid-trip');
-    await tap(t('common.cancel'));
+    await tap(t('common.notNow'));
 
     await driver.endTaxiTrip({ id: trip.id });
     await phone.relaunch();

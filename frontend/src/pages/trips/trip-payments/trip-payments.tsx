@@ -67,6 +67,7 @@ function TripCard({ startsAt, stops, children }: TripCardProps): ReactElement {
         <Text variant="section">{formatDayTime(startsAt)}</Text>
         <Divider />
         <RouteRail compact stops={stops} />
+        {children ? <Divider /> : null}
         {children}
       </Column>
     </Card>

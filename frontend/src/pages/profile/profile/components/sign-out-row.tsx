@@ -34,6 +34,7 @@ export function SignOutRow(): ReactElement {
         icon={LogOut}
         title={t(liveTrip ? 'profile.signOut.midTrip' : 'profile.signOut.question')}
         message={liveTrip ? warnAbout(liveTrip) : t('profile.signOut.message')}
+        destructive={liveTrip !== undefined}
         confirmLabel={t('profile.signOut.label')}
         onConfirm={signOut}
         onCancel={() => setIsAsking(false)}
