@@ -1,5 +1,5 @@
 import type { DueRow } from '../sweep/deadline';
-import type { Db } from './db';
+import type { Db, Tx } from './db';
 import {
   distanceFrom,
   HAS_NO_OFFER_OR_TRIP,
@@ -7,6 +7,7 @@ import {
   mayBeAsked,
   METRES_PER_DEGREE,
 } from './free-driver-sql';
+import type { TaxiTripRow } from './taxi-trip-dao';
 
 export function claimScheduledTrip(
   db: Db,
@@ -18,6 +19,14 @@ export function claimScheduledTrip(
      WHERE status = 'scheduled' AND dispatch_at <= $1 AND id <> ALL($2)
      ORDER BY dispatch_at LIMIT 1 FOR NO KEY UPDATE SKIP LOCKED`,
     [now, skipIds],
+  );
+}
+
+export function lockDueScheduledTrips(tx: Tx, now: Date, count: number): Promise<TaxiTripRow[]> {
+  return tx.rows(
+    `SELECT * FROM taxi_trips WHERE status = 'scheduled' AND dispatch_at <= $1
+     ORDER BY dispatch_at LIMIT $2 FOR NO KEY UPDATE SKIP LOCKED`,
+    [now, count],
   );
 }
 

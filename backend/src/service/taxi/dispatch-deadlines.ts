@@ -7,6 +7,7 @@ import {
   claimTripWithEndedSearch,
   claimTripWithLapsedOffer,
   listTripsWithDriverToAsk,
+  lockDueScheduledTrips,
 } from '../../dao/taxi-search-dao';
 import { findTaxiTrip, lockTaxiTrip } from '../../dao/taxi-trip-dao';
 import type { Deadline, Poll } from '../../sweep/deadline';
@@ -19,16 +20,20 @@ import { moveTrip } from './trip-status';
 
 /** Many riders schedule for the same round hour, so each step of a search comes in bursts. */
 const TRIPS_AT_ONCE = 6;
+/** Searches that begin together share a transaction, which takes a third as many queries. */
+const STARTS_PER_TRANSACTION = 50;
 
 const scheduledStart: Deadline = {
   name: 'taxi scheduled start',
   claim: claimScheduledTrip,
   rowsAtOnce: TRIPS_AT_ONCE,
-  async fire(ctx: Context, tx: Tx, id: string): Promise<void> {
-    const trip = requireTrip(await lockTaxiTrip(tx, id));
-    // After an outage, a trip whose time has long passed must not send a car.
-    const search = searchFrom(ctx.rules, min([ctx.clock.now(), trip.startsAt]));
-    await moveTrip(ctx, tx, trip, 'beginSearch', search);
+  async fire(ctx: Context, tx: Tx): Promise<void> {
+    const now = ctx.clock.now();
+    for (const trip of await lockDueScheduledTrips(tx, now, STARTS_PER_TRANSACTION)) {
+      // After an outage, a trip whose time has long passed must not send a car.
+      const search = searchFrom(ctx.rules, min([now, trip.startsAt]));
+      await moveTrip(ctx, tx, trip, 'beginSearch', search);
+    }
   },
 };
 
