@@ -22,6 +22,8 @@ import { moveTrip } from './trip-status';
 const TRIPS_AT_ONCE = 6;
 /** Searches that begin together share a transaction, which takes a third as many queries. */
 const STARTS_PER_TRANSACTION = 50;
+/** Routing more searches than this in one sweep would keep the router busy for seconds. */
+const MAX_BY_ROAD = 100;
 
 const scheduledStart: Deadline = {
   name: 'taxi scheduled start',
@@ -48,7 +50,7 @@ const waitingSearches: Poll = {
     });
     const asked = await pLimit(TRIPS_AT_ONCE).map(
       ids,
-      (id) => !stopping.aborted && tryToAsk(ctx, id),
+      (id, idx) => !stopping.aborted && tryToAsk(idx < MAX_BY_ROAD ? ctx : inStraightLine(ctx), id),
     );
     return asked.includes(true);
   },
@@ -77,6 +79,14 @@ const searchEnd: Deadline = {
 
 /** They are swept in this order, so a search that has just begun is the next thing looked at. */
 export const dispatchDeadlines = [scheduledStart, waitingSearches, offerExpiry, searchEnd];
+
+/** Returns a context that measures no driver's road, just as when the router is busy. */
+function inStraightLine(ctx: Context): Context {
+  return {
+    ...ctx,
+    roads: { ...ctx.roads, measureApproaches: async (cars) => cars.map(() => null) },
+  };
+}
 
 /** A trip that fails waits for the next sweep, and holds up no other. */
 async function tryToAsk(ctx: Context, id: string): Promise<boolean> {
