@@ -24,6 +24,7 @@ export * from './rules/rupees';
 export * from './rules/seat-price';
 export * from './rules/seat-times';
 export * from './rules/trip-state';
+export * from './rules/typed-text';
 export * from './schemas/account';
 export * from './schemas/carpool';
 export * from './schemas/common';

@@ -36,6 +36,14 @@ export const inputProblems = {
     en: 'Enter the number as it is on the plate, like KA 01 AB 1234.',
     hi: 'नंबर वैसे ही डालें जैसे प्लेट पर है, जैसे KA 01 AB 1234।',
   },
+  plate_letter_for_digit: {
+    en: 'This has the letter O or I where a digit belongs. Type 0 or 1 there.',
+    hi: 'इसमें अंक की जगह अक्षर O या I लिखा है। वहाँ 0 या 1 डालें।',
+  },
+  plate_unknown_state: {
+    en: 'The first two letters are not a state’s code, like KA or DL.',
+    hi: 'पहले दो अक्षर किसी राज्य का कोड (जैसे KA या DL) नहीं हैं।',
+  },
   invalid_amount: { en: 'Enter an amount in rupees, like 250.', hi: 'रकम रुपयों में डालें, जैसे 250।' },
   invalid_stops: {
     en: 'A trip needs a pickup and a drop-off, with up to 3 stops between.',

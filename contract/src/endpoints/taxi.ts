@@ -1,4 +1,5 @@
 import { z } from 'zod';
+import { cleanTypedText } from '../rules/typed-text';
 import { byIdSchema, emptySchema, idSchema, pageOf, timestampSchema } from '../schemas/common';
 import { latLonQuerySchema, placeSchema, stopsSchema } from '../schemas/places';
 import {
@@ -99,7 +100,7 @@ export const taxiEndpoints = {
     input: byIdSchema.extend({
       pin: z
         .string('invalid_pin')
-        .trim()
+        .overwrite(cleanTypedText)
         .regex(/^\d{4}$/, 'invalid_pin'),
     }),
     reply: taxiTripSchema,

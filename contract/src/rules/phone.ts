@@ -1,11 +1,12 @@
 import { parsePhoneNumberFromString } from 'libphonenumber-js/min';
 import { toWesternDigits } from './digits';
+import { cleanTypedText } from './typed-text';
 
 /** Returns an Indian mobile number in E.164 however it was typed, or null if it is not one. */
 export function normalisePhone(typed: string): string | null {
-  // Contact apps wrap a copied number in invisible direction marks.
-  const plain = toWesternDigits(typed).replace(/[\u200e\u200f\u202a-\u202e]/g, '');
-  const parsed = parsePhoneNumberFromString(plain.trim(), { defaultCountry: 'IN', extract: false });
+  // The library refuses brackets around the country code.
+  const plain = cleanTypedText(toWesternDigits(typed).replace(/[()[\]]/g, ''));
+  const parsed = parsePhoneNumberFromString(plain, { defaultCountry: 'IN', extract: false });
   return parsed && /^\+91[6-9]\d{9}$/.test(parsed.number) ? parsed.number : null;
 }
 

@@ -1,4 +1,5 @@
 import { expect, it } from 'vitest';
+import { vehicleDetailsSchema } from '../schemas/verification';
 import { formatPlate, normalisePlate } from './plate';
 
 it.each([
@@ -20,6 +21,21 @@ it.each(['', '1234', 'KA 12', 'KA1234', 'KA 01 AB 0000', 'KA 01 ABCD 1234', 'my 
     expect(normalisePlate(typed)).toBeNull();
   },
 );
+
+it.each([
+  ['KA 01 AB O123', 'plate_letter_for_digit'],
+  ['ka01abi234', 'plate_letter_for_digit'],
+  ['KA O1 AB 1234', 'plate_letter_for_digit'],
+  ['KA 01 AB 12O4', 'plate_letter_for_digit'],
+  ['XX 01 AB 1234', 'plate_unknown_state'],
+  ['my motor', 'invalid_plate'],
+])('says what is wrong with %s', (typed, problem) => {
+  expect(vehicleDetailsSchema.shape.plate.safeParse(typed).error?.issues[0]?.message).toBe(problem);
+});
+
+it.each(['OD 02 AO 1234', '22 BH 1234 AB', '\u200eTS 09 EA 12'])('accepts %j', (typed) => {
+  expect(vehicleDetailsSchema.shape.plate.safeParse(typed).success).toBe(true);
+});
 
 it.each([
   ['MH12AB1234', 'MH 12 AB 1234'],

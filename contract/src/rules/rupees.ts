@@ -1,4 +1,8 @@
 import { toWesternDigits } from './digits';
+import { cleanTypedText } from './typed-text';
+
+const CURRENCY = '(₹|rupees?|rs\\.?|inr|रुपये|रुपए|रु\\.?)';
+const AROUND_AMOUNT = new RegExp(`^${CURRENCY}|(/-)?${CURRENCY}?(/-)?$`, 'gi');
 
 export const indianGrouping = new Intl.NumberFormat('en-IN');
 
@@ -10,11 +14,11 @@ export function formatRupees(amountPaise: number): string {
   return `${sign}₹${rupees}${paise === 0 ? '' : `.${String(paise).padStart(2, '0')}`}`;
 }
 
-/** Reads an amount as people type it (`₹1,250`, `Rs. 99.5`, `500/-`), and returns paise or null. */
+/** Reads an amount as people type it (`₹1,250`, `99.5 rs`, `500/-`), and returns paise or null. */
 export function parseRupees(typed: string): number | null {
-  const plain = toWesternDigits(typed)
+  const plain = toWesternDigits(cleanTypedText(typed))
     .replace(/\s/g, '')
-    .replace(/^(₹|rs\.?|inr)|\/-$/gi, '');
+    .replace(AROUND_AMOUNT, '');
   // A comma counts only where it groups thousands, so that "50,5" is not read as ₹505.
   const match = /^(\d{1,9}|\d{1,3}(?:,\d{2,3}){0,2},\d{3})(?:\.(\d{0,2}))?$/.exec(plain);
   if (!match) return null;

@@ -1,6 +1,7 @@
 import { z } from 'zod';
 import type { InputProblem } from '../input-problems';
 import type { RefusalCode } from '../refusal-codes';
+import { cleanTypedText } from '../rules/typed-text';
 
 export const idSchema = z.uuid().toLowerCase();
 export const byIdSchema = z.object({ id: idSchema });
@@ -25,11 +26,11 @@ export const amountPaiseSchema = z
 // PostgreSQL stores neither NUL nor half of a surrogate pair.
 const UNSTORABLE = /[\0\uD800-\uDFFF]/u;
 
-/** Accepts free text from a user, trims it and limits its length. The text may be empty. */
+/** Accepts free text from a user, cleans it and limits its length. The text may be empty. */
 export function text(maxLength: number, tooLong: InputProblem = 'text_too_long'): z.ZodString {
   return z
     .string()
-    .trim()
+    .overwrite(cleanTypedText)
     .max(maxLength, tooLong)
     .refine((value) => !UNSTORABLE.test(value), 'unreadable_text');
 }
@@ -41,7 +42,12 @@ export function normalised(
   normalise: (typed: string) => string | null,
   problem: InputProblem,
 ): z.ZodType<string, string> {
-  return z.string(problem).max(320, problem).transform(normalise).pipe(z.string(problem));
+  return z
+    .string(problem)
+    .max(320, problem)
+    .overwrite(cleanTypedText)
+    .transform(normalise)
+    .pipe(z.string(problem));
 }
 
 export const pageQuerySchema = z.object({ cursor: text(300).optional() });

@@ -1,5 +1,6 @@
 import { z } from 'zod';
-import { normalisePlate } from '../rules/plate';
+import { hasKnownState, hasLetterForDigit, normalisePlate } from '../rules/plate';
+import { cleanTypedText } from '../rules/typed-text';
 import { verificationStatusSchema } from './account';
 import { dateSchema, idSchema, normalised, text, timestampSchema } from './common';
 import { toIsoDate } from '../rules/typed-date';
@@ -11,10 +12,18 @@ export const MAX_VEHICLES = 5;
 /** These counts include the driver's seat. */
 export const VEHICLE_SEATS = { min: 2, max: 8 };
 
+const plateSchema = z
+  .string('invalid_plate')
+  .max(320, { error: 'invalid_plate', abort: true })
+  .overwrite(cleanTypedText)
+  .refine((typed) => !hasLetterForDigit(typed), 'plate_letter_for_digit')
+  .pipe(normalised(normalisePlate, 'invalid_plate'))
+  .refine(hasKnownState, 'plate_unknown_state');
+
 export const vehicleDetailsSchema = z.object({
   make: text(40).min(1, 'required'),
   model: text(40).min(1, 'required'),
-  plate: normalised(normalisePlate, 'invalid_plate'),
+  plate: plateSchema,
   colour: text(30).min(1, 'required'),
   seats: z.int().min(VEHICLE_SEATS.min).max(VEHICLE_SEATS.max),
   class: vehicleClassSchema,

@@ -1,4 +1,4 @@
-import { istDate, toWesternDigits } from '@humraah/contract';
+import { cleanTypedText, istDate, toWesternDigits } from '@humraah/contract';
 import { z } from 'zod';
 
 import type { CardDetails } from '@/device/device';
@@ -27,7 +27,7 @@ export function cardFormSchema(now: Date): z.ZodType<CardDetails, TypedCard> {
         .string()
         .transform(keepDigits)
         .refine((cvv) => /^\d{3,4}$/.test(cvv), t('money.card.wrongCvv')),
-      name: z.string().trim().min(1, 'required'),
+      name: z.string().overwrite(cleanTypedText).min(1, 'required'),
     })
     .transform(({ expiry, ...card }) => ({
       ...card,
@@ -60,6 +60,6 @@ function isCardNumber(digits: string): boolean {
 
 /** As `2030-03`. */
 function parseExpiry(typed: string): string | null {
-  const [, month, year] = EXPIRY.exec(toWesternDigits(typed).trim()) ?? [];
+  const [, month, year] = EXPIRY.exec(toWesternDigits(cleanTypedText(typed))) ?? [];
   return month && year ? `20${year}-${month.padStart(2, '0')}` : null;
 }

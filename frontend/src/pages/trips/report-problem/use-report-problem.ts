@@ -1,5 +1,5 @@
 import { zodResolver } from '@hookform/resolvers/zod';
-import { newReportSchema, type Report } from '@humraah/contract';
+import { cleanTypedText, newReportSchema, type Report } from '@humraah/contract';
 import { useNavigation } from '@react-navigation/native';
 import { useEffect } from 'react';
 import { useController, useForm, useWatch, type Control } from 'react-hook-form';
@@ -29,7 +29,7 @@ export function useReportProblem(params: StackParams['ReportProblem']): ReportFo
     defaultValues: { tripRef, topic: givenTopic, text: givenText },
   });
   const { field, fieldState } = useController({ control, name: 'topic' });
-  const text = useWatch({ control, name: 'text' }).trim();
+  const text = cleanTypedText(useWatch({ control, name: 'text' }));
   const hasOwnText = text !== '' && text !== givenText;
   const report = useAction(api.reportProblem);
   const submit = handleSubmit((problem) => report.mutate(problem));

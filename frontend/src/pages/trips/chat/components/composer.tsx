@@ -1,4 +1,4 @@
-import { MAX_MESSAGE_LENGTH, type TripRole } from '@humraah/contract';
+import { cleanTypedText, MAX_MESSAGE_LENGTH, type TripRole } from '@humraah/contract';
 import SendHorizontal from 'lucide-react-native/icons/send-horizontal';
 import type { ReactElement } from 'react';
 import { TextInput } from 'react-native';
@@ -29,7 +29,7 @@ export function Composer({ tripRef, recipientId, role }: ComposerProps): ReactEl
   const { colors } = useTheme();
   const thread = { tripRef, recipientId };
   const draft = useDraft(thread);
-  const typed = draft.trim();
+  const typed = cleanTypedText(draft);
   const isTooLong = typed.length > MAX_MESSAGE_LENGTH;
   const quickReplies = QUICK_REPLIES[role].map((reply) => t(`trips.chat.quick.${reply}`));
 
