@@ -95,9 +95,15 @@ export const stations: PlaceRow[] = [
   ['Yeshwanthpur Railway Station', 13.023, 77.551, 'Yesvantpur Junction', 'YPR'],
   ['KR Puram Railway Station', 13.001, 77.677, 'Krishnarajapuram Railway Station'],
   ['SMVT Railway Station', 13.001, 77.646, 'Sir M Visvesvaraya Terminal'],
+];
+
+export const busStations: PlaceRow[] = [
   ['Kempegowda Bus Station', 12.978, 77.572, 'Majestic Bus Stand', 'केम्पेगौड़ा बस स्टेशन'],
   ['Mysuru Road Satellite Bus Station', 12.954, 77.543, 'Mysore Road Bus Stand'],
   ['Shanti Nagar Bus Station', 12.954, 77.593],
+];
+
+export const metroStations: PlaceRow[] = [
   ['Baiyappanahalli Metro Station', 12.991, 77.652],
   ['Banashankari Metro Station', 12.915, 77.574],
   ['Indiranagar Metro Station', 12.978, 77.639],
@@ -105,8 +111,7 @@ export const stations: PlaceRow[] = [
   ['Trinity Metro Station', 12.973, 77.617],
 ];
 
-export const landmarks: PlaceRow[] = [
-  // Tech parks
+export const techParks: PlaceRow[] = [
   ['Bagmane Tech Park', 12.98, 77.658],
   ['Cessna Business Park', 12.936, 77.694],
   ['Embassy Golf Links', 12.951, 77.643, 'EGL'],
@@ -120,7 +125,9 @@ export const landmarks: PlaceRow[] = [
   ['RMZ Ecoworld', 12.921, 77.685],
   ['Wipro Corporate Office', 12.912, 77.686],
   ['World Trade Center', 13.012, 77.556, 'WTC', 'Brigade Gateway'],
-  // Malls and markets
+];
+
+export const mallsAndMarkets: PlaceRow[] = [
   ['Garuda Mall', 12.97, 77.61],
   ['KR Market', 12.965, 77.577, 'City Market', 'केआर मार्केट'],
   ['Mantri Square Mall', 12.992, 77.571],
@@ -130,7 +137,9 @@ export const landmarks: PlaceRow[] = [
   ['Phoenix Marketcity', 12.997, 77.696, 'Phoenix Mall', 'फीनिक्स मार्केटसिटी'],
   ['Royal Meenakshi Mall', 12.876, 77.596],
   ['UB City', 12.972, 77.596],
-  // Hospitals
+];
+
+export const hospitals: PlaceRow[] = [
   ['Apollo Hospital', 12.896, 77.599, 'अपोलो अस्पताल'],
   ['Aster CMI Hospital', 13.054, 77.592],
   ['Fortis Hospital', 12.895, 77.598, 'फोर्टिस अस्पताल'],
@@ -142,19 +151,25 @@ export const landmarks: PlaceRow[] = [
   ['Sakra World Hospital', 12.932, 77.685],
   ["St John's Hospital", 12.93, 77.619, "St John's Medical College"],
   ['Victoria Hospital', 12.963, 77.574],
-  // Campuses
+];
+
+export const campuses: PlaceRow[] = [
   ['Bangalore University', 12.945, 77.507, 'Jnana Bharathi'],
   ['Christ University', 12.935, 77.606],
   ['IIM Bangalore', 12.895, 77.601, 'IIMB', 'Indian Institute of Management'],
   ['Indian Institute of Science', 13.018, 77.567, 'IISc', 'Tata Institute'],
-  // Sights
+];
+
+export const sights: PlaceRow[] = [
   ['Bengaluru Palace', 12.999, 77.592, 'Bangalore Palace', 'Palace Grounds'],
   ['Chinnaswamy Stadium', 12.979, 77.6, 'चिन्नास्वामी स्टेडियम'],
   ['Cubbon Park', 12.975, 77.593, 'कब्बन पार्क', 'ಕಬ್ಬನ್ ಪಾರ್ಕ್'],
   ['ISKCON Temple', 13.01, 77.551, 'इस्कॉन मंदिर'],
   ['Lalbagh Botanical Garden', 12.95, 77.585, 'लालबाग', 'ಲಾಲ್‌ಬಾಗ್'],
   ['Vidhana Soudha', 12.98, 77.591, 'विधान सौधा', 'ವಿಧಾನ ಸೌಧ'],
-  // Junctions
+];
+
+export const junctions: PlaceRow[] = [
   ['Mekhri Circle', 13.014, 77.584],
   ['Silk Board Junction', 12.917, 77.623, 'Central Silk Board', 'सिल्क बोर्ड'],
   ['Tin Factory', 12.997, 77.669, 'टिन फैक्ट्री'],

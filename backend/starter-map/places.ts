@@ -1,3 +1,4 @@
+import type { PlaceCategory } from '@humraah/contract';
 import type { PlaceKind, SourcePlace } from '../src/map/places/map-place';
 import { settlementImportance } from '../src/map/places/settlements';
 import * as bengaluru from './places-bengaluru';
@@ -6,13 +7,19 @@ import type { PlaceRow } from './places-rows';
 
 const CITY_POPULATION = 200_000;
 
-function toPlaces(rows: PlaceRow[], kind: PlaceKind, importance: number): SourcePlace[] {
+function toPlaces(
+  rows: PlaceRow[],
+  kind: PlaceKind,
+  importance: number,
+  category?: PlaceCategory,
+): SourcePlace[] {
   return rows.map(([label, lat, lon, ...otherNames]) => ({
     label,
     lat,
     lon,
     otherNames,
     kind,
+    category,
     importance,
   }));
 }
@@ -33,5 +40,12 @@ export const starterPlaces: SourcePlace[] = [
   ...toPlaces(bengaluru.localities, 'locality', 0.7),
   ...toPlaces(bengaluru.streets, 'street', 0.6),
   ...toPlaces([...bengaluru.stations, ...stations], 'station', 0.55),
-  ...toPlaces(bengaluru.landmarks, 'spot', 0.5),
+  ...toPlaces(bengaluru.busStations, 'station', 0.55, 'bus'),
+  ...toPlaces(bengaluru.metroStations, 'station', 0.55, 'metro'),
+  ...toPlaces(bengaluru.techParks, 'spot', 0.5, 'building'),
+  ...toPlaces(bengaluru.mallsAndMarkets, 'spot', 0.5, 'shop'),
+  ...toPlaces(bengaluru.hospitals, 'spot', 0.5, 'hospital'),
+  ...toPlaces(bengaluru.campuses, 'spot', 0.5, 'education'),
+  ...toPlaces(bengaluru.sights, 'spot', 0.5, 'sight'),
+  ...toPlaces(bengaluru.junctions, 'spot', 0.5, 'street'),
 ];

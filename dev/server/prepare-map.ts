@@ -44,7 +44,8 @@ export async function preparePlaces(
   onProgress?: (message: string) => void,
 ): Promise<void> {
   const version = hashValue([
-    file ? await hashFiles([file]) : starterPlaces,
+    file && (await hashFiles([file])),
+    starterPlaces,
     await hashPlacesCode(),
   ]);
   await db.run(
@@ -78,7 +79,7 @@ async function readPlacesOnce(file: string, version: string): Promise<MapPlace[]
  * start.
  */
 async function hashPlacesCode(): Promise<string> {
-  const names = await readdir(PLACES_CODE_DIR);
+  const names = await readdir(PLACES_CODE_DIR, { recursive: true });
   const sources = names.filter((name) => name.endsWith('.ts') && !name.endsWith('.test.ts'));
   return hashFiles(sources.sort().map((name) => path.join(PLACES_CODE_DIR, name)));
 }

@@ -1,15 +1,15 @@
-import type { LatLon } from '@humraah/contract';
+import type { LatLon, PlaceCategory } from '@humraah/contract';
 import type { MapPlace } from '../map/places/map-place';
 import type { PlaceQuery } from '../map/places/place-query';
-import type { SearchIndex } from '../map/places/search-index';
 import type { Db } from './db';
 
-export type StoredPlace = Omit<MapPlace, 'otherAreaNames'>;
+export type StoredPlace = Omit<MapPlace, 'otherAreaNames' | 'category' | 'pinCode' | 'points'>;
 
 export type Neighbour = Omit<StoredPlace, 'otherNames'>;
 
 export interface Candidate extends StoredPlace {
   id: number;
+  category: PlaceCategory | null;
   /** This is the place's importance, less a share for its distance from the person who searches. */
   appeal: number;
 }
@@ -23,7 +23,7 @@ export interface Correction {
 /** Each step of a search hands over this many places for ranking. */
 const CANDIDATE_LIMIT = 40;
 
-/** A single letter, or a part of an address, is too little to suggest a lesser place by. */
+/** A single letter is too little to suggest a lesser place by. */
 const LANDMARK_IMPORTANCE = 0.41;
 
 /** Numbers and these common words are matched whole, so that "5" does not find "50". */
@@ -34,10 +34,10 @@ const LAST_CHARACTER = 'chr(1114111)';
 const COLUMNS = 'label, other_names, area, kind, importance, lat, lon';
 
 /** $1 and $2 are the searcher's position. */
-const KM_AWAY = '110 * (point(lon, lat) <-> point($2, $1))';
+export const KM_AWAY = '110 * (point(lon, lat) <-> point($2, $1))';
 
 /** A distance of 2 km lowers a place's appeal by 0.09, 20 km by 0.24, and 2,000 km by 0.6. */
-const APPEAL = `importance - 0.08 * ln(1 + ${KM_AWAY})`;
+export const APPEAL = `importance - 0.08 * ln(1 + ${KM_AWAY})`;
 
 /** Beyond a city's 45 km, each doubling of the distance costs 0.2 more. */
 const LOCAL_APPEAL = `${APPEAL} - 0.3 * ln(greatest(1, ${KM_AWAY} / 45))`;
@@ -56,44 +56,6 @@ function beginsKindWord(typed: string): boolean {
   return typed.length > 3 && KIND_WORDS.some((word) => word.startsWith(typed));
 }
 
-export async function replaceSearchIndex(db: Db, index: SearchIndex): Promise<void> {
-  // This lock holds back a second import, but no reader. TRUNCATE would hold back both.
-  await db.run('LOCK TABLE places IN EXCLUSIVE MODE');
-  await db.run('DELETE FROM places');
-  await db.run('DELETE FROM place_keys');
-  await db.run('DELETE FROM place_words');
-  await db.run('DELETE FROM place_centre');
-  await db.run('INSERT INTO place_centre VALUES ($1, $2)', [index.centre.lat, index.centre.lon]);
-  await db.run(
-    `INSERT INTO places
-       (id, label, other_names, area, kind, importance, lat, lon, name_words, name_and_area_words)
-     SELECT id, label, "otherNames", area, kind, importance, lat, lon,
-            array_to_tsvector("nameWords"), array_to_tsvector("nameWords" || "areaWords")
-     FROM json_to_recordset($1) AS place (
-       id int, label text, "otherNames" text[], area text, kind text, importance real,
-       lat float8, lon float8, "nameWords" text[], "areaWords" text[])`,
-    [JSON.stringify(index.places)],
-  );
-  await db.run(
-    `INSERT INTO place_keys (key, is_whole_name, place_id, importance, lat, lon)
-     SELECT * FROM json_to_recordset($1) AS entry (
-       key text, "isWholeName" boolean, "placeId" int, importance real, lat float8, lon float8)
-     ORDER BY key COLLATE "C"`,
-    [JSON.stringify(index.keys)],
-  );
-  await db.run(
-    `INSERT INTO place_words (word, importance)
-     SELECT * FROM json_to_recordset($1) AS entry (word text, importance real)`,
-    [JSON.stringify(index.words)],
-  );
-}
-
-/** Until this has run, searches are planned for the old map and cannot use an index alone. */
-export async function vacuumPlaces(db: Db): Promise<void> {
-  // Giving space back to the disk would need a lock that holds back searches.
-  await db.run('VACUUM (ANALYZE, TRUNCATE false) places, place_keys, place_words');
-}
-
 /** Returns undefined until a map has been imported. */
 export function findMapCentre(db: Db): Promise<LatLon | undefined> {
   return db.row<LatLon>('SELECT lat, lon FROM place_centre');
@@ -107,7 +69,7 @@ export function findPlacesByPrefix(
 ): Promise<Candidate[]> {
   const appeal = appealFor(spellings);
   return db.rows<Candidate>(
-    `SELECT id, ${COLUMNS}, ${appeal} AS appeal FROM places
+    `SELECT id, category, ${COLUMNS}, ${appeal} AS appeal FROM places
      WHERE id IN (
        (SELECT place_id FROM place_keys
         WHERE key >= $3 AND key < $3 || ${LAST_CHARACTER} AND importance >= $5
@@ -128,20 +90,17 @@ export function findPlacesByWords(
   db: Db,
   spellingsOfEachWord: string[][],
   near: LatLon,
-  { mayLackOne = false } = {},
 ): Promise<Candidate[]> {
   const terms = spellingsOfEachWord.map((spellings) => `(${spellings.map(toTerm).join(' | ')})`);
-  const choices = mayLackOne ? terms.map((_, idx) => terms.toSpliced(idx, 1)) : [terms];
-  const anywhere = choices.map((choice) => choice.join(' & ')).join(' | ');
   // A last word that is barely begun is in too many names to be worth looking up by itself.
   const [lastWord = ''] = spellingsOfEachWord.at(-1) ?? [];
   const inName = lastWord.length > 2 ? `${terms.at(0)} | ${terms.at(-1)}` : terms.at(0);
   return db.rows<Candidate>(
-    `SELECT id, ${COLUMNS}, ${appealFor(spellingsOfEachWord)} AS appeal FROM places
+    `SELECT id, category, ${COLUMNS}, ${appealFor(spellingsOfEachWord)} AS appeal FROM places
      WHERE name_and_area_words @@ $3::tsquery AND name_words @@ $4::tsquery
      ORDER BY appeal DESC
      LIMIT ${CANDIDATE_LIMIT}`,
-    [near.lat, near.lon, anywhere, inName],
+    [near.lat, near.lon, terms.join(' & '), inName],
   );
 }
 
@@ -177,19 +136,6 @@ export function findCorrections(db: Db, typedWords: string[]): Promise<Correctio
        LIMIT 5
      ) AS corrections`,
     [typedWords],
-  );
-}
-
-/** Finds the landmarks and settlements whose whole name is one of the keys. */
-export function findLandmarksByKeys(db: Db, keys: string[], near: LatLon): Promise<Candidate[]> {
-  return db.rows<Candidate>(
-    `SELECT id, ${COLUMNS}, ${APPEAL} AS appeal FROM places
-     WHERE id IN (
-       SELECT place_id FROM place_keys
-       WHERE key = ANY ($3) AND is_whole_name AND importance >= ${LANDMARK_IMPORTANCE})
-     ORDER BY appeal DESC
-     LIMIT ${CANDIDATE_LIMIT}`,
-    [near.lat, near.lon, keys],
   );
 }
 

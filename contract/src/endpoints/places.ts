@@ -1,15 +1,20 @@
 import { z } from 'zod';
 import { pageOf, text } from '../schemas/common';
-import { latLonQuerySchema, placeSchema } from '../schemas/places';
+import {
+  latLonQuerySchema,
+  MAX_SEARCH_LENGTH,
+  placeMatchSchema,
+  placeSchema,
+} from '../schemas/places';
 import type { Endpoints } from './endpoint';
 
 export const placeEndpoints = {
   searchPlaces: {
-    summary: 'Autocomplete a place, near a position if one is given',
+    summary: 'Find a place by its name, address, coordinates or map link',
     method: 'get',
     path: '/places',
-    input: latLonQuerySchema.partial().extend({ q: text(200) }),
-    reply: pageOf(placeSchema),
+    input: latLonQuerySchema.partial().extend({ q: text(MAX_SEARCH_LENGTH) }),
+    reply: pageOf(placeMatchSchema),
     limit: 'searches',
   },
   reversePlace: {

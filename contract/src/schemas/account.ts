@@ -5,7 +5,7 @@ import { normalisePhone } from '../rules/phone';
 import { rulesSchema } from '../rules/rules';
 import { idSchema, normalised, text, timestampSchema } from './common';
 import { paymentMethodSchema } from './money';
-import { placeSchema } from './places';
+import { pickupNoteSchema, placeSchema } from './places';
 
 export const phoneSchema = normalised(normalisePhone, 'invalid_phone');
 
@@ -93,8 +93,14 @@ export const newSavedPlaceSchema = z.object({
   /** This is the user's own name for a place of the kind "other". */
   name: placeNameSchema.default(''),
   place: placeSchema,
+  /** This flat or gate line becomes the pickup note of a taxi that is booked from the place. */
+  pickupNote: pickupNoteSchema.default(''),
 });
-export const savedPlaceSchema = newSavedPlaceSchema.extend({ id: idSchema, name: z.string() });
+export const savedPlaceSchema = newSavedPlaceSchema.extend({
+  id: idSchema,
+  name: z.string(),
+  pickupNote: z.string(),
+});
 export type SavedPlace = z.infer<typeof savedPlaceSchema>;
 
 export const MAX_EMERGENCY_CONTACTS = 5;

@@ -21,6 +21,39 @@ export const placeSchema = latLonSchema.extend({
 });
 export type Place = z.infer<typeof placeSchema>;
 
+export const MAX_PICKUP_NOTE_LENGTH = 120;
+export const pickupNoteSchema = text(MAX_PICKUP_NOTE_LENGTH);
+
+/** A pasted map link can be this long. */
+export const MAX_SEARCH_LENGTH = 1000;
+
+const placeCategorySchema = z.enum([
+  'town',
+  'area',
+  'street',
+  'airport',
+  'railway',
+  'metro',
+  'bus',
+  'hospital',
+  'education',
+  'shop',
+  'food',
+  'hotel',
+  'park',
+  'sight',
+  'building',
+  'other',
+]);
+export type PlaceCategory = z.infer<typeof placeCategorySchema>;
+
+export const placeMatchSchema = placeSchema.extend({
+  category: placeCategorySchema,
+  /** Only the street or the area of an address was found, so the user should place a pin. */
+  isApproximate: z.boolean(),
+});
+export type PlaceMatch = z.infer<typeof placeMatchSchema>;
+
 /** The pickup comes first and the drop-off comes last. */
 export const stopsSchema = z
   .array(placeSchema)

@@ -1,8 +1,8 @@
 import { z } from 'zod';
 import { publicUserSchema } from './account';
-import { idSchema, text, timestampSchema } from './common';
+import { idSchema, timestampSchema } from './common';
 import { paymentChoiceSchema, paymentMethodSchema, paymentSchema } from './money';
-import { latLonSchema, placeSchema, stopsSchema } from './places';
+import { latLonSchema, pickupNoteSchema, placeSchema, stopsSchema } from './places';
 import { vehicleClassSchema, vehicleSchema } from './verification';
 
 /** Gives, for each stop, the nearest place where a car may stop. */
@@ -42,12 +42,10 @@ export const savedPlaceFareSchema = z.object({
 });
 export type SavedPlaceFare = z.infer<typeof savedPlaceFareSchema>;
 
-export const MAX_PICKUP_NOTE_LENGTH = 120;
-
 export const taxiOrderSchema = paymentChoiceSchema.extend({
   quoteId: idSchema,
   vehicleClass: vehicleClassSchema,
-  pickupNote: text(MAX_PICKUP_NOTE_LENGTH).optional(),
+  pickupNote: pickupNoteSchema.optional(),
 });
 export type TaxiOrder = z.infer<typeof taxiOrderSchema>;
 

@@ -14,9 +14,14 @@ const { airport, btmLayout, hsrLayout, indiranagar, jayanagar, koramangala, many
 
 export async function setUpSampleRider(ctx: Context, { rider }: Cast): Promise<void> {
   const past = daysAgo(ctx, 14);
-  await savePlace(past, rider, { kind: 'home', name: '', place: hsrLayout });
-  await savePlace(past, rider, { kind: 'work', name: '', place: manyata });
-  await savePlace(past, rider, { kind: 'other', name: 'Amma’s', place: jayanagar });
+  await savePlace(past, rider, {
+    kind: 'home',
+    name: '',
+    place: hsrLayout,
+    pickupNote: 'Tower B, Gate 2',
+  });
+  await savePlace(past, rider, { kind: 'work', name: '', place: manyata, pickupNote: '' });
+  await savePlace(past, rider, { kind: 'other', name: 'Amma’s', place: jayanagar, pickupNote: '' });
   await addContact(past, rider, { name: 'Rohan Sharma', phone: '+919000000100' });
   const card = await addCard(past, rider, 'tok_succeeds');
   await topUp(past, rider, { amountPaise: 200_000, cardId: card.id });

@@ -1,4 +1,10 @@
-import { distanceM, type LatLon, type Place, type SavedPlace } from '@humraah/contract';
+import {
+  distanceM,
+  type LatLon,
+  type Place,
+  type PlaceMatch,
+  type SavedPlace,
+} from '@humraah/contract';
 import { keepPreviousData, skipToken, useQuery, type UseQueryResult } from '@tanstack/react-query';
 
 import { api } from './api';
@@ -14,7 +20,7 @@ export interface NamedPosition {
 }
 
 /** Each text is a query of its own, so a slow answer to an earlier one can never replace a later. */
-export function usePlaceMatches(q: string, near?: LatLon): UseQueryResult<Place[]> {
+export function usePlaceMatches(q: string, near?: LatLon): UseQueryResult<PlaceMatch[]> {
   const input = { q, lat: near?.lat, lon: near?.lon };
   return useQuery({
     ...notPersisted,

@@ -8,6 +8,7 @@ import {
   type CarpoolRide,
   type Payment,
   type Report,
+  type SavedPlace,
   type TaxiTrip,
   type TripSummary,
   type Verification,
@@ -38,6 +39,7 @@ const ADDED_FIELDS = [
   added<Wallet>(['withdrawablePaise'], { heldPaise: 0, maybePaidTwice: [], upiTopUps: [] }),
   added<AppConfig>(['operatorUpiId'], { grievance: null }),
   added<Verification>(['docType', 'imageUrl'], { expiresOn: null }),
+  added<SavedPlace>(['kind', 'name', 'place'], { pickupNote: '' }),
   added<Booking>(['rideId', 'passengerId'], { verdict: null, strandedPlace: null, deniedAt: null }),
   added<CarpoolRide>(['stopTimes', 'hostId'], { acceptsUpi: true }),
   added<TaxiTrip>(['lostDrivers'], {

@@ -7,7 +7,8 @@ export interface BookingDraft {
   stops: (Place | null)[];
   scheduledAt: string | null;
   vehicleClass: VehicleClass;
-  pickupNote: string;
+  /** The line of a saved place at the pickup applies while this is null. */
+  pickupNote: string | null;
   /** The rider's default way to pay applies while this is null. */
   payment: PaymentChoice | null;
   /** The scheduled trip that this draft will change. */
@@ -20,7 +21,7 @@ const EMPTY_DRAFT: BookingDraft = {
   stops: [null, null],
   scheduledAt: null,
   vehicleClass: 'mini',
-  pickupNote: '',
+  pickupNote: null,
   payment: null,
   changingId: null,
   isKeptOnHome: false,
@@ -32,7 +33,7 @@ export function startDraft({
   stops = EMPTY_DRAFT.stops,
   scheduledAt = null,
   vehicleClass = EMPTY_DRAFT.vehicleClass,
-  pickupNote = '',
+  pickupNote = null,
   payment = null,
   changingId = null,
 }: Partial<BookingDraft>): void {

@@ -34,6 +34,9 @@ it.each([
   ['a name with a typo and no space', 'elctroniccity', 'Electronic City'],
   ['its Hindi name', 'कोरमंगला', 'Koramangala'],
   ['its Kannada name', 'ಮೈಸೂರು', 'Mysuru'],
+  ['its English name in Hindi letters', 'विक्टोरिया अस्पताल', 'Victoria Hospital'],
+  ['its kind in Kannada', 'ಏರ್\u200cಪೋರ್ಟ್', 'Kempegowda International Airport'],
+  ['the words beside a short link', 'Orion Mall https://maps.app.goo.gl/AbC123', 'Orion Mall'],
   ['a word and its locality', 'hospital koramangala', "St John's Hospital"],
   ['its locality and a word', 'bellandur hospital', 'Sakra World Hospital'],
   ['its postal address', 'MG Rd, Bangalore, Karnataka 560001, India', 'MG Road'],
@@ -64,7 +67,7 @@ it('does not take "banglore" for Mangalore, even there', async () => {
   expect((await labelsFor('banglore', mangaluru))[0]).toBe('Bengaluru');
 });
 
-it('gives a result its position, locality and city', async () => {
+it('gives a result its position, locality, city and category', async () => {
   const { items } = await rider.searchPlaces({ q: 'Indiranagar Metro' });
 
   expect(items[0]).toEqual({
@@ -72,7 +75,19 @@ it('gives a result its position, locality and city', async () => {
     area: 'Indiranagar, Bengaluru',
     lat: 12.978,
     lon: 77.639,
+    category: 'metro',
+    isApproximate: false,
   });
+});
+
+it('gives the very point of a pasted link, named after what is there', async () => {
+  const { items } = await rider.searchPlaces({ q: 'https://maps.google.com/?q=12.9352,77.6245' });
+
+  expect(items).toMatchObject([{ label: 'Koramangala', lat: 12.9352, lon: 77.6245 }]);
+});
+
+it.each(['a', 'क', '㌖', '1'])('answers a search of a thousand %j', async (letter) => {
+  expect(await labelsFor(letter.repeat(1000))).toEqual([]);
 });
 
 it('suggests at most eight places', async () => {

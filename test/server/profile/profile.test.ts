@@ -48,6 +48,14 @@ describe('saved places', () => {
     expect((await user.listSavedPlaces()).items).toMatchObject([{ place: hebbal }]);
   });
 
+  it('keeps a flat or gate line with the place', async () => {
+    const user = await aUser();
+
+    await user.savePlace({ kind: 'home', place: hebbal, pickupNote: ' Tower B ' });
+
+    expect((await user.listSavedPlaces()).items).toMatchObject([{ pickupNote: 'Tower B' }]);
+  });
+
   it('stops at twenty, even when more are sent at once', async () => {
     const user = await aUser();
     const names = Array.from({ length: 22 }, (_, idx) => `Client ${idx}`);

@@ -17,3 +17,7 @@ export function minBy<T>(items: T[], measure: (item: T) => number): T | undefine
   const sizes = items.map(measure);
   return items[sizes.indexOf(sizes.reduce((a, b) => Math.min(a, b), Infinity))];
 }
+
+export function sumBy<T>(items: T[], measure: (item: T, idx: number) => number): number {
+  return items.reduce((sum, item, idx) => sum + measure(item, idx), 0);
+}

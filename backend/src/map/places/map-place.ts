@@ -1,4 +1,4 @@
-import type { LatLon } from '@humraah/contract';
+import type { LatLon, PlaceCategory } from '@humraah/contract';
 
 export type PlaceKind =
   | 'city'
@@ -24,8 +24,13 @@ export interface SourcePlace extends LatLon {
    */
   otherNames: string[];
   kind: PlaceKind;
+  /** This says more than the kind does, where the map allows: a spot may be a hospital. */
+  category?: PlaceCategory;
   /** How widely the place is known: near 0 for a kiosk, 1 for the largest cities. */
   importance: number;
+  pinCode?: string;
+  /** A street has points along it, so that an address can be placed on the right stretch. */
+  points?: LatLon[];
   population?: number;
   state?: string;
 }

@@ -1,4 +1,4 @@
-import { distanceM } from '@humraah/contract';
+import { distanceM, type LatLon } from '@humraah/contract';
 import { groupBy, minBy } from './lists';
 import type { PlaceKind, SourcePlace } from './map-place';
 import { middleOf } from './middle';
@@ -24,6 +24,8 @@ const SAME_PLACE_M: Record<Exclude<PlaceKind, 'street' | 'spot'>, number> = {
  * grounds.
  */
 const LARGE_IMPORTANCE = 0.35;
+
+const STREET_POINTS_APART_M = 400;
 
 /**
  * Merges each place that is mapped twice, or in many pieces as a street is, into one. The result is
@@ -78,7 +80,18 @@ function merge(duplicates: Duplicates): SourcePlace {
   const names = new Set(duplicates.flatMap(({ otherNames }) => otherNames));
   names.delete(best.label);
   const state = duplicates.find((place) => place.state)?.state;
-  return { ...best, lat, lon, otherNames: [...names], state };
+  const pinCode = duplicates.find((place) => place.pinCode)?.pinCode;
+  const points = best.kind === 'street' ? listSpacedPoints(duplicates) : undefined;
+  return { ...best, lat, lon, otherNames: [...names], state, pinCode, points };
+}
+
+function listSpacedPoints(pieces: Duplicates): LatLon[] {
+  const points: LatLon[] = [];
+  for (const { lat, lon } of pieces) {
+    const isApart = points.every((point) => distanceM(point, { lat, lon }) > STREET_POINTS_APART_M);
+    if (isApart) points.push({ lat, lon });
+  }
+  return points;
 }
 
 function findMiddlePiece(pieces: Duplicates): SourcePlace {

@@ -1,14 +1,10 @@
 import { distanceM, type LatLon } from '@humraah/contract';
-import { around } from 'geokdbush';
-import KDBush from 'kdbush';
+import { indexByPosition } from './index-by-position';
 import { groupBy, minBy } from './lists';
 import type { MapPlace, PlaceKind, SourcePlace } from './map-place';
 import { toSearchKey } from './search-words';
 import { settlementReachM } from './settlements';
 
-type FindNearby<T> = (point: LatLon) => T[];
-
-const NEARBY_COUNT = 8;
 const CITY_WITHIN_KM = 100;
 const TOWN_WITHIN_KM = 40;
 const LANDMARK_WITHIN_KM = 0.5;
@@ -27,24 +23,16 @@ const OTHER_NAMES_PER_AREA = 3;
 export function nameAreas(places: SourcePlace[]): MapPlace[] {
   const ofKind = (...kinds: PlaceKind[]): SourcePlace[] =>
     places.filter(({ kind }) => kinds.includes(kind));
-  const citiesNear = indexByPosition(ofKind('city'), CITY_WITHIN_KM);
-  const localitiesNear = indexByPosition(ofKind('town', 'locality', 'village'), TOWN_WITHIN_KM);
+  const citiesNear = indexByPosition(ofKind('city'));
+  const localitiesNear = indexByPosition(ofKind('town', 'locality', 'village'));
 
   const named = places.map((place): MapPlace => {
-    const { label, otherNames, kind, importance, lat, lon } = place;
-    const city = findHomeSettlement(place, citiesNear(place));
-    const locality = findHomeSettlement(place, localitiesNear(place));
-    return { label, otherNames, kind, importance, lat, lon, ...nameArea(place, locality, city) };
+    const { population, state, ...stored } = place;
+    const city = findHomeSettlement(place, citiesNear(place, CITY_WITHIN_KM));
+    const locality = findHomeSettlement(place, localitiesNear(place, TOWN_WITHIN_KM));
+    return { ...stored, ...nameArea(place, locality, city) };
   });
   return distinguishNamesakes(named);
-}
-
-function indexByPosition<T extends LatLon>(items: T[], withinKm: number): FindNearby<T> {
-  const index = new KDBush(items.length);
-  for (const { lon, lat } of items) index.add(lon, lat);
-  index.finish();
-  return ({ lon, lat }) =>
-    around(index, lon, lat, NEARBY_COUNT, withinKm).flatMap((i) => items[i] ?? []);
 }
 
 /**
@@ -92,12 +80,14 @@ function nameArea(
  * some are still identical, only the first is kept.
  */
 function distinguishNamesakes(places: MapPlace[]): MapPlace[] {
-  const landmarksNear = indexByPosition(places.filter(isLandmark), LANDMARK_WITHIN_KM);
+  const landmarksNear = indexByPosition(places.filter(isLandmark));
   const bothLines = ({ label, area }: MapPlace): string => `${toSearchKey(label)} ${area}`;
 
   function addLandmark(place: MapPlace): MapPlace {
     const key = toSearchKey(place.label);
-    const landmark = landmarksNear(place).find(({ label }) => toSearchKey(label) !== key);
+    const landmark = landmarksNear(place, LANDMARK_WITHIN_KM).find(
+      ({ label }) => toSearchKey(label) !== key,
+    );
     if (!landmark) return place;
     const area = [`Near ${landmark.label}`, place.area.replace(/^Near /, '')];
     return { ...place, area: area.filter(Boolean).join(', ') };

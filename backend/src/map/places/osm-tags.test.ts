@@ -28,6 +28,20 @@ it('gives a city of ten million the highest importance', () => {
   ).toBe(1);
 });
 
+it('does not take a road’s number for a name', () => {
+  expect(describePlace({ highway: 'trunk', name: 'Hosur Road', ref: 'NH44' })?.otherNames).toEqual(
+    [],
+  );
+});
+
+it.each([
+  [{ amenity: 'hospital' }, 'hospital'],
+  [{ railway: 'station', station: 'subway' }, 'metro'],
+  [{ amenity: 'cafe', building: 'yes' }, 'food'],
+])('gives %o the category %s', (tags, category) => {
+  expect(describePlace({ name: 'Trinity', ...tags })?.category).toBe(category);
+});
+
 it('removes control characters from a name', () => {
   expect(describePlace({ shop: 'mall', name: 'Orion\0\nMall' })?.label).toBe('Orion Mall');
 });

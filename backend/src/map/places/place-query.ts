@@ -1,4 +1,5 @@
 import type { Correction } from '../../dao/place-dao';
+import { hasIndianScript } from './indian-scripts';
 import { toSearchWords } from './search-words';
 
 export interface PlaceQuery {
@@ -20,8 +21,11 @@ const FILLER = /^(near|opp|opposite|behind|in|at|the|india|\d{6})$/;
  */
 const MAX_WORDS = 8;
 
+/** No name is this long, and PostgreSQL refuses to search for a word of over 2 kB. */
+const MAX_WORD_LENGTH = 100;
+
 export function parsePlaceQuery(text: string): PlaceQuery {
-  const allWords = toSearchWords(text);
+  const allWords = toSearchWords(text).map((word) => word.slice(0, MAX_WORD_LENGTH));
   const words = [...new Set(allWords)].filter((word) => !FILLER.test(word)).slice(0, MAX_WORDS);
   const joins = words.slice(1).map((word, before) => `${words[before]}${word}`);
   return {
@@ -32,23 +36,15 @@ export function parsePlaceQuery(text: string): PlaceQuery {
 }
 
 /**
- * Lists the search key of every run of adjacent words, because any run in an address may be a
- * place's name.
+ * Lists the words in which typos may be corrected. Numbers and codes without a vowel are left out,
+ * and so are words so short that one edit would turn them into many others.
  */
-export function listPhraseKeys({ spellings }: PlaceQuery): string[] {
-  const words = spellings.map(([word]) => word);
-  return words.flatMap((_, last) =>
-    words.slice(0, last + 1).map((_word, first, upToLast) => upToLast.slice(first).join('')),
-  );
-}
+export function listCorrectableWords({ text, spellings, key }: PlaceQuery): string[] {
+  // Address search is better at these, because it weighs each word and compares it by sound.
+  if (text.includes(',') || spellings.length === MAX_WORDS || hasIndianScript(text)) return [];
 
-/**
- * Lists the words in which typos may be corrected. Numbers are left out, and so are words so short
- * that one edit would turn them into many others.
- */
-export function listCorrectableWords({ spellings, key }: PlaceQuery): string[] {
   const words = new Set([...spellings.map(([word]) => word), key]);
-  return [...words].filter((word) => /^\D{4,30}$/.test(word));
+  return [...words].filter((word) => /^\D{4,30}$/.test(word) && /[aeiouy]/.test(word));
 }
 
 /**

@@ -1,8 +1,10 @@
 import { starterPlaces } from '../../../starter-map/places';
 import { MapError } from '../map-error';
+import { addStarterNames } from './add-starter-names';
 import type { MapPlace } from './map-place';
 import { mergeDuplicates } from './merge-duplicates';
 import { nameAreas } from './name-areas';
+import { nameGatesAndTerminals } from './name-gates';
 import { readOsmPlaces } from './read-osm-places';
 
 /** Reads the places of an .osm.pbf extract, or those of the starter map if no file is given. */
@@ -16,5 +18,5 @@ export async function readPlaces(
   if (found.length === 0) throw new MapError(`${file} holds no named places or streets.`);
 
   onProgress('Merging duplicates');
-  return nameAreas(mergeDuplicates(found));
+  return nameAreas(nameGatesAndTerminals(addStarterNames(mergeDuplicates(found))));
 }

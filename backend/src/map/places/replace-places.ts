@@ -1,5 +1,5 @@
 import type { Database } from '../../dao/db';
-import { replaceSearchIndex, vacuumPlaces } from '../../dao/place-dao';
+import { replaceSearchIndex, vacuumPlaces } from '../../dao/place-index-dao';
 import type { MapPlace } from './map-place';
 import { buildSearchIndex } from './search-index';
 

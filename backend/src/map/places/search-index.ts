@@ -1,4 +1,11 @@
 import type { LatLon } from '@humraah/contract';
+import {
+  listNameSounds,
+  measureRarities,
+  spellNames,
+  type NameSound,
+  type SpeltName,
+} from './address/spelt-names';
 import { groupBy, minBy } from './lists';
 import type { MapPlace } from './map-place';
 import { middleOf } from './middle';
@@ -8,19 +15,21 @@ interface IndexedPlace extends Omit<MapPlace, 'otherAreaNames'> {
   id: number;
   nameWords: string[];
   areaWords: string[];
+  speltNames: SpeltName[];
 }
 
-interface IndexedKey extends LatLon {
-  key: string;
-  isWholeName: boolean;
+/** These fields are copied from a place, so that its keys and sounds can be ranked without it. */
+interface PlaceRef extends LatLon {
   placeId: number;
   importance: number;
 }
 
 export interface SearchIndex {
   places: IndexedPlace[];
-  keys: IndexedKey[];
+  keys: (PlaceRef & { key: string; isWholeName: boolean })[];
+  sounds: (PlaceRef & NameSound)[];
   words: { word: string; importance: number }[];
+  spellings: { spelling: string; rarity: number }[];
   centre: LatLon;
 }
 
@@ -32,16 +41,30 @@ const HOUSEHOLD_NAME_IMPORTANCE = 0.6;
 
 /** Builds the rows of the tables that place search reads. */
 export function buildSearchIndex(mapPlaces: MapPlace[]): SearchIndex {
-  const places = groupBy(mapPlaces, toAreaText)
-    .flatMap((neighbours) => {
-      const areaWords = [...new Set(toSearchWords(toAreaText(neighbours[0])))];
-      return neighbours.map(({ otherAreaNames, ...place }) => ({ ...place, areaWords }));
-    })
-    .map((place, id) => ({ ...place, id, nameWords: listNameWords(place) }));
+  const named = groupBy(mapPlaces, toAreaText).flatMap((neighbours) => {
+    const areaWords = [...new Set(toSearchWords(toAreaText(neighbours[0])))];
+    return neighbours.map(({ otherAreaNames, ...place }) => ({
+      ...place,
+      areaWords,
+      names: spellNames([place.label, ...place.otherNames]),
+    }));
+  });
+  const rarities = measureRarities(named.map(({ names }) => names));
+  const addRarities = (name: string[]): SpeltName =>
+    name.map((spelling) => [spelling, rarities.get(spelling) ?? 1]);
+  const places = named.map(({ names, ...place }, id) => ({
+    ...place,
+    id,
+    nameWords: listNameWords(place),
+    speltNames: names.map(addRarities),
+  }));
   return {
     places,
-    keys: places.flatMap(listKeys),
+    // Sorted rows are quicker to insert, and those that one search reads then lie together.
+    keys: places.flatMap(listKeys).sort((a, b) => (a.key < b.key ? -1 : 1)),
+    sounds: places.flatMap(listSounds).sort((a, b) => (a.sound < b.sound ? -1 : 1)),
     words: listVocabulary(places),
+    spellings: Array.from(rarities, ([spelling, rarity]) => ({ spelling, rarity })),
     centre: findBusiestPoint(places),
   };
 }
@@ -60,7 +83,14 @@ function listNameWords({
   return [...words];
 }
 
-function listKeys({ id, label, otherNames, importance, lat, lon }: IndexedPlace): IndexedKey[] {
+function listKeys({
+  id,
+  label,
+  otherNames,
+  importance,
+  lat,
+  lon,
+}: IndexedPlace): SearchIndex['keys'] {
   const wholeNames = [label, ...otherNames].map(toSearchKey);
   return [...new Set([...wholeNames, ...toKeysFromEachWord(label)])].map((key) => ({
     key,
@@ -69,6 +99,16 @@ function listKeys({ id, label, otherNames, importance, lat, lon }: IndexedPlace)
     importance,
     lat,
     lon,
+  }));
+}
+
+function listSounds({ id, speltNames, importance, lat, lon }: IndexedPlace): SearchIndex['sounds'] {
+  return listNameSounds(speltNames).map((sound) => ({
+    placeId: id,
+    importance,
+    lat,
+    lon,
+    ...sound,
   }));
 }
 

@@ -1,4 +1,5 @@
 import { toWesternDigits } from '@humraah/contract';
+import { foldIndianScripts } from './indian-scripts';
 
 const ABBREVIATIONS = new Map([
   ['apts', 'apartments'],
@@ -12,30 +13,10 @@ const ABBREVIATIONS = new Map([
   ['rd', 'road'],
   ['rly', 'railway'],
   ['stn', 'station'],
+  ['t1', 'terminal 1'],
+  ['t2', 'terminal 2'],
+  ['t3', 'terminal 3'],
 ]);
-
-const DEVANAGARI_START = 0x900;
-const SCRIPT_BLOCK_SIZE = 0x80;
-const BENGALI_TO_MALAYALAM = /[\u0980-\u0d7f]/g;
-const NUKTA_OR_VIRAMA = /\u093c|\u094d/g;
-/**
- * Matches the short e and o of the southern scripts. The long form of each is the next code point.
- */
-const SHORT_VOWEL = /\u090e|\u0912|\u0946|\u094a/g;
-
-/**
- * Unicode lays India's scripts out in parallel, so one shift turns them all into Devanagari.
- * A name typed in Hindi then finds a place that the map names only in Kannada.
- */
-function foldIndianScripts(text: string): string {
-  const { fromCharCode } = String;
-  return text
-    .replace(BENGALI_TO_MALAYALAM, (letter) =>
-      fromCharCode(DEVANAGARI_START + (letter.charCodeAt(0) % SCRIPT_BLOCK_SIZE)),
-    )
-    .replace(NUKTA_OR_VIRAMA, '')
-    .replace(SHORT_VOWEL, (vowel) => fromCharCode(vowel.charCodeAt(0) + 1));
-}
 
 function removeAccents(text: string): string {
   return text
@@ -57,7 +38,7 @@ export function toSearchWords(text: string): string[] {
   const words = plain.match(/[\p{L}\p{N}][\p{L}\p{M}\p{N}]*/gu) ?? [];
   return joinInitials(words)
     .map((word) => word.replace(/^(\d+)(st|nd|rd|th)$/, '$1'))
-    .map((word) => ABBREVIATIONS.get(word) ?? word);
+    .flatMap((word) => ABBREVIATIONS.get(word)?.split(' ') ?? word);
 }
 
 function joinInitials(words: string[]): string[] {

@@ -1,80 +1,75 @@
-import type { LatLon, Place } from '@humraah/contract';
+import type { LatLon, PlaceCategory, PlaceMatch } from '@humraah/contract';
 import type { Context } from '../../context';
 import type { Db } from '../../dao/db';
-import {
-  findCorrections,
-  findLandmarksByKeys,
-  findMapCentre,
-  findPlacesByPrefix,
-  findPlacesByWords,
-  type Candidate,
-} from '../../dao/place-dao';
-import {
-  addCorrections,
-  listCorrectableWords,
-  listPhraseKeys,
-  parsePlaceQuery,
-  type PlaceQuery,
-} from '../../map/places/place-query';
-import { MAX_RESULTS, rankPlaces } from '../../map/places/rank-places';
-import { toSearchKey } from '../../map/places/search-words';
+import { findMapCentre, type Candidate } from '../../dao/place-dao';
+import type { AddressMatch } from '../../map/places/address/rank-mentions';
+import { hasIndianScript, toLatin, translateKinds } from '../../map/places/indian-scripts';
+import type { PlaceKind } from '../../map/places/map-place';
+import { findPastedPosition, removeLinks } from '../../map/places/pasted-position';
+import { MAX_RESULTS } from '../../map/places/rank-places';
+import { findPlaceName } from './reverse-place';
+import { searchAddress } from './search-address';
+import { searchName } from './search-name';
 import { toPlace } from './to-place';
 
-const WELL_KNOWN_IMPORTANCE = 0.5;
-/**
- * A query this long that begins a real name is taken to have no typo. Skipping its corrections
- * measured 3.6 times as fast.
- */
-const SURE_PREFIX_LENGTH = 16;
+type Found = Candidate | AddressMatch;
+
+const USUAL_CATEGORY: Record<PlaceKind, PlaceCategory> = {
+  city: 'town',
+  town: 'town',
+  locality: 'area',
+  village: 'area',
+  neighbourhood: 'area',
+  airport: 'airport',
+  station: 'railway',
+  'bus-stop': 'bus',
+  street: 'street',
+  spot: 'other',
+};
 
 export async function searchPlaces(
-  { db }: Context,
+  { db }: Pick<Context, 'db'>,
   { q, lat, lon }: { q: string } & Partial<LatLon>,
-): Promise<Place[]> {
+): Promise<PlaceMatch[]> {
+  const pasted = findPastedPosition(q);
+  if (pasted)
+    return [{ ...(await findPlaceName(db, pasted)), category: 'other', isApproximate: false }];
+
   const near = lat === undefined || lon === undefined ? await findMapCentre(db) : { lat, lon };
-  const query = parsePlaceQuery(q);
-  if (!near || !query.key) return [];
+  if (!near) return [];
 
-  return (await findBestPlaces(db, query, near)).map(toPlace);
+  const text = removeLinks(q);
+  // A search that is only a kind of place, such as "एयरपोर्ट", is the same as its English.
+  const translated = translateKinds(text);
+  const found = hasIndianScript(translated)
+    ? await searchIndianScript(db, text, near)
+    : await searchLatin(db, translated, near);
+  return found.slice(0, MAX_RESULTS).map(toPlaceMatch);
 }
 
-/**
- * Each step matches more loosely and costs more than the last, and runs only if those before it
- * found too little.
- */
-async function findBestPlaces(db: Db, query: PlaceQuery, near: LatLon): Promise<Candidate[]> {
-  const found = await findPlacesByPrefix(db, query, near);
-  if (isEnough(found) || query.spellings.length === 0) return rankPlaces(found, query);
-
-  const isSurePrefix = found.length > 0 && query.key.length >= SURE_PREFIX_LENGTH;
-  found.push(...(await findPlacesByWords(db, query.spellings, near)));
-  const isSpeltRight =
-    isSurePrefix ||
-    found.some((place) => isWellKnown(place) && toSearchKey(place.label) === query.key);
-  if (isEnough(found) || isSpeltRight) return rankPlaces(found, query);
-
-  const corrections = await findCorrections(db, listCorrectableWords(query));
-  const spellings = addCorrections(query, corrections);
-  if (corrections.length > 0) found.push(...(await findPlacesByWords(db, spellings, near)));
-  if (found.length > 0) return rankPlaces(found, query, corrections);
-
-  // The map has no house numbers, but "42, Rose Villa, Koramangala" still names a locality.
-  found.push(...(await findLandmarksByKeys(db, listPhraseKeys(query), near)));
-  if (spellings.length > 2) {
-    found.push(...(await findPlacesByWords(db, spellings, near, { mayLackOne: true })));
-  }
-  return rankPlaces(found, query, corrections);
+async function searchLatin(db: Db, text: string, near: LatLon): Promise<Found[]> {
+  const byName = await searchName(db, text, near);
+  return byName.length > 0 ? byName : searchAddress(db, text, near);
 }
 
-function isWellKnown({ importance }: Candidate): boolean {
-  return importance >= WELL_KNOWN_IMPORTANCE;
+/** Few places have a name in an Indian script, so those that sound the same always follow them. */
+async function searchIndianScript(db: Db, text: string, near: LatLon): Promise<Found[]> {
+  const byName = await searchName(db, text, near);
+  if (byName.length >= MAX_RESULTS) return byName;
+
+  const bySound = await searchAddress(db, text, near);
+  const found = [
+    ...byName,
+    ...bySound.filter(({ id }) => !byName.some((place) => place.id === id)),
+  ];
+  // Sounds match only whole words, but a half-typed word may begin a name in Latin letters.
+  return found.length > 0 ? found : searchName(db, toLatin(text), near);
 }
 
-/**
- * More results are wanted while none is well known, so that shops which spell it "Banglore" cannot
- * hide the city.
- */
-function isEnough(found: Candidate[]): boolean {
-  const count = new Set(found.map(({ id }) => id)).size;
-  return count >= (found.some(isWellKnown) ? MAX_RESULTS : 3 * MAX_RESULTS);
+function toPlaceMatch(found: Found): PlaceMatch {
+  return {
+    ...toPlace(found),
+    category: found.category ?? USUAL_CATEGORY[found.kind],
+    isApproximate: 'isApproximate' in found && found.isApproximate,
+  };
 }

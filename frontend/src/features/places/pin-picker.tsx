@@ -14,12 +14,19 @@ const PIN_HEIGHT = 42;
 interface PinPickerProps {
   kind: StopKind;
   startAt?: LatLon;
+  hint?: string;
   onChoose: (place: Place) => void;
   onClose: () => void;
 }
 
 /** The pin stands still in the middle, and the map is dragged under it. */
-export function PinPicker({ kind, startAt, onChoose, onClose }: PinPickerProps): ReactElement {
+export function PinPicker({
+  kind,
+  startAt,
+  hint = t('places.pin.hint'),
+  onChoose,
+  onClose,
+}: PinPickerProps): ReactElement {
   const { Map } = device();
   const [start] = useState(startAt);
   const [spot, setSpot] = useState(startAt);
@@ -68,7 +75,7 @@ export function PinPicker({ kind, startAt, onChoose, onClose }: PinPickerProps):
         {/* The panel always has three lines, because a change of height would move the pin. */}
         <Column gap="xs">
           <Text variant="caption" numberOfLines={1}>
-            {t('places.pin.hint')}
+            {hint}
           </Text>
           <AnnouncedText variant="title" numberOfLines={1}>
             {describeSpot()}

@@ -1,4 +1,4 @@
-import type { LatLon, Place } from '@humraah/contract';
+import { cleanTypedText, type LatLon, type Place, type PlaceMatch } from '@humraah/contract';
 import Clock from 'lucide-react-native/icons/clock';
 import LocateFixed from 'lucide-react-native/icons/locate-fixed';
 import MapPinned from 'lucide-react-native/icons/map-pinned';
@@ -15,8 +15,6 @@ import { PlaceRow } from './place-row';
 import { nameSavedPlace, SAVED_PLACE_ICONS } from './saved-place';
 import type { CurrentLocation } from './use-current-location';
 import { useKnownPlaces } from './use-known-places';
-
-export const MAX_SEARCH_LENGTH = 200;
 
 interface PlaceChoicesProps {
   typed: string;
@@ -44,18 +42,29 @@ export function PlaceChoices({
 }: PlaceChoicesProps): ReactElement {
   const { saved, recent } = useKnownPlaces();
   const [isPinning, setIsPinning] = useState(false);
-  const text = typed.trim();
+  const [approximate, setApproximate] = useState<Place>();
+  const text = cleanTypedText(typed);
   const offersHere = !text && !hideHere;
 
-  function chooseAndRemember(place: Place): void {
+  function closePin(): void {
     setIsPinning(false);
+    setApproximate(undefined);
+  }
+
+  function chooseAndRemember(place: Place): void {
+    closePin();
     rememberPlace(place);
     onChoose(place);
   }
 
+  function chooseMatch({ category, isApproximate, ...place }: PlaceMatch): void {
+    if (isApproximate) setApproximate(place);
+    else chooseAndRemember(place);
+  }
+
   return (
     <>
-      {text ? <PlaceMatches text={text} near={near} onChoose={chooseAndRemember} /> : null}
+      {text ? <PlaceMatches text={text} near={near} onChoose={chooseMatch} /> : null}
       {offersHere && <LocationNotice here={here} />}
       <MenuGroup>
         {offersHere && (here.status === 'found' || here.status === 'locating') && (
@@ -115,12 +124,13 @@ export function PlaceChoices({
         {t('places.credit')}
       </Text>
 
-      {isPinning && (
+      {(isPinning || approximate) && (
         <PinPicker
           kind={kind}
-          startAt={pinAt ?? recent[0] ?? saved[0]?.place ?? here.position}
+          hint={approximate && t('places.pin.exactSpot')}
+          startAt={approximate ?? pinAt ?? recent[0] ?? saved[0]?.place ?? here.position}
           onChoose={chooseAndRemember}
-          onClose={() => setIsPinning(false)}
+          onClose={closePin}
         />
       )}
     </>

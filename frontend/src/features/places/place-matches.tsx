@@ -1,5 +1,4 @@
-import { distanceM, type LatLon, type Place } from '@humraah/contract';
-import MapPin from 'lucide-react-native/icons/map-pin';
+import { distanceM, type LatLon, type PlaceMatch } from '@humraah/contract';
 import SearchX from 'lucide-react-native/icons/search-x';
 import { useEffect, useState, type ReactElement } from 'react';
 
@@ -8,6 +7,7 @@ import { QueryView } from '@/features/server-data/query-view';
 import { usePlaceMatches } from '@/api/places';
 import { t } from '@/i18n';
 import { formatDistance } from '@/i18n/format';
+import { CATEGORY_ICONS } from './category-icons';
 import { PlaceRow } from './place-row';
 
 const TYPING_PAUSE_MS = 120;
@@ -15,7 +15,7 @@ const TYPING_PAUSE_MS = 120;
 interface PlaceMatchesProps {
   text: string;
   near?: LatLon;
-  onChoose: (place: Place) => void;
+  onChoose: (match: PlaceMatch) => void;
 }
 
 export function PlaceMatches({ text, near, onChoose }: PlaceMatchesProps): ReactElement {
@@ -23,23 +23,24 @@ export function PlaceMatches({ text, near, onChoose }: PlaceMatchesProps): React
   // An offline query keeps the previous text's matches, which must not pass for this text's.
   const isLeftOver = matches.isPaused && matches.isPlaceholderData;
   return (
-    <QueryView<Place[]> query={isLeftOver ? { ...matches, data: undefined } : matches}>
+    <QueryView<PlaceMatch[]> query={isLeftOver ? { ...matches, data: undefined } : matches}>
       {(places) =>
         places.length === 0 ? (
           <Notice
             tone="neutral"
             icon={SearchX}
             title={t('places.noMatch')}
-            message={t('places.noMatchHint')}
+            message={t(text.includes('://') ? 'places.noPositionInLink' : 'places.noMatchHint')}
           />
         ) : (
           <MenuGroup>
             {places.map((place) => (
               <PlaceRow
                 key={`${place.label} ${place.lat} ${place.lon}`}
-                icon={MapPin}
+                icon={CATEGORY_ICONS[place.category]}
                 label={place.label}
                 caption={place.area}
+                warning={describeApproximate(place)}
                 distance={near && formatDistance(distanceM(near, place))}
                 onPress={() => onChoose(place)}
               />
@@ -49,6 +50,11 @@ export function PlaceMatches({ text, near, onChoose }: PlaceMatchesProps): React
       }
     </QueryView>
   );
+}
+
+function describeApproximate({ isApproximate, category }: PlaceMatch): string | undefined {
+  if (!isApproximate) return undefined;
+  return t(category === 'street' ? 'places.onlyStreet' : 'places.onlyArea');
 }
 
 function useDebouncedText(text: string): string {

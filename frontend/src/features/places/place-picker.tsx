@@ -1,4 +1,4 @@
-import type { Place } from '@humraah/contract';
+import { MAX_SEARCH_LENGTH, type Place } from '@humraah/contract';
 import Search from 'lucide-react-native/icons/search';
 import X from 'lucide-react-native/icons/x';
 import { useState, type ReactElement } from 'react';
@@ -8,7 +8,7 @@ import { t } from '@/i18n';
 import { makeStyles } from '@/theme';
 import type { StopKind } from '@/components/stop-dot';
 import { FullScreen } from './full-screen';
-import { MAX_SEARCH_LENGTH, PlaceChoices } from './place-choices';
+import { PlaceChoices } from './place-choices';
 import { useCurrentLocation } from './use-current-location';
 
 interface OpenPickerProps {

@@ -9,6 +9,7 @@ interface PlaceRowProps {
   tone?: Tone;
   label: string;
   caption?: string;
+  warning?: string;
   distance?: string;
   disabled?: boolean;
   onPress: () => void;
@@ -20,6 +21,7 @@ export function PlaceRow({
   tone = 'neutral',
   label,
   caption,
+  warning,
   distance,
   disabled,
   onPress,
@@ -34,6 +36,11 @@ export function PlaceRow({
         {caption ? (
           <Text variant="caption" numberOfLines={1}>
             {caption}
+          </Text>
+        ) : null}
+        {warning ? (
+          <Text variant="caption" weight="medium" color="warning">
+            {warning}
           </Text>
         ) : null}
       </Column>

@@ -1,10 +1,13 @@
-import type { Place, SavedPlace } from '@humraah/contract';
+import { distanceM, type Place, type SavedPlace } from '@humraah/contract';
 import type { UseQueryResult } from '@tanstack/react-query';
 import { useState } from 'react';
 
 import { api } from '@/api/api';
 import { useSavedPlaces } from '@/api/places';
 import { useAction } from '@/api/use-action';
+
+/** A place that is moved farther than this is another address, and loses its flat or gate line. */
+const SAME_ADDRESS_M = 300;
 
 type PlaceLabel = Pick<SavedPlace, 'kind' | 'name'>;
 
@@ -31,8 +34,11 @@ export function useSavedPlacesPage(): SavedPlacesScreen {
   function choose(place: Place): void {
     if (!pickingFor) return;
     const { kind, name } = pickingFor;
-    if (kind === 'other' && !name) setUnnamed(place);
-    else save.mutate({ kind, name, place });
+    if (kind === 'other' && !name) return setUnnamed(place);
+
+    const before = places.data?.find((saved) => saved.kind === kind && saved.name === name);
+    const isSameAddress = before && distanceM(before.place, place) <= SAME_ADDRESS_M;
+    save.mutate({ kind, name, place, pickupNote: isSameAddress ? before.pickupNote : '' });
   }
 
   return {

@@ -5,6 +5,7 @@ import { isRefusal } from '@/api/api-error';
 import { describeFailure } from '@/api/describe-failure';
 import { MapScreen, Notice, Text } from '@/components';
 import { SeatSuggestions } from '@/features/carpool/seat-suggestions';
+import { LongTripNotice } from '@/features/places/long-trip-notice';
 import { RouteMap } from '@/features/places/route-map';
 import { findWalk, WalkToPickup } from '@/features/taxi/walk-to-pickup';
 import { t } from '@/i18n';
@@ -41,6 +42,7 @@ function RouteQuote({ stops }: { stops: Place[] }): ReactElement {
       footer={!isCrowded && footer}
       minMapHeight={isCrowded ? CROWDED_MAP_HEIGHT : undefined}
     >
+      {quote && <LongTripNotice stops={stops} routeM={quote.distanceM} />}
       {walk && <WalkToPickup walk={walk} />}
       <Fares page={page} />
       {quote?.hasTolls && (

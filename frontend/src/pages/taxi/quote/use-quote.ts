@@ -14,6 +14,7 @@ import { useAction } from '@/api/use-action';
 import { serverNow } from '@/clock/server-clock';
 import { device } from '@/device/current';
 import { usePaymentChoice } from '@/features/money';
+import { useSavedPickupNote } from '@/features/places/use-saved-pickup-note';
 import { navigationRef } from '@/router/navigation-ref';
 import type { ScreenProps } from '@/router/routes';
 import { editDraft, finishDraft, useBookingDraft, type BookingDraft } from '@/store/booking-store';
@@ -22,6 +23,7 @@ import { useFreshQuote, type FreshQuote } from './use-fresh-quote';
 
 export interface QuoteState extends Omit<FreshQuote, 'renew'> {
   draft: BookingDraft;
+  pickupNote: string;
   farePaise: number;
   duesPaise: number;
   owesTooMuch: boolean;
@@ -45,7 +47,9 @@ export function useQuotePage(stops: Place[]): QuoteState {
   const isOnline = useIsOnline();
   const { maxDuesPaise } = useRules().wallet;
   const draft = useBookingDraft();
-  const { scheduledAt, vehicleClass, pickupNote, changingId } = draft;
+  const { scheduledAt, vehicleClass, changingId } = draft;
+  const savedNote = useSavedPickupNote(stops[0]);
+  const pickupNote = draft.pickupNote ?? savedNote;
   const { query, quote, wasRenewed, renew } = useFreshQuote(stops, scheduledAt);
   const farePaise =
     quote?.fares.find((fare) => fare.vehicleClass === vehicleClass)?.fareEstimatePaise ?? 0;
@@ -74,6 +78,7 @@ export function useQuotePage(stops: Place[]): QuoteState {
     quote,
     wasRenewed,
     draft,
+    pickupNote,
     farePaise,
     duesPaise,
     owesTooMuch: duesPaise > maxDuesPaise,

@@ -7,6 +7,7 @@ import { useAction } from '@/api/use-action';
 import { IconButton, MenuRow, showToast } from '@/components';
 import { nameSavedPlace, SAVED_PLACE_ICONS } from '@/features/places/saved-place';
 import { t } from '@/i18n';
+import { PickupNoteButton } from './pickup-note-button';
 
 interface SavedPlaceRowProps {
   saved: SavedPlace;
@@ -22,19 +23,22 @@ export function SavedPlaceRow({ saved, onPress }: SavedPlaceRowProps): ReactElem
   });
 
   return (
-    <MenuRow
-      icon={SAVED_PLACE_ICONS[saved.kind]}
-      label={name}
-      caption={[saved.place.label, saved.place.area].filter(Boolean).join(', ')}
-      onPress={onPress}
-      action={
-        <IconButton
-          icon={Trash2}
-          label={t('profile.places.remove', { name })}
-          loading={remove.isPending}
-          onPress={() => remove.mutate({ id: saved.id })}
-        />
-      }
-    />
+    <>
+      <MenuRow
+        icon={SAVED_PLACE_ICONS[saved.kind]}
+        label={name}
+        caption={[saved.place.label, saved.place.area].filter(Boolean).join(', ')}
+        onPress={onPress}
+        action={
+          <IconButton
+            icon={Trash2}
+            label={t('profile.places.remove', { name })}
+            loading={remove.isPending}
+            onPress={() => remove.mutate({ id: saved.id })}
+          />
+        }
+      />
+      <PickupNoteButton saved={saved} />
+    </>
   );
 }

@@ -1,3 +1,4 @@
+import { MAX_SEARCH_LENGTH } from '@humraah/contract';
 import ArrowUp from 'lucide-react-native/icons/arrow-up';
 import ArrowUpDown from 'lucide-react-native/icons/arrow-up-down';
 import X from 'lucide-react-native/icons/x';
@@ -5,7 +6,6 @@ import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
 import { IconButton, Row, StopDot, stopKindAt, Text, TextField, Touchable } from '@/components';
-import { MAX_SEARCH_LENGTH } from '@/features/places/place-choices';
 import { t } from '@/i18n';
 import { useStyles } from '../place-search.style';
 import type { PlaceSearch } from '../use-place-search';

@@ -31,7 +31,7 @@ export function BookingFooter({ page }: { page: QuoteState }): ReactElement {
           onChange={(scheduledAt) => editDraft({ scheduledAt })}
         />
         <NoteChip
-          note={draft.pickupNote}
+          note={page.pickupNote}
           compact={draft.scheduledAt !== null || width / fontScale < THREE_CHIPS_WIDTH}
           onChange={(pickupNote) => editDraft({ pickupNote })}
         />

@@ -1,0 +1,63 @@
+import type { LatLon } from '@humraah/contract';
+import type { SpeltName } from '../map/places/address/spelt-names';
+import type { Db } from './db';
+import { APPEAL, type Candidate } from './place-dao';
+
+export interface AddressCandidate extends Omit<Candidate, 'otherNames' | 'appeal'> {
+  points: LatLon[];
+  speltNames: SpeltName[];
+}
+
+export interface KnownSpelling {
+  /** This is null if no place has the word. */
+  rarity: number | null;
+  corrections: string[];
+}
+
+/** A word this rare may be a typo even though the map has it, since mappers make typos too. */
+const MAYBE_TYPO_RARITY = 0.9;
+
+/** Looks up each spelling, in order. One that may be a typo also gets the known ones nearest to it. */
+export function lookUpSpellings(db: Db, spellings: string[]): Promise<KnownSpelling[]> {
+  return db.rows<KnownSpelling>(
+    `SELECT known.rarity, ARRAY(
+       SELECT spelling FROM place_spellings
+       WHERE coalesce(known.rarity, 1) > $2 AND typed ~ '^[a-z]{4,30}$' AND typed ~ '[aeiou]'
+         AND spelling % typed AND levenshtein(typed, spelling) <= 1 + length(typed) / 9
+       ORDER BY levenshtein(typed, spelling), rarity
+       LIMIT 4) AS corrections
+     FROM unnest($1::text[]) WITH ORDINALITY AS word (typed, position)
+     LEFT JOIN place_spellings AS known ON known.spelling = typed
+     ORDER BY position`,
+    [spellings, MAYBE_TYPO_RARITY],
+  );
+}
+
+/** Finds, for each phrase, the best few places that have its sound in a name. */
+export function findPlacesBySounds(
+  db: Db,
+  phrases: { sound: string; spelling: string }[],
+  near: LatLon,
+  limitPerPhrase: number,
+): Promise<AddressCandidate[]> {
+  return db.rows<AddressCandidate>(
+    `SELECT id, label, area, kind, category, importance, lat, lon, points, spelt_names FROM places
+     WHERE id = ANY (ARRAY(
+       SELECT place_id FROM json_to_recordset($3) AS typed (sound text, spelling text), LATERAL (
+         SELECT place_id FROM place_sounds
+         WHERE sound = typed.sound
+         ORDER BY ${APPEAL} + share_of_name - 0.3 * levenshtein(spelling, typed.spelling) DESC
+         LIMIT $4) AS best))`,
+    [near.lat, near.lon, JSON.stringify(phrases), limitPerPhrase],
+  );
+}
+
+/** Finds the middle of the places that have a PIN code. The median ignores a mistyped code. */
+export function findPinCodeCentre(db: Db, pinCode: string): Promise<LatLon | undefined> {
+  return db.row<LatLon>(
+    `SELECT percentile_cont(0.5) WITHIN GROUP (ORDER BY lat) AS lat,
+            percentile_cont(0.5) WITHIN GROUP (ORDER BY lon) AS lon
+     FROM places WHERE pin_code = $1 HAVING count(*) > 0`,
+    [pinCode],
+  );
+}

@@ -1,0 +1,42 @@
+import { expect, it } from 'vitest';
+import { findPastedPosition } from './pasted-position';
+
+it.each([
+  '12.9352, 77.6245',
+  '12.9352 77.6245',
+  '(12.9352,77.6245)',
+  '77.6245, 12.9352',
+  '१२.९३५२, ७७.६२४५',
+  '12.9352° N, 77.6245° E',
+  '12°56\'06.7"N 77°37\'28.2"E',
+  '12°56’06.7”N 77°37’28.2”E',
+  'I am at 12.9352, 77.6245 near the gate',
+  'https://www.google.com/maps?q=12.9352,77.6245',
+  'My location: maps.google.com/?q=12.9352%2C77.6245&z=17',
+  'https://www.google.com/maps/search/?api=1&query=12.9352%2C+77.6245',
+  'https://www.google.com/maps/@12.9352,77.6245,15z',
+  'https://www.google.com/maps/place/Cafe/@12.9,77.6,13z/data=!4m6!8m2!3d12.9352!4d77.6245',
+  'https://www.google.com/maps/dir/12.97,77.59/12.9352,77.6245/@12.95,77.6,13z',
+  'https://maps.apple.com/?ll=12.9352,77.6245&q=100%',
+  'https://www.openstreetmap.org/?mlat=12.9352&mlon=77.6245#map=12/12.9/77.6',
+  'https://www.openstreetmap.org/#map=17/12.9352/77.6245',
+  'geo:12.9352,77.6245;u=35',
+  'geo:0,0?q=12.9352,77.6245(Home)',
+])('reads the position in %s', (text) => {
+  expect(findPastedPosition(text)).toEqual({
+    lat: expect.closeTo(12.9352, 4),
+    lon: expect.closeTo(77.6245, 4),
+  });
+});
+
+it.each([
+  '12, 77',
+  '4, 5th Cross',
+  'Shops 10.30, 11.30, MG Road',
+  '112.9352, 277.6245',
+  'https://maps.app.goo.gl/AbC123',
+  'https://www.google.com/maps/dir/Hebbal/Domlur/@12.99,77.6,13z',
+  'geo:0,0?q=Koramangala',
+])('finds no position in %s', (text) => {
+  expect(findPastedPosition(text)).toBeUndefined();
+});
