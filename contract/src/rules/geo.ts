@@ -7,9 +7,13 @@ export interface LatLon {
   lon: number;
 }
 
+const HALFWAY_ROUND_EARTH_M = 20_015_114;
+
 /** Measures the distance in a straight line. */
 export function distanceM(from: LatLon, to: LatLon): number {
-  return distance([from.lon, from.lat], [to.lon, to.lat], { units: 'meters' });
+  const metres = distance([from.lon, from.lat], [to.lon, to.lat], { units: 'meters' });
+  // Rounding gives NaN for exactly opposite points, and NaN would pass every check for being too far.
+  return Number.isNaN(metres) ? HALFWAY_ROUND_EARTH_M : metres;
 }
 
 /** Returns the direction in degrees clockwise from north, from 0 to 360. */
