@@ -8,7 +8,7 @@ export const roadside = {
   tolls: 'This route has tolls, which are not included in the fare.',
   farFromPickup: {
     title: 'You’re not at the pickup yet',
-    body: 'You are %{distance} away. We tell %{name} that you are there, and start the waiting time, only when your car gets there.',
+    body: 'We will tell %{name} and start the waiting time only when your car gets there.',
     confirm: 'Continue to the PIN',
   },
 };

@@ -6,7 +6,6 @@ import { useRules } from '@/api/config';
 import { Button, ConfirmDialog } from '@/components';
 import { ownCar } from '@/features/tracking';
 import { t } from '@/i18n';
-import { formatDistance } from '@/i18n/format';
 import { useStyles } from '../driver-trip.style';
 import type { StepAction } from '../use-driver-trip';
 
@@ -20,12 +19,11 @@ interface ArriveButtonProps {
 export function ArriveButton({ trip, arrive, disabled }: ArriveButtonProps): ReactElement {
   const styles = useStyles();
   const { arrivalRadiusM } = useRules().taxi;
-  const [question, setQuestion] = useState({ isOpen: false, awayM: 0 });
+  const [isAsking, setIsAsking] = useState(false);
 
   function arriveOrAsk(): void {
-    const awayM = measureToPickupM(trip);
-    if (awayM <= arrivalRadiusM) arrive.run();
-    else setQuestion({ isOpen: true, awayM });
+    if (measureToPickupM(trip) <= arrivalRadiusM) arrive.run();
+    else setIsAsking(true);
   }
 
   return (
@@ -40,18 +38,15 @@ export function ArriveButton({ trip, arrive, disabled }: ArriveButtonProps): Rea
         style={styles.mainAction}
       />
       <ConfirmDialog
-        visible={question.isOpen}
+        visible={isAsking}
         icon={MapPinCheck}
         title={t('roadside.farFromPickup.title')}
-        message={t('roadside.farFromPickup.body', {
-          distance: formatDistance(question.awayM),
-          name: trip.rider.name,
-        })}
+        message={t('roadside.farFromPickup.body', { name: trip.rider.name })}
         confirmLabel={t('roadside.farFromPickup.confirm')}
         cancelLabel={t('driver.end.keepDriving')}
         loading={arrive.isPending}
         onConfirm={arrive.run}
-        onCancel={() => setQuestion({ ...question, isOpen: false })}
+        onCancel={() => setIsAsking(false)}
       />
     </>
   );
