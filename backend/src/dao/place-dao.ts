@@ -34,7 +34,7 @@ const LAST_CHARACTER = 'chr(1114111)';
 const COLUMNS = 'label, other_names, area, kind, importance, lat, lon';
 
 /** $1 and $2 are the searcher's position. */
-export const KM_AWAY = '110 * (point(lon, lat) <-> point($2, $1))';
+const KM_AWAY = '110 * (point(lon, lat) <-> point($2, $1))';
 
 /** A distance of 2 km lowers a place's appeal by 0.09, 20 km by 0.24, and 2,000 km by 0.6. */
 export const APPEAL = `importance - 0.08 * ln(1 + ${KM_AWAY})`;

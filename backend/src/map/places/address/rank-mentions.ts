@@ -82,14 +82,12 @@ export function rankMentions(
   return placed
     .filter(({ score }) => score >= Math.max(MIN_SCORE, best.score - MAX_SCORE_GAP))
     .map(({ mention, point: { lat, lon }, score }) => {
+      const lead = scoreLead(mention, wideAreaSureness);
       return {
         ...mention.place,
         lat,
         lon,
-        score:
-          score +
-          scoreLead(mention, wideAreaSureness) *
-            closeness({ lat, lon }, [best.point], SAME_SPOT_KM),
+        score: score + lead * closeness({ lat, lon }, [best.point], SAME_SPOT_KM),
         isApproximate: isApproximate(mention, address),
       };
     })
