@@ -12,6 +12,8 @@ import { unsized, type Db, type Tx } from './db';
 interface NewBooking {
   rideId: string;
   passengerId: string;
+  /** It was made for the passenger, and not by a tap of theirs. */
+  isAutomatic: boolean;
   seats: number;
   journey: { origin: Place; destination: Place };
   match: RideMatch;
@@ -42,8 +44,9 @@ export interface BookingRow extends NewBooking {
 export function insertBooking(tx: Tx, booking: NewBooking): Promise<BookingRow> {
   return tx.one(
     `INSERT INTO bookings (ride_id, passenger_id, seats, journey, match, board_at, drop_stop,
-       amount_paise, payment_method, card_id, created_at, expires_at, commission_percent)
-     VALUES ($1, $2, $3, $4, $5, $6, $7, $8, $9, $10, $11, $12, $13)
+       amount_paise, payment_method, card_id, created_at, expires_at, commission_percent,
+       is_automatic)
+     VALUES ($1, $2, $3, $4, $5, $6, $7, $8, $9, $10, $11, $12, $13, $14)
      RETURNING *`,
     [
       booking.rideId,
@@ -59,6 +62,7 @@ export function insertBooking(tx: Tx, booking: NewBooking): Promise<BookingRow> 
       booking.createdAt,
       booking.expiresAt,
       booking.commissionPercent,
+      booking.isAutomatic,
     ],
   );
 }

@@ -59,6 +59,8 @@ export interface TaxiTripRow extends TripOrder, TripProgress {
   id: string;
   seq: number;
   riderId: string;
+  /** Says whether the rider's earlier dues are added to this trip's bill. */
+  collectsDues: boolean;
   createdAt: Date;
   startsAt: Date;
   stopsReachedAt: StopTimes;
@@ -66,7 +68,7 @@ export interface TaxiTripRow extends TripOrder, TripProgress {
 
 type NewTrip = Pick<
   TaxiTripRow,
-  'riderId' | 'status' | 'pin' | 'dispatchAt' | 'searchEndsAt' | 'createdAt'
+  'riderId' | 'status' | 'pin' | 'dispatchAt' | 'searchEndsAt' | 'createdAt' | 'collectsDues'
 >;
 
 const ORDER_COLUMNS = `vehicle_class, pickup_note, rates, fare_estimate_paise, payment_method,
@@ -79,13 +81,24 @@ function orderValues(order: TripOrder): unknown[] {
 }
 
 export function insertTaxiTrip(tx: Tx, trip: NewTrip, order: TripOrder): Promise<TaxiTripRow> {
-  const { riderId, status, pin, dispatchAt, searchEndsAt, createdAt } = trip;
+  const { riderId, status, pin, dispatchAt, searchEndsAt, createdAt, collectsDues } = trip;
   return tx.one(
     `INSERT INTO taxi_trips
-       (rider_id, status, pin, dispatch_at, search_ends_at, created_at, ${ORDER_COLUMNS})
-     VALUES ($1, $2, $3, $4, $5, $6, $7, $8, $9, $10, $11, $12, $13, $14, $15, $16, $17, $18, $19)
+       (rider_id, status, pin, dispatch_at, search_ends_at, created_at, collects_dues,
+         ${ORDER_COLUMNS})
+     VALUES ($1, $2, $3, $4, $5, $6, $7, $8, $9, $10, $11, $12, $13, $14, $15, $16, $17, $18, $19,
+       $20)
      RETURNING *`,
-    [riderId, status, pin, dispatchAt, searchEndsAt, createdAt, ...orderValues(order)],
+    [
+      riderId,
+      status,
+      pin,
+      dispatchAt,
+      searchEndsAt,
+      createdAt,
+      collectsDues,
+      ...orderValues(order),
+    ],
   );
 }
 

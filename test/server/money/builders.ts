@@ -58,7 +58,13 @@ async function aBill({ by = 'cash', balancePaise, ...overrides }: BillOverrides)
 
   const tripRef = randomUUID();
   const payments = (viewer = payer) => listTripPayments(server.ctx, db, tripRef, viewer.id);
-  const taxi = { tripId: tripRef, riderId: payer.id, driverId: payee.id, choice };
+  const taxi = {
+    tripId: tripRef,
+    riderId: payer.id,
+    driverId: payee.id,
+    choice,
+    collectsDues: true,
+  };
   return { payer, payee, choice, tripRef, payments, taxi };
 }
 

@@ -25,7 +25,7 @@ import { checkPaymentChoice } from '../money/payment-choice';
 import { awaitSeatCharge } from '../money/seats';
 import { createOnce, type IdempotencyKey } from '../requests/create-once';
 import { lockUserInGoodStanding } from '../user/standing';
-import { notifyHost } from './booking-status';
+import { notifyHost, type RideBooking } from './booking-status';
 import { quoteMini } from './compare-taxi';
 import { bookingCharges, chargeAndConfirm } from './confirm-booking';
 import { getBooking } from './get-bookings';
@@ -35,6 +35,8 @@ import { emitRideStatus, refusalForStatus } from './ride-status';
 
 /** An end that has moved by less than this is still the place that the passenger saw. */
 const SAME_END_M = 50;
+
+type SeatOrder = SeatRequest & Pick<BookingRow, 'rideId' | 'passengerId' | 'isAutomatic'>;
 
 export async function bookSeats(
   ctx: Context,
@@ -48,21 +50,32 @@ export async function bookSeats(
   const taxiFareAt = await quoteMini(ctx, request, boardAt);
 
   const bookingId = await createOnce(ctx, key, async (tx) => {
-    let ride = await lockRide(tx, rideId);
-    if (!ride) throw new Refusal('not_found');
-    await checkMayBook(ctx, tx, ride, passengerId);
-
-    const booking = await storeRequest(ctx, tx, ride, { ...request, passengerId }, taxiFareAt);
-    if (ride.instantBook) ride = (await chargeAndConfirm(ctx, tx, { ride, booking })).ride;
-    else await notifyHost(ctx, tx, { ride, booking }, 'seat_requested');
-    emitRideStatus(ctx, tx, ride, [passengerId]);
-    return booking.id;
+    const order = { ...request, rideId, passengerId, isAutomatic: false };
+    return (await createBooking(ctx, tx, order, taxiFareAt)).booking.id;
   });
 
   if (request.paymentMethod === 'card') await awaitSeatCharge(ctx, bookingId, bookingCharges);
   const booking = await getBooking(ctx, passengerId, bookingId);
   if (booking.reason === 'payment_failed') throw new Refusal('seat_payment_failed');
   return booking;
+}
+
+/** Checks and stores a request, and confirms an instant one, as part of the caller's transaction. */
+export async function createBooking(
+  ctx: Context,
+  tx: Tx,
+  order: SeatOrder,
+  taxiFareAt: (at: string) => number,
+): Promise<RideBooking> {
+  const ride = await lockRide(tx, order.rideId);
+  if (!ride) throw new Refusal('not_found');
+  await checkMayBook(ctx, tx, ride, order.passengerId);
+
+  let created = { ride, booking: await storeRequest(ctx, tx, ride, order, taxiFareAt) };
+  if (ride.instantBook) created = await chargeAndConfirm(ctx, tx, created);
+  else await notifyHost(ctx, tx, created, 'seat_requested');
+  emitRideStatus(ctx, tx, created.ride, [order.passengerId]);
+  return created;
 }
 
 async function checkMayBook(
@@ -114,7 +127,7 @@ async function storeRequest(
   ctx: Context,
   tx: Tx,
   ride: RideRow,
-  request: SeatRequest & { passengerId: string },
+  request: SeatOrder,
   taxiFareAt: (at: string) => number,
 ): Promise<BookingRow> {
   const { passengerId, seats, origin, destination } = request;
@@ -143,6 +156,7 @@ async function storeRequest(
     ...choice,
     rideId: ride.id,
     passengerId,
+    isAutomatic: request.isAutomatic,
     seats,
     journey: { origin, destination },
     match: { ...namedMatch, taxiFarePaise: taxiFareAt(match.boardAt) },

@@ -3,6 +3,7 @@ import type { Context } from '../../context';
 import { findBooking, updateBooking, type BookingRow } from '../../dao/booking-dao';
 import type { Tx } from '../../dao/db';
 import { lockRide, type RideRow } from '../../dao/ride-dao';
+import { reportRideOpening } from '../../dao/ride-opening-dao';
 import { Refusal } from '../../refusal/refusal';
 import { emitTripStatus, notify } from '../notifications/notify';
 import { notifyMatchingAlerts } from './notify-alerts';
@@ -17,6 +18,13 @@ const MOVES: Record<BookingStatus, BookingStatus[]> = {
   // Its passenger may yet say that they did not ride.
   completed: ['cancelled'],
 };
+
+/** A passenger who did not ask for a seat themselves is not waiting for any of these. */
+const ANSWERS_TO_A_REQUEST: NotificationKind[] = [
+  'booking_confirmed',
+  'booking_rejected',
+  'booking_expired',
+];
 
 /**
  * This pairs a booking with its ride. Both are read under the ride's lock before they are changed.
@@ -80,6 +88,7 @@ export async function moveBooking(
   if (seatsLeft !== ride.seatsLeft) {
     ride = await moveRide(ctx, tx, ride, withSeatsLeft(ride, seatsLeft));
     await notifyMatchingAlerts(ctx, tx, ride, before.ride.seatsLeft);
+    if (seatsLeft > before.ride.seatsLeft) await reportRideOpening(tx, ride, ctx.clock.now());
   }
   emitTripStatus(ctx, tx, [booking.passengerId, ride.hostId], {
     kind: 'booking',
@@ -89,13 +98,14 @@ export async function moveBooking(
   return { ride, booking };
 }
 
-export function notifyPassenger(
+export async function notifyPassenger(
   ctx: Context,
   tx: Tx,
   { ride, booking }: RideBooking,
   kind: NotificationKind,
 ): Promise<void> {
-  return notify(ctx, tx, {
+  if (booking.isAutomatic && ANSWERS_TO_A_REQUEST.includes(kind)) return;
+  await notify(ctx, tx, {
     userId: booking.passengerId,
     aboutUserId: ride.hostId,
     kind,

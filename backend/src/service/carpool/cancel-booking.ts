@@ -1,6 +1,6 @@
 import { hostLateAt, isOnOffer, type Booking } from '@humraah/contract';
 import type { Context } from '../../context';
-import type { Tx } from '../../dao/db';
+import type { Db, Tx } from '../../dao/db';
 import { Refusal } from '../../refusal/refusal';
 import { lockBookingAs, type RideBooking } from './booking-status';
 import { closeBooking } from './close-booking';
@@ -16,24 +16,36 @@ export async function cancelBooking(
   id: string,
 ): Promise<Booking> {
   await ctx.db.transaction(async (tx) => {
-    const rideBooking = await lockBookingAs(tx, 'passenger', passengerId, id);
-    const { ride, booking } = rideBooking;
-    if (booking.reason === 'host_cancelled') throw new Refusal('host_cancelled');
-    if (booking.reason === 'host_late') return;
-
-    if (booking.endedAt || isOnOffer(ride))
-      await closeBooking(ctx, tx, rideBooking, 'passenger_cancelled');
-    else if (await isKeptWaiting(ctx, tx, rideBooking))
-      await closeBooking(ctx, tx, rideBooking, 'host_late');
-    else throw refusalForStatus(ride);
+    await cancelAsPassenger(ctx, tx, await lockBookingAs(tx, 'passenger', passengerId, id));
   });
   return getBooking(ctx, passengerId, id);
 }
 
-async function isKeptWaiting(ctx: Context, tx: Tx, rideBooking: RideBooking): Promise<boolean> {
+export async function cancelAsPassenger(
+  ctx: Context,
+  tx: Tx,
+  rideBooking: RideBooking,
+): Promise<void> {
+  const { ride, booking } = rideBooking;
+  if (booking.reason === 'host_cancelled') throw new Refusal('host_cancelled');
+  if (booking.reason === 'host_late') return;
+
+  if (booking.endedAt || isOnOffer(ride))
+    await closeBooking(ctx, tx, rideBooking, 'passenger_cancelled');
+  else if (await isKeptWaiting(ctx, tx, rideBooking))
+    await closeBooking(ctx, tx, rideBooking, 'host_late');
+  else throw refusalForStatus(ride);
+}
+
+/** Tells whether the host is late, and the car has not been seen at the boarding point. */
+export async function isKeptWaiting(
+  ctx: Context,
+  db: Db,
+  rideBooking: RideBooking,
+): Promise<boolean> {
   const now = ctx.clock.now();
   if (now < hostLateAt(ctx.rules, rideBooking.booking.match)) return false;
-  return !hasComeBy(legOf(rideBooking), await loadRideTrace(tx, rideBooking.ride, now));
+  return !hasComeBy(legOf(rideBooking), await loadRideTrace(db, rideBooking.ride, now));
 }
 
 export async function markNotPickedUp(ctx: Context, hostId: string, id: string): Promise<Booking> {

@@ -2,6 +2,7 @@ import { isOnOffer, type CarpoolRide, type Place, type RideDetails } from '@humr
 import type { Context } from '../../context';
 import { listLiveBookings } from '../../dao/booking-dao';
 import { updateRideTerms, type RideRow } from '../../dao/ride-dao';
+import { reportRideOpening } from '../../dao/ride-opening-dao';
 import { addToSearch, removeFromSearch } from '../../dao/ride-search-dao';
 import { Refusal } from '../../refusal/refusal';
 import { lockUserInGoodStanding } from '../user/standing';
@@ -67,6 +68,7 @@ export async function changeRide(
       await addToSearch(tx, ride);
     }
     await notifyMatchingAlerts(ctx, tx, ride, isRerouted ? 0 : before.seatsLeft);
+    await reportRideOpening(tx, ride, ctx.clock.now());
     emitRideStatus(
       ctx,
       tx,

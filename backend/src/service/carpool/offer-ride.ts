@@ -9,6 +9,7 @@ import {
 import type { Context } from '../../context';
 import type { Tx } from '../../dao/db';
 import { countUnendedRides, insertRide, type RideTerms } from '../../dao/ride-dao';
+import { reportRideOpening } from '../../dao/ride-opening-dao';
 import { addToSearch } from '../../dao/ride-search-dao';
 import { Refusal } from '../../refusal/refusal';
 import { lockUserInGoodStanding } from '../user/standing';
@@ -108,6 +109,7 @@ async function publish(ctx: Context, tx: Tx, hostId: string, terms: RideTerms): 
   const ride = await insertRide(tx, { ...terms, hostId, dueAt, createdAt: ctx.clock.now() });
   await addToSearch(tx, ride);
   await notifyMatchingAlerts(ctx, tx, ride);
+  await reportRideOpening(tx, ride, ctx.clock.now());
   emitRideStatus(ctx, tx, ride);
   return ride.id;
 }

@@ -24,6 +24,7 @@ export interface TaxiBill {
   /** The rider agreed to this fare when they booked. */
   estimatePaise: number;
   choice: PaymentChoice;
+  collectsDues: boolean;
 }
 
 /**
@@ -37,7 +38,7 @@ export async function billFare(
 ): Promise<{ duesPaise: number }> {
   const { paymentMethod, cardId } = bill.choice;
   await lockWallet(tx, bill.riderId);
-  const dues = await addDuesToBill(ctx, tx, bill);
+  const dues = bill.collectsDues ? await addDuesToBill(ctx, tx, bill) : [];
 
   const whole = toTaxiPayment('fare', bill);
   const excessPaise = excessOverEstimatePaise(ctx.rules, bill);

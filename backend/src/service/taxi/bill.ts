@@ -21,7 +21,8 @@ type Metered = Pick<
 export function toTaxiBill(trip: TaxiTripRow, amountPaise: number): TaxiBill {
   const { id: tripId, riderId, paymentMethod, cardId, fareEstimatePaise: estimatePaise } = trip;
   const choice = { paymentMethod, cardId };
-  return { tripId, riderId, driverId: driverOf(trip), amountPaise, estimatePaise, choice };
+  const terms = { amountPaise, estimatePaise, choice, collectsDues: trip.collectsDues };
+  return { tripId, riderId, driverId: driverOf(trip), ...terms };
 }
 
 /**

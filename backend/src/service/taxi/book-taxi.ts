@@ -33,24 +33,35 @@ export async function bookTaxi(
   key?: IdempotencyKey,
 ): Promise<TaxiTrip> {
   const id = await createOnce(ctx, key, async (tx) => {
-    await lockUserInGoodStanding(tx, riderId);
-    const order = await checkOrder(ctx, tx, riderId, input);
-    requireNoOverlap(order, await listOpenTripsOfRider(tx, riderId));
-
-    const createdAt = ctx.clock.now();
-    const status = order.scheduledAt ? 'scheduled' : 'requested';
-    const search = planSearch(ctx.rules, order, createdAt);
-    const trip = await insertTaxiTrip(
-      tx,
-      { riderId, status, pin: generatePin(), createdAt, ...search },
-      order,
-    );
-
-    if (status === 'requested') askNextDriverAfterCommit(ctx, tx, trip);
-    emitTaxiStatus(ctx, tx, trip);
-    return trip.id;
+    return (await createTaxiTrip(ctx, tx, riderId, input)).id;
   });
   return getTaxiTrip(ctx, riderId, id);
+}
+
+/** Checks an order and stores its trip, as part of the caller's transaction. */
+export async function createTaxiTrip(
+  ctx: Context,
+  tx: Tx,
+  riderId: string,
+  input: TaxiOrder,
+  { collectsDues = true }: { collectsDues?: boolean } = {},
+): Promise<TaxiTripRow> {
+  await lockUserInGoodStanding(tx, riderId);
+  const order = await checkOrder(ctx, tx, riderId, input);
+  requireNoOverlap(order, await listOpenTripsOfRider(tx, riderId));
+
+  const createdAt = ctx.clock.now();
+  const status = order.scheduledAt ? 'scheduled' : 'requested';
+  const search = planSearch(ctx.rules, order, createdAt);
+  const trip = await insertTaxiTrip(
+    tx,
+    { riderId, status, pin: generatePin(), createdAt, collectsDues, ...search },
+    order,
+  );
+
+  if (status === 'requested') askNextDriverAfterCommit(ctx, tx, trip);
+  emitTaxiStatus(ctx, tx, trip);
+  return trip;
 }
 
 /** Moves a scheduled trip to a new quote. If that quote is for now, the search starts at once. */

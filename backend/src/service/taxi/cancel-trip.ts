@@ -67,11 +67,11 @@ export async function closeAsCancelled(
   return cancelled;
 }
 
-async function cancelAsRider(
+export async function cancelAsRider(
   ctx: Context,
   tx: Tx,
   trip: TaxiTripRow,
-  { reason, acceptedFeePaise = Infinity }: CancelInput,
+  { reason, acceptedFeePaise = Infinity }: Omit<CancelInput, 'id'>,
 ): Promise<TaxiTripRow> {
   requireMove(trip, 'cancel');
   if (reason === 'rider_no_show') throw new Refusal('driver_only');

@@ -34,7 +34,10 @@ export async function toTaxiTrip(
   ]);
   const bill = toBill(ctx.rules, trip, payments);
   // Until it ends, a trip shows the dues that it would collect if it ended now.
-  const duesPaise = trip.endedAt ? (bill?.duesPaise ?? 0) : await sumOpenDues(ctx.db, trip.riderId);
+  const willCollectDues = trip.collectsDues && !trip.endedAt;
+  const duesPaise = willCollectDues
+    ? await sumOpenDues(ctx.db, trip.riderId)
+    : (bill?.duesPaise ?? 0);
   const isBeforeRide = trip.status === 'assigned' || trip.status === 'arriving';
 
   return {
