@@ -81,7 +81,7 @@ async function runRide(phone: Phone, imransCorner: LatLon, stop: LatLon) {
   await see(/^Received$/);
   await tap('Close');
   await tap('Complete ride');
-  await see('Not seen to ride');
+  await see('Not confirmed by GPS');
   await tap('Yes, complete');
   await see('Ride completed');
 }

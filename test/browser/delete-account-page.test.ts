@@ -19,7 +19,7 @@ async function askForCode() {
 
   async function deleteWith(code) {
     await page.getByLabel('6-digit code').fill(code);
-    await page.getByText('Delete my account for good').click();
+    await page.getByText('Delete my account permanently').click();
   }
   return { person, phone, page, deleteWith };
 }

@@ -36,7 +36,7 @@
     6-digit code
     <input name="code" inputmode="numeric" autocomplete="one-time-code" required />
   </label>
-  <button>Delete my account for good</button>
+  <button>Delete my account permanently</button>
 </form>
 <p
   id="problem"

@@ -14,7 +14,7 @@ export const accountRefusals: RefusalTexts<AccountRefusalCode> = {
   },
   wrong_code: {
     status: 400,
-    en: 'That code is not right. Tries left: {triesLeft}.',
+    en: 'That code is incorrect. Tries left: {triesLeft}.',
     hi: 'यह कोड सही नहीं है। बची हुई कोशिशें: {triesLeft}।',
   },
   code_expired: {

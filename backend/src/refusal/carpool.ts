@@ -4,7 +4,7 @@ import type { RefusalTexts } from './refusal-text';
 export const carpoolRefusals: RefusalTexts<CarpoolRefusalCode> = {
   departure_past: {
     status: 422,
-    en: 'Choose a departure time that is still to come.',
+    en: 'Choose a departure time in the future.',
     hi: 'रवाना होने के लिए आगे का कोई समय चुनें।',
   },
   departure_too_far: {
@@ -19,7 +19,7 @@ export const carpoolRefusals: RefusalTexts<CarpoolRefusalCode> = {
   },
   return_price_out_of_range: {
     status: 422,
-    en: 'The way back has a different length, so a seat on it can cost from {min} to {max}.',
+    en: 'The return route has a different length, so a seat on it can cost from {min} to {max}.',
     hi: 'वापसी के रास्ते की लंबाई अलग है, इसलिए उस पर सीट की कीमत {min} से {max} तक हो सकती है।',
   },
   return_too_early: {
@@ -127,7 +127,7 @@ export const carpoolRefusals: RefusalTexts<CarpoolRefusalCode> = {
   },
   booking_not_completed: {
     status: 409,
-    en: 'You can say this only about a booking that has been completed.',
+    en: 'You can report this only after the booking is completed.',
     hi: 'यह सिर्फ़ पूरी हो चुकी बुकिंग के लिए बताया जा सकता है।',
   },
   price_changed: {

@@ -9,7 +9,7 @@ export const moneyRefusals: RefusalTexts<MoneyRefusalCode> = {
   },
   dues_over_limit: {
     status: 402,
-    en: 'You owe {dues}. Pay your dues in Wallet to carry on.',
+    en: 'You owe {dues}. Pay your dues in Wallet to continue.',
     hi: 'आप पर {dues} बकाया है। आगे बढ़ने के लिए वॉलेट में बकाया चुकाएँ।',
   },
   cards_not_accepted: {
@@ -49,12 +49,12 @@ export const moneyRefusals: RefusalTexts<MoneyRefusalCode> = {
   },
   wallet_cap_reached: {
     status: 422,
-    en: 'A wallet holds up to {cap}. There is room for {room} more.',
+    en: 'A wallet holds up to {cap}. You can add {room} more.',
     hi: 'वॉलेट में अधिकतम {cap} रह सकते हैं। अभी {room} की जगह बची है।',
   },
   payout_too_small: {
     status: 422,
-    en: 'The smallest withdrawal is {min}.',
+    en: 'The minimum withdrawal is {min}.',
     hi: 'कम से कम {min} निकाले जा सकते हैं।',
   },
   over_withdrawable: {
@@ -100,12 +100,12 @@ export const moneyRefusals: RefusalTexts<MoneyRefusalCode> = {
   },
   not_received_not_possible: {
     status: 409,
-    en: 'You can say this only of cash or UPI that you have not confirmed and that is not already due.',
+    en: 'You can report only a cash or UPI payment that you have not confirmed and that is not already in their dues.',
     hi: 'यह सिर्फ़ उस नकद या UPI के लिए कहा जा सकता है जिसकी आपने पुष्टि नहीं की और जो पहले से बकाया नहीं है।',
   },
   not_received_too_late: {
     status: 409,
-    en: 'You had {days} days to say that this did not come. Report a problem on the trip instead.',
+    en: 'You had {days} days to mark this as not received. Report a problem on the trip instead.',
     hi: 'पैसे न मिलने की बात बताने के लिए {days} दिन थे। अब यात्रा पर शिकायत दर्ज करें।',
   },
   claim_not_open: {

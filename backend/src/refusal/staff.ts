@@ -39,7 +39,7 @@ export const staffRefusals: RefusalTexts<StaffRefusalCode> = {
   },
   trip_not_stuck: {
     status: 409,
-    en: 'This trip is not under way, so there is nothing to end.',
+    en: 'This trip is not in progress, so there is nothing to end.',
     hi: 'यह यात्रा अभी चल नहीं रही, इसलिए इसे खत्म नहीं किया जा सकता।',
   },
 };

@@ -19,7 +19,7 @@ export const taxiRefusals: RefusalTexts<TaxiRefusalCode> = {
   },
   already_on_trip: {
     status: 409,
-    en: 'You already have a taxi trip under way. Finish or cancel it first.',
+    en: 'You already have a taxi trip in progress. Finish or cancel it first.',
     hi: 'आपकी एक टैक्सी यात्रा पहले से चल रही है। पहले उसे पूरा या रद्द करें।',
   },
   trips_overlap: {
@@ -39,7 +39,7 @@ export const taxiRefusals: RefusalTexts<TaxiRefusalCode> = {
   },
   wrong_pin: {
     status: 422,
-    en: 'That PIN is not right. Tries left: {triesLeft}.',
+    en: 'That PIN is incorrect. Tries left: {triesLeft}.',
     hi: 'यह पिन सही नहीं है। बची हुई कोशिशें: {triesLeft}।',
   },
   pin_locked: {
@@ -49,7 +49,7 @@ export const taxiRefusals: RefusalTexts<TaxiRefusalCode> = {
   },
   cancel_fee_applies: {
     status: 409,
-    en: 'The free time has run out. Cancelling now costs {fee}.',
+    en: 'Free cancellation has ended. Cancelling now costs {fee}.',
     hi: 'मुफ़्त रद्द करने का समय निकल गया। अब रद्द करने पर {fee} लगेंगे।',
   },
   no_show_too_early: {

@@ -4,7 +4,7 @@ import type { RefusalTexts } from './refusal-text';
 export const trackingRefusals: RefusalTexts<TrackingRefusalCode> = {
   not_under_way: {
     status: 409,
-    en: 'This trip is not under way.',
+    en: 'This trip is not in progress.',
     hi: 'यह यात्रा अभी चल नहीं रही है।',
   },
   pin_comes_first: {

@@ -14,12 +14,12 @@ const now = new Date('2027-03-12T23:50:00+05:30');
 afterEach(() => chooseLanguage(null));
 
 it.each([
-  ['2027-03-12T13:00:00Z', 'Today, 6:30 pm'],
-  ['2027-03-12T06:30:00Z', 'Today, 12:00 pm'],
-  ['2027-03-12T18:35:00Z', 'Tomorrow, 12:05 am'],
-  ['2027-03-11T18:29:00Z', 'Yesterday, 11:59 pm'],
-  ['2027-03-15T03:30:00Z', 'Mon 15 Mar, 9:00 am'],
-  ['2026-12-31T03:30:00Z', 'Thu 31 Dec 2026, 9:00 am'],
+  ['2027-03-12T13:00:00Z', 'Today, 6:30\u00a0pm'],
+  ['2027-03-12T06:30:00Z', 'Today, 12:00\u00a0pm'],
+  ['2027-03-12T18:35:00Z', 'Tomorrow, 12:05\u00a0am'],
+  ['2027-03-11T18:29:00Z', 'Yesterday, 11:59\u00a0pm'],
+  ['2027-03-15T03:30:00Z', 'Mon 15 Mar, 9:00\u00a0am'],
+  ['2026-12-31T03:30:00Z', 'Thu 31 Dec 2026, 9:00\u00a0am'],
 ])('reads %s by India’s clock as "%s"', (moment, words) => {
   expect(formatDayTime(moment, now)).toBe(words);
 });
@@ -29,11 +29,11 @@ it('reads a bare date as that day in India', () => {
 });
 
 it.each([
-  ['02:00', 'रात 2:00'],
-  ['09:05', 'सुबह 9:05'],
-  ['12:00', 'दोपहर 12:00'],
-  ['18:30', 'शाम 6:30'],
-  ['22:00', 'रात 10:00'],
+  ['02:00', 'रात\u00a02:00'],
+  ['09:05', 'सुबह\u00a09:05'],
+  ['12:00', 'दोपहर\u00a012:00'],
+  ['18:30', 'शाम\u00a06:30'],
+  ['22:00', 'रात\u00a010:00'],
 ])('names the part of the day for %s in Hindi', (clock, words) => {
   chooseLanguage('hi');
 
@@ -49,7 +49,7 @@ it('names weekdays and months in Hindi', () => {
 it.each([
   ['23:51', 'Just now'],
   ['23:45', '5 min ago'],
-  ['22:50', 'Today, 10:50 pm'],
+  ['22:50', 'Today, 10:50\u00a0pm'],
 ])('at 23:50, says that %s was "%s"', (clock, words) => {
   expect(formatAgo(`2027-03-12T${clock}:00+05:30`, now)).toBe(words);
 });

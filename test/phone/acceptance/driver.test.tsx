@@ -32,14 +32,14 @@ it('keeps the trip arriving on a wrong PIN', async () => {
 
   await keyIn(wrongPinFor(trip));
 
-  await see('That PIN is not right. Tries left: 4.');
+  await see('That PIN is incorrect. Tries left: 4.');
   expect(await rider.getTaxiTrip({ id: trip.id })).toMatchObject({ status: 'arriving' });
 });
 
 it('starts the trip on the right PIN, even after a wrong one', async () => {
   const { rider, trip } = await launchAtPinPad();
   await keyIn(wrongPinFor(trip));
-  await see('That PIN is not right. Tries left: 4.');
+  await see('That PIN is incorrect. Tries left: 4.');
 
   await keyIn(trip.pin);
 

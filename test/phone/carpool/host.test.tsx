@@ -70,7 +70,7 @@ describe('offering', () => {
     const host = await aDraft();
 
     await tap('Repeat');
-    await tap('Add the return');
+    await tap('Add a return ride');
     await tap('Publish 10 rides');
 
     await see('My offered rides');
@@ -266,7 +266,7 @@ describe('on the road', () => {
     await openOfferedRides(host);
 
     await tap('Complete ride');
-    await see('Not seen to ride: Asha');
+    await see('Not confirmed by GPS: Asha');
     await tap('Yes, complete');
 
     await see('Into your wallet');

@@ -123,7 +123,7 @@ describe('seats in place of a taxi', () => {
     await see(/Koramangala/);
     await tap('Work');
 
-    await tap(/^Share for ₹70, leaves 9:2\d am, save ₹\d+$/);
+    await tap(/^Carpool ₹70, leaves 9:2\d am, save ₹\d+$/);
 
     expect(await see('Book 1 seat · ₹70')).toBeOnTheScreen();
   });
@@ -137,7 +137,7 @@ describe('seats in place of a taxi', () => {
 
     await openScreen('TaxiTrip', { tripId: trip.id });
 
-    expect(await see(/^Share for ₹70, leaves/)).toBeOnTheScreen();
+    expect(await see(/^Carpool ₹70, leaves/)).toBeOnTheScreen();
   });
 });
 
@@ -191,7 +191,7 @@ describe('a ride opened from a link', () => {
     await phone.goOffline();
     await phone.goOnline();
 
-    expect(await see('This ride is no longer on offer')).toBeOnTheScreen();
+    expect(await see('This ride is no longer available')).toBeOnTheScreen();
   });
 
   it('asks for a verified ID when the host requires one', async () => {

@@ -10,7 +10,7 @@ describe('a host', () => {
 
     await tap('Complete ride');
 
-    expect(await see('Not seen to ride: Asha')).toBeOnTheScreen();
+    expect(await see('Not confirmed by GPS: Asha')).toBeOnTheScreen();
   });
 
   it('is told before completing whom the car never fetched', async () => {
@@ -21,7 +21,7 @@ describe('a host', () => {
 
     await tap('Complete ride');
 
-    expect(await see('Not fetched: Asha')).toBeOnTheScreen();
+    expect(await see('GPS shows no pickup: Asha')).toBeOnTheScreen();
   });
 
   it('who took cash and then cancelled sees that it is to be returned', async () => {

@@ -58,7 +58,7 @@ it('asks a driver who forgot End whether the trip is over', async () => {
 
   await clock.advance({ minutes: 6 });
 
-  expect(await see(/^It runs on only if your rider taps/)).toBeOnTheScreen();
+  expect(await see(/^It starts again only if your rider taps/)).toBeOnTheScreen();
 });
 
 it('tells the driver that the rider ended the trip', async () => {

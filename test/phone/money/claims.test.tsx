@@ -46,7 +46,7 @@ it('keeps the QR code in front of a driver whose rider says paid', async () => {
 
 it('lets the driver say that it did not come', async () => {
   await openAsDriver();
-  await tap('It didn’t come');
+  await tap('Not received');
 
   await tap('Ask them to pay');
 

@@ -21,7 +21,7 @@ async function loseTopUpReply(token?: CardToken) {
   const user = await openTopUp(token);
   phone.loseNextReply('POST /wallet/topups');
   await tap('Add ₹500');
-  await see(/can’t reach Humraah|went through|was declined/);
+  await see(/can’t reach Humraah|was successful|was declined/);
   return user;
 }
 
@@ -66,7 +66,7 @@ describe('once the app has learnt the outcome', () => {
   it('the form closes', async () => {
     await loseTopUpReply();
 
-    await see('Your top-up of ₹500 went through.');
+    await see('Your top-up of ₹500 was successful.');
 
     await seeNo('Top up wallet');
   });
@@ -79,7 +79,7 @@ describe('once the app has learnt the outcome', () => {
 
   it('the same top-up is a second one', async () => {
     const user = await loseTopUpReply();
-    await see('Your top-up of ₹500 went through.');
+    await see('Your top-up of ₹500 was successful.');
     await clock.advance({ minutes: 30 });
 
     await addAgain();
@@ -104,7 +104,7 @@ describe('once the app has learnt the outcome', () => {
     }
     phone.loseNextReply('POST /wallet/payouts');
     await withdraw();
-    await see('Your withdrawal of ₹100 went through.');
+    await see('We received your request to withdraw ₹100.');
 
     await withdraw();
 

@@ -9,7 +9,7 @@ it('lets a driver return a fee that also came by UPI', async () => {
   await tap('Wallet');
   await tap('₹30');
 
-  await tap('The UPI money came too');
+  await tap('I got the UPI payment too');
   await tap('Return it');
 
   await see(/^₹30 goes back to/);

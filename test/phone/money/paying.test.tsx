@@ -57,6 +57,22 @@ it('marks nothing on coming back from the UPI app', async () => {
   expect(await rider.getPayment({ id: fare.id })).toMatchObject({ status: 'pending' });
 });
 
+it('does not ask whether a UPI app refused before one was opened', async () => {
+  await openFareAs('rider', 'upi');
+
+  await see('Open UPI app');
+
+  expect(screen.queryByText(/^Did your UPI app refuse/)).not.toBeOnTheScreen();
+});
+
+it('says what to do about a refusal once a UPI app was opened', async () => {
+  await openFareAs('rider', 'upi');
+
+  await openUpiApp();
+
+  expect(await see(/^Did your UPI app refuse\? Scan the QR code/)).toBeOnTheScreen();
+});
+
 it('offers the QR code, the ID or another way when no UPI app opens', async () => {
   phone.canOpenLinks = false;
   await openFareAs('rider', 'upi');

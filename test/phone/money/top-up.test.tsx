@@ -29,7 +29,7 @@ it('says how much room a nearly full wallet has', async () => {
 
   await tap('Add ₹500');
 
-  expect(await see(/There is room for ₹200 more/)).toBeOnTheScreen();
+  expect(await see(/You can add ₹200 more/)).toBeOnTheScreen();
 });
 
 it('keeps the amount when the card is declined', async () => {
@@ -44,7 +44,7 @@ it('keeps the amount when the card is declined', async () => {
 it('opens the bank’s page, and finishes once the bank approves', async () => {
   await openTopUp('tok_needs_bank');
   await tap('Add ₹500');
-  await see('Your bank wants to check');
+  await see('Your bank needs your approval');
 
   await answerAtBank(serverUrl(), phone.openedLinks[0], 'approve');
 
@@ -54,7 +54,7 @@ it('opens the bank’s page, and finishes once the bank approves', async () => {
 it('returns to the form when the bank declines', async () => {
   await openTopUp('tok_needs_bank');
   await tap('Add ₹500');
-  await see('Your bank wants to check');
+  await see('Your bank needs your approval');
 
   await answerAtBank(serverUrl(), phone.openedLinks[0], 'decline');
 

@@ -38,7 +38,7 @@ it('leaves no session on the phone once the account is deleted', async () => {
   await tap('Delete account');
   await tap('Delete my account');
 
-  await tap('Delete for good');
+  await tap('Delete permanently');
 
   await see('Your account has been deleted');
   expect(phone.keychain.size).toBe(0);

@@ -137,7 +137,7 @@ describe('the code', () => {
 
     await type('6-digit code', await aWrongCode());
 
-    await see('That code is not right. Tries left: 4.');
+    await see('That code is incorrect. Tries left: 4.');
     expect(digitsInBoxes().join('')).toBe('');
   });
 

@@ -60,7 +60,7 @@ describe('with no signal', () => {
     await phone.openLink('humraah://trips/past');
     await see('Cancelled');
 
-    await tap('Driver');
+    await tap('Driving');
 
     await seeNo('Cancelled');
     expect(await see('Completed')).toBeOnTheScreen();
@@ -140,6 +140,6 @@ it('opens the trip when the reply to Book is lost', async () => {
 
   await tap(/^Book Mini/);
 
-  await see('Your booking went through.');
+  await see('We received your booking.');
   expect(await see(/^Cancel/)).toBeOnTheScreen();
 });

@@ -92,7 +92,7 @@ it('counts a top-up that waits at the bank against the cap', async () => {
 
   await expect(add(600_000)).rejects.toMatchObject({
     code: 'wallet_cap_reached',
-    message: expect.stringContaining('There is room for ₹5,000 more.'),
+    message: expect.stringContaining('You can add ₹5,000 more.'),
   });
 });
 

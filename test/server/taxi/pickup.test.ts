@@ -74,7 +74,7 @@ it('says how many tries are left', async () => {
 
   await expect(guessing).rejects.toMatchObject({
     code: 'wrong_pin',
-    message: expect.stringContaining('That PIN is not right. Tries left: 4.'),
+    message: expect.stringContaining('That PIN is incorrect. Tries left: 4.'),
   });
 });
 

@@ -17,7 +17,7 @@ const kinds: Record<NotificationKind, { title: string; body: string }> = {
   },
   no_driver: {
     title: 'No driver found',
-    body: 'Nobody took your trip to %{place}. Try again, or choose another class.',
+    body: 'No driver took your trip to %{place}. Try again, or choose another type of car.',
   },
   pin_locked: {
     title: 'Too many wrong PINs',
@@ -31,13 +31,16 @@ const kinds: Record<NotificationKind, { title: string; body: string }> = {
     title: 'Is the trip over?',
     body: 'The car reached %{place}, so the meter has stopped. Open the trip to answer.',
   },
-  trip_completed: { title: 'Trip completed', body: 'The trip to %{place} came to %{amount}.' },
+  trip_completed: {
+    title: 'Trip completed',
+    body: 'The total for the trip to %{place} is %{amount}.',
+  },
   trip_cancelled_by_staff: {
     title: 'Trip cancelled',
     body: 'Humraah cancelled the trip to %{place}. There is no fee.',
   },
 
-  seat_requested: { title: 'New seat request', body: '%{name} asks for %{seats} to %{place}.' },
+  seat_requested: { title: 'New seat request', body: '%{name} wants %{seats} to %{place}.' },
   seat_booked: { title: 'New passenger', body: '%{name} booked %{seats} to %{place}.' },
   booking_confirmed: {
     title: 'Your seat is confirmed',
@@ -61,7 +64,7 @@ const kinds: Record<NotificationKind, { title: string; body: string }> = {
   },
   passenger_payment_failed: {
     title: 'A passenger’s card failed',
-    body: '%{name} is not booked to %{place}, and the seats are on offer again.',
+    body: '%{name} is not booked to %{place}, and the seats are available again.',
   },
   passenger_cancelled: {
     title: 'A booking was cancelled',
@@ -94,11 +97,11 @@ const kinds: Record<NotificationKind, { title: string; body: string }> = {
   },
   host_never_came: {
     title: 'Your carpool never came',
-    body: 'We didn’t see %{name} come to take you to %{place}. You get back anything you paid.',
+    body: 'GPS doesn’t show %{name}’s car at your pickup for %{place}. You get back anything you paid.',
   },
   passenger_did_not_ride: {
     title: '%{name} says they didn’t ride',
-    body: 'Your car wasn’t seen to take them to %{place}, so their booking is cancelled.',
+    body: 'GPS doesn’t show that you took them to %{place}, so their booking is cancelled.',
   },
   ride_alert: {
     title: 'A ride matches your alert',
@@ -114,7 +117,7 @@ const kinds: Record<NotificationKind, { title: string; body: string }> = {
   },
   payment_claimed: {
     title: '%{name} is asking for %{amount}',
-    body: 'Accept it or object. With no answer, it becomes a due: %{when}.',
+    body: 'Accept it or object. If you don’t reply, it is added to your dues. Reply by: %{when}.',
   },
   claim_objected: {
     title: '%{name} objects to paying %{amount}',
@@ -180,7 +183,7 @@ const kinds: Record<NotificationKind, { title: string; body: string }> = {
   },
   vehicle_transferred: {
     title: '%{plate} has a new owner',
-    body: 'It is off your account, and its rides are cancelled. If you did not sell it, contact support.',
+    body: 'It is removed from your account, and its rides are cancelled. If you did not sell it, contact support.',
   },
   verification_approved: {
     title: 'You’re verified',

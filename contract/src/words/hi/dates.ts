@@ -7,10 +7,10 @@ export const dates: typeof english = {
   weekdays: 'रवि सोम मंगल बुध गुरु शुक्र शनि',
   months: 'जनवरी फ़रवरी मार्च अप्रैल मई जून जुलाई अगस्त सितंबर अक्टूबर नवंबर दिसंबर',
   time: {
-    smallHours: 'रात %{clock}',
-    morning: 'सुबह %{clock}',
-    afternoon: 'दोपहर %{clock}',
-    evening: 'शाम %{clock}',
-    night: 'रात %{clock}',
+    smallHours: 'रात\u00a0%{clock}',
+    morning: 'सुबह\u00a0%{clock}',
+    afternoon: 'दोपहर\u00a0%{clock}',
+    evening: 'शाम\u00a0%{clock}',
+    night: 'रात\u00a0%{clock}',
   },
 };

@@ -23,12 +23,13 @@ interface PayByUpiProps {
 export function PayByUpi({ request, advice, variant, qrButton }: PayByUpiProps): ReactElement {
   const isOnline = useIsOnline();
   const [isChoosingApp, setIsChoosingApp] = useState(false);
-  const [hasFailed, setHasFailed] = useState(false);
+  const [attempt, setAttempt] = useState<'opened' | 'failed'>();
   const apps = [...IOS_UPI_APPS, { name: t('money.upi.otherApp'), address: ANY_UPI_APP }];
 
   async function openApp(address: string): Promise<void> {
     setIsChoosingApp(false);
-    setHasFailed(!(await device().links.open(buildUpiLink(request, address))));
+    const hasOpened = await device().links.open(buildUpiLink(request, address));
+    setAttempt(hasOpened ? 'opened' : 'failed');
   }
 
   return (
@@ -60,9 +61,10 @@ export function PayByUpi({ request, advice, variant, qrButton }: PayByUpiProps):
         />
         {qrButton}
       </Row>
-      {hasFailed ? (
+      {attempt === 'failed' && (
         <Notice tone="warning" title={t('money.upi.noApp')} message={advice} />
-      ) : (
+      )}
+      {attempt === 'opened' && (
         <Text variant="caption">{t('money.upi.ifRefused', { advice })}</Text>
       )}
       <Sheet

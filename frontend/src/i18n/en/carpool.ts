@@ -22,8 +22,8 @@ export const carpool = {
     continuesTo: 'It goes on to %{place}.',
   },
   suggestion: {
-    best: 'Share for %{price}, leaves %{time}, save %{saving}',
-    share: 'Share for %{price}, leaves %{time}',
+    best: 'Carpool %{price}, leaves %{time}, save %{saving}',
+    share: 'Carpool %{price}, leaves %{time}',
     passingSoon: 'Carpool seats passing soon',
   },
   taxi: {
@@ -92,7 +92,7 @@ export const carpool = {
     priceChanged: 'The host changed the price from %{before} to %{now} per seat.',
     changedTitle: 'This ride has changed',
     changedConfirm: 'Go ahead · %{total}',
-    gone: 'This ride is no longer on offer',
+    gone: 'This ride is no longer available',
     goneHint: 'It has left or was cancelled.',
     findAnother: 'Find another ride',
     manage: 'Manage this ride',
@@ -119,7 +119,7 @@ export const carpool = {
     confirmed: { one: 'Your seat is booked', other: 'Your %{count} seats are booked' },
     confirmedHint: 'Reach your boarding point a few minutes early.',
     directions: 'Directions to the boarding point',
-    dueHint: 'The ride is due to leave, but %{name} hasn’t started it yet.',
+    dueHint: 'It’s time to leave, but %{name} hasn’t started the ride yet.',
     bookedFor: 'Booked for %{time}',
     passedEarly:
       'The car passed your boarding point before your %{time} pickup. If you aren’t in it, message %{name}.',
@@ -151,7 +151,7 @@ export const carpool = {
     expired: { title: 'Request expired', why: '%{name} didn’t answer in time.' },
     no_seats: { title: 'The seats were taken', why: 'The car filled up before your turn came.' },
     payment_failed: { title: 'Payment failed', why: 'No seat was booked.' },
-    ride_started: { title: 'The ride has left', why: '%{name} set off without answering.' },
+    ride_started: { title: 'The ride has left', why: '%{name} started without answering.' },
     passenger_cancelled: { title: 'You cancelled this booking', why: 'We’ve told %{name}.' },
     host_cancelled: { title: 'Ride cancelled', why: '%{name} cancelled this ride.' },
     staff_cancelled: {
@@ -161,7 +161,10 @@ export const carpool = {
     staff_cancelled_ride: { title: 'Ride cancelled', why: 'Humraah cancelled this ride.' },
     ride_not_started: { title: 'Ride cancelled', why: '%{name} never started this ride.' },
     not_picked_up: { title: 'Not picked up', why: '%{name} marked that you did not board.' },
-    never_came: { title: 'The car never came', why: 'We didn’t see %{name}’s car come for you.' },
+    never_came: {
+      title: 'The car never came',
+      why: 'GPS doesn’t show %{name}’s car at your pickup.',
+    },
     host_late: { title: 'You cancelled this booking', why: '%{name} was late. We’ve told them.' },
     did_not_ride: {
       title: 'You didn’t ride',
@@ -170,9 +173,9 @@ export const carpool = {
   },
   late: {
     title: '%{name} is late',
-    body: 'The car was due at %{time} and hasn’t come by. You can wait, or cancel at no cost.',
+    body: 'The car was expected at %{time} and hasn’t come. You can wait, or cancel at no cost.',
     notStarted:
-      'The ride was due at %{time} and hasn’t started. To go another way, first cancel at no cost. If it hasn’t started by %{deadline}, we’ll cancel it.',
+      'The ride was expected at %{time} and hasn’t started. To go another way, first cancel at no cost. If it hasn’t started by %{deadline}, we’ll cancel it.',
   },
   stranded: 'The car stopped at %{place}. These rides and taxis start from there.',
   verdict: {
@@ -187,10 +190,10 @@ export const carpool = {
     title: 'You didn’t ride?',
     unknown:
       'We’ll cancel the booking, return what you paid and tell %{name}. If you’ve said this in the last %{days} days, our team checks first.',
-    carried: 'The car was seen to make this trip, so our team will look into it and answer you.',
+    carried: 'GPS shows that the car made this trip, so our team will check and reply to you.',
     confirm: 'Yes, I didn’t ride',
     withStaff:
-      'You told us that you didn’t ride. Our team decides this one, and you’ll be told its answer.',
+      'You told us that you didn’t ride. Our team checks such cases and sends you the decision.',
   },
   refund: {
     wallet: '%{amount} has been refunded to your wallet.',

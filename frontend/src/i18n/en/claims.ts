@@ -2,11 +2,11 @@ export const claims = {
   askedBy: '%{name} is asking for',
   cause: {
     above_estimate:
-      'The fare came to far more than its estimate, so this part has not been charged.',
-    not_received: '%{name} says that this money did not come.',
-    says_paid: 'You have said that the money you are asked to return never came.',
+      'The fare was much higher than the estimate, so this part has not been charged.',
+    not_received: '%{name} says that they did not receive this money.',
+    says_paid: 'You told us that you never received the money you are asked to return.',
   },
-  deadline: 'With no answer, it becomes a due: %{when}.',
+  deadline: 'If you don’t reply, it is added to your dues. Reply by: %{when}.',
   accept: 'Accept %{amount}',
   acceptInstead: 'Accept it after all',
   object: {
@@ -21,19 +21,19 @@ export const claims = {
   youObjected: 'You pay nothing until they decide. We’ll tell you when they have.',
   theyObjected: '%{name} has objected. We’ll tell you what our staff decide.',
   asked: 'We have asked %{name}',
-  askedHint: 'Unless they object, it becomes their due: %{when}. It reaches you when they pay.',
+  askedHint: 'If they don’t object, it is added to their dues (%{when}). You get it when they pay.',
   saysPaid: '%{name} says paid',
-  saysPaidHint: 'Check your UPI app, then say whether it came.',
+  saysPaidHint: 'Check your UPI app, then tell us if you received it.',
   notReceived: {
-    action: 'It didn’t come',
+    action: 'Not received',
     question: 'Didn’t get %{amount} from %{name}?',
     message: 'We’ll ask them to pay it. If they object, our staff decide.',
     confirm: 'Ask them to pay',
   },
   neverCame: {
-    hint: 'You never confirmed this money. Check that it came before you return it.',
-    action: 'It never came',
-    question: 'Did this money never come?',
+    hint: 'You never confirmed this money. Check that you received it before you return it.',
+    action: 'I never received it',
+    question: 'Didn’t receive this money?',
     message: 'Our staff will look into it. You return nothing until they decide.',
     confirm: 'Send to staff',
   },
@@ -44,8 +44,8 @@ export const claims = {
     },
     claim_objection: { title: 'Objection', body: 'The payer objects to a claim of %{billed}.' },
     never_received: {
-      title: 'Never came',
-      body: '%{billed} is to be returned, but the one who must return it says that it never came.',
+      title: 'Never received',
+      body: '%{billed} is to be returned, but the one who must return it says that they never received it.',
     },
     did_not_ride: {
       title: 'Did not ride',

@@ -10,11 +10,11 @@ export const money = {
     seat: 'Carpool seats',
     commission: 'Commission',
     earlier_debt: 'Debt from an earlier account',
-    handover: 'A rider’s due, passed on',
+    handover: 'Rider’s earlier dues, passed on',
     repayment: 'Refund',
     topup: 'Top-up',
   },
-  takenOffFare: 'Taken off the fare',
+  takenOffFare: 'Deducted from the fare',
   fromTrip: 'Trip to %{place}, %{date}',
   bill: {
     withDues: 'Total with dues',
@@ -29,7 +29,7 @@ export const money = {
   choice: {
     title: 'How will you pay?',
     change: 'Payment method: %{method}',
-    cash: 'Hand it over in person',
+    cash: 'Pay the driver',
     upi: 'With any UPI app',
     card: 'Credit or debit card',
     walletShort: 'Balance %{balance} · %{short} short',
@@ -41,10 +41,10 @@ export const money = {
     title: 'Payment',
     to: 'To pay %{name}',
     includesDues: 'Includes %{amount} of earlier dues',
-    wallet_short: 'Your wallet ran short, so this is still to pay.',
-    card_declined: 'Your card was declined, so this is still to pay.',
+    wallet_short: 'Your wallet balance was too low, so this is still unpaid.',
+    card_declined: 'Your card was declined, so this is still unpaid.',
     laterOrNow:
-      'If you don’t pay now, it comes out of your next earnings or joins your next taxi fare.',
+      'If you don’t pay now, it is deducted from your next earnings or added to your next taxi fare.',
     inCash: 'Pay in cash. It shows as paid once %{name} confirms.',
     theyConfirm: 'It shows as paid once %{name} confirms that it arrived.',
     anotherWay: 'Pay another way',
@@ -56,7 +56,7 @@ export const money = {
     openTrip: 'See the trip',
   },
   bank: {
-    title: 'Your bank wants to check',
+    title: 'Your bank needs your approval',
     message: 'Approve the payment on your bank’s page, then come back here.',
     open: 'Open the bank’s page',
     cannotOpen: 'We couldn’t open your bank’s page. Check that this phone has a browser.',
@@ -98,9 +98,10 @@ export const money = {
   },
   collect: {
     from: 'To collect from %{name}',
-    handOver: 'Includes %{amount} that they owed someone else. It then passes on from your wallet.',
+    handOver:
+      'Includes %{amount} that they owed someone else. That part is then deducted from your wallet.',
     wallet_short:
-      'Their wallet ran short. Collect this now, or it reaches your wallet when they pay.',
+      'Their wallet balance was too low. Collect this now, or it reaches your wallet when they pay.',
     card_declined:
       'Their card was declined. Collect this now, or it reaches your wallet when they pay.',
     later: 'This reaches your wallet when they pay. Confirm only if they paid you directly.',
@@ -114,10 +115,10 @@ export const money = {
     title: 'Did %{name} also send %{amount} by UPI?',
     message:
       'They chose UPI for this, and then we collected it another way. If it is not in your UPI app, there is nothing to do.',
-    action: 'The UPI money came too',
+    action: 'I got the UPI payment too',
     question: 'Return %{amount} to %{name}?',
     outcome:
-      'You keep the UPI money, and the second payment goes back from your wallet. If your wallet is short, it becomes a due.',
+      'You keep the UPI money, and the second payment goes back from your wallet. If your balance is too low, it is added to your dues.',
     confirm: 'Return it',
     done: '%{amount} goes back to %{name}',
   },
@@ -161,7 +162,7 @@ export const money = {
     maybePaidTwice: 'Were you paid twice?',
     showAll: 'Show all %{count}',
     heldTitle: '%{amount} is on hold',
-    held: 'It is for seats that we couldn’t confirm were ridden. You can withdraw it %{duration} after the ride.',
+    held: 'GPS couldn’t confirm that these passengers rode with you. You can withdraw it %{duration} after the ride.',
     blockedTitle: 'You owe %{amount}',
     blocked: 'Bring your dues down to %{limit} to book, drive or offer rides again.',
     awaiting: 'Waiting for %{name} to confirm',
@@ -196,7 +197,7 @@ export const money = {
     added: '%{amount} added to your wallet',
     declined: 'Your card was declined, and nothing was charged. Try another card.',
     adding: 'Adding to your wallet',
-    canLeave: 'You can leave this screen. We’ll tell you how it went.',
+    canLeave: 'You can leave this screen. We’ll tell you the result.',
   },
   card: {
     number: 'Card number',
@@ -233,9 +234,9 @@ export const money = {
     title: 'Withdraw earnings',
     available: 'Earnings you can withdraw',
     earningsOnly: 'Top-ups stay in the wallet to pay for trips.',
-    from: 'From %{min}',
+    from: 'Minimum %{min}',
     tooMuch: 'You can withdraw up to %{max}.',
-    tooLittle: 'The smallest withdrawal is %{min}.',
+    tooLittle: 'The minimum withdrawal is %{min}.',
     sendTo: 'Send to',
     how: 'Our team sends it by UPI. You’ll be told once it is sent, and its reference shows under Payouts.',
     submit: 'Withdraw %{amount}',

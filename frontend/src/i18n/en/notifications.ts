@@ -6,10 +6,10 @@ export const notifications = {
   unread: 'Unread',
   open: 'Open',
   empty: 'Nothing new',
-  emptyBody: 'News of your trips, payments and documents will be kept here.',
+  emptyBody: 'Updates on your trips, payments and documents will show here.',
   off: {
     title: 'Notifications are off',
-    body: 'Turn them on to hear when your driver arrives, and to be reminded before a trip.',
+    body: 'Turn them on to know when your driver arrives, and to be reminded before a trip.',
     turnOn: 'Turn on',
   },
   reminder: {
@@ -20,7 +20,7 @@ export const notifications = {
     },
     host: {
       title: 'Your ride leaves at %{time}',
-      body: 'Start the ride to %{place} when you set off from %{from}.',
+      body: 'Start the ride to %{place} when you leave %{from}.',
     },
   },
   ...sharedWords.en.notifications,

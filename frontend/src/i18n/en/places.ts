@@ -6,7 +6,7 @@ export const places = {
   noMatch: 'No places match',
   noMatchHint: 'Try a nearby landmark, or set the spot on the map.',
   noPositionInLink:
-    'This link doesn’t hold a position. Open it, then copy the address or the coordinates.',
+    'This link has no location in it. Open it, then copy the address or the coordinates.',
   onlyStreet: 'Street only. Tap to pin the spot.',
   onlyArea: 'Area only. Tap to pin the spot.',
   longTrip: 'Long trip: %{distance} to %{place}.',

@@ -1,5 +1,5 @@
 export const profile = {
-  stats: { rating: 'Rating', trips: { one: 'Trip', other: 'Trips' }, saved: 'Saved by sharing' },
+  stats: { rating: 'Rating', trips: { one: 'Trip', other: 'Trips' }, saved: 'Carpool savings' },
   idVerified: 'ID verified',
   suspended: 'Your account is suspended',
   groups: { earn: 'Drive and host', account: 'Account' },
@@ -42,7 +42,7 @@ export const profile = {
     nameHint: 'Write it as it is on your ID.',
     onlyPhotoSaved: 'Your photo was saved, but your name was not.',
     verifiedNameHint:
-      'If you change it, your tick is off until we have checked it against your ID.',
+      'If you change it, your verified tick is removed until we check the name against your ID.',
     phone: 'Your number is never shown to other users.',
     saved: 'Profile saved',
   },
@@ -153,11 +153,11 @@ export const profile = {
     keptHint:
       'They no longer carry your name or number. Only a debt or a suspension is tied to a coded form of your number, for %{days} days.',
     start: 'Delete my account',
-    question: 'Delete your account for good?',
+    question: 'Delete your account permanently?',
     signedOut: 'You will be signed out on every phone.',
     payoutWaits:
       'With no UPI ID, your %{amount} will wait until you give one to support. Note the amount and today’s date: they are all we can find it by.',
-    confirm: 'Delete for good',
+    confirm: 'Delete permanently',
     keep: 'Keep my account',
     done: 'Your account has been deleted',
   },

@@ -13,11 +13,11 @@ export const shell = {
     unexpected: 'Something went wrong. Please try again.',
   },
   lateOutcome: {
-    topUp: 'Your top-up of %{amount} went through.',
-    withdrawal: 'Your withdrawal of %{amount} went through.',
-    booking: 'Your booking went through.',
+    topUp: 'Your top-up of %{amount} was successful.',
+    withdrawal: 'We received your request to withdraw %{amount}.',
+    booking: 'We received your booking.',
     ride: 'Your ride was published. It is in Trips.',
-    report: 'Your report did reach us.',
+    report: 'We received your report.',
   },
   sessionEnded: 'You’ve been signed out. Sign in again to continue.',
   unknownLink: 'That link doesn’t lead anywhere in Humraah.',
@@ -27,7 +27,7 @@ export const shell = {
   },
   crashed: {
     title: 'Something went wrong',
-    body: 'Your trips and your money are safe. Start again to pick up where you were.',
+    body: 'Your trips and your money are safe. Start again to continue.',
     restart: 'Start again',
   },
   channels: {

@@ -111,7 +111,7 @@ export const staff = {
   },
   report: {
     title: 'Problem report',
-    erased: 'The text went with the account.',
+    erased: 'The text was erased with the account.',
     trip: { taxi: 'Taxi trip', booking: 'Carpool seat', ride: 'Carpool ride' },
     quoted: 'Quoted',
     billed: 'Billed',
@@ -139,7 +139,7 @@ export const staff = {
     mark: {
       paid: '%{name} marked it paid',
       received: '%{name} marked it received',
-      not_received: '%{name} said that the money did not come',
+      not_received: '%{name} marked it not received',
       accepted: '%{name} accepted the claim',
       objected: '%{name} objected',
     },

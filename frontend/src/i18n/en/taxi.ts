@@ -27,7 +27,7 @@ export const taxi = {
     title: 'Pickup time',
     chip: 'Pickup time: %{time}',
     now: 'Now',
-    nowHint: 'The nearest driver comes straight away',
+    nowHint: 'The nearest driver comes right away',
     later: 'Later',
     laterHint: 'From %{minutes} minutes to %{days} days ahead',
     too_soon: 'Choose a time at least %{minutes} minutes ahead, or ride now.',
@@ -77,7 +77,7 @@ export const taxi = {
     base: 'Base fare',
     distance: 'Distance · %{distance}',
     time: 'Time · %{duration}',
-    rounding: 'Rounding',
+    rounding: 'Round off',
     dues: 'Earlier dues',
     duesHint: 'Collected with this trip',
     total: 'Total',
@@ -115,7 +115,7 @@ export const taxi = {
   },
   alternatives: {
     title: 'Other ways to go',
-    endsSearch: 'Or end this search and take',
+    endsSearch: 'Or stop this search and book',
   },
   noDriver: {
     title: 'No driver found',
@@ -128,7 +128,7 @@ export const taxi = {
     bookedFor: 'Booked for %{time}',
     meetAt: 'Meet at %{place}',
     pin: 'Start PIN',
-    pinHint: 'Say it in the car',
+    pinHint: 'Tell the driver this PIN',
     pinSpoken: 'Start PIN %{digits}',
     pinLocked: 'Too many wrong PINs',
     pinLockedBody: 'Check that the number plate matches. Your driver can try again in %{time}.',
@@ -136,11 +136,11 @@ export const taxi = {
   end: {
     open: 'End trip',
     short: 'End',
-    silence: 'Your driver’s phone has gone quiet. If your trip is over, you can end it.',
+    silence: 'We aren’t getting your driver’s location. If your trip is over, you can end it.',
     title: 'End this trip here?',
-    body: 'The meter stops now, and your driver is told. You pay for the way so far.',
-    whereTitle: 'Where did you get out?',
-    whereBody: 'We can’t see the car, so the rest of the way is billed by road.',
+    body: 'The meter stops now, and your driver is told. You pay for the trip so far.',
+    whereTitle: 'Where did you get off?',
+    whereBody: 'We can’t see the car, so the rest of the trip is billed by road distance.',
     atDropOff: 'At the drop-off',
     elsewhere: 'Somewhere else',
     elsewhereHint: 'Search, or choose on the map',
@@ -150,9 +150,9 @@ export const taxi = {
   meterStopped: {
     question: 'Is the trip over?',
     title: 'The meter stopped at %{time}',
-    rider: 'The car reached your drop-off. With no answer, the trip ends at %{time}.',
+    rider: 'The car reached your drop-off. If nobody answers, the trip ends at %{time}.',
     driver:
-      'It runs on only if your rider taps “Still riding”. With no answer, the trip ends at %{time}.',
+      'It starts again only if your rider taps “Still riding”. If nobody answers, the trip ends at %{time}.',
     stillRiding: 'Still riding',
     over: 'Yes, it’s over',
   },
@@ -160,9 +160,11 @@ export const taxi = {
     by: sharedWords.en.notifications.endedBy,
     elsewhere: 'The trip did not end at %{dropOff}, its booked drop-off.',
     reasons: {
-      as_asked: 'The meter stopped at %{time}, where the car then was.',
-      last_seen: 'The driver’s phone was silent, so the distance counts to the last known place.',
-      billed_by_road: 'The driver’s phone was silent, so the unseen part is billed by road.',
+      as_asked: 'The meter stopped at %{time}. Nothing after that is charged.',
+      last_seen:
+        'The driver’s phone stopped sending its location, so the distance counts to the last known place.',
+      billed_by_road:
+        'The driver’s phone stopped sending its location, so the rest is billed by road distance.',
       left_drop_off: 'The meter stopped at %{time}, when the car left the drop-off.',
       stayed_at_drop_off: 'The meter stopped at %{time}, after the car had waited at the drop-off.',
     },
@@ -176,7 +178,7 @@ export const taxi = {
     feeLater: 'It goes to your driver, and is added to your next trip.',
     feeFromWallet: 'It goes to your driver, and is taken from your wallet.',
     feeFromCard: 'It goes to your driver, and is charged to your card.',
-    why: 'Tell us why, if you like',
+    why: 'Reason (optional)',
     reasons: {
       plans_changed: 'My plans changed',
       wait_too_long: 'The wait is too long',

@@ -29,7 +29,7 @@ export const tracking = {
     },
     approximate: {
       title: 'Your location is only approximate',
-      body: 'That is too rough to find your car. Turn on precise location in Settings.',
+      body: 'That is not accurate enough to find your car. Turn on precise location in Settings.',
     },
     noBackground: {
       title: 'Background location is off',
@@ -50,12 +50,12 @@ export const tracking = {
   },
   maps: {
     own: 'Map of where you are',
-    guidance: 'Map of your way',
+    guidance: 'Map of your route',
     live: 'Live map of the car',
   },
   guidance: {
-    finding: 'Finding the way…',
-    noPosition: 'Waiting for your position…',
+    finding: 'Finding the route…',
+    noPosition: 'Waiting for your location…',
     offline: 'Directions need a connection',
     now: 'Now',
     then: 'Then',

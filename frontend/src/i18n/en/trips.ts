@@ -1,6 +1,6 @@
 export const trips = {
   when: { upcoming: 'Upcoming', past: 'Past' },
-  allRoles: 'All',
+  filter: { all: 'All', rider: 'Taxi', passenger: 'Carpool', driver: 'Driving', host: 'Hosting' },
   role: { rider: 'Rider', passenger: 'Passenger', driver: 'Driver', host: 'Host' },
   kind: {
     rider: 'Taxi',
@@ -49,7 +49,7 @@ export const trips = {
     upcomingBody: 'Book a taxi for now or later, or find a carpool.',
     past: 'No past trips',
     pastBody: 'A trip moves here once it is over.',
-    filtered: 'No trips in this role',
+    filtered: 'No trips of this type',
     notAmongLatest: 'None among your latest trips',
     book: 'Book a taxi',
     seePast: 'See past trips',
@@ -76,7 +76,7 @@ export const trips = {
       cannot_reach_pickup: 'The pickup could not be reached',
       vehicle_trouble: 'Trouble with the vehicle',
       rider_asked: 'The rider asked to cancel',
-      driver_silent: 'The driver’s phone went silent before the pickup',
+      driver_silent: 'The driver’s location stopped updating before the pickup',
       driver_not_coming: 'The car was late, and was not coming any closer',
       other: 'No reason given',
     },
@@ -174,7 +174,7 @@ export const trips = {
     adviceTitle: 'On every trip',
     advice: {
       plate: 'Match the plate and the name before the trip starts.',
-      pin: 'A taxi’s PIN is given only at the car.',
+      pin: 'Tell the driver your PIN only when you are at the car.',
       leave: 'If something feels wrong, stop at a busy, well-lit place.',
     },
   },

@@ -2,7 +2,7 @@ export const upiTopUp = {
   title: 'Top up by UPI',
   caption: 'Added once our team has checked it',
   pay: '1. Pay %{amount} to Humraah',
-  advice: 'Copy the ID and the note into it, or use the QR code.',
+  advice: 'Copy the ID and the note into your UPI app, or use the QR code.',
   enter: '2. Tell us that you have paid',
   reference: 'UPI reference',
   referenceHint: 'The 12 digits on your UPI app’s receipt, also called UTR or UPI transaction ID.',

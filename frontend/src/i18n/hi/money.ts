@@ -31,7 +31,7 @@ export const money: typeof english = {
   choice: {
     title: 'भुगतान कैसे करेंगे?',
     change: 'भुगतान का तरीका: %{method}',
-    cash: 'सीधे हाथ में दें',
+    cash: 'ड्राइवर को दें',
     upi: 'किसी भी UPI ऐप से',
     card: 'क्रेडिट या डेबिट कार्ड',
     walletShort: 'बैलेंस %{balance} · %{short} कम',
@@ -160,7 +160,7 @@ export const money: typeof english = {
     maybePaidTwice: 'क्या पैसे दो बार मिले?',
     showAll: 'सभी %{count} दिखाएँ',
     heldTitle: '%{amount} अभी रुके हैं',
-    held: 'ये उन सीटों के हैं जिनके सफ़र की पुष्टि नहीं हुई। राइड के %{duration} बाद आप इन्हें निकाल सकेंगे।',
+    held: 'इन यात्रियों के सफ़र की GPS से पुष्टि नहीं हुई। राइड के %{duration} बाद आप इन्हें निकाल सकेंगे।',
     blockedTitle: 'आप पर %{amount} बकाया है',
     blocked: 'फिर से बुक करने, गाड़ी चलाने या राइड ऑफ़र करने के लिए बकाया %{limit} तक लाएँ।',
     awaiting: '%{name} की पुष्टि का इंतज़ार',

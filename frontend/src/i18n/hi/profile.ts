@@ -1,7 +1,7 @@
 import type { profile as english } from '../en/profile';
 
 export const profile: typeof english = {
-  stats: { rating: 'रेटिंग', trips: { one: 'यात्रा', other: 'यात्राएँ' }, saved: 'शेयर से बचत' },
+  stats: { rating: 'रेटिंग', trips: { one: 'यात्रा', other: 'यात्राएँ' }, saved: 'कारपूल से बचत' },
   idVerified: 'आईडी सत्यापित',
   suspended: 'आपका खाता निलंबित है',
   groups: { earn: 'गाड़ी चलाएँ और कमाएँ', account: 'खाता' },

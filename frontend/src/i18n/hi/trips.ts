@@ -2,7 +2,7 @@ import type { trips as english } from '../en/trips';
 
 export const trips: typeof english = {
   when: { upcoming: 'आने वाली', past: 'पिछली' },
-  allRoles: 'सभी',
+  filter: { all: 'सभी', rider: 'टैक्सी', passenger: 'कारपूल', driver: 'ड्राइविंग', host: 'होस्टिंग' },
   role: { rider: 'सवारी', passenger: 'यात्री', driver: 'ड्राइवर', host: 'होस्ट' },
   kind: {
     rider: 'टैक्सी',
@@ -51,7 +51,7 @@ export const trips: typeof english = {
     upcomingBody: 'अभी या बाद के लिए टैक्सी बुक करें, या कारपूल खोजें।',
     past: 'कोई पिछली यात्रा नहीं',
     pastBody: 'यात्रा खत्म होने पर यहाँ आ जाती है।',
-    filtered: 'इस भूमिका में कोई यात्रा नहीं',
+    filtered: 'इस तरह की कोई यात्रा नहीं',
     notAmongLatest: 'हाल की यात्राओं में ऐसी कोई नहीं',
     book: 'टैक्सी बुक करें',
     seePast: 'पिछली यात्राएँ देखें',
@@ -125,7 +125,7 @@ export const trips: typeof english = {
     paid: '%{method} से चुकाया',
     unpaid: 'चुकाना बाकी',
     refunded: 'रिफ़ंड',
-    reference: 'संदर्भ: %{reference}',
+    reference: 'रेफ़रेंस: %{reference}',
   },
   report: {
     title: 'समस्या बताएँ',
@@ -176,7 +176,7 @@ export const trips: typeof english = {
     adviceTitle: 'हर यात्रा में',
     advice: {
       plate: 'यात्रा शुरू होने से पहले गाड़ी का नंबर और नाम मिला लें।',
-      pin: 'टैक्सी का पिन गाड़ी के पास ही बताया जाता है।',
+      pin: 'गाड़ी के पास पहुँचकर ही ड्राइवर को पिन बताएँ।',
       leave: 'कुछ गलत लगे तो भीड़ और रोशनी वाली जगह पर रुकें।',
     },
   },

@@ -31,7 +31,7 @@ export function TripsPage(): ReactElement {
         {[undefined, ...roles].map((role) => (
           <Chip
             key={role ?? 'all'}
-            label={t(role ? `trips.role.${role}` : 'trips.allRoles')}
+            label={t(`trips.filter.${role ?? 'all'}`)}
             selected={role === filter.role}
             onPress={() => setFilter({ ...filter, role })}
           />
