@@ -5,6 +5,7 @@ import { createServer } from './create-server';
 import { hasPendingMigrations } from './dao/migrate';
 import { systemClock } from './gateway/clock';
 import { createKannelGateway, kannelSettings } from './gateway/kannel';
+import { SMS_KINDS } from './gateway/sms-templates';
 import { hasMap } from './map/map-dir';
 import { stopOnSignal } from './stop-on-signal';
 
@@ -23,4 +24,8 @@ await runCommand('Humraah did not start.', async () => {
   server.sweeper.start();
   stopOnSignal(server);
   server.ctx.log.info({ port }, 'listening');
+  const kinds = SMS_KINDS.filter((kind) => !sms.canSend(kind));
+  if (kinds.length > 0) {
+    server.ctx.log.warn({ kinds }, 'these texts are not sent, because DLT_TEMPLATE_IDS lacks them');
+  }
 });

@@ -12,6 +12,7 @@ export async function deletePersonalData(tx: Tx, userId: string): Promise<void> 
   await tx.run('DELETE FROM saved_places WHERE user_id = $1', [userId]);
   await tx.run('DELETE FROM emergency_contacts WHERE user_id = $1', [userId]);
   await tx.run('DELETE FROM notifications WHERE user_id = $1', [userId]);
+  await tx.run('DELETE FROM sms_outbox WHERE user_id = $1', [userId]);
   await tx.run('DELETE FROM taxi_quotes WHERE rider_id = $1', [userId]);
   await tx.run('DELETE FROM started_top_ups WHERE user_id = $1', [userId]);
   await tx.run(
@@ -43,7 +44,7 @@ export function anonymiseUser(tx: Tx, id: string, name: string, now: Date): Prom
   return tx.one(
     `UPDATE users SET name = $2, deleted_at = $3, phone = NULL, photo_id = NULL, upi_id = NULL,
        verification_status = 'none', id_verified = false, is_verifier = false,
-       flagged_at = NULL, suspended_reason = NULL
+       flagged_at = NULL, suspended_reason = NULL, allows_calls = NULL, is_woman = false
      WHERE id = $1 RETURNING *`,
     [id, name, now],
   );

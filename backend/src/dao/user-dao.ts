@@ -19,6 +19,10 @@ export interface UserRow extends PublicUserRow {
   walletBalancePaise: number;
   verificationStatus: VerificationStatus;
   isVerifier: boolean;
+  /** This is null until the user has been asked. */
+  allowsCalls: boolean | null;
+  /** A verifier recorded this from her ID, at her request. */
+  isWoman: boolean;
   flaggedAt: Date | null;
   suspendedReason: string | null;
   createdAt: Date;

@@ -1,6 +1,7 @@
 import { carpoolDeadlines } from '../service/carpool/deadlines';
 import { moneyDeadlines } from '../service/money/deadlines';
 import { repaidDebtDeadline } from '../service/money/earlier-debts';
+import { smsOutbox } from '../service/notifications/sms-outbox';
 import { tidyUp } from '../service/operations/tidy-up';
 import { taxiTraceCheck } from '../service/taxi/check-trace';
 import { dispatchDeadlines } from '../service/taxi/dispatch-deadlines';
@@ -17,5 +18,6 @@ export const deadlines: (Deadline | Poll)[] = [
   documentExpiry,
   taxiTraceCheck,
   quoteExpiry,
+  smsOutbox,
   tidyUp,
 ];

@@ -1,4 +1,4 @@
-import { createKannelGateway } from '@humraah/backend/gateway/kannel';
+import { createKannelGateway, kannelSettings } from '@humraah/backend/gateway/kannel';
 import { expect, it } from 'vitest';
 import { startFakeKannel } from './fake-kannel';
 
@@ -37,4 +37,35 @@ it.each([
   const kannel = await startFakeKannel(status, answer);
 
   await expect(send(kannel.settings)).rejects.toThrow(answer);
+});
+
+const gatewayFor = (settings) =>
+  createKannelGateway(
+    kannelSettings.parse({ ...settings, DLT_TEMPLATE_IDS: '{"ride_check":{"en":"21","hi":"22"}}' }),
+    300,
+  );
+const rideCheck = { kind: 'ride_check', language: 'hi', values: {}, validityS: 600 } as const;
+
+it('sends a text with the template of its kind and language', async () => {
+  const kannel = await startFakeKannel();
+
+  await gatewayFor(kannel.settings).send('+919123456789', rideCheck);
+
+  expect(kannel.messages).toMatchObject([
+    { coding: '2', validity: '10', 'meta-data': '?smpp?pe_id=1101&template_id=22' },
+  ]);
+});
+
+it('counts a text that Kannel has queued as sent', async () => {
+  const kannel = await startFakeKannel(202, '3: Queued for later delivery');
+
+  await expect(
+    gatewayFor(kannel.settings).send('+919123456789', rideCheck),
+  ).resolves.toBeUndefined();
+});
+
+it('cannot send a kind that has no template id', async () => {
+  const kannel = await startFakeKannel();
+
+  expect(gatewayFor(kannel.settings).canSend('sos')).toBe(false);
 });

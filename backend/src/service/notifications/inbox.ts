@@ -6,6 +6,7 @@ import {
   markRead,
 } from '../../dao/notification-dao';
 import { movePushToken } from '../../dao/session-dao';
+import { deleteNotificationSms } from '../../dao/sms-dao';
 import { readSeqCursor, ROWS_TO_FETCH, toPage } from '../requests/paging';
 import { toNotification } from './notification-view';
 
@@ -23,8 +24,13 @@ export function countUnread(ctx: Context, userId: string): Promise<{ count: numb
   return countUnreadNotifications(ctx.db, userId);
 }
 
-export function markNotificationsRead(ctx: Context, userId: string, id?: string): Promise<void> {
-  return markRead(ctx.db, userId, id, ctx.clock.now());
+export async function markNotificationsRead(
+  ctx: Context,
+  userId: string,
+  id?: string,
+): Promise<void> {
+  await markRead(ctx.db, userId, id, ctx.clock.now());
+  await deleteNotificationSms(ctx.db, userId, id);
 }
 
 export function registerPush(ctx: Context, sessionId: string, token: string): Promise<void> {

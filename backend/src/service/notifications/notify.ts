@@ -9,11 +9,25 @@ import type { Context } from '../../context';
 import type { Tx } from '../../dao/db';
 import { insertNotification, type NewNotification } from '../../dao/notification-dao';
 import { listPushTargets } from '../../dao/session-dao';
+import type { NewSms } from '../../dao/sms-dao';
 import { toNotification } from './notification-view';
+import { queueSms } from './sms-outbox';
+
+export interface NotifyInput extends NewNotification {
+  /** News that cannot wait is also sent as this text, unless the app acknowledges it in time. */
+  sms?: Pick<NewSms, 'kind' | 'values'>;
+}
 
 /** Stores a notification with the change that caused it, and delivers it after the commit. */
-export async function notify(ctx: Context, tx: Tx, input: NewNotification): Promise<void> {
+export async function notify(ctx: Context, tx: Tx, input: NotifyInput): Promise<void> {
   const notification = toNotification(await insertNotification(tx, input, ctx.clock.now()));
+  if (input.sms) {
+    await queueSms(ctx, tx, {
+      ...input.sms,
+      userId: input.userId,
+      notificationId: notification.id,
+    });
+  }
   tx.afterCommit(() => {
     ctx.events.emit(input.userId, 'notification', notification);
     // The push is not awaited, so that a slow push service cannot hold up the reply.

@@ -1,0 +1,79 @@
+import type { Language } from '@humraah/contract';
+import type { SmsValues } from '../gateway/sms-gateway';
+import type { SmsKind } from '../gateway/sms-templates';
+import type { DueRow } from '../sweep/deadline';
+import type { Db, Tx } from './db';
+
+export interface NewSms {
+  kind: SmsKind;
+  values?: SmsValues;
+  /** The text goes to this user, or on their behalf. Deleting their account drops it. */
+  userId: string;
+  /** The default is the user's own number. */
+  phone?: string;
+  /** The default is the user's own language. */
+  language?: Language;
+  /** The text waits for the app to acknowledge this notification, and is dropped if it does. */
+  notificationId?: string;
+}
+
+interface SmsTiming {
+  isEmergency: boolean;
+  sendAt: Date;
+  expiresAt: Date;
+}
+
+export interface SmsRow {
+  id: string;
+  kind: SmsKind;
+  details: SmsValues;
+  /** This is null if the text was for a user who has no number any more. */
+  phone: string | null;
+  language: Language;
+  expiresAt: Date;
+}
+
+export async function insertSms(tx: Tx, sms: NewSms, timing: SmsTiming): Promise<void> {
+  const { userId, phone, language, kind, values = {}, notificationId } = sms;
+  const { isEmergency, sendAt, expiresAt } = timing;
+  await tx.run(
+    `INSERT INTO sms_outbox
+       (user_id, phone, language, kind, details, notification_id, is_emergency, send_at, expires_at)
+     VALUES ($1, $2, $3, $4, $5, $6, $7, $8, $9)`,
+    [userId, phone, language, kind, values, notificationId, isEmergency, sendAt, expiresAt],
+  );
+}
+
+export function claimDueSms(db: Db, now: Date, skipIds: string[]): Promise<DueRow | undefined> {
+  return db.row(
+    `SELECT id, send_at AS due_at FROM sms_outbox WHERE send_at <= $1 AND id <> ALL($2)
+     ORDER BY is_emergency DESC, send_at LIMIT 1 FOR UPDATE SKIP LOCKED`,
+    [now, skipIds],
+  );
+}
+
+/** Returns the text with the number and language that apply now. */
+export function postponeSms(tx: Tx, id: string, sendAt: Date): Promise<SmsRow> {
+  return tx.one(
+    `UPDATE sms_outbox s SET send_at = $2 FROM users u WHERE s.id = $1 AND u.id = s.user_id
+     RETURNING s.id, s.kind, s.details, s.expires_at,
+       coalesce(s.phone, u.phone) AS phone, coalesce(s.language, u.language) AS language`,
+    [id, sendAt],
+  );
+}
+
+export async function deleteSms(db: Db, id: string): Promise<void> {
+  await db.run('DELETE FROM sms_outbox WHERE id = $1', [id]);
+}
+
+/** Drops the text that repeats one notification, or all such texts if no id is given. */
+export async function deleteNotificationSms(
+  db: Db,
+  userId: string,
+  notificationId?: string,
+): Promise<void> {
+  await db.run(
+    'DELETE FROM sms_outbox WHERE user_id = $1 AND notification_id = coalesce($2, notification_id)',
+    [userId, notificationId],
+  );
+}
