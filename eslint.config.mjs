@@ -21,6 +21,7 @@ const APP_ORDER = [
 const SERVICE_ORDER = [
   ['staff'],
   ['trips', 'account', 'operations'],
+  ['safety'],
   ['taxi', 'carpool', 'verification', 'profile'],
   ['tracking', 'money'],
   ['cases', 'notifications', 'user', 'places'],

@@ -45,6 +45,8 @@ export interface ServerEvents {
   eta: Eta;
   'chat:message': Message;
   notification: AppNotification;
+  /** A safety alert was raised or has changed. Only staff with no part in its trip get this. */
+  'alert:changed': { alertId: string };
 }
 
 export type ServerEventName = keyof ServerEvents;

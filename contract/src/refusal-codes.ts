@@ -164,10 +164,15 @@ export type TripRefusalCode =
   | 'rating_closed'
   | 'already_rated'
   | 'chat_not_open'
+  | 'sos_too_late'
   | 'chat_closed';
 
 export type StaffRefusalCode =
   | 'own_case'
+  | 'own_companion'
+  | 'alert_taken'
+  | 'alert_not_taken'
+  | 'unreadable_search'
   | 'already_decided'
   | 'claim_undecided'
   | 'payout_not_claimed'

@@ -2,20 +2,33 @@ import type { EmergencyContact } from '@humraah/contract';
 import type { Db, Tx } from './db';
 
 export function listContactsOf(db: Db, userId: string): Promise<EmergencyContact[]> {
-  return db.rows('SELECT id, name, phone FROM emergency_contacts WHERE user_id = $1 ORDER BY seq', [
-    userId,
-  ]);
+  return db.rows(
+    'SELECT id, name, phone, auto_share FROM emergency_contacts WHERE user_id = $1 ORDER BY seq',
+    [userId],
+  );
 }
 
 export function insertContact(
   tx: Tx,
   userId: string,
-  { name, phone }: Omit<EmergencyContact, 'id'>,
+  { name, phone }: Pick<EmergencyContact, 'name' | 'phone'>,
 ): Promise<EmergencyContact> {
   return tx.one(
     `INSERT INTO emergency_contacts (user_id, name, phone) VALUES ($1, $2, $3)
-     RETURNING id, name, phone`,
+     RETURNING id, name, phone, auto_share`,
     [userId, name, phone],
+  );
+}
+
+export function saveAutoShare(
+  db: Db,
+  userId: string,
+  { id, autoShare }: Pick<EmergencyContact, 'id' | 'autoShare'>,
+): Promise<EmergencyContact | undefined> {
+  return db.row(
+    `UPDATE emergency_contacts SET auto_share = $3 WHERE id = $1 AND user_id = $2
+     RETURNING id, name, phone, auto_share`,
+    [id, userId, autoShare],
   );
 }
 

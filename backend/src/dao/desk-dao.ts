@@ -1,4 +1,11 @@
-import type { DeskCounts, Place, ReportCase, TripStatus, TripStep } from '@humraah/contract';
+import type {
+  DeskCounts,
+  Place,
+  ReportCase,
+  TodayCounts,
+  TripStatus,
+  TripStep,
+} from '@humraah/contract';
 import type { Db, Tx } from './db';
 import type { ReportRow } from './report-dao';
 import { UNPAID_EARLIER_DEBTS } from './standing-dao';
@@ -115,5 +122,15 @@ export function countQueues(db: Db, staffId: string, overtakenSince: Date): Prom
        (SELECT count(*) FROM payouts WHERE sent_at IS NULL) AS payouts,
        (SELECT count(*) FROM (${selectOperatorUpiIds('$2')}) AS upi) AS commission`,
     [staffId, overtakenSince],
+  );
+}
+
+export function countToday(db: Db, since: { midnight: Date; heard: Date }): Promise<TodayCounts> {
+  return db.one(
+    `SELECT (SELECT count(*) FROM drives) AS live_trips,
+       (SELECT count(*) FROM drivers WHERE online AND heard_at >= $2) AS drivers_online,
+       (SELECT count(*) FROM taxi_trips WHERE status = 'no_driver' AND ended_at >= $1)
+         AS failed_searches`,
+    [since.midnight, since.heard],
   );
 }

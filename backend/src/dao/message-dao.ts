@@ -75,3 +75,18 @@ export async function countUnreadMessages(db: Db, thread: Thread): Promise<numbe
 export async function markMessagesRead(db: Db, thread: Thread): Promise<void> {
   await db.run(`UPDATE messages SET is_read = true WHERE ${UNREAD}`, threadValues(thread));
 }
+
+/** Lists the latest messages of every thread on these trips, oldest first. */
+export function listTripMessages(
+  db: Db,
+  tripRefs: string[],
+  limit: number,
+): Promise<(MessageRow & { senderName: string; recipientName: string })[]> {
+  return db.rows(
+    `SELECT latest.*, (SELECT name FROM users WHERE id = sender_id) AS sender_name,
+       (SELECT name FROM users WHERE id = recipient_id) AS recipient_name
+     FROM (SELECT * FROM messages WHERE trip_ref = ANY($1) ORDER BY seq DESC LIMIT $2) AS latest
+     ORDER BY seq`,
+    [tripRefs, limit],
+  );
+}

@@ -26,16 +26,17 @@ export function insertReport(db: Db, report: NewReport): Promise<ReportRow> {
   );
 }
 
-export async function upsertCase(db: Db, row: NewCase): Promise<void> {
+export async function upsertCase(db: Db, row: NewCase): Promise<string> {
   const { tripKind, tripRef, reporterId, topic, text, createdAt, cause, figures, paymentId } = row;
-  await db.run(
+  const { id } = await db.one<{ id: string }>(
     `INSERT INTO reports
        (trip_kind, trip_ref, reporter_id, topic, text, created_at, cause, figures, payment_id)
      VALUES ($1, $2, $3, $4, $5, $6, $7, $8, $9)
      ON CONFLICT (cause, coalesce(payment_id, trip_ref)) WHERE answered_at IS NULL
-     DO UPDATE SET figures = excluded.figures`,
+     DO UPDATE SET figures = excluded.figures RETURNING id`,
     [tripKind, tripRef, reporterId, topic, text, createdAt, cause, figures, paymentId],
   );
+  return id;
 }
 
 export function getReport(db: Db, id: string): Promise<ReportRow> {

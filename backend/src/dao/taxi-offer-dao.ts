@@ -68,11 +68,18 @@ export function settleOffer(
   );
 }
 
-export async function giveUpOffer(tx: Tx, tripId: string, reason: GiveUpReason): Promise<void> {
+/** The offer keeps the car that the trip now loses, so that Safety can still name it. */
+export async function giveUpOffer(
+  tx: Tx,
+  trip: { id: string; vehicleId: string | null; arrivedAt: Date | null },
+  reason: GiveUpReason,
+  now: Date,
+): Promise<void> {
   await tx.run(
-    `UPDATE taxi_offers SET status = 'given_up', give_up_reason = $2
+    `UPDATE taxi_offers SET status = 'given_up', give_up_reason = $2, given_up_at = $3,
+       vehicle_id = $4, had_arrived = $5
      WHERE trip_id = $1 AND status = 'accepted'`,
-    [tripId, reason],
+    [trip.id, reason, now, trip.vehicleId, trip.arrivedAt !== null],
   );
 }
 

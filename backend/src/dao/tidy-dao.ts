@@ -4,6 +4,7 @@ import type { Db, Tx } from './db';
 /** In each table that is tidied, this column tells a row's age. */
 const AGE_COLUMNS = {
   pings: 'at',
+  sos_calls: 'ends_at',
   notifications: 'created_at',
   sign_in_codes: 'expires_at',
   sessions: 'expires_at',

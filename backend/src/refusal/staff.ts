@@ -7,6 +7,26 @@ export const staffRefusals: RefusalTexts<StaffRefusalCode> = {
     en: 'This is your own case, so a colleague has to handle it.',
     hi: 'यह आपका अपना मामला है, इसलिए इसे कोई सहकर्मी ही देख सकता है।',
   },
+  own_companion: {
+    status: 403,
+    en: 'You have shared a trip with this person, so a colleague has to look them up.',
+    hi: 'आप इनके साथ यात्रा कर चुके हैं, इसलिए इनकी जानकारी कोई सहकर्मी ही देख सकता है।',
+  },
+  alert_taken: {
+    status: 409,
+    en: 'A colleague has taken this alert.',
+    hi: 'यह अलर्ट एक सहकर्मी ने ले लिया है।',
+  },
+  alert_not_taken: {
+    status: 409,
+    en: 'Take this alert before you close it.',
+    hi: 'यह अलर्ट बंद करने से पहले इसे अपने ज़िम्मे लें।',
+  },
+  unreadable_search: {
+    status: 400,
+    en: 'Enter a whole mobile number, number plate or receipt reference.',
+    hi: 'पूरा मोबाइल नंबर, नंबर प्लेट या रसीद का रेफ़रेंस लिखें।',
+  },
   already_decided: {
     status: 409,
     en: 'This has already been dealt with.',

@@ -27,5 +27,10 @@ export const tripRefusals: RefusalTexts<TripRefusalCode> = {
     en: 'There is nobody to chat with on this trip yet.',
     hi: 'इस यात्रा में अभी चैट करने के लिए कोई नहीं है।',
   },
+  sos_too_late: {
+    status: 409,
+    en: 'This trip ended too long ago for an SOS. If you are in danger, call 112.',
+    hi: 'यह यात्रा काफ़ी पहले खत्म हो चुकी है, इसलिए SOS नहीं जा सकता। खतरा हो तो 112 पर कॉल करें।',
+  },
   chat_closed: { status: 409, en: 'This chat has closed.', hi: 'यह चैट बंद हो चुकी है।' },
 };

@@ -1,6 +1,11 @@
 import type { Context } from '../context';
 import { deleteMe, getDeletionPlan } from '../service/account/delete-account';
-import { addContact, listContacts, removeContact } from '../service/profile/contacts';
+import {
+  addContact,
+  changeContact,
+  listContacts,
+  removeContact,
+} from '../service/profile/contacts';
 import { removePhoto, setPhoto } from '../service/profile/photos';
 import { listSavedPlaces, removeSavedPlace, savePlace } from '../service/profile/saved-places';
 import { getStats } from '../service/profile/stats';
@@ -17,6 +22,7 @@ export function serveProfile(ctx: Context, serve: Serve): void {
 
   serve('listContacts', ({ userId }) => listContacts(ctx, userId));
   serve('addContact', ({ userId, input }) => addContact(ctx, userId, input));
+  serve('changeContact', ({ userId, input }) => changeContact(ctx, userId, input));
   serve('removeContact', ({ userId, input }) => removeContact(ctx, userId, input.id));
 
   serve('getDeletionPlan', ({ userId }) => getDeletionPlan(ctx, userId));

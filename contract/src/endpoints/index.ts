@@ -5,7 +5,9 @@ import { moneyEndpoints } from './money';
 import { notificationEndpoints } from './notifications';
 import { placeEndpoints } from './places';
 import { profileEndpoints } from './profile';
+import { sosEndpoints } from './sos';
 import { staffEndpoints } from './staff';
+import { staffSafetyEndpoints } from './staff-safety';
 import { taxiEndpoints } from './taxi';
 import { trackingEndpoints } from './tracking';
 import { tripEndpoints } from './trips';
@@ -22,7 +24,9 @@ export const endpoints = {
   ...moneyEndpoints,
   ...tripEndpoints,
   ...notificationEndpoints,
+  ...sosEndpoints,
   ...staffEndpoints,
+  ...staffSafetyEndpoints,
 };
 
 export type EndpointName = keyof typeof endpoints;

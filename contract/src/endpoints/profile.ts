@@ -69,6 +69,13 @@ export const profileEndpoints = {
     input: newContactSchema,
     reply: contactSchema,
   },
+  changeContact: {
+    summary: 'Choose on which trips an emergency contact is texted the live link',
+    method: 'patch',
+    path: '/me/contacts/:id',
+    input: contactSchema.pick({ id: true, autoShare: true }),
+    reply: contactSchema,
+  },
   removeContact: {
     summary: 'Remove an emergency contact',
     method: 'delete',

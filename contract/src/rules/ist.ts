@@ -2,6 +2,8 @@
 // name.
 const IST_OFFSET_MS = 330 * 60_000;
 const DAY_MS = 86_400_000;
+const NIGHT_FROM_HOUR = 21;
+const NIGHT_UNTIL_HOUR = 6;
 
 export interface IstParts {
   year: number;
@@ -40,4 +42,15 @@ export function istMoment(date: string, hour = 0, minute = 0): Date {
 /** Adds days and keeps the Indian time of day. date-fns would follow the machine's own zone. */
 export function addIstDays(moment: Date, days: number): Date {
   return new Date(moment.getTime() + days * DAY_MS);
+}
+
+/** Night runs from 21:00 until 06:00. */
+export function isNightInIndia(moment: Date): boolean {
+  const { hour } = istParts(moment);
+  return hour >= NIGHT_FROM_HOUR || hour < NIGHT_UNTIL_HOUR;
+}
+
+/** Tells whether any part of this span of time falls at night. */
+export function touchesNightInIndia(from: Date, to: Date): boolean {
+  return isNightInIndia(from) || to >= istMoment(istDate(from), NIGHT_FROM_HOUR);
 }

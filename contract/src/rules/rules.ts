@@ -101,6 +101,9 @@ export const rulesSchema = z.strictObject({
     })
     .prefault({}),
   chat: z.strictObject({ openAfterEndS: setting(DAY_S) }).prefault({}),
+  sos: z
+    .strictObject({ offeredAfterEndS: setting(HOUR_S), lastsS: setting(2 * HOUR_S) })
+    .prefault({}),
   deletion: z.strictObject({ keptForDays: setting(90) }).prefault({}),
   signIn: z
     .strictObject({

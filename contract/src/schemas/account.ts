@@ -106,7 +106,17 @@ export type SavedPlace = z.infer<typeof savedPlaceSchema>;
 export const MAX_EMERGENCY_CONTACTS = 5;
 
 export const newContactSchema = z.object({ name: nameSchema, phone: phoneSchema });
-export const contactSchema = z.object({ id: idSchema, name: z.string(), phone: z.string() });
+
+/** Says on which trips a contact is texted the live link without the user asking. */
+export const AUTO_SHARE_CHOICES = ['never', 'night', 'always'] as const;
+export type AutoShare = (typeof AUTO_SHARE_CHOICES)[number];
+
+export const contactSchema = z.object({
+  id: idSchema,
+  name: z.string(),
+  phone: z.string(),
+  autoShare: z.enum(AUTO_SHARE_CHOICES),
+});
 export type EmergencyContact = z.infer<typeof contactSchema>;
 
 /** Describes money that is still on its way. `held` means earnings that cannot be paid out yet. */

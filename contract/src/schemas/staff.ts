@@ -80,7 +80,7 @@ export type TripStep = (typeof tripSteps)[number];
 
 const fareBasisSchema = z.object({ farePaise: z.int(), distanceM: z.int(), durationS: z.int() });
 
-const reportedUserSchema = publicUserSchema.extend({
+export const reportedUserSchema = publicUserSchema.extend({
   accountState: z.enum(['active', 'suspended', 'deleted']),
 });
 export type ReportedUser = z.infer<typeof reportedUserSchema>;

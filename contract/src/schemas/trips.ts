@@ -121,6 +121,7 @@ const caseCauseSchema = z.enum([
   'claim_objection', // A payer objects to a claim.
   'never_received', // Someone who is asked to repay money says that it never came.
   'did_not_ride', // A passenger says so, and their word alone does not settle it.
+  'staff_review', // Staff found the trip by searching, and opened the case themselves.
 ]);
 export type CaseCause = z.infer<typeof caseCauseSchema>;
 

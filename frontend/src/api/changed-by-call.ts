@@ -45,6 +45,7 @@ export const CHANGED_BY_CALL: KeysByCall = {
   savePlace: [placeKeys.saved],
   removeSavedPlace: [placeKeys.saved],
   addContact: [accountKeys.contacts],
+  changeContact: [accountKeys.contacts],
   removeContact: [accountKeys.contacts],
 
   addVehicle: VERIFICATION_KEYS,
@@ -111,6 +112,17 @@ export const CHANGED_BY_CALL: KeysByCall = {
   markNotificationsRead: INBOX_KEYS,
   registerPush: [],
 
+  sendSos: [tripKeys.safety],
+  sendSosPosition: [],
+  endSos: [tripKeys.safety],
+
+  takeAlert: [staffKeys.alerts],
+  closeAlert: [staffKeys.alerts],
+  openTripCase: [staffKeys.desk],
+  // These three only read. They are posts because each adds a line to the staff's log.
+  searchDesk: [],
+  viewPhone: [],
+  viewTripChat: [],
   approveDocument: [staffKeys.desk],
   rejectDocument: [staffKeys.desk],
   clearUser: [staffKeys.desk],

@@ -70,6 +70,7 @@ export const tripKeys = {
   rating: ['rating'],
   reports: ['reports'],
   shareLink: ['share-link'],
+  safety: ['safety'],
 } as const;
 
 export const notificationKeys = {
@@ -80,4 +81,7 @@ export const notificationKeys = {
 export const staffKeys = {
   /** Every queue and case is under this key too. */
   desk: ['desk'],
+  alerts: ['desk', 'alerts'],
+  /** This is apart from the desk, because each fetch of a chat is logged as a look at it. */
+  chat: ['staff-chat'],
 } as const;

@@ -8,6 +8,7 @@ const TOPICS: Record<CaseCause, Report['topic']> = {
   claim_objection: 'payment',
   never_received: 'payment',
   did_not_ride: 'payment',
+  staff_review: 'fare',
 };
 
 interface NewCase {
@@ -26,12 +27,12 @@ interface NewCase {
 }
 
 /**
- * Puts a trip in the staff's queue of reports. If the same case is already open, only its figures
- * change.
+ * Puts a trip in the staff's queue of reports, and returns the case's id. If the same case is
+ * already open, only its figures change.
  */
-export async function openCase(ctx: Context, tx: Tx, input: NewCase): Promise<void> {
+export function openCase(ctx: Context, tx: Tx, input: NewCase): Promise<string> {
   const { trip, userId, cause, figures, text = '', paymentId = null } = input;
-  await upsertCase(tx, {
+  return upsertCase(tx, {
     tripKind: trip.kind,
     tripRef: trip.id,
     reporterId: userId,
@@ -44,7 +45,7 @@ export async function openCase(ctx: Context, tx: Tx, input: NewCase): Promise<vo
   });
 }
 
-/** The server notices late pings by itself, so nobody is waiting for an answer about them. */
+/** Nobody is waiting for an answer to a case that the server or the staff opened by themselves. */
 export function wasRaisedByUser({ cause }: Pick<Report, 'cause'>): boolean {
-  return cause !== 'late_pings';
+  return cause !== 'late_pings' && cause !== 'staff_review';
 }

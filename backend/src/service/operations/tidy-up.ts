@@ -25,6 +25,7 @@ export const tidyUp: Deadline = {
     const now = ctx.clock.now();
     const daysKept: [TidiedTable, number][] = [
       ['pings', ctx.config.pingRetentionDays],
+      ['sos_calls', ctx.config.pingRetentionDays],
       ['notifications', ctx.config.notificationRetentionDays],
       ['sign_in_codes', 0],
       ['sessions', 0],

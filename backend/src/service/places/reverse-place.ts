@@ -22,3 +22,10 @@ export async function findPlaceName(db: Db, position: LatLon): Promise<Place> {
   const [neighbours = []] = await findNearestPlaces(db, [position], NEIGHBOUR_COUNT);
   return namePosition(position, neighbours);
 }
+
+export async function withPlaceName<Position extends LatLon>(
+  db: Db,
+  position: Position,
+): Promise<Position & { placeName: string }> {
+  return { ...position, placeName: (await findPlaceName(db, position)).label };
+}

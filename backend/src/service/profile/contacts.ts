@@ -1,6 +1,11 @@
-import { MAX_EMERGENCY_CONTACTS, type EmergencyContact, type Page } from '@humraah/contract';
+import {
+  MAX_EMERGENCY_CONTACTS,
+  type EmergencyContact,
+  type Page,
+  type ParsedInputOf,
+} from '@humraah/contract';
 import type { Context } from '../../context';
-import { deleteContact, insertContact, listContactsOf } from '../../dao/contact-dao';
+import { deleteContact, insertContact, listContactsOf, saveAutoShare } from '../../dao/contact-dao';
 import { Refusal } from '../../refusal/refusal';
 import { lockExistingUser } from '../user/standing';
 import { onePage } from '../requests/paging';
@@ -13,7 +18,7 @@ export async function listContacts(ctx: Context, userId: string): Promise<Page<E
 export function addContact(
   ctx: Context,
   userId: string,
-  contact: Omit<EmergencyContact, 'id'>,
+  contact: ParsedInputOf<'addContact'>,
 ): Promise<EmergencyContact> {
   return ctx.db.transaction(async (tx) => {
     const user = await lockExistingUser(tx, userId);
@@ -28,6 +33,16 @@ export function addContact(
     }
     return insertContact(tx, userId, contact);
   });
+}
+
+export async function changeContact(
+  ctx: Context,
+  userId: string,
+  change: ParsedInputOf<'changeContact'>,
+): Promise<EmergencyContact> {
+  const contact = await saveAutoShare(ctx.db, userId, change);
+  if (!contact) throw new Refusal('not_found');
+  return contact;
 }
 
 export async function removeContact(ctx: Context, userId: string, id: string): Promise<void> {

@@ -118,8 +118,10 @@ function toOpenReport(row: ReportCaseRow): OpenReport {
 }
 
 async function findReportedUser(db: Db, id: string | null): Promise<ReportedUser | null> {
-  if (id === null) return null;
-  const user = await getUser(db, id);
+  return id === null ? null : toReportedUser(await getUser(db, id));
+}
+
+export function toReportedUser(user: UserRow): ReportedUser {
   return { ...toPublicUser(user), accountState: accountStateOf(user) };
 }
 

@@ -132,7 +132,7 @@ export async function giveUpTrip(
     pinMisses: 0,
     pinLockedUntil: null,
   });
-  await giveUpOffer(tx, trip.id, reason);
+  await giveUpOffer(tx, trip, reason, ctx.clock.now());
   // The rider and this driver can no longer open their chat, so its notifications are removed.
   await deleteMessageNotification(tx, trip.riderId, trip.id);
   await deleteMessageNotification(tx, driverOf(trip), trip.id);

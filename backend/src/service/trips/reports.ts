@@ -6,6 +6,7 @@ import { hasGivenUpTrip } from '../../dao/trip-sides-dao';
 import { wasRaisedByUser } from '../cases/open-case';
 import { createOnce, type IdempotencyKey } from '../requests/create-once';
 import { onePage } from '../requests/paging';
+import { alertIfTripIsRecent } from '../safety/raise-alert';
 import { getOwnTrip } from './own-trip';
 
 export async function reportProblem(
@@ -16,6 +17,7 @@ export async function reportProblem(
 ): Promise<Report> {
   const id = await createOnce(ctx, key, async (tx) => {
     const tripKind = await requireReportable(tx, reporterId, problem.tripRef);
+    if (problem.topic === 'safety') await alertIfTripIsRecent(ctx, tx, reporterId, problem.tripRef);
     const createdAt = ctx.clock.now();
     return (await insertReport(tx, { ...problem, tripKind, reporterId, createdAt })).id;
   });

@@ -47,6 +47,10 @@ export const claims = {
       title: 'Never received',
       body: '%{billed} is to be returned, but the one who must return it says that they never received it.',
     },
+    staff_review: {
+      title: 'Opened by staff',
+      body: 'Staff opened this case themselves. The trip was billed %{billed}.',
+    },
     did_not_ride: {
       title: 'Did not ride',
       body: 'The passenger says that they did not take a seat that cost %{billed}.',

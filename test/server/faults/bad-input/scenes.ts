@@ -127,6 +127,21 @@ const payoutCase = atDesk(async () => {
   return { id: (await host.withdraw({ amountPaise: 10_000 })).id };
 });
 
+const takenAlert: SetUp = async () => {
+  const [staff, { rider, trip }] = [await aVerifier(), await aTripInProgress()];
+  await rider.sendSos({ tripRef: trip.id });
+  const { id } = await db.one<{ id: string }>('SELECT id FROM safety_alerts WHERE trip_ref = $1', [
+    trip.id,
+  ]);
+  await staff.takeAlert({ id });
+  return [staff, { id }];
+};
+
+const foundTrip = atDesk(async () => {
+  const { rider, trip } = await aTripInProgress();
+  return { id: rider.id, tripRef: trip.id, query: rider.user.phone };
+});
+
 const SCENES: Partial<Record<EndpointName | ClientEventName, SetUp>> = {
   async verifyCode() {
     const caller = await aUser();
@@ -135,6 +150,7 @@ const SCENES: Partial<Record<EndpointName | ClientEventName, SetUp>> = {
     return [caller, { phone, code: server.sms.sent.at(-1)?.text.match(/\d{6}/)?.[0] }];
   },
   removeSavedPlace: ownThing((owner) => owner.savePlace({ kind: 'home', place: mysuru })),
+  changeContact: ownThing((owner) => owner.addContact({ name: 'Lakshmi', phone: '9845012345' })),
   removeContact: ownThing((owner) => owner.addContact({ name: 'Lakshmi', phone: '9845012345' })),
   changeVehicle: ownVehicle,
   removeVehicle: ownVehicle,
@@ -210,6 +226,16 @@ const SCENES: Partial<Record<EndpointName | ClientEventName, SetUp>> = {
   createShareLink: driving,
   reportProblem: driving,
   listReports: driving,
+  getTripSafety: driving,
+  sendSos: driving,
+  getAlertCase: takenAlert,
+  takeAlert: takenAlert,
+  closeAlert: takenAlert,
+  searchDesk: foundTrip,
+  getStaffTrip: foundTrip,
+  openTripCase: foundTrip,
+  viewTripChat: foundTrip,
+  viewPhone: foundTrip,
 
   getDocumentCase: documentCase,
   approveDocument: documentCase,
