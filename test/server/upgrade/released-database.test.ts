@@ -37,6 +37,13 @@ async function walletOf(key: string) {
   return (await as(key)).getWallet();
 }
 
+/** Their drivers send no pings, so after a jump in time these would search for any free driver. */
+async function cancelUnstartedTaxis() {
+  for (const status of ['assigned', 'arriving'] as const) {
+    await (await as(`${status}Rider`)).cancelTaxiTrip({ id: trips[status].id });
+  }
+}
+
 async function expectInvariantsToHold() {
   expect(await findBrokenInvariants(server.ctx.db, server.clock.now())).toEqual([]);
 }
@@ -136,6 +143,7 @@ describe('finishing what was live', () => {
   });
 
   it('dispatches a scheduled taxi, which collects the fee that it had locked', async () => {
+    await cancelUnstartedTaxis();
     const [rider, driver] = [await as('planner'), await as('collector')];
     const trip = await rider.getTaxiTrip({ id: trips.scheduled.id });
     const aheadS = (Date.parse(String(trip.scheduledAt)) - server.clock.now().getTime()) / 1000;
