@@ -10,6 +10,7 @@ import type { SmsGateway } from './gateway/sms-gateway';
 import type { RoadMap } from './map/road-map';
 import type { Metrics } from './metrics';
 import type { HealthCheck } from './service/operations/health';
+import type { StreetCache } from './service/places/street-tiles';
 import type { RateLimiter } from './service/requests/rate-limiter';
 import type { RoutingQueue } from './service/requests/routing-queue';
 import type { PingWriter } from './service/tracking/ping-writer';
@@ -49,6 +50,7 @@ export interface Context extends Gateways {
   limiter: RateLimiter;
   pings: PingWriter;
   routes: RouteCache;
+  streets: StreetCache;
   findSession: SessionFinder;
   loadTripPage: TripPageLoader;
   checkHealth: HealthCheck;

@@ -20,6 +20,7 @@ import { createEvents, makePhonesReconnect } from './realtime/events';
 import { Refusal } from './refusal/refusal';
 import { createRouter } from './router/create-router';
 import { createHealthCheck } from './service/operations/health';
+import { createStreetCache } from './service/places/street-tiles';
 import { createRateLimiter } from './service/requests/rate-limiter';
 import { createRoutingQueue } from './service/requests/routing-queue';
 import { createPingWriter } from './service/tracking/ping-writer';
@@ -76,6 +77,7 @@ export async function createServer(
     limiter: createRateLimiter(db, gateways.clock, config.rateLimits),
     pings: createPingWriter(db, timeLimits.pingBatchMs),
     routes: createRouteCache(createRouteLoader(db)),
+    streets: createStreetCache(),
     findSession: createSessionFinder(db),
     loadTripPage: createTripPageLoader(db),
     checkHealth: createHealthCheck(link, timeLimits.checkEveryMs),

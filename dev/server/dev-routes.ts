@@ -8,7 +8,6 @@ import { devUserInputSchema } from './client/dev-user';
 import { createUser } from './create-user';
 import type { DevClock } from './dev-clock';
 import { jumpAhead } from './jump-ahead';
-import { sendMapSketch } from './map-sketch';
 import type { Simulation } from './simulated/simulation';
 import type { Sms, SmsOutbox } from './sms-outbox';
 
@@ -38,8 +37,6 @@ export function addDevRoutes(
   router.get('/dev/sms/latest', (_request, response) => {
     response.json(found(sms.sent.at(-1)));
   });
-
-  router.get('/dev/map', sendMapSketch);
 
   router.post('/dev/clock', async (request, response) => {
     const { advanceS } = parseInput(advanceSchema, request.body);

@@ -12,6 +12,7 @@ import type { DevClock } from './dev-clock';
 import { addDevRoutes } from './dev-routes';
 import { linksByHost } from './links-by-host';
 import { findMapFile } from './map-file';
+import { addMapRoutes } from './map-routes';
 import { addMishapRoutes } from './mishap-routes';
 import { preparePlaces, prepareRoads } from './prepare-map';
 import { addSamples } from './samples/add-samples';
@@ -87,6 +88,7 @@ export async function startDevServer({
   const url = `http://127.0.0.1:${port}`;
   const simulation = cast && createSimulation({ ...server, clock, url }, cast);
   addDevRoutes(router, server, { ...gateways, simulation });
+  addMapRoutes(router, server.ctx, !mapFile);
   if (simulation) addMishapRoutes(router, server.ctx, simulation);
   addPeopleRoutes(router, server.ctx, hasSamples);
 

@@ -4,7 +4,7 @@ import { indiranagar, whitefield } from '../places';
 import { acceptTrip, bookTaxi, goOnline } from '../steps/taxi';
 import { aNewPerson, startServer } from './harness';
 import { launchChromium } from './harness/chromium';
-import { findSharePage } from './harness/server';
+import { advanceServerClock, findSharePage } from './harness/server';
 
 beforeAll(() => startServer());
 
@@ -25,11 +25,11 @@ async function aVisitor({ driverName = 'Ravi Kumar' } = {}) {
     await browser.close();
   });
   const page = await browser.newPage();
-  const requested = new Set<string>();
-  page.on('request', (request) => requested.add(request.url()));
+  const requested: string[] = [];
+  page.on('request', (request) => requested.push(request.url()));
   await page.clock.install();
   await page.goto(await findSharePage(rider, trip.id));
-  return { page, requested, cancelTrip };
+  return { page, requested, cancelTrip, driver, trip };
 }
 
 it('follows the trip to its end without being reloaded', async () => {
@@ -60,10 +60,39 @@ it('stops saying that it is live when it has lost its connection', async () => {
   await expect.poll(() => live.isVisible()).toBe(false);
 });
 
-it('loads nothing but itself', async () => {
+it('loads nothing but itself and its streets', async () => {
   const { page, requested } = await aVisitor();
 
-  expect([...requested]).toEqual([page.url()]);
+  expect(requested.filter((url) => !url.startsWith(`${page.url()}/streets/`))).toEqual([
+    page.url(),
+  ]);
+});
+
+it('leaves its streets in place when a refresh changes the page', async () => {
+  const { page, driver, trip } = await aVisitor();
+  const tile = await page.locator('[data-tile]').first().elementHandle();
+  const { lat, lon } = whitefield;
+  const at = (await advanceServerClock(5)).toISOString();
+
+  await driver.sendPings({ pings: [{ tripId: trip.id, lat, lon, heading: 45, at }] });
+  await page.clock.runFor(5000);
+  await page.locator('.car[transform*="rotate(45)"]').waitFor();
+
+  expect(await tile!.evaluate((node) => node.isConnected)).toBe(true);
+});
+
+it('asks again for streets that failed to load', async () => {
+  const { page } = await aVisitor();
+  await page.route('**/streets/dark/**', (route) => route.abort(), { times: 1 });
+  await page.emulateMedia({ colorScheme: 'dark' });
+  const failure = page.waitForEvent('requestfailed', (request) => request.url().includes('/dark/'));
+  await page.clock.runFor(5000);
+  const retry = page.waitForResponse((await failure).url());
+  await page.locator('[data-tile]:not([href])').waitFor({ state: 'attached' });
+
+  await page.clock.runFor(5000);
+
+  expect((await retry).status()).toBe(200);
 });
 
 it('keeps a driver’s name as text', async () => {

@@ -22,6 +22,8 @@ export function attachMeter(page: Page, serverUrl: string) {
 
   page.on('request', (request) => {
     if (!request.url().startsWith(serverUrl)) return;
+    // A phone gets its map from the map provider, and not from our server.
+    if (request.url().startsWith(`${serverUrl}/dev/map`)) return;
     underWay.add(request);
     const path = new URL(request.url()).pathname.replace(/[0-9a-f-]{36}/g, ':id');
     total.requests.push(`${request.method()} ${path}`);

@@ -7,6 +7,8 @@ import { routeProbe } from './probe';
 import { findRoadside } from './roadside';
 import type { Route, RouteOptions, RouteStop } from './route';
 import { findStoppable } from './stoppable';
+import { readStreets, type Street } from './streets/read-streets';
+import type { StreetTile } from './streets/tile-grid';
 import { openTilesInService } from './tiles-in-service';
 
 export type { Route, RouteLeg, RouteOptions, RouteStop } from './route';
@@ -23,6 +25,10 @@ export interface RoadMap {
   isServed(point: LatLon): Promise<boolean>;
   /** Measures each car's drive to a target. It gives null for no road, or if the router is busy. */
   measureApproaches(cars: LatLon[], target: LatLon, departAt: Date): Promise<(Approach | null)[]>;
+  /** Reads the streets that are worth drawing at a tile's zoom. */
+  readStreets(tile: StreetTile): Promise<Street[]>;
+  /** Names the import that is in service. */
+  version(): Promise<string>;
   /** Throws unless the map can route, and its tiles were whole when they were last checked. */
   check(): Promise<void>;
 }
@@ -48,6 +54,8 @@ export async function openRoadMap(mapDir: string, log?: Logger): Promise<RoadMap
       return (await roadMap.findRoadside(point)) !== null;
     },
     measureApproaches: async (...args) => measureApproaches((await tiles.current()).dir, ...args),
+    readStreets: async (tile) => readStreets((await tiles.current()).dir, tile),
+    version: async () => (await tiles.current()).dir,
     async check(): Promise<void> {
       tiles.startCheck();
       await routeProbe((await tiles.current()).dir);

@@ -2,11 +2,18 @@ import type { Router } from 'express';
 import type { Context } from '../context';
 import { languageOf } from '../middleware/language';
 import { networkOf } from '../middleware/network-of';
+import { parseInput } from '../refusal/parse-input';
+import { streetTileInputSchema } from '../service/places/street-tiles';
 import { getChat, listMessages, markChatRead } from '../service/trips/chat';
 import { getLiveTrips, listTrips } from '../service/trips/list-trips';
 import { getRating, rateTrip } from '../service/trips/ratings';
 import { listReports, reportProblem } from '../service/trips/reports';
-import { createShareLink, followShareLink, SHARE_PATH } from '../service/trips/share-trip';
+import {
+  createShareLink,
+  followShareLink,
+  getSharedStreetTile,
+  SHARE_PATH,
+} from '../service/trips/share-trip';
 import { listTripDetails } from '../service/trips/trip-details';
 import { CONTENT_POLICY, renderPage } from '../share-page/render-page';
 import type { Serve } from './serve';
@@ -37,5 +44,11 @@ export function serveSharePage(ctx: Context, router: Router): void {
       .status(typeof trip === 'string' ? NO_TRIP_STATUSES[trip] : 200)
       .set({ 'Content-Security-Policy': CONTENT_POLICY, 'Cache-Control': 'no-store' })
       .send(renderPage(trip, viewing));
+  });
+
+  router.get(`${SHARE_PATH}/:token/streets/:theme/:z/:x/:y`, async (request, response) => {
+    const input = parseInput(streetTileInputSchema, request.params);
+    const picture = await getSharedStreetTile(ctx, request.params.token, networkOf(request), input);
+    response.set('Cache-Control', 'private, max-age=3600').type('svg').send(picture);
   });
 }

@@ -1,85 +1,57 @@
-import type { LatLon, Place } from '@humraah/contract';
+import { measureLine, pointAlong, type LatLon } from '@humraah/contract';
 import simplify from 'simplify-js';
+import {
+  FRAME_HEIGHT_PX,
+  FRAME_WIDTH_PX,
+  listFrameTiles,
+  toFramePx,
+  type Frame,
+} from '../map/streets/frame';
+import { cornersOf, toWorld, type Point, type StreetTile } from '../map/streets/tile-grid';
 import type { SharedTrip } from '../service/trips/share-trip';
 import { html, type Html } from './html';
+import { placeNames } from './place-names';
 
-const WIDTH = 400;
-const HEIGHT = 300;
-const MARGIN = 40;
-const MAX_NAMES = 8;
-const LETTER_WIDTH = 6;
-const NAME_GAP = 14;
+const VIEW_BOX = `0 0 ${FRAME_WIDTH_PX} ${FRAME_HEIGHT_PX}`;
+/** Names keep clear of this many evenly spaced points on the route. */
+const ROUTE_SAMPLES = 60;
 
-interface Point {
-  x: number;
-  y: number;
-}
-
-interface Name extends Point {
-  name: string;
-  halfWidth: number;
-}
-
-export function drawMap({ route, stops, car, landmarks }: SharedTrip, label: string): Html {
-  const project = fitProjection([...route, ...stops, ...(car ? [car] : [])]);
-  const line = route.map(project);
-  const points = simplify(line, 0.5)
+/** The streets are a picture of their own, so that a phone need not paint them as the car moves. */
+export function drawMap({ frame, route, stops, car, landmarks }: SharedTrip, label: string): Html {
+  const project = (position: LatLon): Point => toFramePx(frame, toWorld(position));
+  const points = simplify(route.map(project), 0.5)
     .map(({ x, y }) => `${x},${y}`)
     .join(' ');
-  const obstacles = car ? [...line, project(car)] : line;
-
-  return html`<svg class="map" viewBox="0 0 ${WIDTH} ${HEIGHT}" role="img" aria-label="${label}">
-    ${placeNames(landmarks, project, obstacles).map(({ x, y, name }) => html`<text x="${x}" y="${y}">${name}</text>`)}
-    <polyline class="casing" points="${points}" />
-    <polyline class="route" points="${points}" />
-    ${stops.map((stop, idx) => drawStop(project(stop), idx, stops.length))}
-    ${car && drawCar(project(car), car.heading)}
-  </svg>`;
-}
-
-/** Returns a projection that has north at the top and fits all of `positions` in the frame. */
-function fitProjection(positions: LatLon[]): (position: LatLon) => Point {
-  const lats = positions.map(({ lat }) => lat);
-  const lons = positions.map(({ lon }) => lon);
-  const [south, north] = [Math.min(...lats), Math.max(...lats)];
-  const [west, east] = [Math.min(...lons), Math.max(...lons)];
-  const middle = { lat: (south + north) / 2, lon: (west + east) / 2 };
-  const lonScale = Math.cos((middle.lat * Math.PI) / 180);
-  const scale = Math.min(
-    (WIDTH - 2 * MARGIN) / ((east - west) * lonScale),
-    (HEIGHT - 2 * MARGIN) / (north - south),
+  const names = placeNames(
+    landmarks.map((landmark) => ({ ...project(landmark), label: landmark.label })),
+    [...sampleRoute(route), ...stops, ...(car ? [car] : [])].map(project),
   );
-  const round = (value: number): number => Math.round(value * 10) / 10;
-  return ({ lat, lon }) => ({
-    x: round(WIDTH / 2 + (lon - middle.lon) * lonScale * scale),
-    y: round(HEIGHT / 2 - (lat - middle.lat) * scale),
-  });
+
+  return html`<svg class="streets" viewBox="${VIEW_BOX}" aria-hidden="true">
+      ${listFrameTiles(frame).map((tile) => placeTile(frame, tile))}
+    </svg>
+    <svg class="map" viewBox="${VIEW_BOX}" role="img" aria-label="${label}">
+      ${names.map((name) => html`<text x="${name.x}" y="${name.y}">${name.label}</text>`)}
+      <polyline class="casing" points="${points}" />
+      <polyline class="route" points="${points}" />
+      ${stops.map((stop, idx) => drawStop(project(stop), idx, stops.length))}
+      ${car && drawCar(project(car), car.heading)}
+    </svg>`;
 }
 
-/**
- * Places the first few landmark names that fit in the frame without covering the route or each
- * other.
- */
-function placeNames(
-  landmarks: Place[],
-  project: (position: LatLon) => Point,
-  obstacles: Point[],
-): Name[] {
-  const placed: Name[] = [];
-  for (const landmark of landmarks) {
-    const { x, y } = project(landmark);
-    const halfWidth = (landmark.label.length * LETTER_WIDTH) / 2 + NAME_GAP;
-    const isNear = (other: Point, roomX: number, roomY: number): boolean =>
-      Math.abs(other.x - x) < halfWidth + roomX && Math.abs(other.y - y) < NAME_GAP + roomY;
-    const isClear =
-      Math.abs(x - WIDTH / 2) < WIDTH / 2 - halfWidth &&
-      Math.abs(y - HEIGHT / 2) < HEIGHT / 2 - 2 * NAME_GAP &&
-      !placed.some((other) => isNear(other, other.halfWidth, NAME_GAP)) &&
-      !obstacles.some((other) => isNear(other, 0, 0));
-    if (isClear) placed.push({ x, y, halfWidth, name: landmark.label });
-    if (placed.length === MAX_NAMES) break;
-  }
-  return placed;
+/** The page's script fills in the address, because only the browser knows the theme. */
+function placeTile(frame: Frame, tile: StreetTile): Html {
+  const [northWest, southEast] = cornersOf(tile);
+  const { x, y } = toFramePx(frame, northWest);
+  const size = (toFramePx(frame, southEast).x - x).toFixed(1);
+  const name = `${tile.z}/${tile.x}/${tile.y}`;
+  return html`<image data-tile="${name}" x="${x}" y="${y}" width="${size}" height="${size}" />`;
+}
+
+function sampleRoute(route: readonly LatLon[]): LatLon[] {
+  const line = measureLine(route);
+  const stepM = (line.at(-1)?.alongM ?? 0) / ROUTE_SAMPLES;
+  return Array.from({ length: ROUTE_SAMPLES }, (_, idx) => pointAlong(line, idx * stepM));
 }
 
 function drawStop({ x, y }: Point, idx: number, count: number): Html {

@@ -2,7 +2,7 @@
   color-scheme: light dark;
   --page: #f9fafb;
   --surface: #fff;
-  --ground: #eaf1ee;
+  --ground: #dee5e5;
   --line: #e2e8f0;
   --heading: #111827;
   --muted: #475569;
@@ -125,20 +125,33 @@ figure {
 }
 figcaption {
   position: absolute;
-  right: 12px;
-  bottom: 6px;
-  font-size: 0.75rem;
+  right: 0;
+  bottom: 0;
+  padding: 1px 14px 2px 8px;
+  border-top-left-radius: 8px;
+  background: var(--ground);
+  font-size: 0.7rem;
 }
 figcaption a {
   color: var(--muted);
   text-decoration: none;
 }
 
-.map {
+.streets {
   display: block;
+}
+.map {
+  position: absolute;
+  inset: 0;
+  /* On a layer of its own, the car moves without the streets being painted again. */
+  will-change: transform;
 }
 .map text {
   fill: var(--muted);
+  stroke: var(--ground);
+  stroke-width: 3;
+  stroke-linejoin: round;
+  paint-order: stroke;
   font-size: 12px;
   text-anchor: middle;
   dominant-baseline: middle;
@@ -245,6 +258,21 @@ li:last-child::before {
 }
 li:last-child::after {
   content: none;
+}
+
+.open-maps {
+  display: block;
+  margin-top: 12px;
+  padding: 12px 16px;
+  border-radius: 24px;
+  background: var(--green);
+  color: var(--page);
+  font-weight: 600;
+  text-align: center;
+  text-decoration: none;
+}
+.open-maps:active {
+  opacity: 0.8;
 }
 
 .emergency {

@@ -1,6 +1,6 @@
 import { hash } from 'node:crypto';
 import { readFileSync } from 'node:fs';
-import { formatPlate, type Language, type Rules } from '@humraah/contract';
+import { formatPlate, type Language, type LatLon, type Rules } from '@humraah/contract';
 import { addSeconds } from 'date-fns/addSeconds';
 import { differenceInSeconds } from 'date-fns/differenceInSeconds';
 import type { NoTrip, SharedTrip } from '../service/trips/share-trip';
@@ -20,7 +20,7 @@ export const CONTENT_POLICY = [
   `style-src 'sha256-${hash('sha256', STYLE, 'base64')}'`,
   `script-src 'sha256-${hash('sha256', SCRIPT, 'base64')}'`,
   "connect-src 'self'",
-  'img-src data:',
+  "img-src 'self' data:",
   "base-uri 'none'",
   "frame-ancestors 'none'",
 ].join('; ');
@@ -92,12 +92,20 @@ function renderTrip(trip: SharedTrip, options: PageOptions): Html {
       ${drawMap(trip, words.map)}
       <figcaption><a href="https://www.openstreetmap.org/copyright">${words.credit}</a></figcaption>
     </figure>
-    ${renderCar(trip)}
+    ${trip.car && renderMapsLink(trip.car, words)} ${renderCar(trip)}
     <ol>
       ${trip.stops.map(({ label, area }) => html`<li><b>${label}</b><small>${area}</small></li>`)}
     </ol>
     <a class="emergency" href="tel:112">${words.emergency}</a>
   </main>`;
+}
+
+/** Unlike a `geo:` link, this one works on an iPhone too, and in a browser with no maps app. */
+function renderMapsLink({ lat, lon }: LatLon, words: Words): Html {
+  const url = `https://www.google.com/maps/search/?api=1&query=${lat.toFixed(5)},${lon.toFixed(5)}`;
+  return html`<a class="open-maps" href="${url}" target="_blank" rel="noreferrer"
+    >${words.openInMaps}</a
+  >`;
 }
 
 function renderCar({ vehicle, driverFirstName, isTaxi }: SharedTrip): Html | null {

@@ -7,6 +7,7 @@ const en = {
   notLive: 'Not updating',
   reconnecting: 'No connection. This page will catch up by itself.',
   map: 'Map of the route',
+  openInMaps: 'Open the car’s location in Maps',
   credit: '© OpenStreetMap contributors',
   emergency: 'In an emergency, call 112',
   stage: {
@@ -41,6 +42,7 @@ const hi: Words = {
   notLive: 'अपडेट रुका है',
   reconnecting: 'इंटरनेट नहीं है। यह पेज अपने-आप अपडेट हो जाएगा।',
   map: 'रास्ते का नक्शा',
+  openInMaps: 'गाड़ी की लोकेशन मैप में खोलें',
   credit: '© OpenStreetMap योगदानकर्ता',
   emergency: 'आपात स्थिति में 112 पर कॉल करें',
   stage: {

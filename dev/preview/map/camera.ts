@@ -4,7 +4,7 @@ import * as L from 'leaflet';
 import { useEffect, useEffectEvent, useLayoutEffect, useRef } from 'react';
 
 const PIN_MARGIN = 44;
-/** The sketch has few side streets, so it looks empty from any closer. */
+/** The starter map has few side streets, so it looks empty from any closer. */
 const STREET_ZOOM = 14.5;
 
 export function Camera(props: MapSurfaceProps & { map: L.Map }): null {

@@ -1,10 +1,11 @@
 import * as L from 'leaflet';
 
 import type { MapColours } from './colours';
-import type { Sketch } from './sketch';
+import type { MapName } from './map-data';
 
 type Patch = [lat: number, lon: number, widthKm: number, heightKm: number];
 
+const LOWEST_PANE = 'tilePane';
 const KM_PER_DEG = 110;
 const OUTLINE_POINTS = 48;
 
@@ -45,10 +46,17 @@ function drawPatch([lat, lon, widthKm, heightKm]: Patch, fillColor: string): L.L
       lon + widthKm * reach * Math.cos(angle),
     );
   });
-  return L.polygon(outline, { stroke: false, fillColor, fillOpacity: 1, smoothFactor: 0.2 });
+  return L.polygon(outline, {
+    pane: LOWEST_PANE,
+    stroke: false,
+    fillColor,
+    fillOpacity: 1,
+    smoothFactor: 0.2,
+  });
 }
 
-export function drawLand({ places }: Sketch, colours: MapColours): L.Layer[] {
+/** Sketches towns, parks and lakes. They are too rough for any streets but the starter map's. */
+export function drawLand(places: MapName[], colours: MapColours): L.Layer[] {
   return [
     ...places.flatMap(({ lat, lon, kind }) => {
       const widthKm = BUILT_UP_WIDTH_KM[kind];

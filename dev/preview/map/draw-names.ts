@@ -2,7 +2,7 @@ import { fontFamilies } from '@humraah/frontend/src/theme/typography';
 import * as L from 'leaflet';
 
 import type { MapColours } from './colours';
-import { toLatLng, type Sketch } from './sketch';
+import { toLatLng, type MapName } from './map-data';
 
 /** Where two names would overlap, the earlier kind is kept. */
 const NAME_STYLES = [
@@ -40,15 +40,13 @@ function writeName(name: string, { size, colour }: NameStyle, colours: MapColour
   return L.divIcon({ html, className: '', iconSize: [WIDEST_NAME_PX, 0] });
 }
 
-export function drawNames({ places }: Sketch, colours: MapColours, map: L.Map): L.Layer[] {
+export function drawNames(places: MapName[], colours: MapColours, map: L.Map): L.Layer[] {
   const zoom = map.getZoom();
-  const nearView = map.getBounds().pad(0.5);
-  const nearby = places.filter((place) => nearView.contains(toLatLng(place)));
   const taken: L.Bounds[] = [];
   const names: L.Layer[] = [];
 
   for (const style of NAME_STYLES.filter(({ zooms }) => zoom >= zooms[0] && zoom < zooms[1])) {
-    for (const place of nearby.filter(({ kind }) => style.kinds.some((each) => each === kind))) {
+    for (const place of places.filter(({ kind }) => style.kinds.some((each) => each === kind))) {
       const box = estimateBox(map.project(toLatLng(place)), place.label, style);
       if (taken.some((other) => other.intersects(box))) continue;
       taken.push(box);

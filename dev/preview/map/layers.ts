@@ -1,38 +1,64 @@
+import { device } from '@humraah/frontend/src/device/current';
 import type { Coordinates } from '@humraah/frontend/src/device/device';
 import { useTheme } from '@humraah/frontend/src/theme';
 import * as L from 'leaflet';
-import { useEffect, useState } from 'react';
+import { useEffect } from 'react';
 
 import type { MapColours } from './colours';
 import { drawLand } from './draw-land';
 import { drawNames } from './draw-names';
-import { drawRoads } from './draw-roads';
-import { loadSketch, toLatLng, type Sketch } from './sketch';
+import { loadNames, toLatLng, type MapName } from './map-data';
 
-export function SketchLayer({ map, colours }: { map: L.Map; colours: MapColours }): null {
-  const [sketch, setSketch] = useState<Sketch>();
-  useEffect(() => {
-    void loadSketch().then(setSketch);
-  }, []);
+/** The server draws street tiles at these zooms. */
+const STREET_ZOOMS = { minZoom: 5, maxNativeZoom: 15 };
 
+interface LayerProps {
+  map: L.Map;
+  colours: MapColours;
+}
+
+export function LandLayer({ map, colours, places }: LayerProps & { places: MapName[] }): null {
   useEffect(() => {
-    if (!sketch) return undefined;
-    const group = L.layerGroup().addTo(map);
-    const draw = (): void => {
-      group.clearLayers();
-      [
-        ...drawLand(sketch, colours),
-        ...drawRoads(sketch, colours, map.getZoom()),
-        ...drawNames(sketch, colours, map),
-      ].forEach((layer) => group.addLayer(layer));
-    };
-    draw();
-    map.on('moveend', draw);
+    const group = L.layerGroup(drawLand(places, colours)).addTo(map);
     return () => {
-      map.off('moveend', draw);
       group.remove();
     };
-  }, [map, sketch, colours]);
+  }, [map, places, colours]);
+  return null;
+}
+
+export function StreetLayer({ map }: { map: L.Map }): null {
+  const theme = useTheme().isDark ? 'dark' : 'light';
+  useEffect(() => {
+    const url = `${device().apiUrl}/dev/map/streets/${theme}/{z}/{x}/{y}`;
+    const tiles = L.tileLayer(url, { ...STREET_ZOOMS, pane: 'overlayPane', crossOrigin: true });
+    tiles.addTo(map);
+    return () => {
+      tiles.remove();
+    };
+  }, [map, theme]);
+  return null;
+}
+
+export function NameLayer({ map, colours }: LayerProps): null {
+  useEffect(() => {
+    const group = L.layerGroup().addTo(map);
+    let latestRequest = 0;
+    async function draw(): Promise<void> {
+      const request = ++latestRequest;
+      const names = await loadNames(map);
+      if (!names || request !== latestRequest || !map.hasLayer(group)) return;
+      group.clearLayers();
+      drawNames(names, colours, map).forEach((name) => group.addLayer(name));
+    }
+    const redraw = (): void => void draw();
+    redraw();
+    map.on('moveend', redraw);
+    return () => {
+      map.off('moveend', redraw);
+      group.remove();
+    };
+  }, [map, colours]);
   return null;
 }
 

@@ -5,7 +5,8 @@ import { useCallback, useState, type ReactElement } from 'react';
 
 import { Camera } from './camera';
 import { dayColours, nightColours } from './colours';
-import { RouteLayer, SketchLayer, WalkLayer } from './layers';
+import { LandLayer, NameLayer, RouteLayer, StreetLayer, WalkLayer } from './layers';
+import { useStarterMap } from './map-data';
 import { Markers } from './markers';
 
 const ALL_OF_INDIA: L.MapOptions = { center: [21, 79], zoom: 4.5 };
@@ -13,6 +14,9 @@ const ALL_OF_INDIA: L.MapOptions = { center: [21, 79], zoom: 4.5 };
 export function LeafletSurface(props: MapSurfaceProps): ReactElement {
   const colours = useTheme().isDark ? nightColours : dayColours;
   const [map, setMap] = useState<L.Map>();
+  const starterMap = useStarterMap();
+  const isRealMap = starterMap?.isInService === false;
+  const background = isRealMap ? colours.builtUp : colours.ground;
 
   const mountMap = useCallback((container: HTMLDivElement) => {
     const mounted = L.map(container, {
@@ -21,6 +25,7 @@ export function LeafletSurface(props: MapSurfaceProps): ReactElement {
       maxZoom: 17,
       zoomSnap: 0,
       zoomAnimation: false,
+      fadeAnimation: false,
       inertia: false,
       keyboard: false,
       zoomControl: false,
@@ -34,11 +39,15 @@ export function LeafletSurface(props: MapSurfaceProps): ReactElement {
 
   return (
     <>
-      <div ref={mountMap} style={{ position: 'absolute', inset: 0, background: colours.ground }} />
+      <div ref={mountMap} style={{ position: 'absolute', inset: 0, background }} />
       {map && (
         <>
           <Camera {...props} map={map} />
-          <SketchLayer map={map} colours={colours} />
+          {starterMap?.isInService && (
+            <LandLayer map={map} colours={colours} places={starterMap.places} />
+          )}
+          <StreetLayer map={map} />
+          <NameLayer map={map} colours={colours} />
           {props.route && <RouteLayer map={map} route={props.route} />}
           {props.walk && <WalkLayer map={map} walk={props.walk} />}
           <Markers {...props} map={map} />

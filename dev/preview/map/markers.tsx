@@ -11,7 +11,7 @@ import * as L from 'leaflet';
 import { useEffect, useState, type ReactElement, type ReactNode } from 'react';
 import { createPortal } from 'react-dom';
 
-import { toLatLng } from './sketch';
+import { toLatLng } from './map-data';
 
 const CENTRED = 'translate(-50%, -50%)';
 const STANDING = 'translate(-50%, -100%)';

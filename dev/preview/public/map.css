@@ -6,7 +6,9 @@
   cursor: grab;
 }
 .leaflet-pane,
-.leaflet-pane > * {
+.leaflet-pane > *,
+.leaflet-tile-container,
+.leaflet-tile {
   position: absolute;
   top: 0;
   left: 0;
@@ -14,6 +16,9 @@
 }
 .leaflet-pane {
   isolation: isolate;
+}
+.leaflet-tile:not(.leaflet-tile-loaded) {
+  visibility: hidden;
 }
 
 [data-map-name]::before {

@@ -51,6 +51,7 @@ describe('the table', () => {
         ...listed,
         'get /photos/:id',
         'get /share/:token',
+        'get /share/:token/streets/:theme/:z/:x/:y',
         'get /privacy',
         'get /terms',
         'get /delete-account',

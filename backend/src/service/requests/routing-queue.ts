@@ -8,6 +8,8 @@ import { Refusal } from '../../refusal/refusal';
 const MAX_IN_HAND_PER_USER = 10;
 /** This many city routes take a few seconds, so a longer queue would only make phones time out. */
 const MAX_WAITING_PLANS = 200;
+/** A map asks for about six street tiles at once. */
+const MAX_WAITING_DRAWINGS = 100;
 
 export interface RoutingCaller {
   userId: string;
@@ -23,12 +25,15 @@ export interface RoutingQueue {
   forLiveTrip(ctx: Context, caller: RoutingCaller): Context;
   /** Quotes and carpool plans also wait in a queue of their own, which live trips go ahead of. */
   forPlanning(ctx: Context, caller: RoutingCaller): Context;
+  /** Streets are read one tile at a time, and are refused while a quote or a plan is waiting. */
+  forDrawing(ctx: Context): Context;
 }
 
 type Routing<Result> = () => Promise<Result>;
 
 export function createRoutingQueue(): RoutingQueue {
   const planning = pLimit(ROUTER_THREADS - 1);
+  const drawing = pLimit(1);
   const shares = new Map<string, { inTurn: LimitFunction; inHand: number }>();
 
   async function inShare<Result>(caller: RoutingCaller, work: Routing<Result>): Promise<Result> {
@@ -50,6 +55,14 @@ export function createRoutingQueue(): RoutingQueue {
     });
   }
 
+  function draw<Result>(work: Routing<Result>): Promise<Result> {
+    if (drawing.pendingCount >= MAX_WAITING_DRAWINGS) throw new Refusal('server_busy');
+    return drawing(() => {
+      if (planning.pendingCount > 0) throw new Refusal('server_busy');
+      return planning(work);
+    });
+  }
+
   return {
     forLiveTrip: (ctx, caller) =>
       withRoads(ctx, { route: (...args) => inShare(caller, () => ctx.roads.route(...args)) }),
@@ -62,6 +75,8 @@ export function createRoutingQueue(): RoutingQueue {
             ? cars.map(() => null)
             : plan(caller, () => ctx.roads.measureApproaches(cars, ...args)),
       }),
+    forDrawing: (ctx) =>
+      withRoads(ctx, { readStreets: (tile) => draw(() => ctx.roads.readStreets(tile)) }),
   };
 }
 

@@ -1,20 +1,16 @@
 import { randomBytes } from 'node:crypto';
-import {
-  measureLine,
-  pointAlong,
-  type Eta,
-  type LatLon,
-  type Place,
-  type Vehicle,
-} from '@humraah/contract';
+import type { Eta, LatLon, Vehicle } from '@humraah/contract';
 import type { Context } from '../../context';
 import type { Db } from '../../dao/db';
-import { findSettlementsAround } from '../../dao/place-dao';
+import { findSettlementNames, type MapName } from '../../dao/map-name-dao';
 import { findOrInsertShareLink, findShareLink } from '../../dao/share-link-dao';
 import { getUser } from '../../dao/user-dao';
 import { listVehiclesById } from '../../dao/vehicle-dao';
+import { frameAround, listFrameTiles, type Frame } from '../../map/streets/frame';
+import { fromWorld } from '../../map/streets/tile-grid';
 import { Refusal } from '../../refusal/refusal';
 import { findPlaceName } from '../places/reverse-place';
+import { getStreetTile, type StreetTileInput } from '../places/street-tiles';
 import { getTracking } from '../tracking/get-tracking';
 import { findOwnTrip, getOwnTrip } from './own-trip';
 import { findJourney, type SharedJourney } from './shared-journey';
@@ -22,10 +18,9 @@ import { findJourney, type SharedJourney } from './shared-journey';
 export const SHARE_PATH = '/share';
 const TOKEN_BYTES = 18;
 const TOKEN_SHAPE = /^[\w-]{24}$/;
-/**
- * The map looks for the names of neighbourhoods and towns at these shares of the route's length.
- */
-const LANDMARK_SHARES = [0.1, 0.3, 0.5, 0.7, 0.9];
+const MAX_LANDMARKS = 100;
+/** From further out than this, a city's localities would crowd out the towns around it. */
+const LOCALITIES_FROM_ZOOM = 9.5;
 
 /** This is all that someone with the link may know. */
 export interface SharedTrip extends SharedJourney {
@@ -34,8 +29,10 @@ export interface SharedTrip extends SharedJourney {
   vehicle: Pick<Vehicle, 'colour' | 'make' | 'model' | 'plate'> | null;
   car: (LatLon & { heading: number | null; at: string; placeName: string }) | null;
   eta: Eta | null;
-  /** These are named places around the route, with the best known first. */
-  landmarks: Place[];
+  /** The frame holds the route and the car, however far apart they are. */
+  frame: Frame;
+  /** These are named places in the frame, with the best known first. */
+  landmarks: MapName[];
 }
 
 /** A link shows no trip for one of these reasons. */
@@ -67,12 +64,12 @@ export async function followShareLink(
   if (!found) return 'ended';
 
   const { drivenId, vehicleId, ...journey } = found;
-  const [driver, [vehicle = null], { location, eta }, landmarks] = await Promise.all([
+  const [driver, [vehicle = null], { location, eta }] = await Promise.all([
     trip.driverId ? getUser(ctx.db, trip.driverId) : null,
     listVehiclesById(ctx.db, vehicleId ? [vehicleId] : []),
     getTracking(ctx, trip.travellerId ?? link.userId, drivenId),
-    listLandmarks(ctx.db, journey.route),
   ]);
+  const frame = frameAround([...journey.route, ...journey.stops, ...(location ? [location] : [])]);
   // A ride that has started is under way for a passenger only once the car has been seen to come.
   const hasBoarded = eta !== null && eta.target !== 'pickup';
   const isWaitingToBoard = trip.kind === 'booking' && journey.stage === 'under_way' && !hasBoarded;
@@ -84,8 +81,23 @@ export async function followShareLink(
     vehicle,
     car: location && { ...location, placeName: (await findPlaceName(ctx.db, location)).label },
     eta,
-    landmarks,
+    frame,
+    landmarks: await listLandmarks(ctx.db, frame),
   };
+}
+
+/** A link opens only the tiles that its page shows now, so nobody can walk the map with one. */
+export async function getSharedStreetTile(
+  ctx: Context,
+  token: string,
+  address: string,
+  input: StreetTileInput,
+): Promise<string> {
+  const trip = await followShareLink(ctx, token, address);
+  const shown = typeof trip === 'string' ? [] : listFrameTiles(trip.frame);
+  const isShown = shown.some(({ z, x, y }) => z === input.z && x === input.x && y === input.y);
+  if (!isShown) throw new Refusal('not_found');
+  return getStreetTile(ctx, input);
 }
 
 async function isWithinAllowance(ctx: Context, address: string): Promise<boolean> {
@@ -98,9 +110,11 @@ async function isWithinAllowance(ctx: Context, address: string): Promise<boolean
   }
 }
 
-async function listLandmarks(db: Db, route: readonly LatLon[]): Promise<Place[]> {
-  const line = measureLine(route);
-  const lengthM = line.at(-1)?.alongM ?? 0;
-  const points = LANDMARK_SHARES.map((share) => pointAlong(line, share * lengthM));
-  return (await findSettlementsAround(db, points)).sort((a, b) => b.importance - a.importance);
+async function listLandmarks(db: Db, { zoom, northWest, southEast }: Frame): Promise<MapName[]> {
+  const names = await findSettlementNames(
+    db,
+    [fromWorld(northWest), fromWorld(southEast)],
+    MAX_LANDMARKS,
+  );
+  return names.filter(({ kind }) => kind !== 'locality' || zoom >= LOCALITIES_FROM_ZOOM);
 }
