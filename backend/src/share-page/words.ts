@@ -5,7 +5,7 @@ const en = {
   title: 'A trip on Humraah',
   live: 'Live',
   notLive: 'Not updating',
-  reconnecting: 'No connection. This page will catch up by itself.',
+  reconnecting: 'No connection. This page will update by itself.',
   map: 'Map of the route',
   openInMaps: 'Open the car’s location in Maps',
   credit: '© OpenStreetMap contributors',
