@@ -6,21 +6,31 @@ CREATE TABLE sms_outbox (
   phone text,
   language text,
   kind text NOT NULL,
+  topic text,
   details jsonb NOT NULL,
   is_emergency boolean NOT NULL,
   -- The text is dropped if the app acknowledges this notification first.
-  notification_id uuid UNIQUE,
-  send_at timestamptz NOT NULL,
-  expires_at timestamptz NOT NULL
+  notification_id uuid,
+  -- This is null once the text is sent or dropped. The emptied row stays, to keep out a repeat.
+  send_at timestamptz,
+  expires_at timestamptz NOT NULL,
+  UNIQUE (topic, kind)
 );
-CREATE INDEX sms_outbox_by_send_at ON sms_outbox (send_at);
+CREATE INDEX sms_outbox_by_send_at ON sms_outbox (send_at) WHERE send_at IS NOT NULL;
+CREATE INDEX sms_outbox_by_user ON sms_outbox (user_id);
+CREATE INDEX sms_outbox_by_expiry ON sms_outbox (expires_at);
 
 ALTER TABLE users
   -- This is null until the user has been asked.
   ADD COLUMN allows_calls boolean,
-  ADD COLUMN is_woman boolean NOT NULL DEFAULT false;
+  ADD COLUMN woman_record text NOT NULL DEFAULT 'none'
+    CHECK (woman_record IN ('none', 'pending', 'approved', 'rejected')),
+  ADD COLUMN is_woman boolean GENERATED ALWAYS AS (woman_record = 'approved') STORED;
 
-ALTER TABLE verifications ADD COLUMN record_as_woman boolean NOT NULL DEFAULT false;
 ALTER TABLE carpool_rides ADD COLUMN women_only boolean NOT NULL DEFAULT false;
 ALTER TABLE ride_alerts ADD COLUMN women_only boolean NOT NULL DEFAULT false;
 ALTER TABLE taxi_trips ADD COLUMN woman_driver boolean NOT NULL DEFAULT false;
+
+-- Earlier comments were written for staff alone, so only later ones may go on a host's profile.
+ALTER TABLE ratings ADD COLUMN may_be_shown boolean NOT NULL DEFAULT false;
+ALTER TABLE ratings ALTER COLUMN may_be_shown SET DEFAULT true;

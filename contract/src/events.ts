@@ -1,5 +1,5 @@
 import { z } from 'zod';
-import { idSchema, type RefusalReply } from './schemas/common';
+import { byIdSchema, idSchema, type RefusalReply } from './schemas/common';
 import type { AppNotification } from './schemas/notifications';
 import { latLonSchema } from './schemas/places';
 import type { Offer } from './schemas/taxi';
@@ -19,6 +19,7 @@ export const clientEvents = {
   'request:accept': offerAnswerSchema,
   'request:decline': offerAnswerSchema,
   'chat:send': newMessageSchema,
+  'notification:acknowledge': byIdSchema,
 };
 
 export type ClientEventName = keyof typeof clientEvents;

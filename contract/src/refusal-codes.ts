@@ -15,6 +15,7 @@ export type RefusalCode =
   | CarpoolRefusalCode
   | MoneyRefusalCode
   | TripRefusalCode
+  | CompanionRefusalCode
   | StaffRefusalCode;
 
 export type GeneralRefusalCode =
@@ -166,6 +167,14 @@ export type TripRefusalCode =
   | 'chat_not_open'
   | 'sos_too_late'
   | 'chat_closed';
+
+export type CompanionRefusalCode =
+  | 'calls_closed'
+  | 'calls_not_allowed'
+  | 'women_only'
+  | 'women_only_fixed'
+  | 'woman_record_needed'
+  | 'woman_record_in_use';
 
 export type StaffRefusalCode =
   | 'own_case'

@@ -2,9 +2,10 @@ import { randomInt } from 'node:crypto';
 import type { Context } from '@humraah/backend/context';
 import { insertPhoto } from '@humraah/backend/dao/photo-dao';
 import { setVerifierRole } from '@humraah/backend/dao/standing-dao';
-import { getUser, updateProfile } from '@humraah/backend/dao/user-dao';
+import { getUser, saveCallConsent, updateProfile } from '@humraah/backend/dao/user-dao';
 import { findOwnVehicle, insertVehicle } from '@humraah/backend/dao/vehicle-dao';
 import { insertDocument, saveDecision } from '@humraah/backend/dao/verification-dao';
+import { saveWomanRecord } from '@humraah/backend/dao/woman-record-dao';
 import { openAccount } from '@humraah/backend/service/account/returning-number';
 import { openSession } from '@humraah/backend/service/user/sessions';
 import { toUser } from '@humraah/backend/service/user/user-view';
@@ -38,6 +39,8 @@ export function createUser(ctx: Context, input: DevUserInput): Promise<DevUser> 
       upiId: vehicleClass ? `driver.${id.slice(0, 6)}@example` : null,
     });
     if (input.isVerifier) await setVerifierRole(tx, phone, true);
+    if (input.isWoman) await saveWomanRecord(tx, id, 'approved');
+    if (input.allowsCalls !== undefined) await saveCallConsent(tx, id, input.allowsCalls);
 
     async function approve(docType: DocType, vehicleId: string | null = null): Promise<void> {
       const photoId = await insertPhoto(tx, { ownerId: id, kind: 'document', jpeg: specimen });
@@ -51,7 +54,7 @@ export function createUser(ctx: Context, input: DevUserInput): Promise<DevUser> 
       });
       await refreshVerification(tx, id);
     }
-    if (input.idVerified || vehicleClass) await approve('id');
+    if (input.idVerified || input.isWoman || vehicleClass) await approve('id');
 
     let vehicle: Vehicle | undefined;
     if (vehicleClass) {

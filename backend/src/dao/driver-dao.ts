@@ -6,6 +6,7 @@ import {
   MAY_DRIVE,
   mayBeAsked,
   METRES_PER_DEGREE,
+  suitsRider,
 } from './free-driver-sql';
 
 export interface DriverRow extends LatLon {
@@ -25,6 +26,7 @@ export interface WantedDrivers {
   riderId: string;
   classes: VehicleClass[];
   perClass: number;
+  womanDriver?: boolean;
   /** Leaves out drivers who have turned this trip down, or let too many offers of it lapse. */
   trip?: { id: string; lapsesUnder: number };
 }
@@ -77,7 +79,8 @@ export function listNearestFreeDrivers(db: Db, search: DriverSearch): Promise<Fr
            AND distance_m <= $5 AND heard_at >= $6 AND user_id <> $7
          ORDER BY distance_m OFFSET 0
        ) AS driver
-       WHERE ${HAS_NO_OFFER_OR_TRIP} AND ${mayBeAsked('(SELECT $8::uuid)', '$9', '$10')} AND ${MAY_DRIVE}
+       WHERE ${HAS_NO_OFFER_OR_TRIP} AND ${mayBeAsked('(SELECT $8::uuid)', '$9', '$10')}
+         AND ${suitsRider('(SELECT $12::boolean)')} AND ${MAY_DRIVE}
        ORDER BY distance_m LIMIT (SELECT $11::int)
      ) AS nearest`,
     [
@@ -92,6 +95,7 @@ export function listNearestFreeDrivers(db: Db, search: DriverSearch): Promise<Fr
       now,
       trip?.lapsesUnder ?? 1,
       perClass,
+      search.womanDriver ?? false,
     ],
   );
 }

@@ -45,7 +45,7 @@ export function anonymiseUser(tx: Tx, id: string, name: string, now: Date): Prom
   return tx.one(
     `UPDATE users SET name = $2, deleted_at = $3, phone = NULL, photo_id = NULL, upi_id = NULL,
        verification_status = 'none', id_verified = false, is_verifier = false,
-       flagged_at = NULL, suspended_reason = NULL, allows_calls = NULL, is_woman = false
+       flagged_at = NULL, suspended_reason = NULL, allows_calls = NULL, woman_record = 'none'
      WHERE id = $1 RETURNING *`,
     [id, name, now],
   );

@@ -1,6 +1,7 @@
 // These pieces of SQL say who may be offered a trip. Finding drivers, storing an offer and looking
 // over the waiting searches all use them, so the three cannot disagree. Each piece reads a row of
 // `drivers` that is named `driver`, and takes its other values as SQL.
+import { isWomanSql } from './woman-record-dao';
 
 export const METRES_PER_DEGREE = 111_195;
 /** A driver who has let this many of a search's offers lapse is not asked again. */
@@ -42,6 +43,11 @@ export function mayBeAsked(tripId: string, now: string, lapses = String(MAX_LAPS
       ) < ${lapses}
     FROM taxi_offers WHERE trip_id = ${tripId} AND driver_id = driver.user_id
   )`;
+}
+
+/** The driver is a woman, or the rider did not ask for one. */
+export function suitsRider(wantsWoman: string): string {
+  return `(NOT ${wantsWoman} OR ${isWomanSql('driver.user_id')})`;
 }
 
 /** Measures the driver's distance from a point, in metres in a straight line. */

@@ -3,18 +3,19 @@ import type { DueRow } from '../sweep/deadline';
 import { boxAround } from './boxes';
 import type { Db, Tx } from './db';
 import type { RideRow } from './ride-dao';
+import { isWomanSql } from './woman-record-dao';
 
-const COLUMNS = 'id, origin, destination, date, seats';
+const COLUMNS = 'id, origin, destination, date, seats, women_only';
 
 export function insertAlert(
   db: Db,
   userId: string,
-  { origin, destination, date, seats }: Omit<RideAlert, 'id'>,
+  { origin, destination, date, seats, womenOnly }: Omit<RideAlert, 'id'>,
 ): Promise<RideAlert> {
   return db.one(
-    `INSERT INTO ride_alerts (user_id, origin, destination, date, seats) VALUES ($1, $2, $3, $4, $5)
-     RETURNING ${COLUMNS}`,
-    [userId, origin, destination, date, seats],
+    `INSERT INTO ride_alerts (user_id, origin, destination, date, seats, women_only)
+     VALUES ($1, $2, $3, $4, $5, $6) RETURNING ${COLUMNS}`,
+    [userId, origin, destination, date, seats, womenOnly],
   );
 }
 
@@ -61,6 +62,7 @@ export function findCandidateAlerts(
        SELECT user_id, ${COLUMNS} FROM unnest($2::text[]) AS reach
        JOIN ride_alerts ON date BETWEEN $3 AND $4 AND destination_point <@ reach::box
        WHERE seats BETWEEN $5 AND $6 AND ($7::uuid IS NULL OR user_id > $7)
+         AND CASE WHEN $9 THEN ${isWomanSql('user_id')} ELSE NOT women_only END
        ORDER BY user_id FETCH FIRST $8 ROWS WITH TIES
      ) alert
      ORDER BY user_id`,
@@ -73,6 +75,7 @@ export function findCandidateAlerts(
       ride.seatsLeft,
       afterUserId,
       limit,
+      ride.womenOnly,
     ],
   );
 }

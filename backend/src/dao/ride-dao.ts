@@ -10,6 +10,7 @@ export interface RideTerms {
   pricePerSeatPaise: number;
   instantBook: boolean;
   verifiedOnly: boolean;
+  womenOnly: boolean;
   note: string;
   stops: Place[];
   departAt: Date;
@@ -38,8 +39,8 @@ export interface RideRow extends RideTerms, RideState {
 }
 
 const TERM_COLUMNS = `vehicle_id, seats_total, price_per_seat_paise, instant_book, verified_only,
-  note, stops, depart_at, arrive_at, distance_m, polyline, course`;
-const TERM_SLOTS = '$1, $2, $3, $4, $5, $6, $7, $8, $9, $10, $11, $12';
+  women_only, note, stops, depart_at, arrive_at, distance_m, polyline, course`;
+const TERM_SLOTS = '$1, $2, $3, $4, $5, $6, $7, $8, $9, $10, $11, $12, $13';
 
 function termValues(terms: RideTerms): unknown[] {
   return [
@@ -48,6 +49,7 @@ function termValues(terms: RideTerms): unknown[] {
     terms.pricePerSeatPaise,
     terms.instantBook,
     terms.verifiedOnly,
+    terms.womenOnly,
     terms.note,
     JSON.stringify(terms.stops),
     terms.departAt,
@@ -64,7 +66,7 @@ export function insertRide(
 ): Promise<RideRow> {
   return db.one(
     `INSERT INTO carpool_rides (${TERM_COLUMNS}, status, seats_left, host_id, due_at, created_at)
-     VALUES (${TERM_SLOTS}, 'open', $2, $13, $14, $15)
+     VALUES (${TERM_SLOTS}, 'open', $2, $14, $15, $16)
      RETURNING *`,
     [...termValues(ride), ride.hostId, ride.dueAt, ride.createdAt],
   );
@@ -74,9 +76,9 @@ export function insertRide(
 export async function updateRideTerms(tx: Tx, ride: RideRow): Promise<void> {
   await tx.run(
     `UPDATE carpool_rides
-     SET (${TERM_COLUMNS}, status, seats_left, due_at) = (${TERM_SLOTS}, $13, $14, $15),
+     SET (${TERM_COLUMNS}, status, seats_left, due_at) = (${TERM_SLOTS}, $14, $15, $16),
        route_version = route_version + 1
-     WHERE id = $16`,
+     WHERE id = $17`,
     [...termValues(ride), ride.status, ride.seatsLeft, ride.dueAt, ride.id],
   );
 }

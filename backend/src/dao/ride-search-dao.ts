@@ -3,6 +3,7 @@ import { fromSteps } from '../map/line-steps';
 import { boxAround } from './boxes';
 import type { Db } from './db';
 import type { RideRow } from './ride-dao';
+import { isWomanSql } from './woman-record-dao';
 
 /** Lets search find the ride, by its present route and time. */
 export async function addToSearch(db: Db, { id, departAt, stops, course }: RideRow): Promise<void> {
@@ -32,6 +33,8 @@ export interface RideSearch {
   departsAfter: Date;
   departsUntil: Date;
   arrivesAfter?: Date;
+  /** Leaves out the rides that are open to all. Only a woman ever finds the others. */
+  only?: 'women';
 }
 
 /**
@@ -54,6 +57,7 @@ export function findCandidateRides(
      ) candidate
      JOIN carpool_rides ride ON ride.id = candidate.ride_id
      WHERE status = 'open' AND seats_left >= $7 AND host_id <> $8 AND arrive_at > $10
+       AND CASE WHEN ride.women_only THEN ${isWomanSql('$8')} ELSE NOT $11 END
      ORDER BY candidate.depart_at FETCH FIRST $9 ROWS WITH TIES`,
     [
       istDate(new Date(departsAfter.getTime() + 1)),
@@ -66,6 +70,7 @@ export function findCandidateRides(
       search.passengerId,
       limit,
       search.arrivesAfter ?? departsAfter,
+      search.only === 'women',
     ],
   );
 }

@@ -13,6 +13,8 @@ export interface NewSms {
   phone?: string;
   /** The default is the user's own language. */
   language?: Language;
+  /** Only the first text of each kind about a topic is sent. */
+  topic?: string;
   /** The text waits for the app to acknowledge this notification, and is dropped if it does. */
   notificationId?: string;
 }
@@ -34,13 +36,13 @@ export interface SmsRow {
 }
 
 export async function insertSms(tx: Tx, sms: NewSms, timing: SmsTiming): Promise<void> {
-  const { userId, phone, language, kind, values = {}, notificationId } = sms;
+  const { userId, phone, language, kind, topic, values = {}, notificationId } = sms;
   const { isEmergency, sendAt, expiresAt } = timing;
   await tx.run(
-    `INSERT INTO sms_outbox
-       (user_id, phone, language, kind, details, notification_id, is_emergency, send_at, expires_at)
-     VALUES ($1, $2, $3, $4, $5, $6, $7, $8, $9)`,
-    [userId, phone, language, kind, values, notificationId, isEmergency, sendAt, expiresAt],
+    `INSERT INTO sms_outbox (user_id, phone, language, kind, topic, details, notification_id,
+       is_emergency, send_at, expires_at)
+     VALUES ($1, $2, $3, $4, $5, $6, $7, $8, $9, $10) ON CONFLICT DO NOTHING`,
+    [userId, phone, language, kind, topic, values, notificationId, isEmergency, sendAt, expiresAt],
   );
 }
 
@@ -62,18 +64,28 @@ export function postponeSms(tx: Tx, id: string, sendAt: Date): Promise<SmsRow> {
   );
 }
 
-export async function deleteSms(db: Db, id: string): Promise<void> {
-  await db.run('DELETE FROM sms_outbox WHERE id = $1', [id]);
+/** A closed text is not sent again, and no longer holds a number, a name or a link. */
+const CLOSE = "UPDATE sms_outbox SET send_at = NULL, phone = NULL, details = '{}'";
+
+export async function closeSms(db: Db, id: string): Promise<void> {
+  await db.run(`${CLOSE} WHERE id = $1`, [id]);
 }
 
-/** Drops the text that repeats one notification, or all such texts if no id is given. */
-export async function deleteNotificationSms(
+export async function closeSmsAbout(db: Db, topic: string): Promise<void> {
+  await db.run(`${CLOSE} WHERE topic = $1`, [topic]);
+}
+
+/**
+ * Closes the text that backs up one notification, or all such texts if no id is given, and returns
+ * their number.
+ */
+export function closeNotificationSms(
   db: Db,
   userId: string,
   notificationId?: string,
-): Promise<void> {
-  await db.run(
-    'DELETE FROM sms_outbox WHERE user_id = $1 AND notification_id = coalesce($2, notification_id)',
-    [userId, notificationId],
-  );
+): Promise<number> {
+  return db.run(`${CLOSE} WHERE user_id = $1 AND notification_id = coalesce($2, notification_id)`, [
+    userId,
+    notificationId,
+  ]);
 }

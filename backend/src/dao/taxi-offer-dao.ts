@@ -1,6 +1,6 @@
 import type { GiveUpReason, TaxiTrip } from '@humraah/contract';
 import type { Db, Tx } from './db';
-import { MAY_DRIVE, mayBeAsked } from './free-driver-sql';
+import { MAY_DRIVE, mayBeAsked, suitsRider } from './free-driver-sql';
 
 type OfferStatus = 'open' | 'accepted' | 'declined' | 'lapsed' | 'given_up' | 'closed';
 
@@ -27,6 +27,7 @@ export async function insertOffer(
      SELECT $1, $2, $3, $4, $5 FROM drivers driver
      WHERE user_id = $2 AND online AND ${mayBeAsked('$1', '$6')} AND ${MAY_DRIVE}
        AND vehicle_class = (SELECT vehicle_class FROM taxi_trips WHERE id = $1)
+       AND ${suitsRider('(SELECT woman_driver FROM taxi_trips WHERE id = $1)')}
      ON CONFLICT DO NOTHING RETURNING *`,
     [tripId, driverId, pickupDistanceM, pickupDurationS, expiresAt, now],
   );

@@ -6,6 +6,7 @@ import {
   MAY_DRIVE,
   mayBeAsked,
   METRES_PER_DEGREE,
+  suitsRider,
 } from './free-driver-sql';
 import type { TaxiTripRow } from './taxi-trip-dao';
 
@@ -70,14 +71,14 @@ export async function listTripsWithDriverToAsk(
 ): Promise<string[]> {
   const trips = await db.rows<{ id: string }>(
     `WITH waiting AS MATERIALIZED (
-       SELECT id, seq, vehicle_class,
+       SELECT id, seq, vehicle_class, woman_driver,
          (stops -> 0 -> 'lat')::float8 AS lat, (stops -> 0 -> 'lon')::float8 AS lon
        FROM taxi_trips
        WHERE status = 'requested' AND search_ends_at > $1
          AND NOT EXISTS (SELECT FROM taxi_offers WHERE trip_id = id AND status = 'open' OFFSET 0)
      ), squares AS (
        SELECT vehicle_class, array_agg(id) AS ids, array_agg(seq) AS seqs,
-         array_agg(lat) AS lats, array_agg(lon) AS lons,
+         array_agg(lat) AS lats, array_agg(lon) AS lons, array_agg(woman_driver) AS woman_drivers,
          floor(100 * (min(lat) - $4))::int AS south, floor(100 * (max(lat) + $4))::int AS north,
          floor(100 * min(lon - $4 / cosd(lat)))::int AS west,
          floor(100 * max(lon + $4 / cosd(lat)))::int AS east
@@ -94,10 +95,11 @@ export async function listTripsWithDriverToAsk(
          ) AS driver
          ORDER BY user_id
        )
-       SELECT id, seq FROM unnest(ids, seqs, lats, lons) AS trip (id, seq, lat, lon)
+       SELECT id, seq
+       FROM unnest(ids, seqs, lats, lons, woman_drivers) AS trip (id, seq, lat, lon, woman_driver)
        WHERE EXISTS (
          SELECT FROM nearby driver
-         WHERE ${distanceFrom('trip.lat', 'trip.lon')} <= $3
+         WHERE ${distanceFrom('trip.lat', 'trip.lon')} <= $3 AND ${suitsRider('trip.woman_driver')}
            AND ${mayBeAsked('trip.id', '$1')} AND ${MAY_DRIVE}
        )
        ORDER BY seq LIMIT (SELECT count(*) FROM nearby)

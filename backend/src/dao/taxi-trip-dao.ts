@@ -16,6 +16,7 @@ import { JOURNEY_COLUMNS, journeyValues, type QuotedJourney } from './taxi-quote
 export interface TripOrder extends QuotedJourney {
   vehicleClass: VehicleClass;
   pickupNote: string;
+  womanDriver: boolean;
   rates: FareRates;
   fareEstimatePaise: number;
   paymentMethod: PaymentMethod;
@@ -72,12 +73,12 @@ type NewTrip = Pick<
 >;
 
 const ORDER_COLUMNS = `vehicle_class, pickup_note, rates, fare_estimate_paise, payment_method,
-  card_id, ${JOURNEY_COLUMNS}`;
+  card_id, woman_driver, ${JOURNEY_COLUMNS}`;
 
 function orderValues(order: TripOrder): unknown[] {
   const { vehicleClass, pickupNote, rates, fareEstimatePaise, paymentMethod, cardId } = order;
   const terms = [vehicleClass, pickupNote, rates, fareEstimatePaise, paymentMethod, cardId];
-  return [...terms, ...journeyValues(order)];
+  return [...terms, order.womanDriver, ...journeyValues(order)];
 }
 
 export function insertTaxiTrip(tx: Tx, trip: NewTrip, order: TripOrder): Promise<TaxiTripRow> {
@@ -87,7 +88,7 @@ export function insertTaxiTrip(tx: Tx, trip: NewTrip, order: TripOrder): Promise
        (rider_id, status, pin, dispatch_at, search_ends_at, created_at, collects_dues,
          ${ORDER_COLUMNS})
      VALUES ($1, $2, $3, $4, $5, $6, $7, $8, $9, $10, $11, $12, $13, $14, $15, $16, $17, $18, $19,
-       $20)
+       $20, $21)
      RETURNING *`,
     [
       riderId,
@@ -105,7 +106,7 @@ export function insertTaxiTrip(tx: Tx, trip: NewTrip, order: TripOrder): Promise
 export function saveTripOrder(tx: Tx, id: string, order: TripOrder): Promise<TaxiTripRow> {
   return tx.one(
     `UPDATE taxi_trips
-     SET (${ORDER_COLUMNS}) = ($2, $3, $4, $5, $6, $7, $8, $9, $10, $11, $12, $13, $14),
+     SET (${ORDER_COLUMNS}) = ($2, $3, $4, $5, $6, $7, $8, $9, $10, $11, $12, $13, $14, $15),
        route_version = route_version + 1
      WHERE id = $1 RETURNING *`,
     [id, ...orderValues(order)],

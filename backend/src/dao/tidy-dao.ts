@@ -7,6 +7,7 @@ const AGE_COLUMNS = {
   sos_calls: 'ends_at',
   notifications: 'created_at',
   sign_in_codes: 'expires_at',
+  sms_outbox: 'expires_at',
   sessions: 'expires_at',
   idempotency_keys: 'created_at',
   ride_alerts: 'date',

@@ -21,6 +21,7 @@ export interface UserRow extends PublicUserRow {
   isVerifier: boolean;
   /** This is null until the user has been asked. */
   allowsCalls: boolean | null;
+  womanRecord: VerificationStatus;
   /** A verifier recorded this from her ID, at her request. */
   isWoman: boolean;
   flaggedAt: Date | null;
@@ -74,4 +75,8 @@ export function updateProfile(
 
 export async function saveUserLanguage(db: Db, id: string, language: Language): Promise<void> {
   await db.run('UPDATE users SET language = $2 WHERE id = $1 AND language <> $2', [id, language]);
+}
+
+export async function saveCallConsent(db: Db, id: string, allowsCalls: boolean): Promise<void> {
+  await db.run('UPDATE users SET allows_calls = $2 WHERE id = $1', [id, allowsCalls]);
 }

@@ -32,5 +32,7 @@ function toHarmlessName(name: string): string {
 
 /** A text may be read a day later, so it gives the date and never says "today". */
 function wordMoment(language: Language, moment: Date): string {
-  return `${wordDate(language, moment, moment)}, ${wordTime(language, moment)}`;
+  // A no-break space would make an English text UCS-2, which doubles its cost.
+  const time = wordTime(language, moment).replace(/\s/g, ' ');
+  return `${wordDate(language, moment, moment)}, ${time}`;
 }

@@ -1,4 +1,5 @@
 import type { Context } from '../context';
+import { acknowledgeNotification } from '../service/notifications/inbox';
 import type { Caller } from '../service/user/sessions';
 import { acceptOffer, declineOffer } from '../service/taxi/answer-offer';
 import { setPresence } from '../service/taxi/presence';
@@ -11,6 +12,7 @@ export function routeEvents(ctx: Context, caller: Caller, listen: Listen): void 
   const { userId } = caller;
   listen('ping', (ping) => takePings(ctx, caller, [ping]));
   listen('chat:send', (message) => sendMessage(ctx, userId, message));
+  listen('notification:acknowledge', ({ id }) => acknowledgeNotification(ctx, userId, id));
   listen('driver:online', async (presence) => {
     await setPresence(ctx, userId, presence);
     if (presence.online) await takeDuty(ctx, caller);

@@ -8,6 +8,7 @@ import {
 } from '@humraah/contract';
 import { accountRefusals } from './account';
 import { carpoolRefusals } from './carpool';
+import { companionRefusals } from './companions';
 import { generalRefusals } from './general';
 import { moneyRefusals } from './money';
 import { profileRefusals } from './profile';
@@ -22,6 +23,7 @@ const refusals: RefusalTexts<Exclude<RefusalCode, InputProblem>> = {
   ...generalRefusals,
   ...accountRefusals,
   ...carpoolRefusals,
+  ...companionRefusals,
   ...moneyRefusals,
   ...profileRefusals,
   ...verificationRefusals,

@@ -2,6 +2,7 @@ import { Router } from 'express';
 import type { Context } from '../context';
 import { serveAccount } from './account-router';
 import { serveCarpool } from './carpool-router';
+import { serveCompanions } from './companions-router';
 import { serveMoney } from './money-router';
 import { serveNotifications } from './notifications-router';
 import { servePhotos } from './photo-router';
@@ -30,6 +31,7 @@ export function createRouter(ctx: Context): Router {
   serveNotifications(ctx, serve);
   serveCarpool(ctx, serve);
   serveTrips(ctx, serve);
+  serveCompanions(ctx, serve);
   serveProfile(ctx, serve);
   serveVerification(ctx, serve);
   serveSos(ctx, serve);

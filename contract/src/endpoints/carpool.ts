@@ -32,6 +32,8 @@ import type { Endpoints } from './endpoint';
 const rideSearchSchema = journeyQuerySchema.extend({
   date: dateSchema,
   seats: inQuery(seatsSchema).default(1),
+  /** Leaves out the rides that are open to all. */
+  only: z.enum(['women']).optional(),
 });
 
 export const carpoolEndpoints = {

@@ -1,6 +1,7 @@
 import type { z } from 'zod';
 import { accountEndpoints } from './account';
 import { carpoolEndpoints } from './carpool';
+import { companionEndpoints } from './companions';
 import { moneyEndpoints } from './money';
 import { notificationEndpoints } from './notifications';
 import { placeEndpoints } from './places';
@@ -23,6 +24,7 @@ export const endpoints = {
   ...carpoolEndpoints,
   ...moneyEndpoints,
   ...tripEndpoints,
+  ...companionEndpoints,
   ...notificationEndpoints,
   ...sosEndpoints,
   ...staffEndpoints,

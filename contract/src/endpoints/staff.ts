@@ -57,6 +57,8 @@ export const staffEndpoints = {
     input: byIdSchema.extend({
       movesPlate: z.boolean().default(false),
       expiresOn: expiryDateSchema.optional(),
+      /** Answers the request of an ID's owner to be recorded as a woman. Without it, she is not. */
+      isWoman: z.boolean().optional(),
     }),
     reply: emptySchema,
     access: 'staff',

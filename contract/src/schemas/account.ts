@@ -55,6 +55,10 @@ export const userSchema = publicUserSchema.extend({
   walletBalancePaise: z.int(),
   upiId: z.string().nullable(),
   defaultPaymentMethod: paymentMethodSchema,
+  /** The other side of a trip may have this user's number to call. It is null until they answer. */
+  allowsCalls: z.boolean().nullable(),
+  /** Once `approved`, this unlocks women-only rides and asking for a woman driver. */
+  womanRecord: verificationStatusSchema,
   suspendedReason: z.string().nullable(),
   deletedAt: timestampSchema.nullable(),
 });
@@ -63,6 +67,7 @@ export type User = z.infer<typeof userSchema>;
 export const userChangesSchema = z.object({
   name: nameSchema.optional(),
   upiId: upiIdSchema.nullable().optional(),
+  allowsCalls: z.boolean().optional(),
 });
 export type UserChanges = z.infer<typeof userChangesSchema>;
 
@@ -80,6 +85,8 @@ export const appConfigSchema = z.object({
   grievance: z.object({ name: z.string().nullable(), email: z.string() }).nullable(),
   operatorUpiId: z.string(),
   acceptsCards: z.boolean(),
+  /** The server can text a rider whether their scheduled taxi has found a driver. */
+  textsScheduledTrips: z.boolean(),
 });
 export type AppConfig = z.infer<typeof appConfigSchema>;
 

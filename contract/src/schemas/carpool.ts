@@ -1,6 +1,7 @@
 import { z } from 'zod';
 import { publicUserSchema } from './account';
 import { amountPaiseSchema, dateSchema, idSchema, text, timestampSchema } from './common';
+import { coPassengerSchema } from './companions';
 import { paymentChoiceSchema, paymentMethodSchema, paymentSchema } from './money';
 import { inQuery, latLonSchema, latSchema, lonSchema, placeSchema, stopsSchema } from './places';
 import { vehicleSchema } from './verification';
@@ -37,6 +38,8 @@ export const rideDetailsSchema = z.object({
   instantBook: z.boolean(),
   note: text(MAX_RIDE_NOTE_LENGTH).default(''),
   verifiedOnly: z.boolean().default(false),
+  /** If this is left out, a new ride is open to all, and an edited one stays as it was. */
+  womenOnly: z.boolean().optional(),
 });
 export type RideDetails = z.infer<typeof rideDetailsSchema>;
 
@@ -84,6 +87,9 @@ export const rideSchema = rideDetailsSchema.extend({
   host: publicUserSchema,
   vehicle: vehicleSchema,
   seatsLeft: z.int(),
+  womenOnly: z.boolean(),
+  /** These are the others who have seats. A ride in a list has null here. */
+  coPassengers: z.array(coPassengerSchema).nullable(),
   /** A seat can be paid by UPI only if the host has a UPI ID. */
   acceptsUpi: z.boolean(),
   distanceM: z.int(),
@@ -224,6 +230,7 @@ export const newRideAlertSchema = z.object({
   destination: placeSchema,
   date: dateSchema,
   seats: seatsSchema,
+  womenOnly: z.boolean().default(false),
 });
 export const rideAlertSchema = newRideAlertSchema.extend({ id: idSchema });
 export type RideAlert = z.infer<typeof rideAlertSchema>;

@@ -103,5 +103,7 @@ export const notificationSchema = z.object({
   trip: tripLinkSchema.nullable(),
   createdAt: timestampSchema,
   readAt: timestampSchema.nullable(),
+  /** An event has this if an SMS will follow unless the app emits `notification:acknowledge`. */
+  needsAcknowledging: z.boolean().optional(),
 });
 export type AppNotification = z.infer<typeof notificationSchema>;

@@ -35,6 +35,8 @@ export const documentCaseSchema = verificationSchema.extend({
   vehicle: vehicleSchema.nullable(),
   /** Names another user who has this plate approved, such as the car's seller. */
   plateHolderName: z.string().nullable(),
+  /** The owner of this ID asks to be recorded as a woman. */
+  asksWomanRecord: z.boolean(),
 });
 export type DocumentCase = z.infer<typeof documentCaseSchema>;
 

@@ -46,6 +46,8 @@ export const taxiOrderSchema = paymentChoiceSchema.extend({
   quoteId: idSchema,
   vehicleClass: vehicleClassSchema,
   pickupNote: pickupNoteSchema.optional(),
+  /** Only women are offered the trip. A change that leaves this out keeps the earlier choice. */
+  womanDriver: z.boolean().optional(),
 });
 export type TaxiOrder = z.infer<typeof taxiOrderSchema>;
 
@@ -152,6 +154,8 @@ export const taxiTripSchema = z.object({
   /** Gives the time that the car reached each stop, or on a scheduled trip the expected time. */
   stopTimes: z.array(timestampSchema.nullable()),
   pickupNote: z.string(),
+  /** The rider asked for a woman driver. It is false for anyone else who sees the trip. */
+  womanDriver: z.boolean(),
   /** The car is heading for this stop. It is 0 until the trip starts. */
   nextStopIdx: z.int(),
   distanceM: z.int(),

@@ -31,6 +31,12 @@ export function wordFullDate(language: Language, moment: Moment): string {
   return `${wordDayAndMonth(language, moment)} ${istParts(new Date(moment)).year}`;
 }
 
+/** "Mar 2027" */
+export function wordMonthAndYear(language: Language, moment: Moment): string {
+  const { month, year } = istParts(new Date(moment));
+  return `${wordMonth(language, month)} ${year}`;
+}
+
 /** "12 Mar", with the year when it is not this one. */
 export function wordDate(language: Language, moment: Moment, now: Date): string {
   const isThisYear = istParts(new Date(moment)).year === istParts(now).year;
@@ -52,7 +58,11 @@ export function wordDayTime(language: Language, moment: Moment, now: Date): stri
 
 function wordDayAndMonth(language: Language, moment: Moment): string {
   const { day, month } = istParts(new Date(moment));
-  return `${day} ${translate(language, 'dates.months').split(' ')[month - 1]}`;
+  return `${day} ${wordMonth(language, month)}`;
+}
+
+function wordMonth(language: Language, month: number): string {
+  return translate(language, 'dates.months').split(' ')[month - 1] ?? '';
 }
 
 /** Hindi names the part of the day where English says am or pm. */

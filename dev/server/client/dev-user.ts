@@ -17,6 +17,8 @@ export const devUserInputSchema = z
     vehicle: vehicleDetailsSchema.partial(),
     idVerified: z.boolean(),
     isVerifier: z.boolean(),
+    isWoman: z.boolean(),
+    allowsCalls: z.boolean(),
   })
   .partial();
 export type DevUserInput = z.infer<typeof devUserInputSchema>;

@@ -52,6 +52,8 @@ export const CHANGED_BY_CALL: KeysByCall = {
   changeVehicle: VERIFICATION_KEYS,
   removeVehicle: VERIFICATION_KEYS,
   sendDocument: VERIFICATION_KEYS,
+  requestWomanRecord: VERIFICATION_KEYS,
+  removeWomanRecord: [accountKeys.me, ...CARPOOL_KEYS],
 
   createQuote: [],
   bookTaxi: [...TAXI_KEYS, ...WALLET_KEYS, moneyKeys.cards],
@@ -105,11 +107,13 @@ export const CHANGED_BY_CALL: KeysByCall = {
   rateTrip: [tripKeys.rating, tripKeys.list],
   reportProblem: [tripKeys.reports],
   createShareLink: [],
+  startCall: [],
   // For these two, chat.ts updates the one chat that changed.
   'chat:send': [],
   markChatRead: INBOX_KEYS,
 
   markNotificationsRead: INBOX_KEYS,
+  'notification:acknowledge': [],
   registerPush: [],
 
   sendSos: [tripKeys.safety],

@@ -138,6 +138,11 @@ export const CALLS: { [Name in EndpointName]: Row<InputOf<Name>> } = {
   reportProblem: ['theirs', (world) => ({ ...tripRef(world), topic: 'fare', text: 'Too high' })],
   listReports: ['theirs', tripRef],
 
+  startCall: ['theirs', tripRef],
+  getHostProfile: ['theirs', ride, 'ride_gone'],
+  requestWomanRecord: ['own'],
+  removeWomanRecord: ['own'],
+
   getTripSafety: ['theirs', tripRef],
   sendSos: ['theirs', tripRef],
   sendSosPosition: ['own', () => mysuru],
@@ -197,6 +202,7 @@ export const EVENTS: { [Name in ClientEventName]: [string, (world: World) => Cli
     'request:accept': ['offer_gone', ({ offeredTrip }) => ({ tripId: offeredTrip.id })],
     'request:decline': ['offer_gone', ({ offeredTrip }) => ({ tripId: offeredTrip.id })],
     'chat:send': ['not_found', (world) => ({ ...tripRef(world), text: 'Hello' })],
+    'notification:acknowledge': ['not_found', ({ notification }) => ({ id: notification.id })],
   };
 
 function aPing(world: World) {

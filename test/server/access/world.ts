@@ -49,6 +49,7 @@ export async function buildWorld() {
     booking,
     quote: await rider.createQuote({ stops: [koramangala, indiranagar] }),
     card: await aCard(rider),
+    notification: (await rider.listNotifications()).items[0],
     document: await sendDocument(rider),
     savedPlace: await rider.savePlace({ kind: 'home', place: koramangala }),
     contact: await rider.addContact({ name: 'Lakshmi', phone: '9845012345' }),

@@ -11,6 +11,7 @@ import { listOpenTripsOfRider } from '../../dao/taxi-trip-dao';
 import { eraseTripTexts } from '../../dao/trip-texts-dao';
 import { getUser, type UserRow } from '../../dao/user-dao';
 import { listOwnVehicles, markVehicleRemoved } from '../../dao/vehicle-dao';
+import { eraseWomenOnlyChoices } from '../../dao/woman-record-dao';
 import { Refusal } from '../../refusal/refusal';
 import { leaveCarpools } from '../carpool/leave-carpools';
 import { closeWallet, previewWalletClosing } from '../money/close-wallet';
@@ -74,6 +75,7 @@ async function erase(tx: Tx, { id, phone }: UserRow, now: Date): Promise<UserRow
   await erasePings(tx, id);
   await eraseDrivenLines(tx, id);
   await eraseTripTexts(tx, id);
+  await eraseWomenOnlyChoices(tx, id);
   await eraseStaffNotesAbout(tx, id);
   await deletePersonalData(tx, id);
   return anonymiseUser(tx, id, DELETED_USER_NAME, now);

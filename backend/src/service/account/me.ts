@@ -1,7 +1,7 @@
 import type { User, UserChanges } from '@humraah/contract';
 import type { Context } from '../../context';
 import { resetUnclaimedPayouts } from '../../dao/payout-dao';
-import { getUser, updateProfile } from '../../dao/user-dao';
+import { getUser, saveCallConsent, updateProfile } from '../../dao/user-dao';
 import { reviewNewName } from '../verification/review-new-name';
 import { lockExistingUser } from '../user/standing';
 import { toUser } from '../user/user-view';
@@ -16,6 +16,7 @@ export function updateMe(ctx: Context, userId: string, changes: UserChanges): Pr
     const changed = { ...user, ...changes };
     if (changed.name.toLowerCase() !== user.name.toLowerCase()) await reviewNewName(ctx, tx, user);
     if (changed.upiId !== user.upiId) await resetUnclaimedPayouts(tx, userId);
+    if (changes.allowsCalls !== undefined) await saveCallConsent(tx, userId, changes.allowsCalls);
     return toUser(await updateProfile(tx, changed));
   });
 }

@@ -86,6 +86,7 @@ async function checkMayBook(
 ): Promise<void> {
   const passenger = await lockUserInGoodStanding(tx, passengerId);
   if (ride.hostId === passengerId) throw new Refusal('own_ride');
+  if (ride.womenOnly && !passenger.isWoman) throw new Refusal('women_only');
   if (!isOnOffer(ride)) throw refusalForStatus(ride);
   if (ride.departAt <= ctx.clock.now()) throw new Refusal('ride_has_left');
   if (ride.verifiedOnly && !passenger.idVerified) throw new Refusal('id_needed');

@@ -1,4 +1,5 @@
 import type { BookingStatus, NotificationKind } from '@humraah/contract';
+import { addHours } from 'date-fns/addHours';
 import type { Context } from '../../context';
 import { findBooking, updateBooking, type BookingRow } from '../../dao/booking-dao';
 import type { Tx } from '../../dao/db';
@@ -18,6 +19,10 @@ const MOVES: Record<BookingStatus, BookingStatus[]> = {
   // Its passenger may yet say that they did not ride.
   completed: ['cancelled'],
 };
+
+const CANCELLATIONS: NotificationKind[] = ['ride_cancelled', 'ride_not_started'];
+/** A cancellation is also texted if the ride was to leave within this time. */
+const TEXTED_WITHIN_HOURS = 12;
 
 /** A passenger who did not ask for a seat themselves is not waiting for any of these. */
 const ANSWERS_TO_A_REQUEST: NotificationKind[] = [
@@ -105,12 +110,15 @@ export async function notifyPassenger(
   kind: NotificationKind,
 ): Promise<void> {
   if (booking.isAutomatic && ANSWERS_TO_A_REQUEST.includes(kind)) return;
+  const leavesSoon = ride.departAt <= addHours(ctx.clock.now(), TEXTED_WITHIN_HOURS);
+  const isTexted = leavesSoon && CANCELLATIONS.includes(kind);
   await notify(ctx, tx, {
     userId: booking.passengerId,
     aboutUserId: ride.hostId,
     kind,
     values: { place: booking.dropStop.label, at: booking.match.boardAt },
     trip: { kind: 'booking', id: booking.id },
+    sms: isTexted ? { kind: 'ride_cancelled', values: { at: booking.match.boardAt } } : undefined,
   });
 }
 

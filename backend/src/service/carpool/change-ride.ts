@@ -5,7 +5,7 @@ import { updateRideTerms, type RideRow } from '../../dao/ride-dao';
 import { reportRideOpening } from '../../dao/ride-opening-dao';
 import { addToSearch, removeFromSearch } from '../../dao/ride-search-dao';
 import { Refusal } from '../../refusal/refusal';
-import { lockUserInGoodStanding } from '../user/standing';
+import { lockUserInGoodStanding, requireWomanRecord } from '../user/standing';
 import { notifyPassenger } from './booking-status';
 import { rejectRequestsThatNoLongerFit } from './confirm-booking';
 import { getRide } from './get-rides';
@@ -25,6 +25,7 @@ import {
   routeRide,
   type RideRoute,
 } from './ride-terms';
+import { requireWomenOnlyChangeable } from './women-only';
 
 export async function changeRide(
   ctx: Context,
@@ -37,7 +38,11 @@ export async function changeRide(
   await ctx.db.transaction(async (tx) => {
     const before = await lockHostedRide(tx, hostId, id);
     if (!isOnOffer(before)) throw refusalForStatus(before);
-    await checkVehicle(tx, await lockUserInGoodStanding(tx, hostId), details);
+    const host = await lockUserInGoodStanding(tx, hostId);
+    await checkVehicle(tx, host, details);
+    const { womenOnly = before.womenOnly } = terms;
+    if (womenOnly) requireWomanRecord(host);
+    if (womenOnly !== before.womenOnly) await requireWomenOnlyChangeable(tx, before);
 
     const bookings = await listLiveBookings(tx, id);
     const isRerouted = !isSameRoute(before, route);
@@ -53,6 +58,7 @@ export async function changeRide(
     const ride = {
       ...before,
       ...terms,
+      womenOnly,
       ...(isRerouted && route),
       ...withSeatsLeft(before, terms.seatsTotal - seatsTaken),
       dueAt: startDeadline(ctx.rules, route.departAt),
@@ -67,7 +73,8 @@ export async function changeRide(
       await removeFromSearch(tx, id);
       await addToSearch(tx, ride);
     }
-    await notifyMatchingAlerts(ctx, tx, ride, isRerouted ? 0 : before.seatsLeft);
+    const suitsOthers = isRerouted || womenOnly !== before.womenOnly;
+    await notifyMatchingAlerts(ctx, tx, ride, suitsOthers ? 0 : before.seatsLeft);
     await reportRideOpening(tx, ride, ctx.clock.now());
     emitRideStatus(
       ctx,

@@ -19,11 +19,13 @@ import { listBookingsOfRides } from '../../dao/booking-dao';
 import { findRide, listRidesOfHost, type RideRow } from '../../dao/ride-dao';
 import { Refusal } from '../../refusal/refusal';
 import { readCursor, ROWS_TO_FETCH, toPage } from '../requests/paging';
+import { listCoPassengers } from './co-passengers';
 import { quoteMini } from './compare-taxi';
 import { toJourney } from './find-hits';
 import { matchJourney, type Journey } from './match-journey';
 import { nameBoardingPoints } from './name-boarding-points';
 import { loadRideView } from './ride-view';
+import { isRideOpenTo } from './women-only';
 
 export async function getRide(
   ctx: Context,
@@ -32,11 +34,12 @@ export async function getRide(
 ): Promise<CarpoolRide> {
   const ride = await findVisibleRide(ctx, viewerId, id);
   const journey = journeyQuerySchema.safeParse(query).data;
-  const [view, match] = await Promise.all([
+  const [view, match, coPassengers] = await Promise.all([
     loadRideView(ctx, [ride], viewerId),
     journey ? loadMatch(ctx, ride, toJourney(journey)) : null,
+    listCoPassengers(ctx.db, ride, viewerId),
   ]);
-  return { ...view(ride), match };
+  return { ...view(ride), match, coPassengers };
 }
 
 async function loadMatch(ctx: Context, ride: RideRow, journey: Journey): Promise<RideMatch | null> {
@@ -65,18 +68,23 @@ export async function listOfferedRides(
 }
 
 /**
- * Anyone may see a ride that is on offer. Afterwards only those who booked may see it, and only
- * those who rode may see its trace.
+ * Anyone who could book a ride may see it while it is on offer. Afterwards only those who booked
+ * may see it, and only those who rode may see its trace.
  */
-async function findVisibleRide(ctx: Context, viewerId: string, id: string): Promise<RideRow> {
+export async function findVisibleRide(
+  ctx: Context,
+  viewerId: string,
+  id: string,
+): Promise<RideRow> {
   const ride = await findRide(ctx.db, id);
   if (!ride) throw new Refusal('not_found');
-  if (isOnOffer(ride) || ride.hostId === viewerId) return ride;
+  if (ride.hostId === viewerId) return ride;
+  if (isOnOffer(ride) && (await isRideOpenTo(ctx.db, ride, viewerId))) return ride;
 
   const own = (await listBookingsOfRides(ctx.db, [id])).filter(
     ({ passengerId }) => passengerId === viewerId,
   );
-  if (own.length === 0) throw new Refusal('ride_gone');
+  if (own.length === 0) throw new Refusal(isOnOffer(ride) ? 'women_only' : 'ride_gone');
   const ridden = own.find(({ status }) => status === 'completed');
   return { ...ride, drivenPolyline: ridden ? traceOwnStretch(ride, ridden.match) : null };
 }

@@ -12,7 +12,7 @@ import { countUnendedRides, insertRide, type RideTerms } from '../../dao/ride-da
 import { reportRideOpening } from '../../dao/ride-opening-dao';
 import { addToSearch } from '../../dao/ride-search-dao';
 import { Refusal } from '../../refusal/refusal';
-import { lockUserInGoodStanding } from '../user/standing';
+import { lockUserInGoodStanding, requireWomanRecord } from '../user/standing';
 import { requireDuesWithinLimit } from '../money/dues';
 import { createOnce, type IdempotencyKey } from '../requests/create-once';
 import { getRide } from './get-rides';
@@ -31,7 +31,7 @@ import {
 export async function offerRide(
   ctx: Context,
   hostId: string,
-  { repeat, returnAt, ...details }: RideOffer,
+  { repeat, returnAt, womenOnly = false, ...details }: RideOffer,
   key?: IdempotencyKey,
 ): Promise<CarpoolRide> {
   const departAt = new Date(details.departAt);
@@ -44,7 +44,9 @@ export async function offerRide(
   if (!outward) throw new Error('A ride must run on at least one day');
 
   const id = await createOnce(ctx, key, async (tx) => {
-    await checkVehicle(tx, await lockUserInGoodStanding(tx, hostId), details);
+    const host = await lockUserInGoodStanding(tx, hostId);
+    await checkVehicle(tx, host, details);
+    if (womenOnly) requireWomanRecord(host);
     await requireDuesWithinLimit(ctx, tx, hostId);
     await requireRoomFor(ctx, tx, hostId, outwards.length + returns.length);
     checkDeparture(ctx.rules, outward.departAt, ctx.clock.now());
@@ -56,7 +58,11 @@ export async function offerRide(
     }
 
     const publishRun = (route: RideRoute, code: RefusalCode): Promise<string> =>
-      refuseOverlap(route.departAt, publish(ctx, tx, hostId, { ...details, ...route }), code);
+      refuseOverlap(
+        route.departAt,
+        publish(ctx, tx, hostId, { ...details, ...route, womenOnly }),
+        code,
+      );
     const firstId = await publishRun(outward, 'ride_overlaps');
     for (const route of repeats) await publishRun(route, 'ride_overlaps');
     for (const route of returns) await publishRun(route, 'return_overlaps');

@@ -4,9 +4,10 @@ import type { Context } from '../../context';
 import { deleteAlert, insertAlert, listAlertsFrom } from '../../dao/ride-alert-dao';
 import { findRide, type RideRow } from '../../dao/ride-dao';
 import { Refusal } from '../../refusal/refusal';
-import { lockExistingUser } from '../user/standing';
+import { lockExistingUser, requireWomanRecord } from '../user/standing';
 import { onePage } from '../requests/paging';
 import { matchJourney, type JourneyMatch } from './match-journey';
+import { isRideOpenTo } from './women-only';
 
 const MAX_ALERTS = 10;
 
@@ -19,7 +20,7 @@ export async function listRideAlerts(
   if (!rideId) return onePage(alerts);
 
   const ride = await findRide(ctx.db, rideId);
-  if (!ride || !isOnOffer(ride)) return onePage([]);
+  if (!ride || !isOnOffer(ride) || !(await isRideOpenTo(ctx.db, ride, userId))) return onePage([]);
   return onePage(alerts.filter((alert) => matchAlert(ctx.rules, ride, alert)));
 }
 
@@ -32,7 +33,8 @@ export function addRideAlert(
     const today = istDate(ctx.clock.now());
     if (input.date < today) throw new Refusal('alert_date_past');
 
-    await lockExistingUser(tx, userId);
+    const user = await lockExistingUser(tx, userId);
+    if (input.womenOnly) requireWomanRecord(user);
     const alerts = await listAlertsFrom(tx, userId, today);
     const same = alerts.find((alert) => isDeepStrictEqual(alert, { ...input, id: alert.id }));
     if (same) return same;

@@ -47,6 +47,8 @@ export async function loadRideView(
       pricePerSeatPaise: ride.pricePerSeatPaise,
       instantBook: ride.instantBook,
       verifiedOnly: ride.verifiedOnly,
+      womenOnly: ride.womenOnly,
+      coPassengers: null,
       note: ride.note,
       stops: ride.stops,
       stopTimes: ride.course.stopsAlongM.map((alongM) => timeAt(ride, alongM)),

@@ -21,7 +21,7 @@ export async function searchOtherDays(
   passengerId: string,
   query: ParsedInputOf<'searchOtherDays'>,
 ): Promise<OtherRideDays> {
-  const search = { ...toJourney(query), passengerId, seats: query.seats };
+  const search = { ...toJourney(query), passengerId, seats: query.seats, only: query.only };
   const [nearestDate, overnight] = await Promise.all([
     findNearestDate(ctx, search, query.date),
     findOvernightHits(ctx, search, query.date),

@@ -31,6 +31,7 @@ export async function searchRides(
     ...toJourney(query),
     passengerId,
     seats: query.seats,
+    only: query.only,
     ...leavingOn(query.date, cursor?.departAt),
   };
   const hits = await findHits(

@@ -6,7 +6,8 @@ import {
   markRead,
 } from '../../dao/notification-dao';
 import { movePushToken } from '../../dao/session-dao';
-import { deleteNotificationSms } from '../../dao/sms-dao';
+import { closeNotificationSms } from '../../dao/sms-dao';
+import { Refusal } from '../../refusal/refusal';
 import { readSeqCursor, ROWS_TO_FETCH, toPage } from '../requests/paging';
 import { toNotification } from './notification-view';
 
@@ -30,7 +31,16 @@ export async function markNotificationsRead(
   id?: string,
 ): Promise<void> {
   await markRead(ctx.db, userId, id, ctx.clock.now());
-  await deleteNotificationSms(ctx.db, userId, id);
+  await closeNotificationSms(ctx.db, userId, id);
+}
+
+/** The app has shown the notification, so its text is not needed. It stays unread. */
+export async function acknowledgeNotification(
+  ctx: Context,
+  userId: string,
+  id: string,
+): Promise<void> {
+  if ((await closeNotificationSms(ctx.db, userId, id)) === 0) throw new Refusal('not_found');
 }
 
 export function registerPush(ctx: Context, sessionId: string, token: string): Promise<void> {

@@ -15,21 +15,16 @@ import { queueSms } from './sms-outbox';
 
 export interface NotifyInput extends NewNotification {
   /** News that cannot wait is also sent as this text, unless the app acknowledges it in time. */
-  sms?: Pick<NewSms, 'kind' | 'values'>;
+  sms?: Pick<NewSms, 'kind' | 'values' | 'topic'>;
 }
 
 /** Stores a notification with the change that caused it, and delivers it after the commit. */
 export async function notify(ctx: Context, tx: Tx, input: NotifyInput): Promise<void> {
   const notification = toNotification(await insertNotification(tx, input, ctx.clock.now()));
-  if (input.sms) {
-    await queueSms(ctx, tx, {
-      ...input.sms,
-      userId: input.userId,
-      notificationId: notification.id,
-    });
-  }
+  const sms = input.sms && { ...input.sms, userId: input.userId, notificationId: notification.id };
+  const needsAcknowledging = sms && (await queueSms(ctx, tx, sms));
   tx.afterCommit(() => {
-    ctx.events.emit(input.userId, 'notification', notification);
+    ctx.events.emit(input.userId, 'notification', { ...notification, needsAcknowledging });
     // The push is not awaited, so that a slow push service cannot hold up the reply.
     push(ctx, input.userId, notification).catch((error: unknown) =>
       ctx.log.warn({ err: error }, 'push failed'),

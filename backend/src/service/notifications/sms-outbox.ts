@@ -2,7 +2,7 @@ import { addSeconds } from 'date-fns/addSeconds';
 import { differenceInSeconds } from 'date-fns/differenceInSeconds';
 import type { Context } from '../../context';
 import type { Tx } from '../../dao/db';
-import { claimDueSms, deleteSms, insertSms, postponeSms, type NewSms } from '../../dao/sms-dao';
+import { claimDueSms, closeSms, insertSms, postponeSms, type NewSms } from '../../dao/sms-dao';
 import { SMS_TEMPLATES } from '../../gateway/sms-templates';
 import type { Deadline } from '../../sweep/deadline';
 
@@ -23,7 +23,7 @@ export async function queueSms(ctx: Context, tx: Tx, sms: NewSms): Promise<boole
 }
 
 /**
- * Sends the texts that are due. A text is first postponed, and is deleted only once the gateway has
+ * Sends the texts that are due. A text is first postponed, and is closed only once the gateway has
  * taken it, so it is tried again if the gateway fails or this server dies.
  */
 export const smsOutbox: Deadline = {
@@ -37,12 +37,12 @@ export const smsOutbox: Deadline = {
     const validityS = differenceInSeconds(sms.expiresAt, now);
     if (!phone || validityS <= 0) {
       ctx.log.warn({ kind }, 'a text was dropped unsent');
-      await deleteSms(tx, id);
+      await closeSms(tx, id);
       return;
     }
     tx.followUp(async () => {
       await ctx.sms.send(phone, { kind, language, values, validityS });
-      await deleteSms(ctx.db, id);
+      await closeSms(ctx.db, id);
     });
   },
 };

@@ -3,5 +3,12 @@ import type { Context } from '../../context';
 
 export function getConfig(ctx: Context): AppConfig {
   const { rules, support, grievance, operatorUpiId } = ctx.config;
-  return { rules, support, grievance, operatorUpiId, acceptsCards: ctx.cards !== undefined };
+  return {
+    rules,
+    support,
+    grievance,
+    operatorUpiId,
+    acceptsCards: ctx.cards !== undefined,
+    textsScheduledTrips: ctx.sms.canSend('driver_found') && ctx.sms.canSend('no_driver'),
+  };
 }

@@ -28,6 +28,7 @@ export const tidyUp: Deadline = {
       ['sos_calls', ctx.config.pingRetentionDays],
       ['notifications', ctx.config.notificationRetentionDays],
       ['sign_in_codes', 0],
+      ['sms_outbox', 1],
       ['sessions', 0],
       ['idempotency_keys', IDEMPOTENCY_KEY_DAYS],
       ['ride_alerts', 2],

@@ -13,6 +13,7 @@ import {
   type DocumentRow,
 } from '../../dao/verification-dao';
 import { Refusal } from '../../refusal/refusal';
+import { decideWomanRecord, reopenWomanRecord } from '../account/woman-record';
 import { notify } from '../notifications/notify';
 import { readCursor, ROWS_TO_FETCH, toPage } from '../requests/paging';
 import { toPublicUser } from '../user/user-view';
@@ -46,7 +47,7 @@ export async function getDocumentCase(ctx: Context, id: string): Promise<Documen
 export async function approveDocument(
   ctx: Context,
   staffId: string,
-  { id, movesPlate, expiresOn }: ParsedInputOf<'approveDocument'>,
+  { id, movesPlate, expiresOn, isWoman = false }: ParsedInputOf<'approveDocument'>,
 ): Promise<void> {
   try {
     await ctx.db.transaction(async (tx) => {
@@ -65,6 +66,7 @@ export async function approveDocument(
         reviewedBy: staffId,
         ...expiry,
       });
+      if (docType === 'id') await decideWomanRecord(tx, userId, isWoman);
       const after = await refreshVerification(tx, userId);
 
       const unlocksDriving = after === 'approved' && before !== 'approved';
@@ -100,7 +102,10 @@ export function rejectDocument(
       expiryCheckAt: null,
     });
     await refreshVerification(tx, userId);
-    if (docType === 'id') await stopDrivingAndHosting(ctx, tx, { userId, vehicleId: null });
+    if (docType === 'id') {
+      await stopDrivingAndHosting(ctx, tx, { userId, vehicleId: null });
+      await reopenWomanRecord(ctx, tx, userId);
+    }
     await notify(ctx, tx, { userId, kind: 'document_rejected', values: { docType, reason } });
   });
 }
@@ -144,6 +149,7 @@ async function toCases(db: Db, documents: DocumentRow[]): Promise<DocumentCase[]
       user: toPublicUser(user),
       vehicle,
       plateHolderName: holder?.name ?? null,
+      asksWomanRecord: document.docType === 'id' && user.womanRecord === 'pending',
     };
   });
 }

@@ -25,6 +25,7 @@ export function acceptOffer(ctx: Context, driverId: string, tripId: string): Pro
     if (!trip || !driver?.online || !isOpen) throw new Refusal('offer_gone');
     const vehicle = await requireApprovedVehicle(tx, user, driver.vehicleId);
     if (vehicle.class !== trip.vehicleClass) throw new Refusal('offer_gone');
+    if (trip.womanDriver && !user.isWoman) throw new Refusal('offer_gone');
     if (await findStartedRide(tx, driverId)) throw new Refusal('already_driving');
 
     await settleOffer(tx, tripId, 'accepted');

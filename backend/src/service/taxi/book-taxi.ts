@@ -18,7 +18,7 @@ import { Refusal } from '../../refusal/refusal';
 import { requireFreeToBook } from '../money/dues';
 import { checkPaymentChoice } from '../money/payment-choice';
 import { createOnce, type IdempotencyKey } from '../requests/create-once';
-import { lockUserInGoodStanding } from '../user/standing';
+import { lockUserInGoodStanding, requireWomanRecord } from '../user/standing';
 import { askNextDriverAfterCommit, searchFrom, type SearchTimes } from './dispatch';
 import { emitTaxiStatus } from './notify-sides';
 import { requireOwnTrip } from './trip-access';
@@ -46,7 +46,8 @@ export async function createTaxiTrip(
   input: TaxiOrder,
   { collectsDues = true }: { collectsDues?: boolean } = {},
 ): Promise<TaxiTripRow> {
-  await lockUserInGoodStanding(tx, riderId);
+  const rider = await lockUserInGoodStanding(tx, riderId);
+  if (input.womanDriver) requireWomanRecord(rider);
   const order = await checkOrder(ctx, tx, riderId, input);
   requireNoOverlap(order, await listOpenTripsOfRider(tx, riderId));
 
@@ -72,9 +73,11 @@ export async function changeTaxiTrip(
 ): Promise<TaxiTrip> {
   await ctx.db.transaction(async (tx) => {
     const locked = await lockTaxiTrip(tx, id);
-    await lockUserInGoodStanding(tx, riderId);
+    const rider = await lockUserInGoodStanding(tx, riderId);
     requireMove(requireOwnTrip(locked, riderId), 'change');
-    const order = await checkOrder(ctx, tx, riderId, input);
+    const womanDriver = input.womanDriver ?? locked?.womanDriver;
+    if (womanDriver) requireWomanRecord(rider);
+    const order = await checkOrder(ctx, tx, riderId, { ...input, womanDriver });
     const openTrips = await listOpenTripsOfRider(tx, riderId);
     requireNoOverlap(
       order,
@@ -94,7 +97,7 @@ async function checkOrder(
   ctx: Context,
   tx: Tx,
   riderId: string,
-  { quoteId, vehicleClass, pickupNote = '', ...choice }: TaxiOrder,
+  { quoteId, vehicleClass, pickupNote = '', womanDriver = false, ...choice }: TaxiOrder,
 ): Promise<TripOrder> {
   const quote = await findHeldQuote(tx, riderId, quoteId, ctx.clock.now());
   if (!quote) throw new Refusal('quote_expired');
@@ -103,7 +106,15 @@ async function checkOrder(
   const rates = quote.rates[vehicleClass];
   const amountPaise = computeFare(rates, quote.distanceM, quote.durationS).farePaise;
   const payment = await checkPaymentChoice(ctx, tx, { payerId: riderId, amountPaise, choice });
-  return { ...quote, ...payment, vehicleClass, pickupNote, rates, fareEstimatePaise: amountPaise };
+  return {
+    ...quote,
+    ...payment,
+    vehicleClass,
+    pickupNote,
+    womanDriver,
+    rates,
+    fareEstimatePaise: amountPaise,
+  };
 }
 
 function requireNoOverlap({ scheduledAt, durationS }: TripOrder, openTrips: TaxiTripRow[]): void {

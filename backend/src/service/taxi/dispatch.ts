@@ -69,11 +69,12 @@ export async function askNextDriver(ctx: Context, trip: TaxiTripRow): Promise<bo
 
 /** A driver who has let an offer lapse is asked again only when nobody else is left. */
 async function chooseDrivers(ctx: Context, trip: TaxiTripRow): Promise<NearDriver[]> {
-  const { id, riderId, vehicleClass } = trip;
+  const { id, riderId, vehicleClass, womanDriver } = trip;
   const findWithLapsesUnder = (lapses: number): Promise<NearDriver[]> =>
     findNearestDrivers(ctx, stopPointAt(trip, 0), {
       riderId,
       classes: [vehicleClass],
+      womanDriver,
       perClass: DRIVERS_COMPARED,
       trip: { id, lapsesUnder: lapses },
     });

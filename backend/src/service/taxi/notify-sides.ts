@@ -4,6 +4,7 @@ import type { Tx } from '../../dao/db';
 import type { NewNotification } from '../../dao/notification-dao';
 import type { TaxiTripRow } from '../../dao/taxi-trip-dao';
 import { emitTripStatus, notify } from '../notifications/notify';
+import { chooseRiderSms } from './rider-sms';
 
 type Values = NewNotification['values'];
 
@@ -15,12 +16,18 @@ export function emitTaxiStatus(ctx: Context, tx: Tx, trip: TaxiTripRow): void {
 export async function notifyRider(
   ctx: Context,
   tx: Tx,
-  { id, riderId, driverId }: TaxiTripRow,
+  trip: TaxiTripRow,
   kind: NotificationKind,
   values?: Values,
 ): Promise<void> {
-  const trip = { kind: 'taxi', id } as const;
-  await notify(ctx, tx, { userId: riderId, aboutUserId: driverId, kind, values, trip });
+  await notify(ctx, tx, {
+    userId: trip.riderId,
+    aboutUserId: trip.driverId,
+    kind,
+    values,
+    trip: { kind: 'taxi', id: trip.id },
+    sms: chooseRiderSms(trip, kind, values?.plate),
+  });
 }
 
 /** Does nothing for a trip that has no driver. */

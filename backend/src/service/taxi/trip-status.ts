@@ -4,6 +4,7 @@ import type { Tx } from '../../dao/db';
 import { saveTripProgress, type TaxiTripRow, type TripProgress } from '../../dao/taxi-trip-dao';
 import { Refusal } from '../../refusal/refusal';
 import { emitTaxiStatus } from './notify-sides';
+import { withdrawRiderSms } from './rider-sms';
 
 /** A taxi trip's status may change only in these ways. */
 const moves = {
@@ -19,6 +20,9 @@ const moves = {
 } satisfies Record<string, { from: TaxiStatus[]; to: TaxiStatus }>;
 
 type Move = keyof typeof moves;
+
+/** After these moves, the rider is no longer waiting for the driver who was coming. */
+const ENDS_OF_WAITING: Move[] = ['start', 'giveUp', 'cancel'];
 
 export function requireMove(trip: TaxiTripRow, move: Move): void {
   const from: TaxiStatus[] = moves[move].from;
@@ -37,6 +41,7 @@ export async function moveTrip(
 ): Promise<TaxiTripRow> {
   requireMove(trip, move);
   const moved = await saveTripProgress(tx, trip, { ...changes, status: moves[move].to });
+  if (ENDS_OF_WAITING.includes(move)) await withdrawRiderSms(tx, trip);
   // The event also goes to a driver who has just left the trip.
   emitTaxiStatus(ctx, tx, { ...moved, driverId: moved.driverId ?? trip.driverId });
   return moved;

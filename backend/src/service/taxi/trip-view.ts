@@ -53,6 +53,7 @@ export async function toTaxiTrip(
     roadsidePoints: listRoadsidePoints(trip),
     stopTimes: listStopTimes(trip),
     pickupNote: trip.pickupNote,
+    womanDriver: isRider && trip.womanDriver,
     nextStopIdx: trip.nextStopIdx,
     distanceM: trip.distanceM,
     durationS: trip.durationS,

@@ -38,6 +38,11 @@ export async function requireApprovedVehicle(
   return vehicle;
 }
 
+/** Offering a women-only ride and asking for a woman driver both require this. */
+export function requireWomanRecord(user: UserRow): void {
+  if (!user.isWoman) throw new Refusal('woman_record_needed');
+}
+
 export function isStaff(user: UserRow): boolean {
   return user.isVerifier && !user.suspendedReason;
 }

@@ -25,6 +25,8 @@ export function toUser(user: UserRow): User {
     walletBalancePaise: user.walletBalancePaise,
     upiId: user.upiId,
     defaultPaymentMethod: user.defaultPaymentMethod,
+    allowsCalls: user.allowsCalls,
+    womanRecord: user.womanRecord,
     suspendedReason: user.suspendedReason,
     deletedAt: user.deletedAt?.toISOString() ?? null,
   };

@@ -189,6 +189,7 @@ const SCENES: Partial<Record<EndpointName | ClientEventName, SetUp>> = {
   searchRides: lookingAtRide,
   suggestSeats: lookingAtRide,
   getRide: lookingAtRide,
+  getHostProfile: lookingAtRide,
   bookSeats: lookingAtRide,
   listRideBookings: hostOf(aRequestedSeat, 'ride'),
   getBooking: hostOf(aRequestedSeat, 'booking'),
@@ -220,6 +221,15 @@ const SCENES: Partial<Record<EndpointName | ClientEventName, SetUp>> = {
   rateTrip: afterFare('rider'),
   getRating: afterFare('rider'),
   'chat:send': driving,
+  startCall: async () => {
+    const { driver, trip } = await anAssignedTrip({ rider: await aUser({ allowsCalls: true }) });
+    return [driver, { tripRef: trip.id }];
+  },
+  'notification:acknowledge': async () => {
+    const { rider } = await anArrivingTrip();
+    const { id } = await rider.hears('notification', { kind: 'driver_arriving' });
+    return [rider, { id }];
+  },
   getChat: driving,
   listMessages: driving,
   markChatRead: driving,
