@@ -1,4 +1,4 @@
-import type { Place, Rules } from '@humraah/contract';
+import type { Place, Rules, Wait } from '@humraah/contract';
 import type { Route } from '../map/route';
 import type { DueRow } from '../sweep/deadline';
 import type { Db, Tx } from './db';
@@ -10,6 +10,8 @@ export interface QuotedJourney extends Pick<
 > {
   stops: Place[];
   scheduledAt: Date | null;
+  /** The journey's `durationS` includes this wait, while its legs and timeline do not. */
+  wait: Wait | null;
 }
 
 export interface QuoteRow extends QuotedJourney {
@@ -20,7 +22,7 @@ export interface QuoteRow extends QuotedJourney {
 }
 
 export const JOURNEY_COLUMNS =
-  'stops, scheduled_at, distance_m, duration_s, polyline, legs, timeline';
+  'stops, scheduled_at, distance_m, duration_s, polyline, legs, timeline, wait';
 
 /**
  * The values are in the order of `JOURNEY_COLUMNS`. Arrays go as JSON text, since pg would send
@@ -35,13 +37,14 @@ export function journeyValues(journey: QuotedJourney): unknown[] {
     journey.polyline,
     JSON.stringify(journey.legs),
     JSON.stringify(journey.timeline),
+    journey.wait,
   ];
 }
 
 export async function insertQuote(db: Db, quote: Omit<QuoteRow, 'id'>): Promise<string> {
   const { id } = await db.one<{ id: string }>(
     `INSERT INTO taxi_quotes (rider_id, rates, expires_at, ${JOURNEY_COLUMNS})
-     VALUES ($1, $2, $3, $4, $5, $6, $7, $8, $9, $10)
+     VALUES ($1, $2, $3, $4, $5, $6, $7, $8, $9, $10, $11)
      RETURNING id`,
     [quote.riderId, quote.rates, quote.expiresAt, ...journeyValues(quote)],
   );

@@ -2,7 +2,10 @@ import DataLoader from 'dataloader';
 import { unsized, type Db } from './db';
 import type { TaxiTripRow } from './taxi-trip-dao';
 
-export type TaxiRouteRow = Pick<TaxiTripRow, 'id' | 'stops' | 'polyline' | 'legs' | 'timeline'>;
+export type TaxiRouteRow = Pick<
+  TaxiTripRow,
+  'id' | 'stops' | 'polyline' | 'legs' | 'timeline' | 'wait'
+>;
 
 /**
  * A server that takes over from another needs thousands of routes at once. Those that are asked
@@ -18,7 +21,7 @@ export function createTaxiRouteFinder(db: Db): (tripId: string) => Promise<TaxiR
 
 async function findRoutes(db: Db, ids: readonly string[]): Promise<(TaxiRouteRow | Error)[]> {
   const routes = await db.rows<TaxiRouteRow>(
-    `SELECT id, stops, polyline, legs, timeline FROM taxi_trips
+    `SELECT id, stops, polyline, legs, timeline, wait FROM taxi_trips
      WHERE id = ANY(${unsized('$1::uuid[]')})`,
     [ids],
   );

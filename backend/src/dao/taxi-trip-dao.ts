@@ -1,6 +1,7 @@
 import type {
   Bill,
   FareRates,
+  Guest,
   MeterStop,
   PaymentMethod,
   TaxiStatus,
@@ -10,6 +11,7 @@ import type {
 } from '@humraah/contract';
 import type { DueRow } from '../sweep/deadline';
 import type { Db, Tx } from './db';
+import type { StoredStopChange, StoredStopRequest } from './stop-change-dao';
 import { JOURNEY_COLUMNS, journeyValues, type QuotedJourney } from './taxi-quote-dao';
 
 /** This is what the rider booked. */
@@ -21,6 +23,9 @@ export interface TripOrder extends QuotedJourney {
   fareEstimatePaise: number;
   paymentMethod: PaymentMethod;
   cardId: string | null;
+  guest: Guest | null;
+  guestBookedAt: Date | null;
+  keepSearching: boolean;
 }
 
 /** These change as the trip goes on. */
@@ -65,6 +70,9 @@ export interface TaxiTripRow extends TripOrder, TripProgress {
   createdAt: Date;
   startsAt: Date;
   stopsReachedAt: StopTimes;
+  stopChanges: StoredStopChange[];
+  stopRequest: StoredStopRequest | null;
+  rebookedAsId: string | null;
 }
 
 type NewTrip = Pick<
@@ -73,43 +81,45 @@ type NewTrip = Pick<
 >;
 
 const ORDER_COLUMNS = `vehicle_class, pickup_note, rates, fare_estimate_paise, payment_method,
-  card_id, woman_driver, ${JOURNEY_COLUMNS}`;
+  card_id, woman_driver, guest, guest_booked_at, keep_searching, ${JOURNEY_COLUMNS}`;
 
 function orderValues(order: TripOrder): unknown[] {
   const { vehicleClass, pickupNote, rates, fareEstimatePaise, paymentMethod, cardId } = order;
   const terms = [vehicleClass, pickupNote, rates, fareEstimatePaise, paymentMethod, cardId];
-  return [...terms, order.womanDriver, ...journeyValues(order)];
+  const options = [order.womanDriver, order.guest, order.guestBookedAt, order.keepSearching];
+  return [...terms, ...options, ...journeyValues(order)];
+}
+
+/** Returns `$1, $2` and so on, with one placeholder for each value. */
+function placeholdersFor(values: unknown[]): string {
+  return values.map((_, idx) => `$${idx + 1}`).join(', ');
 }
 
 export function insertTaxiTrip(tx: Tx, trip: NewTrip, order: TripOrder): Promise<TaxiTripRow> {
   const { riderId, status, pin, dispatchAt, searchEndsAt, createdAt, collectsDues } = trip;
+  const state = [riderId, status, pin, dispatchAt, searchEndsAt, createdAt, collectsDues];
+  const values = [...state, ...orderValues(order)];
   return tx.one(
     `INSERT INTO taxi_trips
        (rider_id, status, pin, dispatch_at, search_ends_at, created_at, collects_dues,
          ${ORDER_COLUMNS})
-     VALUES ($1, $2, $3, $4, $5, $6, $7, $8, $9, $10, $11, $12, $13, $14, $15, $16, $17, $18, $19,
-       $20, $21)
-     RETURNING *`,
-    [
-      riderId,
-      status,
-      pin,
-      dispatchAt,
-      searchEndsAt,
-      createdAt,
-      collectsDues,
-      ...orderValues(order),
-    ],
+     VALUES (${placeholdersFor(values)}) RETURNING *`,
+    values,
   );
 }
 
-export function saveTripOrder(tx: Tx, id: string, order: TripOrder): Promise<TaxiTripRow> {
+export function saveTripOrder(
+  tx: Tx,
+  id: string,
+  order: TripOrder & Pick<TaxiTripRow, 'collectsDues'>,
+): Promise<TaxiTripRow> {
+  const values = [order.collectsDues, ...orderValues(order)];
   return tx.one(
     `UPDATE taxi_trips
-     SET (${ORDER_COLUMNS}) = ($2, $3, $4, $5, $6, $7, $8, $9, $10, $11, $12, $13, $14, $15),
+     SET (collects_dues, ${ORDER_COLUMNS}) = (${placeholdersFor(values)}),
        route_version = route_version + 1
-     WHERE id = $1 RETURNING *`,
-    [id, ...orderValues(order)],
+     WHERE id = $${values.length + 1} RETURNING *`,
+    [...values, id],
   );
 }
 
@@ -177,6 +187,16 @@ export function findTaxiTrip(db: Db, id: string): Promise<TaxiTripRow | undefine
 
 export function lockTaxiTrip(tx: Tx, id: string): Promise<TaxiTripRow | undefined> {
   return tx.row('SELECT * FROM taxi_trips WHERE id = $1 FOR NO KEY UPDATE', [id]);
+}
+
+/** Counts a trip that was booked again by itself only once. */
+export async function countGuestTrips(db: Db, riderId: string, since: Date): Promise<number> {
+  const { count } = await db.one<{ count: number }>(
+    `SELECT count(*)::int FROM taxi_trips
+     WHERE rider_id = $1 AND guest_booked_at >= $2 AND rebooked_as_id IS NULL`,
+    [riderId, since],
+  );
+  return count;
 }
 
 /** Lists the rider's scheduled and live trips. */

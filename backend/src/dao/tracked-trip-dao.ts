@@ -26,18 +26,21 @@ export function findTrackedTrip(db: Db, tripId: string): Promise<TrackedTrip | u
   return db.row('SELECT * FROM drives WHERE trip_id = $1', [tripId]);
 }
 
-/** Saves the progress only if it is beyond what is stored, and returns whether it was. */
+/**
+ * Saves the progress only if it is beyond what is stored and a taxi's stops have not changed
+ * meanwhile. Returns whether it was saved.
+ */
 export async function saveProgress(
   db: Db,
-  { kind, tripId }: TrackedTrip,
+  { kind, tripId, routeVersion }: TrackedTrip,
   { nextStopIdx, passedM }: Progress,
 ): Promise<boolean> {
   const changed =
     kind === 'taxi'
       ? await db.run(
           `UPDATE taxi_trips SET next_stop_idx = $2
-           WHERE id = $1 AND status = 'in_progress' AND next_stop_idx < $2`,
-          [tripId, nextStopIdx],
+           WHERE id = $1 AND status = 'in_progress' AND next_stop_idx < $2 AND route_version = $3`,
+          [tripId, nextStopIdx, routeVersion],
         )
       : await db.run(
           `UPDATE carpool_rides SET next_stop_idx = $2, passed_m = $3

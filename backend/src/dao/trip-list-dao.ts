@@ -37,6 +37,7 @@ export interface TripListRow {
   /** It is false once the time for rating is over. */
   canBeRated: boolean;
   giveUpReason: GiveUpReason | null;
+  guestName: string | null;
 }
 
 /** `listedAt` is when an upcoming trip starts, or when a past trip ended. */
@@ -70,14 +71,15 @@ const TAXI = `
       ELSE coalesce(final_fare_paise, (cancellation ->> 'feePaise')::int, 0) END AS amount_paise,
     NULL::int AS seats, CASE WHEN rider_id = viewer_id THEN driver_id ELSE rider_id END AS other_user_id,
     vehicle_id, vehicle_class, ARRAY[id] AS refs,
-    CASE WHEN status = 'completed' THEN ARRAY[id] END AS completed_refs, NULL AS give_up_reason
+    CASE WHEN status = 'completed' THEN ARRAY[id] END AS completed_refs, NULL AS give_up_reason,
+    guest ->> 'name' AS guest_name
   FROM taxi_trips
   WHERE listed.role IN ('rider', 'driver') AND id = listed.id
     AND CASE listed.role WHEN 'rider' THEN rider_id ELSE driver_id END = viewer_id`;
 
 const GIVEN_UP = `
   SELECT 'taxi', 'cancelled', NULL, false, g.starts_at, g.ended_at, stops, duration_s, 0, NULL,
-    rider_id, NULL, vehicle_class, NULL, NULL, give_up_reason
+    rider_id, NULL, vehicle_class, NULL, NULL, give_up_reason, NULL
   FROM given_up_trips g JOIN taxi_trips USING (id)
   WHERE listed.role = 'driver' AND id = listed.id AND g.driver_id = viewer_id`;
 
@@ -87,7 +89,7 @@ const BOOKING = `
     extract(epoch FROM (b.match ->> 'dropAt')::timestamptz - b.board_at)::int,
     CASE WHEN b.status IN ('rejected', 'cancelled') THEN 0 ELSE b.amount_paise END,
     b.seats, r.host_id, r.vehicle_id, (SELECT class FROM vehicles WHERE id = r.vehicle_id),
-    ARRAY[b.id], CASE WHEN b.status = 'completed' THEN ARRAY[b.id] END, NULL
+    ARRAY[b.id], CASE WHEN b.status = 'completed' THEN ARRAY[b.id] END, NULL, NULL
   FROM bookings b JOIN carpool_rides r ON r.id = b.ride_id
   WHERE listed.role = 'passenger' AND b.id = listed.id`;
 
@@ -95,7 +97,7 @@ const RIDE = `
   SELECT 'ride', r.status, r.id, r.status = 'started', r.depart_at, r.ended_at, r.stops,
     extract(epoch FROM r.arrive_at - r.depart_at)::int,
     0, coalesce(b.seats, 0), NULL, r.vehicle_id,
-    (SELECT class FROM vehicles WHERE id = r.vehicle_id), b.refs, b.completed_refs, NULL
+    (SELECT class FROM vehicles WHERE id = r.vehicle_id), b.refs, b.completed_refs, NULL, NULL
   FROM carpool_rides r, LATERAL (
     SELECT sum(seats) FILTER (WHERE status IN ('confirmed', 'completed'))::int AS seats,
       array_agg(id) AS refs,
@@ -112,7 +114,7 @@ function selectSummaries(listed: string): string {
   // Cash that is handed over in the car leaves its payer nothing to do in the app.
   return `
     SELECT listed.*, kind, status, ride_id, is_live, starts_at, ended_at, stops, duration_s,
-      amount_paise, seats, vehicle_class, give_up_reason,
+      amount_paise, seats, vehicle_class, give_up_reason, guest_name,
       ${publicUserAsJson('other_user_id')} AS other_user,
       ${vehicleAsJson('vehicle_id')} AS vehicle,
       bills.*,
@@ -169,9 +171,11 @@ export async function listTripPages(
   const pages = HISTORIES.filter(({ role }) => role === (filter.role ?? role)).map(
     ({ role, table, time, seq }) => {
       const listedAt = filter.isUpcoming ? time : 'ended_at';
+      // A trip that was booked again by itself is listed once, as the latest of its tries.
+      const isListed = role === 'rider' ? 'rebooked_as_id IS NULL' : 'true';
       return `(
         SELECT '${role}' AS role, ${listedAt} AS listed_at, ${seq} AS seq, id FROM ${table}
-        WHERE ${role}_id = viewer_id AND ended_at ${ended}
+        WHERE ${role}_id = viewer_id AND ended_at ${ended} AND ${isListed}
           AND (${listedAt}, ${seq}, id) ${beyond} (after_at, after_seq, after_id)
         ORDER BY ${order} LIMIT ${filter.limit})`;
     },

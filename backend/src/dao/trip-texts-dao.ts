@@ -13,8 +13,10 @@ export async function eraseTripTexts(tx: Tx, userId: string): Promise<void> {
     'UPDATE ratings SET comment = NULL WHERE comment IS NOT NULL AND (rater_id = $1 OR ratee_id = $1)',
     "UPDATE reports SET text = '' WHERE reporter_id = $1",
     "UPDATE reports SET answer = '' WHERE reporter_id = $1 AND answer IS NOT NULL",
-    `UPDATE taxi_trips SET pickup_note = ''
-     WHERE rider_id = $1 AND ended_at IS NOT NULL AND pickup_note <> ''`,
+    `UPDATE taxi_trips SET pickup_note = '', guest = NULL, stop_request = NULL,
+       stop_request_ends_at = NULL
+     WHERE rider_id = $1 AND ended_at IS NOT NULL
+       AND (pickup_note <> '' OR guest IS NOT NULL OR stop_request IS NOT NULL)`,
     `UPDATE carpool_rides SET note = '', cancellation = cancellation || '{"reason": ""}'
      WHERE host_id = $1`,
   ];

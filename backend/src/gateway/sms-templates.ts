@@ -37,6 +37,34 @@ const templates = {
     },
     validityS: 2 * HOUR_S,
   },
+  still_searching: {
+    words: {
+      en: 'Humraah: We have no driver yet for your taxi of {at}. We are still searching.',
+      hi: 'Humraah: आपकी {at} की टैक्सी के लिए अभी ड्राइवर नहीं मिला। खोज जारी है।',
+    },
+    validityS: 20 * MINUTE_S,
+  },
+  guest_taxi: {
+    words: {
+      en: 'Humraah: A taxi is booked for you. {name} is coming in {plate}. Your start PIN is {pin}. Follow it: {url}',
+      hi: 'Humraah: आपके लिए टैक्सी बुक हुई है। {name} {plate} में आ रहे हैं। आपका PIN {pin} है। लाइव देखें: {url}',
+    },
+    validityS: HOUR_S,
+  },
+  guest_taxi_arrived: {
+    words: {
+      en: 'Humraah: {name} is at your pickup in the taxi {plate}. Your start PIN is {pin}. See where: {url}',
+      hi: 'Humraah: {name} टैक्सी {plate} लेकर पिकअप पर आ गए हैं। आपका PIN {pin} है। जगह देखें: {url}',
+    },
+    validityS: 30 * MINUTE_S,
+  },
+  guest_taxi_not_coming: {
+    words: {
+      en: 'Humraah: The taxi {plate} is no longer coming for you. Please ask {name}, who booked it.',
+      hi: 'Humraah: टैक्सी {plate} अब आपको लेने नहीं आएगी। इसे बुक करने वाले {name} से पूछें।',
+    },
+    validityS: HOUR_S,
+  },
   ride_cancelled: {
     words: {
       en: 'Humraah: Your carpool of {at} is cancelled. Open the app to find another ride.',

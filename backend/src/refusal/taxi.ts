@@ -27,6 +27,46 @@ export const taxiRefusals: RefusalTexts<TaxiRefusalCode> = {
     en: 'You already have a taxi scheduled at that time.',
     hi: 'उस समय के लिए आपकी एक टैक्सी पहले से बुक है।',
   },
+  no_stop_left_for_return: {
+    status: 422,
+    en: 'A trip there and back can have two stops on the way. Remove one.',
+    hi: 'आने-जाने की यात्रा में रास्ते में दो ही स्टॉप हो सकते हैं। एक हटाएँ।',
+  },
+  guest_is_you: {
+    status: 422,
+    en: 'That is your own number. Enter the number of the person who is travelling.',
+    hi: 'यह आपका अपना नंबर है। सफ़र करने वाले व्यक्ति का नंबर डालें।',
+  },
+  woman_driver_for_guest: {
+    status: 422,
+    en: 'You can ask for a woman driver only on your own trips.',
+    hi: 'महिला ड्राइवर सिर्फ़ अपनी यात्रा के लिए माँगी जा सकती है।',
+  },
+  too_many_guest_trips: {
+    status: 409,
+    en: 'You can book {count} trips a day for other people. Try again tomorrow.',
+    hi: 'आप दूसरों के लिए एक दिन में {count} यात्राएँ बुक कर सकते हैं। कल फिर कोशिश करें।',
+  },
+  pickup_cannot_change: {
+    status: 422,
+    en: 'The pickup can’t be changed once you have a driver.',
+    hi: 'ड्राइवर मिलने के बाद पिकअप नहीं बदला जा सकता।',
+  },
+  stop_already_passed: {
+    status: 409,
+    en: 'The car has already reached {stop}. You can change only the stops after it.',
+    hi: 'गाड़ी {stop} पहुँच चुकी है। आप उसके बाद के स्टॉप ही बदल सकते हैं।',
+  },
+  stops_have_changed: {
+    status: 409,
+    en: 'This trip’s stops have just changed. Check them and try again.',
+    hi: 'इस यात्रा के स्टॉप अभी बदले हैं। उन्हें देखकर फिर कोशिश करें।',
+  },
+  stop_request_gone: {
+    status: 409,
+    en: 'This request has ended, so the route stays as it is.',
+    hi: 'यह अनुरोध खत्म हो गया है, इसलिए रास्ता वही रहेगा।',
+  },
   offer_gone: {
     status: 409,
     en: 'This request is no longer available.',

@@ -1,8 +1,10 @@
 import type { Context } from '../context';
 import { acceptOffer, declineOffer } from '../service/taxi/answer-offer';
+import { answerStopRequest } from '../service/taxi/answer-stop-request';
 import { arriveAtPickup } from '../service/taxi/arrive';
 import { bookTaxi, changeTaxiTrip } from '../service/taxi/book-taxi';
 import { cancelTaxiTrip } from '../service/taxi/cancel-trip';
+import { changeStops, quoteStops } from '../service/taxi/change-stops';
 import { getDriverEarnings } from '../service/taxi/earnings';
 import { endTaxiTrip } from '../service/taxi/end-trip';
 import { keepRiding } from '../service/taxi/forgotten-end';
@@ -31,6 +33,13 @@ export function serveTaxi(ctx: Context, serve: Serve): void {
   );
   serve('getTaxiTrip', ({ userId, input }) => getTaxiTrip(ctx, userId, input.id));
   serve('changeTaxiTrip', ({ userId, input }) => changeTaxiTrip(ctx, userId, input));
+  serve('quoteStops', (call) =>
+    quoteStops(ctx.routing.forLiveTrip(ctx, call), call.userId, call.input),
+  );
+  serve('changeStops', (call) =>
+    changeStops(ctx.routing.forLiveTrip(ctx, call), call.userId, call.input),
+  );
+  serve('answerStopRequest', ({ userId, input }) => answerStopRequest(ctx, userId, input));
   serve('acceptOffer', (call) =>
     takeDutyAfter(ctx, call, acceptOffer(ctx, call.userId, call.input.id)),
   );

@@ -8,6 +8,7 @@ import { dispatchDeadlines } from '../service/taxi/dispatch-deadlines';
 import { quoteExpiry } from '../service/taxi/quote-trip';
 import type { Deadline, Poll } from './deadline';
 import { documentExpiry } from '../service/account/document-expiry';
+import { stopRequestExpiry } from '../service/taxi/answer-stop-request';
 
 /** The sweeper fires these, which are all the timers in the product. */
 export const deadlines: (Deadline | Poll)[] = [
@@ -17,6 +18,7 @@ export const deadlines: (Deadline | Poll)[] = [
   ...dispatchDeadlines,
   documentExpiry,
   taxiTraceCheck,
+  stopRequestExpiry,
   quoteExpiry,
   smsOutbox,
   tidyUp,

@@ -2,6 +2,7 @@ import { z } from 'zod';
 import { cleanTypedText } from '../rules/typed-text';
 import { byIdSchema, emptySchema, idSchema, pageOf, timestampSchema } from '../schemas/common';
 import { latLonQuerySchema, placeSchema, stopsSchema } from '../schemas/places';
+import { stopsQuoteSchema } from '../schemas/stop-changes';
 import {
   cancelReasonSchema,
   driverEarningsSchema,
@@ -12,6 +13,7 @@ import {
   taxiOrderSchema,
   taxiTripSchema,
 } from '../schemas/taxi';
+import { MAX_WAIT_S } from '../schemas/taxi-options';
 import { vehicleClassSchema } from '../schemas/verification';
 import type { Endpoints } from './endpoint';
 
@@ -37,7 +39,12 @@ export const taxiEndpoints = {
     summary: 'Route a trip and price it in each class',
     method: 'post',
     path: '/taxi/quotes',
-    input: z.object({ stops: stopsSchema, scheduledAt: timestampSchema.nullish() }),
+    input: z.object({
+      stops: stopsSchema,
+      scheduledAt: timestampSchema.nullish(),
+      /** Makes the trip there and back: the car waits this long at the last stop, and returns. */
+      waitS: z.int().min(0).max(MAX_WAIT_S).nullish(),
+    }),
     reply: quoteSchema,
     limit: 'quotes',
   },
@@ -71,6 +78,29 @@ export const taxiEndpoints = {
     input: taxiOrderSchema.extend({ id: idSchema }),
     reply: taxiTripSchema,
     limit: 'booking',
+  },
+  quoteStops: {
+    summary: 'The estimate of a live trip with other stops; nothing is changed',
+    method: 'post',
+    path: '/taxi/trips/:id/stops/quote',
+    input: byIdSchema.extend({ stops: stopsSchema }),
+    reply: stopsQuoteSchema,
+    limit: 'quotes',
+  },
+  changeStops: {
+    summary: 'Change the drop-off or the stops ahead; a much longer route waits for the driver',
+    method: 'put',
+    path: '/taxi/trips/:id/stops',
+    input: byIdSchema.extend({ stops: stopsSchema }),
+    reply: taxiTripSchema,
+    limit: 'booking',
+  },
+  answerStopRequest: {
+    summary: 'The driver agrees to a much longer route, or declines it',
+    method: 'post',
+    path: '/taxi/trips/:id/stops/answer',
+    input: byIdSchema.extend({ requestId: idSchema, agrees: z.boolean() }),
+    reply: taxiTripSchema,
   },
   acceptOffer: {
     summary: 'The driver accepts the trip that is on offer to them',

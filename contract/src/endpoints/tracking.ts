@@ -1,5 +1,6 @@
 import { z } from 'zod';
 import { emptySchema, idSchema, timestampSchema } from '../schemas/common';
+import { notificationSchema } from '../schemas/notifications';
 import { inQuery, latLonQuerySchema, MAX_STOPS_BETWEEN } from '../schemas/places';
 import { offerSchema } from '../schemas/taxi';
 import {
@@ -23,7 +24,11 @@ export const trackingEndpoints = {
         .max(MAX_PINGS_PER_BATCH)
         .refine((pings) => pings.length === 0 || pings.some((ping) => ping !== null)),
     }),
-    reply: z.object({ offer: offerSchema.nullable() }),
+    reply: z.object({
+      offer: offerSchema.nullable(),
+      /** This is present when the rider has just changed the stops, or has asked to. */
+      notification: notificationSchema.optional(),
+    }),
   },
   getDuty: {
     summary: 'Whether the user’s phone should be sending pings, and for which trip',

@@ -87,6 +87,8 @@ export const appConfigSchema = z.object({
   acceptsCards: z.boolean(),
   /** The server can text a rider whether their scheduled taxi has found a driver. */
   textsScheduledTrips: z.boolean(),
+  /** This is false until the operator has registered the text that gives a guest their PIN. */
+  textsGuests: z.boolean(),
 });
 export type AppConfig = z.infer<typeof appConfigSchema>;
 

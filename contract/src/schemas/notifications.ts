@@ -13,9 +13,14 @@ export const notificationKindSchema = z.enum([
   'driver_cancelled', // name
   'rider_cancelled', // name
   'rider_no_show', // amountPaise
-  'no_driver', // place
+  'no_driver', // place, and searchesUntil if the trip has been booked again
   'pin_locked',
   'trip_taken_away', // name
+  'stops_changed', // place, which is the next stop
+  'stops_requested', // place, amountPaise
+  'stops_agreed', // place, amountPaise
+  'stops_declined', // place
+  'stops_unanswered', // place
   'meter_stopped', // place
   'trip_completed', // place, amountPaise, and endedBy unless it was the driver or the reader
   'trip_cancelled_by_staff', // place
@@ -87,6 +92,7 @@ const notificationValuesSchema = z
     amountPaise: z.int(),
     seats: z.int(),
     at: timestampSchema,
+    searchesUntil: timestampSchema,
     date: dateSchema,
     docType: docTypeSchema,
     endedBy: endedBySchema.exclude(['driver']),

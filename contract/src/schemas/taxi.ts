@@ -3,6 +3,8 @@ import { publicUserSchema } from './account';
 import { idSchema, timestampSchema } from './common';
 import { paymentChoiceSchema, paymentMethodSchema, paymentSchema } from './money';
 import { latLonSchema, pickupNoteSchema, placeSchema, stopsSchema } from './places';
+import { stopChangeSchema, stopRequestSchema } from './stop-changes';
+import { guestSchema, tripGuestSchema, waitSchema } from './taxi-options';
 import { vehicleClassSchema, vehicleSchema } from './verification';
 
 /** Gives, for each stop, the nearest place where a car may stop. */
@@ -15,6 +17,8 @@ export const quoteSchema = z.object({
   distanceM: z.int(),
   durationS: z.int(),
   polyline: z.string(),
+  /** The duration and the fares include this wait. */
+  wait: waitSchema.nullable(),
   roadsidePoints: roadsidePointsSchema,
   /** Whether the route uses a toll road. Tolls are not part of the fares. */
   hasTolls: z.boolean(),
@@ -48,6 +52,9 @@ export const taxiOrderSchema = paymentChoiceSchema.extend({
   pickupNote: pickupNoteSchema.optional(),
   /** Only women are offered the trip. A change that leaves this out keeps the earlier choice. */
   womanDriver: z.boolean().optional(),
+  /** When a scheduled trip is changed, these two stay as they were unless they are sent. */
+  guest: guestSchema.nullish(),
+  keepSearching: z.boolean().optional(),
 });
 export type TaxiOrder = z.infer<typeof taxiOrderSchema>;
 
@@ -144,7 +151,9 @@ export const taxiTripSchema = z.object({
   id: idSchema,
   status: taxiStatusSchema,
   riderId: idSchema,
+  /** The driver of a guest's trip gets the guest's name here, since that is whom they meet. */
   rider: publicUserSchema,
+  guest: tripGuestSchema.nullable(),
   driverId: idSchema.nullable(),
   driver: publicUserSchema.nullable(),
   vehicle: vehicleSchema.nullable(),
@@ -161,6 +170,11 @@ export const taxiTripSchema = z.object({
   distanceM: z.int(),
   durationS: z.int(),
   polyline: z.string(),
+  /** The duration and the estimate include this wait. */
+  wait: waitSchema.nullable(),
+  /** Lists the changes of stops since a driver accepted, oldest first. */
+  stopChanges: z.array(stopChangeSchema),
+  stopRequest: stopRequestSchema.nullable(),
   /** Only the rider receives the PIN. */
   pin: z.string().optional(),
   pinLockedUntil: timestampSchema.nullable(),
@@ -177,6 +191,10 @@ export const taxiTripSchema = z.object({
       hasLostDriver: z.boolean(),
     })
     .nullable(),
+  /** Whether a scheduled trip that finds no driver is booked again by itself. */
+  keepSearching: z.boolean(),
+  /** Names the trip that took this one's place when it was booked again. */
+  rebookedAsId: idSchema.nullable(),
   assignedAt: timestampSchema.nullable(),
   arrivedAt: timestampSchema.nullable(),
   /** Whether the car's position shows it at the pickup. A tap on "I've arrived" does not. */
@@ -231,6 +249,7 @@ export const offerSchema = z.object({
   pickupDurationS: z.int().nullable(),
   distanceM: z.int(),
   durationS: z.int(),
+  wait: waitSchema.nullable(),
   fareEstimatePaise: z.int(),
   paymentMethod: paymentMethodSchema,
 });

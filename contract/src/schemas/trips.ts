@@ -33,6 +33,8 @@ export const tripSummarySchema = tripLinkSchema.extend({
   waivedPaise: z.int(),
   /** Counts the seats that are booked. */
   seats: z.int().nullable(),
+  /** Names who travels on a taxi trip that was booked for someone else. */
+  guestName: z.string().nullable(),
   otherUser: publicUserSchema.nullable(),
   vehicleClass: vehicleClassSchema,
   vehicle: vehicleSchema.nullable(),

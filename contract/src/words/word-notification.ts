@@ -5,7 +5,7 @@ import { formatRupees } from '../rules/rupees';
 import { DELETED_USER_NAME } from '../schemas/account';
 import type { AppNotification } from '../schemas/notifications';
 import { translate } from './shared-words';
-import { wordDayTime, wordFullDate } from './word-dates';
+import { wordDayTime, wordFullDate, wordTime } from './word-dates';
 
 export interface NotificationText {
   title: string;
@@ -30,6 +30,13 @@ export function wordNotificationIn(
     reason: translateReason(values.reason ?? '', language),
     text: values.text ?? '',
   };
+  if (values.searchesUntil) {
+    const time = wordTime(language, values.searchesUntil);
+    return {
+      title: translate(language, 'notifications.stillSearching.title'),
+      body: translate(language, 'notifications.stillSearching.body', { ...blanks, time }),
+    };
+  }
   return {
     title: values.endedBy
       ? translate(language, `notifications.endedBy.${values.endedBy}`)

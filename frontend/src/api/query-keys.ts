@@ -20,6 +20,7 @@ export const taxiKeys = {
   trip: ['taxi-trip'],
   quote: ['quote'],
   updatedQuote: ['held-quote'],
+  stopsQuote: ['stops-quote'],
   otherFares: ['other-fares'],
   nearbyCars: ['nearby-cars'],
   savedPlaceFares: ['saved-place-fares'],

@@ -1,4 +1,11 @@
-import type { Place, Quote, TaxiTrip } from '@humraah/contract';
+import {
+  toQuoteRoute,
+  type InputOf,
+  type Place,
+  type Quote,
+  type StopsQuote,
+  type TaxiTrip,
+} from '@humraah/contract';
 import { skipToken, useQuery, type UseQueryResult } from '@tanstack/react-query';
 
 import { api } from './api';
@@ -8,6 +15,7 @@ import { taxiKeys } from './query-keys';
 
 const NEAREST_DRIVERS_REFRESH_MS = 15_000;
 const ALTERNATIVES_REFRESH_MS = 30_000;
+const STOPS_QUOTE_REFRESH_MS = 15_000;
 /** A screen that opens because of a reply, such as the receipt, need not ask for it again. */
 const TRIP_FRESH_FOR_MS = 2000;
 
@@ -32,11 +40,11 @@ export function refreshTaxiTrips(): Promise<void> {
   return refreshKeys(TAXI_KEYS);
 }
 
-export function useQuote(stops: Place[], scheduledAt: string | null): UseQueryResult<Quote> {
+export function useQuote(journey: InputOf<'createQuote'>): UseQueryResult<Quote> {
   return useQuery({
     ...heldWhileShown,
-    queryKey: [...taxiKeys.quote, stops, scheduledAt],
-    queryFn: () => api.createQuote({ stops, scheduledAt }),
+    queryKey: [...taxiKeys.quote, journey],
+    queryFn: () => api.createQuote(journey),
   });
 }
 
@@ -53,16 +61,23 @@ export function useUpdatedQuote(quote: Quote | undefined): Quote | undefined {
 }
 
 /** What the same stops would cost now in the other classes, and who is near. */
-export function useOtherFares({
-  id,
-  stops,
-  vehicleClass,
-}: TaxiTrip): UseQueryResult<Quote['fares']> {
+export function useOtherFares(trip: TaxiTrip): UseQueryResult<Quote['fares']> {
+  const { id, vehicleClass } = trip;
   return useQuery({
     ...heldWhileShown,
     queryKey: [...taxiKeys.otherFares, id],
-    queryFn: () => api.createQuote({ stops }),
+    queryFn: () => api.createQuote(toQuoteRoute(trip)),
     select: ({ fares }) => fares.filter((fare) => fare.vehicleClass !== vehicleClass),
     refetchInterval: ALTERNATIVES_REFRESH_MS,
+  });
+}
+
+/** What a live trip would cost with other stops. It is asked for again as the car moves on. */
+export function useStopsQuote(id: string, stops: Place[] | null): UseQueryResult<StopsQuote> {
+  return useQuery({
+    ...heldWhileShown,
+    queryKey: [...taxiKeys.stopsQuote, id, stops],
+    queryFn: stops ? () => api.quoteStops({ id, stops }) : skipToken,
+    refetchInterval: STOPS_QUOTE_REFRESH_MS,
   });
 }

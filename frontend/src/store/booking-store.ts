@@ -1,4 +1,4 @@
-import type { PaymentChoice, Place, VehicleClass } from '@humraah/contract';
+import type { Guest, PaymentChoice, Place, VehicleClass } from '@humraah/contract';
 import { create } from 'zustand';
 
 /** The taxi trip that the rider is putting together, from Home to the Book button. */
@@ -11,6 +11,10 @@ export interface BookingDraft {
   pickupNote: string | null;
   /** The rider's default way to pay applies while this is null. */
   payment: PaymentChoice | null;
+  /** A trip there and back waits this long at its last stop. It is null for a one-way trip. */
+  waitS: number | null;
+  guest: Guest | null;
+  keepSearching: boolean;
   /** The scheduled trip that this draft will change. */
   changingId: string | null;
   /** Home carries on with a draft that was begun there, until it is booked. */
@@ -23,6 +27,9 @@ const EMPTY_DRAFT: BookingDraft = {
   vehicleClass: 'mini',
   pickupNote: null,
   payment: null,
+  waitS: null,
+  guest: null,
+  keepSearching: false,
   changingId: null,
   isKeptOnHome: false,
 };
@@ -35,6 +42,9 @@ export function startDraft({
   vehicleClass = EMPTY_DRAFT.vehicleClass,
   pickupNote = null,
   payment = null,
+  waitS = null,
+  guest = null,
+  keepSearching = false,
   changingId = null,
 }: Partial<BookingDraft>): void {
   useBookingDraft.setState({
@@ -43,6 +53,9 @@ export function startDraft({
     vehicleClass,
     pickupNote,
     payment,
+    waitS,
+    guest,
+    keepSearching,
     changingId,
     isKeptOnHome: false,
   });

@@ -10,5 +10,6 @@ export function getConfig(ctx: Context): AppConfig {
     operatorUpiId,
     acceptsCards: ctx.cards !== undefined,
     textsScheduledTrips: ctx.sms.canSend('driver_found') && ctx.sms.canSend('no_driver'),
+    textsGuests: ctx.sms.canSend('guest_taxi'),
   };
 }

@@ -1,4 +1,4 @@
-import { distanceM, type Place } from '@humraah/contract';
+import { distanceM, type LatLon, type Place } from '@humraah/contract';
 import type { Context } from '../../context';
 import type { Route, RouteOptions } from '../../map/road-map';
 import { Refusal } from '../../refusal/refusal';
@@ -15,10 +15,15 @@ export async function routeTrip(
   departAt: Date,
   options: Pick<RouteOptions, 'withStoppable'> = {},
 ): Promise<Route> {
-  const repeated = stops.find((stop, idx) => {
-    const previous = stops[idx - 1];
-    return previous && distanceM(previous, stop) < SAME_PLACE_M;
-  });
-  if (repeated) throw new Refusal('stops_too_close', { stop: repeated.label });
+  requireStopsApart(stops);
   return ctx.roads.route(stops, { ...options, departAt });
+}
+
+export function requireStopsApart(stops: Place[]): void {
+  const repeated = stops.find((stop, idx) => isSamePlace(stop, stops[idx - 1]));
+  if (repeated) throw new Refusal('stops_too_close', { stop: repeated.label });
+}
+
+export function isSamePlace(place: LatLon, other: LatLon | undefined): boolean {
+  return other !== undefined && distanceM(place, other) < SAME_PLACE_M;
 }

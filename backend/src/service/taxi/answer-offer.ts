@@ -11,6 +11,7 @@ import { lockUserInGoodStanding, requireApprovedVehicle } from '../user/standing
 import { offerToNextDriver } from './dispatch';
 import { notifyRider } from './notify-sides';
 import { canBeAnswered } from './offer-view';
+import { textCarToGuest } from './text-guest';
 import { moveTrip } from './trip-status';
 
 export function acceptOffer(ctx: Context, driverId: string, tripId: string): Promise<void> {
@@ -38,6 +39,7 @@ export function acceptOffer(ctx: Context, driverId: string, tripId: string): Pro
       dispatchAt: null,
     });
     await notifyRider(ctx, tx, assigned, 'driver_assigned', { plate: vehicle.plate });
+    await textCarToGuest(ctx, tx, assigned, 'guest_taxi');
     await beginFollowing(ctx, tx, tripId, driverId);
   });
 }

@@ -11,6 +11,7 @@ import { findWaitingSince } from './judge-pickup';
 import { moveTrip } from './trip-status';
 import { emitTaxiStatus, notifyRider } from './notify-sides';
 import { readApproach } from './read-approach';
+import { textCarToGuest } from './text-guest';
 import { requireDriversTrip } from './trip-access';
 import { isFetchedBy } from './trip-rules';
 import { findTripsVehicle, getTaxiTrip } from './trip-view';
@@ -64,4 +65,5 @@ async function saveWait(
 
   const vehicle = await findTripsVehicle(tx, trip);
   await notifyRider(ctx, tx, trip, 'driver_arriving', { plate: vehicle?.plate });
+  await textCarToGuest(ctx, tx, trip, 'guest_taxi_arrived');
 }

@@ -14,12 +14,14 @@ import {
   type TaxiTripRow,
   type TripOrder,
 } from '../../dao/taxi-trip-dao';
+import type { UserRow } from '../../dao/user-dao';
 import { Refusal } from '../../refusal/refusal';
 import { requireFreeToBook } from '../money/dues';
 import { checkPaymentChoice } from '../money/payment-choice';
 import { createOnce, type IdempotencyKey } from '../requests/create-once';
 import { lockUserInGoodStanding, requireWomanRecord } from '../user/standing';
 import { askNextDriverAfterCommit, searchFrom, type SearchTimes } from './dispatch';
+import { checkGuest } from './guests';
 import { emitTaxiStatus } from './notify-sides';
 import { requireOwnTrip } from './trip-access';
 import { generatePin } from './trip-rules';
@@ -44,11 +46,11 @@ export async function createTaxiTrip(
   tx: Tx,
   riderId: string,
   input: TaxiOrder,
-  { collectsDues = true }: { collectsDues?: boolean } = {},
+  // A guest must not be asked for the booker's earlier debts.
+  { collectsDues = !input.guest }: { collectsDues?: boolean } = {},
 ): Promise<TaxiTripRow> {
   const rider = await lockUserInGoodStanding(tx, riderId);
-  if (input.womanDriver) requireWomanRecord(rider);
-  const order = await checkOrder(ctx, tx, riderId, input);
+  const order = await checkOrder(ctx, tx, rider, input);
   requireNoOverlap(order, await listOpenTripsOfRider(tx, riderId));
 
   const createdAt = ctx.clock.now();
@@ -74,10 +76,9 @@ export async function changeTaxiTrip(
   await ctx.db.transaction(async (tx) => {
     const locked = await lockTaxiTrip(tx, id);
     const rider = await lockUserInGoodStanding(tx, riderId);
-    requireMove(requireOwnTrip(locked, riderId), 'change');
-    const womanDriver = input.womanDriver ?? locked?.womanDriver;
-    if (womanDriver) requireWomanRecord(rider);
-    const order = await checkOrder(ctx, tx, riderId, { ...input, womanDriver });
+    const earlier = requireOwnTrip(locked, riderId);
+    requireMove(earlier, 'change');
+    const order = await checkOrder(ctx, tx, rider, input, earlier);
     const openTrips = await listOpenTripsOfRider(tx, riderId);
     requireNoOverlap(
       order,
@@ -86,44 +87,62 @@ export async function changeTaxiTrip(
 
     const move = order.scheduledAt ? 'change' : 'beginSearch';
     const changes = planSearch(ctx.rules, order, ctx.clock.now());
-    const trip = await moveTrip(ctx, tx, await saveTripOrder(tx, id, order), move, changes);
+    const collectsDues = earlier.collectsDues && !order.guest;
+    const saved = await saveTripOrder(tx, id, { ...order, collectsDues });
+    const trip = await moveTrip(ctx, tx, saved, move, changes);
 
     if (trip.status === 'requested') askNextDriverAfterCommit(ctx, tx, trip);
   });
   return getTaxiTrip(ctx, riderId, id);
 }
 
+/** When a trip is changed, its `earlier` order supplies the options that the input leaves out. */
 async function checkOrder(
   ctx: Context,
   tx: Tx,
-  riderId: string,
-  { quoteId, vehicleClass, pickupNote = '', womanDriver = false, ...choice }: TaxiOrder,
+  rider: UserRow,
+  input: TaxiOrder,
+  earlier?: TripOrder,
 ): Promise<TripOrder> {
-  const quote = await findHeldQuote(tx, riderId, quoteId, ctx.clock.now());
+  const { quoteId, vehicleClass, pickupNote = '' } = input;
+  const {
+    guest = earlier?.guest ?? null,
+    keepSearching = earlier?.keepSearching ?? false,
+    womanDriver = earlier?.womanDriver ?? false,
+  } = input;
+  if (womanDriver) requireWomanRecord(rider);
+  if (womanDriver && guest) throw new Refusal('woman_driver_for_guest');
+
+  const quote = await findHeldQuote(tx, rider.id, quoteId, ctx.clock.now());
   if (!quote) throw new Refusal('quote_expired');
-  await requireFreeToBook(ctx, tx, riderId);
+  await requireFreeToBook(ctx, tx, rider.id);
 
   const rates = quote.rates[vehicleClass];
   const amountPaise = computeFare(rates, quote.distanceM, quote.durationS).farePaise;
-  const payment = await checkPaymentChoice(ctx, tx, { payerId: riderId, amountPaise, choice });
   return {
     ...quote,
-    ...payment,
+    ...(await checkPaymentChoice(ctx, tx, { payerId: rider.id, amountPaise, choice: input })),
+    ...(await checkGuest(ctx, tx, rider, guest, earlier?.guestBookedAt ?? null)),
     vehicleClass,
     pickupNote,
     womanDriver,
     rates,
     fareEstimatePaise: amountPaise,
+    keepSearching: keepSearching && quote.scheduledAt !== null,
   };
 }
 
-function requireNoOverlap({ scheduledAt, durationS }: TripOrder, openTrips: TaxiTripRow[]): void {
+/** Only the trips on which the rider travels can clash. */
+function requireNoOverlap(order: TripOrder, openTrips: TaxiTripRow[]): void {
+  if (order.guest) return;
+  const { scheduledAt, durationS } = order;
+  const ownTrips = openTrips.filter(({ guest }) => !guest);
   if (!scheduledAt) {
-    if (openTrips.some(isLive)) throw new Refusal('already_on_trip');
+    if (ownTrips.some(isLive)) throw new Refusal('already_on_trip');
     return;
   }
   const wanted = spanOf(scheduledAt, durationS);
-  const overlaps = openTrips.some(
+  const overlaps = ownTrips.some(
     (trip) =>
       trip.scheduledAt && areIntervalsOverlapping(wanted, spanOf(trip.scheduledAt, trip.durationS)),
   );

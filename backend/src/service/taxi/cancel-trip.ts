@@ -7,6 +7,7 @@ import {
 import type { Context } from '../../context';
 import type { Tx } from '../../dao/db';
 import { deleteMessageNotification } from '../../dao/notification-dao';
+import { lockLatestTaxiTrip } from '../../dao/rebooked-trip-dao';
 import { giveUpOffer, settleOffer } from '../../dao/taxi-offer-dao';
 import { findTaxiTrip, lockTaxiTrip, type TaxiTripRow } from '../../dao/taxi-trip-dao';
 import { Refusal } from '../../refusal/refusal';
@@ -17,6 +18,7 @@ import { judgeNoShow } from './judge-pickup';
 import { moveTrip, requireMove } from './trip-status';
 import { notifyDriver, notifyRider } from './notify-sides';
 import { readApproach, type ApproachPing } from './read-approach';
+import { textGuestCarIsNotComing } from './text-guest';
 import { requireOwnTrip, requireTrip } from './trip-access';
 import { cancelFeePaise, generatePin, driverOf, dropOffOf, isFetchedBy } from './trip-rules';
 import { toTaxiTrip } from './trip-view';
@@ -31,7 +33,7 @@ export async function cancelTaxiTrip(
   const trace =
     input.reason === 'rider_no_show' ? await readOwnApproach(ctx, userId, input.id) : [];
   const left = await ctx.db.transaction(async (tx) => {
-    const trip = requireOwnTrip(await lockTaxiTrip(tx, input.id), userId);
+    const trip = requireOwnTrip(await lockLatestTaxiTrip(tx, input.id), userId);
     if (trip.status === 'cancelled') return trip;
     if (trip.riderId === userId) return cancelAsRider(ctx, tx, trip, input);
     if (input.reason === 'rider_no_show') return cancelAsNoShow(ctx, tx, trip, trace);
@@ -62,6 +64,7 @@ export async function closeAsCancelled(
   if (trip.driverId) await settleOffer(tx, trip.id, 'closed');
   else await withdrawOffer(ctx, tx, trip.id, 'closed');
 
+  await textGuestCarIsNotComing(ctx, tx, trip);
   const { feePaise } = cancellation;
   if (feePaise > 0) await billCancellationFee(ctx, tx, toTaxiBill(trip, feePaise));
   return cancelled;
@@ -138,5 +141,6 @@ export async function giveUpTrip(
   await deleteMessageNotification(tx, driverOf(trip), trip.id);
   askNextDriverAfterCommit(ctx, tx, searching);
   await notifyRider(ctx, tx, trip, 'driver_cancelled');
+  await textGuestCarIsNotComing(ctx, tx, trip);
   return searching;
 }

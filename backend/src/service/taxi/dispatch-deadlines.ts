@@ -11,11 +11,10 @@ import {
 } from '../../dao/taxi-search-dao';
 import { findTaxiTrip, lockTaxiTrip } from '../../dao/taxi-trip-dao';
 import type { Deadline, Poll } from '../../sweep/deadline';
-import { askNextDriver, offerToNextDriver, searchFrom, withdrawOffer } from './dispatch';
+import { askNextDriver, offerToNextDriver, searchFrom } from './dispatch';
+import { endSearch } from './end-search';
 import { heardSince } from './nearest-drivers';
-import { notifyRider } from './notify-sides';
 import { requireTrip } from './trip-access';
-import { dropOffOf } from './trip-rules';
 import { moveTrip } from './trip-status';
 
 /** Many riders schedule for the same round hour, so each step of a search comes in bursts. */
@@ -70,10 +69,7 @@ const searchEnd: Deadline = {
   claim: claimTripWithEndedSearch,
   rowsAtOnce: TRIPS_AT_ONCE,
   async fire(ctx: Context, tx: Tx, id: string): Promise<void> {
-    const trip = requireTrip(await lockTaxiTrip(tx, id));
-    await withdrawOffer(ctx, tx, id, 'lapsed');
-    await moveTrip(ctx, tx, trip, 'endSearch', { dispatchAt: null, endedAt: ctx.clock.now() });
-    await notifyRider(ctx, tx, trip, 'no_driver', { place: dropOffOf(trip).label });
+    await endSearch(ctx, tx, requireTrip(await lockTaxiTrip(tx, id)));
   },
 };
 

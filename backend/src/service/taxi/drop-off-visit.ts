@@ -1,9 +1,10 @@
 import { distanceM, type Rules } from '@humraah/contract';
 import type { TimedPoint } from '../../dao/ping-dao';
 import type { TaxiTripRow } from '../../dao/taxi-trip-dao';
+import { isSamePlace } from '../places/route-trip';
 import { distanceToStopM, type StopPoint } from '../tracking/stop-point';
 import { listPassedStops } from './passed-stops';
-import { hasArrived, stopPointAt } from './trip-rules';
+import { hasArrived, stopPointAt, stopSetAtMs } from './trip-rules';
 
 /** A car stands when it averages less than a walking pace for this long. */
 const STAND_MS = 15_000;
@@ -16,7 +17,10 @@ const SAME_SPOT_M = 30;
  */
 const COMING_ROUND = { haltMs: 120_000, awayM: 1500, backMs: 600_000 };
 
-export type StartedTrip = Pick<TaxiTripRow, 'stops' | 'legs' | 'stopsReachedAt' | 'stillRidingAt'>;
+export type StartedTrip = Pick<
+  TaxiTripRow,
+  'stops' | 'legs' | 'stopsReachedAt' | 'stillRidingAt' | 'stopChanges'
+>;
 
 interface Visit {
   arrivedAtMs: number;
@@ -35,11 +39,15 @@ export function findDropOffVisit(
   if (passed.length < trip.stops.length - 2) return undefined;
 
   const [stopBefore, dropOff] = [stopPointAt(trip, -2), stopPointAt(trip, -1)];
-  const lastLeg = trace.filter(({ atMs }) => atMs >= (passed.at(-1)?.passedAtMs ?? 0));
-  // On a very short leg, waiting at the stop before must not pass for standing at the drop-off.
+  // A halt at a place before it became the drop-off is no arrival.
+  const fromMs = Math.max(passed.at(-1)?.passedAtMs ?? 0, stopSetAtMs(trip, trip.stops.length - 1));
+  const lastLeg = trace.filter(({ atMs }) => atMs >= fromMs);
+  // On a very short leg, waiting at the stop before must not pass for standing at the drop-off. A
+  // car that was sent back to that stop has no such wait ahead of it.
+  const isSentBack = isSamePlace(dropOff.place, stopBefore.place);
   const isThere = (ping: TimedPoint): boolean =>
     hasArrived(rules, dropOff, ping) &&
-    distanceToStopM(dropOff, ping) < distanceToStopM(stopBefore, ping);
+    (isSentBack || distanceToStopM(dropOff, ping) < distanceToStopM(stopBefore, ping));
 
   const [first, second] = splitIntoStays(lastLeg, isThere)
     // A tap on "Still riding" rules out the stay during which it came, and all earlier ones.

@@ -12,11 +12,12 @@ export function createTaxiRouteLoader(db: Db): (tripId: string) => Promise<Plann
 }
 
 /** A taxi has to call at every stop that its rider booked. */
-function toTaxiRoute({ stops, polyline, legs, timeline }: TaxiRouteRow): PlannedRoute {
+function toTaxiRoute({ stops, polyline, legs, timeline, wait }: TaxiRouteRow): PlannedRoute {
   return toPlannedRoute({
     stopPoints: toStopPoints({ stops, legs }),
     course: toCourse({ points: decodePolyline(polyline), legs, timeline }),
     bookings: [],
+    wait,
     canSkipWaypoints: false,
   });
 }

@@ -9,6 +9,7 @@ import { estimateUnseenPath } from '../tracking/meter-trip';
 import { toRouteStop } from '../tracking/stop-point';
 import type { PassedStop } from '../tracking/stops-in-gaps';
 import { listPassedStops, listUnseenStops } from './passed-stops';
+import { measureWaitLeftS } from './there-and-back';
 import { startOf, stopPointAt } from './trip-rules';
 
 /** With a jam and a wait, a road may take twice its usual time and an hour more. */
@@ -22,6 +23,7 @@ export function startPointOf(trip: TaxiTripRow): TimedPoint {
 /** Adds up the seconds that are not billed in the silences over which the car moved. */
 export async function sumUnbilledS(
   ctx: Context,
+  trip: TaxiTripRow,
   hops: Hop[],
   trace: TimedPoint[],
 ): Promise<number> {
@@ -29,7 +31,7 @@ export async function sumUnbilledS(
   for (const { from, via, to } of hops.filter(({ isGap }) => isGap)) {
     // A hop begins where the car last moved, and it may have been seen standing there since.
     const lastSeen = trace.findLast(({ atMs }) => atMs < to.atMs) ?? from;
-    unbilledS += await measureUnbilledS(ctx, lastSeen, [...via, to], new Date(to.atMs));
+    unbilledS += await measureUnbilledS(ctx, trip, lastSeen, [...via, to], new Date(to.atMs));
   }
   return unbilledS;
 }
@@ -37,14 +39,17 @@ export async function sumUnbilledS(
 /**
  * Returns the seconds that are not billed in a silence whose road led through these places. All of
  * it is billed if the road could have taken that long, and otherwise only the road's usual time.
+ * A wait that the rider booked is billed in either case.
  */
 export async function measureUnbilledS(
   ctx: Context,
+  trip: TaxiTripRow,
   lastSeen: TimedPoint,
   places: LatLon[],
   until: Date,
 ): Promise<number> {
-  const silentS = (until.getTime() - lastSeen.atMs) / 1000;
+  const waitS = measureWaitLeftS(trip, lastSeen, places);
+  const silentS = (until.getTime() - lastSeen.atMs) / 1000 - waitS;
   if (silentS <= LONGEST_WAIT_S) return 0;
   const { durationS } = await estimateUnseenPath(ctx, lastSeen, places, until);
   const isPlausible = silentS <= durationS * SLOWEST_SHARE + LONGEST_WAIT_S;
@@ -69,7 +74,7 @@ export async function findSilenceOverEnd(
 
     const until = new Date(seenAgain.atMs);
     const stopsLeft = listStopsLeft(trip, listPassedStops(trip, trace.slice(0, idx)), lastSeen);
-    if ((await measureUnbilledS(ctx, lastSeen, stopsLeft, until)) === 0) continue;
+    if ((await measureUnbilledS(ctx, trip, lastSeen, stopsLeft, until)) === 0) continue;
 
     const rest = await estimateUnseenPath(ctx, lastSeen, stopsLeft, until);
     const driven = await estimateUnseenPath(ctx, lastSeen, [seenAgain], until);

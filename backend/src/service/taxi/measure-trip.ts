@@ -1,6 +1,7 @@
 import { computeFare, type LatLon, type Place, type TripEnding } from '@humraah/contract';
 import { addSeconds } from 'date-fns/addSeconds';
 import { differenceInSeconds } from 'date-fns/differenceInSeconds';
+import { min } from 'date-fns/min';
 import { subSeconds } from 'date-fns/subSeconds';
 import type { Context } from '../../context';
 import type { Db } from '../../dao/db';
@@ -22,6 +23,7 @@ import {
   sumUnbilledS,
 } from './long-silences';
 import { listPassedStops, listUnseenStops } from './passed-stops';
+import { measureWaitLeftS } from './there-and-back';
 import { dropOffOf, hasArrived, startOf, stopPointAt } from './trip-rules';
 
 export interface EndRequest {
@@ -73,7 +75,9 @@ export async function measureTrip(
 
   const stopsLeft = listStopsLeft(trip, seen.passedStops, seen.end);
   const unbilledAtEndS =
-    reason === 'billed_by_road' ? 0 : await measureUnbilledS(ctx, seen.end, stopsLeft, stopsAt);
+    reason === 'billed_by_road'
+      ? 0
+      : await measureUnbilledS(ctx, trip, seen.end, stopsLeft, stopsAt);
 
   // Another server, whose clock is a moment ahead, may have started the trip.
   const elapsedS = Math.max(0, differenceInSeconds(driven.endedAt, startOf(trip)));
@@ -130,7 +134,7 @@ async function measureTrackedPath(
     end: trace.at(-1) ?? start,
     endedAt,
     passedStops,
-    unbilledS: await sumUnbilledS(ctx, hops, trace),
+    unbilledS: await sumUnbilledS(ctx, trip, hops, trace),
   };
 }
 
@@ -146,9 +150,10 @@ async function addRoadToEnd(
   const end = toRouteStop(gotOut === 'at_drop_off' ? dropOff : { place });
   const stops = listUnseenStops(trip, seen.passedStops, seen.end, gotOut);
   const road = await estimateUnseenPath(ctx, seen.end, [...stops, end], seen.endedAt);
+  const waitS = gotOut === 'at_drop_off' ? measureWaitLeftS(trip, seen.end, stops) : 0;
   return {
     paths: [...(seen.paths ?? []), road],
-    endedAt: addSeconds(seen.end.atMs, road.durationS),
+    endedAt: min([addSeconds(seen.end.atMs, road.durationS + waitS), seen.endedAt]),
     end: road.cutShortAt ?? place,
   };
 }

@@ -26,7 +26,7 @@ export async function notifyRider(
     kind,
     values,
     trip: { kind: 'taxi', id: trip.id },
-    sms: chooseRiderSms(trip, kind, values?.plate),
+    sms: chooseRiderSms(trip, kind, values),
   });
 }
 

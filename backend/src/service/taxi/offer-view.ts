@@ -3,20 +3,21 @@ import type { Context } from '../../context';
 import { findDriversOffer, type OfferRow } from '../../dao/taxi-offer-dao';
 import { findTaxiTrip, type TaxiTripRow } from '../../dao/taxi-trip-dao';
 import { getUser, type UserRow } from '../../dao/user-dao';
-import { toPublicUser } from '../user/user-view';
+import { toTraveller } from './guests';
 import { requireTrip } from './trip-access';
 
 export function toOffer(offer: OfferRow, trip: TaxiTripRow, rider: UserRow): Offer {
   return {
     tripId: trip.id,
     expiresAt: offer.expiresAt.toISOString(),
-    rider: toPublicUser(rider),
+    rider: toTraveller(trip, rider),
     stops: trip.stops,
     scheduledAt: trip.scheduledAt?.toISOString() ?? null,
     pickupDistanceM: offer.pickupDistanceM,
     pickupDurationS: offer.pickupDurationS,
     distanceM: trip.distanceM,
     durationS: trip.durationS,
+    wait: trip.wait,
     fareEstimatePaise: trip.fareEstimatePaise,
     paymentMethod: trip.paymentMethod,
   };

@@ -10,20 +10,22 @@ import type { TimedPoint } from '../../dao/ping-dao';
 import type { TaxiTripRow } from '../../dao/taxi-trip-dao';
 import { toRouteStop, toStopPoints } from '../tracking/stop-point';
 import { isSeenAt, type PassedStop } from '../tracking/stops-in-gaps';
+import { stopSetAtMs } from './trip-rules';
 
 /**
  * Lists the middle stops that the trace shows or the driver confirmed, up to the first that is
  * neither.
  */
 export function listPassedStops(
-  trip: Pick<TaxiTripRow, 'stops' | 'legs' | 'stopsReachedAt'>,
+  trip: Pick<TaxiTripRow, 'stops' | 'legs' | 'stopsReachedAt' | 'stopChanges'>,
   trace: TimedPoint[],
 ): PassedStop[] {
   const passed: PassedStop[] = [];
   for (const stop of toStopPoints(trip).slice(1, -1)) {
-    const afterMs = passed.at(-1)?.passedAtMs ?? 0;
+    const stopIdx = passed.length + 1;
+    const afterMs = Math.max(passed.at(-1)?.passedAtMs ?? 0, stopSetAtMs(trip, stopIdx));
     const seen = trace.find((ping) => ping.atMs >= afterMs && isSeenAt(stop, ping));
-    const confirmedAt = trip.stopsReachedAt[passed.length + 1];
+    const confirmedAt = trip.stopsReachedAt[stopIdx];
     const passedAtMs = Math.min(
       seen?.atMs ?? Infinity,
       confirmedAt ? Date.parse(confirmedAt) : Infinity,

@@ -23,6 +23,7 @@ import { sumOpenDues } from '../money/dues';
 import { routeTrip } from '../places/route-trip';
 import { listRoadsidePoints } from '../tracking/stop-point';
 import { findNearestDrivers, type NearDriver } from './nearest-drivers';
+import { addWayBack } from './there-and-back';
 import { stopPointAt } from './trip-rules';
 
 /** A quote covers every class, so it compares fewer drivers of each than dispatch does. */
@@ -44,14 +45,19 @@ export async function createQuote(
   riderId: string,
   input: ParsedInputOf<'createQuote'>,
 ): Promise<Quote> {
-  const { stops } = input;
+  const { stops, wait } =
+    typeof input.waitS === 'number'
+      ? addWayBack(input.stops, input.waitS)
+      : { stops: input.stops, wait: null };
   const now = ctx.clock.now();
   const scheduledAt = input.scheduledAt ? new Date(input.scheduledAt) : null;
   if (scheduledAt) requirePickupTime(ctx.rules, scheduledAt, now);
 
   const route = await routeTrip(ctx, stops, scheduledAt ?? now);
   const expiresAt = addSeconds(now, ctx.rules.taxi.quoteHoldS);
-  const quote = { ...route, riderId, stops, scheduledAt, rates: ctx.rules.fares, expiresAt };
+  const durationS = route.durationS + (wait?.durationS ?? 0);
+  const journey = { ...route, stops, wait, durationS, scheduledAt };
+  const quote = { ...journey, riderId, rates: ctx.rules.fares, expiresAt };
   const [id, liveDetails] = await Promise.all([
     insertQuote(ctx.db, quote),
     loadLiveDetails(ctx, quote),
@@ -99,6 +105,7 @@ function toQuote(quote: QuoteRow, { nearest, duesPaise }: LiveDetails): Quote {
     distanceM,
     durationS,
     polyline,
+    wait: quote.wait,
     roadsidePoints: listRoadsidePoints(quote),
     hasTolls: quote.legs.some((leg) => leg.hasTolls),
     fares: vehicleClassSchema.options.map((vehicleClass) => {

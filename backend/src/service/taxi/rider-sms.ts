@@ -1,4 +1,4 @@
-import type { NotificationKind } from '@humraah/contract';
+import type { NotificationKind, NotificationValues } from '@humraah/contract';
 import type { Tx } from '../../dao/db';
 import { closeSmsAbout } from '../../dao/sms-dao';
 import type { TaxiTripRow } from '../../dao/taxi-trip-dao';
@@ -8,11 +8,12 @@ import type { NotifyInput } from '../notifications/notify';
 export function chooseRiderSms(
   trip: TaxiTripRow,
   kind: NotificationKind,
-  plate?: string,
+  { plate, searchesUntil }: NotificationValues = {},
 ): NotifyInput['sms'] {
   const about = { topic: topicOf(trip), values: { plate, at: trip.scheduledAt?.toISOString() } };
   if (kind === 'driver_arriving') return { ...about, kind: 'taxi_arrived' };
   if (kind === 'driver_assigned' && trip.scheduledAt) return { ...about, kind: 'driver_found' };
+  if (kind === 'no_driver' && searchesUntil) return { ...about, kind: 'still_searching' };
   if (kind === 'no_driver' && trip.scheduledAt) return { ...about, kind: 'no_driver' };
   return undefined;
 }
@@ -23,6 +24,6 @@ export function withdrawRiderSms(tx: Tx, trip: TaxiTripRow): Promise<void> {
 }
 
 /** A car that circles the block is texted once, but a replacement driver is news again. */
-function topicOf({ id, driverId }: TaxiTripRow): string {
+export function topicOf({ id, driverId }: TaxiTripRow): string {
   return [id, driverId].join();
 }

@@ -1,8 +1,11 @@
 import type { Context } from '../../context';
 import type { Fix } from '../../dao/ping-dao';
-import { saveStopTimes, type StopTimes } from '../../dao/taxi-trip-dao';
+import { findTaxiTrip, saveStopTimes, type StopTimes } from '../../dao/taxi-trip-dao';
 import type { TrackedTrip } from '../../dao/tracked-trip-dao';
+import { Refusal } from '../../refusal/refusal';
 import { isAt } from '../tracking/waypoints';
+import { requireTrip } from './trip-access';
+import { stopSetAtMs } from './trip-rules';
 
 /**
  * Saves when the taxi reached each stop that it has just passed. Pings may come late, so the time
@@ -24,4 +27,15 @@ export async function recordStopTimes(
     times[stop.stopIdx] = new Date(reachedMs).toISOString();
   }
   await saveStopTimes(ctx.db, trip.tripId, times);
+}
+
+/** A tap that waited for a signal must not pass a stop that the rider has since put in its place. */
+export async function requireStopUnchangedSince(
+  ctx: Context,
+  tripId: string,
+  stopIdx: number,
+  tappedAt: Date,
+): Promise<void> {
+  const trip = requireTrip(await findTaxiTrip(ctx.db, tripId));
+  if (tappedAt.getTime() < stopSetAtMs(trip, stopIdx)) throw new Refusal('stops_have_changed');
 }

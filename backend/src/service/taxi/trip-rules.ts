@@ -34,6 +34,17 @@ export function stopPointAt(trip: Pick<TaxiTripRow, 'stops' | 'legs'>, idx: numb
   return stopAt(toStopPoints(trip), idx);
 }
 
+/** A request is void once the trip is over or the driver who was asked has left it. */
+export function stopRequestOf(trip: TaxiTripRow): TaxiTripRow['stopRequest'] {
+  return !trip.endedAt && trip.stopRequest?.driverId === trip.driverId ? trip.stopRequest : null;
+}
+
+/** Returns when a change of stops gave a stop its place in the route, or 0 if it was booked there. */
+export function stopSetAtMs(trip: Pick<TaxiTripRow, 'stopChanges'>, stopIdx: number): number {
+  const change = trip.stopChanges.findLast(({ branch }) => branch.stopIdx <= stopIdx);
+  return change ? Date.parse(change.at) : 0;
+}
+
 export function hasArrived(rules: Rules, stop: StopPoint, position: LatLon): boolean {
   return distanceToStopM(stop, position) <= rules.taxi.arrivalRadiusM;
 }

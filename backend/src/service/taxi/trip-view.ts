@@ -11,6 +11,8 @@ import { sumOpenDues } from '../money/dues';
 import { listTripPayments } from '../money/payment-view';
 import { listRoadsidePoints } from '../tracking/stop-point';
 import { toBill } from './bill';
+import { toTraveller, toTripGuest } from './guests';
+import { toStopChange, toStopRequest } from './stop-change-view';
 import { requireOwnTrip } from './trip-access';
 import { freeCancelUntil, noShowFrom } from './trip-rules';
 
@@ -44,7 +46,8 @@ export async function toTaxiTrip(
     id: trip.id,
     status: trip.status,
     riderId: trip.riderId,
-    rider: toPublicUser(rider),
+    rider: isRider ? toPublicUser(rider) : toTraveller(trip, rider),
+    guest: toTripGuest(trip, rider, viewerId),
     driverId: trip.driverId,
     driver: driver && toPublicUser(driver),
     vehicle,
@@ -58,6 +61,9 @@ export async function toTaxiTrip(
     distanceM: trip.distanceM,
     durationS: trip.durationS,
     polyline: trip.polyline,
+    wait: trip.wait,
+    stopChanges: trip.stopChanges.map(toStopChange),
+    stopRequest: toStopRequest(trip),
     pin: isRider ? trip.pin : undefined,
     pinLockedUntil: toTimestamp(trip.pinLockedUntil),
 
@@ -65,6 +71,8 @@ export async function toTaxiTrip(
     scheduledAt: toTimestamp(trip.scheduledAt),
     dispatchAt: trip.status === 'scheduled' ? toTimestamp(trip.dispatchAt) : null,
     search,
+    keepSearching: trip.keepSearching,
+    rebookedAsId: trip.rebookedAsId,
     assignedAt: toTimestamp(trip.assignedAt),
     arrivedAt: toTimestamp(trip.arrivedAt),
     isDriverAtPickup: isBeforeRide && trip.waitingSince !== null,
@@ -109,12 +117,13 @@ async function describeSearch(db: Db, trip: TaxiTripRow): Promise<TaxiTrip['sear
 }
 
 function listStopTimes(trip: TaxiTripRow): TaxiTrip['stopTimes'] {
-  const { status, stops, legs, startsAt, startedAt, endedAt, stopsReachedAt } = trip;
+  const { status, stops, legs, wait, startsAt, startedAt, endedAt, stopsReachedAt } = trip;
   const hasReachedDropOff = status === 'completed' && !trip.ending?.place;
   return stops.map((_, idx) => {
     if (status === 'scheduled') {
       const drivingS = legs.slice(0, idx).reduce((sum, leg) => sum + leg.durationS, 0);
-      return addSeconds(startsAt, drivingS).toISOString();
+      const waitS = wait && wait.stopIdx < idx ? wait.durationS : 0;
+      return addSeconds(startsAt, drivingS + waitS).toISOString();
     }
     if (idx === 0) return toTimestamp(startedAt);
     if (idx === stops.length - 1) return hasReachedDropOff ? toTimestamp(endedAt) : null;

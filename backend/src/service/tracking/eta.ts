@@ -82,7 +82,7 @@ function findRemainingStops({ trip, planned, car }: CarPosition, userId: string)
   return isAhead(boarding, trip) || isBoardingNow ? { boarding, stops } : { stops };
 }
 
-/** Adds the live route to the next waypoint and the planned route after it. */
+/** Adds the live route to the next waypoint, the planned route after it, and any wait ahead. */
 function measureTo(
   { trip, planned, live }: CarPosition,
   waypoint: Waypoint | undefined,
@@ -92,9 +92,12 @@ function measureTo(
   const liveS = secondsAt(live.timeline, live.toM) - secondsAt(live.timeline, position.alongM);
   const plannedS =
     secondsAt(planned.timeline, waypoint.alongM) - secondsAt(planned.timeline, target.alongM);
+  const waitS = planned.stops
+    .slice(trip.nextStopIdx, waypoint.stopIdx)
+    .reduce((sumS, stop) => sumS + (stop.waitS ?? 0), 0);
   const [liveM, plannedM] = [live.toM - position.alongM, waypoint.alongM - target.alongM];
   return {
-    etaS: Math.round(position.offM * LANE_S_PER_M + liveS + plannedS),
+    etaS: Math.round(position.offM * LANE_S_PER_M + liveS + plannedS + waitS),
     distanceM: Math.round(position.offM + liveM + plannedM),
   };
 }

@@ -1,4 +1,4 @@
-import { locateOnLine, type RideMatch, type RouteLine } from '@humraah/contract';
+import { locateOnLine, type RideMatch, type RouteLine, type Wait } from '@humraah/contract';
 import { lineOf, type Course } from '../../map/course';
 import type { Timeline } from '../../map/timeline';
 import { distanceToStopM, type StopPoint } from './stop-point';
@@ -10,6 +10,8 @@ export interface Waypoint extends StopPoint {
   stopIdx: number;
   /** This passenger boards here. It is set only on a boarding point between stops. */
   passengerId?: string;
+  /** The car is booked to wait here for this long. */
+  waitS?: number;
 }
 
 /**
@@ -37,14 +39,16 @@ interface BookedRoute {
   stopPoints: StopPoint[];
   course: Course;
   bookings: { passengerId: string; match: RideMatch }[];
+  wait?: Wait | null;
   canSkipWaypoints: boolean;
 }
 
 export function toPlannedRoute(booked: BookedRoute): PlannedRoute {
-  const { stopPoints, course, bookings, canSkipWaypoints } = booked;
+  const { stopPoints, course, bookings, wait, canSkipWaypoints } = booked;
   const line = lineOf(course);
   const stops = stopPoints.map((stop, stopIdx): Waypoint => {
-    return { ...stop, stopIdx, alongM: course.stopsAlongM[stopIdx] ?? 0 };
+    const waitS = wait?.stopIdx === stopIdx ? wait.durationS : undefined;
+    return { ...stop, stopIdx, alongM: course.stopsAlongM[stopIdx] ?? 0, waitS };
   });
 
   function stopAt(stopIdx: number): Waypoint {

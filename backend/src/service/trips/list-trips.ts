@@ -65,6 +65,7 @@ function toSummary(rules: Rules, trip: TripListRow, hosting?: HostingRow): TripS
     refundedPaise: trip.refundedPaise,
     waivedPaise: trip.waivedPaise,
     seats: trip.seats,
+    guestName: trip.guestName,
     otherUser: trip.otherUser && toPublicUser(trip.otherUser),
     vehicleClass: trip.vehicleClass,
     vehicle: trip.vehicle,

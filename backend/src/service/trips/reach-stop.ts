@@ -3,7 +3,7 @@ import { clamp } from 'date-fns/clamp';
 import type { Context } from '../../context';
 import type { Fix } from '../../dao/ping-dao';
 import { Refusal } from '../../refusal/refusal';
-import { recordStopTimes } from '../taxi/stop-times';
+import { recordStopTimes, requireStopUnchangedSince } from '../taxi/stop-times';
 import { recordProgress, type ProgressReport } from '../tracking/progress';
 import { requireDrivenTrip } from '../tracking/trip-access';
 import { progressAt } from '../tracking/waypoints';
@@ -25,6 +25,7 @@ export async function reachStop(
 
   const now = ctx.clock.now();
   const tappedAt = clamp(at ?? now, { start: trip.startedAtMs, end: now });
+  if (trip.kind === 'taxi') await requireStopUnchangedSince(ctx, tripId, stopIdx, tappedAt);
   const report = await recordProgress(ctx, trip, progressAt(planned, stop.alongM));
   await actOnProgress(ctx, report, [], tappedAt);
 }

@@ -1,8 +1,10 @@
 import type { ParsedInputOf, Ping, ReplyOf } from '@humraah/contract';
 import type { Context } from '../../context';
+import type { TrackedTrip } from '../../dao/tracked-trip-dao';
 import { followTaxi } from '../taxi/follow-taxi';
 import { checkLatePings } from '../taxi/late-pings';
 import { findOpenOffer } from '../taxi/offer-view';
+import { findStopNews } from '../taxi/stop-news';
 import { movesSinceStart } from '../tracking/follow-car';
 import { receivePings } from '../tracking/receive-pings';
 import type { Caller } from '../user/sessions';
@@ -13,19 +15,19 @@ export async function takePings(
   ctx: Context,
   caller: Caller,
   pings: Ping[],
-): Promise<{ isDriving: boolean }> {
+): Promise<{ driven: TrackedTrip | undefined }> {
   const { cars, untrackedPings } = await receivePings(ctx, caller, pings);
   for (const car of cars) {
     await actOnProgress(ctx, car, movesSinceStart(car.trip, car.moves));
     if (car.trip.kind === 'taxi') await followTaxi(ctx, car);
   }
   if (untrackedPings.length > 0) await checkLatePings(ctx, caller.userId, untrackedPings);
-  return { isDriving: cars.length > 0 };
+  return { driven: cars[0]?.trip };
 }
 
 /**
- * Takes pings over HTTP. The reply carries any open offer, since a phone in the background has no
- * socket.
+ * Takes pings over HTTP. The reply carries any open offer or change of stops, since a phone in the
+ * background has no socket.
  */
 export async function sendPings(
   ctx: Context,
@@ -33,6 +35,7 @@ export async function sendPings(
   input: ParsedInputOf<'sendPings'>,
 ): Promise<ReplyOf<'sendPings'>> {
   const pings = input.pings.filter((ping) => ping !== null);
-  const { isDriving } = await takePings(ctx, caller, pings);
-  return { offer: isDriving ? null : await findOpenOffer(ctx, caller.userId) };
+  const { driven } = await takePings(ctx, caller, pings);
+  if (driven) return { offer: null, notification: await findStopNews(ctx, driven) };
+  return { offer: await findOpenOffer(ctx, caller.userId) };
 }

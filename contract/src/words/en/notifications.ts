@@ -27,6 +27,23 @@ const kinds: Record<NotificationKind, { title: string; body: string }> = {
     title: 'Your trip has gone to other drivers',
     body: 'We could not see your car coming to the pickup, so we are finding %{name} another.',
   },
+  stops_changed: { title: 'Your rider changed the route', body: 'Your next stop is %{place}.' },
+  stops_requested: {
+    title: 'Your rider asks for a longer trip',
+    body: 'It would end at %{place}, for about %{amount}. Open the trip to answer.',
+  },
+  stops_agreed: {
+    title: 'Your driver agreed to the new route',
+    body: 'Your trip to %{place} will cost about %{amount}.',
+  },
+  stops_declined: {
+    title: 'Your driver can’t take the new route',
+    body: 'Your trip to %{place} stays as it was.',
+  },
+  stops_unanswered: {
+    title: 'Your driver did not answer',
+    body: 'Your trip to %{place} stays as it was. You can ask again.',
+  },
   meter_stopped: {
     title: 'Is the trip over?',
     body: 'The car reached %{place}, so the meter has stopped. Open the trip to answer.',
@@ -196,6 +213,10 @@ const kinds: Record<NotificationKind, { title: string; body: string }> = {
 };
 
 export const notifications = {
+  stillSearching: {
+    title: 'No driver yet',
+    body: 'We are still searching for your trip to %{place}, until %{time}.',
+  },
   someone: 'Someone',
   document: { id: 'ID', licence: 'driving licence', vehicle_rc: 'vehicle RC' },
   seats: { one: '%{count} seat', other: '%{count} seats' },

@@ -24,6 +24,23 @@ const kinds: typeof english.kinds = {
     title: 'आपकी यात्रा दूसरे ड्राइवरों के पास चली गई',
     body: 'आपकी गाड़ी पिकअप की ओर आती नहीं दिखी, इसलिए हम %{name} के लिए दूसरी ढूँढ रहे हैं।',
   },
+  stops_changed: { title: 'सवारी ने रास्ता बदला', body: 'आपका अगला स्टॉप %{place} है।' },
+  stops_requested: {
+    title: 'सवारी आगे तक जाना चाहती है',
+    body: 'यात्रा %{place} पर खत्म होगी, किराया लगभग %{amount}। जवाब देने के लिए यात्रा खोलें।',
+  },
+  stops_agreed: {
+    title: 'ड्राइवर नए रास्ते के लिए तैयार हैं',
+    body: '%{place} तक का किराया लगभग %{amount} होगा।',
+  },
+  stops_declined: {
+    title: 'ड्राइवर नए रास्ते पर नहीं जा सकते',
+    body: '%{place} की आपकी यात्रा पहले जैसी रहेगी।',
+  },
+  stops_unanswered: {
+    title: 'ड्राइवर ने जवाब नहीं दिया',
+    body: '%{place} की आपकी यात्रा पहले जैसी रहेगी। आप फिर पूछ सकते हैं।',
+  },
   meter_stopped: {
     title: 'क्या यात्रा पूरी हो गई?',
     body: 'गाड़ी %{place} पहुँच गई थी, इसलिए मीटर रुक गया है। जवाब देने के लिए यात्रा खोलें।',
@@ -172,6 +189,10 @@ const kinds: typeof english.kinds = {
 };
 
 export const notifications: typeof english = {
+  stillSearching: {
+    title: 'अभी तक ड्राइवर नहीं मिला',
+    body: '%{place} की आपकी यात्रा के लिए हम %{time} तक खोजते रहेंगे।',
+  },
   someone: 'किसी',
   document: { id: 'आईडी', licence: 'ड्राइविंग लाइसेंस', vehicle_rc: 'गाड़ी की RC' },
   seats: { one: '%{count} सीट', other: '%{count} सीटें' },

@@ -5,6 +5,9 @@ import { formatDuration } from '@/i18n/format';
 
 export const PASSENGER_SEATS: Record<VehicleClass, number> = { mini: 4, sedan: 4, suv: 6 };
 
+/** A bag is a suitcase of the size that airlines check in. */
+const BAGS: Record<VehicleClass, number> = { mini: 2, sedan: 3, suv: 4 };
+
 type ClassFare = Quote['fares'][number];
 
 /** Returns text such as "4 seats · 3 min away". The wait is left out for a scheduled trip. */
@@ -14,6 +17,10 @@ export function describeClass(fare: ClassFare, isForLater = false): string {
 
 export function describeCapacity({ vehicleClass }: ClassFare): string {
   return t('common.seats', { count: PASSENGER_SEATS[vehicleClass] });
+}
+
+export function describeBags({ vehicleClass }: ClassFare): string {
+  return t('taxiOptions.bags', { count: BAGS[vehicleClass] });
 }
 
 export function describeWait({ nearestDriver }: ClassFare): string {

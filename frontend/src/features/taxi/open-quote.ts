@@ -1,4 +1,4 @@
-import type { Place, TaxiTrip } from '@humraah/contract';
+import { toQuoteRoute, type Guest, type Place, type TaxiTrip } from '@humraah/contract';
 
 import { navigationRef } from '@/router/navigation-ref';
 import { startDraft, type BookingDraft } from '@/store/booking-store';
@@ -9,20 +9,26 @@ export function openQuote(draft: Partial<BookingDraft> & { stops: Place[] }): vo
   navigationRef.navigate('Quote', undefined, { pop: true });
 }
 
+/** Opens the Quote screen with all that a trip was booked with, apart from its time. */
+export function openQuoteLike(trip: TaxiTrip, changes: Partial<BookingDraft> = {}): void {
+  const { vehicleClass, pickupNote, paymentMethod, cardId } = trip;
+  const payment = { paymentMethod, cardId };
+  const choices = { vehicleClass, pickupNote, payment, guest: guestOf(trip), ...changes };
+  openQuote({ ...choices, ...toQuoteRoute(trip) });
+}
+
 /** Opens the Quote screen to change a scheduled trip instead of booking a new one. */
 export function openQuoteToChange(trip: TaxiTrip): void {
-  const { stops, scheduledAt, vehicleClass, pickupNote, paymentMethod, cardId } = trip;
-  openQuote({
-    stops,
-    scheduledAt,
-    vehicleClass,
-    pickupNote,
-    payment: { paymentMethod, cardId },
-    changingId: trip.id,
-  });
+  const { id, scheduledAt, keepSearching } = trip;
+  openQuoteLike(trip, { scheduledAt, keepSearching, changingId: id });
 }
 
 /** Opens the Quote screen with a trip's stops in reverse order. */
-export function openQuoteForReturn({ stops, vehicleClass }: TaxiTrip): void {
-  openQuote({ stops: [...stops].reverse(), vehicleClass });
+export function openQuoteForReturn(trip: TaxiTrip): void {
+  const { stops, vehicleClass } = trip;
+  openQuote({ stops: [...stops].reverse(), vehicleClass, guest: guestOf(trip) });
+}
+
+function guestOf({ guest }: TaxiTrip): Guest | null {
+  return guest?.phone ? { name: guest.name, phone: guest.phone } : null;
 }

@@ -15,6 +15,8 @@ import { staff } from './staff';
 import { tracking } from './tracking';
 import { trips } from './trips';
 import { taxi } from './taxi';
+import { taxiOptions } from './taxi-options';
+import { stopChanges } from './stop-changes';
 import { upiTopUp } from './upi-top-up';
 import { verification } from './verification';
 
@@ -36,6 +38,8 @@ export const en = {
   tracking,
   trips,
   taxi,
+  taxiOptions,
+  stopChanges,
   upiTopUp,
   verification,
 };

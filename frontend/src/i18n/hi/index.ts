@@ -16,6 +16,8 @@ import { staff } from './staff';
 import { tracking } from './tracking';
 import { trips } from './trips';
 import { taxi } from './taxi';
+import { taxiOptions } from './taxi-options';
+import { stopChanges } from './stop-changes';
 import { upiTopUp } from './upi-top-up';
 import { verification } from './verification';
 
@@ -37,6 +39,8 @@ export const hi: typeof en = {
   tracking,
   trips,
   taxi,
+  taxiOptions,
+  stopChanges,
   upiTopUp,
   verification,
 };

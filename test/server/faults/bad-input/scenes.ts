@@ -164,6 +164,9 @@ const SCENES: Partial<Record<EndpointName | ClientEventName, SetUp>> = {
     const { rider, trip } = await aScheduledTrip();
     return [rider, { ...(await anOrder(rider)), id: trip.id }];
   },
+  quoteStops: changingStops,
+  changeStops: changingStops,
+  answerStopRequest: driverOf(aTripInProgress),
   'driver:online': ownVehicle,
   'request:accept': driverOf(anOfferedTrip),
   'request:decline': driverOf(anOfferedTrip),
@@ -282,4 +285,9 @@ const SCENES: Partial<Record<EndpointName | ClientEventName, SetUp>> = {
 /** A call that names nothing needs no scene of its own: a verifier may make any of those. */
 export async function setUpScene(name: EndpointName | ClientEventName): Promise<Scene> {
   return SCENES[name]?.() ?? [await aVerifier()];
+}
+
+async function changingStops(): Promise<[Person, object]> {
+  const { rider, trip } = await aTripInProgress();
+  return [rider, { id: trip.id, stops: [koramangala, mgRoad] }];
 }

@@ -1,6 +1,6 @@
 import { makeStyles } from '@/theme';
 
-export const useStyles = makeStyles(({ colors, radii, shadows, spacing }) => ({
+export const useStyles = makeStyles(({ colors, radii, shadows, sizes, spacing }) => ({
   summary: {
     flexDirection: 'row',
     alignItems: 'center',
@@ -16,6 +16,15 @@ export const useStyles = makeStyles(({ colors, radii, shadows, spacing }) => ({
   },
   stopName: { flexShrink: 1 },
   heading: { rowGap: 0 },
+  options: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.sm,
+    minHeight: sizes.touch,
+    marginVertical: -spacing.sm,
+    borderRadius: radii.md,
+  },
+  chosenOptions: { flex: 1 },
   tile: {
     flex: 1,
     alignItems: 'center',

@@ -32,6 +32,7 @@ function RouteQuote({ stops }: { stops: Place[] }): ReactElement {
   // The map gives way instead, and the footer scrolls under the fares.
   const isCrowded = useIsScreenShort() && (page.duesPaise > 0 || page.payment.shortByPaise > 0);
   const walk = quote && findWalk(quote);
+  const couldBeASeat = !draft.changingId && !draft.guest && draft.waitS === null;
   const footer = <BookingFooter page={page} />;
   return (
     <MapScreen
@@ -51,7 +52,7 @@ function RouteQuote({ stops }: { stops: Place[] }): ReactElement {
         </Text>
       )}
       {isCrowded && footer}
-      {quote && !draft.changingId && (
+      {quote && couldBeASeat && (
         <SeatSuggestions stops={stops} at={draft.scheduledAt} farePaise={page.farePaise} />
       )}
       {page.clash && (

@@ -1,4 +1,4 @@
-import type { Place, Quote } from '@humraah/contract';
+import type { InputOf, Quote } from '@humraah/contract';
 import type { UseQueryResult } from '@tanstack/react-query';
 import { useEffect, useEffectEvent, useState } from 'react';
 
@@ -16,8 +16,8 @@ export interface FreshQuote {
 }
 
 /** Fetches a quote and replaces it when it expires. The rider must confirm the new fare. */
-export function useFreshQuote(stops: Place[], scheduledAt: string | null): FreshQuote {
-  const query = useQuote(stops, scheduledAt);
+export function useFreshQuote(journey: InputOf<'createQuote'>): FreshQuote {
+  const query = useQuote(journey);
   const [renewedId, setRenewedId] = useState<string>();
   const quote = useUpdatedQuote(query.isError ? undefined : query.data);
 

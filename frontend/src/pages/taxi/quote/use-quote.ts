@@ -15,6 +15,7 @@ import { serverNow } from '@/clock/server-clock';
 import { device } from '@/device/current';
 import { usePaymentChoice } from '@/features/money';
 import { useSavedPickupNote } from '@/features/places/use-saved-pickup-note';
+import { isOwnJourney } from '@/features/trips/own-journey';
 import { navigationRef } from '@/router/navigation-ref';
 import type { ScreenProps } from '@/router/routes';
 import { editDraft, finishDraft, useBookingDraft, type BookingDraft } from '@/store/booking-store';
@@ -25,7 +26,9 @@ export interface QuoteState extends Omit<FreshQuote, 'renew'> {
   draft: BookingDraft;
   pickupNote: string;
   farePaise: number;
+  /** The trip will collect these dues. A guest's trip collects none of `owedPaise`. */
   duesPaise: number;
+  owedPaise: number;
   owesTooMuch: boolean;
   payment: ReturnType<typeof usePaymentChoice>;
   isOnline: boolean;
@@ -36,6 +39,7 @@ export interface QuoteState extends Omit<FreshQuote, 'renew'> {
   isTooLateToChange: boolean;
   editDraft: (changes: Partial<BookingDraft>) => void;
   editRoute: () => void;
+  editPickup: () => void;
   book: () => void;
   bookDespiteClash: () => void;
   closeClash: () => void;
@@ -47,13 +51,14 @@ export function useQuotePage(stops: Place[]): QuoteState {
   const isOnline = useIsOnline();
   const { maxDuesPaise } = useRules().wallet;
   const draft = useBookingDraft();
-  const { scheduledAt, vehicleClass, changingId } = draft;
+  const { scheduledAt, vehicleClass, waitS, guest, keepSearching, changingId } = draft;
   const savedNote = useSavedPickupNote(stops[0]);
   const pickupNote = draft.pickupNote ?? savedNote;
-  const { query, quote, wasRenewed, renew } = useFreshQuote(stops, scheduledAt);
+  const { query, quote, wasRenewed, renew } = useFreshQuote({ stops, scheduledAt, waitS });
   const farePaise =
     quote?.fares.find((fare) => fare.vehicleClass === vehicleClass)?.fareEstimatePaise ?? 0;
-  const duesPaise = quote?.duesPaise ?? 0;
+  const owedPaise = quote?.duesPaise ?? 0;
+  const duesPaise = guest ? 0 : owedPaise;
   const payment = usePaymentChoice(farePaise, draft.payment ?? undefined, duesPaise, choosePayment);
   const booking = useBookTaxi(renew);
   const upcoming = useTrips({ when: 'upcoming' }).data ?? [];
@@ -62,15 +67,16 @@ export function useQuotePage(stops: Place[]): QuoteState {
   function book(): void {
     if (!quote) return;
     if (!payment.isReady) return payment.open();
-    const otherTrips = upcoming.filter(({ id }) => id !== changingId);
-    const found = findClash(quote, otherTrips, serverNow());
+    const otherTrips = upcoming.filter(({ id }) => id !== changingId).filter(isOwnJourney);
+    const found = !guest && findClash(quote, otherTrips, serverNow());
     if (found) setClash(found);
     else sendOrder();
   }
 
   function sendOrder(): void {
     setClash(undefined);
-    if (quote) booking.mutate({ quoteId: quote.id, vehicleClass, pickupNote, ...payment.choice });
+    const choices = { vehicleClass, pickupNote, guest, keepSearching, ...payment.choice };
+    if (quote) booking.mutate({ quoteId: quote.id, ...choices });
   }
 
   return {
@@ -81,7 +87,8 @@ export function useQuotePage(stops: Place[]): QuoteState {
     pickupNote,
     farePaise,
     duesPaise,
-    owesTooMuch: duesPaise > maxDuesPaise,
+    owedPaise,
+    owesTooMuch: owedPaise > maxDuesPaise,
     payment,
     isOnline,
     isBooking: booking.isPending,
@@ -89,6 +96,7 @@ export function useQuotePage(stops: Place[]): QuoteState {
     isTooLateToChange: isNoLongerScheduled(booking.error),
     editDraft,
     editRoute: () => navigation.navigate('PlaceSearch'),
+    editPickup: () => navigation.navigate('PlaceSearch', { focus: 'pickup' }),
     book,
     bookDespiteClash: sendOrder,
     closeClash: () => setClash(undefined),

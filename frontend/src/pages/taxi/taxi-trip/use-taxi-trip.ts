@@ -6,7 +6,7 @@ import { useEffect, useState } from 'react';
 import { api } from '@/api/api';
 import { useTaxiTrip } from '@/api/taxi';
 import { useAction } from '@/api/use-action';
-import { openQuote, openQuoteToChange } from '@/features/taxi/open-quote';
+import { openQuoteLike, openQuoteToChange } from '@/features/taxi/open-quote';
 import { navigationRef } from '@/router/navigation-ref';
 import type { ScreenProps } from '@/router/routes';
 
@@ -20,7 +20,7 @@ export interface TaxiTripState {
   isSwitchingClass: boolean;
   /** Cancels the search for a driver, and opens a quote in another class. */
   switchClass: (vehicleClass: VehicleClass) => void;
-  /** Leaves this trip for a new quote with the same stops, note and payment method. */
+  /** Leaves this trip for a new quote with the same stops and choices. */
   bookAgain: (vehicleClass?: VehicleClass) => void;
   changeScheduled: () => void;
   close: () => void;
@@ -38,12 +38,16 @@ export function useTaxiTripPage(id: string): TaxiTripState {
     if (shouldOpenReceipt) navigation.replace('Receipt', { tripId: id });
   }, [shouldOpenReceipt, navigation, id]);
 
+  // A search that keeps going does so as a new trip, which takes this one's place on the screen.
+  const rebookedAsId = trip?.rebookedAsId;
+  useEffect(() => {
+    if (rebookedAsId) navigation.setParams({ tripId: rebookedAsId });
+  }, [rebookedAsId, navigation]);
+
   function bookAgain(otherClass?: VehicleClass): void {
     if (!trip) return;
-    const { stops, pickupNote, paymentMethod, cardId } = trip;
-    const vehicleClass = otherClass ?? trip.vehicleClass;
     navigationRef.dispatch(StackActions.popTo('Tabs'));
-    openQuote({ stops, pickupNote, vehicleClass, payment: { paymentMethod, cardId } });
+    openQuoteLike(trip, { vehicleClass: otherClass ?? trip.vehicleClass });
   }
 
   const switchClass = useAction<VehicleClass>(

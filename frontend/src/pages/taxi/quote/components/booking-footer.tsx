@@ -11,6 +11,7 @@ import { t } from '@/i18n';
 import { openWallet } from '@/router/open-wallet';
 import type { QuoteState } from '../use-quote';
 import { NoteChip } from './note-chip';
+import { TripOptions } from './trip-options';
 
 /** On a narrower screen the chips would wrap to a second row and push the fares out of sight. */
 const THREE_CHIPS_WIDTH = 375;
@@ -19,12 +20,13 @@ export function BookingFooter({ page }: { page: QuoteState }): ReactElement {
   const { width, fontScale } = useWindowDimensions();
   const { draft, farePaise, duesPaise, editDraft } = page;
   if (page.isTooLateToChange) return <ChangesNotSaved onOpenTrip={page.openUnchangedTrip} />;
-  if (page.owesTooMuch) return <PayDuesFirst duesPaise={duesPaise} />;
+  if (page.owesTooMuch) return <PayDuesFirst duesPaise={page.owedPaise} />;
 
   return (
     <>
       {page.wasRenewed && <Notice tone="warning" message={t('taxi.quote.renewed')} />}
       {duesPaise > 0 && <TotalWithDues farePaise={farePaise} duesPaise={duesPaise} />}
+      <TripOptions page={page} />
       <PaymentChoiceField payment={page.payment}>
         <PickupTimeChip
           scheduledAt={draft.scheduledAt}

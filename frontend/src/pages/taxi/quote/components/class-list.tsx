@@ -3,13 +3,20 @@ import type { ReactElement } from 'react';
 import { useWindowDimensions } from 'react-native';
 
 import { CarFromSide, ChoiceRow, Column, Row, Skeleton, Text, Touchable } from '@/components';
-import { describeCapacity, describeClass, describeWait } from '@/features/taxi/describe-class';
+import {
+  describeBags,
+  describeCapacity,
+  describeClass,
+  describeWait,
+} from '@/features/taxi/describe-class';
 import { t } from '@/i18n';
 import { formatDistance, formatDuration } from '@/i18n/format';
 import { useStyles } from '../quote.style';
 
 /** On a shorter screen the classes stand side by side, which leaves room for the map. */
 const HEIGHT_FOR_ROWS = 760;
+/** A trip this long, such as one to an airport, is likely to have luggage. */
+const BAGS_FROM_M = 25_000;
 
 interface ClassListProps {
   quote: Quote;
@@ -39,6 +46,7 @@ export function ClassList({ quote, chosen, onChoose }: ClassListProps): ReactEle
             key={fare.vehicleClass}
             fare={fare}
             isForLater={quote.scheduledAt !== null}
+            isLong={quote.distanceM >= BAGS_FROM_M}
             selected={fare.vehicleClass === chosen}
             onPress={() => onChoose(fare.vehicleClass)}
           />
@@ -51,11 +59,18 @@ export function ClassList({ quote, chosen, onChoose }: ClassListProps): ReactEle
 interface ClassChoiceProps {
   fare: Quote['fares'][number];
   isForLater: boolean;
+  isLong: boolean;
   selected: boolean;
   onPress: () => void;
 }
 
-function ClassTile({ fare, isForLater, selected, onPress }: ClassChoiceProps): ReactElement {
+function ClassTile({
+  fare,
+  isForLater,
+  isLong,
+  selected,
+  onPress,
+}: ClassChoiceProps): ReactElement {
   const styles = useStyles();
   return (
     <Touchable
@@ -74,16 +89,19 @@ function ClassTile({ fare, isForLater, selected, onPress }: ClassChoiceProps): R
       <Text variant="caption" align="center">
         {isForLater ? describeCapacity(fare) : describeWait(fare)}
       </Text>
+      {isLong && <Text variant="caption">{describeBags(fare)}</Text>}
     </Touchable>
   );
 }
 
-function ClassRow({ fare, isForLater, selected, onPress }: ClassChoiceProps): ReactElement {
+function ClassRow({ fare, isForLater, isLong, selected, onPress }: ClassChoiceProps): ReactElement {
   return (
     <ChoiceRow
       leading={<CarFromSide vehicleClass={fare.vehicleClass} width={72} />}
       label={t(`common.vehicleClass.${fare.vehicleClass}`)}
-      caption={describeClass(fare, isForLater)}
+      caption={[describeClass(fare, isForLater), isLong && describeBags(fare)]
+        .filter(Boolean)
+        .join(' · ')}
       trailing={<Text variant="title">{formatRupees(fare.fareEstimatePaise)}</Text>}
       selected={selected}
       onPress={onPress}

@@ -3,12 +3,12 @@ import { useState, type ReactElement } from 'react';
 
 import { Button, Row } from '@/components';
 import { CancelSheet } from '@/features/taxi/cancel-sheet';
-import { openQuote, openQuoteForReturn, openQuoteToChange } from '@/features/taxi/open-quote';
+import { openQuoteForReturn, openQuoteLike, openQuoteToChange } from '@/features/taxi/open-quote';
 import { t } from '@/i18n';
 
 export function RiderActions({ trip }: { trip: TaxiTrip }): ReactElement {
   const [isCancelling, setIsCancelling] = useState(false);
-  const { status, stops, vehicleClass, pickupNote } = trip;
+  const { status, wait } = trip;
 
   if (status === 'scheduled') {
     return (
@@ -26,7 +26,7 @@ export function RiderActions({ trip }: { trip: TaxiTrip }): ReactElement {
   }
   return (
     <Row gap="md">
-      {status === 'completed' && (
+      {status === 'completed' && !wait && (
         <Button
           grow
           variant="secondary"
@@ -37,7 +37,7 @@ export function RiderActions({ trip }: { trip: TaxiTrip }): ReactElement {
       <Button
         grow
         label={t('trips.detail.bookAgain')}
-        onPress={() => openQuote({ stops, vehicleClass, pickupNote })}
+        onPress={() => openQuoteLike(trip, { payment: null })}
       />
     </Row>
   );

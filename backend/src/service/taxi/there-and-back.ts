@@ -1,0 +1,45 @@
+// A trip there and back is an ordinary trip whose drop-off is its pickup, with a wait at one stop.
+import { MAX_STOPS_BETWEEN, type LatLon, type Place, type Wait } from '@humraah/contract';
+import type { TimedPoint } from '../../dao/ping-dao';
+import type { TaxiTripRow } from '../../dao/taxi-trip-dao';
+import { Refusal } from '../../refusal/refusal';
+import { isSamePlace } from '../places/route-trip';
+import { isSeenAt } from '../tracking/stops-in-gaps';
+import { pickupOf, stopPointAt } from './trip-rules';
+
+export function addWayBack(stops: Place[], waitS: number): { stops: Place[]; wait: Wait } {
+  const stopIdx = stops.length - 1;
+  if (stopIdx > MAX_STOPS_BETWEEN) throw new Refusal('no_stop_left_for_return');
+  return { stops: [...stops, pickupOf({ stops })], wait: { stopIdx, durationS: waitS } };
+}
+
+/**
+ * Returns a trip's wait after a change of stops. It stays with its stop. If that stop is gone and
+ * the trip still returns, it moves to the last stop before the return.
+ */
+export function carryWaitOver(trip: TaxiTripRow, stops: Place[]): Wait | null {
+  const { wait, nextStopIdx } = trip;
+  if (!wait || wait.stopIdx < nextStopIdx) return wait;
+
+  const waitPlace = trip.stops[wait.stopIdx];
+  const keptIdx = stops.slice(0, -1).findLastIndex((stop) => isSamePlace(stop, waitPlace));
+  const stillReturns = isSamePlace(pickupOf(trip), stops.at(-1));
+  const stopIdx = keptIdx < 0 && stillReturns ? stops.length - 2 : keptIdx;
+  return stopIdx >= Math.max(1, nextStopIdx) ? { ...wait, stopIdx } : null;
+}
+
+/** Returns how much of the booked wait lay ahead of a car that went on through these places. */
+export function measureWaitLeftS(
+  trip: TaxiTripRow,
+  lastSeen: TimedPoint,
+  places: LatLon[],
+): number {
+  if (!trip.wait) return 0;
+  const { stopIdx, durationS } = trip.wait;
+  const stop = stopPointAt(trip, stopIdx);
+  if (![lastSeen, ...places].some((place) => isSeenAt(stop, place))) return 0;
+
+  const reachedAt = trip.stopsReachedAt[stopIdx];
+  const waitedS = reachedAt ? Math.max(0, lastSeen.atMs - Date.parse(reachedAt)) / 1000 : 0;
+  return Math.max(0, durationS - waitedS);
+}

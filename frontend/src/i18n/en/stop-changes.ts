@@ -1,0 +1,37 @@
+export const stopChanges = {
+  open: 'Change drop-off or stops',
+  title: 'Change your route',
+  hint: 'Tap a place to change it. You’ll see the new fare before you confirm.',
+  newEstimate: 'New estimated fare',
+  was: 'Was %{fare} · %{distance} in all',
+  mustAgree:
+    'This is much longer, so your driver has %{duration} to agree. Until then the trip stays as it is.',
+  confirm: 'Change route · %{fare}',
+  confirmUnpriced: 'Change route',
+  ask: 'Ask the driver · %{fare}',
+  offline: 'Changing the route needs a connection.',
+  done: 'Route changed. Your driver has been told.',
+  request: {
+    open: 'Waiting for your driver to agree',
+    openBody: 'To %{place} for about %{fare}. Time left: %{time}.',
+    withdraw: 'Keep the old route',
+    declined: 'Your driver can’t take the new route',
+    unanswered: 'Your driver did not answer',
+    unchanged: 'Your trip to %{place} stays as it was.',
+  },
+  driver: {
+    asks: '%{name} asks to go %{distance} further',
+    fare: 'Fare about %{fare}, was %{previous}',
+    agree: 'Agree',
+    decline: 'Decline',
+    changed: 'Your rider changed the route',
+  },
+  note: {
+    title: 'Route changed at %{time}',
+    dropOff: 'The drop-off moved from %{from} to %{to}.',
+    added: 'Stop added: %{places}.',
+    removed: 'Stop removed: %{places}.',
+    reordered: 'The stops are in a new order.',
+    estimate: 'The estimate went from %{from} to %{to}.',
+  },
+};
