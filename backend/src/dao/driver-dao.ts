@@ -6,8 +6,17 @@ import {
   MAY_DRIVE,
   mayBeAsked,
   METRES_PER_DEGREE,
+  SQUARE_DEG,
   suitsRider,
 } from './free-driver-sql';
+
+/** Reads like `drivers`, with each one moved to the middle of their square, which is in the same cell. */
+const BLURRED_DRIVERS = `(
+  SELECT user_id, online, vehicle_id, vehicle_class, cell, heard_at,
+    (floor(lat / ${SQUARE_DEG}) + 0.5) * ${SQUARE_DEG} AS lat,
+    (floor(lon / ${SQUARE_DEG}) + 0.5) * ${SQUARE_DEG} AS lon
+  FROM drivers
+)`;
 
 export interface DriverRow extends LatLon {
   userId: string;
@@ -29,6 +38,8 @@ export interface WantedDrivers {
   womanDriver?: boolean;
   /** Leaves out drivers who have turned this trip down, or let too many offers of it lapse. */
   trip?: { id: string; lapsesUnder: number };
+  /** Finds and places drivers by their square alone. Set it for anything that a rider will see. */
+  isBlurred?: boolean;
 }
 
 interface DriverSearch extends WantedDrivers {
@@ -66,6 +77,7 @@ export async function deleteDriver(db: Db, userId: string): Promise<void> {
 /** Finds the nearest drivers of each class who are within the circle and may be offered a trip. */
 export function listNearestFreeDrivers(db: Db, search: DriverSearch): Promise<FreeDriver[]> {
   const { centre, radiusM, classes, perClass, riderId, trip, now, heardSince } = search;
+  const drivers = search.isBlurred ? BLURRED_DRIVERS : 'drivers';
   // OFFSET 0 makes PostgreSQL sort first, so the costly checks stop once enough drivers have passed.
   // Among 5,000 drivers this measured 14 times as fast.
   return db.rows(
@@ -73,7 +85,8 @@ export function listNearestFreeDrivers(db: Db, search: DriverSearch): Promise<Fr
      FROM unnest(${unsized('$1::text[]')}) AS wanted (vehicle_class), LATERAL (
        SELECT * FROM (
          SELECT user_id, vehicle_id, vehicle_class, lat, lon, distance_m
-         FROM drivers driver, LATERAL (SELECT ${distanceFrom('$3', '$4')}) AS line (distance_m)
+         FROM ${drivers} AS driver,
+           LATERAL (SELECT ${distanceFrom('$3', '$4')}) AS line (distance_m)
          WHERE online AND vehicle_class = wanted.vehicle_class
            AND cell = ANY(${unsized('$2::int[]')})
            AND distance_m <= $5 AND heard_at >= $6 AND user_id <> $7

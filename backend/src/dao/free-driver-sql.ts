@@ -4,6 +4,8 @@
 import { isWomanSql } from './woman-record-dao';
 
 export const METRES_PER_DEGREE = 111_195;
+/** Riders learn only which fixed square of this size, about 280 m, a free driver is in. */
+export const SQUARE_DEG = 0.0025;
 /** A driver who has let this many of a search's offers lapse is not asked again. */
 export const MAX_LAPSES = 2;
 /** Without a gap, a late tap on a lapsed offer would accept that driver's second one. */

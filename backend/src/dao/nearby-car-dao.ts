@@ -1,10 +1,8 @@
 import { vehicleClassSchema, type LatLon } from '@humraah/contract';
 import { unsized, type Db } from './db';
 import { cellsAround } from './driver-dao';
-import { HAS_NO_OFFER_OR_TRIP, MAY_DRIVE } from './free-driver-sql';
+import { HAS_NO_OFFER_OR_TRIP, MAY_DRIVE, SQUARE_DEG } from './free-driver-sql';
 
-/** The map is cut into fixed squares of this size, which is about 280 m. */
-const SQUARE_DEG = 0.0025;
 /** A search reaches this many squares from the rider's, which is about 2 km. */
 const REACH_SQUARES = 7;
 /** The index is searched this far, which covers the whole of every square within reach. */

@@ -84,6 +84,26 @@ describe('nearby cars', () => {
   });
 });
 
+describe('a quote’s nearest driver', () => {
+  const southWestCorner = { lat: 12.9402, lon: 77.6252 };
+  const northEastCorner = { lat: 12.9423, lon: 77.6273 };
+
+  it.each([
+    ['nearby', koramangala],
+    ['beside the car', { ...southWestCorner, label: 'Here' }],
+    ['at the edge of the search', { ...northOf(southWestCorner, 5060), label: 'Far' }],
+  ])('is the same wherever in its square the car is, for a pickup %s', async (_, pickup) => {
+    const [rider, driver] = [await aUser(), await anOnlineDriver({ at: southWestCorner })];
+    const { id, fares } = await rider.createQuote({ stops: [pickup, hebbal] });
+    await clock.advance({ seconds: 40 });
+
+    await pingFrom(driver, northEastCorner);
+
+    expect(fares[0]?.nearestDriver).not.toBeNull();
+    expect((await rider.getQuote({ id })).fares).toEqual(fares);
+  });
+});
+
 describe('fares to saved places', () => {
   it('equal the quote for the same class and time', async () => {
     const rider = await aUser();

@@ -28,7 +28,7 @@ import { stopPointAt } from './trip-rules';
 
 /** A quote covers every class, so it compares fewer drivers of each than dispatch does. */
 const DRIVERS_COMPARED = 3;
-// Exact figures from three quotes would tell anyone where a waiting driver is parked.
+// A blurred position supports no finer figures than these.
 const DISTANCE_STEP_M = 100;
 const TIME_STEP_S = 30;
 
@@ -88,7 +88,14 @@ async function loadLiveDetails(
   quote: Pick<QuoteRow, 'riderId' | 'stops' | 'legs' | 'scheduledAt'>,
 ): Promise<LiveDetails> {
   const { riderId, scheduledAt } = quote;
-  const wanted = { riderId, classes: vehicleClassSchema.options, perClass: DRIVERS_COMPARED };
+  const wanted = {
+    riderId,
+    classes: vehicleClassSchema.options,
+    perClass: DRIVERS_COMPARED,
+    // Rounding alone would not hide a parked driver: a caller could move the pickup until a figure
+    // changes, and do that from three sides.
+    isBlurred: true,
+  };
   const [nearest, duesPaise] = await Promise.all([
     scheduledAt ? [] : findNearestDrivers(ctx, stopPointAt(quote, 0), wanted),
     sumOpenDues(ctx.db, riderId),
