@@ -1,4 +1,4 @@
-import type { LatLon } from '@humraah/contract';
+import { roundPosition, type LatLon } from '@humraah/contract';
 
 import { aNewPerson } from '../browser/harness/server';
 import { koramangala, northOf } from '../places';
@@ -29,7 +29,9 @@ export async function measureRider(openPhone: OpenMeteredPhone) {
   const booking = await count(() => tap(/^Book Mini/));
   const tripId = (await rider.getLiveTrips()).items[0]?.id ?? '';
   const trip = await rider.getTaxiTrip({ id: tripId });
-  const ping = (at: LatLon) => driver.emit('ping', { ...at, tripId, heading: 90, at: now() });
+  // The position is rounded as the driver's app rounds it.
+  const ping = (at: LatLon) =>
+    driver.emit('ping', { ...roundPosition(at), tripId, heading: 90, at: now() });
 
   const waiting = await count(async () => {
     await pass(10 / 60);

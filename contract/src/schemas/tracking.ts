@@ -1,4 +1,5 @@
 import { z } from 'zod';
+import type { LatLon } from '../rules/geo';
 import { idSchema, timestampSchema } from './common';
 import { latLonSchema, placeSchema } from './places';
 
@@ -16,6 +17,11 @@ export const pingSchema = latLonSchema.extend({
   mocked: z.boolean().optional(),
 });
 export type Ping = z.infer<typeof pingSchema>;
+
+/** A ping needs only six decimals, which is about 11 cm. The rest of what GPS gives is noise. */
+export function roundPosition({ lat, lon }: LatLon): LatLon {
+  return { lat: Number(lat.toFixed(6)), lon: Number(lon.toFixed(6)) };
+}
 
 /** A user is on duty while online as a driver, driving a taxi trip or hosting a started ride. */
 export const dutySchema = z.object({

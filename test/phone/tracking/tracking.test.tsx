@@ -1,4 +1,4 @@
-import { decodePolyline, type LatLon } from '@humraah/contract';
+import { decodePolyline, roundPosition, type LatLon } from '@humraah/contract';
 
 import { acceptTrip, bookTaxi, goOnline, startTrip } from '../../steps/taxi';
 import { aRiderBooks, launchAsDriver, launchOnTheWay } from '../driver/driving';
@@ -33,9 +33,11 @@ afterEach(() => {
 
 type Trip = Awaited<ReturnType<typeof launchOnTheWay>>;
 
-function untilRiderSees({ rider, trip }: Trip, { lat, lon }: LatLon) {
+function untilRiderSees({ rider, trip }: Trip, position: LatLon) {
   return eventually(async () =>
-    expect((await rider.getTracking({ tripId: trip.id })).location).toMatchObject({ lat, lon }),
+    expect((await rider.getTracking({ tripId: trip.id })).location).toMatchObject(
+      roundPosition(position),
+    ),
   );
 }
 

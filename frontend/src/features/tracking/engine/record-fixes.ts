@@ -1,4 +1,4 @@
-import type { Ping } from '@humraah/contract';
+import { roundPosition, type Ping } from '@humraah/contract';
 
 import { toServerTime } from '@/clock/server-clock';
 import type { Fix } from '@/device/device';
@@ -31,6 +31,13 @@ export function forgetLastFix(): void {
   lastFixAtMs = undefined;
 }
 
-export function toPing({ atMs, ...position }: Fix, tripId: string | null): Ping {
-  return { ...position, tripId, at: toServerTime(atMs).toISOString() };
+/** Needless decimals are dropped, because the driver and each rider pay for every byte of a ping. */
+export function toPing({ atMs, heading, ...position }: Fix, tripId: string | null): Ping {
+  return {
+    ...position,
+    ...roundPosition(position),
+    heading: heading === null ? null : Math.round(heading),
+    tripId,
+    at: toServerTime(atMs).toISOString(),
+  };
 }
