@@ -154,7 +154,7 @@ export const scenes: Scenes = {
     const payee = await openPhone({ signedInAs: driver });
     await payee.tap(t('shell.tabs.Wallet'));
     await payee.tap(new RegExp(t('money.kind.fare')));
-    await payee.see(t('money.upi.askToScan'));
+    await payee.see(t('money.collect.received.upi'));
     await payee.shot('collect-qr');
 
     await payee.tap(t('money.collect.hideQr'));

@@ -21,7 +21,8 @@ export function UpiQr({ amountPaise }: { amountPaise: number }): ReactElement {
   if (!me?.upiId) return <UpiIdNeeded message={t('money.upi.neededForQr')} />;
 
   const request = { upiId: me.upiId, name: me.name, amountPaise };
-  return <UpiRequestQr request={request} caption={t('money.upi.askToScan')} />;
+  const caption = t('money.upi.askToScan', { amount: formatRupees(amountPaise) });
+  return <UpiRequestQr request={request} caption={caption} />;
 }
 
 /** Scanners need the code dark on white in both themes. */

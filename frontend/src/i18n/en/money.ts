@@ -82,7 +82,7 @@ export const money = {
     remove: 'Remove UPI ID',
     neededForQr: 'Add your UPI ID to show a QR code.',
     qr: 'QR code to pay %{amount} by UPI',
-    askToScan: 'Ask them to scan this with any UPI app',
+    askToScan: 'Ask them to scan and pay %{amount}',
     scanFromAnother: 'Scan this with any UPI app on another phone',
     note: 'Note to send with it',
     copyNote: 'Copy note',

@@ -83,7 +83,7 @@ export const money: typeof english = {
     remove: 'UPI आईडी हटाएँ',
     neededForQr: 'QR कोड दिखाने के लिए अपनी UPI आईडी जोड़ें।',
     qr: 'UPI से %{amount} चुकाने का QR कोड',
-    askToScan: 'उनसे किसी भी UPI ऐप से स्कैन करने को कहें',
+    askToScan: 'उनसे स्कैन करके %{amount} देने को कहें',
     scanFromAnother: 'इसे दूसरे फ़ोन के किसी भी UPI ऐप से स्कैन करें',
     note: 'साथ में भेजा जाने वाला नोट',
     copyNote: 'नोट कॉपी करें',

@@ -1,9 +1,12 @@
 import { makeStyles } from '@/theme';
 
 export const useStyles = makeStyles(({ colors, radii, shadows, spacing }) => ({
-  layer: { position: 'absolute', inset: 0, justifyContent: 'flex-end' },
-  passesTouches: { pointerEvents: 'box-none' },
-  scrim: { backgroundColor: colors.scrim },
+  scrim: {
+    position: 'absolute',
+    inset: 0,
+    justifyContent: 'flex-end',
+    backgroundColor: colors.scrim,
+  },
   card: {
     flexShrink: 1,
     overflow: 'hidden',
@@ -12,8 +15,18 @@ export const useStyles = makeStyles(({ colors, radii, shadows, spacing }) => ({
     backgroundColor: colors.surface,
     ...shadows.panel,
   },
-  compactCard: { borderWidth: 2, borderBottomWidth: 0, borderColor: colors.primary },
-  summary: { paddingVertical: spacing.sm, paddingHorizontal: spacing.lg },
+  banner: {
+    paddingHorizontal: spacing.lg,
+    paddingBottom: spacing.md,
+    borderWidth: 2,
+    borderTopWidth: 0,
+    borderBottomLeftRadius: radii.xl,
+    borderBottomRightRadius: radii.xl,
+    borderColor: colors.primary,
+    backgroundColor: colors.surface,
+    ...shadows.panel,
+  },
+  summary: { paddingVertical: spacing.sm },
   content: { gap: spacing.lg, padding: spacing.lg, paddingTop: spacing.xl },
   fare: { fontSize: 56, lineHeight: 66 },
   figure: {

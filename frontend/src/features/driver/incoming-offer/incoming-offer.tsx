@@ -2,7 +2,7 @@ import type { Offer } from '@humraah/contract';
 import type { ReactElement } from 'react';
 import { ScrollView, View } from 'react-native';
 import { Portal } from 'react-native-paper';
-import Animated, { SlideInDown } from 'react-native-reanimated';
+import Animated, { SlideInDown, SlideInUp } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { useDriverState } from '@/api/driver';
@@ -13,7 +13,7 @@ import { Overlay } from '@/components/overlay';
 import { useSecondsUntil } from '@/hooks/use-seconds-until';
 import { t } from '@/i18n';
 import { useDuty } from '@/features/tracking/engine/duty';
-import { OfferDetails } from './offer-details';
+import { OfferDetails, type OfferDetailsProps } from './offer-details';
 import { OfferSummary } from './offer-summary';
 import { useStyles } from './incoming-offer.style';
 import { useIncomingOffer } from './use-incoming-offer';
@@ -32,54 +32,60 @@ function UnexpiredOffer({ offer }: { offer: Offer }): ReactElement | null {
   return <OfferCard offer={offer} secondsLeft={secondsLeft} />;
 }
 
-function OfferCard({ offer, secondsLeft }: { offer: Offer; secondsLeft: number }): ReactElement {
+function OfferCard({ offer, secondsLeft }: OfferDetailsProps): ReactElement {
   const styles = useStyles();
   const { top } = useSafeAreaInsets();
   const { accept, decline, isAccepting, isDeclining } = useIncomingOffer(offer.tripId);
-  // A compact card leaves the screen in use, so the rider can scan and the driver can confirm.
-  const isCompact = useIsQrOnScreen();
-  const Layer = isCompact ? Portal : Overlay;
+  const isQrOnScreen = useIsQrOnScreen();
+
+  const answerStyle = [styles.answer, !isQrOnScreen && styles.tallAnswer];
+  const answers = (
+    <Row gap="md">
+      <Button
+        label={t('driver.offer.decline')}
+        variant="secondary"
+        loading={isDeclining}
+        disabled={isAccepting}
+        onPress={decline}
+        style={answerStyle}
+      />
+      <Button
+        label={t('driver.offer.accept')}
+        loading={isAccepting}
+        disabled={isDeclining}
+        onPress={accept}
+        grow
+        style={answerStyle}
+      />
+    </Row>
+  );
+
+  // A banner at the top leaves the code free to scan, and the button under it free to tap.
+  if (isQrOnScreen) {
+    return (
+      <Portal>
+        <Animated.View
+          role="dialog"
+          entering={SlideInUp}
+          style={[styles.banner, { paddingTop: top }]}
+        >
+          <OfferSummary offer={offer} secondsLeft={secondsLeft} />
+          {answers}
+        </Animated.View>
+      </Portal>
+    );
+  }
 
   return (
-    <Layer>
-      <View
-        role="dialog"
-        aria-modal={!isCompact}
-        style={[styles.layer, isCompact ? styles.passesTouches : styles.scrim, { paddingTop: top }]}
-      >
-        <Animated.View
-          entering={SlideInDown}
-          style={[styles.card, isCompact && styles.compactCard]}
-        >
-          {isCompact ? (
-            <OfferSummary offer={offer} secondsLeft={secondsLeft} />
-          ) : (
-            <ScrollView alwaysBounceVertical={false} contentContainerStyle={styles.content}>
-              <OfferDetails offer={offer} secondsLeft={secondsLeft} />
-            </ScrollView>
-          )}
-          <Footer>
-            <Row gap="md">
-              <Button
-                label={t('driver.offer.decline')}
-                variant="secondary"
-                loading={isDeclining}
-                disabled={isAccepting}
-                onPress={decline}
-                style={[styles.answer, !isCompact && styles.tallAnswer]}
-              />
-              <Button
-                label={t('driver.offer.accept')}
-                loading={isAccepting}
-                disabled={isDeclining}
-                onPress={accept}
-                grow
-                style={[styles.answer, !isCompact && styles.tallAnswer]}
-              />
-            </Row>
-          </Footer>
+    <Overlay>
+      <View role="dialog" aria-modal style={[styles.scrim, { paddingTop: top }]}>
+        <Animated.View entering={SlideInDown} style={styles.card}>
+          <ScrollView alwaysBounceVertical={false} contentContainerStyle={styles.content}>
+            <OfferDetails offer={offer} secondsLeft={secondsLeft} />
+          </ScrollView>
+          <Footer>{answers}</Footer>
         </Animated.View>
       </View>
-    </Layer>
+    </Overlay>
   );
 }

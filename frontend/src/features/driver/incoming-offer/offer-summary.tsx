@@ -36,7 +36,7 @@ export function OfferSummary({ offer, secondsLeft }: OfferDetailsProps): ReactEl
       <CountdownRing
         secondsLeft={Math.min(secondsLeft, offerWindowS)}
         totalSeconds={offerWindowS}
-        size={56}
+        size={44}
       />
     </Row>
   );
