@@ -1,3 +1,4 @@
+import { runUpFare } from '../../steps/money';
 import { acceptTrip, bookTaxi, driveTrip, goOnline, startTrip } from '../../steps/taxi';
 import {
   anApprovedUser,
@@ -31,6 +32,15 @@ it('says on the receipt that a trip ended early did not reach its drop-off', asy
   await tap('End and see the fare');
 
   expect(await see(/^The trip did not end at Indiranagar/)).toBeOnTheScreen();
+});
+
+it('does not say that the distance of a trip that ended at once comes from the quote', async () => {
+  const rider = await aUser();
+  const { tripRef } = await runUpFare(rider, await anApprovedUser());
+
+  await launchApp({ signedInAs: rider, link: `humraah://trip/taxi/${tripRef}` });
+
+  expect(await see(/estimated from how long the trip lasted/)).toBeOnTheScreen();
 });
 
 it('lets the rider say where they got out when the driver’s phone is silent', async () => {

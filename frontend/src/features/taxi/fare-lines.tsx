@@ -82,6 +82,8 @@ function BillLines({ trip, bill }: { trip: TaxiTrip; bill: Bill }): ReactElement
   const navigation = useNavigation();
   const direction = bill.farePaise > trip.fareEstimatePaise ? 'higher' : 'lower';
   const quoted = formatRupees(trip.fareEstimatePaise);
+  // With no route recorded, a trip that was quicker than its quote is billed a share of the distance.
+  const estimatedFrom = trip.trackedDistanceM === trip.distanceM ? 'fromQuote' : 'fromTime';
 
   function reportFare(): void {
     const text = t('money.bill.reportText', { quoted, billed: formatRupees(bill.farePaise) });
@@ -103,7 +105,7 @@ function BillLines({ trip, bill }: { trip: TaxiTrip; bill: Bill }): ReactElement
         />
       )}
       {bill.distanceSource === 'quote' && (
-        <Notice tone="neutral" message={t('taxi.fare.fromQuote')} />
+        <Notice tone="neutral" message={t(`taxi.fare.${estimatedFrom}`)} />
       )}
     </Column>
   );

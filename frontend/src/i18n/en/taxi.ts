@@ -87,7 +87,8 @@ export const taxi = {
     lower: 'Why it’s less than the %{fare} quoted',
     longer: '%{size} longer (+%{amount})',
     shorter: '%{size} shorter (−%{amount})',
-    fromQuote: 'The driver’s phone didn’t record the route, so the distance comes from your quote.',
+    fromQuote: 'The driver’s phone didn’t record the route, so the distance comes from the quote.',
+    fromTime: 'No route was recorded, so the distance is estimated from how long the trip lasted.',
   },
   trip: {
     title: 'Your taxi',
