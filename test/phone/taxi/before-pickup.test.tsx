@@ -56,6 +56,7 @@ it('books the overlapping taxi once the rider agrees', async () => {
 
 it('leads with the booked time when the driver comes early', async () => {
   const { driver, trip } = await launchOnTrip({ scheduledAt: inMinutes(15.5) });
+  await goOnline(driver, koramangala);
   await clock.advance({ seconds: 31 });
   await acceptTrip(driver, trip);
 

@@ -123,6 +123,34 @@ describe.each([
   });
 });
 
+describe('“Your report has an answer” shows the answer', () => {
+  async function aDriverWhoGaveUp() {
+    const { driver, trip } = await anAssignedTrip();
+    const report = await driver.reportProblem({ tripRef: trip.id, topic: 'safety', text: 'Rude.' });
+    await driver.cancelTaxiTrip({ id: trip.id, reason: 'other' });
+    return { reader: driver, report };
+  }
+
+  async function aHostWhoReportedTheRide() {
+    const { host, ride } = await aBookedSeat();
+    const report = await host.reportProblem({ tripRef: ride.id, topic: 'safety', text: 'Rude.' });
+    return { reader: host, report };
+  }
+
+  it.each([
+    ['a driver who gave the trip up', aDriverWhoGaveUp],
+    ['a host who reported the whole ride', aHostWhoReportedTheRide],
+  ])('to %s', async (_who, someoneWithAReport) => {
+    const { reader, report } = await someoneWithAReport();
+    await (await aVerifier()).answerReport({ id: report.id, answer: 'We have warned them.' });
+    await launchApp({ signedInAs: reader, link: 'humraah://notifications' });
+
+    await tap('Your report has an answer');
+
+    expect(await see('Humraah’s answer')).toBeOnTheScreen();
+  });
+});
+
 it('shows a driver the trip that was taken from them', async () => {
   const { driver } = await anAssignedTrip();
   await clock.advance({ minutes: 10 });
