@@ -22,6 +22,7 @@ const SERVICE_ORDER = [
   ['staff'],
   ['trips', 'account', 'operations'],
   ['safety'],
+  ['commutes'],
   ['taxi', 'carpool', 'verification', 'profile'],
   ['tracking', 'money'],
   ['cases', 'notifications', 'user', 'places'],

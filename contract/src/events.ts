@@ -40,6 +40,8 @@ export interface ServerEvents {
   /** Something about this trip has changed, though not always its status. */
   'trip:status': { tripId: string; kind: TripKind; status: TripStatus };
   'payment:status': { paymentId: string };
+  /** One of the user's commutes, or a leg of one, has changed. */
+  'commute:changed': Record<string, never>;
   /** One of the user's phones has taken the duty from another. */
   'duty:moved': Record<string, never>;
   'driver:location': CarLocation;

@@ -32,6 +32,8 @@ export const inputProblems = {
     en: 'Enter the day, month and year, like 31/03/2030.',
     hi: 'दिन, महीना और साल डालें, जैसे 31/03/2030।',
   },
+  invalid_time: { en: 'Give the time like 08:30.', hi: 'समय 08:30 की तरह लिखें।' },
+  no_weekdays: { en: 'Choose at least one day.', hi: 'कम से कम एक दिन चुनें।' },
   invalid_plate: {
     en: 'Enter the number as it is on the plate, like KA 01 AB 1234.',
     hi: 'नंबर वैसे ही डालें जैसे प्लेट पर है, जैसे KA 01 AB 1234।',

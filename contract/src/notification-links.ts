@@ -8,6 +8,7 @@ const LINKS = {
   payments: (trip) => (trip ? `${linkToTrip(trip)}/payments` : 'humraah://wallet'),
   reports: (trip) => (trip ? `${linkToTrip(trip)}/reports` : 'humraah://notifications'),
   chat: (trip) => (trip ? `humraah://chat/${trip.id}` : 'humraah://notifications'),
+  commute: () => 'humraah://commute',
   wallet: () => 'humraah://wallet',
   profile: () => 'humraah://profile',
   verification: () => 'humraah://verification',
@@ -51,6 +52,15 @@ const SUBJECTS: Record<NotificationKind, keyof typeof LINKS> = {
   host_never_came: 'trip',
   passenger_did_not_ride: 'trip',
   ride_alert: 'trip',
+
+  commute_booked: 'commute',
+  commute_unfilled: 'commute',
+  commute_wallet_short: 'commute',
+  commute_seat: 'trip',
+  commute_no_seat: 'commute',
+  commute_host_late: 'commute',
+  commute_taxi: 'trip',
+  commute_paused: 'commute',
 
   new_message: 'chat',
 

@@ -13,6 +13,7 @@ export type RefusalCode =
   | TaxiRefusalCode
   | TrackingRefusalCode
   | CarpoolRefusalCode
+  | CommuteRefusalCode
   | MoneyRefusalCode
   | TripRefusalCode
   | CompanionRefusalCode
@@ -166,6 +167,14 @@ export type MoneyRefusalCode =
   | 'fare_taken_back'
   | 'payout_claimed'
   | 'payout_already_sent';
+
+export type CommuteRefusalCode =
+  | 'too_many_commutes'
+  | 'commutes_overlap'
+  | 'commute_stopped'
+  | 'pause_ends_too_early'
+  | 'leg_closed'
+  | 'leg_seat_gone';
 
 export type TripRefusalCode =
   | 'trip_not_completed'

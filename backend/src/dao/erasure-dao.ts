@@ -9,6 +9,7 @@ export async function deletePersonalData(tx: Tx, userId: string): Promise<void> 
   await tx.run('DELETE FROM duty_sessions WHERE user_id = $1', [userId]);
   await tx.run('DELETE FROM sessions WHERE user_id = $1', [userId]);
   await tx.run('DELETE FROM photos WHERE owner_id = $1', [userId]);
+  await tx.run('DELETE FROM commutes WHERE user_id = $1', [userId]);
   await tx.run('DELETE FROM saved_places WHERE user_id = $1', [userId]);
   await tx.run('DELETE FROM emergency_contacts WHERE user_id = $1', [userId]);
   await tx.run('DELETE FROM sos_calls WHERE user_id = $1', [userId]);

@@ -1,3 +1,4 @@
+import { COMMUTE_CHECKS } from './commute-invariants-dao';
 import type { Database } from './db';
 import { findBroken, type BrokenInvariant, type Checks } from './find-broken';
 import { findBrokenMoneyInvariants } from './money-invariants-dao';
@@ -62,6 +63,9 @@ const STUCK_CHECKS: Checks = {
   'no seat request is stuck past its expiry': `
     SELECT id, expires_at FROM bookings WHERE expires_at < ${LONG_OVERDUE}`,
 
+  'no leg of a commute is stuck past its review': `
+    SELECT id, review_at FROM commute_legs WHERE review_at < ${LONG_OVERDUE}`,
+
   'no claim is stuck past its time to answer': `
     SELECT id, claim_ends_at FROM payments
     WHERE status = 'pending' AND claim_status = 'open' AND claim_ends_at < ${LONG_OVERDUE}`,
@@ -78,6 +82,7 @@ export function findBrokenInvariants(db: Database, now: Date): Promise<BrokenInv
     return [
       ...(await findBrokenMoneyInvariants(tx)),
       ...(await findBroken(tx, TRIP_CHECKS)),
+      ...(await findBroken(tx, COMMUTE_CHECKS)),
       ...(await findBroken(tx, STUCK_CHECKS, [now])),
     ];
   });

@@ -9,6 +9,7 @@ import {
 import { accountRefusals } from './account';
 import { carpoolRefusals } from './carpool';
 import { companionRefusals } from './companions';
+import { commuteRefusals } from './commutes';
 import { generalRefusals } from './general';
 import { moneyRefusals } from './money';
 import { profileRefusals } from './profile';
@@ -24,6 +25,7 @@ const refusals: RefusalTexts<Exclude<RefusalCode, InputProblem>> = {
   ...accountRefusals,
   ...carpoolRefusals,
   ...companionRefusals,
+  ...commuteRefusals,
   ...moneyRefusals,
   ...profileRefusals,
   ...verificationRefusals,

@@ -3,6 +3,7 @@ import type { Context } from '../context';
 import { serveAccount } from './account-router';
 import { serveCarpool } from './carpool-router';
 import { serveCompanions } from './companions-router';
+import { serveCommutes } from './commutes-router';
 import { serveMoney } from './money-router';
 import { serveNotifications } from './notifications-router';
 import { servePhotos } from './photo-router';
@@ -30,6 +31,7 @@ export function createRouter(ctx: Context): Router {
   serveTracking(ctx, serve);
   serveNotifications(ctx, serve);
   serveCarpool(ctx, serve);
+  serveCommutes(ctx, serve);
   serveTrips(ctx, serve);
   serveCompanions(ctx, serve);
   serveProfile(ctx, serve);

@@ -1,4 +1,5 @@
 import { carpoolDeadlines } from '../service/carpool/deadlines';
+import { commuteDeadlines } from '../service/commutes/deadlines';
 import { moneyDeadlines } from '../service/money/deadlines';
 import { repaidDebtDeadline } from '../service/money/earlier-debts';
 import { smsOutbox } from '../service/notifications/sms-outbox';
@@ -13,6 +14,7 @@ import { stopRequestExpiry } from '../service/taxi/answer-stop-request';
 /** The sweeper fires these, which are all the timers in the product. */
 export const deadlines: (Deadline | Poll)[] = [
   ...carpoolDeadlines,
+  ...commuteDeadlines,
   ...moneyDeadlines,
   repaidDebtDeadline,
   ...dispatchDeadlines,

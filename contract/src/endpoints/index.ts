@@ -2,6 +2,7 @@ import type { z } from 'zod';
 import { accountEndpoints } from './account';
 import { carpoolEndpoints } from './carpool';
 import { companionEndpoints } from './companions';
+import { commuteEndpoints } from './commutes';
 import { moneyEndpoints } from './money';
 import { notificationEndpoints } from './notifications';
 import { placeEndpoints } from './places';
@@ -22,6 +23,7 @@ export const endpoints = {
   ...taxiEndpoints,
   ...trackingEndpoints,
   ...carpoolEndpoints,
+  ...commuteEndpoints,
   ...moneyEndpoints,
   ...tripEndpoints,
   ...companionEndpoints,

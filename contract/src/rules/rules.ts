@@ -79,6 +79,14 @@ export const rulesSchema = z.strictObject({
       oneDenialEveryS: setting(90 * DAY_S),
     })
     .prefault({}),
+  commute: z
+    .strictObject({
+      seatWithinS: setting(30 * MINUTE_S),
+      fallbackLeadS: setting(45 * MINUTE_S),
+      summaryHour: z.int().min(12).max(23).default(20),
+      missesToPause: z.int().positive().default(2),
+    })
+    .prefault({}),
   wallet: z
     .strictObject({
       minTopUpPaise: setting(5000),

@@ -45,6 +45,15 @@ export const notificationKindSchema = z.enum([
   'passenger_did_not_ride', // name, place
   'ride_alert', // place, at
 
+  'commute_booked', // at, amountPaise
+  'commute_unfilled', // at, place
+  'commute_wallet_short', // at, amountPaise
+  'commute_seat', // name, place, at
+  'commute_no_seat', // place, at, amountPaise
+  'commute_host_late', // place, at, amountPaise
+  'commute_taxi', // place, at, amountPaise
+  'commute_paused', // place
+
   'new_message', // name, text
 
   'payment_received', // name, amountPaise

@@ -3,6 +3,7 @@ import type { QueryKey } from '@tanstack/react-query';
 
 import {
   CARPOOL_KEYS,
+  COMMUTE_KEYS,
   INBOX_KEYS,
   PAYMENT_KEYS,
   TAXI_KEYS,
@@ -92,6 +93,17 @@ export const CHANGED_BY_CALL: KeysByCall = {
   reportDidNotRide: [...CARPOOL_KEYS, ...WALLET_KEYS],
   addRideAlert: [carpoolKeys.alerts],
   removeRideAlert: [carpoolKeys.alerts],
+
+  createCommute: COMMUTE_KEYS,
+  changeCommute: COMMUTE_KEYS,
+  stopCommute: COMMUTE_KEYS,
+  pauseCommute: COMMUTE_KEYS,
+  resumeCommute: COMMUTE_KEYS,
+  skipCommuteDay: COMMUTE_KEYS,
+  skipLeg: COMMUTE_KEYS,
+  restoreLeg: COMMUTE_KEYS,
+  swapLegSeat: COMMUTE_KEYS,
+  bookLegTaxi: COMMUTE_KEYS,
 
   addCard: [moneyKeys.cards],
   removeCard: [moneyKeys.cards, accountKeys.me],

@@ -8,7 +8,7 @@ import {
   VERIFICATION_KEYS,
   WALLET_KEYS,
 } from './key-groups';
-import { staffKeys, tripKeys } from './query-keys';
+import { commuteKeys, staffKeys, tripKeys } from './query-keys';
 
 /** A taxi's chat is with whoever drives it now. */
 const NEW_DRIVER_KEYS = [...TAXI_KEYS, tripKeys.chat];
@@ -51,6 +51,15 @@ export const CHANGED_BY_NOTIFICATION: Record<NotificationKind, QueryKey[]> = {
   seat_unconfirmed: [...CARPOOL_KEYS, ...WALLET_KEYS],
   host_never_came: [...CARPOOL_KEYS, ...WALLET_KEYS],
   passenger_did_not_ride: [...CARPOOL_KEYS, ...WALLET_KEYS],
+
+  commute_booked: [commuteKeys.list],
+  commute_unfilled: [commuteKeys.list],
+  commute_wallet_short: [commuteKeys.list],
+  commute_seat: [commuteKeys.list],
+  commute_no_seat: [commuteKeys.list],
+  commute_host_late: [commuteKeys.list],
+  commute_taxi: [commuteKeys.list],
+  commute_paused: [commuteKeys.list],
 
   // The `chat:message` event that comes with it updates the chat.
   new_message: [],

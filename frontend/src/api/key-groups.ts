@@ -4,6 +4,7 @@ import type { QueryKey } from '@tanstack/react-query';
 import {
   accountKeys,
   carpoolKeys,
+  commuteKeys,
   driverKeys,
   hostingKeys,
   moneyKeys,
@@ -47,6 +48,14 @@ export const WALLET_KEYS: QueryKey[] = [
   accountKeys.me,
   accountKeys.deletionPlan,
   taxiKeys.updatedQuote,
+];
+
+/** A change to a commute books and cancels seats and taxis. */
+export const COMMUTE_KEYS: QueryKey[] = [
+  commuteKeys.list,
+  ...TAXI_KEYS,
+  ...CARPOOL_KEYS,
+  ...WALLET_KEYS,
 ];
 
 /** A payment is shown in the wallet, and also with the trip that it pays for. */

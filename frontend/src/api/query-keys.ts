@@ -50,6 +50,11 @@ export const carpoolKeys = {
   taxiFares: ['taxi-fares'],
 } as const;
 
+export const commuteKeys = {
+  list: ['commutes'],
+  legSeats: ['leg-seats'],
+} as const;
+
 export const hostingKeys = {
   offeredRides: ['offered-rides'],
   plan: ['ride-plan'],

@@ -13,6 +13,7 @@ import { listUserCasesAfter, lockUndeletedUser, saveRuling } from '../../dao/sta
 import type { UserRow } from '../../dao/user-dao';
 import { Refusal } from '../../refusal/refusal';
 import { leaveCarpools } from '../carpool/leave-carpools';
+import { suspendCommutes } from '../commutes/pause-commute';
 import { waiveEarlierDebts } from '../money/earlier-debts';
 import { notify } from '../notifications/notify';
 import { readCursor, ROWS_TO_FETCH, toPage } from '../requests/paging';
@@ -64,6 +65,7 @@ export function suspendUser(ctx: Context, staffId: string, { id, reason }: Rulin
     await takeDriverOffline(ctx, tx, id);
     await cancelScheduledTrips(ctx, tx, id, 'staff');
     await leaveCarpools(ctx, tx, id, 'staff');
+    await suspendCommutes(ctx, tx, id);
     await notify(ctx, tx, { userId: id, kind: 'account_suspended', values: { reason } });
   });
 }

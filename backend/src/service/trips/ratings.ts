@@ -5,6 +5,7 @@ import { addStars, findRating, flagUser, insertRating } from '../../dao/rating-d
 import type { TripSides } from '../../dao/trip-sides-dao';
 import { getUser } from '../../dao/user-dao';
 import { Refusal } from '../../refusal/refusal';
+import { reviewAfterRating } from '../commutes/review-leg';
 import { toPublicUser } from '../user/user-view';
 import { getOwnTrip } from './own-trip';
 
@@ -39,6 +40,7 @@ export async function rateTrip(
 
     const totals = await addStars(tx, rateeId, stars);
     if (needsReview(ctx.rules, stars, totals)) await flagUser(tx, rateeId, now);
+    if (trip.kind === 'booking') tx.followUp(() => reviewAfterRating(ctx, raterId, stars));
     return rating;
   });
 }

@@ -125,6 +125,39 @@ const kinds: Record<NotificationKind, { title: string; body: string }> = {
     body: 'Someone is driving to %{place}. %{when}.',
   },
 
+  commute_booked: {
+    title: 'Your commute is booked',
+    body: 'First pickup: %{when}. The day costs %{amount}.',
+  },
+  commute_unfilled: {
+    title: 'Your commute still needs a seat',
+    body: 'To %{place}. %{when}. We keep looking, and a taxi is the backup.',
+  },
+  commute_wallet_short: {
+    title: 'Your wallet is short for your commute',
+    body: 'Add %{amount}, so that we can pay for your seat or taxi. First trip: %{when}.',
+  },
+  commute_seat: {
+    title: 'We found you a seat',
+    body: '%{name} is taking you to %{place}. %{when}.',
+  },
+  commute_no_seat: {
+    title: 'No seat. Take a taxi?',
+    body: 'A Mini to %{place} is about %{amount}. %{when}.',
+  },
+  commute_host_late: {
+    title: 'Your host is late. Take a taxi?',
+    body: 'A Mini to %{place} is about %{amount}. You get back what you paid for the seat.',
+  },
+  commute_taxi: {
+    title: 'No seat, so we booked a taxi',
+    body: 'A Mini to %{place}, for about %{amount}. %{when}.',
+  },
+  commute_paused: {
+    title: 'Your commute is paused',
+    body: 'You missed your last trips, so we stopped booking. Resume it when you are back.',
+  },
+
   payment_received: { title: 'Payment received', body: '%{name} paid you %{amount}.' },
   payment_due: { title: 'Payment due', body: 'You have %{amount} left to pay.' },
   refund_issued: { title: 'Refund issued', body: '%{amount} has been returned to you.' },

@@ -113,6 +113,36 @@ const kinds: typeof english.kinds = {
   },
   ride_alert: { title: 'आपके अलर्ट की राइड मिली', body: '%{place} के लिए एक राइड है। %{when}।' },
 
+  commute_booked: {
+    title: 'आपका रोज़ का सफ़र बुक है',
+    body: 'पहला पिकअप: %{when}। दिन का खर्च %{amount} है।',
+  },
+  commute_unfilled: {
+    title: 'रोज़ के सफ़र की सीट अभी नहीं मिली',
+    body: '%{place} तक। %{when}। हम ढूँढ रहे हैं, नहीं तो टैक्सी है।',
+  },
+  commute_wallet_short: {
+    title: 'रोज़ के सफ़र के लिए वॉलेट में पैसे कम हैं',
+    body: 'सीट या टैक्सी के लिए %{amount} डालें। पहली यात्रा: %{when}।',
+  },
+  commute_seat: { title: 'आपके लिए सीट मिल गई', body: '%{name} के साथ %{place} तक। %{when}।' },
+  commute_no_seat: {
+    title: 'सीट नहीं मिली। टैक्सी लेंगे?',
+    body: '%{place} तक मिनी लगभग %{amount} की है। %{when}।',
+  },
+  commute_host_late: {
+    title: 'होस्ट को देर हो गई है। टैक्सी लेंगे?',
+    body: '%{place} तक मिनी लगभग %{amount} की है। सीट के पैसे वापस मिलेंगे।',
+  },
+  commute_taxi: {
+    title: 'सीट नहीं मिली, इसलिए टैक्सी बुक की है',
+    body: '%{place} तक मिनी, लगभग %{amount} में। %{when}।',
+  },
+  commute_paused: {
+    title: 'आपका रोज़ का सफ़र रुका है',
+    body: 'पिछली यात्राएँ छूट गईं, इसलिए हमने बुकिंग रोक दी। लौटने पर फिर चालू करें।',
+  },
+
   payment_received: { title: 'भुगतान मिला', body: '%{name} ने आपको %{amount} दिए।' },
   payment_due: { title: 'भुगतान बाकी है', body: 'आपको %{amount} चुकाने हैं।' },
   refund_issued: { title: 'रिफ़ंड हो गया', body: '%{amount} आपको लौटा दिए गए हैं।' },

@@ -59,6 +59,15 @@ export const CATEGORIES: Record<NotificationKind, [Subject, Tone]> = {
   passenger_did_not_ride: ['carpool', 'warning'],
   ride_alert: ['carpool', 'seats'],
 
+  commute_booked: ['carpool', 'brand'],
+  commute_unfilled: ['carpool', 'info'],
+  commute_wallet_short: ['money', 'warning'],
+  commute_seat: ['carpool', 'brand'],
+  commute_no_seat: ['taxi', 'warning'],
+  commute_host_late: ['carpool', 'warning'],
+  commute_taxi: ['taxi', 'info'],
+  commute_paused: ['carpool', 'warning'],
+
   new_message: ['chat', 'brand'],
 
   payment_received: ['money', 'brand'],

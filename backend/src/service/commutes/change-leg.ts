@@ -1,0 +1,146 @@
+import {
+  isLegOpen,
+  istDate,
+  type Commute,
+  type MatchedRide,
+  type Page,
+  type ParsedInputOf,
+} from '@humraah/contract';
+import type { Context } from '../../context';
+import { listRecentLegs } from '../../dao/commute-leg-dao';
+import type { Tx } from '../../dao/db';
+import { lockRide } from '../../dao/ride-dao';
+import { Refusal } from '../../refusal/refusal';
+import { toMatchedRides } from '../carpool/matched-ride-view';
+import { listSeatChoices } from './choose-seat';
+import { getCommute } from './commute-view';
+import { findLegOfCommute, lockLegOfCommute, moveLeg, type LegOfCommute } from './leg-status';
+import {
+  bookSeatForLeg,
+  bookTaxiForLeg,
+  cancelHeldTrip,
+  isTravelled,
+  lockHeldTrip,
+  quoteTaxiForLeg,
+  type HeldTrip,
+} from './leg-trips';
+import { lockOwnCommute } from './pause-commute';
+import { onePage } from '../requests/paging';
+import { reviewAfterCommit } from './review-leg';
+
+const SEATS_SHOWN = 10;
+
+export async function skipLeg(
+  ctx: Context,
+  userId: string,
+  { id, acceptedFeePaise = Infinity }: ParsedInputOf<'skipLeg'>,
+): Promise<Commute> {
+  return changeLeg(ctx, await getOwnLeg(ctx, userId, id), async (tx, locked) => {
+    if (locked.leg.status !== 'skipped') await skipLockedLeg(ctx, tx, locked, acceptedFeePaise);
+  });
+}
+
+/** A day is skipped only if that is free, so a taxi that would charge a fee refuses it. */
+export async function skipCommuteDay(
+  ctx: Context,
+  userId: string,
+  { id, date }: ParsedInputOf<'skipCommuteDay'>,
+): Promise<Commute> {
+  await ctx.db.transaction(async (tx) => {
+    const commute = await lockOwnCommute(tx, userId, id);
+    const recent = await listRecentLegs(tx, id, istDate(ctx.clock.now()));
+    const legs = recent.filter((leg) => leg.date === date);
+    if (legs.length === 0) throw new Refusal('not_found');
+    for (const leg of legs.filter(isLegOpen)) await skipLockedLeg(ctx, tx, { commute, leg });
+  });
+  return getCommute(ctx, userId, id);
+}
+
+export async function restoreLeg(ctx: Context, userId: string, id: string): Promise<Commute> {
+  return changeLeg(ctx, await getOwnLeg(ctx, userId, id), async (tx, locked) => {
+    const { leg } = locked;
+    if (isLegOpen(leg)) return;
+    if (leg.status !== 'skipped' || leg.at <= ctx.clock.now()) throw new Refusal('leg_closed');
+    await moveLeg(ctx, tx, locked, { status: 'looking' });
+    await reviewAfterCommit(ctx, tx, [id]);
+  });
+}
+
+/** Seats above the commute's price are listed too, since the passenger chooses among them by hand. */
+export async function listLegSeats(
+  ctx: Context,
+  userId: string,
+  id: string,
+): Promise<Page<MatchedRide>> {
+  const seen = await getOwnLeg(ctx, userId, id);
+  const choices = (await listSeatChoices(ctx, seen)).slice(0, SEATS_SHOWN);
+  const rides = await toMatchedRides(ctx, choices, userId, seen.leg);
+  const needsUpi = seen.commute.paymentMethod === 'upi';
+  return onePage(
+    rides.filter(({ ownBooking, acceptsUpi }) => !ownBooking && (acceptsUpi || !needsUpi)),
+  );
+}
+
+/** Both changes share a transaction, so a refusal of the new seat keeps the old one. */
+export async function swapLegSeat(
+  ctx: Context,
+  userId: string,
+  { id, ...seat }: ParsedInputOf<'swapLegSeat'>,
+): Promise<Commute> {
+  const seen = await getOwnLeg(ctx, userId, id);
+  const choices = await listSeatChoices(ctx, seen);
+  return changeLeg(ctx, seen, async (tx, locked) => {
+    await lockRide(tx, seat.rideId);
+    const held = await lockOpenLegsTrip(tx, locked);
+    if (held.seat?.ride.id === seat.rideId && !held.seat.booking.endedAt) return;
+    if (!choices.some(({ ride }) => ride.id === seat.rideId)) throw new Refusal('leg_seat_gone');
+    await cancelHeldTrip(ctx, tx, held);
+    await bookSeatForLeg(ctx, tx, locked, { ...seat, isAutomatic: false });
+  });
+}
+
+export async function bookLegTaxi(ctx: Context, userId: string, id: string): Promise<Commute> {
+  const seen = await getOwnLeg(ctx, userId, id);
+  const quote = await quoteTaxiForLeg(ctx, seen);
+  return changeLeg(ctx, seen, async (tx, locked) => {
+    const held = await lockOpenLegsTrip(tx, locked);
+    if (held.taxi && !held.taxi.endedAt) return;
+    await cancelHeldTrip(ctx, tx, held);
+    await bookTaxiForLeg(ctx, tx, locked, { quoteId: quote.id, collectsDues: true });
+  });
+}
+
+async function getOwnLeg(ctx: Context, userId: string, id: string): Promise<LegOfCommute> {
+  const seen = await findLegOfCommute(ctx.db, id);
+  if (seen?.commute.userId !== userId) throw new Refusal('not_found');
+  return seen;
+}
+
+async function changeLeg(
+  ctx: Context,
+  { commute, leg }: LegOfCommute,
+  change: (tx: Tx, locked: LegOfCommute) => Promise<void>,
+): Promise<Commute> {
+  await ctx.db.transaction(async (tx) => {
+    const locked = await lockLegOfCommute(tx, leg);
+    if (!locked) throw new Refusal('not_found');
+    await change(tx, locked);
+  });
+  return getCommute(ctx, commute.userId, commute.id);
+}
+
+async function lockOpenLegsTrip(tx: Tx, { leg }: LegOfCommute): Promise<HeldTrip> {
+  const held = await lockHeldTrip(tx, leg);
+  if (!isLegOpen(leg) || isTravelled(held)) throw new Refusal('leg_closed');
+  return held;
+}
+
+async function skipLockedLeg(
+  ctx: Context,
+  tx: Tx,
+  locked: LegOfCommute,
+  acceptedFeePaise = 0,
+): Promise<void> {
+  await cancelHeldTrip(ctx, tx, await lockOpenLegsTrip(tx, locked), acceptedFeePaise);
+  await moveLeg(ctx, tx, locked, { status: 'skipped' });
+}

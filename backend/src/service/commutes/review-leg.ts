@@ -1,0 +1,68 @@
+import { isLegOpen, istDate } from '@humraah/contract';
+import { addSeconds } from 'date-fns/addSeconds';
+import type { Context } from '../../context';
+import { listRunningCommutes } from '../../dao/commute-dao';
+import { listRecentLegs, setReviewAt } from '../../dao/commute-leg-dao';
+import type { Tx } from '../../dao/db';
+import { DISLIKED_UP_TO_STARS } from './choose-seat';
+import { fillLeg } from './fill-leg';
+import { followSeat, followTaxi } from './follow-leg';
+import { findLegOfCommute, LegChanged, moveLegIfUnchanged, type LegOfCommute } from './leg-status';
+
+/** If a server dies during a review, the sweeper repeats the review after this long. */
+const REPEAT_AFTER_S = 30;
+
+/** Reviews these legs in turn once the transaction has committed, and before it returns. */
+export async function reviewAfterCommit(ctx: Context, tx: Tx, legIds: string[]): Promise<void> {
+  if (legIds.length === 0) return;
+  await setReviewAt(tx, legIds, addSeconds(ctx.clock.now(), REPEAT_AFTER_S));
+  tx.followUp(async () => {
+    for (const id of legIds) await reviewLeg(ctx, id);
+  });
+}
+
+/** The soonest leg goes first, so that it has the first call on the wallet. */
+export async function reviewCommuteAfterCommit(
+  ctx: Context,
+  tx: Tx,
+  commuteId: string,
+): Promise<void> {
+  const legs = await listRecentLegs(tx, commuteId, istDate(ctx.clock.now()));
+  await reviewAfterCommit(
+    ctx,
+    tx,
+    legs.filter(isLegOpen).map(({ id }) => id),
+  );
+}
+
+/** After a poor rating, the rater's legs give up the seats that they took with that host. */
+export async function reviewAfterRating(
+  ctx: Context,
+  raterId: string,
+  stars: number,
+): Promise<void> {
+  if (stars > DISLIKED_UP_TO_STARS) return;
+  for (const { id } of await listRunningCommutes(ctx.db, raterId)) {
+    await ctx.db.transaction((tx) => reviewCommuteAfterCommit(ctx, tx, id));
+  }
+}
+
+/** Does whatever a leg needs now, and sets when to look again. It is safe at any time, and twice. */
+async function reviewLeg(ctx: Context, id: string): Promise<void> {
+  const seen = await findLegOfCommute(ctx.db, id);
+  if (!seen) return;
+  try {
+    await reviewByStatus(ctx, seen);
+  } catch (error) {
+    if (!(error instanceof LegChanged)) throw error;
+    await reviewLeg(ctx, id);
+  }
+}
+
+function reviewByStatus(ctx: Context, seen: LegOfCommute): Promise<void> {
+  const { status, bookingId, taxiTripId } = seen.leg;
+  if (bookingId) return followSeat(ctx, seen, bookingId);
+  if (taxiTripId) return followTaxi(ctx, seen, taxiTripId);
+  // A leg that was closed in the meantime only needs its deadline cleared.
+  return isLegOpen(seen.leg) ? fillLeg(ctx, seen) : moveLegIfUnchanged(ctx, seen, { status });
+}

@@ -1,0 +1,125 @@
+import { afterEach, beforeEach, describe, expect, it } from 'vitest';
+import { aCard, aPassenger, aUser, clock, resetServer, topUp } from '../harness';
+import { aCommuter, aHost, at, EVERY_DAY, expectNothingBroken, sweep } from './builders';
+
+beforeEach(resetServer);
+afterEach(expectNothingBroken);
+
+const allWeek = { repeat: { weekdays: EVERY_DAY, weeks: 1 } };
+
+describe('paying for a commute', () => {
+  it('books the soonest legs that the wallet covers, and leaves the card alone', async () => {
+    await aHost(allWeek);
+    const passenger = await aUser();
+    await topUp(passenger, 13_000);
+
+    const { commute } = await aCommuter(
+      { paymentMethod: 'wallet', weekdays: [2, 3, 4] },
+      passenger,
+    );
+
+    expect(commute.legs).toMatchObject([
+      { status: 'seat' },
+      { status: 'seat' },
+      { obstacle: 'wallet_short' },
+    ]);
+  });
+
+  it('takes the seat as soon as the wallet is topped up', async () => {
+    await aHost();
+    const { passenger, leg } = await aCommuter({ paymentMethod: 'wallet' });
+    await sweep();
+
+    await topUp(passenger, 10_000);
+    await sweep();
+
+    expect((await leg()).status).toBe('seat');
+  });
+
+  it('asks instead of booking a taxi that the wallet cannot pay for', async () => {
+    const { leg } = await aCommuter({ paymentMethod: 'wallet', fallback: 'taxi' });
+
+    await clock.advanceTo(at('11:15'));
+
+    expect(await leg()).toMatchObject({ status: 'asking', obstacle: 'wallet_short' });
+  });
+
+  it('tries a declined card once, and not for every leg', async () => {
+    await aHost(allWeek);
+    const passenger = await aUser();
+    await aCard(passenger, 'tok_declined');
+
+    await aCommuter({ paymentMethod: 'card', weekdays: EVERY_DAY }, passenger);
+    await sweep();
+
+    expect(await passenger.notificationKinds()).toEqual(['booking_payment_failed']);
+  });
+
+  it('uses no other card once its own is removed', async () => {
+    const { passenger, commute, leg } = await aCommuter(
+      { paymentMethod: 'card' },
+      await aPassenger(),
+    );
+    await passenger.removeCard({ id: String(commute.cardId) });
+    await aCard(passenger, 'tok_declined');
+
+    await aHost();
+    await sweep();
+
+    expect(await leg()).toMatchObject({ bookingId: null, obstacle: 'card_failed' });
+  });
+});
+
+describe('the evening summary', () => {
+  const tomorrowOn = { weekdays: [3, 4, 5] };
+
+  it('is the only notification of a week’s bookings', async () => {
+    await aHost(allWeek);
+    const { passenger } = await aCommuter(tomorrowOn);
+    await sweep();
+
+    await clock.advanceTo(at('20:00'));
+
+    expect((await passenger.listNotifications()).items).toMatchObject([
+      { kind: 'commute_booked', values: { at: at('12:00', 1), amountPaise: 6000 } },
+    ]);
+  });
+
+  it('is one notification for all of a passenger’s commutes', async () => {
+    const { passenger } = await aCommuter(tomorrowOn);
+    await aCommuter({ ...tomorrowOn, leaveAt: '17:00' }, passenger);
+
+    await clock.advanceTo(at('20:00'));
+
+    expect(await passenger.notificationKinds()).toEqual(['commute_unfilled']);
+  });
+
+  it('says how much the wallet lacks for tomorrow', async () => {
+    await aHost(allWeek);
+    const { passenger } = await aCommuter({ ...tomorrowOn, paymentMethod: 'wallet' });
+    await topUp(passenger, 5000);
+
+    await clock.advanceTo(at('20:00'));
+
+    const [latest] = (await passenger.listNotifications()).items;
+    expect(latest).toMatchObject({ kind: 'commute_wallet_short', values: { amountPaise: 1000 } });
+  });
+
+  it('is not sent before a day with no leg', async () => {
+    const { passenger } = await aCommuter({ weekdays: [5] });
+
+    await clock.advanceTo(at('20:00'));
+
+    expect(await passenger.notificationKinds()).toEqual([]);
+  });
+
+  it('is followed by word of a seat that was found after it', async () => {
+    const { passenger } = await aCommuter(tomorrowOn);
+    await clock.advanceTo(at('21:00'));
+
+    await aHost({ ...allWeek, departAt: at('12:00', 1) });
+    await sweep();
+
+    expect(await passenger.notificationKinds()).toEqual(['commute_seat', 'commute_unfilled']);
+  });
+});
