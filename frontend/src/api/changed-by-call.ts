@@ -13,6 +13,7 @@ import {
 import {
   accountKeys,
   carpoolKeys,
+  commuteKeys,
   driverKeys,
   moneyKeys,
   placeKeys,
@@ -102,13 +103,13 @@ export const CHANGED_BY_CALL: KeysByCall = {
   skipCommuteDay: COMMUTE_KEYS,
   skipLeg: COMMUTE_KEYS,
   restoreLeg: COMMUTE_KEYS,
-  swapLegSeat: COMMUTE_KEYS,
+  swapLegSeat: [...COMMUTE_KEYS, commuteKeys.legSeats],
   bookLegTaxi: COMMUTE_KEYS,
 
   addCard: [moneyKeys.cards],
   removeCard: [moneyKeys.cards, accountKeys.me],
   setDefaultPayment: [moneyKeys.cards, accountKeys.me],
-  topUp: [...WALLET_KEYS, moneyKeys.cards],
+  topUp: [...WALLET_KEYS, moneyKeys.cards, commuteKeys.list],
   startUpiTopUp: [moneyKeys.wallet],
   claimUpiTopUp: WALLET_KEYS,
   withdraw: WALLET_KEYS,

@@ -78,7 +78,7 @@ export const CHANGED_BY_NOTIFICATION: Record<NotificationKind, QueryKey[]> = {
   debt_returned: PAYMENT_KEYS,
   debt_repaid: PAYMENT_KEYS,
   debt_cleared: PAYMENT_KEYS,
-  topup_succeeded: WALLET_KEYS,
+  topup_succeeded: [...WALLET_KEYS, commuteKeys.list],
   topup_failed: WALLET_KEYS,
   topup_rejected: WALLET_KEYS,
   payout_created: WALLET_KEYS,

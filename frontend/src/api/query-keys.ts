@@ -53,6 +53,7 @@ export const carpoolKeys = {
 export const commuteKeys = {
   list: ['commutes'],
   legSeats: ['leg-seats'],
+  taxiFare: ['commute-taxi-fare'],
 } as const;
 
 export const hostingKeys = {

@@ -5,6 +5,9 @@ import { AddCardPage } from '@/pages/money/add-card/add-card';
 import { BookingPage } from '@/pages/carpool/booking/booking';
 import { CarpoolSearchPage } from '@/pages/carpool/carpool-search/carpool-search';
 import { ChatPage } from '@/pages/trips/chat/chat';
+import { CommutePage } from '@/pages/commutes/commute/commute';
+import { CommuteFormPage } from '@/pages/commutes/commute-form/commute-form';
+import { SwapSeatPage } from '@/pages/commutes/swap-seat/swap-seat';
 import { DeleteAccountPage } from '@/pages/profile/delete-account/delete-account';
 import { DriverConsolePage } from '@/pages/driver/driver-console/driver-console';
 import { OnlineBar } from '@/features/driver/online-bar';
@@ -77,6 +80,10 @@ export const stackScreens: {
   OfferRide: OfferRidePage,
   OfferedRides: OfferedRidesPage,
   HostedRide: HostedRidePage,
+
+  Commute: CommutePage,
+  CommuteForm: CommuteFormPage,
+  SwapSeat: SwapSeatPage,
   // Trips
   TripDetail: TripDetailPage,
   TripPayments: TripPaymentsPage,

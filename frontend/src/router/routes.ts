@@ -1,6 +1,7 @@
 import type {
   DeskCounts,
   DocType,
+  PaymentMethod,
   Place,
   TripKind,
   TripRole,
@@ -27,6 +28,13 @@ export type TabParams = {
   Profile: undefined;
 };
 
+export interface TripToRepeat {
+  origin: Place;
+  destination: Place;
+  at: string;
+  paymentMethod: PaymentMethod;
+}
+
 export type StackParams = {
   Tabs: NavigatorScreenParams<TabParams> | undefined;
 
@@ -45,6 +53,11 @@ export type StackParams = {
   OfferRide: { rideId: string; isCopy?: boolean } | undefined;
   OfferedRides: { when: 'upcoming' | 'past' } | undefined;
   HostedRide: { rideId: string };
+
+  Commute: { commuteId?: string } | undefined;
+  /** With a commute's id it edits that commute. With a trip it starts from that trip's journey. */
+  CommuteForm: { commuteId?: string; trip?: TripToRepeat } | undefined;
+  SwapSeat: { legId: string };
 
   GivenUpTrip: { trip: TripSummary };
   TripDetail: { kind: TripKind; id: string };

@@ -15,14 +15,17 @@ import { OwnBookingTag, SavingTag, SeatTags } from './ride-tags';
 export function RideCard({
   ride,
   search,
+  onPress = () => openRide(ride, search, search.seats),
 }: {
   ride: MatchedRide;
   search: RideSearch;
+  /** By default a tap opens the ride. */
+  onPress?: () => void;
 }): ReactElement {
   const { host, vehicle, match } = ride;
   const departure = describeDeparture(ride, match);
   return (
-    <Card variant="large" onPress={() => openRide(ride, search, search.seats)}>
+    <Card variant="large" onPress={onPress}>
       <Row gap="md">
         <UserAvatar user={host} />
         <Column grow>

@@ -26,7 +26,7 @@ interface Outcome {
   message: string;
   hasFailed?: boolean;
   /** The tab that lists what the call made. */
-  tab?: 'Wallet' | 'Trips';
+  tab?: 'Wallet' | 'Trips' | 'Carpool';
   /** The taxi or the seat that the call booked. */
   trip?: { role: TripRole; id: string };
 }
@@ -105,6 +105,7 @@ async function findOutcome({ call, key, sentAtMs }: Attempt): Promise<Outcome | 
     const amount = formatRupees(body.amountPaise);
     return { message: t('shell.lateOutcome.withdrawal', { amount }), tab: 'Wallet' };
   }
+  if (url === '/commutes') return { message: t('commutes.lateOutcome'), tab: 'Carpool' };
   if (url === '/reports') return { message: t('shell.lateOutcome.report') };
   if (url === '/carpool/rides') return { message: t('shell.lateOutcome.ride'), tab: 'Trips' };
   const role = url === '/taxi/trips' ? 'rider' : 'passenger';

@@ -1,6 +1,7 @@
 import { carpool } from './carpool';
 import { claims } from './claims';
 import { common } from './common';
+import { commutes } from './commutes';
 import { driver } from './driver';
 import { format } from './format';
 import { hosting } from './hosting';
@@ -24,6 +25,7 @@ export const en = {
   carpool,
   claims,
   common,
+  commutes,
   driver,
   format,
   hosting,

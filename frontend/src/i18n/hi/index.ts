@@ -2,6 +2,7 @@ import type { en } from '../en';
 import { carpool } from './carpool';
 import { claims } from './claims';
 import { common } from './common';
+import { commutes } from './commutes';
 import { driver } from './driver';
 import { format } from './format';
 import { hosting } from './hosting';
@@ -25,6 +26,7 @@ export const hi: typeof en = {
   carpool,
   claims,
   common,
+  commutes,
   driver,
   format,
   hosting,

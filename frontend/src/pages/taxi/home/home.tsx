@@ -12,6 +12,7 @@ import { Greeting } from './components/greeting';
 import { NextTrip } from './components/next-trip';
 import { PickupRow } from './components/pickup-row';
 import { Shortcuts } from './components/shortcuts';
+import { TodaysLeg } from './components/todays-leg';
 import { useStyles } from './home.style';
 import { useHome } from './use-home';
 
@@ -65,6 +66,7 @@ export function HomePage(): ReactElement {
         </View>
       </View>
       <Shortcuts pickup={here.place} fares={details.fares} onChoose={goTo}>
+        {details.todaysLeg && <TodaysLeg {...details.todaysLeg} />}
         {details.nextTrip && <NextTrip trip={details.nextTrip} />}
       </Shortcuts>
     </MapScreen>

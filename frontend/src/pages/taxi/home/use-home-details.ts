@@ -1,28 +1,21 @@
-import {
-  distanceM,
-  type LatLon,
-  type NearbyCar,
-  type SavedPlaceFare,
-  type TripSummary,
-} from '@humraah/contract';
+import { distanceM, type LatLon, type NearbyCar, type SavedPlaceFare } from '@humraah/contract';
 import { useState } from 'react';
 
 import { useIsOnline } from '@/api/connection';
 import { useNearbyCars, useSavedPlaceFares } from '@/api/home';
 import { useSavedPlaces } from '@/api/places';
-import { useLiveTrips, useTrips } from '@/api/trips';
+import { useLiveTrips } from '@/api/trips';
 import type { CurrentLocation } from '@/features/places/use-current-location';
 import { useIsInFront } from '@/hooks/use-is-in-front';
 import type { BookingDraft } from '@/store/booking-store';
+import { useComingUp, type ComingUp } from './use-coming-up';
 
 /** A smaller move changes neither the cars nor the fares enough to ask for them again. */
 const ASK_AGAIN_AFTER_M = 200;
 
-export interface HomeDetails {
+export interface HomeDetails extends ComingUp {
   nearbyCars: NearbyCar[];
   fares: SavedPlaceFare[];
-  /** This is never a live trip, because that has its own bar above the tabs. */
-  nextTrip: TripSummary | undefined;
 }
 
 /** Loads what Home shows from the server. Someone who is on a trip needs no cars or fares. */
@@ -42,7 +35,7 @@ export function useHomeDetails(here: CurrentLocation, draft: BookingDraft): Home
   return {
     nearbyCars: useNearbyCars(position, isWanted),
     fares: useSavedPlaceFares(fareInput, isWanted),
-    nextTrip: useTrips({ when: 'upcoming' }).data?.find(({ isLive }) => !isLive),
+    ...useComingUp(),
   };
 }
 

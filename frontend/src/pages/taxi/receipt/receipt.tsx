@@ -2,6 +2,7 @@ import Undo2 from 'lucide-react-native/icons/undo-2';
 import type { ReactElement } from 'react';
 
 import { Button, Screen } from '@/components';
+import { MakeCommuteButton } from '@/features/commutes/make-commute-button';
 import { QueryView } from '@/features/server-data/query-view';
 import { PaymentPanel } from '@/features/money';
 import { RatingCard, ReportsSection } from '@/features/trips';
@@ -35,6 +36,7 @@ export function ReceiptPage({ route }: ScreenProps<'Receipt'>): ReactElement {
             <RatingCard tripRef={tripId} />
             <FareTicket trip={trip} />
             {!isUnpaid && <PaymentPanel tripRef={tripId} payments={trip.payments} />}
+            <MakeCommuteButton booked={trip} />
             <Button
               variant="secondary"
               icon={Undo2}

@@ -14,6 +14,7 @@ import {
   Text,
   Ticket,
 } from '@/components';
+import { MakeCommuteButton } from '@/features/commutes/make-commute-button';
 import { describeSeats, stopsOfLeg } from '@/features/carpool/leg';
 import { LegMap } from '@/features/carpool/leg-map';
 import { openRideSearch } from '@/features/carpool/open-carpool';
@@ -92,6 +93,7 @@ export function Completed({ booking, ride, journey }: CompletedProps): ReactElem
       </Ticket>
       <RatingCard tripRef={id} />
       {!isUnpaid && paymentPanel}
+      <MakeCommuteButton booked={booking} />
       <Card padded={false}>
         <LegMap ride={ride} leg={booking} driven={ride.drivenPolyline} />
       </Card>

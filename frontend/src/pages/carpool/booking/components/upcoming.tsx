@@ -10,6 +10,7 @@ import type { ReactElement } from 'react';
 import { refreshCarpool } from '@/api/carpool';
 import { useRules } from '@/api/config';
 import { Button, Card, DetailRow, Outcome, Row, Screen, Tag, Text } from '@/components';
+import { MakeCommuteButton } from '@/features/commutes/make-commute-button';
 import { HostCard } from '@/features/carpool/host-card';
 import { SeatsLeftTag } from '@/features/carpool/ride-tags';
 import { RouteCard } from '@/features/carpool/route-card';
@@ -58,6 +59,7 @@ export function Upcoming({ booking, ride }: BookedRide): ReactElement {
       ) : (
         <StatusHeading booking={booking} ride={ride} isDue={now >= new Date(ride.departAt)} />
       )}
+      {!isHostLate && !booking.isCharging && <MakeCommuteButton booked={booking} />}
       <RouteCard ride={ride} leg={booking}>
         {isConfirmed && (
           <Button

@@ -8,7 +8,7 @@ import { t } from '@/i18n';
 import { useStyles } from '../carpool-search.style';
 import type { SearchForm } from '../use-carpool-search';
 import { DayStrip } from './day-strip';
-import { JourneyFields } from './journey-fields';
+import { JourneyFields } from '@/features/carpool/journey-fields';
 import { RideList } from './ride-list';
 
 export function SearchResults({

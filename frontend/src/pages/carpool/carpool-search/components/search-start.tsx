@@ -15,9 +15,10 @@ import { useStyles } from '../carpool-search.style';
 import type { SearchForm } from '../use-carpool-search';
 import { useSearchOrigin } from '../use-search-origin';
 import { AlertList } from './alert-list';
+import { CommuteShortcut } from './commute-shortcut';
 import { DayPicker } from './day-picker';
 import { HostShortcuts } from './host-shortcuts';
-import { JourneyFields } from './journey-fields';
+import { JourneyFields } from '@/features/carpool/journey-fields';
 import { RecentSearches } from './recent-searches';
 
 /** Fills the Carpool tab until both ends of the journey are chosen. */
@@ -30,6 +31,7 @@ export function SearchStart({ form }: { form: SearchForm }): ReactElement {
       actions={<NotificationBell variant="onHero" />}
       hero={<SearchCard form={form} />}
     >
+      <CommuteShortcut />
       <HostShortcuts />
       {hasSearched ? <RecentSearches onChoose={form.change} /> : <HowItWorks />}
       <AlertList onChoose={form.change} />

@@ -2,17 +2,13 @@ import { istParts, MAX_REPEAT_WEEKS } from '@humraah/contract';
 import RepeatIcon from 'lucide-react-native/icons/repeat';
 import type { ReactElement } from 'react';
 import { useController } from 'react-hook-form';
-import { View } from 'react-native';
 
-import { Column, FieldMessage, Row, Stepper, SwitchRow, Text, Touchable } from '@/components';
+import { Column, FieldMessage, Row, Stepper, SwitchRow, Text } from '@/components';
+import { WeekdayPicker, WORKING_DAYS } from '@/features/carpool/weekday-picker';
 import { t } from '@/i18n';
-import { formatDate, formatWeekday } from '@/i18n/format';
-import { useStyles } from '../offer-ride.style';
+import { formatDate } from '@/i18n/format';
 import { listDepartures, type Repeat } from '../ride-draft';
 import type { RideControl } from '../use-ride-form';
-
-const WORKING_DAYS = [1, 2, 3, 4, 5];
-const WEEK = [...WORKING_DAYS, 6, 0];
 
 export function RepeatFields({
   control,
@@ -21,7 +17,6 @@ export function RepeatFields({
   control: RideControl;
   departAt: string;
 }): ReactElement {
-  const styles = useStyles();
   const {
     field: { value: repeat, onChange },
     fieldState,
@@ -40,16 +35,10 @@ export function RepeatFields({
       />
       {repeat && (
         <>
-          <View style={styles.week}>
-            {WEEK.map((weekday) => (
-              <WeekdayToggle
-                key={weekday}
-                weekday={weekday}
-                isOn={repeat.weekdays.includes(weekday)}
-                onPress={() => onChange(toggleWeekday(repeat, weekday))}
-              />
-            ))}
-          </View>
+          <WeekdayPicker
+            weekdays={repeat.weekdays}
+            onChange={(weekdays) => onChange({ ...repeat, weekdays })}
+          />
           <FieldMessage key={submitCount} error={fieldState.error?.message} />
           <Row gap="md">
             <Column grow>
@@ -69,46 +58,12 @@ export function RepeatFields({
   );
 }
 
-interface WeekdayToggleProps {
-  weekday: number;
-  isOn: boolean;
-  onPress: () => void;
-}
-
-function WeekdayToggle({ weekday, isOn, onPress }: WeekdayToggleProps): ReactElement {
-  const styles = useStyles();
-  return (
-    <Touchable
-      accessibilityRole="checkbox"
-      aria-checked={isOn}
-      onPress={onPress}
-      style={styles.weekday}
-    >
-      <View style={[styles.weekdayDisc, isOn && styles.chosenWeekday]}>
-        <Text
-          variant="badge"
-          color={isOn ? 'onPrimary' : 'text'}
-          numberOfLines={1}
-          adjustsFontSizeToFit
-        >
-          {formatWeekday(weekday)}
-        </Text>
-      </View>
-    </Touchable>
-  );
-}
-
 /** A ride on a working day is likely a commute, and one at the weekend a weekly visit. */
 function suggestRepeat(departAt: string): Repeat {
   const { weekday } = istParts(new Date(departAt));
   return WORKING_DAYS.includes(weekday)
     ? { weekdays: WORKING_DAYS, weeks: 1 }
     : { weekdays: [weekday], weeks: 2 };
-}
-
-function toggleWeekday({ weekdays, weeks }: Repeat, weekday: number): Repeat {
-  const others = weekdays.filter((chosen) => chosen !== weekday);
-  return { weeks, weekdays: weekdays.includes(weekday) ? others : [...others, weekday] };
 }
 
 function describeDays(departAt: string, repeat: Repeat): string {

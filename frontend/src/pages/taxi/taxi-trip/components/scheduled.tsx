@@ -3,6 +3,7 @@ import CalendarCheck from 'lucide-react-native/icons/calendar-check';
 import type { ReactElement } from 'react';
 
 import { Button, Card, Outcome, Row, Screen } from '@/components';
+import { MakeCommuteButton } from '@/features/commutes/make-commute-button';
 import { t } from '@/i18n';
 import { formatDayTime, formatTime } from '@/i18n/format';
 import { TripFacts } from './trip-facts';
@@ -53,6 +54,7 @@ export function Scheduled({ trip, onChange, onDone, onCancel }: ScheduledProps):
       <Card>
         <TripFacts trip={trip} />
       </Card>
+      <MakeCommuteButton booked={trip} />
     </Screen>
   );
 }

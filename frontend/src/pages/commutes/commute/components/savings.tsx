@@ -1,0 +1,44 @@
+import { formatRupees, type Commute } from '@humraah/contract';
+import PiggyBank from 'lucide-react-native/icons/piggy-bank';
+import type { ReactElement } from 'react';
+
+import { Column, Icon, Row, Text } from '@/components';
+import { t } from '@/i18n';
+import { useStyles } from '../commute.style';
+
+/** Shows what the week's confirmed seats save against taxis, beside what ridden ones have saved. */
+export function Savings({ commute }: { commute: Commute }): ReactElement | null {
+  const styles = useStyles();
+  const { legs, savedPaise } = commute;
+  const weekPaise = legs.reduce(
+    (sum, { seat }) => sum + (seat?.isConfirmed ? seat.savedPaise : 0),
+    0,
+  );
+  if (weekPaise + savedPaise === 0) return null;
+
+  return (
+    <Row gap="md" justify="space-between" wrap>
+      <Column accessible>
+        <Text variant="display" color="onHero">
+          {formatRupees(weekPaise || savedPaise)}
+        </Text>
+        <Text color="onHero">
+          {t(weekPaise > 0 ? 'commutes.saved.week' : 'commutes.saved.total')}
+        </Text>
+      </Column>
+      {weekPaise > 0 && savedPaise > 0 && (
+        <Row accessible style={styles.total}>
+          <Icon icon={PiggyBank} color="onHero" />
+          <Column>
+            <Text variant="title" color="onHero">
+              {formatRupees(savedPaise)}
+            </Text>
+            <Text variant="caption" color="onHero">
+              {t('commutes.saved.total')}
+            </Text>
+          </Column>
+        </Row>
+      )}
+    </Row>
+  );
+}

@@ -1,0 +1,41 @@
+import type { CommuteLeg, MatchedRide } from '@humraah/contract';
+import type { UseQueryResult } from '@tanstack/react-query';
+import { useState } from 'react';
+
+import { api } from '@/api/api';
+import { useCommutes, useLegSeats } from '@/api/commutes';
+import { device } from '@/device/current';
+import type { ScreenProps } from '@/router/routes';
+
+interface SwapSeatState {
+  leg: CommuteLeg | undefined;
+  query: UseQueryResult<MatchedRide[]>;
+  /** The passenger is being asked to confirm this ride. */
+  chosen: MatchedRide | null;
+  choose: (ride: MatchedRide | null) => void;
+  swapTo: (ride: MatchedRide) => Promise<void>;
+}
+
+export function useSwapSeat({ route, navigation }: ScreenProps<'SwapSeat'>): SwapSeatState {
+  const { legId } = route.params;
+  const legs = useCommutes({ refetchOnMount: false }).data?.flatMap((commute) => commute.legs);
+  const [chosen, choose] = useState<MatchedRide | null>(null);
+
+  async function swapTo(ride: MatchedRide): Promise<void> {
+    await api.swapLegSeat({
+      id: legId,
+      rideId: ride.id,
+      expectedAmountPaise: ride.pricePerSeatPaise,
+    });
+    device().haptics.play('success');
+    navigation.goBack();
+  }
+
+  return {
+    leg: legs?.find(({ id }) => id === legId),
+    query: useLegSeats(legId),
+    chosen,
+    choose,
+    swapTo,
+  };
+}
