@@ -15,6 +15,7 @@ import { planRide } from '../service/carpool/plan-ride';
 import { addRideAlert, listRideAlerts, removeRideAlert } from '../service/carpool/ride-alerts';
 import { searchOtherDays } from '../service/carpool/search-other-days';
 import { searchRides, suggestSeats } from '../service/carpool/search-rides';
+import { wakeLegsAfter } from '../service/commutes/own-trips';
 import type { RoutingCaller } from '../service/requests/routing-queue';
 import { startRide } from '../service/trips/start-ride';
 import { takeDutyAfter } from '../service/tracking/duty';
@@ -43,7 +44,7 @@ export function serveCarpool(ctx: Context, serve: Serve): void {
   serve('cancelRide', ({ userId, input }) => cancelRide(ctx, userId, input));
 
   serve('bookSeats', (call) =>
-    bookSeats(inTurn(call), call.userId, call.input, call.idempotencyKey),
+    wakeLegsAfter(ctx, call.userId, bookSeats(inTurn(call), call.userId, call.input, call.idempotencyKey)),
   );
   serve('listRideBookings', ({ userId, input }) => listRideBookings(ctx, userId, input.id));
   serve('getBooking', ({ userId, input }) => getBooking(ctx, userId, input.id));

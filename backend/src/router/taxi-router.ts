@@ -1,4 +1,5 @@
 import type { Context } from '../context';
+import { wakeLegsAfter } from '../service/commutes/own-trips';
 import { acceptOffer, declineOffer } from '../service/taxi/answer-offer';
 import { answerStopRequest } from '../service/taxi/answer-stop-request';
 import { arriveAtPickup } from '../service/taxi/arrive';
@@ -29,7 +30,7 @@ export function serveTaxi(ctx: Context, serve: Serve): void {
     getQuote(ctx.routing.forPlanning(ctx, call), call.userId, call.input.id),
   );
   serve('bookTaxi', ({ userId, input, idempotencyKey }) =>
-    bookTaxi(ctx, userId, input, idempotencyKey),
+    wakeLegsAfter(ctx, userId, bookTaxi(ctx, userId, input, idempotencyKey)),
   );
   serve('getTaxiTrip', ({ userId, input }) => getTaxiTrip(ctx, userId, input.id));
   serve('changeTaxiTrip', ({ userId, input }) => changeTaxiTrip(ctx, userId, input));

@@ -1,6 +1,7 @@
 import type { ClientEvent, ClientEventName, EndpointName, InputOf } from '@humraah/contract';
 import { indiranagar, koramangala, mysuru } from '../../places';
 import { aRideOffer, aSeatRequest, journey } from '../../steps/carpool';
+import { commuteTerms } from '../../steps/commutes';
 import { swift } from '../../steps/verification';
 import { inMinutes } from '../harness';
 import type { World } from './world';
@@ -22,6 +23,8 @@ const tripRef = (world: World) => ({ tripRef: world.trip.id });
 const tripId = (world: World) => ({ tripId: world.trip.id });
 const ride = (world: World) => ({ id: world.ride.id });
 const booking = (world: World) => ({ id: world.booking.id });
+const commute = (world: World) => ({ id: world.commute.id });
+const leg = (world: World) => ({ id: world.commute.legs[0].id });
 const offer = ({ stranger }: World) => aRideOffer(stranger, { departAt: inMinutes(600) });
 const order = ({ quoteId }: World) => ({ ...cash, quoteId, vehicleClass: 'mini' as const });
 
@@ -110,6 +113,20 @@ export const CALLS: { [Name in EndpointName]: Row<InputOf<Name>> } = {
   listRideAlerts: ['own'],
   addRideAlert: ['own', ({ alert }) => alert],
   removeRideAlert: ['theirs', ({ alert }) => alert],
+
+  listCommutes: ['own'],
+  createCommute: ['own', () => commuteTerms(inMinutes(600))],
+  getCommute: ['theirs', commute],
+  changeCommute: ['theirs', (world) => ({ ...commuteTerms(inMinutes(600)), ...commute(world) })],
+  stopCommute: ['theirs', commute],
+  pauseCommute: ['theirs', commute],
+  resumeCommute: ['theirs', commute],
+  skipCommuteDay: ['theirs', (world) => ({ ...commute(world), date: '2027-03-12' })],
+  skipLeg: ['theirs', leg],
+  restoreLeg: ['theirs', leg],
+  listLegSeats: ['theirs', leg],
+  swapLegSeat: ['theirs', (world) => ({ ...leg(world), rideId: world.openRide.id })],
+  bookLegTaxi: ['theirs', leg],
 
   listCards: ['own'],
   addCard: ['own', () => ({ token: 'tok_succeeds' })],

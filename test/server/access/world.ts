@@ -1,4 +1,5 @@
 import { createPerson } from '@humraah/dev-server/client/person';
+import { commuteTerms } from '../../steps/commutes';
 import { runUpFare } from '../../steps/money';
 import {
   aCard,
@@ -48,6 +49,7 @@ export async function buildWorld() {
     ride,
     booking,
     quote: await rider.createQuote({ stops: [koramangala, indiranagar] }),
+    commute: await rider.createCommute(commuteTerms(inMinutes(720))),
     card: await aCard(rider),
     notification: (await rider.listNotifications()).items[0],
     document: await sendDocument(rider),

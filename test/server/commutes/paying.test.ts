@@ -47,7 +47,7 @@ describe('paying for a commute', () => {
   it('tries a declined card once, and not for every leg', async () => {
     await aHost(allWeek);
     const passenger = await aUser();
-    await aCard(passenger, 'tok_declined');
+    await aCard(passenger, 'tok_declines');
 
     await aCommuter({ paymentMethod: 'card', weekdays: EVERY_DAY }, passenger);
     await sweep();
@@ -61,7 +61,7 @@ describe('paying for a commute', () => {
       await aPassenger(),
     );
     await passenger.removeCard({ id: String(commute.cardId) });
-    await aCard(passenger, 'tok_declined');
+    await aCard(passenger, 'tok_declines');
 
     await aHost();
     await sweep();

@@ -27,6 +27,7 @@ function samples(): Input {
     token: 'tok_succeeds',
     amountPaise: 10_000,
     pricePerSeatPaise: 30_000,
+    leaveAt: '12:00',
     at: inMinutes(0),
   };
 }

@@ -1,5 +1,6 @@
 import type { ClientEventName, EndpointName } from '@humraah/contract';
 import type { Person } from '@humraah/dev-server/client/person';
+import { commuteTerms, offerCommuteRide } from '../../../steps/commutes';
 import { returnWithDebt } from '../../../steps/leaving';
 import { runUpFare } from '../../../steps/money';
 import {
@@ -65,6 +66,16 @@ const lookingAtRide: SetUp = async () => {
   const { ride } = await anOfferedRide({ departAt: inMinutes(20) });
   return [await aUser(), { id: ride.id, date: '2027-03-09' }];
 };
+
+function commuting(thing: 'commute' | 'leg'): SetUp {
+  return async () => {
+    const passenger = await aUser();
+    const ride = await offerCommuteRide(await anApprovedUser(), { departAt: inMinutes(180) });
+    const terms = commuteTerms(ride.departAt, { weekdays: [2], maxSeatPricePaise: 100 });
+    const { id, legs } = await passenger.createCommute(terms);
+    return [passenger, { id: thing === 'leg' ? legs[0].id : id, date: legs[0].date, rideId: ride.id }];
+  };
+}
 
 function hostOf(aSeat: typeof aRequestedSeat, thing: 'ride' | 'booking'): SetUp {
   return async () => {
@@ -208,6 +219,18 @@ const SCENES: Partial<Record<EndpointName | ClientEventName, SetUp>> = {
   removeRideAlert: ownThing((owner) =>
     owner.addRideAlert({ origin: koramangala, destination: mysuru, date: '2027-03-12', seats: 1 }),
   ),
+
+  getCommute: commuting('commute'),
+  changeCommute: commuting('commute'),
+  stopCommute: commuting('commute'),
+  pauseCommute: commuting('commute'),
+  resumeCommute: commuting('commute'),
+  skipCommuteDay: commuting('commute'),
+  skipLeg: commuting('leg'),
+  restoreLeg: commuting('leg'),
+  listLegSeats: commuting('leg'),
+  swapLegSeat: commuting('leg'),
+  bookLegTaxi: commuting('leg'),
 
   removeCard: ownThing(aCard),
   topUp: ownThing(aCard, 'cardId'),
