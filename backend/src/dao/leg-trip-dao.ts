@@ -125,7 +125,7 @@ export function listOwnTrips(
        UNION ALL
        SELECT 'taxi', id, leg_id, stops -> 0, stops -> -1, starts_at,
          starts_at + duration_s * interval '1 second', ended_at IS NULL
-       FROM taxi_trips WHERE rider_id = $1 AND ${isKept}
+       FROM taxi_trips WHERE rider_id = $1 AND guest IS NULL AND ${isKept}
        UNION ALL
        SELECT 'ride', id, NULL, stops -> 0, stops -> -1, depart_at, arrive_at, true
        FROM carpool_rides WHERE host_id = $1 AND ended_at IS NULL

@@ -45,7 +45,7 @@ function toTripToRepeat(booked: Booking | TaxiTrip): TripToRepeat | null {
   if ('journey' in booked)
     return booked.journey && { ...booked.journey, at: booked.boardAt, paymentMethod };
 
-  const [origin, destination] = [booked.stops[0], booked.stops.at(-1)];
-  if (!origin || !destination) return null;
+  const [origin, destination] = [booked.stops[0], booked.stops.at(booked.wait?.stopIdx ?? -1)];
+  if (!origin || !destination || booked.guest) return null;
   return { origin, destination, at: booked.scheduledAt ?? booked.createdAt, paymentMethod };
 }
