@@ -44,7 +44,11 @@ export function serveCarpool(ctx: Context, serve: Serve): void {
   serve('cancelRide', ({ userId, input }) => cancelRide(ctx, userId, input));
 
   serve('bookSeats', (call) =>
-    wakeLegsAfter(ctx, call.userId, bookSeats(inTurn(call), call.userId, call.input, call.idempotencyKey)),
+    wakeLegsAfter(
+      ctx,
+      call.userId,
+      bookSeats(inTurn(call), call.userId, call.input, call.idempotencyKey),
+    ),
   );
   serve('listRideBookings', ({ userId, input }) => listRideBookings(ctx, userId, input.id));
   serve('getBooking', ({ userId, input }) => getBooking(ctx, userId, input.id));

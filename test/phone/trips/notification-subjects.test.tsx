@@ -20,7 +20,14 @@ import { aBookedSeat, anAssignedTrip } from './builders';
 /** Every kind that is not listed here opens the trip's own screen for the reader's role. */
 const KINDS_BY_SCREEN: Record<string, NotificationKind[]> = {
   Chat: ['new_message'],
-  Commute: ['commute_booked', 'commute_unfilled', 'commute_wallet_short', 'commute_no_seat', 'commute_host_late', 'commute_paused'],
+  Commute: [
+    'commute_booked',
+    'commute_unfilled',
+    'commute_wallet_short',
+    'commute_no_seat',
+    'commute_host_late',
+    'commute_paused',
+  ],
   TripReports: ['report_answered'],
   TripPayments: [
     'payment_received',

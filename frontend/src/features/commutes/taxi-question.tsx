@@ -17,6 +17,10 @@ export function TaxiQuestion({ commute, leg }: LegOfCommute): ReactElement | nul
   const { question, obstacle, destination, taxiFarePaise } = leg;
   if (!question) return null;
 
+  const details = [
+    t('commutes.leg.to', { time: timeOf(leg), place: destination.label }),
+    t(`common.paymentMethod.${commute.paymentMethod}`),
+  ];
   const notes = [
     question === 'above_limit' &&
       t('commutes.question.aboveLimit', { limit: formatRupees(commute.maxTaxiFarePaise ?? 0) }),
@@ -34,8 +38,7 @@ export function TaxiQuestion({ commute, leg }: LegOfCommute): ReactElement | nul
             {t(`commutes.question.${question}`)}
           </AnnouncedText>
           <Text variant="caption" color="textSecondary">
-            {t('commutes.leg.to', { time: timeOf(leg), place: destination.label })} ·{' '}
-            {t(`common.paymentMethod.${commute.paymentMethod}`)}
+            {details.join(' · ')}
           </Text>
         </Column>
         <CarFromSide vehicleClass="mini" />

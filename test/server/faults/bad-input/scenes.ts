@@ -73,7 +73,10 @@ function commuting(thing: 'commute' | 'leg'): SetUp {
     const ride = await offerCommuteRide(await anApprovedUser(), { departAt: inMinutes(180) });
     const terms = commuteTerms(ride.departAt, { weekdays: [2], maxSeatPricePaise: 100 });
     const { id, legs } = await passenger.createCommute(terms);
-    return [passenger, { id: thing === 'leg' ? legs[0].id : id, date: legs[0].date, rideId: ride.id }];
+    return [
+      passenger,
+      { id: thing === 'leg' ? legs[0].id : id, date: legs[0].date, rideId: ride.id },
+    ];
   };
 }
 

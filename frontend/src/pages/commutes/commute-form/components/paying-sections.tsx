@@ -32,7 +32,9 @@ export function PriceSection({
       <Column gap="sm">
         <PaymentChoiceField payment={payment} />
         <Text variant="caption">
-          {t(isPrepaid ? 'commutes.form.paidAhead' : 'commutes.form.paidInCar')}{' '}
+          {t(isPrepaid ? 'commutes.form.paidAhead' : 'commutes.form.paidInCar')}
+        </Text>
+        <Text variant="caption">
           {t(isEdit ? 'commutes.form.editHint' : 'commutes.form.skipHint')}
         </Text>
       </Column>
