@@ -25,6 +25,7 @@ const DEV_SETTINGS = {
   CODE_SECRET: 'only-for-development-and-not-a-secret',
   LOG_LEVEL: 'warn',
   SUPPORT_PHONE: '1800 000 0000',
+  ON_CALL_PHONE: '90000 00112',
   SUPPORT_EMAIL: 'help@humraah.example',
   OPERATOR_UPI_ID: 'humraah@example',
   GRIEVANCE_OFFICER: 'Kavita Menon',

@@ -1,4 +1,4 @@
-import { rulesSchema, upiIdSchema, type Rules } from '@humraah/contract';
+import { phoneSchema, rulesSchema, upiIdSchema, type Rules } from '@humraah/contract';
 import { z } from 'zod';
 import { rateLimitsSchema, type RateLimits } from './rate-limits';
 import { jsonSetting, readSettings, type Environment } from './read-settings';
@@ -25,6 +25,8 @@ export interface Config {
   notificationRetentionDays: number;
   pingRetentionDays: number;
   support: { phone: string; email: string };
+  /** Each safety alert is texted to this mobile number. Without one, it is texted to the staff. */
+  onCallPhone?: string;
   operatorUpiId: string;
   operatorName: string;
   grievance: { name: string | null; email: string };
@@ -55,6 +57,7 @@ export const serverSettings = mapSettings.extend({
   PING_RETENTION_DAYS: z.coerce.number().int().min(7).default(90),
   SUPPORT_PHONE: z.string().min(3),
   SUPPORT_EMAIL: z.email(),
+  ON_CALL_PHONE: phoneSchema.optional(),
   OPERATOR_UPI_ID: upiIdSchema,
   OPERATOR_NAME: z.string().default('Humraah'),
   GRIEVANCE_OFFICER: z.string().optional(),
@@ -80,6 +83,7 @@ export function loadConfig(env: Environment): Config {
     notificationRetentionDays: settings.NOTIFICATION_RETENTION_DAYS,
     pingRetentionDays: settings.PING_RETENTION_DAYS,
     support: { phone: settings.SUPPORT_PHONE, email: settings.SUPPORT_EMAIL },
+    onCallPhone: settings.ON_CALL_PHONE,
     operatorUpiId: settings.OPERATOR_UPI_ID,
     operatorName: settings.OPERATOR_NAME,
     grievance: {

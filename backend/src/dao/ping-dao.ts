@@ -171,6 +171,18 @@ export function findLastPing(
   );
 }
 
+export function findLastShownPing(
+  db: Db,
+  { tripId, driverId, until }: { tripId: string; driverId: string; until: Date },
+): Promise<Fix | undefined> {
+  return db.row(
+    `SELECT ${FIX_COLUMNS} FROM pings
+     WHERE user_id = $1 AND trip_id = $2 AND at <= $3 AND ${IS_FIT_TO_SHOW}
+     ORDER BY at DESC LIMIT 1`,
+    [driverId, tripId, until],
+  );
+}
+
 export async function erasePings(db: Db, userId: string): Promise<void> {
   await db.run('DELETE FROM pings WHERE user_id = $1', [userId]);
 }

@@ -5,12 +5,14 @@ import { SMS_TEMPLATES } from './sms-templates';
 const MAX_NAME_WORDS = 2;
 const MAX_NAME_LENGTH = 24;
 const SOMEONE: Record<Language, string> = { en: 'Someone', hi: 'एक व्यक्ति' };
+/** An SOS can be sent before any driver has accepted the trip. */
+const NO_PLATE: Record<Language, string> = { en: '(unknown)', hi: '(नंबर पता नहीं)' };
 
 export function wordSms({ kind, language, values }: Omit<SmsMessage, 'validityS'>): string {
   const { name = '', plate = '', pin = '', url = '', at } = values;
   return fillBlanks(SMS_TEMPLATES[kind].words[language], {
     name: toHarmlessName(name) || SOMEONE[language],
-    plate: formatPlate(plate),
+    plate: formatPlate(plate) || NO_PLATE[language],
     pin,
     url,
     at: at ? wordMoment(language, new Date(at)) : '',

@@ -8,17 +8,13 @@ import { getChat, listMessages, markChatRead } from '../service/trips/chat';
 import { getLiveTrips, listTrips } from '../service/trips/list-trips';
 import { getRating, rateTrip } from '../service/trips/ratings';
 import { listReports, reportProblem } from '../service/trips/reports';
-import {
-  createShareLink,
-  followShareLink,
-  getSharedStreetTile,
-  SHARE_PATH,
-} from '../service/trips/share-trip';
+import { createShareLink, followShareLink, getSharedStreetTile } from '../service/trips/share-trip';
 import { listTripDetails } from '../service/trips/trip-details';
+import { SHARE_PATH } from '../service/user/share-links';
 import { CONTENT_POLICY, renderPage } from '../share-page/render-page';
 import type { Serve } from './serve';
 
-const NO_TRIP_STATUSES = { ended: 200, unknown: 404, busy: 429 };
+const NO_TRIP_STATUSES = { ended: 200, safe: 200, expired: 200, unknown: 404, busy: 429 };
 
 export function serveTrips(ctx: Context, serve: Serve): void {
   serve('listTrips', ({ userId, input }) => listTrips(ctx, userId, input));

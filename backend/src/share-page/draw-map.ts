@@ -8,7 +8,7 @@ import {
   type Frame,
 } from '../map/streets/frame';
 import { cornersOf, toWorld, type Point, type StreetTile } from '../map/streets/tile-grid';
-import type { SharedTrip } from '../service/trips/share-trip';
+import type { SharedMap } from '../service/trips/shared-map';
 import { html, type Html } from './html';
 import { placeNames } from './place-names';
 
@@ -17,14 +17,16 @@ const VIEW_BOX = `0 0 ${FRAME_WIDTH_PX} ${FRAME_HEIGHT_PX}`;
 const ROUTE_SAMPLES = 60;
 
 /** The streets are a picture of their own, so that a phone need not paint them as the car moves. */
-export function drawMap({ frame, route, stops, car, landmarks }: SharedTrip, label: string): Html {
+export function drawMap(map: SharedMap, label: string): Html {
+  const { frame, route, stops, car, phone, landmarks } = map;
+  const moving = [car, phone].flatMap((position) => position ?? []);
   const project = (position: LatLon): Point => toFramePx(frame, toWorld(position));
   const points = simplify(route.map(project), 0.5)
     .map(({ x, y }) => `${x},${y}`)
     .join(' ');
   const names = placeNames(
     landmarks.map((landmark) => ({ ...project(landmark), label: landmark.label })),
-    [...sampleRoute(route), ...stops, ...(car ? [car] : [])].map(project),
+    [...sampleRoute(route), ...stops, ...moving].map(project),
   );
 
   return html`<svg class="streets" viewBox="${VIEW_BOX}" aria-hidden="true">
@@ -35,7 +37,7 @@ export function drawMap({ frame, route, stops, car, landmarks }: SharedTrip, lab
       <polyline class="casing" points="${points}" />
       <polyline class="route" points="${points}" />
       ${stops.map((stop, idx) => drawStop(project(stop), idx, stops.length))}
-      ${car && drawCar(project(car), car.heading)}
+      ${car && drawCar(project(car), car.heading)} ${phone && drawPhone(project(phone))}
     </svg>`;
 }
 
@@ -49,6 +51,7 @@ function placeTile(frame: Frame, tile: StreetTile): Html {
 }
 
 function sampleRoute(route: readonly LatLon[]): LatLon[] {
+  if (route.length === 0) return [];
   const line = measureLine(route);
   const stepM = (line.at(-1)?.alongM ?? 0) / ROUTE_SAMPLES;
   return Array.from({ length: ROUTE_SAMPLES }, (_, idx) => pointAlong(line, idx * stepM));
@@ -74,5 +77,12 @@ function drawCar({ x, y }: Point, heading: number | null): Html {
     <circle class="halo" r="22" />
     <circle class="body" r="13" />
     ${heading === null ? html`<circle r="4" />` : html`<path d="M0-7 5.5 6 0 3-5.5 6Z" />`}
+  </g>`;
+}
+
+function drawPhone({ x, y }: Point): Html {
+  return html`<g class="phone" transform="translate(${x} ${y})">
+    <circle class="halo" r="28" />
+    <circle class="body" r="9" />
   </g>`;
 }

@@ -260,7 +260,8 @@ li:last-child::after {
   content: none;
 }
 
-.open-maps {
+.open-maps,
+.call-112 {
   display: block;
   margin-top: 12px;
   padding: 12px 16px;
@@ -271,7 +272,8 @@ li:last-child::after {
   text-align: center;
   text-decoration: none;
 }
-.open-maps:active {
+.open-maps:active,
+.call-112:active {
   opacity: 0.8;
 }
 
@@ -283,6 +285,27 @@ li:last-child::after {
   font-weight: 600;
   text-align: center;
   text-decoration: none;
+}
+
+.sos h1 {
+  color: var(--danger);
+}
+.sos h2 {
+  margin-top: 12px;
+  font-size: 1rem;
+}
+.call-112 {
+  background: var(--danger);
+}
+.phone {
+  fill: var(--danger);
+}
+.phone .halo {
+  opacity: 0.2;
+}
+.phone .body {
+  stroke: var(--surface);
+  stroke-width: 3;
 }
 
 .over {

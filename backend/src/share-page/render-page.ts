@@ -1,12 +1,23 @@
 import { hash } from 'node:crypto';
 import { readFileSync } from 'node:fs';
-import { formatPlate, type Language, type LatLon, type Rules } from '@humraah/contract';
 import { addSeconds } from 'date-fns/addSeconds';
-import { differenceInSeconds } from 'date-fns/differenceInSeconds';
 import type { NoTrip, SharedTrip } from '../service/trips/share-trip';
-import { drawMap } from './draw-map';
+import type { SharedSos } from '../service/trips/shared-sos';
 import { Html, html } from './html';
-import { wordsIn, type Words } from './words';
+import {
+  formatDuration,
+  isSilent,
+  MARK,
+  renderCar,
+  renderHeader,
+  renderMap,
+  renderMapsLink,
+  renderStops,
+  TIME,
+  type PageOptions,
+} from './parts';
+import { renderSos } from './render-sos';
+import { wordsIn } from './words';
 
 const STYLE = readFileSync(new URL('page.css', import.meta.url), 'utf8');
 const SCRIPT = readFileSync(new URL('keep-live.js', import.meta.url), 'utf8');
@@ -25,31 +36,10 @@ export const CONTENT_POLICY = [
   "frame-ancestors 'none'",
 ].join('; ');
 
-const MARK = html`<svg class="mark" viewBox="22 12 57 76" aria-hidden="true">
-  <path class="joining" d="M41 48h6a20 20 0 0 1 20 20v8" />
-  <path d="M34 24v52" />
-</svg>`;
-
-const TIME = { timeZone: 'Asia/Kolkata', hour: 'numeric', minute: '2-digit' } as const;
 const DAY_AND_TIME = { ...TIME, weekday: 'short', day: 'numeric', month: 'short' } as const;
 
-interface PageOptions {
-  language: Language;
-  now: Date;
-  rules: Rules;
-}
-
-export function renderPage(trip: SharedTrip | NoTrip, options: PageOptions): string {
+export function renderPage(shown: SharedTrip | SharedSos | NoTrip, options: PageOptions): string {
   const words = wordsIn[options.language];
-  const main =
-    typeof trip === 'string'
-      ? html`<main class="over">
-          ${MARK}
-          <h1>${words[trip]}</h1>
-          <p>${words.brand}</p>
-        </main>`
-      : renderTrip(trip, options);
-
   return html`<!doctype html>
     <html lang="${options.language}">
       <head>
@@ -62,60 +52,42 @@ export function renderPage(trip: SharedTrip | NoTrip, options: PageOptions): str
       </head>
       <body>
         <p id="reconnecting" role="status" hidden>${words.reconnecting}</p>
-        ${main}
+        ${renderMain(shown, options)}
       </body>
     </html>`.source;
 }
 
+function renderMain(shown: SharedTrip | SharedSos | NoTrip, options: PageOptions): Html {
+  const words = wordsIn[options.language];
+  if (typeof shown === 'string') {
+    return html`<main class="over">
+      ${MARK}
+      <h1>${words[shown]}</h1>
+      <p>${words.brand}</p>
+    </main>`;
+  }
+  return 'stage' in shown ? renderTrip(shown, options) : renderSos(shown, options);
+}
+
 function renderTrip(trip: SharedTrip, options: PageOptions): Html {
   const words = wordsIn[options.language];
-  const silenceS = trip.car ? differenceInSeconds(options.now, trip.car.at) : 0;
-  const isSilent = silenceS > options.rules.tracking.silentAfterS;
-  const signal = isSilent
-    ? html`<span class="pill silent if-connected"
-        >${words.lastSeen(formatDuration(silenceS, words))}</span
-      >`
-    : html`<span class="pill if-connected">${words.live}</span>`;
-  const notLive = html`<span class="pill silent if-disconnected">${words.notLive}</span>`;
+  const { car } = trip.map;
   // The ETA is hidden while the car is silent, because a time worked out from an old position would
   // mislead.
-  const { headline, detail } = describeProgress(isSilent ? { ...trip, eta: null } : trip, options);
+  const eta = car && isSilent(car, options) ? null : trip.eta;
+  const { headline, detail } = describeProgress({ ...trip, eta }, options);
   const updatedAt = options.now.toLocaleString(`${options.language}-IN`, TIME);
 
   return html`<main>
-    <header>${MARK}<b>${words.brand}</b>${trip.car && signal}${notLive}</header>
+    ${renderHeader(car, options)}
     <div class="if-connected"><h1>${headline}</h1></div>
     <div class="if-disconnected"><h1>${words.lastUpdate(updatedAt)}</h1></div>
     <p>${detail}</p>
-    <p>${trip.car?.placeName}</p>
-    <figure>
-      ${drawMap(trip, words.map)}
-      <figcaption><a href="https://www.openstreetmap.org/copyright">${words.credit}</a></figcaption>
-    </figure>
-    ${trip.car && renderMapsLink(trip.car, words)} ${renderCar(trip)}
-    <ol>
-      ${trip.stops.map(({ label, area }) => html`<li><b>${label}</b><small>${area}</small></li>`)}
-    </ol>
+    <p>${car?.placeName}</p>
+    ${renderMap(trip.map, words)} ${car && renderMapsLink(car, words.openInMaps)} ${renderCar(trip)}
+    ${renderStops(trip.map)}
     <a class="emergency" href="tel:112">${words.emergency}</a>
   </main>`;
-}
-
-/** Unlike a `geo:` link, this one works on an iPhone too, and in a browser with no maps app. */
-function renderMapsLink({ lat, lon }: LatLon, words: Words): Html {
-  const url = `https://www.google.com/maps/search/?api=1&query=${lat.toFixed(5)},${lon.toFixed(5)}`;
-  return html`<a class="open-maps" href="${url}" target="_blank" rel="noreferrer"
-    >${words.openInMaps}</a
-  >`;
-}
-
-function renderCar({ vehicle, driverFirstName, isTaxi }: SharedTrip): Html | null {
-  if (!vehicle) return null;
-  return html`<section>
-    <div>
-      <b>${driverFirstName}</b><small>${vehicle.colour} ${vehicle.make} ${vehicle.model}</small>
-    </div>
-    <span class="${isTaxi ? 'plate taxi' : 'plate'}">${formatPlate(vehicle.plate)}</span>
-  </section>`;
 }
 
 function describeProgress(
@@ -140,10 +112,4 @@ function describeProgress(
     headline: words.eta[target](formatDuration(etaS, words)),
     detail: words.expectedAt(addSeconds(now, etaS).toLocaleString(locale, TIME)),
   };
-}
-
-function formatDuration(durationS: number, words: Words): string {
-  const minutes = Math.max(1, Math.round(durationS / 60));
-  if (minutes < 60) return words.minutes(minutes);
-  return `${words.hours(Math.floor(minutes / 60))} ${words.minutes(minutes % 60)}`;
 }

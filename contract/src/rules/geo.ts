@@ -33,3 +33,8 @@ export function decodePolyline(encoded: string): LatLon[] {
 export function isSameDirection(aDeg: number, bDeg: number): boolean {
   return Math.abs(((aDeg - bDeg + 540) % 360) - 180) < 60;
 }
+
+/** Unlike a `geo:` link, this one works on an iPhone too, and in a browser with no maps app. */
+export function toMapsUrl({ lat, lon }: LatLon): string {
+  return `https://www.google.com/maps/search/?api=1&query=${lat.toFixed(5)},${lon.toFixed(5)}`;
+}

@@ -4,6 +4,7 @@ import { readOldNotifications, setUpSampleRider, sharePastRides, takePastTaxis }
 import { daysAgo } from './past';
 import { rememberRoutes } from './remember-routes';
 import { topUpRides } from './rides';
+import { raiseSampleAlert } from './safety-alert';
 import {
   applyToDrive,
   askForTransfers,
@@ -25,6 +26,7 @@ const HISTORY = [
   [setUpSampleRider],
   [takePastTaxis, sharePastRides, addFlaggedUser, applyToDrive, suspendRider],
   [reportLostItem, askForTransfers, claimOneTransferTwice, returnWithDebt],
+  [raiseSampleAlert],
   [readOldNotifications],
 ];
 

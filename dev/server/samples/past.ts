@@ -22,12 +22,12 @@ import {
   istMoment,
   measureLine,
   pointAlong,
-  type CarpoolRide,
   type Payment,
   type PaymentMethod,
   type Place,
   type TaxiTrip,
 } from '@humraah/contract';
+import { subMinutes } from 'date-fns/subMinutes';
 import { createDevClock, type DevClock } from '../dev-clock';
 import { publishRide, vehicleOf, type SampleRide } from './publish-ride';
 
@@ -45,6 +45,8 @@ export interface PastTaxiTrip {
   riderId: string;
   driverId: string;
   stops: [Place, ...Place[]];
+  /** The driver leaves the quoted route to pass this place. */
+  detourVia?: Place;
   paymentMethod?: PaymentMethod;
   /** If this is left out, the rider has not rated the trip yet. */
   stars?: number;
@@ -62,6 +64,11 @@ export function daysAgo(ctx: Context, days: number, hour = 9, minute = 0): Past 
   return { ...ctx, clock: createDevClock({ now: () => moment }) };
 }
 
+export function minutesAgo(ctx: Context, minutes: number): Past {
+  const moment = subMinutes(ctx.clock.now(), minutes);
+  return { ...ctx, clock: createDevClock({ now: () => moment }) };
+}
+
 /** Runs a whole taxi trip in the past, and returns its id. */
 export async function takePastTaxi(past: Past, input: PastTaxiTrip): Promise<string> {
   const { riderId, driverId, stops, paymentMethod = 'cash', stars, comment } = input;
@@ -75,7 +82,11 @@ export async function takePastTaxi(past: Past, input: PastTaxiTrip): Promise<str
   await setPresence(past, driverId, { online: false });
   await arriveAtPickup(past, driverId, trip.id);
   await startTaxiTrip(past, driverId, { id: trip.id, pin: String(trip.pin) });
-  await driveRoute(past, driverId, trip);
+  const [pickup, ...rest] = stops;
+  const detour =
+    input.detourVia &&
+    (await createQuote(past, riderId, { stops: [pickup, input.detourVia, ...rest] }));
+  await driveRoute(past, driverId, { ...(detour ?? trip), id: trip.id });
   await collect(past, driverId, (await endTaxiTrip(past, driverId, { id: trip.id })).payments);
 
   await rateTrip(past, driverId, { tripRef: trip.id, stars: 5 });
@@ -114,7 +125,7 @@ export async function sharePastRide(
 async function driveRoute(
   past: Past,
   driverId: string,
-  trip: TaxiTrip | CarpoolRide,
+  trip: Pick<TaxiTrip, 'id' | 'polyline' | 'distanceM' | 'durationS'>,
 ): Promise<void> {
   const line = measureLine(decodePolyline(trip.polyline));
   const startMs = past.clock.now().getTime();

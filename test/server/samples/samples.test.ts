@@ -29,6 +29,12 @@ describe('the samples', () => {
     expect(Object.values(counts)).not.toContain(0);
   });
 
+  it('give the verifier an alert', async () => {
+    const { items } = await (await signInAs('verifier')).listOpenAlerts();
+
+    expect(items).toContainEqual(expect.objectContaining({ causes: ['sos'], takenBy: null }));
+  });
+
   it('put free cars on the map of Home', async () => {
     const { items } = await (
       await aPerson()

@@ -8,6 +8,7 @@ import { findStartedRide, type RideRow } from '../../dao/ride-dao';
 import { findDriversOffer } from '../../dao/taxi-offer-dao';
 import { Refusal } from '../../refusal/refusal';
 import { makeSeatsPayable } from '../money/seats';
+import { shareWithContacts } from '../notifications/share-with-contacts';
 import { lockUserInGoodStanding, requireApprovedVehicle } from '../user/standing';
 import { notifyPassenger } from './booking-status';
 import { closeBooking } from './close-booking';
@@ -22,6 +23,7 @@ export async function startLockedRide(ctx: Context, tx: Tx, ride: RideRow): Prom
   const lateS = Math.max(0, differenceInSeconds(startedAt, ride.departAt));
   const dueAt = addSeconds(ride.arriveAt, lateS + ctx.rules.carpool.completeOverdueAfterS);
   const started = await moveRide(ctx, tx, ride, { status: 'started', startedAt, dueAt });
+  await shareRideWithContacts(ctx, tx, started, lateS);
   return setOffWithPassengers(ctx, tx, started);
 }
 
@@ -56,4 +58,24 @@ async function setOffWithPassengers(ctx: Context, tx: Tx, started: RideRow): Pro
   const passengerIds = bookings.map(({ passengerId }) => passengerId);
   emitRideStatus(ctx, tx, ride, passengerIds);
   return ride;
+}
+
+async function shareRideWithContacts(
+  ctx: Context,
+  tx: Tx,
+  ride: RideRow,
+  lateS: number,
+): Promise<void> {
+  const share = (userId: string, tripRef: string, dueAt: Date | string): Promise<void> =>
+    shareWithContacts(ctx, tx, {
+      userId,
+      tripRef,
+      vehicleId: ride.vehicleId,
+      arriveAt: addSeconds(dueAt, lateS),
+    });
+
+  await share(ride.hostId, ride.id, ride.arriveAt);
+  for (const { id, status, passengerId, match } of await listLiveBookings(tx, ride.id)) {
+    if (status === 'confirmed') await share(passengerId, id, match.dropAt);
+  }
 }

@@ -21,6 +21,7 @@ import { openOrJoinAlert } from './raise-alert';
 import { emitAlertChanged, summonStaff } from './reach-staff';
 import { requireSafetyTrip, type SafetyTrip } from './safety-trip';
 import { isSosOn, toSos } from './sos-view';
+import { textSosToContacts } from './text-contacts';
 
 /** Someone who keeps switching an SOS off and on stops setting off the on-call phone after this. */
 const MAX_SUMMONS = 3;
@@ -46,7 +47,8 @@ export function sendSos(
       await saveSosPosition(tx, userId, { lat, lon, at: now.toISOString() }, now);
     }
 
-    const textedPhones = sos.textedPhones;
+    const newlyTexted = await textSosToContacts(ctx, tx, { sos, alert, isFirstOnTrip: !earlier });
+    const textedPhones = [...sos.textedPhones, ...newlyTexted];
     return toSos(ctx, tx, await updateSos(tx, sos.token, { alertId: alert.id, textedPhones }));
   });
 }

@@ -1,0 +1,32 @@
+import { touchesNightInIndia } from '@humraah/contract';
+import type { Context } from '../../context';
+import { listContactsOf } from '../../dao/contact-dao';
+import type { Tx } from '../../dao/db';
+import { getUser } from '../../dao/user-dao';
+import { listVehiclesById } from '../../dao/vehicle-dao';
+import { findOrCreateTripUrl } from '../user/share-links';
+import { queueSms } from './sms-outbox';
+
+interface StartedTrip {
+  userId: string;
+  tripRef: string;
+  vehicleId: string | null;
+  arriveAt: Date;
+}
+
+/** Call this as a trip starts. It texts the live link to the contacts whom the user has marked. */
+export async function shareWithContacts(ctx: Context, tx: Tx, trip: StartedTrip): Promise<void> {
+  const { userId, tripRef, vehicleId, arriveAt } = trip;
+  const isAtNight = touchesNightInIndia(ctx.clock.now(), arriveAt);
+  const contacts = (await listContactsOf(tx, userId)).filter(
+    ({ autoShare }) => autoShare === 'always' || (autoShare === 'night' && isAtNight),
+  );
+  if (contacts.length === 0) return;
+
+  const { name } = await getUser(tx, userId);
+  const [vehicle] = await listVehiclesById(tx, vehicleId ? [vehicleId] : []);
+  const url = await findOrCreateTripUrl(ctx, tx, { userId, tripRef });
+  const values = { name, plate: vehicle?.plate, url };
+  for (const { phone } of contacts)
+    await queueSms(ctx, tx, { kind: 'trip_link', userId, phone, values });
+}
