@@ -1,7 +1,7 @@
 /** The reasons that iOS shows when it asks for a permission. Android words its own questions. */
 export const englishPrompts = {
   NSLocationWhenInUseUsageDescription:
-    'Humraah uses your location to set your pickup point and show you on the map. When you drive, it is shared with your passengers and measures the fare.',
+    'Humraah uses your location to set your pickup point and show you on the map. When you drive, it is shared with your passengers and measures the fare. During an SOS, it is shared with our staff and your emergency contacts.',
   NSLocationAlwaysAndWhenInUseUsageDescription:
     'While you are online as a driver or running a carpool, Humraah uses your location even with the screen locked, to send you nearby requests, show passengers your car and measure the fare.',
   NSCameraUsageDescription:
@@ -15,7 +15,7 @@ export const englishPrompts = {
 
 export const hindiPrompts: typeof englishPrompts = {
   NSLocationWhenInUseUsageDescription:
-    'हमराह आपकी लोकेशन से पिकअप की जगह तय करता है और आपको नक्शे पर दिखाता है। जब आप गाड़ी चलाते हैं, तो यह आपकी सवारियों को दिखती है और इसी से किराया तय होता है।',
+    'हमराह आपकी लोकेशन से पिकअप की जगह तय करता है और आपको नक्शे पर दिखाता है। जब आप गाड़ी चलाते हैं, तो यह आपकी सवारियों को दिखती है और इसी से किराया तय होता है। SOS के दौरान यह हमारे स्टाफ़ और आपके आपातकालीन संपर्कों को दिखती है।',
   NSLocationAlwaysAndWhenInUseUsageDescription:
     'जब आप ड्राइवर के तौर पर ऑनलाइन हों या कारपूल चला रहे हों, तब हमराह स्क्रीन लॉक होने पर भी आपकी लोकेशन लेता है, ताकि आपको पास की राइड मिलें, सवारियों को आपकी गाड़ी दिखे और किराया सही बने।',
   NSCameraUsageDescription:

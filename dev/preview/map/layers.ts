@@ -78,11 +78,11 @@ export function RouteLayer({ map, route }: { map: L.Map; route: readonly Coordin
   return null;
 }
 
-export function WalkLayer({ map, walk }: { map: L.Map; walk: readonly Coordinates[] }): null {
+export function DashedLayer({ map, points }: { map: L.Map; points: readonly Coordinates[] }): null {
   const { colors } = useTheme();
   useEffect(() => {
     const dashes = { color: colors.text, weight: 3, dashArray: '2 8' };
-    const line = L.polyline(walk.map(toLatLng), {
+    const line = L.polyline(points.map(toLatLng), {
       ...dashes,
       pane: 'shadowPane',
       interactive: false,
@@ -91,6 +91,6 @@ export function WalkLayer({ map, walk }: { map: L.Map; walk: readonly Coordinate
     return () => {
       line.remove();
     };
-  }, [map, walk, colors]);
+  }, [map, points, colors]);
   return null;
 }

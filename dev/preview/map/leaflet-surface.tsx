@@ -5,7 +5,7 @@ import { useCallback, useState, type ReactElement } from 'react';
 
 import { Camera } from './camera';
 import { dayColours, nightColours } from './colours';
-import { LandLayer, NameLayer, RouteLayer, StreetLayer, WalkLayer } from './layers';
+import { DashedLayer, LandLayer, NameLayer, RouteLayer, StreetLayer } from './layers';
 import { useStarterMap } from './map-data';
 import { Markers } from './markers';
 
@@ -49,7 +49,7 @@ export function LeafletSurface(props: MapSurfaceProps): ReactElement {
           <StreetLayer map={map} />
           <NameLayer map={map} colours={colours} />
           {props.route && <RouteLayer map={map} route={props.route} />}
-          {props.walk && <WalkLayer map={map} walk={props.walk} />}
+          {props.dashedLine && <DashedLayer map={map} points={props.dashedLine} />}
           <Markers {...props} map={map} />
         </>
       )}

@@ -4,7 +4,7 @@ import { useInfiniteQuery, useQuery, type UseQueryResult } from '@tanstack/react
 import { api } from './api';
 import { isRefusal } from './api-error';
 import { pagedQuery, type PagedList } from './paged-query';
-import { notPersisted, queryClient } from './query-client';
+import { notPersisted, queryClient, refreshKeys } from './query-client';
 import { staffKeys } from './query-keys';
 
 // All of this is about other people, so none of it is stored on the phone.
@@ -17,6 +17,10 @@ export function useDeskCounts(): UseQueryResult<DeskCounts> {
     queryKey: staffKeys.desk,
     queryFn: () => api.getDeskCounts(),
   });
+}
+
+export function refreshDesk(): Promise<void> {
+  return refreshKeys([staffKeys.desk]);
 }
 
 export function useQueue<Item>(

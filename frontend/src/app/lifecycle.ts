@@ -22,8 +22,9 @@ import { watchNotificationPermission } from '@/features/notifications/permission
 import { receivePush, registerForPush, watchNotifications } from '@/features/notifications/receive';
 import { setReminders } from '@/features/notifications/reminders';
 import { seenNotificationIds } from '@/features/notifications/seen';
+import { keepSendingSos, storedSos } from '@/features/sos/sos-outbox';
 import { storedDuty } from '@/features/tracking/engine/duty';
-import { forgetTracking, trackWhileOnDuty } from '@/features/tracking/engine/engine';
+import { forgetTracking, trackWhileNeeded } from '@/features/tracking/engine/engine';
 import { missedPickups } from '@/features/tracking/engine/missed-pickups';
 import { pendingEnd } from '@/features/tracking/engine/pending-end';
 import { pingEveryS, pingIntervalMs } from '@/features/tracking/engine/ping-interval';
@@ -67,6 +68,7 @@ const STORED_VALUES = [
   pingQueue,
   reachedStops,
   pendingEnd,
+  storedSos,
 ];
 
 export interface RunningApp {
@@ -125,8 +127,9 @@ export function startSession(token: string): Unsubscribe {
     keepTripsStored(),
     watchCarPositions(),
     watchOffers(),
-    trackWhileOnDuty(),
+    trackWhileNeeded(),
     keepSendingMessages(),
+    keepSendingSos(),
     watchNotifications(),
     watchNotificationPermission(),
     registerForPush(),

@@ -3,6 +3,7 @@ import { NavigationContainer } from '@react-navigation/native';
 import { createStackNavigator } from '@react-navigation/stack';
 import type { ComponentType, ReactElement } from 'react';
 
+import { WithAlertStrip } from '@/features/staff/alert-strip';
 import { useLanguage } from '@/i18n';
 import { useNavigationTheme } from '@/theme';
 import { inCurrentLanguage } from './in-current-language';
@@ -41,12 +42,14 @@ export function MainNavigator(): ReactElement {
   useLanguage();
   return (
     <NavigationContainer ref={navigationRef} theme={theme} onReady={openWaitingLink}>
-      <Stack.Navigator screenOptions={useStackOptions()}>
-        <Stack.Screen name="Tabs" component={Tabs} />
-        {listScreens(stackScreens).map(([name, page]) => (
-          <Stack.Screen key={name} name={name} component={page} layout={inCurrentLanguage} />
-        ))}
-      </Stack.Navigator>
+      <WithAlertStrip>
+        <Stack.Navigator screenOptions={useStackOptions()}>
+          <Stack.Screen name="Tabs" component={Tabs} />
+          {listScreens(stackScreens).map(([name, page]) => (
+            <Stack.Screen key={name} name={name} component={page} layout={inCurrentLanguage} />
+          ))}
+        </Stack.Navigator>
+      </WithAlertStrip>
       {overlays.map((Overlay, index) => (
         <Overlay key={index} />
       ))}

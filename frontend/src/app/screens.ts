@@ -36,6 +36,13 @@ import { SafetyPage } from '@/pages/safety/safety/safety';
 import { ReceiptPage } from '@/pages/taxi/receipt/receipt';
 import { SavedPlacesPage } from '@/pages/profile/saved-places/saved-places';
 import { SendDocumentPage } from '@/pages/verification/send-document/send-document';
+import { StaffAlertsPage } from '@/pages/staff/staff-alerts/staff-alerts';
+import { ReviewAlertPage } from '@/pages/staff/review-alert/review-alert';
+import { DeskSearchPage } from '@/pages/staff/desk-search/desk-search';
+import { ReviewTripPage } from '@/pages/staff/review-trip/review-trip';
+import { StaffChatPage } from '@/pages/staff/staff-chat/staff-chat';
+import { StaffLogPage } from '@/pages/staff/staff-log/staff-log';
+import { SosBar } from '@/features/sos/sos-bar';
 import { StaffDeskPage } from '@/pages/staff/staff-desk/staff-desk';
 import { StaffQueuePage } from '@/pages/staff/staff-queue/staff-queue';
 import { RiderTripWatcher } from '@/features/taxi/rider-trip-watcher';
@@ -113,10 +120,16 @@ export const stackScreens: {
   StaffQueue: StaffQueuePage,
   ReviewDocument: ReviewDocumentPage,
   ReviewReport: ReviewReportPage,
+  StaffAlerts: StaffAlertsPage,
+  ReviewAlert: ReviewAlertPage,
+  DeskSearch: DeskSearchPage,
+  ReviewTrip: ReviewTripPage,
+  StaffChat: StaffChatPage,
+  StaffLog: StaffLogPage,
 };
 
 /** These are drawn just above the tab bar, on every tab. */
-export const aboveTabs: ComponentType[] = [OnlineBar, LiveTripBars];
+export const aboveTabs: ComponentType[] = [SosBar, OnlineBar, LiveTripBars];
 
 /** These are mounted over every screen while someone is signed in. They use `navigationRef`. */
 export const overlays: ComponentType[] = [

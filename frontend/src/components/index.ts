@@ -48,3 +48,4 @@ export { TextField } from './text-field';
 export { Ticket } from './ticket';
 export { showToast, ToastHost } from './toast';
 export { Touchable } from './touchable';
+export { WithBottomStrip } from './with-bottom-strip';

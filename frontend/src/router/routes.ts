@@ -89,6 +89,12 @@ export type StackParams = {
   StaffQueue: { queue: keyof DeskCounts };
   ReviewDocument: { id: string };
   ReviewReport: { id: string };
+  StaffAlerts: undefined;
+  ReviewAlert: { id: string };
+  DeskSearch: undefined;
+  ReviewTrip: { tripRef: string };
+  StaffChat: { tripRef: string };
+  StaffLog: undefined;
 };
 
 export type AddCardResult = { newCardId?: string };

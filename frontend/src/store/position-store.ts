@@ -46,6 +46,12 @@ export async function locate(): Promise<void> {
   }
 }
 
+/** Returns the position only while it is current, since an old one is kept during a new search. */
+export function readCurrentPosition(): LatLon | undefined {
+  const { status, position } = usePosition.getState();
+  return status === 'locating' ? undefined : position;
+}
+
 export async function askForLocation(): Promise<void> {
   const { status } = await device().location.requestForegroundPermission();
   if (status === 'granted') usePosition.setState({ status: 'locating' });

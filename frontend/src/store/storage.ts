@@ -11,6 +11,7 @@ import type {
   ReachedStop,
   RecentSearch,
   RideDraft,
+  StoredSos,
 } from './stored-shapes';
 
 interface Format<Value> {
@@ -57,6 +58,7 @@ export const accountStorage = createScope('storage', {
   'photo-purpose': json<PhotoPurpose>(),
   'notifications.seen': commaSeparated,
   'trips.awaited': json<string[]>(),
+  sos: json<StoredSos | null>(),
   'tracking.duty': json<Duty>(),
   'tracking.pingEveryS': json<number>(),
   'tracking.pings': json<Ping[]>(),

@@ -1,5 +1,5 @@
 // Released apps have stored values of these shapes, so any field that is added must be optional.
-import type { Place, RideOffer } from '@humraah/contract';
+import type { Place, RideOffer, Sos } from '@humraah/contract';
 
 import type { StackParams } from '@/router/routes';
 
@@ -63,3 +63,13 @@ export interface ReachedStop {
 
 export type PhotoPurpose =
   { subject: 'portrait' } | { subject: 'document'; document: StackParams['SendDocument'] };
+
+/** Describes an SOS that was pressed on this phone. */
+export interface StoredSos {
+  tripRef: string;
+  endsAt: string;
+  /** This is null while the phone has something to tell the server. */
+  reply: Sos | null;
+  /** The user has tapped "I'm safe", and the server has not heard yet. */
+  isSafe: boolean;
+}

@@ -10,7 +10,7 @@ import { PulseOverlay } from './pulse-overlay';
 import { toLatLng } from './to-native';
 import { useCamera } from './use-camera';
 
-const WALK_DASHES = [2, 8];
+const DASHES = [2, 8];
 
 /** Uses Google Maps on Android and Apple Maps on iOS, only to draw the map. */
 function NativeMap(props: MapSurfaceProps): ReactElement {
@@ -24,7 +24,7 @@ function NativeMap(props: MapSurfaceProps): ReactElement {
   // can never be removed. So all are added afresh, in order, whenever one comes or goes.
   const contents = [
     line.length > 1,
-    Boolean(props.walk),
+    Boolean(props.dashedLine),
     Boolean(userPosition),
     ...stops.map(({ kind, isSmall }) => `${kind} ${isSmall}`),
   ].join();
@@ -60,12 +60,12 @@ function NativeMap(props: MapSurfaceProps): ReactElement {
               lineJoin="round"
             />
           )}
-          {props.walk && (
+          {props.dashedLine && (
             <Polyline
-              coordinates={props.walk.map(toLatLng)}
+              coordinates={props.dashedLine.map(toLatLng)}
               strokeColor={colors.text}
               strokeWidth={3}
-              lineDashPattern={WALK_DASHES}
+              lineDashPattern={DASHES}
             />
           )}
           {userPosition && <UserMarker position={userPosition} />}

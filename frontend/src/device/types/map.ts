@@ -32,8 +32,8 @@ export interface EdgePadding {
 export interface MapProps {
   stops?: readonly MapStop[];
   route?: readonly Coordinates[];
-  /** This dashed line leads a rider to where their car can stop. */
-  walk?: readonly Coordinates[];
+  /** This second line suits a walk to the car, or a planned route under the driven one. */
+  dashedLine?: readonly Coordinates[];
   /** The rings of a search for a driver spread from this point. */
   pulseAt?: Coordinates | null;
   userPosition?: Coordinates | null;

@@ -8,14 +8,20 @@ import { askForLocation } from '@/store/position-store';
 import type { Action } from '@/components/button';
 import type { CurrentLocation } from './use-current-location';
 
+interface LocationNoticeProps {
+  here: CurrentLocation;
+  /** This replaces the usual words, which are about choosing a pickup. */
+  message?: string;
+}
+
 /** Says why the current position cannot be used, and offers a button that fixes it. */
-export function LocationNotice({ here }: { here: CurrentLocation }): ReactElement | null {
+export function LocationNotice({ here, message }: LocationNoticeProps): ReactElement | null {
   if (here.status === 'found' || here.status === 'locating') return null;
   return (
     <Notice
       tone="warning"
       icon={MapPinOff}
-      message={t(`places.here.${here.status}`)}
+      message={message ?? t(`places.here.${here.status}`)}
       action={remedyFor(here)}
     />
   );

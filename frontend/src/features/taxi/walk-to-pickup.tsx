@@ -56,7 +56,7 @@ export function WalkToPickup({ walk }: { walk: Walk }): ReactElement {
             { ...pickup, kind: 'pickup', isSmall: true },
             { ...roadside, kind: 'pickup' },
           ]}
-          walk={walk}
+          dashedLine={walk}
           fitTo={walk}
           interactive={false}
           style={styles.map}

@@ -13,7 +13,7 @@ const REFRAME_EVERY_M = 150;
 /** This much of the line is kept behind the car, because its animated marker lags by one ping. */
 const BEHIND_M = 60;
 
-interface LiveMapProps extends Pick<MapProps, 'padding' | 'walk'> {
+interface LiveMapProps extends Pick<MapProps, 'padding' | 'dashedLine'> {
   tripId: string;
   /** The stops run from where the user boards to where they leave. */
   stops: readonly LatLon[];
@@ -28,7 +28,7 @@ export function LiveMap({
   stops,
   polyline,
   isAwaited,
-  walk,
+  dashedLine,
   padding,
 }: LiveMapProps): ReactElement {
   const { Map } = device();
@@ -64,7 +64,7 @@ export function LiveMap({
       accessibilityLabel={t('tracking.maps.live')}
       car={feed}
       stops={toEndsAndSmallStops(stops)}
-      walk={walk}
+      dashedLine={dashedLine}
       padding={padding}
       {...(way && frame
         ? frame

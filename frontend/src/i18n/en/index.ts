@@ -1,3 +1,4 @@
+import { alerts } from './alerts';
 import { carpool } from './carpool';
 import { claims } from './claims';
 import { common } from './common';
@@ -12,6 +13,7 @@ import { profile } from './profile';
 import { roadside } from './roadside';
 import { shell } from './shell';
 import { signIn } from './sign-in';
+import { sos } from './sos';
 import { staff } from './staff';
 import { tracking } from './tracking';
 import { trips } from './trips';
@@ -22,6 +24,7 @@ import { upiTopUp } from './upi-top-up';
 import { verification } from './verification';
 
 export const en = {
+  alerts,
   carpool,
   claims,
   common,
@@ -36,6 +39,7 @@ export const en = {
   roadside,
   shell,
   signIn,
+  sos,
   staff,
   tracking,
   trips,

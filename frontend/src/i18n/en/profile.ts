@@ -63,7 +63,7 @@ export const profile = {
   contacts: {
     title: 'Emergency contacts',
     none: 'No emergency contacts',
-    purpose: 'From Safety on any trip, you can text them the number plate and your live location.',
+    purpose: 'When you send an SOS, we text them the number plate and your live location.',
     add: 'Add a contact',
     name: 'Name',
     phone: 'Mobile number',

@@ -1,4 +1,5 @@
 import type { en } from '../en';
+import { alerts } from './alerts';
 import { carpool } from './carpool';
 import { claims } from './claims';
 import { common } from './common';
@@ -13,6 +14,7 @@ import { profile } from './profile';
 import { roadside } from './roadside';
 import { shell } from './shell';
 import { signIn } from './sign-in';
+import { sos } from './sos';
 import { staff } from './staff';
 import { tracking } from './tracking';
 import { trips } from './trips';
@@ -23,6 +25,7 @@ import { upiTopUp } from './upi-top-up';
 import { verification } from './verification';
 
 export const hi: typeof en = {
+  alerts,
   carpool,
   claims,
   common,
@@ -37,6 +40,7 @@ export const hi: typeof en = {
   roadside,
   shell,
   signIn,
+  sos,
   staff,
   tracking,
   trips,

@@ -1,6 +1,7 @@
 // Fixes come from the background task. While the app is open, a plain watch stands in for it.
 import { device } from '@/device/current';
 import type { Fix, Unsubscribe } from '@/device/device';
+import { isSosOn, shareFixForSos } from '@/features/sos/sos-outbox';
 import { t } from '@/i18n';
 import { storedDuty } from './duty';
 import { pingIntervalMs } from './ping-interval';
@@ -15,11 +16,15 @@ let isTaskRunning = false;
 let stopWatch: Unsubscribe | undefined;
 let lastChange: Promise<unknown> = Promise.resolve();
 
+export function isTrackingNeeded(): boolean {
+  return storedDuty.get().isOnDuty || isSosOn();
+}
+
 export async function receiveBackgroundFixes(fixes: Fix[]): Promise<void> {
   heardAtMs.task = Date.now();
   await dropLapsedOffer();
   await receiveFixes(fixes);
-  if (!storedDuty.get().isOnDuty) await stopSources();
+  if (!isTrackingNeeded()) await stopSources();
 }
 
 /** Starts or restarts both sources. Android starts the task only while the app is on screen. */
@@ -27,7 +32,9 @@ export function startSources(): Promise<void> {
   startedAtMs = Date.now();
   return inTurn(async () => {
     const { location } = device();
-    const notice = { title: t('tracking.running.title'), body: t('tracking.running.body') };
+    // Anyone in the car can read this on the lock screen, so it does not mention an SOS.
+    const body = t(storedDuty.get().isOnDuty ? 'tracking.running.body' : 'sos.trackingNotice');
+    const notice = { title: t('tracking.running.title'), body };
     isTaskRunning = await location.startBackgroundTracking(notice, pingIntervalMs());
     dropWatch();
     // The watch is refused without permission, and `TrackingReminder` tells the driver so.
@@ -88,9 +95,10 @@ function receiveWatchedFix(fix: Fix): void {
     void receiveFixes([fix]);
 }
 
-function receiveFixes(fixes: Fix[]): Promise<void> {
+async function receiveFixes(fixes: Fix[]): Promise<void> {
   heardAtMs.anySource = Date.now();
-  return recordFixes(fixes);
+  const latest = fixes.at(-1);
+  await Promise.all([recordFixes(fixes), latest && shareFixForSos(latest)]);
 }
 
 function dropWatch(): void {

@@ -2,10 +2,10 @@ import { MAX_EMERGENCY_CONTACTS } from '@humraah/contract';
 import HeartHandshake from 'lucide-react-native/icons/heart-handshake';
 import type { ReactElement } from 'react';
 
-import { AddButton, EmptyState, MenuGroup, Screen, Text } from '@/components';
+import { AddButton, EmptyState, Screen, Text } from '@/components';
 import { QueryView } from '@/features/server-data/query-view';
 import { t } from '@/i18n';
-import { ContactRow } from './components/contact-row';
+import { ContactCard } from './components/contact-card';
 import { ContactSheet } from './components/contact-sheet';
 import { useEmergencyContacts } from './use-emergency-contacts';
 
@@ -27,11 +27,9 @@ export function EmergencyContactsPage(): ReactElement {
           ) : (
             <>
               <Text color="textSecondary">{t('profile.contacts.purpose')}</Text>
-              <MenuGroup>
-                {contacts.map((contact) => (
-                  <ContactRow key={contact.id} contact={contact} />
-                ))}
-              </MenuGroup>
+              {contacts.map((contact) => (
+                <ContactCard key={contact.id} contact={contact} />
+              ))}
               {contacts.length < MAX_EMERGENCY_CONTACTS ? (
                 <AddButton {...add} />
               ) : (

@@ -5,6 +5,7 @@ import Share2 from 'lucide-react-native/icons/share-2';
 import UsersRound from 'lucide-react-native/icons/users-round';
 import type { ReactElement } from 'react';
 
+import { showFailure } from '@/api/describe-failure';
 import {
   Card,
   Column,
@@ -23,6 +24,8 @@ import { OTHER_ROLES } from '@/features/trips/names';
 import { ShareSheet } from '@/features/trips/share-sheet';
 import { t } from '@/i18n';
 import type { ScreenProps } from '@/router/routes';
+import { SosButton } from './components/sos-button';
+import { SosStatus } from './components/sos-status';
 import { useStyles } from './safety.style';
 import { useSafety } from './use-safety';
 
@@ -31,10 +34,11 @@ const ADVICE = ['plate', 'pin', 'leave'] as const;
 export function SafetyPage({ route }: ScreenProps<'Safety'>): ReactElement {
   const styles = useStyles();
   const { tripRef } = route.params;
-  const { trip, contacts, isSharing, setIsSharing, call112, textContacts, openContacts } =
+  const { trip, contacts, sos, call112, textContacts, openContacts, ...screen } =
     useSafety(tripRef);
   const hasContacts = contacts.length > 0;
   const names = contacts.map(({ name }) => name).join(', ');
+  const whoIsTold = hasContacts ? t('sos.tells', { names }) : t('sos.tellsStaff');
 
   return (
     <Screen title={t('trips.safety.title')}>
@@ -50,6 +54,18 @@ export function SafetyPage({ route }: ScreenProps<'Safety'>): ReactElement {
         </Row>
       </Touchable>
 
+      {sos.current ? (
+        <SosStatus
+          reply={sos.current.reply}
+          isFirstTry={sos.isFirstTry}
+          here={screen.here}
+          onSendAgain={screen.sendSos}
+          onSafe={sos.end}
+        />
+      ) : (
+        <SosButton caption={`${whoIsTold} ${t('sos.secret')}`} onSend={screen.sendSos} />
+      )}
+
       <MenuGroup>
         <MenuRow
           icon={MessageSquareText}
@@ -60,13 +76,15 @@ export function SafetyPage({ route }: ScreenProps<'Safety'>): ReactElement {
           })}
           onPress={() => void textContacts()}
         />
-        <MenuRow
-          icon={Share2}
-          tone="info"
-          label={t('trips.share.title')}
-          caption={t('trips.safety.shareCaption')}
-          onPress={() => setIsSharing(true)}
-        />
+        {screen.hasLiveLink && (
+          <MenuRow
+            icon={Share2}
+            tone="info"
+            label={t('trips.share.title')}
+            caption={t('trips.safety.shareCaption')}
+            onPress={() => void screen.share().catch(showFailure)}
+          />
+        )}
         <MenuRow
           icon={UsersRound}
           label={t(hasContacts ? 'trips.safety.contacts' : 'trips.safety.addContacts')}
@@ -97,7 +115,7 @@ export function SafetyPage({ route }: ScreenProps<'Safety'>): ReactElement {
           </Row>
         ))}
       </Column>
-      <ShareSheet tripRef={tripRef} visible={isSharing} onClose={() => setIsSharing(false)} />
+      <ShareSheet tripRef={tripRef} visible={screen.isSharing} onClose={screen.closeSharing} />
     </Screen>
   );
 }

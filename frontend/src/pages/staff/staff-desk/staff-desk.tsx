@@ -10,22 +10,27 @@ import MessageSquareWarning from 'lucide-react-native/icons/message-square-warni
 import Percent from 'lucide-react-native/icons/percent';
 import type { ReactElement } from 'react';
 
-import { useDeskCounts, type QueueName } from '@/api/staff';
+import { refreshDesk, useDeskCounts, type QueueName } from '@/api/staff';
+import { useOpenAlerts } from '@/api/staff-safety';
 import { MenuGroup, MenuRow, Screen, Text } from '@/components';
 import { QueryView } from '@/features/server-data/query-view';
 import { t } from '@/i18n';
 import type { Tone } from '@/theme';
+import { SafetyGroup } from './components/safety-group';
+import { TodayStrip } from './components/today-strip';
 
 export function StaffDeskPage(): ReactElement {
   const query = useDeskCounts();
+  const alertCount = useOpenAlerts().data?.length ?? 0;
 
   return (
     <Screen
-      hero
+      hero={<TodayStrip />}
       title={t('staff.title')}
-      subtitle={query.data && t('staff.waiting', { count: countWaiting(query.data) })}
-      onRefresh={query.refetch}
+      subtitle={query.data && t('staff.waiting', { count: alertCount + countWaiting(query.data) })}
+      onRefresh={refreshDesk}
     >
+      <SafetyGroup />
       <QueryView query={query}>
         {(counts) => (
           <>

@@ -38,7 +38,7 @@ function RouteQuote({ stops }: { stops: Place[] }): ReactElement {
     <MapScreen
       top={<RouteSummary stops={stops} onPress={page.editRoute} />}
       renderMap={(covered) => (
-        <RouteMap stops={stops} polyline={quote?.polyline} walk={walk} padding={covered} />
+        <RouteMap stops={stops} polyline={quote?.polyline} dashedLine={walk} padding={covered} />
       )}
       footer={!isCrowded && footer}
       minMapHeight={isCrowded ? CROWDED_MAP_HEIGHT : undefined}

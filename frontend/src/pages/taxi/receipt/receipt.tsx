@@ -7,6 +7,7 @@ import { QueryView } from '@/features/server-data/query-view';
 import { PaymentPanel } from '@/features/money';
 import { RatingCard, ReportsSection } from '@/features/trips';
 import { ShareTaxiReceipt } from '@/features/taxi/share-taxi-receipt';
+import { SafetyAfterTaxi } from '@/features/sos/safety-after-trip';
 import { t } from '@/i18n';
 import type { ScreenProps } from '@/router/routes';
 import { FareTicket } from './components/fare-ticket';
@@ -32,6 +33,7 @@ export function ReceiptPage({ route }: ScreenProps<'Receipt'>): ReactElement {
       <QueryView query={{ ...query, data: billedTrip }}>
         {(trip) => (
           <>
+            <SafetyAfterTaxi trip={trip} />
             {isUnpaid && <PaymentPanel tripRef={tripId} payments={trip.payments} isMainAction />}
             <RatingCard tripRef={tripId} />
             <FareTicket trip={trip} />

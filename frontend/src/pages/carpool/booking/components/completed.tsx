@@ -22,6 +22,7 @@ import { SavingTag } from '@/features/carpool/ride-tags';
 import { PaymentPanel } from '@/features/money';
 import { RatingCard, ReportsSection, ShareReceiptButton } from '@/features/trips';
 import { nameOf } from '@/features/trips/names';
+import { SafetyAfterTrip } from '@/features/sos/safety-after-trip';
 import { t } from '@/i18n';
 import { formatFullDate } from '@/i18n/format';
 import type { BookedRide } from '../booked-ride';
@@ -72,6 +73,7 @@ export function Completed({ booking, ride, journey }: CompletedProps): ReactElem
         </Row>
       }
     >
+      <SafetyAfterTrip tripRef={id} endedAt={booking.endedAt} vehicle={ride.vehicle} />
       <RideQuestion booking={booking} ride={ride} />
       {isUnpaid && paymentPanel}
       <Ticket

@@ -15,6 +15,7 @@ import { PaymentPanel } from '@/features/money';
 import { ReportsSection } from '@/features/trips';
 import { nameOf } from '@/features/trips/names';
 import { useNow } from '@/hooks/use-now';
+import { SafetyAfterTrip } from '@/features/sos/safety-after-trip';
 import { t } from '@/i18n';
 import { describeRefund, type BookedRide } from '../booked-ride';
 import { BookedEnds } from './booked-ends';
@@ -63,6 +64,7 @@ export function EndedEarly({ booking, ride, journey, reason }: EndedEarlyProps):
       }
     >
       <Ending ride={ride} reason={reason} />
+      <SafetyAfterTrip tripRef={booking.id} endedAt={booking.endedAt} vehicle={ride.vehicle} />
       <Notice tone="info" icon={IndianRupee} message={describeRefund({ booking, ride })} />
       {needsAlternatives && (
         <>

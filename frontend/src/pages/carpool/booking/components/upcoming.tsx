@@ -16,7 +16,7 @@ import { SeatsLeftTag } from '@/features/carpool/ride-tags';
 import { RouteCard } from '@/features/carpool/route-card';
 import { PaymentPanel } from '@/features/money';
 import { openDirections } from '@/features/tracking/open-directions';
-import { ChatButton, ReportsSection, ShareButton } from '@/features/trips';
+import { ChatButton, ReportsSection, SafetyButton, ShareButton } from '@/features/trips';
 import { nameOf } from '@/features/trips/names';
 import { useNow } from '@/hooks/use-now';
 import { t, type TextKey } from '@/i18n';
@@ -36,7 +36,15 @@ export function Upcoming({ booking, ride }: BookedRide): ReactElement {
   return (
     <Screen
       title={t('carpool.booking.title')}
-      actions={isConfirmed && <ShareButton tripRef={booking.id} compact variant="plain" />}
+      // A host can drive off without tapping Start, so Safety is here before the ride is live.
+      actions={
+        isConfirmed && (
+          <>
+            <SafetyButton tripRef={booking.id} compact variant="plain" />
+            <ShareButton tripRef={booking.id} compact variant="plain" />
+          </>
+        )
+      }
       onRefresh={refreshCarpool}
       footer={
         <Row gap="md">

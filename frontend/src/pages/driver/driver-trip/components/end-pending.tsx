@@ -7,6 +7,7 @@ import { useIsOnline } from '@/api/connection';
 import { Button, Card, Column, DetailRow, Divider, Notice, RouteRail, Screen } from '@/components';
 import { Outcome } from '@/components/outcome';
 import { FareLines } from '@/features/taxi/fare-lines';
+import { SafetyAfterTaxi } from '@/features/sos/safety-after-trip';
 import { t } from '@/i18n';
 import { formatTime } from '@/i18n/format';
 import type { StepAction } from '../use-driver-trip';
@@ -43,6 +44,7 @@ export function EndPending({ trip, at, send }: EndPendingProps): ReactElement {
         message={t('driver.pending.body')}
       />
       {!isOnline && <Notice tone="warning" icon={WifiOff} message={t('driver.pending.offline')} />}
+      <SafetyAfterTaxi trip={trip} />
       <Card>
         <Column gap="md">
           <RouteRail stops={trip.stops} compact />

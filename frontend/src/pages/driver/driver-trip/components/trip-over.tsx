@@ -17,6 +17,7 @@ import { EndingNote } from '@/features/taxi/ending-note';
 import { FareLines } from '@/features/taxi/fare-lines';
 import { listTravelledStops } from '@/features/taxi/travelled-stops';
 import { RatingCard, ReportsSection } from '@/features/trips';
+import { SafetyAfterTaxi } from '@/features/sos/safety-after-trip';
 import { t } from '@/i18n';
 
 const WHO_CANCELLED = { rider: 'byRider', driver: 'byDriver', staff: 'byStaff' } as const;
@@ -51,6 +52,7 @@ export function TripOver({ trip, hasNextTrip, onLeave }: TripOverProps): ReactEl
       )}
       {bill && !mustCollect && <FareEarned farePaise={bill.farePaise} />}
       <PaymentPanel tripRef={trip.id} payments={payments} isMainAction={mustCollect} />
+      <SafetyAfterTaxi trip={trip} />
       <EndingNote trip={trip} />
       <RatingCard tripRef={trip.id} />
       <Card>

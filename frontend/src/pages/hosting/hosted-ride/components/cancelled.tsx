@@ -5,6 +5,7 @@ import { refreshCarpool } from '@/api/carpool';
 import { Card, Outcome, Screen } from '@/components';
 import { hasSeats } from '@/features/hosting/bookings';
 import { RatingCard, ReportsSection } from '@/features/trips';
+import { SafetyAfterTrip } from '@/features/sos/safety-after-trip';
 import { t } from '@/i18n';
 import { wasCalledOff } from '../ride-with-bookings';
 import type { StatusViewProps } from '../use-hosted-ride';
@@ -30,6 +31,7 @@ export function Cancelled({ ride, bookings, onOpenPassenger }: StatusViewProps):
         title={t(`hosting.cancelled.by.${by}`)}
         message={reason ? `“${reason}”\n${outcome}` : outcome}
       />
+      <SafetyAfterTrip tripRef={ride.id} endedAt={ride.endedAt} vehicle={ride.vehicle} />
       <OpenPayments bookings={bookings} />
       {carried.length > 0 && (
         <Card>

@@ -6,6 +6,7 @@ import { refreshCarpool } from '@/api/carpool';
 import { AnnouncedText, DetailRow, IconTile, Outcome, Screen, Text, Ticket } from '@/components';
 import { hasSeats, sumPaid, sumToCollect } from '@/features/hosting/bookings';
 import { RatingCard, ReportsSection } from '@/features/trips';
+import { SafetyAfterTrip } from '@/features/sos/safety-after-trip';
 import { t } from '@/i18n';
 import { formatFullDate } from '@/i18n/format';
 import type { RideWithBookings } from '../ride-with-bookings';
@@ -24,6 +25,7 @@ export function Completed({ ride, bookings, onOpenPassenger }: StatusViewProps):
       onRefresh={refreshCarpool}
       footer={<OfferAgainButton rideId={ride.id} variant="tonal" />}
     >
+      <SafetyAfterTrip tripRef={ride.id} endedAt={ride.endedAt} vehicle={ride.vehicle} />
       <OpenPayments bookings={bookings} />
       <HeldNotice bookings={rode} />
       {rode.length > 0 ? (

@@ -4,6 +4,7 @@ import type { ReactElement } from 'react';
 
 import { Button, Card, Outcome, Row, Screen } from '@/components';
 import { PaymentPanel } from '@/features/money';
+import { SafetyAfterTaxi } from '@/features/sos/safety-after-trip';
 import { t } from '@/i18n';
 import { TripFacts } from './trip-facts';
 
@@ -35,6 +36,7 @@ export function Cancelled({ trip, onBookAgain, onDone }: CancelledProps): ReactE
         title={t('taxi.cancelled.title')}
         message={t(`taxi.cancelled.${trip.cancellation?.by ?? 'rider'}`)}
       />
+      <SafetyAfterTaxi trip={trip} />
       <Card>
         <TripFacts trip={trip} />
       </Card>

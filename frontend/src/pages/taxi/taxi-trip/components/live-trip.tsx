@@ -32,7 +32,7 @@ export function LiveTrip({
           stops={stops}
           polyline={trip.polyline}
           isAwaited={!isRiding}
-          walk={isRiding ? undefined : findWalk(trip)}
+          dashedLine={isRiding ? undefined : findWalk(trip)}
           padding={covered}
         />
       )}

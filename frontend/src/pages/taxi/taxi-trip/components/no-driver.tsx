@@ -4,6 +4,7 @@ import type { ReactElement } from 'react';
 
 import { Button, Card, Outcome, Screen } from '@/components';
 import { TripRail } from '@/features/taxi/trip-rail';
+import { SafetyAfterTaxi } from '@/features/sos/safety-after-trip';
 import { t } from '@/i18n';
 import { Alternatives } from './alternatives';
 
@@ -25,6 +26,7 @@ export function NoDriver({ trip, onBookAgain }: NoDriverProps): ReactElement {
         title={t('taxi.noDriver.title')}
         message={t('taxi.noDriver.body', { vehicleClass })}
       />
+      <SafetyAfterTaxi trip={trip} />
       <Alternatives trip={trip} onChoose={onBookAgain} />
       <Card>
         <TripRail trip={trip} />

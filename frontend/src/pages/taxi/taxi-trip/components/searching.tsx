@@ -19,6 +19,7 @@ import {
 import { RouteMap } from '@/features/places/route-map';
 import { DuesLine } from '@/features/taxi/fare-lines';
 import { useSecondsUntil } from '@/hooks/use-seconds-until';
+import { SafetyAfterTaxi } from '@/features/sos/safety-after-trip';
 import { t } from '@/i18n';
 import { formatCountdown } from '@/i18n/format';
 import { useStyles } from '../taxi-trip.style';
@@ -71,6 +72,7 @@ export function Searching({
       </Row>
       {search && <SearchProgress endsAt={search.endsAt} />}
       {search?.hasLostDriver && <Notice message={t('taxi.searching.driverCancelled')} />}
+      <SafetyAfterTaxi trip={trip} />
       {search?.isAskingDriver ? (
         <>
           <RouteRail compact stops={stops} />

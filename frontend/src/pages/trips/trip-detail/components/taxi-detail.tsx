@@ -12,6 +12,7 @@ import { FareLines } from '@/features/taxi/fare-lines';
 import { ChatButton, PersonRow, RatingCard, ReportsSection, ShareButton } from '@/features/trips';
 import { ShareTaxiReceipt } from '@/features/taxi/share-taxi-receipt';
 import { firstNameOf } from '@/features/trips/names';
+import { SafetyAfterTaxi } from '@/features/sos/safety-after-trip';
 import { t } from '@/i18n';
 import { JourneyCard } from './journey-card';
 import { RiderActions } from './rider-actions';
@@ -40,6 +41,7 @@ export function TaxiDetail({ trip, role }: TaxiDetailProps): ReactElement {
       footer={role === 'rider' && <RiderActions trip={trip} />}
     >
       <StatusNote trip={trip} role={role} />
+      <SafetyAfterTaxi trip={trip} />
       {isUnpaid && payments}
       {cameToRate && rating}
       <JourneyCard trip={trip} />

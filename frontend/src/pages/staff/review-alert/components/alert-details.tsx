@@ -1,0 +1,44 @@
+import type { AlertCase } from '@humraah/contract';
+import MapPinOff from 'lucide-react-native/icons/map-pin-off';
+import ShieldCheck from 'lucide-react-native/icons/shield-check';
+import type { ReactElement } from 'react';
+
+import { Notice, Text } from '@/components';
+import { t } from '@/i18n';
+import { formatDayTime, formatTime } from '@/i18n/format';
+
+/** Says what has happened so far, and what staff should not take for granted. */
+export function AlertDetails({ alert }: { alert: AlertCase }): ReactElement {
+  const { causes, sos, reportTexts, closingNote, closedAt, trip } = alert;
+  const sentences = [
+    ...causes.map((cause) => t(`alerts.cause.${cause}.body`)),
+    sos && t('alerts.texted', { count: sos.textedCount }),
+  ];
+  return (
+    <>
+      <Text>{sentences.filter(Boolean).join(' ')}</Text>
+      {reportTexts.map((text, idx) => (
+        <Text key={idx} weight="medium">{`“${text}”`}</Text>
+      ))}
+      {closingNote ? (
+        <Notice tone="neutral" title={t('alerts.close.note')} message={closingNote} />
+      ) : null}
+      {!closedAt && sos?.safeAt && (
+        <Notice
+          tone="brand"
+          icon={ShieldCheck}
+          message={t('alerts.saidSafe', { time: formatTime(sos.safeAt) })}
+        />
+      )}
+      {!closedAt && sos && !sos.position && (
+        <Notice tone="warning" icon={MapPinOff} message={t('alerts.noPhonePosition')} />
+      )}
+      {!closedAt && trip.endedAt && (
+        <Notice
+          tone="warning"
+          message={t('alerts.tripEnded', { time: formatDayTime(trip.endedAt) })}
+        />
+      )}
+    </>
+  );
+}
