@@ -24,6 +24,9 @@
     digits and a token.
   </li>
   <li>The places, ride alerts and emergency contacts that you save.</li>
+  <li>
+    Your phone’s latest position while your SOS is on, and our staff’s notes on a safety alert.
+  </li>
 </ul>
 
 <h2>Who sees it</h2>
@@ -33,6 +36,14 @@
     pay you. They never see your number in the app.
   </li>
   <li>Anyone with a trip’s share link sees its route, driver and car until the trip is over.</li>
+  <li>
+    When you send an SOS, our staff and anyone with its link see your first name, the car and your
+    phone’s position. We text that link to your emergency contacts.
+  </li>
+  <li>
+    Our staff can look up your trips, number and chats to help or protect someone. Each look at a
+    number or a chat is logged.
+  </li>
   <li>
     Our staff see your documents, the trips that are reported, and the payments that they check.
   </li>

@@ -129,8 +129,8 @@ export function countToday(db: Db, since: { midnight: Date; heard: Date }): Prom
   return db.one(
     `SELECT (SELECT count(*) FROM drives) AS live_trips,
        (SELECT count(*) FROM drivers WHERE online AND heard_at >= $2) AS drivers_online,
-       (SELECT count(*) FROM taxi_trips WHERE status = 'no_driver' AND ended_at >= $1)
-         AS failed_searches`,
+       (SELECT count(*) FROM taxi_trips
+        WHERE status = 'no_driver' AND ended_at >= $1 AND rebooked_as_id IS NULL) AS failed_searches`,
     [since.midnight, since.heard],
   );
 }

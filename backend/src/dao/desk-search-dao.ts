@@ -27,6 +27,8 @@ export async function listNearestTripRefs(
 ): Promise<string[]> {
   const rows = await db.rows<{ tripRef: string }>(
     `SELECT trip_ref FROM trip_parties WHERE user_id = ANY($1)
+       AND trip_ref NOT IN (SELECT id FROM taxi_trips WHERE rider_id = ANY($1)
+         AND ended_at IS NOT NULL AND rebooked_as_id IS NOT NULL)
      ORDER BY greatest(starts_at - $2, $2 - starts_at) LIMIT $3`,
     [userIds, now, limit],
   );

@@ -88,10 +88,10 @@ export const staffSafetyEndpoints = {
     access: 'staff',
   },
   viewPhone: {
-    summary: 'A user’s phone number; the look is logged, with the trip if one is given',
+    summary: 'The number of a user, or of their guest on the given trip; the look is logged',
     method: 'post',
     path: '/staff/users/:id/phone',
-    input: byIdSchema.extend({ tripRef: idSchema.optional() }),
+    input: byIdSchema.extend({ tripRef: idSchema.optional(), ofGuest: z.boolean().default(false) }),
     reply: z.object({ phone: z.string() }),
     access: 'staff',
   },

@@ -34,6 +34,8 @@ export const staffTripSchema = foundTripSchema.extend({
   car: lastSeenSchema.extend({ heading: z.number().nullable() }).nullable(),
   vehicle: vehicleSchema.nullable(),
   people: z.array(tripPersonSchema),
+  /** Names the person in the car, if the rider booked the taxi for someone else. */
+  guestName: z.string().nullable(),
 });
 export type StaffTrip = z.infer<typeof staffTripSchema>;
 

@@ -111,6 +111,15 @@ it('shows the chats of a ride’s bookings as the ride’s chat', async () => {
   ]);
 });
 
+it('lets staff ring the guest for whom a taxi was booked', async () => {
+  const guest = { name: 'Amma', phone: '+919845012345' };
+  const { rider, trip } = await aRequestedTrip({ guest });
+
+  const { phone } = await staff.viewPhone({ id: rider.id, tripRef: trip.id, ofGuest: true });
+
+  expect(phone).toBe(guest.phone);
+});
+
 describe('today’s counts', () => {
   it('include a live trip and its driver', async () => {
     await aTripInProgress();

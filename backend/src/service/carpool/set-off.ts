@@ -8,7 +8,7 @@ import { findStartedRide, type RideRow } from '../../dao/ride-dao';
 import { findDriversOffer } from '../../dao/taxi-offer-dao';
 import { Refusal } from '../../refusal/refusal';
 import { makeSeatsPayable } from '../money/seats';
-import { shareWithContacts } from '../notifications/share-with-contacts';
+import { shareWithContacts } from '../tracking/share-with-contacts';
 import { lockUserInGoodStanding, requireApprovedVehicle } from '../user/standing';
 import { notifyPassenger } from './booking-status';
 import { closeBooking } from './close-booking';

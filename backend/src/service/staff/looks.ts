@@ -16,13 +16,11 @@ const MAX_MESSAGES = 300;
 export function viewPhone(
   ctx: Context,
   staffId: string,
-  { id, tripRef }: ParsedInputOf<'viewPhone'>,
+  input: ParsedInputOf<'viewPhone'>,
 ): Promise<{ phone: string }> {
+  const { id, tripRef } = input;
   return ctx.db.transaction(async (tx) => {
-    const candidates = tripRef
-      ? (await requireOthersTrip(tx, staffId, tripRef)).parties
-      : await listUsers(tx, [id]);
-    const phone = candidates.find((user) => user.id === id)?.phone;
+    const phone = await findPhone(tx, staffId, input);
     if (!phone) throw new Refusal('not_found');
     // In an emergency there may be no colleague to hand the call to.
     const isEmergency = tripRef !== undefined && (await hasOpenAlert(tx, tripRef));
@@ -61,4 +59,15 @@ export function viewTripChat(
 export async function requireNoSharedTrip(db: Db, staffId: string, userId: string): Promise<void> {
   if (userId === staffId) throw new Refusal('own_case');
   if (await haveSharedTrip(db, staffId, userId)) throw new Refusal('own_companion');
+}
+
+async function findPhone(
+  db: Db,
+  staffId: string,
+  { id, tripRef, ofGuest }: ParsedInputOf<'viewPhone'>,
+): Promise<string | null | undefined> {
+  const trip = tripRef ? await requireOthersTrip(db, staffId, tripRef) : null;
+  if (ofGuest) return trip?.travellerId === id ? trip.guest?.phone : null;
+  const users = trip?.parties ?? (await listUsers(db, [id]));
+  return users.find((user) => user.id === id)?.phone;
 }

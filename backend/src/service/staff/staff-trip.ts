@@ -55,6 +55,7 @@ export async function toStaffTrip(ctx: Context, trip: OthersTrip): Promise<Staff
     drivenPolyline: trace.length > 1 ? encodePolyline(thin(trace)) : null,
     car: latest ? await locateCar(ctx.db, latest) : null,
     vehicle,
+    guestName: trip.guest?.name ?? null,
     people: listShownParties(trip).map((party) => ({
       ...toReportedUser(party),
       role: party.role,

@@ -5,7 +5,7 @@ import type { Context } from '../../context';
 import type { Tx } from '../../dao/db';
 import { lockTaxiTrip, saveTripProgress, type TaxiTripRow } from '../../dao/taxi-trip-dao';
 import { Refusal } from '../../refusal/refusal';
-import { shareWithContacts } from '../notifications/share-with-contacts';
+import { shareWithContacts } from '../tracking/share-with-contacts';
 import { moveTrip, requireMove } from './trip-status';
 import { emitTaxiStatus, notifyRider } from './notify-sides';
 import { requireDriversTrip } from './trip-access';
@@ -29,7 +29,9 @@ export async function startTaxiTrip(
     const checkAt = addSeconds(now, trip.durationS);
     await moveTrip(ctx, tx, trip, 'start', { startedAt: now, nextStopIdx: 1, checkAt });
     const { riderId: userId, vehicleId } = trip;
-    await shareWithContacts(ctx, tx, { userId, tripRef: id, vehicleId, arriveAt: checkAt });
+    if (!trip.guest) {
+      await shareWithContacts(ctx, tx, { userId, tripRef: id, vehicleId, arriveAt: checkAt });
+    }
     return null;
   });
   if (miss) throw miss;

@@ -1,13 +1,9 @@
-import { formatPhone, type ReportedUser } from '@humraah/contract';
-import Phone from 'lucide-react-native/icons/phone';
+import type { ReportedUser } from '@humraah/contract';
 import { useState, type ReactElement } from 'react';
 
-import { api } from '@/api/api';
-import { useAction } from '@/api/use-action';
-import { Button, Column, Row, Tag, Text } from '@/components';
-import { openOrCopy } from '@/features/links/open-outside';
-import { nameOf } from '@/features/trips/names';
+import { Button, Column, Row, Tag } from '@/components';
 import { t } from '@/i18n';
+import { RingButton } from './ring-button';
 import { RulingSheet, type Ruling } from './ruling-sheet';
 
 interface PersonActionsProps {
@@ -16,14 +12,20 @@ interface PersonActionsProps {
   tripRef?: string;
 }
 
-/** Lets staff ring a person, and suspend or restore them. The number is fetched only on a tap. */
+/** Lets staff ring a person, and suspend or restore them. */
 export function PersonActions({ user, tripRef }: PersonActionsProps): ReactElement {
   const [openVerdict, setOpenVerdict] = useState<Ruling['verdict']>();
-  const ring = useAction(() => api.viewPhone({ id: user.id, tripRef }), {
-    onSuccess: ({ phone }) => openOrCopy(`tel:${phone}`, formatPhone(phone)),
-  });
-  const { accountState } = user;
+  const { id, name, accountState } = user;
   const verdict = accountState === 'suspended' ? 'restore' : 'suspend';
+  const ruleButton = (
+    <Button
+      grow
+      size="small"
+      variant={verdict === 'suspend' ? 'quietDanger' : 'quiet'}
+      label={t(`staff.user.${verdict}.action`)}
+      onPress={() => setOpenVerdict(verdict)}
+    />
+  );
 
   return (
     <Column gap="sm">
@@ -36,31 +38,8 @@ export function PersonActions({ user, tripRef }: PersonActionsProps): ReactEleme
           />
         </Row>
       )}
-      {ring.data && (
-        <Text variant="title" selectable>
-          {formatPhone(ring.data.phone)}
-        </Text>
-      )}
       {accountState !== 'deleted' && (
-        <Row gap="md">
-          <Button
-            grow
-            size="small"
-            variant="tonal"
-            icon={Phone}
-            label={t('alerts.person.call')}
-            accessibilityLabel={t('alerts.person.callName', { name: nameOf(user) })}
-            loading={ring.isPending}
-            onPress={() => ring.mutate()}
-          />
-          <Button
-            grow
-            size="small"
-            variant={verdict === 'suspend' ? 'quietDanger' : 'quiet'}
-            label={t(`staff.user.${verdict}.action`)}
-            onPress={() => setOpenVerdict(verdict)}
-          />
-        </Row>
+        <RingButton name={name} whose={{ id, tripRef }} beside={ruleButton} />
       )}
       {openVerdict && (
         <RulingSheet verdict={openVerdict} user={user} onClose={() => setOpenVerdict(undefined)} />

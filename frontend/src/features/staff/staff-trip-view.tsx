@@ -5,13 +5,14 @@ import MessageCircle from 'lucide-react-native/icons/message-circle';
 import { useState, type ReactElement } from 'react';
 
 import { api } from '@/api/api';
-import { Card, DetailRow, MenuGroup, MenuRow, Tag } from '@/components';
+import { Card, Column, DetailRow, MenuGroup, MenuRow, Tag, Text } from '@/components';
 import { NoteSheet } from '@/features/server-data/note-sheet';
 import { PersonRow } from '@/features/trips';
 import { t } from '@/i18n';
 import { formatDayTime } from '@/i18n/format';
 import { FoundTripSummary } from './found-trip-summary';
 import { PersonActions } from './person-actions';
+import { RingButton } from './ring-button';
 import { StaffTripMap } from './staff-trip-map';
 
 interface StaffTripViewProps {
@@ -23,7 +24,8 @@ interface StaffTripViewProps {
 export function StaffTripView({ trip, phone }: StaffTripViewProps): ReactElement {
   const navigation = useNavigation();
   const [isOpeningCase, setIsOpeningCase] = useState(false);
-  const { id: tripRef, vehicle, endedAt } = trip;
+  const { id: tripRef, vehicle, endedAt, guestName } = trip;
+  const rider = trip.people.find(({ role }) => role === 'rider');
 
   async function openCase(reason: string): Promise<void> {
     navigation.navigate('ReviewReport', await api.openTripCase({ tripRef, reason }));
@@ -32,6 +34,15 @@ export function StaffTripView({ trip, phone }: StaffTripViewProps): ReactElement
   return (
     <>
       <StaffTripMap trip={trip} phone={phone} />
+      {guestName && rider ? (
+        <Card>
+          <Column>
+            <Text variant="row">{guestName}</Text>
+            <Text variant="caption">{t('alerts.person.guest', { name: rider.name })}</Text>
+          </Column>
+          <RingButton name={guestName} whose={{ id: rider.id, tripRef, ofGuest: true }} />
+        </Card>
+      ) : null}
       {trip.people.map((person) => (
         <Card key={person.id}>
           <PersonRow

@@ -75,7 +75,12 @@ export const alerts = {
     phone: 'Their phone',
     car: 'The car',
   },
-  person: { call: 'Call', callName: 'Call %{name}', left: 'Cancelled' },
+  person: {
+    call: 'Call',
+    guest: 'In the car. %{name} booked it for them.',
+    callName: 'Call %{name}',
+    left: 'Cancelled',
+  },
   chat: {
     open: 'Read the chat',
     logged: 'Each look is logged under your name',

@@ -77,7 +77,12 @@ export const alerts: typeof english = {
     phone: 'इनका फ़ोन',
     car: 'गाड़ी',
   },
-  person: { call: 'कॉल करें', callName: '%{name} को कॉल करें', left: 'रद्द' },
+  person: {
+    call: 'कॉल करें',
+    guest: 'गाड़ी में ये हैं। %{name} ने इनके लिए बुक की है।',
+    callName: '%{name} को कॉल करें',
+    left: 'रद्द',
+  },
   chat: {
     open: 'चैट पढ़ें',
     logged: 'हर बार देखना आपके नाम से दर्ज होता है',

@@ -5,7 +5,7 @@ import type { Tx } from '../../dao/db';
 import { getUser } from '../../dao/user-dao';
 import { listVehiclesById } from '../../dao/vehicle-dao';
 import { findOrCreateTripUrl } from '../user/share-links';
-import { queueSms } from './sms-outbox';
+import { queueSms } from '../notifications/sms-outbox';
 
 interface StartedTrip {
   userId: string;
