@@ -26,7 +26,7 @@ export * from './rules/rupees';
 export * from './rules/seat-price';
 export * from './rules/seat-times';
 export * from './rules/trip-reference';
-export * from './rules/there-and-back';
+export * from './rules/stops';
 export * from './rules/trip-state';
 export * from './rules/typed-text';
 export * from './schemas/account';

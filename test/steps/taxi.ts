@@ -14,6 +14,7 @@ import { indiranagar, koramangala, northOf } from '../places';
 export interface TaxiOverrides extends Partial<Omit<TaxiOrder, 'quoteId'>> {
   stops?: Place[];
   scheduledAt?: string;
+  waitS?: number;
 }
 
 /** By default the driver waits two kilometres from Koramangala. */
@@ -30,8 +31,8 @@ export function goOnline(driver: Person, { lat, lon }: LatLon = northOf(koramang
  * Gets a quote and builds its order: by default a cash Mini from Koramangala to Indiranagar, now.
  */
 export async function anOrder(rider: Person, overrides: TaxiOverrides = {}): Promise<TaxiOrder> {
-  const { stops = [koramangala, indiranagar], scheduledAt, ...order } = overrides;
-  const quote = await rider.createQuote({ stops, scheduledAt });
+  const { stops = [koramangala, indiranagar], scheduledAt, waitS, ...order } = overrides;
+  const quote = await rider.createQuote({ stops, scheduledAt, waitS });
   return { quoteId: quote.id, vehicleClass: 'mini', paymentMethod: 'cash', ...order };
 }
 

@@ -41,7 +41,9 @@ async function poll(): Promise<void> {
 
 function listStatuses(trips: TripSummary[]): string {
   return trips
-    .map(({ id, status, otherUser }) => [id, status, otherUser?.id].join())
+    .map(({ id, status, otherUser, stops }) =>
+      JSON.stringify([id, status, otherUser?.id, stops.map(({ label }) => label)]),
+    )
     .sort()
     .join();
 }

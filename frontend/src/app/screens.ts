@@ -59,6 +59,7 @@ import { VehicleFormPage } from '@/pages/verification/vehicle-form/vehicle-form'
 import { VerificationPage } from '@/pages/verification/verification/verification';
 import { WalletPage } from '@/pages/money/wallet/wallet';
 import { WithdrawPage } from '@/pages/money/withdraw/withdraw';
+import { ChangeStopsPage } from '@/pages/taxi/change-stops/change-stops';
 import type { ScreenProps, StackParams, TabParams, TabProps } from '@/router/routes';
 
 export const tabScreens: { [Name in keyof TabParams]: ComponentType<TabProps<Name>> } = {
@@ -77,6 +78,7 @@ export const stackScreens: {
   PlaceSearch: PlaceSearchPage,
   Quote: QuotePage,
   TaxiTrip: TaxiTripPage,
+  ChangeStops: ChangeStopsPage,
   Receipt: ReceiptPage,
   // Driving
   DriverConsole: DriverConsolePage,

@@ -41,6 +41,7 @@ export type StackParams = {
   PlaceSearch: { focus?: 'pickup' | 'dropoff' } | undefined;
   Quote: undefined;
   TaxiTrip: { tripId: string };
+  ChangeStops: { tripId: string };
   Receipt: { tripId: string };
   Chat: { tripRef: string };
 

@@ -44,7 +44,8 @@ export function aCar(
     driveTo: (place: LatLon, seconds: number) => follow([place], seconds),
     /** At the quoted pace, to the drop-off unless told. */
     async driveRoute(untilM = trip.distanceM) {
-      const seconds = Math.round((trip.durationS * (untilM - alongM)) / trip.distanceM);
+      const drivingS = trip.durationS - (trip.wait?.durationS ?? 0);
+      const seconds = Math.round((drivingS * (untilM - alongM)) / trip.distanceM);
       await follow(sliceLine(route, alongM, untilM), seconds);
       alongM = untilM;
     },

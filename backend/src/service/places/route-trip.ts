@@ -1,9 +1,7 @@
-import { distanceM, type LatLon, type Place } from '@humraah/contract';
+import { isSamePlace, type Place } from '@humraah/contract';
 import type { Context } from '../../context';
 import type { Route, RouteOptions } from '../../map/road-map';
 import { Refusal } from '../../refusal/refusal';
-
-const SAME_PLACE_M = 30;
 
 /**
  * Finds the route through a trip's stops, and refuses two stops in a row that are at the same
@@ -22,8 +20,4 @@ export async function routeTrip(
 export function requireStopsApart(stops: Place[]): void {
   const repeated = stops.find((stop, idx) => isSamePlace(stop, stops[idx - 1]));
   if (repeated) throw new Refusal('stops_too_close', { stop: repeated.label });
-}
-
-export function isSamePlace(place: LatLon, other: LatLon | undefined): boolean {
-  return other !== undefined && distanceM(place, other) < SAME_PLACE_M;
 }

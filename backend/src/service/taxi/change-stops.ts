@@ -1,5 +1,11 @@
 import { randomUUID } from 'node:crypto';
-import type { ParsedInputOf, Place, Rules, StopsQuote, TaxiTrip } from '@humraah/contract';
+import {
+  areSameStops,
+  type ParsedInputOf,
+  type Rules,
+  type StopsQuote,
+  type TaxiTrip,
+} from '@humraah/contract';
 import { addSeconds } from 'date-fns/addSeconds';
 import type { Context } from '../../context';
 import type { Tx } from '../../dao/db';
@@ -17,7 +23,6 @@ import {
 } from '../../dao/taxi-trip-dao';
 import { Refusal } from '../../refusal/refusal';
 import { checkPaymentChoice } from '../money/payment-choice';
-import { isSamePlace } from '../places/route-trip';
 import { emitTaxiStatus, notifyDriver } from './notify-sides';
 import { planStops, requireFixedStopsKept } from './plan-stops';
 import { requireOwnTrip } from './trip-access';
@@ -102,12 +107,6 @@ function requireChangeable(found: TaxiTripRow | undefined, riderId: string): Tax
   if (trip.riderId !== riderId) throw new Refusal('rider_only');
   if (!trip.driverId || trip.endedAt) throw new Refusal(`taxi_is_${trip.status}`);
   return trip;
-}
-
-function areSameStops(stops: Place[], others: Place[]): boolean {
-  return (
-    stops.length === others.length && stops.every((stop, idx) => isSamePlace(stop, others[idx]))
-  );
 }
 
 /** A rider whose wallet is short may still make the trip cheaper. */

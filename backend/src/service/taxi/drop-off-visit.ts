@@ -1,7 +1,6 @@
-import { distanceM, type Rules } from '@humraah/contract';
+import { distanceM, isSamePlace, type Rules } from '@humraah/contract';
 import type { TimedPoint } from '../../dao/ping-dao';
 import type { TaxiTripRow } from '../../dao/taxi-trip-dao';
-import { isSamePlace } from '../places/route-trip';
 import { distanceToStopM, type StopPoint } from '../tracking/stop-point';
 import { listPassedStops } from './passed-stops';
 import { hasArrived, stopPointAt, stopSetAtMs } from './trip-rules';

@@ -1,4 +1,4 @@
-import type { Rules } from '@humraah/contract';
+import { nameDestination, type Rules } from '@humraah/contract';
 import { addSeconds } from 'date-fns/addSeconds';
 import { min } from 'date-fns/min';
 import type { Context } from '../../context';
@@ -7,7 +7,6 @@ import { isRebooking, saveRebooking } from '../../dao/rebooked-trip-dao';
 import { insertTaxiTrip, type TaxiTripRow } from '../../dao/taxi-trip-dao';
 import { withdrawOffer } from './dispatch';
 import { emitTaxiStatus, notifyRider } from './notify-sides';
-import { dropOffOf } from './trip-rules';
 import { moveTrip } from './trip-status';
 
 /** Ends the search of a locked trip that found nobody, and books it again if the rider chose that. */
@@ -17,7 +16,7 @@ export async function endSearch(ctx: Context, tx: Tx, trip: TaxiTripRow): Promis
   await moveTrip(ctx, tx, trip, 'endSearch', { dispatchAt: null, endedAt: now });
 
   const until = keepsSearchingUntil(ctx.rules, trip);
-  const place = dropOffOf(trip).label;
+  const place = nameDestination(trip.stops);
   if (!until || now >= until) return notifyRider(ctx, tx, trip, 'no_driver', { place });
 
   await bookAgain(ctx, tx, trip, until);

@@ -57,7 +57,9 @@ async function endAsServer(ctx: Context, seen: TaxiTripRow, pings: Fix[]): Promi
 
   await ctx.db.transaction(async (tx) => {
     const trip = requireTrip(await lockTaxiTrip(tx, seen.id));
-    const isStillRiding = Number(trip.stillRidingAt) > Number(seen.stillRidingAt);
+    const isStillRiding =
+      Number(trip.stillRidingAt) > Number(seen.stillRidingAt) ||
+      trip.stopChanges.length > seen.stopChanges.length;
     if (!trip.endedAt && !isStillRiding) await completeTrip(ctx, tx, trip, reading);
   });
 }

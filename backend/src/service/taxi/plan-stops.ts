@@ -1,6 +1,7 @@
 import {
   computeFare,
   decodePolyline,
+  isSamePlace,
   locateOnLine,
   measureLine,
   OFF_ROUTE_M,
@@ -16,7 +17,7 @@ import { findTrackedTrip } from '../../dao/tracked-trip-dao';
 import type { RouteStop } from '../../map/route';
 import { spliceRoute, type StoredRoute } from '../../map/splice-route';
 import { Refusal } from '../../refusal/refusal';
-import { isSamePlace, requireStopsApart } from '../places/route-trip';
+import { requireStopsApart } from '../places/route-trip';
 import { findCar } from '../tracking/follow-car';
 import { tryRoute } from '../tracking/try-route';
 import { carryWaitOver } from './there-and-back';

@@ -1,9 +1,15 @@
 // A trip there and back is an ordinary trip whose drop-off is its pickup, with a wait at one stop.
-import { MAX_STOPS_BETWEEN, type LatLon, type Place, type Wait } from '@humraah/contract';
+import {
+  isSamePlace,
+  MAX_STOPS_BETWEEN,
+  returnsToPickup,
+  type LatLon,
+  type Place,
+  type Wait,
+} from '@humraah/contract';
 import type { TimedPoint } from '../../dao/ping-dao';
 import type { TaxiTripRow } from '../../dao/taxi-trip-dao';
 import { Refusal } from '../../refusal/refusal';
-import { isSamePlace } from '../places/route-trip';
 import { isSeenAt } from '../tracking/stops-in-gaps';
 import { pickupOf, stopPointAt } from './trip-rules';
 
@@ -23,8 +29,7 @@ export function carryWaitOver(trip: TaxiTripRow, stops: Place[]): Wait | null {
 
   const waitPlace = trip.stops[wait.stopIdx];
   const keptIdx = stops.slice(0, -1).findLastIndex((stop) => isSamePlace(stop, waitPlace));
-  const stillReturns = isSamePlace(pickupOf(trip), stops.at(-1));
-  const stopIdx = keptIdx < 0 && stillReturns ? stops.length - 2 : keptIdx;
+  const stopIdx = keptIdx < 0 && returnsToPickup(stops) ? stops.length - 2 : keptIdx;
   return stopIdx >= Math.max(1, nextStopIdx) ? { ...wait, stopIdx } : null;
 }
 

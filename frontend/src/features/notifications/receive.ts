@@ -49,7 +49,7 @@ export async function receivePush(message: unknown): Promise<void> {
   if (data && status !== 'signed_out') await showNotification(data);
 }
 
-async function showNotification(notification: AppNotification): Promise<void> {
+export async function showNotification(notification: AppNotification): Promise<void> {
   const { id, kind, trip } = notification;
   if (wasSeen(id)) return;
   markAsSeen(id);

@@ -1,6 +1,7 @@
 // Reminders are scheduled on the phone, so they need neither push nor a signal.
 import {
   linkToTrip,
+  nameDestination,
   type AppNotification,
   type NotificationKind,
   type TripStatus,
@@ -63,7 +64,7 @@ function toReminder(trip: TripSummary): (LocalNotification & { at: Date })[] {
   const blanks = {
     time: formatTime(trip.startsAt),
     from: trip.stops[0]?.label ?? '',
-    place: trip.stops.at(-1)?.label ?? '',
+    place: nameDestination(trip.stops),
   };
   return [
     {

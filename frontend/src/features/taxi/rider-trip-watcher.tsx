@@ -2,6 +2,7 @@ import { useEffect, useState, type ReactElement } from 'react';
 
 import { useTaxiTrip } from '@/api/taxi';
 import { useLiveTrips } from '@/api/trips';
+import { isOwnJourney } from '@/features/trips/own-journey';
 import { navigationRef } from '@/router/navigation-ref';
 import { isOnHome } from '@/router/open-screens';
 
@@ -10,7 +11,7 @@ import { isOnHome } from '@/router/open-screens';
  * the receipt when that trip ends.
  */
 export function RiderTripWatcher(): ReactElement | null {
-  const liveId = useLiveTrips().find(({ role }) => role === 'rider')?.id;
+  const liveId = useLiveTrips().find((trip) => trip.role === 'rider' && isOwnJourney(trip))?.id;
   // The id is remembered because a trip leaves the live list just when its receipt is due.
   const [lastLiveId, setLastLiveId] = useState(liveId);
   if (liveId && liveId !== lastLiveId) setLastLiveId(liveId);

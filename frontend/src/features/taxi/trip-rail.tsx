@@ -4,6 +4,7 @@ import type { ReactElement } from 'react';
 import { Column, RouteRail } from '@/components';
 import { EndingNote } from './ending-note';
 import { listTravelledStops } from './travelled-stops';
+import { TripNotes } from './trip-notes';
 
 /** Shows a trip's stops and, once it is over, anything unusual about how it ended. */
 export function TripRail({ trip }: { trip: TaxiTrip }): ReactElement {
@@ -11,6 +12,7 @@ export function TripRail({ trip }: { trip: TaxiTrip }): ReactElement {
   return (
     <Column gap="md">
       <RouteRail stops={stops} />
+      <TripNotes trip={trip} />
       <EndingNote trip={trip} />
     </Column>
   );

@@ -1,4 +1,4 @@
-import type { TripSummary } from '@humraah/contract';
+import { nameDestination, type TripSummary } from '@humraah/contract';
 import CarTaxiFront from 'lucide-react-native/icons/car-taxi-front';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import UsersRound from 'lucide-react-native/icons/users-round';
@@ -11,6 +11,7 @@ import { describeStatus } from './trip-status-tag';
 import { t } from '@/i18n';
 import { openTrip } from './open-trip';
 import { makeStyles } from '@/theme';
+import { withGuestName } from './own-journey';
 
 /** These bars sit above the tabs, so that a live trip is one tap away from every tab. */
 export function LiveTripBars(): ReactElement[] {
@@ -20,7 +21,7 @@ export function LiveTripBars(): ReactElement[] {
 function Bar({ trip }: { trip: TripSummary }): ReactElement {
   const styles = useStyles();
   const isHeadingToPickup = trip.role === 'driver' && trip.status === 'assigned';
-  const goal = isHeadingToPickup ? trip.stops[0] : trip.stops.at(-1);
+  const place = isHeadingToPickup ? (trip.stops[0]?.label ?? '') : nameDestination(trip.stops);
   return (
     <Touchable
       accessibilityHint={t('trips.openLive')}
@@ -36,7 +37,7 @@ function Bar({ trip }: { trip: TripSummary }): ReactElement {
             {isHeadingToPickup ? t('trips.goToPickup') : describeStatus(trip)}
           </Text>
           <Text variant="caption" color="onHero" numberOfLines={1}>
-            {t('trips.to', { place: goal?.label ?? '' })}
+            {withGuestName(t('trips.to', { place }), trip)}
           </Text>
         </Column>
         <Icon icon={ChevronRight} color="onHero" />

@@ -1,5 +1,6 @@
 import { formatRupees, type Offer } from '@humraah/contract';
 import Clock from 'lucide-react-native/icons/clock';
+import Repeat from 'lucide-react-native/icons/repeat';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
@@ -43,6 +44,15 @@ export function OfferDetails({ offer, secondsLeft }: OfferDetailsProps): ReactEl
         </Row>
         <Row gap="sm" wrap>
           <Tag label={t(`common.paymentMethod.${offer.paymentMethod}`)} tone="brand" />
+          {offer.wait && (
+            <Tag
+              label={t('taxiOptions.thereAndBack.summary', {
+                duration: formatDuration(offer.wait.durationS),
+              })}
+              tone="info"
+              icon={Repeat}
+            />
+          )}
           {scheduledAt && (
             <Tag
               label={t('driver.offer.pickupAt', { time: formatTime(scheduledAt) })}

@@ -1,4 +1,4 @@
-import { formatRupees, type Offer } from '@humraah/contract';
+import { formatRupees, nameDestination, type Offer } from '@humraah/contract';
 import { AppState } from 'react-native';
 
 import { combineStops } from '@/device/combine-stops';
@@ -77,7 +77,7 @@ async function putInTray(offer: Offer): Promise<void> {
     title: t('driver.offer.notificationTitle', { fare: formatRupees(offer.fareEstimatePaise) }),
     body: t('driver.offer.notificationBody', {
       distance: formatDistance(offer.pickupDistanceM),
-      place: offer.stops.at(-1)?.label ?? '',
+      place: nameDestination(offer.stops),
     }),
   });
 }

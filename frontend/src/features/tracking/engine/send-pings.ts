@@ -4,6 +4,7 @@ import { AppState } from 'react-native';
 import { api } from '@/api/api';
 import { isRefusal, NoAnswer } from '@/api/api-error';
 import { emit } from '@/api/socket';
+import { showNotification } from '@/features/notifications/receive';
 import { pingQueue, removeFromQueue } from './ping-queue';
 import { receiveOffer } from './receive-offer';
 
@@ -39,9 +40,10 @@ async function post(pings: Ping[]): Promise<void> {
   const timeout = new AbortController();
   const timer = setTimeout(() => timeout.abort(), POST_TIMEOUT_MS);
   try {
-    // A phone in the background has no socket, so its offers come in this reply.
-    const { offer } = await api.sendPings({ pings }, { signal: timeout.signal });
+    // A phone in the background has no socket, so offers and changes of stops come in this reply.
+    const { offer, notification } = await api.sendPings({ pings }, { signal: timeout.signal });
     await receiveOffer(offer);
+    if (notification) await showNotification(notification);
   } catch (error) {
     // These would be refused for ever, with every later ping stuck behind them.
     if (isRefusal(error, 'not_found') || isRefusal(error, 'invalid_input')) return;

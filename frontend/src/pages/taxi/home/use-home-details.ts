@@ -6,6 +6,7 @@ import { useNearbyCars, useSavedPlaceFares } from '@/api/home';
 import { useSavedPlaces } from '@/api/places';
 import { useLiveTrips } from '@/api/trips';
 import type { CurrentLocation } from '@/features/places/use-current-location';
+import { isOwnJourney } from '@/features/trips/own-journey';
 import { useIsInFront } from '@/hooks/use-is-in-front';
 import type { BookingDraft } from '@/store/booking-store';
 import { useComingUp, type ComingUp } from './use-coming-up';
@@ -22,7 +23,7 @@ export interface HomeDetails extends ComingUp {
 export function useHomeDetails(here: CurrentLocation, draft: BookingDraft): HomeDetails {
   const isInFront = useIsInFront();
   const isOnline = useIsOnline();
-  const isOnTrip = useLiveTrips().length > 0;
+  const isOnTrip = useLiveTrips().some(isOwnJourney);
   const isWanted = isInFront && isOnline && !isOnTrip;
   const position = useSteadyPosition(here.place);
   const fareInput = {

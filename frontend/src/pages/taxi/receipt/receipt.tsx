@@ -39,12 +39,14 @@ export function ReceiptPage({ route }: ScreenProps<'Receipt'>): ReactElement {
             <FareTicket trip={trip} />
             {!isUnpaid && <PaymentPanel tripRef={tripId} payments={trip.payments} />}
             <MakeCommuteButton booked={trip} />
-            <Button
-              variant="secondary"
-              icon={Undo2}
-              label={t('taxi.receipt.bookReturn')}
-              onPress={() => bookReturn(trip)}
-            />
+            {!trip.wait && (
+              <Button
+                variant="secondary"
+                icon={Undo2}
+                label={t('taxi.receipt.bookReturn')}
+                onPress={() => bookReturn(trip)}
+              />
+            )}
             <ShareTaxiReceipt trip={trip} />
             <ReportsSection tripRef={tripId} />
           </>

@@ -32,7 +32,8 @@ export function useTripDetail(taxiTripId: string): TripDetail {
   return {
     query,
     role,
-    trip: query.data && !isLive(query.data) ? query.data : undefined,
+    // The live screen follows a trip that was booked again to the one that took its place.
+    trip: query.data && !isLive(query.data) && !query.data.rebookedAsId ? query.data : undefined,
     givenUp: history.data?.find(({ id, giveUpReason }) => id === taxiTripId && giveUpReason),
     isSearchingHistory: isNotTheirs && history.isFetching,
     liveScreen: isChecking ? undefined : tripScreenFor(role, taxiTripId),

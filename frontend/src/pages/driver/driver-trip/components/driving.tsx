@@ -5,19 +5,23 @@ import type { ReactElement } from 'react';
 import { useFareBeingPaid } from '@/api/driver';
 import { MapScreen, Notice } from '@/components';
 import { FareToCollect } from '@/features/driver/fare-to-collect';
+import { useCurrentWait, WaitNotice } from '@/features/taxi/booked-wait';
 import { MeterStopped } from '@/features/taxi/meter-stopped';
 import {
   GuidanceMap,
+  ownCar,
   TrackingReminder,
   TurnBanner,
   useGuidance,
   useNextStop,
 } from '@/features/tracking';
 import { SafetyButton } from '@/features/trips';
+import { t } from '@/i18n';
 import type { StepActions } from '../use-driver-trip';
 import { NextStep } from './next-step';
 import { NextStop } from './next-stop';
 import { RiderRow } from './rider-row';
+import { StopNews } from './stop-news';
 import { Waiting } from './waiting';
 
 interface DrivingProps {
@@ -31,6 +35,7 @@ export function Driving({ trip: fetchedTrip, actions, onCancelled }: DrivingProp
   const trip = { ...fetchedTrip, nextStopIdx: progress.nextStopIdx };
   const lastFare = useFareBeingPaid();
   const guidance = useGuidance({ tripId: trip.id, stopIdx: trip.nextStopIdx });
+  const wait = useCurrentWait(trip, ownCar);
   const hasNote = trip.pickupNote !== '' && trip.status !== 'in_progress';
 
   return (
@@ -43,11 +48,18 @@ export function Driving({ trip: fetchedTrip, actions, onCancelled }: DrivingProp
           padding={covered}
         />
       )}
-      top={<TurnBanner guidance={guidance} />}
+      top={!wait && <TurnBanner guidance={guidance} />}
       mapButtons={<SafetyButton tripRef={trip.id} variant="floating" compact />}
       footer={<NextStep trip={trip} actions={actions} progress={progress} />}
     >
       {trip.status === 'assigned' && <FareToCollect fare={lastFare} />}
+      <StopNews trip={trip} />
+      {wait && (
+        <WaitNotice
+          wait={wait}
+          title={t('taxiOptions.thereAndBack.driverTitle', { name: trip.rider.name })}
+        />
+      )}
       {trip.meterStop ? (
         <MeterStopped meterStop={trip.meterStop} reader="driver" />
       ) : (

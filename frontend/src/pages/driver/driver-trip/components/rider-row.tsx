@@ -22,6 +22,11 @@ export function RiderRow({ trip, onCancelled }: RiderRowProps): ReactElement {
         <Text variant="section" numberOfLines={1}>
           {rider.name}
         </Text>
+        {trip.guest && (
+          <Text variant="caption" numberOfLines={1}>
+            {t('taxiOptions.guest.bookedBy', { name: trip.guest.bookerName })}
+          </Text>
+        )}
         <Row gap="sm" wrap>
           <RatingLabel rating={rider.ratingAvg} />
           <Text variant="label" color="textSecondary">

@@ -1,4 +1,4 @@
-import type { TripSummary } from '@humraah/contract';
+import { nameDestination, type TripSummary } from '@humraah/contract';
 import CalendarClock from 'lucide-react-native/icons/calendar-clock';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import UsersRound from 'lucide-react-native/icons/users-round';
@@ -6,6 +6,7 @@ import type { ReactElement } from 'react';
 
 import { Column, Icon, Text, Touchable } from '@/components';
 import { openTrip } from '@/features/trips/open-trip';
+import { withGuestName } from '@/features/trips/own-journey';
 import { t } from '@/i18n';
 import { formatDayTime } from '@/i18n/format';
 import { useStyles } from '../home.style';
@@ -13,7 +14,7 @@ import { useStyles } from '../home.style';
 export function NextTrip({ trip }: { trip: TripSummary }): ReactElement {
   const styles = useStyles();
   const isUnanswered = trip.kind === 'booking' && trip.status === 'requested';
-  const place = trip.stops.at(-1)?.label ?? '';
+  const place = nameDestination(trip.stops);
   return (
     <Touchable
       accessibilityHint={t('taxi.home.next.open')}
@@ -22,7 +23,7 @@ export function NextTrip({ trip }: { trip: TripSummary }): ReactElement {
     >
       <Icon icon={trip.kind === 'taxi' ? CalendarClock : UsersRound} color="primary" />
       <Column grow>
-        <Text variant="row">{formatDayTime(trip.startsAt)}</Text>
+        <Text variant="row">{withGuestName(formatDayTime(trip.startsAt), trip)}</Text>
         <Text variant="caption" color="textSecondary" numberOfLines={2}>
           {t(`taxi.home.next.${isUnanswered ? 'request' : trip.kind}`, { place })}
         </Text>

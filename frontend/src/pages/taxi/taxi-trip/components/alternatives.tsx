@@ -32,7 +32,7 @@ export function Alternatives({ trip, disabled, onChoose }: AlternativesProps): R
           />
         ))}
       </MenuGroup>
-      <SeatSuggestions stops={trip.stops} />
+      {!trip.guest && !trip.wait && <SeatSuggestions stops={trip.stops} />}
     </Column>
   );
 }

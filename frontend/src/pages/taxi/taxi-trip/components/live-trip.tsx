@@ -6,8 +6,10 @@ import { findWalk, WalkToPickup } from '@/features/taxi/walk-to-pickup';
 import { EtaHeadline, LastSeen, LiveMap } from '@/features/tracking';
 import { t } from '@/i18n';
 import { BookedTime } from './booked-time';
+import { ChangeStopsRow } from './change-stops-row';
 import { DriverRow } from './driver-row';
 import { EndTripSheet } from './end-trip-sheet';
+import { GuestRow } from './guest-row';
 import { RideProgress } from './ride-progress';
 import { PinLockNotice, StartPin } from './start-pin';
 import { TripActions } from './trip-actions';
@@ -38,9 +40,12 @@ export function LiveTrip({
       )}
       footer={<TripActions trip={trip} onCancel={onCancel} onEnd={askToEnd} />}
     >
+      <GuestRow trip={trip} />
       {isRiding ? <RideProgress trip={trip} onEnd={askToEnd} /> : <BeforePickup trip={trip} />}
+      {isRiding && <ChangeStopsRow trip={trip} />}
       {isRiding && <Divider />}
       {driver && vehicle && <DriverRow driver={driver} vehicle={vehicle} isAwaited={!isRiding} />}
+      {!isRiding && <ChangeStopsRow trip={trip} />}
       {isEnding && <EndTripSheet trip={trip} onClose={() => setIsEnding(false)} />}
     </MapScreen>
   );

@@ -3,8 +3,10 @@ import type { ReactElement } from 'react';
 
 import { api } from '@/api/api';
 import { setTaxiTrip } from '@/api/taxi';
+import { useCarFeed } from '@/api/tracking';
 import { useAction } from '@/api/use-action';
-import { Button, Notice, Row } from '@/components';
+import { Button, Notice, RouteRail, Row } from '@/components';
+import { useCurrentWait, WaitNotice } from '@/features/taxi/booked-wait';
 import { MeterStopped } from '@/features/taxi/meter-stopped';
 import { EtaHeadline, LastSeen, StopTimes } from '@/features/tracking';
 import { t } from '@/i18n';
@@ -17,11 +19,21 @@ interface RideProgressProps {
 
 /** Shows the arrival times or, once the meter has stopped by itself, asks if the trip is over. */
 export function RideProgress({ trip, onEnd }: RideProgressProps): ReactElement {
+  const wait = useCurrentWait(trip, useCarFeed(trip.id));
   if (trip.meterStop) {
     return (
       <>
         <MeterStopped meterStop={trip.meterStop} reader="rider" />
         <MeterStoppedButtons tripId={trip.id} />
+      </>
+    );
+  }
+  if (wait) {
+    return (
+      <>
+        <WaitNotice wait={wait} title={t('taxiOptions.thereAndBack.riderTitle')} />
+        <LastSeen tripId={trip.id} />
+        <RouteRail stops={trip.stops} />
       </>
     );
   }

@@ -4,6 +4,7 @@ import type { ReactElement } from 'react';
 
 import { Button, Card, Outcome, Row, Screen } from '@/components';
 import { MakeCommuteButton } from '@/features/commutes/make-commute-button';
+import { KeepSearchingNote } from '@/features/taxi/keep-searching-note';
 import { t } from '@/i18n';
 import { formatDayTime, formatTime } from '@/i18n/format';
 import { TripFacts } from './trip-facts';
@@ -51,6 +52,7 @@ export function Scheduled({ trip, onChange, onDone, onCancel }: ScheduledProps):
           message={t('taxi.scheduled.searchBegins', { time: formatTime(dispatchAt) })}
         />
       ) : null}
+      <KeepSearchingNote trip={trip} />
       <Card>
         <TripFacts trip={trip} />
       </Card>

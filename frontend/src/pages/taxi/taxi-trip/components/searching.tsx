@@ -18,6 +18,8 @@ import {
 } from '@/components';
 import { RouteMap } from '@/features/places/route-map';
 import { DuesLine } from '@/features/taxi/fare-lines';
+import { KeepSearchingNote } from '@/features/taxi/keep-searching-note';
+import { TripNotes } from '@/features/taxi/trip-notes';
 import { useSecondsUntil } from '@/hooks/use-seconds-until';
 import { SafetyAfterTaxi } from '@/features/sos/safety-after-trip';
 import { t } from '@/i18n';
@@ -70,7 +72,9 @@ export function Searching({
         </Column>
         <CarFromSide vehicleClass={vehicleClass} />
       </Row>
-      {search && <SearchProgress endsAt={search.endsAt} />}
+      {trip.keepSearching && <KeepSearchingNote trip={trip} />}
+      {search && !trip.keepSearching && <SearchProgress endsAt={search.endsAt} />}
+      <TripNotes trip={trip} />
       {search?.hasLostDriver && <Notice message={t('taxi.searching.driverCancelled')} />}
       <SafetyAfterTaxi trip={trip} />
       {search?.isAskingDriver ? (

@@ -5,6 +5,7 @@ import X from 'lucide-react-native/icons/x';
 import { useState, type ReactElement } from 'react';
 
 import { IconButton, Row, Sheet, Text } from '@/components';
+import { TripNotes } from '@/features/taxi/trip-notes';
 import { useCancelTerms } from '@/features/taxi/use-cancel-terms';
 import { StopTimes } from '@/features/tracking';
 import { ChatButton, SafetyButton, ShareButton } from '@/features/trips';
@@ -59,7 +60,15 @@ export function TripActions({ trip, onCancel, onEnd }: TripActionsProps): ReactE
         title={t('taxi.trip.detailsTitle')}
         onClose={() => setAreDetailsOpen(false)}
       >
-        <TripFacts trip={trip} rail={<StopTimes tripId={trip.id} stops={trip.stops} />} />
+        <TripFacts
+          trip={trip}
+          rail={
+            <>
+              <StopTimes tripId={trip.id} stops={trip.stops} />
+              <TripNotes trip={trip} />
+            </>
+          }
+        />
       </Sheet>
     </>
   );

@@ -6,6 +6,7 @@ import { Card, Column, Divider, RouteRail, Row, Text } from '@/components';
 import { RouteMap } from '@/features/places/route-map';
 import { EndingNote } from '@/features/taxi/ending-note';
 import { listTravelledStops } from '@/features/taxi/travelled-stops';
+import { TripNotes } from '@/features/taxi/trip-notes';
 import { TripStatusTag } from '@/features/trips';
 import { t } from '@/i18n';
 import { formatDay, formatDistance, formatDuration, formatTime } from '@/i18n/format';
@@ -42,6 +43,7 @@ export function JourneyCard({ trip }: { trip: TaxiTrip }): ReactElement {
             time: idx === 0 ? formatTime(startsAt) : describeArrival(trip, idx),
           }))}
         />
+        <TripNotes trip={trip} />
         <EndingNote trip={trip} />
         {trip.pickupNote ? (
           <Text color="textSecondary">{t('trips.detail.note', { note: trip.pickupNote })}</Text>

@@ -9,6 +9,7 @@ import { Card, DetailRow, Notice, Screen } from '@/components';
 import { PaymentPanel } from '@/features/money';
 import { isUnsettled } from '@/features/money/bills';
 import { FareLines } from '@/features/taxi/fare-lines';
+import { KeepSearchingNote } from '@/features/taxi/keep-searching-note';
 import { ChatButton, PersonRow, RatingCard, ReportsSection, ShareButton } from '@/features/trips';
 import { ShareTaxiReceipt } from '@/features/taxi/share-taxi-receipt';
 import { firstNameOf } from '@/features/trips/names';
@@ -42,6 +43,7 @@ export function TaxiDetail({ trip, role }: TaxiDetailProps): ReactElement {
     >
       <StatusNote trip={trip} role={role} />
       <SafetyAfterTaxi trip={trip} />
+      {isScheduled && <KeepSearchingNote trip={trip} />}
       {isUnpaid && payments}
       {cameToRate && rating}
       <JourneyCard trip={trip} />

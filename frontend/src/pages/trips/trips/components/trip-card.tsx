@@ -27,6 +27,7 @@ import { nameOf } from '@/features/trips/names';
 import { t } from '@/i18n';
 import { formatDayTime, formatDuration, formatTime } from '@/i18n/format';
 import { openTrip } from '@/features/trips/open-trip';
+import { withGuestName } from '@/features/trips/own-journey';
 import { listedDayOf } from '../listed-day';
 import { useStyles } from '../trips.style';
 
@@ -49,7 +50,7 @@ export function TripCard({ trip }: { trip: TripSummary }): ReactElement {
         <Row gap="sm" align="flex-start">
           <Column grow>
             <Text variant="section">{describeStart(trip)}</Text>
-            <Text variant="caption">{t(`trips.kind.${trip.role}`)}</Text>
+            <Text variant="caption">{withGuestName(t(`trips.kind.${trip.role}`), trip)}</Text>
           </Column>
           <TripStatusTag kind={trip.kind} status={trip.status} isLive={trip.isLive} />
         </Row>

@@ -1,0 +1,313 @@
+import { computeFare, standardRules } from '@humraah/contract';
+import { apiAt } from '@humraah/dev-server/client/http';
+import { afterAll, beforeEach, describe, expect, it } from 'vitest';
+import {
+  aCompletedTrip,
+  anAssignedTrip,
+  aRequestedTrip,
+  aTripInProgress,
+  clock,
+  cubbonPark,
+  hebbal,
+  indiranagar,
+  koramangala,
+  mgRoad,
+  northOf,
+  pingFrom,
+  resetServer,
+  startOtherServer,
+} from '../harness';
+import { aCar, aTripWithCar, rupeesFromEstimate } from './car';
+
+const other = await startOtherServer();
+
+beforeEach(resetServer);
+afterAll(() => other.close());
+
+const toMgRoad = [koramangala, mgRoad];
+
+describe('the new estimate', () => {
+  it('is what the same stops would be quoted, before the pickup', async () => {
+    const { rider, trip } = await anAssignedTrip();
+    const { fares } = await rider.createQuote({ stops: toMgRoad });
+
+    const changed = await rider.changeStops({ id: trip.id, stops: toMgRoad });
+
+    expect(changed).toMatchObject({
+      stops: toMgRoad,
+      fareEstimatePaise: fares[0].fareEstimatePaise,
+    });
+  });
+
+  it('can be seen without changing the trip', async () => {
+    const { rider, trip } = await anAssignedTrip();
+
+    await rider.quoteStops({ id: trip.id, stops: toMgRoad });
+
+    expect(await rider.getTaxiTrip({ id: trip.id })).toEqual(trip);
+  });
+
+  it('includes the way that the car has already come', async () => {
+    const { rider, car, id } = await aTripWithCar();
+    await car.driveRoute(3000);
+
+    const quote = await rider.quoteStops({ id, stops: [koramangala, koramangala] });
+
+    expect(quote.distanceM).toBeGreaterThan(5900);
+  });
+
+  it('leaves out a detour that the driver made', async () => {
+    const { rider, car, id } = await aTripWithCar();
+    const before = await rider.quoteStops({ id, stops: toMgRoad });
+    await car.driveTo(northOf(koramangala, -3000), 300);
+    await car.driveTo(koramangala, 300);
+
+    const after = await rider.quoteStops({ id, stops: toMgRoad });
+
+    expect(after.distanceM).toBeLessThan(before.distanceM + 500);
+  });
+
+  it('follows the fare formula', async () => {
+    const { rider, car, id } = await aTripWithCar();
+    await car.driveRoute(2000);
+
+    const { distanceM, durationS, fareEstimatePaise } = await rider.changeStops({
+      id,
+      stops: toMgRoad,
+    });
+
+    expect(fareEstimatePaise).toBe(
+      computeFare(standardRules.fares.mini, distanceM, durationS).farePaise,
+    );
+  });
+
+  it('must be covered by the wallet', async () => {
+    const { rider, trip } = await aTripInProgress({
+      paymentMethod: 'wallet',
+      balancePaise: 15_000,
+    });
+
+    await expect(
+      rider.changeStops({ id: trip.id, stops: [koramangala, hebbal] }),
+    ).rejects.toMatchObject({ code: 'wallet_short' });
+  });
+});
+
+describe('a change is refused', () => {
+  it('while no driver has accepted', async () => {
+    const { rider, trip } = await aRequestedTrip();
+
+    await expect(rider.changeStops({ id: trip.id, stops: toMgRoad })).rejects.toMatchObject({
+      code: 'taxi_is_requested',
+    });
+  });
+
+  it('after the end', async () => {
+    const { rider, trip } = await aCompletedTrip();
+
+    await expect(rider.changeStops({ id: trip.id, stops: toMgRoad })).rejects.toMatchObject({
+      code: 'taxi_is_completed',
+    });
+  });
+
+  it('to the driver', async () => {
+    const { driver, trip } = await aTripInProgress();
+
+    await expect(driver.changeStops({ id: trip.id, stops: toMgRoad })).rejects.toMatchObject({
+      code: 'rider_only',
+    });
+  });
+
+  it('if it moves the pickup', async () => {
+    const { rider, trip } = await anAssignedTrip();
+
+    await expect(
+      rider.changeStops({ id: trip.id, stops: [mgRoad, indiranagar] }),
+    ).rejects.toMatchObject({ code: 'pickup_cannot_change' });
+  });
+
+  it('if it drops a stop that the car has reached', async () => {
+    const { rider, driver, trip } = await aTripInProgress({
+      stops: [koramangala, indiranagar, mgRoad],
+    });
+    await driver.reachStop({ tripId: trip.id, stopIdx: 1 });
+
+    await expect(rider.changeStops({ id: trip.id, stops: toMgRoad })).rejects.toMatchObject({
+      code: 'stop_already_passed',
+    });
+  });
+});
+
+describe('the driver', () => {
+  it('is told of a change that another server took', async () => {
+    const { rider, driver, trip } = await aTripInProgress();
+
+    await apiAt(other.url, rider.token).changeStops({ id: trip.id, stops: toMgRoad });
+
+    expect(await driver.hears('notification', { kind: 'stops_changed' })).toMatchObject({
+      values: { place: 'MG Road' },
+    });
+  });
+
+  it('is guided to the new drop-off by a server that had cached the old route', async () => {
+    const { rider, driver, trip } = await aTripInProgress();
+    const car = { tripId: trip.id, lat: koramangala.lat, lon: koramangala.lon };
+    await driver.getDirections(car);
+
+    await apiAt(other.url, rider.token).changeStops({ id: trip.id, stops: toMgRoad });
+
+    expect((await driver.getDirections(car)).stop).toEqual(mgRoad);
+  });
+
+  it('learns of it from the reply to a ping, when their phone has no socket', async () => {
+    const { rider, driver, trip } = await aTripInProgress();
+    await rider.changeStops({ id: trip.id, stops: toMgRoad });
+
+    const reply = await pingFrom(driver, koramangala, trip.id);
+
+    expect(reply.notification).toMatchObject({ kind: 'stops_changed' });
+  });
+
+  it('cannot pass a new stop with a tap that was meant for the old one', async () => {
+    const { rider, driver, trip } = await aTripInProgress({
+      stops: [koramangala, indiranagar, mgRoad],
+    });
+    const tap = { tripId: trip.id, stopIdx: 1, at: clock.now().toISOString() };
+    await clock.advance({ minutes: 1 });
+    await rider.changeStops({ id: trip.id, stops: [koramangala, cubbonPark, mgRoad] });
+
+    await expect(driver.reachStop(tap)).rejects.toMatchObject({ code: 'stops_have_changed' });
+  });
+});
+
+it('keeps the roadside point at which the rider was told to wait', async () => {
+  const { rider, trip } = await anAssignedTrip({ stops: [cubbonPark, indiranagar] });
+
+  const changed = await rider.changeStops({ id: trip.id, stops: [cubbonPark, hebbal] });
+
+  expect(changed.roadsidePoints[0]).toEqual(trip.roadsidePoints[0]);
+});
+
+it('makes one change of two that are sent together', async () => {
+  const { rider, trip } = await aTripInProgress();
+  const change = () => rider.changeStops({ id: trip.id, stops: toMgRoad });
+
+  const [, changed] = await Promise.all([change(), change()]);
+
+  expect(changed.stopChanges).toHaveLength(1);
+});
+
+it('shows the new drop-off on a link that was shared before', async () => {
+  const { rider, trip } = await aTripInProgress();
+  const { url } = await rider.createShareLink({ tripRef: trip.id });
+
+  await rider.changeStops({
+    id: trip.id,
+    stops: [koramangala, { ...mgRoad, label: 'Amma’s flat' }],
+  });
+
+  expect(await (await fetch(url)).text()).toContain('Amma’s flat');
+});
+
+describe('the bill', () => {
+  /** A wallet trip of under a kilometre is changed to go to Indiranagar, and is driven there. */
+  async function aLengthenedTrip() {
+    const { rider, driver, trip } = await aTripInProgress({
+      stops: [koramangala, northOf(koramangala, 300)],
+      paymentMethod: 'wallet',
+      balancePaise: 100_000,
+    });
+    const changed = await rider.changeStops({ id: trip.id, stops: [koramangala, indiranagar] });
+    await aCar(driver, changed).driveRoute();
+    return { booked: trip, ended: await driver.endTaxiTrip({ id: trip.id }) };
+  }
+
+  it('has no note for a fare that is close to the new estimate', async () => {
+    const { ended } = await aLengthenedTrip();
+
+    expect(ended.bill?.difference).toBeNull();
+  });
+
+  it('makes no claim of a fare that is over twice the first estimate', async () => {
+    const { booked, ended } = await aLengthenedTrip();
+
+    expect(ended.finalFarePaise).toBeGreaterThan(2 * booked.fareEstimatePaise);
+    expect(ended.payments).toMatchObject([{ status: 'succeeded' }]);
+  });
+
+  it('shows the change', async () => {
+    const { booked, ended } = await aLengthenedTrip();
+
+    expect(ended.stopChanges).toMatchObject([
+      { previousStops: booked.stops, previousEstimatePaise: booked.fareEstimatePaise },
+    ]);
+  });
+});
+
+describe('a forgotten End', () => {
+  it('is noticed at the new drop-off', async () => {
+    const { rider, driver, id, read } = await aTripWithCar();
+    const car = aCar(driver, await rider.changeStops({ id, stops: toMgRoad }));
+    await car.driveRoute();
+    await car.stand(60);
+
+    await car.driveTo(hebbal, 1800);
+
+    expect(rupeesFromEstimate(await read())).toBeLessThan(3);
+  });
+
+  it('is noticed when the new drop-off is where the car already stands', async () => {
+    const { rider, car, id, read } = await aTripWithCar();
+    await car.driveTo(mgRoad, 900);
+    await rider.changeStops({ id, stops: toMgRoad });
+
+    await car.stand(420);
+
+    expect((await read()).meterStop).toMatchObject({ reason: 'stayed_at_drop_off' });
+  });
+
+  it('is noticed when the car was sent back to the pickup', async () => {
+    const { rider, car, id, read } = await aTripWithCar();
+    await car.driveRoute(2000);
+    await rider.changeStops({ id, stops: [koramangala, koramangala] });
+    await car.driveTo(koramangala, 400);
+
+    await car.stand(420);
+
+    expect((await read()).meterStop).toMatchObject({ reason: 'stayed_at_drop_off' });
+  });
+
+  it('is not assumed from a halt at a place that only later became the drop-off', async () => {
+    const { rider, car, id, read } = await aTripWithCar();
+    await car.driveTo(mgRoad, 900);
+    await car.stand(60);
+    await car.driveTo(northOf(mgRoad, 1500), 360);
+    await rider.changeStops({ id, stops: toMgRoad });
+
+    await car.stand(10);
+
+    expect((await read()).meterStop).toBeNull();
+  });
+
+  it('is not assumed from having passed a place that only later became a stop', async () => {
+    const { rider, car, id, read } = await aTripWithCar();
+    await car.driveTo(mgRoad, 900);
+    await car.driveTo(indiranagar, 600);
+    await rider.changeStops({ id, stops: [koramangala, mgRoad, indiranagar] });
+
+    await car.stand(420);
+
+    expect(await read()).toMatchObject({ stopChanges: [{}], meterStop: null });
+  });
+
+  it('no longer stops the meter once the rider has chosen to go further', async () => {
+    const { rider, car, id, read } = await aTripWithCar();
+    await car.driveRoute();
+    await car.stand(360);
+
+    await rider.changeStops({ id, stops: toMgRoad });
+    await car.stand(1200);
+
+    expect(await read()).toMatchObject({ status: 'in_progress', meterStop: null });
+  });
+});
