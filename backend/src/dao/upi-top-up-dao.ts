@@ -49,17 +49,15 @@ export async function insertTopUpClaim(
   ]);
 }
 
-/** Returns the user's latest top-up with this code, if it was rejected. */
-export function findRejectedTopUp(
+/** Returns the user's latest claim under this code. */
+export function findClaimByCode(
   db: Db,
   userId: string,
   code: string,
-): Promise<StartedTopUp | undefined> {
+): Promise<Pick<Payment, 'amountPaise' | 'status'> | undefined> {
   return db.row(
-    `SELECT code, amount_paise FROM (
-       SELECT t.code, p.amount_paise, p.status FROM ${OWN_TOP_UPS} AND t.code = $2
-       ORDER BY p.seq DESC LIMIT 1
-     ) AS latest WHERE status = 'failed'`,
+    `SELECT p.amount_paise, p.status FROM ${OWN_TOP_UPS} AND t.code = $2
+     ORDER BY p.seq DESC LIMIT 1`,
     [userId, code],
   );
 }
@@ -72,16 +70,16 @@ export function listOpenTopUps(db: Db, userId: string, since: Date): Promise<Upi
   return db.rows(
     `SELECT code, amount_paise, status, reference, rejection_reason FROM (
        SELECT code, amount_paise, 'started' AS status, NULL AS reference,
-         NULL AS rejection_reason, started_at AS changed_at
+         NULL AS rejection_reason, started_at AS changed_at, true AS is_latest
        FROM started_top_ups WHERE user_id = $1
-       UNION ALL (
-         SELECT DISTINCT ON (t.code) t.code, p.amount_paise,
-           CASE p.status WHEN 'failed' THEN 'rejected' ELSE p.status END,
-           t.reference, t.rejection_reason, coalesce(t.rejected_at, p.created_at)
-         FROM ${OWN_TOP_UPS} ORDER BY t.code, p.seq DESC
-       )
+       UNION ALL
+       SELECT t.code, p.amount_paise, CASE p.status WHEN 'failed' THEN 'rejected' ELSE p.status END,
+         t.reference, t.rejection_reason, coalesce(t.rejected_at, p.created_at),
+         p.seq = max(p.seq) OVER (PARTITION BY t.code)
+       FROM ${OWN_TOP_UPS}
      ) AS top_ups
-     WHERE status = 'pending' OR (status IN ('started', 'rejected') AND changed_at > $2)
+     WHERE status = 'pending'
+       OR (status IN ('started', 'rejected') AND is_latest AND changed_at > $2)
      ORDER BY changed_at DESC`,
     [userId, since],
   );

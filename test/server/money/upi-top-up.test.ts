@@ -81,6 +81,22 @@ describe('giving the reference', () => {
     },
   );
 
+  it('keeps the code for a second reference, and shows both top-ups', async () => {
+    const { user, code } = await aPendingTopUp();
+
+    await claimTopUp(user, { code });
+
+    expect((await user.getWallet()).upiTopUps).toMatchObject([{ code }, { code }]);
+  });
+
+  it('checks the cap for a second reference under one code', async () => {
+    const { user, code } = await aPendingTopUp();
+    await topUp(user, 1_000_000);
+    await topUp(user, 950_000);
+
+    await expect(claimTopUp(user, { code })).rejects.toMatchObject({ code: 'wallet_cap_reached' });
+  });
+
   it('checks the cap if the top-up was never started', async () => {
     const user = await aUser();
     await fillWallet(user);

@@ -8,7 +8,7 @@ import { listPendingPaymentsBy } from '../../dao/payment-dao';
 import { isBankReferenceUsed } from '../../dao/payout-dao';
 import {
   deleteStartedTopUp,
-  findRejectedTopUp,
+  findClaimByCode,
   insertTopUpClaim,
   listPendingClaims,
   saveStartedTopUp,
@@ -43,7 +43,7 @@ export function startUpiTopUp(
 export async function claimUpiTopUp(
   ctx: Context,
   userId: string,
-  { amountPaise, reference, code }: ParsedInputOf<'claimUpiTopUp'>,
+  { amountPaise, reference, code: sentCode }: ParsedInputOf<'claimUpiTopUp'>,
 ): Promise<Payment> {
   const id = await ctx.db.transaction(async (tx) => {
     const user = await lockExistingUser(tx, userId);
@@ -53,20 +53,33 @@ export async function claimUpiTopUp(
     if (repeated) return repeated.id;
     if (await isBankReferenceUsed(tx, reference)) throw new Refusal('reference_used');
 
-    // Only a code that the server gave to this user is taken, or anyone who saw a receipt could
-    // claim its transfer.
-    const rejected = code ? await findRejectedTopUp(tx, userId, code) : undefined;
-    const earlier = rejected ?? (await deleteStartedTopUp(tx, userId));
-    // A started top-up was checked before it was paid. If the wallet has filled since, the excess
-    // becomes a payout.
-    const wasChecked = earlier?.amountPaise === amountPaise;
-    if (!wasChecked) await requireWithinLimits(ctx, tx, user, amountPaise);
+    const { code, checkedPaise } = await takeCode(tx, userId, sentCode);
+    // If the wallet has filled since the amount was checked, the excess becomes a payout.
+    if (amountPaise !== checkedPaise) await requireWithinLimits(ctx, tx, user, amountPaise);
 
     const payment = await createTopUp(ctx, tx, userId, { amountPaise, method: 'upi' });
-    await insertTopUpClaim(tx, { id: payment.id, code: earlier?.code ?? makeCode(), reference });
+    await insertTopUpClaim(tx, { id: payment.id, code, reference });
     return payment.id;
   });
   return getPayment(ctx, userId, id);
+}
+
+/**
+ * Returns the code for a claim, with any amount that was checked before the user paid it. Only a
+ * code that was given to this user is taken, or anyone who saw a receipt could claim its transfer.
+ */
+async function takeCode(
+  tx: Tx,
+  userId: string,
+  sentCode?: string,
+): Promise<{ code: string; checkedPaise?: number }> {
+  const earlier = sentCode && (await findClaimByCode(tx, userId, sentCode));
+  if (earlier) {
+    const wasRejected = earlier.status === 'failed';
+    return { code: sentCode, checkedPaise: wasRejected ? earlier.amountPaise : undefined };
+  }
+  const started = await deleteStartedTopUp(tx, userId);
+  return { code: started?.code ?? makeCode(), checkedPaise: started?.amountPaise };
 }
 
 async function requireWithinLimits(

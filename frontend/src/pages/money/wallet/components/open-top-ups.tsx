@@ -24,7 +24,7 @@ export function OpenTopUps({ topUps }: { topUps: UpiTopUp[] }): ReactElement | n
       <MenuGroup>
         {topUps.map((topUp) => (
           <MenuRow
-            key={topUp.code}
+            key={[topUp.code, topUp.reference, topUp.amountPaise].join()}
             icon={METHOD_ICONS.upi}
             tone={TONES[topUp.status]}
             label={formatRupees(topUp.amountPaise)}
