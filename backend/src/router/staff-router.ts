@@ -59,7 +59,7 @@ export function serveStaff(ctx: Context, serve: Serve): void {
   serve('redirectPayout', ({ userId, input }) => redirectPayout(ctx, userId, input));
 
   serve('listCommissionToConfirm', ({ input }) => listCommissionToConfirm(ctx, input.cursor));
-  serve('confirmCommission', ({ userId, input }) => confirmCommission(ctx, userId, input.id));
+  serve('confirmCommission', ({ userId, input }) => confirmCommission(ctx, userId, input));
   serve('confirmUpiTopUp', ({ userId, input }) => confirmUpiTopUp(ctx, userId, input.id));
   serve('rejectUpiTopUp', ({ userId, input }) => rejectUpiTopUp(ctx, userId, input));
 }

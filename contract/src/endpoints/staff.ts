@@ -208,10 +208,10 @@ export const staffEndpoints = {
     access: 'staff',
   },
   confirmCommission: {
-    summary: 'Confirm that commission has arrived',
+    summary: 'Confirm that commission has arrived; a `reference` can be recorded only once',
     method: 'post',
     path: '/staff/commission/:id/confirm',
-    input: byIdSchema,
+    input: byIdSchema.extend({ reference: bankReferenceSchema.optional() }),
     reply: emptySchema,
     access: 'staff',
   },

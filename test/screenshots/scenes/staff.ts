@@ -100,6 +100,9 @@ export const scenes: Scenes = {
     const { t, tap, shot } = await openDesk(openPhone);
     await tap(t('staff.queues.commission.title'));
     await shot('17-commission');
+    await tap(t('staff.commission.action'));
+    await shot('17-commission-reference');
+    await tap(t('common.close'));
     await tap(t('common.back'));
     await tap(t('staff.queues.suspended.title'));
     await shot('18-suspended');

@@ -3,6 +3,7 @@ import {
   anApprovedUser,
   aUser,
   aVerifier,
+  claimTopUp,
   inMinutes,
   oweCommissionByUpi,
   resetServer,
@@ -31,5 +32,40 @@ describe('commission paid by UPI', () => {
     const { id } = await oweCommissionByUpi(host, await aUser(), inMinutes(20));
 
     await expect(host.confirmCommission({ id })).rejects.toMatchObject({ code: 'own_case' });
+  });
+});
+
+describe('one transfer that is given for both a due and a top-up', () => {
+  const reference = '412345678901';
+
+  async function aDue() {
+    const host = await anApprovedUser();
+    const { id } = await oweCommissionByUpi(host, await aUser(), inMinutes(20));
+    return { host, verifier: await aVerifier(), id };
+  }
+
+  it('tops up no wallet once it has settled the due', async () => {
+    const { host, verifier, id } = await aDue();
+    await verifier.confirmCommission({ id, reference });
+
+    await expect(claimTopUp(host, { reference })).rejects.toMatchObject({ code: 'reference_used' });
+  });
+
+  it('settles no due while the top-up is pending', async () => {
+    const { host, verifier, id } = await aDue();
+    await claimTopUp(host, { reference });
+
+    await expect(verifier.confirmCommission({ id, reference })).rejects.toMatchObject({
+      code: 'reference_used',
+    });
+  });
+
+  it('settles no due once the top-up is credited', async () => {
+    const { host, verifier, id } = await aDue();
+    await verifier.confirmUpiTopUp({ id: (await claimTopUp(host, { reference })).id });
+
+    await expect(verifier.confirmCommission({ id, reference })).rejects.toMatchObject({
+      code: 'reference_used',
+    });
   });
 });

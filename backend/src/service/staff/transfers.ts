@@ -1,7 +1,10 @@
 import type { ParsedInputOf, Payout } from '@humraah/contract';
 import type { Context } from '../../context';
+import type { Tx } from '../../dao/db';
 import { lockPayment } from '../../dao/payment-dao';
+import { insertBankReference } from '../../dao/payout-dao';
 import { eraseStaffNotesAbout } from '../../dao/staff-action-dao';
+import { listPendingClaims } from '../../dao/upi-top-up-dao';
 import { getUser } from '../../dao/user-dao';
 import { Refusal } from '../../refusal/refusal';
 import { confirmOperatorUpiPayment } from '../money/operator-upi';
@@ -47,7 +50,11 @@ export function redirectPayout(
   });
 }
 
-export function confirmCommission(ctx: Context, staffId: string, id: string): Promise<void> {
+export function confirmCommission(
+  ctx: Context,
+  staffId: string,
+  { id, reference }: ParsedInputOf<'confirmCommission'>,
+): Promise<void> {
   return ctx.db.transaction(async (tx) => {
     const payment = await lockPayment(tx, id);
     if (!payment) throw new Refusal('not_found');
@@ -55,5 +62,12 @@ export function confirmCommission(ctx: Context, staffId: string, id: string): Pr
     const userId = payment.payerId;
     await logAction(ctx, tx, { staffId, action: 'confirm_commission', userId, subjectId: id });
     await confirmOperatorUpiPayment(ctx, tx, id, staffId);
+    if (reference) await recordReference(tx, reference);
   });
+}
+
+/** One transfer must not settle two dues, or both a due and a top-up. */
+async function recordReference(tx: Tx, reference: string): Promise<void> {
+  const isTopUp = (await listPendingClaims(tx, [reference])).length > 0;
+  if (isTopUp || !(await insertBankReference(tx, reference))) throw new Refusal('reference_used');
 }

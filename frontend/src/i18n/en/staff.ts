@@ -227,7 +227,9 @@ export const staff = {
     action: 'Confirm',
     question: 'Has %{amount} arrived from %{name}?',
     message: 'Find it in the bank statement first. Confirming settles their due.',
+    reference: 'Reference in the statement',
     confirm: 'Yes, it has arrived',
+    confirmed: 'Payment confirmed',
     paidTwice:
       'This due has since been collected another way. If the UPI money came too, confirming puts it in their wallet.',
   },

@@ -1,4 +1,9 @@
-import { formatRupees, readyTopUpReasons, type UpiCase } from '@humraah/contract';
+import {
+  bankReferenceSchema,
+  formatRupees,
+  readyTopUpReasons,
+  type UpiCase,
+} from '@humraah/contract';
 import { useState, type ReactElement } from 'react';
 
 import { api } from '@/api/api';
@@ -56,11 +61,14 @@ function Confirmation({ payment, onClose }: DecisionProps): ReactElement {
     );
   }
   return (
-    <ConfirmAction
+    <NoteSheet
       title={t('staff.commission.question', values)}
-      message={t(status === 'pending' ? 'staff.commission.message' : 'staff.commission.paidTwice')}
+      subtitle={t(status === 'pending' ? 'staff.commission.message' : 'staff.commission.paidTwice')}
+      field={{ label: t('staff.commission.reference'), keyboardType: 'number-pad' }}
+      schema={bankReferenceSchema}
       confirmLabel={t('staff.commission.confirm')}
-      run={() => api.confirmCommission({ id })}
+      send={(reference) => api.confirmCommission({ id, reference })}
+      doneMessage={t('staff.commission.confirmed')}
       onClose={onClose}
     />
   );
