@@ -28,6 +28,17 @@ export const scenes: Scenes = {
     await tap(t('verification.title'));
     await see(t('verification.expiry.renew'));
     await shot('02-expires-soon');
+
+    await sendDocument(owner, 'licence');
+    const later = await openPhone({ signedInAs: verifier });
+    await later.tap(t('shell.tabs.Profile'));
+    await later.tap(t('staff.title'));
+    await later.tap(t('staff.queues.documents.title'));
+    await later.tap('Imran Sheikh');
+    await later.shot('02-renewal');
+    await later.tap(t('staff.document.approve'));
+    await later.see(t('staff.document.expiry.title'));
+    await later.shot('02-renewal-date');
   },
 
   async 'the legal pages and their links'(openPhone) {

@@ -135,11 +135,20 @@ describe.each(['licence', 'rc'] as const)('an expiring %s', (paper) => {
     expect((await driver.getMe()).verificationStatus).toBe('pending');
   });
 
+  it('is not brought back by a renewal that is given no new date', async () => {
+    const { verifier, renew } = await aDriverWithExpiring(paper);
+    await clock.advance({ days: 41 });
+
+    const approving = verifier.approveDocument({ id: (await renew()).id });
+
+    await expect(approving).rejects.toMatchObject({ code: 'document_has_expired' });
+  });
+
   it('can be renewed after it has expired', async () => {
     const { driver, verifier, renew } = await aDriverWithExpiring(paper);
     await clock.advance({ days: 41 });
 
-    await verifier.approveDocument({ id: (await renew()).id });
+    await verifier.approveDocument({ id: (await renew()).id, expiresOn: inDays(400) });
 
     expect((await driver.getMe()).verificationStatus).toBe('approved');
   });

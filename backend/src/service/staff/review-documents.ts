@@ -110,7 +110,7 @@ export function rejectDocument(
   });
 }
 
-/** A document that is back for review keeps the date that it had, unless a new one is given. */
+/** A renewal, or a document that is back for review, keeps its date unless a new one is given. */
 function checkExpiry(
   ctx: Context,
   document: DocumentRow,

@@ -30,14 +30,18 @@ export async function sendDocument(
     await lockExistingUser(tx, userId);
     if (vehicleId && !(await findOwnVehicle(tx, userId, vehicleId))) throw new Refusal('not_found');
 
-    for (const earlier of await listCopies(tx, { userId, docType, vehicleId })) {
+    const copies = await listCopies(tx, { userId, docType, vehicleId });
+    for (const earlier of copies) {
       if (earlier.status === 'pending') throw new Refusal('document_in_review');
       if (earlier.status === 'rejected') await deletePhoto(tx, earlier.photoId);
       else if (!earlier.expiresOn) throw new Refusal('document_already_approved');
     }
 
     const photoId = await insertPhoto(tx, { ownerId: userId, kind: 'document', jpeg });
-    const sent = await insertDocument(tx, { userId, docType, vehicleId, photoId }, ctx.clock.now());
+    // The date stays until a verifier gives a new one, or sending the old paper again would erase it.
+    const expiresOn = copies.find((earlier) => earlier.expiresOn)?.expiresOn;
+    const document = { userId, docType, vehicleId, photoId, expiresOn };
+    const sent = await insertDocument(tx, document, ctx.clock.now());
     await refreshVerification(tx, userId);
     return toVerification(sent);
   });

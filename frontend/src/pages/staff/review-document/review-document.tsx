@@ -42,7 +42,9 @@ export function ReviewDocumentPage({
       footer={
         document.status === 'pending' ? (
           <Fragment key={document.id}>
-            {document.docType !== 'id' && <ApproveWithExpiry document={document} />}
+            {document.docType !== 'id' && !document.expiresOn && (
+              <ApproveWithExpiry document={document} />
+            )}
             <Decision document={document} />
           </Fragment>
         ) : (

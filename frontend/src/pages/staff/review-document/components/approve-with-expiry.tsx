@@ -8,8 +8,17 @@ import { Button } from '@/components';
 import { NoteSheet } from '@/features/server-data/note-sheet';
 import { t } from '@/i18n';
 
+interface ApproveWithExpiryProps {
+  document: DocumentCase;
+  /** A document that had a date before is approved only in this way. */
+  isMainAction?: boolean;
+}
+
 /** Approves a licence or an RC, and records its last valid day. */
-export function ApproveWithExpiry({ document }: { document: DocumentCase }): ReactElement {
+export function ApproveWithExpiry({
+  document,
+  isMainAction,
+}: ApproveWithExpiryProps): ReactElement {
   const { id, plateHolderName: holder } = document;
   const navigation = useNavigation();
   const [isOpen, setIsOpen] = useState(false);
@@ -24,13 +33,17 @@ export function ApproveWithExpiry({ document }: { document: DocumentCase }): Rea
 
   return (
     <>
-      <Button
-        variant="quiet"
-        size="small"
-        icon={CalendarCheck}
-        label={t('staff.document.expiry.open')}
-        onPress={() => setIsOpen(true)}
-      />
+      {isMainAction ? (
+        <Button grow label={t('staff.document.approve')} onPress={() => setIsOpen(true)} />
+      ) : (
+        <Button
+          variant="quiet"
+          size="small"
+          icon={CalendarCheck}
+          label={t('staff.document.expiry.open')}
+          onPress={() => setIsOpen(true)}
+        />
+      )}
       {isOpen && (
         <NoteSheet
           title={t('staff.document.expiry.title')}

@@ -5,6 +5,7 @@ import { Button, ConfirmDialog, Row } from '@/components';
 import { NoteSheet } from '@/features/server-data/note-sheet';
 import { getLanguage, t } from '@/i18n';
 import { useReviewDocument } from '../use-review-document';
+import { ApproveWithExpiry } from './approve-with-expiry';
 
 const COMMON_REASONS = ['blurred', 'cutOff', 'mismatch', 'expired'] as const;
 
@@ -21,12 +22,16 @@ export function Decision({ document }: { document: DocumentCase }): ReactElement
         disabled={review.isApproving}
         onPress={review.openRejection}
       />
-      <Button
-        grow
-        label={t('staff.document.approve')}
-        loading={review.isApproving}
-        onPress={review.approve}
-      />
+      {document.expiresOn ? (
+        <ApproveWithExpiry document={document} isMainAction />
+      ) : (
+        <Button
+          grow
+          label={t('staff.document.approve')}
+          loading={review.isApproving}
+          onPress={review.approve}
+        />
+      )}
       {plateHolderName !== null && (
         <ConfirmDialog
           visible={review.isMovingPlate}
