@@ -6,9 +6,7 @@ import { readSignInCode, serverUrl } from './harness/server';
 
 beforeAll(() => startServer());
 
-async function askForCode() {
-  const person = await aNewPerson();
-  const { phone } = await person.getMe();
+async function askForCode(phone) {
   const browser = await launchChromium();
   onTestFinished(() => browser.close());
   const page = await browser.newPage();
@@ -21,11 +19,13 @@ async function askForCode() {
     await page.getByLabel('6-digit code').fill(code);
     await page.getByText('Delete my account permanently').click();
   }
-  return { person, phone, page, deleteWith };
+  return { page, deleteWith };
 }
 
 it('deletes an account without the app', async () => {
-  const { person, phone, page, deleteWith } = await askForCode();
+  const person = await aNewPerson();
+  const { phone } = await person.getMe();
+  const { page, deleteWith } = await askForCode(phone);
 
   await deleteWith(await readSignInCode(phone));
 
@@ -33,8 +33,17 @@ it('deletes an account without the app', async () => {
   await expect(person.getMe()).rejects.toMatchObject({ code: 'signed_out' });
 });
 
+it('says so when the number has no account', async () => {
+  const phone = '+917012300001';
+  const { page, deleteWith } = await askForCode(phone);
+
+  await deleteWith(await readSignInCode(phone));
+
+  expect(await page.getByRole('status').textContent()).toContain('This number has no account.');
+});
+
 it('shows the server’s refusal of a code', async () => {
-  const { page, deleteWith } = await askForCode();
+  const { page, deleteWith } = await askForCode('+917012300002');
 
   await deleteWith('123');
 

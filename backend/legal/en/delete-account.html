@@ -44,4 +44,8 @@
   data-no-answer="We couldn’t reach Humraah. Check your connection and try again."
 ></p>
 <p id="deleted" role="status" hidden>Your account has been deleted.</p>
+<p id="no-account" role="status" hidden>
+  This number has no account. If you signed up with another number, reload the page and enter that
+  one.
+</p>
 {{{deletionScript}}}

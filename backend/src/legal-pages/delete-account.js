@@ -3,13 +3,13 @@ const phoneForm = document.querySelector('#phone-form');
 const codeForm = document.querySelector('#code-form');
 const problem = document.querySelector('#problem');
 
-let token;
+let session;
 
 async function call(method, path, body) {
   const headers = {
     'Accept-Language': document.documentElement.lang,
     'Content-Type': 'application/json',
-    ...(token && { Authorization: `Bearer ${token}` }),
+    ...(session && { Authorization: `Bearer ${session.token}` }),
   };
   let response, reply;
   try {
@@ -34,7 +34,7 @@ function onSubmit(form, act) {
 }
 
 onSubmit(phoneForm, async () => {
-  token = undefined;
+  session = undefined;
   await call('POST', 'auth/otp/request', { phone: phoneForm.phone.value });
   codeForm.hidden = false;
   codeForm.code.focus();
@@ -44,11 +44,12 @@ onSubmit(phoneForm, async () => {
 phoneForm.addEventListener('input', () => (codeForm.hidden = true));
 
 onSubmit(codeForm, async () => {
-  // A code works only once, so its token is kept in case the deletion has to be tried again.
+  // A code works only once, so its session is kept in case the deletion has to be tried again.
   const signIn = { phone: phoneForm.phone.value, code: codeForm.code.value };
-  token ??= (await call('POST', 'auth/otp/verify', signIn)).token;
+  session ??= await call('POST', 'auth/otp/verify', signIn);
   await call('DELETE', 'me', {});
   phoneForm.hidden = true;
   codeForm.hidden = true;
-  document.querySelector('#deleted').hidden = false;
+  // Signing in made a nameless account if the number had none, as a phone's second SIM may not.
+  document.querySelector(session.user.name ? '#deleted' : '#no-account').hidden = false;
 });

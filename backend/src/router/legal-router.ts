@@ -10,6 +10,8 @@ export function serveLegalPages(ctx: Context, router: Router): void {
   for (const page of LEGAL_PAGES) {
     const htmlByLanguage = renderLegalPage(ctx.config, page);
     router.get(`/${page}`, (request, response) => {
+      // The pages' links and calls are relative, so a trailing slash would break them.
+      if (request.path.endsWith('/')) return response.redirect(`../${page}`);
       const { lang } = request.query;
       response
         .set('Content-Security-Policy', LEGAL_CONTENT_POLICY)

@@ -31,6 +31,12 @@ it.each([
   expect(text.replace(/\s+/g, ' ')).toContain(words);
 });
 
+it('drops a trailing slash, under which the deletion form’s calls would miss', async () => {
+  const { headers } = await request(server.url).get('/delete-account/');
+
+  expect(headers.location).toBe('../delete-account');
+});
+
 it('follows the browser’s language', async () => {
   const { text } = await request(server.url).get('/terms').set('Accept-Language', 'hi-IN');
 
