@@ -125,6 +125,12 @@ it('reports a phone with no camera app', async () => {
   expect(await photos.pick('camera', 'document')).toEqual({ status: 'unavailable' });
 });
 
+it('reports a library photo that cannot be shrunk', async () => {
+  editor.renderAsync.mockRejectedValue(new Error('Could not load the image'));
+
+  expect(await photos.pick('library', 'document')).toEqual({ status: 'unavailable' });
+});
+
 it('recovers the photo that was taken while Android had killed the app', async () => {
   native.getPendingResultAsync.mockResolvedValue(licence);
 

@@ -40,7 +40,7 @@ export const photos: DevicePhotos = {
     try {
       if (source === 'camera') return await takePhoto(options);
       // The system's picker shares only the chosen photo, so it needs no permission.
-      return toResult(await ImagePicker.launchImageLibraryAsync(options));
+      return await toResult(await ImagePicker.launchImageLibraryAsync(options));
     } catch {
       return { status: 'unavailable' };
     }
