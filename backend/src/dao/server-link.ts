@@ -43,7 +43,9 @@ export function createServerLink(
 
   async function listenOnOneConnection(listenSql: string): Promise<void> {
     const client = await db.pool.connect();
-    client.on('notification', (notification) => listener.emit('notification', notification));
+    client.on('notification', (notification) =>
+      listener.emit('notification', withNamespace(notification)),
+    );
     try {
       while (!closing.signal.aborted) {
         // Listening again changes nothing, and fails if the connection is cut or silent.
@@ -69,4 +71,14 @@ export function createServerLink(
     }),
     isListening: () => !isLost && performance.now() - answeredAtMs < checkEveryMs + healthMs,
   };
+}
+
+/**
+ * The adapter knows its own messages by their namespace, but leaves that out when it announces a
+ * large one. It would then read back every batch of positions that it sent, only to ignore it.
+ */
+function withNamespace(notification: pg.Notification): pg.Notification {
+  if (!notification.payload?.includes('"attachmentId":')) return notification;
+  const announcement = { nsp: '/', ...JSON.parse(notification.payload) };
+  return { ...notification, payload: JSON.stringify(announcement) };
 }
