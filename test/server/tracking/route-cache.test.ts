@@ -1,6 +1,10 @@
 import { lockTaxiTrip, saveTripOrder } from '@humraah/backend/dao/taxi-trip-dao';
+import { receivePings } from '@humraah/backend/service/tracking/receive-pings';
+import { createRouteCache } from '@humraah/backend/service/tracking/route-cache';
+import { identifyCaller } from '@humraah/backend/service/user/sessions';
 import { assert, beforeEach, expect, it } from 'vitest';
-import { aTripInProgress, db, koramangala, resetServer } from '../harness';
+import { aTripInProgress, db, koramangala, resetServer, server } from '../harness';
+import { pingsAlong } from './driving';
 
 beforeEach(resetServer);
 
@@ -24,4 +28,14 @@ it('stops using a cached route once the trip’s route is rewritten', async () =
   await relabelStops(trip.id, 'The back gate');
 
   expect((await driver.getDirections(car)).stop.label).toBe('The back gate');
+});
+
+it('sends a taxi’s position while its route is still loading', async () => {
+  const { rider, driver, trip } = await aTripInProgress();
+  const ctx = { ...server.ctx, routes: createRouteCache(() => new Promise(() => undefined)) };
+  const [ping] = await pingsAlong(trip, 1);
+
+  void receivePings(ctx, await identifyCaller(ctx, driver.token), [{ ...ping, heading: null }]);
+
+  expect(await rider.hears('driver:location', { at: ping.at })).toMatchObject({ lat: ping.lat });
 });

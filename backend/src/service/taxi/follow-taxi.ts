@@ -1,4 +1,4 @@
-import { distanceM, type LatLon } from '@humraah/contract';
+import { distanceM } from '@humraah/contract';
 import type { Context } from '../../context';
 import { bringCheckForward } from '../../dao/taxi-trip-dao';
 import { isGap } from '../tracking/clean-trace';
@@ -35,8 +35,6 @@ function mayChangeWait(
 }
 
 function hasReachedOrLeftDropOff(ctx: Context, { planned, previous, moves }: CarReport): boolean {
-  const isThere = (position: LatLon): boolean =>
-    hasArrived(ctx.rules, planned.destination, position);
-  const wasThere = previous !== undefined && isThere(previous);
-  return moves.some((move) => isThere(move) !== wasThere);
+  const wasThere = previous !== undefined && hasArrived(ctx.rules, planned.destination, previous);
+  return moves.some((move) => hasArrived(ctx.rules, planned.destination, move) !== wasThere);
 }

@@ -45,7 +45,7 @@ export async function beginFollowing(
     const car = trip && (await findCar(ctx, trip));
     if (!trip || !car) return;
     const planned = await ctx.routes.getPlanned(trip);
-    emitLocation(ctx, trip, planned, car);
+    emitLocation(ctx, trip, car, listStillTravelling(planned, trip));
     await emitEta(ctx, trip, planned, car);
   });
 }
@@ -62,14 +62,18 @@ export async function followCar(
   const oldestRecent = pinged.recent[0];
   const previous = pinged.recent.at(-1);
   const moves = takeNewMoves(pinged, pings);
+  const car = moves.at(-1);
+  // A taxi's rider stays to the end, so their position need not wait for the route to load.
+  const isTaxi = pinged.kind === 'taxi';
+  if (car && isTaxi) emitLocation(ctx, pinged, car, pinged.watcherIds);
+
   const planned = await ctx.routes.getPlanned(pinged);
   const progress = advance(planned, pinged, oldestRecent, movesSinceStart(pinged, moves));
   const { trip, advancedFrom } = await recordProgress(ctx, pinged, progress);
 
-  const car = moves.at(-1);
   if (car) {
     // Progress is saved first, since late pings may have passed the stop where a watcher got out.
-    emitLocation(ctx, trip, planned, car);
+    if (!isTaxi) emitLocation(ctx, trip, car, listStillTravelling(planned, trip));
     // The ETA is not awaited, so that finding a new route does not delay the acknowledgement.
     emitEta(ctx, trip, planned, car).catch((error: unknown) =>
       ctx.log.error({ err: error }, 'an ETA could not be worked out'),
@@ -110,11 +114,13 @@ function takeNewMoves({ recent }: PingedTrip, pings: Fix[]): Fix[] {
   return moves;
 }
 
-function emitLocation(ctx: Context, trip: TrackedTrip, planned: PlannedRoute, car: Fix): void {
+function listStillTravelling(planned: PlannedRoute, trip: TrackedTrip): string[] {
+  return trip.watcherIds.filter((userId) => !hasGotOut(planned, trip, userId));
+}
+
+function emitLocation(ctx: Context, trip: TrackedTrip, car: Fix, userIds: string[]): void {
   const location = toCarLocation(trip, car);
-  for (const userId of trip.watcherIds) {
-    if (!hasGotOut(planned, trip, userId)) ctx.events.stream(userId, 'driver:location', location);
-  }
+  for (const userId of userIds) ctx.events.stream(userId, 'driver:location', location);
 }
 
 async function emitEta(

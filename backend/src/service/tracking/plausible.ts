@@ -30,7 +30,6 @@ export function maxUnseenDistanceM(elapsedS: number, expectedM: number): number 
  * place is believed.
  */
 export function isStray(ping: TimedPoint, earlier: TimedPoint[]): boolean {
-  const isFarFrom = (other: TimedPoint): boolean =>
-    distanceM(other, ping) > reachM(other, ping) + STRAY_M;
-  return earlier.length > 0 && earlier.slice(-2).every(isFarFrom);
+  if (earlier.length === 0) return false;
+  return earlier.slice(-2).every((other) => distanceM(other, ping) > reachM(other, ping) + STRAY_M);
 }

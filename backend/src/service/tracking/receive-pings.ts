@@ -52,14 +52,14 @@ export async function receivePings(
 /** Returns the usable pings in time order. */
 function toRows(caller: Caller, sent: Ping[], nowMs: number): PingRow[] {
   const rows = sent.map((ping) => toRow(caller, ping));
-  const isFromFuture = ({ atMs }: PingRow): boolean => atMs > nowMs + CLOCK_SLACK_MS;
+  const latestMs = nowMs + CLOCK_SLACK_MS;
 
   // When a phone's clock runs ahead, its last ping still says where it is now. Its other pings
   // cannot be dated, and are dropped.
   const last = rows.at(-1);
-  if (last && isFromFuture(last)) last.atMs = nowMs;
+  if (last && last.atMs > latestMs) last.atMs = nowMs;
 
-  return rows.filter((row) => !isFromFuture(row) && hasFix(row)).sort((a, b) => a.atMs - b.atMs);
+  return rows.filter((row) => row.atMs <= latestMs && hasFix(row)).sort((a, b) => a.atMs - b.atMs);
 }
 
 function toRow({ userId, sessionId }: Caller, ping: Ping): PingRow {
