@@ -96,6 +96,16 @@ export function listPendingClaims(db: Db, references: string[]): Promise<TopUpCl
   );
 }
 
+/** Tells whether a pending or credited top-up has this reference. */
+export async function isTopUpReference(db: Db, reference: string): Promise<boolean> {
+  const topUps = await db.rows(
+    `SELECT FROM upi_top_ups t JOIN payments p ON p.id = t.payment_id
+     WHERE t.reference = $1 AND p.status <> 'failed'`,
+    [reference],
+  );
+  return topUps.length > 0;
+}
+
 /** Lists the references of those of these payments that are UPI top-ups. */
 export async function listReferencesOf(db: Db, paymentIds: string[]): Promise<string[]> {
   const rows = await db.rows<{ reference: string }>(

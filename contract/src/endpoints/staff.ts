@@ -208,7 +208,7 @@ export const staffEndpoints = {
     access: 'staff',
   },
   confirmCommission: {
-    summary: 'Confirm that commission has arrived; a `reference` can be recorded only once',
+    summary: 'Confirm that commission has arrived; no top-up can then claim its `reference`',
     method: 'post',
     path: '/staff/commission/:id/confirm',
     input: byIdSchema.extend({ reference: bankReferenceSchema.optional() }),

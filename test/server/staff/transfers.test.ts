@@ -27,6 +27,17 @@ describe('commission paid by UPI', () => {
     expect((await host.getWallet()).duesPaise).toBe(0);
   });
 
+  it('can share one transfer with another due', async () => {
+    const [host, verifier] = [await anApprovedUser(), await aVerifier()];
+    const first = await oweCommissionByUpi(host, await aUser(), inMinutes(20));
+    await verifier.confirmCommission({ id: first.id, reference: '412345678901' });
+    const second = await oweCommissionByUpi(host, await aUser(), inMinutes(20));
+
+    await verifier.confirmCommission({ id: second.id, reference: '412345678901' });
+
+    expect((await host.getWallet()).duesPaise).toBe(0);
+  });
+
   it('cannot be confirmed by the one who owes it', async () => {
     const host = await anApprovedUser({ isVerifier: true });
     const { id } = await oweCommissionByUpi(host, await aUser(), inMinutes(20));

@@ -4,7 +4,7 @@ import type { Tx } from '../../dao/db';
 import { lockPayment } from '../../dao/payment-dao';
 import { insertBankReference } from '../../dao/payout-dao';
 import { eraseStaffNotesAbout } from '../../dao/staff-action-dao';
-import { listPendingClaims } from '../../dao/upi-top-up-dao';
+import { isTopUpReference } from '../../dao/upi-top-up-dao';
 import { getUser } from '../../dao/user-dao';
 import { Refusal } from '../../refusal/refusal';
 import { confirmOperatorUpiPayment } from '../money/operator-upi';
@@ -66,8 +66,8 @@ export function confirmCommission(
   });
 }
 
-/** One transfer must not settle two dues, or both a due and a top-up. */
+/** One transfer may cover several dues, but must never count as a top-up too. */
 async function recordReference(tx: Tx, reference: string): Promise<void> {
-  const isTopUp = (await listPendingClaims(tx, [reference])).length > 0;
-  if (isTopUp || !(await insertBankReference(tx, reference))) throw new Refusal('reference_used');
+  if (await isTopUpReference(tx, reference)) throw new Refusal('reference_used');
+  await insertBankReference(tx, reference);
 }
