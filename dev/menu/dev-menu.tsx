@@ -13,6 +13,7 @@ import { ClockSection } from './sections/clock';
 import { PeopleSection } from './sections/people';
 import { PositionSection } from './sections/position';
 import { TaxiMishapsSection } from './sections/taxi-mishaps';
+import { TextsSection } from './sections/texts';
 import { showSmsBanners } from './sms-banners';
 
 export function DevMenu(): ReactElement {
@@ -21,7 +22,9 @@ export function DevMenu(): ReactElement {
   const close = (): void => setIsOpen(false);
 
   const isSignedOut = useSession(({ status }) => status === 'signed_out');
-  useEffect(() => (isSignedOut ? showSmsBanners() : undefined), [isSignedOut]);
+  const [isLocked, setIsLocked] = useState(false);
+  const showsTexts = isSignedOut || isLocked;
+  useEffect(() => (showsTexts ? showSmsBanners() : undefined), [showsTexts]);
 
   return (
     <>
@@ -41,6 +44,7 @@ export function DevMenu(): ReactElement {
           <PeopleSection onDone={close} />
           <PositionSection />
           <TaxiMishapsSection onDone={close} />
+          <TextsSection isLocked={isLocked} onLock={setIsLocked} />
           <MenuGroup>
             <MenuRow
               icon={Bell}

@@ -9,7 +9,7 @@ export interface SamplePerson {
   description: string;
 }
 
-interface Sms {
+export interface Sms {
   phone: string;
   text: string;
   sentAt: string;
@@ -49,6 +49,14 @@ export async function moveDutyToSecondPhone(): Promise<void> {
 
 export function readLatestSms(): Promise<Sms> {
   return call('get', '/dev/sms/latest');
+}
+
+export function readRecentSms(): Promise<{ items: Sms[]; isLocked: boolean }> {
+  return call('get', '/dev/sms/recent');
+}
+
+export async function lockPhones(isLocked: boolean): Promise<void> {
+  await call('post', '/dev/locked-phones', { isLocked });
 }
 
 export async function advanceClock(advanceS: number): Promise<void> {

@@ -1,7 +1,6 @@
 import type { Server } from '@humraah/backend/create-server';
 import { parseInput } from '@humraah/backend/refusal/parse-input';
-import { Refusal } from '@humraah/backend/refusal/refusal';
-import { phoneSchema, latLonQuerySchema, stopsSchema } from '@humraah/contract';
+import { latLonQuerySchema, stopsSchema } from '@humraah/contract';
 import type { Router } from 'express';
 import { z } from 'zod';
 import { devUserInputSchema } from './client/dev-user';
@@ -9,7 +8,6 @@ import { createUser } from './create-user';
 import type { DevClock } from './dev-clock';
 import { jumpAhead } from './jump-ahead';
 import type { Simulation } from './simulated/simulation';
-import type { Sms, SmsOutbox } from './sms-outbox';
 
 const advanceSchema = z.object({
   advanceS: z
@@ -20,24 +18,14 @@ const advanceSchema = z.object({
 
 interface DevParts {
   clock: DevClock;
-  sms: SmsOutbox;
   simulation?: Simulation;
 }
 
 export function addDevRoutes(
   router: Router,
   { ctx, sweeper, io }: Server,
-  { clock, sms, simulation }: DevParts,
+  { clock, simulation }: DevParts,
 ): void {
-  router.get('/dev/sms', (request, response) => {
-    const phone = parseInput(phoneSchema, request.query.phone);
-    response.json(found(sms.sent.findLast((message) => message.phone === phone)));
-  });
-
-  router.get('/dev/sms/latest', (_request, response) => {
-    response.json(found(sms.sent.at(-1)));
-  });
-
   router.post('/dev/clock', async (request, response) => {
     const { advanceS } = parseInput(advanceSchema, request.body);
     if (simulation) await simulation.liveThrough(advanceS);
@@ -64,9 +52,4 @@ export function addDevRoutes(
   router.post('/dev/users', async (request, response) => {
     response.json(await createUser(ctx, parseInput(devUserInputSchema, request.body ?? {})));
   });
-}
-
-function found(sms: Sms | undefined): Sms {
-  if (!sms) throw new Refusal('not_found');
-  return sms;
 }

@@ -18,7 +18,8 @@ import { preparePlaces, prepareRoads } from './prepare-map';
 import { addSamples } from './samples/add-samples';
 import { addPeopleRoutes } from './samples/people-routes';
 import { createSimulation, type Simulation } from './simulated/simulation';
-import { createSmsOutbox, type Sms, type SmsOutbox } from './sms-outbox';
+import { createFakeSms, type Sms, type FakeSms } from './fake-sms';
+import { addSmsRoutes } from './sms-routes';
 
 const DEV_SETTINGS = {
   PUBLIC_URL: 'http://localhost',
@@ -47,7 +48,7 @@ export interface DevServerOptions {
 export interface DevServer extends Server {
   url: string;
   clock: DevClock;
-  sms: SmsOutbox;
+  sms: FakeSms;
   cards: DevCards;
   simulation?: Simulation;
   /** The router that holds the `/dev` routes. A caller can add more to it. */
@@ -77,7 +78,7 @@ export async function startDevServer({
   await prepareDatabase(config.databaseUrl, mapFile, onProgress);
 
   const cards = await openDevCards(config, clock, env);
-  const gateways = { clock, cards, sms: createSmsOutbox(clock, onSms) };
+  const gateways = { clock, cards, sms: createFakeSms(clock, onSms) };
   // CORS is needed because the browser preview is served from another port.
   const router = Router().use(cors({ exposedHeaders: ['X-Server-Time'], maxAge: 600 }));
   if (!env.PUBLIC_URL) router.use(linksByHost(config));
@@ -89,6 +90,7 @@ export async function startDevServer({
   const url = `http://127.0.0.1:${port}`;
   const simulation = cast && createSimulation({ ...server, clock, url }, cast);
   addDevRoutes(router, server, { ...gateways, simulation });
+  addSmsRoutes(router, server, gateways.sms);
   addMapRoutes(router, server.ctx, !mapFile);
   if (simulation) addMishapRoutes(router, server.ctx, simulation);
   addPeopleRoutes(router, server.ctx, hasSamples);

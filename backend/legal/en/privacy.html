@@ -20,6 +20,10 @@
     verification.
   </li>
   <li>
+    That you are a woman, only if you ask us to record it, to match you with women-only rides and
+    women drivers. You can remove it in Profile.
+  </li>
+  <li>
     Your payments, wallet, UPI ID and bank references. Of a card we keep only its brand, last four
     digits and a token.
   </li>
@@ -33,7 +37,11 @@
 <ul>
   <li>
     People you may travel with see your name, photo, rating and vehicle, and your UPI ID when they
-    pay you. They never see your number in the app.
+    pay you. They get your number only if you allow calls, or call them.
+  </li>
+  <li>
+    A host’s profile shows their rides given, when they joined, and their passengers’ comments
+    without names. Others on your carpool see your rating, and your first name once it starts.
   </li>
   <li>Anyone with a trip’s share link sees its route, driver and car until the trip is over.</li>
   <li>
@@ -48,8 +56,9 @@
     Our staff see your documents, the trips that are reported, and the payments that they check.
   </li>
   <li>
-    Our SMS carrier gets your number. Google or Apple draws the map, and so learns which area you
-    look at. Crash reports may go to Sentry with your account’s id, and without your number.
+    Our SMS carrier gets your number and the texts that we send. Google or Apple draws the map, and
+    so learns which area you look at. Crash reports may go to Sentry with your account’s id, and
+    without your number.
   </li>
 </ul>
 

@@ -5,12 +5,12 @@ export const companionRefusals: RefusalTexts<CompanionRefusalCode> = {
   calls_closed: {
     status: 409,
     en: 'You can call only around the pickup. Send a message instead.',
-    hi: 'कॉल सिर्फ़ पिकअप के समय के आसपास हो सकती है। अभी मैसेज भेजें।',
+    hi: 'कॉल सिर्फ़ पिकअप के समय के आसपास हो सकती है। अभी संदेश भेजें।',
   },
   calls_not_allowed: {
     status: 403,
     en: 'They have not agreed to share their number. You can still send a message.',
-    hi: 'उन्होंने अपना नंबर देने की सहमति नहीं दी है। आप मैसेज भेज सकते हैं।',
+    hi: 'उन्होंने अपना नंबर देने की सहमति नहीं दी है। आप संदेश भेज सकते हैं।',
   },
   women_only: {
     status: 404,

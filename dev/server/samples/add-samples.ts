@@ -2,6 +2,7 @@ import type { Context } from '@humraah/backend/context';
 import { gatherCast, type Cast } from './cast';
 import { readOldNotifications, setUpSampleRider, sharePastRides, takePastTaxis } from './history';
 import { daysAgo } from './past';
+import { addPortraits } from './portraits';
 import { rememberRoutes } from './remember-routes';
 import { topUpRides } from './rides';
 import { raiseSampleAlert } from './safety-alert';
@@ -23,7 +24,7 @@ const JOINED_DAYS_AGO = 80;
  * at the same time.
  */
 const HISTORY = [
-  [setUpSampleRider],
+  [setUpSampleRider, addPortraits],
   [takePastTaxis, sharePastRides, addFlaggedUser, applyToDrive, suspendRider],
   [reportLostItem, askForTransfers, claimOneTransferTwice, returnWithDebt],
   [raiseSampleAlert],

@@ -26,11 +26,15 @@ function owner(
   return { name, vehicle, vehicleClass: vehicle.class };
 }
 
+function woman(person: DevUserInput): DevUserInput {
+  return { ...person, isWoman: true };
+}
+
 /** A person's position in this list decides their phone number, so add new people at the end. */
 const CAST = {
-  rider: { name: 'Ananya Sharma', idVerified: true },
+  rider: woman({ name: 'Ananya Sharma', idVerified: true }),
   driver: owner('Manjunath Gowda', 'White', 'Dzire', 'KA05AG4821'),
-  host: owner('Kavya Reddy', 'Blue', 'City', 'KA03NB7710'),
+  host: woman(owner('Kavya Reddy', 'Blue', 'City', 'KA03NB7710')),
   verifier: { name: 'Farah Siddiqui', isVerifier: true },
 
   applicant: { name: 'Deepak Yadav' },
@@ -56,8 +60,12 @@ const CAST = {
   ritu: owner('Ritu Chauhan', 'White', 'City', 'HR26EQ1492'),
 
   nikhil: { name: 'Nikhil Joshi', idVerified: true },
-  sneha: { name: 'Sneha Pillai', idVerified: true },
+  sneha: woman({ name: 'Sneha Pillai', idVerified: true }),
   tanvi: { name: 'Tanvi Bhat', idVerified: true },
+
+  lakshmi: woman(owner('Lakshmi Devi', 'White', 'Swift', 'KA02AJ7714')),
+  meghna: woman(owner('Meghna Iyer', 'Red', 'City', 'KA03MW2648')),
+  nisha: woman({ name: 'Nisha Verma' }),
 } satisfies Record<string, DevUserInput>;
 
 export type CastKey = keyof typeof CAST;
@@ -68,7 +76,7 @@ const KEYS = Object.keys(CAST) as CastKey[];
 const FIRST_PHONE = 9_000_000_001;
 
 export const SIMULATED = {
-  drivers: ['suresh', 'irfan', 'prakash', 'joseph', 'harpreet', 'basavaraj'],
+  drivers: ['suresh', 'irfan', 'prakash', 'joseph', 'harpreet', 'basavaraj', 'lakshmi'],
   hosts: [
     'arjun',
     'divya',
@@ -80,6 +88,7 @@ export const SIMULATED = {
     'karthik',
     'omkar',
     'ritu',
+    'meghna',
   ],
   travellers: ['nikhil', 'sneha', 'tanvi'],
 } satisfies Record<string, CastKey[]>;
@@ -91,7 +100,10 @@ export const SIMULATED = {
 export async function findOrCreateSample(ctx: Context, key: CastKey): Promise<string> {
   const phone = `+91${FIRST_PHONE + KEYS.indexOf(key)}`;
   const found = await ctx.db.row<{ id: string }>('SELECT id FROM users WHERE phone = $1', [phone]);
-  return found?.id ?? (await createUser(ctx, { ...CAST[key], phone })).user.id;
+  if (found) return found.id;
+  // Simulated people take calls. The others are left to be asked when someone signs in as them.
+  const allowsCalls = Object.values<CastKey[]>(SIMULATED).flat().includes(key) || undefined;
+  return (await createUser(ctx, { ...CAST[key], phone, allowsCalls })).user.id;
 }
 
 export async function gatherCast(ctx: Context): Promise<Cast> {

@@ -7,7 +7,7 @@ import { savePlace } from '@humraah/backend/service/profile/saved-places';
 import { SIMULATED, type Cast } from './cast';
 import { daysAgo, sharePastRide, takePastTaxi } from './past';
 import { places } from './places';
-import { COMMUTE, TIMETABLE } from './timetable';
+import { COMMUTE, TIMETABLE, WOMEN_ONLY_RUN } from './timetable';
 
 const { airport, btmLayout, hsrLayout, indiranagar, jayanagar, koramangala, manyata, mgRoad } =
   places;
@@ -86,10 +86,19 @@ export async function sharePastRides(ctx: Context, cast: Cast): Promise<void> {
     { passengerId: cast.nikhil, paymentMethod: 'upi', stars: 4 },
     { passengerId: cast.sneha, paymentMethod: 'cash', stars: 5 },
   ]);
+  await sharePastRide(daysAgo(ctx, 15), cast.meghna, WOMEN_ONLY_RUN, [
+    {
+      passengerId: cast.nisha,
+      paymentMethod: 'cash',
+      stars: 5,
+      comment: 'A calm, careful driver.',
+    },
+    { passengerId: cast.sneha, paymentMethod: 'upi', stars: 4, comment: 'She waited for me.' },
+  ]);
   // The last few hosts get no past rides, so that they appear as new hosts with no rating.
   for (const [idx, run] of TIMETABLE.slice(0, 7).entries()) {
     await sharePastRide(daysAgo(ctx, 6 + idx), cast[run.host], run, [
-      { passengerId: cast.nikhil, paymentMethod: 'cash', stars: 5 },
+      { passengerId: cast.nikhil, paymentMethod: 'cash', stars: 5, comment: 'Left on time.' },
       { passengerId: cast.sneha, paymentMethod: 'upi', stars: 5 - (idx % 2) },
     ]);
   }

@@ -57,6 +57,7 @@ interface PastSeat {
   passengerId: string;
   paymentMethod: PaymentMethod;
   stars: number;
+  comment?: string;
 }
 
 export function daysAgo(ctx: Context, days: number, hour = 9, minute = 0): Past {
@@ -115,10 +116,10 @@ export async function sharePastRide(
 
   const { items: bookings } = await listRideBookings(past, hostId, ride.id);
   for (const { id: tripRef, passengerId, payments } of bookings) {
-    const stars = seats.find((seat) => seat.passengerId === passengerId)?.stars ?? 5;
+    const { stars = 5, comment } = seats.find((seat) => seat.passengerId === passengerId) ?? {};
     await collect(past, hostId, payments);
     await rateTrip(past, hostId, { tripRef, stars: 5 });
-    await rateTrip(past, passengerId, { tripRef, stars });
+    await rateTrip(past, passengerId, { tripRef, stars, comment });
   }
 }
 

@@ -12,6 +12,7 @@ export interface SampleRide {
   instantBook: boolean;
   note?: string;
   verifiedOnly?: boolean;
+  womenOnly?: boolean;
 }
 
 export async function vehicleOf(ctx: Context, ownerId: string): Promise<Vehicle> {
@@ -23,7 +24,7 @@ export async function vehicleOf(ctx: Context, ownerId: string): Promise<Vehicle>
 export async function publishRide(
   ctx: Context,
   hostId: string,
-  { from, via, to, rupees, instantBook, note = '', verifiedOnly = false }: SampleRide,
+  { from, via, to, rupees, instantBook, note = '', verifiedOnly = false, womenOnly }: SampleRide,
   departAt: Date,
 ): Promise<CarpoolRide> {
   const vehicle = await vehicleOf(ctx, hostId);
@@ -37,5 +38,6 @@ export async function publishRide(
     instantBook,
     note,
     verifiedOnly,
+    womenOnly,
   });
 }

@@ -1,4 +1,5 @@
 import type { Context } from '@humraah/backend/context';
+import { bookSeats } from '@humraah/backend/service/carpool/book-seats';
 import { addIstDays, istDate, istMoment } from '@humraah/contract';
 import { addHours } from 'date-fns/addHours';
 import { addMinutes } from 'date-fns/addMinutes';
@@ -13,7 +14,7 @@ const WEEK_DAYS = 7;
 
 /** Publishes whatever the timetable has for the coming week that is not yet published. */
 export async function topUpRides(ctx: Context, cast: Cast): Promise<void> {
-  await Promise.all(TIMETABLE.map((run) => topUpRun(rememberRoutes(ctx), cast[run.host], run)));
+  await Promise.all(TIMETABLE.map((run) => topUpRun(rememberRoutes(ctx), cast, run)));
 }
 
 /**
@@ -25,7 +26,8 @@ export function offerRideSoon(ctx: Context, hostId: string): Promise<void> {
   return unlessRefused(publishRide(ctx, hostId, COMMUTE, departAt));
 }
 
-async function topUpRun(ctx: Context, hostId: string, run: Run): Promise<void> {
+async function topUpRun(ctx: Context, cast: Cast, run: Run): Promise<void> {
+  const hostId = cast[run.host];
   const now = ctx.clock.now();
   const until = addHours(now, run.aheadHours ?? WEEK_DAYS * 24);
   const published = await ctx.db.rows<{ departAt: Date }>(
@@ -34,10 +36,17 @@ async function topUpRun(ctx: Context, hostId: string, run: Run): Promise<void> {
   );
   const publishedMs = new Set(published.map(({ departAt }) => departAt.getTime()));
 
+  async function publish(input: SampleRide, departAt: Date): Promise<void> {
+    const { id } = await publishRide(ctx, hostId, input, departAt);
+    if (!run.passenger) return;
+    const seat = { id, origin: input.from, destination: input.to, seats: 1 };
+    await bookSeats(ctx, cast[run.passenger], { ...seat, paymentMethod: 'cash' });
+  }
+
   async function publishAt(hours: number[], input: SampleRide): Promise<void> {
     for (const departAt of listDepartures(now, hours)) {
       if (departAt <= now || departAt > until || publishedMs.has(departAt.getTime())) continue;
-      await unlessRefused(publishRide(ctx, hostId, input, departAt));
+      await unlessRefused(publish(input, departAt));
     }
   }
   await publishAt(run.outHours, run);

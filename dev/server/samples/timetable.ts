@@ -9,7 +9,23 @@ export interface Run extends SampleRide {
   backHours: number[];
   /** How far ahead the ride is published. The default is a week. */
   aheadHours?: number;
+  /** This person has a seat on every ride of the run. */
+  passenger?: CastKey;
 }
+
+export const WOMEN_ONLY_RUN: Run = {
+  host: 'meghna',
+  passenger: 'nisha',
+  from: places.koramangala,
+  via: [places.marathahalli],
+  to: places.whitefield,
+  rupees: 60,
+  instantBook: true,
+  womenOnly: true,
+  outHours: [9],
+  backHours: [20.5],
+  aheadHours: 48,
+};
 
 // Two hosts take turns round the clock, so that a ride leaves soon whatever the hour.
 const airportRun = {
@@ -121,6 +137,7 @@ export const TIMETABLE: Run[] = [
     outHours: [7.5],
     backHours: [],
   },
+  WOMEN_ONLY_RUN,
 ];
 
 /** The ride that the sample host offers. */

@@ -12,8 +12,8 @@ const GIVE_UP_AFTER_S = 30;
  * which are made moments later, are left alone.
  */
 export async function askForSeats({ ctx, ids, phoneOf }: World, turn: Turn): Promise<void> {
-  const rides = await ctx.db.rows<Pick<RideRow, 'id' | 'stops' | 'createdAt'>>(
-    `SELECT id, stops, created_at FROM carpool_rides AS ride
+  const rides = await ctx.db.rows<Pick<RideRow, 'id' | 'stops' | 'createdAt' | 'womenOnly'>>(
+    `SELECT id, stops, created_at, women_only FROM carpool_rides AS ride
      WHERE status = 'open' AND created_at > $1 AND host_id <> ALL($2)
        AND NOT EXISTS (SELECT FROM bookings WHERE ride_id = ride.id)
        AND NOT EXISTS (
@@ -22,8 +22,9 @@ export async function askForSeats({ ctx, ids, phoneOf }: World, turn: Turn): Pro
        )`,
     [subSeconds(turn.now, GIVE_UP_AFTER_S), ids.hosts],
   );
-  const [passengerId] = ids.travellers;
+  const [manId, womanId] = ids.travellers;
   await turn.forEach(rides, async (ride) => {
+    const passengerId = ride.womenOnly ? womanId : manId;
     if (!passengerId || !turn.isTime(ride.createdAt, ASK_AFTER_S)) return;
     const passenger = await phoneOf(passengerId);
     await passenger.bookSeats({

@@ -2,6 +2,8 @@ import {
   MAX_TAXI_FARE_TIMES,
   type Booking,
   type CarpoolRide,
+  type HostProfile,
+  type InputOf,
   type LiveSeatVerdict,
   type MatchedRide,
   type OtherRideDays,
@@ -33,6 +35,7 @@ export interface RideSearch extends Journey {
   /** A day in India, such as `2027-03-12`. */
   date: string;
   seats: number;
+  womenOnly?: boolean;
 }
 
 type JourneyQuery = Record<'fromLat' | 'fromLon' | 'toLat' | 'toLon', number>;
@@ -46,9 +49,14 @@ function toQuery({ origin, destination }: Journey): JourneyQuery {
   };
 }
 
+function toSearchQuery(search: RideSearch): InputOf<'searchOtherDays'> {
+  const { date, seats, womenOnly } = search;
+  return { ...toQuery(search), date, seats, only: womenOnly ? 'women' : undefined };
+}
+
 /** The rides come with no taxi fare, so that they show sooner. `useWithTaxiFares` adds it. */
 export function useRideSearch(search: RideSearch): PagedList<MatchedRide> {
-  const query = { ...toQuery(search), date: search.date, seats: search.seats };
+  const query = toSearchQuery(search);
   return useInfiniteQuery({
     ...pagedQuery([...carpoolKeys.search, query], (cursor) =>
       api.searchRides({ ...query, cursor, taxiFares: 'skip' }),
@@ -81,7 +89,7 @@ export function useWithTaxiFares(
 }
 
 export function useOtherRideDays(search: RideSearch): UseQueryResult<OtherRideDays> {
-  const query = { ...toQuery(search), date: search.date, seats: search.seats };
+  const query = toSearchQuery(search);
   return useQuery({
     ...notPersisted,
     queryKey: [...carpoolKeys.otherDays, query],
@@ -107,6 +115,14 @@ export function useRide(id: string | undefined, journey?: Journey): UseQueryResu
     ...(journey && notPersisted),
     queryKey: [...carpoolKeys.ride, { id, ...query }],
     queryFn: id === undefined ? skipToken : () => api.getRide({ id, ...query }),
+  });
+}
+
+export function useHostProfile(rideId: string): UseQueryResult<HostProfile> {
+  return useQuery({
+    ...notPersisted,
+    queryKey: [...carpoolKeys.hostProfile, rideId],
+    queryFn: () => api.getHostProfile({ id: rideId }),
   });
 }
 

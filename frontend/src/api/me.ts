@@ -18,6 +18,19 @@ export function useNeedsName(): boolean {
   return useQuery({ ...meQuery, select: (me) => me.name === '' }).data ?? false;
 }
 
+/** A screen that only reads one of the user's settings does not fetch the user again. */
+const storedMeQuery = { ...meQuery, refetchOnMount: false };
+
+/** Gives the user's consent to calls. It is null until they answer, and undefined while loading. */
+export function useAllowsCalls(): boolean | null | undefined {
+  return useQuery({ ...storedMeQuery, select: (me) => me.allowsCalls }).data;
+}
+
+/** True once a verifier has recorded the user as a woman. */
+export function useIsWoman(): boolean {
+  return useQuery({ ...storedMeQuery, select: (me) => me.womanRecord }).data === 'approved';
+}
+
 /** Shows a user that the server has just returned, without waiting for a refetch. */
 export function setMe(user: User): void {
   queryClient.setQueryData(meQuery.queryKey, user);

@@ -43,6 +43,7 @@ export const carpoolKeys = {
   taxiComparison: ['taxi-comparison'],
   suggestions: ['seat-suggestions'],
   ride: ['ride'],
+  hostProfile: ['host-profile'],
   rideBookings: ['ride-bookings'],
   seatVerdicts: ['seat-verdicts'],
   booking: ['booking'],

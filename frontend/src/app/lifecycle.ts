@@ -17,6 +17,7 @@ import type { Unsubscribe } from '@/device/device';
 import { forgetChatDrafts, keepSendingMessages, outbox } from '@/features/chat/chat-outbox';
 import { doneStepIds } from '@/features/hosting/done-steps';
 import { watchLinks } from '@/features/links/open-link';
+import { remindOfArrivals } from '@/features/notifications/arrival-reminder';
 import { watchLateOutcomes } from '@/features/notifications/late-outcomes';
 import { watchNotificationPermission } from '@/features/notifications/permission';
 import { receivePush, registerForPush, watchNotifications } from '@/features/notifications/receive';
@@ -131,6 +132,7 @@ export function startSession(token: string): Unsubscribe {
     keepSendingMessages(),
     keepSendingSos(),
     watchNotifications(),
+    remindOfArrivals(),
     watchNotificationPermission(),
     registerForPush(),
     watchLateOutcomes(),

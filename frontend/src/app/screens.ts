@@ -14,6 +14,7 @@ import { OnlineBar } from '@/features/driver/online-bar';
 import { DriverDutyWatcher } from '@/features/driver/driver-duty-watcher';
 import { DriverTripPage } from '@/pages/driver/driver-trip/driver-trip';
 import { EditProfilePage } from '@/pages/profile/edit-profile/edit-profile';
+import { TravelWithWomenPage } from '@/pages/profile/travel-with-women/travel-with-women';
 import { EmergencyContactsPage } from '@/pages/safety/emergency-contacts/emergency-contacts';
 import { GivenUpTripPage } from '@/pages/driver/given-up-trip/given-up-trip';
 import { HelpPage } from '@/pages/profile/help/help';
@@ -32,6 +33,7 @@ import { ReportProblemPage } from '@/pages/trips/report-problem/report-problem';
 import { ReviewDocumentPage } from '@/pages/staff/review-document/review-document';
 import { ReviewReportPage } from '@/pages/staff/review-report/review-report';
 import { RideDetailPage } from '@/pages/carpool/ride-detail/ride-detail';
+import { HostProfilePage } from '@/pages/carpool/host-profile/host-profile';
 import { SafetyPage } from '@/pages/safety/safety/safety';
 import { ReceiptPage } from '@/pages/taxi/receipt/receipt';
 import { SavedPlacesPage } from '@/pages/profile/saved-places/saved-places';
@@ -85,6 +87,7 @@ export const stackScreens: {
   DriverTrip: DriverTripPage,
   // Carpool
   RideDetail: RideDetailPage,
+  HostProfile: HostProfilePage,
   Booking: BookingPage,
   OfferRide: OfferRidePage,
   OfferedRides: OfferedRidesPage,
@@ -114,6 +117,7 @@ export const stackScreens: {
   SendDocument: SendDocumentPage,
   VehicleForm: VehicleFormPage,
   EditProfile: EditProfilePage,
+  TravelWithWomen: TravelWithWomenPage,
   SavedPlaces: SavedPlacesPage,
   EmergencyContacts: EmergencyContactsPage,
   Help: HelpPage,

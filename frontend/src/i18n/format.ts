@@ -4,6 +4,7 @@ import {
   wordDay,
   wordDayTime,
   wordFullDate,
+  wordMonthAndYear,
   wordTime,
   wordWeekday,
   type Moment,
@@ -27,6 +28,11 @@ export function formatWeekday(weekday: number): string {
 /** "12 Mar 2027", for what is kept or shared, such as a receipt. */
 export function formatFullDate(moment: Moment): string {
   return wordFullDate(getLanguage(), moment);
+}
+
+/** "Mar 2027" */
+export function formatMonthAndYear(moment: Moment): string {
+  return wordMonthAndYear(getLanguage(), moment);
 }
 
 /** "12 Mar", with the year when it is not this one. */

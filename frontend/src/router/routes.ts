@@ -22,7 +22,9 @@ export type SignInParams = {
 export type TabParams = {
   Taxi: undefined;
   /** `date` is a day in India, such as `2027-03-12`. */
-  Carpool: { origin?: Place; destination?: Place; date?: string; seats?: number } | undefined;
+  Carpool:
+    | { origin?: Place; destination?: Place; date?: string; seats?: number; womenOnly?: boolean }
+    | undefined;
   Trips: { when: 'upcoming' | 'past'; role?: TripRole } | undefined;
   Wallet: undefined;
   Profile: undefined;
@@ -49,6 +51,7 @@ export type StackParams = {
   DriverTrip: { tripId: string };
 
   RideDetail: { rideId: string; origin?: Place; destination?: Place; seats?: number };
+  HostProfile: { rideId: string };
   Booking: { bookingId: string };
   /** With a ride's id it edits that ride, or with `isCopy` offers another like it. */
   OfferRide: { rideId: string; isCopy?: boolean } | undefined;
@@ -82,6 +85,7 @@ export type StackParams = {
   /** A `recoveredPhoto` was taken while the app was killed, and the screen starts with it. */
   SendDocument: { docType: DocType; vehicleId?: string; recoveredPhoto?: PhotoFile };
   VehicleForm: { vehicleId?: string } | undefined;
+  TravelWithWomen: undefined;
   EditProfile: { recoveredPhoto?: PhotoFile } | undefined;
   SavedPlaces: undefined;
   Help: undefined;

@@ -7,6 +7,7 @@ export interface BookingDraft {
   stops: (Place | null)[];
   scheduledAt: string | null;
   vehicleClass: VehicleClass;
+  womanDriver: boolean;
   /** The line of a saved place at the pickup applies while this is null. */
   pickupNote: string | null;
   /** The rider's default way to pay applies while this is null. */
@@ -25,6 +26,7 @@ const EMPTY_DRAFT: BookingDraft = {
   stops: [null, null],
   scheduledAt: null,
   vehicleClass: 'mini',
+  womanDriver: false,
   pickupNote: null,
   payment: null,
   waitS: null,
@@ -40,6 +42,7 @@ export function startDraft({
   stops = EMPTY_DRAFT.stops,
   scheduledAt = null,
   vehicleClass = EMPTY_DRAFT.vehicleClass,
+  womanDriver = false,
   pickupNote = null,
   payment = null,
   waitS = null,
@@ -51,6 +54,7 @@ export function startDraft({
     stops,
     scheduledAt,
     vehicleClass,
+    womanDriver,
     pickupNote,
     payment,
     waitS,

@@ -25,6 +25,8 @@ export interface RideDraft {
   price: string | null;
   instantBook: boolean;
   verifiedOnly: boolean;
+  /** A draft that an earlier version stored lacks this. */
+  womenOnly?: boolean;
   note: string;
 }
 

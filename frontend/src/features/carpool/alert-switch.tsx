@@ -16,7 +16,10 @@ export function AlertSwitch({ search }: { search: RideSearch }): ReactElement {
   const remove = useAction(api.removeRideAlert);
   const alert = useRideAlerts().data?.find(
     (each) =>
-      isSameJourney(each, search) && each.date === search.date && each.seats === search.seats,
+      isSameJourney(each, search) &&
+      each.date === search.date &&
+      each.seats === search.seats &&
+      each.womenOnly === Boolean(search.womenOnly),
   );
 
   if (!alert) {

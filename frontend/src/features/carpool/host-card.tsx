@@ -1,7 +1,8 @@
 import type { CarpoolRide } from '@humraah/contract';
+import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 
-import { Card, Column, Divider, Text } from '@/components';
+import { Button, Card, Column, Divider, Text } from '@/components';
 import { t } from '@/i18n';
 import { PersonRow } from '@/features/trips';
 
@@ -13,6 +14,7 @@ export function HostCard({
   ride: CarpoolRide;
   trailing?: ReactElement;
 }): ReactElement {
+  const navigation = useNavigation();
   return (
     <Card>
       <PersonRow user={ride.host} role="host" vehicle={ride.vehicle} trailing={trailing} />
@@ -25,6 +27,12 @@ export function HostCard({
           </Column>
         </>
       ) : null}
+      <Button
+        variant="secondary"
+        size="small"
+        label={t('companions.host.open')}
+        onPress={() => navigation.navigate('HostProfile', { rideId: ride.id })}
+      />
     </Card>
   );
 }

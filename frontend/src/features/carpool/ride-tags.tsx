@@ -9,6 +9,7 @@ import Clock from 'lucide-react-native/icons/clock';
 import PiggyBank from 'lucide-react-native/icons/piggy-bank';
 import ShieldCheck from 'lucide-react-native/icons/shield-check';
 import Users from 'lucide-react-native/icons/users';
+import Venus from 'lucide-react-native/icons/venus';
 import Zap from 'lucide-react-native/icons/zap';
 import type { ReactElement } from 'react';
 
@@ -74,6 +75,7 @@ export function SeatTags({ ride }: { ride: CarpoolRide }): ReactElement {
   return (
     <>
       <SeatsLeftTag ride={ride} />
+      {ride.womenOnly && <Tag tone="dropOff" icon={Venus} label={t('companions.women.only')} />}
       {ride.instantBook && <Tag tone="warning" icon={Zap} label={t('carpool.instant')} />}
       {ride.verifiedOnly && (
         <Tag tone="neutral" icon={ShieldCheck} label={t('carpool.verifiedOnly')} />

@@ -2,7 +2,7 @@ import { linkOf, notificationSchema, type AppNotification } from '@humraah/contr
 import { AppState } from 'react-native';
 
 import { api } from '@/api/api';
-import { onSocketEvent } from '@/api/socket';
+import { emit, onSocketEvent } from '@/api/socket';
 import { showToast } from '@/components';
 import { device } from '@/device/current';
 import type { LocalNotification, Unsubscribe } from '@/device/device';
@@ -57,10 +57,16 @@ export async function showNotification(notification: AppNotification): Promise<v
 
   const content = { url: linkOf(notification), ...wordNotification(notification) };
   if (kind !== 'new_message') {
-    await alert({ ...content, id, channel: 'trips' });
+    const wasShown = await alert({ ...content, id, channel: 'trips' });
+    if (wasShown && notification.needsAcknowledging) acknowledge(id);
   } else if (trip && !isReadingChat(trip.id)) {
     await alert({ ...content, id: chatAlertId(trip.id), channel: 'messages' });
   }
+}
+
+/** If this is lost, the server only sends the same news by SMS. */
+function acknowledge(id: string): void {
+  emit('notification:acknowledge', { id }).catch(() => undefined);
 }
 
 /** A chat has one place in the tray, which its latest message takes. */
@@ -73,18 +79,19 @@ function isReadingChat(tripRef: string): boolean {
   return isAppInFront() && isSameRoute({ name: 'Chat', params: { tripRef } }, route);
 }
 
-/** Without permission for the phone's tray, an open app says it in a toast. */
-async function alert(notification: Required<LocalNotification>): Promise<void> {
-  const { title, body } = notification;
+/**
+ * Resolves to whether the user could see the notification. Without permission for the phone's tray,
+ * an open app says it in a toast.
+ */
+async function alert(notification: Required<LocalNotification>): Promise<boolean> {
   if ((await readPermission()) === 'granted') {
     await device().notifications.show(notification);
-  } else if (isAppInFront()) {
-    const action = {
-      label: t('notifications.open'),
-      onPress: () => openNotification(notification),
-    };
-    showToast(`${title}\n${body}`, { action });
+    return true;
   }
+  if (!isAppInFront()) return false;
+  const action = { label: t('notifications.open'), onPress: () => openNotification(notification) };
+  showToast(`${notification.title}\n${notification.body}`, { action });
+  return true;
 }
 
 function isAppInFront(): boolean {

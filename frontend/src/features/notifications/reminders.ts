@@ -14,6 +14,7 @@ import { device } from '@/device/current';
 import type { LocalNotification } from '@/device/device';
 import { t } from '@/i18n';
 import { formatTime } from '@/i18n/format';
+import { arrivalReminderId, listArrivalReminderIds } from './arrival-reminder';
 
 const REMIND_BEFORE_MIN = 30;
 const ID_PREFIX = 'reminder:';
@@ -30,7 +31,7 @@ const CALLED_OFF: NotificationKind[] = ['ride_cancelled', 'trip_cancelled_by_sta
 
 let lastChange: Promise<void> = Promise.resolve();
 
-/** Schedules a reminder for each of these trips, and cancels all other reminders. */
+/** Schedules a reminder for each of these trips, and cancels those that no longer apply. */
 export function setReminders(trips: TripSummary[]): Promise<void> {
   // Calls run in turn, or a slow earlier call could put back what a later one has cancelled.
   lastChange = lastChange
@@ -43,13 +44,15 @@ export function setReminders(trips: TripSummary[]): Promise<void> {
 export async function dropReminderIfCalledOff({ kind, trip }: AppNotification): Promise<void> {
   if (!trip || !CALLED_OFF.includes(kind)) return;
   await device().notifications.cancelScheduled(`${ID_PREFIX}${trip.id}`);
+  await device().notifications.cancelScheduled(arrivalReminderId(trip));
 }
 
 async function replaceReminders(trips: TripSummary[]): Promise<void> {
   const { notifications } = device();
   const wanted = trips.flatMap(toReminder).filter(({ at }) => at > serverNow());
+  const keptIds = [...wanted.map(({ id }) => id), ...listArrivalReminderIds(trips)];
   const stale = (await notifications.listScheduledIds()).filter(
-    (id) => id.startsWith(ID_PREFIX) && !wanted.some((reminder) => reminder.id === id),
+    (id) => id.startsWith(ID_PREFIX) && !keptIds.includes(id),
   );
   await Promise.all([
     ...stale.map((id) => notifications.cancelScheduled(id)),

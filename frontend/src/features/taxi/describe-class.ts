@@ -10,9 +10,9 @@ const BAGS: Record<VehicleClass, number> = { mini: 2, sedan: 3, suv: 4 };
 
 type ClassFare = Quote['fares'][number];
 
-/** Returns text such as "4 seats · 3 min away". The wait is left out for a scheduled trip. */
-export function describeClass(fare: ClassFare, isForLater = false): string {
-  return isForLater ? describeCapacity(fare) : `${describeCapacity(fare)} · ${describeWait(fare)}`;
+/** Returns text such as "4 seats · 3 min away". */
+export function describeClass(fare: ClassFare, hidesWait = false): string {
+  return hidesWait ? describeCapacity(fare) : `${describeCapacity(fare)} · ${describeWait(fare)}`;
 }
 
 export function describeCapacity({ vehicleClass }: ClassFare): string {

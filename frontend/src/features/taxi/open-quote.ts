@@ -11,9 +11,16 @@ export function openQuote(draft: Partial<BookingDraft> & { stops: Place[] }): vo
 
 /** Opens the Quote screen with all that a trip was booked with, apart from its time. */
 export function openQuoteLike(trip: TaxiTrip, changes: Partial<BookingDraft> = {}): void {
-  const { vehicleClass, pickupNote, paymentMethod, cardId } = trip;
+  const { vehicleClass, womanDriver, pickupNote, paymentMethod, cardId } = trip;
   const payment = { paymentMethod, cardId };
-  const choices = { vehicleClass, pickupNote, payment, guest: guestOf(trip), ...changes };
+  const choices = {
+    vehicleClass,
+    womanDriver,
+    pickupNote,
+    payment,
+    guest: guestOf(trip),
+    ...changes,
+  };
   openQuote({ ...choices, ...toQuoteRoute(trip) });
 }
 
@@ -25,8 +32,8 @@ export function openQuoteToChange(trip: TaxiTrip): void {
 
 /** Opens the Quote screen with a trip's stops in reverse order. */
 export function openQuoteForReturn(trip: TaxiTrip): void {
-  const { stops, vehicleClass } = trip;
-  openQuote({ stops: [...stops].reverse(), vehicleClass, guest: guestOf(trip) });
+  const { stops, vehicleClass, womanDriver } = trip;
+  openQuote({ stops: [...stops].reverse(), vehicleClass, womanDriver, guest: guestOf(trip) });
 }
 
 function guestOf({ guest }: TaxiTrip): Guest | null {

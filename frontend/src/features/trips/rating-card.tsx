@@ -14,14 +14,21 @@ import { firstNameOf } from './names';
 
 const VERDICTS = ['veryBad', 'bad', 'okay', 'good', 'excellent'] as const;
 
+interface RatingCardProps {
+  tripRef: string;
+  /** Says who will read the comment. */
+  commentHint?: string;
+}
+
 /** Asks for a rating, or shows the one given. It draws nothing until the trip is completed. */
-export function RatingCard({ tripRef }: { tripRef: string }): ReactElement | null {
+export function RatingCard({ tripRef, commentHint }: RatingCardProps): ReactElement | null {
   const state = useRating(tripRef).data;
   if (!state?.closesAt) return null;
 
   const name = firstNameOf(state.ratee?.name);
   if (state.given) return <GivenRating rating={state.given} name={name} />;
-  if (state.canRate) return <RatingForm key={tripRef} tripRef={tripRef} name={name} />;
+  if (state.canRate)
+    return <RatingForm key={tripRef} tripRef={tripRef} commentHint={commentHint} name={name} />;
   return (
     <Notice
       tone="neutral"
@@ -48,7 +55,11 @@ function GivenRating({ rating, name }: { rating: Rating; name: string }): ReactE
   );
 }
 
-function RatingForm({ tripRef, name }: { tripRef: string; name: string }): ReactElement {
+function RatingForm({
+  tripRef,
+  commentHint,
+  name,
+}: RatingCardProps & { name: string }): ReactElement {
   const { control, handleSubmit } = useForm({
     resolver: zodResolver(newRatingSchema),
     defaultValues: { tripRef, stars: 0, comment: '' },
@@ -76,6 +87,7 @@ function RatingForm({ tripRef, name }: { tripRef: string; name: string }): React
               control={control}
               name="comment"
               label={t('trips.rating.comment')}
+              hint={commentHint}
               multiline
               maxLength={MAX_COMMENT_LENGTH}
             />

@@ -67,7 +67,7 @@ export const carpool = {
   alert: {
     add: 'Tell me when one appears',
     on: 'Alert is on',
-    onHint: 'We’ll tell you as soon as a matching ride has room for you.',
+    onHint: 'A matching ride will show in Notifications. Open the app now and then to check.',
     remove: 'Remove alert',
     removeFor: 'Remove the alert for %{route}',
     list: 'Your alerts',
@@ -111,7 +111,7 @@ export const carpool = {
   booking: {
     title: 'Your carpool',
     requested: 'Request sent to %{name}',
-    requestedHint: 'We’ll tell you as soon as they answer. You haven’t been charged.',
+    requestedHint: 'Their answer will show here. You haven’t been charged.',
     timeToAnswer: '%{time} left to answer',
     charging: 'Waiting for your bank',
     chargingHint: 'Your booking is confirmed as soon as the card payment goes through.',

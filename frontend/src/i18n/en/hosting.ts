@@ -107,7 +107,7 @@ export const hosting = {
       other: '%{taken} of %{count} seats booked',
     },
     perSeat: '%{price} per seat',
-    noBookings: 'No bookings yet. We’ll tell you when someone wants a seat.',
+    noBookings: 'No bookings yet. Open the app now and then to check for requests.',
     noUpiId: 'Passengers can’t pay you by UPI until you add a UPI ID.',
     asDriven: 'Route as driven, %{from} to %{to}',
     offerAgain: 'Offer this ride again',

@@ -1,8 +1,10 @@
 import { alerts } from './alerts';
+import { calls } from './calls';
 import { carpool } from './carpool';
 import { claims } from './claims';
 import { common } from './common';
 import { commutes } from './commutes';
+import { companions } from './companions';
 import { driver } from './driver';
 import { format } from './format';
 import { hosting } from './hosting';
@@ -25,10 +27,12 @@ import { verification } from './verification';
 
 export const en = {
   alerts,
+  calls,
   carpool,
   claims,
   common,
   commutes,
+  companions,
   driver,
   format,
   hosting,

@@ -197,7 +197,7 @@ export const money = {
     added: '%{amount} added to your wallet',
     declined: 'Your card was declined, and nothing was charged. Try another card.',
     adding: 'Adding to your wallet',
-    canLeave: 'You can leave this screen. We’ll tell you the result.',
+    canLeave: 'You can leave this screen. The result will show in the app.',
   },
   card: {
     number: 'Card number',
@@ -238,7 +238,7 @@ export const money = {
     tooMuch: 'You can withdraw up to %{max}.',
     tooLittle: 'The minimum withdrawal is %{min}.',
     sendTo: 'Send to',
-    how: 'Our team sends it by UPI. You’ll be told once it is sent, and its reference shows under Payouts.',
+    how: 'Our team sends it by UPI. Once it is sent, its reference shows under Payouts.',
     submit: 'Withdraw %{amount}',
     requested: '%{amount} will be sent to %{upiId}',
     notYet: 'Nothing to withdraw yet',

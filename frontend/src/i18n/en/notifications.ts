@@ -9,7 +9,7 @@ export const notifications = {
   emptyBody: 'Updates on your trips, payments and documents will show here.',
   off: {
     title: 'Notifications are off',
-    body: 'Turn them on to know when your driver arrives, and to be reminded before a trip.',
+    body: 'Turn them on to be reminded before a trip, and when your car is due.',
     turnOn: 'Turn on',
   },
   reminder: {

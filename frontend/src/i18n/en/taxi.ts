@@ -100,8 +100,7 @@ export const taxi = {
   },
   scheduled: {
     title: 'Your taxi is scheduled',
-    searchBegins:
-      'We’ll start looking for a driver at %{time}, and tell you as soon as one accepts.',
+    searchBegins: 'We’ll start looking for a driver at %{time}.',
     change: 'Change trip',
   },
   searching: {

@@ -15,7 +15,7 @@ export const upiTopUp = {
     next: 'We are checking it',
     title: 'Sent for checking',
     message:
-      'Our team adds the money once they find it in the bank, and we’ll tell you then. Until then, you can pay for trips by cash or UPI.',
+      'Our team adds the money once they find it in the bank. Until then, you can pay for trips by cash or UPI.',
   },
   rejected: {
     tag: 'Not added',

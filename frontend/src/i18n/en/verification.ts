@@ -8,7 +8,7 @@ export const verification = {
     },
     pending: {
       title: 'We are checking your documents',
-      message: 'There is nothing more to do. We will tell you as soon as each one is reviewed.',
+      message: 'There is nothing more to do. Each result will show here.',
     },
     rejected: {
       title: 'A document needs another try',

@@ -69,7 +69,7 @@ export const carpool: typeof english = {
   alert: {
     add: 'राइड आने पर मुझे बताएँ',
     on: 'अलर्ट चालू है',
-    onHint: 'आपके रास्ते की किसी राइड में जगह होते ही हम बता देंगे।',
+    onHint: 'आपके रास्ते की राइड “सूचनाएँ” में दिखेगी। बीच-बीच में ऐप खोलकर देख लें।',
     remove: 'अलर्ट हटाएँ',
     removeFor: '%{route} का अलर्ट हटाएँ',
     list: 'आपके अलर्ट',
@@ -110,7 +110,7 @@ export const carpool: typeof english = {
   booking: {
     title: 'आपका कारपूल',
     requested: '%{name} को अनुरोध भेज दिया',
-    requestedHint: 'जवाब आते ही हम बता देंगे। अभी कोई पैसा नहीं कटा है।',
+    requestedHint: 'उनका जवाब यहीं दिखेगा। अभी कोई पैसा नहीं कटा है।',
     timeToAnswer: 'जवाब के लिए %{time} बाकी',
     charging: 'आपके बैंक का इंतज़ार है',
     chargingHint: 'कार्ड से भुगतान होते ही आपकी बुकिंग पक्की हो जाएगी।',

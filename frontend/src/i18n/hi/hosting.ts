@@ -106,7 +106,7 @@ export const hosting: typeof english = {
     title: 'आपकी राइड',
     seatsTaken: { one: '%{count} में से %{taken} सीट बुक', other: '%{count} में से %{taken} सीटें बुक' },
     perSeat: '%{price} प्रति सीट',
-    noBookings: 'अभी कोई बुकिंग नहीं। कोई सीट चाहेगा तो हम आपको बताएँगे।',
+    noBookings: 'अभी कोई बुकिंग नहीं। बीच-बीच में ऐप खोलकर अनुरोध देख लें।',
     noUpiId: 'UPI आईडी जोड़ने के बाद ही यात्री आपको UPI से पैसे दे सकेंगे।',
     asDriven: 'तय किया रास्ता, %{from} से %{to} तक',
     offerAgain: 'यह राइड फिर ऑफ़र करें',

@@ -1,9 +1,11 @@
 import type { en } from '../en';
 import { alerts } from './alerts';
+import { calls } from './calls';
 import { carpool } from './carpool';
 import { claims } from './claims';
 import { common } from './common';
 import { commutes } from './commutes';
+import { companions } from './companions';
 import { driver } from './driver';
 import { format } from './format';
 import { hosting } from './hosting';
@@ -26,10 +28,12 @@ import { verification } from './verification';
 
 export const hi: typeof en = {
   alerts,
+  calls,
   carpool,
   claims,
   common,
   commutes,
+  companions,
   driver,
   format,
   hosting,

@@ -101,7 +101,7 @@ export const taxi: typeof english = {
   },
   scheduled: {
     title: 'आपकी टैक्सी शेड्यूल हो गई',
-    searchBegins: 'हम %{time} से ड्राइवर ढूँढना शुरू करेंगे, और मिलते ही आपको बताएँगे।',
+    searchBegins: 'हम %{time} से ड्राइवर ढूँढना शुरू करेंगे।',
     change: 'यात्रा बदलें',
   },
   searching: {

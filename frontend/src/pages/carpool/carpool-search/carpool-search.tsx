@@ -7,7 +7,7 @@ import { useCarpoolSearch } from './use-carpool-search';
 
 export function CarpoolSearchPage(props: TabProps<'Carpool'>): ReactElement {
   const form = useCarpoolSearch(props);
-  const { origin, destination, date, seats } = form;
+  const { origin, destination, date, seats, womenOnly } = form;
   if (!origin || !destination) return <SearchStart form={form} />;
-  return <SearchResults form={form} search={{ origin, destination, date, seats }} />;
+  return <SearchResults form={form} search={{ origin, destination, date, seats, womenOnly }} />;
 }

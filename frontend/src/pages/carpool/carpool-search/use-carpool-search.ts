@@ -4,6 +4,7 @@ import { useCallback, useEffect } from 'react';
 import { BackHandler } from 'react-native';
 
 import type { RideSearch } from '@/api/carpool';
+import { useIsWoman } from '@/api/me';
 import { useNow } from '@/hooks/use-now';
 import type { TabProps } from '@/router/routes';
 import { rememberSearch } from '@/store/recent-searches-store';
@@ -13,7 +14,7 @@ export interface SearchForm extends Partial<RideSearch> {
   seats: number;
   today: string;
   change: (changes: Partial<RideSearch>) => void;
-  /** Leaves the results. The day and the number of seats stay chosen. */
+  /** Leaves the results. The day, the number of seats and the filter stay chosen. */
   clear: () => void;
 }
 
@@ -21,9 +22,10 @@ export interface SearchForm extends Partial<RideSearch> {
 export function useCarpoolSearch({ navigation, route }: TabProps<'Carpool'>): SearchForm {
   const today = istDate(useNow(60_000));
   const { origin, destination, date = today, seats = 1 } = route.params ?? {};
+  const womenOnly = useIsWoman() && route.params?.womenOnly;
   const clear = useCallback(
-    () => navigation.replaceParams({ date, seats }),
-    [navigation, date, seats],
+    () => navigation.replaceParams({ date, seats, womenOnly }),
+    [navigation, date, seats, womenOnly],
   );
   const showsResults = Boolean(origin && destination);
 
@@ -48,6 +50,7 @@ export function useCarpoolSearch({ navigation, route }: TabProps<'Carpool'>): Se
     destination,
     date: date < today ? today : date,
     seats,
+    womenOnly,
     today,
     change: navigation.setParams,
     clear,

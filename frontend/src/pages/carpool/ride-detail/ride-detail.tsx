@@ -1,6 +1,8 @@
 import RouteOff from 'lucide-react-native/icons/route-off';
+import Venus from 'lucide-react-native/icons/venus';
 import type { ReactElement } from 'react';
 
+import { isRefusal } from '@/api/api-error';
 import { EmptyState, Screen, SkeletonList } from '@/components';
 import { QueryView } from '@/features/server-data/query-view';
 import { t } from '@/i18n';
@@ -12,6 +14,18 @@ export function RideDetailPage(props: ScreenProps<'RideDetail'>): ReactElement {
   const { query, input, booking, isGone, findAnother } = useRideDetail(props);
   const ride = query.data;
 
+  if (isRefusal(query.error, 'women_only')) {
+    return (
+      <Screen title={t('carpool.ride.title')}>
+        <EmptyState
+          icon={Venus}
+          title={t('companions.women.refused')}
+          message={t('companions.women.refusedHint')}
+          action={{ label: t('carpool.ride.findAnother'), onPress: findAnother }}
+        />
+      </Screen>
+    );
+  }
   if (isGone) {
     return (
       <Screen title={t('carpool.ride.title')}>

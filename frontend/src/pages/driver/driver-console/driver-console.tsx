@@ -4,6 +4,8 @@ import Power from 'lucide-react-native/icons/power';
 import type { ReactElement } from 'react';
 
 import { Button, EmptyState, MapScreen, Screen } from '@/components';
+import { CallConsentQuestion } from '@/features/calls/call-consent-question';
+import { PortraitNeeded } from '@/features/photos/portrait-needed';
 import { QueryView } from '@/features/server-data/query-view';
 import { UpiIdNeeded } from '@/features/money/upi-id-sheet';
 import { FareToCollect } from '@/features/driver/fare-to-collect';
@@ -75,6 +77,8 @@ function Console({ state, page }: { state: DriverState; page: DriverConsole }): 
           onChoose={page.chooseVehicle}
         />
       )}
+      {!online && <CallConsentQuestion caller="rider" />}
+      {!online && <PortraitNeeded />}
       {page.permissionSheet}
     </MapScreen>
   );

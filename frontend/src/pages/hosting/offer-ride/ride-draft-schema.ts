@@ -9,7 +9,7 @@ import { describeRange, isInRange, showPrice } from './price-range';
 export function rideDraftSchema(
   range: RidePlan['price'] | undefined,
 ): z.ZodType<RideOffer, RideDraft> {
-  const { departAt, vehicleId, seatsTotal, instantBook, verifiedOnly, note } =
+  const { departAt, vehicleId, seatsTotal, instantBook, verifiedOnly, womenOnly, note } =
     rideOfferSchema.shape;
   const paiseSchema = z.number('invalid_amount').superRefine((pricePaise, context) => {
     if (range && !isInRange(pricePaise, range))
@@ -36,6 +36,7 @@ export function rideDraftSchema(
         .pipe(paiseSchema),
       instantBook,
       verifiedOnly: verifiedOnly.unwrap(),
+      womenOnly,
       note: note.unwrap(),
     })
     .transform(({ stops, price, repeat, returnAt, ...terms }) => ({

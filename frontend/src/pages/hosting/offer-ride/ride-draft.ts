@@ -30,12 +30,13 @@ export function startDraft(vehicles: Vehicle[], origin: Place | null = null): Ri
     price: null,
     instantBook: false,
     verifiedOnly: false,
+    womenOnly: false,
     note: '',
   };
 }
 
 export function toDraft(vehicles: Vehicle[], ride: CarpoolRide): RideDraft {
-  const { stops, departAt, instantBook, verifiedOnly, note } = ride;
+  const { stops, departAt, instantBook, verifiedOnly, womenOnly, note } = ride;
   const vehicle = vehicles.find(({ id }) => id === ride.vehicleId) ?? vehicles[0];
   return {
     stops,
@@ -46,6 +47,7 @@ export function toDraft(vehicles: Vehicle[], ride: CarpoolRide): RideDraft {
     price: toTypedRupees(ride.pricePerSeatPaise),
     instantBook,
     verifiedOnly,
+    womenOnly,
     note,
   };
 }

@@ -8,6 +8,7 @@ import MapPin from 'lucide-react-native/icons/map-pin';
 import ShieldCheck from 'lucide-react-native/icons/shield-check';
 import Trash2 from 'lucide-react-native/icons/trash-2';
 import UsersRound from 'lucide-react-native/icons/users-round';
+import Venus from 'lucide-react-native/icons/venus';
 import type { ReactElement } from 'react';
 
 import { useMe } from '@/api/me';
@@ -17,6 +18,7 @@ import { VerificationTag } from '@/features/verification/verification-tag';
 import { WaitingScreen } from '@/features/server-data/waiting-screen';
 import { t } from '@/i18n';
 import type { TabProps } from '@/router/routes';
+import { CallsRow } from './components/calls-row';
 import { Identity } from './components/identity';
 import { LanguageRow } from './components/language-row';
 import { SignOutRow } from './components/sign-out-row';
@@ -92,6 +94,13 @@ export function ProfilePage({ navigation: { navigate } }: TabProps<'Profile'>): 
           tone="danger"
           label={t('profile.contacts.title')}
           onPress={() => navigate('EmergencyContacts')}
+        />
+        <CallsRow allowsCalls={me.allowsCalls ?? false} />
+        <MenuRow
+          icon={Venus}
+          tone="dropOff"
+          label={t('companions.women.title')}
+          onPress={() => navigate('TravelWithWomen')}
         />
         <MenuRow
           icon={Bell}

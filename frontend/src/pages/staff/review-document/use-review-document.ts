@@ -14,19 +14,28 @@ interface DocumentReview {
   isRejecting: boolean;
   /** Approving a number plate that another user holds needs a confirmation first. */
   isMovingPlate: boolean;
+  isDecidingRecord: boolean;
   approve: () => void;
   confirmPlateMove: () => void;
   cancelPlateMove: () => void;
+  /** Approves an ID whose owner asks to be recorded as a woman. */
+  decideRecord: (isWoman: boolean) => void;
+  closeRecord: () => void;
   openRejection: () => void;
   closeRejection: () => void;
   reject: (reason: string) => Promise<unknown>;
   backToQueue: () => void;
 }
 
-export function useReviewDocument({ id, plateHolderName }: DocumentCase): DocumentReview {
+export function useReviewDocument({
+  id,
+  plateHolderName,
+  asksWomanRecord,
+}: DocumentCase): DocumentReview {
   const navigation = useNavigation();
   const [isRejecting, setIsRejecting] = useState(false);
   const [isMovingPlate, setIsMovingPlate] = useState(false);
+  const [isDecidingRecord, setIsDecidingRecord] = useState(false);
 
   function backToQueue(): void {
     if (navigation.isFocused()) navigation.goBack();
@@ -43,11 +52,25 @@ export function useReviewDocument({ id, plateHolderName }: DocumentCase): Docume
     },
   });
 
+  function startApproving(): void {
+    if (asksWomanRecord) setIsDecidingRecord(true);
+    else if (plateHolderName !== null) setIsMovingPlate(true);
+    else approve.mutate({ id });
+  }
+
+  function decideRecord(isWoman: boolean): void {
+    setIsDecidingRecord(false);
+    approve.mutate({ id, isWoman });
+  }
+
   return {
     isApproving: approve.isPending,
     isRejecting,
     isMovingPlate,
-    approve: () => (plateHolderName === null ? approve.mutate({ id }) : setIsMovingPlate(true)),
+    isDecidingRecord,
+    approve: startApproving,
+    decideRecord,
+    closeRecord: () => setIsDecidingRecord(false),
     confirmPlateMove: () => approve.mutate({ id, movesPlate: true }),
     cancelPlateMove: () => setIsMovingPlate(false),
     openRejection: () => setIsRejecting(true),

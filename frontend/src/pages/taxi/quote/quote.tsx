@@ -73,6 +73,7 @@ function Fares({ page }: { page: QuoteState }): ReactElement {
       <ClassList
         quote={quote}
         chosen={page.draft.vehicleClass}
+        hidesWait={quote.scheduledAt !== null || page.draft.womanDriver}
         onChoose={(vehicleClass) => page.editDraft({ vehicleClass })}
       />
     );

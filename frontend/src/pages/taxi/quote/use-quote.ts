@@ -8,6 +8,7 @@ import { isRefusal } from '@/api/api-error';
 import { useRules } from '@/api/config';
 import { useIsOnline } from '@/api/connection';
 import { showFailure } from '@/api/describe-failure';
+import { useIsWoman } from '@/api/me';
 import { setTaxiTrip } from '@/api/taxi';
 import { useTrips } from '@/api/trips';
 import { useAction } from '@/api/use-action';
@@ -30,6 +31,7 @@ export interface QuoteState extends Omit<FreshQuote, 'renew'> {
   duesPaise: number;
   owedPaise: number;
   owesTooMuch: boolean;
+  canAskForWoman: boolean;
   payment: ReturnType<typeof usePaymentChoice>;
   isOnline: boolean;
   isBooking: boolean;
@@ -49,9 +51,10 @@ export interface QuoteState extends Omit<FreshQuote, 'renew'> {
 export function useQuotePage(stops: Place[]): QuoteState {
   const navigation = useNavigation<ScreenProps<'Quote'>['navigation']>();
   const isOnline = useIsOnline();
+  const canAskForWoman = useIsWoman();
   const { maxDuesPaise } = useRules().wallet;
   const draft = useBookingDraft();
-  const { scheduledAt, vehicleClass, waitS, guest, keepSearching, changingId } = draft;
+  const { scheduledAt, vehicleClass, womanDriver, waitS, guest, keepSearching, changingId } = draft;
   const savedNote = useSavedPickupNote(stops[0]);
   const pickupNote = draft.pickupNote ?? savedNote;
   const { query, quote, wasRenewed, renew } = useFreshQuote({ stops, scheduledAt, waitS });
@@ -75,8 +78,8 @@ export function useQuotePage(stops: Place[]): QuoteState {
 
   function sendOrder(): void {
     setClash(undefined);
-    const choices = { vehicleClass, pickupNote, guest, keepSearching, ...payment.choice };
-    if (quote) booking.mutate({ quoteId: quote.id, ...choices });
+    const choices = { vehicleClass, womanDriver, pickupNote, guest, keepSearching };
+    if (quote) booking.mutate({ quoteId: quote.id, ...choices, ...payment.choice });
   }
 
   return {
@@ -89,6 +92,7 @@ export function useQuotePage(stops: Place[]): QuoteState {
     duesPaise,
     owedPaise,
     owesTooMuch: owedPaise > maxDuesPaise,
+    canAskForWoman,
     payment,
     isOnline,
     isBooking: booking.isPending,

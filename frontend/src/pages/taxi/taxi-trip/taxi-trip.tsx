@@ -49,7 +49,9 @@ function Step({ page }: { page: TaxiTripState }): ReactElement {
         />
       );
     case 'no_driver':
-      return <NoDriver trip={trip} onBookAgain={page.bookAgain} />;
+      return (
+        <NoDriver trip={trip} onBookAnyDriver={page.bookAnyDriver} onBookAgain={page.bookAgain} />
+      );
     case 'assigned':
     case 'arriving':
     case 'in_progress':

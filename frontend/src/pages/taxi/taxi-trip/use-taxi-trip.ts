@@ -9,6 +9,7 @@ import { useAction } from '@/api/use-action';
 import { openQuoteLike, openQuoteToChange } from '@/features/taxi/open-quote';
 import { navigationRef } from '@/router/navigation-ref';
 import type { ScreenProps } from '@/router/routes';
+import type { BookingDraft } from '@/store/booking-store';
 
 const CANCELLABLE: TaxiStatus[] = ['scheduled', 'requested', 'assigned', 'arriving'];
 
@@ -22,6 +23,8 @@ export interface TaxiTripState {
   switchClass: (vehicleClass: VehicleClass) => void;
   /** Leaves this trip for a new quote with the same stops and choices. */
   bookAgain: (vehicleClass?: VehicleClass) => void;
+  /** Does the same without asking for a woman driver. */
+  bookAnyDriver: () => void;
   changeScheduled: () => void;
   close: () => void;
 }
@@ -44,10 +47,10 @@ export function useTaxiTripPage(id: string): TaxiTripState {
     if (rebookedAsId) navigation.setParams({ tripId: rebookedAsId });
   }, [rebookedAsId, navigation]);
 
-  function bookAgain(otherClass?: VehicleClass): void {
+  function bookAgain(otherClass?: VehicleClass, changes?: Partial<BookingDraft>): void {
     if (!trip) return;
     navigationRef.dispatch(StackActions.popTo('Tabs'));
-    openQuoteLike(trip, { vehicleClass: otherClass ?? trip.vehicleClass });
+    openQuoteLike(trip, { vehicleClass: otherClass ?? trip.vehicleClass, ...changes });
   }
 
   const switchClass = useAction<VehicleClass>(
@@ -63,6 +66,7 @@ export function useTaxiTripPage(id: string): TaxiTripState {
     isSwitchingClass: switchClass.isPending,
     switchClass: switchClass.mutate,
     bookAgain,
+    bookAnyDriver: () => bookAgain(undefined, { womanDriver: false }),
     changeScheduled: () => trip && openQuoteToChange(trip),
     close: () => navigation.goBack(),
   };

@@ -8,6 +8,7 @@ import { t } from '@/i18n';
 import type { ScreenProps } from '@/router/routes';
 import { DocumentRow } from './components/document-row';
 import { NextDocumentButton, StartEarningButtons } from './components/next-step';
+import { PortraitRow } from './components/portrait-row';
 import { Summary } from './components/summary';
 import { VehicleRow } from './components/vehicle-row';
 import { useVerification } from './use-verification';
@@ -29,6 +30,7 @@ export function VerificationPage(props: ScreenProps<'Verification'>): ReactEleme
           <>
             <Summary papers={papers} status={status} />
             <MenuGroup title={t('verification.aboutYou')}>
+              <PortraitRow />
               <DocumentRow papers={papers} slot={{ docType: 'id' }} />
               <DocumentRow papers={papers} slot={{ docType: 'licence' }} />
             </MenuGroup>

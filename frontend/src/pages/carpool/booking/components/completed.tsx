@@ -93,7 +93,7 @@ export function Completed({ booking, ride, journey }: CompletedProps): ReactElem
         <Divider />
         <BookingTotal booking={booking} />
       </Ticket>
-      <RatingCard tripRef={id} />
+      <RatingCard tripRef={id} commentHint={t('companions.host.commentIsPublic')} />
       {!isUnpaid && paymentPanel}
       <MakeCommuteButton booked={booking} />
       <Card padded={false}>

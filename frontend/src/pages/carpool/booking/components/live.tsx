@@ -12,6 +12,8 @@ import {
   Sheet,
   Text,
 } from '@/components';
+import { BookingCallButton } from '@/features/calls/call-button';
+import { CoPassengersCard } from '@/features/carpool/co-passengers';
 import { stopsOfLeg } from '@/features/carpool/leg';
 import { traceLeg } from '@/features/carpool/leg-map';
 import { PaymentPanel } from '@/features/money';
@@ -35,6 +37,7 @@ export function Live({ booking, ride, detailsSheet }: LiveProps): ReactElement {
   const stops = useMemo(() => stopsOfLeg(ride, booking), [ride, booking]);
   const polyline = useMemo(() => traceLeg(ride, booking), [ride, booking]);
   const name = nameOf(ride.host);
+  const otherNames = ride.coPassengers?.flatMap(({ firstName }) => firstName ?? []).join(', ');
   const hasArrived = hasReachedDrop(ride, booking);
   const isUnpaid = booking.payments.some(({ status }) => status === 'pending');
   const detailsLabel = isUnpaid
@@ -54,6 +57,7 @@ export function Live({ booking, ride, detailsSheet }: LiveProps): ReactElement {
       footer={
         <Row gap="xs" align="flex-start" justify="space-around">
           <ChatButton tripRef={booking.id} />
+          <BookingCallButton booking={booking} />
           <ShareButton tripRef={booking.id} />
           <SafetyButton tripRef={booking.id} />
           <IconButton
@@ -83,6 +87,9 @@ export function Live({ booking, ride, detailsSheet }: LiveProps): ReactElement {
       )}
       <Divider />
       <PersonRow user={ride.host} role="host" vehicle={ride.vehicle} />
+      {otherNames ? (
+        <Text variant="caption">{t('companions.others.alsoRiding', { names: otherNames })}</Text>
+      ) : null}
       <Sheet
         visible={detailsSheet.isOpen}
         title={t('carpool.booking.detailsTitle')}
@@ -92,6 +99,7 @@ export function Live({ booking, ride, detailsSheet }: LiveProps): ReactElement {
         <StopTimes tripId={ride.id} stops={stops} firstStopIdx={booking.pickupIdx} />
         <Divider />
         <BookingTotal booking={booking} />
+        <CoPassengersCard ride={ride} />
       </Sheet>
     </MapScreen>
   );

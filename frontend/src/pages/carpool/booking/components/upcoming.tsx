@@ -10,6 +10,9 @@ import type { ReactElement } from 'react';
 import { refreshCarpool } from '@/api/carpool';
 import { useRules } from '@/api/config';
 import { Button, Card, DetailRow, Outcome, Row, Screen, Tag, Text } from '@/components';
+import { BookingCallButton } from '@/features/calls/call-button';
+import { CallConsentQuestion } from '@/features/calls/call-consent-question';
+import { CoPassengersCard } from '@/features/carpool/co-passengers';
 import { MakeCommuteButton } from '@/features/commutes/make-commute-button';
 import { HostCard } from '@/features/carpool/host-card';
 import { SeatsLeftTag } from '@/features/carpool/ride-tags';
@@ -49,6 +52,7 @@ export function Upcoming({ booking, ride }: BookedRide): ReactElement {
       footer={
         <Row gap="md">
           <ChatButton tripRef={booking.id} compact />
+          <BookingCallButton booking={booking} compact />
           {isHostLate ? (
             <CancelButton booking={booking} ride={ride} isMainAction />
           ) : (
@@ -68,6 +72,7 @@ export function Upcoming({ booking, ride }: BookedRide): ReactElement {
         <StatusHeading booking={booking} ride={ride} isDue={now >= new Date(ride.departAt)} />
       )}
       {!isHostLate && !booking.isCharging && <MakeCommuteButton booked={booking} />}
+      {isConfirmed && <CallConsentQuestion caller="host" />}
       <RouteCard ride={ride} leg={booking}>
         {isConfirmed && (
           <Button
@@ -80,6 +85,7 @@ export function Upcoming({ booking, ride }: BookedRide): ReactElement {
         )}
       </RouteCard>
       <HostCard ride={ride} trailing={<SeatsLeftTag ride={ride} />} />
+      <CoPassengersCard ride={ride} />
       <Card>
         <BookingTotal booking={booking} />
         <DetailRow

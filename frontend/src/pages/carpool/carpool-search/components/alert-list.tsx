@@ -41,6 +41,7 @@ function AlertRow({
     <MenuRow
       icon={BellRing}
       label={route}
+      value={search.womenOnly ? t('companions.women.only') : undefined}
       caption={`${formatDay(istMoment(search.date))} · ${t('common.seats', { count: search.seats })}`}
       action={
         <IconButton

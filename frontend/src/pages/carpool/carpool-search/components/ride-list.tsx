@@ -1,9 +1,11 @@
 import { istMoment } from '@humraah/contract';
+import Venus from 'lucide-react-native/icons/venus';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
 import { useOtherRideDays, useRideSearch, useWithTaxiFares, type RideSearch } from '@/api/carpool';
-import { AnnouncedText, Column, Row, SkeletonList, Text } from '@/components';
+import { useIsWoman } from '@/api/me';
+import { AnnouncedText, Chip, Column, Row, SkeletonList, Text } from '@/components';
 import { describeJourney } from '@/features/carpool/leg';
 import { RideCard } from '@/features/carpool/ride-card';
 import { SeatStepper } from '@/features/carpool/seat-stepper';
@@ -25,6 +27,7 @@ export function RideList({ search, onChange }: RideListProps): ReactElement {
   const rides = useRideSearch(search);
   const withTaxiFare = useWithTaxiFares(search, rides.data ?? []);
   const otherDays = useOtherRideDays(search);
+  const isWoman = useIsWoman();
   const count = rides.data?.length ?? 0;
 
   return (
@@ -54,6 +57,16 @@ export function RideList({ search, onChange }: RideListProps): ReactElement {
             </Column>
             <SeatStepper seats={search.seats} onChange={(seats) => onChange({ seats })} />
           </Row>
+          {isWoman && (
+            <Row>
+              <Chip
+                icon={Venus}
+                label={t('companions.women.only')}
+                selected={Boolean(search.womenOnly)}
+                onPress={() => onChange({ womenOnly: !search.womenOnly })}
+              />
+            </Row>
+          )}
           <OvernightRides rides={otherDays.data?.overnightRides ?? []} search={search} />
         </Column>
       }

@@ -1,7 +1,9 @@
 import type { Booking, CarpoolRide } from '@humraah/contract';
+import Venus from 'lucide-react-native/icons/venus';
 import type { ReactElement } from 'react';
 
 import { Button, Notice, Screen, Text } from '@/components';
+import { CoPassengersCard } from '@/features/carpool/co-passengers';
 import { HostCard } from '@/features/carpool/host-card';
 import { describeRestOfRide } from '@/features/carpool/leg';
 import { RouteCard } from '@/features/carpool/route-card';
@@ -66,11 +68,15 @@ export function RideOnOffer({
         </>
       }
     >
+      {ride.womenOnly && (
+        <Notice tone="dropOff" icon={Venus} message={t('companions.women.everySeat')} />
+      )}
       <RouteCard ride={ride} leg={ride.match}>
         {restOfRide ? <Text variant="caption">{restOfRide}</Text> : null}
         {!alternative && <JourneyChooser ride={ride} journey={input} onChange={onChange} />}
       </RouteCard>
       <HostCard ride={ride} />
+      <CoPassengersCard ride={ride} />
       {!booking && (
         <PriceCard ride={ride} seats={input.seats} paymentMethod={payment.choice.paymentMethod} />
       )}

@@ -1,7 +1,8 @@
-import { formatRupees, type TaxiTrip } from '@humraah/contract';
+import { canCallOnTaxiTrip, formatRupees, type TaxiTrip } from '@humraah/contract';
 import type { ReactElement } from 'react';
 
 import { Column, RatingLabel, Row, Text } from '@/components';
+import { CallButton } from '@/features/calls/call-button';
 import { UserAvatar } from '@/features/photos/user-avatar';
 import { ChatButton } from '@/features/trips';
 import { t } from '@/i18n';
@@ -35,6 +36,7 @@ export function RiderRow({ trip, onCancelled }: RiderRowProps): ReactElement {
         </Row>
       </Column>
       <ChatButton tripRef={trip.id} compact />
+      {canCallOnTaxiTrip(trip) && <CallButton tripRef={trip.id} compact />}
       {trip.status !== 'in_progress' && <CancelButton trip={trip} onCancelled={onCancelled} />}
     </Row>
   );

@@ -3,6 +3,7 @@ import UserX from 'lucide-react-native/icons/user-x';
 import { useState, type ReactElement } from 'react';
 
 import { Button, Notice, Sheet, Text } from '@/components';
+import { BookingCallButton } from '@/features/calls/call-button';
 import { PassengerEnds } from '@/features/hosting/passenger-ends';
 import { describeBooking, namePassengers } from '@/features/hosting/wording';
 import { PaymentPanel } from '@/features/money';
@@ -31,7 +32,12 @@ export function PassengerSheet({ ride, booking, onClose }: PassengerSheetProps):
       <PersonRow
         user={booking.passenger}
         role="passenger"
-        trailing={<ChatButton tripRef={booking.id} compact />}
+        trailing={
+          <>
+            <ChatButton tripRef={booking.id} compact />
+            <BookingCallButton booking={booking} compact />
+          </>
+        }
       />
       <PassengerEnds booking={booking} />
       {!booking.endedAt && booking.payments.length === 0 && (

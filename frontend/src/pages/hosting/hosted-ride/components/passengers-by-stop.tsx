@@ -2,6 +2,7 @@ import { formatRupees, isPaidDirectly, type Booking, type LatLon } from '@humraa
 import type { ReactElement } from 'react';
 
 import { Column, Row, Text, Touchable } from '@/components';
+import { BookingCallButton } from '@/features/calls/call-button';
 import { UserAvatar } from '@/features/photos/user-avatar';
 import { formatTimeOn } from '@/features/carpool/format-time-on';
 import { RideStops } from '@/features/carpool/ride-stops';
@@ -109,6 +110,7 @@ function PassengerRow({ booking, stop, departAt, onPress }: PassengerRowProps): 
         </Column>
       </Touchable>
       <ChatButton tripRef={booking.id} compact />
+      <BookingCallButton booking={booking} compact />
     </Row>
   );
 }

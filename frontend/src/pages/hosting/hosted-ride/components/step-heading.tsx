@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 
 import { AnnouncedText, Column, Row, Text } from '@/components';
+import { BookingCallButton } from '@/features/calls/call-button';
 import { namePassengers } from '@/features/hosting/wording';
 import { MapsAppButton, TimeAndDistanceLeft, type Guidance } from '@/features/tracking';
 import { ChatButton } from '@/features/trips';
@@ -30,7 +31,10 @@ export function StepHeading({ step, isCarThere, guidance }: StepHeadingProps): R
         {isGuided && <TimeAndDistanceLeft guidance={guidance} />}
       </Column>
       {step.kind === 'pickUp' && isCarThere ? (
-        <ChatButton tripRef={step.bookings[0].id} compact />
+        <>
+          <ChatButton tripRef={step.bookings[0].id} compact />
+          <BookingCallButton booking={step.bookings[0]} compact />
+        </>
       ) : (
         <MapsAppButton
           guidance={isGuided ? guidance : { ...guidance, directions: null }}

@@ -5,10 +5,12 @@ import { useState, type ReactElement } from 'react';
 import { useRules } from '@/api/config';
 import { refreshCarpool } from '@/api/carpool';
 import { Button, Card, IconButton, Notice, Screen, SectionTitle } from '@/components';
+import { CallConsentQuestion } from '@/features/calls/call-consent-question';
 import { BookingRequest } from '@/features/hosting/booking-request';
 import { awaitsAnswer } from '@/features/hosting/bookings';
 import { CancelRideSheet } from '@/features/hosting/cancel-ride-sheet';
 import { StartHint, StartRideButton } from '@/features/hosting/start-ride-button';
+import { PortraitNeeded } from '@/features/photos/portrait-needed';
 import { OfflineReason } from '@/features/server-data/offline-reason';
 import { ReportsSection } from '@/features/trips';
 import { useNow } from '@/hooks/use-now';
@@ -51,6 +53,8 @@ export function Upcoming({
         </Card>
       ))}
       <RideCard ride={ride} bookings={bookings} onOpenPassenger={onOpenPassenger} />
+      <CallConsentQuestion caller="passenger" />
+      <PortraitNeeded />
       {ride.hosting?.grossPaise ? (
         <Card>
           <EarningsLines ride={ride} />

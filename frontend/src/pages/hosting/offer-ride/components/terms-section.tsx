@@ -1,8 +1,10 @@
 import ShieldCheck from 'lucide-react-native/icons/shield-check';
+import Venus from 'lucide-react-native/icons/venus';
 import Zap from 'lucide-react-native/icons/zap';
 import type { ReactElement } from 'react';
-import { Controller } from 'react-hook-form';
+import { Controller, useController } from 'react-hook-form';
 
+import { useIsWoman } from '@/api/me';
 import { Card, Divider, SectionTitle, SwitchRow } from '@/components';
 import { t } from '@/i18n';
 import type { RideControl } from '../use-ride-form';
@@ -40,6 +42,25 @@ export function TermsSection({ control }: { control: RideControl }): ReactElemen
           />
         )}
       />
+      <WomenOnlySwitch control={control} />
     </Card>
+  );
+}
+
+function WomenOnlySwitch({ control }: { control: RideControl }): ReactElement | null {
+  const { value = false, onChange } = useController({ control, name: 'womenOnly' }).field;
+  if (!useIsWoman() && !value) return null;
+  return (
+    <>
+      <Divider />
+      <SwitchRow
+        icon={Venus}
+        tone="dropOff"
+        label={t('companions.women.only')}
+        caption={t('companions.women.onlyHint')}
+        value={value}
+        onChange={onChange}
+      />
+    </>
   );
 }

@@ -36,10 +36,13 @@ export function ClaimedDetails({ document }: { document: DocumentCase }): ReactE
       ) : (
         <Card>
           <Row gap="lg">
-            <Avatar name={user.name} source={photoSource(user.photoUrl)} size={72} square />
+            <Avatar name={user.name} source={photoSource(user.photoUrl)} size={88} square />
             <Column grow>
               <Text variant="caption">{t('staff.document.name')}</Text>
               <Text variant="headline">{user.name}</Text>
+              <Text variant="caption" color={user.photoUrl ? 'textSecondary' : 'warning'}>
+                {t(user.photoUrl ? 'companions.portrait.compare' : 'companions.portrait.none')}
+              </Text>
             </Column>
           </Row>
         </Card>

@@ -6,6 +6,7 @@ import { NoteSheet } from '@/features/server-data/note-sheet';
 import { getLanguage, t } from '@/i18n';
 import { useReviewDocument } from '../use-review-document';
 import { ApproveWithExpiry } from './approve-with-expiry';
+import { WomanRecordSheet } from './woman-record-sheet';
 
 const COMMON_REASONS = ['blurred', 'cutOff', 'mismatch', 'expired'] as const;
 
@@ -44,6 +45,12 @@ export function Decision({ document }: { document: DocumentCase }): ReactElement
           onCancel={review.cancelPlateMove}
         />
       )}
+      <WomanRecordSheet
+        visible={review.isDecidingRecord}
+        name={user.name}
+        onDecide={review.decideRecord}
+        onClose={review.closeRecord}
+      />
       {review.isRejecting && (
         <NoteSheet
           title={t('staff.document.rejectTitle')}

@@ -21,10 +21,12 @@ const BAGS_FROM_M = 25_000;
 interface ClassListProps {
   quote: Quote;
   chosen: VehicleClass;
+  /** The nearest driver says nothing about a later trip, or about one that only women are offered. */
+  hidesWait: boolean;
   onChoose: (vehicleClass: VehicleClass) => void;
 }
 
-export function ClassList({ quote, chosen, onChoose }: ClassListProps): ReactElement {
+export function ClassList({ quote, chosen, hidesWait, onChoose }: ClassListProps): ReactElement {
   const styles = useStyles();
   const isShort = useIsScreenShort();
   const Choices = isShort ? Row : Column;
@@ -45,7 +47,7 @@ export function ClassList({ quote, chosen, onChoose }: ClassListProps): ReactEle
           <Choice
             key={fare.vehicleClass}
             fare={fare}
-            isForLater={quote.scheduledAt !== null}
+            hidesWait={hidesWait}
             isLong={quote.distanceM >= BAGS_FROM_M}
             selected={fare.vehicleClass === chosen}
             onPress={() => onChoose(fare.vehicleClass)}
@@ -58,19 +60,13 @@ export function ClassList({ quote, chosen, onChoose }: ClassListProps): ReactEle
 
 interface ClassChoiceProps {
   fare: Quote['fares'][number];
-  isForLater: boolean;
+  hidesWait: boolean;
   isLong: boolean;
   selected: boolean;
   onPress: () => void;
 }
 
-function ClassTile({
-  fare,
-  isForLater,
-  isLong,
-  selected,
-  onPress,
-}: ClassChoiceProps): ReactElement {
+function ClassTile({ fare, hidesWait, isLong, selected, onPress }: ClassChoiceProps): ReactElement {
   const styles = useStyles();
   return (
     <Touchable
@@ -87,19 +83,19 @@ function ClassTile({
         {formatRupees(fare.fareEstimatePaise)}
       </Text>
       <Text variant="caption" align="center">
-        {isForLater ? describeCapacity(fare) : describeWait(fare)}
+        {hidesWait ? describeCapacity(fare) : describeWait(fare)}
       </Text>
       {isLong && <Text variant="caption">{describeBags(fare)}</Text>}
     </Touchable>
   );
 }
 
-function ClassRow({ fare, isForLater, isLong, selected, onPress }: ClassChoiceProps): ReactElement {
+function ClassRow({ fare, hidesWait, isLong, selected, onPress }: ClassChoiceProps): ReactElement {
   return (
     <ChoiceRow
       leading={<CarFromSide vehicleClass={fare.vehicleClass} width={72} />}
       label={t(`common.vehicleClass.${fare.vehicleClass}`)}
-      caption={[describeClass(fare, isForLater), isLong && describeBags(fare)]
+      caption={[describeClass(fare, hidesWait), isLong && describeBags(fare)]
         .filter(Boolean)
         .join(' · ')}
       trailing={<Text variant="title">{formatRupees(fare.fareEstimatePaise)}</Text>}

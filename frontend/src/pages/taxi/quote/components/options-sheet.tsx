@@ -11,6 +11,7 @@ import { formatSearchTimes } from '@/features/taxi/keep-searching-note';
 import { t } from '@/i18n';
 import { formatDuration } from '@/i18n/format';
 import type { QuoteState } from '../use-quote';
+import { WomanDriverSwitch } from './woman-driver-switch';
 
 const WAITS_S = [15, 30, 60, 120, 180, 240, 480].map((minutes) => minutes * 60);
 const USUAL_WAIT_S = 30 * 60;
@@ -27,6 +28,7 @@ export function OptionsSheet({ page, onEditGuest, onClose }: OptionsSheetProps):
   const { scheduledAt, keepSearching } = page.draft;
   return (
     <Sheet visible title={t('taxiOptions.title')} onClose={onClose}>
+      <WomanDriverSwitch page={page} />
       {scheduledAt && (
         <SwitchRow
           icon={Radar}
@@ -93,6 +95,7 @@ function ForSomeoneElse({ page, onEditGuest, onClose }: OptionsSheetProps): Reac
           guest ? `${guest.name} · ${formatPhone(guest.phone)}` : t('taxiOptions.guest.hint')
         }
         value={guest !== null}
+        disabled={page.draft.womanDriver}
         onChange={(isOn) => (isOn ? onEditGuest() : page.editDraft({ guest: null }))}
       />
       {guest && (

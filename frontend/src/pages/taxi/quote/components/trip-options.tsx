@@ -17,7 +17,8 @@ export function TripOptions({ page }: { page: QuoteState }): ReactElement {
   const { draft, editDraft } = page;
   const [openSheet, setOpenSheet] = useState<'options' | 'guest' | null>(null);
   const chosen = describeChosen(draft);
-  const hint = t(draft.scheduledAt ? 'taxiOptions.hintLater' : 'taxiOptions.hintNow');
+  const usualHint = draft.scheduledAt ? 'taxiOptions.hintLater' : 'taxiOptions.hintNow';
+  const hint = t(page.canAskForWoman ? 'companions.women.optionsHint' : usualHint);
 
   return (
     <>
@@ -57,8 +58,10 @@ export function TripOptions({ page }: { page: QuoteState }): ReactElement {
   );
 }
 
-function describeChosen({ guest, waitS, scheduledAt, keepSearching }: BookingDraft): string {
+function describeChosen(draft: BookingDraft): string {
+  const { womanDriver, guest, waitS, scheduledAt, keepSearching } = draft;
   const options = [
+    womanDriver && t('companions.women.driver'),
     guest && t('taxiOptions.guest.for', { name: guest.name }),
     waitS !== null && t('taxiOptions.thereAndBack.summary', { duration: formatDuration(waitS) }),
     scheduledAt && keepSearching && t('taxiOptions.keepSearching.label'),

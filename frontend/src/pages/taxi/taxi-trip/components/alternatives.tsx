@@ -26,7 +26,7 @@ export function Alternatives({ trip, disabled, onChoose }: AlternativesProps): R
             key={fare.vehicleClass}
             leading={<CarFromSide vehicleClass={fare.vehicleClass} width={60} />}
             label={`${t(`common.vehicleClass.${fare.vehicleClass}`)} · ${formatRupees(fare.fareEstimatePaise)}`}
-            caption={describeClass(fare)}
+            caption={describeClass(fare, trip.womanDriver)}
             disabled={disabled}
             onPress={() => onChoose(fare.vehicleClass)}
           />

@@ -2,6 +2,7 @@ import type { TaxiTrip } from '@humraah/contract';
 import { useState, type ReactElement } from 'react';
 
 import { AnnouncedText, Column, Divider, MapScreen, Text } from '@/components';
+import { CallConsentQuestion } from '@/features/calls/call-consent-question';
 import { findWalk, WalkToPickup } from '@/features/taxi/walk-to-pickup';
 import { EtaHeadline, LastSeen, LiveMap } from '@/features/tracking';
 import { t } from '@/i18n';
@@ -46,6 +47,7 @@ export function LiveTrip({
       {isRiding && <Divider />}
       {driver && vehicle && <DriverRow driver={driver} vehicle={vehicle} isAwaited={!isRiding} />}
       {!isRiding && <ChangeStopsRow trip={trip} />}
+      {!isRiding && <CallConsentQuestion caller="driver" />}
       {isEnding && <EndTripSheet trip={trip} onClose={() => setIsEnding(false)} />}
     </MapScreen>
   );

@@ -11,9 +11,10 @@ import { Alternatives } from './alternatives';
 interface NoDriverProps {
   trip: TaxiTrip;
   onBookAgain: (vehicleClass?: VehicleClass) => void;
+  onBookAnyDriver: () => void;
 }
 
-export function NoDriver({ trip, onBookAgain }: NoDriverProps): ReactElement {
+export function NoDriver({ trip, onBookAgain, onBookAnyDriver }: NoDriverProps): ReactElement {
   const vehicleClass = t(`common.vehicleClass.${trip.vehicleClass}`);
   return (
     <Screen
@@ -23,10 +24,21 @@ export function NoDriver({ trip, onBookAgain }: NoDriverProps): ReactElement {
       <Outcome
         icon={SearchX}
         tone="warning"
-        title={t('taxi.noDriver.title')}
-        message={t('taxi.noDriver.body', { vehicleClass })}
+        title={t(trip.womanDriver ? 'companions.women.noDriver' : 'taxi.noDriver.title')}
+        message={
+          trip.womanDriver
+            ? t('companions.women.noDriverHint')
+            : t('taxi.noDriver.body', { vehicleClass })
+        }
       />
       <SafetyAfterTaxi trip={trip} />
+      {trip.womanDriver && (
+        <Button
+          variant="secondary"
+          label={t('companions.women.anyDriver')}
+          onPress={onBookAnyDriver}
+        />
+      )}
       <Alternatives trip={trip} onChoose={onBookAgain} />
       <Card>
         <TripRail trip={trip} />

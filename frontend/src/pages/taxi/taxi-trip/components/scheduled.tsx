@@ -1,8 +1,11 @@
 import type { TaxiTrip } from '@humraah/contract';
 import CalendarCheck from 'lucide-react-native/icons/calendar-check';
+import MessageSquareText from 'lucide-react-native/icons/message-square-text';
 import type { ReactElement } from 'react';
 
-import { Button, Card, Outcome, Row, Screen } from '@/components';
+import { useConfig } from '@/api/config';
+import { Button, Card, Notice, Outcome, Row, Screen } from '@/components';
+import { CallConsentQuestion } from '@/features/calls/call-consent-question';
 import { MakeCommuteButton } from '@/features/commutes/make-commute-button';
 import { KeepSearchingNote } from '@/features/taxi/keep-searching-note';
 import { t } from '@/i18n';
@@ -18,6 +21,7 @@ interface ScheduledProps {
 
 export function Scheduled({ trip, onChange, onDone, onCancel }: ScheduledProps): ReactElement {
   const { scheduledAt, dispatchAt } = trip;
+  const isTexted = useConfig().data?.textsScheduledTrips;
   return (
     <Screen
       title={t('taxi.trip.title')}
@@ -56,6 +60,8 @@ export function Scheduled({ trip, onChange, onDone, onCancel }: ScheduledProps):
       <Card>
         <TripFacts trip={trip} />
       </Card>
+      {isTexted && <Notice icon={MessageSquareText} message={t('calls.textsScheduled')} />}
+      <CallConsentQuestion caller="driver" />
       <MakeCommuteButton booked={trip} />
     </Screen>
   );

@@ -1,4 +1,5 @@
 import { formatRupees, type TaxiTrip, type VehicleClass } from '@humraah/contract';
+import Venus from 'lucide-react-native/icons/venus';
 import type { ReactElement } from 'react';
 
 import { useRules } from '@/api/config';
@@ -75,6 +76,9 @@ export function Searching({
       {trip.keepSearching && <KeepSearchingNote trip={trip} />}
       {search && !trip.keepSearching && <SearchProgress endsAt={search.endsAt} />}
       <TripNotes trip={trip} />
+      {trip.womanDriver && (
+        <Notice tone="dropOff" icon={Venus} message={t('companions.women.searching')} />
+      )}
       {search?.hasLostDriver && <Notice message={t('taxi.searching.driverCancelled')} />}
       <SafetyAfterTaxi trip={trip} />
       {search?.isAskingDriver ? (

@@ -1,10 +1,12 @@
-import type { TaxiTrip } from '@humraah/contract';
+import { canCallOnTaxiTrip, type TaxiTrip } from '@humraah/contract';
 import Flag from 'lucide-react-native/icons/flag';
 import ReceiptIndianRupee from 'lucide-react-native/icons/receipt-indian-rupee';
 import X from 'lucide-react-native/icons/x';
 import { useState, type ReactElement } from 'react';
+import { useWindowDimensions } from 'react-native';
 
 import { IconButton, Row, Sheet, Text } from '@/components';
+import { CallButton } from '@/features/calls/call-button';
 import { TripNotes } from '@/features/taxi/trip-notes';
 import { useCancelTerms } from '@/features/taxi/use-cancel-terms';
 import { StopTimes } from '@/features/tracking';
@@ -12,6 +14,9 @@ import { ChatButton, SafetyButton, ShareButton } from '@/features/trips';
 import { t } from '@/i18n';
 import { useStyles } from '../taxi-trip.style';
 import { TripFacts } from './trip-facts';
+
+/** On a narrower screen, six captions would need a second row, which would cover the PIN. */
+const SIX_CAPTIONS_WIDTH = 270;
 
 interface TripActionsProps {
   trip: TaxiTrip;
@@ -22,17 +27,21 @@ interface TripActionsProps {
 export function TripActions({ trip, onCancel, onEnd }: TripActionsProps): ReactElement {
   const [areDetailsOpen, setAreDetailsOpen] = useState(false);
   const canCancel = trip.status !== 'in_progress';
+  const canCall = canCallOnTaxiTrip(trip);
+  const { width, fontScale } = useWindowDimensions();
+  const compact = canCall && width / fontScale < SIX_CAPTIONS_WIDTH;
   return (
     <>
       <Row gap="xs" align="flex-start" justify="space-around">
-        <ChatButton tripRef={trip.id} />
-        <ShareButton tripRef={trip.id} />
-        <SafetyButton tripRef={trip.id} />
+        <ChatButton tripRef={trip.id} compact={compact} />
+        {canCall && <CallButton tripRef={trip.id} compact={compact} />}
+        <ShareButton tripRef={trip.id} compact={compact} />
+        <SafetyButton tripRef={trip.id} compact={compact} />
         <IconButton
           variant="outlined"
           icon={ReceiptIndianRupee}
           label={t('taxi.trip.detailsTitle')}
-          caption={t('taxi.trip.details')}
+          caption={compact ? undefined : t('taxi.trip.details')}
           onPress={() => setAreDetailsOpen(true)}
         />
         {canCancel && (
@@ -40,7 +49,7 @@ export function TripActions({ trip, onCancel, onEnd }: TripActionsProps): ReactE
             variant="outlined"
             icon={X}
             label={t('taxi.cancel.open')}
-            caption={t('common.cancel')}
+            caption={compact ? undefined : t('common.cancel')}
             onPress={onCancel}
           />
         )}

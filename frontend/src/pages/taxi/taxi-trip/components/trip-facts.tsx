@@ -19,6 +19,9 @@ export function TripFacts({ trip, rail = <TripRail trip={trip} /> }: TripFactsPr
       {rail}
       <Divider />
       <DetailRow label={t('taxi.trip.car')} value={t(`common.vehicleClass.${trip.vehicleClass}`)} />
+      {trip.womanDriver && (
+        <DetailRow label={t('companions.women.driver')} value={t('companions.women.asked')} />
+      )}
       {isOpen && trip.pickupNote !== '' && (
         <DetailRow label={t('taxi.note.title')} value={trip.pickupNote} />
       )}

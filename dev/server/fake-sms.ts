@@ -10,12 +10,12 @@ export interface Sms {
   sentAt: Date;
 }
 
-export interface SmsOutbox extends SmsGateway {
+export interface FakeSms extends SmsGateway {
   sent: Sms[];
 }
 
 /** Creates an SMS gateway that keeps its messages in memory instead of sending them. */
-export function createSmsOutbox(clock: Clock, onSms?: (sms: Sms) => void): SmsOutbox {
+export function createFakeSms(clock: Clock, onSms?: (sms: Sms) => void): FakeSms {
   const sent: Sms[] = [];
 
   async function keep(phone: string, kind: Sms['kind'], text: string): Promise<void> {
