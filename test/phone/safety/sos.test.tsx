@@ -148,6 +148,17 @@ describe('SOS', () => {
     expect(phone.isTrackingInBackground).toBe(true);
   });
 
+  it('stays in reach, with the plate, when the driver cancels', async () => {
+    const { rider, driver, trip } = await anAssignedTrip();
+    await launchApp({ signedInAs: rider });
+    await see('Safety');
+
+    await driver.cancelTaxiTrip({ id: trip.id });
+
+    const plate = formatPlate(String(driver.vehicle?.plate));
+    expect(await see(`${plate} · SOS and 112`)).toBeOnTheScreen();
+  });
+
   it('leaves the receipt an hour after the trip', async () => {
     const { rider, driver, trip } = await aRideInProgress();
     await driver.endTaxiTrip({ id: trip.id });

@@ -44,7 +44,7 @@ export const scenes: Scenes = {
     await shot('06-sos-page');
   },
 
-  async 'a rider with no data and no location, whose driver has cancelled'(openPhone) {
+  async 'a rider has no data or location'(openPhone) {
     const { rider, driver, trip } = await anAssignedTrip();
     await driver.cancelTaxiTrip({ id: trip.id });
     driver.socket.close();

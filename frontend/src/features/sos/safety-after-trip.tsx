@@ -49,6 +49,7 @@ export function SafetyAfterTrip({
 
 /** A taxi trip that no driver ever accepted has nobody to be kept safe from. */
 export function SafetyAfterTaxi({ trip }: { trip: TaxiTrip }): ReactElement | null {
-  if (!trip.vehicle && trip.lostDrivers.length === 0) return null;
+  const hasLostDriver = trip.search?.hasLostDriver ?? trip.lostDrivers.length > 0;
+  if (!trip.vehicle && !hasLostDriver) return null;
   return <SafetyAfterTrip tripRef={trip.id} endedAt={trip.endedAt} vehicle={trip.vehicle} />;
 }
