@@ -64,6 +64,22 @@ export const scenes: Scenes = {
     await withdraw();
   },
 
+  async 'a text to a phone that pretends to be locked'(openPhone) {
+    const [{ ride, withdraw }, passenger] = [await aRide(), await aPassenger()];
+    await bookSeats(passenger, ride);
+    const { tap, see, shot, skipAhead } = await openPhone({ devMenu: true, signedInAs: passenger });
+    await tap('Dev menu');
+    await tap('Text me as if my phone were locked');
+    await tap('Close');
+    await withdraw();
+    await skipAhead(21);
+    await see('SMS to');
+    await shot('text-banner');
+    await tap('Dev menu');
+    await tap('Text me as if my phone were locked');
+    await shot('text-list');
+  },
+
   async 'the setting and a scheduled taxi'(openPhone) {
     const rider = await aNewPerson();
     const trip = await bookTaxi(rider, { scheduledAt: await inMinutes(600) });

@@ -61,7 +61,9 @@ describe('the samples', () => {
   });
 
   it('have hosts who were seen to carry their past passengers', async () => {
-    const verdicts = await server.ctx.db.rows('SELECT DISTINCT verdict FROM bookings');
+    const verdicts = await server.ctx.db.rows(
+      'SELECT DISTINCT verdict FROM bookings WHERE ended_at IS NOT NULL',
+    );
 
     expect(verdicts).toEqual([{ verdict: 'carried' }]);
   });
