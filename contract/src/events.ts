@@ -44,6 +44,8 @@ export interface ServerEvents {
   'commute:changed': Record<string, never>;
   /** One of the user's phones has taken the duty from another. */
   'duty:moved': Record<string, never>;
+  /** A ride check was answered or withdrawn. Only its traveller is told. */
+  'ride-check:closed': Record<string, never>;
   'driver:location': CarLocation;
   eta: Eta;
   'chat:message': Message;

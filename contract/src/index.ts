@@ -39,6 +39,7 @@ export * from './schemas/money';
 export * from './schemas/notifications';
 export * from './schemas/places';
 export * from './schemas/sos';
+export * from './schemas/ride-checks';
 export * from './schemas/staff';
 export * from './schemas/staff-log';
 export * from './schemas/staff-trips';

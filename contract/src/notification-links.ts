@@ -63,6 +63,7 @@ const SUBJECTS: Record<NotificationKind, keyof typeof LINKS> = {
   commute_paused: 'commute',
 
   new_message: 'chat',
+  ride_check: 'trip',
 
   payment_received: 'payments',
   payment_due: 'payments',

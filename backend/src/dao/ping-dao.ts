@@ -43,6 +43,10 @@ const AT_MS = '(extract(epoch FROM at) * 1000)::bigint';
 const FIX_COLUMNS = `lat, lon, heading, accuracy_m, mocked, ${AT_MS} AS at_ms`;
 const IS_FIT_TO_SHOW = `NOT mocked AND accuracy_m <= ${SHOWN_ACCURACY_M}`;
 
+export function isFitToShow({ mocked, accuracyM }: Fix): boolean {
+  return !mocked && accuracyM <= SHOWN_ACCURACY_M;
+}
+
 /**
  * Stores the pings that a phone on duty sends for its own trip, and updates each driver's last
  * position. It skips a locked driver, who would hold up everyone else. A completed taxi trip

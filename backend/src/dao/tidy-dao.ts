@@ -5,6 +5,7 @@ import type { Db, Tx } from './db';
 const AGE_COLUMNS = {
   pings: 'at',
   sos_calls: 'ends_at',
+  ride_checks: 'asked_at',
   notifications: 'created_at',
   sign_in_codes: 'expires_at',
   sms_outbox: 'expires_at',

@@ -19,6 +19,7 @@ import { serveTracking } from './tracking-router';
 import { serveSharePage, serveTrips } from './trips-router';
 import { serveVerification } from './verification-router';
 import { serveLegalPages } from './legal-router';
+import { serveRideChecks } from './ride-check-router';
 
 export function createRouter(ctx: Context): Router {
   const router = Router();
@@ -34,6 +35,7 @@ export function createRouter(ctx: Context): Router {
   serveCommutes(ctx, serve);
   serveTrips(ctx, serve);
   serveCompanions(ctx, serve);
+  serveRideChecks(ctx, serve);
   serveProfile(ctx, serve);
   serveVerification(ctx, serve);
   serveSos(ctx, serve);

@@ -4,6 +4,8 @@ import { moneyDeadlines } from '../service/money/deadlines';
 import { repaidDebtDeadline } from '../service/money/earlier-debts';
 import { smsOutbox } from '../service/notifications/sms-outbox';
 import { tidyUp } from '../service/operations/tidy-up';
+import { unansweredRideCheck } from '../service/safety/ride-check/ask-traveller';
+import { tripWatch } from '../service/safety/ride-check/watch-trips';
 import { taxiTraceCheck } from '../service/taxi/check-trace';
 import { dispatchDeadlines } from '../service/taxi/dispatch-deadlines';
 import { quoteExpiry } from '../service/taxi/quote-trip';
@@ -21,6 +23,8 @@ export const deadlines: (Deadline | Poll)[] = [
   documentExpiry,
   taxiTraceCheck,
   stopRequestExpiry,
+  tripWatch,
+  unansweredRideCheck,
   quoteExpiry,
   smsOutbox,
   tidyUp,

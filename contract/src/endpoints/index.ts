@@ -8,6 +8,7 @@ import { notificationEndpoints } from './notifications';
 import { placeEndpoints } from './places';
 import { profileEndpoints } from './profile';
 import { sosEndpoints } from './sos';
+import { rideCheckEndpoints } from './ride-checks';
 import { staffEndpoints } from './staff';
 import { staffSafetyEndpoints } from './staff-safety';
 import { taxiEndpoints } from './taxi';
@@ -27,6 +28,7 @@ export const endpoints = {
   ...moneyEndpoints,
   ...tripEndpoints,
   ...companionEndpoints,
+  ...rideCheckEndpoints,
   ...notificationEndpoints,
   ...sosEndpoints,
   ...staffEndpoints,

@@ -87,6 +87,18 @@ export const rulesSchema = z.strictObject({
       missesToPause: z.int().positive().default(2),
     })
     .prefault({}),
+  rideCheck: z
+    .strictObject({
+      offRouteM: setting(1000),
+      furtherM: setting(1500),
+      longStopS: setting(10 * MINUTE_S),
+      longStopBetweenCitiesS: setting(30 * MINUTE_S),
+      betweenCitiesM: setting(50_000),
+      silenceS: setting(10 * MINUTE_S),
+      endedShortM: setting(1000),
+      answerS: setting(3 * MINUTE_S),
+    })
+    .prefault({}),
   wallet: z
     .strictObject({
       minTopUpPaise: setting(5000),

@@ -55,6 +55,7 @@ export const notificationKindSchema = z.enum([
   'commute_paused', // place
 
   'new_message', // name, text
+  'ride_check', // place
 
   'payment_received', // name, amountPaise
   'payment_due', // amountPaise

@@ -3,6 +3,7 @@ import type { Context } from '../../context';
 import { listLiveBookings } from '../../dao/booking-dao';
 import type { Tx } from '../../dao/db';
 import type { RideRow } from '../../dao/ride-dao';
+import { endWatch } from '../../dao/trip-watch-dao';
 import { findPlaceName } from '../places/reverse-place';
 import { cleanTrace } from '../tracking/clean-trace';
 import type { RideBooking } from './booking-status';
@@ -39,6 +40,7 @@ export async function cancelLockedRide(
     endedAt,
     dueAt: null,
   });
+  await endWatch(tx, ride.id, cancellation.by === 'host' ? 'driver' : 'staff', endedAt);
   const trace = await loadRideTrace(tx, ride, endedAt);
   await completeCarriedBookings(ctx, tx, ride, trace);
 

@@ -3,6 +3,7 @@ import type { Context } from '../../context';
 import { listLiveBookings } from '../../dao/booking-dao';
 import type { Tx } from '../../dao/db';
 import type { RideRow } from '../../dao/ride-dao';
+import { endWatch } from '../../dao/trip-watch-dao';
 import { drawDrivenLine } from '../tracking/meter-trip';
 import { closeBooking } from './close-booking';
 import { completeBookings, type RiddenBooking } from './complete-bookings';
@@ -41,6 +42,7 @@ export async function completeLockedRide(
     drivenPolyline,
     dueAt: null,
   });
+  await endWatch(tx, ride.id, isForgotten ? 'server' : 'driver', endedAt);
 
   const trace = await loadRideTrace(tx, ride, endedAt);
   const [origin] = ride.stops;

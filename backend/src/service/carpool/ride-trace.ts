@@ -1,6 +1,6 @@
 import { addMilliseconds } from 'date-fns/addMilliseconds';
 import type { Db } from '../../dao/db';
-import { listPings, SHOWN_ACCURACY_M } from '../../dao/ping-dao';
+import { isFitToShow, listPings } from '../../dao/ping-dao';
 import type { RideRow } from '../../dao/ride-dao';
 import { CLOCK_SLACK_MS } from '../tracking/plausible';
 import { distanceToStopM } from '../tracking/stop-point';
@@ -18,7 +18,7 @@ export async function loadRideTrace(db: Db, ride: RideRow, now: Date): Promise<R
     to: addMilliseconds(now, CLOCK_SLACK_MS),
   });
   return {
-    pings: pings.filter(({ mocked, accuracyM }) => !mocked && accuracyM <= SHOWN_ACCURACY_M),
+    pings: pings.filter(isFitToShow),
     fromMs: from.getTime(),
     toMs: now.getTime(),
   };

@@ -6,6 +6,7 @@ import { listLiveBookings, setJudgeAt } from '../../dao/booking-dao';
 import type { Tx } from '../../dao/db';
 import { findStartedRide, type RideRow } from '../../dao/ride-dao';
 import { findDriversOffer } from '../../dao/taxi-offer-dao';
+import { startWatch } from '../../dao/trip-watch-dao';
 import { Refusal } from '../../refusal/refusal';
 import { makeSeatsPayable } from '../money/seats';
 import { shareWithContacts } from '../tracking/share-with-contacts';
@@ -24,6 +25,7 @@ export async function startLockedRide(ctx: Context, tx: Tx, ride: RideRow): Prom
   const dueAt = addSeconds(ride.arriveAt, lateS + ctx.rules.carpool.completeOverdueAfterS);
   const started = await moveRide(ctx, tx, ride, { status: 'started', startedAt, dueAt });
   await shareRideWithContacts(ctx, tx, started, lateS);
+  await startWatch(tx, 'ride', ride.id, startedAt);
   return setOffWithPassengers(ctx, tx, started);
 }
 

@@ -26,6 +26,7 @@ export const tidyUp: Deadline = {
     const daysKept: [TidiedTable, number][] = [
       ['pings', ctx.config.pingRetentionDays],
       ['sos_calls', ctx.config.pingRetentionDays],
+      ['ride_checks', ctx.config.pingRetentionDays],
       ['notifications', ctx.config.notificationRetentionDays],
       ['sign_in_codes', 0],
       ['sms_outbox', 1],

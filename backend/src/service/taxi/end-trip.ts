@@ -4,6 +4,7 @@ import type { Context } from '../../context';
 import type { Tx } from '../../dao/db';
 import { settleOffer } from '../../dao/taxi-offer-dao';
 import { findTaxiTrip, lockTaxiTrip, type TaxiTripRow } from '../../dao/taxi-trip-dao';
+import { endWatch } from '../../dao/trip-watch-dao';
 import { Refusal } from '../../refusal/refusal';
 import { billFare } from '../money/taxi-bills';
 import { CLOCK_SLACK_MS } from '../tracking/plausible';
@@ -76,6 +77,7 @@ export async function completeTrip(
     meterStop: null,
   });
   await settleOffer(tx, trip.id, 'closed');
+  await endWatch(tx, trip.id, ending.by, ctx.clock.now());
 
   const { label } = ending.place ?? dropOffOf(trip);
   const values = { place: label, amountPaise: finalFarePaise + duesPaise };

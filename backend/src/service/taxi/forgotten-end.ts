@@ -5,6 +5,7 @@ import type { Context } from '../../context';
 import type { Tx } from '../../dao/db';
 import type { Fix } from '../../dao/ping-dao';
 import { lockTaxiTrip, saveTripProgress, type TaxiTripRow } from '../../dao/taxi-trip-dao';
+import { setLookAt } from '../../dao/trip-watch-dao';
 import { Refusal } from '../../refusal/refusal';
 import { cleanTrace } from '../tracking/clean-trace';
 import { completeTrip } from './end-trip';
@@ -76,6 +77,8 @@ export async function keepRiding(ctx: Context, riderId: string, id: string): Pro
     const checkAt = addSeconds(stillRidingAt, CHECK_EVERY_S);
     const changes = { meterStop: null, stillRidingAt, checkAt };
     emitTaxiStatus(ctx, tx, await saveTripProgress(tx, trip, changes));
+    // Ride checks paused when the car stood at the drop-off.
+    await setLookAt(tx, id, stillRidingAt);
   });
   return getTaxiTrip(ctx, riderId, id);
 }

@@ -4,6 +4,7 @@ import { differenceInMinutes } from 'date-fns/differenceInMinutes';
 import type { Context } from '../../context';
 import type { Tx } from '../../dao/db';
 import { lockTaxiTrip, saveTripProgress, type TaxiTripRow } from '../../dao/taxi-trip-dao';
+import { startWatch } from '../../dao/trip-watch-dao';
 import { Refusal } from '../../refusal/refusal';
 import { shareWithContacts } from '../tracking/share-with-contacts';
 import { moveTrip, requireMove } from './trip-status';
@@ -32,6 +33,7 @@ export async function startTaxiTrip(
     if (!trip.guest) {
       await shareWithContacts(ctx, tx, { userId, tripRef: id, vehicleId, arriveAt: checkAt });
     }
+    await startWatch(tx, 'taxi', id, now);
     return null;
   });
   if (miss) throw miss;

@@ -1,6 +1,6 @@
 import { addMilliseconds } from 'date-fns/addMilliseconds';
 import type { Db } from '../../dao/db';
-import { listPings, SHOWN_ACCURACY_M, type Fix } from '../../dao/ping-dao';
+import { isFitToShow, listPings, type Fix } from '../../dao/ping-dao';
 import type { TaxiTripRow } from '../../dao/taxi-trip-dao';
 import { CLOCK_SLACK_MS } from '../tracking/plausible';
 import { driverOf, startOf } from './trip-rules';
@@ -8,7 +8,7 @@ import { driverOf, startOf } from './trip-rules';
 /** Lists the driver's pings on the way to the pickup, as the rider was shown them. */
 export async function listApproachPings(db: Db, trip: TaxiTripRow, now: Date): Promise<Fix[]> {
   const pings = await listPingsSince(db, trip, new Date(0), now);
-  return pings.filter(({ mocked, accuracyM }) => !mocked && accuracyM <= SHOWN_ACCURACY_M);
+  return pings.filter(isFitToShow);
 }
 
 /** Lists every ping since the PIN was entered. */

@@ -2,6 +2,7 @@ import type { ParsedInputOf } from '@humraah/contract';
 import { clamp } from 'date-fns/clamp';
 import type { Context } from '../../context';
 import type { Fix } from '../../dao/ping-dao';
+import { setLookAt } from '../../dao/trip-watch-dao';
 import { Refusal } from '../../refusal/refusal';
 import { recordStopTimes, requireStopUnchangedSince } from '../taxi/stop-times';
 import { recordProgress, type ProgressReport } from '../tracking/progress';
@@ -44,6 +45,8 @@ export async function actOnProgress(
   const { tripId, kind } = trip;
   if (kind === 'taxi')
     await recordStopTimes(ctx, trip, advancedFrom.nextStopIdx, moves, reportedAt);
+  // A passenger may have got in or out here, which starts or ends their ride checks.
+  await setLookAt(ctx.db, tripId, ctx.clock.now());
 
   const status = kind === 'taxi' ? 'in_progress' : 'started';
   for (const userId of [trip.driverId, ...trip.watcherIds]) {

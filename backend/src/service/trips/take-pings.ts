@@ -9,6 +9,7 @@ import { movesSinceStart } from '../tracking/follow-car';
 import { receivePings } from '../tracking/receive-pings';
 import type { Caller } from '../user/sessions';
 import { actOnProgress } from './reach-stop';
+import { wakeWatch } from './wake-watch';
 
 /** Hands a phone's pings to tracking, and then lets each trip act on what its car has done. */
 export async function takePings(
@@ -20,6 +21,7 @@ export async function takePings(
   for (const car of cars) {
     await actOnProgress(ctx, car, movesSinceStart(car.trip, car.moves));
     if (car.trip.kind === 'taxi') await followTaxi(ctx, car);
+    await wakeWatch(ctx, car);
   }
   if (untrackedPings.length > 0) await checkLatePings(ctx, caller.userId, untrackedPings);
   return { driven: cars[0]?.trip };

@@ -239,6 +239,10 @@ const kinds: Record<NotificationKind, { title: string; body: string }> = {
     title: 'You’re verified',
     body: 'You can now drive a taxi and offer rides.',
   },
+  ride_check: {
+    title: 'Is everything OK?',
+    body: 'We noticed something unusual on your trip to %{place}.',
+  },
   new_message: { title: '%{name} sent a message', body: '%{text}' },
   report_answered: { title: 'Your report has an answer', body: '%{reason}' },
   account_suspended: { title: 'Your account is suspended', body: '%{reason}' },

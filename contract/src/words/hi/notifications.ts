@@ -212,6 +212,10 @@ const kinds: typeof english.kinds = {
     title: 'आपका सत्यापन हो गया',
     body: 'अब आप टैक्सी चला सकते हैं और राइड ऑफ़र कर सकते हैं।',
   },
+  ride_check: {
+    title: 'क्या सब ठीक है?',
+    body: '%{place} की आपकी यात्रा में हमें कुछ असामान्य दिखा।',
+  },
   new_message: { title: '%{name} ने संदेश भेजा', body: '%{text}' },
   report_answered: { title: 'आपकी शिकायत का जवाब आया है', body: '%{reason}' },
   account_suspended: { title: 'आपका खाता निलंबित है', body: '%{reason}' },

@@ -1,0 +1,95 @@
+import {
+  isNightInIndia,
+  type ReplyOf,
+  type RideCheckAnswer,
+  type RideCheckReason,
+} from '@humraah/contract';
+import { addSeconds } from 'date-fns/addSeconds';
+import type { Context } from '../../../context';
+import type { Tx } from '../../../dao/db';
+import {
+  claimOverdueRideCheck,
+  findOpenRideCheck,
+  findPendingSilenceCheck,
+  insertRideCheck,
+  markStaffAlerted,
+  saveRideCheckAnswer,
+  withdrawRideCheck,
+} from '../../../dao/ride-check-dao';
+import { Refusal } from '../../../refusal/refusal';
+import type { Deadline } from '../../../sweep/deadline';
+import { notify } from '../../notifications/notify';
+import { raiseAlert } from '../raise-alert';
+import { wasTrackedAt } from './read-trace';
+import type { Traveller } from './traveller';
+
+/** Asks "Is everything OK?", unless this rule has already asked on this trip. */
+export async function askTraveller(
+  ctx: Context,
+  tx: Tx,
+  { userId, trip, dropOffLabel, isBetweenCities }: Traveller,
+  reason: RideCheckReason,
+): Promise<void> {
+  const askedAt = ctx.clock.now();
+  const answerBy = addSeconds(askedAt, ctx.rules.rideCheck.answerS);
+  // Highways have long stretches with no signal, where the traveller cannot answer either.
+  const isLikelyNoSignal = reason === 'silent' && isBetweenCities;
+  const isNight = isNightInIndia(askedAt) || isNightInIndia(answerBy);
+  const alertsStaffAt = isNight && !isLikelyNoSignal ? answerBy : null;
+
+  if (await insertRideCheck(tx, { userId, tripRef: trip.id, reason, askedAt, alertsStaffAt })) {
+    await notify(ctx, tx, { userId, kind: 'ride_check', values: { place: dropOffLabel }, trip });
+  }
+}
+
+/**
+ * Takes back a question about silence once the driver's phone has delivered the pings of that time.
+ * The other rules can then judge where the car went.
+ */
+export async function withdrawExplainedSilence(
+  ctx: Context,
+  tx: Tx,
+  { userId, trip, trace }: Traveller,
+): Promise<void> {
+  const check = await findPendingSilenceCheck(tx, trip.id);
+  if (!check || !wasTrackedAt(trace, check.askedAt.getTime())) return;
+  await withdrawRideCheck(tx, check.id);
+  tx.afterCommit(() => ctx.events.emit(userId, 'ride-check:closed', {}));
+}
+
+export async function getOpenRideCheck(
+  ctx: Context,
+  userId: string,
+): Promise<ReplyOf<'getOpenRideCheck'>> {
+  const check = await findOpenRideCheck(ctx.db, userId, ctx.clock.now());
+  if (!check) return { check: null };
+  const { id, tripRef, reason, askedAt, alertsStaffAt } = check;
+  return {
+    check: {
+      id,
+      tripRef,
+      reason,
+      askedAt: askedAt.toISOString(),
+      alertsStaffAt: alertsStaffAt?.toISOString() ?? null,
+    },
+  };
+}
+
+/** Only "I'm fine" stops the alert to staff, since whoever taps "Get help" may get no further. */
+export async function answerRideCheck(
+  ctx: Context,
+  userId: string,
+  input: RideCheckAnswer,
+): Promise<void> {
+  if (!(await saveRideCheckAnswer(ctx.db, userId, input))) throw new Refusal('not_found');
+  ctx.events.emit(userId, 'ride-check:closed', {});
+}
+
+export const unansweredRideCheck: Deadline = {
+  name: 'unanswered ride check',
+  claim: claimOverdueRideCheck,
+  async fire(ctx: Context, tx: Tx, id: string): Promise<void> {
+    const { userId, tripRef, reason } = await markStaffAlerted(tx, id);
+    await raiseAlert(ctx, tx, { userId, tripRef, cause: reason });
+  },
+};

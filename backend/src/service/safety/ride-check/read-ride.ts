@@ -1,0 +1,110 @@
+import { distanceM, hasReachedDrop } from '@humraah/contract';
+import type { Context } from '../../../context';
+import { listBookingsOfRides, type BookingRow } from '../../../dao/booking-dao';
+import type { Tx } from '../../../dao/db';
+import type { TimedPoint } from '../../../dao/ping-dao';
+import { findRide } from '../../../dao/ride-dao';
+import type { TrackedTrip } from '../../../dao/tracked-trip-dao';
+import type { TripWatch } from '../../../dao/trip-watch-dao';
+import type { RideBooking } from '../../carpool/booking-status';
+import type { RideTrace, Spot } from '../../carpool/judge-booking';
+import { legOf, loadRideTrace } from '../../carpool/ride-trace';
+import { isGap } from '../../tracking/clean-trace';
+import { distanceToStopM, type StopPoint } from '../../tracking/stop-point';
+import { isBetweenCities, type Journey } from './judge-journey';
+import { isAtStop, nearestApproachM, sinceNearest } from './read-trace';
+import { describeRoute, type Traveller } from './traveller';
+
+/** A host and a passenger may agree to meet this far from the boarding point. */
+const MET_NEARBY_M = 1000;
+
+/** Lists the passengers who have got into a host's car. */
+export async function readPassengers(
+  ctx: Context,
+  tx: Tx,
+  { tripId, endedBy }: TripWatch,
+  tracked: TrackedTrip | undefined,
+): Promise<Traveller[]> {
+  const ride = await findRide(tx, tripId);
+  const bookings = (await listBookingsOfRides(tx, [tripId])).filter(hadSeatOnTheRoad);
+  if (!ride || bookings.length === 0) return [];
+  const rideTrace = await loadRideTrace(tx, ride, ride.endedAt ?? ctx.clock.now());
+  const planned = tracked && (await ctx.routes.getPlanned(tracked));
+
+  return bookings.flatMap((booking): Traveller | [] => {
+    const aboard = findTimeAboard({ ride, booking }, rideTrace);
+    if (!aboard) return [];
+    const { trace } = aboard;
+    const passenger: Traveller = {
+      userId: booking.passengerId,
+      trip: { kind: 'booking', id: booking.id },
+      dropOffLabel: booking.dropStop.label,
+      isBetweenCities: isBetweenCities(ctx.rules, ride.stops),
+      trace,
+    };
+    const drop = toStopPoint(legOf({ ride, booking }).drop);
+    const hasArrived = trace.some((ping) => isAtStop(drop, ping));
+
+    // The host's "Reached stop" ends the journey of those who get out there, wherever it is tapped.
+    if (endedBy || hasReachedDrop(ride, booking.match)) {
+      // The server ends a forgotten ride hours late, which is nothing to one who has arrived.
+      const by = endedBy && !hasArrived ? endedBy : 'driver';
+      const shortM = measureShortM([drop, { place: booking.journey.destination }], trace);
+      return { ...passenger, end: { by, atMs: rideTrace.toMs, trace, shortM } };
+    }
+    if (!planned || hasArrived) return passenger;
+    const route = describeRoute(planned, tracked, booking.passengerId);
+    return {
+      ...passenger,
+      journey: { ...route, ...aboard, isBetweenCities: passenger.isBetweenCities },
+    };
+  });
+}
+
+function hadSeatOnTheRoad({ status, reason }: BookingRow): boolean {
+  return status === 'confirmed' || status === 'completed' || reason === 'host_cancelled';
+}
+
+/** Finds when a passenger got in, and the trace since. Returns null while they are still waiting. */
+function findTimeAboard(
+  rideBooking: RideBooking,
+  { pings, fromMs }: RideTrace,
+): Pick<Journey, 'boardedAtMs' | 'trace'> | null {
+  const { boarding, boardAtMs } = legOf(rideBooking);
+  // A host who never sends a position must not escape every check by it.
+  if (pings.length === 0) return { boardedAtMs: Math.max(fromMs, boardAtMs), trace: [] };
+
+  const trace = sinceBoarding(toStopPoint(boarding), pings);
+  return trace[0] ? { boardedAtMs: trace[0].atMs, trace } : null;
+}
+
+function sinceBoarding(boarding: StopPoint, pings: TimedPoint[]): TimedPoint[] {
+  const boardedIdx = pings.findIndex(
+    (ping, idx) => isAtStop(boarding, ping) || passedUnseen(boarding, pings[idx - 1], ping),
+  );
+  if (boardedIdx >= 0) return pings.slice(boardedIdx);
+
+  const trace = sinceNearest(boarding, pings);
+  const isNearby = (ping: TimedPoint): boolean => distanceToStopM(boarding, ping) <= MET_NEARBY_M;
+  return trace.some(isNearby) && !trace.every(isNearby) ? trace : [];
+}
+
+function measureShortM(places: StopPoint[], trace: TimedPoint[]): number {
+  const mayHaveCalled = (place: StopPoint): boolean =>
+    trace.some((ping, idx) => passedUnseen(place, trace[idx - 1], ping));
+  // With no trace at all, the passenger is asked whether they rode instead.
+  if (trace.length === 0 || places.some(mayHaveCalled)) return 0;
+  return Math.min(...places.map((place) => nearestApproachM(place, trace)));
+}
+
+/** Tells whether a place lies between the two ends of a gap in the pings. */
+function passedUnseen(place: StopPoint, from: TimedPoint | undefined, to: TimedPoint): boolean {
+  if (!from || !isGap(from, to)) return false;
+  return (
+    Math.hypot(distanceToStopM(place, from), distanceToStopM(place, to)) <= distanceM(from, to)
+  );
+}
+
+function toStopPoint([pin, roadside]: Spot): StopPoint {
+  return { place: { label: '', ...pin }, roadside };
+}
