@@ -17,6 +17,7 @@ import {
   driverKeys,
   moneyKeys,
   placeKeys,
+  rideCheckKeys,
   staffKeys,
   trackingKeys,
   tripKeys,
@@ -127,6 +128,7 @@ export const CHANGED_BY_CALL: KeysByCall = {
   // For these two, chat.ts updates the one chat that changed.
   'chat:send': [],
   markChatRead: INBOX_KEYS,
+  answerRideCheck: [rideCheckKeys.open],
 
   markNotificationsRead: INBOX_KEYS,
   'notification:acknowledge': [],

@@ -8,7 +8,7 @@ import {
   VERIFICATION_KEYS,
   WALLET_KEYS,
 } from './key-groups';
-import { commuteKeys, staffKeys, tripKeys } from './query-keys';
+import { commuteKeys, rideCheckKeys, staffKeys, tripKeys } from './query-keys';
 
 /** A taxi's chat is with whoever drives it now. */
 const NEW_DRIVER_KEYS = [...TAXI_KEYS, tripKeys.chat];
@@ -63,6 +63,7 @@ export const CHANGED_BY_NOTIFICATION: Record<NotificationKind, QueryKey[]> = {
 
   // The `chat:message` event that comes with it updates the chat.
   new_message: [],
+  ride_check: [rideCheckKeys.open],
 
   payment_received: PAYMENT_KEYS,
   payment_due: PAYMENT_KEYS,

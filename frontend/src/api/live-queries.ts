@@ -5,7 +5,7 @@ import { CHANGED_BY_NOTIFICATION } from './changed-by-notification';
 import { receiveMessage } from './chat';
 import { CARPOOL_KEYS, INBOX_KEYS, PAYMENT_KEYS, TAXI_KEYS } from './key-groups';
 import { refreshKeys, refreshQueries } from './query-client';
-import { commuteKeys, driverKeys, staffKeys, trackingKeys } from './query-keys';
+import { commuteKeys, driverKeys, rideCheckKeys, staffKeys, trackingKeys } from './query-keys';
 import { onSocketEvent } from './socket';
 
 /** One change often sends several events. Those that come this close together share one refetch. */
@@ -38,6 +38,7 @@ export function keepQueriesLive(): Unsubscribe {
     onSocketEvent('commute:changed', () => refreshSoon([commuteKeys.list])),
     onSocketEvent('duty:moved', () => refreshSoon([trackingKeys.duty, driverKeys.state])),
     onSocketEvent('alert:changed', () => refreshSoon([staffKeys.alerts])),
+    onSocketEvent('ride-check:closed', () => refreshSoon([rideCheckKeys.open])),
     onSocketEvent('chat:message', receiveMessage),
     onSocketEvent('notification', ({ kind }) => {
       refreshSoon(INBOX_KEYS);

@@ -81,6 +81,10 @@ export const tripKeys = {
   safety: ['safety'],
 } as const;
 
+export const rideCheckKeys = {
+  open: ['ride-check'],
+} as const;
+
 export const notificationKeys = {
   inbox: ['inbox'],
   unreadCount: ['unread'],

@@ -24,6 +24,7 @@ import { receivePush, registerForPush, watchNotifications } from '@/features/not
 import { setReminders } from '@/features/notifications/reminders';
 import { seenNotificationIds } from '@/features/notifications/seen';
 import { keepSendingSos, storedSos } from '@/features/sos/sos-outbox';
+import { keepSendingAnswers, unsentAnswers } from '@/features/ride-check/unsent-answers';
 import { storedDuty } from '@/features/tracking/engine/duty';
 import { forgetTracking, trackWhileNeeded } from '@/features/tracking/engine/engine';
 import { missedPickups } from '@/features/tracking/engine/missed-pickups';
@@ -62,6 +63,7 @@ const STORED_VALUES = [
   missedPickups,
   unansweredCalls,
   outbox,
+  unsentAnswers,
   seenNotificationIds,
   awaitedTripIds,
   storedDuty,
@@ -131,6 +133,7 @@ export function startSession(token: string): Unsubscribe {
     trackWhileNeeded(),
     keepSendingMessages(),
     keepSendingSos(),
+    keepSendingAnswers(),
     watchNotifications(),
     remindOfArrivals(),
     watchNotificationPermission(),

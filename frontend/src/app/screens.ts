@@ -56,6 +56,7 @@ import { TripPaymentsPage } from '@/pages/trips/trip-payments/trip-payments';
 import { TripReportsPage } from '@/pages/trips/trip-reports/trip-reports';
 import { LiveTripBars } from '@/features/trips/live-trip-bars';
 import { UpcomingTripsWatcher } from '@/features/notifications/upcoming-trips-watcher';
+import { RideCheckQuestion } from '@/features/ride-check/ride-check-question';
 import { TripsPage } from '@/pages/trips/trips/trips';
 import { VehicleFormPage } from '@/pages/verification/vehicle-form/vehicle-form';
 import { VerificationPage } from '@/pages/verification/verification/verification';
@@ -145,4 +146,5 @@ export const overlays: ComponentType[] = [
   RiderTripWatcher,
   DriverDutyWatcher,
   IncomingOffer,
+  RideCheckQuestion,
 ];

@@ -1,6 +1,6 @@
 // This file lists everything that the app keeps on the phone. Released apps wrote these keys in
 // these formats, so changing either loses what users have stored.
-import type { Duty, Ping, Place } from '@humraah/contract';
+import type { Duty, Ping, Place, RideCheckAnswer } from '@humraah/contract';
 
 import { device } from '@/device/current';
 import type {
@@ -55,6 +55,7 @@ export const accountStorage = createScope('storage', {
   'hosting.missedPickups': json<string[]>(),
   'unanswered-calls': json<Attempt[]>(),
   'chat-outbox': json<OutgoingMessage[]>(),
+  'ride-check.answers': json<RideCheckAnswer[]>(),
   'photo-purpose': json<PhotoPurpose>(),
   'notifications.seen': commaSeparated,
   'trips.awaited': json<string[]>(),

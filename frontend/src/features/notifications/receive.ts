@@ -54,6 +54,8 @@ export async function showNotification(notification: AppNotification): Promise<v
   if (wasSeen(id)) return;
   markAsSeen(id);
   await dropReminderIfCalledOff(notification);
+  // The open app asks the question itself, without a sound that the driver could hear.
+  if (kind === 'ride_check' && isAppInFront()) return;
 
   const content = { url: linkOf(notification), ...wordNotification(notification) };
   if (kind !== 'new_message') {

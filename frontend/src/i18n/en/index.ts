@@ -12,6 +12,7 @@ import { money } from './money';
 import { places } from './places';
 import { notifications } from './notifications';
 import { profile } from './profile';
+import { rideCheck } from './ride-check';
 import { roadside } from './roadside';
 import { shell } from './shell';
 import { signIn } from './sign-in';
@@ -40,6 +41,7 @@ export const en = {
   places,
   notifications,
   profile,
+  rideCheck,
   roadside,
   shell,
   signIn,

@@ -13,6 +13,7 @@ import { money } from './money';
 import { places } from './places';
 import { notifications } from './notifications';
 import { profile } from './profile';
+import { rideCheck } from './ride-check';
 import { roadside } from './roadside';
 import { shell } from './shell';
 import { signIn } from './sign-in';
@@ -41,6 +42,7 @@ export const hi: typeof en = {
   places,
   notifications,
   profile,
+  rideCheck,
   roadside,
   shell,
   signIn,
