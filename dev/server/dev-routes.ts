@@ -29,7 +29,7 @@ export function addDevRoutes(
   router.post('/dev/clock', async (request, response) => {
     const { advanceS } = parseInput(advanceSchema, request.body);
     if (simulation) await simulation.liveThrough(advanceS);
-    else await jumpAhead(ctx, clock, advanceS);
+    else await jumpAhead(ctx, { clock, sweeper }, advanceS);
     await clock.keep?.(ctx.db);
     await sweeper.sweepNow();
     io.emit('clock', { now: clock.now().toISOString() });

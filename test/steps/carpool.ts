@@ -11,6 +11,7 @@ import {
 import { advanceClock } from '@humraah/dev-server/client/http';
 import type { Person } from '@humraah/dev-server/client/person';
 import { koramangala, mandya, mysuru } from '../places';
+import { playPings } from './pings';
 
 export type RideOverrides = Partial<InputOf<'offerRide'>>;
 export type SeatOverrides = Partial<InputOf<'bookSeats'>>;
@@ -78,8 +79,7 @@ export async function driveRide(
     const { lat, lon } = pointAlong(line, alongM);
     return { tripId: ride.id, lat, lon, at: new Date(startMs + minute * 60_000).toISOString() };
   });
-  await advanceClock(serverUrl, (startMs - nowMs) / 1000 + (pings.length - 1) * 60);
-  await host.sendPings({ pings });
+  await playPings(serverUrl, host, pings);
 }
 
 export function journey(from: LatLon, to: LatLon) {

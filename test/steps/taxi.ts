@@ -10,6 +10,7 @@ import {
 import { advanceClock } from '@humraah/dev-server/client/http';
 import type { Person } from '@humraah/dev-server/client/person';
 import { indiranagar, koramangala, northOf } from '../places';
+import { playPings } from './pings';
 
 export interface TaxiOverrides extends Partial<Omit<TaxiOrder, 'quoteId'>> {
   stops?: Place[];
@@ -63,14 +64,14 @@ export async function driveTrip(
   { durationS = trip.durationS, untilM = trip.distanceM } = {},
 ) {
   const line = measureLine(decodePolyline(trip.polyline));
-  const endMs = (await advanceClock(serverUrl, durationS)).getTime();
+  const endMs = (await advanceClock(serverUrl, 0)).getTime() + durationS * 1000;
   const count = Math.ceil(durationS / 5);
   const pings = Array.from({ length: count + 1 }, (_, idx) => {
     const { lat, lon } = pointAlong(line, (untilM * idx) / count);
     const at = new Date(endMs - durationS * 1000 * (1 - idx / count)).toISOString();
     return { tripId: trip.id, lat, lon, at };
   });
-  while (pings.length > 0) await driver.sendPings({ pings: pings.splice(0, 500) });
+  await playPings(serverUrl, driver, pings);
 }
 
 /**

@@ -8,6 +8,10 @@ export const TAXI_MISHAPS = {
   arrives_early: 'Tap Arrived from afar',
   loses_signal: 'Lose signal',
   forgets_end: 'Forget End',
+  // The simulated hosts make these three as well.
+  goes_astray: 'Go astray',
+  stops_on_the_way: 'Stop on the way',
+  ends_early: 'End early',
 };
 
 export type TaxiMishap = keyof typeof TAXI_MISHAPS;

@@ -3,24 +3,34 @@ import { pickupOf } from '@humraah/backend/service/taxi/trip-rules';
 import type { Place } from '@humraah/contract';
 import { FIX_ACCURACY_M, FIX_EVERY_MS, startCar } from '../client/car';
 import type { Person } from '../client/person';
+import { mislead, staysParked } from './astray';
 import type { Turn } from './turn';
 import type { World } from './world';
+
+const LONGEST_SILENCE_MS = 480_000;
 
 /**
  * Moves a taxi or a host's car forward to the present. Returns `arrived` once its directions end.
  */
 export async function driveOn(
-  { ctx, cars }: World,
+  { ctx, cars, taxiDrivers }: World,
   turn: Turn,
   driver: Person,
   trip: { id: string; stops: Place[] },
+  { mayGoAstray }: { mayGoAstray: boolean },
 ): Promise<'driving' | 'arrived'> {
   const tripId = trip.id;
   const nowMs = turn.now.getTime();
+  // The car must ping during a long skip, or the server would take it for silent.
+  turn.comeBackAt(nowMs + LONGEST_SILENCE_MS);
+  const mishap = mayGoAstray ? taxiDrivers.mishap : 'none';
   let drive = cars.get(driver.id);
-  if (drive?.tripId !== tripId) {
+  if (drive?.tripId !== tripId || drive.mishap !== mishap) {
+    // A car whose driver changes their mind first catches up with any time that was skipped.
+    if (drive?.tripId === tripId) await drive.car.driveUntil(nowMs);
     const from = (await findLastPing(ctx.db, tripId, driver.id)) ?? pickupOf(trip);
-    drive = { tripId, car: startCar(driver, tripId, from, nowMs), pingedAtMs: 0 };
+    const car = startCar(mislead(ctx, driver, mishap), tripId, from, nowMs);
+    drive = { tripId, mishap, car, pingedAtMs: 0 };
     cars.set(driver.id, drive);
   }
 
@@ -38,7 +48,7 @@ export async function driveOn(
   }
 
   const arrivesAtMs = car.arrivesAtMs();
-  if (arrivesAtMs === null) return 'arrived';
+  if (arrivesAtMs === null) return staysParked(mishap) ? 'driving' : 'arrived';
   turn.comeBackAt(arrivesAtMs);
   return 'driving';
 }

@@ -18,7 +18,6 @@ const ACCEPT_AFTER_S = 4;
  * the car and the PIN.
  */
 const BOARDING_S = 60;
-const LONGEST_SILENCE_MS = 300_000;
 
 export async function acceptOffers({ ctx, ids, phoneOf }: World, turn: Turn): Promise<void> {
   const offers = await ctx.db.rows<{ tripId: string; driverId: string; offeredAt: Date }>(
@@ -43,9 +42,8 @@ export async function driveTaxis(world: World, turn: Turn): Promise<void> {
     const { mishap } = world.taxiDrivers;
     if (mishap === (startedAt ? 'loses_signal' : 'never_comes')) return;
     if (mishap === 'arrives_early' && !arrivedAt) await driver.arriveAtPickup({ id });
-    // The driver must ping during a long skip, or the server would take the trip away for silence.
-    if (!startedAt) turn.comeBackAt(turn.now.getTime() + LONGEST_SILENCE_MS);
-    if ((await driveOn(world, turn, driver, trip)) === 'driving') return;
+    const mayGoAstray = startedAt !== null;
+    if ((await driveOn(world, turn, driver, trip, { mayGoAstray })) === 'driving') return;
     if (startedAt && mishap === 'forgets_end') return;
 
     if (startedAt) await driver.endTaxiTrip({ id });

@@ -4,6 +4,8 @@ import type { Turn } from './turn';
 import type { World } from './world';
 
 const ANSWER_AFTER_S = 6;
+/** A host makes the chosen mistake only this long after the last passenger was due to board. */
+const MISHAP_AFTER_MS = 90_000;
 
 export async function acceptRequests({ ctx, ids, phoneOf }: World, turn: Turn): Promise<void> {
   const requests = await ctx.db.rows<{ id: string; hostId: string; createdAt: Date }>(
@@ -23,9 +25,12 @@ export async function acceptRequests({ ctx, ids, phoneOf }: World, turn: Turn): 
  */
 export async function driveRides(world: World, turn: Turn): Promise<void> {
   const rides = await world.ctx.db.rows<
-    Pick<RideRow, 'id' | 'hostId' | 'status' | 'stops' | 'departAt'>
+    Pick<RideRow, 'id' | 'hostId' | 'status' | 'stops' | 'departAt'> & { lastBoardAt: Date | null }
   >(
-    `SELECT id, host_id, status, stops, depart_at FROM carpool_rides
+    `SELECT id, host_id, status, stops, depart_at, (
+       SELECT max(board_at) FROM bookings WHERE ride_id = carpool_rides.id AND status = 'confirmed'
+     ) AS last_board_at
+     FROM carpool_rides
      WHERE ended_at IS NULL AND host_id = ANY($1)
        AND (status = 'started' OR id IN (SELECT ride_id FROM bookings WHERE status = 'confirmed'))`,
     [world.ids.hosts],
@@ -34,9 +39,15 @@ export async function driveRides(world: World, turn: Turn): Promise<void> {
     const host = await world.phoneOf(ride.hostId);
     if (ride.status !== 'started') {
       if (turn.isTime(ride.departAt, 0)) await host.startRide({ id: ride.id });
-    } else if ((await driveOn(world, turn, host, ride)) === 'arrived') {
-      await host.completeRide({ id: ride.id });
-      turn.comeBackSoon();
+      return;
     }
+
+    const aboardAtMs = Number(ride.lastBoardAt) + MISHAP_AFTER_MS;
+    const isEveryoneAboard = turn.now.getTime() >= aboardAtMs;
+    if (!isEveryoneAboard) turn.comeBackAt(aboardAtMs);
+    const progress = await driveOn(world, turn, host, ride, { mayGoAstray: isEveryoneAboard });
+    if (progress === 'driving') return;
+    await host.completeRide({ id: ride.id });
+    turn.comeBackSoon();
   });
 }

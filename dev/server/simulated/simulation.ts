@@ -2,6 +2,7 @@ import type { Server } from '@humraah/backend/create-server';
 import type { LatLon, Place } from '@humraah/contract';
 import pLimit from 'p-limit';
 import type { DevClock } from '../dev-clock';
+import { findNextRideCheckMs } from '../next-ride-check';
 import type { Cast } from '../samples/cast';
 import { topUpRides } from '../samples/rides';
 import { answerClaims, claimUnpaidUpi } from './claims';
@@ -39,7 +40,7 @@ const TOP_UP_EVERY_MS = 3_600_000;
  * This is several times as many turns as a trip needs. The limit keeps a long skip quick when a
  * simulated person is stuck.
  */
-const MAX_TURNS_PER_SKIP = 100;
+const MAX_TURNS_PER_SKIP = 200;
 
 export interface Simulation extends Pick<World, 'taxiDrivers'> {
   /** Until this is called, the simulated people act only during a skip. */
@@ -69,6 +70,7 @@ export function createSimulation(
   async function takeTurn(): Promise<number> {
     const turn = beginTurn(ctx);
     await turn.forEach(BEHAVIOURS, (habit) => habit(world, turn));
+    turn.comeBackAt(await findNextRideCheckMs(ctx));
     return turn.nextAtMs;
   }
 

@@ -15,7 +15,7 @@ export interface World {
    * The moving cars, by the id of their driver or host. After a restart, each sets off again from
    * its last ping.
    */
-  cars: Map<string, { tripId: string; car: Car; pingedAtMs: number }>;
+  cars: Map<string, { tripId: string; mishap: TaxiMishap; car: Car; pingedAtMs: number }>;
   /** The time since which each real driver who is online has had nothing to do. */
   freeSince: Map<string, Date>;
   /** The mistake that the simulated taxi drivers make, as chosen in the dev menu. */

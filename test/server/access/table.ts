@@ -157,6 +157,8 @@ export const CALLS: { [Name in EndpointName]: Row<InputOf<Name>> } = {
   createShareLink: ['theirs', tripRef],
   reportProblem: ['theirs', (world) => ({ ...tripRef(world), topic: 'fare', text: 'Too high' })],
   listReports: ['theirs', tripRef],
+  getOpenRideCheck: ['own'],
+  answerRideCheck: ['theirs', ({ rideCheck }) => ({ id: rideCheck.id, answer: 'fine' })],
 
   startCall: ['theirs', tripRef],
   getHostProfile: ['theirs', ride, 'ride_gone'],

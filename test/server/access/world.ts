@@ -50,6 +50,11 @@ export async function buildWorld() {
     booking,
     quote: await rider.createQuote({ stops: [koramangala, indiranagar] }),
     commute: await rider.createCommute(commuteTerms(inMinutes(720))),
+    rideCheck: await server.ctx.db.one<{ id: string }>(
+      `INSERT INTO ride_checks (user_id, trip_ref, reason, asked_at)
+       VALUES ($1, $2, 'long_stop', now()) RETURNING id`,
+      [rider.id, booking.id],
+    ),
     card: await aCard(rider),
     notification: (await rider.listNotifications()).items[0],
     document: await sendDocument(rider),

@@ -13,7 +13,7 @@ import { aPing } from '../tracking/driving';
 /** A car whose phone takes a fix every five seconds. Each move takes the clock on with it. */
 export function aCar(
   driver: Person,
-  trip: TaxiTrip,
+  trip: Pick<TaxiTrip, 'id' | 'polyline' | 'distanceM' | 'durationS'>,
   from: LatLon = decodePolyline(trip.polyline)[0],
 ) {
   const route = measureLine(decodePolyline(trip.polyline));

@@ -1,0 +1,141 @@
+import { advanceClock } from '@humraah/dev-server/client/http';
+import { beforeEach, describe, expect, it } from 'vitest';
+import { clock, db, koramangala, mysuru, resetServer, server } from '../harness';
+import { aTripWithCar } from '../taxi/car';
+import { answerOpenCheck, astray, reasonsAskedOf } from './checks';
+
+beforeEach(resetServer);
+
+const NIGHT = '2027-03-09T23:00:00+05:30';
+
+/** The car has been silent for ten minutes, and its rider has just been asked. */
+async function anAskedRider(overrides?: Parameters<typeof aTripWithCar>[0]) {
+  const scene = await aTripWithCar(overrides);
+  await clock.advance({ minutes: 10 });
+  return scene;
+}
+
+function listAlerts() {
+  return db.rows('SELECT user_id, trip_ref, causes FROM safety_alerts');
+}
+
+describe('a ride check', () => {
+  it('reaches the rider as a notification about the trip', async () => {
+    const { rider, id } = await anAskedRider();
+
+    expect(await rider.hears('notification', { kind: 'ride_check' })).toMatchObject({
+      trip: { kind: 'taxi', id },
+    });
+  });
+
+  it('changes nothing that the driver can read', async () => {
+    const { driver, id } = await aTripWithCar();
+    const read = () =>
+      Promise.all([
+        driver.getTaxiTrip({ id }),
+        driver.listNotifications(),
+        driver.getOpenRideCheck(),
+      ]);
+    await clock.advance({ minutes: 9 });
+    const before = await read();
+
+    await clock.advance({ minutes: 1 });
+
+    expect(await read()).toEqual(before);
+  });
+
+  it('cannot be answered by the driver', async () => {
+    const { rider, driver } = await anAskedRider();
+    const { check } = await rider.getOpenRideCheck();
+
+    const answering = driver.answerRideCheck({ id: String(check?.id), answer: 'fine' });
+
+    await expect(answering).rejects.toMatchObject({ code: 'not_found' });
+  });
+
+  it('is answered together with the earlier ones on its trip', async () => {
+    const { rider, car } = await aTripWithCar();
+    await car.driveTo(astray, 480);
+    await car.stand(720);
+
+    await answerOpenCheck(rider, 'fine');
+
+    expect(await rider.getOpenRideCheck()).toEqual({ check: null });
+  });
+
+  it('is no longer shown an hour after its trip ended', async () => {
+    const { rider, driver, id } = await anAskedRider();
+    await driver.endTaxiTrip({ id });
+
+    await advanceClock(server.url, 3600);
+
+    expect(await rider.getOpenRideCheck()).toEqual({ check: null });
+  });
+
+  it('is erased with the account', async () => {
+    const { rider, id } = await anAskedRider({ paymentMethod: 'wallet', balancePaise: 50_000 });
+    await rider.endTaxiTrip({ id });
+
+    await rider.deleteMe();
+
+    expect(await reasonsAskedOf(rider)).toEqual([]);
+  });
+});
+
+describe('staff', () => {
+  it('are alerted after three minutes without an answer at night', async () => {
+    await clock.advanceTo(NIGHT);
+    const { rider, id } = await anAskedRider();
+
+    await clock.advance({ minutes: 3 });
+
+    expect(await listAlerts()).toEqual([{ userId: rider.id, tripRef: id, causes: ['silent'] }]);
+  });
+
+  it('are alerted when one jump of the dev clock passes both the question and its time', async () => {
+    await clock.advanceTo(NIGHT);
+    await aTripWithCar();
+
+    await advanceClock(server.url, 13 * 60);
+
+    expect(await listAlerts()).toHaveLength(1);
+  });
+
+  it('are not alerted after "I’m fine" in the last second', async () => {
+    await clock.advanceTo(NIGHT);
+    const { rider } = await anAskedRider();
+    await clock.advance({ seconds: 179 });
+
+    await answerOpenCheck(rider, 'fine');
+    await clock.advance({ minutes: 5 });
+
+    expect(await listAlerts()).toEqual([]);
+  });
+
+  it('are still alerted after "Get help"', async () => {
+    await clock.advanceTo(NIGHT);
+    const { rider } = await anAskedRider();
+
+    await answerOpenCheck(rider, 'help');
+    await clock.advance({ minutes: 3 });
+
+    expect(await listAlerts()).toHaveLength(1);
+  });
+
+  it('are not alerted by day', async () => {
+    await anAskedRider();
+
+    await clock.advance({ hours: 14 });
+
+    expect(await listAlerts()).toEqual([]);
+  });
+
+  it('are not alerted about silence between cities', async () => {
+    await clock.advanceTo(NIGHT);
+    await anAskedRider({ stops: [koramangala, mysuru] });
+
+    await clock.advance({ minutes: 30 });
+
+    expect(await listAlerts()).toEqual([]);
+  });
+});

@@ -1,0 +1,133 @@
+import { beforeEach, describe, expect, it } from 'vitest';
+import {
+  anOfferedRide,
+  aStartedRide,
+  aUser,
+  bookSeats,
+  clock,
+  driveRide,
+  mandya,
+  northOf,
+  resetServer,
+  server,
+} from '../harness';
+import { aCar } from '../taxi/car';
+import { along, driveTo } from '../tracking/driving';
+import { astray, reasonsAskedOf } from './checks';
+
+beforeEach(resetServer);
+
+/** The passenger got in at the first stop, and the car has driven two kilometres. */
+async function aRideOnItsWay(overrides?: Parameters<typeof aStartedRide>[0]) {
+  const seat = await aStartedRide(overrides);
+  const car = aCar(seat.host, seat.ride);
+  await car.driveRoute(2000);
+  return { ...seat, car };
+}
+
+describe('a passenger is asked', () => {
+  it('about their own booking when the car goes astray', async () => {
+    const { passenger, booking, car } = await aRideOnItsWay();
+
+    await car.driveTo(astray, 480);
+
+    expect((await passenger.getOpenRideCheck()).check).toMatchObject({
+      reason: 'off_route',
+      tripRef: booking.id,
+    });
+  });
+
+  it('when the car stands for half an hour between cities', async () => {
+    const { passenger, car } = await aRideOnItsWay();
+
+    await car.stand(1800);
+
+    expect(await reasonsAskedOf(passenger)).toEqual(['long_stop']);
+  });
+
+  it('when the host never sends a position', async () => {
+    const { passenger } = await aStartedRide();
+
+    await clock.advance({ minutes: 10 });
+
+    expect(await reasonsAskedOf(passenger)).toEqual(['silent']);
+  });
+
+  it.each(['completeRide', 'cancelRide'] as const)('after %s on the way', async (call) => {
+    const { passenger, host, ride } = await aRideOnItsWay();
+
+    await host[call]({ id: ride.id, reason: 'Change of plan' });
+    await clock.advance({ seconds: 0 });
+
+    expect(await reasonsAskedOf(passenger)).toEqual(['ended_short']);
+  });
+
+  it('when the host taps "Reached stop" far from their stop', async () => {
+    const { passenger, host, ride } = await aRideOnItsWay({ destination: mandya });
+
+    await host.reachStop({ tripId: ride.id, stopIdx: 1 });
+    await clock.advance({ seconds: 0 });
+
+    expect(await reasonsAskedOf(passenger)).toEqual(['ended_short']);
+  });
+
+  it('when the server completes a ride that is still on the road', async () => {
+    const { passenger, car, ride } = await aRideOnItsWay();
+
+    await car.driveTo(along(ride, 80_000), ride.durationS + 6 * 3600);
+
+    expect(await reasonsAskedOf(passenger)).toEqual(['ended_moving']);
+  });
+});
+
+describe('a passenger is not asked', () => {
+  it('on a ride that goes as planned', async () => {
+    const { passenger, host, ride } = await aStartedRide();
+    await driveRide(server.url, host, ride);
+
+    await host.completeRide({ id: ride.id });
+    await clock.advance({ hours: 1 });
+
+    expect(await reasonsAskedOf(passenger)).toEqual([]);
+  });
+
+  it('before the car has come for them', async () => {
+    const { host, ride } = await anOfferedRide();
+    const passenger = await aUser();
+    await bookSeats(passenger, ride, { origin: mandya });
+    await clock.advanceTo(ride.departAt);
+    await host.startRide({ id: ride.id });
+
+    await aCar(host, ride).driveTo(astray, 480);
+
+    expect(await reasonsAskedOf(passenger)).toEqual([]);
+  });
+
+  it('after they got out at a middle stop', async () => {
+    const { passenger, host, ride } = await aStartedRide({ destination: mandya });
+    await driveRide(server.url, host, ride, { untilStopIdx: 1 });
+
+    await driveTo(host, ride, northOf(mandya, 9000), 20);
+    await clock.advance({ hours: 1 });
+
+    expect(await reasonsAskedOf(passenger)).toEqual([]);
+  });
+
+  it('after they arrived, if the host forgets Complete', async () => {
+    const { passenger, host, ride } = await aStartedRide();
+    await driveRide(server.url, host, ride);
+
+    await clock.advance({ hours: 7 });
+
+    expect(await reasonsAskedOf(passenger)).toEqual([]);
+  });
+
+  it('when the host bypasses a stop that is not theirs', async () => {
+    const { passenger, car, ride } = await aRideOnItsWay();
+    await car.driveTo(northOf(mandya, -6000), 3600);
+
+    await car.driveTo(northOf(along(ride, ride.distanceM - 15_000), -6000), 1200);
+
+    expect(await reasonsAskedOf(passenger)).toEqual([]);
+  });
+});
