@@ -12,6 +12,10 @@
   </li>
   <li>Your trips with their stops, chats, ratings and reports, to run them and settle disputes.</li>
   <li>
+    Your answer when we ask whether everything is OK on a trip, so that our staff can help. We ask
+    when the car’s location looks unusual, and erase both after {{locationDays}} days.
+  </li>
+  <li>
     Your location, to set your pickup. While you are online as a driver or hosting a ride, we record
     it even with the screen locked, to send you requests, show your car and measure the fare.
   </li>

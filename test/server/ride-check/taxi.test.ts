@@ -1,8 +1,10 @@
 import { beforeEach, describe, expect, it } from 'vitest';
 import {
   clock,
+  db,
   hebbal,
   indiranagar,
+  inMinutes,
   koramangala,
   mgRoad,
   mysuru,
@@ -104,6 +106,15 @@ describe('a taxi that stands', () => {
     await car.stand(320);
 
     expect(await reasonsAskedOf(rider)).toEqual(['long_stop']);
+  });
+
+  it('has its trace read only once in ten minutes after it has asked', async () => {
+    const { car } = await aTripOnItsWay();
+
+    await car.stand(720);
+
+    const { lookAt } = await db.one<{ lookAt: Date }>('SELECT look_at FROM trip_watches');
+    expect(lookAt.toISOString()).toBe(inMinutes(10));
   });
 
   it('asks nothing about nine minutes in a jam', async () => {

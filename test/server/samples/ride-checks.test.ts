@@ -49,8 +49,11 @@ it('a simulated host goes astray once the passenger is aboard', async () => {
     seats: 1,
   });
   const ride = await passenger.getRide({ id: items[0].id });
-  const { match } = await bookSeats(passenger, ride, { origin: koramangala, destination: mysuru });
-  await advanceClock(server.url, (Date.parse(match.boardAt) - Date.parse(inMinutes(0))) / 1000);
+  const { boardAt } = await bookSeats(passenger, ride, {
+    origin: koramangala,
+    destination: mysuru,
+  });
+  await advanceClock(server.url, (Date.parse(boardAt) - Date.parse(inMinutes(0))) / 1000);
 
   await skip({ minutes: 20 });
 

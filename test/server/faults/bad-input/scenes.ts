@@ -19,6 +19,7 @@ import {
   aTripInProgress,
   aUser,
   aVerifier,
+  clock,
   db,
   indiranagar,
   inMinutes,
@@ -265,6 +266,11 @@ const SCENES: Partial<Record<EndpointName | ClientEventName, SetUp>> = {
   createShareLink: driving,
   reportProblem: driving,
   listReports: driving,
+  async answerRideCheck() {
+    const { rider } = await aTripInProgress();
+    await clock.advance({ minutes: 10 });
+    return [rider, { id: (await rider.getOpenRideCheck()).check?.id }];
+  },
   getTripSafety: driving,
   sendSos: driving,
   getAlertCase: takenAlert,

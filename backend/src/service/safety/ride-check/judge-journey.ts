@@ -22,7 +22,7 @@ import {
 
 /** A ring road or a bypass leads away from a distant stop by up to this share of the distance. */
 const DETOUR = { share: 0.2, maxM: 2500 };
-/** A car that has stood or been silent for less than this may only be at a red light. */
+/** A car that has stood for less than this may only be at a red light. */
 const RED_LIGHT_MS = 180_000;
 
 /** A journey is one traveller's time in the car, from getting in until now. */
@@ -58,7 +58,7 @@ export function judgeJourney(rules: Rules, journey: Journey, nowMs: number): Rid
 /** A rider who ends the trip knows where they are, and is not asked. */
 export function judgeJourneyEnd(rules: Rules, end: JourneyEnd): RideCheckReason | null {
   if (end.by === 'rider') return null;
-  if (end.by === 'server') return isMoving(end) ? 'ended_moving' : null;
+  if (end.by === 'server') return isMoving(rules, end) ? 'ended_moving' : null;
   return end.shortM > rules.rideCheck.endedShortM ? 'ended_short' : null;
 }
 
@@ -71,10 +71,11 @@ export function findNextLookMs(rules: Rules, journey: Journey, nowMs: number): n
   if (silentMs <= nowMs) return null;
 
   const car = journey.trace.at(-1);
-  if (!car || isGap(car, { ...car, atMs: nowMs })) return silentMs;
+  const leftMs = timeToLongStopMs(rules, journey);
+  if (!car || leftMs <= 0 || isGap(car, { ...car, atMs: nowMs })) return silentMs;
   // Only a ping can show that the car still stands, so the look may have to wait for the next one.
   const nextPingMs = nowMs + Math.max(1, rules.tracking.pingEveryS) * 1000;
-  return Math.min(silentMs, Math.max(car.atMs + timeToLongStopMs(rules, journey), nextPingMs));
+  return Math.min(silentMs, Math.max(car.atMs + leftMs, nextPingMs));
 }
 
 export function isBetweenCities({ rideCheck }: Rules, [first, ...others]: LatLon[]): boolean {
@@ -117,7 +118,8 @@ function silentFromMs({ rideCheck }: Rules, { trace, boardedAtMs }: Journey): nu
   return (trace.at(-1)?.atMs ?? boardedAtMs) + rideCheck.silenceS * 1000;
 }
 
-function isMoving({ trace, atMs }: JourneyEnd): boolean {
+function isMoving({ rideCheck }: Rules, { trace, atMs }: JourneyEnd): boolean {
   const stand = findLastStand(trace);
-  return stand !== undefined && stand.durationMs + (atMs - stand.spot.atMs) < RED_LIGHT_MS;
+  const wasSeenLately = stand !== undefined && atMs - stand.spot.atMs < rideCheck.silenceS * 1000;
+  return wasSeenLately && stand.durationMs < RED_LIGHT_MS;
 }

@@ -4,17 +4,19 @@ import CarTaxiFront from 'lucide-react-native/icons/car-taxi-front';
 import Headset from 'lucide-react-native/icons/headset';
 import IdCard from 'lucide-react-native/icons/id-card';
 import MessageCircle from 'lucide-react-native/icons/message-circle';
+import ShieldAlert from 'lucide-react-native/icons/shield-alert';
 import UsersRound from 'lucide-react-native/icons/users-round';
 import Wallet from 'lucide-react-native/icons/wallet';
 
 import type { Tone } from '@/theme';
 
-type Subject = 'taxi' | 'carpool' | 'chat' | 'money' | 'documents' | 'support';
+type Subject = 'taxi' | 'carpool' | 'chat' | 'safety' | 'money' | 'documents' | 'support';
 
 export const SUBJECT_ICONS: Record<Subject, LucideIcon> = {
   taxi: CarTaxiFront,
   carpool: UsersRound,
   chat: MessageCircle,
+  safety: ShieldAlert,
   money: Wallet,
   documents: IdCard,
   support: Headset,
@@ -69,6 +71,7 @@ export const CATEGORIES: Record<NotificationKind, [Subject, Tone]> = {
   commute_paused: ['carpool', 'warning'],
 
   new_message: ['chat', 'brand'],
+  ride_check: ['safety', 'warning'],
 
   payment_received: ['money', 'brand'],
   payment_due: ['money', 'warning'],
