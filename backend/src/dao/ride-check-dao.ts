@@ -29,9 +29,10 @@ export function findOpenRideCheck(
   db: Db,
   userId: string,
   now: Date,
-): Promise<RideCheckRow | undefined> {
+): Promise<(RideCheckRow & { guestName: string | null }) | undefined> {
   return db.row(
-    `SELECT * FROM ride_checks
+    `SELECT *, (SELECT guest ->> 'name' FROM taxi_trips WHERE id = trip_ref) AS guest_name
+     FROM ride_checks
      WHERE user_id = $1 AND answer IS NULL AND (closes_at IS NULL OR closes_at > $2)
      ORDER BY seq DESC LIMIT 1`,
     [userId, now],

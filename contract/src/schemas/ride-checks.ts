@@ -15,6 +15,8 @@ export const rideCheckSchema = z.object({
   id: idSchema,
   tripRef: idSchema,
   reason: rideCheckReasonSchema,
+  /** The booker is asked about a taxi that they booked for this person. */
+  guestName: z.string().nullable(),
   askedAt: timestampSchema,
   /** Staff are alerted at this moment unless the answer is "I'm fine". It is null by day. */
   alertsStaffAt: timestampSchema.nullable(),

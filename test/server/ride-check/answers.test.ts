@@ -28,6 +28,25 @@ describe('a ride check', () => {
     });
   });
 
+  it('is texted to a rider whose app does not acknowledge it', async () => {
+    const { rider } = await anAskedRider();
+
+    await clock.advance({ seconds: 20 });
+
+    expect(server.sms.sent).toContainEqual(
+      expect.objectContaining({
+        phone: rider.user.phone,
+        text: expect.stringContaining('Is everything OK'),
+      }),
+    );
+  });
+
+  it('asks the booker about a guest by name', async () => {
+    const { rider } = await anAskedRider({ guest: { name: 'Amma', phone: '9845012345' } });
+
+    expect((await rider.getOpenRideCheck()).check?.guestName).toBe('Amma');
+  });
+
   it('changes nothing that the driver can read', async () => {
     const { driver, id } = await aTripWithCar();
     const read = () =>

@@ -39,6 +39,7 @@ function QuestionCard({ check }: { check: RideCheck }): ReactElement {
   const styles = useStyles();
   const { top } = useSafeAreaInsets();
   const { sayFine, getHelp } = useRideCheck(check);
+  const { guestName } = check;
 
   return (
     <Overlay>
@@ -57,11 +58,18 @@ function QuestionCard({ check }: { check: RideCheck }): ReactElement {
                 {t('rideCheck.private', { time: formatTime(check.askedAt) })}
               </Text>
             </Column>
+            {guestName !== null && (
+              <Notice tone="warning" message={t('rideCheck.forGuest', { name: guestName })} />
+            )}
             {check.alertsStaffAt && <StaffAlertNotice at={check.alertsStaffAt} />}
           </ScrollView>
           <Footer>
             <Button label={t('rideCheck.help')} variant="danger" onPress={getHelp} />
-            <Button label={t('rideCheck.fine')} variant="secondary" onPress={sayFine} />
+            <Button
+              label={t(guestName ? 'rideCheck.guestIsFine' : 'rideCheck.fine')}
+              variant="secondary"
+              onPress={sayFine}
+            />
           </Footer>
         </Animated.View>
       </View>

@@ -16,6 +16,7 @@ import {
   saveRideCheckAnswer,
   withdrawRideCheck,
 } from '../../../dao/ride-check-dao';
+import { closeSmsAbout } from '../../../dao/sms-dao';
 import { Refusal } from '../../../refusal/refusal';
 import type { Deadline } from '../../../sweep/deadline';
 import { notify } from '../../notifications/notify';
@@ -38,7 +39,13 @@ export async function askTraveller(
   const alertsStaffAt = isNight && !isLikelyNoSignal ? answerBy : null;
 
   if (await insertRideCheck(tx, { userId, tripRef: trip.id, reason, askedAt, alertsStaffAt })) {
-    await notify(ctx, tx, { userId, kind: 'ride_check', values: { place: dropOffLabel }, trip });
+    await notify(ctx, tx, {
+      userId,
+      kind: 'ride_check',
+      values: { place: dropOffLabel },
+      trip,
+      sms: { kind: 'ride_check', topic: smsTopicOf(trip.id, reason) },
+    });
   }
 }
 
@@ -54,6 +61,7 @@ export async function withdrawExplainedSilence(
   const check = await findPendingSilenceCheck(tx, trip.id);
   if (!check || !wasTrackedAt(trace, check.askedAt.getTime())) return;
   await withdrawRideCheck(tx, check.id);
+  await closeSmsAbout(tx, smsTopicOf(trip.id, check.reason));
   tx.afterCommit(() => ctx.events.emit(userId, 'ride-check:closed', {}));
 }
 
@@ -63,12 +71,13 @@ export async function getOpenRideCheck(
 ): Promise<ReplyOf<'getOpenRideCheck'>> {
   const check = await findOpenRideCheck(ctx.db, userId, ctx.clock.now());
   if (!check) return { check: null };
-  const { id, tripRef, reason, askedAt, alertsStaffAt } = check;
+  const { id, tripRef, reason, guestName, askedAt, alertsStaffAt } = check;
   return {
     check: {
       id,
       tripRef,
       reason,
+      guestName,
       askedAt: askedAt.toISOString(),
       alertsStaffAt: alertsStaffAt?.toISOString() ?? null,
     },
@@ -93,3 +102,7 @@ export const unansweredRideCheck: Deadline = {
     await raiseAlert(ctx, tx, { userId, tripRef, cause: reason });
   },
 };
+
+function smsTopicOf(tripRef: string, reason: RideCheckReason): string {
+  return `${tripRef} ${reason}`;
+}
