@@ -35,8 +35,9 @@ export interface Journey {
   stops: StopPoint[];
   line: RouteLine;
   lastStop: Waypoint;
-  /** The car is on its way as long as it gets no further from one of these. */
-  nextStops: [Waypoint, ...Waypoint[]];
+  nextStop: Waypoint;
+  /** A carpool passenger gets out here. Their host may bypass the stops before it. */
+  ownStop?: Waypoint;
 }
 
 export interface JourneyEnd {
@@ -82,13 +83,15 @@ export function isBetweenCities({ rideCheck }: Rules, [first, ...others]: LatLon
   return others.some((stop) => first && distanceM(first, stop) > rideCheck.betweenCitiesM);
 }
 
-function isOffRoute(rules: Rules, { trace, line, lastStop, nextStops }: Journey): boolean {
+function isOffRoute(rules: Rules, journey: Journey): boolean {
+  const { trace, line, lastStop, nextStop } = journey;
   const leg = sinceNearest(lastStop, trace);
-  const [furthestOn] = sinceNearest(nextStops[0], leg);
-  if (!furthestOn || !nextStops.every((stop) => hasMovedAway(rules, stop, leg))) return false;
+  const [furthestOn] = sinceNearest(nextStop, leg);
+  if (!furthestOn || !hasMovedAway(rules, nextStop, leg)) return false;
+  if (isHeadingForOwnStop(rules, journey, sinceNearest(nextStop, leg))) return false;
 
   // The part already driven is left out, so that a car that goes back along it is off the route.
-  const plannedLeg = { fromM: lastStop.alongM, toM: nextStops[0].alongM };
+  const plannedLeg = { fromM: lastStop.alongM, toM: nextStop.alongM };
   const ahead = { fromM: locateOnLine(line, furthestOn, plannedLeg).alongM };
   const latest = leg.slice(-BELIEVED_PINGS);
   const offRoute = latest.filter(
@@ -104,6 +107,13 @@ function hasMovedAway({ rideCheck }: Rules, stop: StopPoint, leg: TimedPoint[]):
   const allowedM = Math.max(rideCheck.furtherM, Math.min(nearestM * DETOUR.share, DETOUR.maxM));
   const car = leg.at(-1);
   return car !== undefined && distanceToStopM(stop, car) > nearestM + allowedM;
+}
+
+/** Tells whether at least half of a move has brought the car nearer to the passenger's own stop. */
+function isHeadingForOwnStop(rules: Rules, { ownStop }: Journey, move: TimedPoint[]): boolean {
+  const [from, to] = [move[0], move.at(-1)];
+  if (!ownStop || !from || !to || hasMovedAway(rules, ownStop, move)) return false;
+  return distanceToStopM(ownStop, from) - distanceToStopM(ownStop, to) >= distanceM(from, to) / 2;
 }
 
 /** Returns how much longer the car must stand, after its last ping, to have made a long stop. */

@@ -24,12 +24,11 @@ export function describeRoute(
 ): Pick<Journey, 'line' | 'stops' | 'lastStop' | 'nextStops'> {
   const next = nextWaypoint(planned, tracked);
   const passenger = planned.passengers.get(userId);
-  const ownStop = passenger && planned.stops[passenger.dropIdx];
   return {
     line: planned.line,
     stops: planned.waypoints,
     lastStop: planned.stops[next.stopIdx - 1] ?? planned.origin,
-    // A host may bypass a stop where nobody gets out, and head straight for the passenger's own.
-    nextStops: ownStop ? [next, ownStop] : [next],
+    nextStop: next,
+    ownStop: passenger && planned.stops[passenger.dropIdx],
   };
 }
