@@ -21,7 +21,7 @@ export function describeRoute(
   planned: PlannedRoute,
   tracked: TrackedTrip,
   userId: string,
-): Pick<Journey, 'line' | 'stops' | 'lastStop' | 'nextStops'> {
+): Pick<Journey, 'line' | 'stops' | 'lastStop' | 'nextStop' | 'ownStop'> {
   const next = nextWaypoint(planned, tracked);
   const passenger = planned.passengers.get(userId);
   return {
