@@ -10,6 +10,7 @@ import { sendTestPush } from './fake-push';
 import { Panel } from './panel';
 import { CardsSection } from './sections/cards';
 import { ClockSection } from './sections/clock';
+import { LongTripsSection } from './sections/long-trips';
 import { PeopleSection } from './sections/people';
 import { PositionSection } from './sections/position';
 import { TaxiMishapsSection } from './sections/taxi-mishaps';
@@ -43,6 +44,7 @@ export function DevMenu(): ReactElement {
           <ClockSection onDone={close} />
           <PeopleSection onDone={close} />
           <PositionSection />
+          <LongTripsSection />
           <TaxiMishapsSection onDone={close} />
           <TextsSection isLocked={isLocked} onLock={setIsLocked} />
           <MenuGroup>

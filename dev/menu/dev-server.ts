@@ -35,6 +35,14 @@ export async function signInAsSample(key: string): Promise<void> {
   await signIn(await call('post', `/dev/people/${encodeURIComponent(key)}/session`, {}));
 }
 
+export function readLongTrips(): Promise<{ goFar: boolean }> {
+  return call('get', '/dev/long-trips');
+}
+
+export function chooseLongTrips(goFar: boolean): Promise<{ goFar: boolean }> {
+  return call('post', '/dev/long-trips', { goFar });
+}
+
 export function readTaxiMishap(): Promise<{ mishap: TaxiMishap }> {
   return call('get', '/dev/taxi-mishap');
 }

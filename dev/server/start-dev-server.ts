@@ -11,6 +11,7 @@ import { openDevCards, type DevCards } from './dev-cards';
 import type { DevClock } from './dev-clock';
 import { addDevRoutes } from './dev-routes';
 import { linksByHost } from './links-by-host';
+import { addLongTripRoutes } from './long-trip-routes';
 import { findMapFile } from './map-file';
 import { addMapRoutes } from './map-routes';
 import { addMishapRoutes } from './mishap-routes';
@@ -90,6 +91,7 @@ export async function startDevServer({
   const url = `http://127.0.0.1:${port}`;
   const simulation = cast && createSimulation({ ...server, clock, url }, cast);
   addDevRoutes(router, server, { ...gateways, simulation });
+  if (simulation) addLongTripRoutes(router, simulation);
   addSmsRoutes(router, server, gateways.sms);
   addMapRoutes(router, server.ctx, !mapFile);
   if (simulation) addMishapRoutes(router, server.ctx, simulation);

@@ -27,6 +27,7 @@ async function publish(phone: Phone, departAt: Date) {
   await tap('Carpool');
   await tap('Offer a ride');
   await choosePlace(phone, 'Going to', 'Whitefield');
+  await tap('Let passengers get off along the way');
   await choosePlace(phone, 'Add a stop', 'Indiranagar');
   await tap(/^Time:/);
   await pickDate(departAt);

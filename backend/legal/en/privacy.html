@@ -32,6 +32,7 @@
     digits and a token.
   </li>
   <li>The places, ride alerts and emergency contacts that you save.</li>
+  <li>The repeated rides that you offer, and the passengers whom you mark as regulars.</li>
   <li>
     Your phone’s latest position while your SOS is on, and our staff’s notes on a safety alert.
   </li>

@@ -38,6 +38,9 @@ export interface BookingRow extends NewBooking {
   verdict: SeatVerdict | null;
   strandedPlace: Place | null;
   deniedAt: Date | null;
+  replacesTripId: string | null;
+  /** While a swap is unsettled, this is the `routeVersion` of the taxi trip that it was asked for. */
+  openSwapVersion: number | null;
   endedAt: Date | null;
 }
 

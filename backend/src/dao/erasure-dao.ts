@@ -17,6 +17,8 @@ export async function deletePersonalData(tx: Tx, userId: string): Promise<void> 
   await tx.run('DELETE FROM sms_outbox WHERE user_id = $1', [userId]);
   await tx.run('DELETE FROM taxi_quotes WHERE rider_id = $1', [userId]);
   await tx.run('DELETE FROM ride_checks WHERE user_id = $1', [userId]);
+  await tx.run('DELETE FROM ride_series WHERE host_id = $1', [userId]);
+  await tx.run('DELETE FROM regulars WHERE host_id = $1 OR passenger_id = $1', [userId]);
   await tx.run('DELETE FROM started_top_ups WHERE user_id = $1', [userId]);
   await tx.run(
     `UPDATE upi_top_ups SET rejection_reason = NULL FROM payments p

@@ -7,6 +7,7 @@ export interface RideHistory {
   fewestStars: number | null;
   mostStars: number | null;
   hasRefused: boolean;
+  isRegular: boolean;
   /** The host let the passenger's request for this ride expire. */
   hasIgnored: boolean;
   automaticRequests: number;
@@ -28,6 +29,7 @@ export function listRideHistories(
          SELECT host_id FROM bookings b JOIN carpool_rides asked ON asked.id = b.ride_id
          WHERE passenger_id = $1 AND reason = 'host_rejected'
        ) AS has_refused,
+       ride.host_id IN (SELECT host_id FROM regulars WHERE passenger_id = $1) AS is_regular,
        (SELECT count(*) > 0 FROM bookings
         WHERE ride_id = ride.id AND passenger_id = $1 AND reason = 'expired') AS has_ignored
      FROM carpool_rides ride, LATERAL (

@@ -2,7 +2,7 @@
 //
 // 1. The request's idempotency key.
 // 2. Commutes, and then their legs.
-// 3. Carpool rides. A ride's lock also guards its bookings.
+// 3. A series, and then carpool rides. A ride's lock also guards its bookings.
 // 4. Taxi trips. A trip's lock also guards its offers.
 // 5. Users, a payer before a payee. A user's lock also guards their wallet, payments, payouts,
 //    held earnings, documents and vehicles.

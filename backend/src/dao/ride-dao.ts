@@ -34,6 +34,9 @@ export interface RideState {
 export interface RideRow extends RideTerms, RideState {
   id: string;
   hostId: string;
+  seriesId: string | null;
+  /** It was published as the return of another ride. */
+  isReturn: boolean;
   nextStopIdx: number;
   createdAt: Date;
 }
@@ -62,13 +65,14 @@ function termValues(terms: RideTerms): unknown[] {
 
 export function insertRide(
   db: Db,
-  ride: RideTerms & Pick<RideRow, 'hostId' | 'dueAt' | 'createdAt'>,
+  ride: RideTerms & Pick<RideRow, 'hostId' | 'dueAt' | 'createdAt' | 'seriesId' | 'isReturn'>,
 ): Promise<RideRow> {
   return db.one(
-    `INSERT INTO carpool_rides (${TERM_COLUMNS}, status, seats_left, host_id, due_at, created_at)
-     VALUES (${TERM_SLOTS}, 'open', $2, $14, $15, $16)
+    `INSERT INTO carpool_rides
+       (${TERM_COLUMNS}, status, seats_left, host_id, due_at, created_at, series_id, is_return)
+     VALUES (${TERM_SLOTS}, 'open', $2, $14, $15, $16, $17, $18)
      RETURNING *`,
-    [...termValues(ride), ride.hostId, ride.dueAt, ride.createdAt],
+    [...termValues(ride), ride.hostId, ride.dueAt, ride.createdAt, ride.seriesId, ride.isReturn],
   );
 }
 
@@ -115,6 +119,17 @@ export function countUnendedRides(db: Db, hostId: string): Promise<{ count: numb
   return db.one('SELECT count(*) FROM carpool_rides WHERE host_id = $1 AND ended_at IS NULL', [
     hostId,
   ]);
+}
+
+export function listUnendedRideTimes(
+  db: Db,
+  hostId: string,
+): Promise<{ start: Date; end: Date }[]> {
+  return db.rows(
+    `SELECT depart_at AS start, arrive_at AS end FROM carpool_rides
+     WHERE host_id = $1 AND ended_at IS NULL`,
+    [hostId],
+  );
 }
 
 export function findStartedRide(db: Db, hostId: string): Promise<RideRow | undefined> {

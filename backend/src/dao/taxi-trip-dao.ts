@@ -64,6 +64,8 @@ export type StopTimes = Partial<Record<number, string>>;
 export interface TaxiTripRow extends TripOrder, TripProgress {
   id: string;
   seq: number;
+  /** Every change to what the rider booked raises this. */
+  routeVersion: number;
   riderId: string;
   /** Says whether the rider's earlier dues are added to this trip's bill. */
   collectsDues: boolean;

@@ -47,6 +47,36 @@ export const carpoolRefusals: RefusalTexts<CarpoolRefusalCode> = {
     en: 'You can have {count} upcoming rides at a time. Offer fewer, or cancel some first.',
     hi: 'एक समय में आपकी {count} आने वाली राइड हो सकती हैं। कम राइड ऑफ़र करें, या पहले कुछ रद्द करें।',
   },
+  series_date_fixed: {
+    status: 422,
+    en: 'Only one ride at a time can move to another day.',
+    hi: 'एक बार में एक ही राइड का दिन बदला जा सकता है।',
+  },
+  series_cancelled: {
+    status: 409,
+    en: 'You cancelled the rest of these rides. Offer them again to carry on.',
+    hi: 'आपने आगे की ये राइड रद्द कर दी थीं। जारी रखने के लिए इन्हें दोबारा ऑफ़र करें।',
+  },
+  series_changed: {
+    status: 409,
+    en: 'These rides were just changed. Check them before you add more.',
+    hi: 'इन राइड में अभी बदलाव हुआ है। और जोड़ने से पहले इन्हें देख लें।',
+  },
+  swap_waiting: {
+    status: 409,
+    en: 'You have already asked for a seat in place of this taxi.',
+    hi: 'आप इस टैक्सी की जगह एक सीट का अनुरोध पहले ही कर चुके हैं।',
+  },
+  swap_gone: {
+    status: 409,
+    en: 'That seat is no longer available. Your taxi is still booked.',
+    hi: 'वह सीट अब उपलब्ध नहीं है। आपकी टैक्सी अब भी बुक है।',
+  },
+  no_way_back: {
+    status: 409,
+    en: 'The way back can be offered after a one-way trip of over 30 km.',
+    hi: 'वापसी की सीटें 30 किमी से लंबी एकतरफ़ा यात्रा के बाद ही ऑफ़र हो सकती हैं।',
+  },
   ride_has_bookings: {
     status: 409,
     en: 'Route, time and price cannot change while someone has a booking.',

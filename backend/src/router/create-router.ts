@@ -5,6 +5,7 @@ import { serveCarpool } from './carpool-router';
 import { serveCompanions } from './companions-router';
 import { serveCommutes } from './commutes-router';
 import { serveMoney } from './money-router';
+import { serveHosting } from './hosting-router';
 import { serveNotifications } from './notifications-router';
 import { servePhotos } from './photo-router';
 import { servePlaces } from './places-router';
@@ -37,6 +38,7 @@ export function createRouter(ctx: Context): Router {
   serveCompanions(ctx, serve);
   serveRideChecks(ctx, serve);
   serveProfile(ctx, serve);
+  serveHosting(ctx, serve);
   serveVerification(ctx, serve);
   serveSos(ctx, serve);
   serveStaff(ctx, serve);

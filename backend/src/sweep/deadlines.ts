@@ -9,6 +9,7 @@ import { tripWatch } from '../service/safety/ride-check/watch-trips';
 import { taxiTraceCheck } from '../service/taxi/check-trace';
 import { dispatchDeadlines } from '../service/taxi/dispatch-deadlines';
 import { quoteExpiry } from '../service/taxi/quote-trip';
+import { seatSwapDeadlines } from '../service/trips/seat-swap/deadlines';
 import type { Deadline, Poll } from './deadline';
 import { documentExpiry } from '../service/account/document-expiry';
 import { stopRequestExpiry } from '../service/taxi/answer-stop-request';
@@ -20,6 +21,7 @@ export const deadlines: (Deadline | Poll)[] = [
   ...moneyDeadlines,
   repaidDebtDeadline,
   ...dispatchDeadlines,
+  ...seatSwapDeadlines,
   documentExpiry,
   taxiTraceCheck,
   stopRequestExpiry,

@@ -1,6 +1,7 @@
 import type { z } from 'zod';
 import { accountEndpoints } from './account';
 import { carpoolEndpoints } from './carpool';
+import { hostingEndpoints } from './hosting';
 import { companionEndpoints } from './companions';
 import { commuteEndpoints } from './commutes';
 import { moneyEndpoints } from './money';
@@ -26,6 +27,7 @@ export const endpoints = {
   ...carpoolEndpoints,
   ...commuteEndpoints,
   ...moneyEndpoints,
+  ...hostingEndpoints,
   ...tripEndpoints,
   ...companionEndpoints,
   ...rideCheckEndpoints,

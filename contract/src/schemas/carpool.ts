@@ -26,6 +26,10 @@ export const ridePlanSchema = z.object({
   price: z.object({ minPaise: z.int(), maxPaise: z.int(), suggestedPaise: z.int() }),
   /** `insertAt` is the index in `stops` that keeps the route in order. */
   suggestedStops: z.array(z.object({ place: placeSchema, insertAt: z.int() })),
+  /** These fill the stops that the host has not used. They are in the order of the route. */
+  recommendedStops: z.array(placeSchema),
+  /** Lists the host's own stops and the recommended ones together, ready to publish. */
+  stopsWithRecommended: z.array(placeSchema),
 });
 export type RidePlan = z.infer<typeof ridePlanSchema>;
 
@@ -55,6 +59,8 @@ export const rideOfferSchema = rideDetailsSchema.extend({
     .optional(),
   /** Adds a return ride with the stops reversed. Repeated rides return after the same interval. */
   returnAt: timestampSchema.optional(),
+  /** The return takes these stops instead, for when the way back follows other roads. */
+  returnStops: stopsSchema.optional(),
 });
 export type RideOffer = z.infer<typeof rideOfferSchema>;
 
@@ -106,6 +112,8 @@ export const rideSchema = rideDetailsSchema.extend({
     .nullable(),
   /** It is set when the caller named an origin and a destination that fit the ride. */
   match: rideMatchSchema.nullable(),
+  /** Only the host is told which series a repeated ride belongs to. */
+  seriesId: idSchema.nullable(),
   /** Only the host receives these details. */
   hosting: z
     .object({
@@ -213,6 +221,8 @@ export const bookingSchema = rideMatchSchema.extend({
   strandedPlace: placeSchema.nullable(),
   /** The passenger said "I didn't ride" at this time. The host does not receive it. */
   deniedAt: timestampSchema.nullable(),
+  /** The seat was asked for in place of this scheduled taxi. The host does not receive it. */
+  replacesTripId: idSchema.nullable(),
   amountPaise: z.int(),
   paymentMethod: paymentMethodSchema,
   payments: z.array(paymentSchema),

@@ -37,6 +37,9 @@ export const notificationKindSchema = z.enum([
   'not_picked_up', // place
   'ride_cancelled', // name, place
   'ride_not_started', // place
+  'series_ending', // place, at
+  'seat_for_taxi', // place, at, amountPaise, which is the saving
+  'taxi_kept', // place
   'ride_vehicle_changed', // name, place
   'ride_started', // name, place, at
   'ride_completed', // place

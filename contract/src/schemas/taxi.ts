@@ -214,7 +214,7 @@ export const taxiTripSchema = z.object({
   cancellation: z
     .object({
       by: z.enum(['rider', 'driver', 'staff']),
-      reason: cancelReasonSchema,
+      reason: z.enum([...cancelReasonSchema.options, 'swapped_for_seat']),
       feePaise: z.int(),
     })
     .nullable(),

@@ -20,8 +20,8 @@ const PAUSE_BETWEEN_TRIPS_S = 30;
 const REAL_RIDER_PRIORITY_S = 60;
 const GIVE_UP_AFTER_S = 5;
 const PICKUP_M = 600;
-const SHORTEST_TRIP_M = 3000;
-const LONGEST_TRIP_M = 9000;
+const USUAL_TRIP = { shortestM: 3000, longestM: 9000 };
+const FAR_TRIP = { shortestM: 30_000, longestM: 150_000 };
 
 /** Books a taxi near each real person who has been waiting online as a driver. */
 export async function bookTaxisNearRealDrivers(world: World, turn: Turn): Promise<void> {
@@ -88,12 +88,17 @@ function findRider({ ctx, ids }: World, now: Date): Promise<{ id: string } | und
   );
 }
 
-async function bookNear({ ctx }: World, rider: Person, driver: RealDriverOnline): Promise<void> {
+async function bookNear(
+  { ctx, taxiRiders }: World,
+  rider: Person,
+  driver: RealDriverOnline,
+): Promise<void> {
+  const { shortestM, longestM } = taxiRiders.goFar ? FAR_TRIP : USUAL_TRIP;
   const from = { label: 'The driver', lat: driver.lat, lon: driver.lon };
-  const route = await routeTrip(ctx, [from, chooseDestination(from)], ctx.clock.now());
+  const route = await routeTrip(ctx, [from, chooseDestination(from, shortestM)], ctx.clock.now());
   const line = measureLine(route.points);
   const stops = await Promise.all(
-    [PICKUP_M, LONGEST_TRIP_M].map((alongM) => {
+    [PICKUP_M, longestM].map((alongM) => {
       const { lat, lon } = pointAlong(line, alongM);
       return rider.reversePlace({ lat, lon });
     }),
@@ -102,8 +107,8 @@ async function bookNear({ ctx }: World, rider: Person, driver: RealDriverOnline)
   await rider.bookTaxi({ quoteId, vehicleClass: driver.vehicleClass, paymentMethod: 'cash' });
 }
 
-function chooseDestination(from: LatLon): Place {
+function chooseDestination(from: LatLon, shortestM: number): Place {
   return Object.values<Place>(places)
-    .filter((place) => distanceM(from, place) >= SHORTEST_TRIP_M)
+    .filter((place) => distanceM(from, place) >= shortestM)
     .reduce((best, place) => (distanceM(from, place) < distanceM(from, best) ? place : best));
 }

@@ -42,7 +42,7 @@ const TOP_UP_EVERY_MS = 3_600_000;
  */
 const MAX_TURNS_PER_SKIP = 200;
 
-export interface Simulation extends Pick<World, 'taxiDrivers'> {
+export interface Simulation extends Pick<World, 'taxiRiders' | 'taxiDrivers'> {
   /** Until this is called, the simulated people act only during a skip. */
   start(): void;
   /** Puts simulated drivers near the first of these stops. */
@@ -106,6 +106,7 @@ export function createSimulation(
 
   return {
     taxiDrivers: world.taxiDrivers,
+    taxiRiders: world.taxiRiders,
     start: () => void withFileLock(tick),
     expectBooking: (stops) =>
       bringFleetOnline(world, stops).catch((error) => logFailure(ctx, error)),

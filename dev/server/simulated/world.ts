@@ -20,6 +20,8 @@ export interface World {
   freeSince: Map<string, Date>;
   /** The mistake that the simulated taxi drivers make, as chosen in the dev menu. */
   taxiDrivers: { mishap: TaxiMishap };
+  /** Says whether the simulated riders book trips of over 30 km, as chosen in the dev menu. */
+  taxiRiders: { goFar: boolean };
   phoneOf(userId: string): Promise<Person>;
   /** Closes every socket. A phone that is needed again signs in afresh. */
   disconnectPhones(): void;
@@ -47,6 +49,7 @@ export function createWorld(ctx: Context, serverUrl: string, cast: Cast): World 
     cars: new Map(),
     freeSince: new Map(),
     taxiDrivers: { mishap: 'none' },
+    taxiRiders: { goFar: false },
     phoneOf: async (userId) => phones.get(userId) ?? signIn(userId),
     disconnectPhones() {
       for (const { socket } of phones.values()) socket.close();

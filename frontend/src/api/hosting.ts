@@ -1,6 +1,17 @@
-import type { CarpoolRide, InputOf, Place, RidePlan } from '@humraah/contract';
+import type {
+  Booking,
+  CarpoolRide,
+  FollowingRides,
+  InputOf,
+  Place,
+  PublicUser,
+  RidePlan,
+  RideSeries,
+  WayBack,
+} from '@humraah/contract';
 import {
   keepPreviousData,
+  skipToken,
   useInfiniteQuery,
   useQuery,
   type QueryKey,
@@ -22,6 +33,48 @@ export function useOfferedRides(when: RidesWhen): PagedList<CarpoolRide> {
   );
 }
 
+export function useRideSeries(): UseQueryResult<RideSeries[]> {
+  return useQuery({
+    queryKey: hostingKeys.series,
+    queryFn: () => api.listRideSeries(),
+    select: (page) => page.items,
+  });
+}
+
+/** Counts what follows a ride in its series. A single ride asks for nothing. */
+export function useFollowingRides(ride: CarpoolRide | undefined): UseQueryResult<FollowingRides> {
+  return useQuery({
+    ...notPersisted,
+    queryKey: [...hostingKeys.followingRides, ride?.id],
+    queryFn: ride?.seriesId ? () => api.countFollowingRides({ id: ride.id }) : skipToken,
+  });
+}
+
+export function useSeatRequests(): UseQueryResult<Booking[]> {
+  return useQuery({
+    queryKey: hostingKeys.seatRequests,
+    queryFn: () => api.listSeatRequests(),
+    select: (page) => page.items,
+  });
+}
+
+export function useRegulars(): UseQueryResult<PublicUser[]> {
+  return useQuery({
+    queryKey: hostingKeys.regulars,
+    queryFn: () => api.listRegulars(),
+    select: (page) => page.items,
+  });
+}
+
+export function useWayBack(tripId: string): UseQueryResult<WayBack> {
+  return useQuery({
+    ...notPersisted,
+    staleTime: 'static',
+    queryKey: [...hostingKeys.wayBack, tripId],
+    queryFn: () => api.getWayBack({ id: tripId }),
+  });
+}
+
 interface DraftRoute {
   stops: (Place | null)[];
   departAt: string;
@@ -32,12 +85,15 @@ function planKey({ stops, departAt }: DraftRoute): QueryKey {
 }
 
 /** Waits until every stop is chosen. The last plan stands in while the next one loads. */
-export function useRidePlan(route: DraftRoute): UseQueryResult<RidePlan> {
+export function useRidePlan(
+  route: DraftRoute,
+  { isWanted = true }: { isWanted?: boolean } = {},
+): UseQueryResult<RidePlan> {
   const stops = route.stops.filter((stop) => stop !== null);
   return useQuery({
     ...notPersisted,
     staleTime: 'static',
-    enabled: !route.stops.includes(null),
+    enabled: isWanted && !route.stops.includes(null),
     placeholderData: keepPreviousData,
     queryKey: planKey(route),
     queryFn: () => api.planRide({ stops, departAt: route.departAt }),

@@ -36,8 +36,12 @@ export const CARPOOL_KEYS: QueryKey[] = [
   carpoolKeys.ride,
   carpoolKeys.rideBookings,
   carpoolKeys.seatVerdicts,
+  carpoolKeys.seatSwap,
   carpoolKeys.booking,
   carpoolKeys.alerts,
+  hostingKeys.series,
+  hostingKeys.followingRides,
+  hostingKeys.seatRequests,
   hostingKeys.offeredRides,
 ];
 

@@ -46,6 +46,7 @@ export const carpoolKeys = {
   hostProfile: ['host-profile'],
   rideBookings: ['ride-bookings'],
   seatVerdicts: ['seat-verdicts'],
+  seatSwap: ['seat-swap'],
   booking: ['booking'],
   alerts: ['ride-alerts'],
   taxiFares: ['taxi-fares'],
@@ -60,6 +61,11 @@ export const commuteKeys = {
 export const hostingKeys = {
   offeredRides: ['offered-rides'],
   plan: ['ride-plan'],
+  series: ['ride-series'],
+  followingRides: ['following-rides'],
+  seatRequests: ['seat-requests'],
+  regulars: ['regulars'],
+  wayBack: ['way-back'],
 } as const;
 
 export const moneyKeys = {

@@ -50,9 +50,15 @@ const ADDED_FIELDS = [
   added<Verification>(['docType', 'imageUrl'], { expiresOn: null }),
   added<EmergencyContact>(['id', 'name', 'phone'], { autoShare: 'never' }),
   added<SavedPlace>(['kind', 'name', 'place'], { pickupNote: '' }),
-  added<Booking>(['rideId', 'passengerId'], { verdict: null, strandedPlace: null, deniedAt: null }),
+  added<Booking>(['rideId', 'passengerId'], {
+    verdict: null,
+    strandedPlace: null,
+    deniedAt: null,
+    replacesTripId: null,
+  }),
   added<CarpoolRide>(['stopTimes', 'hostId'], {
     acceptsUpi: true,
+    seriesId: null,
     womenOnly: false,
     coPassengers: null,
   }),

@@ -54,7 +54,7 @@ export type StackParams = {
   HostProfile: { rideId: string };
   Booking: { bookingId: string };
   /** With a ride's id it edits that ride, or with `isCopy` offers another like it. */
-  OfferRide: { rideId: string; isCopy?: boolean } | undefined;
+  OfferRide: { rideId: string; isCopy?: boolean } | { backFromTripId: string } | undefined;
   OfferedRides: { when: 'upcoming' | 'past' } | undefined;
   HostedRide: { rideId: string };
 

@@ -13,6 +13,8 @@ export interface RecentSearch {
 export interface RideDraft {
   /** An end of the route is null until it is chosen. */
   stops: (Place | null)[];
+  /** The recommended stops are published too. A draft that the first release stored lacks this. */
+  addsStops?: boolean;
   departAt: string;
   repeat: NonNullable<RideOffer['repeat']> | null;
   returnAt: string | null;

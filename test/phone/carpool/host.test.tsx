@@ -29,6 +29,7 @@ describe('offering', () => {
   it('publishes the ride as it was filled in', async () => {
     const host = await aDraft();
 
+    await tap('Let passengers get off along the way');
     await tap('Stop at Mandya');
     await tap('Decrease Seats');
     await type('Price per seat', 'Rs. 250');

@@ -20,6 +20,7 @@ import { aBookedSeat, anAssignedTrip } from './builders';
 /** Every kind that is not listed here opens the trip's own screen for the reader's role. */
 const KINDS_BY_SCREEN: Record<string, NotificationKind[]> = {
   Chat: ['new_message'],
+  OfferedRides: ['series_ending'],
   Commute: [
     'commute_booked',
     'commute_unfilled',

@@ -56,6 +56,7 @@ export const scenes: Scenes = {
     await choosePlace(phone, t('hosting.route.dropOff'), 'Mysuru');
     await see(t('hosting.price.suggested'));
     await shot('03-offer-route');
+    await tap(new RegExp(t('hosting.route.alongTheWay')));
     await tap(t('hosting.route.stopAt', { place: 'Mandya' }));
     await tap(new RegExp(`^${t('hosting.when.departure.date')}:`));
     await pickDate(await tomorrowAt(6, 30));

@@ -70,7 +70,10 @@ export async function buildWorld() {
   return {
     ...things,
     privateIds: [rider, driver, host, ...Object.values(things)].map(({ id }) => id),
-    openRide: await offerRide(suvDriver, { departAt: inMinutes(300) }),
+    openRide: await offerRide(suvDriver, {
+      departAt: inMinutes(300),
+      repeat: { weekdays: [2], weeks: 1 },
+    }),
   };
 }
 

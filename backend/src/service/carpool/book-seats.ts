@@ -19,6 +19,7 @@ import {
 } from '../../dao/booking-dao';
 import type { Tx } from '../../dao/db';
 import { findRide, lockRide, type RideRow } from '../../dao/ride-dao';
+import { isRegular } from '../../dao/seat-request-dao';
 import { Refusal } from '../../refusal/refusal';
 import { requireFreeToBook } from '../money/dues';
 import { checkPaymentChoice } from '../money/payment-choice';
@@ -60,7 +61,10 @@ export async function bookSeats(
   return booking;
 }
 
-/** Checks and stores a request, and confirms an instant one, as part of the caller's transaction. */
+/**
+ * Checks and stores a request as part of the caller's transaction. It is confirmed at once if the ride
+ * is instant-book, or the passenger is one of the host's regulars.
+ */
 export async function createBooking(
   ctx: Context,
   tx: Tx,
@@ -72,8 +76,14 @@ export async function createBooking(
   await checkMayBook(ctx, tx, ride, order.passengerId);
 
   let created = { ride, booking: await storeRequest(ctx, tx, ride, order, taxiFareAt) };
-  if (ride.instantBook) created = await chargeAndConfirm(ctx, tx, created);
-  else await notifyHost(ctx, tx, created, 'seat_requested');
+  if (ride.instantBook) {
+    created = await chargeAndConfirm(ctx, tx, created);
+  } else if (await isRegular(tx, ride.hostId, order.passengerId)) {
+    created = await chargeAndConfirm(ctx, tx, created);
+    if (created.booking.status === 'confirmed') await notifyHost(ctx, tx, created, 'seat_booked');
+  } else {
+    await notifyHost(ctx, tx, created, 'seat_requested');
+  }
   emitRideStatus(ctx, tx, created.ride, [order.passengerId]);
   return created;
 }

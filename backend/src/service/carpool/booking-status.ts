@@ -4,10 +4,11 @@ import type { Context } from '../../context';
 import { findBooking, updateBooking, type BookingRow } from '../../dao/booking-dao';
 import type { Tx } from '../../dao/db';
 import { lockRide, type RideRow } from '../../dao/ride-dao';
-import { reportRideOpening } from '../../dao/ride-opening-dao';
+import { listOpenRequests } from '../../dao/seat-request-dao';
 import { Refusal } from '../../refusal/refusal';
 import { emitTripStatus, notify } from '../notifications/notify';
 import { notifyMatchingAlerts } from './notify-alerts';
+import { reportOpening } from './report-opening';
 import { moveRide, withSeatsLeft } from './ride-status';
 
 const MOVES: Record<BookingStatus, BookingStatus[]> = {
@@ -30,6 +31,11 @@ const ANSWERS_TO_A_REQUEST: NotificationKind[] = [
   'booking_rejected',
   'booking_expired',
 ];
+
+/** A commute asks for a week of seats at once, and the host gets each of these once for them all. */
+const SENT_ONCE_FOR_A_WEEK: NotificationKind[] = ['seat_requested', 'request_expired'];
+/** Requests that are made this close together belong to one such week. */
+const ASKED_TOGETHER_MS = 600_000;
 
 /**
  * This pairs a booking with its ride. Both are read under the ride's lock before they are changed.
@@ -93,7 +99,7 @@ export async function moveBooking(
   if (seatsLeft !== ride.seatsLeft) {
     ride = await moveRide(ctx, tx, ride, withSeatsLeft(ride, seatsLeft));
     await notifyMatchingAlerts(ctx, tx, ride, before.ride.seatsLeft);
-    if (seatsLeft > before.ride.seatsLeft) await reportRideOpening(tx, ride, ctx.clock.now());
+    if (seatsLeft > before.ride.seatsLeft) await reportOpening(ctx, tx, ride);
   }
   emitTripStatus(ctx, tx, [booking.passengerId, ride.hostId], {
     kind: 'booking',
@@ -122,19 +128,33 @@ export async function notifyPassenger(
   });
 }
 
-export function notifyHost(
+export async function notifyHost(
   ctx: Context,
   tx: Tx,
   { ride, booking }: RideBooking,
   kind: NotificationKind,
 ): Promise<void> {
-  return notify(ctx, tx, {
+  const isSentOnce = booking.isAutomatic && SENT_ONCE_FOR_A_WEEK.includes(kind);
+  if (isSentOnce && (await hasOpenSiblingRequest(tx, { ride, booking }))) return;
+  await notify(ctx, tx, {
     userId: ride.hostId,
     aboutUserId: booking.passengerId,
     kind,
     values: { place: booking.dropStop.label, seats: booking.seats },
     trip: { kind: 'ride', id: ride.id },
   });
+}
+
+async function hasOpenSiblingRequest(tx: Tx, { ride, booking }: RideBooking): Promise<boolean> {
+  const open = await listOpenRequests(tx, {
+    hostId: ride.hostId,
+    passengerId: booking.passengerId,
+  });
+  return open.some(
+    ({ id, createdAt }) =>
+      id !== booking.id &&
+      Math.abs(createdAt.getTime() - booking.createdAt.getTime()) <= ASKED_TOGETHER_MS,
+  );
 }
 
 function seatsHeld({ status, isCharging, seats }: BookingRow): number {

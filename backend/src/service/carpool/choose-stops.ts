@@ -11,7 +11,7 @@ export interface Stop extends StoredPlace {
 }
 
 const MAX_STOPS = 8;
-const CITY_ROUTE_M = 60_000;
+export const CITY_ROUTE_M = 60_000;
 const MIN_GAP_M = 1500;
 
 /**

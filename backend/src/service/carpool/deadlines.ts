@@ -10,6 +10,7 @@ import { middleStopArrival } from './complete-bookings';
 import { completeLockedRide } from './complete-ride';
 import { bookingCharges } from './confirm-booking';
 import { remainingAlerts } from './notify-alerts';
+import { seriesEnding } from './ride-series';
 
 /** Cancels a ride that its host forgot to start, or completes one that they forgot to complete. */
 const forgottenRide: Deadline = {
@@ -38,4 +39,5 @@ export const carpoolDeadlines = [
   middleStopArrival,
   forgottenRide,
   remainingAlerts,
+  seriesEnding,
 ];

@@ -32,7 +32,7 @@ export async function listRideBookings(
   return onePage(visible.map(await loadBookingView(ctx, visible, viewerId)));
 }
 
-async function loadBookingView(
+export async function loadBookingView(
   ctx: Context,
   bookings: BookingRow[],
   viewerId: string,
@@ -68,6 +68,7 @@ async function loadBookingView(
       verdict: booking.verdict,
       strandedPlace: booking.strandedPlace,
       deniedAt: passenger.id === viewerId ? (booking.deniedAt?.toISOString() ?? null) : null,
+      replacesTripId: passenger.id === viewerId ? booking.replacesTripId : null,
       amountPaise: booking.amountPaise,
       paymentMethod: booking.paymentMethod,
       payments: payments.get(booking.id) ?? [],

@@ -1,4 +1,10 @@
-import { measureLine, pointAlong, type LatLon, type Place } from '@humraah/contract';
+import {
+  measureLine,
+  pointAlong,
+  type LatLon,
+  type LinePoint,
+  type Place,
+} from '@humraah/contract';
 import type { Context } from '../../context';
 import { findSettlementsAround, type Neighbour } from '../../dao/place-dao';
 import type { Stretch } from '../../map/route';
@@ -13,12 +19,18 @@ const BESIDE_ROUTE_M = 40;
 /** A suggested stop moves at most this far along the route to be at one. */
 const LONGEST_MOVE_M = 500;
 
+export interface PlaceAlong extends Place {
+  alongM: number;
+  /** This ranks the town or locality by how well known it is. */
+  importance: number;
+}
+
 /** Lists a place to stop in the towns or localities that a route passes, in order. */
 export async function findPlacesAlong(
   { db, roads }: Pick<Context, 'db' | 'roads'>,
   points: LatLon[],
   stoppable?: Stretch[],
-): Promise<(Place & { alongM: number })[]> {
+): Promise<PlaceAlong[]> {
   const line = measureLine(points);
   const routeM = line.at(-1)?.alongM ?? 0;
   const samplePoints = Array.from({ length: Math.ceil(routeM / SAMPLE_EVERY_M) }, (_, idx) =>
@@ -28,7 +40,7 @@ export async function findPlacesAlong(
   const stops = chooseStops(line, await findSettlementsAround(db, samplePoints), stoppable);
   const neighbours = await findNeighbours(db, stops);
 
-  const places: (Place & { alongM: number })[] = [];
+  const places: PlaceAlong[] = [];
   for (const [idx, stop] of stops.entries()) {
     const around = neighbours[idx] ?? [];
     const kerb = stop.isOnRoute
@@ -37,12 +49,16 @@ export async function findPlacesAlong(
     if (!kerb) continue;
     const label = labelStop(stop, kerb, around);
     const place = toPlace({ ...stop, label, lat: kerb.lat, lon: kerb.lon });
-    places.push({ ...place, alongM: Math.round(stop.alongM) });
+    places.push({ ...place, alongM: Math.round(stop.alongM), importance: stop.importance });
   }
   return places;
 }
 
-function moveToTransitStop(route: StoppableLine, stop: Stop, around: Neighbour[]): LatLon {
+export function moveToTransitStop(
+  route: StoppableLine,
+  stop: LinePoint,
+  around: Neighbour[],
+): LinePoint {
   const reach = { fromM: stop.alongM - LONGEST_MOVE_M, toM: stop.alongM + LONGEST_MOVE_M };
   const kerbs = around.filter(isTransitStop).map((place) => locateStoppable(route, place, reach));
   return kerbs.find((kerb) => kerb && kerb.offM <= BESIDE_ROUTE_M) ?? stop;

@@ -2,7 +2,9 @@ import { measureLine, type ParsedInputOf, type RidePlan, type Rules } from '@hum
 import type { Context } from '../../context';
 import type { Route } from '../../map/road-map';
 import { routeTrip } from '../places/route-trip';
-import { findPlacesAlong } from './places-along';
+import { toPlace } from '../places/to-place';
+import { findPlacesAlong, type PlaceAlong } from './places-along';
+import { recommendStops } from './recommend-stops';
 import { wholeRupeeRange } from './ride-terms';
 
 /** Beyond this a ride competes with the bus, and not with the taxi. */
@@ -19,12 +21,14 @@ export async function planRide(
   const leavesAt = departAt ? new Date(departAt) : ctx.clock.now();
   const route = await routeTrip(ctx, stops, leavesAt, { withStoppable: true });
   const { distanceM, durationS, polyline } = route;
+  const passed = await findPlacesAlong(ctx, route.points, route.stoppable);
   return {
     distanceM,
     durationS,
     polyline,
     price: suggestPrice(ctx.rules, distanceM),
-    suggestedStops: await suggestStops(ctx, route),
+    suggestedStops: suggestStops(route, passed),
+    ...(await recommendStops(ctx, { stops, departAt: leavesAt, route, passed })),
   };
 }
 
@@ -36,18 +40,14 @@ function suggestPrice(rules: Rules, distanceM: number): RidePlan['price'] {
   return { minPaise, maxPaise, suggestedPaise: Math.min(maxPaise, Math.max(minPaise, roundPaise)) };
 }
 
-async function suggestStops(
-  ctx: Context,
-  { points, legs, stoppable }: Route,
-): Promise<RidePlan['suggestedStops']> {
+function suggestStops({ points, legs }: Route, passed: PlaceAlong[]): RidePlan['suggestedStops'] {
   const line = measureLine(points);
   const legEndsM = legs.map(({ endIdx }) => line[endIdx]?.alongM ?? 0);
-  const passed = await findPlacesAlong(ctx, points, stoppable);
 
   return passed
     .filter(({ alongM }) => legEndsM.every((endM) => Math.abs(endM - alongM) > ALREADY_A_STOP_M))
-    .map(({ alongM, ...place }) => ({
-      place,
-      insertAt: 1 + legEndsM.filter((endM) => endM < alongM).length,
+    .map((place) => ({
+      place: toPlace(place),
+      insertAt: 1 + legEndsM.filter((endM) => endM < place.alongM).length,
     }));
 }

@@ -40,7 +40,7 @@ export async function routeRide(ctx: Context, stops: Place[], departAt: Date): P
 export async function checkVehicle(
   db: Db,
   host: UserRow,
-  { vehicleId, seatsTotal }: RideDetails,
+  { vehicleId, seatsTotal }: Pick<RideDetails, 'vehicleId' | 'seatsTotal'>,
 ): Promise<void> {
   const vehicle = await requireApprovedVehicle(db, host, vehicleId);
   if (seatsTotal >= vehicle.seats)

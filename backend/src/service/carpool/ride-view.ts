@@ -62,6 +62,7 @@ export async function loadRideView(
       endedAt: ride.endedAt?.toISOString() ?? null,
       cancellation: ride.cancellation,
       match: null,
+      seriesId: ride.hostId === viewerId ? ride.seriesId : null,
       hosting: hosting ? toHosting(ctx.rules, hosting) : null,
     };
   };

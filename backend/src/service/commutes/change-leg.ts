@@ -73,7 +73,7 @@ export async function listLegSeats(
   id: string,
 ): Promise<Page<MatchedRide>> {
   const seen = await getOwnLeg(ctx, userId, id);
-  const choices = (await listSeatChoices(ctx, seen)).slice(0, SEATS_SHOWN);
+  const choices = (await listSeatChoices(ctx, seen.commute.userId, seen.leg)).slice(0, SEATS_SHOWN);
   const rides = await toMatchedRides(ctx, choices, userId, seen.leg);
   const needsUpi = seen.commute.paymentMethod === 'upi';
   return onePage(
@@ -88,7 +88,7 @@ export async function swapLegSeat(
   { id, ...seat }: ParsedInputOf<'swapLegSeat'>,
 ): Promise<Commute> {
   const seen = await getOwnLeg(ctx, userId, id);
-  const choices = await listSeatChoices(ctx, seen);
+  const choices = await listSeatChoices(ctx, seen.commute.userId, seen.leg);
   return changeLeg(ctx, seen, async (tx, locked) => {
     await lockRide(tx, seat.rideId);
     const held = await lockOpenLegsTrip(tx, locked);

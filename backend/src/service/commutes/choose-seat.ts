@@ -8,7 +8,6 @@ import { listRideHistories, type RideHistory } from '../../dao/leg-choice-dao';
 import type { RideRow } from '../../dao/ride-dao';
 import { findHits, type Hit } from '../carpool/find-hits';
 import type { JourneyMatch } from '../carpool/match-journey';
-import type { LegOfCommute } from './leg-status';
 import { seatWindow } from './leg-times';
 
 export const DISLIKED_UP_TO_STARS = 2;
@@ -17,6 +16,9 @@ const WALKING_M_PER_S = 1.3;
 /** A host gets this many more automatic requests than they have seats, so that they can choose. */
 const SPARE_REQUESTS = 2;
 
+/** A scheduled taxi looks for a seat just as a leg does. */
+type WantedSeat = Pick<LegRow, 'origin' | 'destination' | 'at'>;
+
 export interface SeatChoice extends Hit {
   history: RideHistory;
 }
@@ -24,11 +26,12 @@ export interface SeatChoice extends Hit {
 /** Lists the rides that pass near a leg's time, at any price, with the one to try first at the top. */
 export async function listSeatChoices(
   ctx: Context,
-  { commute, leg }: LegOfCommute,
+  passengerId: string,
+  leg: WantedSeat,
 ): Promise<SeatChoice[]> {
   const { start, end } = seatWindow(ctx.rules, leg);
   const search = {
-    passengerId: commute.userId,
+    passengerId,
     origin: leg.origin,
     destination: leg.destination,
     seats: 1,
@@ -44,7 +47,7 @@ export async function listSeatChoices(
 
   const histories = await listRideHistories(
     ctx.db,
-    commute.userId,
+    passengerId,
     hits.map(({ ride }) => ride.id),
   );
   const choices = hits.flatMap((hit) => {
@@ -55,7 +58,12 @@ export async function listSeatChoices(
 }
 
 /** Tells whether the car passes near the leg's time, and late enough to walk to it from now. */
-export function passesInTime(rules: Rules, leg: LegRow, match: JourneyMatch, now: Date): boolean {
+export function passesInTime(
+  rules: Rules,
+  leg: WantedSeat,
+  match: JourneyMatch,
+  now: Date,
+): boolean {
   const readyAt = addSeconds(now, match.toBoardingM / WALKING_M_PER_S);
   return (
     isWithinInterval(match.boardAt, seatWindow(rules, leg)) && readyAt <= new Date(match.boardAt)
@@ -66,15 +74,15 @@ export function isDisliked({ fewestStars }: RideHistory): boolean {
   return fewestStars !== null && fewestStars <= DISLIKED_UP_TO_STARS;
 }
 
-export function isConfirmedAtOnce({ ride }: SeatChoice): boolean {
-  return ride.instantBook;
+export function isConfirmedAtOnce({ ride, history }: SeatChoice): boolean {
+  return ride.instantBook || history.isRegular;
 }
 
 export function hasEnoughRequests(ride: RideRow, automaticRequests: number): boolean {
   return automaticRequests >= ride.seatsLeft + SPARE_REQUESTS;
 }
 
-function compareChoices(a: SeatChoice, b: SeatChoice, leg: LegRow): number {
+function compareChoices(a: SeatChoice, b: SeatChoice, leg: WantedSeat): number {
   const isLiked = ({ history }: SeatChoice): boolean =>
     (history.mostStars ?? 0) >= LIKED_FROM_STARS;
   const walkM = ({ match }: SeatChoice): number => match.toBoardingM + match.fromDropM;

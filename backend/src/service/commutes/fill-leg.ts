@@ -54,7 +54,7 @@ async function takeBestSeat(ctx: Context, seen: LegOfCommute): Promise<'booked' 
   if (mayHaveLeft) return { obstacle: null };
   if (await isCardResting(ctx, commute)) return { obstacle: 'card_failed' };
 
-  const choices = (await listSeatChoices(ctx, seen)).filter((choice) =>
+  const choices = (await listSeatChoices(ctx, seen.commute.userId, seen.leg)).filter((choice) =>
     isWorthTrying(ctx, leg, choice),
   );
   const affordable = choices.filter(

@@ -50,7 +50,10 @@ export function isPausedOn({ pause }: Pick<CommuteRow, 'pause'>, date: string): 
 }
 
 /** A seat fits a leg if its car passes in this period. */
-export function seatWindow({ commute }: Rules, { at }: LegPlan): { start: Date; end: Date } {
+export function seatWindow(
+  { commute }: Rules,
+  { at }: Pick<LegPlan, 'at'>,
+): { start: Date; end: Date } {
   return { start: addSeconds(at, -commute.seatWithinS), end: addSeconds(at, commute.seatWithinS) };
 }
 

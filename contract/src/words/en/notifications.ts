@@ -99,6 +99,18 @@ const kinds: Record<NotificationKind, { title: string; body: string }> = {
     title: 'Ride cancelled',
     body: 'The ride to %{place} was never started. Paid seats are refunded.',
   },
+  series_ending: {
+    title: 'Your repeated rides end soon',
+    body: 'Extend your rides to %{place}, so that passengers can keep booking. Last ride: %{when}.',
+  },
+  seat_for_taxi: {
+    title: 'Save %{amount} with a carpool seat',
+    body: 'A ride to %{place} fits your taxi booking. %{when}. You can swap with one tap.',
+  },
+  taxi_kept: {
+    title: 'You’re going by taxi',
+    body: 'Your seat to %{place} wasn’t confirmed, so we withdrew the request and kept your taxi.',
+  },
   ride_vehicle_changed: {
     title: 'Your carpool’s car has changed',
     body: '%{name} is taking another car to %{place}. Check its number plate before you board.',

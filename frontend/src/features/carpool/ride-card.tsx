@@ -22,30 +22,11 @@ export function RideCard({
   /** By default a tap opens the ride. */
   onPress?: () => void;
 }): ReactElement {
-  const { host, vehicle, match } = ride;
+  const { match } = ride;
   const departure = describeDeparture(ride, match);
   return (
     <Card variant="large" onPress={onPress}>
-      <Row gap="md">
-        <UserAvatar user={host} />
-        <Column grow>
-          <Text variant="row" numberOfLines={1}>
-            {host.name}
-          </Text>
-          <Row wrap>
-            <RatingLabel rating={host.ratingAvg} count={host.ratingCount} />
-            <Text variant="caption" numberOfLines={1}>
-              {nameVehicle(vehicle)}
-            </Text>
-          </Row>
-        </Column>
-        <Column align="flex-end">
-          <Text variant="headline" color="primary">
-            {formatRupees(ride.pricePerSeatPaise)}
-          </Text>
-          <Text variant="caption">{t('carpool.perSeat')}</Text>
-        </Column>
-      </Row>
+      <HostAndPrice ride={ride} />
       <LegEnds compact ride={ride} leg={match} day={istMoment(search.date)} />
       {departure ? <Text variant="caption">{departure}</Text> : null}
       <Row wrap>
@@ -57,5 +38,31 @@ export function RideCard({
         <SeatTags ride={ride} />
       </Row>
     </Card>
+  );
+}
+
+export function HostAndPrice({ ride }: { ride: MatchedRide }): ReactElement {
+  const { host, vehicle } = ride;
+  return (
+    <Row gap="md">
+      <UserAvatar user={host} />
+      <Column grow>
+        <Text variant="row" numberOfLines={1}>
+          {host.name}
+        </Text>
+        <Row wrap>
+          <RatingLabel rating={host.ratingAvg} count={host.ratingCount} />
+          <Text variant="caption" numberOfLines={1}>
+            {nameVehicle(vehicle)}
+          </Text>
+        </Row>
+      </Column>
+      <Column align="flex-end">
+        <Text variant="headline" color="primary">
+          {formatRupees(ride.pricePerSeatPaise)}
+        </Text>
+        <Text variant="caption">{t('carpool.perSeat')}</Text>
+      </Column>
+    </Row>
   );
 }

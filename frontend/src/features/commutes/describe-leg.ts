@@ -89,7 +89,7 @@ export function describeTimetable({ weekdays, leaveAt, returnAt }: Commute): str
   return [describeWeekdays(weekdays), clock(leaveAt), ...back].join(' · ');
 }
 
-function describeWeekdays(weekdays: number[]): string {
+export function describeWeekdays(weekdays: number[]): string {
   const chosen = WEEK.filter((weekday) => weekdays.includes(weekday));
   if (chosen.length === WEEK.length) return t('commutes.everyDay');
   const names = chosen.map(formatWeekday);

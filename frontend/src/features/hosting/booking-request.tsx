@@ -74,7 +74,7 @@ function showOutcome(booking: Booking): void {
   else showToast(t('hosting.request.accepted', { name }), { kind: 'success' });
 }
 
-function TimeLeft({ expiresAt }: { expiresAt: string }): ReactElement {
+export function TimeLeft({ expiresAt }: { expiresAt: string }): ReactElement {
   const duration = formatDuration(differenceInSeconds(expiresAt, useNow(CLOCK_TICK_MS)));
   return (
     <Tag tone="warning" icon={Hourglass} label={t('hosting.request.timeLeft', { duration })} />

@@ -52,3 +52,17 @@ export function sumPaid(bookings: Booking[]): { inAppPaise: number; directPaise:
   const directPaise = sumPaise(paid.filter(({ method }) => isPaidDirectly(method)));
   return { inAppPaise: sumPaise(paid) - directPaise, directPaise };
 }
+
+export type BookingGroup = [Booking, ...Booking[]];
+
+export function groupBookings(
+  bookings: Booking[],
+  keyOf: (booking: Booking) => string,
+): BookingGroup[] {
+  const groups = new Map<string, BookingGroup>();
+  for (const booking of bookings) {
+    const group = groups.get(keyOf(booking));
+    groups.set(keyOf(booking), group ? [...group, booking] : [booking]);
+  }
+  return [...groups.values()];
+}

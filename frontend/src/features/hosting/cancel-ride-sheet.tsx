@@ -12,17 +12,19 @@ import { QueryView } from '@/features/server-data/query-view';
 import { api } from '@/api/api';
 import { useRideBookings, useSeatVerdicts } from '@/api/carpool';
 import { useIsOnline } from '@/api/connection';
+import { useFollowingRides } from '@/api/hosting';
 import { useAction } from '@/api/use-action';
 import { t } from '@/i18n';
 import { sendBacklog } from '@/features/tracking';
 import { filterByVerdict } from './bookings';
 import { RefundNotice } from './refund-notice';
+import { SeriesScopeChoice, type SeriesScope } from './series-scope';
 import { namePassengers } from './wording';
 
 const REASONS = ['plans', 'car', 'unwell'] as const;
 
 interface CancelRideProps {
-  rideId: string;
+  ride: CarpoolRide;
   onClose: () => void;
 }
 
@@ -41,17 +43,21 @@ export function CancelRideSheet({
 }
 
 function CancelRide({
-  rideId,
+  ride,
   onClose,
   reason,
   setReason,
 }: CancelRideProps & { reason: string; setReason: (reason: string) => void }): ReactElement {
   const isOnline = useIsOnline();
-  const bookings = useRideBookings(rideId);
-  const verdicts = useSeatVerdicts(rideId, sendBacklog);
+  const bookings = useRideBookings(ride.id);
+  const verdicts = useSeatVerdicts(ride.id, sendBacklog);
+  const following = useFollowingRides(ride).data;
+  const [scope, setScope] = useState<SeriesScope>('one');
+  const alsoCancelled = scope === 'following' ? following : undefined;
+  const laterBookings = alsoCancelled?.bookingsToCancel ?? 0;
   const cancel = useAction(cancelAfterPings, {
     onSuccess: () => {
-      showToast(t('hosting.cancel.done'));
+      showToast(t(alsoCancelled ? 'series.cancel.done' : 'hosting.cancel.done'));
       onClose();
     },
   });
@@ -64,11 +70,25 @@ function CancelRide({
 
   return (
     <>
+      {following && following.ridesToCancel > 0 && (
+        <SeriesScopeChoice
+          value={scope}
+          followingCount={following.ridesToCancel}
+          followingCaption={
+            following.ridesToCancel > following.ridesToEdit
+              ? t('series.cancel.withReturns')
+              : undefined
+          }
+          onChange={setScope}
+        />
+      )}
       <QueryView query={bookings} skeleton={<Skeleton height={20} />}>
-        {() => <Text color="textSecondary">{describeCancelling(live, carried)}</Text>}
+        {() => (
+          <Text color="textSecondary">{describeCancelling(live, carried, laterBookings)}</Text>
+        )}
       </QueryView>
       <RefundNotice bookings={live} />
-      {live.length > 0 && (
+      {live.length + laterBookings > 0 && (
         <>
           <TextField
             label={t('hosting.cancel.reason')}
@@ -92,25 +112,33 @@ function CancelRide({
       <OfflineReason words="hosting.offline" />
       <Button
         variant="danger"
-        label={t('hosting.cancel.confirm')}
+        label={
+          alsoCancelled
+            ? t('series.cancel.confirm', { count: alsoCancelled.ridesToCancel + 1 })
+            : t('hosting.cancel.confirm')
+        }
         disabled={!isOnline || !bookings.data}
         loading={cancel.isPending}
-        onPress={() => cancel.mutate({ id: rideId, reason })}
+        onPress={() => cancel.mutate({ id: ride.id, reason, scope })}
       />
     </>
   );
 }
 
 /** Sends the queued pings first, because the server uses them to judge who has been carried. */
-async function cancelAfterPings(input: InputOf<'cancelRide'>): Promise<CarpoolRide> {
+async function cancelAfterPings({
+  scope,
+  ...input
+}: InputOf<'cancelRide'> & { scope: SeriesScope }): Promise<CarpoolRide> {
   await sendBacklog();
-  return api.cancelRide(input);
+  return scope === 'one' ? api.cancelRide(input) : api.cancelFollowingRides(input);
 }
 
-function describeCancelling(live: Booking[], carried: Booking[]): string {
+function describeCancelling(live: Booking[], carried: Booking[], laterBookings: number): string {
   const sentences = [
     live.length > 0 && t('hosting.cancel.told', { names: namePassengers(...live) }),
     carried.length > 0 && t('hosting.cancel.carried', { names: namePassengers(...carried) }),
+    laterBookings > 0 && t('series.cancel.booked', { count: laterBookings }),
   ];
   return sentences.filter(Boolean).join(' ') || t('hosting.cancel.nobody');
 }

@@ -20,6 +20,7 @@ const LINKS: { path: string; screen: keyof StackParams; params?: object }[] = [
   { path: `chat/(?<tripRef>${ID})`, screen: 'Chat' },
   { path: 'notifications', screen: 'Notifications' },
   { path: `ride/(?<rideId>${ID})`, screen: 'RideDetail' },
+  { path: 'offered-rides', screen: 'OfferedRides', params: { when: 'upcoming' } },
   { path: 'commute', screen: 'Commute' },
   { path: 'verification', screen: 'Verification' },
   { path: 'staff/payouts', screen: 'StaffQueue', params: { queue: 'payouts' } },

@@ -14,10 +14,12 @@ import { notifications } from './notifications';
 import { profile } from './profile';
 import { rideCheck } from './ride-check';
 import { roadside } from './roadside';
+import { series } from './series';
 import { shell } from './shell';
 import { signIn } from './sign-in';
 import { sos } from './sos';
 import { staff } from './staff';
+import { swap } from './swap';
 import { tracking } from './tracking';
 import { trips } from './trips';
 import { taxi } from './taxi';
@@ -43,10 +45,12 @@ export const en = {
   profile,
   rideCheck,
   roadside,
+  series,
   shell,
   signIn,
   sos,
   staff,
+  swap,
   tracking,
   trips,
   taxi,

@@ -76,6 +76,7 @@ export const trips = {
       cannot_reach_pickup: 'The pickup could not be reached',
       vehicle_trouble: 'Trouble with the vehicle',
       rider_asked: 'The rider asked to cancel',
+      swapped_for_seat: 'Swapped for a carpool seat',
       driver_silent: 'The driver’s location stopped updating before the pickup',
       driver_not_coming: 'The car was late, and was not coming any closer',
       other: 'No reason given',

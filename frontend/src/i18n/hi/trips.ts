@@ -78,6 +78,7 @@ export const trips: typeof english = {
       cannot_reach_pickup: 'पिकअप तक पहुँचना मुमकिन नहीं था',
       vehicle_trouble: 'गाड़ी में खराबी',
       rider_asked: 'सवारी ने रद्द करने को कहा',
+      swapped_for_seat: 'इसकी जगह कारपूल सीट ली',
       driver_silent: 'पिकअप से पहले ड्राइवर के फ़ोन से संपर्क टूट गया',
       driver_not_coming: 'गाड़ी को देर हो चुकी थी और वह पास नहीं आ रही थी',
       other: 'कोई वजह नहीं बताई',

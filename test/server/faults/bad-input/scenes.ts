@@ -204,6 +204,28 @@ const SCENES: Partial<Record<EndpointName | ClientEventName, SetUp>> = {
   changeRide: hosting,
   startRide: hosting,
   cancelRide: hosting,
+  countFollowingRides: hosting,
+  changeFollowingRides: hosting,
+  cancelFollowingRides: hosting,
+  async extendRideSeries() {
+    const { host, ride } = await anOfferedRide({ repeat: { weekdays: [2], weeks: 1 } });
+    return [host, { id: ride.seriesId }];
+  },
+  answerSeatRequests: async () =>
+    aRequestedSeat().then(({ host, booking }) => [host, { ids: [booking.id] }]),
+  addRegular: async () =>
+    aRequestedSeat().then(({ host, passenger }) => [host, { id: passenger.id }]),
+  getSeatSwap: async () => aScheduledTrip().then(({ rider, trip }) => [rider, { id: trip.id }]),
+  async swapTaxiForSeat() {
+    const { ride } = await anOfferedRide({ departAt: inMinutes(60) });
+    const { rider, trip } = await aScheduledTrip({ stops: [koramangala, mysuru] });
+    return [rider, { id: trip.id, rideId: ride.id }];
+  },
+  async getWayBack() {
+    const { driver, trip } = await aTripInProgress({ stops: [koramangala, mysuru] });
+    await driver.endTaxiTrip({ id: trip.id });
+    return [driver, { id: trip.id }];
+  },
   searchRides: lookingAtRide,
   suggestSeats: lookingAtRide,
   getRide: lookingAtRide,

@@ -6,6 +6,7 @@ export const useStyles = makeStyles(({ colors, radii, sizes, spacing }) => ({
   cardBody: { padding: spacing.lg },
   fill: { flex: 1 },
   stop: { flex: 1, minHeight: sizes.input },
+  recommended: { padding: spacing.md, borderRadius: radii.md, backgroundColor: colors.primaryTint },
   suggested: { alignSelf: 'center', marginRight: spacing.sm },
   keeps: { padding: spacing.md, borderRadius: radii.md, backgroundColor: colors.primaryTint },
 }));

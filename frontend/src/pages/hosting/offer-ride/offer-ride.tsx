@@ -2,6 +2,7 @@ import type { CarpoolRide, Vehicle } from '@humraah/contract';
 import { useState, type ReactElement } from 'react';
 
 import { useRide } from '@/api/carpool';
+import { useWayBack } from '@/api/hosting';
 import { Screen, SkeletonList } from '@/components';
 import { useCurrentLocation } from '@/features/places/use-current-location';
 import { WaitingScreen } from '@/features/server-data/waiting-screen';
@@ -9,7 +10,7 @@ import { t } from '@/i18n';
 import type { ScreenProps } from '@/router/routes';
 import { storedRideDraft } from '@/store/ride-draft-store';
 import { RideForm } from './components/ride-form';
-import { resumeDraft, startDraft, toDraft } from './ride-draft';
+import { resumeDraft, startDraft, toDraft, toWayBackDraft } from './ride-draft';
 import { useFreeDeparture } from './use-free-departure';
 import { useOfferRide } from './use-offer-ride';
 
@@ -18,11 +19,18 @@ export function OfferRidePage(props: ScreenProps<'OfferRide'>): ReactElement {
   const { canHost, vehicles, awaitedQuery } = useOfferRide(props);
 
   if (!canHost) return <WaitingScreen title={t('hosting.offer.title')} query={awaitedQuery} />;
-  return route.params ? (
+  if (!route.params) return <FromHere vehicles={vehicles} />;
+  return 'rideId' in route.params ? (
     <FromRide {...route.params} vehicles={vehicles} />
   ) : (
-    <FromHere vehicles={vehicles} />
+    <FromTaxiTrip tripId={route.params.backFromTripId} vehicles={vehicles} />
   );
+}
+
+function FromTaxiTrip({ tripId, vehicles }: { tripId: string; vehicles: Vehicle[] }): ReactElement {
+  const query = useWayBack(tripId);
+  if (!query.data) return <WaitingScreen title={t('hosting.offer.title')} query={query} />;
+  return <RideForm vehicles={vehicles} draft={toWayBackDraft(vehicles, query.data)} />;
 }
 
 /** Carries on with the draft that the phone has kept, or starts one from where the phone is. */

@@ -6,8 +6,10 @@ import {
   type Place,
   type RideOffer,
   type Vehicle,
+  type WayBack,
 } from '@humraah/contract';
 import { addHours } from 'date-fns/addHours';
+import { addMinutes } from 'date-fns/addMinutes';
 
 import { serverNow } from '@/clock/server-clock';
 import { toTypedRupees } from '@/features/money/amount-schema';
@@ -15,6 +17,8 @@ import type { RideDraft } from '@/store/stored-shapes';
 
 /** Three passengers leave the middle of the back seat free. */
 const USUAL_SEATS = 3;
+/** This gives a driver a break, and passengers some time to find the ride. */
+const BREAK_MINUTES = 30;
 const HALF_HOUR_MS = 1_800_000;
 const DAY_MS = 86_400_000;
 
@@ -23,6 +27,7 @@ export type Repeat = NonNullable<RideOffer['repeat']>;
 export function startDraft(vehicles: Vehicle[], origin: Place | null = null): RideDraft {
   return {
     stops: [origin, null],
+    addsStops: true,
     departAt: roundUpToHalfHour(addHours(serverNow(), 1)),
     repeat: null,
     returnAt: null,
@@ -35,11 +40,24 @@ export function startDraft(vehicles: Vehicle[], origin: Place | null = null): Ri
   };
 }
 
+/** Seats are booked instantly, because the driver may be at the wheel when someone asks. */
+export function toWayBackDraft(vehicles: Vehicle[], { stops, vehicleId }: WayBack): RideDraft {
+  const vehicle = vehicles.find(({ id }) => id === vehicleId) ?? vehicles[0];
+  return {
+    ...startDraft(vehicles),
+    ...fitSeats(vehicle, USUAL_SEATS),
+    stops,
+    departAt: roundUpToHalfHour(addMinutes(serverNow(), BREAK_MINUTES)),
+    instantBook: true,
+  };
+}
+
 export function toDraft(vehicles: Vehicle[], ride: CarpoolRide): RideDraft {
   const { stops, departAt, instantBook, verifiedOnly, womenOnly, note } = ride;
   const vehicle = vehicles.find(({ id }) => id === ride.vehicleId) ?? vehicles[0];
   return {
     stops,
+    addsStops: false,
     departAt,
     repeat: null,
     returnAt: null,
@@ -64,6 +82,7 @@ export function resumeDraft(vehicles: Vehicle[], draft: RideDraft): RideDraft {
   const moveOn = (at: string): string => addIstDays(new Date(at), daysOld).toISOString();
   const vehicle = vehicles.find(({ id }) => id === draft.vehicleId) ?? vehicles[0];
   return {
+    addsStops: true,
     ...draft,
     departAt: moveOn(draft.departAt),
     returnAt: draft.returnAt && moveOn(draft.returnAt),

@@ -18,3 +18,8 @@ export function findBestStopIdx(stops: Place[], place: Place): number {
   });
   return detoursM.indexOf(Math.min(...detoursM));
 }
+
+/** Returns a stop's number on the whole route, on which the start is 0. */
+export function numberOfStop(route: Place[], { lat, lon }: Place): number {
+  return route.findIndex((stop, idx) => idx > 0 && stop.lat === lat && stop.lon === lon);
+}

@@ -1,25 +1,32 @@
 import { zodResolver } from '@hookform/resolvers/zod';
-import type { CarpoolRide, RefusalCode, RideOffer, RidePlan } from '@humraah/contract';
+import {
+  istDate,
+  type CarpoolRide,
+  type RefusalCode,
+  type RideOffer,
+  type RidePlan,
+} from '@humraah/contract';
 import { StackActions, useNavigation } from '@react-navigation/native';
 import type { UseQueryResult } from '@tanstack/react-query';
 import { useEffect, useState } from 'react';
 import { useForm, useWatch, type Control } from 'react-hook-form';
 
-import { api } from '@/api/api';
 import { isRefusal } from '@/api/api-error';
 import { useIsOnline } from '@/api/connection';
 import { describeFailure, showFailure } from '@/api/describe-failure';
-import { readRidePlan, setHostedRide, useRidePlan } from '@/api/hosting';
+import { readRidePlan, setHostedRide, useFollowingRides, useRidePlan } from '@/api/hosting';
 import { useAction } from '@/api/use-action';
 import { showToast } from '@/components';
 import { device } from '@/device/current';
-import { t } from '@/i18n';
+import type { SeriesScope } from '@/features/hosting/series-scope';
 import { storedRideDraft } from '@/store/ride-draft-store';
 import type { RideDraft } from '@/store/stored-shapes';
 import { listDepartures } from './ride-draft';
 import { rideDraftSchema } from './ride-draft-schema';
+import { publishRide, saveEdit } from './save-ride';
+import { useRecommendedStops } from './use-recommended-stops';
 
-const FIXED_BY_BOOKINGS = ['stops', 'departAt', 'price'] as const;
+const FIXED_BY_BOOKINGS = ['stops', 'addsStops', 'departAt', 'price'] as const;
 
 /** Each of these refusals is shown under its field instead of in a toast. */
 const REFUSED_FIELDS: Partial<Record<RefusalCode, keyof RideDraft>> = {
@@ -44,11 +51,19 @@ export interface SectionProps {
   isFixed: boolean;
 }
 
+/** The host is asked whether an edit is for one ride of a series, or for the following ones too. */
+export interface ScopeQuestion {
+  followingCount: number;
+  onAnswer: (scope: SeriesScope) => void;
+  onClose: () => void;
+}
+
 interface RideFormState extends SectionProps {
   rideCount: number;
   hasUnsavedChanges: boolean;
   isSaving: boolean;
   canSubmit: boolean;
+  scopeQuestion: ScopeQuestion | null;
   submit: () => void;
   forgetDraft: () => void;
 }
@@ -79,11 +94,15 @@ export function useRideForm(
       return zodResolver(rideDraftSchema(range))(values, context, options);
     },
   });
-  const [stops, departAt, repeat, returnAt] = useWatch({
+  const [stops, addsStops, departAt, repeat, returnAt] = useWatch({
     control,
-    name: ['stops', 'departAt', 'repeat', 'returnAt'],
+    name: ['stops', 'addsStops', 'departAt', 'repeat', 'returnAt'],
   });
   const plan = useRidePlan({ stops, departAt });
+  const recommended = useRecommendedStops({ addsStops, stops, departAt, returnAt });
+  const following = useFollowingRides(edited);
+  const followingCount = following.data?.ridesToEdit ?? 0;
+  const [offerToScope, setOfferToScope] = useState<RideOffer | null>(null);
   const rideCount = listDepartures(departAt, repeat).length * (returnAt ? 2 : 1);
 
   // The allowed prices depend on the route, so both fields are validated again when the range
@@ -120,24 +139,28 @@ export function useRideForm(
     else showFailure(error);
   }
   const save = useAction(
-    (offer: RideOffer) =>
-      edited ? api.changeRide({ ...offer, id: edited.id }) : api.offerRide(offer),
+    ({ offer, scope = 'one' }: { offer: RideOffer; scope?: SeriesScope }) =>
+      edited ? saveEdit(edited.id, offer, scope) : publishRide(offer, rideCount),
     {
       onError: showError,
-      onSuccess: (ride) => {
+      onSuccess: ({ ride, message }) => {
         setHostedRide(ride);
         forgetDraft();
         device().haptics.play('success');
-        showToast(
-          edited ? t('hosting.edit.saved') : t('hosting.offer.published', { count: rideCount }),
-          { kind: 'success' },
-        );
+        showToast(message, { kind: 'success' });
       },
     },
   );
 
+  function saveOrAsk(offer: RideOffer): void {
+    const keepsItsDay =
+      edited && istDate(new Date(edited.departAt)) === istDate(new Date(departAt));
+    if (keepsItsDay && followingCount > 0) setOfferToScope(offer);
+    else save.mutate({ offer });
+  }
+
   // Navigating from an effect lets the unsaved-changes guard switch off first.
-  const rideId = save.data?.id;
+  const rideId = save.data?.ride.id;
   useEffect(() => {
     if (!rideId) return;
     if (isEdit) navigation.goBack();
@@ -153,8 +176,21 @@ export function useRideForm(
     rideCount,
     hasUnsavedChanges: (formState.isDirty || isResumed) && !rideId,
     isSaving: save.isPending || save.isSuccess,
-    canSubmit: isOnline && !plan.isFetching && !plan.isError,
-    submit: handleSubmit((offer) => save.mutate(offer)),
+    canSubmit:
+      isOnline &&
+      !plan.isFetching &&
+      !plan.isError &&
+      !recommended.isLoading &&
+      !following.isLoading,
+    scopeQuestion: offerToScope && {
+      followingCount,
+      onAnswer: (scope) => {
+        setOfferToScope(null);
+        save.mutate({ offer: offerToScope, scope });
+      },
+      onClose: () => setOfferToScope(null),
+    },
+    submit: handleSubmit((offer) => saveOrAsk(recommended.addTo(offer))),
     forgetDraft,
   };
 }

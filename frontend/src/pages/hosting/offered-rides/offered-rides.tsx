@@ -9,6 +9,8 @@ import { PagedListView } from '@/features/server-data/paged-list-view';
 import { t } from '@/i18n';
 import type { ScreenProps } from '@/router/routes';
 import { OfferedRideCard } from './components/offered-ride-card';
+import { RegularsButton } from './components/regulars-button';
+import { WaitingForHost } from './components/waiting-for-host';
 
 const TABS = ['upcoming', 'past'] as const;
 const EMPTY_ICONS = { upcoming: CarFront, past: History };
@@ -21,6 +23,7 @@ export function OfferedRidesPage({ route, navigation }: ScreenProps<'OfferedRide
     <Screen
       title={t('hosting.list.title')}
       scroll={false}
+      actions={<RegularsButton />}
       toolbar={
         <Tabs
           tabs={TABS.map((value) => ({ value, label: t(`hosting.list.${value}.tab`) }))}
@@ -39,6 +42,7 @@ export function OfferedRidesPage({ route, navigation }: ScreenProps<'OfferedRide
       <PagedListView
         key={when}
         list={rides}
+        header={when === 'upcoming' ? <WaitingForHost /> : undefined}
         // The key keeps an open dialog from passing to another ride when a row is recycled.
         renderItem={({ item }) => <OfferedRideCard key={item.id} ride={item} />}
         empty={

@@ -19,6 +19,7 @@ import { SafetyAfterTrip } from '@/features/sos/safety-after-trip';
 import { t } from '@/i18n';
 import { describeRefund, type BookedRide } from '../booked-ride';
 import { BookedEnds } from './booked-ends';
+import { KeptTaxi } from './kept-taxi';
 import { OtherRides } from './other-rides';
 import { PastHost } from './past-host';
 import { BookingTotal } from './booking-total';
@@ -67,7 +68,7 @@ export function EndedEarly({ booking, ride, journey, reason }: EndedEarlyProps):
       <SafetyAfterTrip tripRef={booking.id} endedAt={booking.endedAt} vehicle={ride.vehicle} />
       <Notice tone="info" icon={IndianRupee} message={describeRefund({ booking, ride })} />
       {needsAlternatives && (
-        <>
+        <KeptTaxi booking={booking}>
           {strandedPlace && (
             <Notice
               tone="warning"
@@ -77,7 +78,7 @@ export function EndedEarly({ booking, ride, journey, reason }: EndedEarlyProps):
           )}
           <OtherRides search={search} lost={{ rideId: ride.id, boardAt: leaveAt }} />
           <TaxiInstead journey={remaining} seats={booking.seats} at={new Date(leaveAt)} />
-        </>
+        </KeptTaxi>
       )}
       <SectionTitle title={t('carpool.booking.detailsTitle')} />
       <Card>

@@ -27,6 +27,7 @@ import { formatCountdown, formatDayTime } from '@/i18n/format';
 import type { BookedRide } from '../booked-ride';
 import { CancelButton } from './cancel-button';
 import { BookingTotal } from './booking-total';
+import { KeptTaxi } from './kept-taxi';
 import { NotStarted } from './not-started';
 
 /** Shows a request or a confirmed booking until its ride starts. */
@@ -72,6 +73,7 @@ export function Upcoming({ booking, ride }: BookedRide): ReactElement {
         <StatusHeading booking={booking} ride={ride} isDue={now >= new Date(ride.departAt)} />
       )}
       {!isHostLate && !booking.isCharging && <MakeCommuteButton booked={booking} />}
+      <KeptTaxi booking={booking} />
       {isConfirmed && <CallConsentQuestion caller="host" />}
       <RouteCard ride={ride} leg={booking}>
         {isConfirmed && (

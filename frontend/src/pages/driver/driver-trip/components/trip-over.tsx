@@ -10,6 +10,7 @@ import X from 'lucide-react-native/icons/x';
 import type { ReactElement } from 'react';
 
 import { Button, Card, Column, IconTile, RouteRail, Screen, Text } from '@/components';
+import { WayBackOffer } from '@/features/hosting/way-back-offer';
 import { PaymentPanel } from '@/features/money';
 import { isUnsettled } from '@/features/money/bills';
 import { Outcome } from '@/components/outcome';
@@ -54,6 +55,7 @@ export function TripOver({ trip, hasNextTrip, onLeave }: TripOverProps): ReactEl
       <PaymentPanel tripRef={trip.id} payments={payments} isMainAction={mustCollect} />
       <SafetyAfterTaxi trip={trip} />
       <EndingNote trip={trip} />
+      <WayBackOffer trip={trip} />
       <RatingCard tripRef={trip.id} />
       <Card>
         <Column gap="lg">

@@ -1,10 +1,11 @@
-import type { Booking, CarpoolRide } from '@humraah/contract';
+import { DELETED_USER_NAME, type Booking, type CarpoolRide } from '@humraah/contract';
 import UserX from 'lucide-react-native/icons/user-x';
 import { useState, type ReactElement } from 'react';
 
 import { Button, Notice, Sheet, Text } from '@/components';
 import { BookingCallButton } from '@/features/calls/call-button';
 import { PassengerEnds } from '@/features/hosting/passenger-ends';
+import { RegularSwitch } from '@/features/hosting/regular-switch';
 import { describeBooking, namePassengers } from '@/features/hosting/wording';
 import { PaymentPanel } from '@/features/money';
 import { missedPickups } from '@/features/tracking/engine/missed-pickups';
@@ -42,6 +43,9 @@ export function PassengerSheet({ ride, booking, onClose }: PassengerSheetProps):
       <PassengerEnds booking={booking} />
       {!booking.endedAt && booking.payments.length === 0 && (
         <Text color="textSecondary">{t('hosting.passenger.paysLater')}</Text>
+      )}
+      {ride.status !== 'started' && booking.passenger.name !== DELETED_USER_NAME && (
+        <RegularSwitch booking={booking} />
       )}
       {ride.startedAt && !booking.endedAt ? <NotPickedUpButton booking={booking} /> : null}
       {booking.endedAt ? <ReportsSection tripRef={booking.id} /> : null}

@@ -43,7 +43,7 @@ export function StopsChip({
           <CompleteRideButton grow size="small" variant="tonal" ride={ride} />
         </Row>
       </Sheet>
-      <CancelRideSheet visible={openSheet === 'cancel'} rideId={ride.id} onClose={close} />
+      <CancelRideSheet visible={openSheet === 'cancel'} ride={ride} onClose={close} />
     </>
   );
 }

@@ -1,3 +1,4 @@
+import type { Booking, CarpoolRide } from '@humraah/contract';
 import { addSeconds } from 'date-fns/addSeconds';
 import Pencil from 'lucide-react-native/icons/pencil';
 import { useState, type ReactElement } from 'react';
@@ -9,7 +10,9 @@ import { CallConsentQuestion } from '@/features/calls/call-consent-question';
 import { BookingRequest } from '@/features/hosting/booking-request';
 import { awaitsAnswer } from '@/features/hosting/bookings';
 import { CancelRideSheet } from '@/features/hosting/cancel-ride-sheet';
+import { RequestGroup } from '@/features/hosting/request-group';
 import { StartHint, StartRideButton } from '@/features/hosting/start-ride-button';
+import { findGroupOf, useRequestGroups } from '@/features/hosting/use-request-groups';
 import { PortraitNeeded } from '@/features/photos/portrait-needed';
 import { OfflineReason } from '@/features/server-data/offline-reason';
 import { ReportsSection } from '@/features/trips';
@@ -20,6 +23,7 @@ import type { StatusViewProps } from '../use-hosted-ride';
 import { EarningsLines } from './earnings-lines';
 import { OfferAgainButton } from './offer-again-button';
 import { RideCard } from './ride-card';
+import { SeriesNotice } from './series-notice';
 import { TermsCard } from './terms-card';
 
 export function Upcoming({
@@ -44,15 +48,9 @@ export function Upcoming({
       }
     >
       <LateNotice departAt={ride.departAt} />
-      {requests.length > 0 && (
-        <SectionTitle title={t('hosting.request.waiting', { count: requests.length })} />
-      )}
-      {requests.map((booking) => (
-        <Card key={booking.id}>
-          <BookingRequest booking={booking} />
-        </Card>
-      ))}
+      {requests.length > 0 && <Requests requests={requests} />}
       <RideCard ride={ride} bookings={bookings} onOpenPassenger={onOpenPassenger} />
+      {ride.seriesId ? <SeriesNotice seriesId={ride.seriesId} /> : null}
       <CallConsentQuestion caller="passenger" />
       <PortraitNeeded />
       {ride.hosting?.grossPaise ? (
@@ -63,12 +61,29 @@ export function Upcoming({
       <TermsCard ride={ride} />
       <ReportsSection tripRef={ride.id} />
       <OfferAgainButton rideId={ride.id} variant="secondary" />
-      <CancelRideButton rideId={ride.id} />
+      <CancelRideButton ride={ride} />
     </Screen>
   );
 }
 
-function CancelRideButton({ rideId }: { rideId: string }): ReactElement {
+function Requests({ requests }: { requests: Booking[] }): ReactElement {
+  const groups = useRequestGroups();
+  return (
+    <>
+      <SectionTitle title={t('hosting.request.waiting', { count: requests.length })} />
+      {requests.map((booking) => {
+        const group = findGroupOf(groups, booking);
+        return (
+          <Card key={booking.id}>
+            {group ? <RequestGroup requests={group} /> : <BookingRequest booking={booking} />}
+          </Card>
+        );
+      })}
+    </>
+  );
+}
+
+function CancelRideButton({ ride }: { ride: CarpoolRide }): ReactElement {
   const [isAsking, setIsAsking] = useState(false);
   return (
     <>
@@ -77,7 +92,7 @@ function CancelRideButton({ rideId }: { rideId: string }): ReactElement {
         label={t('hosting.cancel.open')}
         onPress={() => setIsAsking(true)}
       />
-      <CancelRideSheet visible={isAsking} rideId={rideId} onClose={() => setIsAsking(false)} />
+      <CancelRideSheet visible={isAsking} ride={ride} onClose={() => setIsAsking(false)} />
     </>
   );
 }

@@ -25,7 +25,6 @@ export function MoreStops({ stops, suggestions, onChange }: MoreStopsProps): Rea
   }
   return (
     <>
-      <Text variant="caption">{t('hosting.route.whyStops')}</Text>
       <ChipRow>
         <Chip icon={Search} label={t('hosting.route.addStop')} onPress={() => setIsPicking(true)} />
         {suggestions.map(({ place, insertAt }) => (

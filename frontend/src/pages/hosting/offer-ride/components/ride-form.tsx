@@ -9,6 +9,7 @@ import type { RideDraft } from '@/store/stored-shapes';
 import { useRideForm } from '../use-ride-form';
 import { NoteSection } from './note-section';
 import { RouteSection } from './route-section';
+import { ScopeSheet } from './scope-sheet';
 import { SeatsSection } from './seats-section';
 import { TermsSection } from './terms-section';
 import { WhenSection } from './when-section';
@@ -23,8 +24,16 @@ interface RideFormProps {
 }
 
 export function RideForm({ draft, vehicles, edited, onStartOver }: RideFormProps): ReactElement {
-  const { rideCount, hasUnsavedChanges, isSaving, canSubmit, submit, forgetDraft, ...section } =
-    useRideForm(draft, { edited, isResumed: onStartOver !== undefined });
+  const {
+    rideCount,
+    hasUnsavedChanges,
+    isSaving,
+    canSubmit,
+    scopeQuestion,
+    submit,
+    forgetDraft,
+    ...section
+  } = useRideForm(draft, { edited, isResumed: onStartOver !== undefined });
   const { control } = section;
   const words = edited ? 'edit' : 'offer';
 
@@ -62,6 +71,7 @@ export function RideForm({ draft, vehicles, edited, onStartOver }: RideFormProps
       />
       <TermsSection control={control} />
       <NoteSection control={control} />
+      {scopeQuestion && <ScopeSheet {...scopeQuestion} />}
       <LeaveQuestion
         isNeeded={hasUnsavedChanges}
         title={t(`hosting.${words}.leave`)}

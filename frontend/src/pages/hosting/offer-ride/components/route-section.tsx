@@ -1,4 +1,4 @@
-import type { RidePlan } from '@humraah/contract';
+import { MAX_STOPS_BETWEEN, type RidePlan } from '@humraah/contract';
 import type { UseQueryResult } from '@tanstack/react-query';
 import Route from 'lucide-react-native/icons/route';
 import type { ReactElement } from 'react';
@@ -9,6 +9,7 @@ import { describeFailure } from '@/api/describe-failure';
 import {
   Card,
   Column,
+  Divider,
   FieldMessage,
   Notice,
   RouteRail,
@@ -24,6 +25,7 @@ import { MAP_HEIGHT, useStyles } from '../offer-ride.style';
 import type { SectionProps } from '../use-ride-form';
 import { FixedReason } from './fixed-reason';
 import { MoreStops } from './more-stops';
+import { RecommendedStops } from './recommended-stops';
 import { StopFields } from './stop-fields';
 
 export function RouteSection({ control, plan, isFixed }: SectionProps): ReactElement {
@@ -36,10 +38,17 @@ export function RouteSection({ control, plan, isFixed }: SectionProps): ReactEle
   const stops = value.filter((stop) => stop !== null);
   const isComplete = !value.includes(null);
   const route = plan.isPlaceholderData ? undefined : plan.data;
+  const { field: addsStops } = useController({ control, name: 'addsStops' });
+  const allStops = addsStops.value && route ? route.stopsWithRecommended : stops;
+  const suggestions = (route?.suggestedStops ?? []).filter(({ place }) =>
+    allStops.every(({ label }) => label !== place.label),
+  );
+  const canAddStops = !isFixed && isComplete;
+  const hasRoom = stops.length < MAX_STOPS_BETWEEN + 2;
 
   return (
     <Card padded={false}>
-      {value[0] && <RouteMap stops={stops} polyline={plan.data?.polyline} height={MAP_HEIGHT} />}
+      {value[0] && <RouteMap stops={allStops} polyline={plan.data?.polyline} height={MAP_HEIGHT} />}
       <Column style={styles.cardBody}>
         <Column gap="sm">
           <Row justify="space-between" wrap>
@@ -49,16 +58,24 @@ export function RouteSection({ control, plan, isFixed }: SectionProps): ReactEle
             {route && <Tag tone="info" icon={Route} label={describeLength(route)} />}
             {!route && plan.isFetching && <Skeleton width={120} height={20} />}
           </Row>
-          {isFixed ? <RouteRail stops={stops} /> : <StopFields stops={value} onChange={onChange} />}
+          {isFixed ? (
+            <RouteRail stops={stops} />
+          ) : (
+            <StopFields stops={value} route={allStops} onChange={onChange} />
+          )}
           <FieldMessage key={submitCount} error={fieldState.error?.message} />
           {plan.isError && <PlanFailure plan={plan} />}
           {isFixed && <FixedReason of="route" />}
-          {!isFixed && isComplete && (
-            <MoreStops
-              stops={stops}
-              suggestions={route?.suggestedStops ?? []}
-              onChange={onChange}
-            />
+          {canAddStops && <MoreStops stops={stops} suggestions={suggestions} onChange={onChange} />}
+          {canAddStops && hasRoom && !plan.isError && (
+            <>
+              <Divider />
+              <RecommendedStops
+                isOn={addsStops.value ?? false}
+                plan={route}
+                onChange={addsStops.onChange}
+              />
+            </>
           )}
         </Column>
       </Column>

@@ -9,21 +9,23 @@ import { PlaceField } from '@/features/places/place-field';
 import { t } from '@/i18n';
 import { useStyles } from '../offer-ride.style';
 import type { RideDraft } from '@/store/stored-shapes';
-import { insertStop } from '../stop-order';
+import { insertStop, numberOfStop } from '../stop-order';
 
 interface StopFieldsProps {
   stops: RideDraft['stops'];
+  /** This has the recommended stops too, so that a stop has the same number as on the map. */
+  route: Place[];
   onChange: (stops: RideDraft['stops']) => void;
 }
 
-export function StopFields({ stops, onChange }: StopFieldsProps): ReactElement {
+export function StopFields({ stops, route, onChange }: StopFieldsProps): ReactElement {
   return (
     <Column>
       {stops.map((place, idx) => (
         <Column key={idx}>
           {idx > 0 && <Divider />}
           <Row gap="xs">
-            <StopField stops={stops} idx={idx} onChange={onChange} />
+            <StopField stops={stops} route={route} idx={idx} onChange={onChange} />
             {idx === 0 && (
               <IconButton
                 icon={ArrowUpDown}
@@ -46,17 +48,18 @@ interface StopProps extends StopFieldsProps {
   idx: number;
 }
 
-function StopField({ stops, idx, onChange }: StopProps): ReactElement {
+function StopField({ stops, route, idx, onChange }: StopProps): ReactElement {
   const styles = useStyles();
   const kind = stopKindAt(idx, stops.length);
-  const name =
-    kind === 'stop' ? t('common.stopNumber', { number: idx }) : t(`hosting.route.${kind}`);
+  const place = stops[idx];
+  const number = place ? numberOfStop(route, place) : idx;
+  const name = kind === 'stop' ? t('common.stopNumber', { number }) : t(`hosting.route.${kind}`);
   return (
     <PlaceField
       kind={kind}
-      number={idx}
+      number={number}
       name={name}
-      place={stops[idx]}
+      place={place}
       numberOfLines={2}
       style={styles.stop}
       onChoose={(chosen) => onChange(stops.map((stop, at) => (at === idx ? chosen : stop)))}
@@ -64,7 +67,12 @@ function StopField({ stops, idx, onChange }: StopProps): ReactElement {
   );
 }
 
-function StopButtons({ stops, idx, place, onChange }: StopProps & { place: Place }): ReactElement {
+function StopButtons({
+  stops,
+  idx,
+  place,
+  onChange,
+}: Omit<StopProps, 'route'> & { place: Place }): ReactElement {
   const others = stops.filter((_, at) => at !== idx);
   return (
     <>

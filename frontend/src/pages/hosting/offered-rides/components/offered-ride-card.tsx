@@ -16,6 +16,7 @@ import {
   StartRideButton,
   type RideButtonProps,
 } from '@/features/hosting/start-ride-button';
+import { useRequestGroups } from '@/features/hosting/use-request-groups';
 import { t } from '@/i18n';
 import { useStyles } from '../offered-rides.style';
 import { RideSummary } from './ride-summary';
@@ -23,7 +24,12 @@ import { RideSummary } from './ride-summary';
 export function OfferedRideCard({ ride }: { ride: CarpoolRide }): ReactElement {
   const styles = useStyles();
   const navigation = useNavigation();
-  const openRequests = ride.hosting?.openRequests ?? 0;
+  // Requests for several rides are answered together, at the head of the list.
+  const groupedIds = useRequestGroups()
+    .flat()
+    .filter(({ rideId }) => rideId === ride.id)
+    .map(({ id }) => id);
+  const openRequests = (ride.hosting?.openRequests ?? 0) - groupedIds.length;
 
   function open(latest: CarpoolRide): void {
     setHostedRide(latest);
@@ -35,25 +41,35 @@ export function OfferedRideCard({ ride }: { ride: CarpoolRide }): ReactElement {
       <Touchable onPress={() => open(ride)} style={styles.summary}>
         <RideSummary ride={ride} />
       </Touchable>
-      {openRequests > 0 && <Requests rideId={ride.id} count={openRequests} />}
+      {openRequests > 0 && (
+        <Requests rideId={ride.id} count={openRequests} groupedIds={groupedIds} />
+      )}
       {!ride.endedAt && <Actions ride={ride} onDone={open} />}
     </Card>
   );
 }
 
-function Requests({ rideId, count }: { rideId: string; count: number }): ReactElement {
+interface RequestsProps {
+  rideId: string;
+  count: number;
+  groupedIds: string[];
+}
+
+function Requests({ rideId, count, groupedIds }: RequestsProps): ReactElement {
   const styles = useStyles();
   return (
     <View style={styles.requests}>
       <SectionTitle title={t('hosting.request.waiting', { count })} />
       <QueryView query={useRideBookings(rideId)} skeleton={<Skeleton height={180} />}>
         {(bookings) =>
-          bookings.filter(awaitsAnswer).map((booking, idx) => (
-            <Fragment key={booking.id}>
-              {idx > 0 && <Divider />}
-              <BookingRequest booking={booking} />
-            </Fragment>
-          ))
+          bookings
+            .filter((booking) => awaitsAnswer(booking) && !groupedIds.includes(booking.id))
+            .map((booking, idx) => (
+              <Fragment key={booking.id}>
+                {idx > 0 && <Divider />}
+                <BookingRequest booking={booking} />
+              </Fragment>
+            ))
         }
       </QueryView>
     </View>
@@ -77,11 +93,7 @@ function Actions({ ride, onDone }: RideButtonProps): ReactElement {
         <NextStep grow size="small" variant="tonal" ride={ride} onDone={onDone} />
       </Row>
       <StartHint ride={ride} />
-      <CancelRideSheet
-        visible={isCancelling}
-        rideId={ride.id}
-        onClose={() => setIsCancelling(false)}
-      />
+      <CancelRideSheet visible={isCancelling} ride={ride} onClose={() => setIsCancelling(false)} />
     </View>
   );
 }

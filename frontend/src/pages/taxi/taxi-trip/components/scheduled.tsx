@@ -8,6 +8,7 @@ import { Button, Card, Notice, Outcome, Row, Screen } from '@/components';
 import { CallConsentQuestion } from '@/features/calls/call-consent-question';
 import { MakeCommuteButton } from '@/features/commutes/make-commute-button';
 import { KeepSearchingNote } from '@/features/taxi/keep-searching-note';
+import { SeatSwap } from '@/features/carpool/seat-swap';
 import { t } from '@/i18n';
 import { formatDayTime, formatTime } from '@/i18n/format';
 import { TripFacts } from './trip-facts';
@@ -57,6 +58,7 @@ export function Scheduled({ trip, onChange, onDone, onCancel }: ScheduledProps):
         />
       ) : null}
       <KeepSearchingNote trip={trip} />
+      <SeatSwap trip={trip} />
       <Card>
         <TripFacts trip={trip} />
       </Card>

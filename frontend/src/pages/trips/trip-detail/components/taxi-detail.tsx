@@ -6,6 +6,8 @@ import { useChat } from '@/api/chat';
 import { refreshTaxiTrips } from '@/api/taxi';
 import { useRating } from '@/api/trips';
 import { Card, DetailRow, Notice, Screen } from '@/components';
+import { SeatSwap } from '@/features/carpool/seat-swap';
+import { WayBackOffer } from '@/features/hosting/way-back-offer';
 import { PaymentPanel } from '@/features/money';
 import { isUnsettled } from '@/features/money/bills';
 import { FareLines } from '@/features/taxi/fare-lines';
@@ -44,6 +46,8 @@ export function TaxiDetail({ trip, role }: TaxiDetailProps): ReactElement {
       <StatusNote trip={trip} role={role} />
       <SafetyAfterTaxi trip={trip} />
       {isScheduled && <KeepSearchingNote trip={trip} />}
+      {isScheduled && <SeatSwap trip={trip} />}
+      {role === 'driver' && <WayBackOffer trip={trip} />}
       {isUnpaid && payments}
       {cameToRate && rating}
       <JourneyCard trip={trip} />
