@@ -69,6 +69,7 @@ function Console({ state, page }: { state: DriverState; page: DriverConsole }): 
       {online && <NotificationsReminder />}
       <FareToCollect fare={page.fareToCollect} />
       {!online && page.lacksUpiId && <UpiIdNeeded message={t('driver.console.noUpiId')} />}
+      {!online && <CallConsentQuestion caller="rider" />}
       <Earnings />
       {page.vehicle && (
         <VehicleChoice
@@ -77,7 +78,6 @@ function Console({ state, page }: { state: DriverState; page: DriverConsole }): 
           onChoose={page.chooseVehicle}
         />
       )}
-      {!online && <CallConsentQuestion caller="rider" />}
       {!online && <PortraitNeeded />}
       {page.permissionSheet}
     </MapScreen>

@@ -46,8 +46,8 @@ export function LiveTrip({
       {isRiding && <ChangeStopsRow trip={trip} />}
       {isRiding && <Divider />}
       {driver && vehicle && <DriverRow driver={driver} vehicle={vehicle} isAwaited={!isRiding} />}
-      {!isRiding && <ChangeStopsRow trip={trip} />}
       {!isRiding && <CallConsentQuestion caller="driver" />}
+      {!isRiding && <ChangeStopsRow trip={trip} />}
       {isEnding && <EndTripSheet trip={trip} onClose={() => setIsEnding(false)} />}
     </MapScreen>
   );
