@@ -34,7 +34,7 @@ async function openSafety() {
   const taxi = await aRideInProgress();
   await launchApp({ signedInAs: taxi.rider });
   await tap('Safety');
-  await see(/texts Amma/);
+  await see(/live location to Amma/);
   return taxi;
 }
 
@@ -54,7 +54,7 @@ describe('SOS', () => {
 
     await holdSos();
 
-    await see(/We are texting Amma/);
+    await see(/live link to Amma/);
     expect(phone.sentSms).toEqual([]);
   });
 
@@ -146,6 +146,15 @@ describe('SOS', () => {
       expect((await readSos(staff))?.safeAt).toEqual(expect.any(String)),
     );
     expect(phone.isTrackingInBackground).toBe(true);
+  });
+
+  it('stays on screen when the driver ends the trip', async () => {
+    const { driver, trip } = await openSafety();
+
+    await driver.endTaxiTrip({ id: trip.id });
+
+    await untilStored('"status":"completed","role":"rider"');
+    expect(await see('Hold for SOS')).toBeOnTheScreen();
   });
 
   it('stays in reach, with the plate, when the driver cancels', async () => {

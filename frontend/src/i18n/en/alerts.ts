@@ -101,7 +101,7 @@ export const alerts = {
     label: 'Number, plate or receipt reference',
     action: 'Search',
     start: 'Who are you looking for?',
-    examples: 'Type it in full, such as 98450 12345, KA 01 AB 1234 or 3F9A1C07.',
+    examples: 'Type it in full, such as 9845012345, KA01AB1234 or 3F9A1C07.',
     nothing: 'Nothing found',
     nothingHint: 'Check each character. A deleted account cannot be found by its number.',
     trips: 'Trips',

@@ -103,7 +103,7 @@ export const alerts: typeof english = {
     label: 'फ़ोन, नंबर प्लेट या रसीद का रेफ़रेंस',
     action: 'खोजें',
     start: 'आप किसे खोज रहे हैं?',
-    examples: 'पूरा लिखें, जैसे 98450 12345, KA 01 AB 1234 या 3F9A1C07।',
+    examples: 'पूरा लिखें, जैसे 9845012345, KA01AB1234 या 3F9A1C07।',
     nothing: 'कुछ नहीं मिला',
     nothingHint: 'हर अक्षर जाँच लें। हटाया गया खाता फ़ोन नंबर से नहीं मिलता।',
     trips: 'यात्राएँ',
@@ -114,7 +114,7 @@ export const alerts: typeof english = {
     hint: 'किसने क्या किया और क्या देखा',
     filter: { all: 'सब कुछ', looks: 'नंबर और चैट' },
     empty: 'अभी कुछ दर्ज नहीं है',
-    by: '%{name} ने',
+    by: '%{name} द्वारा',
     command: 'सर्वर कमांड',
     action: {
       view_phone: 'फ़ोन नंबर देखा',
