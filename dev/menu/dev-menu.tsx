@@ -11,6 +11,7 @@ import { Panel } from './panel';
 import { CardsSection } from './sections/cards';
 import { ClockSection } from './sections/clock';
 import { LongTripsSection } from './sections/long-trips';
+import { CommuteSection } from './sections/commute';
 import { PeopleSection } from './sections/people';
 import { PositionSection } from './sections/position';
 import { TaxiMishapsSection } from './sections/taxi-mishaps';
@@ -42,6 +43,7 @@ export function DevMenu(): ReactElement {
       {isOpen && (
         <Panel title="Dev menu" testID="dev-menu" onClose={close}>
           <ClockSection onDone={close} />
+          {!isSignedOut && <CommuteSection onDone={close} />}
           <PeopleSection onDone={close} />
           <PositionSection />
           <LongTripsSection />

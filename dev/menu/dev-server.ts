@@ -70,3 +70,7 @@ export async function lockPhones(isLocked: boolean): Promise<void> {
 export async function advanceClock(advanceS: number): Promise<void> {
   await call('post', '/dev/clock', { advanceS });
 }
+
+export async function haveHostCancel(bookingId: string): Promise<void> {
+  await call('post', '/dev/host-cancels', { bookingId });
+}

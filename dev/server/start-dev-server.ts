@@ -12,6 +12,7 @@ import type { DevClock } from './dev-clock';
 import { addDevRoutes } from './dev-routes';
 import { linksByHost } from './links-by-host';
 import { addLongTripRoutes } from './long-trip-routes';
+import { addCommuteRoutes } from './commute-routes';
 import { findMapFile } from './map-file';
 import { addMapRoutes } from './map-routes';
 import { addMishapRoutes } from './mishap-routes';
@@ -95,6 +96,7 @@ export async function startDevServer({
   addSmsRoutes(router, server, gateways.sms);
   addMapRoutes(router, server.ctx, !mapFile);
   if (simulation) addMishapRoutes(router, server.ctx, simulation);
+  addCommuteRoutes(router, server);
   addPeopleRoutes(router, server.ctx, hasSamples);
 
   async function close(): Promise<void> {

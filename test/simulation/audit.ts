@@ -10,11 +10,17 @@ const TIME_LIMIT = /Query read timeout|canceling statement due to (lock|statemen
 const ERROR_LEVEL = /^\{"level":[56]0/;
 
 const ACKNOWLEDGED = 'json_to_recordset($1) AS told (key text, id uuid)';
-/** A declined card leaves a row behind, even though the request was refused. */
+const COMMUTERS = '(SELECT user_id FROM commutes)';
+/**
+ * Selects what phones asked for, which leaves out the trips that commutes booked. A declined card
+ * leaves a row behind, even though the request was refused.
+ */
 const CREATED = `(
-  SELECT id, false AS was_declined FROM taxi_trips
+  SELECT id, false AS was_declined FROM taxi_trips WHERE rider_id NOT IN ${COMMUTERS}
+  UNION ALL SELECT id, false FROM commutes
   UNION ALL SELECT id, false FROM carpool_rides
   UNION ALL SELECT id, reason IS NOT DISTINCT FROM 'payment_failed' FROM bookings
+    WHERE passenger_id NOT IN ${COMMUTERS}
   UNION ALL SELECT id, status = 'failed' FROM payments WHERE kind = 'topup'
   UNION ALL SELECT id, false FROM payouts WHERE cause = 'withdrawal'
 ) AS created`;
@@ -67,7 +73,15 @@ export async function findDisagreements(db: Db, { acknowledged }: City) {
       EXCEPT SELECT id FROM taxi_trips WHERE status = 'completed'
       EXCEPT SELECT id FROM carpool_rides WHERE status = 'completed'`,
   };
+  const ofCommuters = {
+    'a commuter makes only the trips of their legs': `
+      SELECT id FROM bookings
+      WHERE passenger_id IN ${COMMUTERS} AND status = 'completed' AND leg_id IS NULL
+      UNION ALL SELECT id FROM taxi_trips
+      WHERE rider_id IN ${COMMUTERS} AND status = 'completed' AND leg_id IS NULL`,
+  };
   return [
+    ...(await findBroken(db, ofCommuters)),
     ...(await findBroken(db, withProcessor)),
     ...(await findBroken(db, ofCreations, [JSON.stringify(acknowledged.creations)])),
     ...(await findBroken(db, ofPings, [JSON.stringify(acknowledged.pings)])),
@@ -84,6 +98,9 @@ export async function countOutcomes(db: Db) {
        UNION ALL SELECT 'rides: ' || status FROM carpool_rides
        UNION ALL SELECT 'seat bookings: ' || status FROM bookings
        UNION ALL SELECT 'seats judged: ' || verdict FROM bookings WHERE verdict IS NOT NULL
+       UNION ALL SELECT 'commute seats' FROM bookings WHERE passenger_id IN ${COMMUTERS}
+       UNION ALL SELECT 'commute taxis' FROM taxi_trips WHERE rider_id IN ${COMMUTERS}
+       UNION ALL SELECT 'commute legs: ' || status FROM commute_legs
        UNION ALL SELECT 'payments: ' || kind FROM payments
        UNION ALL SELECT 'paid by ' || method FROM payments
          WHERE status = 'succeeded' AND kind <> 'topup'

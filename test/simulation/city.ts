@@ -9,6 +9,7 @@ export interface City {
   /** Aborting this signal ends every retry and wait. */
   signal: AbortSignal;
   riders: Phone[];
+  commuters: Phone[];
   /**
    * Some drivers are also signed in on a phone that they left at home. The key is the driver's id.
    */
@@ -43,6 +44,7 @@ export function createCity(serverUrls: string[], clock: CityClock, signal: Abort
     phase: 'busy',
     signal,
     riders: [],
+    commuters: [],
     secondPhones: new Map(),
     tripsEnded: 0,
     retries: 0,

@@ -66,7 +66,7 @@ async function driveTrip(city: City, driver: Phone, id: string) {
 
 async function pickUp(city: City, driver: Phone, id: string) {
   const { riderId } = await driver.arriveAtPickup({ id });
-  const rider = city.riders.find((each) => each.id === riderId) as Phone;
+  const rider = [...city.riders, ...city.commuters].find((each) => each.id === riderId) as Phone;
   const { pin = '' } = await rider.getTaxiTrip({ id });
 
   // Some riders cancel at the kerb, too late for it to be free, just as the PIN goes in.

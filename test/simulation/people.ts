@@ -3,6 +3,7 @@ import type { Db } from '@humraah/backend/dao/db';
 import { vehicleClassSchema } from '@humraah/contract';
 import type { DevUserInput } from '@humraah/dev-server/client/dev-user';
 import type { City } from './city';
+import { playCommuteHost, playCommuter } from './commuter';
 import { playDriver } from './driver';
 import { playHost } from './host';
 import { openPhone, type Phone } from './phone';
@@ -12,6 +13,8 @@ import { topUp } from './wallet';
 const RIDERS = 60;
 const DRIVERS_PER_CLASS = 16;
 const HOSTS = 12;
+const COMMUTERS = 10;
+const COMMUTE_HOSTS = 4;
 const SECOND_PHONES = 4;
 
 export async function signUpPeople(city: City, seed: string) {
@@ -24,6 +27,10 @@ export async function signUpPeople(city: City, seed: string) {
   city.riders = await Promise.all(signUp(RIDERS, 'rider'));
   await Promise.all(city.riders.map(topUp));
   const hosts = await Promise.all(signUp(HOSTS, 'host', { vehicleClass: 'sedan' }));
+  city.commuters = await Promise.all(signUp(COMMUTERS, 'commuter'));
+  const commuteHosts = await Promise.all(
+    signUp(COMMUTE_HOSTS, 'commute host', { vehicleClass: 'sedan' }),
+  );
   const drivers = await Promise.all(
     vehicleClassSchema.options.flatMap((vehicleClass) =>
       signUp(DRIVERS_PER_CLASS, vehicleClass, { vehicleClass }),
@@ -32,7 +39,14 @@ export async function signUpPeople(city: City, seed: string) {
   for (const driver of drivers.slice(0, SECOND_PHONES)) {
     city.secondPhones.set(driver.id, await signInAgain(city, seed, driver));
   }
-  const phones = [...city.riders, ...hosts, ...drivers, ...city.secondPhones.values()];
+  const phones = [
+    ...city.riders,
+    ...city.commuters,
+    ...hosts,
+    ...commuteHosts,
+    ...drivers,
+    ...city.secondPhones.values(),
+  ];
   city.signal.addEventListener('abort', () => phones.forEach((phone) => phone.switchOff()));
 
   /** Resolves once the city has closed and the last driver has gone home. */
@@ -40,6 +54,8 @@ export async function signUpPeople(city: City, seed: string) {
     const travelling = Promise.all([
       ...city.riders.map((rider) => playRider(city, rider)),
       ...hosts.map((host) => playHost(city, host)),
+      ...city.commuters.map((commuter) => playCommuter(city, commuter)),
+      ...commuteHosts.map((host) => playCommuteHost(city, host)),
     ]).then(() => (city.phase = 'closed'));
     await Promise.all([travelling, ...drivers.map((driver) => playDriver(city, driver))]);
   };

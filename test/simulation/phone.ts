@@ -20,7 +20,7 @@ export type Phone = Awaited<ReturnType<typeof openPhone>>;
  * succeeds or is refused.
  */
 export async function openPhone(
-  city: Omit<City, 'riders' | 'secondPhones'>,
+  city: Omit<City, 'riders' | 'commuters' | 'secondPhones'>,
   seed: string,
   input?: DevUserInput,
 ) {

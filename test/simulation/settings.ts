@@ -33,6 +33,7 @@ export const SETTINGS = {
     },
     tracking: { silentAfterS: SILENT_AFTER_S },
     carpool: { seatHoldS: 2 * SPEED, denialWindowS: 5 * SPEED, maxPricePerKmPaise: 10_000 },
+    commute: { fallbackLeadS: 3 * SPEED, seatWithinS: 2 * SPEED },
     claims: { answerWithinS: 5 * SPEED },
     wallet: { capPaise: 100_000 },
   }),

@@ -84,6 +84,17 @@ export const TIMETABLE: Run[] = [
     backHours: [22],
     note: 'Late shift. Old Kannada songs on the way back.',
   },
+  // With Divya's ride, this gives the sample rider's commute a choice of two seats.
+  {
+    host: 'naveen',
+    from: places.hsrLayout,
+    via: [places.indiranagar],
+    to: places.manyata,
+    rupees: 75,
+    instantBook: false,
+    outHours: [8.75],
+    backHours: [18.25],
+  },
   {
     host: 'raghav',
     from: places.koramangala,

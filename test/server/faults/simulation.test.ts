@@ -17,6 +17,8 @@ it.each([
   'taxi trips booked for later',
   'seat bookings: completed',
   'seats judged: carried',
+  'commute seats',
+  'commute taxis',
   'fares checked',
   'payments: cancellation_fee',
   'paid by cash',
