@@ -13,8 +13,8 @@
     to your UPI ID. If you have not added one, contact support to get your money.
   </li>
   <li>
-    We erase your name, number, photos, documents, saved places, cards, emergency contacts, chats
-    and recorded locations at once.
+    We erase your name, number, photos, documents, saved places, commutes, cards, emergency
+    contacts, chats and recorded locations at once.
   </li>
   <li>
     We keep the records of your trips, payments and star ratings, without your name or number.

@@ -31,8 +31,11 @@
     Your payments, wallet, UPI ID and bank references. Of a card we keep only its brand, last four
     digits and a token.
   </li>
-  <li>The places, ride alerts and emergency contacts that you save.</li>
   <li>The repeated rides that you offer, and the passengers whom you mark as regulars.</li>
+  <li>
+    The places, ride alerts and emergency contacts that you save, and the places and times of your
+    commutes.
+  </li>
   <li>
     Your phone’s latest position while your SOS is on, and our staff’s notes on a safety alert.
   </li>

@@ -8,9 +8,9 @@ import {
 } from '../../browser/harness/server';
 import { hebbal, indiranagar, koramangala, northOf, whitefield } from '../../places';
 import { bookSeats } from '../../steps/carpool';
-import { commuteTerms } from '../../steps/commutes';
+import { commuteTerms, EVERY_DAY } from '../../steps/commutes';
 import { aPassenger, aRide, commute } from '../carpoolers';
-import { aNewPerson, samplePerson, SMALLEST_PHONE, type Phone, type Scenes } from '../scene';
+import { aNewPerson, SMALLEST_PHONE, type Phone, type Scenes } from '../scene';
 
 async function skipTo(moment: string) {
   await advanceServerClock((Date.parse(moment) - (await readServerTime()).getTime()) / 1000);
@@ -70,9 +70,21 @@ async function aMixedWeek() {
 }
 
 export const scenes: Scenes = {
-  async 'the sample rider’s commute, until its host cancels'(openPhone) {
+  async 'a commute from its form until its host cancels'(openPhone) {
     await skipTo(await tomorrowAt(6));
-    const rider = await samplePerson('rider');
+    const repeat = { weeks: 1, weekdays: EVERY_DAY };
+    await aRide(
+      {
+        stops: [indiranagar, hebbal],
+        pricePerSeatPaise: 4500,
+        departAt: await inMinutes(175),
+        repeat,
+      },
+      'Divya Menon',
+    );
+    const rider = await aPassenger();
+    await rider.savePlace({ kind: 'home', place: indiranagar });
+    await rider.savePlace({ kind: 'work', place: hebbal });
     const phone = await openPhone({ signedInAs: rider });
     const { t, tap, see, shot } = phone;
     await tap(t('shell.tabs.Carpool'));
@@ -81,16 +93,13 @@ export const scenes: Scenes = {
 
     await tap(t('commutes.setUp'));
     await tap(t('commutes.form.addReturn'));
-    await phone.scrollTo('HSR Layout');
+    await phone.scrollTo(indiranagar.label);
     await shot('commute-form');
     await tap(t('commutes.form.taxi'));
     await phone.scrollTo(t('commutes.form.maxTaxiFare'));
     await shot('commute-form-fallback');
 
     await tap(t('commutes.form.start'));
-    await see('Divya');
-    await shot('commute-requested');
-    await phone.skipAhead(30);
     await see(t('commutes.saved.week'));
     await shot('commute-confirmed');
 
@@ -154,9 +163,10 @@ export const scenes: Scenes = {
     await phone.see(phone.t('commutes.question.no_seat'));
     await phone.shot('commute-question-on-home');
     await openWeek(phone);
-    await phone.shot('commute-question');
-    await phone.scrollTo(phone.t('commutes.notice.topUp'));
     await phone.shot('commute-wallet-short');
+    await passenger.changeCommute({ ...terms, id, paymentMethod: 'cash' });
+    await phone.see(phone.t('common.paymentMethod.cash'));
+    await phone.shot('commute-question');
     await passenger.stopCommute({ id });
   },
 

@@ -81,6 +81,11 @@ export function explainLeg(rules: Rules, { commute, leg }: LegOfCommute): string
   });
 }
 
+export function wordBookTaxi({ taxiFarePaise }: CommuteLeg): string {
+  if (taxiFarePaise === 0) return t('commutes.actions.taxi');
+  return t('commutes.question.book', { fare: formatRupees(taxiFarePaise) });
+}
+
 /** "Mon–Fri · 9:00 am · back 6:30 pm" */
 export function describeTimetable({ weekdays, leaveAt, returnAt }: Commute): string {
   const clock = (timeOfDay: string): string =>

@@ -1,20 +1,21 @@
 import { formatRupees } from '@humraah/contract';
 import type { ReactElement } from 'react';
 
+import { api } from '@/api/api';
 import { useIsOnline } from '@/api/connection';
+import { useAction } from '@/api/use-action';
 import { AnnouncedText, Button, CarFromSide, Column, Row, Text } from '@/components';
+import { usePaymentChoice } from '@/features/money';
 import { OfflineReason } from '@/features/server-data/offline-reason';
 import { t } from '@/i18n';
 import { makeStyles } from '@/theme';
-import { timeOf, type LegOfCommute } from './describe-leg';
+import { timeOf, wordBookTaxi, type LegOfCommute } from './describe-leg';
 import { useBookLegTaxi } from './use-book-leg-taxi';
 
 /** Asks whether to take a taxi for a leg that has no seat, or whose host is late. */
 export function TaxiQuestion({ commute, leg }: LegOfCommute): ReactElement | null {
   const styles = useStyles();
-  const isOnline = useIsOnline();
-  const book = useBookLegTaxi(leg.id);
-  const { question, obstacle, destination, taxiFarePaise } = leg;
+  const { question, obstacle, destination } = leg;
   if (!question) return null;
 
   const details = [
@@ -25,7 +26,9 @@ export function TaxiQuestion({ commute, leg }: LegOfCommute): ReactElement | nul
     question === 'above_limit' &&
       t('commutes.question.aboveLimit', { limit: formatRupees(commute.maxTaxiFarePaise ?? 0) }),
     leg.seat && t('commutes.question.givesUpSeat'),
+    // The button shows a short wallet, from the balance as it is now.
     obstacle &&
+      obstacle !== 'wallet_short' &&
       t(`commutes.obstacle.${obstacle}`, { price: formatRupees(commute.maxSeatPricePaise) }),
     commute.duesPaise > 0 && t('commutes.question.dues', { dues: formatRupees(commute.duesPaise) }),
   ].filter(Boolean);
@@ -49,18 +52,39 @@ export function TaxiQuestion({ commute, leg }: LegOfCommute): ReactElement | nul
         </Text>
       )}
       <OfflineReason />
-      <Button
-        size="small"
-        label={
-          taxiFarePaise > 0
-            ? t('commutes.question.book', { fare: formatRupees(taxiFarePaise) })
-            : t('commutes.actions.taxi')
-        }
-        loading={book.isPending}
-        disabled={!isOnline}
-        onPress={() => book.mutate()}
-      />
+      <Answers commute={commute} leg={leg} />
     </Column>
+  );
+}
+
+function Answers({ commute, leg }: LegOfCommute): ReactElement {
+  const isOnline = useIsOnline();
+  const payment = usePaymentChoice(leg.taxiFarePaise - (leg.pricePaise ?? 0), commute);
+  const book = useBookLegTaxi(leg.id);
+  const skip = useAction(() => api.skipLeg({ id: leg.id, acceptedFeePaise: 0 }));
+  const isDisabled = !isOnline || book.isPending || skip.isPending;
+  const yes =
+    payment.shortByPaise > 0
+      ? {
+          label: t('money.topUpBy', { amount: formatRupees(payment.topUpPaise) }),
+          onPress: payment.topUp,
+        }
+      : { label: wordBookTaxi(leg), onPress: () => book.mutate() };
+
+  return (
+    <Row>
+      {!leg.seat && (
+        <Button
+          variant="quiet"
+          size="small"
+          label={t('commutes.question.decline')}
+          loading={skip.isPending}
+          disabled={isDisabled}
+          onPress={() => skip.mutate()}
+        />
+      )}
+      <Button {...yes} grow size="small" loading={book.isPending} disabled={isDisabled} />
+    </Row>
   );
 }
 

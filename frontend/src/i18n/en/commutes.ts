@@ -50,6 +50,7 @@ export const commutes = {
     no_driver: 'Your taxi is not coming. Try another?',
     host_late: 'Your host is late. Take a taxi?',
     aboveLimit: 'The fare is above your limit of %{limit}',
+    decline: 'No, skip',
     givesUpSeat: 'Your seat is cancelled at no cost',
     dues: 'Your dues of %{dues} are added to the fare',
     book: 'Book Mini · %{fare}',

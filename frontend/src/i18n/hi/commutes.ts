@@ -52,6 +52,7 @@ export const commutes: typeof english = {
     no_driver: 'आपकी टैक्सी नहीं आ रही। दूसरी बुक करें?',
     host_late: 'होस्ट को देर हो गई है। टैक्सी लेंगे?',
     aboveLimit: 'किराया आपकी %{limit} की सीमा से ज़्यादा है',
+    decline: 'नहीं, छोड़ें',
     givesUpSeat: 'आपकी सीट बिना शुल्क रद्द होगी',
     dues: 'किराए में आपका %{dues} का बकाया जुड़ेगा',
     book: 'मिनी बुक करें · %{fare}',

@@ -34,7 +34,8 @@ export function useCommute({ route, navigation }: ScreenProps<'Commute'>): Commu
     commutes.find(({ id }) => id === route.params?.commuteId) ??
     commutes.find(needsAttention) ??
     commutes[0];
-  const legs = commute?.legs ?? [];
+  // Paused days need no cards, because the strip and the notice show them.
+  const legs = commute?.legs.filter(({ status }) => status !== 'paused') ?? [];
 
   return {
     query,

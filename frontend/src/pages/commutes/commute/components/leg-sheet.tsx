@@ -10,7 +10,7 @@ import { api } from '@/api/api';
 import { useIsOnline } from '@/api/connection';
 import { useAction } from '@/api/use-action';
 import { Button, MenuGroup, MenuRow, Sheet, showToast } from '@/components';
-import { nameLeg, type LegOfCommute } from '@/features/commutes/describe-leg';
+import { nameLeg, wordBookTaxi, type LegOfCommute } from '@/features/commutes/describe-leg';
 import { LegPicture } from '@/features/commutes/leg-picture';
 import { useBookLegTaxi } from '@/features/commutes/use-book-leg-taxi';
 import { OfflineReason } from '@/features/server-data/offline-reason';
@@ -38,7 +38,7 @@ export function LegSheet(props: LegSheetProps): ReactElement {
 
 function OpenLegActions({ commute, leg, onClose }: LegSheetProps): ReactElement {
   const navigation = useNavigation();
-  const { id, seat, taxiFarePaise } = leg;
+  const { id, seat } = leg;
   const tripId = leg.bookingId ?? leg.taxiTripId;
   const bookTaxi = useBookLegTaxi(id, onClose);
   // A taxi that would charge a fee is cancelled from its own screen, which explains the fee.
@@ -84,11 +84,7 @@ function OpenLegActions({ commute, leg, onClose }: LegSheetProps): ReactElement 
           hideArrow
           icon={CarTaxiFront}
           tone="dropOff"
-          label={
-            taxiFarePaise > 0
-              ? t('commutes.question.book', { fare: formatRupees(taxiFarePaise) })
-              : t('commutes.actions.taxi')
-          }
+          label={wordBookTaxi(leg)}
           caption={taxiNotes.join('\n')}
           disabled={isDisabled}
           onPress={() => bookTaxi.mutate()}
