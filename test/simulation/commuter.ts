@@ -2,14 +2,13 @@
 import { setTimeout as pause } from 'node:timers/promises';
 import { isLegOpen, istParts, type Commute, type CommuteLeg } from '@humraah/contract';
 import { addMinutes } from 'date-fns/addMinutes';
-import { koramangala, mgRoad, northOf } from '../places';
 import { commuteTerms } from '../steps/commutes';
 import { noteMishap, type City } from './city';
+import { STOPS } from './host';
 import { unlessRefused, type Phone } from './phone';
 import { driveRide } from './shared-ride';
 import { choosePayment, topUp, visitWallet } from './wallet';
 
-const STOPS = [northOf(koramangala, 1000), mgRoad];
 /** Commutes and their rides are made this long ahead, which is twice the city's time to fall back. */
 const AHEAD_MINUTES = 30;
 const LOOK_EVERY_MS = 500;
@@ -53,7 +52,7 @@ function setUpCommute(city: City, phone: Phone) {
   const at = addMinutes(city.clock.now(), AHEAD_MINUTES);
   const terms = commuteTerms(at.toISOString(), {
     origin: STOPS[0],
-    destination: STOPS[1],
+    destination: STOPS[2],
     weekdays: [istParts(at).weekday],
     fallback: phone.dice.pick(['ask', 'taxi']),
     ...choosePayment(phone),

@@ -9,7 +9,7 @@ import { choosePayment, visitWallet } from './wallet';
 
 /** More passengers ask than there are seats, so that they race for the last one. */
 const PASSENGERS_ASKING = 5;
-const STOPS = [northOf(koramangala, 2000), northOf(indiranagar, -1200), indiranagar];
+export const STOPS = [northOf(koramangala, 2000), northOf(indiranagar, -1200), indiranagar];
 /** Each pair holds the stops where a passenger gets in and out. */
 const LEGS = [
   [0, 2],
