@@ -2,12 +2,12 @@ import type { Context } from '@humraah/backend/context';
 import { dispatchDeadlines } from '@humraah/backend/service/taxi/dispatch-deadlines';
 import { createSweeper, type Sweeper } from '@humraah/backend/sweep/sweeper';
 import type { DevClock } from './dev-clock';
-import { findNextRideCheckMs } from './next-ride-check';
+import { findNextPauseMs } from './next-pause';
 
 /** The limit lets a jump end even if a deadline keeps failing. */
 const MAX_PAUSES = 100;
 
-/** Moves the clock forward, and pauses wherever a ride check may fall due. */
+/** Moves the clock forward, and pauses wherever a ride check or a commute falls due. */
 export async function jumpAhead(
   ctx: Context,
   { clock, sweeper }: { clock: DevClock; sweeper: Sweeper },
@@ -15,7 +15,7 @@ export async function jumpAhead(
 ): Promise<void> {
   let leftS = seconds;
   for (let pauses = 0; pauses < MAX_PAUSES; pauses++) {
-    const untilMs = (await findNextRideCheckMs(ctx)) - clock.now().getTime();
+    const untilMs = (await findNextPauseMs(ctx)) - clock.now().getTime();
     const stepS = Math.max(0, Math.ceil(untilMs / 1000));
     if (stepS >= leftS) break;
     await jump(ctx, clock, stepS);

@@ -2,7 +2,7 @@ import type { Server } from '@humraah/backend/create-server';
 import type { LatLon, Place } from '@humraah/contract';
 import pLimit from 'p-limit';
 import type { DevClock } from '../dev-clock';
-import { findNextRideCheckMs } from '../next-ride-check';
+import { findNextPauseMs } from '../next-pause';
 import type { Cast } from '../samples/cast';
 import { topUpRides } from '../samples/rides';
 import { answerClaims, claimUnpaidUpi } from './claims';
@@ -70,7 +70,7 @@ export function createSimulation(
   async function takeTurn(): Promise<number> {
     const turn = beginTurn(ctx);
     await turn.forEach(BEHAVIOURS, (habit) => habit(world, turn));
-    turn.comeBackAt(await findNextRideCheckMs(ctx));
+    turn.comeBackAt(await findNextPauseMs(ctx));
     return turn.nextAtMs;
   }
 

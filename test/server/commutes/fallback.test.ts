@@ -1,3 +1,4 @@
+import { advanceClock } from '@humraah/dev-server/client/http';
 import { afterEach, beforeEach, describe, expect, it } from 'vitest';
 import { runUpFee } from '../../steps/money';
 import {
@@ -99,6 +100,14 @@ describe('a leg with no seat', () => {
     await clock.advanceTo(at('14:00'));
 
     expect(await passenger.notificationKinds()).toEqual([]);
+  });
+
+  it('still gets its taxi when the development clock skips past its time', async () => {
+    const { passenger } = await aCommuter({ fallback: 'taxi' });
+
+    await advanceClock(server.url, 5 * 3600);
+
+    expect(await passenger.notificationKinds()).toEqual(['no_driver', 'commute_taxi']);
   });
 
   it('leaves dues off the bill of the taxi that it books by itself', async () => {
