@@ -14,6 +14,7 @@ import { LongTripsSection } from './sections/long-trips';
 import { CommuteSection } from './sections/commute';
 import { PeopleSection } from './sections/people';
 import { PositionSection } from './sections/position';
+import { RiderPlansSection } from './sections/rider-plans';
 import { TaxiMishapsSection } from './sections/taxi-mishaps';
 import { TextsSection } from './sections/texts';
 import { showSmsBanners } from './sms-banners';
@@ -48,6 +49,7 @@ export function DevMenu(): ReactElement {
           <PositionSection />
           <LongTripsSection />
           <TaxiMishapsSection onDone={close} />
+          <RiderPlansSection onDone={close} />
           <TextsSection isLocked={isLocked} onLock={setIsLocked} />
           <MenuGroup>
             <MenuRow

@@ -1,3 +1,4 @@
+import type { RiderPlan } from '@humraah/dev-server/client/rider-plans';
 import type { TaxiMishap } from '@humraah/dev-server/client/taxi-mishaps';
 import { send } from '@humraah/frontend/src/api/client';
 import { emit } from '@humraah/frontend/src/api/socket';
@@ -49,6 +50,18 @@ export function readTaxiMishap(): Promise<{ mishap: TaxiMishap }> {
 
 export function chooseTaxiMishap(mishap: string): Promise<{ mishap: TaxiMishap }> {
   return call('post', '/dev/taxi-mishap', { mishap });
+}
+
+export function readRiderPlan(): Promise<{ plan: RiderPlan }> {
+  return call('get', '/dev/rider-plan');
+}
+
+export function chooseRiderPlan(plan: string): Promise<{ plan: RiderPlan }> {
+  return call('post', '/dev/rider-plan', { plan });
+}
+
+export async function moveRidersDropOff(isFar: boolean): Promise<void> {
+  await call('post', '/dev/new-drop-off', { isFar });
 }
 
 export async function moveDutyToSecondPhone(): Promise<void> {

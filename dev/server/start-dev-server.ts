@@ -21,6 +21,7 @@ import { addSamples } from './samples/add-samples';
 import { addPeopleRoutes } from './samples/people-routes';
 import { createSimulation, type Simulation } from './simulated/simulation';
 import { createFakeSms, type Sms, type FakeSms } from './fake-sms';
+import { addRiderRoutes } from './rider-routes';
 import { addSmsRoutes } from './sms-routes';
 
 const DEV_SETTINGS = {
@@ -97,6 +98,7 @@ export async function startDevServer({
   addMapRoutes(router, server.ctx, !mapFile);
   if (simulation) addMishapRoutes(router, server.ctx, simulation);
   addCommuteRoutes(router, server);
+  if (simulation) addRiderRoutes(router, server.ctx, simulation);
   addPeopleRoutes(router, server.ctx, hasSamples);
 
   async function close(): Promise<void> {

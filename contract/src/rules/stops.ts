@@ -30,6 +30,6 @@ export function toQuoteRoute({ stops, wait }: { stops: Place[]; wait: Wait | nul
     : { stops, waitS: null };
 }
 
-export function returnsToPickup(stops: Place[]): boolean {
+export function returnsToPickup(stops: readonly LatLon[]): boolean {
   return isSamePlace(stops[0], stops.at(-1));
 }

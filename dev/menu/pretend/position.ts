@@ -41,9 +41,13 @@ export function pretendToBeAt(place: LatLon | null): void {
 
 async function followLiveTrip(from: LatLon): Promise<void> {
   const trips = useSession.getState().token ? (await api.getLiveTrips()).items : [];
-  const tripId = trips.find(({ role }) => role === 'driver' || role === 'host')?.id;
-  if (tripId === drive?.tripId) return;
-  drive = tripId ? { tripId, car: startCar(api, tripId, from, serverNow().getTime()) } : null;
+  const trip = trips.find(({ role }) => role === 'driver' || role === 'host');
+  if (trip?.id !== drive?.tripId) {
+    drive = trip
+      ? { tripId: trip.id, car: startCar(api, trip.id, from, serverNow().getTime()) }
+      : null;
+  }
+  if (trip?.kind === 'taxi') drive?.car.follow(await api.getTaxiTrip({ id: trip.id }));
 }
 
 async function move(): Promise<void> {

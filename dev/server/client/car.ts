@@ -1,4 +1,5 @@
 import {
+  areSameStops,
   decodePolyline,
   distanceM,
   headingDeg,
@@ -8,7 +9,9 @@ import {
   type Api,
   type LatLon,
   type Ping,
+  type Place,
   type RouteLine,
+  type Wait,
 } from '@humraah/contract';
 
 export const FIX_EVERY_MS = 5000;
@@ -26,12 +29,20 @@ export interface Pose extends LatLon {
  * for it.
  */
 interface Leg {
+  stopIdx: number;
   line: RouteLine;
   startMs: number;
   endMs: number;
 }
 
+interface Plan {
+  stops: Place[];
+  wait?: Wait | null;
+}
+
 export interface Car {
+  /** Tells the car its trip's stops and booked wait. It asks the way again if the stops have changed. */
+  follow(plan: Plan): void;
   /** Moves the car on to this moment of the server's clock, however far ahead that is. */
   driveUntil(nowMs: number): Promise<Pose>;
   /**
@@ -61,6 +72,7 @@ function poseOnLeg({ line, startMs, endMs }: Leg, atMs: number): Pose {
 export function startCar(server: Server, tripId: string, from: LatLon, startMs: number): Car {
   let pose: Pose = { lat: from.lat, lon: from.lon, heading: null };
   let leg: Leg | null = null;
+  let plan: Plan | undefined;
   let drivenUntilMs = startMs;
   let waitsUntilMs = startMs;
 
@@ -69,7 +81,8 @@ export function startCar(server: Server, tripId: string, from: LatLon, startMs: 
     if (distanceM(pose, way.stop) < AT_THE_STOP_M) return;
     const line = measureLine([...decodePolyline(way.polyline), way.stop]);
     const leavesAtMs = Math.max(atMs, waitsUntilMs);
-    leg = { line, startMs: leavesAtMs, endMs: leavesAtMs + Math.max(way.durationS, 1) * 1000 };
+    const endMs = leavesAtMs + Math.max(way.durationS, 1) * 1000;
+    leg = { stopIdx: way.stopIdx, line, startMs: leavesAtMs, endMs };
   }
 
   function moveOn(atMs: number): 'waiting' | 'driving' | 'arrived' {
@@ -77,8 +90,9 @@ export function startCar(server: Server, tripId: string, from: LatLon, startMs: 
     if (!leg || atMs < leg.startMs) return 'waiting';
     pose = poseOnLeg(leg, atMs);
     if (atMs < leg.endMs) return 'driving';
+    const bookedWaitS = plan?.wait?.stopIdx === leg.stopIdx ? plan.wait.durationS : 0;
     leg = null;
-    waitsUntilMs = atMs + WAIT_AT_STOP_MS;
+    waitsUntilMs = atMs + Math.max(WAIT_AT_STOP_MS, bookedWaitS * 1000);
     return 'arrived';
   }
 
@@ -109,6 +123,10 @@ export function startCar(server: Server, tripId: string, from: LatLon, startMs: 
   }
 
   return {
+    follow(latest) {
+      if (plan && !areSameStops(plan.stops, latest.stops)) leg = null;
+      plan = latest;
+    },
     lookAhead,
     arrivesAtMs: () => leg?.endMs ?? null,
     async driveUntil(nowMs) {

@@ -4,6 +4,8 @@
  */
 export const TAXI_MISHAPS = {
   none: 'Drive well',
+  ignores_offers: 'Ignore requests',
+  declines_changes: 'Decline longer routes',
   never_comes: 'Never come',
   arrives_early: 'Tap Arrived from afar',
   loses_signal: 'Lose signal',

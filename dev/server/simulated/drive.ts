@@ -35,6 +35,7 @@ export async function driveOn(
   }
 
   const { car } = drive;
+  car.follow(trip);
   if (nowMs >= Math.min(drive.pingedAtMs + FIX_EVERY_MS, car.arrivesAtMs() ?? Infinity)) {
     const pose = await car.driveUntil(nowMs);
     await driver.emit('ping', {

@@ -19,7 +19,11 @@ const ACCEPT_AFTER_S = 4;
  */
 const BOARDING_S = 60;
 
-export async function acceptOffers({ ctx, ids, phoneOf }: World, turn: Turn): Promise<void> {
+export async function acceptOffers(
+  { ctx, ids, phoneOf, taxiDrivers }: World,
+  turn: Turn,
+): Promise<void> {
+  if (taxiDrivers.mishap === 'ignores_offers') return;
   const offers = await ctx.db.rows<{ tripId: string; driverId: string; offeredAt: Date }>(
     `SELECT trip_id, driver_id, expires_at - make_interval(secs => $2) AS offered_at
      FROM taxi_offers WHERE status = 'open' AND driver_id = ANY($1)`,

@@ -22,6 +22,8 @@ const GIVE_UP_AFTER_S = 5;
 const PICKUP_M = 600;
 const USUAL_TRIP = { shortestM: 3000, longestM: 9000 };
 const FAR_TRIP = { shortestM: 30_000, longestM: 150_000 };
+const WAIT_AT_TURN_S = 900;
+const GUEST = { name: 'Kamala Rao', phone: '9000000099' };
 
 /** Books a taxi near each real person who has been waiting online as a driver. */
 export async function bookTaxisNearRealDrivers(world: World, turn: Turn): Promise<void> {
@@ -93,7 +95,8 @@ async function bookNear(
   rider: Person,
   driver: RealDriverOnline,
 ): Promise<void> {
-  const { shortestM, longestM } = taxiRiders.goFar ? FAR_TRIP : USUAL_TRIP;
+  const { plan, goFar } = taxiRiders;
+  const { shortestM, longestM } = goFar ? FAR_TRIP : USUAL_TRIP;
   const from = { label: 'The driver', lat: driver.lat, lon: driver.lon };
   const route = await routeTrip(ctx, [from, chooseDestination(from, shortestM)], ctx.clock.now());
   const line = measureLine(route.points);
@@ -103,8 +106,15 @@ async function bookNear(
       return rider.reversePlace({ lat, lon });
     }),
   );
-  const { id: quoteId } = await rider.createQuote({ stops });
-  await rider.bookTaxi({ quoteId, vehicleClass: driver.vehicleClass, paymentMethod: 'cash' });
+  const waitS = plan === 'there_and_back' ? WAIT_AT_TURN_S : null;
+  const guest = plan === 'for_a_guest' ? GUEST : null;
+  const { id: quoteId } = await rider.createQuote({ stops, waitS });
+  await rider.bookTaxi({
+    quoteId,
+    vehicleClass: driver.vehicleClass,
+    paymentMethod: 'cash',
+    guest,
+  });
 }
 
 function chooseDestination(from: LatLon, shortestM: number): Place {

@@ -12,12 +12,14 @@ import { acceptRequests, driveRides } from './hosts';
 import { answerChat, rateTrips, takeCash } from './manners';
 import { askForSeats } from './passengers';
 import { giveUpSearches, bookTaxisNearRealDrivers, sendPinsInChat } from './riders';
+import { answerStopRequests } from './stop-requests';
 import { beginTurn, logFailure } from './turn';
 import { createWorld, type World } from './world';
 
 const BEHAVIOURS = [
   answerSearches,
   acceptOffers,
+  answerStopRequests,
   driveTaxis,
   regainSignal,
   giveUpSearches,

@@ -4,6 +4,7 @@ import { openSession } from '@humraah/backend/service/user/sessions';
 import { toUser } from '@humraah/backend/service/user/user-view';
 import type { Car } from '../client/car';
 import { actAs, type Person } from '../client/person';
+import type { RiderPlan } from '../client/rider-plans';
 import type { TaxiMishap } from '../client/taxi-mishaps';
 import { SIMULATED, type Cast } from '../samples/cast';
 
@@ -20,8 +21,8 @@ export interface World {
   freeSince: Map<string, Date>;
   /** The mistake that the simulated taxi drivers make, as chosen in the dev menu. */
   taxiDrivers: { mishap: TaxiMishap };
-  /** Says whether the simulated riders book trips of over 30 km, as chosen in the dev menu. */
-  taxiRiders: { goFar: boolean };
+  /** What the simulated riders book, and whether it is over 30 km, as chosen in the dev menu. */
+  taxiRiders: { plan: RiderPlan; goFar: boolean };
   phoneOf(userId: string): Promise<Person>;
   /** Closes every socket. A phone that is needed again signs in afresh. */
   disconnectPhones(): void;
@@ -49,7 +50,7 @@ export function createWorld(ctx: Context, serverUrl: string, cast: Cast): World 
     cars: new Map(),
     freeSince: new Map(),
     taxiDrivers: { mishap: 'none' },
-    taxiRiders: { goFar: false },
+    taxiRiders: { plan: 'one_way', goFar: false },
     phoneOf: async (userId) => phones.get(userId) ?? signIn(userId),
     disconnectPhones() {
       for (const { socket } of phones.values()) socket.close();

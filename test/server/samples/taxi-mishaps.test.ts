@@ -1,15 +1,15 @@
 import { send } from '@humraah/dev-server/client/http';
 import { expect, it } from 'vitest';
-import { koramangala } from '../../places';
-import { bookTaxi } from '../../steps/taxi';
+import { airport, koramangala } from '../../places';
+import { bookTaxi, type TaxiOverrides } from '../../steps/taxi';
 import { startSampleServer } from './sample-server';
 
 const { server, skip, signInAs, aPerson } = await startSampleServer('mishaps');
 
-async function bookWith(mishap: string) {
+async function bookWith(mishap: string, overrides?: TaxiOverrides) {
   await send(server.url, { method: 'post', url: '/dev/taxi-mishap', data: { mishap } });
   const rider = await aPerson();
-  const { id } = await bookTaxi(rider);
+  const { id } = await bookTaxi(rider, overrides);
   return { rider, id };
 }
 
@@ -40,4 +40,25 @@ it('takes the trip from a simulated driver who never comes', async () => {
   expect((await rider.cancelTaxiTrip({ id })).lostDrivers).toMatchObject([
     { reason: 'driver_silent' },
   ]);
+});
+
+it('has a simulated driver agree to a much longer route, and drive it', async () => {
+  const { rider, id } = await bookWith('none');
+  await skip({ minutes: 12 });
+  await rider.changeStops({ id, stops: [koramangala, airport] });
+
+  await skip({ hours: 3 });
+
+  expect(await rider.getTaxiTrip({ id })).toMatchObject({
+    stops: [koramangala, airport],
+    ending: { by: 'driver', place: null },
+  });
+});
+
+it('has a simulated driver keep the wait of a trip there and back', async () => {
+  const { rider, id } = await bookWith('none', { waitS: 3600 });
+
+  await skip({ hours: 3 });
+
+  expect((await rider.getTaxiTrip({ id })).trackedDurationS).toBeGreaterThan(3600);
 });

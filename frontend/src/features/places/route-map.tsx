@@ -1,4 +1,4 @@
-import { decodePolyline, type LatLon, type Place } from '@humraah/contract';
+import { decodePolyline, returnsToPickup, type LatLon, type Place } from '@humraah/contract';
 import { useMemo, type ReactElement } from 'react';
 
 import { stopKindAt } from '@/components';
@@ -15,8 +15,14 @@ interface RouteMapProps extends Omit<MapProps, 'stops' | 'route'> {
   height?: number;
 }
 
+/** A trip that returns to its pickup has no drop-off pin, which would hide the pickup's. */
 export function toMapStops(stops: readonly LatLon[]): MapStop[] {
-  return stops.map(({ lat, lon }, index) => ({ lat, lon, kind: stopKindAt(index, stops.length) }));
+  const pins = stops.map(({ lat, lon }, idx) => ({
+    lat,
+    lon,
+    kind: stopKindAt(idx, stops.length),
+  }));
+  return stops.length > 1 && returnsToPickup(stops) ? pins.slice(0, -1) : pins;
 }
 
 /** The two ends keep their pins, and the stops between them are small. */

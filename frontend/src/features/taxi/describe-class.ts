@@ -11,8 +11,13 @@ const BAGS: Record<VehicleClass, number> = { mini: 2, sedan: 3, suv: 4 };
 type ClassFare = Quote['fares'][number];
 
 /** Returns text such as "4 seats · 3 min away". */
-export function describeClass(fare: ClassFare, hidesWait = false): string {
-  return hidesWait ? describeCapacity(fare) : `${describeCapacity(fare)} · ${describeWait(fare)}`;
+export function describeClass(fare: ClassFare, hidesWait = false, showsBags = false): string {
+  const facts = [
+    describeCapacity(fare),
+    showsBags && describeBags(fare),
+    !hidesWait && describeWait(fare),
+  ];
+  return facts.filter(Boolean).join(' · ');
 }
 
 export function describeCapacity({ vehicleClass }: ClassFare): string {

@@ -95,9 +95,7 @@ function ClassRow({ fare, hidesWait, isLong, selected, onPress }: ClassChoicePro
     <ChoiceRow
       leading={<CarFromSide vehicleClass={fare.vehicleClass} width={72} />}
       label={t(`common.vehicleClass.${fare.vehicleClass}`)}
-      caption={[describeClass(fare, hidesWait), isLong && describeBags(fare)]
-        .filter(Boolean)
-        .join(' · ')}
+      caption={describeClass(fare, hidesWait, isLong)}
       trailing={<Text variant="title">{formatRupees(fare.fareEstimatePaise)}</Text>}
       selected={selected}
       onPress={onPress}

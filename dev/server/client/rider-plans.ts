@@ -1,0 +1,8 @@
+/** The trips that the simulated riders can be set to book, each with its label in the dev menu. */
+export const RIDER_PLANS = {
+  one_way: 'One way',
+  there_and_back: 'There and back',
+  for_a_guest: 'For someone else',
+};
+
+export type RiderPlan = keyof typeof RIDER_PLANS;
