@@ -44,7 +44,7 @@ it('takes the trip from a simulated driver who never comes', async () => {
 
 it('has a simulated driver agree to a much longer route, and drive it', async () => {
   const { rider, id } = await bookWith('none');
-  await skip({ minutes: 12 });
+  await skip({ minutes: 4 });
   await rider.changeStops({ id, stops: [koramangala, airport] });
 
   await skip({ hours: 3 });

@@ -38,6 +38,10 @@ export interface Journey {
   nextStop: Waypoint;
   /** A carpool passenger gets out here. Their host may bypass the stops before it. */
   ownStop?: Waypoint;
+  /** The rider chose the next stop at this time, so earlier pings say nothing about the way there. */
+  nextStopSetAtMs?: number;
+  /** The car is near a stop where it is booked to wait until this time. */
+  waitsUntilMs?: number;
 }
 
 export interface JourneyEnd {
@@ -84,8 +88,8 @@ export function isBetweenCities({ rideCheck }: Rules, [first, ...others]: LatLon
 }
 
 function isOffRoute(rules: Rules, journey: Journey): boolean {
-  const { trace, line, lastStop, nextStop } = journey;
-  const leg = sinceNearest(lastStop, trace);
+  const { trace, line, lastStop, nextStop, nextStopSetAtMs = 0 } = journey;
+  const leg = sinceNearest(lastStop, trace).filter(({ atMs }) => atMs >= nextStopSetAtMs);
   const [furthestOn] = sinceNearest(nextStop, leg);
   if (!furthestOn || !hasMovedAway(rules, nextStop, leg)) return false;
   if (isHeadingForOwnStop(rules, journey, sinceNearest(nextStop, leg))) return false;
@@ -121,11 +125,14 @@ function timeToLongStopMs({ rideCheck }: Rules, journey: Journey): number {
   const limitS = journey.isBetweenCities ? rideCheck.longStopBetweenCitiesS : rideCheck.longStopS;
   const stand = findLastStand(journey.trace);
   const isAwayFromStops = stand && !journey.stops.some((stop) => isAtStop(stop, stand.spot));
-  return limitS * 1000 - (isAwayFromStops ? stand.durationMs : 0);
+  if (!isAwayFromStops) return limitS * 1000;
+  const sinceWaitMs = stand.spot.atMs - (journey.waitsUntilMs ?? 0);
+  return limitS * 1000 - Math.max(0, Math.min(stand.durationMs, sinceWaitMs));
 }
 
-function silentFromMs({ rideCheck }: Rules, { trace, boardedAtMs }: Journey): number {
-  return (trace.at(-1)?.atMs ?? boardedAtMs) + rideCheck.silenceS * 1000;
+function silentFromMs({ rideCheck }: Rules, journey: Journey): number {
+  const { trace, boardedAtMs, waitsUntilMs = 0 } = journey;
+  return Math.max(trace.at(-1)?.atMs ?? boardedAtMs, waitsUntilMs) + rideCheck.silenceS * 1000;
 }
 
 function isMoving({ rideCheck }: Rules, { trace, atMs }: JourneyEnd): boolean {

@@ -8,7 +8,7 @@ import type { TripWatch } from '../../../dao/trip-watch-dao';
 import { findDropOffVisit } from '../../taxi/drop-off-visit';
 import { requireTrip } from '../../taxi/trip-access';
 import { listRidePings } from '../../taxi/trip-pings';
-import { dropOffOf, pickupOf, startOf, stopPointAt } from '../../taxi/trip-rules';
+import { dropOffOf, pickupOf, startOf, stopPointAt, stopSetAtMs } from '../../taxi/trip-rules';
 import { cleanTrace } from '../../tracking/clean-trace';
 import { distanceToStopM } from '../../tracking/stop-point';
 import { isBetweenCities } from './judge-journey';
@@ -16,6 +16,8 @@ import { describeRoute, type Traveller } from './traveller';
 
 /** A trip that ends this soon, before the car has moved this far, was called off at the kerb. */
 const CALLED_OFF = { withinMs: 60_000, movedM: 50 };
+/** A driver who has to wait may park this far away, even in a basement with no signal. */
+const PARKED_WITHIN_M = 1000;
 
 export async function readRider(
   ctx: Context,
@@ -47,8 +49,24 @@ export async function readRider(
   const boardedAtMs = startOf(trip).getTime();
   return {
     ...rider,
-    journey: { ...route, boardedAtMs, trace, isBetweenCities: rider.isBetweenCities },
+    journey: {
+      ...route,
+      nextStopSetAtMs: stopSetAtMs(trip, trip.nextStopIdx),
+      waitsUntilMs: findWaitEndMs(trip, trace),
+      boardedAtMs,
+      trace,
+      isBetweenCities: rider.isBetweenCities,
+    },
   };
+}
+
+function findWaitEndMs(trip: TaxiTripRow, trace: Fix[]): number | undefined {
+  const { wait, stopsReachedAt } = trip;
+  const reachedAt = wait && stopsReachedAt[wait.stopIdx];
+  const car = trace.at(-1);
+  if (!reachedAt || !car) return undefined;
+  const isNear = distanceToStopM(stopPointAt(trip, wait.stopIdx), car) <= PARKED_WITHIN_M;
+  return isNear ? Date.parse(reachedAt) + wait.durationS * 1000 : undefined;
 }
 
 function wasCalledOff(trip: TaxiTripRow, trace: Fix[], endedAtMs: number): boolean {

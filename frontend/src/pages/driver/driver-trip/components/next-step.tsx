@@ -5,7 +5,8 @@ import { useState, type ReactElement } from 'react';
 
 import { useIsOnline } from '@/api/connection';
 import { Button, ConfirmDialog, Row, Sheet, Text } from '@/components';
-import type { StopProgress } from '@/features/tracking';
+import { useCurrentWait } from '@/features/taxi/booked-wait';
+import { ownCar, type StopProgress } from '@/features/tracking';
 import { t } from '@/i18n';
 import { useStyles } from '../driver-trip.style';
 import type { StepActions } from '../use-driver-trip';
@@ -88,13 +89,15 @@ function End({ trip, actions: { end }, disabled }: StepProps): ReactElement {
   const styles = useStyles();
   const [isAsking, setIsAsking] = useState(false);
   const isEarly = hasStopsLeft(trip);
+  // Waiting for the rider, or answering them, comes before ending the trip.
+  const isAside = useCurrentWait(trip, ownCar) !== null || trip.stopRequest?.status === 'open';
 
   return (
     <>
       <Button
         label={t('driver.end.open')}
         icon={isEarly ? undefined : Flag}
-        variant={isEarly ? 'secondary' : 'primary'}
+        variant={isEarly || isAside ? 'secondary' : 'primary'}
         disabled={disabled}
         onPress={() => setIsAsking(true)}
         grow={!isEarly}
