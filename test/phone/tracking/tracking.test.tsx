@@ -127,7 +127,7 @@ describe('tracking', () => {
     await eventually(async () => {
       await phone.moveTo(zigzagCorner(2));
       const { location } = await trip.rider.getTracking({ tripId: trip.trip.id });
-      expect(location).toMatchObject(zigzagCorner(2));
+      expect(location).toMatchObject(roundPosition(zigzagCorner(2)));
     });
   });
 
