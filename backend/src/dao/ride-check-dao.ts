@@ -79,11 +79,14 @@ export async function withdrawRideCheck(tx: Tx, id: string): Promise<void> {
   );
 }
 
-export async function closeRideChecksAt(tx: Tx, tripRef: string, closesAt: Date): Promise<void> {
-  await tx.run('UPDATE ride_checks SET closes_at = $2 WHERE trip_ref = $1 AND closes_at IS NULL', [
-    tripRef,
-    closesAt,
-  ]);
+/** Sets when the questions about a taxi trip, or about any booking of a ride, are closed. */
+export async function closeRideChecksAt(tx: Tx, tripId: string, closesAt: Date): Promise<void> {
+  await tx.run(
+    `UPDATE ride_checks SET closes_at = $2
+     WHERE trip_ref = ANY($1::uuid || ARRAY(SELECT id FROM bookings WHERE ride_id = $1))
+       AND closes_at IS NULL`,
+    [tripId, closesAt],
+  );
 }
 
 export function claimOverdueRideCheck(

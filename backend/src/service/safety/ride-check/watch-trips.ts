@@ -24,7 +24,11 @@ export const tripWatch: Deadline = {
         ? [await readRider(ctx, tx, watch, tracked)]
         : await readPassengers(ctx, tx, watch, tracked);
     for (const traveller of travellers) await checkOn(ctx, tx, traveller, now);
-    if (!tracked) return deleteWatch(tx, tripId);
+    if (!tracked) {
+      // A question stays for as long as Safety does, to which "Get help" leads.
+      await closeRideChecksAt(tx, tripId, addSeconds(now, ctx.rules.sos.offeredAfterEndS));
+      return deleteWatch(tx, tripId);
+    }
 
     const looksMs = travellers.flatMap(
       ({ journey }) => (journey && findNextLookMs(ctx.rules, journey, now.getTime())) ?? [],
@@ -34,7 +38,7 @@ export const tripWatch: Deadline = {
 };
 
 async function checkOn(ctx: Context, tx: Tx, traveller: Traveller, now: Date): Promise<void> {
-  const { journey, end, trip } = traveller;
+  const { journey, end } = traveller;
   await withdrawExplainedSilence(ctx, tx, traveller);
   if (journey) {
     for (const reason of judgeJourney(ctx.rules, journey, now.getTime())) {
@@ -43,7 +47,5 @@ async function checkOn(ctx: Context, tx: Tx, traveller: Traveller, now: Date): P
   } else if (end) {
     const reason = judgeJourneyEnd(ctx.rules, end);
     if (reason) await askTraveller(ctx, tx, traveller, reason);
-    // A question stays for as long as Safety does, to which "Get help" leads.
-    await closeRideChecksAt(tx, trip.id, addSeconds(now, ctx.rules.sos.offeredAfterEndS));
   }
 }
