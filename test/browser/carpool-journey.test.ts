@@ -56,7 +56,8 @@ async function requestSeat(
 }
 
 async function driveTo(phone: Phone, place: LatLon) {
-  await phone.skipAhead(600);
+  // Ten minutes without a ping would raise a ride check.
+  await phone.skipAhead(570);
   await phone.moveTo(place);
 }
 

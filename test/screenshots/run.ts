@@ -9,6 +9,7 @@ import { SCREENSHOTS_DIR } from '../browser/harness/screenshot';
 import { launchChromium } from '../browser/harness/chromium';
 import { launchPhone, type PhoneOptions } from '../browser/harness/phone';
 import { startServers } from './start-servers';
+import { closeRideCheckAlerts } from './close-alerts';
 import { drawContactSheets } from './contact-sheets';
 import type { OpenPhone, Phone, Scenes } from './scene';
 
@@ -49,6 +50,7 @@ async function play(scene: Scenes[string], browser: Browser, look: PhoneOptions,
   };
 
   try {
+    await closeRideCheckAlerts();
     await scene(openPhone);
   } catch (error) {
     faults.push(error instanceof Error ? error.stack : error);

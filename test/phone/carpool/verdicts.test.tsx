@@ -80,6 +80,8 @@ describe('a passenger', () => {
     await driveRide(serverUrl(), host, ride, { untilStopIdx: 1 });
 
     await host.cancelRide({ id: ride.id });
+    await clock.advance({ seconds: 1 });
+    await tap('I’m fine');
 
     expect(await see(/^Book a taxi · ₹[45]\d\d$/)).toBeOnTheScreen();
   });

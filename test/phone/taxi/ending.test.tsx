@@ -45,6 +45,7 @@ it('does not say that the distance of a trip that ended at once comes from the q
 
 it('lets the rider say where they got out when the driver’s phone is silent', async () => {
   const readTrip = await launchRiding({ share: 0.1, silentMinutes: 30 });
+  await tap('I’m fine');
   await tap('End trip');
 
   await tap('Somewhere else');

@@ -106,6 +106,7 @@ export const scenes: Scenes = {
     await host.startRide({ id: ride.id });
     await pingFrom(host, ride, 0);
     await host.reachStop({ tripId: ride.id, stopIdx: 1 });
+    await phone.tap(phone.t('rideCheck.fine'));
     await phone.see(phone.t('carpool.booking.arrived'));
     await phone.shot('booking-live-arrived');
 
@@ -129,7 +130,7 @@ export const scenes: Scenes = {
     await tap(t('common.close'));
 
     await host.reachStop({ tripId: ride.id, stopIdx: 1 });
-    await phone.skipAhead(600);
+    await phone.skipAhead(540);
     await pingFrom(host, ride, 6900);
     await shot('booking-live-aboard');
 

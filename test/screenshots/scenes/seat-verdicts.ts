@@ -59,6 +59,7 @@ export const scenes: Scenes = {
     const { host, ride, asha, ashas } = await aRideWithTwo({});
     const { t, see, shot, skipAhead } = await openTrip(openPhone, asha, 'booking', ashas);
     await skipAhead(41 * 60);
+    await tap(t('rideCheck.fine'));
     await see(t('carpool.late.title', { name: 'Ravi Kumar' }));
     await shot('09-host-late');
     await host.cancelRide({ id: ride.id });
@@ -72,6 +73,7 @@ export const scenes: Scenes = {
 
     const ashasPhone = await openTrip(openPhone, asha, 'booking', ashas);
     const { t } = ashasPhone;
+    await ashasPhone.tap(t('rideCheck.fine'));
     await ashasPhone.scrollTo(t('carpool.booking.otherRides'));
     await ashasPhone.shot('10-stranded');
 

@@ -68,6 +68,7 @@ export const scenes: Scenes = {
     await shot('in-progress');
 
     await skipAhead(660);
+    await tap(t('rideCheck.fine'));
     await see(t('taxi.end.silence'));
     await shot('driver-silent');
     await tap(t('taxi.end.open'));
