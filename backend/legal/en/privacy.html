@@ -33,6 +33,10 @@
   </li>
   <li>The repeated rides that you offer, and the passengers whom you mark as regulars.</li>
   <li>
+    The name and number of anyone you book a taxi for. We text them its details, and the driver sees
+    only their name.
+  </li>
+  <li>
     The places, ride alerts and emergency contacts that you save, and the places and times of your
     commutes.
   </li>
