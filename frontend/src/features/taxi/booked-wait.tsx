@@ -40,7 +40,10 @@ export function useCurrentWait(trip: TaxiTrip, car: CarFeed): CurrentWait | null
 
   const reachedAt = trip.stopTimes[lastStopIdx];
   if (!wait || !stop || !reachedAt || !isThere) return null;
-  return { place: stop.label, until: addSeconds(reachedAt, wait.durationS) };
+  const until = addSeconds(reachedAt, wait.durationS);
+  // A route that was changed on the way back can lead past the same stop again.
+  const hasMovedOn = trip.stopChanges.some(({ at }) => new Date(at) > until);
+  return hasMovedOn ? null : { place: stop.label, until };
 }
 
 export function WaitNotice({ wait, title }: { wait: CurrentWait; title: string }): ReactElement {

@@ -48,7 +48,7 @@ export function Driving({ trip: fetchedTrip, actions, onCancelled }: DrivingProp
           padding={covered}
         />
       )}
-      top={!wait && <TurnBanner guidance={guidance} />}
+      top={<TurnBanner guidance={guidance} />}
       mapButtons={<SafetyButton tripRef={trip.id} variant="floating" compact />}
       footer={<NextStep trip={trip} actions={actions} progress={progress} />}
     >
