@@ -20,7 +20,7 @@ const APP_ORDER = [
 ];
 const SERVICE_ORDER = [
   ['staff'],
-  ['trips', 'account', 'operations'],
+  ['trips', 'receipts', 'account', 'operations'],
   ['safety'],
   ['commutes'],
   ['taxi', 'carpool', 'verification', 'profile'],
@@ -54,6 +54,7 @@ const nativeModules = {
     'expo-location',
     'expo-notifications',
     'expo-secure-store',
+    'expo-sharing',
     'expo-task-manager',
     'react-native-maps',
   ],

@@ -11,6 +11,7 @@ import type { RoadMap } from './map/road-map';
 import type { Metrics } from './metrics';
 import type { HealthCheck } from './service/operations/health';
 import type { StreetCache } from './service/places/street-tiles';
+import type { PdfPrinter } from './service/receipts/pdf-printer';
 import type { RateLimiter } from './service/requests/rate-limiter';
 import type { RoutingQueue } from './service/requests/routing-queue';
 import type { PingWriter } from './service/tracking/ping-writer';
@@ -51,6 +52,7 @@ export interface Context extends Gateways {
   pings: PingWriter;
   routes: RouteCache;
   streets: StreetCache;
+  printPdf: PdfPrinter;
   findSession: SessionFinder;
   loadTripPage: TripPageLoader;
   checkHealth: HealthCheck;

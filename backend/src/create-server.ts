@@ -21,6 +21,7 @@ import { Refusal } from './refusal/refusal';
 import { createRouter } from './router/create-router';
 import { createHealthCheck } from './service/operations/health';
 import { createStreetCache } from './service/places/street-tiles';
+import { createPdfPrinter } from './service/receipts/pdf-printer';
 import { createRateLimiter } from './service/requests/rate-limiter';
 import { createRoutingQueue } from './service/requests/routing-queue';
 import { createPingWriter } from './service/tracking/ping-writer';
@@ -78,6 +79,7 @@ export async function createServer(
     pings: createPingWriter(db, timeLimits.pingBatchMs),
     routes: createRouteCache(createRouteLoader(db)),
     streets: createStreetCache(),
+    printPdf: createPdfPrinter(),
     findSession: createSessionFinder(db),
     loadTripPage: createTripPageLoader(db),
     checkHealth: createHealthCheck(link, timeLimits.checkEveryMs),

@@ -28,6 +28,10 @@ export const inputProblems = {
     en: 'Enter the 12-digit reference from your UPI app’s receipt.',
     hi: 'अपने UPI ऐप की रसीद पर लिखा 12 अंकों का रेफ़रेंस डालें।',
   },
+  invalid_gstin: {
+    en: 'This is not a valid GSTIN. Check each of its 15 characters.',
+    hi: 'यह GSTIN सही नहीं है। इसके सभी 15 अक्षर और अंक जाँचें।',
+  },
   invalid_date: {
     en: 'Enter the day, month and year, like 31/03/2030.',
     hi: 'दिन, महीना और साल डालें, जैसे 31/03/2030।',

@@ -70,6 +70,8 @@ export type TaxiRefusalCode =
   | 'pickup_too_soon'
   | 'pickup_too_far'
   | 'quote_expired'
+  | 'no_tolls_on_trip'
+  | 'tolls_too_high'
   | 'already_on_trip'
   | 'trips_overlap'
   | 'no_stop_left_for_return'
@@ -184,6 +186,9 @@ export type CommuteRefusalCode =
 
 export type TripRefusalCode =
   | 'trip_not_completed'
+  | 'no_receipt'
+  | 'no_receipts_in_month'
+  | 'too_many_receipts'
   | 'rate_each_booking'
   | 'rating_closed'
   | 'already_rated'

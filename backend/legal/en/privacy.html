@@ -10,6 +10,8 @@
     Your mobile number, name, language and photo, to sign you in and introduce you to the people you
     travel with.
   </li>
+  <li>The company name, GSTIN, business tags and notes that you add, to print on your receipts.</li>
+  <li>If you drive, the times when you were online, to show with your earnings.</li>
   <li>Your trips with their stops, chats, ratings and reports, to run them and settle disputes.</li>
   <li>
     Your answer when we ask whether everything is OK on a trip, so that our staff can help. We ask
@@ -54,6 +56,10 @@
   <li>
     A host’s profile shows their rides given, when they joined, and their passengers’ comments
     without names. Others on your carpool see your rating, and your first name once it starts.
+  </li>
+  <li>
+    Drivers see how many riders wanted a taxi in an area in an hour, with no names or addresses, and
+    only when there were at least three.
   </li>
   <li>Anyone with a trip’s share link sees its route, driver and car until the trip is over.</li>
   <li>

@@ -29,6 +29,7 @@ export interface Config {
   onCallPhone?: string;
   operatorUpiId: string;
   operatorName: string;
+  operatorAddress?: string;
   grievance: { name: string | null; email: string };
   /** This folder holds the templates of the privacy, terms and account-deletion pages. */
   legalPagesDir: string;
@@ -60,6 +61,7 @@ export const serverSettings = mapSettings.extend({
   ON_CALL_PHONE: phoneSchema.optional(),
   OPERATOR_UPI_ID: upiIdSchema,
   OPERATOR_NAME: z.string().default('Humraah'),
+  OPERATOR_ADDRESS: z.string().optional(),
   GRIEVANCE_OFFICER: z.string().optional(),
   GRIEVANCE_EMAIL: z.email().optional(),
   LEGAL_PAGES_DIR: z.string().default(path.join(import.meta.dirname, '../../legal')),
@@ -86,6 +88,7 @@ export function loadConfig(env: Environment): Config {
     onCallPhone: settings.ON_CALL_PHONE,
     operatorUpiId: settings.OPERATOR_UPI_ID,
     operatorName: settings.OPERATOR_NAME,
+    operatorAddress: settings.OPERATOR_ADDRESS,
     grievance: {
       name: settings.GRIEVANCE_OFFICER ?? null,
       email: settings.GRIEVANCE_EMAIL ?? settings.SUPPORT_EMAIL,

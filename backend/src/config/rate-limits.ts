@@ -17,6 +17,7 @@ export const rateLimitsSchema = z.strictObject({
   money: allowance.default(200),
   upload: allowance.default(60),
   writing: allowance.default(600),
+  receipts: allowance.default(120),
   quotes: allowance.default(2000),
   searches: allowance.default(10_000),
   // A phone queues at most 4,000 pings, and can deliver them all at once.

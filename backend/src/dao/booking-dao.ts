@@ -1,6 +1,7 @@
 import type {
   BookingReason,
   BookingStatus,
+  BusinessTag,
   PaymentMethod,
   Place,
   RideMatch,
@@ -41,6 +42,7 @@ export interface BookingRow extends NewBooking {
   replacesTripId: string | null;
   /** While a swap is unsettled, this is the `routeVersion` of the taxi trip that it was asked for. */
   openSwapVersion: number | null;
+  business: BusinessTag | null;
   endedAt: Date | null;
 }
 

@@ -11,6 +11,17 @@ export async function deletePersonalData(tx: Tx, userId: string): Promise<void> 
   await tx.run('DELETE FROM photos WHERE owner_id = $1', [userId]);
   await tx.run('DELETE FROM commutes WHERE user_id = $1', [userId]);
   await tx.run('DELETE FROM saved_places WHERE user_id = $1', [userId]);
+  await tx.run('DELETE FROM companies WHERE user_id = $1', [userId]);
+  await tx.run(
+    `UPDATE taxi_trips SET business = NULL
+     WHERE rider_id = $1 AND ended_at IS NOT NULL AND business IS NOT NULL`,
+    [userId],
+  );
+  await tx.run(
+    `UPDATE bookings SET business = NULL
+     WHERE passenger_id = $1 AND ended_at IS NOT NULL AND business IS NOT NULL`,
+    [userId],
+  );
   await tx.run('DELETE FROM emergency_contacts WHERE user_id = $1', [userId]);
   await tx.run('DELETE FROM sos_calls WHERE user_id = $1', [userId]);
   await tx.run('DELETE FROM notifications WHERE user_id = $1', [userId]);

@@ -63,14 +63,20 @@ const CHECKS: Checks = {
       ON p.trip_ref = t.id AND p.kind = 'fare' AND p.remedy IS DISTINCT FROM 'corrected'
     GROUP BY t.id HAVING coalesce(t.final_fare_paise, 0) <> coalesce(sum(p.amount_paise), 0)`,
 
-  // A receipt holds its trip's fare or fee, plus the dues that it collected, less what a later trip
+  'tolls pass from the rider to the driver of a completed taxi trip': `
+    SELECT p.id FROM payments p LEFT JOIN taxi_trips t ON t.id = p.trip_ref
+    WHERE p.kind = 'tolls'
+      AND (t.status, t.rider_id, t.driver_id) IS DISTINCT FROM ('completed', p.payer_id, p.payee_id)`,
+
+  // A receipt holds its trip's own charges, plus the dues that it collected, less what a later trip
   // collected of it. The bills are the trips' own payments, and the other debts on those receipts.
   'a rider’s receipts add up to what they were billed': `
     WITH charges AS (
       SELECT p.payer_id, p.amount_paise, own.rider_id AS own_rider_id,
         p.collector_id IS NOT NULL AS is_carried_over, later.rider_id AS later_rider_id
       FROM payments p
-      LEFT JOIN taxi_trips own ON own.id = p.trip_ref AND p.kind IN ('fare', 'cancellation_fee')
+      LEFT JOIN taxi_trips own ON own.id = p.trip_ref
+        AND p.kind IN ('fare', 'tolls', 'cancellation_fee')
       LEFT JOIN taxi_trips later ON later.id = p.locked_by_trip_id
         AND later.status = 'completed' AND later.driver_id = p.collector_id
       WHERE p.remedy IS DISTINCT FROM 'corrected'
@@ -79,6 +85,8 @@ const CHECKS: Checks = {
     FROM (
       SELECT rider_id, coalesce(final_fare_paise, (cancellation ->> 'feePaise')::int, 0), 0
       FROM taxi_trips
+      UNION ALL
+      SELECT payer_id, amount_paise, 0 FROM payments WHERE kind = 'tolls'
       UNION ALL
       SELECT later_rider_id, amount_paise, 0 FROM charges WHERE later_rider_id IS NOT NULL
       UNION ALL

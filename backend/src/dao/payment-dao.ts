@@ -151,6 +151,15 @@ export function listPaymentsOfTrip(db: Db, tripRef: string): Promise<PaymentRow[
   return db.rows('SELECT * FROM payments WHERE trip_ref = $1 ORDER BY seq', [tripRef]);
 }
 
+/** Returns the card that was chosen when a payment's taxi trip was booked. */
+export async function findBookedCardId(db: Db, { tripRef }: PaymentRow): Promise<string | null> {
+  const trip = await db.one<{ cardId: string | null }>(
+    'SELECT card_id FROM taxi_trips WHERE id = $1',
+    [tripRef],
+  );
+  return trip.cardId;
+}
+
 /** Returns the claim whose time to answer ran out first, and locks its payer. */
 export function lockUnansweredClaim(
   tx: Tx,
@@ -179,7 +188,16 @@ export interface TakingsRow extends Record<PaymentMethod, number> {
   trips: number;
 }
 
-/** A cash or UPI fare counts even while unmarked, since the driver was handed it on the spot. */
+/**
+ * This SQL gives what a payment adds to its payee's takings. A cash or UPI fare counts even while
+ * unmarked, since the driver was handed it on the spot.
+ */
+export const TAKEN_PAISE = `CASE
+  WHEN status = 'succeeded' THEN amount_paise
+  WHEN status = 'pending' AND NOT is_due AND claim_status IS NULL
+    AND method IN ('cash', 'upi') THEN amount_paise
+END`;
+
 export function sumTaxiPaymentsTo(db: Db, payeeId: string, since: Date): Promise<TakingsRow> {
   return db.one(
     `SELECT count(DISTINCT trip_ref) FILTER (WHERE kind = 'fare') AS trips,
@@ -188,11 +206,7 @@ export function sumTaxiPaymentsTo(db: Db, payeeId: string, since: Date): Promise
        coalesce(sum(taken_paise) FILTER (WHERE method = 'upi'), 0) AS upi,
        coalesce(sum(taken_paise) FILTER (WHERE method = 'wallet'), 0) AS wallet
      FROM (
-       SELECT kind, trip_ref, method, CASE
-         WHEN status = 'succeeded' THEN amount_paise
-         WHEN status = 'pending' AND NOT is_due AND claim_status IS NULL
-           AND method IN ('cash', 'upi') THEN amount_paise
-       END AS taken_paise
+       SELECT kind, trip_ref, method, ${TAKEN_PAISE} AS taken_paise
        FROM payments
        WHERE payee_id = $1 AND created_at >= $2 AND kind IN ('fare', 'cancellation_fee')
      ) AS takings`,

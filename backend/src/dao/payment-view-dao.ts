@@ -73,12 +73,12 @@ export function listPaymentViewsOfTrips(
 }
 
 /**
- * Lists the fares, fees and seat payments of these trips, and any repayment that became a claim.
+ * Lists the fares, tolls, fees and seat payments of these trips, and any repayment that became a claim.
  */
 export function listTripCharges(db: Db, tripRefs: string[]): Promise<PaymentViewRow[]> {
   return db.rows(
     `${VIEW} WHERE p.trip_ref = ANY($1)
-       AND (p.kind IN ('fare', 'cancellation_fee', 'seat') OR p.claim_cause IS NOT NULL)
+       AND (p.kind IN ('fare', 'tolls', 'cancellation_fee', 'seat') OR p.claim_cause IS NOT NULL)
      ORDER BY p.seq`,
     [tripRefs],
   );

@@ -1,5 +1,6 @@
 import type {
   Bill,
+  BusinessTag,
   FareRates,
   Guest,
   MeterStop,
@@ -75,6 +76,7 @@ export interface TaxiTripRow extends TripOrder, TripProgress {
   stopChanges: StoredStopChange[];
   stopRequest: StoredStopRequest | null;
   rebookedAsId: string | null;
+  business: BusinessTag | null;
 }
 
 type NewTrip = Pick<

@@ -1,11 +1,13 @@
-import type {
-  GiveUpReason,
-  Place,
-  TripKind,
-  TripRole,
-  TripStatus,
-  Vehicle,
-  VehicleClass,
+import {
+  istMonthSpan,
+  type GiveUpReason,
+  type Place,
+  type TripKind,
+  type TripRole,
+  type TripStatus,
+  type TripTag,
+  type Vehicle,
+  type VehicleClass,
 } from '@humraah/contract';
 import { unsized, type Db } from './db';
 import { publicUserAsJson, type PublicUserRow } from './user-dao';
@@ -26,6 +28,7 @@ export interface TripListRow {
   durationS: number;
   /** This is zero for a host, whose amount comes from the ride's bookings. */
   amountPaise: number;
+  tollsPaise: number;
   refundedPaise: number;
   waivedPaise: number;
   seats: number | null;
@@ -38,6 +41,7 @@ export interface TripListRow {
   canBeRated: boolean;
   giveUpReason: GiveUpReason | null;
   guestName: string | null;
+  isBusiness: boolean;
 }
 
 /** `listedAt` is when an upcoming trip starts, or when a past trip ended. */
@@ -59,7 +63,7 @@ const HISTORIES = [
   { role: 'driver', table: 'given_up_trips', time: 'starts_at', seq: 'seq' },
   { role: 'passenger', table: 'bookings', time: 'board_at', seq: 'seq' },
   { role: 'host', table: 'carpool_rides', time: 'depart_at', seq: '0::bigint' },
-];
+] as const;
 
 // The next four queries describe one `listed` trip in the same columns. `refs` are the tripRefs
 // that its payments are stored under, and `completed_refs` are those that can be rated.
@@ -72,14 +76,14 @@ const TAXI = `
     NULL::int AS seats, CASE WHEN rider_id = viewer_id THEN driver_id ELSE rider_id END AS other_user_id,
     vehicle_id, vehicle_class, ARRAY[id] AS refs,
     CASE WHEN status = 'completed' THEN ARRAY[id] END AS completed_refs, NULL AS give_up_reason,
-    guest ->> 'name' AS guest_name
+    guest ->> 'name' AS guest_name, business IS NOT NULL AND rider_id = viewer_id AS is_business
   FROM taxi_trips
   WHERE listed.role IN ('rider', 'driver') AND id = listed.id
     AND CASE listed.role WHEN 'rider' THEN rider_id ELSE driver_id END = viewer_id`;
 
 const GIVEN_UP = `
   SELECT 'taxi', 'cancelled', NULL, false, g.starts_at, g.ended_at, stops, duration_s, 0, NULL,
-    rider_id, NULL, vehicle_class, NULL, NULL, give_up_reason, NULL
+    rider_id, NULL, vehicle_class, NULL, NULL, give_up_reason, NULL, false
   FROM given_up_trips g JOIN taxi_trips USING (id)
   WHERE listed.role = 'driver' AND id = listed.id AND g.driver_id = viewer_id`;
 
@@ -89,7 +93,8 @@ const BOOKING = `
     extract(epoch FROM (b.match ->> 'dropAt')::timestamptz - b.board_at)::int,
     CASE WHEN b.status IN ('rejected', 'cancelled') THEN 0 ELSE b.amount_paise END,
     b.seats, r.host_id, r.vehicle_id, (SELECT class FROM vehicles WHERE id = r.vehicle_id),
-    ARRAY[b.id], CASE WHEN b.status = 'completed' THEN ARRAY[b.id] END, NULL, NULL
+    ARRAY[b.id], CASE WHEN b.status = 'completed' THEN ARRAY[b.id] END, NULL, NULL,
+    b.business IS NOT NULL
   FROM bookings b JOIN carpool_rides r ON r.id = b.ride_id
   WHERE listed.role = 'passenger' AND b.id = listed.id`;
 
@@ -97,7 +102,7 @@ const RIDE = `
   SELECT 'ride', r.status, r.id, r.status = 'started', r.depart_at, r.ended_at, r.stops,
     extract(epoch FROM r.arrive_at - r.depart_at)::int,
     0, coalesce(b.seats, 0), NULL, r.vehicle_id,
-    (SELECT class FROM vehicles WHERE id = r.vehicle_id), b.refs, b.completed_refs, NULL, NULL
+    (SELECT class FROM vehicles WHERE id = r.vehicle_id), b.refs, b.completed_refs, NULL, NULL, false
   FROM carpool_rides r, LATERAL (
     SELECT sum(seats) FILTER (WHERE status IN ('confirmed', 'completed'))::int AS seats,
       array_agg(id) AS refs,
@@ -114,7 +119,7 @@ function selectSummaries(listed: string): string {
   // Cash that is handed over in the car leaves its payer nothing to do in the app.
   return `
     SELECT listed.*, kind, status, ride_id, is_live, starts_at, ended_at, stops, duration_s,
-      amount_paise, seats, vehicle_class, give_up_reason, guest_name,
+      amount_paise, seats, vehicle_class, give_up_reason, guest_name, is_business,
       ${publicUserAsJson('other_user_id')} AS other_user,
       ${vehicleAsJson('vehicle_id')} AS vehicle,
       bills.*,
@@ -132,6 +137,7 @@ function selectSummaries(listed: string): string {
           count(*) FILTER (WHERE status = 'pending' AND payee_id = viewer_id AND NOT is_due
             AND claim_status IS NULL AND method IN ('cash', 'upi')
           ) > 0 AS has_bill_to_collect,
+          coalesce(sum(amount_paise) FILTER (WHERE kind = 'tolls'), 0) AS tolls_paise,
           coalesce(sum(refunded_paise) FILTER (WHERE refunded_to IN ('wallet', 'card')), 0)
             AS refunded_paise,
           coalesce(sum(amount_paise) FILTER (
@@ -145,6 +151,8 @@ function selectSummaries(listed: string): string {
 export interface TripFilter {
   isUpcoming: boolean;
   role?: TripRole;
+  month?: string;
+  tag?: TripTag;
   limit: number;
 }
 
@@ -166,20 +174,25 @@ export async function listTripPages(
   const [ended, beyond, order, start] = filter.isUpcoming
     ? ['IS NULL', '>', 'listed_at, seq, id', '-infinity']
     : ['IS NOT NULL', '<', 'listed_at DESC, seq DESC, id DESC', 'infinity'];
+  const span = filter.month ? istMonthSpan(filter.month) : undefined;
   // Each history gives its own next page, and those pages are then merged into one. A page holds only
   // columns of its index, or PostgreSQL may read a user's whole history and sort it.
-  const pages = HISTORIES.filter(({ role }) => role === (filter.role ?? role)).map(
+  const pages = HISTORIES.filter(({ role }) => isWanted(role, filter)).map(
     ({ role, table, time, seq }) => {
       const listedAt = filter.isUpcoming ? time : 'ended_at';
       // A trip that was booked again by itself is listed once, as the latest of its tries.
       const isListed = role === 'rider' ? 'rebooked_as_id IS NULL' : 'true';
+      const isTagged = filter.tag ? 'business IS NOT NULL' : 'true';
+      const isInMonth = span ? `${listedAt} >= $6 AND ${listedAt} < $7` : 'true';
       return `(
         SELECT '${role}' AS role, ${listedAt} AS listed_at, ${seq} AS seq, id FROM ${table}
         WHERE ${role}_id = viewer_id AND ended_at ${ended} AND ${isListed}
+          AND ${isTagged} AND ${isInMonth}
           AND (${listedAt}, ${seq}, id) ${beyond} (after_at, after_seq, after_id)
         ORDER BY ${order} LIMIT ${filter.limit})`;
     },
   );
+  if (pages.length === 0) return requests.map(() => []);
   const merged = `SELECT * FROM (${pages.join(' UNION ALL ')}) pages ORDER BY ${order} LIMIT ${filter.limit}`;
   const afters = requests.map(({ after }) => after ?? [start, 0, NO_ID]);
   const rows = await db.rows<TripListRow & { requestNumber: number }>(
@@ -195,9 +208,16 @@ export async function listTripPages(
       requests.map(({ userId }) => userId),
       requests.map(({ rateableSince }) => rateableSince),
       ...[0, 1, 2].map((idx) => afters.map((after) => after[idx])),
+      ...(span ? [span.from, span.until] : []),
     ],
   );
   return requests.map((_, idx) => rows.filter(({ requestNumber }) => requestNumber === idx + 1));
+}
+
+/** Only a traveller tags a trip, so a filter by tag leaves out what the user drove. */
+function isWanted(role: TripRole, filter: TripFilter): boolean {
+  if (filter.tag && (role === 'driver' || role === 'host')) return false;
+  return role === (filter.role ?? role);
 }
 
 export function listLiveTripRows(

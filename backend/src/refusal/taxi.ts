@@ -17,6 +17,16 @@ export const taxiRefusals: RefusalTexts<TaxiRefusalCode> = {
     en: 'This fare has expired. Get a fresh one and try again.',
     hi: 'इस किराए का समय खत्म हो गया। नया किराया देखकर फिर कोशिश करें।',
   },
+  no_tolls_on_trip: {
+    status: 422,
+    en: 'Tolls can be added only on a route that has them, or on a trip over {km} km.',
+    hi: 'टोल सिर्फ़ टोल वाले रास्ते पर, या {km} किमी से लंबी यात्रा में जोड़ा जा सकता है।',
+  },
+  tolls_too_high: {
+    status: 422,
+    en: 'Tolls and parking on this trip can be {amount} at most.',
+    hi: 'इस यात्रा में टोल और पार्किंग ज़्यादा से ज़्यादा {amount} हो सकते हैं।',
+  },
   already_on_trip: {
     status: 409,
     en: 'You already have a taxi trip in progress. Finish or cancel it first.',

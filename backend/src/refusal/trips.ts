@@ -7,6 +7,21 @@ export const tripRefusals: RefusalTexts<TripRefusalCode> = {
     en: 'Only a completed trip can be rated.',
     hi: 'रेटिंग सिर्फ़ पूरी हुई यात्रा को दी जा सकती है।',
   },
+  no_receipt: {
+    status: 409,
+    en: 'This trip has no receipt, because nothing has been billed for it.',
+    hi: 'इस यात्रा का कोई बिल नहीं बना, इसलिए इसकी रसीद नहीं है।',
+  },
+  no_receipts_in_month: {
+    status: 409,
+    en: 'You have no such receipts in that month.',
+    hi: 'उस महीने में आपकी ऐसी कोई रसीद नहीं है।',
+  },
+  too_many_receipts: {
+    status: 422,
+    en: 'One PDF holds up to {count} receipts. Share this month as a CSV instead.',
+    hi: 'एक PDF में {count} रसीदें तक आती हैं। इस महीने को CSV में शेयर करें।',
+  },
   rate_each_booking: {
     status: 422,
     en: 'A carpool is rated one passenger at a time.',

@@ -10,6 +10,7 @@ import { serveNotifications } from './notifications-router';
 import { servePhotos } from './photo-router';
 import { servePlaces } from './places-router';
 import { serveProfile } from './profile-router';
+import { serveReceipts } from './receipts-router';
 import { createServe } from './serve';
 import { serveSos } from './sos-router';
 import { serveStaff } from './staff-router';
@@ -35,6 +36,7 @@ export function createRouter(ctx: Context): Router {
   serveCarpool(ctx, serve);
   serveCommutes(ctx, serve);
   serveTrips(ctx, serve);
+  serveReceipts(ctx, serve);
   serveCompanions(ctx, serve);
   serveRideChecks(ctx, serve);
   serveProfile(ctx, serve);

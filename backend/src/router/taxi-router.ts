@@ -6,10 +6,12 @@ import { arriveAtPickup } from '../service/taxi/arrive';
 import { bookTaxi, changeTaxiTrip } from '../service/taxi/book-taxi';
 import { cancelTaxiTrip } from '../service/taxi/cancel-trip';
 import { changeStops, quoteStops } from '../service/taxi/change-stops';
-import { getDriverEarnings } from '../service/taxi/earnings';
+import { listDemand } from '../service/taxi/demand';
+import { getDriverEarnings, getEarningsWeek } from '../service/taxi/earnings';
 import { endTaxiTrip } from '../service/taxi/end-trip';
 import { keepRiding } from '../service/taxi/forgotten-end';
 import { listNearbyCars } from '../service/taxi/nearby-cars';
+import { getOfferRoutes } from '../service/taxi/offer-routes';
 import { getDriverState } from '../service/taxi/presence';
 import { getQuote, createQuote } from '../service/taxi/quote-trip';
 import { listSavedPlaceFares } from '../service/taxi/saved-place-fares';
@@ -56,4 +58,9 @@ export function serveTaxi(ctx: Context, serve: Serve): void {
   serve('cancelTaxiTrip', ({ userId, input }) => cancelTaxiTrip(ctx, userId, input));
   serve('getDriverState', ({ userId }) => getDriverState(ctx, userId));
   serve('getDriverEarnings', ({ userId }) => getDriverEarnings(ctx, userId));
+  serve('getEarningsWeek', ({ userId, input }) => getEarningsWeek(ctx, userId, input.date));
+  serve('listDemand', ({ userId, input }) => listDemand(ctx, userId, input));
+  serve('getOfferRoutes', (call) =>
+    getOfferRoutes(ctx.routing.forLiveTrip(ctx, call), call.userId, call.input.id),
+  );
 }

@@ -18,7 +18,7 @@ export interface Endpoint {
   /** The body is a multipart form with one image, named `photo`. */
   takesPhoto?: true;
   /** Names the per-user rate limit that the call counts against. */
-  limit?: 'booking' | 'money' | 'upload' | 'writing' | 'quotes' | 'searches';
+  limit?: 'booking' | 'money' | 'upload' | 'writing' | 'quotes' | 'searches' | 'receipts';
 }
 
 export type Endpoints = Record<string, Endpoint>;

@@ -4,10 +4,12 @@ import { carpoolEndpoints } from './carpool';
 import { hostingEndpoints } from './hosting';
 import { companionEndpoints } from './companions';
 import { commuteEndpoints } from './commutes';
+import { driverEndpoints } from './driver';
 import { moneyEndpoints } from './money';
 import { notificationEndpoints } from './notifications';
 import { placeEndpoints } from './places';
 import { profileEndpoints } from './profile';
+import { receiptEndpoints } from './receipts';
 import { sosEndpoints } from './sos';
 import { rideCheckEndpoints } from './ride-checks';
 import { staffEndpoints } from './staff';
@@ -23,12 +25,14 @@ export const endpoints = {
   ...verificationEndpoints,
   ...placeEndpoints,
   ...taxiEndpoints,
+  ...driverEndpoints,
   ...trackingEndpoints,
   ...carpoolEndpoints,
   ...commuteEndpoints,
   ...moneyEndpoints,
   ...hostingEndpoints,
   ...tripEndpoints,
+  ...receiptEndpoints,
   ...companionEndpoints,
   ...rideCheckEndpoints,
   ...notificationEndpoints,

@@ -147,6 +147,8 @@ export const taxiEndpoints = {
        * silent.
        */
       place: placeSchema.nullish(),
+      /** The driver sends what they paid for tolls and parking, up to `maxTollsPaise`. */
+      tollsPaise: z.int('invalid_amount').min(0, 'invalid_amount').nullish(),
     }),
     reply: taxiTripSchema,
   },

@@ -1,5 +1,6 @@
 import { z } from 'zod';
-import { emptySchema, idSchema, pageOf, pageQuerySchema } from '../schemas/common';
+import { emptySchema, idSchema, monthSchema, pageOf, pageQuerySchema } from '../schemas/common';
+import { tripTagSchema } from '../schemas/receipts';
 import { byTripRefSchema } from '../schemas/trip-link';
 import {
   chatSchema,
@@ -24,6 +25,9 @@ export const tripEndpoints = {
     input: pageQuerySchema.extend({
       when: z.enum(['upcoming', 'past']).default('upcoming'),
       role: tripRoleSchema.optional(),
+      /** A past trip belongs to the month in which it ended. */
+      month: monthSchema.optional(),
+      tag: tripTagSchema.optional(),
     }),
     reply: pageOf(tripSummarySchema),
   },

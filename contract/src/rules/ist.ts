@@ -44,6 +44,23 @@ export function addIstDays(moment: Date, days: number): Date {
   return new Date(moment.getTime() + days * DAY_MS);
 }
 
+/** Returns midnight at the start of this moment's week. A week begins on Monday. */
+export function startOfIstWeek(moment: Date): Date {
+  const daysSinceMonday = (istParts(moment).weekday + 6) % 7;
+  return addIstDays(istMoment(istDate(moment)), -daysSinceMonday);
+}
+
+/** Returns India's month at this moment, like `2027-03`. */
+export function istMonth(moment: Date): string {
+  return istDate(moment).slice(0, 7);
+}
+
+/** Returns the first moment of a month like `2027-03`, and that of the month after it. */
+export function istMonthSpan(month: string): { from: Date; until: Date } {
+  const from = istMoment(`${month}-01`);
+  return { from, until: istMoment(`${istMonth(addIstDays(from, 31))}-01`) };
+}
+
 /** Night runs from 21:00 until 06:00. */
 export function isNightInIndia(moment: Date): boolean {
   const { hour } = istParts(moment);

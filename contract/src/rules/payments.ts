@@ -1,6 +1,8 @@
 import type { DirectMethod, Payment, PaymentMethod } from '../schemas/money';
 import { paymentStateOf, type PaymentFlags } from './payment-state';
 
+const TAXI_CHARGES: Payment['kind'][] = ['fare', 'tolls', 'cancellation_fee'];
+
 export function sumPaise(items: { amountPaise: number }[]): number {
   return items.reduce((sum, { amountPaise }) => sum + amountPaise, 0);
 }
@@ -11,7 +13,7 @@ export function isPaidDirectly(method: PaymentMethod): method is DirectMethod {
 }
 
 /**
- * Payments with one key are settled together: a fare, and the dues collected with it. A claim
+ * Payments with one key are settled together: a fare, its tolls and the dues collected with it. A claim
  * stands alone until it is upheld.
  */
 export function billKeyOf(
@@ -23,17 +25,17 @@ export function billKeyOf(
   const { id, kind, tripRef, lockedByTripId, collectorId, claimStatus } = payment;
   if (lockedByTripId && collectorId) return lockedByTripId;
   if (claimStatus === 'open' || claimStatus === 'objected') return id;
-  return kind === 'fare' && tripRef ? tripRef : id;
+  return (kind === 'fare' || kind === 'tolls') && tripRef ? tripRef : id;
 }
 
 /**
- * The payer can mark a UPI fare or seat as paid. Any other payment needs its receiver to confirm
+ * The payer can mark a UPI fare, its tolls or a seat as paid. Any other payment needs its receiver to confirm
  * it.
  */
 export function canPayerMark(payment: PaymentFlags & Pick<Payment, 'kind'>): boolean {
   const { kind, method } = payment;
-  const isFareOrSeat = kind === 'fare' || kind === 'seat';
-  return isFareOrSeat && method === 'upi' && paymentStateOf(payment) === 'unpaid';
+  const isForTravel = kind === 'fare' || kind === 'tolls' || kind === 'seat';
+  return isForTravel && method === 'upi' && paymentStateOf(payment) === 'unpaid';
 }
 
 /** Returns what staff can do to undo a payment, or null if they can do nothing. */
@@ -41,7 +43,7 @@ export function remedyFor({
   kind,
   status,
 }: Pick<Payment, 'kind' | 'status'>): 'refund' | 'waive' | null {
-  const isCharge = kind === 'fare' || kind === 'cancellation_fee' || kind === 'seat';
+  const isCharge = TAXI_CHARGES.includes(kind) || kind === 'seat';
   if (status === 'pending') return isCharge || kind === 'repayment' ? 'waive' : null;
   return status === 'succeeded' && isCharge ? 'refund' : null;
 }
@@ -52,12 +54,15 @@ export function listCollectedDues(tripId: string, payments: Payment[]): Payment[
 }
 
 /**
- * Picks out the parts of a taxi trip's fare that a later trip collected and shows on its own
+ * Picks out the charges of a taxi trip that a later trip collected and shows on its own
  * receipt.
  */
 export function listCarriedOver(tripId: string, payments: Payment[]): Payment[] {
   return payments.filter(
-    (payment) => payment.kind === 'fare' && payment.tripRef === tripId && collectingTripOf(payment),
+    (payment) =>
+      TAXI_CHARGES.includes(payment.kind) &&
+      payment.tripRef === tripId &&
+      collectingTripOf(payment),
   );
 }
 

@@ -58,6 +58,14 @@ export const rulesSchema = z.strictObject({
       fareNotePercent: setting(20),
     })
     .prefault({}),
+  tolls: z
+    .strictObject({
+      onAnyTripOverM: setting(50_000),
+      maxBasePaise: setting(15_000),
+      maxPerKmPaise: setting(300),
+      addAfterEndS: setting(DAY_S),
+    })
+    .prefault({}),
   tracking: z.strictObject({ pingEveryS: setting(5), silentAfterS: setting(60) }).prefault({}),
   carpool: z
     .strictObject({

@@ -4,6 +4,7 @@ import { amountPaiseSchema, dateSchema, idSchema, text, timestampSchema } from '
 import { coPassengerSchema } from './companions';
 import { paymentChoiceSchema, paymentMethodSchema, paymentSchema } from './money';
 import { inQuery, latLonSchema, latSchema, lonSchema, placeSchema, stopsSchema } from './places';
+import { businessTagSchema } from './receipts';
 import { vehicleSchema } from './verification';
 
 export const MAX_SEATS = 6;
@@ -223,6 +224,8 @@ export const bookingSchema = rideMatchSchema.extend({
   deniedAt: timestampSchema.nullable(),
   /** The seat was asked for in place of this scheduled taxi. The host does not receive it. */
   replacesTripId: idSchema.nullable(),
+  /** Only the passenger receives this. */
+  business: businessTagSchema.nullable(),
   amountPaise: z.int(),
   paymentMethod: paymentMethodSchema,
   payments: z.array(paymentSchema),

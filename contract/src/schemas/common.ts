@@ -17,6 +17,8 @@ export const timestampSchema = z.iso
   .refine((time) => !NO_SUCH_ZONE.test(time));
 /** A date is a calendar day in India, like `2027-03-12`. */
 export const dateSchema = z.iso.date().regex(THIS_CENTURY);
+/** A month is a calendar month in India, like `2027-03`. */
+export const monthSchema = z.string().regex(/^20\d\d-(0[1-9]|1[0-2])$/);
 
 export const amountPaiseSchema = z
   .int('invalid_amount')

@@ -46,6 +46,7 @@ const claimCauseSchema = z.enum([
   'above_estimate', // The part of a wallet or card fare that is far above its estimate.
   'not_received', // The payee says that cash or UPI did not come.
   'says_paid', // A repayment of money that only its sender marked as paid.
+  'tolls', // The driver says that they paid this for tolls and parking.
 ]);
 export type ClaimCause = z.infer<typeof claimCauseSchema>;
 
@@ -55,6 +56,7 @@ export const paymentSchema = z.object({
   /** `handover` is a due that a driver collected for someone else; `repayment` returns money. */
   kind: z.enum([
     'fare',
+    'tolls',
     'cancellation_fee',
     'seat',
     'commission',

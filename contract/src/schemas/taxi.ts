@@ -3,6 +3,7 @@ import { publicUserSchema } from './account';
 import { idSchema, timestampSchema } from './common';
 import { paymentChoiceSchema, paymentMethodSchema, paymentSchema } from './money';
 import { latLonSchema, pickupNoteSchema, placeSchema, stopsSchema } from './places';
+import { businessTagSchema } from './receipts';
 import { stopChangeSchema, stopRequestSchema } from './stop-changes';
 import { guestSchema, tripGuestSchema, waitSchema } from './taxi-options';
 import { vehicleClassSchema, vehicleSchema } from './verification';
@@ -133,9 +134,11 @@ const billSchema = z.object({
   /** Staff added this to the metered fare. It is negative when they took something off. */
   correctionPaise: z.int(),
   farePaise: z.int(),
+  /** The driver paid this for tolls and parking. It is outside the fare and inside the total. */
+  tollsPaise: z.int(),
   /** This trip collects these earlier debts with its fare. */
   duesPaise: z.int(),
-  /** A later trip collects this part of the fare, so it counts in that trip's total instead. */
+  /** A later trip collects this part of the fare and tolls, so it counts in that trip's total instead. */
   carriedOverPaise: z.int(),
   totalPaise: z.int(),
   /** It is `quote` when the driver's phone left no usable trace. */
@@ -228,11 +231,15 @@ export const taxiTripSchema = z.object({
   cardId: idSchema.nullable(),
   fareEstimatePaise: z.int(),
   duesPaise: z.int(),
+  /** The driver may still add up to this much for tolls and parking. It is 0 on most trips. */
+  maxTollsPaise: z.int(),
   finalFarePaise: z.int().nullable(),
   trackedDistanceM: z.int().nullable(),
   trackedDurationS: z.int().nullable(),
   drivenPolyline: z.string().nullable(),
   bill: billSchema.nullable(),
+  /** Only the rider receives this. */
+  business: businessTagSchema.nullable(),
   payments: z.array(paymentSchema),
 });
 export type TaxiTrip = z.infer<typeof taxiTripSchema>;

@@ -25,7 +25,7 @@ export const tripSummarySchema = tripLinkSchema.extend({
   stops: stopsSchema,
   durationS: z.int(),
   /**
-   * This is the fare or its estimate, a cancelled trip's fee, the seats' price, or a host's
+   * This is the fare with any tolls, the estimate, a cancelled trip's fee, the seats' price, or a host's
    * earnings. It leaves out anything that was refunded or waived.
    */
   amountPaise: z.int(),
@@ -35,6 +35,7 @@ export const tripSummarySchema = tripLinkSchema.extend({
   seats: z.int().nullable(),
   /** Names who travels on a taxi trip that was booked for someone else. */
   guestName: z.string().nullable(),
+  isBusiness: z.boolean(),
   otherUser: publicUserSchema.nullable(),
   vehicleClass: vehicleClassSchema,
   vehicle: vehicleSchema.nullable(),

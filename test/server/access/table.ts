@@ -81,6 +81,9 @@ export const CALLS: { [Name in EndpointName]: Row<InputOf<Name>> } = {
   cancelTaxiTrip: ['theirs', trip],
   getDriverState: ['own'],
   getDriverEarnings: ['own'],
+  getEarningsWeek: ['own', () => ({ date: '2027-03-09' })],
+  listDemand: ['own', () => ({ lat: koramangala.lat, lon: koramangala.lon })],
+  getOfferRoutes: ['theirs', ({ offeredTrip }) => ({ id: offeredTrip.id }), 'offer_gone'],
 
   sendPings: ['theirs', (world) => ({ pings: [aPing(world)] })],
   getDuty: ['own'],
@@ -172,6 +175,13 @@ export const CALLS: { [Name in EndpointName]: Row<InputOf<Name>> } = {
   listReports: ['theirs', tripRef],
   getOpenRideCheck: ['own'],
   answerRideCheck: ['theirs', ({ rideCheck }) => ({ id: rideCheck.id, answer: 'fine' })],
+
+  getReceipt: ['theirs', ({ fare }) => ({ tripRef: String(fare.tripRef) })],
+  tagTrip: ['theirs', ({ fare }) => ({ tripRef: String(fare.tripRef), business: null })],
+  listReceiptMonths: ['own'],
+  getMonthOfReceipts: ['own', () => ({ month: '2027-03' })],
+  getCompany: ['own'],
+  saveCompany: ['own', () => ({ name: 'Example Ltd', gstin: '' })],
 
   startCall: ['theirs', tripRef],
   getHostProfile: ['theirs', ride, 'ride_gone'],

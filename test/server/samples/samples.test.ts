@@ -23,6 +23,12 @@ describe('the samples', () => {
     expect(new Set(items.map(({ kind }) => kind))).toEqual(new Set(['taxi', 'booking']));
   });
 
+  it('give the driver demand of both kinds', async () => {
+    const { items } = await (await signInAs('driver')).listDemand({ lat: 12.93, lon: 77.62 });
+
+    expect(new Set(items.map(({ kind }) => kind))).toEqual(new Set(['no_driver', 'scheduled']));
+  });
+
   it('put something in each staff queue', async () => {
     const counts = await (await signInAs('verifier')).getDeskCounts();
 
@@ -105,6 +111,15 @@ describe('a simulated driver', () => {
 
     const trip = await rider.getTaxiTrip({ id });
     expect(Number(trip.finalFarePaise) / trip.fareEstimatePaise).toBeCloseTo(1, 1);
+  });
+
+  it('adds tolls on a long trip', async () => {
+    const rider = await aPerson();
+    const { id } = await bookTaxi(rider, { stops: [koramangala, places.mandya] });
+
+    await skip({ hours: 4 });
+
+    expect((await rider.getTaxiTrip({ id })).bill?.tollsPaise).toBeGreaterThan(0);
   });
 
   it('takes the cash and rates the rider', async () => {

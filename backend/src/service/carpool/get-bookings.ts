@@ -69,6 +69,7 @@ export async function loadBookingView(
       strandedPlace: booking.strandedPlace,
       deniedAt: passenger.id === viewerId ? (booking.deniedAt?.toISOString() ?? null) : null,
       replacesTripId: passenger.id === viewerId ? booking.replacesTripId : null,
+      business: passenger.id === viewerId ? booking.business : null,
       amountPaise: booking.amountPaise,
       paymentMethod: booking.paymentMethod,
       payments: payments.get(booking.id) ?? [],

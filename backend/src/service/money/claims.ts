@@ -2,15 +2,21 @@ import { isUndecidedClaim, type ClaimCause, type Payment } from '@humraah/contra
 import { addSeconds } from 'date-fns/addSeconds';
 import type { Context } from '../../context';
 import type { Tx } from '../../dao/db';
-import { getPaymentRow, lockUnansweredClaim, type PaymentRow } from '../../dao/payment-dao';
+import {
+  findBookedCardId,
+  getPaymentRow,
+  lockUnansweredClaim,
+  type PaymentRow,
+} from '../../dao/payment-dao';
 import { lockWallet } from '../../dao/wallet-dao';
 import { Refusal } from '../../refusal/refusal';
 import type { Deadline } from '../../sweep/deadline';
 import { openCase } from '../cases/open-case';
 import { notifyPayee, notifyPayer } from './notify-sides';
+import { payByCard } from './pay-by-card';
 import { changePayment, lockPaymentBy, recordMark, stateOf, tripOf } from './payment-record';
 import { getPayment } from './payment-view';
-import { leaveDue } from './settle';
+import { leaveDue, payFromWallet } from './settle';
 
 /**
  * Makes a pending payment a claim, because it rests on its payee's word. Nothing collects it until
@@ -51,10 +57,24 @@ export const claimDeadline: Deadline = {
 export async function acceptClaim(ctx: Context, userId: string, id: string): Promise<Payment> {
   await ctx.db.transaction(async (tx) => {
     const payment = await lockPaymentBy(tx, userId, id);
-    if (isUndecidedClaim(stateOf(payment))) await recordAcceptance(ctx, tx, payment);
-    else if (payment.claimStatus !== 'upheld') throw new Refusal('claim_not_open');
+    if (isUndecidedClaim(stateOf(payment))) {
+      const due = await recordAcceptance(ctx, tx, payment);
+      if (due.claimCause === 'tolls') await payTollsAsBooked(ctx, tx, due);
+    } else if (payment.claimStatus !== 'upheld') {
+      throw new Refusal('claim_not_open');
+    }
   });
   return getPayment(ctx, userId, id);
+}
+
+/** The driver is out of pocket, so accepted tolls are paid at once by the trip's wallet or card. */
+async function payTollsAsBooked(ctx: Context, tx: Tx, tolls: PaymentRow): Promise<void> {
+  if (tolls.method === 'card') {
+    const cardId = await findBookedCardId(tx, tolls);
+    await payByCard(ctx, tx, [tolls], { payerId: tolls.payerId, cardId });
+  } else if (tolls.method === 'wallet' && !(await payFromWallet(ctx, tx, tolls))) {
+    await leaveDue(ctx, tx, tolls, 'wallet_short');
+  }
 }
 
 export async function recordAcceptance(

@@ -10,7 +10,14 @@ import type { Tx } from '../../dao/db';
 import { listPaymentsOfTrip, lockPayment, type PaymentRow } from '../../dao/payment-dao';
 import { Refusal } from '../../refusal/refusal';
 import { listPayableBill } from './pay-now';
-import { changePayment, recordMark, repaymentOf, stateOf, withFlags } from './payment-record';
+import {
+  changePayment,
+  listPaidAsOneSum,
+  recordMark,
+  repaymentOf,
+  stateOf,
+  withFlags,
+} from './payment-record';
 import { getPayment } from './payment-view';
 import { billWallet } from './settle';
 
@@ -44,8 +51,10 @@ export async function markReceived(
 async function markAsPayer(ctx: Context, tx: Tx, payment: PaymentRow): Promise<void> {
   if (payment.status === 'succeeded') return;
   if (!canPayerMark(withFlags(payment))) throw new Refusal('only_payee_confirms');
-  await changePayment(ctx, tx, payment, { status: 'succeeded', markedBy: payment.payerId });
-  await recordMark(ctx, tx, payment, payment.payerId, 'paid');
+  for (const line of await listPaidAsOneSum(tx, payment)) {
+    await changePayment(ctx, tx, line, { status: 'succeeded', markedBy: line.payerId });
+    await recordMark(ctx, tx, line, line.payerId, 'paid');
+  }
 }
 
 /** Tells whether a payee is confirming money for a due that has been collected in another way. */

@@ -7,7 +7,7 @@ import { findPaymentView } from '../../dao/payment-view-dao';
 import { Refusal } from '../../refusal/refusal';
 import { openClaim, recordObjection } from './claims';
 import { judgeNotReceived } from './not-received-rule';
-import { changePayment, recordMark, stateOf } from './payment-record';
+import { changePayment, listPaidAsOneSum, recordMark, stateOf } from './payment-record';
 import { getPayment } from './payment-view';
 import { freeDuesBilledWith } from './settle';
 
@@ -23,7 +23,10 @@ export async function markNotReceived(ctx: Context, userId: string, id: string):
 
     switch (judgeNotReceived(ctx.rules, payment, userId, ctx.clock.now())) {
       case 'claim':
-        return claimAsUnpaid(ctx, tx, payment, userId);
+        for (const line of await listPaidAsOneSum(tx, payment)) {
+          await claimAsUnpaid(ctx, tx, line, userId);
+        }
+        return;
       case 'objection':
         return recordObjection(ctx, tx, { ...payment, claimCause: 'says_paid' });
       case 'too_late':

@@ -1,4 +1,5 @@
 import {
+  billKeyOf,
   paymentStateOf,
   type Payment,
   type PaymentFlags,
@@ -11,6 +12,7 @@ import type { Context } from '../../context';
 import type { Tx } from '../../dao/db';
 import {
   insertPayment,
+  listPaymentsOfTrip,
   lockPayment,
   updatePayment,
   type NewPayment,
@@ -121,6 +123,14 @@ export function withFlags(payment: PaymentRow): PaymentRow & PaymentFlags {
 
 export function stateOf(payment: PaymentRow): PaymentState {
   return paymentStateOf(withFlags(payment));
+}
+
+/** A fare and its tolls are handed over as one sum, so what is said about one holds for both. */
+export async function listPaidAsOneSum(tx: Tx, payment: PaymentRow): Promise<PaymentRow[]> {
+  if (!payment.tripRef) return [payment];
+  return (await listPaymentsOfTrip(tx, payment.tripRef)).filter(
+    (other) => billKeyOf(other) === billKeyOf(payment) && stateOf(other) === stateOf(payment),
+  );
 }
 
 /** Tells whether a payment is owed or paid, and has not been voided or refunded. */

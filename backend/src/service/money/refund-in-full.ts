@@ -31,8 +31,8 @@ export async function refundInFull(ctx: Context, tx: Tx, standing: PaymentRow): 
   if (isUnpaid) {
     await voidPayment(ctx, tx, payment);
     await returnCommission(ctx, tx, payment);
-    // After a correction the rest of the fare still stands, and collects the dues.
-    if (remedy === 'waived') await freeDuesBilledWith(ctx, tx, payment);
+    // After a correction, or without its tolls, the fare still stands and collects the dues.
+    if (remedy === 'waived' && payment.kind !== 'tolls') await freeDuesBilledWith(ctx, tx, payment);
   } else if (stateOf(payment) === 'held') {
     await refundToWallet(ctx, tx, payment);
   } else {

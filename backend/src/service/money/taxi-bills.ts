@@ -7,12 +7,17 @@ import {
 } from '@humraah/contract';
 import type { Context } from '../../context';
 import type { Db, Tx } from '../../dao/db';
-import { sumTaxiPaymentsTo, type NewPayment, type PaymentRow } from '../../dao/payment-dao';
+import {
+  listPaymentsOfTrip,
+  sumTaxiPaymentsTo,
+  type NewPayment,
+  type PaymentRow,
+} from '../../dao/payment-dao';
 import { lockWallet } from '../../dao/wallet-dao';
 import { openClaim } from './claims';
 import { listOpenDues } from './dues';
 import { payByCard } from './pay-by-card';
-import { changePayment, createPayment } from './payment-record';
+import { changePayment, createPayment, stateOf } from './payment-record';
 import { billWallet, leaveDue, payFromWallet, payPartFromWallet } from './settle';
 import { overtakeUpi } from './paid-twice';
 
@@ -58,6 +63,21 @@ export async function billFare(
     await payByCard(ctx, tx, [fare, ...dues], { payerId: bill.riderId, cardId });
   }
   return { duesPaise: sumPaise(dues) };
+}
+
+/**
+ * Tolls join a cash or UPI fare that is still to be paid, since the rider sees the sum before they
+ * hand it over. In any other case they rest on the driver's word, so they are a claim.
+ */
+export async function billTolls(ctx: Context, tx: Tx, bill: TaxiBill): Promise<void> {
+  if (bill.amountPaise === 0) return;
+  await lockWallet(tx, bill.riderId);
+  const owed = toTaxiPayment('tolls', bill);
+  const unpaidFare = (await listPaymentsOfTrip(tx, bill.tripId)).find(
+    (payment) => payment.kind === 'fare' && stateOf(payment) === 'unpaid',
+  );
+  if (unpaidFare) await createPayment(ctx, tx, { ...owed, method: unpaidFare.method });
+  else await openClaim(ctx, tx, await createPayment(ctx, tx, owed), 'tolls');
 }
 
 export async function billCancellationFee(ctx: Context, tx: Tx, bill: TaxiBill): Promise<void> {
@@ -126,7 +146,10 @@ async function payWhatWalletHolds(
   return paid;
 }
 
-export function toTaxiPayment(kind: 'fare' | 'cancellation_fee', bill: TaxiBill): NewPayment {
+export function toTaxiPayment(
+  kind: 'fare' | 'tolls' | 'cancellation_fee',
+  bill: TaxiBill,
+): NewPayment {
   return {
     kind,
     tripKind: 'taxi',

@@ -55,15 +55,19 @@ export function toBill(
   };
 
   const farePaise = trip.finalFarePaise ?? fare.farePaise;
+  const tollsPaise = sumPaise(
+    payments.filter(({ kind, tripRef }) => kind === 'tolls' && tripRef === trip.id),
+  );
   const duesPaise = sumPaise(listCollectedDues(trip.id, payments));
   const carriedOverPaise = sumPaise(listCarriedOver(trip.id, payments));
   return {
     ...fare,
     correctionPaise: farePaise - fare.farePaise,
     farePaise,
+    tollsPaise,
     duesPaise,
     carriedOverPaise,
-    totalPaise: farePaise + duesPaise - carriedOverPaise,
+    totalPaise: farePaise + tollsPaise + duesPaise - carriedOverPaise,
     distanceSource,
     // The meter no longer explains a fare that staff have set.
     difference: isFarFromQuote && farePaise === fare.farePaise ? difference : null,

@@ -6,11 +6,12 @@ import { settleOffer } from '../../dao/taxi-offer-dao';
 import { findTaxiTrip, lockTaxiTrip, type TaxiTripRow } from '../../dao/taxi-trip-dao';
 import { endWatch } from '../../dao/trip-watch-dao';
 import { Refusal } from '../../refusal/refusal';
-import { billFare } from '../money/taxi-bills';
+import { billFare, billTolls } from '../money/taxi-bills';
 import { CLOCK_SLACK_MS } from '../tracking/plausible';
 import { toTaxiBill } from './bill';
 import { measureTrip, pingsUntil, type EndRequest, type MeterReading } from './measure-trip';
 import { notifyDriver, notifyRider } from './notify-sides';
+import { addTollsAfterEnd, requireTollsWithinLimit } from './tolls';
 import { requireOwnTrip, requireTrip } from './trip-access';
 import { listRidePings } from './trip-pings';
 import { dropOffOf, startOf } from './trip-rules';
@@ -20,26 +21,18 @@ import { getTaxiTrip } from './trip-view';
 export async function endTaxiTrip(
   ctx: Context,
   userId: string,
-  { id, at, place }: ParsedInputOf<'endTaxiTrip'>,
+  input: ParsedInputOf<'endTaxiTrip'>,
 ): Promise<TaxiTrip> {
+  const { id } = input;
   const seen = requireOwnTrip(await findTaxiTrip(ctx.db, id), userId);
-  if (seen.status === 'completed') return getTaxiTrip(ctx, userId, id);
-  requireMove(seen, 'end');
-
-  const reading =
-    seen.driverId === userId
-      ? await takeMeterReading(ctx, seen, {
-          by: 'driver',
-          at: findTappedAt(seen, at, ctx.clock.now()),
-        })
-      : await takeMeterReading(ctx, seen, {
-          by: 'rider',
-          place: place && (await requireServed(ctx, place)),
-        });
+  const tollsPaise = seen.driverId === userId ? (input.tollsPaise ?? 0) : 0;
+  const reading = seen.status === 'completed' ? null : await readMeterFor(ctx, seen, userId, input);
 
   await ctx.db.transaction(async (tx) => {
     const trip = requireTrip(await lockTaxiTrip(tx, id));
-    if (trip.status !== 'completed') await completeTrip(ctx, tx, trip, reading);
+    if (reading && trip.status !== 'completed')
+      await completeTrip(ctx, tx, trip, reading, tollsPaise);
+    else await addTollsAfterEnd(ctx, tx, trip, tollsPaise);
   });
   return getTaxiTrip(ctx, userId, id);
 }
@@ -68,9 +61,12 @@ export async function completeTrip(
   tx: Tx,
   trip: TaxiTripRow,
   reading: MeterReading,
+  tollsPaise = 0,
 ): Promise<TaxiTripRow> {
   const { finalFarePaise, ending } = reading;
+  requireTollsWithinLimit(ctx.rules, trip, tollsPaise);
   const { duesPaise } = await billFare(ctx, tx, toTaxiBill(trip, finalFarePaise));
+  await billTolls(ctx, tx, toTaxiBill(trip, tollsPaise));
   const ended = await moveTrip(ctx, tx, trip, 'end', {
     ...reading,
     checkAt: null,
@@ -80,7 +76,7 @@ export async function completeTrip(
   await endWatch(tx, trip.id, ending.by, ctx.clock.now());
 
   const { label } = ending.place ?? dropOffOf(trip);
-  const values = { place: label, amountPaise: finalFarePaise + duesPaise };
+  const values = { place: label, amountPaise: finalFarePaise + tollsPaise + duesPaise };
   if (ending.by === 'driver') {
     await notifyRider(ctx, tx, ended, 'trip_completed', values);
   } else {
@@ -89,6 +85,26 @@ export async function completeTrip(
     await notifyDriver(ctx, tx, ended, 'trip_completed', withWho);
   }
   return ended;
+}
+
+/** The driver's word counts for when the trip ended, and the rider's for where. */
+async function readMeterFor(
+  ctx: Context,
+  trip: TaxiTripRow,
+  userId: string,
+  { at, place }: ParsedInputOf<'endTaxiTrip'>,
+): Promise<MeterReading> {
+  requireMove(trip, 'end');
+  if (trip.driverId === userId) {
+    return takeMeterReading(ctx, trip, {
+      by: 'driver',
+      at: findTappedAt(trip, at, ctx.clock.now()),
+    });
+  }
+  return takeMeterReading(ctx, trip, {
+    by: 'rider',
+    place: place && (await requireServed(ctx, place)),
+  });
 }
 
 /** The meter may route across a gap in the pings, so it is read before anything is locked. */

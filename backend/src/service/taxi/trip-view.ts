@@ -13,6 +13,7 @@ import { listRoadsidePoints } from '../tracking/stop-point';
 import { toBill } from './bill';
 import { toTraveller, toTripGuest } from './guests';
 import { toStopChange, toStopRequest } from './stop-change-view';
+import { isOpenForTolls, tollsLimitPaise } from './tolls';
 import { requireOwnTrip } from './trip-access';
 import { freeCancelUntil, noShowFrom } from './trip-rules';
 
@@ -90,11 +91,13 @@ export async function toTaxiTrip(
     cardId: isRider ? trip.cardId : null,
     fareEstimatePaise: trip.fareEstimatePaise,
     duesPaise,
+    maxTollsPaise: isOpenForTolls(ctx, trip, payments) ? tollsLimitPaise(ctx.rules, trip) : 0,
     finalFarePaise: trip.finalFarePaise,
     trackedDistanceM: trip.trackedDistanceM,
     trackedDurationS: trip.trackedDurationS,
     drivenPolyline: trip.drivenPolyline,
     bill,
+    business: isRider ? trip.business : null,
     payments,
   };
 }

@@ -20,10 +20,10 @@ const tripKeySchema = z.tuple([timestampSchema, z.int(), idSchema]);
 export async function listTrips(
   ctx: Context,
   userId: string,
-  { when, role, cursor }: ParsedInputOf<'listTrips'>,
+  { when, role, month, tag, cursor }: ParsedInputOf<'listTrips'>,
 ): Promise<Page<TripSummary>> {
   const rows = await ctx.loadTripPage(
-    { isUpcoming: when === 'upcoming', role, limit: ROWS_TO_FETCH },
+    { isUpcoming: when === 'upcoming', role, month, tag, limit: ROWS_TO_FETCH },
     { userId, after: readCursor(cursor, tripKeySchema), rateableSince: rateableSince(ctx) },
   );
   const page = toPage(rows, ({ listedAt, seq, id }) => [listedAt, seq, id]);
@@ -66,6 +66,7 @@ function toSummary(rules: Rules, trip: TripListRow, hosting?: HostingRow): TripS
     waivedPaise: trip.waivedPaise,
     seats: trip.seats,
     guestName: trip.guestName,
+    isBusiness: trip.isBusiness,
     otherUser: trip.otherUser && toPublicUser(trip.otherUser),
     vehicleClass: trip.vehicleClass,
     vehicle: trip.vehicle,
@@ -76,10 +77,10 @@ function toSummary(rules: Rules, trip: TripListRow, hosting?: HostingRow): TripS
 }
 
 function sumAmounts(rules: Rules, trip: TripListRow, hosting?: HostingRow): number {
-  const { amountPaise, refundedPaise, waivedPaise } = trip;
+  const { amountPaise, tollsPaise, refundedPaise, waivedPaise } = trip;
   if (hosting) return sumEarnings(rules, hosting.paidBookings).earningsPaise;
   // A cancelled booking has a refund although its amount is already zero.
-  return Math.max(0, amountPaise - refundedPaise - waivedPaise);
+  return Math.max(0, amountPaise + tollsPaise - refundedPaise - waivedPaise);
 }
 
 function chooseNextAction(trip: TripListRow, openRequests: number): TripSummary['nextAction'] {

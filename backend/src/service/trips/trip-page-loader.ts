@@ -18,7 +18,9 @@ export type TripPageLoader = (
  */
 export function createTripPageLoader(db: Db): TripPageLoader {
   const loaders: Record<string, DataLoader<TripPageRequest, TripListRow[]>> = {};
-  return (filter, request) => {
+  return async (filter, request) => {
+    // Months are many and seldom asked for, so a loader for each would only fill memory.
+    if (filter.month) return (await listTripPages(db, filter, [request])).flat();
     const loader = (loaders[JSON.stringify(filter)] ??= new DataLoader(
       (requests) => listTripPages(db, filter, requests),
       { cache: false, maxBatchSize: 8 },

@@ -27,6 +27,8 @@ function samples(): Input {
     token: 'tok_succeeds',
     amountPaise: 10_000,
     pricePerSeatPaise: 30_000,
+    month: '2027-03',
+    gstin: '27AAPFU0939F1ZV',
     leaveAt: '12:00',
     at: inMinutes(0),
   };

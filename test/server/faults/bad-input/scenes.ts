@@ -187,6 +187,8 @@ const SCENES: Partial<Record<EndpointName | ClientEventName, SetUp>> = {
   'request:decline': driverOf(anOfferedTrip),
   acceptOffer: driverOf(anOfferedTrip),
   declineOffer: driverOf(anOfferedTrip),
+  getOfferRoutes: driverOf(anOfferedTrip),
+  listDemand: ownVehicle,
   arriveAtPickup: driverOf(anAssignedTrip),
   cancelTaxiTrip: async () => anAssignedTrip().then(({ rider, trip }) => [rider, { id: trip.id }]),
   startTaxiTrip: driverOf(anArrivingTrip),
@@ -272,6 +274,9 @@ const SCENES: Partial<Record<EndpointName | ClientEventName, SetUp>> = {
   listTripDetails: driving,
   rateTrip: afterFare('rider'),
   getRating: afterFare('rider'),
+  getReceipt: afterFare('rider'),
+  tagTrip: afterFare('rider'),
+  getMonthOfReceipts: afterFare('rider'),
   'chat:send': driving,
   startCall: async () => {
     const { driver, trip } = await anAssignedTrip({ rider: await aUser({ allowsCalls: true }) });

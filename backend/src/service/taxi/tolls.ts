@@ -1,0 +1,51 @@
+import { formatRupees, type Payment, type Rules } from '@humraah/contract';
+import { addSeconds } from 'date-fns/addSeconds';
+import type { Context } from '../../context';
+import type { Tx } from '../../dao/db';
+import { listPaymentsOfTrip } from '../../dao/payment-dao';
+import type { TaxiTripRow } from '../../dao/taxi-trip-dao';
+import { Refusal } from '../../refusal/refusal';
+import { billTolls } from '../money/taxi-bills';
+import { toTaxiBill } from './bill';
+
+/** The map has no toll prices and misses many toll roads, so any long trip may have tolls too. */
+export function tollsLimitPaise({ tolls }: Rules, { legs, distanceM }: TaxiTripRow): number {
+  const mayHaveTolls = legs.some((leg) => leg.hasTolls) || distanceM > tolls.onAnyTripOverM;
+  if (!mayHaveTolls) return 0;
+  return tolls.maxBasePaise + Math.round((tolls.maxPerKmPaise * distanceM) / 1000);
+}
+
+export function requireTollsWithinLimit(rules: Rules, trip: TaxiTripRow, tollsPaise: number): void {
+  const limitPaise = tollsLimitPaise(rules, trip);
+  if (tollsPaise <= limitPaise) return;
+  if (limitPaise === 0)
+    throw new Refusal('no_tolls_on_trip', { km: rules.tolls.onAnyTripOverM / 1000 });
+  throw new Refusal('tolls_too_high', { amount: formatRupees(limitPaise) });
+}
+
+/**
+ * A driver adds tolls with their End. If someone else ended the trip first, that End still counts
+ * for a while, or a rider could avoid the tolls by being quicker.
+ */
+export function isOpenForTolls(
+  { rules, clock }: Context,
+  trip: TaxiTripRow,
+  payments: Pick<Payment, 'kind' | 'tripRef'>[],
+): boolean {
+  if (!trip.endedAt) return true;
+  if (!trip.ending || trip.ending.by === 'driver') return false;
+  const hasTolls = payments.some(({ kind, tripRef }) => kind === 'tolls' && tripRef === trip.id);
+  return !hasTolls && clock.now() <= addSeconds(trip.endedAt, rules.tolls.addAfterEndS);
+}
+
+/** Adds tolls to a locked trip that is already completed. A repeated End changes nothing. */
+export async function addTollsAfterEnd(
+  ctx: Context,
+  tx: Tx,
+  trip: TaxiTripRow,
+  tollsPaise: number,
+): Promise<void> {
+  if (!isOpenForTolls(ctx, trip, await listPaymentsOfTrip(tx, trip.id))) return;
+  requireTollsWithinLimit(ctx.rules, trip, tollsPaise);
+  await billTolls(ctx, tx, toTaxiBill(trip, tollsPaise));
+}

@@ -1,0 +1,21 @@
+export const bill = {
+  base: 'Base fare',
+  distance: 'Distance · %{distance}',
+  time: 'Time · %{duration}',
+  rounding: 'Round off',
+  correction: 'Corrected by our staff',
+  carriedOver: 'Moved to a later trip’s bill',
+  earlier: '%{kind} (earlier due)',
+  fromTrip: 'Trip to %{place}, %{date}',
+  kind: {
+    fare: 'Taxi fare',
+    tolls: 'Tolls and parking',
+    cancellation_fee: 'Cancellation fee',
+    seat: 'Carpool seats',
+    commission: 'Commission',
+    earlier_debt: 'Debt from an earlier account',
+    handover: 'Rider’s earlier dues, passed on',
+    repayment: 'Refund',
+    topup: 'Top-up',
+  },
+};
