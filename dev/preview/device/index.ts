@@ -4,6 +4,7 @@ import { createMap } from '@humraah/frontend/src/device/map/create-map';
 
 import { LeafletSurface } from '../map/leaflet-surface';
 import { DateTimePicker } from './date-time-picker';
+import { files } from './files';
 import { links } from './links';
 import { location } from './location';
 import { notifications } from './notifications';
@@ -42,6 +43,7 @@ export const previewDevice: Device = {
   storage: tabStorage,
   photos,
   links,
+  files,
   notifications,
   network,
   crashReports: { setUserId: doNothing, capture: console.error },

@@ -3,6 +3,7 @@ import {
   CarFromAbove,
   NEARBY_CAR_SIZE,
 } from '@humraah/frontend/src/components/drawings/car-from-above';
+import { DemandMarker } from '@humraah/frontend/src/components/drawings/demand-marker';
 import { SmallStopMarker } from '@humraah/frontend/src/components/drawings/small-stop-marker';
 import type { CarFeed, Coordinates, MapSurfaceProps } from '@humraah/frontend/src/device/device';
 import { useGlidingCar } from '@humraah/frontend/src/device/map/use-gliding-car';
@@ -17,6 +18,7 @@ const CENTRED = 'translate(-50%, -50%)';
 const STANDING = 'translate(-50%, -100%)';
 const LAYERS = {
   pulse: 0,
+  demand: 2500,
   nearbyCar: 5000,
   user: 10_000,
   smallStop: 15_000,
@@ -84,6 +86,11 @@ export function Markers(props: MapSurfaceProps & { map: L.Map }): ReactElement {
           <Pulse />
         </Marker>
       )}
+      {props.demand?.map((area, idx) => (
+        <Marker key={idx} map={map} kind="demand" at={area}>
+          <DemandMarker kind={area.kind} riders={area.riders} />
+        </Marker>
+      ))}
       {userPosition && (
         <Marker map={map} kind="user" at={userPosition}>
           <UserDot />

@@ -18,8 +18,10 @@ import {
   hostingKeys,
   moneyKeys,
   placeKeys,
+  receiptKeys,
   rideCheckKeys,
   staffKeys,
+  taxiKeys,
   trackingKeys,
   tripKeys,
 } from './query-keys';
@@ -137,6 +139,9 @@ export const CHANGED_BY_CALL: KeysByCall = {
   'chat:send': [],
   markChatRead: INBOX_KEYS,
   answerRideCheck: [rideCheckKeys.open],
+
+  tagTrip: [tripKeys.list, taxiKeys.trip, carpoolKeys.booking, receiptKeys.months],
+  saveCompany: [receiptKeys.company],
 
   markNotificationsRead: INBOX_KEYS,
   'notification:acknowledge': [],

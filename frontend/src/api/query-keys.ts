@@ -28,7 +28,10 @@ export const taxiKeys = {
 
 export const driverKeys = {
   state: ['driver'],
+  /** Each week's earnings are under this key too. */
   earnings: ['driver-earnings'],
+  demand: ['demand'],
+  offerRoutes: ['offer-routes'],
 } as const;
 
 export const trackingKeys = {
@@ -89,6 +92,11 @@ export const tripKeys = {
 
 export const rideCheckKeys = {
   open: ['ride-check'],
+} as const;
+
+export const receiptKeys = {
+  months: ['receipt-months'],
+  company: ['company'],
 } as const;
 
 export const notificationKeys = {

@@ -9,7 +9,7 @@ import { queryClient } from './query-client';
 import { carpoolKeys, taxiKeys, tripKeys } from './query-keys';
 import { onSocketEvent } from './socket';
 import { fetchMissingDetails, listDetailKeys, mainKeyOf } from './trip-details';
-import { onTripsFetched, prefetchPastTrips, type FetchedTrips } from './trips';
+import { isNarrowed, onTripsFetched, prefetchPastTrips, type FetchedTrips } from './trips';
 
 type StoredTrip = Pick<TripSummary, 'id' | 'status' | 'endedAt'>;
 
@@ -40,10 +40,10 @@ function keepPastListFresh(): Unsubscribe {
 
 async function follow(list: FetchedTrips, signal: AbortSignal): Promise<void> {
   if (signal.aborted) return;
-  const { when, role, trips, isWhole } = list;
+  const { when, trips, isWhole } = list;
   if (when === 'upcoming' && isWhole) dropThoseThatEnded(trips);
   await Promise.all(trips.map(dropIfCardChanged));
-  if (role) return;
+  if (isNarrowed(list)) return;
   await fetchMissingDetails(when === 'past' ? trips.slice(0, MAX_DETAILED_TRIPS) : trips, signal);
 }
 

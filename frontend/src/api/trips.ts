@@ -1,4 +1,12 @@
-import type { Page, RatingState, Report, TripRole, TripSummary } from '@humraah/contract';
+import {
+  istMonth,
+  type Page,
+  type RatingState,
+  type Report,
+  type TripRole,
+  type TripSummary,
+  type TripTag,
+} from '@humraah/contract';
 import {
   matchQuery,
   useInfiniteQuery,
@@ -17,6 +25,9 @@ import { tripKeys } from './query-keys';
 export interface TripFilter {
   when: 'upcoming' | 'past';
   role?: TripRole;
+  /** These two are for past trips. */
+  month?: string;
+  tag?: TripTag;
 }
 
 export interface FetchedTrips extends TripFilter {
@@ -38,17 +49,29 @@ export function prefetchPastTrips(): Promise<void> {
 
 /** Each change refetches every loaded page, so turn `isFollowing` off while the list is hidden. */
 export function useTrips(
-  { when, role }: TripFilter,
+  { when, role, month, tag }: TripFilter,
   { isFollowing = true } = {},
 ): PagedList<TripSummary> {
+  const filter = { when, role, month, tag };
   // The phone has every upcoming trip and the latest past ones, so it can filter those by itself.
   const serverFilters = useIsOnline() && when === 'past';
   return useInfiniteQuery({
-    ...tripsQuery(serverFilters ? { when, role } : { when }),
+    ...tripsQuery(serverFilters ? filter : { when }),
     ...retriedUntilAnswered,
     enabled: isFollowing,
-    select: (pages) => joinPages(pages).filter((trip) => !role || trip.role === role),
+    select: (pages) => joinPages(pages).filter((trip) => isMatch(trip, filter)),
   });
+}
+
+/** Tells whether a filter leaves out some of the upcoming or past trips. */
+export function isNarrowed({ role, month, tag }: TripFilter): boolean {
+  return Boolean(role ?? month ?? tag);
+}
+
+function isMatch(trip: TripSummary, { role, month, tag }: TripFilter): boolean {
+  if (role && trip.role !== role) return false;
+  if (tag && !trip.isBusiness) return false;
+  return !month || istMonth(new Date(trip.endedAt ?? trip.startsAt)) === month;
 }
 
 /** A trip counts as upcoming until it ends, so that list has the live ones too. */

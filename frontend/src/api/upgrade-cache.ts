@@ -55,6 +55,7 @@ const ADDED_FIELDS = [
     strandedPlace: null,
     deniedAt: null,
     replacesTripId: null,
+    business: null,
   }),
   added<CarpoolRide>(['stopTimes', 'hostId'], {
     acceptsUpi: true,
@@ -74,9 +75,12 @@ const ADDED_FIELDS = [
     stopRequest: null,
     keepSearching: false,
     rebookedAsId: null,
+    maxTollsPaise: 0,
+    business: null,
   }),
   added<NonNullable<TaxiTrip['bill']>>(['roundingPaise', 'duesPaise'], {
     correctionPaise: 0,
+    tollsPaise: 0,
     carriedOverPaise: 0,
   }),
   added<TripSummary>(['nextAction'], {
@@ -84,6 +88,7 @@ const ADDED_FIELDS = [
     waivedPaise: 0,
     endedAt: null,
     guestName: null,
+    isBusiness: false,
   }),
   added<Offer>(['pickupDistanceM', 'rider'], { pickupDurationS: null, wait: null }),
   added<Report>(['topic', 'answer'], { cause: null, figures: null }),

@@ -163,6 +163,7 @@ async function eraseAccount(): Promise<void> {
     keychain.set('session.token', null),
     accountStorage.clear(),
     eraseCachedPhotos(),
+    device().files.deleteShared(),
     stopSources(),
     setReminders([]),
     device().notifications.dismissAll(),

@@ -9,6 +9,8 @@ import { CommutePage } from '@/pages/commutes/commute/commute';
 import { CommuteFormPage } from '@/pages/commutes/commute-form/commute-form';
 import { SwapSeatPage } from '@/pages/commutes/swap-seat/swap-seat';
 import { DeleteAccountPage } from '@/pages/profile/delete-account/delete-account';
+import { BusyAreasPage } from '@/pages/driver/busy-areas/busy-areas';
+import { EarningsPage } from '@/pages/driver/earnings/earnings';
 import { DriverConsolePage } from '@/pages/driver/driver-console/driver-console';
 import { OnlineBar } from '@/features/driver/online-bar';
 import { DriverDutyWatcher } from '@/features/driver/driver-duty-watcher';
@@ -85,6 +87,8 @@ export const stackScreens: {
   Receipt: ReceiptPage,
   // Driving
   DriverConsole: DriverConsolePage,
+  BusyAreas: BusyAreasPage,
+  Earnings: EarningsPage,
   DriverTrip: DriverTripPage,
   // Carpool
   RideDetail: RideDetailPage,

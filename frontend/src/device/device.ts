@@ -38,6 +38,19 @@ export interface CardTokenizer {
   tokenize(card: CardDetails): Promise<string>;
 }
 
+export interface SharedFile {
+  name: string;
+  mimeType: string;
+  base64: string;
+}
+
+export interface DeviceFiles {
+  /** Opens the phone's share sheet with a file. */
+  share(file: SharedFile): Promise<void>;
+  /** Deletes the copies that sharing left on the phone. */
+  deleteShared(): Promise<void>;
+}
+
 export interface CrashReports {
   setUserId(userId: string | null): void;
   capture(error: unknown): void;
@@ -71,6 +84,7 @@ export interface Device {
   storage: KeyValueStorage;
   photos: DevicePhotos;
   links: DeviceLinks;
+  files: DeviceFiles;
   notifications: DeviceNotifications;
   push?: PushGateway;
   /** If this is missing, paying by card is not offered. */

@@ -4,6 +4,7 @@ import { getLocales } from 'expo-localization';
 import * as SplashScreen from 'expo-splash-screen';
 
 import { startCrashReports } from './adapters/crash-reports';
+import { files } from './adapters/files';
 import { haptics } from './adapters/haptics';
 import { keepAwake } from './adapters/keep-awake';
 import { links } from './adapters/links';
@@ -36,6 +37,7 @@ export function createPhoneDevice({ apiUrl, sentryDsn }: PhoneSettings): Device 
     storage: AsyncStorage,
     photos,
     links,
+    files,
     notifications,
     crashReports,
     haptics,

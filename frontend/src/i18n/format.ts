@@ -1,8 +1,9 @@
 import {
-  indianGrouping,
   wordDate,
   wordDay,
   wordDayTime,
+  wordDistance,
+  wordDuration,
   wordFullDate,
   wordMonthAndYear,
   wordTime,
@@ -60,19 +61,12 @@ export function formatAgo(moment: Moment, now: Date = serverNow()): string {
 
 /** "850 m", "12.4 km" or "346 km". */
 export function formatDistance(distanceM: number): string {
-  const roundedM = Math.round(distanceM / 10) * 10;
-  if (roundedM < 1000) return t('format.metres', { value: roundedM });
-  const km = distanceM < 100_000 ? Math.round(distanceM / 100) / 10 : Math.round(distanceM / 1000);
-  return t('format.kilometres', { value: indianGrouping.format(km) });
+  return wordDistance(getLanguage(), distanceM);
 }
 
 /** "1 h 20 min", and never less than a minute. */
 export function formatDuration(durationS: number): string {
-  const totalMinutes = Math.max(1, Math.round(durationS / 60));
-  const hours = t('format.hours', { value: Math.floor(totalMinutes / 60) });
-  const minutes = t('format.minutes', { value: totalMinutes % 60 });
-  if (totalMinutes < 60) return minutes;
-  return totalMinutes % 60 === 0 ? hours : `${hours} ${minutes}`;
+  return wordDuration(getLanguage(), durationS);
 }
 
 /** "2:05", stopping at "0:00". An hour or more reads as a duration. */

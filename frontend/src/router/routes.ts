@@ -6,6 +6,7 @@ import type {
   TripKind,
   TripRole,
   TripSummary,
+  TripTag,
   UpiTopUp,
 } from '@humraah/contract';
 import type { BottomTabScreenProps } from '@react-navigation/bottom-tabs';
@@ -25,7 +26,7 @@ export type TabParams = {
   Carpool:
     | { origin?: Place; destination?: Place; date?: string; seats?: number; womenOnly?: boolean }
     | undefined;
-  Trips: { when: 'upcoming' | 'past'; role?: TripRole } | undefined;
+  Trips: { when: 'upcoming' | 'past'; role?: TripRole; month?: string; tag?: TripTag } | undefined;
   Wallet: undefined;
   Profile: undefined;
 };
@@ -48,6 +49,8 @@ export type StackParams = {
   Chat: { tripRef: string };
 
   DriverConsole: undefined;
+  BusyAreas: undefined;
+  Earnings: undefined;
   DriverTrip: { tripId: string };
 
   RideDetail: { rideId: string; origin?: Place; destination?: Place; seats?: number };

@@ -55,6 +55,7 @@ export interface OutgoingMessage {
 export interface PendingEnd {
   tripId: string;
   at: string;
+  tollsPaise?: number;
 }
 
 /** A stop that the driver or host has passed, as their own phone recorded it. */

@@ -191,6 +191,10 @@ export function createFakeDevice({ apiUrl, Map, link }: Launch): Device {
       getInitialUrl: async () => link ?? null,
       onUrl: listenTo('url'),
     },
+    files: {
+      share: async (file) => void phone.sharedFiles.push(file),
+      deleteShared: async () => void (phone.sharedFiles = []),
+    },
     push: { register: async () => `test-push-${randomUUID()}`, onMessage: listenTo('push') },
     cardTokenizer: phone.hasCardTokenizer ? fakeCardTokenizer : undefined,
     crashReports: {

@@ -54,6 +54,7 @@ function newPhoneState() {
     openedLinks: [] as string[],
     sentSms: [] as { phones: readonly string[]; text: string }[],
     shared: [] as string[],
+    sharedFiles: [] as { name: string; mimeType: string; base64: string }[],
     clipboard: '',
     shownNotifications: [] as LocalNotification[],
     scheduledNotifications: [] as (LocalNotification & { at: Date })[],

@@ -3,9 +3,10 @@ import { Platform, View } from 'react-native';
 import { Marker, type MapMarkerProps } from 'react-native-maps';
 
 import { CarFromAbove, NEARBY_CAR_SIZE } from '@/components/drawings/car-from-above';
+import { DemandMarker } from '@/components/drawings/demand-marker';
 import { SmallStopMarker } from '@/components/drawings/small-stop-marker';
 import { StopPin } from '@/components/drawings/stop-pin';
-import type { CarFeed, CarPosition, Coordinates, MapStop } from '../device';
+import type { CarFeed, CarPosition, Coordinates, MapDemand, MapStop } from '../device';
 import { toLatLng } from './to-native';
 import { useGlidingCar } from './use-gliding-car';
 import { UserDot } from './user-dot';
@@ -49,6 +50,14 @@ export function StopMarkers({ stops }: { stops: readonly MapStop[] }): ReactElem
       </DrawnMarker>
     );
   });
+}
+
+export function DemandMarkers({ demand }: { demand: readonly MapDemand[] }): ReactElement[] {
+  return demand.map((area, index) => (
+    <DrawnMarker key={index} coordinate={toLatLng(area)} zIndex={0}>
+      <DemandMarker kind={area.kind} riders={area.riders} />
+    </DrawnMarker>
+  ));
 }
 
 export function UserMarker({ position }: { position: Coordinates }): ReactElement {

@@ -5,7 +5,7 @@ import MapView, { Polyline } from 'react-native-maps';
 import { useTheme } from '@/theme';
 import type { MapSurfaceProps } from '../device';
 import { createMap } from './create-map';
-import { CarMarker, NearbyCarMarkers, StopMarkers, UserMarker } from './markers';
+import { CarMarker, DemandMarkers, NearbyCarMarkers, StopMarkers, UserMarker } from './markers';
 import { PulseOverlay } from './pulse-overlay';
 import { toLatLng } from './to-native';
 import { useCamera } from './use-camera';
@@ -15,6 +15,7 @@ const DASHES = [2, 8];
 /** Uses Google Maps on Android and Apple Maps on iOS, only to draw the map. */
 function NativeMap(props: MapSurfaceProps): ReactElement {
   const { stops = [], route, pulseAt, userPosition, car, nearbyCars = [], interactive } = props;
+  const { demand = [] } = props;
   const { colors, isDark } = useTheme();
   const map = useRef<MapView>(null);
   const camera = useCamera(map, props);
@@ -27,6 +28,7 @@ function NativeMap(props: MapSurfaceProps): ReactElement {
     Boolean(props.dashedLine),
     Boolean(userPosition),
     ...stops.map(({ kind, isSmall }) => `${kind} ${isSmall}`),
+    ...demand.map(({ kind, riders }) => `${kind} ${riders}`),
   ].join();
 
   return (
@@ -68,6 +70,7 @@ function NativeMap(props: MapSurfaceProps): ReactElement {
               lineDashPattern={DASHES}
             />
           )}
+          <DemandMarkers demand={demand} />
           {userPosition && <UserMarker position={userPosition} />}
           <StopMarkers stops={stops} />
           {car && <CarMarker feed={car} />}

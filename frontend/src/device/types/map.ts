@@ -9,6 +9,12 @@ export interface MapStop extends Coordinates {
   isSmall?: boolean;
 }
 
+/** Marks an area where this many riders found no driver, or have scheduled a pickup. */
+export interface MapDemand extends Coordinates {
+  kind: 'no_driver' | 'scheduled';
+  riders: number;
+}
+
 export interface CarPosition extends Coordinates {
   /** This is in degrees clockwise from north. With null, the car keeps its last heading. */
   heading: number | null;
@@ -40,6 +46,7 @@ export interface MapProps {
   car?: CarFeed;
   /** These free taxis are drawn small and still. */
   nearbyCars?: readonly CarPosition[];
+  demand?: readonly MapDemand[];
   /** Keeps these in view, moving again only when their values or the padding change. */
   fitTo?: readonly Coordinates[];
   /**

@@ -16,7 +16,7 @@ import { Card } from '@/components/card';
 import { Notice } from '@/components/notice';
 import { OfflineReason } from '@/features/server-data/offline-reason';
 import { AmountHeading } from './amount-heading';
-import type { Bill, BillProps } from './bills';
+import { describeBill, type Bill, type BillProps } from './bills';
 import { METHOD_ICONS } from './methods';
 import { NotReceivedButton } from './not-received-button';
 import { UpiQr } from './upi-qr';
@@ -29,7 +29,7 @@ export function BillToCollect({ bill, variant }: BillProps): ReactElement {
       <AmountHeading
         label={t('money.collect.from', { name: bill.payerName })}
         amountPaise={totalPaise}
-        caption={describeBill(bill, userId)}
+        caption={describeToCollector(bill, userId)}
       />
       {bill.state === 'charging' ? (
         <Notice icon={Hourglass} message={t('money.collect.charging')} />
@@ -124,11 +124,12 @@ function SituationNotice({
   }
 }
 
-function describeBill({ lead, payments, duesPaise }: Bill, userId: string | null): string {
+function describeToCollector(bill: Bill, userId: string | null): string {
   const othersPaise = sumPaise(
-    payments.filter(({ collectorId, payeeId }) => collectorId === userId && payeeId !== userId),
+    bill.payments.filter(
+      ({ collectorId, payeeId }) => collectorId === userId && payeeId !== userId,
+    ),
   );
   if (othersPaise > 0) return t('money.collect.handOver', { amount: formatRupees(othersPaise) });
-  if (duesPaise > 0) return t('money.pay.includesDues', { amount: formatRupees(duesPaise) });
-  return t(`money.kind.${lead.kind}`);
+  return describeBill(bill);
 }

@@ -1,4 +1,4 @@
-import { canPayerMark, formatRupees, isUndecidedClaim } from '@humraah/contract';
+import { canPayerMark, isUndecidedClaim } from '@humraah/contract';
 import type { ReactElement } from 'react';
 
 import { api } from '@/api/api';
@@ -11,7 +11,7 @@ import { Notice } from '@/components/notice';
 import { OfflineReason } from '@/features/server-data/offline-reason';
 import { Text } from '@/components/text';
 import { AmountHeading } from './amount-heading';
-import type { Bill, BillProps } from './bills';
+import { describeBill, type Bill, type BillProps } from './bills';
 import { ChargingNotice } from './charging-notice';
 import { ClaimToAnswer, ObjectedClaim } from './claim-to-answer';
 import { METHOD_ICONS } from './methods';
@@ -37,11 +37,6 @@ export function BillToPay({ bill, variant }: BillProps): ReactElement {
 function headingFor({ lead, state, receiverName: name }: Bill): string {
   if (lead.kind === 'topup') return t('money.topUp.adding');
   return t(isUndecidedClaim(state) ? 'claims.askedBy' : 'money.pay.to', { name });
-}
-
-function describeBill({ lead, duesPaise }: Bill): string {
-  if (duesPaise > 0) return t('money.pay.includesDues', { amount: formatRupees(duesPaise) });
-  return t(`money.kind.${lead.kind}`);
 }
 
 function NextStep({ bill, variant }: BillProps): ReactElement {

@@ -1,5 +1,6 @@
 import {
   billKeyOf,
+  formatRupees,
   paymentStateOf,
   sumPaise,
   type Payment,
@@ -7,8 +8,9 @@ import {
 } from '@humraah/contract';
 
 import { nameOf } from '@/features/trips/names';
+import { t } from '@/i18n';
 
-/** Unsettled payments that are settled in one go: mostly one, or a fare with earlier dues. */
+/** Unsettled payments that are settled in one go: mostly one, or a fare with its tolls and dues. */
 export interface Bill {
   /** The bill's main payment, such as the fare. A call about the bill names this one. */
   lead: Payment;
@@ -55,6 +57,18 @@ export function groupIntoBills(pending: Payment[]): Bill[] {
     });
   }
   return [...bills.values()];
+}
+
+/** Says what a bill is for or, if it holds more than its fare, what else is in it. */
+export function describeBill({ lead, payments, duesPaise }: Bill): string {
+  const tolls = payments.find(
+    (line) => line !== lead && line.kind === 'tolls' && !line.collectorId,
+  );
+  const extras = [
+    tolls && t('tolls.included', { amount: formatRupees(tolls.amountPaise) }),
+    duesPaise > 0 && t('money.pay.includesDues', { amount: formatRupees(duesPaise) }),
+  ];
+  return extras.filter(Boolean).join('\n') || t(`money.kind.${lead.kind}`);
 }
 
 /**

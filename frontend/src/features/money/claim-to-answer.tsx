@@ -1,4 +1,4 @@
-import { formatRupees, objectionTextSchema } from '@humraah/contract';
+import { formatRupees, isPaidDirectly, objectionTextSchema } from '@humraah/contract';
 import Scale from 'lucide-react-native/icons/scale';
 import { useState, type ReactElement } from 'react';
 
@@ -19,7 +19,8 @@ export function ClaimToAnswer({ bill, variant }: BillProps): ReactElement {
   const isOnline = useIsOnline();
   const accept = useAction(api.acceptClaim);
   const [isObjecting, setIsObjecting] = useState(false);
-  const { id, claimCause, claimEndsAt } = bill.lead;
+  const { id, claimCause, claimEndsAt, method } = bill.lead;
+  const isPaidOnAccepting = claimCause === 'tolls' && !isPaidDirectly(method);
   const amount = formatRupees(bill.totalPaise);
 
   return (
@@ -33,7 +34,11 @@ export function ClaimToAnswer({ bill, variant }: BillProps): ReactElement {
       <OfflineReason />
       <Button
         variant={variant}
-        label={t('claims.accept', { amount })}
+        label={
+          isPaidOnAccepting
+            ? t(`tolls.payBy.${method}`, { amount })
+            : t('claims.accept', { amount })
+        }
         disabled={!isOnline}
         loading={accept.isPending}
         onPress={() => accept.mutate({ id })}

@@ -26,7 +26,7 @@ export function PaymentRow({ payment, userId, isEarlier }: PaymentRowProps): Rea
     <MenuRow
       icon={METHOD_ICONS[payment.method]}
       tone="neutral"
-      label={isEarlier ? t('money.state.earlier', { kind }) : kind}
+      label={isEarlier ? t('money.bill.earlier', { kind }) : kind}
       caption={[isEarlier && nameTripOf(payment), details].filter(Boolean).join('\n')}
       trailing={<AmountWithTag amountPaise={payment.amountPaise} {...tagOf(payment, userId)} />}
     />

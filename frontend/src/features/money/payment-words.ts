@@ -1,7 +1,7 @@
-import type { Payment, PaymentState } from '@humraah/contract';
+import { wordTripOfDebt, type Payment, type PaymentState } from '@humraah/contract';
 
-import { t } from '@/i18n';
-import { formatDate } from '@/i18n/format';
+import { serverNow } from '@/clock/server-clock';
+import { getLanguage, t } from '@/i18n';
 import type { Tone } from '@/theme';
 
 export const STATE_TONES: Record<PaymentState, Tone> = {
@@ -25,6 +25,6 @@ export function nameKind({ kind, remedy }: Pick<Payment, 'kind' | 'remedy'>): st
 }
 
 /** Names the trip that a debt comes from, such as "Trip to Indiranagar, 9 Mar". */
-export function nameTripOf({ tripDestination: place, createdAt }: Payment): string | undefined {
-  return place ? t('money.fromTrip', { place, date: formatDate(createdAt) }) : undefined;
+export function nameTripOf(debt: Payment): string | undefined {
+  return wordTripOfDebt(getLanguage(), debt, serverNow());
 }

@@ -52,7 +52,10 @@ export function RouteMap({
     }));
     return [...toEndsAndSmallStops(stops), ...boarding];
   }, [stops, boardingPoints]);
-  const everything = useMemo(() => [...pins, ...route], [pins, route]);
+  const everything = useMemo(
+    () => [...pins, ...route, ...(map.dashedLine ?? [])],
+    [pins, route, map.dashedLine],
+  );
   const isStill = height !== undefined;
   return (
     <Map

@@ -22,6 +22,8 @@ interface NoteSheetProps {
    * A screen that keeps the unsent text passes it here, and the sheet then closes without asking.
    */
   draft?: string;
+  /** The field starts with this when the user edits what they sent before. */
+  savedText?: string;
   /** Each suggestion is a chip that fills the field with its text. */
   suggestions?: { label: string; text: string }[];
   confirmLabel: string;
@@ -40,7 +42,7 @@ export function NoteSheet({
 }: NoteSheetProps): ReactElement {
   const { control, formState, getValues, handleSubmit, setError, setValue } = useForm({
     resolver: zodResolver(z.object({ text: schema })),
-    defaultValues: { text: draft ?? '' },
+    defaultValues: { text: draft ?? props.savedText ?? '' },
   });
   const action = useAction(props.send, {
     onSuccess: () => {

@@ -1,11 +1,11 @@
-import { formatRupees, listCollectedDues, type Bill, type TaxiTrip } from '@humraah/contract';
+import { formatRupees, wordBillLines, type Bill, type TaxiTrip } from '@humraah/contract';
 import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 
+import { serverNow } from '@/clock/server-clock';
 import { Column, DetailRow, Divider, Notice } from '@/components';
-import { t } from '@/i18n';
+import { getLanguage, t } from '@/i18n';
 import { formatDistance, formatDuration } from '@/i18n/format';
-import { nameTripOf } from '@/features/money/payment-words';
 
 /** Shows a completed trip's bill, a cancelled trip's fee, or any other trip's estimate. */
 export function FareLines({ trip }: { trip: TaxiTrip }): ReactElement {
@@ -44,42 +44,9 @@ export function DuesLine({ duesPaise }: { duesPaise: number }): ReactElement | n
   );
 }
 
-interface ReceiptLine {
-  key: string;
-  label: string;
-  caption?: string;
-  amountPaise: number;
-}
-
-/** Lists the lines that add up to a completed trip's total. */
-export function listReceiptLines(trip: TaxiTrip, bill: Bill): ReceiptLine[] {
-  const distance = formatDistance(trip.trackedDistanceM ?? trip.distanceM);
-  const duration = formatDuration(trip.trackedDurationS ?? trip.durationS);
-  const metered = [
-    { key: 'base', label: t('taxi.fare.base'), amountPaise: bill.basePaise },
-    {
-      key: 'distance',
-      label: t('taxi.fare.distance', { distance }),
-      amountPaise: bill.distancePaise,
-    },
-    { key: 'time', label: t('taxi.fare.time', { duration }), amountPaise: bill.timePaise },
-  ];
-  const adjustments = [
-    { key: 'rounding', label: t('taxi.fare.rounding'), amountPaise: bill.roundingPaise },
-    { key: 'correction', label: t('money.bill.correction'), amountPaise: bill.correctionPaise },
-    { key: 'carried', label: t('money.bill.carriedOver'), amountPaise: -bill.carriedOverPaise },
-  ];
-  const dues = listCollectedDues(trip.id, trip.payments).map((due) => ({
-    key: due.id,
-    label: t('money.state.earlier', { kind: t(`money.kind.${due.kind}`) }),
-    caption: nameTripOf(due),
-    amountPaise: due.amountPaise,
-  }));
-  return [...metered, ...adjustments.filter(({ amountPaise }) => amountPaise), ...dues];
-}
-
 function BillLines({ trip, bill }: { trip: TaxiTrip; bill: Bill }): ReactElement {
   const navigation = useNavigation();
+  const lines = wordBillLines(getLanguage(), trip, bill, serverNow());
   const direction = bill.farePaise > trip.fareEstimatePaise ? 'higher' : 'lower';
   const quoted = formatRupees(trip.fareEstimatePaise);
   // With no route recorded, a trip that was quicker than its quote is billed a share of the distance.
@@ -92,8 +59,8 @@ function BillLines({ trip, bill }: { trip: TaxiTrip; bill: Bill }): ReactElement
 
   return (
     <Column gap="md">
-      {listReceiptLines(trip, bill).map(({ key, label, caption, amountPaise }) => (
-        <DetailRow key={key} label={label} caption={caption} value={formatRupees(amountPaise)} />
+      {lines.map(({ label, caption, amountPaise }, idx) => (
+        <DetailRow key={idx} label={label} caption={caption} value={formatRupees(amountPaise)} />
       ))}
       <Divider />
       <DetailRow strong label={t('taxi.fare.total')} value={formatRupees(bill.totalPaise)} />

@@ -1,9 +1,8 @@
-import type { TaxiTrip } from '@humraah/contract';
+import { listTravelledStops, type TaxiTrip } from '@humraah/contract';
 import type { ReactElement } from 'react';
 
 import { Column, RouteRail } from '@/components';
 import { EndingNote } from './ending-note';
-import { listTravelledStops } from './travelled-stops';
 import { TripNotes } from './trip-notes';
 
 /** Shows a trip's stops and, once it is over, anything unusual about how it ended. */

@@ -8,7 +8,7 @@ export { GuidanceMap } from './guidance-map';
 export { LastSeen } from './last-seen';
 export { LiveMap } from './live-map';
 export { MapsAppButton } from './maps-app-button';
-export { OwnCarMap } from './own-car-map';
+export { useOwnPosition } from './use-own-position';
 export { StopTimes } from './stop-times';
 export { TrackingReminder } from './tracking-reminder';
 export { TurnBanner } from './turn-banner';

@@ -5,5 +5,4 @@ export { RatingCard } from './rating-card';
 export { ReportsSection } from './reports-section';
 export { SafetyButton } from './safety-button';
 export { ShareButton } from './share-button';
-export { ShareReceiptButton } from './share-receipt-button';
 export { TripStatusTag } from './trip-status-tag';

@@ -3,6 +3,7 @@ export const claims = {
   cause: {
     above_estimate:
       'The fare was much higher than the estimate, so this part has not been charged.',
+    tolls: '%{name} says that they paid this for tolls and parking. It has not been charged yet.',
     not_received: '%{name} says that they did not receive this money.',
     says_paid: 'You told us that you never received the money you are asked to return.',
   },

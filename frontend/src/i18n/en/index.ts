@@ -1,4 +1,5 @@
 import { alerts } from './alerts';
+import { busyAreas } from './busy-areas';
 import { calls } from './calls';
 import { carpool } from './carpool';
 import { claims } from './claims';
@@ -6,12 +7,14 @@ import { common } from './common';
 import { commutes } from './commutes';
 import { companions } from './companions';
 import { driver } from './driver';
+import { earnings } from './earnings';
 import { format } from './format';
 import { hosting } from './hosting';
 import { money } from './money';
 import { places } from './places';
 import { notifications } from './notifications';
 import { profile } from './profile';
+import { receipts } from './receipts';
 import { rideCheck } from './ride-check';
 import { roadside } from './roadside';
 import { series } from './series';
@@ -20,6 +23,7 @@ import { signIn } from './sign-in';
 import { sos } from './sos';
 import { staff } from './staff';
 import { swap } from './swap';
+import { tolls } from './tolls';
 import { tracking } from './tracking';
 import { trips } from './trips';
 import { taxi } from './taxi';
@@ -30,6 +34,7 @@ import { verification } from './verification';
 
 export const en = {
   alerts,
+  busyAreas,
   calls,
   carpool,
   claims,
@@ -37,12 +42,14 @@ export const en = {
   commutes,
   companions,
   driver,
+  earnings,
   format,
   hosting,
   money,
   places,
   notifications,
   profile,
+  receipts,
   rideCheck,
   roadside,
   series,
@@ -51,6 +58,7 @@ export const en = {
   sos,
   staff,
   swap,
+  tolls,
   tracking,
   trips,
   taxi,

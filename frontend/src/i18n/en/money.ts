@@ -1,26 +1,17 @@
+import { sharedWords } from '@humraah/contract';
+
 export const money = {
   topUpBy: 'Top up %{amount}',
   payNow: 'Pay now',
   payDues: 'Pay dues',
   addCard: 'Add a card',
   balanceOf: 'Balance %{amount}',
-  kind: {
-    fare: 'Taxi fare',
-    cancellation_fee: 'Cancellation fee',
-    seat: 'Carpool seats',
-    commission: 'Commission',
-    earlier_debt: 'Debt from an earlier account',
-    handover: 'Rider’s earlier dues, passed on',
-    repayment: 'Refund',
-    topup: 'Top-up',
-  },
+  kind: sharedWords.en.bill.kind,
   takenOffFare: 'Deducted from the fare',
-  fromTrip: 'Trip to %{place}, %{date}',
   bill: {
+    ...sharedWords.en.bill,
     withDues: 'Total with dues',
     farePlusDues: '%{fare} fare + %{dues} earlier dues',
-    correction: 'Corrected by our staff',
-    carriedOver: 'Moved to a later trip’s bill',
     report: 'Report this fare',
     reportText: 'The quote was %{quoted}, but the fare came to %{billed}. Please check it.',
     refunded: '%{amount} refunded',
@@ -138,7 +129,6 @@ export const money = {
     reversed: 'Charge cancelled',
   },
   state: {
-    earlier: '%{kind} (earlier due)',
     received: 'Received',
     heldUntil: 'Held until the ride is complete',
     withAnotherTrip: 'Collected with another taxi fare',

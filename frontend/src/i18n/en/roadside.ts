@@ -5,7 +5,7 @@ export const roadside = {
   why: 'The nearest place where a car can stop is %{distance} from %{place}.',
   map: 'Map of the walk to your taxi',
   directions: 'Get walking directions',
-  tolls: 'This route has tolls, which are not included in the fare.',
+  tolls: 'This route has tolls. The driver pays them and adds them to your bill.',
   farFromPickup: {
     title: 'You’re not at the pickup yet',
     body: 'We will tell %{name} and start the waiting time only when your car gets there.',

@@ -74,10 +74,6 @@ export const taxi = {
   },
   fare: {
     estimate: 'Estimated fare',
-    base: 'Base fare',
-    distance: 'Distance · %{distance}',
-    time: 'Time · %{duration}',
-    rounding: 'Round off',
     dues: 'Earlier dues',
     duesHint: 'Collected with this trip',
     total: 'Total',

@@ -116,16 +116,6 @@ export const trips = {
     copied: 'Link copied',
     text: 'Follow my Humraah trip live: %{url}',
   },
-  receipt: {
-    share: 'Share receipt',
-    title: 'Humraah receipt',
-    drivenBy: 'Driven by %{name}',
-    total: 'Total',
-    paid: 'Paid by %{method}',
-    unpaid: 'Still to pay',
-    refunded: 'Refunded',
-    reference: 'Reference: %{reference}',
-  },
   report: {
     title: 'Report a problem',
     caption: 'Safety, fare, payment or a lost item',

@@ -4,10 +4,6 @@ import type { format as english } from '../en/format';
 
 export const format: typeof english = {
   ...sharedWords.hi.dates,
-  metres: '%{value} मी',
-  kilometres: '%{value} किमी',
-  minutes: '%{value} मिनट',
-  hours: '%{value} घं',
   justNow: 'अभी-अभी',
   ago: '%{duration} पहले',
 };

@@ -1,5 +1,6 @@
 import type { en } from '../en';
 import { alerts } from './alerts';
+import { busyAreas } from './busy-areas';
 import { calls } from './calls';
 import { carpool } from './carpool';
 import { claims } from './claims';
@@ -7,12 +8,14 @@ import { common } from './common';
 import { commutes } from './commutes';
 import { companions } from './companions';
 import { driver } from './driver';
+import { earnings } from './earnings';
 import { format } from './format';
 import { hosting } from './hosting';
 import { money } from './money';
 import { places } from './places';
 import { notifications } from './notifications';
 import { profile } from './profile';
+import { receipts } from './receipts';
 import { rideCheck } from './ride-check';
 import { roadside } from './roadside';
 import { series } from './series';
@@ -21,6 +24,7 @@ import { signIn } from './sign-in';
 import { sos } from './sos';
 import { staff } from './staff';
 import { swap } from './swap';
+import { tolls } from './tolls';
 import { tracking } from './tracking';
 import { trips } from './trips';
 import { taxi } from './taxi';
@@ -31,6 +35,7 @@ import { verification } from './verification';
 
 export const hi: typeof en = {
   alerts,
+  busyAreas,
   calls,
   carpool,
   claims,
@@ -38,12 +43,14 @@ export const hi: typeof en = {
   commutes,
   companions,
   driver,
+  earnings,
   format,
   hosting,
   money,
   places,
   notifications,
   profile,
+  receipts,
   rideCheck,
   roadside,
   series,
@@ -52,6 +59,7 @@ export const hi: typeof en = {
   sos,
   staff,
   swap,
+  tolls,
   tracking,
   trips,
   taxi,

@@ -1,3 +1,5 @@
+import { sharedWords } from '@humraah/contract';
+
 import type { money as english } from '../en/money';
 
 export const money: typeof english = {
@@ -6,23 +8,12 @@ export const money: typeof english = {
   payDues: 'बकाया चुकाएँ',
   addCard: 'कार्ड जोड़ें',
   balanceOf: 'बैलेंस %{amount}',
-  kind: {
-    fare: 'टैक्सी का किराया',
-    cancellation_fee: 'रद्द करने का शुल्क',
-    seat: 'कारपूल की सीटें',
-    commission: 'कमीशन',
-    earlier_debt: 'पिछले खाते का बकाया',
-    handover: 'सवारी से लिया गया बकाया',
-    repayment: 'रिफ़ंड',
-    topup: 'टॉप-अप',
-  },
+  kind: sharedWords.hi.bill.kind,
   takenOffFare: 'किराए से घटाया गया',
-  fromTrip: '%{place} की यात्रा, %{date}',
   bill: {
+    ...sharedWords.hi.bill,
     withDues: 'बकाया समेत कुल',
     farePlusDues: '%{fare} किराया + %{dues} पिछला बकाया',
-    correction: 'हमारे स्टाफ़ का सुधार',
-    carriedOver: 'बाद की यात्रा के बिल में गया',
     report: 'इस किराए की शिकायत करें',
     reportText: 'अनुमान %{quoted} था, पर किराया %{billed} बना। कृपया जाँच करें।',
     refunded: '%{amount} लौटाए गए',
@@ -136,7 +127,6 @@ export const money: typeof english = {
     reversed: 'रद्द',
   },
   state: {
-    earlier: '%{kind} (पिछला बकाया)',
     received: 'मिल गया',
     heldUntil: 'राइड पूरी होने तक हमारे पास जमा',
     withAnotherTrip: 'दूसरे टैक्सी किराए के साथ लिया जाएगा',

@@ -75,10 +75,6 @@ export const taxi: typeof english = {
   },
   fare: {
     estimate: 'अनुमानित किराया',
-    base: 'बेस किराया',
-    distance: 'दूरी · %{distance}',
-    time: 'समय · %{duration}',
-    rounding: 'राउंड ऑफ़',
     dues: 'पिछला बकाया',
     duesHint: 'इसी यात्रा के किराए के साथ',
     total: 'कुल',

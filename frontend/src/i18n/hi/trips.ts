@@ -118,16 +118,6 @@ export const trips: typeof english = {
     copied: 'लिंक कॉपी हो गया',
     text: 'मेरी हमराह यात्रा लाइव देखें: %{url}',
   },
-  receipt: {
-    share: 'रसीद शेयर करें',
-    title: 'हमराह की रसीद',
-    drivenBy: 'ड्राइवर: %{name}',
-    total: 'कुल',
-    paid: '%{method} से चुकाया',
-    unpaid: 'चुकाना बाकी',
-    refunded: 'रिफ़ंड',
-    reference: 'रेफ़रेंस: %{reference}',
-  },
   report: {
     title: 'समस्या बताएँ',
     caption: 'सुरक्षा, किराया, भुगतान या छूटा सामान',

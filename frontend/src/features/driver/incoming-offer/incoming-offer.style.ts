@@ -1,12 +1,9 @@
 import { makeStyles } from '@/theme';
 
 export const useStyles = makeStyles(({ colors, radii, shadows, spacing }) => ({
-  scrim: {
-    position: 'absolute',
-    inset: 0,
-    justifyContent: 'flex-end',
-    backgroundColor: colors.scrim,
-  },
+  cover: { position: 'absolute', inset: 0, backgroundColor: colors.surfaceMuted },
+  // The map runs on under the card's rounded corners.
+  map: { minHeight: 200, marginBottom: -radii.hero },
   card: {
     flexShrink: 1,
     overflow: 'hidden',
@@ -27,11 +24,12 @@ export const useStyles = makeStyles(({ colors, radii, shadows, spacing }) => ({
     ...shadows.panel,
   },
   summary: { paddingVertical: spacing.sm },
-  content: { gap: spacing.lg, padding: spacing.lg, paddingTop: spacing.xl },
-  fare: { fontSize: 56, lineHeight: 66 },
+  content: { gap: spacing.md, padding: spacing.lg, paddingBottom: spacing.sm },
+  fare: { fontSize: 44, lineHeight: 52 },
   figure: {
     flex: 1,
-    padding: spacing.md,
+    paddingVertical: spacing.sm,
+    paddingHorizontal: spacing.md,
     borderRadius: radii.lg,
     backgroundColor: colors.surfaceMuted,
   },

@@ -14,6 +14,7 @@ import { useSecondsUntil } from '@/hooks/use-seconds-until';
 import { t } from '@/i18n';
 import { useDuty } from '@/features/tracking/engine/duty';
 import { OfferDetails, type OfferDetailsProps } from './offer-details';
+import { OfferMap } from './offer-map';
 import { OfferSummary } from './offer-summary';
 import { useStyles } from './incoming-offer.style';
 import { useIncomingOffer } from './use-incoming-offer';
@@ -78,7 +79,8 @@ function OfferCard({ offer, secondsLeft }: OfferDetailsProps): ReactElement {
 
   return (
     <Overlay>
-      <View role="dialog" aria-modal style={[styles.scrim, { paddingTop: top }]}>
+      <View role="dialog" aria-modal style={styles.cover}>
+        <OfferMap offer={offer} />
         <Animated.View entering={SlideInDown} style={styles.card}>
           <ScrollView alwaysBounceVertical={false} contentContainerStyle={styles.content}>
             <OfferDetails offer={offer} secondsLeft={secondsLeft} />

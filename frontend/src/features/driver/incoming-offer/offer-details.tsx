@@ -39,7 +39,7 @@ export function OfferDetails({ offer, secondsLeft }: OfferDetailsProps): ReactEl
           <CountdownRing
             secondsLeft={Math.min(secondsLeft, offerWindowS)}
             totalSeconds={offerWindowS}
-            size={84}
+            size={72}
           />
         </Row>
         <Row gap="sm" wrap>

@@ -7,10 +7,10 @@ import { toPing } from './record-fixes';
 import { isFixOverdue } from './sources';
 
 /** Resolves once the End is safe on the phone. It reaches the server as soon as there is a signal. */
-export async function endTrip(tripId: string): Promise<void> {
+export async function endTrip(tripId: string, tollsPaise?: number): Promise<void> {
   const tappedAtMs = Date.now();
   if (isFixOverdue() && storedDuty.get().isOnDuty) await queueLastFix(tripId, tappedAtMs);
-  await pendingEnd.set({ tripId, at: toServerTime(tappedAtMs).toISOString() });
+  await pendingEnd.set({ tripId, at: toServerTime(tappedAtMs).toISOString(), tollsPaise });
   void tryToSendBacklog();
 }
 

@@ -1,4 +1,6 @@
 // End trip works with no signal: the tap is kept on the phone, and sent after the pings before it.
+import type { TaxiTrip } from '@humraah/contract';
+
 import { api } from '@/api/api';
 import { isRefusal } from '@/api/api-error';
 import { setTaxiTrip } from '@/api/taxi';
@@ -33,12 +35,23 @@ export function tryToSendBacklog(): Promise<void> {
   return sendBacklog().catch(() => undefined);
 }
 
-async function sendEnd({ tripId, at }: PendingEnd): Promise<void> {
+async function sendEnd(end: PendingEnd): Promise<void> {
   try {
-    setTaxiTrip(await api.endTaxiTrip({ id: tripId, at }));
+    setTaxiTrip(await endOnServer(end));
   } catch (error) {
     // An End for an unknown trip would be refused for ever, so it is dropped.
     if (!isRefusal(error, 'not_found')) throw error;
   }
   await pendingEnd.reset();
+}
+
+async function endOnServer({ tripId: id, at, tollsPaise }: PendingEnd): Promise<TaxiTrip> {
+  try {
+    return await api.endTaxiTrip({ id, at, tollsPaise });
+  } catch (error) {
+    if (!isRefusal(error, 'tolls_too_high', 'no_tolls_on_trip')) throw error;
+    // The rider shortened the route while this phone had no signal, which lowered the limit.
+    const { maxTollsPaise } = await api.getTaxiTrip({ id });
+    return api.endTaxiTrip({ id, at, tollsPaise: maxTollsPaise });
+  }
 }

@@ -1,21 +1,25 @@
 import type { DriverState } from '@humraah/contract';
 import CarTaxiFront from 'lucide-react-native/icons/car-taxi-front';
+import Flame from 'lucide-react-native/icons/flame';
 import Power from 'lucide-react-native/icons/power';
 import type { ReactElement } from 'react';
 
-import { Button, EmptyState, MapScreen, Screen } from '@/components';
+import { Button, Chip, EmptyState, MapScreen, Screen } from '@/components';
 import { CallConsentQuestion } from '@/features/calls/call-consent-question';
 import { PortraitNeeded } from '@/features/photos/portrait-needed';
 import { QueryView } from '@/features/server-data/query-view';
 import { UpiIdNeeded } from '@/features/money/upi-id-sheet';
 import { FareToCollect } from '@/features/driver/fare-to-collect';
-import { OwnCarMap, TrackingReminder } from '@/features/tracking';
+import { TrackingReminder } from '@/features/tracking';
 import { t } from '@/i18n';
+import { ConsoleMap } from './components/console-map';
 import { DutyStatus } from './components/duty-status';
 import { Earnings } from './components/earnings';
 import { NotificationsReminder } from './components/notifications-reminder';
 import { VehicleChoice } from './components/vehicle-choice';
 import { useDriverConsole, type DriverConsole } from './use-driver-console';
+
+const MIN_MAP_HEIGHT = 200;
 
 export function DriverConsolePage(): ReactElement {
   const page = useDriverConsole();
@@ -47,8 +51,10 @@ function Console({ state, page }: { state: DriverState; page: DriverConsole }): 
 
   return (
     <MapScreen
-      renderMap={(covered) => <OwnCarMap padding={covered} />}
+      renderMap={(covered) => <ConsoleMap padding={covered} />}
       top={<DutyStatus state={state} />}
+      mapButtons={<Chip icon={Flame} label={t('busyAreas.title')} onPress={page.openBusyAreas} />}
+      minMapHeight={MIN_MAP_HEIGHT}
       footer={
         <>
           {tripId && (
@@ -70,7 +76,7 @@ function Console({ state, page }: { state: DriverState; page: DriverConsole }): 
       <FareToCollect fare={page.fareToCollect} />
       {!online && page.lacksUpiId && <UpiIdNeeded message={t('driver.console.noUpiId')} />}
       {!online && <CallConsentQuestion caller="rider" />}
-      <Earnings />
+      <Earnings onOpen={page.openEarnings} />
       {page.vehicle && (
         <VehicleChoice
           vehicle={page.vehicle}

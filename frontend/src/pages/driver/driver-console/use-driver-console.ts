@@ -24,6 +24,8 @@ export interface DriverConsole {
   toggleOnline: () => void;
   openTrip: (tripId: string) => void;
   openVerification: () => void;
+  openBusyAreas: () => void;
+  openEarnings: () => void;
 }
 
 export function useDriverConsole(): DriverConsole {
@@ -62,5 +64,7 @@ export function useDriverConsole(): DriverConsole {
     toggleOnline: () => switching.mutate(),
     openTrip: (id) => navigation.navigate('DriverTrip', { tripId: id }, { pop: true }),
     openVerification: () => navigation.navigate('Verification'),
+    openBusyAreas: () => navigation.navigate('BusyAreas'),
+    openEarnings: () => navigation.navigate('Earnings'),
   };
 }

@@ -15,7 +15,7 @@ import { useDriverTrip } from './use-driver-trip';
  * is saved on the phone, so the same step shows after a relaunch.
  */
 export function DriverTripPage({ route }: ScreenProps<'DriverTrip'>): ReactElement {
-  const { query, wasGivenUp, pendingEndAt, hasNextTrip, actions, backToConsole, leave } =
+  const { query, wasGivenUp, pendingEnd, hasNextTrip, actions, backToConsole, leave } =
     useDriverTrip(route.params.tripId);
   const trip = query.data;
 
@@ -23,7 +23,7 @@ export function DriverTripPage({ route }: ScreenProps<'DriverTrip'>): ReactEleme
     if (trip.endedAt) {
       return <TripOver key={trip.id} trip={trip} hasNextTrip={hasNextTrip} onLeave={leave} />;
     }
-    if (pendingEndAt) return <EndPending trip={trip} at={pendingEndAt} send={actions.sendEnd} />;
+    if (pendingEnd) return <EndPending trip={trip} end={pendingEnd} send={actions.sendEnd} />;
     return <Driving key={trip.id} trip={trip} actions={actions} onCancelled={backToConsole} />;
   }
 

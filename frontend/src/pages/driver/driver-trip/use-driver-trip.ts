@@ -10,20 +10,25 @@ import { useTaxiTrip } from '@/api/taxi';
 import { useAction } from '@/api/use-action';
 import { endTrip, sendBacklog, usePendingEnd } from '@/features/tracking';
 import type { ScreenProps } from '@/router/routes';
+import type { PendingEnd } from '@/store/stored-shapes';
 
-export interface StepAction {
-  run: () => void;
+export interface StepAction<Input = void> {
+  run: (input: Input) => void;
   isPending: boolean;
 }
 
-export type StepActions = Record<'arrive' | 'end' | 'sendEnd', StepAction>;
+export interface StepActions {
+  arrive: StepAction;
+  end: StepAction<{ tollsPaise: number }>;
+  sendEnd: StepAction;
+}
 
 interface DriverTrip {
   query: UseQueryResult<TaxiTrip>;
   /** The driver cancelled the trip or had it taken away, so the server no longer shows it. */
   wasGivenUp: boolean;
-  /** This is when the driver tapped End, for as long as the server has not received that tap. */
-  pendingEndAt: string | undefined;
+  /** Holds the driver's tap on End, for as long as the server has not received it. */
+  pendingEnd: PendingEnd | undefined;
   hasNextTrip: boolean;
   actions: StepActions;
   backToConsole: () => void;
@@ -41,7 +46,7 @@ export function useDriverTrip(tripId: string): DriverTrip {
   const arrive = useAction(api.arriveAtPickup);
   // Ending is saved on the phone first and must work offline, which `useAction` would refuse.
   const end = useMutation({
-    mutationFn: () => endTrip(tripId),
+    mutationFn: ({ tollsPaise }: { tollsPaise: number }) => endTrip(tripId, tollsPaise),
     networkMode: 'always',
     onError: (error) => showFailure(error),
   });
@@ -60,11 +65,11 @@ export function useDriverTrip(tripId: string): DriverTrip {
   return {
     query,
     wasGivenUp: isRefusal(query.error, 'not_found'),
-    pendingEndAt: pendingEnd?.tripId === tripId ? pendingEnd.at : undefined,
+    pendingEnd: pendingEnd?.tripId === tripId ? pendingEnd : undefined,
     hasNextTrip: Boolean(nextTripId),
     actions: {
       arrive: { run: () => arrive.mutate({ id: tripId }), isPending: arrive.isPending },
-      end: { run: () => end.mutate(), isPending: end.isPending },
+      end: { run: end.mutate, isPending: end.isPending },
       sendEnd: { run: () => send.mutate(), isPending: send.isPending },
     },
     backToConsole,

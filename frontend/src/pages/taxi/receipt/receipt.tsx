@@ -6,7 +6,7 @@ import { MakeCommuteButton } from '@/features/commutes/make-commute-button';
 import { QueryView } from '@/features/server-data/query-view';
 import { PaymentPanel } from '@/features/money';
 import { RatingCard, ReportsSection } from '@/features/trips';
-import { ShareTaxiReceipt } from '@/features/taxi/share-taxi-receipt';
+import { ReceiptActions } from '@/features/receipts/receipt-actions';
 import { SafetyAfterTaxi } from '@/features/sos/safety-after-trip';
 import { t } from '@/i18n';
 import type { ScreenProps } from '@/router/routes';
@@ -47,7 +47,7 @@ export function ReceiptPage({ route }: ScreenProps<'Receipt'>): ReactElement {
                 onPress={() => bookReturn(trip)}
               />
             )}
-            <ShareTaxiReceipt trip={trip} />
+            <ReceiptActions trip={trip} />
             <ReportsSection tripRef={tripId} />
           </>
         )}

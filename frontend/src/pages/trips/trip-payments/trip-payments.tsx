@@ -1,4 +1,4 @@
-import type { Place } from '@humraah/contract';
+import { listTravelledStops, type Place } from '@humraah/contract';
 import type { ReactElement, ReactNode } from 'react';
 
 import { useBooking } from '@/api/carpool';
@@ -7,7 +7,6 @@ import { Card, Column, Divider, RouteRail, Screen, Text } from '@/components';
 import { PaymentPanel } from '@/features/money';
 import { QueryView } from '@/features/server-data/query-view';
 import { FareLines } from '@/features/taxi/fare-lines';
-import { listTravelledStops } from '@/features/taxi/travelled-stops';
 import { ViewTripButton } from '@/features/trips/view-trip-button';
 import { t } from '@/i18n';
 import { formatDayTime } from '@/i18n/format';

@@ -3,6 +3,8 @@ import { makeStyles } from '@/theme';
 export const useStyles = makeStyles(({ colors, sizes, spacing }) => ({
   toolbar: { backgroundColor: colors.surface },
   roles: { marginTop: spacing.md, marginBottom: spacing.sm },
+  chipDivider: { width: 1, marginVertical: spacing.sm, backgroundColor: colors.divider },
+  switch: { paddingHorizontal: spacing.lg, paddingVertical: spacing.md },
   day: { marginBottom: spacing.sm },
   item: { paddingBottom: spacing.lg },
 

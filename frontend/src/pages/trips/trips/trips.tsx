@@ -1,3 +1,4 @@
+import Briefcase from 'lucide-react-native/icons/briefcase';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
@@ -6,7 +7,9 @@ import { PagedListView } from '@/features/server-data/paged-list-view';
 import { NotificationBell } from '@/features/trips';
 import { t } from '@/i18n';
 import { formatDay } from '@/i18n/format';
+import { MonthChip } from './components/month-chip';
 import { NoTrips } from './components/no-trips';
+import { ShareMonthButton } from './components/share-month-button';
 import { TripCard } from './components/trip-card';
 import { listedAtOf, listedDayOf } from './listed-day';
 import { useStyles } from './trips.style';
@@ -19,7 +22,16 @@ export function TripsPage(): ReactElement {
   const { trips, listRef, roles, filter, setFilter } = useTripsPage();
 
   return (
-    <Screen title={t('shell.tabs.Trips')} scroll={false} actions={<NotificationBell />}>
+    <Screen
+      title={t('shell.tabs.Trips')}
+      scroll={false}
+      actions={
+        <>
+          <ShareMonthButton filter={filter} />
+          <NotificationBell />
+        </>
+      }
+    >
       <View style={styles.toolbar}>
         <Tabs
           tabs={PERIODS.map((value) => ({ value, label: t(`trips.when.${value}`) }))}
@@ -28,6 +40,18 @@ export function TripsPage(): ReactElement {
         />
       </View>
       <ChipRow bleed={false} style={styles.roles}>
+        {filter.when === 'past' && (
+          <>
+            <MonthChip month={filter.month} onChange={(month) => setFilter({ ...filter, month })} />
+            <Chip
+              icon={Briefcase}
+              label={t('receipts.business')}
+              selected={filter.tag === 'business'}
+              onPress={() => setFilter({ ...filter, tag: filter.tag ? undefined : 'business' })}
+            />
+            <View style={styles.chipDivider} />
+          </>
+        )}
         {[undefined, ...roles].map((role) => (
           <Chip
             key={role ?? 'all'}
@@ -38,7 +62,7 @@ export function TripsPage(): ReactElement {
         ))}
       </ChipRow>
       <PagedListView
-        key={`${filter.when} ${filter.role}`}
+        key={JSON.stringify(filter)}
         ref={listRef}
         list={trips}
         empty={<NoTrips filter={filter} hasOlderTrips={trips.hasNextPage} onFilter={setFilter} />}

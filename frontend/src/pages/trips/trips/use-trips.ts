@@ -22,12 +22,16 @@ interface TripsState {
 export function useTripsPage(): TripsState {
   const navigation = useNavigation<TabProps<'Trips'>['navigation']>();
   const filter = useRoute<TabProps<'Trips'>['route']>().params ?? { when: 'upcoming' };
-  const setFilter = ({ when, role }: TripFilter): void => navigation.setParams({ when, role });
   const trips = useTrips(filter, { isFollowing: useIsFocused() });
   const mayHaveDriven = useMe().data?.verificationStatus !== 'none';
   const roles = mayHaveDriven ? tripRoleSchema.options : TRAVELLER_ROLES;
   const listRef = useRef<FlashListRef<TripSummary>>(null);
   useScrollToTop(listRef);
+
+  function setFilter({ when, role, month, tag }: TripFilter): void {
+    if (when === 'past') navigation.setParams({ when, role, month, tag });
+    else navigation.setParams({ when, role, month: undefined, tag: undefined });
+  }
 
   return { trips, listRef, roles, filter, setFilter };
 }

@@ -15,13 +15,12 @@ import {
   Ticket,
 } from '@/components';
 import { MakeCommuteButton } from '@/features/commutes/make-commute-button';
-import { describeSeats, stopsOfLeg } from '@/features/carpool/leg';
 import { LegMap } from '@/features/carpool/leg-map';
 import { openRideSearch } from '@/features/carpool/open-carpool';
 import { SavingTag } from '@/features/carpool/ride-tags';
 import { PaymentPanel } from '@/features/money';
-import { RatingCard, ReportsSection, ShareReceiptButton } from '@/features/trips';
-import { nameOf } from '@/features/trips/names';
+import { ReceiptActions } from '@/features/receipts/receipt-actions';
+import { RatingCard, ReportsSection } from '@/features/trips';
 import { SafetyAfterTrip } from '@/features/sos/safety-after-trip';
 import { t } from '@/i18n';
 import { formatFullDate } from '@/i18n/format';
@@ -38,16 +37,6 @@ interface CompletedProps extends BookedRide {
 export function Completed({ booking, ride, journey }: CompletedProps): ReactElement {
   const { origin, destination } = journey;
   const { id, seats, amountPaise, payments } = booking;
-  const receipt = {
-    id,
-    at: booking.boardAt,
-    stops: stopsOfLeg(ride, booking),
-    lines: [{ label: describeSeats(seats, ride.pricePerSeatPaise), amountPaise }],
-    totalPaise: amountPaise,
-    payments,
-    driverName: nameOf(ride.host),
-    vehicle: ride.vehicle,
-  };
   const isUnpaid = payments.some(({ status }) => status === 'pending');
   const paymentPanel = <PaymentPanel tripRef={id} payments={payments} isMainAction />;
   return (
@@ -101,7 +90,7 @@ export function Completed({ booking, ride, journey }: CompletedProps): ReactElem
       </Card>
       <VerdictNote booking={booking} ride={ride} />
       <PastHost booking={booking} ride={ride} />
-      <ShareReceiptButton receipt={receipt} />
+      <ReceiptActions trip={booking} />
       <ReportsSection tripRef={id} />
     </Screen>
   );

@@ -1,9 +1,10 @@
 import { formatRupees, type DriverEarnings, type PaymentMethod } from '@humraah/contract';
+import ChartColumn from 'lucide-react-native/icons/chart-column';
 import { useState, type ReactElement } from 'react';
 import { View } from 'react-native';
 
 import { useEarnings } from '@/api/driver';
-import { Column, Notice, Row, Skeleton, Tabs, Text } from '@/components';
+import { Column, IconButton, Notice, Row, Skeleton, Tabs, Text } from '@/components';
 import { t } from '@/i18n';
 import { useStyles } from '../driver-console.style';
 
@@ -13,12 +14,22 @@ const PERIODS: Period[] = ['today', 'week'];
 /** Cash and UPI come first, because the driver already holds that money. */
 const METHODS: PaymentMethod[] = ['cash', 'upi', 'wallet', 'card'];
 
-export function Earnings(): ReactElement {
+export function Earnings({ onOpen }: { onOpen: () => void }): ReactElement {
   const [period, setPeriod] = useState<Period>('today');
   const tabs = PERIODS.map((value) => ({ value, label: t(`driver.earnings.${value}`) }));
   return (
     <Column gap="sm">
-      <Tabs tabs={tabs} value={period} onChange={setPeriod} />
+      <Row gap="sm">
+        <Column grow>
+          <Tabs tabs={tabs} value={period} onChange={setPeriod} />
+        </Column>
+        <IconButton
+          variant="tonal"
+          icon={ChartColumn}
+          label={t('earnings.open')}
+          onPress={onOpen}
+        />
+      </Row>
       <PeriodEarnings period={period} />
     </Column>
   );

@@ -10,17 +10,19 @@ import { FareLines } from '@/features/taxi/fare-lines';
 import { SafetyAfterTaxi } from '@/features/sos/safety-after-trip';
 import { t } from '@/i18n';
 import { formatTime } from '@/i18n/format';
+import type { PendingEnd } from '@/store/stored-shapes';
 import type { StepAction } from '../use-driver-trip';
 
 interface EndPendingProps {
   trip: TaxiTrip;
-  at: string;
+  end: PendingEnd;
   send: StepAction;
 }
 
 /** Shows a trip that was ended on this phone, until the server receives that and makes the bill. */
-export function EndPending({ trip, at, send }: EndPendingProps): ReactElement {
+export function EndPending({ trip, end, send }: EndPendingProps): ReactElement {
   const isOnline = useIsOnline();
+  const { at, tollsPaise = 0 } = end;
 
   return (
     <Screen
@@ -40,7 +42,9 @@ export function EndPending({ trip, at, send }: EndPendingProps): ReactElement {
         icon={Flag}
         tone="brand"
         title={t('driver.pending.title', { time: formatTime(at) })}
-        highlight={t('driver.pending.about', { fare: formatRupees(trip.fareEstimatePaise) })}
+        highlight={t('driver.pending.about', {
+          fare: formatRupees(trip.fareEstimatePaise + tollsPaise),
+        })}
         message={t('driver.pending.body')}
       />
       {!isOnline && <Notice tone="warning" icon={WifiOff} message={t('driver.pending.offline')} />}
@@ -50,6 +54,9 @@ export function EndPending({ trip, at, send }: EndPendingProps): ReactElement {
           <RouteRail stops={trip.stops} compact />
           <Divider />
           <FareLines trip={trip} />
+          {tollsPaise > 0 && (
+            <DetailRow label={t('money.kind.tolls')} value={`+${formatRupees(tollsPaise)}`} />
+          )}
           <DetailRow
             label={t('taxi.trip.payment')}
             value={t(`common.paymentMethod.${trip.paymentMethod}`)}

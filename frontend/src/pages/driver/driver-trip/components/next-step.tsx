@@ -7,6 +7,7 @@ import { useIsOnline } from '@/api/connection';
 import { Button, ConfirmDialog, Row, Sheet, Text } from '@/components';
 import { useCurrentWait } from '@/features/taxi/booked-wait';
 import { ownCar, type StopProgress } from '@/features/tracking';
+import { useTollsForm } from '@/features/driver/use-tolls-form';
 import { t } from '@/i18n';
 import { useStyles } from '../driver-trip.style';
 import type { StepActions } from '../use-driver-trip';
@@ -91,6 +92,7 @@ function End({ trip, actions: { end }, disabled }: StepProps): ReactElement {
   const isEarly = hasStopsLeft(trip);
   // Waiting for the rider, or answering them, comes before ending the trip.
   const isAside = useCurrentWait(trip, ownCar) !== null || trip.stopRequest?.status === 'open';
+  const tolls = useTollsForm(trip.maxTollsPaise, (tollsPaise) => end.run({ tollsPaise }));
 
   return (
     <>
@@ -105,15 +107,18 @@ function End({ trip, actions: { end }, disabled }: StepProps): ReactElement {
       />
       <ConfirmDialog
         visible={isAsking}
-        icon={Flag}
+        // The icon gives its room to the keyboard.
+        icon={tolls.field ? undefined : Flag}
         title={t('driver.end.title')}
         message={t(isEarly ? 'driver.end.stopsLeft' : 'driver.end.body', { name: trip.rider.name })}
         confirmLabel={t('driver.end.confirm')}
         cancelLabel={t('driver.end.keepDriving')}
         loading={end.isPending}
-        onConfirm={end.run}
+        onConfirm={tolls.submit}
         onCancel={() => setIsAsking(false)}
-      />
+      >
+        {tolls.field}
+      </ConfirmDialog>
     </>
   );
 }

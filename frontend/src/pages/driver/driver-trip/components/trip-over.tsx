@@ -1,6 +1,7 @@
 import {
   formatRupees,
   isUndecidedClaim,
+  listTravelledStops,
   paymentStateOf,
   type Payment,
   type TaxiTrip,
@@ -11,12 +12,12 @@ import type { ReactElement } from 'react';
 
 import { Button, Card, Column, IconTile, RouteRail, Screen, Text } from '@/components';
 import { WayBackOffer } from '@/features/hosting/way-back-offer';
+import { AddTollsButton } from '@/features/driver/add-tolls-button';
 import { PaymentPanel } from '@/features/money';
 import { isUnsettled } from '@/features/money/bills';
 import { Outcome } from '@/components/outcome';
 import { EndingNote } from '@/features/taxi/ending-note';
 import { FareLines } from '@/features/taxi/fare-lines';
-import { listTravelledStops } from '@/features/taxi/travelled-stops';
 import { RatingCard, ReportsSection } from '@/features/trips';
 import { SafetyAfterTaxi } from '@/features/sos/safety-after-trip';
 import { t } from '@/i18n';
@@ -52,6 +53,7 @@ export function TripOver({ trip, hasNextTrip, onLeave }: TripOverProps): ReactEl
         />
       )}
       {bill && !mustCollect && <FareEarned farePaise={bill.farePaise} />}
+      <AddTollsButton trip={trip} />
       <PaymentPanel tripRef={trip.id} payments={payments} isMainAction={mustCollect} />
       <SafetyAfterTaxi trip={trip} />
       <EndingNote trip={trip} />

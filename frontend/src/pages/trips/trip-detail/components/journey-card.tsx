@@ -1,11 +1,10 @@
-import type { TaxiTrip } from '@humraah/contract';
+import { listTravelledStops, type TaxiTrip } from '@humraah/contract';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
 import { Card, Column, Divider, RouteRail, Row, Text } from '@/components';
 import { RouteMap } from '@/features/places/route-map';
 import { EndingNote } from '@/features/taxi/ending-note';
-import { listTravelledStops } from '@/features/taxi/travelled-stops';
 import { TripNotes } from '@/features/taxi/trip-notes';
 import { TripStatusTag } from '@/features/trips';
 import { t } from '@/i18n';

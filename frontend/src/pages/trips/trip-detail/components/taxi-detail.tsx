@@ -8,12 +8,13 @@ import { useRating } from '@/api/trips';
 import { Card, DetailRow, Notice, Screen } from '@/components';
 import { SeatSwap } from '@/features/carpool/seat-swap';
 import { WayBackOffer } from '@/features/hosting/way-back-offer';
+import { AddTollsButton } from '@/features/driver/add-tolls-button';
 import { PaymentPanel } from '@/features/money';
 import { isUnsettled } from '@/features/money/bills';
 import { FareLines } from '@/features/taxi/fare-lines';
 import { KeepSearchingNote } from '@/features/taxi/keep-searching-note';
 import { ChatButton, PersonRow, RatingCard, ReportsSection, ShareButton } from '@/features/trips';
-import { ShareTaxiReceipt } from '@/features/taxi/share-taxi-receipt';
+import { ReceiptActions, ShareReceiptButton } from '@/features/receipts/receipt-actions';
 import { firstNameOf } from '@/features/trips/names';
 import { SafetyAfterTaxi } from '@/features/sos/safety-after-trip';
 import { t } from '@/i18n';
@@ -32,6 +33,7 @@ export function TaxiDetail({ trip, role }: TaxiDetailProps): ReactElement {
   const isUnpaid = trip.payments.some(isUnsettled);
   // The fee's own payment already says all that the fare lines would.
   const hasOnlyAFee = Boolean(trip.cancellation?.feePaise);
+  const hasReceipt = trip.bill !== null || hasOnlyAFee;
   const payments = <PaymentPanel tripRef={trip.id} payments={trip.payments} />;
   const cameToRate = useCameToRate(trip.id);
   const rating = <RatingCard tripRef={trip.id} />;
@@ -46,6 +48,7 @@ export function TaxiDetail({ trip, role }: TaxiDetailProps): ReactElement {
       <StatusNote trip={trip} role={role} />
       <SafetyAfterTaxi trip={trip} />
       {isScheduled && <KeepSearchingNote trip={trip} />}
+      {role === 'driver' && <AddTollsButton trip={trip} />}
       {isScheduled && <SeatSwap trip={trip} />}
       {role === 'driver' && <WayBackOffer trip={trip} />}
       {isUnpaid && payments}
@@ -66,7 +69,8 @@ export function TaxiDetail({ trip, role }: TaxiDetailProps): ReactElement {
         </Card>
       )}
       {!isUnpaid && payments}
-      <ShareTaxiReceipt trip={trip} />
+      {hasReceipt && role === 'rider' && <ReceiptActions trip={trip} />}
+      {hasReceipt && role === 'driver' && <ShareReceiptButton tripRef={trip.id} />}
       <ReportsSection tripRef={trip.id} />
     </Screen>
   );

@@ -3,7 +3,7 @@ import CalendarClock from 'lucide-react-native/icons/calendar-clock';
 import Route from 'lucide-react-native/icons/route';
 import type { ReactElement } from 'react';
 
-import { useTrips, type TripFilter } from '@/api/trips';
+import { isNarrowed, useTrips, type TripFilter } from '@/api/trips';
 import { Button, EmptyState, SkeletonList } from '@/components';
 import { t } from '@/i18n';
 import type { TabProps } from '@/router/routes';
@@ -15,11 +15,8 @@ interface NoTripsProps {
   onFilter: (filter: TripFilter) => void;
 }
 
-export function NoTrips({
-  filter: { when, role },
-  hasOlderTrips,
-  onFilter,
-}: NoTripsProps): ReactElement {
+export function NoTrips({ filter, hasOlderTrips, onFilter }: NoTripsProps): ReactElement {
+  const { when } = filter;
   const navigation = useNavigation<TabProps<'Trips'>['navigation']>();
   const others = useTrips(
     { when: when === 'past' ? 'upcoming' : 'past' },
@@ -27,12 +24,14 @@ export function NoTrips({
   );
   const book = { label: t('trips.empty.book'), onPress: () => navigation.navigate('Taxi') };
 
-  if (role) {
+  if (isNarrowed(filter)) {
+    const noMatch = filter.month ? 'receipts.noneInMonth' : 'trips.empty.filtered';
     const showAll = { label: t('trips.empty.showAll'), onPress: () => onFilter({ when }) };
     return (
       <EmptyState
         icon={Route}
-        title={t(hasOlderTrips ? 'trips.empty.notAmongLatest' : 'trips.empty.filtered')}
+        title={t(hasOlderTrips ? 'trips.empty.notAmongLatest' : noMatch)}
+        message={filter.tag && t('receipts.howToTag')}
         action={showAll}
       />
     );

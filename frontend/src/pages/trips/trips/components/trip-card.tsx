@@ -1,5 +1,6 @@
 import { formatPlate, formatRupees, istDate, type TripSummary } from '@humraah/contract';
 import type { LucideIcon } from 'lucide-react-native';
+import Briefcase from 'lucide-react-native/icons/briefcase';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import HandCoins from 'lucide-react-native/icons/hand-coins';
 import IndianRupee from 'lucide-react-native/icons/indian-rupee';
@@ -74,7 +75,7 @@ export function TripCard({ trip }: { trip: TripSummary }): ReactElement {
           </Column>
           {trip.amountPaise > 0 && <Text variant="title">{formatRupees(trip.amountPaise)}</Text>}
         </Row>
-        <RefundTags trip={trip} />
+        <MoneyTags trip={trip} />
       </View>
       {nextAction && (
         <Row gap="sm" style={styles.action}>
@@ -91,11 +92,12 @@ export function TripCard({ trip }: { trip: TripSummary }): ReactElement {
   );
 }
 
-function RefundTags({ trip }: { trip: TripSummary }): ReactElement | null {
-  const { refundedPaise, waivedPaise } = trip;
-  if (!refundedPaise && !waivedPaise) return null;
+function MoneyTags({ trip }: { trip: TripSummary }): ReactElement | null {
+  const { isBusiness, refundedPaise, waivedPaise } = trip;
+  if (!isBusiness && !refundedPaise && !waivedPaise) return null;
   return (
     <Row wrap>
+      {isBusiness && <Tag tone="info" icon={Briefcase} label={t('receipts.business')} />}
       {refundedPaise > 0 && (
         <Tag
           tone="info"

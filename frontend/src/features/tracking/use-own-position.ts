@@ -1,20 +1,18 @@
-import { useEffect, useSyncExternalStore, type ReactElement } from 'react';
+import { useEffect, useSyncExternalStore } from 'react';
 
 import { device } from '@/device/current';
-import type { MapProps } from '@/device/device';
-import { t } from '@/i18n';
+import type { CarPosition } from '@/device/device';
+import { useIsInFront } from '@/hooks/use-is-in-front';
 import { useIsOnDuty } from './engine/duty';
 import { ownCar } from './engine/own-car';
-import { useIsInFront } from '@/hooks/use-is-in-front';
 
 /** Follows the driver's own car, whether or not they are online. */
-export function OwnCarMap({ padding }: Pick<MapProps, 'padding'>): ReactElement {
-  const { Map } = device();
+export function useOwnPosition(): CarPosition | null {
   const car = useSyncExternalStore(ownCar.subscribe, ownCar.current);
   const isOnDuty = useIsOnDuty();
   const isInFront = useIsInFront();
 
-  // While the driver is off duty, the position only moves this map and never leaves the phone.
+  // While the driver is off duty, the position is only for the screen, and no ping is sent.
   useEffect(() => {
     if (isOnDuty || !isInFront) return;
     const { location } = device();
@@ -22,12 +20,5 @@ export function OwnCarMap({ padding }: Pick<MapProps, 'padding'>): ReactElement 
     return () => void watching.then((stop) => stop?.());
   }, [isOnDuty, isInFront]);
 
-  return (
-    <Map
-      accessibilityLabel={t('tracking.maps.own')}
-      car={ownCar}
-      fitTo={car ? [car] : undefined}
-      padding={padding}
-    />
-  );
+  return car;
 }

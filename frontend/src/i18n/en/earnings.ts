@@ -1,0 +1,18 @@
+export const earnings = {
+  title: 'Earnings',
+  open: 'Earnings by day',
+  previousWeek: 'Previous week',
+  nextWeek: 'Next week',
+  chooseWeek: 'Choose any day of the week',
+  earned: 'You earned',
+  wholeWeek: 'The whole week',
+  showWeek: 'Show the week',
+  online: 'Time online',
+  withRider: 'Driven with a rider',
+  cashInHand: 'Cash in hand',
+  toCollect: 'Still to collect',
+  plusTolls: 'plus %{amount} tolls',
+  owed: '%{amount} to collect',
+  emptyDay: 'No trips on this day. Tap another day to see its trips.',
+  emptyWeek: 'No trips in this week. Use the arrows to see another.',
+};

@@ -1,0 +1,38 @@
+export const receipts = {
+  title: 'Receipts',
+  share: 'Share receipt',
+  notShared: 'The file could not be shared. Check that your phone has free space.',
+  business: 'Business',
+  businessTrip: 'Business trip',
+  howToTag: 'To list a trip here, open it and turn on “Business trip”.',
+  month: 'Month',
+  chooseMonth: 'Choose a month',
+  allMonths: 'All months',
+  noneInMonth: 'No such trips in this month',
+  shareMonth: 'Share a month’s receipts',
+  businessOnly: 'Business trips only',
+  countIn: {
+    one: '%{count} receipt in %{month}',
+    other: '%{count} receipts in %{month}',
+  },
+  shareAs: {
+    pdf: 'Share PDF',
+    csv: 'Share CSV',
+  },
+  noneYet: 'You have no receipts yet. Each taxi or carpool that you take adds one.',
+  note: {
+    title: 'Note',
+    none: 'Say what the trip was for',
+    hint: 'It goes on this trip’s receipt. The driver does not see it.',
+    label: 'Purpose of the trip',
+    saved: 'Note saved',
+  },
+  company: {
+    title: 'Company details',
+    none: 'Add a company name and GSTIN',
+    notLoaded: 'Not loaded. Tap to try again.',
+    hint: 'They go under your name on all your receipts.',
+    name: 'Company name (optional)',
+    gstin: 'GSTIN (optional)',
+  },
+};
