@@ -1,5 +1,6 @@
 import type { Context } from '@humraah/backend/context';
 import { gatherCast, type Cast } from './cast';
+import { renewDemand } from './demand';
 import { readOldNotifications, setUpSampleRider, sharePastRides, takePastTaxis } from './history';
 import { daysAgo } from './past';
 import { addPortraits } from './portraits';
@@ -16,6 +17,7 @@ import {
   suspendRider,
 } from './staff-queues';
 import { unlessRefused } from './unless-refused';
+import { driveEarlierWeeks } from './working-weeks';
 
 const JOINED_DAYS_AGO = 80;
 
@@ -27,6 +29,7 @@ const HISTORY = [
   [setUpSampleRider, addPortraits],
   [takePastTaxis, sharePastRides, addFlaggedUser, applyToDrive, suspendRider],
   [reportLostItem, askForTransfers, claimOneTransferTwice, returnWithDebt],
+  [driveEarlierWeeks],
   [raiseSampleAlert],
   [readOldNotifications],
 ];
@@ -34,7 +37,11 @@ const HISTORY = [
 /** Adds whichever sample people, history and rides the database lacks. */
 export async function addSamples(ctx: Context): Promise<Cast> {
   const cast = await gatherCast(daysAgo(ctx, JOINED_DAYS_AGO));
-  await Promise.all([addHistoryOnce(rememberRoutes(ctx), cast), topUpRides(ctx, cast)]);
+  await Promise.all([
+    addHistoryOnce(rememberRoutes(ctx), cast),
+    topUpRides(ctx, cast),
+    renewDemand(ctx),
+  ]);
   return cast;
 }
 

@@ -97,13 +97,18 @@ export const SIMULATED = {
  * Returns a sample person's user id. If their account was deleted, it is created again with a new
  * id.
  */
-export async function findOrCreateSample(ctx: Context, key: CastKey): Promise<string> {
+export function findOrCreateSample(ctx: Context, key: CastKey): Promise<string> {
   const phone = `+91${FIRST_PHONE + KEYS.indexOf(key)}`;
-  const found = await ctx.db.row<{ id: string }>('SELECT id FROM users WHERE phone = $1', [phone]);
-  if (found) return found.id;
   // Simulated people take calls. The others are left to be asked when someone signs in as them.
   const allowsCalls = Object.values<CastKey[]>(SIMULATED).flat().includes(key) || undefined;
-  return (await createUser(ctx, { ...CAST[key], phone, allowsCalls })).user.id;
+  return findOrCreateUser(ctx, { ...CAST[key], phone, allowsCalls });
+}
+
+export async function findOrCreateUser(ctx: Context, user: DevUserInput): Promise<string> {
+  const found = await ctx.db.row<{ id: string }>('SELECT id FROM users WHERE phone = $1', [
+    user.phone,
+  ]);
+  return found?.id ?? (await createUser(ctx, user)).user.id;
 }
 
 export async function gatherCast(ctx: Context): Promise<Cast> {

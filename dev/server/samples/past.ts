@@ -48,6 +48,7 @@ export interface PastTaxiTrip {
   /** The driver leaves the quoted route to pass this place. */
   detourVia?: Place;
   paymentMethod?: PaymentMethod;
+  tollsPaise?: number;
   /** If this is left out, the rider has not rated the trip yet. */
   stars?: number;
   comment?: string;
@@ -88,7 +89,8 @@ export async function takePastTaxi(past: Past, input: PastTaxiTrip): Promise<str
     input.detourVia &&
     (await createQuote(past, riderId, { stops: [pickup, input.detourVia, ...rest] }));
   await driveRoute(past, driverId, { ...(detour ?? trip), id: trip.id });
-  await collect(past, driverId, (await endTaxiTrip(past, driverId, { id: trip.id })).payments);
+  const ended = await endTaxiTrip(past, driverId, { id: trip.id, tollsPaise: input.tollsPaise });
+  await collect(past, driverId, ended.payments);
 
   await rateTrip(past, driverId, { tripRef: trip.id, stars: 5 });
   if (stars) await rateTrip(past, riderId, { tripRef: trip.id, stars, comment });

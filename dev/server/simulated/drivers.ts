@@ -1,4 +1,5 @@
 import type { TaxiTripRow } from '@humraah/backend/dao/taxi-trip-dao';
+import { tollsLimitPaise } from '@humraah/backend/service/taxi/tolls';
 import {
   decodePolyline,
   MAX_PINGS_PER_BATCH,
@@ -50,7 +51,7 @@ export async function driveTaxis(world: World, turn: Turn): Promise<void> {
     if ((await driveOn(world, turn, driver, trip, { mayGoAstray })) === 'driving') return;
     if (startedAt && mishap === 'forgets_end') return;
 
-    if (startedAt) await driver.endTaxiTrip({ id });
+    if (startedAt) await driver.endTaxiTrip({ id, tollsPaise: tollsPaidOn(world, trip) });
     else if (!arrivedAt) await driver.arriveAtPickup({ id });
     else if (turn.isTime(max([trip.waitingSince ?? arrivedAt, startsAt]), BOARDING_S))
       await driver.startTaxiTrip({ id, pin });
@@ -59,6 +60,11 @@ export async function driveTaxis(world: World, turn: Turn): Promise<void> {
     world.cars.delete(driver.id);
     turn.comeBackSoon();
   });
+}
+
+/** Where tolls can be added, they come to about half of the limit, in steps of ₹5. */
+function tollsPaidOn({ ctx }: World, trip: TaxiTripRow): number {
+  return Math.floor(tollsLimitPaise(ctx.rules, trip) / 2 / 500) * 500;
 }
 
 /** Has a driver who lost their signal send their queued pings once the trip has been ended. */

@@ -4,6 +4,7 @@ import pLimit from 'p-limit';
 import type { DevClock } from '../dev-clock';
 import { findNextPauseMs } from '../next-pause';
 import type { Cast } from '../samples/cast';
+import { renewDemand } from '../samples/demand';
 import { topUpRides } from '../samples/rides';
 import { answerClaims, claimUnpaidUpi } from './claims';
 import { acceptOffers, driveTaxis, regainSignal } from './drivers';
@@ -81,8 +82,8 @@ export function createSimulation(
     toppedUpAtMs = nowMs();
     // The simulated people sign in again, because a long skip can outlast their sessions.
     world.disconnectPhones();
-    await topUpRides(ctx, cast).catch((error: unknown) =>
-      ctx.log.error({ err: error }, 'the sample rides were not topped up'),
+    await Promise.all([topUpRides(ctx, cast), renewDemand(ctx)]).catch((error: unknown) =>
+      ctx.log.error({ err: error }, 'the samples were not topped up'),
     );
   }
 

@@ -77,7 +77,7 @@ export const scenes: Scenes = {
     await see(t('taxi.receipt.complete'));
     await goHome(driver);
     await shot('receipt-cash');
-    await scrollTo(t('taxi.fare.base'));
+    await scrollTo(t('money.bill.base'));
     await shot('receipt-lines');
   },
 

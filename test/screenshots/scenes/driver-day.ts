@@ -1,0 +1,109 @@
+import type { PaymentMethod } from '@humraah/contract';
+
+import { serverUrl } from '../../browser/harness/server';
+import { koramangala, mandya, mysuru, northOf } from '../../places';
+import { acceptTrip, bookTaxi, driveTrip, goOnline, startTrip } from '../../steps/taxi';
+import { aNewPerson, samplePerson, type Scenes } from '../scene';
+
+/** The car has reached Mandya, and nobody has ended the trip. */
+async function aLongTrip(paymentMethod: PaymentMethod) {
+  const driver = await aNewPerson({ name: 'Ravi Kumar', vehicleClass: 'mini' });
+  const rider = await aNewPerson({ name: 'Asha Rao' });
+  await rider.addCard({ token: 'tok_succeeds' });
+  await goOnline(driver, koramangala);
+  const trip = await bookTaxi(rider, { stops: [koramangala, mandya], paymentMethod });
+  await acceptTrip(driver, trip);
+  await driver.emit('driver:online', { online: false });
+  await startTrip(driver, trip);
+  await driveTrip(serverUrl(), driver, trip);
+  return { rider, driver, trip };
+}
+
+export const scenes: Scenes = {
+  async 'a driver looks at demand and past weeks'(openPhone) {
+    const driver = await samplePerson('driver');
+    const { t, tap, see, shot, scrollTo } = await openPhone({
+      signedInAs: driver,
+      at: koramangala,
+    });
+    await tap(t('taxi.home.drive'));
+    await see(t('driver.console.offline'));
+    await shot('console');
+    await tap(t('busyAreas.title'));
+    await see(t('busyAreas.allHours'));
+    await shot('busy-areas');
+    await tap(t('common.back'));
+
+    await tap(t('earnings.open'));
+    await tap(t('earnings.previousWeek'));
+    await see(t('earnings.wholeWeek'));
+    await shot('earnings-week');
+    await tap(/, ₹[1-9][\d,]*$/);
+    await scrollTo(t('earnings.toCollect'));
+    await shot('earnings-day');
+  },
+
+  async 'a new driver has no demand near and no earnings'(openPhone) {
+    const driver = await aNewPerson({ vehicleClass: 'mini' });
+    const { t, tap, see, shot } = await openPhone({ signedInAs: driver, at: northOf(mysuru, 500) });
+    await tap(t('taxi.home.drive'));
+    await tap(t('busyAreas.title'));
+    await see(t('busyAreas.none'));
+    await shot('no-busy-areas');
+    await tap(t('common.back'));
+    await tap(t('earnings.open'));
+    await see(t('earnings.emptyWeek'));
+    await shot('no-earnings');
+  },
+
+  async 'a driver adds tolls with no signal'(openPhone) {
+    const { driver } = await aLongTrip('cash');
+    const phone = await openPhone({ signedInAs: driver, at: mandya });
+    const { t, tap, see, shot, type } = phone;
+    await see(t('driver.end.open'));
+    await phone.goOffline();
+    await tap(t('driver.end.open'));
+    await type(t('tolls.label'), '165');
+    await shot('tolls-at-end');
+    await tap(t('driver.end.confirm'));
+    await see(t('driver.pending.body'));
+    await phone.scrollTo(t('money.kind.tolls'));
+    await shot('tolls-pending');
+    await phone.goOnline();
+    await see(t('driver.over.title'));
+    await shot('tolls-in-cash');
+  },
+
+  async 'a rider ends first, and is asked for the tolls'(openPhone) {
+    const { rider, driver, trip } = await aLongTrip('card');
+    const riders = await openPhone({ signedInAs: rider, at: mandya });
+    const drivers = await openPhone({ signedInAs: driver, at: mandya });
+    const { t } = drivers;
+    await drivers.see(t('driver.end.open'));
+    await rider.endTaxiTrip({ id: trip.id });
+    await drivers.see(t('tolls.add'));
+    await drivers.shot('ended-by-rider');
+    await drivers.tap(t('tolls.add'));
+    await drivers.type(t('tolls.label'), '1650');
+    await drivers.tap(t('tolls.addToBill'));
+    await drivers.shot('tolls-too-high');
+    await drivers.type(t('tolls.label'), '165');
+    await drivers.tap(t('tolls.addToBill'));
+    await drivers.see(t('claims.asked', { name: 'Asha Rao' }));
+    await drivers.shot('tolls-asked');
+
+    const pay = t('tolls.payBy.card', { amount: '₹165' });
+    await riders.see(pay);
+    await riders.shot('tolls-to-answer');
+    await riders.tap(pay);
+    await riders.see(t('taxi.receipt.paid'));
+    await riders.scrollTo(t('money.bill.base'));
+    await riders.shot('tolls-on-receipt');
+    await riders.tap(t('receipts.businessTrip'));
+    await riders.see(t('receipts.company.none'));
+    await riders.scrollTo(t('receipts.company.none'));
+    await riders.shot('business-trip');
+    await riders.tap(t('receipts.share'));
+    await riders.see(/^Humraah-receipt.*pdf$/);
+  },
+};
