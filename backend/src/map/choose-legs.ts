@@ -10,9 +10,9 @@ import { decodeShape, findLegs, type Location, type ValhallaLeg } from './valhal
 /**
  * Valhalla weighs a road's length against its time when empty. In a city our own times depend
  * almost wholly on length, because traffic slows every road but an expressway to the same pace. A
- * still higher weight cuts through lanes: 0.85 made one reference route 14% too short.
+ * still higher weight takes back roads: 0.8 left the highway to Bengaluru's airport.
  */
-export const DISTANCE_WEIGHT = { openRoad: 0.15, city: 0.8 };
+export const DISTANCE_WEIGHT = { openRoad: 0.15, city: 0.75 };
 /** A shorter trip gains too little from an expressway to be worth a second search. */
 const EXPRESSWAY_TRIP_M = 8000;
 /** A longer trip is mostly on the open road, wherever its stops are. */

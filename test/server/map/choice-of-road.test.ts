@@ -44,7 +44,7 @@ it('leaves an expressway that adds 25 km to save 2 minutes', async () => {
 async function routedCityKm(highway: string) {
   const [west, east] = [at(-5000, 0), at(4000, 0)];
   const roadMap = await aDrawnMap([
-    { through: [west, east], tags: { highway: 'unclassified' } },
+    { through: [west, east], tags: { highway: 'tertiary' } },
     { through: [west, at(-500, 3200), east], tags: { highway, oneway: 'no' } },
   ]);
   const route = await roadMap.route([west, east].map(asCar), { departAt: new Date('2027-03-12') });
