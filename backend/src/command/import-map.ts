@@ -3,6 +3,8 @@ import { mapSettings } from '../config/config';
 import { readSettings } from '../config/read-settings';
 import { migrate } from '../dao/migrate';
 import { importMap } from '../map/import-map';
+import { openRoadMap } from '../map/road-map';
+import { upgradeRides } from '../service/carpool/upgrade-rides';
 import { runCommand, withDatabase } from './run-command';
 
 const USAGE = `Usage: npm run map:import -- FILE.osm.pbf   an OpenStreetMap extract
@@ -28,4 +30,9 @@ await runCommand('The map was not replaced.', async () => {
     await importMap({ file, mapDir: MAP_DIR, db, onProgress: report });
   });
   report(`The new map is in service, from ${path.resolve(MAP_DIR)}`);
+});
+
+await runCommand('Older rides were not checked against the new map.', async () => {
+  const roads = await openRoadMap(readSettings(mapSettings, process.env).MAP_DIR);
+  await withDatabase((db) => upgradeRides({ db, roads }));
 });

@@ -13,7 +13,7 @@ export interface Course {
   steps: number[];
   stopsAlongM: number[];
   timeline: Timeline;
-  /** A passenger can board on these stretches. Rides that the first release stored lack them. */
+  /** A passenger can board on these stretches. A map import adds them to rides that lack them. */
   stoppable?: Stretch[];
 }
 

@@ -1,12 +1,12 @@
-import type { LatLon } from '@humraah/contract';
+import type { LatLon, RouteLine } from '@humraah/contract';
 import type { Logger } from 'pino';
 import { measureApproaches, type Approach } from './approaches';
 import { assembleRoute } from './assemble-route';
 import { chooseLegs } from './choose-legs';
 import { routeProbe } from './probe';
 import { findRoadside } from './roadside';
-import type { Route, RouteOptions, RouteStop } from './route';
-import { findStoppable } from './stoppable';
+import type { Route, RouteOptions, RouteStop, Stretch } from './route';
+import { findStoppable, findStoppableAlong } from './stoppable';
 import { readStreets, type Street } from './streets/read-streets';
 import type { StreetTile } from './streets/tile-grid';
 import { openTilesInService } from './tiles-in-service';
@@ -21,6 +21,8 @@ export interface RoadMap {
   route(stops: RouteStop[], options: RouteOptions): Promise<Route>;
   /** Finds the nearest place where a car may stop, or null if there is none within 2 km. */
   findRoadside(point: LatLon): Promise<LatLon | null>;
+  /** Finds the stretches of a stored line on which a car may stop. It is too slow for a request. */
+  findStoppableAlong(line: RouteLine): Promise<Stretch[]>;
   /** Whether a car may stop within 2 km. */
   isServed(point: LatLon): Promise<boolean>;
   /** Measures each car's drive to a target. It gives null for no road, or if the router is busy. */
@@ -50,6 +52,7 @@ export async function openRoadMap(mapDir: string, log?: Logger): Promise<RoadMap
     async findRoadside(point: LatLon): Promise<LatLon | null> {
       return findRoadside(await tiles.current(), point);
     },
+    findStoppableAlong: async (line) => findStoppableAlong(await tiles.current(), line),
     async isServed(point: LatLon): Promise<boolean> {
       return (await roadMap.findRoadside(point)) !== null;
     },

@@ -1,7 +1,7 @@
-import { distanceM } from '@humraah/contract';
+import { distanceM, pointAlong, type RouteLine } from '@humraah/contract';
 import type { Route, Stretch } from './route';
 import type { Tiles } from './tiles-in-service';
-import { findEdges, type Edge, type ValhallaLeg } from './valhalla';
+import { findEdges, findRoadsNear, type Edge, type ValhallaLeg } from './valhalla';
 
 /**
  * The slopes at a flyover's ends are mapped as ordinary road. A car therefore keeps clear of each
@@ -10,6 +10,9 @@ import { findEdges, type Edge, type ValhallaLeg } from './valhalla';
 const CLEARANCE_M = { min: 30, max: 150 };
 /** A shorter leg has no room for a boarding point between its stops. */
 const SHORTEST_LEG_KM = 0.1;
+const SAMPLE_EVERY_M = 100;
+/** A simplified line strays up to this far from its road. */
+const BESIDE_LINE_M = 15;
 
 /** Finds the stretches of a route that are clear of motorways, ramps, flyovers and tunnels. */
 export async function findStoppable(
@@ -24,6 +27,23 @@ export async function findStoppable(
     barred.push(...listBarred(tiles, await findEdges(tiles.dir, roadLeg), onRoad));
   }
   return listGaps(barred.map(addClearance), route.distanceM);
+}
+
+/**
+ * Does the same for a stored line, which does not say what roads it took. Any motorway or flyover
+ * beside the line is therefore taken to be one of them.
+ */
+export async function findStoppableAlong(tiles: Tiles, line: RouteLine): Promise<Stretch[]> {
+  const lineM = Math.round(line.at(-1)?.alongM ?? 0);
+  const barred: Stretch[] = [];
+  for (let fromM = 0; fromM < lineM; fromM += SAMPLE_EVERY_M) {
+    const middle = pointAlong(line, fromM + SAMPLE_EVERY_M / 2);
+    const roads = await findRoadsNear(tiles.dir, { ...middle, radiusM: BESIDE_LINE_M });
+    if (roads.some(({ isMotorway, wayId }) => isMotorway || tiles.flyoverWayIds.has(wayId))) {
+      barred.push([fromM, fromM + SAMPLE_EVERY_M]);
+    }
+  }
+  return listGaps(barred.map(addClearance), lineM);
 }
 
 /** Lists the part of each leg that is left without the unmapped lanes at its ends. */

@@ -5,6 +5,7 @@ import { onRouterThread } from './router-threads';
 import settings from './valhalla.json';
 
 export const MAX_DISTANCE_TO_ROAD_M = 2000;
+const LONGEST_STRAIGHT_M = 500_000;
 /** This leaves out motorways, ramps, tunnels, and the bridges that flyovers are mapped as. */
 const WHERE_A_CAR_MAY_STOP = {
   max_road_class: 'trunk',
@@ -36,6 +37,7 @@ export interface RoadPoint extends LatLon {
   /** Traffic passes the point in this direction. A two-way road is listed once for each. */
   heading: number;
   awayM: number;
+  isMotorway: boolean;
 }
 
 interface LocatedEdge {
@@ -43,6 +45,7 @@ interface LocatedEdge {
   correlated_lon: number;
   heading: number;
   distance: number;
+  edge: { classification: { classification: string } };
   edge_info: { way_id: number };
 }
 
@@ -119,6 +122,7 @@ export async function findRoadsNear(
       wayId: edge.edge_info.way_id,
       heading: edge.heading,
       awayM: edge.distance,
+      isMotorway: edge.edge.classification.classification === 'motorway',
     }));
 }
 
@@ -129,6 +133,8 @@ export async function findEdges(tileDir: string, { shape }: ValhallaLeg): Promis
     costing: 'auto',
     encoded_polyline: shape,
     shape_match: 'walk_or_snap',
+    // By default Valhalla refuses a straight road whose points are all over 2 km apart.
+    trace_options: { breakage_distance: LONGEST_STRAIGHT_M },
     filters: { action: 'include', attributes: fields.map((field) => `edge.${field}`) },
   };
   const reply = await onRouterThread(() => actorFor(tileDir).traceAttributes(query));

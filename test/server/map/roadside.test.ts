@@ -93,3 +93,15 @@ it.each([
 
   expect(steps[1].instruction).toContain(`${exit} exit`);
 });
+
+it('finds where a car may stop on a long road with no bend', async () => {
+  const ends = [at(-4000, 0), at(4000, 0)];
+  const roadMap = await aDrawnMap([{ through: ends, tags: { highway: 'primary' } }]);
+
+  const route = await roadMap.route(ends, {
+    departAt: new Date('2027-03-12'),
+    withStoppable: true,
+  });
+
+  expect(route.stoppable).toEqual([[0, route.distanceM]]);
+});
