@@ -25,6 +25,7 @@ const town = [
   mapped(13.008, '5th Cross Road', { highway: 'residential' }),
   mapped(13.05, 'Orchid Tech Park', { landuse: 'commercial' }),
   mapped(13.053, undefined, { barrier: 'gate', ref: '2' }),
+  mapped(13.07, 'Tulsi Kuteer Nivas', { building: 'house' }),
   mapped(13.1, 'Hosakere', { railway: 'station', 'railway:ref': 'HSKR' }),
   mapped(13.2, 'Nandi International Airport', { iata: 'NND' }),
   mapped(13.21, 'Terminal 2', { aeroway: 'terminal' }),
@@ -74,6 +75,13 @@ it.each([
   ['area', 'Jasmine Villa, Shanthipura'],
 ])('says when only the %s of an address was found', async (category, q) => {
   expect(await findFirst(q)).toMatchObject({ category, isApproximate: true });
+});
+
+it('prefers the typed locality to a namesake of the house somewhere else', async () => {
+  expect(await findFirst('42, Tulsi Kuteer Nivas, Shanthipura')).toMatchObject({
+    label: 'Shanthipura',
+    isApproximate: true,
+  });
 });
 
 it('takes a locality that is typed by itself as the place', async () => {

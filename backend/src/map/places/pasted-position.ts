@@ -2,7 +2,10 @@ import { unescape } from 'node:querystring';
 import { latLonSchema, toWesternDigits, type LatLon } from '@humraah/contract';
 import Dms from 'geodesy/dms.js';
 
-const LINK = /\b(https?:\/\/|geo:|(www|maps)\.(?=\w+\.))\S+/gi;
+/** A link that is copied from an address bar or read off a screen often has no "https://". */
+const LINK = /\b(https?:\/\/|geo:|(www|maps)\.(?=\w+\.)|\w+\.(com|org|gl|(co\.)?in)\/)\S+/gi;
+/** Matches the words before the numbers in `Lat: 12.9352, Long: 77.6245` and `N 12.9352 E 77.6245`. */
+const AXIS_LABEL = /\b(lat(itude)?|long?(itude)?|lng|[NE]) ?[:=]? ?(?=\d+(\.\d|°))/gi;
 
 const INDIA_WEST_LON = 68;
 
@@ -34,7 +37,7 @@ const PAIRS_IN_LINKS = [
 /** Reads coordinates from pasted text or from a map link in it. A link is never fetched. */
 export function findPastedPosition(text: string): LatLon | undefined {
   const links = (text.match(LINK) ?? []).map((link) => unescape(link.replaceAll('+', ' ')));
-  const words = toWesternDigits(removeLinks(text));
+  const words = toWesternDigits(removeLinks(text)).replace(AXIS_LABEL, ' ').trim();
   const pair = [
     ...links.flatMap((link) => PAIRS_IN_LINKS.map((pattern) => pattern.exec(link))),
     ...TYPED_PAIRS.map((pattern) => pattern.exec(words)),

@@ -41,6 +41,12 @@ const AREA_KINDS: PlaceKind[] = [...WIDE_AREA_KINDS, 'neighbourhood'];
 const APPROXIMATE_KINDS: PlaceKind[] = [...AREA_KINDS, 'street'];
 
 const AREA_EXTRA_WEIGHT = 2;
+/** A locality is surely part of the address if its name fits a word at least this well. */
+const SURE_FIT = 0.85;
+/** A locality explains its word this well for a place at the edge of its reach. */
+const EDGE_FIT = 0.5;
+/** The map lacks most homes, so a namesake outside the typed locality loses this share of its score. */
+const OUTSIDE_LOCALITY_LOSS = 0.7;
 const PIN_CODE_WEIGHT = 0.6;
 /** A word counts for a little less if a neighbour explains it, so the place named wins a tie. */
 const NEIGHBOUR_DISCOUNT = 0.95;
@@ -57,13 +63,17 @@ export function rankMentions(
   const totalWeight = sumBy(weights, Number);
   const toShare = (fits: number[]): number =>
     sumBy(weights, (weight, idx) => weight * (fits[idx] ?? 0)) / totalWeight;
+  const localityIdxs = findLocalityWords(address, mentions);
 
   function scoreAt(point: LatLon, mention: Mention): number {
     const pinCodeFit = pinCodeCentre ? closeness(point, [pinCodeCentre], PIN_CODE_REACH_KM) : 0;
+    const fits = addNeighbours(mention.fits, point, mentions);
+    const ownShare = toShare(mention.fits);
     return (
-      toShare(addNeighbours(mention.fits, point, mentions)) +
+      toShare(fits) -
+      OUTSIDE_LOCALITY_LOSS * ownShare * measureOutside(fits, localityIdxs) +
       (PIN_CODE_WEIGHT * pinCodeFit) / totalWeight +
-      scoreAppeal(mention.place.importance, toShare(mention.fits), distanceM(near, point))
+      scoreAppeal(mention.place.importance, ownShare, distanceM(near, point))
     );
   }
 
@@ -114,6 +124,20 @@ function measureSureness(kinds: PlaceKind[], { words }: Address, mentions: Menti
       ...ofKinds.map(({ likenesses, shareOfName }) => (likenesses[idx] ?? 0) * shareOfName),
     ),
   );
+}
+
+/** Finds the words that name a locality. One that begins the address may be part of a shop's name. */
+function findLocalityWords({ words }: Address, mentions: Mention[]): number[] {
+  const localities = mentions.filter(({ place, fits }) => place.kind === 'locality' && !fits[0]);
+  return [...words.keys()].filter((idx) =>
+    localities.some(({ fits }) => (fits[idx] ?? 0) >= SURE_FIT),
+  );
+}
+
+/** Returns 0 for a place in any typed locality, rising to 1 for a place that is far from them all. */
+function measureOutside(fits: number[], localityIdxs: number[]): number {
+  if (localityIdxs.length === 0) return 0;
+  return Math.max(0, 1 - Math.max(...localityIdxs.map((idx) => fits[idx] ?? 0)) / EDGE_FIT);
 }
 
 function addNeighbours(ownFits: number[], point: LatLon, mentions: Mention[]): number[] {
