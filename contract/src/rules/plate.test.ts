@@ -5,6 +5,7 @@ import { formatPlate, normalisePlate } from './plate';
 it.each([
   ['MH 12 AB 1234', 'MH12AB1234'],
   ['mh-12-ab-1234', 'MH12AB1234'],
+  ['MH\u201112\u2011AB\u20141234', 'MH12AB1234'],
   ['DL 3C AB 1234', 'DL03CAB1234'],
   ['DL03CAB1234', 'DL03CAB1234'],
   ['KA 01 A 0001', 'KA01A0001'],

@@ -17,7 +17,7 @@ const STATE_CODES = (
 export function normalisePlate(typed: string): string | null {
   const spaced = toWesternDigits(typed)
     .toUpperCase()
-    .replace(/[\s./–-]+/g, ' ')
+    .replace(/[\s./\p{Dash}]+/gu, ' ')
     .trim();
   if (BHARAT_PLATE.test(spaced)) return spaced.replace(/ /g, '');
 
