@@ -62,11 +62,16 @@ export function renderCar({ vehicle, driverFirstName, isTaxi }: SharedCar): Html
   </section>`;
 }
 
-export function renderStops({ stops }: SharedMap): Html | null {
+export function renderStops({ stops }: SharedMap, words: Words): Html | null {
   if (stops.length === 0) return null;
   return html`<ol>
-    ${stops.map(({ label, area }) => html`<li><b>${label}</b><small>${area}</small></li>`)}
+    ${stops.map(({ label, area = '' }) => html`<li><b>${wordPlace(label, words)}</b><small>${wordPlace(area, words)}</small></li>`)}
   </ol>`;
+}
+
+/** A name stays as the map has it, but the "Near" that we put before it is translated. */
+export function wordPlace(name: string, words: Words): string {
+  return name.replace(/^Near ([^,]+)/, (_whole, place: string) => words.near(place));
 }
 
 export function formatDuration(durationS: number, words: Words): string {

@@ -14,6 +14,7 @@ import {
   renderMapsLink,
   renderStops,
   TIME,
+  wordPlace,
   type PageOptions,
 } from './parts';
 import { renderSos } from './render-sos';
@@ -83,9 +84,9 @@ function renderTrip(trip: SharedTrip, options: PageOptions): Html {
     <div class="if-connected"><h1>${headline}</h1></div>
     <div class="if-disconnected"><h1>${words.lastUpdate(updatedAt)}</h1></div>
     <p>${detail}</p>
-    <p>${car?.placeName}</p>
+    <p>${car && wordPlace(car.placeName, words)}</p>
     ${renderMap(trip.map, words)} ${car && renderMapsLink(car, words.openInMaps)} ${renderCar(trip)}
-    ${renderStops(trip.map)}
+    ${renderStops(trip.map, words)}
     <a class="emergency" href="tel:112">${words.emergency}</a>
   </main>`;
 }

@@ -7,6 +7,7 @@ import {
   renderMapsLink,
   renderStops,
   TIME,
+  wordPlace,
   type PageOptions,
 } from './parts';
 import { wordsIn } from './words';
@@ -24,7 +25,9 @@ export function renderSos(sos: SharedSos, options: PageOptions): Html {
     <p>${words.sos.sentAt(startedAt.toLocaleString(`${options.language}-IN`, TIME))}</p>
     <a class="call-112" href="tel:112">${words.sos.call}</a>
     ${renderCar(sos)} ${map && renderMap(map, words)}
-    <h2>${followed ? describePlace(followed.placeName) : words.sos.noPosition}</h2>
-    ${followed && renderMapsLink(followed, words.sos.openInMaps)} ${map && renderStops(map)}
+    <h2>
+      ${followed ? describePlace(wordPlace(followed.placeName, words)) : words.sos.noPosition}
+    </h2>
+    ${followed && renderMapsLink(followed, words.sos.openInMaps)} ${map && renderStops(map, words)}
   </main>`;
 }

@@ -110,6 +110,14 @@ describe('the share page', () => {
     expect(await read(await linkTo(booking, passenger), 'hi')).toContain('यह यात्रा अभी शुरू नहीं हुई');
   });
 
+  it('says in the visitor’s language what the car is near', async () => {
+    const { rider, driver, trip } = await aTripInProgress();
+    await clock.advance({ minutes: 60 });
+    await pingFrom(driver, { lat: 12.76, lon: 77.32 }, trip.id);
+
+    expect(await read(await linkTo(trip, rider), 'hi')).toContain('Ramanagara के पास');
+  });
+
   it('says only that an ended trip has ended', async () => {
     const { rider, driver, trip } = await aTripInProgress();
     const url = await linkTo(trip, rider);
