@@ -34,6 +34,19 @@ export const readyTopUpReasons = {
   },
 } satisfies Record<string, Wording>;
 
+/** A host can cancel a ride with one of these. */
+export const readyCancelReasons: Wording[] = [
+  { en: 'My plans changed', hi: 'मेरा प्लान बदल गया' },
+  { en: 'Car trouble', hi: 'गाड़ी खराब है' },
+  { en: 'I’m unwell', hi: 'तबीयत ठीक नहीं' },
+];
+
+/** A host's ready reason is only a phrase, so it stays as typed inside a sentence of their own. */
+export function translateCancelReason(reason: string, language: Language): string {
+  const ready = readyCancelReasons.find((wording) => Object.values(wording).includes(reason));
+  return ready?.[language] ?? reason;
+}
+
 /** Puts each ready sentence in the reader's language. The verifier's own words stay as typed. */
 export function translateReason(reason: string, language: Language): string {
   let translated = reason;

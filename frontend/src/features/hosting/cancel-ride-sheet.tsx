@@ -1,5 +1,6 @@
 import {
   MAX_RIDE_CANCEL_REASON_LENGTH,
+  readyCancelReasons,
   type Booking,
   type CarpoolRide,
   type InputOf,
@@ -14,14 +15,12 @@ import { useRideBookings, useSeatVerdicts } from '@/api/carpool';
 import { useIsOnline } from '@/api/connection';
 import { useFollowingRides } from '@/api/hosting';
 import { useAction } from '@/api/use-action';
-import { t } from '@/i18n';
+import { getLanguage, t } from '@/i18n';
 import { sendBacklog } from '@/features/tracking';
 import { filterByVerdict } from './bookings';
 import { RefundNotice } from './refund-notice';
 import { SeriesScopeChoice, type SeriesScope } from './series-scope';
 import { namePassengers } from './wording';
-
-const REASONS = ['plans', 'car', 'unwell'] as const;
 
 interface CancelRideProps {
   ride: CarpoolRide;
@@ -98,14 +97,16 @@ function CancelRide({
             onChangeText={setReason}
           />
           <ChipGroup>
-            {REASONS.map((key) => t(`hosting.cancel.reasons.${key}`)).map((label) => (
-              <Chip
-                key={label}
-                label={label}
-                selected={label === reason}
-                onPress={() => setReason(label)}
-              />
-            ))}
+            {readyCancelReasons
+              .map((ready) => ready[getLanguage()])
+              .map((label) => (
+                <Chip
+                  key={label}
+                  label={label}
+                  selected={label === reason}
+                  onPress={() => setReason(label)}
+                />
+              ))}
           </ChipGroup>
         </>
       )}

@@ -219,7 +219,6 @@ export const hosting = {
     refunded: '%{amount} paid by wallet or card is refunded in full.',
     handedBack: 'You must give back the %{amount} that you took in cash or UPI.',
     reason: 'Reason, for your passengers',
-    reasons: { plans: 'My plans changed', car: 'Car trouble', unwell: 'I’m unwell' },
     confirm: 'Yes, cancel ride',
     done: 'Your ride is cancelled',
   },

@@ -216,7 +216,6 @@ export const hosting: typeof english = {
     refunded: 'वॉलेट या कार्ड से दिए गए %{amount} पूरे वापस होंगे।',
     handedBack: 'नकद या UPI से लिए %{amount} आपको लौटाने होंगे।',
     reason: 'वजह, जो यात्रियों को दिखेगी',
-    reasons: { plans: 'मेरा प्लान बदल गया', car: 'गाड़ी खराब है', unwell: 'तबीयत ठीक नहीं' },
     confirm: 'हाँ, राइड रद्द करें',
     done: 'आपकी राइड रद्द हो गई',
   },

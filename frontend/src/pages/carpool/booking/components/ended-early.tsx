@@ -1,4 +1,9 @@
-import { istDate, wasEndedByPassenger, type BookingReason } from '@humraah/contract';
+import {
+  istDate,
+  translateCancelReason,
+  wasEndedByPassenger,
+  type BookingReason,
+} from '@humraah/contract';
 import { useNavigation } from '@react-navigation/native';
 import { addHours } from 'date-fns/addHours';
 import { max } from 'date-fns/max';
@@ -16,7 +21,7 @@ import { ReportsSection } from '@/features/trips';
 import { nameOf } from '@/features/trips/names';
 import { useNow } from '@/hooks/use-now';
 import { SafetyAfterTrip } from '@/features/sos/safety-after-trip';
-import { t } from '@/i18n';
+import { getLanguage, t } from '@/i18n';
 import { describeRefund, type BookedRide } from '../booked-ride';
 import { BookedEnds } from './booked-ends';
 import { KeptTaxi } from './kept-taxi';
@@ -97,12 +102,13 @@ function Ending({ ride, reason }: Pick<EndedEarlyProps, 'ride' | 'reason'>): Rea
   const cancellation = reason === 'host_cancelled' ? ride.cancellation : null;
   const ending = cancellation?.by === 'staff' ? 'staff_cancelled_ride' : reason;
   const why = t(`carpool.ended.${ending}.why`, { name: nameOf(ride.host) });
+  const hostsReason = translateCancelReason(cancellation?.reason ?? '', getLanguage());
   return (
     <Outcome
       icon={CircleX}
       tone={wasEndedByPassenger(reason) ? 'neutral' : 'danger'}
       title={t(`carpool.ended.${ending}.title`)}
-      message={cancellation?.reason ? `${why}\n“${cancellation.reason}”` : why}
+      message={hostsReason ? `${why}\n“${hostsReason}”` : why}
     />
   );
 }

@@ -1,3 +1,4 @@
+import { translateCancelReason } from '@humraah/contract';
 import CircleX from 'lucide-react-native/icons/circle-x';
 import type { ReactElement } from 'react';
 
@@ -6,7 +7,7 @@ import { Card, Outcome, Screen } from '@/components';
 import { hasSeats } from '@/features/hosting/bookings';
 import { RatingCard, ReportsSection } from '@/features/trips';
 import { SafetyAfterTrip } from '@/features/sos/safety-after-trip';
-import { t } from '@/i18n';
+import { getLanguage, t } from '@/i18n';
 import { wasCalledOff } from '../ride-with-bookings';
 import type { StatusViewProps } from '../use-hosted-ride';
 import { EarningsLines } from './earnings-lines';
@@ -29,7 +30,7 @@ export function Cancelled({ ride, bookings, onOpenPassenger }: StatusViewProps):
         icon={CircleX}
         tone="danger"
         title={t(`hosting.cancelled.by.${by}`)}
-        message={reason ? `“${reason}”\n${outcome}` : outcome}
+        message={reason ? `“${translateCancelReason(reason, getLanguage())}”\n${outcome}` : outcome}
       />
       <SafetyAfterTrip tripRef={ride.id} endedAt={ride.endedAt} vehicle={ride.vehicle} />
       <OpenPayments bookings={bookings} />
