@@ -8,6 +8,8 @@ import { Refusal } from '../../refusal/refusal';
 const MAX_IN_HAND_PER_USER = 10;
 /** This many city routes take a few seconds, so a longer queue would only make phones time out. */
 const MAX_WAITING_PLANS = 200;
+/** A queue of this many clears too soon for anyone to notice. */
+const SHORT_QUEUE = 2;
 /** A map asks for about six street tiles at once. */
 const MAX_WAITING_DRAWINGS = 100;
 
@@ -55,6 +57,10 @@ export function createRoutingQueue(): RoutingQueue {
     });
   }
 
+  function hasBacklog({ userId }: RoutingCaller): boolean {
+    return Math.max(planning.pendingCount, shares.get(userId)?.inHand ?? 0) > SHORT_QUEUE;
+  }
+
   function draw<Result>(work: Routing<Result>): Promise<Result> {
     if (drawing.pendingCount >= MAX_WAITING_DRAWINGS) throw new Refusal('server_busy');
     return drawing(() => {
@@ -69,11 +75,12 @@ export function createRoutingQueue(): RoutingQueue {
     forPlanning: (ctx, caller) =>
       withRoads(ctx, {
         route: (...args) => plan(caller, () => ctx.roads.route(...args)),
-        // A quote can do without its drivers' roads, so it joins no queue of others for them.
+        findRoadside: (point) => plan(caller, () => ctx.roads.findRoadside(point)),
+        // A quote can do without its drivers' roads, so it goes without them in a backlog.
         measureApproaches: async (cars, ...args) =>
-          planning.pendingCount > 0
+          hasBacklog(caller)
             ? cars.map(() => null)
-            : plan(caller, () => ctx.roads.measureApproaches(cars, ...args)),
+            : planning(() => ctx.roads.measureApproaches(cars, ...args)),
       }),
     forDrawing: (ctx) =>
       withRoads(ctx, { readStreets: (tile) => draw(() => ctx.roads.readStreets(tile)) }),

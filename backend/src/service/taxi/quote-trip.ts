@@ -1,9 +1,12 @@
 import {
   computeFare,
+  distanceM,
   judgePickupTime,
   pickupTimeLimits,
   vehicleClassSchema,
+  type LatLon,
   type ParsedInputOf,
+  type Place,
   type Quote,
   type Rules,
 } from '@humraah/contract';
@@ -21,16 +24,18 @@ import { Refusal } from '../../refusal/refusal';
 import type { Deadline } from '../../sweep/deadline';
 import { sumOpenDues } from '../money/dues';
 import { routeTrip } from '../places/route-trip';
-import { listRoadsidePoints } from '../tracking/stop-point';
+import { listRoadsidePoints, type StopPoint } from '../tracking/stop-point';
 import { findNearestDrivers, type NearDriver } from './nearest-drivers';
 import { addWayBack } from './there-and-back';
-import { stopPointAt } from './trip-rules';
+import { pickupOf, stopPointAt } from './trip-rules';
 
 /** A quote covers every class, so it compares fewer drivers of each than dispatch does. */
 const DRIVERS_COMPARED = 3;
 // A blurred position supports no finer figures than these.
 const DISTANCE_STEP_M = 100;
 const TIME_STEP_S = 30;
+/** The two sides of a divided road are farther apart than this. */
+const SAME_SIDE_M = 2;
 
 /**
  * A quote's route and fares are fixed, while these details are loaded again each time it is shown.
@@ -53,14 +58,23 @@ export async function createQuote(
   const scheduledAt = input.scheduledAt ? new Date(input.scheduledAt) : null;
   if (scheduledAt) requirePickupTime(ctx.rules, scheduledAt, now);
 
-  const route = await routeTrip(ctx, stops, scheduledAt ?? now);
+  // Measuring the drivers takes nearly as long as a short route, so the two run side by side. They
+  // are measured again if the route starts on the other side of a divided road.
+  const place = pickupOf({ stops });
+  const roadside = (await ctx.roads.findRoadside(place)) ?? place;
+  const [route, early] = await Promise.all([
+    routeTrip(ctx, stops, scheduledAt ?? now),
+    loadLiveDetails(ctx, { riderId, scheduledAt }, { place, roadside }),
+  ]);
   const expiresAt = addSeconds(now, ctx.rules.taxi.quoteHoldS);
   const durationS = route.durationS + (wait?.durationS ?? 0);
   const journey = { ...route, stops, wait, durationS, scheduledAt };
   const quote = { ...journey, riderId, rates: ctx.rules.fares, expiresAt };
+  const pickup = stopPointAt(quote, 0);
+  const isSameSide = distanceM(roadside, pickup.roadside ?? place) <= SAME_SIDE_M;
   const [id, liveDetails] = await Promise.all([
     insertQuote(ctx.db, quote),
-    loadLiveDetails(ctx, quote),
+    isSameSide ? early : loadLiveDetails(ctx, quote, pickup),
   ]);
   return toQuote({ ...quote, id }, liveDetails);
 }
@@ -68,7 +82,7 @@ export async function createQuote(
 export async function getQuote(ctx: Context, riderId: string, id: string): Promise<Quote> {
   const quote = await findHeldQuote(ctx.db, riderId, id, ctx.clock.now());
   if (!quote) throw new Refusal('not_found');
-  return toQuote(quote, await loadLiveDetails(ctx, quote));
+  return toQuote(quote, await loadLiveDetails(ctx, quote, stopPointAt(quote, 0)));
 }
 
 export const quoteExpiry: Deadline = {
@@ -85,9 +99,9 @@ function requirePickupTime(rules: Rules, pickupAt: Date, now: Date): void {
 
 async function loadLiveDetails(
   ctx: Context,
-  quote: Pick<QuoteRow, 'riderId' | 'stops' | 'legs' | 'scheduledAt'>,
+  { riderId, scheduledAt }: Pick<QuoteRow, 'riderId' | 'scheduledAt'>,
+  pickup: StopPoint,
 ): Promise<LiveDetails> {
-  const { riderId, scheduledAt } = quote;
   const wanted = {
     riderId,
     classes: vehicleClassSchema.options,
@@ -97,7 +111,7 @@ async function loadLiveDetails(
     isBlurred: true,
   };
   const [nearest, duesPaise] = await Promise.all([
-    scheduledAt ? [] : findNearestDrivers(ctx, stopPointAt(quote, 0), wanted),
+    scheduledAt ? [] : findNearestDrivers(ctx, pickup, wanted),
     sumOpenDues(ctx.db, riderId),
   ]);
   return { nearest, duesPaise };
