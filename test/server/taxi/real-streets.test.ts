@@ -1,6 +1,6 @@
 import type { Place } from '@humraah/contract';
 import { beforeEach, describe, expect, it } from 'vitest';
-import { anAssignedTrip, aUser, clock, pingFrom, resetServer } from '../harness';
+import { anAssignedTrip, anOnlineDriver, aUser, clock, pingFrom, resetServer } from '../harness';
 import { at, dividedRoadWith, metresOf } from '../map/drawn-map';
 import { serveDrawnMap } from '../map/serve-drawn-map';
 import { aCar, aTripWithCar } from './car';
@@ -23,6 +23,16 @@ describe('a quote', () => {
       [0, -8],
       [-2500, -8],
     ]);
+  });
+
+  it('measures its driver to the side of a divided road that the route starts on', async () => {
+    await anOnlineDriver({ at: at(-2500, 400) });
+    const rider = await aUser();
+
+    const { fares } = await rider.createQuote({ stops: [at(-1500, 3), west] });
+
+    // The nearer side is 1 km ahead of the car, but the westbound one is beyond the U-turn.
+    expect(fares[0].nearestDriver?.distanceM).toBeGreaterThan(9000);
   });
 
   it.each([
@@ -133,6 +143,32 @@ describe('a car on a trip', () => {
     await car.stand(1800);
 
     expect(await read()).toMatchObject({ ending: { by: 'server', place: null } });
+  });
+
+  /** The route passes the drop-off on the far side, and comes back by a U-turn 1 km on. */
+  async function aCarHaltedOpposite() {
+    const trip = await aTripWithCar({ stops: [at(-2500, 40), at(2000, -40)] });
+    await trip.car.driveRoute(4500);
+    await trip.car.stand(180);
+    return trip;
+  }
+
+  it('keeps its meter running through a jam beside the drop-off, with road left', async () => {
+    const { driver, id, car } = await aCarHaltedOpposite();
+    await car.driveRoute();
+
+    const ended = await driver.endTaxiTrip({ id });
+
+    expect(ended.ending).toMatchObject({ reason: 'as_asked' });
+  });
+
+  it('has its meter stopped opposite the drop-off if it then leaves its route', async () => {
+    const { driver, id, car } = await aCarHaltedOpposite();
+    await car.driveTo(at(2000, 1800), 300);
+
+    const ended = await driver.endTaxiTrip({ id });
+
+    expect(ended.ending).toMatchObject({ reason: 'left_drop_off' });
   });
 
   it('gets a new route when it goes back along the old one', async () => {

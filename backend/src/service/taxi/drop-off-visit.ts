@@ -1,4 +1,12 @@
-import { distanceM, isSamePlace, type Rules } from '@humraah/contract';
+import {
+  decodePolyline,
+  distanceM,
+  isSamePlace,
+  locateOnLine,
+  measureLine,
+  OFF_ROUTE_M,
+  type Rules,
+} from '@humraah/contract';
 import type { TimedPoint } from '../../dao/ping-dao';
 import type { TaxiTripRow } from '../../dao/taxi-trip-dao';
 import { distanceToStopM, type StopPoint } from '../tracking/stop-point';
@@ -15,10 +23,12 @@ const SAME_SPOT_M = 30;
  * round to the entrance.
  */
 const COMING_ROUND = { haltMs: 120_000, awayM: 1500, backMs: 600_000 };
+/** The way round from a flyover, or from the far side of a divided road, takes at most this long. */
+const LONGEST_WAY_ROUND_MS = 1_200_000;
 
 export type StartedTrip = Pick<
   TaxiTripRow,
-  'stops' | 'legs' | 'stopsReachedAt' | 'stillRidingAt' | 'stopChanges'
+  'stops' | 'legs' | 'polyline' | 'stopsReachedAt' | 'stillRidingAt' | 'stopChanges'
 >;
 
 interface Visit {
@@ -52,6 +62,7 @@ export function findDropOffVisit(
     // A tap on "Still riding" rules out the stay during which it came, and all earlier ones.
     .filter((stay) => stay.every(({ atMs }) => atMs > Number(trip.stillRidingAt)))
     .flatMap((stay) => toVisit(dropOff, stay, lastLeg) ?? []);
+  if (first && wasHeldUp(trip, lastLeg, first, second)) return second;
   return first && second && wasComingRound(dropOff, lastLeg, first, second) ? second : first;
 }
 
@@ -89,6 +100,23 @@ function toVisit(dropOff: StopPoint, stay: TimedPoint[], trace: TimedPoint[]): V
 function isStanding(ping: TimedPoint, trace: TimedPoint[]): boolean {
   const later = trace.find(({ atMs }) => atMs >= ping.atMs + STAND_MS) ?? trace.at(-1) ?? ping;
   return distanceM(ping, later) <= (WALKING_M_PER_S * (later.atMs - ping.atMs)) / 1000;
+}
+
+/** A car that halts beside the drop-off and then drives on along its route had road left to it. */
+function wasHeldUp(trip: StartedTrip, trace: TimedPoint[], first: Visit, second?: Visit): boolean {
+  const [halt, ...since] = trace.filter(
+    ({ atMs }) => atMs >= first.stoodUntilMs && atMs < (second?.arrivedAtMs ?? Infinity),
+  );
+  if (!halt || !first.hasLeft || since.length === 0) return false;
+
+  const line = measureLine(decodePolyline(trip.polyline));
+  const lastLeg = { fromM: line[trip.legs.at(-2)?.endIdx ?? 0]?.alongM };
+  const ahead = { fromM: locateOnLine(line, halt, lastLeg).alongM };
+  return since.every(
+    (ping) =>
+      ping.atMs - halt.atMs <= LONGEST_WAY_ROUND_MS &&
+      locateOnLine(line, ping, ahead).offM <= OFF_ROUTE_M,
+  );
 }
 
 function wasComingRound(
