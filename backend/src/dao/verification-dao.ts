@@ -55,16 +55,21 @@ export function listDocumentsOf(db: Db, userId: string): Promise<DocumentRow[]> 
   return db.rows('SELECT * FROM verifications WHERE user_id = $1 ORDER BY seq', [userId]);
 }
 
+const TO_REVIEW = {
+  pending: "status = 'pending'",
+  undated: "status = 'approved' AND doc_type <> 'id' AND expires_on IS NULL",
+};
+
 export function listPendingDocumentsAfter(
   db: Db,
   staffId: string,
   afterSeq: number,
   limit: number,
-  ownerId?: string,
+  { which, ownerId }: { which: keyof typeof TO_REVIEW; ownerId?: string },
 ): Promise<DocumentRow[]> {
   return db.rows(
     `SELECT * FROM verifications
-     WHERE status = 'pending' AND user_id <> $1 AND seq > $2
+     WHERE ${TO_REVIEW[which]} AND user_id <> $1 AND seq > $2
        AND ($4::uuid IS NULL OR user_id = $4)
      ORDER BY seq LIMIT $3`,
     [staffId, afterSeq, limit, ownerId],

@@ -38,7 +38,11 @@ export const staffEndpoints = {
     summary: 'Documents to review, oldest first, of everyone or of one user',
     method: 'get',
     path: '/staff/verifications',
-    input: pageQuerySchema.extend({ userId: idSchema.optional() }),
+    input: pageQuerySchema.extend({
+      userId: idSchema.optional(),
+      /** `undated` lists the approved licences and RCs that have no expiry date instead. */
+      which: z.enum(['pending', 'undated']).default('pending'),
+    }),
     reply: pageOf(documentCaseSchema),
     access: 'staff',
   },

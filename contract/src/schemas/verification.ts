@@ -66,3 +66,10 @@ export const verificationSchema = z.object({
   createdAt: timestampSchema,
 });
 export type Verification = z.infer<typeof verificationSchema>;
+
+/** Whether this is a licence or an RC that was approved without its expiry date. */
+export function isUndated(
+  document?: Pick<Verification, 'docType' | 'status' | 'expiresOn'>,
+): boolean {
+  return document?.status === 'approved' && document.docType !== 'id' && !document.expiresOn;
+}

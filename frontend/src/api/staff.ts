@@ -24,7 +24,7 @@ export function refreshDesk(): Promise<void> {
 }
 
 export function useQueue<Item>(
-  name: QueueName,
+  name: QueueName | 'undated',
   load: (input: { cursor?: string }) => Promise<Page<Item>>,
 ): PagedList<Item> {
   return useInfiniteQuery({

@@ -40,6 +40,21 @@ it('records the date that a verifier types', async () => {
   expect((await user.listDocuments()).items).toMatchObject([{ expiresOn: '2040-03-05' }]);
 });
 
+it('adds a date to a licence that was approved without one', async () => {
+  const [user, verifier] = [await aUser(), await aVerifier()];
+  const { id } = await sendDocument(user, 'licence');
+  await verifier.approveDocument({ id });
+  await launchApp({ signedInAs: verifier });
+  await openScreen('ReviewDocument', { id });
+
+  await tap('Add the expiry date');
+  await type('Valid until (DD/MM/YYYY)', '5/3/2040');
+  await tap('Save the date');
+
+  await see('Expiry date saved');
+  expect((await user.listDocuments()).items).toMatchObject([{ expiresOn: '2040-03-05' }]);
+});
+
 it('shows the old licence’s date while its renewal is in review', async () => {
   await sendRenewal();
 

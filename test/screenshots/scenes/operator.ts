@@ -5,6 +5,21 @@ import { sendDocument } from '../../steps/verification';
 import { aNewPerson, type Scenes } from '../scene';
 
 export const scenes: Scenes = {
+  async 'a licence with no expiry date'(openPhone) {
+    const verifier = await aNewPerson({ isVerifier: true });
+    const { id } = await sendDocument(await aNewPerson({ name: 'Suresh Gowda' }), 'licence');
+    await verifier.approveDocument({ id });
+    const { t, tap, shot } = await openPhone({ signedInAs: verifier });
+    await tap(t('shell.tabs.Profile'));
+    await tap(t('staff.title'));
+    await tap(t('staff.queues.documents.title'));
+    await tap(t('staff.document.lists.undated'));
+    await shot('undated-queue');
+    await tap('Suresh Gowda');
+    await tap(t('staff.document.expiry.add'));
+    await shot('undated-sheet');
+  },
+
   async 'a licence that expires soon'(openPhone) {
     const owner = await aNewPerson({ name: 'Imran Sheikh', idVerified: true });
     const verifier = await aNewPerson({ isVerifier: true });

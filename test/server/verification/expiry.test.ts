@@ -65,6 +65,46 @@ describe('recording the date', () => {
   });
 });
 
+describe('a document that was approved without a date', () => {
+  async function anUndatedLicence() {
+    const { driver, verifier } = await aDriverWithExpiring('rc');
+    const { items } = await verifier.listPendingDocuments({ which: 'undated' });
+    const addDate = (expiresOn) => verifier.approveDocument({ id: items[0].id, expiresOn });
+    return { driver, items, addDate };
+  }
+
+  it('is listed for verifiers', async () => {
+    const { items } = await anUndatedLicence();
+
+    expect(items).toMatchObject([{ docType: 'licence', status: 'approved' }]);
+  });
+
+  it('brings its owner a reminder once it has a date', async () => {
+    const { driver, addDate } = await anUndatedLicence();
+
+    await addDate(inDays(31));
+    await clock.advance({ days: 2 });
+
+    expect(await countReminders(driver)).toBe(1);
+  });
+
+  it('expires at once if its date has passed', async () => {
+    const { driver, addDate } = await anUndatedLicence();
+
+    await addDate(inDays(-3));
+    await clock.advance({ seconds: 1 });
+
+    expect(await driver.getMe()).toMatchObject({ verificationStatus: 'rejected' });
+  });
+
+  it('takes a date only once', async () => {
+    const { addDate } = await anUndatedLicence();
+    await addDate(inDays(31));
+
+    await expect(addDate(inDays(900))).rejects.toMatchObject({ code: 'already_decided' });
+  });
+});
+
 it.each([
   [9, 0],
   [11, 1],

@@ -1,4 +1,4 @@
-import type { DocumentCase, Page, ParsedInputOf } from '@humraah/contract';
+import { isUndated, type DocumentCase, type Page, type ParsedInputOf } from '@humraah/contract';
 import { z } from 'zod';
 import type { Context } from '../../context';
 import { violates, type Db } from '../../dao/db';
@@ -29,10 +29,13 @@ import { deleteOtherCopies, expiryTimeOf, listReminderTimes } from '../verificat
 export async function listPendingDocuments(
   ctx: Context,
   staffId: string,
-  { cursor, userId }: ParsedInputOf<'listPendingDocuments'>,
+  { cursor, userId: ownerId, which }: ParsedInputOf<'listPendingDocuments'>,
 ): Promise<Page<DocumentCase>> {
   const afterSeq = readCursor(cursor, z.int()) ?? 0;
-  const rows = await listPendingDocumentsAfter(ctx.db, staffId, afterSeq, ROWS_TO_FETCH, userId);
+  const rows = await listPendingDocumentsAfter(ctx.db, staffId, afterSeq, ROWS_TO_FETCH, {
+    which,
+    ownerId,
+  });
   const { items, nextCursor } = toPage(rows, ({ seq }) => seq);
   return { items: await toCases(ctx.db, items), nextCursor };
 }
@@ -49,6 +52,9 @@ export async function approveDocument(
   staffId: string,
   { id, movesPlate, expiresOn, isWoman = false }: ParsedInputOf<'approveDocument'>,
 ): Promise<void> {
+  if (expiresOn && isUndated(await findDocument(ctx.db, id))) {
+    return addExpiry(ctx, staffId, id, expiresOn);
+  }
   try {
     await ctx.db.transaction(async (tx) => {
       if (movesPlate) await lockTripsOfSeller(tx, requirePending(await findDocument(tx, id)));
@@ -76,6 +82,24 @@ export async function approveDocument(
   } catch (error) {
     throw violates(error, 'one_owner_per_plate') ? new Refusal('plate_has_owner') : error;
   }
+}
+
+/** Dates a document that is already approved. If the day has passed, it expires at the next sweep. */
+function addExpiry(ctx: Context, staffId: string, id: string, expiresOn: string): Promise<void> {
+  return ctx.db.transaction(async (tx) => {
+    const document = await lockDocument(tx, id);
+    if (!document || !isUndated(document)) throw new Refusal('already_decided');
+    const { userId } = document;
+    await logAction(ctx, tx, {
+      staffId,
+      action: 'approve_document',
+      userId,
+      subjectId: id,
+      note: expiresOn,
+    });
+    const expiryCheckAt = firstExpiryCheck(expiresOn, ctx.clock.now());
+    await saveDecision(tx, id, { ...document, reviewedBy: staffId, expiresOn, expiryCheckAt });
+  });
 }
 
 export function rejectDocument(
@@ -121,7 +145,11 @@ function checkExpiry(
   if (document.docType === 'id') throw new Refusal('invalid_input', { field: 'expiresOn' });
   const now = ctx.clock.now();
   if (expiryTimeOf(expiresOn) <= now) throw new Refusal('document_has_expired');
-  return { expiresOn, expiryCheckAt: max([min(listReminderTimes(expiresOn)), now]) };
+  return { expiresOn, expiryCheckAt: firstExpiryCheck(expiresOn, now) };
+}
+
+function firstExpiryCheck(expiresOn: string, now: Date): Date {
+  return max([min(listReminderTimes(expiresOn)), now]);
 }
 
 function requirePending(document: DocumentRow | undefined): DocumentRow {

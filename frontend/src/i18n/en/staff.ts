@@ -17,6 +17,7 @@ export const staff = {
       hint: 'IDs, licences and RCs',
       empty: 'No documents to review',
     },
+    undated: { empty: 'Every licence and RC has its expiry date' },
     reports: { title: 'Problem reports', hint: 'Safety comes first', empty: 'No open reports' },
     flagged: {
       title: 'Flagged users',
@@ -44,11 +45,17 @@ export const staff = {
     claimed: 'It should show',
     name: 'Name',
     owner: 'Sent by',
+    lists: { pending: 'Waiting', undated: 'No expiry date' },
     expiry: {
       open: 'Approve with an expiry date',
       title: 'When does it expire?',
       hint: 'We remind the owner, and stop them driving after this day.',
       label: 'Valid until (DD/MM/YYYY)',
+      add: 'Add the expiry date',
+      addHint:
+        'We stop the owner driving after this day. If it has passed, we stop them now and cancel their rides.',
+      save: 'Save the date',
+      saved: 'Expiry date saved',
     },
     approve: 'Approve',
     reject: 'Reject',

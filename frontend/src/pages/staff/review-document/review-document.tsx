@@ -1,5 +1,6 @@
+import { isUndated, type DocumentCase } from '@humraah/contract';
 import FileX from 'lucide-react-native/icons/file-x';
-import { Fragment, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 
 import { photoSource } from '@/api/photo-source';
 import { useDocumentCase } from '@/api/staff';
@@ -8,6 +9,7 @@ import { ZoomablePhoto } from '@/features/photos/zoomable-photo';
 import { WaitingScreen } from '@/features/server-data/waiting-screen';
 import { t } from '@/i18n';
 import type { ScreenProps } from '@/router/routes';
+import { AddExpiry } from './components/add-expiry';
 import { ApproveWithExpiry } from './components/approve-with-expiry';
 import { ClaimedDetails } from './components/claimed-details';
 import { Decision } from './components/decision';
@@ -39,18 +41,7 @@ export function ReviewDocumentPage({
     <Screen
       title={title}
       toolbar={<ZoomablePhoto source={photoSource(document.imageUrl)} label={title} />}
-      footer={
-        document.status === 'pending' ? (
-          <Fragment key={document.id}>
-            {document.docType !== 'id' && !document.expiresOn && (
-              <ApproveWithExpiry document={document} />
-            )}
-            <Decision document={document} />
-          </Fragment>
-        ) : (
-          <Notice tone="neutral" message={t(`staff.document.${document.status}`)} />
-        )
-      }
+      footer={<Actions key={document.id} document={document} />}
     >
       {document.id !== route.params.id && (
         <ScrollIntoView key={document.id}>
@@ -71,5 +62,18 @@ export function ReviewDocumentPage({
       )}
       <ClaimedDetails document={document} />
     </Screen>
+  );
+}
+
+function Actions({ document }: { document: DocumentCase }): ReactElement {
+  const { status, docType, expiresOn } = document;
+  if (isUndated(document)) return <AddExpiry id={document.id} />;
+  if (status !== 'pending')
+    return <Notice tone="neutral" message={t(`staff.document.${status}`)} />;
+  return (
+    <>
+      {docType !== 'id' && !expiresOn && <ApproveWithExpiry document={document} />}
+      <Decision document={document} />
+    </>
   );
 }

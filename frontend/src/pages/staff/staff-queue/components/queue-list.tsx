@@ -11,7 +11,7 @@ import { t } from '@/i18n';
 import { useStyles } from '../staff-queue.style';
 
 interface QueueListProps<Item> {
-  queue: QueueName;
+  queue: QueueName | 'undated';
   load: (input: { cursor?: string }) => Promise<Page<Item>>;
   /** Cards are recycled, so they must hold no state of their own. */
   children: (item: Item) => ReactElement;
