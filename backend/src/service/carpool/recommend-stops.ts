@@ -27,6 +27,7 @@ const ON_ROUTE_M = 30;
 const MAX_DETOUR = 0.02;
 
 type RouteStop = Place & { alongM: number };
+type StopsTest = (stops: Place[]) => Promise<boolean>;
 
 interface PlannedRide {
   stops: Place[];
@@ -51,11 +52,11 @@ export async function recommendStops(
       ? listTowns(route, planned.passed)
       : await listKerbs(ctx.db, route, listTargetsM(own, distanceM));
 
-  let stops = own;
-  for (const spots of choices) {
-    if (stops.length < MAX_STOPS_BETWEEN + 2)
-      stops = await addFirstThatFits(ctx, planned, stops, spots);
-  }
+  // The best spots usually fit together, which one route shows. Only if not is each tried in turn.
+  const fits: StopsTest = (tried) => isShortEnough(ctx, planned, tried);
+  const best = await fillStops(own, choices, async () => true);
+  const stops =
+    best.length === own.length || (await fits(best)) ? best : await fillStops(own, choices, fits);
   return {
     recommendedStops: stops.filter((stop) => !own.includes(stop)).map(toPlace),
     stopsWithRecommended: stops.map(toPlace),
@@ -99,16 +100,27 @@ async function listKerbs(db: Db, route: StoppableLine, targetsM: number[]): Prom
   return choices;
 }
 
+async function fillStops(
+  own: RouteStop[],
+  choices: RouteStop[][],
+  fits: StopsTest,
+): Promise<RouteStop[]> {
+  let stops = own;
+  for (const spots of choices) {
+    if (stops.length < MAX_STOPS_BETWEEN + 2) stops = await addFirstThatFits(stops, spots, fits);
+  }
+  return stops;
+}
+
 async function addFirstThatFits(
-  ctx: Context,
-  planned: PlannedRide,
   stops: RouteStop[],
   spots: RouteStop[],
+  fits: StopsTest,
 ): Promise<RouteStop[]> {
   for (const spot of spots) {
     if (stops.some(({ alongM }) => Math.abs(alongM - spot.alongM) < MIN_GAP_M)) continue;
     const withSpot = [...stops, spot].sort((a, b) => a.alongM - b.alongM);
-    if (await isShortEnough(ctx, planned, withSpot)) return withSpot;
+    if (await fits(withSpot)) return withSpot;
   }
   return stops;
 }
