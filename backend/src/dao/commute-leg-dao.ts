@@ -78,10 +78,11 @@ export async function setReviewAt(tx: Tx, ids: string[], reviewAt: Date): Promis
   ]);
 }
 
-export async function wakeUnfilledLegs(db: Db, userId: string, now: Date): Promise<void> {
+export async function wakeOpenLegs(db: Db, userId: string, now: Date): Promise<void> {
   await db.run(
     `UPDATE commute_legs SET review_at = $2, version = version + 1 FROM commutes
-     WHERE commutes.id = commute_id AND user_id = $1 AND status IN ('looking', 'asking')`,
+     WHERE commutes.id = commute_id AND user_id = $1
+       AND status IN ('looking', 'asking', 'seat', 'taxi')`,
     [userId, now],
   );
 }

@@ -10,6 +10,8 @@ export interface RideHistory {
   isRegular: boolean;
   /** The host let the passenger's request for this ride expire. */
   hasIgnored: boolean;
+  /** The passenger, or their commute, has cancelled a booking of this ride. */
+  wasGivenUp: boolean;
   automaticRequests: number;
 }
 
@@ -31,7 +33,9 @@ export function listRideHistories(
        ) AS has_refused,
        ride.host_id IN (SELECT host_id FROM regulars WHERE passenger_id = $1) AS is_regular,
        (SELECT count(*) > 0 FROM bookings
-        WHERE ride_id = ride.id AND passenger_id = $1 AND reason = 'expired') AS has_ignored
+        WHERE ride_id = ride.id AND passenger_id = $1 AND reason = 'expired') AS has_ignored,
+       (SELECT count(*) > 0 FROM bookings
+        WHERE ride_id = ride.id AND passenger_id = $1 AND reason = 'passenger_cancelled') AS was_given_up
      FROM carpool_rides ride, LATERAL (
        SELECT min(stars) AS fewest_stars, max(stars) AS most_stars FROM ratings
        WHERE ratee_id = ride.host_id AND rater_id = $1

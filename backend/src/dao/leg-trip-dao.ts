@@ -37,6 +37,12 @@ export async function linkTaxiToLeg(tx: Tx, tripId: string, legId: string): Prom
   ]);
 }
 
+export async function unlinkTaxiFromLeg(tx: Tx, tripId: string): Promise<void> {
+  await tx.run('UPDATE taxi_trips SET leg_id = NULL, is_held_by_leg = false WHERE id = $1', [
+    tripId,
+  ]);
+}
+
 export function claimEndedTaxi(db: Db, now: Date, skipIds: string[]): Promise<DueRow | undefined> {
   return db.row(
     `SELECT t.id, least(t.ended_at, $1) AS due_at

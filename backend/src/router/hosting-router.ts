@@ -7,6 +7,7 @@ import {
 } from '../service/carpool/following-rides';
 import { addRegular, listRegulars, removeRegular } from '../service/carpool/regulars';
 import { extendRideSeries, listRideSeries } from '../service/carpool/ride-series';
+import { wakeLegsAfter } from '../service/commutes/own-trips';
 import { getSeatSwap } from '../service/trips/seat-swap/find-seats';
 import { swapTaxiForSeat } from '../service/trips/seat-swap/swap-taxi';
 import { getWayBack } from '../service/trips/way-back';
@@ -31,7 +32,9 @@ export function serveHosting(ctx: Context, serve: Serve): void {
   serve('listSeatRequests', ({ userId }) => listSeatRequests(ctx, userId));
   serve('answerSeatRequests', ({ userId, input }) => answerSeatRequests(ctx, userId, input));
   serve('listRegulars', ({ userId }) => listRegulars(ctx, userId));
-  serve('addRegular', ({ userId, input }) => addRegular(ctx, userId, input.id));
+  serve('addRegular', ({ userId, input }) =>
+    wakeLegsAfter(ctx, input.id, addRegular(ctx, userId, input.id)),
+  );
   serve('removeRegular', ({ userId, input }) => removeRegular(ctx, userId, input.id));
 
   serve('getSeatSwap', ({ userId, input }) => getSeatSwap(ctx, userId, input.id));

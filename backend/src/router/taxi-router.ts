@@ -35,7 +35,9 @@ export function serveTaxi(ctx: Context, serve: Serve): void {
     wakeLegsAfter(ctx, userId, bookTaxi(ctx, userId, input, idempotencyKey)),
   );
   serve('getTaxiTrip', ({ userId, input }) => getTaxiTrip(ctx, userId, input.id));
-  serve('changeTaxiTrip', ({ userId, input }) => changeTaxiTrip(ctx, userId, input));
+  serve('changeTaxiTrip', ({ userId, input }) =>
+    wakeLegsAfter(ctx, userId, changeTaxiTrip(ctx, userId, input)),
+  );
   serve('quoteStops', (call) =>
     quoteStops(ctx.routing.forLiveTrip(ctx, call), call.userId, call.input),
   );

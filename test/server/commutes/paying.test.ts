@@ -105,6 +105,18 @@ describe('the evening summary', () => {
     expect(latest).toMatchObject({ kind: 'commute_wallet_short', values: { amountPaise: 1000 } });
   });
 
+  it('is the only word of the accepted requests that the wallet could not pay for', async () => {
+    const { host } = await aHost({ ...allWeek, instantBook: false });
+    const passenger = await aUser();
+    await topUp(passenger, 6000);
+    const { commute } = await aCommuter({ ...tomorrowOn, paymentMethod: 'wallet' }, passenger);
+
+    const ids = commute.legs.map(({ bookingId }) => String(bookingId));
+    await host.answerSeatRequests({ ids, answer: 'accept' });
+
+    expect(await passenger.notificationKinds()).toEqual(['topup_succeeded']);
+  });
+
   it('is not sent before a day with no leg', async () => {
     const { passenger } = await aCommuter({ weekdays: [5] });
 

@@ -202,6 +202,17 @@ describe('a request', () => {
     expect((await leg(1)).bookingId).toBeNull();
   });
 
+  it('that expired is followed by a seat once the host makes the passenger a regular', async () => {
+    const { host } = await aHost({ instantBook: false });
+    const { passenger, leg } = await aCommuter();
+    await clock.advance({ hours: 2 });
+
+    await host.addRegular({ id: passenger.id });
+    await sweep();
+
+    expect((await leg()).seat?.isConfirmed).toBe(true);
+  });
+
   it('is not sent to a host who has two more of them than seats', async () => {
     for (let count = 0; count < 4; count++) await aCommuter();
     const { host, ride } = await aHost({ instantBook: false, seatsTotal: 1 });

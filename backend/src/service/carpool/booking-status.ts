@@ -115,7 +115,9 @@ export async function notifyPassenger(
   { ride, booking }: RideBooking,
   kind: NotificationKind,
 ): Promise<void> {
-  if (booking.isAutomatic && ANSWERS_TO_A_REQUEST.includes(kind)) return;
+  // The evening summary tells of a short wallet once, however many of a week's seats it missed.
+  const isWalletShort = kind === 'booking_payment_failed' && booking.paymentMethod === 'wallet';
+  if (booking.isAutomatic && (isWalletShort || ANSWERS_TO_A_REQUEST.includes(kind))) return;
   const leavesSoon = ride.departAt <= addHours(ctx.clock.now(), TEXTED_WITHIN_HOURS);
   const isTexted = leavesSoon && CANCELLATIONS.includes(kind);
   await notify(ctx, tx, {

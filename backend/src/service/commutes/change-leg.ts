@@ -10,8 +10,12 @@ import type { Context } from '../../context';
 import { listRecentLegs } from '../../dao/commute-leg-dao';
 import type { Tx } from '../../dao/db';
 import { lockRide } from '../../dao/ride-dao';
+import { findTaxiTrip } from '../../dao/taxi-trip-dao';
 import { Refusal } from '../../refusal/refusal';
 import { toMatchedRides } from '../carpool/matched-ride-view';
+import { onePage } from '../requests/paging';
+import { listSeatsForTaxi } from '../trips/seat-swap/find-seats';
+import { swapTaxiForSeat } from '../trips/seat-swap/swap-taxi';
 import { listSeatChoices } from './choose-seat';
 import { getCommute } from './commute-view';
 import { findLegOfCommute, lockLegOfCommute, moveLeg, type LegOfCommute } from './leg-status';
@@ -25,7 +29,6 @@ import {
   type HeldTrip,
 } from './leg-trips';
 import { lockOwnCommute } from './pause-commute';
-import { onePage } from '../requests/paging';
 import { reviewAfterCommit } from './review-leg';
 
 const SEATS_SHOWN = 10;
@@ -73,22 +76,30 @@ export async function listLegSeats(
   id: string,
 ): Promise<Page<MatchedRide>> {
   const seen = await getOwnLeg(ctx, userId, id);
-  const choices = (await listSeatChoices(ctx, seen.commute.userId, seen.leg)).slice(0, SEATS_SHOWN);
-  const rides = await toMatchedRides(ctx, choices, userId, seen.leg);
+  const taxi = seen.leg.taxiTripId && (await findTaxiTrip(ctx.db, seen.leg.taxiTripId));
+  const choices = taxi
+    ? await listSeatsForTaxi(ctx, taxi)
+    : await listSeatChoices(ctx, userId, seen.leg);
+  const rides = await toMatchedRides(ctx, choices.slice(0, SEATS_SHOWN), userId, seen.leg);
   const needsUpi = seen.commute.paymentMethod === 'upi';
   return onePage(
     rides.filter(({ ownBooking, acceptsUpi }) => !ownBooking && (acceptsUpi || !needsUpi)),
   );
 }
 
-/** Both changes share a transaction, so a refusal of the new seat keeps the old one. */
+/** A refusal of the new seat keeps the old one, and a taxi is kept until the new seat is confirmed. */
 export async function swapLegSeat(
   ctx: Context,
   userId: string,
   { id, ...seat }: ParsedInputOf<'swapLegSeat'>,
 ): Promise<Commute> {
   const seen = await getOwnLeg(ctx, userId, id);
-  const choices = await listSeatChoices(ctx, seen.commute.userId, seen.leg);
+  if (seen.leg.taxiTripId) {
+    await swapTaxiForSeat(ctx, userId, { ...seat, id: seen.leg.taxiTripId });
+    return changeLeg(ctx, seen, (tx) => reviewAfterCommit(ctx, tx, [id]));
+  }
+
+  const choices = await listSeatChoices(ctx, userId, seen.leg);
   return changeLeg(ctx, seen, async (tx, locked) => {
     await lockRide(tx, seat.rideId);
     const held = await lockOpenLegsTrip(tx, locked);

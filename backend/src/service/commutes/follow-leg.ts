@@ -21,6 +21,7 @@ import {
 } from './leg-status';
 import { closesAt } from './leg-times';
 import { cancelHeldTrip } from './leg-trips';
+import { isTaxiMoved, readOwnPlans, releaseTaxi } from './own-trips';
 
 /** A request that the passenger made by hand gets this long for an answer, however late it is. */
 const OWN_REQUEST_MINUTES = 15;
@@ -30,6 +31,7 @@ const LATE_HOST_CHECK_MINUTES = 1;
 export async function followTaxi(ctx: Context, seen: LegOfCommute, tripId: string): Promise<void> {
   const trip = await findTaxiTrip(ctx.db, tripId);
   if (trip?.endedAt) await endLegTrip(ctx, seen, judgeEndedTaxi(trip));
+  else if (trip && isTaxiMoved(ctx.rules, trip, seen.leg)) await releaseTaxi(ctx, seen, tripId);
   else await keepUntil(ctx, seen, null);
 }
 
@@ -49,6 +51,8 @@ export async function followSeat(
   if (booking.status === 'confirmed') return watchForLateHost(ctx, seen, seat);
   // The card's answer, or the end of the hold on the seat, wakes the leg.
   if (booking.isCharging) return keepUntil(ctx, seen, null);
+  if (booking.isAutomatic && (await readOwnPlans(ctx, seen)).sameJourney)
+    return withdraw(ctx, seen, seat);
 
   const answerFrom = addMinutes(booking.createdAt, booking.isAutomatic ? 0 : OWN_REQUEST_MINUTES);
   const withdrawAt = max([fallbackAt(ctx.rules, seen.leg), answerFrom]);

@@ -2,6 +2,7 @@
 import { fallbackAt, isOnOffer, judgePickupTime, type Quote } from '@humraah/contract';
 import { max } from 'date-fns/max';
 import type { Context } from '../../context';
+import { listLiveBookingsOfPassenger } from '../../dao/booking-dao';
 import type { Tx } from '../../dao/db';
 import type { LegRow } from '../../dao/commute-leg-dao';
 import { linkBookingToLeg, linkTaxiToLeg } from '../../dao/leg-trip-dao';
@@ -107,4 +108,12 @@ export async function cancelHeldTrip(
   if (seat && !seat.booking.endedAt) await cancelAsPassenger(ctx, tx, seat);
   if (taxi && !taxi.endedAt)
     await cancelAsRider(ctx, tx, taxi, { reason: 'other', acceptedFeePaise });
+  if (taxi) await cancelReplacement(ctx, tx, taxi);
+}
+
+/** A seat that was to replace the leg's taxi is not the leg's yet, and would otherwise outlive it. */
+async function cancelReplacement(ctx: Context, tx: Tx, taxi: TaxiTripRow): Promise<void> {
+  const bookings = await listLiveBookingsOfPassenger(tx, taxi.riderId);
+  const replacement = bookings.find(({ replacesTripId }) => replacesTripId === taxi.id);
+  if (replacement) await cancelAsPassenger(ctx, tx, await lockBooking(tx, replacement.id));
 }

@@ -1,11 +1,14 @@
 // A passenger may book by hand at any time, so a leg looks at their own trips before it books.
 import { distanceM, type Rules } from '@humraah/contract';
 import { addHours } from 'date-fns/addHours';
+import { addSeconds } from 'date-fns/addSeconds';
 import { areIntervalsOverlapping } from 'date-fns/areIntervalsOverlapping';
 import type { Context } from '../../context';
-import { wakeUnfilledLegs, type LegRow } from '../../dao/commute-leg-dao';
-import { listOwnTrips, type OwnTrip } from '../../dao/leg-trip-dao';
-import { ifUnchanged, type LegOfCommute } from './leg-status';
+import { wakeOpenLegs, type LegRow } from '../../dao/commute-leg-dao';
+import { listOwnTrips, unlinkTaxiFromLeg, type OwnTrip } from '../../dao/leg-trip-dao';
+import type { TaxiTripRow } from '../../dao/taxi-trip-dao';
+import { dropOffOf, pickupOf } from '../taxi/trip-rules';
+import { ifUnchanged, moveLeg, type LegOfCommute } from './leg-status';
 import { seatWindow } from './leg-times';
 import { holdSeat, holdTaxi } from './leg-trips';
 
@@ -16,25 +19,22 @@ interface OwnPlans {
   isBusy: boolean;
 }
 
-/** Waits for a booking that the user makes by hand, and then has their unfilled legs look at it. */
-export async function wakeLegsAfter<Trip>(
+/** Waits for a change that a user's legs would not notice, and then has them reviewed. */
+export async function wakeLegsAfter<Result>(
   ctx: Context,
   userId: string,
-  booking: Promise<Trip>,
-): Promise<Trip> {
-  const trip = await booking;
-  await wakeUnfilledLegs(ctx.db, userId, ctx.clock.now());
-  return trip;
+  change: Promise<Result>,
+): Promise<Result> {
+  const result = await change;
+  await wakeOpenLegs(ctx.db, userId, ctx.clock.now());
+  return result;
 }
 
 export async function readOwnPlans(
   ctx: Context,
   { commute, leg }: LegOfCommute,
 ): Promise<OwnPlans> {
-  const trips = await listOwnTrips(ctx.db, commute, {
-    start: addHours(leg.at, -1),
-    end: addHours(leg.at, 1),
-  });
+  const trips = await listOwnTrips(ctx.db, commute, hourEachSide(leg));
   const window = seatWindow(ctx.rules, leg);
   return {
     sameJourney: trips.find(
@@ -52,7 +52,34 @@ export function adoptOwnTrip(ctx: Context, seen: LegOfCommute, trip: OwnTrip): P
   return ifUnchanged(ctx, seen, (tx) => hold(ctx, tx, seen, trip.id));
 }
 
-function hasSameEnds({ carpool }: Rules, trip: OwnTrip, leg: LegRow): boolean {
+/** Tells whether the passenger has changed a leg's taxi to other places or another time. */
+export function isTaxiMoved(rules: Rules, trip: TaxiTripRow, leg: LegRow): boolean {
+  // A change of stops on the way does not make it another journey.
+  if (trip.driverId) return false;
+  const ends = { origin: pickupOf(trip), destination: dropOffOf(trip) };
+  const span = { start: trip.startsAt, end: addSeconds(trip.startsAt, trip.durationS) };
+  const isNear = areIntervalsOverlapping(span, hourEachSide(leg), { inclusive: true });
+  return !isNear || !hasSameEnds(rules, ends, leg);
+}
+
+/** Skips the leg as if its taxi had been cancelled, and lets another leg take that taxi as its own. */
+export function releaseTaxi(ctx: Context, seen: LegOfCommute, tripId: string): Promise<void> {
+  return ifUnchanged(ctx, seen, async (tx) => {
+    await moveLeg(ctx, tx, seen, { status: 'skipped' });
+    await wakeOpenLegs(tx, seen.commute.userId, ctx.clock.now());
+    await unlinkTaxiFromLeg(tx, tripId);
+  });
+}
+
+function hourEachSide({ at }: LegRow): { start: Date; end: Date } {
+  return { start: addHours(at, -1), end: addHours(at, 1) };
+}
+
+function hasSameEnds(
+  { carpool }: Rules,
+  trip: Pick<OwnTrip, 'origin' | 'destination'>,
+  leg: LegRow,
+): boolean {
   const originsM = distanceM(trip.origin, leg.origin);
   const destinationsM = distanceM(trip.destination, leg.destination);
   // On a short commute, both ends of the way back are within the radius too.

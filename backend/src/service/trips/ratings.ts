@@ -40,7 +40,7 @@ export async function rateTrip(
 
     const totals = await addStars(tx, rateeId, stars);
     if (needsReview(ctx.rules, stars, totals)) await flagUser(tx, rateeId, now);
-    if (trip.kind === 'booking') tx.followUp(() => reviewAfterRating(ctx, raterId, stars));
+    tx.followUp(() => reviewAfterRating(ctx, raterId, stars));
     return rating;
   });
 }

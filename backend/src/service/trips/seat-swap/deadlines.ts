@@ -33,7 +33,9 @@ const seatSearch: Deadline = {
   async fire(ctx: Context, tx: Tx, id: string): Promise<void> {
     const trip = requireTrip(await lockTaxiTrip(tx, id));
     // The search reads through this transaction, so that it never waits for a second connection.
-    const [best] = await listSeatsForTaxi({ ...ctx, db: { ...ctx.db, ...tx } }, trip);
+    const seats = await listSeatsForTaxi({ ...ctx, db: { ...ctx.db, ...tx } }, trip);
+    // The one notification is not spent on the seat that was given up for this taxi.
+    const best = seats.find(({ history }) => !history.wasGivenUp);
     await saveSeatSearch(tx, id, best !== undefined);
     if (!best) return;
 

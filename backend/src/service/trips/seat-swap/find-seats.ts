@@ -6,10 +6,9 @@ import { findOpenSwap } from '../../../dao/seat-swap-dao';
 import { findTaxiTrip, type TaxiTripRow } from '../../../dao/taxi-trip-dao';
 import { getUser, listUsers } from '../../../dao/user-dao';
 import { Refusal } from '../../../refusal/refusal';
-import type { Hit } from '../../carpool/find-hits';
 import { getBooking } from '../../carpool/get-bookings';
 import { toMatchedRides } from '../../carpool/matched-ride-view';
-import { listSeatChoices } from '../../commutes/choose-seat';
+import { listSeatChoices, type SeatChoice } from '../../commutes/choose-seat';
 import { dropOffOf, pickupOf } from '../../taxi/trip-rules';
 
 export async function getSeatSwap(ctx: Context, riderId: string, id: string): Promise<SeatSwap> {
@@ -34,7 +33,7 @@ export function journeyOf(trip: TaxiTripRow): { origin: Place; destination: Plac
 }
 
 /** Lists the seats that the rider could book at one tap for less than their taxi, the best first. */
-export async function listSeatsForTaxi(ctx: Context, trip: TaxiTripRow): Promise<Hit[]> {
+export async function listSeatsForTaxi(ctx: Context, trip: TaxiTripRow): Promise<SeatChoice[]> {
   // A shared car makes no stops for one passenger, and takes nobody who has no account.
   if (trip.status !== 'scheduled' || trip.stops.length > 2 || trip.guest) return [];
 
@@ -48,10 +47,15 @@ export async function listSeatsForTaxi(ctx: Context, trip: TaxiTripRow): Promise
       (ride.womenOnly || !trip.womanDriver) &&
       !history.hasIgnored,
   );
+  cheaper.sort((a, b) => Number(a.history.wasGivenUp) - Number(b.history.wasGivenUp));
   return cheaper.length > 0 ? keepBookable(ctx, trip, cheaper) : [];
 }
 
-async function keepBookable({ db }: Context, trip: TaxiTripRow, hits: Hit[]): Promise<Hit[]> {
+async function keepBookable(
+  { db }: Context,
+  trip: TaxiTripRow,
+  hits: SeatChoice[],
+): Promise<SeatChoice[]> {
   const rider = await getUser(db, trip.riderId);
   const hosts = await listUsers(
     db,

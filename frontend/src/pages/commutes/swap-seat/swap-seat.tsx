@@ -17,6 +17,7 @@ export function SwapSeatPage(props: ScreenProps<'SwapSeat'>): ReactElement {
     leg?.bookingId && t('commutes.swap.losesSeat'),
     leg?.taxiTripId && t('commutes.swap.losesTaxi'),
     t(chosen?.instantBook ? 'commutes.swap.instant' : 'commutes.swap.request'),
+    !chosen?.instantBook && !leg?.taxiTripId && t('commutes.swap.looksAgain'),
   ];
 
   return (

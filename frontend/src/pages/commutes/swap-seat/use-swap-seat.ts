@@ -4,7 +4,9 @@ import { useState } from 'react';
 
 import { api } from '@/api/api';
 import { useCommutes, useLegSeats } from '@/api/commutes';
+import { showToast } from '@/components';
 import { device } from '@/device/current';
+import { t } from '@/i18n';
 import type { ScreenProps } from '@/router/routes';
 
 interface SwapSeatState {
@@ -22,11 +24,13 @@ export function useSwapSeat({ route, navigation }: ScreenProps<'SwapSeat'>): Swa
   const [chosen, choose] = useState<MatchedRide | null>(null);
 
   async function swapTo(ride: MatchedRide): Promise<void> {
-    await api.swapLegSeat({
+    const commute = await api.swapLegSeat({
       id: legId,
       rideId: ride.id,
       expectedAmountPaise: ride.pricePerSeatPaise,
     });
+    if (commute.legs.some(({ id, taxiTripId }) => id === legId && taxiTripId))
+      showToast(t('swap.taxiStaysUntil'));
     device().haptics.play('success');
     navigation.goBack();
   }

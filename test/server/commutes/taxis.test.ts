@@ -1,0 +1,106 @@
+import { afterEach, beforeEach, describe, expect, it } from 'vitest';
+import { anOrder, bookTaxi, hebbal, koramangala, resetServer, whitefield } from '../harness';
+import { aCommuter, aHost, at, expectNothingBroken, sweep } from './builders';
+
+beforeEach(resetServer);
+afterEach(expectNothingBroken);
+
+const atNoon = { stops: [koramangala, whitefield], scheduledAt: at('12:00') };
+
+/** Today's leg holds a taxi, and tomorrow's is looking for a seat. */
+async function aLegWithTaxi() {
+  const commuter = await aCommuter({ weekdays: [2, 3] });
+  const { legs } = await commuter.passenger.bookLegTaxi({ id: commuter.legId });
+  return { ...commuter, taxiTripId: String(legs[0].taxiTripId) };
+}
+
+describe('choosing a seat for a leg that has a taxi', () => {
+  async function aChosenSeat({ instantBook }: { instantBook: boolean }) {
+    const commuter = await aLegWithTaxi();
+    const { host, ride } = await aHost({ instantBook });
+    const { legs } = await commuter.passenger.swapLegSeat({ id: commuter.legId, rideId: ride.id });
+    return { ...commuter, host, legs };
+  }
+
+  it('replaces the taxi at once with an instant seat', async () => {
+    const { legs } = await aChosenSeat({ instantBook: true });
+
+    expect(legs[0]).toMatchObject({ seat: { isConfirmed: true }, taxiTripId: null });
+  });
+
+  it('keeps the taxi until the host answers', async () => {
+    const { legs, taxiTripId } = await aChosenSeat({ instantBook: false });
+
+    expect(legs[0]).toMatchObject({ bookingId: null, taxiTripId });
+  });
+
+  it('replaces the taxi when the host accepts', async () => {
+    const { host, leg } = await aChosenSeat({ instantBook: false });
+    const [{ id }] = (await host.listSeatRequests()).items;
+
+    await host.acceptBooking({ id });
+    await sweep();
+
+    expect(await leg()).toMatchObject({ bookingId: id, taxiTripId: null });
+  });
+
+  it('leaves no request behind when the leg is skipped', async () => {
+    const { passenger, legId } = await aChosenSeat({ instantBook: false });
+
+    await passenger.skipLeg({ id: legId });
+
+    expect((await passenger.listTrips({ when: 'upcoming' })).items).toEqual([]);
+  });
+});
+
+describe('a leg’s taxi that the passenger changes', () => {
+  async function aChangedTaxi(changes: Partial<typeof atNoon>) {
+    const commuter = await aLegWithTaxi();
+    const order = await anOrder(commuter.passenger, { ...atNoon, ...changes });
+    await commuter.passenger.changeTaxiTrip({ ...order, id: commuter.taxiTripId });
+    await sweep();
+    return commuter;
+  }
+
+  it('stays the leg’s when it leaves a little later', async () => {
+    const { leg, taxiTripId } = await aChangedTaxi({ scheduledAt: at('12:40') });
+
+    expect((await leg()).taxiTripId).toBe(taxiTripId);
+  });
+
+  it('passes to the leg of the day that it is moved to', async () => {
+    const { reload, taxiTripId } = await aChangedTaxi({ scheduledAt: at('12:00', 1) });
+
+    expect((await reload()).legs).toMatchObject([{ status: 'skipped' }, { taxiTripId }]);
+  });
+
+  it('outlives the commute once it goes elsewhere', async () => {
+    const { passenger, commute, taxiTripId } = await aChangedTaxi({ stops: [koramangala, hebbal] });
+
+    await passenger.stopCommute({ id: commute.id });
+
+    expect((await passenger.getTaxiTrip({ id: taxiTripId })).status).toBe('scheduled');
+  });
+});
+
+describe('a taxi that the passenger prefers to a seat', () => {
+  it('takes the place of the leg’s unanswered request', async () => {
+    await aHost({ instantBook: false });
+    const { passenger, leg } = await aCommuter();
+
+    const { id } = await bookTaxi(passenger, atNoon);
+    await sweep();
+
+    expect(await leg()).toMatchObject({ bookingId: null, taxiTripId: id });
+  });
+
+  it('is not told of the seat that was given up for it', async () => {
+    await aHost();
+    const { passenger, legId } = await aCommuter();
+
+    await passenger.bookLegTaxi({ id: legId });
+    await sweep();
+
+    expect(await passenger.notificationKinds()).not.toContain('seat_for_taxi');
+  });
+});
