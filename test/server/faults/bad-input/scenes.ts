@@ -6,6 +6,7 @@ import { runUpFare } from '../../../steps/money';
 import {
   aCard,
   aCompletedRide,
+  airport,
   anApprovedUser,
   anArrivingTrip,
   anAssignedTrip,
@@ -181,7 +182,14 @@ const SCENES: Partial<Record<EndpointName | ClientEventName, SetUp>> = {
   },
   quoteStops: changingStops,
   changeStops: changingStops,
-  answerStopRequest: driverOf(aTripInProgress),
+  async answerStopRequest() {
+    const { rider, driver, trip } = await aTripInProgress();
+    const { id, stopRequest } = await rider.changeStops({
+      id: trip.id,
+      stops: [koramangala, airport],
+    });
+    return [driver, { id, requestId: stopRequest?.id, agrees: false }];
+  },
   'driver:online': ownVehicle,
   'request:accept': driverOf(anOfferedTrip),
   'request:decline': driverOf(anOfferedTrip),
