@@ -2,7 +2,7 @@ import { istDate, istMoment, type Guest, type PublicUser, type TaxiTrip } from '
 import type { Context } from '../../context';
 import type { Tx } from '../../dao/db';
 import { countGuestTrips, type TaxiTripRow, type TripOrder } from '../../dao/taxi-trip-dao';
-import { getUser, type UserRow } from '../../dao/user-dao';
+import type { UserRow } from '../../dao/user-dao';
 import { Refusal } from '../../refusal/refusal';
 import { toPublicUser } from '../user/user-view';
 
