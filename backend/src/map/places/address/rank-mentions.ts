@@ -68,12 +68,12 @@ export function rankMentions(
   function scoreAt(point: LatLon, mention: Mention): number {
     const pinCodeFit = pinCodeCentre ? closeness(point, [pinCodeCentre], PIN_CODE_REACH_KM) : 0;
     const fits = addNeighbours(mention.fits, point, mentions);
-    const ownShare = toShare(mention.fits);
+    const firstPartShare = toShare(fits.filter((_, idx) => address.words[idx]?.partIdx === 0));
     return (
       toShare(fits) -
-      OUTSIDE_LOCALITY_LOSS * ownShare * measureOutside(fits, localityIdxs) +
+      OUTSIDE_LOCALITY_LOSS * firstPartShare * measureOutside(fits, localityIdxs) +
       (PIN_CODE_WEIGHT * pinCodeFit) / totalWeight +
-      scoreAppeal(mention.place.importance, ownShare, distanceM(near, point))
+      scoreAppeal(mention.place.importance, toShare(mention.fits), distanceM(near, point))
     );
   }
 
