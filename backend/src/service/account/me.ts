@@ -2,7 +2,7 @@ import type { User, UserChanges } from '@humraah/contract';
 import type { Context } from '../../context';
 import { resetUnclaimedPayouts } from '../../dao/payout-dao';
 import { getUser, saveCallConsent, updateProfile } from '../../dao/user-dao';
-import { reviewNewName } from '../verification/review-new-name';
+import { reviewNewName } from '../verification/review-again';
 import { lockExistingUser } from '../user/standing';
 import { toUser } from '../user/user-view';
 

@@ -12,6 +12,7 @@ import { Refusal } from '../../refusal/refusal';
 import { encodePhoto } from '../user/encode-photo';
 import { isStaff, lockExistingUser } from '../user/standing';
 import { toUser } from '../user/user-view';
+import { reviewNewPortrait } from '../verification/review-again';
 
 /** Anyone who is signed in may see a portrait. Only its owner and verifiers may see a document. */
 export async function getPhoto(ctx: Context, viewerId: string, id: string): Promise<PhotoRow> {
@@ -35,6 +36,7 @@ export async function setPhoto(ctx: Context, userId: string, upload: Buffer | nu
     const user = await lockExistingUser(tx, userId);
     if (user.photoId) await deletePhoto(tx, user.photoId);
     const photoId = jpeg && (await insertPhoto(tx, { ownerId: userId, kind: 'portrait', jpeg }));
+    if (photoId) await reviewNewPortrait(ctx, tx, userId);
     return toUser(await setPortrait(tx, userId, photoId));
   });
 }

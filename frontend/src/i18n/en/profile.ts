@@ -38,12 +38,14 @@ export const profile = {
   edit: {
     title: 'Edit profile',
     photoHint: 'A clear photo helps people find you.',
+    driverPhotoHint:
+      'We check a new photo against your ID. You can drive meanwhile, without your verified tick.',
     name: 'Full name',
     nameHint: 'Write it as it is on your ID.',
     onlyPhotoSaved: 'Your photo was saved, but your name was not.',
     verifiedNameHint:
       'If you change it, your verified tick is removed until we check the name against your ID.',
-    phone: 'Your number is never shown to other users.',
+    phone: 'Others get your number only if you allow calls, or call them.',
     saved: 'Profile saved',
   },
   places: {
@@ -151,7 +153,7 @@ export const profile = {
       'Name, number, photo, documents, saved places, cards, contacts, chats and location history.',
     kept: 'Trip and payment records are kept',
     keptHint:
-      'They no longer carry your name or number. Only a debt or a suspension is tied to a coded form of your number, for %{days} days.',
+      'They no longer carry your name or number. Only a debt or a suspension is tied to a coded form of your number, for %{days} days. Any safety alert keeps what it needs until it is closed.',
     start: 'Delete my account',
     question: 'Delete your account permanently?',
     signedOut: 'You will be signed out on every phone.',

@@ -32,6 +32,7 @@ export function EditProfilePage(): ReactElement {
 
 function Form({ me }: { me: User }): ReactElement {
   const { draft, ...form } = useEditProfile(me);
+  const mayDrive = me.verificationStatus === 'approved';
 
   return (
     <Screen
@@ -47,7 +48,7 @@ function Form({ me }: { me: User }): ReactElement {
         <Column gap="md" align="center">
           <Avatar name={me.name} source={form.portrait} size={112} square />
           <Text color="textSecondary" align="center">
-            {t('profile.edit.photoHint')}
+            {t(mayDrive ? 'profile.edit.driverPhotoHint' : 'profile.edit.photoHint')}
           </Text>
           <Row gap="sm" justify="center" wrap>
             <Button

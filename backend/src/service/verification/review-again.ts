@@ -2,7 +2,7 @@ import type { DocType } from '@humraah/contract';
 import type { Context } from '../../context';
 import type { Tx } from '../../dao/db';
 import type { UserRow } from '../../dao/user-dao';
-import { requeueDocuments } from '../../dao/verification-dao';
+import { listDocumentsOf, requeueDocuments } from '../../dao/verification-dao';
 import { refreshVerification } from './status';
 import { keepOneCopy } from './renewals';
 
@@ -16,4 +16,17 @@ export async function reviewNewName(ctx: Context, tx: Tx, user: UserRow): Promis
     await keepOneCopy(tx, { userId: user.id, docType, vehicleId: null });
   await requeueDocuments(tx, user.id, docTypes, ctx.clock.now());
   await refreshVerification(tx, user.id);
+}
+
+/**
+ * People check a driver's or host's face before they get in, so a new portrait sends the ID back
+ * for review. Until a licence is approved, its verifier has yet to see the portrait anyway.
+ */
+export async function reviewNewPortrait(ctx: Context, tx: Tx, userId: string): Promise<void> {
+  const hasLicence = (await listDocumentsOf(tx, userId)).some(
+    ({ docType, status }) => docType === 'licence' && status === 'approved',
+  );
+  if (!hasLicence) return;
+  await requeueDocuments(tx, userId, ['id'], ctx.clock.now());
+  await refreshVerification(tx, userId);
 }
