@@ -16,6 +16,7 @@ CREATE TABLE commutes (
   card_id uuid,
   fallback text NOT NULL CHECK (fallback IN ('ask', 'taxi')),
   max_taxi_fare_paise integer,
+  women_only boolean NOT NULL DEFAULT false,
 
   pause jsonb,
   missed_in_a_row integer NOT NULL DEFAULT 0,

@@ -13,13 +13,13 @@ export interface CommuteRow extends CommuteTerms {
 }
 
 const TERM_COLUMNS = `origin, destination, weekdays, leave_at, return_at, max_seat_price_paise,
-  payment_method, card_id, fallback, max_taxi_fare_paise`;
+  payment_method, card_id, fallback, max_taxi_fare_paise, women_only`;
 
 function termValues(terms: CommuteTerms): unknown[] {
   const { origin, destination, weekdays, leaveAt, returnAt } = terms;
   const { maxSeatPricePaise, paymentMethod, cardId, fallback, maxTaxiFarePaise } = terms;
   const paying = [maxSeatPricePaise, paymentMethod, cardId, fallback, maxTaxiFarePaise];
-  return [origin, destination, weekdays, leaveAt, returnAt, ...paying];
+  return [origin, destination, weekdays, leaveAt, returnAt, ...paying, terms.womenOnly ?? false];
 }
 
 export function insertCommute(
@@ -30,7 +30,7 @@ export function insertCommute(
 ): Promise<CommuteRow> {
   return tx.one(
     `INSERT INTO commutes (user_id, summary_at, ${TERM_COLUMNS})
-     VALUES ($1, $2, $3, $4, $5, $6, $7, $8, $9, $10, $11, $12) RETURNING *`,
+     VALUES ($1, $2, $3, $4, $5, $6, $7, $8, $9, $10, $11, $12, $13) RETURNING *`,
     [userId, summaryAt, ...termValues(terms)],
   );
 }
@@ -40,7 +40,7 @@ export async function saveCommute(tx: Tx, commute: CommuteRow): Promise<void> {
   const { id, pause, missedInARow, stoppedAt, planAt, summaryAt } = commute;
   await tx.run(
     `UPDATE commutes SET (pause, missed_in_a_row, stopped_at, plan_at, summary_at, ${TERM_COLUMNS})
-       = ($2, $3, $4, $5, $6, $7, $8, $9, $10, $11, $12, $13, $14, $15, $16)
+       = ($2, $3, $4, $5, $6, $7, $8, $9, $10, $11, $12, $13, $14, $15, $16, $17)
      WHERE id = $1`,
     [id, pause, missedInARow, stoppedAt, planAt, summaryAt, ...termValues(commute)],
   );

@@ -43,6 +43,14 @@ export async function unlinkTaxiFromLeg(tx: Tx, tripId: string): Promise<void> {
   ]);
 }
 
+export function findLatestLegTaxi(
+  db: Db,
+  legId: string,
+): Promise<{ womanDriver: boolean } | undefined> {
+  const sql = 'SELECT woman_driver FROM taxi_trips WHERE leg_id = $1 ORDER BY seq DESC LIMIT 1';
+  return db.row(sql, [legId]);
+}
+
 export function claimEndedTaxi(db: Db, now: Date, skipIds: string[]): Promise<DueRow | undefined> {
   return db.row(
     `SELECT t.id, least(t.ended_at, $1) AS due_at

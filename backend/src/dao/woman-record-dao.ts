@@ -15,7 +15,7 @@ export function saveWomanRecord(
   return tx.one('UPDATE users SET woman_record = $2 WHERE id = $1 RETURNING *', [userId, status]);
 }
 
-/** Tells whether the user has an unfinished trip, in any role, that is only for women. */
+/** Tells whether the user has a commute, or an unfinished trip in any role, that is only for women. */
 export async function hasWomenOnlyTrip(db: Db, userId: string): Promise<boolean> {
   const trip = await db.row(
     `SELECT FROM carpool_rides WHERE host_id = $1 AND ended_at IS NULL AND women_only
@@ -25,6 +25,8 @@ export async function hasWomenOnlyTrip(db: Db, userId: string): Promise<boolean>
      UNION ALL
      SELECT FROM taxi_trips
      WHERE (rider_id = $1 OR driver_id = $1) AND ended_at IS NULL AND woman_driver
+     UNION ALL
+     SELECT FROM commutes WHERE user_id = $1 AND stopped_at IS NULL AND women_only
      LIMIT 1`,
     [userId],
   );

@@ -29,7 +29,7 @@ export const companionRefusals: RefusalTexts<CompanionRefusalCode> = {
   },
   woman_record_in_use: {
     status: 409,
-    en: 'You have a trip that is for women only. Finish or cancel it first.',
-    hi: 'आपकी एक यात्रा सिर्फ़ महिलाओं के लिए है। पहले उसे पूरा या रद्द करें।',
+    en: 'You have a trip or a commute that is for women only. Finish or cancel it first.',
+    hi: 'आपकी कोई यात्रा या रोज़ का सफ़र सिर्फ़ महिलाओं के लिए है। पहले उसे पूरा या रद्द करें।',
   },
 };

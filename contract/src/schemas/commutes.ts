@@ -22,6 +22,8 @@ export const commuteTermsSchema = paymentChoiceSchema.extend({
   fallback: z.enum(['ask', 'taxi']).default('ask'),
   /** A Mini whose estimate is above this is never booked without asking. */
   maxTaxiFarePaise: amountPaiseSchema.nullish(),
+  /** It takes only women-only rides and women drivers. An edit that leaves this out keeps it. */
+  womenOnly: z.boolean().optional(),
 });
 export type CommuteTerms = z.infer<typeof commuteTermsSchema>;
 

@@ -36,6 +36,7 @@ export interface TripToRepeat {
   destination: Place;
   at: string;
   paymentMethod: PaymentMethod;
+  womenOnly: boolean;
 }
 
 export type StackParams = {

@@ -5,7 +5,7 @@ import { choosePlace } from '../../browser/harness/hosting';
 import { inMinutes, tomorrowAt } from '../../browser/harness/server';
 import { bookSeats, offerRide } from '../../steps/carpool';
 import { bookTaxi } from '../../steps/taxi';
-import { asUpload } from '../../steps/verification';
+import { approvePending, asUpload } from '../../steps/verification';
 import { aNewPerson, type Scenes } from '../scene';
 
 const aWoman = () => aNewPerson({ name: 'Asha Rao', isWoman: true });
@@ -14,6 +14,7 @@ const aPortrait = async () => asUpload(await drawPortrait({ hasLongHair: true })
 async function aRatedHost() {
   const host = await aNewPerson({ name: 'Meghna Iyer', vehicleClass: 'sedan', isWoman: true });
   await host.setPhoto({}, await aPortrait());
+  await approvePending(await aNewPerson({ isVerifier: true }), host);
   const [ride, passenger] = [
     await offerRide(host, { departAt: await inMinutes(20) }),
     await aWoman(),
@@ -97,5 +98,13 @@ export const scenes: Scenes = {
     await shot('taxi-quote');
     await tap(t('taxiOptions.title'));
     await shot('taxi-options');
+  },
+
+  async 'a women-only commute'(openPhone) {
+    const { t, tap, shot } = await openPhone({ signedInAs: await aWoman() });
+    await tap(t('shell.tabs.Carpool'));
+    await tap(t('commutes.setUp'));
+    await tap(t('companions.women.only'));
+    await shot('commute-form');
   },
 };

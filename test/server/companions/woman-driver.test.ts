@@ -63,6 +63,18 @@ it('does not fall back to a man when the woman gives the trip up', async () => {
   expect((await man.getDriverState()).offer).toBeNull();
 });
 
+it('does not fall back to a man while it keeps searching', async () => {
+  await askForAWoman({ scheduledAt: inMinutes(20), keepSearching: true });
+  await clock.advance({ minutes: 5 });
+  await clock.advance({ minutes: 5 });
+  await anOnlineDriver({ at: northOf(koramangala, 200) });
+  const woman = await anOnlineDriver({ isWoman: true });
+
+  await clock.advance({ seconds: 1 });
+
+  expect((await woman.getDriverState()).offer).not.toBeNull();
+});
+
 it('cannot be accepted by a driver who has removed her record', async () => {
   const driver = await anOnlineDriver({ isWoman: true });
   const { trip } = await askForAWoman();

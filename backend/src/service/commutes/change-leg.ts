@@ -16,7 +16,7 @@ import { toMatchedRides } from '../carpool/matched-ride-view';
 import { onePage } from '../requests/paging';
 import { listSeatsForTaxi } from '../trips/seat-swap/find-seats';
 import { swapTaxiForSeat } from '../trips/seat-swap/swap-taxi';
-import { listSeatChoices } from './choose-seat';
+import { listLegSeatChoices } from './choose-seat';
 import { getCommute } from './commute-view';
 import { findLegOfCommute, lockLegOfCommute, moveLeg, type LegOfCommute } from './leg-status';
 import {
@@ -79,7 +79,7 @@ export async function listLegSeats(
   const taxi = seen.leg.taxiTripId && (await findTaxiTrip(ctx.db, seen.leg.taxiTripId));
   const choices = taxi
     ? await listSeatsForTaxi(ctx, taxi)
-    : await listSeatChoices(ctx, userId, seen.leg);
+    : await listLegSeatChoices(ctx, seen);
   const rides = await toMatchedRides(ctx, choices.slice(0, SEATS_SHOWN), userId, seen.leg);
   const needsUpi = seen.commute.paymentMethod === 'upi';
   return onePage(
@@ -99,7 +99,7 @@ export async function swapLegSeat(
     return changeLeg(ctx, seen, (tx) => reviewAfterCommit(ctx, tx, [id]));
   }
 
-  const choices = await listSeatChoices(ctx, userId, seen.leg);
+  const choices = await listLegSeatChoices(ctx, seen);
   return changeLeg(ctx, seen, async (tx, locked) => {
     await lockRide(tx, seat.rideId);
     const held = await lockOpenLegsTrip(tx, locked);

@@ -6,9 +6,12 @@ import type { Context } from '../../context';
 import type { LegRow } from '../../dao/commute-leg-dao';
 import { listRideHistories, type RideHistory } from '../../dao/leg-choice-dao';
 import type { RideRow } from '../../dao/ride-dao';
+import type { RideSearch } from '../../dao/ride-search-dao';
 import { findHits, type Hit } from '../carpool/find-hits';
 import type { JourneyMatch } from '../carpool/match-journey';
+import type { LegOfCommute } from './leg-status';
 import { seatWindow } from './leg-times';
+import { isWomenOnlyLeg } from './women-only-leg';
 
 export const DISLIKED_UP_TO_STARS = 2;
 const LIKED_FROM_STARS = 4;
@@ -23,14 +26,19 @@ export interface SeatChoice extends Hit {
   history: RideHistory;
 }
 
+export async function listLegSeatChoices(ctx: Context, seen: LegOfCommute): Promise<SeatChoice[]> {
+  const womenOnly = await isWomenOnlyLeg(ctx.db, seen);
+  return listSeatChoices(ctx, seen.commute.userId, { ...seen.leg, womenOnly });
+}
+
 /** Lists the rides that pass near a leg's time, at any price, with the one to try first at the top. */
 export async function listSeatChoices(
   ctx: Context,
   passengerId: string,
-  leg: WantedSeat,
+  leg: WantedSeat & { womenOnly: boolean },
 ): Promise<SeatChoice[]> {
   const { start, end } = seatWindow(ctx.rules, leg);
-  const search = {
+  const search: RideSearch = {
     passengerId,
     origin: leg.origin,
     destination: leg.destination,
@@ -38,6 +46,7 @@ export async function listSeatChoices(
     departsAfter: addDays(start, -1),
     departsUntil: end,
     arrivesAfter: start,
+    only: leg.womenOnly ? 'women' : undefined,
   };
   const now = ctx.clock.now();
   const hits = await findHits(ctx, search, Infinity, ({ match }) =>

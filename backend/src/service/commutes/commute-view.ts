@@ -62,6 +62,7 @@ async function toCommute(ctx: Context, commute: CommuteRow): Promise<Commute> {
     cardId: commute.cardId,
     fallback: commute.fallback,
     maxTaxiFarePaise: commute.maxTaxiFarePaise,
+    womenOnly: commute.womenOnly,
     pause: isPauseOver ? null : commute.pause,
     stoppedAt: commute.stoppedAt?.toISOString() ?? null,
     legs,

@@ -8,7 +8,7 @@ import { quoteMini } from '../carpool/compare-taxi';
 import {
   hasEnoughRequests,
   isConfirmedAtOnce,
-  listSeatChoices,
+  listLegSeatChoices,
   type SeatChoice,
 } from './choose-seat';
 import { fallBack } from './fall-back';
@@ -54,7 +54,7 @@ async function takeBestSeat(ctx: Context, seen: LegOfCommute): Promise<'booked' 
   if (mayHaveLeft) return { obstacle: null };
   if (await isCardResting(ctx, commute)) return { obstacle: 'card_failed' };
 
-  const choices = (await listSeatChoices(ctx, seen.commute.userId, seen.leg)).filter((choice) =>
+  const choices = (await listLegSeatChoices(ctx, seen)).filter((choice) =>
     isWorthTrying(ctx, leg, choice),
   );
   const affordable = choices.filter(

@@ -14,6 +14,7 @@ import { createTaxiTrip } from '../taxi/book-taxi';
 import { cancelAsRider } from '../taxi/cancel-trip';
 import { createQuote } from '../taxi/quote-trip';
 import { moveLeg, type LegOfCommute } from './leg-status';
+import { isWomenOnlyLeg } from './women-only-leg';
 
 /** This is the seat or the taxi that a leg holds, if it holds one. */
 export interface HeldTrip {
@@ -66,7 +67,8 @@ export async function bookTaxiForLeg(
   { quoteId, collectsDues }: { quoteId: string; collectsDues: boolean },
 ): Promise<TaxiTripRow> {
   const { userId, paymentMethod, cardId } = locked.commute;
-  const order = { quoteId, vehicleClass: 'mini', paymentMethod, cardId } as const;
+  const womanDriver = await isWomenOnlyLeg(tx, locked);
+  const order = { quoteId, vehicleClass: 'mini', paymentMethod, cardId, womanDriver } as const;
   const trip = await createTaxiTrip(ctx, tx, userId, order, { collectsDues });
   await holdTaxi(ctx, tx, locked, trip.id);
   return trip;

@@ -82,15 +82,17 @@ async function replanLeg(ctx: Context, tx: Tx, locked: LegOfCommute): Promise<vo
 function stillSuits(
   rules: Rules,
   { commute, leg }: LegOfCommute,
-  { seat }: HeldTrip,
+  { seat, taxi }: HeldTrip,
   plan: LegPlan,
 ): boolean {
   if (!hasSamePlaces(leg, plan)) return false;
+  if (commute.womenOnly && taxi?.womanDriver === false) return false;
   if (!seat) return isEqual(leg.at, plan.at);
 
   const { match, amountPaise, status, paymentMethod, cardId, isAutomatic } = seat.booking;
   const passesInTime = isWithinInterval(match.boardAt, seatWindow(rules, plan));
   if (!isAutomatic) return passesInTime || isEqual(leg.at, plan.at);
+  if (commute.womenOnly && !seat.ride.womenOnly) return false;
   // A request is charged when it is accepted, which must not be by a method that was given up.
   const isPaidRight =
     status === 'confirmed' ||

@@ -9,7 +9,7 @@ import { requireFreeToBook } from '../money/dues';
 import { checkPaymentChoice } from '../money/payment-choice';
 import { routeTrip } from '../places/route-trip';
 import { createOnce, type IdempotencyKey } from '../requests/create-once';
-import { lockUserInGoodStanding } from '../user/standing';
+import { lockUserInGoodStanding, requireWomanRecord } from '../user/standing';
 import { getCommute } from './commute-view';
 import { nextEvening, planDay, planWeek, seatWindow } from './leg-times';
 import { alterCommute } from './pause-commute';
@@ -59,7 +59,8 @@ async function checkTerms(
   userId: string,
   input: CommuteTerms & { id?: string },
 ): Promise<CommuteTerms> {
-  await lockUserInGoodStanding(tx, userId);
+  const user = await lockUserInGoodStanding(tx, userId);
+  if (input.womenOnly) requireWomanRecord(user);
   const others = (await listRunningCommutes(tx, userId)).filter(({ id }) => id !== input.id);
   if (others.length >= MAX_COMMUTES)
     throw new Refusal('too_many_commutes', { count: MAX_COMMUTES });

@@ -15,12 +15,20 @@ import { MenuGroup, MenuRow } from '@/components';
 import { t } from '@/i18n';
 import type { TripToRepeat } from '@/router/routes';
 
+interface MakeCommuteButtonProps {
+  booked: Booking | TaxiTrip;
+  isOnWomenOnlyRide?: boolean;
+}
+
 /** Offers to repeat a booked journey, unless one of the user's commutes already makes it. */
-export function MakeCommuteButton({ booked }: { booked: Booking | TaxiTrip }): ReactElement | null {
+export function MakeCommuteButton({
+  booked,
+  isOnWomenOnlyRide = false,
+}: MakeCommuteButtonProps): ReactElement | null {
   const navigation = useNavigation();
   const { matchRadiusM } = useRules().carpool;
   const commutes = useCommutes({ refetchOnMount: false }).data;
-  const trip = toTripToRepeat(booked);
+  const trip = toTripToRepeat(booked, isOnWomenOnlyRide);
   if (!trip || !commutes || commutes.length >= MAX_COMMUTES) return null;
 
   const isAnEnd = (place: Place): boolean =>
@@ -40,12 +48,16 @@ export function MakeCommuteButton({ booked }: { booked: Booking | TaxiTrip }): R
   );
 }
 
-function toTripToRepeat(booked: Booking | TaxiTrip): TripToRepeat | null {
-  const { paymentMethod } = booked;
+function toTripToRepeat(
+  booked: Booking | TaxiTrip,
+  isOnWomenOnlyRide: boolean,
+): TripToRepeat | null {
+  const womenOnly = 'journey' in booked ? isOnWomenOnlyRide : booked.womanDriver;
+  const choices = { paymentMethod: booked.paymentMethod, womenOnly };
   if ('journey' in booked)
-    return booked.journey && { ...booked.journey, at: booked.boardAt, paymentMethod };
+    return booked.journey && { ...booked.journey, at: booked.boardAt, ...choices };
 
   const [origin, destination] = [booked.stops[0], booked.stops.at(booked.wait?.stopIdx ?? -1)];
   if (!origin || !destination || booked.guest) return null;
-  return { origin, destination, at: booked.scheduledAt ?? booked.createdAt, paymentMethod };
+  return { origin, destination, at: booked.scheduledAt ?? booked.createdAt, ...choices };
 }

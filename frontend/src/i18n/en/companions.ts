@@ -53,6 +53,7 @@ export const companions = {
     removeConfirm: 'Yes, remove it',
     only: 'Women only',
     onlyHint: 'Only women whose ID we have checked can see and book it',
+    commuteHint: 'We book only women-only rides, and taxis with a woman driver',
     everySeat: 'This ride is for women only, so book seats only for women.',
     refused: 'This ride is for women only',
     refusedHint: 'A woman can unlock such rides under “Travel with women” in Profile.',

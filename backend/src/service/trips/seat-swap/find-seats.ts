@@ -40,12 +40,10 @@ export async function listSeatsForTaxi(ctx: Context, trip: TaxiTripRow): Promise
   const choices = await listSeatChoices(ctx, trip.riderId, {
     ...journeyOf(trip),
     at: trip.startsAt,
+    womenOnly: trip.womanDriver,
   });
   const cheaper = choices.filter(
-    ({ ride, history }) =>
-      ride.pricePerSeatPaise < trip.fareEstimatePaise &&
-      (ride.womenOnly || !trip.womanDriver) &&
-      !history.hasIgnored,
+    ({ ride, history }) => ride.pricePerSeatPaise < trip.fareEstimatePaise && !history.hasIgnored,
   );
   cheaper.sort((a, b) => Number(a.history.wasGivenUp) - Number(b.history.wasGivenUp));
   return cheaper.length > 0 ? keepBookable(ctx, trip, cheaper) : [];

@@ -32,6 +32,7 @@ export interface CommuteDraft extends Record<LimitName, string | null> {
   leaveAt: string;
   returnAt: string | null;
   fallback: CommuteTerms['fallback'];
+  womenOnly: boolean;
   /** This is null while the user's usual way to pay applies. */
   payment: PaymentChoice | null;
 }
@@ -45,6 +46,7 @@ const BLANK = {
   maxSeatPrice: null,
   maxTaxiFare: null,
   fallback: 'ask',
+  womenOnly: false,
   payment: null,
 } as const;
 
@@ -59,6 +61,7 @@ export function draftFromTrip({
   destination,
   at,
   paymentMethod,
+  womenOnly,
 }: TripToRepeat): CommuteDraft {
   const { weekday } = istParts(new Date(at));
   return {
@@ -67,6 +70,7 @@ export function draftFromTrip({
     destination,
     weekdays: WORKING_DAYS.includes(weekday) ? WORKING_DAYS : [weekday],
     leaveAt: toTimeOfDay(roundToNearestMinutes(at, { nearestTo: 5 })),
+    womenOnly,
     payment: { paymentMethod },
   };
 }
@@ -89,6 +93,7 @@ export function draftFromCommute(commute: Commute): CommuteDraft {
     leaveAt,
     returnAt,
     fallback,
+    womenOnly: commute.womenOnly ?? false,
     maxSeatPrice: toTypedRupees(commute.maxSeatPricePaise),
     maxTaxiFare: commute.maxTaxiFarePaise ? toTypedRupees(commute.maxTaxiFarePaise) : null,
     payment: { paymentMethod, cardId },
@@ -122,6 +127,7 @@ export function commuteDraftSchema(
       leaveAt,
       returnAt: leaveAt.nullable(),
       fallback: z.literal(fallback),
+      womenOnly: z.boolean(),
       payment: z.custom<CommuteDraft['payment']>(),
       maxSeatPrice: limit('maxSeatPrice'),
       maxTaxiFare: fallback === 'taxi' ? limit('maxTaxiFare') : typed.transform(() => null),

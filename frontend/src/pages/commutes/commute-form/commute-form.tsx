@@ -17,6 +17,7 @@ import {
 import { FallbackSection, PriceSection } from './components/paying-sections';
 import { PlacesSection } from './components/places-section';
 import { TimesSection } from './components/times-section';
+import { WomenOnlySection } from './components/women-only-section';
 import { useCommuteForm } from './use-commute-form';
 
 export function CommuteFormPage({ route }: ScreenProps<'CommuteForm'>): ReactElement {
@@ -50,6 +51,7 @@ function Form({ draft, editedId }: { draft: CommuteDraft; editedId?: string }): 
     >
       <PlacesSection control={control} />
       <TimesSection control={control} />
+      <WomenOnlySection control={control} />
       <PriceSection
         control={control}
         taxiFarePaise={taxiFarePaise}

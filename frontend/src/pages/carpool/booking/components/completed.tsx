@@ -84,7 +84,7 @@ export function Completed({ booking, ride, journey }: CompletedProps): ReactElem
       </Ticket>
       <RatingCard tripRef={id} commentHint={t('companions.host.commentIsPublic')} />
       {!isUnpaid && paymentPanel}
-      <MakeCommuteButton booked={booking} />
+      <MakeCommuteButton booked={booking} isOnWomenOnlyRide={ride.womenOnly} />
       <Card padded={false}>
         <LegMap ride={ride} leg={booking} driven={ride.drivenPolyline} />
       </Card>

@@ -72,7 +72,9 @@ export function Upcoming({ booking, ride }: BookedRide): ReactElement {
       ) : (
         <StatusHeading booking={booking} ride={ride} isDue={now >= new Date(ride.departAt)} />
       )}
-      {!isHostLate && !booking.isCharging && <MakeCommuteButton booked={booking} />}
+      {!isHostLate && !booking.isCharging && (
+        <MakeCommuteButton booked={booking} isOnWomenOnlyRide={ride.womenOnly} />
+      )}
       <KeptTaxi booking={booking} />
       {isConfirmed && <CallConsentQuestion caller="host" />}
       <RouteCard ride={ride} leg={booking}>
