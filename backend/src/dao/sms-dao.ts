@@ -75,6 +75,24 @@ export async function closeSmsAbout(db: Db, topic: string): Promise<void> {
   await db.run(`${CLOSE} WHERE topic = $1`, [topic]);
 }
 
+export async function closeSmsOfKind(db: Db, userId: string, kind: SmsKind): Promise<void> {
+  await db.run(`${CLOSE} WHERE user_id = $1 AND kind = $2`, [userId, kind]);
+}
+
+/** Counts the user's texts of one kind, sent or not, whose validity has not run out. */
+export async function countValidSms(
+  db: Db,
+  userId: string,
+  kind: SmsKind,
+  now: Date,
+): Promise<number> {
+  const { count } = await db.one<{ count: number }>(
+    'SELECT count(*) FROM sms_outbox WHERE user_id = $1 AND kind = $2 AND expires_at > $3',
+    [userId, kind, now],
+  );
+  return count;
+}
+
 /**
  * Closes the text that backs up one notification, or all such texts if no id is given, and returns
  * their number.

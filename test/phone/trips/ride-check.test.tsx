@@ -1,3 +1,5 @@
+import { send } from '@humraah/dev-server/client/http';
+
 import { driveTrip, startTrip } from '../../steps/taxi';
 import {
   clock,
@@ -41,6 +43,19 @@ describe('a ride check', () => {
     await clock.advance({ seconds: 1 });
 
     expect(await see('Your trip was ended far from your drop-off.')).toBeOnTheScreen();
+  });
+
+  it('is not texted to an open app, since the driver would hear the SMS arrive', async () => {
+    const { rider, driver, trip } = await aTripOnItsWay();
+    await launchApp({ signedInAs: rider });
+    await see('Safety');
+    await driver.endTaxiTrip({ id: trip.id });
+    await see(QUESTION);
+
+    await clock.advance({ seconds: 21 });
+
+    const latestSms = send(serverUrl(), { url: '/dev/sms', params: { phone: rider.user.phone } });
+    await expect(latestSms).rejects.toMatchObject({ code: 'not_found' });
   });
 
   it('is closed on the server by "I’m fine"', async () => {

@@ -41,6 +41,15 @@ describe('a ride check', () => {
     );
   });
 
+  it('is not texted once it has been answered', async () => {
+    const { rider } = await anAskedRider();
+    await answerOpenCheck(rider, 'help');
+
+    await clock.advance({ seconds: 20 });
+
+    expect(server.sms.sent).toEqual([]);
+  });
+
   it('asks the booker about a guest by name', async () => {
     const { rider } = await anAskedRider({ guest: { name: 'Amma', phone: '9845012345' } });
 

@@ -8,6 +8,7 @@ import {
   driveRide,
   mandya,
   northOf,
+  pingFrom,
   resetServer,
   server,
 } from '../harness';
@@ -23,6 +24,15 @@ async function aRideOnItsWay(overrides?: Parameters<typeof aStartedRide>[0]) {
   const car = aCar(seat.host, seat.ride);
   await car.driveRoute(2000);
   return { ...seat, car };
+}
+
+async function aRideComingToMandya() {
+  const { host, ride } = await anOfferedRide();
+  const passenger = await aUser();
+  const booking = await bookSeats(passenger, ride, { origin: mandya });
+  await clock.advanceTo(ride.departAt);
+  await host.startRide({ id: ride.id });
+  return { host, ride, passenger, booking };
 }
 
 describe('a passenger is asked', () => {
@@ -51,6 +61,25 @@ describe('a passenger is asked', () => {
     await clock.advance({ minutes: 10 });
 
     expect(await reasonsAskedOf(passenger)).toEqual(['silent']);
+  });
+
+  it('when the host goes silent before their boarding point', async () => {
+    const { host, ride, passenger, booking } = await aRideComingToMandya();
+    await pingFrom(host, ride.stops[0], ride.id);
+    await clock.advanceTo(booking.boardAt);
+
+    await clock.advance({ minutes: 10 });
+
+    expect(await reasonsAskedOf(passenger)).toEqual(['silent']);
+  });
+
+  it('when the car goes astray, though its first position came from down the road', async () => {
+    const { host, ride, passenger } = await aStartedRide();
+
+    await aCar(host, ride, along(ride, 4000)).driveTo(along(ride, 5000), 120);
+    await aCar(host, ride, along(ride, 5000)).driveTo(astray, 900);
+
+    expect(await reasonsAskedOf(passenger)).toEqual(['off_route']);
   });
 
   it.each(['completeRide', 'cancelRide'] as const)('after %s on the way', async (call) => {
@@ -93,11 +122,7 @@ describe('a passenger is not asked', () => {
   });
 
   it('before the car has come for them', async () => {
-    const { host, ride } = await anOfferedRide();
-    const passenger = await aUser();
-    await bookSeats(passenger, ride, { origin: mandya });
-    await clock.advanceTo(ride.departAt);
-    await host.startRide({ id: ride.id });
+    const { host, ride, passenger } = await aRideComingToMandya();
 
     await aCar(host, ride).driveTo(astray, 480);
 

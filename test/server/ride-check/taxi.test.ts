@@ -42,11 +42,11 @@ describe('a taxi off its route', () => {
     expect(await reasonsAskedOf(rider)).toEqual(['off_route']);
   });
 
-  it('asks when the car drives back along the route', async () => {
+  it('asks within minutes when the car drives back along the route', async () => {
     const { rider, car, trip } = await aTripWithCar({ stops: [koramangala, mysuru] });
     await car.driveTo(along(trip, 60_000), 3000);
 
-    await car.driveTo(along(trip, 52_000), 720);
+    await car.driveTo(along(trip, 55_000), 240);
 
     expect(await reasonsAskedOf(rider)).toEqual(['off_route']);
   });
@@ -221,13 +221,23 @@ describe('a taxi trip that ends', () => {
     expect(await reasonsAskedOf(rider)).toEqual([]);
   });
 
-  it('at once, before the car has moved, asks nothing', async () => {
+  it('at once, before the car has moved, asks nothing by day', async () => {
     const { rider, driver, id } = await aTripWithCar();
 
     await driver.endTaxiTrip({ id });
     await clock.advance({ seconds: 0 });
 
     expect(await reasonsAskedOf(rider)).toEqual([]);
+  });
+
+  it('at once asks at night', async () => {
+    await clock.advanceTo('2027-03-09T23:00:00+05:30');
+    const { rider, driver, id } = await aTripWithCar();
+
+    await driver.endTaxiTrip({ id });
+    await clock.advance({ seconds: 0 });
+
+    expect(await reasonsAskedOf(rider)).toEqual(['ended_short']);
   });
 
   it('by itself while the car moves asks about that alone', async () => {

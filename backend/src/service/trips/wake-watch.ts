@@ -6,12 +6,12 @@ import type { CarReport } from '../tracking/follow-car';
 import { distanceToStopM } from '../tracking/stop-point';
 import { nextWaypoint } from '../tracking/waypoints';
 
-/** A car off its route is looked at each time that it gets this much further from its next stop. */
+/** A straying car is looked at each time that it gets this much further from its next stop. */
 const LOOK_EVERY_M = 250;
 
 /**
- * Has a trip's trace read for ride checks now, if these pings end a gap or lead away off the route.
- * An ordinary ping costs two distances and no query.
+ * Has a trip's trace read for ride checks now, if these pings end a gap, or lead away from the next
+ * stop off the route or back along it. An ordinary ping costs two distances and no query.
  */
 export async function wakeWatch(ctx: Context, report: CarReport): Promise<void> {
   if (report.trip.startedAtMs !== null && isWorthALook(ctx.rules, report)) {
@@ -27,8 +27,8 @@ function isWorthALook(rules: Rules, { trip, planned, previous, moves }: CarRepor
   const nextStop = nextWaypoint(planned, trip);
   const stepsAway = (position: LatLon): number =>
     Math.floor(distanceToStopM(nextStop, position) / LOOK_EVERY_M);
-  return (
-    stepsAway(car) > stepsAway(previous) &&
-    locateOnLine(planned.line, car).offM > rules.rideCheck.offRouteM
-  );
+  if (stepsAway(car) <= stepsAway(previous)) return false;
+
+  const { offM, alongM } = locateOnLine(planned.line, car);
+  return offM > rules.rideCheck.offRouteM || alongM < locateOnLine(planned.line, previous).alongM;
 }

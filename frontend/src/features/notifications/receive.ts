@@ -54,12 +54,12 @@ export async function showNotification(notification: AppNotification): Promise<v
   if (wasSeen(id)) return;
   markAsSeen(id);
   await dropReminderIfCalledOff(notification);
-  // The open app asks the question itself, without a sound that the driver could hear.
-  if (kind === 'ride_check' && isAppInFront()) return;
 
   const content = { url: linkOf(notification), ...wordNotification(notification) };
   if (kind !== 'new_message') {
-    const wasShown = await alert({ ...content, id, channel: 'trips' });
+    // The open app asks a ride check itself, without a sound that the driver could hear.
+    const isOnScreen = kind === 'ride_check' && isAppInFront();
+    const wasShown = isOnScreen || (await alert({ ...content, id, channel: 'trips' }));
     if (wasShown && notification.needsAcknowledging) acknowledge(id);
   } else if (trip && !isReadingChat(trip.id)) {
     await alert({ ...content, id: chatAlertId(trip.id), channel: 'messages' });

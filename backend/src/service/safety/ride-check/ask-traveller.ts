@@ -16,7 +16,7 @@ import {
   saveRideCheckAnswer,
   withdrawRideCheck,
 } from '../../../dao/ride-check-dao';
-import { closeSmsAbout } from '../../../dao/sms-dao';
+import { closeSmsAbout, closeSmsOfKind } from '../../../dao/sms-dao';
 import { Refusal } from '../../../refusal/refusal';
 import type { Deadline } from '../../../sweep/deadline';
 import { notify } from '../../notifications/notify';
@@ -91,6 +91,7 @@ export async function answerRideCheck(
   input: RideCheckAnswer,
 ): Promise<void> {
   if (!(await saveRideCheckAnswer(ctx.db, userId, input))) throw new Refusal('not_found');
+  await closeSmsOfKind(ctx.db, userId, 'ride_check');
   ctx.events.emit(userId, 'ride-check:closed', {});
 }
 

@@ -17,8 +17,9 @@ import { describeRoute, type Traveller } from './traveller';
 
 /** A host and a passenger may agree to meet this far from the boarding point. */
 const MET_NEARBY_M = 1000;
+/** A car that has come this much nearer to the boarding point is still on its way there. */
+const COMING_BACK_M = 300;
 
-/** Lists the passengers who have got into a host's car. */
 export async function readPassengers(
   ctx: Context,
   tx: Tx,
@@ -31,9 +32,8 @@ export async function readPassengers(
   const rideTrace = await loadRideTrace(tx, ride, ride.endedAt ?? ctx.clock.now());
   const planned = tracked && (await ctx.routes.getPlanned(tracked));
 
-  return bookings.flatMap((booking): Traveller | [] => {
+  return bookings.map((booking): Traveller => {
     const aboard = findTimeAboard({ ride, booking }, rideTrace);
-    if (!aboard) return [];
     const { trace } = aboard;
     const passenger: Traveller = {
       userId: booking.passengerId,
@@ -65,28 +65,43 @@ function hadSeatOnTheRoad({ status, reason }: BookingRow): boolean {
   return status === 'confirmed' || status === 'completed' || reason === 'host_cancelled';
 }
 
-/** Finds when a passenger got in, and the trace since. Returns null while they are still waiting. */
+/** Finds when a passenger got in, and the trace since, which is empty while they are waiting. */
 function findTimeAboard(
   rideBooking: RideBooking,
   { pings, fromMs }: RideTrace,
-): Pick<Journey, 'boardedAtMs' | 'trace'> | null {
-  const { boarding, boardAtMs } = legOf(rideBooking);
-  // A host who never sends a position must not escape every check by it.
-  if (pings.length === 0) return { boardedAtMs: Math.max(fromMs, boardAtMs), trace: [] };
+): Pick<Journey, 'boardedAtMs' | 'trace'> {
+  const { boarding, drop, boardAtMs } = legOf(rideBooking);
+  const trace = sinceBoarding(toStopPoint(boarding), toStopPoint(drop), pings);
+  if (trace[0]) return { boardedAtMs: trace[0].atMs, trace };
 
-  const trace = sinceBoarding(toStopPoint(boarding), pings);
-  return trace[0] ? { boardedAtMs: trace[0].atMs, trace } : null;
+  // A host who stops sending positions may have picked the passenger up since, so silence counts.
+  return { boardedAtMs: Math.max(pings.at(-1)?.atMs ?? fromMs, boardAtMs), trace };
 }
 
-function sinceBoarding(boarding: StopPoint, pings: TimedPoint[]): TimedPoint[] {
+function sinceBoarding(boarding: StopPoint, drop: StopPoint, pings: TimedPoint[]): TimedPoint[] {
   const boardedIdx = pings.findIndex(
     (ping, idx) => isAtStop(boarding, ping) || passedUnseen(boarding, pings[idx - 1], ping),
   );
   if (boardedIdx >= 0) return pings.slice(boardedIdx);
+  if (wasFirstSeenBeyond(boarding, drop, pings)) return pings;
 
   const trace = sinceNearest(boarding, pings);
   const isNearby = (ping: TimedPoint): boolean => distanceToStopM(boarding, ping) <= MET_NEARBY_M;
   return trace.some(isNearby) && !trace.every(isNearby) ? trace : [];
+}
+
+/**
+ * A host may tap Start some way down the road. The car is then first seen nearer to the drop-off
+ * than the boarding point is, and it does not come back.
+ */
+function wasFirstSeenBeyond(boarding: StopPoint, drop: StopPoint, pings: TimedPoint[]): boolean {
+  const [first] = pings;
+  if (!first) return false;
+  const cameBackM = distanceToStopM(boarding, first) - nearestApproachM(boarding, pings);
+  return (
+    distanceToStopM(drop, first) < distanceToStopM(drop, boarding.place) &&
+    cameBackM < COMING_BACK_M
+  );
 }
 
 function measureShortM(places: StopPoint[], trace: TimedPoint[]): number {

@@ -1,4 +1,4 @@
-import { distanceM } from '@humraah/contract';
+import { distanceM, isNightInIndia } from '@humraah/contract';
 import type { Context } from '../../../context';
 import type { Tx } from '../../../dao/db';
 import { isFitToShow, type Fix } from '../../../dao/ping-dao';
@@ -70,6 +70,8 @@ function findWaitEndMs(trip: TaxiTripRow, trace: Fix[]): number | undefined {
 }
 
 function wasCalledOff(trip: TaxiTripRow, trace: Fix[], endedAtMs: number): boolean {
+  // Ending at once is also how a driver could take a rider away untracked, so at night we ask.
+  if (isNightInIndia(new Date(endedAtMs))) return false;
   const hasMoved = trace.some((ping) => distanceM(trace[0] ?? ping, ping) > CALLED_OFF.movedM);
   return !hasMoved && endedAtMs - startOf(trip).getTime() < CALLED_OFF.withinMs;
 }

@@ -4,7 +4,7 @@ import type { PlannedRoute } from '../../tracking/planned-route';
 import { nextWaypoint } from '../../tracking/waypoints';
 import type { Journey, JourneyEnd } from './judge-journey';
 
-/** A traveller is a taxi's rider, or a passenger who has got into a host's car. */
+/** A traveller is a taxi's rider, or a passenger of a ride that has started. */
 export interface Traveller {
   userId: string;
   trip: TripLink;
