@@ -89,6 +89,10 @@ export const appConfigSchema = z.object({
   textsScheduledTrips: z.boolean(),
   /** This is false until the operator has registered the text that gives a guest their PIN. */
   textsGuests: z.boolean(),
+  /** While this is false, an SOS reaches the emergency contacts only through the phone's SMS app. */
+  textsSos: z.boolean(),
+  /** The server can text an emergency contact the live link as a trip starts. */
+  textsTripLinks: z.boolean(),
 });
 export type AppConfig = z.infer<typeof appConfigSchema>;
 

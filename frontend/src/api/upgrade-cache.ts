@@ -43,6 +43,8 @@ const ADDED_FIELDS = [
   added<AppConfig>(['operatorUpiId'], {
     textsScheduledTrips: false,
     textsGuests: false,
+    textsSos: false,
+    textsTripLinks: false,
     grievance: null,
   }),
   added<User>(['roles', 'walletBalancePaise'], { allowsCalls: null, womanRecord: 'none' }),

@@ -10,7 +10,7 @@ export * from './gestures';
 export { closeApp, launchApp, openScreen, relaunchApp, untilStored } from './launch';
 export { anApprovedUser, aUser, aVerifier } from './people';
 export { phone } from './phone';
-export { clock, codeSentTo, inMinutes, serverUrl, setRules } from './server';
+export { clock, codeSentTo, inMinutes, serverUrl, setRules, unregisterTexts } from './server';
 
 beforeEach(() => {
   resetPhone();

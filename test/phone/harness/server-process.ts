@@ -35,10 +35,17 @@ try {
   const deletions = tables.map(({ tablename }, idx) => `t${idx} AS (DELETE FROM ${tablename})`);
   const emptyTables = () => ctx.db.run(`WITH ${deletions.join()} SELECT`);
 
+  const { canSend } = ctx.sms;
+  router.post('/test/unregister-texts', (_request, response) => {
+    ctx.sms.canSend = () => false;
+    response.json({});
+  });
+
   router.post('/test/reset', async (_request, response) => {
     // The last test's final call may still be writing, which fails the first try.
     await emptyTables().catch(emptyTables);
     Object.assign(ctx.rules, rulesSchema.parse({}));
+    ctx.sms.canSend = canSend;
     clock.skip((START_MS - clock.now().getTime()) / 1000);
     response.json({ now: clock.now() });
   });

@@ -28,6 +28,11 @@ export async function setRules(rules: object) {
   await send(url, { method: 'post', url: '/test/rules', data: rules });
 }
 
+/** For the rest of the test, the operator has registered no text but the sign-in code. */
+export async function unregisterTexts() {
+  await send(url, { method: 'post', url: '/test/unregister-texts' });
+}
+
 /** For the rest of the test, the server is one that has migrated the first release's database. */
 export async function switchToUpgradedServer() {
   ({ url } = await send<{ url: string }>(url, { method: 'post', url: '/test/upgraded-server' }));

@@ -15,6 +15,7 @@ import {
   seeNo,
   tap,
   type,
+  unregisterTexts,
   untilStored,
 } from '../harness';
 import { anAssignedTrip } from '../trips/builders';
@@ -178,6 +179,36 @@ describe('SOS', () => {
     await clock.advance({ minutes: 61 });
 
     await seeNo(/SOS until/);
+  });
+});
+
+describe('on a server that cannot text', () => {
+  beforeEach(unregisterTexts);
+
+  it('an SOS says that it opens the SMS app, and does so with its link', async () => {
+    const { rider } = await aRideInProgress();
+    await launchApp({ signedInAs: rider });
+    await tap('Safety');
+    await see(/opens your SMS app .* Amma/);
+
+    await holdSos();
+
+    await eventually(() =>
+      expect(phone.sentSms).toEqual([
+        { phones: ['+919845012345'], text: expect.stringContaining('/share/') },
+      ]),
+    );
+  });
+
+  it('a contact cannot be marked to get the link by itself', async () => {
+    const { rider } = await aRideInProgress();
+    await launchApp({ signedInAs: rider });
+
+    await openScreen('EmergencyContacts');
+
+    await see('Amma');
+    await untilStored('textsTripLinks');
+    await seeNo('Gets your live link');
   });
 });
 

@@ -1,5 +1,6 @@
-import { serverUrl } from '../../browser/harness/server';
+import { inMinutes, serverUrl } from '../../browser/harness/server';
 import { koramangala, mgRoad, northOf } from '../../places';
+import { bookSeats, offerRide } from '../../steps/carpool';
 import { acceptTrip, bookTaxi, driveTrip, goOnline, startTrip } from '../../steps/taxi';
 import { aNewPerson, SMALLEST_PHONE, type Phone, type Scenes } from '../scene';
 
@@ -62,6 +63,26 @@ export const scenes: Scenes = {
     await scrollTo(t('sos.keepsTrying'));
     await shot('09-not-sent');
     await rider.cancelTaxiTrip({ id: trip.id });
+  },
+
+  async 'a passenger sends an SOS after the host cancels'(openPhone) {
+    const host = await aNewPerson({ name: 'Imran Khan', vehicleClass: 'sedan' });
+    const passenger = await aNewPerson({ name: 'Nisha Verma' });
+    const ride = await offerRide(host, { departAt: await inMinutes(20) });
+    const { id } = await bookSeats(passenger, ride);
+    await host.startRide({ id: ride.id });
+    await host.cancelRide({ id: ride.id, reason: 'Change of plan' });
+    const phone = await openPhone({ signedInAs: passenger });
+    const { t, tap, see, shot, openLink } = phone;
+    await openLink(`humraah://trip/booking/${id}`);
+    await see(t('trips.safety.title'));
+    await shot('21-ride-cancelled');
+    await tap(t('trips.safety.title'));
+    await holdSos(phone);
+    await see(t('sos.staff.waiting'));
+    await tap(t('common.back'));
+    await tap(t('common.back'));
+    await shot('22-sos-bar');
   },
 
   async 'a verifier handles an alert'(openPhone) {

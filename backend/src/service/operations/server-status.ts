@@ -11,5 +11,7 @@ export function getConfig(ctx: Context): AppConfig {
     acceptsCards: ctx.cards !== undefined,
     textsScheduledTrips: ctx.sms.canSend('driver_found') && ctx.sms.canSend('no_driver'),
     textsGuests: ctx.sms.canSend('guest_taxi'),
+    textsSos: ctx.sms.canSend('sos'),
+    textsTripLinks: ctx.sms.canSend('trip_link'),
   };
 }

@@ -1,6 +1,10 @@
 export const sos = {
   hold: 'Hold for SOS',
   tells: 'Alerts our staff, and texts the plate and your live location to %{names}.',
+  opensSmsApp:
+    'Alerts our staff, and opens your SMS app with a message for you to send to %{names}.',
+  contactsBySmsApp:
+    'When you send an SOS, your SMS app opens with the number plate and your live location, ready to send to them.',
   tellsStaff: 'Alerts our staff, who see the car and where you are.',
   secret: 'Nobody in the car is told.',
   question: 'Send an SOS?',
@@ -11,7 +15,7 @@ export const sos = {
     'There is no connection, so the app keeps trying. Call 112, or send the text from your SMS app.',
   on: 'SOS is on',
   staff: {
-    waiting: 'Our staff have been alerted, and may call you.',
+    waiting: 'Your SOS has reached our staff desk. Nobody has taken it yet.',
     taken: 'Someone on our staff is handling your SOS now.',
     closed: 'Our staff have closed the alert. If you still need help, call 112.',
   },

@@ -10,7 +10,8 @@ import { ContactSheet } from './components/contact-sheet';
 import { useEmergencyContacts } from './use-emergency-contacts';
 
 export function EmergencyContactsPage(): ReactElement {
-  const { query, isAdding, setIsAdding } = useEmergencyContacts();
+  const { query, serverTextsSos, canAutoShare, isAdding, setIsAdding } = useEmergencyContacts();
+  const purpose = t(serverTextsSos ? 'profile.contacts.purpose' : 'sos.contactsBySmsApp');
   const add = { label: t('profile.contacts.add'), onPress: () => setIsAdding(true) };
 
   return (
@@ -21,14 +22,14 @@ export function EmergencyContactsPage(): ReactElement {
             <EmptyState
               icon={HeartHandshake}
               title={t('profile.contacts.none')}
-              message={t('profile.contacts.purpose')}
+              message={purpose}
               action={add}
             />
           ) : (
             <>
-              <Text color="textSecondary">{t('profile.contacts.purpose')}</Text>
+              <Text color="textSecondary">{purpose}</Text>
               {contacts.map((contact) => (
-                <ContactCard key={contact.id} contact={contact} />
+                <ContactCard key={contact.id} contact={contact} canAutoShare={canAutoShare} />
               ))}
               {contacts.length < MAX_EMERGENCY_CONTACTS ? (
                 <AddButton {...add} />

@@ -38,7 +38,8 @@ export function SafetyPage({ route }: ScreenProps<'Safety'>): ReactElement {
     useSafety(tripRef);
   const hasContacts = contacts.length > 0;
   const names = contacts.map(({ name }) => name).join(', ');
-  const whoIsTold = hasContacts ? t('sos.tells', { names }) : t('sos.tellsStaff');
+  const howContactsAreTold = screen.serverTextsSos ? 'sos.tells' : 'sos.opensSmsApp';
+  const whoIsTold = hasContacts ? t(howContactsAreTold, { names }) : t('sos.tellsStaff');
 
   return (
     <Screen title={t('trips.safety.title')}>

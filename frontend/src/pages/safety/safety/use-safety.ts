@@ -2,6 +2,7 @@ import type { EmergencyContact, TripSafety, TripSummary } from '@humraah/contrac
 import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 
+import { useConfig } from '@/api/config';
 import { useContacts } from '@/api/contacts';
 import { useTripSafety } from '@/api/safety';
 import { useShareLink, useTrips } from '@/api/trips';
@@ -20,6 +21,7 @@ interface Safety {
   /** Once a trip has ended, only the link of an SOS shows anything. */
   hasLiveLink: boolean;
   contacts: EmergencyContact[];
+  serverTextsSos: boolean;
   here: CurrentLocation;
   sos: SosControls;
   isSharing: boolean;
@@ -40,6 +42,7 @@ export function useSafety(tripRef: string): Safety {
   // A stored reply may name an earlier driver's car, which the trip's own card would have replaced.
   const trip = listed?.vehicle && !safety.isFetchedAfterMount ? listed : (safety.data ?? listed);
   const contacts = useContacts().data ?? [];
+  const serverTextsSos = useConfig().data?.textsSos ?? false;
   const here = useCurrentLocation();
   const sos = useSos(tripRef);
   const sosUrl = sos.current?.reply?.url;
@@ -78,6 +81,7 @@ export function useSafety(tripRef: string): Safety {
     trip,
     hasLiveLink: sosUrl !== undefined || !listed?.endedAt,
     contacts,
+    serverTextsSos,
     here,
     sos,
     isSharing,

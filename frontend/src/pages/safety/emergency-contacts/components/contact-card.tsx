@@ -8,7 +8,12 @@ import { ConfirmAction } from '@/features/server-data/confirm-action';
 import { t } from '@/i18n';
 import { AUTO_SHARE_ICONS, AutoShareSheet } from './auto-share-sheet';
 
-export function ContactCard({ contact }: { contact: EmergencyContact }): ReactElement {
+interface ContactCardProps {
+  contact: EmergencyContact;
+  canAutoShare: boolean;
+}
+
+export function ContactCard({ contact, canAutoShare }: ContactCardProps): ReactElement {
   const { id, name, phone, autoShare } = contact;
   const [isAsking, setIsAsking] = useState(false);
   const [isChoosing, setIsChoosing] = useState(false);
@@ -28,13 +33,15 @@ export function ContactCard({ contact }: { contact: EmergencyContact }): ReactEl
             />
           }
         />
-        <MenuRow
-          icon={AUTO_SHARE_ICONS[autoShare]}
-          tone={autoShare === 'never' ? 'neutral' : 'brand'}
-          label={t('sos.autoShare.row')}
-          caption={t(`sos.autoShare.${autoShare}.label`)}
-          onPress={() => setIsChoosing(true)}
-        />
+        {canAutoShare && (
+          <MenuRow
+            icon={AUTO_SHARE_ICONS[autoShare]}
+            tone={autoShare === 'never' ? 'neutral' : 'brand'}
+            label={t('sos.autoShare.row')}
+            caption={t(`sos.autoShare.${autoShare}.label`)}
+            onPress={() => setIsChoosing(true)}
+          />
+        )}
       </MenuGroup>
       {isChoosing && <AutoShareSheet contact={contact} onClose={() => setIsChoosing(false)} />}
       {isAsking && (
