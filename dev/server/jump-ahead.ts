@@ -5,9 +5,9 @@ import type { DevClock } from './dev-clock';
 import { findNextPauseMs } from './next-pause';
 
 /** The limit lets a jump end even if a deadline keeps failing. */
-const MAX_PAUSES = 100;
+const MAX_PAUSES = 200;
 
-/** Moves the clock forward, and pauses wherever a ride check or a commute falls due. */
+/** Moves the clock forward, and pauses at each deadline that needs its own moment. */
 export async function jumpAhead(
   ctx: Context,
   { clock, sweeper }: { clock: DevClock; sweeper: Sweeper },

@@ -1,16 +1,21 @@
 import type { Context } from '@humraah/backend/context';
 
 /**
- * Returns when a skip must next pause, or Infinity. A ride check, a commute's fallback and its
- * evening summary each act differently when they are late, so they are given their own moment.
+ * Returns when a skip must next pause, or Infinity. Each of these deadlines acts differently when it
+ * is late, or sets another one, so it is given its own moment.
  */
-export async function findNextPauseMs({ db }: Context): Promise<number> {
+export async function findNextPauseMs({ db, rules }: Context): Promise<number> {
   const next = await db.one<{ at: Date | null }>(
     `SELECT least(
        (SELECT min(look_at) FROM trip_watches),
+       (SELECT min(alerts_staff_at) FROM ride_checks WHERE NOT has_alerted_staff),
+       (SELECT min(send_at) FROM sms_outbox),
+       (SELECT min(coalesce(search_ends_at, dispatch_at + make_interval(secs => $1)))
+        FROM taxi_trips WHERE status IN ('scheduled', 'requested')),
        (SELECT min(review_at) FROM commute_legs WHERE question IS NULL),
        (SELECT min(summary_at) FROM commutes)
      ) AS at`,
+    [rules.taxi.searchWindowS],
   );
   return next.at?.getTime() ?? Infinity;
 }

@@ -1,6 +1,8 @@
 import type { Server } from '@humraah/backend/create-server';
 import { parseInput } from '@humraah/backend/refusal/parse-input';
 import { Refusal } from '@humraah/backend/refusal/refusal';
+import { smsOutbox } from '@humraah/backend/service/notifications/sms-outbox';
+import { createSweeper } from '@humraah/backend/sweep/sweeper';
 import { phoneSchema } from '@humraah/contract';
 import type { Router } from 'express';
 import { z } from 'zod';
@@ -9,7 +11,14 @@ import type { FakeSms, Sms } from './fake-sms';
 const RECENT_COUNT = 6;
 const lockSchema = z.object({ isLocked: z.boolean() });
 
-export function addSmsRoutes(router: Router, { io }: Server, sms: FakeSms): void {
+export function addSmsRoutes(router: Router, { ctx, io }: Server, sms: FakeSms): void {
+  // A caller who reads the texts right after causing one need not wait for the next sweep.
+  const outbox = createSweeper(ctx, [smsOutbox]);
+  router.use('/dev/sms', async (_request, _response, next) => {
+    await outbox.sweepNow();
+    next();
+  });
+
   router.get('/dev/sms', (request, response) => {
     const phone = parseInput(phoneSchema, request.query.phone);
     response.json(found(sms.sent.findLast((message) => message.phone === phone)));

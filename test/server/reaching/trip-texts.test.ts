@@ -1,3 +1,4 @@
+import { advanceClock } from '@humraah/dev-server/client/http';
 import { beforeEach, describe, expect, it } from 'vitest';
 import {
   aBookedSeat,
@@ -114,6 +115,17 @@ describe('a scheduled taxi', () => {
 
     expect(sentKinds()).toEqual(['no_driver']);
   });
+
+  it.each([51, 600])(
+    'is texted within one jump of the dev clock by %i minutes',
+    async (minutes) => {
+      await aScheduledTrip();
+
+      await advanceClock(server.url, minutes * 60);
+
+      expect(sentKinds()).toEqual(['no_driver']);
+    },
+  );
 });
 
 describe('a taxi for now', () => {
