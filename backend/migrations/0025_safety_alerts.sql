@@ -20,6 +20,17 @@ CREATE TABLE safety_alerts (
 CREATE UNIQUE INDEX one_open_safety_alert ON safety_alerts (user_id, trip_ref)
   WHERE closed_at IS NULL;
 
+-- Someone who deletes their account while another person's alert is open on their trip has a row
+-- here until that alert is closed. Their pings on that trip stay for as long.
+CREATE TABLE kept_for_alerts (
+  user_id uuid NOT NULL REFERENCES users,
+  driven_id uuid NOT NULL,
+  alert_id uuid NOT NULL REFERENCES safety_alerts,
+  name text NOT NULL,
+  phone text NOT NULL,
+  PRIMARY KEY (user_id, driven_id, alert_id)
+);
+
 CREATE TABLE sos_calls (
   token text PRIMARY KEY,
   seq bigint GENERATED ALWAYS AS IDENTITY,
@@ -39,11 +50,13 @@ CREATE INDEX sos_calls_by_age ON sos_calls (ends_at);
 ALTER TABLE emergency_contacts
   ADD auto_share text NOT NULL DEFAULT 'never' CHECK (auto_share IN ('never', 'night', 'always'));
 
--- A rider may already be in the car when its driver cancels, so the offer remembers that car.
+-- A rider may already be in the car when its driver cancels, so the offer remembers that car. When
+-- the trip is booked again, the new trip gets a declined copy of the offer with these columns.
 ALTER TABLE taxi_offers
   ADD given_up_at timestamptz,
   ADD vehicle_id uuid REFERENCES vehicles,
   ADD had_arrived boolean NOT NULL DEFAULT false;
+CREATE INDEX given_up_cars_by_driver ON taxi_offers (driver_id) WHERE given_up_at IS NOT NULL;
 
 -- Lists everyone who has had a part in a taxi trip or a carpool ride. The conditions on `ended_at`
 -- are always true. They let a lookup by user combine the indexes of open trips and of past ones.
@@ -56,7 +69,7 @@ SELECT id, id, driver_id, 'driver', starts_at, false
 FROM taxi_trips WHERE driver_id IS NOT NULL AND (ended_at IS NULL OR ended_at IS NOT NULL)
 UNION ALL
 SELECT trip_id, trip_id, driver_id, 'driver', expires_at, true
-FROM taxi_offers WHERE status = 'given_up'
+FROM taxi_offers WHERE status = 'given_up' OR given_up_at IS NOT NULL
 UNION ALL
 SELECT id, id, host_id, 'host', depart_at, false FROM carpool_rides
 UNION ALL

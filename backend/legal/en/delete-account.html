@@ -24,6 +24,10 @@
     your number for {{debtDays}} days. The debt or suspension returns if the number signs up again
     in that time.
   </li>
+  <li>
+    If a safety alert is open on one of your trips, we keep your name, number and recorded locations
+    on that trip until our staff close it.
+  </li>
 </ul>
 
 <h2>Delete it here</h2>

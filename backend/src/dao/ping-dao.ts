@@ -187,6 +187,11 @@ export function findLastShownPing(
   );
 }
 
+/** Leaves the pings of a trip on which someone else has an open alert. */
 export async function erasePings(db: Db, userId: string): Promise<void> {
-  await db.run('DELETE FROM pings WHERE user_id = $1', [userId]);
+  await db.run(
+    `DELETE FROM pings WHERE user_id = $1
+       AND NOT EXISTS (SELECT FROM kept_for_alerts WHERE user_id = $1 AND driven_id = trip_id)`,
+    [userId],
+  );
 }

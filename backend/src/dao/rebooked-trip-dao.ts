@@ -3,7 +3,8 @@ import { lockTaxiTrip, type TaxiTripRow } from './taxi-trip-dao';
 
 /**
  * Lets a new trip take the place of one that found no driver. The rider's share link moves to it,
- * and drivers who turned the old trip down are not offered the new one.
+ * drivers who turned the old trip down are not offered the new one, and Safety still knows the car
+ * of a driver who cancelled.
  */
 export async function saveRebooking(tx: Tx, old: TaxiTripRow, newId: string): Promise<void> {
   await tx.run('UPDATE taxi_trips SET rebooked_as_id = $2 WHERE id = $1', [old.id, newId]);
@@ -13,9 +14,11 @@ export async function saveRebooking(tx: Tx, old: TaxiTripRow, newId: string): Pr
     old.riderId,
   ]);
   await tx.run(
-    `INSERT INTO taxi_offers (trip_id, driver_id, status, pickup_distance_m, expires_at)
-     SELECT $2, driver_id, 'declined', pickup_distance_m, expires_at FROM taxi_offers
-     WHERE trip_id = $1 AND status IN ('declined', 'given_up')`,
+    `INSERT INTO taxi_offers (trip_id, driver_id, status, pickup_distance_m, expires_at,
+       give_up_reason, given_up_at, vehicle_id, had_arrived)
+     SELECT $2, driver_id, 'declined', pickup_distance_m, expires_at,
+       give_up_reason, given_up_at, vehicle_id, had_arrived
+     FROM taxi_offers WHERE trip_id = $1 AND status IN ('declined', 'given_up') ORDER BY seq`,
     [old.id, newId],
   );
 }

@@ -11,6 +11,8 @@ export interface OfferRow {
   pickupDistanceM: number;
   pickupDurationS: number | null;
   expiresAt: Date;
+  /** This is also set on the declined copy that a trip gets when it is booked again. */
+  givenUpAt?: Date | null;
 }
 
 /** Returns nothing when another search has just taken the driver, or they may no longer be asked. */
@@ -87,7 +89,8 @@ export async function giveUpOffer(
 export function listLostDrivers(db: Db, tripId: string): Promise<TaxiTrip['lostDrivers']> {
   return db.rows(
     `SELECT (SELECT name FROM users WHERE id = driver_id), give_up_reason AS reason
-     FROM taxi_offers WHERE trip_id = $1 AND status = 'given_up' ORDER BY seq`,
+     FROM taxi_offers WHERE trip_id = $1 AND (status = 'given_up' OR given_up_at IS NOT NULL)
+     ORDER BY seq`,
     [tripId],
   );
 }

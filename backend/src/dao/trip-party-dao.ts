@@ -27,10 +27,15 @@ export async function haveSharedTrip(db: Db, userId: string, otherId: string): P
   return (await db.row(sql, [userId, otherId])) !== undefined;
 }
 
-export function listTripParties(db: Db, drivenId: string): Promise<TripPartyRow[]> {
-  return db.rows(
-    `SELECT users.*, trip_ref, role, has_left FROM trip_parties JOIN users ON users.id = user_id
+/** A deleted account comes with its name and number while those are kept for an alert. */
+export async function listTripParties(db: Db, drivenId: string): Promise<TripPartyRow[]> {
+  const rows = await db.rows<TripPartyRow & { kept: Pick<UserRow, 'name' | 'phone'> | null }>(
+    `SELECT users.*, trip_ref, role, has_left,
+       (SELECT jsonb_build_object('name', name, 'phone', phone) FROM kept_for_alerts
+        WHERE user_id = users.id AND driven_id = $1 LIMIT 1) AS kept
+     FROM trip_parties JOIN users ON users.id = user_id
      WHERE driven_id = $1 ORDER BY has_left, role DESC, starts_at`,
     [drivenId],
   );
+  return rows.map(({ kept, ...party }) => ({ ...party, ...kept }));
 }

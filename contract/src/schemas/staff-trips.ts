@@ -15,6 +15,8 @@ const tripPersonSchema = reportedUserSchema.extend({
   role: tripRoleSchema,
   /** This is true of a driver who gave the trip up, and of a passenger whose seat was cancelled. */
   hasLeft: z.boolean(),
+  /** A deleted account has a number only while someone else's alert on this trip is open. */
+  hasPhone: z.boolean(),
 });
 export type TripPerson = z.infer<typeof tripPersonSchema>;
 

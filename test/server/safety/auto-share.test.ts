@@ -1,6 +1,14 @@
 import type { AutoShare } from '@humraah/contract';
 import { beforeEach, expect, it } from 'vitest';
-import { aBookedSeat, aTripInProgress, clock, resetServer } from '../harness';
+import {
+  aBookedSeat,
+  anApprovedUser,
+  aTripInProgress,
+  clock,
+  inMinutes,
+  offerRide,
+  resetServer,
+} from '../harness';
 import { AMMA, aRiderWithContact, sentTexts } from './sos-steps';
 
 beforeEach(resetServer);
@@ -40,4 +48,20 @@ it('texts a passenger’s contact the booking’s own link when the ride starts'
   expect(await sentTexts('trip_link')).toMatchObject([
     { phone: AMMA.phone, text: expect.stringContaining(new URL(url).pathname) },
   ]);
+});
+
+it('stops at 20 texts in an hour for a host who keeps starting and cancelling rides', async () => {
+  const host = await anApprovedUser();
+  for (const digit of [1, 2, 3, 4, 5]) {
+    const { id } = await host.addContact({ name: 'Stranger', phone: `984501234${digit}` });
+    await host.changeContact({ id, autoShare: 'always' });
+  }
+
+  for (let count = 0; count < 5; count++) {
+    const { id } = await offerRide(host, { departAt: inMinutes(20) });
+    await host.startRide({ id });
+    await host.cancelRide({ id, reason: 'Change of plan' });
+  }
+
+  expect(await sentTexts('trip_link')).toHaveLength(20);
 });

@@ -60,6 +60,7 @@ export async function toStaffTrip(ctx: Context, trip: OthersTrip): Promise<Staff
       ...toReportedUser(party),
       role: party.role,
       hasLeft: party.hasLeft,
+      hasPhone: party.phone !== null,
     })),
   };
 }

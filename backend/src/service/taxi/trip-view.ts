@@ -115,7 +115,7 @@ async function describeSearch(db: Db, trip: TaxiTripRow): Promise<TaxiTrip['sear
     endsAt: trip.searchEndsAt.toISOString(),
     driversAsked: new Set(offers.map(({ driverId }) => driverId)).size,
     isAskingDriver: offers.some(({ status }) => status === 'open'),
-    hasLostDriver: offers.some(({ status }) => status === 'given_up'),
+    hasLostDriver: offers.some(({ status, givenUpAt }) => status === 'given_up' || givenUpAt),
   };
 }
 

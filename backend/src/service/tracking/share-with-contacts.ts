@@ -1,11 +1,15 @@
-import { touchesNightInIndia } from '@humraah/contract';
+import { MAX_EMERGENCY_CONTACTS, touchesNightInIndia } from '@humraah/contract';
 import type { Context } from '../../context';
 import { listContactsOf } from '../../dao/contact-dao';
 import type { Tx } from '../../dao/db';
+import { countValidSms } from '../../dao/sms-dao';
 import { getUser } from '../../dao/user-dao';
 import { listVehiclesById } from '../../dao/vehicle-dao';
 import { findOrCreateTripUrl } from '../user/share-links';
 import { queueSms } from '../notifications/sms-outbox';
+
+/** Without a limit, starting and cancelling empty rides would flood a stranger's phone. */
+const MAX_RECENT_TEXTS = 4 * MAX_EMERGENCY_CONTACTS;
 
 interface StartedTrip {
   userId: string;
@@ -22,6 +26,7 @@ export async function shareWithContacts(ctx: Context, tx: Tx, trip: StartedTrip)
     ({ autoShare }) => autoShare === 'always' || (autoShare === 'night' && isAtNight),
   );
   if (contacts.length === 0) return;
+  if ((await countValidSms(tx, userId, 'trip_link', ctx.clock.now())) >= MAX_RECENT_TEXTS) return;
 
   const { name } = await getUser(tx, userId);
   const [vehicle] = await listVehiclesById(tx, vehicleId ? [vehicleId] : []);

@@ -7,7 +7,7 @@ import { RingButton } from './ring-button';
 import { RulingSheet, type Ruling } from './ruling-sheet';
 
 interface PersonActionsProps {
-  user: ReportedUser;
+  user: ReportedUser & { hasPhone?: boolean };
   /** The look at the number is logged against this trip. */
   tripRef?: string;
 }
@@ -40,6 +40,9 @@ export function PersonActions({ user, tripRef }: PersonActionsProps): ReactEleme
       )}
       {accountState !== 'deleted' && (
         <RingButton name={name} whose={{ id, tripRef }} beside={ruleButton} />
+      )}
+      {accountState === 'deleted' && user.hasPhone && (
+        <RingButton name={name} whose={{ id, tripRef }} />
       )}
       {openVerdict && (
         <RulingSheet verdict={openVerdict} user={user} onClose={() => setOpenVerdict(undefined)} />
