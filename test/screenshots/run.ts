@@ -3,17 +3,20 @@ import { readdir, rm } from 'node:fs/promises';
 import path from 'node:path';
 import { parseArgs } from 'node:util';
 
+import { isNightInIndia } from '@humraah/contract';
 import type { Browser } from 'playwright-core';
 
 import { SCREENSHOTS_DIR } from '../browser/harness/screenshot';
 import { launchChromium } from '../browser/harness/chromium';
 import { launchPhone, type PhoneOptions } from '../browser/harness/phone';
+import { advanceServerClock, readServerTime } from '../browser/harness/server';
 import { startServers } from './start-servers';
 import { closeRideCheckAlerts } from './close-alerts';
 import { drawContactSheets } from './contact-sheets';
 import type { OpenPhone, Phone, Scenes } from './scene';
 
 const SCENES_DIR = path.join(import.meta.dirname, 'scenes');
+const NIGHT_S = 9 * 3600;
 
 const LOOKS = {
   light: { scheme: 'light', language: 'en', size: { width: 412, height: 915 } },
@@ -50,6 +53,8 @@ async function play(scene: Scenes[string], browser: Browser, look: PhoneOptions,
   };
 
   try {
+    // At night, a trip that a scene ends at once would put a ride check over its screen.
+    if (isNightInIndia(await readServerTime())) await advanceServerClock(NIGHT_S);
     await closeRideCheckAlerts();
     await scene(openPhone);
   } catch (error) {

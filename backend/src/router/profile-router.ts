@@ -6,7 +6,7 @@ import {
   listContacts,
   removeContact,
 } from '../service/profile/contacts';
-import { removePhoto, setPhoto } from '../service/profile/photos';
+import { removePhoto, setPhoto } from '../service/account/portrait';
 import { listSavedPlaces, removeSavedPlace, savePlace } from '../service/profile/saved-places';
 import { getStats } from '../service/profile/stats';
 import type { Serve } from './serve';

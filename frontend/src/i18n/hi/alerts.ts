@@ -72,7 +72,7 @@ export const alerts: typeof english = {
   },
   map: {
     planned: 'तय रास्ता',
-    driven: 'चला गया रास्ता',
+    driven: 'असल रास्ता',
     noPings: 'गाड़ी की कोई लोकेशन नहीं',
     phone: 'इनका फ़ोन',
     car: 'गाड़ी',

@@ -119,7 +119,7 @@ export const staff: typeof english = {
     quoted: 'अनुमान',
     billed: 'बिल',
     payments: 'भुगतान',
-    line: { quoted: 'बताया गया रास्ता', driven: 'चला गया रास्ता', none: 'चला गया रास्ता दर्ज नहीं है।' },
+    line: { quoted: 'बताया गया रास्ता', driven: 'असल रास्ता', none: 'असल रास्ता दर्ज नहीं है।' },
     step: {
       booked: 'बुक हुई',
       assigned: 'ड्राइवर ने स्वीकारी',
