@@ -80,7 +80,7 @@ it('accepts a week of requests but for the day that is left out', async () => {
 it('marks a regular', async () => {
   const host = await aWeekOfRequests();
 
-  await tap('Asha is a regular');
+  await tap('Mark Asha as a regular');
 
   await eventually(async () => expect((await host.listRegulars()).items).toHaveLength(1));
 });

@@ -51,7 +51,7 @@ export const scenes: Scenes = {
     await shot('06-edit-following');
     await tap(t('common.save'));
     await see(t('hosting.ride.title'));
-    await scrollTo(t('hosting.earnings.expected'));
+    await scrollTo(new RegExp(t('series.repeats', { days: '' })));
     await shot('07-ride-in-series');
     await tap(t('hosting.cancel.open'));
     await tap(new RegExp(t('series.following', { count: 9 })));

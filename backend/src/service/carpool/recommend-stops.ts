@@ -20,6 +20,8 @@ import { locateStoppable, type StoppableLine } from './where-to-stop';
 const SHARES_OF_ROUTE = [0.4, 0.6, 0.8];
 /** If the best spot would cause a detour, the spots this far along from it are tried. */
 const OFFSETS_M = [0, 400, -400];
+/** Where none of those will do, as on a long viaduct, a stop moves by this share of the route. */
+const FAR_OFFSET_SHARE = 0.1;
 /** A spot moves at most this far to get off a flyover. */
 const LONGEST_MOVE_M = 1500;
 const MIN_GAP_M = 1000;
@@ -82,12 +84,14 @@ function listTargetsM(own: RouteStop[], routeM: number): number[] {
 
 /** Lists the named spots that could serve for each target, the best first. */
 async function listKerbs(db: Db, route: StoppableLine, targetsM: number[]): Promise<RouteStop[][]> {
+  const farM = FAR_OFFSET_SHARE * (route.line.at(-1)?.alongM ?? 0);
   const choices: RouteStop[][] = [];
   for (const targetM of targetsM) {
-    const reach = { fromM: targetM - LONGEST_MOVE_M, toM: targetM + LONGEST_MOVE_M };
-    const spots = OFFSETS_M.flatMap(
-      (offsetM) => locateStoppable(route, pointAlong(route.line, targetM + offsetM), reach) ?? [],
-    );
+    const spots = [...OFFSETS_M, farM, -farM].flatMap((offsetM) => {
+      const wantedM = targetM + offsetM;
+      const reach = { fromM: wantedM - LONGEST_MOVE_M, toM: wantedM + LONGEST_MOVE_M };
+      return locateStoppable(route, pointAlong(route.line, wantedM), reach) ?? [];
+    });
     const neighbours = await findNeighbours(db, spots);
     choices.push(
       spots.map((spot, idx) => {

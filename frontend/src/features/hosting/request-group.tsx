@@ -81,6 +81,7 @@ interface JourneyDaysProps {
 function JourneyDays({ days, chosenIds, onToggle }: JourneyDaysProps): ReactElement {
   return (
     <Column gap="sm">
+      <Divider />
       <PassengerEnds booking={days[0]} />
       <Text variant="label" color="textSecondary">
         {describeBooking(days[0])}

@@ -44,7 +44,7 @@ export const series = {
   regulars: {
     title: 'Regulars',
     about: 'Their requests are accepted without asking you.',
-    mark: '%{name} is a regular',
+    mark: 'Mark %{name} as a regular',
     markHint: 'Accept all their requests without asking me, starting now',
     remove: 'Remove',
     removeNamed: 'Remove %{name} from regulars',

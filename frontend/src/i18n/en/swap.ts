@@ -6,7 +6,7 @@ export const swap = {
   done: 'Your seat is confirmed, and the taxi is cancelled',
   waiting: {
     title: 'Your seat isn’t confirmed yet',
-    body: 'We’ll cancel this taxi once it is. If it isn’t by %{time}, you go by taxi.',
+    body: 'We’ll cancel this taxi once it is. If it isn’t confirmed in time (%{time}), you go by taxi.',
     open: 'See the request',
   },
   taxiStays: 'Your taxi is still booked.',

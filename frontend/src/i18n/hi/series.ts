@@ -44,7 +44,7 @@ export const series: typeof english = {
   regulars: {
     title: 'नियमित यात्री',
     about: 'इनके अनुरोध आपसे पूछे बिना मंज़ूर हो जाते हैं।',
-    mark: '%{name} नियमित यात्री हैं',
+    mark: '%{name} को नियमित यात्री बनाएँ',
     markHint: 'अभी से इनके सभी अनुरोध मुझसे पूछे बिना मंज़ूर करें',
     remove: 'हटाएँ',
     removeNamed: '%{name} को नियमित यात्रियों से हटाएँ',

@@ -45,11 +45,11 @@ export function TaxiDetail({ trip, role }: TaxiDetailProps): ReactElement {
       actions={isScheduled && <ShareButton tripRef={trip.id} variant="plain" compact />}
       footer={role === 'rider' && <RiderActions trip={trip} />}
     >
+      {isScheduled && <SeatSwap trip={trip} />}
       <StatusNote trip={trip} role={role} />
       <SafetyAfterTaxi trip={trip} />
       {isScheduled && <KeepSearchingNote trip={trip} />}
       {role === 'driver' && <AddTollsButton trip={trip} />}
-      {isScheduled && <SeatSwap trip={trip} />}
       {role === 'driver' && <WayBackOffer trip={trip} />}
       {isUnpaid && payments}
       {cameToRate && rating}
