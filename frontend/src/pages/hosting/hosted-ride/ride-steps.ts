@@ -7,10 +7,7 @@ import {
   type Place,
 } from '@humraah/contract';
 
-import { boardsAt, isSamePoint } from './ride-with-bookings';
-
-/** A stop's pin can lie this far from the road where the car halts for it. */
-const AT_STEP_M = 500;
+import { boardsAt, PIN_TO_ROAD_M } from './ride-with-bookings';
 
 interface StepPlace {
   id: string;
@@ -86,9 +83,13 @@ export function findCurrentStep(
 }
 
 export function leadsTo(directions: Directions | null, { place, stopIdx }: RideStep): boolean {
-  return directions?.stopIdx === stopIdx && isSamePoint(place, directions.stop);
+  return (
+    directions?.stopIdx === stopIdx &&
+    directions.stop.lat === place.lat &&
+    directions.stop.lon === place.lon
+  );
 }
 
 export function isAtStep(car: LatLon | null, { place }: RideStep): boolean {
-  return car !== null && distanceM(car, place) <= AT_STEP_M;
+  return car !== null && distanceM(car, place) <= PIN_TO_ROAD_M;
 }

@@ -1,4 +1,10 @@
-import type { Booking, CarpoolRide, LatLon } from '@humraah/contract';
+import {
+  distanceM,
+  type Booking,
+  type CarpoolRide,
+  type LatLon,
+  type Place,
+} from '@humraah/contract';
 
 import { t } from '@/i18n';
 
@@ -9,8 +15,12 @@ export interface RideWithBookings {
   bookings: Booking[];
 }
 
-export function boardsAt({ boardingPoint }: Booking, place: LatLon | undefined): boolean {
-  return isSamePoint(boardingPoint, place);
+/** A stop's pin can lie this far from the road where the car halts for it. */
+export const PIN_TO_ROAD_M = 500;
+
+/** A boarding point at a stop has the stop's name, but may lie on the road beside its pin. */
+export function boardsAt({ boardingPoint }: Booking, stop: Place | undefined): boolean {
+  return boardingPoint.label === stop?.label && distanceM(boardingPoint, stop) <= PIN_TO_ROAD_M;
 }
 
 /** Lists the booked or requested boarding points that lie between the ride's stops. */
@@ -18,10 +28,6 @@ export function listBoardingPoints({ ride, bookings }: RideWithBookings): LatLon
   return bookings
     .filter((booking) => !booking.reason && !boardsAt(booking, ride.stops[booking.pickupIdx]))
     .map(({ boardingPoint }) => boardingPoint);
-}
-
-export function isSamePoint(a: LatLon, b: LatLon | undefined): boolean {
-  return a.lat === b?.lat && a.lon === b.lon;
 }
 
 const SHOWN_REASONS = ['not_picked_up', 'never_came', 'host_late', 'did_not_ride'] as const;
