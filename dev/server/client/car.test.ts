@@ -16,7 +16,8 @@ function aTripThrough(...stops) {
   const server = {
     async getDirections(from) {
       const stop = stops.find((each) => !isVisited(each)) ?? stops.at(-1);
-      return { stop, durationS: 600, polyline: encodePolyline([from, stop]) };
+      const stopIdx = stops.indexOf(stop) + 1;
+      return { stop, stopIdx, durationS: 600, polyline: encodePolyline([from, stop]) };
     },
     sendPings: async ({ pings }) => batches.push(pings),
   };
