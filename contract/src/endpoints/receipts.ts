@@ -37,7 +37,7 @@ export const receiptEndpoints = {
   getMonthOfReceipts: {
     summary: 'A month’s receipts, as one PDF or CSV',
     method: 'get',
-    path: '/receipt-months/:month',
+    path: '/receipt-months/:month/file',
     input: z.object({
       month: monthSchema,
       format: z.enum(['pdf', 'csv']).default('pdf'),

@@ -1,5 +1,5 @@
 import { z } from 'zod';
-import { dateSchema, idSchema, timestampSchema } from './common';
+import { idSchema, timestampSchema } from './common';
 import { latLonSchema } from './places';
 
 /** Counts the riders of one area in one hour. The position is the area's middle, and no rider's. */
@@ -43,7 +43,7 @@ const earningsTotalsSchema = figuresSchema.extend({ tripCount: z.int(), onlineS:
 export type EarningsTotals = z.infer<typeof earningsTotalsSchema>;
 
 const earningsDaySchema = earningsTotalsSchema.extend({
-  date: dateSchema,
+  date: z.iso.date(),
   trips: z.array(earningsTripSchema),
 });
 export type EarningsDay = z.infer<typeof earningsDaySchema>;
