@@ -1,7 +1,7 @@
 import type { PaymentMethod } from '@humraah/contract';
 
 import { serverUrl } from '../../browser/harness/server';
-import { koramangala, mandya, mysuru, northOf } from '../../places';
+import { indiranagar, koramangala, mandya, mysuru, northOf, whitefield } from '../../places';
 import { acceptTrip, bookTaxi, driveTrip, goOnline, startTrip } from '../../steps/taxi';
 import { aNewPerson, samplePerson, type Scenes } from '../scene';
 
@@ -41,6 +41,19 @@ export const scenes: Scenes = {
     await tap(/, ₹[1-9][\d,]*$/);
     await scrollTo(t('earnings.toCollect'));
     await shot('earnings-day');
+  },
+
+  async 'an offer draws its routes on a small phone'(openPhone) {
+    const driver = await aNewPerson({ vehicleClass: 'sedan' });
+    const size = { width: 360, height: 640 };
+    const { t, see, shot } = await openPhone({ signedInAs: driver, at: koramangala, size });
+    await goOnline(driver, koramangala);
+    const rider = await aNewPerson({ name: 'Asha Rao' });
+    const trip = await bookTaxi(rider, { stops: [indiranagar, whitefield], vehicleClass: 'sedan' });
+    await see(t('driver.offer.title'));
+    await shot('offer-map');
+    await driver.emit('driver:online', { online: false });
+    await rider.cancelTaxiTrip({ id: trip.id });
   },
 
   async 'a new driver has no demand near and no earnings'(openPhone) {
@@ -103,7 +116,6 @@ export const scenes: Scenes = {
     await riders.see(t('receipts.company.none'));
     await riders.scrollTo(t('receipts.company.none'));
     await riders.shot('business-trip');
-    await riders.tap(t('receipts.share'));
-    await riders.see(/^Humraah-receipt.*pdf$/);
+    await Promise.all([riders.page.waitForEvent('download'), riders.tap(t('receipts.share'))]);
   },
 };

@@ -2,7 +2,7 @@ import { aNewPerson, samplePerson, type Scenes } from '../scene';
 
 export const scenes: Scenes = {
   async 'a rider shares a month for the office'(openPhone) {
-    const { t, tap, see, shot, type } = await openPhone({
+    const { t, tap, see, shot, type, page } = await openPhone({
       signedInAs: await samplePerson('rider'),
     });
     await tap(t('shell.tabs.Trips'));
@@ -14,8 +14,7 @@ export const scenes: Scenes = {
     await tap(t('receipts.title'));
     await see(/Example Software/);
     await shot('share-month');
-    await tap(t('receipts.shareAs.pdf'));
-    await see(/^Humraah-receipts.*pdf$/);
+    await Promise.all([page.waitForEvent('download'), tap(t('receipts.shareAs.pdf'))]);
 
     await tap(t('receipts.company.title'));
     await type(t('receipts.company.gstin'), '29AAACE0000A1');

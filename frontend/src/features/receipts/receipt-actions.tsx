@@ -92,5 +92,5 @@ function NoteRow({ tripRef, note }: { tripRef: string; note: string }): ReactEle
 }
 
 const useStyles = makeStyles(({ spacing }) => ({
-  switch: { paddingHorizontal: spacing.lg, paddingVertical: spacing.md },
+  switch: { paddingLeft: spacing.lg, paddingRight: spacing.lg, paddingVertical: spacing.md },
 }));

@@ -4,7 +4,7 @@ import Flame from 'lucide-react-native/icons/flame';
 import Power from 'lucide-react-native/icons/power';
 import type { ReactElement } from 'react';
 
-import { Button, Chip, EmptyState, MapScreen, Screen } from '@/components';
+import { Button, EmptyState, IconButton, MapScreen, Screen } from '@/components';
 import { CallConsentQuestion } from '@/features/calls/call-consent-question';
 import { PortraitNeeded } from '@/features/photos/portrait-needed';
 import { QueryView } from '@/features/server-data/query-view';
@@ -53,7 +53,14 @@ function Console({ state, page }: { state: DriverState; page: DriverConsole }): 
     <MapScreen
       renderMap={(covered) => <ConsoleMap padding={covered} />}
       top={<DutyStatus state={state} />}
-      mapButtons={<Chip icon={Flame} label={t('busyAreas.title')} onPress={page.openBusyAreas} />}
+      mapButtons={
+        <IconButton
+          variant="floating"
+          icon={Flame}
+          label={t('busyAreas.title')}
+          onPress={page.openBusyAreas}
+        />
+      }
       minMapHeight={MIN_MAP_HEIGHT}
       footer={
         <>

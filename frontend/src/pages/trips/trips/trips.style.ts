@@ -4,7 +4,7 @@ export const useStyles = makeStyles(({ colors, sizes, spacing }) => ({
   toolbar: { backgroundColor: colors.surface },
   roles: { marginTop: spacing.md, marginBottom: spacing.sm },
   chipDivider: { width: 1, marginVertical: spacing.sm, backgroundColor: colors.divider },
-  switch: { paddingHorizontal: spacing.lg, paddingVertical: spacing.md },
+  switch: { paddingLeft: spacing.lg, paddingRight: spacing.lg, paddingVertical: spacing.md },
   day: { marginBottom: spacing.sm },
   item: { paddingBottom: spacing.lg },
 

@@ -2,7 +2,7 @@ import Briefcase from 'lucide-react-native/icons/briefcase';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
-import { Chip, ChipRow, Screen, Tabs, Text } from '@/components';
+import { Chip, ChipRow, Column, Row, Screen, Tabs, Text } from '@/components';
 import { PagedListView } from '@/features/server-data/paged-list-view';
 import { NotificationBell } from '@/features/trips';
 import { t } from '@/i18n';
@@ -22,23 +22,17 @@ export function TripsPage(): ReactElement {
   const { trips, listRef, roles, filter, setFilter } = useTripsPage();
 
   return (
-    <Screen
-      title={t('shell.tabs.Trips')}
-      scroll={false}
-      actions={
-        <>
-          <ShareMonthButton filter={filter} />
-          <NotificationBell />
-        </>
-      }
-    >
-      <View style={styles.toolbar}>
-        <Tabs
-          tabs={PERIODS.map((value) => ({ value, label: t(`trips.when.${value}`) }))}
-          value={filter.when}
-          onChange={(when) => setFilter({ ...filter, when })}
-        />
-      </View>
+    <Screen title={t('shell.tabs.Trips')} scroll={false} actions={<NotificationBell />}>
+      <Row style={styles.toolbar}>
+        <Column grow>
+          <Tabs
+            tabs={PERIODS.map((value) => ({ value, label: t(`trips.when.${value}`) }))}
+            value={filter.when}
+            onChange={(when) => setFilter({ ...filter, when })}
+          />
+        </Column>
+        <ShareMonthButton filter={filter} />
+      </Row>
       <ChipRow bleed={false} style={styles.roles}>
         {filter.when === 'past' && (
           <>
