@@ -21,8 +21,12 @@ export function onBackOnline(listener: () => void): Unsubscribe {
   });
 }
 
+export function isAppInFront(): boolean {
+  return AppState.currentState === 'active';
+}
+
 export function useIsAppInFront(): boolean {
-  return useSyncExternalStore(focusManager.subscribe, () => AppState.currentState === 'active');
+  return useSyncExternalStore(focusManager.subscribe, isAppInFront);
 }
 
 export function onForeground(listener: () => void): Unsubscribe {

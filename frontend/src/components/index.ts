@@ -14,7 +14,7 @@ export { Divider } from './divider';
 export { CarFromSide } from './drawings/car-from-side';
 export { Mark } from './drawings/mark';
 export { Pulse } from './drawings/pulse';
-export { StopPin } from './drawings/stop-pin';
+export { PIN_HEIGHT, StopPin } from './drawings/stop-pin';
 export { EmptyState } from './empty-state';
 export { FieldMessage } from './field-message';
 export { FormTextField } from './form-text-field';

@@ -14,7 +14,7 @@ export function useRecentPlaces(): Place[] {
 }
 
 export function rememberPlace(place: Place): void {
-  const others = recentPlaces.get().filter((other) => !isSamePlace(other, place));
+  const others = recentPlaces.get().filter((other) => !isSameNamedPlace(other, place));
   void recentPlaces.set([place, ...others].slice(0, MAX_PLACES));
 }
 
@@ -22,6 +22,6 @@ export function forgetRecentPlaces(): Promise<void> {
   return recentPlaces.reset();
 }
 
-export function isSamePlace(one: Place, other: Place): boolean {
+export function isSameNamedPlace(one: Place, other: Place): boolean {
   return one.label === other.label && distanceM(one, other) < SAME_PLACE_WITHIN_M;
 }

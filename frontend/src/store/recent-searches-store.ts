@@ -1,4 +1,4 @@
-import { isSamePlace } from './recent-places-store';
+import { isSameNamedPlace } from './recent-places-store';
 import { accountStorage } from './storage';
 import type { RecentSearch } from './stored-shapes';
 import { createStoredValue, useStoredValue } from './stored-value';
@@ -24,5 +24,5 @@ export function forgetRecentSearches(): Promise<void> {
 }
 
 export function isSameJourney(one: Journey, other: Journey): boolean {
-  return isSamePlace(one.origin, other.origin) && isSamePlace(one.destination, other.destination);
+  return isSameNamedPlace(one.origin, other.origin) && isSameNamedPlace(one.destination, other.destination);
 }

@@ -5,8 +5,8 @@ import { useTheme } from '@/theme';
 import type { StopKind } from '../stop-dot';
 import { Text } from '../text';
 
-const WIDTH = 32;
-const HEIGHT = 42;
+const PIN_WIDTH = 32;
+export const PIN_HEIGHT = 42;
 
 /** Draws a map pin, whose tip is at the middle of its bottom edge. */
 export function StopPin({ kind, number }: { kind: StopKind; number?: number }): ReactElement {
@@ -14,7 +14,7 @@ export function StopPin({ kind, number }: { kind: StopKind; number?: number }): 
   const isNumbered = kind === 'stop' && number !== undefined;
   return (
     <View style={styles.pin}>
-      <Svg width={WIDTH} height={HEIGHT}>
+      <Svg width={PIN_WIDTH} height={PIN_HEIGHT}>
         <Ellipse cx={16} cy={40} rx={6} ry={2} fill={paints.ink} opacity={0.25} />
         <Path
           d="M16 40.5C12.5 33.5 1.5 26 1.5 16a14.5 14.5 0 0 1 29 0c0 10-11 17.5-14.5 24.5Z"
@@ -47,6 +47,6 @@ export function StopPin({ kind, number }: { kind: StopKind; number?: number }): 
 }
 
 const styles = StyleSheet.create({
-  pin: { width: WIDTH, height: HEIGHT },
-  number: { position: 'absolute', top: 5, width: WIDTH },
+  pin: { width: PIN_WIDTH, height: PIN_HEIGHT },
+  number: { position: 'absolute', top: 5, width: PIN_WIDTH },
 });

@@ -5,7 +5,7 @@ import { Marker, type MapMarkerProps } from 'react-native-maps';
 import { CarFromAbove, NEARBY_CAR_SIZE } from '@/components/drawings/car-from-above';
 import { DemandMarker } from '@/components/drawings/demand-marker';
 import { SmallStopMarker } from '@/components/drawings/small-stop-marker';
-import { StopPin } from '@/components/drawings/stop-pin';
+import { PIN_HEIGHT, StopPin } from '@/components/drawings/stop-pin';
 import type { CarFeed, CarPosition, Coordinates, MapDemand, MapStop } from '../device';
 import { toLatLng } from './to-native';
 import { useGlidingCar } from './use-gliding-car';
@@ -13,7 +13,6 @@ import { UserDot } from './user-dot';
 
 const FIRST_DRAW_MS = 1000;
 const MIDDLE = { x: 0.5, y: 0.5 };
-const PIN_HEIGHT = 42;
 /** Google Maps reads `anchor`, and Apple Maps reads `centerOffset`. */
 const ON_ITS_TIP = { anchor: { x: 0.5, y: 1 }, centerOffset: { x: 0, y: -PIN_HEIGHT / 2 } };
 

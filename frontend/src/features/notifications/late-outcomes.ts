@@ -1,10 +1,9 @@
 // When a call's reply is lost, the app asks the server what became of it and tells the user.
 import { formatRupees, type TripRole } from '@humraah/contract';
 import { StackActions } from '@react-navigation/native';
-import { AppState } from 'react-native';
 
 import { api } from '@/api/api';
-import { isOnline } from '@/api/connection';
+import { isAppInFront, isOnline } from '@/api/connection';
 import { CARPOOL_KEYS, TAXI_KEYS, WALLET_KEYS } from '@/api/key-groups';
 import { refreshKeys } from '@/api/query-client';
 import { dropAttempt, readUnanswered } from '@/api/send-once';
@@ -58,7 +57,7 @@ async function askAboutUnanswered(): Promise<void> {
 }
 
 function canBeSeen(): boolean {
-  return AppState.currentState === 'active' && navigationRef.isReady();
+  return isAppInFront() && navigationRef.isReady();
 }
 
 /** Returns false while there is nothing to show. */

@@ -1,7 +1,7 @@
 import { linkOf, notificationSchema, type AppNotification } from '@humraah/contract';
-import { AppState } from 'react-native';
 
 import { api } from '@/api/api';
+import { isAppInFront } from '@/api/connection';
 import { emit, onSocketEvent } from '@/api/socket';
 import { showToast } from '@/components';
 import { device } from '@/device/current';
@@ -94,8 +94,4 @@ async function alert(notification: Required<LocalNotification>): Promise<boolean
   const action = { label: t('notifications.open'), onPress: () => openNotification(notification) };
   showToast(`${notification.title}\n${notification.body}`, { action });
   return true;
-}
-
-function isAppInFront(): boolean {
-  return AppState.currentState === 'active';
 }

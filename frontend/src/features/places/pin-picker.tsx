@@ -2,14 +2,12 @@ import type { LatLon, Place } from '@humraah/contract';
 import { useEffect, useState, type ReactElement } from 'react';
 import { Keyboard, StyleSheet, View } from 'react-native';
 
-import { AnnouncedText, Button, Column, MapScreen, StopPin, Text } from '@/components';
+import { AnnouncedText, Button, Column, MapScreen, PIN_HEIGHT, StopPin, Text } from '@/components';
 import { useNamedPosition } from '@/api/places';
 import { device } from '@/device/current';
 import { t } from '@/i18n';
 import type { StopKind } from '@/components/stop-dot';
 import { FullScreen } from './full-screen';
-
-const PIN_HEIGHT = 42;
 
 interface PinPickerProps {
   kind: StopKind;

@@ -1,8 +1,7 @@
 // A trip can end while the app is closed or has no signal. The app shows how once it finds out.
 import type { TripStatus, TripSummary } from '@humraah/contract';
-import { AppState } from 'react-native';
 
-import { onForeground } from '@/api/connection';
+import { isAppInFront, onForeground } from '@/api/connection';
 import { onSocketEvent } from '@/api/socket';
 import { onTripsFetched, type FetchedTrips } from '@/api/trips';
 import { showToast } from '@/components';
@@ -76,8 +75,4 @@ function startAwaiting(ids: string[]): void {
 
 function stopAwaiting(ids: string[]): void {
   void awaitedTripIds.set(awaitedTripIds.get().filter((id) => !ids.includes(id)));
-}
-
-function isAppInFront(): boolean {
-  return AppState.currentState === 'active';
 }

@@ -1,6 +1,6 @@
 import { formatRupees, nameDestination, type Offer } from '@humraah/contract';
-import { AppState } from 'react-native';
 
+import { isAppInFront } from '@/api/connection';
 import { combineStops } from '@/device/combine-stops';
 import { device } from '@/device/current';
 import type { Unsubscribe } from '@/device/device';
@@ -37,7 +37,7 @@ export async function receiveOffer(offer: Offer | null): Promise<void> {
   if (offer) {
     // The reply to every ping repeats an open offer.
     if (offer.expiresAt !== latestOffer?.expiresAt) showInApp(offer);
-    if (AppState.currentState !== 'active') await putInTray(offer);
+    if (!isAppInFront()) await putInTray(offer);
   } else {
     await dropLapsedOffer();
   }

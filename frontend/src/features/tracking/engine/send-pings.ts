@@ -1,8 +1,8 @@
 import { MAX_PINGS_PER_BATCH, type Ping } from '@humraah/contract';
-import { AppState } from 'react-native';
 
 import { api } from '@/api/api';
 import { isRefusal, NoAnswer } from '@/api/api-error';
+import { isAppInFront } from '@/api/connection';
 import { emit } from '@/api/socket';
 import { showNotification } from '@/features/notifications/receive';
 import { pingQueue, removeFromQueue } from './ping-queue';
@@ -31,7 +31,7 @@ async function sendOldest(): Promise<void> {
 
   // The socket takes one ping at a time, and in the background it can look connected long after it
   // has died. A backlog or a background ping therefore goes over HTTP.
-  if (pings.length > 1 || AppState.currentState !== 'active') await post(pings);
+  if (pings.length > 1 || !isAppInFront()) await post(pings);
   else await emit('ping', first, SOCKET_TIMEOUT_MS).catch(() => post(pings));
   await removeFromQueue(pings);
 }

@@ -1,6 +1,4 @@
-import { AppState } from 'react-native';
-
-import { onForeground } from '@/api/connection';
+import { isAppInFront, onForeground } from '@/api/connection';
 import type { Unsubscribe } from '@/device/device';
 import { checkAccess, useHealth } from './health';
 import { pingEveryS, pingIntervalMs } from './ping-interval';
@@ -24,7 +22,7 @@ const WARNING_LASTS_MS = 60_000;
 export function superviseTracking(): Unsubscribe {
   void restart();
   const timer = setInterval(() => {
-    if (AppState.currentState === 'active') void check();
+    if (isAppInFront()) void check();
   }, CHECK_EVERY_MS);
   // The driver may be back from Settings, or the phone may have killed the task meanwhile.
   const stopFollowingForeground = onForeground(() => {

@@ -2,7 +2,7 @@ import type { Place } from '@humraah/contract';
 import { useEffect } from 'react';
 
 import { useCurrentLocation } from '@/features/places/use-current-location';
-import { isSamePlace } from '@/store/recent-places-store';
+import { isSameNamedPlace } from '@/store/recent-places-store';
 import type { SearchForm } from './use-carpool-search';
 
 interface SearchOrigin {
@@ -18,7 +18,7 @@ export function useSearchOrigin(form: SearchForm): SearchOrigin {
   const { status, place: here } = useCurrentLocation();
   const { destination, change } = form;
   // After a swap, the phone's position is the journey's end and no longer its start.
-  const isGoingHere = here && destination && isSamePlace(here, destination);
+  const isGoingHere = here && destination && isSameNamedPlace(here, destination);
   const origin = form.origin ?? (isGoingHere ? undefined : here);
 
   // The position may be found only after the destination has been chosen.

@@ -10,6 +10,7 @@ import {
 } from '@humraah/contract';
 import { addHours } from 'date-fns/addHours';
 import { addMinutes } from 'date-fns/addMinutes';
+import { millisecondsInDay } from 'date-fns/constants';
 
 import { serverNow } from '@/clock/server-clock';
 import { toTypedRupees } from '@/features/money/amount-schema';
@@ -20,7 +21,6 @@ const USUAL_SEATS = 3;
 /** This gives a driver a break, and passengers some time to find the ride. */
 const BREAK_MINUTES = 30;
 const HALF_HOUR_MS = 1_800_000;
-const DAY_MS = 86_400_000;
 
 export type Repeat = NonNullable<RideOffer['repeat']>;
 
@@ -77,7 +77,7 @@ export function toDraft(vehicles: Vehicle[], ride: CarpoolRide): RideDraft {
 export function resumeDraft(vehicles: Vehicle[], draft: RideDraft): RideDraft {
   const daysOld = Math.max(
     0,
-    Math.ceil((serverNow().getTime() - Date.parse(draft.departAt)) / DAY_MS),
+    Math.ceil((serverNow().getTime() - Date.parse(draft.departAt)) / millisecondsInDay),
   );
   const moveOn = (at: string): string => addIstDays(new Date(at), daysOld).toISOString();
   const vehicle = vehicles.find(({ id }) => id === draft.vehicleId) ?? vehicles[0];

@@ -8,7 +8,7 @@ import { formatTimeOn } from '@/features/carpool/format-time-on';
 import { PlacePicker } from '@/features/places/place-picker';
 import { t } from '@/i18n';
 import { formatDistance } from '@/i18n/format';
-import { isSamePlace } from '@/store/recent-places-store';
+import { isSameNamedPlace } from '@/store/recent-places-store';
 
 interface JourneyChooserProps {
   ride: CarpoolRide;
@@ -23,7 +23,7 @@ export function JourneyChooser({ ride, journey, onChange }: JourneyChooserProps)
   const close = (): void => setChoosing(undefined);
   const times = ride.stopTimes.map((at) => formatTimeOn(ride.departAt, at));
   const stops = ride.stops.map((place, idx) => ({ place, idx, time: times[idx] }));
-  const isOrigin = (place: Place): boolean => isSamePlace(place, journey.origin);
+  const isOrigin = (place: Place): boolean => isSameNamedPlace(place, journey.origin);
 
   function choose(changes: Partial<Journey>): void {
     close();
