@@ -1,9 +1,11 @@
 import type { EmergencyContact } from '@humraah/contract';
 import type { Db, Tx } from './db';
 
+const COLUMNS = 'id, name, phone, auto_share';
+
 export function listContactsOf(db: Db, userId: string): Promise<EmergencyContact[]> {
   return db.rows(
-    'SELECT id, name, phone, auto_share FROM emergency_contacts WHERE user_id = $1 ORDER BY seq',
+    `SELECT ${COLUMNS} FROM emergency_contacts WHERE user_id = $1 ORDER BY seq`,
     [userId],
   );
 }
@@ -15,7 +17,7 @@ export function insertContact(
 ): Promise<EmergencyContact> {
   return tx.one(
     `INSERT INTO emergency_contacts (user_id, name, phone) VALUES ($1, $2, $3)
-     RETURNING id, name, phone, auto_share`,
+     RETURNING ${COLUMNS}`,
     [userId, name, phone],
   );
 }
@@ -27,7 +29,7 @@ export function saveAutoShare(
 ): Promise<EmergencyContact | undefined> {
   return db.row(
     `UPDATE emergency_contacts SET auto_share = $3 WHERE id = $1 AND user_id = $2
-     RETURNING id, name, phone, auto_share`,
+     RETURNING ${COLUMNS}`,
     [id, userId, autoShare],
   );
 }

@@ -1,3 +1,4 @@
+import { millisecondsInDay } from 'date-fns/constants';
 import pg from 'pg';
 import type { Logger } from 'pino';
 import type { TimeLimits } from '../config/time-limits';
@@ -50,12 +51,11 @@ interface ServerOptions {
 }
 
 const BRIEF_LOCK_MS = 50;
-const DAY_MS = 86_400_000;
 /** A migration, an import or a check of the whole database may rightly take hours. */
 const COMMAND_LIMITS: DatabaseLimits = {
-  queryMs: DAY_MS,
-  lockMs: DAY_MS,
-  briefLockMs: DAY_MS,
+  queryMs: millisecondsInDay,
+  lockMs: millisecondsInDay,
+  briefLockMs: millisecondsInDay,
   idleTransactionMs: 60_000,
 };
 

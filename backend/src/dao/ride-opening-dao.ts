@@ -9,7 +9,7 @@ interface RideOpening {
   afterLegSeq: number;
 }
 
-export async function reportRideOpening(
+export async function reportOpeningForCommutes(
   tx: Tx,
   ride: RideRow,
   now: Date,

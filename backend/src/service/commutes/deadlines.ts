@@ -12,7 +12,7 @@ import {
   stopAwaitingBalance,
 } from '../../dao/leg-trip-dao';
 import { findRide } from '../../dao/ride-dao';
-import { reportRideOpening } from '../../dao/ride-opening-dao';
+import { reportOpeningForCommutes } from '../../dao/ride-opening-dao';
 import type { Deadline } from '../../sweep/deadline';
 import { notifyPassenger } from '../carpool/booking-status';
 import { eveningSummary } from './evening-summary';
@@ -59,7 +59,7 @@ const changedBooking: Deadline = {
       await notifyPassenger(ctx, tx, { ride, booking }, 'commute_seat');
     }
     // A request holds no seat, but its end makes room for another leg's request.
-    if (ride && booking.endedAt && !ride.instantBook) await reportRideOpening(tx, ride, now);
+    if (ride && booking.endedAt && !ride.instantBook) await reportOpeningForCommutes(tx, ride, now);
 
     emitCommuteChanged(ctx, tx, booking.passengerId);
     await reviewAfterCommit(ctx, tx, [booking.legId]);

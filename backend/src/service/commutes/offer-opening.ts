@@ -3,7 +3,7 @@ import { findCandidateLegs } from '../../dao/commute-leg-dao';
 import type { Tx } from '../../dao/db';
 import { countAutomaticRequests } from '../../dao/leg-choice-dao';
 import { findRide } from '../../dao/ride-dao';
-import { claimRideOpening, reportRideOpening, takeRideOpening } from '../../dao/ride-opening-dao';
+import { claimRideOpening, reportOpeningForCommutes, takeRideOpening } from '../../dao/ride-opening-dao';
 import type { Deadline } from '../../sweep/deadline';
 import { matchJourney } from '../carpool/match-journey';
 import { hasEnoughRequests, passesInTime } from './choose-seat';
@@ -42,6 +42,6 @@ export const rideOpening: Deadline = {
     );
 
     const lastOffered = fitting[ride.seatsLeft - 1] ?? candidates[BATCH_SIZE - 1];
-    if (lastOffered) await reportRideOpening(tx, ride, now, lastOffered.seq);
+    if (lastOffered) await reportOpeningForCommutes(tx, ride, now, lastOffered.seq);
   },
 };
