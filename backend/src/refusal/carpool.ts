@@ -54,7 +54,7 @@ export const carpoolRefusals: RefusalTexts<CarpoolRefusalCode> = {
   },
   series_cancelled: {
     status: 409,
-    en: 'You cancelled the rest of these rides. Offer them again to carry on.',
+    en: 'You cancelled the rest of these rides. Offer them again to continue.',
     hi: 'आपने आगे की ये राइड रद्द कर दी थीं। जारी रखने के लिए इन्हें दोबारा ऑफ़र करें।',
   },
   series_changed: {

@@ -4,7 +4,7 @@ import type { RefusalTexts } from './refusal-text';
 export const commuteRefusals: RefusalTexts<CommuteRefusalCode> = {
   too_many_commutes: {
     status: 409,
-    en: 'You can have {count} commutes. Stop one to add another.',
+    en: 'You can have up to {count} commutes. Stop one to add another.',
     hi: 'आप रोज़ के {count} सफ़र रख सकते हैं। नया जोड़ने के लिए एक बंद करें।',
   },
   commutes_overlap: {

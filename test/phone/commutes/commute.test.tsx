@@ -62,7 +62,7 @@ describe('setting up a commute', () => {
 
   it('refuses a price that is not an amount, beside its field', async () => {
     await openFormWithHomeAndWork();
-    await type('Most to pay for a seat', 'sixty');
+    await type('Maximum seat price', 'sixty');
 
     await tap('Book my week');
 

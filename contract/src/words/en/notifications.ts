@@ -139,14 +139,14 @@ const kinds: Record<NotificationKind, { title: string; body: string }> = {
 
   commute_booked: {
     title: 'Your commute is booked',
-    body: 'First pickup: %{when}. The day costs %{amount}.',
+    body: 'First pickup: %{when}. Total for the day: %{amount}.',
   },
   commute_unfilled: {
     title: 'Your commute still needs a seat',
     body: 'To %{place}. %{when}. We keep looking, and a taxi is the backup.',
   },
   commute_wallet_short: {
-    title: 'Your wallet is short for your commute',
+    title: 'Low wallet balance for your commute',
     body: 'Add %{amount}, so that we can pay for your seat or taxi. First trip: %{when}.',
   },
   commute_seat: {

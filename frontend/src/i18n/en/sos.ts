@@ -21,7 +21,7 @@ export const sos = {
   },
   again: 'Alert staff again',
   texted: 'We are texting the plate and your live link to %{names}.',
-  nobodyTexted: 'We have texted nobody. You can send your live link yourself, below.',
+  nobodyTexted: 'We have not texted anyone. You can send your live link yourself, below.',
   following: 'The link follows this phone until %{time}, even if the trip ends.',
   followingWhileOpen: 'The link follows this phone until %{time}. Keep the app open.',
   noLocation: 'Turn on precise location, so that help can find this phone and not only the car.',

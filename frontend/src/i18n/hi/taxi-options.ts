@@ -32,7 +32,7 @@ export const taxiOptions: typeof english = {
     pickup: 'टैक्सी %{name} को %{place} से लेगी।',
     changePickup: 'पिकअप बदलें',
     bookedBy: '%{name} ने बुक की',
-    sent: 'गाड़ी और पिन %{phone} पर भेजे गए',
+    sent: 'गाड़ी का नंबर और पिन %{phone} पर भेजे गए',
     notSent: 'उन्हें गाड़ी का नंबर और पिन भेजें',
     send: 'जानकारी SMS से भेजें',
     sms: 'मैंने आपके लिए हमराह टैक्सी बुक की है। %{driver} %{plate} में आ रहे हैं। आपका पिन %{pin} है। लाइव देखें: %{url}',
