@@ -4,10 +4,9 @@ import type { Db, Tx } from './db';
 const COLUMNS = 'id, name, phone, auto_share';
 
 export function listContactsOf(db: Db, userId: string): Promise<EmergencyContact[]> {
-  return db.rows(
-    `SELECT ${COLUMNS} FROM emergency_contacts WHERE user_id = $1 ORDER BY seq`,
-    [userId],
-  );
+  return db.rows(`SELECT ${COLUMNS} FROM emergency_contacts WHERE user_id = $1 ORDER BY seq`, [
+    userId,
+  ]);
 }
 
 export function insertContact(

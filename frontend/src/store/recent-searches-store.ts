@@ -24,5 +24,8 @@ export function forgetRecentSearches(): Promise<void> {
 }
 
 export function isSameJourney(one: Journey, other: Journey): boolean {
-  return isSameNamedPlace(one.origin, other.origin) && isSameNamedPlace(one.destination, other.destination);
+  return (
+    isSameNamedPlace(one.origin, other.origin) &&
+    isSameNamedPlace(one.destination, other.destination)
+  );
 }

@@ -3,7 +3,11 @@ import { findCandidateLegs } from '../../dao/commute-leg-dao';
 import type { Tx } from '../../dao/db';
 import { countAutomaticRequests } from '../../dao/leg-choice-dao';
 import { findRide } from '../../dao/ride-dao';
-import { claimRideOpening, reportOpeningForCommutes, takeRideOpening } from '../../dao/ride-opening-dao';
+import {
+  claimRideOpening,
+  reportOpeningForCommutes,
+  takeRideOpening,
+} from '../../dao/ride-opening-dao';
 import type { Deadline } from '../../sweep/deadline';
 import { matchJourney } from '../carpool/match-journey';
 import { hasEnoughRequests, passesInTime } from './choose-seat';
