@@ -51,6 +51,7 @@ export function EndedEarly({ booking, ride, journey, reason }: EndedEarlyProps):
   // Staff cancel a booking by suspending its passenger, who then cannot book anything else.
   const canBook = reason !== 'staff_cancelled';
   const needsAlternatives = canBook && now < addHours(leaveAt, STILL_TRAVELLING_HOURS);
+  const mayHaveMetHost = booking.status !== 'rejected';
   const canPayAgain = reason === 'payment_failed' && ride.status === 'open';
   return (
     <Screen
@@ -70,7 +71,9 @@ export function EndedEarly({ booking, ride, journey, reason }: EndedEarlyProps):
       }
     >
       <Ending ride={ride} reason={reason} />
-      <SafetyAfterTrip tripRef={booking.id} endedAt={booking.endedAt} vehicle={ride.vehicle} />
+      {mayHaveMetHost && (
+        <SafetyAfterTrip tripRef={booking.id} endedAt={booking.endedAt} vehicle={ride.vehicle} />
+      )}
       <Notice tone="info" icon={IndianRupee} message={describeRefund({ booking, ride })} />
       {needsAlternatives && (
         <KeptTaxi booking={booking}>
