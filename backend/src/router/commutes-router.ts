@@ -1,16 +1,10 @@
 import type { Context } from '../context';
-import {
-  bookLegTaxi,
-  listLegSeats,
-  restoreLeg,
-  skipCommuteDay,
-  skipLeg,
-  swapLegSeat,
-} from '../service/commutes/change-leg';
+import { bookLegTaxi, restoreLeg, skipCommuteDay, skipLeg } from '../service/commutes/change-leg';
 import { getCommute, listCommutes } from '../service/commutes/commute-view';
 import { pauseCommute, resumeCommute, stopCommute } from '../service/commutes/pause-commute';
 import { changeCommute, createCommute } from '../service/commutes/set-up-commute';
 import type { RoutingCaller } from '../service/requests/routing-queue';
+import { listLegSeats, swapLegSeat } from '../service/trips/seat-swap/swap-leg';
 import type { Serve } from './serve';
 
 export function serveCommutes(ctx: Context, serve: Serve): void {

@@ -1,26 +1,11 @@
-import {
-  isLegOpen,
-  istDate,
-  type Commute,
-  type MatchedRide,
-  type Page,
-  type ParsedInputOf,
-} from '@humraah/contract';
+import { isLegOpen, istDate, type Commute, type ParsedInputOf } from '@humraah/contract';
 import type { Context } from '../../context';
 import { listRecentLegs } from '../../dao/commute-leg-dao';
 import type { Tx } from '../../dao/db';
-import { lockRide } from '../../dao/ride-dao';
-import { findTaxiTrip } from '../../dao/taxi-trip-dao';
 import { Refusal } from '../../refusal/refusal';
-import { toMatchedRides } from '../carpool/matched-ride-view';
-import { onePage } from '../requests/paging';
-import { listSeatsForTaxi } from '../trips/seat-swap/find-seats';
-import { swapTaxiForSeat } from '../trips/seat-swap/swap-taxi';
-import { listLegSeatChoices } from './choose-seat';
 import { getCommute } from './commute-view';
 import { findLegOfCommute, lockLegOfCommute, moveLeg, type LegOfCommute } from './leg-status';
 import {
-  bookSeatForLeg,
   bookTaxiForLeg,
   cancelHeldTrip,
   isTravelled,
@@ -30,8 +15,6 @@ import {
 } from './leg-trips';
 import { lockOwnCommute } from './pause-commute';
 import { reviewAfterCommit } from './review-leg';
-
-const SEATS_SHOWN = 10;
 
 export async function skipLeg(
   ctx: Context,
@@ -69,47 +52,6 @@ export async function restoreLeg(ctx: Context, userId: string, id: string): Prom
   });
 }
 
-/** Seats above the commute's price are listed too, since the passenger chooses among them by hand. */
-export async function listLegSeats(
-  ctx: Context,
-  userId: string,
-  id: string,
-): Promise<Page<MatchedRide>> {
-  const seen = await getOwnLeg(ctx, userId, id);
-  const taxi = seen.leg.taxiTripId && (await findTaxiTrip(ctx.db, seen.leg.taxiTripId));
-  const choices = taxi
-    ? await listSeatsForTaxi(ctx, taxi)
-    : await listLegSeatChoices(ctx, seen);
-  const rides = await toMatchedRides(ctx, choices.slice(0, SEATS_SHOWN), userId, seen.leg);
-  const needsUpi = seen.commute.paymentMethod === 'upi';
-  return onePage(
-    rides.filter(({ ownBooking, acceptsUpi }) => !ownBooking && (acceptsUpi || !needsUpi)),
-  );
-}
-
-/** A refusal of the new seat keeps the old one, and a taxi is kept until the new seat is confirmed. */
-export async function swapLegSeat(
-  ctx: Context,
-  userId: string,
-  { id, ...seat }: ParsedInputOf<'swapLegSeat'>,
-): Promise<Commute> {
-  const seen = await getOwnLeg(ctx, userId, id);
-  if (seen.leg.taxiTripId) {
-    await swapTaxiForSeat(ctx, userId, { ...seat, id: seen.leg.taxiTripId });
-    return changeLeg(ctx, seen, (tx) => reviewAfterCommit(ctx, tx, [id]));
-  }
-
-  const choices = await listLegSeatChoices(ctx, seen);
-  return changeLeg(ctx, seen, async (tx, locked) => {
-    await lockRide(tx, seat.rideId);
-    const held = await lockOpenLegsTrip(tx, locked);
-    if (held.seat?.ride.id === seat.rideId && !held.seat.booking.endedAt) return;
-    if (!choices.some(({ ride }) => ride.id === seat.rideId)) throw new Refusal('leg_seat_gone');
-    await cancelHeldTrip(ctx, tx, held);
-    await bookSeatForLeg(ctx, tx, locked, { ...seat, isAutomatic: false });
-  });
-}
-
 export async function bookLegTaxi(ctx: Context, userId: string, id: string): Promise<Commute> {
   const seen = await getOwnLeg(ctx, userId, id);
   const quote = await quoteTaxiForLeg(ctx, seen);
@@ -121,13 +63,13 @@ export async function bookLegTaxi(ctx: Context, userId: string, id: string): Pro
   });
 }
 
-async function getOwnLeg(ctx: Context, userId: string, id: string): Promise<LegOfCommute> {
+export async function getOwnLeg(ctx: Context, userId: string, id: string): Promise<LegOfCommute> {
   const seen = await findLegOfCommute(ctx.db, id);
   if (seen?.commute.userId !== userId) throw new Refusal('not_found');
   return seen;
 }
 
-async function changeLeg(
+export async function changeLeg(
   ctx: Context,
   { commute, leg }: LegOfCommute,
   change: (tx: Tx, locked: LegOfCommute) => Promise<void>,
@@ -140,7 +82,7 @@ async function changeLeg(
   return getCommute(ctx, commute.userId, commute.id);
 }
 
-async function lockOpenLegsTrip(tx: Tx, { leg }: LegOfCommute): Promise<HeldTrip> {
+export async function lockOpenLegsTrip(tx: Tx, { leg }: LegOfCommute): Promise<HeldTrip> {
   const held = await lockHeldTrip(tx, leg);
   if (!isLegOpen(leg) || isTravelled(held)) throw new Refusal('leg_closed');
   return held;
