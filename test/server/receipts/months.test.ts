@@ -118,12 +118,19 @@ describe('a note in the CSV', () => {
     return row.Note;
   }
 
-  it.each(['=SUM(A1:A9)', '+91 call', '-2+3', '@home', '007', '12/3'])(
-    'stays text when it is %s',
-    async (note) => {
-      expect(await cellFor(note)).toBe(`'${note}`);
-    },
-  );
+  it.each([
+    '=SUM(A1:A9)',
+    '+91 call',
+    '-2+3',
+    '@home',
+    '007',
+    '12/3',
+    'March 2027',
+    '5-Jan',
+    '10 am',
+  ])('stays text when it is %s', async (note) => {
+    expect(await cellFor(note)).toBe(`'${note}`);
+  });
 
   it('keeps its Hindi, commas and quotes', async () => {
     expect(await cellFor('मीटिंग, "शर्मा जी"')).toBe('मीटिंग, "शर्मा जी"');

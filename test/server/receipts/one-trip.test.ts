@@ -2,6 +2,7 @@ import { formatRupees, formatTripReference } from '@humraah/contract';
 import { beforeEach, describe, expect, it } from 'vitest';
 import { refundOnReport, runUpFee } from '../../steps/money';
 import {
+  aCard,
   aCompletedRide,
   aCompletedTrip,
   anApprovedUser,
@@ -120,6 +121,24 @@ describe('a receipt', () => {
     await expect(rider.getReceipt({ tripRef: trip.id })).rejects.toMatchObject({
       code: 'no_receipt',
     });
+  });
+});
+
+describe('the driver’s copy', () => {
+  it('does not show the rider’s card number', async () => {
+    const rider = await aUser();
+    await aCard(rider);
+    const { driver, trip } = await aCompletedTrip({ rider, paymentMethod: 'card' });
+
+    expect(await readReceipt(driver, trip)).toContain('Paid · Card ₹');
+  });
+
+  it('does not say where the rider went on the trip that left a due', async () => {
+    const rider = await aUser();
+    await runUpFee(server.url, rider, await anApprovedUser());
+    const { driver, trip } = await aCompletedTrip({ rider });
+
+    expect(await readReceipt(driver, trip)).toMatch(/Cancellation fee[^·]* ₹30 Total/i);
   });
 });
 

@@ -56,16 +56,20 @@ export interface Receipt extends Settlement {
   carriedOverPaise: number;
 }
 
-/** Returns the receipts in the order of the ids. A trip that was never billed has none. */
+/**
+ * Returns the receipts in the order of the ids. A trip that was never billed has none. They say no
+ * more about a payment than the reader may see in the app.
+ */
 export async function loadReceipts(
   ctx: Context,
   { userId, language }: Addressee,
   tripIds: string[],
+  readerId: string,
 ): Promise<Receipt[]> {
   const receipts = new Map<string, Receipt>();
   for (let start = 0; start < tripIds.length; start += TRIPS_PER_QUERY) {
     const ids = tripIds.slice(start, start + TRIPS_PER_QUERY);
-    const payments = await listPaymentsByTrip(ctx, ctx.db, ids, userId);
+    const payments = await listPaymentsByTrip(ctx, ctx.db, ids, readerId);
     const billedFor = (tripId: string): Payment[] =>
       payments.get(tripId)?.filter(({ payerId }) => payerId === userId) ?? [];
 

@@ -39,7 +39,7 @@ export async function getReceipt(
   if (!travellerId || !(isOwn || reader.userId === driverId)) throw new Refusal('not_found');
 
   const addressee = await loadAddressee(ctx, travellerId, reader.language);
-  const [receipt] = await loadReceipts(ctx, addressee, [tripRef]);
+  const [receipt] = await loadReceipts(ctx, addressee, [tripRef], reader.userId);
   if (!receipt) throw new Refusal('no_receipt');
 
   const page = isOwn
@@ -69,7 +69,7 @@ export async function getMonthOfReceipts(
   }
 
   const addressee = await loadAddressee(ctx, reader.userId, reader.language);
-  const receipts = await loadReceipts(ctx, addressee, ids);
+  const receipts = await loadReceipts(ctx, addressee, ids, reader.userId);
   const name = tag ? `Humraah-${tag}-receipts-${month}` : `Humraah-receipts-${month}`;
   if (format === 'csv') {
     const base64 = Buffer.from(writeCsv(addressee, receipts)).toString('base64');

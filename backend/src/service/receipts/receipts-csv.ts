@@ -11,7 +11,10 @@ import type { Addressee, Receipt } from './load-receipts';
 import { RECEIPT_WORDS } from './words';
 
 /** A spreadsheet would turn text like "007", "12/3" or "1e5" into a number or a date. */
-const LOOKS_LIKE_NUMBER = /^[\d.(][\d\s.,:/%()e-]*$/i;
+const LOOKS_LIKE_NUMBER = /^(?=.*\d)[\d\s.,:/%()₹e-]+$/i;
+/** It does the same when these words stand beside the digits, as in "March 2027" or "10 am". */
+const DATE_WORDS =
+  /jan(uary)?|feb(ruary)?|mar(ch)?|apr(il)?|may|june?|july?|aug(ust)?|sep(t|tember)?\b|oct(ober)?|(nov|dec)(ember)?|[ap]m/gi;
 
 /** Writes a row for each receipt, with amounts in rupees. */
 export function writeCsv(addressee: Addressee, receipts: Receipt[]): string {
@@ -69,5 +72,5 @@ function toRow(
 /** The library puts the same apostrophe before text that looks like a formula. */
 function keepAsText(typed: string | null | undefined): string {
   if (!typed) return '';
-  return LOOKS_LIKE_NUMBER.test(typed) ? `'${typed}` : typed;
+  return LOOKS_LIKE_NUMBER.test(typed.replace(DATE_WORDS, '')) ? `'${typed}` : typed;
 }
