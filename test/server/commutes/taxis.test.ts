@@ -1,5 +1,5 @@
 import { afterEach, beforeEach, describe, expect, it } from 'vitest';
-import { anOrder, bookTaxi, hebbal, koramangala, resetServer, whitefield } from '../harness';
+import { anOrder, bookTaxi, clock, hebbal, koramangala, resetServer, whitefield } from '../harness';
 import { aCommuter, aHost, at, expectNothingBroken, sweep } from './builders';
 
 beforeEach(resetServer);
@@ -80,6 +80,36 @@ describe('a leg’s taxi that the passenger changes', () => {
     await passenger.stopCommute({ id: commute.id });
 
     expect((await passenger.getTaxiTrip({ id: taxiTripId })).status).toBe('scheduled');
+  });
+});
+
+describe('a leg’s taxi that keeps searching', () => {
+  /** It is ten minutes before noon, and the first search has just found nobody. */
+  async function aSecondSearch() {
+    const commuter = await aLegWithTaxi();
+    const order = await anOrder(commuter.passenger, atNoon);
+    await commuter.passenger.changeTaxiTrip({
+      ...order,
+      id: commuter.taxiTripId,
+      keepSearching: true,
+    });
+    await clock.advance({ hours: 2, minutes: 45 });
+    await clock.advance({ minutes: 5 });
+    return commuter;
+  }
+
+  it('stays the leg’s', async () => {
+    const { taxi } = await aSecondSearch();
+
+    expect((await taxi()).status).toBe('requested');
+  });
+
+  it('stops searching when the leg is skipped', async () => {
+    const { passenger, legId } = await aSecondSearch();
+
+    await passenger.skipLeg({ id: legId });
+
+    expect((await passenger.listTrips({ when: 'upcoming' })).items).toEqual([]);
   });
 });
 

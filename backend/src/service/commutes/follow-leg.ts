@@ -20,7 +20,7 @@ import {
   type LegOfCommute,
 } from './leg-status';
 import { closesAt } from './leg-times';
-import { cancelHeldTrip } from './leg-trips';
+import { cancelHeldTrip, holdTaxi } from './leg-trips';
 import { isTaxiMoved, readOwnPlans, releaseTaxi } from './own-trips';
 
 /** A request that the passenger made by hand gets this long for an answer, however late it is. */
@@ -30,7 +30,10 @@ const LATE_HOST_CHECK_MINUTES = 1;
 
 export async function followTaxi(ctx: Context, seen: LegOfCommute, tripId: string): Promise<void> {
   const trip = await findTaxiTrip(ctx.db, tripId);
-  if (trip?.endedAt) await endLegTrip(ctx, seen, judgeEndedTaxi(trip));
+  const nextId = trip?.rebookedAsId;
+  // A search that keeps going does so as a new trip, which is still this leg's taxi.
+  if (nextId) await ifUnchanged(ctx, seen, (tx) => holdTaxi(ctx, tx, seen, nextId));
+  else if (trip?.endedAt) await endLegTrip(ctx, seen, judgeEndedTaxi(trip));
   else if (trip && isTaxiMoved(ctx.rules, trip, seen.leg)) await releaseTaxi(ctx, seen, tripId);
   else await keepUntil(ctx, seen, null);
 }
