@@ -32,7 +32,7 @@ export function countDemand(db: Db, search: DemandSearch): Promise<DemandRow[]> 
        LATERAL (SELECT pickup_area(stops), date_bin('1 hour', starts_at, $2)) AS slot (area, hour_at)
      WHERE status IN ('scheduled', 'no_driver') AND pickup_area(stops) IS NOT NULL
        AND pickup_area(stops) = ANY(${unsized('$1::int[]')}) AND starts_at >= $2 AND starts_at < $3
-       AND rebooked_as_id IS NULL AND rider_id <> $4
+       AND rider_id <> $4
      GROUP BY status, hour_at, area HAVING count(DISTINCT rider_id) >= $5
      ORDER BY hour_at, riders DESC, area`,
     [areasAround(search.centre), search.from, search.until, search.exceptRiderId, search.minRiders],
