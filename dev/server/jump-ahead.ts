@@ -1,5 +1,5 @@
 import type { Context } from '@humraah/backend/context';
-import { dispatchDeadlines } from '@humraah/backend/service/taxi/dispatch-deadlines';
+import { scheduledStart, searchEnd } from '@humraah/backend/service/taxi/dispatch-deadlines';
 import { createSweeper, type Sweeper } from '@humraah/backend/sweep/sweeper';
 import type { DevClock } from './dev-clock';
 import { findNextPauseMs } from './next-pause';
@@ -26,13 +26,30 @@ export async function jumpAhead(
 }
 
 /**
- * Moves the clock forward in two steps. To the server a single jump looks like an outage, after
- * which a scheduled search starts late. Stopping on the way lets a search that lies wholly within
- * the jump both begin and end.
+ * Moves the clock forward, and begins and ends each scheduled search at its own moment. To the
+ * server a single jump looks like an outage, after which a search starts and ends late. No offer is
+ * made on the way, since it would lapse before anyone could answer.
  */
 async function jump(ctx: Context, clock: DevClock, seconds: number): Promise<void> {
-  const lastStretchS = Math.min(seconds, ctx.rules.taxi.searchWindowS);
-  clock.skip(seconds - lastStretchS);
-  await createSweeper(ctx, dispatchDeadlines).sweepNow();
-  clock.skip(lastStretchS);
+  const searches = createSweeper(ctx, [scheduledStart, searchEnd]);
+  let leftS = seconds;
+  while (leftS > 0) {
+    await searches.sweepNow();
+    const stepS = Math.min(leftS, await secondsToSearchDeadline(ctx));
+    clock.skip(stepS);
+    leftS -= stepS;
+  }
+}
+
+async function secondsToSearchDeadline({ db, clock }: Context): Promise<number> {
+  const now = clock.now();
+  const next = await db.one<{ at: Date | null }>(
+    `SELECT least(
+       (SELECT min(dispatch_at) FROM taxi_trips WHERE status = 'scheduled' AND dispatch_at > $1),
+       (SELECT min(search_ends_at) FROM taxi_trips
+        WHERE status = 'requested' AND scheduled_at IS NOT NULL AND search_ends_at > $1)
+     ) AS at`,
+    [now],
+  );
+  return next.at ? Math.ceil((next.at.getTime() - now.getTime()) / 1000) : Infinity;
 }

@@ -1,6 +1,7 @@
 import { advanceClock } from '@humraah/dev-server/client/http';
 import { beforeEach, expect, it } from 'vitest';
 import {
+  anApprovedUser,
   anOnlineDriver,
   aRequestedTrip,
   aScheduledTrip,
@@ -143,4 +144,23 @@ it('has given up after one long jump of the dev clock', async () => {
   await advanceClock(server.url, 76 * 60);
 
   expect(await listAllTrips(rider)).toMatchObject([{ status: 'no_driver' }]);
+});
+
+it('ends the first search on time after the dev clock has jumped into it', async () => {
+  const { rider, trip } = await aScheduledTrip();
+  await advanceClock(server.url, 48 * 60);
+
+  await advanceClock(server.url, 2 * 60);
+
+  expect((await rider.getTaxiTrip({ id: trip.id })).status).toBe('no_driver');
+});
+
+it('shows drivers the riders who are still searching, once each', async () => {
+  for (let count = 0; count < 3; count++) await aScheduledTrip({ keepSearching: true });
+  await advanceClock(server.url, 61 * 60);
+  const { lat, lon } = koramangala;
+
+  const { items } = await (await anApprovedUser()).listDemand({ lat, lon });
+
+  expect(items).toMatchObject([{ kind: 'no_driver', riders: 3 }]);
 });

@@ -24,7 +24,7 @@ const STARTS_PER_TRANSACTION = 50;
 /** Routing more searches than this in one sweep would keep the router busy for seconds. */
 const MAX_BY_ROAD = 100;
 
-const scheduledStart: Deadline = {
+export const scheduledStart: Deadline = {
   name: 'taxi scheduled start',
   claim: claimScheduledTrip,
   rowsAtOnce: TRIPS_AT_ONCE,
@@ -64,7 +64,7 @@ const offerExpiry: Deadline = {
   },
 };
 
-const searchEnd: Deadline = {
+export const searchEnd: Deadline = {
   name: 'taxi search end',
   claim: claimTripWithEndedSearch,
   rowsAtOnce: TRIPS_AT_ONCE,
