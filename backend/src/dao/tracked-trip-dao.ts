@@ -50,6 +50,18 @@ export async function saveProgress(
   return changed > 0;
 }
 
+export async function findStopReachedAt(
+  db: Db,
+  tripId: string,
+  stopIdx: number,
+): Promise<Date | null> {
+  const row = await db.row<{ reachedAt: Date | null }>(
+    'SELECT (stops_reached_at ->> $2::text)::timestamptz AS reached_at FROM taxi_trips WHERE id = $1',
+    [tripId, stopIdx],
+  );
+  return row?.reachedAt ?? null;
+}
+
 /** Finds the role that a user has, or once had, in a trip of any status. */
 export async function findRole(
   db: Db,

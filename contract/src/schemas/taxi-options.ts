@@ -13,6 +13,8 @@ export const tripGuestSchema = z.object({
 });
 
 export const MAX_WAIT_S = 8 * 3600;
+/** A driver parks where there is room, which may be some way from the stop. */
+export const WAITING_WITHIN_M = 400;
 
 /** On a trip there and back, the car waits at this stop before it returns to the pickup. */
 export const waitSchema = z.object({ stopIdx: z.int(), durationS: z.int() });

@@ -84,6 +84,24 @@ it('counts the wait in the ETA of the return', async () => {
   expect(eta?.stops.map(({ etaS }) => etaS > waitS)).toEqual([false, true]);
 });
 
+it('counts what is left of the wait in the ETA while the car waits', async () => {
+  const { rider, id } = await aCarAtTheTurn();
+  await clock.advance({ hours: 1 });
+
+  const { eta } = await rider.getTracking({ tripId: id });
+
+  expect(Math.floor(Number(eta?.etaS) / 3600)).toBe(2);
+});
+
+it('leaves the wait out of the ETA once the car has set off early', async () => {
+  const { rider, car, id } = await aCarAtTheTurn();
+  await car.driveTo(mgRoad, 600);
+
+  const { eta } = await rider.getTracking({ tripId: id });
+
+  expect(eta?.etaS).toBeLessThan(3600);
+});
+
 it('does not take a slow start at the pickup for a forgotten End', async () => {
   const { car, read } = await aTripWithCar({ waitS });
 

@@ -1,10 +1,12 @@
-import { distanceM, sliceLine, type Eta, type LatLon } from '@humraah/contract';
+import { distanceM, sliceLine, WAITING_WITHIN_M, type Eta, type LatLon } from '@humraah/contract';
+import { differenceInSeconds } from 'date-fns/differenceInSeconds';
 import type { Context } from '../../context';
-import type { TrackedTrip } from '../../dao/tracked-trip-dao';
+import { findStopReachedAt, type TrackedTrip } from '../../dao/tracked-trip-dao';
 import type { Fix } from '../../dao/ping-dao';
 import { secondsAt } from '../../map/timeline';
 import type { PlannedRoute, Waypoint } from './planned-route';
 import { findLiveRoute, type LiveRoute } from './live-route';
+import { distanceToStopM } from './stop-point';
 import { isAhead, presumeProgress } from './waypoints';
 
 /** A car that is off its route is assumed to get back to it at 20 km/h. */
@@ -17,6 +19,8 @@ interface CarPosition {
   planned: PlannedRoute;
   live: LiveRoute;
   car: Fix;
+  /** This much is left of a booked wait at the stop where the car stands. */
+  waitLeftS: number;
 }
 
 /** These are the stops that one traveller still has ahead of them. */
@@ -33,7 +37,8 @@ export async function locateCar(
   car: Fix,
 ): Promise<CarPosition> {
   const trip = presumeProgress(planned, stored, car);
-  return { trip, planned, car, live: await findLiveRoute(ctx, trip, planned, car) };
+  const live = await findLiveRoute(ctx, trip, planned, car);
+  return { trip, planned, car, live, waitLeftS: await findWaitLeftS(ctx, trip, planned, car) };
 }
 
 export function estimateArrival(carPosition: CarPosition, userId: string): Eta {
@@ -67,6 +72,21 @@ export function traceRouteAhead(carPosition: CarPosition, userId: string): LatLo
   ];
 }
 
+/** Queries the database only while the car is at a stop that has a booked wait. */
+async function findWaitLeftS(
+  ctx: Context,
+  trip: TrackedTrip,
+  planned: PlannedRoute,
+  car: Fix,
+): Promise<number> {
+  const stop = planned.stops[trip.nextStopIdx - 1];
+  if (!stop?.waitS || distanceToStopM(stop, car) > WAITING_WITHIN_M) return 0;
+  const now = ctx.clock.now();
+  // The time of a stop that this very ping has reached is not stored yet.
+  const reachedAt = (await findStopReachedAt(ctx.db, trip.tripId, stop.stopIdx)) ?? now;
+  return Math.max(0, stop.waitS - differenceInSeconds(now, reachedAt));
+}
+
 function findRemainingStops({ trip, planned, car }: CarPosition, userId: string): RemainingStops {
   const passenger = planned.passengers.get(userId);
   const boarding = passenger?.boarding ?? planned.stops[0] ?? planned.destination;
@@ -84,7 +104,7 @@ function findRemainingStops({ trip, planned, car }: CarPosition, userId: string)
 
 /** Adds the live route to the next waypoint, the planned route after it, and any wait ahead. */
 function measureTo(
-  { trip, planned, live }: CarPosition,
+  { trip, planned, live, waitLeftS }: CarPosition,
   waypoint: Waypoint | undefined,
 ): Pick<Eta, 'etaS' | 'distanceM'> {
   if (!waypoint || !isAhead(waypoint, trip)) return { etaS: 0, distanceM: 0 };
@@ -94,7 +114,7 @@ function measureTo(
     secondsAt(planned.timeline, waypoint.alongM) - secondsAt(planned.timeline, target.alongM);
   const waitS = planned.stops
     .slice(trip.nextStopIdx, waypoint.stopIdx)
-    .reduce((sumS, stop) => sumS + (stop.waitS ?? 0), 0);
+    .reduce((sumS, stop) => sumS + (stop.waitS ?? 0), waitLeftS);
   const [liveM, plannedM] = [live.toM - position.alongM, waypoint.alongM - target.alongM];
   return {
     etaS: Math.round(position.offM * LANE_S_PER_M + liveS + plannedS + waitS),

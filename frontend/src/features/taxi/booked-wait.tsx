@@ -1,4 +1,4 @@
-import { distanceM, type TaxiTrip } from '@humraah/contract';
+import { distanceM, WAITING_WITHIN_M, type TaxiTrip } from '@humraah/contract';
 import { addSeconds } from 'date-fns/addSeconds';
 import Hourglass from 'lucide-react-native/icons/hourglass';
 import { useSyncExternalStore, type ReactElement } from 'react';
@@ -8,9 +8,6 @@ import type { CarFeed } from '@/device/device';
 import { useNow } from '@/hooks/use-now';
 import { t } from '@/i18n';
 import { formatDuration, formatTime } from '@/i18n/format';
-
-/** A driver parks where there is room, which may be some way from the stop. */
-const WAITING_WITHIN_M = 400;
 
 interface CurrentWait {
   place: string;

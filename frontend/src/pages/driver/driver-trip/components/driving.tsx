@@ -63,7 +63,7 @@ export function Driving({ trip: fetchedTrip, actions, onCancelled }: DrivingProp
       {trip.meterStop ? (
         <MeterStopped meterStop={trip.meterStop} reader="driver" />
       ) : (
-        <NextStop trip={trip} guidance={guidance} />
+        <NextStop trip={trip} guidance={guidance} isWaiting={wait !== null} />
       )}
       {hasNote && <Notice tone="info" icon={StickyNote} message={trip.pickupNote} />}
       {trip.status === 'arriving' && <Waiting trip={trip} />}

@@ -9,9 +9,11 @@ import { formatTime } from '@/i18n/format';
 interface NextStopProps {
   trip: TaxiTrip;
   guidance: Guidance;
+  /** The guidance's time of arrival assumes that the car leaves now, so a booked wait hides it. */
+  isWaiting: boolean;
 }
 
-export function NextStop({ trip, guidance }: NextStopProps): ReactElement | null {
+export function NextStop({ trip, guidance, isWaiting }: NextStopProps): ReactElement | null {
   const { stops, nextStopIdx } = trip;
   const stop = stops[nextStopIdx];
   if (!stop) return null;
@@ -31,7 +33,7 @@ export function NextStop({ trip, guidance }: NextStopProps): ReactElement | null
         <AnnouncedText role="heading" variant="hero" numberOfLines={2}>
           {stop.label}
         </AnnouncedText>
-        <TimeAndDistanceLeft guidance={guidance} />
+        {!isWaiting && <TimeAndDistanceLeft guidance={guidance} />}
       </Column>
       <MapsAppButton guidance={guidance} stop={stop} />
     </Row>
