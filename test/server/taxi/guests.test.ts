@@ -10,6 +10,7 @@ import {
   anOrder,
   aRequestedTrip,
   aScheduledTrip,
+  aTripInProgress,
   aUser,
   bookTaxi,
   clock,
@@ -207,4 +208,12 @@ describe('after five trips for guests in a day', () => {
 
     expect(await bookTaxi(rider, { guest })).toMatchObject({ status: 'requested' });
   });
+});
+
+it('tells the driver to collect cash from the guest', async () => {
+  const { driver, trip } = await aTripInProgress({ guest });
+
+  const { payments } = await driver.endTaxiTrip({ id: trip.id });
+
+  expect(payments).toMatchObject([{ payerName: guest.name }]);
 });

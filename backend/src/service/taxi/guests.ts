@@ -1,4 +1,12 @@
-import { istDate, istMoment, type Guest, type PublicUser, type TaxiTrip } from '@humraah/contract';
+import {
+  istDate,
+  istMoment,
+  paymentStateOf,
+  type Guest,
+  type Payment,
+  type PublicUser,
+  type TaxiTrip,
+} from '@humraah/contract';
 import type { Context } from '../../context';
 import type { Tx } from '../../dao/db';
 import { countGuestTrips, type TaxiTripRow, type TripOrder } from '../../dao/taxi-trip-dao';
@@ -32,6 +40,12 @@ export async function checkGuest(
 export function toTraveller({ guest }: TaxiTripRow, rider: UserRow): PublicUser {
   const booker = toPublicUser(rider);
   return guest ? { ...booker, name: guest.name, photoUrl: null, idVerified: false } : booker;
+}
+
+/** The guest hands over any cash, so the driver is told to collect it from them. */
+export function toDriversPayment({ guest }: TaxiTripRow, payment: Payment): Payment {
+  const isCashToCollect = payment.method === 'cash' && paymentStateOf(payment) === 'unpaid';
+  return guest && isCashToCollect ? { ...payment, payerName: guest.name } : payment;
 }
 
 export function toTripGuest(

@@ -11,7 +11,7 @@ import { sumOpenDues } from '../money/dues';
 import { listTripPayments } from '../money/payment-view';
 import { listRoadsidePoints } from '../tracking/stop-point';
 import { toBill } from './bill';
-import { toTraveller, toTripGuest } from './guests';
+import { toDriversPayment, toTraveller, toTripGuest } from './guests';
 import { toStopChange, toStopRequest } from './stop-change-view';
 import { isOpenForTolls, tollsLimitPaise } from './tolls';
 import { requireOwnTrip } from './trip-access';
@@ -98,7 +98,7 @@ export async function toTaxiTrip(
     drivenPolyline: trip.drivenPolyline,
     bill,
     business: isRider ? trip.business : null,
-    payments,
+    payments: isRider ? payments : payments.map((payment) => toDriversPayment(trip, payment)),
   };
 }
 
