@@ -28,6 +28,7 @@ export * from './rules/seat-times';
 export * from './rules/travelled-stops';
 export * from './rules/trip-reference';
 export * from './rules/stops';
+export * from './rules/tolls';
 export * from './rules/trip-state';
 export * from './rules/typed-text';
 export * from './rules/way-back';

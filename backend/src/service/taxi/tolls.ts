@@ -1,4 +1,4 @@
-import { formatRupees, type Payment, type Rules } from '@humraah/contract';
+import { formatRupees, mayHaveTolls, type Payment, type Rules } from '@humraah/contract';
 import { addSeconds } from 'date-fns/addSeconds';
 import type { Context } from '../../context';
 import type { Tx } from '../../dao/db';
@@ -8,11 +8,10 @@ import { Refusal } from '../../refusal/refusal';
 import { billTolls } from '../money/taxi-bills';
 import { toTaxiBill } from './bill';
 
-/** The map has no toll prices and misses many toll roads, so any long trip may have tolls too. */
-export function tollsLimitPaise({ tolls }: Rules, { legs, distanceM }: TaxiTripRow): number {
-  const mayHaveTolls = legs.some((leg) => leg.hasTolls) || distanceM > tolls.onAnyTripOverM;
-  if (!mayHaveTolls) return 0;
-  return tolls.maxBasePaise + Math.round((tolls.maxPerKmPaise * distanceM) / 1000);
+export function tollsLimitPaise(rules: Rules, { legs, distanceM }: TaxiTripRow): number {
+  const hasTolls = legs.some((leg) => leg.hasTolls);
+  if (!mayHaveTolls(rules, { hasTolls, distanceM })) return 0;
+  return rules.tolls.maxBasePaise + Math.round((rules.tolls.maxPerKmPaise * distanceM) / 1000);
 }
 
 export function requireTollsWithinLimit(rules: Rules, trip: TaxiTripRow, tollsPaise: number): void {

@@ -6,6 +6,7 @@ export const roadside = {
   map: 'Map of the walk to your taxi',
   directions: 'Get walking directions',
   tolls: 'This route has tolls. The driver pays them and adds them to your bill.',
+  anyTolls: 'Any tolls or parking that the driver pays are added to your bill.',
   farFromPickup: {
     title: 'You’re not at the pickup yet',
     body: 'We will tell %{name} and start the waiting time only when your car gets there.',

@@ -3,10 +3,11 @@ import type { ReactElement } from 'react';
 
 import { isRefusal } from '@/api/api-error';
 import { describeFailure } from '@/api/describe-failure';
-import { MapScreen, Notice, Text } from '@/components';
+import { MapScreen, Notice } from '@/components';
 import { SeatSuggestions } from '@/features/carpool/seat-suggestions';
 import { LongTripNotice } from '@/features/places/long-trip-notice';
 import { RouteMap } from '@/features/places/route-map';
+import { TollsNote } from '@/features/taxi/tolls-note';
 import { findWalk, WalkToPickup } from '@/features/taxi/walk-to-pickup';
 import { t } from '@/i18n';
 import { routeOf, useBookingDraft } from '@/store/booking-store';
@@ -46,11 +47,7 @@ function RouteQuote({ stops }: { stops: Place[] }): ReactElement {
       {quote && <LongTripNotice stops={stops} routeM={quote.distanceM} />}
       {walk && <WalkToPickup walk={walk} />}
       <Fares page={page} />
-      {quote?.hasTolls && (
-        <Text variant="caption" color="textSecondary">
-          {t('roadside.tolls')}
-        </Text>
-      )}
+      {quote && <TollsNote quote={quote} />}
       {isCrowded && footer}
       {quote && couldBeASeat && (
         <SeatSuggestions stops={stops} at={draft.scheduledAt} farePaise={page.farePaise} />

@@ -4,7 +4,8 @@ import type { ReactElement } from 'react';
 import { isRefusal } from '@/api/api-error';
 import { useRules } from '@/api/config';
 import { describeFailure } from '@/api/describe-failure';
-import { Button, DetailRow, Notice, ScrollIntoView, Text } from '@/components';
+import { Button, DetailRow, Notice, ScrollIntoView } from '@/components';
+import { TollsNote } from '@/features/taxi/tolls-note';
 import { t } from '@/i18n';
 import { formatDistance, formatDuration } from '@/i18n/format';
 import type { ChangeStopsState } from '../use-change-stops';
@@ -30,7 +31,7 @@ export function ChangeFooter({
           value={formatRupees(quote.fareEstimatePaise)}
         />
       )}
-      {quote?.hasTolls && <Text variant="caption">{t('roadside.tolls')}</Text>}
+      {quote && <TollsNote quote={quote} />}
       <Button
         label={nameConfirmation(quote)}
         disabled={!quote || !page.isOnline || page.payment.shortByPaise > 0}
