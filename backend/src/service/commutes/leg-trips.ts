@@ -6,7 +6,8 @@ import { listLiveBookingsOfPassenger } from '../../dao/booking-dao';
 import type { Tx } from '../../dao/db';
 import type { LegRow } from '../../dao/commute-leg-dao';
 import { linkBookingToLeg, linkTaxiToLeg } from '../../dao/leg-trip-dao';
-import { lockTaxiTrip, type TaxiTripRow } from '../../dao/taxi-trip-dao';
+import { lockLatestTaxiTrip } from '../../dao/rebooked-trip-dao';
+import type { TaxiTripRow } from '../../dao/taxi-trip-dao';
 import { createBooking } from '../carpool/book-seats';
 import { lockBooking, type RideBooking } from '../carpool/booking-status';
 import { cancelAsPassenger } from '../carpool/cancel-booking';
@@ -86,7 +87,7 @@ export async function holdTaxi(
 
 export async function lockHeldTrip(tx: Tx, { bookingId, taxiTripId }: LegRow): Promise<HeldTrip> {
   if (bookingId) return { seat: await lockBooking(tx, bookingId) };
-  return taxiTripId ? { taxi: await lockTaxiTrip(tx, taxiTripId) } : {};
+  return taxiTripId ? { taxi: await lockLatestTaxiTrip(tx, taxiTripId) } : {};
 }
 
 /** Tells whether the passenger has been carried, though the leg may not have heard of it yet. */
