@@ -1,4 +1,4 @@
-import { formatRupees, isPaidDirectly, type Booking, type LatLon } from '@humraah/contract';
+import { formatRupees, isPaidDirectly, type Booking, type Place } from '@humraah/contract';
 import type { ReactElement } from 'react';
 
 import { Column, Row, Text, Touchable } from '@/components';
@@ -67,7 +67,7 @@ function wasLeftBehind(booking: Booking): boolean {
 interface PassengerRowProps {
   booking: Booking;
   /** The row is shown under this stop. */
-  stop: LatLon | undefined;
+  stop: Place | undefined;
   departAt: string;
   onPress: () => void;
 }
