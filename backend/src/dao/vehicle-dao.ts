@@ -13,6 +13,12 @@ export function listVehiclesById(db: Db, ids: string[]): Promise<Vehicle[]> {
   return db.rows(`SELECT ${COLUMNS} FROM vehicles WHERE id = ANY(${unsized('$1::uuid[]')})`, [ids]);
 }
 
+export async function findVehicle(db: Db, id: string | null): Promise<Vehicle | null> {
+  if (!id) return null;
+  const [vehicle = null] = await listVehiclesById(db, [id]);
+  return vehicle;
+}
+
 export function findOwnVehicle(db: Db, ownerId: string, id: string): Promise<Vehicle | undefined> {
   return db.row(
     `SELECT ${COLUMNS} FROM vehicles WHERE id = $1 AND owner_id = $2 AND removed_at IS NULL`,

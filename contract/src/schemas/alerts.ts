@@ -1,5 +1,6 @@
 import { z } from 'zod';
 import { idSchema, timestampSchema } from './common';
+import { rideCheckReasonSchema } from './ride-checks';
 import { lastSeenSchema, namedUserSchema, staffTripSchema } from './staff-trips';
 import { byTripRefSchema } from './trip-link';
 import { tripRoleSchema } from './trips';
@@ -8,11 +9,7 @@ const alertCauseSchema = z.enum([
   'sos',
   'safety_report',
   // The rest are ride checks that got no answer.
-  'off_route',
-  'long_stop',
-  'silent',
-  'ended_short',
-  'ended_moving',
+  ...rideCheckReasonSchema.options,
 ]);
 export type AlertCause = z.infer<typeof alertCauseSchema>;
 

@@ -1,5 +1,6 @@
 import type { LatLon, Place } from '@humraah/contract';
 import type { Db } from '../../dao/db';
+import type { Fix } from '../../dao/ping-dao';
 import { findNearestPlaces } from '../../dao/place-dao';
 import { namePosition } from '../../map/places/name-position';
 import type { Context } from '../../context';
@@ -28,4 +29,12 @@ export async function withPlaceName<Position extends LatLon>(
   position: Position,
 ): Promise<Position & { placeName: string }> {
   return { ...position, placeName: (await findPlaceName(db, position)).label };
+}
+
+/** Says where and when a car was last seen. */
+export function describeLastSeen(
+  db: Db,
+  { lat, lon, heading, atMs }: Fix,
+): Promise<Pick<Fix, 'lat' | 'lon' | 'heading'> & { at: string; placeName: string }> {
+  return withPlaceName(db, { lat, lon, heading, at: new Date(atMs).toISOString() });
 }

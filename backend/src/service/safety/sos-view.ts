@@ -5,7 +5,7 @@ import type { Db } from '../../dao/db';
 import { getAlert, type AlertRow } from '../../dao/safety-alert-dao';
 import { findLatestSos, type SosRow } from '../../dao/sos-dao';
 import { getUser } from '../../dao/user-dao';
-import { listVehiclesById } from '../../dao/vehicle-dao';
+import { findVehicle } from '../../dao/vehicle-dao';
 import { toShareUrl } from '../user/share-links';
 import { toPublicUser } from '../user/user-view';
 import { requireSafetyTrip } from './safety-trip';
@@ -16,9 +16,9 @@ export async function getTripSafety(
   tripRef: string,
 ): Promise<TripSafety> {
   const { role, otherUserId, vehicleId } = await requireSafetyTrip(ctx.db, userId, tripRef);
-  const [otherUser, [vehicle = null], sos] = await Promise.all([
+  const [otherUser, vehicle, sos] = await Promise.all([
     otherUserId ? getUser(ctx.db, otherUserId) : null,
-    listVehiclesById(ctx.db, vehicleId ? [vehicleId] : []),
+    findVehicle(ctx.db, vehicleId),
     findLatestSos(ctx.db, userId, tripRef),
   ]);
   return {

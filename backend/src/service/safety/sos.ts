@@ -23,7 +23,7 @@ import { requireSafetyTrip, type SafetyTrip } from './safety-trip';
 import { isSosOn, toSos } from './sos-view';
 import { textSosToContacts } from './text-contacts';
 
-/** Someone who keeps switching an SOS off and on stops setting off the on-call phone after this. */
+/** After this many recent SOS calls, another one on the same alert no longer texts the staff. */
 const MAX_SUMMONS = 3;
 
 /** Pressing again while an SOS is on keeps its link, so a phone can safely repeat a lost call. */

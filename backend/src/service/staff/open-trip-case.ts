@@ -1,4 +1,4 @@
-import type { ParsedInputOf } from '@humraah/contract';
+import { sumPaise, type ParsedInputOf } from '@humraah/contract';
 import type { Context } from '../../context';
 import { listTripCharges } from '../../dao/payment-view-dao';
 import { openCase } from '../cases/open-case';
@@ -15,7 +15,7 @@ export function openTripCase(
     const trip = await requireOthersTrip(tx, staffId, tripRef);
     const userId = ownerOf(trip);
     const charges = await listTripCharges(tx, [tripRef]);
-    const figures = { billedPaise: charges.reduce((sum, { amountPaise }) => sum + amountPaise, 0) };
+    const figures = { billedPaise: sumPaise(charges) };
 
     const id = await openCase(ctx, tx, {
       trip,

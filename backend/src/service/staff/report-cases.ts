@@ -19,7 +19,7 @@ import {
 import { listPaymentMarks } from '../../dao/payment-mark-dao';
 import { listTripCharges, type PaymentViewRow } from '../../dao/payment-view-dao';
 import { getUser, type UserRow } from '../../dao/user-dao';
-import { listVehiclesById } from '../../dao/vehicle-dao';
+import { findVehicle } from '../../dao/vehicle-dao';
 import { Refusal } from '../../refusal/refusal';
 import { toPublicUser } from '../user/user-view';
 import { readCursor, ROWS_TO_FETCH, toPage } from '../requests/paging';
@@ -43,10 +43,10 @@ export async function getReportCase(
   id: string,
 ): Promise<ReportCase> {
   const report = await requireReportCase(ctx.db, staffId, id);
-  const [traveller, driver, [vehicle = null], history, payments] = await Promise.all([
+  const [traveller, driver, vehicle, history, payments] = await Promise.all([
     findReportedUser(ctx.db, report.travellerId),
     findReportedUser(ctx.db, report.driverId),
-    listVehiclesById(ctx.db, report.vehicleId ? [report.vehicleId] : []),
+    findVehicle(ctx.db, report.vehicleId),
     getTripHistory(ctx.db, report.tripRef, report.rideId),
     listReportedPayments(ctx.db, report),
   ]);

@@ -1,12 +1,12 @@
 import { encodePolyline, type FoundTrip, type StaffTrip } from '@humraah/contract';
 import type { Context } from '../../context';
 import type { Db } from '../../dao/db';
-import { listPings, SHOWN_ACCURACY_M, type Fix } from '../../dao/ping-dao';
+import { isFitToShow, listPings, type Fix } from '../../dao/ping-dao';
 import { findTripFacts, type TripFacts } from '../../dao/trip-facts-dao';
 import { listTripParties, type TripPartyRow } from '../../dao/trip-party-dao';
-import { listVehiclesById } from '../../dao/vehicle-dao';
+import { findVehicle } from '../../dao/vehicle-dao';
 import { Refusal } from '../../refusal/refusal';
-import { withPlaceName } from '../places/reverse-place';
+import { describeLastSeen } from '../places/reverse-place';
 import { toReportedUser } from './report-cases';
 
 /** A live screen fetches the driven line every few seconds, so a long one is thinned to this. */
@@ -44,16 +44,16 @@ export function ownerOf({ id, travellerId, driverId }: TripFacts): string {
 }
 
 export async function toStaffTrip(ctx: Context, trip: OthersTrip): Promise<StaffTrip> {
-  const [trace, [vehicle = null]] = await Promise.all([
+  const [trace, vehicle] = await Promise.all([
     readTrace(ctx, trip),
-    listVehiclesById(ctx.db, trip.vehicleId ? [trip.vehicleId] : []),
+    findVehicle(ctx.db, trip.vehicleId),
   ]);
   const latest = trace.at(-1);
   return {
     ...toFoundTrip(trip),
     polyline: trip.polyline,
     drivenPolyline: trace.length > 1 ? encodePolyline(thin(trace)) : null,
-    car: latest ? await locateCar(ctx.db, latest) : null,
+    car: latest ? await describeLastSeen(ctx.db, latest) : null,
     vehicle,
     guestName: trip.guest?.name ?? null,
     people: listShownParties(trip).map((party) => ({
@@ -89,15 +89,11 @@ async function readTrace(ctx: Context, { drivenId, driverId }: TripFacts): Promi
   if (!driverId) return [];
   const span = { from: new Date(0), to: ctx.clock.now() };
   const pings = await listPings(ctx.db, { tripId: drivenId, driverId, ...span });
-  return pings.filter(({ mocked, accuracyM }) => !mocked && accuracyM <= SHOWN_ACCURACY_M);
+  return pings.filter(isFitToShow);
 }
 
 /** Keeps evenly spaced fixes, counted from the last so that the line ends at the car. */
 function thin(trace: Fix[]): Fix[] {
   const step = Math.ceil(trace.length / MAX_LINE_POINTS);
   return trace.filter((_, idx) => (trace.length - 1 - idx) % step === 0);
-}
-
-function locateCar(db: Db, { lat, lon, heading, atMs }: Fix): Promise<StaffTrip['car']> {
-  return withPlaceName(db, { lat, lon, heading, at: new Date(atMs).toISOString() });
 }

@@ -90,7 +90,7 @@ export async function measureTrip(
   return {
     endedAt: subSeconds(driven.endedAt, unbilledAtEndS),
     endAskedAt: request.at,
-    ending: { by: request.by, reason, place: isElsewhere ? await toPlace(ctx.db, end) : null },
+    ending: { by: request.by, reason, place: isElsewhere ? await nameEndPlace(ctx.db, end) : null },
     trackedDurationS,
     trackedDistanceM,
     finalFarePaise: computeFare(trip.rates, trackedDistanceM, trackedDurationS).farePaise,
@@ -170,6 +170,6 @@ async function addConfirmedStops(
   return { paths: [...seen.paths, road], endedAt: seen.endedAt, end: road.cutShortAt ?? lastStop };
 }
 
-async function toPlace(db: Db, end: LatLon | Place): Promise<Place> {
+async function nameEndPlace(db: Db, end: LatLon | Place): Promise<Place> {
   return 'label' in end ? end : findPlaceName(db, { lat: end.lat, lon: end.lon });
 }

@@ -1,6 +1,5 @@
 import { createHash } from 'node:crypto';
 import type { LatLon, NearbyCar, Page } from '@humraah/contract';
-import { subSeconds } from 'date-fns/subSeconds';
 import type { Context } from '../../context';
 import {
   listSquaresWithFreeDrivers,
@@ -9,6 +8,7 @@ import {
   type Square,
 } from '../../dao/nearby-car-dao';
 import { onePage } from '../requests/paging';
+import { heardSince } from './nearest-drivers';
 
 const MAX_CARS = 8;
 
@@ -24,7 +24,7 @@ export async function listNearbyCars(
 ): Promise<Page<NearbyCar>> {
   const squares = await listSquaresWithFreeDrivers(ctx.db, {
     centre: squareAt(position),
-    heardSince: subSeconds(ctx.clock.now(), ctx.rules.tracking.silentAfterS),
+    heardSince: heardSince(ctx),
     exceptId: riderId,
     limit: MAX_CARS,
   });

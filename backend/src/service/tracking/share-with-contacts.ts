@@ -4,7 +4,7 @@ import { listContactsOf } from '../../dao/contact-dao';
 import type { Tx } from '../../dao/db';
 import { countValidSms } from '../../dao/sms-dao';
 import { getUser } from '../../dao/user-dao';
-import { listVehiclesById } from '../../dao/vehicle-dao';
+import { findVehicle } from '../../dao/vehicle-dao';
 import { findOrCreateTripUrl } from '../user/share-links';
 import { queueSms } from '../notifications/sms-outbox';
 
@@ -29,7 +29,7 @@ export async function shareWithContacts(ctx: Context, tx: Tx, trip: StartedTrip)
   if ((await countValidSms(tx, userId, 'trip_link', ctx.clock.now())) >= MAX_RECENT_TEXTS) return;
 
   const { name } = await getUser(tx, userId);
-  const [vehicle] = await listVehiclesById(tx, vehicleId ? [vehicleId] : []);
+  const vehicle = await findVehicle(tx, vehicleId);
   const url = await findOrCreateTripUrl(ctx, tx, { userId, tripRef });
   const values = { name, plate: vehicle?.plate, url };
   for (const { phone } of contacts)

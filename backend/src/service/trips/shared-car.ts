@@ -1,7 +1,7 @@
 import { firstNameOf, type Vehicle } from '@humraah/contract';
 import type { Db } from '../../dao/db';
 import { getUser } from '../../dao/user-dao';
-import { listVehiclesById } from '../../dao/vehicle-dao';
+import { findVehicle } from '../../dao/vehicle-dao';
 
 /** This is all that someone with a link may know of the car and its driver. */
 export interface SharedCar {
@@ -18,9 +18,9 @@ export async function getSharedCar(
     vehicleId,
   }: { isTaxi: boolean; driverId: string | null; vehicleId: string | null },
 ): Promise<SharedCar> {
-  const [driver, [vehicle = null]] = await Promise.all([
+  const [driver, vehicle] = await Promise.all([
     driverId ? getUser(db, driverId) : null,
-    listVehiclesById(db, vehicleId ? [vehicleId] : []),
+    findVehicle(db, vehicleId),
   ]);
   return { isTaxi, driverFirstName: driver && firstNameOf(driver.name), vehicle };
 }

@@ -5,7 +5,7 @@ import { findLastShownPing } from '../../dao/ping-dao';
 import { getAlert, type AlertRow } from '../../dao/safety-alert-dao';
 import type { SosRow } from '../../dao/sos-dao';
 import { findTripFacts } from '../../dao/trip-facts-dao';
-import { withPlaceName } from '../places/reverse-place';
+import { describeLastSeen, withPlaceName } from '../places/reverse-place';
 import { isSosOn } from '../safety/sos-view';
 import { getSharedCar, type SharedCar } from './shared-car';
 import { frameMapAround, type SharedMap } from './shared-map';
@@ -58,7 +58,5 @@ async function locateCar(
   until: Date,
 ): Promise<SharedMap['car']> {
   const ping = driverId && (await findLastShownPing(db, { tripId: drivenId, driverId, until }));
-  if (!ping) return null;
-  const { lat, lon, heading, atMs } = ping;
-  return withPlaceName(db, { lat, lon, heading, at: new Date(atMs).toISOString() });
+  return ping ? describeLastSeen(db, ping) : null;
 }

@@ -105,10 +105,10 @@ function wasFirstSeenBeyond(boarding: StopPoint, drop: StopPoint, pings: TimedPo
 }
 
 function measureShortM(places: StopPoint[], trace: TimedPoint[]): number {
-  const mayHaveCalled = (place: StopPoint): boolean =>
+  const mayHaveStoppedAt = (place: StopPoint): boolean =>
     trace.some((ping, idx) => passedUnseen(place, trace[idx - 1], ping));
   // With no trace at all, the passenger is asked whether they rode instead.
-  if (trace.length === 0 || places.some(mayHaveCalled)) return 0;
+  if (trace.length === 0 || places.some(mayHaveStoppedAt)) return 0;
   return Math.min(...places.map((place) => nearestApproachM(place, trace)));
 }
 
