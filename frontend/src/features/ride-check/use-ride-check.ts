@@ -6,7 +6,7 @@ import { useOpenRideCheck } from '@/api/ride-checks';
 import { showToast } from '@/components';
 import { device } from '@/device/current';
 import { t } from '@/i18n';
-import { navigationRef } from '@/router/navigation-ref';
+import { navigationRef, onRouteChange } from '@/router/navigation-ref';
 import { useStoredValue } from '@/store/stored-value';
 import { submitAnswer, unsentAnswers } from './unsent-answers';
 
@@ -14,7 +14,7 @@ import { submitAnswer, unsentAnswers } from './unsent-answers';
 export function useCheckToShow(): RideCheck | null {
   const check = useOpenRideCheck();
   const isAnswered = useStoredValue(unsentAnswers).some(({ id }) => id === check?.id);
-  const isOnSafety = useSyncExternalStore(onNavigation, isSafetyInFront);
+  const isOnSafety = useSyncExternalStore(onRouteChange, isSafetyInFront);
   return isAnswered || isOnSafety ? null : check;
 }
 
@@ -43,10 +43,6 @@ export function useRideCheck({ id, tripRef }: RideCheck): {
       void submitAnswer({ id, answer: 'help' });
     },
   };
-}
-
-function onNavigation(listener: () => void): () => void {
-  return navigationRef.addListener('state', listener);
 }
 
 function isSafetyInFront(): boolean {

@@ -18,7 +18,7 @@ import {
 import { device } from '@/device/current';
 import { nameOf } from '@/features/trips/names';
 import { t } from '@/i18n';
-import { navigationRef } from '@/router/navigation-ref';
+import { navigationRef, onRouteChange } from '@/router/navigation-ref';
 import { makeStyles } from '@/theme';
 import { describeMainCause } from './alert-summary';
 
@@ -67,10 +67,6 @@ function Strip({ alert, moreCount }: { alert: SafetyAlert; moreCount: number }):
       </Row>
     </Touchable>
   );
-}
-
-function onRouteChange(listener: () => void): () => void {
-  return navigationRef.addListener('state', listener);
 }
 
 function readShownAlertId(): string | null {
