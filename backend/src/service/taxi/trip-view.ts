@@ -5,7 +5,7 @@ import type { Db } from '../../dao/db';
 import { listLostDrivers, listOffers } from '../../dao/taxi-offer-dao';
 import { findTaxiTrip, type TaxiTripRow } from '../../dao/taxi-trip-dao';
 import { getUser } from '../../dao/user-dao';
-import { listVehiclesById } from '../../dao/vehicle-dao';
+import { findVehicle } from '../../dao/vehicle-dao';
 import { toPublicUser } from '../user/user-view';
 import { sumOpenDues } from '../money/dues';
 import { listTripPayments } from '../money/payment-view';
@@ -102,10 +102,8 @@ export async function toTaxiTrip(
   };
 }
 
-export async function findTripsVehicle(db: Db, trip: TaxiTripRow): Promise<Vehicle | null> {
-  if (!trip.vehicleId) return null;
-  const [vehicle = null] = await listVehiclesById(db, [trip.vehicleId]);
-  return vehicle;
+export function findTripsVehicle(db: Db, trip: TaxiTripRow): Promise<Vehicle | null> {
+  return findVehicle(db, trip.vehicleId);
 }
 
 async function describeSearch(db: Db, trip: TaxiTripRow): Promise<TaxiTrip['search']> {
