@@ -4,7 +4,6 @@ import { min } from 'date-fns/min';
 import type { Context } from '../../context';
 import type { LegRow } from '../../dao/commute-leg-dao';
 import { awaitBalance } from '../../dao/leg-trip-dao';
-import { quoteMini } from '../carpool/compare-taxi';
 import {
   hasEnoughRequests,
   isConfirmedAtOnce,
@@ -17,19 +16,24 @@ import { closesAt, isPausedOn } from './leg-times';
 import { bookSeatForLeg } from './leg-trips';
 import { isCardResting, toObstacle } from './obstacles';
 import { adoptOwnTrip, readOwnPlans } from './own-trips';
+import type { LegPricer } from './price-legs';
 
 /** Says why a leg got no seat. */
 type Shortfall = Pick<LegRow, 'obstacle'> & Partial<Pick<LegRow, 'wantedSeatPaise'>>;
 
 /** Reviews a leg that holds nothing: it takes a seat, waits for one, or falls back. */
-export async function fillLeg(ctx: Context, unpriced: LegOfCommute): Promise<void> {
+export async function fillLeg(
+  ctx: Context,
+  unpriced: LegOfCommute,
+  price: LegPricer,
+): Promise<void> {
   const { commute, leg } = unpriced;
   const now = ctx.clock.now();
   if (now >= closesAt(leg) || commute.stoppedAt)
     return moveLegIfUnchanged(ctx, unpriced, { status: 'lapsed' });
   if (isPausedOn(commute, leg.date)) return moveLegIfUnchanged(ctx, unpriced, { status: 'paused' });
 
-  const seen = { commute, leg: await withTaxiFare(ctx, leg) };
+  const seen = { commute, leg: await price(leg) };
   const { sameJourney, isBusy } = await readOwnPlans(ctx, seen);
   if (sameJourney) return adoptOwnTrip(ctx, seen, sameJourney);
 
@@ -38,13 +42,6 @@ export async function fillLeg(ctx: Context, unpriced: LegOfCommute): Promise<voi
   if (now < fallbackAt(ctx.rules, leg)) return keepLooking(ctx, seen, outcome);
   if (leg.status === 'looking') return fallBack(ctx, seen, outcome.obstacle);
   return moveLegIfUnchanged(ctx, seen, { ...seen.leg, reviewAt: closesAt(leg) });
-}
-
-async function withTaxiFare(ctx: Context, leg: LegRow): Promise<LegRow> {
-  if (leg.taxiFarePaise > 0) return leg;
-  const at = leg.at.toISOString();
-  const fareAt = await quoteMini(ctx, leg, at);
-  return { ...leg, taxiFarePaise: fareAt(at) };
 }
 
 async function takeBestSeat(ctx: Context, seen: LegOfCommute): Promise<'booked' | Shortfall> {

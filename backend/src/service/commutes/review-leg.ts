@@ -8,6 +8,7 @@ import { DISLIKED_UP_TO_STARS } from './choose-seat';
 import { fillLeg } from './fill-leg';
 import { followSeat, followTaxi } from './follow-leg';
 import { findLegOfCommute, LegChanged, moveLegIfUnchanged, type LegOfCommute } from './leg-status';
+import { createLegPricer, type LegPricer } from './price-legs';
 
 /** If a server dies during a review, the sweeper repeats the review after this long. */
 const REPEAT_AFTER_S = 30;
@@ -17,7 +18,8 @@ export async function reviewAfterCommit(ctx: Context, tx: Tx, legIds: string[]):
   if (legIds.length === 0) return;
   await setReviewAt(tx, legIds, addSeconds(ctx.clock.now(), REPEAT_AFTER_S));
   tx.followUp(async () => {
-    for (const id of legIds) await reviewLeg(ctx, id);
+    const price = createLegPricer(ctx);
+    for (const id of legIds) await reviewLeg(ctx, id, price);
   });
 }
 
@@ -48,21 +50,23 @@ export async function reviewAfterRating(
 }
 
 /** Does whatever a leg needs now, and sets when to look again. It is safe at any time, and twice. */
-async function reviewLeg(ctx: Context, id: string): Promise<void> {
+async function reviewLeg(ctx: Context, id: string, price: LegPricer): Promise<void> {
   const seen = await findLegOfCommute(ctx.db, id);
   if (!seen) return;
   try {
-    await reviewByStatus(ctx, seen);
+    await reviewByStatus(ctx, seen, price);
   } catch (error) {
     if (!(error instanceof LegChanged)) throw error;
-    await reviewLeg(ctx, id);
+    await reviewLeg(ctx, id, price);
   }
 }
 
-function reviewByStatus(ctx: Context, seen: LegOfCommute): Promise<void> {
+function reviewByStatus(ctx: Context, seen: LegOfCommute, price: LegPricer): Promise<void> {
   const { status, bookingId, taxiTripId } = seen.leg;
   if (bookingId) return followSeat(ctx, seen, bookingId);
   if (taxiTripId) return followTaxi(ctx, seen, taxiTripId);
   // A leg that was closed in the meantime only needs its deadline cleared.
-  return isLegOpen(seen.leg) ? fillLeg(ctx, seen) : moveLegIfUnchanged(ctx, seen, { status });
+  return isLegOpen(seen.leg)
+    ? fillLeg(ctx, seen, price)
+    : moveLegIfUnchanged(ctx, seen, { status });
 }
