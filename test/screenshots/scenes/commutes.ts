@@ -85,7 +85,7 @@ export const scenes: Scenes = {
     const rider = await aPassenger();
     await rider.savePlace({ kind: 'home', place: indiranagar });
     await rider.savePlace({ kind: 'work', place: hebbal });
-    const phone = await openPhone({ signedInAs: rider });
+    const phone = await openPhone({ signedInAs: rider, devMenu: true });
     const { t, tap, see, shot } = phone;
     await tap(t('shell.tabs.Carpool'));
     await see(t('commutes.setUp'));

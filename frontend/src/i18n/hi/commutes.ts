@@ -10,7 +10,7 @@ export const commutes: typeof english = {
   lateOutcome: 'आपका रोज़ का सफ़र सेट हो गया था।',
   today: 'आज का सफ़र, %{time}',
   everyDay: 'हर दिन',
-  backAt: 'वापसी %{time}',
+  backAt: 'वापसी\u00a0%{time}',
   saved: {
     week: 'इस हफ़्ते टैक्सी से कम',
     total: 'अब तक बचत',
