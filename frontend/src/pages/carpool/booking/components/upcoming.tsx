@@ -72,9 +72,6 @@ export function Upcoming({ booking, ride }: BookedRide): ReactElement {
       ) : (
         <StatusHeading booking={booking} ride={ride} isDue={now >= new Date(ride.departAt)} />
       )}
-      {!isHostLate && !booking.isCharging && (
-        <MakeCommuteButton booked={booking} isOnWomenOnlyRide={ride.womenOnly} />
-      )}
       <KeptTaxi booking={booking} />
       {isConfirmed && <CallConsentQuestion caller="host" />}
       <RouteCard ride={ride} leg={booking}>
@@ -88,6 +85,9 @@ export function Upcoming({ booking, ride }: BookedRide): ReactElement {
           />
         )}
       </RouteCard>
+      {!isHostLate && !booking.isCharging && (
+        <MakeCommuteButton booked={booking} isOnWomenOnlyRide={ride.womenOnly} />
+      )}
       <HostCard ride={ride} trailing={<SeatsLeftTag ride={ride} />} />
       <CoPassengersCard ride={ride} />
       <Card>
