@@ -16,7 +16,8 @@ export function UpcomingTripsWatcher(): null {
   const shouldAskPermission = upcoming?.some(({ role }) => role !== 'driver') ?? false;
 
   const loadNextPage = useEffectEvent(() => loadMore(list));
-  useEffect(() => loadNextPage(), [upcoming, list.hasNextPage]);
+  // A refetch cancels a page that is loading and may bring nothing new, so every reply counts.
+  useEffect(() => loadNextPage(), [list.dataUpdatedAt, list.hasNextPage]);
 
   useEffect(() => {
     if (upcoming) void setReminders(upcoming);
