@@ -45,5 +45,7 @@ module.exports = {
   rootDir,
   projects: [projectFor('android', ['**/*.test.ts?(x)']), projectFor('ios', ALSO_ON_IOS)],
   maxWorkers: '100%',
+  // Jest keeps some memory from every file, so a worker is replaced before it runs out.
+  workerIdleMemoryLimit: '1500MB',
   testTimeout: 60_000,
 };
