@@ -20,15 +20,14 @@ CREATE TABLE safety_alerts (
 CREATE UNIQUE INDEX one_open_safety_alert ON safety_alerts (user_id, trip_ref)
   WHERE closed_at IS NULL;
 
--- Someone who deletes their account while another person's alert is open on their trip has a row
--- here until that alert is closed. Their pings on that trip stay for as long.
+-- Someone who deletes their account while another person's alert or ride check is open on their trip
+-- has a row here until that is closed. Their pings on that trip stay for as long.
 CREATE TABLE kept_for_alerts (
   user_id uuid NOT NULL REFERENCES users,
   driven_id uuid NOT NULL,
-  alert_id uuid NOT NULL REFERENCES safety_alerts,
   name text NOT NULL,
   phone text NOT NULL,
-  PRIMARY KEY (user_id, driven_id, alert_id)
+  PRIMARY KEY (user_id, driven_id)
 );
 
 CREATE TABLE sos_calls (

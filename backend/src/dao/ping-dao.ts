@@ -187,7 +187,7 @@ export function findLastShownPing(
   );
 }
 
-/** Leaves the pings of a trip on which someone else has an open alert. */
+/** Leaves the pings that are kept for someone else's safety alert. */
 export async function erasePings(db: Db, userId: string): Promise<void> {
   await db.run(
     `DELETE FROM pings WHERE user_id = $1

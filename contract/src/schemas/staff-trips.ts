@@ -15,7 +15,7 @@ const tripPersonSchema = reportedUserSchema.extend({
   role: tripRoleSchema,
   /** This is true of a driver who gave the trip up, and of a passenger whose seat was cancelled. */
   hasLeft: z.boolean(),
-  /** A deleted account has a number only while someone else's alert on this trip is open. */
+  /** A deleted account has a number only while it is kept for someone else's safety alert. */
   hasPhone: z.boolean(),
 });
 export type TripPerson = z.infer<typeof tripPersonSchema>;

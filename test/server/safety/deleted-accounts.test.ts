@@ -1,10 +1,23 @@
 import { beforeEach, describe, expect, it } from 'vitest';
-import { db, koramangala, northOf, pingFrom, resetServer } from '../harness';
-import { anSos } from './sos-steps';
+import {
+  aTripInProgress,
+  aVerifier,
+  clock,
+  db,
+  koramangala,
+  northOf,
+  pingFrom,
+  resetServer,
+} from '../harness';
+import { anSos, pressSos } from './sos-steps';
 
 beforeEach(resetServer);
 
 const car = northOf(koramangala, 2010);
+
+function listKeptData() {
+  return db.rows('SELECT user_id FROM pings UNION SELECT user_id FROM kept_for_alerts');
+}
 
 async function aVanishedDriver() {
   const scene = await anSos();
@@ -44,7 +57,37 @@ describe('a driver who deletes their account during an alert', () => {
 
     await staff.closeAlert({ ...alert, note: 'She is home.' });
 
-    const sql = 'SELECT user_id FROM pings UNION SELECT user_id FROM kept_for_alerts';
-    expect(await db.rows(sql)).toEqual([]);
+    expect(await listKeptData()).toEqual([]);
+  });
+});
+
+describe('a driver who ends a trip short and deletes their account before any alert', () => {
+  async function anAbandonedRider() {
+    const taxi = await aTripInProgress();
+    await clock.advance({ minutes: 3 });
+    await pingFrom(taxi.driver, northOf(koramangala, 500), taxi.trip.id);
+    await taxi.driver.endTaxiTrip({ id: taxi.trip.id });
+    await clock.advance({ seconds: 10 });
+    await taxi.driver.deleteMe();
+    return taxi;
+  }
+
+  it('can be rung after a later SOS', async () => {
+    const { rider, driver, trip } = await anAbandonedRider();
+    await clock.advance({ minutes: 50 });
+    await pressSos(rider, trip);
+
+    const { phone } = await (await aVerifier()).viewPhone({ id: driver.id, tripRef: trip.id });
+
+    expect(phone).toBe(driver.user.phone);
+  });
+
+  it('is erased within two hours if no alert comes', async () => {
+    await anAbandonedRider();
+    await db.run("INSERT INTO chores VALUES ('tidy up', $1)", [clock.now()]);
+
+    await clock.advance({ hours: 2 });
+
+    expect(await listKeptData()).toEqual([]);
   });
 });

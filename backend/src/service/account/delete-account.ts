@@ -2,7 +2,7 @@ import { DELETED_USER_NAME, type DeletionPlan, type User } from '@humraah/contra
 import type { Context } from '../../context';
 import type { Db, Tx } from '../../dao/db';
 import { anonymiseUser, deletePersonalData, eraseDrivenLines } from '../../dao/erasure-dao';
-import { keepForOpenAlerts } from '../../dao/kept-for-alert-dao';
+import { keepForAlerts } from '../../dao/kept-for-alert-dao';
 import { lockTripsOf } from '../../dao/lock-order';
 import { erasePings } from '../../dao/ping-dao';
 import { summarisePlans } from '../../dao/ride-dao';
@@ -73,7 +73,7 @@ async function erase(tx: Tx, { id, phone }: UserRow, now: Date): Promise<UserRow
     await markVehicleRemoved(tx, vehicle.id, now);
   }
   if (phone) await deleteCode(tx, phone);
-  await keepForOpenAlerts(tx, id);
+  await keepForAlerts(tx, id, now);
   await erasePings(tx, id);
   await eraseDrivenLines(tx, id);
   await eraseTripTexts(tx, id);

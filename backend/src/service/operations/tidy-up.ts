@@ -2,6 +2,7 @@ import { addMilliseconds } from 'date-fns/addMilliseconds';
 import { subDays } from 'date-fns/subDays';
 import type { Context } from '../../context';
 import type { Tx } from '../../dao/db';
+import { eraseKeptForClosedAlerts } from '../../dao/kept-for-alert-dao';
 import {
   claimChore,
   deleteOlderThan,
@@ -45,6 +46,7 @@ export const tidyUp: Deadline = {
     for (const table of ['taxi_trips', 'carpool_rides'] as const) {
       deleted.push(await eraseLinesOlderThan(tx, table, pingsKeptFrom, BATCH_ROWS));
     }
+    await eraseKeptForClosedAlerts(tx, now);
     const waitMs = deleted.includes(BATCH_ROWS) ? NEXT_BATCH_MS : TIDY_EVERY_MS;
     await postponeChore(tx, id, addMilliseconds(ctx.clock.now(), waitMs));
   },

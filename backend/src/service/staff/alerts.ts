@@ -2,7 +2,7 @@ import type { AlertCase, Page, ParsedInputOf, SafetyAlert } from '@humraah/contr
 import { z } from 'zod';
 import type { Context } from '../../context';
 import type { Db, Tx } from '../../dao/db';
-import { eraseKeptForAlert } from '../../dao/kept-for-alert-dao';
+import { eraseKeptForClosedAlerts } from '../../dao/kept-for-alert-dao';
 import { listOwnReports } from '../../dao/report-dao';
 import {
   findOthersAlert,
@@ -82,7 +82,7 @@ export function closeAlert(
       throw new Refusal(alert.takenBy ? 'alert_taken' : 'alert_not_taken');
 
     await markAlertClosed(tx, id, ctx.clock.now());
-    await eraseKeptForAlert(tx, id);
+    await eraseKeptForClosedAlerts(tx, ctx.clock.now());
     const entry = { staffId, userId, subjectId: id, tripRef };
     // A note may name the person, so none is kept about a deleted account.
     await logAction(ctx, tx, { ...entry, action: 'close_alert', note: deletedAt ? null : note });

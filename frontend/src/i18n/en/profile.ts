@@ -153,7 +153,7 @@ export const profile = {
       'Name, number, photo, documents, saved places, cards, contacts, chats and location history.',
     kept: 'Trip and payment records are kept',
     keptHint:
-      'They no longer carry your name or number. Only a debt or a suspension is tied to a coded form of your number, for %{days} days. Any safety alert keeps what it needs until it is closed.',
+      'They no longer carry your name or number. Only a debt or a suspension is tied to a coded form of your number, for %{days} days. Any safety check or alert keeps what it needs until it is closed.',
     start: 'Delete my account',
     question: 'Delete your account permanently?',
     signedOut: 'You will be signed out on every phone.',
