@@ -4,6 +4,9 @@ import { send } from '@humraah/frontend/src/api/client';
 import { emit } from '@humraah/frontend/src/api/socket';
 import { signIn, useSession } from '@humraah/frontend/src/store/session-store';
 
+/** A skip plays every simulated trip through, which can take longer than the app waits for a call. */
+const SKIP_TIMEOUT_MS = 120_000;
+
 export interface SamplePerson {
   key: string;
   name: string;
@@ -81,7 +84,8 @@ export async function lockPhones(isLocked: boolean): Promise<void> {
 }
 
 export async function advanceClock(advanceS: number): Promise<void> {
-  await call('post', '/dev/clock', { advanceS });
+  const data = { advanceS };
+  await send({ method: 'post', url: '/dev/clock', data, headers: {}, timeout: SKIP_TIMEOUT_MS });
 }
 
 export async function haveHostCancel(bookingId: string): Promise<void> {

@@ -28,7 +28,8 @@ export async function planAirportTrip({ t, type, tap, see }: Phone) {
 
 export async function skipFromMenu({ page, tap }: Phone, time: string) {
   await tap('Dev menu');
-  const skipped = page.waitForResponse((reply) => reply.url().endsWith('/dev/clock'));
+  // A skip through a whole trip takes far longer than a tap, so only the test's own limit applies.
+  const skipped = page.waitForResponse('**/dev/clock', { timeout: 0 });
   await tap(time);
   await skipped;
 }
