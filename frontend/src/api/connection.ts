@@ -6,6 +6,7 @@ import { AppState } from 'react-native';
 import { combineStops } from '@/device/combine-stops';
 import { device } from '@/device/current';
 import type { Unsubscribe } from '@/device/device';
+import { refreshQueriesUnderWay } from './query-client';
 
 export function isOnline(): boolean {
   return onlineManager.isOnline();
@@ -46,6 +47,7 @@ export function watchConnection(): Unsubscribe {
   );
   return combineStops([
     device().network.onChange((online) => onlineManager.setOnline(online)),
+    onForeground(() => void refreshQueriesUnderWay()),
     () => appState.remove(),
   ]);
 }

@@ -39,6 +39,12 @@ export function refreshQueries(): Promise<void> {
   return refreshWhere(() => true);
 }
 
+/** React Query's own refetch on return skips these, though their replies may be out of date. */
+export function refreshQueriesUnderWay(): Promise<void> {
+  const underWay = queryClient.getQueryCache().findAll({ fetchStatus: 'fetching' });
+  return refreshWhere((query) => underWay.includes(query));
+}
+
 /**
  * Refetches the matching queries that a mounted screen uses, and marks the others to be refetched
  * on their next use. A query with `staleTime: 'static'` is left alone.
