@@ -42,7 +42,8 @@ export function OfferedRidesPage({ route, navigation }: ScreenProps<'OfferedRide
       <PagedListView
         key={when}
         list={rides}
-        header={when === 'upcoming' ? <WaitingForHost /> : undefined}
+        // The header is built anew when the rides arrive, which would undo a day left out before.
+        header={when === 'upcoming' && !rides.isLoading ? <WaitingForHost /> : undefined}
         // The key keeps an open dialog from passing to another ride when a row is recycled.
         renderItem={({ item }) => <OfferedRideCard key={item.id} ride={item} />}
         empty={
