@@ -43,8 +43,15 @@ export async function doubleTap(words: Words) {
   });
 }
 
+/** The screen may redraw just as a wait ends, and an element that it dropped takes no events. */
+async function findMounted(find: () => ReactTestInstance): Promise<ReactTestInstance> {
+  const found = await eventually(find);
+  const [mounted] = screen.UNSAFE_root.findAll((element) => element === found);
+  return mounted ?? findMounted(find);
+}
+
 function findControl(words: Words) {
-  return eventually(() => {
+  return findMounted(() => {
     const named = [...screen.queryAllByLabelText(words), ...screen.queryAllByText(words)];
     const inDrawingOrder = screen.UNSAFE_root.findAll((element) => named.includes(element));
     return lastOf(inDrawingOrder.filter(canBeTapped), `No enabled control says ${words}`);
@@ -53,7 +60,7 @@ function findControl(words: Words) {
 
 /** Replaces what is in the field with this label. */
 export async function type(label: Words, text: string) {
-  const field = await eventually(() => {
+  const field = await findMounted(() => {
     const [first] = screen
       .queryAllByLabelText(label)
       .filter((element) => element.props.onChangeText);

@@ -41,7 +41,8 @@ async function bookOverScheduledTaxi() {
 it('asks before booking a taxi that overlaps a scheduled one', async () => {
   const rider = await bookOverScheduledTaxi();
 
-  await see(/^You already have a taxi for/);
+  await see('You already have a taxi booked');
+  await see(/^This trip overlaps your \d+:\d\d [ap]m trip to Indiranagar/);
 
   expect((await rider.getLiveTrips()).items).toEqual([]);
 });

@@ -96,6 +96,8 @@ describe.each([
     await untilOn(firstScreen);
     const createdAt = clock.now().toISOString();
 
+    // A ride check goes to the tray only while the app is away.
+    await phone.sendAppToBackground();
     const screensByLink = new Map<string, Set<string>>();
     for (const kind of notificationKindSchema.options) {
       await phone.receivePush({
@@ -109,6 +111,7 @@ describe.each([
       const link = phone.shownNotifications.at(-1)?.url ?? '';
       screensByLink.set(link, new Set(screensByLink.get(link)).add(screenFor(kind, tripScreen)));
     }
+    await phone.bringAppToFront();
 
     // Many kinds share a link, and each link needs to be opened only once.
     for (const [url, screens] of screensByLink) {
