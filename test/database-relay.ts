@@ -50,6 +50,8 @@ export async function startDatabaseRelay(databaseUrl: string, { roundTripMs = 0 
   /** Turns the address of any database on the same server into one that leads through the relay. */
   function route(directUrl: string) {
     const url = new URL(directUrl);
+    // pg would otherwise read a socket's folder in the old host as part of the database's name.
+    url.hostname = '127.0.0.1';
     url.searchParams.set('host', '127.0.0.1');
     url.searchParams.set('port', String((relay.address() as AddressInfo).port));
     return url.href;
