@@ -4,9 +4,7 @@ import {
   judgePickupTime,
   pickupTimeLimits,
   vehicleClassSchema,
-  type LatLon,
   type ParsedInputOf,
-  type Place,
   type Quote,
   type Rules,
 } from '@humraah/contract';
