@@ -12,7 +12,7 @@ export function createTaxiRouteLoader(db: Db): (tripId: string) => Promise<Plann
 }
 
 /** A taxi has to call at every stop that its rider booked. */
-function toTaxiRoute({ stops, polyline, legs, timeline, wait }: TaxiRouteRow): PlannedRoute {
+export function toTaxiRoute({ stops, polyline, legs, timeline, wait }: TaxiRouteRow): PlannedRoute {
   return toPlannedRoute({
     stopPoints: toStopPoints({ stops, legs }),
     course: toCourse({ points: decodePolyline(polyline), legs, timeline }),

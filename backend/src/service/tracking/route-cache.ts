@@ -13,6 +13,7 @@ const LIMITS = {
 
 /** One server keeps these between pings. A lost entry is loaded or routed again. */
 export interface RouteCache {
+  /** Never call this in a transaction: it may wait for a second connection from a full pool. */
   getPlanned(trip: TrackedTrip): Promise<PlannedRoute>;
   /** Holds the route that each car is following, by `routeKeyOf`. */
   live: LRUCache<string, LiveRoute>;

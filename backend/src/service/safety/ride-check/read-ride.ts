@@ -6,6 +6,7 @@ import type { TimedPoint } from '../../../dao/ping-dao';
 import { findRide } from '../../../dao/ride-dao';
 import type { TrackedTrip } from '../../../dao/tracked-trip-dao';
 import type { TripWatch } from '../../../dao/trip-watch-dao';
+import { loadRideRoute } from '../../carpool/load-route';
 import type { RideBooking } from '../../carpool/booking-status';
 import type { RideTrace, Spot } from '../../carpool/judge-booking';
 import { legOf, loadRideTrace } from '../../carpool/ride-trace';
@@ -30,7 +31,7 @@ export async function readPassengers(
   const bookings = (await listBookingsOfRides(tx, [tripId])).filter(hadSeatOnTheRoad);
   if (!ride || bookings.length === 0) return [];
   const rideTrace = await loadRideTrace(tx, ride, ride.endedAt ?? ctx.clock.now());
-  const planned = tracked && (await ctx.routes.getPlanned(tracked));
+  const planned = tracked && (await loadRideRoute(tx, tripId));
 
   return bookings.map((booking): Traveller => {
     const aboard = findTimeAboard({ ride, booking }, rideTrace);

@@ -5,6 +5,7 @@ import { isFitToShow, type Fix } from '../../../dao/ping-dao';
 import { findTaxiTrip, type TaxiTripRow } from '../../../dao/taxi-trip-dao';
 import type { TrackedTrip } from '../../../dao/tracked-trip-dao';
 import type { TripWatch } from '../../../dao/trip-watch-dao';
+import { toTaxiRoute } from '../../taxi/load-route';
 import { findDropOffVisit } from '../../taxi/drop-off-visit';
 import { requireTrip } from '../../taxi/trip-access';
 import { listRidePings } from '../../taxi/trip-pings';
@@ -45,7 +46,7 @@ export async function readRider(
   // over?" instead. If they answer "Still riding", that visit no longer counts.
   if (!tracked || findDropOffVisit(ctx.rules, trip, cleanTrace(trace))) return rider;
 
-  const route = describeRoute(await ctx.routes.getPlanned(tracked), tracked, trip.riderId);
+  const route = describeRoute(toTaxiRoute(trip), tracked, trip.riderId);
   const boardedAtMs = startOf(trip).getTime();
   return {
     ...rider,
