@@ -5,7 +5,13 @@ import type { CurrentLocation } from '@/features/places/use-current-location';
 import { t } from '@/i18n';
 import { useStyles } from '../home.style';
 
-export function PickupRow({ here, onPress }: { here: CurrentLocation; onPress: () => void }): ReactElement {
+export function PickupRow({
+  here,
+  onPress,
+}: {
+  here: CurrentLocation;
+  onPress: () => void;
+}): ReactElement {
   const styles = useStyles();
   const { place, status } = here;
   const prompt = t(status === 'locating' ? 'places.here.locating' : 'taxi.home.enterPickup');
