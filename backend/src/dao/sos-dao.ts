@@ -57,15 +57,14 @@ export function findLatestSos(
   );
 }
 
-/** Counts each SOS that the user has started since then, their trips, and their texts. */
+/** Counts each SOS that the user has started since then, and their texts. */
 export function countSosSince(
   db: Db,
   userId: string,
   since: Date,
-): Promise<{ calls: number; trips: number; texts: number }> {
+): Promise<{ calls: number; texts: number }> {
   return db.one(
-    `SELECT count(*) AS calls, count(DISTINCT trip_ref) AS trips,
-       coalesce(sum(cardinality(texted_phones)), 0) AS texts
+    `SELECT count(*) AS calls, coalesce(sum(cardinality(texted_phones)), 0) AS texts
      FROM sos_calls WHERE user_id = $1 AND started_at >= $2`,
     [userId, since],
   );

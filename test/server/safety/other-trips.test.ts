@@ -13,7 +13,7 @@ import { aRiderWithContact, pressSos, sentTexts } from './sos-steps';
 
 beforeEach(resetServer);
 
-it('texts the first SOS of five trips in a row, but not that of a sixth', async () => {
+it('texts the first SOS of every trip, however many came before it', async () => {
   const { rider } = await aRiderWithContact();
   for (const digit of [1, 2, 3, 4]) {
     await rider.addContact({ name: 'Stranger', phone: `984501234${digit}` });
@@ -25,7 +25,7 @@ it('texts the first SOS of five trips in a row, but not that of a sixth', async 
     await rider.cancelTaxiTrip({ id: trip.id });
   }
 
-  expect(await sentTexts('sos')).toHaveLength(5 * 5);
+  expect(await sentTexts('sos')).toHaveLength(6 * 5);
 });
 
 describe('a search that goes on as a new trip after its driver cancelled', () => {

@@ -11,8 +11,6 @@ import { toShareUrl } from '../user/share-links';
 
 /** This is enough to text a full list of contacts three times within the life of one SOS. */
 const MAX_RECENT_TEXTS = 3 * MAX_EMERGENCY_CONTACTS;
-/** Beyond this, trips are being booked only to send texts, and each SOS counts as a repeat. */
-const MAX_RECENT_TRIPS = 5;
 
 /**
  * Texts an SOS to each emergency contact who has not had it yet, and returns their numbers. Only
@@ -26,8 +24,7 @@ export async function textSosToContacts(
   const { userId } = sos;
   const since = subSeconds(ctx.clock.now(), ctx.rules.sos.lastsS);
   const recent = await countSosSince(tx, userId, since);
-  const isRepeat = !isFirstOnTrip || recent.trips > MAX_RECENT_TRIPS;
-  if (isRepeat && recent.texts >= MAX_RECENT_TEXTS) return [];
+  if (!isFirstOnTrip && recent.texts >= MAX_RECENT_TEXTS) return [];
 
   const skipped = [...sos.textedPhones, ...(await listOtherSidesPhones(tx, alert))];
   const values = {
