@@ -110,6 +110,41 @@ describe('a passenger is asked', () => {
   });
 });
 
+describe('a passenger whom the host marks "Not here"', () => {
+  async function aMarkAtTheKerb() {
+    const { host, ride, passenger, booking } = await aStartedRide();
+    const car = aCar(host, ride);
+    await car.stand(60);
+    await host.markNotPickedUp({ id: booking.id });
+    return { passenger, car };
+  }
+
+  it('is asked once when the car that stopped for them drives on', async () => {
+    const { passenger, car } = await aMarkAtTheKerb();
+
+    await car.driveRoute(2000);
+
+    expect(await reasonsAskedOf(passenger)).toEqual(['ended_short']);
+  });
+
+  it('is not asked while the car is still there', async () => {
+    const { passenger, car } = await aMarkAtTheKerb();
+
+    await car.stand(180);
+
+    expect(await reasonsAskedOf(passenger)).toEqual([]);
+  });
+
+  it('is not asked if the car never stopped for them', async () => {
+    const { host, ride, passenger, booking } = await aRideComingToMandya();
+    await host.markNotPickedUp({ id: booking.id });
+
+    await aCar(host, ride).driveRoute(2000);
+
+    expect(await reasonsAskedOf(passenger)).toEqual([]);
+  });
+});
+
 describe('a passenger is not asked', () => {
   it('on a ride that goes as planned', async () => {
     const { passenger, host, ride } = await aStartedRide();

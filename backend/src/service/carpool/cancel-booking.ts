@@ -1,6 +1,7 @@
 import { hostLateAt, isOnOffer, type Booking } from '@humraah/contract';
 import type { Context } from '../../context';
 import type { Db, Tx } from '../../dao/db';
+import { setLookAt } from '../../dao/trip-watch-dao';
 import { Refusal } from '../../refusal/refusal';
 import { lockBookingAs, type RideBooking } from './booking-status';
 import { closeBooking } from './close-booking';
@@ -57,6 +58,7 @@ export async function markNotPickedUp(ctx: Context, hostId: string, id: string):
     const trace = await loadRideTrace(tx, rideBooking.ride, ctx.clock.now());
     const carriedIds = await completeCarriedBookings(ctx, tx, rideBooking.ride, trace);
     if (!carriedIds.includes(id)) await closeBooking(ctx, tx, rideBooking, 'not_picked_up');
+    await setLookAt(tx, rideBooking.ride.id, ctx.clock.now());
   });
 
   // The refusal comes after the commit, so that it does not undo the completion.

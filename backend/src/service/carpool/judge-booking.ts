@@ -57,17 +57,28 @@ export function wasSeenToLeave(origin: LatLon, trace: RideTrace): boolean {
   return trace.pings.some((ping) => distanceM(start, ping) > LEFT_M);
 }
 
+/** Tells whether the car stopped at the boarding point, and has since driven away from it. */
+export function hasStoppedAndLeft({ boarding }: BookingLeg, trace: RideTrace): boolean {
+  return listPingsAfterStop(boarding, trace).some((ping) => distanceToM(boarding, ping) > LEFT_M);
+}
+
 function wasCarried(leg: BookingLeg, trace: RideTrace, leaveEarlyMs: number): boolean {
+  const aboard = listPingsAfterStop(leg.boarding, trace, leg.boardAtMs - leaveEarlyMs);
+  return aboard.some((ping) => isAt(leg.drop, ping));
+}
+
+/** Lists the pings since the car first stopped at a spot. There are none if it never did. */
+function listPingsAfterStop(spot: Spot, trace: RideTrace, notBeforeMs = 0): TimedPoint[] {
   const pings = cleanTrace(trace.pings);
   // A host whose passengers are already seated taps Start and drives off at once.
   const startMs = findPingAtStart(trace)?.atMs;
-  const boardedIdx = pings.findIndex(
+  const stoppedIdx = pings.findIndex(
     (ping, idx) =>
-      ping.atMs >= leg.boardAtMs - leaveEarlyMs &&
-      isAt(leg.boarding, ping) &&
+      ping.atMs >= notBeforeMs &&
+      isAt(spot, ping) &&
       (ping.atMs === startMs || isStanding(ping, pings.slice(0, idx))),
   );
-  return boardedIdx >= 0 && pings.slice(boardedIdx + 1).some((ping) => isAt(leg.drop, ping));
+  return stoppedIdx >= 0 ? pings.slice(stoppedIdx + 1) : [];
 }
 
 function isStanding(ping: TimedPoint, earlier: TimedPoint[]): boolean {

@@ -8,7 +8,7 @@ import type { TrackedTrip } from '../../../dao/tracked-trip-dao';
 import type { TripWatch } from '../../../dao/trip-watch-dao';
 import { loadRideRoute } from '../../carpool/load-route';
 import type { RideBooking } from '../../carpool/booking-status';
-import type { RideTrace, Spot } from '../../carpool/judge-booking';
+import { hasStoppedAndLeft, type RideTrace, type Spot } from '../../carpool/judge-booking';
 import { legOf, loadRideTrace } from '../../carpool/ride-trace';
 import { isGap } from '../../tracking/clean-trace';
 import { distanceToStopM, type StopPoint } from '../../tracking/stop-point';
@@ -20,6 +20,8 @@ import { describeRoute, type Traveller } from './traveller';
 const MET_NEARBY_M = 1000;
 /** A car that has come this much nearer to the boarding point is still on its way there. */
 const COMING_BACK_M = 300;
+/** After "Not here", the trace is read this often to see whether the car has driven on. */
+const LOOK_AGAIN_MS = 60_000;
 
 export async function readPassengers(
   ctx: Context,
@@ -43,6 +45,9 @@ export async function readPassengers(
       isBetweenCities: isBetweenCities(ctx.rules, ride.stops),
       trace,
     };
+    if (booking.reason === 'not_picked_up') {
+      return { ...passenger, ...readNotPickedUp(ctx, { ride, booking }, rideTrace) };
+    }
     const drop = toStopPoint(legOf({ ride, booking }).drop);
     const hasArrived = trace.some((ping) => isAtStop(drop, ping));
 
@@ -63,7 +68,28 @@ export async function readPassengers(
 }
 
 function hadSeatOnTheRoad({ status, reason }: BookingRow): boolean {
-  return status === 'confirmed' || status === 'completed' || reason === 'host_cancelled';
+  const wasEndedByHost = reason === 'host_cancelled' || reason === 'not_picked_up';
+  return status === 'confirmed' || status === 'completed' || wasEndedByHost;
+}
+
+/** A host's "Not here" may be false, so it counts as ending short if the passenger could have got in. */
+function readNotPickedUp(
+  { rules }: Context,
+  rideBooking: RideBooking,
+  rideTrace: RideTrace,
+): Pick<Traveller, 'end' | 'lookAgainAtMs'> {
+  const { pings, toMs } = rideTrace;
+  const leg = legOf(rideBooking);
+  if (hasStoppedAndLeft(leg, rideTrace)) {
+    return { end: { by: 'driver', atMs: toMs, trace: pings, shortM: Infinity } };
+  }
+
+  // The car may still be at the boarding point, or its pings may still be on their way.
+  const boarding = toStopPoint(leg.boarding);
+  const lastNearby = pings.findLast((ping) => distanceToStopM(boarding, ping) <= MET_NEARBY_M);
+  const sinceMs = Math.max(lastNearby?.atMs ?? 0, rideBooking.booking.endedAt?.getTime() ?? 0);
+  const isRecent = toMs - sinceMs < rules.rideCheck.silenceS * 1000;
+  return isRecent ? { lookAgainAtMs: toMs + LOOK_AGAIN_MS } : {};
 }
 
 /** Finds when a passenger got in, and the trace since, which is empty while they are waiting. */

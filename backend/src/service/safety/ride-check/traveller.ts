@@ -14,6 +14,8 @@ export interface Traveller {
   /** This is set until the traveller has arrived or their trip has ended. */
   journey?: Journey;
   end?: JourneyEnd;
+  /** This is set while the trace has yet to show whether they could be in the car. */
+  lookAgainAtMs?: number;
 }
 
 /** Describes the route as it stands now, since a trip's stops can change while it is driven. */

@@ -31,7 +31,8 @@ export const tripWatch: Deadline = {
     }
 
     const looksMs = travellers.flatMap(
-      ({ journey }) => (journey && findNextLookMs(ctx.rules, journey, now.getTime())) ?? [],
+      ({ journey, lookAgainAtMs }) =>
+        (journey ? findNextLookMs(ctx.rules, journey, now.getTime()) : lookAgainAtMs) ?? [],
     );
     await setLookAt(tx, tripId, looksMs.length > 0 ? new Date(Math.min(...looksMs)) : null);
   },
