@@ -59,6 +59,14 @@ export async function saveRideCheckAnswer(
   return changed > 0;
 }
 
+export async function isLatestAnswerFine(db: Db, tripRef: string): Promise<boolean> {
+  const latest = await db.row<{ answer: string | null }>(
+    'SELECT answer FROM ride_checks WHERE trip_ref = $1 ORDER BY seq DESC LIMIT 1',
+    [tripRef],
+  );
+  return latest?.answer === 'fine';
+}
+
 /** Finds a check about silence that has had no answer, and has not been closed or gone to staff. */
 export function findPendingSilenceCheck(
   db: Db,

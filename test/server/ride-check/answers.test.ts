@@ -1,6 +1,7 @@
 import { advanceClock } from '@humraah/dev-server/client/http';
 import { beforeEach, describe, expect, it } from 'vitest';
-import { clock, db, koramangala, mysuru, resetServer, server } from '../harness';
+import { aVerifier, clock, db, koramangala, mysuru, resetServer, server } from '../harness';
+import { openAlerts, pressSos } from '../safety/sos-steps';
 import { aTripWithCar } from '../taxi/car';
 import { answerOpenCheck, astray, reasonsAskedOf } from './checks';
 
@@ -107,6 +108,35 @@ describe('a ride check', () => {
     await rider.deleteMe();
 
     expect(await reasonsAskedOf(rider)).toEqual([]);
+  });
+});
+
+describe('a late "I’m fine"', () => {
+  async function anUnansweredCheck() {
+    await clock.advanceTo(NIGHT);
+    const { rider, id } = await anAskedRider();
+    await clock.advance({ minutes: 3 });
+    const staff = await aVerifier();
+    const [alert] = await openAlerts(staff);
+    return { rider, id, readAlert: () => staff.getAlertCase({ id: String(alert?.id) }) };
+  }
+
+  it('shows on the alert that the question raised', async () => {
+    const { rider, readAlert } = await anUnansweredCheck();
+    expect((await readAlert()).saidFine).toBe(false);
+
+    await answerOpenCheck(rider, 'fine');
+
+    expect(await readAlert()).toMatchObject({ saidFine: true, closedAt: null });
+  });
+
+  it('no longer shows after an SOS', async () => {
+    const { rider, id, readAlert } = await anUnansweredCheck();
+    await answerOpenCheck(rider, 'fine');
+
+    await pressSos(rider, { id });
+
+    expect((await readAlert()).saidFine).toBe(false);
   });
 });
 

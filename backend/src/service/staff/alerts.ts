@@ -4,6 +4,7 @@ import type { Context } from '../../context';
 import type { Db, Tx } from '../../dao/db';
 import { eraseKeptForClosedAlerts } from '../../dao/kept-for-alert-dao';
 import { listOwnReports } from '../../dao/report-dao';
+import { isLatestAnswerFine } from '../../dao/ride-check-dao';
 import {
   findOthersAlert,
   listOpenAlertsBefore,
@@ -39,15 +40,16 @@ export async function getAlertCase(ctx: Context, staffId: string, id: string): P
   const alert = requireAlert(await findOthersAlert(ctx.db, staffId, id));
   const { userId, tripRef, driverId, vehicleId } = alert;
   const facts = await requireOthersTrip(ctx.db, staffId, tripRef);
-  const [trip, sos, reports, closingNote] = await Promise.all([
+  const [trip, sos, saidFine, reports, closingNote] = await Promise.all([
     // The alert's car is shown even if the trip has since been given to another driver.
     toStaffTrip(ctx, driverId ? { ...facts, driverId, vehicleId } : facts),
     findSosOf(ctx.db, alert),
+    hasSaidFine(ctx.db, alert),
     listOwnReports(ctx.db, userId, tripRef),
     findClosingNote(ctx.db, alert),
   ]);
   const reportTexts = reports.flatMap(({ topic, text }) => (topic === 'safety' && text) || []);
-  return { ...toSafetyAlert(alert), trip, sos, reportTexts, closingNote };
+  return { ...toSafetyAlert(alert), trip, sos, saidFine, reportTexts, closingNote };
 }
 
 /** Taking an alert from a colleague needs their id, so that nobody does it by a late tap. */
@@ -110,6 +112,12 @@ async function findSosOf(db: Db, { userId, tripRef }: AlertRow): Promise<AlertCa
     textedCount: sos.textedPhones.length,
     safeAt: sos.safeAt?.toISOString() ?? null,
   };
+}
+
+/** An answer has no time, so it is left out beside an SOS or a report, which may be newer. */
+async function hasSaidFine(db: Db, { causes, tripRef }: AlertRow): Promise<boolean> {
+  if (causes.includes('sos') || causes.includes('safety_report')) return false;
+  return isLatestAnswerFine(db, tripRef);
 }
 
 function toSafetyAlert(row: AlertRow): SafetyAlert {

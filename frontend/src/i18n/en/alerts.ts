@@ -47,6 +47,7 @@ export const alerts = {
     other: '%{count} contacts were texted.',
   },
   saidSafe: 'They tapped “I’m safe” at %{time}. Call to make sure before you close this.',
+  saidFine: 'They have since answered “I’m fine”. Call to make sure before you close this.',
   noPhonePosition: 'Their phone has sent no position.',
   tripEnded: 'The trip has ended (%{time}), so the car is no longer tracked.',
   take: { action: 'Take this alert' },

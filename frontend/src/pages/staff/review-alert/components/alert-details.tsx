@@ -9,7 +9,7 @@ import { formatDayTime, formatTime } from '@/i18n/format';
 
 /** Says what has happened so far, and what staff should not take for granted. */
 export function AlertDetails({ alert }: { alert: AlertCase }): ReactElement {
-  const { causes, sos, reportTexts, closingNote, closedAt, trip } = alert;
+  const { causes, sos, saidFine, reportTexts, closingNote, closedAt, trip } = alert;
   const sentences = [
     ...causes.map((cause) => t(`alerts.cause.${cause}.body`)),
     sos && t('alerts.texted', { count: sos.textedCount }),
@@ -29,6 +29,9 @@ export function AlertDetails({ alert }: { alert: AlertCase }): ReactElement {
           icon={ShieldCheck}
           message={t('alerts.saidSafe', { time: formatTime(sos.safeAt) })}
         />
+      )}
+      {!closedAt && saidFine && (
+        <Notice tone="brand" icon={ShieldCheck} message={t('alerts.saidFine')} />
       )}
       {!closedAt && sos && !sos.position && (
         <Notice tone="warning" icon={MapPinOff} message={t('alerts.noPhonePosition')} />
