@@ -5,8 +5,7 @@ export function languageOf(request: Request): Language {
   return toLanguage(request.acceptsLanguages(...LANGUAGES));
 }
 
-/** Returns undefined for a client that takes any language, and so says nothing about its user. */
-export function statedLanguageOf(request: Request): Language | undefined {
-  const takesAny = (request.get('Accept-Language') ?? '*') === '*';
-  return takesAny ? undefined : languageOf(request);
+/** A client that takes any language says nothing about its user's. */
+export function statesLanguage(request: Request): boolean {
+  return (request.get('Accept-Language') ?? '*') !== '*';
 }

@@ -10,7 +10,7 @@ import {
 import type { Request, Router } from 'express';
 import type { Context } from '../context';
 import { authenticate } from '../middleware/authenticate';
-import { languageOf, statedLanguageOf } from '../middleware/language';
+import { languageOf, statesLanguage } from '../middleware/language';
 import { networkOf } from '../middleware/network-of';
 import { receivePhoto } from '../middleware/receive-photo';
 import { parseInput } from '../refusal/parse-input';
@@ -50,7 +50,8 @@ export function createServe(ctx: Context, router: Router): Serve {
     const endpoint: Endpoint = endpoints[name];
 
     router[endpoint.method](endpoint.path, async (request, response) => {
-      const caller = await checkAccess(ctx, endpoint, request);
+      const language = languageOf(request);
+      const caller = await checkAccess(ctx, endpoint, request, language);
       const photo = endpoint.takesPhoto && (await receivePhoto(request, response));
       const sent = endpoint.method === 'get' ? request.query : request.body;
       const input = parseInput(endpoint.input, { ...sent, ...request.params });
@@ -60,7 +61,7 @@ export function createServe(ctx: Context, router: Router): Serve {
         input,
         photo,
         hasHungUp: () => request.socket.destroyed,
-        language: languageOf(request),
+        language,
         idempotencyKey: caller && endpoint.idempotent && readKey(request, caller, [name, input]),
       };
       // The time is set before the handler runs, so that a refusal carries it too.
@@ -77,9 +78,10 @@ async function checkAccess(
   ctx: Context,
   endpoint: Endpoint,
   request: Request,
+  language: Language,
 ): Promise<Caller | undefined> {
   if (endpoint.access === 'public') return undefined;
-  const caller = await authenticate(ctx, request, statedLanguageOf(request));
+  const caller = await authenticate(ctx, request, statesLanguage(request) ? language : undefined);
   if (endpoint.access === 'staff') await requireStaff(ctx, caller.userId);
   if (endpoint.limit) await ctx.limiter.spend(endpoint.limit, caller.userId);
   return caller;
