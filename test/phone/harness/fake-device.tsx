@@ -68,9 +68,17 @@ async function openLink(url: string) {
   return phone.canOpenLinks;
 }
 
-function switchOn(flag: 'isRinging' | 'isVibrating' | 'isKeptAwake') {
+function switchOn(flag: 'isRinging' | 'isVibrating') {
   phone[flag] = true;
   return () => void (phone[flag] = false);
+}
+
+let keepAwakeHolds = 0;
+
+/** As on a real phone, the screen stays on until the last caller lets go. */
+function keepAwake() {
+  phone.isKeptAwake = ++keepAwakeHolds > 0;
+  return () => void (phone.isKeptAwake = --keepAwakeHolds > 0);
 }
 
 const location: Device['location'] = {
@@ -210,7 +218,7 @@ export function createFakeDevice({ apiUrl, Map, link }: Launch): Device {
       refresh: () => undefined,
     },
     startOfferRing: () => switchOn('isRinging'),
-    keepAwake: () => switchOn('isKeptAwake'),
+    keepAwake,
     getLanguages: () => phone.languages,
     randomId: () => randomUUID(),
     hideSplash: () => void (phone.isSplashShown = false),
