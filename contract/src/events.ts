@@ -1,11 +1,17 @@
 import { z } from 'zod';
-import { byIdSchema, idSchema, type RefusalReply } from './schemas/common';
-import type { AppNotification } from './schemas/notifications';
+import {
+  byIdSchema,
+  emptySchema,
+  idSchema,
+  refusalSchema,
+  timestampSchema,
+} from './schemas/common';
+import { notificationSchema } from './schemas/notifications';
 import { latLonSchema } from './schemas/places';
-import type { Offer } from './schemas/taxi';
-import { pingSchema, type CarLocation, type Eta } from './schemas/tracking';
-import type { TripKind } from './schemas/trip-link';
-import { newMessageSchema, type Message, type TripStatus } from './schemas/trips';
+import { offerSchema } from './schemas/taxi';
+import { carLocationSchema, etaSchema, pingSchema } from './schemas/tracking';
+import { tripKindSchema } from './schemas/trip-link';
+import { messageSchema, newMessageSchema, tripStatusSchema } from './schemas/trips';
 
 const offerAnswerSchema = z.object({ tripId: idSchema });
 
@@ -26,32 +32,37 @@ export type ClientEventName = keyof typeof clientEvents;
 export type ClientEvent<Name extends ClientEventName> = z.input<(typeof clientEvents)[Name]>;
 export type ParsedClientEvent<Name extends ClientEventName> = z.output<(typeof clientEvents)[Name]>;
 
-export type Ack = { ok: true } | ({ ok: false } & RefusalReply);
+export const ackSchema = z.discriminatedUnion('ok', [
+  z.object({ ok: z.literal(true) }),
+  refusalSchema.extend({ ok: z.literal(false) }),
+]);
+export type Ack = z.infer<typeof ackSchema>;
 
 /**
  * The server emits these events. They are hints: a phone that missed one learns the same over HTTP.
  */
-export interface ServerEvents {
+export const serverEvents = {
   /** This is sent on connecting, so that the phone can count by the server's clock. */
-  clock: { now: string };
-  'request:offer': Offer;
+  clock: z.object({ now: timestampSchema }),
+  'request:offer': offerSchema,
   /** The offer lapsed, or its trip was cancelled. */
-  'request:withdrawn': { tripId: string };
+  'request:withdrawn': z.object({ tripId: idSchema }),
   /** Something about this trip has changed, though not always its status. */
-  'trip:status': { tripId: string; kind: TripKind; status: TripStatus };
-  'payment:status': { paymentId: string };
+  'trip:status': z.object({ tripId: idSchema, kind: tripKindSchema, status: tripStatusSchema }),
+  'payment:status': z.object({ paymentId: idSchema }),
   /** One of the user's commutes, or a leg of one, has changed. */
-  'commute:changed': Record<string, never>;
+  'commute:changed': emptySchema,
   /** One of the user's phones has taken the duty from another. */
-  'duty:moved': Record<string, never>;
+  'duty:moved': emptySchema,
   /** A ride check was answered or withdrawn. Only its traveller is told. */
-  'ride-check:closed': Record<string, never>;
-  'driver:location': CarLocation;
-  eta: Eta;
-  'chat:message': Message;
-  notification: AppNotification;
+  'ride-check:closed': emptySchema,
+  'driver:location': carLocationSchema,
+  eta: etaSchema,
+  'chat:message': messageSchema,
+  notification: notificationSchema,
   /** A safety alert was raised or has changed. Only staff with no part in its trip get this. */
-  'alert:changed': { alertId: string };
-}
+  'alert:changed': z.object({ alertId: idSchema }),
+};
 
-export type ServerEventName = keyof ServerEvents;
+export type ServerEventName = keyof typeof serverEvents;
+export type ServerEvents = { [Name in ServerEventName]: z.infer<(typeof serverEvents)[Name]> };

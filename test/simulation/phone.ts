@@ -2,8 +2,9 @@ import { randomUUID } from 'node:crypto';
 import { EventEmitter, once } from 'node:events';
 import { setTimeout as pause } from 'node:timers/promises';
 import { createApi, type CallOptions } from '@humraah/contract';
+import { checkEvent, checkReply } from '@humraah/dev-server/client/check-contract';
 import type { DevUserInput } from '@humraah/dev-server/client/dev-user';
-import { checkReply, Refused, send } from '@humraah/dev-server/client/http';
+import { Refused, send } from '@humraah/dev-server/client/http';
 import { actAs, createPerson, type Person } from '@humraah/dev-server/client/person';
 import { TEST_CARDS } from '../fakes/card-tokenizer';
 import type { City } from './city';
@@ -49,6 +50,7 @@ export async function openPhone(
     person.socket.close();
     person = actAs(anyServer(), person);
     person.socket
+      .onAny(checkEvent)
       .on('connect', () => events.emit('event'))
       .on('disconnect', () => events.emit('event'))
       .on('request:offer', () => events.emit('event'))

@@ -10,7 +10,7 @@ import { vehicleClassSchema, vehicleSchema } from './verification';
 export const tripRoleSchema = z.enum(['rider', 'passenger', 'driver', 'host']);
 export type TripRole = z.infer<typeof tripRoleSchema>;
 
-const tripStatusSchema = z.union([taxiStatusSchema, bookingStatusSchema, rideStatusSchema]);
+export const tripStatusSchema = z.union([taxiStatusSchema, bookingStatusSchema, rideStatusSchema]);
 export type TripStatus = z.infer<typeof tripStatusSchema>;
 
 /** Holds what one card on the Trips tab shows. */

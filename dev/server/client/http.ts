@@ -1,13 +1,6 @@
-import assert from 'node:assert';
-import {
-  createApi,
-  type Api,
-  type Endpoint,
-  type RefusalCode,
-  type RefusalReply,
-} from '@humraah/contract';
+import { createApi, type Api, type RefusalCode, type RefusalReply } from '@humraah/contract';
 import axios, { type AxiosRequestConfig } from 'axios';
-import { z } from 'zod';
+import { checkReply } from './check-contract';
 
 /** A refusal from the server, as a client sees it. A refused socket event has no HTTP status. */
 export class Refused extends Error {
@@ -40,18 +33,6 @@ export function apiAt(serverUrl: string, token?: string): Api {
     checkReply(endpoint, reply);
     return reply;
   });
-}
-
-/** Throws unless the reply is exactly what the contract promises. */
-export function checkReply({ method, path, reply: schema }: Endpoint, reply: unknown): void {
-  const { data, error } = schema.safeParse(reply);
-  if (error) {
-    throw new Error(
-      `The reply to ${method} ${path} breaks the contract:\n${z.prettifyError(error)}`,
-    );
-  }
-  // Parsing drops the fields that the contract does not declare, so a leaked field shows here.
-  assert.deepEqual(reply, data);
 }
 
 /**

@@ -1,5 +1,6 @@
 import type { Ack, Api, ClientEvent, ClientEventName } from '@humraah/contract';
 import { io, type Socket } from 'socket.io-client';
+import { checkAck } from './check-contract';
 import type { DevUser, DevUserInput } from './dev-user';
 import { apiAt, Refused, send } from './http';
 
@@ -39,6 +40,7 @@ export function actAs(serverUrl: string, { token, user, vehicle }: DevUser): Per
   async function emit(name: ClientEventName, event: unknown): Promise<void> {
     if (!socket.active) socket.connect();
     const ack: Ack = await socket.timeout(ACK_TIMEOUT_MS).emitWithAck(name, event);
+    checkAck(name, ack);
     if (!ack.ok) throw new Refused(ack);
   }
 

@@ -1,4 +1,5 @@
 import type { ServerEventName, ServerEvents, Vehicle } from '@humraah/contract';
+import { checkEvent } from '@humraah/dev-server/client/check-contract';
 import type { DevUserInput } from '@humraah/dev-server/client/dev-user';
 import { apiAt } from '@humraah/dev-server/client/http';
 import { createPerson } from '@humraah/dev-server/client/person';
@@ -9,12 +10,15 @@ export const signedOut = apiAt(server.url);
 
 export type TestPerson = Awaited<ReturnType<typeof aUser>>;
 
-/** Creates a signed-in user and opens their socket. */
+/** Creates a signed-in user and opens their socket. An event that breaks the contract fails the test. */
 export async function aUser(overrides: DevUserInput = {}, serverUrl = server.url) {
   const person = await createPerson(serverUrl, overrides);
   const events: { name: string; payload: unknown }[] = [];
   person.socket.onAny((name, payload) => events.push({ name, payload }));
-  onTestFinished(() => void person.socket.close());
+  onTestFinished(() => {
+    person.socket.close();
+    for (const { name, payload } of events) checkEvent(name, payload);
+  });
   await person.connect();
 
   /** Lists the events of one name that have arrived so far. */
