@@ -61,7 +61,10 @@ describe('a receipt', () => {
 
   it.each([
     ['a Hindi name as it is', 'आशा राव', 'आशा राव'],
-    ['a Kannada name in Latin letters', 'ಗೀತಾ', 'Gita'],
+    ['a Kannada name as it is', 'ಕಮಲಾ', 'ಕಮಲಾ'],
+    ['a Tamil name with an English initial', 'R.கமலா', 'R.கமலா'],
+    ['an Urdu name from right to left', 'محمد اسلم', 'محمد اسلم'],
+    ['a name with its accents', 'Zoë Nguyễn', 'Zoë Nguyễn'],
     ['a name without its emoji', 'Asha🌸 Rao', 'Asha Rao'],
   ])('prints %s', async (_, name, printed) => {
     const { rider, trip } = await aCompletedTrip({ rider: await aUser({ name }) });

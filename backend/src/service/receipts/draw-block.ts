@@ -1,4 +1,4 @@
-import { toPrintable, type Weight } from './pdf-fonts';
+import { drawLines, LINE_HEIGHT, wrapText, type TextStyle } from './draw-text';
 
 type TableCells = [date: string, reference: string, route: string, total: string];
 
@@ -18,17 +18,11 @@ export type Block =
   | { type: 'amount' | 'total'; label: string; amount: string }
   | { type: 'tableHead' | 'tableRow'; cells: TableCells };
 
-interface Style {
-  weight: Weight;
-  size: number;
-  colour: string;
-}
-
 interface Cell {
   text: string;
   /** This is the cell's share of the row's width. */
   share: number;
-  style: Style;
+  style: TextStyle;
   align?: 'right';
 }
 
@@ -48,7 +42,7 @@ const STYLES = {
   strong: { weight: 'bold', size: 13, colour: '#111827' },
   body: { weight: 'regular', size: 10.5, colour: '#1E293B' },
   label: { weight: 'regular', size: 10.5, colour: '#5D6C82' },
-} satisfies Record<string, Style>;
+} satisfies Record<string, TextStyle>;
 
 export function drawBlock(doc: PDFKit.PDFDocument, block: Block): void {
   const { brand, title, heading, strong, body, label } = STYLES;
@@ -80,14 +74,17 @@ export function drawBlock(doc: PDFKit.PDFDocument, block: Block): void {
   }
 }
 
-function toAmountCells({ label, amount }: { label: string; amount: string }, style: Style): Cell[] {
+function toAmountCells(
+  { label, amount }: { label: string; amount: string },
+  style: TextStyle,
+): Cell[] {
   return [
     { text: label, share: 0.78, style },
     { text: amount, share: 0.22, style, align: 'right' },
   ];
 }
 
-function toTableCells([date, reference, route, total]: TableCells, style: Style): Cell[] {
+function toTableCells([date, reference, route, total]: TableCells, style: TextStyle): Cell[] {
   return [
     { text: date, share: 0.19, style },
     { text: reference, share: 0.15, style },
@@ -97,7 +94,7 @@ function toTableCells([date, reference, route, total]: TableCells, style: Style)
 }
 
 function drawParties(doc: PDFKit.PDFDocument, parties: Party[]): void {
-  const sideBySide = (style: Style, textOf: (party: Party) => string): Cell[] =>
+  const sideBySide = (style: TextStyle, textOf: (party: Party) => string): Cell[] =>
     parties.map((party) => ({ text: textOf(party), share: 0.5, style }));
   doc.y += SECTION_GAP;
   drawRow(
@@ -128,27 +125,19 @@ function drawRule(doc: PDFKit.PDFDocument): void {
 
 /** Draws cells side by side. A row that does not fit moves to the next page whole. */
 function drawRow(doc: PDFKit.PDFDocument, row: Cell[]): void {
-  const cells = row.map(({ text, share, style, align }) => ({
-    text: toPrintable(text),
-    share,
-    style,
-    options: { align, width: share * WIDTH - (align ? 0 : GUTTER) },
-  }));
+  const cells = row.map((cell) => {
+    const width = cell.share * WIDTH - (cell.align ? 0 : GUTTER);
+    return { ...cell, width, lines: wrapText(doc, cell.text, cell.style, width) };
+  });
   const height = Math.max(
-    ...cells.map(({ text, style, options }) =>
-      doc.font(style.weight, style.size).heightOfString(text, options),
-    ),
+    ...cells.map(({ lines, style }) => lines.length * LINE_HEIGHT * style.size),
   );
   if (doc.y + height > doc.page.maxY()) doc.addPage();
 
   const top = doc.y;
   let left = MARGIN;
-  for (const { text, share, style, options } of cells) {
-    // Hindi is drawn out of its spelling order, so searching and copying need the text as well.
-    const hasHindi = /\p{Script=Devanagari}/u.test(text);
-    if (hasHindi) doc.markContent('Span', { actual: text });
-    doc.font(style.weight, style.size).fillColor(style.colour).text(text, left, top, options);
-    if (hasHindi) doc.endMarkedContent();
+  for (const { lines, share, style, width, align } of cells) {
+    drawLines(doc, lines, style, { left, top, width, align });
     left += share * WIDTH;
   }
   doc.y = top + height + ROW_GAP;

@@ -1,49 +1,84 @@
 import { readFileSync } from 'node:fs';
 import { createRequire } from 'node:module';
 import { create, type Font } from 'fontkit';
-import { toLatin } from '../../map/places/indian-scripts';
 
-const OTHER_INDIAN_WORD = /[\u0980-\u0d7f][\u0980-\u0d7f\p{Cf}]*/gu;
-const HINDI_AFTER_LATIN = /(\p{Script=Latin}[^\p{L}\s]*)(?=\p{Script=Devanagari})/gu;
+export type Weight = 'regular' | 'bold';
+export type Typeface = Record<Weight, Font>;
 
-/**
- * The typeface has Hindi, English and the rupee sign. It is opened once for all PDFs, because
- * reading its shaping rules again took 85 ms for each, against 7 ms.
- */
-export const FONTS = { regular: openFont('400Regular'), bold: openFont('700Bold') };
+/** India's scheduled languages are written in these scripts. Noto Sans has a typeface for each. */
+const SCRIPTS = [
+  'Devanagari',
+  'Arabic',
+  'Bengali',
+  'Gujarati',
+  'Gurmukhi',
+  'Kannada',
+  'Malayalam',
+  'Meetei_Mayek',
+  'Ol_Chiki',
+  'Oriya',
+  'Tamil',
+  'Telugu',
+] as const;
 
-export type Weight = keyof typeof FONTS;
+/** A run is text in one script. A typeface can shape only one script at a time. */
+export interface Run {
+  text: string;
+  script: (typeof SCRIPTS)[number] | 'Latin';
+  typeface: Typeface;
+}
 
-/** Rewrites what would otherwise print as empty boxes or as misspelt Hindi. */
+// The typefaces are opened once for all PDFs, because reading Hindi's shaping rules again took
+// 85 ms for each, against 7 ms.
+const INDIAN = SCRIPTS.map((script) => ({
+  script,
+  typeface: openTypeface(`Noto_Sans_${script}`),
+  letters: new RegExp(`\\p{Script_Extensions=${script}}`, 'u'),
+}));
+/** This typeface also has the digits, the punctuation and the rupee sign. */
+const LATIN = { script: 'Latin', typeface: openTypeface('Noto_Sans') } as const;
+
+/** A space or a joiner stays in the run that it follows. */
+const CONTINUES_RUN = /[ \p{Join_Control}]/u;
+
+/** Leaves out emoji, and puts "?" for a letter that would print as an empty box. */
 export function toPrintable(text: string): string {
-  const spelt = text
-    .normalize('NFC')
-    .replace(OTHER_INDIAN_WORD, (word) => capitalise(withoutAccents(toLatin(word))))
-    // A word is shaped by the script of its first letter, so Hindi has to begin a word of its own.
-    .replace(HINDI_AFTER_LATIN, '$1 ');
-  return [...spelt].map(toPrintableCharacter).join('');
+  return [...text.normalize('NFC')].map(toPrintableCharacter).join('');
+}
+
+export function splitIntoRuns(text: string): Run[] {
+  const runs: Run[] = [];
+  for (const character of text) {
+    const { script, typeface } = scriptOf(character);
+    const run = runs.at(-1);
+    if (run && (run.script === script || CONTINUES_RUN.test(character))) run.text += character;
+    else runs.push({ text: character, script, typeface });
+  }
+  return runs;
 }
 
 function toPrintableCharacter(character: string): string {
-  if (character === '\n' || isInFont(character)) return character;
-  if (/\s/.test(character)) return ' ';
+  if (/\s/.test(character)) return character === '\n' ? character : ' ';
+  if (hasGlyph(character)) return character;
   if (!/\p{L}/u.test(character)) return '';
-  return isInFont(withoutAccents(character)) ? withoutAccents(character) : '?';
+  // A decorated letter, such as 𝓐, has a plain form.
+  const plain = character.normalize('NFKC');
+  return [...plain].every(hasGlyph) ? plain : '?';
 }
 
-function isInFont(character: string): boolean {
-  return FONTS.regular.hasGlyphForCodePoint(character.codePointAt(0) ?? 0);
+function hasGlyph(character: string): boolean {
+  return scriptOf(character).typeface.regular.hasGlyphForCodePoint(character.codePointAt(0) ?? 0);
 }
 
-function withoutAccents(text: string): string {
-  return text.normalize('NFKD').replace(/\p{M}/gu, '');
+function scriptOf(character: string): Omit<Run, 'text'> {
+  return INDIAN.find(({ letters }) => letters.test(character)) ?? LATIN;
 }
 
-function capitalise(word: string): string {
-  return word.charAt(0).toUpperCase() + word.slice(1);
-}
-
-function openFont(face: string): Font {
-  const file = `@expo-google-fonts/noto-sans-devanagari/${face}/NotoSansDevanagari_${face}.ttf`;
-  return create(readFileSync(createRequire(import.meta.url).resolve(file))) as Font;
+function openTypeface(family: string): Typeface {
+  const words = family.split('_');
+  const openFont = (face: string): Font => {
+    const file = `@expo-google-fonts/${words.join('-').toLowerCase()}/${face}/${words.join('')}_${face}.ttf`;
+    return create(readFileSync(createRequire(import.meta.url).resolve(file))) as Font;
+  };
+  return { regular: openFont('400Regular'), bold: openFont('700Bold') };
 }

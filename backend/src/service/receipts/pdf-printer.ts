@@ -5,7 +5,6 @@ import pLimit from 'p-limit';
 import PDFDocument from 'pdfkit';
 import { Refusal } from '../../refusal/refusal';
 import { drawBlock, MARGIN, type Block } from './draw-block';
-import { FONTS } from './pdf-fonts';
 
 /** This is about one receipt, and takes a few milliseconds to draw. */
 const BLOCKS_PER_TURN = 25;
@@ -39,16 +38,11 @@ export function createPdfPrinter(): PdfPrinter {
 }
 
 function openDocument(lang: Language): PDFKit.PDFDocument {
-  const doc = new PDFDocument({
+  return new PDFDocument({
     size: 'A4',
     margin: MARGIN,
     autoFirstPage: false,
     pdfVersion: '1.5',
     lang,
   });
-  for (const [weight, font] of Object.entries(FONTS)) {
-    // PDFKit takes an opened font, although its types list only files and bytes.
-    doc.registerFont(weight, font as unknown as Buffer);
-  }
-  return doc;
 }
