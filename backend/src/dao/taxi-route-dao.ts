@@ -4,7 +4,7 @@ import type { TaxiTripRow } from './taxi-trip-dao';
 
 export type TaxiRouteRow = Pick<
   TaxiTripRow,
-  'id' | 'stops' | 'polyline' | 'legs' | 'timeline' | 'wait'
+  'id' | 'stops' | 'polyline' | 'legs' | 'timeline' | 'wait' | 'stopChanges'
 >;
 
 /**
@@ -21,7 +21,7 @@ export function createTaxiRouteFinder(db: Db): (tripId: string) => Promise<TaxiR
 
 async function findRoutes(db: Db, ids: readonly string[]): Promise<(TaxiRouteRow | Error)[]> {
   const routes = await db.rows<TaxiRouteRow>(
-    `SELECT id, stops, polyline, legs, timeline, wait FROM taxi_trips
+    `SELECT id, stops, polyline, legs, timeline, wait, stop_changes FROM taxi_trips
      WHERE id = ANY(${unsized('$1::uuid[]')})`,
     [ids],
   );

@@ -168,6 +168,18 @@ describe('the driver', () => {
     expect(reply.notification).toMatchObject({ kind: 'stops_changed' });
   });
 
+  it('cannot pass a new stop with pings from before it was added', async () => {
+    const { rider, car, id, read } = await aTripWithCar();
+    car.hasSignal = false;
+    await car.driveTo(mgRoad, 900);
+    await car.driveTo(indiranagar, 600);
+    await rider.changeStops({ id, stops: [koramangala, mgRoad, indiranagar] });
+
+    await car.sendQueue();
+
+    expect((await read()).nextStopIdx).toBe(1);
+  });
+
   it('cannot pass a new stop with a tap that was meant for the old one', async () => {
     const { rider, driver, trip } = await aTripInProgress({
       stops: [koramangala, indiranagar, mgRoad],

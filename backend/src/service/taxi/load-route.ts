@@ -4,6 +4,7 @@ import { createTaxiRouteFinder, type TaxiRouteRow } from '../../dao/taxi-route-d
 import { toCourse } from '../../map/course';
 import { toPlannedRoute, type PlannedRoute } from '../tracking/planned-route';
 import { toStopPoints } from '../tracking/stop-point';
+import { stopSetAtMs } from './trip-rules';
 
 /** Returns a function that loads a taxi trip's route for tracking. */
 export function createTaxiRouteLoader(db: Db): (tripId: string) => Promise<PlannedRoute> {
@@ -12,9 +13,13 @@ export function createTaxiRouteLoader(db: Db): (tripId: string) => Promise<Plann
 }
 
 /** A taxi has to call at every stop that its rider booked. */
-export function toTaxiRoute({ stops, polyline, legs, timeline, wait }: TaxiRouteRow): PlannedRoute {
+export function toTaxiRoute(trip: TaxiRouteRow): PlannedRoute {
+  const { polyline, legs, timeline, wait } = trip;
   return toPlannedRoute({
-    stopPoints: toStopPoints({ stops, legs }),
+    stopPoints: toStopPoints(trip).map((stop, idx) => ({
+      ...stop,
+      setAtMs: stopSetAtMs(trip, idx),
+    })),
     course: toCourse({ points: decodePolyline(polyline), legs, timeline }),
     bookings: [],
     wait,

@@ -3,7 +3,7 @@ import type { Fix } from '../../dao/ping-dao';
 import { findTaxiTrip, saveStopTimes, type StopTimes } from '../../dao/taxi-trip-dao';
 import type { TrackedTrip } from '../../dao/tracked-trip-dao';
 import { Refusal } from '../../refusal/refusal';
-import { isAt } from '../tracking/waypoints';
+import { isCallingAt } from '../tracking/waypoints';
 import { requireTrip } from './trip-access';
 import { stopSetAtMs } from './trip-rules';
 
@@ -22,7 +22,7 @@ export async function recordStopTimes(
   const times: StopTimes = {};
   let reachedMs = 0;
   for (const stop of stops.slice(fromStopIdx, trip.nextStopIdx)) {
-    const arrival = moves.find((move) => move.atMs >= reachedMs && isAt(stop, move));
+    const arrival = moves.find((move) => move.atMs >= reachedMs && isCallingAt(stop, move));
     reachedMs = arrival?.atMs ?? reportedAt.getTime();
     times[stop.stopIdx] = new Date(reachedMs).toISOString();
   }

@@ -12,6 +12,8 @@ export interface Waypoint extends StopPoint {
   passengerId?: string;
   /** The car is booked to wait here for this long. */
   waitS?: number;
+  /** The stop was put into the route at this time, so earlier pings do not count as calling there. */
+  setAtMs?: number;
 }
 
 /**
@@ -36,7 +38,7 @@ export interface PlannedRoute {
 }
 
 interface BookedRoute {
-  stopPoints: StopPoint[];
+  stopPoints: (StopPoint & Pick<Waypoint, 'setAtMs'>)[];
   course: Course;
   bookings: { passengerId: string; match: RideMatch }[];
   wait?: Wait | null;

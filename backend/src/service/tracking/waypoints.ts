@@ -7,6 +7,7 @@ import {
   pointAlong,
   type LatLon,
 } from '@humraah/contract';
+import type { TimedPoint } from '../../dao/ping-dao';
 import type { Progress, TrackedTrip } from '../../dao/tracked-trip-dao';
 import type { PlannedRoute, Waypoint } from './planned-route';
 import { distanceToStopM } from './stop-point';
@@ -36,8 +37,8 @@ export function hasGotOut(planned: PlannedRoute, trip: TrackedTrip, userId: stri
   return passenger !== undefined && hasReachedDrop(trip, passenger);
 }
 
-export function isAt(waypoint: Waypoint, position: LatLon): boolean {
-  return distanceToStopM(waypoint, position) <= REACHED_M;
+export function isCallingAt(waypoint: Waypoint, ping: TimedPoint): boolean {
+  return ping.atMs >= (waypoint.setAtMs ?? 0) && distanceToStopM(waypoint, ping) <= REACHED_M;
 }
 
 export function nextWaypoint(planned: PlannedRoute, trip: TrackedTrip): Waypoint {
@@ -66,7 +67,7 @@ export function advance(
   planned: PlannedRoute,
   trip: TrackedTrip,
   before: LatLon | undefined,
-  moves: LatLon[],
+  moves: TimedPoint[],
 ): Progress {
   let moved = trip;
   moves.forEach((position, idx) => {
@@ -76,7 +77,7 @@ export function advance(
       planned,
       moved,
       (waypoint) =>
-        isAt(waypoint, position) ||
+        isCallingAt(waypoint, position) ||
         (planned.canSkipWaypoints && isDrivingOnFrom(planned, waypoint, from, position)),
     );
   });
