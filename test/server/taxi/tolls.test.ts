@@ -9,6 +9,7 @@ import {
   aVerifier,
   clock,
   expectMoneyToAddUp,
+  indiranagar,
   koramangala,
   mandya,
   resetServer,
@@ -88,6 +89,25 @@ describe('tolls at End', () => {
     const { trip } = await aTripWithTolls('cash', { stops });
 
     expect(trip.bill?.tollsPaise).toBe(tollsPaise);
+  });
+
+  it('are still allowed when the rider shortens the route on the way', async () => {
+    const { rider, driver, trip } = await aLongTrip();
+    await clock.advance({ hours: 1 });
+    await rider.changeStops({ id: trip.id, stops: [koramangala, indiranagar] });
+
+    const { bill } = await driver.endTaxiTrip({ id: trip.id, tollsPaise });
+
+    expect(bill?.tollsPaise).toBe(tollsPaise);
+  });
+
+  it('are refused when the rider shortened the route at the kerb', async () => {
+    const { rider, driver, trip } = await aLongTrip();
+    await rider.changeStops({ id: trip.id, stops: [koramangala, indiranagar] });
+
+    const ending = driver.endTaxiTrip({ id: trip.id, tollsPaise });
+
+    await expect(ending).rejects.toMatchObject({ code: 'no_tolls_on_trip' });
   });
 
   it('are billed once when End is sent twice', async () => {

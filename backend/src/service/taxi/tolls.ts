@@ -8,7 +8,22 @@ import { Refusal } from '../../refusal/refusal';
 import { billTolls } from '../money/taxi-bills';
 import { toTaxiBill } from './bill';
 
-export function tollsLimitPaise(rules: Rules, { legs, distanceM }: TaxiTripRow): number {
+/** A car that started less than this long ago cannot have paid a toll yet. */
+const STILL_AT_KERB_S = 120;
+
+/** A rider who shortens the route cannot take away the tolls that were paid on the way. */
+export function tollsLimitPaise(rules: Rules, trip: TaxiTripRow): number {
+  const earlierLimits = trip.stopChanges.map((change) => change.earlierTollsLimitPaise ?? 0);
+  return Math.max(routeLimitPaise(rules, trip), ...earlierLimits);
+}
+
+/** Returns the most that the driver may have paid on the trip's present route by now. */
+export function tollsLimitSoFarPaise(rules: Rules, trip: TaxiTripRow, now: Date): number {
+  const hasSetOff = trip.startedAt && now > addSeconds(trip.startedAt, STILL_AT_KERB_S);
+  return hasSetOff ? routeLimitPaise(rules, trip) : 0;
+}
+
+function routeLimitPaise(rules: Rules, { legs, distanceM }: TaxiTripRow): number {
   const hasTolls = legs.some((leg) => leg.hasTolls);
   if (!mayHaveTolls(rules, { hasTolls, distanceM })) return 0;
   return rules.tolls.maxBasePaise + Math.round((rules.tolls.maxPerKmPaise * distanceM) / 1000);
