@@ -152,6 +152,16 @@ describe('the booker', () => {
     expect(trip.bill).toMatchObject({ duesPaise: 0, totalPaise: trip.finalFarePaise });
   });
 
+  it('pays their dues with a guest’s trip that they take themselves after all', async () => {
+    const { rider, trip: cancelled } = await anAssignedTrip();
+    await clock.advance({ minutes: 4 });
+    await rider.cancelTaxiTrip({ id: cancelled.id });
+    const { trip } = await aScheduledTrip({ rider, guest });
+    const order = await anOrder(rider, { scheduledAt: inMinutes(90), guest: null });
+
+    expect((await rider.changeTaxiTrip({ ...order, id: trip.id })).duesPaise).toBe(3000);
+  });
+
   it('sees whom the trip is for in their list', async () => {
     const { rider } = await aScheduledTrip({ guest });
 

@@ -87,7 +87,8 @@ export async function changeTaxiTrip(
 
     const move = order.scheduledAt ? 'change' : 'beginSearch';
     const changes = planSearch(ctx.rules, order, ctx.clock.now());
-    const collectsDues = earlier.collectsDues && !order.guest;
+    // A trip that is no longer for a guest collects dues like any other.
+    const collectsDues = !order.guest && (earlier.collectsDues || earlier.guest !== null);
     const saved = await saveTripOrder(tx, id, { ...order, collectsDues });
     const trip = await moveTrip(ctx, tx, saved, move, changes);
 
