@@ -28,6 +28,15 @@ it('asks nothing about a phone that is silent during a booked wait', async () =>
   expect(await rider.notificationKinds()).not.toContain('ride_check');
 });
 
+it('expects the wait of a car that stopped 350 m short of the turn', async () => {
+  const { rider, car, trip } = await aTripWithCar({ waitS: 3600 });
+  await car.driveRoute(trip.distanceM / 2 - 350);
+
+  await clock.advance({ minutes: 55 });
+
+  expect(await rider.notificationKinds()).not.toContain('ride_check');
+});
+
 it('asks about a silence that outlasts the booked wait by ten minutes', async () => {
   const { rider } = await aParkedCar();
   await clock.advance({ minutes: 55 });

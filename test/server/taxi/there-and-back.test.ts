@@ -12,6 +12,7 @@ import {
   inMinutes,
   koramangala,
   mgRoad,
+  northOf,
   resetServer,
 } from '../harness';
 import { aTripWithCar, rupeesFromEstimate } from './car';
@@ -130,6 +131,36 @@ it('bills the booked wait of a driver whose phone was off until they were back',
   await car.stand(20);
 
   expect(rupeesFromEstimate(await driver.endTaxiTrip({ id }))).toBeLessThan(10);
+});
+
+it('bills the booked wait of a driver who parked 600 m away with no signal', async () => {
+  const { driver, car, id } = await aCarAtTheTurn();
+  await car.driveTo(northOf(indiranagar, 600), 120);
+  car.isAppOpen = false;
+  await clock.advance({ seconds: waitS });
+  await car.driveRoute();
+  car.isAppOpen = true;
+  await car.stand(20);
+
+  expect((await driver.endTaxiTrip({ id })).trackedDurationS).toBeGreaterThan(waitS);
+});
+
+it('bills the booked wait to a rider who leaves a silent car on the way back', async () => {
+  const { rider, id } = await aCarAtTheTurn();
+  await clock.advance({ hours: 4 });
+
+  const ended = await rider.endTaxiTrip({ id, place: northOf(koramangala, 1000) });
+
+  expect(ended.trackedDurationS).toBeGreaterThan(waitS);
+});
+
+it('bills no wait to a rider who left a silent car at the turn', async () => {
+  const { rider, id } = await aCarAtTheTurn();
+  await clock.advance({ hours: 4 });
+
+  const ended = await rider.endTaxiTrip({ id, place: indiranagar });
+
+  expect(ended.trackedDurationS).toBeLessThan(3600);
 });
 
 it('bills no more than the booked wait for a phone that died at the turn', async () => {

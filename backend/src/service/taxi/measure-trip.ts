@@ -23,7 +23,7 @@ import {
   sumUnbilledS,
 } from './long-silences';
 import { listPassedStops, listUnseenStops } from './passed-stops';
-import { measureWaitLeftS } from './there-and-back';
+import { isNearWait, measureWaitLeftS } from './there-and-back';
 import { dropOffOf, hasArrived, startOf, stopPointAt } from './trip-rules';
 
 export interface EndRequest {
@@ -150,7 +150,9 @@ async function addRoadToEnd(
   const end = toRouteStop(gotOut === 'at_drop_off' ? dropOff : { place });
   const stops = listUnseenStops(trip, seen.passedStops, seen.end, gotOut);
   const road = await estimateUnseenPath(ctx, seen.end, [...stops, end], seen.endedAt);
-  const waitS = gotOut === 'at_drop_off' ? measureWaitLeftS(trip, seen.end, stops) : 0;
+  // A rider who got out where the car was to wait did not keep it waiting.
+  const hasWaited = gotOut === 'at_drop_off' || !isNearWait(trip, gotOut);
+  const waitS = hasWaited ? measureWaitLeftS(trip, seen.end, stops) : 0;
   return {
     paths: [...(seen.paths ?? []), road],
     endedAt: min([addSeconds(seen.end.atMs, road.durationS + waitS), seen.endedAt]),

@@ -3,6 +3,7 @@ import {
   isSamePlace,
   MAX_STOPS_BETWEEN,
   returnsToPickup,
+  WAITING_WITHIN_M,
   type LatLon,
   type Place,
   type Wait,
@@ -10,8 +11,12 @@ import {
 import type { TimedPoint } from '../../dao/ping-dao';
 import type { TaxiTripRow } from '../../dao/taxi-trip-dao';
 import { Refusal } from '../../refusal/refusal';
+import { distanceToStopM } from '../tracking/stop-point';
 import { isSeenAt } from '../tracking/stops-in-gaps';
 import { pickupOf, stopPointAt } from './trip-rules';
+
+/** A driver who has to wait may park this far away, even in a basement with no signal. */
+const PARKED_WITHIN_M = 1000;
 
 export function addWayBack(stops: Place[], waitS: number): { stops: Place[]; wait: Wait } {
   const stopIdx = stops.length - 1;
@@ -41,10 +46,27 @@ export function measureWaitLeftS(
 ): number {
   if (!trip.wait) return 0;
   const { stopIdx, durationS } = trip.wait;
-  const stop = stopPointAt(trip, stopIdx);
-  if (![lastSeen, ...places].some((place) => isSeenAt(stop, place))) return 0;
+  const isStopAhead = places.some((place) => isSeenAt(stopPointAt(trip, stopIdx), place));
+  if (!isStopAhead && !isNearWait(trip, lastSeen)) return 0;
 
   const reachedAt = trip.stopsReachedAt[stopIdx];
   const waitedS = reachedAt ? Math.max(0, lastSeen.atMs - Date.parse(reachedAt)) / 1000 : 0;
   return Math.max(0, durationS - waitedS);
+}
+
+/** Returns when the booked wait ends, if the car was last seen where it may be waiting. */
+export function findWaitEndMs(trip: TaxiTripRow, trace: TimedPoint[]): number | undefined {
+  const car = trace.at(-1);
+  if (!trip.wait || !car || !isNearWait(trip, car)) return undefined;
+  const reachedAt = trip.stopsReachedAt[trip.wait.stopIdx];
+  const cameNear = trace.find((ping) => isNearWait(trip, ping)) ?? car;
+  return (reachedAt ? Date.parse(reachedAt) : cameNear.atMs) + trip.wait.durationS * 1000;
+}
+
+/** A car may set its rider down a little short of the stop, or go farther to park once it has. */
+export function isNearWait(trip: TaxiTripRow, position: LatLon): boolean {
+  if (!trip.wait) return false;
+  const { stopIdx } = trip.wait;
+  const withinM = trip.stopsReachedAt[stopIdx] ? PARKED_WITHIN_M : WAITING_WITHIN_M;
+  return distanceToStopM(stopPointAt(trip, stopIdx), position) <= withinM;
 }

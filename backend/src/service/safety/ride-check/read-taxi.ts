@@ -7,6 +7,7 @@ import type { TrackedTrip } from '../../../dao/tracked-trip-dao';
 import type { TripWatch } from '../../../dao/trip-watch-dao';
 import { toTaxiRoute } from '../../taxi/load-route';
 import { findDropOffVisit } from '../../taxi/drop-off-visit';
+import { findWaitEndMs } from '../../taxi/there-and-back';
 import { requireTrip } from '../../taxi/trip-access';
 import { listRidePings } from '../../taxi/trip-pings';
 import { dropOffOf, pickupOf, startOf, stopPointAt, stopSetAtMs } from '../../taxi/trip-rules';
@@ -17,8 +18,6 @@ import { describeRoute, type Traveller } from './traveller';
 
 /** A trip that ends this soon, before the car has moved this far, was called off at the kerb. */
 const CALLED_OFF = { withinMs: 60_000, movedM: 50 };
-/** A driver who has to wait may park this far away, even in a basement with no signal. */
-const PARKED_WITHIN_M = 1000;
 
 export async function readRider(
   ctx: Context,
@@ -59,15 +58,6 @@ export async function readRider(
       isBetweenCities: rider.isBetweenCities,
     },
   };
-}
-
-function findWaitEndMs(trip: TaxiTripRow, trace: Fix[]): number | undefined {
-  const { wait, stopsReachedAt } = trip;
-  const reachedAt = wait && stopsReachedAt[wait.stopIdx];
-  const car = trace.at(-1);
-  if (!reachedAt || !car) return undefined;
-  const isNear = distanceToStopM(stopPointAt(trip, wait.stopIdx), car) <= PARKED_WITHIN_M;
-  return isNear ? Date.parse(reachedAt) + wait.durationS * 1000 : undefined;
 }
 
 function wasCalledOff(trip: TaxiTripRow, trace: Fix[], endedAtMs: number): boolean {
