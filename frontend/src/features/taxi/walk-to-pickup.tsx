@@ -40,7 +40,7 @@ export function WalkToPickup({ walk }: { walk: Walk }): ReactElement {
         <Column grow>
           <Text weight="medium">{t('roadside.walk', { distance })}</Text>
         </Column>
-        <Text weight="semibold" style={styles.show}>
+        <Text weight="semibold" color="primary">
           {t('roadside.show')}
         </Text>
       </Touchable>
@@ -72,17 +72,16 @@ export function WalkToPickup({ walk }: { walk: Walk }): ReactElement {
   );
 }
 
-const useStyles = makeStyles(({ radii, spacing, tones }) => ({
+const useStyles = makeStyles(({ radii, sizes, spacing }) => ({
   row: {
     flexDirection: 'row',
     alignItems: 'center',
     gap: spacing.sm,
-    minHeight: 44,
-    paddingHorizontal: spacing.md,
-    paddingVertical: spacing.xs,
+    minHeight: sizes.touch,
+    // The row is as tall as a thumb needs, but takes only the room of its text.
+    marginVertical: -spacing.md,
+    paddingVertical: spacing.sm,
     borderRadius: radii.md,
-    backgroundColor: tones.info.tint,
   },
-  show: { color: tones.info.main },
   map: { height: 260, flexGrow: 0, borderRadius: radii.md },
 }));

@@ -9,11 +9,13 @@ import { LongTripNotice } from '@/features/places/long-trip-notice';
 import { RouteMap } from '@/features/places/route-map';
 import { TollsNote } from '@/features/taxi/tolls-note';
 import { findWalk, WalkToPickup } from '@/features/taxi/walk-to-pickup';
+import { useIsScreenShort } from '@/hooks/use-is-screen-short';
 import { t } from '@/i18n';
 import { routeOf, useBookingDraft } from '@/store/booking-store';
+import { BookingChoices } from './components/booking-choices';
 import { BookingFooter } from './components/booking-footer';
 import { ClashQuestion } from './components/clash-question';
-import { ClassList, ClassListSkeleton, useIsScreenShort } from './components/class-list';
+import { ClassList, ClassListSkeleton } from './components/class-list';
 import { RouteSummary } from './components/route-summary';
 import { useQuotePage, type QuoteState } from './use-quote';
 
@@ -29,26 +31,31 @@ export function QuotePage(): ReactElement | null {
 function RouteQuote({ stops }: { stops: Place[] }): ReactElement {
   const page = useQuotePage(stops);
   const { quote, draft } = page;
-  // With dues or a short wallet to explain, a pinned footer would cover the fares on a small phone.
-  // The map gives way instead, and the footer scrolls under the fares.
+  // With dues or a short wallet to explain, pinned choices would cover the fares on a small phone.
+  // The map gives way instead, and the choices scroll with the fares.
   const isCrowded = useIsScreenShort() && (page.duesPaise > 0 || page.payment.shortByPaise > 0);
   const walk = quote && findWalk(quote);
   const couldBeASeat = !draft.changingId && !draft.guest && draft.waitS === null;
-  const footer = <BookingFooter page={page} />;
+  const choices = <BookingChoices page={page} />;
   return (
     <MapScreen
       top={<RouteSummary stops={stops} onPress={page.editRoute} />}
       renderMap={(covered) => (
         <RouteMap stops={stops} polyline={quote?.polyline} dashedLine={walk} padding={covered} />
       )}
-      footer={!isCrowded && footer}
+      footer={
+        <>
+          {!isCrowded && choices}
+          <BookingFooter page={page} />
+        </>
+      }
       minMapHeight={isCrowded ? CROWDED_MAP_HEIGHT : undefined}
     >
       {quote && <LongTripNotice stops={stops} routeM={quote.distanceM} />}
-      {walk && <WalkToPickup walk={walk} />}
       <Fares page={page} />
+      {isCrowded && choices}
+      {walk && <WalkToPickup walk={walk} />}
       {quote && <TollsNote quote={quote} />}
-      {isCrowded && footer}
       {quote && couldBeASeat && (
         <SeatSuggestions stops={stops} at={draft.scheduledAt} farePaise={page.farePaise} />
       )}

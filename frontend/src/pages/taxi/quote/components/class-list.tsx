@@ -1,6 +1,5 @@
 import { formatRupees, type Quote, type VehicleClass } from '@humraah/contract';
 import type { ReactElement } from 'react';
-import { useWindowDimensions } from 'react-native';
 
 import { CarFromSide, ChoiceRow, Column, Row, Skeleton, Text, Touchable } from '@/components';
 import {
@@ -9,12 +8,11 @@ import {
   describeClass,
   describeWait,
 } from '@/features/taxi/describe-class';
+import { useIsScreenShort } from '@/hooks/use-is-screen-short';
 import { t } from '@/i18n';
 import { formatDistance, formatDuration } from '@/i18n/format';
 import { useStyles } from '../quote.style';
 
-/** On a shorter screen the classes stand side by side, which leaves room for the map. */
-const HEIGHT_FOR_ROWS = 760;
 /** A trip this long, such as one to an airport, is likely to have luggage. */
 const BAGS_FROM_M = 25_000;
 
@@ -28,6 +26,7 @@ interface ClassListProps {
 
 export function ClassList({ quote, chosen, hidesWait, onChoose }: ClassListProps): ReactElement {
   const styles = useStyles();
+  // On a short screen the classes stand side by side, which leaves room for the map.
   const isShort = useIsScreenShort();
   const Choices = isShort ? Row : Column;
   const Choice = isShort ? ClassTile : ClassRow;
@@ -113,8 +112,4 @@ export function ClassListSkeleton(): ReactElement {
       ))}
     </Column>
   );
-}
-
-export function useIsScreenShort(): boolean {
-  return useWindowDimensions().height < HEIGHT_FOR_ROWS;
 }
