@@ -1,10 +1,12 @@
 import { decodePolyline, distanceM, measureLine, sliceLine, type LatLon } from '@humraah/contract';
 import { useEffect, useMemo, useState, useSyncExternalStore, type ReactElement } from 'react';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { useCarFeed, useWayAhead } from '@/api/tracking';
 import { device } from '@/device/current';
 import type { MapProps } from '@/device/device';
 import { t } from '@/i18n';
+import { useTheme } from '@/theme';
 import { followRoute } from './engine/follow-route';
 import { toEndsAndSmallStops } from '@/features/places/route-map';
 
@@ -32,6 +34,8 @@ export function LiveMap({
   padding,
 }: LiveMapProps): ReactElement {
   const { Map } = device();
+  const insets = useSafeAreaInsets();
+  const { sizes, spacing } = useTheme();
   const feed = useCarFeed(tripId);
   const { data: way, refetch } = useWayAhead(tripId);
   const planned = useMemo(() => decodePolyline(polyline), [polyline]);
@@ -65,7 +69,8 @@ export function LiveMap({
       car={feed}
       stops={toEndsAndSmallStops(stops)}
       dashedLine={dashedLine}
-      padding={padding}
+      // Height is scarce above the panel, so the route keeps beside the back arrow and not under it.
+      padding={{ ...padding, top: insets.top + spacing.sm, left: sizes.touch }}
       {...(way && frame
         ? frame
         : { route: planned, fitTo: isAwaited ? stops.slice(0, 1) : planned })}

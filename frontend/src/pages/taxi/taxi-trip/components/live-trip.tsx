@@ -3,9 +3,11 @@ import { useState, type ReactElement } from 'react';
 
 import { AnnouncedText, Column, Divider, MapScreen, Text } from '@/components';
 import { CallConsentQuestion } from '@/features/calls/call-consent-question';
+import { useCancelTerms } from '@/features/taxi/use-cancel-terms';
 import { findWalk, WalkToPickup } from '@/features/taxi/walk-to-pickup';
 import { EtaHeadline, LastSeen, LiveMap } from '@/features/tracking';
 import { t } from '@/i18n';
+import { useStyles } from '../taxi-trip.style';
 import { BookedTime } from './booked-time';
 import { ChangeStopsRow } from './change-stops-row';
 import { DriverRow } from './driver-row';
@@ -48,6 +50,7 @@ export function LiveTrip({
       {driver && vehicle && <DriverRow driver={driver} vehicle={vehicle} isAwaited={!isRiding} />}
       {!isRiding && <CallConsentQuestion caller="driver" />}
       {!isRiding && <ChangeStopsRow trip={trip} />}
+      {!isRiding && <CancelTerms trip={trip} />}
       {isEnding && <EndTripSheet trip={trip} onClose={() => setIsEnding(false)} />}
     </MapScreen>
   );
@@ -77,5 +80,15 @@ function BeforePickup({ trip }: { trip: TaxiTrip }): ReactElement {
       {pinLockedUntil ? <PinLockNotice until={pinLockedUntil} /> : null}
       {pin ? <StartPin pin={pin} /> : null}
     </>
+  );
+}
+
+function CancelTerms({ trip }: { trip: TaxiTrip }): ReactElement {
+  const styles = useStyles();
+  const { summary } = useCancelTerms(trip);
+  return (
+    <Text variant="caption" align="center" style={styles.figures}>
+      {summary}
+    </Text>
   );
 }

@@ -5,14 +5,12 @@ import X from 'lucide-react-native/icons/x';
 import { useState, type ReactElement } from 'react';
 import { useWindowDimensions } from 'react-native';
 
-import { IconButton, Row, Sheet, Text } from '@/components';
+import { IconButton, Row, Sheet } from '@/components';
 import { CallButton } from '@/features/calls/call-button';
 import { TripNotes } from '@/features/taxi/trip-notes';
-import { useCancelTerms } from '@/features/taxi/use-cancel-terms';
 import { StopTimes } from '@/features/tracking';
 import { ChatButton, SafetyButton, ShareButton } from '@/features/trips';
 import { t } from '@/i18n';
-import { useStyles } from '../taxi-trip.style';
 import { TripFacts } from './trip-facts';
 
 /** On a narrower screen, six captions would need a second row, which would cover the PIN. */
@@ -63,7 +61,6 @@ export function TripActions({ trip, onCancel, onEnd }: TripActionsProps): ReactE
           />
         )}
       </Row>
-      {canCancel && <CancelTerms trip={trip} />}
       <Sheet
         visible={areDetailsOpen}
         title={t('taxi.trip.detailsTitle')}
@@ -80,15 +77,5 @@ export function TripActions({ trip, onCancel, onEnd }: TripActionsProps): ReactE
         />
       </Sheet>
     </>
-  );
-}
-
-function CancelTerms({ trip }: { trip: TaxiTrip }): ReactElement {
-  const styles = useStyles();
-  const { summary } = useCancelTerms(trip);
-  return (
-    <Text variant="caption" align="center" style={styles.figures}>
-      {summary}
-    </Text>
   );
 }
