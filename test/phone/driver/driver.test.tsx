@@ -162,7 +162,7 @@ describe('on the way to the pickup', () => {
     await tap('Rider didn’t come');
     await tap('Report no-show');
 
-    expect(await see('The ₹30 cancellation fee is yours.')).toBeOnTheScreen();
+    expect(await see('You get the ₹30 cancellation fee.')).toBeOnTheScreen();
   });
 });
 

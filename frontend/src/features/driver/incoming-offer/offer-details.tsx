@@ -73,12 +73,24 @@ export function OfferDetails({ offer, secondsLeft }: OfferDetailsProps): ReactEl
           label={t('driver.offer.trip', { duration: formatDuration(offer.durationS) })}
         />
       </Row>
-      <RouteRail
-        stops={offer.stops.map(({ label, area }) => ({ label, caption: area }))}
-        compact={offer.stops.length > 2}
-      />
+      <OfferRoute stops={offer.stops} />
     </>
   );
+}
+
+/** Several stops on the way share one line, so that the driver sees where the trip ends. */
+function OfferRoute({ stops }: Pick<Offer, 'stops'>): ReactElement {
+  const rail = stops.map(({ label, area }) => ({ label, caption: area }));
+  const [pickup, ...onTheWay] = rail;
+  const dropOff = onTheWay.pop();
+  if (!pickup || !dropOff || onTheWay.length < 2) {
+    return <RouteRail stops={rail} compact={onTheWay.length > 0} />;
+  }
+  const caption = t('driver.offer.via', {
+    number: onTheWay.length,
+    places: onTheWay.map(({ label }) => label).join(', '),
+  });
+  return <RouteRail stops={[{ ...pickup, caption }, dropOff]} compact />;
 }
 
 function Figure({ value, label }: { value: string; label: string }): ReactElement {
