@@ -26,7 +26,7 @@ async function launchOnAssignedTrip({ allowsCalls = true } = {}) {
   await acceptTrip(driver, trip);
   await launchApp({ signedInAs: rider });
   await openScreen('TaxiTrip', { tripId: trip.id });
-  await see('May your driver call you?');
+  await see('Can your driver call you?');
   return { rider, driver, trip };
 }
 
@@ -61,7 +61,7 @@ describe('Call', () => {
 
     await tap('Chat only');
 
-    await seeNo('May your driver call you?');
+    await seeNo('Can your driver call you?');
     expect((await rider.getMe()).allowsCalls).toBe(false);
   });
 });

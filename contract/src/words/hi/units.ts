@@ -4,5 +4,5 @@ export const units: typeof english = {
   metres: '%{value} मी',
   kilometres: '%{value} किमी',
   minutes: '%{value} मिनट',
-  hours: '%{value} घं',
+  hours: '%{value} घं.',
 };

@@ -18,10 +18,10 @@ export const companions = {
     namesLater: 'First names show once the ride starts.',
   },
   portrait: {
-    title: 'Your portrait',
+    title: 'Your photo',
     why: 'People check your face before they get in',
     needed: 'Add a clear photo of your face, so that people know whose car they are getting into.',
-    add: 'Add a portrait',
+    add: 'Add your photo',
     added: 'Added',
     missing: 'Not added',
     compare: 'Check that the portrait is of the person in the document.',

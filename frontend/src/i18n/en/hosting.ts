@@ -167,6 +167,7 @@ export const hosting = {
     goTo: 'Go to %{names}',
     pickUp: 'Pick up %{names}',
     due: 'Reach by %{time} · %{place}',
+    bookedFor: '%{place} · %{time}',
     pickedUp: 'Picked up',
     notHere: 'Not here',
     droppedOff: 'Dropped off',

@@ -4,9 +4,9 @@ export const signIn = {
     title: 'Welcome to Humraah',
     subtitle: 'Taxis and carpools, across town or across India.',
     label: 'Mobile number',
-    hint: 'We’ll text you a 6-digit code. No password needed.',
+    hint: 'We’ll send a 6-digit code (OTP) by SMS.',
     submit: 'Send code',
-    agreement: 'By signing in, you agree to these:',
+    agreement: 'By signing in, you agree to our',
   },
   promises: {
     taxi: { title: 'A taxi, now or later', body: 'See the fare before you book.' },

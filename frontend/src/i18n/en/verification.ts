@@ -25,7 +25,7 @@ export const verification = {
   vehicles: 'Your vehicles',
   document: { id: 'Government ID', licence: 'Driving licence', vehicle_rc: 'Vehicle RC' },
   unlocks: {
-    id: 'Gives you the verified tick, and seats in verified-only carpools',
+    id: 'Gets you the verified tick and more carpools',
     licence: 'Needed to drive or host',
     vehicle_rc: 'Lets a vehicle carry passengers',
   },

@@ -3,21 +3,21 @@ import type { companions as english } from '../en/companions';
 export const companions: typeof english = {
   host: {
     title: 'होस्ट की प्रोफ़ाइल',
-    open: 'प्रोफ़ाइल और टिप्पणियाँ देखें',
+    open: 'प्रोफ़ाइल और रिव्यू देखें',
     idVerified: 'हमराह ने आईडी जाँची है',
     ridesGiven: 'दी गई राइड',
     memberSince: 'कब से सदस्य',
-    comments: 'हाल की टिप्पणियाँ',
-    noComments: 'अभी किसी यात्री ने टिप्पणी नहीं लिखी है।',
-    commentIsPublic: 'यह होस्ट की प्रोफ़ाइल पर आपके नाम के बिना दिखेगी।',
+    comments: 'हाल के रिव्यू',
+    noComments: 'अभी किसी यात्री ने रिव्यू नहीं लिखा है।',
+    commentIsPublic: 'यह होस्ट की प्रोफ़ाइल पर आपके नाम के बिना दिखेगा।',
   },
   others: {
     title: { one: 'इस राइड में %{count} और यात्री', other: 'इस राइड में %{count} और यात्री' },
     none: 'अभी किसी और ने बुक नहीं किया है।',
     party: '%{name} और %{count} साथी',
     verified: 'आईडी जाँची गई',
-    alsoRiding: 'इस राइड में और: %{names}',
-    namesLater: 'राइड शुरू होने पर पहले नाम दिखेंगे।',
+    alsoRiding: 'साथ में: %{names}',
+    namesLater: 'इनके नाम राइड शुरू होने पर दिखेंगे।',
   },
   portrait: {
     title: 'आपके चेहरे की फ़ोटो',

@@ -96,7 +96,7 @@ export const hosting: typeof english = {
     title: 'मेरी ऑफ़र की गई राइड',
     upcoming: {
       tab: 'आने वाली',
-      emptyTitle: 'अभी कोई राइड ऑफ़र नहीं है',
+      emptyTitle: 'आगे कोई राइड नहीं है',
       emptyBody: 'कहीं जा रहे हैं? खाली सीटें ऑफ़र करें और खर्च बाँटें।',
     },
     past: {
@@ -166,6 +166,7 @@ export const hosting: typeof english = {
     goTo: '%{names} को लेने जाएँ',
     pickUp: '%{names} को बिठाएँ',
     due: '%{time} तक पहुँचें · %{place}',
+    bookedFor: '%{place} · %{time}',
     pickedUp: 'बिठा लिया',
     notHere: 'यहाँ नहीं हैं',
     droppedOff: 'उतार दिया',

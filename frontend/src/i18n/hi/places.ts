@@ -7,7 +7,7 @@ export const places: typeof english = {
   credit: 'जगहें © OpenStreetMap योगदानकर्ता',
   noMatch: 'कोई जगह नहीं मिली',
   noMatchHint: 'पास का कोई लैंडमार्क लिखें, या नक्शे पर जगह चुनें।',
-  noPositionInLink: 'इस लिंक में लोकेशन नहीं है। इसे खोलकर पता या निर्देशांक कॉपी करें।',
+  noPositionInLink: 'इस लिंक में लोकेशन नहीं है। इसे खोलकर पता कॉपी करें।',
   onlyStreet: 'सिर्फ़ सड़क मिली। टैप करके पिन लगाएँ।',
   onlyArea: 'सिर्फ़ इलाका मिला। टैप करके पिन लगाएँ।',
   longTrip: 'लंबी यात्रा: %{place} तक %{distance}।',

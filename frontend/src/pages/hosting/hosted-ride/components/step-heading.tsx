@@ -49,9 +49,10 @@ function describeStep(step: RideStep, isCarThere: boolean): { title: string; cap
   const { label } = step.place;
   const names = namePassengers(...step.bookings);
   if (step.kind === 'pickUp') {
+    const due = { time: formatTime(step.bookings[0].boardAt), place: label };
     return {
       title: t(isCarThere ? 'hosting.run.pickUp' : 'hosting.run.goTo', { names }),
-      caption: t('hosting.run.due', { time: formatTime(step.bookings[0].boardAt), place: label }),
+      caption: t(isCarThere ? 'hosting.run.bookedFor' : 'hosting.run.due', due),
     };
   }
   if (names) return { title: t('hosting.run.dropOff', { names }), caption: label };
