@@ -1,6 +1,7 @@
 import type { LucideIcon } from 'lucide-react-native';
 import type { ReactElement } from 'react';
 
+import { useIsScreenShort } from '@/hooks/use-is-screen-short';
 import { makeStyles, type Tone } from '@/theme';
 import { AnnouncedText } from './announced-text';
 import { Column } from './column';
@@ -17,9 +18,11 @@ interface OutcomeProps {
 
 /** Shows the result of a trip or an action at the top of a screen. */
 export function Outcome({ icon, tone, title, highlight, message }: OutcomeProps): ReactElement {
+  const styles = useStyles();
+  const isShort = useIsScreenShort();
   return (
-    <Column gap="sm" align="center" style={useStyles().outcome}>
-      <IconTile icon={icon} tone={tone} size={60} round />
+    <Column gap="sm" align="center" style={!isShort && styles.roomy}>
+      <IconTile icon={icon} tone={tone} size={isShort ? 44 : 60} round />
       <Column>
         <AnnouncedText role="heading" variant="headline" align="center">
           {title}
@@ -37,4 +40,4 @@ export function Outcome({ icon, tone, title, highlight, message }: OutcomeProps)
   );
 }
 
-const useStyles = makeStyles(({ spacing }) => ({ outcome: { padding: spacing.sm } }));
+const useStyles = makeStyles(({ spacing }) => ({ roomy: { padding: spacing.sm } }));

@@ -30,9 +30,9 @@ export function VerificationPage(props: ScreenProps<'Verification'>): ReactEleme
           <>
             <Summary papers={papers} status={status} />
             <MenuGroup title={t('verification.aboutYou')}>
-              <PortraitRow />
               <DocumentRow papers={papers} slot={{ docType: 'id' }} />
               <DocumentRow papers={papers} slot={{ docType: 'licence' }} />
+              <PortraitRow />
             </MenuGroup>
 
             {papers.vehicles.map((vehicle, idx) => (

@@ -36,6 +36,7 @@ export function Shortcuts({ pickup, fares, onChoose, children }: ShortcutsProps)
   const homeAndWork = savedElsewhere.filter(({ kind }) => kind !== 'other');
   const others = savedElsewhere.filter(({ kind }) => kind === 'other');
   const recentElsewhere = recent.filter(isElsewhere).slice(0, RECENT_PLACES_SHOWN);
+  const lacksHomeOrWork = saved.filter(({ kind }) => kind !== 'other').length < 2;
   return (
     <>
       {homeAndWork.length > 0 && (
@@ -51,22 +52,24 @@ export function Shortcuts({ pickup, fares, onChoose, children }: ShortcutsProps)
         </Row>
       )}
       {children}
-      <ChipRow>
-        {others.map((entry) => (
+      {(others.length > 0 || lacksHomeOrWork) && (
+        <ChipRow>
+          {others.map((entry) => (
+            <Chip
+              key={entry.id}
+              icon={SAVED_PLACE_ICONS[entry.kind]}
+              label={nameSavedPlace(entry)}
+              accessibilityLabel={t('taxi.home.taxiTo', { place: nameSavedPlace(entry) })}
+              onPress={() => onChoose(entry.place)}
+            />
+          ))}
           <Chip
-            key={entry.id}
-            icon={SAVED_PLACE_ICONS[entry.kind]}
-            label={nameSavedPlace(entry)}
-            accessibilityLabel={t('taxi.home.taxiTo', { place: nameSavedPlace(entry) })}
-            onPress={() => onChoose(entry.place)}
+            icon={Plus}
+            label={t(saved.length === 0 ? 'taxi.home.savePlaces' : 'taxi.home.addPlace')}
+            onPress={() => navigation.navigate('SavedPlaces')}
           />
-        ))}
-        <Chip
-          icon={Plus}
-          label={t(saved.length === 0 ? 'taxi.home.savePlaces' : 'taxi.home.addPlace')}
-          onPress={() => navigation.navigate('SavedPlaces')}
-        />
-      </ChipRow>
+        </ChipRow>
+      )}
       {recentElsewhere.length > 0 && (
         <View style={styles.recent}>
           {recentElsewhere.map((place) => (
