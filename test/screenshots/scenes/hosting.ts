@@ -122,7 +122,7 @@ export const scenes: Scenes = {
     await shot('18-edit-price');
     await tap(t('common.back'));
     await tap(t('hosting.cancel.open'));
-    await tap(t('hosting.cancel.reasons.car'));
+    await tap(/^(Car trouble|गाड़ी खराब है)$/);
     await shot('19-cancel');
     await tap(t('hosting.cancel.confirm'));
     await see(t('hosting.cancelled.by.host'));

@@ -1,3 +1,4 @@
+import { readyReasons } from '@humraah/contract';
 import type { Person } from '@humraah/dev-server/client/person';
 
 import { aCard, runUpFare, topUp, type CardToken } from '../../steps/money';
@@ -71,7 +72,7 @@ export const scenes: Scenes = {
     await driver.updateMe({ name: 'Kiran Shetty' });
     const idCard = (await driver.listDocuments()).items.find(({ docType }) => docType === 'id');
     const { t, tap, see, shot } = await openProfile(openPhone, driver);
-    const reason = t('staff.document.reasons.mismatch.text');
+    const reason = readyReasons.mismatch.en;
     await (await aVerifier()).rejectDocument({ id: String(idCard?.id), reason });
     await tap(t('verification.title'));
     await see(t('verification.sendAgain.id'));

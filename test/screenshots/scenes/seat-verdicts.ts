@@ -57,7 +57,7 @@ export const scenes: Scenes = {
 
   async 'a host who is late'(openPhone) {
     const { host, ride, asha, ashas } = await aRideWithTwo({});
-    const { t, see, shot, skipAhead } = await openTrip(openPhone, asha, 'booking', ashas);
+    const { t, tap, see, shot, skipAhead } = await openTrip(openPhone, asha, 'booking', ashas);
     await skipAhead(41 * 60);
     await tap(t('rideCheck.fine'));
     await see(t('carpool.late.title', { name: 'Ravi Kumar' }));

@@ -1,3 +1,5 @@
+import { readyReasons } from '@humraah/contract';
+
 import { approvePending, sendAllDocuments } from '../../steps/verification';
 import { aNewPerson, type Phone, type Scenes } from '../scene';
 
@@ -54,7 +56,7 @@ export const scenes: Scenes = {
 
     await verifier.rejectDocument({
       id: licence.id,
-      reason: t('staff.document.reasons.blurred.text'),
+      reason: readyReasons.blurred.en,
     });
     await approvePending(verifier, owner);
     await see(t('verification.sendAgain.licence'));
