@@ -153,6 +153,17 @@ describe('a no-show', () => {
     expect((await driver.getTaxiTrip({ id: trip.id })).noShowFrom).toBe(inMinutes(5));
   });
 
+  it('counts a wait whose pings come every two minutes, each a moment late', async () => {
+    const { driver, trip, report } = await aWaitingCar();
+    await pingFrom(driver, koramangala, trip.id);
+    for (const seconds of [121, 122, 121]) {
+      await clock.advance({ seconds });
+      await pingFrom(driver, koramangala, trip.id);
+    }
+
+    expect(await report()).toMatchObject({ status: 'cancelled' });
+  });
+
   it.each([220, 3000])('counts the wait through one stray fix %i m off', async (metres) => {
     const { car, report } = await aWaitingCar();
     await car.stand(276);

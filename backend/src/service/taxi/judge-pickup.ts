@@ -3,6 +3,7 @@
 import type { Rules } from '@humraah/contract';
 import type { TaxiTripRow } from '../../dao/taxi-trip-dao';
 import { isJump } from '../tracking/clean-trace';
+import { CLOCK_SLACK_MS } from '../tracking/plausible';
 import { distanceToStopM } from '../tracking/stop-point';
 import type { ApproachPing } from './read-approach';
 import { noShowFrom, stopPointAt } from './trip-rules';
@@ -12,7 +13,7 @@ const CLOSER_M = 50;
 /** Fixes that stay outside the pickup's circle for this long are not strays. */
 const LONGEST_STRAY_MS = 20_000;
 /** A longer silence leaves time to drive off and come back, so it is not counted as waiting. */
-const LONGEST_UNSEEN_WAIT_MS = 120_000;
+const LONGEST_UNSEEN_WAIT_MS = 120_000 + CLOCK_SLACK_MS;
 
 type AssignedTrip = Pick<TaxiTripRow, 'stops' | 'legs' | 'startsAt' | 'assignedAt'>;
 
