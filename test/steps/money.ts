@@ -84,11 +84,16 @@ export function claimTopUp(person: Person, overrides: Partial<InputOf<'claimUpiT
   return person.claimUpiTopUp({ amountPaise: 50_000, reference, ...overrides });
 }
 
+/** The rider runs up a ₹30 fee, and chooses to send it by UPI. */
+export async function oweFeeByUpi(rider: Person, driver: Person, serverUrl: string) {
+  const { id } = await runUpFee(serverUrl, rider, driver);
+  return rider.payNow({ id, paymentMethod: 'upi' });
+}
+
 /** The rider chooses UPI for a ₹30 fee, and their next trip with that driver collects it too. */
 export async function payFeeTwice(rider: Person, driver: Person, serverUrl: string) {
-  await runUpFee(serverUrl, rider, driver);
-  const [fee] = (await rider.getWallet()).toPay;
-  await rider.payNow({ id: String(fee?.id), paymentMethod: 'upi' });
+  const fee = await oweFeeByUpi(rider, driver, serverUrl);
   await topUp(rider, 50_000);
   await runUpFare(rider, driver, { paymentMethod: 'wallet' }, serverUrl);
+  return fee;
 }

@@ -9,8 +9,8 @@
 <ul>
   <li>Your upcoming trips and rides are cancelled and refunded.</li>
   <li>
-    Your wallet pays what you owe. Unspent card top-ups go back to their cards, and the rest is sent
-    to your UPI ID. If you have not added one, contact support to get your money.
+    Your wallet pays what you owe. Money that came by card goes back to it, and the rest is sent to
+    your UPI ID. If you have not added one, contact support to get your money.
   </li>
   <li>
     We erase your name, number, photos, documents, saved places, commutes, cards, emergency

@@ -5,27 +5,31 @@ export interface UnresolvedRefund {
   paymentId: string;
   processorRef: string;
   amountPaise: number;
+  /** It sends a deposit back from a wallet, and does not undo its payment. */
+  isReturn: boolean;
   createdAt: Date;
 }
 
+type NewRefund = Pick<UnresolvedRefund, 'paymentId' | 'amountPaise' | 'isReturn'>;
+
 export async function insertCardRefund(
   tx: Tx,
-  { paymentId, amountPaise }: Pick<UnresolvedRefund, 'paymentId' | 'amountPaise'>,
+  { paymentId, amountPaise, isReturn }: NewRefund,
   now: Date,
   askAt: Date,
 ): Promise<string> {
   const { id } = await tx.one<{ id: string }>(
-    `INSERT INTO card_refunds (payment_id, charge_id, amount_paise, created_at, ask_at)
-     SELECT id, charge_id, $2, $3, $4 FROM payments WHERE id = $1
+    `INSERT INTO card_refunds (payment_id, charge_id, amount_paise, created_at, ask_at, is_return)
+     SELECT id, charge_id, $2, $3, $4, $5 FROM payments WHERE id = $1
      RETURNING id`,
-    [paymentId, amountPaise, now, askAt],
+    [paymentId, amountPaise, now, askAt, isReturn],
   );
   return id;
 }
 
 export function findUnresolvedRefund(db: Db, id: string): Promise<UnresolvedRefund | undefined> {
   return db.row(
-    `SELECT r.payment_id, c.processor_ref, r.amount_paise, r.created_at
+    `SELECT r.payment_id, c.processor_ref, r.amount_paise, r.is_return, r.created_at
      FROM card_refunds r JOIN card_charges c ON c.id = r.charge_id
      WHERE r.id = $1 AND r.status = 'pending'`,
     [id],
@@ -59,8 +63,4 @@ export function claimRefundToAskAbout(
 
 export async function postponeRefund(tx: Tx, id: string, askAt: Date): Promise<void> {
   await tx.run('UPDATE card_refunds SET ask_at = $2 WHERE id = $1', [id, askAt]);
-}
-
-export async function eraseFallbackUpiId(tx: Tx, id: string): Promise<void> {
-  await tx.run('UPDATE card_refunds SET fallback_upi_id = NULL WHERE id = $1', [id]);
 }

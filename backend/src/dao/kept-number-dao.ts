@@ -24,7 +24,7 @@ export async function mayOweMoney(db: Db, userId: string, since: Date): Promise<
        OR EXISTS (
          SELECT FROM payments
          WHERE payer_id = $1 AND status = 'pending'
-           AND (created_at >= $2 OR charge_id IS NOT NULL OR claim_status IS NOT NULL)
+           AND (created_at >= $2 OR charge_id IS NOT NULL OR claim_status IS NOT NULL OR is_due)
        )
        OR EXISTS (
          SELECT FROM payments WHERE payer_id = $1 AND marked_by = payer_id AND created_at >= $2

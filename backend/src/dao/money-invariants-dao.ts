@@ -98,6 +98,13 @@ const CHECKS: Checks = {
     ) AS lines (rider_id, receipt_paise, billed_paise)
     GROUP BY rider_id HAVING sum(receipt_paise) <> sum(billed_paise)`,
 
+  'a due that its payer says they paid is not being collected, and someone has to answer': `
+    SELECT id FROM payments
+    WHERE status = 'pending' AND marked_by = payer_id AND NOT (
+      is_due AND collector_id IS NULL AND charge_id IS NULL
+      AND CASE WHEN payee_id IS NULL THEN method = 'upi' ELSE claim_ends_at IS NOT NULL END
+    )`,
+
   'every objection has an open case': `
     SELECT p.id FROM payments p
     WHERE p.status = 'pending' AND p.claim_status = 'objected'
@@ -115,18 +122,31 @@ const CHECKS: Checks = {
 
   'no refund exceeds its payment': `
     SELECT p.id FROM payments p
-    LEFT JOIN card_refunds r ON r.payment_id = p.id AND r.status <> 'failed'
+    LEFT JOIN card_refunds r ON r.payment_id = p.id AND r.status <> 'failed' AND NOT r.is_return
     LEFT JOIN wallet_txns t ON t.payment_id = p.id AND t.user_id = p.payer_id AND t.type = 'refund'
     WHERE coalesce(r.amount_paise, 0) + coalesce(t.amount_paise, 0) > p.refunded_paise`,
 
+  'card money that has left a wallet unspent has gone back to its card': `
+    SELECT p.id FROM payments p
+    LEFT JOIN card_refunds r ON r.payment_id = p.id AND r.is_return AND r.status <> 'failed'
+    WHERE p.method = 'card' AND p.kind <> 'repayment'
+    GROUP BY p.id HAVING p.returned_paise <> coalesce(sum(r.amount_paise), 0)`,
+
   // A payee returns cash and UPI by a repayment to the payer. The first release's staff refunds
   // have no remedy, and came by a repayment that was paid, or that the operator advanced at the
-  // upgrade. What a wallet cannot take becomes a payout.
+  // upgrade. What a wallet cannot take becomes a payout, or returns to a card.
   'a refunded payment has reached its payer in full': `
+    WITH card_returns AS MATERIALIZED (
+      SELECT c.payer_id, r.amount_paise, r.created_at
+      FROM card_refunds r JOIN card_charges c ON c.id = r.charge_id
+      WHERE r.is_return AND r.status <> 'failed'
+    )
     SELECT p.id FROM payments p
     WHERE p.status = 'refunded' AND p.kind <> 'commission' AND p.refunded_paise >
       (SELECT coalesce(sum(amount_paise), 0) FROM card_refunds
-       WHERE payment_id = p.id AND status <> 'failed')
+       WHERE payment_id = p.id AND status <> 'failed' AND NOT is_return)
+      + (SELECT coalesce(sum(r.amount_paise), 0) FROM card_returns r
+         WHERE r.payer_id = p.payer_id AND r.created_at >= p.created_at)
       + (SELECT coalesce(sum(amount_paise), 0) FROM wallet_txns
          WHERE payment_id = p.id AND user_id = p.payer_id AND type = 'refund')
       + (SELECT coalesce(sum(amount_paise), 0) FROM payments

@@ -21,6 +21,8 @@ export interface PaymentRow {
   collectorId: string | null;
   isHeld: boolean;
   markedBy: string | null;
+  /** The payer has said that they paid it, which they can do only once. */
+  wasSaidPaid: boolean;
   /** A due was collected at this time, although its payer may have sent it by UPI already. */
   upiOvertakenAt: Date | null;
   claimCause: Payment['claimCause'];
@@ -57,7 +59,8 @@ export function updatePayment(
     `UPDATE payments SET amount_paise = $3, method = $4, status = $5, charge_id = $6,
        shortfall = $7, is_due = $8, locked_by_trip_id = $9, collector_id = $10, is_held = $11,
        marked_by = $12, refunded_paise = $13, refunded_to = $14, claim_cause = $15,
-       claim_status = $16, claim_ends_at = $17, remedy = $18, upi_overtaken_at = $19
+       claim_status = $16, claim_ends_at = $17, remedy = $18, upi_overtaken_at = $19,
+       was_said_paid = $20
      WHERE id = $1 AND status = $2 RETURNING *`,
     [
       payment.id,
@@ -79,6 +82,7 @@ export function updatePayment(
       payment.claimEndsAt,
       payment.remedy,
       payment.upiOvertakenAt,
+      payment.wasSaidPaid,
     ],
   );
 }
@@ -170,6 +174,21 @@ export function lockUnansweredClaim(
     `SELECT p.id, p.claim_ends_at AS due_at FROM payments p JOIN users payer ON payer.id = p.payer_id
      WHERE p.status = 'pending' AND p.claim_status = 'open' AND p.charge_id IS NULL
        AND p.claim_ends_at <= $1 AND p.id <> ALL($2)
+     ORDER BY p.claim_ends_at LIMIT 1 FOR NO KEY UPDATE OF payer SKIP LOCKED`,
+    [now, skipIds],
+  );
+}
+
+/** Returns the due whose receiver's time to answer ran out first, and locks its payer. */
+export function lockUnansweredDue(
+  tx: Tx,
+  now: Date,
+  skipIds: string[],
+): Promise<DueRow | undefined> {
+  return tx.row(
+    `SELECT p.id, p.claim_ends_at AS due_at FROM payments p JOIN users payer ON payer.id = p.payer_id
+     WHERE p.status = 'pending' AND (p.marked_by = p.payer_id OR p.collector_id IS NOT NULL)
+       AND p.charge_id IS NULL AND p.claim_ends_at <= $1 AND p.id <> ALL($2)
      ORDER BY p.claim_ends_at LIMIT 1 FOR NO KEY UPDATE OF payer SKIP LOCKED`,
     [now, skipIds],
   );

@@ -6,6 +6,7 @@ export interface PaymentViewRow extends PaymentRow {
   payerName: string;
   payeeName: string | null;
   payeeUpiId: string | null;
+  isPayeeDeleted: boolean;
   collectorName: string | null;
   collectorUpiId: string | null;
   processorRef: string | null;
@@ -18,6 +19,7 @@ export interface PaymentViewRow extends PaymentRow {
 
 const VIEW = `SELECT p.*, payer.name AS payer_name,
     payee.name AS payee_name, payee.upi_id AS payee_upi_id,
+    payee.deleted_at IS NOT NULL AS is_payee_deleted,
     collector.name AS collector_name, collector.upi_id AS collector_upi_id,
     c.processor_ref, c.last4 AS card_last4, c.bank_url,
     CASE WHEN p.status = 'pending' OR p.collector_id IS NOT NULL THEN coalesce(
@@ -107,19 +109,6 @@ export function listPaymentViewsToReceive(
        AND p.kind <> 'topup'
      ORDER BY p.is_due DESC, p.seq DESC LIMIT $2`,
     [userId, limit],
-  );
-}
-
-/** Lists the dues to this user whose UPI payment was overtaken since this time, newest first. */
-export function listOvertakenUpiViews(
-  db: Db,
-  payeeId: string,
-  since: Date,
-): Promise<PaymentViewRow[]> {
-  return db.rows(
-    `${VIEW} WHERE p.payee_id = $1 AND p.status = 'succeeded' AND p.upi_overtaken_at > $2
-     ORDER BY p.seq DESC`,
-    [payeeId, since],
   );
 }
 

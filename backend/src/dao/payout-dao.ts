@@ -24,7 +24,7 @@ interface NewPayout extends Pick<Payout, 'userId' | 'amountPaise' | 'cause'> {
 
 /**
  * A payout starts with no UPI ID of its own, and so follows its user's. A deleted user has none to
- * follow, but the card refund that failed or an unsent payout of theirs may still hold it.
+ * follow, but an unsent payout of theirs may still hold it.
  */
 export async function insertPayout(
   tx: Tx,
@@ -35,9 +35,8 @@ export async function insertPayout(
     `INSERT INTO payouts (user_id, amount_paise, cause, created_at, payment_id, wallet_txn_seq, upi_id)
      SELECT id, $2, $3, $4, $5::uuid,
        (SELECT max(seq) FROM wallet_txns WHERE user_id = $1 AND $5 IS NULL),
-       CASE WHEN deleted_at IS NOT NULL THEN coalesce(
-         (SELECT upi_id FROM payouts WHERE user_id = $1 AND sent_at IS NULL ORDER BY seq DESC LIMIT 1),
-         (SELECT max(fallback_upi_id) FROM card_refunds WHERE payment_id = $5)
+       CASE WHEN deleted_at IS NOT NULL THEN (
+         SELECT upi_id FROM payouts WHERE user_id = $1 AND sent_at IS NULL ORDER BY seq DESC LIMIT 1
        ) END
      FROM users WHERE id = $1 RETURNING id`,
     [userId, amountPaise, cause, now, paymentId],

@@ -131,11 +131,11 @@ function selectSummaries(listed: string): string {
       LATERAL (
         SELECT
           count(*) FILTER (WHERE status = 'pending' AND payer_id = viewer_id AND collector_id IS NULL
-            AND claim_status IS DISTINCT FROM 'objected'
+            AND claim_status IS DISTINCT FROM 'objected' AND marked_by IS NULL
             AND (is_due OR claim_status = 'open' OR method <> 'cash' OR kind = 'repayment')
           ) > 0 AS has_bill_to_pay,
-          count(*) FILTER (WHERE status = 'pending' AND payee_id = viewer_id AND NOT is_due
-            AND claim_status IS NULL AND method IN ('cash', 'upi')
+          count(*) FILTER (WHERE status = 'pending' AND payee_id = viewer_id AND method IN ('cash', 'upi')
+            AND (marked_by IS NOT NULL OR (NOT is_due AND claim_status IS NULL))
           ) > 0 AS has_bill_to_collect,
           coalesce(sum(amount_paise) FILTER (WHERE kind = 'tolls'), 0) AS tolls_paise,
           coalesce(sum(refunded_paise) FILTER (WHERE refunded_to IN ('wallet', 'card')), 0)

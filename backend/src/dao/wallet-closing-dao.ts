@@ -1,19 +1,5 @@
 import type { PendingMoney } from '@humraah/contract';
-import type { Db, Tx } from './db';
-import type { PaymentRow } from './payment-dao';
-
-export interface TopUpRow extends PaymentRow {
-  cardLast4: string;
-}
-
-/** Lists the top-ups newest first. */
-export function listCardTopUps(db: Db, userId: string): Promise<TopUpRow[]> {
-  return db.rows(
-    `SELECT p.*, c.last4 AS card_last4 FROM payments p JOIN card_charges c ON c.id = p.charge_id
-     WHERE p.payee_id = $1 AND p.kind = 'topup' AND p.status = 'succeeded' ORDER BY p.seq DESC`,
-    [userId],
-  );
-}
+import type { Db } from './db';
 
 /** Adds up the earnings that paid for seats on rides that are still to come. */
 export async function sumEarningsInHeldSeats(db: Db, userId: string): Promise<number> {
@@ -41,17 +27,5 @@ export function listMoneyToCome(db: Db, userId: string): Promise<PendingMoney[]>
      WHERE user_id = $1 AND sent_at IS NULL GROUP BY user_id
      ORDER BY kind DESC, amount_paise DESC`,
     [userId],
-  );
-}
-
-export async function keepUpiIdOnCardRefunds(
-  tx: Tx,
-  userId: string,
-  upiId: string | null,
-): Promise<void> {
-  await tx.run(
-    `UPDATE card_refunds r SET fallback_upi_id = $2 FROM payments p
-     WHERE r.ask_at IS NOT NULL AND p.id = r.payment_id AND p.payer_id = $1`,
-    [userId, upiId],
   );
 }

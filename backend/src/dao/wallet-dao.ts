@@ -31,13 +31,13 @@ export function getWalletRow(db: Db, userId: string): Promise<WalletRow> {
 }
 
 /**
- * Returns the wallet, and whether any payment by, to or through its owner is pending, on hold or
- * in doubt. A wallet with none needs no further query, which measured 4 to 7 times as fast.
+ * Returns the wallet, and whether any payment by, to or through its owner is pending or on hold.
+ * A wallet with none needs no further query, which measured 4 to 7 times as fast.
  */
 export function getWalletSummary(
   db: Db,
   userId: string,
-  since: { topUps: Date; overtakenUpi: Date },
+  topUpsSince: Date,
 ): Promise<WalletRow & { hasPending: boolean }> {
   const isPendingFor = (column: string): string =>
     `EXISTS (SELECT FROM payments WHERE ${column} = $1 AND status = 'pending')`;
@@ -46,12 +46,10 @@ export function getWalletSummary(
     'EXISTS (SELECT FROM earning_holds WHERE user_id = $1)',
     'EXISTS (SELECT FROM started_top_ups WHERE user_id = $1 AND started_at > $2)',
     `EXISTS (SELECT FROM ${OWN_TOP_UPS} AND t.rejected_at > $2)`,
-    'EXISTS (SELECT FROM payments WHERE payee_id = $1 AND upi_overtaken_at > $3)',
   ].join(' OR ');
   return db.one(`SELECT ${WALLET}, ${hasPending} AS has_pending FROM users WHERE id = $1`, [
     userId,
-    since.topUps,
-    since.overtakenUpi,
+    topUpsSince,
   ]);
 }
 

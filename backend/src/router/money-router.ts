@@ -6,6 +6,7 @@ import { markNotReceived } from '../service/money/not-received';
 import { payNow } from '../service/money/pay-now';
 import { getPayment } from '../service/money/payment-view';
 import { listPayouts, withdraw } from '../service/money/payouts';
+import { sayDuePaid } from '../service/money/say-paid';
 import { topUp } from '../service/money/top-up';
 import { getWallet, listTransactions } from '../service/money/wallet';
 import type { Serve } from './serve';
@@ -30,6 +31,7 @@ export function serveMoney(ctx: Context, serve: Serve): void {
   serve('getPayment', ({ userId, input }) => getPayment(ctx, userId, input.id));
   serve('payNow', ({ userId, input: { id, ...choice } }) => payNow(ctx, userId, id, choice));
   serve('markReceived', ({ userId, input }) => markReceived(ctx, userId, input));
+  serve('sayDuePaid', ({ userId, input }) => sayDuePaid(ctx, userId, input.id));
   serve('markNotReceived', ({ userId, input }) => markNotReceived(ctx, userId, input.id));
   serve('acceptClaim', ({ userId, input }) => acceptClaim(ctx, userId, input.id));
   serve('objectToClaim', ({ userId, input }) => objectToClaim(ctx, userId, input));

@@ -25,6 +25,7 @@ import {
 import {
   redirectPayout,
   confirmCommission,
+  rejectCommission,
   markPayoutSent,
   claimPayout,
 } from '../service/staff/transfers';
@@ -60,6 +61,7 @@ export function serveStaff(ctx: Context, serve: Serve): void {
 
   serve('listCommissionToConfirm', ({ input }) => listCommissionToConfirm(ctx, input.cursor));
   serve('confirmCommission', ({ userId, input }) => confirmCommission(ctx, userId, input));
+  serve('rejectCommission', ({ userId, input }) => rejectCommission(ctx, userId, input.id));
   serve('confirmUpiTopUp', ({ userId, input }) => confirmUpiTopUp(ctx, userId, input.id));
   serve('rejectUpiTopUp', ({ userId, input }) => rejectUpiTopUp(ctx, userId, input));
 }

@@ -128,13 +128,18 @@ export const moneyEndpoints = {
     limit: 'money',
   },
   markReceived: {
-    summary: 'Record that cash or UPI has arrived; `paidTwice` returns a due that came twice',
+    summary: 'Record that cash or UPI has arrived',
     method: 'post',
     path: '/payments/:id/received',
-    input: byIdSchema.extend({
-      method: directMethodSchema.optional(),
-      paidTwice: z.boolean().optional(),
-    }),
+    input: byIdSchema.extend({ method: directMethodSchema.optional() }),
+    reply: paymentSchema,
+    limit: 'money',
+  },
+  sayDuePaid: {
+    summary: 'Say that a due was paid in cash or by UPI, so that it is not paid twice',
+    method: 'post',
+    path: '/payments/:id/paid',
+    input: byIdSchema,
     reply: paymentSchema,
     limit: 'money',
   },

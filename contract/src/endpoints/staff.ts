@@ -219,6 +219,14 @@ export const staffEndpoints = {
     reply: emptySchema,
     access: 'staff',
   },
+  rejectCommission: {
+    summary: 'Say that a due which its payer says they sent is not in the bank',
+    method: 'post',
+    path: '/staff/commission/:id/reject',
+    input: byIdSchema,
+    reply: emptySchema,
+    access: 'staff',
+  },
   confirmUpiTopUp: {
     summary: 'Credit a UPI top-up that is in the bank, and reject its rivals',
     method: 'post',

@@ -40,6 +40,7 @@ function pendingStateOf(payment: PaymentFlags): PaymentState {
   if (payment.isCharging) return 'charging';
   if (payment.claimStatus === 'open') return 'claimed';
   if (payment.claimStatus === 'objected') return 'disputed';
+  if (payment.markedBy === payment.payerId) return 'awaiting_payee';
   if (payment.collectorId) return 'with_fare';
   return payment.isDue ? 'due' : 'unpaid';
 }

@@ -3,6 +3,18 @@ import { paymentStateOf, type PaymentFlags } from './payment-state';
 
 const TAXI_CHARGES: Payment['kind'][] = ['fare', 'tolls', 'cancellation_fee'];
 
+type BillLine = Pick<
+  Payment,
+  | 'id'
+  | 'kind'
+  | 'tripRef'
+  | 'lockedByTripId'
+  | 'collectorId'
+  | 'claimStatus'
+  | 'isDue'
+  | 'markedBy'
+>;
+
 export function sumPaise(items: { amountPaise: number }[]): number {
   return items.reduce((sum, { amountPaise }) => sum + amountPaise, 0);
 }
@@ -13,29 +25,30 @@ export function isPaidDirectly(method: PaymentMethod): method is DirectMethod {
 }
 
 /**
- * Payments with one key are settled together: a fare, its tolls and the dues collected with it. A claim
- * stands alone until it is upheld.
+ * Payments with one key are settled together: a fare, its tolls and the dues collected with it. A
+ * claim stands alone until it is upheld, and what the payer says they paid stands apart from the rest.
  */
-export function billKeyOf(
-  payment: Pick<
-    Payment,
-    'id' | 'kind' | 'tripRef' | 'lockedByTripId' | 'collectorId' | 'claimStatus'
-  >,
-): string {
+export function billKeyOf(payment: BillLine): string {
   const { id, kind, tripRef, lockedByTripId, collectorId, claimStatus } = payment;
   if (lockedByTripId && collectorId) return lockedByTripId;
   if (claimStatus === 'open' || claimStatus === 'objected') return id;
-  return (kind === 'fare' || kind === 'tolls') && tripRef ? tripRef : id;
+  const key = (kind === 'fare' || kind === 'tolls') && tripRef ? tripRef : id;
+  return payment.isDue && payment.markedBy ? `${key}, said paid` : key;
 }
 
 /**
- * The payer can mark a UPI fare, its tolls or a seat as paid. Any other payment needs its receiver to confirm
- * it.
+ * The payer's mark settles a UPI fare, its tolls or a seat. Any other payment needs its receiver to
+ * confirm it.
  */
 export function canPayerMark(payment: PaymentFlags & Pick<Payment, 'kind'>): boolean {
   const { kind, method } = payment;
   const isForTravel = kind === 'fare' || kind === 'tolls' || kind === 'seat';
   return isForTravel && method === 'upi' && paymentStateOf(payment) === 'unpaid';
+}
+
+/** After a cancellation or a claim, the driver is not there to be handed cash. */
+export function isPaidByHand(payment: Pick<Payment, 'method' | 'kind' | 'claimCause'>): boolean {
+  return payment.method === 'cash' && payment.kind !== 'cancellation_fee' && !payment.claimCause;
 }
 
 /** Returns what staff can do to undo a payment, or null if they can do nothing. */

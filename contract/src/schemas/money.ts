@@ -31,6 +31,7 @@ export const paymentStateSchema = z.enum([
   'claimed', // It rests on the payee's word, and waits for the payer's answer.
   'disputed', // The payer has objected, and staff will decide.
   'due', // It is owed, and whatever comes first collects it.
+  'awaiting_payee', // A due that its payer says they paid. Nothing collects it meanwhile.
   'with_fare', // A due that is on the bill of a later taxi trip.
   'held', // A seat's money is with the operator until the ride is complete.
   'says_paid', // Only the payer has said that UPI was sent.
@@ -47,6 +48,7 @@ const claimCauseSchema = z.enum([
   'not_received', // The payee says that cash or UPI did not come.
   'says_paid', // A repayment of money that only its sender marked as paid.
   'tolls', // The driver says that they paid this for tolls and parking.
+  'paid_twice', // A repayment of a collected due that its payer says they had sent by UPI.
 ]);
 export type ClaimCause = z.infer<typeof claimCauseSchema>;
 
@@ -113,15 +115,12 @@ export const paymentSchema = z.object({
   markedBy: idSchema.nullable(),
   /** Tells whether this user can now say that the money did not come. */
   canSayNotReceived: z.boolean(),
-  /**
-   * This user's due was collected in another way after its payer chose to send it by UPI, so they
-   * can say that the UPI money came too.
-   */
-  canSayPaidTwice: z.boolean(),
+  /** Tells whether this user can now say that they paid this due in cash or by UPI. */
+  canSayPaid: z.boolean(),
   /** It is set for a claim, which is a payment that rests on only one side's word. */
   claimCause: claimCauseSchema.nullable(),
   claimStatus: z.enum(['open', 'objected', 'upheld']).nullable(),
-  /** A claim that is still open at this time becomes a due. */
+  /** With no answer by this time, a claim becomes a due, and a due paid directly is settled. */
   claimEndsAt: timestampSchema.nullable(),
   /**
    * Says how the payment was undone after the trip. `corrected` is a part that staff took off a
@@ -158,8 +157,6 @@ export const walletSchema = z.object({
   toPay: z.array(paymentSchema),
   /** Lists the pending payments that others have to make to the user. */
   toReceive: z.array(paymentSchema),
-  /** Lists the payments for which `canSayPaidTwice` is true. */
-  maybePaidTwice: z.array(paymentSchema),
   /** Lists the recent UPI top-ups that have not been credited. A pending one is in `toPay` too. */
   upiTopUps: z.array(upiTopUpSchema),
 });

@@ -64,6 +64,8 @@ export const notificationKindSchema = z.enum([
   'payment_due', // amountPaise
   'refund_issued', // amountPaise
   'repayment_owed', // name, amountPaise
+  'due_said_paid', // name, amountPaise, at
+  'due_not_received', // amountPaise
   'payment_claimed', // name, amountPaise, at
   'claim_objected', // name, amountPaise
   'claim_upheld', // amountPaise, reason
@@ -73,6 +75,8 @@ export const notificationKindSchema = z.enum([
   'topup_succeeded', // amountPaise
   'topup_failed', // amountPaise
   'topup_rejected', // amountPaise, reason
+  'returned_to_card', // amountPaise
+  'card_refused_return', // amountPaise
   'payout_created', // amountPaise
   'payout_sent', // amountPaise
   'payout_taken_over', // amountPaise; to staff

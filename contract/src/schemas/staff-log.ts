@@ -27,6 +27,7 @@ const staffActionKindSchema = z.enum([
   'send_payout',
   'redirect_payout',
   'confirm_commission',
+  'reject_commission',
   'confirm_top_up',
   'reject_top_up',
 ]);

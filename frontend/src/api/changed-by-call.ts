@@ -126,6 +126,7 @@ export const CHANGED_BY_CALL: KeysByCall = {
   withdraw: WALLET_KEYS,
   payNow: [...PAYMENT_KEYS, moneyKeys.cards],
   markReceived: PAYMENT_KEYS,
+  sayDuePaid: PAYMENT_KEYS,
   markNotReceived: PAYMENT_KEYS,
   acceptClaim: PAYMENT_KEYS,
   objectToClaim: PAYMENT_KEYS,
@@ -173,6 +174,7 @@ export const CHANGED_BY_CALL: KeysByCall = {
   markPayoutSent: [staffKeys.desk],
   redirectPayout: [staffKeys.desk],
   confirmCommission: [staffKeys.desk],
+  rejectCommission: [staffKeys.desk],
   confirmUpiTopUp: [staffKeys.desk],
   rejectUpiTopUp: [staffKeys.desk],
 };

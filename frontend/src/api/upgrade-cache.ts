@@ -33,13 +33,13 @@ const ADDED_FIELDS = [
   added<Payment>(['payeeUpiId'], {
     tripDestination: null,
     canSayNotReceived: false,
-    canSayPaidTwice: false,
+    canSayPaid: false,
     claimCause: null,
     claimStatus: null,
     claimEndsAt: null,
     remedy: null,
   }),
-  added<Wallet>(['withdrawablePaise'], { heldPaise: 0, maybePaidTwice: [], upiTopUps: [] }),
+  added<Wallet>(['withdrawablePaise'], { heldPaise: 0, upiTopUps: [] }),
   added<AppConfig>(['operatorUpiId'], {
     textsScheduledTrips: false,
     textsGuests: false,

@@ -1,7 +1,7 @@
 import { randomInt } from 'node:crypto';
 
 import { serverUrl } from '../../browser/harness/server';
-import { claimTopUp, payFeeTwice, runUpFare } from '../../steps/money';
+import { claimTopUp, oweFeeByUpi, payFeeTwice, runUpFare } from '../../steps/money';
 import { aNewPerson, type Scenes } from '../scene';
 
 const aRider = () => aNewPerson({ name: 'Asha Rao' });
@@ -59,15 +59,37 @@ export const scenes: Scenes = {
     await shot('10-scan');
   },
 
+  async 'a fee that the rider says they paid'(openPhone) {
+    const [rider, driver] = [await aRider(), await aDriver()];
+    await oweFeeByUpi(rider, driver, serverUrl());
+    const { t, tap, see, shot } = await openPhone({ signedInAs: rider });
+    await tap(t('shell.tabs.Wallet'));
+    await tap(t('money.payNow'));
+    await see(t('claims.duePaid.hint'));
+    await shot('11-fee-by-upi');
+    await tap(t('claims.duePaid.action'));
+    await shot('12-fee-paid-question');
+    await tap(t('claims.duePaid.confirm'));
+    await see(t('claims.duePaid.waiting'));
+    await shot('13-fee-waiting');
+
+    const payee = await openPhone({ signedInAs: driver });
+    await payee.tap(t('shell.tabs.Wallet'));
+    await payee.see(t('money.wallet.answer'));
+    await payee.shot('14-wallet-says-paid');
+    await payee.tap(t('money.wallet.answer'));
+    await payee.see(t('claims.notReceived.action'));
+    await payee.shot('15-fee-says-paid');
+  },
+
   async 'a fee that was paid twice'(openPhone) {
-    const driver = await aDriver();
-    await payFeeTwice(await aRider(), driver, serverUrl());
+    const [rider, driver] = [await aRider(), await aDriver()];
+    const fee = await payFeeTwice(rider, driver, serverUrl());
+    await rider.sayDuePaid({ id: fee.id });
     const { t, tap, see, shot } = await openPhone({ signedInAs: driver });
     await tap(t('shell.tabs.Wallet'));
-    await see(t('money.wallet.maybePaidTwice'));
-    await shot('11-wallet-paid-twice');
-    await tap('₹30');
-    await see(t('money.paidTwice.action'));
-    await shot('12-paid-twice');
+    await tap(t('money.wallet.answer'));
+    await see(t('claims.object.action'));
+    await shot('16-paid-twice');
   },
 };

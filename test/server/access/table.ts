@@ -158,6 +158,7 @@ export const CALLS: { [Name in EndpointName]: Row<InputOf<Name>> } = {
   getPayment: ['theirs', ({ fare }) => ({ id: fare.id })],
   payNow: ['theirs', ({ fare }) => ({ ...cash, id: fare.id })],
   markReceived: ['theirs', ({ fare }) => ({ id: fare.id, method: 'cash' })],
+  sayDuePaid: ['theirs', ({ fare }) => ({ id: fare.id })],
   markNotReceived: ['theirs', ({ fare }) => ({ id: fare.id })],
   acceptClaim: ['theirs', ({ fare }) => ({ id: fare.id })],
   objectToClaim: ['theirs', ({ fare }) => ({ id: fare.id })],
@@ -232,6 +233,7 @@ export const CALLS: { [Name in EndpointName]: Row<InputOf<Name>> } = {
   redirectPayout: ['staff'],
   listCommissionToConfirm: ['staff'],
   confirmCommission: ['staff'],
+  rejectCommission: ['staff'],
   confirmUpiTopUp: ['staff'],
   rejectUpiTopUp: ['staff'],
 };

@@ -29,6 +29,8 @@ const WAYS = [
   'tok_times_out',
   'tok_needs_bank',
 ] as const;
+/** What is offered again to a card that refuses refunds never reaches it. */
+const REFUSED_BY_CARD = "SELECT payment_id FROM card_refunds WHERE status = 'failed'";
 const METHODS = ['cash', 'upi', 'wallet', 'card'] as const;
 
 interface Step {
@@ -66,6 +68,11 @@ const ACTS: ((step: Step) => Promise<unknown>)[] = [
   },
   async ({ payee }) => {
     for (const { id } of (await payee.getWallet()).toReceive) await payee.markReceived({ id });
+  },
+  async ({ payer }) => {
+    for (const { id, canSayPaid } of (await payer.getWallet()).toPay) {
+      if (canSayPaid) await payer.sayDuePaid({ id });
+    }
   },
   (step) => aFare({ ...step, estimatePaise: 10_000 }),
   async ({ payee }) => {
@@ -115,7 +122,8 @@ it.each([1, 2, 3])(
     expect(
       await db.one(
         `SELECT (SELECT sum(amount_paise) FROM card_charges WHERE status = 'succeeded')
-        - (SELECT coalesce(sum(amount_paise), 0) FROM card_refunds WHERE status <> 'failed') AS taken_paise`,
+        - (SELECT coalesce(sum(amount_paise), 0) FROM card_refunds
+           WHERE status <> 'failed' AND payment_id NOT IN (${REFUSED_BY_CARD})) AS taken_paise`,
       ),
     ).toEqual({ takenPaise: await server.cards.sumTakenPaise() });
   },

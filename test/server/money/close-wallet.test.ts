@@ -9,6 +9,7 @@ import {
   answerBank,
   aUser,
   aVerifier,
+  clock,
   db,
   expectMoneyToAddUp,
   resetServer,
@@ -81,14 +82,16 @@ it('pays out only the earnings of a wallet that also holds a top-up', async () =
   expect(await unsentPayouts()).toMatchObject([{ amountPaise: 15_000, cause: 'account_deleted' }]);
 });
 
-it('pays a top-up out to the UPI ID when its card refuses it', async () => {
+it('goes on owing a top-up to a card that refuses it, and pays none of it out', async () => {
   const user = await anApprovedUser();
   await user.topUp({ amountPaise: 5000, cardId: (await aCard(user, 'tok_refund_fails')).id });
 
   await deleteAccount(user);
+  await clock.advance({ days: 2 });
 
-  expect(await unsentPayouts()).toMatchObject([
-    { amountPaise: 5000, upiId: user.user.upiId, sources: [{ kind: 'topup', isRefund: true }] },
+  expect(await unsentPayouts()).toEqual([]);
+  expect(await db.rows("SELECT amount_paise FROM card_refunds WHERE status = 'pending'")).toEqual([
+    { amountPaise: 5000 },
   ]);
 });
 

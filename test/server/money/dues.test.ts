@@ -1,7 +1,15 @@
 import { requireDuesWithinLimit, sumOpenDues } from '@humraah/backend/service/money/dues';
 import { sumPaise } from '@humraah/contract';
 import { afterEach, beforeEach, expect, it } from 'vitest';
-import { anApprovedUser, answerBank, db, expectMoneyToAddUp, resetServer, topUp } from '../harness';
+import {
+  anApprovedUser,
+  answerBank,
+  clock,
+  db,
+  expectMoneyToAddUp,
+  resetServer,
+  topUp,
+} from '../harness';
 import { aCompletedSeat, aFare, aFee, earn, inTx } from './builders';
 
 beforeEach(resetServer);
@@ -73,6 +81,26 @@ it('does not take the rider’s word that a due reached the driver by UPI', asyn
     duesPaise: 0,
     toReceive: [{ kind: 'cancellation_fee' }],
   });
+});
+
+it('passes a due on after 7 days if the driver who collected it never answers', async () => {
+  const { payer, payee: driverA } = await aFee();
+  const { payee: driverB } = await aFare({ payer });
+  await topUp(driverB, 10_000);
+
+  await clock.advance({ days: 7 });
+
+  expect([await driverA.balancePaise(), await driverB.balancePaise()]).toEqual([3000, 7000]);
+});
+
+it('takes nothing from a driver who said that the fare and its due did not come', async () => {
+  const { payer } = await aFee();
+  const { payee: driverB, payment } = await aFare({ payer });
+  await driverB.markNotReceived({ id: payment.id });
+
+  await clock.advance({ days: 7 });
+
+  expect((await driverB.getWallet()).toPay).toEqual([]);
 });
 
 it('passes commission that a driver collected on to the operator', async () => {

@@ -4,13 +4,14 @@ import {
   anApprovedUser,
   aUser,
   aVerifier,
+  clock,
   inMinutes,
   oweCommissionByUpi,
   expectMoneyToAddUp,
   resetServer,
   topUp,
 } from '../harness';
-import { aFare, aFee, earn } from './builders';
+import { aFare, aFee, earn, first } from './builders';
 
 beforeEach(resetServer);
 afterEach(expectMoneyToAddUp);
@@ -44,12 +45,13 @@ async function aDueCollectedByItsPayee(by) {
 
 describe('a due that was sent by UPI, and then collected on its payee’s own trip', () => {
   it.each(['wallet', 'tok_succeeds', 'cash', 'upi'])(
-    'by %s goes back once when the payee says that it came twice',
+    'by %s goes back once when the payer says so and the payee stays silent',
     async (by) => {
-      const { payer, payee, id, beforePaise } = await aDueCollectedByItsPayee(by);
+      const { payer, id, beforePaise } = await aDueCollectedByItsPayee(by);
 
-      await payee.markReceived({ id, paidTwice: true });
-      await payee.markReceived({ id, paidTwice: true });
+      await payer.sayDuePaid({ id });
+      await payer.sayDuePaid({ id });
+      await clock.advance({ hours: 24 });
 
       expect(await payer.balancePaise()).toBe(beforePaise + 3000);
     },
@@ -71,26 +73,50 @@ describe('a due that was sent by UPI, and then collected on its payee’s own tr
     expect(await payer.balancePaise()).toBe(beforePaise);
   });
 
-  it('is listed in the payee’s wallet', async () => {
-    const { payee, id } = await aDueCollectedByItsPayee('wallet');
+  it('goes back only once when both sides say so', async () => {
+    const { payer, payee, id, beforePaise } = await aDueCollectedByItsPayee('wallet');
 
-    expect((await payee.getWallet()).maybePaidTwice).toMatchObject([{ id, canSayPaidTwice: true }]);
+    await payer.sayDuePaid({ id });
+    await payee.markReceived({ id, method: 'upi' });
+    await clock.advance({ hours: 24 });
+
+    expect(await payer.balancePaise()).toBe(beforePaise + 3000);
+  });
+
+  it('goes back as soon as the payee accepts the payer’s claim', async () => {
+    const { payer, payee, id, beforePaise } = await aDueCollectedByItsPayee('wallet');
+    await payer.sayDuePaid({ id });
+
+    await payee.acceptClaim({ id: first((await payee.getWallet()).toPay).id });
+
+    expect(await payer.balancePaise()).toBe(beforePaise + 3000);
+  });
+
+  it('stays with a payee who objects to the payer’s claim', async () => {
+    const { payer, payee, id, beforePaise } = await aDueCollectedByItsPayee('wallet');
+    await payer.sayDuePaid({ id });
+
+    await payee.objectToClaim({ id: first((await payee.getWallet()).toPay).id });
+    await clock.advance({ hours: 24 });
+
+    expect(await payer.balancePaise()).toBe(beforePaise);
   });
 });
 
-it('does not ask a payee about a due that was never to be sent by UPI', async () => {
-  const { payer, payee } = await aFee();
-
+it('takes no claim for a collected due that was never to be sent by UPI', async () => {
+  const { payer, payment } = await aFee();
   await aFare({ payer, by: 'tok_succeeds' });
 
-  expect((await payee.getWallet()).maybePaidTwice).toEqual([]);
+  await expect(payer.sayDuePaid({ id: payment.id })).rejects.toMatchObject({
+    code: 'only_payee_confirms',
+  });
 });
 
 it('returns a due that was sent by UPI and then taken from its payer’s earnings', async () => {
   const { payer, payee, id } = await aDueSentByUpi();
   await earn(payer, 10_000);
 
-  await payee.markReceived({ id, paidTwice: true });
+  await payee.markReceived({ id, method: 'upi' });
 
   expect(await payer.balancePaise()).toBe(60_000);
 });

@@ -1,4 +1,5 @@
 import { listPayoutsToSend } from '@humraah/backend/service/money/payouts';
+import { refundPayment } from '@humraah/backend/service/money/staff-refund';
 import { afterEach, beforeEach, expect, it } from 'vitest';
 import {
   aCard,
@@ -11,7 +12,7 @@ import {
   server,
   topUp,
 } from '../harness';
-import { aFare, anEarner, aSeat, earn, first } from './builders';
+import { aFare, anEarner, earn, first, inTx } from './builders';
 
 beforeEach(resetServer);
 afterEach(expectMoneyToAddUp);
@@ -55,8 +56,9 @@ it('keeps the cap when earnings fill the room that a waiting top-up had', async 
 });
 
 async function aRefundOverTheCap() {
-  const { payer, refund } = await aSeat({ by: 'tok_refund_fails', balancePaise: 2_000_000 });
-  await refund();
+  const { payer, payee, payment } = await aFare({ amountPaise: 60_000, balancePaise: 2_000_000 });
+  await payee.markReceived({ id: payment.id });
+  await inTx(refundPayment, payment.id);
   return payer;
 }
 

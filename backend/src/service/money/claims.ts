@@ -41,7 +41,10 @@ export async function openClaim(
 
 /** Makes a claim a due without its payer's consent, and tells them. */
 export async function upholdClaim(ctx: Context, tx: Tx, claim: PaymentRow): Promise<void> {
-  await leaveDue(ctx, tx, await changePayment(ctx, tx, claim, { claimStatus: 'upheld' }), null);
+  const upheld = await changePayment(ctx, tx, claim, { claimStatus: 'upheld' });
+  // What was collected twice went into this wallet, so it goes back from there without being asked.
+  const isRepaid = upheld.claimCause === 'paid_twice' && (await payFromWallet(ctx, tx, upheld));
+  if (!isRepaid) await leaveDue(ctx, tx, upheld, null);
 }
 
 export const claimDeadline: Deadline = {
@@ -60,6 +63,7 @@ export async function acceptClaim(ctx: Context, userId: string, id: string): Pro
     if (isUndecidedClaim(stateOf(payment))) {
       const due = await recordAcceptance(ctx, tx, payment);
       if (due.claimCause === 'tolls') await payTollsAsBooked(ctx, tx, due);
+      if (due.claimCause === 'paid_twice') await payFromWallet(ctx, tx, due);
     } else if (payment.claimStatus !== 'upheld') {
       throw new Refusal('claim_not_open');
     }
@@ -112,7 +116,9 @@ export async function recordObjection(
   if (!trip) throw new Error(`Claim ${claim.id} belongs to no trip`);
   const neverCame = claim.claimCause === 'says_paid';
 
-  await changePayment(ctx, tx, claim, { claimStatus: 'objected', isDue: false, shortfall: null });
+  // A due that its payer only says they paid goes on counting towards the limit on dues.
+  const isDue = claim.isDue && !neverCame;
+  await changePayment(ctx, tx, claim, { claimStatus: 'objected', isDue, shortfall: null });
   await recordMark(ctx, tx, claim, claim.payerId, neverCame ? 'not_received' : 'objected');
   await notifyPayee(ctx, tx, claim, 'claim_objected');
   await openCase(ctx, tx, {

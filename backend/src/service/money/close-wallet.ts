@@ -2,6 +2,7 @@ import { sumPaise, type DeletionPlan } from '@humraah/contract';
 import type { Context } from '../../context';
 import { deleteCardsOf } from '../../dao/card-dao';
 import type { Db, Tx } from '../../dao/db';
+import { listDeposits, type DepositRow } from '../../dao/deposit-dao';
 import { copyReturnedDebt } from '../../dao/kept-debt-dao';
 import {
   listPendingPaymentsBy,
@@ -9,13 +10,15 @@ import {
   type PaymentRow,
 } from '../../dao/payment-dao';
 import { getUser, lockUser } from '../../dao/user-dao';
-import { keepUpiIdOnCardRefunds, sumEarningsInHeldSeats } from '../../dao/wallet-closing-dao';
+import { sumEarningsInHeldSeats } from '../../dao/wallet-closing-dao';
 import { getWalletRow } from '../../dao/wallet-dao';
+import { cameByCard, takeDeposits } from './deposits';
 import { isDebt, writeOffDebt } from './earlier-debts';
 import { payOutClosedWallet, splitEarnings } from './earning-holds';
+import { returnUnspentDeposits } from './move-wallet-money';
 import { changePayment, createPayment, voidPayment } from './payment-record';
 import { listPendingMoney } from './pending-money';
-import { planTopUpReturns, returnTopUps, type TopUpReturn } from './return-top-ups';
+import { sendRefundAndWaitBriefly } from './refunds';
 import { payFromWallet } from './settle';
 
 type WalletClosing = Pick<
@@ -35,7 +38,8 @@ export async function previewWalletClosing(db: Db, userId: string): Promise<Wall
   // A repayment comes out of earnings first, and any other debt out of top-ups.
   const repaidPaise = sumPaise(debts.filter(({ kind }) => kind === 'repayment'));
   const earnedLeftPaise = Math.min(leftPaise, Math.max(0, earnedPaise - repaidPaise));
-  const returns = await planTopUpReturns(db, userId, leftPaise - earnedLeftPaise);
+  const unspent = takeDeposits(await listDeposits(db, userId), leftPaise - earnedLeftPaise);
+  const cardRefunds = sumByCard(unspent);
   const { heldPaise, heldInWalletPaise } = await splitEarnings(db, wallet);
   const pending = await listPendingMoney(db, userId);
   if (heldPaise > 0) pending.unshift({ kind: 'held', name: '', amountPaise: heldPaise });
@@ -43,14 +47,14 @@ export async function previewWalletClosing(db: Db, userId: string): Promise<Wall
     pending,
     duesPaidPaise,
     duesWrittenOffPaise: sumPaise(debts) - duesPaidPaise,
-    cardRefunds: sumByCard(returns),
-    payoutPaise: Math.max(0, leftPaise - sumPaise(returns) - heldInWalletPaise),
+    cardRefunds,
+    payoutPaise: Math.max(0, leftPaise - sumPaise(cardRefunds) - heldInWalletPaise),
     upiId: (await getUser(db, userId)).upiId,
   };
 }
 
 /**
- * Pays the user's debts from the balance and writes off the rest, returns unspent top-ups, and pays
+ * Pays the user's debts from the balance and writes off the rest, returns unspent deposits, and pays
  * out what is left. It runs after their trips are cancelled and before their UPI ID is erased.
  */
 export async function closeWallet(ctx: Context, tx: Tx, userId: string): Promise<void> {
@@ -60,9 +64,10 @@ export async function closeWallet(ctx: Context, tx: Tx, userId: string): Promise
     // A UPI top-up has already left the user's bank, so it stays for staff to turn into a payout.
     if (payment.kind === 'topup' && payment.method === 'card') await voidPayment(ctx, tx, payment);
   }
-  await returnTopUps(ctx, tx, userId);
+  for (const refundId of await returnUnspentDeposits(ctx, tx, await getWalletRow(tx, userId))) {
+    tx.followUp(() => sendRefundAndWaitBriefly(ctx, refundId));
+  }
   await payOutClosedWallet(ctx, tx, userId, user.upiId);
-  await keepUpiIdOnCardRefunds(tx, userId, user.upiId);
   await deleteCardsOf(tx, userId);
 }
 
@@ -86,10 +91,10 @@ async function writeOffShortfall(ctx: Context, tx: Tx, debt: PaymentRow): Promis
   await payFromWallet(ctx, tx, await changePayment(ctx, tx, part, { isHeld: false }));
 }
 
-function sumByCard(returns: TopUpReturn[]): DeletionPlan['cardRefunds'] {
-  const cards = new Set(returns.map(({ topUp }) => topUp.cardLast4));
+function sumByCard(deposits: DepositRow[]): DeletionPlan['cardRefunds'] {
+  const cards = new Set(deposits.filter(cameByCard).map(({ cardLast4 }) => cardLast4));
   return [...cards].map((cardLast4) => ({
     cardLast4,
-    amountPaise: sumPaise(returns.filter(({ topUp }) => topUp.cardLast4 === cardLast4)),
+    amountPaise: sumPaise(deposits.filter((deposit) => deposit.cardLast4 === cardLast4)),
   }));
 }

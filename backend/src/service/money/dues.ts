@@ -10,7 +10,7 @@ export async function listDues(db: Db, userId: string): Promise<PaymentRow[]> {
   return (await listPendingPaymentsBy(db, userId)).filter(({ isDue }) => isDue);
 }
 
-/** Lists the dues that no trip and no card is already collecting, oldest first. */
+/** Lists the dues that nothing is collecting and nobody has to answer for, oldest first. */
 export async function listOpenDues(db: Db, userId: string): Promise<PaymentRow[]> {
   return (await listPendingPaymentsBy(db, userId)).filter((payment) => stateOf(payment) === 'due');
 }

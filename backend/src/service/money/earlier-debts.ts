@@ -27,8 +27,8 @@ import {
 
 /**
  * Tells whether deleting the account settles this payment at once, as it does a claim that the user
- * can no longer answer. An unmarked cash or UPI fare waits for its payee, an objection for staff,
- * and a card charge for its bank.
+ * can no longer answer. Cash or UPI that may have been paid waits for its payee, an objection for
+ * staff, and a card charge for its bank.
  */
 export function isDebt(payment: PaymentRow): boolean {
   const state = stateOf(payment);

@@ -1,6 +1,7 @@
 import {
   billKeyOf,
   canPayerMark,
+  isUndecidedClaim,
   type DirectMethod,
   type ParsedInputOf,
   type Payment,
@@ -9,6 +10,7 @@ import type { Context } from '../../context';
 import type { Tx } from '../../dao/db';
 import { listPaymentsOfTrip, lockPayment, type PaymentRow } from '../../dao/payment-dao';
 import { Refusal } from '../../refusal/refusal';
+import { upholdClaim } from './claims';
 import { listPayableBill } from './pay-now';
 import {
   changePayment,
@@ -25,9 +27,8 @@ import { billWallet } from './settle';
 export async function markReceived(
   ctx: Context,
   userId: string,
-  input: ParsedInputOf<'markReceived'>,
+  { id, method }: ParsedInputOf<'markReceived'>,
 ): Promise<Payment> {
-  const { id, method, paidTwice } = input;
   await ctx.db.transaction(async (tx) => {
     const payment = await lockPayment(tx, id);
     if (!payment || ![payment.payerId, payment.payeeId, payment.collectorId].includes(userId)) {
@@ -35,11 +36,9 @@ export async function markReceived(
     }
     const isReceiver = userId === payment.payeeId || userId === payment.collectorId;
     if (!isReceiver) return markAsPayer(ctx, tx, payment);
-    if (isSecondPayment(payment, userId, input)) {
+    if (isSecondPayment(payment, userId, method)) {
       return returnSecondPayment(ctx, tx, payment, userId);
     }
-    // It has been returned already, or there is nothing to return.
-    if (paidTwice) return;
 
     const receivedAs = method ?? (payment.method === 'upi' ? 'upi' : 'cash');
     const bill = [...(await listSaidPaid(tx, payment)), ...(await listPayableBill(tx, payment))];
@@ -52,17 +51,17 @@ async function markAsPayer(ctx: Context, tx: Tx, payment: PaymentRow): Promise<v
   if (payment.status === 'succeeded') return;
   if (!canPayerMark(withFlags(payment))) throw new Refusal('only_payee_confirms');
   for (const line of await listPaidAsOneSum(tx, payment)) {
-    await changePayment(ctx, tx, line, { status: 'succeeded', markedBy: line.payerId });
+    await changePayment(ctx, tx, line, {
+      status: 'succeeded',
+      markedBy: line.payerId,
+      wasSaidPaid: true,
+    });
     await recordMark(ctx, tx, line, line.payerId, 'paid');
   }
 }
 
 /** Tells whether a payee is confirming money for a due that has been collected in another way. */
-function isSecondPayment(
-  due: PaymentRow,
-  userId: string,
-  { method, paidTwice = false }: ParsedInputOf<'markReceived'>,
-): boolean {
+function isSecondPayment(due: PaymentRow, userId: string, method?: DirectMethod): boolean {
   if (due.status !== 'succeeded' || userId !== due.payeeId) return false;
   const wasUpiOvertaken = due.upiOvertakenAt !== null;
   if (due.markedBy !== userId) {
@@ -71,12 +70,12 @@ function isSecondPayment(
     return wasOnAnothersTrip || wasUpiOvertaken || (wasOnOwnTrip && method === 'upi');
   }
   // The payee took this due by hand with a fare, so a plain mark may only be a second tap.
-  return wasUpiOvertaken && (paidTwice || (method === 'upi' && due.method === 'cash'));
+  return wasUpiOvertaken && method === 'upi' && due.method === 'cash';
 }
 
 /**
  * The payee has received a due both from its payer and through a later trip, so they repay one of
- * the two.
+ * the two. If the payer has already claimed it back, this answers their claim.
  */
 async function returnSecondPayment(
   ctx: Context,
@@ -86,7 +85,14 @@ async function returnSecondPayment(
 ): Promise<void> {
   await changePayment(ctx, tx, due, { markedBy: payeeId, upiOvertakenAt: null });
   await recordMark(ctx, tx, due, payeeId, 'received');
-  await billWallet(ctx, tx, repaymentOf(due, due.amountPaise));
+
+  const others = due.tripRef && due.wasSaidPaid ? await listPaymentsOfTrip(tx, due.tripRef) : [];
+  const claim = others.find(
+    ({ kind, claimCause, amountPaise }) =>
+      kind === 'repayment' && claimCause && amountPaise === due.amountPaise,
+  );
+  if (!claim) await billWallet(ctx, tx, repaymentOf(due, due.amountPaise));
+  else if (isUndecidedClaim(stateOf(claim))) await upholdClaim(ctx, tx, claim);
 }
 
 /** Lists the lines of this payment's bill that only the payer has marked so far. */
@@ -121,7 +127,7 @@ async function confirmLine(
 }
 
 /** A driver who was handed someone else's due now owes it to them. */
-function handOver(ctx: Context, tx: Tx, due: PaymentRow, driverId: string): Promise<void> {
+export function handOver(ctx: Context, tx: Tx, due: PaymentRow, driverId: string): Promise<void> {
   return billWallet(ctx, tx, {
     kind: 'handover',
     tripKind: null,

@@ -1,10 +1,13 @@
-import type { Payout } from '@humraah/contract';
+import { sumPaise, type Payout } from '@humraah/contract';
 import type { Context } from '../../context';
 import type { Tx } from '../../dao/db';
+import { addReturnedPaise, listDeposits } from '../../dao/deposit-dao';
+import { sumHeldEarnings } from '../../dao/earning-hold-dao';
 import type { PaymentRow } from '../../dao/payment-dao';
 import { insertPayout } from '../../dao/payout-dao';
 import { applyWalletMove, lockWallet, type WalletMove, type WalletRow } from '../../dao/wallet-dao';
 import { notify } from '../notifications/notify';
+import { cameByCard, returnDeposits, takeDeposits } from './deposits';
 
 interface Credit {
   type: 'topup' | 'earning' | 'refund';
@@ -14,7 +17,7 @@ interface Credit {
   paymentId: string;
 }
 
-/** Adds money to a wallet. What does not fit under the cap becomes a payout. */
+/** Adds money to a wallet, and sends out as much as the wallet cannot hold. */
 export async function creditWallet(
   ctx: Context,
   tx: Tx,
@@ -23,44 +26,72 @@ export async function creditWallet(
 ): Promise<void> {
   const { type, amountPaise, earnedPaise, paymentId } = credit;
   const wallet = await lockWallet(tx, userId);
-  if (wallet.isClosed) {
-    await insertPayout(
-      tx,
-      { userId, amountPaise, cause: 'account_deleted', paymentId },
-      ctx.clock.now(),
-    );
+  const excessPaise = amountPaise - roomFor(ctx, wallet, amountPaise);
+  if (excessPaise === 0) {
+    const move = { type, amountPaise, withdrawableChangePaise: earnedPaise, paymentId };
+    await moveWalletMoney(ctx, tx, wallet, move);
     return;
   }
 
-  const excessPaise = clamp(
-    wallet.balancePaise + amountPaise - ctx.rules.wallet.capPaise,
-    amountPaise,
-  );
-  if (excessPaise > 0) {
-    await insertPayout(
-      tx,
-      { userId, amountPaise: excessPaise, cause: 'over_cap', paymentId },
-      ctx.clock.now(),
-    );
-    await notify(ctx, tx, { userId, kind: 'payout_created', values: { amountPaise: excessPaise } });
-  }
+  const sent = await sendOutExcess(ctx, tx, wallet, credit, excessPaise);
+  if (wallet.isClosed) return;
 
-  // The payout leaves first, so the list shows the whole credit and never a balance above the cap.
-  // Only what exceeds even an empty wallet goes straight to the payout.
-  const roomMadePaise = Math.min(excessPaise, wallet.balancePaise);
-  const roomier = await moveWalletMoney(ctx, tx, wallet, {
-    type: 'payout',
-    amountPaise: -roomMadePaise,
-    withdrawableChangePaise: -roomMadePaise,
-    paymentId: null,
-  });
-  const withdrawableAfterPaise = wallet.withdrawablePaise + earnedPaise - excessPaise;
+  // The excess leaves first, so the list shows the whole credit and never a balance above the cap.
+  // Only what exceeds even an empty wallet is left off the list.
+  const exits = [
+    { kind: 'payout_created', paise: excessPaise - sent.toCardsPaise, paymentId: null },
+    { kind: 'returned_to_card', paise: sent.toCardsPaise, paymentId },
+  ] as const;
+  let roomier = wallet;
+  for (const exit of exits.filter(({ paise }) => paise > 0)) {
+    await notify(ctx, tx, { userId, kind: exit.kind, values: { amountPaise: exit.paise } });
+    roomier = await moveWalletMoney(ctx, tx, roomier, {
+      type: 'payout',
+      amountPaise: -Math.min(exit.paise, roomier.balancePaise),
+      withdrawableChangePaise: exit.kind === 'payout_created' ? -sent.earningsPaise : 0,
+      paymentId: exit.paymentId,
+    });
+  }
+  const withdrawableAfterPaise = wallet.withdrawablePaise + earnedPaise - sent.earningsPaise;
   await moveWalletMoney(ctx, tx, roomier, {
     type,
-    amountPaise: amountPaise - excessPaise + roomMadePaise,
+    amountPaise: wallet.balancePaise + amountPaise - excessPaise - roomier.balancePaise,
     withdrawableChangePaise: withdrawableAfterPaise - roomier.withdrawablePaise,
     paymentId,
   });
+}
+
+/** Pays out earnings that are not on hold, and then returns deposits the way they came. */
+async function sendOutExcess(
+  ctx: Context,
+  tx: Tx,
+  wallet: WalletRow,
+  credit: Credit,
+  excessPaise: number,
+): Promise<{ earningsPaise: number; toCardsPaise: number }> {
+  const { userId, balancePaise, withdrawablePaise } = wallet;
+  const { type, amountPaise, earnedPaise, paymentId } = credit;
+  const { creditedPaise: heldPaise } = await sumHeldEarnings(tx, userId);
+  const freePaise = Math.max(0, withdrawablePaise - heldPaise);
+  const earningsPaise = Math.min(excessPaise, earnedPaise + freePaise);
+
+  const unspent = takeDeposits(
+    await listDeposits(tx, userId, type === 'earning' ? undefined : paymentId),
+    balancePaise - withdrawablePaise + amountPaise - earnedPaise,
+  );
+  const refusedLast = [
+    ...unspent.filter(({ hasCardRefused }) => !hasCardRefused),
+    ...unspent.filter(({ hasCardRefused }) => hasCardRefused),
+  ];
+  const deposits = takeDeposits(refusedLast, excessPaise - earningsPaise);
+
+  const cause = wallet.isClosed ? 'account_deleted' : 'over_cap';
+  await returnDeposits(ctx, tx, deposits, { userId, cause });
+  const restPaise = excessPaise - sumPaise(deposits);
+  if (restPaise > 0) {
+    await insertPayout(tx, { userId, amountPaise: restPaise, cause, paymentId }, ctx.clock.now());
+  }
+  return { earningsPaise, toCardsPaise: sumPaise(deposits.filter(cameByCard)) };
 }
 
 /** Top-ups are spent before earnings, except that a repayment gives earnings back. */
@@ -94,19 +125,45 @@ export async function payOut(
   return insertPayout(tx, { userId: wallet.userId, amountPaise, cause }, ctx.clock.now());
 }
 
-/** Takes out the part of a top-up that is going back to its card. */
-export async function debitReturnedTopUp(
+/** Sends a locked wallet's unspent deposits back, and returns the ids of the card refunds. */
+export async function returnUnspentDeposits(
   ctx: Context,
   tx: Tx,
-  topUp: PaymentRow,
-  amountPaise: number,
-): Promise<void> {
-  await moveWalletMoney(ctx, tx, await lockWallet(tx, topUp.payerId), {
+  wallet: WalletRow,
+): Promise<string[]> {
+  const { userId, balancePaise, withdrawablePaise } = wallet;
+  const unspent = takeDeposits(await listDeposits(tx, userId), balancePaise - withdrawablePaise);
+  await moveWalletMoney(ctx, tx, wallet, {
     type: 'payout',
-    amountPaise: -amountPaise,
+    amountPaise: -sumPaise(unspent),
     withdrawableChangePaise: 0,
-    paymentId: topUp.id,
+    paymentId: null,
   });
+  return returnDeposits(ctx, tx, unspent, { userId, cause: 'account_deleted' });
+}
+
+/** Puts a deposit that its card has refused back in the wallet, and returns how much of it fitted. */
+export async function takeBackDeposit(
+  ctx: Context,
+  tx: Tx,
+  deposit: PaymentRow,
+  refusedPaise: number,
+): Promise<number> {
+  const wallet = await lockWallet(tx, deposit.payerId);
+  const amountPaise = roomFor(ctx, wallet, refusedPaise);
+  await addReturnedPaise(tx, deposit.id, -amountPaise);
+  await moveWalletMoney(ctx, tx, wallet, {
+    type: 'refund',
+    amountPaise,
+    withdrawableChangePaise: 0,
+    paymentId: null,
+  });
+  return amountPaise;
+}
+
+/** Returns how much of this amount a wallet can take. */
+function roomFor(ctx: Context, wallet: WalletRow, amountPaise: number): number {
+  return wallet.isClosed ? 0 : clamp(ctx.rules.wallet.capPaise - wallet.balancePaise, amountPaise);
 }
 
 /**

@@ -22,6 +22,7 @@ export function judgeNotReceived(
   if (userId !== payment.payeeId) return 'not_payee';
 
   if (payment.kind === 'topup') return 'not_possible';
+  if (state === 'awaiting_payee') return 'claim';
   if (state !== 'unpaid' && state !== 'says_paid') return 'not_possible';
   const closesAt = addSeconds(payment.createdAt, rules.claims.notReceivedWithinS);
   return now > closesAt ? 'too_late' : 'claim';

@@ -9,6 +9,7 @@ import { openClaim, recordObjection } from './claims';
 import { judgeNotReceived } from './not-received-rule';
 import { changePayment, listPaidAsOneSum, recordMark, stateOf } from './payment-record';
 import { getPayment } from './payment-view';
+import { reopenDue } from './say-paid';
 import { freeDuesBilledWith } from './settle';
 
 /** Records that cash or UPI did not come. Safe to repeat. */
@@ -57,7 +58,7 @@ async function findRepaymentOwedFor(
 
 function isAlreadyMarked(payment: PaymentRow, userId: string): boolean {
   if (userId === payment.payerId) return stateOf(payment) === 'disputed';
-  return payment.status === 'pending' && payment.claimCause === 'not_received';
+  return payment.status === 'pending' && payment.claimCause === 'not_received' && !payment.markedBy;
 }
 
 async function claimAsUnpaid(
@@ -66,11 +67,14 @@ async function claimAsUnpaid(
   payment: PaymentRow,
   payeeId: string,
 ): Promise<void> {
-  const unpaid =
-    stateOf(payment) === 'says_paid'
-      ? await changePayment(ctx, tx, payment, { status: 'pending', markedBy: null })
-      : payment;
-  await recordMark(ctx, tx, unpaid, payeeId, 'not_received');
+  await recordMark(ctx, tx, payment, payeeId, 'not_received');
+  // An objection becomes a case about a trip, so a due that has no trip cannot be a claim.
+  if (!payment.tripRef) return reopenDue(ctx, tx, payment);
+
+  const unpaid = await changePayment(ctx, tx, payment, {
+    ...(payment.status === 'succeeded' && { status: 'pending' }),
+    markedBy: null,
+  });
   await freeDuesBilledWith(ctx, tx, unpaid);
   await openClaim(ctx, tx, unpaid, 'not_received');
 }

@@ -1,5 +1,5 @@
-// A due that its payer sends by UPI stays open until its payee confirms it. Meanwhile a later trip
-// or the payer's earnings may collect it, which overtakes the UPI payment.
+// A payer who sends a due by UPI may forget to say so. A later trip or their earnings then collect
+// it, which overtakes the UPI payment.
 import { subSeconds } from 'date-fns/subSeconds';
 
 import type { Context } from '../../context';
@@ -11,12 +11,7 @@ export function overtakeUpi(ctx: Context, due: PaymentRow): Pick<PaymentRow, 'up
   return { upiOvertakenAt: mayHaveBeenSent ? ctx.clock.now() : null };
 }
 
-/** A payee is asked whether UPI came too for as long as they could say that it did not come. */
+/** A payer can say that UPI went too for as long as a payee can say that it did not come. */
 export function paidTwiceSince(ctx: Context): Date {
   return subSeconds(ctx.clock.now(), ctx.rules.claims.notReceivedWithinS);
-}
-
-export function canSayPaidTwice(ctx: Context, due: PaymentRow, userId: string): boolean {
-  const isRecent = due.upiOvertakenAt !== null && due.upiOvertakenAt > paidTwiceSince(ctx);
-  return isRecent && due.status === 'succeeded' && due.payeeId === userId;
 }

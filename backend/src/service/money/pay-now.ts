@@ -12,6 +12,7 @@ import { listPendingPaymentsBy, type PaymentRow } from '../../dao/payment-dao';
 import { getUser } from '../../dao/user-dao';
 import { Refusal } from '../../refusal/refusal';
 import { recordAcceptance } from './claims';
+import { overtakeUpi } from './paid-twice';
 import { payByCard } from './pay-by-card';
 import { checkPaymentChoice } from './payment-choice';
 import { changePayment, isCharging, lockPaymentBy, stateOf } from './payment-record';
@@ -42,13 +43,21 @@ export async function payNow(
     });
     if (method === 'cash') await requireSomeoneToTakeCash(tx, payeeId);
 
-    if (method === 'card') return payByCard(ctx, tx, bill, { payerId: userId, cardId });
-    for (const line of bill) {
-      if (isPaidDirectly(method)) await changePayment(ctx, tx, line, { method, shortfall: null });
-      else await payFromWallet(ctx, tx, line);
+    if (isPaidDirectly(method)) {
+      for (const line of bill) await changePayment(ctx, tx, line, { method, shortfall: null });
+      return;
     }
+    const unmarked = bill.map((line) => withoutPayersMark(ctx, line));
+    if (method === 'card') return payByCard(ctx, tx, unmarked, { payerId: userId, cardId });
+    for (const line of unmarked) await payFromWallet(ctx, tx, line);
   });
   return getPayment(ctx, userId, id);
+}
+
+/** Paying by wallet or card takes back the payer's word that they paid a due directly. */
+function withoutPayersMark(ctx: Context, line: PaymentRow): PaymentRow {
+  if (stateOf(line) !== 'awaiting_payee') return line;
+  return { ...line, markedBy: null, ...overtakeUpi(ctx, line) };
 }
 
 /**

@@ -9,7 +9,7 @@ import {
 import { Refusal } from '../../refusal/refusal';
 import { judgeNotReceived } from './not-received-rule';
 import { isCharging, tripOf } from './payment-record';
-import { canSayPaidTwice } from './paid-twice';
+import { judgeSayPaid } from './say-paid-rule';
 
 export const OPERATOR_NAME = 'Humraah';
 
@@ -78,7 +78,7 @@ export function toPayment(ctx: Context, row: PaymentViewRow, viewerId: string): 
     shortfall: row.shortfall,
     markedBy: row.markedBy,
     canSayNotReceived: notReceived === 'claim' || notReceived === 'objection',
-    canSayPaidTwice: canSayPaidTwice(ctx, row, viewerId),
+    canSayPaid: isPayer && judgeSayPaid(ctx, row) !== 'not_possible',
     claimCause: row.claimCause,
     claimStatus: row.claimStatus,
     claimEndsAt: row.claimEndsAt?.toISOString() ?? null,

@@ -1,8 +1,8 @@
 import { setTimeout } from 'node:timers/promises';
+import { addHours } from 'date-fns/addHours';
 import type { Context } from '../../context';
 import {
   claimRefundToAskAbout,
-  eraseFallbackUpiId,
   findUnresolvedRefund,
   insertCardRefund,
   postponeRefund,
@@ -13,11 +13,12 @@ import { lockPayment, type PaymentRow } from '../../dao/payment-dao';
 import { sumEarningsSpentOn } from '../../dao/wallet-dao';
 import type { Deadline } from '../../sweep/deadline';
 import { askProcessor, nextAskAt } from './ask-processor';
-import { creditWallet } from './move-wallet-money';
+import { creditWallet, takeBackDeposit } from './move-wallet-money';
 import { notifyPayer } from './notify-sides';
 import { changePayment, createPayment, markRefunded, repaymentOf } from './payment-record';
 
 const MAX_REFUND_WAIT_MS = 1000;
+const RETRY_REFUSED_AFTER_HOURS = 24;
 
 /** Returns money that the operator holds. Earnings that paid for it can be withdrawn again. */
 async function returnToWallet(
@@ -43,18 +44,9 @@ export async function refundToWallet(ctx: Context, tx: Tx, payment: PaymentRow):
 export async function refundToCard(ctx: Context, tx: Tx, payment: PaymentRow): Promise<void> {
   await markRefunded(ctx, tx, payment, 'card');
   await notifyPayer(ctx, tx, payment, 'refund_issued');
-  await startCardRefund(ctx, tx, payment.id, payment.amountPaise);
-}
-
-/** Records a refund to a payment's card, and sends it once the transaction has committed. */
-export async function startCardRefund(
-  ctx: Context,
-  tx: Tx,
-  paymentId: string,
-  amountPaise: number,
-): Promise<void> {
   const now = ctx.clock.now();
-  const refundId = await insertCardRefund(tx, { paymentId, amountPaise }, now, nextAskAt(now, now));
+  const refund = { paymentId: payment.id, amountPaise: payment.amountPaise, isReturn: false };
+  const refundId = await insertCardRefund(tx, refund, now, nextAskAt(now, now));
   tx.followUp(() => sendRefundAndWaitBriefly(ctx, refundId));
 }
 
@@ -62,7 +54,7 @@ export async function startCardRefund(
  * A quick answer is awaited, so that the reply can say where the money went. A slow one is recorded
  * when it comes, and the sweep asks again if it never does.
  */
-async function sendRefundAndWaitBriefly(ctx: Context, refundId: string): Promise<void> {
+export async function sendRefundAndWaitBriefly(ctx: Context, refundId: string): Promise<void> {
   const sending = sendRefund(ctx, refundId).catch((error: unknown) =>
     ctx.log.error({ err: error, refundId }, 'a card refund was not settled; will ask again'),
   );
@@ -103,10 +95,32 @@ async function sendRefund(ctx: Context, refundId: string): Promise<void> {
   await ctx.db.transaction(async (tx) => {
     const payment = await lockPayment(tx, paymentId);
     const isFirstAnswer = await recordRefundOutcome(tx, refundId, outcome);
-    if (payment && isFirstAnswer && outcome === 'failed') {
-      await changePayment(ctx, tx, payment, { refundedTo: 'wallet' });
-      await returnToWallet(ctx, tx, payment, amountPaise);
-    }
-    await eraseFallbackUpiId(tx, refundId);
+    if (!payment || !isFirstAnswer || outcome !== 'failed') return;
+    if (refund.isReturn) return keepRefusedDeposit(ctx, tx, payment, amountPaise);
+
+    await changePayment(ctx, tx, payment, { refundedTo: 'wallet' });
+    await returnToWallet(ctx, tx, payment, amountPaise);
   });
+}
+
+/**
+ * Card money never becomes a payout, even when its card refuses it. What the wallet cannot take back
+ * stays owed, and is offered to the card and then to the wallet again every day.
+ */
+async function keepRefusedDeposit(
+  ctx: Context,
+  tx: Tx,
+  deposit: PaymentRow,
+  refusedPaise: number,
+): Promise<void> {
+  const takenPaise = await takeBackDeposit(ctx, tx, deposit, refusedPaise);
+  if (takenPaise > 0) {
+    await notifyPayer(ctx, tx, deposit, 'card_refused_return', { amountPaise: takenPaise });
+  }
+  if (takenPaise === refusedPaise) return;
+
+  const now = ctx.clock.now();
+  const rest = { paymentId: deposit.id, amountPaise: refusedPaise - takenPaise, isReturn: true };
+  await insertCardRefund(tx, rest, now, addHours(now, RETRY_REFUSED_AFTER_HOURS));
+  ctx.log.warn(rest, 'a card refused money that no wallet can take; will try again');
 }

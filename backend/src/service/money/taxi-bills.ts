@@ -5,6 +5,7 @@ import {
   type PaymentChoice,
   type Rules,
 } from '@humraah/contract';
+import { addSeconds } from 'date-fns/addSeconds';
 import type { Context } from '../../context';
 import type { Db, Tx } from '../../dao/db';
 import {
@@ -118,6 +119,7 @@ async function addDuesToBill(ctx: Context, tx: Tx, bill: TaxiBill): Promise<Paym
     collectorId: bill.driverId,
     method: bill.choice.paymentMethod,
     shortfall: null,
+    claimEndsAt: addSeconds(ctx.clock.now(), ctx.rules.claims.notReceivedWithinS),
   };
   const dues: PaymentRow[] = [];
   for (const due of await listOpenDues(tx, bill.riderId)) {

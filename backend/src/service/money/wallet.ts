@@ -1,10 +1,6 @@
 import { sumPaise, type Page, type Wallet, type WalletTxn } from '@humraah/contract';
 import type { Context } from '../../context';
-import {
-  listOvertakenUpiViews,
-  listPaymentViewsToPay,
-  listPaymentViewsToReceive,
-} from '../../dao/payment-view-dao';
+import { listPaymentViewsToPay, listPaymentViewsToReceive } from '../../dao/payment-view-dao';
 import { getWalletSummary, listWalletTxnsBefore, type WalletTxnRow } from '../../dao/wallet-dao';
 import { readSeqCursor, ROWS_TO_FETCH, toPage } from '../requests/paging';
 import { listDues } from './dues';
@@ -13,7 +9,6 @@ import { tripOf } from './payment-record';
 import { toPayment } from './payment-view';
 import { subDays } from 'date-fns/subDays';
 import { listOpenTopUps } from '../../dao/upi-top-up-dao';
-import { paidTwiceSince } from './paid-twice';
 
 /**
  * The list is limited because cash fares that nobody marks stay pending for ever. Older ones are
@@ -24,11 +19,8 @@ const MAX_PENDING_SHOWN = 50;
 const OPEN_TOP_UP_DAYS = 3;
 
 export async function getWallet(ctx: Context, userId: string): Promise<Wallet> {
-  const since = {
-    topUps: subDays(ctx.clock.now(), OPEN_TOP_UP_DAYS),
-    overtakenUpi: paidTwiceSince(ctx),
-  };
-  const wallet = await getWalletSummary(ctx.db, userId, since);
+  const topUpsSince = subDays(ctx.clock.now(), OPEN_TOP_UP_DAYS);
+  const wallet = await getWalletSummary(ctx.db, userId, topUpsSince);
   const { balancePaise, withdrawablePaise, hasPending } = wallet;
   if (!hasPending)
     return {
@@ -38,17 +30,15 @@ export async function getWallet(ctx: Context, userId: string): Promise<Wallet> {
       duesPaise: 0,
       toPay: [],
       toReceive: [],
-      maybePaidTwice: [],
       upiTopUps: [],
     };
 
-  const [earnings, dues, toPay, toReceive, overtaken, upiTopUps] = await Promise.all([
+  const [earnings, dues, toPay, toReceive, upiTopUps] = await Promise.all([
     splitEarnings(ctx.db, wallet),
     listDues(ctx.db, userId),
     listPaymentViewsToPay(ctx.db, userId, MAX_PENDING_SHOWN),
     listPaymentViewsToReceive(ctx.db, userId, MAX_PENDING_SHOWN),
-    listOvertakenUpiViews(ctx.db, userId, since.overtakenUpi),
-    listOpenTopUps(ctx.db, userId, since.topUps),
+    listOpenTopUps(ctx.db, userId, topUpsSince),
   ]);
   return {
     balancePaise,
@@ -57,7 +47,6 @@ export async function getWallet(ctx: Context, userId: string): Promise<Wallet> {
     duesPaise: sumPaise(dues),
     toPay: toPay.map((row) => toPayment(ctx, row, userId)),
     toReceive: toReceive.map((row) => toPayment(ctx, row, userId)),
-    maybePaidTwice: overtaken.map((row) => toPayment(ctx, row, userId)),
     upiTopUps,
   };
 }

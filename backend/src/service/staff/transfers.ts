@@ -9,6 +9,8 @@ import { getUser } from '../../dao/user-dao';
 import { Refusal } from '../../refusal/refusal';
 import { confirmOperatorUpiPayment } from '../money/operator-upi';
 import { assignPayout, recordPayoutSent, changePayoutUpiId } from '../money/payouts';
+import { stateOf } from '../money/payment-record';
+import { reopenDue } from '../money/say-paid';
 import { logAction } from './log-action';
 
 export function claimPayout(
@@ -63,6 +65,18 @@ export function confirmCommission(
     await logAction(ctx, tx, { staffId, action: 'confirm_commission', userId, subjectId: id });
     await confirmOperatorUpiPayment(ctx, tx, id, staffId);
     if (reference) await recordReference(tx, reference);
+  });
+}
+
+export function rejectCommission(ctx: Context, staffId: string, id: string): Promise<void> {
+  return ctx.db.transaction(async (tx) => {
+    const due = await lockPayment(tx, id);
+    if (!due || due.payeeId) throw new Refusal('not_found');
+    if (stateOf(due) !== 'awaiting_payee') throw new Refusal('already_decided');
+
+    const userId = due.payerId;
+    await logAction(ctx, tx, { staffId, action: 'reject_commission', userId, subjectId: id });
+    await reopenDue(ctx, tx, due);
   });
 }
 

@@ -177,6 +177,14 @@ const kinds: Record<NotificationKind, { title: string; body: string }> = {
     title: 'Money to return',
     body: '%{name} had already paid for a cancelled seat. Please return %{amount}.',
   },
+  due_said_paid: {
+    title: '%{name} says they paid you %{amount}',
+    body: 'Tell us if you received it. If you don’t reply, it counts as paid. Reply by: %{when}.',
+  },
+  due_not_received: {
+    title: 'Your %{amount} did not arrive',
+    body: 'It is still due. If it left your bank, contact us through Help.',
+  },
   payment_claimed: {
     title: '%{name} is asking for %{amount}',
     body: 'Accept it or object. If you don’t reply, it is added to your dues. Reply by: %{when}.',
@@ -207,6 +215,14 @@ const kinds: Record<NotificationKind, { title: string; body: string }> = {
     body: '%{amount} could not be added. Your card was not charged.',
   },
   topup_rejected: { title: 'Your top-up of %{amount} was not added', body: '%{reason}' },
+  returned_to_card: {
+    title: 'Your wallet is full',
+    body: 'The extra %{amount} is going back to your card. If the card can’t take it, it returns to your wallet once there is room.',
+  },
+  card_refused_return: {
+    title: '%{amount} is back in your wallet',
+    body: 'Your card could not take the refund.',
+  },
   payout_created: {
     title: 'Your wallet is full',
     body: 'The extra %{amount} will be sent to your UPI ID.',

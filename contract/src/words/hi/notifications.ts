@@ -162,6 +162,14 @@ const kinds: typeof english.kinds = {
     title: 'पैसे लौटाने हैं',
     body: '%{name} ने रद्द हुई सीट के पैसे दे दिए थे। कृपया %{amount} लौटाएँ।',
   },
+  due_said_paid: {
+    title: '%{name} के मुताबिक आपको %{amount} दे दिए गए हैं',
+    body: 'बताएँ कि पैसे मिले या नहीं। जवाब न देने पर इसे चुकता माना जाएगा। आखिरी समय: %{when}।',
+  },
+  due_not_received: {
+    title: 'आपके %{amount} नहीं पहुँचे',
+    body: 'यह अब भी बकाया है। आपके बैंक से पैसे कट गए हों, तो मदद में जाकर हमसे संपर्क करें।',
+  },
   payment_claimed: {
     title: '%{name} ने %{amount} माँगे हैं',
     body: 'इसे मानें या आपत्ति करें। जवाब न देने पर यह बकाया बन जाएगा: %{when}।',
@@ -189,6 +197,14 @@ const kinds: typeof english.kinds = {
   topup_succeeded: { title: 'पैसे जुड़ गए', body: 'आपके वॉलेट में %{amount} जोड़े गए।' },
   topup_failed: { title: 'पैसे नहीं जुड़े', body: '%{amount} नहीं जुड़ सके। आपके कार्ड से कुछ नहीं कटा।' },
   topup_rejected: { title: 'आपके %{amount} वॉलेट में नहीं जुड़े', body: '%{reason}' },
+  returned_to_card: {
+    title: 'आपका वॉलेट भर गया है',
+    body: 'ऊपर के %{amount} आपके कार्ड में लौटाए जा रहे हैं। कार्ड में न जा सके, तो जगह होने पर वॉलेट में आ जाएँगे।',
+  },
+  card_refused_return: {
+    title: '%{amount} आपके वॉलेट में लौट आए हैं',
+    body: 'रिफ़ंड आपके कार्ड में नहीं जा सका।',
+  },
   payout_created: {
     title: 'आपका वॉलेट भर गया है',
     body: 'ऊपर के %{amount} आपकी UPI आईडी पर भेजे जाएँगे।',

@@ -49,7 +49,7 @@ function WaysToCollect({ bill, variant }: BillProps): ReactElement {
   const otherMethod = method === 'upi' ? 'cash' : 'upi';
   const mark = useAction(api.markReceived, { onSuccess: () => device().haptics.play('success') });
   const situation = findSituation(bill, userId);
-  const canCollectNow = situation === 'to_collect' || situation === 'says_paid';
+  const canCollectNow = ['to_collect', 'says_paid', 'awaiting_payee'].includes(situation);
 
   return (
     <>
@@ -76,10 +76,12 @@ function WaysToCollect({ bill, variant }: BillProps): ReactElement {
   );
 }
 
-type Situation = 'to_collect' | 'says_paid' | 'claimed' | 'disputed' | 'payer_has_left';
+type Situation =
+  'to_collect' | 'says_paid' | 'awaiting_payee' | 'claimed' | 'disputed' | 'payer_has_left';
 
 function findSituation({ lead, state }: Bill, userId: string | null): Situation {
-  if (state === 'says_paid' || state === 'claimed' || state === 'disputed') return state;
+  if (state === 'says_paid' || state === 'awaiting_payee') return state;
+  if (state === 'claimed' || state === 'disputed') return state;
   // An earlier due leads its collector's bill only once the rider has marked the fare as paid.
   if (state === 'with_fare') return lead.collectorId === userId ? 'says_paid' : 'payer_has_left';
   // A rider whose wallet or card has just failed may still be in the car.
@@ -94,17 +96,23 @@ function SituationNotice({
   bill: Bill;
   situation: Situation;
 }): ReactElement | null {
+  const when = formatDayTime(lead.claimEndsAt ?? lead.createdAt);
   switch (situation) {
     case 'says_paid':
       return <Notice title={t('claims.saysPaid', { name })} message={t('claims.saysPaidHint')} />;
+    case 'awaiting_payee':
+      return (
+        <Notice
+          title={t('claims.saysPaid', { name })}
+          message={t('claims.duePaid.answerBy', { when })}
+        />
+      );
     case 'claimed':
       return (
         <Notice
           icon={Hourglass}
           title={t('claims.asked', { name })}
-          message={t('claims.askedHint', {
-            when: formatDayTime(lead.claimEndsAt ?? lead.createdAt),
-          })}
+          message={t('claims.askedHint', { when })}
         />
       );
     case 'disputed':

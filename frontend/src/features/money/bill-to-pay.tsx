@@ -1,4 +1,5 @@
-import { canPayerMark, isUndecidedClaim } from '@humraah/contract';
+import { canPayerMark, isPaidByHand, isUndecidedClaim } from '@humraah/contract';
+import Hourglass from 'lucide-react-native/icons/hourglass';
 import type { ReactElement } from 'react';
 
 import { api } from '@/api/api';
@@ -18,6 +19,7 @@ import { METHOD_ICONS } from './methods';
 import { NotReceivedButton } from './not-received-button';
 import { PayByUpi } from './pay-by-upi';
 import { PaySheet } from './pay-sheet';
+import { SayPaidButton } from './say-paid-button';
 import { usePaymentChoice } from './use-payment-choice';
 import { ScanTheirQrButton, ShowQrButton } from './qr-buttons';
 
@@ -36,6 +38,7 @@ export function BillToPay({ bill, variant }: BillProps): ReactElement {
 
 function headingFor({ lead, state, receiverName: name }: Bill): string {
   if (lead.kind === 'topup') return t('money.topUp.adding');
+  if (state === 'awaiting_payee') return t('money.wallet.toName', { name });
   return t(isUndecidedClaim(state) ? 'claims.askedBy' : 'money.pay.to', { name });
 }
 
@@ -55,22 +58,14 @@ function NextStep({ bill, variant }: BillProps): ReactElement {
 function WaysToPay({ bill, variant }: BillProps): ReactElement {
   const isOnline = useIsOnline();
   const payment = usePaymentChoice(bill.totalPaise, { paymentMethod: 'wallet' });
-  const { method, kind, shortfall, claimCause, canSayNotReceived } = bill.lead;
-  // After a cancellation or a claim, the driver is not there to be handed cash.
-  const isInCash = method === 'cash' && kind !== 'cancellation_fee' && !claimCause;
-  const isPayingDirectly = isInCash || method === 'upi';
+  const { method, shortfall, canSayNotReceived } = bill.lead;
+  const isPayingDirectly = isPaidByHand(bill.lead) || method === 'upi';
 
   return (
     <>
       {shortfall && <Notice tone="warning" message={t(`money.pay.${shortfall}`)} />}
       {canSayNotReceived && <Notice tone="warning" message={t('claims.neverCame.hint')} />}
-      {isInCash && (
-        <Notice
-          icon={METHOD_ICONS.cash}
-          message={t('money.pay.inCash', { name: bill.receiverName })}
-        />
-      )}
-      {method === 'upi' && <UpiSteps bill={bill} variant={variant} />}
+      {isPayingDirectly && <DirectSteps bill={bill} variant={variant} />}
       <OfflineReason />
       <Button
         variant={isPayingDirectly ? 'quiet' : variant}
@@ -86,6 +81,36 @@ function WaysToPay({ bill, variant }: BillProps): ReactElement {
         </Text>
       )}
       <PaySheet bill={bill} payment={payment} />
+    </>
+  );
+}
+
+function DirectSteps({ bill, variant }: BillProps): ReactElement {
+  const { lead, state, totalPaise, receiverName: name } = bill;
+  if (state === 'awaiting_payee') {
+    return (
+      <Notice
+        icon={Hourglass}
+        title={t('money.wallet.awaiting', { name })}
+        message={t('claims.duePaid.waiting')}
+      />
+    );
+  }
+  return (
+    <>
+      {lead.method === 'upi' ? (
+        <UpiSteps bill={bill} variant={variant} />
+      ) : (
+        <Notice icon={METHOD_ICONS.cash} message={t('money.pay.inCash', { name })} />
+      )}
+      {lead.canSayPaid && (
+        <>
+          <SayPaidButton due={lead} amountPaise={totalPaise} />
+          <Text variant="caption" align="center">
+            {t('claims.duePaid.hint')}
+          </Text>
+        </>
+      )}
     </>
   );
 }
@@ -108,7 +133,7 @@ function UpiSteps({ bill, variant }: BillProps): ReactElement {
         variant={variant}
         qrButton={<QrButton request={request} />}
       />
-      {canPayerMark(lead) ? (
+      {canPayerMark(lead) && (
         <Button
           variant="secondary"
           label={t('money.pay.havePaid')}
@@ -116,8 +141,11 @@ function UpiSteps({ bill, variant }: BillProps): ReactElement {
           loading={mark.isPending}
           onPress={() => mark.mutate({ id: lead.id })}
         />
-      ) : (
-        <Notice message={t('money.pay.theyConfirm', { name })} />
+      )}
+      {!canPayerMark(lead) && !lead.canSayPaid && (
+        <Notice
+          message={t(lead.isDue ? 'money.pay.staysDue' : 'money.pay.theyConfirm', { name })}
+        />
       )}
     </>
   );

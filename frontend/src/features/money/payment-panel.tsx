@@ -8,7 +8,7 @@ import { BillToCollect } from './bill-to-collect';
 import { BillToPay } from './bill-to-pay';
 import { canSettle, groupIntoBills, isUnsettled } from './bills';
 import { PaymentRow } from './payment-row';
-import { PaidTwiceNotice } from './paid-twice-notice';
+import { SayPaidButton } from './say-paid-button';
 
 interface PaymentPanelProps {
   payments: Payment[];
@@ -54,10 +54,10 @@ export function PaymentPanel({
           ))}
         </MenuGroup>
       )}
-      {payments
-        .filter(({ canSayPaidTwice }) => canSayPaidTwice)
+      {others
+        .filter(({ canSayPaid }) => canSayPaid)
         .map((due) => (
-          <PaidTwiceNotice key={due.id} due={due} />
+          <SayPaidButton key={due.id} due={due} amountPaise={due.amountPaise} />
         ))}
     </Column>
   );

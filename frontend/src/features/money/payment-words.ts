@@ -10,6 +10,7 @@ export const STATE_TONES: Record<PaymentState, Tone> = {
   claimed: 'warning',
   disputed: 'danger',
   due: 'warning',
+  awaiting_payee: 'info',
   with_fare: 'warning',
   held: 'info',
   says_paid: 'info',

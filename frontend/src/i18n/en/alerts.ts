@@ -140,6 +140,7 @@ export const alerts = {
       send_payout: 'Sent a payout',
       redirect_payout: 'Changed a payout’s UPI ID',
       confirm_commission: 'Confirmed commission',
+      reject_commission: 'Found that a due had not arrived',
       confirm_top_up: 'Confirmed a top-up',
       reject_top_up: 'Rejected a top-up',
     },

@@ -5,6 +5,8 @@ export const claims = {
       'The fare was much higher than the estimate, so this part has not been charged.',
     tolls: '%{name} says that they paid this for tolls and parking. It has not been charged yet.',
     not_received: '%{name} says that they did not receive this money.',
+    paid_twice:
+      '%{name} says that they sent you this by UPI, and we collected it for you as well. Check your UPI app. Accepting returns it from your wallet.',
     says_paid: 'You told us that you never received the money you are asked to return.',
   },
   deadline: 'If you don’t reply, it is added to your dues. Reply by: %{when}.',
@@ -25,6 +27,24 @@ export const claims = {
   askedHint: 'If they don’t object, it is added to their dues (%{when}). You get it when they pay.',
   saysPaid: '%{name} says paid',
   saysPaidHint: 'Check your UPI app, then tell us if you received it.',
+  duePaid: {
+    action: 'I have paid',
+    hint: 'Tell us once you have paid, so that we don’t collect it again.',
+    question: 'Did you pay %{name} %{amount}?',
+    message:
+      'We’ll ask %{name} to confirm it. You can say this only once, so make sure that it went through.',
+    confirm: 'Yes, I paid',
+    waiting:
+      'We won’t collect this again while you wait. Until then, it still counts in your dues.',
+    answerBy:
+      'Tell us if you received it. If you don’t reply, it counts as paid. Reply by: %{when}.',
+  },
+  paidTwice: {
+    action: 'I had already sent %{amount} by UPI',
+    question: 'Did you pay this %{amount} twice?',
+    message: 'We’ll ask %{name} to return it to your wallet. If they object, our staff decide.',
+    confirm: 'Ask for it back',
+  },
   notReceived: {
     action: 'Not received',
     question: 'Didn’t get %{amount} from %{name}?',

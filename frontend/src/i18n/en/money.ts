@@ -38,6 +38,8 @@ export const money = {
       'If you don’t pay now, it is deducted from your next earnings or added to your next taxi fare.',
     inCash: 'Pay in cash. It shows as paid once %{name} confirms.',
     theyConfirm: 'It shows as paid once %{name} confirms that it arrived.',
+    staysDue:
+      'This stays due until %{name} confirms it, so it may be collected before then. Wallet or card settles it at once.',
     anotherWay: 'Pay another way',
     amount: 'Pay %{amount}',
     by: { cash: 'Pay in cash', upi: 'Pay by UPI' },
@@ -102,23 +104,13 @@ export const money = {
     showQr: 'Show QR code',
     hideQr: 'Take cash instead',
   },
-  paidTwice: {
-    title: 'Did %{name} also send %{amount} by UPI?',
-    message:
-      'They chose UPI for this, and then we collected it another way. If it is not in your UPI app, there is nothing to do.',
-    action: 'I got the UPI payment too',
-    question: 'Return %{amount} to %{name}?',
-    outcome:
-      'You keep the UPI money, and the second payment goes back from your wallet. If your balance is too low, it is added to your dues.',
-    confirm: 'Return it',
-    done: '%{amount} goes back to %{name}',
-  },
   states: {
     unpaid: 'Unpaid',
     charging: 'With the bank',
     claimed: 'Claimed',
     disputed: 'Disputed',
     due: 'Due',
+    awaiting_payee: 'Says paid',
     with_fare: 'Due',
     held: 'Held',
     says_paid: 'Says paid',
@@ -149,7 +141,6 @@ export const money = {
     toPay: 'To pay',
     answer: 'Answer',
     toReceive: 'To receive',
-    maybePaidTwice: 'Were you paid twice?',
     showAll: 'Show all %{count}',
     heldTitle: '%{amount} is on hold',
     held: 'GPS couldn’t confirm that these passengers rode with you. You can withdraw it %{duration} after the ride.',
@@ -164,6 +155,7 @@ export const money = {
     emptyMessage: 'Top-ups, wallet payments, earnings and refunds will show here.',
     earning: { fare: 'Taxi earnings', seat: 'Carpool earnings' },
     payout: 'Payout',
+    toCard: 'Back to your card',
   },
   payout: {
     cause: {

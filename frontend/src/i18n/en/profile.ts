@@ -136,7 +136,7 @@ export const profile = {
     suspension: 'Your suspension stays with this number',
     suspensionKept: 'An account that this number opens within %{days} days is suspended too.',
     cardRefund: '%{amount} goes back to your card',
-    cardRefundHint: 'Unspent top-ups from the card ending in %{last4}.',
+    cardRefundHint: 'Unspent money from the card ending in %{last4}.',
     whatHappens: 'What will happen',
     trips: {
       one: '%{count} upcoming trip is cancelled',

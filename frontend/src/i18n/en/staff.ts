@@ -237,6 +237,11 @@ export const staff = {
     reference: 'Reference in the statement',
     confirm: 'Yes, it has arrived',
     confirmed: 'Payment confirmed',
+    saysPaid: 'They say that they sent this, so it is not collected until you decide.',
+    notFound: 'Not there',
+    notFoundQuestion: 'No %{amount} from %{name} in the statement?',
+    notFoundMessage: 'We’ll tell them, and collect the due as usual.',
+    notFoundConfirm: 'It has not arrived',
     paidTwice:
       'This due has since been collected another way. If the UPI money came too, confirming puts it in their wallet.',
   },

@@ -142,6 +142,7 @@ export const alerts: typeof english = {
       send_payout: 'निकासी की रकम भेजी',
       redirect_payout: 'निकासी की UPI ID बदली',
       confirm_commission: 'कमीशन की पुष्टि की',
+      reject_commission: 'बताया कि बकाया नहीं पहुँचा',
       confirm_top_up: 'टॉप-अप की पुष्टि की',
       reject_top_up: 'टॉप-अप नामंज़ूर किया',
     },

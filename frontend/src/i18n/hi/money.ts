@@ -39,6 +39,8 @@ export const money: typeof english = {
     laterOrNow: 'अभी न चुकाने पर यह आपकी अगली कमाई से कटेगा या अगले टैक्सी किराए में जुड़ेगा।',
     inCash: 'नकद दें। %{name} की पुष्टि के बाद भुगतान पूरा दिखेगा।',
     theyConfirm: 'पैसे मिलने पर %{name} की पुष्टि के बाद भुगतान पूरा दिखेगा।',
+    staysDue:
+      '%{name} की पुष्टि तक यह बकाया रहेगा, इसलिए उससे पहले भी लिया जा सकता है। वॉलेट या कार्ड से यह तुरंत चुकता हो जाता है।',
     anotherWay: 'दूसरे तरीके से चुकाएँ',
     amount: '%{amount} चुकाएँ',
     by: { cash: 'नकद चुकाएँ', upi: 'UPI से चुकाएँ' },
@@ -100,23 +102,13 @@ export const money: typeof english = {
     showQr: 'QR कोड दिखाएँ',
     hideQr: 'इसके बजाय नकद लें',
   },
-  paidTwice: {
-    title: 'क्या %{name} ने %{amount} UPI से भी भेजे?',
-    message:
-      'उन्होंने इसके लिए UPI चुना था, फिर हमने इसे दूसरे तरीके से ले लिया। आपके UPI ऐप में ये पैसे न हों, तो कुछ नहीं करना है।',
-    action: 'UPI से भी पैसे आए',
-    question: '%{name} को %{amount} लौटाएँ?',
-    outcome:
-      'UPI वाले पैसे आपके पास रहेंगे और दूसरा भुगतान आपके वॉलेट से लौटेगा। वॉलेट में पैसे कम हों, तो यह बकाया बन जाएगा।',
-    confirm: 'लौटा दें',
-    done: '%{amount} %{name} को लौटाए जा रहे हैं',
-  },
   states: {
     unpaid: 'बाकी',
     charging: 'बैंक के पास',
     claimed: 'माँगा गया',
     disputed: 'विवाद में',
     due: 'बकाया',
+    awaiting_payee: 'चुकाने का दावा',
     with_fare: 'बकाया',
     held: 'जमा है',
     says_paid: 'चुकाने का दावा',
@@ -147,7 +139,6 @@ export const money: typeof english = {
     toPay: 'देने हैं',
     answer: 'जवाब दें',
     toReceive: 'लेने हैं',
-    maybePaidTwice: 'क्या पैसे दो बार मिले?',
     showAll: 'सभी %{count} दिखाएँ',
     heldTitle: '%{amount} अभी रुके हैं',
     held: 'इन यात्रियों के सफ़र की GPS से पुष्टि नहीं हुई। राइड के %{duration} बाद आप इन्हें निकाल सकेंगे।',
@@ -162,6 +153,7 @@ export const money: typeof english = {
     emptyMessage: 'टॉप-अप, वॉलेट से भुगतान, कमाई और रिफ़ंड यहाँ दिखेंगे।',
     earning: { fare: 'टैक्सी की कमाई', seat: 'कारपूल की कमाई' },
     payout: 'निकासी',
+    toCard: 'कार्ड में वापस',
   },
   payout: {
     cause: {

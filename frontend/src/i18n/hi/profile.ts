@@ -125,7 +125,7 @@ export const profile: typeof english = {
     suspension: 'निलंबन इस नंबर पर बना रहेगा',
     suspensionKept: 'इस नंबर से %{days} दिन के भीतर बना खाता भी निलंबित रहेगा।',
     cardRefund: '%{amount} आपके कार्ड में लौटेंगे',
-    cardRefundHint: '%{last4} पर खत्म होने वाले कार्ड के बचे हुए टॉप-अप।',
+    cardRefundHint: '%{last4} पर खत्म होने वाले कार्ड के बचे हुए पैसे।',
     whatHappens: 'क्या होगा',
     trips: { one: '%{count} आने वाली यात्रा रद्द होगी', other: '%{count} आने वाली यात्राएँ रद्द होंगी' },
     tripsHint: 'सभी को बताया जाएगा और सीटों का पैसा लौटा दिया जाएगा।',

@@ -274,6 +274,10 @@ const SCENES: Partial<Record<EndpointName | ClientEventName, SetUp>> = {
   getPayment: afterFare('rider'),
   payNow: afterFare('rider'),
   markReceived: afterFare('driver'),
+  async sayDuePaid() {
+    const host = await anApprovedUser();
+    return [host, { id: (await oweCommissionByUpi(host, await aUser(), inMinutes(20))).id }];
+  },
   markNotReceived: afterFare('driver'),
   acceptClaim: claimed,
   objectToClaim: claimed,
@@ -344,6 +348,12 @@ const SCENES: Partial<Record<EndpointName | ClientEventName, SetUp>> = {
   confirmCommission: atDesk(async () => {
     const due = await oweCommissionByUpi(await anApprovedUser(), await aUser(), inMinutes(20));
     return { id: due.id };
+  }),
+  rejectCommission: atDesk(async () => {
+    const host = await anApprovedUser();
+    const { id } = await oweCommissionByUpi(host, await aUser(), inMinutes(20));
+    await host.sayDuePaid({ id });
+    return { id };
   }),
   confirmUpiTopUp: atDesk(async () => ({ id: (await claimTopUp(await aUser())).id })),
   rejectUpiTopUp: atDesk(async () => ({ id: (await claimTopUp(await aUser())).id })),

@@ -66,9 +66,15 @@ function describeTransaction({ type, paymentKind }: WalletTxn): {
   icon: LucideIcon;
   label: string;
 } {
-  if (!paymentKind) return { icon: ArrowUpRight, label: t('money.wallet.payout') };
+  // Of the money that is sent out, only what goes back to a card names a payment.
+  if (type === 'payout') {
+    return {
+      icon: ArrowUpRight,
+      label: t(paymentKind ? 'money.wallet.toCard' : 'money.wallet.payout'),
+    };
+  }
 
-  const kind = type === 'refund' ? 'repayment' : paymentKind;
+  const kind = type === 'refund' || !paymentKind ? 'repayment' : paymentKind;
   const isForDriving = type === 'earning' && (kind === 'fare' || kind === 'seat');
   return {
     icon: KIND_ICONS[kind],

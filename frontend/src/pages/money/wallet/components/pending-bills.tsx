@@ -11,7 +11,7 @@ import { KIND_ICONS } from '../kind-icons';
 const SHOWN_AT_FIRST = 3;
 
 interface PendingBillsProps {
-  side: 'toPay' | 'toReceive' | 'maybePaidTwice';
+  side: 'toPay' | 'toReceive';
   payments: Payment[];
 }
 
@@ -44,17 +44,17 @@ function BillRow({ bill, isPayer }: { bill: Bill; isPayer: boolean }): ReactElem
   const navigation = useNavigation();
   const { lead, state } = bill;
   const open = (): void => navigation.navigate('Pay', { paymentId: lead.id });
-  const needsPayer = isPayer && (state === 'due' || state === 'claimed');
+  const needsAction = isPayer ? state === 'due' || state === 'claimed' : state === 'awaiting_payee';
   const lines = [t(`money.kind.${lead.kind}`), nameTripOf(lead), describeState(bill, isPayer)];
   return (
     <MenuRow
       icon={KIND_ICONS[lead.kind]}
-      tone={needsPayer ? 'warning' : 'neutral'}
+      tone={needsAction ? 'warning' : 'neutral'}
       label={formatRupees(bill.totalPaise)}
       caption={lines.filter(Boolean).join('\n')}
       onPress={open}
       action={
-        needsPayer && (
+        needsAction && (
           <Button
             variant="tonal"
             size="small"
@@ -70,11 +70,14 @@ function BillRow({ bill, isPayer }: { bill: Bill; isPayer: boolean }): ReactElem
 function describeState({ lead, state, payerName, receiverName }: Bill, isPayer: boolean): string {
   if (state === 'charging') return t(lead.bankUrl ? 'money.bank.title' : 'money.bank.waitingTitle');
   if (state === 'disputed') return t('claims.withStaff');
+  if (!isPayer && state === 'awaiting_payee') return t('claims.saysPaid', { name: payerName });
   if (!isPayer)
     return t(state === 'claimed' ? 'claims.asked' : 'money.wallet.fromName', { name: payerName });
 
   const awaitsConfirmation =
-    state === 'with_fare' || (state === 'unpaid' && lead.method === 'cash');
+    state === 'awaiting_payee' ||
+    state === 'with_fare' ||
+    (state === 'unpaid' && lead.method === 'cash');
   return t(awaitsConfirmation ? 'money.wallet.awaiting' : 'money.wallet.toName', {
     name: receiverName,
   });

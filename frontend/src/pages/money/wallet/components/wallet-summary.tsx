@@ -38,7 +38,6 @@ export function WalletSummary({
       <OpenTopUps topUps={wallet.upiTopUps} />
       <PendingBills side="toPay" payments={toPay} />
       <PendingBills side="toReceive" payments={wallet.toReceive} />
-      <PendingBills side="maybePaidTwice" payments={wallet.maybePaidTwice} />
     </>
   );
 }

@@ -74,11 +74,24 @@ function Confirmation({ payment, onClose }: DecisionProps): ReactElement {
   );
 }
 
-function Rejection({ payment: { id, payerName }, onClose }: DecisionProps): ReactElement {
+function Rejection({ payment, onClose }: DecisionProps): ReactElement {
+  const { id, topUp, amountPaise } = payment;
+  const name = nameOf({ name: payment.payerName });
+  if (!topUp) {
+    return (
+      <ConfirmAction
+        title={t('staff.commission.notFoundQuestion', { name, amount: formatRupees(amountPaise) })}
+        message={t('staff.commission.notFoundMessage')}
+        confirmLabel={t('staff.commission.notFoundConfirm')}
+        run={() => api.rejectCommission({ id })}
+        onClose={onClose}
+      />
+    );
+  }
   return (
     <NoteSheet
       title={t('upiTopUp.staff.rejectTitle')}
-      subtitle={t('upiTopUp.staff.rejectHint', { name: nameOf({ name: payerName }) })}
+      subtitle={t('upiTopUp.staff.rejectHint', { name })}
       field={{ label: t('staff.reason'), multiline: true }}
       suggestions={COMMON_REASONS.map((reason) => ({
         label: t(`upiTopUp.staff.reasons.${reason}`),

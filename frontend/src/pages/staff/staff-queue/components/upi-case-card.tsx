@@ -1,4 +1,4 @@
-import { formatRupees, type UpiCase } from '@humraah/contract';
+import { formatRupees, paymentStateOf, type UpiCase } from '@humraah/contract';
 import type { ReactElement } from 'react';
 
 import { Button, DetailRow, Notice, Row } from '@/components';
@@ -16,6 +16,7 @@ interface UpiCaseCardProps {
 
 export function UpiCaseCard({ payment, onConfirm, onReject }: UpiCaseCardProps): ReactElement {
   const { topUp } = payment;
+  const isSaidPaid = paymentStateOf(payment) === 'awaiting_payee';
   return (
     <TransferCard
       userId={payment.payerId}
@@ -25,13 +26,14 @@ export function UpiCaseCard({ payment, onConfirm, onReject }: UpiCaseCardProps):
     >
       {topUp && <TopUpDetails {...topUp} />}
       {payment.status === 'succeeded' && <Notice message={t('staff.commission.paidTwice')} />}
+      {isSaidPaid && <Notice message={t('staff.commission.saysPaid')} />}
       <Row>
-        {topUp && (
+        {(topUp !== null || isSaidPaid) && (
           <Button
             grow
             variant="secondary"
             size="small"
-            label={t('staff.document.reject')}
+            label={t(topUp ? 'staff.document.reject' : 'staff.commission.notFound')}
             onPress={onReject}
           />
         )}

@@ -1,0 +1,22 @@
+import { getPaymentRow, lockUnansweredDue } from '../../dao/payment-dao';
+import type { Deadline } from '../../sweep/deadline';
+import { handOver } from './mark-received';
+import { changePayment, stateOf } from './payment-record';
+
+/**
+ * Someone who could have said that a due's cash or UPI did not come, and never did, is taken to have
+ * it. That is its payee, or the driver whose fare it was billed with.
+ */
+export const unansweredDueDeadline: Deadline = {
+  name: 'unanswered due',
+  claim: lockUnansweredDue,
+  async fire(ctx, tx, paymentId) {
+    const due = await getPaymentRow(tx, paymentId);
+    const state = stateOf(due);
+    if (state !== 'awaiting_payee' && state !== 'with_fare') return;
+
+    await changePayment(ctx, tx, due, { status: 'succeeded', upiOvertakenAt: null });
+    const { collectorId } = due;
+    if (collectorId && collectorId !== due.payeeId) await handOver(ctx, tx, due, collectorId);
+  },
+};
