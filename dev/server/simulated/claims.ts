@@ -4,6 +4,7 @@ import type { World } from './world';
 
 const WAIT_FOR_UPI_S = 300;
 const ANSWER_AFTER_S = 10;
+const CHECK_BANK_AFTER_S = 120;
 
 /** A simulated driver or host says that UPI did not come once it has gone unmarked for a while. */
 export async function claimUnpaidUpi({ ctx, ids, phoneOf }: World, turn: Turn): Promise<void> {
@@ -17,6 +18,19 @@ export async function claimUnpaidUpi({ ctx, ids, phoneOf }: World, turn: Turn): 
   await turn.forEach(payments, async ({ id, payeeId, createdAt }) => {
     if (!turn.isTime(createdAt, WAIT_FOR_UPI_S)) return;
     await (await phoneOf(payeeId)).markNotReceived({ id });
+  });
+}
+
+/** A simulated driver or host confirms a due a while after its payer says that they paid it. */
+export async function confirmDues({ ctx, ids, phoneOf }: World, turn: Turn): Promise<void> {
+  const dues = await ctx.db.rows<{ id: string; payeeId: string; saidAt: Date }>(
+    `SELECT id, payee_id, claim_ends_at - $2 * interval '1 s' AS said_at FROM payments
+     WHERE status = 'pending' AND marked_by = payer_id AND payee_id = ANY($1)`,
+    [ids.everyone, ctx.rules.claims.notReceivedWithinS],
+  );
+  await turn.forEach(dues, async ({ id, payeeId, saidAt }) => {
+    if (!turn.isTime(saidAt, CHECK_BANK_AFTER_S)) return;
+    await (await phoneOf(payeeId)).markReceived({ id });
   });
 }
 

@@ -6,7 +6,7 @@ import { findNextPauseMs } from '../next-pause';
 import type { Cast } from '../samples/cast';
 import { renewDemand } from '../samples/demand';
 import { topUpRides } from '../samples/rides';
-import { answerClaims, claimUnpaidUpi } from './claims';
+import { answerClaims, claimUnpaidUpi, confirmDues } from './claims';
 import { acceptOffers, driveTaxis, regainSignal } from './drivers';
 import { answerSearches, bringFleetOnline, parkFleetAround } from './fleet';
 import { acceptRequests, driveRides } from './hosts';
@@ -32,6 +32,7 @@ const BEHAVIOURS = [
   answerChat,
   takeCash,
   claimUnpaidUpi,
+  confirmDues,
   answerClaims,
   rateTrips,
 ];

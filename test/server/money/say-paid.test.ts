@@ -7,6 +7,7 @@ import {
   aUser,
   aVerifier,
   clock,
+  db,
   expectMoneyToAddUp,
   inMinutes,
   oweCommissionByUpi,
@@ -197,6 +198,15 @@ describe('commission that its host says they sent', () => {
     await earn(host, 10_000);
 
     expect(await host.getWallet()).toMatchObject({ balancePaise: 10_000, duesPaise: amountPaise });
+  });
+
+  it('is kept against the number if its host leaves before staff find it missing', async () => {
+    const { host, id, amountPaise } = await aCommissionSaidPaid();
+    await host.deleteMe();
+
+    await (await aVerifier()).rejectCommission({ id });
+
+    expect(await db.rows('SELECT amount_paise FROM kept_debts')).toEqual([{ amountPaise }]);
   });
 
   it('is collected as usual once staff find that it is not in the bank', async () => {

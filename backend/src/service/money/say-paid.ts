@@ -18,6 +18,7 @@ import {
 } from './payment-record';
 import { getPayment } from './payment-view';
 import { judgeSayPaid } from './say-paid-rule';
+import { leaveDue } from './settle';
 
 /** Records a payer's word that they paid a due in cash or by UPI. The call is safe to repeat. */
 export async function sayDuePaid(ctx: Context, userId: string, id: string): Promise<Payment> {
@@ -70,6 +71,6 @@ async function claimBack(ctx: Context, tx: Tx, due: PaymentRow): Promise<void> {
 
 /** Opens a due again because the money that its payer spoke of did not come, and tells them. */
 export async function reopenDue(ctx: Context, tx: Tx, due: PaymentRow): Promise<void> {
-  await changePayment(ctx, tx, due, { markedBy: null, method: 'wallet' });
+  await leaveDue(ctx, tx, { ...due, markedBy: null, method: 'wallet' }, null);
   await notifyPayer(ctx, tx, due, 'due_not_received');
 }
