@@ -1,16 +1,34 @@
 import type { Context } from '@humraah/backend/context';
 import { scheduledStart, searchEnd } from '@humraah/backend/service/taxi/dispatch-deadlines';
 import { createSweeper, type Sweeper } from '@humraah/backend/sweep/sweeper';
+import { secondsInDay } from 'date-fns/constants';
 import type { DevClock } from './dev-clock';
 import { findNextPauseMs } from './next-pause';
 
 /** The limit lets a jump end even if a deadline keeps failing. */
 const MAX_PAUSES = 200;
+/** Commutes add pauses every day, so each of a jump's last days has that limit to itself. */
+const LAST_DAYS = 7;
+
+interface Timekeepers {
+  clock: DevClock;
+  sweeper: Sweeper;
+}
 
 /** Moves the clock forward, and pauses at each deadline that needs its own moment. */
 export async function jumpAhead(
   ctx: Context,
-  { clock, sweeper }: { clock: DevClock; sweeper: Sweeper },
+  keepers: Timekeepers,
+  seconds: number,
+): Promise<void> {
+  const days = Math.min(LAST_DAYS, Math.floor(seconds / secondsInDay));
+  await jumpWithPauses(ctx, keepers, seconds - days * secondsInDay);
+  for (let day = 0; day < days; day++) await jumpWithPauses(ctx, keepers, secondsInDay);
+}
+
+async function jumpWithPauses(
+  ctx: Context,
+  { clock, sweeper }: Timekeepers,
   seconds: number,
 ): Promise<void> {
   let leftS = seconds;

@@ -2,6 +2,7 @@ import type { Server } from '@humraah/backend/create-server';
 import type { LatLon, Place } from '@humraah/contract';
 import pLimit from 'p-limit';
 import type { DevClock } from '../dev-clock';
+import { jumpAhead } from '../jump-ahead';
 import { findNextPauseMs } from '../next-pause';
 import type { Cast } from '../samples/cast';
 import { renewDemand } from '../samples/demand';
@@ -99,8 +100,10 @@ export function createSimulation(
     let nextAtMs = await takeTurn();
     for (let turns = 1; leftS > 0; turns++) {
       const untilNextS = Math.max(0, Math.ceil((nextAtMs - nowMs()) / 1000));
-      const stepS = turns < MAX_TURNS_PER_SKIP ? Math.min(leftS, untilNextS) : leftS;
-      clock.skip(stepS);
+      const isLastTurn = turns >= MAX_TURNS_PER_SKIP;
+      const stepS = isLastTurn ? leftS : Math.min(leftS, untilNextS);
+      if (isLastTurn) await jumpAhead(ctx, { clock, sweeper }, stepS);
+      else clock.skip(stepS);
       leftS -= stepS;
       await sweeper.sweepNow();
       nextAtMs = await takeTurn();
