@@ -10,6 +10,8 @@ export interface CommuteRow extends CommuteTerms {
   stoppedAt: Date | null;
   planAt: Date | null;
   summaryAt: Date | null;
+  /** The latest evening summary was about this day. */
+  summarisedDate: string | null;
 }
 
 const TERM_COLUMNS = `origin, destination, weekdays, leave_at, return_at, max_seat_price_paise,
@@ -44,6 +46,15 @@ export async function saveCommute(tx: Tx, commute: CommuteRow): Promise<void> {
      WHERE id = $1`,
     [id, pause, missedInARow, stoppedAt, planAt, summaryAt, ...termValues(commute)],
   );
+}
+
+export async function saveSummary(
+  tx: Tx,
+  id: string,
+  { summarisedDate, summaryAt }: Pick<CommuteRow, 'summarisedDate' | 'summaryAt'>,
+): Promise<void> {
+  const sql = 'UPDATE commutes SET summarised_date = $2, summary_at = $3 WHERE id = $1';
+  await tx.run(sql, [id, summarisedDate, summaryAt]);
 }
 
 export function findCommute(db: Db, id: string): Promise<CommuteRow | undefined> {

@@ -1,4 +1,4 @@
-import type { CommuteLeg } from '@humraah/contract';
+import { istDate, type CommuteLeg } from '@humraah/contract';
 import { fromSteps } from '../map/line-steps';
 import type { DueRow } from '../sweep/deadline';
 import { boxAround } from './boxes';
@@ -84,6 +84,27 @@ export async function wakeOpenLegs(db: Db, userId: string, now: Date): Promise<v
      WHERE commutes.id = commute_id AND user_id = $1
        AND status IN ('looking', 'asking', 'seat', 'taxi')`,
     [userId, now],
+  );
+}
+
+/**
+ * Lists a user's legs that the sweeper is about to review, soonest first: their review is due by this
+ * moment, their seat or taxi has ended, or a ride at their time is waiting to be offered.
+ */
+export function listLaggingLegs(db: Db, userId: string, dueBy: Date): Promise<{ id: string }[]> {
+  return db.rows(
+    `SELECT leg.id FROM commutes c JOIN commute_legs leg ON leg.commute_id = c.id
+     WHERE c.user_id = $1 AND leg.date >= $3::date - 2 AND (
+       leg.review_at <= $2
+       OR (SELECT ended_at FROM bookings WHERE id = leg.booking_id) IS NOT NULL
+       OR (SELECT ended_at FROM taxi_trips WHERE id = leg.taxi_trip_id) IS NOT NULL
+       OR leg.status IN ('looking', 'asking') AND EXISTS (
+         SELECT FROM ride_openings JOIN carpool_rides ride ON ride.id = ride_id
+         WHERE leg.at BETWEEN depart_at - interval '1 hour' AND arrive_at + interval '1 hour'
+       )
+     )
+     ORDER BY leg.at`,
+    [userId, dueBy, istDate(dueBy)],
   );
 }
 

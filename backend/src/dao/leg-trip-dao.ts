@@ -1,15 +1,18 @@
-// Carpools, taxis and wallets know nothing of commutes. A leg notes on their rows what it last saw,
-// and the sweeper claims the rows that have changed since. Each claim locks the leg's commute.
+// Carpools and taxis know nothing of commutes. A leg notes on their rows what it last saw, and the
+// sweeper claims the rows that have changed since. Each claim locks the leg's commute.
 import type { Place } from '@humraah/contract';
 import type { DueRow } from '../sweep/deadline';
 import type { BookingRow } from './booking-dao';
 import type { Db, Tx } from './db';
 
-export async function linkBookingToLeg(tx: Tx, bookingId: string, legId: string): Promise<void> {
-  await tx.run(`UPDATE bookings SET leg_id = $2, status_seen_by_leg = 'requested' WHERE id = $1`, [
-    bookingId,
-    legId,
-  ]);
+/** Resolves to false if another leg has taken the booking. */
+export async function linkBookingToLeg(tx: Tx, id: string, legId: string): Promise<boolean> {
+  const linked = await tx.run(
+    `UPDATE bookings SET leg_id = $2, status_seen_by_leg = 'requested'
+     WHERE id = $1 AND (leg_id IS NULL OR leg_id = $2)`,
+    [id, legId],
+  );
+  return linked > 0;
 }
 
 export function claimChangedBooking(
@@ -30,11 +33,14 @@ export function markBookingSeen(tx: Tx, id: string): Promise<BookingRow & { legI
   return tx.one('UPDATE bookings SET status_seen_by_leg = status WHERE id = $1 RETURNING *', [id]);
 }
 
-export async function linkTaxiToLeg(tx: Tx, tripId: string, legId: string): Promise<void> {
-  await tx.run('UPDATE taxi_trips SET leg_id = $2, is_held_by_leg = true WHERE id = $1', [
-    tripId,
-    legId,
-  ]);
+/** Resolves to false if another leg has taken the trip. */
+export async function linkTaxiToLeg(tx: Tx, id: string, legId: string): Promise<boolean> {
+  const linked = await tx.run(
+    `UPDATE taxi_trips SET leg_id = $2, is_held_by_leg = true
+     WHERE id = $1 AND (leg_id IS NULL OR leg_id = $2)`,
+    [id, legId],
+  );
+  return linked > 0;
 }
 
 export async function unlinkTaxiFromLeg(tx: Tx, tripId: string): Promise<void> {
@@ -65,31 +71,6 @@ export function markTaxiSeen(tx: Tx, id: string): Promise<{ legId: string }> {
   return tx.one('UPDATE taxi_trips SET is_held_by_leg = false WHERE id = $1 RETURNING leg_id', [
     id,
   ]);
-}
-
-export async function awaitBalance(tx: Tx, userId: string, amountPaise: number): Promise<void> {
-  await tx.run(
-    'UPDATE users SET awaited_balance_paise = least(awaited_balance_paise, $2) WHERE id = $1',
-    [userId, amountPaise],
-  );
-}
-
-/** Returns the id of a user whose wallet can now pay for a seat that it could not. */
-export function claimRefilledWallet(
-  db: Db,
-  now: Date,
-  skipIds: string[],
-): Promise<DueRow | undefined> {
-  return db.row(
-    `SELECT u.id, $1::timestamptz AS due_at FROM users u JOIN commutes c ON c.user_id = u.id
-     WHERE wallet_balance_paise >= awaited_balance_paise AND u.id <> ALL($2)
-     ORDER BY awaited_balance_paise LIMIT 1 FOR NO KEY UPDATE OF c SKIP LOCKED`,
-    [now, skipIds],
-  );
-}
-
-export async function stopAwaitingBalance(tx: Tx, userId: string): Promise<void> {
-  await tx.run('UPDATE users SET awaited_balance_paise = NULL WHERE id = $1', [userId]);
 }
 
 export function listLiveLegBookings(
@@ -148,19 +129,4 @@ export function listOwnTrips(
        AND NOT EXISTS (SELECT FROM commute_legs WHERE id = trip.leg_id AND commute_id = $2)`,
     [commute.userId, commute.id, start, end],
   );
-}
-
-export async function hasCardFailedSince(
-  db: Db,
-  userId: string,
-  cardId: string,
-  since: Date,
-): Promise<boolean> {
-  const failure = await db.row(
-    `SELECT id FROM bookings
-     WHERE passenger_id = $1 AND ended_at > $3 AND reason = 'payment_failed' AND card_id = $2
-     LIMIT 1`,
-    [userId, cardId, since],
-  );
-  return failure !== undefined;
 }

@@ -64,3 +64,18 @@ export async function deleteRegular(db: Db, hostId: string, passengerId: string)
     passengerId,
   ]);
 }
+
+/** Counts the passenger's requests that this card has failed to pay for since a moment. */
+export async function countCardFailures(
+  db: Db,
+  passengerId: string,
+  cardId: string,
+  since: Date,
+): Promise<number> {
+  const { count } = await db.one<{ count: number }>(
+    `SELECT count(*) FROM bookings
+     WHERE passenger_id = $1 AND ended_at > $3 AND reason = 'payment_failed' AND card_id = $2`,
+    [passengerId, cardId, since],
+  );
+  return count;
+}

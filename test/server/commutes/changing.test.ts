@@ -213,6 +213,15 @@ describe('editing', () => {
     },
   );
 
+  it('keeps today’s seat when it fits a new time that has just passed', async () => {
+    const { passenger, commute, terms, id } = await aPaidWeek();
+    await clock.advanceTo(at('11:50'));
+
+    const { legs } = await passenger.changeCommute({ ...terms, id, leaveAt: '11:45' });
+
+    expect(legs[0].bookingId).toBe(commute.legs[0].bookingId);
+  });
+
   it('leaves a skipped leg skipped', async () => {
     const { passenger, terms, id, legId } = await aPaidWeek();
     await passenger.skipLeg({ id: legId });

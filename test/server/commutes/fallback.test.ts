@@ -153,6 +153,20 @@ describe('a host who cancels in the last 45 minutes', () => {
   });
 });
 
+describe('a host who reports the passenger absent before the pickup time', () => {
+  it('is replaced as if they had cancelled', async () => {
+    const { host, ride } = await aHost();
+    const { booking, leg } = await aCommuter({ fallback: 'taxi' });
+    await clock.advanceTo(at('11:35'));
+    await host.startRide({ id: ride.id });
+
+    await host.markNotPickedUp({ id: (await booking()).id });
+    await sweep();
+
+    expect((await leg()).status).toBe('taxi');
+  });
+});
+
 describe('a late host', () => {
   async function aLateHost() {
     const hosting = await aHost();

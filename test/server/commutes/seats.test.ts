@@ -1,3 +1,4 @@
+import { advanceClock } from '@humraah/dev-server/client/http';
 import { afterEach, beforeEach, describe, expect, it } from 'vitest';
 import {
   aUser,
@@ -9,6 +10,7 @@ import {
   mysuru,
   northOf,
   resetServer,
+  server,
   whitefield,
 } from '../harness';
 import {
@@ -106,6 +108,26 @@ describe('taking a seat', () => {
   });
 });
 
+describe('a commute that is read before the next sweep', () => {
+  it('has a seat on the ride that was just published', async () => {
+    const { booking } = await aCommuter();
+
+    const { ride } = await aHost();
+
+    expect((await booking()).rideId).toBe(ride.id);
+  });
+
+  it('has a taxi for the seat that was just cancelled', async () => {
+    const { host, ride } = await aHost();
+    const { leg } = await aCommuter({ fallback: 'taxi' });
+    await clock.advanceTo(at('11:30'));
+
+    await host.cancelRide({ id: ride.id });
+
+    expect((await leg()).status).toBe('taxi');
+  });
+});
+
 describe('choosing among rides', () => {
   const aWalkAway = [northOf(koramangala, 1200), whitefield];
 
@@ -191,6 +213,16 @@ describe('a request', () => {
     expect((await booking()).rideId).toBe(ride.id);
   });
 
+  it('expires at its own moment when the development clock skips past it', async () => {
+    await aHost({ instantBook: false, departAt: at('12:00', 1) });
+    await aHost({ instantBook: false, departAt: at('12:15', 1) });
+    const { leg } = await aCommuter({ weekdays: [3] });
+
+    await advanceClock(server.url, 5 * 3600);
+
+    expect((await leg()).bookingId).toBeNull();
+  });
+
   it('never goes again to a host who has refused one', async () => {
     const { host } = await aHost({ instantBook: false });
     const { booking, leg } = await aCommuter({ weekdays: [2, 3] });
@@ -244,6 +276,32 @@ describe('a trip that the passenger books by hand', () => {
 
     expect((await leg()).taxiTripId).toBe(id);
   });
+
+  it('goes to only one of two legs that it lies between', async () => {
+    const { passenger, leg } = await aCommuter();
+    const later = await aCommuter({ leaveAt: '13:00' }, passenger);
+
+    await bookTaxi(passenger, { stops: [koramangala, whitefield], scheduledAt: at('12:20') });
+    await sweep();
+
+    expect([(await leg()).obstacle, (await later.leg()).obstacle]).toContain('other_plans');
+  });
+
+  it.each([
+    [true, 'seat'],
+    [false, 'taxi'],
+  ])(
+    'with instant booking %s, leaves a leg that had booked a taxi by itself with the %s',
+    async (instantBook, status) => {
+      const { passenger, leg } = await aCommuter({ fallback: 'taxi' });
+      await clock.advanceTo(at('11:15'));
+
+      await bookSeats(passenger, (await aHost({ instantBook })).ride);
+      await sweep();
+
+      expect((await leg()).status).toBe(status);
+    },
+  );
 
   it('keeps the leg from booking when it goes elsewhere at that time', async () => {
     const passenger = await aUser();

@@ -1,12 +1,10 @@
-import type { BookingStatus, NotificationKind } from '@humraah/contract';
-import { addHours } from 'date-fns/addHours';
+import type { BookingStatus } from '@humraah/contract';
 import type { Context } from '../../context';
 import { findBooking, updateBooking, type BookingRow } from '../../dao/booking-dao';
 import type { Tx } from '../../dao/db';
 import { lockRide, type RideRow } from '../../dao/ride-dao';
-import { listOpenRequests } from '../../dao/seat-request-dao';
 import { Refusal } from '../../refusal/refusal';
-import { emitTripStatus, notify } from '../notifications/notify';
+import { emitTripStatus } from '../notifications/notify';
 import { notifyMatchingAlerts } from './notify-alerts';
 import { reportOpening } from './report-opening';
 import { moveRide, withSeatsLeft } from './ride-status';
@@ -20,22 +18,6 @@ const MOVES: Record<BookingStatus, BookingStatus[]> = {
   // Its passenger may yet say that they did not ride.
   completed: ['cancelled'],
 };
-
-const CANCELLATIONS: NotificationKind[] = ['ride_cancelled', 'ride_not_started'];
-/** A cancellation is also texted if the ride was to leave within this time. */
-const TEXTED_WITHIN_HOURS = 12;
-
-/** A passenger who did not ask for a seat themselves is not waiting for any of these. */
-const ANSWERS_TO_A_REQUEST: NotificationKind[] = [
-  'booking_confirmed',
-  'booking_rejected',
-  'booking_expired',
-];
-
-/** A commute asks for a week of seats at once, and the host gets each of these once for them all. */
-const SENT_ONCE_FOR_A_WEEK: NotificationKind[] = ['seat_requested', 'request_expired'];
-/** Requests that are made this close together belong to one such week. */
-const ASKED_TOGETHER_MS = 600_000;
 
 /**
  * This pairs a booking with its ride. Both are read under the ride's lock before they are changed.
@@ -107,56 +89,6 @@ export async function moveBooking(
     status,
   });
   return { ride, booking };
-}
-
-export async function notifyPassenger(
-  ctx: Context,
-  tx: Tx,
-  { ride, booking }: RideBooking,
-  kind: NotificationKind,
-): Promise<void> {
-  // The evening summary tells of a short wallet once, however many of a week's seats it missed.
-  const isWalletShort = kind === 'booking_payment_failed' && booking.paymentMethod === 'wallet';
-  if (booking.isAutomatic && (isWalletShort || ANSWERS_TO_A_REQUEST.includes(kind))) return;
-  const leavesSoon = ride.departAt <= addHours(ctx.clock.now(), TEXTED_WITHIN_HOURS);
-  const isTexted = leavesSoon && CANCELLATIONS.includes(kind);
-  await notify(ctx, tx, {
-    userId: booking.passengerId,
-    aboutUserId: ride.hostId,
-    kind,
-    values: { place: booking.dropStop.label, at: booking.match.boardAt },
-    trip: { kind: 'booking', id: booking.id },
-    sms: isTexted ? { kind: 'ride_cancelled', values: { at: booking.match.boardAt } } : undefined,
-  });
-}
-
-export async function notifyHost(
-  ctx: Context,
-  tx: Tx,
-  { ride, booking }: RideBooking,
-  kind: NotificationKind,
-): Promise<void> {
-  const isSentOnce = booking.isAutomatic && SENT_ONCE_FOR_A_WEEK.includes(kind);
-  if (isSentOnce && (await hasOpenSiblingRequest(tx, { ride, booking }))) return;
-  await notify(ctx, tx, {
-    userId: ride.hostId,
-    aboutUserId: booking.passengerId,
-    kind,
-    values: { place: booking.dropStop.label, seats: booking.seats },
-    trip: { kind: 'ride', id: ride.id },
-  });
-}
-
-async function hasOpenSiblingRequest(tx: Tx, { ride, booking }: RideBooking): Promise<boolean> {
-  const open = await listOpenRequests(tx, {
-    hostId: ride.hostId,
-    passengerId: booking.passengerId,
-  });
-  return open.some(
-    ({ id, createdAt }) =>
-      id !== booking.id &&
-      Math.abs(createdAt.getTime() - booking.createdAt.getTime()) <= ASKED_TOGETHER_MS,
-  );
 }
 
 function seatsHeld({ status, isCharging, seats }: BookingRow): number {

@@ -4,7 +4,8 @@ import type { BookingRow } from '../../dao/booking-dao';
 import type { Tx } from '../../dao/db';
 import { Refusal } from '../../refusal/refusal';
 import { refundSeats } from '../money/seats';
-import { moveBooking, notifyHost, notifyPassenger, type RideBooking } from './booking-status';
+import { moveBooking, type RideBooking } from './booking-status';
+import { notifyHost, notifyPassenger } from './notify-sides';
 
 interface Ending {
   status: 'rejected' | 'cancelled';

@@ -11,7 +11,8 @@ import type { Tx } from '../../dao/db';
 import type { RideRow } from '../../dao/ride-dao';
 import type { Deadline } from '../../sweep/deadline';
 import { releaseSeats, type SeatRelease } from '../money/seats';
-import { lockBooking, moveBooking, notifyPassenger } from './booking-status';
+import { lockBooking, moveBooking } from './booking-status';
+import { notifyPassenger } from './notify-sides';
 import { judgeBooking, type RideTrace } from './judge-booking';
 import { legOf, loadRideTrace } from './ride-trace';
 

@@ -5,13 +5,8 @@ import type { Tx } from '../../dao/db';
 import { lockRideOfCharge, type RideRow } from '../../dao/ride-dao';
 import { Refusal } from '../../refusal/refusal';
 import { chargeSeats, type SeatBill, type SeatChargeListener } from '../money/seats';
-import {
-  lockBooking,
-  moveBooking,
-  notifyHost,
-  notifyPassenger,
-  type RideBooking,
-} from './booking-status';
+import { lockBooking, moveBooking, type RideBooking } from './booking-status';
+import { notifyHost, notifyPassenger } from './notify-sides';
 import { closeBooking } from './close-booking';
 
 /** Charges a request and confirms it. A card answers later, and the seats are held until then. */

@@ -11,7 +11,7 @@ import { Refusal } from '../../refusal/refusal';
 import { makeSeatsPayable } from '../money/seats';
 import { shareWithContacts } from '../tracking/share-with-contacts';
 import { lockUserInGoodStanding, requireApprovedVehicle } from '../user/standing';
-import { notifyPassenger } from './booking-status';
+import { notifyPassenger } from './notify-sides';
 import { closeBooking } from './close-booking';
 import { toSeatBill } from './confirm-booking';
 import { emitRideStatus, moveRide, refusalForStatus } from './ride-status';

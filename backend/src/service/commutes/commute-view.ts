@@ -1,11 +1,4 @@
-import {
-  addIstDays,
-  isLegOpen,
-  istDate,
-  type Commute,
-  type CommuteLeg,
-  type Page,
-} from '@humraah/contract';
+import { isLegOpen, istDate, type Commute, type CommuteLeg, type Page } from '@humraah/contract';
 import type { Context } from '../../context';
 import type { BookingRow } from '../../dao/booking-dao';
 import {
@@ -18,12 +11,12 @@ import { listRecentLegs } from '../../dao/commute-leg-dao';
 import type { Db } from '../../dao/db';
 import { listLiveLegBookings, listLiveLegTaxis } from '../../dao/leg-trip-dao';
 import { listUsers, type PublicUserRow } from '../../dao/user-dao';
-import { getWalletRow } from '../../dao/wallet-dao';
 import { Refusal } from '../../refusal/refusal';
 import { sumOpenDues } from '../money/dues';
 import { onePage } from '../requests/paging';
 import { toPublicUser } from '../user/user-view';
-import { walletNeedPaise } from './wallet-need';
+import { reviewLaggingLegs } from './review-leg';
+import { findWalletShortPaise } from './wallet-need';
 
 export async function listCommutes(ctx: Context, userId: string): Promise<Page<Commute>> {
   const commutes = await listRunningCommutes(ctx.db, userId);
@@ -31,6 +24,7 @@ export async function listCommutes(ctx: Context, userId: string): Promise<Page<C
 }
 
 export async function getCommute(ctx: Context, userId: string, id: string): Promise<Commute> {
+  await reviewLaggingLegs(ctx, userId);
   return toCommute(ctx, requireOwnCommute(await findCommute(ctx.db, id), userId));
 }
 
@@ -41,13 +35,12 @@ export function requireOwnCommute(commute: CommuteRow | undefined, userId: strin
 
 async function toCommute(ctx: Context, commute: CommuteRow): Promise<Commute> {
   const now = ctx.clock.now();
-  const [legs, savedPaise, wallet, duesPaise] = await Promise.all([
+  const [legs, savedPaise, walletShortPaise, duesPaise] = await Promise.all([
     listShownLegs(ctx.db, commute.id, now),
     sumCommuteSavings(ctx.db, commute.id),
-    getWalletRow(ctx.db, commute.userId),
+    commute.paymentMethod === 'wallet' ? findWalletShortPaise(ctx.db, commute.userId, now) : 0,
     sumOpenDues(ctx.db, commute.userId),
   ]);
-  const needPaise = walletNeedPaise(commute, legs, istDate(addIstDays(now, 1)));
   const isPauseOver = commute.pause?.until && commute.pause.until < istDate(now);
 
   return {
@@ -67,7 +60,7 @@ async function toCommute(ctx: Context, commute: CommuteRow): Promise<Commute> {
     stoppedAt: commute.stoppedAt?.toISOString() ?? null,
     legs,
     savedPaise,
-    walletShortPaise: Math.max(0, needPaise - wallet.balancePaise),
+    walletShortPaise,
     duesPaise,
   };
 }
@@ -88,7 +81,7 @@ export async function listShownLegs(db: Db, commuteId: string, now: Date): Promi
     const booking = bookings.find(({ id }) => id === leg.bookingId);
     const host = hosts.find(({ id }) => id === booking?.hostId);
     const taxi = taxis.find(({ id }) => id === leg.taxiTripId);
-    // A seat or a taxi ends a moment before the sweeper moves its leg on.
+    // A seat or a taxi can end between the leg's last review and this read.
     const hasLostTrip = (leg.bookingId ?? leg.taxiTripId) && !booking && !taxi;
     return {
       id: leg.id,

@@ -6,15 +6,14 @@ import type { Tx } from '../../dao/db';
 import {
   claimChangedBooking,
   claimEndedTaxi,
-  claimRefilledWallet,
   markBookingSeen,
   markTaxiSeen,
-  stopAwaitingBalance,
 } from '../../dao/leg-trip-dao';
+import { claimRefilledWallet, stopAwaitingBalance } from '../../dao/leg-wallet-dao';
 import { findRide } from '../../dao/ride-dao';
 import { reportOpeningForCommutes } from '../../dao/ride-opening-dao';
 import type { Deadline } from '../../sweep/deadline';
-import { notifyPassenger } from '../carpool/booking-status';
+import { notifyPassenger } from '../carpool/notify-sides';
 import { eveningSummary } from './evening-summary';
 import { emitCommuteChanged } from './leg-status';
 import { eveningBefore } from './leg-times';

@@ -1,14 +1,13 @@
 import { isLegOpen, istDate, type CommuteLeg } from '@humraah/contract';
 import type { Context } from '../../context';
-import { claimUserToSummarise, lockRunningCommutes, saveCommute } from '../../dao/commute-dao';
+import { claimUserToSummarise, lockRunningCommutes, saveSummary } from '../../dao/commute-dao';
 import type { Tx } from '../../dao/db';
 import type { NewNotification } from '../../dao/notification-dao';
-import { getWalletRow } from '../../dao/wallet-dao';
 import type { Deadline } from '../../sweep/deadline';
 import { notify } from '../notifications/notify';
 import { listShownLegs } from './commute-view';
 import { nextEvening } from './leg-times';
-import { walletNeedPaise } from './wallet-need';
+import { findWalletShortPaise } from './wallet-need';
 
 /** Sends a user one notification about tomorrow's legs, however many commutes they have. */
 export const eveningSummary: Deadline = {
@@ -18,21 +17,19 @@ export const eveningSummary: Deadline = {
   async fire(ctx: Context, tx: Tx, userId: string): Promise<void> {
     const now = ctx.clock.now();
     const summaryAt = nextEvening(ctx.rules, now);
+    const tomorrow = istDate(summaryAt);
     const tomorrowsLegs: CommuteLeg[] = [];
-    let needPaise = 0;
-    for (const commute of await lockRunningCommutes(tx, userId)) {
-      const legs = (await listShownLegs(tx, commute.id, now)).filter(
+    for (const { id } of await lockRunningCommutes(tx, userId)) {
+      const legs = (await listShownLegs(tx, id, now)).filter(
         (leg) => isLegOpen(leg) && new Date(leg.at) > now,
       );
-      tomorrowsLegs.push(...legs.filter(({ at }) => istDate(new Date(at)) === istDate(summaryAt)));
-      needPaise += walletNeedPaise(commute, legs, istDate(summaryAt));
-      await saveCommute(tx, { ...commute, summaryAt });
+      tomorrowsLegs.push(...legs.filter(({ at }) => istDate(new Date(at)) === tomorrow));
+      await saveSummary(tx, id, { summarisedDate: tomorrow, summaryAt });
     }
 
-    const shortPaise = needPaise - (await getWalletRow(tx, userId)).balancePaise;
     const summary = summarise(
       tomorrowsLegs.toSorted((a, b) => a.at.localeCompare(b.at)),
-      shortPaise,
+      await findWalletShortPaise(tx, userId, now),
     );
     if (summary) await notify(ctx, tx, { userId, ...summary });
   },

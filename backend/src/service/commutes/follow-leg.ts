@@ -21,7 +21,7 @@ import {
 } from './leg-status';
 import { closesAt } from './leg-times';
 import { cancelHeldTrip, holdTaxi } from './leg-trips';
-import { isTaxiMoved, readOwnPlans, releaseTaxi } from './own-trips';
+import { isTaxiMoved, readOwnPlans, releaseTaxi, swapTaxiForOwnSeat } from './own-trips';
 
 /** A request that the passenger made by hand gets this long for an answer, however late it is. */
 const OWN_REQUEST_MINUTES = 15;
@@ -30,12 +30,15 @@ const LATE_HOST_CHECK_MINUTES = 1;
 
 export async function followTaxi(ctx: Context, seen: LegOfCommute, tripId: string): Promise<void> {
   const trip = await findTaxiTrip(ctx.db, tripId);
-  const nextId = trip?.rebookedAsId;
+  if (!trip) throw new Error(`Taxi trip ${tripId} of a leg is missing`);
+  const nextId = trip.rebookedAsId;
   // A search that keeps going does so as a new trip, which is still this leg's taxi.
-  if (nextId) await ifUnchanged(ctx, seen, (tx) => holdTaxi(ctx, tx, seen, nextId));
-  else if (trip?.endedAt) await endLegTrip(ctx, seen, judgeEndedTaxi(trip));
-  else if (trip && isTaxiMoved(ctx.rules, trip, seen.leg)) await releaseTaxi(ctx, seen, tripId);
-  else await keepUntil(ctx, seen, null);
+  if (nextId) return ifUnchanged(ctx, seen, (tx) => holdTaxi(ctx, tx, seen, nextId));
+  if (trip.endedAt) return endLegTrip(ctx, seen, judgeEndedTaxi(trip));
+  if (isTaxiMoved(ctx.rules, trip, seen.leg)) return releaseTaxi(ctx, seen, tripId);
+
+  await swapTaxiForOwnSeat(ctx, seen, trip);
+  await keepUntil(ctx, seen, null);
 }
 
 export async function followSeat(

@@ -1,4 +1,5 @@
 import { hostLateAt, type Rules } from '@humraah/contract';
+import { subSeconds } from 'date-fns/subSeconds';
 import type { BookingRow } from '../../dao/booking-dao';
 import type { TaxiTripRow } from '../../dao/taxi-trip-dao';
 
@@ -9,7 +10,9 @@ export type TripOutcome =
 export function judgeEndedSeat(rules: Rules, booking: BookingRow, endedAt: Date): TripOutcome {
   const { status, reason } = booking;
   if (status === 'completed') return 'travelled';
-  if (reason === 'not_picked_up') return 'missed';
+  // A passenger cannot have missed a car that left without them well before its time.
+  const isEarly = endedAt < subSeconds(booking.match.boardAt, rules.carpool.leaveEarlyS);
+  if (reason === 'not_picked_up') return isEarly ? 'lost' : 'missed';
   if (reason === 'passenger_cancelled' || reason === 'did_not_ride') return 'given_up';
   // A passenger who had boarded is no longer where the leg would send a taxi.
   if (booking.strandedPlace) return 'stranded';

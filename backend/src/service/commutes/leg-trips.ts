@@ -14,7 +14,7 @@ import { cancelAsPassenger } from '../carpool/cancel-booking';
 import { createTaxiTrip } from '../taxi/book-taxi';
 import { cancelAsRider } from '../taxi/cancel-trip';
 import { createQuote } from '../taxi/quote-trip';
-import { moveLeg, type LegOfCommute } from './leg-status';
+import { LegChanged, moveLeg, type LegOfCommute } from './leg-status';
 import { isWomenOnlyLeg } from './women-only-leg';
 
 /** This is the seat or the taxi that a leg holds, if it holds one. */
@@ -47,7 +47,7 @@ export async function holdSeat(
   locked: LegOfCommute,
   bookingId: string,
 ): Promise<void> {
-  await linkBookingToLeg(tx, bookingId, locked.leg.id);
+  if (!(await linkBookingToLeg(tx, bookingId, locked.leg.id))) throw new LegChanged();
   const reviewAt = max([fallbackAt(ctx.rules, locked.leg), ctx.clock.now()]);
   await moveLeg(ctx, tx, locked, { status: 'seat', bookingId, reviewAt });
 }
@@ -81,7 +81,7 @@ export async function holdTaxi(
   locked: LegOfCommute,
   taxiTripId: string,
 ): Promise<void> {
-  await linkTaxiToLeg(tx, taxiTripId, locked.leg.id);
+  if (!(await linkTaxiToLeg(tx, taxiTripId, locked.leg.id))) throw new LegChanged();
   await moveLeg(ctx, tx, locked, { status: 'taxi', taxiTripId });
 }
 

@@ -2,7 +2,7 @@ import type { LegObstacle, RefusalCode } from '@humraah/contract';
 import { addHours } from 'date-fns/addHours';
 import type { Context } from '../../context';
 import type { CommuteRow } from '../../dao/commute-dao';
-import { hasCardFailedSince } from '../../dao/leg-trip-dao';
+import { countCardFailures } from '../../dao/seat-request-dao';
 import { Refusal } from '../../refusal/refusal';
 
 /** A declined card is left alone for this long, instead of being tried for every leg and ride. */
@@ -32,5 +32,6 @@ export async function isCardResting(
   { userId, cardId }: CommuteRow,
 ): Promise<boolean> {
   if (!cardId) return false;
-  return hasCardFailedSince(ctx.db, userId, cardId, addHours(ctx.clock.now(), -CARD_REST_HOURS));
+  const since = addHours(ctx.clock.now(), -CARD_REST_HOURS);
+  return (await countCardFailures(ctx.db, userId, cardId, since)) > 0;
 }

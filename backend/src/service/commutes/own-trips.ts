@@ -6,7 +6,9 @@ import { areIntervalsOverlapping } from 'date-fns/areIntervalsOverlapping';
 import type { Context } from '../../context';
 import { wakeOpenLegs, type LegRow } from '../../dao/commute-leg-dao';
 import { listOwnTrips, unlinkTaxiFromLeg, type OwnTrip } from '../../dao/leg-trip-dao';
+import { findOpenSwap, openSwap } from '../../dao/seat-swap-dao';
 import type { TaxiTripRow } from '../../dao/taxi-trip-dao';
+import { lockBooking } from '../carpool/booking-status';
 import { dropOffOf, pickupOf } from '../taxi/trip-rules';
 import { ifUnchanged, moveLeg, type LegOfCommute } from './leg-status';
 import { seatWindow } from './leg-times';
@@ -50,6 +52,27 @@ export async function readOwnPlans(
 export function adoptOwnTrip(ctx: Context, seen: LegOfCommute, trip: OwnTrip): Promise<void> {
   const hold = trip.kind === 'taxi' ? holdTaxi : holdSeat;
   return ifUnchanged(ctx, seen, (tx) => hold(ctx, tx, seen, trip.id));
+}
+
+/**
+ * A taxi that the commute booked by itself gives way to a seat that is booked by hand. That makes
+ * an ordinary swap, so the taxi is cancelled only once the seat is confirmed.
+ */
+export async function swapTaxiForOwnSeat(
+  ctx: Context,
+  seen: LegOfCommute,
+  taxi: TaxiTripRow,
+): Promise<void> {
+  const isAutomatic = !taxi.collectsDues && !taxi.guest;
+  if (!isAutomatic || taxi.driverId) return;
+  const { sameJourney } = await readOwnPlans(ctx, seen);
+  if (sameJourney?.kind !== 'booking') return;
+
+  await ifUnchanged(ctx, seen, async (tx) => {
+    const { booking } = await lockBooking(tx, sameJourney.id);
+    if (booking.endedAt || booking.replacesTripId || (await findOpenSwap(tx, taxi.id))) return;
+    await openSwap(tx, booking.id, taxi.id);
+  });
 }
 
 /** Tells whether the passenger has changed a leg's taxi to other places or another time. */

@@ -60,14 +60,15 @@ async function replanLeg(ctx: Context, tx: Tx, locked: LegOfCommute): Promise<vo
 
   const plan = planDay(commute, leg.date).find(({ direction }) => direction === leg.direction);
   const hasMovedIntoPast = plan && plan.at <= now && !isEqual(plan.at, leg.at);
-  if (!plan || commute.stoppedAt || hasMovedIntoPast) {
+  const suitsPlan = plan && stillSuits(ctx.rules, locked, held, plan);
+  if (!plan || commute.stoppedAt || (hasMovedIntoPast && !suitsPlan)) {
     await cancelHeldTrip(ctx, tx, held);
     return deleteLeg(tx, leg.id);
   }
 
   const isPaused = isPausedOn(commute, leg.date);
   const staysClosed = leg.status === 'skipped' || (!isLegOpen(leg) && plan.at <= now);
-  const staysOpen = isLegOpen(leg) && !isPaused && stillSuits(ctx.rules, locked, held, plan);
+  const staysOpen = isLegOpen(leg) && !isPaused && suitsPlan;
   const taxiFarePaise = hasSamePlaces(leg, plan) ? leg.taxiFarePaise : 0;
   if (staysClosed || staysOpen) return moveLeg(ctx, tx, locked, { ...leg, ...plan, taxiFarePaise });
 

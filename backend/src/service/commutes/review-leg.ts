@@ -2,7 +2,7 @@ import { isLegOpen, istDate } from '@humraah/contract';
 import { addSeconds } from 'date-fns/addSeconds';
 import type { Context } from '../../context';
 import { listRunningCommutes } from '../../dao/commute-dao';
-import { listRecentLegs, setReviewAt } from '../../dao/commute-leg-dao';
+import { findLeg, listLaggingLegs, listRecentLegs, setReviewAt } from '../../dao/commute-leg-dao';
 import type { Tx } from '../../dao/db';
 import { DISLIKED_UP_TO_STARS } from './choose-seat';
 import { fillLeg } from './fill-leg';
@@ -37,6 +37,15 @@ export async function reviewCommuteAfterCommit(
   );
 }
 
+/** Reading one commute calls this, so that a change shows at once and not after the next sweep. */
+export async function reviewLaggingLegs(ctx: Context, userId: string): Promise<void> {
+  // Looking this far ahead also finds the legs whose review is under way.
+  const legs = await listLaggingLegs(ctx.db, userId, addSeconds(ctx.clock.now(), REPEAT_AFTER_S));
+  if (legs.length === 0) return;
+  const ids = legs.map(({ id }) => id);
+  await ctx.db.transaction((tx) => reviewAfterCommit(ctx, tx, ids));
+}
+
 /** After a poor rating, the rater's legs give up the seats that they took with that host. */
 export async function reviewAfterRating(
   ctx: Context,
@@ -57,8 +66,11 @@ async function reviewLeg(ctx: Context, id: string, price: LegPricer): Promise<vo
     await reviewByStatus(ctx, seen, price);
   } catch (error) {
     if (!(error instanceof LegChanged)) throw error;
-    await reviewLeg(ctx, id, price);
+    return reviewLeg(ctx, id, price);
   }
+  // A leg that has lost its seat looks again at once, before a later leg can spend its refund.
+  if (seen.leg.bookingId && (await findLeg(ctx.db, id))?.status === 'looking')
+    await reviewLeg(ctx, id, price);
 }
 
 function reviewByStatus(ctx: Context, seen: LegOfCommute, price: LegPricer): Promise<void> {

@@ -43,7 +43,7 @@ export async function swapLegSeat(
   }
 
   const choices = await listLegSeatChoices(ctx, seen);
-  return changeLeg(ctx, seen, async (tx, locked) => {
+  const commute = await changeLeg(ctx, seen, async (tx, locked) => {
     await lockRide(tx, seat.rideId);
     const held = await lockOpenLegsTrip(tx, locked);
     if (held.seat?.ride.id === seat.rideId && !held.seat.booking.endedAt) return;
@@ -51,4 +51,7 @@ export async function swapLegSeat(
     await cancelHeldTrip(ctx, tx, held);
     await bookSeatForLeg(ctx, tx, locked, { ...seat, isAutomatic: false });
   });
+  const swapped = commute.legs.find((leg) => leg.id === id);
+  if (swapped?.obstacle === 'card_failed') throw new Refusal('seat_payment_failed');
+  return commute;
 }
