@@ -1,4 +1,4 @@
-import { istParts } from '@humraah/contract';
+import { formatRupees, istParts } from '@humraah/contract';
 
 import {
   commuteTerms,
@@ -99,6 +99,49 @@ describe('Home', () => {
     await tap(/^Book Mini · ₹/);
 
     expect(await see('Your taxi is scheduled')).toBeOnTheScreen();
+  });
+});
+
+describe('a cancelled seat’s screen', () => {
+  it('shows the taxi that the commute booked in its place', async () => {
+    const { host, ride } = await aHost('Ravi Kumar');
+    await launchWithCommute({ fallback: 'taxi' });
+    const [booking] = (await host.listRideBookings({ id: ride.id })).items;
+    await clock.advance({ minutes: 150 });
+    await host.cancelRide({ id: ride.id });
+    await clock.advance({ seconds: 1 });
+
+    await openScreen('Booking', { bookingId: booking.id });
+
+    expect(await see('Your commute’s new plan')).toBeOnTheScreen();
+    expect(await see('Mini taxi')).toBeOnTheScreen();
+  });
+});
+
+describe('a leg on the eighth day', () => {
+  /** Today's leg has left, so the last of the seven booked legs is a week from today. */
+  async function openWeekFromTomorrow() {
+    const departAt = inMinutes(23 * 60);
+    const repeat = { weekdays: EVERY_DAY, weeks: 1 };
+    await offerCommuteRide(await anApprovedUser(), { departAt, repeat });
+    const passenger = await aUser();
+    const { legs } = await passenger.createCommute(commuteTerms(departAt));
+    await launchApp({ signedInAs: passenger });
+    await openScreen('Commute');
+    return legs;
+  }
+
+  it('is listed under next week', async () => {
+    await openWeekFromTomorrow();
+
+    expect(await see('Next week')).toBeOnTheScreen();
+  });
+
+  it('is left out of this week’s saving', async () => {
+    const legs = await openWeekFromTomorrow();
+
+    const savedPaise = legs.slice(0, 6).reduce((sum, leg) => sum + leg.taxiFarePaise - 6000, 0);
+    expect(await see(formatRupees(savedPaise))).toBeOnTheScreen();
   });
 });
 

@@ -103,11 +103,15 @@ export const scenes: Scenes = {
     await see(t('commutes.saved.week'));
     await shot('commute-confirmed');
 
+    const [{ id, legs }] = (await rider.listCommutes()).items;
     await tap('Dev menu');
     await tap('My commute’s host cancels');
     await see(t('commutes.status.taxi'));
     await shot('commute-seat-became-taxi');
-    await rider.stopCommute((await rider.listCommutes()).items[0]);
+    await phone.openLink(`humraah://trip/booking/${legs[0].bookingId}`);
+    await see(t('commutes.instead'));
+    await shot('commute-cancelled-seat');
+    await rider.stopCommute({ id });
   },
 
   async 'a week with every kind of leg'(openPhone) {
@@ -143,7 +147,7 @@ export const scenes: Scenes = {
     await shot('commute-pause');
     await tap(t('commutes.pause.confirm'));
     await see(t('commutes.pause.resume'));
-    await phone.scrollTo(t('commutes.saved.total'));
+    await phone.scrollTo(t('commutes.title'));
     await shot('commute-paused');
     await tap(t('commutes.stop.open'));
     await shot('commute-stop');
@@ -174,7 +178,7 @@ export const scenes: Scenes = {
     const { ride, withdraw } = await aRide(commute);
     const passenger = await aPassenger();
     const { id } = await bookSeats(passenger, ride);
-    const { t, tap, see, shot, openLink } = await openPhone({ signedInAs: passenger });
+    const { t, tap, see, shot, scrollTo, openLink } = await openPhone({ signedInAs: passenger });
     await tap(t('shell.tabs.Carpool'));
     await tap(t('commutes.setUp'));
     await tap(t('commutes.form.start'));
@@ -182,7 +186,7 @@ export const scenes: Scenes = {
     await shot('commute-form-no-places');
 
     await openLink(`humraah://trip/booking/${id}`);
-    await see(t('commutes.makeThis'));
+    await scrollTo(t('commutes.makeThis'));
     await shot('commute-offered-after-booking');
     await withdraw();
   },

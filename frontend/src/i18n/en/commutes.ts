@@ -7,6 +7,9 @@ export const commutes = {
   addAnother: 'Add another commute',
   lateOutcome: 'Your commute was set up after all.',
   today: 'Your commute, %{time}',
+  nextWeek: 'Next week',
+  instead: 'Your commute’s new plan',
+  seeWeek: 'See my week',
   everyDay: 'Every day',
   backAt: 'back\u00a0%{time}',
   saved: {

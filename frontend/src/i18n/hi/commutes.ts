@@ -9,6 +9,9 @@ export const commutes: typeof english = {
   addAnother: 'एक और रोज़ का सफ़र जोड़ें',
   lateOutcome: 'आपका रोज़ का सफ़र सेट हो गया था।',
   today: 'आज का सफ़र, %{time}',
+  nextWeek: 'अगला हफ़्ता',
+  instead: 'इस सफ़र का नया इंतज़ाम',
+  seeWeek: 'मेरा हफ़्ता देखें',
   everyDay: 'हर दिन',
   backAt: 'वापसी\u00a0%{time}',
   saved: {

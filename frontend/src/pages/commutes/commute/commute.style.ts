@@ -29,12 +29,4 @@ export const useStyles = makeStyles(({ colors, radii, sizes, spacing }) => ({
     backgroundColor: colors.surfaceMuted,
   },
   dayName: { flex: 1 },
-  leg: {
-    flexDirection: 'row',
-    alignItems: 'center',
-    gap: spacing.md,
-    paddingVertical: spacing.md,
-    paddingHorizontal: spacing.lg,
-  },
-  struck: { textDecorationLine: 'line-through' },
 }));

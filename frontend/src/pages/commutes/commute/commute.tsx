@@ -14,6 +14,7 @@ import {
   Row,
   Screen,
   ScrollIntoView,
+  SectionTitle,
 } from '@/components';
 import { describeTimetable } from '@/features/commutes/describe-leg';
 import { TaxiQuestion } from '@/features/commutes/taxi-question';
@@ -26,7 +27,7 @@ import { CommuteOverlay } from './components/commute-overlay';
 import { DayCard } from './components/day-card';
 import { Savings } from './components/savings';
 import { WeekCard } from './components/week-card';
-import { useCommute } from './use-commute';
+import { useCommute, type Day } from './use-commute';
 
 export function CommutePage(props: ScreenProps<'Commute'>): ReactElement {
   const styles = useStyles();
@@ -34,8 +35,11 @@ export function CommutePage(props: ScreenProps<'Commute'>): ReactElement {
     query,
     commutes,
     commute,
-    days,
+    stripDays,
+    thisWeek,
+    nextWeek,
     shownDay,
+    showsSavings,
     overlay,
     showDay,
     setOverlay,
@@ -59,6 +63,12 @@ export function CommutePage(props: ScreenProps<'Commute'>): ReactElement {
     );
   }
 
+  const drawDay = (day: Day): ReactElement => {
+    const card = <DayCard key={day.date} {...day} commute={commute} onOpen={setOverlay} />;
+    if (day.date !== shownDay.date) return card;
+    return <ScrollIntoView key={shownDay.taps}>{card}</ScrollIntoView>;
+  };
+
   return (
     <Screen
       title={t('commutes.title')}
@@ -69,8 +79,8 @@ export function CommutePage(props: ScreenProps<'Commute'>): ReactElement {
       onRefresh={query.refetch}
       hero={
         <>
-          <Savings commute={commute} />
-          <WeekCard commute={commute} onChooseDay={showDay} />
+          {showsSavings && <Savings week={thisWeek} savedPaise={commute.savedPaise} />}
+          <WeekCard commute={commute} days={stripDays} onChooseDay={showDay} />
         </>
       }
       toolbar={
@@ -94,11 +104,9 @@ export function CommutePage(props: ScreenProps<'Commute'>): ReactElement {
           <TaxiQuestion key={leg.id} commute={commute} leg={leg} />
         ))}
       <CommuteNotices commute={commute} />
-      {days.map((day) => {
-        const card = <DayCard key={day.date} {...day} commute={commute} onOpen={setOverlay} />;
-        if (day.date !== shownDay.date) return card;
-        return <ScrollIntoView key={shownDay.taps}>{card}</ScrollIntoView>;
-      })}
+      {thisWeek.map(drawDay)}
+      {nextWeek.length > 0 && <SectionTitle title={t('commutes.nextWeek')} />}
+      {nextWeek.map(drawDay)}
       <MenuGroup>
         <MenuRow
           icon={TreePalm}

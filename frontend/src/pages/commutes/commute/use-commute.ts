@@ -1,9 +1,23 @@
-import { MAX_COMMUTES, type Commute, type CommuteLeg } from '@humraah/contract';
+import {
+  addIstDays,
+  istDate,
+  MAX_COMMUTES,
+  type Commute,
+  type CommuteLeg,
+} from '@humraah/contract';
 import type { UseQueryResult } from '@tanstack/react-query';
 import { useState } from 'react';
 
 import { useCommutes } from '@/api/commutes';
+import { useNow } from '@/hooks/use-now';
 import type { ScreenProps } from '@/router/routes';
+
+const DAYS_FROM_TODAY = [0, 1, 2, 3, 4, 5, 6];
+
+export interface Day {
+  date: string;
+  legs: CommuteLeg[];
+}
 
 /** Says which sheet or dialog lies over the week. */
 export type Overlay =
@@ -13,9 +27,15 @@ interface CommutePageState {
   query: UseQueryResult<Commute[]>;
   commutes: Commute[];
   commute: Commute | undefined;
-  days: { date: string; legs: CommuteLeg[] }[];
+  /** These are the seven days of the strip, from today. */
+  stripDays: Date[];
+  thisWeek: Day[];
+  /** A leg is booked seven days ahead to the minute, so once today's has left, next week's is there. */
+  nextWeek: Day[];
   /** The day that was last tapped in the strip is scrolled into view, again at each tap. */
   shownDay: { date?: string; taps: number };
+  /** The savings give way to a question or a notice, which they would push off a small screen. */
+  showsSavings: boolean;
   overlay: Overlay | null;
   showDay: (date: string) => void;
   setOverlay: (overlay: Overlay | null) => void;
@@ -27,6 +47,7 @@ interface CommutePageState {
 
 export function useCommute({ route, navigation }: ScreenProps<'Commute'>): CommutePageState {
   const query = useCommutes();
+  const now = useNow(60_000);
   const [overlay, setOverlay] = useState<Overlay | null>(null);
   const [shownDay, setShownDay] = useState<CommutePageState['shownDay']>({ taps: 0 });
   const commutes = query.data ?? [];
@@ -36,16 +57,21 @@ export function useCommute({ route, navigation }: ScreenProps<'Commute'>): Commu
     commutes[0];
   // Paused days need no cards, because the strip and the notice show them.
   const legs = commute?.legs.filter(({ status }) => status !== 'paused') ?? [];
+  const days = [...new Set(legs.map(({ date }) => date))].map((date) => ({
+    date,
+    legs: legs.filter((leg) => leg.date === date),
+  }));
+  const nextWeekFrom = istDate(addIstDays(now, DAYS_FROM_TODAY.length));
 
   return {
     query,
     commutes,
     commute,
-    days: [...new Set(legs.map(({ date }) => date))].map((date) => ({
-      date,
-      legs: legs.filter((leg) => leg.date === date),
-    })),
+    stripDays: DAYS_FROM_TODAY.map((count) => addIstDays(now, count)),
+    thisWeek: days.filter(({ date }) => date < nextWeekFrom),
+    nextWeek: days.filter(({ date }) => date >= nextWeekFrom),
     shownDay,
+    showsSavings: commute !== undefined && !needsAttention(commute) && !commute.pause,
     overlay,
     showDay: (date) => setShownDay({ date, taps: shownDay.taps + 1 }),
     setOverlay,

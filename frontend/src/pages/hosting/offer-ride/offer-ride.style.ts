@@ -5,7 +5,7 @@ export const MAP_HEIGHT = 180;
 export const useStyles = makeStyles(({ colors, radii, sizes, spacing }) => ({
   cardBody: { padding: spacing.lg },
   fill: { flex: 1 },
-  stop: { flex: 1, minHeight: sizes.input },
+  stop: { flex: 1, minHeight: sizes.input, paddingVertical: spacing.sm },
   recommended: { padding: spacing.md, borderRadius: radii.md, backgroundColor: colors.primaryTint },
   suggested: { alignSelf: 'center', marginRight: spacing.sm },
   keeps: { padding: spacing.md, borderRadius: radii.md, backgroundColor: colors.primaryTint },

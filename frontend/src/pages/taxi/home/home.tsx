@@ -4,6 +4,7 @@ import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
 import { Icon, IconButton, MapScreen, Text, Touchable } from '@/components';
+import { TaxiQuestion } from '@/features/commutes/taxi-question';
 import { LocationNotice } from '@/features/places/location-notice';
 import { PickupTimeChip } from '@/features/taxi/pickup-time-chip';
 import { device } from '@/device/current';
@@ -23,8 +24,17 @@ const MIN_MAP_HEIGHT = 160;
 export function HomePage(): ReactElement {
   const { Map } = device();
   const styles = useStyles();
-  const { here, centre, recentre, scheduledAt, setScheduledAt, search, goTo, ...details } =
-    useHome();
+  const {
+    here,
+    centre,
+    recentre,
+    scheduledAt,
+    setScheduledAt,
+    search,
+    goTo,
+    todaysLeg,
+    ...details
+  } = useHome();
   return (
     <MapScreen
       floating
@@ -54,6 +64,7 @@ export function HomePage(): ReactElement {
         )
       }
     >
+      {todaysLeg && <TaxiQuestion {...todaysLeg} />}
       <LocationNotice here={here} />
       <PickupRow here={here} onPress={() => search('pickup')} />
       <View style={styles.searchBar}>
@@ -66,7 +77,7 @@ export function HomePage(): ReactElement {
         </View>
       </View>
       <Shortcuts pickup={here.place} fares={details.fares} onChoose={goTo}>
-        {details.todaysLeg && <TodaysLeg {...details.todaysLeg} />}
+        {todaysLeg && !todaysLeg.leg.question && <TodaysLeg {...todaysLeg} />}
         {details.nextTrip && <NextTrip trip={details.nextTrip} />}
       </Shortcuts>
     </MapScreen>

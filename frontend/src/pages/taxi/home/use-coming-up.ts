@@ -1,8 +1,9 @@
-import { isLegOpen, istDate, type TripSummary } from '@humraah/contract';
+import { istDate, type TripSummary } from '@humraah/contract';
 
 import { useCommutes } from '@/api/commutes';
 import { useTrips } from '@/api/trips';
 import type { LegOfCommute } from '@/features/commutes/describe-leg';
+import { listOpenLegs } from '@/features/commutes/open-legs';
 import { useNow } from '@/hooks/use-now';
 
 /** Neither of these is a live trip, because that has its own bar above the tabs. */
@@ -14,9 +15,7 @@ export interface ComingUp {
 export function useComingUp(): ComingUp {
   const today = istDate(useNow(600_000));
   const trips = useTrips({ when: 'upcoming' }).data ?? [];
-  const legs = (useCommutes().data ?? [])
-    .flatMap((commute) => commute.legs.filter(isLegOpen).map((leg) => ({ commute, leg })))
-    .sort((a, b) => a.leg.at.localeCompare(b.leg.at));
+  const legs = listOpenLegs(useCommutes().data ?? []);
   const tripIdOf = ({ leg }: LegOfCommute): string | null => leg.bookingId ?? leg.taxiTripId;
 
   const todaysLeg = legs.find((each) => {

@@ -14,6 +14,7 @@ import type { ReactElement } from 'react';
 
 import { refreshCarpool, type Journey } from '@/api/carpool';
 import { Button, Card, Divider, Notice, Outcome, Screen, SectionTitle } from '@/components';
+import type { Action } from '@/components/button';
 import { openRideSearch } from '@/features/carpool/open-carpool';
 import { TaxiInstead } from '@/features/carpool/taxi-instead';
 import { PaymentPanel } from '@/features/money';
@@ -23,7 +24,9 @@ import { useNow } from '@/hooks/use-now';
 import { SafetyAfterTrip } from '@/features/sos/safety-after-trip';
 import { getLanguage, t } from '@/i18n';
 import { describeRefund, type BookedRide } from '../booked-ride';
+import { useOpenLeg } from '../use-open-leg';
 import { BookedEnds } from './booked-ends';
+import { CommuteInstead } from './commute-instead';
 import { KeptTaxi } from './kept-taxi';
 import { OtherRides } from './other-rides';
 import { PastHost } from './past-host';
@@ -43,6 +46,7 @@ interface EndedEarlyProps extends BookedRide {
 export function EndedEarly({ booking, ride, journey, reason }: EndedEarlyProps): ReactElement {
   const navigation = useNavigation();
   const now = useNow(60_000);
+  const openLeg = useOpenLeg(booking);
   const { strandedPlace } = booking;
   const remaining = { ...journey, origin: strandedPlace ?? journey.origin };
   const leaveAt = strandedPlace && booking.endedAt ? booking.endedAt : booking.boardAt;
@@ -50,27 +54,33 @@ export function EndedEarly({ booking, ride, journey, reason }: EndedEarlyProps):
   const search = { ...input, date: istDate(max([leaveAt, now])) };
   // Staff cancel a booking by suspending its passenger, who then cannot book anything else.
   const canBook = reason !== 'staff_cancelled';
-  const needsAlternatives = canBook && now < addHours(leaveAt, STILL_TRAVELLING_HOURS);
+  const needsAlternatives = canBook && !openLeg && now < addHours(leaveAt, STILL_TRAVELLING_HOURS);
   const mayHaveMetHost = booking.status !== 'rejected';
-  const canPayAgain = reason === 'payment_failed' && ride.status === 'open';
+  const nextStep = findNextStep();
+
+  function openWeek(): void {
+    navigation.navigate('Commute', { commuteId: openLeg?.commute.id });
+  }
+
+  function findNextStep(): Action | null {
+    if (openLeg) return { label: t('commutes.seeWeek'), onPress: openWeek };
+    if (reason === 'payment_failed' && ride.status === 'open')
+      return {
+        label: t('carpool.booking.payAnotherWay'),
+        onPress: () => navigation.navigate('RideDetail', { rideId: ride.id, ...input }),
+      };
+    if (!canBook) return null;
+    return { label: t('carpool.ride.findAnother'), onPress: () => openRideSearch(search) };
+  }
+
   return (
     <Screen
       title={t('carpool.booking.title')}
       onRefresh={refreshCarpool}
-      footer={
-        canPayAgain ? (
-          <Button
-            label={t('carpool.booking.payAnotherWay')}
-            onPress={() => navigation.navigate('RideDetail', { rideId: ride.id, ...input })}
-          />
-        ) : (
-          canBook && (
-            <Button label={t('carpool.ride.findAnother')} onPress={() => openRideSearch(search)} />
-          )
-        )
-      }
+      footer={nextStep && <Button {...nextStep} />}
     >
       <Ending ride={ride} reason={reason} />
+      {openLeg && <CommuteInstead {...openLeg} onPress={openWeek} />}
       {mayHaveMetHost && (
         <SafetyAfterTrip tripRef={booking.id} endedAt={booking.endedAt} vehicle={ride.vehicle} />
       )}

@@ -1,4 +1,3 @@
-import { isLegOpen } from '@humraah/contract';
 import { useNavigation } from '@react-navigation/native';
 import CalendarSync from 'lucide-react-native/icons/calendar-sync';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
@@ -7,6 +6,7 @@ import type { ReactElement } from 'react';
 import { useCommutes } from '@/api/commutes';
 import { Card, Column, Icon, IconTile, Row, Text } from '@/components';
 import { nameLeg } from '@/features/commutes/describe-leg';
+import { listOpenLegs } from '@/features/commutes/open-legs';
 import { t } from '@/i18n';
 import { formatDayTime } from '@/i18n/format';
 
@@ -15,9 +15,7 @@ export function CommuteShortcut(): ReactElement {
   const navigation = useNavigation();
   const commutes = useCommutes({ refetchOnMount: false }).data;
   const hasNone = commutes?.length === 0;
-  const [next] = (commutes ?? [])
-    .flatMap(({ legs }) => legs.filter(isLegOpen))
-    .sort((a, b) => a.at.localeCompare(b.at));
+  const next = listOpenLegs(commutes ?? [])[0]?.leg;
   const idleHint = commutes?.some(({ pause }) => pause)
     ? 'commutes.status.paused'
     : 'commutes.pitch';

@@ -1,15 +1,21 @@
-import { formatRupees, type Commute } from '@humraah/contract';
+import { formatRupees } from '@humraah/contract';
 import PiggyBank from 'lucide-react-native/icons/piggy-bank';
 import type { ReactElement } from 'react';
 
 import { Column, Icon, Row, Text } from '@/components';
 import { t } from '@/i18n';
 import { useStyles } from '../commute.style';
+import type { Day } from '../use-commute';
+
+interface SavingsProps {
+  week: Day[];
+  savedPaise: number;
+}
 
 /** Shows what the week's confirmed seats save against taxis, beside what ridden ones have saved. */
-export function Savings({ commute }: { commute: Commute }): ReactElement | null {
+export function Savings({ week, savedPaise }: SavingsProps): ReactElement | null {
   const styles = useStyles();
-  const { legs, savedPaise } = commute;
+  const legs = week.flatMap((day) => day.legs);
   const weekPaise = legs.reduce(
     (sum, { seat }) => sum + (seat?.isConfirmed ? seat.savedPaise : 0),
     0,

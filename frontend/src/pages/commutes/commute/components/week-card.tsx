@@ -1,24 +1,22 @@
-import { addIstDays, istDate, istParts, type Commute } from '@humraah/contract';
+import { istDate, istParts, type Commute } from '@humraah/contract';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
 import { Card, Divider, IconTile, RouteRail, Text, Touchable } from '@/components';
 import { nameLeg, signOf } from '@/features/commutes/describe-leg';
-import { useNow } from '@/hooks/use-now';
 import { formatDay, formatWeekday } from '@/i18n/format';
 import { SIGN_SIZE, useStyles } from '../commute.style';
 
-const DAYS_FROM_TODAY = [0, 1, 2, 3, 4, 5, 6];
-
 interface WeekCardProps {
   commute: Commute;
+  /** The first of these is today. */
+  days: Date[];
   onChooseDay: (date: string) => void;
 }
 
 /** Shows the commute's two places above a strip of the week, which has a sign for each leg. */
 export function WeekCard(props: WeekCardProps): ReactElement {
   const styles = useStyles();
-  const now = useNow(60_000);
   const { origin, destination } = props.commute;
   return (
     <Card variant="floating" padded={false}>
@@ -27,8 +25,8 @@ export function WeekCard(props: WeekCardProps): ReactElement {
       </View>
       <Divider />
       <View style={styles.strip}>
-        {DAYS_FROM_TODAY.map((days) => (
-          <StripDay key={days} {...props} day={addIstDays(now, days)} isToday={days === 0} />
+        {props.days.map((day, idx) => (
+          <StripDay key={istDate(day)} {...props} day={day} isToday={idx === 0} />
         ))}
       </View>
     </Card>

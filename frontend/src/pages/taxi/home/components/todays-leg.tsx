@@ -6,15 +6,12 @@ import type { ReactElement } from 'react';
 import { Column, Icon, Text, Touchable } from '@/components';
 import { nameLeg, timeOf, type LegOfCommute } from '@/features/commutes/describe-leg';
 import { LegPicture } from '@/features/commutes/leg-picture';
-import { TaxiQuestion } from '@/features/commutes/taxi-question';
 import { t } from '@/i18n';
 import { useStyles } from '../home.style';
 
 export function TodaysLeg({ commute, leg }: LegOfCommute): ReactElement {
   const styles = useStyles();
   const navigation = useNavigation();
-  if (leg.question) return <TaxiQuestion commute={commute} leg={leg} />;
-
   const price = leg.pricePaise === null ? [] : [formatRupees(leg.pricePaise)];
   return (
     <Touchable
