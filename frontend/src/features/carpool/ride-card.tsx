@@ -6,12 +6,12 @@ import { UserAvatar } from '@/features/photos/user-avatar';
 import type { RideSearch } from '@/api/carpool';
 import { t } from '@/i18n';
 import { nameVehicle } from '@/features/trips/names';
-import { describeDeparture } from './leg';
+import { describeDeparture } from './describe-match';
 import { openRide } from './open-carpool';
-import { LegEnds } from './ride-stops';
+import { MatchEnds } from './ride-stops';
 import { OwnBookingTag, SavingTag, SeatTags } from './ride-tags';
 
-/** Shows a ride in the search results, with the leg that matches the search. */
+/** Shows a ride in the search results, with the part that matches the search. */
 export function RideCard({
   ride,
   search,
@@ -27,13 +27,13 @@ export function RideCard({
   return (
     <Card variant="large" onPress={onPress}>
       <HostAndPrice ride={ride} />
-      <LegEnds compact ride={ride} leg={match} day={istMoment(search.date)} />
+      <MatchEnds compact ride={ride} match={match} day={istMoment(search.date)} />
       {departure ? <Text variant="caption">{departure}</Text> : null}
       <Row wrap>
         {ride.ownBooking ? (
           <OwnBookingTag status={ride.ownBooking} />
         ) : (
-          <SavingTag leg={match} amountPaise={search.seats * ride.pricePerSeatPaise} />
+          <SavingTag match={match} amountPaise={search.seats * ride.pricePerSeatPaise} />
         )}
         <SeatTags ride={ride} />
       </Row>

@@ -3,7 +3,7 @@ import type { ReactElement, ReactNode } from 'react';
 
 import { RouteRail } from '@/components';
 import { formatTimeOn } from './format-time-on';
-import { describeBoarding, describeLeaving, stopsOfLeg } from './leg';
+import { describeBoarding, describeLeaving, stopsOfMatch } from './describe-match';
 
 interface RideStopsProps {
   ride: CarpoolRide;
@@ -24,12 +24,12 @@ export function RideStops({ ride, compact, renderExtra }: RideStopsProps): React
 }
 
 /** Lists one passenger's stops, with their times and the walk at each end. */
-export function LegStops({ ride, leg }: { ride: CarpoolRide; leg: RideMatch }): ReactElement {
-  const places = stopsOfLeg(ride, leg);
-  const times = [leg.boardAt, ...ride.stopTimes.slice(leg.pickupIdx + 1)].map((at) =>
-    formatTimeOn(leg.boardAt, at),
+export function MatchStops({ ride, match }: { ride: CarpoolRide; match: RideMatch }): ReactElement {
+  const places = stopsOfMatch(ride, match);
+  const times = [match.boardAt, ...ride.stopTimes.slice(match.pickupIdx + 1)].map((at) =>
+    formatTimeOn(match.boardAt, at),
   );
-  const captions = { 0: describeBoarding(leg), [places.length - 1]: describeLeaving(leg) };
+  const captions = { 0: describeBoarding(match), [places.length - 1]: describeLeaving(match) };
   return (
     <RouteRail
       stops={places.map(({ label }, idx) => ({ label, time: times[idx], caption: captions[idx] }))}
@@ -37,26 +37,26 @@ export function LegStops({ ride, leg }: { ride: CarpoolRide; leg: RideMatch }): 
   );
 }
 
-interface LegEndsProps {
+interface MatchEndsProps {
   ride: CarpoolRide;
-  leg: RideMatch;
+  match: RideMatch;
   /** The passenger expects to travel on this day, so a time on any other names its day. */
   day: Date | string;
   compact?: boolean;
 }
 
 /** Shows only where and when a passenger boards and gets off. */
-export function LegEnds({ ride, leg, day, compact }: LegEndsProps): ReactElement {
+export function MatchEnds({ ride, match, day, compact }: MatchEndsProps): ReactElement {
   const ends = [
     {
-      label: leg.boardingPoint.label,
-      time: formatTimeOn(day, leg.boardAt),
-      caption: describeBoarding(leg),
+      label: match.boardingPoint.label,
+      time: formatTimeOn(day, match.boardAt),
+      caption: describeBoarding(match),
     },
     {
-      label: ride.stops[leg.dropIdx]?.label ?? '',
-      time: formatTimeOn(day, leg.dropAt),
-      caption: describeLeaving(leg),
+      label: ride.stops[match.dropIdx]?.label ?? '',
+      time: formatTimeOn(day, match.dropAt),
+      caption: describeLeaving(match),
     },
   ];
   return <RouteRail compact={compact} stops={ends} />;

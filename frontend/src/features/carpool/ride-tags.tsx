@@ -17,25 +17,25 @@ import { Tag } from '@/components';
 import { t } from '@/i18n';
 import { formatDuration } from '@/i18n/format';
 
-export function DurationTag({ leg }: { leg: RideMatch }): ReactElement {
+export function DurationTag({ match }: { match: RideMatch }): ReactElement {
   return (
     <Tag
       tone="info"
       icon={Clock}
-      label={formatDuration(differenceInSeconds(leg.dropAt, leg.boardAt))}
+      label={formatDuration(differenceInSeconds(match.dropAt, match.boardAt))}
     />
   );
 }
 
 /** Shows the saving over a taxi, or nothing when the seats together cost as much. */
 export function SavingTag({
-  leg,
+  match,
   amountPaise,
 }: {
-  leg: RideMatch;
+  match: RideMatch;
   amountPaise: number;
 }): ReactElement | null {
-  const savingPaise = leg.taxiFarePaise - amountPaise;
+  const savingPaise = match.taxiFarePaise - amountPaise;
   if (savingPaise <= 0) return null;
   return (
     <Tag

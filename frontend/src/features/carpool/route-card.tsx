@@ -4,30 +4,30 @@ import type { ReactElement, ReactNode } from 'react';
 import { Card, Column, Row, Text } from '@/components';
 import { formatDay } from '@/i18n/format';
 import { makeStyles } from '@/theme';
-import { LegMap } from './leg-map';
-import { LegStops, RideStops } from './ride-stops';
+import { MatchMap } from './match-map';
+import { MatchStops, RideStops } from './ride-stops';
 import { DurationTag } from './ride-tags';
 
 interface RouteCardProps {
   ride: CarpoolRide;
-  leg: RideMatch | null;
+  match: RideMatch | null;
   children?: ReactNode;
 }
 
-/** Shows the map, day and stops of a passenger's leg of a ride. */
-export function RouteCard({ ride, leg, children }: RouteCardProps): ReactElement {
+/** Shows the map, day and stops of a passenger's part of a ride. */
+export function RouteCard({ ride, match, children }: RouteCardProps): ReactElement {
   const styles = useStyles();
   return (
     <Card padded={false}>
-      <LegMap ride={ride} leg={leg} />
+      <MatchMap ride={ride} match={match} />
       <Column gap="md" style={styles.body}>
         <Row justify="space-between" wrap>
           <Text role="heading" variant="section">
-            {formatDay(leg?.boardAt ?? ride.departAt)}
+            {formatDay(match?.boardAt ?? ride.departAt)}
           </Text>
-          {leg && <DurationTag leg={leg} />}
+          {match && <DurationTag match={match} />}
         </Row>
-        {leg ? <LegStops ride={ride} leg={leg} /> : <RideStops ride={ride} />}
+        {match ? <MatchStops ride={ride} match={match} /> : <RideStops ride={ride} />}
         {children}
       </Column>
     </Card>

@@ -9,7 +9,7 @@ import { useSeatSuggestions, type Journey } from '@/api/carpool';
 import { t } from '@/i18n';
 import { formatTime } from '@/i18n/format';
 import { makeStyles } from '@/theme';
-import { describeBoarding } from './leg';
+import { describeBoarding } from './describe-match';
 import { openRide } from './open-carpool';
 
 interface SeatSuggestionsProps {

@@ -14,7 +14,7 @@ import { Button, Card, Column, IconTile, Notice, Row, showToast, Text } from '@/
 import { t } from '@/i18n';
 import { formatDayTime } from '@/i18n/format';
 import { HostAndPrice } from './ride-card';
-import { LegEnds } from './ride-stops';
+import { MatchEnds } from './ride-stops';
 
 /** Offers a seat in place of a scheduled taxi, or shows the request that the rider has made. */
 export function SeatSwap({ trip }: { trip: TaxiTrip }): ReactElement | null {
@@ -67,7 +67,7 @@ function SeatOffer({ trip, ride }: { trip: TaxiTrip; ride: MatchedRide }): React
         </Column>
       </Row>
       <HostAndPrice ride={ride} />
-      <LegEnds compact ride={ride} leg={match} day={trip.scheduledAt ?? match.boardAt} />
+      <MatchEnds compact ride={ride} match={match} day={trip.scheduledAt ?? match.boardAt} />
       <Button
         variant="tonal"
         label={t('swap.take', { price: formatRupees(pricePerSeatPaise) })}

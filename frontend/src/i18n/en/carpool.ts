@@ -14,7 +14,7 @@ export const carpool = {
     confirmed: 'You’ve booked this ride',
     rejected: 'Your request was declined',
   },
-  leg: {
+  match: {
     atPickup: 'Board at your pickup',
     fromPickup: 'Board %{distance} from your pickup',
     fromDestination: 'Get off %{distance} from your destination',

@@ -16,7 +16,7 @@ export const carpool: typeof english = {
     confirmed: 'आपने यह राइड बुक की है',
     rejected: 'आपका अनुरोध मंज़ूर नहीं हुआ',
   },
-  leg: {
+  match: {
     atPickup: 'अपने पिकअप पर ही बैठें',
     fromPickup: 'अपने पिकअप से %{distance} दूर बैठें',
     fromDestination: 'अपनी मंज़िल से %{distance} दूर उतरें',

@@ -102,7 +102,7 @@ export function useBookSeats({
       id: ride.id,
       ...input,
       ...payment.choice,
-      ...toExpectedLeg(seen),
+      ...toExpectedMatch(seen),
       expectedAmountPaise: payment.amountPaise,
     });
   }
@@ -134,7 +134,7 @@ export function useBookSeats({
   };
 }
 
-function toExpectedLeg({
+function toExpectedMatch({
   match,
   stops,
 }: CarpoolRide): Pick<SeatRequest, 'expectedBoardAt' | 'expectedEnds'> {

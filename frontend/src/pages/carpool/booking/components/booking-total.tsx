@@ -2,7 +2,7 @@ import { formatRupees, type Booking } from '@humraah/contract';
 import type { ReactElement } from 'react';
 
 import { DetailRow } from '@/components';
-import { describeSeats } from '@/features/carpool/leg';
+import { describeSeats } from '@/features/carpool/describe-match';
 import { t } from '@/i18n';
 
 export function BookingTotal({ booking }: { booking: Booking }): ReactElement {

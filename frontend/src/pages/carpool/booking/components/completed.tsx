@@ -15,7 +15,7 @@ import {
   Ticket,
 } from '@/components';
 import { MakeCommuteButton } from '@/features/commutes/make-commute-button';
-import { LegMap } from '@/features/carpool/leg-map';
+import { MatchMap } from '@/features/carpool/match-map';
 import { openRideSearch } from '@/features/carpool/open-carpool';
 import { SavingTag } from '@/features/carpool/ride-tags';
 import { PaymentPanel } from '@/features/money';
@@ -74,7 +74,7 @@ export function Completed({ booking, ride, journey }: CompletedProps): ReactElem
             </AnnouncedText>
             <Text variant="display">{formatRupees(amountPaise)}</Text>
             <Text variant="caption">{formatFullDate(booking.boardAt)}</Text>
-            <SavingTag leg={booking} amountPaise={amountPaise} />
+            <SavingTag match={booking} amountPaise={amountPaise} />
           </>
         }
       >
@@ -86,7 +86,7 @@ export function Completed({ booking, ride, journey }: CompletedProps): ReactElem
       {!isUnpaid && paymentPanel}
       <MakeCommuteButton booked={booking} isOnWomenOnlyRide={ride.womenOnly} />
       <Card padded={false}>
-        <LegMap ride={ride} leg={booking} driven={ride.drivenPolyline} />
+        <MatchMap ride={ride} match={booking} driven={ride.drivenPolyline} />
       </Card>
       <VerdictNote booking={booking} ride={ride} />
       <PastHost booking={booking} ride={ride} />

@@ -14,8 +14,8 @@ import {
 } from '@/components';
 import { BookingCallButton } from '@/features/calls/call-button';
 import { CoPassengersCard } from '@/features/carpool/co-passengers';
-import { stopsOfLeg } from '@/features/carpool/leg';
-import { traceLeg } from '@/features/carpool/leg-map';
+import { stopsOfMatch } from '@/features/carpool/describe-match';
+import { traceMatch } from '@/features/carpool/match-map';
 import { PaymentPanel } from '@/features/money';
 import { LastSeen, LiveMap, StopTimes } from '@/features/tracking';
 import { ChatButton, PersonRow, SafetyButton, ShareButton } from '@/features/trips';
@@ -34,8 +34,8 @@ interface LiveProps extends BookedRide {
 
 /** Shows a booking from the start of its ride until it is completed. */
 export function Live({ booking, ride, detailsSheet }: LiveProps): ReactElement {
-  const stops = useMemo(() => stopsOfLeg(ride, booking), [ride, booking]);
-  const polyline = useMemo(() => traceLeg(ride, booking), [ride, booking]);
+  const stops = useMemo(() => stopsOfMatch(ride, booking), [ride, booking]);
+  const polyline = useMemo(() => traceMatch(ride, booking), [ride, booking]);
   const name = nameOf(ride.host);
   const otherNames = ride.coPassengers?.flatMap(({ firstName }) => firstName ?? []).join(', ');
   const hasArrived = hasReachedDrop(ride, booking);

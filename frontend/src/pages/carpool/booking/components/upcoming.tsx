@@ -74,7 +74,7 @@ export function Upcoming({ booking, ride }: BookedRide): ReactElement {
       )}
       <KeptTaxi booking={booking} />
       {isConfirmed && <CallConsentQuestion caller="host" />}
-      <RouteCard ride={ride} leg={booking}>
+      <RouteCard ride={ride} match={booking}>
         {isConfirmed && (
           <Button
             variant="secondary"

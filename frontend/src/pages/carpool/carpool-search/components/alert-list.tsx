@@ -7,7 +7,7 @@ import { api } from '@/api/api';
 import { useRideAlerts } from '@/api/carpool';
 import { useAction } from '@/api/use-action';
 import { Column, IconButton, MenuGroup, MenuRow, SectionTitle } from '@/components';
-import { describeJourney } from '@/features/carpool/leg';
+import { describeJourney } from '@/features/carpool/describe-match';
 import { t } from '@/i18n';
 import { formatDay } from '@/i18n/format';
 import type { SearchForm } from '../use-carpool-search';

@@ -4,7 +4,7 @@ import type { ReactElement } from 'react';
 
 import type { RideSearch } from '@/api/carpool';
 import { MenuGroup, MenuRow, Text } from '@/components';
-import { describeDeparture } from '@/features/carpool/leg';
+import { describeDeparture } from '@/features/carpool/describe-match';
 import { openRide } from '@/features/carpool/open-carpool';
 import { t } from '@/i18n';
 import { formatTime } from '@/i18n/format';

@@ -2,7 +2,7 @@ import Clock from 'lucide-react-native/icons/clock';
 import type { ReactElement } from 'react';
 
 import { Column, MenuGroup, MenuRow, SectionTitle } from '@/components';
-import { describeJourney } from '@/features/carpool/leg';
+import { describeJourney } from '@/features/carpool/describe-match';
 import { t } from '@/i18n';
 import { forgetRecentSearches, useRecentSearches } from '@/store/recent-searches-store';
 import type { SearchForm } from '../use-carpool-search';

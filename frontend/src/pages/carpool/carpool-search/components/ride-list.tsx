@@ -6,7 +6,7 @@ import { View } from 'react-native';
 import { useOtherRideDays, useRideSearch, useWithTaxiFares, type RideSearch } from '@/api/carpool';
 import { useIsWoman } from '@/api/me';
 import { AnnouncedText, Chip, Column, Row, SkeletonList, Text } from '@/components';
-import { describeJourney } from '@/features/carpool/leg';
+import { describeJourney } from '@/features/carpool/describe-match';
 import { RideCard } from '@/features/carpool/ride-card';
 import { SeatStepper } from '@/features/carpool/seat-stepper';
 import { PagedListView } from '@/features/server-data/paged-list-view';

@@ -9,7 +9,7 @@ import Undo2 from 'lucide-react-native/icons/undo-2';
 import type { ReactElement } from 'react';
 
 import { Card, DetailRow, Divider, Icon, Row, Text } from '@/components';
-import { describeSeats } from '@/features/carpool/leg';
+import { describeSeats } from '@/features/carpool/describe-match';
 import { SavingTag, SeatTags } from '@/features/carpool/ride-tags';
 import { METHOD_ICONS } from '@/features/money/methods';
 import { t } from '@/i18n';
@@ -32,7 +32,7 @@ export function PriceCard({ ride, seats, paymentMethod }: PriceCardProps): React
         value={formatRupees(amountPaise)}
       />
       <Row wrap>
-        {ride.match && <SavingTag leg={ride.match} amountPaise={amountPaise} />}
+        {ride.match && <SavingTag match={ride.match} amountPaise={amountPaise} />}
         <SeatTags ride={ride} />
       </Row>
       <Divider />

@@ -3,7 +3,7 @@ import Route from 'lucide-react-native/icons/route';
 import type { ReactElement } from 'react';
 
 import { ConfirmDialog } from '@/components';
-import { LegEnds } from '@/features/carpool/ride-stops';
+import { MatchEnds } from '@/features/carpool/ride-stops';
 import { t } from '@/i18n';
 import type { ChangeQuestion } from '../use-book-seats';
 
@@ -12,7 +12,7 @@ interface RideChangedDialogProps extends ChangeQuestion {
   amountPaise: number;
 }
 
-/** Shows the passenger's leg as it is now, and asks whether they still want it. */
+/** Shows the passenger's part of the ride as it is now, and asks whether they still want it. */
 export function RideChangedDialog({
   ride,
   amountPaise,
@@ -27,7 +27,7 @@ export function RideChangedDialog({
       title={t('carpool.ride.changedTitle')}
       confirmLabel={t('carpool.ride.changedConfirm', { total: formatRupees(amountPaise) })}
     >
-      {ride.match && <LegEnds ride={ride} leg={ride.match} day={seenBoardAt} />}
+      {ride.match && <MatchEnds ride={ride} match={ride.match} day={seenBoardAt} />}
     </ConfirmDialog>
   );
 }

@@ -5,7 +5,7 @@ import type { ReactElement } from 'react';
 import { Button, Notice, Screen, Text } from '@/components';
 import { CoPassengersCard } from '@/features/carpool/co-passengers';
 import { HostCard } from '@/features/carpool/host-card';
-import { describeRestOfRide } from '@/features/carpool/leg';
+import { describeRestOfRide } from '@/features/carpool/describe-match';
 import { RouteCard } from '@/features/carpool/route-card';
 import { t } from '@/i18n';
 import { useBookSeats } from '../use-book-seats';
@@ -71,7 +71,7 @@ export function RideOnOffer({
       {ride.womenOnly && (
         <Notice tone="dropOff" icon={Venus} message={t('companions.women.everySeat')} />
       )}
-      <RouteCard ride={ride} leg={ride.match}>
+      <RouteCard ride={ride} match={ride.match}>
         {restOfRide ? <Text variant="caption">{restOfRide}</Text> : null}
         {!alternative && <JourneyChooser ride={ride} journey={input} onChange={onChange} />}
       </RouteCard>

@@ -2,7 +2,7 @@ import { formatRupees, type CarpoolRide } from '@humraah/contract';
 import type { ReactElement } from 'react';
 
 import { DetailRow, Divider, Text } from '@/components';
-import { describeSeats } from '@/features/carpool/leg';
+import { describeSeats } from '@/features/carpool/describe-match';
 import { t } from '@/i18n';
 
 export function EarningsLines({ ride }: { ride: CarpoolRide }): ReactElement | null {

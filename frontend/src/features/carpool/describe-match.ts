@@ -9,18 +9,18 @@ import { formatTimeOn } from './format-time-on';
 const NO_WALK_M = 50;
 
 /** Lists a passenger's boarding point, the stops that they pass and their drop-off stop. */
-export function stopsOfLeg({ stops }: CarpoolRide, leg: RideMatch): Place[] {
-  return [leg.boardingPoint, ...stops.slice(leg.pickupIdx + 1, leg.dropIdx + 1)];
+export function stopsOfMatch({ stops }: CarpoolRide, match: RideMatch): Place[] {
+  return [match.boardingPoint, ...stops.slice(match.pickupIdx + 1, match.dropIdx + 1)];
 }
 
 export function describeBoarding({ toBoardingM }: RideMatch): string {
-  if (toBoardingM < NO_WALK_M) return t('carpool.leg.atPickup');
-  return t('carpool.leg.fromPickup', { distance: formatDistance(toBoardingM) });
+  if (toBoardingM < NO_WALK_M) return t('carpool.match.atPickup');
+  return t('carpool.match.fromPickup', { distance: formatDistance(toBoardingM) });
 }
 
 export function describeLeaving({ fromDropM }: RideMatch): string | undefined {
   if (fromDropM < NO_WALK_M) return undefined;
-  return t('carpool.leg.fromDestination', { distance: formatDistance(fromDropM) });
+  return t('carpool.match.fromDestination', { distance: formatDistance(fromDropM) });
 }
 
 export function describeJourney({ origin, destination }: Journey): string {
@@ -28,10 +28,13 @@ export function describeJourney({ origin, destination }: Journey): string {
 }
 
 /** Says where and when the car sets off, for a passenger who joins it on the way. */
-export function describeDeparture({ stops, departAt }: CarpoolRide, leg: RideMatch): string | null {
-  if (formatTime(leg.boardAt) === formatTime(departAt)) return null;
-  const time = formatTimeOn(leg.boardAt, departAt);
-  return t('carpool.leg.startsFrom', { place: stops[0]?.label ?? '', time });
+export function describeDeparture(
+  { stops, departAt }: CarpoolRide,
+  match: RideMatch,
+): string | null {
+  if (formatTime(match.boardAt) === formatTime(departAt)) return null;
+  const time = formatTimeOn(match.boardAt, departAt);
+  return t('carpool.match.startsFrom', { place: stops[0]?.label ?? '', time });
 }
 
 /** Returns text such as "2 seats × ₹300". */
@@ -40,11 +43,11 @@ export function describeSeats(seats: number, pricePerSeatPaise: number): string 
 }
 
 /**
- * Says where the car goes before and after the passenger's leg. It is empty when they ride all the
+ * Says where the car goes before and after the passenger's part. It is empty when they ride all the
  * way.
  */
-export function describeRestOfRide(ride: CarpoolRide, leg: RideMatch): string {
-  const end = ride.stops.slice(leg.dropIdx + 1).at(-1);
-  const onward = end && t('carpool.leg.continuesTo', { place: end.label });
-  return [describeDeparture(ride, leg), onward].filter(Boolean).join(' ');
+export function describeRestOfRide(ride: CarpoolRide, match: RideMatch): string {
+  const end = ride.stops.slice(match.dropIdx + 1).at(-1);
+  const onward = end && t('carpool.match.continuesTo', { place: end.label });
+  return [describeDeparture(ride, match), onward].filter(Boolean).join(' ');
 }
