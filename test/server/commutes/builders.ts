@@ -25,7 +25,9 @@ export async function aCommuter(overrides: CommuteOverrides = {}, given?: TestPe
   const passenger = given ?? (await aUser());
   const terms = commuteTerms(at('12:00'), { weekdays: [2], ...overrides });
   const commute = await passenger.createCommute(terms);
-  const reload = () => passenger.getCommute({ id: commute.id });
+  // The list shows only what the sweeper has done, while reading one commute also reviews its legs.
+  const reload = async () =>
+    (await passenger.listCommutes()).items.filter(({ id }) => id === commute.id)[0];
   const leg = async (idx = 0) => (await reload()).legs[idx];
   const booking = async (idx = 0) =>
     passenger.getBooking({ id: String((await leg(idx)).bookingId) });

@@ -94,6 +94,17 @@ describe('a leg with no seat', () => {
     expect(await leg()).toMatchObject({ taxiTripId: null, question: 'no_driver' });
   });
 
+  it('takes a seat that turned up meanwhile when its taxi finds no driver', async () => {
+    const { leg } = await aCommuter({ fallback: 'taxi' });
+    await clock.advanceTo(at('11:45'));
+    await aHost({ departAt: at('12:15') });
+    await sweep();
+
+    await clock.advanceTo(at('11:51'));
+
+    expect((await leg()).status).toBe('seat');
+  });
+
   it('sends no taxi when its time passed during an outage', async () => {
     const { passenger } = await aCommuter({ fallback: 'taxi' });
 

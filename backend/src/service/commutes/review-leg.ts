@@ -68,9 +68,11 @@ async function reviewLeg(ctx: Context, id: string, price: LegPricer): Promise<vo
     if (!(error instanceof LegChanged)) throw error;
     return reviewLeg(ctx, id, price);
   }
-  // A leg that has lost its seat looks again at once, before a later leg can spend its refund.
-  if (seen.leg.bookingId && (await findLeg(ctx.db, id))?.status === 'looking')
-    await reviewLeg(ctx, id, price);
+  if (!seen.leg.bookingId && !seen.leg.taxiTripId) return;
+
+  // A leg that has lost its trip looks for a seat at once, before a later leg can spend its refund.
+  const status = (await findLeg(ctx.db, id))?.status;
+  if (status === 'looking' || status === 'asking') await reviewLeg(ctx, id, price);
 }
 
 function reviewByStatus(ctx: Context, seen: LegOfCommute, price: LegPricer): Promise<void> {
