@@ -1,4 +1,5 @@
 import type { Context } from '../context';
+import { wakeLegsAfter } from '../service/commutes/own-trips';
 import { addCard, listCards, removeCard, setDefaultPayment } from '../service/money/cards';
 import { acceptClaim, objectToClaim } from '../service/money/claims';
 import { markReceived } from '../service/money/mark-received';
@@ -29,7 +30,9 @@ export function serveMoney(ctx: Context, serve: Serve): void {
   );
 
   serve('getPayment', ({ userId, input }) => getPayment(ctx, userId, input.id));
-  serve('payNow', ({ userId, input: { id, ...choice } }) => payNow(ctx, userId, id, choice));
+  serve('payNow', ({ userId, input: { id, ...choice } }) =>
+    wakeLegsAfter(ctx, userId, payNow(ctx, userId, id, choice)),
+  );
   serve('markReceived', ({ userId, input }) => markReceived(ctx, userId, input));
   serve('sayDuePaid', ({ userId, input }) => sayDuePaid(ctx, userId, input.id));
   serve('markNotReceived', ({ userId, input }) => markNotReceived(ctx, userId, input.id));

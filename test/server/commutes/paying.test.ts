@@ -12,6 +12,7 @@ import {
   topUp,
   whitefield,
 } from '../harness';
+import { aFee } from '../money/builders';
 import { aCommuter, aHost, at, EVERY_DAY, expectNothingBroken, sweep } from './builders';
 
 beforeEach(resetServer);
@@ -94,6 +95,18 @@ describe('paying for a commute', () => {
     await sweep();
 
     expect(await passenger.balancePaise()).toBe(taxiFarePaise);
+  });
+
+  it('takes the seat as soon as the dues that stood in its way are paid', async () => {
+    const { passenger, leg } = await aCommuter({}, await aPassenger());
+    const { payment } = await aFee({ payer: passenger, amountPaise: 50_100 });
+    await aHost();
+    await sweep();
+
+    await passenger.payNow({ id: payment.id, paymentMethod: 'card' });
+    await sweep();
+
+    expect((await leg()).status).toBe('seat');
   });
 
   it('tells once of a card that is declined for a week of requests', async () => {
