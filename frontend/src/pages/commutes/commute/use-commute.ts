@@ -57,6 +57,7 @@ export function useCommute({ route, navigation }: ScreenProps<'Commute'>): Commu
     commutes[0];
   // Paused days need no cards, because the strip and the notice show them.
   const legs = commute?.legs.filter(({ status }) => status !== 'paused') ?? [];
+  const hasPausedDays = commute?.legs.some(({ status }) => status === 'paused');
   const days = [...new Set(legs.map(({ date }) => date))].map((date) => ({
     date,
     legs: legs.filter((leg) => leg.date === date),
@@ -71,7 +72,7 @@ export function useCommute({ route, navigation }: ScreenProps<'Commute'>): Commu
     thisWeek: days.filter(({ date }) => date < nextWeekFrom),
     nextWeek: days.filter(({ date }) => date >= nextWeekFrom),
     shownDay,
-    showsSavings: commute !== undefined && !needsAttention(commute) && !commute.pause,
+    showsSavings: commute !== undefined && !needsAttention(commute) && !hasPausedDays,
     overlay,
     showDay: (date) => setShownDay({ date, taps: shownDay.taps + 1 }),
     setOverlay,
