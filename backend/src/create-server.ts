@@ -1,5 +1,4 @@
 import { once } from 'node:events';
-import http from 'node:http';
 import type { AddressInfo } from 'node:net';
 import compression from 'compression';
 import express, { json, type Express, type RequestHandler } from 'express';
@@ -7,6 +6,7 @@ import helmet from 'helmet';
 import { Server as SocketServer } from 'socket.io';
 import type { Config } from './config/config';
 import type { Context, Gateways } from './context';
+import { createHttpServer } from './create-http-server';
 import { createLog } from './create-log';
 import { openDatabase } from './dao/db';
 import { createServerLink } from './dao/server-link';
@@ -87,7 +87,7 @@ export async function createServer(
     metrics,
   };
   const sweeper = createSweeper(ctx, deadlines);
-  const httpServer = http.createServer(createApp(ctx, extraRoutes));
+  const httpServer = createHttpServer(createApp(ctx, extraRoutes));
   httpServer.keepAliveTimeout = timeLimits.keepAliveMs;
   const metricsServer = config.metrics.port ? createMetricsServer(ctx.metrics) : undefined;
   acceptSockets(ctx, io);
