@@ -1,9 +1,8 @@
 import type { Server } from 'socket.io';
 import type { Context } from '../context';
 import { identifyCaller, type Caller } from '../service/user/sessions';
-import { routeEvents } from './event-router';
+import { answerEvent, isClientEvent, toRefusalReply } from './answer-event';
 import { createSocketLimit } from './limit-sockets';
-import { createListen, toRefusalReply } from './listen';
 
 export function acceptSockets(ctx: Context, io: Server): void {
   const countSocket = createSocketLimit(ctx.config.rateLimits.socketsAtOnce);
@@ -25,7 +24,9 @@ export function acceptSockets(ctx: Context, io: Server): void {
     void socket.join([userId, sessionId]);
     ctx.metrics.openSockets.inc();
     socket.on('disconnect', () => ctx.metrics.openSockets.dec());
-    routeEvents(ctx, { userId, sessionId }, createListen(ctx, socket));
+    socket.onAny((name: string, ...sent: unknown[]) => {
+      if (isClientEvent(name)) void answerEvent(ctx, socket, name, sent);
+    });
     socket.emit('clock', { now: ctx.clock.now().toISOString() });
   });
 }

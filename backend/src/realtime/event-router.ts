@@ -1,3 +1,4 @@
+import type { ClientEventName, ParsedClientEvent } from '@humraah/contract';
 import type { Context } from '../context';
 import { acknowledgeNotification } from '../service/notifications/inbox';
 import type { Caller } from '../service/user/sessions';
@@ -6,19 +7,22 @@ import { setPresence } from '../service/taxi/presence';
 import { takeDuty, takeDutyAfter } from '../service/tracking/duty';
 import { sendMessage } from '../service/trips/chat';
 import { takePings } from '../service/trips/take-pings';
-import type { Listen } from './listen';
 
-export function routeEvents(ctx: Context, caller: Caller, listen: Listen): void {
-  const { userId } = caller;
-  listen('ping', (ping) => takePings(ctx, caller, [ping]));
-  listen('chat:send', (message) => sendMessage(ctx, userId, message));
-  listen('notification:acknowledge', ({ id }) => acknowledgeNotification(ctx, userId, id));
-  listen('driver:online', async (presence) => {
-    await setPresence(ctx, userId, presence);
+type EventHandler<Name extends ClientEventName> = (
+  ctx: Context,
+  caller: Caller,
+  event: ParsedClientEvent<Name>,
+) => Promise<unknown>;
+
+export const eventHandlers: { [Name in ClientEventName]: EventHandler<Name> } = {
+  ping: (ctx, caller, ping) => takePings(ctx, caller, [ping]),
+  'chat:send': (ctx, { userId }, message) => sendMessage(ctx, userId, message),
+  'notification:acknowledge': (ctx, { userId }, { id }) => acknowledgeNotification(ctx, userId, id),
+  'driver:online': async (ctx, caller, presence) => {
+    await setPresence(ctx, caller.userId, presence);
     if (presence.online) await takeDuty(ctx, caller);
-  });
-  listen('request:accept', ({ tripId }) =>
-    takeDutyAfter(ctx, caller, acceptOffer(ctx, userId, tripId)),
-  );
-  listen('request:decline', ({ tripId }) => declineOffer(ctx, userId, tripId));
-}
+  },
+  'request:accept': (ctx, caller, { tripId }) =>
+    takeDutyAfter(ctx, caller, acceptOffer(ctx, caller.userId, tripId)),
+  'request:decline': (ctx, { userId }, { tripId }) => declineOffer(ctx, userId, tripId),
+};
