@@ -9,6 +9,7 @@ import { tripWatch } from '../service/safety/ride-check/watch-trips';
 import { taxiTraceCheck } from '../service/taxi/check-trace';
 import { dispatchDeadlines } from '../service/taxi/dispatch-deadlines';
 import { quoteExpiry } from '../service/taxi/quote-trip';
+import { unusedRoutes } from '../service/tracking/unused-routes';
 import { seatSwapDeadlines } from '../service/trips/seat-swap/deadlines';
 import type { Deadline, Poll } from './deadline';
 import { documentExpiry } from '../service/account/document-expiry';
@@ -30,4 +31,5 @@ export const deadlines: (Deadline | Poll)[] = [
   quoteExpiry,
   smsOutbox,
   tidyUp,
+  unusedRoutes,
 ];

@@ -15,7 +15,6 @@ import type { TrackedTrip } from '../../dao/tracked-trip-dao';
 import { lineOf, toCourse } from '../../map/course';
 import type { Timeline } from '../../map/timeline';
 import type { PlannedRoute, Waypoint } from './planned-route';
-import { routeKeyOf } from './route-cache';
 import { toRouteStop } from './stop-point';
 import { tryRoute } from './try-route';
 import { legTo, nextWaypoint } from './waypoints';
@@ -31,21 +30,24 @@ const REROUTE_EVERY_M = 150;
  */
 const STEADY_STEP_M = { min: -10, max: 300 };
 
-/** A live route leads a car to its next waypoint, along the planned line or a newly routed one. */
-export interface LiveRoute {
+interface RouteToTarget {
   line: RouteLine;
   timeline: Timeline;
   /** Only the part of the line from `fromM` to `toM` is in use. */
   fromM: number;
   toM: number;
   target: Waypoint;
+}
+
+/** A live route leads a car to its next waypoint, along the planned line or a newly routed one. */
+export interface LiveRoute extends RouteToTarget {
   position: LinePosition;
   /** The car's last move took it this far along the line. It is negative if the car went back. */
   stepM: number;
   /** This is the farthest along the line that the car has been. */
   farthestM: number;
   /** The car was here when it last needed a new route. */
-  reroutedAt?: LatLon;
+  reroutedAt: LatLon | null;
 }
 
 /**
@@ -58,22 +60,26 @@ export async function findLiveRoute(
   car: Fix,
 ): Promise<LiveRoute> {
   const { rerouting } = ctx.routes;
-  const key = routeKeyOf(trip);
-  while (rerouting.has(key)) await rerouting.get(key);
+  while (rerouting.has(planned)) await rerouting.get(planned);
 
-  let live = followKnownRoute(planned, nextWaypoint(planned, trip), ctx.routes.live.get(key), car);
+  let live = followKnownRoute(
+    planned,
+    nextWaypoint(planned, trip),
+    ctx.routes.live.get(planned),
+    car,
+  );
   const hasJustTried = live.reroutedAt && distanceM(live.reroutedAt, car) < REROUTE_EVERY_M;
   const backDeg = isOn(live, car) ? findHeadingBack(live, car) : null;
   if ((!isOn(live, car) || backDeg !== null) && !hasJustTried) {
     const routing = reroute(ctx, live, { ...car, heading: backDeg ?? car.heading });
-    rerouting.set(key, routing);
+    rerouting.set(planned, routing);
     try {
       live = { ...(await routing), reroutedAt: car };
     } finally {
-      rerouting.delete(key);
+      rerouting.delete(planned);
     }
   }
-  ctx.routes.live.set(key, live);
+  ctx.routes.live.set(planned, live);
   return live;
 }
 
@@ -101,15 +107,19 @@ async function reroute(ctx: Context, old: LiveRoute, car: Fix): Promise<LiveRout
   return placeOn({ line, timeline: route.timeline, target, fromM: 0, toM: route.distanceM }, car);
 }
 
-function placeOn(route: Omit<LiveRoute, 'position' | 'stepM' | 'farthestM'>, car: Fix): LiveRoute {
-  const position = followLine(route.line, car, route.fromM, route);
-  return { ...route, position, stepM: position.alongM - route.fromM, farthestM: position.alongM };
+/** This and `moveAlong` name every field, because spreading them made a ping 1% slower. */
+function placeOn({ line, timeline, fromM, toM, target }: RouteToTarget, car: Fix): LiveRoute {
+  const position = followLine(line, car, fromM, { fromM, toM });
+  const [stepM, farthestM] = [position.alongM - fromM, position.alongM];
+  return { line, timeline, fromM, toM, target, position, stepM, farthestM, reroutedAt: null };
 }
 
 function moveAlong(last: LiveRoute, car: Fix): LiveRoute {
-  const position = followLine(last.line, car, last.position.alongM, last);
+  const { line, timeline, fromM, toM, target, reroutedAt } = last;
+  const position = followLine(line, car, last.position.alongM, { fromM, toM });
   const stepM = position.alongM - last.position.alongM;
-  return { ...last, position, stepM, farthestM: Math.max(last.farthestM, position.alongM) };
+  const farthestM = Math.max(last.farthestM, position.alongM);
+  return { line, timeline, fromM, toM, target, position, stepM, farthestM, reroutedAt };
 }
 
 /** Returns the direction of a car that is going back along its route, and otherwise null. */

@@ -72,7 +72,7 @@ export function advance(
   let moved = trip;
   moves.forEach((position, idx) => {
     // Comparing with two pings back lets a crawl in traffic still show as movement.
-    const from = moves[idx - 2] ?? before ?? moves[0] ?? position;
+    const from = (idx < 2 ? before : moves[idx - 2]) ?? moves[0] ?? position;
     moved = passWaypoints(
       planned,
       moved,
