@@ -92,6 +92,8 @@ export async function createServer(
   const metricsServer = config.metrics.port ? createMetricsServer(ctx.metrics) : undefined;
   acceptSockets(ctx, io);
   io.attach(httpServer);
+  // As Socket.IO's guide to memory advises, each socket lets go of the request that opened it.
+  io.engine.on('connection', (connection: { request: unknown }) => (connection.request = null));
 
   return {
     ctx,

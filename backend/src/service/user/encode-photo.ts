@@ -11,6 +11,9 @@ const SIZES: Record<PhotoRow['kind'], ResizeOptions> = {
   document: { width: 2048, height: 2048, fit: 'inside', withoutEnlargement: true },
 };
 
+// No upload is read twice, so libvips's cache would only keep about 30 MB of past ones in memory.
+sharp.cache(false);
+
 /** Returns an upright JPEG without the upload's metadata, which can say where it was taken. */
 export async function encodePhoto(upload: Buffer, kind: PhotoRow['kind']): Promise<Buffer> {
   if (upload.length === 0) refuseFile();
