@@ -91,9 +91,9 @@ export function openDatabase(
         instantTasks = [];
         followUps = [];
         return work({
-          ...queryWith((sql, values) => runPrepared(client, names, sql, values)),
           afterCommit: (task) => instantTasks.push(task),
           followUp: (task) => followUps.push(task),
+          ...queryWith((sql, values) => runPrepared(client, names, sql, values)),
         });
       }),
     );

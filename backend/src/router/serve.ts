@@ -57,12 +57,12 @@ export function createServe(ctx: Context, router: Router): Serve {
       const input = parseInput(endpoint.input, { ...sent, ...request.params });
 
       const call: object = {
-        ...(caller ?? { address: networkOf(request) }),
         input,
         photo,
         hasHungUp: () => request.socket.destroyed,
         language,
         idempotencyKey: caller && endpoint.idempotent && readKey(request, caller, [name, input]),
+        ...(caller ?? { address: networkOf(request) }),
       };
       // The time is set before the handler runs, so that a refusal carries it too.
       response.setHeader('X-Server-Time', ctx.clock.now().getTime());

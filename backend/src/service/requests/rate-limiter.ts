@@ -46,10 +46,11 @@ export function createRateLimiter(db: Database, clock: Clock, limits: RateLimits
 
 function createCounter(db: Database, clock: Clock, limit: LimitName, points: number): Counter {
   const windowS = COUNTED_BY_THE_MINUTE.includes(limit) ? 60 : 3600;
-  const options = { keyPrefix: limit, points, duration: windowS };
+  const options = { points, duration: windowS };
   if (!COUNTED_IN_MEMORY.includes(limit)) {
     return new RateLimiterPostgres({
       ...options,
+      keyPrefix: limit,
       storeClient: db,
       storeType: 'pool',
       tableName: 'rate_limits',
@@ -57,12 +58,17 @@ function createCounter(db: Database, clock: Clock, limit: LimitName, points: num
     });
   }
 
-  // The library reads the system's time, so the key makes an allowance follow our clock as well.
-  const keyOf = (who: string | number): string =>
-    `${who}:${Math.floor(clock.now().getTime() / 1000 / windowS)}`;
-  const inMemory = new RateLimiterMemory(options);
+  // The library reads the system's time, so each window of our clock gets a fresh counter.
+  let current: { windowIdx: number; counter: Counter } | undefined;
+  function counterNow(): Counter {
+    const windowIdx = Math.floor(clock.now().getTime() / 1000 / windowS);
+    if (current?.windowIdx !== windowIdx) {
+      current = { windowIdx, counter: new RateLimiterMemory({ ...options, keyPrefix: '' }) };
+    }
+    return current.counter;
+  }
   return {
-    consume: (who, count) => inMemory.consume(keyOf(who), count),
-    reward: (who, count) => inMemory.reward(keyOf(who), count),
+    consume: (who, count) => counterNow().consume(who, count),
+    reward: (who, count) => counterNow().reward(who, count),
   };
 }
