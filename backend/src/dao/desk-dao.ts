@@ -31,7 +31,8 @@ const OTHERS_REPORTS = `reports report
   WHERE ($1 IN (report.reporter_id, taxi.rider_id, taxi.driver_id, ride.host_id)) IS NOT TRUE
     AND NOT EXISTS (SELECT FROM bookings WHERE ride_id = ride.id AND passenger_id = $1)
     AND NOT EXISTS (
-      SELECT FROM taxi_offers WHERE trip_id = taxi.id AND driver_id = $1 AND status = 'given_up'
+      SELECT FROM taxi_offers WHERE trip_id = taxi.id AND driver_id = $1
+        AND (status = 'given_up' OR given_up_at IS NOT NULL)
     )`;
 
 const REPORT_CASES = `SELECT report.*,

@@ -1,5 +1,5 @@
 import { MAX_EMERGENCY_CONTACTS } from '@humraah/contract';
-import { subSeconds } from 'date-fns/subSeconds';
+import { subHours } from 'date-fns/subHours';
 import type { Context } from '../../context';
 import { listContactsOf } from '../../dao/contact-dao';
 import type { Tx } from '../../dao/db';
@@ -9,22 +9,24 @@ import { listTripParties } from '../../dao/trip-party-dao';
 import { queueSms } from '../notifications/sms-outbox';
 import { toShareUrl } from '../user/share-links';
 
-/** This is enough to text a full list of contacts three times within the life of one SOS. */
-const MAX_RECENT_TEXTS = 3 * MAX_EMERGENCY_CONTACTS;
-
 /**
- * Texts an SOS to each emergency contact who has not had it yet, and returns their numbers. Only
- * repeats are limited, so that the button cannot be used to flood a stranger's phone.
+ * An account's SOS texts stop at this many in 24 hours, and the phone's SMS app takes over. Repeats
+ * stop much sooner, so that they never use up the texts for the first SOS of a later trip.
  */
+const MAX_TEXTS_A_DAY = {
+  firstOnTrip: 20 * MAX_EMERGENCY_CONTACTS,
+  repeat: 3 * MAX_EMERGENCY_CONTACTS,
+};
+
+/** Texts an SOS to each emergency contact who has not had it yet, and returns their numbers. */
 export async function textSosToContacts(
   ctx: Context,
   tx: Tx,
   { sos, alert, isFirstOnTrip }: { sos: SosRow; alert: AlertRow; isFirstOnTrip: boolean },
 ): Promise<string[]> {
   const { userId } = sos;
-  const since = subSeconds(ctx.clock.now(), ctx.rules.sos.lastsS);
-  const recent = await countSosSince(tx, userId, since);
-  if (!isFirstOnTrip && recent.texts >= MAX_RECENT_TEXTS) return [];
+  const { texts } = await countSosSince(tx, userId, subHours(ctx.clock.now(), 24));
+  if (texts >= MAX_TEXTS_A_DAY[isFirstOnTrip ? 'firstOnTrip' : 'repeat']) return [];
 
   const skipped = [...sos.textedPhones, ...(await listOtherSidesPhones(tx, alert))];
   const values = {
