@@ -85,7 +85,7 @@
   Recorded locations are erased after {{locationDays}} days. The rest stays at most until you
   <a href="delete-account?lang=en">delete your account</a>. Records of trips and payments remain
   after that, without your name or number. If a safety check or alert is open on one of your trips,
-  your name, number and recorded locations on that trip stay until it is closed.
+  your name, number, chat and recorded locations on that trip stay until it is closed.
 </p>
 
 <h2>Your choices</h2>

@@ -39,15 +39,9 @@ export async function deletePersonalData(tx: Tx, userId: string): Promise<void> 
   await tx.run('DELETE FROM idempotency_keys WHERE user_id = $1', [userId]);
 }
 
-/**
- * A taxi's trace shows its rider's movements as much as its driver's, so it is erased when either
- * account is deleted.
- */
+/** A taxi's driven line is erased with either side's account, as its pings are. */
 export async function eraseDrivenLines(tx: Tx, userId: string): Promise<void> {
   const statements = [
-    `DELETE FROM pings WHERE (user_id, trip_id) IN (
-       SELECT driver_id, id FROM taxi_trips WHERE rider_id = $1 AND ended_at IS NOT NULL
-     )`,
     `UPDATE taxi_trips SET driven_polyline = NULL
      WHERE (rider_id = $1 OR driver_id = $1) AND ended_at IS NOT NULL`,
     'UPDATE carpool_rides SET driven_polyline = NULL WHERE host_id = $1',

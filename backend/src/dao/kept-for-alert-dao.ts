@@ -24,14 +24,30 @@ export async function keepForAlerts(tx: Tx, userId: string, now: Date): Promise<
 }
 
 export async function eraseKeptForClosedAlerts(tx: Tx, now: Date): Promise<void> {
-  await tx.run(
-    `WITH erased AS (
-       DELETE FROM kept_for_alerts kept WHERE NOT EXISTS (
-         SELECT FROM ${CONCERNS}
-         WHERE concern.driven_id = kept.driven_id AND concern.user_id <> kept.user_id
-       ) RETURNING user_id, driven_id
-     )
-     DELETE FROM pings WHERE (user_id, trip_id) IN (SELECT user_id, driven_id FROM erased)`,
+  const erased = await tx.rows<{ userId: string }>(
+    `DELETE FROM kept_for_alerts kept WHERE NOT EXISTS (
+       SELECT FROM ${CONCERNS}
+       WHERE concern.driven_id = kept.driven_id AND concern.user_id <> kept.user_id
+     ) RETURNING user_id`,
     [now],
   );
+  for (const { userId } of erased) await erasePingsAndChats(tx, userId);
+}
+
+/**
+ * Leaves out the trips that are kept for an alert. A taxi's pings show its rider's movements as much
+ * as its driver's, so they are erased with either account.
+ */
+export async function erasePingsAndChats(tx: Tx, userId: string): Promise<void> {
+  const keptIds = 'ARRAY(SELECT driven_id FROM kept_for_alerts WHERE user_id = $1)';
+  const statements = [
+    `DELETE FROM pings WHERE user_id = $1 AND trip_id <> ALL(${keptIds})`,
+    `DELETE FROM pings WHERE (user_id, trip_id) IN (
+       SELECT driver_id, id FROM taxi_trips
+       WHERE rider_id = $1 AND ended_at IS NOT NULL AND id <> ALL(${keptIds})
+     )`,
+    `DELETE FROM messages WHERE (sender_id = $1 OR recipient_id = $1)
+       AND trip_ref NOT IN (SELECT trip_ref FROM trip_parties WHERE driven_id = ANY(${keptIds}))`,
+  ];
+  for (const statement of statements) await tx.run(statement, [userId]);
 }

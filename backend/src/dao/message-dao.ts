@@ -12,12 +12,15 @@ export interface MessageRow {
   seq: number;
   tripRef: string;
   senderId: string;
+  recipientId: string;
   clientId: string | null;
   text: string;
   sentAt: Date;
 }
 
 const UNREAD = 'trip_ref = $1 AND recipient_id = $2 AND sender_id = $3 AND NOT is_read';
+/** A deleted user's chat may be kept for a safety alert, but then only staff read it. */
+const OTHER_USER_EXISTS = '(SELECT deleted_at IS NULL FROM users WHERE id = $3)';
 
 function threadValues({ tripRef, userId, otherUserId }: Thread): string[] {
   return [tripRef, userId, otherUserId];
@@ -59,6 +62,7 @@ export function listMessagesBefore(
   return db.rows(
     `SELECT * FROM messages
      WHERE trip_ref = $1 AND sender_id IN ($2, $3) AND recipient_id IN ($2, $3) AND seq < $4
+       AND ${OTHER_USER_EXISTS}
      ORDER BY seq DESC LIMIT $5`,
     [...threadValues(thread), beforeSeq, limit],
   );
@@ -66,7 +70,7 @@ export function listMessagesBefore(
 
 export async function countUnreadMessages(db: Db, thread: Thread): Promise<number> {
   const { count } = await db.one<{ count: number }>(
-    `SELECT count(*) FROM messages WHERE ${UNREAD}`,
+    `SELECT count(*) FROM messages WHERE ${UNREAD} AND ${OTHER_USER_EXISTS}`,
     threadValues(thread),
   );
   return count;
@@ -77,15 +81,9 @@ export async function markMessagesRead(db: Db, thread: Thread): Promise<void> {
 }
 
 /** Lists the latest messages of every thread on these trips, oldest first. */
-export function listTripMessages(
-  db: Db,
-  tripRefs: string[],
-  limit: number,
-): Promise<(MessageRow & { senderName: string; recipientName: string })[]> {
+export function listTripMessages(db: Db, tripRefs: string[], limit: number): Promise<MessageRow[]> {
   return db.rows(
-    `SELECT latest.*, (SELECT name FROM users WHERE id = sender_id) AS sender_name,
-       (SELECT name FROM users WHERE id = recipient_id) AS recipient_name
-     FROM (SELECT * FROM messages WHERE trip_ref = ANY($1) ORDER BY seq DESC LIMIT $2) AS latest
+    `SELECT * FROM (SELECT * FROM messages WHERE trip_ref = ANY($1) ORDER BY seq DESC LIMIT $2) latest
      ORDER BY seq`,
     [tripRefs, limit],
   );

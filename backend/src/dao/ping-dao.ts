@@ -186,12 +186,3 @@ export function findLastShownPing(
     [driverId, tripId, until],
   );
 }
-
-/** Leaves the pings that are kept for someone else's safety alert. */
-export async function erasePings(db: Db, userId: string): Promise<void> {
-  await db.run(
-    `DELETE FROM pings WHERE user_id = $1
-       AND NOT EXISTS (SELECT FROM kept_for_alerts WHERE user_id = $1 AND driven_id = trip_id)`,
-    [userId],
-  );
-}

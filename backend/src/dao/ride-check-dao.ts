@@ -14,15 +14,14 @@ interface RideCheckRow extends NewRideCheck {
   id: string;
 }
 
-/** Returns false if this rule has already asked on this trip, or if the account was deleted. */
-export async function insertRideCheck(tx: Tx, check: NewRideCheck): Promise<boolean> {
-  const inserted = await tx.run(
+/** Returns nothing if this rule has already asked on this trip, or if the account was deleted. */
+export function insertRideCheck(tx: Tx, check: NewRideCheck): Promise<RideCheckRow | undefined> {
+  return tx.row(
     `INSERT INTO ride_checks (user_id, trip_ref, reason, asked_at, alerts_staff_at)
      SELECT id, $2, $3, $4, $5 FROM users WHERE id = $1 AND deleted_at IS NULL
-     ON CONFLICT ON CONSTRAINT each_rule_asks_once DO NOTHING`,
+     ON CONFLICT ON CONSTRAINT each_rule_asks_once DO NOTHING RETURNING *`,
     [check.userId, check.tripRef, check.reason, check.askedAt, check.alertsStaffAt],
   );
-  return inserted > 0;
 }
 
 export function findOpenRideCheck(
@@ -40,31 +39,34 @@ export function findOpenRideCheck(
 }
 
 /**
- * Answers one of this user's checks and the earlier ones on its trip. Returns false if they have no
- * such check.
+ * Answers one of this user's checks and the earlier ones on its trip, and returns them. There are
+ * none if they have no such check.
  */
-export async function saveRideCheckAnswer(
-  db: Db,
+export function saveRideCheckAnswer(
+  tx: Tx,
   userId: string,
   { id, answer }: RideCheckAnswer,
-): Promise<boolean> {
-  const changed = await db.run(
+): Promise<RideCheckRow[]> {
+  return tx.rows(
     `UPDATE ride_checks AS checks SET answer = $3::text,
        alerts_staff_at = CASE WHEN $3 = 'help' THEN checks.alerts_staff_at END
      FROM ride_checks AS answered
      WHERE answered.id = $2 AND answered.user_id = $1
-       AND checks.trip_ref = answered.trip_ref AND checks.seq <= answered.seq`,
+       AND checks.trip_ref = answered.trip_ref AND checks.seq <= answered.seq
+     RETURNING checks.*`,
     [userId, id, answer],
   );
-  return changed > 0;
 }
 
-export async function isLatestAnswerFine(db: Db, tripRef: string): Promise<boolean> {
-  const latest = await db.row<{ answer: string | null }>(
+export async function findLatestAnswer(
+  db: Db,
+  tripRef: string,
+): Promise<RideCheckAnswer['answer'] | null> {
+  const latest = await db.row<{ answer: RideCheckAnswer['answer'] | null }>(
     'SELECT answer FROM ride_checks WHERE trip_ref = $1 ORDER BY seq DESC LIMIT 1',
     [tripRef],
   );
-  return latest?.answer === 'fine';
+  return latest?.answer ?? null;
 }
 
 /** Finds a check about silence that has had no answer, and has not been closed or gone to staff. */
@@ -84,6 +86,16 @@ export async function withdrawRideCheck(tx: Tx, id: string): Promise<void> {
     `UPDATE ride_checks SET closes_at = asked_at, alerts_staff_at = NULL
      WHERE id = $1 AND answer IS NULL`,
     [id],
+  );
+}
+
+export async function deleteWithdrawnRideCheck(
+  tx: Tx,
+  { tripRef, reason }: NewRideCheck,
+): Promise<void> {
+  await tx.run(
+    'DELETE FROM ride_checks WHERE trip_ref = $1 AND reason = $2 AND closes_at = asked_at',
+    [tripRef, reason],
   );
 }
 

@@ -75,10 +75,6 @@ export async function closeSmsAbout(db: Db, topic: string): Promise<void> {
   await db.run(`${CLOSE} WHERE topic = $1`, [topic]);
 }
 
-export async function closeSmsOfKind(db: Db, userId: string, kind: SmsKind): Promise<void> {
-  await db.run(`${CLOSE} WHERE user_id = $1 AND kind = $2`, [userId, kind]);
-}
-
 /** Counts the user's texts of one kind, sent or not, whose validity has not run out. */
 export async function countValidSms(
   db: Db,

@@ -86,6 +86,10 @@ export async function saveSosPosition(
   return changed > 0;
 }
 
+export async function hasSosOn(db: Db, userId: string, now: Date): Promise<boolean> {
+  return (await db.row(`SELECT FROM sos_calls WHERE ${IS_ON}`, [userId, now])) !== undefined;
+}
+
 export function markSosSafe(tx: Tx, userId: string, now: Date): Promise<SosRow[]> {
   return tx.rows(`UPDATE sos_calls SET safe_at = $2 WHERE ${IS_ON} RETURNING *`, [userId, now]);
 }

@@ -1,13 +1,11 @@
 import type { Tx } from './db';
 
 /**
- * Removes a deleted user's chats and share links, and blanks what they typed on their trips, all of
- * which must have ended. Stars and the fact of a report stay, since other people's records rest on
- * them.
+ * Removes a deleted user's share links, and blanks what they typed on their trips, all of which must
+ * have ended. Stars and the fact of a report stay, since other people's records rest on them.
  */
 export async function eraseTripTexts(tx: Tx, userId: string): Promise<void> {
   const statements = [
-    'DELETE FROM messages WHERE sender_id = $1 OR recipient_id = $1',
     "DELETE FROM notifications WHERE kind = 'new_message' AND about_user_id = $1",
     'DELETE FROM share_links WHERE user_id = $1',
     'UPDATE ratings SET comment = NULL WHERE comment IS NOT NULL AND (rater_id = $1 OR ratee_id = $1)',

@@ -37,8 +37,8 @@ export const alertCaseSchema = safetyAlertSchema.extend({
       safeAt: timestampSchema.nullable(),
     })
     .nullable(),
-  /** Tells that only ride checks raised the alert, and that "I'm fine" has since answered them. */
-  saidFine: z.boolean(),
+  /** This is the answer to the latest ride check. It is null unless only checks raised the alert. */
+  checkAnswer: z.enum(['none', 'fine', 'help']).nullable(),
   /** Holds what the person wrote in their safety reports about the trip, newest first. */
   reportTexts: z.array(z.string()),
   closingNote: z.string().nullable(),

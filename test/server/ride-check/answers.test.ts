@@ -1,7 +1,17 @@
 import { advanceClock } from '@humraah/dev-server/client/http';
 import { beforeEach, describe, expect, it } from 'vitest';
-import { aVerifier, clock, db, koramangala, mysuru, resetServer, server } from '../harness';
-import { openAlerts, pressSos } from '../safety/sos-steps';
+import {
+  aVerifier,
+  clock,
+  db,
+  koramangala,
+  mysuru,
+  northOf,
+  pingFrom,
+  resetServer,
+  server,
+} from '../harness';
+import { openAlerts, pressSos, sentTexts } from '../safety/sos-steps';
 import { aTripWithCar } from '../taxi/car';
 import { answerOpenCheck, astray, reasonsAskedOf } from './checks';
 
@@ -49,6 +59,18 @@ describe('a ride check', () => {
     await clock.advance({ seconds: 20 });
 
     expect(server.sms.sent).toEqual([]);
+  });
+
+  it('is texted although an earlier one is answered meanwhile', async () => {
+    const { rider, driver, id } = await anAskedRider();
+    const earlier = (await rider.getOpenRideCheck()).check;
+    await pingFrom(driver, astray, id);
+    await clock.advance({ seconds: 0 });
+
+    await rider.answerRideCheck({ id: String(earlier?.id), answer: 'fine' });
+    await clock.advance({ seconds: 20 });
+
+    expect(await sentTexts('ride_check')).toHaveLength(1);
   });
 
   it('asks the booker about a guest by name', async () => {
@@ -111,7 +133,7 @@ describe('a ride check', () => {
   });
 });
 
-describe('a late "I’m fine"', () => {
+describe('a late answer', () => {
   async function anUnansweredCheck() {
     await clock.advanceTo(NIGHT);
     const { rider, id } = await anAskedRider();
@@ -121,13 +143,13 @@ describe('a late "I’m fine"', () => {
     return { rider, id, readAlert: () => staff.getAlertCase({ id: String(alert?.id) }) };
   }
 
-  it('shows on the alert that the question raised', async () => {
+  it.each(['fine', 'help'] as const)('of %s shows on the alert', async (answer) => {
     const { rider, readAlert } = await anUnansweredCheck();
-    expect((await readAlert()).saidFine).toBe(false);
+    expect((await readAlert()).checkAnswer).toBe('none');
 
-    await answerOpenCheck(rider, 'fine');
+    await answerOpenCheck(rider, answer);
 
-    expect(await readAlert()).toMatchObject({ saidFine: true, closedAt: null });
+    expect(await readAlert()).toMatchObject({ checkAnswer: answer, closedAt: null });
   });
 
   it('no longer shows after an SOS', async () => {
@@ -136,7 +158,7 @@ describe('a late "I’m fine"', () => {
 
     await pressSos(rider, { id });
 
-    expect((await readAlert()).saidFine).toBe(false);
+    expect((await readAlert()).checkAnswer).toBeNull();
   });
 });
 
@@ -178,6 +200,18 @@ describe('staff', () => {
     await clock.advance({ minutes: 3 });
 
     expect(await listAlerts()).toHaveLength(1);
+  });
+
+  it('are alerted about a silence that follows a withdrawn question', async () => {
+    await clock.advanceTo(NIGHT);
+    const { car } = await aTripWithCar();
+    car.hasSignal = false;
+    await car.driveTo(northOf(koramangala, 2000), 700);
+    await car.sendQueue();
+
+    await advanceClock(server.url, 13 * 60);
+
+    expect(await listAlerts()).toMatchObject([{ causes: ['silent'] }]);
   });
 
   it('are not alerted by day', async () => {

@@ -6,6 +6,8 @@ import {
   bookSeats,
   clock,
   driveRide,
+  indiranagar,
+  koramangala,
   mandya,
   northOf,
   pingFrom,
@@ -35,6 +37,14 @@ async function aRideComingToMandya() {
   return { host, ride, passenger, booking };
 }
 
+async function aRideAtItsLastStop() {
+  const scene = await aRideOnItsWay({
+    ride: { stops: [koramangala, indiranagar], pricePerSeatPaise: 2000 },
+  });
+  await scene.car.driveRoute();
+  return scene;
+}
+
 describe('a passenger is asked', () => {
   it('about their own booking when the car goes astray', async () => {
     const { passenger, booking, car } = await aRideOnItsWay();
@@ -45,6 +55,14 @@ describe('a passenger is asked', () => {
       reason: 'off_route',
       tripRef: booking.id,
     });
+  });
+
+  it('when the car drives straight past their stop and on', async () => {
+    const { passenger, car } = await aRideAtItsLastStop();
+
+    await car.driveTo(northOf(indiranagar, 4000), 480);
+
+    expect(await reasonsAskedOf(passenger)).toEqual(['off_route']);
   });
 
   it('when the car stands for half an hour between cities', async () => {
@@ -179,6 +197,15 @@ describe('a passenger is not asked', () => {
     await driveRide(server.url, host, ride);
 
     await clock.advance({ hours: 7 });
+
+    expect(await reasonsAskedOf(passenger)).toEqual([]);
+  });
+
+  it('when the car halts at their stop and then drives on', async () => {
+    const { passenger, car } = await aRideAtItsLastStop();
+    await car.stand(10);
+
+    await car.driveTo(northOf(indiranagar, 4000), 480);
 
     expect(await reasonsAskedOf(passenger)).toEqual([]);
   });

@@ -13,7 +13,7 @@ import {
   resetServer,
 } from '../harness';
 import { aTripWithCar } from '../taxi/car';
-import { along, driveTo } from '../tracking/driving';
+import { along, aPing, driveTo } from '../tracking/driving';
 import { astray, reasonsAskedOf } from './checks';
 
 beforeEach(resetServer);
@@ -35,6 +35,15 @@ describe('a taxi off its route', () => {
 
   it('asks after a single ping that the car had time to send from there', async () => {
     const { rider, driver, trip } = await aTripOnItsWay();
+
+    await driveTo(driver, trip, astray);
+    await clock.advance({ seconds: 0 });
+
+    expect(await reasonsAskedOf(rider)).toEqual(['off_route']);
+  });
+
+  it('asks when its first ping comes from far the wrong way', async () => {
+    const { rider, driver, trip } = await aTripWithCar();
 
     await driveTo(driver, trip, astray);
     await clock.advance({ seconds: 0 });
@@ -93,6 +102,19 @@ describe('a taxi that stands', () => {
     await driveTo(driver, trip, along(trip, 2000));
     await driveTo(driver, trip, along(trip, 2000));
     await clock.advance({ seconds: 0 });
+
+    expect(await reasonsAskedOf(rider)).toEqual(['long_stop']);
+  });
+
+  it('asks in time when each ping comes a second late', async () => {
+    const { rider, driver, trip } = await aTripOnItsWay();
+    await clock.advance({ seconds: 1 });
+
+    for (let minute = 0; minute < 11; minute++) {
+      await clock.advance({ minutes: 1 });
+      await driver.sendPings({ pings: [aPing(trip, along(trip, 2000), 1)] });
+      await clock.advance({ seconds: 0 });
+    }
 
     expect(await reasonsAskedOf(rider)).toEqual(['long_stop']);
   });
@@ -172,6 +194,19 @@ describe('a silent taxi', () => {
     const { rider, car } = await aTripOnItsWay();
     car.hasSignal = false;
     await car.driveTo(indiranagar, 700);
+
+    await car.sendQueue();
+
+    expect(await rider.getOpenRideCheck()).toEqual({ check: null });
+  });
+
+  it('has its question withdrawn if the missing pings follow a new one', async () => {
+    const { rider, driver, car, id } = await aTripOnItsWay();
+    car.hasSignal = false;
+    await car.driveTo(indiranagar, 700);
+    await pingFrom(driver, indiranagar, id);
+    await driveTo(driver, { id }, indiranagar, 1);
+    await clock.advance({ seconds: 0 });
 
     await car.sendQueue();
 

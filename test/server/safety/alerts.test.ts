@@ -10,6 +10,7 @@ import {
   db,
   hebbal,
   koramangala,
+  mandya,
   northOf,
   pingFrom,
   resetServer,
@@ -95,6 +96,14 @@ describe('an alert', () => {
 describe('a report', () => {
   it('about safety on a live trip is an alert', async () => {
     const { passenger, booking } = await aStartedRide();
+
+    await passenger.reportProblem({ tripRef: booking.id, topic: 'safety', text: 'He is drunk.' });
+
+    expect(await openAlerts(await aVerifier())).toMatchObject([{ causes: ['safety_report'] }]);
+  });
+
+  it('is an alert on a started ride, however far off her boarding time is', async () => {
+    const { passenger, booking } = await aStartedRide({ origin: mandya });
 
     await passenger.reportProblem({ tripRef: booking.id, topic: 'safety', text: 'He is drunk.' });
 

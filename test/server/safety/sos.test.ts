@@ -3,6 +3,7 @@ import { beforeEach, describe, expect, it } from 'vitest';
 import {
   acceptTrip,
   anArrivingTrip,
+  anOfferedTrip,
   anOnlineDriver,
   aRequestedTrip,
   aStartedRide,
@@ -210,6 +211,15 @@ describe('the link of an SOS', () => {
     expect(await readPage(sos.url)).toContain(formatPlate(String(driver.vehicle?.plate)));
   });
 
+  it('shows a car that accepts the trip afterwards', async () => {
+    const { rider, driver, trip } = await anOfferedTrip();
+    const { url } = await pressSos(rider, trip);
+
+    await acceptTrip(driver, trip);
+
+    expect(await readPage(url)).toContain(formatPlate(String(driver.vehicle?.plate)));
+  });
+
   it('follows the car if her phone gives no position', async () => {
     const { rider, driver, trip } = await aTripInProgress();
     const car = northOf(koramangala, 2010);
@@ -227,6 +237,14 @@ describe('the link of an SOS', () => {
     await rider.sendSosPosition({ ...mgRoad, at: inMinutes(-1) });
 
     expect(await readPage(sos.url)).toContain(asMapsQuery(hebbal));
+  });
+
+  it('keeps her last position when her GPS has no fix', async () => {
+    const { rider, sos } = await anSos();
+
+    await rider.sendSosPosition({ lat: 0, lon: 0 });
+
+    expect(await readPage(sos.url)).toContain(asMapsQuery(koramangala));
   });
 
   it('goes on after staff close the alert', async () => {

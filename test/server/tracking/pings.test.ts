@@ -1,4 +1,4 @@
-import { erasePings } from '@humraah/backend/dao/ping-dao';
+import { erasePingsAndChats } from '@humraah/backend/dao/kept-for-alert-dao';
 import { identifyCaller } from '@humraah/backend/service/user/sessions';
 import { createPingWriter } from '@humraah/backend/service/tracking/ping-writer';
 import { beforeEach, describe, expect, it } from 'vitest';
@@ -139,7 +139,7 @@ describe('a ping', () => {
     const { driver, trip } = await aTripInProgress();
     await driver.sendPings({ pings: await pingsAlong(trip, 5) });
 
-    await erasePings(db, driver.id);
+    await db.transaction((tx) => erasePingsAndChats(tx, driver.id));
 
     expect(await countPings(driver)).toBe(0);
   });

@@ -2,9 +2,12 @@ import { DELETED_USER_NAME, type DeletionPlan, type User } from '@humraah/contra
 import type { Context } from '../../context';
 import type { Db, Tx } from '../../dao/db';
 import { anonymiseUser, deletePersonalData, eraseDrivenLines } from '../../dao/erasure-dao';
-import { keepForAlerts } from '../../dao/kept-for-alert-dao';
+import {
+  eraseKeptForClosedAlerts,
+  erasePingsAndChats,
+  keepForAlerts,
+} from '../../dao/kept-for-alert-dao';
 import { lockTripsOf } from '../../dao/lock-order';
-import { erasePings } from '../../dao/ping-dao';
 import { summarisePlans } from '../../dao/ride-dao';
 import { deleteCode } from '../../dao/sign-in-code-dao';
 import { eraseStaffNotesAbout } from '../../dao/staff-action-dao';
@@ -74,11 +77,13 @@ async function erase(tx: Tx, { id, phone }: UserRow, now: Date): Promise<UserRow
   }
   if (phone) await deleteCode(tx, phone);
   await keepForAlerts(tx, id, now);
-  await erasePings(tx, id);
+  await erasePingsAndChats(tx, id);
   await eraseDrivenLines(tx, id);
   await eraseTripTexts(tx, id);
   await eraseWomenOnlyChoices(tx, id);
   await eraseStaffNotesAbout(tx, id);
   await deletePersonalData(tx, id);
+  // This user's ride checks are gone now, so nothing is kept for them any longer.
+  await eraseKeptForClosedAlerts(tx, now);
   return anonymiseUser(tx, id, DELETED_USER_NAME, now);
 }

@@ -35,7 +35,7 @@ export async function alertIfTripIsRecent(
   const awayS = trip.endedAt
     ? differenceInSeconds(now, trip.endedAt)
     : differenceInSeconds(trip.startsAt, now);
-  if (awayS <= ctx.rules.sos.offeredAfterEndS)
+  if (trip.isLive || awayS <= ctx.rules.sos.offeredAfterEndS)
     await openOrJoinAlert(ctx, tx, trip, 'safety_report');
 }
 

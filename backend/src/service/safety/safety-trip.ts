@@ -1,13 +1,15 @@
 import type { TripRole } from '@humraah/contract';
 import type { Db } from '../../dao/db';
 import { listGivenUpCars, type GivenUpCarRow } from '../../dao/given-up-car-dao';
+import type { AlertRow } from '../../dao/safety-alert-dao';
 import { findTripFacts, type TripFacts } from '../../dao/trip-facts-dao';
 import { Refusal } from '../../refusal/refusal';
 
 type Car = Pick<TripFacts, 'driverId' | 'vehicleId'>;
 
 /** Describes one person's part in a trip, with the car that they are most likely to be in. */
-export interface SafetyTrip extends Car, Pick<TripFacts, 'drivenId' | 'startsAt' | 'endedAt'> {
+export interface SafetyTrip
+  extends Car, Pick<TripFacts, 'drivenId' | 'isLive' | 'startsAt' | 'endedAt'> {
   userId: string;
   tripRef: string;
   role: TripRole;
@@ -21,8 +23,8 @@ export async function findSafetyTrip(
 ): Promise<SafetyTrip | undefined> {
   const trip = await findTripFacts(db, tripRef);
   if (!trip) return undefined;
-  const { drivenId, startsAt, endedAt } = trip;
-  const shared = { userId, tripRef, drivenId, startsAt, endedAt };
+  const { drivenId, isLive, startsAt, endedAt } = trip;
+  const shared = { userId, tripRef, drivenId, isLive, startsAt, endedAt };
   const isTaxi = trip.kind === 'taxi';
 
   if (trip.driverId === userId) {
@@ -39,7 +41,8 @@ export async function findSafetyTrip(
   // A driver may have cancelled because they felt unsafe. They learn nothing more of the trip.
   const own = givenUpCars.find(({ driverId }) => driverId === userId);
   if (!own) return undefined;
-  return { ...shared, ...toCar(own), role: 'driver', otherUserId: null, endedAt: own.givenUpAt };
+  const ended = { isLive: false, endedAt: own.givenUpAt };
+  return { ...shared, ...ended, ...toCar(own), role: 'driver', otherUserId: null };
 }
 
 export async function requireSafetyTrip(
@@ -50,6 +53,12 @@ export async function requireSafetyTrip(
   const trip = await findSafetyTrip(db, userId, tripRef);
   if (!trip) throw new Refusal('not_found');
   return trip;
+}
+
+/** An alert keeps the car that it was raised in. One that was raised with none takes the next. */
+export async function findAlertsCar(db: Db, alert: AlertRow): Promise<Car> {
+  if (alert.driverId) return toCar(alert);
+  return toCar(await requireSafetyTrip(db, alert.userId, alert.tripRef));
 }
 
 /** A driver can cancel with the rider on board, so their car counts until another one arrives. */

@@ -8,6 +8,7 @@ import { getAlert, saveAlertTaker, type AlertRow } from '../../dao/safety-alert-
 import {
   countSosSince,
   findLatestSos,
+  hasSosOn,
   insertSos,
   markSosSafe,
   saveSosPosition,
@@ -15,6 +16,7 @@ import {
   type SosRow,
 } from '../../dao/sos-dao';
 import { Refusal } from '../../refusal/refusal';
+import { hasFix } from '../tracking/plausible';
 import { createShareToken } from '../user/share-links';
 import { lockExistingUser } from '../user/standing';
 import { openOrJoinAlert } from './raise-alert';
@@ -43,7 +45,7 @@ export function sendSos(
     const { alert, isNewCause } = await openOrJoinAlert(ctx, tx, trip, 'sos');
     if (!ongoing && !isNewCause) await raiseAgain(ctx, tx, alert);
     const sos = ongoing ?? (await startSos(ctx, tx, alert));
-    if (typeof lat === 'number' && typeof lon === 'number') {
+    if (typeof lat === 'number' && typeof lon === 'number' && hasFix({ lat, lon })) {
       await saveSosPosition(tx, userId, { lat, lon, at: now.toISOString() }, now);
     }
 
@@ -59,6 +61,7 @@ export async function sendSosPosition(
   { lat, lon, at }: ParsedInputOf<'sendSosPosition'>,
 ): Promise<{ isOn: boolean }> {
   const now = ctx.clock.now();
+  if (!hasFix({ lat, lon })) return { isOn: await hasSosOn(ctx.db, userId, now) };
   // A position from the future would outrank every true one that follows it.
   const position = { lat, lon, at: min([at ?? now, now]).toISOString() };
   return { isOn: await saveSosPosition(ctx.db, userId, position, now) };

@@ -4,7 +4,7 @@ import type { Context } from '../../context';
 import type { Db, Tx } from '../../dao/db';
 import { eraseKeptForClosedAlerts } from '../../dao/kept-for-alert-dao';
 import { listOwnReports } from '../../dao/report-dao';
-import { isLatestAnswerFine } from '../../dao/ride-check-dao';
+import { findLatestAnswer } from '../../dao/ride-check-dao';
 import {
   findOthersAlert,
   listOpenAlertsBefore,
@@ -20,6 +20,7 @@ import { Refusal } from '../../refusal/refusal';
 import { withPlaceName } from '../places/reverse-place';
 import { readCursor, ROWS_TO_FETCH, toPage } from '../requests/paging';
 import { emitAlertChanged } from '../safety/reach-staff';
+import { findAlertsCar } from '../safety/safety-trip';
 import { logAction } from './log-action';
 import { requireOthersTrip, toStaffTrip } from './staff-trip';
 
@@ -38,18 +39,18 @@ export async function listOpenAlerts(
 
 export async function getAlertCase(ctx: Context, staffId: string, id: string): Promise<AlertCase> {
   const alert = requireAlert(await findOthersAlert(ctx.db, staffId, id));
-  const { userId, tripRef, driverId, vehicleId } = alert;
+  const { userId, tripRef } = alert;
   const facts = await requireOthersTrip(ctx.db, staffId, tripRef);
-  const [trip, sos, saidFine, reports, closingNote] = await Promise.all([
-    // The alert's car is shown even if the trip has since been given to another driver.
-    toStaffTrip(ctx, driverId ? { ...facts, driverId, vehicleId } : facts),
+  const car = await findAlertsCar(ctx.db, alert);
+  const [trip, sos, checkAnswer, reports, closingNote] = await Promise.all([
+    toStaffTrip(ctx, { ...facts, ...car }),
     findSosOf(ctx.db, alert),
-    hasSaidFine(ctx.db, alert),
+    findCheckAnswer(ctx.db, alert),
     listOwnReports(ctx.db, userId, tripRef),
     findClosingNote(ctx.db, alert),
   ]);
   const reportTexts = reports.flatMap(({ topic, text }) => (topic === 'safety' && text) || []);
-  return { ...toSafetyAlert(alert), trip, sos, saidFine, reportTexts, closingNote };
+  return { ...toSafetyAlert(alert), trip, sos, checkAnswer, reportTexts, closingNote };
 }
 
 /** Taking an alert from a colleague needs their id, so that nobody does it by a late tap. */
@@ -115,9 +116,12 @@ async function findSosOf(db: Db, { userId, tripRef }: AlertRow): Promise<AlertCa
 }
 
 /** An answer has no time, so it is left out beside an SOS or a report, which may be newer. */
-async function hasSaidFine(db: Db, { causes, tripRef }: AlertRow): Promise<boolean> {
-  if (causes.includes('sos') || causes.includes('safety_report')) return false;
-  return isLatestAnswerFine(db, tripRef);
+async function findCheckAnswer(
+  db: Db,
+  { causes, tripRef }: AlertRow,
+): Promise<AlertCase['checkAnswer']> {
+  if (causes.includes('sos') || causes.includes('safety_report')) return null;
+  return (await findLatestAnswer(db, tripRef)) ?? 'none';
 }
 
 function toSafetyAlert(row: AlertRow): SafetyAlert {

@@ -43,11 +43,12 @@ export function viewTripChat(
     // A whole carpool ride has a chat for each of its bookings.
     const chatRefs = trip.kind === 'ride' ? trip.parties.map((party) => party.tripRef) : [tripRef];
     const messages = await listTripMessages(tx, chatRefs, MAX_MESSAGES);
+    const names = new Map(trip.parties.map(({ id, name }) => [id, name]));
     return onePage(
-      messages.map(({ id, senderName, recipientName, text, sentAt }) => ({
+      messages.map(({ id, senderId, recipientId, text, sentAt }) => ({
         id,
-        senderName,
-        recipientName,
+        senderName: names.get(senderId) ?? '',
+        recipientName: names.get(recipientId) ?? '',
         text,
         sentAt: sentAt.toISOString(),
       })),

@@ -1,4 +1,4 @@
-import { distanceM } from '@humraah/contract';
+import { distanceM, type LatLon } from '@humraah/contract';
 import type { TimedPoint } from '../../dao/ping-dao';
 
 /** A phone's estimate of the server's time may run this far ahead. */
@@ -32,4 +32,9 @@ export function maxUnseenDistanceM(elapsedS: number, expectedM: number): number 
 export function isStray(ping: TimedPoint, earlier: TimedPoint[]): boolean {
   if (earlier.length === 0) return false;
   return earlier.slice(-2).every((other) => distanceM(other, ping) > reachM(other, ping) + STRAY_M);
+}
+
+/** A receiver that has no position reports (0, 0), which is open sea. */
+export function hasFix({ lat, lon }: LatLon): boolean {
+  return Math.abs(lat) > 0.001 || Math.abs(lon) > 0.001;
 }

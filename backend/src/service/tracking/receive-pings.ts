@@ -5,7 +5,7 @@ import { findRole } from '../../dao/tracked-trip-dao';
 import { Refusal } from '../../refusal/refusal';
 import type { Caller } from '../user/sessions';
 import { followCar, type CarReport } from './follow-car';
-import { CLOCK_SLACK_MS } from './plausible';
+import { CLOCK_SLACK_MS, hasFix } from './plausible';
 
 /** This reports what the pings of one call showed. */
 interface PingsReport {
@@ -74,9 +74,4 @@ function toRow({ userId, sessionId }: Caller, ping: Ping): PingRow {
     accuracyM: Math.ceil(ping.accuracyM ?? 0),
     mocked: ping.mocked ?? false,
   };
-}
-
-/** A receiver that has no position reports (0, 0), which is open sea. */
-function hasFix({ lat, lon }: PingRow): boolean {
-  return Math.abs(lat) > 0.001 || Math.abs(lon) > 0.001;
 }

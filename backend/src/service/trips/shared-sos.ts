@@ -6,6 +6,7 @@ import { getAlert, type AlertRow } from '../../dao/safety-alert-dao';
 import type { SosRow } from '../../dao/sos-dao';
 import { findTripFacts } from '../../dao/trip-facts-dao';
 import { describeLastSeen, withPlaceName } from '../places/reverse-place';
+import { findAlertsCar } from '../safety/safety-trip';
 import { isSosOn } from '../safety/sos-view';
 import { getSharedCar, type SharedCar } from './shared-car';
 import { frameMapAround, type SharedMap } from './shared-map';
@@ -30,9 +31,10 @@ export async function followSos(
   ]);
   if (!trip || !isSosOn(sos, ctx.clock.now())) return 'expired';
 
+  const alertsCar = await findAlertsCar(db, alert);
   const [sharedCar, car, phone] = await Promise.all([
-    getSharedCar(db, { ...alert, isTaxi: trip.kind === 'taxi' }),
-    locateCar(db, alert, trip.endedAt ?? ctx.clock.now()),
+    getSharedCar(db, { ...alertsCar, isTaxi: trip.kind === 'taxi' }),
+    locateCar(db, { ...alert, ...alertsCar }, trip.endedAt ?? ctx.clock.now()),
     sos.position && withPlaceName(db, sos.position),
   ]);
   // A driver who gave the trip up must not see where it has gone since.

@@ -1,5 +1,6 @@
 import { locateOnLine, type LatLon, type Rules } from '@humraah/contract';
 import type { Context } from '../../context';
+import type { TimedPoint } from '../../dao/ping-dao';
 import { setLookAt } from '../../dao/trip-watch-dao';
 import { isGap } from '../tracking/clean-trace';
 import type { CarReport } from '../tracking/follow-car';
@@ -10,19 +11,26 @@ import { nextWaypoint } from '../tracking/waypoints';
 const LOOK_EVERY_M = 250;
 
 /**
- * Has a trip's trace read for ride checks now, if these pings end a gap, or lead away from the next
- * stop off the route or back along it. An ordinary ping costs two distances and no query.
+ * Has a trip's trace read for ride checks now, if these pings end a gap, come late, or lead away from
+ * the next stop off the route or back along it. An ordinary ping costs two distances and no query.
  */
 export async function wakeWatch(ctx: Context, report: CarReport): Promise<void> {
-  if (report.trip.startedAtMs !== null && isWorthALook(ctx.rules, report)) {
-    await setLookAt(ctx.db, report.trip.tripId, ctx.clock.now());
+  if (report.trip.startedAtMs === null) return;
+  const now = ctx.clock.now();
+  if (isCatchingUp(report, now.getTime()) || isStraying(ctx.rules, report)) {
+    await setLookAt(ctx.db, report.trip.tripId, now);
   }
 }
 
-function isWorthALook(rules: Rules, { trip, planned, previous, moves }: CarReport): boolean {
+/** The last look saw a gap even if the pings that fill it were only held up on the way. */
+function isCatchingUp({ previous, pings, moves }: CarReport, nowMs: number): boolean {
+  const isOld = (ping: TimedPoint): boolean => isGap(ping, { ...ping, atMs: nowMs });
+  return pings.some(isOld) || (moves.length > 0 && (!previous || isOld(previous)));
+}
+
+function isStraying(rules: Rules, { trip, planned, previous, moves }: CarReport): boolean {
   const car = moves.at(-1);
-  if (!car) return false;
-  if (!previous || isGap(previous, car)) return true;
+  if (!car || !previous) return false;
 
   const nextStop = nextWaypoint(planned, trip);
   const stepsAway = (position: LatLon): number =>

@@ -18,14 +18,15 @@ import { makeStyles, type Tone } from '@/theme';
 const MAP_HEIGHT = 240;
 const LEGEND_DOTS = [0, 1, 2, 3];
 
-interface StaffTripMapProps {
+export interface StaffTripMapProps {
   trip: StaffTrip;
   /** This is where the phone that sent an SOS was last seen. */
   phone?: LastSeenAt | null;
+  phoneOwner?: string;
 }
 
 /** Draws the driven line over the planned one. Each position opens in the phone's maps app. */
-export function StaffTripMap({ trip, phone }: StaffTripMapProps): ReactElement {
+export function StaffTripMap({ trip, phone, phoneOwner = '' }: StaffTripMapProps): ReactElement {
   const styles = useStyles();
   const { stops, polyline, drivenPolyline, car } = trip;
   const [carFeed] = useState(() => createCarFeed(() => STAFF_MAP_POLL_MS, car));
@@ -62,7 +63,12 @@ export function StaffTripMap({ trip, phone }: StaffTripMapProps): ReactElement {
         </Row>
       </Row>
       {phone && (
-        <PositionRow icon={Smartphone} tone="info" what={t('alerts.map.phone')} position={phone} />
+        <PositionRow
+          icon={Smartphone}
+          tone="info"
+          what={t('alerts.map.phone', { name: phoneOwner })}
+          position={phone}
+        />
       )}
       {car && <PositionRow icon={Car} tone="neutral" what={t('alerts.map.car')} position={car} />}
     </Card>

@@ -22,23 +22,23 @@ export const alerts = {
     safety_report: { title: 'Safety report', body: 'They reported a safety problem.' },
     off_route: {
       title: 'Off the route',
-      body: 'The car left the route, and they did not answer our check.',
+      body: 'The car left the route.',
     },
     long_stop: {
       title: 'Long stop',
-      body: 'The car stood still for a long time, and they did not answer our check.',
+      body: 'The car stood still for a long time.',
     },
     silent: {
       title: 'No signal from the car',
-      body: 'The car stopped sending its position, and they did not answer our check.',
+      body: 'The car stopped sending its position.',
     },
     ended_short: {
       title: 'Ended early',
-      body: 'The trip ended far from the drop-off, and they did not answer our check.',
+      body: 'The trip ended far from the drop-off.',
     },
     ended_moving: {
       title: 'Ended while moving',
-      body: 'The trip was ended while the car moved, and they did not answer our check.',
+      body: 'The trip was ended while the car moved.',
     },
   },
   texted: {
@@ -47,7 +47,12 @@ export const alerts = {
     other: '%{count} contacts were texted.',
   },
   saidSafe: 'They tapped “I’m safe” at %{time}. Call to make sure before you close this.',
-  saidFine: 'They have since answered “I’m fine”. Call to make sure before you close this.',
+  checkAnswer: {
+    none: 'They have not answered our check.',
+    fine: 'They answered our check late, with “I’m fine”. Call to make sure before you close this.',
+    help: 'They answered our check with “Get help”.',
+  },
+  forGuest: '%{guest} is in the car. %{name} booked it, and may be somewhere else.',
   noPhonePosition: 'Their phone has sent no position.',
   tripEnded: 'The trip has ended (%{time}), so the car is no longer tracked.',
   take: { action: 'Take this alert' },
@@ -73,7 +78,7 @@ export const alerts = {
     planned: 'Planned',
     driven: 'Driven',
     noPings: 'No positions from the car',
-    phone: 'Their phone',
+    phone: '%{name}’s phone',
     car: 'The car',
   },
   person: {
@@ -81,6 +86,9 @@ export const alerts = {
     guest: 'In the car. %{name} booked it for them.',
     callName: 'Call %{name}',
     left: 'Cancelled',
+    booker: 'Booked it',
+    kept: 'Their name and number are erased once no alert or check is open on this trip.',
+    onlyPlate: 'Their name and number are erased. The police can trace the car by its plate.',
   },
   chat: {
     open: 'Read the chat',

@@ -7,8 +7,10 @@ import {
 import { addSeconds } from 'date-fns/addSeconds';
 import type { Context } from '../../../context';
 import type { Tx } from '../../../dao/db';
+import { eraseKeptForClosedAlerts } from '../../../dao/kept-for-alert-dao';
 import {
   claimOverdueRideCheck,
+  deleteWithdrawnRideCheck,
   findOpenRideCheck,
   findPendingSilenceCheck,
   insertRideCheck,
@@ -16,7 +18,7 @@ import {
   saveRideCheckAnswer,
   withdrawRideCheck,
 } from '../../../dao/ride-check-dao';
-import { closeSmsAbout, closeSmsOfKind } from '../../../dao/sms-dao';
+import { closeSmsAbout } from '../../../dao/sms-dao';
 import { Refusal } from '../../../refusal/refusal';
 import type { Deadline } from '../../../sweep/deadline';
 import { notify } from '../../notifications/notify';
@@ -37,16 +39,19 @@ export async function askTraveller(
   const isLikelyNoSignal = reason === 'silent' && isBetweenCities;
   const isNight = isNightInIndia(askedAt) || isNightInIndia(answerBy);
   const alertsStaffAt = isNight && !isLikelyNoSignal ? answerBy : null;
+  const input = { userId, tripRef: trip.id, reason, askedAt, alertsStaffAt };
 
-  if (await insertRideCheck(tx, { userId, tripRef: trip.id, reason, askedAt, alertsStaffAt })) {
-    await notify(ctx, tx, {
-      userId,
-      kind: 'ride_check',
-      values: { place: dropOffLabel },
-      trip,
-      sms: { kind: 'ride_check', topic: smsTopicOf(trip.id, reason) },
-    });
-  }
+  // A false alarm in a tunnel must not keep a later, real silence from reaching staff.
+  if (alertsStaffAt) await deleteWithdrawnRideCheck(tx, input);
+  const check = await insertRideCheck(tx, input);
+  if (!check) return;
+  await notify(ctx, tx, {
+    userId,
+    kind: 'ride_check',
+    values: { place: dropOffLabel },
+    trip,
+    sms: { kind: 'ride_check', topic: check.id },
+  });
 }
 
 /**
@@ -61,7 +66,7 @@ export async function withdrawExplainedSilence(
   const check = await findPendingSilenceCheck(tx, trip.id);
   if (!check || !wasTrackedAt(trace, check.askedAt.getTime())) return;
   await withdrawRideCheck(tx, check.id);
-  await closeSmsAbout(tx, smsTopicOf(trip.id, check.reason));
+  await closeSmsAbout(tx, check.id);
   tx.afterCommit(() => ctx.events.emit(userId, 'ride-check:closed', {}));
 }
 
@@ -85,14 +90,18 @@ export async function getOpenRideCheck(
 }
 
 /** Only "I'm fine" stops the alert to staff, since whoever taps "Get help" may get no further. */
-export async function answerRideCheck(
+export function answerRideCheck(
   ctx: Context,
   userId: string,
   input: RideCheckAnswer,
 ): Promise<void> {
-  if (!(await saveRideCheckAnswer(ctx.db, userId, input))) throw new Refusal('not_found');
-  await closeSmsOfKind(ctx.db, userId, 'ride_check');
-  ctx.events.emit(userId, 'ride-check:closed', {});
+  return ctx.db.transaction(async (tx) => {
+    const answered = await saveRideCheckAnswer(tx, userId, input);
+    if (answered.length === 0) throw new Refusal('not_found');
+    for (const { id } of answered) await closeSmsAbout(tx, id);
+    await eraseKeptForClosedAlerts(tx, ctx.clock.now());
+    tx.afterCommit(() => ctx.events.emit(userId, 'ride-check:closed', {}));
+  });
 }
 
 export const unansweredRideCheck: Deadline = {
@@ -103,7 +112,3 @@ export const unansweredRideCheck: Deadline = {
     await raiseAlert(ctx, tx, { userId, tripRef, cause: reason });
   },
 };
-
-function smsTopicOf(tripRef: string, reason: RideCheckReason): string {
-  return `${tripRef} ${reason}`;
-}

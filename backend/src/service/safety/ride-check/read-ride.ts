@@ -13,7 +13,7 @@ import { legOf, loadRideTrace } from '../../carpool/ride-trace';
 import { isGap } from '../../tracking/clean-trace';
 import { distanceToStopM, type StopPoint } from '../../tracking/stop-point';
 import { isBetweenCities, type Journey } from './judge-journey';
-import { isAtStop, nearestApproachM, sinceNearest } from './read-trace';
+import { isAtStop, mayHaveHaltedAt, nearestApproachM, sinceNearest } from './read-trace';
 import { describeRoute, type Traveller } from './traveller';
 
 /** A host and a passenger may agree to meet this far from the boarding point. */
@@ -49,16 +49,16 @@ export async function readPassengers(
       return { ...passenger, ...readNotPickedUp(ctx, { ride, booking }, rideTrace) };
     }
     const drop = toStopPoint(legOf({ ride, booking }).drop);
-    const hasArrived = trace.some((ping) => isAtStop(drop, ping));
 
     // The host's "Reached stop" ends the journey of those who get out there, wherever it is tapped.
     if (endedBy || hasReachedDrop(ride, booking.match)) {
+      const hasArrived = trace.some((ping) => isAtStop(drop, ping));
       // The server ends a forgotten ride hours late, which is nothing to one who has arrived.
       const by = endedBy && !hasArrived ? endedBy : 'driver';
       const shortM = measureShortM([drop, { place: booking.journey.destination }], trace);
       return { ...passenger, end: { by, atMs: rideTrace.toMs, trace, shortM } };
     }
-    if (!planned || hasArrived) return passenger;
+    if (!planned || mayHaveHaltedAt(drop, trace)) return passenger;
     const route = describeRoute(planned, tracked, booking.passengerId);
     return {
       ...passenger,

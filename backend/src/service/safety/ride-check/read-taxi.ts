@@ -1,7 +1,7 @@
 import { distanceM, isNightInIndia } from '@humraah/contract';
 import type { Context } from '../../../context';
 import type { Tx } from '../../../dao/db';
-import { isFitToShow, type Fix } from '../../../dao/ping-dao';
+import { isFitToShow, type Fix, type TimedPoint } from '../../../dao/ping-dao';
 import { findTaxiTrip, type TaxiTripRow } from '../../../dao/taxi-trip-dao';
 import type { TrackedTrip } from '../../../dao/tracked-trip-dao';
 import type { TripWatch } from '../../../dao/trip-watch-dao';
@@ -11,7 +11,7 @@ import { findWaitEndMs } from '../../taxi/there-and-back';
 import { requireTrip } from '../../taxi/trip-access';
 import { listRidePings } from '../../taxi/trip-pings';
 import { dropOffOf, pickupOf, startOf, stopPointAt, stopSetAtMs } from '../../taxi/trip-rules';
-import { cleanTrace } from '../../tracking/clean-trace';
+import { cleanTrace, isGap } from '../../tracking/clean-trace';
 import { distanceToStopM } from '../../tracking/stop-point';
 import { isBetweenCities } from './judge-journey';
 import { describeRoute, type Traveller } from './traveller';
@@ -54,10 +54,16 @@ export async function readRider(
       nextStopSetAtMs: stopSetAtMs(trip, trip.nextStopIdx),
       waitsUntilMs: findWaitEndMs(trip, trace),
       boardedAtMs,
-      trace,
+      trace: beginAtPickup(trip, trace),
       isBetweenCities: rider.isBetweenCities,
     },
   };
+}
+
+/** A car that is first seen long after the PIN was at the pickup then, and may have strayed since. */
+function beginAtPickup(trip: TaxiTripRow, trace: Fix[]): TimedPoint[] {
+  const pickup = { ...pickupOf(trip), atMs: startOf(trip).getTime() };
+  return trace[0] && isGap(pickup, trace[0]) ? [pickup, ...trace] : trace;
 }
 
 function wasCalledOff(trip: TaxiTripRow, trace: Fix[], endedAtMs: number): boolean {

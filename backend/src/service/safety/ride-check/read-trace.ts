@@ -7,6 +7,8 @@ import { distanceToStopM, type StopPoint } from '../../tracking/stop-point';
 /** A driver stops where there is room, which may be some way from the pin. */
 const AT_STOP_M = 300;
 const STANDING_M = 50;
+const WALKING_M_PER_S = 2;
+const SHORTEST_HALT_MS = 30_000;
 /** Fewer pings in a row than this may all be wrong. */
 export const BELIEVED_PINGS = 3;
 /** A ping this close in time to the last one may stand in for it, in case the last one is wrong. */
@@ -19,6 +21,16 @@ interface Stand {
 
 export function isAtStop(stop: StopPoint, ping: TimedPoint): boolean {
   return distanceToStopM(stop, ping) <= AT_STOP_M;
+}
+
+/** Tells whether the car came to a stop, unless close pings show that it drove straight past. */
+export function mayHaveHaltedAt(stop: StopPoint, trace: TimedPoint[]): boolean {
+  return trace.some((ping, idx) => {
+    if (!isAtStop(stop, ping)) return false;
+    const next = trace[idx + 1];
+    if (!next || next.atMs - ping.atMs > SHORTEST_HALT_MS) return true;
+    return distanceM(ping, next) <= (WALKING_M_PER_S * (next.atMs - ping.atMs)) / 1000;
+  });
 }
 
 /** Returns the trace from the ping that came nearest to a stop. */

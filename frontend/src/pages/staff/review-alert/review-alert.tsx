@@ -43,7 +43,11 @@ function AlertScreen({ id }: { id: string }): ReactElement {
               <AlertSummary alert={alert} />
               <AlertDetails alert={alert} />
             </Card>
-            <StaffTripView trip={alert.trip} phone={alert.sos?.position} />
+            <StaffTripView
+              trip={alert.trip}
+              phone={alert.sos?.position}
+              phoneOwner={alert.user.name}
+            />
           </>
         )}
       </QueryView>

@@ -9,9 +9,10 @@ import { formatDayTime, formatTime } from '@/i18n/format';
 
 /** Says what has happened so far, and what staff should not take for granted. */
 export function AlertDetails({ alert }: { alert: AlertCase }): ReactElement {
-  const { causes, sos, saidFine, reportTexts, closingNote, closedAt, trip } = alert;
+  const { causes, sos, checkAnswer, reportTexts, closingNote, closedAt, trip } = alert;
   const sentences = [
     ...causes.map((cause) => t(`alerts.cause.${cause}.body`)),
+    checkAnswer === 'none' && t('alerts.checkAnswer.none'),
     sos && t('alerts.texted', { count: sos.textedCount }),
   ];
   return (
@@ -30,9 +31,15 @@ export function AlertDetails({ alert }: { alert: AlertCase }): ReactElement {
           message={t('alerts.saidSafe', { time: formatTime(sos.safeAt) })}
         />
       )}
-      {!closedAt && saidFine && (
-        <Notice tone="brand" icon={ShieldCheck} message={t('alerts.saidFine')} />
+      {!closedAt && checkAnswer === 'fine' && (
+        <Notice tone="brand" icon={ShieldCheck} message={t('alerts.checkAnswer.fine')} />
       )}
+      {!closedAt && checkAnswer === 'help' && (
+        <Notice tone="danger" message={t('alerts.checkAnswer.help')} />
+      )}
+      {!closedAt && alert.role === 'rider' && trip.guestName ? (
+        <Notice message={t('alerts.forGuest', { guest: trip.guestName, name: alert.user.name })} />
+      ) : null}
       {!closedAt && sos && !sos.position && (
         <Notice tone="warning" icon={MapPinOff} message={t('alerts.noPhonePosition')} />
       )}
