@@ -25,8 +25,8 @@
     in that time.
   </li>
   <li>
-    If a safety check or alert is open on one of your trips, we keep your name, number and recorded
-    locations on that trip until it is closed.
+    If a safety check or alert is open on one of your trips, we keep your name, number, chat and
+    recorded locations on that trip until it is closed.
   </li>
 </ul>
 

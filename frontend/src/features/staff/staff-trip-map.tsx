@@ -58,7 +58,7 @@ export function StaffTripMap({ trip, phone, phoneOwner = '' }: StaffTripMapProps
           <Text variant="caption">{t('alerts.map.planned')}</Text>
         </Row>
         <Row gap="sm">
-          <View style={styles.drivenLine} />
+          {car && <View style={styles.drivenLine} />}
           <Text variant="caption">{t(car ? 'alerts.map.driven' : 'alerts.map.noPings')}</Text>
         </Row>
       </Row>

@@ -49,10 +49,11 @@ export const alerts = {
   saidSafe: 'They tapped “I’m safe” at %{time}. Call to make sure before you close this.',
   checkAnswer: {
     none: 'They have not answered our check.',
-    fine: 'They answered our check late, with “I’m fine”. Call to make sure before you close this.',
+    fine: 'They have since answered “I’m fine”. Call to make sure before you close this.',
     help: 'They answered our check with “Get help”.',
   },
   forGuest: '%{guest} is in the car. %{name} booked it, and may be somewhere else.',
+  driverDeleted: 'The driver has deleted their account.',
   noPhonePosition: 'Their phone has sent no position.',
   tripEnded: 'The trip has ended (%{time}), so the car is no longer tracked.',
   take: { action: 'Take this alert' },

@@ -10,10 +10,12 @@ import { formatDayTime, formatTime } from '@/i18n/format';
 /** Says what has happened so far, and what staff should not take for granted. */
 export function AlertDetails({ alert }: { alert: AlertCase }): ReactElement {
   const { causes, sos, checkAnswer, reportTexts, closingNote, closedAt, trip } = alert;
+  const driver = trip.people.find(({ id }) => id === trip.vehicle?.ownerId);
   const sentences = [
     ...causes.map((cause) => t(`alerts.cause.${cause}.body`)),
     checkAnswer === 'none' && t('alerts.checkAnswer.none'),
     sos && t('alerts.texted', { count: sos.textedCount }),
+    driver?.accountState === 'deleted' && t('alerts.driverDeleted'),
   ];
   return (
     <>
