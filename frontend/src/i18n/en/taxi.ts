@@ -64,7 +64,7 @@ export const taxi = {
         'This trip overlaps your %{time} trip to %{place}, which stays booked unless you cancel it.',
       confirm: 'Book this taxi too',
     },
-    renewed: 'The fares were updated. Check before you book.',
+    renewed: 'The fares were updated.',
   },
   note: {
     chip: 'Note',

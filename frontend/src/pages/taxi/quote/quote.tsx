@@ -21,7 +21,8 @@ import { useQuotePage, type QuoteState } from './use-quote';
 
 const TIME_REFUSALS = ['pickup_too_soon', 'pickup_too_far'] as const;
 const ROUTE_REFUSALS = ['outside_service_area', 'no_route', 'stops_too_close'] as const;
-const CROWDED_MAP_HEIGHT = 32;
+/** On a short screen the map gives way to the fares, down to this height. */
+const SQUEEZED_MAP_HEIGHT = 32;
 
 export function QuotePage(): ReactElement | null {
   const stops = routeOf(useBookingDraft((draft) => draft.stops));
@@ -31,9 +32,9 @@ export function QuotePage(): ReactElement | null {
 function RouteQuote({ stops }: { stops: Place[] }): ReactElement {
   const page = useQuotePage(stops);
   const { quote, draft } = page;
-  // With dues or a short wallet to explain, pinned choices would cover the fares on a small phone.
-  // The map gives way instead, and the choices scroll with the fares.
-  const isCrowded = useIsScreenShort() && (page.duesPaise > 0 || page.payment.shortByPaise > 0);
+  const isShort = useIsScreenShort();
+  // With dues or a short wallet to explain, pinned choices would cover the fares, so they scroll.
+  const isCrowded = isShort && (page.duesPaise > 0 || page.payment.shortByPaise > 0);
   const walk = quote && findWalk(quote);
   const couldBeASeat = !draft.changingId && !draft.guest && draft.waitS === null;
   const choices = <BookingChoices page={page} />;
@@ -49,7 +50,7 @@ function RouteQuote({ stops }: { stops: Place[] }): ReactElement {
           <BookingFooter page={page} />
         </>
       }
-      minMapHeight={isCrowded ? CROWDED_MAP_HEIGHT : undefined}
+      minMapHeight={isShort ? SQUEEZED_MAP_HEIGHT : undefined}
     >
       {quote && <LongTripNotice stops={stops} routeM={quote.distanceM} />}
       <Fares page={page} />

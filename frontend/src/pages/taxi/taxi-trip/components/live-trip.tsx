@@ -17,6 +17,9 @@ import { RideProgress } from './ride-progress';
 import { PinLockNotice, StartPin } from './start-pin';
 import { TripActions } from './trip-actions';
 
+/** A rider on board watches the map, so it gets more room unless they have a question to answer. */
+const RIDING_MAP_HEIGHT = 180;
+
 /** Shows the trip from the moment that a driver accepts it until the drop-off. */
 export function LiveTrip({
   trip,
@@ -41,6 +44,7 @@ export function LiveTrip({
           padding={covered}
         />
       )}
+      minMapHeight={isRiding && !trip.meterStop ? RIDING_MAP_HEIGHT : undefined}
       footer={<TripActions trip={trip} onCancel={onCancel} onEnd={askToEnd} />}
     >
       <GuestRow trip={trip} />
