@@ -57,11 +57,11 @@ export function Scheduled({ trip, onChange, onDone, onCancel }: ScheduledProps):
           message={t('taxi.scheduled.searchBegins', { time: formatTime(dispatchAt) })}
         />
       ) : null}
-      <KeepSearchingNote trip={trip} />
       <SeatSwap trip={trip} />
       <Card>
         <TripFacts trip={trip} />
       </Card>
+      <KeepSearchingNote trip={trip} />
       {isTexted && <Notice icon={MessageSquareText} message={t('calls.textsScheduled')} />}
       <CallConsentQuestion caller="driver" />
       <MakeCommuteButton booked={trip} />

@@ -14,11 +14,12 @@ interface StatusNoteProps {
 
 /** Says what happens next to a scheduled trip, or why a trip never ran. */
 export function StatusNote({ trip, role }: StatusNoteProps): ReactElement | null {
-  const { status, dispatchAt, cancellation, endedAt } = trip;
-  if (dispatchAt) {
+  const { status, scheduledAt, dispatchAt, cancellation, endedAt } = trip;
+  if (scheduledAt && dispatchAt) {
     return (
       <Notice
         icon={CalendarClock}
+        title={t('taxi.time.chip', { time: formatDayTime(scheduledAt) })}
         message={t('trips.detail.searchBegins', { time: formatTime(dispatchAt) })}
       />
     );

@@ -48,12 +48,12 @@ export function TaxiDetail({ trip, role }: TaxiDetailProps): ReactElement {
       {isScheduled && <SeatSwap trip={trip} />}
       <StatusNote trip={trip} role={role} />
       <SafetyAfterTaxi trip={trip} />
-      {isScheduled && <KeepSearchingNote trip={trip} />}
       {role === 'driver' && <AddTollsButton trip={trip} />}
       {role === 'driver' && <WayBackOffer trip={trip} />}
       {isUnpaid && payments}
       {cameToRate && rating}
       <JourneyCard trip={trip} />
+      {isScheduled && <KeepSearchingNote trip={trip} />}
       <LostDrivers trip={trip} />
       <OtherSide trip={trip} role={role} />
       {!cameToRate && rating}
