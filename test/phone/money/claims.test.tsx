@@ -63,7 +63,7 @@ it('offers ways to pay a claim once it is accepted', async () => {
 
 it('sends an objection to staff', async () => {
   await openClaimAsRider();
-  await tap('Object');
+  await tap('Raise an objection');
 
   await tap('Send objection');
 

@@ -49,12 +49,15 @@ function WaysToCollect({ bill, variant }: BillProps): ReactElement {
   const otherMethod = method === 'upi' ? 'cash' : 'upi';
   const mark = useAction(api.markReceived, { onSuccess: () => device().haptics.play('success') });
   const situation = findSituation(bill, userId);
-  const canCollectNow = ['to_collect', 'says_paid', 'awaiting_payee'].includes(situation);
+  // Once the payer says that they have paid, the answer comes before the QR code.
+  const mustAnswer = situation === 'says_paid' || situation === 'awaiting_payee';
+  const canCollectNow = mustAnswer || situation === 'to_collect';
+  const qr = method === 'upi' && <UpiQr amountPaise={totalPaise} />;
 
   return (
     <>
       <SituationNotice bill={bill} situation={situation} />
-      {method === 'upi' && <UpiQr amountPaise={totalPaise} />}
+      {!mustAnswer && qr}
       <OfflineReason />
       <Button
         variant={canCollectNow ? variant : 'secondary'}
@@ -64,6 +67,7 @@ function WaysToCollect({ bill, variant }: BillProps): ReactElement {
         loading={mark.isPending}
         onPress={() => mark.mutate({ id: lead.id, method })}
       />
+      {mustAnswer && qr}
       <Button
         variant="quiet"
         size="small"

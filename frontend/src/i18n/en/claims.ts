@@ -13,7 +13,7 @@ export const claims = {
   accept: 'Accept %{amount}',
   acceptInstead: 'Accept it after all',
   object: {
-    action: 'Object',
+    action: 'Raise an objection',
     title: 'Object to %{amount}',
     hint: 'Our staff will look at the trip and decide. You pay nothing until then.',
     label: 'What happened? (optional)',

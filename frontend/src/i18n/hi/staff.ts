@@ -162,7 +162,7 @@ export const staff: typeof english = {
     },
     uphold: {
       action: 'सही ठहराएँ',
-      question: 'क्या %{name} को %{amount} देने हैं?',
+      question: 'क्या %{name} पर %{amount} बकाया है?',
       message: 'यह इनका बकाया बन जाएगा। दोनों पक्ष आपकी लिखी वजह पढ़ेंगे।',
       confirm: '%{amount} सही ठहराएँ',
       done: '%{amount} अब बकाया है',
