@@ -15,7 +15,8 @@ export const scenes: Scenes = {
     await tap(t('staff.queues.documents.title'));
     await tap(t('staff.document.lists.undated'));
     await shot('undated-queue');
-    await tap('Suresh Gowda');
+    // The drivers of earlier scenes may stand ahead in the queue.
+    await tap(t('verification.document.licence'));
     await tap(t('staff.document.expiry.add'));
     await shot('undated-sheet');
   },

@@ -46,6 +46,7 @@ export const scenes: Scenes = {
     await imransPhone.shot('05-never-came');
 
     const { tap, see, shot } = await openTrip(openPhone, asha, 'booking', ashas);
+    await tap(t('rideCheck.fine'));
     await see(t('carpool.denial.open'));
     await shot('06-did-you-ride');
     await tap(t('carpool.denial.open'));

@@ -84,12 +84,15 @@ export const scenes: Scenes = {
   },
 
   async 'a trip paid by UPI'(openPhone) {
-    const { t, rider, shootBoth, seePaid } = await takeTrip(openPhone, 'upi');
+    const { t, rider, driver, shootBoth, seePaid } = await takeTrip(openPhone, 'upi');
     await rider.tap(t('money.upi.open'));
     await rider.shot('upi-apps');
     await rider.tap('PhonePe');
     await shootBoth('bill');
     await rider.tap(t('money.pay.havePaid'));
+    await driver.see(t('claims.saysPaid', { name: 'Asha Rao' }));
+    await driver.shot('upi-says-paid');
+    await driver.tap(t('money.collect.received.upi'));
     await seePaid();
   },
 

@@ -237,7 +237,7 @@ export const scenes: Scenes = {
     await goOffDuty(driver);
     driver.socket.close();
     await phone.goOnline();
-    await phone.control(t('trips.safety.title')).waitFor({ state: 'detached' });
+    await see(t('driver.over.cancelledTitle'));
     await shot('driver-caught-up');
 
     await phone.relaunch();
