@@ -4,7 +4,7 @@ import Flame from 'lucide-react-native/icons/flame';
 import Power from 'lucide-react-native/icons/power';
 import type { ReactElement } from 'react';
 
-import { Button, EmptyState, IconButton, MapScreen, Screen } from '@/components';
+import { Button, Column, EmptyState, IconButton, MapScreen, Row, Screen } from '@/components';
 import { CallConsentQuestion } from '@/features/calls/call-consent-question';
 import { PortraitNeeded } from '@/features/photos/portrait-needed';
 import { QueryView } from '@/features/server-data/query-view';
@@ -52,14 +52,19 @@ function Console({ state, page }: { state: DriverState; page: DriverConsole }): 
   return (
     <MapScreen
       renderMap={(covered) => <ConsoleMap padding={covered} />}
-      top={<DutyStatus state={state} />}
-      mapButtons={
-        <IconButton
-          variant="floating"
-          icon={Flame}
-          label={t('busyAreas.title')}
-          onPress={page.openBusyAreas}
-        />
+      top={
+        // The map keeps its markers clear of this row, but not of a button in its corner.
+        <Row gap="sm" align="flex-start">
+          <Column grow>
+            <DutyStatus state={state} />
+          </Column>
+          <IconButton
+            variant="floating"
+            icon={Flame}
+            label={t('busyAreas.title')}
+            onPress={page.openBusyAreas}
+          />
+        </Row>
       }
       minMapHeight={MIN_MAP_HEIGHT}
       footer={
