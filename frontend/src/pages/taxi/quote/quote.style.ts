@@ -22,6 +22,7 @@ export const useStyles = makeStyles(({ colors, radii, shadows, sizes, spacing })
     gap: spacing.sm,
     minHeight: sizes.touch,
     marginVertical: -spacing.sm,
+    paddingVertical: spacing.sm,
     borderRadius: radii.md,
   },
   chosenOptions: { flex: 1 },

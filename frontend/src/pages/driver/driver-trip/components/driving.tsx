@@ -24,6 +24,9 @@ import { RiderRow } from './rider-row';
 import { StopNews } from './stop-news';
 import { Waiting } from './waiting';
 
+/** The map gives way to a rider's request, so that the driver can answer without scrolling. */
+const MAP_HEIGHT_WHEN_ASKED = 76;
+
 interface DrivingProps {
   trip: TaxiTrip;
   actions: StepActions;
@@ -50,6 +53,7 @@ export function Driving({ trip: fetchedTrip, actions, onCancelled }: DrivingProp
       )}
       top={<TurnBanner guidance={guidance} />}
       mapButtons={<SafetyButton tripRef={trip.id} variant="floating" compact />}
+      minMapHeight={trip.stopRequest?.status === 'open' ? MAP_HEIGHT_WHEN_ASKED : undefined}
       footer={<NextStep trip={trip} actions={actions} progress={progress} />}
     >
       {trip.status === 'assigned' && <FareToCollect fare={lastFare} />}

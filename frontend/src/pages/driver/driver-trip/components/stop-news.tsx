@@ -77,7 +77,7 @@ function RequestCard({ trip, request }: { trip: TaxiTrip; request: StopRequest }
         </Text>
       </Row>
       <Column>
-        <Text variant="title">{stopsAhead.map(({ label }) => label).join(' → ')}</Text>
+        <Text variant="row">{stopsAhead.map(({ label }) => label).join(' → ')}</Text>
         <Text>
           {t('stopChanges.driver.fare', {
             fare: formatRupees(request.fareEstimatePaise),

@@ -91,9 +91,7 @@ function ForSomeoneElse({ page, onEditGuest, onClose }: OptionsSheetProps): Reac
         icon={UserRound}
         tone="seats"
         label={t('taxiOptions.guest.label')}
-        caption={
-          guest ? `${guest.name} · ${formatPhone(guest.phone)}` : t('taxiOptions.guest.hint')
-        }
+        caption={guest ? `${guest.name}\n${formatPhone(guest.phone)}` : t('taxiOptions.guest.hint')}
         value={guest !== null}
         disabled={page.draft.womanDriver}
         onChange={(isOn) => (isOn ? onEditGuest() : page.editDraft({ guest: null }))}
