@@ -40,6 +40,7 @@ export const driver = {
     trip: 'Trip · %{duration}',
     via: 'Then %{number} stops: %{places}',
     pickupAt: 'Pickup at %{time}',
+    dueSince: 'Pickup due since %{time}',
     notificationTitle: 'New request · %{fare}',
     notificationBody: 'Pickup %{distance} away, going to %{place}',
   },

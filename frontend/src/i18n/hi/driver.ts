@@ -42,6 +42,7 @@ export const driver: typeof english = {
     trip: 'यात्रा · %{duration}',
     via: 'फिर %{number} स्टॉप: %{places}',
     pickupAt: 'पिकअप %{time}',
+    dueSince: '%{time} से पिकअप का इंतज़ार',
     notificationTitle: 'नई बुकिंग · %{fare}',
     notificationBody: 'पिकअप %{distance} दूर है, %{place} जाना है',
   },

@@ -8,7 +8,8 @@ import { useRules } from '@/api/config';
 import { Column, RatingLabel, RouteRail, Row, Tag, Text } from '@/components';
 import { CountdownRing } from './countdown-ring';
 import { t } from '@/i18n';
-import { formatDistance, formatDuration, formatTime } from '@/i18n/format';
+import { formatDistance, formatDuration } from '@/i18n/format';
+import { describePickupTime } from '../describe-pickup-time';
 import { useStyles } from './incoming-offer.style';
 
 export interface OfferDetailsProps {
@@ -54,11 +55,7 @@ export function OfferDetails({ offer, secondsLeft }: OfferDetailsProps): ReactEl
             />
           )}
           {scheduledAt && (
-            <Tag
-              label={t('driver.offer.pickupAt', { time: formatTime(scheduledAt) })}
-              tone="warning"
-              icon={Clock}
-            />
+            <Tag label={describePickupTime(scheduledAt)} tone="warning" icon={Clock} />
           )}
           <Text variant="label" numberOfLines={1} style={styles.riderName}>
             {rider.name}

@@ -1,11 +1,12 @@
-import { formatRupees } from '@humraah/contract';
+import { formatRupees, nameDestination } from '@humraah/contract';
 import type { ReactElement } from 'react';
 
 import { useRules } from '@/api/config';
 import { Column, Row, Text } from '@/components';
 import { CountdownRing } from './countdown-ring';
 import { t } from '@/i18n';
-import { formatDistance, formatTime } from '@/i18n/format';
+import { formatDistance } from '@/i18n/format';
+import { describePickupTime } from '../describe-pickup-time';
 import { useStyles } from './incoming-offer.style';
 import type { OfferDetailsProps } from './offer-details';
 
@@ -24,12 +25,12 @@ export function OfferSummary({ offer, secondsLeft }: OfferDetailsProps): ReactEl
         <Text variant="label" color="textSecondary" numberOfLines={2}>
           {t('driver.offer.notificationBody', {
             distance: formatDistance(offer.pickupDistanceM),
-            place: offer.stops.at(-1)?.label ?? '',
+            place: nameDestination(offer.stops),
           })}
         </Text>
         {offer.scheduledAt && (
           <Text variant="label" color="warning">
-            {t('driver.offer.pickupAt', { time: formatTime(offer.scheduledAt) })}
+            {describePickupTime(offer.scheduledAt)}
           </Text>
         )}
       </Column>

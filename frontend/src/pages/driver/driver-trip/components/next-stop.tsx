@@ -2,9 +2,9 @@ import type { TaxiTrip } from '@humraah/contract';
 import type { ReactElement } from 'react';
 
 import { AnnouncedText, Column, Row, StopDot, stopKindAt, Text } from '@/components';
+import { describePickupTime } from '@/features/driver/describe-pickup-time';
 import { MapsAppButton, TimeAndDistanceLeft, type Guidance } from '@/features/tracking';
 import { t } from '@/i18n';
-import { formatTime } from '@/i18n/format';
 
 interface NextStopProps {
   trip: TaxiTrip;
@@ -44,7 +44,5 @@ function nameNextStop({ stops, nextStopIdx, scheduledAt }: TaxiTrip): string {
   if (nextStopIdx === stops.length - 1) return t('common.dropOff');
   if (nextStopIdx > 0)
     return t('driver.trip.stopOf', { number: nextStopIdx, total: stops.length - 2 });
-  return scheduledAt
-    ? t('driver.offer.pickupAt', { time: formatTime(scheduledAt) })
-    : t('common.pickup');
+  return scheduledAt ? describePickupTime(scheduledAt) : t('common.pickup');
 }
