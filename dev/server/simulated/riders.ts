@@ -23,6 +23,8 @@ const PICKUP_M = 600;
 const USUAL_TRIP = { shortestM: 3000, longestM: 9000 };
 const FAR_TRIP = { shortestM: 30_000, longestM: 150_000 };
 const WAIT_AT_TURN_S = 900;
+/** This is the shortest notice for a scheduled trip, so its search begins within seconds. */
+const SCHEDULED_IN_S = 905;
 const GUEST = { name: 'Kamala Rao', phone: '9000000099' };
 
 /** Books a taxi near each real person who has been waiting online as a driver. */
@@ -60,13 +62,16 @@ export async function sendPinsInChat({ ctx, ids, phoneOf }: World, turn: Turn): 
 
 /**
  * Cancels a simulated rider's search once the real driver it was meant for has declined the offer
- * or let it expire.
+ * or let it expire. A rider who keeps searching gives up only if the driver turns the trip down.
  */
 export async function giveUpSearches({ ctx, ids, phoneOf }: World, turn: Turn): Promise<void> {
   const trips = await ctx.db.rows<{ id: string; riderId: string; createdAt: Date }>(
     `SELECT id, rider_id, created_at FROM taxi_trips
      WHERE dispatch_at IS NOT NULL AND rider_id = ANY($1)
-       AND NOT EXISTS (SELECT FROM taxi_offers WHERE trip_id = id AND status = 'open')`,
+       AND NOT EXISTS (SELECT FROM taxi_offers WHERE trip_id = id AND status = 'open')
+       AND (NOT keep_searching OR EXISTS (
+         SELECT FROM taxi_offers WHERE trip_id = id AND status IN ('declined', 'given_up')
+       ))`,
     [ids.travellers],
   );
   await turn.forEach(trips, async ({ id, riderId, createdAt }) => {
@@ -80,6 +85,9 @@ function findRider({ ctx, ids }: World, now: Date): Promise<{ id: string } | und
     `SELECT id FROM unnest($1::uuid[]) AS rider (id)
      WHERE NOT EXISTS (SELECT FROM taxi_trips WHERE rider_id = rider.id AND ended_at IS NULL)
        AND NOT EXISTS (SELECT FROM taxi_trips WHERE rider_id = ANY($1) AND ended_at > $2)
+       AND NOT EXISTS (
+         SELECT FROM taxi_trips WHERE rider_id = ANY($1) AND keep_searching AND dispatch_at IS NOT NULL
+       )
        AND NOT EXISTS (SELECT FROM taxi_quotes WHERE rider_id <> ALL($1) AND expires_at > $3)
      ORDER BY random() LIMIT 1`,
     [
@@ -108,12 +116,17 @@ async function bookNear(
   );
   const waitS = plan === 'there_and_back' ? WAIT_AT_TURN_S : null;
   const guest = plan === 'for_a_guest' ? GUEST : null;
-  const { id: quoteId } = await rider.createQuote({ stops, waitS });
+  const keepSearching = plan === 'keeps_searching';
+  const scheduledAt = keepSearching
+    ? addSeconds(ctx.clock.now(), SCHEDULED_IN_S).toISOString()
+    : null;
+  const { id: quoteId } = await rider.createQuote({ stops, waitS, scheduledAt });
   await rider.bookTaxi({
     quoteId,
     vehicleClass: driver.vehicleClass,
     paymentMethod: 'cash',
     guest,
+    keepSearching,
   });
 }
 

@@ -1,7 +1,7 @@
 import { send } from '@humraah/dev-server/client/http';
 import { expect, it } from 'vitest';
 import { airport, koramangala } from '../../places';
-import { bookTaxi, type TaxiOverrides } from '../../steps/taxi';
+import { bookTaxi, goOnline, type TaxiOverrides } from '../../steps/taxi';
 import { startSampleServer } from './sample-server';
 
 const { server, skip, signInAs, aPerson } = await startSampleServer('mishaps');
@@ -61,4 +61,21 @@ it('has a simulated driver keep the wait of a trip there and back', async () => 
   await skip({ hours: 3 });
 
   expect((await rider.getTaxiTrip({ id })).trackedDurationS).toBeGreaterThan(3600);
+});
+
+it('has a simulated rider keep searching for a real driver who let the offer run out', async () => {
+  await send(server.url, {
+    method: 'post',
+    url: '/dev/rider-plan',
+    data: { plan: 'keeps_searching' },
+  });
+  const driver = await aPerson({ vehicleClass: 'mini' });
+  await goOnline(driver, koramangala);
+  await skip({ seconds: 10 });
+  await skip({ minutes: 6 });
+
+  await goOnline(driver, koramangala);
+  await skip({ seconds: 1 });
+
+  expect((await driver.sendPings({ pings: [] })).offer?.scheduledAt).toEqual(expect.any(String));
 });
