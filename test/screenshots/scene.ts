@@ -1,6 +1,6 @@
 import type { Phone, PhoneOptions } from '../browser/harness/phone';
 
-export { aNewPerson, readSignInCode, samplePerson } from '../browser/harness/server';
+export { aNewPerson, readSignInCode } from '../browser/harness/server';
 export type { Phone };
 
 /** Opens a phone that has the language, theme and size being photographed. */

@@ -1,9 +1,25 @@
 import type { PaymentMethod } from '@humraah/contract';
+import { secondsInWeek } from 'date-fns/constants';
 
-import { serverUrl } from '../../browser/harness/server';
-import { indiranagar, koramangala, mandya, mysuru, northOf, whitefield } from '../../places';
-import { acceptTrip, bookTaxi, driveTrip, goOnline, startTrip } from '../../steps/taxi';
-import { aNewPerson, samplePerson, type Scenes } from '../scene';
+import { advanceServerClock, inMinutes, serverUrl } from '../../browser/harness/server';
+import {
+  indiranagar,
+  koramangala,
+  mandya,
+  mgRoad,
+  mysuru,
+  northOf,
+  whitefield,
+} from '../../places';
+import {
+  acceptTrip,
+  bookTaxi,
+  completeTrip,
+  driveTrip,
+  goOnline,
+  startTrip,
+} from '../../steps/taxi';
+import { aNewPerson, type Scenes } from '../scene';
 
 /** The car has reached Mandya, and nobody has ended the trip. */
 async function aLongTrip(paymentMethod: PaymentMethod) {
@@ -19,9 +35,38 @@ async function aLongTrip(paymentMethod: PaymentMethod) {
   return { rider, driver, trip };
 }
 
+async function aDriverWithLastWeeksTrips() {
+  const driver = await aNewPerson({ name: 'Ravi Kumar', vehicleClass: 'mini' });
+  const rider = await aNewPerson({ name: 'Asha Rao' });
+  await rider.addCard({ token: 'tok_succeeds' });
+  for (const dropOff of [indiranagar, mgRoad]) {
+    await goOnline(driver, koramangala);
+    const trip = await bookTaxi(rider, { stops: [koramangala, dropOff], paymentMethod: 'card' });
+    await acceptTrip(driver, trip);
+    await completeTrip(driver, trip, serverUrl());
+  }
+  await driver.emit('driver:online', { online: false });
+  await advanceServerClock(secondsInWeek);
+  return driver;
+}
+
+/** Makes two busy areas near Koramangala, and returns a function that clears them. */
+async function schedulePickups() {
+  const scheduledAt = await inMinutes(120);
+  const cancels = await Promise.all(
+    [indiranagar, indiranagar, indiranagar, mgRoad, mgRoad, mgRoad].map(async (pickup) => {
+      const rider = await aNewPerson();
+      const { id } = await bookTaxi(rider, { stops: [pickup, whitefield], scheduledAt });
+      return () => rider.cancelTaxiTrip({ id });
+    }),
+  );
+  return () => Promise.all(cancels.map((cancel) => cancel()));
+}
+
 export const scenes: Scenes = {
   async 'a driver looks at demand and past weeks'(openPhone) {
-    const driver = await samplePerson('driver');
+    const driver = await aDriverWithLastWeeksTrips();
+    const cancelPickups = await schedulePickups();
     const { t, tap, see, shot, scrollTo } = await openPhone({
       signedInAs: driver,
       at: koramangala,
@@ -41,6 +86,7 @@ export const scenes: Scenes = {
     await tap(/, ₹[1-9][\d,]*$/);
     await scrollTo(t('earnings.toCollect'));
     await shot('earnings-day');
+    await cancelPickups();
   },
 
   async 'an offer draws its routes on a small phone'(openPhone) {

@@ -1,9 +1,25 @@
-import { aNewPerson, samplePerson, type Scenes } from '../scene';
+import { serverUrl } from '../../browser/harness/server';
+import { acceptTrip, bookTaxi, completeTrip, goOnline } from '../../steps/taxi';
+import { aNewPerson, type Scenes } from '../scene';
+
+async function aRiderWithABusinessTrip() {
+  const driver = await aNewPerson({ name: 'Ravi Kumar', vehicleClass: 'mini' });
+  const rider = await aNewPerson({ name: 'Asha Rao' });
+  await rider.addCard({ token: 'tok_succeeds' });
+  await rider.saveCompany({ name: 'Example Software', gstin: '29AAACE0000A1ZQ' });
+  await goOnline(driver);
+  const trip = await bookTaxi(rider, { paymentMethod: 'card' });
+  await acceptTrip(driver, trip);
+  await driver.emit('driver:online', { online: false });
+  await completeTrip(driver, trip, serverUrl());
+  await rider.tagTrip({ tripRef: trip.id, business: { note: 'Client visit' } });
+  return rider;
+}
 
 export const scenes: Scenes = {
   async 'a rider shares a month for the office'(openPhone) {
     const { t, tap, see, shot, type, page } = await openPhone({
-      signedInAs: await samplePerson('rider'),
+      signedInAs: await aRiderWithABusinessTrip(),
     });
     await tap(t('shell.tabs.Trips'));
     await tap(t('trips.when.past'));

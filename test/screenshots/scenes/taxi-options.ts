@@ -2,7 +2,7 @@ import { advanceClock } from '@humraah/dev-server/client/http';
 import { addMinutes } from 'date-fns/addMinutes';
 
 import { serverUrl } from '../../browser/harness/server';
-import { airport, indiranagar, koramangala, mgRoad } from '../../places';
+import { airport, indiranagar, koramangala, mgRoad, northOf } from '../../places';
 import {
   acceptTrip,
   bookTaxi,
@@ -76,6 +76,19 @@ export const scenes: Scenes = {
     await openLink(`humraah://trip/taxi/${id}`);
     await see(t('taxi.searching.nobodyNear'));
     await shot('still-searching');
+
+    await skipAhead(720);
+    const driver = await aNewPerson({ name: 'Ravi Kumar', vehicleClass: 'suv' });
+    const driversPhone = await openPhone({ signedInAs: driver, at: northOf(koramangala, 2000) });
+    await goOnline(driver);
+    await driversPhone.see(t('driver.offer.title'));
+    await driversPhone.shot('offer-after-the-booked-time');
+    await driversPhone.tap(t('driver.offer.accept'));
+    await driversPhone.see(koramangala.label);
+    await see(t('taxi.live.pin'));
+    await driversPhone.shot('driver-after-the-booked-time');
+    await shot('driver-found-late');
+    await driver.emit('driver:online', { online: false });
     await rider.cancelTaxiTrip({ id });
   },
 
