@@ -1,7 +1,9 @@
 import { randomInt } from 'node:crypto';
 
 import { serverUrl } from '../../browser/harness/server';
+import { indiranagar, koramangala } from '../../places';
 import { claimTopUp, oweFeeByUpi, payFeeTwice, runUpFare } from '../../steps/money';
+import { oweCommissionByUpi } from '../../steps/staff';
 import { aNewPerson, type Scenes } from '../scene';
 
 const aRider = () => aNewPerson({ name: 'Asha Rao' });
@@ -84,12 +86,35 @@ export const scenes: Scenes = {
 
   async 'a fee that was paid twice'(openPhone) {
     const [rider, driver] = [await aRider(), await aDriver()];
-    const fee = await payFeeTwice(rider, driver, serverUrl());
-    await rider.sayDuePaid({ id: fee.id });
-    const { t, tap, see, shot } = await openPhone({ signedInAs: driver });
+    await payFeeTwice(rider, driver, serverUrl());
+    const { t, tap, see, shot } = await openPhone({ signedInAs: rider });
     await tap(t('shell.tabs.Wallet'));
-    await tap(t('money.wallet.answer'));
-    await see(t('claims.object.action'));
-    await shot('16-paid-twice');
+    await tap(t('money.kind.cancellation_fee'));
+    await tap(t('claims.paidTwice.action', { amount: '₹30' }));
+    await shot('16-paid-twice-question');
+    await tap(t('claims.paidTwice.confirm'));
+    await see(t('money.collect.received.cash'));
+
+    const payee = await openPhone({ signedInAs: driver });
+    await payee.tap(t('shell.tabs.Wallet'));
+    await payee.tap(t('money.wallet.answer'));
+    await payee.see(t('claims.object.action'));
+    await payee.shot('17-paid-twice-claim');
+  },
+
+  async 'commission that its host says they paid'(openPhone) {
+    const [host, passenger] = [await aDriver(), await aRider()];
+    const { expiresAt } = await passenger.createQuote({ stops: [koramangala, indiranagar] });
+    const { id } = await oweCommissionByUpi(host, passenger, expiresAt);
+    await host.sayDuePaid({ id });
+    const { t, tap, see, shot } = await openPhone({ signedInAs: await aVerifier() });
+    await tap(t('shell.tabs.Profile'));
+    await tap(t('staff.title'));
+    await tap(t('staff.queues.commission.title'));
+    await see(t('staff.commission.saysPaid'));
+    await shot('18-commission-says-paid');
+    await tap(t('staff.commission.notFound'));
+    await shot('19-commission-not-found');
+    await tap(t('staff.commission.notFoundConfirm'));
   },
 };

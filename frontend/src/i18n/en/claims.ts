@@ -6,7 +6,7 @@ export const claims = {
     tolls: '%{name} says that they paid this for tolls and parking. It has not been charged yet.',
     not_received: '%{name} says that they did not receive this money.',
     paid_twice:
-      '%{name} says that they sent you this by UPI, and we collected it for you as well. Check your UPI app. Accepting returns it from your wallet.',
+      '%{name} says that they sent you this by UPI, and we collected it for you as well. Check your UPI app. Unless you object, it goes back from your wallet.',
     says_paid: 'You told us that you never received the money you are asked to return.',
   },
   deadline: 'If you don’t reply, it is added to your dues. Reply by: %{when}.',
