@@ -4,8 +4,8 @@ import { cleanTypedText } from './typed-text';
 
 /** Returns an Indian mobile number in E.164 however it was typed, or null if it is not one. */
 export function normalisePhone(typed: string): string | null {
-  // The library refuses brackets around the country code.
-  const plain = cleanTypedText(toWesternDigits(typed).replace(/[()[\]]/g, ''));
+  // The library refuses a copied link, brackets around the country code, and narrow spaces.
+  const plain = toWesternDigits(cleanTypedText(typed)).replace(/^tel:|[()[\]\s]/gi, '');
   const parsed = parsePhoneNumberFromString(plain, { defaultCountry: 'IN', extract: false });
   return parsed && /^\+91[6-9]\d{9}$/.test(parsed.number) ? parsed.number : null;
 }

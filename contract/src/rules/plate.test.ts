@@ -10,6 +10,7 @@ it.each([
   ['DL03CAB1234', 'DL03CAB1234'],
   ['KA 01 A 0001', 'KA01A0001'],
   ['KA011234', 'KA011234'],
+  ['IND KA 01 AB 1234', 'KA01AB1234'],
   ['ka 1 a 1', 'KA01A0001'],
   ['22 BH 1234 AB', '22BH1234AB'],
 ])('reads %s as %s', (typed, plate) => {
@@ -25,6 +26,7 @@ it.each(['', '1234', 'KA 12', 'KA1234', 'KA 01 AB 0000', 'KA 01 ABCD 1234', 'my 
 
 it.each([
   ['KA 01 AB O123', 'plate_letter_for_digit'],
+  ['KA 01 AB l234', 'plate_letter_for_digit'],
   ['ka01abi234', 'plate_letter_for_digit'],
   ['KA O1 AB 1234', 'plate_letter_for_digit'],
   ['KA 01 AB 12O4', 'plate_letter_for_digit'],
@@ -34,9 +36,12 @@ it.each([
   expect(vehicleDetailsSchema.shape.plate.safeParse(typed).error?.issues[0]?.message).toBe(problem);
 });
 
-it.each(['OD 02 AO 1234', '22 BH 1234 AB', '\u200eTS 09 EA 12'])('accepts %j', (typed) => {
-  expect(vehicleDetailsSchema.shape.plate.safeParse(typed).success).toBe(true);
-});
+it.each(['OD 02 AO 1234', 'ka01al234', '22 BH 1234 AB', '\u200eTS 09 EA 12'])(
+  'accepts %j',
+  (typed) => {
+    expect(vehicleDetailsSchema.shape.plate.safeParse(typed).success).toBe(true);
+  },
+);
 
 it.each([
   ['MH12AB1234', 'MH 12 AB 1234'],

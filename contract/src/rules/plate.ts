@@ -3,6 +3,8 @@ import { toWesternDigits } from './digits';
 // The look-ahead keeps a half-typed "KA 12" from passing as district 1, number 2.
 const STATE_PLATE = /^([A-Z]{2}) ?(\d{1,2})(?=\D|\d{4}$) ?((?:[A-Z] ?){0,3})(\d{1,4})$/;
 const BHARAT_PLATE = /^(\d{2}) ?BH ?(\d{4}) ?([A-Z]{1,2})$/;
+/** A small l belongs to the number if capitals or a space set it apart from the series. */
+const SMALL_L_FOR_ONE = /([A-Z]\W*|[a-z]\W+)l\d{1,3}$/;
 
 /** These include the former codes that are still on the road, such as OR and UA. */
 const STATE_CODES = (
@@ -18,7 +20,9 @@ export function normalisePlate(typed: string): string | null {
   const spaced = toWesternDigits(typed)
     .toUpperCase()
     .replace(/[\s./\p{Dash}]+/gu, ' ')
-    .trim();
+    .trim()
+    // High-security plates have these letters at their edge.
+    .replace(/^IND ?/, '');
   if (BHARAT_PLATE.test(spaced)) return spaced.replace(/ /g, '');
 
   const [, state, district = '', series = '', number = ''] = STATE_PLATE.exec(spaced) ?? [];
@@ -31,8 +35,10 @@ export function hasKnownState(plate: string): boolean {
   return /^\d/.test(plate) || STATE_CODES.includes(plate.slice(0, 2));
 }
 
-/** Tells whether the letter O or I was typed where the plate has the digit 0 or 1. */
+/** Tells whether the letter O, I or l was typed where the plate has the digit 0 or 1. */
 export function hasLetterForDigit(typed: string): boolean {
+  if (SMALL_L_FOR_ONE.test(typed)) return true;
+
   // A series may end in either letter, but then all four digits of the number follow it.
   const isPlateAsTyped = normalisePlate(typed) !== null && !/[OI]\W*\d{1,3}$/i.test(typed);
   const withDigits = typed.slice(0, 2) + typed.slice(2).replace(/O/gi, '0').replace(/I/gi, '1');

@@ -1,8 +1,8 @@
 import { toWesternDigits } from './digits';
 import { cleanTypedText } from './typed-text';
 
-const CURRENCY = '(₹|rupees?|rs\\.?|inr|रुपये|रुपए|रु\\.?)';
-const AROUND_AMOUNT = new RegExp(`^${CURRENCY}|(/-)?${CURRENCY}?(/-)?$`, 'gi');
+const CURRENCY = '(₹|₨|rupees?|r[se]|inr|(रु|रू)(पये|पए|पया)?|ರೂ(ಪಾಯಿ)?)\\.?';
+const AROUND_AMOUNT = new RegExp(`^${CURRENCY}|(/[-=])?(${CURRENCY})?(/[-=])?(only)?$`, 'gi');
 
 export const indianGrouping = new Intl.NumberFormat('en-IN');
 

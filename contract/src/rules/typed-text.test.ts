@@ -34,6 +34,10 @@ it('accepts a UPI ID inside direction marks', () => {
   expect(upiIdSchema.parse('\u202aasha@okbank\u202c')).toBe('asha@okbank');
 });
 
+it('accepts a UPI ID with Hindi digits', () => {
+  expect(upiIdSchema.parse('९१२३४५६७८९@ybl')).toBe('9123456789@ybl');
+});
+
 it('accepts a sign-in code inside direction marks', () => {
   expect(signInCodeSchema.parse('\u2066123456\u2069')).toBe('123456');
 });

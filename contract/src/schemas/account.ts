@@ -24,8 +24,7 @@ export const nameSchema = text(60, 'invalid_name')
   .refine((name) => !matchesWording(name, deletedUserWording), 'reserved_name');
 
 export const upiIdSchema = normalised((typed) => {
-  const upiId = typed
-    .trim()
+  const upiId = toWesternDigits(typed)
     .replace(/\s*@\s*/, '@')
     .toLowerCase();
   return /^[a-z0-9._-]{2,256}@[a-z0-9]{2,63}$/.test(upiId) ? upiId : null;
