@@ -5,7 +5,7 @@ import { findMapCentre, type Candidate } from '../../dao/place-dao';
 import type { AddressMatch } from '../../map/places/address/rank-mentions';
 import { hasIndianScript, toLatin, translateKinds } from '../../map/places/indian-scripts';
 import type { PlaceKind } from '../../map/places/map-place';
-import { findPastedPosition, removeLinks } from '../../map/places/pasted-position';
+import { findPastedPosition, replaceLinksWithNames } from '../../map/places/pasted-position';
 import { MAX_RESULTS } from '../../map/places/rank-places';
 import { findPlaceName } from './reverse-place';
 import { searchAddress } from './search-address';
@@ -38,7 +38,7 @@ export async function searchPlaces(
   const near = lat === undefined || lon === undefined ? await findMapCentre(db) : { lat, lon };
   if (!near) return [];
 
-  const text = removeLinks(q);
+  const text = replaceLinksWithNames(q);
   // A search that is only a kind of place, such as "एयरपोर्ट", is the same as its English.
   const translated = translateKinds(text);
   const found = hasIndianScript(translated)
