@@ -1,6 +1,7 @@
 import { starterPlaces } from '../../../starter-map/places';
 import { MapError } from '../map-error';
 import { addStarterNames } from './add-starter-names';
+import { addStationCodes } from './add-station-codes';
 import type { MapPlace } from './map-place';
 import { mergeDuplicates } from './merge-duplicates';
 import { nameAreas } from './name-areas';
@@ -18,5 +19,6 @@ export async function readPlaces(
   if (found.length === 0) throw new MapError(`${file} holds no named places or streets.`);
 
   onProgress('Merging duplicates');
-  return nameAreas(nameGatesAndTerminals(addStarterNames(mergeDuplicates(found))));
+  const named = addStationCodes(addStarterNames(mergeDuplicates(found)));
+  return nameAreas(nameGatesAndTerminals(named));
 }
