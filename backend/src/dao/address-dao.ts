@@ -17,6 +17,8 @@ export interface KnownSpelling {
 /** A word this rare may be a typo even though the map has it, since mappers make typos too. */
 const MAYBE_TYPO_RARITY = 0.9;
 
+const COLUMNS = 'id, label, area, kind, category, importance, lat, lon, points, spelt_names';
+
 /** Looks up each spelling, in order. One that may be a typo also gets the known ones nearest to it. */
 export function lookUpSpellings(db: Db, spellings: string[]): Promise<KnownSpelling[]> {
   return db.rows<KnownSpelling>(
@@ -41,7 +43,7 @@ export function findPlacesBySounds(
   limitPerPhrase: number,
 ): Promise<AddressCandidate[]> {
   return db.rows<AddressCandidate>(
-    `SELECT id, label, area, kind, category, importance, lat, lon, points, spelt_names FROM places
+    `SELECT ${COLUMNS} FROM places
      WHERE id = ANY (ARRAY(
        SELECT place_id FROM json_to_recordset($3) AS typed (sound text, spelling text), LATERAL (
          SELECT place_id FROM place_sounds
@@ -52,12 +54,53 @@ export function findPlacesBySounds(
   );
 }
 
-/** Finds the middle of the places that have a PIN code. The median ignores a mistyped code. */
-export function findPinCodeCentre(db: Db, pinCode: string): Promise<LatLon | undefined> {
-  return db.row<LatLon>(
+/** Does the same within about 3 km of any of the points, where nearness counts and fame does not. */
+export function findPlacesBySoundsAround(
+  db: Db,
+  phrases: { sound: string; spelling: string }[],
+  points: LatLon[],
+  limitPerPhrase: number,
+): Promise<AddressCandidate[]> {
+  const centres = points.map(({ lat, lon }) => `(${lon},${lat})`);
+  return db.rows<AddressCandidate>(
+    `SELECT ${COLUMNS} FROM places
+     WHERE id = ANY (ARRAY(
+       SELECT place_id FROM json_to_recordset($1) AS typed (sound text, spelling text), LATERAL (
+         SELECT place_id FROM place_sounds, LATERAL (
+           SELECT 110 * min(point(lon, lat) <-> centre) AS km FROM unnest($2::point[]) AS centre
+         ) AS nearest
+         WHERE sound = typed.sound AND point(lon, lat) <@ ANY ($4::circle[])
+         ORDER BY share_of_name - 0.3 * levenshtein(spelling, typed.spelling) - 0.2 * km DESC
+         LIMIT $3) AS best))`,
+    [
+      JSON.stringify(phrases),
+      centres,
+      limitPerPhrase,
+      centres.map((centre) => `<${centre},0.027>`),
+    ],
+  );
+}
+
+/**
+ * Finds the town or locality of a PIN code, placed at the middle of the places that have the code.
+ * The median ignores a mistyped code.
+ */
+export async function findPinCodeArea(
+  db: Db,
+  pinCode: string,
+): Promise<AddressCandidate | undefined> {
+  const centre = await db.row<LatLon>(
     `SELECT percentile_cont(0.5) WITHIN GROUP (ORDER BY lat) AS lat,
             percentile_cont(0.5) WITHIN GROUP (ORDER BY lon) AS lon
      FROM places WHERE pin_code = $1 HAVING count(*) > 0`,
     [pinCode],
   );
+  if (!centre) return undefined;
+
+  const area = await db.row<AddressCandidate>(
+    `SELECT ${COLUMNS} FROM places WHERE kind IN ('city', 'town', 'locality')
+     ORDER BY point(lon, lat) <-> point($2, $1) LIMIT 1`,
+    [centre.lat, centre.lon],
+  );
+  return area && { ...area, ...centre };
 }

@@ -55,6 +55,20 @@ it('puts a bent street on the street itself', async () => {
   expect(places).toMatchObject([{ lat: 13, lon: 77.002 }]);
 });
 
+it('keeps points along the whole of a long street', async () => {
+  const nodes = [A, B, C].map((id, idx) => ({
+    type: 'node' as const,
+    id,
+    lat: 13 + idx / 100,
+    lon: 77,
+  }));
+  const tags = { name: 'Church Street', highway: 'residential' };
+
+  const [street] = await placesOf(...nodes, { type: 'way', id: 1, refs: [A, B, C], tags });
+
+  expect(street.points).toHaveLength(3);
+});
+
 it('leaves out an outline that lies beyond the edge of the extract', async () => {
   const tags = { name: 'Garuda Mall', shop: 'mall' };
 

@@ -25,7 +25,7 @@ const SAME_PLACE_M: Record<Exclude<PlaceKind, 'street' | 'spot'>, number> = {
  */
 const LARGE_IMPORTANCE = 0.35;
 
-const STREET_POINTS_APART_M = 400;
+const STREET_POINTS_APART_M = 300;
 
 /**
  * Merges each place that is mapped twice, or in many pieces as a street is, into one. The result is
@@ -87,7 +87,7 @@ function merge(duplicates: Duplicates): SourcePlace {
 
 function listSpacedPoints(pieces: Duplicates): LatLon[] {
   const points: LatLon[] = [];
-  for (const { lat, lon } of pieces) {
+  for (const { lat, lon } of [...pieces, ...pieces.flatMap((piece) => piece.points ?? [])]) {
     const isApart = points.every((point) => distanceM(point, { lat, lon }) > STREET_POINTS_APART_M);
     if (isApart) points.push({ lat, lon });
   }

@@ -14,7 +14,7 @@ export interface PlaceQuery {
 }
 
 /** Matches PIN codes, and the words of an address that are not part of any name. */
-const FILLER = /^(near|opp|opposite|behind|in|at|the|india|\d{6})$/;
+const FILLER = /^(near|opp|opposite|behind|in|at|the|india|arrivals?|departures?|\d{6})$/;
 
 /**
  * Words beyond this many are ignored. They would not narrow the results, and each one costs time.

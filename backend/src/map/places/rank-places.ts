@@ -4,7 +4,10 @@ import { toKeysFromEachWord, toSearchWords } from './search-words';
 
 export const MAX_RESULTS = 8;
 
-const PENALTY_PER_EDIT = 0.12;
+const PENALTY_PER_EDIT = 0.17;
+/** Capitals show that "MAS" is a whole code, and not the beginning of a word. */
+const CODE_IN_CAPITALS_SCORE = 1.15;
+const CODE_SCORE = 0.8;
 
 /**
  * Returns the best candidates, ranked by how well they match, how important they are and how near
@@ -27,12 +30,21 @@ export function rankPlaces(
 }
 
 function scoreMatch(place: Candidate, query: PlaceQuery, corrections: Correction[]): number {
+  const code = query.key.toUpperCase();
+  if (hasCode(place, code)) return query.text === code ? CODE_IN_CAPITALS_SCORE : CODE_SCORE;
+
   const scoreName = (name: string): number =>
     Math.max(scorePhrase(name, query.key), scoreWords(name, query, corrections));
   // Other names are not shown, so a partial match on one looks puzzling in the results. Squaring
   // the score makes such a match count for much less.
   const otherScores = place.otherNames.map((name) => 0.95 * scoreName(name) ** 2);
   return Math.max(scoreName(place.label), ...otherScores);
+}
+
+function hasCode({ kind, otherNames }: Candidate, code: string): boolean {
+  return (
+    ['station', 'airport'].includes(kind) && /^[A-Z]+$/.test(code) && otherNames.includes(code)
+  );
 }
 
 /**

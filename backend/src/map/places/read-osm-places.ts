@@ -47,11 +47,7 @@ async function readNamedElements(
     if (element.type === 'node') {
       points.push({ ...description, lat: element.lat, lon: element.lon });
     } else if (element.type === 'way') {
-      // A street is placed at its middle node, because the average of a bent street's nodes lies
-      // off the street.
-      const middle = Math.floor(element.refs.length / 2);
-      const isStreet = description.kind === 'street';
-      const nodeIds = isStreet ? element.refs.slice(middle, middle + 1) : element.refs;
+      const nodeIds = description.kind === 'street' ? sampleNodes(element.refs) : element.refs;
       shapes.push({ description, nodeIds });
     } else if (element.tags?.type === 'multipolygon') {
       const ways = element.members.filter(({ type, role }) => type === 'way' && role !== 'inner');
@@ -59,6 +55,13 @@ async function readNamedElements(
     }
   });
   return { points, shapes, multipolygons };
+}
+
+/** A few nodes show where a street runs, and those of a whole country still fit in memory. */
+function sampleNodes(nodeIds: number[]): number[] {
+  return [0, 0.25, 0.5, 0.75, 1].flatMap(
+    (share) => nodeIds[Math.round(share * (nodeIds.length - 1))] ?? [],
+  );
 }
 
 async function joinMultipolygons(file: string, multipolygons: Multipolygon[]): Promise<Shape[]> {
@@ -88,7 +91,12 @@ async function locateShapes(file: string, shapes: Shape[]): Promise<SourcePlace[
 
   return shapes.flatMap(({ description, nodeIds }) => {
     // Some nodes may be missing, because clipping an extract drops those beyond its edge.
-    const corners = [...new Set(nodeIds)].flatMap((id) => positions.get(id) ?? []);
-    return corners.length > 0 ? { ...description, ...middleOf(corners) } : [];
+    const points = [...new Set(nodeIds)].flatMap((id) => positions.get(id) ?? []);
+    const middleNode = points[Math.floor(points.length / 2)];
+    if (!middleNode) return [];
+    // The average of a bent street's nodes lies off the street.
+    return description.kind === 'street'
+      ? { ...description, ...middleNode, points }
+      : { ...description, ...middleOf(points) };
   });
 }

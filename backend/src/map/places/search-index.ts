@@ -46,7 +46,7 @@ export function buildSearchIndex(mapPlaces: MapPlace[]): SearchIndex {
     return neighbours.map(({ otherAreaNames, ...place }) => ({
       ...place,
       areaWords,
-      names: spellNames([place.label, ...place.otherNames]),
+      names: spellNames(place),
     }));
   });
   const rarities = measureRarities(named.map(({ names }) => names));

@@ -1,82 +1,35 @@
-import { distance as countEdits } from 'fastest-levenshtein';
-import type { AddressCandidate } from '../../../dao/address-dao';
-import { groupBy, minBy, sumBy } from '../lists';
+import { sumBy } from '../lists';
+import type { NameMatch } from './match-names';
 import type { Address } from './parse-address';
-import { listPhrases, toSound, type Phrase } from './spellings';
-import { weighName, type SpeltName } from './spelt-names';
+import { AREA_KINDS } from './reach';
 
 /** A mention is a place whose name, or most of it, appears in an address. */
 export interface Mention extends NameMatch {
-  place: AddressCandidate;
   /** For each word of the address, this is how well the name accounts for it, from 0 to 1. */
   fits: number[];
 }
 
-interface NameMatch {
-  /** For each word of the address, this is how closely the name spells it, from 0 to 1. */
-  likenesses: number[];
-  /** This is how much of the name was typed, with rare words counting for more. */
-  shareOfName: number;
-}
+/** A road is often named after a place that is far from most of it, as Mysore Road is. */
+const ROAD_MIX_UP_LIKENESS = 0.75;
 
-const MIN_SHARE_OF_NAME = 0.4;
-const MIN_LIKENESS = 0.7;
-const OTHER_SOUND_PENALTY = 0.12;
-
-export function findMentions(address: Address, candidates: AddressCandidate[]): Mention[] {
-  const typedBySound = new Map(
-    groupBy(address.phrases, ({ sound }) => sound).map((group) => [group[0].sound, group]),
-  );
-  return candidates.flatMap((place) => {
-    const best = minBy(
-      place.speltNames.map((name) => matchName(name, address, typedBySound)),
-      ({ likenesses, shareOfName }) => -shareOfName * sumBy(likenesses, Number),
+export function findMentions(address: Address, matches: NameMatch[]): Mention[] {
+  return matches.map((match) => {
+    const likenesses = match.likenesses.map((likeness, idx) =>
+      likeness > 0 && isRoadMixUp(address, match, idx) ? likeness * ROAD_MIX_UP_LIKENESS : likeness,
     );
-    if (!best || best.shareOfName < MIN_SHARE_OF_NAME) return [];
-    return { place, ...best, fits: measureFits(address, best) };
+    return { ...match, likenesses, fits: measureFits(address, { ...match, likenesses }) };
   });
 }
 
-function matchName(
-  name: SpeltName,
-  address: Address,
-  typedBySound: Map<string, Phrase[]>,
-): NameMatch {
-  const likenesses = address.words.map(() => 0);
-  const nameLikenesses = name.map(() => 0);
-  for (const mapped of listPhrases(name.map(([spelling]) => spelling))) {
-    for (const typed of typedBySound.get(mapped.sound) ?? []) {
-      // Two longer phrases are compared word by word, or one shared word would hide a wrong one.
-      if (!isOneWord(mapped) && !isOneWord(typed)) continue;
-      const likeness = measureLikeness(address, typed, mapped);
-      raise(likenesses, typed, likeness);
-      raise(nameLikenesses, mapped, likeness);
-    }
-  }
-  const typedWeight = sumBy(name, ([, rarity], idx) => rarity * (nameLikenesses[idx] ?? 0));
-  return { likenesses, shareOfName: typedWeight / weighName(name) };
-}
-
-function isOneWord({ start, end }: Phrase): boolean {
-  return end - start === 1;
-}
-
-function measureLikeness(address: Address, { start, end }: Phrase, mapped: Phrase): number {
-  // The phrase may be a correction, so the words are read again as they were typed.
-  const typed = address.words
-    .slice(start, end)
-    .map(({ spelling }) => spelling)
-    .join('');
-  const editShare =
-    countEdits(typed, mapped.spelling) / Math.max(typed.length, mapped.spelling.length);
-  // English vowels seldom survive being written in an Indian script, so edits then count half.
-  const editPenalty = address.isTransliterated ? editShare / 2 : editShare;
-  const likeness = 1 - editPenalty - (toSound(typed) === mapped.sound ? 0 : OTHER_SOUND_PENALTY);
-  return likeness >= MIN_LIKENESS ? likeness : 0;
-}
-
-function raise(values: number[], { start, end }: Phrase, value: number): void {
-  for (let idx = start; idx < end; idx++) values[idx] = Math.max(values[idx] ?? 0, value);
+/** Tells whether the word was typed as a road and the place is an area, or the other way round. */
+function isRoadMixUp({ words }: Address, { place, likenesses }: NameMatch, idx: number): boolean {
+  const afterName = likenesses.indexOf(0, idx);
+  const isTypedAsRoad = words
+    .slice(idx, afterName < 0 ? undefined : afterName + 1)
+    .some(({ spelling, partIdx }) => spelling === 'road' && partIdx === words[idx]?.partIdx);
+  return isTypedAsRoad
+    ? AREA_KINDS.includes(place.kind)
+    : place.kind === 'street' && /^\D+ Road$/.test(place.label);
 }
 
 /** A word fits best if the whole name was typed, and the name fills that part of the address. */
@@ -89,6 +42,8 @@ function measureFits({ words }: Address, { likenesses, shareOfName }: NameMatch)
     const shareOfPart =
       sumBy(partWeights, (weight, idx) => (likenesses[idx] ? weight : 0)) /
       sumBy(partWeights, Number);
-    return likeness * shareOfName ** 0.5 * shareOfPart ** 0.4;
+    // Names that each have words of their own, like "Rose Clinic" and "Rose Villa", are two places.
+    const conflict = (1 - shareOfName) * (1 - shareOfPart);
+    return likeness * shareOfName ** 0.5 * shareOfPart ** 0.4 * (1 - conflict);
   });
 }

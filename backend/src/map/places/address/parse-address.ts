@@ -61,13 +61,19 @@ export function parseAddress(typed: string): Address {
       ({ start, end }) => words[start]?.partIdx === words[end - 1]?.partIdx,
     ),
     pinCode: text.match(PIN_CODE)?.at(-1)?.replace(' ', ''),
-    hasHouseNumber: parts.flat().some((spelling) => HOUSE_NUMBER.test(spelling)),
+    hasHouseNumber: parts.some((part) => part.some(isHouseNumber)),
     isTransliterated: hasIndianScript(text),
   };
 }
 
-function mayBeInName(spelling: string): boolean {
-  return spelling.length <= MAX_WORD_LENGTH && !HOUSE_NUMBER.test(spelling);
+function mayBeInName(spelling: string, idx: number, part: string[]): boolean {
+  return spelling.length <= MAX_WORD_LENGTH && !isHouseNumber(spelling, idx, part);
+}
+
+/** A number between two words, as in "Care 24 Hospital", belongs to the name. */
+function isHouseNumber(spelling: string, idx: number, part: string[]): boolean {
+  const isWord = (other?: string): boolean => other !== undefined && /^\D\D/.test(other);
+  return HOUSE_NUMBER.test(spelling) && !(isWord(part[idx - 1]) && isWord(part[idx + 1]));
 }
 
 /** Weighs each word by its rarity on the map, and adds its corrections to the phrases. */

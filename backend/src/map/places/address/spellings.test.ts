@@ -11,12 +11,19 @@ it.each([
   ['2nd Phase', 'Phase II'],
   ['4th Block', '4ನೇ ಬ್ಲಾಕ್'],
   ['Bus Station', 'bus stand'],
+  ['Hosur Road', 'Hosur Main Rd'],
+  ['5th Main Road', '5th Main'],
+  ['Government School', 'Govt. School'],
 ])('spells %s and %s alike', (one, other) => {
   expect(toSpellings(other)).toEqual(toSpellings(one));
 });
 
 it.each([
   ['College', 'कॉलेज'],
+  ['Tech', 'टेक'],
+  ['Kitchen', 'किचन'],
+  ['Lodge', 'लॉज'],
+  ['Square', 'ಸ್ಕ್ವೇರ್'],
   ['Factory', 'ಫ್ಯಾಕ್ಟರಿ'],
   ['Chennai', 'சென்னை'],
   ['Vijayanagar', 'Vijay Nagar'],

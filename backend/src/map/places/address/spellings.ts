@@ -15,7 +15,13 @@ const SAME_WORDS = new Map(
     '7': ['seventh'],
     '8': ['eighth'],
     '9': ['ninth'],
+    apartments: ['apt', 'appt', 'appartment', 'appartments'],
+    bangalore: ['blore', 'blr'],
+    cantonment: ['cantt'],
     centre: ['center'],
+    extension: ['ext'],
+    government: ['govt'],
+    industrial: ['indl'],
     st: ['saint', 'sent'],
     station: ['stand'],
     temple: ['mandir'],
@@ -24,17 +30,27 @@ const SAME_WORDS = new Map(
 
 /** These words say nothing about which place is meant. Indian scripts write "of" as "oph". */
 const FILLER =
-  /^(near|opp|opposite|behind|beside|next|adjacent|off|to|in|at|of|oph|aph|the|and|no|pvt|ltd|post|hobli|taluk|district)$/;
+  /^(near|opp|opposite|behind|beside|next|adjacent|off|to|in|at|of|oph|aph|the|and|no|pvt|ltd|post|hobli|taluk|district|arrivals?|departures?)$/;
 
+/** "Care24" is also written "Care 24". */
+const BEFORE_JOINED_NUMBER = /(?<=[a-z]{3})(?=\d)/g;
 const UNITS = 'cross|main|block|stage|phase|sector|feet|gate|terminal|floor';
 /** A letter may follow the number, as in "5th A Cross", and so may Kannada's ordinal "ne". */
 const NUMBER_BEFORE_UNIT = new RegExp(`\\b(\\d+) ?(?:[a-z]|ne)? ?(${UNITS})\\b`, 'g');
 const NUMBER_AFTER_UNIT = /\b(block|stage|phase|sector|gate|terminal) ?(\d{1,2})\b/g;
+/** People write "Hosur Road" for "Hosur Main Road", and "5th Cross" for "5th Cross Road". */
+const OPTIONAL_ROAD_WORD = /(?<=\w) main(?= road\b)|(?<=\d(cross|main|feet)) road\b/g;
 
 const RESPELLINGS: [RegExp, string][] = [
   [/tion/g, 'shan'],
   [/igh/g, 'ai'],
+  [/ture/g, 'char'],
   [/sch/g, 'sk'],
+  [/tch/g, 'ch'],
+  [/dge/g, 'j'],
+  [/(?<=[tw]a)lk/g, 'k'],
+  [/(?<=te)ch|ch(?=r)/g, 'k'],
+  [/qu(?=[aeio].|a)/g, 'kv'],
   [/c(?=[eiy])/g, 's'],
   [/c(?!c?h)|q/g, 'k'],
   [/x/g, 'ks'],
@@ -59,8 +75,10 @@ export function toSpellings(text: string): string[] {
     .filter((word) => !FILLER.test(word))
     .map((word) => SAME_WORDS.get(word) ?? word)
     .join(' ')
+    .replace(BEFORE_JOINED_NUMBER, ' ')
     .replace(NUMBER_BEFORE_UNIT, '$1$2')
     .replace(NUMBER_AFTER_UNIT, '$2$1')
+    .replace(OPTIONAL_ROAD_WORD, '')
     .split(' ')
     .filter(Boolean)
     .map(respell);

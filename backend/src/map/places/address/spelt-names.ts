@@ -1,4 +1,5 @@
 import { sumBy } from '../lists';
+import type { MapPlace } from '../map-place';
 import { listPhrases, toSpellings } from './spellings';
 
 /** A word's rarity runs from near 0 for "road" to 1 for a word that only one place has. */
@@ -13,10 +14,26 @@ export interface NameSound {
 /** A smaller part of a name, such as the "Road" of "Hosur Road", is not enough to find it by. */
 const MIN_SHARE_OF_NAME = 0.3;
 
+const NAME_WITH_INITIALS =
+  /^(?:Dr\.? |Sri )?((?:[A-Z][a-z]+ ){2,3})(?<!Main |Cross )(Road|Nagara?)$/;
+/** Only a street or an area of at least this importance is known by its initials. */
+const INITIALS_IMPORTANCE = 0.4;
+
+type NamedPlace = Pick<MapPlace, 'label' | 'otherNames' | 'importance'>;
+
 /** Spells each of a place's names, and leaves out those that come out the same. */
-export function spellNames(names: string[]): string[][] {
+export function spellNames(place: NamedPlace): string[][] {
+  const names = [place.label, ...place.otherNames, shortenName(place)];
   const distinct = new Set(names.map((name) => toSpellings(name).join(' ')));
   return [...distinct].filter(Boolean).map((name) => name.split(' '));
+}
+
+/** People leave out "Bus Stop", and write "KR Road" for "Krishna Rajendra Road". */
+function shortenName({ label, importance }: NamedPlace): string {
+  const [, words, lastWord] = NAME_WITH_INITIALS.exec(label) ?? [];
+  return words && importance >= INITIALS_IMPORTANCE
+    ? `${words.replace(/[^A-Z]/g, '')} ${lastWord}`
+    : label.replace(/ Bus Stop$/, '');
 }
 
 export function measureRarities(namesOfEachPlace: string[][][]): Map<string, number> {
