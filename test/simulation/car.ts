@@ -1,11 +1,16 @@
-import { decodePolyline, measureLine, pointAlong, type LatLon } from '@humraah/contract';
+import {
+  decodePolyline,
+  measureLine,
+  METRES_PER_DEGREE,
+  pointAlong,
+  type LatLon,
+} from '@humraah/contract';
 import type { City } from './city';
 import type { Phone } from './phone';
 
 /** Cars ping a third as often as a real phone does, which keeps a run cheap. */
 const PING_EVERY_S = 15;
 const GPS_ERROR_M = 5;
-const METRES_PER_DEGREE = 111_195;
 
 export type Car = ReturnType<typeof startCar>;
 

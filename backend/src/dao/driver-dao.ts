@@ -1,11 +1,10 @@
-import type { LatLon, VehicleClass } from '@humraah/contract';
+import { lonScaleAt, METRES_PER_DEGREE, type LatLon, type VehicleClass } from '@humraah/contract';
 import { unsized, type Db } from './db';
 import {
   distanceFrom,
   HAS_NO_OFFER_OR_TRIP,
   MAY_DRIVE,
   mayBeAsked,
-  METRES_PER_DEGREE,
   SQUARE_DEG,
   suitsRider,
 } from './free-driver-sql';
@@ -116,7 +115,8 @@ export function listNearestFreeDrivers(db: Db, search: DriverSearch): Promise<Fr
 /** Lists the values of `drivers.cell` that cover a circle. */
 export function cellsAround(centre: LatLon, radiusM: number): number[] {
   const reachDeg = radiusM / METRES_PER_DEGREE;
-  const columns = hundredthsAround(centre.lon, reachDeg / lonScaleAt(centre));
+  // Without the lower bound, a pickup near a pole would ask for millions of cells.
+  const columns = hundredthsAround(centre.lon, reachDeg / Math.max(0.1, lonScaleAt(centre.lat)));
   return hundredthsAround(centre.lat, reachDeg).flatMap((row) =>
     columns.map((column) => row * 100_000 + column),
   );
@@ -126,10 +126,4 @@ function hundredthsAround(middleDeg: number, reachDeg: number): number[] {
   const first = Math.floor((middleDeg - reachDeg) * 100);
   const last = Math.floor((middleDeg + reachDeg) * 100);
   return Array.from({ length: last - first + 1 }, (_, idx) => first + idx);
-}
-
-/** Returns the length of a degree of longitude here, as a share of a degree of latitude. */
-function lonScaleAt({ lat }: LatLon): number {
-  // Without the lower bound, a pickup near a pole would ask for millions of cells.
-  return Math.max(0.1, Math.cos((lat * Math.PI) / 180));
 }

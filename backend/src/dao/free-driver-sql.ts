@@ -1,9 +1,9 @@
 // These pieces of SQL say who may be offered a trip. Finding drivers, storing an offer and looking
 // over the waiting searches all use them, so the three cannot disagree. Each piece reads a row of
 // `drivers` that is named `driver`, and takes its other values as SQL.
+import { METRES_PER_DEGREE } from '@humraah/contract';
 import { isWomanSql } from './woman-record-dao';
 
-export const METRES_PER_DEGREE = 111_195;
 /** Riders learn only which fixed square of this size, about 280 m, a free driver is in. */
 export const SQUARE_DEG = 0.0025;
 /** A driver who has let this many of a search's offers lapse is not asked again. */

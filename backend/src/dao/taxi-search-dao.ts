@@ -1,3 +1,4 @@
+import { METRES_PER_DEGREE } from '@humraah/contract';
 import type { DueRow } from '../sweep/deadline';
 import type { Db, Tx } from './db';
 import {
@@ -5,7 +6,6 @@ import {
   HAS_NO_OFFER_OR_TRIP,
   MAY_DRIVE,
   mayBeAsked,
-  METRES_PER_DEGREE,
   suitsRider,
 } from './free-driver-sql';
 import type { TaxiTripRow } from './taxi-trip-dao';

@@ -1,5 +1,7 @@
 import { distanceM, type LatLon } from '@humraah/contract';
 import { DISTANCE_WEIGHT } from './choose-legs';
+import { LANE_S_PER_KM } from './open-road-speeds';
+import { middleOf } from './places/middle';
 import { onRouterThreadWithin } from './router-threads';
 import { cityDelaySPerKm, paceSPerKm } from './traffic';
 import { actorFor, NO_ROUTE_CODES } from './valhalla';
@@ -8,8 +10,6 @@ import { actorFor, NO_ROUTE_CODES } from './valhalla';
 const MAX_WAIT_MS = 50;
 /** This reaches the target's own road, since one car with no road near it would fail them all. */
 const MAX_DISTANCE_TO_ROAD_M = 10_000;
-/** A stretch with no mapped road is timed as a lane, at 25 km/h when empty. */
-const LANE_S_PER_M = 3.6 / 25;
 const ROAD_PER_STRAIGHT_LINE = 1.35;
 
 /** An approach is the drive from a free car to a pickup. */
@@ -45,11 +45,10 @@ export async function measureApproaches(
     const { begin_lat: lat = target.lat, begin_lon: lon = target.lon } = cell;
     const toRoadM = distanceM(car, { lat, lon });
     const wholeM = toRoadM + cell.distance * 1000;
-    const emptyS = toRoadM * LANE_S_PER_M + cell.time;
-    const halfway = { lat: (car.lat + target.lat) / 2, lon: (car.lon + target.lon) / 2 };
+    const emptyS = (toRoadM / 1000) * LANE_S_PER_KM + cell.time;
     return {
       distanceM: Math.round(wholeM),
-      durationS: timeInTraffic(wholeM, emptyS, halfway, departAt),
+      durationS: timeInTraffic(wholeM, emptyS, middleOf([car, target]), departAt),
     };
   });
 }
@@ -59,7 +58,7 @@ export function estimateApproach(straightM: number, target: LatLon, departAt: Da
   const roadM = straightM * ROAD_PER_STRAIGHT_LINE;
   return {
     distanceM: Math.round(straightM),
-    durationS: timeInTraffic(roadM, roadM * LANE_S_PER_M, target, departAt),
+    durationS: timeInTraffic(roadM, (roadM / 1000) * LANE_S_PER_KM, target, departAt),
   };
 }
 

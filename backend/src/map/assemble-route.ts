@@ -5,7 +5,7 @@ import {
   type DrivingStep,
   type LatLon,
 } from '@humraah/contract';
-import { MOTORWAY_KMH } from './open-road-speeds';
+import { LANE_S_PER_KM, MOTORWAY_KMH } from './open-road-speeds';
 import type { Route, RouteLeg, RouteOptions, RouteStop } from './route';
 import { compactTimeline, type Timeline } from './timeline';
 import { cityDelaySPerKm, cityShare, paceSPerKm } from './traffic';
@@ -18,8 +18,7 @@ interface Road {
   isExpressway: boolean;
 }
 
-/** Where a car drives off the mapped roads, it is timed as on a lane, at 25 km/h when empty. */
-const LANE: Road = { openSPerKm: 3600 / 25, isExpressway: false };
+const LANE: Road = { openSPerKm: LANE_S_PER_KM, isExpressway: false };
 /**
  * Two stops that meet the road within this distance of each other are joined directly, without
  * driving to the road and back.

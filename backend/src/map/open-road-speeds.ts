@@ -11,6 +11,8 @@ const COUNTRY_KMH = [MOTORWAY_KMH, 59, 50, 42, 36, 30, 26, 18];
  */
 const TOWN_KMH = [MOTORWAY_KMH, 46, 44, 41, 36, 30, 26, 18];
 const YARD_KMH = 12;
+/** Where a car drives off the mapped roads, it is timed as on an empty lane, at 25 km/h. */
+export const LANE_S_PER_KM = 3600 / 25;
 
 function toSpeedTable(kmhByClass: number[]): object {
   const link = kmhByClass.slice(0, 5).map((kmh) => Math.min(kmh, 42));

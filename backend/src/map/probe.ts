@@ -1,13 +1,12 @@
 import { readdir, readFile, writeFile } from 'node:fs/promises';
 import path from 'node:path';
-import type { LatLon } from '@humraah/contract';
+import { METRES_PER_DEGREE, type LatLon } from '@humraah/contract';
 import { findLegs, findRoadsNear } from './valhalla';
 
 // Valhalla reports that it is healthy even when it has no tiles. Each map therefore stores a point
 // on one of its roads, called the probe, and counts as healthy only if it can route there.
 const PROBE_FILE = 'probe.json';
 const TILE_DEG_BY_LEVEL = [4, 1, 0.25];
-const M_PER_DEG = 111_200;
 
 /**
  * Finds a point on a road and stores it as the probe. Resolves to false if the tiles hold no road.
@@ -45,6 +44,6 @@ async function findRoadInTile(tileDir: string, tileFile: string): Promise<LatLon
     lat: (Math.floor(tileNumber / perRow) + 0.5) * sizeDeg - 90,
     lon: ((tileNumber % perRow) + 0.5) * sizeDeg - 180,
   };
-  const [road] = await findRoadsNear(tileDir, centre, sizeDeg * M_PER_DEG);
+  const [road] = await findRoadsNear(tileDir, centre, sizeDeg * METRES_PER_DEGREE);
   return road;
 }

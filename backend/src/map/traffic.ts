@@ -1,4 +1,4 @@
-import { istParts, type LatLon } from '@humraah/contract';
+import { istParts, lonScaleAt, METRES_PER_DEGREE, type LatLon } from '@humraah/contract';
 import { CITIES } from './cities';
 
 export type DayKind = 'weekday' | 'weekend';
@@ -19,7 +19,6 @@ const DELAY_S_PER_KM: Record<DayKind, number[]> = {
 /** Signals and speed breakers hold a car to 38 km/h in a city even at night. */
 const EMPTY_CITY_S_PER_KM = 3600 / 38;
 const FADED_AT_RADII = 3;
-const KM_PER_DEG = 111.2;
 
 /**
  * Returns the traffic delay at a moment. Each hour's figure applies at half past, and the minutes
@@ -49,8 +48,8 @@ export function paceSPerKm(point: LatLon, openSPerKm: number, delaySPerKm: numbe
 const circles = CITIES.map(([, lat, lon, radiusKm]) => ({
   lat,
   lon,
-  radiusDeg: radiusKm / KM_PER_DEG,
-  lonScale: Math.cos((lat * Math.PI) / 180),
+  radiusDeg: (radiusKm * 1000) / METRES_PER_DEGREE,
+  lonScale: lonScaleAt(lat),
 }));
 
 /**

@@ -1,7 +1,7 @@
 import { expect, it } from 'vitest';
+import { METRES_PER_DEGREE } from './geo';
 import { followLine, locateOnLine, measureLine, pointAlong, sliceLine } from './route-line';
 
-const METRES_PER_DEGREE = 111_195;
 const at = (eastM: number, northM: number) => ({
   lat: northM / METRES_PER_DEGREE,
   lon: eastM / METRES_PER_DEGREE,

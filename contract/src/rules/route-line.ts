@@ -1,4 +1,4 @@
-import { distanceM, type LatLon } from './geo';
+import { distanceM, lonScaleAt, type LatLon } from './geo';
 
 /** `alongM` says how far along the route this point lies. */
 export interface LinePoint extends LatLon {
@@ -45,7 +45,7 @@ export function locateOnLine(
   { fromM = 0, toM = Infinity }: { fromM?: number; toM?: number } = {},
 ): LinePosition {
   // Flat geometry picks the same segment as spherical does at these sizes, at a fraction of the cost.
-  const lonScale = Math.cos((position.lat * Math.PI) / 180);
+  const lonScale = lonScaleAt(position.lat);
   let nearest = { point: pointAlong(line, fromM), pointIdx: 0, gap: Infinity };
 
   for (let idx = 1; idx < line.length; idx++) {

@@ -1,3 +1,4 @@
+import { METRES_PER_DEGREE } from '@humraah/contract';
 import * as L from 'leaflet';
 
 import type { MapColours } from './colours';
@@ -6,7 +7,7 @@ import type { MapName } from './map-data';
 type Patch = [lat: number, lon: number, widthKm: number, heightKm: number];
 
 const LOWEST_PANE = 'tilePane';
-const KM_PER_DEG = 110;
+const KM_PER_DEGREE = METRES_PER_DEGREE / 1000;
 const OUTLINE_POINTS = 48;
 
 const BUILT_UP_WIDTH_KM: Record<string, number> = { city: 14, town: 4, locality: 6, airport: 4 };
@@ -40,7 +41,7 @@ function drawPatch([lat, lon, widthKm, heightKm]: Patch, fillColor: string): L.L
     const angle = (2 * Math.PI * idx) / OUTLINE_POINTS;
     const wobble =
       0.13 * Math.sin(3 * angle + lat * 1000) + 0.06 * Math.sin(5 * angle + lon * 1000);
-    const reach = (1 + wobble) / 2 / KM_PER_DEG;
+    const reach = (1 + wobble) / 2 / KM_PER_DEGREE;
     return L.latLng(
       lat + heightKm * reach * Math.sin(angle),
       lon + widthKm * reach * Math.cos(angle),

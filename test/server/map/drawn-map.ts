@@ -2,11 +2,11 @@ import path from 'node:path';
 import { buildRoads } from '@humraah/backend/map/build-roads';
 import type { OsmElement, OsmTags } from '@humraah/backend/map/places/osm-file';
 import { openRoadMap } from '@humraah/backend/map/road-map';
-import type { LatLon, Place } from '@humraah/contract';
+import { lonScaleAt, METRES_PER_DEGREE, type LatLon, type Place } from '@humraah/contract';
 import { koramangala } from '../../places';
 import { aFileOf, encodeExtract } from '../places/write-extract';
 
-const M_PER_DEG = { lat: 111_195, lon: 108_374 };
+const M_PER_DEG = { lat: METRES_PER_DEGREE, lon: METRES_PER_DEGREE * lonScaleAt(koramangala.lat) };
 
 export interface DrawnRoad {
   /** Roads join where they share a point. */

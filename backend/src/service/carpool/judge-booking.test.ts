@@ -1,9 +1,9 @@
-import { standardRules } from '@humraah/contract';
+import { METRES_PER_DEGREE, standardRules } from '@humraah/contract';
 import { describe, expect, it } from 'vitest';
 import { judgeBooking, wasSeenToLeave } from './judge-booking';
 
 const MINUTE_MS = 60_000;
-const atKm = (km) => ({ lat: 13 + km / 111.195, lon: 77.6 });
+const atKm = (km) => ({ lat: 13 + (km * 1000) / METRES_PER_DEGREE, lon: 77.6 });
 
 /** Boards 10 km north at minute 20, and gets out 20 km north. */
 const leg = {

@@ -1,9 +1,9 @@
-import { standardRules } from '@humraah/contract';
+import { METRES_PER_DEGREE, standardRules } from '@humraah/contract';
 import { expect, it } from 'vitest';
 import { toCourse } from '../../map/course';
 import { matchJourney, type MatchableRide } from './match-journey';
 
-const KM_PER_DEGREE = 111.195;
+const KM_PER_DEGREE = METRES_PER_DEGREE / 1000;
 const km = (north: number, east = 0) => ({
   label: `km ${north}`,
   lat: north / KM_PER_DEGREE,

@@ -1,10 +1,11 @@
+import { METRES_PER_DEGREE } from '@humraah/contract';
 import { expect, it } from 'vitest';
 import { nameKerb } from './name-kerb';
 
 const kerb = { lat: 0, lon: 0 };
 
 function aPlace(label, kind, awayM) {
-  return { label, kind, area: '', importance: 0.3, lat: awayM / 111_195, lon: 0 };
+  return { label, kind, area: '', importance: 0.3, lat: awayM / METRES_PER_DEGREE, lon: 0 };
 }
 
 it('prefers a bus stop to a nearer shop', () => {

@@ -13,9 +13,9 @@ import { distanceToStopM, type StopPoint } from '../tracking/stop-point';
 import { listPassedStops } from './passed-stops';
 import { hasArrived, stopPointAt, stopSetAtMs } from './trip-rules';
 
-/** A car stands when it averages less than a walking pace for this long. */
+/** A car stands when it averages no more than a crawl for this long. */
 const STAND_MS = 15_000;
-const WALKING_M_PER_S = 1;
+const CRAWL_M_PER_S = 1;
 /** A parked car's position wanders by less than this. */
 const SAME_SPOT_M = 30;
 /**
@@ -99,7 +99,7 @@ function toVisit(dropOff: StopPoint, stay: TimedPoint[], trace: TimedPoint[]): V
 /** A car is taken to stand where it was last seen, until a later ping shows otherwise. */
 function isStanding(ping: TimedPoint, trace: TimedPoint[]): boolean {
   const later = trace.find(({ atMs }) => atMs >= ping.atMs + STAND_MS) ?? trace.at(-1) ?? ping;
-  return distanceM(ping, later) <= (WALKING_M_PER_S * (later.atMs - ping.atMs)) / 1000;
+  return distanceM(ping, later) <= (CRAWL_M_PER_S * (later.atMs - ping.atMs)) / 1000;
 }
 
 /** A car that halts beside the drop-off and then drives on along its route had road left to it. */

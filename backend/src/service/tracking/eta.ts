@@ -10,7 +10,7 @@ import { distanceToStopM } from './stop-point';
 import { isAhead, presumeProgress } from './waypoints';
 
 /** A car that is off its route is assumed to get back to it at 20 km/h. */
-const LANE_S_PER_M = 0.18;
+const OFF_ROUTE_S_PER_M = 0.18;
 /** A car this near a passenger's boarding point has yet to leave with them. */
 const BOARDING_M = 150;
 
@@ -117,7 +117,7 @@ function measureTo(
     .reduce((sumS, stop) => sumS + (stop.waitS ?? 0), waitLeftS);
   const [liveM, plannedM] = [live.toM - position.alongM, waypoint.alongM - target.alongM];
   return {
-    etaS: Math.round(position.offM * LANE_S_PER_M + liveS + plannedS + waitS),
+    etaS: Math.round(position.offM * OFF_ROUTE_S_PER_M + liveS + plannedS + waitS),
     distanceM: Math.round(position.offM + liveM + plannedM),
   };
 }

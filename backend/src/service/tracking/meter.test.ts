@@ -1,9 +1,8 @@
+import { METRES_PER_DEGREE } from '@humraah/contract';
 import fc from 'fast-check';
 import { describe, expect, it } from 'vitest';
 import type { MeterPing } from './clean-trace';
 import { readMeter } from './meter';
-
-const METRES_PER_DEGREE = 111_195;
 
 function pingAt(second: number, northM: number, eastM = 0): MeterPing {
   return {

@@ -1,6 +1,7 @@
+import { METRES_PER_DEGREE } from '@humraah/contract';
+
 import type { Coordinates } from '../device';
 
-const METRES_PER_DEGREE = 111_000;
 /** The map shows at least this much. Fitting one point would otherwise zoom in on a rooftop. */
 const STREET_LEVEL_SPAN_M = 666;
 

@@ -1,3 +1,4 @@
+import { shortestTurnDeg } from '@humraah/contract';
 import { useEffect, useState } from 'react';
 import { useReducedMotion } from 'react-native-reanimated';
 
@@ -31,11 +32,10 @@ function poseAfter(elapsedMs: number, from: CarPose, to: CarPose, glideMs: numbe
   if (elapsedMs >= glideMs) return to;
   const moved = elapsedMs / glideMs;
   const turned = Math.min(1, elapsedMs / TURN_MS);
-  const shortestTurn = ((to.heading - from.heading + 540) % 360) - 180;
   return {
     lat: from.lat + (to.lat - from.lat) * moved,
     lon: from.lon + (to.lon - from.lon) * moved,
-    heading: (from.heading + shortestTurn * turned + 360) % 360,
+    heading: (from.heading + shortestTurnDeg(from.heading, to.heading) * turned + 360) % 360,
   };
 }
 
