@@ -9,7 +9,7 @@ import { actorFor, NO_ROUTE_CODES } from './valhalla';
 /** A longer wait for the router would make an offer late. */
 const MAX_WAIT_MS = 50;
 /** This reaches the target's own road, since one car with no road near it would fail them all. */
-const MAX_DISTANCE_TO_ROAD_M = 10_000;
+const CAR_TO_ROAD_M = 10_000;
 const ROAD_PER_STRAIGHT_LINE = 1.35;
 
 /** An approach is the drive from a free car to a pickup. */
@@ -38,9 +38,12 @@ export async function measureApproaches(
   target: LatLon,
   departAt: Date,
 ): Promise<(Approach | null)[]> {
-  const cells = await findMatrix(tileDir, cars, target);
-  return cars.map((car, idx) => {
-    const cell = cells[idx];
+  // A quote's blurred cars share a few positions, and measuring each once halves the time.
+  const positions = new Map(cars.map((car) => [keyOf(car), car]));
+  const keys = [...positions.keys()];
+  const cells = await findMatrix(tileDir, [...positions.values()], target);
+  return cars.map((car) => {
+    const cell = cells[keys.indexOf(keyOf(car))];
     if (!cell || cell.distance === null) return null;
     const { begin_lat: lat = target.lat, begin_lon: lon = target.lon } = cell;
     const toRoadM = distanceM(car, { lat, lon });
@@ -62,9 +65,13 @@ export function estimateApproach(straightM: number, target: LatLon, departAt: Da
   };
 }
 
+function keyOf({ lat, lon }: LatLon): string {
+  return `${lat},${lon}`;
+}
+
 async function findMatrix(tileDir: string, cars: LatLon[], target: LatLon): Promise<MatrixCell[]> {
   const toLocation = ({ lat, lon }: LatLon): object => {
-    return { lat, lon, search_cutoff: MAX_DISTANCE_TO_ROAD_M };
+    return { lat, lon, search_cutoff: CAR_TO_ROAD_M };
   };
   const query = {
     costing: 'auto',

@@ -1,7 +1,7 @@
 import { distanceM, istMoment, measureLine } from '@humraah/contract';
 import { Refusal } from '../refusal/refusal';
 import { assembleRoute } from './assemble-route';
-import { locateStop } from './roadside';
+import { locateStops } from './roadside';
 import type { RouteOptions, RouteStop } from './route';
 import type { Tiles } from './tiles-in-service';
 import { cityShare } from './traffic';
@@ -29,10 +29,10 @@ export async function chooseLegs(
   stops: RouteStop[],
   { heading, stepsIn }: Omit<RouteOptions, 'departAt'>,
 ): Promise<ValhallaLeg[]> {
-  const locations: Location[] = [];
-  for (const [idx, stop] of stops.entries()) {
-    locations.push({ ...(await locateStop(tiles, stop)), heading: idx === 0 ? heading : null });
-  }
+  const locations = (await locateStops(tiles, stops)).map(({ location }, idx) => ({
+    ...location,
+    heading: idx === 0 ? heading : null,
+  }));
 
   const candidates = await Promise.all(
     listDistanceWeights(stops).map((distanceWeight) =>

@@ -44,6 +44,6 @@ async function findRoadInTile(tileDir: string, tileFile: string): Promise<LatLon
     lat: (Math.floor(tileNumber / perRow) + 0.5) * sizeDeg - 90,
     lon: ((tileNumber % perRow) + 0.5) * sizeDeg - 180,
   };
-  const [road] = await findRoadsNear(tileDir, centre, sizeDeg * METRES_PER_DEGREE);
+  const [road] = await findRoadsNear(tileDir, { ...centre, cutoffM: sizeDeg * METRES_PER_DEGREE });
   return road;
 }

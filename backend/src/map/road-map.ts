@@ -4,7 +4,7 @@ import { measureApproaches, type Approach } from './approaches';
 import { assembleRoute } from './assemble-route';
 import { chooseLegs } from './choose-legs';
 import { routeProbe } from './probe';
-import { findRoadside } from './roadside';
+import { findRoadside, locateStops, type LocatedStop } from './roadside';
 import type { Route, RouteOptions, RouteStop, Stretch } from './route';
 import { findStoppable, findStoppableAlong } from './stoppable';
 import { readStreets, type Street } from './streets/read-streets';
@@ -19,6 +19,8 @@ export interface RoadMap {
    * with `no_route`.
    */
   route(stops: RouteStop[], options: RouteOptions): Promise<Route>;
+  /** Takes the first step of `route`, which does not repeat it when given the stops from here. */
+  locateStops(stops: RouteStop[]): Promise<LocatedStop[]>;
   /** Finds the nearest place where a car may stop, or null if there is none within 2 km. */
   findRoadside(point: LatLon): Promise<LatLon | null>;
   /** Finds the stretches of a stored line on which a car may stop. It is too slow for a request. */
@@ -49,6 +51,7 @@ export async function openRoadMap(mapDir: string, log?: Logger): Promise<RoadMap
       if (!options.withStoppable) return route;
       return { ...route, stoppable: await findStoppable(current, route, legs) };
     },
+    locateStops: async (stops) => locateStops(await tiles.current(), stops),
     async findRoadside(point: LatLon): Promise<LatLon | null> {
       return findRoadside(await tiles.current(), point);
     },

@@ -1,11 +1,18 @@
 import { DEFAULT_LANGUAGE, type Language, type LatLon } from '@humraah/contract';
 import { Actor } from '@valhallajs/valhallajs';
 import polyline from '@mapbox/polyline';
+import { MOTORWAY_KMH } from './open-road-speeds';
 import { onRouterThread } from './router-threads';
 import settings from './valhalla.json';
 
 export const MAX_DISTANCE_TO_ROAD_M = 2000;
 const LONGEST_STRAIGHT_M = 500_000;
+/**
+ * Valhalla keeps looking for as long as a road at the car's top speed could win, and assumes
+ * 140 km/h. Our best is a country motorway, whose cost it cuts by 15%. Saying so finds the same
+ * routes about a tenth sooner.
+ */
+const TOP_SPEED_KMH = Math.ceil(MOTORWAY_KMH / 0.85);
 /** This leaves out motorways, ramps, tunnels, and the bridges that flyovers are mapped as. */
 const WHERE_A_CAR_MAY_STOP = {
   max_road_class: 'trunk',
@@ -13,6 +20,7 @@ const WHERE_A_CAR_MAY_STOP = {
   exclude_tunnel: true,
   exclude_bridge: true,
 };
+const CONNECTED_JUNCTIONS = settings.loki.service_defaults.minimum_reachability;
 const LOCALES: Record<Language, string> = { en: 'en-GB', hi: 'hi-IN' };
 /**
  * These Valhalla errors mean, in order, that the stops are too far apart, that their regions are
@@ -29,6 +37,8 @@ export interface Location extends LatLon {
   isStop?: boolean;
   /** Any road within this distance will do. If there is none, the nearest is taken. */
   radiusM?: number;
+  /** No road is looked for beyond this distance, which is 2 km by default. */
+  cutoffM?: number;
 }
 
 export interface RoadPoint extends LatLon {
@@ -38,6 +48,8 @@ export interface RoadPoint extends LatLon {
   heading: number;
   awayM: number;
   isMotorway: boolean;
+  /** Whether a car can both reach the point from the other roads and leave it again. */
+  isConnected: boolean;
 }
 
 interface LocatedEdge {
@@ -45,6 +57,8 @@ interface LocatedEdge {
   correlated_lon: number;
   heading: number;
   distance: number;
+  inbound_reach: number;
+  outbound_reach: number;
   edge: { classification: { classification: string } };
   edge_info: { way_id: number };
 }
@@ -89,7 +103,7 @@ export async function findLegs(
   if (!stops.every(isInRange)) return null;
   const query = {
     costing: 'auto',
-    costing_options: { auto: { use_distance: options.distanceWeight } },
+    costing_options: { auto: { use_distance: options.distanceWeight, top_speed: TOP_SPEED_KMH } },
     locations: stops.map(toLocation),
     directions_type: options.stepsIn ? 'instructions' : 'maneuvers',
     language: LOCALES[options.stepsIn ?? DEFAULT_LANGUAGE],
@@ -104,14 +118,9 @@ export async function findLegs(
 }
 
 /** Finds the nearest point of each road that a location could be joined to, nearest first. */
-export async function findRoadsNear(
-  tileDir: string,
-  point: Location,
-  withinM: number = MAX_DISTANCE_TO_ROAD_M,
-): Promise<RoadPoint[]> {
+export async function findRoadsNear(tileDir: string, point: Location): Promise<RoadPoint[]> {
   if (!isInRange(point)) return [];
-  const location = { ...toLocation(point), search_cutoff: withinM };
-  const query = { costing: 'auto', verbose: true, locations: [location] };
+  const query = { costing: 'auto', verbose: true, locations: [toLocation(point)] };
   const reply = await onRouterThread(() => actorFor(tileDir).locate(query));
   const edges: LocatedEdge[] = reply[0].edges ?? [];
   return edges
@@ -123,6 +132,7 @@ export async function findRoadsNear(
       heading: edge.heading,
       awayM: edge.distance,
       isMotorway: edge.edge.classification.classification === 'motorway',
+      isConnected: Math.min(edge.inbound_reach, edge.outbound_reach) >= CONNECTED_JUNCTIONS,
     }));
 }
 
@@ -153,12 +163,12 @@ export function actorFor(tileDir: string): Actor {
   return actor;
 }
 
-function toLocation({ lat, lon, heading, isStop, radiusM }: Location): object {
+function toLocation({ lat, lon, heading, isStop, radiusM, cutoffM }: Location): object {
   return {
     lat,
     lon,
     // Without a cutoff Valhalla silently moves a point as far as 35 km.
-    search_cutoff: MAX_DISTANCE_TO_ROAD_M,
+    search_cutoff: cutoffM ?? MAX_DISTANCE_TO_ROAD_M,
     heading: typeof heading === 'number' ? Math.round(heading) : undefined,
     radius: radiusM,
     // Ranking would have the car drive kilometres to start a few metres nearer to the point.

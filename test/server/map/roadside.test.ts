@@ -51,6 +51,15 @@ describe('a roadside point', () => {
     expect(metresOf(leg.road.from)).toEqual([0, 40]);
   });
 
+  it('is on the nearest connected road, for a pin on a lane that leads nowhere', async () => {
+    const lane = { through: [at(-100, -400), at(100, -400)], tags: { highway: 'residential' } };
+    const roadMap = await aDrawnMap([...dividedRoadWith(), lane]);
+
+    const { legs } = await roadMap.route([at(0, -400), at(-2000, -8)], { departAt });
+
+    expect(metresOf(legs[0].road.from)).toEqual([0, -8]);
+  });
+
   it('is missing beside a motorway with no street near, so the stop is refused', async () => {
     const roadMap = await aDrawnMap([
       { through: [at(0, 0), at(9000, 0)], tags: { highway: 'motorway' } },
@@ -60,6 +69,15 @@ describe('a roadside point', () => {
 
     await expect(routing).rejects.toMatchObject({ code: 'outside_service_area' });
   });
+});
+
+it('measures every car’s approach when some share a position', async () => {
+  const roadMap = await aDrawnMap(dividedRoadWith());
+  const cars = [at(1500, -8), at(1500, -8), at(500, -8)];
+
+  const approaches = await roadMap.measureApproaches(cars, at(0, -8), departAt);
+
+  expect(approaches.map(({ distanceM }) => Math.round(distanceM / 100))).toEqual([15, 15, 5]);
 });
 
 it.each(noStopping)('lets no car stop on a $road or its slopes', async ({ tags }) => {

@@ -75,6 +75,7 @@ export function createRoutingQueue(): RoutingQueue {
     forPlanning: (ctx, caller) =>
       withRoads(ctx, {
         route: (...args) => plan(caller, () => ctx.roads.route(...args)),
+        locateStops: (stops) => plan(caller, () => ctx.roads.locateStops(stops)),
         findRoadside: (point) => plan(caller, () => ctx.roads.findRoadside(point)),
         // A quote can do without its drivers' roads, so it goes without them in a backlog.
         measureApproaches: async (cars, ...args) =>

@@ -21,7 +21,7 @@ import type { Approach } from '../../map/approaches';
 import { Refusal } from '../../refusal/refusal';
 import type { Deadline } from '../../sweep/deadline';
 import { sumOpenDues } from '../money/dues';
-import { routeTrip } from '../places/route-trip';
+import { requireStopsApart } from '../places/route-trip';
 import { listRoadsidePoints, type StopPoint } from '../tracking/stop-point';
 import { findNearestDrivers, type NearDriver } from './nearest-drivers';
 import { addWayBack } from './there-and-back';
@@ -55,13 +55,15 @@ export async function createQuote(
   const now = ctx.clock.now();
   const scheduledAt = input.scheduledAt ? new Date(input.scheduledAt) : null;
   if (scheduledAt) requirePickupTime(ctx.rules, scheduledAt, now);
+  requireStopsApart(stops);
 
   // Measuring the drivers takes nearly as long as a short route, so the two run side by side. They
   // are measured again if the route starts on the other side of a divided road.
   const place = pickupOf({ stops });
-  const roadside = (await ctx.roads.findRoadside(place)) ?? place;
+  const located = await ctx.roads.locateStops(stops);
+  const roadside = located[0]?.roadside ?? place;
   const [route, early] = await Promise.all([
-    routeTrip(ctx, stops, scheduledAt ?? now),
+    ctx.roads.route(located, { departAt: scheduledAt ?? now }),
     loadLiveDetails(ctx, { riderId, scheduledAt }, { place, roadside }),
   ]);
   const expiresAt = addSeconds(now, ctx.rules.taxi.quoteHoldS);
