@@ -4,7 +4,7 @@ import { LANE_S_PER_KM } from './open-road-speeds';
 import { middleOf } from './places/middle';
 import { onRouterThreadWithin } from './router-threads';
 import { cityDelaySPerKm, paceSPerKm } from './traffic';
-import { actorFor, NO_ROUTE_CODES } from './valhalla';
+import { actorFor, NO_ROUTE_CODES, toLocation } from './valhalla';
 
 /** A longer wait for the router would make an offer late. */
 const MAX_WAIT_MS = 50;
@@ -23,9 +23,11 @@ interface MatrixCell {
   distance: number | null;
   /** The time in seconds on an empty road. */
   time: number;
-  /** The car joins the road here. It is left out if that is at the target. */
+  /** The car joins the road and leaves it at these points, which are left out if they are one. */
   begin_lat?: number;
   begin_lon?: number;
+  end_lat?: number;
+  end_lon?: number;
 }
 
 /**
@@ -45,10 +47,11 @@ export async function measureApproaches(
   return cars.map((car) => {
     const cell = cells[keys.indexOf(keyOf(car))];
     if (!cell || cell.distance === null) return null;
-    const { begin_lat: lat = target.lat, begin_lon: lon = target.lon } = cell;
-    const toRoadM = distanceM(car, { lat, lon });
-    const wholeM = toRoadM + cell.distance * 1000;
-    const emptyS = (toRoadM / 1000) * LANE_S_PER_KM + cell.time;
+    const begin = { lat: cell.begin_lat ?? target.lat, lon: cell.begin_lon ?? target.lon };
+    const end = { lat: cell.end_lat ?? target.lat, lon: cell.end_lon ?? target.lon };
+    const lanesM = distanceM(car, begin) + distanceM(end, target);
+    const wholeM = lanesM + cell.distance * 1000;
+    const emptyS = (lanesM / 1000) * LANE_S_PER_KM + cell.time;
     return {
       distanceM: Math.round(wholeM),
       durationS: timeInTraffic(wholeM, emptyS, middleOf([car, target]), departAt),
@@ -70,14 +73,11 @@ function keyOf({ lat, lon }: LatLon): string {
 }
 
 async function findMatrix(tileDir: string, cars: LatLon[], target: LatLon): Promise<MatrixCell[]> {
-  const toLocation = ({ lat, lon }: LatLon): object => {
-    return { lat, lon, search_cutoff: CAR_TO_ROAD_M };
-  };
   const query = {
     costing: 'auto',
     costing_options: { auto: { use_distance: DISTANCE_WEIGHT.city } },
-    sources: cars.map(toLocation),
-    targets: [toLocation(target)],
+    sources: cars.map(({ lat, lon }) => toLocation({ lat, lon, cutoffM: CAR_TO_ROAD_M })),
+    targets: [toLocation({ ...target, isStop: true })],
   };
   try {
     const reply = await onRouterThreadWithin(MAX_WAIT_MS, () => actorFor(tileDir).matrix(query));

@@ -22,7 +22,7 @@ export async function findRoadside(tiles: Tiles, point: LatLon): Promise<LatLon 
   for (const radiusM of SEARCH_RADII_M) {
     const { roads } = await findRoadsForStop(tiles, point, radiusM);
     if (roads.length === 0) break;
-    const nearest = roads.find(({ wayId }) => !tiles.flyoverWayIds.has(wayId));
+    const nearest = roads.find((road) => mayCallAt(tiles, road, roads));
     if (nearest) return { lat: nearest.lat, lon: nearest.lon };
   }
   return null;
@@ -56,7 +56,7 @@ async function locateStop(
   const [nearest] = roads;
   const radiusM = reachOtherSideM(roads);
   const inReach = roads.filter((road) => road === nearest || road.awayM <= radiusM);
-  if (nearest && !inReach.some(({ wayId }) => tiles.flyoverWayIds.has(wayId))) {
+  if (nearest && inReach.every((road) => mayCallAt(tiles, road, roads))) {
     const location = { lat, lon, isStop: true, radiusM, cutoffM };
     return { location, roadside: { lat: nearest.lat, lon: nearest.lon } };
   }
@@ -79,6 +79,12 @@ async function findRoadsForStop(
     if (roads.some(({ isConnected }) => isConnected)) return { roads, cutoffM: NEARBY_M };
   }
   return { roads: await findRoadsNear(dir, location) };
+}
+
+/** A lane that only leads out, such as a campus's exit, could start a route but not be driven to. */
+function mayCallAt({ flyoverWayIds }: Tiles, road: RoadPoint, others: RoadPoint[]): boolean {
+  const isCutOff = !road.isConnected && others.some(({ isConnected }) => isConnected);
+  return !isCutOff && !flyoverWayIds.has(road.wayId);
 }
 
 /** Returns a radius that just takes in the nearest road's other carriageway, or 0 if it has none. */

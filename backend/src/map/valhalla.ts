@@ -163,7 +163,7 @@ export function actorFor(tileDir: string): Actor {
   return actor;
 }
 
-function toLocation({ lat, lon, heading, isStop, radiusM, cutoffM }: Location): object {
+export function toLocation({ lat, lon, heading, isStop, radiusM, cutoffM }: Location): object {
   return {
     lat,
     lon,

@@ -13,6 +13,12 @@ const noStopping = [
   { road: 'ramp', tags: { highway: 'motorway_link' } },
 ];
 
+/** A road counts as connected only if it leads to 50 junctions, so this one is in 60 pieces. */
+const mainStreet = Array.from({ length: 60 }, (_, idx) => ({
+  through: [at(idx * 50, 0), at(idx * 50 + 50, 0)],
+  tags: { highway: 'residential' },
+}));
+
 async function legsOnDividedRoad(stops: RouteStop[]) {
   const roadMap = await aDrawnMap(dividedRoadWith());
   return (await roadMap.route(stops, { departAt })).legs;
@@ -53,11 +59,22 @@ describe('a roadside point', () => {
 
   it('is on the nearest connected road, for a pin on a lane that leads nowhere', async () => {
     const lane = { through: [at(-100, -400), at(100, -400)], tags: { highway: 'residential' } };
-    const roadMap = await aDrawnMap([...dividedRoadWith(), lane]);
+    const roadMap = await aDrawnMap([...mainStreet, lane]);
 
-    const { legs } = await roadMap.route([at(0, -400), at(-2000, -8)], { departAt });
+    const { legs } = await roadMap.route([at(20, -400), at(2000, 0)], { departAt });
 
-    expect(metresOf(legs[0].road.from)).toEqual([0, -8]);
+    expect(metresOf(legs[0].road.from)).toEqual([20, 0]);
+  });
+
+  it('is not on a one-way lane that no car can enter', async () => {
+    const roadMap = await aDrawnMap([
+      ...mainStreet,
+      { through: [at(500, 100), at(500, 0)], tags: { highway: 'service', oneway: 'yes' } },
+    ]);
+
+    const { legs } = await roadMap.route([at(520, 80), at(2000, 0)], { departAt });
+
+    expect(metresOf(legs[0].road.from)).toEqual([520, 0]);
   });
 
   it('is missing beside a motorway with no street near, so the stop is refused', async () => {

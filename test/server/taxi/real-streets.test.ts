@@ -1,6 +1,14 @@
 import type { Place } from '@humraah/contract';
 import { beforeEach, describe, expect, it } from 'vitest';
-import { anAssignedTrip, anOnlineDriver, aUser, clock, pingFrom, resetServer } from '../harness';
+import {
+  anAssignedTrip,
+  anOnlineDriver,
+  aRequestedTrip,
+  aUser,
+  clock,
+  pingFrom,
+  resetServer,
+} from '../harness';
 import { at, dividedRoadWith, metresOf } from '../map/drawn-map';
 import { serveDrawnMap } from '../map/serve-drawn-map';
 import { aCar, aTripWithCar } from './car';
@@ -44,6 +52,14 @@ describe('a quote', () => {
 
     expect(await rider.createQuote({ stops: [east, west] })).toMatchObject({ hasTolls });
   });
+});
+
+it('counts the unmapped lane to a far-off pickup in the distance that it offers', async () => {
+  const driver = await anOnlineDriver({ at: at(1000, -8) });
+
+  await aRequestedTrip({ stops: [at(0, -808), west] });
+
+  expect((await driver.getDriverState()).offer?.pickupDistanceM).toBeCloseTo(1800, -2);
 });
 
 describe('a car on its way to the pickup', () => {

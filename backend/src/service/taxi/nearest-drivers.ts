@@ -2,7 +2,7 @@ import { subSeconds } from 'date-fns/subSeconds';
 import type { Context } from '../../context';
 import { listNearestFreeDrivers, type FreeDriver, type WantedDrivers } from '../../dao/driver-dao';
 import { estimateApproach, type Approach } from '../../map/approaches';
-import { distanceToStopM, type StopPoint } from '../tracking/stop-point';
+import { distanceToStopM, toRouteStop, type StopPoint } from '../tracking/stop-point';
 
 // Smaller circles are searched first, since in a busy city the smallest has enough drivers. Among
 // 5,000 drivers this measured 6 times as fast as searching the whole radius.
@@ -32,7 +32,7 @@ export async function findNearestDrivers(
   if (drivers.length === 0) return [];
 
   const now = ctx.clock.now();
-  const roads = await ctx.roads.measureApproaches(drivers, pickup.roadside ?? pickup.place, now);
+  const roads = await ctx.roads.measureApproaches(drivers, toRouteStop(pickup), now);
   const measured: NearDriver[] = [];
   const unmeasured: NearDriver[] = [];
   drivers.forEach((driver, idx) => {
