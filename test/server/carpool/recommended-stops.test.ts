@@ -1,4 +1,10 @@
-import { decodePolyline, locateOnLine, measureLine, type Place } from '@humraah/contract';
+import {
+  decodePolyline,
+  distanceM,
+  locateOnLine,
+  measureLine,
+  type Place,
+} from '@humraah/contract';
 import { beforeEach, expect, it } from 'vitest';
 import {
   anOfferedRide,
@@ -12,6 +18,8 @@ import {
   resetServer,
   whitefield,
 } from '../harness';
+import { at, metresOf } from '../map/drawn-map';
+import { serveDrawnMap } from '../map/serve-drawn-map';
 
 beforeEach(resetServer);
 
@@ -38,6 +46,42 @@ it('adds at most 2% to the route', async () => {
   const stopping = await aPlan([koramangala, ...recommendedStops, whitefield]);
 
   expect(stopping.distanceM).toBeLessThanOrEqual(distanceM * 1.02);
+});
+
+/** A route is timed from point to point, so a long road needs one every so often. */
+function eastwards(fromM: number, toM: number, northM = 0) {
+  return Array.from({ length: (toM - fromM) / 200 + 1 }, (_, idx) => at(fromM + idx * 200, northM));
+}
+
+it('spaces the stops of a long ride so that the circles around them overlap', async () => {
+  const ends = [at(-10_000, 0), at(10_000, 0)];
+  await serveDrawnMap([{ through: eastwards(-10_000, 10_000), tags: { highway: 'primary' } }]);
+
+  const [first, second] = (await aPlan(ends)).recommendedStops;
+
+  expect(distanceM(first, second)).toBeCloseTo(3464, -2);
+});
+
+/** All but the ends of this ride are on a raised road, with a street 15 m to its side. */
+async function aPlanOver(tags) {
+  const [west, up, down, east] = [at(-6000, 0), at(-5500, 0), at(5500, 0), at(6000, 0)];
+  await serveDrawnMap([
+    { through: [west, up], tags: { highway: 'primary' } },
+    { through: eastwards(-5500, 5500), tags: { highway: 'trunk', ...tags } },
+    { through: [up, ...eastwards(-5400, 5400, 15), down], tags: { highway: 'secondary' } },
+    { through: [down, east], tags: { highway: 'primary' } },
+  ]);
+  return aPlan([west, east]);
+}
+
+it('recommends stops on the street below a long flyover', async () => {
+  const { recommendedStops } = await aPlanOver({ bridge: 'yes' });
+
+  expect(recommendedStops.map((stop) => metresOf(stop)[1])).toEqual([15, 15, 15]);
+});
+
+it('does not take the host off an expressway for a stop', async () => {
+  expect((await aPlanOver({ highway: 'motorway' })).recommendedStops).toEqual([]);
 });
 
 it('fills only the stops that the host has not used', async () => {
