@@ -1,6 +1,7 @@
 import { beforeEach, describe, expect, it } from 'vitest';
 import {
   aTripInProgress,
+  clock,
   hebbal,
   indiranagar,
   koramangala,
@@ -69,6 +70,17 @@ describe('a forgotten End', () => {
     await car.stand(420);
 
     expect((await read()).meterStop).toMatchObject({ reason: 'stayed_at_drop_off' });
+  });
+
+  it('is noticed when the car sends nothing more from where it stood at the change', async () => {
+    const { rider, car, id, read } = await aTripWithCar();
+    await car.driveTo(mgRoad, 900);
+    await clock.advance({ seconds: 3 });
+    await rider.changeStops({ id, stops: toMgRoad });
+
+    await clock.advance({ hours: 8 });
+
+    expect((await read()).ending).toMatchObject({ by: 'server', reason: 'stayed_at_drop_off' });
   });
 
   it('is noticed when the car was sent back to the pickup', async () => {

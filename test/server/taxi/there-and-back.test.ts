@@ -122,6 +122,28 @@ it('bills the estimate when the driver forgets End back at the pickup', async ()
   expect(rupeesFromEstimate(await read())).toBeLessThan(10);
 });
 
+it('notices a forgotten End after the car turned back a kilometre short', async () => {
+  const { car, trip, read } = await aTripWithCar({ waitS });
+  await car.driveRoute(trip.distanceM / 2 - 1000);
+  await car.driveTo(koramangala, 600);
+  await car.stand(30);
+
+  await car.driveTo(northOf(koramangala, -9000), 1800);
+
+  expect((await read()).ending).toMatchObject({ by: 'server', reason: 'left_drop_off' });
+});
+
+it('bills the whole trip of a rider who first went back for a bag', async () => {
+  const { driver, car, trip, id } = await aTripWithCar({ waitS });
+  await car.driveRoute(trip.distanceM / 2 - 1000);
+  await car.driveTo(koramangala, 600);
+  await car.stand(120);
+  await car.driveTo(indiranagar, 600);
+  await car.driveTo(koramangala, 600);
+
+  expect((await driver.endTaxiTrip({ id })).ending).toMatchObject({ reason: 'as_asked' });
+});
+
 it('bills the booked wait of a driver whose phone was off until they were back', async () => {
   const { driver, car, id } = await aCarAtTheTurn();
   car.isAppOpen = false;

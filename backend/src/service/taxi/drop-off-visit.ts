@@ -10,8 +10,8 @@ import {
 import type { TimedPoint } from '../../dao/ping-dao';
 import type { TaxiTripRow } from '../../dao/taxi-trip-dao';
 import { distanceToStopM, type StopPoint } from '../tracking/stop-point';
-import { listPassedStops } from './passed-stops';
-import { hasArrived, stopPointAt, stopSetAtMs } from './trip-rules';
+import { listLastLegPings } from './last-leg';
+import { hasArrived, stopPointAt } from './trip-rules';
 
 /** A car stands when it averages no more than a crawl for this long. */
 const STAND_MS = 15_000;
@@ -38,19 +38,14 @@ interface Visit {
   hasLeft: boolean;
 }
 
-/** Finds when the car stood at the drop-off after passing all its stops, if it has. */
+/** Finds when the car stood at the drop-off after its stops, if it has. */
 export function findDropOffVisit(
   rules: Rules,
   trip: StartedTrip,
   trace: TimedPoint[],
 ): Visit | undefined {
-  const passed = listPassedStops(trip, trace);
-  if (passed.length < trip.stops.length - 2) return undefined;
-
   const [stopBefore, dropOff] = [stopPointAt(trip, -2), stopPointAt(trip, -1)];
-  // A halt at a place before it became the drop-off is no arrival.
-  const fromMs = Math.max(passed.at(-1)?.passedAtMs ?? 0, stopSetAtMs(trip, trip.stops.length - 1));
-  const lastLeg = trace.filter(({ atMs }) => atMs >= fromMs);
+  const lastLeg = listLastLegPings(rules, trip, trace);
   // On a very short leg, waiting at the stop before must not pass for standing at the drop-off. A
   // car that was sent back to that stop has no such wait ahead of it.
   const isSentBack = isSamePlace(dropOff.place, stopBefore.place);
