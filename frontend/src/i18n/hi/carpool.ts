@@ -24,7 +24,7 @@ export const carpool: typeof english = {
     continuesTo: 'यह आगे %{place} तक जाती है।',
   },
   suggestion: {
-    best: 'कारपूल %{price}, %{time} पर रवाना, %{saving} बचाएँ',
+    best: 'कारपूल %{price}, %{time} पर, %{saving} बचाएँ',
     share: 'कारपूल %{price}, %{time} पर रवाना',
     passingSoon: 'जल्द गुज़रने वाली कारपूल राइड',
   },
@@ -58,7 +58,7 @@ export const carpool: typeof english = {
     offeredHint: 'अनुरोध और कमाई',
   },
   how: {
-    title: 'कारपूल कैसे चलता है',
+    title: 'कारपूल कैसे काम करता है',
     find: 'अपने रास्ते की गाड़ी ढूँढें',
     findHint: 'शहर के अंदर या दूसरे शहर तक',
     trust: 'हर होस्ट सत्यापित है',

@@ -8,7 +8,7 @@ export const profile: typeof english = {
   menu: {
     verificationHint: 'आईडी, लाइसेंस और गाड़ियाँ',
     drive: 'टैक्सी चलाएँ',
-    driveHint: 'ऑनलाइन हों और अपनी कमाई देखें',
+    driveHint: 'ऑनलाइन जाएँ और अपनी कमाई देखें',
     offeredRides: 'मेरी ऑफ़र की गई राइड',
     offeredRidesHint: 'अनुरोध, यात्री और कमाई',
     paymentMethods: 'भुगतान के तरीके',

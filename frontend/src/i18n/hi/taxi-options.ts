@@ -3,7 +3,7 @@ import type { taxiOptions as english } from '../en/taxi-options';
 export const taxiOptions: typeof english = {
   title: 'और विकल्प',
   hintNow: 'आना-जाना, या किसी और के लिए',
-  hintLater: 'खोज जारी रखें, आना-जाना और भी',
+  hintLater: 'खोज जारी रखना, आना-जाना वगैरह',
   bags: { one: '%{count} बैग', other: '%{count} बैग' },
   thereAndBack: {
     label: 'आना-जाना',
