@@ -1,5 +1,5 @@
 import type { LucideIcon } from 'lucide-react-native';
-import type { ReactElement, ReactNode } from 'react';
+import { Children, type ReactElement, type ReactNode } from 'react';
 import { ScrollView } from 'react-native';
 import { Modal } from 'react-native-paper';
 import { t } from '@/i18n';
@@ -59,7 +59,8 @@ export function ConfirmDialog({
             contentContainerStyle={styles.content}
           >
             <Column gap="sm" align="center">
-              {icon && (
+              {/* The icon gives its room to notices or a field, so that both answers stay in view. */}
+              {icon && Children.toArray(children).length === 0 && (
                 <IconTile icon={icon} tone={destructive ? 'danger' : 'brand'} size={56} round />
               )}
               <AnnouncedText role="heading" variant="headline" align="center">

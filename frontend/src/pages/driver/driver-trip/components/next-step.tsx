@@ -107,8 +107,7 @@ function End({ trip, actions: { end }, disabled }: StepProps): ReactElement {
       />
       <ConfirmDialog
         visible={isAsking}
-        // The icon gives its room to the keyboard.
-        icon={tolls.field ? undefined : Flag}
+        icon={Flag}
         title={t('driver.end.title')}
         message={t(isEarly ? 'driver.end.stopsLeft' : 'driver.end.body', { name: trip.rider.name })}
         confirmLabel={t('driver.end.confirm')}
