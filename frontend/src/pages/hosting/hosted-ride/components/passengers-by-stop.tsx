@@ -78,40 +78,39 @@ function PassengerRow({ booking, stop, departAt, onPress }: PassengerRowProps): 
   const outcome = describeOutcome(booking);
   const warning = findWarning(booking);
   return (
-    <Row style={styles.passenger}>
-      <Touchable onPress={onPress} style={styles.passengerButton}>
-        <UserAvatar user={passenger} size={36} />
-        <Column grow>
-          <Text variant="label" weight="semibold" color="heading" numberOfLines={1}>
-            {nameOf(passenger)}
-          </Text>
-          <Text variant="caption">{describeBooking(booking)}</Text>
-          {!boardsAt(booking, stop) && (
-            <Text variant="caption" color="info">
-              {t('hosting.passenger.onTheWay', {
-                place: boardingPoint.label,
-                time: formatTimeOn(departAt, boardAt),
-              })}
+    <Column gap="xs" style={styles.passenger}>
+      <Row>
+        <Touchable onPress={onPress} style={styles.passengerButton}>
+          <UserAvatar user={passenger} size={36} />
+          <Column grow>
+            <Text variant="label" weight="semibold" color="heading" numberOfLines={1}>
+              {nameOf(passenger)}
             </Text>
-          )}
-          {outcome ? (
-            <Text
-              variant="badge"
-              color={booking.verdict === 'carried' ? 'primary' : 'textSecondary'}
-            >
-              {outcome}
-            </Text>
-          ) : null}
-          {warning ? (
-            <Text variant="badge" color="warning">
-              {warning}
-            </Text>
-          ) : null}
-        </Column>
-      </Touchable>
-      <ChatButton tripRef={booking.id} compact />
-      <BookingCallButton booking={booking} compact />
-    </Row>
+            <Text variant="caption">{describeBooking(booking)}</Text>
+          </Column>
+        </Touchable>
+        <ChatButton tripRef={booking.id} compact />
+        <BookingCallButton booking={booking} compact />
+      </Row>
+      {!boardsAt(booking, stop) && (
+        <Text variant="caption" color="info">
+          {t('hosting.passenger.onTheWay', {
+            place: boardingPoint.label,
+            time: formatTimeOn(departAt, boardAt),
+          })}
+        </Text>
+      )}
+      {outcome ? (
+        <Text variant="badge" color={booking.verdict === 'carried' ? 'primary' : 'textSecondary'}>
+          {outcome}
+        </Text>
+      ) : null}
+      {warning ? (
+        <Text variant="badge" color="warning">
+          {warning}
+        </Text>
+      ) : null}
+    </Column>
   );
 }
 
