@@ -3,7 +3,7 @@ import { makeStyles } from '@/theme';
 export const useStyles = makeStyles(({ colors, radii, shadows, spacing }) => ({
   cover: { position: 'absolute', inset: 0, backgroundColor: colors.surfaceMuted },
   // The map runs on under the card's rounded corners.
-  map: { minHeight: 200, marginBottom: -radii.hero },
+  map: { minHeight: 170, marginBottom: -radii.hero },
   card: {
     flexShrink: 1,
     overflow: 'hidden',

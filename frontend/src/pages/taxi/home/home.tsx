@@ -19,7 +19,6 @@ import { useHome } from './use-home';
 
 /** The map shows this much ground, so that the nearest free cars are in view. */
 const MAP_SPAN_M = 2200;
-const MIN_MAP_HEIGHT = 160;
 
 export function HomePage(): ReactElement {
   const { Map } = device();
@@ -38,7 +37,6 @@ export function HomePage(): ReactElement {
   return (
     <MapScreen
       floating
-      minMapHeight={MIN_MAP_HEIGHT}
       top={<Greeting />}
       renderMap={(covered) =>
         // The map waits until the card has been measured, so that it does not open with a jump.
@@ -65,7 +63,6 @@ export function HomePage(): ReactElement {
       }
     >
       {todaysLeg && <TaxiQuestion {...todaysLeg} />}
-      <LocationNotice here={here} />
       <PickupRow here={here} onPress={() => search('pickup')} />
       <View style={styles.searchBar}>
         <Touchable onPress={() => search('dropoff')} style={styles.whereTo}>
@@ -76,6 +73,7 @@ export function HomePage(): ReactElement {
           <PickupTimeChip scheduledAt={scheduledAt} onChange={setScheduledAt} />
         </View>
       </View>
+      <LocationNotice here={here} />
       <Shortcuts pickup={here.place} fares={details.fares} onChoose={goTo}>
         {todaysLeg && !todaysLeg.leg.question && <TodaysLeg {...todaysLeg} />}
         {details.nextTrip && <NextTrip trip={details.nextTrip} />}

@@ -34,18 +34,6 @@ export function TripsPage(): ReactElement {
         <ShareMonthButton filter={filter} />
       </Row>
       <ChipRow bleed={false} style={styles.roles}>
-        {filter.when === 'past' && (
-          <>
-            <MonthChip month={filter.month} onChange={(month) => setFilter({ ...filter, month })} />
-            <Chip
-              icon={Briefcase}
-              label={t('receipts.business')}
-              selected={filter.tag === 'business'}
-              onPress={() => setFilter({ ...filter, tag: filter.tag ? undefined : 'business' })}
-            />
-            <View style={styles.chipDivider} />
-          </>
-        )}
         {[undefined, ...roles].map((role) => (
           <Chip
             key={role ?? 'all'}
@@ -54,6 +42,18 @@ export function TripsPage(): ReactElement {
             onPress={() => setFilter({ ...filter, role })}
           />
         ))}
+        {filter.when === 'past' && (
+          <>
+            <View style={styles.chipDivider} />
+            <MonthChip month={filter.month} onChange={(month) => setFilter({ ...filter, month })} />
+            <Chip
+              icon={Briefcase}
+              label={t('receipts.business')}
+              selected={filter.tag === 'business'}
+              onPress={() => setFilter({ ...filter, tag: filter.tag ? undefined : 'business' })}
+            />
+          </>
+        )}
       </ChipRow>
       <PagedListView
         key={JSON.stringify(filter)}

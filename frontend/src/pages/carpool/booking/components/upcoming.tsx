@@ -73,7 +73,6 @@ export function Upcoming({ booking, ride }: BookedRide): ReactElement {
         <StatusHeading booking={booking} ride={ride} isDue={now >= new Date(ride.departAt)} />
       )}
       <KeptTaxi booking={booking} />
-      {isConfirmed && <CallConsentQuestion caller="host" />}
       <RouteCard ride={ride} match={booking}>
         {isConfirmed && (
           <Button
@@ -85,6 +84,7 @@ export function Upcoming({ booking, ride }: BookedRide): ReactElement {
           />
         )}
       </RouteCard>
+      {isConfirmed && <CallConsentQuestion caller="host" />}
       {!isHostLate && !booking.isCharging && (
         <MakeCommuteButton booked={booking} isOnWomenOnlyRide={ride.womenOnly} />
       )}
