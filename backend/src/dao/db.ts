@@ -170,6 +170,14 @@ function queryWith(query: (sql: string, values?: unknown[]) => Promise<pg.QueryA
   };
 }
 
+/** Converting the names again for every query took 2% of the time for a page of trips. */
+const keysByColumn = new Map<string, string>();
+
 function toCamelCase(column: string): string {
-  return column.replace(/_(.)/g, (_, letter: string) => letter.toUpperCase());
+  let key = keysByColumn.get(column);
+  if (key === undefined) {
+    key = column.replace(/_(.)/g, (_, letter: string) => letter.toUpperCase());
+    keysByColumn.set(column, key);
+  }
+  return key;
 }
