@@ -31,7 +31,7 @@ interface CandidatePath {
   before?: CandidatePath;
 }
 
-export function isGap(from: TimedPoint, to: TimedPoint): boolean {
+export function isGap(from: { atMs: number }, to: { atMs: number }): boolean {
   return to.atMs - from.atMs > LONGEST_STEP_MS;
 }
 

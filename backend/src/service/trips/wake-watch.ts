@@ -1,10 +1,9 @@
 import { locateOnLine, type LatLon, type Rules } from '@humraah/contract';
 import type { Context } from '../../context';
-import type { TimedPoint } from '../../dao/ping-dao';
 import { setLookAt } from '../../dao/trip-watch-dao';
 import { isGap } from '../tracking/clean-trace';
 import type { CarReport } from '../tracking/follow-car';
-import { distanceToStopM } from '../tracking/stop-point';
+import { distanceToStopM, type StopPoint } from '../tracking/stop-point';
 import { nextWaypoint } from '../tracking/waypoints';
 
 /** A straying car is looked at each time that it gets this much further from its next stop. */
@@ -24,8 +23,9 @@ export async function wakeWatch(ctx: Context, report: CarReport): Promise<void> 
 
 /** The last look saw a gap even if the pings that fill it were only held up on the way. */
 function isCatchingUp({ previous, pings, moves }: CarReport, nowMs: number): boolean {
-  const isOld = (ping: TimedPoint): boolean => isGap(ping, { ...ping, atMs: nowMs });
-  return pings.some(isOld) || (moves.length > 0 && (!previous || isOld(previous)));
+  const now = { atMs: nowMs };
+  if (pings.some((ping) => isGap(ping, now))) return true;
+  return moves.length > 0 && (!previous || isGap(previous, now));
 }
 
 function isStraying(rules: Rules, { trip, planned, previous, moves }: CarReport): boolean {
@@ -33,10 +33,12 @@ function isStraying(rules: Rules, { trip, planned, previous, moves }: CarReport)
   if (!car || !previous) return false;
 
   const nextStop = nextWaypoint(planned, trip);
-  const stepsAway = (position: LatLon): number =>
-    Math.floor(distanceToStopM(nextStop, position) / LOOK_EVERY_M);
-  if (stepsAway(car) <= stepsAway(previous)) return false;
+  if (countStepsTo(nextStop, car) <= countStepsTo(nextStop, previous)) return false;
 
   const { offM, alongM } = locateOnLine(planned.line, car);
   return offM > rules.rideCheck.offRouteM || alongM < locateOnLine(planned.line, previous).alongM;
+}
+
+function countStepsTo(stop: StopPoint, position: LatLon): number {
+  return Math.floor(distanceToStopM(stop, position) / LOOK_EVERY_M);
 }
