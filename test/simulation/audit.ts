@@ -6,7 +6,8 @@ import type { City } from './city';
 const CUT_CONNECTION =
   /terminating connection|Connection terminated|connection error and is not queryable|ECONNRESET|EPIPE/;
 /** It logs one of these when a connection is silent, or a frozen server holds a lock. */
-const TIME_LIMIT = /Query read timeout|canceling statement due to (lock|statement) timeout/;
+const TIME_LIMIT =
+  /The database did not answer in time|canceling statement due to (lock|statement) timeout/;
 const ERROR_LEVEL = /^\{"level":[56]0/;
 
 const ACKNOWLEDGED = 'json_to_recordset($1) AS told (key text, id uuid)';

@@ -2,6 +2,7 @@ import { userInfo } from 'node:os';
 import pg from 'pg';
 import type { Logger } from 'pino';
 import type { TimeLimits } from '../config/time-limits';
+import { clientWithSilenceLimit } from './silence-limit';
 
 export interface DatabaseLimits extends Pick<
   TimeLimits,
@@ -28,7 +29,7 @@ export function openPool(url: string, log: Logger, size: number, limits: Databas
     connectionString: url,
     max: size,
     connectionTimeoutMillis: CONNECT_MS,
-    query_timeout: limits.queryMs * SILENT_AFTER_SHARE,
+    Client: clientWithSilenceLimit(limits.queryMs * SILENT_AFTER_SHARE),
     // The limits are set by statements, because PgBouncer refuses them as connection parameters.
     // JIT is off because our queries are short, and compiling one was measured to take a second.
     onConnect: (client) =>
@@ -59,13 +60,8 @@ export async function inTransaction<Result>(
     client.release();
     return result;
   } catch (error) {
-    // A connection that is silent or cannot roll back is thrown away, which rolls back too.
-    if (isSilence(error)) client.release(true);
-    else await client.query('ROLLBACK').then(() => client.release(), client.release);
+    // A connection that cannot roll back is thrown away, which rolls back too.
+    await client.query('ROLLBACK').then(() => client.release(), client.release);
     throw error;
   }
-}
-
-function isSilence(error: unknown): boolean {
-  return error instanceof Error && error.message === 'Query read timeout';
 }

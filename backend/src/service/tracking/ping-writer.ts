@@ -1,6 +1,5 @@
 import { setImmediate as nextLoop } from 'node:timers/promises';
 import pLimit from 'p-limit';
-import pTimeout from 'p-timeout';
 import type { Db } from '../../dao/db';
 import { savePings, type DriverPosition, type PingedTrip, type PingRow } from '../../dao/ping-dao';
 
@@ -56,7 +55,7 @@ export function createPingWriter(db: Db, patienceMs: number): PingWriter {
       await gathered;
       if (gathering?.pings === pings) gathering = undefined;
       const writing = writeBatch(db, pings);
-      await pTimeout(Promise.allSettled([writing]), { milliseconds: patienceMs, message: false });
+      await waitAtMost(patienceMs, writing);
       return { writing };
     });
     // The next batch is sent first, since this one's callers will keep the server busy for a while.
@@ -81,6 +80,14 @@ export function createPingWriter(db: Db, patienceMs: number): PingWriter {
       await Promise.allSettled(unwritten);
     },
   };
+}
+
+/** p-timeout is not used, because it would keep every batch in memory until a full collection. */
+async function waitAtMost(limitMs: number, work: Promise<unknown>): Promise<void> {
+  let timer: NodeJS.Timeout | undefined;
+  const timeIsUp = new Promise((resolve) => (timer = setTimeout(resolve, limitMs)));
+  await Promise.race([Promise.allSettled([work]), timeIsUp]);
+  clearTimeout(timer);
 }
 
 async function writeBatch(db: Db, pings: PingRow[]): Promise<WrittenBatch> {
