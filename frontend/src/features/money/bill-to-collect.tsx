@@ -49,10 +49,13 @@ function WaysToCollect({ bill, variant }: BillProps): ReactElement {
   const otherMethod = method === 'upi' ? 'cash' : 'upi';
   const mark = useAction(api.markReceived, { onSuccess: () => device().haptics.play('success') });
   const situation = findSituation(bill, userId);
-  // Once the payer says that they have paid, the answer comes before the QR code.
+  // Once the payer says that they have paid, both answers come before the QR code.
   const mustAnswer = situation === 'says_paid' || situation === 'awaiting_payee';
   const canCollectNow = mustAnswer || situation === 'to_collect';
   const qr = method === 'upi' && <UpiQr amountPaise={totalPaise} />;
+  const notReceived = lead.canSayNotReceived && (
+    <NotReceivedButton bill={bill} wording="notReceived" />
+  );
 
   return (
     <>
@@ -67,6 +70,7 @@ function WaysToCollect({ bill, variant }: BillProps): ReactElement {
         loading={mark.isPending}
         onPress={() => mark.mutate({ id: lead.id, method })}
       />
+      {mustAnswer && notReceived}
       {mustAnswer && qr}
       <Button
         variant="quiet"
@@ -75,7 +79,7 @@ function WaysToCollect({ bill, variant }: BillProps): ReactElement {
         label={t(method === 'upi' ? 'money.collect.hideQr' : 'money.collect.showQr')}
         onPress={() => setMethod(otherMethod)}
       />
-      {lead.canSayNotReceived && <NotReceivedButton bill={bill} wording="notReceived" />}
+      {!mustAnswer && notReceived}
     </>
   );
 }
