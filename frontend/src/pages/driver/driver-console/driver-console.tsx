@@ -19,7 +19,7 @@ import { NotificationsReminder } from './components/notifications-reminder';
 import { VehicleChoice } from './components/vehicle-choice';
 import { useDriverConsole, type DriverConsole } from './use-driver-console';
 
-const MIN_MAP_HEIGHT = 200;
+const MIN_MAP_HEIGHT = 160;
 
 export function DriverConsolePage(): ReactElement {
   const page = useDriverConsole();
