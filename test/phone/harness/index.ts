@@ -7,10 +7,11 @@ import { resetServer } from './server';
 export { screen, within } from '@testing-library/react-native';
 export * from '../../places';
 export * from './gestures';
-export { closeApp, launchApp, openScreen, relaunchApp, untilStored } from './launch';
+export { closeApp, launchApp, openScreen, relaunchApp } from './launch';
 export { anApprovedUser, aUser, aVerifier } from './people';
 export { phone } from './phone';
 export { clock, codeSentTo, inMinutes, serverUrl, setRules, unregisterTexts } from './server';
+export { untilIdle, untilStored } from './settling';
 
 beforeEach(() => {
   resetPhone();

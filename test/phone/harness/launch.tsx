@@ -81,8 +81,3 @@ export async function openScreen<Name extends keyof StackParams>(
     navigationRef.dispatch(CommonActions.navigate(name, params, { pop: true })),
   );
 }
-
-/** The app writes its cache once a second. Wait for this before relaunching with no signal. */
-export function untilStored(text: string) {
-  return eventually(() => expect([...phone.storage.values()].join().includes(text)).toBe(true));
-}

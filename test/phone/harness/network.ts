@@ -24,6 +24,11 @@ export interface Line {
   faults: Map<string, 'lose_reply' | 'server_error' | 'down'>;
 }
 
+/** Each call has a connection to itself, which closes once its reply has been read. */
+export function hasCallsUnderWay() {
+  return Object.keys(globalAgent.sockets).length > 0;
+}
+
 export async function startRelay(serverUrl: string, line: Line) {
   const { hostname, port } = new URL(serverUrl);
   const connections = new Set<Socket>();

@@ -22,7 +22,14 @@ process.stderr.on('error', () => undefined);
 
 try {
   const server = await startDevServer({
-    env: { PORT: '0', DATABASE_URL: database, SAMPLES: 'off', LOG_LEVEL: 'error' },
+    env: {
+      PORT: '0',
+      DATABASE_URL: database,
+      // Each worker has a server, and together they must fit in PostgreSQL's stock 100 connections.
+      DATABASE_POOL_SIZE: '8',
+      SAMPLES: 'off',
+      LOG_LEVEL: 'error',
+    },
     clock: createDevClock(systemClock),
   });
   const { ctx, clock, router } = server;

@@ -2,6 +2,10 @@ import { advanceClock, send } from '@humraah/dev-server/client/http';
 import type { Duration } from 'date-fns';
 import { milliseconds } from 'date-fns/milliseconds';
 
+import { isSocketConnected, onSocketEvent } from '../../../frontend/src/api/socket';
+import { eventually } from './gestures';
+import { hasCallsUnderWay } from './network';
+
 /** From ../environment.cjs. */
 declare const ensureServer: () => Promise<string>;
 
@@ -15,6 +19,7 @@ export function serverUrl() {
 async function command(path: string) {
   const { now } = await send<{ now: string }>(url, { method: 'post', url: path });
   offsetMs = Date.parse(now) - Date.now();
+  return now;
 }
 
 /** Leaves nothing on the server but its map, and turns its clock back. */
@@ -41,12 +46,24 @@ export async function switchToUpgradedServer() {
 /** The server's clock. It runs, and can be moved on. */
 export const clock = {
   now: () => new Date(Date.now() + offsetMs),
-  /** Waits for all that falls due. A connected app is told the new time. */
+  /** Waits for all that falls due. A connected app then knows the new time. */
   async advance(duration: Duration) {
     await advanceClock(url, milliseconds(duration) / 1000);
-    await command('/test/announce-time');
+    // A reply that was dated before the skip sets the app's clock back, so it must arrive first.
+    await eventually(() => expect(hasCallsUnderWay()).toBe(false));
+    await announceTime();
   },
 };
+
+async function announceTime() {
+  let heard = '';
+  const stopListening = onSocketEvent('clock', ({ now }) => (heard = now));
+  const announced = await command('/test/announce-time');
+  await eventually(() => {
+    if (isSocketConnected() && heard < announced) throw new Error('The app has the old time.');
+  });
+  stopListening();
+}
 
 export function inMinutes(minutes: number) {
   return new Date(clock.now().getTime() + minutes * 60_000).toISOString();
