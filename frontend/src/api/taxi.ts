@@ -31,6 +31,10 @@ export function useTaxiTrip(id: string): UseQueryResult<TaxiTrip> {
   });
 }
 
+export function readTaxiTrip(id: string): TaxiTrip | undefined {
+  return queryClient.getQueryData([...taxiKeys.trip, id]);
+}
+
 /** Shows a trip that the server has just returned, without waiting for a refetch. */
 export function setTaxiTrip(trip: TaxiTrip): void {
   queryClient.setQueryData([...taxiKeys.trip, trip.id], trip);

@@ -31,6 +31,7 @@ import {
   serverUrl,
   tap,
   type,
+  untilIdle,
 } from '../harness';
 import { launchAsReturningRider } from './launch-on-home';
 
@@ -71,6 +72,23 @@ describe('booking', () => {
     await goBack();
 
     expect(await see('Where to?')).toBeOnTheScreen();
+  });
+
+  it('stays on Home when the list of live trips gets the booking only after Back', async () => {
+    await launchAsReturningRider();
+    phone.failEveryCall('GET /trips/live');
+    await tap('Taxi to Home');
+    await tap(/^Book Mini/);
+    await see('Finding your Mini');
+    await goBack();
+
+    phone.line.faults.clear();
+    await phone.sendAppToBackground();
+    await phone.bringAppToFront();
+
+    await see('To Indiranagar');
+    await untilIdle();
+    expect(screen.getByText('Where to?')).toBeOnTheScreen();
   });
 
   it('books from a typed pickup when location is denied', async () => {
@@ -142,6 +160,7 @@ describe('booking', () => {
     await tap('Taxi to Home');
     await see(/^Book Mini/);
 
+    await untilIdle();
     await advanceClock(serverUrl(), 11 * 60);
     await tap(/^Book Mini/);
 
