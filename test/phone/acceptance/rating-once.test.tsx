@@ -1,5 +1,5 @@
 import { acceptTrip, bookTaxi, completeTrip, goOnline } from '../../steps/taxi';
-import { anApprovedUser, aUser, launchApp, screen, see, tap, type } from '../harness';
+import { anApprovedUser, aUser, launchApp, screen, see, tap, type, untilIdle } from '../harness';
 
 /** The rider's phone, on a completed trip, with four stars chosen and not yet sent. */
 async function aRatingReadyToSend() {
@@ -41,6 +41,7 @@ it('offers no way to rate the trip again', async () => {
 
 it('blocks a second rating when the first came from another phone', async () => {
   const { rider, trip } = await aRatingReadyToSend();
+  await untilIdle();
   await rider.rateTrip({ tripRef: trip.id, stars: 2 });
 
   await tap('Submit rating');

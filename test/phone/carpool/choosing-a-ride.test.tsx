@@ -14,6 +14,7 @@ import {
   screen,
   see,
   tap,
+  untilIdle,
 } from '../harness';
 import { aRide, openRide, searchToMysuru, toMysuru } from './passenger-steps';
 
@@ -101,6 +102,7 @@ describe('a ride’s screen', () => {
     const { host, ride } = await aRide();
     await openRide(ride);
     await see('Book 1 seat · ₹300');
+    await untilIdle();
     const stops = [koramangala, mandya, northOf(mysuru, 1800)];
     await host.changeRide({ id: ride.id, ...aRideOffer(host, { departAt: ride.departAt, stops }) });
 

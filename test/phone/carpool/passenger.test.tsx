@@ -18,6 +18,7 @@ import {
   seeNo,
   tap,
   type,
+  untilIdle,
   whitefield,
 } from '../harness';
 import { aRide, manyRides, openRide, searchToMysuru } from './passenger-steps';
@@ -217,6 +218,7 @@ describe('a ride opened from a link', () => {
     const { host, ride } = await aRide();
     await openRide(ride);
     await see('Book 1 seat · ₹300');
+    await untilIdle();
     await host.changeRide({
       id: ride.id,
       ...aRideOffer(host, { departAt: ride.departAt, pricePerSeatPaise: 35_000 }),
@@ -232,6 +234,7 @@ describe('a ride opened from a link', () => {
     const { host, ride } = await aRide();
     await openRide(ride);
     await see('Book 1 seat · ₹300');
+    await untilIdle();
     await host.changeRide({ id: ride.id, ...aRideOffer(host, { departAt: inMinutes(90) }) });
 
     await tap('Book 1 seat · ₹300');

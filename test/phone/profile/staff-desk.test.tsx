@@ -14,6 +14,7 @@ import {
   serverUrl,
   tap,
   type,
+  untilIdle,
 } from '../harness';
 import { openProfileAs } from './open-profile';
 
@@ -68,6 +69,7 @@ async function openPendingId() {
   await launchApp({ signedInAs: await aVerifier() });
   await openScreen('ReviewDocument', { id });
   await see('Approve');
+  await untilIdle();
   return user;
 }
 

@@ -16,6 +16,7 @@ import {
   screen,
   see,
   tap,
+  untilIdle,
 } from '../harness';
 import { launchAsReturningRider } from './launch-on-home';
 
@@ -62,6 +63,7 @@ it('asks for no cars or fares while another screen is in front', async () => {
   const rider = await launchAsReturningRider();
   await see(/^₹\d+ · /);
   await tap('Where to?');
+  await untilIdle();
   const before = countCalls();
   await phone.sendAppToBackground();
   await rider.savePlace({ kind: 'other', name: 'Gym', place: hebbal });

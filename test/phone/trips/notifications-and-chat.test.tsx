@@ -151,8 +151,11 @@ describe('chat', () => {
     const quickReply = await see('Where are you?');
     await phone.goOffline();
 
+    // The phone's clock stands still, however long the screen takes to redraw between the taps.
+    const now = jest.spyOn(Date, 'now').mockReturnValue(Date.now());
     fireEvent.press(quickReply);
     fireEvent.press(quickReply);
+    now.mockRestore();
 
     expect(screen.getAllByText('Waiting for a connection')).toHaveLength(1);
   });

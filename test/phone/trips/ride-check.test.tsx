@@ -11,6 +11,7 @@ import {
   seeNo,
   serverUrl,
   tap,
+  untilIdle,
   untilStored,
 } from '../harness';
 import { anAssignedTrip } from './builders';
@@ -49,6 +50,7 @@ describe('a ride check', () => {
     const { rider, driver, trip } = await aTripOnItsWay();
     await launchApp({ signedInAs: rider });
     await see('Safety');
+    await untilIdle();
     await driver.endTaxiTrip({ id: trip.id });
     await see(QUESTION);
 
