@@ -19,6 +19,7 @@ import { SETTINGS, STALL_MS, STALL_SETTINGS } from './settings';
 
 const STANDSTILL_MS = 90_000;
 const SETTLING_MS = 30_000;
+const LONGEST_OVERTIME_MS = 90_000;
 /** A deadline counts as stuck only after this many real seconds. */
 const STUCK_AFTER_S = 30;
 
@@ -28,6 +29,8 @@ interface Plan {
   kills: number;
   /** Also silences every database connection, and freezes a server, before each kill. */
   hasStalls?: boolean;
+  /** The city stays open until each of these has been counted, since a short run could miss one. */
+  wantedCounts?: string[];
   onProgress?: (message: string) => void;
 }
 
@@ -90,15 +93,7 @@ async function runCity(city: City, deployment: Deployment, plan: Plan) {
     interval: 250,
     timeout: { milliseconds: SETTLING_MS, fallback: () => undefined },
   });
-  const counts: Record<string, number> = {
-    ...(await countOutcomes(db)),
-    ...city.mishaps,
-    'fares checked': city.truth.fares.length,
-    'fares out by over 5% and ₹10': (await listWrongFares(db, city)).length,
-    'rides seen not to be driven': city.truth.undrivenRideIds.length,
-    'pings acknowledged': city.acknowledged.pings.length,
-    'calls tried again': city.retries,
-  };
+  const counts = await countRun(db, city);
   const broken = [
     ...brokenMidway,
     ...(await findUnfinished(db)),
@@ -107,6 +102,28 @@ async function runCity(city: City, deployment: Deployment, plan: Plan) {
     ...(await findUnfairBills(db, city)),
   ];
   return { broken, counts };
+}
+
+async function countRun(db: Database, city: City): Promise<Record<string, number>> {
+  return {
+    ...(await countOutcomes(db)),
+    ...city.mishaps,
+    'fares checked': city.truth.fares.length,
+    'fares out by over 5% and ₹10': (await listWrongFares(db, city)).length,
+    'rides seen not to be driven': city.truth.undrivenRideIds.length,
+    'pings acknowledged': city.acknowledged.pings.length,
+    'calls tried again': city.retries,
+  };
+}
+
+function untilCounted(db: Database, city: City, wanted: string[]) {
+  return pWaitFor(
+    async () => {
+      const counts = await countRun(db, city);
+      return wanted.every((what) => counts[what] > 0);
+    },
+    { interval: 500, timeout: { milliseconds: LONGEST_OVERTIME_MS, fallback: () => undefined } },
+  );
 }
 
 function checkInvariants(db: Database, { clock }: City) {
@@ -143,6 +160,7 @@ async function causeFaults(city: City, { servers, relay, db }: Deployment, plan:
     );
   }
   await waitForNextStage();
+  await untilCounted(db, city, plan.wantedCounts ?? []);
   city.phase = 'closing';
   return broken;
 }

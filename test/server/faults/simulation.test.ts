@@ -1,17 +1,7 @@
 import { beforeAll, expect, it } from 'vitest';
 import { simulate } from '../../simulation/simulate';
 
-let outcome: Awaited<ReturnType<typeof simulate>>;
-
-beforeAll(async () => {
-  outcome = await simulate({ seed: 'short', trips: 120, kills: 2 });
-}, 300_000);
-
-it('bills what was driven, and loses nothing, while servers are killed, connections cut and card answers lost', () => {
-  expect(outcome.broken).toEqual([]);
-});
-
-it.each([
+const wantedCounts = [
   'taxi trips: completed',
   'taxi trips: cancelled',
   'taxi trips booked for later',
@@ -27,6 +17,18 @@ it.each([
   'paid by wallet',
   'pings acknowledged',
   'calls tried again',
-])('has some of "%s" in the run', (what) => {
+];
+
+let outcome: Awaited<ReturnType<typeof simulate>>;
+
+beforeAll(async () => {
+  outcome = await simulate({ seed: 'short', trips: 120, kills: 2, wantedCounts });
+}, 300_000);
+
+it('bills what was driven, and loses nothing, while servers are killed, connections cut and card answers lost', () => {
+  expect(outcome.broken).toEqual([]);
+});
+
+it.each(wantedCounts)('has some of "%s" in the run', (what) => {
   expect(outcome.counts[what]).toBeGreaterThan(0);
 });
