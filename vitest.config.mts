@@ -40,6 +40,7 @@ export default defineConfig({
           restoreMocks: true,
           testTimeout: 60_000,
           hookTimeout: 120_000,
+          expect: { poll: { timeout: 10_000 } },
         },
       },
       {

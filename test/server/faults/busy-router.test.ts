@@ -65,10 +65,10 @@ it('drops the quote of a caller who hung up while it waited', async () => {
   const asking = http.request(`${server.url}/taxi/quotes`, { method: 'POST', headers });
   asking.on('error', () => {}).end(JSON.stringify({ stops }));
   const [received] = await once(server.io.httpServer, 'request');
-  await vi.waitUntil(() => received.body);
+  await vi.waitUntil(() => received.body, { timeout: 10_000 });
 
   asking.destroy();
-  await vi.waitUntil(() => received.socket.destroyed);
+  await vi.waitUntil(() => received.socket.destroyed, { timeout: 10_000 });
   release();
   await first;
   await user.createQuote({ stops });

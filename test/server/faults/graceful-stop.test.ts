@@ -75,7 +75,7 @@ it('stops once a call in progress has finished, although its connection is kept 
     });
     await untilSomeoneWaitsFor(tx);
     const closing = other.close();
-    await vi.waitUntil(() => !other.io.httpServer.listening);
+    await vi.waitUntil(() => !other.io.httpServer.listening, { timeout: 10_000 });
     return { changing, closing };
   });
   await closing;

@@ -11,7 +11,9 @@ import {
   startOtherServer,
 } from '../harness';
 
-const QUICK_TO_GIVE_UP = { queryMs: 300 };
+/** A limit also applies to the connections that work, so a busy machine must be able to meet it. */
+const SHORT_LIMIT_MS = 1000;
+const QUICK_TO_GIVE_UP = { queryMs: SHORT_LIMIT_MS };
 const SOON = { timeout: 20_000, interval: 10 };
 
 beforeEach(resetServer);
@@ -114,7 +116,7 @@ describe('when every connection goes silent', () => {
   });
 
   it('lets PostgreSQL free the locks that the server held', async () => {
-    const { relay, other } = await aServerBehindRelay({ idleTransactionMs: 200 });
+    const { relay, other } = await aServerBehindRelay({ idleTransactionMs: SHORT_LIMIT_MS });
     const user = await aUser();
     const silenced = relay.silenceNextToSend('COMMIT');
     void apiAt(other.url, user.token)

@@ -1,7 +1,7 @@
 import { createLog } from '@humraah/backend/create-log';
 import { openDatabase } from '@humraah/backend/dao/db';
 import { apiAt } from '@humraah/dev-server/client/http';
-import { afterAll, beforeEach, describe, expect, it } from 'vitest';
+import { afterAll, beforeEach, describe, expect, it, onTestFinished } from 'vitest';
 import { cutConnections } from '../../cut-connections';
 import { startDevServerProcess } from '../../dev-server-process';
 import {
@@ -55,6 +55,8 @@ function cutAndRecover() {
 describe('with the rider on one server and the driver on another', () => {
   it('offers the driver the trip', async () => {
     const trip = await bookTaxi(rider);
+    // The search would otherwise go on, and reach the driver of a later test.
+    onTestFinished(async () => void (await rider.cancelTaxiTrip({ id: trip.id })));
 
     expect(await driver.hears('request:offer')).toMatchObject({ tripId: trip.id });
   });

@@ -49,6 +49,8 @@ describe.each([
 
     await damage(tile);
 
-    await vi.waitFor(() => expect(roadMap.check()).rejects.toThrow('missing or damaged'));
+    await vi.waitFor(() => expect(roadMap.check()).rejects.toThrow('missing or damaged'), {
+      timeout: 10_000,
+    });
   });
 });

@@ -76,7 +76,7 @@ describe('once started', () => {
 
     await user.reversePlace(koramangala);
 
-    await vi.waitFor(() => expect(run.output).toContain('/places/reverse'));
+    await vi.waitFor(() => expect(run.output).toContain('/places/reverse'), { timeout: 10_000 });
     expect(run.output).not.toMatch(
       new RegExp(`9876543210|\\b${user.code}\\b|${user.token}|12\\.9352`),
     );

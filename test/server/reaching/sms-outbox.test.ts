@@ -99,10 +99,17 @@ it('sends an SOS ahead of a backlog', async () => {
   await Promise.all(Array.from({ length: 20 }, () => queue(person)));
   server.clock.skip(1);
   await queue(person, { kind: 'sos', phone: CONTACT });
+  // The gateway holds the first few texts, so that no later one can overtake them.
+  let answer = () => {};
+  const answered = new Promise<void>((resolve) => (answer = resolve));
+  const gateway = vi.spyOn(server.sms, 'send').mockReturnValue(answered);
+  const findSosIdx = () => gateway.mock.calls.findIndex(([, { kind }]) => kind === 'sos');
 
-  await clock.advance({});
+  const sweep = clock.advance({});
+  await vi.waitUntil(() => findSosIdx() >= 0, { timeout: 10_000 }).finally(answer);
+  await sweep;
 
-  expect(server.sms.sent.findIndex(({ kind }) => kind === 'sos')).toBeLessThan(10);
+  expect(findSosIdx()).toBeLessThan(10);
 });
 
 it('keeps other deadlines while the gateway hangs', async () => {

@@ -31,12 +31,15 @@ it(
   'passes an offer on to the next driver after the server was killed during it',
   SLOW,
   async () => {
-    await aDriverGoesOnline();
+    const first = await aDriverGoesOnline();
     const trip = await bookTaxi(await aPerson());
+    const { offer } = await first.getDriverState();
     await server.crashAndRestart();
     const next = await aDriverGoesOnline();
 
-    await advanceClock(server.url, 21);
+    // The restart has used up some of the offer's time, and a longer skip could lapse the next one.
+    const leftS = (Date.parse(offer.expiresAt) - Date.now()) / 1000;
+    await advanceClock(server.url, Math.max(0, leftS) + 1);
 
     expect(await next.getDriverState()).toMatchObject({ offer: { tripId: trip.id } });
   },

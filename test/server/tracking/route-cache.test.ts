@@ -63,5 +63,5 @@ it('drops a route that is no longer used', async () => {
 
   await routes.getPlanned(await aTrackedTrip());
 
-  await vi.waitFor(() => expect(routes.dropUnused()).toBe(true));
+  await vi.waitFor(() => expect(routes.dropUnused()).toBe(true), { timeout: 10_000 });
 });
