@@ -9,7 +9,7 @@ import { completeCarriedBookings } from './complete-bookings';
 import { getBooking } from './get-bookings';
 import { hasComeBy } from './judge-booking';
 import { refusalForStatus } from './ride-status';
-import { legOf, loadRideTrace } from './ride-trace';
+import { bookedMatchOf, loadRideTrace } from './ride-trace';
 
 export async function cancelBooking(
   ctx: Context,
@@ -46,7 +46,7 @@ export async function isKeptWaiting(
 ): Promise<boolean> {
   const now = ctx.clock.now();
   if (now < hostLateAt(ctx.rules, rideBooking.booking.match)) return false;
-  return !hasComeBy(legOf(rideBooking), await loadRideTrace(db, rideBooking.ride, now));
+  return !hasComeBy(bookedMatchOf(rideBooking), await loadRideTrace(db, rideBooking.ride, now));
 }
 
 export async function markNotPickedUp(ctx: Context, hostId: string, id: string): Promise<Booking> {

@@ -12,7 +12,7 @@ import { completeCarriedBookings } from './complete-bookings';
 import { getRide } from './get-rides';
 import { hasComeBy, type RideTrace } from './judge-booking';
 import { lockHostedRide, moveRide } from './ride-status';
-import { legOf, loadRideTrace } from './ride-trace';
+import { bookedMatchOf, loadRideTrace } from './ride-trace';
 
 export async function cancelRide(
   ctx: Context,
@@ -59,7 +59,7 @@ async function findStrandedPlace(
   trace: RideTrace,
 ): Promise<Place | null> {
   const car = cleanTrace(trace.pings).at(-1);
-  if (!car || !hasComeBy(legOf(rideBooking), trace)) return null;
+  if (!car || !hasComeBy(bookedMatchOf(rideBooking), trace)) return null;
   const position = { lat: car.lat, lon: car.lon };
   return { ...(await findPlaceName(tx, position)), ...position };
 }

@@ -14,7 +14,7 @@ import { releaseSeats, type SeatRelease } from '../money/seats';
 import { lockBooking, moveBooking } from './booking-status';
 import { notifyPassenger } from './notify-sides';
 import { judgeBooking, type RideTrace } from './judge-booking';
-import { legOf, loadRideTrace } from './ride-trace';
+import { bookedMatchOf, loadRideTrace } from './ride-trace';
 
 const LOOK_AGAIN_S = 60;
 
@@ -55,7 +55,9 @@ export async function completeCarriedBookings(
   trace: RideTrace,
 ): Promise<string[]> {
   const carried = (await listLiveBookings(tx, ride.id))
-    .filter((booking) => judgeBooking(ctx.rules, legOf({ ride, booking }), trace) === 'carried')
+    .filter(
+      (booking) => judgeBooking(ctx.rules, bookedMatchOf({ ride, booking }), trace) === 'carried',
+    )
     .map((booking): RiddenBooking => ({ booking, verdict: 'carried' }));
   await completeBookings(ctx, tx, ride, carried);
   return carried.map(({ booking }) => booking.id);

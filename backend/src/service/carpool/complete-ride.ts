@@ -10,7 +10,7 @@ import { completeBookings, type RiddenBooking } from './complete-bookings';
 import { getRide } from './get-rides';
 import { judgeBooking, wasSeenToLeave } from './judge-booking';
 import { lockHostedRide, moveRide } from './ride-status';
-import { legOf, loadRideTrace } from './ride-trace';
+import { bookedMatchOf, loadRideTrace } from './ride-trace';
 
 export async function completeRide(ctx: Context, hostId: string, id: string): Promise<CarpoolRide> {
   await ctx.db.transaction(async (tx) => {
@@ -52,7 +52,7 @@ export async function completeLockedRide(
 
   const ridden: RiddenBooking[] = [];
   for (const booking of await listLiveBookings(tx, ride.id)) {
-    const verdict = judgeBooking(ctx.rules, legOf({ ride, booking }), trace);
+    const verdict = judgeBooking(ctx.rules, bookedMatchOf({ ride, booking }), trace);
     if (verdict === 'carried' || (verdict === 'unknown' && tookPlace)) {
       ridden.push({ booking, verdict });
     } else {

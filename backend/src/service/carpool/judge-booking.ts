@@ -19,8 +19,8 @@ const LEFT_M = 500;
  */
 export type Spot = [pin: LatLon, roadside: LatLon];
 
-/** This is the part of a ride that one passenger booked. */
-export interface BookingLeg {
+/** This is a booking's match as the trace is checked against it, with a spot at each end. */
+export interface BookedMatch {
   boarding: Spot;
   drop: Spot;
   boardAtMs: number;
@@ -37,14 +37,18 @@ export interface RideTrace {
  * Decides from the car's pings whether a passenger was carried. A tap, such as "Reached stop", is
  * no evidence.
  */
-export function judgeBooking({ carpool }: Rules, leg: BookingLeg, trace: RideTrace): SeatVerdict {
-  if (wasCarried(leg, trace, carpool.leaveEarlyS * 1000)) return 'carried';
-  if (stayedAway(leg, trace, carpool.neverCameBeyondM)) return 'never_came';
+export function judgeBooking(
+  { carpool }: Rules,
+  match: BookedMatch,
+  trace: RideTrace,
+): SeatVerdict {
+  if (wasCarried(match, trace, carpool.leaveEarlyS * 1000)) return 'carried';
+  if (stayedAway(match, trace, carpool.neverCameBeyondM)) return 'never_came';
   return 'unknown';
 }
 
 /** Tells whether the car has been at the boarding point at all, even without stopping. */
-export function hasComeBy({ boarding }: BookingLeg, { pings }: RideTrace): boolean {
+export function hasComeBy({ boarding }: BookedMatch, { pings }: RideTrace): boolean {
   return pings.some((ping) => isAt(boarding, ping));
 }
 
@@ -58,13 +62,13 @@ export function wasSeenToLeave(origin: LatLon, trace: RideTrace): boolean {
 }
 
 /** Tells whether the car stopped at the boarding point, and has since driven away from it. */
-export function hasStoppedAndLeft({ boarding }: BookingLeg, trace: RideTrace): boolean {
+export function hasStoppedAndLeft({ boarding }: BookedMatch, trace: RideTrace): boolean {
   return listPingsAfterStop(boarding, trace).some((ping) => distanceToM(boarding, ping) > LEFT_M);
 }
 
-function wasCarried(leg: BookingLeg, trace: RideTrace, leaveEarlyMs: number): boolean {
-  const aboard = listPingsAfterStop(leg.boarding, trace, leg.boardAtMs - leaveEarlyMs);
-  return aboard.some((ping) => isAt(leg.drop, ping));
+function wasCarried(match: BookedMatch, trace: RideTrace, leaveEarlyMs: number): boolean {
+  const aboard = listPingsAfterStop(match.boarding, trace, match.boardAtMs - leaveEarlyMs);
+  return aboard.some((ping) => isAt(match.drop, ping));
 }
 
 /** Lists the pings since the car first stopped at a spot. There are none if it never did. */
@@ -86,10 +90,14 @@ function isStanding(ping: TimedPoint, earlier: TimedPoint[]): boolean {
   return before !== undefined && distanceM(before, ping) <= STANDING_M;
 }
 
-function stayedAway(leg: BookingLeg, { pings, fromMs, toMs }: RideTrace, beyondM: number): boolean {
+function stayedAway(
+  match: BookedMatch,
+  { pings, fromMs, toMs }: RideTrace,
+  beyondM: number,
+): boolean {
   // A host who forgot to tap Start may have carried the passenger before the trace began.
-  const watched = { pings, fromMs: Math.min(fromMs, leg.boardAtMs), toMs };
-  return [leg.boarding, leg.drop].every(
+  const watched = { pings, fromMs: Math.min(fromMs, match.boardAtMs), toMs };
+  return [match.boarding, match.drop].every(
     (spot) =>
       pings.every((ping) => distanceToM(spot, ping) > beyondM) && !couldVisitUnseen(spot, watched),
   );

@@ -5,7 +5,7 @@ import { findRide } from '../../dao/ride-dao';
 import { Refusal } from '../../refusal/refusal';
 import { onePage } from '../requests/paging';
 import { hasComeBy, judgeBooking } from './judge-booking';
-import { legOf, loadRideTrace } from './ride-trace';
+import { bookedMatchOf, loadRideTrace } from './ride-trace';
 
 /**
  * Lists how each live booking would be judged if the ride ended now. A passenger gets only their
@@ -29,11 +29,11 @@ export async function listSeatVerdicts(
   const trace = await loadRideTrace(ctx.db, ride, ctx.clock.now());
   return onePage(
     visible.map((booking) => {
-      const leg = legOf({ ride, booking });
+      const match = bookedMatchOf({ ride, booking });
       return {
         bookingId: booking.id,
-        verdict: judgeBooking(ctx.rules, leg, trace),
-        hasComeBy: hasComeBy(leg, trace),
+        verdict: judgeBooking(ctx.rules, match, trace),
+        hasComeBy: hasComeBy(match, trace),
       };
     }),
   );

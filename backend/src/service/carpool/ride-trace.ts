@@ -5,7 +5,7 @@ import type { RideRow } from '../../dao/ride-dao';
 import { CLOCK_SLACK_MS } from '../tracking/plausible';
 import { distanceToStopM } from '../tracking/stop-point';
 import type { RideBooking } from './booking-status';
-import type { RideTrace, BookingLeg } from './judge-booking';
+import type { RideTrace, BookedMatch } from './judge-booking';
 import { listRideStopPoints } from './where-to-stop';
 
 /** Mocked and vague fixes are left out, so they count as silence. */
@@ -24,7 +24,7 @@ export async function loadRideTrace(db: Db, ride: RideRow, now: Date): Promise<R
   };
 }
 
-export function legOf({ ride, booking: { match, dropStop } }: RideBooking): BookingLeg {
+export function bookedMatchOf({ ride, booking: { match, dropStop } }: RideBooking): BookedMatch {
   const { boardingPoint, pickupIdx, dropIdx } = match;
   const stops = listRideStopPoints(ride);
   const pickup = stops[pickupIdx];

@@ -9,7 +9,7 @@ import type { TripWatch } from '../../../dao/trip-watch-dao';
 import { loadRideRoute } from '../../carpool/load-route';
 import type { RideBooking } from '../../carpool/booking-status';
 import { hasStoppedAndLeft, type RideTrace, type Spot } from '../../carpool/judge-booking';
-import { legOf, loadRideTrace } from '../../carpool/ride-trace';
+import { bookedMatchOf, loadRideTrace } from '../../carpool/ride-trace';
 import { isGap } from '../../tracking/clean-trace';
 import { distanceToStopM, type StopPoint } from '../../tracking/stop-point';
 import { isBetweenCities, type Journey } from './judge-journey';
@@ -48,7 +48,7 @@ export async function readPassengers(
     if (booking.reason === 'not_picked_up') {
       return { ...passenger, ...readNotPickedUp(ctx, { ride, booking }, rideTrace) };
     }
-    const drop = toStopPoint(legOf({ ride, booking }).drop);
+    const drop = toStopPoint(bookedMatchOf({ ride, booking }).drop);
 
     // The host's "Reached stop" ends the journey of those who get out there, wherever it is tapped.
     if (endedBy || hasReachedDrop(ride, booking.match)) {
@@ -79,13 +79,13 @@ function readNotPickedUp(
   rideTrace: RideTrace,
 ): Pick<Traveller, 'end' | 'lookAgainAtMs'> {
   const { pings, toMs } = rideTrace;
-  const leg = legOf(rideBooking);
-  if (hasStoppedAndLeft(leg, rideTrace)) {
+  const match = bookedMatchOf(rideBooking);
+  if (hasStoppedAndLeft(match, rideTrace)) {
     return { end: { by: 'driver', atMs: toMs, trace: pings, shortM: Infinity } };
   }
 
   // The car may still be at the boarding point, or its pings may still be on their way.
-  const boarding = toStopPoint(leg.boarding);
+  const boarding = toStopPoint(match.boarding);
   const lastNearby = pings.findLast((ping) => distanceToStopM(boarding, ping) <= MET_NEARBY_M);
   const sinceMs = Math.max(lastNearby?.atMs ?? 0, rideBooking.booking.endedAt?.getTime() ?? 0);
   const isRecent = toMs - sinceMs < rules.rideCheck.silenceS * 1000;
@@ -97,7 +97,7 @@ function findTimeAboard(
   rideBooking: RideBooking,
   { pings, fromMs }: RideTrace,
 ): Pick<Journey, 'boardedAtMs' | 'trace'> {
-  const { boarding, drop, boardAtMs } = legOf(rideBooking);
+  const { boarding, drop, boardAtMs } = bookedMatchOf(rideBooking);
   const trace = sinceBoarding(toStopPoint(boarding), toStopPoint(drop), pings);
   if (trace[0]) return { boardedAtMs: trace[0].atMs, trace };
 
