@@ -29,6 +29,8 @@ interface NewBooking {
   cardId?: string | null;
   createdAt: Date;
   expiresAt: Date | null;
+  /** The passenger keeps this other booking until their card has paid for this one. */
+  replacesBookingId?: string | null;
 }
 
 export interface BookingRow extends NewBooking {
@@ -50,8 +52,8 @@ export function insertBooking(tx: Tx, booking: NewBooking): Promise<BookingRow> 
   return tx.one(
     `INSERT INTO bookings (ride_id, passenger_id, seats, journey, match, board_at, drop_stop,
        amount_paise, payment_method, card_id, created_at, expires_at, commission_percent,
-       is_automatic)
-     VALUES ($1, $2, $3, $4, $5, $6, $7, $8, $9, $10, $11, $12, $13, $14)
+       is_automatic, replaces_booking_id)
+     VALUES ($1, $2, $3, $4, $5, $6, $7, $8, $9, $10, $11, $12, $13, $14, $15)
      RETURNING *`,
     [
       booking.rideId,
@@ -68,6 +70,7 @@ export function insertBooking(tx: Tx, booking: NewBooking): Promise<BookingRow> 
       booking.expiresAt,
       booking.commissionPercent,
       booking.isAutomatic,
+      booking.replacesBookingId,
     ],
   );
 }

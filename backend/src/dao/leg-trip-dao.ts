@@ -43,6 +43,11 @@ export async function linkTaxiToLeg(tx: Tx, id: string, legId: string): Promise<
   return linked > 0;
 }
 
+export async function isTaxiOfAnotherLeg(db: Db, id: string, legId: string): Promise<boolean> {
+  const sql = 'SELECT FROM taxi_trips WHERE id = $1 AND leg_id <> $2';
+  return (await db.row(sql, [id, legId])) !== undefined;
+}
+
 export async function unlinkTaxiFromLeg(tx: Tx, tripId: string): Promise<void> {
   await tx.run('UPDATE taxi_trips SET leg_id = NULL, is_held_by_leg = false WHERE id = $1', [
     tripId,

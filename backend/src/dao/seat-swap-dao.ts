@@ -80,7 +80,10 @@ export async function openSwap(tx: Tx, bookingId: string, tripId: string): Promi
 }
 
 export async function closeSwap(tx: Tx, bookingId: string): Promise<void> {
-  await tx.run('UPDATE bookings SET open_swap_version = NULL WHERE id = $1', [bookingId]);
+  await tx.run(
+    'UPDATE bookings SET open_swap_version = NULL, replaces_booking_id = NULL WHERE id = $1',
+    [bookingId],
+  );
 }
 
 export function findOpenSwap(db: Db, tripId: string): Promise<BookingRow | undefined> {
@@ -105,6 +108,17 @@ export function claimDecidedSwap(
      WHERE open_swap_version IS NOT NULL AND b.ended_at IS NULL AND b.id <> ALL($2) AND (
        b.status = 'confirmed' OR trip.status <> 'scheduled' OR trip.route_version <> open_swap_version
      )
+     LIMIT 1 FOR NO KEY UPDATE OF ride, b SKIP LOCKED`,
+    [now, skipIds],
+  );
+}
+
+/** Claims a booking that is to replace another and has been paid for, and locks its ride. */
+export function claimPaidSwap(db: Db, now: Date, skipIds: string[]): Promise<DueRow | undefined> {
+  return db.row(
+    `SELECT b.id, $1::timestamptz AS due_at FROM bookings b JOIN carpool_rides ride ON ride.id = ride_id
+     WHERE replaces_booking_id IS NOT NULL AND b.ended_at IS NULL AND NOT is_charging
+       AND b.id <> ALL($2)
      LIMIT 1 FOR NO KEY UPDATE OF ride, b SKIP LOCKED`,
     [now, skipIds],
   );

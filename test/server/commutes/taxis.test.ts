@@ -1,5 +1,14 @@
 import { afterEach, beforeEach, describe, expect, it } from 'vitest';
-import { anOrder, bookTaxi, clock, hebbal, koramangala, resetServer, whitefield } from '../harness';
+import {
+  anOrder,
+  bookTaxi,
+  clock,
+  db,
+  hebbal,
+  koramangala,
+  resetServer,
+  whitefield,
+} from '../harness';
 import { aCommuter, aHost, at, expectNothingBroken, sweep } from './builders';
 
 beforeEach(resetServer);
@@ -102,6 +111,22 @@ describe('a leg’s taxi that keeps searching', () => {
     const { taxi } = await aSecondSearch();
 
     expect((await taxi()).status).toBe('requested');
+  });
+
+  it('is let go if a leg of another commute has taken the new search first', async () => {
+    const { passenger, commute, legId, taxiTripId, taxi } = await aSecondSearch();
+    const { id: newTripId } = await taxi();
+    const other = await aCommuter({ leaveAt: '13:15' }, passenger);
+    // The other leg can win only between two steps of one sweep, so its win is written here.
+    const hold =
+      "UPDATE commute_legs SET status = 'taxi', question = NULL, taxi_trip_id = $2 WHERE id = $1";
+    await db.run(hold, [legId, taxiTripId]);
+    await db.run(hold, [other.legId, newTripId]);
+    await db.run('UPDATE taxi_trips SET leg_id = $2 WHERE id = $1', [newTripId, other.legId]);
+
+    const { legs } = await passenger.getCommute({ id: commute.id });
+
+    expect(legs[0]).toMatchObject({ status: 'asking', taxiTripId: null });
   });
 
   it('stops searching when the leg is skipped', async () => {

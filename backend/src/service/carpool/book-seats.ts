@@ -38,7 +38,8 @@ import { emitRideStatus, refusalForStatus } from './ride-status';
 /** An end that has moved by less than this is still the place that the passenger saw. */
 const SAME_END_M = 50;
 
-type SeatOrder = SeatRequest & Pick<BookingRow, 'rideId' | 'passengerId' | 'isAutomatic'>;
+type SeatOrder = SeatRequest &
+  Pick<BookingRow, 'rideId' | 'passengerId' | 'isAutomatic' | 'replacesBookingId'>;
 
 export async function bookSeats(
   ctx: Context,
@@ -113,8 +114,10 @@ async function checkMayBook(
  * Refuses a booking that overlaps another of the locked passenger's. A request counts too, since
  * its host can accept it at any moment.
  */
-async function requireFreeTime(tx: Tx, passengerId: string, wanted: JourneyMatch): Promise<void> {
-  const clash = (await listLiveBookingsOfPassenger(tx, passengerId)).find(({ match }) =>
+async function requireFreeTime(tx: Tx, order: SeatOrder, wanted: JourneyMatch): Promise<void> {
+  const bookings = await listLiveBookingsOfPassenger(tx, order.passengerId);
+  const kept = bookings.filter(({ id }) => id !== order.replacesBookingId);
+  const clash = kept.find(({ match }) =>
     areIntervalsOverlapping(
       { start: match.boardAt, end: match.dropAt },
       { start: wanted.boardAt, end: wanted.dropAt },
@@ -149,7 +152,7 @@ async function storeRequest(
   const dropStop = match && ride.stops[match.dropIdx];
   if (!match || !dropStop) throw new Refusal('not_on_the_way');
   requireAsSeen(request, match, dropStop);
-  await requireFreeTime(tx, passengerId, match);
+  await requireFreeTime(tx, request, match);
   const [namedMatch = match] = await nameBoardingPoints(tx, [match]);
 
   const amountPaise = seats * ride.pricePerSeatPaise;
@@ -169,6 +172,7 @@ async function storeRequest(
     rideId: ride.id,
     passengerId,
     isAutomatic: request.isAutomatic,
+    replacesBookingId: request.replacesBookingId,
     seats,
     journey: { origin, destination },
     match: { ...namedMatch, taxiFarePaise: taxiFareAt(match.boardAt) },

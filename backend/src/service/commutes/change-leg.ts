@@ -71,15 +71,23 @@ export async function getOwnLeg(ctx: Context, userId: string, id: string): Promi
 
 export async function changeLeg(
   ctx: Context,
-  { commute, leg }: LegOfCommute,
+  seen: LegOfCommute,
   change: (tx: Tx, locked: LegOfCommute) => Promise<void>,
 ): Promise<Commute> {
-  await ctx.db.transaction(async (tx) => {
+  await withLockedLeg(ctx, seen, change);
+  return getCommute(ctx, seen.commute.userId, seen.commute.id);
+}
+
+export function withLockedLeg<Result>(
+  ctx: Context,
+  { leg }: LegOfCommute,
+  work: (tx: Tx, locked: LegOfCommute) => Promise<Result>,
+): Promise<Result> {
+  return ctx.db.transaction(async (tx) => {
     const locked = await lockLegOfCommute(tx, leg);
     if (!locked) throw new Refusal('not_found');
-    await change(tx, locked);
+    return work(tx, locked);
   });
-  return getCommute(ctx, commute.userId, commute.id);
 }
 
 export async function lockOpenLegsTrip(tx: Tx, { leg }: LegOfCommute): Promise<HeldTrip> {

@@ -4,6 +4,7 @@ import { max } from 'date-fns/max';
 import type { Context } from '../../context';
 import { findBooking } from '../../dao/booking-dao';
 import { listRideHistories } from '../../dao/leg-choice-dao';
+import { isTaxiOfAnotherLeg } from '../../dao/leg-trip-dao';
 import { findRide } from '../../dao/ride-dao';
 import { findTaxiTrip } from '../../dao/taxi-trip-dao';
 import { lockBooking, type RideBooking } from '../carpool/booking-status';
@@ -32,8 +33,11 @@ export async function followTaxi(ctx: Context, seen: LegOfCommute, tripId: strin
   const trip = await findTaxiTrip(ctx.db, tripId);
   if (!trip) throw new Error(`Taxi trip ${tripId} of a leg is missing`);
   const nextId = trip.rebookedAsId;
-  // A search that keeps going does so as a new trip, which is still this leg's taxi.
-  if (nextId) return ifUnchanged(ctx, seen, (tx) => holdTaxi(ctx, tx, seen, nextId));
+  // A search that keeps going does so as a new trip, which is still this leg's taxi unless a leg of
+  // another commute has taken it first.
+  if (nextId && !(await isTaxiOfAnotherLeg(ctx.db, nextId, seen.leg.id))) {
+    return ifUnchanged(ctx, seen, (tx) => holdTaxi(ctx, tx, seen, nextId));
+  }
   if (trip.endedAt) return endLegTrip(ctx, seen, judgeEndedTaxi(trip));
   if (isTaxiMoved(ctx.rules, trip, seen.leg)) return releaseTaxi(ctx, seen, tripId);
 

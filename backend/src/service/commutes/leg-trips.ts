@@ -2,7 +2,7 @@
 import { fallbackAt, isOnOffer, judgePickupTime, type Quote } from '@humraah/contract';
 import { max } from 'date-fns/max';
 import type { Context } from '../../context';
-import { listLiveBookingsOfPassenger } from '../../dao/booking-dao';
+import { listLiveBookingsOfPassenger, type BookingRow } from '../../dao/booking-dao';
 import type { Tx } from '../../dao/db';
 import type { LegRow } from '../../dao/commute-leg-dao';
 import { linkBookingToLeg, linkTaxiToLeg } from '../../dao/leg-trip-dao';
@@ -23,22 +23,34 @@ export interface HeldTrip {
   taxi?: TaxiTripRow;
 }
 
+interface ChosenSeat {
+  rideId: string;
+  expectedAmountPaise?: number;
+  expectedBoardAt?: string;
+  isAutomatic: boolean;
+  replacesBookingId?: string;
+}
+
 export async function bookSeatForLeg(
   ctx: Context,
   tx: Tx,
-  { commute, leg }: LegOfCommute,
-  choice: {
-    rideId: string;
-    expectedAmountPaise?: number;
-    expectedBoardAt?: string;
-    isAutomatic: boolean;
-  },
+  locked: LegOfCommute,
+  choice: ChosenSeat,
 ): Promise<void> {
+  await holdSeat(ctx, tx, locked, await createLegBooking(ctx, tx, locked, choice));
+}
+
+/** Books a seat for the leg's journey, and returns the id of a booking that the leg does not hold yet. */
+export async function createLegBooking(
+  ctx: Context,
+  tx: Tx,
+  { commute, leg }: LegOfCommute,
+  choice: ChosenSeat,
+): Promise<string> {
   const { userId: passengerId, paymentMethod, cardId } = commute;
   const { origin, destination, taxiFarePaise } = leg;
   const order = { ...choice, passengerId, origin, destination, seats: 1, paymentMethod, cardId };
-  const { booking } = await createBooking(ctx, tx, order, () => taxiFarePaise);
-  await holdSeat(ctx, tx, { commute, leg }, booking.id);
+  return (await createBooking(ctx, tx, order, () => taxiFarePaise)).booking.id;
 }
 
 export async function holdSeat(
@@ -111,12 +123,27 @@ export async function cancelHeldTrip(
   if (seat && !seat.booking.endedAt) await cancelAsPassenger(ctx, tx, seat);
   if (taxi && !taxi.endedAt)
     await cancelAsRider(ctx, tx, taxi, { reason: 'other', acceptedFeePaise });
-  if (taxi) await cancelReplacement(ctx, tx, taxi);
+  if (seat) await cancelReplacement(ctx, tx, seat.booking.passengerId, seat.booking.id);
+  if (taxi) await cancelReplacement(ctx, tx, taxi.riderId, taxi.id);
 }
 
-/** A seat that was to replace the leg's taxi is not the leg's yet, and would otherwise outlive it. */
-async function cancelReplacement(ctx: Context, tx: Tx, taxi: TaxiTripRow): Promise<void> {
-  const bookings = await listLiveBookingsOfPassenger(tx, taxi.riderId);
-  const replacement = bookings.find(({ replacesTripId }) => replacesTripId === taxi.id);
+/** A seat that was to replace what the leg holds is not the leg's yet, and would otherwise outlive it. */
+export async function cancelReplacement(
+  ctx: Context,
+  tx: Tx,
+  userId: string,
+  heldId: string,
+): Promise<void> {
+  const replacement = await findReplacement(tx, userId, heldId);
   if (replacement) await cancelAsPassenger(ctx, tx, await lockBooking(tx, replacement.id));
+}
+
+export async function findReplacement(
+  tx: Tx,
+  userId: string,
+  heldId: string,
+): Promise<BookingRow | undefined> {
+  return (await listLiveBookingsOfPassenger(tx, userId)).find(
+    ({ replacesTripId, replacesBookingId }) => [replacesTripId, replacesBookingId].includes(heldId),
+  );
 }

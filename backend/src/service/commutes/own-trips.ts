@@ -63,6 +63,7 @@ export async function swapTaxiForOwnSeat(
   seen: LegOfCommute,
   taxi: TaxiTripRow,
 ): Promise<void> {
+  // Only two kinds of taxi collect no dues: a guest's, and one that a commute booked by itself.
   const isAutomatic = !taxi.collectsDues && !taxi.guest;
   if (!isAutomatic || taxi.driverId) return;
   const { sameJourney } = await readOwnPlans(ctx, seen);

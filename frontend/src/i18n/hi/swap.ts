@@ -12,6 +12,7 @@ export const swap: typeof english = {
     open: 'अनुरोध देखें',
   },
   taxiStays: 'आपकी टैक्सी अब भी बुक है।',
+  seatStaysUntil: 'बैंक की मंज़ूरी तक आपकी पुरानी सीट बुक रहेगी। नई सीट को ‘यात्राएँ’ में खोलें।',
   taxiStaysUntil: 'यह सीट पक्की होने तक आपकी टैक्सी बुक रहेगी।',
   openTaxi: 'टैक्सी देखें',
   wayBack: {

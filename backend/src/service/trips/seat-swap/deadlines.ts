@@ -3,6 +3,7 @@ import type { Tx } from '../../../dao/db';
 import {
   claimDecidedSwap,
   claimOpeningForTaxis,
+  claimPaidSwap,
   claimTripToFindSeat,
   saveSeatSearch,
   takeOpeningForTaxis,
@@ -14,6 +15,7 @@ import { notifyRider } from '../../taxi/notify-sides';
 import { requireTrip } from '../../taxi/trip-access';
 import { dropOffOf } from '../../taxi/trip-rules';
 import { listSeatsForTaxi } from './find-seats';
+import { settleSwapByCard } from './swap-by-card';
 import { settleSwap } from './swap-taxi';
 
 const rideOpening: Deadline = {
@@ -49,4 +51,10 @@ const seatSearch: Deadline = {
 
 const decidedSwap: Deadline = { name: 'seat swap', claim: claimDecidedSwap, fire: settleSwap };
 
-export const seatSwapDeadlines = [rideOpening, seatSearch, decidedSwap];
+const paidSwap: Deadline = {
+  name: 'seat swap by card',
+  claim: claimPaidSwap,
+  fire: settleSwapByCard,
+};
+
+export const seatSwapDeadlines = [rideOpening, seatSearch, decidedSwap, paidSwap];

@@ -21,6 +21,7 @@ interface SwapSeatState {
 export function useSwapSeat({ route, navigation }: ScreenProps<'SwapSeat'>): SwapSeatState {
   const { legId } = route.params;
   const legs = useCommutes({ refetchOnMount: false }).data?.flatMap((commute) => commute.legs);
+  const leg = legs?.find(({ id }) => id === legId);
   const [chosen, choose] = useState<MatchedRide | null>(null);
 
   async function swapTo(ride: MatchedRide): Promise<void> {
@@ -29,14 +30,15 @@ export function useSwapSeat({ route, navigation }: ScreenProps<'SwapSeat'>): Swa
       rideId: ride.id,
       expectedAmountPaise: ride.pricePerSeatPaise,
     });
-    if (commute.legs.some(({ id, taxiTripId }) => id === legId && taxiTripId))
-      showToast(t('swap.taxiStaysUntil'));
+    const after = commute.legs.find(({ id }) => id === legId);
+    if (after?.taxiTripId) showToast(t('swap.taxiStaysUntil'));
+    if (after?.bookingId && after.bookingId === leg?.bookingId) showToast(t('swap.seatStaysUntil'));
     device().haptics.play('success');
     navigation.goBack();
   }
 
   return {
-    leg: legs?.find(({ id }) => id === legId),
+    leg,
     query: useLegSeats(legId),
     chosen,
     choose,
