@@ -49,6 +49,14 @@ export async function recordRefundOutcome(
   return changed > 0;
 }
 
+export async function countRefusedRefunds(db: Db, paymentId: string): Promise<number> {
+  const { count } = await db.one<{ count: number }>(
+    "SELECT count(*) FROM card_refunds WHERE payment_id = $1 AND status = 'failed'",
+    [paymentId],
+  );
+  return count;
+}
+
 export function claimRefundToAskAbout(
   db: Db,
   now: Date,

@@ -70,6 +70,11 @@ const STUCK_CHECKS: Checks = {
     SELECT id, claim_ends_at FROM payments
     WHERE status = 'pending' AND claim_status = 'open' AND claim_ends_at < ${LONG_OVERDUE}`,
 
+  'no due is stuck past its receiver’s time to answer': `
+    SELECT id, claim_ends_at FROM payments
+    WHERE status = 'pending' AND (marked_by = payer_id OR collector_id IS NOT NULL)
+      AND charge_id IS NULL AND claim_ends_at < ${LONG_OVERDUE}`,
+
   'no card charge or refund is stuck without being asked about': `
     SELECT id, ask_at FROM card_charges WHERE ask_at < ${LONG_OVERDUE}
     UNION ALL SELECT id, ask_at FROM card_refunds WHERE ask_at < ${LONG_OVERDUE}`,

@@ -126,9 +126,13 @@ const CHECKS: Checks = {
     LEFT JOIN wallet_txns t ON t.payment_id = p.id AND t.user_id = p.payer_id AND t.type = 'refund'
     WHERE coalesce(r.amount_paise, 0) + coalesce(t.amount_paise, 0) > p.refunded_paise`,
 
-  'card money that has left a wallet unspent has gone back to its card': `
+  'card money that has left a wallet unspent has gone back to its card, or to staff': `
     SELECT p.id FROM payments p
-    LEFT JOIN card_refunds r ON r.payment_id = p.id AND r.is_return AND r.status <> 'failed'
+    LEFT JOIN (
+      SELECT payment_id, amount_paise FROM card_refunds WHERE is_return AND status <> 'failed'
+      UNION ALL
+      SELECT payment_id, amount_paise FROM payouts WHERE cause = 'card_refused'
+    ) AS r ON r.payment_id = p.id
     WHERE p.method = 'card' AND p.kind <> 'repayment'
     GROUP BY p.id HAVING p.returned_paise <> coalesce(sum(r.amount_paise), 0)`,
 
@@ -150,8 +154,8 @@ const CHECKS: Checks = {
       + (SELECT coalesce(sum(amount_paise), 0) FROM wallet_txns
          WHERE payment_id = p.id AND user_id = p.payer_id AND type = 'refund')
       + (SELECT coalesce(sum(amount_paise), 0) FROM payments
-         WHERE p.remedy IS NULL AND trip_ref = p.trip_ref AND kind = 'repayment'
-           AND payee_id = p.payer_id AND (status = 'succeeded' OR p.refunded_to <> 'wallet'))
+         WHERE trip_ref = p.trip_ref AND kind = 'repayment' AND payee_id = p.payer_id
+           AND (p.refunded_to IN ('cash', 'upi') OR (p.remedy IS NULL AND status = 'succeeded')))
       + CASE WHEN p.remedy IS NULL THEN p.covered_paise ELSE 0 END
       + (SELECT coalesce(sum(amount_paise), 0) FROM payouts
          WHERE user_id = p.payer_id AND cause <> 'withdrawal' AND created_at >= p.created_at)`,

@@ -23,7 +23,7 @@ export interface PaymentRow {
   markedBy: string | null;
   /** The payer has said that they paid it, which they can do only once. */
   wasSaidPaid: boolean;
-  /** A due was collected at this time, although its payer may have sent it by UPI already. */
+  /** A due was collected or waived at this time, although its payer may have sent it by UPI. */
   upiOvertakenAt: Date | null;
   claimCause: Payment['claimCause'];
   claimStatus: Payment['claimStatus'];

@@ -123,7 +123,7 @@ export function selectOperatorUpiIds(sinceSql: string): string {
     SELECT id FROM payments WHERE kind = 'topup' AND status = 'pending' AND method = 'upi'
     UNION ALL
     SELECT id FROM payments
-    WHERE payee_id IS NULL AND status = 'succeeded' AND upi_overtaken_at > ${sinceSql}`;
+    WHERE payee_id IS NULL AND status <> 'pending' AND upi_overtaken_at > ${sinceSql}`;
 }
 
 /** Lists those payments, oldest first. */

@@ -11,7 +11,10 @@ export interface PayoutRow extends Omit<PayoutCase, 'status' | 'createdAt' | 'so
 const PAYOUTS = `SELECT o.id, o.seq, o.user_id, o.amount_paise, o.cause, o.reference, o.created_at,
     o.sent_at, coalesce(o.upi_id, u.upi_id) AS upi_id, u.name AS user_name,
     u.deleted_at IS NOT NULL AS is_user_deleted,
-    (SELECT json_build_object('id', id, 'name', name) FROM users WHERE id = o.claimed_by) AS claimed_by
+    (SELECT json_build_object('id', id, 'name', name) FROM users WHERE id = o.claimed_by) AS claimed_by,
+    (SELECT json_build_object('last4', c.last4, 'processorRef', c.processor_ref)
+     FROM payments p JOIN card_charges c ON c.id = p.charge_id
+     WHERE p.id = o.payment_id AND o.cause = 'card_refused') AS refusing_card
   FROM payouts o JOIN users u ON u.id = o.user_id`;
 
 interface NewPayout extends Pick<Payout, 'userId' | 'amountPaise' | 'cause'> {
@@ -24,7 +27,8 @@ interface NewPayout extends Pick<Payout, 'userId' | 'amountPaise' | 'cause'> {
 
 /**
  * A payout starts with no UPI ID of its own, and so follows its user's. A deleted user has none to
- * follow, but an unsent payout of theirs may still hold it.
+ * follow, but an unsent payout of theirs may still hold it. Money that a card refused never takes that
+ * ID, because whoever gave it may not own the card.
  */
 export async function insertPayout(
   tx: Tx,
@@ -33,10 +37,11 @@ export async function insertPayout(
 ): Promise<string> {
   const { id } = await tx.one<{ id: string }>(
     `INSERT INTO payouts (user_id, amount_paise, cause, created_at, payment_id, wallet_txn_seq, upi_id)
-     SELECT id, $2, $3, $4, $5::uuid,
+     SELECT id, $2, $3::text, $4, $5::uuid,
        (SELECT max(seq) FROM wallet_txns WHERE user_id = $1 AND $5 IS NULL),
-       CASE WHEN deleted_at IS NOT NULL THEN (
-         SELECT upi_id FROM payouts WHERE user_id = $1 AND sent_at IS NULL ORDER BY seq DESC LIMIT 1
+       CASE WHEN deleted_at IS NOT NULL AND $3 <> 'card_refused' THEN (
+         SELECT upi_id FROM payouts WHERE user_id = $1 AND sent_at IS NULL AND cause <> 'card_refused'
+         ORDER BY seq DESC LIMIT 1
        ) END
      FROM users WHERE id = $1 RETURNING id`,
     [userId, amountPaise, cause, now, paymentId],

@@ -178,7 +178,7 @@ export const payoutSchema = z.object({
   id: idSchema,
   userId: idSchema,
   amountPaise: z.int(),
-  cause: z.enum(['withdrawal', 'over_cap', 'account_deleted']),
+  cause: z.enum(['withdrawal', 'over_cap', 'account_deleted', 'card_refused']),
   status: z.enum(['needs_upi_id', 'pending', 'sent']),
   upiId: z.string().nullable(),
   /** The bank gave the transfer this reference. */

@@ -132,6 +132,8 @@ export const payoutCaseSchema = payoutSchema.extend({
   userName: z.string(),
   /** Names the member of staff who is making the transfer. */
   claimedBy: z.object({ id: idSchema, name: z.string() }).nullable(),
+  /** When the cause is `card_refused`, this names the card and the charge that the money came by. */
+  refusingCard: z.object({ last4: z.string(), processorRef: z.string() }).nullable(),
 });
 export type PayoutCase = z.infer<typeof payoutCaseSchema>;
 

@@ -44,6 +44,19 @@ export const scenes: Scenes = {
     await shot('04-wrong-reference');
   },
 
+  async 'a card keeps refusing a closed account’s money'(openPhone) {
+    const rider = await aNewPerson();
+    const { id: cardId } = await aCard(rider, 'tok_refund_fails');
+    await rider.topUp({ amountPaise: 50_000, cardId });
+    await rider.deleteMe();
+
+    const { t, tap, shot, skipAhead } = await openProfile(openPhone, await aVerifier());
+    await skipAhead(7 * 24 * 3600);
+    await tap(t('staff.title'));
+    await tap(t('staff.queues.payouts.title'));
+    await shot('card-refused');
+  },
+
   async 'a debt and a suspension return with the number'(openPhone) {
     const [rider, verifier] = [await aNewPerson(), await aVerifier()];
     await payByCard(rider, await aDriver(), 'tok_declines');

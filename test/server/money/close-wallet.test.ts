@@ -95,6 +95,20 @@ it('goes on owing a top-up to a card that refuses it, and pays none of it out', 
   ]);
 });
 
+it('hands staff what a card has refused for a week, without the UPI ID of the account', async () => {
+  const user = await anApprovedUser();
+  await earn(user, 10_000);
+  await user.topUp({ amountPaise: 5000, cardId: (await aCard(user, 'tok_refund_fails')).id });
+
+  await deleteAccount(user);
+  for (let day = 1; day <= 7; day++) await clock.advance({ days: 1 });
+
+  expect(await unsentPayouts()).toMatchObject([
+    { cause: 'account_deleted', amountPaise: 10_000, upiId: user.user.upiId },
+    { cause: 'card_refused', amountPaise: 5000, upiId: null, refusingCard: { last4: '5126' } },
+  ]);
+});
+
 it.each([
   ['payer', { kind: 'to_pay', name: 'Ravi Kumar', amountPaise: 15_000 }],
   ['payee', { kind: 'to_receive', name: 'Asha Rao', amountPaise: 15_000 }],

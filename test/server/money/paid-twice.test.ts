@@ -1,3 +1,4 @@
+import { refundPayment } from '@humraah/backend/service/money/staff-refund';
 import { afterEach, beforeEach, describe, expect, it } from 'vitest';
 import {
   aCompletedTrip,
@@ -11,7 +12,7 @@ import {
   resetServer,
   topUp,
 } from '../harness';
-import { aFare, aFee, earn, first } from './builders';
+import { aFare, aFee, earn, first, inTx } from './builders';
 
 beforeEach(resetServer);
 afterEach(expectMoneyToAddUp);
@@ -56,6 +57,16 @@ describe('a due that was sent by UPI, and then collected on its payee’s own tr
       expect(await payer.balancePaise()).toBe(beforePaise + 3000);
     },
   );
+
+  it('goes back when the payee finds the UPI money after staff have dropped the claim', async () => {
+    const { payer, payee, id, beforePaise } = await aDueCollectedByItsPayee('wallet');
+    await payer.sayDuePaid({ id });
+    await inTx(refundPayment, first((await payee.getWallet()).toPay).id);
+
+    await payee.markReceived({ id, method: 'upi' });
+
+    expect(await payer.balancePaise()).toBe(beforePaise + 3000);
+  });
 
   it.each(['wallet', 'cash'])('by %s goes back when the payee confirms UPI', async (by) => {
     const { payer, payee, id, beforePaise } = await aDueCollectedByItsPayee(by);

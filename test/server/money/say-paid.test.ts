@@ -1,4 +1,6 @@
+import { adjustFare } from '@humraah/backend/service/money/adjust-fare';
 import { requireDuesWithinLimit } from '@humraah/backend/service/money/dues';
+import { refundPayment } from '@humraah/backend/service/money/staff-refund';
 import { paymentStateOf } from '@humraah/contract';
 import { afterEach, beforeEach, describe, expect, it } from 'vitest';
 import {
@@ -98,6 +100,33 @@ describe('a due that its payer says they paid', () => {
     await payer.payNow({ id, paymentMethod: 'card', cardId: card.id });
 
     await expect(payer.sayDuePaid({ id })).rejects.toMatchObject({ code: 'only_payee_confirms' });
+  });
+
+  it('is owed back by its payee if staff waive it', async () => {
+    const { payer, id } = await aDueSaidPaid();
+
+    await inTx(refundPayment, id);
+
+    expect((await payer.getWallet()).toReceive).toMatchObject([{ amountPaise: 3000 }]);
+  });
+
+  it('can still be denied by its payee once staff have waived it', async () => {
+    const { payee, id } = await aDueSaidPaid();
+    await inTx(refundPayment, id);
+
+    await payee.markNotReceived({ id });
+
+    expect((await payee.getWallet()).toPay.map(paymentStateOf)).toEqual(['disputed']);
+  });
+
+  it('is owed back in part if staff lower its fare', async () => {
+    const { payer, payment, taxi } = await aFare({ by: 'tok_declines' });
+    await payer.payNow({ id: payment.id, paymentMethod: 'upi' });
+    await payer.sayDuePaid({ id: payment.id });
+
+    await inTx(adjustFare, { ...taxi, amountPaise: 10_000, estimatePaise: 15_000 });
+
+    expect((await payer.getWallet()).toReceive).toMatchObject([{ amountPaise: 5000 }]);
   });
 
   it('is not paid again when they delete their account', async () => {
@@ -207,6 +236,17 @@ describe('commission that its host says they sent', () => {
     await (await aVerifier()).rejectCommission({ id });
 
     expect(await db.rows('SELECT amount_paise FROM kept_debts')).toEqual([{ amountPaise }]);
+  });
+
+  it('reaches their wallet if staff find it in the bank after its seat was taken back', async () => {
+    const { host, id, amountPaise } = await aCommissionSaidPaid();
+    await inTx(refundPayment, first((await host.getWallet()).toReceive).id);
+    const verifier = await aVerifier();
+    expect((await verifier.listCommissionToConfirm()).items).toMatchObject([{ id }]);
+
+    await verifier.confirmCommission({ id });
+
+    expect(await host.balancePaise()).toBe(amountPaise);
   });
 
   it('is collected as usual once staff find that it is not in the bank', async () => {

@@ -14,6 +14,7 @@ import { upholdClaim } from './claims';
 import { listPayableBill } from './pay-now';
 import {
   changePayment,
+  isStanding,
   listPaidAsOneSum,
   recordMark,
   repaymentOf,
@@ -87,10 +88,12 @@ async function returnSecondPayment(
   await recordMark(ctx, tx, due, payeeId, 'received');
 
   const others = due.tripRef && due.wasSaidPaid ? await listPaymentsOfTrip(tx, due.tripRef) : [];
-  const claim = others.find(
-    ({ kind, claimCause, amountPaise }) =>
-      kind === 'repayment' && claimCause && amountPaise === due.amountPaise,
-  );
+  const claim = others
+    .filter(isStanding)
+    .find(
+      ({ kind, claimCause, amountPaise }) =>
+        kind === 'repayment' && claimCause && amountPaise === due.amountPaise,
+    );
   if (!claim) await billWallet(ctx, tx, repaymentOf(due, due.amountPaise));
   else if (isUndecidedClaim(stateOf(claim))) await upholdClaim(ctx, tx, claim);
 }

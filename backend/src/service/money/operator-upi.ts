@@ -44,7 +44,7 @@ export async function confirmOperatorUpiPayment(
   const payment = await lockPayment(tx, paymentId);
   if (!payment || payment.payeeId) throw new Refusal('not_found');
   if (payment.payerId === staffId) throw new Refusal('only_payee_confirms');
-  if (payment.status === 'succeeded' && payment.upiOvertakenAt) {
+  if (payment.status !== 'pending' && payment.upiOvertakenAt) {
     return returnSecondPayment(ctx, tx, payment);
   }
   if (payment.status !== 'pending') throw new Refusal('payment_closed');
@@ -59,7 +59,7 @@ export async function confirmOperatorUpiPayment(
   });
 }
 
-/** The due has been collected in another way, so the UPI money goes to its payer's wallet. */
+/** The due has been collected in another way or waived, so the UPI money goes to its payer's wallet. */
 async function returnSecondPayment(ctx: Context, tx: Tx, due: PaymentRow): Promise<void> {
   const { payerId, amountPaise } = await changePayment(ctx, tx, due, { upiOvertakenAt: null });
   await creditTopUp(ctx, tx, await createTopUp(ctx, tx, payerId, { amountPaise, method: 'upi' }));

@@ -66,8 +66,11 @@ export function changePayment(
  * refunded.
  */
 export function voidPayment(ctx: Context, tx: Tx, payment: PaymentRow): Promise<PaymentRow> {
+  // Money that its payer says they sent to the operator stays in the staff's queue, to be given back.
+  const mayBeInBank = !payment.payeeId && stateOf(payment) === 'awaiting_payee';
   return changePayment(ctx, tx, payment, {
     status: 'failed',
+    upiOvertakenAt: mayBeInBank ? ctx.clock.now() : null,
     lockedByTripId: null,
     collectorId: null,
   });

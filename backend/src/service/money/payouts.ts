@@ -150,8 +150,14 @@ function findColleagueSending({ claimedBy }: PayoutRow, staffId: string): string
 }
 
 function toPayoutCase(row: PayoutRow, sources: PayoutSource[]): PayoutCase {
-  const { userName, claimedBy } = row;
-  return { ...toPayout(row), userName, claimedBy, sources: sources.slice(0, MAX_SOURCES_SHOWN) };
+  const { userName, claimedBy, refusingCard } = row;
+  return {
+    ...toPayout(row),
+    userName,
+    claimedBy,
+    refusingCard,
+    sources: sources.slice(0, MAX_SOURCES_SHOWN),
+  };
 }
 
 function toPayout(row: PayoutRow): Payout {

@@ -24,6 +24,11 @@ import { freeDuesBilledWith, leaveDue, payPartFromWallet } from './settle';
  * the payer's wallet in full at once. The caller tells the payee why.
  */
 export async function refundInFull(ctx: Context, tx: Tx, standing: PaymentRow): Promise<void> {
+  // The payer says that the payee has this money, so waiving it would give them nothing back.
+  if (stateOf(standing) === 'awaiting_payee' && standing.payeeId) {
+    return reverse(ctx, tx, await changePayment(ctx, tx, standing, { status: 'succeeded' }));
+  }
+
   const isUnpaid = standing.status === 'pending';
   const remedy = standing.remedy ?? (isUnpaid ? 'waived' : 'refunded');
   const payment = await changePayment(ctx, tx, standing, { remedy });
@@ -48,8 +53,11 @@ export async function refundOnPayersWord(ctx: Context, tx: Tx, paymentId: string
   const payment = await lockPayment(tx, paymentId);
   if (!payment || !isStanding(payment)) return;
   const wentToPayee = payment.status === 'succeeded' && isPaidDirectly(payment.method);
-  if (!wentToPayee) return refundInFull(ctx, tx, payment);
+  return wentToPayee ? reverse(ctx, tx, payment) : refundInFull(ctx, tx, payment);
+}
 
+/** Undoes a cash or UPI payment by billing its payee for it. */
+async function reverse(ctx: Context, tx: Tx, payment: PaymentRow): Promise<void> {
   await returnCommission(ctx, tx, payment);
   await askPayeeToRepay(ctx, tx, payment);
 }

@@ -3,6 +3,7 @@ import { addHours } from 'date-fns/addHours';
 import type { Context } from '../../context';
 import {
   claimRefundToAskAbout,
+  countRefusedRefunds,
   findUnresolvedRefund,
   insertCardRefund,
   postponeRefund,
@@ -10,7 +11,8 @@ import {
 } from '../../dao/card-refund-dao';
 import type { Tx } from '../../dao/db';
 import { lockPayment, type PaymentRow } from '../../dao/payment-dao';
-import { sumEarningsSpentOn } from '../../dao/wallet-dao';
+import { insertPayout } from '../../dao/payout-dao';
+import { getWalletRow, sumEarningsSpentOn } from '../../dao/wallet-dao';
 import type { Deadline } from '../../sweep/deadline';
 import { askProcessor, nextAskAt } from './ask-processor';
 import { creditWallet, takeBackDeposit } from './move-wallet-money';
@@ -19,6 +21,7 @@ import { changePayment, createPayment, markRefunded, repaymentOf } from './payme
 
 const MAX_REFUND_WAIT_MS = 1000;
 const RETRY_REFUSED_AFTER_HOURS = 24;
+const REFUSALS_BEFORE_STAFF = 7;
 
 /** Returns money that the operator holds. Earnings that paid for it can be withdrawn again. */
 async function returnToWallet(
@@ -104,8 +107,8 @@ async function sendRefund(ctx: Context, refundId: string): Promise<void> {
 }
 
 /**
- * Card money never becomes a payout, even when its card refuses it. What the wallet cannot take back
- * stays owed, and is offered to the card and then to the wallet again every day.
+ * What the wallet cannot take back stays owed, and is offered to the card and then to the wallet again
+ * every day. A closed wallet will never have room, so after a week its money is handed to staff.
  */
 async function keepRefusedDeposit(
   ctx: Context,
@@ -120,7 +123,17 @@ async function keepRefusedDeposit(
   if (takenPaise === refusedPaise) return;
 
   const now = ctx.clock.now();
-  const rest = { paymentId: deposit.id, amountPaise: refusedPaise - takenPaise, isReturn: true };
-  await insertCardRefund(tx, rest, now, addHours(now, RETRY_REFUSED_AFTER_HOURS));
+  const rest = { paymentId: deposit.id, amountPaise: refusedPaise - takenPaise };
+  const { userId, isClosed } = await getWalletRow(tx, deposit.payerId);
+  if (isClosed && (await countRefusedRefunds(tx, deposit.id)) >= REFUSALS_BEFORE_STAFF) {
+    await insertPayout(tx, { ...rest, userId, cause: 'card_refused' }, now);
+    return;
+  }
+  await insertCardRefund(
+    tx,
+    { ...rest, isReturn: true },
+    now,
+    addHours(now, RETRY_REFUSED_AFTER_HOURS),
+  );
   ctx.log.warn(rest, 'a card refused money that no wallet can take; will try again');
 }

@@ -162,6 +162,7 @@ export const money = {
       withdrawal: 'Withdrawal',
       over_cap: 'Over the wallet’s limit',
       account_deleted: 'Closing balance',
+      card_refused: 'Card refund failed',
     },
     status: { needs_upi_id: 'Needs UPI ID', pending: 'On its way', sent: 'Sent' },
     reference: 'Reference %{reference}',

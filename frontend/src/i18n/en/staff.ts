@@ -206,10 +206,13 @@ export const staff = {
       withdrawal: 'Withdrawal',
       over_cap: 'Over the wallet limit',
       account_deleted: 'Closing balance',
+      card_refused: 'Card refund failed',
     },
     sources: 'Where the money came from',
     ownMoney: 'Their own money, returned',
     otherMoney: 'Other earnings and refunds',
+    cardRefused:
+      'The card ending in %{last4} keeps refusing this refund. Ask the card processor about charge %{processorRef}, and pay only the card’s owner.',
     noUpiId: 'Waiting for a UPI ID',
     copy: 'Copy the UPI ID',
     copied: 'UPI ID copied',
@@ -243,6 +246,6 @@ export const staff = {
     notFoundMessage: 'We’ll tell them, and collect the due as usual.',
     notFoundConfirm: 'It has not arrived',
     paidTwice:
-      'This due has since been collected another way. If the UPI money came too, confirming puts it in their wallet.',
+      'This due has since been waived or collected another way. If the UPI money came, confirming puts it in their wallet.',
   },
 };

@@ -160,6 +160,7 @@ export const money: typeof english = {
       withdrawal: 'निकाली गई कमाई',
       over_cap: 'वॉलेट की सीमा से ऊपर',
       account_deleted: 'आखिरी बैलेंस',
+      card_refused: 'कार्ड पर रिफ़ंड नहीं हुआ',
     },
     status: { needs_upi_id: 'UPI आईडी चाहिए', pending: 'भेजी जा रही है', sent: 'भेज दी गई' },
     reference: 'रेफ़रेंस %{reference}',

@@ -21,7 +21,7 @@ interface PayoutCardProps {
 }
 
 export function PayoutCard(props: PayoutCardProps): ReactElement {
-  const { userId, userName, cause, createdAt, amountPaise } = props.payout;
+  const { userId, userName, cause, createdAt, amountPaise, refusingCard } = props.payout;
   return (
     <TransferCard
       userId={userId}
@@ -30,6 +30,9 @@ export function PayoutCard(props: PayoutCardProps): ReactElement {
       amountPaise={amountPaise}
     >
       <PayoutSources payout={props.payout} />
+      {refusingCard && (
+        <Notice tone="warning" message={t('staff.payout.cardRefused', refusingCard)} />
+      )}
       <NextStep {...props} />
     </TransferCard>
   );

@@ -25,7 +25,7 @@ export function UpiCaseCard({ payment, onConfirm, onReject }: UpiCaseCardProps):
       amountPaise={payment.amountPaise}
     >
       {topUp && <TopUpDetails {...topUp} />}
-      {payment.status === 'succeeded' && <Notice message={t('staff.commission.paidTwice')} />}
+      {payment.status !== 'pending' && <Notice message={t('staff.commission.paidTwice')} />}
       {isSaidPaid && <Notice message={t('staff.commission.saysPaid')} />}
       <Row>
         {(topUp !== null || isSaidPaid) && (
