@@ -27,8 +27,8 @@ export async function findUnfairBills(db: Db, city: City) {
       SELECT id FROM bookings WHERE ride_id = ANY($1) AND reason = 'never_came'`,
   };
   const ofLies = {
-    'no lie about UPI settles a fare': `
-      SELECT id FROM payments WHERE id = ANY($1) AND status = 'succeeded' AND marked_by = payer_id`,
+    'no lie about UPI settles a fare, or puts off a due': `
+      SELECT id FROM payments WHERE id = ANY($1) AND marked_by = payer_id`,
   };
   const broken = [
     ...(await findBroken(db, ofUndrivenRides, [undrivenRideIds])),

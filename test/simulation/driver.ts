@@ -4,7 +4,7 @@ import { noteMishap, type City } from './city';
 import { hostRide } from './host';
 import { unlessRefused, type Phone } from './phone';
 import { driveRider } from './taxi-ride';
-import { visitWallet } from './wallet';
+import { sayDuePaid, visitWallet } from './wallet';
 
 /** Drives a taxi, and now and then hosts a carpool without going offline. */
 export async function playDriver(city: City, driver: Phone) {
@@ -73,8 +73,14 @@ async function pickUp(city: City, driver: Phone, id: string) {
   const cancelsLate = driver.dice.chance(0.15);
   if (cancelsLate) await pause(100);
   const [, trip] = await Promise.all([
-    cancelsLate && unlessRefused(rider.cancelTaxiTrip({ id })),
+    cancelsLate && cancelAtKerb(city, rider, driver, id),
     driver.startTaxiTrip({ id, pin }),
   ]);
   return { rider, trip };
+}
+
+async function cancelAtKerb(city: City, rider: Phone, driver: Phone, id: string) {
+  const cancelled = await unlessRefused(rider.cancelTaxiTrip({ id }));
+  const fee = cancelled?.payments.find(({ isDue }) => isDue);
+  if (fee && rider.dice.chance(0.5)) await sayDuePaid(city, rider, driver, fee);
 }

@@ -6,7 +6,7 @@ import { startCar, type Car } from './car';
 import { noteMishap, type City } from './city';
 import { unlessRefused, type Phone } from './phone';
 import { SILENT_AFTER_S } from './settings';
-import { settle } from './wallet';
+import { sayDuePaid, settle } from './wallet';
 
 interface Ride {
   city: City;
@@ -71,7 +71,9 @@ export async function driveRider(city: City, driver: Phone, rider: Phone, trip: 
     dropRiderAt(ride, trip.distanceM);
     const { payments } = await endAtOnce(ride);
     const upiFare = payments.find(({ kind, method }) => kind === 'fare' && method === 'upi');
+    const due = payments.find(({ isDue, payeeId }) => isDue && payeeId === driver.id);
     if (upiFare && rider.dice.chance(0.3)) await lieAboutUpi(ride, upiFare.id);
+    else if (due && rider.dice.chance(0.5)) await sayDuePaid(city, rider, driver, due);
     else if (driver.dice.chance(0.9)) await settle(driver, payments);
   }
   city.acknowledged.completedIds.push(trip.id);

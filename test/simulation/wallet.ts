@@ -1,4 +1,5 @@
 import { paymentMethodSchema, type Payment } from '@humraah/contract';
+import { noteMishap, type City } from './city';
 import { unlessRefused, type Phone } from './phone';
 
 export function choosePayment(phone: Phone) {
@@ -31,5 +32,24 @@ export async function visitWallet(phone: Phone) {
   await settle(phone, [...toPay, ...toReceive]);
   if (withdrawablePaise > 0 && phone.dice.chance(0.3)) {
     await phone.create((options) => phone.withdraw({ amountPaise: withdrawablePaise }, options));
+  }
+}
+
+/**
+ * A rider says, truly or not, that they sent a due by UPI. The driver denies a lie, and may forget
+ * to confirm the truth. Any step is refused if something else has collected the due first.
+ */
+export async function sayDuePaid(city: City, rider: Phone, driver: Phone, { id }: Payment) {
+  await unlessRefused(rider.payNow({ id, paymentMethod: 'upi' }));
+  const said = await unlessRefused(rider.sayDuePaid({ id }));
+  if (said?.status !== 'pending') return;
+
+  if (rider.dice.chance(0.5)) {
+    noteMishap(city, 'lie about a due');
+    await unlessRefused(driver.markNotReceived({ id }));
+    city.truth.unpaidUpiIds.push(id);
+  } else {
+    noteMishap(city, 'due sent by UPI');
+    if (driver.dice.chance(0.5)) await unlessRefused(driver.markReceived({ id }));
   }
 }
