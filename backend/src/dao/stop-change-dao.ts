@@ -24,8 +24,8 @@ export interface StoredStopChange extends StopChange {
   requestId?: string;
   /** The changes so far have added this much without that driver being asked. */
   unagreedM: number;
-  /** The driver may already have paid this much in tolls on the old route. */
-  earlierTollsLimitPaise?: number;
+  /** The driver may already have paid tolls on the old route. */
+  mayHavePaidTolls?: boolean;
 }
 
 export interface StoredStopRequest extends Pick<StopRequest, 'id' | 'status' | 'endsAt'> {

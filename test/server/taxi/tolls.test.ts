@@ -101,6 +101,15 @@ describe('tolls at End', () => {
     expect(bill?.tollsPaise).toBe(tollsPaise);
   });
 
+  it('are limited by the kilometres of the shortened route', async () => {
+    const { rider, trip } = await aLongTrip();
+    await clock.advance({ minutes: 3 });
+
+    const changed = await rider.changeStops({ id: trip.id, stops: [koramangala, indiranagar] });
+
+    expect(changed.maxTollsPaise).toBe(limitOf(changed));
+  });
+
   it('are refused when the rider shortened the route at the kerb', async () => {
     const { rider, driver, trip } = await aLongTrip();
     await rider.changeStops({ id: trip.id, stops: [koramangala, indiranagar] });

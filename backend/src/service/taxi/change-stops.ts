@@ -25,7 +25,7 @@ import { Refusal } from '../../refusal/refusal';
 import { checkPaymentChoice } from '../money/payment-choice';
 import { emitTaxiStatus, notifyDriver } from './notify-sides';
 import { planStops, requireFixedStopsKept } from './plan-stops';
-import { tollsLimitSoFarPaise } from './tolls';
+import { mayHavePaidTolls } from './tolls';
 import { requireOwnTrip } from './trip-access';
 import { driverOf, dropOffOf, stopRequestOf } from './trip-rules';
 import { getTaxiTrip } from './trip-view';
@@ -96,7 +96,7 @@ export async function applyPlan(
     fareEstimatePaise: plan.fareEstimatePaise,
     branch: plan.branch,
     driverId: driverOf(trip),
-    earlierTollsLimitPaise: tollsLimitSoFarPaise(ctx.rules, trip, now),
+    mayHavePaidTolls: mayHavePaidTolls(ctx.rules, trip, now),
     ...agreement,
   });
   // A meter that had stopped at the old drop-off runs on, since the rider is going further.

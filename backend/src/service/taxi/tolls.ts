@@ -11,22 +11,21 @@ import { toTaxiBill } from './bill';
 /** A car that started less than this long ago cannot have paid a toll yet. */
 const STILL_AT_KERB_S = 120;
 
-/** A rider who shortens the route cannot take away the tolls that were paid on the way. */
+/** A rider who shortens the route lowers the limit, but cannot rule out a toll that was paid. */
 export function tollsLimitPaise(rules: Rules, trip: TaxiTripRow): number {
-  const earlierLimits = trip.stopChanges.map((change) => change.earlierTollsLimitPaise ?? 0);
-  return Math.max(routeLimitPaise(rules, trip), ...earlierLimits);
+  const mayHavePaidEarlier = trip.stopChanges.some((change) => change.mayHavePaidTolls);
+  if (!mayHavePaidEarlier && !mayRouteHaveTolls(rules, trip)) return 0;
+  return rules.tolls.maxBasePaise + Math.round((rules.tolls.maxPerKmPaise * trip.distanceM) / 1000);
 }
 
-/** Returns the most that the driver may have paid on the trip's present route by now. */
-export function tollsLimitSoFarPaise(rules: Rules, trip: TaxiTripRow, now: Date): number {
-  const hasSetOff = trip.startedAt && now > addSeconds(trip.startedAt, STILL_AT_KERB_S);
-  return hasSetOff ? routeLimitPaise(rules, trip) : 0;
+/** Tells whether the driver may have paid a toll on the trip's present route by now. */
+export function mayHavePaidTolls(rules: Rules, trip: TaxiTripRow, now: Date): boolean {
+  const hasSetOff = trip.startedAt !== null && now > addSeconds(trip.startedAt, STILL_AT_KERB_S);
+  return hasSetOff && mayRouteHaveTolls(rules, trip);
 }
 
-function routeLimitPaise(rules: Rules, { legs, distanceM }: TaxiTripRow): number {
-  const hasTolls = legs.some((leg) => leg.hasTolls);
-  if (!mayHaveTolls(rules, { hasTolls, distanceM })) return 0;
-  return rules.tolls.maxBasePaise + Math.round((rules.tolls.maxPerKmPaise * distanceM) / 1000);
+function mayRouteHaveTolls(rules: Rules, { legs, distanceM }: TaxiTripRow): boolean {
+  return mayHaveTolls(rules, { hasTolls: legs.some((leg) => leg.hasTolls), distanceM });
 }
 
 export function requireTollsWithinLimit(rules: Rules, trip: TaxiTripRow, tollsPaise: number): void {

@@ -50,7 +50,7 @@ async function endOnServer({ tripId: id, at, tollsPaise }: PendingEnd): Promise<
     return await api.endTaxiTrip({ id, at, tollsPaise });
   } catch (error) {
     if (!isRefusal(error, 'tolls_too_high', 'no_tolls_on_trip')) throw error;
-    // The rider shortened the route at the kerb, and this phone never heard of the lower limit.
+    // The rider shortened the route, and this phone never heard of the lower limit.
     const { maxTollsPaise } = await api.getTaxiTrip({ id });
     return api.endTaxiTrip({ id, at, tollsPaise: maxTollsPaise });
   }
