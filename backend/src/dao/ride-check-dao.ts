@@ -81,6 +81,7 @@ export function findPendingSilenceCheck(
   );
 }
 
+/** A withdrawn check is stored as one that closed at the moment when it was asked. */
 export async function withdrawRideCheck(tx: Tx, id: string): Promise<void> {
   await tx.run(
     `UPDATE ride_checks SET closes_at = asked_at, alerts_staff_at = NULL
@@ -89,6 +90,7 @@ export async function withdrawRideCheck(tx: Tx, id: string): Promise<void> {
   );
 }
 
+/** Lets a rule ask again on this trip, if its question was withdrawn. */
 export async function deleteWithdrawnRideCheck(
   tx: Tx,
   { tripRef, reason }: NewRideCheck,
