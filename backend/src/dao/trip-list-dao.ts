@@ -49,11 +49,14 @@ export type TripKey = [listedAt: string, seq: number, id: string];
 
 const NO_ID = '00000000-0000-0000-0000-000000000000';
 const LIVE_TAXI = "status IN ('requested', 'assigned', 'arriving', 'in_progress')";
-/**
- * A taxi trip that ended away from its drop-off lists the stops that it reached, and then that
- * place.
- */
-const TRAVELLED_STOPS = `CASE WHEN ending ->> 'place' IS NULL THEN stops
+/** Selects the stops that `listTravelledStops` gives for a taxi trip. */
+const TRAVELLED_STOPS = `CASE
+  WHEN ending ? 'skippedStopIdxs' THEN (
+    SELECT jsonb_agg(stop ORDER BY number)
+    FROM jsonb_array_elements(stops) WITH ORDINALITY AS booked (stop, number)
+    WHERE NOT ending -> 'skippedStopIdxs' @> to_jsonb(number - 1)
+  )
+  WHEN ending ->> 'place' IS NULL THEN stops
   ELSE jsonb_path_query_array(stops, '$[0 to $idx]', jsonb_build_object('idx', next_stop_idx - 1))
     || (ending -> 'place') END`;
 

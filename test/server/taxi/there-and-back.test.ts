@@ -15,6 +15,8 @@ import {
   northOf,
   resetServer,
 } from '../harness';
+import { at } from '../map/drawn-map';
+import { serveDrawnMap } from '../map/serve-drawn-map';
 import { aTripWithCar, rupeesFromEstimate } from './car';
 
 beforeEach(resetServer);
@@ -190,6 +192,57 @@ it('bills no more than the booked wait for a phone that died at the turn', async
   await clock.advance({ hours: 12 });
 
   expect(rupeesFromEstimate(await rider.endTaxiTrip({ id }))).toBeLessThan(10);
+});
+
+it('bills no distance for the driver’s errand during the wait', async () => {
+  const { driver, car, id } = await aCarAtTheTurn();
+  await car.stand(60);
+  await car.driveTo(hebbal, 1800);
+  await car.driveTo(indiranagar, 1800);
+  await clock.advance({ seconds: waitS - 3660 });
+  await car.driveRoute();
+
+  expect(rupeesFromEstimate(await driver.endTaxiTrip({ id }))).toBeLessThan(10);
+});
+
+it('bills an outing to a stop that the rider added during the wait', async () => {
+  const { rider, driver, car, trip, id } = await aCarAtTheTurn();
+  await car.stand(60);
+  await rider.changeStops({ id, stops: [...stops, northOf(indiranagar, 2000), koramangala] });
+  await car.driveTo(northOf(indiranagar, 2000), 400);
+  await car.driveTo(indiranagar, 400);
+  await car.stand(60);
+  await car.driveRoute();
+
+  const ended = await driver.endTaxiTrip({ id });
+
+  expect(ended.trackedDistanceM).toBeGreaterThan(trip.distanceM + 3000);
+});
+
+it('bills a return to the turn after the booked wait', async () => {
+  const { driver, car, trip, id } = await aCarAtTheTurn();
+  await clock.advance({ seconds: waitS });
+  await car.driveTo(northOf(indiranagar, 2000), 400);
+  await car.driveTo(indiranagar, 400);
+  await car.stand(60);
+  await car.driveRoute();
+
+  const ended = await driver.endTaxiTrip({ id });
+
+  expect(ended.trackedDistanceM).toBeGreaterThan(trip.distanceM + 3000);
+});
+
+it('bills a long U-turn that follows a jam across the road from the turn', async () => {
+  const through = [at(0, 0), at(5000, 0), at(5000, 150), at(0, 150), at(0, 0)];
+  await serveDrawnMap([{ through, tags: { highway: 'primary', oneway: 'yes' } }]);
+  const scene = await aTripWithCar({ stops: [at(500, 0), at(3000, 150)], waitS });
+  await scene.car.driveRoute(2500);
+  await scene.car.stand(60);
+  await scene.car.driveRoute(6650);
+  await clock.advance({ seconds: waitS });
+  await scene.car.driveRoute();
+
+  expect(rupeesFromEstimate(await scene.driver.endTaxiTrip({ id: scene.id }))).toBeLessThan(10);
 });
 
 it('moves the wait to a place that replaces the turn', async () => {

@@ -14,6 +14,7 @@ import { drawPaths, estimateUnseenPath, followHops, type Path } from '../trackin
 import { toRouteStop } from '../tracking/stop-point';
 import type { PassedStop } from '../tracking/stops-in-gaps';
 import { estimateDistanceM } from './bill';
+import { leaveOutErrands } from './errands';
 import { judgeEnding } from './judge-ending';
 import {
   findSilenceOverEnd,
@@ -22,7 +23,7 @@ import {
   startPointOf,
   sumUnbilledS,
 } from './long-silences';
-import { listPassedStops, listUnseenStops } from './passed-stops';
+import { listPassedStops, listSkippedStopIdxs, listUnseenStops } from './passed-stops';
 import { isNearWait, measureWaitLeftS } from './there-and-back';
 import { dropOffOf, hasArrived, startOf, stopPointAt } from './trip-rules';
 
@@ -52,6 +53,7 @@ interface BilledPath {
 interface TrackedPath extends BilledPath {
   end: TimedPoint;
   passedStops: PassedStop[];
+  skippedStopIdxs: number[];
   /** This much of the time before `end` passed in silences that the road does not explain. */
   unbilledS: number;
 }
@@ -86,11 +88,17 @@ export async function measureTrip(
     ? Math.round(paths.reduce((sumM, path) => sumM + path.distanceM, 0))
     : estimateDistanceM(trip, elapsedS);
   const isElsewhere = paths && !hasArrived(ctx.rules, stopPointAt(trip, -1), end);
+  const place = isElsewhere ? await nameEndPlace(ctx.db, end) : null;
+  const ending: TripEnding = { by: request.by, reason, place };
+  const wasSeenToDropOff = !place && reason !== 'billed_by_road';
+  if (wasSeenToDropOff && seen.skippedStopIdxs.length > 0) {
+    ending.skippedStopIdxs = seen.skippedStopIdxs;
+  }
 
   return {
     endedAt: subSeconds(driven.endedAt, unbilledAtEndS),
     endAskedAt: request.at,
-    ending: { by: request.by, reason, place: isElsewhere ? await nameEndPlace(ctx.db, end) : null },
+    ending,
     trackedDurationS,
     trackedDistanceM,
     finalFarePaise: computeFare(trip.rates, trackedDistanceM, trackedDurationS).farePaise,
@@ -128,12 +136,15 @@ async function measureTrackedPath(
   const passedStops = listPassedStops(trip, trace);
   const start = startPointOf(trip);
   const hops = readMeter(pings, endedAt.getTime() - start.atMs, start, passedStops);
-  if (!hops) return { paths: null, end: start, endedAt, passedStops, unbilledS: 0 };
+  if (!hops) {
+    return { paths: null, end: start, endedAt, passedStops, skippedStopIdxs: [], unbilledS: 0 };
+  }
   return {
-    paths: await followHops(ctx, hops),
+    paths: await followHops(ctx, leaveOutErrands(trip, hops, passedStops)),
     end: trace.at(-1) ?? start,
     endedAt,
     passedStops,
+    skippedStopIdxs: listSkippedStopIdxs(trip, [start, ...trace]),
     unbilledS: await sumUnbilledS(ctx, trip, hops, trace),
   };
 }

@@ -8,9 +8,12 @@ import {
 } from '@humraah/contract';
 import type { TimedPoint } from '../../dao/ping-dao';
 import type { TaxiTripRow } from '../../dao/taxi-trip-dao';
-import { toRouteStop, toStopPoints } from '../tracking/stop-point';
-import { isSeenAt, type PassedStop } from '../tracking/stops-in-gaps';
+import { distanceToStopM, toRouteStop, toStopPoints } from '../tracking/stop-point';
+import { findStopsInGaps, isSeenAt, type PassedStop } from '../tracking/stops-in-gaps';
 import { stopSetAtMs } from './trip-rules';
+
+/** A car may set its rider down this far short of a stop. */
+const SET_DOWN_WITHIN_M = 400;
 
 /**
  * Lists the middle stops that the trace shows or the driver confirmed, up to the first that is
@@ -34,6 +37,19 @@ export function listPassedStops(
     passed.push({ ...stop, passedAtMs });
   }
   return passed;
+}
+
+/**
+ * Lists the middle stops that the car cannot have made. Nobody confirmed them, no ping came near,
+ * and no silence was long enough to get there.
+ */
+export function listSkippedStopIdxs(trip: TaxiTripRow, trace: TimedPoint[]): number[] {
+  return toStopPoints(trip).flatMap((stop, stopIdx) => {
+    if (stopIdx < trip.nextStopIdx || stopIdx === trip.stops.length - 1) return [];
+    const cameNear = trace.some((ping) => distanceToStopM(stop, ping) <= SET_DOWN_WITHIN_M);
+    const fitsInSilence = findStopsInGaps(trace, [{ ...stop, passedAtMs: Infinity }]).size > 0;
+    return cameNear || fitsInSilence ? [] : stopIdx;
+  });
 }
 
 /**

@@ -1,4 +1,4 @@
-import { listTravelledStops, type TaxiTrip } from '@humraah/contract';
+import { listTravelledStops, type Place, type TaxiTrip } from '@humraah/contract';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
@@ -36,10 +36,10 @@ export function JourneyCard({ trip }: { trip: TaxiTrip }): ReactElement {
         </Row>
         <Divider />
         <RouteRail
-          stops={stops.map(({ label, area }, idx) => ({
-            label,
-            caption: area,
-            time: idx === 0 ? formatTime(startsAt) : describeArrival(trip, idx),
+          stops={stops.map((stop, idx) => ({
+            label: stop.label,
+            caption: stop.area,
+            time: idx === 0 ? formatTime(startsAt) : describeArrival(trip, stop),
           }))}
         />
         <TripNotes trip={trip} />
@@ -52,9 +52,9 @@ export function JourneyCard({ trip }: { trip: TaxiTrip }): ReactElement {
   );
 }
 
-function describeArrival(trip: TaxiTrip, stopIdx: number): string | undefined {
-  const { status, stopTimes, ending, endedAt, nextStopIdx } = trip;
-  const at = ending?.place && stopIdx === nextStopIdx ? endedAt : stopTimes[stopIdx];
+function describeArrival(trip: TaxiTrip, stop: Place): string | undefined {
+  const { status, stops, stopTimes, ending, endedAt } = trip;
+  const at = stop === ending?.place ? endedAt : stopTimes[stops.indexOf(stop)];
   if (!at) return undefined;
   const time = formatTime(at);
   return status === 'scheduled' ? t('trips.detail.about', { time }) : time;
