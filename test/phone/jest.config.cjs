@@ -10,6 +10,14 @@ const ALSO_ON_IOS = [
   '<rootDir>/frontend/src/{components,device}/**/*.test.ts?(x)',
 ];
 
+/**
+ * Our own code, React Native and Expo go through Babel, as they do for a phone. These libraries
+ * need nothing from it, and SWC compiles their thousand files in a tenth of the time.
+ */
+const PLAIN_LIBRARIES =
+  '/node_modules/(@react-navigation|lucide-react-native|react-native-(gesture-handler|reanimated|screens|svg|zoom-toolkit))/.*\\.(m?js|tsx?)$';
+const SWC_OPTIONS = { jsc: { transform: { react: { runtime: 'automatic' } } } };
+
 function projectFor(platform, testMatch) {
   const { watchPlugins, ...preset } = require(`jest-expo/${platform}/jest-preset`);
   return {
@@ -18,7 +26,7 @@ function projectFor(platform, testMatch) {
     rootDir,
     roots: ['<rootDir>/frontend', '<rootDir>/test/phone'],
     testMatch,
-    transform: { ...preset.transform, '\\.mjs$': preset.transform['\\.[jt]sx?$'] },
+    transform: { [PLAIN_LIBRARIES]: ['@swc/jest', SWC_OPTIONS], ...preset.transform },
     transformIgnorePatterns: [
       '/node_modules/(?!(react-native|@react-native|expo|@expo|@react-navigation|standard-navigation|@sentry/react-native|@gorhom|lucide-react-native))',
       '/node_modules/react-native-(reanimated|worklets)/plugin/',
@@ -31,6 +39,8 @@ function projectFor(platform, testMatch) {
       // The phone build needs a real XMLHttpRequest. Without one, requests resolve with no status.
       '^axios$': require.resolve('axios'),
     },
+    // A global is slow to look up in Jest's sandbox. Passing these in makes drawing a third quicker.
+    sandboxInjectedGlobals: ['Array', 'Error', 'Math', 'Object', 'Reflect'],
     testEnvironment: '<rootDir>/test/phone/environment.cjs',
     setupFiles: [
       ...preset.setupFiles,
