@@ -1,3 +1,4 @@
+import { queryClient } from '../../../frontend/src/api/query-client';
 import { aCard } from '../../steps/money';
 import { launchOnTheWay } from '../driver/driving';
 import { aUser, eventually, launchApp, openScreen, phone, see, tap } from '../harness';
@@ -10,13 +11,17 @@ async function takeRequests() {
   do {
     count = phone.line.calls.length;
     await new Promise((resolve) => setTimeout(resolve, QUIET_MS));
-  } while (phone.line.calls.length > count);
+  } while (phone.line.calls.length > count || queryClient.isFetching() > 0);
   return phone.line.calls.splice(0).map(({ route }) => route);
+}
+
+function untilCalled(route: string) {
+  return eventually(() => expect(phone.callsTo(route)).not.toEqual([]));
 }
 
 /** The app registers for push once its socket has connected, which also refreshes everything. */
 async function untilIdle() {
-  await eventually(() => expect(phone.callsTo('PUT /me/push-token')).not.toEqual([]));
+  await untilCalled('PUT /me/push-token');
   await takeRequests();
 }
 
@@ -27,6 +32,7 @@ describe('one chat message', () => {
 
     await rider.emit('chat:send', { tripRef: trip.id, text: 'At gate 2' });
 
+    await untilCalled(`GET /chats/${trip.id}`);
     expect(await takeRequests()).toEqual([`GET /chats/${trip.id}`]);
   });
 
@@ -53,6 +59,7 @@ it('refetches only what an action changed', async () => {
 
   await tap('Visa •••• 3220');
 
+  await untilCalled('GET /me/cards');
   expect((await takeRequests()).sort()).toEqual([
     'GET /me',
     'GET /me/cards',
