@@ -1,7 +1,7 @@
 /**
  * A train ticket names its stations by code, and some extracts have no codes. These rows give the
- * main stations of an imported map theirs. They are not places on the starter map, and their
- * positions are approximate.
+ * main stations of an imported map theirs. The list is model-written, so a row's name and rough
+ * position serve only to find its station in the extract.
  */
 export const stationCodes: [name: string, lat: number, lon: number, code: string][] = [
   // In and around Bengaluru
@@ -43,7 +43,7 @@ export const stationCodes: [name: string, lat: number, lon: number, code: string
   ['Udupi', 13.34, 74.77, 'UD'],
   ['Vijayapura', 16.83, 75.74, 'BJP'],
   // The south
-  ['Chennai Central', 13.083, 80.275, 'MAS'],
+  ['Ramachandran Central', 13.083, 80.275, 'MAS'],
   ['Chennai Egmore', 13.08, 80.26, 'MS'],
   ['Tambaram', 12.93, 80.12, 'TBM'],
   ['Arakkonam', 13.08, 79.67, 'AJJ'],

@@ -23,8 +23,8 @@ it('gives no code to the metro station beside it', () => {
   expect(addStationCodes(places)).toEqual(places);
 });
 
-it('adds a main station that is missing from a town of the extract', () => {
-  expect(addStationCodes([atHowrah('Howrah', 'city')])).toContainEqual(
-    expect.objectContaining({ label: 'Howrah Railway Station', otherNames: ['HWH'] }),
-  );
+it('invents no station that the extract lacks', () => {
+  const places = [atHowrah('Howrah', 'city')];
+
+  expect(addStationCodes(places)).toEqual(places);
 });

@@ -4,42 +4,25 @@ import { indexByPosition } from './index-by-position';
 import type { SourcePlace } from './map-place';
 
 const SAME_STATION_KM = 2;
-/** An extract covers a station if it has a town this near. */
-const COVERED_WITHIN_KM = 8;
 /** People look for a main station from further away than they do for a halt. */
 const MAIN_STATION_IMPORTANCE = 0.65;
 
-/**
- * Lets India's main railway stations be found by their codes, such as "MAS". One that the extract
- * lacks is added, if the extract has its town.
- */
+/** Lets the extract's main railway stations be found by their codes, such as "MAS". */
 export function addStationCodes(places: SourcePlace[]): SourcePlace[] {
   const stationsNear = indexByPosition(
     places.filter(({ kind, category = 'railway' }) => kind === 'station' && category === 'railway'),
   );
-  const townsNear = indexByPosition(
-    places.filter(({ kind }) => kind === 'city' || kind === 'town'),
-  );
   const coded = new Map<SourcePlace, SourcePlace>();
-  const missing: SourcePlace[] = [];
-  const importance = MAIN_STATION_IMPORTANCE;
 
   for (const [name, lat, lon, code] of stationCodes) {
-    const twin = stationsNear({ lat, lon }, SAME_STATION_KM).find(
-      (station) => station.otherNames.includes(code) || isCalled(station, name),
+    const station = stationsNear({ lat, lon }, SAME_STATION_KM).find(
+      (near) => near.otherNames.includes(code) || isCalled(near, name),
     );
-    if (twin) {
-      coded.set(twin, {
-        ...twin,
-        otherNames: [...new Set([...twin.otherNames, code])],
-        importance,
-      });
-    } else if (townsNear({ lat, lon }, COVERED_WITHIN_KM).length > 0) {
-      const label = `${name} Railway Station`;
-      missing.push({ label, otherNames: [code], kind: 'station', importance, lat, lon });
-    }
+    if (!station) continue;
+    const otherNames = [...new Set([...station.otherNames, code])];
+    coded.set(station, { ...station, otherNames, importance: MAIN_STATION_IMPORTANCE });
   }
-  return places.map((place) => coded.get(place) ?? place).concat(missing);
+  return places.map((place) => coded.get(place) ?? place);
 }
 
 function isCalled({ label, otherNames }: SourcePlace, name: string): boolean {
