@@ -1,3 +1,4 @@
+import { METRES_PER_DEGREE } from '@humraah/contract';
 import { NavigationContext } from '@react-navigation/native';
 import { act, fireEvent, render, screen } from '@testing-library/react-native';
 import { Platform } from 'react-native';
@@ -166,7 +167,7 @@ describe('the camera', () => {
     await show({ fitTo: [koramangala] });
 
     const [southWest, northEast] = mockNative.fitToCoordinates.mock.lastCall[0];
-    expect(northEast.latitude - southWest.latitude).toBeCloseTo(0.006, 5);
+    expect((northEast.latitude - southWest.latitude) * METRES_PER_DEGREE).toBeCloseTo(666);
   });
 
   it('never fits an empty list, which crashes Android', async () => {
