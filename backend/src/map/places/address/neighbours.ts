@@ -1,6 +1,6 @@
 import type { LatLon } from '@humraah/contract';
 import type { Mention } from './find-mentions';
-import { closeness, KM_PER_DEGREE, listPoints, reachKm } from './reach';
+import { closeness, ROUGH_KM_PER_DEGREE, listPoints, reachKm } from './reach';
 
 /** This is a mention, prepared for being compared with every other one. */
 interface Neighbour {
@@ -22,7 +22,7 @@ const MAX_REACHES = 3.6;
 export function toNeighbour({ place, fits }: Mention): Neighbour {
   const points = listPoints(place).map(({ lat, lon }) => ({ lat, lon }));
   const withinKm = reachKm(place);
-  const margin = (MAX_REACHES * withinKm) / KM_PER_DEGREE;
+  const margin = (MAX_REACHES * withinKm) / ROUGH_KM_PER_DEGREE;
   const lats = points.map(({ lat }) => lat);
   const lons = points.map(({ lon }) => lon);
   return {

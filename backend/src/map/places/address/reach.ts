@@ -21,7 +21,8 @@ const REACH_KM: Record<PlaceKind, number> = {
 /** A place of this importance has about half a million people. */
 const LARGE_CITY_IMPORTANCE = 0.82;
 const WELL_KNOWN_AREA_IMPORTANCE = 0.65;
-export const KM_PER_DEGREE = 110;
+/** One length serves for a degree north and a degree east, which is near enough for ranking. */
+export const ROUGH_KM_PER_DEGREE = 110;
 
 /** People give a place as part of their address up to about this far from it. */
 export function reachKm({ kind, importance }: AddressCandidate): number {
@@ -52,6 +53,6 @@ export function closeness({ lat, lon }: LatLon, others: LatLon[], withinKm: numb
   for (const other of others) {
     leastSquare = Math.min(leastSquare, (other.lat - lat) ** 2 + (other.lon - lon) ** 2);
   }
-  const reaches = (KM_PER_DEGREE * Math.sqrt(leastSquare)) / withinKm;
+  const reaches = (ROUGH_KM_PER_DEGREE * Math.sqrt(leastSquare)) / withinKm;
   return 1 / (1 + reaches * reaches * reaches);
 }
