@@ -1,5 +1,12 @@
 // The page of a trip and the page of an SOS are both made of these parts.
-import { formatPlate, toMapsUrl, type Language, type LatLon, type Rules } from '@humraah/contract';
+import {
+  formatPlate,
+  toMapsUrl,
+  wordDuration,
+  type Language,
+  type LatLon,
+  type Rules,
+} from '@humraah/contract';
 import { differenceInSeconds } from 'date-fns/differenceInSeconds';
 import type { SharedCar } from '../service/trips/shared-car';
 import type { SharedMap, SharedPosition } from '../service/trips/shared-map';
@@ -11,8 +18,6 @@ export const MARK = html`<svg class="mark" viewBox="22 12 57 76" aria-hidden="tr
   <path class="joining" d="M41 48h6a20 20 0 0 1 20 20v8" />
   <path d="M34 24v52" />
 </svg>`;
-
-export const TIME = { timeZone: 'Asia/Kolkata', hour: 'numeric', minute: '2-digit' } as const;
 
 export interface PageOptions {
   language: Language;
@@ -36,7 +41,7 @@ function renderSignal(followed: SharedPosition, options: PageOptions): Html {
   const words = wordsIn[options.language];
   if (!isSilent(followed, options))
     return html`<span class="pill if-connected">${words.live}</span>`;
-  const silence = formatDuration(differenceInSeconds(options.now, followed.at), words);
+  const silence = wordDuration(options.language, differenceInSeconds(options.now, followed.at));
   return html`<span class="pill silent if-connected">${words.lastSeen(silence)}</span>`;
 }
 
@@ -72,10 +77,4 @@ export function renderStops({ stops }: SharedMap, words: Words): Html | null {
 /** A name stays as the map has it, but the "Near" that we put before it is translated. */
 export function wordPlace(name: string, words: Words): string {
   return name.replace(/^Near ([^,]+)/, (_whole, place: string) => words.near(place));
-}
-
-export function formatDuration(durationS: number, words: Words): string {
-  const minutes = Math.max(1, Math.round(durationS / 60));
-  if (minutes < 60) return words.minutes(minutes);
-  return `${words.hours(Math.floor(minutes / 60))} ${words.minutes(minutes % 60)}`;
 }

@@ -1,11 +1,11 @@
 import { hash } from 'node:crypto';
 import { readFileSync } from 'node:fs';
+import { wordDayTime, wordDuration, wordTime } from '@humraah/contract';
 import { addSeconds } from 'date-fns/addSeconds';
 import type { NoTrip, SharedTrip } from '../service/trips/share-trip';
 import type { SharedSos } from '../service/trips/shared-sos';
 import { Html, html } from './html';
 import {
-  formatDuration,
   isSilent,
   MARK,
   renderCar,
@@ -13,7 +13,6 @@ import {
   renderMap,
   renderMapsLink,
   renderStops,
-  TIME,
   wordPlace,
   type PageOptions,
 } from './parts';
@@ -36,8 +35,6 @@ export const CONTENT_POLICY = [
   "base-uri 'none'",
   "frame-ancestors 'none'",
 ].join('; ');
-
-const DAY_AND_TIME = { ...TIME, weekday: 'short', day: 'numeric', month: 'short' } as const;
 
 export function renderPage(shown: SharedTrip | SharedSos | NoTrip, options: PageOptions): string {
   const words = wordsIn[options.language];
@@ -77,7 +74,7 @@ function renderTrip(trip: SharedTrip, options: PageOptions): Html {
   // mislead.
   const eta = car && isSilent(car, options) ? null : trip.eta;
   const { headline, detail } = describeProgress({ ...trip, eta }, options);
-  const updatedAt = options.now.toLocaleString(`${options.language}-IN`, TIME);
+  const updatedAt = wordTime(options.language, options.now);
 
   return html`<main>
     ${renderHeader(car, options)}
@@ -96,11 +93,10 @@ function describeProgress(
   { language, now }: PageOptions,
 ): { headline: string; detail?: string } {
   const words = wordsIn[language];
-  const locale = `${language}-IN`;
   if (stage === 'planned') {
     return {
       headline: words.stage.planned,
-      detail: words.startsAt(startsAt.toLocaleString(locale, DAY_AND_TIME)),
+      detail: words.startsAt(wordDayTime(language, startsAt, now)),
     };
   }
   if (!eta || stage === 'at_pickup') return { headline: words.stage[stage] };
@@ -110,7 +106,7 @@ function describeProgress(
   const target = eta.target === 'pickup' ? 'pickup' : 'dropOff';
   const { etaS } = (target === 'dropOff' && eta.stops.at(-1)) || eta;
   return {
-    headline: words.eta[target](formatDuration(etaS, words)),
-    detail: words.expectedAt(addSeconds(now, etaS).toLocaleString(locale, TIME)),
+    headline: words.eta[target](wordDuration(language, etaS)),
+    detail: words.expectedAt(wordTime(language, addSeconds(now, etaS))),
   };
 }

@@ -1,3 +1,4 @@
+import { wordTime } from '@humraah/contract';
 import type { SharedSos } from '../service/trips/shared-sos';
 import { html, type Html } from './html';
 import {
@@ -6,7 +7,6 @@ import {
   renderMap,
   renderMapsLink,
   renderStops,
-  TIME,
   wordPlace,
   type PageOptions,
 } from './parts';
@@ -22,7 +22,7 @@ export function renderSos(sos: SharedSos, options: PageOptions): Html {
   return html`<main class="sos">
     ${renderHeader(followed, options)}
     <h1>${words.sos.headline(senderFirstName)}</h1>
-    <p>${words.sos.sentAt(startedAt.toLocaleString(`${options.language}-IN`, TIME))}</p>
+    <p>${words.sos.sentAt(wordTime(options.language, startedAt))}</p>
     <a class="call-112" href="tel:112">${words.sos.call}</a>
     ${renderCar(sos)} ${map && renderMap(map, words)}
     <h2>

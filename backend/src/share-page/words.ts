@@ -23,12 +23,10 @@ const en = {
     dropOff: (wait: string) => `Arriving in ${wait}`,
   },
   near: (place: string) => `Near ${place}`,
-  startsAt: (time: string) => `Starts ${time}`,
+  startsAt: (time: string) => `Starts: ${time}`,
   expectedAt: (time: string) => `Expected at ${time}`,
   lastSeen: (wait: string) => `Last seen ${wait} ago`,
   lastUpdate: (time: string) => `Last updated at ${time}`,
-  hours: (count: number) => `${count} h`,
-  minutes: (count: number) => `${count} min`,
   sos: {
     headline: (name: string) => `${name} needs help`,
     sentAt: (time: string) =>
@@ -75,8 +73,6 @@ const hi: Words = {
   expectedAt: (time) => `अनुमानित समय ${time}`,
   lastSeen: (wait) => `आखिरी लोकेशन ${wait} पहले`,
   lastUpdate: (time) => `आखिरी अपडेट ${time}`,
-  hours: (count) => `${count} घं.`,
-  minutes: (count) => `${count} मिनट`,
   sos: {
     headline: (name) => `${name} को मदद चाहिए`,
     sentAt: (time) =>
