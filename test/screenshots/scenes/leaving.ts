@@ -51,7 +51,7 @@ export const scenes: Scenes = {
     await rider.deleteMe();
 
     const { t, tap, shot, skipAhead } = await openProfile(openPhone, await aVerifier());
-    await skipAhead(7 * 24 * 3600);
+    for (let day = 1; day <= 7; day++) await skipAhead(24 * 3600);
     await tap(t('staff.title'));
     await tap(t('staff.queues.payouts.title'));
     await shot('card-refused');
