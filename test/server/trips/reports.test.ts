@@ -1,4 +1,3 @@
-import { eraseTripTexts } from '@humraah/backend/dao/trip-texts-dao';
 import { beforeEach, describe, expect, it } from 'vitest';
 import { aCompletedTrip, anAssignedTrip, anOfferedRide, aUser, db, resetServer } from '../harness';
 
@@ -57,7 +56,7 @@ describe('erasing a user’s words', () => {
     await rider.rateTrip({ tripRef: trip.id, stars: 4, comment: 'Kept my umbrella' });
     await rider.reportProblem(aProblemOn(trip));
     const { url } = await rider.createShareLink({ tripRef: trip.id });
-    await db.transaction((tx) => eraseTripTexts(tx, rider.id));
+    await rider.deleteMe();
     return { driver, url };
   }
 
