@@ -1,8 +1,8 @@
 import type { Context } from '@humraah/backend/context';
 import { authenticate } from '@humraah/backend/middleware/authenticate';
 import { parseInput } from '@humraah/backend/refusal/parse-input';
-import { identifyCaller, openSession } from '@humraah/backend/service/user/sessions';
 import { takeDuty } from '@humraah/backend/service/tracking/duty';
+import { identifyCaller, openSession } from '@humraah/backend/service/user/sessions';
 import type { Router } from 'express';
 import { z } from 'zod';
 import { TAXI_MISHAPS, type TaxiMishap } from './client/taxi-mishaps';

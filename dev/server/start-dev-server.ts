@@ -6,22 +6,22 @@ import { openDatabase } from '@humraah/backend/dao/db';
 import { migrate } from '@humraah/backend/dao/migrate';
 import cors from 'cors';
 import { Router } from 'express';
+import { addCommuteRoutes } from './commute-routes';
 import { databaseUrl, ensureDatabase } from './databases';
 import { openDevCards, type DevCards } from './dev-cards';
 import type { DevClock } from './dev-clock';
 import { addDevRoutes } from './dev-routes';
+import { createFakeSms, type Sms, type FakeSms } from './fake-sms';
 import { linksByHost } from './links-by-host';
 import { addLongTripRoutes } from './long-trip-routes';
-import { addCommuteRoutes } from './commute-routes';
 import { findMapFile } from './map-file';
 import { addMapRoutes } from './map-routes';
 import { addMishapRoutes } from './mishap-routes';
 import { preparePlaces, prepareRoads } from './prepare-map';
+import { addRiderRoutes } from './rider-routes';
 import { addSamples } from './samples/add-samples';
 import { addPeopleRoutes } from './samples/people-routes';
 import { createSimulation, type Simulation } from './simulated/simulation';
-import { createFakeSms, type Sms, type FakeSms } from './fake-sms';
-import { addRiderRoutes } from './rider-routes';
 import { addSmsRoutes } from './sms-routes';
 
 const DEV_SETTINGS = {

@@ -6,14 +6,14 @@ import { parseArgs } from 'node:util';
 import { isNightInIndia } from '@humraah/contract';
 import type { Browser } from 'playwright-core';
 
-import { SCREENSHOTS_DIR } from '../browser/harness/screenshot';
 import { launchChromium } from '../browser/harness/chromium';
 import { launchPhone, type PhoneOptions } from '../browser/harness/phone';
+import { SCREENSHOTS_DIR } from '../browser/harness/screenshot';
 import { advanceServerClock, readServerTime } from '../browser/harness/server';
-import { startServers } from './start-servers';
 import { closeRideCheckAlerts } from './close-alerts';
 import { drawContactSheets } from './contact-sheets';
 import type { OpenPhone, Phone, Scenes } from './scene';
+import { startServers } from './start-servers';
 
 const SCENES_DIR = path.join(import.meta.dirname, 'scenes');
 const NIGHT_S = 9 * 3600;

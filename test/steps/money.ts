@@ -1,9 +1,9 @@
+import { randomInt } from 'node:crypto';
 import type { Api, Payment, InputOf } from '@humraah/contract';
 import { advanceClock, send } from '@humraah/dev-server/client/http';
 import type { Person } from '@humraah/dev-server/client/person';
 import type { TEST_CARDS } from '../fakes/card-tokenizer';
 import { acceptTrip, bookTaxi, completeTrip, goOnline, type TaxiOverrides } from './taxi';
-import { randomInt } from 'node:crypto';
 
 export type CardToken = (typeof TEST_CARDS)[number]['token'];
 

@@ -1,7 +1,7 @@
-import { expect, it } from 'vitest';
-import { loadConfig, serverSettings } from './config';
 import { readFileSync } from 'node:fs';
+import { expect, it } from 'vitest';
 import { kannelSettings } from '../gateway/kannel';
+import { loadConfig, serverSettings } from './config';
 
 const SETTINGS = {
   DATABASE_URL: 'postgres://localhost/humraah',

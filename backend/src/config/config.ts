@@ -1,9 +1,9 @@
+import path from 'node:path';
 import { phoneSchema, rulesSchema, upiIdSchema, type Rules } from '@humraah/contract';
 import { z } from 'zod';
 import { rateLimitsSchema, type RateLimits } from './rate-limits';
 import { jsonSetting, readSettings, type Environment } from './read-settings';
 import { timeLimitsSchema, type TimeLimits } from './time-limits';
-import path from 'node:path';
 
 export interface Config {
   port: number;

@@ -7,9 +7,9 @@ import type {
   TripStep,
 } from '@humraah/contract';
 import type { Db, Tx } from './db';
+import { selectOperatorUpiIds } from './payment-view-dao';
 import type { ReportRow } from './report-dao';
 import { UNPAID_EARLIER_DEBTS } from './standing-dao';
-import { selectOperatorUpiIds } from './payment-view-dao';
 
 export interface ReportCaseRow extends ReportRow, Pick<ReportCase['trip'], 'fare' | 'closesBy'> {
   reporterName: string;

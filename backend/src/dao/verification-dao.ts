@@ -1,7 +1,7 @@
 import type { DocType, Verification } from '@humraah/contract';
+import type { DueRow } from '../sweep/deadline';
 import type { Db, Tx } from './db';
 import type { UserRow } from './user-dao';
-import type { DueRow } from '../sweep/deadline';
 
 export interface DocumentRow extends Omit<Verification, 'imageUrl' | 'createdAt'> {
   seq: number;

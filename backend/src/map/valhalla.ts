@@ -1,6 +1,6 @@
 import { DEFAULT_LANGUAGE, type Language, type LatLon } from '@humraah/contract';
-import { Actor } from '@valhallajs/valhallajs';
 import polyline from '@mapbox/polyline';
+import { Actor } from '@valhallajs/valhallajs';
 import { MOTORWAY_KMH } from './open-road-speeds';
 import { onRouterThread } from './router-threads';
 import settings from './valhalla.json';

@@ -1,12 +1,12 @@
 import type { ClientEventName, ParsedClientEvent } from '@humraah/contract';
 import type { Context } from '../context';
 import { acknowledgeNotification } from '../service/notifications/inbox';
-import type { Caller } from '../service/user/sessions';
 import { acceptOffer, declineOffer } from '../service/taxi/answer-offer';
 import { setPresence } from '../service/taxi/presence';
 import { takeDuty, takeDutyAfter } from '../service/tracking/duty';
 import { sendMessage } from '../service/trips/chat';
 import { takePings } from '../service/trips/take-pings';
+import type { Caller } from '../service/user/sessions';
 
 type EventHandler<Name extends ClientEventName> = (
   ctx: Context,

@@ -8,16 +8,16 @@ import {
 } from '@humraah/contract';
 import { accountRefusals } from './account';
 import { carpoolRefusals } from './carpool';
-import { companionRefusals } from './companions';
 import { commuteRefusals } from './commutes';
+import { companionRefusals } from './companions';
 import { generalRefusals } from './general';
 import { moneyRefusals } from './money';
 import { profileRefusals } from './profile';
 import type { RefusalText, RefusalTexts } from './refusal-text';
 import { staffRefusals } from './staff';
 import { taxiRefusals } from './taxi';
-import { tripRefusals } from './trips';
 import { trackingRefusals } from './tracking';
+import { tripRefusals } from './trips';
 import { verificationRefusals } from './verification';
 
 const refusals: RefusalTexts<Exclude<RefusalCode, InputProblem>> = {

@@ -17,8 +17,8 @@ import { searchOtherDays } from '../service/carpool/search-other-days';
 import { searchRides, suggestSeats } from '../service/carpool/search-rides';
 import { wakeLegsAfter } from '../service/commutes/own-trips';
 import type { RoutingCaller } from '../service/requests/routing-queue';
-import { startRide } from '../service/trips/start-ride';
 import { takeDutyAfter } from '../service/tracking/duty';
+import { startRide } from '../service/trips/start-ride';
 import type { Serve } from './serve';
 
 export function serveCarpool(ctx: Context, serve: Serve): void {

@@ -2,15 +2,17 @@ import { Router } from 'express';
 import type { Context } from '../context';
 import { serveAccount } from './account-router';
 import { serveCarpool } from './carpool-router';
-import { serveCompanions } from './companions-router';
 import { serveCommutes } from './commutes-router';
-import { serveMoney } from './money-router';
+import { serveCompanions } from './companions-router';
 import { serveHosting } from './hosting-router';
+import { serveLegalPages } from './legal-router';
+import { serveMoney } from './money-router';
 import { serveNotifications } from './notifications-router';
 import { servePhotos } from './photo-router';
 import { servePlaces } from './places-router';
 import { serveProfile } from './profile-router';
 import { serveReceipts } from './receipts-router';
+import { serveRideChecks } from './ride-check-router';
 import { createServe } from './serve';
 import { serveSos } from './sos-router';
 import { serveStaff } from './staff-router';
@@ -20,8 +22,6 @@ import { serveTaxi } from './taxi-router';
 import { serveTracking } from './tracking-router';
 import { serveSharePage, serveTrips } from './trips-router';
 import { serveVerification } from './verification-router';
-import { serveLegalPages } from './legal-router';
-import { serveRideChecks } from './ride-check-router';
 
 export function createRouter(ctx: Context): Router {
   const router = Router();

@@ -9,9 +9,9 @@ import { getPayment } from '../service/money/payment-view';
 import { listPayouts, withdraw } from '../service/money/payouts';
 import { sayDuePaid } from '../service/money/say-paid';
 import { topUp } from '../service/money/top-up';
+import { claimUpiTopUp, startUpiTopUp } from '../service/money/upi-top-up';
 import { getWallet, listTransactions } from '../service/money/wallet';
 import type { Serve } from './serve';
-import { claimUpiTopUp, startUpiTopUp } from '../service/money/upi-top-up';
 
 export function serveMoney(ctx: Context, serve: Serve): void {
   serve('listCards', ({ userId }) => listCards(ctx, userId));

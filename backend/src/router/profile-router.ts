@@ -1,12 +1,12 @@
 import type { Context } from '../context';
 import { deleteMe, getDeletionPlan } from '../service/account/delete-account';
+import { removePhoto, setPhoto } from '../service/account/portrait';
 import {
   addContact,
   changeContact,
   listContacts,
   removeContact,
 } from '../service/profile/contacts';
-import { removePhoto, setPhoto } from '../service/account/portrait';
 import { listSavedPlaces, removeSavedPlace, savePlace } from '../service/profile/saved-places';
 import { getStats } from '../service/profile/stats';
 import type { Serve } from './serve';

@@ -15,9 +15,9 @@ import { networkOf } from '../middleware/network-of';
 import { receivePhoto } from '../middleware/receive-photo';
 import { parseInput } from '../refusal/parse-input';
 import { Refusal } from '../refusal/refusal';
+import type { IdempotencyKey } from '../service/requests/create-once';
 import type { Caller } from '../service/user/sessions';
 import { requireStaff } from '../service/user/standing';
-import type { IdempotencyKey } from '../service/requests/create-once';
 
 const MAX_KEY_LENGTH = 200;
 

@@ -7,6 +7,7 @@ import {
   refundReportedPayment,
   upholdReportedClaim,
 } from '../service/staff/decide-money';
+import { confirmUpiTopUp, rejectUpiTopUp } from '../service/staff/decide-top-ups';
 import { getReportCase, listOpenReports } from '../service/staff/report-cases';
 import { answerReport, closeReportedTrip } from '../service/staff/resolve-report';
 import {
@@ -30,7 +31,6 @@ import {
   claimPayout,
 } from '../service/staff/transfers';
 import type { Serve } from './serve';
-import { confirmUpiTopUp, rejectUpiTopUp } from '../service/staff/decide-top-ups';
 
 export function serveStaff(ctx: Context, serve: Serve): void {
   serve('getDeskCounts', ({ userId }) => getDeskCounts(ctx, userId));

@@ -22,8 +22,8 @@ import {
   upiCaseSchema,
   userCaseSchema,
 } from '../schemas/staff';
-import type { Endpoints } from './endpoint';
 import { expiryDateSchema } from '../schemas/verification';
+import type { Endpoints } from './endpoint';
 
 export const staffEndpoints = {
   getDeskCounts: {

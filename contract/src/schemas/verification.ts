@@ -1,9 +1,9 @@
 import { z } from 'zod';
 import { hasKnownState, hasLetterForDigit, normalisePlate } from '../rules/plate';
+import { toIsoDate } from '../rules/typed-date';
 import { cleanTypedText } from '../rules/typed-text';
 import { verificationStatusSchema } from './account';
 import { dateSchema, idSchema, normalised, text, timestampSchema } from './common';
-import { toIsoDate } from '../rules/typed-date';
 
 export const vehicleClassSchema = z.enum(['mini', 'sedan', 'suv']);
 export type VehicleClass = z.infer<typeof vehicleClassSchema>;

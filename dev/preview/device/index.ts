@@ -8,8 +8,8 @@ import { files } from './files';
 import { links } from './links';
 import { location } from './location';
 import { notifications } from './notifications';
-import { photos } from './photos';
 import { startOfferRing } from './offer-ring';
+import { photos } from './photos';
 
 function doNothing(): void {}
 

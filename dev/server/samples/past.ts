@@ -3,18 +3,18 @@ import type { Context } from '@humraah/backend/context';
 import { bookSeats } from '@humraah/backend/service/carpool/book-seats';
 import { completeRide } from '@humraah/backend/service/carpool/complete-ride';
 import { listRideBookings } from '@humraah/backend/service/carpool/get-bookings';
-import { startRide } from '@humraah/backend/service/trips/start-ride';
 import { markReceived } from '@humraah/backend/service/money/mark-received';
 import { acceptOffer } from '@humraah/backend/service/taxi/answer-offer';
 import { arriveAtPickup } from '@humraah/backend/service/taxi/arrive';
 import { bookTaxi } from '@humraah/backend/service/taxi/book-taxi';
 import { endTaxiTrip } from '@humraah/backend/service/taxi/end-trip';
-import { identifyCaller, openSession } from '@humraah/backend/service/user/sessions';
 import { setPresence } from '@humraah/backend/service/taxi/presence';
 import { createQuote } from '@humraah/backend/service/taxi/quote-trip';
 import { startTaxiTrip } from '@humraah/backend/service/taxi/start-trip';
-import { takePings } from '@humraah/backend/service/trips/take-pings';
 import { rateTrip } from '@humraah/backend/service/trips/ratings';
+import { startRide } from '@humraah/backend/service/trips/start-ride';
+import { takePings } from '@humraah/backend/service/trips/take-pings';
+import { identifyCaller, openSession } from '@humraah/backend/service/user/sessions';
 import {
   addIstDays,
   decodePolyline,

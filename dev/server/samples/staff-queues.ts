@@ -1,9 +1,10 @@
 import type { Context } from '@humraah/backend/context';
+import { deleteMe } from '@humraah/backend/service/account/delete-account';
 import { addCard } from '@humraah/backend/service/money/cards';
 import { payNow } from '@humraah/backend/service/money/pay-now';
 import { withdraw } from '@humraah/backend/service/money/payouts';
+import { claimUpiTopUp } from '@humraah/backend/service/money/upi-top-up';
 import { getWallet } from '@humraah/backend/service/money/wallet';
-import { deleteMe } from '@humraah/backend/service/account/delete-account';
 import { suspendUser } from '@humraah/backend/service/staff/review-users';
 import { reportProblem } from '@humraah/backend/service/trips/reports';
 import { sendDocument } from '@humraah/backend/service/verification/documents';
@@ -13,7 +14,6 @@ import { drawDocument } from '../draw-document';
 import type { Cast } from './cast';
 import { daysAgo, takePastTaxi } from './past';
 import { places } from './places';
-import { claimUpiTopUp } from '@humraah/backend/service/money/upi-top-up';
 
 const COMPLAINTS = [
   'Drove while on the phone.',

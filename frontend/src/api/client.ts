@@ -1,12 +1,12 @@
 import { refusalSchema, type ApiRequest } from '@humraah/contract';
 import axios, { AxiosError, type AxiosResponse } from 'axios';
 
+import { noteServerTime } from '@/clock/server-clock';
 import { device } from '@/device/current';
 import { getLanguage } from '@/i18n';
 import { restoreSession } from '@/store/session-store';
 import { NoAnswer, Refusal } from './api-error';
 import { noteReachability } from './connection';
-import { noteServerTime } from '@/clock/server-clock';
 import { expireSession } from './session-expiry';
 
 export const TIMEOUT_MS = 15_000;

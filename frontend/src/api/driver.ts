@@ -19,13 +19,13 @@ import {
   type UseQueryResult,
 } from '@tanstack/react-query';
 
+import { serverNow } from '@/clock/server-clock';
 import { useNow } from '@/hooks/use-now';
 import { api } from './api';
 import { useMe } from './me';
 import { useWallet } from './money';
 import { notPersisted } from './query-client';
 import { driverKeys } from './query-keys';
-import { serverNow } from '@/clock/server-clock';
 
 /** For this long after a trip, its rider may still be at the car, waiting to pay. */
 const COLLECTING_MS = 10 * 60_000;

@@ -4,6 +4,7 @@
 import type { ApiRequest } from '@humraah/contract';
 import { hashKey } from '@tanstack/react-query';
 
+import { serverNow } from '@/clock/server-clock';
 import { device } from '@/device/current';
 import { navigationRef } from '@/router/navigation-ref';
 import { accountStorage } from '@/store/storage';
@@ -11,7 +12,6 @@ import type { Attempt } from '@/store/stored-shapes';
 import { createStoredValue } from '@/store/stored-value';
 import { isRefusal } from './api-error';
 import { send } from './client';
-import { serverNow } from '@/clock/server-clock';
 
 const TOO_MANY_REQUESTS = 429;
 /** The same call counts as a new one when its last try was longer ago than this. */

@@ -8,6 +8,7 @@ import type {
 } from '@humraah/contract';
 import { io, type Socket } from 'socket.io-client';
 
+import { noteServerTime } from '@/clock/server-clock';
 import { device } from '@/device/current';
 import type { Unsubscribe } from '@/device/device';
 import { getLanguage, useLanguageStore } from '@/i18n';
@@ -15,7 +16,6 @@ import { NoAnswer, Refusal } from './api-error';
 import { TIMEOUT_MS } from './client';
 import { noteReachability, onBackOnline, onForeground } from './connection';
 import { refreshAfterCall } from './refresh-after-call';
-import { noteServerTime } from '@/clock/server-clock';
 import { expireSession } from './session-expiry';
 
 const RECONNECT_AFTER_MS = 2000;

@@ -7,14 +7,14 @@ import { SafeAreaProvider } from 'react-native-safe-area-context';
 
 import { queryClient } from '@/api/query-client';
 import { ToastHost } from '@/components';
-import { WithOfflineBanner } from '@/features/server-data/offline-banner';
 import { Layer } from '@/components/overlay';
 import { installDevice } from '@/device/current';
 import type { Device } from '@/device/device';
+import { WithOfflineBanner } from '@/features/server-data/offline-banner';
+import { fonts, ThemeProvider } from '@/theme';
 import { CrashBoundary } from './crash-boundary';
 import { startApp, startScreens } from './lifecycle';
 import { SessionGate } from './session-gate';
-import { fonts, ThemeProvider } from '@/theme';
 
 /**
  * Call this once, as the entry file loads. The phone may start the app with no screen, to deliver

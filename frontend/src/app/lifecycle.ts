@@ -23,8 +23,8 @@ import { watchNotificationPermission } from '@/features/notifications/permission
 import { receivePush, registerForPush, watchNotifications } from '@/features/notifications/receive';
 import { setReminders } from '@/features/notifications/reminders';
 import { seenNotificationIds } from '@/features/notifications/seen';
-import { keepSendingSos, storedSos } from '@/features/sos/sos-outbox';
 import { keepSendingAnswers, unsentAnswers } from '@/features/ride-check/unsent-answers';
+import { keepSendingSos, storedSos } from '@/features/sos/sos-outbox';
 import { storedDuty } from '@/features/tracking/engine/duty';
 import { forgetTracking, trackWhileNeeded } from '@/features/tracking/engine/engine';
 import { missedPickups } from '@/features/tracking/engine/missed-pickups';

@@ -3,13 +3,13 @@ import { NavigationContainer } from '@react-navigation/native';
 import { createStackNavigator } from '@react-navigation/stack';
 import type { ComponentType, ReactElement } from 'react';
 
+import { openWaitingLink } from '@/features/links/open-link';
 import { WithAlertStrip } from '@/features/staff/alert-strip';
 import { useLanguage } from '@/i18n';
-import { useNavigationTheme } from '@/theme';
-import { inCurrentLanguage } from './in-current-language';
-import { openWaitingLink } from '@/features/links/open-link';
 import { navigationRef } from '@/router/navigation-ref';
 import type { StackParams, TabParams } from '@/router/routes';
+import { useNavigationTheme } from '@/theme';
+import { inCurrentLanguage } from './in-current-language';
 import { overlays, stackScreens, tabScreens } from './screens';
 import { useStackOptions } from './stack-options';
 import { TabBar } from './tab-bar';

@@ -4,8 +4,8 @@ import type { ReactElement } from 'react';
 
 import { CodePage } from '@/pages/sign-in/code/code';
 import { PhonePage } from '@/pages/sign-in/phone/phone';
-import { useNavigationTheme } from '@/theme';
 import type { SignInParams } from '@/router/routes';
+import { useNavigationTheme } from '@/theme';
 import { useStackOptions } from './stack-options';
 
 const Stack = createStackNavigator<SignInParams>();

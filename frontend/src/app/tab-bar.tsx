@@ -10,8 +10,8 @@ import { Pressable, View } from 'react-native';
 
 import { Icon, Text } from '@/components';
 import { t, useLanguage } from '@/i18n';
-import { makeStyles } from '@/theme';
 import type { TabParams } from '@/router/routes';
+import { makeStyles } from '@/theme';
 import { aboveTabs } from './screens';
 
 const ICONS: Record<keyof TabParams, LucideIcon> = {

@@ -1,6 +1,6 @@
 import type { ComponentProps, ReactElement } from 'react';
-import { Text } from './text';
 import { useAnnouncement } from '@/hooks/use-announcement';
+import { Text } from './text';
 
 /** A screen reader says this text when it appears or changes. */
 export function AnnouncedText(

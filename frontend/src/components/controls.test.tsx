@@ -3,10 +3,10 @@ import { act, renderAsync, screen, userEvent } from '@testing-library/react-nati
 import type { ReactElement } from 'react';
 import { useForm } from 'react-hook-form';
 import { z } from 'zod';
-import { Avatar, Button, FormTextField, RouteRail, Stars, Stepper, SwitchRow, TextField } from '.';
+import { NextPage } from '@/features/server-data/paged-list-view';
 import { chooseLanguage } from '@/i18n';
 import { ThemeProvider } from '@/theme';
-import { NextPage } from '@/features/server-data/paged-list-view';
+import { Avatar, Button, FormTextField, RouteRail, Stars, Stepper, SwitchRow, TextField } from '.';
 
 const show = (element: ReactElement) => renderAsync(element, { wrapper: ThemeProvider });
 

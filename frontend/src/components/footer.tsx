@@ -1,7 +1,7 @@
 import type { ReactElement, ReactNode } from 'react';
 import { View } from 'react-native';
-import { makeStyles, useTheme } from '@/theme';
 import { useBottomInset } from '@/hooks/use-bottom-inset';
+import { makeStyles, useTheme } from '@/theme';
 
 /** Pins a screen's main action to the bottom, clear of the home bar. */
 export function Footer({ children }: { children: ReactNode }): ReactElement {

@@ -1,6 +1,7 @@
 import ArrowLeft from 'lucide-react-native/icons/arrow-left';
 import type { ReactElement, ReactNode } from 'react';
 import { View } from 'react-native';
+import { useBackAction } from '@/hooks/use-back-action';
 import { t } from '@/i18n';
 import { makeStyles } from '@/theme';
 import { Column } from './column';
@@ -8,7 +9,6 @@ import { IconButton } from './icon-button';
 import { Row } from './row';
 import { Text } from './text';
 import type { HeaderProps } from './top-bar';
-import { useBackAction } from '@/hooks/use-back-action';
 
 export function Hero({
   title,

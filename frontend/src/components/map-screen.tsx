@@ -2,15 +2,15 @@ import ArrowLeft from 'lucide-react-native/icons/arrow-left';
 import { useMemo, useRef, useState, type ReactElement, type ReactNode } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { useBackAction, type BackAction } from '@/hooks/use-back-action';
+import { useBottomInset } from '@/hooks/use-bottom-inset';
+import { useKeyboardTop } from '@/hooks/use-keyboard-top';
 import { t } from '@/i18n';
 import { makeStyles, useTheme } from '@/theme';
 import { Footer } from './footer';
 import { IconButton } from './icon-button';
 import { KeyboardSafeView } from './keyboard-safe-view';
 import { RevealContext, useRevealingScroll } from './scroll-into-view';
-import { useBackAction, type BackAction } from '@/hooks/use-back-action';
-import { useBottomInset } from '@/hooks/use-bottom-inset';
-import { useKeyboardTop } from '@/hooks/use-keyboard-top';
 
 const MIN_MAP_HEIGHT = 120;
 

@@ -5,11 +5,11 @@ import Info from 'lucide-react-native/icons/info';
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import type { ReactElement } from 'react';
 import { View, type StyleProp, type ViewStyle } from 'react-native';
+import { useAnnouncement } from '@/hooks/use-announcement';
 import { makeStyles, useTheme, type Tone } from '@/theme';
 import { Button, type Action } from './button';
 import { Column } from './column';
 import { Text } from './text';
-import { useAnnouncement } from '@/hooks/use-announcement';
 
 const ICONS: Partial<Record<Tone, LucideIcon>> = {
   brand: CircleCheck,

@@ -3,8 +3,8 @@ import { createStackNavigator } from '@react-navigation/stack';
 import { act, renderAsync, screen, userEvent } from '@testing-library/react-native';
 import type { ReactElement } from 'react';
 import { AccessibilityInfo, BackHandler } from 'react-native';
-import { ConfirmDialog, Screen, Sheet, showToast, Text, ToastHost } from '.';
 import { ThemeProvider } from '@/theme';
+import { ConfirmDialog, Screen, Sheet, showToast, Text, ToastHost } from '.';
 import { Layer } from './overlay';
 
 const Stack = createStackNavigator();

@@ -2,15 +2,15 @@ import { StatusBar } from 'expo-status-bar';
 import { useRef, type ReactElement, type ReactNode, type RefObject } from 'react';
 import { ScrollView, View, type StyleProp, type ViewStyle } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { useBottomInset } from '@/hooks/use-bottom-inset';
+import { useIsInFront } from '@/hooks/use-is-in-front';
+import { usePullToRefresh } from '@/hooks/use-pull-to-refresh';
 import { makeStyles } from '@/theme';
 import { Footer } from './footer';
 import { Hero } from './hero';
 import { KeyboardSafeView } from './keyboard-safe-view';
 import { RevealContext, useRevealingScroll } from './scroll-into-view';
 import { TopBar, type HeaderProps } from './top-bar';
-import { useBottomInset } from '@/hooks/use-bottom-inset';
-import { useIsInFront } from '@/hooks/use-is-in-front';
-import { usePullToRefresh } from '@/hooks/use-pull-to-refresh';
 
 interface ScreenProps extends HeaderProps {
   children?: ReactNode;

@@ -8,6 +8,7 @@ import { useEffect, useEffectEvent, useRef, type ReactElement, type ReactNode } 
 import { BackHandler, Keyboard, Pressable, StyleSheet, View } from 'react-native';
 import Animated, { FadeIn, FadeOut } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { useBottomInset } from '@/hooks/use-bottom-inset';
 import { t } from '@/i18n';
 import { makeStyles, useTheme } from '@/theme';
 import { AnnouncedText } from './announced-text';
@@ -18,7 +19,6 @@ import { Overlay } from './overlay';
 import { Row } from './row';
 import { RevealContext, useRevealingScroll } from './scroll-into-view';
 import { Text } from './text';
-import { useBottomInset } from '@/hooks/use-bottom-inset';
 
 const FADE_MS = 160;
 

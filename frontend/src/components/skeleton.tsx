@@ -1,12 +1,12 @@
 import type { ReactElement } from 'react';
 import type { DimensionValue } from 'react-native';
 import Animated, { useAnimatedStyle } from 'react-native-reanimated';
+import { useLoop } from '@/hooks/use-loop';
 import { t } from '@/i18n';
 import { useTheme } from '@/theme';
 import { Card } from './card';
 import { Column } from './column';
 import { Row } from './row';
-import { useLoop } from '@/hooks/use-loop';
 
 const BREATH_MS = 1400;
 

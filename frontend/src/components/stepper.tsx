@@ -2,11 +2,11 @@ import Minus from 'lucide-react-native/icons/minus';
 import Plus from 'lucide-react-native/icons/plus';
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
+import { announce } from '@/hooks/use-announcement';
 import { t } from '@/i18n';
 import { IconButton } from './icon-button';
 import { Row } from './row';
 import { Text } from './text';
-import { announce } from '@/hooks/use-announcement';
 
 interface StepperProps {
   /** This tells a screen reader what is being counted. */

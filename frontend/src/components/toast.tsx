@@ -4,12 +4,12 @@ import { useEffect, type ReactElement } from 'react';
 import { Portal, Snackbar } from 'react-native-paper';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { create } from 'zustand';
+import { announce } from '@/hooks/use-announcement';
 import { makeStyles, useTheme } from '@/theme';
 import type { Action } from './button';
 import { Row } from './row';
 import { Text } from './text';
 import { Touchable } from './touchable';
-import { announce } from '@/hooks/use-announcement';
 
 const SHORT_MS = 3500;
 const LONG_MS = 7000;

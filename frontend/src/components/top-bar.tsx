@@ -3,11 +3,11 @@ import type { ReactElement, ReactNode } from 'react';
 import { View } from 'react-native';
 import { Appbar } from 'react-native-paper';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { useBackAction, type BackAction } from '@/hooks/use-back-action';
 import { t } from '@/i18n';
 import { makeStyles } from '@/theme';
 import { IconButton } from './icon-button';
 import { Text } from './text';
-import { useBackAction, type BackAction } from '@/hooks/use-back-action';
 
 export interface HeaderProps {
   title?: string;

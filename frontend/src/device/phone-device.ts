@@ -11,12 +11,12 @@ import { links } from './adapters/links';
 import { location } from './adapters/location';
 import { watchNetwork } from './adapters/network';
 import { notifications } from './adapters/notifications';
+import { startOfferRing } from './adapters/offer-ring';
 import { photos } from './adapters/photos';
 import { secureStorage } from './adapters/secure-storage';
 import { DateTimePicker } from './date-time-picker/date-time-picker';
 import type { Device } from './device';
 import { PhoneMap } from './map/phone-map';
-import { startOfferRing } from './adapters/offer-ring';
 
 export interface PhoneSettings {
   apiUrl: string;

@@ -8,9 +8,9 @@ import {
 import type { PermissionStatus } from '@humraah/frontend/src/device/device';
 import type { Browser, Page } from 'playwright-core';
 
-import { prepareScreenshots, SCREENSHOTS_DIR } from './screenshot';
 import { collectConsoleProblems } from './console-problems';
 import { createPageActions } from './page-actions';
+import { prepareScreenshots, SCREENSHOTS_DIR } from './screenshot';
 import { advanceServerClock, samplePerson } from './server';
 
 const ACTION_TIMEOUT_MS = 20_000;

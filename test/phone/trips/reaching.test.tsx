@@ -1,3 +1,4 @@
+import { send } from '@humraah/dev-server/client/http';
 import type { Person } from '@humraah/dev-server/client/person';
 
 import { acceptTrip, bookTaxi, goOnline } from '../../steps/taxi';
@@ -17,7 +18,6 @@ import {
   serverUrl,
   tap,
 } from '../harness';
-import { send } from '@humraah/dev-server/client/http';
 
 async function launchOnAssignedTrip({ allowsCalls = true } = {}) {
   const [rider, driver] = [await aUser(), await anApprovedUser({ allowsCalls })];

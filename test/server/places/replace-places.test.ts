@@ -1,8 +1,8 @@
+import { replaceSearchIndex } from '@humraah/backend/dao/place-index-dao';
 import type { MapPlace } from '@humraah/backend/map/places/map-place';
 import { readPlaces } from '@humraah/backend/map/places/read-places';
 import { replacePlaces } from '@humraah/backend/map/places/replace-places';
 import { buildSearchIndex } from '@humraah/backend/map/places/search-index';
-import { replaceSearchIndex } from '@humraah/backend/dao/place-index-dao';
 import { afterEach, beforeEach, expect, it } from 'vitest';
 import { aUser, db, indiranagar, koramangala, mysuru, resetServer } from '../harness';
 

@@ -1,6 +1,6 @@
 import { erasePingsAndChats } from '@humraah/backend/dao/kept-for-alert-dao';
-import { identifyCaller } from '@humraah/backend/service/user/sessions';
 import { createPingWriter } from '@humraah/backend/service/tracking/ping-writer';
+import { identifyCaller } from '@humraah/backend/service/user/sessions';
 import { beforeEach, describe, expect, it } from 'vitest';
 import {
   anAssignedTrip,

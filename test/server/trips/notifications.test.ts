@@ -1,4 +1,5 @@
 import type { AppNotification } from '@humraah/contract';
+import { send } from '@humraah/dev-server/client/http';
 import { afterEach, beforeEach, describe, expect, it } from 'vitest';
 import {
   acceptTrip,
@@ -9,7 +10,6 @@ import {
   server,
   type TestPerson,
 } from '../harness';
-import { send } from '@humraah/dev-server/client/http';
 
 beforeEach(resetServer);
 

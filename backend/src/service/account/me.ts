@@ -2,9 +2,9 @@ import type { User, UserChanges } from '@humraah/contract';
 import type { Context } from '../../context';
 import { resetUnclaimedPayouts } from '../../dao/payout-dao';
 import { getUser, saveCallConsent, updateProfile } from '../../dao/user-dao';
-import { reviewNewName } from '../verification/review-again';
 import { lockExistingUser } from '../user/standing';
 import { toUser } from '../user/user-view';
+import { reviewNewName } from '../verification/review-again';
 
 export async function getMe(ctx: Context, userId: string): Promise<User> {
   return toUser(await getUser(ctx.db, userId));

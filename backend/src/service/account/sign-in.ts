@@ -5,11 +5,11 @@ import type { Context } from '../../context';
 import { deleteCode, lockCode, saveCode, spendAttempt } from '../../dao/sign-in-code-dao';
 import { saveUserLanguage } from '../../dao/user-dao';
 import { Refusal } from '../../refusal/refusal';
+import { openSession } from '../user/sessions';
+import { toUser } from '../user/user-view';
 import { refundAllowances, spendCodeAllowances } from './code-allowances';
 import { keyedHash } from './keyed-hash';
 import { openAccount } from './returning-number';
-import { openSession } from '../user/sessions';
-import { toUser } from '../user/user-view';
 
 export async function requestCode(
   ctx: Context,

@@ -27,12 +27,12 @@ import { awaitSeatCharge } from '../money/seats';
 import { createOnce, type IdempotencyKey } from '../requests/create-once';
 import { lockUserInGoodStanding } from '../user/standing';
 import type { RideBooking } from './booking-status';
-import { notifyHost } from './notify-sides';
 import { quoteMini } from './compare-taxi';
 import { bookingCharges, chargeAndConfirm } from './confirm-booking';
 import { getBooking } from './get-bookings';
 import { matchJourney, type JourneyMatch } from './match-journey';
 import { nameBoardingPoints } from './name-boarding-points';
+import { notifyHost } from './notify-sides';
 import { emitRideStatus, refusalForStatus } from './ride-status';
 
 /** An end that has moved by less than this is still the place that the passenger saw. */

@@ -6,10 +6,10 @@ import { updateRideTerms, type RideRow } from '../../dao/ride-dao';
 import { addToSearch, removeFromSearch } from '../../dao/ride-search-dao';
 import { Refusal } from '../../refusal/refusal';
 import { lockUserInGoodStanding, requireWomanRecord } from '../user/standing';
-import { notifyPassenger } from './notify-sides';
 import { rejectRequestsThatNoLongerFit } from './confirm-booking';
 import { getRide } from './get-rides';
 import { notifyMatchingAlerts } from './notify-alerts';
+import { notifyPassenger } from './notify-sides';
 import { reportOpening } from './report-opening';
 import {
   emitRideStatus,

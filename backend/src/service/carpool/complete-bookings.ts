@@ -12,8 +12,8 @@ import type { RideRow } from '../../dao/ride-dao';
 import type { Deadline } from '../../sweep/deadline';
 import { releaseSeats, type SeatRelease } from '../money/seats';
 import { lockBooking, moveBooking } from './booking-status';
-import { notifyPassenger } from './notify-sides';
 import { judgeBooking, type RideTrace } from './judge-booking';
+import { notifyPassenger } from './notify-sides';
 import { bookedMatchOf, loadRideTrace } from './ride-trace';
 
 const LOOK_AGAIN_S = 60;

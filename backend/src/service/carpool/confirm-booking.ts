@@ -6,8 +6,8 @@ import { lockRideOfCharge, type RideRow } from '../../dao/ride-dao';
 import { Refusal } from '../../refusal/refusal';
 import { chargeSeats, type SeatBill, type SeatChargeListener } from '../money/seats';
 import { lockBooking, moveBooking, type RideBooking } from './booking-status';
-import { notifyHost, notifyPassenger } from './notify-sides';
 import { closeBooking } from './close-booking';
+import { notifyHost, notifyPassenger } from './notify-sides';
 
 /** Charges a request and confirms it. A card answers later, and the seats are held until then. */
 export async function chargeAndConfirm(

@@ -4,9 +4,9 @@ import { findBooking, listBookingsOfRides, type BookingRow } from '../../dao/boo
 import { findRide } from '../../dao/ride-dao';
 import { listUsers } from '../../dao/user-dao';
 import { Refusal } from '../../refusal/refusal';
-import { toPublicUser } from '../user/user-view';
 import { listPaymentsByTrip } from '../money/payment-view';
 import { onePage } from '../requests/paging';
+import { toPublicUser } from '../user/user-view';
 
 export async function getBooking(ctx: Context, viewerId: string, id: string): Promise<Booking> {
   const booking = await findBooking(ctx.db, id);

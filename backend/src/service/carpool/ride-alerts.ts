@@ -4,8 +4,8 @@ import type { Context } from '../../context';
 import { deleteAlert, insertAlert, listAlertsFrom } from '../../dao/ride-alert-dao';
 import { findRide, type RideRow } from '../../dao/ride-dao';
 import { Refusal } from '../../refusal/refusal';
-import { lockExistingUser, requireWomanRecord } from '../user/standing';
 import { onePage } from '../requests/paging';
+import { lockExistingUser, requireWomanRecord } from '../user/standing';
 import { matchJourney, type JourneyMatch } from './match-journey';
 import { isRideOpenTo } from './women-only';
 

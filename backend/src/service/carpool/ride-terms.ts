@@ -12,10 +12,10 @@ import type { Context } from '../../context';
 import { violates, type Db } from '../../dao/db';
 import type { RideTerms } from '../../dao/ride-dao';
 import type { UserRow } from '../../dao/user-dao';
-import { Refusal } from '../../refusal/refusal';
-import { requireApprovedVehicle } from '../user/standing';
-import { routeTrip } from '../places/route-trip';
 import { lineOf, toCourse } from '../../map/course';
+import { Refusal } from '../../refusal/refusal';
+import { routeTrip } from '../places/route-trip';
+import { requireApprovedVehicle } from '../user/standing';
 
 export type RideRoute = Pick<
   RideTerms,

@@ -11,9 +11,9 @@ import { Refusal } from '../../refusal/refusal';
 import { makeSeatsPayable } from '../money/seats';
 import { shareWithContacts } from '../tracking/share-with-contacts';
 import { lockUserInGoodStanding, requireApprovedVehicle } from '../user/standing';
-import { notifyPassenger } from './notify-sides';
 import { closeBooking } from './close-booking';
 import { toSeatBill } from './confirm-booking';
+import { notifyPassenger } from './notify-sides';
 import { emitRideStatus, moveRide, refusalForStatus } from './ride-status';
 
 /** Starts a locked ride, rejects its open requests, and bills its cash and UPI bookings. */

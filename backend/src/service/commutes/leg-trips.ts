@@ -3,8 +3,8 @@ import { fallbackAt, isOnOffer, judgePickupTime, type Quote } from '@humraah/con
 import { max } from 'date-fns/max';
 import type { Context } from '../../context';
 import { listLiveBookingsOfPassenger, type BookingRow } from '../../dao/booking-dao';
-import type { Tx } from '../../dao/db';
 import type { LegRow } from '../../dao/commute-leg-dao';
+import type { Tx } from '../../dao/db';
 import { linkBookingToLeg, linkTaxiToLeg } from '../../dao/leg-trip-dao';
 import { lockLatestTaxiTrip } from '../../dao/rebooked-trip-dao';
 import type { TaxiTripRow } from '../../dao/taxi-trip-dao';

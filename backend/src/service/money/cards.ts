@@ -10,9 +10,9 @@ import {
 } from '../../dao/card-dao';
 import type { Db } from '../../dao/db';
 import { Refusal } from '../../refusal/refusal';
+import { onePage } from '../requests/paging';
 import { lockExistingUser } from '../user/standing';
 import { toUser } from '../user/user-view';
-import { onePage } from '../requests/paging';
 import { PROCESSOR_TIMEOUT_MS, requireProcessor } from './ask-processor';
 
 const MAX_CARDS = 10;

@@ -4,12 +4,12 @@ import type { Context } from '../../context';
 import type { Tx } from '../../dao/db';
 import { lockPayment, type PaymentRow } from '../../dao/payment-dao';
 import { listOperatorUpiViewsAfter } from '../../dao/payment-view-dao';
+import { listPendingClaims, listReferencesOf, type TopUpClaimRow } from '../../dao/upi-top-up-dao';
 import { Refusal } from '../../refusal/refusal';
 import { readCursor, ROWS_TO_FETCH, toPage } from '../requests/paging';
+import { paidTwiceSince } from './paid-twice';
 import { changePayment, stateOf } from './payment-record';
 import { toPayment } from './payment-view';
-import { listPendingClaims, listReferencesOf, type TopUpClaimRow } from '../../dao/upi-top-up-dao';
-import { paidTwiceSince } from './paid-twice';
 import { createTopUp, creditTopUp } from './top-up';
 
 /** Lists the dues and top-ups that payers are sending to the operator's UPI ID, oldest first. */

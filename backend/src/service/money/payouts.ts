@@ -21,10 +21,10 @@ import {
 } from '../../dao/payout-dao';
 import { getWalletRow } from '../../dao/wallet-dao';
 import { Refusal } from '../../refusal/refusal';
-import { lockExistingUser } from '../user/standing';
 import { notify } from '../notifications/notify';
 import { createOnce, type IdempotencyKey } from '../requests/create-once';
 import { readCursor, readSeqCursor, ROWS_TO_FETCH, toPage } from '../requests/paging';
+import { lockExistingUser } from '../user/standing';
 import { splitEarnings } from './earning-holds';
 import { payOut } from './move-wallet-money';
 

@@ -9,8 +9,8 @@ import { listDues, listOpenDues } from './dues';
 import { writeOffDebt } from './earlier-debts';
 import { creditHeldEarning } from './earning-holds';
 import { creditWallet, debitWallet } from './move-wallet-money';
-import { changePayment, createPayment, stateOf, tripOf } from './payment-record';
 import { overtakeUpi } from './paid-twice';
+import { changePayment, createPayment, stateOf, tripOf } from './payment-record';
 
 /** Pays all of it from the payer's wallet, or returns false and changes nothing. */
 export async function payFromWallet(ctx: Context, tx: Tx, payment: PaymentRow): Promise<boolean> {

@@ -17,10 +17,10 @@ import {
 import { lockWallet } from '../../dao/wallet-dao';
 import { openClaim } from './claims';
 import { listOpenDues } from './dues';
+import { overtakeUpi } from './paid-twice';
 import { payByCard } from './pay-by-card';
 import { changePayment, createPayment, stateOf } from './payment-record';
 import { billWallet, leaveDue, payFromWallet, payPartFromWallet } from './settle';
-import { overtakeUpi } from './paid-twice';
 
 export interface TaxiBill {
   tripId: string;

@@ -1,14 +1,14 @@
 import { sumPaise, type Page, type Wallet, type WalletTxn } from '@humraah/contract';
+import { subDays } from 'date-fns/subDays';
 import type { Context } from '../../context';
 import { listPaymentViewsToPay, listPaymentViewsToReceive } from '../../dao/payment-view-dao';
+import { listOpenTopUps } from '../../dao/upi-top-up-dao';
 import { getWalletSummary, listWalletTxnsBefore, type WalletTxnRow } from '../../dao/wallet-dao';
 import { readSeqCursor, ROWS_TO_FETCH, toPage } from '../requests/paging';
 import { listDues } from './dues';
 import { splitEarnings } from './earning-holds';
 import { tripOf } from './payment-record';
 import { toPayment } from './payment-view';
-import { subDays } from 'date-fns/subDays';
-import { listOpenTopUps } from '../../dao/upi-top-up-dao';
 
 /**
  * The list is limited because cash fares that nobody marks stay pending for ever. Older ones are

@@ -1,9 +1,9 @@
 import type { LatLon, Place } from '@humraah/contract';
+import type { Context } from '../../context';
 import type { Db } from '../../dao/db';
 import type { Fix } from '../../dao/ping-dao';
 import { findNearestPlaces } from '../../dao/place-dao';
 import { namePosition } from '../../map/places/name-position';
-import type { Context } from '../../context';
 
 /** This many neighbours are enough to reach past a row of shops to the landmark beside them. */
 const NEIGHBOUR_COUNT = 25;

@@ -7,8 +7,8 @@ import {
 import type { Context } from '../../context';
 import { deleteContact, insertContact, listContactsOf, saveAutoShare } from '../../dao/contact-dao';
 import { Refusal } from '../../refusal/refusal';
-import { lockExistingUser } from '../user/standing';
 import { onePage } from '../requests/paging';
+import { lockExistingUser } from '../user/standing';
 
 export async function listContacts(ctx: Context, userId: string): Promise<Page<EmergencyContact>> {
   return onePage(await listContactsOf(ctx.db, userId));

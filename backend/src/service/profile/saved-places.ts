@@ -2,8 +2,8 @@ import { matchesWording, type Page, type SavedPlace, type Wording } from '@humra
 import type { Context } from '../../context';
 import { deleteSavedPlace, listPlacesSavedBy, upsertSavedPlace } from '../../dao/saved-place-dao';
 import { Refusal } from '../../refusal/refusal';
-import { lockExistingUser } from '../user/standing';
 import { onePage } from '../requests/paging';
+import { lockExistingUser } from '../user/standing';
 
 const MAX_SAVED_PLACES = 20;
 /** Another place with one of these names would look like a second Home or Work. */

@@ -5,10 +5,10 @@ import { lockUser } from '../../dao/user-dao';
 import { findOwnVehicle, isVehicleInUse, listPlateHolders } from '../../dao/vehicle-dao';
 import type { DocumentRow } from '../../dao/verification-dao';
 import { Refusal } from '../../refusal/refusal';
+import { stopDrivingAndHosting } from '../account/stop-driving';
 import { notify } from '../notifications/notify';
 import { removeLockedVehicle } from '../verification/vehicles';
 import { logAction } from './log-action';
-import { stopDrivingAndHosting } from '../account/stop-driving';
 
 /** `releasePlate` may cancel the seller's rides, and the lock order puts those before any user. */
 export async function lockTripsOfSeller(tx: Tx, { vehicleId }: DocumentRow): Promise<void> {

@@ -21,10 +21,10 @@ import { listTripCharges, type PaymentViewRow } from '../../dao/payment-view-dao
 import { getUser, type UserRow } from '../../dao/user-dao';
 import { findVehicle } from '../../dao/vehicle-dao';
 import { Refusal } from '../../refusal/refusal';
-import { toPublicUser } from '../user/user-view';
-import { readCursor, ROWS_TO_FETCH, toPage } from '../requests/paging';
 import { stateOf } from '../money/payment-record';
+import { readCursor, ROWS_TO_FETCH, toPage } from '../requests/paging';
 import { toReport } from '../trips/reports';
+import { toPublicUser } from '../user/user-view';
 
 export async function listOpenReports(
   ctx: Context,

@@ -1,4 +1,6 @@
 import { isUndated, type DocumentCase, type Page, type ParsedInputOf } from '@humraah/contract';
+import { max } from 'date-fns/max';
+import { min } from 'date-fns/min';
 import { z } from 'zod';
 import type { Context } from '../../context';
 import { violates, type Db } from '../../dao/db';
@@ -13,18 +15,16 @@ import {
   type DocumentRow,
 } from '../../dao/verification-dao';
 import { Refusal } from '../../refusal/refusal';
+import { stopDrivingAndHosting } from '../account/stop-driving';
 import { decideWomanRecord, reopenWomanRecord } from '../account/woman-record';
 import { notify } from '../notifications/notify';
 import { readCursor, ROWS_TO_FETCH, toPage } from '../requests/paging';
 import { toPublicUser } from '../user/user-view';
 import { toVerification } from '../verification/documents';
+import { deleteOtherCopies, expiryTimeOf, listReminderTimes } from '../verification/renewals';
 import { refreshVerification } from '../verification/status';
 import { logAction } from './log-action';
 import { lockTripsOfSeller, releasePlate } from './release-plate';
-import { max } from 'date-fns/max';
-import { min } from 'date-fns/min';
-import { stopDrivingAndHosting } from '../account/stop-driving';
-import { deleteOtherCopies, expiryTimeOf, listReminderTimes } from '../verification/renewals';
 
 export async function listPendingDocuments(
   ctx: Context,

@@ -8,8 +8,8 @@ import { isTopUpReference } from '../../dao/upi-top-up-dao';
 import { getUser } from '../../dao/user-dao';
 import { Refusal } from '../../refusal/refusal';
 import { confirmOperatorUpiPayment } from '../money/operator-upi';
-import { assignPayout, recordPayoutSent, changePayoutUpiId } from '../money/payouts';
 import { stateOf } from '../money/payment-record';
+import { assignPayout, recordPayoutSent, changePayoutUpiId } from '../money/payouts';
 import { reopenDue } from '../money/say-paid';
 import { logAction } from './log-action';
 

@@ -8,12 +8,12 @@ import {
   type TaxiTripRow,
 } from '../../dao/taxi-trip-dao';
 import { findWaitingSince } from './judge-pickup';
-import { moveTrip } from './trip-status';
 import { emitTaxiStatus, notifyRider } from './notify-sides';
 import { readApproach } from './read-approach';
 import { textCarToGuest } from './text-guest';
 import { requireDriversTrip } from './trip-access';
 import { isFetchedBy } from './trip-rules';
+import { moveTrip } from './trip-status';
 import { findTripsVehicle, getTaxiTrip } from './trip-view';
 
 /**

@@ -15,12 +15,12 @@ import { billCancellationFee } from '../money/taxi-bills';
 import { toTaxiBill } from './bill';
 import { askNextDriverAfterCommit, searchFrom, withdrawOffer } from './dispatch';
 import { judgeNoShow } from './judge-pickup';
-import { moveTrip, requireMove } from './trip-status';
 import { notifyDriver, notifyRider } from './notify-sides';
 import { readApproach, type ApproachPing } from './read-approach';
 import { textGuestCarIsNotComing } from './text-guest';
 import { requireOwnTrip, requireTrip } from './trip-access';
 import { cancelFeePaise, generatePin, driverOf, dropOffOf, isFetchedBy } from './trip-rules';
+import { moveTrip, requireMove } from './trip-status';
 import { toTaxiTrip } from './trip-view';
 
 type CancelInput = ParsedInputOf<'cancelTaxiTrip'>;

@@ -7,9 +7,9 @@ import { lockTaxiTrip, saveTripProgress, type TaxiTripRow } from '../../dao/taxi
 import { startWatch } from '../../dao/trip-watch-dao';
 import { Refusal } from '../../refusal/refusal';
 import { shareWithContacts } from '../tracking/share-with-contacts';
-import { moveTrip, requireMove } from './trip-status';
 import { emitTaxiStatus, notifyRider } from './notify-sides';
 import { requireDriversTrip } from './trip-access';
+import { moveTrip, requireMove } from './trip-status';
 import { getTaxiTrip } from './trip-view';
 
 export async function startTaxiTrip(

@@ -1,11 +1,11 @@
 import { distanceM, sliceLine, WAITING_WITHIN_M, type Eta, type LatLon } from '@humraah/contract';
 import { differenceInSeconds } from 'date-fns/differenceInSeconds';
 import type { Context } from '../../context';
-import { findStopReachedAt, type TrackedTrip } from '../../dao/tracked-trip-dao';
 import type { Fix } from '../../dao/ping-dao';
+import { findStopReachedAt, type TrackedTrip } from '../../dao/tracked-trip-dao';
 import { secondsAt } from '../../map/timeline';
-import type { PlannedRoute, Waypoint } from './planned-route';
 import { findLiveRoute, type LiveRoute } from './live-route';
+import type { PlannedRoute, Waypoint } from './planned-route';
 import { distanceToStopM } from './stop-point';
 import { isAhead, presumeProgress } from './waypoints';
 

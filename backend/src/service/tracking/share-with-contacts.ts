@@ -5,8 +5,8 @@ import type { Tx } from '../../dao/db';
 import { countValidSms } from '../../dao/sms-dao';
 import { getUser } from '../../dao/user-dao';
 import { findVehicle } from '../../dao/vehicle-dao';
-import { findOrCreateTripUrl } from '../user/share-links';
 import { queueSms } from '../notifications/sms-outbox';
+import { findOrCreateTripUrl } from '../user/share-links';
 
 /** Without a limit, starting and cancelling empty rides would flood a stranger's phone. */
 const MAX_RECENT_TEXTS = 4 * MAX_EMERGENCY_CONTACTS;

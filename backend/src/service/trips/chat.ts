@@ -12,9 +12,9 @@ import {
 import { deleteMessageNotification } from '../../dao/notification-dao';
 import { getUser, type UserRow } from '../../dao/user-dao';
 import { Refusal } from '../../refusal/refusal';
-import { toPublicUser } from '../user/user-view';
 import { notify } from '../notifications/notify';
 import { onePage, readSeqCursor, ROWS_TO_FETCH, toPage } from '../requests/paging';
+import { toPublicUser } from '../user/user-view';
 import { getOwnTrip, type OwnTrip } from './own-trip';
 
 export async function getChat(ctx: Context, userId: string, tripRef: string): Promise<Chat> {

@@ -11,9 +11,9 @@ import { z } from 'zod';
 import type { Context } from '../../context';
 import { summariseBookings, type HostingRow } from '../../dao/booking-dao';
 import { listLiveTripRows, type TripListRow } from '../../dao/trip-list-dao';
-import { toPublicUser } from '../user/user-view';
 import { sumEarnings } from '../carpool/ride-earnings';
 import { onePage, readCursor, ROWS_TO_FETCH, toPage } from '../requests/paging';
+import { toPublicUser } from '../user/user-view';
 
 const tripKeySchema = z.tuple([timestampSchema, z.int(), idSchema]);
 

@@ -4,11 +4,11 @@ import { deletePhoto, insertPhoto } from '../../dao/photo-dao';
 import { findOwnVehicle } from '../../dao/vehicle-dao';
 import { insertDocument, listDocumentsOf, type DocumentRow } from '../../dao/verification-dao';
 import { Refusal } from '../../refusal/refusal';
-import { lockExistingUser } from '../user/standing';
-import { encodePhoto } from '../user/encode-photo';
 import { onePage } from '../requests/paging';
-import { refreshVerification } from './status';
+import { encodePhoto } from '../user/encode-photo';
+import { lockExistingUser } from '../user/standing';
 import { listCopies } from './renewals';
+import { refreshVerification } from './status';
 
 export async function listDocuments(ctx: Context, userId: string): Promise<Page<Verification>> {
   return onePage((await listDocumentsOf(ctx.db, userId)).map(toVerification));

@@ -3,8 +3,8 @@ import type { Context } from '../../context';
 import type { Tx } from '../../dao/db';
 import type { UserRow } from '../../dao/user-dao';
 import { listDocumentsOf, requeueDocuments } from '../../dao/verification-dao';
-import { refreshVerification } from './status';
 import { keepOneCopy } from './renewals';
+import { refreshVerification } from './status';
 
 /**
  * The verified badge vouches for a name, so a new name sends the ID back for review. Until the user

@@ -18,10 +18,10 @@ import {
 } from '../../dao/vehicle-dao';
 import { deleteRcOf, insertDocument } from '../../dao/verification-dao';
 import { Refusal } from '../../refusal/refusal';
-import { lockExistingUser } from '../user/standing';
 import { onePage } from '../requests/paging';
-import { refreshVerification } from './status';
+import { lockExistingUser } from '../user/standing';
 import { keepOneCopy } from './renewals';
+import { refreshVerification } from './status';
 
 export async function listVehicles(ctx: Context, userId: string): Promise<Page<Vehicle>> {
   return onePage(await listOwnVehicles(ctx.db, userId));

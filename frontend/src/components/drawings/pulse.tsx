@@ -1,8 +1,8 @@
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import Animated, { useAnimatedStyle, type SharedValue } from 'react-native-reanimated';
-import { makeStyles } from '@/theme';
 import { useLoop } from '@/hooks/use-loop';
+import { makeStyles } from '@/theme';
 
 const WAVE_MS = 2700;
 /** The waves start apart, so that they show as three rings when motion is reduced. */

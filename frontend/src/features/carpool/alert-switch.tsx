@@ -2,10 +2,10 @@ import BellPlus from 'lucide-react-native/icons/bell-plus';
 import BellRing from 'lucide-react-native/icons/bell-ring';
 import type { ReactElement } from 'react';
 
-import { Button, Notice } from '@/components';
 import { api } from '@/api/api';
 import { useRideAlerts, type RideSearch } from '@/api/carpool';
 import { useAction } from '@/api/use-action';
+import { Button, Notice } from '@/components';
 import { device } from '@/device/current';
 import { t } from '@/i18n';
 import { isSameJourney } from '@/store/recent-searches-store';

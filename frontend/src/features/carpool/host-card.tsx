@@ -3,8 +3,8 @@ import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 
 import { Button, Card, Column, Divider, Text } from '@/components';
-import { t } from '@/i18n';
 import { PersonRow } from '@/features/trips';
+import { t } from '@/i18n';
 
 /** Shows the host, their vehicle and their note to passengers. */
 export function HostCard({

@@ -1,11 +1,11 @@
 import { formatRupees, istMoment, type MatchedRide } from '@humraah/contract';
 import type { ReactElement } from 'react';
 
+import type { RideSearch } from '@/api/carpool';
 import { Card, Column, RatingLabel, Row, Text } from '@/components';
 import { UserAvatar } from '@/features/photos/user-avatar';
-import type { RideSearch } from '@/api/carpool';
-import { t } from '@/i18n';
 import { nameVehicle } from '@/features/trips/names';
+import { t } from '@/i18n';
 import { describeDeparture } from './describe-match';
 import { openRide } from './open-carpool';
 import { MatchEnds } from './ride-stops';

@@ -2,8 +2,8 @@ import type { CarpoolRide, RideMatch } from '@humraah/contract';
 import type { ReactElement, ReactNode } from 'react';
 
 import { RouteRail } from '@/components';
-import { formatTimeOn } from './format-time-on';
 import { describeBoarding, describeLeaving, stopsOfMatch } from './describe-match';
+import { formatTimeOn } from './format-time-on';
 
 interface RideStopsProps {
   ride: CarpoolRide;

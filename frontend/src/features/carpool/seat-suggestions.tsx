@@ -3,9 +3,9 @@ import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import Users from 'lucide-react-native/icons/users';
 import type { ReactElement } from 'react';
 
+import { useSeatSuggestions, type Journey } from '@/api/carpool';
 import { Column, Icon, IconTile, MenuGroup, MenuRow, Text, Touchable } from '@/components';
 import { UserAvatar } from '@/features/photos/user-avatar';
-import { useSeatSuggestions, type Journey } from '@/api/carpool';
 import { t } from '@/i18n';
 import { formatTime } from '@/i18n/format';
 import { makeStyles } from '@/theme';

@@ -1,14 +1,14 @@
 import { formatRupees, judgePickupTime, pickupTimeLimits } from '@humraah/contract';
 import type { ReactElement } from 'react';
 
-import { CarFromSide, Column, MenuGroup, MenuRow, SectionTitle } from '@/components';
 import { useTaxiFares, type Journey } from '@/api/carpool';
 import { useRules } from '@/api/config';
+import { CarFromSide, Column, MenuGroup, MenuRow, SectionTitle } from '@/components';
+import { PASSENGER_SEATS } from '@/features/taxi/describe-class';
+import { openQuote } from '@/features/taxi/open-quote';
 import { useNow } from '@/hooks/use-now';
 import { t } from '@/i18n';
 import { formatDayTime } from '@/i18n/format';
-import { PASSENGER_SEATS } from '@/features/taxi/describe-class';
-import { openQuote } from '@/features/taxi/open-quote';
 
 const CAR_WIDTH = 60;
 

@@ -3,8 +3,8 @@ import { useNavigation } from '@react-navigation/native';
 import Banknote from 'lucide-react-native/icons/banknote';
 import type { ReactElement } from 'react';
 
-import { t } from '@/i18n';
 import { Notice } from '@/components/notice';
+import { t } from '@/i18n';
 
 /** Links to the trip of a cash or UPI fare that the driver has not marked as received. */
 export function FareToCollect({ fare }: { fare: Payment | undefined }): ReactElement | null {

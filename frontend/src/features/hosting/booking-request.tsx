@@ -3,14 +3,14 @@ import { differenceInSeconds } from 'date-fns/differenceInSeconds';
 import Hourglass from 'lucide-react-native/icons/hourglass';
 import type { ReactElement } from 'react';
 
-import { Button, Column, Row, showToast, Tag, Text } from '@/components';
 import { api } from '@/api/api';
 import { useIsOnline } from '@/api/connection';
 import { useAction } from '@/api/use-action';
+import { Button, Column, Row, showToast, Tag, Text } from '@/components';
+import { ChatButton, PersonRow } from '@/features/trips';
 import { useNow } from '@/hooks/use-now';
 import { t } from '@/i18n';
 import { formatDuration } from '@/i18n/format';
-import { ChatButton, PersonRow } from '@/features/trips';
 import { PassengerEnds } from './passenger-ends';
 import { describeBooking, namePassengers } from './wording';
 

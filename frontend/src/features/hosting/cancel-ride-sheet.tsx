@@ -7,16 +7,16 @@ import {
 } from '@humraah/contract';
 import { useState, type ReactElement } from 'react';
 
-import { Button, Chip, ChipGroup, Sheet, showToast, Skeleton, Text, TextField } from '@/components';
-import { OfflineReason } from '@/features/server-data/offline-reason';
-import { QueryView } from '@/features/server-data/query-view';
 import { api } from '@/api/api';
 import { useRideBookings, useSeatVerdicts } from '@/api/carpool';
 import { useIsOnline } from '@/api/connection';
 import { useFollowingRides } from '@/api/hosting';
 import { useAction } from '@/api/use-action';
-import { getLanguage, t } from '@/i18n';
+import { Button, Chip, ChipGroup, Sheet, showToast, Skeleton, Text, TextField } from '@/components';
+import { OfflineReason } from '@/features/server-data/offline-reason';
+import { QueryView } from '@/features/server-data/query-view';
 import { sendBacklog } from '@/features/tracking';
+import { getLanguage, t } from '@/i18n';
 import { filterByVerdict } from './bookings';
 import { RefundNotice } from './refund-notice';
 import { SeriesScopeChoice, type SeriesScope } from './series-scope';

@@ -1,8 +1,8 @@
 import Flag from 'lucide-react-native/icons/flag';
 import { useState, type ReactElement } from 'react';
 
-import { Button } from '@/components';
 import { useIsOnline } from '@/api/connection';
+import { Button } from '@/components';
 import { t } from '@/i18n';
 import { CompleteRideDialog } from './complete-ride-dialog';
 import type { RideButtonProps } from './start-ride-button';

@@ -3,14 +3,14 @@ import Banknote from 'lucide-react-native/icons/banknote';
 import Flag from 'lucide-react-native/icons/flag';
 import type { ReactElement } from 'react';
 
-import { Column, ConfirmDialog, Notice } from '@/components';
 import { api } from '@/api/api';
 import { useRideBookings, useSeatVerdicts } from '@/api/carpool';
 import { useRules } from '@/api/config';
 import { useAction } from '@/api/use-action';
+import { Column, ConfirmDialog, Notice } from '@/components';
+import { sendBacklog } from '@/features/tracking';
 import { t } from '@/i18n';
 import { formatDuration } from '@/i18n/format';
-import { sendBacklog } from '@/features/tracking';
 import { filterByVerdict, sumToCollect } from './bookings';
 import type { RideButtonProps } from './start-ride-button';
 import { namePassengers } from './wording';

@@ -2,8 +2,8 @@ import { formatRupees } from '@humraah/contract';
 import Hourglass from 'lucide-react-native/icons/hourglass';
 import type { ReactElement } from 'react';
 
-import { Notice } from '@/components';
 import { useRules } from '@/api/config';
+import { Notice } from '@/components';
 import { t } from '@/i18n';
 import { formatDuration } from '@/i18n/format';
 

@@ -3,15 +3,15 @@ import { addSeconds } from 'date-fns/addSeconds';
 import Play from 'lucide-react-native/icons/play';
 import { useState, type ComponentProps, type ReactElement } from 'react';
 
-import { Button, ConfirmDialog, Notice, Text } from '@/components';
 import { api } from '@/api/api';
 import { useRules } from '@/api/config';
 import { useIsOnline } from '@/api/connection';
 import { useAction } from '@/api/use-action';
+import { Button, ConfirmDialog, Notice, Text } from '@/components';
+import { usePrepareToDrive } from '@/features/tracking';
 import { useNow } from '@/hooks/use-now';
 import { t } from '@/i18n';
 import { formatDuration } from '@/i18n/format';
-import { usePrepareToDrive } from '@/features/tracking';
 
 const CLOCK_TICK_MS = 10_000;
 

@@ -1,8 +1,8 @@
 import { formatRupees, type Booking, type RidePlan } from '@humraah/contract';
 
+import { firstNameOf, nameOf } from '@/features/trips/names';
 import { t } from '@/i18n';
 import { formatDistance, formatDuration } from '@/i18n/format';
-import { firstNameOf, nameOf } from '@/features/trips/names';
 
 /** Returns text such as "146 km · 2 h 40 min". */
 export function describeLength({

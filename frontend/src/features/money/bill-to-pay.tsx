@@ -5,12 +5,12 @@ import type { ReactElement } from 'react';
 import { api } from '@/api/api';
 import { useIsOnline } from '@/api/connection';
 import { useAction } from '@/api/use-action';
-import { t } from '@/i18n';
 import { Button } from '@/components/button';
 import { Card } from '@/components/card';
 import { Notice } from '@/components/notice';
-import { OfflineReason } from '@/features/server-data/offline-reason';
 import { Text } from '@/components/text';
+import { OfflineReason } from '@/features/server-data/offline-reason';
+import { t } from '@/i18n';
 import { AmountHeading } from './amount-heading';
 import { describeBill, type Bill, type BillProps } from './bills';
 import { ChargingNotice } from './charging-notice';
@@ -19,9 +19,9 @@ import { METHOD_ICONS } from './methods';
 import { NotReceivedButton } from './not-received-button';
 import { PayByUpi } from './pay-by-upi';
 import { PaySheet } from './pay-sheet';
+import { ScanTheirQrButton, ShowQrButton } from './qr-buttons';
 import { SayPaidButton } from './say-paid-button';
 import { usePaymentChoice } from './use-payment-choice';
-import { ScanTheirQrButton, ShowQrButton } from './qr-buttons';
 
 export function BillToPay({ bill, variant }: BillProps): ReactElement {
   return (

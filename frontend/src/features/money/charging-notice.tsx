@@ -2,10 +2,10 @@ import Hourglass from 'lucide-react-native/icons/hourglass';
 import Landmark from 'lucide-react-native/icons/landmark';
 import type { ReactElement } from 'react';
 
-import { device } from '@/device/current';
-import { t } from '@/i18n';
 import { Notice } from '@/components/notice';
 import { showToast } from '@/components/toast';
+import { device } from '@/device/current';
+import { t } from '@/i18n';
 
 export async function openBankPage(bankUrl: string): Promise<void> {
   const hasOpened = await device().links.open(bankUrl);

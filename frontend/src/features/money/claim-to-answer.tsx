@@ -5,13 +5,13 @@ import { useState, type ReactElement } from 'react';
 import { api } from '@/api/api';
 import { useIsOnline } from '@/api/connection';
 import { useAction } from '@/api/use-action';
-import { t } from '@/i18n';
-import { formatDayTime } from '@/i18n/format';
 import { Button } from '@/components/button';
 import { Notice } from '@/components/notice';
-import { OfflineReason } from '@/features/server-data/offline-reason';
-import { NoteSheet } from '@/features/server-data/note-sheet';
 import { Text } from '@/components/text';
+import { NoteSheet } from '@/features/server-data/note-sheet';
+import { OfflineReason } from '@/features/server-data/offline-reason';
+import { t } from '@/i18n';
+import { formatDayTime } from '@/i18n/format';
 import type { BillProps } from './bills';
 
 /** Tells a payer why money is asked of them, and takes their answer. */

@@ -3,9 +3,9 @@ import { useState, type ReactElement } from 'react';
 
 import { api } from '@/api/api';
 import { useIsOnline } from '@/api/connection';
-import { t } from '@/i18n';
 import { Button } from '@/components/button';
 import { ConfirmAction } from '@/features/server-data/confirm-action';
+import { t } from '@/i18n';
 import type { Bill } from './bills';
 
 interface NotReceivedButtonProps {

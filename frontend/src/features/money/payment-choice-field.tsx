@@ -1,14 +1,14 @@
 import { formatRupees, type DirectMethod } from '@humraah/contract';
 import type { ReactElement, ReactNode } from 'react';
 
-import { t } from '@/i18n';
-import { makeStyles } from '@/theme';
 import { AnnouncedText } from '@/components/announced-text';
 import { Button } from '@/components/button';
 import { Chip } from '@/components/chip';
 import { Column } from '@/components/column';
 import { Row } from '@/components/row';
 import { Sheet } from '@/components/sheet';
+import { t } from '@/i18n';
+import { makeStyles } from '@/theme';
 import { METHOD_ICONS, nameCard } from './methods';
 import { PaymentOptions } from './payment-options';
 import type { PaymentPicker } from './use-payment-choice';

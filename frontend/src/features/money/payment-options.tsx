@@ -1,10 +1,10 @@
 import { formatRupees, type DirectMethod } from '@humraah/contract';
 import type { ReactElement } from 'react';
 
-import { t } from '@/i18n';
 import { AddButton } from '@/components/add-button';
 import { ChoiceRow } from '@/components/choice-row';
 import { Column } from '@/components/column';
+import { t } from '@/i18n';
 import { METHOD_ICONS, nameCard } from './methods';
 import type { PaymentPicker } from './use-payment-choice';
 

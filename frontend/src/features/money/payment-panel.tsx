@@ -1,9 +1,9 @@
 import type { Payment } from '@humraah/contract';
 import type { ReactElement } from 'react';
 
-import { useSession } from '@/store/session-store';
 import { Column } from '@/components/column';
 import { MenuGroup } from '@/components/menu-group';
+import { useSession } from '@/store/session-store';
 import { BillToCollect } from './bill-to-collect';
 import { BillToPay } from './bill-to-pay';
 import { canSettle, groupIntoBills, isUnsettled } from './bills';

@@ -1,13 +1,13 @@
 import { formatRupees, paymentStateOf, type Payment } from '@humraah/contract';
 import type { ReactElement } from 'react';
 
-import { t } from '@/i18n';
-import type { Tone } from '@/theme';
 import { Column } from '@/components/column';
 import { MenuRow } from '@/components/menu-row';
 import { Tag } from '@/components/tag';
 import { Text } from '@/components/text';
 import { nameOf } from '@/features/trips/names';
+import { t } from '@/i18n';
+import type { Tone } from '@/theme';
 import { METHOD_ICONS, nameCard } from './methods';
 import { nameKind, nameTripOf, STATE_TONES } from './payment-words';
 

@@ -9,12 +9,12 @@ import { api } from '@/api/api';
 import { describeFailure } from '@/api/describe-failure';
 import { setMe, useMe } from '@/api/me';
 import { useAction } from '@/api/use-action';
-import { t } from '@/i18n';
 import { Button } from '@/components/button';
 import { FormSheet } from '@/components/form-sheet';
 import { FormTextField } from '@/components/form-text-field';
 import { MenuRow } from '@/components/menu-row';
 import { Notice } from '@/components/notice';
+import { t } from '@/i18n';
 
 const upiFormSchema = z.object({ upiId: upiIdSchema });
 

@@ -3,10 +3,10 @@ import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
 import { useMe } from '@/api/me';
-import { t } from '@/i18n';
-import { makeStyles } from '@/theme';
 import { Column } from '@/components/column';
 import { Text } from '@/components/text';
+import { t } from '@/i18n';
+import { makeStyles } from '@/theme';
 import { QrCode } from './qr-code';
 import { useNoteQrOnScreen } from './qr-on-screen';
 import { UpiIdNeeded } from './upi-id-sheet';

@@ -1,9 +1,9 @@
 import CameraOff from 'lucide-react-native/icons/camera-off';
 import type { ReactElement } from 'react';
 
+import { Notice } from '@/components/notice';
 import { device } from '@/device/current';
 import { t } from '@/i18n';
-import { Notice } from '@/components/notice';
 import type { PhotoProblem } from './use-photo-draft';
 
 export function PhotoProblemNotice({ problem }: { problem: PhotoProblem }): ReactElement {

@@ -1,10 +1,10 @@
 import type { CallOptions } from '@humraah/contract';
 import { useEffect, useState } from 'react';
 
+import { device } from '@/device/current';
 import type { PhotoFile, PhotoResult, PhotoSource, PickedPhoto } from '@/device/device';
 import { photoFromFile } from '@/device/photo-file';
 import { pickPhotoFor, type PhotoPurpose } from '@/store/interrupted-photo';
-import { device } from '@/device/current';
 
 export type PhotoProblem = Exclude<PhotoResult['status'], 'picked' | 'cancelled'>;
 

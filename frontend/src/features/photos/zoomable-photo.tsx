@@ -4,12 +4,12 @@ import { useState, type ReactElement } from 'react';
 import { useWindowDimensions, View } from 'react-native';
 import { ResumableZoom } from 'react-native-zoom-toolkit';
 
-import { t } from '@/i18n';
-import { makeStyles } from '@/theme';
 import { Icon } from '@/components/icon';
 import { Notice } from '@/components/notice';
 import { Row } from '@/components/row';
 import { Text } from '@/components/text';
+import { t } from '@/i18n';
+import { makeStyles } from '@/theme';
 
 const MIN_SHARE_OF_SCREEN = 0.34;
 const ROOM_FOR_THE_REST = 490;

@@ -2,10 +2,10 @@ import MapPinOff from 'lucide-react-native/icons/map-pin-off';
 import type { ReactElement } from 'react';
 
 import { Notice } from '@/components';
+import type { Action } from '@/components/button';
 import { device } from '@/device/current';
 import { t } from '@/i18n';
 import { askForLocation } from '@/store/position-store';
-import type { Action } from '@/components/button';
 import type { CurrentLocation } from './use-current-location';
 
 interface LocationNoticeProps {

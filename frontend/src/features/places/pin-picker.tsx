@@ -2,11 +2,11 @@ import type { LatLon, Place } from '@humraah/contract';
 import { useEffect, useState, type ReactElement } from 'react';
 import { Keyboard, StyleSheet, View } from 'react-native';
 
-import { AnnouncedText, Button, Column, MapScreen, PIN_HEIGHT, StopPin, Text } from '@/components';
 import { useNamedPosition } from '@/api/places';
+import { AnnouncedText, Button, Column, MapScreen, PIN_HEIGHT, StopPin, Text } from '@/components';
+import type { StopKind } from '@/components/stop-dot';
 import { device } from '@/device/current';
 import { t } from '@/i18n';
-import type { StopKind } from '@/components/stop-dot';
 import { FullScreen } from './full-screen';
 
 interface PinPickerProps {

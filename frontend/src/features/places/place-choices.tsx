@@ -5,9 +5,9 @@ import MapPinned from 'lucide-react-native/icons/map-pinned';
 import { useState, type ReactElement } from 'react';
 
 import { Button, MenuGroup, Text } from '@/components';
+import type { StopKind } from '@/components/stop-dot';
 import { t } from '@/i18n';
 import { forgetRecentPlaces, rememberPlace } from '@/store/recent-places-store';
-import type { StopKind } from '@/components/stop-dot';
 import { LocationNotice } from './location-notice';
 import { PinPicker } from './pin-picker';
 import { PlaceMatches } from './place-matches';

@@ -3,8 +3,8 @@ import { useState, type ReactElement } from 'react';
 import type { StyleProp, ViewStyle } from 'react-native';
 
 import { StopDot, Text, Touchable } from '@/components';
-import { makeStyles } from '@/theme';
 import type { StopKind } from '@/components/stop-dot';
+import { makeStyles } from '@/theme';
 import { PlacePicker } from './place-picker';
 
 interface PlaceFieldProps {

@@ -2,9 +2,9 @@ import { distanceM, type LatLon, type PlaceMatch } from '@humraah/contract';
 import SearchX from 'lucide-react-native/icons/search-x';
 import { useEffect, useState, type ReactElement } from 'react';
 
+import { usePlaceMatches } from '@/api/places';
 import { MenuGroup, Notice } from '@/components';
 import { QueryView } from '@/features/server-data/query-view';
-import { usePlaceMatches } from '@/api/places';
 import { t } from '@/i18n';
 import { formatDistance } from '@/i18n/format';
 import { CATEGORY_ICONS } from './category-icons';

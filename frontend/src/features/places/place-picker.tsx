@@ -4,9 +4,9 @@ import X from 'lucide-react-native/icons/x';
 import { useState, type ReactElement } from 'react';
 
 import { IconButton, Screen, TextField } from '@/components';
+import type { StopKind } from '@/components/stop-dot';
 import { t } from '@/i18n';
 import { makeStyles } from '@/theme';
-import type { StopKind } from '@/components/stop-dot';
 import { FullScreen } from './full-screen';
 import { PlaceChoices } from './place-choices';
 import { useCurrentLocation } from './use-current-location';

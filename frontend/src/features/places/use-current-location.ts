@@ -4,8 +4,8 @@ import { useEffect } from 'react';
 import { onForeground } from '@/api/connection';
 import { useNamedPosition } from '@/api/places';
 import { device } from '@/device/current';
-import { locate, notePosition, usePosition, type PositionProblem } from '@/store/position-store';
 import { useIsInFront } from '@/hooks/use-is-in-front';
+import { locate, notePosition, usePosition, type PositionProblem } from '@/store/position-store';
 
 const SWITCH_CHECK_MS = 2000;
 

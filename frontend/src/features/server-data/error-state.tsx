@@ -1,7 +1,7 @@
 import CloudAlert from 'lucide-react-native/icons/cloud-alert';
 import type { ReactElement } from 'react';
-import { t } from '@/i18n';
 import { EmptyState } from '@/components/empty-state';
+import { t } from '@/i18n';
 
 interface ErrorStateProps {
   title?: string;

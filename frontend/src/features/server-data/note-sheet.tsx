@@ -4,9 +4,9 @@ import type { ReactElement } from 'react';
 import { useForm } from 'react-hook-form';
 import { z } from 'zod';
 
-import { Button, Chip, ChipGroup, FormTextField, showToast } from '@/components';
 import { describeFailure } from '@/api/describe-failure';
 import { useAction } from '@/api/use-action';
+import { Button, Chip, ChipGroup, FormTextField, showToast } from '@/components';
 import { FormSheet } from '@/components/form-sheet';
 import type { TextFieldProps } from '@/components/text-field';
 

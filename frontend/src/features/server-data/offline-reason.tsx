@@ -1,8 +1,8 @@
 import type { ReactElement } from 'react';
 
 import { useIsOnline } from '@/api/connection';
-import { t, type TextKey } from '@/i18n';
 import { Text } from '@/components/text';
+import { t, type TextKey } from '@/i18n';
 
 /** Says why the button below is disabled offline. The default text is about booking and paying. */
 export function OfflineReason({

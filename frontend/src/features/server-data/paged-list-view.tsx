@@ -3,14 +3,14 @@ import type { ReactElement, Ref } from 'react';
 import { ScrollView } from 'react-native';
 
 import { loadMore, type PagedList } from '@/api/paged-query';
-import { t } from '@/i18n';
-import { makeStyles } from '@/theme';
 import { Button } from '@/components/button';
+import { LongList } from '@/components/long-list';
 import { Notice } from '@/components/notice';
-import { QueryView } from './query-view';
 import { SkeletonList } from '@/components/skeleton';
 import { usePullToRefresh } from '@/hooks/use-pull-to-refresh';
-import { LongList } from '@/components/long-list';
+import { t } from '@/i18n';
+import { makeStyles } from '@/theme';
+import { QueryView } from './query-view';
 
 interface PagedListViewProps<Item> extends Pick<FlashListProps<Item>, 'renderItem'> {
   list: PagedList<Item>;

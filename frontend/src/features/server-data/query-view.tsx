@@ -4,10 +4,10 @@ import type { ReactNode } from 'react';
 
 import { useIsOnline } from '@/api/connection';
 import { describeFailure } from '@/api/describe-failure';
-import { device } from '@/device/current';
-import { t } from '@/i18n';
 import { EmptyState } from '@/components/empty-state';
 import { SkeletonList } from '@/components/skeleton';
+import { device } from '@/device/current';
+import { t } from '@/i18n';
 import { ErrorState } from './error-state';
 
 interface QueryViewProps<Data> {

@@ -1,7 +1,7 @@
 import type { ComponentProps, ReactElement } from 'react';
 
-import { QueryView } from './query-view';
 import { Screen } from '@/components/screen';
+import { QueryView } from './query-view';
 
 interface WaitingScreenProps extends Pick<ComponentProps<typeof QueryView>, 'query'> {
   title: string;

@@ -2,9 +2,9 @@ import { formatRupees, type OpenReport } from '@humraah/contract';
 import type { ReactElement } from 'react';
 
 import { Column, Row, Tag, Text } from '@/components';
+import { nameOf } from '@/features/trips/names';
 import { t } from '@/i18n';
 import { formatAgo } from '@/i18n/format';
-import { nameOf } from '@/features/trips/names';
 
 interface ReportSummaryProps {
   report: OpenReport;

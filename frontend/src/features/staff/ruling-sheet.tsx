@@ -2,9 +2,9 @@ import type { PublicUser } from '@humraah/contract';
 import type { ReactElement } from 'react';
 
 import { api } from '@/api/api';
-import { t } from '@/i18n';
-import { nameOf } from '@/features/trips/names';
 import { NoteSheet } from '@/features/server-data/note-sheet';
+import { nameOf } from '@/features/trips/names';
+import { t } from '@/i18n';
 
 const CALLS = {
   clear: api.clearUser,

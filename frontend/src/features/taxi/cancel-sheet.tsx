@@ -7,10 +7,10 @@ import {
 } from '@humraah/contract';
 import { useState, type ReactElement } from 'react';
 
-import { Button, Chip, ChipGroup, Column, Notice, Sheet, Text } from '@/components';
 import { api } from '@/api/api';
 import { setTaxiTrip } from '@/api/taxi';
 import { useAction } from '@/api/use-action';
+import { Button, Chip, ChipGroup, Column, Notice, Sheet, Text } from '@/components';
 import { t, type TextKey } from '@/i18n';
 import { useCancelTerms } from './use-cancel-terms';
 

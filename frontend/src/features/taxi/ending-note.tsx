@@ -2,9 +2,9 @@ import type { TaxiTrip } from '@humraah/contract';
 import Flag from 'lucide-react-native/icons/flag';
 import type { ReactElement } from 'react';
 
+import { Notice } from '@/components/notice';
 import { t } from '@/i18n';
 import { formatTime } from '@/i18n/format';
-import { Notice } from '@/components/notice';
 
 /** Says who ended a trip, where, and what was billed, unless the driver ended it at the drop-off. */
 export function EndingNote({ trip }: { trip: TaxiTrip }): ReactElement | null {

@@ -6,9 +6,9 @@ import CalendarClock from 'lucide-react-native/icons/calendar-clock';
 import Clock from 'lucide-react-native/icons/clock';
 import { useState, type ReactElement } from 'react';
 
-import { Chip, ChoiceRow, FieldMessage, Sheet } from '@/components';
 import { useRules } from '@/api/config';
 import { serverNow } from '@/clock/server-clock';
+import { Chip, ChoiceRow, FieldMessage, Sheet } from '@/components';
 import { device } from '@/device/current';
 import { getLanguage, t } from '@/i18n';
 import { formatDayTime } from '@/i18n/format';

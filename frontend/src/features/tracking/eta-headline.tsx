@@ -3,11 +3,11 @@ import { addSeconds } from 'date-fns/addSeconds';
 import type { ReactElement } from 'react';
 
 import { useFreshEta } from '@/api/tracking';
-import { t } from '@/i18n';
-import { formatDistance, formatDuration, formatTime } from '@/i18n/format';
 import { Column } from '@/components/column';
 import { Text } from '@/components/text';
 import { useAnnouncement } from '@/hooks/use-announcement';
+import { t } from '@/i18n';
+import { formatDistance, formatDuration, formatTime } from '@/i18n/format';
 
 const ARRIVED_WITHIN_M = 100;
 

@@ -3,9 +3,9 @@ import { useMemo, type ReactElement } from 'react';
 
 import { device } from '@/device/current';
 import type { MapProps } from '@/device/device';
+import { toMapStops } from '@/features/places/route-map';
 import { t } from '@/i18n';
 import { ownCar } from './engine/own-car';
-import { toMapStops } from '@/features/places/route-map';
 import { useProgress, type Guidance } from './use-guidance';
 
 /** The map shows this much road past the next turn, up to `FARTHEST_VIEW_M` ahead of the car. */

@@ -3,12 +3,12 @@ import type { ReactElement } from 'react';
 
 import { useRules } from '@/api/config';
 import { useSilenceS } from '@/api/tracking';
-import { t } from '@/i18n';
-import { formatDuration } from '@/i18n/format';
 import { Column } from '@/components/column';
 import { Icon } from '@/components/icon';
 import { Row } from '@/components/row';
 import { Text } from '@/components/text';
+import { t } from '@/i18n';
+import { formatDuration } from '@/i18n/format';
 
 const MOST_SECONDS_SHOWN = 300;
 

@@ -5,10 +5,10 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useCarFeed, useWayAhead } from '@/api/tracking';
 import { device } from '@/device/current';
 import type { MapProps } from '@/device/device';
+import { toEndsAndSmallStops } from '@/features/places/route-map';
 import { t } from '@/i18n';
 import { useTheme } from '@/theme';
 import { followRoute } from './engine/follow-route';
-import { toEndsAndSmallStops } from '@/features/places/route-map';
 
 /** The line is trimmed, and the camera moved, each time the car has gone this far. */
 const REFRAME_EVERY_M = 150;

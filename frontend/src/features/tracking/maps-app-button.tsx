@@ -2,8 +2,8 @@ import { decodePolyline, type LatLon } from '@humraah/contract';
 import Navigation from 'lucide-react-native/icons/navigation';
 import type { ReactElement } from 'react';
 
-import { t } from '@/i18n';
 import { IconButton } from '@/components/icon-button';
+import { t } from '@/i18n';
 import { openDirections } from './open-directions';
 import type { Guidance } from './use-guidance';
 

@@ -4,9 +4,6 @@ import MapPin from 'lucide-react-native/icons/map-pin';
 import Route from 'lucide-react-native/icons/route';
 import type { ReactElement } from 'react';
 
-import { device } from '@/device/current';
-import { t } from '@/i18n';
-import type { Obstacle } from './engine/health';
 import { Button } from '@/components/button';
 import { Column } from '@/components/column';
 import { IconTile } from '@/components/icon-tile';
@@ -14,6 +11,9 @@ import { Notice } from '@/components/notice';
 import { Row } from '@/components/row';
 import { Sheet } from '@/components/sheet';
 import { Text } from '@/components/text';
+import { device } from '@/device/current';
+import { t } from '@/i18n';
+import type { Obstacle } from './engine/health';
 
 export type BackgroundAnswer = 'ask' | 'skip' | 'cancel';
 

@@ -3,8 +3,8 @@ import { addSeconds } from 'date-fns/addSeconds';
 import type { ReactElement } from 'react';
 
 import { useFreshEta } from '@/api/tracking';
-import { formatTime } from '@/i18n/format';
 import { RouteRail } from '@/components/route-rail';
+import { formatTime } from '@/i18n/format';
 
 interface StopTimesProps {
   tripId: string;

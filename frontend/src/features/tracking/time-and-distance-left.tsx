@@ -2,8 +2,8 @@ import { addSeconds } from 'date-fns/addSeconds';
 import type { ReactElement } from 'react';
 
 import { serverNow } from '@/clock/server-clock';
-import { formatDistance, formatDuration, formatTime } from '@/i18n/format';
 import { Text } from '@/components/text';
+import { formatDistance, formatDuration, formatTime } from '@/i18n/format';
 import { useProgress, type Guidance } from './use-guidance';
 
 /** Shows what is left to the next stop, such as "12 min · 4.2 km · 9:42 am". */

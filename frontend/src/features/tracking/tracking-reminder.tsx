@@ -3,12 +3,12 @@ import type { ReactElement } from 'react';
 
 import { api } from '@/api/api';
 import { useAction } from '@/api/use-action';
+import type { Action } from '@/components/button';
+import { Notice } from '@/components/notice';
 import { device } from '@/device/current';
 import { t } from '@/i18n';
 import { useDuty, useIsOnDuty } from './engine/duty';
 import { checkAccess, useTrackingProblem, type TrackingProblem } from './engine/health';
-import type { Action } from '@/components/button';
-import { Notice } from '@/components/notice';
 import { usePrepareToDrive } from './use-prepare-to-drive';
 
 /** With these problems, positions are still sent at least while the app is open. */

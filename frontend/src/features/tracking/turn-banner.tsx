@@ -3,15 +3,15 @@ import { useSyncExternalStore, type ReactElement } from 'react';
 
 import { useIsOnline } from '@/api/connection';
 import { describeFailure } from '@/api/describe-failure';
-import { t } from '@/i18n';
-import { formatDistance } from '@/i18n/format';
-import { makeStyles } from '@/theme';
-import { ownCar } from './engine/own-car';
 import { Column } from '@/components/column';
 import { Icon } from '@/components/icon';
 import { Row } from '@/components/row';
 import { Text } from '@/components/text';
 import { Touchable } from '@/components/touchable';
+import { t } from '@/i18n';
+import { formatDistance } from '@/i18n/format';
+import { makeStyles } from '@/theme';
+import { ownCar } from './engine/own-car';
 import { TurnArrow } from './turn-arrow';
 import { useProgress, type Guidance } from './use-guidance';
 

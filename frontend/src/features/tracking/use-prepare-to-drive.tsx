@@ -1,13 +1,13 @@
 import type { LatLon } from '@humraah/contract';
 import { useState, type ReactElement } from 'react';
 
+import { Platform } from 'react-native';
+import { showToast } from '@/components/toast';
 import { device } from '@/device/current';
 import { t } from '@/i18n';
 import { findObstacle } from './engine/health';
 import { ownCar } from './engine/own-car';
-import { showToast } from '@/components/toast';
 import { BackgroundSheet, ObstacleSheet, type BackgroundAnswer } from './permission-sheets';
-import { Platform } from 'react-native';
 
 interface Preparation {
   /** Returns the car's position, or null if the user cancelled or the phone could not be located. */

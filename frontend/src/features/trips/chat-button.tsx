@@ -2,8 +2,8 @@ import { useNavigation } from '@react-navigation/native';
 import MessageCircle from 'lucide-react-native/icons/message-circle';
 import type { ReactElement } from 'react';
 
-import { IconButton } from '@/components';
 import { useChat } from '@/api/chat';
+import { IconButton } from '@/components';
 import { t } from '@/i18n';
 import type { TripButtonProps } from './trip-button';
 

@@ -7,11 +7,11 @@ import { View } from 'react-native';
 
 import { useLiveTrips } from '@/api/trips';
 import { Column, Icon, Row, Text, Touchable } from '@/components';
-import { describeStatus } from './trip-status-tag';
 import { t } from '@/i18n';
-import { openTrip } from './open-trip';
 import { makeStyles } from '@/theme';
+import { openTrip } from './open-trip';
 import { withGuestName } from './own-journey';
+import { describeStatus } from './trip-status-tag';
 
 /** These bars sit above the tabs, so that a live trip is one tap away from every tab. */
 export function LiveTripBars(): ReactElement[] {

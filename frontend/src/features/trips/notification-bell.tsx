@@ -2,8 +2,8 @@ import { useNavigation } from '@react-navigation/native';
 import Bell from 'lucide-react-native/icons/bell';
 import type { ReactElement } from 'react';
 
-import { IconButton } from '@/components';
 import { useUnreadCount } from '@/api/notifications';
+import { IconButton } from '@/components';
 import { t } from '@/i18n';
 import type { TripButtonProps } from './trip-button';
 

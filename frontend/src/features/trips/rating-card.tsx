@@ -3,10 +3,10 @@ import { MAX_COMMENT_LENGTH, newRatingSchema, type Rating } from '@humraah/contr
 import type { ReactElement } from 'react';
 import { useController, useForm } from 'react-hook-form';
 
-import { Button, Card, Column, FormTextField, Notice, Row, Stars, Text } from '@/components';
 import { api } from '@/api/api';
 import { useRating } from '@/api/trips';
 import { useAction } from '@/api/use-action';
+import { Button, Card, Column, FormTextField, Notice, Row, Stars, Text } from '@/components';
 import { device } from '@/device/current';
 import { t } from '@/i18n';
 import { formatDate } from '@/i18n/format';

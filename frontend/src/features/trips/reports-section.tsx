@@ -4,8 +4,8 @@ import Flag from 'lucide-react-native/icons/flag';
 import Headset from 'lucide-react-native/icons/headset';
 import type { ReactElement } from 'react';
 
-import { Card, Column, MenuGroup, MenuRow, Notice, Row, Tag, Text } from '@/components';
 import { useReports } from '@/api/trips';
+import { Card, Column, MenuGroup, MenuRow, Notice, Row, Tag, Text } from '@/components';
 import { t } from '@/i18n';
 import { formatDayTime } from '@/i18n/format';
 

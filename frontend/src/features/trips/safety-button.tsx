@@ -2,9 +2,9 @@ import { useNavigation } from '@react-navigation/native';
 import ShieldAlert from 'lucide-react-native/icons/shield-alert';
 import type { ReactElement } from 'react';
 
-import { IconButton } from '@/components';
 import { useContacts } from '@/api/contacts';
 import { useShareLink } from '@/api/trips';
+import { IconButton } from '@/components';
 import { t } from '@/i18n';
 import type { TripButtonProps } from './trip-button';
 

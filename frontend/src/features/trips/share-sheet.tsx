@@ -2,11 +2,11 @@ import Copy from 'lucide-react-native/icons/copy';
 import Share2 from 'lucide-react-native/icons/share-2';
 import type { ReactElement } from 'react';
 
-import { Button, Column, Sheet, showToast, Skeleton } from '@/components';
-import { QueryView } from '@/features/server-data/query-view';
 import { showFailure } from '@/api/describe-failure';
 import { useShareLink } from '@/api/trips';
+import { Button, Column, Sheet, showToast, Skeleton } from '@/components';
 import { device } from '@/device/current';
+import { QueryView } from '@/features/server-data/query-view';
 import { t } from '@/i18n';
 
 interface ShareProps {

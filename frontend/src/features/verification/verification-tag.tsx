@@ -1,8 +1,8 @@
 import type { VerificationStatus } from '@humraah/contract';
 import type { ReactElement } from 'react';
 
-import { t } from '@/i18n';
 import { Tag } from '@/components/tag';
+import { t } from '@/i18n';
 import { STATUS_TONES } from './signs';
 
 export function VerificationTag({ status }: { status: VerificationStatus }): ReactElement {

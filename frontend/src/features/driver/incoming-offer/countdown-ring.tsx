@@ -7,9 +7,9 @@ import Animated, {
   withTiming,
 } from 'react-native-reanimated';
 import Svg, { Circle, G } from 'react-native-svg';
+import { Text } from '@/components';
 import { t } from '@/i18n';
 import { useTheme } from '@/theme';
-import { Text } from '@/components';
 
 const RADIUS = 45;
 const LENGTH = 2 * Math.PI * RADIUS;

@@ -8,15 +8,15 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useDriverState } from '@/api/driver';
 import { Button, Row } from '@/components';
 import { Footer } from '@/components/footer';
-import { useIsQrOnScreen } from '@/features/money/qr-on-screen';
 import { Overlay } from '@/components/overlay';
+import { useIsQrOnScreen } from '@/features/money/qr-on-screen';
+import { useDuty } from '@/features/tracking/engine/duty';
 import { useSecondsUntil } from '@/hooks/use-seconds-until';
 import { t } from '@/i18n';
-import { useDuty } from '@/features/tracking/engine/duty';
+import { useStyles } from './incoming-offer.style';
 import { OfferDetails, type OfferDetailsProps } from './offer-details';
 import { OfferMap } from './offer-map';
 import { OfferSummary } from './offer-summary';
-import { useStyles } from './incoming-offer.style';
 import { useIncomingOffer } from './use-incoming-offer';
 
 /** Covers whichever screen is open while an offer waits for this driver's answer. */

@@ -6,10 +6,10 @@ import { View } from 'react-native';
 
 import { useRules } from '@/api/config';
 import { Column, RatingLabel, RouteRail, Row, Tag, Text } from '@/components';
-import { CountdownRing } from './countdown-ring';
 import { t } from '@/i18n';
 import { formatDistance, formatDuration } from '@/i18n/format';
 import { describePickupTime } from '../describe-pickup-time';
+import { CountdownRing } from './countdown-ring';
 import { useStyles } from './incoming-offer.style';
 
 export interface OfferDetailsProps {

@@ -3,10 +3,10 @@ import type { ReactElement } from 'react';
 
 import { useRules } from '@/api/config';
 import { Column, Row, Text } from '@/components';
-import { CountdownRing } from './countdown-ring';
 import { t } from '@/i18n';
 import { formatDistance } from '@/i18n/format';
 import { describePickupTime } from '../describe-pickup-time';
+import { CountdownRing } from './countdown-ring';
 import { useStyles } from './incoming-offer.style';
 import type { OfferDetailsProps } from './offer-details';
 

@@ -1,9 +1,9 @@
 import { useEffect } from 'react';
 import { AccessibilityInfo, BackHandler, Keyboard } from 'react-native';
 
-import { clearOfferFromTray } from '@/features/tracking/engine/receive-offer';
 import { api } from '@/api/api';
 import { useAction } from '@/api/use-action';
+import { clearOfferFromTray } from '@/features/tracking/engine/receive-offer';
 import { t } from '@/i18n';
 import { useRinging } from './use-ringing';
 

@@ -1,16 +1,16 @@
 import { formatRupees, nameDestination, type Offer } from '@humraah/contract';
 
 import { isAppInFront } from '@/api/connection';
+import { driverQuery } from '@/api/driver';
+import { queryClient } from '@/api/query-client';
+import { onSocketEvent } from '@/api/socket';
+import { serverNow } from '@/clock/server-clock';
 import { combineStops } from '@/device/combine-stops';
 import { device } from '@/device/current';
 import type { Unsubscribe } from '@/device/device';
 import { t } from '@/i18n';
 import { formatDistance } from '@/i18n/format';
 import { storedDuty } from './duty';
-import { driverQuery } from '@/api/driver';
-import { queryClient } from '@/api/query-client';
-import { serverNow } from '@/clock/server-clock';
-import { onSocketEvent } from '@/api/socket';
 
 const OFFER_NOTIFICATION_ID = 'offer';
 

@@ -5,8 +5,8 @@ import { isSosOn, shareFixForSos } from '@/features/sos/sos-outbox';
 import { t } from '@/i18n';
 import { storedDuty } from './duty';
 import { pingIntervalMs } from './ping-interval';
-import { recordFixes } from './record-fixes';
 import { dropLapsedOffer } from './receive-offer';
+import { recordFixes } from './record-fixes';
 
 const OVERDUE_AFTER_PINGS = 2;
 

@@ -6,10 +6,10 @@ import type { ReactElement } from 'react';
 
 import { Button, Column, EmptyState, IconButton, MapScreen, Row, Screen } from '@/components';
 import { CallConsentQuestion } from '@/features/calls/call-consent-question';
+import { FareToCollect } from '@/features/driver/fare-to-collect';
+import { UpiIdNeeded } from '@/features/money/upi-id-sheet';
 import { PortraitNeeded } from '@/features/photos/portrait-needed';
 import { QueryView } from '@/features/server-data/query-view';
-import { UpiIdNeeded } from '@/features/money/upi-id-sheet';
-import { FareToCollect } from '@/features/driver/fare-to-collect';
 import { TrackingReminder } from '@/features/tracking';
 import { t } from '@/i18n';
 import { ConsoleMap } from './components/console-map';

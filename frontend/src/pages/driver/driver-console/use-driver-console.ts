@@ -8,8 +8,8 @@ import { driverQuery, useFareToCollect } from '@/api/driver';
 import { useMe } from '@/api/me';
 import { emitOnceConnected } from '@/api/socket';
 import { useAction } from '@/api/use-action';
-import { usePrepareToDrive } from '@/features/tracking';
 import { device } from '@/device/current';
+import { usePrepareToDrive } from '@/features/tracking';
 
 export interface DriverConsole {
   query: UseQueryResult<DriverState>;

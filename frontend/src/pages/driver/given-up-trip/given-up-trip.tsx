@@ -2,8 +2,8 @@ import CircleX from 'lucide-react-native/icons/circle-x';
 import type { ReactElement } from 'react';
 
 import { Card, Column, Divider, Notice, RouteRail, Screen, Text } from '@/components';
-import { PersonRow, ReportsSection } from '@/features/trips';
 import { SafetyAfterTrip } from '@/features/sos/safety-after-trip';
+import { PersonRow, ReportsSection } from '@/features/trips';
 import { t } from '@/i18n';
 import { formatDayTime } from '@/i18n/format';
 import type { ScreenProps } from '@/router/routes';

@@ -13,10 +13,10 @@ import {
   Screen,
   Text,
 } from '@/components';
-import { OfflineReason } from '@/features/server-data/offline-reason';
 import { LeaveQuestion } from '@/components/leave-question';
 import { device } from '@/device/current';
 import type { CardTokenizer } from '@/device/device';
+import { OfflineReason } from '@/features/server-data/offline-reason';
 import { t } from '@/i18n';
 import type { ScreenProps } from '@/router/routes';
 import { useStyles } from './add-card.style';

@@ -13,10 +13,10 @@ import {
   Skeleton,
   Text,
 } from '@/components';
-import { QueryView } from '@/features/server-data/query-view';
-import { ConfirmAction } from '@/features/server-data/confirm-action';
 import { METHOD_ICONS, nameCard } from '@/features/money/methods';
 import { UpiIdRow } from '@/features/money/upi-id-sheet';
+import { ConfirmAction } from '@/features/server-data/confirm-action';
+import { QueryView } from '@/features/server-data/query-view';
 import { t } from '@/i18n';
 import { describeRemoval } from './describe-removal';
 import { usePaymentMethods, type PaymentMethods } from './use-payment-methods';

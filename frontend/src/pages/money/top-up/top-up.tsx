@@ -15,17 +15,17 @@ import {
   Skeleton,
   Text,
 } from '@/components';
-import { OfflineReason } from '@/features/server-data/offline-reason';
-import { QueryView } from '@/features/server-data/query-view';
 import { AmountHeading } from '@/features/money/amount-heading';
 import { ChargingNotice } from '@/features/money/charging-notice';
+import { METHOD_ICONS } from '@/features/money/methods';
 import { CardOptions } from '@/features/money/payment-options';
+import { OfflineReason } from '@/features/server-data/offline-reason';
+import { QueryView } from '@/features/server-data/query-view';
+import { WaitingScreen } from '@/features/server-data/waiting-screen';
 import { t } from '@/i18n';
 import type { ScreenProps } from '@/router/routes';
 import { makeStyles } from '@/theme';
 import { useTopUp, type TopUp } from './use-top-up';
-import { METHOD_ICONS } from '@/features/money/methods';
-import { WaitingScreen } from '@/features/server-data/waiting-screen';
 
 const QUICK_AMOUNTS_PAISE = [20_000, 50_000, 100_000];
 

@@ -19,10 +19,10 @@ import { showFailure } from '@/api/describe-failure';
 import { useCanUseCards, useCards, usePayment } from '@/api/money';
 import { useAction } from '@/api/use-action';
 import { showToast } from '@/components';
+import { device } from '@/device/current';
 import { usePaymentChoice, type PaymentPicker } from '@/features/money';
 import { amountFormSchema, toTypedRupees } from '@/features/money/amount-schema';
 import { openBankPage } from '@/features/money/charging-notice';
-import { device } from '@/device/current';
 import { t } from '@/i18n';
 
 export interface TopUp {

@@ -16,9 +16,9 @@ import {
   SkeletonList,
   Tabs,
 } from '@/components';
-import { usePullToRefresh } from '@/hooks/use-pull-to-refresh';
-import { QueryView } from '@/features/server-data/query-view';
 import { NextPage } from '@/features/server-data/paged-list-view';
+import { QueryView } from '@/features/server-data/query-view';
+import { usePullToRefresh } from '@/hooks/use-pull-to-refresh';
 import { t } from '@/i18n';
 import { formatDay } from '@/i18n/format';
 import type { TabProps } from '@/router/routes';

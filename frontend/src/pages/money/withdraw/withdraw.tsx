@@ -13,11 +13,11 @@ import {
   Screen,
   SectionTitle,
 } from '@/components';
-import { OfflineReason } from '@/features/server-data/offline-reason';
-import { QueryView } from '@/features/server-data/query-view';
 import { HeldEarningsNotice } from '@/features/hosting/held-earnings-notice';
 import { AmountHeading } from '@/features/money/amount-heading';
 import { UpiIdRow } from '@/features/money/upi-id-sheet';
+import { OfflineReason } from '@/features/server-data/offline-reason';
+import { QueryView } from '@/features/server-data/query-view';
 import { t } from '@/i18n';
 import type { ScreenProps } from '@/router/routes';
 import { useWithdraw, type Withdrawal } from './use-withdraw';

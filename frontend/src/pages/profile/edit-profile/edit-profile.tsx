@@ -17,9 +17,9 @@ import {
   Screen,
   Text,
 } from '@/components';
+import { UnsavedChanges } from '@/components/unsaved-changes';
 import { PhotoProblemNotice } from '@/features/photos/photo-problem-notice';
 import { UploadProgress } from '@/features/photos/upload-progress';
-import { UnsavedChanges } from '@/components/unsaved-changes';
 import { WaitingScreen } from '@/features/server-data/waiting-screen';
 import { t } from '@/i18n';
 import { useEditProfile } from './use-edit-profile';

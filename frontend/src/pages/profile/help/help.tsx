@@ -1,7 +1,10 @@
+import { LEGAL_PAGES } from '@humraah/contract';
+import FileText from 'lucide-react-native/icons/file-text';
 import Flag from 'lucide-react-native/icons/flag';
 import Mail from 'lucide-react-native/icons/mail';
 import MapIcon from 'lucide-react-native/icons/map';
 import Phone from 'lucide-react-native/icons/phone';
+import Scale from 'lucide-react-native/icons/scale';
 import type { ReactElement } from 'react';
 
 import { MenuGroup, MenuRow, Screen } from '@/components';
@@ -10,9 +13,6 @@ import { t } from '@/i18n';
 import type { ScreenProps } from '@/router/routes';
 import { RulesInForce } from './components/rules-in-force';
 import { useHelp } from './use-help';
-import { LEGAL_PAGES } from '@humraah/contract';
-import FileText from 'lucide-react-native/icons/file-text';
-import Scale from 'lucide-react-native/icons/scale';
 
 export function HelpPage(props: ScreenProps<'Help'>): ReactElement {
   const { config, call, writeTo, openTrips, openLegalPage, openMapCredits } = useHelp(props);

@@ -3,11 +3,11 @@ import type { StackScreenProps } from '@react-navigation/stack';
 import type { ReactElement } from 'react';
 
 import { Button, Column, FieldMessage } from '@/components';
+import { SignInScreen } from '@/features/sign-in/sign-in-screen';
 import { useSecondsUntil } from '@/hooks/use-seconds-until';
 import { t } from '@/i18n';
 import type { SignInParams } from '@/router/routes';
 import { CodeBoxes } from './components/code-boxes';
-import { SignInScreen } from '@/features/sign-in/sign-in-screen';
 import { useCode } from './use-code';
 
 export function CodePage({

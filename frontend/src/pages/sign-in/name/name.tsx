@@ -2,8 +2,8 @@ import UserRound from 'lucide-react-native/icons/user-round';
 import type { ReactElement } from 'react';
 
 import { Button, FormTextField, Mark } from '@/components';
-import { t } from '@/i18n';
 import { SignInScreen } from '@/features/sign-in/sign-in-screen';
+import { t } from '@/i18n';
 import { useName } from './use-name';
 
 export function NamePage(): ReactElement {

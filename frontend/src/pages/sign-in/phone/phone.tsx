@@ -1,12 +1,12 @@
 import type { ReactElement } from 'react';
 
 import { Button, FormTextField } from '@/components';
-import { t, useLanguage } from '@/i18n';
-import { BrandRow } from './components/brand-row';
-import { Benefits } from './components/benefits';
 import { SignInScreen } from '@/features/sign-in/sign-in-screen';
-import { usePhone } from './use-phone';
+import { t, useLanguage } from '@/i18n';
+import { Benefits } from './components/benefits';
+import { BrandRow } from './components/brand-row';
 import { LegalLinks } from './components/legal-links';
+import { usePhone } from './use-phone';
 
 export function PhonePage(): ReactElement {
   // A change of language redraws this screen without remounting it, which keeps the typed number.

@@ -9,8 +9,8 @@ import { api } from '@/api/api';
 import { isRefusal } from '@/api/api-error';
 import { useRules } from '@/api/config';
 import { describeFailure } from '@/api/describe-failure';
-import { serverNow } from '@/clock/server-clock';
 import { useAction } from '@/api/use-action';
+import { serverNow } from '@/clock/server-clock';
 import type { SignInParams } from '@/router/routes';
 
 interface PhoneStep {

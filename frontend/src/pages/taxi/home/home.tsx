@@ -4,10 +4,10 @@ import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
 import { Icon, IconButton, MapScreen, Text, Touchable } from '@/components';
+import { device } from '@/device/current';
 import { TaxiQuestion } from '@/features/commutes/taxi-question';
 import { LocationNotice } from '@/features/places/location-notice';
 import { PickupTimeChip } from '@/features/taxi/pickup-time-chip';
-import { device } from '@/device/current';
 import { t } from '@/i18n';
 import { Greeting } from './components/greeting';
 import { NextTrip } from './components/next-trip';

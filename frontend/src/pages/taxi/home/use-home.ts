@@ -2,8 +2,8 @@ import type { LatLon, Place } from '@humraah/contract';
 import { useNavigation } from '@react-navigation/native';
 import { useEffect, useState } from 'react';
 
-import { useCurrentLocation, type CurrentLocation } from '@/features/places/use-current-location';
 import { device } from '@/device/current';
+import { useCurrentLocation, type CurrentLocation } from '@/features/places/use-current-location';
 import { editHomeDraft, homeDraftOf, useBookingDraft } from '@/store/booking-store';
 import { askForLocation } from '@/store/position-store';
 import { useRecentPlaces } from '@/store/recent-places-store';

@@ -2,8 +2,8 @@ import type { InputOf, Quote } from '@humraah/contract';
 import type { UseQueryResult } from '@tanstack/react-query';
 import { useEffect, useEffectEvent, useState } from 'react';
 
-import { serverNow } from '@/clock/server-clock';
 import { useQuote, useUpdatedQuote } from '@/api/taxi';
+import { serverNow } from '@/clock/server-clock';
 
 const CHECK_EVERY_MS = 1000;
 

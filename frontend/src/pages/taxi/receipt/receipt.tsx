@@ -3,11 +3,11 @@ import type { ReactElement } from 'react';
 
 import { Button, Screen } from '@/components';
 import { MakeCommuteButton } from '@/features/commutes/make-commute-button';
-import { QueryView } from '@/features/server-data/query-view';
 import { PaymentPanel } from '@/features/money';
-import { RatingCard, ReportsSection } from '@/features/trips';
 import { ReceiptActions } from '@/features/receipts/receipt-actions';
+import { QueryView } from '@/features/server-data/query-view';
 import { SafetyAfterTaxi } from '@/features/sos/safety-after-trip';
+import { RatingCard, ReportsSection } from '@/features/trips';
 import { t } from '@/i18n';
 import type { ScreenProps } from '@/router/routes';
 import { FareTicket } from './components/fare-ticket';

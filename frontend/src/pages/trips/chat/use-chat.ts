@@ -6,8 +6,8 @@ import { useEffect, useSyncExternalStore } from 'react';
 import { markChatRead, useChat, useMessages } from '@/api/chat';
 import { useIsOnline } from '@/api/connection';
 import { loadMore, type PagedList } from '@/api/paged-query';
-import { dismissChatAlert } from '@/features/notifications/receive';
 import { useOutbox, type OutgoingMessage } from '@/features/chat/chat-outbox';
+import { dismissChatAlert } from '@/features/notifications/receive';
 
 export interface ChatState {
   query: UseQueryResult<Chat>;

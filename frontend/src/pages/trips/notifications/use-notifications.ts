@@ -2,13 +2,13 @@ import { linkOf, type AppNotification } from '@humraah/contract';
 
 import { api } from '@/api/api';
 import { useInbox, useUnreadCount } from '@/api/notifications';
-import { useAction } from '@/api/use-action';
 import type { PagedList } from '@/api/paged-query';
+import { useAction } from '@/api/use-action';
+import { openNotification } from '@/features/links/open-link';
 import {
   turnOnNotifications,
   useNotificationPermission,
 } from '@/features/notifications/permission';
-import { openNotification } from '@/features/links/open-link';
 
 interface Notifications {
   inbox: PagedList<AppNotification>;

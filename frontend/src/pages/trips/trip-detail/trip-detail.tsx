@@ -2,10 +2,10 @@ import type { ReactElement } from 'react';
 
 import { Screen, SkeletonList } from '@/components';
 import { QueryView } from '@/features/server-data/query-view';
+import { tripScreenFor } from '@/features/trips/open-trip';
 import { t } from '@/i18n';
 import { HandOver } from '@/router/hand-over';
 import type { ScreenProps } from '@/router/routes';
-import { tripScreenFor } from '@/features/trips/open-trip';
 import { RideRedirect } from './components/ride-redirect';
 import { TaxiDetail } from './components/taxi-detail';
 import { useTripDetail } from './use-trip-detail';

@@ -4,13 +4,13 @@ import type { ReactElement } from 'react';
 import { Button, Screen } from '@/components';
 import { PhotoProblemNotice } from '@/features/photos/photo-problem-notice';
 import { QueryView } from '@/features/server-data/query-view';
+import { RejectionNotice } from '@/features/verification/rejection-notice';
 import { t } from '@/i18n';
 import type { ScreenProps } from '@/router/routes';
 import { CheckPhoto } from './components/check-photo';
 import { Guide } from './components/guide';
 import { SentDocument } from './components/sent-document';
 import { useSendDocument } from './use-send-document';
-import { RejectionNotice } from '@/features/verification/rejection-notice';
 
 export function SendDocumentPage(props: ScreenProps<'SendDocument'>): ReactElement {
   const { slot, papers, draft, sent, needsPhoto, renew, ...upload } = useSendDocument(props);

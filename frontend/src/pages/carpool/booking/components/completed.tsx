@@ -14,21 +14,21 @@ import {
   Text,
   Ticket,
 } from '@/components';
-import { MakeCommuteButton } from '@/features/commutes/make-commute-button';
 import { MatchMap } from '@/features/carpool/match-map';
 import { openRideSearch } from '@/features/carpool/open-carpool';
 import { SavingTag } from '@/features/carpool/ride-tags';
+import { MakeCommuteButton } from '@/features/commutes/make-commute-button';
 import { PaymentPanel } from '@/features/money';
 import { ReceiptActions } from '@/features/receipts/receipt-actions';
-import { RatingCard, ReportsSection } from '@/features/trips';
 import { SafetyAfterTrip } from '@/features/sos/safety-after-trip';
+import { RatingCard, ReportsSection } from '@/features/trips';
 import { t } from '@/i18n';
 import { formatFullDate } from '@/i18n/format';
 import type { BookedRide } from '../booked-ride';
 import { BookedEnds } from './booked-ends';
+import { BookingTotal } from './booking-total';
 import { RideQuestion, VerdictNote } from './did-not-ride';
 import { PastHost } from './past-host';
-import { BookingTotal } from './booking-total';
 
 interface CompletedProps extends BookedRide {
   journey: Journey;

@@ -18,19 +18,19 @@ import type { Action } from '@/components/button';
 import { openRideSearch } from '@/features/carpool/open-carpool';
 import { TaxiInstead } from '@/features/carpool/taxi-instead';
 import { PaymentPanel } from '@/features/money';
+import { SafetyAfterTrip } from '@/features/sos/safety-after-trip';
 import { ReportsSection } from '@/features/trips';
 import { nameOf } from '@/features/trips/names';
 import { useNow } from '@/hooks/use-now';
-import { SafetyAfterTrip } from '@/features/sos/safety-after-trip';
 import { getLanguage, t } from '@/i18n';
 import { describeRefund, type BookedRide } from '../booked-ride';
 import { useOpenLeg } from '../use-open-leg';
 import { BookedEnds } from './booked-ends';
+import { BookingTotal } from './booking-total';
 import { CommuteInstead } from './commute-instead';
 import { KeptTaxi } from './kept-taxi';
 import { OtherRides } from './other-rides';
 import { PastHost } from './past-host';
-import { BookingTotal } from './booking-total';
 
 /** Other rides and a taxi are suggested for this long after the boarding time. */
 const STILL_TRAVELLING_HOURS = 6;

@@ -23,10 +23,10 @@ import { nameOf } from '@/features/trips/names';
 import { t } from '@/i18n';
 import type { BookedRide } from '../booked-ride';
 import type { DetailsSheet } from '../use-booking';
+import { BookingTotal } from './booking-total';
 import { LateHost } from './late-host';
 import { LiveHeading } from './live-heading';
 import { OwnStop } from './own-stop';
-import { BookingTotal } from './booking-total';
 
 interface LiveProps extends BookedRide {
   detailsSheet: DetailsSheet;

@@ -4,9 +4,9 @@ import { useEffect, type ReactElement } from 'react';
 import { useRideSearch, useWithTaxiFares, type RideSearch } from '@/api/carpool';
 import { loadMore } from '@/api/paged-query';
 import { Column, SectionTitle, Skeleton, Text } from '@/components';
-import { QueryView } from '@/features/server-data/query-view';
 import { AlertSwitch } from '@/features/carpool/alert-switch';
 import { RideCard } from '@/features/carpool/ride-card';
+import { QueryView } from '@/features/server-data/query-view';
 import { t } from '@/i18n';
 
 const SHOWN_COUNT = 2;

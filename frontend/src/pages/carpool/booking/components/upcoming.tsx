@@ -13,10 +13,10 @@ import { Button, Card, DetailRow, Outcome, Row, Screen, Tag, Text } from '@/comp
 import { BookingCallButton } from '@/features/calls/call-button';
 import { CallConsentQuestion } from '@/features/calls/call-consent-question';
 import { CoPassengersCard } from '@/features/carpool/co-passengers';
-import { MakeCommuteButton } from '@/features/commutes/make-commute-button';
 import { HostCard } from '@/features/carpool/host-card';
 import { SeatsLeftTag } from '@/features/carpool/ride-tags';
 import { RouteCard } from '@/features/carpool/route-card';
+import { MakeCommuteButton } from '@/features/commutes/make-commute-button';
 import { PaymentPanel } from '@/features/money';
 import { openDirections } from '@/features/tracking/open-directions';
 import { ChatButton, ReportsSection, SafetyButton, ShareButton } from '@/features/trips';
@@ -25,8 +25,8 @@ import { useNow } from '@/hooks/use-now';
 import { t, type TextKey } from '@/i18n';
 import { formatCountdown, formatDayTime } from '@/i18n/format';
 import type { BookedRide } from '../booked-ride';
-import { CancelButton } from './cancel-button';
 import { BookingTotal } from './booking-total';
+import { CancelButton } from './cancel-button';
 import { KeptTaxi } from './kept-taxi';
 import { NotStarted } from './not-started';
 

@@ -4,11 +4,11 @@ import { View } from 'react-native';
 
 import type { RideSearch } from '@/api/carpool';
 import { IconButton, Row, Screen } from '@/components';
+import { JourneyFields } from '@/features/carpool/journey-fields';
 import { t } from '@/i18n';
 import { useStyles } from '../carpool-search.style';
 import type { SearchForm } from '../use-carpool-search';
 import { DayStrip } from './day-strip';
-import { JourneyFields } from '@/features/carpool/journey-fields';
 import { RideList } from './ride-list';
 
 export function SearchResults({

@@ -6,6 +6,7 @@ import Undo2 from 'lucide-react-native/icons/undo-2';
 import { useState, type ReactElement } from 'react';
 
 import { Card, Chip, Divider, MenuGroup, MenuRow, Row, Screen } from '@/components';
+import { JourneyFields } from '@/features/carpool/journey-fields';
 import { SeatStepper } from '@/features/carpool/seat-stepper';
 import { NotificationBell } from '@/features/trips';
 import { t } from '@/i18n';
@@ -18,7 +19,6 @@ import { AlertList } from './alert-list';
 import { CommuteShortcut } from './commute-shortcut';
 import { DayPicker } from './day-picker';
 import { HostShortcuts } from './host-shortcuts';
-import { JourneyFields } from '@/features/carpool/journey-fields';
 import { RecentSearches } from './recent-searches';
 
 /** Fills the Carpool tab until both ends of the journey are chosen. */

@@ -4,10 +4,10 @@ import { View } from 'react-native';
 
 import { useIsOnline } from '@/api/connection';
 import { Button, Notice } from '@/components';
-import { OfflineReason } from '@/features/server-data/offline-reason';
 import { SeatStepper } from '@/features/carpool/seat-stepper';
 import { PaymentChoiceField } from '@/features/money';
 import type { PaymentPicker } from '@/features/money/use-payment-choice';
+import { OfflineReason } from '@/features/server-data/offline-reason';
 import { t } from '@/i18n';
 import { useStyles } from '../ride-detail.style';
 

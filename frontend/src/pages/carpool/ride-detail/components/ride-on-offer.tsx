@@ -4,8 +4,8 @@ import type { ReactElement } from 'react';
 
 import { Button, Notice, Screen, Text } from '@/components';
 import { CoPassengersCard } from '@/features/carpool/co-passengers';
-import { HostCard } from '@/features/carpool/host-card';
 import { describeRestOfRide } from '@/features/carpool/describe-match';
+import { HostCard } from '@/features/carpool/host-card';
 import { RouteCard } from '@/features/carpool/route-card';
 import { t } from '@/i18n';
 import { useBookSeats } from '../use-book-seats';

@@ -5,9 +5,9 @@ import { useState, type ReactElement } from 'react';
 
 import { useIsOnline } from '@/api/connection';
 import { Button, ConfirmDialog, Row, Sheet, Text } from '@/components';
+import { useTollsForm } from '@/features/driver/use-tolls-form';
 import { useCurrentWait } from '@/features/taxi/booked-wait';
 import { ownCar, type StopProgress } from '@/features/tracking';
-import { useTollsForm } from '@/features/driver/use-tolls-form';
 import { t } from '@/i18n';
 import { useStyles } from '../driver-trip.style';
 import type { StepActions } from '../use-driver-trip';

@@ -11,15 +11,15 @@ import X from 'lucide-react-native/icons/x';
 import type { ReactElement } from 'react';
 
 import { Button, Card, Column, IconTile, RouteRail, Screen, Text } from '@/components';
-import { WayBackOffer } from '@/features/hosting/way-back-offer';
+import { Outcome } from '@/components/outcome';
 import { AddTollsButton } from '@/features/driver/add-tolls-button';
+import { WayBackOffer } from '@/features/hosting/way-back-offer';
 import { PaymentPanel } from '@/features/money';
 import { isUnsettled } from '@/features/money/bills';
-import { Outcome } from '@/components/outcome';
+import { SafetyAfterTaxi } from '@/features/sos/safety-after-trip';
 import { EndingNote } from '@/features/taxi/ending-note';
 import { FareLines } from '@/features/taxi/fare-lines';
 import { RatingCard, ReportsSection } from '@/features/trips';
-import { SafetyAfterTaxi } from '@/features/sos/safety-after-trip';
 import { t } from '@/i18n';
 
 const WHO_CANCELLED = { rider: 'byRider', driver: 'byDriver', staff: 'byStaff' } as const;

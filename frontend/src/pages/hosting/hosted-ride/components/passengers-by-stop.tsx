@@ -3,21 +3,21 @@ import type { ReactElement } from 'react';
 
 import { Column, Row, Text, Touchable } from '@/components';
 import { BookingCallButton } from '@/features/calls/call-button';
-import { UserAvatar } from '@/features/photos/user-avatar';
 import { formatTimeOn } from '@/features/carpool/format-time-on';
 import { RideStops } from '@/features/carpool/ride-stops';
 import { hasSeats, sumToCollect, sumToReturn } from '@/features/hosting/bookings';
 import { describeBooking, namePassengers } from '@/features/hosting/wording';
+import { UserAvatar } from '@/features/photos/user-avatar';
 import { ChatButton } from '@/features/trips';
 import { nameOf } from '@/features/trips/names';
 import { t } from '@/i18n';
+import { useStyles } from '../hosted-ride.style';
 import {
   boardsAt,
   describeOutcome,
   wasCalledOff,
   type RideWithBookings,
 } from '../ride-with-bookings';
-import { useStyles } from '../hosted-ride.style';
 
 export interface PassengersByStopProps extends RideWithBookings {
   onOpenPassenger: (booking: Booking) => void;

@@ -6,8 +6,8 @@ import { RouteMap } from '@/features/places/route-map';
 import { TripStatusTag } from '@/features/trips';
 import { t } from '@/i18n';
 import { formatDay, formatTime } from '@/i18n/format';
-import { listBoardingPoints } from '../ride-with-bookings';
 import { MAP_HEIGHT, useStyles } from '../hosted-ride.style';
+import { listBoardingPoints } from '../ride-with-bookings';
 import { PassengersByStop, type PassengersByStopProps } from './passengers-by-stop';
 
 /** Shows the ride's map, day and stops, with who gets in and out at each. */

@@ -3,8 +3,8 @@ import { addSeconds } from 'date-fns/addSeconds';
 import Pencil from 'lucide-react-native/icons/pencil';
 import { useState, type ReactElement } from 'react';
 
-import { useRules } from '@/api/config';
 import { refreshCarpool } from '@/api/carpool';
+import { useRules } from '@/api/config';
 import { Button, Card, IconButton, Notice, Screen, SectionTitle } from '@/components';
 import { CallConsentQuestion } from '@/features/calls/call-consent-question';
 import { BookingRequest } from '@/features/hosting/booking-request';

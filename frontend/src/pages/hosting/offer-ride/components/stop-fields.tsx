@@ -7,8 +7,8 @@ import type { ReactElement } from 'react';
 import { Column, Divider, IconButton, Row, stopKindAt } from '@/components';
 import { PlaceField } from '@/features/places/place-field';
 import { t } from '@/i18n';
-import { useStyles } from '../offer-ride.style';
 import type { RideDraft } from '@/store/stored-shapes';
+import { useStyles } from '../offer-ride.style';
 import { insertStop, numberOfStop } from '../stop-order';
 
 interface StopFieldsProps {

@@ -6,17 +6,17 @@ import { View } from 'react-native';
 import { useRideBookings } from '@/api/carpool';
 import { setHostedRide } from '@/api/hosting';
 import { Button, Card, Divider, Row, SectionTitle, Skeleton, Touchable } from '@/components';
-import { QueryView } from '@/features/server-data/query-view';
+import { BookingRequest } from '@/features/hosting/booking-request';
 import { awaitsAnswer } from '@/features/hosting/bookings';
 import { CancelRideSheet } from '@/features/hosting/cancel-ride-sheet';
 import { CompleteRideButton } from '@/features/hosting/complete-ride-button';
-import { BookingRequest } from '@/features/hosting/booking-request';
 import {
   StartHint,
   StartRideButton,
   type RideButtonProps,
 } from '@/features/hosting/start-ride-button';
 import { useRequestGroups } from '@/features/hosting/use-request-groups';
+import { QueryView } from '@/features/server-data/query-view';
 import { t } from '@/i18n';
 import { useStyles } from '../offered-rides.style';
 import { RideSummary } from './ride-summary';

@@ -7,8 +7,8 @@ import { HeldEarningsNotice } from '@/features/hosting/held-earnings-notice';
 import { UpiIdNeeded } from '@/features/money/upi-id-sheet';
 import { t } from '@/i18n';
 import { BalanceCard } from './balance-card';
-import { PendingBills } from './pending-bills';
 import { OpenTopUps } from './open-top-ups';
+import { PendingBills } from './pending-bills';
 
 /** Shows the balance, any warnings, and the bills left to pay or collect. */
 export function WalletSummary({

@@ -4,8 +4,8 @@ import Pencil from 'lucide-react-native/icons/pencil';
 import type { ReactElement } from 'react';
 
 import { Button, Column, IconButton, Notice, Row, showToast, Text } from '@/components';
-import { nameOf } from '@/features/trips/names';
 import { device } from '@/device/current';
+import { nameOf } from '@/features/trips/names';
 import { t } from '@/i18n';
 import { formatAgo } from '@/i18n/format';
 import { useSession } from '@/store/session-store';

@@ -8,8 +8,8 @@ import { useIsOnline } from '@/api/connection';
 import { setTaxiTrip } from '@/api/taxi';
 import { useAction } from '@/api/use-action';
 import { Button, ChoiceRow, Column, Sheet } from '@/components';
-import { OfflineReason } from '@/features/server-data/offline-reason';
 import { PlacePicker } from '@/features/places/place-picker';
+import { OfflineReason } from '@/features/server-data/offline-reason';
 import { t } from '@/i18n';
 import { useIsCarSilent } from '../use-is-car-silent';
 

@@ -3,8 +3,8 @@ import SearchX from 'lucide-react-native/icons/search-x';
 import type { ReactElement } from 'react';
 
 import { Button, Card, Outcome, Screen } from '@/components';
-import { TripRail } from '@/features/taxi/trip-rail';
 import { SafetyAfterTaxi } from '@/features/sos/safety-after-trip';
+import { TripRail } from '@/features/taxi/trip-rail';
 import { t } from '@/i18n';
 import { Alternatives } from './alternatives';
 

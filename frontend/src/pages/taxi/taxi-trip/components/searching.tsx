@@ -18,11 +18,11 @@ import {
   Text,
 } from '@/components';
 import { RouteMap } from '@/features/places/route-map';
+import { SafetyAfterTaxi } from '@/features/sos/safety-after-trip';
 import { DuesLine } from '@/features/taxi/fare-lines';
 import { KeepSearchingNote } from '@/features/taxi/keep-searching-note';
 import { TripNotes } from '@/features/taxi/trip-notes';
 import { useSecondsUntil } from '@/hooks/use-seconds-until';
-import { SafetyAfterTaxi } from '@/features/sos/safety-after-trip';
 import { t } from '@/i18n';
 import { formatCountdown } from '@/i18n/format';
 import { useStyles } from '../taxi-trip.style';

@@ -5,9 +5,9 @@ import { View } from 'react-native';
 import { useIsOnline } from '@/api/connection';
 import { serverNow } from '@/clock/server-clock';
 import { Button, Text } from '@/components';
+import { removeMessage, type OutgoingMessage } from '@/features/chat/chat-outbox';
 import { t } from '@/i18n';
 import { formatDayTime, formatTime } from '@/i18n/format';
-import { removeMessage, type OutgoingMessage } from '@/features/chat/chat-outbox';
 import { useSession } from '@/store/session-store';
 import { useStyles } from '../chat.style';
 

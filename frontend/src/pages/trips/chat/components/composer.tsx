@@ -5,9 +5,9 @@ import { TextInput } from 'react-native';
 
 import { Chip, ChipRow, FieldMessage, IconButton, Row } from '@/components';
 import { MAX_FONT_SCALE } from '@/components/text';
+import { queueMessage, setDraft, useDraft } from '@/features/chat/chat-outbox';
 import { useSingleTap } from '@/hooks/use-single-tap';
 import { t } from '@/i18n';
-import { queueMessage, setDraft, useDraft } from '@/features/chat/chat-outbox';
 import { useTheme } from '@/theme';
 import { useStyles } from '../chat.style';
 

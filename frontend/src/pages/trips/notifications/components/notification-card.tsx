@@ -2,11 +2,11 @@ import type { AppNotification } from '@humraah/contract';
 import type { ReactElement } from 'react';
 
 import { Card, Column, IconTile, Row, Text } from '@/components';
+import { wordNotification } from '@/features/notifications/wording';
 import { t } from '@/i18n';
 import { formatAgo } from '@/i18n/format';
-import { wordNotification } from '@/features/notifications/wording';
-import { useStyles } from '../notifications.style';
 import { CATEGORIES, SUBJECT_ICONS } from '../categories';
+import { useStyles } from '../notifications.style';
 
 interface NotificationCardProps {
   notification: AppNotification;

@@ -25,10 +25,10 @@ import {
 } from '@/components';
 import { TripStatusTag } from '@/features/trips';
 import { nameOf } from '@/features/trips/names';
-import { t } from '@/i18n';
-import { formatDayTime, formatDuration, formatTime } from '@/i18n/format';
 import { openTrip } from '@/features/trips/open-trip';
 import { withGuestName } from '@/features/trips/own-journey';
+import { t } from '@/i18n';
+import { formatDayTime, formatDuration, formatTime } from '@/i18n/format';
 import { listedDayOf } from '../listed-day';
 import { useStyles } from '../trips.style';
 

@@ -9,13 +9,13 @@ import {
   hasExpired,
   type DocumentSlot,
 } from '@/features/verification/checklist';
+import { RejectionNotice } from '@/features/verification/rejection-notice';
 import { DOCUMENT_ICONS, STATUS_TONES } from '@/features/verification/signs';
 import { VerificationTag } from '@/features/verification/verification-tag';
 import { t } from '@/i18n';
+import { formatFullDate } from '@/i18n/format';
 import { useOpenSlot } from '../use-open-slot';
 import { useStyles } from '../verification.style';
-import { RejectionNotice } from '@/features/verification/rejection-notice';
-import { formatFullDate } from '@/i18n/format';
 
 export function DocumentRow({
   papers,
