@@ -7,7 +7,7 @@ import { findNextPauseMs } from './next-pause';
 
 /** The limit lets a jump end even if a deadline keeps failing. */
 const MAX_PAUSES = 200;
-/** Commutes add pauses every day, so each of a jump's last days has that limit to itself. */
+/** Commutes add pauses every day, so each of a jump's last days gets its own `MAX_PAUSES`. */
 const LAST_DAYS = 7;
 
 interface Timekeepers {

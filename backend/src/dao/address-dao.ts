@@ -54,7 +54,10 @@ export function findPlacesBySounds(
   );
 }
 
-/** Does the same within about 3 km of any of the points, where nearness counts and fame does not. */
+/**
+ * Like `findPlacesBySounds`, but looks only within about 3 km of any of the points, and prefers
+ * near places to well-known ones.
+ */
 export function findPlacesBySoundsAround(
   db: Db,
   phrases: { sound: string; spelling: string }[],

@@ -5,7 +5,7 @@ export interface UnresolvedRefund {
   paymentId: string;
   processorRef: string;
   amountPaise: number;
-  /** It sends a deposit back from a wallet, and does not undo its payment. */
+  /** A return sends a deposit from a wallet back to its card, and does not undo its payment. */
   isReturn: boolean;
   createdAt: Date;
 }

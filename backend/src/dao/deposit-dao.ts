@@ -3,7 +3,7 @@ import type { Db, Tx } from './db';
 /** A deposit is money that came into a wallet from outside, and was not earned. */
 export interface DepositRow {
   paymentId: string;
-  /** This much of it has not been sent back. */
+  /** This much of the deposit has not been sent back. */
   amountPaise: number;
   /** It is null unless the money came from the user's own card. */
   cardLast4: string | null;

@@ -6,7 +6,7 @@
 // 4. Taxi trips. A trip's lock also guards its offers.
 // 5. Users, a payer before a payee. A user's lock also guards their wallet, payments, payouts,
 //    held earnings, documents and vehicles.
-// 6. A driver's row, card charges and card refunds.
+// 6. A driver's row, card charges, card refunds and safety alerts.
 //
 // Some locks cannot be known in advance: two people may pay each other at the same moment, or a user
 // may gain a trip just after `lockTripsOf`. PostgreSQL then rolls one transaction back, and

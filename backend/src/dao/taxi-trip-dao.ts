@@ -34,6 +34,10 @@ export interface TripProgress {
   status: TaxiStatus;
   driverId: string | null;
   vehicleId: string | null;
+  /**
+   * A scheduled trip's search starts at this time. During a search it equals `searchEndsAt`, so
+   * that one invariant finds a trip that is stuck at either deadline.
+   */
   dispatchAt: Date | null;
   searchEndsAt: Date | null;
   pin: string;

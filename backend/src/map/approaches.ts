@@ -23,7 +23,7 @@ interface MatrixCell {
   distance: number | null;
   /** The time in seconds on an empty road. */
   time: number;
-  /** The car joins the road and leaves it at these points, which are left out if they are one. */
+  /** The car joins and leaves the road at these points. They are absent if they are the same. */
   begin_lat?: number;
   begin_lon?: number;
   end_lat?: number;

@@ -19,7 +19,7 @@ export interface RoadMap {
    * with `no_route`.
    */
   route(stops: RouteStop[], options: RouteOptions): Promise<Route>;
-  /** Takes the first step of `route`, which does not repeat it when given the stops from here. */
+  /** Finds the road at each stop. Pass the result to `route`, which then skips that work. */
   locateStops(stops: RouteStop[]): Promise<LocatedStop[]>;
   /** Finds the nearest place where a car may stop, or null if there is none within 2 km. */
   findRoadside(point: LatLon): Promise<LatLon | null>;

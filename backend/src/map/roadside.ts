@@ -67,7 +67,10 @@ async function locateStop(
   throw new Refusal('outside_service_area', { stop: label });
 }
 
-/** Also returns the cutoff that was enough, so that a route need not look any farther. */
+/**
+ * Looks close to the stop first. If that finds a usable road, `cutoffM` tells the router to look no
+ * farther either.
+ */
 async function findRoadsForStop(
   { dir }: Tiles,
   { lat, lon }: LatLon,

@@ -8,9 +8,9 @@ import settings from './valhalla.json';
 export const MAX_DISTANCE_TO_ROAD_M = 2000;
 const LONGEST_STRAIGHT_M = 500_000;
 /**
- * Valhalla keeps looking for as long as a road at the car's top speed could win, and assumes
- * 140 km/h. Our best is a country motorway, whose cost it cuts by 15%. Saying so finds the same
- * routes about a tenth sooner.
+ * Valhalla searches until no road could win even at the car's top speed, which is 140 km/h by
+ * default. Our fastest road is a motorway, whose cost Valhalla cuts by 15%. Giving it this lower
+ * top speed finds the same routes about a tenth sooner.
  */
 const TOP_SPEED_KMH = Math.ceil(MOTORWAY_KMH / 0.85);
 /** This leaves out motorways, ramps, tunnels, and the bridges that flyovers are mapped as. */
@@ -48,7 +48,7 @@ export interface RoadPoint extends LatLon {
   heading: number;
   awayM: number;
   isMotorway: boolean;
-  /** Whether a car can both reach the point from the other roads and leave it again. */
+  /** A car can both reach this point from the other roads and leave it again. */
   isConnected: boolean;
 }
 

@@ -45,8 +45,9 @@ function createStream(io: Server): Events['stream'] {
 }
 
 /**
- * The adapter walks through objects several times, and text took it a third as long. It still reads
- * a long text three times, so that goes as bytes, which saves 3% of the server's time for a ping.
+ * Socket.IO's PostgreSQL adapter walks through an object several times, so it sends JSON text in a
+ * third of the time. It still reads a long text three times, so that goes as bytes, which saves 3%
+ * of the server's time for a ping.
  */
 function pack(deliveries: Delivery[]): string | Buffer {
   const json = JSON.stringify(deliveries);

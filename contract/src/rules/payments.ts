@@ -25,8 +25,9 @@ export function isPaidDirectly(method: PaymentMethod): method is DirectMethod {
 }
 
 /**
- * Payments with one key are settled together: a fare, its tolls and the dues collected with it. A
- * claim stands alone until it is upheld, and what the payer says they paid stands apart from the rest.
+ * Payments with the same key are settled together, such as a fare, its tolls and the dues collected
+ * with it. A claim has a key of its own until it is upheld, and so does money that its payer says
+ * they have paid.
  */
 export function billKeyOf(payment: BillLine): string {
   const { id, kind, tripRef, lockedByTripId, collectorId, claimStatus } = payment;

@@ -37,7 +37,9 @@ export const alertCaseSchema = safetyAlertSchema.extend({
       safeAt: timestampSchema.nullable(),
     })
     .nullable(),
-  /** This is the answer to the latest ride check. It is null unless only checks raised the alert. */
+  /**
+   * This is the answer to the latest ride check. It is null if the alert has an SOS or a report.
+   */
   checkAnswer: z.enum(['none', 'fine', 'help']).nullable(),
   /** Holds what the person wrote in their safety reports about the trip, newest first. */
   reportTexts: z.array(z.string()),

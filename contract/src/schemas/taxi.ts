@@ -123,7 +123,7 @@ const tripEndingSchema = z.object({
   ]),
   /** It is set when the trip ended somewhere other than its drop-off. */
   place: placeSchema.nullable(),
-  /** It is set when the car came to the drop-off without going to these stops. */
+  /** The car came to the drop-off without going to these stops. */
   skippedStopIdxs: z.array(z.int()).optional(),
 });
 export type TripEnding = z.infer<typeof tripEndingSchema>;

@@ -12,7 +12,7 @@ const LINK =
 const INDIA_WEST_LON = 68;
 
 const NUMBER = String.raw`(-?\d{1,3}(?:\.\d+)?)`;
-/** Matches `56'` or `06.7"`. There are only sixty of either. */
+/** Matches minutes or seconds of arc below 60, such as `56'` or `06.7"`. */
 const MINUTES_OR_SECONDS = String.raw` ?[0-5]?\d(?:\.\d+)? ?['"′″’”]+`;
 /** Matches `12.9352`, `12.9352° N` or `12°56'06.7"N`. A bare `12` is more likely a house number. */
 const ANGLE = String.raw`(-?\d{1,3}(?:\.\d+(?: ?°)?|°(?:${MINUTES_OR_SECONDS}){1,2})(?!\d)(?: ?[NSEW]\b)?)`;

@@ -43,7 +43,10 @@ export async function notifyPassenger(
   });
 }
 
-/** The evening summary covers a commute's bookings. Of a week's card failures, the first is sent. */
+/**
+ * Tells whether news of a commute's booking can wait for the evening summary. When a card fails for
+ * a whole week of seats, only the first failure is sent at once.
+ */
 async function isLeftToSummary(
   ctx: Context,
   tx: Tx,

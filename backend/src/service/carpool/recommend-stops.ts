@@ -19,7 +19,10 @@ import { findNeighbours, nameKerb } from './name-kerb';
 import { moveToTransitStop, type PlaceAlong } from './places-along';
 import { locateStoppable, type StoppableLine } from './where-to-stop';
 
-/** Stops this many match radii apart leave out nobody within half a radius of the road between. */
+/**
+ * A stop serves everyone within the match radius of it. At this spacing, the stops' circles overlap
+ * enough to cover half a radius on each side of the road.
+ */
 const SPACING_IN_RADII = Math.sqrt(3);
 /** These limits fit three stops on a short route, and keep them from bunching on a long one. */
 const SPACING_SHARE = { min: 0.15, max: 0.2 };
@@ -34,7 +37,7 @@ const SHORT_MOVE_M = 400;
 const MIN_GAP_M = 1000;
 const ON_ROUTE_M = 30;
 const MAX_DETOUR = 0.02;
-/** The street below an expressway is no longer than it, but is far slower. */
+/** Time has its own limit, since the street below an expressway is just as long but far slower. */
 const MAX_DELAY = 0.05;
 
 type RouteStop = Place & { alongM: number };

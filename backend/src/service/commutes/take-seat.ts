@@ -18,7 +18,10 @@ import { findReservedPaise } from './wallet-need';
 export interface NoSeat {
   obstacle: LegObstacle | null;
   wantedSeatPaise?: number;
-  /** The obstacle can go without a new ride or a top-up, and then nothing would wake the leg. */
+  /**
+   * A new ride or a top-up starts another review of the leg. This obstacle can clear without
+   * either, so the leg is reviewed every hour.
+   */
   mayPassUnnoticed?: boolean;
 }
 
@@ -69,7 +72,11 @@ async function tryInTurn(
   return { obstacle, wantedSeatPaise, mayPassUnnoticed: reservedPaise > 0 };
 }
 
-/** Holding money back helps only if it is enough. Without a reserve, booking checks the wallet. */
+/**
+ * Splits the balance into what is reserved for other legs and what this leg may spend. If the
+ * wallet cannot cover the reserve anyway, nothing is reserved, and the booking checks the balance
+ * itself.
+ */
 async function splitWallet(
   { db, clock }: Context,
   seen: LegOfCommute,

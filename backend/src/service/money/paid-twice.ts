@@ -1,5 +1,6 @@
 // A payer who sends a due by UPI may forget to say so. A later trip or their earnings then collect
-// it, which overtakes the UPI payment.
+// it a second time. We call such a UPI payment "overtaken", and note when it happened so that the
+// payer can claim the money back.
 import { subSeconds } from 'date-fns/subSeconds';
 
 import type { Context } from '../../context';
@@ -11,7 +12,10 @@ export function overtakeUpi(ctx: Context, due: PaymentRow): Pick<PaymentRow, 'up
   return { upiOvertakenAt: mayHaveBeenSent ? ctx.clock.now() : null };
 }
 
-/** A payer can say that UPI went too for as long as a payee can say that it did not come. */
+/**
+ * A due that was overtaken since this moment can still be claimed back. The payer gets as long as a
+ * payee has to say that money did not come.
+ */
 export function paidTwiceSince(ctx: Context): Date {
   return subSeconds(ctx.clock.now(), ctx.rules.claims.notReceivedWithinS);
 }

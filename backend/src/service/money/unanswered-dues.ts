@@ -4,8 +4,8 @@ import { handOver } from './mark-received';
 import { changePayment, stateOf } from './payment-record';
 
 /**
- * Someone who could have said that a due's cash or UPI did not come, and never did, is taken to have
- * it. That is its payee, or the driver whose fare it was billed with.
+ * Settles a due that was paid in cash or by UPI, once its receiver has run out of time to say that
+ * the money did not come. The receiver is its payee, or the driver whose fare it was billed with.
  */
 export const unansweredDueDeadline: Deadline = {
   name: 'unanswered due',

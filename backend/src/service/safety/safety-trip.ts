@@ -55,7 +55,10 @@ export async function requireSafetyTrip(
   return trip;
 }
 
-/** An alert keeps the car that it was raised in. One that was raised with none takes the next. */
+/**
+ * Returns the car in which the alert was raised. If there was none yet, it returns the trip's
+ * present car.
+ */
 export async function findAlertsCar(db: Db, alert: AlertRow): Promise<Car> {
   if (alert.driverId) return toCar(alert);
   return toCar(await requireSafetyTrip(db, alert.userId, alert.tripRef));

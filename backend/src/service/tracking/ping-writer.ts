@@ -56,6 +56,7 @@ export function createPingWriter(db: Db, patienceMs: number): PingWriter {
       if (gathering?.pings === pings) gathering = undefined;
       const writing = writeBatch(db, pings);
       await waitAtMost(patienceMs, writing);
+      // Returning the bare promise would hold the turn until the write ends, however long it takes.
       return { writing };
     });
     // The next batch is sent first, since this one's callers will keep the server busy for a while.

@@ -50,7 +50,7 @@ export function toPlannedRoute(booked: BookedRoute): PlannedRoute {
   const line = lineOf(course);
   const stops = stopPoints.map((stop, stopIdx): Waypoint => {
     const waitS = wait?.stopIdx === stopIdx ? wait.durationS : undefined;
-    // With the spread first, V8 gives each stop a shape of its own, and a ping takes 3% longer.
+    // The spread comes last, or V8 gives each stop a shape of its own and a ping takes 3% longer.
     return { stopIdx, alongM: course.stopsAlongM[stopIdx] ?? 0, waitS, ...stop };
   });
 

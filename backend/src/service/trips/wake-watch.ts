@@ -10,8 +10,8 @@ import { nextWaypoint } from '../tracking/waypoints';
 const LOOK_EVERY_M = 250;
 
 /**
- * Has a trip's trace read for ride checks now, if these pings end a gap, come late, or lead away from
- * the next stop off the route or back along it. An ordinary ping costs two distances and no query.
+ * Brings a trip's next ride check forward to now, if these pings end a gap, come late, or show the
+ * car straying from its next stop. An ordinary ping needs no query.
  */
 export async function wakeWatch(ctx: Context, report: CarReport): Promise<void> {
   if (report.trip.startedAtMs === null) return;
@@ -21,7 +21,7 @@ export async function wakeWatch(ctx: Context, report: CarReport): Promise<void> 
   }
 }
 
-/** The last look saw a gap even if the pings that fill it were only held up on the way. */
+/** Late pings count too, because the last check saw a gap where they belong. */
 function isCatchingUp({ previous, pings, moves }: CarReport, nowMs: number): boolean {
   const now = { atMs: nowMs };
   if (pings.some((ping) => isGap(ping, now))) return true;

@@ -7,7 +7,7 @@ interface Neighbour {
   points: LatLon[];
   withinKm: number;
   words: { idx: number; fit: number }[];
-  /** It explains nothing beyond these edges, which rules out most pairs at little cost. */
+  /** The mention says nothing about a place outside this box, so most pairs are skipped cheaply. */
   south: number;
   north: number;
   west: number;

@@ -26,7 +26,7 @@ const PIN_CODE_REACH_KM = 2.5;
 const SAME_SPOT_KM = 1;
 
 const AREA_EXTRA_WEIGHT = 2;
-/** A landmark or an area says no more about a place for having a long name. */
+/** The cap keeps a landmark or an area from counting for more just because its name is long. */
 const MAX_PART_WEIGHT = 1.2;
 /** The map lacks most homes, so a namesake outside the typed locality loses this share of its score. */
 const OUTSIDE_LOCALITY_LOSS = 0.7;

@@ -23,7 +23,7 @@ export function isAtStop(stop: StopPoint, ping: TimedPoint): boolean {
   return distanceToStopM(stop, ping) <= AT_STOP_M;
 }
 
-/** Tells whether the car came to a stop, unless close pings show that it drove straight past. */
+/** Tells whether the car was at this stop, unless its pings show that it drove straight past. */
 export function mayHaveHaltedAt(stop: StopPoint, trace: TimedPoint[]): boolean {
   return trace.some((ping, idx) => {
     if (!isAtStop(stop, ping)) return false;

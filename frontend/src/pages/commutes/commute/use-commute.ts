@@ -30,7 +30,9 @@ interface CommutePageState {
   /** These are the seven days of the strip, from today. */
   stripDays: Date[];
   thisWeek: Day[];
-  /** A leg is booked seven days ahead to the minute, so once today's has left, next week's is there. */
+  /**
+   * Legs are added exactly seven days ahead, so an eighth day appears once today's leg has left.
+   */
   nextWeek: Day[];
   /** The day that was last tapped in the strip is scrolled into view, again at each tap. */
   shownDay: { date?: string; taps: number };

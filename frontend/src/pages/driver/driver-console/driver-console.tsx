@@ -53,7 +53,7 @@ function Console({ state, page }: { state: DriverState; page: DriverConsole }): 
     <MapScreen
       renderMap={(covered) => <ConsoleMap padding={covered} />}
       top={
-        // The map keeps its markers clear of this row, but not of a button in its corner.
+        // The button is in this row so that the map keeps its markers clear of it.
         <Row gap="sm" align="flex-start">
           <Column grow>
             <DutyStatus state={state} />

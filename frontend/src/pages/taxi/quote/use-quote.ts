@@ -112,6 +112,7 @@ function choosePayment(payment: PaymentChoice): void {
   editDraft({ payment });
 }
 
+/** The server refuses a late change by naming the trip's status, as in `taxi_is_requested`. */
 function isNoLongerScheduled(error: Error | null): boolean {
   return isRefusal(error) && error.code.startsWith('taxi_is_');
 }
