@@ -1,6 +1,7 @@
 export { endTrip } from './engine/end-trip';
 export { ownCar } from './engine/own-car';
-export { sendBacklog, usePendingEnd } from './engine/pending-end';
+export { usePendingEnd } from './engine/pending-end';
+export { sendBacklog } from './engine/send-backlog';
 export { flushPings } from './engine/send-pings';
 export { askForFixIfOverdue } from './engine/sources';
 export { EtaHeadline } from './eta-headline';

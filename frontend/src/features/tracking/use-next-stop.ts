@@ -6,8 +6,8 @@ import { readDirections } from '@/api/tracking';
 import { useHasJustChanged } from '@/hooks/use-has-just-changed';
 import { useStoredValue } from '@/store/stored-value';
 import { ownCar } from './engine/own-car';
-import { tryToSendBacklog } from './engine/pending-end';
 import { reachedStops, saveReachedStop } from './engine/reached-stops';
+import { tryToSendBacklog } from './engine/send-backlog';
 
 const AT_STOP_M = 100;
 

@@ -1,9 +1,10 @@
 import { toServerTime } from '@/clock/server-clock';
 import { device } from '@/device/current';
 import { storedDuty } from './duty';
-import { pendingEnd, tryToSendBacklog } from './pending-end';
+import { pendingEnd } from './pending-end';
 import { addToQueue } from './ping-queue';
 import { toPing } from './record-fixes';
+import { tryToSendBacklog } from './send-backlog';
 import { isFixOverdue } from './sources';
 
 /** Resolves once the End is safe on the phone. It reaches the server as soon as there is a signal. */

@@ -9,9 +9,9 @@ import type { Unsubscribe } from '@/device/device';
 import { storedSos } from '@/features/sos/sos-outbox';
 import { forgetDutyFetch, storedDuty, watchDuty } from './duty';
 import { ownCar } from './own-car';
-import { tryToSendBacklog } from './pending-end';
 import { watchPingSetting } from './ping-interval';
 import { forgetLastFix } from './record-fixes';
+import { tryToSendBacklog } from './send-backlog';
 import { askForFix, forgetSources, isTrackingNeeded, stopSources } from './sources';
 import { superviseTracking } from './watchdog';
 

@@ -7,9 +7,6 @@ import { setTaxiTrip } from '@/api/taxi';
 import { accountStorage } from '@/store/storage';
 import type { PendingEnd } from '@/store/stored-shapes';
 import { createStoredValue, useStoredValue } from '@/store/stored-value';
-import { sendMissedPickups } from './missed-pickups';
-import { sendReachedStops } from './reached-stops';
-import { flushPings } from './send-pings';
 
 export const pendingEnd = createStoredValue(accountStorage, 'tracking.pendingEnd', null);
 
@@ -19,20 +16,10 @@ export function usePendingEnd(): PendingEnd | null {
   return useStoredValue(pendingEnd);
 }
 
-/** Sends the queued pings and stops before any End, since the meter counts only what it has. */
-export async function sendBacklog(): Promise<void> {
-  const end = pendingEnd.get();
-  await sendMissedPickups();
-  await flushPings();
-  await sendReachedStops();
-  if (!end) return;
+/** Callers that overlap share one request. */
+export function sendEndOnce(end: PendingEnd): Promise<void> {
   sending ??= sendEnd(end).finally(() => (sending = undefined));
-  await sending;
-}
-
-/** This never rejects, because whatever fails to go now is sent with the next ping. */
-export function tryToSendBacklog(): Promise<void> {
-  return sendBacklog().catch(() => undefined);
+  return sending;
 }
 
 async function sendEnd(end: PendingEnd): Promise<void> {

@@ -5,8 +5,9 @@ import type { Fix } from '@/device/device';
 import { refreshOldDuty, storedDuty } from './duty';
 import { useHealth } from './health';
 import { ownCar } from './own-car';
-import { pendingEnd, tryToSendBacklog } from './pending-end';
+import { pendingEnd } from './pending-end';
 import { addToQueue } from './ping-queue';
+import { tryToSendBacklog } from './send-backlog';
 
 let lastFixAtMs: number | undefined;
 

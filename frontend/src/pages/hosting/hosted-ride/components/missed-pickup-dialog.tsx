@@ -8,7 +8,7 @@ import { ConfirmDialog, Notice } from '@/components';
 import { RefundNotice } from '@/features/hosting/refund-notice';
 import { namePassengers } from '@/features/hosting/wording';
 import { missedPickups } from '@/features/tracking/engine/missed-pickups';
-import { tryToSendBacklog } from '@/features/tracking/engine/pending-end';
+import { tryToSendBacklog } from '@/features/tracking/engine/send-backlog';
 import { t } from '@/i18n';
 import { formatTime } from '@/i18n/format';
 
