@@ -28,3 +28,9 @@ it('does without the name of a deleted account', () => {
     'Someone is no longer riding to Mysuru.',
   );
 });
+
+it('asks for an update when a newer server sends a kind that it does not know', () => {
+  expect(wordNotification({ kind: 'tip_received', values: {} }).body).toBe(
+    'Update the app to read it.',
+  );
+});

@@ -7,6 +7,7 @@ export const notifications = {
   open: 'Open',
   empty: 'Nothing new',
   emptyBody: 'Updates on your trips, payments and documents will show here.',
+  unknown: { title: 'News from Humraah', body: 'Update the app to read it.' },
   off: {
     title: 'Notifications are off',
     body: 'Turn them on to be reminded before a trip, and when your car is due.',

@@ -23,7 +23,7 @@ export const SUBJECT_ICONS: Record<Subject, LucideIcon> = {
 };
 
 /** Gives each kind of notification a subject, which picks its icon, and a tone for its colour. */
-export const CATEGORIES: Record<NotificationKind, [Subject, Tone]> = {
+const CATEGORIES: Record<NotificationKind, [Subject, Tone]> = {
   driver_assigned: ['taxi', 'info'],
   driver_arriving: ['taxi', 'info'],
   driver_cancelled: ['taxi', 'warning'],
@@ -111,3 +111,8 @@ export const CATEGORIES: Record<NotificationKind, [Subject, Tone]> = {
   account_suspended: ['support', 'danger'],
   account_restored: ['support', 'brand'],
 };
+
+/** A kind that is newer than this app gets a neutral look. */
+export function categoryOf(kind: NotificationKind): [Subject, Tone] {
+  return CATEGORIES[kind] ?? ['support', 'info'];
+}

@@ -5,7 +5,7 @@ import { Card, Column, IconTile, Row, Text } from '@/components';
 import { wordNotification } from '@/features/notifications/wording';
 import { t } from '@/i18n';
 import { formatAgo } from '@/i18n/format';
-import { CATEGORIES, SUBJECT_ICONS } from '../categories';
+import { categoryOf, SUBJECT_ICONS } from '../categories';
 import { useStyles } from '../notifications.style';
 
 interface NotificationCardProps {
@@ -16,7 +16,7 @@ interface NotificationCardProps {
 export function NotificationCard({ notification, onPress }: NotificationCardProps): ReactElement {
   const styles = useStyles();
   const { title, body } = wordNotification(notification);
-  const [subject, tone] = CATEGORIES[notification.kind];
+  const [subject, tone] = categoryOf(notification.kind);
   const isUnread = notification.readAt === null;
   const ago = formatAgo(notification.createdAt);
   const spoken = [isUnread && t('notifications.unread'), title, body, ago]
