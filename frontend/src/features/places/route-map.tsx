@@ -13,6 +13,8 @@ interface RouteMapProps extends Omit<MapProps, 'stops' | 'route'> {
   polyline?: string | null;
   /** With a height, the map cannot be moved, which suits a card. */
   height?: number;
+  /** Draws the ends as small as the stops between, so that no end's pin covers a stop. */
+  smallEnds?: boolean;
 }
 
 /** A trip that returns to its pickup has no drop-off pin, which would hide the pickup's. */
@@ -38,6 +40,7 @@ export function RouteMap({
   boardingPoints,
   polyline,
   height,
+  smallEnds,
   style,
   ...map
 }: RouteMapProps): ReactElement {
@@ -50,8 +53,11 @@ export function RouteMap({
       kind: 'pickup',
       isSmall: true,
     }));
-    return [...toEndsAndSmallStops(stops), ...boarding];
-  }, [stops, boardingPoints]);
+    const ownStops = smallEnds
+      ? toMapStops(stops).map((stop) => ({ ...stop, isSmall: true }))
+      : toEndsAndSmallStops(stops);
+    return [...ownStops, ...boarding];
+  }, [stops, boardingPoints, smallEnds]);
   const everything = useMemo(
     () => [...pins, ...route, ...(map.dashedLine ?? [])],
     [pins, route, map.dashedLine],

@@ -1,6 +1,7 @@
 import { makeStyles } from '@/theme';
 
-export const MAP_HEIGHT = 180;
+/** This is tall enough to keep five stops apart on a route that runs north to south. */
+export const MAP_HEIGHT = 220;
 
 export const useStyles = makeStyles(({ colors, radii, sizes, spacing }) => ({
   cardBody: { padding: spacing.lg },

@@ -24,6 +24,7 @@ export function RideCard(props: PassengersByStopProps): ReactElement {
         boardingPoints={listBoardingPoints(props)}
         polyline={drivenPolyline ?? ride.polyline}
         height={MAP_HEIGHT}
+        smallEnds={ride.stops.length > 2}
       />
       <Column gap="lg" style={styles.cardBody}>
         <Row align="flex-start">

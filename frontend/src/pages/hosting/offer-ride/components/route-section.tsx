@@ -48,7 +48,14 @@ export function RouteSection({ control, plan, isFixed }: SectionProps): ReactEle
 
   return (
     <Card padded={false}>
-      {value[0] && <RouteMap stops={allStops} polyline={plan.data?.polyline} height={MAP_HEIGHT} />}
+      {value[0] && (
+        <RouteMap
+          stops={allStops}
+          polyline={plan.data?.polyline}
+          height={MAP_HEIGHT}
+          smallEnds={allStops.length > 2}
+        />
+      )}
       <Column style={styles.cardBody}>
         <Column gap="sm">
           <Row justify="space-between" wrap>
