@@ -24,8 +24,8 @@ import { RiderRow } from './rider-row';
 import { StopNews } from './stop-news';
 import { Waiting } from './waiting';
 
-/** The map gives way to a rider's request, so that the driver can answer without scrolling. */
-const MAP_HEIGHT_WHEN_ASKED = 76;
+/** The map gives way at the pickup and to a rider's request, so that the driver need not scroll. */
+const SQUEEZED_MAP_HEIGHT = 76;
 
 interface DrivingProps {
   trip: TaxiTrip;
@@ -40,6 +40,7 @@ export function Driving({ trip: fetchedTrip, actions, onCancelled }: DrivingProp
   const guidance = useGuidance({ tripId: trip.id, stopIdx: trip.nextStopIdx });
   const wait = useCurrentWait(trip, ownCar);
   const hasNote = trip.pickupNote !== '' && trip.status !== 'in_progress';
+  const isPanelFirst = trip.status === 'arriving' || trip.stopRequest?.status === 'open';
 
   return (
     <MapScreen
@@ -53,7 +54,7 @@ export function Driving({ trip: fetchedTrip, actions, onCancelled }: DrivingProp
       )}
       top={<TurnBanner guidance={guidance} />}
       mapButtons={<SafetyButton tripRef={trip.id} variant="floating" compact />}
-      minMapHeight={trip.stopRequest?.status === 'open' ? MAP_HEIGHT_WHEN_ASKED : undefined}
+      minMapHeight={isPanelFirst ? SQUEEZED_MAP_HEIGHT : undefined}
       footer={<NextStep trip={trip} actions={actions} progress={progress} />}
     >
       {trip.status === 'assigned' && <FareToCollect fare={lastFare} />}
@@ -69,9 +70,9 @@ export function Driving({ trip: fetchedTrip, actions, onCancelled }: DrivingProp
       ) : (
         <NextStop trip={trip} guidance={guidance} isWaiting={wait !== null} />
       )}
+      <RiderRow trip={trip} onCancelled={onCancelled} />
       {hasNote && <Notice tone="info" icon={StickyNote} message={trip.pickupNote} />}
       {trip.status === 'arriving' && <Waiting trip={trip} />}
-      <RiderRow trip={trip} onCancelled={onCancelled} />
       <TrackingReminder />
     </MapScreen>
   );
