@@ -42,7 +42,14 @@ export function TripOver({ trip, hasNextTrip, onLeave }: TripOverProps): ReactEl
   return (
     <Screen
       title={t(bill ? 'driver.over.title' : 'driver.over.cancelledTitle')}
-      footer={!mustCollect && <Button {...leave} />}
+      footer={
+        !mustCollect && (
+          <>
+            <WayBackOffer trip={trip} compact />
+            <Button {...leave} />
+          </>
+        )
+      }
     >
       {cancellation && (
         <Outcome
@@ -57,7 +64,7 @@ export function TripOver({ trip, hasNextTrip, onLeave }: TripOverProps): ReactEl
       <PaymentPanel tripRef={trip.id} payments={payments} isMainAction={mustCollect} />
       <SafetyAfterTaxi trip={trip} />
       <EndingNote trip={trip} />
-      <WayBackOffer trip={trip} />
+      {mustCollect && <WayBackOffer trip={trip} />}
       <RatingCard tripRef={trip.id} />
       <Card>
         <Column gap="lg">
