@@ -129,6 +129,22 @@ it('pays a declined fare with a card that is added on the spot', async () => {
   expect(await see('Card •••• 4242')).toBeOnTheScreen();
 });
 
+it('suggests UPI after a declined card when the wallet is too low', async () => {
+  await openFareAs('rider', 'card');
+
+  await tap('Pay now');
+
+  expect(await screen.findByRole('radio', { name: /UPI/ })).toBeChecked();
+});
+
+it('suggests a saved card when the wallet is too low', async () => {
+  await openFareAs('rider', 'upi');
+
+  await tap('Pay another way');
+
+  expect(await screen.findByRole('radio', { name: /Visa/ })).toBeChecked();
+});
+
 it('tops up a short wallet and comes back to pay the due', async () => {
   const rider = await aUser();
   await aCard(rider);
@@ -136,6 +152,7 @@ it('tops up a short wallet and comes back to pay the due', async () => {
   await launchApp({ signedInAs: rider });
   await openScreen('Pay', { paymentId: fee.id });
   await tap('Pay now');
+  await tap('Wallet');
   await tap('Top up ₹50');
   await tap('Add ₹50');
 

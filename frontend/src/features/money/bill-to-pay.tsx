@@ -22,6 +22,7 @@ import { PaySheet } from './pay-sheet';
 import { ScanTheirQrButton, ShowQrButton } from './qr-buttons';
 import { SayPaidButton } from './say-paid-button';
 import { usePaymentChoice } from './use-payment-choice';
+import { useReadyChoice } from './use-ready-choice';
 
 export function BillToPay({ bill, variant }: BillProps): ReactElement {
   return (
@@ -57,7 +58,7 @@ function NextStep({ bill, variant }: BillProps): ReactElement {
 
 function WaysToPay({ bill, variant }: BillProps): ReactElement {
   const isOnline = useIsOnline();
-  const payment = usePaymentChoice(bill.totalPaise, { paymentMethod: 'wallet' });
+  const payment = usePaymentChoice(bill.totalPaise, useReadyChoice(bill));
   const { method, shortfall, canSayNotReceived } = bill.lead;
   const isPayingDirectly = isPaidByHand(bill.lead) || method === 'upi';
 

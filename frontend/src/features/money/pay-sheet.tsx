@@ -31,6 +31,12 @@ export function PaySheet({ bill, payment }: { bill: Bill; payment: PaymentPicker
     },
   });
 
+  function payAsChosen(): void {
+    // A suggestion becomes the user's own choice here, so that a decline does not move it.
+    payment.choose(payment.choice);
+    pay.mutate({ id: bill.lead.id, ...payment.choice });
+  }
+
   return (
     <Sheet visible={payment.isOpen} title={t('money.choice.title')} onClose={payment.close}>
       <PaymentOptions payment={payment} directMethods={listDirectMethods(bill.lead)} />
@@ -50,7 +56,7 @@ export function PaySheet({ bill, payment }: { bill: Bill; payment: PaymentPicker
           }
           disabled={!isOnline || !payment.isReady}
           loading={pay.isPending}
-          onPress={() => pay.mutate({ id: bill.lead.id, ...payment.choice })}
+          onPress={payAsChosen}
         />
       )}
     </Sheet>
