@@ -2,6 +2,7 @@ import { formatRupees, type Payout, type WalletTxn } from '@humraah/contract';
 import { useNavigation } from '@react-navigation/native';
 import type { LucideIcon } from 'lucide-react-native';
 import ArrowUpRight from 'lucide-react-native/icons/arrow-up-right';
+import CreditCard from 'lucide-react-native/icons/credit-card';
 import type { ReactElement } from 'react';
 
 import { Column, MenuRow, Text } from '@/components';
@@ -68,10 +69,9 @@ function describeTransaction({ type, paymentKind }: WalletTxn): {
 } {
   // Of the money that is sent out, only what goes back to a card names a payment.
   if (type === 'payout') {
-    return {
-      icon: ArrowUpRight,
-      label: t(paymentKind ? 'money.wallet.toCard' : 'money.wallet.payout'),
-    };
+    return paymentKind
+      ? { icon: CreditCard, label: t('money.wallet.toCard') }
+      : { icon: ArrowUpRight, label: t('money.wallet.payout') };
   }
 
   const kind = type === 'refund' || !paymentKind ? 'repayment' : paymentKind;
