@@ -213,6 +213,8 @@ export const staff = {
     otherMoney: 'Other earnings and refunds',
     cardRefused:
       'The card ending in %{last4} keeps refusing this refund. Ask the card processor about charge %{processorRef}, and pay only the card’s owner.',
+    copyCharge: 'Copy charge ID',
+    chargeCopied: 'Charge ID copied',
     noUpiId: 'Waiting for a UPI ID',
     copy: 'Copy the UPI ID',
     copied: 'UPI ID copied',

@@ -208,6 +208,8 @@ export const staff: typeof english = {
     otherMoney: 'बाकी कमाई और रिफ़ंड',
     cardRefused:
       '%{last4} पर खत्म होने वाला कार्ड यह रिफ़ंड नहीं ले रहा। कार्ड प्रोसेसर से चार्ज %{processorRef} के बारे में पूछें, और पैसा सिर्फ़ कार्ड के मालिक को भेजें।',
+    copyCharge: 'चार्ज आईडी कॉपी करें',
+    chargeCopied: 'चार्ज आईडी कॉपी हो गई',
     noUpiId: 'UPI आईडी का इंतज़ार',
     copy: 'UPI आईडी कॉपी करें',
     copied: 'UPI आईडी कॉपी हो गई',

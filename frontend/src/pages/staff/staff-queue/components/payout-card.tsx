@@ -31,7 +31,14 @@ export function PayoutCard(props: PayoutCardProps): ReactElement {
     >
       <PayoutSources payout={props.payout} />
       {refusingCard && (
-        <Notice tone="warning" message={t('staff.payout.cardRefused', refusingCard)} />
+        <Notice
+          tone="warning"
+          message={t('staff.payout.cardRefused', refusingCard)}
+          action={{
+            label: t('staff.payout.copyCharge'),
+            onPress: () => copy(refusingCard.processorRef, t('staff.payout.chargeCopied')),
+          }}
+        />
       )}
       <NextStep {...props} />
     </TransferCard>
@@ -78,14 +85,18 @@ function UpiId({ upiId, onChange }: { upiId: string | null; onChange: () => void
         </Text>
       </Column>
       {upiId ? (
-        <IconButton icon={Copy} label={t('staff.payout.copy')} onPress={() => copy(upiId)} />
+        <IconButton
+          icon={Copy}
+          label={t('staff.payout.copy')}
+          onPress={() => copy(upiId, t('staff.payout.copied'))}
+        />
       ) : null}
       <IconButton icon={Pencil} label={t('staff.payout.redirect')} onPress={onChange} />
     </Row>
   );
 }
 
-async function copy(upiId: string): Promise<void> {
-  await device().links.copy(upiId);
-  showToast(t('staff.payout.copied'), { kind: 'success' });
+async function copy(text: string, confirmation: string): Promise<void> {
+  await device().links.copy(text);
+  showToast(confirmation, { kind: 'success' });
 }
