@@ -10,7 +10,7 @@ export const swap = {
     open: 'See the request',
   },
   taxiStays: 'Your taxi is still booked.',
-  seatStaysUntil: 'Your seat stays booked until your bank approves the new one. Open it in Trips.',
+  seatStaysUntil: 'Your seat stays booked until your bank approves the new one.',
   taxiStaysUntil: 'Your taxi stays booked until this seat is confirmed.',
   openTaxi: 'See the taxi',
   wayBack: {

@@ -1,4 +1,5 @@
 import type { CommuteLeg, MatchedRide } from '@humraah/contract';
+import { StackActions } from '@react-navigation/native';
 import type { UseQueryResult } from '@tanstack/react-query';
 import { useState } from 'react';
 
@@ -7,6 +8,7 @@ import { useCommutes, useLegSeats } from '@/api/commutes';
 import { showToast } from '@/components';
 import { device } from '@/device/current';
 import { t } from '@/i18n';
+import { navigationRef } from '@/router/navigation-ref';
 import type { ScreenProps } from '@/router/routes';
 
 interface SwapSeatState {
@@ -32,7 +34,10 @@ export function useSwapSeat({ route, navigation }: ScreenProps<'SwapSeat'>): Swa
     });
     const after = commute.legs.find(({ id }) => id === legId);
     if (after?.taxiTripId) showToast(t('swap.taxiStaysUntil'));
-    if (after?.bookingId && after.bookingId === leg?.bookingId) showToast(t('swap.seatStaysUntil'));
+    if (after?.bookingId && after.bookingId === leg?.bookingId) {
+      const action = { label: t('shell.tabs.Trips'), onPress: openTrips };
+      showToast(t('swap.seatStaysUntil'), { action });
+    }
     device().haptics.play('success');
     navigation.goBack();
   }
@@ -44,4 +49,11 @@ export function useSwapSeat({ route, navigation }: ScreenProps<'SwapSeat'>): Swa
     choose,
     swapTo,
   };
+}
+
+/** The new seat waits in Trips. The toast outlives this screen, so it cannot use its navigation. */
+function openTrips(): void {
+  navigationRef.dispatch(
+    StackActions.popTo('Tabs', { screen: 'Trips', params: { when: 'upcoming' } }),
+  );
 }
