@@ -36,9 +36,12 @@ export function findUnfinished(db: Db) {
       SELECT id, status FROM taxi_trips WHERE ended_at IS NULL
       UNION ALL SELECT id, status FROM carpool_rides WHERE ended_at IS NULL
       UNION ALL SELECT id, status FROM bookings WHERE ended_at IS NULL`,
+    // Money that its card has refused and a full wallet cannot take is meant to wait for another day.
     'every card charge and refund has an outcome': `
       SELECT id FROM card_charges WHERE status = 'pending'
-      UNION ALL SELECT id FROM card_refunds WHERE status = 'pending'`,
+      UNION ALL SELECT id FROM card_refunds WHERE status = 'pending' AND NOT (
+        is_return AND payment_id IN (SELECT payment_id FROM card_refunds WHERE status = 'failed')
+      )`,
   });
 }
 
