@@ -113,11 +113,12 @@ export function claimDecidedSwap(
   );
 }
 
-/** Claims a booking that is to replace another and has been paid for, and locks its ride. */
+/** Claims a booking that has been paid for and is to replace a live one, and locks its ride. */
 export function claimPaidSwap(db: Db, now: Date, skipIds: string[]): Promise<DueRow | undefined> {
   return db.row(
     `SELECT b.id, $1::timestamptz AS due_at FROM bookings b JOIN carpool_rides ride ON ride.id = ride_id
      WHERE replaces_booking_id IS NOT NULL AND b.ended_at IS NULL AND NOT is_charging
+       AND (SELECT ended_at FROM bookings WHERE id = b.replaces_booking_id) IS NULL
        AND b.id <> ALL($2)
      LIMIT 1 FOR NO KEY UPDATE OF ride, b SKIP LOCKED`,
     [now, skipIds],

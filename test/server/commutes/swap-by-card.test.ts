@@ -98,3 +98,35 @@ describe('a swap that is waiting for the bank', () => {
     ]);
   });
 });
+
+describe('a paid swap that its leg has not heard of yet', () => {
+  async function aSwapBeforeTheReview() {
+    const seat = await aSeatToSwap('tok_succeeds');
+    const oldBooking = await seat.booking();
+    await seat.swap();
+    await db.run('UPDATE bookings SET leg_id = NULL WHERE ride_id = $1', [seat.ride.id]);
+    await db.run('UPDATE commute_legs SET booking_id = $2 WHERE id = $1', [
+      seat.legId,
+      oldBooking.id,
+    ]);
+    return seat;
+  }
+
+  it('gives way to a taxi for that leg', async () => {
+    const { passenger, legId } = await aSwapBeforeTheReview();
+
+    await passenger.bookLegTaxi({ id: legId });
+
+    expect((await passenger.listTrips({ when: 'upcoming' })).items).toMatchObject([
+      { kind: 'taxi' },
+    ]);
+  });
+
+  it('makes no further booking when it is repeated', async () => {
+    const { swap } = await aSwapBeforeTheReview();
+
+    await swap();
+
+    expect(await db.rows('SELECT FROM bookings')).toHaveLength(2);
+  });
+});

@@ -7,14 +7,14 @@ import { cancelAsPassenger, isKeptWaiting } from '../../carpool/cancel-booking';
 
 /**
  * Gives up the old seat once a card has paid for the one that replaces it. If the old seat's ride has
- * set off in the meantime, the new seat is given up instead.
+ * set off in the meantime, the new seat is given up instead. The new seat goes on naming the old one,
+ * so that a leg which still holds the old one finds it.
  */
 export async function settleSwapByCard(ctx: Context, tx: Tx, bookingId: string): Promise<void> {
   const newSeat = await lockBooking(tx, bookingId);
   const { replacesBookingId, isCharging, endedAt } = newSeat.booking;
   if (!replacesBookingId || isCharging || endedAt) return;
 
-  await closeSwap(tx, bookingId);
   const oldSeat = await lockBooking(tx, replacesBookingId);
   if (oldSeat.booking.endedAt) return;
 
@@ -22,6 +22,8 @@ export async function settleSwapByCard(ctx: Context, tx: Tx, bookingId: string):
     await cancelAsPassenger(ctx, tx, oldSeat);
   } else if (await canGiveUp(ctx, tx, newSeat)) {
     await cancelAsPassenger(ctx, tx, newSeat);
+  } else {
+    await closeSwap(tx, bookingId);
   }
 }
 

@@ -75,7 +75,7 @@ async function bookNewSeat(
   const held = await lockOpenLegsTrip(tx, locked);
   const oldSeat = held.seat?.booking.endedAt ? undefined : held.seat;
   if (oldSeat?.ride.id === seat.rideId) return oldSeat.booking.id;
-  const replacement = oldSeat && (await findReplacement(tx, userId, oldSeat.booking.id));
+  const replacement = held.seat && (await findReplacement(tx, userId, held.seat.booking.id));
   if (replacement?.rideId === seat.rideId) return replacement.id;
   if (!choice) throw new Refusal('leg_seat_gone');
 
