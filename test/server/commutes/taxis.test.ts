@@ -1,3 +1,4 @@
+import { wakeOpenLegs } from '@humraah/backend/dao/commute-leg-dao';
 import { afterEach, beforeEach, describe, expect, it } from 'vitest';
 import {
   anOrder,
@@ -7,6 +8,7 @@ import {
   hebbal,
   koramangala,
   resetServer,
+  server,
   whitefield,
 } from '../harness';
 import { aCommuter, aHost, at, expectNothingBroken, sweep } from './builders';
@@ -60,6 +62,17 @@ describe('choosing a seat for a leg that has a taxi', () => {
 
     expect((await passenger.listTrips({ when: 'upcoming' })).items).toEqual([]);
   });
+});
+
+it('keeps a taxi that was booked for a leg over an hour after its time', async () => {
+  const { passenger, legId, leg } = await aCommuter();
+  server.clock.skip(4.5 * 3600);
+  await passenger.bookLegTaxi({ id: legId });
+
+  await wakeOpenLegs(db, passenger.id, clock.now());
+  await sweep();
+
+  expect(await leg()).toMatchObject({ id: legId, status: 'taxi' });
 });
 
 describe('a leg’s taxi that the passenger changes', () => {

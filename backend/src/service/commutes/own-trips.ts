@@ -80,6 +80,8 @@ export async function swapTaxiForOwnSeat(
 export function isTaxiMoved(rules: Rules, trip: TaxiTripRow, leg: LegRow): boolean {
   // A change of stops on the way does not make it another journey.
   if (trip.driverId) return false;
+  // A taxi that was never changed is the leg's own, however late it was booked.
+  if (trip.routeVersion === 1) return false;
   const ends = { origin: pickupOf(trip), destination: dropOffOf(trip) };
   const span = { start: trip.startsAt, end: addSeconds(trip.startsAt, trip.durationS) };
   const isNear = areIntervalsOverlapping(span, hourEachSide(leg), { inclusive: true });
