@@ -170,13 +170,7 @@ export function lockUnansweredClaim(
   now: Date,
   skipIds: string[],
 ): Promise<DueRow | undefined> {
-  return tx.row(
-    `SELECT p.id, p.claim_ends_at AS due_at FROM payments p JOIN users payer ON payer.id = p.payer_id
-     WHERE p.status = 'pending' AND p.claim_status = 'open' AND p.charge_id IS NULL
-       AND p.claim_ends_at <= $1 AND p.id <> ALL($2)
-     ORDER BY p.claim_ends_at LIMIT 1 FOR NO KEY UPDATE OF payer SKIP LOCKED`,
-    [now, skipIds],
-  );
+  return tx.row(selectFirstUnanswered(`p.claim_status = 'open'`), [now, skipIds]);
 }
 
 /** Returns the due whose receiver's time to answer ran out first, and locks its payer. */
@@ -185,13 +179,15 @@ export function lockUnansweredDue(
   now: Date,
   skipIds: string[],
 ): Promise<DueRow | undefined> {
-  return tx.row(
-    `SELECT p.id, p.claim_ends_at AS due_at FROM payments p JOIN users payer ON payer.id = p.payer_id
-     WHERE p.status = 'pending' AND (p.marked_by = p.payer_id OR p.collector_id IS NOT NULL)
-       AND p.charge_id IS NULL AND p.claim_ends_at <= $1 AND p.id <> ALL($2)
-     ORDER BY p.claim_ends_at LIMIT 1 FOR NO KEY UPDATE OF payer SKIP LOCKED`,
-    [now, skipIds],
-  );
+  const awaitsReceiver = '(p.marked_by = p.payer_id OR p.collector_id IS NOT NULL)';
+  return tx.row(selectFirstUnanswered(awaitsReceiver), [now, skipIds]);
+}
+
+function selectFirstUnanswered(condition: string): string {
+  return `SELECT p.id, p.claim_ends_at AS due_at FROM payments p JOIN users payer ON payer.id = p.payer_id
+     WHERE p.status = 'pending' AND ${condition} AND p.charge_id IS NULL
+       AND p.claim_ends_at <= $1 AND p.id <> ALL($2)
+     ORDER BY p.claim_ends_at LIMIT 1 FOR NO KEY UPDATE OF payer SKIP LOCKED`;
 }
 
 export async function sumSeatsHeldFromWallet(db: Db, payerId: string): Promise<number> {
